@@ -1,0 +1,76 @@
+import { DEFAULT_SHELF_CODE, findProductBins, insertBin } from '../../ledger/bins';
+import { postOpeningStock } from '../../ledger/opening-stock';
+import { formatCount } from '../../text';
+import { validateQuantity } from '../../quantity';
+import type { Bin } from '../../rows/stock';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeLocation } from '../descriptions';
+import {
+  mapLines,
+  requireLocation,
+  requireManager,
+  requireProduct,
+  requireQuantity,
+  requireValid,
+  trimToNull,
+} from '../guards';
+
+/** An absent level keeps its current value. */
+export interface BinSettings {
+  product_id: string;
+  code?: string | null;
+  min_level?: number;
+  max_level?: number | null;
+  /** Allowed only for a bin with no history. */
+  opening_qty?: number;
+}
+
+export interface SetBinsPayload {
+  location_id: string;
+  lines: BinSettings[];
+}
+
+export function validateLevels({
+  min_level,
+  max_level,
+}: Pick<Bin, 'min_level' | 'max_level'>): string | undefined {
+  const message =
+    validateQuantity(min_level, 'nonNegative') ?? validateQuantity(max_level ?? 0, 'nonNegative');
+  if (message) return message;
+  return max_level !== null && max_level < min_level ? 'The maximum cannot be below the minimum' : undefined;
+}
+
+export function hasBinHistory(bin: Bin): boolean {
+  return bin.last_movement_at !== null || bin.last_counted_at !== null;
+}
+
+function applyBinSettings(context: CommandContext, locationId: string, settings: BinSettings): void {
+  const product = requireProduct(context, settings.product_id);
+  const code = trimToNull(settings.code);
+  const bin =
+    findProductBins(context.rows, locationId, product.id).find(
+      (candidate) => code === null || candidate.code === code,
+    ) ??
+    insertBin(context, { location_id: locationId, product_id: product.id, code: code ?? DEFAULT_SHELF_CODE });
+  const { min_level = bin.min_level, max_level = bin.max_level, opening_qty = 0 } = settings;
+  requireValid(validateLevels({ min_level, max_level }));
+  requireQuantity(opening_qty, 'nonNegative');
+  context.rows.putRow('bins', { ...bin, min_level, max_level, archived: false });
+  if (opening_qty === 0) return;
+  if (hasBinHistory(bin)) {
+    throw new Rejection('conflict', `${product.name} already has stock history here. Count it instead.`);
+  }
+  postOpeningStock(context, bin, opening_qty);
+}
+
+/** Creates bins or changes their levels, optionally with opening stock. */
+export const setBins: CommandDefinition<SetBinsPayload> = {
+  decide(command, context) {
+    requireManager(context);
+    const location = requireLocation(context, command.location_id);
+    mapLines(command.lines, (settings) => applyBinSettings(context, location.id, settings));
+  },
+
+  describe: (command, rows) =>
+    `Set up ${formatCount(command.lines.length, 'bin')} in ${describeLocation(rows, command.location_id)}`,
+};

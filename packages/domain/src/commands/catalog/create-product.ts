@@ -1,0 +1,63 @@
+import { validateUnitCost } from '../../money';
+import type { RowReader } from '../../rows/row-store';
+import { Rejection, type CommandDefinition } from '../definition';
+import { requireManager, requireText, requireValid, trimToNull } from '../guards';
+
+export const DEFAULT_UNIT = 'each';
+const GENERATED_SKU_MIN_DIGITS = 6;
+
+export interface CreateProductPayload {
+  product_id: string;
+  name: string;
+  /** Generated when absent. Only managers choose one. */
+  sku?: string | null;
+  barcode?: string | null;
+  unit?: string;
+  unit_cost: number;
+  /** Technicians create only off-catalog products. */
+  off_catalog: boolean;
+}
+
+/** Returns the shortest unused prefix of the id's digits, so generated SKUs cannot collide. */
+function generateSku(rows: RowReader, productId: string, prefix: string): string {
+  const digits = productId.replace(/-/g, '').toUpperCase();
+  for (let digitCount = GENERATED_SKU_MIN_DIGITS; digitCount < digits.length; digitCount++) {
+    const sku = `${prefix}-${digits.slice(0, digitCount)}`;
+    if (rows.findRows('products', { sku }).length === 0) return sku;
+  }
+  return `${prefix}-${digits}`;
+}
+
+export function requireUnusedSku(rows: RowReader, sku: string): void {
+  const [owner] = rows.findRows('products', { sku });
+  if (owner) throw new Rejection('conflict', `SKU ${sku} already belongs to ${owner.name}`);
+}
+
+export const createProduct: CommandDefinition<CreateProductPayload> = {
+  decide(command, context) {
+    const { rows } = context;
+    const sku = trimToNull(command.sku);
+    if (!command.off_catalog || sku !== null) requireManager(context);
+    const name = requireText(command.name, 'Enter a name for the part');
+    requireValid(validateUnitCost(command.unit_cost));
+    if (rows.getRow('products', command.product_id))
+      throw new Rejection('conflict', 'That part already exists');
+    if (sku !== null) requireUnusedSku(rows, sku);
+    rows.putRow('products', {
+      id: command.product_id,
+      sku: sku ?? generateSku(rows, command.product_id, command.off_catalog ? 'OC' : 'P'),
+      name,
+      barcode: trimToNull(command.barcode),
+      extra_barcodes: [],
+      unit: trimToNull(command.unit) ?? DEFAULT_UNIT,
+      unit_cost: command.unit_cost,
+      cost_changed_at: null,
+      off_catalog: command.off_catalog,
+      created_by: context.actor.memberId,
+      archived: false,
+      replaced_by: null,
+    });
+  },
+
+  describe: (command) => `Create the part ${command.name}`,
+};

@@ -1,0 +1,23 @@
+import { formatQuantity } from '../quantity';
+import type { RowReader } from '../rows/row-store';
+
+export function describeProduct(rows: RowReader, productId: string): string {
+  return rows.getRow('products', productId)?.name ?? 'a part';
+}
+
+export function describeBinProduct(rows: RowReader, binId: string): string {
+  const bin = rows.getRow('bins', binId);
+  return bin ? describeProduct(rows, bin.product_id) : 'a part';
+}
+
+export function describeLocation(rows: RowReader, locationId: string): string {
+  return rows.getRow('locations', locationId)?.name ?? 'a location';
+}
+
+/** For example "2 × 1/2 in. PEX elbow and 3 more". */
+export function describeBinLines(rows: RowReader, lines: readonly { bin_id: string; qty: number }[]): string {
+  const [firstLine] = lines;
+  if (!firstLine) return 'no parts';
+  const description = `${formatQuantity(firstLine.qty)} × ${describeBinProduct(rows, firstLine.bin_id)}`;
+  return lines.length === 1 ? description : `${description} and ${lines.length - 1} more`;
+}

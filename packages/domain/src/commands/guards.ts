@@ -1,0 +1,113 @@
+import { validateQuantity, type QuantityRule } from '../quantity';
+import type { Product, Property } from '../rows/catalog';
+import type { Location } from '../rows/locations';
+import type { RowReader } from '../rows/row-store';
+import type { Bin } from '../rows/stock';
+import type { Tables } from '../rows/tables';
+import { toTimestamp, type Timestamp } from '../time';
+import { Rejection, type Actor, type CommandContext } from './definition';
+
+/** Throws an `invalid` rejection when a validator returned a `message`. */
+export function requireValid(message: string | undefined): void {
+  if (message !== undefined) throw new Rejection('invalid', message);
+}
+
+export function requireQuantity(quantity: number, rule: QuantityRule): void {
+  requireValid(validateQuantity(quantity, rule));
+}
+
+/** Returns `text` trimmed, or rejects with `message` when it is blank. */
+export function requireText(text: string | null | undefined, message: string): string {
+  const trimmedText = trimToNull(text);
+  if (trimmedText === null) throw new Rejection('invalid', message);
+  return trimmedText;
+}
+
+export function trimToNull(text: string | null | undefined): string | null {
+  const trimmedText = text?.trim() ?? '';
+  return trimmedText === '' ? null : trimmedText;
+}
+
+export function requireManager({ actor }: CommandContext): void {
+  if (actor.role !== 'manager') throw new Rejection('forbidden', 'Only a manager can do this');
+}
+
+export function requireAdmin({ actor }: CommandContext): void {
+  if (!actor.isAdmin) throw new Rejection('forbidden', 'Only an admin can do this');
+}
+
+export function canAccessLocation(actor: Actor, location: Location): boolean {
+  if (actor.role === 'manager' || actor.isAssignmentWaived) return true;
+  return location.assigned_member_ids.includes(actor.memberId);
+}
+
+export function requireLocation({ rows, actor }: CommandContext, locationId: string): Location {
+  const location = rows.getRow('locations', locationId);
+  if (!location || !canAccessLocation(actor, location)) {
+    throw new Rejection('location_unavailable', 'That location is not assigned to you');
+  }
+  return location;
+}
+
+/** Returns the bin as named, replaced or not. An unknown bin and an unassigned one get the same rejection. */
+export function requireBin({ rows, actor }: CommandContext, binId: string): Bin {
+  const bin = rows.getRow('bins', binId);
+  const location = bin && rows.getRow('locations', bin.location_id);
+  // The product is read before the check so that the server loads it in the same round as the location.
+  const product = bin && rows.getRow('products', bin.product_id);
+  if (!location || !product || !canAccessLocation(actor, location)) {
+    throw new Rejection('location_unavailable', 'That bin is not in a location assigned to you');
+  }
+  return bin;
+}
+
+/** Follows `replaced_by` links from the row with `id` to the row that stands for it now. */
+export function getCurrentRow<Table extends 'bins' | 'products' | 'properties'>(
+  rows: RowReader,
+  table: Table,
+  id: string,
+): Tables[Table] | undefined {
+  const row = rows.getRow(table, id);
+  return row?.replaced_by ? getCurrentRow(rows, table, row.replaced_by) : row;
+}
+
+export function requireProduct({ rows }: CommandContext, productId: string): Product {
+  const product = getCurrentRow(rows, 'products', productId);
+  if (!product) throw new Rejection('not_found', 'That part is not in the catalog');
+  return product;
+}
+
+export function requireProperty({ rows }: CommandContext, propertyId: string): Property {
+  const property = getCurrentRow(rows, 'properties', propertyId);
+  if (!property) throw new Rejection('not_found', 'That property was not found');
+  return property;
+}
+
+/**
+ * Like `lines.map`, but visits every line before it throws the first rejection. The server thereby learns
+ * all the rows that a command reads in one pass, and loads them in one query instead of one per line.
+ */
+export function mapLines<Line, Result>(
+  lines: readonly Line[],
+  decideLine: (line: Line, index: number) => Result,
+): Result[] {
+  const results: Result[] = [];
+  let firstRejection: Rejection | undefined;
+  for (const [index, line] of lines.entries()) {
+    try {
+      results.push(decideLine(line, index));
+    } catch (error) {
+      if (!(error instanceof Rejection)) throw error;
+      firstRejection ??= error;
+    }
+  }
+  if (firstRejection) throw firstRejection;
+  return results;
+}
+
+/** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
+export function correctDeviceTime(context: CommandContext, deviceTime: Timestamp): Timestamp {
+  return toTimestamp(
+    Math.min(Date.parse(deviceTime) + context.clockOffsetMs, Date.parse(context.occurredAt)),
+  );
+}

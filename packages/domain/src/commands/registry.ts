@@ -1,0 +1,84 @@
+import type { CommandResult } from '../rows/command-results';
+import { RowOverlay } from '../rows/row-overlay';
+import type { RowReader, RowStore } from '../rows/row-store';
+import type { Timestamp } from '../time';
+import { binCommands } from './bins';
+import { catalogCommands } from './catalog';
+import { countCommands } from './counts';
+import { Rejection, type CommandContext, type CommandDefinition } from './definition';
+import { locationCommands } from './locations';
+import { defineApplyRejection } from './rejections/apply-rejection';
+import { discardRejection } from './rejections/discard-rejection';
+import { resolveOwnRejection } from './rejections/resolve-rejection';
+import { stockCommands } from './stock';
+
+const businessCommands = {
+  ...binCommands,
+  ...catalogCommands,
+  ...countCommands,
+  ...locationCommands,
+  ...stockCommands,
+};
+
+const definitions = {
+  ...businessCommands,
+  apply_rejection: defineApplyRejection(businessCommands),
+  discard_rejection: discardRejection,
+};
+
+export type CommandKind = keyof typeof definitions;
+export const COMMAND_KINDS = Object.keys(definitions) as CommandKind[];
+
+export type CommandPayload<Kind extends CommandKind> = Parameters<(typeof definitions)[Kind]['decide']>[0];
+
+/** A command's kind and payload. */
+export type CommandBody = { [Kind in CommandKind]: { kind: Kind } & CommandPayload<Kind> }[CommandKind];
+
+export interface CommandEnvelope {
+  /** The idempotency key. */
+  client_id: string;
+  occurred_at: Timestamp;
+  /** The server's time at the device's last pull. Clock correction never dates the command earlier. */
+  not_before?: Timestamp;
+  /** The rejected command that this one replaces. */
+  replaces_client_id?: string;
+}
+
+export type Command = CommandBody & CommandEnvelope;
+
+export type Decision = { changes: RowStore; rejection?: undefined } | { rejection: Rejection };
+
+/** Decides `command` against `rows` without modifying them. Devices and the server both call this. */
+export function decideCommand(
+  command: Command,
+  rows: RowReader,
+  options: Pick<CommandContext, 'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction'>,
+): Decision {
+  const context: CommandContext = {
+    ...options,
+    rows: new RowOverlay(rows),
+    clientId: command.client_id,
+    clockOffsetMs: Date.parse(options.occurredAt) - Date.parse(command.occurred_at),
+  };
+  const definition: CommandDefinition<unknown> = definitions[command.kind];
+  try {
+    if (command.replaces_client_id) resolveOwnRejection(context, command.replaces_client_id, 'replaced');
+    definition.decide(command, context);
+    return { changes: context.rows.changes };
+  } catch (error) {
+    if (error instanceof Rejection) return { rejection: error };
+    throw error;
+  }
+}
+
+export function describeCommand(command: CommandBody, rows: RowReader): string {
+  const definition: CommandDefinition<unknown> = definitions[command.kind];
+  return definition.describe(command, rows);
+}
+
+/** Returns the command of a rejection, unless it was malformed or this release does not know its kind. */
+export function parseRejectedCommand(result: CommandResult): Command | undefined {
+  if (!result.is_well_formed || result.command_json === null) return undefined;
+  const command = JSON.parse(result.command_json) as Command;
+  return COMMAND_KINDS.includes(command.kind) ? command : undefined;
+}

@@ -1,0 +1,40 @@
+import type { CommandResult } from '../../rows/command-results';
+import { Rejection, type CommandDefinition } from '../definition';
+import { requireManager } from '../guards';
+import { resolveRejection } from './resolve-rejection';
+
+export function canManagerApply(result: CommandResult): boolean {
+  return result.code === 'location_unavailable' && (result.resolution ?? 'discarded') === 'discarded';
+}
+
+/**
+ * Builds the command with which a manager applies work that was rejected because its location had been
+ * reassigned. The stored command runs under its author's name, role and time; only the assignment is waived.
+ */
+export function defineApplyRejection(
+  definitions: Record<string, CommandDefinition<unknown>>,
+): CommandDefinition<{ rejected_client_id: string }> {
+  return {
+    decide(command, context) {
+      requireManager(context);
+      const result = context.rows.getRow('command_results', command.rejected_client_id);
+      if (!result?.command_json || !canManagerApply(result)) {
+        throw new Rejection('conflict', 'That change can no longer be applied');
+      }
+      const storedCommand = JSON.parse(result.command_json) as { kind: string; occurred_at: string };
+      const definition = definitions[storedCommand.kind];
+      if (!definition) throw new Rejection('conflict', 'That change can no longer be applied');
+      // A discarded rejection is reopened: its author could do nothing else with it.
+      resolveRejection(context, { ...result, resolved_at: null }, 'applied_by_manager');
+      definition.decide(storedCommand, {
+        ...context,
+        actor: { memberId: result.member_id, role: 'technician', isAdmin: false, isAssignmentWaived: true },
+        clientId: result.id,
+        occurredAt: result.occurred_at,
+        clockOffsetMs: Date.parse(result.occurred_at) - Date.parse(storedCommand.occurred_at),
+      });
+    },
+
+    describe: () => 'Apply a rejected change',
+  };
+}

@@ -1,0 +1,12 @@
+import { parse as parseUuid, v5 as uuidV5 } from 'uuid';
+
+const ID_NAMESPACE = parseUuid('6f1d2c0e-8a53-4b7e-9c41-d25e7b0a93f8');
+
+/** Returns the same UUID for the same `parts` on every device and on the server. */
+export function deriveId(...parts: (string | number)[]): string {
+  return uuidV5(JSON.stringify(parts), ID_NAMESPACE);
+}
+
+export function deriveBinId(locationId: string, code: string, productId: string): string {
+  return deriveId('bin', locationId, code, productId);
+}

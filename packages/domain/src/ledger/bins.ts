@@ -1,0 +1,72 @@
+import type { CommandContext } from '../commands/definition';
+import { getCurrentRow, requireProduct, trimToNull } from '../commands/guards';
+import { deriveBinId, deriveId } from '../ids';
+import type { RowReader } from '../rows/row-store';
+import type { Bin } from '../rows/stock';
+import { compareText } from '../text';
+
+/** The shelf of a bin that was created without one. */
+export const DEFAULT_SHELF_CODE = 'Main';
+
+export interface BinAddress {
+  location_id: string;
+  product_id: string;
+  /** The shelf. When absent, the product's existing bin in the location is used. */
+  code?: string | null;
+}
+
+/** A bin with neither a minimum nor a maximum is not restocked, so it is never low. */
+export function isLowBin(bin: Bin): boolean {
+  const hasLevels = bin.min_level > 0 || (bin.max_level ?? 0) > 0;
+  return !bin.archived && hasLevels && bin.quantity <= bin.min_level;
+}
+
+/** Returns the product's bins in a location, replaced ones excluded: active first, then in shelf order. */
+export function findProductBins(rows: RowReader, locationId: string, productId: string): Bin[] {
+  return rows
+    .findRows('bins', { location_id: locationId, product_id: productId })
+    .filter((bin) => bin.replaced_by === null)
+    .sort(
+      (left, right) => Number(left.archived) - Number(right.archived) || compareText(left.code, right.code),
+    );
+}
+
+/** Inserts an empty bin. The caller has checked that the address has no current bin. */
+export function insertBin({ rows }: CommandContext, address: BinAddress & { code: string }): Bin {
+  const { location_id, product_id, code } = address;
+  const usedIds = new Set(rows.findRows('bins', { location_id, product_id }).map((bin) => bin.id));
+  let id = deriveBinId(location_id, code, product_id);
+  // A replaced bin keeps its id, so a later bin at the same address derives its own from it.
+  while (usedIds.has(id)) id = deriveId(id, 'successor');
+  return rows.putRow('bins', {
+    id,
+    location_id,
+    product_id,
+    code,
+    quantity: 0,
+    min_level: 0,
+    max_level: null,
+    last_movement_at: null,
+    last_counted_at: null,
+    last_count_line_id: null,
+    last_count_variance: 0,
+    archived: false,
+    replaced_by: null,
+    replaced_at: null,
+  });
+}
+
+/** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
+export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
+  const { location_id } = address;
+  const product_id = requireProduct(context, address.product_id).id;
+  const code = trimToNull(address.code);
+  const bins = findProductBins(context.rows, location_id, product_id);
+  if (code === null)
+    return bins[0] ?? insertBin(context, { location_id, product_id, code: DEFAULT_SHELF_CODE });
+  return (
+    bins.find((bin) => bin.code === code) ??
+    getCurrentRow(context.rows, 'bins', deriveBinId(location_id, code, product_id)) ??
+    insertBin(context, { location_id, product_id, code })
+  );
+}

@@ -1,0 +1,141 @@
+import { Rejection, type CommandContext } from '../commands/definition';
+import { deriveId } from '../ids';
+import { LIMITS } from '../limits';
+import { addQuantities, formatQuantity, subtractQuantities } from '../quantity';
+import type { CountLine } from '../rows/counts';
+import type { RowOverlay } from '../rows/row-overlay';
+import type { RowReader } from '../rows/row-store';
+import type { Bin, Movement, MovementDetails, MovementType } from '../rows/stock';
+import { getLaterTimestamp, type Timestamp } from '../time';
+import { findAlreadyCountedTime } from './already-counted';
+import { buildLedgerKey, findNextCount } from './ledger-order';
+import { getUnitCostAt } from './unit-cost';
+
+export const CYCLE_COUNT_REASON = 'cycle count';
+
+export interface MovementInput extends Partial<MovementDetails> {
+  /** Unique within the command. The movement's id is `deriveId(client_id, key)`. */
+  key: string | number;
+  type: MovementType;
+  bin_id: string;
+  qty_delta: number;
+  /** Defaults to the catalog cost at `occurred_at`. */
+  unit_cost?: number;
+  /** Defaults to the command's time. */
+  occurred_at?: Timestamp;
+  /** The command's `already_counted_line_ids`. A line of this bin dates the movement just before that count. */
+  already_counted_line_ids?: string[];
+}
+
+interface PostingTarget {
+  bin: Bin;
+  /** The count that already reflects an entry at this position in the ledger. */
+  nextCount: CountLine | undefined;
+  /** The most that the entry may take. */
+  availableQuantity: number;
+}
+
+export function describeShortage(availableQuantity: number): string {
+  return `Only ${formatQuantity(availableQuantity)} on hand`;
+}
+
+/** Follows `replaced_by` links until it reaches a later count or the bin that holds the stock now. */
+export function findPostingTarget(rows: RowReader, binId: string, ledgerKey: string): PostingTarget {
+  const bin = rows.getRow('bins', binId);
+  if (!bin) throw new Rejection('not_found', 'That bin was not found');
+  const nextCount = findNextCount(rows, bin, ledgerKey);
+  if (nextCount) {
+    return { bin, nextCount, availableQuantity: subtractQuantities(nextCount.counted, nextCount.variance) };
+  }
+  if (bin.replaced_by === null) return { bin, nextCount, availableQuantity: bin.quantity };
+  // The replacement's counts cover this stock only from `replaced_at` on.
+  return findPostingTarget(rows, bin.replaced_by, getLaterTimestamp(ledgerKey, bin.replaced_at));
+}
+
+function unarchiveParents(rows: RowOverlay, bin: Bin): void {
+  const product = rows.getRow('products', bin.product_id);
+  if (product?.archived) rows.putRow('products', { ...product, archived: false });
+  const location = rows.getRow('locations', bin.location_id);
+  if (location?.archived) rows.putRow('locations', { ...location, archived: false });
+}
+
+function applyToBin(rows: RowOverlay, bin: Bin, qtyDelta: number, occurredAt: Timestamp): void {
+  const quantity = addQuantities(bin.quantity, qtyDelta);
+  if (quantity > LIMITS.quantity) throw new Rejection('invalid', 'That is more than one bin can hold');
+  rows.putRow('bins', {
+    ...bin,
+    quantity,
+    archived: bin.archived && quantity === 0,
+    last_movement_at: getLaterTimestamp(occurredAt, bin.last_movement_at),
+  });
+  if (quantity > 0) unarchiveParents(rows, bin);
+}
+
+function insertMovement(
+  context: CommandContext,
+  bin: Bin,
+  { key, unit_cost: unitCost, ...input }: MovementInput & { occurred_at: Timestamp },
+): Movement {
+  return context.rows.putRow('movements', {
+    id: deriveId(context.clientId, key),
+    type: input.type,
+    location_id: bin.location_id,
+    bin_id: bin.id,
+    product_id: bin.product_id,
+    qty_delta: input.qty_delta,
+    unit_cost: unitCost ?? getUnitCostAt(context.rows, bin.product_id, input.occurred_at),
+    reason: input.reason ?? null,
+    note: input.note ?? null,
+    property_id: input.property_id ?? null,
+    issue_id: input.issue_id ?? null,
+    order_line_id: input.order_line_id ?? null,
+    receipt_id: input.receipt_id ?? null,
+    transfer_group: input.transfer_group ?? null,
+    count_line_id: input.count_line_id ?? null,
+    reverses_movement_id: input.reverses_movement_id ?? null,
+    offsets_movement_id: input.offsets_movement_id ?? null,
+    member_id: context.actor.memberId,
+    client_id: context.clientId,
+    occurred_at: input.occurred_at,
+    received_at: context.receivedAt,
+    synced: !context.isPrediction,
+  });
+}
+
+function offsetAgainstCount(context: CommandContext, bin: Bin, movement: Movement, count: CountLine): void {
+  insertMovement(context, bin, {
+    key: `offset:${movement.id}`,
+    type: 'count_adjust',
+    bin_id: bin.id,
+    qty_delta: -movement.qty_delta,
+    unit_cost: count.unit_cost,
+    occurred_at: count.counted_at,
+    reason: CYCLE_COUNT_REASON,
+    count_line_id: count.id,
+    offsets_movement_id: movement.id,
+  });
+  const variance = subtractQuantities(count.variance, movement.qty_delta);
+  context.rows.putRow('count_lines', { ...count, variance });
+  const last_count_variance = count.id === bin.last_count_line_id ? variance : bin.last_count_variance;
+  applyToBin(context.rows, { ...bin, last_count_variance }, 0, count.counted_at);
+}
+
+/**
+ * Appends a movement to the ledger; no other code changes a bin's quantity. The caller checks permissions.
+ * A movement dated before a count is offset against that count, because the counted quantity includes it.
+ */
+export function postMovement(context: CommandContext, input: MovementInput): Movement {
+  const countedAt = findAlreadyCountedTime(context.rows, input.bin_id, input.already_counted_line_ids);
+  const occurredAt = countedAt ?? input.occurred_at ?? context.occurredAt;
+  const ledgerKey = buildLedgerKey(occurredAt, input.count_line_id ?? null);
+  const { bin, nextCount, availableQuantity } = findPostingTarget(context.rows, input.bin_id, ledgerKey);
+  // A count that a later count supersedes only moves variance between the two, so it cannot be short.
+  const isSupersededCount = nextCount !== undefined && Boolean(input.count_line_id);
+  if (input.qty_delta < 0 && -input.qty_delta > availableQuantity && !isSupersededCount) {
+    throw new Rejection('insufficient_stock', describeShortage(Math.max(availableQuantity, 0)));
+  }
+  const movement = insertMovement(context, bin, { ...input, occurred_at: occurredAt });
+  if (nextCount && movement.qty_delta !== 0) offsetAgainstCount(context, bin, movement, nextCount);
+  else applyToBin(context.rows, bin, movement.qty_delta, occurredAt);
+  return movement;
+}

@@ -1,0 +1,43 @@
+import Big from 'big.js';
+import { LIMITS } from './limits';
+
+const UNIT_COST_DECIMALS = 6;
+
+/** Returns the exact product of `quantity` and `unitCost`. */
+export function calculateValue(quantity: number, unitCost: number): Big {
+  return new Big(quantity).times(unitCost);
+}
+
+export function sumValues(values: readonly Big[]): Big {
+  return values.reduce((total, value) => total.plus(value), new Big(0));
+}
+
+/** Returns `amount` ÷ `quantity`, rounded half up to the precision of a unit cost. */
+export function calculateUnitCost(amount: number, quantity: number): number {
+  return new Big(amount).div(quantity).round(UNIT_COST_DECIMALS).toNumber();
+}
+
+/** Returns the message for the user, or undefined when `unitCost` is valid. 0 means unpriced. */
+export function validateUnitCost(unitCost: number): string | undefined {
+  if (!Number.isFinite(unitCost)) return 'Enter the cost as a number, like 4.25';
+  if (unitCost < 0) return 'The cost cannot be below 0';
+  if (unitCost > LIMITS.unitCost) return 'The cost is too large';
+  if (!new Big(unitCost).round(UNIT_COST_DECIMALS).eq(unitCost)) {
+    return `The cost can have at most ${UNIT_COST_DECIMALS} decimals`;
+  }
+  return undefined;
+}
+
+function formatCurrency(amount: number, currency: string, maximumFractionDigits?: number): string {
+  return amount
+    .toLocaleString(undefined, { style: 'currency', currency, maximumFractionDigits })
+    .replace('-', '−');
+}
+
+export function formatMoney(amount: Big | number, currency: string): string {
+  return formatCurrency(new Big(amount).plus(0).toNumber(), currency);
+}
+
+export function formatUnitCost(unitCost: number, currency: string): string {
+  return formatCurrency(unitCost, currency, UNIT_COST_DECIMALS);
+}

@@ -1,0 +1,32 @@
+import type { Timestamp } from '../time';
+
+export type RejectionCode =
+  | 'invalid'
+  | 'forbidden'
+  | 'not_found'
+  /** The bin or location does not exist or is not assigned to the member. The two cases look alike. */
+  | 'location_unavailable'
+  | 'insufficient_stock'
+  | 'conflict';
+
+/** `reported`: the sender was waiting for the reply and saw the reason, so nothing is left to resolve. */
+export type Resolution = 'replaced' | 'discarded' | 'applied_by_manager' | 'reported';
+
+/** The server's decision on one command. Its primary key makes a push idempotent. */
+export interface CommandResult {
+  /** Equals the command's `client_id`. */
+  id: string;
+  member_id: string;
+  status: 'applied' | 'rejected';
+  code: RejectionCode | null;
+  reason: string | null;
+  /** A rejected command as JSON text. It may be malformed, or contain characters that jsonb refuses. */
+  command_json: string | null;
+  /** Whether `command_json` passed its schema. */
+  is_well_formed: boolean;
+  occurred_at: Timestamp;
+  received_at: Timestamp;
+  resolution: Resolution | null;
+  /** Null only for a rejection that still needs attention. */
+  resolved_at: Timestamp | null;
+}

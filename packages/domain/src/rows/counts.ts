@@ -1,0 +1,41 @@
+import type { Timestamp } from '../time';
+
+export interface CountEntry {
+  bin_id: string;
+  counted: number;
+  /** The quantity that the device showed. The server calculates its own. */
+  system: number;
+  counted_at: Timestamp;
+}
+
+export interface CycleCount {
+  id: string;
+  location_id: string;
+  member_id: string;
+  started_at: Timestamp;
+  submitted_at: Timestamp | null;
+  /** Null until the variances are confirmed. A count that stays so was abandoned. */
+  confirmed_at: Timestamp | null;
+  received_at: Timestamp;
+  lines: CountEntry[];
+}
+
+/** A confirmed count of one bin. */
+export interface CountLine {
+  id: string;
+  cycle_count_id: string;
+  location_id: string;
+  bin_id: string;
+  product_id: string;
+  member_id: string;
+  counted: number;
+  counted_at: Timestamp;
+  received_at: Timestamp;
+  unit_cost: number;
+  /** `counted` minus the book quantity, as calculated when the line was posted. */
+  first_variance: number;
+  /** `first_variance` plus the offsets of every late movement. */
+  variance: number;
+  /** True when posting would have left the bin negative, so nothing was posted. */
+  needs_recount: boolean;
+}

@@ -1,0 +1,38 @@
+import type { Timestamp } from '../time';
+
+export const LOCATION_KINDS = ['van', 'warehouse', 'site'] as const;
+export type LocationKind = (typeof LOCATION_KINDS)[number];
+
+export const LOCATION_KIND_LABELS: Record<LocationKind, string> = {
+  van: 'Van',
+  warehouse: 'Warehouse',
+  site: 'Site',
+};
+
+export interface Location {
+  id: string;
+  name: string;
+  kind: LocationKind;
+  assigned_member_ids: string[];
+  /** Whether technicians who are not assigned here may transfer stock in. */
+  accepts_drop_offs: boolean;
+  archived: boolean;
+  score: number;
+  penalty_a: number;
+  penalty_b: number;
+  penalty_c: number;
+  score_updated_at: Timestamp;
+  /** One score a day for the last 30 days, oldest first. `date` is YYYY-MM-DD in the organization's zone. */
+  score_trend: { date: string; score: number }[];
+  last_counted_at: Timestamp | null;
+}
+
+/** What an unassigned technician may see of a location. Database triggers maintain it. */
+export interface DropOff {
+  /** Equals the location's id. */
+  id: string;
+  /** When false, `name` and `shelf_codes` are empty. */
+  is_open: boolean;
+  name: string;
+  shelf_codes: string[];
+}

@@ -1,0 +1,42 @@
+import type { Timestamp } from '../time';
+
+export type OrderStatus = 'proposed' | 'approved' | 'sent' | 'partially_received' | 'closed' | 'rejected';
+
+export interface Order {
+  id: string;
+  location_id: string;
+  source: 'restock_proposal' | 'external';
+  status: OrderStatus;
+  is_opening_stock: boolean;
+  created_at: Timestamp;
+  approved_by: string | null;
+  sent_at: Timestamp | null;
+  /** When the order was closed or rejected. */
+  closed_at: Timestamp | null;
+}
+
+export interface OrderLine {
+  id: string;
+  order_id: string;
+  location_id: string;
+  product_id: string;
+  bin_id: string;
+  qty_ordered: number;
+  qty_received: number;
+  qty_written_off: number;
+  write_off_reason: string | null;
+  /** A removed line stays as a tombstone, so the removal reaches every device. */
+  removed: boolean;
+  /** When the line was removed, or its order was closed or rejected. */
+  closed_at: Timestamp | null;
+}
+
+export interface OrderTables {
+  orders: Order;
+  order_lines: OrderLine;
+}
+
+export const ORDER_SYNC_RULES = {
+  orders: { retentionColumn: 'closed_at' },
+  order_lines: { retentionColumn: 'closed_at' },
+} as const;

@@ -1,0 +1,26 @@
+import { RowStore, type RowFilter, type RowReader } from './row-store';
+import type { TableName, Tables } from './tables';
+
+/** Reads through to `base` and collects writes in `changes`, leaving `base` unmodified. */
+export class RowOverlay implements RowReader {
+  readonly changes = new RowStore();
+
+  constructor(private readonly base: RowReader) {}
+
+  getRow<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined {
+    return this.changes.getRow(table, id) ?? this.base.getRow(table, id);
+  }
+
+  findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][] {
+    const unchangedRows = this.base
+      .findRows(table, filter)
+      .filter((row) => !this.changes.getRow(table, row.id));
+    return unchangedRows.concat(this.changes.findRows(table, filter));
+  }
+
+  /** Inserts or replaces a whole row, and returns it. */
+  putRow<Table extends TableName>(table: Table, row: Tables[Table]): Tables[Table] {
+    this.changes.putRow(table, row);
+    return row;
+  }
+}

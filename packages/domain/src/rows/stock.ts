@@ -1,0 +1,80 @@
+import type { Timestamp } from '../time';
+
+/** One product on one shelf. */
+export interface Bin {
+  id: string;
+  location_id: string;
+  /** The shelf label. Several bins may share it. */
+  code: string;
+  product_id: string;
+  /** The cached sum of the bin's movements. */
+  quantity: number;
+  min_level: number;
+  max_level: number | null;
+  last_movement_at: Timestamp | null;
+  last_counted_at: Timestamp | null;
+  last_count_line_id: string | null;
+  /** A copy of that line's `variance`, for devices that do not hold the line. */
+  last_count_variance: number;
+  /** Also true for a replaced bin. */
+  archived: boolean;
+  replaced_by: string | null;
+  replaced_at: Timestamp | null;
+}
+
+export const MOVEMENT_TYPE_LABELS = {
+  issue: 'Issued',
+  receive: 'Received',
+  receipt_scan: 'Store receipt',
+  adjust: 'Adjusted',
+  count_adjust: 'Cycle count',
+  transfer_out: 'Transferred out',
+  transfer_in: 'Transferred in',
+  write_off: 'Written off',
+} as const;
+export type MovementType = keyof typeof MOVEMENT_TYPE_LABELS;
+
+/** The optional columns of a movement. */
+export interface MovementDetails {
+  reason: string | null;
+  note: string | null;
+  /** The property at the time of posting. `Issue.property_id` holds the current one. */
+  property_id: string | null;
+  issue_id: string | null;
+  order_line_id: string | null;
+  receipt_id: string | null;
+  transfer_group: string | null;
+  count_line_id: string | null;
+  /** The movement that this one corrects or reverses. */
+  reverses_movement_id: string | null;
+  /** On a `count_adjust`: the late movement from before the count that this one cancels. */
+  offsets_movement_id: string | null;
+}
+
+export interface Movement extends MovementDetails {
+  id: string;
+  type: MovementType;
+  location_id: string;
+  bin_id: string;
+  product_id: string;
+  qty_delta: number;
+  unit_cost: number;
+  member_id: string;
+  client_id: string;
+  occurred_at: Timestamp;
+  received_at: Timestamp;
+  /** False on a device's prediction of a queued command. */
+  synced: boolean;
+}
+
+/** One Confirm on Issue Parts. Its lines are the movements with this `issue_id`. */
+export interface Issue {
+  /** Equals the command's `client_id`. */
+  id: string;
+  location_id: string;
+  property_id: string | null;
+  note: string | null;
+  member_id: string;
+  occurred_at: Timestamp;
+  received_at: Timestamp;
+}

@@ -1,0 +1,57 @@
+import type { CostChange, Product, Property } from './catalog';
+import type { CommandResult } from './command-results';
+import type { CountLine, CycleCount } from './counts';
+import type { DropOff, Location } from './locations';
+import { ORDER_SYNC_RULES, type OrderTables } from './orders';
+import type { Member, Organization } from './organization';
+import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
+import type { Bin, Issue, Movement } from './stock';
+
+/** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
+export interface Tables extends OrderTables, ReceiptTables {
+  organizations: Organization;
+  members: Member;
+  locations: Location;
+  drop_offs: DropOff;
+  products: Product;
+  cost_changes: CostChange;
+  properties: Property;
+  bins: Bin;
+  movements: Movement;
+  issues: Issue;
+  cycle_counts: CycleCount;
+  count_lines: CountLine;
+  command_results: CommandResult;
+}
+
+export type TableName = keyof Tables;
+export type RowsByTable = { [Table in TableName]?: Tables[Table][] };
+
+export const RETENTION_DAYS = 30;
+
+export interface SyncRule<Column = string> {
+  /** Devices keep a row while this timestamp column is null or less than `RETENTION_DAYS` old. */
+  retentionColumn?: Column;
+  /** Devices get only the rows of assigned locations. Managers also get their own, and read the rest online. */
+  assignedLocationsOnly?: boolean;
+}
+
+/** The tables that devices pull. A table without an entry stays on the server. */
+export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> } = {
+  organizations: {},
+  members: {},
+  locations: {},
+  drop_offs: {},
+  products: {},
+  properties: {},
+  bins: {},
+  movements: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  issues: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  cycle_counts: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  count_lines: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  command_results: { retentionColumn: 'resolved_at' },
+  ...ORDER_SYNC_RULES,
+  ...RECEIPT_SYNC_RULES,
+};
+
+export const SYNCED_TABLES = Object.keys(SYNC_RULES) as TableName[];

@@ -1,0 +1,33 @@
+const naturalCollator = new Intl.Collator('en', { numeric: true });
+
+/** Sort comparator in natural order, which puts "A2" before "A10". */
+export function compareText(left: string, right: string): number {
+  return left === right ? 0 : naturalCollator.compare(left, right);
+}
+
+/** Returns the items whose text contains every word of `query`, ignoring case. */
+export function filterByWords<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const words = query.toLowerCase().split(/\s+/);
+  return items.filter((item) => {
+    const text = getText(item).toLowerCase();
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Formats a count with its noun, for example "1 bin" or "3 bins". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts of a secondary line, for example "A1 · min 4". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

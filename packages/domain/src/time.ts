@@ -1,0 +1,42 @@
+import { DateTime, type DurationLike } from 'luxon';
+
+/** A UTC instant as `Date.prototype.toISOString` formats it, so string order equals time order. */
+export type Timestamp = string;
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export function toTimestamp(epochMs: number): Timestamp {
+  return new Date(epochMs).toISOString();
+}
+
+export function addDuration(timestamp: Timestamp, duration: DurationLike): Timestamp {
+  return toTimestamp(DateTime.fromMillis(Date.parse(timestamp), { zone: 'utc' }).plus(duration).toMillis());
+}
+
+export function getLaterTimestamp(timestamp: Timestamp, other: Timestamp | null): Timestamp {
+  return other !== null && other > timestamp ? other : timestamp;
+}
+
+/** Sort comparator, earliest first. */
+export function compareTimestamps(left: Timestamp, right: Timestamp): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Formats in the device's time zone and locale, for example "Jan 8, 2027". */
+export function formatDate(timestamp: Timestamp): string {
+  return DateTime.fromISO(timestamp).toLocaleString(DateTime.DATE_MED);
+}
+
+/** Formats in the device's time zone and locale, for example "Jan 8, 3:05 PM". */
+export function formatDateTime(timestamp: Timestamp): string {
+  return DateTime.fromISO(timestamp).toLocaleString({
+    month: 'short',
+    day: 'numeric',
+    ...DateTime.TIME_SIMPLE,
+  });
+}

@@ -1,0 +1,29 @@
+import type { Member } from '../rows/organization';
+import type { Timestamp } from '../time';
+
+export const NO_ORGANIZATION_MESSAGE = 'Your account is not linked to an organization';
+
+/** How long a sign-in lasts after the last contact with the server. */
+export const SIGN_IN_LIFETIME = { days: 14 } as const;
+
+export interface SignInRequest {
+  email: string;
+  password: string;
+  /** `cookie`, the default, keeps the sign-in token out of reach of page scripts. Phones ask for `body`. */
+  token_delivery?: 'cookie' | 'body';
+}
+
+export interface SessionResponse {
+  /** The short-lived JWT for the Authorization header. */
+  token: string;
+  sign_in_token?: string;
+  expires_at: Timestamp;
+  email: string;
+  member: Member;
+}
+
+/** The body of every 4xx and 5xx response. `message` is worded for the user. */
+export interface ErrorResponse {
+  code: string;
+  message: string;
+}
