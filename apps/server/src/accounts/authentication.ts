@@ -1,0 +1,50 @@
+import type { Member, Role } from '@fti/domain/rows/organization';
+import type { Clock } from '@fti/domain/time';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { createUnauthorizedError } from '../http/http-error';
+
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+
+export interface Claims {
+  /** The user id. */
+  sub: string;
+  /** The session id. */
+  sid: string;
+  org_id: string;
+  role: Role;
+  is_admin: boolean;
+  exp: number;
+}
+
+export function signAccessToken(
+  app: FastifyInstance,
+  clock: Clock,
+  sessionId: string,
+  member: Member & { org_id: string },
+): string {
+  const claims: Claims = {
+    sub: member.user_id,
+    sid: sessionId,
+    org_id: member.org_id,
+    role: member.role,
+    is_admin: member.is_admin,
+    exp: Math.floor(clock.now().getTime() / 1000) + ACCESS_TOKEN_LIFETIME_SECONDS,
+  };
+  return app.jwt.sign(claims);
+}
+
+declare module '@fastify/jwt' {
+  interface FastifyJWT {
+    payload: Claims;
+    user: Claims;
+  }
+}
+
+/** Returns the `onRequest` hook that verifies the JWT and sets `request.user`, before the body is read. */
+export function createAuthenticationHook(clock: Clock): (request: FastifyRequest) => Promise<void> {
+  return async (request) => {
+    const claims = await request.jwtVerify<Claims>().catch(() => undefined);
+    // Expiry is checked here because the JWT library would use the system time instead of `clock`.
+    if (!claims?.sid || !(claims.exp * 1000 > clock.now().getTime())) throw createUnauthorizedError();
+  };
+}

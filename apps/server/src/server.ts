@@ -1,0 +1,38 @@
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './app';
+import { openDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { startWorker } from './jobs/worker';
+import type { ServerOptions, Services } from './services';
+import { StartupError } from './startup-error';
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  services: Services;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, then starts the API and the worker. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { databaseUrl, host, port } = options.config;
+  await migrateDatabase(databaseUrl);
+  const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
+  const app = await buildApp(services);
+  const url = await app.listen({ host, port }).catch((error: unknown) => {
+    throw new StartupError(
+      `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,
+    );
+  });
+  const worker = await startWorker(services, app.log);
+  return {
+    url,
+    app,
+    services,
+    async stop() {
+      await Promise.all([app.close(), worker.stop()]);
+      await services.database.close();
+    },
+  };
+}

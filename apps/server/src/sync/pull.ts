@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import { SYNCED_TABLES } from '@fti/domain/rows/tables';
+import type { PullResponse } from '@fti/domain/wire/sync';
+import type { Transaction } from '../db/database';
+import { readChangedRows, type ChangedRows } from './changed-rows';
+import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
+
+const FULL_DOWNLOAD_START = { version: 0, id: MAX_ID, isFullDownload: true };
+const NO_CHANGED_ROWS: ChangedRows = {
+  changes: Object.fromEntries(SYNCED_TABLES.map((table) => [table, []])),
+  pageEnd: undefined,
+};
+
+function calculateScopeDigest({ actor, assignedLocationIds }: Transaction): string {
+  const scope = [actor.memberId, actor.role, ...assignedLocationIds].join();
+  return createHash('sha256').update(scope).digest('base64url').slice(0, 22);
+}
+
+/** False when the cursor comes from a history that a restored backup has discarded, or is too old. */
+async function isCursorInHistory(transaction: Transaction, cursor: Cursor): Promise<boolean> {
+  if (cursor.headVersion === transaction.version) return cursor.headNonce === transaction.nonce;
+  const rows = await transaction.queryPrepared(
+    'select from version_nonces where version = $1 and nonce = $2',
+    [cursor.headVersion, cursor.headNonce],
+  );
+  return rows.length > 0;
+}
+
+/** Returns the next page after `since`. A change of role or assignments restarts with a full download. */
+export async function readPullPage(transaction: Transaction, since: string): Promise<PullResponse> {
+  const scope = calculateScopeDigest(transaction);
+  const cursor = decodeCursor(since);
+  const canResume = cursor?.scope === scope && (await isCursorInHistory(transaction, cursor));
+  const start = canResume ? cursor : FULL_DOWNLOAD_START;
+  const isUpToDate = start.version === transaction.version && start.id === MAX_ID;
+  const { changes, pageEnd } = isUpToDate ? NO_CHANGED_ROWS : await readChangedRows(transaction, start);
+  return {
+    cursor: encodeCursor({
+      ...(pageEnd ?? { version: transaction.version, id: MAX_ID }),
+      headVersion: transaction.version,
+      headNonce: transaction.nonce,
+      scope,
+      isFullDownload: start.isFullDownload && pageEnd !== undefined,
+    }),
+    has_more: pageEnd !== undefined,
+    reset: !canResume,
+    server_time: transaction.now,
+    changes,
+  };
+}

@@ -1,0 +1,34 @@
+import { LIMITS } from '@fti/domain/limits';
+import type { PullResponse, PushRequest, PushResponse } from '@fti/domain/wire/sync';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { createTextField, idField, timestampField } from '../http/fields';
+import type { Services } from '../services';
+import { readPullPage } from './pull';
+import { applyPush } from './push';
+
+const pushSchema = Joi.object<PushRequest>({
+  sent_at: timestampField,
+  commands: Joi.array().max(LIMITS.commandsPerPush),
+  previous_client_id: idField.optional(),
+  interactive: Joi.boolean().optional(),
+});
+
+const pullSchema = Joi.object({ since: createTextField(1000).optional().default('') });
+
+export function registerSyncRoutes(app: FastifyInstance, { database }: Services): void {
+  app.post<{ Body: PushRequest }>(
+    '/sync/push',
+    { schema: { body: pushSchema }, bodyLimit: LIMITS.pushBytes },
+    async ({ user, log, body }): Promise<PushResponse> => ({
+      results: await applyPush({ database, caller: user, log }, body),
+    }),
+  );
+
+  app.get<{ Querystring: { since: string } }>(
+    '/sync/pull',
+    { schema: { querystring: pullSchema } },
+    ({ user, query }): Promise<PullResponse> =>
+      database.read(user, (transaction) => readPullPage(transaction, query.since)),
+  );
+}
