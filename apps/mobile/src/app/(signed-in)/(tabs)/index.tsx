@@ -1,0 +1,1 @@
+export { TechnicianHome as default } from '@/features/home/technician-home';

@@ -1,0 +1,1 @@
+export { AdjustScreen as default } from '@/features/adjust/adjust-screen';

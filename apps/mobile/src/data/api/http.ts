@@ -1,0 +1,71 @@
+import type { ErrorResponse } from '@fti/domain/wire/session';
+
+const DEFAULT_TIMEOUT_MS = 60_000;
+
+/** No usable reply: the network, the server or its database is down. A retry may succeed. */
+export class UnreachableError extends Error {
+  constructor(cause: unknown) {
+    super('This needs a connection. Try again when you are online.', { cause });
+  }
+}
+
+/** The server refused the request. `message` is worded for the user. */
+export class ApiError extends Error {
+  readonly code: string;
+
+  constructor(
+    readonly status: number,
+    body: ErrorResponse,
+  ) {
+    super(body.message);
+    this.code = body.code;
+  }
+}
+
+export interface RequestOptions<Result> {
+  /** A request with `json` or `body` is a POST. */
+  json?: unknown;
+  body?: RequestInit['body'];
+  query?: Record<string, string | undefined>;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  /** Reads a successful response. Defaults to JSON. */
+  readBody?: (response: Response) => Promise<Result>;
+}
+
+function buildQueryString(query: Record<string, string | undefined> = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`],
+  );
+  return pairs.length === 0 ? '' : `?${pairs.join('&')}`;
+}
+
+/** Returns the response body, or throws an `ApiError` or an `UnreachableError`. */
+export async function sendRequest<Result>(
+  fetchUrl: typeof fetch,
+  url: string,
+  options: RequestOptions<Result> = {},
+): Promise<Result> {
+  const isJson = options.json !== undefined;
+  const body = isJson ? JSON.stringify(options.json) : options.body;
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  try {
+    const response = await fetchUrl(url + buildQueryString(options.query), {
+      method: body === undefined ? 'GET' : 'POST',
+      body,
+      headers: { ...(isJson && { 'content-type': 'application/json' }), ...options.headers },
+      credentials: 'include',
+      signal: controller.signal,
+    });
+    if (response.ok) return await (options.readBody?.(response) ?? (response.json() as Promise<Result>));
+    const { code, message } = (await response.json()) as Partial<ErrorResponse>;
+    // A proxy or a captive portal can also answer 4xx. Only this server's error format is a refusal.
+    if (response.status < 500 && code && message) throw new ApiError(response.status, { code, message });
+    throw new Error(`${url} returned status ${response.status}`);
+  } catch (error) {
+    throw error instanceof ApiError ? error : new UnreachableError(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,12 @@
+import { Rejection } from '@fti/domain/commands/definition';
+import { ApiError, UnreachableError } from './api/http';
+import { StorageError } from './storage/local-store';
+
+const USER_FACING_ERRORS = [Rejection, ApiError, UnreachableError, StorageError];
+
+/** Returns a message for the user. A programming error is logged, and its text is not shown. */
+export function describeError(error: unknown): string {
+  if (USER_FACING_ERRORS.some((errorClass) => error instanceof errorClass)) return (error as Error).message;
+  console.error(error);
+  return 'Something went wrong. Try again.';
+}

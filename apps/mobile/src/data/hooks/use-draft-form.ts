@@ -1,0 +1,64 @@
+import { useForm, useSelector } from '@tanstack/react-form';
+import { useEffect, useState } from 'react';
+import { useAction, type Action } from './use-action';
+import { useClient } from './use-client';
+
+/** Pass `clientId` as the command's `client_id`, and `key` as the draft key of `queueCommands`. */
+export interface DraftIdentity {
+  key: string;
+  clientId: string;
+}
+
+interface DraftFormOptions<Values> {
+  /** Read once. Remount the form to change it. */
+  draftKey: string;
+  createInitialValues: (savedValues: Values | undefined) => Values;
+  /** Returns why the values cannot be submitted, or undefined. */
+  validate: (values: Values) => string | undefined;
+  onSubmit: (values: Values, draft: DraftIdentity) => Promise<void>;
+}
+
+export interface DraftForm<Values> {
+  values: Values;
+  setValue: <Name extends keyof Values>(
+    name: Name,
+    value: Values[Name] | ((current: Values[Name]) => Values[Name]),
+  ) => void;
+  draft: DraftIdentity;
+  submit: Action<[]>;
+  discardDraft: () => Promise<void>;
+}
+
+/** A TanStack form whose values are saved on every change, so they survive navigation and restarts. */
+export function useDraftForm<Values extends object>(options: DraftFormOptions<Values>): DraftForm<Values> {
+  const { replica, platform } = useClient();
+  const [{ draft, defaultValues }] = useState(() => {
+    const savedDraft = replica.getDraft(options.draftKey);
+    return {
+      draft: { key: options.draftKey, clientId: savedDraft?.clientId ?? platform.generateId() },
+      defaultValues: options.createInitialValues(savedDraft?.values as Values | undefined),
+    };
+  });
+  const form = useForm({
+    defaultValues,
+    // Stock can change without an edit to the form, so an earlier validation error must not block a retry.
+    canSubmitWhenInvalid: true,
+    validators: { onSubmit: ({ value }) => options.validate(value) },
+    onSubmit: ({ value }) => options.onSubmit(value, draft),
+  });
+  const values = useSelector(form.store, (state) => state.values);
+
+  useEffect(() => {
+    if (values === defaultValues) return;
+    // A failed save keeps the draft in memory. Submitting reports the storage error if it persists.
+    replica.saveDraft(draft.key, { clientId: draft.clientId, values }).catch(() => undefined);
+  }, [replica, draft, values, defaultValues]);
+
+  return {
+    values,
+    setValue: form.setFieldValue as DraftForm<Values>['setValue'],
+    draft,
+    submit: useAction(() => form.handleSubmit()),
+    discardDraft: () => replica.saveDraft(draft.key, undefined),
+  };
+}

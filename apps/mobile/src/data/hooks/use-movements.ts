@@ -1,0 +1,73 @@
+import { compareTimestamps } from '@fti/domain/time';
+import type { MovementPage } from '@fti/domain/wire/history';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { describeError } from '../errors';
+import { isAssignedLocation } from '../queries/locations';
+import type { MovementEntry } from '../queries/movements';
+import { useClient, useSnapshot } from './use-client';
+
+export interface MovementHistory {
+  /** Newest first. */
+  entries: MovementEntry[];
+  isLoading: boolean;
+  error: string | undefined;
+  /** Undefined once the oldest movement is loaded. */
+  loadMore: (() => void) | undefined;
+}
+
+/** Merges the movements on the device with pages from the server, which it reads only when it has to. */
+export function useMovements(locationId: string, binId?: string): MovementHistory {
+  const { api } = useClient();
+  const snapshot = useSnapshot();
+  const [readsServer, setReadsServer] = useState(!isAssignedLocation(snapshot, locationId));
+  const query = useInfiniteQuery({
+    queryKey: ['movements', locationId, binId],
+    queryFn: ({ pageParam }) =>
+      api.request<MovementPage>('/history/movements', {
+        query: { location_id: locationId, bin_id: binId, before: pageParam },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next_before,
+    enabled: readsServer,
+  });
+
+  const entries = useMemo(() => {
+    const localMovements = snapshot.findRows(
+      'movements',
+      binId ? { bin_id: binId } : { location_id: locationId },
+    );
+    const pages = query.data?.pages ?? [];
+    const issues = new Map(pages.flatMap((page) => page.issues).map((issue) => [issue.id, issue]));
+    const movements = new Map(
+      localMovements
+        .concat(pages.flatMap((page) => page.movements))
+        .map((movement) => [movement.id, movement]),
+    );
+    return Array.from(movements.values())
+      .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
+      .map((movement) => ({
+        movement,
+        issue: movement.issue_id
+          ? (snapshot.getRow('issues', movement.issue_id) ?? issues.get(movement.issue_id))
+          : undefined,
+      }));
+  }, [snapshot, locationId, binId, query.data]);
+
+  /** The first pages repeat what the device holds, so this reads on until one adds a movement. */
+  async function loadMore(): Promise<void> {
+    setReadsServer(true);
+    for (;;) {
+      const { data, hasNextPage, isError } = await query.fetchNextPage();
+      const addsMovement = data?.pages.at(-1)?.movements.some(({ id }) => !snapshot.getRow('movements', id));
+      if (isError || !hasNextPage || addsMovement) return;
+    }
+  }
+
+  return {
+    entries,
+    isLoading: query.isLoading || query.isFetchingNextPage,
+    error: query.error ? describeError(query.error) : undefined,
+    loadMore: !query.data || query.hasNextPage ? () => void loadMore() : undefined,
+  };
+}

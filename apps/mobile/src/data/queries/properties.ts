@@ -1,0 +1,28 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { compareText } from '@fti/domain/text';
+import type { Property } from '@fti/domain/rows/catalog';
+import { compareTimestamps } from '@fti/domain/time';
+import type { Snapshot } from '../replica/snapshot';
+
+/** Returns the active properties that the member has issued to, most recent first. */
+export function listRecentProperties(snapshot: Snapshot): Property[] {
+  const properties = snapshot
+    .findRows('issues', { member_id: snapshot.actor.memberId })
+    .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
+    .flatMap((issue) =>
+      issue.property_id === null ? [] : (getCurrentRow(snapshot, 'properties', issue.property_id) ?? []),
+    );
+  return Array.from(new Set(properties)).filter((property) => !property.archived);
+}
+
+/** Returns every active property: the member's recent ones first, then the rest by address and label. */
+export function listProperties(snapshot: Snapshot): Property[] {
+  const sortedProperties = snapshot
+    .listRows('properties')
+    .filter((property) => !property.archived)
+    .sort(
+      (left, right) =>
+        compareText(left.address_text, right.address_text) || compareText(left.label, right.label),
+    );
+  return Array.from(new Set(listRecentProperties(snapshot).concat(sortedProperties)));
+}

@@ -1,0 +1,50 @@
+import type { Command } from '@fti/domain/commands/registry';
+import type { CommandResult } from '@fti/domain/rows/command-results';
+import { addDuration, type Timestamp } from '@fti/domain/time';
+import type { Download } from './download';
+
+/** Settled commands are kept this long, so they can be resent to a server restored from a backup. */
+const SETTLED_RETENTION_DAYS = 7;
+
+export interface OutboxEntry {
+  command: Command;
+  sequence: number;
+  /**
+   * `sent`: a push was answered, which only stops resending. `settled`: a pull delivered the command's result
+   * together with the rows that it changed. Until then the command's effect is predicted.
+   */
+  state: 'queued' | 'sent' | 'settled';
+  settledAt?: Timestamp;
+}
+
+function settleEntry(
+  entry: OutboxEntry,
+  result: CommandResult,
+  serverTime: Timestamp,
+): OutboxEntry | undefined {
+  // A replaced or discarded command must never be resent.
+  if (result.resolution !== null) return undefined;
+  return entry.state === 'settled' ? entry : { ...entry, state: 'settled', settledAt: serverTime };
+}
+
+/** Returns the new value of each entry that `download` changes, by client id. Undefined deletes the entry. */
+export function reconcileOutbox(
+  entries: Iterable<OutboxEntry>,
+  download: Download,
+): Map<string, OutboxEntry | undefined> {
+  const expiryTime = addDuration(download.serverTime, { days: -SETTLED_RETENTION_DAYS });
+  const updates = new Map<string, OutboxEntry | undefined>();
+  for (const entry of entries) {
+    const clientId = entry.command.client_id;
+    const result = download.rows.getRow('command_results', clientId);
+    // The server acknowledged the command earlier but has no result now, so it was restored from a backup.
+    const isLostByServer = entry.state === 'sent' || (entry.state === 'settled' && download.isFull);
+    let updatedEntry: OutboxEntry | undefined = entry;
+    if (result) updatedEntry = settleEntry(entry, result, download.serverTime);
+    else if (entry.settledAt && entry.settledAt < expiryTime) updatedEntry = undefined;
+    else if (isLostByServer)
+      updatedEntry = { command: entry.command, sequence: entry.sequence, state: 'queued' };
+    if (updatedEntry !== entry) updates.set(clientId, updatedEntry);
+  }
+  return updates;
+}

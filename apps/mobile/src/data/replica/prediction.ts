@@ -1,0 +1,23 @@
+import type { Actor, Rejection } from '@fti/domain/commands/definition';
+import { decideCommand, type Command } from '@fti/domain/commands/registry';
+import type { RowOverlay } from '@fti/domain/rows/row-overlay';
+
+/** Writes the predicted effect of `command` to `rows`, or returns why the command would be rejected. */
+export function predictCommand(rows: RowOverlay, command: Command, actor: Actor): Rejection | undefined {
+  const time = command.occurred_at;
+  const decision = decideCommand(command, rows, {
+    actor,
+    occurredAt: time,
+    receivedAt: time,
+    isPrediction: true,
+  });
+  if (decision.rejection) return decision.rejection;
+  for (const table of decision.changes.listTables()) {
+    for (const row of decision.changes.listRows(table)) {
+      // The device does not hold a drop-off location's stock, so it cannot predict that location's rows.
+      const isVisible = !('location_id' in row) || rows.getRow('locations', row.location_id) !== undefined;
+      if (isVisible) rows.putRow(table, row);
+    }
+  }
+  return undefined;
+}

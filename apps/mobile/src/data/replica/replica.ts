@@ -1,0 +1,263 @@
+import { Rejection, type Actor } from '@fti/domain/commands/definition';
+import type { Command } from '@fti/domain/commands/registry';
+import type { Member } from '@fti/domain/rows/organization';
+import { RowOverlay } from '@fti/domain/rows/row-overlay';
+import { RowStore } from '@fti/domain/rows/row-store';
+import type { TableName, Tables } from '@fti/domain/rows/tables';
+import type { Clock } from '@fti/domain/time';
+import pLimit from 'p-limit';
+import { Observable } from '../observable';
+import type { DocumentChange, LocalStore } from '../storage/local-store';
+import { DeviceClock } from './device-clock';
+import { listRowChanges, type Download, type RowChange } from './download';
+import { reconcileOutbox, type OutboxEntry } from './outbox';
+import { predictCommand } from './prediction';
+import { createSnapshot, type Snapshot } from './snapshot';
+
+const LAST_PULL_ID = 'last_pull';
+const ROW_ID_SEPARATOR = '.';
+
+export type LastPull = Pick<Download, 'cursor' | 'serverTime' | 'clockOffsetMs'>;
+
+/** An unconfirmed form. Its `clientId` becomes the command's, so it can be posted only once. */
+export interface Draft<Values = unknown> {
+  clientId: string;
+  values: Values;
+}
+
+type OutboxUpdates = Map<string, OutboxEntry | undefined>;
+
+function serializePayload(command: Command): string {
+  return JSON.stringify({ ...command, occurred_at: undefined, not_before: undefined });
+}
+
+/**
+ * The device's copy of the data, held in memory so that screens read it synchronously. Every change is
+ * stored durably before it becomes visible, one change at a time.
+ */
+export class Replica {
+  readonly snapshot: Observable<Snapshot>;
+  readonly clock: DeviceClock;
+  lastPull: LastPull | undefined;
+  private readonly pulledRows = new RowStore();
+  private predictedRows = new RowOverlay(this.pulledRows);
+  private readonly listCache = new Map<TableName, unknown[]>();
+  private outbox = new Map<string, OutboxEntry>();
+  private drafts = new Map<string, Draft>();
+  private readonly writeQueue = pLimit(1);
+  private isClosed = false;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly signedInMember: Member,
+    clock: Clock,
+  ) {
+    this.clock = new DeviceClock(clock);
+    this.snapshot = new Observable(this.buildSnapshot());
+  }
+
+  async load(): Promise<void> {
+    for (const [id, row] of await this.store.readDocuments<Tables[TableName]>('pulled_rows')) {
+      this.pulledRows.putRow(id.slice(0, id.indexOf(ROW_ID_SEPARATOR)) as TableName, row);
+    }
+    this.outbox = await this.store.readDocuments('outbox');
+    this.drafts = await this.store.readDocuments('drafts');
+    this.setLastPull((await this.store.readDocuments<LastPull>('sync_state')).get(LAST_PULL_ID));
+    this.replayOutbox(this.pulledRows.listTables());
+  }
+
+  /** Waits for the writes in progress and refuses later ones, so another tab can open the store. */
+  close(): Promise<void> {
+    return this.writeQueue(() => {
+      this.isClosed = true;
+    });
+  }
+
+  /** Oldest first. */
+  listOutbox(): OutboxEntry[] {
+    return Array.from(this.outbox.values()).sort((left, right) => left.sequence - right.sequence);
+  }
+
+  getDraft(key: string): Draft | undefined {
+    return this.drafts.get(key);
+  }
+
+  /** An undefined `draft` deletes it. A draft whose command is already queued is not saved again. */
+  saveDraft(key: string, draft: Draft | undefined): Promise<void> {
+    return this.runExclusively(async () => {
+      if (draft && this.outbox.has(draft.clientId)) return;
+      if (draft) this.drafts.set(key, draft);
+      else this.drafts.delete(key);
+      await this.store.writeDocuments([{ table: 'drafts', id: key, value: draft }]);
+    });
+  }
+
+  /** Queues all of `commands` and deletes their draft atomically, or throws the first `Rejection`. */
+  queueCommands(commands: Command[], draftKey?: string): Promise<void> {
+    return this.runExclusively(async () => {
+      const newCommands = commands.filter((command) => !this.isRepeat(command));
+      const trialRows = new RowOverlay(this.predictedRows);
+      for (const command of newCommands) {
+        const rejection = predictCommand(trialRows, command, this.getActor());
+        if (rejection) throw rejection;
+      }
+      await this.appendCommands(newCommands, 'queued', draftKey);
+      this.predictedRows.changes.putAllRows(trialRows.changes);
+      this.publishSnapshot(trialRows.changes.listTables());
+    });
+  }
+
+  /** Records a command that the server has already applied, so that it is resent after a restore. */
+  recordSentCommand(command: Command, draftKey?: string): Promise<void> {
+    return this.runExclusively(() =>
+      this.appendCommands(this.outbox.has(command.client_id) ? [] : [command], 'sent', draftKey),
+    );
+  }
+
+  markSent(entries: OutboxEntry[]): Promise<void> {
+    const updates: OutboxUpdates = new Map(
+      entries.map((entry) => [entry.command.client_id, { ...entry, state: 'sent' }]),
+    );
+    return this.runExclusively(() => this.commitChanges([], updates, []));
+  }
+
+  /** Writes the rows, settles the outbox and saves the cursor in one batch. */
+  applyDownload(download: Download): Promise<void> {
+    return this.runExclusively(async () => {
+      const { cursor, serverTime, clockOffsetMs } = download;
+      const outboxUpdates = reconcileOutbox(this.outbox.values(), download);
+      await this.commitPull(listRowChanges(this.pulledRows, download), outboxUpdates, {
+        cursor,
+        serverTime,
+        clockOffsetMs,
+      });
+    });
+  }
+
+  /** Deletes everything that came from the server. The outbox and the drafts stay. */
+  erasePulledRows(): Promise<void> {
+    return this.runExclusively(async () => {
+      const deletions = this.pulledRows
+        .listTables()
+        .flatMap((table) =>
+          this.pulledRows.listRows(table).map(({ id }): RowChange => ({ table, id, row: undefined })),
+        );
+      await this.commitPull(deletions, new Map(), undefined);
+    });
+  }
+
+  private runExclusively(write: () => Promise<void>): Promise<void> {
+    return this.writeQueue(() => {
+      if (this.isClosed) throw new Error('Cannot write to a closed replica');
+      return write();
+    });
+  }
+
+  /** A double tap repeats a command. The same id with another payload must not pass as saved. */
+  private isRepeat(command: Command): boolean {
+    const queuedCommand = this.outbox.get(command.client_id)?.command;
+    if (queuedCommand && serializePayload(queuedCommand) !== serializePayload(command)) {
+      throw new Rejection('conflict', 'This form was already saved. Go back and start a new one.');
+    }
+    return queuedCommand !== undefined;
+  }
+
+  private async appendCommands(
+    commands: Command[],
+    state: OutboxEntry['state'],
+    draftKey: string | undefined,
+  ): Promise<void> {
+    const nextSequence = (this.listOutbox().at(-1)?.sequence ?? 0) + 1;
+    const updates: OutboxUpdates = new Map(
+      commands.map((command, index) => [
+        command.client_id,
+        { command, sequence: nextSequence + index, state },
+      ]),
+    );
+    await this.commitChanges(
+      [],
+      updates,
+      draftKey ? [{ table: 'drafts', id: draftKey, value: undefined }] : [],
+    );
+    if (draftKey) this.drafts.delete(draftKey);
+  }
+
+  private async commitPull(
+    rowChanges: RowChange[],
+    outboxUpdates: OutboxUpdates,
+    lastPull: LastPull | undefined,
+  ): Promise<void> {
+    await this.commitChanges(rowChanges, outboxUpdates, [
+      { table: 'sync_state', id: LAST_PULL_ID, value: lastPull },
+    ]);
+    this.setLastPull(lastPull);
+    if (rowChanges.length > 0 || outboxUpdates.size > 0)
+      this.replayOutbox(rowChanges.map((change) => change.table));
+  }
+
+  private async commitChanges(
+    rowChanges: RowChange[],
+    outboxUpdates: OutboxUpdates,
+    otherChanges: DocumentChange[],
+  ): Promise<void> {
+    await this.store.writeDocuments(
+      otherChanges.concat(
+        rowChanges.map(({ table, id, row }) => ({
+          table: 'pulled_rows',
+          id: table + ROW_ID_SEPARATOR + id,
+          value: row,
+        })),
+        Array.from(outboxUpdates, ([id, value]) => ({ table: 'outbox', id, value })),
+      ),
+    );
+    for (const { table, id, row } of rowChanges) {
+      if (row) this.pulledRows.putRow(table, row);
+      else this.pulledRows.deleteRow(table, id);
+    }
+    for (const [clientId, entry] of outboxUpdates) {
+      if (entry) this.outbox.set(clientId, entry);
+      else this.outbox.delete(clientId);
+    }
+  }
+
+  private setLastPull(lastPull: LastPull | undefined): void {
+    this.lastPull = lastPull;
+    if (lastPull) this.clock.calibrate(lastPull.serverTime, lastPull.clockOffsetMs);
+  }
+
+  private getActor(): Actor {
+    const member = this.pulledRows.getRow('members', this.signedInMember.id) ?? this.signedInMember;
+    return { memberId: member.id, role: member.role, isAdmin: member.is_admin };
+  }
+
+  private listPendingCommands(): Command[] {
+    return this.listOutbox().flatMap((entry) => (entry.state === 'settled' ? [] : [entry.command]));
+  }
+
+  /** A pending command that now fails locally shows no effect, but is still sent: the server decides. */
+  private replayOutbox(changedTables: TableName[]): void {
+    const previouslyPredictedTables = this.predictedRows.changes.listTables();
+    this.predictedRows = new RowOverlay(this.pulledRows);
+    for (const command of this.listPendingCommands())
+      predictCommand(this.predictedRows, command, this.getActor());
+    this.publishSnapshot(
+      changedTables.concat(previouslyPredictedTables, this.predictedRows.changes.listTables()),
+    );
+  }
+
+  private buildSnapshot(): Snapshot {
+    const { pulledRows, predictedRows, listCache } = this;
+    return createSnapshot({
+      actor: this.getActor(),
+      pendingCommands: this.listPendingCommands(),
+      pulledRows,
+      predictedRows,
+      listCache,
+    });
+  }
+
+  private publishSnapshot(changedTables: TableName[]): void {
+    for (const table of changedTables) this.listCache.delete(table);
+    this.snapshot.setValue(this.buildSnapshot());
+  }
+}

@@ -1,0 +1,95 @@
+import { Database, Model, Q } from '@nozbe/watermelondb';
+import type { StorageBackend } from '../platform';
+import { LOCAL_TABLES, type LocalTable } from './schema';
+
+/** Keeps each SQLite statement well under its length limit. */
+const IDS_PER_QUERY = 5000;
+
+/** An undefined `value` deletes the document. */
+export interface DocumentChange {
+  table: LocalTable;
+  id: string;
+  value: unknown;
+}
+
+/** The device could not store a write, usually because its storage is full. */
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    super("Couldn't save on this device. Free up some storage and try again.", { cause });
+  }
+}
+
+function buildDocumentKey({ table, id }: Pick<DocumentChange, 'table' | 'id'>): string {
+  return `${table}/${id}`;
+}
+
+/** The JSON documents of one member on one server, in WatermelonDB. */
+export class LocalStore {
+  private readonly database: Database;
+
+  constructor(private readonly backend: StorageBackend) {
+    const modelClasses = LOCAL_TABLES.map(
+      (tableName) =>
+        class extends Model {
+          static override table = tableName;
+        },
+    );
+    this.database = new Database({ adapter: backend.adapter, modelClasses });
+  }
+
+  async readDocuments<Value>(table: LocalTable): Promise<Map<string, Value>> {
+    // Raw records skip the construction of a model per row, which dominates a cold start.
+    const records = (await this.database.get(table).query().unsafeFetchRaw()) as {
+      id: string;
+      json: string;
+    }[];
+    return new Map(records.map((record) => [record.id, JSON.parse(record.json) as Value]));
+  }
+
+  /** Applies `changes` atomically and durably. Of two changes to one document, the later wins. */
+  async writeDocuments(changes: DocumentChange[]): Promise<void> {
+    const latestChanges = Array.from(
+      new Map(changes.map((change) => [buildDocumentKey(change), change])).values(),
+    );
+    try {
+      await this.database.write(async () => {
+        const records = await this.fetchRecords(latestChanges);
+        // WatermelonDB requires records to be prepared and batched in the same tick.
+        await this.database.batch(
+          latestChanges.flatMap(
+            (change) => this.prepareOperation(change, records.get(buildDocumentKey(change))) ?? [],
+          ),
+        );
+      });
+      await this.backend.flush();
+    } catch (error) {
+      throw new StorageError(error);
+    }
+  }
+
+  /** Returns the existing records among `changes`, by document key. */
+  private async fetchRecords(changes: DocumentChange[]): Promise<Map<string, Model>> {
+    const records = new Map<string, Model>();
+    for (const table of LOCAL_TABLES) {
+      const ids = changes.filter((change) => change.table === table).map((change) => change.id);
+      for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
+        const query = this.database
+          .get(table)
+          .query(Q.where('id', Q.oneOf(ids.slice(start, start + IDS_PER_QUERY))));
+        for (const record of await query.fetch())
+          records.set(buildDocumentKey({ table, id: record.id }), record);
+      }
+    }
+    return records;
+  }
+
+  private prepareOperation(
+    { table, id, value }: DocumentChange,
+    record: Model | undefined,
+  ): Model | undefined {
+    if (value === undefined) return record?.prepareDestroyPermanently();
+    const json = JSON.stringify(value);
+    if (!record) return this.database.get(table).prepareCreateFromDirtyRaw({ id, json });
+    return record.prepareUpdate(() => record._setRaw('json', json));
+  }
+}

@@ -1,0 +1,37 @@
+import { RowStore } from '@fti/domain/rows/row-store';
+import type { TableName } from '@fti/domain/rows/tables';
+import type { Clock } from '@fti/domain/time';
+import type { PullResponse } from '@fti/domain/wire/sync';
+import type { ApiClient } from '../api/api-client';
+import type { Download } from '../replica/download';
+
+/** Collects the pages of a pull. After a failure it resumes at the page that failed. */
+export class Downloader {
+  private partialDownload: Download | undefined;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly clock: Clock,
+  ) {}
+
+  async downloadChanges(since: string): Promise<Download> {
+    for (;;) {
+      const page = await this.api.request<PullResponse>('/sync/pull', {
+        query: { since: this.partialDownload?.cursor ?? since },
+      });
+      const earlierPages = page.reset ? undefined : this.partialDownload;
+      const download: Download = {
+        rows: earlierPages?.rows ?? new RowStore(),
+        isFull: earlierPages?.isFull ?? page.reset,
+        cursor: page.cursor,
+        serverTime: page.server_time,
+        clockOffsetMs: Date.parse(page.server_time) - this.clock.now().getTime(),
+      };
+      for (const [table, rows] of Object.entries(page.changes)) {
+        for (const row of rows) download.rows.putRow(table as TableName, row);
+      }
+      this.partialDownload = page.has_more ? download : undefined;
+      if (!page.has_more) return download;
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import { Rejection } from '@fti/domain/commands/definition';
+import type { Command } from '@fti/domain/commands/registry';
+import type { Clock, Timestamp } from '@fti/domain/time';
+import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
+import pLimit from 'p-limit';
+import type { ApiClient } from '../api/api-client';
+import { Observable } from '../observable';
+import type { Replica } from '../replica/replica';
+import { Downloader } from './downloader';
+import { pushOutbox } from './push-outbox';
+
+const RECENT_PULL_MS = 60_000;
+
+export interface SyncStatus {
+  /** Why the last attempt failed. Undefined after a success. */
+  error: Error | undefined;
+  lastSyncedAt: Timestamp | undefined;
+}
+
+/** Exchanges commands and rows with the server, one exchange at a time. */
+export class SyncEngine {
+  readonly status: Observable<SyncStatus>;
+  private readonly downloader: Downloader;
+  private readonly exchangeQueue = pLimit(1);
+  private nextSync: Promise<void> | undefined;
+  private lastSuccessMs: number | undefined;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly replica: Replica,
+    private readonly clock: Clock,
+  ) {
+    this.downloader = new Downloader(api, clock);
+    this.status = new Observable<SyncStatus>({
+      error: undefined,
+      lastSyncedAt: replica.lastPull?.serverTime,
+    });
+  }
+
+  /** Pushes and pulls. Calls made while one is waiting to start share it. A failure only sets `status`. */
+  synchronize(): Promise<void> {
+    this.nextSync ??= this.exchangeQueue(() => {
+      this.nextSync = undefined;
+      return this.exchangeChanges().catch(() => undefined);
+    });
+    return this.nextSync;
+  }
+
+  /** Sends `command` after the outbox and waits for the server's decision. Throws if it was not applied. */
+  sendCommand(command: Command, draftKey?: string): Promise<void> {
+    return this.exchangeQueue(async () => {
+      if (this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.exchangeChanges();
+      const request: PushRequest = {
+        sent_at: this.replica.clock.getTimestamp(),
+        commands: [command],
+        interactive: true,
+      };
+      const [result] = (await this.api.request<PushResponse>('/sync/push', { json: request })).results;
+      if (result?.status === 'rejected') throw new Rejection(result.code ?? 'invalid', result.reason ?? '');
+      await this.replica.recordSentCommand(command, draftKey);
+      // The command is applied, so a failed pull must not be reported as its failure.
+      await this.exchangeChanges().catch(() => undefined);
+    });
+  }
+
+  private hasQueuedCommands(): boolean {
+    return this.replica.listOutbox().some((entry) => entry.state === 'queued');
+  }
+
+  private hasSyncedRecently(): boolean {
+    return (
+      this.lastSuccessMs !== undefined &&
+      Math.abs(this.clock.now().getTime() - this.lastSuccessMs) < RECENT_PULL_MS
+    );
+  }
+
+  private async pullChanges(): Promise<void> {
+    await this.replica.applyDownload(
+      await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? ''),
+    );
+  }
+
+  private async exchangeChanges(): Promise<void> {
+    try {
+      // After a gap the server may have been restored from a backup. Pulling first requeues the commands that
+      // it lost, ahead of the newer ones that depend on them.
+      if (!this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.pullChanges();
+      if (await pushOutbox(this.api, this.replica)) await this.pullChanges();
+      this.lastSuccessMs = this.clock.now().getTime();
+      this.status.setValue({ error: undefined, lastSyncedAt: this.replica.lastPull?.serverTime });
+    } catch (error) {
+      this.lastSuccessMs = undefined;
+      this.status.setValue({ error: error as Error, lastSyncedAt: this.replica.lastPull?.serverTime });
+      throw error;
+    }
+  }
+}

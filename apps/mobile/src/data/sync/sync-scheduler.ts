@@ -1,0 +1,57 @@
+import type { SyncEngine } from './sync-engine';
+
+const IDLE_INTERVAL_MS = 15_000;
+const FAST_INTERVAL_MS = 1000;
+/** A push starts background jobs, such as the score. These extra pulls pick up their results. */
+const FOLLOW_UP_PULL_COUNT = 2;
+
+/** Decides when to sync: on request, on a timer, and with exponential backoff after a failure. */
+export class SyncScheduler {
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isRunning = false;
+  private failureCount = 0;
+  private followUpCount = 0;
+  private fastPollingCount = 0;
+
+  constructor(private readonly engine: SyncEngine) {}
+
+  /** Syncs now, then keeps syncing until `stop`. */
+  start(): void {
+    this.isRunning = true;
+    void this.runSync();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    clearTimeout(this.timer);
+  }
+
+  /** Call after a local change or a reconnect. Does nothing while stopped. */
+  requestSync(): void {
+    this.followUpCount = FOLLOW_UP_PULL_COUNT;
+    void this.runSync();
+  }
+
+  /** Polls every second until the returned function is called, for a screen that waits on a job. */
+  startFastPolling(): () => void {
+    this.fastPollingCount++;
+    void this.runSync();
+    return () => this.fastPollingCount--;
+  }
+
+  private takeNextDelayMs(): number {
+    if (this.engine.status.getValue().error) {
+      return Math.min(FAST_INTERVAL_MS * 2 ** this.failureCount++, IDLE_INTERVAL_MS);
+    }
+    this.failureCount = 0;
+    const isFast = this.fastPollingCount > 0 || this.followUpCount > 0;
+    this.followUpCount = Math.max(this.followUpCount - 1, 0);
+    return isFast ? FAST_INTERVAL_MS : IDLE_INTERVAL_MS;
+  }
+
+  private async runSync(): Promise<void> {
+    if (this.isRunning) await this.engine.synchronize();
+    clearTimeout(this.timer);
+    if (this.isRunning) this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
+  }
+}

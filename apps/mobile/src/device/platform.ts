@@ -1,0 +1,15 @@
+import { systemClock } from '@fti/domain/time';
+import { randomUUID } from 'expo-crypto';
+import { Platform as NativePlatform } from 'react-native';
+import type { Platform } from '@/data/platform';
+import { keyValueStore } from './key-value-store';
+import { openStorage } from './storage';
+
+export const devicePlatform: Platform = {
+  fetch: (input, init) => fetch(input, init),
+  clock: systemClock,
+  generateId: () => randomUUID().toLowerCase(),
+  secrets: keyValueStore,
+  tokenDelivery: NativePlatform.OS === 'web' ? 'cookie' : 'body',
+  openStorage,
+};

@@ -1,0 +1,21 @@
+import { Platform } from 'react-native';
+import { keyValueStore } from './key-value-store';
+
+const SERVER_ADDRESS_KEY = 'server_address';
+
+/** The web app talks to the server that it came from. A phone can be pointed at any server. */
+export const IS_SERVER_ADDRESS_EDITABLE = Platform.OS !== 'web';
+
+export async function loadServerAddress(): Promise<string> {
+  const builtInAddress = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!IS_SERVER_ADDRESS_EDITABLE) return builtInAddress ?? window.location.origin;
+  return (await keyValueStore.getItem(SERVER_ADDRESS_KEY)) ?? builtInAddress ?? '';
+}
+
+/** Stores the address as an origin, with https assumed, and returns it. Each spelling would otherwise get its own store. */
+export async function saveServerAddress(text: string): Promise<string> {
+  const address = text.trim().toLowerCase().replace(/\/+$/, '');
+  const serverUrl = /^https?:\/\//.test(address) ? address : `https://${address}`;
+  await keyValueStore.setItem(SERVER_ADDRESS_KEY, serverUrl);
+  return serverUrl;
+}

@@ -1,0 +1,164 @@
+import { deriveBinId, deriveId } from '@fti/domain/ids';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/ledger/bins';
+import { LIMITS } from '@fti/domain/limits';
+import {
+  addQuantities,
+  formatQuantity,
+  formatSignedQuantity,
+  subtractQuantities,
+} from '@fti/domain/quantity';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { Location } from '@fti/domain/rows/locations';
+import type { Bin } from '@fti/domain/rows/stock';
+import { capitalizeText } from '@fti/domain/text';
+import type { ReactNode } from 'react';
+import type { CommandInput } from '@/data/client';
+import { useClient } from '@/data/hooks/use-client';
+import { useDraftForm } from '@/data/hooks/use-draft-form';
+import { CountQuestions, useCountQuestions } from '@/shared/stock/count-questions';
+import { ShelfTag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Choice, type ChoiceOption } from '@/ui/choice';
+import { StatisticStrip } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { navigateBack } from '@/ui/navigation';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Stepper } from '@/ui/stepper';
+import { TextField } from '@/ui/text-field';
+import { useShowToast } from '@/ui/toast';
+import {
+  getQuantityDelta,
+  REASONS_BY_DIRECTION,
+  summarizeAdjustment,
+  validateAdjustment,
+  type AdjustValues,
+  type Direction,
+} from './adjust-values';
+
+const DIRECTION_OPTIONS: ChoiceOption<Direction>[] = [
+  { value: 'remove', label: 'Remove' },
+  { value: 'add', label: 'Add' },
+];
+
+interface AdjustFormProps {
+  location: Location;
+  product: Product;
+  /** Undefined when the part is found in a location that has no bin for it. */
+  bin: Bin | undefined;
+  defaultValues: AdjustValues;
+  replacesClientId: string | undefined;
+}
+
+export function AdjustForm({
+  location,
+  product,
+  bin,
+  defaultValues,
+  replacesClientId,
+}: AdjustFormProps): ReactNode {
+  const client = useClient();
+  const showToast = useShowToast();
+  const code = bin?.code ?? DEFAULT_SHELF_CODE;
+  const binId = bin?.id ?? deriveBinId(location.id, code, product.id);
+  const { values, setValue, draft, submit } = useDraftForm({
+    draftKey: `adjust.${replacesClientId ?? binId}`,
+    createInitialValues: (savedValues: AdjustValues | undefined) => savedValues ?? defaultValues,
+    validate: (submittedValues) => validateAdjustment(submittedValues, availableQuantity),
+    onSubmit: queueAdjustment,
+  });
+  const qtyDelta = getQuantityDelta(values);
+  const { questions, alreadyCountedLineIds, blockedReason } = useCountQuestions([{ bin, qtyDelta }]);
+  const isAlreadyCounted = alreadyCountedLineIds.length > 0;
+  const onHand = bin?.quantity ?? 0;
+  const availableQuantity: number = isAlreadyCounted
+    ? subtractQuantities(onHand, bin?.last_count_variance ?? 0)
+    : onHand;
+
+  async function queueAdjustment({ reason, note }: AdjustValues): Promise<void> {
+    const addBin: CommandInput = {
+      kind: 'add_bin',
+      client_id: deriveId(draft.clientId, 'bin'),
+      location_id: location.id,
+      product_id: product.id,
+      code,
+    };
+    const adjust: CommandInput = {
+      kind: 'adjust',
+      client_id: draft.clientId,
+      replaces_client_id: replacesClientId,
+      bin_id: binId,
+      qty_delta: qtyDelta,
+      reason: reason ?? 'other',
+      note,
+      already_counted_line_ids: alreadyCountedLineIds,
+    };
+    await client.queueCommands(bin ? [adjust] : [addBin, adjust], draft.key);
+    navigateBack();
+    showToast({
+      message: `${values.direction === 'add' ? 'Added' : 'Removed'} ${summarizeAdjustment(values)}`,
+    });
+  }
+
+  const footer = (
+    <>
+      <Row>
+        <Column fill>
+          <Choice
+            label="Direction"
+            options={DIRECTION_OPTIONS}
+            value={values.direction}
+            onChange={(direction) => setValue('direction', direction)}
+          />
+        </Column>
+        <Stepper
+          label={product.name}
+          value={values.amount}
+          onChange={(amount) => setValue('amount', amount)}
+        />
+      </Row>
+      <Choice
+        label="Reason"
+        options={REASONS_BY_DIRECTION[values.direction].map((reason) => ({
+          value: reason,
+          label: capitalizeText(reason),
+        }))}
+        value={values.reason}
+        onChange={(reason) => setValue('reason', reason)}
+      />
+      <ErrorNotice message={submit.error} />
+      <Button
+        label={`${capitalizeText(values.direction)} ${summarizeAdjustment(values)}`}
+        blockedReason={blockedReason ?? validateAdjustment(values, availableQuantity)}
+        onPress={submit.run}
+      />
+    </>
+  );
+  return (
+    <Screen title="Manual Adjust" subtitle={location.name} footer={footer}>
+      <RowGroup>
+        <ListRow leading={<ShelfTag code={code} />} title={product.name} subtitle={product.sku} />
+        <StatisticStrip
+          statistics={[
+            { label: 'Now', value: formatQuantity(onHand) },
+            { label: 'Change', value: formatSignedQuantity(qtyDelta), color: 'accent' },
+            {
+              label: 'After',
+              value: formatQuantity(isAlreadyCounted ? onHand : addQuantities(onHand, qtyDelta)),
+            },
+          ]}
+        />
+      </RowGroup>
+      <CountQuestions questions={questions} />
+      <TextField
+        label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
+        hint="Adjustments lower the compliance score for 30 days"
+        value={values.note}
+        onChangeText={(note) => setValue('note', note)}
+        maxLength={LIMITS.noteLength}
+      />
+    </Screen>
+  );
+}

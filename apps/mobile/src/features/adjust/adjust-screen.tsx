@@ -1,0 +1,40 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import { parseDecimal } from '@fti/domain/quantity';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { MissingScreen } from '@/ui/missing-screen';
+import { AdjustForm } from './adjust-form';
+import { createAdjustValues } from './adjust-values';
+
+/** The target is `bin`, `location` with `product`, or the bin of the rejected command `replaces`. */
+type AdjustParams = Partial<Record<'bin' | 'location' | 'product' | 'replaces' | 'found', string>>;
+
+export function AdjustScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const {
+    bin: binId = '',
+    location: locationId = '',
+    product: productId = '',
+    replaces,
+    found = '',
+  } = useLocalSearchParams<AdjustParams>();
+  const rejected = useRejectedCommand('adjust', replaces);
+  const bin =
+    getCurrentRow(snapshot, 'bins', rejected?.bin_id ?? binId) ??
+    findProductBins(snapshot, locationId, productId)[0];
+  const location = snapshot.getRow('locations', bin?.location_id ?? locationId);
+  const product = snapshot.getRow('products', bin?.product_id ?? productId);
+  if (!location || !product) return <MissingScreen subject="bin" />;
+  return (
+    <AdjustForm
+      location={location}
+      product={product}
+      bin={bin}
+      defaultValues={createAdjustValues(rejected, parseDecimal(found))}
+      replacesClientId={rejected?.client_id}
+    />
+  );
+}

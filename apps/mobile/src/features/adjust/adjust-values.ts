@@ -1,0 +1,51 @@
+import { validateAdjustNote, type AdjustPayload, type AdjustReason } from '@fti/domain/commands/stock/adjust';
+import { describeShortage } from '@fti/domain/ledger/post-movement';
+import { formatQuantity, validateQuantity } from '@fti/domain/quantity';
+
+export type Direction = 'remove' | 'add';
+
+export interface AdjustValues {
+  direction: Direction;
+  amount: number;
+  reason: AdjustReason | null;
+  note: string;
+}
+
+export const REASONS_BY_DIRECTION: Record<Direction, AdjustReason[]> = {
+  remove: ['damaged', 'lost', 'correction', 'other'],
+  add: ['found', 'correction', 'other'],
+};
+
+export function createAdjustValues(rejected: AdjustPayload | undefined, foundQuantity: number): AdjustValues {
+  if (rejected) {
+    const direction = rejected.qty_delta > 0 ? 'add' : 'remove';
+    return {
+      direction,
+      amount: Math.abs(rejected.qty_delta),
+      reason: rejected.reason,
+      note: rejected.note ?? '',
+    };
+  }
+  if (foundQuantity > 0) return { direction: 'add', amount: foundQuantity, reason: 'found', note: '' };
+  return { direction: 'remove', amount: 1, reason: null, note: '' };
+}
+
+export function getQuantityDelta({ direction, amount }: AdjustValues): number {
+  return direction === 'add' ? amount : -amount;
+}
+
+/** Returns why the adjustment cannot be confirmed yet, or undefined. */
+export function validateAdjustment(values: AdjustValues, availableQuantity: number): string | undefined {
+  if (-getQuantityDelta(values) > availableQuantity) return describeShortage(availableQuantity);
+  if (!values.reason || !REASONS_BY_DIRECTION[values.direction].includes(values.reason))
+    return 'Choose a reason';
+  return validateQuantity(values.amount, 'positive') ?? validateAdjustNote(values.reason, values.note);
+}
+
+/** For example "1 as damaged". */
+export function summarizeAdjustment({ amount, reason }: AdjustValues): string {
+  if (reason === 'correction') return `${formatQuantity(amount)} as a correction`;
+  return reason === null || reason === 'other'
+    ? formatQuantity(amount)
+    : `${formatQuantity(amount)} as ${reason}`;
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import type { ReactNode } from 'react';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { listLocations } from '@/data/queries/locations';
+import { getMemberName } from '@/data/queries/members';
+import { listRecentMovements } from '@/data/queries/movements';
+import { MovementRow } from '@/shared/stock/movement-list';
+import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { Button } from '@/ui/button';
+import { RowGroup, Section } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { LocationCard } from './location-card';
+import { PendingCount } from './pending-count';
+import { RejectionsNotice } from './rejections-notice';
+
+const RECENT_MOVEMENT_COUNT = 3;
+
+export function TechnicianHome(): ReactNode {
+  const snapshot = useSnapshot();
+  const organization = useOrganization();
+  const locations = listLocations(snapshot);
+  const recentEntries = listRecentMovements(snapshot, RECENT_MOVEMENT_COUNT);
+  return (
+    <Screen
+      isTab
+      title={getMemberName(snapshot, snapshot.actor.memberId)}
+      subtitle={organization.name}
+      headerAction={<PendingCount />}
+      footer={
+        locations.length > 0 && (
+          <Button label="Issue" icon={PackageMinus} onPress={() => router.push('/issue')} />
+        )
+      }
+    >
+      <RejectionsNotice />
+      {locations.length === 0 && <NoLocationsState />}
+      {locations.map((location) => (
+        <LocationCard key={location.id} location={location} />
+      ))}
+      {recentEntries.length > 0 && (
+        <Section title="Your latest">
+          <RowGroup>
+            {recentEntries.map((entry) => (
+              <MovementRow key={entry.movement.id} entry={entry} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

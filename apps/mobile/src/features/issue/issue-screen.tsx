@@ -1,0 +1,89 @@
+import { LIMITS } from '@fti/domain/limits';
+import type { Location } from '@fti/domain/rows/locations';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getCurrentLocation, listLocations } from '@/data/queries/locations';
+import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { StockLineEditor } from '@/shared/stock/stock-line-editor';
+import { addStockLine } from '@/shared/stock/stock-lines';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { summarizeIssue, validateIssue } from './issue-values';
+import { PropertyBar } from './property-bar';
+import { useIssueForm } from './use-issue-form';
+
+const TITLE = 'Issue Parts';
+
+function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNode {
+  const snapshot = useSnapshot();
+  const { values, setValue, submit } = useIssueForm(defaultLocation.id);
+  const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
+  const footer = (
+    <>
+      <ProductInputBar
+        locationId={location.id}
+        onProduct={(product, quantity) =>
+          setValue('lines', (lines) => addStockLine(lines, product.id, quantity))
+        }
+      />
+      <PropertyBar value={values.property} onChange={(property) => setValue('property', property)} />
+      <ErrorNotice message={submit.error} />
+      <Button
+        label={`Issue ${summarizeIssue(snapshot, values)}`}
+        blockedReason={validateIssue(snapshot, values)}
+        onPress={submit.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={TITLE} subtitle={location.name} footer={footer}>
+      {listLocations(snapshot).length > 1 && (
+        <RowGroup>
+          <LocationPickerRow
+            preposition="From"
+            location={location}
+            onChange={(locationId) => setValue('locationId', locationId)}
+          />
+        </RowGroup>
+      )}
+      {values.lines.length === 0 ? (
+        <EmptyState
+          icon={ScanBarcode}
+          title="What did you install?"
+          message="Scan each part, or search for it."
+        />
+      ) : (
+        <>
+          <StockLineEditor
+            locationId={values.locationId}
+            lines={values.lines}
+            onChange={(lines) => setValue('lines', lines)}
+          />
+          <TextField
+            label="Note (optional)"
+            value={values.note}
+            onChangeText={(note) => setValue('note', note)}
+            maxLength={LIMITS.noteLength}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function IssueScreen(): ReactNode {
+  const defaultLocation = getCurrentLocation(useSnapshot());
+  if (defaultLocation) return <IssueForm defaultLocation={defaultLocation} />;
+  return (
+    <Screen title={TITLE}>
+      <NoLocationsState />
+    </Screen>
+  );
+}

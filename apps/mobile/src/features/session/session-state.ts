@@ -1,0 +1,73 @@
+import { atom } from 'jotai';
+import { loadSession, sendPendingRevocation, signIn, type Session } from '@/data/api/session';
+import { openClient } from '@/data/client';
+import { clientAtom } from '@/data/hooks/use-client';
+import { acquireInstanceLock } from '@/device/instance-lock';
+import { devicePlatform } from '@/device/platform';
+import { loadServerAddress, saveServerAddress } from '@/device/server-address';
+import { loadThemePreference } from '@/device/theme-preference';
+import { themePreferenceAtom } from '@/ui/theme';
+import { toastAtom } from '@/ui/toast';
+
+export type StartupStatus = 'starting' | 'ready' | 'open_elsewhere' | 'storage_unavailable';
+
+export const startupStatusAtom = atom<StartupStatus>('starting');
+export const serverAddressAtom = atom('');
+
+/** Whether the last session ended because the server refused it or it expired. */
+export const wasSessionRefusedAtom = atom(false);
+
+const openSessionAtom = atom(null, async (_get, set, session: Session) => {
+  try {
+    const client = await openClient(devicePlatform, session, (reason) => {
+      set(wasSessionRefusedAtom, reason === 'refused');
+      set(toastAtom, undefined);
+      set(clientAtom, undefined);
+    });
+    set(clientAtom, client);
+  } catch (error) {
+    console.error(error);
+    set(startupStatusAtom, 'storage_unavailable');
+  }
+});
+
+/** Takes the instance lock and reopens the stored session. It needs no network. */
+export const startAppAtom = atom(null, async (get, set, { takesOver }: { takesOver: boolean }) => {
+  async function releaseStore(): Promise<void> {
+    const client = get(clientAtom);
+    set(startupStatusAtom, 'open_elsewhere');
+    set(clientAtom, undefined);
+    await client?.close();
+  }
+
+  // The root layout mounts again after an error. This instance still holds the lock then.
+  if (get(startupStatusAtom) === 'ready') return;
+  try {
+    set(startupStatusAtom, 'starting');
+    set(themePreferenceAtom, await loadThemePreference());
+    set(serverAddressAtom, await loadServerAddress());
+    if (!(await acquireInstanceLock({ takesOver, onRelease: releaseStore }))) {
+      set(startupStatusAtom, 'open_elsewhere');
+      return;
+    }
+    const session = await loadSession(devicePlatform);
+    if (session) await set(openSessionAtom, session);
+    else void sendPendingRevocation(devicePlatform);
+    if (get(startupStatusAtom) === 'starting') set(startupStatusAtom, 'ready');
+  } catch (error) {
+    console.error(error);
+    set(startupStatusAtom, 'storage_unavailable');
+  }
+});
+
+export interface SignInValues {
+  serverAddress: string;
+  email: string;
+  password: string;
+}
+
+export const signInAtom = atom(null, async (_get, set, { serverAddress, email, password }: SignInValues) => {
+  const serverUrl = await saveServerAddress(serverAddress);
+  set(serverAddressAtom, serverUrl);
+  await set(openSessionAtom, await signIn(devicePlatform, serverUrl, { email, password }));
+});

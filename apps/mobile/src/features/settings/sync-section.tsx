@@ -1,0 +1,55 @@
+import { describeCommand } from '@fti/domain/commands/registry';
+import { formatCount } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
+import { usePendingCount } from '@/data/hooks/use-pending-changes';
+import { PendingBadge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup, Section } from '@/ui/panel';
+
+const MAX_LISTED_COMMANDS = 10;
+
+export function SyncSection(): ReactNode {
+  const client = useClient();
+  const snapshot = useSnapshot();
+  const { lastSyncedAt } = useSyncStatus();
+  const pendingCount = usePendingCount();
+  const synchronize = useAction(() => client.sync.synchronize());
+  return (
+    <Section title="Sync">
+      <RowGroup>
+        <ListRow
+          icon={pendingCount === 0 ? CircleCheck : CloudUpload}
+          title={pendingCount === 0 ? 'No changes pending' : `${formatCount(pendingCount, 'change')} pending`}
+          subtitle={lastSyncedAt && `Last synced ${formatDateTime(lastSyncedAt)}`}
+          trailing={
+            <IconButton
+              label="Sync now"
+              icon={RefreshCw}
+              isBusy={synchronize.isRunning}
+              onPress={synchronize.run}
+            />
+          }
+        />
+        {snapshot.pendingCommands
+          .slice(-MAX_LISTED_COMMANDS)
+          .reverse()
+          .map((command) => (
+            <ListRow
+              key={command.client_id}
+              title={describeCommand(command, snapshot)}
+              subtitle={formatDateTime(command.occurred_at)}
+            >
+              <PendingBadge />
+            </ListRow>
+          ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useClient } from '@/data/hooks/use-client';
+import { useSessionQueryClient } from '@/data/hooks/use-server-query';
+import { Column, Row } from '@/ui/layout';
+import { ScreenBannerContext } from '@/ui/screen';
+import { FirstDownloadScreen } from './first-download-screen';
+import { AppSidebar } from './navigation';
+import { SyncBanner } from './sync-banner';
+import { useSyncTriggers } from './use-sync-triggers';
+
+export function SignedInShell(): ReactNode {
+  const { snapshot } = useClient().replica;
+  const hasDownloaded = useSyncExternalStore(
+    snapshot.subscribe,
+    () => snapshot.getValue().listRows('organizations').length > 0,
+  );
+  const queryClient = useSessionQueryClient();
+  useSyncTriggers();
+  if (!hasDownloaded) return <FirstDownloadScreen />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ScreenBannerContext value={<SyncBanner />}>
+        <Row fill gap="none" align="stretch">
+          <AppSidebar />
+          <Column fill role="main">
+            <Stack screenOptions={{ headerShown: false }} />
+          </Column>
+        </Row>
+      </ScreenBannerContext>
+    </QueryClientProvider>
+  );
+}

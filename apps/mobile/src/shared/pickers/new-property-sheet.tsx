@@ -1,0 +1,58 @@
+import { useForm } from '@tanstack/react-form';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { FormTextField, requireNonBlank } from '@/ui/form';
+import { ErrorNotice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+
+interface NewPropertySheetProps {
+  initialLabel: string;
+  onCreate: (propertyId: string) => void;
+  onClose: () => void;
+}
+
+export function NewPropertySheet({ initialLabel, onCreate, onClose }: NewPropertySheetProps): ReactNode {
+  const client = useClient();
+  const [propertyId] = useState(() => client.platform.generateId());
+  const form = useForm({
+    defaultValues: { label: initialLabel, address_text: '' },
+    async onSubmit({ value }) {
+      await client.queueCommands([
+        { kind: 'create_property', client_id: propertyId, property_id: propertyId, ...value },
+      ]);
+      onCreate(propertyId);
+    },
+  });
+  const submit = useAction(() => form.handleSubmit());
+  return (
+    <Sheet
+      title="New property"
+      onClose={onClose}
+      footer={<Button label="Save property" onPress={submit.run} />}
+    >
+      <form.Field name="label" validators={requireNonBlank('Enter a label for the property')}>
+        {(field) => (
+          <FormTextField
+            field={field}
+            label="Label"
+            hint="What you call it, like Unit 4B or Lopez house"
+            autoFocus
+          />
+        )}
+      </form.Field>
+      <form.Field name="address_text">
+        {(field) => (
+          <FormTextField
+            field={field}
+            label="Address"
+            autoCapitalize="words"
+            onSubmitEditing={() => submit.run()}
+          />
+        )}
+      </form.Field>
+      <ErrorNotice message={submit.error} />
+    </Sheet>
+  );
+}

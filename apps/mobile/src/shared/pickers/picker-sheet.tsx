@@ -1,0 +1,63 @@
+import { filterByWords } from '@fti/domain/text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { EmptyState } from '@/ui/empty-state';
+import type { Glyph } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/panel';
+import { Sheet } from '@/ui/sheet';
+import { SearchField } from '@/ui/text-field';
+import { VirtualList } from '@/ui/virtual-list';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+export interface PickerOption {
+  id: string;
+  title: string;
+  subtitle?: string;
+  icon?: Glyph;
+}
+
+interface PickerSheetProps {
+  title: string;
+  options: PickerOption[];
+  selectedId?: string | null;
+  onSelect: (id: string) => void;
+  onClose: () => void;
+}
+
+/** Picks one option and closes. A long list gets a search field. */
+export function PickerSheet({ title, options, selectedId, onSelect, onClose }: PickerSheetProps): ReactNode {
+  const [query, setQuery] = useState('');
+
+  function renderOption({ id, ...option }: PickerOption): ReactElement {
+    const selectOption = (): void => {
+      onClose();
+      onSelect(id);
+    };
+    return <ListRow key={id} {...option} isSelected={id === selectedId} onPress={selectOption} />;
+  }
+
+  if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      layout="fill"
+      footer={<SearchField label="Search" value={query} onChangeText={setQuery} />}
+    >
+      <VirtualList
+        items={filterByWords(options, query, (option) => `${option.title} ${option.subtitle ?? ''}`)}
+        getKey={(option) => option.id}
+        renderItem={renderOption}
+        empty={<EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words." />}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Product } from '@fti/domain/rows/catalog';
+import { useState, type ReactNode } from 'react';
+import { Sheet } from '@/ui/sheet';
+import { SearchField } from '@/ui/text-field';
+import { ProductResults } from './product-results';
+
+interface ProductPickerProps {
+  /** The location whose stock ranks first and is shown. */
+  locationId: string | undefined;
+  initialQuery?: string;
+  onSelect: (product: Product) => void;
+  onClose: () => void;
+}
+
+/** Picks a product by search, and closes. */
+export function ProductPicker({
+  locationId,
+  initialQuery = '',
+  onSelect,
+  onClose,
+}: ProductPickerProps): ReactNode {
+  const [query, setQuery] = useState(initialQuery);
+
+  function selectProduct(product: Product): void {
+    onClose();
+    onSelect(product);
+  }
+
+  return (
+    <Sheet
+      title="Choose a part"
+      onClose={onClose}
+      layout="fill"
+      footer={<SearchField label="Name, SKU or barcode" value={query} onChangeText={setQuery} autoFocus />}
+    >
+      <ProductResults query={query} locationId={locationId} onSelect={selectProduct} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { filterByWords } from '@fti/domain/text';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { listProperties } from '@/data/queries/properties';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/panel';
+import { Sheet } from '@/ui/sheet';
+import { SearchField } from '@/ui/text-field';
+import { VirtualList } from '@/ui/virtual-list';
+import { NewPropertySheet } from './new-property-sheet';
+
+interface PropertyPickerProps {
+  onSelect: (propertyId: string) => void;
+  /** When given, the sheet offers "Add property later". */
+  onDefer?: () => void;
+  onClose: () => void;
+}
+
+/** Picks or creates a property, and closes. */
+export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerProps): ReactNode {
+  const snapshot = useSnapshot();
+  const properties = useMemo(() => listProperties(snapshot), [snapshot]);
+  const [query, setQuery] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+
+  function selectProperty(propertyId: string): void {
+    onClose();
+    onSelect(propertyId);
+  }
+
+  function deferProperty(): void {
+    onClose();
+    onDefer?.();
+  }
+
+  const footer = (
+    <>
+      {onDefer && query === '' && (
+        <RowGroup>
+          <ListRow
+            icon={Clock}
+            title="Add property later"
+            subtitle="Costs 3 score points until you add it"
+            onPress={deferProperty}
+          />
+        </RowGroup>
+      )}
+      <Button label="New property" icon={Plus} variant="secondary" onPress={() => setIsCreating(true)} />
+      <SearchField label="Search properties" value={query} onChangeText={setQuery} />
+    </>
+  );
+  return (
+    <Sheet title="Choose a property" onClose={onClose} layout="fill" footer={footer}>
+      <VirtualList
+        items={filterByWords(properties, query, (property) => `${property.label} ${property.address_text}`)}
+        getKey={(property) => property.id}
+        renderItem={(property) => (
+          <ListRow
+            icon={MapPin}
+            title={property.label}
+            subtitle={property.address_text}
+            onPress={() => selectProperty(property.id)}
+          />
+        )}
+        empty={<EmptyState icon={MapPin} title="No property found" message="Tap New property to add it." />}
+      />
+      {isCreating && (
+        <NewPropertySheet
+          initialLabel={query}
+          onCreate={selectProperty}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { ProductPicker } from '../pickers/product-picker';
+import { Scanner, type ScannerProps } from './scanner';
+
+interface ProductInputBarProps extends Pick<ScannerProps, 'onProduct'> {
+  /** The location whose stock search ranks first and shows. */
+  locationId: string;
+}
+
+/** Search and Scan side by side, for the footer of any screen that builds a list of parts. */
+export function ProductInputBar({ locationId, onProduct }: ProductInputBarProps): ReactNode {
+  const [isSearching, setIsSearching] = useState(false);
+  return (
+    <Scanner onProduct={onProduct}>
+      <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
+      {isSearching && (
+        <ProductPicker
+          locationId={locationId}
+          onSelect={(product) => onProduct(product, 1)}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Scanner>
+  );
+}

@@ -1,0 +1,60 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import { addQuantities } from '@fti/domain/quantity';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Bin } from '@fti/domain/rows/stock';
+
+/** A draft line that takes stock out of a location. */
+export interface StockLine {
+  productId: string;
+  /** The shelf that the user chose. When null, the first bin with enough stock is used. */
+  binId: string | null;
+  qty: number;
+}
+
+export interface ResolvedStockLine {
+  line: StockLine;
+  product: Product;
+  /** The product's active bins in the location. */
+  bins: Bin[];
+  bin: Bin | undefined;
+  onHand: number;
+}
+
+/** Adds `qty` to the product's line, or starts a new line at the top. */
+export function addStockLine(lines: StockLine[], productId: string, qty: number): StockLine[] {
+  const existingLine = lines.find((line) => line.productId === productId);
+  if (!existingLine) return [{ productId, binId: null, qty }, ...lines];
+  return lines.map((line) => (line === existingLine ? { ...line, qty: addQuantities(line.qty, qty) } : line));
+}
+
+/** Converts a command's lines back to draft lines, omitting bins that the device no longer holds. */
+export function toStockLines(rows: RowReader, commandLines: { bin_id: string; qty: number }[]): StockLine[] {
+  return commandLines.flatMap(({ bin_id, qty }) => {
+    const bin = getCurrentRow(rows, 'bins', bin_id);
+    return bin ? [{ productId: bin.product_id, binId: bin.id, qty }] : [];
+  });
+}
+
+/** Looks up each line's product and source bin in the current rows. */
+export function resolveStockLines(
+  rows: RowReader,
+  locationId: string,
+  lines: StockLine[],
+): ResolvedStockLine[] {
+  return lines.flatMap((line) => {
+    const product = getCurrentRow(rows, 'products', line.productId);
+    if (!product) return [];
+    const bins = findProductBins(rows, locationId, product.id).filter(({ archived }) => !archived);
+    const bin =
+      bins.find(({ id }) => id === line.binId) ??
+      bins.find(({ quantity }) => quantity >= line.qty) ??
+      bins.slice().sort((left, right) => right.quantity - left.quantity)[0];
+    return [{ line, product, bins, bin, onHand: bin?.quantity ?? 0 }];
+  });
+}
+
+export function findShortLine(lines: ResolvedStockLine[]): ResolvedStockLine | undefined {
+  return lines.find(({ line, onHand }) => line.qty > onHand);
+}

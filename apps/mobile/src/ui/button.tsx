@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SIZE, SPACE, type ColorName } from './tokens';
+import { Touchable } from './touchable';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'onBrand';
+
+interface VariantColors {
+  foreground: ColorName;
+  background?: ColorName;
+  border?: ColorName;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant | 'blocked', VariantColors> = {
+  primary: { foreground: 'onAccent', background: 'accent', border: 'accent' },
+  secondary: { foreground: 'accent', background: 'surface', border: 'controlBorder' },
+  danger: { foreground: 'danger', background: 'surface', border: 'danger' },
+  plain: { foreground: 'accent' },
+  onBrand: { foreground: 'onBrand' },
+  blocked: { foreground: 'muted', background: 'surfaceRaised', border: 'surfaceRaised' },
+};
+
+export interface ButtonProps {
+  /** Names the result, for example "Issue 2 to Unit 4B". */
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: Glyph;
+  /** Disables the button and replaces its label, so a blocked button always says why. */
+  blockedReason?: string;
+  isBusy?: boolean;
+  /** `tile` stacks the icon above the label. `icon` shows the icon only. */
+  shape?: 'regular' | 'compact' | 'tile' | 'icon';
+  /** Shares a `Row` equally with its siblings. */
+  fill?: boolean;
+}
+
+const styles = StyleSheet.create({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    paddingVertical: SPACE.xs,
+  },
+  regular: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  compact: { minHeight: SIZE.compactTarget, paddingHorizontal: SPACE.md },
+  tile: { minHeight: SIZE.tile, flexDirection: 'column', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  icon: { minHeight: SIZE.target, width: SIZE.target },
+  fill: { flex: 1 },
+});
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  blockedReason,
+  isBusy,
+  shape = 'regular',
+  fill,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background, border } = VARIANT_COLORS[blockedReason ? 'blocked' : variant];
+  const variantStyle = {
+    backgroundColor: background ? colors[background] : 'transparent',
+    borderColor: border ? colors[border] : 'transparent',
+  };
+  const showsIcon = !isBusy && (!blockedReason || shape === 'icon');
+  return (
+    <Touchable
+      aria-label={shape === 'icon' ? label : undefined}
+      aria-busy={isBusy}
+      disabled={Boolean(blockedReason) || isBusy}
+      onPress={() => onPress()}
+      style={[styles.base, styles[shape], fill && styles.fill, variantStyle]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && showsIcon && (
+        <Icon glyph={icon} color={foreground} size={shape === 'tile' ? 'largeIcon' : 'icon'} />
+      )}
+      {shape !== 'icon' && (
+        <Text
+          variant={variant === 'primary' && !blockedReason && shape !== 'compact' ? 'heading' : 'label'}
+          color={foreground}
+          align="center"
+          numberOfLines={2}
+        >
+          {blockedReason ?? label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function IconButton(props: Omit<ButtonProps, 'shape'> & { icon: Glyph }): ReactNode {
+  return <Button variant="secondary" {...props} shape="icon" />;
+}

@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SIZE, SPACE } from './tokens';
+import { Touchable } from './touchable';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface ChoiceProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: ChoiceOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** `segments` share one row equally, `wrap` flows onto more rows, and `scroll` stays on one row. */
+  layout?: 'segments' | 'wrap' | 'scroll';
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', gap: SPACE.sm },
+  wrappingGroup: { flexWrap: 'wrap' },
+  scroller: { flexGrow: 0 },
+  option: {
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    maxWidth: SIZE.sidebarWidth,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    paddingHorizontal: SPACE.md,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    minHeight: SIZE.compactTarget,
+    paddingHorizontal: SPACE.xs,
+  },
+  selectedOption: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
+});
+
+/** A single choice among a few options. */
+export function Choice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'segments',
+}: ChoiceProps<Value>): ReactNode {
+  const colors = useColors();
+  const selectedStyle = [
+    styles.selectedOption,
+    { backgroundColor: colors.accentSoft, borderColor: colors.accent, outlineColor: colors.accent },
+  ];
+  const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, layout === 'wrap' && styles.wrappingGroup]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.option,
+              layout === 'segments' && styles.segment,
+              isSelected ? selectedStyle : unselectedStyle,
+            ]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'accent' : 'text'}
+              align="center"
+              numberOfLines={layout === 'scroll' ? 1 : 2}
+            >
+              {option.label}
+            </Text>
+            {option.detail ? (
+              <Text variant="caption" color="muted" align="center" numberOfLines={1}>
+                {option.detail}
+              </Text>
+            ) : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (layout !== 'scroll') return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {group}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,167 @@
+import { compareText } from '@fti/domain/text';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { SIZE, SPACE } from './tokens';
+import { Touchable } from './touchable';
+import { VirtualList } from './virtual-list';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** The column's share of the width. Defaults to 1. */
+  weight?: number;
+  /** Aligns right. */
+  isNumeric?: boolean;
+  /** The sort key, which is also the cell's text unless `render` is given. */
+  getValue: (item: Item) => string | number;
+  render?: (item: Item) => ReactNode;
+}
+
+interface DataTableProps<Item> {
+  label: string;
+  columns: TableColumn<Item>[];
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  empty: ReactElement;
+  onPressItem?: (item: Item) => void;
+  selectedKey?: string;
+}
+
+interface SortOrder {
+  title: string;
+  direction: 'ascending' | 'descending';
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', minHeight: SIZE.compactTarget, paddingHorizontal: SPACE.sm },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minWidth: 0,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+});
+
+function getCellStyle({
+  weight = 1,
+  isNumeric,
+}: Pick<TableColumn<never>, 'weight' | 'isNumeric'>): StyleProp<ViewStyle> {
+  return [styles.cell, { flex: weight, justifyContent: isNumeric ? 'flex-end' : 'flex-start' }];
+}
+
+function sortItems<Item>(
+  items: readonly Item[],
+  column: TableColumn<Item>,
+  direction: SortOrder['direction'],
+): Item[] {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return items.slice().sort((leftItem, rightItem) => {
+    const [left, right] = [column.getValue(leftItem), column.getValue(rightItem)];
+    return (
+      sign *
+      (typeof left === 'number' && typeof right === 'number'
+        ? left - right
+        : compareText(String(left), String(right)))
+    );
+  });
+}
+
+function TableCell<Item>({ column, item }: { column: TableColumn<Item>; item: Item }): ReactNode {
+  const content = column.render ? column.render(item) : String(column.getValue(item));
+  return (
+    <View role="cell" style={getCellStyle(column)}>
+      {typeof content === 'string' ? (
+        <Text variant="detail" numberOfLines={2}>
+          {content}
+        </Text>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+/** A sortable table with a fixed header, for desk size. It fills its parent. */
+export function DataTable<Item>({
+  label,
+  columns,
+  items,
+  getKey,
+  empty,
+  onPressItem,
+  selectedKey,
+}: DataTableProps<Item>): ReactNode {
+  const colors = useColors();
+  const [sortOrder, setSortOrder] = useState<SortOrder>();
+  if (items.length === 0) return empty;
+  const sortColumn = columns.find((column) => column.title === sortOrder?.title);
+
+  function renderHeaderCell(column: TableColumn<Item>): ReactElement {
+    const direction = column === sortColumn ? sortOrder?.direction : undefined;
+    const toggleOrder = (): void =>
+      setSortOrder({
+        title: column.title,
+        direction: direction === 'ascending' ? 'descending' : 'ascending',
+      });
+    return (
+      <Touchable
+        key={column.title}
+        role="columnheader"
+        aria-sort={direction}
+        onPress={toggleOrder}
+        style={getCellStyle(column)}
+      >
+        <Text
+          variant="overline"
+          color={direction ? 'accent' : 'muted'}
+          align={column.isNumeric ? 'right' : 'left'}
+        >
+          {column.title}
+        </Text>
+        {direction && (
+          <Icon glyph={direction === 'ascending' ? ArrowUp : ArrowDown} color="accent" size="smallIcon" />
+        )}
+      </Touchable>
+    );
+  }
+
+  function renderRow(item: Item): ReactElement {
+    const style = [
+      styles.row,
+      { backgroundColor: getKey(item) === selectedKey ? colors.accentSoft : colors.surface },
+    ];
+    const cells = columns.map((column) => <TableCell key={column.title} column={column} item={item} />);
+    if (!onPressItem)
+      return (
+        <View role="row" tabIndex={0} style={style}>
+          {cells}
+        </View>
+      );
+    return (
+      <Touchable role="row" onPress={() => onPressItem(item)} style={style}>
+        {cells}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Column fill role="table" aria-label={label}>
+      <View role="row" style={[styles.row, { backgroundColor: colors.surfaceRaised }]}>
+        {columns.map(renderHeaderCell)}
+      </View>
+      <VirtualList
+        items={sortColumn && sortOrder ? sortItems(items, sortColumn, sortOrder.direction) : items}
+        getKey={getKey}
+        renderItem={renderRow}
+        empty={empty}
+      />
+    </Column>
+  );
+}

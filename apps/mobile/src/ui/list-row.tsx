@@ -1,0 +1,99 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { SIZE, SPACE } from './tokens';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** Replaces the chevron. In a row with `onPress` it must not be a control. */
+  trailing?: ReactNode;
+  /** Badges, shown in a row under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  isSelected?: boolean;
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  detailRow: { minHeight: SIZE.compactTarget, justifyContent: 'space-between' },
+});
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  children,
+  onPress,
+  isSelected,
+}: ListRowProps): ReactNode {
+  const colors = useColors();
+  const style = [rowStyles.row, { backgroundColor: isSelected ? colors.accentSoft : colors.surface }];
+  const content = (
+    <>
+      {icon ? <Icon glyph={icon} color="accent" /> : leading}
+      <Column fill gap="xs">
+        <Column>
+          <Text variant="label" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {Children.toArray(children).length > 0 && (
+          <Row wrap gap="xs">
+            {children}
+          </Row>
+        )}
+      </Column>
+      {trailing ?? (onPress && <Icon glyph={ChevronRight} />)}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A label and its value, for a `RowGroup` of facts. */
+export function DetailRow({
+  label,
+  value,
+  isCode,
+}: {
+  label: string;
+  value: string;
+  isCode?: boolean;
+}): ReactNode {
+  return (
+    <View style={[rowStyles.row, rowStyles.detailRow]}>
+      <Text color="muted">{label}</Text>
+      <Column fill>
+        <Text variant={isCode ? 'code' : 'label'} align="right" selectable>
+          {value}
+        </Text>
+      </Column>
+    </View>
+  );
+}

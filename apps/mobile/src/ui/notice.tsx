@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SPACE, TONE_COLORS, type Tone } from './tokens';
+
+const TONE_GLYPHS: Record<Tone, Glyph> = {
+  neutral: Info,
+  accent: Info,
+  danger: CircleAlert,
+  warning: TriangleAlert,
+  success: CircleCheck,
+};
+
+interface NoticeProps {
+  tone: Tone;
+  title: string;
+  message?: string;
+  /** Buttons that act on the notice. */
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADIUS.control, padding: SPACE.md, gap: SPACE.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+  },
+});
+
+export function Notice({ tone, title, message, children }: NoticeProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Row align="flex-start">
+        <Icon glyph={TONE_GLYPHS[tone]} color={foreground} />
+        <Column fill>
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+          {message ? <Text variant="detail">{message}</Text> : null}
+        </Column>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+/** Renders nothing without a `message`. */
+export function ErrorNotice({ message }: { message: string | undefined }): ReactNode {
+  return message ? <Notice tone="danger" title={message} /> : null;
+}
+
+/** A full-width line under the title band. */
+export function Banner({ tone, icon, message }: { tone: Tone; icon: Glyph; message: string }): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon glyph={icon} color={foreground} size="smallIcon" />
+      <Text variant="caption" color={foreground}>
+        {message}
+      </Text>
+    </View>
+  );
+}

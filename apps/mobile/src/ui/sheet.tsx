@@ -1,0 +1,137 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { Divider } from './layout';
+import { ErrorNotice } from './notice';
+import { Text } from './text';
+import { useColors, useIsDesk } from './theme';
+import { RADIUS, SIZE, SPACE } from './tokens';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** `fill` takes the full height and does not scroll, for a `VirtualList`. */
+  layout?: 'scroll' | 'fill';
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  phoneFrame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  deskFrame: { flex: 1, justifyContent: 'center', alignItems: 'center', paddingBottom: SPACE.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: SIZE.dialogWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    overflow: 'hidden',
+  },
+  dialog: { borderRadius: RADIUS.sheet, borderWidth: 1, maxHeight: SIZE.formWidth },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACE.lg,
+  },
+  content: { padding: SPACE.lg, gap: SPACE.lg },
+  footer: { padding: SPACE.md, gap: SPACE.sm },
+});
+
+/**
+ * A bottom sheet on a phone and a dialog at desk size, open while it is mounted. Render a second sheet inside
+ * the first, because iOS presents only one modal from the same parent.
+ */
+export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: SheetProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const sheetColors = { backgroundColor: colors.background, borderColor: colors.border };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View style={[isDesk ? styles.deskFrame : styles.phoneFrame, { paddingTop: insets.top + SPACE.xl }]}>
+          <View
+            style={[
+              styles.sheet,
+              isDesk && styles.dialog,
+              layout === 'fill' && styles.fill,
+              sheetColors,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={[styles.header, { backgroundColor: colors.surface }]}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} variant="plain" onPress={onClose} />
+            </View>
+            <Divider />
+            {layout === 'fill' ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <Divider /> : null}
+            {footer ? (
+              <View style={[styles.footer, { backgroundColor: colors.surface }]}>{footer}</View>
+            ) : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  error?: string;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  isDestructive,
+  isBusy,
+  error,
+}: ConfirmSheetProps): ReactNode {
+  const footer = (
+    <>
+      <Button label="Cancel" variant="plain" onPress={onClose} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text>{message}</Text>
+      <ErrorNotice message={error} />
+    </Sheet>
+  );
+}

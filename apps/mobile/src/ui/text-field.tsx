@@ -1,0 +1,116 @@
+import { LIMITS } from '@fti/domain/limits';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { RADIUS, SIZE, SPACE, TEXT_VARIANTS } from './tokens';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  hint?: string;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    paddingLeft: SPACE.md,
+  },
+  focusedFrame: { outlineStyle: 'solid', outlineWidth: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.target,
+    paddingRight: SPACE.md,
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
+
+function FramedInput({
+  label,
+  error,
+  leading,
+  trailing,
+  ...props
+}: Omit<TextFieldProps, 'hint'> & { leading?: ReactNode; trailing?: ReactNode }): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingColor = error ? colors.danger : colors.controlBorder;
+  const borderColor = isFocused ? colors.accent : restingColor;
+  return (
+    <View
+      style={[
+        styles.frame,
+        isFocused && styles.focusedFrame,
+        { borderColor, outlineColor: borderColor, backgroundColor: colors.surface },
+      ]}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        maxLength={LIMITS.nameLength}
+        placeholderTextColor={colors.muted}
+        {...props}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="caption" color="muted">
+        {props.label}
+      </Text>
+      <FramedInput {...props} />
+      {props.error ? (
+        <Text variant="detail" color="danger" role="alert">
+          {props.error}
+        </Text>
+      ) : null}
+      {hint && !props.error ? (
+        <Text variant="detail" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** `label` is also the placeholder. */
+export function SearchField(props: Omit<TextFieldProps, 'error' | 'hint'>): ReactNode {
+  return (
+    <FramedInput
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      {...props}
+      leading={<Icon glyph={Search} />}
+      trailing={
+        props.value !== '' && (
+          <IconButton label="Clear search" icon={X} variant="plain" onPress={() => props.onChangeText('')} />
+        )
+      }
+    />
+  );
+}

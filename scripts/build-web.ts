@@ -1,0 +1,3 @@
+import { runExpo } from './expo-cli';
+
+await runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
