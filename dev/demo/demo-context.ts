@@ -1,0 +1,66 @@
+import type { CommandBody } from '@fti/domain/commands/registry';
+import type { Bin } from '@fti/domain/rows/stock';
+import { createJobCaller, type Caller } from '@fti/server/db/database';
+import type { Services } from '@fti/server/services';
+import { applyPush } from '@fti/server/sync/push';
+import type { SeededRandom } from '../seeded-random';
+import type { ManualClock } from '../stand-ins/manual-clock';
+import { DEMO_ORGANIZATION, type DemoMember } from './company';
+
+export interface DemoContext {
+  services: Services;
+  clock: ManualClock;
+  /** Each step has its own, so changing one step does not change what the others draw. */
+  random: SeededRandom;
+  /** By member id. */
+  callers: Map<string, Caller>;
+}
+
+/** Adds one feature's activity for one day. `daysAgo` runs from 30 down to 1. */
+export type DemoStep = (context: DemoContext, daysAgo: number) => Promise<void>;
+
+export function getCaller({ callers }: DemoContext, member: DemoMember): Caller {
+  const caller = callers.get(member.id);
+  if (!caller) throw new Error(`Demo member ${member.email} has no session`);
+  return caller;
+}
+
+/** Pushes `bodies` as `member` a few minutes later, and returns their client ids. Throws on another status. */
+export async function pushCommands(
+  context: DemoContext,
+  member: DemoMember,
+  bodies: CommandBody[],
+  expectedStatus: 'applied' | 'rejected' = 'applied',
+): Promise<string[]> {
+  const { services, clock, random } = context;
+  clock.advanceTime({ minutes: random.nextInteger(4, 18) });
+  const now = clock.now().toISOString();
+  const commands = bodies.map((body) => ({ ...body, client_id: random.nextId(), occurred_at: now }));
+  const results = await applyPush(
+    { database: services.database, caller: getCaller(context, member), log: console },
+    { sent_at: now, commands },
+  );
+  const failure = results.find((result) => result.status !== expectedStatus);
+  if (failure)
+    throw new Error(
+      `A demo ${bodies[results.indexOf(failure)]?.kind} was ${failure.status}: ${failure.reason}`,
+    );
+  return commands.map((command) => command.client_id);
+}
+
+/** Runs a read-only query in the demo organization. */
+export function queryRows<Row extends object>(
+  { services }: DemoContext,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  return services.database.read(createJobCaller(DEMO_ORGANIZATION.id), (transaction) =>
+    transaction.query<Row>(sql, values),
+  );
+}
+
+export function listStockedBins(context: DemoContext, locationId: string): Promise<Bin[]> {
+  return queryRows(context, 'select * from bins where location_id = $1 and quantity >= 1 order by id', [
+    locationId,
+  ]);
+}

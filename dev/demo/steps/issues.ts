@@ -1,0 +1,40 @@
+import { DEMO_PROPERTIES, DEMO_VANS, type DemoLocation } from '../company';
+import { listStockedBins, pushCommands, type DemoContext, type DemoStep } from '../demo-context';
+
+const JOBS_PER_DAY = 2;
+const NOTES = ['Warranty call', 'Customer approved on site', 'Second visit', 'After-hours emergency'];
+
+async function issueParts(context: DemoContext, van: DemoLocation, propertyId: string | null): Promise<void> {
+  const { random } = context;
+  const lines = random
+    .pickItems(await listStockedBins(context, van.id), random.nextInteger(1, 3))
+    .map((bin) => ({ bin_id: bin.id, qty: random.nextInteger(1, Math.ceil(bin.quantity / 2)) }));
+  const note = random.nextBoolean(0.15) ? random.pickItem(NOTES) : null;
+  await pushCommands(context, van.member, [{ kind: 'issue', property_id: propertyId, note, lines }]);
+}
+
+async function recordLoss(context: DemoContext, van: DemoLocation): Promise<void> {
+  const { random } = context;
+  const bin = random.pickItem(await listStockedBins(context, van.id));
+  const reason = random.pickItem(['damaged', 'lost', 'correction'] as const);
+  await pushCommands(context, van.member, [
+    { kind: 'adjust', bin_id: bin.id, qty_delta: -random.nextInteger(1, Math.floor(bin.quantity)), reason },
+  ]);
+}
+
+export const addIssuesAndAdjustments: DemoStep = async (context, daysAgo) => {
+  const { random } = context;
+  for (let jobNumber = 1; jobNumber <= JOBS_PER_DAY; jobNumber++) {
+    for (const van of DEMO_VANS) {
+      // The last job is at the first property, so the README's walkthrough finds it among the recent ones.
+      const isLastJob = daysAgo === 1 && jobNumber === JOBS_PER_DAY;
+      const { property_id } = random.pickItem(isLastJob ? DEMO_PROPERTIES.slice(0, 1) : DEMO_PROPERTIES);
+      await issueParts(
+        context,
+        van,
+        !isLastJob && random.nextBoolean(van.errorRate / 7) ? null : property_id,
+      );
+      if (random.nextBoolean(van.errorRate / 2)) await recordLoss(context, van);
+    }
+  }
+};

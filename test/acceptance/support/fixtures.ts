@@ -1,0 +1,61 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { test as baseTest, expect } from '@playwright/test';
+import { buildLaunchOptions } from '../../support/chromium';
+import { createTestOrganization } from '../../support/test-organization';
+import { startTestServer } from '../../support/test-server';
+import { FakeCamera } from './fake-camera';
+
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));
+export const DESK_VIEWPORT = { width: 1440, height: 900 };
+
+/** Fails the test on an uncaught page error or on a request that leaves loopback, which it also blocks. */
+async function provideGuardedContext(context, provide) {
+  const problems = [];
+  context.on('weberror', (webError) => problems.push(webError.error().stack));
+  await context.route(
+    (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
+    (route) => {
+      problems.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  await provide(context);
+  expect(problems).toEqual([]);
+}
+
+/** Each worker has a real server that serves the web build. Each test has an organization of its own. */
+export const test = baseTest.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ config: { webDirectory: WEB_DIRECTORY } });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  camera: [
+    async ({}, provide) => {
+      const directory = await mkdtemp(join(tmpdir(), 'inventory-camera-'));
+      const camera = new FakeCamera(join(directory, 'camera.mjpeg'));
+      await camera.showImage({ create: { width: 16, height: 16, channels: 3, background: 'grey' } });
+      await provide(camera);
+      await rm(directory, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: [({ camera }, provide) => provide(buildLaunchOptions(camera.file)), { scope: 'worker' }],
+  permissions: ({}, provide) => provide(['camera']),
+  baseURL: ({ server }, provide) => provide(server.url),
+  context: ({ context }, provide) => provideGuardedContext(context, provide),
+  organization: async ({ server }, provide) => provide(await createTestOrganization(server)),
+
+  /** A second browser, at desk size. */
+  async deskPage({ browser }, provide) {
+    const context = await browser.newContext({ viewport: DESK_VIEWPORT });
+    await provideGuardedContext(context, async () => provide(await context.newPage()));
+    await context.close();
+  },
+});

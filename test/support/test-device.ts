@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
+import { systemClock } from '@fti/domain/time';
+import { loadSession, signIn } from '@fti/mobile/data/api/session';
+import { openClient } from '@fti/mobile/data/client';
+import { localMigrations, localSchema } from '@fti/mobile/data/storage/schema';
+import { TEST_PASSWORD } from './test-member';
+
+// Node and vitest unwrap the default export of a CommonJS module differently; `require` is the same in both.
+const require = createRequire(import.meta.url);
+const { default: LokiJSAdapter } = require('@nozbe/watermelondb/adapters/lokijs');
+require('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+/** The app's real data layer in Node. Only flushed data survives `restart`, as on a device. */
+export class TestDevice {
+  /** The serialized databases, by name. */
+  savedDatabases = new Map();
+  secrets = new Map();
+  isOnline = true;
+  isStorageFull = false;
+  /** Undefined while nobody is signed in. */
+  client = undefined;
+
+  constructor(serverUrl, { fetch: fetchUrl = (...args) => fetch(...args), ...platformOverrides } = {}) {
+    this.serverUrl = serverUrl;
+    this.platform = {
+      fetch: (...args) =>
+        this.isOnline ? fetchUrl(...args) : Promise.reject(new TypeError('Network request failed')),
+      clock: systemClock,
+      generateId: randomUUID,
+      tokenDelivery: 'body',
+      secrets: {
+        getItem: async (key) => this.secrets.get(key) ?? null,
+        setItem: async (key, value) => this.secrets.set(key, value),
+        deleteItem: async (key) => this.secrets.delete(key),
+      },
+      openStorage: (databaseName) => this.openStorage(databaseName),
+      ...platformOverrides,
+    };
+  }
+
+  get snapshot() {
+    return this.client.replica.snapshot.getValue();
+  }
+
+  async openStorage(dbName) {
+    const adapter = new LokiJSAdapter({
+      dbName,
+      schema: localSchema,
+      migrations: localMigrations,
+      useWebWorker: false,
+      useIncrementalIndexedDB: false,
+      extraLokiOptions: { autosave: false },
+      _testLokiAdapter: {
+        loadDatabase: (name, callback) => callback(this.savedDatabases.get(name) ?? null),
+        deleteDatabase: (name, callback) => {
+          this.savedDatabases.delete(name);
+          callback();
+        },
+        saveDatabase: (name, text, callback) => {
+          if (this.isStorageFull) return callback(new Error('QuotaExceededError'));
+          this.savedDatabases.set(name, text);
+          callback();
+        },
+      },
+    });
+    const loki = await new Promise((resolve, reject) =>
+      adapter.unsafeExecute({ loki: resolve }, ({ error }) => reject(error)),
+    );
+    const flush = () =>
+      new Promise((resolve, reject) => loki.saveDatabase((error) => (error ? reject(error) : resolve())));
+    return { adapter, flush };
+  }
+
+  async openSession(session) {
+    this.client = await openClient(this.platform, session, (reason) => {
+      this.sessionEndReason = reason;
+      this.client = undefined;
+    });
+  }
+
+  async signIn({ email }) {
+    await this.openSession(await signIn(this.platform, this.serverUrl, { email, password: TEST_PASSWORD }));
+  }
+
+  async restart() {
+    await this.client?.close();
+    this.client = undefined;
+    const session = await loadSession(this.platform);
+    if (session) await this.openSession(session);
+  }
+
+  /** Runs one sync, and returns its error if it failed. */
+  async synchronize() {
+    const { sync } = this.client;
+    await sync.synchronize();
+    return sync.status.getValue().error;
+  }
+
+  queueCommand(command) {
+    return this.client.queueCommands([command]);
+  }
+
+  getQuantity(bin) {
+    return this.snapshot.getRow('bins', bin.id)?.quantity;
+  }
+}
+
+/** Returns a device on which `member` has signed in and synced once. */
+export async function createSyncedDevice(member, platformOverrides) {
+  const device = new TestDevice(member.server.url, { clock: member.server.clock, ...platformOverrides });
+  await device.signIn(member);
+  const error = await device.synchronize();
+  if (error) throw error;
+  return device;
+}

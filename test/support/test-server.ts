@@ -1,0 +1,48 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { systemClock } from '@fti/domain/time';
+import { readConfig } from '@fti/server/config';
+import { startServer } from '@fti/server/server';
+import { createDatabase, dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../../dev/databases';
+
+export async function createTestDatabase() {
+  const databaseUrl = replaceDatabaseName(
+    getDatabaseUrl(),
+    `inventory_test_${randomBytes(6).toString('hex')}`,
+  );
+  await createDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+/**
+ * Starts the real server and worker on a free loopback port, with a database and a data directory of their
+ * own. `options` overrides the `ServerOptions`, and `config` single settings.
+ */
+export async function startTestServer({ config: configOverrides, ...options } = {}) {
+  const config = {
+    ...readConfig({
+      DATABASE_URL: await createTestDatabase(),
+      DATA_DIR: await mkdtemp(join(tmpdir(), 'inventory-test-')),
+      JWT_SECRET: randomBytes(32).toString('hex'),
+      PUBLIC_URL: 'http://127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    }),
+    ...configOverrides,
+  };
+  const server = await startServer({ clock: systemClock, ...options, config });
+  return {
+    ...server,
+    ...server.services,
+    /** Queries as the database owner, who sees every organization. */
+    query: (sql, values) =>
+      server.services.database.runAsOwner((connection) => connection.query(sql, values)),
+    async stop() {
+      await server.stop();
+      await dropDatabase(config.databaseUrl);
+      await rm(config.dataDirectory, { recursive: true, force: true });
+    },
+  };
+}
