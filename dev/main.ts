@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/time';
+import { createOcrReader, type OcrReader } from '@fti/receipt-ocr/ocr-reader';
 import { readConfig } from '@fti/server/config';
 import { migrateDatabase } from '@fti/server/db/migrate';
 import { startServer } from '@fti/server/server';
@@ -12,6 +13,7 @@ import { spawnExpo } from '../scripts/expo-cli';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { DEMO_MANAGER, DEMO_TECHNICIAN, NEW_ADMIN, UNLINKED_EMAIL } from './demo/company';
 import { seedDemo } from './demo/seed-demo';
+import { consoleMailer } from './stand-ins/console-mailer';
 
 const POLL_INTERVAL_MS = 300;
 
@@ -21,7 +23,7 @@ const appPort = serverPort + 1;
 const appUrl = `http://${host}:${appPort}`;
 const demoPassword = process.env.DEMO_PASSWORD ?? 'demo-password';
 
-function buildServerOptions(): ServerOptions {
+function buildServerOptions(receiptReader: OcrReader): ServerOptions {
   const config = readConfig({
     // Sign-ins outlive a restart without a fixed secret: the app renews its JWT from the sign-in token.
     JWT_SECRET: randomBytes(32).toString('hex'),
@@ -32,7 +34,7 @@ function buildServerOptions(): ServerOptions {
     PUBLIC_URL: appUrl,
     HOST: host,
   });
-  return { config, clock: systemClock };
+  return { config, clock: systemClock, mailer: consoleMailer, receiptReader };
 }
 
 function printInstructions(hasDemo: boolean): void {
@@ -57,7 +59,8 @@ function isAppResponding(): Promise<boolean> {
 }
 
 await runEntryPoint(async () => {
-  const options = buildServerOptions();
+  const receiptReader = createOcrReader();
+  const options = buildServerOptions(receiptReader);
   await createDatabaseIfMissing(options.config.databaseUrl);
   await migrateDatabase(options.config.databaseUrl);
   console.log('Preparing the demo company and the app...');
@@ -81,5 +84,6 @@ await runEntryPoint(async () => {
 
   await expoExit;
   await server.stop();
+  await receiptReader.close();
   process.exitCode = expo.killed ? 0 : 1;
 });

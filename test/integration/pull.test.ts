@@ -125,7 +125,7 @@ test('history pages return every movement once, newest first', async ({ organiza
   clock.advanceTime({ minutes: 1 });
   await organization.technician.pushCommands(deltas.map((delta) => buildAdjust(bin, delta)));
   const readPage = async (query = '') =>
-    (await organization.manager.request('GET', `/history/movements?bin_id=${bin.id}${query}`)).json();
+    (await organization.manager.request('GET', `/api/movements?bin_id=${bin.id}${query}`)).json();
 
   const firstPage = await readPage();
   const secondPage = await readPage(`&before=${firstPage.next_before}`);

@@ -6,6 +6,7 @@ import { systemClock } from '@fti/domain/time';
 import { readConfig } from '@fti/server/config';
 import { startServer } from '@fti/server/server';
 import { createDatabase, dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../../dev/databases';
+import { FixedReceiptReader, RecordingMailer } from './stand-ins';
 
 export async function createTestDatabase() {
   const databaseUrl = replaceDatabaseName(
@@ -32,7 +33,13 @@ export async function startTestServer({ config: configOverrides, ...options } = 
     }),
     ...configOverrides,
   };
-  const server = await startServer({ clock: systemClock, ...options, config });
+  const server = await startServer({
+    clock: systemClock,
+    mailer: new RecordingMailer(),
+    receiptReader: new FixedReceiptReader(),
+    ...options,
+    config,
+  });
   return {
     ...server,
     ...server.services,

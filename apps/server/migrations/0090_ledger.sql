@@ -8,11 +8,13 @@ create table issues (
   member_id uuid not null,
   occurred_at timestamptz not null,
   received_at timestamptz not null,
+  late_reduction_at timestamptz,
   primary key (org_id, id),
   foreign key (org_id, location_id) references locations,
   foreign key (org_id, property_id) references properties
 );
 create index on issues (org_id, location_id, received_at);
+create index on issues (org_id, location_id, late_reduction_at) where late_reduction_at is not null;
 create index on issues (org_id, version, id);
 call secure_location_table('issues');
 
@@ -57,6 +59,8 @@ create index on movements (org_id, version, id);
 create index on movements (org_id, bin_id, occurred_at, id);
 create index on movements (org_id, location_id, occurred_at, id);
 create index on movements (org_id, issue_id) where issue_id is not null;
+create index on movements (org_id, order_line_id) where order_line_id is not null;
+create index on movements (org_id, receipt_id) where receipt_id is not null;
 create index on movements (org_id, transfer_group) where transfer_group is not null;
 create index on movements (org_id, count_line_id) where count_line_id is not null;
 create index on movements (org_id, reverses_movement_id) where reverses_movement_id is not null;

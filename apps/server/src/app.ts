@@ -17,7 +17,11 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 /** Builds the HTTP application without listening. */
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const { config, clock } = services;
-  const app = fastify({ logger: { level: config.logLevel }, bodyLimit: DEFAULT_BODY_LIMIT_BYTES });
+  const app = fastify({
+    logger: { level: config.logLevel },
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    trustProxy: config.trustedProxies,
+  });
   app.setErrorHandler(handleError);
   app.setValidatorCompiler<Joi.Schema>(({ schema }) => {
     const configuredSchema = schema.prefs(VALIDATION_OPTIONS);

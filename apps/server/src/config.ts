@@ -10,6 +10,8 @@ export interface ServerConfig {
   host: string;
   port: number;
   logLevel: string;
+  /** The addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
   /** The exported web app. When absent, only the API is served. */
   webDirectory?: string;
 }
@@ -22,6 +24,7 @@ interface Settings {
   HOST: string;
   PORT: number;
   LOG_LEVEL: string;
+  TRUSTED_PROXIES: string;
 }
 
 const settingsSchema = Joi.object<Settings>({
@@ -34,18 +37,29 @@ const settingsSchema = Joi.object<Settings>({
   HOST: Joi.string().default('127.0.0.1'),
   PORT: Joi.number().port().default(3000),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
-}).unknown();
+  TRUSTED_PROXIES: Joi.string().default('loopback'),
+});
+
+/** Returns the validated environment variables, or throws a `StartupError` that names each bad one. */
+export function parseSettings<Values>(
+  schema: Joi.ObjectSchema<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
+  const result = schema.validate({ ...environment }, { abortEarly: false, allowUnknown: true });
+  if (result.error) throw new StartupError(`Invalid settings: ${result.error.message}.`);
+  return result.value;
+}
 
 export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
-  const result = settingsSchema.validate({ ...environment }, { abortEarly: false });
-  if (result.error) throw new StartupError(`Invalid settings: ${result.error.message}.`);
+  const settings = parseSettings(settingsSchema, environment);
   return {
-    databaseUrl: result.value.DATABASE_URL,
-    jwtSecret: result.value.JWT_SECRET,
-    publicUrl: result.value.PUBLIC_URL,
-    dataDirectory: result.value.DATA_DIR,
-    host: result.value.HOST,
-    port: result.value.PORT,
-    logLevel: result.value.LOG_LEVEL,
+    databaseUrl: settings.DATABASE_URL,
+    jwtSecret: settings.JWT_SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    dataDirectory: settings.DATA_DIR,
+    host: settings.HOST,
+    port: settings.PORT,
+    logLevel: settings.LOG_LEVEL,
+    trustedProxies: settings.TRUSTED_PROXIES.split(',').map((address) => address.trim()),
   };
 }

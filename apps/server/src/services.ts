@@ -1,11 +1,15 @@
 import type { Clock } from '@fti/domain/time';
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+import type { ReceiptReader } from './receipts/receipt-reader';
 
 /** What an entry point hands to `startServer`. */
 export interface ServerOptions {
   config: ServerConfig;
   clock: Clock;
+  mailer: Mailer;
+  receiptReader: ReceiptReader;
 }
 
 /** The dependencies of routes and jobs. */

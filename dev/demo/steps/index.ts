@@ -1,5 +1,17 @@
 import type { DemoStep } from '../demo-context';
+import { addCounts } from './counts';
 import { addIssuesAndAdjustments } from './issues';
+import { addOrders } from './orders';
+import { addReceipts } from './receipts';
+import { addScores } from './scores';
+import { addTransfersAndCorrections } from './transfers';
 
 /** One day of the demo company, in order. */
-export const DAILY_STEPS: DemoStep[] = [addIssuesAndAdjustments];
+export const DAILY_STEPS: DemoStep[] = [
+  addIssuesAndAdjustments,
+  addTransfersAndCorrections,
+  addOrders,
+  addReceipts,
+  addCounts,
+  addScores,
+];

@@ -34,7 +34,7 @@ async function readMovementPage(transaction: Transaction, query: MovementQuery):
 /** History that devices do not keep: older than 30 days, or of a location that a manager is not assigned to. */
 export function registerHistoryRoutes(app: FastifyInstance, { database }: Services): void {
   app.get<{ Querystring: MovementQuery }>(
-    '/history/movements',
+    '/api/movements',
     { schema: { querystring: movementQuerySchema } },
     ({ user, query }) => database.read(user, (transaction) => readMovementPage(transaction, query)),
   );

@@ -2,19 +2,29 @@ import { Rejection } from '@fti/domain/commands/definition';
 import type { Command, CommandEnvelope, CommandKind } from '@fti/domain/commands/registry';
 import Joi from 'joi';
 import { idField, timestampField, VALIDATION_OPTIONS, type FieldSchemas } from '../http/fields';
+import { barcodeSchemas } from './schemas/barcodes';
 import { binSchemas } from './schemas/bins';
 import { catalogSchemas } from './schemas/catalog';
+import { correctionSchemas } from './schemas/corrections';
 import { countSchemas } from './schemas/counts';
 import { locationSchemas } from './schemas/locations';
+import { orderSchemas } from './schemas/orders';
 import type { PayloadSchemas } from './schemas/payload-schemas';
+import { receiptSchemas } from './schemas/receipts';
 import { stockSchemas } from './schemas/stock';
+import { transferSchemas } from './schemas/transfers';
 
 const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
+  ...barcodeSchemas,
   ...binSchemas,
   ...catalogSchemas,
+  ...correctionSchemas,
   ...countSchemas,
   ...locationSchemas,
+  ...orderSchemas,
+  ...receiptSchemas,
   ...stockSchemas,
+  ...transferSchemas,
   apply_rejection: { rejected_client_id: idField },
   discard_rejection: { rejected_client_id: idField },
 };

@@ -2,22 +2,32 @@ import type { CommandResult } from '../rows/command-results';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import type { Timestamp } from '../time';
+import { barcodeCommands } from './barcodes';
 import { binCommands } from './bins';
 import { catalogCommands } from './catalog';
+import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
 import { Rejection, type CommandContext, type CommandDefinition } from './definition';
 import { locationCommands } from './locations';
+import { orderCommands } from './orders';
+import { receiptCommands } from './receipts';
 import { defineApplyRejection } from './rejections/apply-rejection';
 import { discardRejection } from './rejections/discard-rejection';
 import { resolveOwnRejection } from './rejections/resolve-rejection';
 import { stockCommands } from './stock';
+import { transferCommands } from './transfers';
 
 const businessCommands = {
+  ...barcodeCommands,
   ...binCommands,
   ...catalogCommands,
+  ...correctionCommands,
   ...countCommands,
   ...locationCommands,
+  ...orderCommands,
+  ...receiptCommands,
   ...stockCommands,
+  ...transferCommands,
 };
 
 const definitions = {

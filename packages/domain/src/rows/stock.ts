@@ -77,4 +77,6 @@ export interface Issue {
   member_id: string;
   occurred_at: Timestamp;
   received_at: Timestamp;
+  /** When the server got the latest reduction that was made more than 24 hours after the issue. */
+  late_reduction_at: Timestamp | null;
 }

@@ -24,7 +24,7 @@ export function useMovements(locationId: string, binId?: string): MovementHistor
   const query = useInfiniteQuery({
     queryKey: ['movements', locationId, binId],
     queryFn: ({ pageParam }) =>
-      api.request<MovementPage>('/history/movements', {
+      api.request<MovementPage>('/api/movements', {
         query: { location_id: locationId, bin_id: binId, before: pageParam },
       }),
     initialPageParam: undefined as string | undefined,

@@ -39,11 +39,16 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
             color: lowBinCount > 0 ? 'warning' : 'text',
             onPress: () => router.push(`/locations/${location.id}?view=low`),
           },
-          { label: 'Pending deliveries', value: String(deliveryCount) },
+          {
+            label: 'Pending deliveries',
+            value: String(deliveryCount),
+            onPress: () => router.push('/receive'),
+          },
           {
             label: 'Unparsed receipts',
             value: String(receiptCount),
             color: receiptCount > 0 ? 'warning' : 'text',
+            onPress: () => router.push('/receipts'),
           },
         ]}
       />

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import PackageMinus from 'lucide-react-native/icons/package-minus';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
@@ -7,9 +5,9 @@ import { getMemberName } from '@/data/queries/members';
 import { listRecentMovements } from '@/data/queries/movements';
 import { MovementRow } from '@/shared/stock/movement-list';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
-import { Button } from '@/ui/button';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
+import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
 import { PendingCount } from './pending-count';
 import { RejectionsNotice } from './rejections-notice';
@@ -27,11 +25,7 @@ export function TechnicianHome(): ReactNode {
       title={getMemberName(snapshot, snapshot.actor.memberId)}
       subtitle={organization.name}
       headerAction={<PendingCount />}
-      footer={
-        locations.length > 0 && (
-          <Button label="Issue" icon={PackageMinus} onPress={() => router.push('/issue')} />
-        )
-      }
+      footer={locations.length > 0 && <JobButtons />}
     >
       <RejectionsNotice />
       {locations.length === 0 && <NoLocationsState />}

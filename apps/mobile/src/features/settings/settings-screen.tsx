@@ -1,11 +1,15 @@
 import { capitalizeText } from '@fti/domain/text';
+import { router } from 'expo-router';
 import { useAtom } from 'jotai';
+import Boxes from 'lucide-react-native/icons/boxes';
+import Users from 'lucide-react-native/icons/users';
+import Van from 'lucide-react-native/icons/van';
 import type { ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { saveThemePreference } from '@/device/theme-preference';
 import { Choice, type ChoiceOption } from '@/ui/choice';
-import { DetailRow } from '@/ui/list-row';
+import { DetailRow, ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { themePreferenceAtom, type ThemePreference } from '@/ui/theme';
@@ -35,6 +39,15 @@ export function SettingsScreen(): ReactNode {
     <Screen isTab title="Settings">
       <RejectionsSection />
       <SyncSection />
+      {isAdmin && (
+        <Section title="Admin">
+          <RowGroup>
+            <ListRow icon={Van} title="Locations" onPress={() => router.push('/admin/locations')} />
+            <ListRow icon={Boxes} title="Bins" onPress={() => router.push('/admin/bins')} />
+            <ListRow icon={Users} title="Members" onPress={() => router.push('/admin/members')} />
+          </RowGroup>
+        </Section>
+      )}
       <Section title="Profile">
         <RowGroup>
           <DetailRow label="Name" value={getMemberName(snapshot, memberId)} />

@@ -1,6 +1,15 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Glyph } from '@/ui/icon';
 
 export interface Destination {
@@ -11,4 +20,26 @@ export interface Destination {
 
 export const HOME: Destination = { label: 'Home', href: '/', icon: House };
 export const SEARCH: Destination = { label: 'Search', href: '/search', icon: Search };
+export const MANAGE: Destination = { label: 'Manage', href: '/manage', icon: LayoutGrid };
 export const SETTINGS: Destination = { label: 'Settings', href: '/settings', icon: Settings };
+
+/** A manager's sidebar at desk size, and their Manage tab on a phone. */
+export const MANAGER_DESTINATIONS: Destination[] = [
+  { label: 'Restock', href: '/restock', icon: ShoppingCart },
+  { label: 'Receive', href: '/receive', icon: PackageCheck },
+  { label: 'Receipts', href: '/receipts', icon: ReceiptText },
+  { label: 'Counts', href: '/counts', icon: ClipboardList },
+];
+
+/** The rest of the Manage screen. */
+export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] = [
+  {
+    title: 'Stock',
+    destinations: [
+      { label: 'Issue parts', href: '/issue', icon: PackageMinus },
+      { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
+      { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
+    ],
+  },
+  { title: 'Catalog', destinations: [{ label: 'Properties', href: '/properties', icon: MapPin }] },
+];

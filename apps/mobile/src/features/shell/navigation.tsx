@@ -4,7 +4,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import { Sidebar, TabBar, type NavigationItem } from '@/ui/navigation-bars';
 import { useIsDesk } from '@/ui/theme';
-import { HOME, SEARCH, SETTINGS, type Destination } from './destinations';
+import { HOME, MANAGE, MANAGER_DESTINATIONS, SEARCH, SETTINGS, type Destination } from './destinations';
 
 /** Closes the screens above the tabs first, so the stack does not grow with every use of the sidebar. */
 function openDestination(href: string): void {
@@ -12,9 +12,16 @@ function openDestination(href: string): void {
   router.navigate(href);
 }
 
-function useNavigationItems(destinations: Destination[]): NavigationItem[] {
+function useNavigationItems(managerDestinations: Destination[]): NavigationItem[] {
   const pathname = usePathname();
-  const rejectionCount = listOwnOpenRejections(useSnapshot()).length;
+  const snapshot = useSnapshot();
+  const rejectionCount = listOwnOpenRejections(snapshot).length;
+  const destinations = [
+    HOME,
+    SEARCH,
+    ...(snapshot.actor.role === 'manager' ? managerDestinations : []),
+    SETTINGS,
+  ];
   return destinations.map((destination) => ({
     ...destination,
     isCurrent: pathname === destination.href || pathname.startsWith(`${destination.href}/`),
@@ -24,11 +31,11 @@ function useNavigationItems(destinations: Destination[]): NavigationItem[] {
 }
 
 export function AppTabBar(): ReactNode {
-  const items = useNavigationItems([HOME, SEARCH, SETTINGS]);
+  const items = useNavigationItems([MANAGE]);
   return useIsDesk() ? null : <TabBar items={items} />;
 }
 
 export function AppSidebar(): ReactNode {
-  const items = useNavigationItems([HOME, SEARCH, SETTINGS]);
+  const items = useNavigationItems([...MANAGER_DESTINATIONS, MANAGE]);
   return useIsDesk() ? <Sidebar items={items} /> : null;
 }

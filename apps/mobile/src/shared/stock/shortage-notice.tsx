@@ -25,6 +25,9 @@ export function ShortageNotice({
   const onHand = bin?.quantity ?? 0;
   const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${productId}`;
   const remedies = [
+    { label: 'Receive', href: '/receive' },
+    { label: 'Scan a receipt', href: `/scan-receipt?location=${locationId}` },
+    { label: 'Transfer in', href: `/transfer?to=${locationId}&product=${productId}` },
     {
       label: 'Record as found',
       href: `/adjust?${target}&found=${subtractQuantities(requestedQuantity, onHand)}`,

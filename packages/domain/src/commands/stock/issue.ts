@@ -33,6 +33,7 @@ export const issue: CommandDefinition<IssuePayload> = {
       member_id: context.actor.memberId,
       occurred_at: context.occurredAt,
       received_at: context.receivedAt,
+      late_reduction_at: null,
     });
     mapLines(command.lines, ({ bin_id, qty }, index) =>
       postMovement(context, {

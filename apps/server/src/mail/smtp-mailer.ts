@@ -1,0 +1,22 @@
+import Joi from 'joi';
+import { createTransport } from 'nodemailer';
+import { parseSettings } from '../config';
+import type { Mailer } from './mailer';
+
+const settingsSchema = Joi.object<{ SMTP_URL: string; MAIL_FROM: string }>({
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_FROM: Joi.string().required(),
+});
+
+/** Sends through the server in `SMTP_URL`, from `MAIL_FROM`. */
+export function createSmtpMailer(environment: NodeJS.ProcessEnv): Mailer {
+  const settings = parseSettings(settingsSchema, environment);
+  const transport = createTransport(settings.SMTP_URL, { from: settings.MAIL_FROM });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}

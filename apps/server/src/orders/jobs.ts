@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/job';
+
+export const ORDER_JOBS: Job[] = [];
