@@ -8,6 +8,8 @@ interface ProductPickerProps {
   /** The location whose stock ranks first and is shown. */
   locationId: string | undefined;
   initialQuery?: string;
+  /** Leaves out the quantities on hand, for a blind count. */
+  hidesQuantities?: boolean;
   onSelect: (product: Product) => void;
   onClose: () => void;
 }
@@ -16,6 +18,7 @@ interface ProductPickerProps {
 export function ProductPicker({
   locationId,
   initialQuery = '',
+  hidesQuantities,
   onSelect,
   onClose,
 }: ProductPickerProps): ReactNode {
@@ -33,7 +36,12 @@ export function ProductPicker({
       layout="fill"
       footer={<SearchField label="Name, SKU or barcode" value={query} onChangeText={setQuery} autoFocus />}
     >
-      <ProductResults query={query} locationId={locationId} onSelect={selectProduct} />
+      <ProductResults
+        query={query}
+        locationId={locationId}
+        hidesQuantities={hidesQuantities}
+        onSelect={selectProduct}
+      />
     </Sheet>
   );
 }

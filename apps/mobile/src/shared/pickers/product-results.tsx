@@ -19,11 +19,18 @@ interface ProductRowProps {
   product: Product;
   /** Limits the bins to one location. */
   locationId: string | undefined;
+  hidesQuantities: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function ProductRow({ product, locationId, isSelected, onPress }: ProductRowProps): ReactNode {
+function ProductRow({
+  product,
+  locationId,
+  hidesQuantities,
+  isSelected,
+  onPress,
+}: ProductRowProps): ReactNode {
   const binViews = listBinViews(useSnapshot(), {
     product_id: product.id,
     ...(locationId && { location_id: locationId }),
@@ -34,13 +41,18 @@ function ProductRow({ product, locationId, isSelected, onPress }: ProductRowProp
       title={product.name}
       subtitle={product.sku}
       trailing={
-        <Figure value={formatQuantity(total)} label={product.unit} color={total === 0 ? 'muted' : 'text'} />
+        !hidesQuantities && (
+          <Figure value={formatQuantity(total)} label={product.unit} color={total === 0 ? 'muted' : 'text'} />
+        )
       }
       isSelected={isSelected}
       onPress={onPress}
     >
       {binViews.slice(0, MAX_BIN_BADGES).map(({ bin, location }) => (
-        <Badge key={bin.id} label={`${location.name} ${bin.code}: ${formatQuantity(bin.quantity)}`} />
+        <Badge
+          key={bin.id}
+          label={`${location.name} ${bin.code}${hidesQuantities ? '' : `: ${formatQuantity(bin.quantity)}`}`}
+        />
       ))}
       {binViews.length > MAX_BIN_BADGES && <Badge label={`${binViews.length - MAX_BIN_BADGES} more`} />}
     </ListRow>
@@ -53,6 +65,8 @@ interface ProductResultsProps {
   locationId: string | undefined;
   /** Shows the quantities in every location instead of only in `locationId`. */
   showsAllLocations?: boolean;
+  /** Leaves out the quantities on hand, for a blind count. */
+  hidesQuantities?: boolean;
   selectedId?: string;
   onSelect: (product: Product) => void;
 }
@@ -61,6 +75,7 @@ export function ProductResults({
   query,
   locationId,
   showsAllLocations,
+  hidesQuantities = false,
   selectedId,
   onSelect,
 }: ProductResultsProps): ReactNode {
@@ -82,6 +97,7 @@ export function ProductResults({
           <ProductRow
             product={product}
             locationId={showsAllLocations ? undefined : locationId}
+            hidesQuantities={hidesQuantities}
             isSelected={product.id === selectedId}
             onPress={() => onSelect(product)}
           />

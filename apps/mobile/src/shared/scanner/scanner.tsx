@@ -18,6 +18,8 @@ export interface ScannerProps {
   onProduct: (product: Product, quantity: number) => void;
   /** Shows the scan button as an icon, leaving the width to `children`. */
   isCompact?: boolean;
+  /** Leaves out the quantities on hand, for a blind count. */
+  hidesQuantities?: boolean;
   /** Shown to the left of the scan button, usually a search control. */
   children?: ReactNode;
 }
