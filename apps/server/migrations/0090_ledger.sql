@@ -9,6 +9,7 @@ create table issues (
   occurred_at timestamptz not null,
   received_at timestamptz not null,
   late_reduction_at timestamptz,
+  undone_at timestamptz,
   primary key (org_id, id),
   foreign key (org_id, location_id) references locations,
   foreign key (org_id, property_id) references properties
@@ -36,6 +37,8 @@ create table movements (
   order_line_id uuid,
   receipt_id uuid,
   transfer_group uuid,
+  paired_movement_id uuid check ((paired_movement_id is not null) = (type in ('transfer_out', 'transfer_in'))),
+  paired_location_id uuid check ((paired_location_id is null) = (paired_movement_id is null)),
   count_line_id uuid,
   reverses_movement_id uuid,
   offsets_movement_id uuid,
@@ -52,6 +55,8 @@ create table movements (
   foreign key (org_id, order_line_id) references order_lines,
   foreign key (org_id, receipt_id) references receipts,
   foreign key (org_id, count_line_id) references count_lines,
+  -- One leg of a transfer cannot be stored without the other.
+  foreign key (org_id, paired_movement_id) references movements,
   foreign key (org_id, reverses_movement_id) references movements,
   foreign key (org_id, offsets_movement_id) references movements
 );

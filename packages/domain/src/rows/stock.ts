@@ -65,6 +65,10 @@ export interface Movement extends MovementDetails {
   received_at: Timestamp;
   /** False on a device's prediction of a queued command. */
   synced: boolean;
+  /** On a transfer: the id of its other leg. */
+  paired_movement_id?: string | null;
+  /** On a transfer: the location of its other leg, for members who may not read that leg. */
+  paired_location_id?: string | null;
 }
 
 /** One Confirm on Issue Parts. Its lines are the movements with this `issue_id`. */
@@ -79,4 +83,6 @@ export interface Issue {
   received_at: Timestamp;
   /** When the server got the latest reduction that was made more than 24 hours after the issue. */
   late_reduction_at: Timestamp | null;
+  /** When a correction put the last of its parts back. Such an issue needs no property. */
+  undone_at: Timestamp | null;
 }

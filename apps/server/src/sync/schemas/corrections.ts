@@ -1,4 +1,13 @@
 import type { correctionCommands } from '@fti/domain/commands/corrections/index';
+import { createLinesField, idField, idListField, noteField, numberField } from '../../http/fields';
 import type { PayloadSchemas } from './payload-schemas';
 
-export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {};
+export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
+  correct_issue: {
+    issue_id: idField,
+    property_id: idField.optional(),
+    note: noteField,
+    lines: createLinesField({ movement_id: idField, qty: numberField }).optional().default([]),
+    already_counted_line_ids: idListField.optional(),
+  },
+};

@@ -1,4 +1,12 @@
 import type { transferCommands } from '@fti/domain/commands/transfers/index';
+import { codeField, createLinesField, idField, noteField, numberField } from '../../http/fields';
 import type { PayloadSchemas } from './payload-schemas';
 
-export const transferSchemas: PayloadSchemas<typeof transferCommands> = {};
+export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
+  transfer: {
+    to_location_id: idField,
+    to_code: codeField.allow(null).optional(),
+    note: noteField,
+    lines: createLinesField({ bin_id: idField, qty: numberField }),
+  },
+};

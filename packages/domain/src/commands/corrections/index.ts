@@ -1,1 +1,3 @@
-export const correctionCommands = {};
+import { correctIssue } from './correct-issue';
+
+export const correctionCommands = { correct_issue: correctIssue };

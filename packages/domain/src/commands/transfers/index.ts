@@ -1,1 +1,3 @@
-export const transferCommands = {};
+import { transfer } from './transfer';
+
+export const transferCommands = { transfer };

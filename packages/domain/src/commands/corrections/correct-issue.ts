@@ -1,0 +1,124 @@
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
+import { formatQuantity, subtractQuantities } from '../../quantity';
+import type { RowReader } from '../../rows/row-store';
+import type { Issue, Movement } from '../../rows/stock';
+import { addDuration, type Timestamp } from '../../time';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { canAccessLocation, mapLines, requireProperty, requireQuantity, trimToNull } from '../guards';
+import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
+
+export const FREE_REDUCTION_HOURS = 24;
+
+export interface CorrectionLine {
+  /** One of the issue's original movements. */
+  movement_id: string;
+  /** The quantity that stays issued. It is not a difference, so a repeated correction changes nothing. */
+  qty: number;
+}
+
+export interface CorrectIssuePayload extends AlreadyCountedPayload {
+  issue_id: string;
+  /** When absent, the property stays as it is. */
+  property_id?: string;
+  note?: string | null;
+  lines: CorrectionLine[];
+}
+
+export interface IssueLine {
+  movement: Movement;
+  /** What is still issued after every correction. */
+  issuedQuantity: number;
+}
+
+export function listIssueLines(rows: RowReader, issueId: string): IssueLine[] {
+  return rows
+    .findRows('movements', { issue_id: issueId })
+    .filter((movement) => movement.reverses_movement_id === null)
+    .map((movement) => ({ movement, issuedQuantity: getUnreversedQuantity(rows, movement) }));
+}
+
+/** Returns the last instant at which lowering a quantity of `issue` costs no score points. */
+export function getFreeReductionDeadline(issue: Issue): Timestamp {
+  return addDuration(issue.occurred_at, { hours: FREE_REDUCTION_HOURS });
+}
+
+export function isLateReduction(issue: Issue, reducedAt: Timestamp): boolean {
+  return reducedAt > getFreeReductionDeadline(issue);
+}
+
+/** Returns the message for the user, or undefined when `qty` does not raise the line. */
+export function validateCorrectedQuantity({ issuedQuantity }: IssueLine, qty: number): string | undefined {
+  return qty > issuedQuantity ? `Only ${formatQuantity(issuedQuantity)} still issued` : undefined;
+}
+
+function requireIssue({ rows, actor }: CommandContext, issueId: string): Issue {
+  const issue = rows.getRow('issues', issueId);
+  const location = issue && rows.getRow('locations', issue.location_id);
+  if (location && canAccessLocation(actor, location)) return issue;
+  const result = rows.getRow('command_results', issueId);
+  if (result?.status === 'rejected' && result.code !== 'location_unavailable') {
+    throw new Rejection('not_found', 'The issue itself was rejected, so there is nothing to correct');
+  }
+  if (actor.isAssignmentWaived) throw new Rejection('not_found', 'Apply the issue before its correction');
+  throw new Rejection('location_unavailable', 'That issue is not in a location assigned to you');
+}
+
+/** Puts back the difference of each line that `command` lowers. Returns whether any stock moved. */
+function postReductions(context: CommandContext, issue: Issue, command: CorrectIssuePayload): boolean {
+  if (new Set(command.lines.map((line) => line.movement_id)).size < command.lines.length) {
+    throw new Rejection('invalid', 'A part is listed twice');
+  }
+  const issueLines = new Map(listIssueLines(context.rows, issue.id).map((line) => [line.movement.id, line]));
+  const reductions = mapLines(command.lines, ({ movement_id, qty }) => {
+    requireQuantity(qty, 'nonNegative');
+    const line = issueLines.get(movement_id);
+    if (!line) throw new Rejection('not_found', 'That part is not on this issue');
+    const message = validateCorrectedQuantity(line, qty);
+    if (message) throw new Rejection('conflict', message);
+    if (qty === line.issuedQuantity) return undefined;
+    return postOppositeMovement(context, line.movement, subtractQuantities(line.issuedQuantity, qty), {
+      property_id: issue.property_id,
+      note: trimToNull(command.note),
+      already_counted_line_ids: command.already_counted_line_ids,
+    });
+  });
+  return reductions.some(Boolean);
+}
+
+export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
+  decide(command, context) {
+    const { rows, occurredAt, receivedAt } = context;
+    let issue = requireIssue(context, command.issue_id);
+    if (command.property_id !== undefined) {
+      issue = rows.putRow('issues', {
+        ...issue,
+        property_id: requireProperty(context, command.property_id).id,
+      });
+    } else if (command.lines.length === 0) {
+      throw new Rejection('invalid', 'Choose a property or lower a quantity');
+    }
+    if (!postReductions(context, issue, command)) return;
+
+    const isUndone = listIssueLines(rows, issue.id).every((line) => line.issuedQuantity === 0);
+    rows.putRow('issues', {
+      ...issue,
+      // The command's time decides, because its movements may be dated before a count.
+      late_reduction_at: isLateReduction(issue, occurredAt) ? receivedAt : issue.late_reduction_at,
+      undone_at: isUndone ? occurredAt : null,
+    });
+  },
+
+  describe({ property_id, lines }, rows) {
+    const [firstLine] = lines;
+    if (!firstLine) {
+      return `Set an issue's property to ${rows.getRow('properties', property_id ?? '')?.label ?? 'another one'}`;
+    }
+    const productName = describeProduct(
+      rows,
+      rows.getRow('movements', firstLine.movement_id)?.product_id ?? '',
+    );
+    const description = `Lower an issue of ${productName} to ${formatQuantity(firstLine.qty)}`;
+    return lines.length === 1 ? description : `${description}, and ${lines.length - 1} more`;
+  },
+};

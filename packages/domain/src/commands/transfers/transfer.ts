@@ -1,0 +1,70 @@
+import { getOrCreateBin } from '../../ledger/bins';
+import { postTransfer } from '../../ledger/post-transfer';
+import { sumQuantities } from '../../quantity';
+import type { RowReader } from '../../rows/row-store';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeBinLines, describeProduct } from '../descriptions';
+import { canAccessLocation, getCurrentRow, mapLines, trimToNull } from '../guards';
+import { requireSourceLines, type BinLine } from '../stock/source-lines';
+
+/**
+ * A full bin refuses more stock. Far below that capacity, the refusal cannot tell an unassigned technician
+ * how much a drop-off location holds.
+ */
+export const MAX_DROP_OFF_QUANTITY = 1_000_000;
+
+export interface TransferPayload {
+  to_location_id: string;
+  /** The destination shelf. When absent, each part goes to its existing bin there, or to a new one. */
+  to_code?: string | null;
+  note?: string | null;
+  lines: BinLine[];
+}
+
+/** Returns the name of a location that the member can read or drop off at, or undefined. */
+export function findLocationName(rows: RowReader, locationId: string): string | undefined {
+  const dropOff = rows.getRow('drop_offs', locationId);
+  return rows.getRow('locations', locationId)?.name ?? (dropOff?.is_open ? dropOff.name : undefined);
+}
+
+function requireDestination({ rows, actor }: CommandContext, command: TransferPayload): void {
+  const location = rows.getRow('locations', command.to_location_id);
+  if (location && canAccessLocation(actor, location)) return;
+  if (!rows.getRow('drop_offs', command.to_location_id)?.is_open) {
+    throw new Rejection(
+      'location_unavailable',
+      'That destination is not assigned to you or open for drop-offs',
+    );
+  }
+  if (sumQuantities(command.lines.map((line) => line.qty)) > MAX_DROP_OFF_QUANTITY) {
+    throw new Rejection('invalid', 'That is too much for one drop-off. Split it into several transfers.');
+  }
+}
+
+export const transfer: CommandDefinition<TransferPayload> = {
+  decide(command, context) {
+    const { lines } = requireSourceLines(context, command.lines, 'transfer');
+    requireDestination(context, command);
+    mapLines(lines, ({ bin, qty }, index) => {
+      const destinationBin = getOrCreateBin(context, {
+        location_id: command.to_location_id,
+        product_id: bin.product_id,
+        code: command.to_code,
+      });
+      if (destinationBin.id === getCurrentRow(context.rows, 'bins', bin.id)?.id) {
+        const productName = describeProduct(context.rows, bin.product_id);
+        throw new Rejection('invalid', `${productName} is already on shelf ${destinationBin.code}`);
+      }
+      postTransfer(context, {
+        key: index,
+        from_bin_id: bin.id,
+        to_bin_id: destinationBin.id,
+        qty,
+        note: trimToNull(command.note),
+      });
+    });
+  },
+
+  describe: (command, rows) =>
+    `Transfer ${describeBinLines(rows, command.lines)} to ${findLocationName(rows, command.to_location_id) ?? 'another location'}`,
+};
