@@ -19,6 +19,10 @@ export const locationSchemas: PayloadSchemas<typeof locationCommands> = {
     name: nameField.optional(),
     location_kind: locationKindField.optional(),
     assigned_member_ids: idListField.optional(),
+    add_member_ids: idListField.optional(),
+    remove_member_ids: idListField.optional(),
     accepts_drop_offs: Joi.boolean().optional(),
   },
+  archive_location: { location_id: idField },
+  restore_location: { location_id: idField },
 };

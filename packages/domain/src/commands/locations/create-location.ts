@@ -20,8 +20,8 @@ export const createLocation: CommandDefinition<CreateLocationPayload> = {
       throw new Rejection('conflict', 'That location already exists');
     }
     context.rows.putRow('locations', {
-      id: command.location_id,
       ...requireLocationFields(context, {
+        id: command.location_id,
         name: command.name,
         kind: command.location_kind,
         assigned_member_ids: command.assigned_member_ids,

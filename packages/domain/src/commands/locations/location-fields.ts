@@ -1,19 +1,37 @@
-import type { Location } from '../../rows/locations';
+import { LOCATION_KINDS, type Location } from '../../rows/locations';
+import type { RowReader } from '../../rows/row-store';
 import { Rejection, type CommandContext } from '../definition';
-import { mapLines, requireText } from '../guards';
+import { mapLines, requireValid } from '../guards';
 
-export type LocationFields = Pick<Location, 'name' | 'kind' | 'assigned_member_ids' | 'accepts_drop_offs'>;
+export type LocationFields = Pick<
+  Location,
+  'id' | 'name' | 'kind' | 'assigned_member_ids' | 'accepts_drop_offs'
+>;
+
+function normalizeName(name: string): string {
+  return name.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/**
+ * Returns why the location with `locationId` cannot have `name`, or undefined. An archived location keeps its
+ * name reserved, because a queued movement can restore it.
+ */
+export function validateLocationName(rows: RowReader, locationId: string, name: string): string | undefined {
+  const normalizedName = normalizeName(name);
+  if (normalizedName === '') return 'Enter a name for the location';
+  const duplicate = LOCATION_KINDS.flatMap((kind) => rows.findRows('locations', { kind })).find(
+    (location) => location.id !== locationId && normalizeName(location.name) === normalizedName,
+  );
+  if (!duplicate) return undefined;
+  return duplicate.archived ? 'An archived location has that name' : 'Another location has that name';
+}
 
 /** Validates and normalizes the fields that an admin edits. */
 export function requireLocationFields({ rows }: CommandContext, fields: LocationFields): LocationFields {
+  requireValid(validateLocationName(rows, fields.id, fields.name));
   const memberIds = mapLines(Array.from(new Set(fields.assigned_member_ids)), (memberId) => {
     if (!rows.getRow('members', memberId)) throw new Rejection('not_found', 'That member was not found');
     return memberId;
   });
-  return {
-    name: requireText(fields.name, 'Enter a name for the location'),
-    kind: fields.kind,
-    assigned_member_ids: memberIds,
-    accepts_drop_offs: fields.accepts_drop_offs,
-  };
+  return { ...fields, name: fields.name.trim(), assigned_member_ids: memberIds };
 }

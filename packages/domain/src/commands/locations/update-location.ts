@@ -5,18 +5,28 @@ import type { CreateLocationPayload } from './create-location';
 import { requireLocationFields } from './location-fields';
 
 /** Carries only the fields that change. */
-export type UpdateLocationPayload = Partial<CreateLocationPayload> & { location_id: string };
+export interface UpdateLocationPayload extends Partial<CreateLocationPayload> {
+  location_id: string;
+  /** Unlike `assigned_member_ids`, these two keep the assignments made while the command was queued. */
+  add_member_ids?: string[];
+  remove_member_ids?: string[];
+}
 
 export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
   decide(command, context) {
     requireAdmin(context);
     const location = requireLocation(context, command.location_id);
+    const removedIds = new Set(command.remove_member_ids);
+    const memberIds = (command.assigned_member_ids ?? location.assigned_member_ids)
+      .concat(command.add_member_ids ?? [])
+      .filter((memberId) => !removedIds.has(memberId));
     context.rows.putRow('locations', {
       ...location,
       ...requireLocationFields(context, {
+        id: location.id,
         name: command.name ?? location.name,
         kind: command.location_kind ?? location.kind,
-        assigned_member_ids: command.assigned_member_ids ?? location.assigned_member_ids,
+        assigned_member_ids: memberIds,
         accepts_drop_offs: command.accepts_drop_offs ?? location.accepts_drop_offs,
       }),
     });
