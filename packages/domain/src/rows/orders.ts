@@ -9,7 +9,11 @@ export interface Order {
   status: OrderStatus;
   is_opening_stock: boolean;
   created_at: Timestamp;
+  /** The supplier's name or order number, as a manager typed it. */
+  reference?: string | null;
   approved_by: string | null;
+  rejected_by?: string | null;
+  rejection_reason?: string | null;
   sent_at: Timestamp | null;
   /** When the order was closed or rejected. */
   closed_at: Timestamp | null;
@@ -21,10 +25,16 @@ export interface OrderLine {
   location_id: string;
   product_id: string;
   bin_id: string;
+  /** In the product's stock unit, never in packs. */
   qty_ordered: number;
   qty_received: number;
   qty_written_off: number;
   write_off_reason: string | null;
+  /**
+   * Marks the bin's one open proposal line, which the database enforces. A line that a reversal reopens, or
+   * that a merge moves to a bin which already has one, stays open without the mark.
+   */
+  reserves_bin?: boolean | null;
   /** A removed line stays as a tombstone, so the removal reaches every device. */
   removed: boolean;
   /** When the line was removed, or its order was closed or rejected. */

@@ -1,0 +1,48 @@
+import { getOrCreateBin } from '../../ledger/bins';
+import { formatCount } from '../../text';
+import { Rejection, type CommandDefinition } from '../definition';
+import { describeLocation } from '../descriptions';
+import { mapLines, requireManager, requireQuantity, trimToNull } from '../guards';
+import { requireOrderableLocation } from './order-guards';
+import { deriveOrderLineId, increaseOrderLine, insertOrderLine } from './write-order-lines';
+
+export interface ExternalOrderPayload {
+  order_id: string;
+  location_id: string;
+  reference?: string | null;
+  /** A line without a `code` goes to the product's existing bin in the location, or to a new one. */
+  lines: { product_id: string; code?: string | null; qty: number }[];
+}
+
+/** Records an order that was placed outside the app. It starts as sent, so it can be received. */
+export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
+  decide({ order_id, location_id, reference, lines }, context) {
+    const { rows, actor, occurredAt } = context;
+    requireManager(context);
+    requireOrderableLocation(context, location_id);
+    if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
+    if (rows.getRow('orders', order_id)) throw new Rejection('conflict', 'This order was already entered');
+    const order = rows.putRow('orders', {
+      id: order_id,
+      location_id,
+      source: 'external',
+      status: 'sent',
+      is_opening_stock: false,
+      created_at: occurredAt,
+      reference: trimToNull(reference),
+      approved_by: actor.memberId,
+      sent_at: occurredAt,
+      closed_at: null,
+    });
+    mapLines(lines, ({ product_id, code, qty }) => {
+      requireQuantity(qty, 'positive');
+      const bin = getOrCreateBin(context, { location_id, product_id, code });
+      const existingLine = rows.getRow('order_lines', deriveOrderLineId(order.id, bin.id));
+      if (existingLine) increaseOrderLine(context, existingLine, qty);
+      else insertOrderLine(context, order, bin, qty);
+    });
+  },
+
+  describe: (command, rows) =>
+    `Enter an order of ${formatCount(command.lines.length, 'part')} for ${describeLocation(rows, command.location_id)}`,
+};

@@ -1,0 +1,36 @@
+import type { Order, OrderStatus } from '../../rows/orders';
+import type { RowReader } from '../../rows/row-store';
+import { Rejection, type CommandContext } from '../definition';
+import { describeLocation } from '../descriptions';
+import { canAccessLocation, requireLocation } from '../guards';
+
+const STATUS_CONFLICT_MESSAGES: Record<OrderStatus, string> = {
+  proposed: 'This order has not been approved yet',
+  approved: 'This order is approved and waiting to be sent',
+  sent: 'This order has already been sent',
+  partially_received: 'Part of this order has already arrived',
+  closed: 'This order has already been received and closed',
+  rejected: 'This order was rejected',
+};
+
+/** Returns the order if it has one of `statuses`. An unknown order and an unassigned one look alike. */
+export function requireOrder(context: CommandContext, orderId: string, statuses: OrderStatus[]): Order {
+  const order = context.rows.getRow('orders', orderId);
+  const location = order && context.rows.getRow('locations', order.location_id);
+  if (!location || !canAccessLocation(context.actor, location)) {
+    throw new Rejection('location_unavailable', 'That order is not for a location assigned to you');
+  }
+  if (!statuses.includes(order.status))
+    throw new Rejection('conflict', STATUS_CONFLICT_MESSAGES[order.status]);
+  return order;
+}
+
+export function requireOrderableLocation(context: CommandContext, locationId: string): void {
+  const { name, archived } = requireLocation(context, locationId);
+  if (archived) throw new Rejection('conflict', `${name} is archived, so nothing can be ordered for it`);
+}
+
+export function describeOrder(rows: RowReader, orderId: string): string {
+  const order = rows.getRow('orders', orderId);
+  return order ? `the order for ${describeLocation(rows, order.location_id)}` : 'an order';
+}

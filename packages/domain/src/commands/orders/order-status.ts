@@ -1,0 +1,43 @@
+import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
+import type { OrderLine, OrderStatus } from '../../rows/orders';
+import type { RowOverlay } from '../../rows/row-overlay';
+import type { Timestamp } from '../../time';
+import type { CommandContext } from '../definition';
+import { getCurrentRow } from '../guards';
+
+function calculateDeliveryStatus(lines: OrderLine[]): OrderStatus {
+  if (lines.every((line) => getRemainingQuantity(line) === 0)) return 'closed';
+  return lines.some((line) => line.qty_received > 0) ? 'partially_received' : 'sent';
+}
+
+function refreshLine(rows: RowOverlay, line: OrderLine, closedAt: Timestamp | null): void {
+  const isSettled = getRemainingQuantity(line) === 0;
+  // A reopened line was settled when its bin was replaced, so it has not followed the bin yet.
+  const bin = isSettled ? undefined : getCurrentRow(rows, 'bins', line.bin_id);
+  const refreshedLine: OrderLine = {
+    ...line,
+    bin_id: bin?.id ?? line.bin_id,
+    product_id: bin?.product_id ?? line.product_id,
+    reserves_bin: line.reserves_bin && !isSettled,
+    closed_at: closedAt,
+  };
+  const isChanged =
+    refreshedLine.bin_id !== line.bin_id ||
+    refreshedLine.reserves_bin !== line.reserves_bin ||
+    refreshedLine.closed_at !== line.closed_at;
+  if (isChanged) rows.putRow('order_lines', refreshedLine);
+}
+
+/**
+ * Recomputes `status` and `closed_at` of an order and its lines, reopening it if needed. Call it after
+ * changing a line's `qty_received` or `qty_written_off`. An order that was never sent is left unchanged.
+ */
+export function refreshOrderStatus({ rows, receivedAt }: CommandContext, orderId: string): void {
+  const order = rows.getRow('orders', orderId);
+  const lines = findOrderLines(rows, orderId);
+  if (!order || ['proposed', 'approved', 'rejected'].includes(order.status)) return;
+  const status = calculateDeliveryStatus(lines);
+  const closedAt = status === 'closed' ? (order.closed_at ?? receivedAt) : null;
+  if (status !== order.status) rows.putRow('orders', { ...order, status, closed_at: closedAt });
+  for (const line of lines) refreshLine(rows, line, closedAt);
+}

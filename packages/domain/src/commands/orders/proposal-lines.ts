@@ -1,0 +1,79 @@
+import { getOrCreateBin, type BinAddress } from '../../ledger/bins';
+import { findOpenBinLines } from '../../orders/order-lines';
+import { findProposal } from '../../orders/restock';
+import { formatQuantity } from '../../quantity';
+import type { OrderLine } from '../../rows/orders';
+import type { Bin } from '../../rows/stock';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeBinProduct, describeProduct } from '../descriptions';
+import { getCurrentRow, requireBin, requireQuantity } from '../guards';
+import { requireOrderableLocation } from './order-guards';
+import {
+  getOrCreateProposal,
+  increaseOrderLine,
+  insertOrderLine,
+  removeOrderLine,
+} from './write-order-lines';
+
+// These commands name a line by its bin. A device's predicted order and line ids differ from the server's
+// whenever the server already had a proposal for the location.
+
+function requireCurrentBin(context: CommandContext, binId: string): Bin {
+  return requireBin(context, getCurrentRow(context.rows, 'bins', binId)?.id ?? binId);
+}
+
+/** Returns the bin's line on its location's proposal. Rejects when that line has been approved since. */
+function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undefined {
+  const proposal = findProposal(rows, bin.location_id);
+  const openLines = findOpenBinLines(rows, bin.id);
+  const proposedLine = openLines.find((line) => line.order_id === proposal?.id);
+  if (!proposedLine && openLines.some((line) => line.reserves_bin)) {
+    throw new Rejection(
+      'conflict',
+      `${describeProduct(rows, bin.product_id)} is already on an approved order`,
+    );
+  }
+  return proposedLine;
+}
+
+/** Adds a part to the location's proposal, or increases its line by `qty`. */
+export const addProposalLine: CommandDefinition<BinAddress & { qty: number }> = {
+  decide(command, context) {
+    requireQuantity(command.qty, 'positive');
+    requireOrderableLocation(context, command.location_id);
+    const bin = getOrCreateBin(context, command);
+    const line = findEditableLine(context, bin);
+    if (line) increaseOrderLine(context, line, command.qty);
+    else insertOrderLine(context, getOrCreateProposal(context, bin.location_id), bin, command.qty);
+  },
+
+  describe: ({ product_id, qty }, rows) =>
+    `Add ${formatQuantity(qty)} × ${describeProduct(rows, product_id)} to the restock proposal`,
+};
+
+export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }> = {
+  decide({ bin_id, qty }, context) {
+    requireQuantity(qty, 'positive');
+    const line = findEditableLine(context, requireCurrentBin(context, bin_id));
+    if (!line) {
+      throw new Rejection(
+        'conflict',
+        `${describeBinProduct(context.rows, bin_id)} is no longer on the proposal`,
+      );
+    }
+    context.rows.putRow('order_lines', { ...line, qty_ordered: qty });
+  },
+
+  describe: ({ bin_id, qty }, rows) =>
+    `Change the proposed quantity of ${describeBinProduct(rows, bin_id)} to ${formatQuantity(qty)}`,
+};
+
+/** Succeeds without a change when the line is already gone. */
+export const removeProposalLine: CommandDefinition<{ bin_id: string }> = {
+  decide({ bin_id }, context) {
+    const line = findEditableLine(context, requireCurrentBin(context, bin_id));
+    if (line) removeOrderLine(context, line);
+  },
+
+  describe: ({ bin_id }, rows) => `Remove ${describeBinProduct(rows, bin_id)} from the restock proposal`,
+};

@@ -1,0 +1,118 @@
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
+import { postMovement } from '../../ledger/post-movement';
+import { getRemainingQuantity } from '../../orders/order-lines';
+import { addQuantities, formatQuantity } from '../../quantity';
+import type { OrderLine } from '../../rows/orders';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { mapLines, requireQuantity, requireText } from '../guards';
+import { describeOrder, requireOrder } from './order-guards';
+import { refreshOrderStatus } from './order-status';
+
+export interface DeliveryLine {
+  order_line_id: string;
+  /** The quantity received now. It may be 0 only with a write-off. */
+  qty: number;
+  /** When present, whatever remains after `qty` is written off. */
+  write_off_reason?: string | null;
+  /** What arrived beyond the ordered quantity. It posts as a `found` adjustment, outside the line. */
+  surplus_qty?: number;
+}
+
+export interface ReceiveOrderPayload extends AlreadyCountedPayload {
+  order_id: string;
+  lines: DeliveryLine[];
+}
+
+function receiveQuantity(
+  context: CommandContext,
+  line: OrderLine,
+  { qty, surplus_qty = 0 }: DeliveryLine,
+  { already_counted_line_ids }: AlreadyCountedPayload,
+): OrderLine {
+  const remainingQuantity = getRemainingQuantity(line);
+  const productName = describeProduct(context.rows, line.product_id);
+  if (remainingQuantity === 0) {
+    throw new Rejection('conflict', `${productName} has already been received or written off`);
+  }
+  if (qty > remainingQuantity) {
+    throw new Rejection(
+      'conflict',
+      `Only ${formatQuantity(remainingQuantity)} left to receive of ${productName}`,
+    );
+  }
+  if (surplus_qty > 0 && qty < remainingQuantity) {
+    throw new Rejection('invalid', `Receive all that was ordered of ${productName} before recording extra`);
+  }
+  const target = { bin_id: line.bin_id, already_counted_line_ids };
+  if (qty > 0) {
+    postMovement(context, {
+      ...target,
+      key: line.id,
+      type: 'receive',
+      qty_delta: qty,
+      order_line_id: line.id,
+    });
+  }
+  if (surplus_qty > 0) {
+    postMovement(context, {
+      ...target,
+      key: `surplus:${line.id}`,
+      type: 'adjust',
+      qty_delta: surplus_qty,
+      reason: 'found',
+      note: 'Delivered beyond what was ordered',
+    });
+  }
+  return context.rows.putRow('order_lines', { ...line, qty_received: addQuantities(line.qty_received, qty) });
+}
+
+function writeOffRemainder(context: CommandContext, line: OrderLine, reasonText: string): void {
+  const reason = requireText(reasonText, 'Give a reason for the write-off');
+  const remainingQuantity = getRemainingQuantity(line);
+  if (remainingQuantity === 0) {
+    throw new Rejection(
+      'conflict',
+      `Nothing is left to write off of ${describeProduct(context.rows, line.product_id)}`,
+    );
+  }
+  postMovement(context, {
+    key: `write-off:${line.id}`,
+    type: 'write_off',
+    bin_id: line.bin_id,
+    qty_delta: 0,
+    reason,
+    note: `${formatQuantity(remainingQuantity)} of ${formatQuantity(line.qty_ordered)} ordered`,
+    order_line_id: line.id,
+  });
+  context.rows.putRow('order_lines', {
+    ...line,
+    qty_written_off: addQuantities(line.qty_written_off, remainingQuantity),
+    write_off_reason: reason,
+  });
+}
+
+/** Records one delivery. If any line no longer fits its order line, nothing is recorded. */
+export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
+  decide(command, context) {
+    const order = requireOrder(context, command.order_id, ['sent', 'partially_received']);
+    if (command.lines.length === 0) throw new Rejection('invalid', 'Enter what arrived');
+    if (new Set(command.lines.map((line) => line.order_line_id)).size < command.lines.length) {
+      throw new Rejection('invalid', 'A delivery can list each part only once');
+    }
+    mapLines(command.lines, (deliveryLine) => {
+      const { order_line_id, qty, surplus_qty = 0, write_off_reason = null } = deliveryLine;
+      requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');
+      requireQuantity(surplus_qty, 'nonNegative');
+      const line = context.rows.getRow('order_lines', order_line_id);
+      if (line?.order_id !== order.id || line.removed) {
+        throw new Rejection('not_found', 'That part is not on this order');
+      }
+      const receivedLine = receiveQuantity(context, line, deliveryLine, command);
+      if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
+    });
+    refreshOrderStatus(context, order.id);
+  },
+
+  describe: (command, rows) => `Receive ${describeOrder(rows, command.order_id)}`,
+};

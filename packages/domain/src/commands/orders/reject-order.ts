@@ -1,0 +1,25 @@
+import { findOrderLines } from '../../orders/order-lines';
+import type { CommandDefinition } from '../definition';
+import { requireManager, trimToNull } from '../guards';
+import { describeOrder, requireOrder } from './order-guards';
+
+/** Ends an order that has not been sent, which lets its bins be proposed again. */
+export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {
+  decide(command, context) {
+    const { rows, actor, receivedAt } = context;
+    requireManager(context);
+    const order = requireOrder(context, command.order_id, ['proposed', 'approved']);
+    rows.putRow('orders', {
+      ...order,
+      status: 'rejected',
+      rejected_by: actor.memberId,
+      rejection_reason: trimToNull(command.reason),
+      closed_at: receivedAt,
+    });
+    for (const line of findOrderLines(rows, order.id)) {
+      rows.putRow('order_lines', { ...line, reserves_bin: false, closed_at: receivedAt });
+    }
+  },
+
+  describe: (command, rows) => `Reject ${describeOrder(rows, command.order_id)}`,
+};

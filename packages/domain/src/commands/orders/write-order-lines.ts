@@ -1,0 +1,56 @@
+import { deriveId } from '../../ids';
+import { findProposal } from '../../orders/restock';
+import { addQuantities } from '../../quantity';
+import type { Order, OrderLine } from '../../rows/orders';
+import type { Bin } from '../../rows/stock';
+import type { CommandContext } from '../definition';
+import { requireQuantity } from '../guards';
+
+export function getOrCreateProposal(context: CommandContext, locationId: string): Order {
+  return (
+    findProposal(context.rows, locationId) ??
+    context.rows.putRow('orders', {
+      id: deriveId(context.clientId, 'proposal', locationId),
+      location_id: locationId,
+      source: 'restock_proposal',
+      status: 'proposed',
+      is_opening_stock: false,
+      created_at: context.occurredAt,
+      approved_by: null,
+      sent_at: null,
+      closed_at: null,
+    })
+  );
+}
+
+export function deriveOrderLineId(orderId: string, binId: string): string {
+  return deriveId(orderId, binId);
+}
+
+/** Adds a line for `bin`, which has none on `order`. It overwrites the tombstone of a removed one. */
+export function insertOrderLine({ rows }: CommandContext, order: Order, bin: Bin, quantity: number): void {
+  rows.putRow('order_lines', {
+    id: deriveOrderLineId(order.id, bin.id),
+    order_id: order.id,
+    location_id: order.location_id,
+    product_id: bin.product_id,
+    bin_id: bin.id,
+    qty_ordered: quantity,
+    qty_received: 0,
+    qty_written_off: 0,
+    write_off_reason: null,
+    reserves_bin: order.source === 'restock_proposal',
+    removed: false,
+    closed_at: null,
+  });
+}
+
+export function increaseOrderLine({ rows }: CommandContext, line: OrderLine, quantity: number): void {
+  const qty_ordered = addQuantities(line.qty_ordered, quantity);
+  requireQuantity(qty_ordered, 'positive');
+  rows.putRow('order_lines', { ...line, qty_ordered });
+}
+
+export function removeOrderLine({ rows, receivedAt }: CommandContext, line: OrderLine): void {
+  rows.putRow('order_lines', { ...line, removed: true, reserves_bin: false, closed_at: receivedAt });
+}

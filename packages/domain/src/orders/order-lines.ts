@@ -1,0 +1,22 @@
+import { sumQuantities } from '../quantity';
+import type { OrderLine } from '../rows/orders';
+import type { RowReader } from '../rows/row-store';
+
+/** Returns the quantity that is neither received nor written off. */
+export function getRemainingQuantity(line: OrderLine): number {
+  return sumQuantities([line.qty_ordered, -line.qty_received, -line.qty_written_off]);
+}
+
+/** A line is open until it is settled or removed, or its order is rejected. */
+export function isOpenLine(line: OrderLine): boolean {
+  return line.closed_at === null && getRemainingQuantity(line) > 0;
+}
+
+/** Returns the order's lines, without the removed ones. */
+export function findOrderLines(rows: RowReader, orderId: string): OrderLine[] {
+  return rows.findRows('order_lines', { order_id: orderId }).filter((line) => !line.removed);
+}
+
+export function findOpenBinLines(rows: RowReader, binId: string): OrderLine[] {
+  return rows.findRows('order_lines', { bin_id: binId }).filter(isOpenLine);
+}
