@@ -9,6 +9,13 @@ export const LOCATION_KIND_LABELS: Record<LocationKind, string> = {
   site: 'Site',
 };
 
+export interface TrendPoint {
+  /** YYYY-MM-DD in the organization's time zone. */
+  date: string;
+  /** The last score of that day. */
+  score: number;
+}
+
 export interface Location {
   id: string;
   name: string;
@@ -21,9 +28,10 @@ export interface Location {
   penalty_a: number;
   penalty_b: number;
   penalty_c: number;
+  /** When the score, a penalty or the trend last changed. */
   score_updated_at: Timestamp;
-  /** One score a day for the last 30 days, oldest first. `date` is YYYY-MM-DD in the organization's zone. */
-  score_trend: { date: string; score: number }[];
+  /** One point a day for the last 30 days, oldest first. */
+  score_trend: TrendPoint[];
   last_counted_at: Timestamp | null;
 }
 

@@ -1,0 +1,40 @@
+import { createJobCaller, type Database, type Transaction } from '../db/database';
+import { readScores } from './read-scores';
+import { writeScores } from './write-scores';
+
+async function listPendingLocationIds(transaction: Transaction): Promise<string[]> {
+  const rows = await transaction.query<{ location_id: string }>('select * from list_pending_scores()');
+  return rows.map((row) => row.location_id);
+}
+
+/**
+ * Calculates an organization's pending scores on a snapshot, and takes its write lock only to store them. A
+ * location that is written in between stays pending, and gets another job.
+ */
+export async function recalculatePendingScores(database: Database, orgId: string): Promise<void> {
+  const caller = createJobCaller(orgId);
+  const { scores, readVersion } = await database.read(caller, async (transaction) => ({
+    scores: await readScores(transaction, await listPendingLocationIds(transaction)),
+    readVersion: transaction.version,
+  }));
+  await database.write(caller, async (transaction) => {
+    // A concurrent job may have settled a location, with a score from a newer snapshot.
+    const pendingIds = new Set(await listPendingLocationIds(transaction));
+    await writeScores(transaction, new Map(Array.from(scores).filter(([id]) => pendingIds.has(id))));
+    await transaction.query('select settle_pending_scores($1, $2)', [Array.from(scores.keys()), readVersion]);
+  });
+}
+
+/** Marks every active location of the organization as pending, which enqueues its job. */
+export function requestAllScores(database: Database, orgId: string): Promise<void> {
+  return database.runAsOwner(async (connection) => {
+    await connection.query('select from version_counters where org_id = $1 for update', [orgId]);
+    await connection.query(
+      `select request_scores(org_id, array_agg(locations.id), version_counters.version)
+       from locations join version_counters using (org_id)
+       where org_id = $1 and not archived
+       group by org_id, version_counters.version`,
+      [orgId],
+    );
+  });
+}

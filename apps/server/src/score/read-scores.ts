@@ -1,0 +1,74 @@
+import { RowStore } from '@fti/domain/rows/row-store';
+import type { TableName, Tables } from '@fti/domain/rows/tables';
+import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
+import { getWindowStart } from '@fti/domain/score/window';
+import type { Transaction } from '../db/database';
+
+/** Bounds the rows in memory, and how long one calculation blocks the event loop. */
+const LOCATIONS_PER_BATCH = 25;
+
+const CANDIDATE_ISSUES_SQL = `
+  select * from issues where location_id = any ($1) and received_at > $2 and property_id is null
+  union
+  select * from issues where location_id = any ($1) and late_reduction_at > $2`;
+
+/** A superset of the rows that cost points. $1 is the location ids, and $2 the start of the window. */
+const CANDIDATE_QUERIES: [TableName, string][] = [
+  [
+    'movements',
+    "select * from movements where location_id = any ($1) and received_at > $2 and type = 'adjust'",
+  ],
+  [
+    'count_lines',
+    'select * from count_lines where location_id = any ($1) and received_at > $2 and variance <> 0',
+  ],
+  ['issues', CANDIDATE_ISSUES_SQL],
+  [
+    'movements',
+    `select * from movements where issue_id = any (array(select id from (${CANDIDATE_ISSUES_SQL}) issue))`,
+  ],
+  ['receipts', 'select * from receipts where location_id = any ($1) and uploaded_at > $2'],
+];
+
+async function readCandidateRows(transaction: Transaction, locationIds: string[]): Promise<RowStore> {
+  const rows = new RowStore();
+  const values = [locationIds, getWindowStart(transaction.now)];
+  for (const [table, sql] of CANDIDATE_QUERIES) {
+    for (const row of await transaction.query<Tables[TableName]>(sql, values)) rows.putRow(table, row);
+  }
+  return rows;
+}
+
+/** `stock_value` is text, because a double would round it. */
+function readStockValues(
+  transaction: Transaction,
+  locationIds: string[],
+): Promise<{ id: string; stock_value: string }[]> {
+  return transaction.query(
+    `select id, coalesce(stock_value, 0)::text as stock_value
+     from locations left join (
+       select location_id as id, sum(quantity * unit_cost) as stock_value
+       from bins join products on (products.org_id, products.id) = (bins.org_id, bins.product_id)
+       where location_id = any ($1)
+       group by location_id
+     ) stock using (id)
+     where id = any ($1)`,
+    [locationIds],
+  );
+}
+
+/** Calculates scores at `transaction.now`, by location id. A location outside its scope has no entry. */
+export async function readScores(
+  transaction: Transaction,
+  locationIds: string[],
+): Promise<Map<string, ScoreExplanation>> {
+  const scores = new Map<string, ScoreExplanation>();
+  for (let offset = 0; offset < locationIds.length; offset += LOCATIONS_PER_BATCH) {
+    const batchIds = locationIds.slice(offset, offset + LOCATIONS_PER_BATCH);
+    const rows = await readCandidateRows(transaction, batchIds);
+    for (const { id, stock_value } of await readStockValues(transaction, batchIds)) {
+      scores.set(id, explainScore(rows, { locationId: id, stockValue: stock_value, now: transaction.now }));
+    }
+  }
+  return scores;
+}
