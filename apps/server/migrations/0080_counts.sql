@@ -9,11 +9,14 @@ create table cycle_counts (
   confirmed_at timestamptz,
   received_at timestamptz not null,
   lines jsonb not null,
+  revised_lines jsonb not null,
+  is_opening_stock boolean not null,
   primary key (org_id, id),
   foreign key (org_id, location_id) references locations,
   foreign key (org_id, member_id) references members
 );
 create index on cycle_counts (org_id, location_id, received_at);
+create index on cycle_counts (org_id, received_at, id);
 create index on cycle_counts (org_id, version, id);
 call secure_location_table('cycle_counts');
 
@@ -33,6 +36,7 @@ create table count_lines (
   first_variance numeric(10, 2) not null,
   variance numeric(10, 2) not null,
   needs_recount boolean not null,
+  is_opening_stock boolean not null,
   primary key (org_id, id),
   foreign key (org_id, cycle_count_id) references cycle_counts,
   foreign key (org_id, bin_id) references bins

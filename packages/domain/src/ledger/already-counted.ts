@@ -1,4 +1,6 @@
+import { getCurrentRow } from '../commands/guards';
 import { subtractQuantities } from '../quantity';
+import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import type { Timestamp } from '../time';
@@ -14,12 +16,28 @@ export function explainsLastCount(bin: Bin, qtyDelta: number): boolean {
   return Math.abs(subtractQuantities(bin.last_count_variance, qtyDelta)) < Math.abs(bin.last_count_variance);
 }
 
-/** Returns the time of the bin's count among `countLineIds`. At that instant, a movement precedes the count. */
+/**
+ * Returns the line among `countLineIds` that counted the bin, or a bin that has since been moved or merged
+ * into it. A movement dated at the line's `counted_at` precedes the count.
+ */
+export function findAlreadyCountedLine(
+  rows: RowReader,
+  binId: string,
+  countLineIds: string[] = [],
+): CountLine | undefined {
+  const lines = countLineIds.flatMap((id) => rows.getRow('count_lines', id) ?? []);
+  const currentBinId = getCurrentRow(rows, 'bins', binId)?.id ?? binId;
+  return (
+    lines.find((line) => line.bin_id === binId) ??
+    lines.find((line) => getCurrentRow(rows, 'bins', line.bin_id)?.id === currentBinId)
+  );
+}
+
+/** Returns the time at which `postMovement` dates a movement with these `countLineIds`, if any applies. */
 export function findAlreadyCountedTime(
   rows: RowReader,
   binId: string,
   countLineIds: string[] = [],
 ): Timestamp | undefined {
-  return countLineIds.map((id) => rows.getRow('count_lines', id)).find((line) => line?.bin_id === binId)
-    ?.counted_at;
+  return findAlreadyCountedLine(rows, binId, countLineIds)?.counted_at;
 }

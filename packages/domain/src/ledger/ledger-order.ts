@@ -1,3 +1,4 @@
+import { Rejection } from '../commands/definition';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
@@ -9,6 +10,19 @@ import type { Timestamp } from '../time';
  */
 export function buildLedgerKey(occurredAt: Timestamp, countLineId: string | null): string {
   return `${occurredAt}${countLineId ?? ''}`;
+}
+
+export function getLedgerBin(rows: RowReader, binId: string): Bin {
+  const bin = rows.getRow('bins', binId);
+  if (!bin) throw new Rejection('not_found', 'That bin was not found');
+  return bin;
+}
+
+/** Follows the `replaced_by` links that existed at `time`. */
+export function getBinAt(rows: RowReader, binId: string, time: Timestamp): Bin {
+  const bin = getLedgerBin(rows, binId);
+  const wasReplaced = bin.replaced_at !== null && bin.replaced_at <= time;
+  return bin.replaced_by !== null && wasReplaced ? getBinAt(rows, bin.replaced_by, time) : bin;
 }
 
 export function wasCountedAfter(bin: Bin, ledgerKey: string): boolean {

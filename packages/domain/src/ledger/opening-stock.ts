@@ -1,7 +1,8 @@
 import type { CommandContext } from '../commands/definition';
 import { deriveId } from '../ids';
 import type { Bin, Movement } from '../rows/stock';
-import { postMovement, type MovementInput } from './post-movement';
+import type { Timestamp } from '../time';
+import { OPENING_STOCK_REASON, postMovement, type MovementInput } from './post-movement';
 
 /**
  * Posts `quantity` as a `receive` on the command's closed external order for the bin's location. An
@@ -44,7 +45,30 @@ export function postOpeningStock(
     type: 'receive',
     bin_id: bin.id,
     qty_delta: quantity,
-    reason: 'opening stock',
+    reason: OPENING_STOCK_REASON,
     order_line_id: line.id,
   });
+}
+
+/**
+ * Brings the books to an opening count by posting `variance` just before `countedAt`. An order line cannot be
+ * negative, so a shortfall is a negative `receive` without one.
+ */
+export function postOpeningVariance(
+  context: CommandContext,
+  bin: Bin,
+  variance: number,
+  countedAt: Timestamp,
+): void {
+  if (variance > 0) postOpeningStock(context, bin, variance, { occurred_at: countedAt });
+  if (variance < 0) {
+    postMovement(context, {
+      key: `opening:${bin.id}`,
+      type: 'receive',
+      bin_id: bin.id,
+      qty_delta: variance,
+      occurred_at: countedAt,
+      reason: OPENING_STOCK_REASON,
+    });
+  }
 }

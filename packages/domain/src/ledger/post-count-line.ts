@@ -1,22 +1,28 @@
 import type { CommandContext } from '../commands/definition';
-import { requireBin } from '../commands/guards';
 import { deriveId } from '../ids';
 import { subtractQuantities, sumQuantities } from '../quantity';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import type { Timestamp } from '../time';
-import { buildLedgerKey, wasCountedAfter } from './ledger-order';
+import { buildLedgerKey, getBinAt, getLedgerBin, wasCountedAfter } from './ledger-order';
+import { postOpeningVariance } from './opening-stock';
 import { CYCLE_COUNT_REASON, findPostingTarget, postMovement } from './post-movement';
 import { getUnitCostAt } from './unit-cost';
 
-type CountLineInput = Pick<CountLine, 'cycle_count_id' | 'bin_id' | 'counted' | 'counted_at'>;
+/** Sorts a line that has no id yet after every posted line of the same instant. */
+const MAX_LINE_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-/** Follows the `replaced_by` links that existed at `time`. */
-function getBinAt(context: CommandContext, binId: string, time: Timestamp): Bin {
-  const bin = requireBin(context, binId);
-  const wasReplaced = bin.replaced_at !== null && bin.replaced_at <= time;
-  return bin.replaced_by !== null && wasReplaced ? getBinAt(context, bin.replaced_by, time) : bin;
+type BinCount = Pick<CountLine, 'bin_id' | 'counted' | 'counted_at'>;
+type CountLineInput = BinCount & { cycle_count_id: string; is_opening_stock?: boolean };
+
+export interface CountEvaluation {
+  /** The bin that held the stock at `counted_at`. */
+  bin: Bin;
+  bookQuantity: number;
+  variance: number;
+  unitCost: number;
+  needsRecount: boolean;
 }
 
 function calculateBookQuantity(rows: RowReader, bin: Bin, countedAt: Timestamp, ledgerKey: string): number {
@@ -28,17 +34,32 @@ function calculateBookQuantity(rows: RowReader, bin: Bin, countedAt: Timestamp, 
   return subtractQuantities(bin.quantity, sumQuantities(laterDeltas));
 }
 
-/** Records one counted bin and posts `counted` minus the book quantity at `counted_at`. */
+/** Compares a counted bin with the books at `counted_at`, without posting anything. */
+export function evaluateCount(rows: RowReader, input: BinCount, lineId = MAX_LINE_ID): CountEvaluation {
+  const ledgerKey = buildLedgerKey(input.counted_at, lineId);
+  const bin = getBinAt(rows, input.bin_id, input.counted_at);
+  const bookQuantity = calculateBookQuantity(rows, bin, input.counted_at, ledgerKey);
+  const variance = subtractQuantities(input.counted, bookQuantity);
+  const { nextCount, availableQuantity } = findPostingTarget(rows, bin.id, ledgerKey);
+  return {
+    bin,
+    bookQuantity,
+    variance,
+    unitCost: getUnitCostAt(rows, bin.product_id, input.counted_at),
+    needsRecount: !nextCount && -variance > availableQuantity,
+  };
+}
+
+/**
+ * Records one counted bin and posts `counted` minus the book quantity at `counted_at`. The caller checks
+ * permissions.
+ */
 export function postCountLine(context: CommandContext, input: CountLineInput, lineIndex: number): CountLine {
   const { rows } = context;
   const id = deriveId(context.clientId, 'count-line', lineIndex);
-  const ledgerKey = buildLedgerKey(input.counted_at, id);
-  const bin = getBinAt(context, input.bin_id, input.counted_at);
-  const variance = subtractQuantities(
-    input.counted,
-    calculateBookQuantity(rows, bin, input.counted_at, ledgerKey),
-  );
-  const { nextCount, availableQuantity } = findPostingTarget(rows, bin.id, ledgerKey);
+  const { bin, variance, unitCost, needsRecount } = evaluateCount(rows, input, id);
+  const isOpeningStock = Boolean(input.is_opening_stock) && !needsRecount;
+  if (isOpeningStock) postOpeningVariance(context, bin, variance, input.counted_at);
   const line = rows.putRow('count_lines', {
     id,
     cycle_count_id: input.cycle_count_id,
@@ -49,27 +70,28 @@ export function postCountLine(context: CommandContext, input: CountLineInput, li
     counted: input.counted,
     counted_at: input.counted_at,
     received_at: context.receivedAt,
-    unit_cost: getUnitCostAt(rows, bin.product_id, input.counted_at),
+    unit_cost: unitCost,
     first_variance: variance,
-    variance,
-    needs_recount: !nextCount && -variance > availableQuantity,
+    variance: isOpeningStock ? 0 : variance,
+    needs_recount: needsRecount,
+    is_opening_stock: isOpeningStock,
   });
   if (line.needs_recount) return line;
 
-  if (!wasCountedAfter(bin, ledgerKey)) {
+  if (!wasCountedAfter(bin, buildLedgerKey(line.counted_at, id))) {
     rows.putRow('bins', {
-      ...bin,
+      ...getLedgerBin(rows, bin.id),
       last_counted_at: line.counted_at,
       last_count_line_id: id,
-      last_count_variance: variance,
+      last_count_variance: line.variance,
     });
   }
-  if (variance !== 0) {
+  if (line.variance !== 0) {
     postMovement(context, {
       key: id,
       type: 'count_adjust',
       bin_id: bin.id,
-      qty_delta: variance,
+      qty_delta: line.variance,
       unit_cost: line.unit_cost,
       occurred_at: line.counted_at,
       reason: CYCLE_COUNT_REASON,

@@ -7,11 +7,13 @@ import type { RowOverlay } from '../rows/row-overlay';
 import type { RowReader } from '../rows/row-store';
 import type { Bin, Movement, MovementDetails, MovementType } from '../rows/stock';
 import { getLaterTimestamp, type Timestamp } from '../time';
-import { findAlreadyCountedTime } from './already-counted';
-import { buildLedgerKey, findNextCount } from './ledger-order';
+import { findAlreadyCountedLine } from './already-counted';
+import { buildLedgerKey, findNextCount, getBinAt, getLedgerBin } from './ledger-order';
 import { getUnitCostAt } from './unit-cost';
 
 export const CYCLE_COUNT_REASON = 'cycle count';
+export const OPENING_STOCK_REASON = 'opening stock';
+const REPLACED_BIN_REASON = 'bin moved or merged';
 
 export interface MovementInput extends Partial<MovementDetails> {
   /** Unique within the command. The movement's id is `deriveId(client_id, key)`. */
@@ -27,6 +29,8 @@ export interface MovementInput extends Partial<MovementDetails> {
   already_counted_line_ids?: string[];
 }
 
+type DatedMovementInput = MovementInput & { occurred_at: Timestamp };
+
 interface PostingTarget {
   bin: Bin;
   /** The count that already reflects an entry at this position in the ledger. */
@@ -41,8 +45,7 @@ export function describeShortage(availableQuantity: number): string {
 
 /** Follows `replaced_by` links until it reaches a later count or the bin that holds the stock now. */
 export function findPostingTarget(rows: RowReader, binId: string, ledgerKey: string): PostingTarget {
-  const bin = rows.getRow('bins', binId);
-  if (!bin) throw new Rejection('not_found', 'That bin was not found');
+  const bin = getLedgerBin(rows, binId);
   const nextCount = findNextCount(rows, bin, ledgerKey);
   if (nextCount) {
     return { bin, nextCount, availableQuantity: subtractQuantities(nextCount.counted, nextCount.variance) };
@@ -74,7 +77,7 @@ function applyToBin(rows: RowOverlay, bin: Bin, qtyDelta: number, occurredAt: Ti
 function insertMovement(
   context: CommandContext,
   bin: Bin,
-  { key, unit_cost: unitCost, ...input }: MovementInput & { occurred_at: Timestamp },
+  { key, unit_cost: unitCost, ...input }: DatedMovementInput,
 ): Movement {
   return context.rows.putRow('movements', {
     id: deriveId(context.clientId, key),
@@ -105,37 +108,72 @@ function insertMovement(
 function offsetAgainstCount(context: CommandContext, bin: Bin, movement: Movement, count: CountLine): void {
   insertMovement(context, bin, {
     key: `offset:${movement.id}`,
-    type: 'count_adjust',
+    type: count.is_opening_stock ? 'receive' : 'count_adjust',
     bin_id: bin.id,
     qty_delta: -movement.qty_delta,
     unit_cost: count.unit_cost,
     occurred_at: count.counted_at,
-    reason: CYCLE_COUNT_REASON,
+    reason: count.is_opening_stock ? OPENING_STOCK_REASON : CYCLE_COUNT_REASON,
     count_line_id: count.id,
     offsets_movement_id: movement.id,
   });
-  const variance = subtractQuantities(count.variance, movement.qty_delta);
+  const variance = subtractQuantities(count.variance, count.is_opening_stock ? 0 : movement.qty_delta);
   context.rows.putRow('count_lines', { ...count, variance });
   const last_count_variance = count.id === bin.last_count_line_id ? variance : bin.last_count_variance;
   applyToBin(context.rows, { ...bin, last_count_variance }, 0, count.counted_at);
 }
 
 /**
+ * The transfer that emptied a replaced bin did not include `movement`, which arrived later. A second pair at
+ * the time of the replacement transfers the difference, so both bins' books are right at every instant.
+ */
+function forwardToReplacement(context: CommandContext, bin: Bin, replacement: Bin, movement: Movement): void {
+  const replacedAt = getLaterTimestamp(movement.occurred_at, bin.replaced_at);
+  const buildLeg = ({ id }: Bin, qtyDelta: number): DatedMovementInput => ({
+    key: `forward:${movement.id}:${id}`,
+    type: qtyDelta > 0 ? 'transfer_in' : 'transfer_out',
+    bin_id: id,
+    qty_delta: qtyDelta,
+    occurred_at: replacedAt,
+    reason: REPLACED_BIN_REASON,
+    transfer_group: deriveId(movement.id, 'forward'),
+  });
+  insertMovement(context, bin, buildLeg(bin, -movement.qty_delta));
+  applyToBin(context.rows, bin, 0, replacedAt);
+  appendMovement(context, replacement, buildLeg(replacement, movement.qty_delta));
+}
+
+function appendMovement(context: CommandContext, bin: Bin, input: DatedMovementInput): Movement {
+  const { rows } = context;
+  const movement = insertMovement(context, bin, input);
+  const nextCount = findNextCount(rows, bin, buildLedgerKey(movement.occurred_at, movement.count_line_id));
+  const movesStock = movement.qty_delta !== 0;
+  if (movesStock && nextCount) {
+    offsetAgainstCount(context, bin, movement, nextCount);
+  } else if (movesStock && bin.replaced_by !== null) {
+    forwardToReplacement(context, bin, getLedgerBin(rows, bin.replaced_by), movement);
+  } else {
+    applyToBin(rows, bin, movement.qty_delta, movement.occurred_at);
+  }
+  return movement;
+}
+
+/**
  * Appends a movement to the ledger; no other code changes a bin's quantity. The caller checks permissions.
  * A movement dated before a count is offset against that count, because the counted quantity includes it.
+ * The movement's `bin_id` is the bin that held the stock at `occurred_at`, which may be replaced by now.
  */
 export function postMovement(context: CommandContext, input: MovementInput): Movement {
-  const countedAt = findAlreadyCountedTime(context.rows, input.bin_id, input.already_counted_line_ids);
-  const occurredAt = countedAt ?? input.occurred_at ?? context.occurredAt;
+  const { rows } = context;
+  const countedLine = findAlreadyCountedLine(rows, input.bin_id, input.already_counted_line_ids);
+  const occurredAt = countedLine?.counted_at ?? input.occurred_at ?? context.occurredAt;
+  const bin = getBinAt(rows, countedLine?.bin_id ?? input.bin_id, occurredAt);
   const ledgerKey = buildLedgerKey(occurredAt, input.count_line_id ?? null);
-  const { bin, nextCount, availableQuantity } = findPostingTarget(context.rows, input.bin_id, ledgerKey);
+  const { nextCount, availableQuantity } = findPostingTarget(rows, bin.id, ledgerKey);
   // A count that a later count supersedes only moves variance between the two, so it cannot be short.
   const isSupersededCount = nextCount !== undefined && Boolean(input.count_line_id);
   if (input.qty_delta < 0 && -input.qty_delta > availableQuantity && !isSupersededCount) {
     throw new Rejection('insufficient_stock', describeShortage(Math.max(availableQuantity, 0)));
   }
-  const movement = insertMovement(context, bin, { ...input, occurred_at: occurredAt });
-  if (nextCount && movement.qty_delta !== 0) offsetAgainstCount(context, bin, movement, nextCount);
-  else applyToBin(context.rows, bin, movement.qty_delta, occurredAt);
-  return movement;
+  return appendMovement(context, bin, { ...input, occurred_at: occurredAt });
 }

@@ -8,6 +8,11 @@ export interface CountEntry {
   counted_at: Timestamp;
 }
 
+/** An entry as stored: `system` is the book quantity at `counted_at`, as the server calculated it. */
+export interface RecordedEntry extends CountEntry {
+  unit_cost: number;
+}
+
 export interface CycleCount {
   id: string;
   location_id: string;
@@ -17,7 +22,11 @@ export interface CycleCount {
   /** Null until the variances are confirmed. A count that stays so was abandoned. */
   confirmed_at: Timestamp | null;
   received_at: Timestamp;
-  lines: CountEntry[];
+  /** The submitted entries, replaced by the confirmed ones. */
+  lines: RecordedEntry[];
+  /** The submitted entries that were changed or removed after the variances had been shown. */
+  revised_lines: RecordedEntry[];
+  is_opening_stock: boolean;
 }
 
 /** A confirmed count of one bin. */
@@ -38,4 +47,6 @@ export interface CountLine {
   variance: number;
   /** True when posting would have left the bin negative, so nothing was posted. */
   needs_recount: boolean;
+  /** True when the difference from the books was received as opening stock, so `variance` stays 0. */
+  is_opening_stock: boolean;
 }

@@ -1,48 +1,73 @@
 import { postCountLine } from '../../ledger/post-count-line';
-import { formatCount } from '../../text';
-import type { CountEntry } from '../../rows/counts';
-import { compareTimestamps, getLaterTimestamp } from '../../time';
+import type { CycleCount } from '../../rows/counts';
+import { getLaterTimestamp } from '../../time';
 import { Rejection, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { correctDeviceTime, mapLines, requireBin, requireLocation, requireQuantity } from '../guards';
+import { mapLines, requireLocation, requireManager } from '../guards';
+import {
+  buildCycleCount,
+  combineMergedEntries,
+  describeEntries,
+  requireDistinctBins,
+  type CountEntriesPayload,
+} from './count-entries';
+import { NOT_FIRST_COUNT_MESSAGE } from './mark-opening-count';
 
-export interface CountPayload {
-  location_id: string;
-  lines: CountEntry[];
+export interface CountPayload extends CountEntriesPayload {
+  /** The `client_id` of the `submit_count` that this confirms. */
+  cycle_count_id?: string;
+  /** For a manager, on a location's first count: receives the differences instead of adjusting. */
+  is_opening_stock?: boolean;
 }
 
+/** Returns the fields that `confirmed` takes from the submission that it confirms. */
+function getSubmissionFields(submitted: CycleCount, confirmed: CycleCount): Partial<CycleCount> {
+  if (submitted.member_id !== confirmed.member_id) {
+    throw new Rejection('forbidden', 'Only the person who counted can confirm a count');
+  }
+  if (submitted.location_id !== confirmed.location_id) {
+    throw new Rejection('invalid', 'That count is of another location');
+  }
+  if (submitted.confirmed_at !== null) throw new Rejection('conflict', 'That count is already confirmed');
+  const confirmedKeys = new Set(confirmed.lines.map((line) => `${line.bin_id}:${line.counted}`));
+  return {
+    started_at: submitted.started_at,
+    submitted_at: submitted.submitted_at,
+    revised_lines: submitted.lines.filter((line) => !confirmedKeys.has(`${line.bin_id}:${line.counted}`)),
+  };
+}
+
+/** Confirms a count and posts its variances. Without `cycle_count_id` it is also the submission. */
 export const count: CommandDefinition<CountPayload> = {
   decide(command, context) {
+    const { rows } = context;
+    const { cycle_count_id = context.clientId, is_opening_stock = false } = command;
+    const submitted = rows.getRow('cycle_counts', cycle_count_id);
+    const cycleCount = buildCycleCount(context, cycle_count_id, command);
+    const entries = combineMergedEntries(rows, cycleCount.lines);
     const location = requireLocation(context, command.location_id);
-    const lines = mapLines(command.lines, (line) => {
-      requireQuantity(line.counted, 'nonNegative');
-      if (requireBin(context, line.bin_id).location_id !== location.id) {
-        throw new Rejection('invalid', `A counted bin is not in ${location.name}`);
-      }
-      return { ...line, counted_at: correctDeviceTime(context, line.counted_at) };
-    });
-    const [startedAt] = lines.map((line) => line.counted_at).sort(compareTimestamps);
-    if (startedAt === undefined) throw new Rejection('invalid', 'Count at least one bin');
+    if (is_opening_stock) {
+      requireManager(context);
+      if (location.last_counted_at !== null) throw new Rejection('conflict', NOT_FIRST_COUNT_MESSAGE);
+      requireDistinctBins(entries);
+    }
 
-    const cycleCount = context.rows.putRow('cycle_counts', {
-      id: context.clientId,
-      location_id: location.id,
-      member_id: context.actor.memberId,
-      started_at: startedAt,
-      submitted_at: context.occurredAt,
+    rows.putRow('cycle_counts', {
+      ...cycleCount,
+      ...(submitted && getSubmissionFields(submitted, cycleCount)),
       confirmed_at: context.occurredAt,
-      received_at: context.receivedAt,
-      lines,
+      is_opening_stock,
     });
-    context.rows.putRow('locations', {
+    rows.putRow('locations', {
       ...location,
-      last_counted_at: getLaterTimestamp(context.occurredAt, location.last_counted_at),
+      last_counted_at: entries.reduce(
+        (latest, entry) => getLaterTimestamp(entry.counted_at, latest),
+        location.last_counted_at,
+      ),
     });
-    mapLines(lines, (line, index) =>
-      postCountLine(context, { ...line, cycle_count_id: cycleCount.id }, index),
+    mapLines(entries, (entry, index) =>
+      postCountLine(context, { ...entry, cycle_count_id, is_opening_stock }, index),
     );
   },
 
-  describe: (command, rows) =>
-    `Count ${formatCount(command.lines.length, 'bin')} in ${describeLocation(rows, command.location_id)}`,
+  describe: (command, rows) => `Count ${describeEntries(command, rows)}`,
 };

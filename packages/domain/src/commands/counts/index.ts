@@ -1,3 +1,5 @@
 import { count } from './count';
+import { markOpeningCount } from './mark-opening-count';
+import { submitCount } from './submit-count';
 
-export const countCommands = { count };
+export const countCommands = { count, submit_count: submitCount, mark_opening_count: markOpeningCount };

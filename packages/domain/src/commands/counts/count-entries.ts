@@ -1,0 +1,103 @@
+import { getBinAt } from '../../ledger/ledger-order';
+import { evaluateCount } from '../../ledger/post-count-line';
+import { LIMITS } from '../../limits';
+import { sumQuantities } from '../../quantity';
+import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
+import type { RowReader } from '../../rows/row-store';
+import { formatCount } from '../../text';
+import { compareTimestamps, getLaterTimestamp } from '../../time';
+import { Rejection, type CommandContext } from '../definition';
+import { describeLocation } from '../descriptions';
+import {
+  correctDeviceTime,
+  mapLines,
+  requireBin,
+  requireLocation,
+  requireQuantity,
+  requireValid,
+} from '../guards';
+
+export interface CountEntriesPayload {
+  location_id: string;
+  /** The counted bins only. A bin that was left blank has no entry. */
+  lines: CountEntry[];
+}
+
+export function validateEntryCount(entryCount: number): string | undefined {
+  if (entryCount === 0) return 'Count at least one bin';
+  return entryCount > LIMITS.linesPerCommand
+    ? `One count holds at most ${formatCount(LIMITS.linesPerCommand, 'bin')}`
+    : undefined;
+}
+
+/** For example "3 bins in Van 1". */
+export function describeEntries(command: CountEntriesPayload, rows: RowReader): string {
+  return `${formatCount(command.lines.length, 'bin')} in ${describeLocation(rows, command.location_id)}`;
+}
+
+/** Validates `command` and returns it as an unconfirmed count, with corrected times and book quantities. */
+export function buildCycleCount(
+  context: CommandContext,
+  id: string,
+  command: CountEntriesPayload,
+): CycleCount {
+  const location = requireLocation(context, command.location_id);
+  requireValid(validateEntryCount(command.lines.length));
+  const lines = mapLines(command.lines, ({ bin_id, counted, counted_at }): RecordedEntry => {
+    requireQuantity(counted, 'nonNegative');
+    if (requireBin(context, bin_id).location_id !== location.id) {
+      throw new Rejection('invalid', `A counted bin is not in ${location.name}`);
+    }
+    const entry = { bin_id, counted, counted_at: correctDeviceTime(context, counted_at) };
+    const { bookQuantity, unitCost } = evaluateCount(context.rows, entry);
+    return { ...entry, system: bookQuantity, unit_cost: unitCost };
+  });
+  const [startedAt = context.occurredAt] = lines.map((line) => line.counted_at).sort(compareTimestamps);
+  return {
+    id,
+    location_id: location.id,
+    member_id: context.actor.memberId,
+    started_at: startedAt,
+    submitted_at: context.occurredAt,
+    confirmed_at: null,
+    received_at: context.receivedAt,
+    lines,
+    revised_lines: [],
+    is_opening_stock: false,
+  };
+}
+
+function sumLatestEntries(binId: string, entries: CountEntry[]): CountEntry[] {
+  const sortedEntries = entries
+    .slice()
+    .sort((left, right) => compareTimestamps(left.counted_at, right.counted_at));
+  const latestEntries = Array.from(new Map(sortedEntries.map((entry) => [entry.bin_id, entry])).values());
+  if (latestEntries.length === 1) return entries;
+  const total = latestEntries.reduce((left, right) => ({
+    ...right,
+    bin_id: binId,
+    counted: sumQuantities([left.counted, right.counted]),
+    counted_at: getLaterTimestamp(left.counted_at, right.counted_at),
+  }));
+  return [total];
+}
+
+/**
+ * A device that has not pulled a merge counts the merged bins separately. Each such entry is only a part of
+ * the one bin that exists, so they are summed; otherwise the later entry would supersede the earlier.
+ */
+export function combineMergedEntries(rows: RowReader, entries: CountEntry[]): CountEntry[] {
+  const entriesByBinId = new Map<string, CountEntry[]>();
+  for (const entry of entries) {
+    const binId = getBinAt(rows, entry.bin_id, entry.counted_at).id;
+    entriesByBinId.set(binId, [...(entriesByBinId.get(binId) ?? []), entry]);
+  }
+  return Array.from(entriesByBinId).flatMap(([binId, binEntries]) => sumLatestEntries(binId, binEntries));
+}
+
+/** Opening stock has one order line per bin. */
+export function requireDistinctBins(lines: readonly { bin_id: string }[]): void {
+  if (new Set(lines.map((line) => line.bin_id)).size < lines.length) {
+    throw new Rejection('invalid', 'Opening stock can list each bin only once');
+  }
+}

@@ -1,0 +1,14 @@
+import type { CommandDefinition } from '../definition';
+import { buildCycleCount, describeEntries, type CountEntriesPayload } from './count-entries';
+
+/** Records a blind count before its variances are shown. It moves no stock. The count's id is the `client_id`. */
+export const submitCount: CommandDefinition<CountEntriesPayload> = {
+  decide(command, context) {
+    // The row exists when a manager has applied the rejected confirmation before the rejected submission.
+    const isRecorded = context.rows.getRow('cycle_counts', context.clientId) !== undefined;
+    const cycleCount = buildCycleCount(context, context.clientId, command);
+    if (!isRecorded) context.rows.putRow('cycle_counts', cycleCount);
+  },
+
+  describe: (command, rows) => `Submit a count of ${describeEntries(command, rows)}`,
+};
