@@ -9,22 +9,28 @@ import { deleteExpiredRowsJob } from './delete-expired-rows';
 import type { Job } from './job';
 
 const JOB_CONCURRENCY = 4;
+const LONG_RUNNING_JOB_CONCURRENCY = 2;
 
 const JOBS: Job[] = [...ACCOUNT_JOBS, ...ORDER_JOBS, ...RECEIPT_JOBS, ...SCORE_JOBS, deleteExpiredRowsJob];
 
-export function startWorker(services: Services, log: FastifyBaseLogger): Promise<Runner> {
-  const tasks = JOBS.map((job): [string, Task] => [
+function startRunner(
+  services: Services,
+  log: FastifyBaseLogger,
+  jobs: Job[],
+  concurrency: number,
+): Promise<Runner> {
+  const tasks = jobs.map((job): [string, Task] => [
     job.name,
     (payload, helpers) => job.run(services, payload, helpers),
   ]);
   return run({
     connectionString: services.config.databaseUrl,
-    concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY + 1,
+    concurrency,
+    maxPoolSize: concurrency + 1,
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(
-      JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
     ),
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error') log.error(message);
@@ -32,4 +38,18 @@ export function startWorker(services: Services, log: FastifyBaseLogger): Promise
       else log.debug(message);
     }),
   });
+}
+
+export async function startWorker(services: Services, log: FastifyBaseLogger): Promise<Pick<Runner, 'stop'>> {
+  const shortJobs = JOBS.filter((job) => !job.isLongRunning);
+  const longRunningJobs = JOBS.filter((job) => job.isLongRunning);
+  const runners = [
+    await startRunner(services, log, shortJobs, JOB_CONCURRENCY),
+    await startRunner(services, log, longRunningJobs, LONG_RUNNING_JOB_CONCURRENCY),
+  ];
+  return {
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+    },
+  };
 }

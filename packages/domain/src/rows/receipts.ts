@@ -5,31 +5,81 @@ export type ReceiptStatus = 'uploaded' | 'parsing' | 'review' | 'accepted' | 'fa
 export interface Receipt {
   id: string;
   location_id: string;
+  /** The current photo. A retake replaces it. */
+  photo_id: string;
+  replaced_photo_ids: string[];
+  /** The path of the authorized route that serves the current photo. */
   image_url: string;
   status: ReceiptStatus;
   vendor_text: string | null;
+  /** The printed total, tax included. */
   total: number | null;
+  /** The printed figure that the lines should add up to. */
+  subtotal: number | null;
+  /** "Used on this job". Before acceptance it may name a property whose command has not synced. */
+  property_id: string | null;
   member_id: string;
+  /** When the server got the first photo. */
   uploaded_at: Timestamp;
+  /** How many times reading the current photo has started. */
+  reading_attempt_count: number;
+  /** When reading the current photo was last queued or started. */
+  reading_updated_at: Timestamp;
   accepted_at: Timestamp | null;
+  accepted_by: string | null;
+  /** Why the receipt was accepted with no lines. */
+  no_lines_reason: string | null;
 }
 
-export interface ReceiptLine {
+/** What identified a line's product: its printed code, an earlier receipt of the vendor, or its name. */
+export type MatchSource = 'code' | 'history' | 'name';
+
+export interface LineMatch {
+  product_id: string | null;
+  /** Null when `product_id` is null, and after acceptance. */
+  match_source: MatchSource | null;
+  /** Doubtful matches for the reviewer to choose from, best first. */
+  suggested_product_ids: string[];
+  /** The number of stock units in one purchased unit. */
+  pack_quantity: number;
+}
+
+export interface ReceiptLine extends LineMatch {
   id: string;
   receipt_id: string;
   location_id: string;
+  /** Only the lines of the receipt's current photo count. */
+  photo_id: string;
+  line_index: number;
   description: string;
+  /** The printed barcode or store SKU. */
+  code: string | null;
+  /** In purchased units. Negative for a return. */
   qty: number;
+  /** Of one purchased unit. */
   unit_cost: number;
-  product_id: string | null;
+  /** Whether the line added stock. */
   accepted: boolean;
-  /** When the line's receipt was accepted. */
+  /** Whether accepting also issued the line to the receipt's property. */
+  issued: boolean;
+  /** When the line's receipt was accepted, or its photo replaced. */
   closed_at: Timestamp | null;
+}
+
+/** The product that the organization last accepted for a vendor's code or wording. It stays on the server. */
+export interface ReceiptAlias {
+  /** Derived from the vendor and the code or wording. */
+  id: string;
+  /** The code printed on the accepted line. */
+  code: string | null;
+  product_id: string;
+  pack_quantity: number;
 }
 
 export interface ReceiptTables {
   receipts: Receipt;
   receipt_lines: ReceiptLine;
+  receipt_aliases: ReceiptAlias;
 }
 
 export const RECEIPT_SYNC_RULES = {

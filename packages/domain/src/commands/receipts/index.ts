@@ -1,1 +1,3 @@
-export const receiptCommands = {};
+import { acceptReceipt } from './accept-receipt';
+
+export const receiptCommands = { accept_receipt: acceptReceipt };

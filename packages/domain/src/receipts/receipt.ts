@@ -1,0 +1,64 @@
+import Big from 'big.js';
+import { deriveId } from '../ids';
+import { calculateUnitCost, calculateValue, sumValues } from '../money';
+import type { Receipt, ReceiptLine } from '../rows/receipts';
+import type { RowReader } from '../rows/row-store';
+import { addDuration, type Timestamp } from '../time';
+
+export const MAX_RECEIPT_LINES = 300;
+const ACCEPTANCE_WINDOW = { hours: 48 };
+const AMOUNT_DECIMALS = 2;
+
+type PricedLine = Pick<ReceiptLine, 'qty' | 'unit_cost'>;
+
+export function getAcceptanceDeadline(receipt: Receipt): Timestamp {
+  return addDuration(receipt.uploaded_at, ACCEPTANCE_WINDOW);
+}
+
+export function isAwaitingReading({ status }: Receipt): boolean {
+  return status === 'uploaded' || status === 'parsing';
+}
+
+/** Whether `photoId` is the receipt's current photo or one that a retake replaced. */
+export function hasPhoto(receipt: Receipt, photoId: string): boolean {
+  return receipt.photo_id === photoId || receipt.replaced_photo_ids.includes(photoId);
+}
+
+/** Returns the identifying columns of the line at `lineIndex` of the receipt's current photo. */
+export function buildLineKeys(
+  receipt: Receipt,
+  lineIndex: number,
+): Pick<ReceiptLine, 'id' | 'receipt_id' | 'location_id' | 'photo_id' | 'line_index'> {
+  return {
+    id: deriveId('receipt-line', receipt.id, receipt.photo_id, lineIndex),
+    receipt_id: receipt.id,
+    location_id: receipt.location_id,
+    photo_id: receipt.photo_id,
+    line_index: lineIndex,
+  };
+}
+
+/** Returns the lines of the receipt's current photo, in printed order. */
+export function listReceiptLines(rows: RowReader, receipt: Receipt): ReceiptLine[] {
+  return rows
+    .findRows('receipt_lines', { receipt_id: receipt.id })
+    .filter((line) => line.photo_id === receipt.photo_id)
+    .sort((left, right) => left.line_index - right.line_index);
+}
+
+export function isReturnLine({ qty }: Pick<ReceiptLine, 'qty'>): boolean {
+  return qty < 0;
+}
+
+/** Converts purchased units to stock units: 2 packs of 10 at 5.00 are 20 at 0.50. */
+export function convertToStockUnits(line: PricedLine & Pick<ReceiptLine, 'pack_quantity'>): PricedLine {
+  return {
+    qty: new Big(line.qty).times(line.pack_quantity).toNumber(),
+    unit_cost: calculateUnitCost(line.unit_cost, line.pack_quantity),
+  };
+}
+
+/** Sums the lines as a cash register does, rounding each amount to cents first. */
+export function sumLineAmounts(lines: readonly PricedLine[]): Big {
+  return sumValues(lines.map((line) => calculateValue(line.qty, line.unit_cost).round(AMOUNT_DECIMALS)));
+}
