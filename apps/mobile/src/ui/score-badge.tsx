@@ -11,6 +11,12 @@ export const SCORE_BAND_STYLES: Record<ScoreBand, { word: string; tone: Tone }> 
   green: { word: 'Good', tone: 'success' },
 };
 
+interface ScoreBadgeProps {
+  score: number;
+  /** Puts the word beside the number, for a table row. */
+  isInline?: boolean;
+}
+
 const styles = StyleSheet.create({
   badge: {
     minWidth: SIZE.row,
@@ -19,9 +25,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     padding: SPACE.xs,
   },
+  inlineBadge: { minWidth: 2 * SIZE.compactTarget, flexDirection: 'row', justifyContent: 'space-evenly' },
 });
 
-export function ScoreBadge({ score }: { score: number }): ReactNode {
+export function ScoreBadge({ score, isInline }: ScoreBadgeProps): ReactNode {
   const colors = useColors();
   const { word, tone } = SCORE_BAND_STYLES[getScoreBand(score)];
   const { foreground, background } = TONE_COLORS[tone];
@@ -30,9 +37,13 @@ export function ScoreBadge({ score }: { score: number }): ReactNode {
       accessible
       role="img"
       aria-label={`Compliance score ${score}, ${word}`}
-      style={[styles.badge, { backgroundColor: colors[background], borderColor: colors[foreground] }]}
+      style={[
+        styles.badge,
+        isInline && styles.inlineBadge,
+        { backgroundColor: colors[background], borderColor: colors[foreground] },
+      ]}
     >
-      <Text variant="quantity" color={foreground}>
+      <Text variant={isInline ? 'title' : 'quantity'} color={foreground}>
         {score}
       </Text>
       <Text variant="caption" color={foreground}>

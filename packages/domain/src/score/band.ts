@@ -1,6 +1,9 @@
-export type ScoreBand = 'red' | 'amber' | 'green';
+export const SCORE_BANDS = ['red', 'amber', 'green'] as const;
+export type ScoreBand = (typeof SCORE_BANDS)[number];
+
+export const BAND_MINIMUMS = { amber: 70, green: 90 } as const;
 
 export function getScoreBand(score: number): ScoreBand {
-  if (score < 70) return 'red';
-  return score < 90 ? 'amber' : 'green';
+  if (score < BAND_MINIMUMS.amber) return 'red';
+  return score < BAND_MINIMUMS.green ? 'amber' : 'green';
 }

@@ -42,10 +42,6 @@ export function calculateAdjustmentValue(record: AdjustmentRecord): Big {
   return calculateValue(record.qty_delta, record.unit_cost).abs();
 }
 
-function sumDeltas(movements: Movement[]): number {
-  return sumQuantities(movements.map((movement) => movement.qty_delta));
-}
-
 function buildManualRecord(rows: RowReader, movement: Movement): AdjustmentRecord {
   const reversals = rows.findRows('movements', { type: 'adjust', reverses_movement_id: movement.id });
   return {
@@ -56,7 +52,7 @@ function buildManualRecord(rows: RowReader, movement: Movement): AdjustmentRecor
     cycle_count_id: null,
     product_id: movement.product_id,
     reason: movement.reason,
-    qty_delta: sumDeltas([movement, ...reversals]),
+    qty_delta: sumQuantities([movement, ...reversals].map(({ qty_delta }) => qty_delta)),
     unit_cost: movement.unit_cost,
   };
 }
@@ -95,7 +91,6 @@ export function listAdjustmentRecords(
 
 function buildIssueRecord(rows: RowReader, issue: Issue, windowStart: Timestamp): IssueRecord {
   const movements = rows.findRows('movements', { type: 'issue', issue_id: issue.id });
-  const isUndone = sumDeltas(movements) === 0;
   return {
     id: issue.id,
     member_id: issue.member_id,
@@ -103,7 +98,8 @@ function buildIssueRecord(rows: RowReader, issue: Issue, windowStart: Timestamp)
     expires_at: getExpiryTime(issue.late_reduction_at ?? issue.received_at),
     property_id: issue.property_id,
     product_ids: Array.from(new Set(movements.map((movement) => movement.product_id))).sort(),
-    is_missing_property: issue.property_id === null && issue.received_at > windowStart && !isUndone,
+    is_missing_property:
+      issue.property_id === null && issue.received_at > windowStart && issue.undone_at === null,
     is_reduced_late: issue.late_reduction_at !== null && issue.late_reduction_at > windowStart,
   };
 }

@@ -1,10 +1,10 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatDate } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { describeLastCount } from '@/shared/score/location-descriptions';
 import { StatisticStrip } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
@@ -25,9 +25,7 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
       <ListRow
         icon={LOCATION_GLYPHS[location.kind]}
         title={location.name}
-        subtitle={
-          location.last_counted_at ? `Counted ${formatDate(location.last_counted_at)}` : 'Never counted'
-        }
+        subtitle={describeLastCount(location)}
         trailing={<ScoreBadge score={location.score} />}
         onPress={() => router.push(`/locations/${location.id}`)}
       />

@@ -3,7 +3,7 @@ import { calculateValue, formatMoney } from '@fti/domain/money';
 import { filterByWords } from '@fti/domain/text';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { BinRow } from '@/shared/stock/bin-row';
@@ -46,14 +46,15 @@ function buildColumns(currency: string): TableColumn<BinView>[] {
   ];
 }
 
-/** A location's bins: rows on a phone, a sortable table at desk size. It fills its parent. */
-export function LocationBins({
-  locationId,
-  isLowOnly,
-}: {
+interface LocationBinsProps {
   locationId: string;
   isLowOnly: boolean;
-}): ReactNode {
+  /** Scrolls with the rows on a phone. */
+  header?: ReactElement;
+}
+
+/** A location's bins: rows on a phone, a sortable table at desk size. It fills its parent. */
+export function LocationBins({ locationId, isLowOnly, header }: LocationBinsProps): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
@@ -79,7 +80,7 @@ export function LocationBins({
         message="Change the filter to see more."
       />
     );
-  const filterBar = (
+  const filterBar = allViews.length > 0 && (
     <>
       <Column padding="md">
         <SearchField label="Filter by part or shelf" value={query} onChangeText={setQuery} />
@@ -90,7 +91,12 @@ export function LocationBins({
   if (!isDesk) {
     return (
       <VirtualList
-        header={filterBar}
+        header={
+          <>
+            {header}
+            {filterBar}
+          </>
+        }
         items={views}
         getKey={getKey}
         renderItem={(view) => <BinRow view={view} titleBy="product" />}

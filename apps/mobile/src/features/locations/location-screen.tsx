@@ -1,15 +1,21 @@
 import { LOCATION_KIND_LABELS } from '@fti/domain/rows/locations';
 import { joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getMemberName } from '@/data/queries/members';
+import { describeAssignees } from '@/shared/score/location-descriptions';
+import { useLiveScores } from '@/shared/score/use-live-scores';
 import { MovementList } from '@/shared/stock/movement-list';
+import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { Column, Divider } from '@/ui/layout';
 import { MissingScreen } from '@/ui/missing-screen';
 import { Screen } from '@/ui/screen';
+import { useIsDesk } from '@/ui/theme';
+import { LocationActions } from './location-actions';
 import { LocationBins } from './location-bins';
+import { ScoreBreakdown } from './score/score-breakdown';
 
 type LocationView = 'bins' | 'low' | 'movements';
 
@@ -21,18 +27,16 @@ const VIEW_OPTIONS: ChoiceOption<LocationView>[] = [
 
 export function LocationScreen(): ReactNode {
   const snapshot = useSnapshot();
+  const isDesk = useIsDesk();
   const { id, view = 'bins' } = useLocalSearchParams<{ id: string; view?: LocationView }>();
+  useLiveScores();
   const location = snapshot.getRow('locations', id);
   if (!location) return <MissingScreen subject="location" />;
-  const memberNames = location.assigned_member_ids.map((memberId) => getMemberName(snapshot, memberId));
-  return (
-    <Screen
-      isWide
-      layout="fill"
-      title={location.name}
-      subtitle={joinDetails(LOCATION_KIND_LABELS[location.kind], memberNames.join(', '))}
-    >
-      <Column padding="md">
+  const canAddBin = snapshot.actor.role === 'manager' && !location.archived;
+  const overview = (
+    <>
+      <Column padding="md" gap="md">
+        <ScoreBreakdown location={location} />
         <Choice
           label="View"
           options={VIEW_OPTIONS}
@@ -41,10 +45,36 @@ export function LocationScreen(): ReactNode {
         />
       </Column>
       <Divider />
+    </>
+  );
+  // On a phone the overview scrolls away with the rows.
+  const listHeader = isDesk ? undefined : overview;
+  return (
+    <Screen
+      isWide
+      layout="fill"
+      title={location.name}
+      subtitle={joinDetails(
+        location.archived ? 'Archived' : LOCATION_KIND_LABELS[location.kind],
+        describeAssignees(snapshot, location),
+      )}
+      headerAction={
+        canAddBin && (
+          <Button
+            label="Add bin"
+            icon={Plus}
+            variant="onBrand"
+            onPress={() => router.push(`/bins/new?location=${id}`)}
+          />
+        )
+      }
+      footer={!location.archived && <LocationActions locationId={id} />}
+    >
+      {isDesk && overview}
       {view === 'movements' ? (
-        <MovementList locationId={id} />
+        <MovementList locationId={id} header={listHeader} />
       ) : (
-        <LocationBins locationId={id} isLowOnly={view === 'low'} />
+        <LocationBins locationId={id} isLowOnly={view === 'low'} header={listHeader} />
       )}
     </Screen>
   );

@@ -1,1 +1,1 @@
-export { TechnicianHome as default } from '@/features/home/technician-home';
+export { HomeScreen as default } from '@/features/home/home-screen';

@@ -1,0 +1,27 @@
+import { formatPenalty } from '@fti/domain/score/penalties';
+import { joinDetails } from '@fti/domain/text';
+import { formatDate, formatDateTime } from '@fti/domain/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import { Badge } from '@/ui/badge';
+import { Figure } from '@/ui/figure';
+import { ListRow } from '@/ui/list-row';
+import type { PenaltyEntry } from './penalty-entries';
+
+export function PenaltyRow({ entry }: { entry: PenaltyEntry }): ReactNode {
+  const { member_id, occurred_at, expires_at } = entry.record;
+  const author = joinDetails(getMemberName(useSnapshot(), member_id), formatDateTime(occurred_at));
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={`${entry.cause}\n${author}`}
+      trailing={<Figure value={formatPenalty(entry.points)} label="points" />}
+      onPress={() => router.push(entry.href)}
+    >
+      <Badge label={entry.remedy} tone="accent" />
+      <Badge label={`Drops off ${formatDate(expires_at)}`} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Location } from '@fti/domain/rows/locations';
+import { formatPenalty, PENALTY_KEYS, PENALTY_LABELS } from '@fti/domain/score/penalties';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { describeLastCount } from '@/shared/score/location-descriptions';
+import { StatisticStrip } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Panel, RowGroup } from '@/ui/panel';
+import { ScoreBadge } from '@/ui/score-badge';
+import { ScoreTrend } from '@/ui/score-trend';
+import { useIsDesk } from '@/ui/theme';
+
+/** A location's score and its three penalties. Each opens the records behind it. */
+export function ScoreBreakdown({ location }: { location: Location }): ReactNode {
+  const isDesk = useIsDesk();
+  const scorePath = `/locations/${location.id}/score`;
+  const summary = (
+    <ListRow
+      leading={<ScoreBadge score={location.score} />}
+      title="Compliance score"
+      subtitle={describeLastCount(location)}
+      onPress={() => router.push(scorePath)}
+    />
+  );
+  const penalties = (
+    <StatisticStrip
+      statistics={PENALTY_KEYS.map((key) => ({
+        label: PENALTY_LABELS[key],
+        value: formatPenalty(location[key]),
+        color: location[key] > 0 ? 'text' : 'muted',
+        onPress: () => router.push(`${scorePath}?view=${key}`),
+      }))}
+    />
+  );
+  if (!isDesk) {
+    return (
+      <RowGroup>
+        {summary}
+        {penalties}
+      </RowGroup>
+    );
+  }
+  return (
+    <Panel flush>
+      <Row>
+        <Column fill>{summary}</Column>
+        <Column fill padding="lg">
+          <ScoreTrend trend={location.score_trend} />
+        </Column>
+        <Column fill>{penalties}</Column>
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Location } from '@fti/domain/rows/locations';
+import { calculateTrendChange } from '@fti/domain/score/trend';
+import { formatDate } from '@fti/domain/time';
+import type { ReactNode } from 'react';
+import { describeLastCount } from '@/shared/score/location-descriptions';
+import { Column, Row } from '@/ui/layout';
+import { Panel } from '@/ui/panel';
+import { ScoreBadge } from '@/ui/score-badge';
+import { ScoreTrend } from '@/ui/score-trend';
+import { Text } from '@/ui/text';
+
+function describeTrend({ score_trend }: Location): string {
+  const [oldestPoint, nextPoint] = score_trend;
+  if (!oldestPoint || !nextPoint) return 'First day of scoring';
+  const change = calculateTrendChange(score_trend);
+  const startDate = formatDate(oldestPoint.date);
+  if (change === 0) return `Same as on ${startDate}`;
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} since ${startDate}`;
+}
+
+/** `score` is the explained one, which can be newer than the location's. */
+export function ScoreSummary({ location, score }: { location: Location; score: number }): ReactNode {
+  return (
+    <Panel>
+      <Row gap="md">
+        <ScoreBadge score={score} />
+        <Column fill>
+          <Text variant="label">{describeTrend(location)}</Text>
+          <Text variant="detail" color="muted">
+            {describeLastCount(location)}
+          </Text>
+        </Column>
+      </Row>
+      {location.score_trend.length > 1 && <ScoreTrend variant="chart" trend={location.score_trend} />}
+    </Panel>
+  );
+}

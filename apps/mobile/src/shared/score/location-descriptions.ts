@@ -1,0 +1,13 @@
+import type { Location } from '@fti/domain/rows/locations';
+import { formatDate } from '@fti/domain/time';
+import { getMemberName } from '@/data/queries/members';
+import type { Snapshot } from '@/data/replica/snapshot';
+
+/** Stands beside every score, because a location that is never counted loses no points for it. */
+export function describeLastCount({ last_counted_at }: Location): string {
+  return last_counted_at ? `Counted ${formatDate(last_counted_at)}` : 'Never counted';
+}
+
+export function describeAssignees(snapshot: Snapshot, { assigned_member_ids }: Location): string {
+  return assigned_member_ids.map((memberId) => getMemberName(snapshot, memberId)).join(', ') || 'Unassigned';
+}
