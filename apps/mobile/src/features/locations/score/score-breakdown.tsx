@@ -2,6 +2,7 @@ import type { Location } from '@fti/domain/rows/locations';
 import { formatPenalty, PENALTY_KEYS, PENALTY_LABELS } from '@fti/domain/score/penalties';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
@@ -10,6 +11,9 @@ import { Panel, RowGroup } from '@/ui/panel';
 import { ScoreBadge } from '@/ui/score-badge';
 import { ScoreTrend } from '@/ui/score-trend';
 import { useIsDesk } from '@/ui/theme';
+import { SIZE } from '@/ui/tokens';
+
+const styles = StyleSheet.create({ deskSection: { width: 4 * SIZE.tile } });
 
 /** A location's score and its three penalties. Each opens the records behind it. */
 export function ScoreBreakdown({ location }: { location: Location }): ReactNode {
@@ -44,11 +48,11 @@ export function ScoreBreakdown({ location }: { location: Location }): ReactNode 
   return (
     <Panel flush>
       <Row>
-        <Column fill>{summary}</Column>
-        <Column fill padding="lg">
+        <View style={styles.deskSection}>{summary}</View>
+        <Column fill>
           <ScoreTrend trend={location.score_trend} />
         </Column>
-        <Column fill>{penalties}</Column>
+        <View style={styles.deskSection}>{penalties}</View>
       </Row>
     </Panel>
   );
