@@ -37,7 +37,7 @@ create table movements (
   order_line_id uuid,
   receipt_id uuid,
   transfer_group uuid,
-  paired_movement_id uuid check ((paired_movement_id is not null) = (type in ('transfer_out', 'transfer_in'))),
+  paired_movement_id uuid check (paired_movement_id is null or transfer_group is not null),
   paired_location_id uuid check ((paired_location_id is null) = (paired_movement_id is null)),
   count_line_id uuid,
   reverses_movement_id uuid,
@@ -69,6 +69,7 @@ create index on movements (org_id, receipt_id) where receipt_id is not null;
 create index on movements (org_id, transfer_group) where transfer_group is not null;
 create index on movements (org_id, count_line_id) where count_line_id is not null;
 create index on movements (org_id, reverses_movement_id) where reverses_movement_id is not null;
+create index on movements (org_id, offsets_movement_id) where offsets_movement_id is not null;
 call secure_location_table('movements');
 -- The ledger is append-only.
 revoke update on movements from inventory_request;

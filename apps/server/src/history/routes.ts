@@ -5,6 +5,7 @@ import Joi from 'joi';
 import type { Transaction } from '../db/database';
 import { idField } from '../http/fields';
 import type { Services } from '../services';
+import { readIssueRows, readMovementRows } from './linked-rows';
 
 const PAGE_SIZE = 50;
 
@@ -13,6 +14,8 @@ const movementQuerySchema = Joi.object<MovementQuery>({
   bin_id: idField.optional(),
   before: idField.optional(),
 }).or('location_id', 'bin_id');
+
+const idParamsSchema = Joi.object({ id: idField });
 
 async function readMovementPage(transaction: Transaction, query: MovementQuery): Promise<MovementPage> {
   const rows = await transaction.query<Movement>(
@@ -37,5 +40,15 @@ export function registerHistoryRoutes(app: FastifyInstance, { database }: Servic
     '/api/movements',
     { schema: { querystring: movementQuerySchema } },
     ({ user, query }) => database.read(user, (transaction) => readMovementPage(transaction, query)),
+  );
+  app.get<{ Params: { id: string } }>(
+    '/api/movements/:id',
+    { schema: { params: idParamsSchema } },
+    ({ user, params }) => database.read(user, (transaction) => readMovementRows(transaction, params.id)),
+  );
+  app.get<{ Params: { id: string } }>(
+    '/api/issues/:id',
+    { schema: { params: idParamsSchema } },
+    ({ user, params }) => database.read(user, (transaction) => readIssueRows(transaction, params.id)),
   );
 }

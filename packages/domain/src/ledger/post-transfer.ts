@@ -3,7 +3,10 @@ import type { Movement } from '../rows/stock';
 import { postMovement, type MovementInput } from './post-movement';
 
 /** The fields that may differ between the two legs. */
-type LegDetails = Pick<MovementInput, 'unit_cost' | 'occurred_at' | 'reverses_movement_id'>;
+export type LegDetails = Pick<
+  MovementInput,
+  'unit_cost' | 'occurred_at' | 'already_counted_line_ids' | 'reverses_movement_id'
+>;
 
 interface TransferInput extends Pick<MovementInput, 'key' | 'reason' | 'note' | 'order_line_id'> {
   from_bin_id: string;

@@ -65,7 +65,7 @@ export interface Movement extends MovementDetails {
   received_at: Timestamp;
   /** False on a device's prediction of a queued command. */
   synced: boolean;
-  /** On a transfer: the id of its other leg. */
+  /** On a transfer: the id of its other leg. A pair that only forwards a late movement has none. */
   paired_movement_id?: string | null;
   /** On a transfer: the location of its other leg, for members who may not read that leg. */
   paired_location_id?: string | null;

@@ -1,4 +1,6 @@
 import type { correctionCommands } from '@fti/domain/commands/corrections/index';
+import { REVERSAL_REASONS } from '@fti/domain/commands/corrections/reverse-movement';
+import Joi from 'joi';
 import { createLinesField, idField, idListField, noteField, numberField } from '../../http/fields';
 import type { PayloadSchemas } from './payload-schemas';
 
@@ -8,6 +10,14 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     property_id: idField.optional(),
     note: noteField,
     lines: createLinesField({ movement_id: idField, qty: numberField }).optional().default([]),
+    already_counted_line_ids: idListField.optional(),
+  },
+  reverse_movement: {
+    movement_id: idField,
+    qty: numberField,
+    seen_qty: numberField.optional(),
+    reason: Joi.valid(...REVERSAL_REASONS),
+    note: noteField,
     already_counted_line_ids: idListField.optional(),
   },
 };

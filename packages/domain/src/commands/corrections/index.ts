@@ -1,3 +1,4 @@
 import { correctIssue } from './correct-issue';
+import { reverseMovement } from './reverse-movement';
 
-export const correctionCommands = { correct_issue: correctIssue };
+export const correctionCommands = { correct_issue: correctIssue, reverse_movement: reverseMovement };

@@ -1,11 +1,11 @@
 import { findAlreadyCountedTime, type AlreadyCountedPayload } from '../../ledger/already-counted';
-import { postMovement, type MovementInput } from '../../ledger/post-movement';
+import { postMovement } from '../../ledger/post-movement';
+import type { LegDetails } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../quantity';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
 import { getLaterTimestamp } from '../../time';
 import type { CommandContext } from '../definition';
-import { getCurrentRow } from '../guards';
 
 /** Returns how much of `movement` no correction or reversal has cancelled. It is never negative. */
 export function getUnreversedQuantity(rows: RowReader, movement: Movement): number {
@@ -18,14 +18,14 @@ export function buildOppositeDetails(
   context: CommandContext,
   original: Movement,
   { already_counted_line_ids }: AlreadyCountedPayload,
-): Pick<MovementInput, 'unit_cost' | 'occurred_at' | 'reverses_movement_id'> {
-  const currentBinId = getCurrentRow(context.rows, 'bins', original.bin_id)?.id ?? original.bin_id;
-  const countedAt = findAlreadyCountedTime(context.rows, currentBinId, already_counted_line_ids);
+): LegDetails {
+  const countedAt = findAlreadyCountedTime(context.rows, original.bin_id, already_counted_line_ids);
   const isAlreadyCounted = countedAt !== undefined && countedAt >= original.occurred_at;
   return {
     reverses_movement_id: original.id,
     unit_cost: original.unit_cost,
-    occurred_at: isAlreadyCounted ? countedAt : getLaterTimestamp(context.occurredAt, original.occurred_at),
+    occurred_at: getLaterTimestamp(context.occurredAt, original.occurred_at),
+    already_counted_line_ids: isAlreadyCounted ? already_counted_line_ids : undefined,
   };
 }
 

@@ -1,0 +1,109 @@
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
+import { postTransfer } from '../../ledger/post-transfer';
+import { formatQuantity, validateQuantity } from '../../quantity';
+import type { RowReader } from '../../rows/row-store';
+import type { Movement, MovementType } from '../../rows/stock';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { getCurrentRow, requireManager, requireValid, trimToNull } from '../guards';
+import { getUnreversedQuantity, buildOppositeDetails, postOppositeMovement } from './opposite-movement';
+import { reduceReceivedQuantity } from './reduce-received-quantity';
+
+export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
+export type ReversalReason = (typeof REVERSAL_REASONS)[number];
+
+export interface ReverseMovementPayload extends AlreadyCountedPayload {
+  /** For a transfer, either leg. */
+  movement_id: string;
+  qty: number;
+  /** The unreversed quantity that the manager saw. When given, the command fails if it has changed. */
+  seen_qty?: number;
+  reason: ReversalReason;
+  note?: string | null;
+}
+
+const IRREVERSIBLE_TYPE_MESSAGES: Partial<Record<MovementType, string>> = {
+  issue: 'An issue is corrected, not reversed',
+  count_adjust: 'A count cannot be reversed. Count the bin again.',
+  write_off: 'A write-off moved no stock, so there is nothing to reverse',
+};
+
+export function getPairedMovement(rows: RowReader, movement: Movement): Movement | undefined {
+  return movement.paired_movement_id ? rows.getRow('movements', movement.paired_movement_id) : undefined;
+}
+
+/** Whether `movement` carried the stock of a merged or moved bin to its replacement. */
+function isBinReplacement(rows: RowReader, movement: Movement): boolean {
+  if (movement.transfer_group !== null && !movement.paired_movement_id) return true;
+  const pairedMovement = getPairedMovement(rows, movement);
+  const pairedBin = pairedMovement && getCurrentRow(rows, 'bins', pairedMovement.bin_id);
+  return pairedBin !== undefined && pairedBin.id === getCurrentRow(rows, 'bins', movement.bin_id)?.id;
+}
+
+/** Returns why no part of `movement` can be reversed, or undefined. */
+export function validateReversible(rows: RowReader, movement: Movement): string | undefined {
+  const typeMessage = IRREVERSIBLE_TYPE_MESSAGES[movement.count_line_id ? 'count_adjust' : movement.type];
+  if (typeMessage) return typeMessage;
+  if (movement.reverses_movement_id !== null) return 'A reversal cannot be reversed';
+  if (getUnreversedQuantity(rows, movement) === 0) return 'All of this has been reversed';
+  return isBinReplacement(rows, movement) ? 'Both sides of this transfer are now the same bin' : undefined;
+}
+
+/** Returns the message for the user, or undefined when `reversal` is valid for `movement`. */
+export function validateReversal(
+  rows: RowReader,
+  movement: Movement,
+  { qty, seen_qty, reason, note }: Pick<ReverseMovementPayload, 'qty' | 'seen_qty' | 'reason' | 'note'>,
+): string | undefined {
+  const message = validateReversible(rows, movement) ?? validateQuantity(qty, 'positive');
+  if (message) return message;
+  const unreversedQuantity = getUnreversedQuantity(rows, movement);
+  if (seen_qty !== undefined && seen_qty !== unreversedQuantity) {
+    return 'Part of this was just reversed. Go back and check.';
+  }
+  if (qty > unreversedQuantity) return `Only ${formatQuantity(unreversedQuantity)} left to reverse`;
+  return reason === 'other' && trimToNull(note) === null ? 'Say what happened' : undefined;
+}
+
+function requireMovement(movement: Movement | undefined): Movement {
+  if (!movement) throw new Rejection('not_found', 'That movement was not found');
+  return movement;
+}
+
+/** Posts a new pair in the opposite direction. Each new leg reverses the original leg of its bin. */
+function reverseTransfer(context: CommandContext, leg: Movement, command: ReverseMovementPayload): void {
+  const otherLeg = requireMovement(getPairedMovement(context.rows, leg));
+  const [outbound, inbound] = leg.type === 'transfer_out' ? [leg, otherLeg] : [otherLeg, leg];
+  postTransfer(context, {
+    key: outbound.id,
+    from_bin_id: inbound.bin_id,
+    to_bin_id: outbound.bin_id,
+    qty: command.qty,
+    reason: command.reason,
+    note: trimToNull(command.note),
+    order_line_id: leg.order_line_id,
+    outboundDetails: buildOppositeDetails(context, inbound, command),
+    inboundDetails: buildOppositeDetails(context, outbound, command),
+  });
+}
+
+export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
+  decide(command, context) {
+    requireManager(context);
+    const original = requireMovement(context.rows.getRow('movements', command.movement_id));
+    requireValid(validateReversal(context.rows, original, command));
+    if (original.transfer_group === null) {
+      postOppositeMovement(context, original, command.qty, {
+        reason: command.reason,
+        note: trimToNull(command.note),
+        already_counted_line_ids: command.already_counted_line_ids,
+      });
+    } else {
+      reverseTransfer(context, original, command);
+    }
+    if (original.order_line_id !== null) reduceReceivedQuantity(context, original.order_line_id, command);
+  },
+
+  describe: ({ movement_id, qty }, rows) =>
+    `Reverse ${formatQuantity(qty)} × ${describeProduct(rows, rows.getRow('movements', movement_id)?.product_id ?? '')}`,
+};
