@@ -16,3 +16,26 @@ test.for([
 test('digits with a wrong check digit are compared as text', () => {
   expect(normalizeBarcode(' 042100005265 ')).toBe('042100005265');
 });
+
+test.for([
+  '(01)00042100005264(10)LOT7',
+  '(10)LOT7(01)00042100005264',
+  '010004210000526417270131',
+  ']C1010004210000526410LOT7',
+  '\u001d0100042100005264',
+  '10LOT7\u001d0100042100005264',
+  '112701080100042100005264',
+  ']E00042100005264',
+  'https://example.com/01/00042100005264/10/LOT7?17=270131',
+  'HTTPS://EXAMPLE.COM/PARTS/01/042100005264',
+])('%j holds a GTIN', (text) => {
+  expect(normalizeBarcode(text)).toBe('00042100005264');
+});
+
+test.for([
+  ['a wrong check digit', '(01)00042100005265'],
+  ['a lot number that looks like a GTIN field', '100100042100005264'],
+  ['a link with the digits in its query', 'https://example.com/?next=/01/00042100005264'],
+])('%s gives no GTIN', ([, text]) => {
+  expect(normalizeBarcode(text)).toBe(text);
+});

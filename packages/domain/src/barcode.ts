@@ -1,3 +1,5 @@
+import { findGs1Gtin } from './barcode-gs1';
+
 /** Returns the GS1 check digit for `digits`, which exclude it. */
 export function calculateCheckDigit(digits: string): number {
   const weightedSum = Array.from(digits)
@@ -6,7 +8,7 @@ export function calculateCheckDigit(digits: string): number {
   return (10 - (weightedSum % 10)) % 10;
 }
 
-function isValidGtin(code: string): boolean {
+export function isValidGtin(code: string): boolean {
   return (
     /^(\d{8}|\d{12,14})$/.test(code) && calculateCheckDigit(code.slice(0, -1)) === Number(code.slice(-1))
   );
@@ -21,9 +23,19 @@ function expandUpcE(code: string): string {
   return `${code.slice(0, 6)}0000${selector}${checkDigit}`;
 }
 
-/** Returns the comparison key of a barcode: its GTIN-14 for a UPC, EAN or ITF-14, else the trimmed text. */
+/**
+ * Returns the part of a scan that identifies the item: the GTIN of a GS1 code, whose lot and serial number
+ * differ from box to box, else the text without the symbology identifier that some scanners prefix.
+ */
+export function extractItemCode(scannedText: string): string {
+  const text = scannedText.trim().replace(/^\][A-Za-z]\d/, '');
+  const gtin = findGs1Gtin(text);
+  return gtin !== undefined && isValidGtin(gtin) ? gtin : text;
+}
+
+/** Returns the comparison key of a barcode: its GTIN-14 if it has one, else its item code. */
 export function normalizeBarcode(barcode: string): string {
-  const code = barcode.trim();
+  const code = extractItemCode(barcode);
   const candidates = /^[01]\d{7}$/.test(code) ? [expandUpcE(code), code] : [code];
   return candidates.find(isValidGtin)?.padStart(14, '0') ?? code;
 }

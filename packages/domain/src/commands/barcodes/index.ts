@@ -1,1 +1,4 @@
-export const barcodeCommands = {};
+import { linkBarcode } from './link-barcode';
+import { unlinkBarcode } from './unlink-barcode';
+
+export const barcodeCommands = { link_barcode: linkBarcode, unlink_barcode: unlinkBarcode };

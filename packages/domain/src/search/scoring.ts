@@ -1,0 +1,104 @@
+import type { IndexedTitle, Postings } from './postings';
+import { expandTerm, type Variant } from './query-expansion';
+
+/** A term mask has one bit for each query term, and must fit a `Uint16Array` element. */
+export const MAX_QUERY_TERMS = 16;
+
+/** Added to a term's inverse document frequency, so that the commonest term still counts. */
+const BASE_WEIGHT = 1;
+/** People omit these units and confuse their marks. */
+const LENGTH_UNITS: ReadonlySet<string> = new Set(['inch', 'foot']);
+const LENGTH_UNIT_FACTOR = 0.3;
+const REPEATED_TERM_FACTOR = 0.5;
+
+const ADJACENCY_BONUS = 0.75;
+const SUBJECT_BONUS = 1;
+const HEAD_NOUN_BONUS = 2;
+const PENALTY_PER_TITLE_TERM = 0.03;
+
+export interface TermMatches {
+  /** The titles that match at least one query term. */
+  slots: number[];
+  scoresBySlot: Float32Array;
+  /** Bit `n` of a mask is set when query term `n` matches. */
+  masksBySlot: Uint16Array;
+  masksByTerm: Map<string, number>;
+}
+
+/** A variant counts as no rarer than any better one, so an obscure completion cannot outrank the typed word. */
+function weighVariant(variant: Variant, commonestCount: number, titleCount: number): number {
+  return variant.quality * (BASE_WEIGHT + Math.log(1 + titleCount / commonestCount));
+}
+
+/** Maps each quality to the title count of the commonest variant that is at least as good. */
+function countCommonestVariants(variants: Variant[]): Map<number, number> {
+  const countsByQuality = new Map<number, number>();
+  let commonestCount = 1;
+  for (const { quality, slots } of variants) {
+    commonestCount = Math.max(commonestCount, slots.length);
+    countsByQuality.set(quality, commonestCount);
+  }
+  return countsByQuality;
+}
+
+function addVariant(matches: TermMatches, variant: Variant, termBit: number, weight: number): void {
+  const { slots, scoresBySlot, masksBySlot, masksByTerm } = matches;
+  for (const term of variant.terms) masksByTerm.set(term, (masksByTerm.get(term) ?? 0) | termBit);
+  for (const slot of variant.slots) {
+    const mask = masksBySlot[slot] ?? 0;
+    if (mask & termBit) continue;
+    if (mask === 0) slots.push(slot);
+    masksBySlot[slot] = mask | termBit;
+    scoresBySlot[slot] = (scoresBySlot[slot] ?? 0) + weight;
+  }
+}
+
+/** Gives each title the sum, over `queryTerms`, of the weight of the best variant that it contains. */
+export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatches {
+  const titleCount = postings.titles.length;
+  const matches: TermMatches = {
+    slots: [],
+    scoresBySlot: new Float32Array(titleCount),
+    masksBySlot: new Uint16Array(titleCount),
+    masksByTerm: new Map(),
+  };
+  for (const [index, term] of queryTerms.entries()) {
+    const unitFactor = LENGTH_UNITS.has(term) ? LENGTH_UNIT_FACTOR : 1;
+    const repeatFactor = queryTerms.indexOf(term) < index ? REPEATED_TERM_FACTOR : 1;
+    const variants = expandTerm(postings, queryTerms, index);
+    const countsByQuality = countCommonestVariants(variants);
+    for (const variant of variants) {
+      const weight = weighVariant(variant, countsByQuality.get(variant.quality) ?? 1, titleCount);
+      addVariant(matches, variant, 1 << index, weight * unitFactor * repeatFactor);
+    }
+  }
+  return matches;
+}
+
+function countBits(mask: number): number {
+  return mask === 0 ? 0 : (mask & 1) + countBits(mask >> 1);
+}
+
+/**
+ * Scores where the matched terms stand in `title`: in the query's order, in the subject, and as its last
+ * word. For "drain pan", that puts a drain pan above a "Drain Pan Tablet" and a "Switch for Drain Pan".
+ */
+export function scorePositions(title: IndexedTitle, masksByTerm: ReadonlyMap<string, number>): number {
+  let adjacentMask = 0;
+  let subjectMask = 0;
+  let previousMask = 0;
+  title.terms.forEach((term, index) => {
+    const mask = masksByTerm.get(term) ?? 0;
+    adjacentMask |= mask & (previousMask << 1);
+    if (index < title.subjectLength) subjectMask |= mask;
+    // "20x25" is adjacent in "20 in. x 25 in.".
+    previousMask = LENGTH_UNITS.has(term) ? previousMask | mask : mask;
+  });
+  const matchesHeadNoun = masksByTerm.has(title.terms[title.subjectLength - 1] ?? '');
+  return (
+    ADJACENCY_BONUS * countBits(adjacentMask) +
+    SUBJECT_BONUS * countBits(subjectMask) +
+    (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) -
+    PENALTY_PER_TITLE_TERM * title.terms.length
+  );
+}

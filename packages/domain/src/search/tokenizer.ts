@@ -1,0 +1,103 @@
+import { ABBREVIATIONS, NUMBER_WORDS, STOP_WORDS, UNIT_SUFFIXES } from './trade-terms';
+
+const DENOMINATOR_WORDS: ReadonlyMap<string, number> = new Map([
+  ['half', 2],
+  ['quarter', 4],
+  ['eighth', 8],
+  ['sixteenth', 16],
+]);
+/** Sizes use powers of two and motors use the rest. "12/2" cable and a "45/5" capacitor are two numbers. */
+const DENOMINATORS: ReadonlySet<number> = new Set([2, 3, 4, 5, 6, 8, 16, 32, 64]);
+/** From here up, a number and a space before a fraction is a schedule or an angle: "sch 40 1/2", "90 3/4". */
+const SPACED_WHOLE_NUMBER_LIMIT = 40;
+
+const NUMBER_WORD_PATTERN = new RegExp(`\\b(?:${Array.from(NUMBER_WORDS.keys()).join('|')})\\b`, 'g');
+const FRACTION_WORD_PATTERN = /\b(?:and )?(?:an? |([1357])[ -])?(half|quarter|eighth|sixteenth)s?\b/g;
+const FRACTION_PATTERN = /(?:([#.]?)(\d+)( ?- ?| +))?(\d+)\/(\d+)/g;
+const TOKEN_PATTERN = /\d*\.\d+|\d+|[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+|["'°]/g;
+
+/** Folds accents, typographic marks and fraction characters to ASCII. Letters of other scripts stay. */
+function foldCharacters(text: string): string {
+  if (!/[^ -~]/.test(text)) return text;
+  return text
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[™®]/g, ' ')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/⁄/g, '/')
+    .replace(/[“”]/g, '"')
+    .replace(/[‘’′]/g, "'")
+    .replace(/[‐-―]/g, '-')
+    .replace(/×/g, 'x')
+    .replace(/μ/g, 'u');
+}
+
+function replaceSpokenForms(text: string): string {
+  return text
+    .replace(/\bhot water (?:heater|tank)/g, 'water heater')
+    .replace(NUMBER_WORD_PATTERN, (word) => NUMBER_WORDS.get(word) ?? word)
+    .replace(/\bsingle(?=[ -](?:pole|gang))/g, '1')
+    .replace(/\bdouble(?=[ -](?:pole|gang))/g, '2')
+    .replace(/\b(?:an |1 )?inch(?= and (?:a )?(?:half|quarter))/g, '1')
+    .replace(
+      FRACTION_WORD_PATTERN,
+      (_match, numerator: string | undefined, word: string) =>
+        `${numerator ?? 1}/${DENOMINATOR_WORDS.get(word)}`,
+    );
+}
+
+/** Rewrites "1/2" as "0.5" and "1-1/2" as "1.5". In "#8 1/2", the 8 is a gauge and stays apart. */
+function replaceFractions(text: string): string {
+  if (!text.includes('/')) return text;
+  return text.replace(FRACTION_PATTERN, (match, ...groups: (string | undefined)[]) => {
+    const [prefix = '', whole = '', separator = '', numerator, denominator] = groups;
+    const fraction = Number(numerator) / Number(denominator);
+    if (fraction >= 1 || !DENOMINATORS.has(Number(denominator))) return match;
+    const isMixedNumber = prefix === '' && (separator === '-' || Number(whole) < SPACED_WHOLE_NUMBER_LIMIT);
+    if (isMixedNumber) return ` ${(Number(whole) + fraction).toFixed(6)} `;
+    return `${prefix}${whole} ${fraction.toFixed(6)} `;
+  });
+}
+
+/** Removes thousands separators, possessives, and the marks in "o.d.", "a/c" and "in.3". */
+function removePunctuation(text: string): string {
+  return text
+    .replace(/(\d),(?=\d{3}(?!\d))/g, '$1')
+    .replace(/([a-z])'s\b/g, '$1')
+    .replace(/\b([a-z])[./]([a-z])\b/g, '$1$2')
+    .replace(/([a-wyz])\./g, '$1 ');
+}
+
+export function singularizeWord(word: string): string {
+  if (word.length <= 3 || !word.endsWith('s') || /(ss|us)$/.test(word)) return word;
+  if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
+  return word.slice(0, /(ch|sh|ss|x)es$/.test(word) ? -2 : -1);
+}
+
+/** Whether `term`, from `tokenizeText`, is a number. Numbers match only exactly. */
+export function isNumberTerm(term: string): boolean {
+  return /^[\d.]/.test(term);
+}
+
+/** Returns undefined for a token that carries no meaning. */
+function normalizeToken(token: string, previousToken: string): string | undefined {
+  if (isNumberTerm(token)) return token.includes('.') ? String(Number(token)) : token;
+  const word = singularizeWord(token);
+  const unit = isNumberTerm(previousToken) ? UNIT_SUFFIXES.get(word) : undefined;
+  const term = unit ?? ABBREVIATIONS.get(word) ?? word;
+  // A fractional size is in inches unless it names another unit, so `1/2` equals `1/2"`.
+  if (term === 'inch' && previousToken.includes('.')) return undefined;
+  return STOP_WORDS.has(term) || /["'°]/.test(term) ? undefined : term;
+}
+
+/**
+ * Splits a title or a query into canonical terms, in order: numbers as decimals, words in the singular, and
+ * shorthand in full. `1-1/2" Ells` gives `['1.5', 'elbow']`.
+ */
+export function tokenizeText(text: string): string[] {
+  const plainText = removePunctuation(foldCharacters(text).toLowerCase());
+  const tokens: string[] = replaceFractions(replaceSpokenForms(plainText)).match(TOKEN_PATTERN) ?? [];
+  return tokens
+    .map((token, index) => normalizeToken(token, tokens[index - 1] ?? ''))
+    .filter((term) => term !== undefined);
+}
