@@ -35,6 +35,6 @@ test.for([
   expect(parseDecimal(text)).toBe(expected);
 });
 
-test.for(['', 'two', '1,234.50', '1e3', '-1', '0x10'])('"%s" is not a decimal', (text) => {
+test.for(['', 'two', '1,234', '1,234.50', '1e3', '-1', '0x10'])('"%s" is not a decimal', (text) => {
   expect(parseDecimal(text)).toBeNaN();
 });

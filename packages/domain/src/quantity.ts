@@ -33,11 +33,17 @@ export function validateQuantity(quantity: number, rule: QuantityRule): string |
 
 /**
  * Parses a typed decimal whose separator is a point or a comma. Grouping separators are not accepted, so
- * "1,35" is 1.35 in every locale. Returns NaN for any other text.
+ * "1,35" is 1.35 in every locale. Returns NaN for any other text, and for "1,234", which is ambiguous.
  */
 export function parseDecimal(text: string): number {
   const trimmedText = text.trim();
+  if (/^[1-9]\d{0,2},\d{3}$/.test(trimmedText)) return NaN;
   return /^(\d+([.,]\d*)?|[.,]\d+)$/.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
+}
+
+/** Like `parseDecimal`, but returns null for blank text. */
+export function parseOptionalDecimal(text: string): number | null {
+  return text.trim() === '' ? null : parseDecimal(text);
 }
 
 /** Formats without grouping, so `parseDecimal` reads a non-negative result back unchanged. */

@@ -10,6 +10,10 @@ export function describeBinProduct(rows: RowReader, binId: string): string {
   return bin ? describeProduct(rows, bin.product_id) : 'a part';
 }
 
+export function describeProperty(rows: RowReader, propertyId: string): string {
+  return rows.getRow('properties', propertyId)?.label ?? 'a property';
+}
+
 export function describeLocation(rows: RowReader, locationId: string): string {
   return rows.getRow('locations', locationId)?.name ?? 'a location';
 }

@@ -71,6 +71,12 @@ export function getCurrentRow<Table extends 'bins' | 'products' | 'properties'>(
   return row?.replaced_by ? getCurrentRow(rows, table, row.replaced_by) : row;
 }
 
+/** Like `requireBin`, but returns the bin that holds the stock now. */
+export function requireCurrentBin(context: CommandContext, binId: string): Bin {
+  const bin = requireBin(context, binId);
+  return bin.replaced_by === null ? bin : requireCurrentBin(context, bin.replaced_by);
+}
+
 export function requireProduct({ rows }: CommandContext, productId: string): Product {
   const product = getCurrentRow(rows, 'products', productId);
   if (!product) throw new Rejection('not_found', 'That part is not in the catalog');

@@ -22,11 +22,16 @@ export function getBinView(snapshot: Snapshot, binId: string): BinView | undefin
     : undefined;
 }
 
-/** Returns the active bins that match `filter`, by location, shelf and product name. */
-export function listBinViews(snapshot: Snapshot, filter: RowFilter<'bins'>): BinView[] {
+/** Returns the active (or archived) bins that match `filter`, by location, shelf and product name. */
+export function listBinViews(
+  snapshot: Snapshot,
+  filter: RowFilter<'bins'>,
+  { archived = false }: { archived?: boolean } = {},
+): BinView[] {
   return snapshot
     .findRows('bins', filter)
-    .flatMap((bin) => (bin.archived ? [] : (getBinView(snapshot, bin.id) ?? [])))
+    .filter((bin) => bin.archived === archived && bin.replaced_by === null)
+    .flatMap((bin) => getBinView(snapshot, bin.id) ?? [])
     .sort(
       (left, right) =>
         compareText(left.location.name, right.location.name) ||

@@ -5,6 +5,7 @@ import { joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import Diff from 'lucide-react-native/icons/diff';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getBinView, type BinView } from '@/data/queries/bins';
@@ -30,6 +31,7 @@ function BinSummary({ view: { bin, product, isPending } }: { view: BinView }): R
             onPress={() => router.push(`/products/${product.id}`)}
           >
             {isLowBin(bin) && <Badge label="Low" tone="warning" />}
+            {bin.archived && <Badge label="Archived" />}
             {isPending && <PendingBadge />}
           </ListRow>
           <StatisticStrip
@@ -72,7 +74,22 @@ export function BinScreen(): ReactNode {
     </Row>
   );
   return (
-    <Screen layout="fill" title={`Bin ${bin.code}`} subtitle={location.name} footer={footer}>
+    <Screen
+      layout="fill"
+      title={`Bin ${bin.code}`}
+      subtitle={location.name}
+      footer={footer}
+      headerAction={
+        snapshot.actor.role === 'manager' && (
+          <Button
+            label="Edit bin"
+            icon={Pencil}
+            variant="onBrand"
+            onPress={() => router.push(`/bins/${bin.id}/edit`)}
+          />
+        )
+      }
+    >
       <MovementList locationId={location.id} binId={bin.id} header={<BinSummary view={view} />} />
     </Screen>
   );

@@ -1,19 +1,40 @@
 import type { Product } from '@fti/domain/rows/catalog';
 import { router } from 'expo-router';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 
 export function ProductActions({ product }: { product: Product }): ReactNode {
+  const isManager = useSnapshot().actor.role === 'manager';
   return (
-    <Row>
+    <Column gap="sm">
+      {isManager && (
+        <Row>
+          <Button
+            fill
+            label="Edit part"
+            icon={Pencil}
+            variant="secondary"
+            onPress={() => router.push(`/products/${product.id}/edit`)}
+          />
+          <Button
+            fill
+            label="Add bin"
+            icon={Plus}
+            variant="secondary"
+            onPress={() => router.push(`/bins/new?product=${product.id}`)}
+          />
+        </Row>
+      )}
       <Button
-        fill
         label="Issue this part"
         icon={PackageMinus}
         onPress={() => router.push(`/issue?product=${product.id}`)}
       />
-    </Row>
+    </Column>
   );
 }

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Boxes from 'lucide-react-native/icons/boxes';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -10,6 +11,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/ui/icon';
 
 export interface Destination {
@@ -41,5 +43,12 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],
   },
-  { title: 'Catalog', destinations: [{ label: 'Properties', href: '/properties', icon: MapPin }] },
+  {
+    title: 'Catalog',
+    destinations: [
+      { label: 'Parts', href: '/products', icon: Wrench },
+      { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
+      { label: 'Properties', href: '/properties', icon: MapPin },
+    ],
+  },
 ];

@@ -1,0 +1,4 @@
+import { EditBinScreen } from '@/features/catalog/edit-bin-screen';
+import { restrictToRole } from '@/shared/role-gate';
+
+export default restrictToRole('manager', EditBinScreen);

@@ -1,0 +1,8 @@
+import type { ChoiceOption } from '@/ui/choice';
+
+export type ArchiveView = 'active' | 'archived';
+
+export const ARCHIVE_VIEW_OPTIONS: ChoiceOption<ArchiveView>[] = [
+  { value: 'active', label: 'In use' },
+  { value: 'archived', label: 'Archived' },
+];

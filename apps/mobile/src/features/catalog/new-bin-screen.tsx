@@ -1,0 +1,132 @@
+import { DEFAULT_SHELF_CODE, findProductBins } from '@fti/domain/ledger/bins';
+import { parseOptionalDecimal } from '@fti/domain/quantity';
+import type { Location } from '@fti/domain/rows/locations';
+import { useLocalSearchParams } from 'expo-router';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import { useState, type ReactNode } from 'react';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useDraftForm } from '@/data/hooks/use-draft-form';
+import { getCurrentLocation } from '@/data/queries/locations';
+import type { Snapshot } from '@/data/replica/snapshot';
+import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { ProductPicker } from '@/shared/pickers/product-picker';
+import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { navigateBack } from '@/ui/navigation';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { useShowToast } from '@/ui/toast';
+import { BinFields, parseLevels, validateBinTexts, type BinTexts } from './bin-fields';
+
+const TITLE = 'New bin';
+
+interface NewBinValues extends BinTexts {
+  locationId: string;
+  productId: string;
+}
+
+function validateNewBin(snapshot: Snapshot, values: NewBinValues): string | undefined {
+  if (!snapshot.getRow('products', values.productId)) return 'Choose a part';
+  const exists = findProductBins(snapshot, values.locationId, values.productId).some(
+    (bin) => !bin.archived && bin.code === values.code.trim(),
+  );
+  if (exists) return 'That shelf already has a bin for this part';
+  return validateBinTexts(values);
+}
+
+function NewBinForm({
+  defaultLocation,
+  productId,
+}: {
+  defaultLocation: Location;
+  productId: string;
+}): ReactNode {
+  const client = useClient();
+  const snapshot = useSnapshot();
+  const showToast = useShowToast();
+  const [isPicking, setIsPicking] = useState(false);
+  const { values, setValue, submit } = useDraftForm<NewBinValues>({
+    draftKey: `new-bin.${defaultLocation.id}.${productId}`,
+    createInitialValues: (savedValues) =>
+      savedValues ?? {
+        locationId: defaultLocation.id,
+        productId,
+        code: DEFAULT_SHELF_CODE,
+        minimum: '',
+        maximum: '',
+        openingStock: '',
+      },
+    validate: (submitted) => validateNewBin(snapshot, submitted),
+    async onSubmit(submitted, draft) {
+      const opening_qty = parseOptionalDecimal(submitted.openingStock) ?? 0;
+      const lines = [
+        { product_id: submitted.productId, code: submitted.code, ...parseLevels(submitted), opening_qty },
+      ];
+      await client.queueCommands(
+        [{ kind: 'set_bins', client_id: draft.clientId, location_id: submitted.locationId, lines }],
+        draft.key,
+      );
+      navigateBack();
+      showToast({ message: `Added a bin on shelf ${submitted.code}` });
+    },
+  });
+  const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
+  const product = snapshot.getRow('products', values.productId);
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label={`Add bin to ${location.name}`}
+          blockedReason={validateNewBin(snapshot, values)}
+          onPress={submit.run}
+        />
+      }
+    >
+      <ErrorNotice message={submit.error} />
+      <RowGroup>
+        <LocationPickerRow
+          preposition="In"
+          location={location}
+          onChange={(locationId) => setValue('locationId', locationId)}
+        />
+        <ListRow
+          icon={PackageSearch}
+          title={product?.name ?? 'Find the part'}
+          subtitle={product?.sku}
+          onPress={() => setIsPicking(true)}
+        />
+      </RowGroup>
+      <BinFields
+        asksOpeningStock
+        texts={values}
+        shelfHint="The label on the shelf, like A1"
+        onChange={setValue}
+      />
+      {isPicking && (
+        <ProductPicker
+          locationId={location.id}
+          onSelect={({ id }) => setValue('productId', id)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function NewBinScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const { location: locationId = '', product: productId = '' } = useLocalSearchParams<{
+    location?: string;
+    product?: string;
+  }>();
+  const location = snapshot.getRow('locations', locationId) ?? getCurrentLocation(snapshot);
+  if (location) return <NewBinForm defaultLocation={location} productId={productId} />;
+  return (
+    <Screen title={TITLE}>
+      <NoLocationsState />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Rejection, type CommandDefinition } from '../definition';
+import { describeBinProduct } from '../descriptions';
+import { requireCurrentBin, requireManager, requireProduct } from '../guards';
+
+/** Archives an empty bin or, with `archived: false`, restores it together with its product. */
+export const archiveBin: CommandDefinition<{ bin_id: string; archived: boolean }> = {
+  decide({ bin_id, archived }, context) {
+    requireManager(context);
+    const bin = requireCurrentBin(context, bin_id);
+    if (archived && bin.quantity > 0)
+      throw new Rejection('conflict', 'This bin still holds stock, so it cannot be archived');
+    context.rows.putRow('bins', { ...bin, archived });
+    const product = requireProduct(context, bin.product_id);
+    if (product.archived && !archived) context.rows.putRow('products', { ...product, archived });
+  },
+
+  describe: (command, rows) =>
+    `${command.archived ? 'Archive' : 'Restore'} the bin of ${describeBinProduct(rows, command.bin_id)}`,
+};

@@ -1,0 +1,62 @@
+import { normalizeBarcode } from '../../barcode';
+import type { ExtraBarcode, Product } from '../../rows/catalog';
+import { replaceBin } from '../bins/replace-bin';
+import { Rejection, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { mapLines, requireManager, requireProduct } from '../guards';
+
+export interface MergeProductsPayload {
+  duplicate_product_id: string;
+  /** The product that stays. */
+  product_id: string;
+}
+
+function listBarcodes({ barcode, extra_barcodes }: Product): ExtraBarcode[] {
+  return barcode === null ? extra_barcodes : [{ barcode, pack_quantity: 1 }, ...extra_barcodes];
+}
+
+function mergeBarcodes(product: Product, duplicate: Product): Pick<Product, 'barcode' | 'extra_barcodes'> {
+  const barcode = product.barcode ?? duplicate.barcode;
+  const knownKeys = new Set(
+    listBarcodes({ ...product, barcode }).map((entry) => normalizeBarcode(entry.barcode)),
+  );
+  const newBarcodes = listBarcodes(duplicate).filter(
+    (entry) => !knownKeys.has(normalizeBarcode(entry.barcode)),
+  );
+  return { barcode, extra_barcodes: [...product.extra_barcodes, ...newBarcodes] };
+}
+
+export const mergeProducts: CommandDefinition<MergeProductsPayload> = {
+  decide(command, context) {
+    const { rows } = context;
+    requireManager(context);
+    const duplicate = requireProduct(context, command.duplicate_product_id);
+    const product = requireProduct(context, command.product_id);
+    if (duplicate.id !== command.duplicate_product_id || duplicate.id === product.id) {
+      throw new Rejection('conflict', 'That part has already been merged');
+    }
+    if (duplicate.unit.toLowerCase() !== product.unit.toLowerCase()) {
+      throw new Rejection(
+        'conflict',
+        `One part is counted in ${duplicate.unit} and the other in ${product.unit}. Give them the same unit first.`,
+      );
+    }
+    rows.putRow('products', { ...product, ...mergeBarcodes(product, duplicate), archived: false });
+    const bins = rows
+      .findRows('bins', { product_id: duplicate.id })
+      .filter((bin) => bin.replaced_by === null);
+    mapLines(bins, (bin) =>
+      replaceBin(context, bin, { product_id: product.id, code: bin.code }, 'merged duplicate'),
+    );
+    rows.putRow('products', {
+      ...duplicate,
+      barcode: null,
+      extra_barcodes: [],
+      archived: true,
+      replaced_by: product.id,
+    });
+  },
+
+  describe: (command, rows) =>
+    `Merge ${describeProduct(rows, command.duplicate_product_id)} into ${describeProduct(rows, command.product_id)}`,
+};

@@ -1,0 +1,55 @@
+import { deriveId } from '../../ids';
+import { validateUnitCost } from '../../money';
+import type { Product } from '../../rows/catalog';
+import type { CommandContext, CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { requireManager, requireProduct, requireText, requireValid, trimToNull } from '../guards';
+import { requireUnusedSku } from './create-product';
+
+export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog'>;
+
+/** Carries only the fields that change. */
+export type UpdateProductPayload = Partial<ProductFields> & { product_id: string };
+
+/**
+ * A cost takes effect when the server gets it. If it took effect at the device's time, the cost frozen in a
+ * movement would depend on which of the two arrived first.
+ */
+function recordCostChange(context: CommandContext, product: Product, unitCost: number): Partial<Product> {
+  requireValid(validateUnitCost(unitCost));
+  context.rows.putRow('cost_changes', {
+    id: deriveId(context.clientId, 'cost-change', product.id),
+    product_id: product.id,
+    previous_unit_cost: product.unit_cost,
+    unit_cost: unitCost,
+    member_id: context.actor.memberId,
+    changed_at: context.receivedAt,
+  });
+  return { unit_cost: unitCost, cost_changed_at: context.receivedAt };
+}
+
+export const updateProduct: CommandDefinition<UpdateProductPayload> = {
+  decide(command, context) {
+    requireManager(context);
+    const product = requireProduct(context, command.product_id);
+    const {
+      name = product.name,
+      barcode = product.barcode,
+      unit = product.unit,
+      unit_cost = product.unit_cost,
+    } = command;
+    const sku = requireText(command.sku ?? product.sku, 'Enter a SKU');
+    if (sku !== product.sku) requireUnusedSku(context.rows, sku);
+    context.rows.putRow('products', {
+      ...product,
+      sku,
+      name: requireText(name, 'Enter a name for the part'),
+      barcode: trimToNull(barcode),
+      unit: requireText(unit, 'Enter a unit'),
+      off_catalog: command.off_catalog ?? product.off_catalog,
+      ...(unit_cost !== product.unit_cost && recordCostChange(context, product, unit_cost)),
+    });
+  },
+
+  describe: (command, rows) => `Edit ${describeProduct(rows, command.product_id)}`,
+};
