@@ -2,34 +2,49 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyCors from '@fastify/cors';
 import fastifyJwt from '@fastify/jwt';
+import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { createAuthenticationHook } from './accounts/authentication';
 import { handleError } from './http/error-handler';
 import { VALIDATION_OPTIONS } from './http/fields';
+import { registerHealthRoute } from './http/health';
+import { createBusyError } from './http/http-error';
+import { buildLoggerOptions } from './http/logger';
+import { registerOpenApi } from './http/openapi';
+import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { AUTHENTICATED_ROUTES, PUBLIC_ROUTES } from './routes';
 import type { Services } from './services';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 const PREFLIGHT_CACHE_SECONDS = 7200;
+/** The time allowed for receiving a request, sized for a photo on a weak connection. */
+const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Builds the HTTP application without listening. */
-export async function buildApp(services: Services): Promise<FastifyInstance> {
-  const { config, clock } = services;
-  const app = fastify({
-    logger: { level: config.logLevel },
-    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
-    trustProxy: config.trustedProxies,
+async function registerAuthenticatedRoutes(scope: FastifyInstance, services: Services): Promise<void> {
+  scope.addHook('onRequest', createAuthenticationHook(services.clock));
+  scope.addHook('onRequest', async (_request, reply) => {
+    // A browser's cache outlives sign-out, and the next person may use the same browser.
+    reply.header('cache-control', 'no-store');
   });
-  app.setErrorHandler(handleError);
-  app.setValidatorCompiler<Joi.Schema>(({ schema }) => {
-    const configuredSchema = schema.prefs(VALIDATION_OPTIONS);
-    return (data) => configuredSchema.validate(data);
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ bearerToken: [] }] };
   });
+  await scope.register(fastifyRateLimit, {
+    max: services.config.requestsPerMinute,
+    timeWindow: '1 minute',
+    keyGenerator: (request) => request.user.sid,
+    errorResponseBuilder: createBusyError,
+  });
+  for (const registerRoutes of AUTHENTICATED_ROUTES) await registerRoutes(scope, services);
+}
 
+async function registerApi(app: FastifyInstance, services: Services): Promise<void> {
+  const { config } = services;
+  await registerSecurityHeaders(app);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress);
+  await app.register(fastifyCompress, { globalDecompression: false });
   await app.register(fastifyJwt, {
     secret: config.jwtSecret,
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
@@ -40,12 +55,27 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     exposedHeaders: ['content-disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
-
+  await registerOpenApi(app);
   for (const registerRoutes of PUBLIC_ROUTES) await registerRoutes(app, services);
-  await app.register(async (scope) => {
-    scope.addHook('onRequest', createAuthenticationHook(clock));
-    for (const registerRoutes of AUTHENTICATED_ROUTES) await registerRoutes(scope, services);
-  });
+  await app.register((scope) => registerAuthenticatedRoutes(scope, services));
   if (config.webDirectory) await registerWebApp(app, config.webDirectory);
+}
+
+/** Builds the HTTP application without listening. A worker-only process serves just `/health`. */
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const { config } = services;
+  const app = fastify({
+    logger: buildLoggerOptions(config.logLevel),
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies,
+  });
+  app.setErrorHandler(handleError);
+  app.setValidatorCompiler<Joi.Schema>(({ schema }) => {
+    const configuredSchema = schema.prefs(VALIDATION_OPTIONS);
+    return (data) => configuredSchema.validate(data);
+  });
+  if (config.processRole !== 'worker') await registerApi(app, services);
+  await registerHealthRoute(app, services);
   return app;
 }

@@ -1,6 +1,11 @@
 import Joi from 'joi';
 import { StartupError } from './startup-error';
 
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 10;
+
+type ProcessRole = 'all' | 'api' | 'worker';
+
 export interface ServerConfig {
   databaseUrl: string;
   jwtSecret: string;
@@ -10,6 +15,10 @@ export interface ServerConfig {
   host: string;
   port: number;
   logLevel: string;
+  /** Whether this process serves the API, runs jobs, or does both. */
+  processRole: ProcessRole;
+  /** For each sign-in, in each process. */
+  requestsPerMinute: number;
   /** The addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
   /** The exported web app. When absent, only the API is served. */
@@ -24,12 +33,22 @@ interface Settings {
   HOST: string;
   PORT: number;
   LOG_LEVEL: string;
+  PROCESS_ROLE: ProcessRole;
+  REQUESTS_PER_MINUTE: number;
   TRUSTED_PROXIES: string;
 }
 
+const secretField = Joi.string()
+  .min(MIN_SECRET_LENGTH)
+  .custom((secret: string, helpers) =>
+    new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS
+      ? secret
+      : helpers.message({ custom: '{{#label}} must be random, like the output of `openssl rand -hex 32`' }),
+  );
+
 const settingsSchema = Joi.object<Settings>({
   DATABASE_URL: Joi.string().required(),
-  JWT_SECRET: Joi.string().min(32).required(),
+  JWT_SECRET: secretField.required(),
   PUBLIC_URL: Joi.string()
     .uri({ scheme: ['http', 'https'] })
     .required(),
@@ -37,6 +56,8 @@ const settingsSchema = Joi.object<Settings>({
   HOST: Joi.string().default('127.0.0.1'),
   PORT: Joi.number().port().default(3000),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+  PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
+  REQUESTS_PER_MINUTE: Joi.number().integer().min(1).default(60_000),
   TRUSTED_PROXIES: Joi.string().default('loopback'),
 });
 
@@ -60,6 +81,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     host: settings.HOST,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
+    processRole: settings.PROCESS_ROLE,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     trustedProxies: settings.TRUSTED_PROXIES.split(',').map((address) => address.trim()),
   };
 }

@@ -16,7 +16,7 @@ export interface RunningServer {
 
 /** Migrates the database, then starts the API and the worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { databaseUrl, host, port } = options.config;
+  const { databaseUrl, host, port, processRole } = options.config;
   await migrateDatabase(databaseUrl);
   const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
   const app = await buildApp(services);
@@ -25,13 +25,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,
     );
   });
-  const worker = await startWorker(services, app.log);
+  const worker = processRole === 'api' ? undefined : await startWorker(services, app.log);
   return {
     url,
     app,
     services,
     async stop() {
-      await Promise.all([app.close(), worker.stop()]);
+      await Promise.all([app.close(), worker?.stop()]);
       await services.database.close();
     },
   };

@@ -11,10 +11,14 @@ import { FakeCamera } from './fake-camera';
 export const WEB_DIRECTORY = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));
 export const DESK_VIEWPORT = { width: 1440, height: 900 };
 
-/** Fails the test on an uncaught page error or on a request that leaves loopback, which it also blocks. */
+/** Fails the test on a page error, a policy violation or a request that leaves loopback, which it also blocks. */
 async function provideGuardedContext(context, provide) {
   const problems = [];
   context.on('weberror', (webError) => problems.push(webError.error().stack));
+  context.on(
+    'console',
+    (message) => message.text().includes('Content Security Policy') && problems.push(message.text()),
+  );
   await context.route(
     (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
     (route) => {

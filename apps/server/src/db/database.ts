@@ -3,9 +3,11 @@ import type { Role } from '@fti/domain/rows/organization';
 import type { Clock, Timestamp } from '@fti/domain/time';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { runTransaction, type Connection } from './connection';
-import { isInvalidAuthorization, SessionRefusedError } from './errors';
+import { isInvalidAuthorization, SessionRefusedError, WriteQueueFullError } from './errors';
 import { createPool } from './pool';
 import { readTableCatalog, type TableCatalog } from './table-catalog';
+
+export const MAX_WAITING_WRITES = 2000;
 
 /** Whose scope a transaction has: a verified JWT's claims, or a background job's organization. */
 export interface Caller {
@@ -102,9 +104,14 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
       runTransaction(pool, 'begin isolation level repeatable read read only', async (connection) =>
         callback(await beginRequest(connection, caller, false, clock)),
       ),
-    write(caller, callback) {
+    async write(caller, callback) {
       const enqueueWrite = writeQueues.get(caller.org_id) ?? pLimit(2);
       writeQueues.set(caller.org_id, enqueueWrite);
+      if (enqueueWrite.pendingCount >= MAX_WAITING_WRITES) {
+        throw new WriteQueueFullError(
+          `${MAX_WAITING_WRITES} writes of organization ${caller.org_id} are waiting`,
+        );
+      }
       return enqueueWrite(() =>
         runTransaction(pool, 'begin', async (connection) =>
           callback({ ...(await beginRequest(connection, caller, true, clock)), tableCatalog }),

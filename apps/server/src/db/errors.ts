@@ -3,6 +3,9 @@ import pg from 'pg';
 /** The session was revoked, or its member was deactivated, after the JWT was issued. */
 export class SessionRefusedError extends Error {}
 
+/** Too many of one organization's writes are waiting in this process. */
+export class WriteQueueFullError extends Error {}
+
 /** A decision threw something other than a `Rejection` although all of its rows were loaded. */
 export class DecisionError extends Error {}
 
@@ -24,7 +27,8 @@ export function isDataRefusal(error: unknown): boolean {
   return error instanceof pg.DatabaseError && REFUSAL_CODE_PATTERN.test(error.code ?? '');
 }
 
-export function isDatabaseOutage(error: Error & { code?: string }): boolean {
+export function isDatabaseOutage(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) return OUTAGE_CODE_PATTERN.test(error.code ?? '');
+  if (error.syscall === 'connect') return true;
   return SOCKET_ERROR_CODES.includes(error.code ?? '') || DRIVER_OUTAGE_PATTERN.test(error.message);
 }

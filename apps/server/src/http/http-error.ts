@@ -9,6 +9,10 @@ export class HttpError extends Error {
   }
 }
 
+export function createBusyError(): HttpError {
+  return new HttpError(429, 'too_many_requests', 'Too many requests. Wait a minute and try again.');
+}
+
 export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Please sign in again');
 }

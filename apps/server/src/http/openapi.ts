@@ -1,0 +1,43 @@
+import fastifySwagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import Joi from 'joi';
+import { commandSchemas } from '../sync/parse-command';
+import { VALIDATION_OPTIONS } from './fields';
+
+function toJsonSchema(schema: Joi.Schema): object {
+  return schema.prefs(VALIDATION_OPTIONS)['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+}
+
+/** A push validates its commands one at a time, so their schemas are not in its route's. */
+function addCommandSchemas(schema: FastifySchema): FastifySchema {
+  const commandSchema = Joi.alternatives(Array.from(commandSchemas.values())).optional();
+  const body = (schema.body as Joi.ObjectSchema).fork('commands', (commands) =>
+    (commands as Joi.ArraySchema).items(commandSchema),
+  );
+  return { ...schema, body };
+}
+
+/** Serves `/openapi.json`, made from the joi schemas of the routes that are registered after this call. */
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Field Technician Inventory', version: '1' },
+      components: {
+        securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+      },
+    },
+    transform({ schema = {}, url }) {
+      const parts = Object.entries<unknown>({
+        ...(url === '/sync/push' ? addCommandSchemas(schema) : schema),
+      });
+      return {
+        url,
+        schema: Object.fromEntries(
+          parts.map(([name, part]) => [name, Joi.isSchema(part) ? toJsonSchema(part) : part]),
+        ),
+      };
+    },
+  });
+  app.get('/openapi.json', () => app.swagger());
+}
