@@ -2,10 +2,42 @@ import fastifySwagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import Joi from 'joi';
 import { commandSchemas } from '../sync/parse-command';
-import { VALIDATION_OPTIONS } from './fields';
 
-function toJsonSchema(schema: Joi.Schema): object {
-  return schema.prefs(VALIDATION_OPTIONS)['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+interface JsonSchema {
+  properties?: Record<string, JsonSchema>;
+  required?: string[];
+  items?: JsonSchema;
+  anyOf?: JsonSchema[];
+}
+
+interface JoiDescription {
+  flags?: { presence?: string };
+  keys?: Record<string, JoiDescription>;
+  items?: JoiDescription[];
+  matches?: { schema?: JoiDescription }[];
+}
+
+/** Fields here are required by default, a preference that joi's JSON Schema output ignores. */
+function markRequiredFields(
+  jsonSchema: JsonSchema | undefined,
+  description: JoiDescription | undefined,
+): void {
+  if (!jsonSchema || !description) return;
+  const fields = Object.entries(description.keys ?? {});
+  if (jsonSchema.properties) {
+    jsonSchema.required = fields
+      .filter(([, field]) => field.flags?.presence !== 'optional')
+      .map(([name]) => name);
+  }
+  for (const [name, field] of fields) markRequiredFields(jsonSchema.properties?.[name], field);
+  markRequiredFields(jsonSchema.items, description.items?.[0]);
+  description.matches?.forEach((match, index) => markRequiredFields(jsonSchema.anyOf?.[index], match.schema));
+}
+
+function toJsonSchema(schema: Joi.Schema): JsonSchema {
+  const jsonSchema = schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+  markRequiredFields(jsonSchema, schema.describe());
+  return jsonSchema;
 }
 
 /** A push validates its commands one at a time, so their schemas are not in its route's. */
