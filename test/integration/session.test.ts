@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
+import { postJson } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { TEST_PASSWORD } from '../support/test-member';
 import { createTestUser } from '../support/test-organization';
 
-const postJson = (server, url, body) => server.app.inject({ method: 'POST', url, body });
 const signIn = (server, email, fields) =>
   postJson(server, '/session', { email, password: TEST_PASSWORD, ...fields });
 const pullWithToken = (server, token) =>

@@ -1,28 +1,27 @@
-import type { CookieSerializeOptions } from '@fastify/cookie';
-import {
-  NO_ORGANIZATION_MESSAGE,
-  SIGN_IN_LIFETIME,
-  type SessionResponse,
-  type SignInRequest,
-} from '@fti/domain/wire/session';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { SignInRequest } from '@fti/domain/wire/session';
+import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { Duration } from 'luxon';
-import { createTextField } from '../http/fields';
+import type { Database } from '../db/database';
+import { createTextField, type FieldSchemas } from '../http/fields';
 import { createUnauthorizedError, HttpError } from '../http/http-error';
 import type { Services } from '../services';
-import { signAccessToken } from './authentication';
+import { enteredEmailField } from './fields';
 import { verifyPassword } from './passwords';
-import { createSession, renewSession, revokeSession, type Session } from './sessions';
-import { findUserByEmail } from './users';
+import {
+  buildCookieOptions,
+  buildSessionResponse,
+  COOKIE_NAME,
+  createNoOrganizationError,
+} from './session-response';
+import { createSession, renewSession, revokeSession } from './sessions';
+import { getRequestSource, verifyWithThrottle } from './throttle';
+import { findUserByEmail, lockPasswordHash, type User } from './users';
 
-const COOKIE_NAME = 'sign_in_token';
-
-const signInSchema = Joi.object<SignInRequest>({
-  email: createTextField(320),
+export const signInFields: FieldSchemas<SignInRequest> = {
+  email: enteredEmailField,
   password: createTextField(1024),
   token_delivery: Joi.valid('cookie', 'body').optional(),
-});
+};
 
 /** Phones send the token in the body. Browsers send an empty object, and the token in the cookie. */
 interface TokenRequest {
@@ -30,39 +29,40 @@ interface TokenRequest {
 }
 const tokenSchema = Joi.object({ sign_in_token: createTextField(100).optional() });
 
-export function registerSessionRoutes(app: FastifyInstance, { config, clock, database }: Services): void {
-  const cookieOptions: CookieSerializeOptions = {
-    path: '/session',
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: config.publicUrl.startsWith('https:'),
-    maxAge: Duration.fromObject(SIGN_IN_LIFETIME).as('seconds'),
-  };
+function createWrongCredentialsError(): HttpError {
+  return new HttpError(401, 'wrong_credentials', 'Wrong email or password');
+}
 
-  function buildResponse(reply: FastifyReply, session: Session, usesCookie: boolean): SessionResponse {
-    if (usesCookie) reply.setCookie(COOKIE_NAME, session.signInToken, cookieOptions);
-    return {
-      token: signAccessToken(app, clock, session.id, session.member),
-      sign_in_token: usesCookie ? undefined : session.signInToken,
-      expires_at: session.expiresAt,
-      email: session.email,
-      member: session.member,
-    };
-  }
+async function findUserByCredentials(
+  database: Database,
+  { email, password }: SignInRequest,
+): Promise<User | undefined> {
+  const user = await database.runAsOwner((connection) => findUserByEmail(connection, email));
+  return (await verifyPassword(user?.password_hash, password)) ? user : undefined;
+}
+
+export function registerSessionRoutes(app: FastifyInstance, services: Services): void {
+  const { config, clock, database } = services;
 
   app.post<{ Body: SignInRequest }>(
     '/session',
-    { schema: { body: signInSchema } },
-    async ({ body }, reply) => {
-      const user = await database.runAsOwner((connection) => findUserByEmail(connection, body.email));
-      const isPasswordCorrect = await verifyPassword(user?.password_hash, body.password);
-      if (!user || !isPasswordCorrect)
-        throw new HttpError(401, 'wrong_credentials', 'Wrong email or password');
-      const session = await database.runAsOwner((connection) =>
-        createSession(connection, user, clock.now().toISOString()),
+    { schema: { body: Joi.object(signInFields) } },
+    async (request, reply) => {
+      const { body } = request;
+      const user = await verifyWithThrottle(
+        services,
+        { action: 'enter_password', email: body.email, source: getRequestSource(request) },
+        () => findUserByCredentials(database, body),
       );
-      if (!session) throw new HttpError(403, 'no_organization', NO_ORGANIZATION_MESSAGE);
-      return buildResponse(reply, session, body.token_delivery !== 'body');
+      if (!user) throw createWrongCredentialsError();
+      const session = await database.runAsOwner(async (connection) => {
+        // A password reset that committed during verification must end this sign-in too.
+        if ((await lockPasswordHash(connection, user.id)) !== user.password_hash)
+          throw createWrongCredentialsError();
+        return createSession(connection, user, clock.now().toISOString());
+      });
+      if (!session) throw createNoOrganizationError();
+      return buildSessionResponse(services, reply, session, body.token_delivery);
     },
   );
 
@@ -75,7 +75,7 @@ export function registerSessionRoutes(app: FastifyInstance, { config, clock, dat
         renewSession(connection, signInToken, clock.now().toISOString()),
       );
       if (!session) throw createUnauthorizedError();
-      return buildResponse(reply, session, body.sign_in_token === undefined);
+      return buildSessionResponse(services, reply, session, body.sign_in_token ? 'body' : 'cookie');
     },
   );
 
@@ -85,7 +85,7 @@ export function registerSessionRoutes(app: FastifyInstance, { config, clock, dat
     async ({ body, cookies }, reply) => {
       const signInToken = body.sign_in_token ?? cookies[COOKIE_NAME] ?? '';
       await database.runAsOwner((connection) => revokeSession(connection, signInToken));
-      reply.clearCookie(COOKIE_NAME, cookieOptions);
+      reply.clearCookie(COOKIE_NAME, buildCookieOptions(config));
       return {};
     },
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { normalizeEmail } from '@fti/domain/accounts/credentials';
 import type { Member, Organization } from '@fti/domain/rows/organization';
 import type { Connection } from '../db/connection';
 
@@ -10,15 +11,17 @@ export interface User {
   password_hash: string | null;
 }
 
-export function normalizeEmail(email: string): string {
-  return email.trim().toLowerCase();
-}
-
 export async function findUserByEmail(connection: Connection, email: string): Promise<User | undefined> {
   const [user] = await connection.query<User>('select * from users where email = $1', [
     normalizeEmail(email),
   ]);
   return user;
+}
+
+/** Returns the user's password hash, which then cannot change until the transaction ends. */
+export async function lockPasswordHash(connection: Connection, userId: string): Promise<string | null> {
+  const [user] = await connection.query<User>('select * from users where id = $1 for share', [userId]);
+  return user?.password_hash ?? null;
 }
 
 /** Returns the new user's id. */

@@ -3,6 +3,9 @@ import { createTransport } from 'nodemailer';
 import { parseSettings } from '../config';
 import type { Mailer } from './mailer';
 
+// With nodemailer's defaults, an unresponsive server would occupy a worker slot for up to 10 minutes.
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 60_000 };
+
 const settingsSchema = Joi.object<{ SMTP_URL: string; MAIL_FROM: string }>({
   SMTP_URL: Joi.string()
     .uri({ scheme: ['smtp', 'smtps'] })
@@ -13,7 +16,7 @@ const settingsSchema = Joi.object<{ SMTP_URL: string; MAIL_FROM: string }>({
 /** Sends through the server in `SMTP_URL`, from `MAIL_FROM`. */
 export function createSmtpMailer(environment: NodeJS.ProcessEnv): Mailer {
   const settings = parseSettings(settingsSchema, environment);
-  const transport = createTransport(settings.SMTP_URL, { from: settings.MAIL_FROM });
+  const transport = createTransport({ url: settings.SMTP_URL, ...TIMEOUTS_MS }, { from: settings.MAIL_FROM });
   return {
     async sendMail(mail) {
       await transport.sendMail(mail);

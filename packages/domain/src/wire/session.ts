@@ -6,12 +6,25 @@ export const NO_ORGANIZATION_MESSAGE = 'Your account is not linked to an organiz
 /** How long a sign-in lasts after the last contact with the server. */
 export const SIGN_IN_LIFETIME = { days: 14 } as const;
 
+export const PASSWORD_RESET_LIFETIME = { minutes: 60 } as const;
+
 export interface SignInRequest {
   email: string;
   password: string;
   /** `cookie`, the default, keeps the sign-in token out of reach of page scripts. Phones ask for `body`. */
   token_delivery?: 'cookie' | 'body';
 }
+
+/** Accepts an invitation or resets a password. Either sets `password` and signs the user in. */
+export interface CodeSignInRequest extends SignInRequest {
+  code: string;
+}
+
+export const CODE_SIGN_IN_PATHS = {
+  invitation: '/api/invitations/accept',
+  passwordReset: '/api/password-resets/confirm',
+} as const;
+export type CodeKind = keyof typeof CODE_SIGN_IN_PATHS;
 
 export interface SessionResponse {
   /** The short-lived JWT for the Authorization header. */

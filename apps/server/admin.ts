@@ -1,0 +1,36 @@
+import { systemClock } from '@fti/domain/time';
+import Joi from 'joi';
+import { parseSettings } from './src/config';
+import { openDatabase } from './src/db/database';
+import { migrateDatabase } from './src/db/migrate';
+import { createOrganization } from './src/operator/create-organization';
+import { inviteAdmin } from './src/operator/invite-admin';
+import { formatUsage, parseOptions, type Subcommand } from './src/operator/subcommand';
+import { runEntryPoint, StartupError } from './src/startup-error';
+
+const SUBCOMMANDS = new Map<string, Subcommand>([
+  ['create-organization', createOrganization],
+  ['invite-admin', inviteAdmin],
+]);
+
+const USAGE = [
+  'Each command migrates the database in DATABASE_URL first.',
+  ...Array.from(SUBCOMMANDS, ([name, subcommand]) => formatUsage(name, subcommand)),
+].join('\n\n');
+
+const settingsSchema = Joi.object<{ DATABASE_URL: string }>({ DATABASE_URL: Joi.string().required() });
+
+/** Returns the text to print. */
+async function runSubcommand([name = '', ...args]: string[]): Promise<string> {
+  if ([name, ...args].includes('--help')) return USAGE;
+  const subcommand = SUBCOMMANDS.get(name);
+  if (!subcommand)
+    throw new StartupError(`${name ? `Unknown command "${name}".` : 'Name a command.'} ${USAGE}`);
+  const options = parseOptions(name, subcommand, args);
+  const { DATABASE_URL } = parseSettings(settingsSchema, process.env);
+  await migrateDatabase(DATABASE_URL);
+  const database = await openDatabase(DATABASE_URL, systemClock);
+  return subcommand.run(options, { database, clock: systemClock }).finally(() => database.close());
+}
+
+await runEntryPoint(async () => console.log(await runSubcommand(process.argv.slice(2))));
