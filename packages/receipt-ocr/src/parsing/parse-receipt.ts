@@ -1,43 +1,29 @@
-import type { ReadLine, ReceiptReading } from '@fti/domain/receipts/reading';
+import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import type { TextBox } from '../text-box';
+import { buildLines } from './build-lines';
+import { groupRows } from './group-rows';
+import { listCandidates } from './line-candidates';
+import { splitSections } from './sections';
+import { selectCandidates } from './select-candidates';
+import { tokenizeRow } from './tokens';
+import { findPrintedSubtotal, findTotal, listLineTargets, readSummaryFigures } from './totals';
+import { findVendor } from './vendor';
 
-const ITEM_PATTERN =
-  /^(?:(\d{6,14}) ?)?(.*?) ?(?:(\d{8,14}) )?(?:(\d+) ?[@xX] ?\$?(\d+\.\d\d) )?\$?(\d+\.\d\d)(-?)$/;
-
-function groupRows(boxes: TextBox[]): string[] {
-  const rows: TextBox[][] = [];
-  for (const box of boxes.toSorted((left, right) => left.center.y - right.center.y)) {
-    const row = rows.at(-1);
-    if (row?.some(({ center }) => box.center.y - center.y < box.height / 2)) row.push(box);
-    else rows.push([box]);
-  }
-  return rows.map((row) =>
-    row
-      .toSorted((left, right) => left.center.x - right.center.x)
-      .map(({ text }) => text)
-      .join(' '),
-  );
-}
-
+/** Reads the vendor, lines and totals from the text boxes of an upright receipt. */
 export function parseReceipt(boxes: TextBox[]): ReceiptReading {
-  const rows = groupRows(boxes);
-  const lines: ReadLine[] = [];
-  let subtotal: number | null = null;
-  let total: number | null = null;
-  for (const [index, row] of rows.entries()) {
-    const [, leadingCode, label = '', trailingCode, quantity = '1', unitCost, amount, sign] =
-      ITEM_PATTERN.exec(row) ?? [];
-    if (!amount) continue;
-    if (/SUB ?TOTAL/i.test(label)) subtotal ??= Number(amount);
-    else if (/TOTAL/i.test(label)) total ??= Number(amount);
-    else if (subtotal === null && total === null && !/\bTAX\b/i.test(label)) {
-      lines.push({
-        description: label || (rows[index - 1] ?? ''),
-        qty: Number(`${sign}${quantity}`),
-        unit_cost: Number(unitCost ?? amount),
-        code: leadingCode ?? trailingCode ?? null,
-      });
-    }
-  }
-  return { vendor_text: rows[0] ?? null, total, subtotal, lines };
+  const rows = groupRows(boxes).map(tokenizeRow);
+  const { letterheadRows, itemRows, summaryRows, columns } = splitSections(rows);
+  const figures = readSummaryFigures(summaryRows);
+  const { candidates, matchedCents } = selectCandidates(
+    listCandidates(itemRows, columns),
+    listLineTargets(figures),
+  );
+  const subtotalCents = matchedCents ?? findPrintedSubtotal(figures);
+  const totalCents = findTotal(figures, findPrintedSubtotal(figures) ?? matchedCents);
+  return {
+    vendor_text: findVendor(letterheadRows, rows),
+    total: totalCents === undefined ? null : totalCents / 100,
+    subtotal: subtotalCents === undefined ? null : subtotalCents / 100,
+    lines: buildLines(candidates, columns),
+  };
 }

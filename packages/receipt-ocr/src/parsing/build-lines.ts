@@ -1,0 +1,66 @@
+import { LIMITS } from '@fti/domain/limits';
+import { calculateUnitCost } from '@fti/domain/money';
+import type { ReadLine } from '@fti/domain/receipts/reading';
+import { isItem, type Candidate, type ItemCandidate } from './candidate';
+import { describeItems } from './descriptions';
+import { formatDescription } from './item-text';
+import { isOperator } from './pricing';
+import { findColumnQuantity } from './quantity-column';
+import type { Columns } from './sections';
+
+const BASKET_DISCOUNT_PATTERN = /C.UPON|VOUCHER|REWARD|ORDER|BASKET|TOTAL|PURCHASE/i;
+
+/** Below the last item, a discount may be for the whole purchase. Its rate or its wording tells. */
+function isBasketDiscount(
+  discount: Candidate,
+  lastItem: ItemCandidate,
+  earlierCandidates: Candidate[],
+): boolean {
+  if (!earlierCandidates.some(isItem)) return false;
+  const percentage = discount.row.tokens.find(({ number }) => number?.suffix.startsWith('%'))?.number?.value;
+  if (percentage !== undefined) return Math.abs((lastItem.cents * percentage) / 100 + discount.cents) > 1;
+  return (
+    BASKET_DISCOUNT_PATTERN.test(discount.row.text) &&
+    !earlierCandidates.some(({ kind }) => kind === 'discount')
+  );
+}
+
+/** Returns the item's amount less the discounts printed under it. */
+function getNetCents(item: ItemCandidate, candidates: Candidate[]): number {
+  const index = candidates.indexOf(item);
+  const isLastItem = candidates.findLast(isItem) === item;
+  let netCents = item.cents;
+  for (const candidate of candidates.slice(index + 1)) {
+    if (isItem(candidate)) break;
+    if (candidate.kind !== 'discount' || netCents + candidate.cents < 0) continue;
+    if (isLastItem && isBasketDiscount(candidate, item, candidates.slice(0, index))) break;
+    netCents += candidate.cents;
+  }
+  return netCents;
+}
+
+/** Turns the selected candidates into lines. */
+export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[] {
+  const items = describeItems(candidates, columns);
+  return items.map((item) => {
+    const { cents, pricing } = item.candidate;
+    const countToken = pricing ? undefined : findColumnQuantity(item, items, columns);
+    // A count that does not divide the amount into whole cents was misread.
+    const count = countToken && cents % countToken.number.value === 0 ? countToken.number.value : 1;
+    const quantity = pricing?.quantity ?? count;
+    const netCents = getNetCents(item.candidate, candidates);
+    const words = item.words.filter((word) => word !== countToken);
+    return {
+      description: formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words).slice(
+        0,
+        LIMITS.nameLength,
+      ),
+      qty: Math.sign(cents) * quantity,
+      unit_cost:
+        pricing && netCents === cents
+          ? pricing.unitCost
+          : calculateUnitCost(Math.abs(netCents) / 100, quantity),
+      code: item.code ?? null,
+    };
+  });
+}

@@ -1,0 +1,118 @@
+import { isItem, type Candidate, type ItemCandidate } from './candidate';
+import { extractItemText, type ItemText } from './item-text';
+import { isColumnHeading, isDiscount, isMetadata, isNotice, isSummaryRow } from './row-labels';
+import type { Columns } from './sections';
+import { isPrice, joinTokens, type Row } from './tokens';
+
+export interface DescribedItem extends ItemText {
+  candidate: ItemCandidate;
+  /** The row on which the description starts. */
+  descriptionRow: Row;
+}
+
+interface TextRow extends ItemText {
+  row: Row;
+}
+
+/** An item with the text rows between it and its neighbouring items, nearest first. */
+interface ItemContext {
+  candidate: ItemCandidate;
+  own: TextRow;
+  above: TextRow[];
+  below: TextRow[];
+}
+
+const MAX_ROW_DISTANCE = 3;
+
+const isDescriptive = ({ words }: ItemText): boolean => words.length > 0;
+const getLength = ({ words }: ItemText): number => joinTokens(words).length;
+
+function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[] {
+  const textRows: TextRow[] = [];
+  for (const { kind, row } of neighbors.slice(0, MAX_ROW_DISTANCE)) {
+    if (kind === 'item' || isColumnHeading(row) || isSummaryRow(row) || isMetadata(row)) break;
+    const isUnshippedItem =
+      row.tokens.filter((token) => isPrice(token) && token.isAlone && !item.pricing?.tokens.includes(token))
+        .length > 0;
+    if (kind !== 'ignored' || isNotice(row.text) || isDiscount(row)) continue;
+    if (isUnshippedItem) break;
+    textRows.push({ row, ...extractItemText(row.tokens, item.pricing?.tokens) });
+  }
+  return textRows;
+}
+
+/** Rows between two items could belong to either, so the first and last items reveal the layout. */
+function areDescriptionsBelow(contexts: ItemContext[]): boolean {
+  const bareItems = contexts.filter(({ own }) => !isDescriptive(own));
+  const aboveCount = bareItems.filter(({ above }) => above.some(isDescriptive)).length;
+  const belowCount = bareItems.filter(({ below }) => below.some(isDescriptive)).length;
+  return belowCount > aboveCount;
+}
+
+/** Some stores print a code and an abbreviation, then the product's full name on the next row. */
+function hasFullNameBelow({ own, below: [next] }: ItemContext): boolean {
+  return (
+    own.code !== undefined &&
+    next !== undefined &&
+    next.code === undefined &&
+    getLength(next) > getLength(own) &&
+    own.row.tokens[0]?.text === own.code
+  );
+}
+
+/** True when `next` is the wrapped remainder of the description in `first`. */
+function isContinuation(first: TextRow, next: TextRow): boolean {
+  const indent = (next.words[0]?.left ?? Infinity) - (first.words[0]?.left ?? 0);
+  return next.code === undefined && Math.abs(indent) < first.row.height;
+}
+
+function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
+  return next && isContinuation(first, next) ? { ...first, words: [...first.words, ...next.words] } : first;
+}
+
+/** Returns the description of an item whose own row has none, with the nearest code on that side. */
+function findDetachedText({ own, above, below }: ItemContext, isBelow: boolean): TextRow {
+  const textRows = isBelow ? below : above;
+  const [nearest, second] = textRows.filter(isDescriptive);
+  if (!nearest) return own;
+  const code = textRows.find((textRow) => textRow.code !== undefined)?.code;
+  if (isBelow) return { ...joinRows(nearest, second), code };
+  const isWrapped =
+    second !== undefined &&
+    getLength(second) > Math.max(24, getLength(nearest)) &&
+    isContinuation(second, nearest);
+  return { ...(isWrapped ? joinRows(second, nearest) : nearest), code };
+}
+
+/** Finds each item's description and code, on its own row or on the rows above or below it. */
+export function describeItems(candidates: Candidate[], columns: Columns): DescribedItem[] {
+  const contexts = candidates.filter(isItem).map((candidate): ItemContext => {
+    const index = candidates.indexOf(candidate);
+    return {
+      candidate,
+      own: { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) },
+      above: collectTextRows(candidates.slice(0, index).reverse(), candidate),
+      below: collectTextRows(candidates.slice(index + 1), candidate),
+    };
+  });
+  const isBelow = areDescriptionsBelow(contexts);
+  const isTable = columns.headings.length > 0;
+  const printsFullNames =
+    2 * contexts.filter((context) => isDescriptive(context.own) && hasFullNameBelow(context)).length >
+    contexts.filter(({ own }) => isDescriptive(own)).length;
+
+  function findText(context: ItemContext, next: ItemContext | undefined): TextRow {
+    if (!isDescriptive(context.own)) return findDetachedText(context, isBelow);
+    const [rowBelow] = context.below;
+    const describesNextItem =
+      next && !isDescriptive(next.own) && findDetachedText(next, isBelow).row === rowBelow?.row;
+    if (!rowBelow || describesNextItem) return context.own;
+    if (isTable) return context.candidate.pricing ? joinRows(context.own, rowBelow) : context.own;
+    return printsFullNames && hasFullNameBelow(context) ? rowBelow : context.own;
+  }
+
+  return contexts.map((context, index) => {
+    const { row, words, code } = findText(context, contexts[index + 1]);
+    return { candidate: context.candidate, descriptionRow: row, words, code: context.own.code ?? code };
+  });
+}

@@ -1,0 +1,97 @@
+import { toLetters } from './fuzzy-text';
+import { isOperator, isUnit } from './pricing';
+import { isNumber, isPrice, joinTokens, type Token } from './tokens';
+
+export interface ItemText {
+  /** The description's tokens. Empty when the row has only figures and flags. */
+  words: Token[];
+  code: string | undefined;
+}
+
+const BARCODE_PATTERN = /^(\d{8,14})[A-Z]{0,2}$/;
+const STORE_SKU_PATTERN = /^(\d{5,7}|\d{3,4}-\d{3}-\d{3,4})$/;
+const PART_NUMBER_PATTERN = /^(?=.*\d)[A-Z\d][A-Z\d./-]{3,}$/;
+/** Tax and return-policy marks, and recognition noise. */
+const FLAG_PATTERN = /^(<.{0,4}|.{0,4}>|\*[A-Z]?|[^\w&+%/#-]+)$/;
+
+/** True when `tokens` hold a word, as opposed to only figures, units and codes. */
+export function hasWords(tokens: Token[]): boolean {
+  const words = tokens.filter(
+    (token) =>
+      !isUnit(token) &&
+      !isOperator(token) &&
+      !isPrice(token) &&
+      !/^\W*(FOR|PER|QTY|NET|SKU|UPC|ITEM|PRICE)\W*$/i.test(token.text),
+  );
+  return toLetters(joinTokens(words)).length >= 3;
+}
+
+function findCodeToken(tokens: Token[]): Token | undefined {
+  const barcode = tokens.find(({ text }) => BARCODE_PATTERN.test(text));
+  if (barcode) return barcode;
+  const first = tokens.find(({ text }) => text.length > 3 || /[A-Z]{2}/i.test(text));
+  if (!first) return undefined;
+  const isPartNumber =
+    PART_NUMBER_PATTERN.test(first.text) && (first.isAlone || /^[A-Z]+-?\d{3}/.test(first.text));
+  return STORE_SKU_PATTERN.test(first.text) || (isPartNumber && /\d/.test(repairLetters(first.text)))
+    ? first
+    : undefined;
+}
+
+/** Removes the pricing with its operators and units, and what lies beyond it, seen from the description. */
+function removePricing(tokens: Token[], pricingTokens: Token[]): Token[] {
+  const segments: Token[][] = [[]];
+  let followsPricing = false;
+  for (const token of tokens) {
+    const isPricing: boolean =
+      pricingTokens.includes(token) ||
+      token.text === '@' ||
+      (followsPricing && (isOperator(token) || /^(EA|PCS?|FT)$/i.test(token.text)));
+    if (isPricing) segments.push([]);
+    else segments.at(-1)?.push(token);
+    followsPricing = isPricing;
+  }
+  return segments.find(hasWords) ?? [];
+}
+
+/** Separates the description and the product code from the rest of a row's tokens. */
+export function extractItemText(tokens: Token[], pricingTokens: Token[] = []): ItemText {
+  const codeToken = findCodeToken(
+    tokens.filter((token) => !pricingTokens.includes(token) && !isPrice(token)),
+  );
+  const segment = removePricing(tokens, pricingTokens);
+  const isOwnColumn = (token: Token): boolean =>
+    token.isAlone &&
+    (token.text.length === 1 ||
+      /^(EA|PCS?|FT)$/i.test(token.text) ||
+      (isNumber(token) && token.number.suffix === ''));
+  const isFlagAfterCode = (token: Token, index: number): boolean =>
+    index > 1 && segment[index - 1] === codeToken && token.text.length <= 2;
+  const words = segment.filter(
+    (token, index) => token !== codeToken && !FLAG_PATTERN.test(token.text) && !isFlagAfterCode(token, index),
+  );
+  const trimmedWords = words.slice(
+    words.findIndex((token) => !isOwnColumn(token)),
+    words.findLastIndex((token) => !isOwnColumn(token)) + 1,
+  );
+  return {
+    words: hasWords(trimmedWords) ? trimmedWords : [],
+    code: codeToken?.text.replace(BARCODE_PATTERN, '$1'),
+  };
+}
+
+/** Restores letters that were read as digits inside words: "ELB0W", "Va1ve", "160Z". */
+export function repairLetters(text: string): string {
+  return text
+    .replace(/(?<![\w./])(?=0*[A-Za-z]0*[A-Za-z])[A-Za-z0]+(?![\w.])/g, (word) =>
+      word.replace(/(?<=[a-z]0*)0/g, 'o').replaceAll('0', 'O'),
+    )
+    .replace(/(?<=[A-Za-z][a-z])1(?=[a-z])/g, 'l')
+    .replace(/(?<=\d ?)0Z\b/g, 'OZ');
+}
+
+export function formatDescription(words: Token[]): string {
+  return repairLetters(joinTokens(words))
+    .replace(/^[A-Z]{2}: ?|<\w?>?$/g, '')
+    .replace(/^[\s*:,-]+|[\s*:,?-]+$/g, '');
+}

@@ -1,0 +1,146 @@
+import { calculateUnitCost } from '@fti/domain/money';
+import { toCents } from './amounts';
+import { isNumber, isPrice, type NumberToken, type Token } from './tokens';
+
+/** A quantity and unit cost, with the tokens that they were read from. */
+export interface Pricing {
+  quantity: number;
+  unitCost: number;
+  tokens: Token[];
+}
+
+const MAX_QUANTITY = 10_000;
+const MAX_INFERRED_QUANTITY = 200;
+/** Supply houses price fittings per hundred (C) and wire per thousand (M). */
+const PRICE_BASES = [1, 100, 1000];
+const OPERATOR_PATTERN = /^(@|X|\*|AT)$/i;
+const UNIT_PATTERN =
+  /^\/?(EA|EACH|PCS?|PCE|UNI|UNITS?|NOS|FT|LF|LBS?|KG|PK|PKT|BX|BOX|BAG|RL|ROLL|SET|PR|CS)\.?$/i;
+
+export function isOperator(token: Token | undefined): boolean {
+  return OPERATOR_PATTERN.test(token?.text ?? '');
+}
+
+export function isUnit(token: Token | undefined): boolean {
+  return UNIT_PATTERN.test(token?.text ?? '');
+}
+
+export function isQuantity(token: Token): token is NumberToken {
+  if (!isNumber(token) || /^0\d{3}/.test(token.text)) return false;
+  const { value, suffix } = token.number;
+  return value > 0 && value <= MAX_QUANTITY && (/^[X.]?$/i.test(suffix) || UNIT_PATTERN.test(suffix));
+}
+
+/** Returns the numbers of units that `price` may be for: the 3 of "3 FOR 1.00", or else the usual bases. */
+function getPriceBases(tokens: Token[], price: Token): number[] {
+  const index = tokens.indexOf(price);
+  const count = tokens[index - 2];
+  const isMultiBuy = count && isQuantity(count) && /^(FOR|\/)$/i.test(tokens[index - 1]?.text ?? '');
+  return isMultiBuy ? [count.number.value] : PRICE_BASES;
+}
+
+/** Lists every quantity and price pair, the most plausible first: whole quantities, then those nearest the amount. */
+function listPairs(tokens: Token[]): [quantity: NumberToken, price: NumberToken][] {
+  const prices = tokens.filter(isPrice).reverse();
+  const getRank = (token: NumberToken): number =>
+    (Number.isInteger(token.number.value) ? 0 : 2) + (token.isAlone ? 0 : 1);
+  return tokens
+    .filter(isQuantity)
+    .reverse()
+    .sort((left, right) => getRank(left) - getRank(right))
+    .flatMap((quantity) =>
+      prices
+        .filter((price) => price !== quantity)
+        .map((price): [NumberToken, NumberToken] => [quantity, price]),
+    )
+    .sort((left, right) => Number(left[0].left > left[1].left) - Number(right[0].left > right[1].left));
+}
+
+function findProduct(tokens: Token[], cents: number): Pricing | undefined {
+  for (const [quantity, price] of listPairs(tokens)) {
+    for (const basis of getPriceBases(tokens, price)) {
+      const unitCost = calculateUnitCost(price.number.value, basis);
+      // The amount is rounded to a cent, and the printed price may be rounded too.
+      const toleranceCents = Math.max(1, Math.min(quantity.number.value / basis / 2, cents / 100));
+      if (Math.abs(quantity.number.value * unitCost * 100 - cents) < toleranceCents + 0.01) {
+        return { quantity: quantity.number.value, unitCost, tokens: [quantity, price] };
+      }
+    }
+  }
+  return undefined;
+}
+
+/** Handles a discount column, which holds a percentage, a sum per line or a sum per unit. */
+function findDiscountedProduct(tokens: Token[], cents: number): Pricing | undefined {
+  for (const [quantityToken, price] of listPairs(tokens)) {
+    const quantity = quantityToken.number.value;
+    const gross = quantity * price.number.value;
+    for (const { number } of tokens.slice(tokens.indexOf(price) + 1).filter(isNumber)) {
+      const reductions = [(gross * number.value) / 100, number.value, number.value * quantity];
+      if (reductions.some((reduction) => Math.abs(toCents(gross - reduction) - cents) <= 1)) {
+        return {
+          quantity,
+          unitCost: calculateUnitCost(cents / 100, quantity),
+          tokens: [quantityToken, price],
+        };
+      }
+    }
+  }
+  return undefined;
+}
+
+/** Handles an @ that was read as a digit or a letter: "203.49" or "20 3.49" for "2@3.49". */
+function findFusedProduct(tokens: Token[], cents: number): Pricing | undefined {
+  for (const [index, token] of tokens.entries()) {
+    for (const span of [[token], tokens.slice(index, index + 2)]) {
+      const text = span.map((part) => part.text).join('');
+      if (!/^\d+.\d*\.\d\d$/.test(text)) continue;
+      for (let operatorIndex = 1; operatorIndex < text.indexOf('.'); operatorIndex++) {
+        const quantity = Number(text.slice(0, operatorIndex));
+        const unitCost = Number(text.slice(operatorIndex + 1));
+        if (toCents(quantity * unitCost) === cents) return { quantity, unitCost, tokens: span };
+      }
+    }
+  }
+  return undefined;
+}
+
+/** Handles a quantity that was missed or misread, beside a price that divides the amount. */
+function inferQuantity(tokens: Token[], cents: number): Pricing | undefined {
+  for (const price of tokens.filter(isPrice).reverse()) {
+    const quantity = cents / toCents(price.number.value);
+    const isMarkedAsPrice = price.isAlone || quantity === 1 || isOperator(tokens[tokens.indexOf(price) - 1]);
+    if (isMarkedAsPrice && Number.isInteger(quantity) && quantity <= MAX_INFERRED_QUANTITY) {
+      return { quantity, unitCost: price.number.value, tokens: [price] };
+    }
+  }
+  return undefined;
+}
+
+/** Returns a quantity and unit cost among `tokens` whose product is `amountCents`, whatever their order. */
+export function findVerifiedPricing(tokens: Token[], amountCents: number): Pricing | undefined {
+  const cents = Math.abs(amountCents);
+  if (cents === 0) return undefined;
+  return (
+    findProduct(tokens, cents) ??
+    findDiscountedProduct(tokens, cents) ??
+    findFusedProduct(tokens, cents) ??
+    inferQuantity(tokens, cents)
+  );
+}
+
+/** Returns the quantity and price that the layout marks as such: "2 @ 3.49", "2 EA 3.49" or two table cells. */
+export function findStatedPricing(tokens: Token[]): Pricing | undefined {
+  for (const [quantity, price] of listPairs(tokens)) {
+    if (quantity.left > price.left || price.number.value === 0) continue;
+    const between = tokens.slice(tokens.indexOf(quantity) + 1, tokens.indexOf(price));
+    const isMarked =
+      between.length > 0 ||
+      quantity.number.suffix !== '' ||
+      (quantity.isAlone && quantity.number.value < 1000);
+    if (isMarked && between.every((token) => isOperator(token) || isUnit(token))) {
+      return { quantity: quantity.number.value, unitCost: price.number.value, tokens: [quantity, price] };
+    }
+  }
+  return undefined;
+}

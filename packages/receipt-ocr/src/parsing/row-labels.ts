@@ -1,0 +1,100 @@
+import { containsApproximately, toLetters } from './fuzzy-text';
+import { isPrice, type Row } from './tokens';
+
+export type SummaryLabel =
+  'subtotal' | 'total' | 'tax' | 'rounding' | 'payment' | 'change' | 'count' | 'savings';
+
+const TAX_PATTERN = /TAX|GST|HST|PST|VAT/;
+const PAYMENT_PATTERN =
+  /CASH(?!IER|BACK)|TEND|VISA|MASTERC|AMEX|DISCOVER|DEBIT|CREDIT|CARD|CHECK|PAID|PAYMENT|RECEIVED/;
+const TOTAL_PATTERN = /DUE|PAYABLE|TOPAY|BALANCE|^(TAX)?BAL$|^TO?TL?$|^(NETT?|INVOICE|SALE)?(AMOUNT|AMT)$/;
+const SUMMARY_WORDS_PATTERN = new RegExp(
+  'SUB|T[O0]TAL|TOT|GRAND|GROSS|NETT?|SALES?|ORDER|INVOICE|PURCHASE|MERCHANDISE|AMOUNT|AMT|BALANCE|BAL|DUE|PAYABLE|' +
+    'TOPAY|(IN|EX)CL(UDING|UDED|USIVE)?|BEFORE|AFTER|WITH|OF|STATE|TAX(ABLE)?|GST|HST|PST|VAT|ITEMS?|QTYS?|QUANTITY|COUNT|' +
+    'ROUND(ING|ED)?|CASH|TEND(ER|ERED)?|CHANGE|VISA|MASTER|DEBIT|CREDIT|CARD|PAID|PAYMENT|USD|CAD|MYR|RM',
+  'g',
+);
+const HEADING_WORDS_PATTERN =
+  /[QAO]TY|QUANTITY|ORDERED|SHIPPED|ITE[MN]|SKU|PRODUCT|DESC(RIPTION)?|PRICE|A[MN].UNT|AMT|EXTEN(DED|SION)|(?<!^|SUB)TOTAL/g;
+
+const DISCOUNT_PATTERN =
+  /DISCOUNT|C.UPON|SAVING|PROMO|REBATE|MARKDOWN|PRICING|PRICE ?(CUT|ADJ|MATCH)|\b(CPN|DSC)\b|^\W*(ITEM |LESS )?DISC\b[^A-Z]*$|[\d%] ?OFF\b/i;
+const NOTICE_PATTERN = new RegExp(
+  [
+    'REFUND ?VALUE|(YOU|^) ?SAVED?\\b|COMPAR(E|ABLE)|\\bMSRP|^\\W*(WAS|REG)\\b',
+    '(REG(ULAR)?|ORIG(INAL)?|LIST|RETAIL|NORMAL)\\W*PRICE',
+    'RETURN ?(BY|VALUE|POLICY)|RECEIPT|BACK ?ORDER|\\bTAX(ABLE)?\\b|\\bPOINTS\\b|\\bVOID',
+  ].join('|'),
+  'i',
+);
+const CHARGE_PATTERN =
+  /^(FREIGHT|SHIPPING|DELIVERY|HANDLING|FUELSURCHARGE|SERVICECHARGE)(AND|HANDLING|CHARGES?|FEE)*$/;
+const METADATA_PATTERN =
+  /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\b|^\W*SALE\W*$|# ?:/i;
+
+/** Classifies a row that is known to be below the items. */
+export function getSummaryLabel(row: Row): SummaryLabel | undefined {
+  const letters = toLetters(row.text);
+  const hasTotal = containsApproximately(letters, 'TOTAL', 1) || TOTAL_PATTERN.test(letters);
+  if (/SAV(ING|ED?)|DISC(?!OVER)|COUPON|POINTS|REWARD/.test(letters) && !/AFTER/.test(letters))
+    return 'savings';
+  if (isSubtotal(letters) || /^GROSS|(EXC|BEFORE).*(TAX|GST|VAT)/.test(letters)) return 'subtotal';
+  if (containsApproximately(letters, 'CHANGE', 1) && !/CHARGE|EXCHANGE/.test(letters)) return 'change';
+  if (/ROUND|ADJ/.test(letters)) return hasTotal ? 'total' : 'rounding';
+  if (/(QTY|QUANTITY|ITEM)S?(SOLD|COUNT)?$/.test(letters)) return 'count';
+  if (TAX_PATTERN.test(letters)) {
+    return hasTotal && /INC|WITH|AFTER|BAL$/.test(letters) && !/INTOTAL|INCLUDES/.test(letters)
+      ? 'total'
+      : 'tax';
+  }
+  if (PAYMENT_PATTERN.test(letters)) return 'payment';
+  return hasTotal ? 'total' : undefined;
+}
+
+function isSubtotal(letters: string): boolean {
+  return (
+    containsApproximately(letters, 'SUBTOTAL', /^.?UB|^S.B|^SU/.test(letters) ? 2 : 1) ||
+    /^SUBT+L/.test(letters)
+  );
+}
+
+/** True for a summary row that cannot be an item, as "TOTAL CARE SEALANT" or "OIL CHANGE KIT" could. */
+export function isSummaryRow(row: Row): boolean {
+  const letters = toLetters(row.text);
+  if (isSubtotal(letters)) return true;
+  if (letters.length === 'TOTAL'.length && containsApproximately(letters, 'TOTAL', 1)) return true;
+  return getSummaryLabel(row) !== undefined && letters.replace(SUMMARY_WORDS_PATTERN, '').length <= 2;
+}
+
+export function isColumnHeading(row: Row): boolean {
+  const headings = toLetters(row.text).match(HEADING_WORDS_PATTERN);
+  return new Set(headings).size >= 2 && !row.tokens.some(isPrice);
+}
+
+/** True for the second row of a column heading, such as "NUMBER  ORD  SHIP  (USD)". */
+export function isHeadingRemainder(row: Row): boolean {
+  const letters = toLetters(row.text.replace(/\(.{1,3}\)/g, '')).replace(HEADING_WORDS_PATTERN, '');
+  return (
+    !/\d/.test(row.text) &&
+    letters.replace(/NUMBER|CODE|UNIT|ORD|SHIP|DISC|NET|TAX|GST|UOM|RM/g, '').length <= 2
+  );
+}
+
+export function isDiscount(row: Row): boolean {
+  return DISCOUNT_PATTERN.test(row.text) || containsApproximately(toLetters(row.text), 'DISCOUNT', 1);
+}
+
+/** True for a remark about an item, whose figure is not part of the sum. */
+export function isNotice(text: string): boolean {
+  return NOTICE_PATTERN.test(text);
+}
+
+/** True for a charge that is part of the sum but buys no goods. */
+export function isCharge(row: Row): boolean {
+  return CHARGE_PATTERN.test(toLetters(row.text));
+}
+
+/** True for a row about the sale itself, such as its date or cashier. */
+export function isMetadata(row: Row): boolean {
+  return METADATA_PATTERN.test(row.text);
+}

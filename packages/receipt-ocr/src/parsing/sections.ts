@@ -1,0 +1,94 @@
+import { findAmount, findDamagedAmount, isUnitPrice } from './amounts';
+import {
+  getSummaryLabel,
+  isColumnHeading,
+  isHeadingRemainder,
+  isMetadata,
+  isNotice,
+  isSummaryRow,
+} from './row-labels';
+import { getMedian, getSum } from '../statistics';
+import type { Row, Token } from './tokens';
+
+export interface Sections {
+  /** The rows that may hold items. Without a column heading they start at the top of the receipt. */
+  itemRows: Row[];
+  summaryRows: Row[];
+  /** The rows above the first item or the column heading. */
+  letterheadRows: Row[];
+  columns: Columns;
+}
+
+export interface Columns {
+  /** The words of the column heading, if there is one. */
+  headings: Token[];
+  /** An amount that ends left of this x is outside the amount column. */
+  minAmountRight: number;
+}
+
+const AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS = 2.5;
+const MAX_TAX_RATE = 0.12;
+
+function isPossibleItem(row: Row): boolean {
+  const amount = findAmount(row);
+  return (
+    amount !== undefined &&
+    amount.labelTokens.length > 0 &&
+    amount.cents !== 0 &&
+    !isSummaryRow(row) &&
+    !isNotice(row.text) &&
+    !isMetadata(row)
+  );
+}
+
+function startsSummary(row: Row, rowsAbove: Row[]): boolean {
+  if (isColumnHeading(row)) return false;
+  const label = getSummaryLabel(row);
+  const amount = findAmount(row);
+  if (isSummaryRow(row)) return label === 'subtotal' || (amount ?? findDamagedAmount(row)) !== undefined;
+
+  // With unfamiliar wording, the row must also be about the sum of the amounts above it, give or take tax.
+  if (!amount || (label !== 'total' && label !== 'subtotal' && label !== 'count')) return false;
+  const sumCents = getSum(rowsAbove.filter(isPossibleItem).map((item) => findAmount(item)?.cents ?? 0));
+  return Math.abs(amount.cents - sumCents) <= MAX_TAX_RATE * Math.abs(sumCents);
+}
+
+function getMinAmountRight(rows: Row[]): number {
+  const rightEdges = rows.flatMap((row) => {
+    const amount = findAmount(row);
+    return amount && !isUnitPrice(row, amount) ? [amount.token.right] : [];
+  });
+  // Notices and unit prices lie left of the column and can outnumber the amounts, hence the upper quartile.
+  const median = getMedian(rightEdges);
+  const columnRight = getMedian(rightEdges.filter((edge) => edge >= median));
+  return columnRight - AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS * getMedian(rows.map(({ height }) => height));
+}
+
+export function splitSections(rows: Row[]): Sections {
+  const firstIndex = rows.findIndex((row) => isPossibleItem(row) || isColumnHeading(row));
+  const foundSummaryIndex = rows.findIndex(
+    (row, index) => index > firstIndex && startsSummary(row, rows.slice(firstIndex, index)),
+  );
+  const summaryIndex = foundSummaryIndex < 0 ? rows.length : foundSummaryIndex;
+  const lastItemIndex = rows.slice(0, summaryIndex).findLastIndex(isPossibleItem);
+  const headingIndex = rows.findIndex(
+    (row, index) =>
+      index < summaryIndex && isColumnHeading(row) && (index < lastItemIndex || !/\d/.test(row.text)),
+  );
+  const headingRows =
+    headingIndex < 0
+      ? []
+      : rows
+          .slice(headingIndex, headingIndex + 2)
+          .filter((row) => isColumnHeading(row) || isHeadingRemainder(row));
+  const itemRows = rows.slice(Math.max(0, headingIndex) + headingRows.length, summaryIndex);
+  return {
+    letterheadRows: rows.slice(0, firstIndex < 0 ? summaryIndex : Math.max(firstIndex, headingIndex)),
+    itemRows,
+    summaryRows: rows.slice(summaryIndex),
+    columns: {
+      headings: headingRows.flatMap(({ tokens }) => tokens),
+      minAmountRight: getMinAmountRight(itemRows.some(isPossibleItem) ? itemRows : rows),
+    },
+  };
+}

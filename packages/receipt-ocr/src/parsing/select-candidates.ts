@@ -1,0 +1,63 @@
+import { isItem, type Candidate } from './candidate';
+
+export interface Selection {
+  /** One per row. */
+  candidates: Candidate[];
+  /** The target that the candidates add up to, if any. */
+  matchedCents: number | undefined;
+}
+
+interface Combination {
+  candidates: Candidate[];
+  penalty: number;
+}
+
+/** With more freedom than this, some combination reaches almost any target by coincidence. */
+const MAX_PENALTY = 6;
+const MAX_COMBINATIONS = 2000;
+
+/** Maps each reachable sum to the combination that reaches it with the lowest penalty. */
+function combineCandidates(candidatesByRow: Candidate[][]): Map<number, Combination> {
+  let combinations = new Map<number, Combination>([[0, { candidates: [], penalty: 0 }]]);
+  for (const rowCandidates of candidatesByRow) {
+    const extended = new Map<number, Combination>();
+    for (const [cents, combination] of combinations) {
+      for (const candidate of rowCandidates) {
+        const penalty = combination.penalty + candidate.penalty;
+        if (
+          penalty <= MAX_PENALTY &&
+          penalty < (extended.get(cents + candidate.cents)?.penalty ?? Infinity)
+        ) {
+          extended.set(cents + candidate.cents, {
+            candidates: [...combination.candidates, candidate],
+            penalty,
+          });
+        }
+      }
+    }
+    combinations = new Map(
+      [...extended].sort(([, left], [, right]) => left.penalty - right.penalty).slice(0, MAX_COMBINATIONS),
+    );
+  }
+  return combinations;
+}
+
+/**
+ * Chooses the most plausible candidates that add up to one of `targetsCents`, preferring earlier targets.
+ * When none do, every row keeps its plain reading.
+ */
+export function selectCandidates(candidatesByRow: Candidate[][], targetsCents: number[]): Selection {
+  const combinations = combineCandidates(candidatesByRow);
+  const [best] = targetsCents
+    .flatMap((matchedCents) => {
+      const combination = combinations.get(matchedCents);
+      return combination?.candidates.some(isItem) ? [{ ...combination, matchedCents }] : [];
+    })
+    .sort((left, right) => left.penalty - right.penalty);
+  return (
+    best ?? {
+      candidates: candidatesByRow.flatMap((candidates) => candidates.slice(0, 1)),
+      matchedCents: undefined,
+    }
+  );
+}

@@ -1,0 +1,121 @@
+import { getMedian } from '../statistics';
+import type { TextBox } from '../text-box';
+
+export interface PrintedNumber {
+  /** The magnitude. */
+  value: number;
+  decimalCount: number;
+  isNegative: boolean;
+  /** What follows the digits without a space, such as a unit or a tax flag. */
+  suffix: string;
+}
+
+export interface Token {
+  text: string;
+  left: number;
+  right: number;
+  /** True when no other token shares its box, as in a table cell. */
+  isAlone: boolean;
+  number?: PrintedNumber;
+}
+
+export type NumberToken = Token & { number: PrintedNumber };
+
+export interface Row {
+  tokens: Token[];
+  text: string;
+  height: number;
+}
+
+/** Applied in order, these repair misread numbers and put spaces around them. */
+const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  // Currency marks: "$-5.00", "-$5.00", "RM 4.00".
+  [/(-?)(?:[$£€]|(?<![A-Z])(?:RM|USD)\.?) ?(?=-?[\d.])/g, ' $1'],
+  // Thousands separators: "1,204.50".
+  [/(?<=\d),(?=\d{3}[.,]\d\d)/g, ''],
+  // Split or comma decimals: "2. 83", "5 .00", "4,99".
+  [/(?<=(?:^|[^\d.])\d+)(?:[.,]{1,2} ?| [.,] )(?=\d\d(?![\d./]))/g, '.'],
+  [/(?<=^ ?\d+) \.(?=\d\d\b)/g, '.'],
+  // A detached minus sign: "4.00 -".
+  [/(?<=\.\d\d) -$/g, '-'],
+  // Operators: "2@3.49", "2x3.49", "2/1.00", "1@2FOR".
+  [/[@=]/g, ' $& '],
+  [/(?<=^|[\d ])[xX*](?= ?\d*\.\d\d(?![A-Za-z])| *$)/g, ' $& '],
+  [/(\/|(?<=\d)FOR)(?= ?\d*\.\d\d(?![A-Za-z])|$)/g, ' $1 '],
+  // A barcode or price that touches a word.
+  [/(?<=\d{8})(?=[A-Za-z]{3})|(?<=[A-Za-z]{2})(?=\d{10})|(?<=[A-Za-z]{3}|:)(?=\d+\.\d\d$)/g, ' '],
+];
+
+const DIGIT_BY_LOOKALIKE: Record<string, string> = {
+  O: '0',
+  o: '0',
+  D: '0',
+  Q: '0',
+  B: '8',
+  S: '5',
+  I: '1',
+  l: '1',
+};
+const LOOKALIKE_PRICE_PATTERN = /(?<![\w.])[\dOoBIl]+\.[\dOoDQBSIl]{2}(?![\w.])|(?<![\w.])[OoBIl]\.\d\d/g;
+const NUMBER_PATTERN = /^([-(]?)(\d+|\d*\.(\d+))([-)]?|CR)((?:[^\d.]\D{0,4}|\/\w{1,4}|[A-Z]\d|\.)?)$/;
+
+function normalizeText(text: string): string {
+  const spacedText = REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+  return spacedText
+    .replace(/(?<=[\d /]|^)[1I]b\b/g, 'lb')
+    .replace(/(?<![\w.])[S*#](?=\d+\.\d\d\b)/g, '')
+    .replace(LOOKALIKE_PRICE_PATTERN, (price) =>
+      /\d/.test(price) ? price.replace(/[A-Za-z]/g, (letter) => DIGIT_BY_LOOKALIKE[letter] ?? letter) : price,
+    )
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+function parseNumber(text: string): PrintedNumber | undefined {
+  const [, prefix, digits, decimals = '', sign, suffix = ''] = NUMBER_PATTERN.exec(text) ?? [];
+  if (digits === undefined) return undefined;
+  const isNegative = prefix === '-' || sign === '-' || suffix === 'CR' || (prefix === '(' && sign === ')');
+  return { value: Number(digits), decimalCount: decimals.length, isNegative, suffix };
+}
+
+function tokenizeBox(box: TextBox): Token[] {
+  const text = normalizeText(box.text);
+  const getX = (offset: number): number => box.center.x + box.width * (offset / text.length - 0.5);
+  return Array.from(text.matchAll(/\S+/g), ({ 0: word, index }) => ({
+    text: word,
+    left: getX(index),
+    right: getX(index + word.length),
+    isAlone: word === text,
+    number: parseNumber(word),
+  }));
+}
+
+/** Splits the boxes of one printed row into words and numbers. */
+export function tokenizeRow(boxes: TextBox[]): Row {
+  // Where two boxes overlap, both read the character in the overlap.
+  const tokens = boxes.flatMap(tokenizeBox).filter((token, index, all) => {
+    const next = all[index + 1];
+    return !(next && token.text === next.text[0] && next.left < (token.left + token.right) / 2);
+  });
+  return { tokens, text: joinTokens(tokens), height: getMedian(boxes.map(({ height }) => height)) };
+}
+
+export function joinTokens(tokens: Token[]): string {
+  return tokens.map(({ text }) => text).join(' ');
+}
+
+export function isNumber(token: Token): token is NumberToken {
+  return token.number !== undefined;
+}
+
+/** True for a number that is printed like money, as opposed to a rate or a measurement. */
+export function isPrice(token: Token): token is NumberToken {
+  if (!isNumber(token)) return false;
+  const { value, decimalCount, suffix } = token.number;
+  return (
+    decimalCount >= 2 && decimalCount <= 4 && value < 1_000_000 && !/^(%|"|MM|CM|OZ|KG|LB)/i.test(suffix)
+  );
+}

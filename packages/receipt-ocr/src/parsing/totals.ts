@@ -1,0 +1,98 @@
+import { getSum } from '../statistics';
+import { findAmount, findDamagedAmount } from './amounts';
+import { containsApproximately, toLetters } from './fuzzy-text';
+import { getSummaryLabel, type SummaryLabel } from './row-labels';
+import type { Row } from './tokens';
+
+/** An amount printed below the items. */
+export interface SummaryFigure {
+  label: SummaryLabel | undefined;
+  cents: number;
+  isDamaged: boolean;
+}
+
+/** How much each kind of evidence counts toward a figure being the total. */
+const WEIGHT = { labelled: 3, derived: 2, supporting: 1 } as const;
+const MAX_ROUNDING_CENTS = 5;
+
+export function readSummaryFigures(rows: Row[]): SummaryFigure[] {
+  // A tax breakdown has a "total" of its own.
+  const breakdownIndex = rows.findIndex((row) => containsApproximately(toLetters(row.text), 'SUMMARY', 1));
+  return (breakdownIndex < 0 ? rows : rows.slice(0, breakdownIndex)).flatMap((row, index) => {
+    const previousRow = rows[index - 1];
+    // A large or right-aligned figure can sit lower than its label.
+    const isDetached = toLetters(row.text) === '' && previousRow !== undefined && !findAmount(previousRow);
+    const label = getSummaryLabel(isDetached ? previousRow : row);
+    const amount = findAmount(row);
+    const cents = (amount ?? (label && label !== 'count' && !isDetached ? findDamagedAmount(row) : undefined))
+      ?.cents;
+    return cents === undefined ? [] : [{ label, cents, isDamaged: !amount }];
+  });
+}
+
+function listCents(figures: SummaryFigure[], label: SummaryLabel): number[] {
+  return figures.filter((figure) => figure.label === label).map(({ cents }) => cents);
+}
+
+/** Several tax rows are either separate taxes or one tax and its base, so each and their sum are listed. */
+function listPossibleTaxes(figures: SummaryFigure[]): number[] {
+  const taxes = listCents(figures, 'tax');
+  return [getSum(taxes), ...taxes];
+}
+
+/** Returns the figures that the lines may add up to, the most likely first. */
+export function listLineTargets(figures: SummaryFigure[]): number[] {
+  const totals = listCents(figures, 'total');
+  return [
+    ...listCents(figures, 'subtotal'),
+    ...totals.flatMap((total) => listPossibleTaxes(figures).map((tax) => total - tax)),
+    // Where prices include tax, the lines add up to the total itself.
+    ...totals,
+    ...listCents(figures, 'count'),
+  ];
+}
+
+export function findPrintedSubtotal(figures: SummaryFigure[]): number | undefined {
+  return listCents(figures, 'subtotal')[0];
+}
+
+/** Returns the total that most evidence agrees on, since several rows say "total" and any may be misread. */
+export function findTotal(figures: SummaryFigure[], subtotalCents: number | undefined): number | undefined {
+  const scores = new Map<number, number>();
+  const addEvidence = (values: number[], weight: number): void => {
+    for (const cents of new Set(values)) scores.set(cents, (scores.get(cents) ?? 0) + weight);
+  };
+  const legibleFigures = figures.filter(({ isDamaged }) => !isDamaged);
+  const totals = listCents(legibleFigures, 'total');
+  const payments = listCents(figures, 'payment').map(Math.abs);
+  const [change] = listCents(figures, 'change').map(Math.abs);
+  const taxedSubtotals =
+    subtotalCents === undefined ? [] : listPossibleTaxes(figures).map((tax) => subtotalCents + tax);
+  const rounding = listCents(figures, 'rounding')
+    .map(Math.abs)
+    .find((cents) => cents > 0 && cents <= MAX_ROUNDING_CENTS);
+  const printedCents = legibleFigures.map(({ cents }) => cents);
+
+  addEvidence(totals, WEIGHT.labelled);
+  addEvidence(
+    listCents(figures, 'total').filter((cents) => !totals.includes(cents)),
+    WEIGHT.derived,
+  );
+  addEvidence(taxedSubtotals, WEIGHT.derived);
+  if (change === undefined) addEvidence(payments, WEIGHT.supporting);
+  else
+    addEvidence(
+      payments.map((payment) => payment - change).filter((cents) => cents > 0),
+      WEIGHT.derived + 0.5,
+    );
+  if (rounding !== undefined) {
+    const isRounded = (cents: number): boolean =>
+      cents % 5 === 0 && [...totals, ...taxedSubtotals].some((other) => Math.abs(other - cents) === rounding);
+    addEvidence(printedCents.filter(isRounded), WEIGHT.labelled);
+  }
+  addEvidence(
+    printedCents.filter((cents) => scores.has(cents)),
+    WEIGHT.supporting,
+  );
+  return [...scores].sort(([, left], [, right]) => right - left)[0]?.[0];
+}
