@@ -1,12 +1,12 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon';
 import type { KeypadKey } from './keypad-input';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
-import { RADIUS, SIZE } from './tokens';
+import { RADIUS, SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
 const KEY_ROWS: KeypadKey[][] = [
@@ -25,6 +25,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
+  actions: { width: SIZE.tile, gap: SPACE.xs },
+  action: { borderWidth: 1 },
+  primaryAction: { flex: 2, minHeight: 2 * SIZE.target + SPACE.xs },
 });
 
 export function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }): ReactNode {
@@ -50,5 +53,56 @@ export function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void })
         </Row>
       ))}
     </Column>
+  );
+}
+
+export interface KeypadAction {
+  label: string;
+  icon: Glyph;
+  onPress: () => void;
+  /** Fills the key with the accent colour and doubles its height. */
+  isPrimary?: boolean;
+}
+
+function ActionKey({ label, icon, onPress, isPrimary }: KeypadAction): ReactNode {
+  const colors = useColors();
+  const foreground = isPrimary ? 'onAccent' : 'accent';
+  const variantStyle = isPrimary
+    ? [styles.primaryAction, { backgroundColor: colors.accent }]
+    : [styles.action, { borderColor: colors.controlBorder }];
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.key, variantStyle]}>
+      <Icon glyph={icon} color={foreground} size={isPrimary ? 'largeIcon' : 'icon'} />
+      <Text
+        variant={isPrimary ? 'heading' : 'caption'}
+        color={foreground}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A keypad with a column of `actions` beside it, for entering one quantity after another. */
+export function ActionKeypad({
+  onKeyPress,
+  actions,
+}: {
+  onKeyPress: (key: KeypadKey) => void;
+  actions: KeypadAction[];
+}): ReactNode {
+  return (
+    <Row gap="xs" align="stretch">
+      <Column fill>
+        <Keypad onKeyPress={onKeyPress} />
+      </Column>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <ActionKey key={action.label} {...action} />
+        ))}
+      </View>
+    </Row>
   );
 }

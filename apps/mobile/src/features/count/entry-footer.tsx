@@ -1,0 +1,82 @@
+import { joinDetails } from '@fti/domain/text';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { ProductPicker } from '@/shared/pickers/product-picker';
+import { Scanner } from '@/shared/scanner/scanner';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { useIsDesk } from '@/ui/theme';
+import type { CountBin } from './count-bins';
+import { EntryField, EntryKeypad, EntryReadout } from './entry-controls';
+import { SubmitButton } from './submit-button';
+import type { CountEntryState } from './use-count-entry';
+import type { CountForm } from './use-count-form';
+import { useProductEntry } from './use-product-entry';
+
+function toBinOption({ id, code, product }: CountBin): PickerOption {
+  return { id, title: product.name, subtitle: joinDetails(`Shelf ${code}`, product.sku) };
+}
+
+export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntryState }): ReactNode {
+  const isDesk = useIsDesk();
+  const { enterProduct, shelfQuestion } = useProductEntry(form, entry);
+  const [openSheet, setOpenSheet] = useState<'find' | 'add'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const openFindSheet = (): void => setOpenSheet('find');
+  const { bins, selectedBin } = entry;
+  const keypadBin = isDesk ? undefined : selectedBin;
+  return (
+    <>
+      {isDesk && selectedBin && <EntryField bin={selectedBin} entry={entry} />}
+      <Scanner isCompact hidesQuantities onProduct={enterProduct}>
+        {keypadBin ? (
+          <EntryReadout bin={keypadBin} entry={entry} />
+        ) : (
+          <Row>
+            {bins.length > 0 && (
+              <Button label="Find bin" icon={Search} variant="secondary" fill onPress={openFindSheet} />
+            )}
+            <Button
+              label="Add part"
+              icon={Plus}
+              variant="secondary"
+              fill
+              onPress={() => setOpenSheet('add')}
+            />
+          </Row>
+        )}
+      </Scanner>
+      {keypadBin ? (
+        <EntryKeypad entry={entry} onFind={openFindSheet} />
+      ) : (
+        <SubmitButton form={form} binCount={bins.length} />
+      )}
+      {openSheet === 'find' && (
+        <PickerSheet
+          title="Find a bin"
+          options={bins.map(toBinOption)}
+          onSelect={entry.selectBin}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'add' && (
+        <ProductPicker
+          hidesQuantities
+          locationId={undefined}
+          onSelect={(product) => enterProduct(product)}
+          onClose={closeSheet}
+        />
+      )}
+      {shelfQuestion && (
+        <PickerSheet
+          title="Which shelf is it on?"
+          options={shelfQuestion.bins.map(toBinOption)}
+          onSelect={shelfQuestion.answer}
+          onClose={shelfQuestion.dismiss}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { joinDetails } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import type { CountDetail } from '@fti/domain/wire/counts';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useServerQuery } from '@/data/hooks/use-server-query';
+import { getMemberName } from '@/data/queries/members';
+import { Badge } from '@/ui/badge';
+import { StatisticStrip } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { summarizeVariances } from '../variances';
+import { getCountStatus } from './count-status';
+import { DetailLineList } from './detail-line-list';
+import { listDetailLines } from './detail-lines';
+import { MarkOpeningStockRow } from './mark-opening-stock-row';
+import { PendingRead } from './pending-read';
+
+function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () => void }): ReactNode {
+  const snapshot = useSnapshot();
+  const { currency } = useOrganization();
+  const { clock } = useClient().platform;
+  const lines = useMemo(() => listDetailLines(snapshot, detail), [snapshot, detail]);
+  const { count } = detail;
+  const header = (
+    <Column padding="lg" gap="md">
+      <Row>
+        <Badge {...getCountStatus(count, clock.now())} />
+        <Text variant="detail" color="muted">
+          {count.confirmed_at
+            ? formatDateTime(count.confirmed_at)
+            : 'The variances were seen, but no stock changed.'}
+        </Text>
+      </Row>
+      <RowGroup>
+        <StatisticStrip statistics={summarizeVariances(lines, currency)} />
+        {detail.can_mark_opening_stock && <MarkOpeningStockRow countId={count.id} onMarked={onChange} />}
+      </RowGroup>
+    </Column>
+  );
+  return <DetailLineList lines={lines} header={header} />;
+}
+
+export function CountDetailScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error, refetch } = useServerQuery<CountDetail>(`/api/counts/${encodeURIComponent(id)}`);
+  const count = data?.count;
+  return (
+    <Screen
+      title={count ? `Count of ${describeLocation(snapshot, count.location_id)}` : 'Count'}
+      subtitle={
+        count && joinDetails(getMemberName(snapshot, count.member_id), formatDateTime(count.started_at))
+      }
+      layout="fill"
+      isWide
+    >
+      {data ? (
+        <CountDetails detail={data} onChange={refetch} />
+      ) : (
+        <PendingRead label="Loading the count" error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Location } from '@fti/domain/rows/locations';
+import { router, useLocalSearchParams } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { listLocations } from '@/data/queries/locations';
+import { toLocationOption } from '@/shared/pickers/location-picker';
+import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { Button, IconButton } from '@/ui/button';
+import { Banner, ErrorNotice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { CountList } from './count-list';
+import { PendingRead } from './pending-read';
+import { useCountPages } from './use-count-pages';
+
+const ALL_LOCATIONS: PickerOption = { id: 'all', title: 'All locations' };
+const MAX_NAMED_LOCATIONS = 3;
+
+function NeverCountedBanner({ locations }: { locations: Location[] }): ReactNode {
+  const names = locations.filter((location) => location.last_counted_at === null).map(({ name }) => name);
+  if (names.length === 0) return null;
+  const remainder =
+    names.length > MAX_NAMED_LOCATIONS ? ` and ${names.length - MAX_NAMED_LOCATIONS} more` : '';
+  const message = `Never counted: ${names.slice(0, MAX_NAMED_LOCATIONS).join(', ')}${remainder}`;
+  return <Banner tone="warning" icon={TriangleAlert} message={message} />;
+}
+
+/** `location` narrows the list to one location. */
+export function CountListScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const params = useLocalSearchParams<{ location?: string }>();
+  const location = snapshot.getRow('locations', params.location ?? '');
+  const locations = listLocations(snapshot);
+  const { counts, error, refetch, isLoadingMore, loadMore } = useCountPages(location?.id);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const footer = (
+    <>
+      {counts && <ErrorNotice message={error} />}
+      {loadMore && (
+        <Button label="Show older" variant="secondary" isBusy={isLoadingMore} onPress={loadMore} />
+      )}
+      <Button
+        label="Start a count"
+        onPress={() => router.push(location ? `/count?location=${location.id}` : '/count')}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title="Counts"
+      subtitle={location?.name ?? ALL_LOCATIONS.title}
+      layout="fill"
+      isWide
+      footer={footer}
+      headerAction={
+        <IconButton
+          label="Filter by location"
+          icon={ListFilter}
+          variant="onBrand"
+          onPress={() => setIsFiltering(true)}
+        />
+      }
+    >
+      <NeverCountedBanner locations={location ? [location] : locations} />
+      {counts ? (
+        <CountList counts={counts} />
+      ) : (
+        <PendingRead label="Loading counts" error={error} onRetry={refetch} />
+      )}
+      {isFiltering && (
+        <PickerSheet
+          title="Show counts of"
+          options={[ALL_LOCATIONS, ...locations.map(toLocationOption)]}
+          selectedId={location?.id ?? ALL_LOCATIONS.id}
+          onSelect={(id) => router.setParams({ location: id === ALL_LOCATIONS.id ? undefined : id })}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
+}

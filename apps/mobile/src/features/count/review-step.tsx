@@ -1,0 +1,111 @@
+import { formatCount } from '@fti/domain/text';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { CheckboxRow } from '@/ui/checkbox-row';
+import { EmptyState } from '@/ui/empty-state';
+import { StatisticStrip } from '@/ui/figure';
+import { Column } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { QuantitySheet } from '@/ui/quantity-sheet';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
+import { DiscardButton } from './discard-button';
+import { listReviewLines, reviseEntry } from './review-lines';
+import type { CountForm } from './use-count-form';
+import { VarianceRow } from './variance-row';
+import { summarizeVariances, type VarianceLine } from './variances';
+
+function getConfirmLabel({ values, canBeOpeningStock }: CountForm, lines: VarianceLine[]): string {
+  if (values.isOpeningStock && canBeOpeningStock) return 'Confirm opening stock';
+  const adjustmentCount = lines.filter((line) => line.variance !== 0 && !line.needsRecount).length;
+  return adjustmentCount === 0 ? 'Confirm count' : `Confirm ${formatCount(adjustmentCount, 'adjustment')}`;
+}
+
+function ReviewHeader({ form, lines }: { form: CountForm; lines: VarianceLine[] }): ReactNode {
+  const { currency } = useOrganization();
+  const recountCount = lines.filter((line) => line.needsRecount).length;
+  return (
+    <Column padding="lg" gap="md">
+      <RowGroup>
+        <StatisticStrip statistics={summarizeVariances(lines, currency)} />
+        {form.canBeOpeningStock && (
+          <CheckboxRow
+            title="This is opening stock"
+            subtitle="The first count here can be received instead of adjusted, so it costs no points."
+            isChecked={form.values.isOpeningStock}
+            onChange={(isChecked) => form.setValue('isOpeningStock', isChecked)}
+          />
+        )}
+      </RowGroup>
+      {recountCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(recountCount, 'bin needs', 'bins need')} a recount`}
+          message="More has gone out since than you counted. The stock there stays as it is until it is counted again."
+        />
+      )}
+      <Text variant="detail" color="muted">
+        Tap a bin to count it again. Managers see both figures.
+      </Text>
+    </Column>
+  );
+}
+
+export function ReviewStep({ form }: { form: CountForm }): ReactNode {
+  const { location, values, setValue, submittedCount, confirm } = form;
+  const { clock } = useClient().replica;
+  const snapshot = useSnapshot();
+  const [recountLine, setRecountLine] = useState<VarianceLine>();
+  const lines = useMemo(
+    () => listReviewLines(snapshot, values.entries, submittedCount),
+    [snapshot, values.entries, submittedCount],
+  );
+
+  function recountBin(binId: string, counted: number): void {
+    const entry = { counted, counted_at: clock.getTimestamp() };
+    setValue('entries', (entries) => reviseEntry(snapshot, entries, binId, entry));
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice message={confirm.error} />
+      <Button label={getConfirmLabel(form, lines)} onPress={confirm.run} />
+    </>
+  );
+  return (
+    <Screen
+      title="Variances"
+      subtitle={location.name}
+      layout="fill"
+      headerAction={<DiscardButton form={form} />}
+      footer={footer}
+    >
+      <VirtualList
+        items={lines}
+        getKey={(line) => line.binId}
+        header={<ReviewHeader form={form} lines={lines} />}
+        renderItem={(line) => <VarianceRow line={line} onPress={() => setRecountLine(line)} />}
+        empty={
+          <EmptyState
+            icon={ClipboardList}
+            title="The counted bins are not available"
+            message="Abandon this count and start a new one."
+          />
+        }
+      />
+      {recountLine && (
+        <QuantitySheet
+          title={`Recount ${recountLine.productName}`}
+          value={recountLine.counted}
+          allowsZero
+          onSubmit={(counted) => recountBin(recountLine.binId, counted)}
+          onClose={() => setRecountLine(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
