@@ -1,10 +1,9 @@
-import { compareTimestamps } from '@fti/domain/time';
 import type { MovementPage } from '@fti/domain/wire/history';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { describeError } from '../errors';
 import { isAssignedLocation } from '../queries/locations';
-import type { MovementEntry } from '../queries/movements';
+import { listMovementEntries, mergeServerRows, type MovementEntry } from '../queries/movements';
 import { useClient, useSnapshot } from './use-client';
 
 export interface MovementHistory {
@@ -33,25 +32,12 @@ export function useMovements(locationId: string, binId?: string): MovementHistor
   });
 
   const entries = useMemo(() => {
-    const localMovements = snapshot.findRows(
-      'movements',
-      binId ? { bin_id: binId } : { location_id: locationId },
-    );
     const pages = query.data?.pages ?? [];
-    const issues = new Map(pages.flatMap((page) => page.issues).map((issue) => [issue.id, issue]));
-    const movements = new Map(
-      localMovements
-        .concat(pages.flatMap((page) => page.movements))
-        .map((movement) => [movement.id, movement]),
-    );
-    return Array.from(movements.values())
-      .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
-      .map((movement) => ({
-        movement,
-        issue: movement.issue_id
-          ? (snapshot.getRow('issues', movement.issue_id) ?? issues.get(movement.issue_id))
-          : undefined,
-      }));
+    const rows = mergeServerRows(snapshot, {
+      movements: pages.flatMap((page) => page.movements),
+      issues: pages.flatMap((page) => page.issues),
+    });
+    return listMovementEntries(rows, binId ? { bin_id: binId } : { location_id: locationId });
   }, [snapshot, locationId, binId, query.data]);
 
   /** The first pages repeat what the device holds, so this reads on until one adds a movement. */

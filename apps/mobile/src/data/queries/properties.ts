@@ -4,10 +4,11 @@ import type { Property } from '@fti/domain/rows/catalog';
 import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
 
-/** Returns the active properties that the member has issued to, most recent first. */
+/** Returns the active properties that the member has issued to, most recent first. Undone issues do not count. */
 export function listRecentProperties(snapshot: Snapshot): Property[] {
   const properties = snapshot
     .findRows('issues', { member_id: snapshot.actor.memberId })
+    .filter((issue) => !issue.undone_at)
     .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
     .flatMap((issue) =>
       issue.property_id === null ? [] : (getCurrentRow(snapshot, 'properties', issue.property_id) ?? []),

@@ -1,8 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import { describeError } from '@/data/errors';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { undoIssue } from '@/data/undo-issue';
+import { ensureStockLine } from '@/shared/stock/stock-lines';
 import { navigateHome } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
 import {
@@ -23,12 +26,10 @@ function applyParams(
   defaultLocationId: string,
 ): IssueValues {
   const bin = snapshot.getRow('bins', params.bin ?? '');
-  const productId = bin?.product_id ?? params.product;
-  const isNewLine = productId !== undefined && !values.lines.some((line) => line.productId === productId);
   return {
     ...values,
     locationId: bin?.location_id ?? snapshot.getRow('locations', values.locationId)?.id ?? defaultLocationId,
-    lines: isNewLine ? [{ productId, binId: bin?.id ?? null, qty: 1 }, ...values.lines] : values.lines,
+    lines: ensureStockLine(values.lines, bin, params.product),
   };
 }
 
@@ -38,6 +39,15 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
   const showToast = useShowToast();
   const params = useLocalSearchParams<IssueParams>();
   const rejected = useRejectedCommand('issue', params.replaces);
+
+  /** Runs after the screen is gone, so it reports through the toast. */
+  function handleUndo(issueId: string): void {
+    undoIssue(client, issueId).then(
+      () => showToast({ message: 'Issue undone. The parts are back in stock.' }),
+      (error: unknown) => showToast({ message: `Not undone: ${describeError(error)}`, isError: true }),
+    );
+  }
+
   return useDraftForm<IssueValues>({
     draftKey: rejected ? `issue.${rejected.client_id}` : 'issue',
     createInitialValues: (savedValues) =>
@@ -55,7 +65,10 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
         draft.key,
       );
       navigateHome();
-      showToast({ message: `Issued ${summarizeIssue(snapshot, values)}` });
+      showToast({
+        message: `Issued ${summarizeIssue(snapshot, values)}`,
+        action: { label: 'Undo', onPress: () => handleUndo(draft.clientId) },
+      });
     },
   });
 }

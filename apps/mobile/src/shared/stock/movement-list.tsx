@@ -1,33 +1,39 @@
 import { formatSignedQuantity } from '@fti/domain/quantity';
-import { MOVEMENT_TYPE_LABELS } from '@fti/domain/rows/stock';
 import { joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
+import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useMovements } from '@/data/hooks/use-movements';
 import { getMemberName } from '@/data/queries/members';
 import type { MovementEntry } from '@/data/queries/movements';
-import type { Snapshot } from '@/data/replica/snapshot';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
+import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
+import { describeMovement, describeReversedQuantity } from './movement-descriptions';
 
-function describeMovement(snapshot: Snapshot, { movement, issue }: MovementEntry): string {
-  const property = issue?.property_id ? snapshot.getRow('properties', issue.property_id) : undefined;
-  if (property) return `Issued to ${property.label}`;
-  const label = MOVEMENT_TYPE_LABELS[movement.type];
-  return movement.reason && movement.type !== 'count_adjust' ? `${label}: ${movement.reason}` : label;
+/** The badges of a movement's row. It is a list, so that a `ListRow` without any leaves no gap. */
+export function renderMovementBadges(entry: MovementEntry): ReactNode[] {
+  const { movement, issue } = entry;
+  const reversalLabel = describeReversedQuantity(entry);
+  const lacksProperty = issue?.property_id === null && !issue.undone_at && !movement.reverses_movement_id;
+  return [
+    lacksProperty && <Badge key="property" label="No property" tone="warning" />,
+    reversalLabel && <Badge key="reversal" label={reversalLabel} />,
+    !movement.synced && <PendingBadge key="pending" />,
+  ];
 }
 
 export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
   const snapshot = useSnapshot();
-  const { movement, issue } = entry;
+  const { movement } = entry;
   const author = joinDetails(
     getMemberName(snapshot, movement.member_id),
     formatDateTime(movement.occurred_at),
@@ -37,10 +43,24 @@ export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
       title={snapshot.getRow('products', movement.product_id)?.name ?? 'A part'}
       subtitle={`${joinDetails(describeMovement(snapshot, entry), movement.note)}\n${author}`}
       trailing={<Text variant="title">{formatSignedQuantity(movement.qty_delta)}</Text>}
+      onPress={() => router.push(`/movements/${movement.id}`)}
     >
-      {issue?.property_id === null && <Badge label="No property" tone="warning" />}
-      {!movement.synced && <PendingBadge />}
+      {renderMovementBadges(entry)}
     </ListRow>
+  );
+}
+
+/** A short titled group of movements. It renders nothing without `entries`. */
+export function MovementSection({ title, entries }: { title: string; entries: MovementEntry[] }): ReactNode {
+  if (entries.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {entries.map((entry) => (
+          <MovementRow key={entry.movement.id} entry={entry} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -1,4 +1,5 @@
 import { getCurrentRow } from '@fti/domain/commands/guards';
+import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { addQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
@@ -29,8 +30,25 @@ export function addStockLine(lines: StockLine[], productId: string, qty: number)
   return lines.map((line) => (line === existingLine ? { ...line, qty: addQuantities(line.qty, qty) } : line));
 }
 
+/** Starts a line for the bin or product that a route names, unless the draft has one for that product. */
+export function ensureStockLine(
+  lines: StockLine[],
+  bin: Bin | undefined,
+  productId = bin?.product_id,
+): StockLine[] {
+  if (productId === undefined) return lines;
+  const existingLine = lines.find((line) => line.productId === productId);
+  if (!existingLine) return [{ productId, binId: bin?.id ?? null, qty: 1 }, ...lines];
+  return lines.map((line) => (bin && line === existingLine ? { ...line, binId: bin.id } : line));
+}
+
+/** Converts draft lines to a command's lines, omitting products that have no bin. */
+export function toBinLines(lines: ResolvedStockLine[]): BinLine[] {
+  return lines.flatMap(({ bin, line }) => (bin ? [{ bin_id: bin.id, qty: line.qty }] : []));
+}
+
 /** Converts a command's lines back to draft lines, omitting bins that the device no longer holds. */
-export function toStockLines(rows: RowReader, commandLines: { bin_id: string; qty: number }[]): StockLine[] {
+export function toStockLines(rows: RowReader, commandLines: BinLine[]): StockLine[] {
   return commandLines.flatMap(({ bin_id, qty }) => {
     const bin = getCurrentRow(rows, 'bins', bin_id);
     return bin ? [{ productId: bin.product_id, binId: bin.id, qty }] : [];

@@ -1,0 +1,1 @@
+export { IssueDetailScreen as default } from '@/features/movements/issue-detail-screen';

@@ -1,0 +1,1 @@
+export { MovementScreen as default } from '@/features/movements/movement-screen';

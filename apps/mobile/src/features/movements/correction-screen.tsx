@@ -1,0 +1,158 @@
+import {
+  FREE_REDUCTION_HOURS,
+  getFreeReductionDeadline,
+  isLateReduction,
+} from '@fti/domain/commands/corrections/correct-issue';
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { LIMITS } from '@fti/domain/limits';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { Issue } from '@fti/domain/rows/stock';
+import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
+import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
+import { joinDetails } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useClient } from '@/data/hooks/use-client';
+import { useHistoryRecord } from '@/data/hooks/use-history-record';
+import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { PropertyPicker } from '@/shared/pickers/property-picker';
+import { CountQuestions } from '@/shared/stock/count-questions';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { RowGroup, Section } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { summarizeCorrection, type CorrectedLine } from './correction-values';
+import { PropertySection } from './property-section';
+import { UnavailableRecordScreen } from './unavailable-record-screen';
+import { useCorrectionForm, type CorrectionTarget } from './use-correction-form';
+
+/** The target is `issue`, or the issue of the rejected correction `replaces`. */
+type CorrectionParams = Partial<Record<'issue' | 'replaces', string>>;
+
+function ReductionCost({ issue }: { issue: Issue }): ReactNode {
+  const { clock } = useClient().replica;
+  if (!isLateReduction(issue, clock.getTimestamp())) {
+    return (
+      <Text variant="detail" color="muted">
+        {`Lowering a quantity costs no score points until ${formatDateTime(getFreeReductionDeadline(issue))}.`}
+      </Text>
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={`Lowering a quantity costs ${POINTS_PER_ISSUE} points`}
+      message={
+        issue.late_reduction_at
+          ? `This issue was lowered late before. It counts once, but its ${SCORE_WINDOW_DAYS} days start again.`
+          : `This issue is more than ${FREE_REDUCTION_HOURS} hours old. The points come back after ${SCORE_WINDOW_DAYS} days.`
+      }
+    />
+  );
+}
+
+function CorrectedLineRow({
+  line,
+  onChange,
+}: {
+  line: CorrectedLine;
+  onChange: (qty: number) => void;
+}): ReactNode {
+  const { productName, issuedQuantity, returnedQuantity, qty } = line;
+  return (
+    <Column padding="md" gap="sm">
+      <Text variant="label">{productName}</Text>
+      <Row justify="space-between" wrap>
+        <Column>
+          <Text variant="detail" color="muted">{`${formatQuantity(issuedQuantity)} issued`}</Text>
+          {returnedQuantity > 0 && (
+            <Text variant="detail" color="accent">{`${formatQuantity(returnedQuantity)} to put back`}</Text>
+          )}
+        </Column>
+        <Stepper
+          allowsZero
+          label={productName}
+          value={qty}
+          isInvalid={returnedQuantity < 0}
+          onChange={onChange}
+        />
+      </Row>
+      {returnedQuantity < 0 && (
+        <Notice
+          tone="danger"
+          title="A correction can only lower a quantity"
+          message="If you used more, issue the rest."
+        />
+      )}
+    </Column>
+  );
+}
+
+function CorrectionForm(target: CorrectionTarget): ReactNode {
+  const { issue, rows } = target;
+  const { values, setValue, submit, correction, questions, blockedReason } = useCorrectionForm(target);
+  const [isPickingProperty, setIsPickingProperty] = useState(false);
+  const footer = (
+    <>
+      <ErrorNotice message={submit.error} />
+      <Button
+        label={summarizeCorrection(correction).action}
+        blockedReason={blockedReason}
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title="Correct Issue"
+      subtitle={joinDetails(describeLocation(rows, issue.location_id), formatDateTime(issue.occurred_at))}
+      footer={footer}
+    >
+      <PropertySection
+        propertyId={values.propertyId ?? issue.property_id}
+        onPress={() => setIsPickingProperty(true)}
+      />
+      <Section title="What was really used">
+        <ReductionCost issue={issue} />
+        <RowGroup>
+          {correction.lines.map((line) => (
+            <CorrectedLineRow
+              key={line.movement.id}
+              line={line}
+              onChange={(qty) => setValue('quantities', { ...values.quantities, [line.movement.id]: qty })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <CountQuestions questions={questions} />
+      {correction.loweredLines.length > 0 && (
+        <TextField
+          label="Why? (optional)"
+          value={values.note}
+          onChangeText={(note) => setValue('note', note)}
+          maxLength={LIMITS.noteLength}
+        />
+      )}
+      {isPickingProperty && (
+        <PropertyPicker
+          onSelect={(propertyId) => setValue('propertyId', propertyId)}
+          onClose={() => setIsPickingProperty(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CorrectionScreen(): ReactNode {
+  const params = useLocalSearchParams<CorrectionParams>();
+  const rejected = useRejectedCommand('correct_issue', params.replaces);
+  const { record: issue, rows, query } = useHistoryRecord('issues', rejected?.issue_id ?? params.issue ?? '');
+  if (!issue) return <UnavailableRecordScreen subject="issue" query={query} />;
+  return <CorrectionForm key={issue.id} issue={issue} rows={rows} rejected={rejected} />;
+}

@@ -1,0 +1,76 @@
+import {
+  validateCorrectedQuantity,
+  type CorrectIssuePayload,
+} from '@fti/domain/commands/corrections/correct-issue';
+import { formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/quantity';
+import type { Property } from '@fti/domain/rows/catalog';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Issue } from '@fti/domain/rows/stock';
+import { listNamedIssueLines, type NamedIssueLine } from '@/data/queries/movements';
+
+/** Holds only what the user changed, so a draft stays right when another phone corrects the same issue. */
+export interface CorrectionValues {
+  propertyId: string | null;
+  /** The quantity that stays issued, by movement id. */
+  quantities: Record<string, number>;
+  note: string;
+}
+
+export interface CorrectedLine extends NamedIssueLine {
+  qty: number;
+  /** Negative when `qty` is more than is still issued. */
+  returnedQuantity: number;
+}
+
+/** The form's values compared with the issue as it stands. */
+export interface Correction {
+  lines: CorrectedLine[];
+  loweredLines: CorrectedLine[];
+  newProperty: Property | undefined;
+}
+
+export function createCorrectionValues(rejected: CorrectIssuePayload | undefined): CorrectionValues {
+  return {
+    propertyId: rejected?.property_id ?? null,
+    quantities: Object.fromEntries(rejected?.lines.map((line) => [line.movement_id, line.qty]) ?? []),
+    note: rejected?.note ?? '',
+  };
+}
+
+export function resolveCorrection(rows: RowReader, issue: Issue, values: CorrectionValues): Correction {
+  const lines = listNamedIssueLines(rows, issue.id).map((line) => {
+    const qty = values.quantities[line.movement.id] ?? line.issuedQuantity;
+    return { ...line, qty, returnedQuantity: subtractQuantities(line.issuedQuantity, qty) };
+  });
+  return {
+    lines,
+    loweredLines: lines.filter((line) => line.returnedQuantity > 0),
+    newProperty:
+      values.propertyId === issue.property_id
+        ? undefined
+        : rows.getRow('properties', values.propertyId ?? ''),
+  };
+}
+
+/** Returns why the correction cannot be confirmed yet, or undefined. */
+export function validateCorrection({ lines, loweredLines, newProperty }: Correction): string | undefined {
+  const message = lines.map((line) => validateCorrectedQuantity(line, line.qty)).find(Boolean);
+  if (message) return message;
+  return loweredLines.length === 0 && !newProperty ? 'Choose a property or lower a quantity' : undefined;
+}
+
+/** Returns the button's label and the toast's message. */
+export function summarizeCorrection({ loweredLines, newProperty }: Correction): {
+  action: string;
+  result: string;
+} {
+  const total = formatQuantity(sumQuantities(loweredLines.map((line) => line.returnedQuantity)));
+  if (!newProperty) return { action: `Put back ${total}`, result: `Put ${total} back in stock` };
+  const { label } = newProperty;
+  if (loweredLines.length === 0)
+    return { action: `Set property to ${label}`, result: `Property set to ${label}` };
+  return {
+    action: `Put back ${total}, set ${label}`,
+    result: `Put back ${total}. Property set to ${label}.`,
+  };
+}

@@ -1,0 +1,108 @@
+import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
+import { joinDetails } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
+import { describeOtherSide } from '@/shared/stock/movement-descriptions';
+import type { Glyph } from '@/ui/icon';
+
+interface MovementLink {
+  icon: Glyph;
+  title: string;
+  subtitle?: string;
+  /** Absent when the member cannot open the record. */
+  href?: string;
+}
+
+type LinkBuilder = (rows: RowReader, movement: Movement) => MovementLink | undefined;
+
+const buildIssueLink: LinkBuilder = (rows, { issue_id }) => {
+  if (issue_id === null) return undefined;
+  const property = getCurrentRow(rows, 'properties', rows.getRow('issues', issue_id)?.property_id ?? '');
+  return {
+    icon: MapPin,
+    title: property ? `Issue to ${property.label}` : 'The whole issue',
+    subtitle: property?.address_text,
+    href: `/issues/${issue_id}`,
+  };
+};
+
+const buildTransferLink: LinkBuilder = (rows, movement) => {
+  if (movement.transfer_group === null) return undefined;
+  const pairedMovement = getPairedMovement(rows, movement);
+  return {
+    icon: ArrowLeftRight,
+    title: `${movement.type === 'transfer_out' ? 'Into' : 'Out of'} ${describeOtherSide(rows, movement)}`,
+    subtitle: 'The other side of this transfer',
+    href: pairedMovement && `/movements/${pairedMovement.id}`,
+  };
+};
+
+const buildOrderLink: LinkBuilder = (rows, { order_line_id }) => {
+  const line = rows.getRow('order_lines', order_line_id ?? '');
+  if (!line) return undefined;
+  return {
+    icon: PackageCheck,
+    title: 'Order',
+    subtitle: joinDetails(
+      `${formatQuantity(line.qty_received)} of ${formatQuantity(line.qty_ordered)} received`,
+      line.qty_written_off > 0 && `${formatQuantity(line.qty_written_off)} written off`,
+    ),
+    href: `/orders/${line.order_id}`,
+  };
+};
+
+const buildReceiptLink: LinkBuilder = (rows, { receipt_id }) => {
+  if (receipt_id === null) return undefined;
+  return {
+    icon: ReceiptText,
+    title: 'Receipt',
+    subtitle: rows.getRow('receipts', receipt_id)?.vendor_text ?? undefined,
+    href: `/receipts/${receipt_id}`,
+  };
+};
+
+const buildCountLink: LinkBuilder = (rows, { count_line_id }) => {
+  const line = rows.getRow('count_lines', count_line_id ?? '');
+  if (!line) return undefined;
+  return {
+    icon: ClipboardList,
+    title: 'Cycle count',
+    subtitle: joinDetails(`Counted ${formatQuantity(line.counted)}`, formatDateTime(line.counted_at)),
+    href: `/counts/${line.cycle_count_id}`,
+  };
+};
+
+const buildBinLink: LinkBuilder = (rows, { bin_id }) => {
+  const bin = rows.getRow('bins', bin_id);
+  if (!bin) return undefined;
+  return {
+    icon: ShelvingUnit,
+    title: `Bin ${bin.code}`,
+    subtitle: describeLocation(rows, bin.location_id),
+    href: `/bins/${bin.id}`,
+  };
+};
+
+const LINK_BUILDERS = [
+  buildIssueLink,
+  buildTransferLink,
+  buildOrderLink,
+  buildReceiptLink,
+  buildCountLink,
+  buildBinLink,
+];
+
+/** Returns the records that `movement` belongs to. */
+export function listMovementLinks(rows: RowReader, movement: Movement): MovementLink[] {
+  return LINK_BUILDERS.flatMap((buildLink) => buildLink(rows, movement) ?? []);
+}

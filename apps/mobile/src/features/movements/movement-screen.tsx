@@ -1,0 +1,117 @@
+import { validateReversible } from '@fti/domain/commands/corrections/reverse-movement';
+import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
+import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
+import { formatSignedQuantity } from '@fti/domain/quantity';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
+import { router, useLocalSearchParams } from 'expo-router';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useHistoryRecord } from '@/data/hooks/use-history-record';
+import { listMovementEntries, toMovementEntry, type MovementEntry } from '@/data/queries/movements';
+import { describeMovement } from '@/shared/stock/movement-descriptions';
+import { MovementSection, renderMovementBadges } from '@/shared/stock/movement-list';
+import { Button } from '@/ui/button';
+import { StatisticStrip } from '@/ui/figure';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { RowGroup, Section } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { CorrectButton } from './correct-button';
+import { listMovementLinks } from './movement-links';
+import { RecordFacts } from './record-facts';
+import { UnavailableRecordScreen } from './unavailable-record-screen';
+
+function MovementSummary({ rows, entry }: { rows: RowReader; entry: MovementEntry }): ReactNode {
+  const { currency } = useOrganization();
+  const { product_id, qty_delta, unit_cost } = entry.movement;
+  return (
+    <RowGroup>
+      <ListRow
+        title={describeProduct(rows, product_id)}
+        subtitle={describeMovement(rows, entry)}
+        onPress={() => router.push(`/products/${product_id}`)}
+      >
+        {renderMovementBadges(entry)}
+      </ListRow>
+      <StatisticStrip
+        statistics={[
+          { label: 'Quantity', value: formatSignedQuantity(qty_delta), color: 'accent' },
+          { label: 'Unit cost', value: formatUnitCost(unit_cost, currency) },
+          { label: 'Value', value: formatMoney(calculateValue(Math.abs(qty_delta), unit_cost), currency) },
+        ]}
+      />
+    </RowGroup>
+  );
+}
+
+function RelatedMovements({ rows, movement }: { rows: RowReader; movement: Movement }): ReactNode {
+  const isIssue = movement.type === 'issue';
+  const getEntries = (id: string | null): MovementEntry[] => {
+    const linkedMovement = id === null ? undefined : rows.getRow('movements', id);
+    return linkedMovement ? [toMovementEntry(rows, linkedMovement)] : [];
+  };
+  const offsetEntries = listMovementEntries(rows, { offsets_movement_id: movement.id });
+  return (
+    <>
+      <MovementSection
+        title={isIssue ? 'Corrects' : 'Reverses'}
+        entries={getEntries(movement.reverses_movement_id)}
+      />
+      <MovementSection
+        title={isIssue ? 'Corrected by' : 'Reversed by'}
+        entries={listMovementEntries(rows, { reverses_movement_id: movement.id })}
+      />
+      {(movement.offsets_movement_id !== null || offsetEntries.length > 0) && (
+        <Notice
+          tone="accent"
+          title="The bin did not change"
+          message="These parts moved before a count but were recorded after it. The count already included them, so only its variance was updated."
+        />
+      )}
+      <MovementSection title="The late entry" entries={getEntries(movement.offsets_movement_id)} />
+      <MovementSection title="Already counted" entries={offsetEntries} />
+    </>
+  );
+}
+
+function ReverseButton({ movement }: { movement: Movement }): ReactNode {
+  return (
+    <Button
+      label="Reverse"
+      icon={Undo}
+      blockedReason={useIsOffline() ? 'Reversing needs a connection' : undefined}
+      onPress={() => router.push(`/movements/${movement.id}/reverse`)}
+    />
+  );
+}
+
+export function MovementScreen(): ReactNode {
+  const { actor } = useSnapshot();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record: movement, rows, query } = useHistoryRecord('movements', id);
+  if (!movement) return <UnavailableRecordScreen subject="movement" query={query} />;
+  const entry = toMovementEntry(rows, movement);
+  const canReverse = actor.role === 'manager' && validateReversible(rows, movement) === undefined;
+  const footer =
+    entry.issue && !entry.issue.undone_at ? (
+      <CorrectButton issue={entry.issue} />
+    ) : (
+      canReverse && <ReverseButton movement={movement} />
+    );
+  return (
+    <Screen title="Movement" subtitle={describeLocation(rows, movement.location_id)} footer={footer}>
+      <MovementSummary rows={rows} entry={entry} />
+      <RecordFacts record={movement} isSynced={movement.synced} />
+      <RelatedMovements rows={rows} movement={movement} />
+      <Section title="Linked records">
+        <RowGroup>
+          {listMovementLinks(rows, movement).map(({ href, ...link }) => (
+            <ListRow key={link.title} {...link} onPress={href ? () => router.push(href) : undefined} />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

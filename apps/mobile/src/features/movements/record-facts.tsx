@@ -1,0 +1,31 @@
+import type { Issue, Movement } from '@fti/domain/rows/stock';
+import type { Timestamp } from '@fti/domain/time';
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import { DetailRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/panel';
+
+function formatDateTimeWithYear(timestamp: Timestamp): string {
+  return DateTime.fromISO(timestamp).toLocaleString(DateTime.DATETIME_MED);
+}
+
+/** Who recorded a movement or an issue, when it happened and when the server got it. */
+export function RecordFacts({
+  record,
+  isSynced,
+}: {
+  record: Movement | Issue;
+  isSynced: boolean;
+}): ReactNode {
+  const snapshot = useSnapshot();
+  return (
+    <RowGroup>
+      <DetailRow label="By" value={getMemberName(snapshot, record.member_id)} />
+      <DetailRow label="Happened" value={formatDateTimeWithYear(record.occurred_at)} />
+      <DetailRow label="Synced" value={isSynced ? formatDateTimeWithYear(record.received_at) : 'Not yet'} />
+      {record.note !== null && <DetailRow label="Note" value={record.note} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,134 @@
+import { REVERSAL_REASONS, type ReversalReason } from '@fti/domain/commands/corrections/reverse-movement';
+import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
+import { OPENING_STOCK_REASON } from '@fti/domain/ledger/post-movement';
+import { LIMITS } from '@fti/domain/limits';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
+import { capitalizeText } from '@fti/domain/text';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useHistoryRecord } from '@/data/hooks/use-history-record';
+import { toMovementEntry } from '@/data/queries/movements';
+import { CountQuestions } from '@/shared/stock/count-questions';
+import { MOVEMENT_NOUNS } from '@/shared/stock/movement-descriptions';
+import { MovementRow } from '@/shared/stock/movement-list';
+import { ShelfTag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Choice, type ChoiceOption } from '@/ui/choice';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup, Section } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { UnavailableRecordScreen } from './unavailable-record-screen';
+import { useReversalForm, type BinOutcome } from './use-reversal-form';
+
+interface ReversalProps {
+  rows: RowReader;
+  movement: Movement;
+}
+
+function listReasonOptions({ type }: Movement): ChoiceOption<ReversalReason>[] {
+  const isPurchase = type === 'receive' || type === 'receipt_scan';
+  return REVERSAL_REASONS.filter((reason) => isPurchase || reason !== 'returned to supplier').map(
+    (reason) => ({
+      value: reason,
+      label: capitalizeText(reason),
+    }),
+  );
+}
+
+function describeSideEffect({ type, order_line_id, reason }: Movement): string {
+  if (type === 'adjust') return 'The reversed part stops counting against the score.';
+  if (order_line_id !== null && reason !== OPENING_STOCK_REASON) {
+    return 'The order reopens until these are received again or written off.';
+  }
+  return 'The original stays in the history, linked to its reversal.';
+}
+
+function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: BinOutcome[] }): ReactNode {
+  return (
+    <Section title="Stock after reversing">
+      <RowGroup>
+        {outcomes.map(({ bin, resultingQuantity }) => (
+          <ListRow
+            key={bin.id}
+            leading={<ShelfTag code={bin.code} />}
+            title={describeLocation(rows, bin.location_id)}
+            subtitle={`${formatQuantity(bin.quantity)} now`}
+            trailing={
+              <Text variant="quantity" color={resultingQuantity < 0 ? 'danger' : 'text'}>
+                {formatQuantity(resultingQuantity)}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
+      <Text variant="detail" color="muted">
+        {describeSideEffect(movement)}
+      </Text>
+    </Section>
+  );
+}
+
+function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
+  const { values, setValue, submit, outcomes, questions, blockedReason } = useReversalForm(rows, movement);
+  const footer = (
+    <>
+      <Row justify="space-between">
+        <Text variant="label">{`How many of ${formatQuantity(values.seen_qty)}?`}</Text>
+        <Stepper
+          label={describeProduct(rows, movement.product_id)}
+          value={values.qty}
+          isInvalid={values.qty > values.seen_qty}
+          onChange={(qty) => setValue('qty', qty)}
+        />
+      </Row>
+      <Choice
+        label="Reason"
+        options={listReasonOptions(movement)}
+        value={values.reason}
+        onChange={(reason) => setValue('reason', reason)}
+      />
+      <ErrorNotice message={submit.error} />
+      <Button
+        label={`Reverse ${formatQuantity(values.qty)}`}
+        blockedReason={submit.isRunning ? undefined : blockedReason}
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={`Reverse ${MOVEMENT_NOUNS[movement.type]}`}
+      subtitle={describeLocation(rows, movement.location_id)}
+      footer={footer}
+    >
+      <RowGroup>
+        <MovementRow entry={toMovementEntry(rows, movement)} />
+      </RowGroup>
+      <CountQuestions questions={questions} />
+      <TextField
+        label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
+        value={values.note}
+        onChangeText={(note) => setValue('note', note)}
+        maxLength={LIMITS.noteLength}
+      />
+      <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
+    </Screen>
+  );
+}
+
+export function ReversalScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record, rows, query } = useHistoryRecord('movements', id);
+  // The device may hold the movement but not another manager's reversal of it, so the form waits for the server.
+  const isLoading = !query.data && !query.error;
+  if (!record || isLoading) return <UnavailableRecordScreen subject="movement" query={query} />;
+  return <ReversalForm key={id} rows={rows} movement={record} />;
+}

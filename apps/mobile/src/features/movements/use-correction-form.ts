@@ -1,0 +1,77 @@
+import type { Command } from '@fti/domain/commands/registry';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Issue } from '@fti/domain/rows/stock';
+import type { CommandInput } from '@/data/client';
+import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useDraftForm, type DraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
+import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
+import { navigateBack } from '@/ui/navigation';
+import { useShowToast } from '@/ui/toast';
+import {
+  createCorrectionValues,
+  resolveCorrection,
+  summarizeCorrection,
+  validateCorrection,
+  type Correction,
+  type CorrectionValues,
+} from './correction-values';
+import { buildOppositeChange } from './opposite-change';
+
+export interface CorrectionTarget {
+  issue: Issue;
+  /** Includes the issue's movements. */
+  rows: RowReader;
+  rejected: Extract<Command, { kind: 'correct_issue' }> | undefined;
+}
+
+interface CorrectionForm extends DraftForm<CorrectionValues>, Pick<CountQuestionState, 'questions'> {
+  correction: Correction;
+  blockedReason: string | undefined;
+}
+
+/** Queues the correction when the device holds the issue. Otherwise only the server can decide it. */
+export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): CorrectionForm {
+  const client = useClient();
+  const snapshot = useSnapshot();
+  const isOffline = useIsOffline();
+  const sendCommand = useSendCommand();
+  const showToast = useShowToast();
+  const form = useDraftForm<CorrectionValues>({
+    draftKey: `correct-issue.${rejected?.client_id ?? issue.id}`,
+    createInitialValues: (savedValues) => savedValues ?? createCorrectionValues(rejected),
+    validate: (values) => validateCorrection(resolveCorrection(rows, issue, values)),
+    onSubmit: saveCorrection,
+  });
+  const correction = resolveCorrection(rows, issue, form.values);
+  const { questions, alreadyCountedLineIds, blockedReason } = useCountQuestions(
+    correction.loweredLines
+      .map((line) => buildOppositeChange(rows, line.movement, line.returnedQuantity))
+      .filter((change) => change.isCountedSince),
+  );
+  const isOnDevice = correction.lines.every(({ movement }) => snapshot.getRow('movements', movement.id));
+
+  async function saveCorrection({ note }: CorrectionValues, draft: DraftIdentity): Promise<void> {
+    const command: CommandInput = {
+      kind: 'correct_issue',
+      replaces_client_id: rejected?.client_id,
+      issue_id: issue.id,
+      property_id: correction.newProperty?.id,
+      lines: correction.loweredLines.map(({ movement, qty }) => ({ movement_id: movement.id, qty })),
+      note,
+      already_counted_line_ids: alreadyCountedLineIds,
+    };
+    if (isOnDevice) await client.queueCommands([{ ...command, client_id: draft.clientId }], draft.key);
+    else await sendCommand(command, draft.key);
+    navigateBack();
+    showToast({ message: summarizeCorrection(correction).result });
+  }
+
+  return {
+    ...form,
+    correction,
+    questions,
+    blockedReason:
+      isOffline && !isOnDevice ? 'Needs a connection' : (validateCorrection(correction) ?? blockedReason),
+  };
+}

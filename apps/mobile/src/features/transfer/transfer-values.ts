@@ -1,0 +1,110 @@
+import type { TransferPayload } from '@fti/domain/commands/transfers/transfer';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import { describeShortage } from '@fti/domain/ledger/post-movement';
+import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
+import type { DropOff, Location } from '@fti/domain/rows/locations';
+import { compareText } from '@fti/domain/text';
+import { listLocations } from '@/data/queries/locations';
+import type { Snapshot } from '@/data/replica/snapshot';
+import {
+  findShortLine,
+  resolveStockLines,
+  toBinLines,
+  toStockLines,
+  type StockLine,
+} from '@/shared/stock/stock-lines';
+
+export interface TransferValues {
+  sourceId: string;
+  /** Null until the user chooses. It equals `sourceId` for a transfer between shelves. */
+  destinationId: string | null;
+  /** Null sends each part to its existing bin in the destination. */
+  shelfCode: string | null;
+  lines: StockLine[];
+  note: string;
+}
+
+export type Destination = Location | DropOff;
+
+/** Returns the member's own locations and the open drop-off locations, by name. */
+export function listDestinations(snapshot: Snapshot): Destination[] {
+  const dropOffs = snapshot
+    .listRows('drop_offs')
+    .filter((dropOff) => dropOff.is_open && !snapshot.getRow('locations', dropOff.id));
+  return [...listLocations(snapshot), ...dropOffs].sort((left, right) => compareText(left.name, right.name));
+}
+
+export function findDestination(snapshot: Snapshot, destinationId: string | null): Destination | undefined {
+  return listDestinations(snapshot).find(({ id }) => id === destinationId);
+}
+
+export function listShelfCodes(snapshot: Snapshot, destination: Destination): string[] {
+  const codes =
+    'shelf_codes' in destination
+      ? destination.shelf_codes
+      : snapshot
+          .findRows('bins', { location_id: destination.id })
+          .flatMap((bin) => (bin.archived ? [] : bin.code));
+  return Array.from(new Set(codes)).sort(compareText);
+}
+
+/** Returns the member's other location that holds most of the product, preferring a warehouse in a tie. */
+export function suggestSource(
+  snapshot: Snapshot,
+  destinationId: string,
+  productId = '',
+): Location | undefined {
+  const getQuantity = ({ id }: Location): number =>
+    sumQuantities(findProductBins(snapshot, id, productId).map((bin) => bin.quantity));
+  return listLocations(snapshot)
+    .filter(({ id }) => id !== destinationId)
+    .sort(
+      (left, right) =>
+        getQuantity(right) - getQuantity(left) ||
+        Number(right.kind === 'warehouse') - Number(left.kind === 'warehouse'),
+    )[0];
+}
+
+export function createTransferValues(
+  snapshot: Snapshot,
+  defaultSourceId: string,
+  rejected: TransferPayload | undefined,
+): TransferValues {
+  if (!rejected)
+    return { sourceId: defaultSourceId, destinationId: null, shelfCode: null, lines: [], note: '' };
+  return {
+    sourceId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultSourceId,
+    destinationId: rejected.to_location_id,
+    shelfCode: rejected.to_code ?? null,
+    lines: toStockLines(snapshot, rejected.lines),
+    note: rejected.note ?? '',
+  };
+}
+
+/** Returns why the transfer cannot be confirmed yet, or undefined. */
+export function validateTransfer(snapshot: Snapshot, values: TransferValues): string | undefined {
+  const lines = resolveStockLines(snapshot, values.sourceId, values.lines);
+  if (lines.length === 0) return 'Add a part to transfer';
+  const shortLine = findShortLine(lines);
+  if (shortLine) return describeShortage(shortLine.onHand);
+  if (!findDestination(snapshot, values.destinationId)) return 'Choose a destination';
+  if (values.destinationId !== values.sourceId) return undefined;
+  const keepsShelf = values.shelfCode === null || lines.some(({ bin }) => bin?.code === values.shelfCode);
+  return keepsShelf ? 'Choose another shelf' : undefined;
+}
+
+export function toTransferPayload(snapshot: Snapshot, values: TransferValues): TransferPayload {
+  return {
+    to_location_id: values.destinationId ?? values.sourceId,
+    to_code: values.shelfCode,
+    note: values.note,
+    lines: toBinLines(resolveStockLines(snapshot, values.sourceId, values.lines)),
+  };
+}
+
+/** For example "4 to Warehouse", or "4 to shelf B2" within one location. */
+export function summarizeTransfer(snapshot: Snapshot, values: TransferValues): string {
+  const total = formatQuantity(sumQuantities(values.lines.map((line) => line.qty)));
+  if (values.destinationId === values.sourceId) return `${total} to shelf ${values.shelfCode}`;
+  return `${total} to ${findDestination(snapshot, values.destinationId)?.name}`;
+}

@@ -1,0 +1,65 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { findLocationName } from '@fti/domain/commands/transfers/transfer';
+import { formatQuantity, subtractQuantities } from '@fti/domain/quantity';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { MOVEMENT_TYPE_LABELS, type Movement, type MovementType } from '@fti/domain/rows/stock';
+import type { MovementEntry } from '@/data/queries/movements';
+
+export const MOVEMENT_NOUNS: Record<MovementType, string> = {
+  issue: 'Issue',
+  receive: 'Delivery',
+  receipt_scan: 'Store receipt',
+  adjust: 'Adjustment',
+  count_adjust: 'Cycle count',
+  transfer_out: 'Transfer',
+  transfer_in: 'Transfer',
+  write_off: 'Write-off',
+};
+
+function describeIssueMovement(rows: RowReader, { movement, issue }: MovementEntry): string {
+  const property = getCurrentRow(rows, 'properties', issue?.property_id ?? movement.property_id ?? '');
+  if (movement.reverses_movement_id)
+    return property ? `Put back from ${property.label}` : 'Put back from an issue';
+  return property ? `Issued to ${property.label}` : MOVEMENT_TYPE_LABELS.issue;
+}
+
+/** Names a transfer's other location, or its other shelf when both legs are in one location. */
+export function describeOtherSide(rows: RowReader, movement: Movement): string {
+  if (movement.paired_location_id && movement.paired_location_id !== movement.location_id) {
+    return findLocationName(rows, movement.paired_location_id) ?? 'another location';
+  }
+  const pairedMovement = rows.getRow('movements', movement.paired_movement_id ?? '');
+  const bin = pairedMovement && rows.getRow('bins', pairedMovement.bin_id);
+  return bin ? `shelf ${bin.code}` : 'another bin';
+}
+
+function describeAction(rows: RowReader, movement: Movement): string {
+  const isReversal = movement.reverses_movement_id !== null;
+  if (movement.transfer_group === null) {
+    return isReversal ? `${MOVEMENT_NOUNS[movement.type]} reversed` : MOVEMENT_TYPE_LABELS[movement.type];
+  }
+  const direction = `${movement.type === 'transfer_out' ? 'to' : 'from'} ${describeOtherSide(rows, movement)}`;
+  return isReversal ? `Transfer reversed, back ${direction}` : `Transferred ${direction}`;
+}
+
+/** For example "Issued to Unit 4B" or "Delivery reversed: mistake". */
+export function describeMovement(rows: RowReader, entry: MovementEntry): string {
+  const { movement } = entry;
+  if (movement.type === 'issue') return describeIssueMovement(rows, entry);
+  if (movement.offsets_movement_id) return 'Count updated for a late entry';
+  const action = describeAction(rows, movement);
+  return movement.reason && movement.type !== 'count_adjust' ? `${action}: ${movement.reason}` : action;
+}
+
+/** For example "2 put back" or "Reversed". Undefined when nothing of the movement was cancelled. */
+export function describeReversedQuantity({
+  movement,
+  unreversedQuantity,
+}: MovementEntry): string | undefined {
+  const quantity = Math.abs(movement.qty_delta);
+  const reversedQuantity = subtractQuantities(quantity, unreversedQuantity ?? quantity);
+  if (reversedQuantity === 0) return undefined;
+  const isIssue = movement.type === 'issue';
+  if (reversedQuantity === quantity) return isIssue ? 'Undone' : 'Reversed';
+  return `${formatQuantity(reversedQuantity)} ${isIssue ? 'put back' : 'reversed'}`;
+}

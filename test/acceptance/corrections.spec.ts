@@ -1,0 +1,99 @@
+import { addDuration } from '@fti/domain/time';
+import { expect } from '@playwright/test';
+import { buildCount, buildIssue } from '../support/commands';
+import { applyMovement, buildTransfer, createIssuedBin } from '../support/movement-commands';
+import { getButton, getText, issuePart, signIn } from './support/actions';
+import { test } from './support/fixtures';
+
+test("Undo on an issue's toast puts the parts back, offline too", async ({ page, context, organization }) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  await signIn(page, organization.technician);
+  await context.setOffline(true);
+  await issuePart(page, 'PEX elbow', 2);
+
+  await getButton(page, 'Undo').click();
+  await expect(getText(page, 'Undone')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect.poll(() => organization.findRows('movements', { type: 'issue' })).toHaveLength(2);
+  expect(await organization.getQuantity(bin)).toBe(5);
+});
+
+test('a technician supplies a missing property offline', async ({ page, context, organization }) => {
+  await createIssuedBin(organization);
+  await signIn(page, organization.technician);
+  await context.setOffline(true);
+
+  await getButton(page, /PEX elbow.*No property/).click();
+  await getButton(page, 'Add property or correct').click();
+  await getButton(page, /^Add a property/).click();
+  await getButton(page.getByRole('dialog'), /^Unit 4B/).click();
+  await getButton(page, 'Set property to Unit 4B').click();
+  await expect(getText(page, 'Issued to Unit 4B')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect
+    .poll(() => organization.findRows('issues'))
+    .toMatchObject([{ property_id: organization.propertyId }]);
+});
+
+test("a manager's late correction of a counted bin says what it costs and asks about the count", async ({
+  deskPage,
+  organization,
+}) => {
+  const now = new Date().toISOString();
+  const { bin, movement } = await createIssuedBin(organization, {
+    occurred_at: addDuration(now, { days: -2 }),
+  });
+  await organization.technician.applyCommand(buildCount(bin, 3, new Date().toISOString()));
+  await signIn(deskPage, organization.manager);
+  await deskPage.goto(`/issues/${movement.issue_id}`);
+
+  await getButton(deskPage, 'Add property or correct').click();
+  await getButton(deskPage, 'One less').click();
+  await expect(getText(deskPage, 'Lowering a quantity costs 3 points')).toBeVisible();
+  await deskPage.getByRole('radio', { name: 'Yes, it was' }).click();
+  await getButton(deskPage, 'Put back 1').click();
+
+  await expect(getText(deskPage, 'Lowered after more than 24 hours')).toBeVisible();
+  expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 3, last_count_variance: 0 });
+});
+
+test('a manager reverses part of a transfer once, although the first reply is lost', async ({
+  deskPage,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  await applyMovement(organization, bin, buildTransfer(bin, 2, organization.warehouseId));
+  await signIn(deskPage, organization.manager);
+  await deskPage.goto(`/bins/${bin.id}`);
+  await getButton(deskPage, /Transferred to Warehouse/).click();
+  await getButton(deskPage, 'Reverse').click();
+  await getButton(deskPage, 'One less').click();
+  await deskPage.getByRole('radio', { name: 'Mistake' }).click();
+
+  await deskPage.route('**/sync/push', async (route) => {
+    await route.fetch();
+    await route.continue();
+  });
+  await getButton(deskPage, 'Reverse 1').click();
+
+  await expect(getText(deskPage, '1 reversed')).toBeVisible();
+  expect(await organization.getQuantity(bin)).toBe(4);
+});
+
+test('a manager applies a discarded issue from a reassigned van', async ({ page, organization }) => {
+  const { admin, manager, technician, vanId } = organization;
+  const bin = await organization.createBin({ quantity: 5 });
+  await admin.applyCommand({ kind: 'update_location', location_id: vanId, assigned_member_ids: [] });
+  const { client_id } = await technician.pushCommand(buildIssue(bin, 2));
+  await technician.applyCommand({ kind: 'discard_rejection', rejected_client_id: client_id });
+  await signIn(page, manager);
+  await page.goto('/rejections');
+
+  await getButton(page, /Tess Technician.*Discarded/).click();
+  await getButton(page, 'Apply this change').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Applied by a manager');
+  expect(await organization.getQuantity(bin)).toBe(3);
+});

@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { buildAdjust, buildCount, buildIssue } from '../support/commands';
+import { test } from '../support/fixtures';
+import { applyMovement, buildReversal, buildTransfer, createIssuedBin } from '../support/movement-commands';
+
+async function createLoss(organization) {
+  const bin = await organization.createBin({ quantity: 100 });
+  return { bin, movement: await applyMovement(organization, bin, buildAdjust(bin, -4)) };
+}
+
+async function createTransfer(organization) {
+  const bin = await organization.createBin({ quantity: 5 });
+  const outbound = await applyMovement(organization, bin, buildTransfer(bin, 4, organization.warehouseId));
+  return { bin, outbound, inbound: await organization.getRow('movements', outbound.paired_movement_id) };
+}
+
+/** Orders 10 for an empty bin and receives them all. */
+async function createDelivery(organization) {
+  const bin = await organization.createBin({ quantity: 0 });
+  const order_id = randomUUID();
+  await organization.manager.applyCommand({
+    kind: 'create_external_order',
+    order_id,
+    location_id: bin.location_id,
+    lines: [{ product_id: bin.product_id, qty: 10 }],
+  });
+  const [line] = await organization.findRows('order_lines', { order_id });
+  const command = { kind: 'receive_order', order_id, lines: [{ order_line_id: line.id, qty: 10 }] };
+  return { bin, line, movement: await applyMovement(organization, bin, command) };
+}
+
+test('a reversal has the type and cost of the original, and a reason', async ({ organization, server }) => {
+  const { bin, movement } = await createLoss(organization);
+  await server.query('update products set unit_cost = 9 where id = $1', [bin.product_id]);
+
+  const reversal = await applyMovement(organization, bin, buildReversal(movement, 3), organization.manager);
+
+  expect(reversal).toMatchObject({
+    type: 'adjust',
+    qty_delta: 3,
+    unit_cost: 2,
+    reason: 'mistake',
+    reverses_movement_id: movement.id,
+  });
+  expect(await organization.getQuantity(bin)).toBe(99);
+});
+
+test('a technician cannot reverse', async ({ organization }) => {
+  const { movement } = await createLoss(organization);
+
+  expect(await organization.technician.pushCommand(buildReversal(movement, 1))).toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+test.for([
+  ['more than remains', { qty: 1.01 }, 'Only 1 left to reverse'],
+  ['a stale view of what remains', { seen_qty: 4 }, 'Part of this was just reversed. Go back and check.'],
+  ['a negative quantity', { qty: -1 }, 'The quantity must be greater than 0'],
+  ['"other" without a note', { reason: 'other', note: ' ' }, 'Say what happened'],
+])('a second reversal is refused for %s', async ([, fields, reason], { organization }) => {
+  const { movement } = await createLoss(organization);
+  await organization.admin.applyCommand(buildReversal(movement, 3));
+
+  expect(await organization.manager.pushCommand(buildReversal(movement, 1, fields))).toMatchObject({
+    reason,
+  });
+});
+
+test('a reversal cannot be reversed', async ({ organization }) => {
+  const { bin, movement } = await createLoss(organization);
+  const reversal = await applyMovement(organization, bin, buildReversal(movement, 3), organization.manager);
+
+  expect((await organization.manager.pushCommand(buildReversal(reversal, 1))).reason).toBe(
+    'A reversal cannot be reversed',
+  );
+});
+
+test('an issue cannot be reversed, which would avoid the late reduction penalty', async ({
+  organization,
+}) => {
+  const { movement } = await createIssuedBin(organization);
+
+  expect((await organization.manager.pushCommand(buildReversal(movement, 1))).reason).toBe(
+    'An issue is corrected, not reversed',
+  );
+});
+
+test("a count's adjustment cannot be reversed", async ({ organization, clock }) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  const movement = await applyMovement(organization, bin, buildCount(bin, 3, clock.now().toISOString()));
+
+  expect((await organization.manager.pushCommand(buildReversal(movement, 1))).reason).toMatch(
+    /Count the bin again/,
+  );
+});
+
+test.for(['outbound', 'inbound'])(
+  'reversing the %s leg of a transfer reverses both',
+  async (legName, { organization }) => {
+    const transfer = await createTransfer(organization);
+    const { outbound, inbound } = transfer;
+
+    const transfer_group = await organization.manager.applyCommand(buildReversal(transfer[legName], 3));
+
+    const legs = await organization.findRows('movements', { transfer_group });
+    expect(legs.sort((left, right) => left.qty_delta - right.qty_delta)).toMatchObject([
+      { type: 'transfer_out', qty_delta: -3, bin_id: inbound.bin_id, reverses_movement_id: inbound.id },
+      { type: 'transfer_in', qty_delta: 3, bin_id: outbound.bin_id, reverses_movement_id: outbound.id },
+    ]);
+  },
+);
+
+test('a transfer whose parts have left the destination cannot be reversed', async ({ organization }) => {
+  const { bin, outbound, inbound } = await createTransfer(organization);
+  await organization.manager.applyCommand(buildIssue({ id: inbound.bin_id }, 3));
+
+  expect((await organization.manager.pushCommand(buildReversal(outbound, 2))).reason).toBe('Only 1 on hand');
+  expect(await organization.getQuantity(bin)).toBe(1);
+});
+
+test.for([
+  [3, 'partially_received'],
+  [10, 'sent'],
+])('reversing %s of a delivery of 10 reopens its order as %s', async ([qty, status], { organization }) => {
+  const { line, movement } = await createDelivery(organization);
+
+  await organization.manager.applyCommand(buildReversal(movement, qty, { reason: 'returned to supplier' }));
+
+  expect(await organization.getRow('order_lines', line.id)).toMatchObject({
+    qty_received: 10 - qty,
+    closed_at: null,
+  });
+  expect(await organization.getRow('orders', line.order_id)).toMatchObject({ status });
+});
+
+test('reversing a delivery that a count found missing explains the variance', async ({
+  organization,
+  clock,
+}) => {
+  const { bin, movement } = await createDelivery(organization);
+  clock.advanceTime({ hours: 1 });
+  const { count_line_id } = await applyMovement(
+    organization,
+    bin,
+    buildCount(bin, 0, clock.now().toISOString()),
+  );
+  clock.advanceTime({ hours: 1 });
+
+  await organization.manager.applyCommand(
+    buildReversal(movement, 10, { already_counted_line_ids: [count_line_id] }),
+  );
+
+  expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 0, last_count_variance: 0 });
+});
+
+test('reversed opening stock is written off, so its order stays closed', async ({ organization }) => {
+  const bin = await organization.createBin({ quantity: 50 });
+  const [movement] = await organization.findRows('movements', { bin_id: bin.id });
+
+  await organization.manager.applyCommand(buildReversal(movement, 45));
+
+  expect(await organization.findRows('order_lines')).toMatchObject([
+    { qty_received: 5, qty_written_off: 45 },
+  ]);
+  expect(await organization.findRows('orders')).toMatchObject([{ status: 'closed' }]);
+});
+
+test('reading a transfer leg online brings its pair and its reversal', async ({ organization }) => {
+  const { bin, outbound, inbound } = await createTransfer(organization);
+  const reversal = await applyMovement(organization, bin, buildReversal(outbound, 1), organization.manager);
+
+  const { movements } = (await organization.manager.request('GET', `/api/movements/${outbound.id}`)).json();
+
+  expect(movements.map(({ id }) => id).sort()).toEqual([outbound.id, inbound.id, reversal.id].sort());
+});
