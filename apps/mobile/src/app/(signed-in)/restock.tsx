@@ -1,0 +1,1 @@
+export { RestockScreen as default } from '@/features/orders/restock/restock-screen';

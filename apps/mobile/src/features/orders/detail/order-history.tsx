@@ -1,0 +1,37 @@
+import type { Order } from '@fti/domain/rows/orders';
+import { formatDateTime } from '@fti/domain/time';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import { Column } from '@/ui/layout';
+import { DetailRow } from '@/ui/list-row';
+import { RowGroup, Section } from '@/ui/panel';
+
+export function OrderHistory({ order }: { order: Order }): ReactNode {
+  const snapshot = useSnapshot();
+  const facts = [
+    { label: 'Started on', value: formatDateTime(order.created_at) },
+    {
+      label: order.source === 'external' ? 'Entered by' : 'Approved by',
+      value: order.approved_by && getMemberName(snapshot, order.approved_by),
+    },
+    { label: 'Sent on', value: order.sent_at && formatDateTime(order.sent_at) },
+    {
+      label: order.status === 'rejected' ? 'Rejected on' : 'Closed on',
+      value: order.closed_at && formatDateTime(order.closed_at),
+    },
+    { label: 'Rejected by', value: order.rejected_by && getMemberName(snapshot, order.rejected_by) },
+    { label: 'Reason', value: order.rejection_reason },
+  ];
+  return (
+    <Column padding="lg">
+      <Section title="History">
+        <RowGroup>
+          {facts.map(({ label, value }) =>
+            value ? <DetailRow key={label} label={label} value={value} /> : null,
+          )}
+        </RowGroup>
+      </Section>
+    </Column>
+  );
+}

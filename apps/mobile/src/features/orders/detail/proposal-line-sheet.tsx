@@ -1,0 +1,90 @@
+import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { OrderLine } from '@fti/domain/rows/orders';
+import type { Bin } from '@fti/domain/rows/stock';
+import { joinDetails } from '@fti/domain/text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import type { CommandInput } from '@/data/client';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient, useOrganization } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { useShowToast } from '@/ui/toast';
+import { describeBinLevels, describePacks } from '../order-text';
+
+export interface ProposalPart {
+  product: Product;
+  /** Undefined for a part that the location has never held. */
+  bin: Bin | undefined;
+  /** Absent for a part that is being added. */
+  line?: OrderLine;
+  initialQuantity?: number;
+}
+
+interface ProposalLineSheetProps {
+  locationId: string;
+  part: ProposalPart;
+  onClose: () => void;
+}
+
+function describeCost({ unit_cost }: Product, quantity: number, currency: string): string {
+  if (unit_cost === 0) return 'No cost in the catalog';
+  const total = formatMoney(calculateValue(quantity, unit_cost), currency);
+  return `${formatQuantity(quantity)} × ${formatUnitCost(unit_cost, currency)} = ${total}`;
+}
+
+export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineSheetProps): ReactNode {
+  const { product, bin, line, initialQuantity = 1 } = part;
+  const client = useClient();
+  const { currency } = useOrganization();
+  const showToast = useShowToast();
+  const [qty, setQty] = useState(line?.qty_ordered ?? initialQuantity);
+  const queueChange = useAction(async (command: CommandInput, verb: string) => {
+    await client.queueCommands([command]);
+    onClose();
+    showToast({ message: `${verb} ${product.name}` });
+  });
+
+  function saveQuantity(): void {
+    if (line) queueChange.run({ kind: 'edit_proposal_line', bin_id: line.bin_id, qty }, 'Changed');
+    else
+      queueChange.run(
+        { kind: 'add_proposal_line', location_id: locationId, product_id: product.id, qty },
+        'Added',
+      );
+  }
+
+  const footer = (
+    <>
+      {line && (
+        <Button
+          label="Remove from proposal"
+          icon={Trash}
+          variant="danger"
+          onPress={() => queueChange.run({ kind: 'remove_proposal_line', bin_id: line.bin_id }, 'Removed')}
+        />
+      )}
+      <Button label={`Propose ${formatQuantity(qty)} ${product.unit}`} onPress={saveQuantity} />
+    </>
+  );
+  return (
+    <Sheet title={product.name} onClose={onClose} footer={footer}>
+      <Column align="center" gap="md">
+        <Text variant="detail" color="muted" align="center">
+          {bin ? describeBinLevels(bin) : 'Not stocked here yet'}
+        </Text>
+        <Stepper label="Quantity to order" value={qty} onChange={setQty} />
+        <Text variant="detail" color="muted" align="center">
+          {joinDetails(describePacks(product, qty), describeCost(product, qty, currency))}
+        </Text>
+      </Column>
+      <ErrorNotice message={queueChange.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import type { CommandInput } from '@/data/client';
+import { useAction } from '@/data/hooks/use-action';
+import { useIsOffline } from '@/data/hooks/use-client';
+import { useSendCommand } from '@/data/hooks/use-send-command';
+import type { ButtonProps } from '@/ui/button';
+import { useShowToast } from '@/ui/toast';
+
+interface OrderCommand {
+  buttonProps: Pick<ButtonProps, 'onPress' | 'isBusy' | 'blockedReason'>;
+  error: string | undefined;
+}
+
+/** Drives a button that sends `command`, which needs a connection. */
+export function useOrderCommand(command: CommandInput, successMessage: string): OrderCommand {
+  const sendCommand = useSendCommand();
+  const showToast = useShowToast();
+  const isOffline = useIsOffline();
+  const { run, isRunning, error } = useAction(async () => {
+    await sendCommand(command);
+    showToast({ message: successMessage });
+  });
+  return {
+    buttonProps: {
+      onPress: run,
+      isBusy: isRunning,
+      blockedReason: isOffline ? 'Needs a connection' : undefined,
+    },
+    error,
+  };
+}

@@ -1,0 +1,125 @@
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
+import type { Location } from '@fti/domain/rows/locations';
+import { joinDetails } from '@fti/domain/text';
+import { useLocalSearchParams } from 'expo-router';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { getCurrentLocation } from '@/data/queries/locations';
+import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { addStockLine, resolveStockLines, type StockLine } from '@/shared/stock/stock-lines';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { DetailRow } from '@/ui/list-row';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { describeBinLevels, describePacks } from '../order-text';
+import { ReferenceField } from '../reference-field';
+import { useExternalOrderForm, validateExternalOrder } from './use-external-order-form';
+
+const TITLE = 'External Order';
+
+interface OrderedPartsProps {
+  locationId: string;
+  lines: StockLine[];
+  onChange: (lines: StockLine[]) => void;
+}
+
+function OrderedParts({ locationId, lines, onChange }: OrderedPartsProps): ReactNode {
+  const { currency } = useOrganization();
+  const resolvedLines = resolveStockLines(useSnapshot(), locationId, lines);
+  if (resolvedLines.length === 0) {
+    return (
+      <EmptyState
+        icon={Truck}
+        title="What was ordered?"
+        message="Add the parts of an order that you placed elsewhere, so it can be received here."
+      />
+    );
+  }
+  const total = sumValues(
+    resolvedLines.map(({ line, product }) => calculateValue(line.qty, product.unit_cost)),
+  );
+  return (
+    <RowGroup>
+      {resolvedLines.map(({ line, product, bins: [bin] }) => (
+        <Column key={line.productId} padding="md" gap="sm">
+          <Text variant="label">{product.name}</Text>
+          <Row>
+            <Column fill>
+              <Text variant="detail" color="muted">
+                {joinDetails(
+                  bin ? describeBinLevels(bin) : 'Not stocked here yet',
+                  describePacks(product, line.qty),
+                )}
+              </Text>
+            </Column>
+            <Stepper
+              label={product.name}
+              value={line.qty}
+              onChange={(qty) => onChange(lines.map((other) => (other === line ? { ...line, qty } : other)))}
+              onRemove={() => onChange(lines.filter((other) => other !== line))}
+            />
+          </Row>
+        </Column>
+      ))}
+      <DetailRow label="At catalog cost" value={formatMoney(total, currency)} />
+    </RowGroup>
+  );
+}
+
+function ExternalOrderForm({ defaultLocation }: { defaultLocation: Location }): ReactNode {
+  const { values, setValue, submit } = useExternalOrderForm(defaultLocation.id);
+  const location = useSnapshot().getRow('locations', values.locationId) ?? defaultLocation;
+  const addPart = (productId: string, quantity: number): void =>
+    setValue('lines', (lines) => addStockLine(lines, productId, quantity));
+  const footer = (
+    <>
+      <ProductInputBar locationId={location.id} onProduct={({ id }, quantity) => addPart(id, quantity)} />
+      <ErrorNotice message={submit.error} />
+      <Button
+        label={`Save order for ${location.name}`}
+        blockedReason={validateExternalOrder(values)}
+        onPress={submit.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <RowGroup>
+        <LocationPickerRow
+          preposition="Deliver to"
+          location={location}
+          onChange={(locationId) => setValue('locationId', locationId)}
+        />
+      </RowGroup>
+      <OrderedParts
+        locationId={location.id}
+        lines={values.lines}
+        onChange={(lines) => setValue('lines', lines)}
+      />
+      <ReferenceField
+        value={values.reference}
+        onChangeText={(reference) => setValue('reference', reference)}
+      />
+    </Screen>
+  );
+}
+
+export function ExternalOrderScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const params = useLocalSearchParams<{ location?: string }>();
+  const location = snapshot.getRow('locations', params.location ?? '') ?? getCurrentLocation(snapshot);
+  if (location) return <ExternalOrderForm defaultLocation={location} />;
+  return (
+    <Screen title={TITLE}>
+      <NoLocationsState />
+    </Screen>
+  );
+}

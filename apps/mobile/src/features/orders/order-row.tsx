@@ -1,0 +1,69 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { formatMoney } from '@fti/domain/money';
+import { isLateOrder } from '@fti/domain/orders/delivery';
+import type { Order, OrderStatus } from '@fti/domain/rows/orders';
+import { formatCount, joinDetails } from '@fti/domain/text';
+import type { OrderWithLines } from '@fti/domain/wire/orders';
+import type { ReactNode } from 'react';
+import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { Badge, PendingBadge } from '@/ui/badge';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/tokens';
+import { describeLatestEvent, getOrderName } from './order-text';
+import { calculateOrderValue } from './order-views';
+
+const STATUS_BADGES: Record<OrderStatus, { label: string; tone: Tone }> = {
+  proposed: { label: 'Proposed', tone: 'neutral' },
+  approved: { label: 'Approved', tone: 'success' },
+  sent: { label: 'Sent', tone: 'neutral' },
+  partially_received: { label: 'Partially received', tone: 'warning' },
+  closed: { label: 'Closed', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+};
+
+export function OrderBadges({ order }: { order: Order }): ReactNode {
+  const now = useClient().platform.clock.now().toISOString();
+  const isPending = useSnapshot().isPending('orders', order.id);
+  return (
+    <>
+      <Badge {...STATUS_BADGES[order.status]} />
+      {isLateOrder(order, now) && <Badge label="Late" tone="danger" />}
+      {isPending && <PendingBadge />}
+    </>
+  );
+}
+
+/** The order's value over its line count. */
+export function OrderTotals({ lines }: Pick<OrderWithLines, 'lines'>): ReactNode {
+  const snapshot = useSnapshot();
+  const { currency } = useOrganization();
+  return (
+    <Column align="flex-end">
+      <Text variant="heading">{formatMoney(calculateOrderValue(snapshot, lines), currency)}</Text>
+      <Text variant="caption" color="muted">
+        {formatCount(lines.length, 'part')}
+      </Text>
+    </Column>
+  );
+}
+
+interface OrderRowProps extends OrderWithLines {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OrderRow({ order, lines, isSelected, onPress }: OrderRowProps): ReactNode {
+  return (
+    <ListRow
+      title={joinDetails(describeLocation(useSnapshot(), order.location_id), getOrderName(order))}
+      subtitle={describeLatestEvent(order)}
+      trailing={<OrderTotals lines={lines} />}
+      isSelected={isSelected}
+      onPress={onPress}
+    >
+      <OrderBadges order={order} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,41 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { calculateValue, sumValues } from '@fti/domain/money';
+import { findOrderLines } from '@fti/domain/orders/order-lines';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { Order, OrderLine } from '@fti/domain/rows/orders';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Bin } from '@fti/domain/rows/stock';
+import { compareText } from '@fti/domain/text';
+import type { OrderWithLines } from '@fti/domain/wire/orders';
+
+export interface LineView {
+  line: OrderLine;
+  product: Product;
+  bin: Bin;
+}
+
+export function attachLines(rows: RowReader, order: Order): OrderWithLines {
+  return { order, lines: findOrderLines(rows, order.id) };
+}
+
+/** Returns the lines with their current product and bin, by shelf and product name. */
+export function listLineViews(rows: RowReader, lines: OrderLine[]): LineView[] {
+  return lines
+    .flatMap((line) => {
+      const product = getCurrentRow(rows, 'products', line.product_id);
+      const bin = getCurrentRow(rows, 'bins', line.bin_id);
+      return product && bin ? [{ line, product, bin }] : [];
+    })
+    .sort(
+      (left, right) =>
+        compareText(left.bin.code, right.bin.code) || compareText(left.product.name, right.product.name),
+    );
+}
+
+/** Returns the value of the ordered quantities at today's catalog costs. */
+export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number {
+  const lineValues = lines.map((line) =>
+    calculateValue(line.qty_ordered, getCurrentRow(rows, 'products', line.product_id)?.unit_cost ?? 0),
+  );
+  return sumValues(lineValues).toNumber();
+}

@@ -1,0 +1,57 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import type { Order } from '@fti/domain/rows/orders';
+import { joinDetails } from '@fti/domain/text';
+import { router } from 'expo-router';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorNotice } from '@/ui/notice';
+import { DetailFrame } from '@/ui/pane';
+import { describeLatestEvent, getOrderName } from '../order-text';
+import { DeliveryForm } from './delivery-form';
+import type { DeliveryFormOptions } from './use-delivery-form';
+
+function explainUnreceivableOrder(order: Order | undefined): string {
+  if (!order) return 'This order closed a while ago, or its location is not assigned to you.';
+  if (order.status === 'closed') return 'Everything on this order has already been received or written off.';
+  return order.status === 'rejected' ? 'This order was rejected.' : 'A manager has not sent this order yet.';
+}
+
+/** The form for one delivery, or the reason why its order cannot be received. */
+export function DeliveryDetail(props: DeliveryFormOptions & { isPane: boolean }): ReactNode {
+  const { orderId, rejected, isPane, onSaved } = props;
+  const client = useClient();
+  const snapshot = useSnapshot();
+  const order = snapshot.getRow('orders', orderId);
+  const discardRejection = useAction(async (clientId: string) => {
+    await client.queueCommands([{ kind: 'discard_rejection', rejected_client_id: clientId }]);
+    onSaved();
+  });
+  const title = order ? getOrderName(order) : 'Receive Orders';
+  if (order && isAwaitingDelivery(order)) {
+    const subtitle = joinDetails(describeLocation(snapshot, order.location_id), describeLatestEvent(order));
+    return <DeliveryForm {...props} title={title} subtitle={subtitle} />;
+  }
+  const footer = (
+    <>
+      <ErrorNotice message={discardRejection.error} />
+      <Button label="View the order" variant="secondary" onPress={() => router.push(`/orders/${orderId}`)} />
+      {rejected && (
+        <Button
+          label="Discard my delivery"
+          variant="danger"
+          onPress={() => discardRejection.run(rejected.client_id)}
+        />
+      )}
+    </>
+  );
+  return (
+    <DetailFrame title={title} isPane={isPane} footer={footer}>
+      <EmptyState icon={PackageCheck} title="Nothing to receive" message={explainUnreceivableOrder(order)} />
+    </DetailFrame>
+  );
+}

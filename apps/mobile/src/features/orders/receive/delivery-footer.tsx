@@ -1,0 +1,99 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useState, type ReactNode } from 'react';
+import { Scanner, type ScannerProps } from '@/shared/scanner/scanner';
+import { CountQuestions } from '@/shared/stock/count-questions';
+import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
+import { ConfirmSheet, Sheet } from '@/ui/sheet';
+import {
+  fillUntouchedEntries,
+  isUntouched,
+  summarizeDelivery,
+  toDeliveryLines,
+  validateDelivery,
+} from './delivery-values';
+import type { DeliveryFormState } from './use-delivery-form';
+
+/** Fills the lines that have no entry yet, or offers to clear all entries once none is left. */
+function FillButton({ views, updateEntries }: DeliveryFormState): ReactNode {
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  if (views.some(isUntouched)) {
+    return (
+      <Button
+        label={toDeliveryLines(views).length === 0 ? 'All arrived' : 'All others arrived'}
+        icon={CheckCheck}
+        variant={toDeliveryLines(views).length === 0 ? 'primary' : 'secondary'}
+        onPress={() => updateEntries((entries) => fillUntouchedEntries(views, entries))}
+      />
+    );
+  }
+
+  function clearEntries(): void {
+    setIsConfirmingClear(false);
+    updateEntries(() => ({}));
+  }
+
+  return (
+    <>
+      <Button
+        label="Start over"
+        icon={Eraser}
+        variant="secondary"
+        onPress={() => setIsConfirmingClear(true)}
+      />
+      {isConfirmingClear && (
+        <ConfirmSheet
+          isDestructive
+          title="Start over?"
+          message="This clears what you entered for this delivery."
+          confirmLabel="Clear entries"
+          onConfirm={clearEntries}
+          onClose={() => setIsConfirmingClear(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeliveryFooter({
+  form,
+  onScan,
+}: {
+  form: DeliveryFormState;
+  onScan: ScannerProps['onProduct'];
+}): ReactNode {
+  const { views, countQuestions, submit } = form;
+  const [isAskingAboutCount, setIsAskingAboutCount] = useState(false);
+  const label = summarizeDelivery(views, 'receive', 'write off');
+  const blockedReason = validateDelivery(views);
+  return (
+    <>
+      <Scanner isCompact onProduct={onScan}>
+        <FillButton {...form} />
+      </Scanner>
+      {!isAskingAboutCount && <ErrorNotice message={submit.error} />}
+      <Button
+        label={label}
+        blockedReason={blockedReason}
+        onPress={countQuestions.questions.length > 0 ? () => setIsAskingAboutCount(true) : submit.run}
+      />
+      {isAskingAboutCount && (
+        <Sheet
+          title="Before you receive"
+          onClose={() => setIsAskingAboutCount(false)}
+          footer={
+            <Button
+              label={label}
+              blockedReason={blockedReason ?? countQuestions.blockedReason}
+              onPress={submit.run}
+            />
+          }
+        >
+          <CountQuestions questions={countQuestions.questions} />
+          <ErrorNotice message={submit.error} />
+        </Sheet>
+      )}
+    </>
+  );
+}

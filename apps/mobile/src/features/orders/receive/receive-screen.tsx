@@ -1,0 +1,122 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import type { Order } from '@fti/domain/rows/orders';
+import { compareTimestamps, formatDateTime } from '@fti/domain/time';
+import { router, useLocalSearchParams } from 'expo-router';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { isAssignedLocation } from '@/data/queries/locations';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { navigateHome } from '@/ui/navigation';
+import { Screen } from '@/ui/screen';
+import { SplitView } from '@/ui/split-view';
+import { useIsDesk } from '@/ui/theme';
+import { VirtualList } from '@/ui/virtual-list';
+import { OrderRow } from '../order-row';
+import { attachLines } from '../order-views';
+import { DeliveryDetail } from './delivery-detail';
+
+/** The footer repeats this many orders, because the first rows of the list are out of a thumb's reach. */
+const SHORTCUT_COUNT = 3;
+
+/** `order` opens that order's delivery. `replaces` reopens a rejected one. */
+type ReceiveParams = Partial<Record<'order' | 'replaces', string>>;
+
+function OrderShortcuts({
+  orders,
+  onOpenOrder,
+}: {
+  orders: Order[];
+  onOpenOrder: (orderId: string) => void;
+}): ReactNode {
+  const snapshot = useSnapshot();
+  const hasSeveralLocations = new Set(orders.map((order) => order.location_id)).size > 1;
+  return orders.map(({ id, location_id, reference, sent_at, created_at }) => {
+    const name = reference ?? `order of ${formatDateTime(sent_at ?? created_at)}`;
+    return (
+      <Button
+        key={id}
+        label={`Receive ${name}${hasSeveralLocations ? ` for ${describeLocation(snapshot, location_id)}` : ''}`}
+        variant={orders.length === 1 ? 'primary' : 'secondary'}
+        onPress={() => onOpenOrder(id)}
+      />
+    );
+  });
+}
+
+function NoDeliveriesState(): ReactNode {
+  return (
+    <EmptyState
+      icon={Truck}
+      title="No deliveries expected"
+      message="An order appears here once a manager has sent it."
+    >
+      <Button label="See restock proposals" variant="secondary" onPress={() => router.push('/restock')} />
+    </EmptyState>
+  );
+}
+
+export function ReceiveScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const isDesk = useIsDesk();
+  const params = useLocalSearchParams<ReceiveParams>();
+  const rejected = useRejectedCommand('receive_order', params.replaces);
+  const selectedId = rejected?.order_id ?? params.order;
+  const selectOrder = (orderId?: string): void => router.setParams({ order: orderId, replaces: undefined });
+  const openOrder = isDesk
+    ? selectOrder
+    : (orderId: string): void => router.push(`/receive?order=${orderId}`);
+
+  const detail = selectedId ? (
+    <DeliveryDetail
+      key={rejected?.client_id ?? selectedId}
+      orderId={selectedId}
+      rejected={rejected}
+      isPane={isDesk}
+      onSaved={isDesk ? () => selectOrder(undefined) : navigateHome}
+    />
+  ) : (
+    <EmptyState
+      icon={PackageCheck}
+      title="Choose a delivery"
+      message="Then check it against what was ordered."
+    />
+  );
+  if (selectedId && !isDesk) return detail;
+
+  const orders = snapshot
+    .listRows('orders')
+    .filter(isAwaitingDelivery)
+    .sort((left, right) =>
+      compareTimestamps(left.sent_at ?? left.created_at, right.sent_at ?? right.created_at),
+    );
+  const shortcutOrders = orders
+    .filter((order) => isAssignedLocation(snapshot, order.location_id))
+    .slice(0, SHORTCUT_COUNT);
+  const list = (
+    <VirtualList
+      items={orders}
+      getKey={(order) => order.id}
+      renderItem={(order) => (
+        <OrderRow
+          {...attachLines(snapshot, order)}
+          isSelected={order.id === selectedId}
+          onPress={() => openOrder(order.id)}
+        />
+      )}
+      empty={<NoDeliveriesState />}
+    />
+  );
+  const footer = !isDesk && shortcutOrders.length > 0 && (
+    <OrderShortcuts orders={shortcutOrders} onOpenOrder={openOrder} />
+  );
+  return (
+    <Screen isWide title="Receive Orders" layout="fill" footer={footer}>
+      <SplitView list={list} detail={detail} />
+    </Screen>
+  );
+}

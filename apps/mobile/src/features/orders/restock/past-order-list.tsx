@@ -1,0 +1,92 @@
+import { findOrderLines } from '@fti/domain/orders/order-lines';
+import type { Order, OrderLine } from '@fti/domain/rows/orders';
+import { compareTimestamps } from '@fti/domain/time';
+import type { PastOrderPage } from '@fti/domain/wire/orders';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactNode } from 'react';
+import { describeError } from '@/data/errors';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import type { Snapshot } from '@/data/replica/snapshot';
+import { Button } from '@/ui/button';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { VirtualList } from '@/ui/virtual-list';
+import { OrderRow } from '../order-row';
+import type { OrderListProps } from './open-order-list';
+
+interface PastOrder {
+  order: Order;
+  /** Absent for an order on the device, whose lines are looked up when its row renders. */
+  lines?: OrderLine[];
+}
+
+function listLocalPastOrders(snapshot: Snapshot, locationId: string | undefined): PastOrder[] {
+  return snapshot
+    .listRows('orders')
+    .filter((order) => order.closed_at !== null && !order.is_opening_stock)
+    .filter((order) => locationId === undefined || order.location_id === locationId)
+    .sort((left, right) => compareTimestamps(right.closed_at ?? '', left.closed_at ?? ''))
+    .map((order) => ({ order }));
+}
+
+/** Pages through closed and rejected orders online, and shows those on the device until a page arrives. */
+export function PastOrderList({ locationId, selectedId, onOpenOrder }: OrderListProps): ReactNode {
+  const { api } = useClient();
+  const snapshot = useSnapshot();
+  const query = useInfiniteQuery({
+    queryKey: ['past-orders', locationId],
+    queryFn: ({ pageParam }) =>
+      api.request<PastOrderPage>('/api/past-orders', {
+        query: { location_id: locationId, before: pageParam },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next_before,
+  });
+  const footer = (
+    <Column padding="lg" gap="sm">
+      {query.error && (
+        <Notice
+          tone="neutral"
+          title="Older orders could not be loaded"
+          message={describeError(query.error)}
+        />
+      )}
+      {(query.hasNextPage || query.isError) && (
+        <Button
+          label="Load older orders"
+          variant="secondary"
+          isBusy={query.isFetching}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <VirtualList<PastOrder>
+      items={query.data?.pages.flatMap((page) => page.orders) ?? listLocalPastOrders(snapshot, locationId)}
+      getKey={({ order }) => order.id}
+      renderItem={({ order, lines }) => (
+        <OrderRow
+          order={order}
+          lines={lines ?? findOrderLines(snapshot, order.id)}
+          isSelected={order.id === selectedId}
+          onPress={() => onOpenOrder(order.id)}
+        />
+      )}
+      empty={
+        query.isLoading ? (
+          <LoadingState label="Loading past orders" />
+        ) : (
+          <EmptyState
+            icon={Archive}
+            title="No past orders"
+            message="An order moves here once it is fully received or rejected."
+          />
+        )
+      }
+      footer={footer}
+    />
+  );
+}
