@@ -12,3 +12,8 @@ export async function waitForScore(server, organization, locationId = organizati
   }
   return organization.getRow('locations', locationId);
 }
+
+/** Returns the explanation of Van 1's score, which the server calculates on request. */
+export async function readExplanation({ technician, vanId }) {
+  return (await technician.request('GET', `/api/locations/${vanId}/score`)).json();
+}

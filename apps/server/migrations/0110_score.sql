@@ -64,10 +64,12 @@ begin
   return null;
 end $$;
 
--- A new issue and every change of a count line's variance come with a movement, so they need no trigger.
+-- A new issue and a new count variance come with a movement, so their inserts need no trigger.
 create trigger request_scores_on_insert after insert on movements
   referencing new table as new_rows for each statement execute function request_scores_for_rows();
 create trigger request_scores_on_update after update on issues
+  referencing new table as new_rows for each statement execute function request_scores_for_rows();
+create trigger request_scores_on_update after update on count_lines
   referencing new table as new_rows for each statement execute function request_scores_for_rows();
 create trigger request_scores_on_insert after insert on receipts
   referencing new table as new_rows for each statement execute function request_scores_for_rows();
@@ -78,12 +80,15 @@ create trigger request_scores_on_update after update on receipts
 create function request_scores_for_costs() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform request_scores(org_id, array_agg(distinct bins.location_id), max(new_rows.version))
-  from new_rows join bins using (org_id, product_id)
-  where bins.quantity > 0
+  perform request_scores(org_id, array_agg(distinct location_id), (select max(version) from new_rows))
+  from (
+    select org_id, id as product_id, unit_cost from new_rows except select org_id, id, unit_cost from old_rows
+  ) repriced_products join bins using (org_id, product_id)
+  where quantity > 0
   group by org_id;
   return null;
 end $$;
 
-create trigger request_scores_on_insert after insert on cost_changes
-  referencing new table as new_rows for each statement execute function request_scores_for_costs();
+create trigger request_scores_on_update after update on products
+  referencing old table as old_rows new table as new_rows
+  for each statement execute function request_scores_for_costs();

@@ -7,27 +7,32 @@ import type { Transaction } from '../db/database';
 /** Bounds the rows in memory, and how long one calculation blocks the event loop. */
 const LOCATIONS_PER_BATCH = 25;
 
-const CANDIDATE_ISSUES_SQL = `
-  select * from issues where location_id = any ($1) and received_at > $2 and property_id is null
-  union
-  select * from issues where location_id = any ($1) and late_reduction_at > $2`;
+/**
+ * Selects one index range per location. With `location_id = any ($1)`, or without `offset 0`, the planner may
+ * scan the index entries of the organization's whole history.
+ */
+function buildRangeQuery(table: TableName, condition: string): string {
+  return `
+    select candidate.* from unnest($1::uuid[]) as requested_id,
+    lateral (select * from ${table} where location_id = requested_id and ${condition} offset 0) candidate`;
+}
+
+const CANDIDATE_ISSUES_SQL = [
+  buildRangeQuery('issues', 'received_at > $2 and property_id is null'),
+  buildRangeQuery('issues', 'late_reduction_at > $2'),
+].join(' union ');
 
 /** A superset of the rows that cost points. $1 is the location ids, and $2 the start of the window. */
 const CANDIDATE_QUERIES: [TableName, string][] = [
-  [
-    'movements',
-    "select * from movements where location_id = any ($1) and received_at > $2 and type = 'adjust'",
-  ],
-  [
-    'count_lines',
-    'select * from count_lines where location_id = any ($1) and received_at > $2 and variance <> 0',
-  ],
+  ['movements', buildRangeQuery('movements', "received_at > $2 and type = 'adjust'")],
+  ['count_lines', buildRangeQuery('count_lines', 'received_at > $2 and variance <> 0')],
   ['issues', CANDIDATE_ISSUES_SQL],
   [
     'movements',
-    `select * from movements where issue_id = any (array(select id from (${CANDIDATE_ISSUES_SQL}) issue))`,
+    `select movement.* from (${CANDIDATE_ISSUES_SQL}) issue,
+     lateral (select * from movements where issue_id = issue.id offset 0) movement`,
   ],
-  ['receipts', 'select * from receipts where location_id = any ($1) and uploaded_at > $2'],
+  ['receipts', buildRangeQuery('receipts', 'uploaded_at > $2')],
 ];
 
 async function readCandidateRows(transaction: Transaction, locationIds: string[]): Promise<RowStore> {
@@ -45,14 +50,11 @@ function readStockValues(
   locationIds: string[],
 ): Promise<{ id: string; stock_value: string }[]> {
   return transaction.query(
-    `select id, coalesce(stock_value, 0)::text as stock_value
-     from locations left join (
-       select location_id as id, sum(quantity * unit_cost) as stock_value
-       from bins join products on (products.org_id, products.id) = (bins.org_id, bins.product_id)
-       where location_id = any ($1)
-       group by location_id
-     ) stock using (id)
-     where id = any ($1)`,
+    `select id, (
+       select coalesce(sum(quantity * (select unit_cost from products where id = bins.product_id)), 0)::text
+       from bins where location_id = locations.id
+     ) as stock_value
+     from locations where id = any ($1)`,
     [locationIds],
   );
 }
