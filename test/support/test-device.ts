@@ -15,6 +15,8 @@ require('@nozbe/watermelondb/utils/common/logger').default.silence();
 export class TestDevice {
   /** The serialized databases, by name. */
   savedDatabases = new Map();
+  /** The bytes of photo files, by `<store name>/<photo id>`. */
+  savedPhotos = new Map();
   secrets = new Map();
   isOnline = true;
   isStorageFull = false;
@@ -35,6 +37,7 @@ export class TestDevice {
         deleteItem: async (key) => this.secrets.delete(key),
       },
       openStorage: (databaseName) => this.openStorage(databaseName),
+      openPhotoFiles: (storeName) => this.openPhotoFiles(storeName),
       ...platformOverrides,
     };
   }
@@ -72,6 +75,20 @@ export class TestDevice {
     return { adapter, flush };
   }
 
+  async openPhotoFiles(storeName) {
+    return {
+      writeFile: async (photoId, jpegBytes) => {
+        if (this.isStorageFull) throw new Error('QuotaExceededError');
+        this.savedPhotos.set(`${storeName}/${photoId}`, jpegBytes);
+      },
+      readFile: async (photoId) => {
+        const jpegBytes = this.savedPhotos.get(`${storeName}/${photoId}`);
+        return jpegBytes && new Blob([jpegBytes], { type: 'image/jpeg' });
+      },
+      deleteFile: async (photoId) => this.savedPhotos.delete(`${storeName}/${photoId}`),
+    };
+  }
+
   async openSession(session) {
     this.client = await openClient(this.platform, session, (reason) => {
       this.sessionEndReason = reason;
@@ -95,6 +112,21 @@ export class TestDevice {
     const { sync } = this.client;
     await sync.synchronize();
     return sync.status.getValue().error;
+  }
+
+  /** Queues a photo of a new receipt, unless `fields` has a `receipt_id`. Returns the upload's fields. */
+  async queuePhoto(jpegBytes, fields) {
+    const upload = { receipt_id: randomUUID(), photo_id: randomUUID(), ...fields };
+    await this.client.queuePhoto(upload, jpegBytes);
+    return upload;
+  }
+
+  uploadPhotos() {
+    return this.client.photoUploader.uploadDuePhotos();
+  }
+
+  listPhotoStatuses() {
+    return this.client.photoStore.photos.getValue().map((photo) => photo.status);
   }
 
   queueCommand(command) {

@@ -1,7 +1,10 @@
 import type { Command, CommandBody } from '@fti/domain/commands/registry';
 import { deriveId } from '@fti/domain/ids';
+import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import { ApiClient } from './api/api-client';
 import { deleteSession, sendPendingRevocation, type Session } from './api/session';
+import { PhotoStore } from './photos/photo-store';
+import { PhotoUploader } from './photos/photo-uploader';
 import type { Platform } from './platform';
 import { Replica } from './replica/replica';
 import { LocalStore } from './storage/local-store';
@@ -16,6 +19,7 @@ export type SessionEndReason = 'signed_out' | 'refused';
 /** The data layer of one signed-in member. */
 export class Client {
   readonly api: ApiClient;
+  readonly photoUploader: PhotoUploader;
   readonly sync: SyncEngine;
   readonly scheduler: SyncScheduler;
 
@@ -23,11 +27,13 @@ export class Client {
     readonly platform: Platform,
     readonly session: Session,
     readonly replica: Replica,
+    readonly photoStore: PhotoStore,
     private readonly onSessionEnd: (reason: SessionEndReason) => void,
   ) {
     this.api = new ApiClient(platform, session, () => void this.endSession('refused'));
-    this.sync = new SyncEngine(this.api, replica, platform.clock);
-    this.scheduler = new SyncScheduler(this.sync);
+    this.photoUploader = new PhotoUploader(this.api, photoStore, replica.clock);
+    this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform.clock);
+    this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
   }
 
   /**
@@ -52,7 +58,13 @@ export class Client {
       .finally(() => this.scheduler.requestSync());
   }
 
-  /** Works offline. Unsent commands and drafts stay on the device for this member's next sign-in. */
+  /** Durably stores a receipt photo for upload. It never waits for the network. Throws a `StorageError`. */
+  async queuePhoto(upload: ReceiptUpload, jpegBytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    await this.photoStore.addPhoto(upload, jpegBytes, this.replica.clock.getTimestamp());
+    this.scheduler.requestSync();
+  }
+
+  /** Works offline. Unsent commands, photos and drafts stay on the device for this member's next sign-in. */
   signOut(): Promise<void> {
     return this.endSession('signed_out');
   }
@@ -60,7 +72,7 @@ export class Client {
   async close(): Promise<void> {
     this.scheduler.stop();
     this.api.close();
-    await this.replica.close();
+    await Promise.all([this.replica.close(), this.photoStore.close()]);
   }
 
   private buildCommand(input: CommandInput): Command {
@@ -90,8 +102,11 @@ export async function openClient(
   session: Session,
   onSessionEnd: (reason: SessionEndReason) => void,
 ): Promise<Client> {
-  const storage = await platform.openStorage(`inventory-${deriveId(session.serverUrl, session.member.id)}`);
-  const replica = new Replica(new LocalStore(storage), session.member, platform.clock);
+  const storeName = `inventory-${deriveId(session.serverUrl, session.member.id)}`;
+  const store = new LocalStore(await platform.openStorage(storeName));
+  const replica = new Replica(store, session.member, platform.clock);
+  const photoStore = new PhotoStore(store, await platform.openPhotoFiles(storeName));
   await replica.load();
-  return new Client(platform, session, replica, onSessionEnd);
+  await photoStore.load();
+  return new Client(platform, session, replica, photoStore, onSessionEnd);
 }

@@ -13,6 +13,15 @@ export interface StorageBackend {
   flush(): Promise<void>;
 }
 
+/** Durable storage for the JPEG files of one member's receipt photos. */
+export interface PhotoFiles {
+  writeFile(photoId: string, jpegBytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Returns a value that `Platform.fetch` accepts as a form part, or undefined when there is no such file. */
+  readFile(photoId: string): Promise<Blob | undefined>;
+  /** Does nothing when there is no such file. */
+  deleteFile(photoId: string): Promise<void>;
+}
+
 /** Everything that the data layer needs from the phone, the browser or a test. */
 export interface Platform {
   fetch: typeof fetch;
@@ -21,4 +30,5 @@ export interface Platform {
   secrets: KeyValueStore;
   tokenDelivery: 'cookie' | 'body';
   openStorage(databaseName: string): Promise<StorageBackend>;
+  openPhotoFiles(storeName: string): Promise<PhotoFiles>;
 }

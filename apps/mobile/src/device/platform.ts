@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform as NativePlatform } from 'react-native';
 import type { Platform } from '@/data/platform';
 import { keyValueStore } from './key-value-store';
+import { openPhotoFiles } from './photo-files';
 import { openStorage } from './storage';
 
 export const devicePlatform: Platform = {
@@ -12,4 +13,5 @@ export const devicePlatform: Platform = {
   secrets: keyValueStore,
   tokenDelivery: NativePlatform.OS === 'web' ? 'cookie' : 'body',
   openStorage,
+  openPhotoFiles,
 };

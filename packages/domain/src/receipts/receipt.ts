@@ -3,17 +3,11 @@ import { deriveId } from '../ids';
 import { calculateUnitCost, calculateValue, sumValues } from '../money';
 import type { Receipt, ReceiptLine } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
-import { addDuration, type Timestamp } from '../time';
 
 export const MAX_RECEIPT_LINES = 300;
-const ACCEPTANCE_WINDOW = { hours: 48 };
 const AMOUNT_DECIMALS = 2;
 
 type PricedLine = Pick<ReceiptLine, 'qty' | 'unit_cost'>;
-
-export function getAcceptanceDeadline(receipt: Receipt): Timestamp {
-  return addDuration(receipt.uploaded_at, ACCEPTANCE_WINDOW);
-}
 
 export function isAwaitingReading({ status }: Receipt): boolean {
   return status === 'uploaded' || status === 'parsing';

@@ -1,6 +1,7 @@
 import { useSnapshot } from './use-client';
+import { useUnsentPhotos } from './use-held-photos';
 
-/** Returns the number of changes on this device that the server has not confirmed. */
+/** Returns the number of commands and receipt photos on this device that the server has not confirmed. */
 export function usePendingCount(): number {
-  return useSnapshot().pendingCommands.length;
+  return useSnapshot().pendingCommands.length + useUnsentPhotos().length;
 }

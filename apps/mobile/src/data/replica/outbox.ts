@@ -3,8 +3,8 @@ import type { CommandResult } from '@fti/domain/rows/command-results';
 import { addDuration, type Timestamp } from '@fti/domain/time';
 import type { Download } from './download';
 
-/** Settled commands are kept this long, so they can be resent to a server restored from a backup. */
-const SETTLED_RETENTION_DAYS = 7;
+/** Settled commands and uploaded photos are kept this long, to be resent to a server restored from a backup. */
+export const SETTLED_RETENTION_DAYS = 7;
 
 export interface OutboxEntry {
   command: Command;

@@ -5,6 +5,8 @@ import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
 import { Observable } from '../observable';
+import type { PhotoStore } from '../photos/photo-store';
+import type { PhotoUploader } from '../photos/photo-uploader';
 import type { Replica } from '../replica/replica';
 import { Downloader } from './downloader';
 import { pushOutbox } from './push-outbox';
@@ -28,6 +30,8 @@ export class SyncEngine {
   constructor(
     private readonly api: ApiClient,
     private readonly replica: Replica,
+    private readonly photoStore: PhotoStore,
+    private readonly photoUploader: PhotoUploader,
     private readonly clock: Clock,
   ) {
     this.downloader = new Downloader(api, clock);
@@ -75,8 +79,25 @@ export class SyncEngine {
   }
 
   private async pullChanges(): Promise<void> {
-    await this.replica.applyDownload(
-      await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? ''),
+    // A photo whose upload finishes during the pull may be missing from it without being lost.
+    const uploadedPhotos = this.photoStore.listPhotos('uploaded');
+    const download = await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? '');
+    await this.replica.applyDownload(download);
+    await this.photoStore.reconcilePhotos(
+      uploadedPhotos,
+      this.replica.snapshot.getValue(),
+      download.serverTime,
+    );
+  }
+
+  /**
+   * A receipt is accepted only after its upload, so this finds work only when a restore has lost both. The
+   * commands are pushed even if the upload fails: the acceptance is then flagged, and blocks nothing.
+   */
+  private restoreAcceptedPhotos(): Promise<void> {
+    const { pendingCommands } = this.replica.snapshot.getValue();
+    return this.photoUploader.uploadReceiptPhotos(
+      pendingCommands.flatMap((command) => (command.kind === 'accept_receipt' ? [command.receipt_id] : [])),
     );
   }
 
@@ -85,6 +106,7 @@ export class SyncEngine {
       // After a gap the server may have been restored from a backup. Pulling first requeues the commands that
       // it lost, ahead of the newer ones that depend on them.
       if (!this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.pullChanges();
+      await this.restoreAcceptedPhotos();
       if (await pushOutbox(this.api, this.replica)) await this.pullChanges();
       this.lastSuccessMs = this.clock.now().getTime();
       this.status.setValue({ error: undefined, lastSyncedAt: this.replica.lastPull?.serverTime });

@@ -1,3 +1,5 @@
+import { UnreachableError } from '../api/http';
+import type { PhotoUploader } from '../photos/photo-uploader';
 import type { SyncEngine } from './sync-engine';
 
 const IDLE_INTERVAL_MS = 15_000;
@@ -13,7 +15,10 @@ export class SyncScheduler {
   private followUpCount = 0;
   private fastPollingCount = 0;
 
-  constructor(private readonly engine: SyncEngine) {}
+  constructor(
+    private readonly engine: SyncEngine,
+    private readonly photoUploader: PhotoUploader,
+  ) {}
 
   /** Syncs now, then keeps syncing until `stop`. */
   start(): void {
@@ -49,9 +54,18 @@ export class SyncScheduler {
     return isFast ? FAST_INTERVAL_MS : IDLE_INTERVAL_MS;
   }
 
+  /** Skipped while offline, so that photos have no backoff to wait out when the connection returns. */
+  private async uploadPhotos(): Promise<void> {
+    if (this.engine.status.getValue().error instanceof UnreachableError) return;
+    if (await this.photoUploader.uploadDuePhotos()) this.requestSync();
+  }
+
   private async runSync(): Promise<void> {
     if (this.isRunning) await this.engine.synchronize();
     clearTimeout(this.timer);
-    if (this.isRunning) this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
+    if (!this.isRunning) return;
+    this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
+    // Not awaited: a slow upload must not delay commands.
+    void this.uploadPhotos();
   }
 }

@@ -1,14 +1,16 @@
 import { describeCommand } from '@fti/domain/commands/registry';
 import { formatCount } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
+import { useUnsentPhotos } from '@/data/hooks/use-held-photos';
 import { usePendingCount } from '@/data/hooks/use-pending-changes';
-import { PendingBadge } from '@/ui/badge';
+import { Badge, PendingBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
@@ -20,6 +22,7 @@ export function SyncSection(): ReactNode {
   const snapshot = useSnapshot();
   const { lastSyncedAt } = useSyncStatus();
   const pendingCount = usePendingCount();
+  const unsentPhotos = useUnsentPhotos();
   const synchronize = useAction(() => client.sync.synchronize());
   return (
     <Section title="Sync">
@@ -37,6 +40,16 @@ export function SyncSection(): ReactNode {
             />
           }
         />
+        {unsentPhotos.map(({ upload, takenAt, status }) => (
+          <ListRow
+            key={upload.photo_id}
+            title="Receipt photo"
+            subtitle={status.state === 'refused' ? status.reason : formatDateTime(takenAt)}
+            onPress={() => router.push(`/receipts/${upload.receipt_id}`)}
+          >
+            {status.state === 'refused' ? <Badge label="Not uploaded" tone="danger" /> : <PendingBadge />}
+          </ListRow>
+        ))}
         {snapshot.pendingCommands
           .slice(-MAX_LISTED_COMMANDS)
           .reverse()

@@ -1,0 +1,1 @@
+export { ScanReceiptScreen as default } from '@/features/receipts/scan/scan-receipt-screen';

@@ -1,0 +1,126 @@
+import { hasPhoto } from '@fti/domain/receipts/receipt';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { addDuration, compareTimestamps, type Timestamp } from '@fti/domain/time';
+import type { ReceiptUpload } from '@fti/domain/wire/receipts';
+import pLimit from 'p-limit';
+import { Observable } from '../observable';
+import type { PhotoFiles } from '../platform';
+import { SETTLED_RETENTION_DAYS } from '../replica/outbox';
+import { StorageError, type LocalStore } from '../storage/local-store';
+
+export type PhotoStatus =
+  | { state: 'waiting' }
+  | { state: 'uploaded'; uploadedAt: Timestamp }
+  /** `reason` is worded for the user. A refused photo is sent again only when they ask. */
+  | { state: 'refused'; reason: string };
+
+export interface HeldPhoto {
+  upload: ReceiptUpload;
+  takenAt: Timestamp;
+  status: PhotoStatus;
+}
+
+/** Whether the pulled `rows` lack the photo although they cover its location. */
+export function isMissingFromRows(rows: RowReader, { upload }: HeldPhoto): boolean {
+  if (!rows.getRow('locations', upload.location_id)) return false;
+  const receipt = rows.getRow('receipts', upload.receipt_id);
+  return !receipt || !hasPhoto(receipt, upload.photo_id);
+}
+
+/** The receipt photos that one member took on this device. Like the outbox, they survive sign-out. */
+export class PhotoStore {
+  /** Oldest first. */
+  readonly photos = new Observable<HeldPhoto[]>([]);
+  private photosById = new Map<string, HeldPhoto>();
+  private readonly writeQueue = pLimit(1);
+  private isClosed = false;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  async load(): Promise<void> {
+    this.photosById = await this.store.readDocuments('photos');
+    this.publishPhotos();
+  }
+
+  /** Waits for the writes in progress and refuses later ones, so another tab can open the store. */
+  close(): Promise<void> {
+    return this.writeQueue(() => {
+      this.isClosed = true;
+    });
+  }
+
+  listPhotos(state: PhotoStatus['state']): HeldPhoto[] {
+    return this.photos.getValue().filter((photo) => photo.status.state === state);
+  }
+
+  readFile(photoId: string): Promise<Blob | undefined> {
+    return this.files.readFile(photoId);
+  }
+
+  /** Durably stores a photo for upload, or throws a `StorageError`. A known `photo_id` changes nothing. */
+  addPhoto(upload: ReceiptUpload, jpegBytes: Uint8Array<ArrayBuffer>, takenAt: Timestamp): Promise<void> {
+    return this.runExclusively(async () => {
+      if (this.photosById.has(upload.photo_id)) return;
+      await this.files.writeFile(upload.photo_id, jpegBytes).catch((error: unknown) => {
+        throw new StorageError(error);
+      });
+      await this.writeRecord(upload.photo_id, { upload, takenAt, status: { state: 'waiting' } });
+    });
+  }
+
+  /** Does nothing for a photo that has been deleted. */
+  updatePhoto(photoId: string, changes: Partial<HeldPhoto>): Promise<void> {
+    return this.runExclusively(async () => {
+      const photo = this.photosById.get(photoId);
+      if (photo) await this.writeRecord(photoId, { ...photo, ...changes });
+    });
+  }
+
+  deletePhoto(photoId: string): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.files.deleteFile(photoId);
+      await this.writeRecord(photoId, undefined);
+    });
+  }
+
+  /**
+   * Compares the photos that were uploaded before a pull began with the `rows` after it. Expired photos are
+   * deleted. One that the server lacks was lost in a restore, so it waits for upload again.
+   */
+  async reconcilePhotos(uploadedPhotos: HeldPhoto[], rows: RowReader, serverTime: Timestamp): Promise<void> {
+    const expiryTime = addDuration(serverTime, { days: -SETTLED_RETENTION_DAYS });
+    for (const photo of uploadedPhotos) {
+      const { upload, status } = photo;
+      if (status.state === 'uploaded' && status.uploadedAt < expiryTime) {
+        await this.deletePhoto(upload.photo_id);
+      } else if (isMissingFromRows(rows, photo)) {
+        await this.updatePhoto(upload.photo_id, { status: { state: 'waiting' } });
+      }
+    }
+  }
+
+  private runExclusively(write: () => Promise<void>): Promise<void> {
+    return this.writeQueue(() => {
+      if (this.isClosed) throw new Error('Cannot write to a closed photo store');
+      return write();
+    });
+  }
+
+  private async writeRecord(photoId: string, photo: HeldPhoto | undefined): Promise<void> {
+    await this.store.writeDocuments([{ table: 'photos', id: photoId, value: photo }]);
+    if (photo) this.photosById.set(photoId, photo);
+    else this.photosById.delete(photoId);
+    this.publishPhotos();
+  }
+
+  private publishPhotos(): void {
+    this.photos.setValue(
+      Array.from(this.photosById.values()).sort((left, right) =>
+        compareTimestamps(left.takenAt, right.takenAt),
+      ),
+    );
+  }
+}

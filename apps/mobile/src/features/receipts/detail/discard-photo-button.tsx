@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { navigateBack } from '@/ui/navigation';
+import { ConfirmSheet } from '@/ui/sheet';
+
+export function DiscardPhotoButton({ photoId }: { photoId: string }): ReactNode {
+  const { photoStore } = useClient();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discardPhoto = useAction(() => photoStore.deletePhoto(photoId).then(navigateBack));
+  return (
+    <>
+      <Button label="Discard photo" variant="plain" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title="Discard this photo?"
+          message="It has not been uploaded, so its parts will not be added to stock."
+          confirmLabel="Discard"
+          isBusy={discardPhoto.isRunning}
+          error={discardPhoto.error}
+          onConfirm={discardPhoto.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

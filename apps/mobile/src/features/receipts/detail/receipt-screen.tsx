@@ -1,0 +1,49 @@
+import { isAwaitingReading, listReceiptLines } from '@fti/domain/receipts/receipt';
+import type { ReceiptDetail } from '@fti/domain/wire/receipts';
+import { useLocalSearchParams } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useServerQuery } from '@/data/hooks/use-server-query';
+import { Button } from '@/ui/button';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { ReviewScreen } from '../review/review-screen';
+import { useOutgoingPhotos } from '../use-outgoing-photos';
+import { AcceptedReceipt } from './accepted-receipt';
+import { ReceiptProgress } from './receipt-progress';
+import { RefusedPhoto } from './refused-photo';
+
+/** For a receipt that is not on the device, usually because it was accepted more than 30 days ago. */
+function OnlineReceipt({ receiptId }: { receiptId: string }): ReactNode {
+  const { data, error, refetch } = useServerQuery<ReceiptDetail>(
+    `/api/receipts/${encodeURIComponent(receiptId)}`,
+  );
+  if (data?.receipt.status === 'accepted') return <AcceptedReceipt {...data} />;
+  return (
+    <Screen title="Receipt">
+      {error ? (
+        <EmptyState icon={ReceiptText} title="This receipt is not available" message={error}>
+          <Button label="Try again" variant="secondary" onPress={refetch} />
+        </EmptyState>
+      ) : (
+        <LoadingState label="Loading the receipt" />
+      )}
+    </Screen>
+  );
+}
+
+export function ReceiptScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const snapshot = useSnapshot();
+  const photo = useOutgoingPhotos().find(({ upload }) => upload.receipt_id === id);
+  const receipt = snapshot.getRow('receipts', id);
+  if (photo?.status.state === 'refused')
+    return <RefusedPhoto upload={photo.upload} reason={photo.status.reason} />;
+  if (photo) return <ReceiptProgress receipt={photo.upload} stage={photo.status.state} />;
+  if (!receipt) return <OnlineReceipt receiptId={id} />;
+  if (isAwaitingReading(receipt)) return <ReceiptProgress receipt={receipt} stage={receipt.status} />;
+  if (receipt.status === 'accepted')
+    return <AcceptedReceipt receipt={receipt} lines={listReceiptLines(snapshot, receipt)} />;
+  return <ReviewScreen key={receipt.photo_id} receipt={receipt} />;
+}

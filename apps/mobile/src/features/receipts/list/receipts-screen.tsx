@@ -1,0 +1,92 @@
+import { isAwaitingReading } from '@fti/domain/receipts/receipt';
+import type { Receipt } from '@fti/domain/rows/receipts';
+import { compareTimestamps } from '@fti/domain/time';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import type { Snapshot } from '@/data/replica/snapshot';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Divider } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { VirtualList } from '@/ui/virtual-list';
+import { useFastPolling } from '../use-fast-polling';
+import { useOutgoingPhotos } from '../use-outgoing-photos';
+import { OutgoingPhotoRow, ReceiptRow } from './receipt-rows';
+
+type Filter = 'open' | 'accepted';
+
+/** `replaces` is a rejected `accept_receipt`, whose review is opened instead of the list. */
+type ReceiptsParams = Partial<Record<'status' | 'location' | 'replaces', string>>;
+
+const EMPTY_STATES: Record<Filter, { title: string; message: string }> = {
+  open: { title: 'No receipts to accept', message: 'Scan a store receipt, and its parts go into stock.' },
+  accepted: {
+    title: 'No accepted receipts',
+    message: 'Receipts stay here for 30 days after you accept them.',
+  },
+};
+
+/** Open receipts come in order of their deadline, and accepted ones newest first. */
+function groupReceipts(snapshot: Snapshot, locationId: string | undefined): Record<Filter, Receipt[]> {
+  const receipts = snapshot
+    .listRows('receipts')
+    .filter((receipt) => locationId === undefined || receipt.location_id === locationId)
+    .sort((left, right) => compareTimestamps(left.uploaded_at, right.uploaded_at));
+  return {
+    open: receipts.filter((receipt) => receipt.status !== 'accepted'),
+    accepted: receipts.filter((receipt) => receipt.status === 'accepted').reverse(),
+  };
+}
+
+export function ReceiptsScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const params = useLocalSearchParams<ReceiptsParams>();
+  const rejected = useRejectedCommand('accept_receipt', params.replaces);
+  const location = snapshot.getRow('locations', params.location ?? '');
+  const photos = useOutgoingPhotos();
+  const receipts = groupReceipts(snapshot, location?.id);
+  useFastPolling(receipts.open.some(isAwaitingReading));
+  if (rejected) return <Redirect href={`/receipts/${rejected.receipt_id}`} />;
+
+  const filter: Filter = params.status === 'accepted' ? 'accepted' : 'open';
+  // An outgoing retake stands for its receipt.
+  const retakenIds = new Set(photos.map((photo) => photo.upload.receipt_id));
+  const openItems = [...photos, ...receipts.open.filter((receipt) => !retakenIds.has(receipt.id))];
+  const scanButton = (
+    <Button
+      label="Scan Receipt"
+      icon={Camera}
+      onPress={() => router.push({ pathname: '/scan-receipt', params: { location: location?.id } })}
+    />
+  );
+  return (
+    <Screen title="Receipts" subtitle={location?.name} layout="fill" footer={scanButton}>
+      <Column padding="md">
+        <Choice
+          label="Show"
+          options={[
+            { value: 'open', label: `To accept (${openItems.length})` },
+            { value: 'accepted', label: `Accepted (${receipts.accepted.length})` },
+          ]}
+          value={filter}
+          onChange={(status) => router.setParams({ status })}
+        />
+      </Column>
+      <Divider />
+      <VirtualList
+        key={filter}
+        items={filter === 'open' ? openItems : receipts.accepted}
+        getKey={(item) => ('upload' in item ? item.upload.photo_id : item.id)}
+        renderItem={(item) =>
+          'upload' in item ? <OutgoingPhotoRow photo={item} /> : <ReceiptRow receipt={item} />
+        }
+        empty={<EmptyState icon={ReceiptText} {...EMPTY_STATES[filter]} />}
+      />
+    </Screen>
+  );
+}

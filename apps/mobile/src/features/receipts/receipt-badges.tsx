@@ -1,0 +1,39 @@
+import type { Receipt, ReceiptStatus } from '@fti/domain/rows/receipts';
+import { getReceiptDeadline } from '@fti/domain/score/window';
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { Badge, PendingBadge } from '@/ui/badge';
+import type { Tone } from '@/ui/tokens';
+
+const URGENT_HOURS = 12;
+
+const STATUS_BADGES: Record<ReceiptStatus, { label: string; tone: Tone }> = {
+  uploaded: { label: 'Uploaded', tone: 'neutral' },
+  parsing: { label: 'Parsing', tone: 'neutral' },
+  review: { label: 'Ready for review', tone: 'accent' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  failed: { label: 'Failed to read', tone: 'danger' },
+};
+
+function DeadlineBadge({ receipt }: { receipt: Receipt }): ReactNode {
+  const { clock } = useClient().platform;
+  const deadline = getReceiptDeadline(receipt.uploaded_at);
+  if (receipt.accepted_at) return receipt.accepted_at > deadline && <Badge label="Late" tone="warning" />;
+  const { hours } = DateTime.fromISO(deadline).diff(DateTime.fromJSDate(clock.now()), 'hours');
+  if (hours < 0) return <Badge label="Overdue" tone="danger" />;
+  const label = hours < 1 ? 'Under 1 h left' : `${Math.floor(hours)} h left`;
+  return <Badge label={label} tone={hours < URGENT_HOURS ? 'warning' : 'neutral'} />;
+}
+
+/** The receipt's status, and the time left to accept it before it costs score points. */
+export function ReceiptBadges({ receipt }: { receipt: Receipt }): ReactNode {
+  const isPending = useSnapshot().isPending('receipts', receipt.id);
+  return (
+    <>
+      <Badge {...STATUS_BADGES[receipt.status]} />
+      <DeadlineBadge receipt={receipt} />
+      {isPending && <PendingBadge />}
+    </>
+  );
+}

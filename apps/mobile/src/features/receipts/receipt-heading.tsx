@@ -1,0 +1,24 @@
+import type { Receipt } from '@fti/domain/rows/receipts';
+import { joinDetails } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { ReceiptBadges } from './receipt-badges';
+
+export function ReceiptHeading({ receipt }: { receipt: Receipt }): ReactNode {
+  const memberName = getMemberName(useSnapshot(), receipt.member_id);
+  return (
+    <Column gap="xs">
+      <Text variant="heading">{receipt.vendor_text ?? 'Store not known'}</Text>
+      <Text variant="detail" color="muted">
+        {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
+      </Text>
+      <Row wrap gap="xs">
+        <ReceiptBadges receipt={receipt} />
+      </Row>
+    </Column>
+  );
+}

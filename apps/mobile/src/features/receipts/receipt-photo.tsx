@@ -1,0 +1,44 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { usePhotoUri } from '@/data/hooks/use-photo-uri';
+import { Button } from '@/ui/button';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { RADIUS } from '@/ui/tokens';
+
+export interface PhotoSource {
+  photo_id: string;
+  /** Absent until the photo is uploaded. */
+  image_url?: string;
+}
+
+const styles = StyleSheet.create({ image: { width: '100%', borderRadius: RADIUS.control } });
+
+function FullWidthImage({ uri }: { uri: string }): ReactNode {
+  const [aspectRatio, setAspectRatio] = useState(1);
+  useEffect(() => Image.getSize(uri, (width, height) => setAspectRatio(width / height)), [uri]);
+  return (
+    <Image
+      aria-label="Receipt photo"
+      source={{ uri }}
+      resizeMode="contain"
+      style={[styles.image, { aspectRatio }]}
+    />
+  );
+}
+
+/** Fills its parent's width, at the height that the photo needs. */
+export function ReceiptPhoto({ source }: { source: PhotoSource }): ReactNode {
+  const { data: uri, error, refetch } = usePhotoUri(source.photo_id, source.image_url);
+  if (uri) return <FullWidthImage uri={uri} />;
+  if (uri === undefined && !error) return <LoadingState label="Loading the photo" />;
+  return (
+    <EmptyState
+      icon={ImageOff}
+      title="Can't show the photo"
+      message={error ?? 'It is no longer on this device.'}
+    >
+      {error && <Button label="Try again" variant="secondary" shape="compact" onPress={refetch} />}
+    </EmptyState>
+  );
+}

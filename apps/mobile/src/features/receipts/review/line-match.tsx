@@ -1,0 +1,123 @@
+import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import { formatUnitCost } from '@fti/domain/money';
+import { formatSignedQuantity } from '@fti/domain/quantity';
+import { convertToStockUnits } from '@fti/domain/receipts/receipt';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { MatchSource } from '@fti/domain/rows/receipts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { ProductPicker } from '@/shared/pickers/product-picker';
+import { Badge } from '@/ui/badge';
+import { Figure } from '@/ui/figure';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { createDecidedLine, findLineProduct, isUndecided, type DraftLine } from './review-values';
+
+const NEW_PRODUCT_LABEL = 'New off-catalog part';
+const MATCH_LABELS: Record<MatchSource, string> = {
+  code: 'Matched by code',
+  history: 'Matched as last time',
+  name: 'Matched by name',
+};
+
+export interface LineMatchProps {
+  draftLine: DraftLine;
+  locationId: string;
+  vendorText: string | null;
+  onChange: (draftLine: DraftLine) => void;
+}
+
+function describeCost(
+  line: ReviewedLine,
+  product: Product | undefined,
+  currency: string,
+): string | undefined {
+  const { unit_cost } = convertToStockUnits(line);
+  const paidText = formatUnitCost(unit_cost, currency);
+  if (!product) return `Its cost will be ${paidText}`;
+  if (product.unit_cost === unit_cost) return undefined;
+  return `Paid ${paidText}. Catalog cost stays ${formatUnitCost(product.unit_cost, currency)}.`;
+}
+
+function ChosenProductRow({
+  draftLine,
+  vendorText,
+  onPress,
+}: Pick<LineMatchProps, 'draftLine' | 'vendorText'> & { onPress: () => void }): ReactNode {
+  const { line, matchSource } = draftLine;
+  const { currency } = useOrganization();
+  const product = findLineProduct(useSnapshot(), vendorText, line);
+  const quantityText = formatSignedQuantity(convertToStockUnits(line).qty);
+  return (
+    <ListRow
+      icon={product ? PackageCheck : PackagePlus}
+      title={product?.name ?? NEW_PRODUCT_LABEL}
+      subtitle={describeCost(line, product, currency)}
+      trailing={
+        <Row gap="none">
+          <Figure value={quantityText} label={product?.unit ?? DEFAULT_UNIT} />
+          <Icon glyph={ChevronRight} />
+        </Row>
+      }
+      onPress={onPress}
+    >
+      {matchSource && <Badge label={MATCH_LABELS[matchSource]} tone="success" />}
+    </ListRow>
+  );
+}
+
+/** Shows the product that a line adds to, or the choices for it while it is doubtful or being changed. */
+export function LineMatch({ draftLine, locationId, vendorText, onChange }: LineMatchProps): ReactNode {
+  const snapshot = useSnapshot();
+  const [isChanging, setIsChanging] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
+  const { line, suggestedProductIds } = draftLine;
+
+  function chooseProduct(productId: string | null): void {
+    setIsChanging(false);
+    onChange(createDecidedLine({ ...line, product_id: productId }));
+  }
+
+  if (!isChanging && !isUndecided(draftLine)) {
+    return (
+      <ChosenProductRow draftLine={draftLine} vendorText={vendorText} onPress={() => setIsChanging(true)} />
+    );
+  }
+  const offeredIds = line.product_id === null ? suggestedProductIds : [line.product_id];
+  const offeredProducts = new Set(offeredIds.flatMap((id) => getCurrentRow(snapshot, 'products', id) ?? []));
+  return (
+    <Column padding="sm">
+      <Notice tone={isChanging ? 'neutral' : 'warning'} title="Which part is this?">
+        <RowGroup>
+          {Array.from(offeredProducts, ({ id, name, sku }) => (
+            <ListRow
+              key={id}
+              icon={PackageCheck}
+              title={name}
+              subtitle={sku}
+              onPress={() => chooseProduct(id)}
+            />
+          ))}
+          <ListRow icon={Search} title="Search the catalog" onPress={() => setIsSearching(true)} />
+          <ListRow icon={PackagePlus} title={NEW_PRODUCT_LABEL} onPress={() => chooseProduct(null)} />
+        </RowGroup>
+      </Notice>
+      {isSearching && (
+        <ProductPicker
+          locationId={locationId}
+          onSelect={({ id }) => chooseProduct(id)}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/panel';
+import { LineCard } from './line-card';
+import { LineSheet } from './line-sheet';
+import { createDecidedLine, type DraftLine, type ReviewValues } from './review-values';
+
+interface ReviewLinesProps {
+  locationId: string;
+  values: ReviewValues;
+  onChange: (lines: DraftLine[]) => void;
+}
+
+export function ReviewLines({ locationId, values, onChange }: ReviewLinesProps): ReactNode {
+  const { lines, vendorText, propertyId } = values;
+  const [isAdding, setIsAdding] = useState(false);
+
+  function replaceLine(lineIndex: number, newLine: DraftLine): void {
+    onChange(lines.map((line, index) => (index === lineIndex ? newLine : line)));
+  }
+
+  function appendLine(line: ReviewedLine): void {
+    onChange([...lines, createDecidedLine(line)]);
+  }
+
+  return (
+    <Section title="Lines">
+      {/* Lines are only appended, never removed or reordered, so the index is a stable key. */}
+      {lines.map((draftLine, index) => (
+        <LineCard
+          key={index}
+          draftLine={draftLine}
+          locationId={locationId}
+          vendorText={vendorText}
+          propertyId={propertyId}
+          onChange={(newLine) => replaceLine(index, newLine)}
+        />
+      ))}
+      <Button label="Add a line by hand" icon={Plus} variant="secondary" onPress={() => setIsAdding(true)} />
+      {isAdding && (
+        <LineSheet locationId={locationId} onSave={appendLine} onClose={() => setIsAdding(false)} />
+      )}
+    </Section>
+  );
+}

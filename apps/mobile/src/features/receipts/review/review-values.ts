@@ -1,0 +1,127 @@
+import { getCurrentRow } from '@fti/domain/commands/guards';
+import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
+import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { formatCount } from '@fti/domain/text';
+import type { StockChange } from '@/shared/stock/count-questions';
+
+export interface DraftLine {
+  line: ReviewedLine;
+  /** Null once the reviewer has chosen the product. */
+  matchSource: MatchSource | null;
+  /** Doubtful matches. The line is undecided until the reviewer takes one or declines them. */
+  suggestedProductIds: string[];
+}
+
+export interface ReviewValues {
+  vendorText: string | null;
+  lines: DraftLine[];
+  shelfCode: string | null;
+  propertyId: string | null;
+  reason: string;
+}
+
+export function createDecidedLine(line: ReviewedLine): DraftLine {
+  return { line, matchSource: null, suggestedProductIds: [] };
+}
+
+function toDraftLine(storedLine: ReceiptLine): DraftLine {
+  const { description, code, qty, unit_cost, pack_quantity, product_id } = storedLine;
+  return {
+    line: {
+      description,
+      printed_description: description,
+      code,
+      qty,
+      unit_cost,
+      pack_quantity,
+      product_id,
+      accepted: !isReturnLine(storedLine),
+      issued: true,
+    },
+    matchSource: storedLine.match_source,
+    suggestedProductIds: storedLine.suggested_product_ids,
+  };
+}
+
+export function createReviewValues(
+  rows: RowReader,
+  receipt: Receipt,
+  rejected: AcceptReceiptPayload | undefined,
+): ReviewValues {
+  const { vendor_text = null, property_id = null } = rejected ?? receipt;
+  return {
+    vendorText: vendor_text,
+    lines: rejected?.lines.map(createDecidedLine) ?? listReceiptLines(rows, receipt).map(toDraftLine),
+    shelfCode: rejected?.shelf_code ?? null,
+    propertyId: property_id,
+    reason: rejected?.reason ?? '',
+  };
+}
+
+/** Returns the existing product that accepting `line` adds to, which an earlier receipt may have created. */
+export function findLineProduct(
+  rows: RowReader,
+  vendorText: string | null,
+  line: ReviewedLine,
+): Product | undefined {
+  return getCurrentRow(rows, 'products', line.product_id ?? deriveNewProductId(vendorText, line));
+}
+
+export function isUndecided({ line, suggestedProductIds }: DraftLine): boolean {
+  return line.accepted && suggestedProductIds.length > 0;
+}
+
+export function listAcceptedLines(values: ReviewValues): ReviewedLine[] {
+  return values.lines.map(({ line }) => line).filter((line) => line.accepted);
+}
+
+/** Returns why the receipt cannot be accepted yet, or undefined. */
+export function validateReview(values: ReviewValues): string | undefined {
+  const undecidedCount = values.lines.filter(isUndecided).length;
+  if (undecidedCount > 0) return `Choose the part for ${formatCount(undecidedCount, 'line')}`;
+  for (const [index, { line }] of values.lines.entries()) {
+    const message = validateReviewedLine(line);
+    if (message) return `Line ${index + 1}: ${message}`;
+  }
+  const needsReason = listAcceptedLines(values).length === 0 && values.reason.trim() === '';
+  return needsReason ? 'Add a part, or say why there are none' : undefined;
+}
+
+export function toAcceptPayload(
+  rows: RowReader,
+  receipt: Receipt,
+  values: ReviewValues,
+): AcceptReceiptPayload {
+  return {
+    receipt_id: receipt.id,
+    vendor_text: values.vendorText,
+    shelf_code: values.shelfCode,
+    property_id: getCurrentRow(rows, 'properties', values.propertyId ?? '')?.id ?? null,
+    reason: values.reason,
+    lines: values.lines.map(({ line }) => line),
+  };
+}
+
+/** Lists what stays in stock after `payload`, which a recent count may already have found. */
+export function listStockChanges(
+  rows: RowReader,
+  receipt: Receipt,
+  payload: AcceptReceiptPayload,
+): StockChange[] {
+  return payload.lines
+    .filter((line) => line.accepted && !isIssuedLine(line, payload.property_id))
+    .map((line) => {
+      const product = findLineProduct(rows, payload.vendor_text ?? null, line);
+      const bins = product ? findProductBins(rows, receipt.location_id, product.id) : [];
+      return {
+        bin: bins.find((bin) => !payload.shelf_code || bin.code === payload.shelf_code),
+        qtyDelta: convertToStockUnits(line).qty,
+      };
+    });
+}

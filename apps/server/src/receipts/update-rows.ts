@@ -1,0 +1,17 @@
+import { RowOverlay } from '@fti/domain/rows/row-overlay';
+import type { WriteTransaction } from '../db/database';
+import { decideWithRows } from '../db/row-loader';
+import { writeRows } from '../db/row-writer';
+
+/** Runs the pure function `update`, writes the rows that it put, and returns its result. */
+export async function updateRows<Result>(
+  transaction: WriteTransaction,
+  update: (rows: RowOverlay) => Result,
+): Promise<Result> {
+  const { result, changes } = await decideWithRows(transaction, (storedRows) => {
+    const rows = new RowOverlay(storedRows);
+    return { result: update(rows), changes: rows.changes };
+  });
+  await writeRows(transaction, changes);
+  return result;
+}

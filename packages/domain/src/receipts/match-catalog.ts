@@ -1,0 +1,44 @@
+import type { Product } from '../rows/catalog';
+import { RowStore } from '../rows/row-store';
+import { TitleIndex } from '../search/title-index';
+import { tokenizeText } from '../search/tokenizer';
+import { compareNames, type Similarity } from './compare-names';
+import { tokenizePrintedWording } from './printed-wording';
+
+const CANDIDATE_LIMIT = 50;
+
+export interface NameCandidate {
+  product: Product;
+  similarity: Similarity;
+}
+
+/** An organization's products, indexed for matching receipt lines by name. */
+export class MatchCatalog {
+  readonly rows = new RowStore();
+  private readonly titles = new TitleIndex();
+  private readonly vocabulary = new Set<string>();
+
+  /** Adds the product, or replaces the one with the same id. */
+  putProduct(product: Product): void {
+    this.rows.putRow('products', product);
+    if (product.archived || product.replaced_by !== null) {
+      this.titles.removeTitle(product.id);
+      return;
+    }
+    this.titles.putTitle(product.id, product.name);
+    for (const term of tokenizeText(product.name)) this.vocabulary.add(term);
+  }
+
+  compareToProduct(description: string, product: Product): Similarity {
+    return compareNames(tokenizePrintedWording(description, this.vocabulary), tokenizeText(product.name));
+  }
+
+  /** Returns the active products whose names are closest to `description`, best first. */
+  listNameCandidates(description: string): NameCandidate[] {
+    const terms = tokenizePrintedWording(description, this.vocabulary);
+    return this.titles
+      .searchTitles(terms.join(' '), { limit: CANDIDATE_LIMIT })
+      .flatMap(({ id }) => this.rows.getRow('products', id) ?? [])
+      .map((product) => ({ product, similarity: compareNames(terms, tokenizeText(product.name)) }));
+  }
+}

@@ -1,0 +1,110 @@
+import { calculateCheckDigit } from '../barcode';
+import { findCodeMatches } from '../barcode-lookup';
+import { getCurrentRow } from '../commands/guards';
+import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
+import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
+import type { MatchCatalog } from './match-catalog';
+import type { ReadLine, ReceiptReading } from './reading';
+
+const MAX_SUGGESTIONS = 3;
+
+export interface MatchedReading extends ReceiptReading {
+  lines: (ReadLine & LineMatch)[];
+}
+
+interface MatchContext {
+  catalog: MatchCatalog;
+  aliasesById: ReadonlyMap<string, ReceiptAlias>;
+  vendorText: string | null;
+}
+
+interface Candidate {
+  productId: string;
+  packQuantity: number;
+  isCertain: boolean;
+}
+
+/** Some stores print a barcode without its check digit. */
+function listCodeSpellings(code: string): string[] {
+  return /^\d{11,12}$/.test(code) ? [code, `${code}${calculateCheckDigit(code)}`] : [code];
+}
+
+function findByCode({ code, description }: ReadLine, { catalog }: MatchContext): Candidate[] {
+  return (code ? listCodeSpellings(code) : []).flatMap((spelling) =>
+    findCodeMatches(catalog.rows, spelling).flatMap(({ product, quantity }) => {
+      const candidate = { productId: product.id, packQuantity: quantity };
+      if (isPrintedBarcode(spelling)) return { ...candidate, isCertain: true };
+      // A store's SKU can equal a catalog SKU by chance, so the name has to agree.
+      const similarity = catalog.compareToProduct(description, product);
+      return similarity === 'different_size' ? [] : { ...candidate, isCertain: similarity !== 'unrelated' };
+    }),
+  );
+}
+
+function findByHistory({ code, description }: ReadLine, context: MatchContext): Candidate[] {
+  const { catalog, aliasesById, vendorText } = context;
+  const codeAlias = code ? aliasesById.get(deriveCodeAliasId(vendorText, code)) : undefined;
+  const alias = codeAlias ?? aliasesById.get(deriveWordingAliasId(vendorText, description));
+  const product = alias && getCurrentRow(catalog.rows, 'products', alias.product_id);
+  if (!product || product.archived) return [];
+  // A store may print one short wording for several sizes, which only their codes tell apart.
+  const hasOtherCode =
+    !codeAlias && code && alias.code && normalizeWording(code) !== normalizeWording(alias.code);
+  return [{ productId: product.id, packQuantity: alias.pack_quantity, isCertain: !hasOtherCode }];
+}
+
+function findByName({ description }: ReadLine, { catalog }: MatchContext): Candidate[] {
+  const candidates = catalog.listNameCandidates(description);
+  const hasIdenticalName = candidates.some(({ similarity }) => similarity === 'identical');
+  const decisiveSimilarity = hasIdenticalName ? 'identical' : 'certain';
+  return (['identical', 'certain', 'possible'] as const)
+    .flatMap((similarity) => candidates.filter((candidate) => candidate.similarity === similarity))
+    .map(({ product, similarity }) => ({
+      productId: product.id,
+      packQuantity: 1,
+      isCertain: similarity === decisiveSimilarity,
+    }));
+}
+
+/** In order of trust. */
+const CANDIDATE_SOURCES: [MatchSource, (line: ReadLine, context: MatchContext) => Candidate[]][] = [
+  ['code', findByCode],
+  ['history', findByHistory],
+  ['name', findByName],
+];
+
+/** Chooses the product of the first source that is certain of exactly one, or else only suggests. */
+function matchLine(line: ReadLine, context: MatchContext): LineMatch {
+  const suggestedIds = new Set<string>();
+  for (const [source, findCandidates] of CANDIDATE_SOURCES) {
+    const candidates = findCandidates(line, context);
+    const [choice, rival] = candidates.filter((candidate) => candidate.isCertain);
+    // A name is too weak to settle a doubt that a code has raised.
+    const isOutweighed = source === 'name' && suggestedIds.size > 0;
+    if (choice && !rival && !isOutweighed) {
+      const { productId: product_id, packQuantity: pack_quantity } = choice;
+      return { product_id, pack_quantity, match_source: source, suggested_product_ids: [] };
+    }
+    for (const { productId } of candidates) suggestedIds.add(productId);
+  }
+  const suggested_product_ids = Array.from(suggestedIds).slice(0, MAX_SUGGESTIONS);
+  return { product_id: null, pack_quantity: 1, match_source: null, suggested_product_ids };
+}
+
+/** Returns the ids of the aliases that `matchReading` can use for `reading`. */
+export function listAliasIds({ vendor_text, lines }: ReceiptReading): string[] {
+  return lines.flatMap(({ code, description }) => [
+    deriveWordingAliasId(vendor_text, description),
+    ...(code ? [deriveCodeAliasId(vendor_text, code)] : []),
+  ]);
+}
+
+export function matchReading(
+  reading: ReceiptReading,
+  catalog: MatchCatalog,
+  aliases: ReceiptAlias[],
+): MatchedReading {
+  const aliasesById = new Map(aliases.map((alias) => [alias.id, alias]));
+  const context: MatchContext = { catalog, aliasesById, vendorText: reading.vendor_text };
+  return { ...reading, lines: reading.lines.map((line) => ({ ...line, ...matchLine(line, context) })) };
+}
