@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import type { ReadLine, ReceiptReading } from '@fti/domain/receipts/reading';
 import { sumLineAmounts } from '@fti/domain/receipts/receipt';
-import sharp from 'sharp';
+import sharp, { type ExtendOptions } from 'sharp';
 
 const COLUMN_COUNT = 34;
 const TAX_RATE = 0.0825;
@@ -42,7 +42,7 @@ function formatLineRows({ description, code, qty, unit_cost }: ReadLine): string
   ];
 }
 
-function buildMargins(pixels: number, background: string): sharp.ExtendOptions {
+function buildMargins(pixels: number, background: string): ExtendOptions {
   return { top: pixels, bottom: pixels, left: pixels, right: pixels, background };
 }
 

@@ -38,7 +38,7 @@ const FITTINGS: Purchase = {
   lines: [
     { description: '1/2 PUSH CPLG', code: getBarcode('PF-CP-10'), qty: 2, unit_cost: 7.98 },
     { description: 'TOILET WAX RING', qty: 2, unit_cost: 4.2 },
-    { description: 'SINK STRAINER CHROME', code: '482079900013', qty: 1, unit_cost: 11.48 },
+    { description: 'SINK STRAINER CHROME', code: '482079900014', qty: 1, unit_cost: 11.48 },
   ],
 };
 const DISPOSAL: Purchase = {
@@ -58,7 +58,7 @@ const MIXED_BASKET: Purchase = {
   lines: [
     { description: '3/4 BALL VLV FP', code: getBarcode('VL-BL-20'), qty: 2, unit_cost: 15.97 },
     { description: '1/2 COPPER ELBOW BULK', qty: 6, unit_cost: 1.12 },
-    { description: 'ESCUTCHEON CHROME 10PK', code: '482079900020', qty: 1, unit_cost: 12.9 },
+    { description: 'ESCUTCHEON CHROME 10PK', code: '482079900021', qty: 1, unit_cost: 12.9 },
     LUNCH_LINE,
     { description: 'HACKSAW BLADE', qty: -1, unit_cost: 3.99 },
   ],

@@ -31,7 +31,7 @@ export class Client {
     private readonly onSessionEnd: (reason: SessionEndReason) => void,
   ) {
     this.api = new ApiClient(platform, session, () => void this.endSession('refused'));
-    this.photoUploader = new PhotoUploader(this.api, photoStore, replica.clock);
+    this.photoUploader = new PhotoUploader(this.api, photoStore, platform.clock, replica.clock);
     this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform.clock);
     this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
   }

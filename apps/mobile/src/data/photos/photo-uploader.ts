@@ -1,3 +1,4 @@
+import type { Clock } from '@fti/domain/time';
 import type { ReceiptUpload, ReceiptUploadResponse } from '@fti/domain/wire/receipts';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
@@ -13,7 +14,7 @@ const RETRYABLE_STATUSES = [401, 408, 429];
 
 interface Backoff {
   delayMs: number;
-  retryTimeMs: number;
+  failureTimeMs: number;
 }
 
 function buildFormData(
@@ -38,14 +39,13 @@ export class PhotoUploader {
   constructor(
     private readonly api: ApiClient,
     private readonly store: PhotoStore,
-    private readonly clock: DeviceClock,
+    private readonly clock: Clock,
+    private readonly deviceClock: DeviceClock,
   ) {}
 
   /** Tries each waiting photo whose backoff has elapsed. Returns whether any stopped waiting. */
   uploadDuePhotos(): Promise<boolean> {
-    return this.uploadPhotos(
-      ({ upload }) => (this.backoffs.get(upload.photo_id)?.retryTimeMs ?? 0) <= this.getTimeMs(),
-    );
+    return this.uploadPhotos((photo) => this.isDue(photo));
   }
 
   /** Tries the waiting photos of `receiptIds` now, whatever their backoff. Without any, it returns at once. */
@@ -54,8 +54,10 @@ export class PhotoUploader {
     if (this.store.listPhotos('waiting').some(isSelected)) await this.uploadPhotos(isSelected);
   }
 
-  private getTimeMs(): number {
-    return Date.parse(this.clock.getTimestamp());
+  private isDue({ upload }: HeldPhoto): boolean {
+    const backoff = this.backoffs.get(upload.photo_id);
+    // The absolute value keeps a clock that was set back from postponing the retry.
+    return !backoff || Math.abs(this.clock.now().getTime() - backoff.failureTimeMs) >= backoff.delayMs;
   }
 
   private uploadPhotos(isSelected: (photo: HeldPhoto) => boolean): Promise<boolean> {
@@ -81,7 +83,7 @@ export class PhotoUploader {
     } catch {
       const backoff = this.backoffs.get(upload.photo_id);
       const delayMs = backoff ? Math.min(backoff.delayMs * 2, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
-      this.backoffs.set(upload.photo_id, { delayMs, retryTimeMs: this.getTimeMs() + delayMs });
+      this.backoffs.set(upload.photo_id, { delayMs, failureTimeMs: this.clock.now().getTime() });
       return false;
     }
   }
@@ -96,7 +98,7 @@ export class PhotoUploader {
         timeoutMs: UPLOAD_TIMEOUT_MS,
       });
       if (!response.image_url) throw new Error(`The reply to photo ${upload.photo_id} has no image_url`);
-      return { state: 'uploaded', uploadedAt: this.clock.getTimestamp() };
+      return { state: 'uploaded', uploadedAt: this.deviceClock.getTimestamp() };
     } catch (error) {
       if (!(error instanceof ApiError) || RETRYABLE_STATUSES.includes(error.status)) throw error;
       return { state: 'refused', reason: error.message };

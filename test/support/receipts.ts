@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
+
+const STATUS_TIMEOUT_MS = 40_000;
+const POLL_INTERVAL_MS = 25;
+
+/** Returns a sharp pipeline of a blank picture. */
+export function createImage(width = 60, height = 80) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+export const BLANK_PHOTO = await createImage().jpeg().toBuffer();
+
+/** Posts a photo as `member`. Returns the upload's fields with the response's `status` and `body`. */
+export async function uploadPhoto(member, { photo = BLANK_PHOTO, ...fields }) {
+  const upload = { receipt_id: randomUUID(), photo_id: randomUUID(), ...fields };
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(upload)) formData.append(name, value);
+  formData.append('photo', new Blob([photo]), 'receipt.jpg');
+  const response = await member.request('POST', '/receipts/upload', formData);
+  return { upload, status: response.statusCode, body: response.json() };
+}
+
+/** Returns the receipt once it has `status`. */
+export async function waitForReceiptStatus(organization, receiptId, status) {
+  for (let elapsedMs = 0; ; elapsedMs += POLL_INTERVAL_MS) {
+    const receipt = await organization.getRow('receipts', receiptId);
+    if (receipt?.status === status) return receipt;
+    if (elapsedMs > STATUS_TIMEOUT_MS) throw new Error(`Expected status ${status}, found ${receipt?.status}`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+/** Uploads a receipt to Van 1 that the `FixedReceiptReader` reads as `reading`. Returns it with its `lines`. */
+export async function createReadReceipt(organization, reading, fields = {}) {
+  const { technician, vanId } = organization;
+  technician.server.receiptReader.reading = { vendor_text: 'Supply Depot', ...reading };
+  const { upload } = await uploadPhoto(technician, { location_id: vanId, ...fields });
+  await waitForReceiptStatus(organization, upload.receipt_id, reading.lines.length > 0 ? 'review' : 'failed');
+  const { receipt, lines } = (await technician.request('GET', `/api/receipts/${upload.receipt_id}`)).json();
+  return { ...receipt, lines };
+}
+
+/** Accepts every line of `receipt` as it was read and matched. `lineChanges` edits them by index. */
+export function buildAcceptReceipt(receipt, fields = {}, lineChanges = []) {
+  const lines = receipt.lines.map((line, index) => ({
+    ...line,
+    printed_description: line.description,
+    accepted: true,
+    issued: true,
+    ...lineChanges[index],
+  }));
+  return {
+    kind: 'accept_receipt',
+    receipt_id: receipt.id,
+    vendor_text: receipt.vendor_text,
+    lines,
+    ...fields,
+  };
+}
