@@ -35,6 +35,7 @@ export default function RootLayout(): ReactNode {
           </Stack.Protected>
           <Stack.Protected guard={!isSignedIn}>
             <Stack.Screen name="sign-in" />
+            <Stack.Screen name="forgot-password" />
           </Stack.Protected>
         </Stack>
       </StartupGate>

@@ -12,6 +12,11 @@ export async function loadServerAddress(): Promise<string> {
   return (await keyValueStore.getItem(SERVER_ADDRESS_KEY)) ?? builtInAddress ?? '';
 }
 
+export function validateServerAddress(text: string): string | undefined {
+  const isValid = /^(https?:\/\/)?([a-z\d.-]+|\[[\da-f:]+\])(:\d+)?\/*$/i.test(text.trim());
+  return isValid ? undefined : 'Enter an address like stock.company.com';
+}
+
 /** Stores the address as an origin, with https assumed, and returns it. Each spelling would otherwise get its own store. */
 export async function saveServerAddress(text: string): Promise<string> {
   const address = text.trim().toLowerCase().replace(/\/+$/, '');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextField, type TextFieldProps } from './text-field';
+import { PasswordField, TextField, type TextFieldProps } from './text-field';
 
 /** The part of a TanStack Form field that a text input uses. Its validators return strings. */
 interface TextFieldApi {
@@ -7,12 +7,28 @@ interface TextFieldApi {
   handleChange: (value: string) => void;
 }
 
-export function FormTextField({
-  field,
-  ...props
-}: { field: TextFieldApi } & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>): ReactNode {
+export type FormTextFieldProps = { field: TextFieldApi } & Omit<TextFieldProps, keyof BoundProps>;
+
+type BoundProps = Pick<TextFieldProps, 'value' | 'onChangeText' | 'error'>;
+
+function bindField(field: TextFieldApi): BoundProps {
   const error = field.state.meta.errors.find((candidate) => typeof candidate === 'string');
-  return <TextField {...props} value={field.state.value} onChangeText={field.handleChange} error={error} />;
+  return { value: field.state.value, onChangeText: field.handleChange, error };
+}
+
+export function FormTextField({ field, ...props }: FormTextFieldProps): ReactNode {
+  return <TextField {...props} {...bindField(field)} />;
+}
+
+export function FormPasswordField({ field, ...props }: FormTextFieldProps): ReactNode {
+  return <PasswordField {...props} {...bindField(field)} />;
+}
+
+/** Returns validators that stay silent during typing, for a field that is invalid until it is complete. */
+export function validateOnSubmit(validate: (value: string) => string | undefined): {
+  onSubmit: (field: { value: string }) => string | undefined;
+} {
+  return { onSubmit: ({ value }) => validate(value) };
 }
 
 /** Returns the validators of a field that must not be blank. */

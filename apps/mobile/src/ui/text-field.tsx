@@ -1,4 +1,6 @@
 import { LIMITS } from '@fti/domain/limits';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange
   onChangeText: (text: string) => void;
   error?: string;
   hint?: string;
+  /** A control inside the frame, after the text. */
+  trailing?: ReactNode;
 }
 
 const styles = StyleSheet.create({
@@ -47,7 +51,7 @@ function FramedInput({
   leading,
   trailing,
   ...props
-}: Omit<TextFieldProps, 'hint'> & { leading?: ReactNode; trailing?: ReactNode }): ReactNode {
+}: Omit<TextFieldProps, 'hint'> & { leading?: ReactNode }): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = error ? colors.danger : colors.controlBorder;
@@ -93,6 +97,27 @@ export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+export function PasswordField(props: TextFieldProps): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      {...props}
+      secureTextEntry={!isVisible}
+      trailing={
+        <IconButton
+          label={isVisible ? 'Hide password' : 'Show password'}
+          icon={isVisible ? EyeOff : Eye}
+          variant="plain"
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+    />
   );
 }
 

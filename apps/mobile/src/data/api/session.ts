@@ -1,6 +1,13 @@
 import type { Member } from '@fti/domain/rows/organization';
 import { addDuration, type Timestamp } from '@fti/domain/time';
-import { SIGN_IN_LIFETIME, type SessionResponse, type SignInRequest } from '@fti/domain/wire/session';
+import {
+  CODE_SIGN_IN_PATHS,
+  SIGN_IN_LIFETIME,
+  type CodeKind,
+  type CodeSignInRequest,
+  type SessionResponse,
+  type SignInRequest,
+} from '@fti/domain/wire/session';
 import type { Platform } from '../platform';
 import { sendRequest } from './http';
 
@@ -62,17 +69,47 @@ export async function sendPendingRevocation(platform: Platform): Promise<void> {
   );
 }
 
-export async function signIn(
+async function startSession(
   platform: Platform,
   serverUrl: string,
-  credentials: Pick<SignInRequest, 'email' | 'password'>,
+  path: string,
+  credentials: SignInRequest,
 ): Promise<Session> {
   await sendPendingRevocation(platform);
-  const response = await sendRequest<SessionResponse>(platform.fetch, `${serverUrl}/session`, {
+  const response = await sendRequest<SessionResponse>(platform.fetch, serverUrl + path, {
     json: { ...credentials, token_delivery: platform.tokenDelivery },
     timeoutMs: SESSION_TIMEOUT_MS,
   });
   // In a browser the new cookie has replaced the old one, so a later revocation would end the new session.
   await platform.secrets.deleteItem(PENDING_REVOCATION_KEY);
   return saveSession(platform, serverUrl, response);
+}
+
+export function signIn(
+  platform: Platform,
+  serverUrl: string,
+  credentials: Pick<SignInRequest, 'email' | 'password'>,
+): Promise<Session> {
+  return startSession(platform, serverUrl, '/session', credentials);
+}
+
+/** Accepts an invitation or resets the password, and signs in. */
+export function signInWithCode(
+  platform: Platform,
+  serverUrl: string,
+  codeKind: CodeKind,
+  credentials: Pick<CodeSignInRequest, 'email' | 'password' | 'code'>,
+): Promise<Session> {
+  return startSession(platform, serverUrl, CODE_SIGN_IN_PATHS[codeKind], credentials);
+}
+
+export async function requestPasswordReset(
+  platform: Platform,
+  serverUrl: string,
+  email: string,
+): Promise<void> {
+  await sendRequest(platform.fetch, `${serverUrl}/api/password-resets`, {
+    json: { email },
+    timeoutMs: SESSION_TIMEOUT_MS,
+  });
 }

@@ -1,5 +1,13 @@
+import type { CodeKind } from '@fti/domain/wire/session';
 import { atom } from 'jotai';
-import { loadSession, sendPendingRevocation, signIn, type Session } from '@/data/api/session';
+import {
+  loadSession,
+  requestPasswordReset,
+  sendPendingRevocation,
+  signIn,
+  signInWithCode,
+  type Session,
+} from '@/data/api/session';
 import { openClient } from '@/data/client';
 import { clientAtom } from '@/data/hooks/use-client';
 import { acquireInstanceLock } from '@/device/instance-lock';
@@ -60,14 +68,39 @@ export const startAppAtom = atom(null, async (get, set, { takesOver }: { takesOv
   }
 });
 
-export interface SignInValues {
-  serverAddress: string;
-  email: string;
-  password: string;
-}
-
-export const signInAtom = atom(null, async (_get, set, { serverAddress, email, password }: SignInValues) => {
+/** Remembers the typed address, and returns it as a URL. */
+const saveServerAddressAtom = atom(null, async (_get, set, serverAddress: string) => {
   const serverUrl = await saveServerAddress(serverAddress);
   set(serverAddressAtom, serverUrl);
-  await set(openSessionAtom, await signIn(devicePlatform, serverUrl, { email, password }));
+  return serverUrl;
 });
+
+interface AccountValues {
+  serverAddress: string;
+  email: string;
+}
+type SignInValues = AccountValues & { password: string };
+
+export const signInAtom = atom(null, async (_get, set, { serverAddress, ...credentials }: SignInValues) => {
+  const serverUrl = await set(saveServerAddressAtom, serverAddress);
+  await set(openSessionAtom, await signIn(devicePlatform, serverUrl, credentials));
+});
+
+export const signInWithCodeAtom = atom(
+  null,
+  async (
+    _get,
+    set,
+    codeKind: CodeKind,
+    { serverAddress, ...credentials }: SignInValues & { code: string },
+  ) => {
+    const serverUrl = await set(saveServerAddressAtom, serverAddress);
+    await set(openSessionAtom, await signInWithCode(devicePlatform, serverUrl, codeKind, credentials));
+  },
+);
+
+export const requestPasswordResetAtom = atom(
+  null,
+  async (_get, set, { serverAddress, email }: AccountValues) =>
+    requestPasswordReset(devicePlatform, await set(saveServerAddressAtom, serverAddress), email),
+);

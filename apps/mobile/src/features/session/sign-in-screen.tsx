@@ -1,48 +1,41 @@
-import { NO_ORGANIZATION_MESSAGE } from '@fti/domain/wire/session';
 import { useForm } from '@tanstack/react-form';
+import { router } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useState, type ReactNode } from 'react';
-import { ApiError, UnreachableError } from '@/data/api/http';
-import { describeError } from '@/data/errors';
-import { useAction } from '@/data/hooks/use-action';
-import { IS_SERVER_ADDRESS_EDITABLE } from '@/device/server-address';
+import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
-import { FormTextField, requireNonBlank } from '@/ui/form';
+import { FormPasswordField, requireNonBlank } from '@/ui/form';
+import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { EmailField, SERVER_ADDRESS_VALIDATORS, ServerAddressField } from './entry-fields';
+import { buildEntryHref } from './entry-link';
 import { serverAddressAtom, signInAtom, wasSessionRefusedAtom } from './session-state';
-
-function describeSignInError(error: unknown): string {
-  return error instanceof UnreachableError ? "Can't reach sign-in, try again" : describeError(error);
-}
+import { UnlinkedScreen } from './unlinked-screen';
+import { useEntryRequest } from './use-entry-request';
 
 export function SignInScreen(): ReactNode {
   const signIn = useSetAtom(signInAtom);
+  const setServerAddress = useSetAtom(serverAddressAtom);
   const wasSessionRefused = useAtomValue(wasSessionRefusedAtom);
-  const [error, setError] = useState<unknown>();
   const form = useForm({
     defaultValues: { serverAddress: useAtomValue(serverAddressAtom), email: '', password: '' },
-    async onSubmit({ value }) {
-      setError(undefined);
-      await signIn(value).catch(setError);
-    },
+    onSubmit: ({ value }) => signIn(value),
   });
-  const submit = useAction(() => form.handleSubmit());
+  const submit = useEntryRequest(() => form.handleSubmit());
 
-  function startOver(): void {
+  function resetForm(): void {
     form.reset();
-    setError(undefined);
+    submit.clearError();
   }
 
-  if (error instanceof ApiError && error.code === 'no_organization') {
-    return (
-      <EntryScreen title={NO_ORGANIZATION_MESSAGE}>
-        <Text color="muted">Ask your company's admin to invite you.</Text>
-        <Button label="Use another account" variant="secondary" onPress={startOver} />
-      </EntryScreen>
-    );
+  /** Carries over the typed server address and email. */
+  function openScreen(path: string): void {
+    const { serverAddress, email } = form.state.values;
+    setServerAddress(serverAddress);
+    router.push(buildEntryHref(path, email));
   }
+
+  if (submit.errorCode === 'no_organization') return <UnlinkedScreen onUseAnotherAccount={resetForm} />;
   return (
     <EntryScreen title="Sign in">
       {wasSessionRefused && (
@@ -52,46 +45,39 @@ export function SignInScreen(): ReactNode {
           message="Any unsent changes are safe, and will sync when you do."
         />
       )}
-      {IS_SERVER_ADDRESS_EDITABLE && (
-        <form.Field name="serverAddress" validators={requireNonBlank("Enter your company's server address")}>
-          {(field) => (
-            <FormTextField
-              field={field}
-              label="Server address"
-              inputMode="url"
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          )}
-        </form.Field>
-      )}
+      <form.Field name="serverAddress" validators={SERVER_ADDRESS_VALIDATORS}>
+        {(field) => <ServerAddressField field={field} />}
+      </form.Field>
       <form.Field name="email" validators={requireNonBlank('Enter your email')}>
-        {(field) => (
-          <FormTextField
-            field={field}
-            label="Email"
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        )}
+        {(field) => <EmailField field={field} />}
       </form.Field>
       <form.Field name="password" validators={requireNonBlank('Enter your password')}>
         {(field) => (
-          <FormTextField
+          <FormPasswordField
             field={field}
             label="Password"
-            secureTextEntry
             autoComplete="current-password"
-            autoCapitalize="none"
             enterKeyHint="go"
             onSubmitEditing={() => submit.run()}
           />
         )}
       </form.Field>
-      <ErrorNotice message={error === undefined ? undefined : describeSignInError(error)} />
-      <Button label="Sign in" isBusy={submit.isRunning} onPress={submit.run} />
+      <ErrorNotice message={submit.error} />
+      <Column gap="xs">
+        <Button label="Sign in" isBusy={submit.isRunning} onPress={submit.run} />
+        <Button
+          label="Forgot password?"
+          variant="plain"
+          shape="compact"
+          onPress={() => openScreen('/forgot-password')}
+        />
+        <Button
+          label="I have an invitation"
+          variant="plain"
+          shape="compact"
+          onPress={() => openScreen('/accept-invitation')}
+        />
+      </Column>
     </EntryScreen>
   );
 }
