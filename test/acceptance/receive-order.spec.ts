@@ -21,7 +21,7 @@ test('acceptance 5: receiving 7 of 10 and writing off the rest closes the order'
   await getButton(page, 'Receive 7').click();
   await getButton(page, 'Receive').click();
   await getButton(page, /Partially received/).click();
-  await expect(getText(page, 'Ordered 10 each · received 7 so far')).toBeVisible();
+  await expect(getText(page, 'Ordered 10 each · received 7')).toBeVisible();
   await getButton(page, 'Write off 3').click();
   await page.getByRole('radio', { name: 'Short shipped' }).click();
   await getButton(page.getByRole('dialog'), 'Write off 3').click();
@@ -68,7 +68,7 @@ test('a scan ticks its line off', async ({ page, camera, organization }) => {
   await openDelivery(page, organization);
 
   await getButton(page, 'Scan').click();
-  await expect(page.getByRole('group', { name: 'Wax ring', exact: true })).toContainText('All here');
+  await expect(page.getByRole('checkbox', { name: 'Wax ring' })).toBeChecked();
   await getButton(page, 'Receive 1').click();
 
   await expect.poll(() => Promise.all(bins.map((bin) => organization.getQuantity(bin)))).toEqual([5, 6]);
@@ -130,4 +130,21 @@ test('a delivery flagged because of another phone can be changed and resent', as
   expect(await organization.findRows('command_results', { status: 'rejected' })).toMatchObject([
     { resolution: 'replaced' },
   ]);
+});
+
+test('40 pieces show as 4 packs of 10, and receiving them adds 40', async ({ page, organization }) => {
+  const bin = await organization.createBin({ quantity: 0 });
+  await organization.manager.applyCommand({
+    kind: 'link_barcode',
+    product_id: bin.product_id,
+    barcode: 'BOX-10',
+    pack_quantity: 10,
+  });
+  await createSentOrder(organization, [bin], 40);
+  await openDelivery(page, organization);
+
+  await page.getByRole('checkbox', { name: '4 packs of 10' }).click();
+  await getButton(page, 'Receive 40').click();
+
+  await expect.poll(() => organization.getQuantity(bin)).toBe(40);
 });

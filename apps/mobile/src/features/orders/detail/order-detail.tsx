@@ -7,8 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
 import { EmptyState } from '@/ui/empty-state';
-import { Divider, Row } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { DetailFrame } from '@/ui/pane';
+import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { OrderLineRow } from '../order-line-row';
 import { OrderBadges, OrderTotals } from '../order-row';
@@ -22,9 +23,16 @@ function OrderSummary({ order, lines }: OrderWithLines): ReactNode {
   return (
     <>
       <Row padding="lg">
-        <Row fill wrap gap="xs">
-          <OrderBadges order={order} />
-        </Row>
+        <Column fill gap="xs">
+          <Row wrap gap="xs">
+            <OrderBadges order={order} />
+          </Row>
+          {order.status === 'proposed' && lines.length > 0 && (
+            <Text variant="caption" color="muted">
+              Tap a part to change or remove it
+            </Text>
+          )}
+        </Column>
         <OrderTotals lines={lines} />
       </Row>
       <Divider />

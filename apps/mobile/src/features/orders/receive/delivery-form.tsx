@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
+import { ListHeading } from '@/ui/list-heading';
 import { Notice } from '@/ui/notice';
 import { DetailFrame } from '@/ui/pane';
 import { useShowToast } from '@/ui/toast';
@@ -36,7 +37,9 @@ export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFo
   const [scannedProductId, setScannedProductId] = useState<string>();
   const [writeOffLineId, setWriteOffLineId] = useState<string>();
   const writeOffView = form.views.find((view) => view.line.id === writeOffLineId);
-  const isScanned = (view: DeliveryView): boolean => view.product.id === scannedProductId;
+  const firstSettledView = form.views.find((view) => view.remainingQty === 0);
+  const isScanned = (view: DeliveryView): boolean =>
+    view.product.id === scannedProductId && view.remainingQty > 0;
 
   function changeEntry({ line, entry }: DeliveryView, changes: Partial<DeliveryEntry>): void {
     form.updateEntries((entries) => ({ ...entries, [line.id]: { ...entry, ...changes } }));
@@ -69,7 +72,10 @@ export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFo
         header={options.rejected && <RejectionNotice clientId={options.rejected.client_id} />}
         renderItem={(view) =>
           view.remainingQty === 0 ? (
-            <OrderLineRow view={view} />
+            <>
+              {view === firstSettledView && <ListHeading title="Already settled" />}
+              <OrderLineRow view={view} />
+            </>
           ) : (
             <DeliveryLineRow
               view={view}

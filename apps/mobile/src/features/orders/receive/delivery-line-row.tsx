@@ -1,16 +1,16 @@
 import { formatQuantity } from '@fti/domain/quantity';
 import { joinDetails } from '@fti/domain/text';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { CheckboxRow } from '@/ui/checkbox-row';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors, useIsDesk } from '@/ui/theme';
+import { SPACE } from '@/ui/tokens';
 import { describePacks } from '../order-text';
 import { hasUndecidedSurplus, type DeliveryEntry, type DeliveryView } from './delivery-values';
 
@@ -20,21 +20,23 @@ interface DeliveryLineRowProps {
   onWriteOff: () => void;
 }
 
-function LineDescription({ line, product, bin }: DeliveryView): ReactNode {
+/** Describes the line. Checking it enters the whole remaining quantity. */
+function LineCheckbox({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOff'>): ReactNode {
+  const { line, product, bin } = view;
   return (
-    <Row gap="md">
-      <ShelfTag code={bin.code} />
-      <Column fill>
-        <Text variant="label">{product.name}</Text>
-        <Text variant="detail" color="muted">
-          {joinDetails(
-            `Ordered ${formatQuantity(line.qty_ordered)} ${product.unit}`,
-            describePacks(product, line.qty_ordered),
-            `received ${formatQuantity(line.qty_received)} so far`,
-          )}
-        </Text>
-      </Column>
-    </Row>
+    <CheckboxRow
+      title={product.name}
+      subtitle={joinDetails(
+        `Ordered ${formatQuantity(line.qty_ordered)} ${product.unit}`,
+        describePacks(product, line.qty_ordered),
+        `received ${formatQuantity(line.qty_received)}`,
+      )}
+      trailing={<ShelfTag code={bin.code} />}
+      isChecked={view.missingQty === 0}
+      onChange={(isChecked) =>
+        onChange({ arrivedQty: isChecked ? view.remainingQty : 0, writeOffReason: null })
+      }
+    />
   );
 }
 
@@ -49,7 +51,6 @@ function RemainderControl({ view, onChange, onWriteOff }: DeliveryLineRowProps):
   }
   return (
     <Row padding="md">
-      <Icon glyph={CircleCheck} color="success" />
       <Text variant="label" color="success">
         All here
       </Text>
@@ -83,17 +84,22 @@ function SurplusNotice({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOf
   );
 }
 
+const styles = StyleSheet.create({
+  underCheckbox: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  besideCheckbox: { flexBasis: '45%', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});
+
 export function DeliveryLineRow({ view, onChange, onWriteOff }: DeliveryLineRowProps): ReactNode {
   const colors = useColors();
   const isDesk = useIsDesk();
   const Stack = isDesk ? Row : Column;
   return (
-    <View role="group" aria-label={view.product.name} style={{ backgroundColor: colors.surface }}>
-      <Column padding="md" gap="sm">
-        <Stack gap="sm">
-          <Column fill={isDesk}>
-            <LineDescription {...view} />
-          </Column>
+    <View style={{ backgroundColor: colors.surface }}>
+      <Stack>
+        <Column fill={isDesk}>
+          <LineCheckbox view={view} onChange={onChange} />
+        </Column>
+        <View style={isDesk ? styles.besideCheckbox : styles.underCheckbox}>
           <Row justify="space-between" wrap>
             <RemainderControl view={view} onChange={onChange} onWriteOff={onWriteOff} />
             <Stepper
@@ -104,15 +110,21 @@ export function DeliveryLineRow({ view, onChange, onWriteOff }: DeliveryLineRowP
               onChange={(arrivedQty) => onChange({ arrivedQty })}
             />
           </Row>
-        </Stack>
-        {view.surplusQty > 0 && <SurplusNotice view={view} onChange={onChange} />}
-        {view.isWrittenOff && (
+        </View>
+      </Stack>
+      {view.surplusQty > 0 && (
+        <View style={styles.underCheckbox}>
+          <SurplusNotice view={view} onChange={onChange} />
+        </View>
+      )}
+      {view.isWrittenOff && (
+        <View style={styles.underCheckbox}>
           <Notice
             tone="warning"
             title={`Writing off ${formatQuantity(view.missingQty)}: ${view.entry.writeOffReason}`}
           />
-        )}
-      </Column>
+        </View>
+      )}
     </View>
   );
 }

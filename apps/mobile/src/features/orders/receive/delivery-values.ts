@@ -110,20 +110,16 @@ export function validateDelivery(views: DeliveryView[]): string | undefined {
   return toDeliveryLines(views).length === 0 ? 'Enter what arrived' : undefined;
 }
 
-/** Quantities of different parts have different units, so several lines are counted instead of summed. */
-function summarizeQuantities(quantities: number[]): string {
-  return quantities.length === 1
-    ? formatQuantity(sumQuantities(quantities))
-    : formatCount(quantities.length, 'part');
-}
-
-/** For example "Receive 7, write off 3" or "Received 12 parts". */
+/** For example "Receive 7, write off 3" for one line. Several lines differ in unit, so they are counted. */
 export function summarizeDelivery(views: DeliveryView[], receiveVerb: string, writeOffVerb: string): string {
+  const isOneLine = toDeliveryLines(views).length === 1;
+  const formatAmount = (quantities: number[]): string =>
+    isOneLine ? formatQuantity(sumQuantities(quantities)) : formatCount(quantities.length, 'part');
   const receivedQuantities = views.map((view) => view.receivedQty).filter((quantity) => quantity > 0);
   const writtenOffQuantities = views.filter((view) => view.isWrittenOff).map((view) => view.missingQty);
   const clauses = [
-    receivedQuantities.length > 0 && `${receiveVerb} ${summarizeQuantities(receivedQuantities)}`,
-    writtenOffQuantities.length > 0 && `${writeOffVerb} ${summarizeQuantities(writtenOffQuantities)}`,
+    receivedQuantities.length > 0 && `${receiveVerb} ${formatAmount(receivedQuantities)}`,
+    writtenOffQuantities.length > 0 && `${writeOffVerb} ${formatAmount(writtenOffQuantities)}`,
   ];
   return capitalizeText(clauses.filter(Boolean).join(', '));
 }

@@ -8,7 +8,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
-import { isAssignedLocation } from '@/data/queries/locations';
+import { isAssignedLocation, listLocations } from '@/data/queries/locations';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { navigateHome } from '@/ui/navigation';
@@ -34,7 +34,7 @@ function OrderShortcuts({
   onOpenOrder: (orderId: string) => void;
 }): ReactNode {
   const snapshot = useSnapshot();
-  const hasSeveralLocations = new Set(orders.map((order) => order.location_id)).size > 1;
+  const hasSeveralLocations = listLocations(snapshot).length > 1;
   return orders.map(({ id, location_id, reference, sent_at, created_at }) => {
     const name = reference ?? `order of ${formatDateTime(sent_at ?? created_at)}`;
     return (
