@@ -148,3 +148,19 @@ test('40 pieces show as 4 packs of 10, and receiving them adds 40', async ({ pag
 
   await expect.poll(() => organization.getQuantity(bin)).toBe(40);
 });
+
+test('an order that closed too long ago to sync is read online', async ({ page, server, organization }) => {
+  const [line] = await createSentOrder(organization, [await organization.createBin()], 10);
+  await organization.technician.applyCommand(buildDelivery(line, 7, { write_off_reason: 'damaged' }));
+  for (const table of ['orders', 'order_lines']) {
+    await server.query(`update ${table} set closed_at = closed_at - interval '40 days' where org_id = $1`, [
+      organization.id,
+    ]);
+  }
+  await signIn(page, organization.technician);
+
+  await page.goto('/restock?view=past');
+  await getButton(page, /PO 77/).click();
+
+  await expect(getText(page, 'Written off 3: damaged')).toBeVisible();
+});
