@@ -2,10 +2,16 @@ import { registerCodeRoutes } from './accounts/code-routes';
 import { registerMemberRoutes } from './accounts/member-routes';
 import { registerSessionRoutes } from './accounts/session-routes';
 import { registerCountRoutes } from './counts/routes';
+import { registerExportRoutes } from './exports/routes';
+import { registerFleetRoutes } from './fleet/routes';
 import { registerHistoryRoutes } from './history/routes';
 import type { RouteGroup } from './http/route-group';
+import { registerImportRoutes } from './imports/routes';
+import { registerLabelRoutes } from './labels/routes';
 import { registerOrderRoutes } from './orders/routes';
+import { registerPurchasingRoutes } from './purchasing/routes';
 import { registerReceiptRoutes } from './receipts/routes';
+import { registerReportRoutes } from './reports/routes';
 import { registerScoreRoutes } from './score/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -15,9 +21,15 @@ export const PUBLIC_ROUTES: RouteGroup[] = [registerSessionRoutes, registerCodeR
 export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerSyncRoutes,
   registerCountRoutes,
+  registerExportRoutes,
+  registerFleetRoutes,
   registerHistoryRoutes,
+  registerImportRoutes,
+  registerLabelRoutes,
   registerMemberRoutes,
   registerOrderRoutes,
+  registerPurchasingRoutes,
   registerReceiptRoutes,
+  registerReportRoutes,
   registerScoreRoutes,
 ];

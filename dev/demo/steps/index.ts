@@ -2,8 +2,10 @@ import type { DemoStep } from '../demo-context';
 import { addCounts } from './counts';
 import { addIssuesAndAdjustments } from './issues';
 import { addOrders } from './orders';
+import { addPurchasing } from './purchasing';
 import { addReceipts } from './receipts';
 import { addScores } from './scores';
+import { addTemplates } from './templates';
 import { addTransfersAndCorrections } from './transfers';
 
 /** One day of the demo company, in order. */
@@ -11,6 +13,8 @@ export const DAILY_STEPS: DemoStep[] = [
   addIssuesAndAdjustments,
   addTransfersAndCorrections,
   addOrders,
+  addPurchasing,
+  addTemplates,
   addReceipts,
   addCounts,
   addScores,

@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { ACCOUNT_JOBS } from '../accounts/jobs';
+import { IMPORT_JOBS } from '../imports/jobs';
+import { verifyLedgerJob } from '../ledger/verify-ledger';
 import { ORDER_JOBS } from '../orders/jobs';
+import { PURCHASING_JOBS } from '../purchasing/jobs';
 import { RECEIPT_JOBS } from '../receipts/jobs';
 import { SCORE_JOBS } from '../score/jobs';
 import type { Services } from '../services';
@@ -11,7 +14,16 @@ import type { Job } from './job';
 const JOB_CONCURRENCY = 4;
 const LONG_RUNNING_JOB_CONCURRENCY = 2;
 
-const JOBS: Job[] = [...ACCOUNT_JOBS, ...ORDER_JOBS, ...RECEIPT_JOBS, ...SCORE_JOBS, deleteExpiredRowsJob];
+const JOBS: Job[] = [
+  ...ACCOUNT_JOBS,
+  ...IMPORT_JOBS,
+  ...ORDER_JOBS,
+  ...PURCHASING_JOBS,
+  ...RECEIPT_JOBS,
+  ...SCORE_JOBS,
+  deleteExpiredRowsJob,
+  verifyLedgerJob,
+];
 
 function startRunner(
   services: Services,

@@ -11,7 +11,10 @@ import { locationSchemas } from './schemas/locations';
 import { orderSchemas } from './schemas/orders';
 import type { PayloadSchemas } from './schemas/payload-schemas';
 import { receiptSchemas } from './schemas/receipts';
+import { reviewSchemas } from './schemas/reviews';
 import { stockSchemas } from './schemas/stock';
+import { supplierSchemas } from './schemas/suppliers';
+import { templateSchemas } from './schemas/templates';
 import { transferSchemas } from './schemas/transfers';
 
 const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
@@ -23,7 +26,10 @@ const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...locationSchemas,
   ...orderSchemas,
   ...receiptSchemas,
+  ...reviewSchemas,
   ...stockSchemas,
+  ...supplierSchemas,
+  ...templateSchemas,
   ...transferSchemas,
   apply_rejection: { rejected_client_id: idField },
   discard_rejection: { rejected_client_id: idField },

@@ -14,7 +14,10 @@ import { receiptCommands } from './receipts';
 import { defineApplyRejection } from './rejections/apply-rejection';
 import { discardRejection } from './rejections/discard-rejection';
 import { resolveOwnRejection } from './rejections/resolve-rejection';
+import { reviewCommands } from './reviews';
 import { stockCommands } from './stock';
+import { supplierCommands } from './suppliers';
+import { templateCommands } from './templates';
 import { transferCommands } from './transfers';
 
 const businessCommands = {
@@ -26,7 +29,10 @@ const businessCommands = {
   ...locationCommands,
   ...orderCommands,
   ...receiptCommands,
+  ...reviewCommands,
   ...stockCommands,
+  ...supplierCommands,
+  ...templateCommands,
   ...transferCommands,
 };
 

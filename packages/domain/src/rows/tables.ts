@@ -4,11 +4,13 @@ import type { CountLine, CycleCount } from './counts';
 import type { DropOff, Location } from './locations';
 import { ORDER_SYNC_RULES, type OrderTables } from './orders';
 import type { Member, Organization } from './organization';
+import { PURCHASING_SYNC_RULES, type PurchasingTables } from './purchasing';
 import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
 import type { Bin, Issue, Movement } from './stock';
+import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
 /** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
-export interface Tables extends OrderTables, ReceiptTables {
+export interface Tables extends OrderTables, PurchasingTables, ReceiptTables, TemplateTables {
   organizations: Organization;
   members: Member;
   locations: Location;
@@ -51,7 +53,9 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
   count_lines: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   command_results: { retentionColumn: 'resolved_at' },
   ...ORDER_SYNC_RULES,
+  ...PURCHASING_SYNC_RULES,
   ...RECEIPT_SYNC_RULES,
+  ...TEMPLATE_SYNC_RULES,
 };
 
 export const SYNCED_TABLES = Object.keys(SYNC_RULES) as TableName[];

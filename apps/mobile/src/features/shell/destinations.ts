@@ -1,6 +1,9 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -10,6 +13,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/ui/icon';
@@ -49,6 +53,15 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
       { label: 'Parts', href: '/products', icon: Wrench },
       { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
       { label: 'Properties', href: '/properties', icon: MapPin },
+    ],
+  },
+  {
+    title: 'Set up',
+    destinations: [
+      { label: 'Import', href: '/import', icon: FileUp },
+      { label: 'Van templates', href: '/templates', icon: Copy },
+      { label: 'Labels', href: '/labels', icon: Tags },
+      { label: 'Export', href: '/export', icon: FileDown },
     ],
   },
 ];

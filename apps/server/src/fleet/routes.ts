@@ -1,0 +1,3 @@
+import type { RouteGroup } from '../http/route-group';
+
+export const registerFleetRoutes: RouteGroup = () => undefined;

@@ -1,0 +1,3 @@
+import type { DemoStep } from '../demo-context';
+
+export const addTemplates: DemoStep = async () => undefined;
