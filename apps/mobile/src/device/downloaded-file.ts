@@ -1,0 +1,5 @@
+export interface DownloadedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
