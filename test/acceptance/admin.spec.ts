@@ -92,3 +92,15 @@ test('the only admin can step down once there is another', async ({ page, organi
     { id: organization.manager.id },
   ]);
 });
+
+test('an abandoned edit is pointed out, and can be discarded', async ({ page, organization }) => {
+  await openAdminScreen(page, organization, 'Members');
+  await getButton(page, /^Max Manager/).click();
+  await page.getByRole('checkbox', { name: 'Admin' }).click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Max Manager/).click();
+  await getButton(page, 'Discard changes').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Admin' })).not.toBeChecked();
+});

@@ -66,6 +66,16 @@ test('a location that holds stock cannot be archived', async ({ organization }) 
   expect(result.reason).toBe('1 bin still holds stock. Transfer it out first.');
 });
 
+test('a location with an open order cannot be archived', async ({ organization }) => {
+  const { admin, vanId } = organization;
+  await organization.createBin({ quantity: 0, min_level: 2 });
+  await admin.applyCommand({ kind: 'propose_restock', location_id: vanId });
+
+  const result = await admin.pushCommand({ kind: 'archive_location', location_id: vanId });
+
+  expect(result.reason).toMatch(/^1 order is still open/);
+});
+
 test('archiving closes a drop-off location, and restoring reopens it', async ({ organization }) => {
   const { admin, warehouseId } = organization;
 

@@ -111,6 +111,16 @@ test('reactivation cannot take back someone who has joined another organization'
   expect(response.json().message).toBe("Tess Technician can't be reactivated. Invite them again instead.");
 });
 
+test("reactivation revokes the member's pending invitation", async ({ server, organization }) => {
+  const { admin, manager } = organization;
+  await updateMember(admin, manager, { active: false });
+  const mail = await inviteMember(admin, { email: manager.email });
+
+  await updateMember(admin, manager, { active: true });
+
+  expect((await acceptInvitation(server, mail)).json().code).toBe('invalid_code');
+});
+
 test.for([{ active: false }, { is_admin: false }, { role: 'technician' }])(
   'the last admin cannot be changed to %j',
   async (update, { organization: { admin } }) => {

@@ -35,6 +35,22 @@ export async function writeMember(
   });
 }
 
+/** Accepting an invitation that predates a reactivation would overwrite the role, even the last admin's. */
+async function deleteInvitation(transaction: Transaction, { user_id }: Member): Promise<void> {
+  await transaction.query(
+    'delete from invitations where org_id = $1 and email = (select email from users where id = $2)',
+    [transaction.orgId, user_id],
+  );
+}
+
+/** A later reactivation must not revive the session of a lost phone. */
+async function deleteSessions(transaction: Transaction, { id }: Member): Promise<void> {
+  await transaction.query('delete from sessions where org_id = $1 and member_id = $2', [
+    transaction.orgId,
+    id,
+  ]);
+}
+
 /** The organization's write lock orders concurrent calls, so two admins cannot each remove the other. */
 export async function updateMember(
   transaction: WriteTransaction,
@@ -64,12 +80,7 @@ export async function updateMember(
   );
   await assignLocations(transaction, memberId, add_location_ids);
   await unassignLocations(transaction, memberId, remove_location_ids);
-  if (updatedMember.active) return;
-  // Reactivation must not revive the session of a lost phone.
   await runWithOwnerRole(transaction, () =>
-    transaction.query('delete from sessions where org_id = $1 and member_id = $2', [
-      transaction.orgId,
-      memberId,
-    ]),
+    updatedMember.active ? deleteInvitation(transaction, member) : deleteSessions(transaction, member),
   );
 }

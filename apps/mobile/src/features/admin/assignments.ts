@@ -1,9 +1,10 @@
 import { describeAccess } from '@fti/domain/accounts/members';
-import { LOCATION_KIND_LABELS, type Location } from '@fti/domain/rows/locations';
+import type { Location } from '@fti/domain/rows/locations';
 import type { Member } from '@fti/domain/rows/organization';
 import { compareText } from '@fti/domain/text';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { describeAssignees } from '@/shared/score/location-descriptions';
 
 /** A member who can be assigned to a location, or a location that can be assigned to a member. */
 export interface AssignmentOption {
@@ -40,7 +41,7 @@ export function listLocationOptions(snapshot: Snapshot, member?: Member): Assign
   return listLocations(snapshot).map((location) => ({
     id: location.id,
     title: location.name,
-    subtitle: LOCATION_KIND_LABELS[location.kind],
+    subtitle: describeAssignees(snapshot, location),
     isAssigned: member !== undefined && location.assigned_member_ids.includes(member.id),
   }));
 }

@@ -18,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { listMemberOptions } from './assignments';
 import { LocationFields, type LocationValues } from './location-fields';
+import { RestoredEditsNotice } from './restored-edits-notice';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
 
@@ -88,6 +89,7 @@ function EditLocationForm({ location }: { location: Location }): ReactNode {
   return (
     <Screen title="Edit location" subtitle={name} footer={<SubmitFooter label="Save location" form={form} />}>
       {location.archived && <ArchivedNotice location={location} />}
+      <RestoredEditsNotice form={form} />
       <LocationFields form={form} />
       {!location.archived && <StockSection location={location} />}
     </Screen>

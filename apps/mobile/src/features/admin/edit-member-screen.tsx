@@ -13,6 +13,7 @@ import { useShowToast } from '@/ui/toast';
 import { ActivationButton } from './activation-button';
 import { AssignmentSection } from './assignment-section';
 import { listLocationOptions } from './assignments';
+import { RestoredEditsNotice } from './restored-edits-notice';
 import { RoleSection } from './role-section';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
@@ -57,6 +58,7 @@ function EditMemberForm({ member }: { member: Member }): ReactNode {
           <ActivationButton member={member} />
         </Notice>
       )}
+      <RestoredEditsNotice form={form} />
       <TextField
         label="Name"
         autoCapitalize="words"

@@ -10,6 +10,7 @@ import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
 import { AssignmentSection } from './assignment-section';
 import { listLocationOptions } from './assignments';
+import { RestoredEditsNotice } from './restored-edits-notice';
 import { RoleSection } from './role-section';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
@@ -37,6 +38,7 @@ export function InviteMemberScreen(): ReactNode {
       title="Invite a member"
       footer={<SubmitFooter needsConnection label="Send invitation" form={form} />}
     >
+      <RestoredEditsNotice form={form} />
       <Column gap="lg">
         <TextField
           label="Name"

@@ -6,6 +6,7 @@ import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { listMemberOptions } from './assignments';
 import { LocationFields, type LocationValues } from './location-fields';
+import { RestoredEditsNotice } from './restored-edits-notice';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
 
@@ -41,6 +42,7 @@ export function NewLocationScreen(): ReactNode {
       title="New location"
       footer={<SubmitFooter label={`Add ${form.fields.name.trim()}`} form={form} />}
     >
+      <RestoredEditsNotice form={form} />
       <LocationFields isNew form={form} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Action } from '@/data/hooks/use-action';
 import { useDraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { pickChangedFields } from '@/shared/changed-fields';
@@ -36,6 +37,15 @@ export interface AdminForm<Fields> {
   };
   blockedReason: string | undefined;
   submit: Action<[]>;
+  /** Whether the form opened with changes left from an earlier visit. */
+  hasRestoredEdits: boolean;
+  discardEdits: () => void;
+}
+
+const NO_EDITS = { fields: {}, assignments: {} };
+
+function hasChanges({ changedFields, addedIds, removedIds }: FormState<object>): boolean {
+  return Object.keys(changedFields).length + addedIds.length + removedIds.length > 0;
 }
 
 /** The form of a location or a member. Its draft holds only the edits, so an old draft reverts nobody's change. */
@@ -56,17 +66,24 @@ export function useAdminForm<Fields extends object>({
   }
 
   function validateEdits(edits: Edits<Fields>): string | undefined {
-    const { fields, changedFields, addedIds, removedIds } = applyEdits(edits);
-    const changeCount = Object.keys(changedFields).length + addedIds.length + removedIds.length;
-    return validate(fields) ?? (changeCount === 0 ? 'No changes to save' : undefined);
+    const state = applyEdits(edits);
+    return validate(state.fields) ?? (hasChanges(state) ? undefined : 'No changes to save');
   }
 
   const { values, setValue, submit } = useDraftForm<Edits<Fields>>({
     draftKey,
-    createInitialValues: (savedEdits) => savedEdits ?? { fields: {}, assignments: {} },
+    createInitialValues: (savedEdits) => savedEdits ?? NO_EDITS,
     validate: validateEdits,
     onSubmit: (edits, draft) => onSubmit(applyEdits(edits), draft),
   });
+  const [hasRestoredEdits, setHasRestoredEdits] = useState(() => hasChanges(applyEdits(values)));
+
+  function discardEdits(): void {
+    setValue('fields', {});
+    setValue('assignments', {});
+    setHasRestoredEdits(false);
+  }
+
   return {
     fields: applyEdits(values).fields,
     editFields: (fields) => setValue('fields', (editedFields) => ({ ...editedFields, ...fields })),
@@ -77,5 +94,7 @@ export function useAdminForm<Fields extends object>({
     },
     blockedReason: validateEdits(values),
     submit,
+    hasRestoredEdits,
+    discardEdits,
   };
 }

@@ -16,20 +16,23 @@ import {
   ServerAddressField,
 } from './entry-fields';
 import { buildEntryHref, useLinkedCode } from './entry-link';
-import { requestPasswordResetAtom, serverAddressAtom } from './session-state';
+import { requestPasswordResetAtom, serverAddressAtom, type AccountValues } from './session-state';
 import { useEntryRequest } from './use-entry-request';
-
-function openResetScreen(email: string): void {
-  router.replace(buildEntryHref('/reset-password', email));
-}
 
 export function ForgotPasswordScreen(): ReactNode {
   const requestPasswordReset = useSetAtom(requestPasswordResetAtom);
+  const setServerAddress = useSetAtom(serverAddressAtom);
+
+  function openResetScreen({ serverAddress, email }: AccountValues): void {
+    setServerAddress(serverAddress);
+    router.replace(buildEntryHref('/reset-password', email));
+  }
+
   const form = useForm({
     defaultValues: { serverAddress: useAtomValue(serverAddressAtom), email: useLinkedCode().email },
     async onSubmit({ value }) {
       await requestPasswordReset(value);
-      openResetScreen(value.email);
+      openResetScreen(value);
     },
   });
   const submit = useEntryRequest(() => form.handleSubmit());
@@ -49,7 +52,7 @@ export function ForgotPasswordScreen(): ReactNode {
           label="I already have a code"
           variant="plain"
           shape="compact"
-          onPress={() => openResetScreen(form.state.values.email)}
+          onPress={() => openResetScreen(form.state.values)}
         />
         <BackToSignInButton />
       </Column>

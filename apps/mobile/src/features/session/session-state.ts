@@ -75,7 +75,7 @@ const saveServerAddressAtom = atom(null, async (_get, set, serverAddress: string
   return serverUrl;
 });
 
-interface AccountValues {
+export interface AccountValues {
   serverAddress: string;
   email: string;
 }
