@@ -54,7 +54,7 @@ export const registerReceiptRoutes: RouteGroup = async (app, services) => {
     { schema: { params: Joi.object({ receipt_id: idField, photo_id: idField }) } },
     async ({ user, params }, reply) => {
       const photo = await readPhoto(services, user, params);
-      return reply.type('image/jpeg').header('cache-control', 'no-store').send(photo);
+      return reply.type('image/jpeg').send(photo);
     },
   );
 };

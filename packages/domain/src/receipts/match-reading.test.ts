@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { RowStore } from '../rows/row-store';
 import { deriveCodeAliasId, deriveWordingAliasId } from './line-identity';
 import { MatchCatalog } from './match-catalog';
-import { matchReading } from './match-reading';
+import { matchReading, rematchByBarcode } from './match-reading';
 
 const VENDOR = 'The Home Depot #0456';
 const BARCODE = '036000291452';
@@ -56,6 +57,14 @@ describe('by code', () => {
     });
   });
 
+  test('a product that gets the barcode after the reading is found at review', () => {
+    const unmatchedLine = matchLine('STRAINER', { code: BARCODE, products: [] });
+    const rows = new RowStore();
+    rows.putRow('products', { id: 'strainer', sku: 'OC-1', barcode: BARCODE });
+
+    expect(rematchByBarcode(unmatchedLine, rows).product_id).toBe('strainer');
+  });
+
   test('a SKU is chosen when the wording agrees', () => {
     expect(matchLine('PEX ELL', { code: '100234' })).toMatchObject({
       product_id: 'half-elbow',
@@ -101,6 +110,17 @@ describe('by history', () => {
     expect(matchLine('NEW WORDING', { aliases: [alias], code: '555' }).product_id).toBe('trap');
   });
 
+  test('a store SKU that was misread as that of another size is not used', () => {
+    const alias = {
+      id: deriveCodeAliasId(VENDOR, '555'),
+      code: '555',
+      product_id: 'pex-coupling',
+      pack_quantity: 1,
+    };
+
+    expect(matchLine('3/4 PEX COUPLING', { aliases: [alias], code: '555' }).product_id).toBeNull();
+  });
+
   test('it outranks the name', () => {
     const alias = buildWordingAlias('1/2 COPPER COUPLING', { product_id: 'press-coupling' });
 
@@ -120,6 +140,7 @@ describe('by name', () => {
     ['1/2in PEX elbow', 'half-elbow'],
     ['1/2" PEX BRS 9O ELL', 'half-elbow'],
     ['1/2INPEXBRASSELB0W', 'half-elbow'],
+    ['PEXELBOW1/290', 'half-elbow'],
     ['3/4C0PPERTEE', 'three-quarter-tee'],
     ['1/2 COPPER CPLG', 'copper-coupling'],
     ['11/2 PVC TRAP', 'trap'],

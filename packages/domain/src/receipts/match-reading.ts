@@ -1,6 +1,7 @@
 import { calculateCheckDigit } from '../barcode';
-import { findCodeMatches } from '../barcode-lookup';
+import { findCodeMatches, type Catalog } from '../barcode-lookup';
 import { getCurrentRow } from '../commands/guards';
+import type { Product } from '../rows/catalog';
 import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
 import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
 import type { MatchCatalog } from './match-catalog';
@@ -41,16 +42,33 @@ function findByCode({ code, description }: ReadLine, { catalog }: MatchContext):
   );
 }
 
-function findByHistory({ code, description }: ReadLine, context: MatchContext): Candidate[] {
-  const { catalog, aliasesById, vendorText } = context;
-  const codeAlias = code ? aliasesById.get(deriveCodeAliasId(vendorText, code)) : undefined;
-  const alias = codeAlias ?? aliasesById.get(deriveWordingAliasId(vendorText, description));
+function findAlias(
+  aliasId: string,
+  { catalog, aliasesById }: MatchContext,
+): (ReceiptAlias & { product: Product }) | undefined {
+  const alias = aliasesById.get(aliasId);
   const product = alias && getCurrentRow(catalog.rows, 'products', alias.product_id);
-  if (!product || product.archived) return [];
+  return product && !product.archived ? { ...alias, product } : undefined;
+}
+
+function findByEarlierCode({ code, description }: ReadLine, context: MatchContext): Candidate[] {
+  const alias = code && findAlias(deriveCodeAliasId(context.vendorText, code), context);
+  if (!alias) return [];
+  // A store SKU has no check digit, and one misread digit can give the SKU of the next size.
+  const isMisread =
+    !isPrintedBarcode(code) &&
+    context.catalog.compareToProduct(description, alias.product) === 'different_size';
+  return isMisread
+    ? []
+    : [{ productId: alias.product.id, packQuantity: alias.pack_quantity, isCertain: true }];
+}
+
+function findByEarlierWording({ code, description }: ReadLine, context: MatchContext): Candidate[] {
+  const alias = findAlias(deriveWordingAliasId(context.vendorText, description), context);
+  if (!alias) return [];
   // A store may print one short wording for several sizes, which only their codes tell apart.
-  const hasOtherCode =
-    !codeAlias && code && alias.code && normalizeWording(code) !== normalizeWording(alias.code);
-  return [{ productId: product.id, packQuantity: alias.pack_quantity, isCertain: !hasOtherCode }];
+  const hasOtherCode = code && alias.code && normalizeWording(code) !== normalizeWording(alias.code);
+  return [{ productId: alias.product.id, packQuantity: alias.pack_quantity, isCertain: !hasOtherCode }];
 }
 
 function findByName({ description }: ReadLine, { catalog }: MatchContext): Candidate[] {
@@ -69,7 +87,8 @@ function findByName({ description }: ReadLine, { catalog }: MatchContext): Candi
 /** In order of trust. */
 const CANDIDATE_SOURCES: [MatchSource, (line: ReadLine, context: MatchContext) => Candidate[]][] = [
   ['code', findByCode],
-  ['history', findByHistory],
+  ['history', findByEarlierCode],
+  ['history', findByEarlierWording],
   ['name', findByName],
 ];
 
@@ -89,6 +108,20 @@ function matchLine(line: ReadLine, context: MatchContext): LineMatch {
   }
   const suggested_product_ids = Array.from(suggestedIds).slice(0, MAX_SUGGESTIONS);
   return { product_id: null, pack_quantity: 1, match_source: null, suggested_product_ids };
+}
+
+/** Matches an unmatched line to the product that has been given its barcode since the receipt was read. */
+export function rematchByBarcode<Line extends ReadLine & LineMatch>(line: Line, catalog: Catalog): Line {
+  if (line.product_id !== null || !line.code || !isPrintedBarcode(line.code)) return line;
+  const [match, rival] = findCodeMatches(catalog, line.code);
+  if (!match || rival) return line;
+  return {
+    ...line,
+    product_id: match.product.id,
+    pack_quantity: match.quantity,
+    match_source: 'code',
+    suggested_product_ids: [],
+  };
 }
 
 /** Returns the ids of the aliases that `matchReading` can use for `reading`. */

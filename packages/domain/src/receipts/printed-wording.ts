@@ -12,7 +12,7 @@ export function findPrintedPackQuantity(description: string): number | undefined
   return packQuantity > 1 ? packQuantity : undefined;
 }
 
-/** Undoes typical recognition errors: "C0PPER", "9O", "11/2" for "1 1/2", and "1/2INPEX". */
+/** Undoes typical recognition errors: "C0PPER", "9O", "3/490" for "3/4 90", "11/2" for "1 1/2", and "1/2INPEX". */
 function repairCharacters(description: string): string {
   return description
     .toLowerCase()
@@ -24,6 +24,7 @@ function repairCharacters(description: string): string {
       /(\d)(o+)(?![a-z])/g,
       (_match, digit: string, letters: string) => digit + '0'.repeat(letters.length),
     )
+    .replace(/(\d\/[248])(?=90|45)/g, '$1 ')
     .replace(/(^|\D)([1-4])([1357]\/[248])(?!\d)/g, '$1$2-$3')
     .replace(/(\d)in(?!ch)(?=[a-z]{3})/g, '$1 in ');
 }

@@ -83,11 +83,10 @@ export class SyncEngine {
     const uploadedPhotos = this.photoStore.listPhotos('uploaded');
     const download = await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? '');
     await this.replica.applyDownload(download);
-    await this.photoStore.reconcilePhotos(
-      uploadedPhotos,
-      this.replica.snapshot.getValue(),
-      download.serverTime,
-    );
+    // A photo's storage error must not fail the sync of commands. The next pull repeats this step.
+    await this.photoStore
+      .reconcilePhotos(uploadedPhotos, this.replica.snapshot.getValue(), download.serverTime)
+      .catch(() => undefined);
   }
 
   /**

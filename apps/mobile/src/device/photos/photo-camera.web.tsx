@@ -52,12 +52,11 @@ export function PhotoCamera({ ref, isTorchOn, onReady, onError }: PhotoCameraPro
   }, [stream]);
 
   useEffect(() => {
+    const track = stream?.getVideoTracks()[0];
+    if (!track || Boolean(track.getSettings().torch) === isTorchOn) return;
     const torchConstraint = { torch: isTorchOn } as MediaTrackConstraintSet;
     // A camera without a torch refuses the constraint, and keeps streaming.
-    stream
-      ?.getVideoTracks()[0]
-      ?.applyConstraints({ advanced: [torchConstraint] })
-      .catch(() => undefined);
+    track.applyConstraints({ advanced: [torchConstraint] }).catch(() => undefined);
   }, [stream, isTorchOn]);
 
   useImperativeHandle(ref, () => ({

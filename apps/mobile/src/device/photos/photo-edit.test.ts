@@ -19,10 +19,10 @@ test('the crop keeps its content when the photo is rotated', () => {
   const edit = rotateClockwise(trimEdge(NO_EDIT, 'bottom'));
 
   expect(calculateCropRectangle(PHOTO, edit)).toEqual({
-    originX: 100,
+    originX: 99,
     originY: 0,
     width: 1900,
-    height: 1000,
+    height: 999,
   });
 });
 

@@ -55,7 +55,11 @@ export function moveNearestEdge(edit: PhotoEdit, x: number, y: number): PhotoEdi
 
 /** Returns whole pixels inside the rotated photo, because the native croppers refuse anything beyond it. */
 export function calculateCropRectangle(photo: ImageSize, edit: PhotoEdit): CropRectangle {
-  const { width, height } = getRotatedSize(photo, edit);
+  const rotatedSize = getRotatedSize(photo, edit);
+  // iOS calculates the rotated size in floating point and rounds it down, which can lose one pixel.
+  const lostPixelCount = edit.rotationDegrees === 0 ? 0 : 1;
+  const width = rotatedSize.width - lostPixelCount;
+  const height = rotatedSize.height - lostPixelCount;
   const originX = Math.floor(width * edit.insets.left);
   const originY = Math.floor(height * edit.insets.top);
   return {

@@ -7,12 +7,13 @@ import { getMemberName } from '@/data/queries/members';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ReceiptBadges } from './receipt-badges';
+import { describeVendor } from './receipt-text';
 
 export function ReceiptHeading({ receipt }: { receipt: Receipt }): ReactNode {
   const memberName = getMemberName(useSnapshot(), receipt.member_id);
   return (
     <Column gap="xs">
-      <Text variant="heading">{receipt.vendor_text ?? 'Store not known'}</Text>
+      <Text variant="heading">{describeVendor(receipt)}</Text>
       <Text variant="detail" color="muted">
         {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
       </Text>

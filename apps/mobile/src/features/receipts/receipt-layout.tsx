@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1 },
   deskPanes: { flexDirection: 'row' },
   photoPane: { flex: 2 },
+  stackedPhotoPane: { borderBottomWidth: 2 },
   contentPane: { flex: 3 },
 });
 
@@ -28,6 +29,7 @@ export function ReceiptLayout({ title, receipt, footer, children }: ReceiptLayou
   const isDesk = useIsDesk();
   const location = useSnapshot().getRow('locations', receipt.location_id);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
+  const photoPaneColors = { backgroundColor: colors.surfaceRaised, borderColor: colors.accent };
   const photoButton = (
     <Button
       label={isPhotoOpen ? 'Hide' : 'Photo'}
@@ -47,7 +49,7 @@ export function ReceiptLayout({ title, receipt, footer, children }: ReceiptLayou
     >
       <View style={[styles.panes, isDesk && styles.deskPanes]}>
         {(isDesk || isPhotoOpen) && (
-          <View style={[styles.photoPane, { backgroundColor: colors.surfaceRaised }]}>
+          <View style={[styles.photoPane, !isDesk && styles.stackedPhotoPane, photoPaneColors]}>
             <ScrollColumn>
               <ReceiptPhoto source={receipt} />
             </ScrollColumn>

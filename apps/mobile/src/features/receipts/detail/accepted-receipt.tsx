@@ -15,7 +15,7 @@ import { Figure } from '@/ui/figure';
 import { DetailRow, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
-import { describeLinePrice } from '../line-text';
+import { describeLinePrice } from '../receipt-text';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
 

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 import { ReceiptBadges } from '../receipt-badges';
+import { describeVendor } from '../receipt-text';
 
 const PHOTO_BADGES: Record<PhotoStatus['state'], { label: string; tone: Tone }> = {
   waiting: { label: 'Waiting to upload', tone: 'accent' },
@@ -41,7 +42,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
   return (
     <ListRow
       icon={ReceiptText}
-      title={receipt.vendor_text ?? 'Store not known'}
+      title={describeVendor(receipt)}
       subtitle={joinDetails(
         describeLocation(snapshot, receipt.location_id),
         formatDateTime(receipt.uploaded_at),

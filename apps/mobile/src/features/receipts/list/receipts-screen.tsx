@@ -7,16 +7,19 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import type { HeldPhoto } from '@/data/photos/photo-store';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
 import { useFastPolling } from '../use-fast-polling';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
 import { OutgoingPhotoRow, ReceiptRow } from './receipt-rows';
+import { ReceiptsTable } from './receipts-table';
 
 type Filter = 'open' | 'accepted';
 
@@ -43,6 +46,29 @@ function groupReceipts(snapshot: Snapshot, locationId: string | undefined): Reco
   };
 }
 
+interface ReceiptListProps {
+  filter: Filter;
+  photos: HeldPhoto[];
+  receipts: Receipt[];
+}
+
+/** A table at desk size, except while there are outgoing photos, which have none of its columns. */
+function ReceiptList({ filter, photos, receipts }: ReceiptListProps): ReactNode {
+  const isDesk = useIsDesk();
+  const empty = <EmptyState icon={ReceiptText} {...EMPTY_STATES[filter]} />;
+  if (isDesk && photos.length === 0) return <ReceiptsTable receipts={receipts} empty={empty} />;
+  return (
+    <VirtualList
+      items={[...photos, ...receipts]}
+      getKey={(item) => ('upload' in item ? item.upload.photo_id : item.id)}
+      renderItem={(item) =>
+        'upload' in item ? <OutgoingPhotoRow photo={item} /> : <ReceiptRow receipt={item} />
+      }
+      empty={empty}
+    />
+  );
+}
+
 export function ReceiptsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const params = useLocalSearchParams<ReceiptsParams>();
@@ -56,7 +82,7 @@ export function ReceiptsScreen(): ReactNode {
   const filter: Filter = params.status === 'accepted' ? 'accepted' : 'open';
   // An outgoing retake stands for its receipt.
   const retakenIds = new Set(photos.map((photo) => photo.upload.receipt_id));
-  const openItems = [...photos, ...receipts.open.filter((receipt) => !retakenIds.has(receipt.id))];
+  const openReceipts = receipts.open.filter((receipt) => !retakenIds.has(receipt.id));
   const scanButton = (
     <Button
       label="Scan Receipt"
@@ -65,12 +91,12 @@ export function ReceiptsScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Receipts" subtitle={location?.name} layout="fill" footer={scanButton}>
+    <Screen isWide title="Receipts" subtitle={location?.name} layout="fill" footer={scanButton}>
       <Column padding="md">
         <Choice
           label="Show"
           options={[
-            { value: 'open', label: `To accept (${openItems.length})` },
+            { value: 'open', label: `To accept (${photos.length + openReceipts.length})` },
             { value: 'accepted', label: `Accepted (${receipts.accepted.length})` },
           ]}
           value={filter}
@@ -78,15 +104,11 @@ export function ReceiptsScreen(): ReactNode {
         />
       </Column>
       <Divider />
-      <VirtualList
-        key={filter}
-        items={filter === 'open' ? openItems : receipts.accepted}
-        getKey={(item) => ('upload' in item ? item.upload.photo_id : item.id)}
-        renderItem={(item) =>
-          'upload' in item ? <OutgoingPhotoRow photo={item} /> : <ReceiptRow receipt={item} />
-        }
-        empty={<EmptyState icon={ReceiptText} {...EMPTY_STATES[filter]} />}
-      />
+      {filter === 'open' ? (
+        <ReceiptList key={filter} filter={filter} photos={photos} receipts={openReceipts} />
+      ) : (
+        <ReceiptList key={filter} filter={filter} photos={[]} receipts={receipts.accepted} />
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { CheckboxRow } from '@/ui/checkbox-row';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
-import { describeLinePrice } from '../line-text';
+import { describeLinePrice } from '../receipt-text';
 import { LineMatch, type LineMatchProps } from './line-match';
 import { LineSheet } from './line-sheet';
 

@@ -1,8 +1,10 @@
+import type { Catalog } from '@fti/domain/barcode-lookup';
 import { getCurrentRow } from '@fti/domain/commands/guards';
 import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
+import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
 import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
@@ -50,14 +52,16 @@ function toDraftLine(storedLine: ReceiptLine): DraftLine {
 }
 
 export function createReviewValues(
-  rows: RowReader,
+  rows: Catalog,
   receipt: Receipt,
   rejected: AcceptReceiptPayload | undefined,
 ): ReviewValues {
   const { vendor_text = null, property_id = null } = rejected ?? receipt;
   return {
     vendorText: vendor_text,
-    lines: rejected?.lines.map(createDecidedLine) ?? listReceiptLines(rows, receipt).map(toDraftLine),
+    lines:
+      rejected?.lines.map(createDecidedLine) ??
+      listReceiptLines(rows, receipt).map((line) => toDraftLine(rematchByBarcode(line, rows))),
     shelfCode: rejected?.shelf_code ?? null,
     propertyId: property_id,
     reason: rejected?.reason ?? '',

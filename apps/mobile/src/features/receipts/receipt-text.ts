@@ -1,7 +1,11 @@
 import { formatMoney, formatUnitCost } from '@fti/domain/money';
 import { formatQuantity } from '@fti/domain/quantity';
 import { sumLineAmounts } from '@fti/domain/receipts/receipt';
-import type { ReceiptLine } from '@fti/domain/rows/receipts';
+import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
+
+export function describeVendor(receipt: Receipt): string {
+  return receipt.vendor_text ?? 'Store not known';
+}
 
 /** For example "4 × $1.25 = $5.00" or "2 packs of 10 × $5.00 = $10.00". */
 export function describeLinePrice(
