@@ -4,13 +4,17 @@ import { parseSettings } from './src/config';
 import { openDatabase } from './src/db/database';
 import { migrateDatabase } from './src/db/migrate';
 import { createOrganization } from './src/operator/create-organization';
+import { finishRestore } from './src/operator/finish-restore';
 import { inviteAdmin } from './src/operator/invite-admin';
 import { formatUsage, parseOptions, type Subcommand } from './src/operator/subcommand';
+import { verifyLedgerSubcommand } from './src/operator/verify-ledger';
 import { runEntryPoint, StartupError } from './src/startup-error';
 
 const SUBCOMMANDS = new Map<string, Subcommand>([
   ['create-organization', createOrganization],
   ['invite-admin', inviteAdmin],
+  ['verify-ledger', verifyLedgerSubcommand],
+  ['finish-restore', finishRestore],
 ]);
 
 const USAGE = [

@@ -78,3 +78,13 @@ test('an unknown command lists the commands', async () => {
 test('a missing DATABASE_URL is named', async () => {
   expect((await createOrganization(undefined)).stderr).toContain('DATABASE_URL');
 });
+
+test('verify-ledger fails only when a bin differs from its movements', async ({ server, organization }) => {
+  const runVerification = () => runAdminCommand(server.config.databaseUrl, 'verify-ledger');
+  const bin = await organization.createBin({ quantity: 5 });
+  expect((await runVerification()).exitCode).toBe(0);
+
+  await server.query('update bins set quantity = 6 where id = $1', [bin.id]);
+
+  expect(await runVerification()).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(bin.id) });
+});
