@@ -3,6 +3,7 @@ import { addDuration } from '@fti/domain/time';
 import { expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
+import { applyMovement, buildReversal, buildTransfer } from '../support/movement-commands';
 import { readExplanation, waitForScore } from '../support/scores';
 
 test('a count of 10 against 12 makes A 20', async ({ server, clock, organization }) => {
@@ -96,4 +97,54 @@ test('a backdated adjustment counts for 30 days from its arrival', async ({ cloc
       { id: deriveId(clientId, 0), occurred_at, expires_at: addDuration(occurred_at, { days: 75 }) },
     ],
   });
+});
+
+test.for([
+  { reversedQty: 20, expected: 25 },
+  { reversedQty: 40, expected: 0 },
+])(
+  'reversing $reversedQty of a loss of 40 from 100 makes A $expected',
+  async ({ reversedQty, expected }, { server, organization }) => {
+    const bin = await organization.createBin({ quantity: 100 });
+    const movement = await applyMovement(organization, bin, buildAdjust(bin, -40));
+
+    await organization.manager.applyCommand(buildReversal(movement, reversedQty));
+
+    expect(await waitForScore(server, organization)).toMatchObject({ penalty_a: expected });
+  },
+);
+
+test('reversing an expired adjustment costs nothing', async ({ clock, organization }) => {
+  const bin = await organization.createBin();
+  const movement = await applyMovement(organization, bin, buildAdjust(bin, -1));
+  clock.advanceTime({ days: 31 });
+
+  await organization.manager.applyCommand(buildReversal(movement, 1));
+
+  expect(await readExplanation(organization)).toMatchObject({ penalty_a: 0 });
+});
+
+test('doubling a cost halves A, because the adjustment keeps its cost', async ({ server, organization }) => {
+  const bin = await organization.createBin({ quantity: 11, unit_cost: 2 });
+  await organization.technician.applyCommand(buildAdjust(bin, -1));
+  expect(await waitForScore(server, organization)).toMatchObject({ penalty_a: 10 });
+
+  await organization.manager.applyCommand({
+    kind: 'update_product',
+    product_id: bin.product_id,
+    unit_cost: 4,
+  });
+
+  expect(await waitForScore(server, organization)).toMatchObject({ penalty_a: 5 });
+});
+
+test("a technician's drop-off recalculates the warehouse", async ({ server, organization }) => {
+  const { warehouseId } = organization;
+  const warehouseBin = await organization.createBin({ location_id: warehouseId, quantity: 6 });
+  await organization.manager.applyCommand(buildAdjust(warehouseBin, -1));
+  expect(await waitForScore(server, organization, warehouseId)).toMatchObject({ penalty_a: 20 });
+
+  await organization.technician.applyCommand(buildTransfer(await organization.createBin(), 5, warehouseId));
+
+  expect(await waitForScore(server, organization, warehouseId)).toMatchObject({ penalty_a: 10 });
 });

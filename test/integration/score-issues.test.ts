@@ -1,21 +1,7 @@
-import { deriveId } from '@fti/domain/ids';
 import { expect } from 'vitest';
-import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
+import { buildCorrection, createIssuedBin } from '../support/movement-commands';
 import { readExplanation, waitForScore } from '../support/scores';
-
-/** Issues 3 of a new part, and returns the issue's id. */
-async function createIssue(organization, fields = {}) {
-  return organization.technician.applyCommand(buildIssue(await organization.createBin(), 3, fields));
-}
-
-function reduceIssue({ technician }, issue_id, qty) {
-  return technician.applyCommand({
-    kind: 'correct_issue',
-    issue_id,
-    lines: [{ movement_id: deriveId(issue_id, 0), qty }],
-  });
-}
 
 test('an issue of two parts with no property counts once', async ({ server, organization }) => {
   const bins = [await organization.createBin(), await organization.createBin({ name: 'Tee' })];
@@ -27,13 +13,13 @@ test('an issue of two parts with no property counts once', async ({ server, orga
 });
 
 test('supplying the property days later clears the issue', async ({ server, clock, organization }) => {
-  const issue_id = await createIssue(organization);
+  const { movement } = await createIssuedBin(organization);
   expect(await waitForScore(server, organization)).toMatchObject({ penalty_b: 3 });
   clock.advanceTime({ days: 3 });
 
   await organization.technician.applyCommand({
     kind: 'correct_issue',
-    issue_id,
+    issue_id: movement.issue_id,
     property_id: organization.propertyId,
     lines: [],
   });
@@ -42,7 +28,9 @@ test('supplying the property days later clears the issue', async ({ server, cloc
 });
 
 test('an issue that is undone at once needs no property', async ({ organization }) => {
-  await reduceIssue(organization, await createIssue(organization), 0);
+  const { movement } = await createIssuedBin(organization);
+
+  await organization.technician.applyCommand(buildCorrection(movement, 0));
 
   expect(await readExplanation(organization)).toMatchObject({ penalty_b: 0 });
 });
@@ -54,24 +42,24 @@ test.for([
 ])(
   'a reduction to $qty after $delay makes B $expected',
   async ({ delay, qty, expected }, { server, clock, organization }) => {
-    const issueId = await createIssue(organization, { property_id: organization.propertyId });
+    const { movement } = await createIssuedBin(organization, { property_id: organization.propertyId });
     clock.advanceTime(delay);
 
-    await reduceIssue(organization, issueId, qty);
+    await organization.technician.applyCommand(buildCorrection(movement, qty));
 
     expect(await waitForScore(server, organization)).toMatchObject({ penalty_b: expected });
   },
 );
 
 test('an issue with no property and a late reduction counts once', async ({ clock, organization }) => {
-  const issueId = await createIssue(organization);
+  const { movement } = await createIssuedBin(organization);
   clock.advanceTime({ days: 2 });
 
-  await reduceIssue(organization, issueId, 2);
+  await organization.technician.applyCommand(buildCorrection(movement, 2));
 
   expect(await readExplanation(organization)).toMatchObject({
     penalty_b: 3,
-    issues: [{ id: issueId, is_missing_property: true, is_reduced_late: true }],
+    issues: [{ id: movement.issue_id, is_missing_property: true, is_reduced_late: true }],
   });
 });
 
@@ -81,9 +69,9 @@ test.for([
 ])(
   "after $age an old issue's reduction makes B $expected",
   async ({ age, expected }, { clock, organization }) => {
-    const issueId = await createIssue(organization);
+    const { movement } = await createIssuedBin(organization);
     clock.advanceTime({ days: 40 });
-    await reduceIssue(organization, issueId, 2);
+    await organization.technician.applyCommand(buildCorrection(movement, 2));
 
     clock.advanceTime(age);
 
@@ -95,7 +83,7 @@ test('a backdated issue with no property counts', async ({ clock, organization }
   const occurred_at = clock.now().toISOString();
   clock.advanceTime({ days: 45 });
 
-  await createIssue(organization, { occurred_at });
+  await createIssuedBin(organization, { occurred_at });
 
   expect(await readExplanation(organization)).toMatchObject({ penalty_b: 3, issues: [{ occurred_at }] });
 });

@@ -1,13 +1,23 @@
+import type { Bin } from '@fti/domain/rows/stock';
+import { DEMO_PRODUCTS } from '../catalog';
 import { DEMO_PROPERTIES, DEMO_VANS, type DemoLocation } from '../company';
 import { listStockedBins, pushCommands, type DemoContext, type DemoStep } from '../demo-context';
 
 const JOBS_PER_DAY = 2;
 const NOTES = ['Warranty call', 'Customer approved on site', 'Second visit', 'After-hours emergency'];
 
+/** The README's walkthrough issues this part, so its stock is left alone. */
+const WALKTHROUGH_PRODUCT = DEMO_PRODUCTS.find((product) => product.sku === 'PEX-EL-10');
+
+async function listUsableBins(context: DemoContext, van: DemoLocation): Promise<Bin[]> {
+  const bins = await listStockedBins(context, van.id);
+  return bins.filter((bin) => bin.product_id !== WALKTHROUGH_PRODUCT?.product_id);
+}
+
 async function issueParts(context: DemoContext, van: DemoLocation, propertyId: string | null): Promise<void> {
   const { random } = context;
   const lines = random
-    .pickItems(await listStockedBins(context, van.id), random.nextInteger(1, 3))
+    .pickItems(await listUsableBins(context, van), random.nextInteger(1, 3))
     .map((bin) => ({ bin_id: bin.id, qty: random.nextInteger(1, Math.ceil(bin.quantity / 2)) }));
   const note = random.nextBoolean(0.15) ? random.pickItem(NOTES) : null;
   await pushCommands(context, van.member, [{ kind: 'issue', property_id: propertyId, note, lines }]);
@@ -15,7 +25,7 @@ async function issueParts(context: DemoContext, van: DemoLocation, propertyId: s
 
 async function recordLoss(context: DemoContext, van: DemoLocation): Promise<void> {
   const { random } = context;
-  const bin = random.pickItem(await listStockedBins(context, van.id));
+  const bin = random.pickItem(await listUsableBins(context, van));
   const reason = random.pickItem(['damaged', 'lost', 'correction'] as const);
   await pushCommands(context, van.member, [
     { kind: 'adjust', bin_id: bin.id, qty_delta: -random.nextInteger(1, Math.floor(bin.quantity)), reason },

@@ -50,11 +50,14 @@ function readStockValues(
   locationIds: string[],
 ): Promise<{ id: string; stock_value: string }[]> {
   return transaction.query(
-    `select id, (
-       select coalesce(sum(quantity * (select unit_cost from products where id = bins.product_id)), 0)::text
-       from bins where location_id = locations.id
-     ) as stock_value
-     from locations where id = any ($1)`,
+    `select id, coalesce(stock_value, 0)::text as stock_value
+     from locations left join (
+       select location_id as id, sum(quantity * unit_cost) as stock_value
+       from bins join products on (products.org_id, products.id) = (bins.org_id, bins.product_id)
+       where location_id = any ($1)
+       group by location_id
+     ) stock using (id)
+     where id = any ($1)`,
     [locationIds],
   );
 }
