@@ -59,7 +59,7 @@ function TrendPlot({ trend, variant, latestPoint, width }: TrendPlotProps): Reac
         <G key={score} transform={`translate(0 ${getY(score)})`}>
           <Line x1={labelWidth} x2={right} stroke={colors.controlBorder} strokeDasharray="2 4" />
           <SvgText
-            y={LABEL_FONT_SIZE / 3}
+            dy={LABEL_FONT_SIZE / 3}
             fill={colors.muted}
             fontFamily={FONTS.mono}
             fontSize={LABEL_FONT_SIZE}
