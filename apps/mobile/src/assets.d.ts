@@ -3,3 +3,8 @@ declare module '*.wasm' {
   const asset: number | string;
   export default asset;
 }
+
+declare module '*.wav' {
+  const asset: number | string;
+  export default asset;
+}

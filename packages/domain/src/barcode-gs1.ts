@@ -1,4 +1,4 @@
-const GROUP_SEPARATOR = '\u001d';
+export const GROUP_SEPARATOR = '\u001d';
 const DIGITAL_LINK_PATTERN = /^https?:\/\/[^?#]+?\/(?:01|gtin)\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
 const BRACKETED_PATTERN = /^(?:\(\d{2,4}\).*)?\(01\) ?(\d{14})(?!\d)/;
 /** The fields that need no separator (shipping code, dates, variant, measures, parties), then the GTIN. */

@@ -33,9 +33,13 @@ export function createBarcodeMatcher(code: string): (barcode: string) => boolean
 
 /**
  * Returns every active product that has `code` as a barcode or, ignoring case, as its SKU. A merged product
- * stands for its successor. It uses no index, so it is right from the moment that the rows change.
+ * stands for its successor. By default it reads every row, so it does not depend on the search index.
  */
-export function findCodeMatches(catalog: Catalog, code: string): CodeMatch[] {
+export function findCodeMatches(
+  catalog: Catalog,
+  code: string,
+  possibleOwners = catalog.listRows('products'),
+): CodeMatch[] {
   const sku = extractItemCode(code).toLowerCase();
   if (sku === '') return [];
   const matchesBarcode = createBarcodeMatcher(code);
@@ -48,7 +52,7 @@ export function findCodeMatches(catalog: Catalog, code: string): CodeMatch[] {
   }
 
   const matchesById = new Map<string, CodeMatch>();
-  for (const owner of catalog.listRows('products')) {
+  for (const owner of possibleOwners) {
     const quantity = getQuantity(owner);
     if (quantity === undefined) continue;
     const product = getCurrentRow(catalog, 'products', owner.id);

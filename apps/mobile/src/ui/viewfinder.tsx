@@ -5,18 +5,30 @@ import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 
 const styles = StyleSheet.create({
-  frame: { height: SIZE.viewfinder, borderRadius: RADIUS.control, overflow: 'hidden' },
-  target: { flex: 1, margin: SPACE.lg, borderWidth: 2, borderRadius: RADIUS.control },
+  frame: { minHeight: SIZE.viewfinder, borderRadius: RADIUS.control, overflow: 'hidden' },
+  overlay: { flexGrow: 1, flexDirection: 'row', padding: SPACE.sm, gap: SPACE.sm },
+  controls: { justifyContent: 'space-between' },
+  target: { flex: 1, borderWidth: 2, borderRadius: RADIUS.control },
   caption: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });
 
-/** Frames a camera preview, with a target outline and a caption over it. */
-export function Viewfinder({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+interface ViewfinderProps {
+  caption: string;
+  /** Up to two icon buttons. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+/** Frames a camera preview, with a target outline, controls and a caption over it. */
+export function Viewfinder({ caption, controls, children }: ViewfinderProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.frame, { backgroundColor: colors.camera }]}>
       {children}
-      <View style={[styles.target, { borderColor: colors.brandAccent }]} />
+      <View style={styles.overlay}>
+        <View style={[styles.target, { borderColor: colors.brandAccent }]} />
+        <View style={styles.controls}>{controls}</View>
+      </View>
       <View style={[styles.caption, { backgroundColor: colors.brand }]}>
         <Text variant="caption" color="onBrand" align="center" numberOfLines={1} aria-live="polite">
           {caption}

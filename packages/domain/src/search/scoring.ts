@@ -4,22 +4,24 @@ import { expandTerm, type Variant } from './query-expansion';
 /** A term mask has one bit for each query term, and must fit a `Uint16Array` element. */
 export const MAX_QUERY_TERMS = 16;
 
+/** Scores are integers, so that they can be counted instead of sorted. */
+const INVERSE_FREQUENCY_WEIGHT = 100;
 /** Added to a term's inverse document frequency, so that the commonest term still counts. */
-const BASE_WEIGHT = 1;
+const BASE_WEIGHT = 100;
 /** People omit these units and confuse their marks. */
 const LENGTH_UNITS: ReadonlySet<string> = new Set(['inch', 'foot']);
 const LENGTH_UNIT_FACTOR = 0.3;
 const REPEATED_TERM_FACTOR = 0.5;
 
-const ADJACENCY_BONUS = 0.75;
-const SUBJECT_BONUS = 1;
-const HEAD_NOUN_BONUS = 2;
-const PENALTY_PER_TITLE_TERM = 0.03;
+const ADJACENCY_BONUS = 75;
+const SUBJECT_BONUS = 100;
+const HEAD_NOUN_BONUS = 200;
+const PENALTY_PER_TITLE_TERM = 3;
 
 export interface TermMatches {
   /** The titles that match at least one query term. */
   slots: number[];
-  scoresBySlot: Float32Array;
+  scoresBySlot: Uint16Array;
   /** Bit `n` of a mask is set when query term `n` matches. */
   masksBySlot: Uint16Array;
   masksByTerm: Map<string, number>;
@@ -27,7 +29,9 @@ export interface TermMatches {
 
 /** A variant counts as no rarer than any better one, so an obscure completion cannot outrank the typed word. */
 function weighVariant(variant: Variant, commonestCount: number, titleCount: number): number {
-  return variant.quality * (BASE_WEIGHT + Math.log(1 + titleCount / commonestCount));
+  return (
+    variant.quality * (BASE_WEIGHT + INVERSE_FREQUENCY_WEIGHT * Math.log(1 + titleCount / commonestCount))
+  );
 }
 
 /** Maps each quality to the title count of the commonest variant that is at least as good. */
@@ -58,7 +62,7 @@ export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatche
   const titleCount = postings.titles.length;
   const matches: TermMatches = {
     slots: [],
-    scoresBySlot: new Float32Array(titleCount),
+    scoresBySlot: new Uint16Array(titleCount),
     masksBySlot: new Uint16Array(titleCount),
     masksByTerm: new Map(),
   };
@@ -69,7 +73,7 @@ export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatche
     const countsByQuality = countCommonestVariants(variants);
     for (const variant of variants) {
       const weight = weighVariant(variant, countsByQuality.get(variant.quality) ?? 1, titleCount);
-      addVariant(matches, variant, 1 << index, weight * unitFactor * repeatFactor);
+      addVariant(matches, variant, 1 << index, Math.round(weight * unitFactor * repeatFactor));
     }
   }
   return matches;

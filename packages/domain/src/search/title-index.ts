@@ -4,7 +4,7 @@ import { MAX_QUERY_TERMS, scorePositions, scoreTerms, type TermMatches } from '.
 import { tokenizeText } from './tokenizer';
 
 /** How many of the titles with the best term scores also have their positions scored. */
-const CANDIDATE_COUNT = 600;
+const CANDIDATE_COUNT = 400;
 /** A title below this share of the best term score is not a match. */
 const MIN_SCORE_SHARE = 0.5;
 const SUBJECT_END_PATTERN = / (?:with|for|w\/|-) | \(|, /i;
@@ -38,6 +38,23 @@ function sortCandidates(candidates: Candidate[]): Candidate[] {
     (left, right) =>
       getRank(right) - getRank(left) || right.priority - left.priority || right.score - left.score,
   );
+}
+
+/** Returns the lowest term score of a candidate, and how many candidates may have that score. */
+function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; vacancyCount: number } {
+  const bestScore = slots.reduce((best, slot) => Math.max(best, scoresBySlot[slot] ?? 0), 0);
+  const countsByScore = new Uint32Array(bestScore + 1);
+  for (const slot of slots) {
+    const slotScore = scoresBySlot[slot] ?? 0;
+    countsByScore[slotScore] = (countsByScore[slotScore] ?? 0) + 1;
+  }
+  let score = bestScore;
+  let vacancyCount = CANDIDATE_COUNT;
+  while (score - 1 > bestScore * MIN_SCORE_SHARE && (countsByScore[score] ?? 0) < vacancyCount) {
+    vacancyCount -= countsByScore[score] ?? 0;
+    score--;
+  }
+  return { score, vacancyCount };
 }
 
 /** A ranked, typo-tolerant index of titles that is updated one title at a time. */
@@ -79,18 +96,16 @@ export class TitleIndex {
       .map(({ id, matchesEveryTerm }) => ({ id, matchesEveryTerm }));
   }
 
+  /** Of the titles tied at the cutoff score, it keeps the first ones and all that have a priority. */
   private selectCandidateSlots(matches: TermMatches, priorities: ReadonlyMap<string, number>): number[] {
-    const getScore = (slot: number): number => matches.scoresBySlot[slot] ?? 0;
-    const bestScore = matches.slots.reduce((best, slot) => Math.max(best, getScore(slot)), 0);
-    const slots = matches.slots.filter((slot) => getScore(slot) > bestScore * MIN_SCORE_SHARE);
-    if (slots.length <= CANDIDATE_COUNT) return slots;
-
-    const cutoff = new Float32Array(slots.map(getScore)).sort()[slots.length - CANDIDATE_COUNT] ?? 0;
-    const betterSlots = slots.filter((slot) => getScore(slot) > cutoff);
-    const vacancyCount = CANDIDATE_COUNT - betterSlots.length;
-    const tiedSlots = slots
-      .filter((slot) => getScore(slot) === cutoff)
-      .filter((slot, index) => index < vacancyCount || priorities.has(this.postings.titles[slot]?.id ?? ''));
-    return betterSlots.concat(tiedSlots);
+    const cutoff = findCutoff(matches);
+    const prioritySlots = new Set(Array.from(priorities.keys(), (id) => this.slotsById.get(id)));
+    let tiedCount = 0;
+    return matches.slots.filter((slot) => {
+      const score = matches.scoresBySlot[slot] ?? 0;
+      if (score !== cutoff.score) return score > cutoff.score;
+      tiedCount++;
+      return tiedCount <= cutoff.vacancyCount || prioritySlots.has(slot);
+    });
   }
 }

@@ -68,6 +68,11 @@ function removePunctuation(text: string): string {
     .replace(/([a-wyz])\./g, '$1 ');
 }
 
+/** Returns the form in which part of a SKU or barcode is compared: lower case, without dashes or spaces. */
+export function compactCode(code: string): string {
+  return code.toLowerCase().replace(/[\s_-]/g, '');
+}
+
 export function singularizeWord(word: string): string {
   if (word.length <= 3 || !word.endsWith('s') || /(ss|us)$/.test(word)) return word;
   if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;

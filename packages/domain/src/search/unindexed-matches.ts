@@ -1,6 +1,6 @@
 import type { Product } from '../rows/catalog';
 import { MAX_QUERY_TERMS } from './scoring';
-import { isNumberTerm, tokenizeText } from './tokenizer';
+import { compactCode, isNumberTerm, tokenizeText } from './tokenizer';
 
 /** How many rows one keystroke may index. */
 const MAX_SELECTED_ROWS = 300;
@@ -29,14 +29,16 @@ export function selectLikelyMatches(
 ): Product[] {
   if (products.length <= MAX_SELECTED_ROWS) return products;
   const fragments = listFragments(query);
-  const productsByHitCount = fragments.map((): Product[] => []);
+  const compactQuery = compactCode(query);
+  // Indexed by the number of fragments found, less 1. The last group holds the SKU matches.
+  const groups = Array.from({ length: fragments.length + 1 }, (): Product[] => []);
   for (const product of products) {
-    const text = `${product.name} ${product.sku} ${product.barcode ?? ''}`.toLowerCase();
+    const text = `${product.name} ${product.barcode ?? ''}`.toLowerCase();
     const hitCount = fragments.reduce((count, fragment) => count + Number(text.includes(fragment)), 0);
-    const group = productsByHitCount[hitCount - 1];
+    const group = groups[compactCode(product.sku).includes(compactQuery) ? fragments.length : hitCount - 1];
     if (!group) continue;
     if (priorities?.has(product.id)) group.unshift(product);
     else if (group.length < MAX_SELECTED_ROWS) group.push(product);
   }
-  return productsByHitCount.reverse().flat().slice(0, MAX_SELECTED_ROWS);
+  return groups.reverse().flat().slice(0, MAX_SELECTED_ROWS);
 }

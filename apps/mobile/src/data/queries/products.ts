@@ -1,38 +1,73 @@
-import { normalizeBarcode } from '@fti/domain/barcode';
 import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Product } from '@fti/domain/rows/catalog';
+import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '../replica/snapshot';
 
-const MAX_SEARCH_RESULTS = 50;
+export const MAX_SEARCH_RESULTS = 50;
+const USUAL_PRODUCT_COUNT = 12;
+/** Larger than any number of issues, so a part in stock precedes a more used one that is not. */
+const IN_STOCK_PRIORITY = 1_000_000;
 
-/** Returns every active product that has `code` as its barcode or SKU. A merged product stands for its successor. */
-export function findProductsByCode(snapshot: Snapshot, code: string): Product[] {
-  const key = normalizeBarcode(code);
-  const owners = snapshot
-    .listRows('products')
-    .filter(
-      (product) =>
-        product.sku === code.trim() ||
-        (product.barcode !== null && normalizeBarcode(product.barcode) === key),
-    )
-    .flatMap((product) => getCurrentRow(snapshot, 'products', product.id) ?? []);
-  return Array.from(new Set(owners)).filter((product) => !product.archived);
+export interface ProductListItem {
+  product: Product;
+  /** Set on the first product of each group. */
+  heading?: string;
 }
 
-/** Returns the products whose SKU, name or barcode contains every word, those stocked in `locationId` first. */
-export function searchProducts(snapshot: Snapshot, query: string, locationId: string | undefined): Product[] {
-  const words = query.toLowerCase().split(/\s+/);
-  const stockedIds = new Set(
-    snapshot.findRows('bins', { location_id: locationId }).map((bin) => bin.product_id),
-  );
-  const matches = snapshot
-    .listRows('products')
-    .filter((product) => {
-      const text = `${product.sku} ${product.name} ${product.barcode ?? ''}`.toLowerCase();
-      return !product.archived && words.every((word) => text.includes(word));
-    })
-    .sort((left, right) => Number(stockedIds.has(right.id)) - Number(stockedIds.has(left.id)));
-  return Array.from(
-    new Set(findProductsByCode(snapshot, query).concat(matches.slice(0, MAX_SEARCH_RESULTS))),
-  );
+/** Returns, by product id, how many times the member has issued it in the history that the device holds. */
+function countOwnIssues(snapshot: Snapshot): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const movement of snapshot.findRows('movements', {
+    member_id: snapshot.actor.memberId,
+    type: 'issue',
+  })) {
+    const product = getCurrentRow(snapshot, 'products', movement.product_id);
+    if (product && movement.qty_delta < 0) counts.set(product.id, (counts.get(product.id) ?? 0) + 1);
+  }
+  return counts;
+}
+
+/** Returns the search priority, by id, of each product that `locationId` stocks or that the member issues. */
+export function calculateSearchPriorities(
+  snapshot: Snapshot,
+  locationId: string | undefined,
+): Map<string, number> {
+  const priorities = new Map<string, number>();
+  for (const { product_id, quantity, archived } of snapshot.findRows('bins', { location_id: locationId })) {
+    if (!archived)
+      priorities.set(product_id, quantity > 0 ? IN_STOCK_PRIORITY : (priorities.get(product_id) ?? 1));
+  }
+  for (const [id, issueCount] of countOwnIssues(snapshot))
+    priorities.set(id, (priorities.get(id) ?? 0) + issueCount);
+  return priorities;
+}
+
+/** What to show before any typing: the member's usual parts, then the location's, then others. */
+export function listSuggestedProducts(snapshot: Snapshot, locationId: string | undefined): ProductListItem[] {
+  const issueCounts = countOwnIssues(snapshot);
+  const compareUsage = (leftId: string, rightId: string): number =>
+    (issueCounts.get(rightId) ?? 0) - (issueCounts.get(leftId) ?? 0);
+  const getProducts = (ids: string[]): Product[] =>
+    ids.flatMap((id) => snapshot.getRow('products', id) ?? []);
+  const itemsById = new Map<string, ProductListItem>();
+
+  function appendGroup(heading: string, candidates: readonly Product[]): void {
+    candidates
+      .filter(({ id, archived }) => !archived && !itemsById.has(id))
+      .slice(0, MAX_SEARCH_RESULTS - itemsById.size)
+      .sort((left, right) => compareUsage(left.id, right.id) || compareText(left.name, right.name))
+      .forEach((product, index) =>
+        itemsById.set(product.id, index === 0 ? { product, heading } : { product }),
+      );
+  }
+
+  const usualIds = Array.from(issueCounts.keys()).sort(compareUsage).slice(0, USUAL_PRODUCT_COUNT);
+  appendGroup('Your usual parts', getProducts(usualIds));
+  const location = snapshot.getRow('locations', locationId ?? '');
+  if (location) {
+    const bins = snapshot.findRows('bins', { location_id: location.id }).filter(({ archived }) => !archived);
+    appendGroup(`Stocked in ${location.name}`, getProducts(bins.map((bin) => bin.product_id)));
+  }
+  appendGroup('From the catalog', snapshot.listRows('products'));
+  return Array.from(itemsById.values());
 }

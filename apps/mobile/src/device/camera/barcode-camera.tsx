@@ -1,41 +1,36 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { decodeStill } from './decoder';
+import { SECOND_LOOK_DELAY_MS, type BarcodeCameraProps } from './camera-read';
+import { decodeStill } from './still-decoder';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['upc_a', 'upc_e', 'ean13', 'ean8', 'itf14', 'code39', 'code128', 'qr', 'datamatrix'],
 };
-const STILL_INTERVAL_MS = 3000;
-
-interface BarcodeCameraProps {
-  isTorchOn: boolean;
-  /** Called for every frame in which a code is visible. */
-  onCode: (code: string) => void;
-}
 
 /** A live camera that fills its parent. When the preview reads nothing for a while, it tries a still. */
-export function BarcodeCamera({ isTorchOn, onCode }: BarcodeCameraProps): ReactNode {
+export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCameraProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
+  const isReadyRef = useRef(false);
   const hasRecentReadRef = useRef(false);
-  // On the web, expo-camera keeps calling the first callback that it was given.
-  const onCodeRef = useRef(onCode);
-  useEffect(() => {
-    onCodeRef.current = onCode;
-  });
+  const reportStill = useEffectEvent((codes: string[]) => onRead({ codes, isSecondLook: true }));
 
   useEffect(() => {
-    const timer = setInterval(() => {
-      if (!hasRecentReadRef.current && cameraRef.current) {
-        // A still fails while the camera is starting or stopping. The next one replaces it.
-        decodeStill(cameraRef.current).then(
-          (codes) => codes.forEach((code) => onCodeRef.current(code)),
-          () => undefined,
-        );
+    let isMounted = true;
+    async function takeSecondLooks(): Promise<void> {
+      while (isMounted) {
+        hasRecentReadRef.current = false;
+        await new Promise((resolve) => setTimeout(resolve, SECOND_LOOK_DELAY_MS));
+        if (hasRecentReadRef.current || !isReadyRef.current || !cameraRef.current) continue;
+        // A still fails while the camera is interrupted or stopping. The next one replaces it.
+        const codes = await decodeStill(cameraRef.current).catch(() => []);
+        if (isMounted && codes.length > 0) reportStill(codes);
       }
-      hasRecentReadRef.current = false;
-    }, STILL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    }
+    void takeSecondLooks();
+    return () => {
+      isMounted = false;
+    };
   }, []);
 
   return (
@@ -46,9 +41,15 @@ export function BarcodeCamera({ isTorchOn, onCode }: BarcodeCameraProps): ReactN
       animateShutter={false}
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
-      onBarcodeScanned={({ data }) => {
+      onMountError={onError}
+      onCameraReady={() => {
+        isReadyRef.current = true;
+        onStart({ hasTorch: true });
+      }}
+      onBarcodeScanned={({ data, raw }) => {
         hasRecentReadRef.current = true;
-        onCodeRef.current(data);
+        // On Android, `data` is ML Kit's display text, which may omit part of the code.
+        onRead({ codes: [raw ?? data], isSecondLook: false });
       }}
     />
   );

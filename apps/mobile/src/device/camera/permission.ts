@@ -1,18 +1,27 @@
-import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { Camera } from 'expo-camera';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+/** In a browser, `denied` also covers a camera that is missing or in use. */
 export type CameraPermission = 'pending' | 'granted' | 'denied';
 
 /** Asks for the camera on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): CameraPermission {
-  const [permission, , getPermission] = useCameraPermissions({ request: true });
+  const [permission, setPermission] = useState<CameraPermission>('pending');
   useEffect(() => {
+    Camera.requestCameraPermissionsAsync().then(
+      ({ granted }) => setPermission(granted ? 'granted' : 'denied'),
+      () => setPermission('denied'),
+    );
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void getPermission();
+      if (state !== 'active') return;
+      // A browser without the Permissions API rejects, and keeps the answer to the request.
+      Camera.getCameraPermissionsAsync().then(
+        ({ granted }) => granted && setPermission('granted'),
+        () => undefined,
+      );
     });
     return () => subscription.remove();
-  }, [getPermission]);
-  if (!permission) return 'pending';
-  return permission.granted ? 'granted' : 'denied';
+  }, []);
+  return permission;
 }

@@ -12,8 +12,9 @@ import { DetailRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
+import { ProductBarcodes } from './product-barcodes';
 
-/** A product's facts and bins. It fills its parent. */
+/** A product's facts, bins and barcodes. It fills its parent. */
 export function ProductDetails({ product, actions }: { product: Product; actions?: ReactNode }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
@@ -31,13 +32,13 @@ export function ProductDetails({ product, actions }: { product: Product; actions
         {actions}
         <RowGroup>
           <DetailRow label="SKU" value={product.sku} isCode />
-          <DetailRow label="Barcode" value={product.barcode ?? 'None'} isCode={product.barcode !== null} />
           <DetailRow label="Unit" value={product.unit} />
           <DetailRow
             label="Unit cost"
             value={product.unit_cost === 0 ? 'Not priced' : formatUnitCost(product.unit_cost, currency)}
           />
         </RowGroup>
+        <ProductBarcodes product={product} />
         <Text variant="overline" color="muted" role="heading" aria-level={3}>
           Bins
         </Text>

@@ -1,3 +1,4 @@
+import { findCodeMatches } from '@fti/domain/barcode-lookup';
 import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Product } from '@fti/domain/rows/catalog';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -28,9 +29,19 @@ export function SearchScreen(): ReactNode {
     else router.push(`/products/${product.id}`);
   }
 
+  function openExactMatch(): void {
+    const [match, ...otherMatches] = findCodeMatches(snapshot, query);
+    if (match && otherMatches.length === 0) openProduct(match.product);
+  }
+
   const searchBar = (
     <Scanner isCompact onProduct={openProduct}>
-      <SearchField label="Name, SKU or barcode" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Name, SKU or barcode"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={openExactMatch}
+      />
     </Scanner>
   );
   const list = (

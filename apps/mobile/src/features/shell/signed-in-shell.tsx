@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useClient } from '@/data/hooks/use-client';
+import { useProductIndexing } from '@/data/hooks/use-product-search';
 import { useSessionQueryClient } from '@/data/hooks/use-server-query';
+import { prepareScanFeedback } from '@/device/scan-feedback';
 import { Column, Row } from '@/ui/layout';
 import { ScreenBannerContext } from '@/ui/screen';
 import { FirstDownloadScreen } from './first-download-screen';
@@ -18,6 +20,8 @@ export function SignedInShell(): ReactNode {
   );
   const queryClient = useSessionQueryClient();
   useSyncTriggers();
+  useProductIndexing();
+  useEffect(() => prepareScanFeedback(), []);
   if (!hasDownloaded) return <FirstDownloadScreen />;
   return (
     <QueryClientProvider client={queryClient}>

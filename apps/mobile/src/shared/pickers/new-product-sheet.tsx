@@ -1,3 +1,4 @@
+import { extractItemCode } from '@fti/domain/barcode';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
 import { LIMITS } from '@fti/domain/limits';
 import { validateUnitCost } from '@fti/domain/money';
@@ -7,6 +8,7 @@ import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useOrganization } from '@/data/hooks/use-client';
+import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
@@ -57,6 +59,7 @@ export function NewProductSheet({
       onClose={onClose}
       footer={<Button label="Save product" onPress={submit.run} />}
     >
+      <KeyboardScanner onCode={(code) => form.setFieldValue('barcode', extractItemCode(code))} />
       <form.Field name="name" validators={requireNonBlank('Enter a name for the part')}>
         {(field) => <FormTextField field={field} label="Name" autoFocus />}
       </form.Field>

@@ -1,5 +1,6 @@
 import type { Product } from '@fti/domain/rows/catalog';
 import { useState, type ReactNode } from 'react';
+import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { ProductResults } from './product-results';
@@ -36,6 +37,7 @@ export function ProductPicker({
       layout="fill"
       footer={<SearchField label="Name, SKU or barcode" value={query} onChangeText={setQuery} autoFocus />}
     >
+      <KeyboardScanner onCode={setQuery} />
       <ProductResults
         query={query}
         locationId={locationId}

@@ -1,19 +1,34 @@
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import PackageSearch from 'lucide-react-native/icons/package-search';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { useProductSearch } from '@/data/hooks/use-product-search';
 import { listBinViews } from '@/data/queries/bins';
-import { searchProducts } from '@/data/queries/products';
+import { MAX_SEARCH_RESULTS } from '@/data/queries/products';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { NewProductSheet } from './new-product-sheet';
 
 const MAX_BIN_BADGES = 8;
+const NO_MATCH_TEXT = { title: 'No part found', message: 'Try other words, scan its barcode, or add it.' };
+const EMPTY_CATALOG_TEXT = { title: 'No parts yet', message: 'Scan a barcode, or add the first part.' };
+
+function GroupHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Column padding="lg">
+      <Text variant="overline" color="muted" role="heading" aria-level={2}>
+        {title}
+      </Text>
+    </Column>
+  );
+}
 
 interface ProductRowProps {
   product: Product;
@@ -79,8 +94,8 @@ export function ProductResults({
   selectedId,
   onSelect,
 }: ProductResultsProps): ReactNode {
-  const snapshot = useSnapshot();
-  const products = useMemo(() => searchProducts(snapshot, query, locationId), [snapshot, query, locationId]);
+  const shownQuery = useDeferredValue(query.trim());
+  const { items, isProvisional } = useProductSearch(shownQuery, locationId);
   const [isCreating, setIsCreating] = useState(false);
 
   function selectNewProduct(product: Product): void {
@@ -88,33 +103,45 @@ export function ProductResults({
     onSelect(product);
   }
 
+  const createButton = (
+    <Button label="Create off-catalog product" variant="secondary" onPress={() => setIsCreating(true)} />
+  );
+  const emptyState = (
+    <EmptyState icon={PackageSearch} {...(shownQuery === '' ? EMPTY_CATALOG_TEXT : NO_MATCH_TEXT)}>
+      {createButton}
+    </EmptyState>
+  );
+  const footer = (
+    <Column padding="lg" gap="md" align="center">
+      {items.length === MAX_SEARCH_RESULTS && (
+        <Text variant="detail" color="muted" align="center">
+          {`These are the first ${MAX_SEARCH_RESULTS}. Type more to narrow them.`}
+        </Text>
+      )}
+      {shownQuery !== '' && items.length > 0 && createButton}
+    </Column>
+  );
   return (
     <>
       <VirtualList
-        items={products}
-        getKey={(product) => product.id}
-        renderItem={(product) => (
-          <ProductRow
-            product={product}
-            locationId={showsAllLocations ? undefined : locationId}
-            hidesQuantities={hidesQuantities}
-            isSelected={product.id === selectedId}
-            onPress={() => onSelect(product)}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon={PackageSearch}
-            title="No part found"
-            message="Try fewer words, scan its barcode, or add it."
-          >
-            <Button
-              label="Create off-catalog product"
-              variant="secondary"
-              onPress={() => setIsCreating(true)}
+        // A new query starts at the top, where its best matches are.
+        key={shownQuery}
+        items={items}
+        getKey={({ product }) => product.id}
+        renderItem={({ product, heading }) => (
+          <>
+            {heading !== undefined && <GroupHeading title={heading} />}
+            <ProductRow
+              product={product}
+              locationId={showsAllLocations ? undefined : locationId}
+              hidesQuantities={hidesQuantities}
+              isSelected={product.id === selectedId}
+              onPress={() => onSelect(product)}
             />
-          </EmptyState>
-        }
+          </>
+        )}
+        empty={isProvisional ? <LoadingState label="Searching the catalog" /> : emptyState}
+        footer={footer}
       />
       {isCreating && (
         <NewProductSheet

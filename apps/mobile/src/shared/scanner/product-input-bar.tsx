@@ -4,16 +4,16 @@ import { Button } from '@/ui/button';
 import { ProductPicker } from '../pickers/product-picker';
 import { Scanner, type ScannerProps } from './scanner';
 
-interface ProductInputBarProps extends Pick<ScannerProps, 'onProduct'> {
+interface ProductInputBarProps extends Pick<ScannerProps, 'onProduct' | 'onShelf'> {
   /** The location whose stock search ranks first and shows. */
   locationId: string;
 }
 
 /** Search and Scan side by side, for the footer of any screen that builds a list of parts. */
-export function ProductInputBar({ locationId, onProduct }: ProductInputBarProps): ReactNode {
+export function ProductInputBar({ locationId, onProduct, onShelf }: ProductInputBarProps): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   return (
-    <Scanner onProduct={onProduct}>
+    <Scanner onProduct={onProduct} onShelf={onShelf}>
       <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
       {isSearching && (
         <ProductPicker

@@ -1,71 +1,127 @@
-import { LIMITS } from '@fti/domain/limits';
-import { useRef, useState, type ReactNode } from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactNode } from 'react';
 import { BarcodeCamera } from '@/device/camera/barcode-camera';
+import type { CameraRead } from '@/device/camera/camera-read';
 import { useCameraPermission } from '@/device/camera/permission';
-import { Button } from '@/ui/button';
+import { useHasCamera } from '@/device/camera/presence';
+import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { TextField } from '@/ui/text-field';
+import { Notice } from '@/ui/notice';
+import { useShowToast } from '@/ui/toast';
 import { Viewfinder } from '@/ui/viewfinder';
+import { BarcodeField } from './barcode-field';
 import { CameraDeniedNotice } from './camera-denied-notice';
 
-/** A code counts again only after it has been out of view this long. */
-const RESCAN_GAP_MS = 1500;
+interface ScannerPanelProps {
+  lastScanText: string | undefined;
+  onRead: (read: CameraRead) => void;
+  onTypedCode: (code: string) => void;
+}
 
-function BarcodeField({ onCode }: { onCode: (code: string) => void }): ReactNode {
+interface TypedCodeRowProps extends Pick<ScannerPanelProps, 'onTypedCode'> {
+  /** Given when the user chose typing over a working camera. */
+  onUseCamera?: () => void;
+}
+
+function TypedCodeRow({ onTypedCode, onUseCamera }: TypedCodeRowProps): ReactNode {
   const [code, setCode] = useState('');
 
   function submitCode(): void {
     if (code.trim() === '') return;
-    onCode(code);
+    onTypedCode(code);
     setCode('');
   }
 
   return (
     <Row align="flex-end">
       <Column fill>
-        <TextField
-          label="Barcode"
+        <BarcodeField
           value={code}
           onChangeText={setCode}
           onSubmitEditing={submitCode}
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={LIMITS.barcodeLength}
+          autoFocus={onUseCamera !== undefined}
         />
       </Column>
       <Button label="Find" variant="secondary" onPress={submitCode} />
+      {onUseCamera && <IconButton label="Use the camera" icon={Camera} onPress={onUseCamera} />}
     </Row>
   );
 }
 
-interface ScannerPanelProps {
-  caption: string;
-  isTorchOn: boolean;
-  onCode: (code: string) => void;
+interface CameraPanelProps extends Pick<ScannerPanelProps, 'lastScanText' | 'onRead'> {
+  isPermitted: boolean;
+  onType: () => void;
+  onError: () => void;
 }
 
-/** The live camera or, when permission is denied, a settings prompt and a field to type the code into. */
-export function ScannerPanel({ caption, isTorchOn, onCode }: ScannerPanelProps): ReactNode {
-  const permission = useCameraPermission();
-  const lastSeenTimesRef = useRef(new Map<string, number>());
+function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: CameraPanelProps): ReactNode {
+  const [liveCamera, setLiveCamera] = useState<{ hasTorch: boolean }>();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const showToast = useShowToast();
 
-  function handleFrameCode(code: string): void {
-    const isStillInView = Date.now() - (lastSeenTimesRef.current.get(code) ?? 0) < RESCAN_GAP_MS;
-    lastSeenTimesRef.current.set(code, Date.now());
-    if (!isStillInView) onCode(code);
+  function toggleTorch(): void {
+    if (liveCamera?.hasTorch) setIsTorchOn(!isTorchOn);
+    else showToast({ message: 'This camera has no torch', isError: true });
   }
 
-  if (permission === 'denied') {
+  const controls = (
+    <>
+      <IconButton label="Type a code" icon={Keyboard} onPress={onType} />
+      {liveCamera && (
+        <IconButton
+          label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+          icon={isTorchOn ? FlashlightOff : Flashlight}
+          variant={isTorchOn ? 'primary' : 'secondary'}
+          onPress={toggleTorch}
+        />
+      )}
+    </>
+  );
+  const prompt = liveCamera ? 'Point at a barcode' : 'Starting the camera';
+  return (
+    <Viewfinder caption={lastScanText ?? prompt} controls={controls}>
+      {isPermitted && (
+        <BarcodeCamera isTorchOn={isTorchOn} onRead={onRead} onStart={setLiveCamera} onError={onError} />
+      )}
+    </Viewfinder>
+  );
+}
+
+/** The live camera, or a field to type the code into: by choice, or because the camera cannot be used. */
+export function ScannerPanel({ lastScanText, onRead, onTypedCode }: ScannerPanelProps): ReactNode {
+  const permission = useCameraPermission();
+  const hasCamera = useHasCamera();
+  const [mode, setMode] = useState<'camera' | 'typing' | 'failed'>('camera');
+  const isUnavailable = mode === 'failed' || !hasCamera;
+
+  if (isUnavailable || permission === 'denied') {
     return (
       <>
-        <CameraDeniedNotice alternative="type the barcode" />
-        <BarcodeField onCode={onCode} />
+        {isUnavailable ? (
+          <Notice
+            tone="warning"
+            title="The camera is not available"
+            message="Type the barcode or SKU instead."
+          />
+        ) : (
+          <CameraDeniedNotice alternative="type the barcode" />
+        )}
+        <TypedCodeRow onTypedCode={onTypedCode} />
       </>
     );
   }
+  if (mode === 'typing')
+    return <TypedCodeRow onTypedCode={onTypedCode} onUseCamera={() => setMode('camera')} />;
   return (
-    <Viewfinder caption={caption}>
-      {permission === 'granted' && <BarcodeCamera isTorchOn={isTorchOn} onCode={handleFrameCode} />}
-    </Viewfinder>
+    <CameraPanel
+      lastScanText={lastScanText}
+      isPermitted={permission === 'granted'}
+      onRead={onRead}
+      onType={() => setMode('typing')}
+      onError={() => setMode('failed')}
+    />
   );
 }

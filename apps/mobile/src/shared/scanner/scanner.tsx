@@ -1,21 +1,19 @@
-import type { Product } from '@fti/domain/rows/catalog';
+import type { CodeMatch } from '@fti/domain/barcode-lookup';
+import { formatQuantity } from '@fti/domain/quantity';
+import { joinDetails } from '@fti/domain/text';
 import { useIsFocused } from 'expo-router';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
-import { findProductsByCode } from '@/data/queries/products';
-import { Button, IconButton } from '@/ui/button';
+import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { PickerSheet } from '../pickers/picker-sheet';
+import { PickerSheet, type PickerOption } from '../pickers/picker-sheet';
 import { ScannerPanel } from './scanner-panel';
 import { UnknownCodeSheet } from './unknown-code-sheet';
+import { useScanHandler, type ScanCallbacks } from './use-scan-handler';
 
-export interface ScannerProps {
-  /** `quantity` is the number of units that the scanned code stands for. */
-  onProduct: (product: Product, quantity: number) => void;
+export interface ScannerProps extends ScanCallbacks {
   /** Shows the scan button as an icon, leaving the width to `children`. */
   isCompact?: boolean;
   /** Leaves out the quantities on hand, for a blind count. */
@@ -24,69 +22,62 @@ export interface ScannerProps {
   children?: ReactNode;
 }
 
-/** A scan button for a screen's footer. The camera opens above it and stays open between scans. */
-export function Scanner({ onProduct, isCompact, children }: ScannerProps): ReactNode {
-  const snapshot = useSnapshot();
+function describeScan({ product, quantity }: CodeMatch): string {
+  return quantity === 1
+    ? `Scanned ${product.name}`
+    : `Scanned ${formatQuantity(quantity)} of ${product.name}`;
+}
+
+function toOwnerOption({ product, quantity }: CodeMatch): PickerOption {
+  const subtitle = joinDetails(product.sku, quantity !== 1 && `pack of ${formatQuantity(quantity)}`);
+  return { id: product.id, title: product.name, subtitle };
+}
+
+/**
+ * A scan button for a screen's footer. The camera opens above it and stays open between scans. A keyboard
+ * scanner works whenever the screen has the focus, with the camera open or not.
+ */
+export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: ScannerProps): ReactNode {
   const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [lastProduct, setLastProduct] = useState<Product>();
-  const [unresolvedScan, setUnresolvedScan] = useState<{ code: string; owners: Product[] }>();
-  const closeSheet = (): void => setUnresolvedScan(undefined);
-
-  function acceptProduct(product: Product | undefined): void {
-    closeSheet();
-    setLastProduct(product);
-    if (product) onProduct(product, 1);
-  }
-
-  function handleCode(code: string): void {
-    if (unresolvedScan) return;
-    const owners = findProductsByCode(snapshot, code);
-    if (owners.length === 1) acceptProduct(owners[0]);
-    else setUnresolvedScan({ code, owners });
-  }
-
+  const { lastMatch, unresolvedScan, handleCode, handleCameraRead, resolveScan } = useScanHandler(callbacks);
+  const dismissScan = (): void => resolveScan(undefined);
+  const showsLabel = !isCompact && !isOpen;
   return (
     <Column gap="sm">
+      {isFocused && <KeyboardScanner onCode={handleCode} />}
       {isOpen && isFocused && (
         <ScannerPanel
-          caption={lastProduct ? `Scanned ${lastProduct.name}` : 'Point at a barcode'}
-          isTorchOn={isTorchOn}
-          onCode={handleCode}
+          lastScanText={lastMatch && describeScan(lastMatch)}
+          onRead={handleCameraRead}
+          onTypedCode={handleCode}
         />
       )}
       <Row>
         <Column fill>{children}</Column>
-        {isOpen ? (
-          <>
-            <IconButton
-              label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-              icon={isTorchOn ? FlashlightOff : Flashlight}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-            <IconButton label="Stop scanning" icon={X} onPress={() => setIsOpen(false)} />
-          </>
-        ) : (
-          <Button
-            label="Scan"
-            icon={ScanBarcode}
-            variant="secondary"
-            shape={isCompact ? 'icon' : 'regular'}
-            fill={!isCompact}
-            onPress={() => setIsOpen(true)}
-          />
-        )}
+        <Button
+          label={isOpen ? 'Stop scanning' : 'Scan'}
+          icon={isOpen ? X : ScanBarcode}
+          variant="secondary"
+          shape={showsLabel ? 'regular' : 'icon'}
+          fill={showsLabel}
+          onPress={() => setIsOpen(!isOpen)}
+        />
       </Row>
-      {unresolvedScan?.owners.length === 0 && (
-        <UnknownCodeSheet code={unresolvedScan.code} onProduct={acceptProduct} onClose={closeSheet} />
+      {unresolvedScan?.matches.length === 0 && (
+        <UnknownCodeSheet
+          code={unresolvedScan.code}
+          hidesQuantities={hidesQuantities}
+          onMatch={resolveScan}
+          onClose={dismissScan}
+        />
       )}
-      {unresolvedScan && unresolvedScan.owners.length > 1 && (
+      {unresolvedScan && unresolvedScan.matches.length > 1 && (
         <PickerSheet
           title="Which part is it?"
-          options={unresolvedScan.owners.map(({ id, name, sku }) => ({ id, title: name, subtitle: sku }))}
-          onSelect={(productId) => acceptProduct(snapshot.getRow('products', productId))}
-          onClose={closeSheet}
+          options={unresolvedScan.matches.map(toOwnerOption)}
+          onSelect={(id) => resolveScan(unresolvedScan.matches.find(({ product }) => product.id === id))}
+          onClose={dismissScan}
         />
       )}
     </Column>

@@ -4,6 +4,7 @@ import { formatQuantity } from '../../quantity';
 import type { ExtraBarcode } from '../../rows/catalog';
 import { parseShelfLabel } from '../../shelf-label';
 import { Rejection, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
 import { requireProduct, requireQuantity, requireText } from '../guards';
 
 export const MAX_BARCODES_PER_PRODUCT = 50;
@@ -47,5 +48,5 @@ export const linkBarcode: CommandDefinition<LinkBarcodePayload> = {
   },
 
   describe: (command, rows) =>
-    `Link barcode ${command.barcode} to ${rows.getRow('products', command.product_id)?.name ?? 'a part'}`,
+    `Link barcode ${command.barcode} to ${describeProduct(rows, command.product_id)}`,
 };

@@ -1,0 +1,17 @@
+export interface CameraRead {
+  codes: string[];
+  /** A second look takes seconds and lists every code in view. A live read may list only one of them. */
+  isSecondLook: boolean;
+}
+
+/** How long the live preview must read nothing before a second look. */
+export const SECOND_LOOK_DELAY_MS = 1500;
+
+export interface BarcodeCameraProps {
+  isTorchOn: boolean;
+  /** Called for every frame in which a code is visible. */
+  onRead: (read: CameraRead) => void;
+  onStart: (capabilities: { hasTorch: boolean }) => void;
+  /** The camera or its decoder could not start, or has stopped. */
+  onError: () => void;
+}

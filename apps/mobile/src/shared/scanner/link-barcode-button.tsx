@@ -1,0 +1,26 @@
+import type { LinkBarcodePayload } from '@fti/domain/commands/barcodes/link-barcode';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
+
+export function LinkBarcodeButton({
+  link,
+  onLink,
+}: {
+  link: LinkBarcodePayload;
+  onLink: () => void;
+}): ReactNode {
+  const client = useClient();
+  const linkBarcode = useAction(async () => {
+    await client.queueCommands([{ kind: 'link_barcode', ...link }]);
+    onLink();
+  });
+  return (
+    <>
+      <ErrorNotice message={linkBarcode.error} />
+      <Button label="Link barcode" onPress={linkBarcode.run} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { describe, expect, test } from 'vitest';
+import { buildCatalog, buildProduct } from '../../../../dev/evaluate/title-catalog';
+import { ProductIndex } from './product-index';
+
+const OTHER_PRODUCTS = Array.from({ length: 1000 }, (_, number) =>
+  buildProduct({
+    id: `other${number}`,
+    sku: `KIT${number}`,
+    name: `3/4 in. PEX elbow kit for CV-204, type ${number}`,
+  }),
+);
+const ELBOW = buildProduct({ id: 'elbow', sku: 'PX-ELB-050', name: '1/2 in. PEX elbow' });
+const VALVE = buildProduct({ id: 'valve', sku: 'CV-204', name: 'Check valve', barcode: '042100005264' });
+const PRODUCTS = [...OTHER_PRODUCTS, ELBOW, VALVE];
+
+function searchIds(index, products, query) {
+  return index.searchProducts(buildCatalog(products), query, { limit: 10 }).map(({ id }) => id);
+}
+
+function buildIndex(rowCount = Infinity) {
+  const index = new ProductIndex();
+  index.indexNextRows(buildCatalog(PRODUCTS), rowCount);
+  return index;
+}
+
+describe.for([
+  ['with a complete index', Infinity],
+  ['while the index is building', 100],
+])('%s', ([, rowCount]) => {
+  test.for([
+    ['cv-204', 'valve'],
+    ['cv204', 'valve'],
+    ['0042100005264', 'valve'],
+    ['05264', 'valve'],
+    ['ELB-05', 'elbow'],
+    ['elb05', 'elbow'],
+    ['pxelb', 'elbow'],
+    ['pex ells 1/2', 'elbow'],
+    ['chek vlv', 'valve'],
+  ])('"%s" finds the %s first', ([query, expected]) => {
+    expect(searchIds(buildIndex(rowCount), PRODUCTS, query)[0]).toBe(expected);
+  });
+});
+
+describe.for([
+  ['after indexing a change', Infinity],
+  ['before indexing a change', 0],
+])('%s', ([, rowCount]) => {
+  test.for([
+    ['a new name is found', [{ ...VALVE, name: 'Strainer' }], 'strainer', ['valve']],
+    ['an old name is not found', [{ ...VALVE, name: 'Strainer' }], 'check', []],
+    ['an archived product is not found', [{ ...VALVE, archived: true }], 'check', []],
+    ['a deleted product is not found', [], 'check', []],
+  ])('%s', ([, changedProducts, query, expected]) => {
+    const index = buildIndex();
+    const products = [...OTHER_PRODUCTS, ...changedProducts];
+
+    index.indexNextRows(buildCatalog(products), rowCount);
+
+    expect(searchIds(index, products, query)).toEqual(expected);
+  });
+});
