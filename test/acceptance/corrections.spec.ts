@@ -2,17 +2,21 @@ import { addDuration } from '@fti/domain/time';
 import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import { applyMovement, buildTransfer, createIssuedBin } from '../support/movement-commands';
-import { getButton, getText, issuePart, signIn } from './support/actions';
+import { addPartBySearch, chooseProperty, getButton, getText, signIn } from './support/actions';
 import { test } from './support/fixtures';
 
 test("Undo on an issue's toast puts the parts back, offline too", async ({ page, context, organization }) => {
   const bin = await organization.createBin({ quantity: 5 });
   await signIn(page, organization.technician);
   await context.setOffline(true);
-  await issuePart(page, 'PEX elbow', 2);
+  await getButton(page, 'Issue').click();
+  await addPartBySearch(page, 'PEX elbow');
+  await chooseProperty(page, 'Add property later');
+  await getButton(page, 'Issue 1 with no property').click();
 
   await getButton(page, 'Undo').click();
   await expect(getText(page, 'Undone')).toBeVisible();
+  await expect(getText(page, 'No property')).toBeHidden();
   await context.setOffline(false);
 
   await expect.poll(() => organization.findRows('movements', { type: 'issue' })).toHaveLength(2);
@@ -59,7 +63,7 @@ test("a manager's late correction of a counted bin says what it costs and asks a
   expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 3, last_count_variance: 0 });
 });
 
-test('a manager reverses part of a transfer once, although the first reply is lost', async ({
+test('a partial reversal whose reply is lost cannot be sent a second time', async ({
   deskPage,
   organization,
 }) => {
@@ -74,9 +78,11 @@ test('a manager reverses part of a transfer once, although the first reply is lo
 
   await deskPage.route('**/sync/push', async (route) => {
     await route.fetch();
-    await route.continue();
+    await route.abort();
   });
   await getButton(deskPage, 'Reverse 1').click();
+  await expect(getButton(deskPage, /^Part of this was just reversed/)).toBeDisabled();
+  await getButton(deskPage, 'Back').click();
 
   await expect(getText(deskPage, '1 reversed')).toBeVisible();
   expect(await organization.getQuantity(bin)).toBe(4);

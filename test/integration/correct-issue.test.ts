@@ -17,10 +17,15 @@ async function countBin(organization, clock, bin, counted) {
 
 test('lowering a quantity appends a linked movement at the original cost', async ({
   organization,
-  server,
+  clock,
 }) => {
   const { bin, movement } = await createIssuedBin(organization);
-  await server.query('update products set unit_cost = 9 where id = $1', [bin.product_id]);
+  await organization.manager.applyCommand({
+    kind: 'update_product',
+    product_id: bin.product_id,
+    unit_cost: 9,
+  });
+  clock.advanceTime({ hours: 1 });
 
   const correction = await applyMovement(organization, bin, buildCorrection(movement, 1));
 
@@ -184,4 +189,46 @@ test('undoing an issue that the server rejected leaves nothing to resolve', asyn
   await device.synchronize();
 
   expect(listOwnOpenRejections(device.snapshot)).toEqual([]);
+});
+
+test('a correction of a merged part puts the stock back on the part that remains', async ({
+  organization,
+}) => {
+  const { bin, movement } = await createIssuedBin(organization);
+  const remainingBin = await organization.createBin({ name: 'PEX elbow, 1/2', quantity: 10 });
+  await organization.manager.applyCommand({
+    kind: 'merge_products',
+    duplicate_product_id: bin.product_id,
+    product_id: remainingBin.product_id,
+  });
+
+  await organization.technician.applyCommand(buildCorrection(movement, 0));
+
+  expect(await organization.getQuantity(remainingBin)).toBe(15);
+});
+
+test('a manager applies an issue from a reassigned van and then its undo', async ({ organization }) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  const device = await createSyncedDevice(organization.technician);
+  const issueId = randomUUID();
+  await device.queueCommand(buildIssue(bin, 2, { client_id: issueId }));
+  await undoIssue(device.client, issueId);
+  const [applyIssue, applyUndo] = device.snapshot.pendingCommands.map(({ client_id }) => ({
+    kind: 'apply_rejection',
+    rejected_client_id: client_id,
+  }));
+  await organization.admin.applyCommand({
+    kind: 'update_location',
+    location_id: bin.location_id,
+    assigned_member_ids: [],
+  });
+  await device.synchronize();
+
+  const results = await organization.manager.pushCommands([applyUndo, applyIssue, applyUndo]);
+
+  expect(results).toMatchObject([
+    { reason: 'Apply the issue before its correction' },
+    { status: 'applied' },
+    { status: 'applied' },
+  ]);
 });

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
 import { applyMovement, buildReversal, buildTransfer, createIssuedBin } from '../support/movement-commands';
+import { waitForScore } from '../support/scores';
 
 async function createLoss(organization) {
   const bin = await organization.createBin({ quantity: 100 });
@@ -30,9 +31,14 @@ async function createDelivery(organization) {
   return { bin, line, movement: await applyMovement(organization, bin, command) };
 }
 
-test('a reversal has the type and cost of the original, and a reason', async ({ organization, server }) => {
+test('a reversal has the type and cost of the original, and a reason', async ({ organization, clock }) => {
   const { bin, movement } = await createLoss(organization);
-  await server.query('update products set unit_cost = 9 where id = $1', [bin.product_id]);
+  await organization.manager.applyCommand({
+    kind: 'update_product',
+    product_id: bin.product_id,
+    unit_cost: 9,
+  });
+  clock.advanceTime({ hours: 1 });
 
   const reversal = await applyMovement(organization, bin, buildReversal(movement, 3), organization.manager);
 
@@ -174,4 +180,52 @@ test('reading a transfer leg online brings its pair and its reversal', async ({ 
   const { movements } = (await organization.manager.request('GET', `/api/movements/${outbound.id}`)).json();
 
   expect(movements.map(({ id }) => id).sort()).toEqual([outbound.id, inbound.id, reversal.id].sort());
+});
+
+test('the reversed part of an adjustment leaves the score', async ({ organization, server }) => {
+  const bin = await organization.createBin({ quantity: 101 });
+  const movement = await applyMovement(organization, bin, buildAdjust(bin, -20));
+
+  await organization.manager.applyCommand(buildReversal(movement, 19));
+
+  expect(await waitForScore(server, organization)).toMatchObject({ score: 99 });
+});
+
+test('a reversed purchase stays linked to its receipt', async ({ organization, server, clock }) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  const receipt_id = randomUUID();
+  await server.query(
+    `insert into receipts
+       (org_id, id, version, location_id, photo_id, image_url, status, member_id, uploaded_at, reading_updated_at)
+     values ($1, $2, 1, $3, $2, '', 'review', $4, $5, $5)`,
+    [organization.id, receipt_id, bin.location_id, organization.technician.id, clock.now()],
+  );
+  const lines = [{ description: 'Elbow', product_id: bin.product_id, qty: 4, unit_cost: 1.25 }];
+  const movement = await applyMovement(organization, bin, { kind: 'accept_receipt', receipt_id, lines });
+
+  const reversal = await applyMovement(organization, bin, buildReversal(movement, 1), organization.manager);
+
+  expect(reversal).toMatchObject({ type: 'receipt_scan', qty_delta: -1, unit_cost: 1.25, receipt_id });
+});
+
+test('the transfer that moved a bin to another shelf cannot be reversed', async ({ organization }) => {
+  const { manager } = organization;
+  const bin = await organization.createBin();
+  const movement = await applyMovement(
+    organization,
+    bin,
+    { kind: 'move_bin', bin_id: bin.id, code: 'B' },
+    manager,
+  );
+
+  expect((await manager.pushCommand(buildReversal(movement, 1))).reason).toMatch(/now the same bin/);
+});
+
+test("a reversed transfer returns to its bin's new shelf", async ({ organization }) => {
+  const { bin, outbound } = await createTransfer(organization);
+  await organization.manager.applyCommand({ kind: 'move_bin', bin_id: bin.id, code: 'B' });
+
+  await organization.manager.applyCommand(buildReversal(outbound, 4));
+
+  expect(await organization.findRows('bins', { code: 'B' })).toMatchObject([{ quantity: 5 }]);
 });

@@ -15,7 +15,7 @@ const movementQuerySchema = Joi.object<MovementQuery>({
   before: idField.optional(),
 }).or('location_id', 'bin_id');
 
-const idParamsSchema = Joi.object({ id: idField });
+const idParamsSchema = Joi.object({ id: idField.error(() => new Error('That link is not valid')) });
 
 async function readMovementPage(transaction: Transaction, query: MovementQuery): Promise<MovementPage> {
   const rows = await transaction.query<Movement>(

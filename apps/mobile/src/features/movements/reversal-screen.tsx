@@ -5,20 +5,20 @@ import { LIMITS } from '@fti/domain/limits';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
-import { capitalizeText } from '@fti/domain/text';
+import { capitalizeText, joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { toMovementEntry } from '@/data/queries/movements';
 import { CountQuestions } from '@/shared/stock/count-questions';
-import { MOVEMENT_NOUNS } from '@/shared/stock/movement-descriptions';
+import { getMovementNoun } from '@/shared/stock/movement-descriptions';
 import { MovementRow } from '@/shared/stock/movement-list';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { ErrorNotice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { Stepper } from '@/ui/stepper';
@@ -68,9 +68,17 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
           />
         ))}
       </RowGroup>
-      <Text variant="detail" color="muted">
-        {describeSideEffect(movement)}
-      </Text>
+      {outcomes.some(({ resultingQuantity }) => resultingQuantity < 0) ? (
+        <Notice
+          tone="warning"
+          title="Some of these have left the bin"
+          message="Reverse fewer, or first correct the issue or transfer that took them."
+        />
+      ) : (
+        <Text variant="detail" color="muted">
+          {describeSideEffect(movement)}
+        </Text>
+      )}
     </Section>
   );
 }
@@ -105,21 +113,21 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
   );
   return (
     <Screen
-      title={`Reverse ${MOVEMENT_NOUNS[movement.type]}`}
-      subtitle={describeLocation(rows, movement.location_id)}
+      title="Reverse"
+      subtitle={joinDetails(getMovementNoun(rows, movement), describeLocation(rows, movement.location_id))}
       footer={footer}
     >
       <RowGroup>
         <MovementRow entry={toMovementEntry(rows, movement)} />
       </RowGroup>
       <CountQuestions questions={questions} />
+      <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
       <TextField
         label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
         value={values.note}
         onChangeText={(note) => setValue('note', note)}
         maxLength={LIMITS.noteLength}
       />
-      <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { getCurrentRow } from '@fti/domain/commands/guards';
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
+import { OPENING_STOCK_REASON } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, subtractQuantities } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { MOVEMENT_TYPE_LABELS, type Movement, type MovementType } from '@fti/domain/rows/stock';
 import type { MovementEntry } from '@/data/queries/movements';
 
-export const MOVEMENT_NOUNS: Record<MovementType, string> = {
+const MOVEMENT_NOUNS: Record<MovementType, string> = {
   issue: 'Issue',
   receive: 'Delivery',
   receipt_scan: 'Store receipt',
@@ -15,6 +16,12 @@ export const MOVEMENT_NOUNS: Record<MovementType, string> = {
   transfer_in: 'Transfer',
   write_off: 'Write-off',
 };
+
+/** For example "Delivery" or "Opening stock". */
+export function getMovementNoun(rows: RowReader, { type, reason, order_line_id }: Movement): string {
+  const order = rows.getRow('orders', rows.getRow('order_lines', order_line_id ?? '')?.order_id ?? '');
+  return reason === OPENING_STOCK_REASON || order?.is_opening_stock ? 'Opening stock' : MOVEMENT_NOUNS[type];
+}
 
 function describeIssueMovement(rows: RowReader, { movement, issue }: MovementEntry): string {
   const property = getCurrentRow(rows, 'properties', issue?.property_id ?? movement.property_id ?? '');
@@ -36,7 +43,7 @@ export function describeOtherSide(rows: RowReader, movement: Movement): string {
 function describeAction(rows: RowReader, movement: Movement): string {
   const isReversal = movement.reverses_movement_id !== null;
   if (movement.transfer_group === null) {
-    return isReversal ? `${MOVEMENT_NOUNS[movement.type]} reversed` : MOVEMENT_TYPE_LABELS[movement.type];
+    return isReversal ? `${getMovementNoun(rows, movement)} reversed` : MOVEMENT_TYPE_LABELS[movement.type];
   }
   const direction = `${movement.type === 'transfer_out' ? 'to' : 'from'} ${describeOtherSide(rows, movement)}`;
   return isReversal ? `Transfer reversed, back ${direction}` : `Transferred ${direction}`;
