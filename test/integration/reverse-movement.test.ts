@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
 import { applyMovement, buildReversal, buildTransfer, createIssuedBin } from '../support/movement-commands';
+import { buildDelivery, createSentOrder } from '../support/orders';
 import { waitForScore } from '../support/scores';
 
 async function createLoss(organization) {
@@ -19,16 +20,8 @@ async function createTransfer(organization) {
 /** Orders 10 for an empty bin and receives them all. */
 async function createDelivery(organization) {
   const bin = await organization.createBin({ quantity: 0 });
-  const order_id = randomUUID();
-  await organization.manager.applyCommand({
-    kind: 'create_external_order',
-    order_id,
-    location_id: bin.location_id,
-    lines: [{ product_id: bin.product_id, qty: 10 }],
-  });
-  const [line] = await organization.findRows('order_lines', { order_id });
-  const command = { kind: 'receive_order', order_id, lines: [{ order_line_id: line.id, qty: 10 }] };
-  return { bin, line, movement: await applyMovement(organization, bin, command) };
+  const [line] = await createSentOrder(organization, [bin], 10);
+  return { bin, line, movement: await applyMovement(organization, bin, buildDelivery(line, 10)) };
 }
 
 test('a reversal has the type and cost of the original, and a reason', async ({ organization, clock }) => {

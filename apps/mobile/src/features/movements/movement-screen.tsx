@@ -14,7 +14,7 @@ import { describeMovement } from '@/shared/stock/movement-descriptions';
 import { MovementSection, renderMovementBadges } from '@/shared/stock/movement-list';
 import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
@@ -38,10 +38,10 @@ function MovementSummary({ rows, entry }: { rows: RowReader; entry: MovementEntr
       <StatisticStrip
         statistics={[
           { label: 'Quantity', value: formatSignedQuantity(qty_delta), color: 'accent' },
-          { label: 'Unit cost', value: formatUnitCost(unit_cost, currency) },
           { label: 'Value', value: formatMoney(calculateValue(Math.abs(qty_delta), unit_cost), currency) },
         ]}
       />
+      <DetailRow label="Unit cost" value={formatUnitCost(unit_cost, currency)} />
     </RowGroup>
   );
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '@fti/domain/limits';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
-import { capitalizeText, joinDetails } from '@fti/domain/text';
+import { joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
@@ -27,6 +27,12 @@ import { TextField } from '@/ui/text-field';
 import { UnavailableRecordScreen } from './unavailable-record-screen';
 import { useReversalForm, type BinOutcome } from './use-reversal-form';
 
+const REASON_LABELS: Record<ReversalReason, string> = {
+  mistake: 'Mistake',
+  'returned to supplier': 'Returned',
+  other: 'Other',
+};
+
 interface ReversalProps {
   rows: RowReader;
   movement: Movement;
@@ -37,7 +43,7 @@ function listReasonOptions({ type }: Movement): ChoiceOption<ReversalReason>[] {
   return REVERSAL_REASONS.filter((reason) => isPurchase || reason !== 'returned to supplier').map(
     (reason) => ({
       value: reason,
-      label: capitalizeText(reason),
+      label: REASON_LABELS[reason],
     }),
   );
 }
@@ -85,10 +91,19 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
 
 function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
   const { values, setValue, submit, outcomes, questions, blockedReason } = useReversalForm(rows, movement);
+  const requiresNote = values.reason === 'other';
+  const noteField = (
+    <TextField
+      label={requiresNote ? 'What happened?' : 'Note (optional)'}
+      value={values.note}
+      onChangeText={(note) => setValue('note', note)}
+      maxLength={LIMITS.noteLength}
+    />
+  );
   const footer = (
     <>
       <Row justify="space-between">
-        <Text variant="label">{`How many of ${formatQuantity(values.seen_qty)}?`}</Text>
+        <Text variant="label">How many?</Text>
         <Stepper
           label={describeProduct(rows, movement.product_id)}
           value={values.qty}
@@ -102,6 +117,7 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
         value={values.reason}
         onChange={(reason) => setValue('reason', reason)}
       />
+      {requiresNote && noteField}
       <ErrorNotice message={submit.error} />
       <Button
         label={`Reverse ${formatQuantity(values.qty)}`}
@@ -122,12 +138,7 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
       </RowGroup>
       <CountQuestions questions={questions} />
       <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
-      <TextField
-        label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
-        value={values.note}
-        onChangeText={(note) => setValue('note', note)}
-        maxLength={LIMITS.noteLength}
-      />
+      {!requiresNote && noteField}
     </Screen>
   );
 }

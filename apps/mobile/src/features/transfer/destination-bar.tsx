@@ -41,7 +41,6 @@ export function DestinationBar({ values, sourceName, onChange }: DestinationBarP
         <Button
           fill
           label={shelfCode === null ? USUAL_SHELF_OPTION.title : `Shelf ${shelfCode}`}
-          icon={ShelvingUnit}
           variant="secondary"
           onPress={() => setOpenPicker('shelf')}
         />
