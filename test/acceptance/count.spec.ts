@@ -119,6 +119,41 @@ test('a scanned part with no bin is added to the shelf being counted', async ({
     .toMatchObject([{ code: 'B', quantity: 3 }]);
 });
 
+test('a double tap on Submit does not confirm the variances', async ({ page, organization }) => {
+  await organization.createBin({ quantity: 12 });
+  await signIn(page, organization.technician);
+  await startCount(page);
+  await countBin(page, '10');
+  await expect(getButton(page, 'Submit 1 bin')).toBeEnabled();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(page, 'Submit 1 bin').click();
+
+  await expect(getButton(page, 'Confirm 1 adjustment')).toBeDisabled();
+});
+
+test('a bin that is recounted after Submit posts the new figure and keeps the first', async ({
+  page,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 12 });
+  await signIn(page, organization.technician);
+  await startCount(page);
+  await countBin(page, '90');
+  await getButton(page, 'Submit 1 bin').click();
+  await expect(getText(page, 'Counted 90, expected 12')).toBeVisible();
+  await page.reload();
+
+  await getButton(page, /Counted 90/).click();
+  await getButton(page, '9').click();
+  await getButton(page, 'Set to 9').click();
+  await getButton(page, 'Confirm 1 adjustment').click();
+
+  await expect.poll(() => organization.getQuantity(bin)).toBe(9);
+  expect(await organization.findRows('cycle_counts')).toMatchObject([{ revised_lines: [{ counted: 90 }] }]);
+});
+
 test('a recount request opens a count of that bin alone', async ({ page, organization }) => {
   const { technician } = organization;
   const bin = await organization.createBin({ quantity: 12 });
@@ -195,6 +230,7 @@ test.describe('on a small phone', () => {
     await startCount(page);
 
     for (const key of ['1', '2', 'Next', '3', '0', 'Next', 'Submit 2 bins']) {
+      await expect(getButton(page, key)).toBeEnabled();
       const { x, y, width, height } = await getButton(page, key).boundingBox();
       expect(y).toBeGreaterThanOrEqual(SMALL_PHONE_VIEWPORT.height / 2);
       expect(y + height).toBeLessThanOrEqual(SMALL_PHONE_VIEWPORT.height);
@@ -242,6 +278,7 @@ test.describe('at a desk', () => {
 
     await expect(getText(page, 'That looks like a barcode, not a quantity')).toBeVisible();
     await expect(getText(page, '0 of 1 counted · Van 1')).toBeVisible();
+    await expect(getField(page, '1/2 in. PEX elbow on A')).toBeFocused();
   });
 
   test('a manager sees an abandoned count, and what explained a confirmed one', async ({
@@ -264,6 +301,20 @@ test.describe('at a desk', () => {
 
     await expect(
       page.getByRole('row', { name: /12 10 −2 0 \$0\.00 Issued −2, recorded .* by Tess/ }),
+    ).toBeVisible();
+  });
+
+  test("a manager marks a technician's first count as opening stock", async ({ page, organization }) => {
+    const bin = await organization.createBin({ quantity: 0 });
+    const countId = await organization.technician.applyCommand(buildCount(bin, 10, getTimeMinutesAgo(0)));
+    await signIn(page, organization.manager);
+    await page.goto(`/counts/${countId}`);
+
+    await getButton(page, /^Mark as opening stock/).click();
+    await getButton(page.getByRole('dialog'), 'Mark as opening stock').click();
+
+    await expect(
+      page.getByRole('row', { name: /\+10 0 \$0\.00 Received \(opening stock\) \+10/ }),
     ).toBeVisible();
   });
 });

@@ -169,3 +169,83 @@ test('the lines of a phone whose clock is a day slow are corrected with their co
 
   expect(await organization.findRows('count_lines')).toMatchObject([{ counted_at: countedAt, variance: -2 }]);
 });
+
+test('a count is valued at the cost of its time, whatever changed later', async ({
+  organization,
+  technician,
+  bin,
+  clock,
+}) => {
+  const countedAt = takeTimestamp(clock);
+  await organization.manager.pushCommands(
+    [3, 0.1, 7.25, 9].map((unit_cost) => ({ kind: 'update_product', product_id: bin.product_id, unit_cost })),
+  );
+
+  await technician.applyCommand(buildCount(bin, 10, countedAt));
+
+  expect(await organization.getRow('products', bin.product_id)).toMatchObject({ unit_cost: 9 });
+  expect(await organization.findRows('movements', { type: 'count_adjust' })).toMatchObject([
+    { unit_cost: 2 },
+  ]);
+});
+
+describe('a replaced bin', () => {
+  test('an issue and a count from before a move, both synced after it, leave no variance', async ({
+    organization,
+    technician,
+    bin,
+    clock,
+  }) => {
+    const [occurred_at, countedAt] = [takeTimestamp(clock), takeTimestamp(clock)];
+    await organization.manager.applyCommand({ kind: 'move_bin', bin_id: bin.id, code: 'B' });
+
+    await technician.applyCommand(buildIssue(bin, 2, { occurred_at }));
+    await technician.applyCommand(buildCount(bin, 10, countedAt));
+
+    expect(await listCountAdjustments(organization)).toEqual([]);
+    expect(await organization.findRows('bins', { archived: false })).toMatchObject([
+      { code: 'B', quantity: 10 },
+    ]);
+  });
+
+  test('entries for two bins that had been merged are summed', async ({
+    organization,
+    technician,
+    bin,
+    clock,
+  }) => {
+    const duplicateBin = await organization.createBin({ quantity: 5, name: 'PEX elbow' });
+    await organization.manager.applyCommand({
+      kind: 'merge_products',
+      duplicate_product_id: duplicateBin.product_id,
+      product_id: bin.product_id,
+    });
+    clock.advanceTime({ minutes: 1 });
+    const lines = [
+      ...buildCount(bin, 12, takeTimestamp(clock)).lines,
+      ...buildCount(duplicateBin, 4, takeTimestamp(clock)).lines,
+    ];
+
+    await technician.applyCommand({ kind: 'count', location_id: bin.location_id, lines });
+
+    expect(await listCountAdjustments(organization)).toEqual([-1]);
+    expect(await organization.getQuantity(bin)).toBe(16);
+  });
+
+  test('an adjustment of the replacement can explain a count of the replaced bin', async ({
+    organization,
+    technician,
+    bin,
+    clock,
+  }) => {
+    await technician.applyCommand(buildCount(bin, 10, takeTimestamp(clock)));
+    await organization.manager.applyCommand({ kind: 'move_bin', bin_id: bin.id, code: 'B' });
+    const [line] = await organization.findRows('count_lines');
+    const [replacement] = await organization.findRows('bins', { code: 'B' });
+
+    await technician.applyCommand(buildAdjust(replacement, -2, { already_counted_line_ids: [line.id] }));
+
+    expect(await organization.getRow('count_lines', line.id)).toMatchObject({ variance: 0 });
+    expect(await organization.getQuantity(replacement)).toBe(10);
+  });
+});

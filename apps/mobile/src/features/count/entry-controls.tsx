@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ShelfTag } from '@/ui/badge';
 import { ActionKeypad } from '@/ui/keypad';
 import { Column, Row } from '@/ui/layout';
@@ -49,6 +49,8 @@ export function EntryKeypad({ entry, onFind }: { entry: CountEntryState; onFind:
 
 /** Takes the keypad's place at desk size. */
 export function EntryField({ bin, entry }: SelectedBinProps): ReactNode {
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+
   function moveSelection(key: string): void {
     const offset = ARROW_KEY_OFFSETS[key];
     const adjacentBin = offset === undefined ? undefined : entry.bins[entry.bins.indexOf(bin) + offset];
@@ -57,8 +59,8 @@ export function EntryField({ bin, entry }: SelectedBinProps): ReactNode {
 
   return (
     <TextField
-      // Remounting for each bin takes the focus back from a clicked row and selects the text.
-      key={bin.id}
+      // Enter and a click on a row both blur the field. Remounting focuses it and selects its text.
+      key={`${bin.id}:${invalidSubmitCount}`}
       label={`${bin.product.name} on ${bin.code}`}
       hint="Enter goes to the next blank bin. The arrow keys move up and down."
       placeholder="Not counted"
@@ -66,9 +68,9 @@ export function EntryField({ bin, entry }: SelectedBinProps): ReactNode {
       error={entry.error}
       onChangeText={entry.changeText}
       onKeyPress={({ nativeEvent }) => moveSelection(nativeEvent.key)}
-      onSubmitEditing={entry.error ? undefined : entry.selectNextBin}
-      submitBehavior="submit"
-      blurOnSubmit={false}
+      onSubmitEditing={
+        entry.error ? () => setInvalidSubmitCount(invalidSubmitCount + 1) : entry.selectNextBin
+      }
       inputMode="decimal"
       autoFocus
       selectTextOnFocus

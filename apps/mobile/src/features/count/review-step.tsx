@@ -2,8 +2,8 @@ import { formatCount } from '@fti/domain/text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
+import { DelayedButton } from '@/ui/delayed-button';
 import { EmptyState } from '@/ui/empty-state';
 import { StatisticStrip } from '@/ui/figure';
 import { Column } from '@/ui/layout';
@@ -49,7 +49,7 @@ function ReviewHeader({ form, lines }: { form: CountForm; lines: VarianceLine[] 
         />
       )}
       <Text variant="detail" color="muted">
-        Tap a bin to count it again. Managers see both figures.
+        Tap a bin to recount. Managers see both counts.
       </Text>
     </Column>
   );
@@ -73,7 +73,7 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
   const footer = (
     <>
       <ErrorNotice message={confirm.error} />
-      <Button label={getConfirmLabel(form, lines)} onPress={confirm.run} />
+      <DelayedButton label={getConfirmLabel(form, lines)} onPress={confirm.run} />
     </>
   );
   return (

@@ -1,7 +1,7 @@
 import { validateEntryCount } from '@fti/domain/commands/counts/count-entries';
 import { formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { DelayedButton } from '@/ui/delayed-button';
 import { ErrorNotice } from '@/ui/notice';
 import { ConfirmSheet } from '@/ui/sheet';
 import type { CountForm } from './use-count-form';
@@ -16,7 +16,7 @@ export function SubmitButton({ form, binCount }: { form: CountForm; binCount: nu
   return (
     <>
       {!isAsking && <ErrorNotice message={submit.error} />}
-      <Button
+      <DelayedButton
         label={label}
         blockedReason={validateEntryCount(entryCount)}
         onPress={blankCount > 0 ? () => setIsAsking(true) : submit.run}

@@ -1,11 +1,10 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState, type ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
 import { useIsOffline } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { OnlineCommandSheet } from '@/shared/online-command';
 import { ListRow } from '@/ui/list-row';
-import { ConfirmSheet } from '@/ui/sheet';
-import { useShowToast } from '@/ui/toast';
+
+const LABEL = 'Mark as opening stock';
 
 export function MarkOpeningStockRow({
   countId,
@@ -14,32 +13,23 @@ export function MarkOpeningStockRow({
   countId: string;
   onMarked: () => void;
 }): ReactNode {
-  const sendCommand = useSendCommand();
-  const showToast = useShowToast();
   const isOffline = useIsOffline();
   const [isAsking, setIsAsking] = useState(false);
-  const mark = useAction(async () => {
-    await sendCommand({ kind: 'mark_opening_count', cycle_count_id: countId });
-    setIsAsking(false);
-    showToast({ message: 'Marked as opening stock' });
-    onMarked();
-  });
   return (
     <>
       <ListRow
         icon={PackageOpen}
-        title="Mark as opening stock"
+        title={LABEL}
         subtitle={isOffline ? 'Needs a connection' : 'This was the first count here'}
         onPress={isOffline ? undefined : () => setIsAsking(true)}
       />
       {isAsking && (
-        <ConfirmSheet
-          title="Mark as opening stock?"
+        <OnlineCommandSheet
+          command={{ kind: 'mark_opening_count', cycle_count_id: countId }}
+          label={LABEL}
           message="The variances are recorded as stock received, so they stop costing points. Quantities stay as they are. This cannot be undone."
-          confirmLabel="Mark as opening stock"
-          isBusy={mark.isRunning}
-          error={mark.error}
-          onConfirm={mark.run}
+          successMessage="Marked as opening stock"
+          onSuccess={onMarked}
           onClose={() => setIsAsking(false)}
         />
       )}
