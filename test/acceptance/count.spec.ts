@@ -119,18 +119,27 @@ test('a scanned part with no bin is added to the shelf being counted', async ({
     .toMatchObject([{ code: 'B', quantity: 3 }]);
 });
 
-test('a double tap on Submit does not confirm the variances', async ({ page, organization }) => {
+test('Confirm starts disabled, so a double tap on Submit cannot press it', async ({ page, organization }) => {
   await organization.createBin({ quantity: 12 });
   await signIn(page, organization.technician);
   await startCount(page);
   await countBin(page, '10');
   await expect(getButton(page, 'Submit 1 bin')).toBeEnabled();
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
 
-  await getButton(page, 'Submit 1 bin').click();
+  // The observer reads the button's first state, which polling from outside the page could miss.
+  const isConfirmDisabled = await getButton(page, 'Submit 1 bin').evaluate(
+    (submitButton) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const buttons = Array.from(document.querySelectorAll('button'));
+          const confirmButton = buttons.find((button) => button.textContent === 'Confirm 1 adjustment');
+          if (confirmButton) resolve(confirmButton.disabled);
+        }).observe(document.body, { childList: true, subtree: true });
+        submitButton.click();
+      }),
+  );
 
-  await expect(getButton(page, 'Confirm 1 adjustment')).toBeDisabled();
+  expect(isConfirmDisabled).toBe(true);
 });
 
 test('a bin that is recounted after Submit posts the new figure and keeps the first', async ({
