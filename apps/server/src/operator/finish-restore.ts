@@ -2,7 +2,8 @@ import type { Subcommand } from './subcommand';
 
 /** A backup brings back sign-ins and codes that were revoked or used after it was taken. */
 export const finishRestore: Subcommand = {
-  summary: 'After restoring a backup and before starting the server: ends every sign-in and voids every mailed code.',
+  summary:
+    'After restoring a backup and before starting the server: ends every sign-in and voids every mailed code.',
   options: {},
   run: (_options, { database }) =>
     database.runAsOwner(async (connection) => {

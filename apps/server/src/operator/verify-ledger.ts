@@ -3,7 +3,8 @@ import { StartupError } from '../startup-error';
 import type { Subcommand } from './subcommand';
 
 export const verifyLedgerSubcommand: Subcommand = {
-  summary: 'Checks that each bin equals its movements and each transfer balances. Exits with status 1 if not.',
+  summary:
+    'Checks that each bin equals its movements and each transfer balances. Exits with status 1 if not.',
   options: {},
   async run(_options, { database }) {
     const problems = await verifyLedger(database);
