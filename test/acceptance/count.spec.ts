@@ -278,6 +278,23 @@ test.describe('at a desk', () => {
       .toEqual(['receive 1.35', 'receive 40']);
   });
 
+  test('ten triggers of a handheld scanner count ten, and leave the focused bin as typed', async ({
+    page,
+    organization,
+  }) => {
+    await organization.createBin({ code: 'A', name: 'Part A' });
+    await organization.createBin({ code: 'B', name: 'Part B', barcode: BARCODE });
+    await signIn(page, organization.technician);
+    await startCount(page);
+    await getField(page, 'Part A on A').fill('7');
+
+    await page.keyboard.type(`${BARCODE}\n`.repeat(10));
+
+    await getButton(page, 'Submit 2 bins').click();
+    await expect(getButton(page, /Part A Counted 7,/)).toBeVisible();
+    await expect(getButton(page, /Part B Counted 10,/)).toBeVisible();
+  });
+
   test('a barcode typed into the quantity field is not taken as a count', async ({ page, organization }) => {
     await organization.createBin();
     await signIn(page, organization.technician);
