@@ -8,6 +8,8 @@ import { isOperator } from './pricing';
 import { findColumnQuantity } from './quantity-column';
 import type { Columns } from './sections';
 
+const UNREADABLE_DESCRIPTION = 'Unreadable item';
+const QUANTITY_DECIMALS = 2;
 const BASKET_DISCOUNT_PATTERN = /C.UPON|VOUCHER|REWARD|ORDER|BASKET|TOTAL|PURCHASE/i;
 
 /** Below the last item, a discount may be for the whole purchase. Its rate or its wording tells. */
@@ -50,12 +52,10 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
     const quantity = pricing?.quantity ?? count;
     const netCents = getNetCents(item.candidate, candidates);
     const words = item.words.filter((word) => word !== countToken);
+    const description = formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words);
     return {
-      description: formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words).slice(
-        0,
-        LIMITS.nameLength,
-      ),
-      qty: Math.sign(cents) * quantity,
+      description: description.slice(0, LIMITS.nameLength) || (item.code ?? UNREADABLE_DESCRIPTION),
+      qty: Math.sign(cents) * Number(quantity.toFixed(QUANTITY_DECIMALS)),
       unit_cost:
         pricing && netCents === cents
           ? pricing.unitCost

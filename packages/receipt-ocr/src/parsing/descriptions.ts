@@ -1,6 +1,13 @@
 import { isItem, type Candidate, type ItemCandidate } from './candidate';
 import { extractItemText, type ItemText } from './item-text';
-import { isColumnHeading, isDiscount, isMetadata, isNotice, isSummaryRow } from './row-labels';
+import {
+  getSummaryLabel,
+  isColumnHeading,
+  isDiscount,
+  isMetadata,
+  isNotice,
+  isSummaryRow,
+} from './row-labels';
 import type { Columns } from './sections';
 import { isPrice, joinTokens, type Row } from './tokens';
 
@@ -30,7 +37,14 @@ const getLength = ({ words }: ItemText): number => joinTokens(words).length;
 function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[] {
   const textRows: TextRow[] = [];
   for (const { kind, row } of neighbors.slice(0, MAX_ROW_DISTANCE)) {
-    if (kind === 'item' || isColumnHeading(row) || isSummaryRow(row) || isMetadata(row)) break;
+    if (
+      kind === 'item' ||
+      isColumnHeading(row) ||
+      isSummaryRow(row) ||
+      isMetadata(row) ||
+      getSummaryLabel(row) === 'count'
+    )
+      break;
     const isUnshippedItem =
       row.tokens.filter((token) => isPrice(token) && token.isAlone && !item.pricing?.tokens.includes(token))
         .length > 0;
@@ -84,6 +98,19 @@ function findDetachedText({ own, above, below }: ItemContext, isBelow: boolean):
   return { ...(isWrapped ? joinRows(second, nearest) : nearest), code };
 }
 
+/** Returns the code of the nearest row, if that row holds nothing else. */
+function findLoneCode([nearest]: TextRow[]): string | undefined {
+  return nearest && !isDescriptive(nearest) ? nearest.code : undefined;
+}
+
+/** Where the other items have codes, a leading number is this item's code, however short. */
+function separateShortCode(text: ItemText): ItemText {
+  const [first, ...words] = text.words;
+  return text.code === undefined && first && /^\d{3,4}$/.test(first.text)
+    ? { words, code: first.text }
+    : text;
+}
+
 /** Finds each item's description and code, on its own row or on the rows above or below it. */
 export function describeItems(candidates: Candidate[], columns: Columns): DescribedItem[] {
   const contexts = candidates.filter(isItem).map((candidate): ItemContext => {
@@ -111,8 +138,21 @@ export function describeItems(candidates: Candidate[], columns: Columns): Descri
     return printsFullNames && hasFullNameBelow(context) ? rowBelow : context.own;
   }
 
+  const printsCodes = 2 * contexts.filter(({ own }) => own.code !== undefined).length >= contexts.length;
+  const printsCodesAbove =
+    contexts[0] !== undefined &&
+    findLoneCode(contexts[0].above) !== undefined &&
+    findLoneCode(contexts.at(-1)?.below ?? []) === undefined;
   return contexts.map((context, index) => {
     const { row, words, code } = findText(context, contexts[index + 1]);
-    return { candidate: context.candidate, descriptionRow: row, words, code: context.own.code ?? code };
+    const text = {
+      words,
+      code: context.own.code ?? code ?? findLoneCode(printsCodesAbove ? context.above : context.below),
+    };
+    return {
+      candidate: context.candidate,
+      descriptionRow: row,
+      ...(printsCodes ? separateShortCode(text) : text),
+    };
   });
 }

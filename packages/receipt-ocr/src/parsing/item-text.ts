@@ -26,16 +26,19 @@ export function hasWords(tokens: Token[]): boolean {
   return toLetters(joinTokens(words)).length >= 3;
 }
 
+function isPartNumber({ text, isAlone }: Token): boolean {
+  return PART_NUMBER_PATTERN.test(repairLetters(text)) && (isAlone || /^[A-Z]+-?\d{3}/.test(text));
+}
+
+/** A barcode may be anywhere on the row. Other codes resemble sizes, and count only before the description. */
 function findCodeToken(tokens: Token[]): Token | undefined {
-  const barcode = tokens.find(({ text }) => BARCODE_PATTERN.test(text));
-  if (barcode) return barcode;
-  const first = tokens.find(({ text }) => text.length > 3 || /[A-Z]{2}/i.test(text));
-  if (!first) return undefined;
-  const isPartNumber =
-    PART_NUMBER_PATTERN.test(first.text) && (first.isAlone || /^[A-Z]+-?\d{3}/.test(first.text));
-  return STORE_SKU_PATTERN.test(first.text) || (isPartNumber && /\d/.test(repairLetters(first.text)))
-    ? first
-    : undefined;
+  const wordIndex = tokens.findIndex((token) => toLetters(token.text).length >= 2 && !isUnit(token));
+  const leadingTokens = wordIndex < 0 ? tokens : tokens.slice(0, wordIndex + 1);
+  return (
+    tokens.find(({ text }) => BARCODE_PATTERN.test(text)) ??
+    leadingTokens.find(({ text }) => STORE_SKU_PATTERN.test(text)) ??
+    leadingTokens.findLast(isPartNumber)
+  );
 }
 
 /** Removes the pricing with its operators and units, and what lies beyond it, seen from the description. */

@@ -4,7 +4,8 @@ import { PENALTY, type Candidate, type ItemCandidate } from './candidate';
 import { listDiscountCandidates } from './discount-candidates';
 import { extractItemText, hasWords } from './item-text';
 import { findStatedPricing, findVerifiedPricing, type Pricing } from './pricing';
-import { isCharge, isDiscount, isMetadata, isNotice, isSummaryRow } from './row-labels';
+import { isReturn } from './returns';
+import { isCharge, isReducedPrice, isDiscount, isMetadata, isNotice, isSummaryRow } from './row-labels';
 import type { Columns } from './sections';
 import { joinTokens, type Row } from './tokens';
 
@@ -116,14 +117,6 @@ function listItemCandidates(
   ];
 }
 
-/** A negative amount is a return when it names a product by its code, or no purchase precedes it. */
-function isReturn(row: Row, amount: Amount, previousItem: ItemCandidate | undefined): boolean {
-  if (isDiscount(row)) return false;
-  const { code, words } = extractItemText(amount.labelTokens);
-  const namesProduct = words.length > 0 && (code !== undefined || findOwnPricing(row) !== undefined);
-  return namesProduct || /RETURN|REFUND/i.test(row.text) || -amount.cents >= (previousItem?.cents ?? 0);
-}
-
 /** Lists the possible meanings of each row, the most plausible first. */
 export function listCandidates(rows: Row[], columns: Columns): Candidate[][] {
   const pricings = findPricings(rows, columns);
@@ -141,7 +134,18 @@ export function listCandidates(rows: Row[], columns: Columns): Candidate[][] {
         { kind: 'charge', row, cents: amount.cents, penalty: PENALTY.none },
         ignoreRow(row, PENALTY.plausible),
       ];
-    if (amount.cents < 0 ? !isReturn(row, amount, previousItem) : isDiscount(row)) {
+    if (isReducedPrice(row) && previousItem && amount.cents <= previousItem.cents) {
+      const cents = amount.cents - previousItem.cents;
+      return [
+        { kind: 'discount', row, cents, penalty: PENALTY.none },
+        createItem(row, amount, PENALTY.plausible),
+      ];
+    }
+    if (
+      amount.cents < 0
+        ? !isReturn(row, amount, rows.slice(0, rows.indexOf(row)), previousItem)
+        : isDiscount(row)
+    ) {
       return [
         ...listDiscountCandidates(row, amount, previousItem),
         createItem(row, amount, PENALTY.unlikely, findOwnPricing(row)),

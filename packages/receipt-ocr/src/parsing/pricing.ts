@@ -9,6 +9,7 @@ export interface Pricing {
   tokens: Token[];
 }
 
+const MIN_QUANTITY = 0.01;
 const MAX_QUANTITY = 10_000;
 const MAX_INFERRED_QUANTITY = 200;
 /** Supply houses price fittings per hundred (C) and wire per thousand (M). */
@@ -28,7 +29,9 @@ export function isUnit(token: Token | undefined): boolean {
 export function isQuantity(token: Token): token is NumberToken {
   if (!isNumber(token) || /^0\d{3}/.test(token.text)) return false;
   const { value, suffix } = token.number;
-  return value > 0 && value <= MAX_QUANTITY && (/^[X.]?$/i.test(suffix) || UNIT_PATTERN.test(suffix));
+  return (
+    value >= MIN_QUANTITY && value <= MAX_QUANTITY && (/^[X.]?$/i.test(suffix) || UNIT_PATTERN.test(suffix))
+  );
 }
 
 /** Returns the numbers of units that `price` may be for: the 3 of "3 FOR 1.00", or else the usual bases. */

@@ -18,8 +18,13 @@ function findUnderHeading({ candidate }: DescribedItem, { headings }: Columns): 
   );
 }
 
-function findLeadingCount({ descriptionRow }: DescribedItem): NumberToken | undefined {
-  const token = descriptionRow.tokens.find(({ text }) => !/^\D$/.test(text));
+/** Returns a small whole number that has its own cell before the amount, or starts the description's row. */
+function findCount({ candidate, descriptionRow }: DescribedItem): NumberToken | undefined {
+  const cell = candidate.labelTokens.at(-1);
+  const token =
+    cell?.isAlone && /^[1-9]\d?$/.test(cell.text)
+      ? cell
+      : descriptionRow.tokens.find(({ text }) => !/^\D$/.test(text));
   return token &&
     isQuantity(token) &&
     /^\d+X?$/i.test(token.text) &&
@@ -37,11 +42,11 @@ export function findColumnQuantity(
   items: DescribedItem[],
   columns: Columns,
 ): NumberToken | undefined {
-  const counts = items.flatMap((other) => findLeadingCount(other) ?? []);
+  const counts = items.flatMap((other) => findCount(other) ?? []);
   const hasCountColumn = 2 * counts.length > items.length && counts.some(({ number }) => number.value === 1);
   const [first, second, third] = item.descriptionRow.tokens;
   const isMarked = /^\d+X$/i.test(first?.text ?? '')
     ? /^[A-Z]/i.test(second?.text ?? '')
     : isOperator(second) && /^[A-Z]/i.test(third?.text ?? '');
-  return findUnderHeading(item, columns) ?? (hasCountColumn || isMarked ? findLeadingCount(item) : undefined);
+  return findUnderHeading(item, columns) ?? (hasCountColumn || isMarked ? findCount(item) : undefined);
 }

@@ -30,7 +30,7 @@ const NOTICE_PATTERN = new RegExp(
 const CHARGE_PATTERN =
   /^(FREIGHT|SHIPPING|DELIVERY|HANDLING|FUELSURCHARGE|SERVICECHARGE)(AND|HANDLING|CHARGES?|FEE)*$/;
 const METADATA_PATTERN =
-  /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\b|^\W*SALE\W*$|# ?:/i;
+  /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\b|^\W*SALE\W*$|# ?:|,[A-Z ]*\b[A-Z]{2},? ?\d{5}\b|\b\d{3}\W{1,2}\d{3}-\d{4}\b/i;
 
 /** Classifies a row that is known to be below the items. */
 export function getSummaryLabel(row: Row): SummaryLabel | undefined {
@@ -68,7 +68,8 @@ export function isSummaryRow(row: Row): boolean {
 
 export function isColumnHeading(row: Row): boolean {
   const headings = toLetters(row.text).match(HEADING_WORDS_PATTERN);
-  return new Set(headings).size >= 2 && !row.tokens.some(isPrice);
+  const hasItemHeading = headings?.some((heading) => !/ORDERED|SHIPPED|TOTAL|ITE/.test(heading)) ?? false;
+  return new Set(headings).size >= 2 && hasItemHeading && !row.tokens.some(isPrice);
 }
 
 /** True for the second row of a column heading, such as "NUMBER  ORD  SHIP  (USD)". */
@@ -82,6 +83,11 @@ export function isHeadingRemainder(row: Row): boolean {
 
 export function isDiscount(row: Row): boolean {
   return DISCOUNT_PATTERN.test(row.text) || containsApproximately(toLetters(row.text), 'DISCOUNT', 1);
+}
+
+/** True for a row that replaces the price of the item above it. */
+export function isReducedPrice(row: Row): boolean {
+  return /^(YOUPAY|NOW|(YOUR|SALE|NEW|NET)PRICE).?$/.test(toLetters(row.text));
 }
 
 /** True for a remark about an item, whose figure is not part of the sum. */

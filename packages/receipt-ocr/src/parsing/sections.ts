@@ -28,6 +28,7 @@ export interface Columns {
 
 const AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS = 2.5;
 const MAX_TAX_RATE = 0.12;
+const MAX_ROWS_TO_TOTAL = 5;
 
 function isPossibleItem(row: Row): boolean {
   const amount = findAmount(row);
@@ -41,16 +42,32 @@ function isPossibleItem(row: Row): boolean {
   );
 }
 
-function startsSummary(row: Row, rowsAbove: Row[]): boolean {
+function isNearSum(row: Row, sumCents: number): boolean {
+  const amount = findAmount(row);
+  return amount !== undefined && Math.abs(amount.cents - sumCents) <= MAX_TAX_RATE * Math.abs(sumCents);
+}
+
+function startsSummary(row: Row, rowsAbove: Row[], rowsBelow: Row[]): boolean {
   if (isColumnHeading(row)) return false;
   const label = getSummaryLabel(row);
-  const amount = findAmount(row);
-  if (isSummaryRow(row)) return label === 'subtotal' || (amount ?? findDamagedAmount(row)) !== undefined;
+  if (isSummaryRow(row))
+    return label === 'subtotal' || (findAmount(row) ?? findDamagedAmount(row)) !== undefined;
 
   // With unfamiliar wording, the row must also be about the sum of the amounts above it, give or take tax.
-  if (!amount || (label !== 'total' && label !== 'subtotal' && label !== 'count')) return false;
   const sumCents = getSum(rowsAbove.filter(isPossibleItem).map((item) => findAmount(item)?.cents ?? 0));
-  return Math.abs(amount.cents - sumCents) <= MAX_TAX_RATE * Math.abs(sumCents);
+  if (label === 'total' || label === 'subtotal' || label === 'count') return isNearSum(row, sumCents);
+
+  // With an illegible label, it must be the exact sum, and be followed by a total that fits it.
+  const nextRows = rowsBelow.slice(0, MAX_ROWS_TO_TOTAL);
+  const itemsContinue = nextRows.some(
+    (next) =>
+      (findAmount(next)?.cents ?? 0) < 0 ||
+      (getSummaryLabel(next) === 'subtotal' && !isNearSum(next, sumCents)),
+  );
+  const hasTotalBelow = nextRows.some(
+    (next) => getSummaryLabel(next) === 'total' && isNearSum(next, sumCents),
+  );
+  return findAmount(row)?.cents === sumCents && hasTotalBelow && !itemsContinue;
 }
 
 function getMinAmountRight(rows: Row[]): number {
@@ -67,7 +84,8 @@ function getMinAmountRight(rows: Row[]): number {
 export function splitSections(rows: Row[]): Sections {
   const firstIndex = rows.findIndex((row) => isPossibleItem(row) || isColumnHeading(row));
   const foundSummaryIndex = rows.findIndex(
-    (row, index) => index > firstIndex && startsSummary(row, rows.slice(firstIndex, index)),
+    (row, index) =>
+      index > firstIndex && startsSummary(row, rows.slice(firstIndex, index), rows.slice(index + 1)),
   );
   const summaryIndex = foundSummaryIndex < 0 ? rows.length : foundSummaryIndex;
   const lastItemIndex = rows.slice(0, summaryIndex).findLastIndex(isPossibleItem);

@@ -27,6 +27,8 @@ export interface Row {
   height: number;
 }
 
+const MAX_PRICE = 99_999.99;
+
 /** Applied in order, these repair misread numbers and put spaces around them. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // Currency marks: "$-5.00", "-$5.00", "RM 4.00".
@@ -116,6 +118,6 @@ export function isPrice(token: Token): token is NumberToken {
   if (!isNumber(token)) return false;
   const { value, decimalCount, suffix } = token.number;
   return (
-    decimalCount >= 2 && decimalCount <= 4 && value < 1_000_000 && !/^(%|"|MM|CM|OZ|KG|LB)/i.test(suffix)
+    decimalCount >= 2 && decimalCount <= 4 && value <= MAX_PRICE && !/^(%|"|MM|CM|OZ|KG|LB)/i.test(suffix)
   );
 }

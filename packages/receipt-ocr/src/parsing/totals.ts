@@ -12,7 +12,7 @@ export interface SummaryFigure {
 }
 
 /** How much each kind of evidence counts toward a figure being the total. */
-const WEIGHT = { labelled: 3, derived: 2, supporting: 1 } as const;
+const WEIGHT = { labelled: 3, paid: 2.5, derived: 2, supporting: 1 } as const;
 const MAX_ROUNDING_CENTS = 5;
 
 export function readSummaryFigures(rows: Row[]): SummaryFigure[] {
@@ -56,8 +56,16 @@ export function findPrintedSubtotal(figures: SummaryFigure[]): number | undefine
   return listCents(figures, 'subtotal')[0];
 }
 
+/** Returns the printed subtotal if the tax and the total prove that it was read correctly. */
+export function findConfirmedSubtotal(figures: SummaryFigure[]): number | undefined {
+  const totals = listCents(figures, 'total');
+  return listCents(figures, 'subtotal').find((subtotal) =>
+    listPossibleTaxes(figures).some((tax) => totals.includes(subtotal + tax)),
+  );
+}
+
 /** Returns the total that most evidence agrees on, since several rows say "total" and any may be misread. */
-export function findTotal(figures: SummaryFigure[], subtotalCents: number | undefined): number | undefined {
+export function findTotal(figures: SummaryFigure[], lineSumCents: number | undefined): number | undefined {
   const scores = new Map<number, number>();
   const addEvidence = (values: number[], weight: number): void => {
     for (const cents of new Set(values)) scores.set(cents, (scores.get(cents) ?? 0) + weight);
@@ -66,6 +74,7 @@ export function findTotal(figures: SummaryFigure[], subtotalCents: number | unde
   const totals = listCents(legibleFigures, 'total');
   const payments = listCents(figures, 'payment').map(Math.abs);
   const [change] = listCents(figures, 'change').map(Math.abs);
+  const subtotalCents = findPrintedSubtotal(figures) ?? lineSumCents;
   const taxedSubtotals =
     subtotalCents === undefined ? [] : listPossibleTaxes(figures).map((tax) => subtotalCents + tax);
   const rounding = listCents(figures, 'rounding')
@@ -83,7 +92,7 @@ export function findTotal(figures: SummaryFigure[], subtotalCents: number | unde
   else
     addEvidence(
       payments.map((payment) => payment - change).filter((cents) => cents > 0),
-      WEIGHT.derived + 0.5,
+      WEIGHT.paid,
     );
   if (rounding !== undefined) {
     const isRounded = (cents: number): boolean =>

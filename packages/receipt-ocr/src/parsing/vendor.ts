@@ -10,6 +10,8 @@ interface VendorCandidate {
 }
 
 const MAX_LETTERHEAD_ROWS = 8;
+const BLOCK_GAP_ROW_HEIGHTS = 2;
+const TRAILING_PHONE_PATTERN = /\W*(TEL|PHONE)?\W*\d{3}\W{1,3}\d{3}\W{1,3}\d{4}\s*$/i;
 const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?$|SDN|BHD/i;
 const TRADE_PATTERN =
   /SUPPL(Y|IES)|HARDWARE|PLUMBING|ELECTRIC|HVAC|LUMBER|WHOLESALE|DISTRIBUT|TRADING|ENTERPRISE|TOOLS/i;
@@ -62,6 +64,18 @@ function isPossibleName({ text }: Row): boolean {
   );
 }
 
+/** An invoice prints its title or phone number level with the name, so this returns the name's part of the row. */
+function selectNameBlock(row: Row): Row {
+  const blocks = row.tokens
+    .map(({ text, left }, index) =>
+      left - (row.tokens[index - 1]?.right ?? left) > BLOCK_GAP_ROW_HEIGHTS * row.height ? `\n${text}` : text,
+    )
+    .join(' ')
+    .split('\n')
+    .map((text) => ({ ...row, text: text.replace(TRAILING_PHONE_PATTERN, '').trim() }));
+  return blocks.find(isPossibleName) ?? row;
+}
+
 /** A long name wraps, which leaves its trade or legal form on the following rows. */
 function joinWrappedName(rows: Row[]): string {
   const parts: string[] = [];
@@ -77,7 +91,10 @@ function joinWrappedName(rows: Row[]): string {
 }
 
 function listLetterheadCandidates(letterheadRows: Row[], textHeight: number): VendorCandidate[] {
-  const rows = letterheadRows.filter(({ text }) => toLetters(text).length >= 3).slice(0, MAX_LETTERHEAD_ROWS);
+  const rows = letterheadRows
+    .map(selectNameBlock)
+    .filter(({ text }) => toLetters(text).length >= 3)
+    .slice(0, MAX_LETTERHEAD_ROWS);
   return rows.flatMap((row, index) => {
     if (!isPossibleName(row)) return [];
     const name = joinWrappedName(rows.slice(index));

@@ -22,37 +22,35 @@ export function startReaderProcess(): ReaderProcess {
   child.unref();
   child.channel?.unref();
 
-  const exitError = new Promise<Error>((resolve) => {
-    child.on('error', resolve);
-    child.on('exit', (code, signal) => resolve(new Error(`The OCR process exited with ${signal ?? code}`)));
-  });
+  // The abort reason is the first failure, so a timeout is not reported as the exit that it causes.
+  const failure = new AbortController();
+  const exitPromise = once(child, 'exit').then(
+    ([code, signal]) => failure.abort(new Error(`The OCR process exited with ${signal ?? code}`)),
+    (error) => failure.abort(error),
+  );
 
   async function stop(): Promise<void> {
     child.ref();
     child.kill('SIGKILL');
-    await exitError;
+    await exitPromise;
   }
 
   async function sendRequest(request: ReadRequest, timeoutMs: number): Promise<ReadResponse> {
-    let timer: NodeJS.Timeout | undefined;
-    const timeoutError = new Promise<Error>((resolve) => {
-      timer = setTimeout(
-        () => resolve(new Error(`The OCR process timed out after ${timeoutMs} ms`)),
-        timeoutMs,
-      );
-    });
+    const timer = setTimeout(
+      () => failure.abort(new Error(`The OCR process timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
     try {
       child.send(request);
-      const outcome = await Promise.race([once(child, 'message'), exitError, timeoutError]);
-      if (outcome instanceof Error) throw outcome;
-      return outcome[0] as ReadResponse;
-    } catch (error) {
+      const [response] = (await once(child, 'message', { signal: failure.signal })) as [ReadResponse];
+      return response;
+    } catch {
       await stop();
-      throw error;
+      throw failure.signal.reason;
     } finally {
       clearTimeout(timer);
     }
   }
 
-  return { processId: child.pid, isRunning: () => child.connected && !child.killed, sendRequest, stop };
+  return { processId: child.pid, isRunning: () => !failure.signal.aborted, sendRequest, stop };
 }

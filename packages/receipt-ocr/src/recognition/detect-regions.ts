@@ -5,6 +5,9 @@ import type { Models } from './models';
 
 /** The detection model needs both sides to be multiples of this. */
 const SIDE_MULTIPLE = 32;
+/** These bound the memory of one inference. */
+const MAX_SIDE = 6400;
+const MAX_PIXELS = 2_000_000;
 
 /**
  * Finds the runs of text in `image`, scaled to about `pixelCount` pixels. A region's angle follows its longer
@@ -15,9 +18,9 @@ export async function detectRegions(
   image: GrayImage,
   pixelCount: number,
 ): Promise<TextRegion[]> {
-  const scale = Math.sqrt(pixelCount / (image.width * image.height));
+  const scale = Math.sqrt(Math.min(MAX_PIXELS, pixelCount) / (image.width * image.height));
   const scaleSide = (side: number): number =>
-    Math.max(1, Math.round((side * scale) / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
+    Math.max(1, Math.round(Math.min(MAX_SIDE, side * scale) / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
   const width = scaleSide(image.width);
   const height = scaleSide(image.height);
   const pixels = await toPipeline(image)

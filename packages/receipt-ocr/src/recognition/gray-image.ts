@@ -20,27 +20,34 @@ export async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   return { pixels: data, width: info.width, height: info.height };
 }
 
-/** Decodes a photo, and stretches its contrast so that a dim one reads like a bright one. */
 export async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
   const pipeline = sharp(bytes, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXELS });
   const { width, height } = (await pipeline.metadata()).autoOrient;
   const scale = Math.min(1, Math.sqrt(MAX_WORKING_PIXELS / (width * height)));
-  return toGrayImage(
-    pipeline
-      .flatten({ background: 'white' })
-      .resize(Math.ceil(width * scale))
-      .normalise({ lower: 0, upper: 99 }),
-  );
+  return toGrayImage(pipeline.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
 }
 
-/** Resamples `region` bilinearly into an upright `width` × `height` array of values from 0 to 255. */
-export function sampleRegion(
-  image: GrayImage,
-  region: TextRegion,
-  width: number,
-  height: number,
-): Float32Array {
-  const samples = new Float32Array(width * height);
+/** Stretches the gray levels so that `clippedShare` of the pixels become black, and as many white. */
+export function stretchContrast(image: GrayImage, clippedShare: number): GrayImage {
+  const histogram = new Uint32Array(256);
+  for (const level of image.pixels) histogram[level] = (histogram[level] ?? 0) + 1;
+  const findLevel = (share: number): number => {
+    let pixelCount = 0;
+    return histogram.findIndex((count) => (pixelCount += count) >= share * image.pixels.length);
+  };
+  const black = findLevel(clippedShare);
+  const white = findLevel(1 - clippedShare);
+  if (white === black) return image;
+  const levels = Uint8ClampedArray.from(
+    histogram,
+    (_count, level) => (255 * (level - black)) / (white - black),
+  );
+  return { ...image, pixels: image.pixels.map((level) => levels[level] ?? level) };
+}
+
+/** Resamples `region` bilinearly into an upright image of `width` × `height`. */
+export function sampleRegion(image: GrayImage, region: TextRegion, width: number, height: number): GrayImage {
+  const pixels = new Uint8Array(width * height);
   const cosine = Math.cos(region.angle);
   const sine = Math.sin(region.angle);
   for (let row = 0; row < height; row++) {
@@ -49,10 +56,10 @@ export function sampleRegion(
       const along = ((column + 0.5) / width - 0.5) * region.width;
       const x = region.center.x + along * cosine - across * sine;
       const y = region.center.y + along * sine + across * cosine;
-      samples[row * width + column] = interpolatePixel(image, x, y);
+      pixels[row * width + column] = Math.round(interpolatePixel(image, x, y));
     }
   }
-  return samples;
+  return { pixels, width, height };
 }
 
 function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {

@@ -1,12 +1,15 @@
 import { getSum } from '../statistics';
 import type { TextRegion } from '../text-box';
-import { alignRegion } from './detect-regions';
+import { alignRegion, turnRegion } from './detect-regions';
 import type { GrayImage } from './gray-image';
 import type { Models } from './models';
 import { recognizeRegion } from './recognize-region';
 
-const SAMPLE_COUNT = 5;
-const MAX_SAMPLE_ASPECT_RATIO = 7;
+const MAX_SAMPLE_COUNT = 12;
+const MIN_SAMPLE_ASPECT_RATIO = 2.5;
+const MAX_SAMPLE_ASPECT_RATIO = 5;
+/** The lead, in confident characters, at which sampling stops. */
+const DECISIVE_LEAD = 10;
 
 /** Returns the reading direction of the page, in radians clockwise from the x axis. */
 export async function findPageAngle(
@@ -17,23 +20,23 @@ export async function findPageAngle(
   const axisAngle = getAxisAngle(regions);
   const samples = regions
     .map((region) => alignRegion(region, axisAngle))
-    .filter((region) => region.width > 3 * region.height)
-    .filter((_region, index, all) => index % Math.ceil(all.length / SAMPLE_COUNT) === 0)
+    .filter((region) => region.width > MIN_SAMPLE_ASPECT_RATIO * region.height)
+    .filter((_region, index, all) => index % Math.ceil(all.length / MAX_SAMPLE_COUNT) === 0)
     .map((region) => ({ ...region, width: Math.min(region.width, MAX_SAMPLE_ASPECT_RATIO * region.height) }));
 
+  async function countConfidentCharacters(region: TextRegion): Promise<number> {
+    const characters = await recognizeRegion(models, image, region);
+    return getSum(characters.map(({ probability }) => probability ** 4));
+  }
+
   // The geometry cannot tell upright from upside-down, but inverted text yields few confident characters.
-  const scoreDirection = async (angle: number): Promise<number> => {
-    let score = 0;
-    for (const sample of samples) {
-      const characters = await recognizeRegion(models, image, alignRegion(sample, angle));
-      score += getSum(characters.map(({ probability }) => probability ** 4));
-    }
-    return score;
-  };
-  const oppositeAngle = axisAngle + Math.PI;
-  return (await scoreDirection(axisAngle)) >= (await scoreDirection(oppositeAngle))
-    ? axisAngle
-    : oppositeAngle;
+  let lead = 0;
+  for (const sample of samples) {
+    lead +=
+      (await countConfidentCharacters(sample)) - (await countConfidentCharacters(turnRegion(sample, 2)));
+    if (Math.abs(lead) >= DECISIVE_LEAD) break;
+  }
+  return lead >= 0 ? axisAngle : axisAngle + Math.PI;
 }
 
 /** Returns the regions' mean direction modulo a half turn, weighted by how elongated each one is. */

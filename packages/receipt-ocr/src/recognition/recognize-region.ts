@@ -1,12 +1,13 @@
 import type { TextRegion } from '../text-box';
 import type { DecodedCharacter } from './decode-characters';
-import { sampleRegion, type GrayImage } from './gray-image';
+import { sampleRegion, stretchContrast, type GrayImage } from './gray-image';
 import type { Models } from './models';
 
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 16;
 const MAX_INPUT_WIDTH = 2400;
 const CHANNEL_COUNT = 3;
+const CLIPPED_SHARE = 0.01;
 
 export function recognizeRegion(
   models: Models,
@@ -15,7 +16,9 @@ export function recognizeRegion(
 ): Promise<DecodedCharacter[]> {
   const proportionalWidth = Math.round((INPUT_HEIGHT * region.width) / region.height);
   const width = Math.max(MIN_INPUT_WIDTH, Math.min(MAX_INPUT_WIDTH, proportionalWidth));
-  const plane = sampleRegion(image, region, width, INPUT_HEIGHT).map((value) => value / 127.5 - 1);
+  // Stretching each region by itself evens out shadows and faded print.
+  const { pixels } = stretchContrast(sampleRegion(image, region, width, INPUT_HEIGHT), CLIPPED_SHARE);
+  const plane = new Float32Array(pixels).map((level) => level / 127.5 - 1);
   const tensor = new Float32Array(CHANNEL_COUNT * plane.length);
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) tensor.set(plane, channel * plane.length);
   return models.recognizeLine(tensor, width, INPUT_HEIGHT);

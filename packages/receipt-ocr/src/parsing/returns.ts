@@ -1,0 +1,40 @@
+import { findAmount, type Amount } from './amounts';
+import type { ItemCandidate } from './candidate';
+import { extractItemText } from './item-text';
+import { findVerifiedPricing } from './pricing';
+import { isDiscount } from './row-labels';
+import type { Row } from './tokens';
+
+/** These mean a discount only beside a negative amount; elsewhere they can be part of a product's name. */
+const OFFER_PATTERN =
+  /DISC|SAVE|OFFER|DEAL|SALE|SPECIAL|MEMBER|MILITARY|LOYALTY|REWARD|CARD|BONUS|BUY|BOGO|FREE|REDUC|PRICE|\bFOR\b|%/i;
+
+/** Tells a returned product from a discount on `previousItem`, as both print a negative amount. */
+export function isReturn(
+  row: Row,
+  amount: Amount,
+  rowsAbove: Row[],
+  previousItem: ItemCandidate | undefined,
+): boolean {
+  if (isDiscount(row)) return false;
+  if (!previousItem || previousItem.cents < 0 || /RETURN|REFUND/i.test(row.text)) return true;
+
+  const { code, words } = extractItemText(amount.labelTokens);
+  const [firstWord] = words;
+  if (!firstWord) {
+    const unpricedRows = rowsAbove.slice(rowsAbove.findLastIndex((other) => findAmount(other)) + 1);
+    return unpricedRows.some(({ tokens }) => extractItemText(tokens).code !== undefined);
+  }
+  if (OFFER_PATTERN.test(row.text)) return false;
+  if (
+    code !== undefined ||
+    findVerifiedPricing(amount.labelTokens, amount.cents) ||
+    -amount.cents > previousItem.cents
+  )
+    return true;
+
+  // A product is laid out like the other products; a discount is indented, or lacks their codes.
+  const previous = extractItemText(previousItem.labelTokens);
+  const indent = firstWord.left - (previous.words[0]?.left ?? firstWord.left);
+  return previous.code === undefined && Math.abs(indent) < row.height / 3;
+}
