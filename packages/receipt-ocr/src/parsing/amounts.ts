@@ -11,7 +11,7 @@ export interface Amount {
 
 /** Tax and sale flags after an amount are no longer than this in total. */
 const MAX_FLAG_LENGTH = 5;
-const TRAILING_NOTICE_PATTERN = /^(SAVED?|WAS|REG|TARE)\b/i;
+const TRAILING_NOTICE_PATTERN = /^(SAVED?|WAS|REG|TARE|TAXABLE|EXEMPT)\b/i;
 const UNIT_PRICE_PREFIX_PATTERN = /(@|(^| )[\d.]{1,5} ?([A-Z]{2,4} )?(X|\*|AT|FOR|\/))$/i;
 const UNIT_PRICE_SUFFIX_PATTERN = /^(\/ ?[A-Z]+|EA|EACH)\b/i;
 

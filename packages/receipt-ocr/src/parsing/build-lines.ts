@@ -4,8 +4,8 @@ import type { ReadLine } from '@fti/domain/receipts/reading';
 import { isItem, type Candidate, type ItemCandidate } from './candidate';
 import { describeItems } from './descriptions';
 import { formatDescription } from './item-text';
-import { isOperator } from './pricing';
-import { findColumnQuantity } from './quantity-column';
+import { isOperator, isQuantityLabel } from './pricing';
+import { findColumnQuantity, restoreQuantityDecimals } from './quantity-column';
 import type { Columns } from './sections';
 
 const UNREADABLE_DESCRIPTION = 'Unreadable item';
@@ -44,14 +44,16 @@ function getNetCents(item: ItemCandidate, candidates: Candidate[]): number {
 /** Turns the selected candidates into lines. */
 export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[] {
   const items = describeItems(candidates, columns);
-  return items.map((item) => {
-    const { cents, pricing } = item.candidate;
+  return items.map((item, index) => {
+    const { cents } = item.candidate;
+    const pricing = item.candidate.pricing && restoreQuantityDecimals(item.candidate.pricing, items);
     const countToken = pricing ? undefined : findColumnQuantity(item, items, columns);
     // A count that does not divide the amount into whole cents was misread.
     const count = countToken && cents % countToken.number.value === 0 ? countToken.number.value : 1;
     const quantity = pricing?.quantity ?? count;
     const netCents = getNetCents(item.candidate, candidates);
-    const words = item.words.filter((word) => word !== countToken);
+    const lineNumber = `${index + 1}.`;
+    const words = item.words.filter((word) => word !== countToken && !isQuantityLabel(word) && word.text !== lineNumber);
     const description = formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words);
     return {
       description: description.slice(0, LIMITS.nameLength) || (item.code ?? UNREADABLE_DESCRIPTION),

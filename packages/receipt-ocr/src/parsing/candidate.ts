@@ -28,3 +28,11 @@ export type Candidate = ItemCandidate | NonItemCandidate;
 export function isItem(candidate: Candidate): candidate is ItemCandidate {
   return candidate.kind === 'item';
 }
+
+export function ignoreRow(row: Row, penalty: number): Candidate {
+  return { kind: 'ignored', row, cents: 0, penalty };
+}
+
+export function createItem(row: Row, { cents, labelTokens }: Pick<ItemCandidate, 'cents' | 'labelTokens'>, penalty: number, pricing?: Pricing): ItemCandidate {
+  return { kind: 'item', row, cents, penalty, labelTokens, pricing };
+}

@@ -9,7 +9,7 @@ import {
   isSummaryRow,
 } from './row-labels';
 import type { Columns } from './sections';
-import { isPrice, joinTokens, type Row } from './tokens';
+import { joinTokens, type Row } from './tokens';
 
 export interface DescribedItem extends ItemText {
   candidate: ItemCandidate;
@@ -30,29 +30,36 @@ interface ItemContext {
 }
 
 const MAX_ROW_DISTANCE = 3;
+const MAX_UNIT_LENGTH = 5;
+/** A shorter row above a description is a department heading, not the description's first part. */
+const MIN_WRAPPED_LENGTH = 24;
 
 const isDescriptive = ({ words }: ItemText): boolean => words.length > 0;
 const getLength = ({ words }: ItemText): number => joinTokens(words).length;
 
+function isOutsideItems(row: Row): boolean {
+  return isColumnHeading(row) || isSummaryRow(row) || isMetadata(row) || getSummaryLabel(row) === 'count';
+}
+
 function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[] {
+  const pricingTokens = item.pricing?.tokens ?? [];
   const textRows: TextRow[] = [];
   for (const { kind, row } of neighbors.slice(0, MAX_ROW_DISTANCE)) {
-    if (
-      kind === 'item' ||
-      isColumnHeading(row) ||
-      isSummaryRow(row) ||
-      isMetadata(row) ||
-      getSummaryLabel(row) === 'count'
-    )
-      break;
-    const isUnshippedItem =
-      row.tokens.filter((token) => isPrice(token) && token.isAlone && !item.pricing?.tokens.includes(token))
-        .length > 0;
-    if (kind !== 'ignored' || isNotice(row.text) || isDiscount(row)) continue;
+    if (kind === 'item' || isOutsideItems(row)) break;
+    if (kind !== 'ignored' || isNotice(row.tokens) || isDiscount(row)) continue;
+    const text = extractItemText(row.tokens, pricingTokens);
+    const isUnshippedItem = isDescriptive(text) && row.tokens.some((token) => token.isAlone && token.number?.value === 0);
     if (isUnshippedItem) break;
-    textRows.push({ row, ...extractItemText(row.tokens, item.pricing?.tokens) });
+    textRows.push({ row, ...text });
   }
   return textRows;
+}
+
+/** A short word within "2 DRUM @ 3.49" is a unit, which leaves the row without a description. */
+function readOwnText({ row, labelTokens, pricing }: ItemCandidate): TextRow {
+  const { words, code } = extractItemText(labelTokens, pricing?.tokens);
+  const isUnitOnly = pricing && /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) && getLength({ words, code }) <= MAX_UNIT_LENGTH;
+  return { row, code, words: isUnitOnly ? [] : words };
 }
 
 /** Rows between two items could belong to either, so the first and last items reveal the layout. */
@@ -85,15 +92,15 @@ function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
 }
 
 /** Returns the description of an item whose own row has none, with the nearest code on that side. */
-function findDetachedText({ own, above, below }: ItemContext, isBelow: boolean): TextRow {
+function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boolean): TextRow {
   const textRows = isBelow ? below : above;
   const [nearest, second] = textRows.filter(isDescriptive);
-  if (!nearest) return own;
+  if (!nearest) return { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) };
   const code = textRows.find((textRow) => textRow.code !== undefined)?.code;
   if (isBelow) return { ...joinRows(nearest, second), code };
   const isWrapped =
     second !== undefined &&
-    getLength(second) > Math.max(24, getLength(nearest)) &&
+    getLength(second) > Math.max(MIN_WRAPPED_LENGTH, getLength(nearest)) &&
     isContinuation(second, nearest);
   return { ...(isWrapped ? joinRows(second, nearest) : nearest), code };
 }
@@ -117,7 +124,7 @@ export function describeItems(candidates: Candidate[], columns: Columns): Descri
     const index = candidates.indexOf(candidate);
     return {
       candidate,
-      own: { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) },
+      own: readOwnText(candidate),
       above: collectTextRows(candidates.slice(0, index).reverse(), candidate),
       below: collectTextRows(candidates.slice(index + 1), candidate),
     };

@@ -16,7 +16,7 @@ export function listDiscountCandidates(
   const cents = -Math.round(Math.abs(amount.cents) * (isPerUnit ? (item?.pricing?.quantity ?? 1) : 1));
   const subtracted = { kind: 'discount', row, cents } as const;
   const included = { kind: 'ignored', row, cents: 0 } as const;
-  const looksSubtracted = amount.cents < 0 && !isPerUnit && !isNotice(row.text);
+  const looksSubtracted = amount.cents < 0 && !isPerUnit && !isNotice(amount.labelTokens);
   const [plain, alternative] = looksSubtracted ? [subtracted, included] : [included, subtracted];
   return [
     { ...plain, penalty: PENALTY.none },

@@ -1,6 +1,6 @@
 import { toLetters } from './fuzzy-text';
 import { isOperator, isUnit } from './pricing';
-import { isNumber, isPrice, joinTokens, type Token } from './tokens';
+import { isPrice, joinTokens, type Token } from './tokens';
 
 export interface ItemText {
   /** The description's tokens. Empty when the row has only figures and flags. */
@@ -21,7 +21,7 @@ export function hasWords(tokens: Token[]): boolean {
       !isUnit(token) &&
       !isOperator(token) &&
       !isPrice(token) &&
-      !/^\W*(FOR|PER|QTY|NET|SKU|UPC|ITEM|PRICE)\W*$/i.test(token.text),
+      !/^\W*(FOR|PER|QTY|NET|SKU|UPC|ITEM|PRICE|WAS|NOW)\W*$/i.test(token.text),
   );
   return toLetters(joinTokens(words)).length >= 3;
 }
@@ -57,26 +57,26 @@ function removePricing(tokens: Token[], pricingTokens: Token[]): Token[] {
   return segments.find(hasWords) ?? [];
 }
 
+/** True for a table cell beside the description: a count, a unit or a flag. */
+function isOtherColumn(token: Token, previous: Token | undefined): boolean {
+  if (!token.isAlone) return false;
+  const isDistant = previous !== undefined && token.left - previous.right > token.right - token.left;
+  return /^(.|EA|PCS?|FT)$/i.test(token.text) || token.number?.suffix === '' || (isDistant && /^\D\D$/.test(token.text));
+}
+
 /** Separates the description and the product code from the rest of a row's tokens. */
 export function extractItemText(tokens: Token[], pricingTokens: Token[] = []): ItemText {
   const codeToken = findCodeToken(
     tokens.filter((token) => !pricingTokens.includes(token) && !isPrice(token)),
   );
   const segment = removePricing(tokens, pricingTokens);
-  const isOwnColumn = (token: Token): boolean =>
-    token.isAlone &&
-    (token.text.length === 1 ||
-      /^(EA|PCS?|FT)$/i.test(token.text) ||
-      (isNumber(token) && token.number.suffix === ''));
   const isFlagAfterCode = (token: Token, index: number): boolean =>
     index > 1 && segment[index - 1] === codeToken && token.text.length <= 2;
   const words = segment.filter(
     (token, index) => token !== codeToken && !FLAG_PATTERN.test(token.text) && !isFlagAfterCode(token, index),
   );
-  const trimmedWords = words.slice(
-    words.findIndex((token) => !isOwnColumn(token)),
-    words.findLastIndex((token) => !isOwnColumn(token)) + 1,
-  );
+  const isWord = words.map((token, index) => !isOtherColumn(token, words[index - 1]));
+  const trimmedWords = words.slice(isWord.indexOf(true), isWord.lastIndexOf(true) + 1);
   return {
     words: hasWords(trimmedWords) ? trimmedWords : [],
     code: codeToken?.text.replace(BARCODE_PATTERN, '$1'),

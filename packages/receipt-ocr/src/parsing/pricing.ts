@@ -26,12 +26,21 @@ export function isUnit(token: Token | undefined): boolean {
   return UNIT_PATTERN.test(token?.text ?? '');
 }
 
+export function isQuantityLabel(token: Token | undefined): boolean {
+  return /^QTY\W?$/i.test(token?.text ?? '');
+}
+
 export function isQuantity(token: Token): token is NumberToken {
   if (!isNumber(token) || /^0\d{3}/.test(token.text)) return false;
   const { value, suffix } = token.number;
   return (
     value >= MIN_QUANTITY && value <= MAX_QUANTITY && (/^[X.]?$/i.test(suffix) || UNIT_PATTERN.test(suffix))
   );
+}
+
+/** True for a whole number printed with more decimals than money has: "2.000". */
+export function isPaddedQuantity({ text }: Token): boolean {
+  return /^\d+\.0{3,}$/.test(text);
 }
 
 /** Returns the numbers of units that `price` may be for: the 3 of "3 FOR 1.00", or else the usual bases. */
@@ -108,12 +117,21 @@ function findFusedProduct(tokens: Token[], cents: number): Pricing | undefined {
   return undefined;
 }
 
+/** Handles a price whose decimal point was lost: "2  410" before an amount of 8.20. */
+function findProductInCents(tokens: Token[], cents: number): Pricing | undefined {
+  const [quantity, price] = tokens.filter((token) => !isOperator(token)).slice(-2);
+  if (!quantity || !price || !isQuantity(quantity) || !/^\d{3,6}$/.test(price.text)) return undefined;
+  if (quantity.number.value * Number(price.text) !== cents) return undefined;
+  return { quantity: quantity.number.value, unitCost: Number(price.text) / 100, tokens: [quantity, price] };
+}
+
 /** Handles a quantity that was missed or misread, beside a price that divides the amount. */
 function inferQuantity(tokens: Token[], cents: number): Pricing | undefined {
   for (const price of tokens.filter(isPrice).reverse()) {
     const quantity = cents / toCents(price.number.value);
-    const isMarkedAsPrice = price.isAlone || quantity === 1 || isOperator(tokens[tokens.indexOf(price) - 1]);
-    if (isMarkedAsPrice && Number.isInteger(quantity) && quantity <= MAX_INFERRED_QUANTITY) {
+    const isPriceCell = price.isAlone && !isPaddedQuantity(price);
+    const isMarked = isOperator(tokens[tokens.indexOf(price) - 1]) || price.number.suffix.startsWith('/');
+    if ((isPriceCell || isMarked || quantity === 1) && Number.isInteger(quantity) && quantity <= MAX_INFERRED_QUANTITY) {
       return { quantity, unitCost: price.number.value, tokens: [price] };
     }
   }
@@ -128,6 +146,7 @@ export function findVerifiedPricing(tokens: Token[], amountCents: number): Prici
     findProduct(tokens, cents) ??
     findDiscountedProduct(tokens, cents) ??
     findFusedProduct(tokens, cents) ??
+    findProductInCents(tokens, cents) ??
     inferQuantity(tokens, cents)
   );
 }

@@ -1,52 +1,46 @@
 import type { DescribedItem } from './descriptions';
-import { isOperator, isQuantity } from './pricing';
+import { isPaddedQuantity, isQuantity, isQuantityLabel, type Pricing } from './pricing';
 import type { Columns } from './sections';
 import type { NumberToken } from './tokens';
 
-const MAX_UNLABELLED_QUANTITY = 99;
-
-function findUnderHeading({ candidate }: DescribedItem, { headings }: Columns): NumberToken | undefined {
-  const heading =
-    headings.find(({ text }) => /^SHI?P/i.test(text)) ??
-    headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
+function findUnderHeading({ candidate, descriptionRow }: DescribedItem, { headings }: Columns): NumberToken | undefined {
+  const heading = headings.find(({ text }) => /^SHI?P/i.test(text)) ?? headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
+  if (!heading) return undefined;
   const margin = candidate.row.height / 2;
-  return (
-    heading &&
-    candidate.labelTokens
-      .filter(isQuantity)
-      .find(({ left, right }) => left < heading.right + margin && right > heading.left - margin)
-  );
+  return [...candidate.labelTokens, ...descriptionRow.tokens.slice(0, 1)]
+    .filter(isQuantity)
+    .find(({ left, right }) => left < heading.right + margin && right > heading.left - margin);
 }
 
 /** Returns a small whole number that has its own cell before the amount, or starts the description's row. */
 function findCount({ candidate, descriptionRow }: DescribedItem): NumberToken | undefined {
-  const cell = candidate.labelTokens.at(-1);
-  const token =
-    cell?.isAlone && /^[1-9]\d?$/.test(cell.text)
-      ? cell
-      : descriptionRow.tokens.find(({ text }) => !/^\D$/.test(text));
-  return token &&
-    isQuantity(token) &&
-    /^\d+X?$/i.test(token.text) &&
-    token.number.value <= MAX_UNLABELLED_QUANTITY
-    ? token
-    : undefined;
+  const cells = candidate.labelTokens.slice(-1).filter(({ isAlone }) => isAlone);
+  const leadingTokens = descriptionRow.tokens.filter(({ text }) => !/^\D$/.test(text)).slice(0, 1);
+  return [...cells, ...leadingTokens].filter(isQuantity).find((token) => /^\d\d?X?$/i.test(token.text) || isPaddedQuantity(token));
 }
 
 /**
- * Returns the quantity of an item that prints no unit price. A leading number counts only when most items have
+ * Returns the quantity of an item that prints no unit price. An unmarked number counts only when most items have
  * one and some are 1, since "12 GA WIRE" starts with a number too.
  */
-export function findColumnQuantity(
-  item: DescribedItem,
-  items: DescribedItem[],
-  columns: Columns,
-): NumberToken | undefined {
+export function findColumnQuantity(item: DescribedItem, items: DescribedItem[], columns: Columns): NumberToken | undefined {
+  const labelledCount = item.candidate.labelTokens.find((_token, index, tokens) => isQuantityLabel(tokens[index - 1]));
+  if (labelledCount && isQuantity(labelledCount)) return labelledCount;
   const counts = items.flatMap((other) => findCount(other) ?? []);
   const hasCountColumn = 2 * counts.length > items.length && counts.some(({ number }) => number.value === 1);
-  const [first, second, third] = item.descriptionRow.tokens;
-  const isMarked = /^\d+X$/i.test(first?.text ?? '')
-    ? /^[A-Z]/i.test(second?.text ?? '')
-    : isOperator(second) && /^[A-Z]/i.test(third?.text ?? '');
-  return findUnderHeading(item, columns) ?? (hasCountColumn || isMarked ? findCount(item) : undefined);
+  const isLineNumber = counts.length > 2 && counts.every(({ number }, index) => number.value === index + 1);
+  const count = findCount(item);
+  const isMarked = count && (isPaddedQuantity(count) || /^\d+ ?X [A-Z]/i.test(item.descriptionRow.text));
+  return findUnderHeading(item, columns) ?? ((hasCountColumn && !isLineNumber) || isMarked ? count : undefined);
+}
+
+/** Where the other quantities are printed like "1.00", a "100" priced per hundred has lost its decimal point. */
+export function restoreQuantityDecimals(pricing: Pricing, items: DescribedItem[]): Pricing {
+  const [quantity, price] = pricing.tokens.map(({ number }) => number);
+  if (!price || quantity?.decimalCount !== 0 || Math.round(price.value / pricing.unitCost) !== 100) return pricing;
+  const printsDecimals = items.some(({ candidate }) => {
+    const [otherQuantity, otherPrice] = candidate.pricing?.tokens ?? [];
+    return otherPrice && otherQuantity?.text.endsWith('.00');
+  });
+  return printsDecimals ? { ...pricing, quantity: pricing.quantity / 100, unitCost: price.value } : pricing;
 }

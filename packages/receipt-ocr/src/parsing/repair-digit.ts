@@ -3,13 +3,15 @@ import { isItem, type Candidate } from './candidate';
 
 /** Digits that faded thermal print turns into one another. */
 const LOOKALIKE_PAIRS = ['08', '38', '68', '89', '56', '06', '09', '17'];
+const DOLLAR_SIGN_LOOKALIKES = ['3', '5', '8'];
 
-function differsByLookalike(firstCents: number, secondCents: number): boolean {
-  const [first, second] = [String(firstCents), String(secondCents)];
-  const differences = Array.from(first).flatMap((digit, index) =>
-    digit === second[index] ? [] : [[digit, second[index]].sort().join('')],
+function couldBeMisreadAs(printedCents: number, readCents: number): boolean {
+  const [printed, read] = [String(printedCents).padStart(3, '0'), String(readCents).padStart(3, '0')];
+  if (DOLLAR_SIGN_LOOKALIKES.some((digit) => read === `${digit}${printed}`)) return true;
+  const differences = Array.from(printed).flatMap((digit, index) =>
+    digit === read[index] ? [] : [[digit, read[index]].sort().join('')],
   );
-  return first.length === second.length && LOOKALIKE_PAIRS.includes(differences.join());
+  return printed.length === read.length && LOOKALIKE_PAIRS.includes(differences.join());
 }
 
 /**
@@ -20,7 +22,7 @@ export function repairDigit(candidates: Candidate[], targetCents: number): Candi
   const shortfall = targetCents - getSum(candidates.map(({ cents }) => cents));
   const suspects: Candidate[] = candidates
     .filter(isItem)
-    .filter(({ cents, pricing }) => !pricing && differsByLookalike(cents, cents + shortfall));
+    .filter(({ cents, pricing }) => !pricing && cents + shortfall !== 0 && couldBeMisreadAs(cents + shortfall, cents));
   if (suspects.length !== 1) return undefined;
   return candidates.map((candidate) =>
     suspects.includes(candidate) ? { ...candidate, cents: candidate.cents + shortfall } : candidate,

@@ -1,4 +1,4 @@
-import { findAmount, type Amount } from './amounts';
+import type { Amount } from './amounts';
 import type { ItemCandidate } from './candidate';
 import { extractItemText } from './item-text';
 import { findVerifiedPricing } from './pricing';
@@ -13,7 +13,7 @@ const OFFER_PATTERN =
 export function isReturn(
   row: Row,
   amount: Amount,
-  rowsAbove: Row[],
+  interveningRows: Row[],
   previousItem: ItemCandidate | undefined,
 ): boolean {
   if (isDiscount(row)) return false;
@@ -21,10 +21,7 @@ export function isReturn(
 
   const { code, words } = extractItemText(amount.labelTokens);
   const [firstWord] = words;
-  if (!firstWord) {
-    const unpricedRows = rowsAbove.slice(rowsAbove.findLastIndex((other) => findAmount(other)) + 1);
-    return unpricedRows.some(({ tokens }) => extractItemText(tokens).code !== undefined);
-  }
+  if (!firstWord) return interveningRows.some(({ tokens }) => extractItemText(tokens).code !== undefined);
   if (OFFER_PATTERN.test(row.text)) return false;
   if (
     code !== undefined ||

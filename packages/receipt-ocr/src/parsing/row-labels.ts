@@ -1,12 +1,12 @@
 import { containsApproximately, toLetters } from './fuzzy-text';
-import { isPrice, type Row } from './tokens';
+import { isPrice, joinTokens, type Row, type Token } from './tokens';
 
 export type SummaryLabel =
   'subtotal' | 'total' | 'tax' | 'rounding' | 'payment' | 'change' | 'count' | 'savings';
 
 const TAX_PATTERN = /TAX|GST|HST|PST|VAT/;
 const PAYMENT_PATTERN =
-  /CASH(?!IER|BACK)|TEND|VISA|MASTERC|AMEX|DISCOVER|DEBIT|CREDIT|CARD|CHECK|PAID|PAYMENT|RECEIVED/;
+  /CASH(?!IER|BACK)|TEND|VISA|MASTERC|AMEX|DISCOVER|DEBIT|CREDIT|CARD|CHECK|CHEQUE|PAID|PAYMENT|RECEIVED/;
 const TOTAL_PATTERN = /DUE|PAYABLE|TOPAY|BALANCE|^(TAX)?BAL$|^TO?TL?$|^(NETT?|INVOICE|SALE)?(AMOUNT|AMT)$/;
 const SUMMARY_WORDS_PATTERN = new RegExp(
   'SUB|T[O0]TAL|TOT|GRAND|GROSS|NETT?|SALES?|ORDER|INVOICE|PURCHASE|MERCHANDISE|AMOUNT|AMT|BALANCE|BAL|DUE|PAYABLE|' +
@@ -15,10 +15,10 @@ const SUMMARY_WORDS_PATTERN = new RegExp(
   'g',
 );
 const HEADING_WORDS_PATTERN =
-  /[QAO]TY|QUANTITY|ORDERED|SHIPPED|ITE[MN]|SKU|PRODUCT|DESC(RIPTION)?|PRICE|A[MN].UNT|AMT|EXTEN(DED|SION)|(?<!^|SUB)TOTAL/g;
+  /[QAOG]TY|Q.Y|QUANTITY|ORDERED|SHIPPED|ITE[MN]|SKU|PRODUCT|DESC(RIPTION)?|PRICE|A[MN].UNT|AMT|EXTEN(DED|SION)|(?<!^|SUB)TOTAL/g;
 
 const DISCOUNT_PATTERN =
-  /DISCOUNT|C.UPON|SAVING|PROMO|REBATE|MARKDOWN|PRICING|PRICE ?(CUT|ADJ|MATCH)|\b(CPN|DSC)\b|^\W*(ITEM |LESS )?DISC\b[^A-Z]*$|[\d%] ?OFF\b/i;
+  /DISCOUNT|C.UPON|SAVING|PROMO|REBATE|MARKDOWN|PRICING|PRICE ?(CUT|ADJ|MATCH)|\b(CPN|DSC|PRM)\b|^\W*(ITEM |LESS )?DISC\b[^A-Z]*$|[\d%] ?OFF\b/i;
 const NOTICE_PATTERN = new RegExp(
   [
     'REFUND ?VALUE|(YOU|^) ?SAVED?\\b|COMPAR(E|ABLE)|\\bMSRP|^\\W*(WAS|REG)\\b',
@@ -30,7 +30,7 @@ const NOTICE_PATTERN = new RegExp(
 const CHARGE_PATTERN =
   /^(FREIGHT|SHIPPING|DELIVERY|HANDLING|FUELSURCHARGE|SERVICECHARGE)(AND|HANDLING|CHARGES?|FEE)*$/;
 const METADATA_PATTERN =
-  /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\b|^\W*SALE\W*$|# ?:|,[A-Z ]*\b[A-Z]{2},? ?\d{5}\b|\b\d{3}\W{1,2}\d{3}-\d{4}\b/i;
+  /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\W*(NO\b|[:#\d]|$)|^\W*SALE\W*$|# ?:|,[A-Z ]*\b[A-Z]{2},? ?\d{5}\b|\b\d{3}\W{1,2}\d{3}-\d{4}\b/i;
 
 /** Classifies a row that is known to be below the items. */
 export function getSummaryLabel(row: Row): SummaryLabel | undefined {
@@ -86,13 +86,13 @@ export function isDiscount(row: Row): boolean {
 }
 
 /** True for a row that replaces the price of the item above it. */
-export function isReducedPrice(row: Row): boolean {
-  return /^(YOUPAY|NOW|(YOUR|SALE|NEW|NET)PRICE).?$/.test(toLetters(row.text));
+export function isReducedPrice(tokens: Token[]): boolean {
+  return /^(YOUPAY|(WAS)?NOW|(YOUR|SALE|NEW|NET)PRICE).?$/.test(toLetters(joinTokens(tokens)));
 }
 
 /** True for a remark about an item, whose figure is not part of the sum. */
-export function isNotice(text: string): boolean {
-  return NOTICE_PATTERN.test(text);
+export function isNotice(tokens: Token[]): boolean {
+  return NOTICE_PATTERN.test(joinTokens(tokens)) && !isReducedPrice(tokens);
 }
 
 /** True for a charge that is part of the sum but buys no goods. */

@@ -1,6 +1,7 @@
 import { findAmount, findDamagedAmount, isUnitPrice } from './amounts';
 import {
   getSummaryLabel,
+  isCharge,
   isColumnHeading,
   isHeadingRemainder,
   isMetadata,
@@ -37,9 +38,22 @@ function isPossibleItem(row: Row): boolean {
     amount.labelTokens.length > 0 &&
     amount.cents !== 0 &&
     !isSummaryRow(row) &&
-    !isNotice(row.text) &&
+    !isNotice(amount.labelTokens) &&
     !isMetadata(row)
   );
+}
+
+function sumItemCents(rows: Row[]): number {
+  return getSum(rows.filter(isPossibleItem).map((row) => findAmount(row)?.cents ?? 0));
+}
+
+/** True when more items were rung up after this subtotal, as the next subtotal shows. */
+function isInterimSubtotal(row: Row, rowsBelow: Row[]): boolean {
+  const nextIndex = rowsBelow.findIndex((next) => isSummaryRow(next) || isCharge(next));
+  const next = rowsBelow[nextIndex];
+  if (!next || getSummaryLabel(next) !== 'subtotal') return false;
+  const addedCents = sumItemCents(rowsBelow.slice(0, nextIndex));
+  return addedCents > 0 && findAmount(next)?.cents === (findAmount(row)?.cents ?? 0) + addedCents;
 }
 
 function isNearSum(row: Row, sumCents: number): boolean {
@@ -50,11 +64,12 @@ function isNearSum(row: Row, sumCents: number): boolean {
 function startsSummary(row: Row, rowsAbove: Row[], rowsBelow: Row[]): boolean {
   if (isColumnHeading(row)) return false;
   const label = getSummaryLabel(row);
-  if (isSummaryRow(row))
-    return label === 'subtotal' || (findAmount(row) ?? findDamagedAmount(row)) !== undefined;
+  if (isSummaryRow(row)) {
+    return label === 'subtotal' ? !isInterimSubtotal(row, rowsBelow) : (findAmount(row) ?? findDamagedAmount(row)) !== undefined;
+  }
 
   // With unfamiliar wording, the row must also be about the sum of the amounts above it, give or take tax.
-  const sumCents = getSum(rowsAbove.filter(isPossibleItem).map((item) => findAmount(item)?.cents ?? 0));
+  const sumCents = sumItemCents(rowsAbove);
   if (label === 'total' || label === 'subtotal' || label === 'count') return isNearSum(row, sumCents);
 
   // With an illegible label, it must be the exact sum, and be followed by a total that fits it.

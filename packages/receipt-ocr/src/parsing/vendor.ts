@@ -10,17 +10,21 @@ interface VendorCandidate {
 }
 
 const MAX_LETTERHEAD_ROWS = 8;
+const MAX_NAME_ROWS = 3;
+const LARGE_TEXT_RATIO = 1.5;
+/** Evidence for and against a text being the name. A letterhead row also scores its relative height, up to 2. */
+const SCORE = { letterhead: 2, mention: 3.5, confirmed: 2, companyWord: 2, slogan: -3, perNameAbove: -0.75, belowAddress: -2, minimum: 1.1 } as const;
 const BLOCK_GAP_ROW_HEIGHTS = 2;
 const TRAILING_PHONE_PATTERN = /\W*(TEL|PHONE)?\W*\d{3}\W{1,3}\d{3}\W{1,3}\d{4}\s*$/i;
 const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?$|SDN|BHD/i;
 const TRADE_PATTERN =
   /SUPPL(Y|IES)|HARDWARE|PLUMBING|ELECTRIC|HVAC|LUMBER|WHOLESALE|DISTRIBUT|TRADING|ENTERPRISE|TOOLS/i;
 const ADDRESS_PATTERN =
-  /^(NO\W*|LOT ?)?\d+\w?[ ,].*[A-Z]{2}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?[A-Z]{2}$/i;
+  /^(NO\W*|LOT ?)?\d+\w?[ ,].*[A-Z]{2}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?(?!CO)[A-Z]{2}$/i;
 const BOILERPLATE_PATTERN =
   /INVOICE|RECEIPT|WELCOME|THANK|COPY|CASHIER|MANAGER|SURVEY|FEEDBACK|CHANCE|WWW|\.COM|@|\bREG\b|^\W*(SALE|CASH|STORE)\W*\d*$|\b(YOUR?|WE|OUR)\b/i;
 /** Slogans are punctuated as sentences or promise something. */
-const SLOGAN_PATTERN = /[a-z]{4}[.:!]\W*$|\b(MORE|LESS|SAVE|SAVINGS?|PRICES|BETTER|EVERY)\b|^More/i;
+const SLOGAN_PATTERN = /[a-z]{4}[.:!]\W*$|\b(MORE|LESS|SAVE|SAVINGS?|PRICES|BETTER|EVERY)\b/i;
 const MENTION_PATTERNS = [
   /(?:WELCOME ?TO|(?:SHOPPING|SHOP) ?AT|FOR ?(?:CHOOSING|VISITING|SHOPPING(?! ?AT| ?WITH))) ?(?!US\b|OUR\b|YOUR\b)([A-Z][\w'&. -]{2,40}?)[.!*\s]*$/i,
   /^([\w'& -]{3,30}?) ?RESERVES ?THE/i,
@@ -56,12 +60,7 @@ function areSameName(first: string, second: string): boolean {
 }
 
 function isPossibleName({ text }: Row): boolean {
-  const letterCount = toLetters(text).length;
-  return (
-    letterCount >= 3 &&
-    !BOILERPLATE_PATTERN.test(text) &&
-    (LEGAL_FORM_PATTERN.test(text) || !ADDRESS_PATTERN.test(text))
-  );
+  return toLetters(text).length >= 3 && !BOILERPLATE_PATTERN.test(text) && !ADDRESS_PATTERN.test(text);
 }
 
 /** An invoice prints its title or phone number level with the name, so this returns the name's part of the row. */
@@ -76,40 +75,41 @@ function selectNameBlock(row: Row): Row {
   return blocks.find(isPossibleName) ?? row;
 }
 
-/** A long name wraps, which leaves its trade or legal form on the following rows. */
-function joinWrappedName(rows: Row[]): string {
-  const parts: string[] = [];
-  for (const row of rows.slice(0, 3)) {
-    const [first] = parts;
-    const isCompanyText = LEGAL_FORM_PATTERN.test(row.text) || TRADE_PATTERN.test(row.text);
-    if (first !== undefined && (!isCompanyText || !isPossibleName(row) || areSameName(first, row.text)))
-      break;
-    parts.push(row.text);
-    if (LEGAL_FORM_PATTERN.test(row.text)) break;
+function hasCompanyWord(text: string): boolean {
+  return LEGAL_FORM_PATTERN.test(text) || TRADE_PATTERN.test(text);
+}
+
+/** A name wraps onto the rows in the same large type, or up to the row with its trade or legal form. */
+function joinWrappedName(first: Row, nextRows: Row[], textHeight: number): string {
+  const rows = [first];
+  for (const row of nextRows.slice(0, MAX_NAME_ROWS - 1)) {
+    const isComplete = rows.some(({ text }) => LEGAL_FORM_PATTERN.test(text));
+    if (isComplete || !isPossibleName(row) || SLOGAN_PATTERN.test(row.text) || areSameName(first.text, row.text)) break;
+    rows.push(row);
   }
-  return parts.join(' ');
+  const isLarge = ({ height }: Row): boolean => height > LARGE_TEXT_RATIO * textHeight;
+  const lastIndex = rows.findLastIndex((row) => row === first || hasCompanyWord(row.text) || (isLarge(first) && isLarge(row)));
+  return rows.slice(0, lastIndex + 1).map(({ text }) => text).join(' ');
 }
 
 function listLetterheadCandidates(letterheadRows: Row[], textHeight: number): VendorCandidate[] {
-  const rows = letterheadRows
-    .map(selectNameBlock)
-    .filter(({ text }) => toLetters(text).length >= 3)
-    .slice(0, MAX_LETTERHEAD_ROWS);
+  const wholeRows = letterheadRows.filter(({ text }) => toLetters(text).length >= 3).slice(0, MAX_LETTERHEAD_ROWS);
+  const rows = wholeRows.map(selectNameBlock);
   return rows.flatMap((row, index) => {
     if (!isPossibleName(row)) return [];
-    const name = joinWrappedName(rows.slice(index));
-    const rowsAbove = rows.slice(0, index);
-    let score = 2 + Math.min(2, row.height / textHeight) - 0.75 * rowsAbove.filter(isPossibleName).length;
-    if (LEGAL_FORM_PATTERN.test(name) || TRADE_PATTERN.test(name)) score += 2;
-    else if (SLOGAN_PATTERN.test(name)) score -= 3;
-    if (rowsAbove.some(({ text }) => ADDRESS_PATTERN.test(text))) score -= 1.5;
+    const name = joinWrappedName(row, rows.slice(index + 1), textHeight);
+    let score = SCORE.letterhead + Math.min(2, row.height / textHeight);
+    score += SCORE.perNameAbove * rows.slice(0, index).filter(isPossibleName).length;
+    if (hasCompanyWord(name)) score += SCORE.companyWord;
+    if (SLOGAN_PATTERN.test(name) && !LEGAL_FORM_PATTERN.test(name)) score += SCORE.slogan;
+    if (wholeRows.slice(0, index).some(({ text }) => ADDRESS_PATTERN.test(text))) score += SCORE.belowAddress;
     return [{ name, score }];
   });
 }
 
 /** Returns the store's name from the letterhead or, where that is only a logo, from the small print. */
 export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null {
-  const mentions = listMentions(allRows).map((name) => ({ name, score: 3.5 }));
+  const mentions = listMentions(allRows).map((name) => ({ name, score: SCORE.mention }));
   const candidates = [
     ...listLetterheadCandidates(letterheadRows, getMedian(allRows.map(({ height }) => height))),
     ...mentions,
@@ -120,8 +120,9 @@ export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null
       const isConfirmed = others.some(
         (other) => other !== candidate && areSameName(other.name, candidate.name),
       );
-      return { name: candidate.name, score: candidate.score + (isConfirmed ? 2 : 0) };
+      return { name: candidate.name, score: candidate.score + (isConfirmed ? SCORE.confirmed : 0) };
     })
+    .filter(({ score }) => score >= SCORE.minimum)
     .sort((left, right) => right.score - left.score);
   // A branch number would make each branch a different vendor.
   return best

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
-import { parseReceipt } from '../parsing/parse-receipt';
+import { readReceipt } from '../read-receipt';
 import { loadModels } from '../recognition/models';
-import { recognizeText } from '../recognition/recognize-text';
 import type { ReadRequest, ReadResponse } from './messages';
 
 // Entry point of the child process. No image is read twice, so libvips' cache would only hold memory.
@@ -13,7 +12,7 @@ async function handleRequest({ image }: ReadRequest): Promise<ReadResponse> {
   // A load failure is left unhandled: it ends this process, and the next request starts a new one.
   const models = await modelsPromise;
   try {
-    return { reading: parseReceipt(await recognizeText(models, image)) };
+    return { reading: await readReceipt(models, image) };
   } catch (error) {
     return { errorMessage: error instanceof Error ? error.message : String(error) };
   }

@@ -24,8 +24,8 @@ export async function loadModels(): Promise<Models> {
     // A memory pattern is cached per input shape, and nearly every input has a new shape.
     enableMemPattern: false,
     logSeverityLevel: 3,
-    // Otherwise the thread pool keeps spinning after an inference, on CPU time that the API could use.
-    extra: { session: { force_spinning_stop: '1' } },
+    // On a busy server, spin-waiting doubles the CPU time of an inference.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   };
   const detection = await runtime.InferenceSession.create(modelPaths.detectionPath, options);
   const recognition = await runtime.InferenceSession.create(modelPaths.recognitionPath, options);

@@ -1,7 +1,9 @@
-import type { TextRegion } from '../text-box';
+import { getMean } from '../statistics';
+import type { TextBox, TextRegion } from '../text-box';
 import type { DecodedCharacter } from './decode-characters';
 import { sampleRegion, stretchContrast, type GrayImage } from './gray-image';
 import type { Models } from './models';
+import { restoreSpaces } from './restore-spaces';
 
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 16;
@@ -22,4 +24,16 @@ export function recognizeRegion(
   const tensor = new Float32Array(CHANNEL_COUNT * plane.length);
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) tensor.set(plane, channel * plane.length);
   return models.recognizeLine(tensor, width, INPUT_HEIGHT);
+}
+
+/** Returns the regions whose characters have a mean probability of at least `minConfidence`, with their text. */
+export async function recognizeRegions(models: Models, image: GrayImage, regions: TextRegion[], minConfidence: number): Promise<TextBox[]> {
+  const boxes: TextBox[] = [];
+  for (const region of regions) {
+    const characters = await recognizeRegion(models, image, region);
+    if (getMean(characters.map(({ probability }) => probability)) >= minConfidence) {
+      boxes.push({ ...region, text: restoreSpaces(characters) });
+    }
+  }
+  return boxes;
 }

@@ -5,7 +5,7 @@ import { toGrayImage, toPipeline, type GrayImage } from './gray-image';
 
 /** Resampling blurs small print, so a tilt under this is left for row grouping to follow. */
 const MIN_CORRECTED_TILT_DEGREES = 3;
-const MARGIN_TEXT_HEIGHTS = 3;
+const MARGIN_TEXT_HEIGHTS = 2.5;
 
 /** Rotates `image` so that its text is upright, and crops it to the extent of `regions`. */
 export async function straightenPage(
@@ -33,7 +33,8 @@ export async function straightenPage(
     const x = rotated.width / 2 + offsetX * cosine + offsetY * sine;
     const y = rotated.height / 2 - offsetX * sine + offsetY * cosine;
     xEdges.push(x - width / 2 - margin, x + width / 2 + margin);
-    yEdges.push(y - height / 2 - margin, y + height / 2 + margin);
+    // The top margin is doubled to keep a logo above the first text.
+    yEdges.push(y - height / 2 - 2 * margin, y + height / 2 + margin);
   }
   const [left, width] = getSpan(xEdges, rotated.width);
   const [top, height] = getSpan(yEdges, rotated.height);
