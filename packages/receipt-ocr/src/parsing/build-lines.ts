@@ -53,7 +53,9 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
     const quantity = pricing?.quantity ?? count;
     const netCents = getNetCents(item.candidate, candidates);
     const lineNumber = `${index + 1}.`;
-    const words = item.words.filter((word) => word !== countToken && !isQuantityLabel(word) && word.text !== lineNumber);
+    const words = item.words.filter(
+      (word) => word !== countToken && !isQuantityLabel(word) && word.text !== lineNumber,
+    );
     const description = formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words);
     return {
       description: description.slice(0, LIMITS.nameLength) || (item.code ?? UNREADABLE_DESCRIPTION),

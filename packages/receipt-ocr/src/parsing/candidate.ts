@@ -33,6 +33,11 @@ export function ignoreRow(row: Row, penalty: number): Candidate {
   return { kind: 'ignored', row, cents: 0, penalty };
 }
 
-export function createItem(row: Row, { cents, labelTokens }: Pick<ItemCandidate, 'cents' | 'labelTokens'>, penalty: number, pricing?: Pricing): ItemCandidate {
+export function createItem(
+  row: Row,
+  { cents, labelTokens }: Pick<ItemCandidate, 'cents' | 'labelTokens'>,
+  penalty: number,
+  pricing?: Pricing,
+): ItemCandidate {
   return { kind: 'item', row, cents, penalty, labelTokens, pricing };
 }

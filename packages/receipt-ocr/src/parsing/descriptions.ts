@@ -48,7 +48,8 @@ function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[]
     if (kind === 'item' || isOutsideItems(row)) break;
     if (kind !== 'ignored' || isNotice(row.tokens) || isDiscount(row)) continue;
     const text = extractItemText(row.tokens, pricingTokens);
-    const isUnshippedItem = isDescriptive(text) && row.tokens.some((token) => token.isAlone && token.number?.value === 0);
+    const isUnshippedItem =
+      isDescriptive(text) && row.tokens.some((token) => token.isAlone && token.number?.value === 0);
     if (isUnshippedItem) break;
     textRows.push({ row, ...text });
   }
@@ -58,7 +59,8 @@ function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[]
 /** A short word within "2 DRUM @ 3.49" is a unit, which leaves the row without a description. */
 function readOwnText({ row, labelTokens, pricing }: ItemCandidate): TextRow {
   const { words, code } = extractItemText(labelTokens, pricing?.tokens);
-  const isUnitOnly = pricing && /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) && getLength({ words, code }) <= MAX_UNIT_LENGTH;
+  const isUnitOnly =
+    pricing && /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) && getLength({ words, code }) <= MAX_UNIT_LENGTH;
   return { row, code, words: isUnitOnly ? [] : words };
 }
 
@@ -95,7 +97,8 @@ function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
 function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boolean): TextRow {
   const textRows = isBelow ? below : above;
   const [nearest, second] = textRows.filter(isDescriptive);
-  if (!nearest) return { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) };
+  if (!nearest)
+    return { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) };
   const code = textRows.find((textRow) => textRow.code !== undefined)?.code;
   if (isBelow) return { ...joinRows(nearest, second), code };
   const isWrapped =

@@ -80,13 +80,13 @@ describe('discounts', () => {
     expect(lines).toEqual(['1 x 10 BALL VALVE']);
   });
 
-  test("reads the current price of a marked-down item", () => {
+  test('reads the current price of a marked-down item', () => {
     const lines = parseLines(`
       WAX RING                 6.00
       BALL VALVE
         was 5.00   now         4.00
       SUBTOTAL                10.00`);
-    expect(lines).toEqual(["1 x 6 WAX RING", "1 x 4 BALL VALVE"]);
+    expect(lines).toEqual(['1 x 6 WAX RING', '1 x 4 BALL VALVE']);
   });
 });
 

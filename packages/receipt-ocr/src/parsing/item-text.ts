@@ -10,7 +10,7 @@ export interface ItemText {
 
 const BARCODE_PATTERN = /^(\d{8,14})[A-Z]{0,2}$/;
 const STORE_SKU_PATTERN = /^(\d{5,7}|\d{3,4}-\d{3}-\d{3,4})$/;
-const PART_NUMBER_PATTERN = /^(?=.*\d)[A-Z\d][A-Z\d./-]{3,}$/;
+const PART_NUMBER_PATTERN = /^(?=.*\d)[A-Z\d]([A-Z\d./-]{3,}|(?<=[A-Z])\w\w)$/;
 /** Tax and return-policy marks, and recognition noise. */
 const FLAG_PATTERN = /^(<.{0,4}|.{0,4}>|\*[A-Z]?|[^\w&+%/#-]+)$/;
 
@@ -61,7 +61,11 @@ function removePricing(tokens: Token[], pricingTokens: Token[]): Token[] {
 function isOtherColumn(token: Token, previous: Token | undefined): boolean {
   if (!token.isAlone) return false;
   const isDistant = previous !== undefined && token.left - previous.right > token.right - token.left;
-  return /^(.|EA|PCS?|FT)$/i.test(token.text) || token.number?.suffix === '' || (isDistant && /^\D\D$/.test(token.text));
+  return (
+    /^(.|EA|PCS?|FT)$/i.test(token.text) ||
+    token.number?.suffix === '' ||
+    (isDistant && /^\D\D$/.test(token.text))
+  );
 }
 
 /** Separates the description and the product code from the rest of a row's tokens. */
@@ -90,7 +94,7 @@ export function repairLetters(text: string): string {
       word.replace(/(?<=[a-z]0*)0/g, 'o').replaceAll('0', 'O'),
     )
     .replace(/(?<=[A-Za-z][a-z])1(?=[a-z])/g, 'l')
-    .replace(/(?<=\d ?)0Z\b/g, 'OZ');
+    .replace(/(?<=\d[ -]?)0Z\b/g, 'OZ');
 }
 
 export function formatDescription(words: Token[]): string {

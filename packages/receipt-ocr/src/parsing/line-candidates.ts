@@ -36,7 +36,8 @@ function listUnpricedCandidates({ row, columns, previousItem }: RowContext): Can
   }
   const pricing = findStatedPricing(row.tokens);
   const cents = pricing ? toCents(pricing.quantity * pricing.unitCost) : 0;
-  if (cents > 0) candidates.push(createItem(row, { cents, labelTokens: row.tokens }, PENALTY.plausible, pricing));
+  if (cents > 0)
+    candidates.push(createItem(row, { cents, labelTokens: row.tokens }, PENALTY.plausible, pricing));
   return candidates;
 }
 
@@ -74,16 +75,27 @@ function listRowCandidates(context: RowContext): Candidate[] {
   if (!amount) return listUnpricedCandidates(context);
   if (amount.cents === 0) return [ignoreRow(row, PENALTY.none)];
   if (isCharge(row)) {
-    return [{ kind: 'charge', row, cents: amount.cents, penalty: PENALTY.none }, ignoreRow(row, PENALTY.plausible)];
+    return [
+      { kind: 'charge', row, cents: amount.cents, penalty: PENALTY.none },
+      ignoreRow(row, PENALTY.plausible),
+    ];
   }
-  const followsItem = previousItem && !interveningRows.some(({ tokens }) => hasWords(tokens) && !isNotice(tokens));
+  const followsItem =
+    previousItem && !interveningRows.some(({ tokens }) => hasWords(tokens) && !isNotice(tokens));
   if (followsItem && isReducedPrice(amount.labelTokens) && amount.cents <= previousItem.cents) {
     const cents = amount.cents - previousItem.cents;
-    return [{ kind: 'discount', row, cents, penalty: PENALTY.none }, createItem(row, amount, PENALTY.plausible)];
+    return [
+      { kind: 'discount', row, cents, penalty: PENALTY.none },
+      createItem(row, amount, PENALTY.plausible),
+    ];
   }
-  const readsAsDiscount = amount.cents < 0 ? !isReturn(row, amount, interveningRows, previousItem) : isDiscount(row);
+  const readsAsDiscount =
+    amount.cents < 0 ? !isReturn(row, amount, interveningRows, previousItem) : isDiscount(row);
   return readsAsDiscount
-    ? [...listDiscountCandidates(row, amount, previousItem), createItem(row, amount, PENALTY.unlikely, findOwnPricing(row))]
+    ? [
+        ...listDiscountCandidates(row, amount, previousItem),
+        createItem(row, amount, PENALTY.unlikely, findOwnPricing(row)),
+      ]
     : listItemCandidates(context, amount);
 }
 

@@ -145,6 +145,14 @@ describe('vendor', () => {
 });
 
 describe('geometry', () => {
+  test('drops a character that two overlapping boxes both read', () => {
+    const [code, description, amount] = layOutBoxes('23456  6 WAX RING        6.00');
+    description.center.x -= 36;
+    expect(parseReceipt([code, description, amount]).lines).toMatchObject([
+      { description: 'WAX RING', code: '23456' },
+    ]);
+  });
+
   test('keeps each amount with its description on a tilted page', () => {
     const angle = 0.08;
     const boxes = layOutBoxes(`

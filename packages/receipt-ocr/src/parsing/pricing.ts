@@ -131,7 +131,11 @@ function inferQuantity(tokens: Token[], cents: number): Pricing | undefined {
     const quantity = cents / toCents(price.number.value);
     const isPriceCell = price.isAlone && !isPaddedQuantity(price);
     const isMarked = isOperator(tokens[tokens.indexOf(price) - 1]) || price.number.suffix.startsWith('/');
-    if ((isPriceCell || isMarked || quantity === 1) && Number.isInteger(quantity) && quantity <= MAX_INFERRED_QUANTITY) {
+    if (
+      (isPriceCell || isMarked || quantity === 1) &&
+      Number.isInteger(quantity) &&
+      quantity <= MAX_INFERRED_QUANTITY
+    ) {
       return { quantity, unitCost: price.number.value, tokens: [price] };
     }
   }

@@ -3,8 +3,13 @@ import { isPaddedQuantity, isQuantity, isQuantityLabel, type Pricing } from './p
 import type { Columns } from './sections';
 import type { NumberToken } from './tokens';
 
-function findUnderHeading({ candidate, descriptionRow }: DescribedItem, { headings }: Columns): NumberToken | undefined {
-  const heading = headings.find(({ text }) => /^SHI?P/i.test(text)) ?? headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
+function findUnderHeading(
+  { candidate, descriptionRow }: DescribedItem,
+  { headings }: Columns,
+): NumberToken | undefined {
+  const heading =
+    headings.find(({ text }) => /^SHI?P/i.test(text)) ??
+    headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
   if (!heading) return undefined;
   const margin = candidate.row.height / 2;
   return [...candidate.labelTokens, ...descriptionRow.tokens.slice(0, 1)]
@@ -16,28 +21,39 @@ function findUnderHeading({ candidate, descriptionRow }: DescribedItem, { headin
 function findCount({ candidate, descriptionRow }: DescribedItem): NumberToken | undefined {
   const cells = candidate.labelTokens.slice(-1).filter(({ isAlone }) => isAlone);
   const leadingTokens = descriptionRow.tokens.filter(({ text }) => !/^\D$/.test(text)).slice(0, 1);
-  return [...cells, ...leadingTokens].filter(isQuantity).find((token) => /^\d\d?X?$/i.test(token.text) || isPaddedQuantity(token));
+  return [...cells, ...leadingTokens]
+    .filter(isQuantity)
+    .find((token) => /^\d\d?X?$/i.test(token.text) || isPaddedQuantity(token));
 }
 
 /**
  * Returns the quantity of an item that prints no unit price. An unmarked number counts only when most items have
  * one and some are 1, since "12 GA WIRE" starts with a number too.
  */
-export function findColumnQuantity(item: DescribedItem, items: DescribedItem[], columns: Columns): NumberToken | undefined {
-  const labelledCount = item.candidate.labelTokens.find((_token, index, tokens) => isQuantityLabel(tokens[index - 1]));
+export function findColumnQuantity(
+  item: DescribedItem,
+  items: DescribedItem[],
+  columns: Columns,
+): NumberToken | undefined {
+  const labelledCount = item.candidate.labelTokens.find((_token, index, tokens) =>
+    isQuantityLabel(tokens[index - 1]),
+  );
   if (labelledCount && isQuantity(labelledCount)) return labelledCount;
   const counts = items.flatMap((other) => findCount(other) ?? []);
   const hasCountColumn = 2 * counts.length > items.length && counts.some(({ number }) => number.value === 1);
   const isLineNumber = counts.length > 2 && counts.every(({ number }, index) => number.value === index + 1);
   const count = findCount(item);
   const isMarked = count && (isPaddedQuantity(count) || /^\d+ ?X [A-Z]/i.test(item.descriptionRow.text));
-  return findUnderHeading(item, columns) ?? ((hasCountColumn && !isLineNumber) || isMarked ? count : undefined);
+  return (
+    findUnderHeading(item, columns) ?? ((hasCountColumn && !isLineNumber) || isMarked ? count : undefined)
+  );
 }
 
 /** Where the other quantities are printed like "1.00", a "100" priced per hundred has lost its decimal point. */
 export function restoreQuantityDecimals(pricing: Pricing, items: DescribedItem[]): Pricing {
   const [quantity, price] = pricing.tokens.map(({ number }) => number);
-  if (!price || quantity?.decimalCount !== 0 || Math.round(price.value / pricing.unitCost) !== 100) return pricing;
+  if (!price || quantity?.decimalCount !== 0 || Math.round(price.value / pricing.unitCost) !== 100)
+    return pricing;
   const printsDecimals = items.some(({ candidate }) => {
     const [otherQuantity, otherPrice] = candidate.pricing?.tokens ?? [];
     return otherPrice && otherQuantity?.text.endsWith('.00');

@@ -78,76 +78,76 @@ describe('descriptions', () => {
     ]);
   });
 
-  test("does not take an unfamiliar unit for the description", () => {
+  test('does not take an unfamiliar unit for the description', () => {
     const lines = parseLines(`
       PIPE DOPE
       2 TUB X 3.50             7.00`);
-    expect(lines).toEqual(["2 x 3.5 PIPE DOPE"]);
+    expect(lines).toEqual(['2 x 3.5 PIPE DOPE']);
   });
 
-  test("leaves a distant tax flag out of the description", () => {
+  test('leaves a distant tax flag out of the description', () => {
     const lines = parseLines(`
       WAX RING                   TX
       1 X 6.00                 6.00`);
-    expect(lines).toEqual(["1 x 6 WAX RING"]);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
   });
 
-  test("leaves line numbers out of descriptions", () => {
+  test('leaves line numbers out of descriptions', () => {
     const lines = parseLines(`
       1. WAX RING              6.00
       2. PIPE STRAP            1.80`);
-    expect(lines).toEqual(["1 x 6 WAX RING", "1 x 1.8 PIPE STRAP"]);
+    expect(lines).toEqual(['1 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 
-  test("keeps a decimal size in the description", () => {
+  test('keeps a decimal size in the description', () => {
     const lines = parseLines(`
       WASHER 1.25 IN           2.50
       WIRE 2.50MM              5.00`);
-    expect(lines).toEqual(["1 x 2.5 WASHER 1.25 IN", "1 x 5 WIRE 2.50MM"]);
+    expect(lines).toEqual(['1 x 2.5 WASHER 1.25 IN', '1 x 5 WIRE 2.50MM']);
   });
 
-  test("keeps an item whose name has a word from the letterhead", () => {
+  test('keeps an item whose name has a word from the letterhead', () => {
     const lines = parseLines(`
       PHONE JACK               2.50
       WAX RING                 6.00
       DATE STAMP               4.00`);
-    expect(lines).toEqual(["1 x 2.5 PHONE JACK", "1 x 6 WAX RING", "1 x 4 DATE STAMP"]);
+    expect(lines).toEqual(['1 x 2.5 PHONE JACK', '1 x 6 WAX RING', '1 x 4 DATE STAMP']);
   });
 
-  test("reads a description above a code and unit price", () => {
+  test('reads a description above a code and unit price', () => {
     const lines = parseLines(`
       WAX RING
       6851234   2 @6.00       12.00
       PIPE STRAP
       6850077                  1.80
       TOTAL                   13.80`);
-    expect(lines).toEqual(["2 x 6 WAX RING", "1 x 1.8 PIPE STRAP"]);
+    expect(lines).toEqual(['2 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 
-  test("reads the items after an interim subtotal", () => {
+  test('reads the items after an interim subtotal', () => {
     const lines = parseLines(`
       WAX RING                 6.00
       SUBTOTAL                 6.00
       PIPE STRAP               1.80
       SUBTOTAL                 7.80
       TOTAL                    7.80`);
-    expect(lines).toEqual(["1 x 6 WAX RING", "1 x 1.8 PIPE STRAP"]);
+    expect(lines).toEqual(['1 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 
-  test("reads an amount that is followed by a long flag", () => {
+  test('reads an amount that is followed by a long flag', () => {
     const lines = parseLines(`
       WAX RING          6.00 TAXABLE
       PIPE STRAP        1.80 EXEMPT
       TOTAL             7.80`);
-    expect(lines).toEqual(["1 x 6 WAX RING", "1 x 1.8 PIPE STRAP"]);
+    expect(lines).toEqual(['1 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 
-  test("reads amounts that are not aligned in a column", () => {
+  test('reads amounts that are not aligned in a column', () => {
     const lines = parseLines(`
       TEE $2.00
       LONG BRASS SHOWER ARM $16.00
       CAP $1.00`);
-    expect(lines).toEqual(["1 x 2 TEE", "1 x 16 LONG BRASS SHOWER ARM", "1 x 1 CAP"]);
+    expect(lines).toEqual(['1 x 2 TEE', '1 x 16 LONG BRASS SHOWER ARM', '1 x 1 CAP']);
   });
 });
 
@@ -215,47 +215,47 @@ describe('quantities', () => {
     expect(lines).toEqual(['1 x 6 WAX RING', '1 x 6 WAX RING', '1 x 12 FILL VALVE']);
   });
 
-  test("reads a quantity padded with decimals, without a unit price", () => {
+  test('reads a quantity padded with decimals, without a unit price', () => {
     const lines = parseLines(`
       WAX RING
          2.000                12.00`);
-    expect(lines).toEqual(["2 x 6 WAX RING"]);
+    expect(lines).toEqual(['2 x 6 WAX RING']);
   });
 
-  test("reads a labelled quantity", () => {
+  test('reads a labelled quantity', () => {
     const lines = parseLines(`
       WAX RING
       Qty: 2   Price: $6.00   $12.00
       PIPE STRAP  QTY 3        $1.80`);
-    expect(lines).toEqual(["2 x 6 WAX RING", "3 x 0.6 PIPE STRAP"]);
+    expect(lines).toEqual(['2 x 6 WAX RING', '3 x 0.6 PIPE STRAP']);
   });
 
-  test("reads a weight priced per pound", () => {
+  test('reads a weight priced per pound', () => {
     const lines = parseLines(`
       ROOFING NAILS 000000004011
       2.21 lb @ 1 lb /0.49     1.08 N`);
-    expect(lines).toEqual(["2.21 x 0.49 ROOFING NAILS"]);
+    expect(lines).toEqual(['2.21 x 0.49 ROOFING NAILS']);
   });
 
-  test("reads a quantity row in parentheses", () => {
+  test('reads a quantity row in parentheses', () => {
     const lines = parseLines(`
       WAX RING                12.00
        (2 @ $6.00)`);
-    expect(lines).toEqual(["2 x 6 WAX RING"]);
+    expect(lines).toEqual(['2 x 6 WAX RING']);
   });
 
-  test("reads an item once when its quantity row repeats the amount", () => {
+  test('reads an item once when its quantity row repeats the amount', () => {
     const lines = parseLines(`
       WAX RING                12.00
         2 @ 6.00              12.00
       TOTAL                   12.00`);
-    expect(lines).toEqual(["2 x 6 WAX RING"]);
+    expect(lines).toEqual(['2 x 6 WAX RING']);
   });
 
-  test("reads a quantity before the description and a price after it", () => {
+  test('reads a quantity before the description and a price after it', () => {
     const lines = parseLines(`
       2 X WAX RING @ 6.00     12.00`);
-    expect(lines).toEqual(["2 x 6 WAX RING"]);
+    expect(lines).toEqual(['2 x 6 WAX RING']);
   });
 });
 
@@ -323,36 +323,36 @@ describe('misread figures', () => {
     expect(lines).toEqual(['1 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 
-  test("restores the decimal point of a quantity", () => {
+  test('restores the decimal point of a quantity', () => {
     const lines = parseLines(`
       WAX RING     2.00   6.00    12.00
       PIPE DOPE     100   7.00     7.00`);
-    expect(lines).toEqual(["2 x 6 WAX RING", "1 x 7 PIPE DOPE"]);
+    expect(lines).toEqual(['2 x 6 WAX RING', '1 x 7 PIPE DOPE']);
   });
 
-  test("keeps the quantity when the price lost its decimal point", () => {
+  test('keeps the quantity when the price lost its decimal point', () => {
     const lines = parseLines(`
       55012   2   410    8.20
       BRASS NIPPLE
       TOTAL              8.20`);
-    expect(lines).toEqual(["2 x 4.1 BRASS NIPPLE"]);
+    expect(lines).toEqual(['2 x 4.1 BRASS NIPPLE']);
   });
 
-  test("keeps the quantity of a row below the amount when its price is misread", () => {
+  test('keeps the quantity of a row below the amount when its price is misread', () => {
     const lines = parseLines(`
       PIPE STRAP               1.80
          3 @ 0.68
       TOTAL                    1.80`);
-    expect(lines).toEqual(["3 x 0.6 PIPE STRAP"]);
+    expect(lines).toEqual(['3 x 0.6 PIPE STRAP']);
   });
 
-  test("drops a currency sign that was read as a digit", () => {
+  test('drops a currency sign that was read as a digit', () => {
     const lines = parseLines(`
       WAX RING                $6.00
       PIPE STRAP              51.80
       SUBTOTAL                $7.80
       TOTAL                   $7.80`);
-    expect(lines).toEqual(["1 x 6 WAX RING", "1 x 1.8 PIPE STRAP"]);
+    expect(lines).toEqual(['1 x 6 WAX RING', '1 x 1.8 PIPE STRAP']);
   });
 });
 

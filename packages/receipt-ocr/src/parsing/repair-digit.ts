@@ -22,7 +22,10 @@ export function repairDigit(candidates: Candidate[], targetCents: number): Candi
   const shortfall = targetCents - getSum(candidates.map(({ cents }) => cents));
   const suspects: Candidate[] = candidates
     .filter(isItem)
-    .filter(({ cents, pricing }) => !pricing && cents + shortfall !== 0 && couldBeMisreadAs(cents + shortfall, cents));
+    .filter(
+      ({ cents, pricing }) =>
+        !pricing && cents + shortfall !== 0 && couldBeMisreadAs(cents + shortfall, cents),
+    );
   if (suspects.length !== 1) return undefined;
   return candidates.map((candidate) =>
     suspects.includes(candidate) ? { ...candidate, cents: candidate.cents + shortfall } : candidate,

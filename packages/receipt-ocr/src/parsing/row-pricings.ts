@@ -21,7 +21,11 @@ function hasItemAmount(row: Row, columns: Columns): boolean {
 /** True for a "2 @ 6.00  12.00" that only explains the amount of the item above it. */
 function repeatsAmount(row: Row, previousRow: Row | undefined): boolean {
   if (!previousRow || hasWords(row.tokens) || !hasWords(previousRow.tokens)) return false;
-  return findAmount(row)?.cents === findAmount(previousRow)?.cents && row.tokens.some(isOperator) && !previousRow.tokens.some(isOperator);
+  return (
+    findAmount(row)?.cents === findAmount(previousRow)?.cents &&
+    row.tokens.some(isOperator) &&
+    !previousRow.tokens.some(isOperator)
+  );
 }
 
 /** Trusts the quantity of a "3 @ 0.68" whose price was misread, if it divides the amount. */
@@ -29,13 +33,19 @@ function deriveUnitCost({ tokens }: Row, cents: number): Pricing | undefined {
   const pricing = hasWords(tokens) ? undefined : findStatedPricing(tokens);
   if (!pricing || cents % pricing.quantity !== 0) return undefined;
   const unitCost = calculateUnitCost(Math.abs(cents) / 100, pricing.quantity);
-  return containsApproximately(pricing.unitCost.toFixed(2), unitCost.toFixed(2), 1) ? { ...pricing, unitCost } : undefined;
+  return containsApproximately(pricing.unitCost.toFixed(2), unitCost.toFixed(2), 1)
+    ? { ...pricing, unitCost }
+    : undefined;
 }
 
 /** Maps each row to the pricing that multiplies out to its amount, from the row itself or one near it. */
 export function findRowPricings(rows: Row[], columns: Columns): Map<Row, Pricing> {
-  const amountRows = new Set(rows.filter((row, index) => hasItemAmount(row, columns) && !repeatsAmount(row, rows[index - 1])));
-  const unusedRows = new Set(rows.filter((row) => !amountRows.has(row) && !isDiscount(row) && !isNotice(row.tokens)));
+  const amountRows = new Set(
+    rows.filter((row, index) => hasItemAmount(row, columns) && !repeatsAmount(row, rows[index - 1])),
+  );
+  const unusedRows = new Set(
+    rows.filter((row) => !amountRows.has(row) && !isDiscount(row) && !isNotice(row.tokens)),
+  );
 
   function takeNearbyPricing(index: number, cents: number): Pricing | undefined {
     const nextRow = rows[index + 1];

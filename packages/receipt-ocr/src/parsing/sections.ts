@@ -1,3 +1,4 @@
+import { getMedian, getSum } from '../statistics';
 import { findAmount, findDamagedAmount, isUnitPrice } from './amounts';
 import {
   getSummaryLabel,
@@ -8,8 +9,8 @@ import {
   isNotice,
   isSummaryRow,
 } from './row-labels';
-import { getMedian, getSum } from '../statistics';
-import type { Row, Token } from './tokens';
+import { findOwnPricing } from './row-pricings';
+import { isNumber, type Row, type Token } from './tokens';
 
 export interface Sections {
   /** The rows that may hold items. Without a column heading they start at the top of the receipt. */
@@ -65,7 +66,9 @@ function startsSummary(row: Row, rowsAbove: Row[], rowsBelow: Row[]): boolean {
   if (isColumnHeading(row)) return false;
   const label = getSummaryLabel(row);
   if (isSummaryRow(row)) {
-    return label === 'subtotal' ? !isInterimSubtotal(row, rowsBelow) : (findAmount(row) ?? findDamagedAmount(row)) !== undefined;
+    return label === 'subtotal'
+      ? !isInterimSubtotal(row, rowsBelow)
+      : (findAmount(row) ?? findDamagedAmount(row)) !== undefined;
   }
 
   // With unfamiliar wording, the row must also be about the sum of the amounts above it, give or take tax.
@@ -82,7 +85,12 @@ function startsSummary(row: Row, rowsAbove: Row[], rowsBelow: Row[]): boolean {
   const hasTotalBelow = nextRows.some(
     (next) => getSummaryLabel(next) === 'total' && isNearSum(next, sumCents),
   );
-  return findAmount(row)?.cents === sumCents && hasTotalBelow && !itemsContinue;
+  return (
+    findAmount(row)?.cents === sumCents &&
+    hasTotalBelow &&
+    !itemsContinue &&
+    row.tokens.filter(isNumber).length === 1
+  );
 }
 
 function getMinAmountRight(rows: Row[]): number {
@@ -96,8 +104,16 @@ function getMinAmountRight(rows: Row[]): number {
   return columnRight - AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS * getMedian(rows.map(({ height }) => height));
 }
 
+/** Returns the index of the column heading or the first item. An invoice's letterhead can hold amounts too. */
+function findFirstIndex(rows: Row[]): number {
+  const headingIndex = rows.findIndex(isColumnHeading);
+  const hasTable =
+    headingIndex >= 0 && rows.findIndex((row) => findOwnPricing(row)?.tokens.length === 2) > headingIndex;
+  return hasTable ? headingIndex : rows.findIndex((row) => isPossibleItem(row) || isColumnHeading(row));
+}
+
 export function splitSections(rows: Row[]): Sections {
-  const firstIndex = rows.findIndex((row) => isPossibleItem(row) || isColumnHeading(row));
+  const firstIndex = findFirstIndex(rows);
   const foundSummaryIndex = rows.findIndex(
     (row, index) =>
       index > firstIndex && startsSummary(row, rows.slice(firstIndex, index), rows.slice(index + 1)),

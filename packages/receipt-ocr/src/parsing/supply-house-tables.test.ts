@@ -74,6 +74,7 @@ describe('supply-house tables', () => {
     const lines = parseLines(`
       ORDERED BY      SHIPPED VIA
       DANA            COUNTER
+      ACCOUNT LIMIT                   500.00
                       TOTAL DUE        20.52
       QTY  DESCRIPTION       PRICE    AMOUNT
       1    CONTACTOR         19.00     19.00

@@ -95,13 +95,24 @@ function tokenizeBox(box: TextBox): Token[] {
   }));
 }
 
+/** Where two boxes overlap, the last or first character of a word also appears alone in the other box. */
+function isReadTwice(
+  { text, left, right }: Token,
+  previous: Token | undefined,
+  next: Token | undefined,
+): boolean {
+  const minOverlap = (right - left) / 4;
+  const repeatsPrevious =
+    previous && previous.text.slice(1).endsWith(text) && previous.right - left > minOverlap;
+  const repeatsNext = next?.text.startsWith(text) && right - next.left > minOverlap;
+  return text.length === 1 && Boolean(repeatsPrevious || repeatsNext);
+}
+
 /** Splits the boxes of one printed row into words and numbers. */
 export function tokenizeRow(boxes: TextBox[]): Row {
-  // Where two boxes overlap, both read the character in the overlap.
-  const tokens = boxes.flatMap(tokenizeBox).filter((token, index, all) => {
-    const next = all[index + 1];
-    return !(next && token.text === next.text[0] && next.left < (token.left + token.right) / 2);
-  });
+  const tokens = boxes
+    .flatMap(tokenizeBox)
+    .filter((token, index, all) => !isReadTwice(token, all[index - 1], all[index + 1]));
   return { tokens, text: joinTokens(tokens), height: getMedian(boxes.map(({ height }) => height)) };
 }
 

@@ -13,7 +13,16 @@ const MAX_LETTERHEAD_ROWS = 8;
 const MAX_NAME_ROWS = 3;
 const LARGE_TEXT_RATIO = 1.5;
 /** Evidence for and against a text being the name. A letterhead row also scores its relative height, up to 2. */
-const SCORE = { letterhead: 2, mention: 3.5, confirmed: 2, companyWord: 2, slogan: -3, perNameAbove: -0.75, belowAddress: -2, minimum: 1.1 } as const;
+const SCORE = {
+  letterhead: 2,
+  mention: 3.5,
+  confirmed: 2,
+  companyWord: 2,
+  slogan: -3,
+  perNameAbove: -0.75,
+  belowAddress: -2,
+  minimum: 1.1,
+} as const;
 const BLOCK_GAP_ROW_HEIGHTS = 2;
 const TRAILING_PHONE_PATTERN = /\W*(TEL|PHONE)?\W*\d{3}\W{1,3}\d{3}\W{1,3}\d{4}\s*$/i;
 const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?$|SDN|BHD/i;
@@ -29,6 +38,8 @@ const MENTION_PATTERNS = [
   /(?:WELCOME ?TO|(?:SHOPPING|SHOP) ?AT|FOR ?(?:CHOOSING|VISITING|SHOPPING(?! ?AT| ?WITH))) ?(?!US\b|OUR\b|YOUR\b)([A-Z][\w'&. -]{2,40}?)[.!*\s]*$/i,
   /^([\w'& -]{3,30}?) ?RESERVES ?THE/i,
 ];
+/** Left in the name, it would make each branch a different vendor. */
+const BRANCH_NUMBER_PATTERN = /(?<=\w.*) ?(STORE ?)?# ?\d.*$/i;
 const DOMAIN_PATTERN = /(?<![\w-]|@ )([A-Z][A-Z\d-]{2,})\. ?(?:C[O0]M|NET|CO\.|US\b|CA\b)/gi;
 
 /** Returns the words in `rows` that spell `letters`, so that a web address gets its spaces back. */
@@ -84,36 +95,51 @@ function joinWrappedName(first: Row, nextRows: Row[], textHeight: number): strin
   const rows = [first];
   for (const row of nextRows.slice(0, MAX_NAME_ROWS - 1)) {
     const isComplete = rows.some(({ text }) => LEGAL_FORM_PATTERN.test(text));
-    if (isComplete || !isPossibleName(row) || SLOGAN_PATTERN.test(row.text) || areSameName(first.text, row.text)) break;
+    if (
+      isComplete ||
+      !isPossibleName(row) ||
+      SLOGAN_PATTERN.test(row.text) ||
+      areSameName(first.text, row.text)
+    )
+      break;
     rows.push(row);
   }
   const isLarge = ({ height }: Row): boolean => height > LARGE_TEXT_RATIO * textHeight;
-  const lastIndex = rows.findLastIndex((row) => row === first || hasCompanyWord(row.text) || (isLarge(first) && isLarge(row)));
-  return rows.slice(0, lastIndex + 1).map(({ text }) => text).join(' ');
+  const lastIndex = rows.findLastIndex(
+    (row) => row === first || hasCompanyWord(row.text) || (isLarge(first) && isLarge(row)),
+  );
+  return rows
+    .slice(0, lastIndex + 1)
+    .map(({ text }) => text)
+    .join(' ');
 }
 
 function listLetterheadCandidates(letterheadRows: Row[], textHeight: number): VendorCandidate[] {
-  const wholeRows = letterheadRows.filter(({ text }) => toLetters(text).length >= 3).slice(0, MAX_LETTERHEAD_ROWS);
+  const wholeRows = letterheadRows
+    .filter(({ text }) => toLetters(text).length >= 3)
+    .slice(0, MAX_LETTERHEAD_ROWS);
   const rows = wholeRows.map(selectNameBlock);
+  const addressIndex = wholeRows.findIndex(({ text }) => ADDRESS_PATTERN.test(text));
   return rows.flatMap((row, index) => {
     if (!isPossibleName(row)) return [];
-    const name = joinWrappedName(row, rows.slice(index + 1), textHeight);
+    const name = index === addressIndex ? row.text : joinWrappedName(row, rows.slice(index + 1), textHeight);
     let score = SCORE.letterhead + Math.min(2, row.height / textHeight);
     score += SCORE.perNameAbove * rows.slice(0, index).filter(isPossibleName).length;
     if (hasCompanyWord(name)) score += SCORE.companyWord;
     if (SLOGAN_PATTERN.test(name) && !LEGAL_FORM_PATTERN.test(name)) score += SCORE.slogan;
-    if (wholeRows.slice(0, index).some(({ text }) => ADDRESS_PATTERN.test(text))) score += SCORE.belowAddress;
+    if (addressIndex >= 0 && index > addressIndex) score += SCORE.belowAddress;
     return [{ name, score }];
   });
 }
 
 /** Returns the store's name from the letterhead or, where that is only a logo, from the small print. */
 export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null {
-  const mentions = listMentions(allRows).map((name) => ({ name, score: SCORE.mention }));
-  const candidates = [
-    ...listLetterheadCandidates(letterheadRows, getMedian(allRows.map(({ height }) => height))),
-    ...mentions,
-  ];
+  const mentions: VendorCandidate[] = listMentions(allRows).map((name) => ({ name, score: SCORE.mention }));
+  const letterheadNames = listLetterheadCandidates(
+    letterheadRows,
+    getMedian(allRows.map(({ height }) => height)),
+  );
+  const candidates = [...letterheadNames, ...mentions];
   const [best] = candidates
     .map((candidate) => {
       const others = mentions.includes(candidate) ? candidates : mentions;
@@ -124,10 +150,10 @@ export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null
     })
     .filter(({ score }) => score >= SCORE.minimum)
     .sort((left, right) => right.score - left.score);
-  // A branch number would make each branch a different vendor.
-  return best
-    ? repairLetters(best.name)
-        .replace(/(?<=\w.*) ?(STORE ?)?# ?\d.*$/i, '')
-        .slice(0, LIMITS.nameLength)
-    : null;
+  if (!best) return null;
+  // A logo often shows only the first word of the name.
+  const { name } =
+    letterheadNames.find((other) => other.name.toUpperCase().startsWith(`${best.name.toUpperCase()} `)) ??
+    best;
+  return repairLetters(name).replace(BRANCH_NUMBER_PATTERN, '').slice(0, LIMITS.nameLength);
 }

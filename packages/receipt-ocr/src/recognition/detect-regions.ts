@@ -7,7 +7,7 @@ import type { Models } from './models';
 const SIDE_MULTIPLE = 32;
 /** These bound the memory of one inference. */
 const MAX_SIDE = 6400;
-const MAX_PIXELS = 2_000_000;
+const MAX_PIXELS = 1_500_000;
 
 /**
  * Finds the runs of text in `image`, scaled to about `pixelCount` pixels. A region's angle follows its longer

@@ -27,7 +27,12 @@ export function recognizeRegion(
 }
 
 /** Returns the regions whose characters have a mean probability of at least `minConfidence`, with their text. */
-export async function recognizeRegions(models: Models, image: GrayImage, regions: TextRegion[], minConfidence: number): Promise<TextBox[]> {
+export async function recognizeRegions(
+  models: Models,
+  image: GrayImage,
+  regions: TextRegion[],
+  minConfidence: number,
+): Promise<TextBox[]> {
   const boxes: TextBox[] = [];
   for (const region of regions) {
     const characters = await recognizeRegion(models, image, region);

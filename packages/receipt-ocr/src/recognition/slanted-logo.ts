@@ -5,19 +5,37 @@ import { recognizeRegions } from './recognize-region';
 
 const SLANT_ANGLE = -Math.PI / 4;
 const MAX_ANGLE_ERROR = Math.PI / 10;
-const SAMPLE_SIDE = 448;
+/** Detection of stylized lettering depends on its size, so two sizes are tried. */
+const SAMPLE_SIDES = [512, 640];
 const MIN_CONFIDENCE = 0.7;
+/** Text under this share of the tallest word's height is a fragment of the ordinary print. */
+const MIN_HEIGHT_RATIO = 0.6;
 
-/** Reads lettering that rises diagonally at the top of the page, which detection misses when upright. */
-export async function recognizeSlantedLogo(models: Models, page: GrayImage): Promise<string | null> {
+async function readSlantedWords(models: Models, page: GrayImage, side: number): Promise<string> {
   const center = { x: page.width / 2, y: page.width / 5 };
-  const area = { center, width: page.width, height: page.width, angle: SLANT_ANGLE };
-  const image = sampleRegion(page, area, SAMPLE_SIDE, SAMPLE_SIDE);
-  const regions = (await detectRegions(models, image, SAMPLE_SIDE ** 2))
+  const image = sampleRegion(
+    page,
+    { center, width: page.width, height: page.width, angle: SLANT_ANGLE },
+    side,
+    side,
+  );
+  const regions = (await detectRegions(models, image, side ** 2))
     .filter(({ angle }) => Math.abs(angle) < MAX_ANGLE_ERROR)
     .sort((first, second) => first.center.y - second.center.y);
   const boxes = await recognizeRegions(models, image, regions, MIN_CONFIDENCE);
-  // Smaller text is a fragment of the ordinary print.
-  const minHeight = Math.max(...boxes.map(({ height }) => height)) / 2;
-  return boxes.filter(({ height }) => height >= minHeight).flatMap(({ text }) => text.match(/[A-Z][A-Z'&]{2,30}/gi) ?? []).join(' ') || null;
+  const minHeight = MIN_HEIGHT_RATIO * Math.max(...boxes.map(({ height }) => height));
+  return boxes
+    .filter(({ height }) => height >= minHeight)
+    .flatMap(({ text }) => text.match(/[A-Z][A-Z'&]{2,}/gi) ?? [])
+    .join(' ');
+}
+
+/** Reads lettering that rises diagonally at the top of the page, which detection misses on the upright page. */
+export async function recognizeSlantedLogo(models: Models, page: GrayImage): Promise<string | null> {
+  let longestText = '';
+  for (const side of SAMPLE_SIDES) {
+    const text = await readSlantedWords(models, page, side);
+    if (text.length > longestText.length) longestText = text;
+  }
+  return longestText || null;
 }
