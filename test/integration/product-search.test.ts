@@ -28,9 +28,9 @@ test('among equal matches, used parts precede stocked parts and then the rest', 
 }) => {
   const priorities = calculateSearchPriorities(device.snapshot, organization.vanId);
 
-  const products = indexer.index.searchProducts(device.snapshot, 'tee', { limit: 10, priorities });
+  const matches = indexer.index.searchProducts(device.snapshot, 'tee', { limit: 10, priorities });
 
-  expect(products.map(({ name }) => name)).toEqual(['Wrought copper tee', 'Brass tee', 'Tee']);
+  expect(matches.map(({ product }) => product.name)).toEqual(['Wrought copper tee', 'Brass tee', 'Tee']);
 });
 
 test('before any typing, the usual parts come first', ({ organization, device }) => {

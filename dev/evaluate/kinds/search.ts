@@ -10,6 +10,7 @@ export async function* evaluateFiles([productsPath, queriesPath]: string[]): Asy
   const index = new ProductIndex();
   index.indexNextRows(catalog, Infinity);
   for (const [query = ''] of await readTsvRows(queriesPath)) {
-    yield { query, ids: index.searchProducts(catalog, query, { limit: RESULT_COUNT }).map(({ id }) => id) };
+    const matches = index.searchProducts(catalog, query, { limit: RESULT_COUNT });
+    yield { query, ids: matches.map(({ product }) => product.id) };
   }
 }

@@ -23,17 +23,21 @@ interface CodeBlock {
   text: string | undefined;
 }
 
+function listTrigrams(text: string): string[] {
+  const trigrams: string[] = [];
+  for (let end = 3; end <= text.length; end++) trigrams.push(text.slice(end - 3, end));
+  return trigrams;
+}
+
 /** Finds products by the whole or a part of a SKU or barcode, ignoring case and dashes. */
 export class CodeIndex {
   private readonly entriesById = new Map<string, CodeEntry>();
   private readonly blocks: CodeBlock[] = [];
+  /** Every trigram that a code has had. Most words contain another one, and need no scan of the blocks. */
+  private readonly trigrams = new Set<string>();
 
   get productCount(): number {
     return this.entriesById.size;
-  }
-
-  listProductIds(): Iterable<string> {
-    return this.entriesById.keys();
   }
 
   /** Returns the row as it was last indexed. */
@@ -46,21 +50,16 @@ export class CodeIndex {
       const key = normalizeBarcode(barcode);
       return key.includes(barcode) ? [key] : [key, barcode];
     });
-    const text = ` ${[product.sku, ...barcodes].map(compactCode).join(' ')} `;
-    const block = this.entriesById.get(product.id)?.block ?? this.getOpenBlock();
+    const codes = [product.sku, ...barcodes].map(compactCode);
+    const text = ` ${codes.join(' ')} `;
+    for (const trigram of listTrigrams(text)) this.trigrams.add(trigram);
+    const previousEntry = this.entriesById.get(product.id);
+    const block = previousEntry?.block ?? this.getOpenBlock();
     const entry = { product, compactSku: compactCode(product.sku), text, block };
-    this.removeProduct(product.id);
     this.entriesById.set(product.id, entry);
-    block.entries.push(entry);
+    if (previousEntry) block.entries[block.entries.indexOf(previousEntry)] = entry;
+    else block.entries.push(entry);
     block.text = undefined;
-  }
-
-  removeProduct(id: string): void {
-    const entry = this.entriesById.get(id);
-    if (!entry) return;
-    entry.block.entries.splice(entry.block.entries.indexOf(entry), 1);
-    entry.block.text = undefined;
-    this.entriesById.delete(id);
   }
 
   /** Returns the products, archived or not, that may have exactly `code`. */
@@ -93,6 +92,7 @@ export class CodeIndex {
   }
 
   private findEntries(substring: string): CodeEntry[] {
+    if (!listTrigrams(substring).every((trigram) => this.trigrams.has(trigram))) return [];
     const entries: CodeEntry[] = [];
     for (const block of this.blocks) {
       block.text ??= block.entries.map(({ text }) => text).join('');

@@ -14,7 +14,7 @@ const VALVE = buildProduct({ id: 'valve', sku: 'CV-204', name: 'Check valve', ba
 const PRODUCTS = [...OTHER_PRODUCTS, ELBOW, VALVE];
 
 function searchIds(index, products, query) {
-  return index.searchProducts(buildCatalog(products), query, { limit: 10 }).map(({ id }) => id);
+  return index.searchProducts(buildCatalog(products), query, { limit: 10 }).map(({ product }) => product.id);
 }
 
 function buildIndex(rowCount = Infinity) {
@@ -59,4 +59,16 @@ describe.for([
 
     expect(searchIds(index, products, query)).toEqual(expected);
   });
+});
+
+test('another size is a partial match, after the right size however that is worded', () => {
+  const catalog = buildCatalog([
+    buildProduct({ id: 'large', name: '3/4 in. PEX elbow' }),
+    buildProduct({ id: 'small', name: 'Fitting, elbow, PEX, 1/2' }),
+  ]);
+
+  expect(new ProductIndex().searchProducts(catalog, '1/2 pex elbow', { limit: 10 })).toMatchObject([
+    { product: { id: 'small' }, isPartial: false },
+    { product: { id: 'large' }, isPartial: true },
+  ]);
 });

@@ -8,10 +8,16 @@ import { selectLikelyMatches } from './unindexed-matches';
 /** One word of four or more characters with a digit or a dash, other than a size such as 1-1/2 or 20x25. */
 const CODE_LIKE_PATTERN = /^(?=.*[\d-])(?!\d+x\d)[^\s/."]{4,}$/;
 
+export interface ProductMatch {
+  product: Product;
+  /** The product lacks a word or a size of the query. Partial matches come last. */
+  isPartial: boolean;
+}
+
 /** Searches a catalog by name, SKU and barcode. It follows changes in steps, and can be searched between them. */
 export class ProductIndex {
-  private readonly titles = new TitleIndex();
-  private readonly codes = new CodeIndex();
+  private titles = new TitleIndex();
+  private codes = new CodeIndex();
   private products: readonly Product[] = [];
   /** The rows of `products` before this index have been indexed. */
   private cursor = 0;
@@ -27,31 +33,29 @@ export class ProductIndex {
     const products = this.products.slice(this.cursor, this.cursor + rowCount);
     for (const product of products) this.putProduct(product);
     this.cursor += products.length;
-    if (this.isCurrent(catalog) && this.codes.productCount > this.products.length)
-      this.removeDeletedProducts(catalog);
+    if (this.isCurrent(catalog) && this.codes.productCount > this.products.length) this.resetIndex();
   }
 
   /** Returns active products, best first. An exact SKU or barcode precedes every other match. */
-  searchProducts(catalog: Catalog, fullQuery: string, options: SearchOptions): Product[] {
+  searchProducts(catalog: Catalog, fullQuery: string, options: SearchOptions): ProductMatch[] {
     const query = fullQuery.slice(0, LIMITS.nameLength).trim();
     if (!this.isCurrent(catalog)) this.indexLikelyMatches(catalog, query, options);
     const titleMatches = this.titles.searchTitles(query, options);
     const { skuMatches, barcodeMatches } = this.codes.findFragmentMatches(query, options);
     const possibleOwners = this.isCurrent(catalog) ? this.codes.findPossibleOwners(query) : this.products;
-    const matches = [
+    const fullMatches = [
       ...findCodeMatches(catalog, query, possibleOwners).map(({ product }) => product),
       ...(CODE_LIKE_PATTERN.test(query) ? skuMatches : []),
-      ...(skuMatches.length + barcodeMatches.length > 0
-        ? titleMatches.filter((match) => match.matchesEveryTerm)
-        : []),
+      ...titleMatches.filter((match) => match.matchesEveryTerm),
       ...skuMatches,
       ...barcodeMatches,
-      ...titleMatches,
     ];
-    return Array.from(new Set(matches.map(({ id }) => id)))
+    const fullMatchIds = new Set(fullMatches.map(({ id }) => id));
+    return Array.from(new Set([...fullMatches, ...titleMatches].map(({ id }) => id)))
       .flatMap((id) => catalog.getRow('products', id) ?? [])
       .filter((product) => !product.archived)
-      .slice(0, options.limit);
+      .slice(0, options.limit)
+      .map((product) => ({ product, isPartial: !fullMatchIds.has(product.id) }));
   }
 
   private followCatalog(catalog: Catalog): void {
@@ -78,11 +82,10 @@ export class ProductIndex {
       this.titles.putTitle(product.id, product.name);
   }
 
-  private removeDeletedProducts(catalog: Catalog): void {
-    for (const id of this.codes.listProductIds()) {
-      if (catalog.getRow('products', id)) continue;
-      this.titles.removeTitle(id);
-      this.codes.removeProduct(id);
-    }
+  /** Products are archived, never deleted. Rows disappear only on sign-out or after a restored backup. */
+  private resetIndex(): void {
+    this.titles = new TitleIndex();
+    this.codes = new CodeIndex();
+    this.cursor = 0;
   }
 }

@@ -16,7 +16,7 @@ const REPEATED_TERM_FACTOR = 0.5;
 const ADJACENCY_BONUS = 75;
 const SUBJECT_BONUS = 100;
 const HEAD_NOUN_BONUS = 200;
-const PENALTY_PER_TITLE_TERM = 3;
+const WHOLE_TITLE_BONUS = 100;
 
 export interface TermMatches {
   /** The titles that match at least one query term. */
@@ -25,6 +25,8 @@ export interface TermMatches {
   /** Bit `n` of a mask is set when query term `n` matches. */
   masksBySlot: Uint16Array;
   masksByTerm: Map<string, number>;
+  /** The terms that a full match has: all but the length units. */
+  requiredMask: number;
 }
 
 /** A variant counts as no rarer than any better one, so an obscure completion cannot outrank the typed word. */
@@ -45,12 +47,19 @@ function countCommonestVariants(variants: Variant[]): Map<number, number> {
   return countsByQuality;
 }
 
-function addVariant(matches: TermMatches, variant: Variant, termBit: number, weight: number): void {
+/** With `refinesOnly`, it adds `weight` only to the titles that already match an earlier term. */
+function addVariant(
+  matches: TermMatches,
+  variant: Variant,
+  termBit: number,
+  weight: number,
+  refinesOnly: boolean,
+): void {
   const { slots, scoresBySlot, masksBySlot, masksByTerm } = matches;
   for (const term of variant.terms) masksByTerm.set(term, (masksByTerm.get(term) ?? 0) | termBit);
   for (const slot of variant.slots) {
     const mask = masksBySlot[slot] ?? 0;
-    if (mask & termBit) continue;
+    if (mask & termBit || (mask === 0 && refinesOnly)) continue;
     if (mask === 0) slots.push(slot);
     masksBySlot[slot] = mask | termBit;
     scoresBySlot[slot] = (scoresBySlot[slot] ?? 0) + weight;
@@ -65,18 +74,30 @@ export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatche
     scoresBySlot: new Uint16Array(titleCount),
     masksBySlot: new Uint16Array(titleCount),
     masksByTerm: new Map(),
+    requiredMask: queryTerms.reduce(
+      (mask, term, index) => (LENGTH_UNITS.has(term) ? mask : mask | (1 << index)),
+      0,
+    ),
   };
   for (const [index, term] of queryTerms.entries()) {
     const unitFactor = LENGTH_UNITS.has(term) ? LENGTH_UNIT_FACTOR : 1;
     const repeatFactor = queryTerms.indexOf(term) < index ? REPEATED_TERM_FACTOR : 1;
+    // A unit or the first letter of the next word matches half of the catalog, and means nothing alone.
+    const isInitial = index === queryTerms.length - 1 && /^[a-z]$/.test(term);
+    const refinesOnly = index > 0 && (isInitial || LENGTH_UNITS.has(term));
     const variants = expandTerm(postings, queryTerms, index);
     const countsByQuality = countCommonestVariants(variants);
     for (const variant of variants) {
       const weight = weighVariant(variant, countsByQuality.get(variant.quality) ?? 1, titleCount);
-      addVariant(matches, variant, 1 << index, Math.round(weight * unitFactor * repeatFactor));
+      addVariant(matches, variant, 1 << index, Math.round(weight * unitFactor * repeatFactor), refinesOnly);
     }
   }
   return matches;
+}
+
+/** The last term of the subject says what kind of part it is. */
+function getHeadNoun({ terms, subjectLength }: IndexedTitle): string {
+  return terms[subjectLength - 1] ?? '';
 }
 
 function countBits(mask: number): number {
@@ -96,13 +117,13 @@ export function scorePositions(title: IndexedTitle, masksByTerm: ReadonlyMap<str
     adjacentMask |= mask & (previousMask << 1);
     if (index < title.subjectLength) subjectMask |= mask;
     // "20x25" is adjacent in "20 in. x 25 in.".
-    previousMask = LENGTH_UNITS.has(term) ? previousMask | mask : mask;
+    previousMask = previousMask !== 0 && LENGTH_UNITS.has(term) ? previousMask | mask : mask;
   });
-  const matchesHeadNoun = masksByTerm.has(title.terms[title.subjectLength - 1] ?? '');
+  const matchesHeadNoun = masksByTerm.has(getHeadNoun(title));
   return (
     ADJACENCY_BONUS * countBits(adjacentMask) +
     SUBJECT_BONUS * countBits(subjectMask) +
-    (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) -
-    PENALTY_PER_TITLE_TERM * title.terms.length
+    (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) +
+    (title.terms.every((term) => masksByTerm.has(term)) ? WHOLE_TITLE_BONUS : 0)
   );
 }

@@ -87,7 +87,8 @@ export class TitleIndex {
       const title = this.postings.titles[slot];
       if (!title) return [];
       const termScore = matches.scoresBySlot[slot] ?? 0;
-      const matchesEveryTerm = matches.masksBySlot[slot] === 2 ** queryTerms.length - 1;
+      const matchesEveryTerm =
+        ((matches.masksBySlot[slot] ?? 0) & matches.requiredMask) === matches.requiredMask;
       const score = termScore + scorePositions(title, matches.masksByTerm);
       return [{ id: title.id, matchesEveryTerm, termScore, score, priority: priorities.get(title.id) ?? 0 }];
     });

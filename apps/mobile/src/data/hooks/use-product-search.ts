@@ -42,7 +42,12 @@ export function useProductSearch(query: string, locationId: string | undefined):
   return useMemo(() => {
     if (query.trim() === '')
       return { items: listSuggestedProducts(snapshot, locationId), isProvisional: false };
-    const products = index.searchProducts(snapshot, query, { limit: MAX_SEARCH_RESULTS, priorities });
-    return { items: products.map((product) => ({ product })), isProvisional };
+    const matches = index.searchProducts(snapshot, query, { limit: MAX_SEARCH_RESULTS, priorities });
+    const firstPartialIndex = matches.findIndex(({ isPartial }) => isPartial);
+    const items = matches.map(({ product }, matchIndex) => ({
+      product,
+      heading: matchIndex === firstPartialIndex ? 'Similar parts' : undefined,
+    }));
+    return { items, isProvisional };
   }, [index, snapshot, query, locationId, priorities, isProvisional]);
 }
