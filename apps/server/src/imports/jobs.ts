@@ -1,3 +1,27 @@
+import { createJobCaller } from '../db/database';
+import { isDatabaseOutage, WriteQueueFullError } from '../db/errors';
 import type { Job } from '../jobs/job';
+import type { ImportKey } from './files';
+import { deleteExpiredImports, requeueStalledImports } from './maintenance';
+import { applyNextPage, failImport, RUN_IMPORT_JOB_NAME } from './run-import';
 
-export const IMPORT_JOBS: Job[] = [];
+const runImportJob: Job = {
+  name: RUN_IMPORT_JOB_NAME,
+  isLongRunning: true,
+  async run(services, payload, { logger }) {
+    const key = payload as ImportKey;
+    await applyNextPage(services, key).catch(async (error: Error) => {
+      if (isDatabaseOutage(error) || error instanceof WriteQueueFullError) throw error;
+      logger.error(`Import ${key.id} failed: ${error.stack}`);
+      await services.database.write(createJobCaller(key.org_id), (transaction) =>
+        failImport(transaction, key.id, 'Something went wrong on the server.'),
+      );
+    });
+  },
+};
+
+export const IMPORT_JOBS: Job[] = [
+  runImportJob,
+  { name: 'requeue_stalled_imports', schedule: '* * * * *', run: requeueStalledImports },
+  { name: 'delete_expired_imports', schedule: '40 * * * *', run: deleteExpiredImports },
+];

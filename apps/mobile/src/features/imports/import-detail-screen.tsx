@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { ProgressScreen } from './progress-screen';
+import { ReviewScreen } from './review/review-screen';
+import { useImportState } from './use-import';
+
+export function ImportDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: state, error, refetch } = useImportState(id);
+  if (state?.status === 'draft') return <ReviewScreen key={id} state={state} />;
+  if (state) return <ProgressScreen state={state} error={error} />;
+  return (
+    <Screen title="Import">
+      {error ? (
+        <EmptyState icon={FileX} title="Cannot open this import" message={error}>
+          <Button label="Try again" variant="secondary" onPress={refetch} />
+          <Button label="Start a new import" variant="plain" onPress={() => router.dismissTo('/import')} />
+        </EmptyState>
+      ) : (
+        <LoadingState label="Loading the import" />
+      )}
+    </Screen>
+  );
+}

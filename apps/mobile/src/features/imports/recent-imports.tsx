@@ -1,0 +1,43 @@
+import { formatDateTime } from '@fti/domain/time';
+import type { ImportSummary } from '@fti/domain/wire/imports';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useServerQuery } from '@/data/hooks/use-server-query';
+import { Badge } from '@/ui/badge';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup, Section } from '@/ui/panel';
+import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/tokens';
+import { IMPORTS_PATH } from './use-import';
+
+const STATUS_BADGES: Record<ImportSummary['status'], { label: string; tone: Tone }> = {
+  draft: { label: 'Not confirmed', tone: 'neutral' },
+  running: { label: 'Importing', tone: 'accent' },
+  finished: { label: 'Finished', tone: 'success' },
+  failed: { label: 'Stopped', tone: 'danger' },
+};
+
+export function RecentImports(): ReactNode {
+  const { data: imports, error } = useServerQuery<ImportSummary[]>(IMPORTS_PATH);
+  return (
+    <Section title="Last 24 hours">
+      {imports?.length ? (
+        <RowGroup>
+          {imports.map(({ id, file_name, status, updated_at }) => (
+            <ListRow
+              key={id}
+              title={file_name}
+              subtitle={formatDateTime(updated_at)}
+              trailing={<Badge {...STATUS_BADGES[status]} />}
+              onPress={() => router.push(`/imports/${id}`)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <Text variant="detail" color="muted">
+          {error ?? (imports ? 'No imports yet. Choose a file to start one.' : 'Loading…')}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ImportKind } from '@fti/domain/imports/fields';
+import {
+  FILE_TOO_LARGE_MESSAGE,
+  MAX_IMPORT_FILE_BYTES,
+  type ImportOptions,
+  type ImportState,
+} from '@fti/domain/wire/imports';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { ApiError, type RequestOptions } from '@/data/api/http';
+import { describeError } from '@/data/errors';
+import { useClient } from '@/data/hooks/use-client';
+import type { ServerQuery } from '@/data/hooks/use-server-query';
+import type { PickedFile } from '@/device/pick-spreadsheet';
+
+export const IMPORTS_PATH = '/api/imports';
+const PROGRESS_INTERVAL_MS = 500;
+const PREVIEW_TIMEOUT_MS = 5 * 60_000;
+
+function getQueryKey(importId: string): string[] {
+  return ['import', importId];
+}
+
+/** Reads an import, and follows its progress while it runs. */
+export function useImportState(importId: string): ServerQuery<ImportState> {
+  const { api } = useClient();
+  const { data, error, refetch } = useQuery({
+    queryKey: getQueryKey(importId),
+    queryFn: () => api.request<ImportState>(`${IMPORTS_PATH}/${encodeURIComponent(importId)}`),
+    refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_INTERVAL_MS,
+  });
+  return { data, error: error ? describeError(error) : undefined, refetch: () => void refetch() };
+}
+
+interface ImportApi {
+  uploadFile: (kind: ImportKind, file: PickedFile) => Promise<ImportState>;
+  changeOptions: (importId: string, options: ImportOptions) => Promise<ImportState>;
+  confirmImport: (state: ImportState) => Promise<ImportState>;
+}
+
+/** Each request stores its response as the state that `useImportState` returns. */
+export function useImportApi(): ImportApi {
+  const { api } = useClient();
+  const queryClient = useQueryClient();
+
+  async function requestState(path: string, options: RequestOptions<ImportState>): Promise<ImportState> {
+    const state = await api.request(IMPORTS_PATH + path, { ...options, timeoutMs: PREVIEW_TIMEOUT_MS });
+    // A read that started earlier would overwrite the response with the previous plan.
+    await queryClient.cancelQueries({ queryKey: getQueryKey(state.id) });
+    queryClient.setQueryData(getQueryKey(state.id), state);
+    void queryClient.invalidateQueries({ queryKey: [IMPORTS_PATH] });
+    return state;
+  }
+
+  return {
+    async uploadFile(kind, file) {
+      if ((file.byteCount ?? 0) > MAX_IMPORT_FILE_BYTES)
+        throw new ApiError(413, { code: 'file_too_large', message: FILE_TOO_LARGE_MESSAGE });
+      return requestState('', {
+        query: { kind, file_name: file.name },
+        headers: { 'content-type': 'application/octet-stream' },
+        body: await file.readBytes(),
+      });
+    },
+    changeOptions: (importId, options) => requestState(`/${importId}/preview`, { json: options }),
+    confirmImport: ({ id, plan_id }) =>
+      requestState(`/${id}/confirm`, { json: { plan_id } }).catch(async (error: unknown) => {
+        // The plan may have been replaced, or only the reply lost.
+        await queryClient.invalidateQueries({ queryKey: getQueryKey(id) });
+        throw error;
+      }),
+  };
+}

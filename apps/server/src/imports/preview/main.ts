@@ -1,0 +1,47 @@
+// The entry point of the preview process, which answers one `PreviewRequest`.
+import { readFile } from 'node:fs/promises';
+import { buildPreview, planImport, readImportFile, type FileReading } from '@fti/domain/imports/preview';
+import { systemClock } from '@fti/domain/time';
+import { openDatabase } from '../../db/database';
+import { readSheets } from '../../spreadsheets/read-sheets';
+import { UnreadableFileError } from '../../spreadsheets/unreadable-file-error';
+import { writePlanList } from '../files';
+import { OUT_OF_MEMORY_MESSAGE, type PreviewRequest, type PreviewResponse } from './messages';
+import { readExistingData } from './read-existing-data';
+
+/** The heap limit does not cover buffers, which is what an archive unpacks into. */
+const MAX_BUFFER_BYTES = 400 * 1024 * 1024;
+const MEMORY_CHECK_INTERVAL_MS = 50;
+
+async function readUpload({ uploadPath, options }: PreviewRequest): Promise<FileReading> {
+  return readImportFile(await readSheets(await readFile(uploadPath)), options);
+}
+
+async function createPreview(request: PreviewRequest): Promise<PreviewResponse> {
+  const reading = await readUpload(request);
+  // A read transaction records no time, so the choice of clock has no effect.
+  const database = await openDatabase(request.databaseUrl, systemClock);
+  const existingData = await database
+    .read(request.caller, (transaction) => readExistingData(transaction, request.options.kind))
+    .finally(() => database.close());
+  const plan = planImport(reading, existingData);
+  await writePlanList(request.planDirectory, 'steps', plan.steps);
+  await writePlanList(request.planDirectory, 'problems', plan.problems);
+  return { preview: buildPreview(reading, plan), stepCount: plan.steps.length };
+}
+
+function sendResponse(response: PreviewResponse): void {
+  process.send?.(response);
+}
+
+setInterval(() => {
+  if (process.memoryUsage().arrayBuffers > MAX_BUFFER_BYTES) sendResponse({ refusal: OUT_OF_MEMORY_MESSAGE });
+}, MEMORY_CHECK_INTERVAL_MS);
+
+process.once('disconnect', () => process.exit());
+process.once('message', (request: PreviewRequest) => {
+  createPreview(request).then(sendResponse, (error: unknown) => {
+    if (!(error instanceof UnreadableFileError)) throw error;
+    sendResponse({ refusal: error.message });
+  });
+});

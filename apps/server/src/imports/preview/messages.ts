@@ -1,0 +1,23 @@
+import type { ImportOptions, ImportPreview } from '@fti/domain/wire/imports';
+import type { Caller } from '../../db/database';
+
+export interface PreviewRequest {
+  databaseUrl: string;
+  caller: Caller;
+  uploadPath: string;
+  /** Where the plan's steps and problems are written. */
+  planDirectory: string;
+  options: ImportOptions;
+}
+
+export interface PreviewResult {
+  preview: ImportPreview;
+  stepCount: number;
+}
+
+/** `refusal` is worded for the user. */
+export type PreviewResponse = PreviewResult | { refusal: string };
+
+export const MAX_HEAP_MEGABYTES = 560;
+export const OUT_OF_MEMORY_MESSAGE =
+  'This file holds too much to read at once. Split it and import each part.';

@@ -1,0 +1,131 @@
+import Big from 'big.js';
+import type { BinSettings } from '../commands/bins/set-bins';
+import type { CommandBody } from '../commands/registry';
+import { deriveId } from '../ids';
+import type { Product, Property } from '../rows/catalog';
+import type { Location } from '../rows/locations';
+import type { Bin } from '../rows/stock';
+import {
+  IMPORT_LIMITS,
+  type FileWarning,
+  type ImportProblem,
+  type RowDescription,
+  type RowOutcome,
+  type UnknownLocation,
+} from '../wire/imports';
+import { IDENTITY_FIELDS, type ImportRecord } from './fields';
+
+export type ExistingProduct = Pick<
+  Product,
+  'id' | 'sku' | 'name' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog' | 'archived' | 'replaced_by'
+>;
+export type ExistingLocation = Pick<Location, 'id' | 'name' | 'archived'>;
+export type ExistingBin = Pick<
+  Bin,
+  | 'id'
+  | 'location_id'
+  | 'product_id'
+  | 'code'
+  | 'quantity'
+  | 'min_level'
+  | 'max_level'
+  | 'archived'
+  | 'replaced_by'
+> & { has_history: boolean };
+
+/** The organization's rows that a file is compared with, archived and replaced ones included. */
+export interface ExistingData {
+  currency: string;
+  products: ExistingProduct[];
+  locations: ExistingLocation[];
+  bins: ExistingBin[];
+  properties: Property[];
+}
+
+/** One write, with the row that asked for it. Adjacent bins of a location are applied as one `set_bins`. */
+export type PlanStep = CommandStep | BinStep;
+
+export interface CommandStep {
+  row: number;
+  title: string;
+  command: CommandBody;
+}
+
+export interface BinStep {
+  row: number;
+  title: string;
+  location_id: string;
+  settings: BinSettings;
+}
+
+/** What a planner decided for a record. `describe` is called only for the rows that a preview lists. */
+export type RowDecision =
+  | { outcome: 'created' | 'changed'; title: string; describe: () => string }
+  | { outcome: 'unchanged' }
+  | SkipDecision;
+
+export interface SkipDecision {
+  outcome: 'skipped';
+  reason: string;
+}
+
+export function skipRow(reason: string): SkipDecision {
+  return { outcome: 'skipped', reason };
+}
+
+function getRecordTitle(record: ImportRecord): string {
+  return IDENTITY_FIELDS.map((field) => record[field]).find(Boolean) ?? '';
+}
+
+export function describeChange(label: string, previousText: string | null, text: string): string {
+  return `${label} ${previousText || 'none'} → ${text}`;
+}
+
+/**
+ * Derives a new row's id from the `key` that it is matched by, so two plans for the same file cannot both create
+ * it. A row that was renamed since an earlier import keeps its id, so the next id is derived from that one.
+ */
+export function deriveImportedId(table: string, key: string, usedIds: { has(id: string): boolean }): string {
+  let id = deriveId('import', table, key);
+  while (usedIds.has(id)) id = deriveId(id, 'successor');
+  return id;
+}
+
+/** Collects the writes that a file asks for, and what to tell the manager about them. */
+export class ImportPlan {
+  readonly steps: PlanStep[] = [];
+  readonly rowCounts: Record<RowOutcome, number> = { created: 0, changed: 0, unchanged: 0, skipped: 0 };
+  readonly listedRows: Record<'created' | 'changed', RowDescription[]> = { created: [], changed: [] };
+  readonly unknownLocations: UnknownLocation[] = [];
+  readonly fileWarnings = new Set<FileWarning>();
+  readonly problems: ImportProblem[];
+  newProductCount = 0;
+  openingStockValue = new Big(0);
+
+  constructor(readingProblems: readonly ImportProblem[]) {
+    this.problems = readingProblems.slice();
+    this.rowCounts.skipped = readingProblems.filter((problem) => problem.is_skipped).length;
+  }
+
+  addCommand(record: ImportRecord, command: CommandBody): void {
+    this.steps.push({ row: record.row, title: getRecordTitle(record), command });
+    if (command.kind === 'create_product') this.newProductCount++;
+  }
+
+  addRowWarning(record: ImportRecord, detail: string): void {
+    this.problems.push({ row: record.row, title: getRecordTitle(record), detail, is_skipped: false });
+  }
+
+  addDecision(record: ImportRecord, decision: RowDecision): void {
+    const { row } = record;
+    this.rowCounts[decision.outcome]++;
+    if (decision.outcome === 'skipped') {
+      this.problems.push({ row, title: getRecordTitle(record), detail: decision.reason, is_skipped: true });
+    } else if (
+      decision.outcome !== 'unchanged' &&
+      this.rowCounts[decision.outcome] <= IMPORT_LIMITS.listedRows
+    ) {
+      this.listedRows[decision.outcome].push({ row, title: decision.title, detail: decision.describe() });
+    }
+  }
+}

@@ -1,0 +1,160 @@
+import { formatMoney } from '../money';
+import { formatCount, joinDetails } from '../text';
+import { IMPORT_LIMITS, type FileWarning, type ImportOptions, type ImportPreview } from '../wire/imports';
+import { calculateMedian, getCellText, isFilled, truncateText, type Cell, type Sheet } from './cells';
+import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField } from './fields';
+import { findPriceColumn, guessColumns, isSellingPriceHeader } from './guess-columns';
+import { getColumnIndex, resolveLayout, type Layout } from './layout';
+import { ImportPlan, type ExistingData } from './plan';
+import { planBins } from './plan-bins';
+import { planCatalog } from './plan-catalog';
+import { planProperties } from './plan-properties';
+import { readRecords, type SheetReading } from './read-records';
+
+const EXAMPLE_COUNT = 3;
+const MAX_EXAMPLE_LENGTH = 32;
+const LEADING_ROW_CELL_COUNT = 5;
+/** A median unit cost above this suggests that a spreadsheet dropped the decimal marks. */
+const SUSPICIOUS_MEDIAN_COST = 10_000;
+
+type LayoutDescription = Pick<
+  ImportPreview,
+  | 'options'
+  | 'sheets'
+  | 'sheet_index'
+  | 'header_row'
+  | 'leading_rows'
+  | 'columns'
+  | 'sources'
+  | 'price_column_index'
+  | 'warnings'
+>;
+
+/** All that planning needs from a file. It holds no cells, so they can be freed before planning starts. */
+export interface FileReading extends SheetReading {
+  layout: LayoutDescription;
+}
+
+function listExamples(cells: readonly Cell[], count: number): string[] {
+  const texts = new Set(cells.filter(isFilled).map(getCellText));
+  return Array.from(texts)
+    .slice(0, count)
+    .map((text) => truncateText(text, MAX_EXAMPLE_LENGTH));
+}
+
+function listLayoutWarnings(
+  sheets: readonly Sheet[],
+  layout: Layout,
+  { kind }: ImportOptions,
+): FileWarning[] {
+  const warnings: FileWarning[] = [];
+  const filledSheetCount = sheets.filter((sheet) => sheet.rows.length > 0).length;
+  if (filledSheetCount > 1) {
+    const sheetName = sheets[layout.sheetIndex]?.name ?? '';
+    warnings.push({
+      title: `This workbook has ${filledSheetCount} sheets`,
+      message: `Only “${sheetName}” is imported now. You can choose another sheet.`,
+    });
+  }
+  const costHeader = layout.columns[getColumnIndex(layout.sources.unit_cost) ?? -1]?.header ?? '';
+  if (isSellingPriceHeader(costHeader))
+    warnings.push({
+      title: `“${costHeader}” looks like a selling price`,
+      message: 'It will be saved as what you pay for each part.',
+    });
+  if (kind === 'catalog') {
+    const { quantity = -1 } = guessColumns(layout.columns, layout.dataRows, 'bins');
+    if (layout.columns[quantity]?.sampleCells.length)
+      warnings.push({
+        title: 'This file also has quantities',
+        message: 'A catalog import leaves stock alone. Import it as Bins to bring them in.',
+      });
+  }
+  return warnings;
+}
+
+export function readImportFile(sheets: readonly Sheet[], options: ImportOptions): FileReading {
+  const layout = resolveLayout(sheets, options);
+  const leadingRows = sheets[layout.sheetIndex]?.rows.slice(0, IMPORT_LIMITS.headerRows) ?? [];
+  const isCostUndecided = layout.sources.unit_cost === null && options.sources?.unit_cost === undefined;
+  return {
+    ...readRecords(layout, options),
+    layout: {
+      options,
+      sheets: sheets.map(({ name, rows }) => ({ name, row_count: rows.length })),
+      sheet_index: layout.sheetIndex,
+      header_row: layout.headerRow,
+      leading_rows: leadingRows.map((cells) => joinDetails(...listExamples(cells, LEADING_ROW_CELL_COUNT))),
+      columns: layout.columns.map(({ header, sampleCells }) => ({
+        header,
+        examples: listExamples(sampleCells, EXAMPLE_COUNT),
+      })),
+      sources: layout.sources,
+      price_column_index: isCostUndecided ? findPriceColumn(layout.columns) : null,
+      warnings: listLayoutWarnings(sheets, layout, options),
+    },
+  };
+}
+
+export function planImport(
+  { records, problems, layout: { options } }: FileReading,
+  existingData: ExistingData,
+): ImportPlan {
+  const plan = new ImportPlan(problems);
+  if (options.kind === 'catalog') planCatalog(records, existingData, plan);
+  else if (options.kind === 'properties') planProperties(records, existingData, plan);
+  else planBins(records, existingData, plan, options.create_locations ?? false);
+  plan.problems.sort((left, right) => left.row - right.row);
+  const medianCost = calculateMedian(
+    records.map((record) => record.unit_cost ?? 0).filter((cost) => cost > 0),
+  );
+  if (medianCost > SUSPICIOUS_MEDIAN_COST) {
+    plan.fileWarnings.add({
+      title: `Half of these costs are ${formatMoney(medianCost, existingData.currency)} or more`,
+      message: 'Check that a spreadsheet has not dropped their decimal marks.',
+    });
+  }
+  return plan;
+}
+
+function findMissingField(
+  { layout: { options, sources } }: FileReading,
+  plan: ImportPlan,
+): ImportField | null {
+  if (!IDENTITY_FIELDS.some((field) => sources[field]))
+    return options.kind === 'properties' ? 'label' : 'name';
+  if (sources.location === null) return 'location';
+  // A list of known parts needs no names, so they are asked for only when nothing matched.
+  const hasMatches = plan.steps.length > 0 || plan.rowCounts.unchanged > 0;
+  return sources.name === null && !hasMatches && plan.unknownLocations.length === 0 ? 'name' : null;
+}
+
+function findBlockedReason(reading: FileReading, plan: ImportPlan): string | null {
+  const { options } = reading.layout;
+  const missingField = findMissingField(reading, plan);
+  if (missingField) return `Set ${FIELD_LABELS[missingField]} first`;
+  if (reading.decimalQuestions.some(({ field }) => !options.decimal_marks?.[field]))
+    return 'Say how to read the numbers';
+  if (options.create_locations && plan.unknownLocations.length > IMPORT_LIMITS.newLocations)
+    return `An import creates at most ${formatCount(IMPORT_LIMITS.newLocations, 'location')}`;
+  if (plan.steps.length > 0) return null;
+  return plan.rowCounts.unchanged > 0 ? 'Nothing to change' : 'Nothing to import';
+}
+
+export function buildPreview(reading: FileReading, plan: ImportPlan): ImportPreview {
+  return {
+    ...reading.layout,
+    warnings: [...reading.layout.warnings, ...plan.fileWarnings],
+    decimal_questions: reading.decimalQuestions,
+    unknown_locations: plan.unknownLocations.slice(0, IMPORT_LIMITS.newLocations),
+    missing_field: findMissingField(reading, plan),
+    blocked_reason: findBlockedReason(reading, plan),
+    row_counts: plan.rowCounts,
+    new_product_count: plan.newProductCount,
+    opening_stock_value: plan.openingStockValue.toNumber(),
+    created_rows: plan.listedRows.created,
+    changed_rows: plan.listedRows.changed,
+    problems: plan.problems.slice(0, IMPORT_LIMITS.listedRows),
+    problem_count: plan.problems.length,
+  };
+}

@@ -1,0 +1,119 @@
+import type { ImportField, ImportKind, NumberField } from '../imports/fields';
+import type { LocationKind } from '../rows/locations';
+import type { Timestamp } from '../time';
+
+export const IMPORT_LIMITS = {
+  fileMegabytes: 50,
+  unpackedMegabytes: 150,
+  rows: 250_000,
+  columns: 500,
+  newLocations: 500,
+  /** The header is looked for, and can be chosen, among this many rows. */
+  headerRows: 50,
+  /** The length of each list in a preview. */
+  listedRows: 100,
+} as const;
+
+export const MAX_IMPORT_FILE_BYTES = IMPORT_LIMITS.fileMegabytes * 1024 * 1024;
+export const FILE_TOO_LARGE_MESSAGE = `A file can be at most ${IMPORT_LIMITS.fileMegabytes} MB. Split it and import each part.`;
+
+export type DecimalMark = '.' | ',';
+
+/** A column of the sheet, or one value for every row. Null means that the field is not imported. */
+export type FieldSource = { column_index: number } | { value: string } | null;
+export type FieldSources = Partial<Record<ImportField, FieldSource>>;
+
+/** The manager's choices. Whatever is absent is guessed. */
+export interface ImportOptions {
+  kind: ImportKind;
+  sheet_index?: number;
+  /** Counts from 1, like every row number. 0 means that the sheet has no header. */
+  header_row?: number;
+  sources?: FieldSources;
+  decimal_marks?: Partial<Record<NumberField, DecimalMark>>;
+  /** Admins only. */
+  create_locations?: boolean;
+}
+
+/** A number that the rest of its column does not disambiguate. */
+export interface DecimalQuestion {
+  field: NumberField;
+  row: number;
+  text: string;
+  readings: Record<DecimalMark, number>;
+}
+
+export interface ImportColumn {
+  header: string;
+  examples: string[];
+}
+
+export interface RowDescription {
+  row: number;
+  title: string;
+  detail: string;
+}
+
+export interface ImportProblem extends RowDescription {
+  /** When false, the rest of the row is imported. */
+  is_skipped: boolean;
+}
+
+export type RowOutcome = 'created' | 'changed' | 'unchanged' | 'skipped';
+
+export interface UnknownLocation {
+  name: string;
+  kind: LocationKind;
+}
+
+/** A remark on the file as a whole. */
+export interface FileWarning {
+  title: string;
+  message: string;
+}
+
+export interface ImportPreview {
+  options: ImportOptions;
+  sheets: { name: string; row_count: number }[];
+  sheet_index: number;
+  header_row: number;
+  /** The text of the rows that can be chosen as the header, starting at row 1. */
+  leading_rows: string[];
+  columns: ImportColumn[];
+  sources: FieldSources;
+  decimal_questions: DecimalQuestion[];
+  /** A price column that was not taken for the cost, because it may hold selling prices. */
+  price_column_index: number | null;
+  unknown_locations: UnknownLocation[];
+  warnings: FileWarning[];
+  /** A field that needs a source before anything can be imported. */
+  missing_field: ImportField | null;
+  /** Why the import cannot be confirmed. */
+  blocked_reason: string | null;
+  row_counts: Record<RowOutcome, number>;
+  new_product_count: number;
+  opening_stock_value: number;
+  created_rows: RowDescription[];
+  changed_rows: RowDescription[];
+  problems: ImportProblem[];
+  problem_count: number;
+}
+
+export interface ImportSummary {
+  id: string;
+  file_name: string;
+  status: 'draft' | 'running' | 'finished' | 'failed';
+  updated_at: Timestamp;
+}
+
+export interface ImportState extends ImportSummary {
+  /** Identifies the plan behind `preview`. Confirming names it, so only what was seen is applied. */
+  plan_id: string;
+  preview: ImportPreview;
+  /** From 0 to 1. */
+  progress: number;
+  /** The first of the changes that were rejected because the data changed after the preview. */
+  rejections: ImportProblem[];
+  rejection_count: number;
+  failure_message: string | null;
+}
