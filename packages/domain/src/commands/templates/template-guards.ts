@@ -1,0 +1,22 @@
+import type { Location } from '../../rows/locations';
+import type { RowReader } from '../../rows/row-store';
+import type { VanTemplate } from '../../rows/templates';
+import { Rejection, type CommandContext } from '../definition';
+import { requireLocation } from '../guards';
+
+export function requireTemplate({ rows }: CommandContext, templateId: string): VanTemplate {
+  const template = rows.getRow('van_templates', templateId);
+  if (template?.status !== 'active') throw new Rejection('not_found', 'That template has been removed');
+  return template;
+}
+
+export function requireActiveLocation(context: CommandContext, locationId: string): Location {
+  const location = requireLocation(context, locationId);
+  if (location.archived) throw new Rejection('conflict', `${location.name} is archived`);
+  return location;
+}
+
+export function describeTemplate(rows: RowReader, templateId: string): string {
+  const template = rows.getRow('van_templates', templateId);
+  return template ? `the template ${template.name}` : 'a template';
+}
