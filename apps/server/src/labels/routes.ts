@@ -1,3 +1,70 @@
-import type { RouteGroup } from '../http/route-group';
+import { recordSetupEvent } from '@fti/domain/commands/templates/setup-progress';
+import { countLabelsPerPage, LABEL_FORMAT_IDS, LABEL_FORMATS } from '@fti/domain/labels/label-formats';
+import { RowOverlay } from '@fti/domain/rows/row-overlay';
+import { MAX_LABEL_LOCATIONS, PART_LABEL_SCOPES, type LabelRequest } from '@fti/domain/wire/labels';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import pLimit from 'p-limit';
+import type { Caller, Database, WriteTransaction } from '../db/database';
+import { decideWithRows } from '../db/row-loader';
+import { writeRows } from '../db/row-writer';
+import { codeField, idListField } from '../http/fields';
+import { createBusyError, HttpError } from '../http/http-error';
+import type { Services } from '../services';
+import { sendDownload } from '../spreadsheets/download';
+import { readLabels, type Label } from './read-labels';
+import { renderLabels } from './render-labels';
 
-export const registerLabelRoutes: RouteGroup = () => undefined;
+const MAX_CONCURRENT_RENDERS = 2;
+const MAX_WAITING_RENDERS = 8;
+
+const labelRequestSchema = Joi.object<LabelRequest>({
+  location_ids: idListField.max(MAX_LABEL_LOCATIONS).message('Choose at most {{#limit}} locations'),
+  shelf_code: codeField.allow(null).optional().default(null),
+  includes_shelves: Joi.boolean(),
+  parts: Joi.string().valid(...PART_LABEL_SCOPES),
+  format: Joi.string().valid(...LABEL_FORMAT_IDS),
+  start_position: Joi.number().integer().min(1).optional().default(1),
+});
+
+function readRequestedLabels(database: Database, caller: Caller, request: LabelRequest): Promise<Label[]> {
+  return database.read(caller, (transaction) => {
+    if (transaction.actor.role !== 'manager')
+      throw new HttpError(403, 'forbidden', 'Only a manager can print labels');
+    return readLabels(transaction, request);
+  });
+}
+
+function buildTitle(labels: Label[]): string {
+  const locationNames = Array.from(new Set(labels.map((label) => label.location_name)));
+  return `Labels for ${locationNames.length === 1 ? locationNames[0] : `${locationNames.length} locations`}`;
+}
+
+async function recordLabelsPrinted(transaction: WriteTransaction): Promise<void> {
+  const changes = await decideWithRows(transaction, (rows) => {
+    const overlay = new RowOverlay(rows);
+    recordSetupEvent(overlay, 'labels_printed_at', transaction.now);
+    return overlay.changes;
+  });
+  await writeRows(transaction, changes);
+}
+
+export function registerLabelRoutes(app: FastifyInstance, { database }: Services): void {
+  const enqueueRender = pLimit(MAX_CONCURRENT_RENDERS);
+  app.post<{ Body: LabelRequest }>(
+    '/api/labels',
+    { schema: { body: labelRequestSchema } },
+    async ({ user, body: request }, reply) => {
+      const format = LABEL_FORMATS[request.format];
+      const startPosition = request.start_position;
+      if (startPosition > countLabelsPerPage(format))
+        throw new HttpError(400, 'invalid', `${format.name} has no label ${startPosition}`);
+      const labels = await readRequestedLabels(database, user, request);
+      if (enqueueRender.pendingCount >= MAX_WAITING_RENDERS) throw createBusyError();
+      const title = buildTitle(labels);
+      const body = await enqueueRender(() => renderLabels(labels, { title, format, startPosition }));
+      await database.write(user, recordLabelsPrinted);
+      return sendDownload(reply, { title, format: 'pdf', body });
+    },
+  );
+}
