@@ -12,6 +12,10 @@ export interface DocumentChange {
   value: unknown;
 }
 
+interface RecordChange extends Omit<DocumentChange, 'value'> {
+  json: string | undefined;
+}
+
 /** The device could not store a write, usually because its storage is full. */
 export class StorageError extends Error {
   constructor(cause: unknown) {
@@ -46,29 +50,46 @@ export class LocalStore {
     return new Map(records.map((record) => [record.id, JSON.parse(record.json) as Value]));
   }
 
-  /** Applies `changes` atomically and durably. Of two changes to one document, the later wins. */
+  /** Applies `changes` atomically and durably, or not at all. Of two changes to one document, the later wins. */
   async writeDocuments(changes: DocumentChange[]): Promise<void> {
-    const latestChanges = Array.from(
+    const recordChanges = Array.from(
       new Map(changes.map((change) => [buildDocumentKey(change), change])).values(),
+      ({ table, id, value }) => ({
+        table,
+        id,
+        json: value === undefined ? undefined : JSON.stringify(value),
+      }),
     );
     try {
       await this.database.write(async () => {
-        const records = await this.fetchRecords(latestChanges);
-        // WatermelonDB requires records to be prepared and batched in the same tick.
-        await this.database.batch(
-          latestChanges.flatMap(
-            (change) => this.prepareOperation(change, records.get(buildDocumentKey(change))) ?? [],
-          ),
-        );
+        const inverseChanges = await this.applyBatch(recordChanges);
+        await this.backend.flush().catch(async (error: unknown) => {
+          // The batch is still in the adapter's memory, where the next flush would store it after all.
+          await this.applyBatch(inverseChanges);
+          throw error;
+        });
       });
-      await this.backend.flush();
     } catch (error) {
       throw new StorageError(error);
     }
   }
 
+  /** Returns the changes that undo the batch. */
+  private async applyBatch(changes: RecordChange[]): Promise<RecordChange[]> {
+    const records = await this.fetchRecords(changes);
+    const inverseChanges = changes.map((change) => ({
+      ...change,
+      json: records.get(buildDocumentKey(change))?._getRaw('json') as string | undefined,
+    }));
+    // WatermelonDB requires records to be prepared and batched in the same tick.
+    await this.database.batch(
+      changes.flatMap((change) => this.prepareOperation(change, records.get(buildDocumentKey(change))) ?? []),
+    );
+    return inverseChanges;
+  }
+
   /** Returns the existing records among `changes`, by document key. */
-  private async fetchRecords(changes: DocumentChange[]): Promise<Map<string, Model>> {
+  private async fetchRecords(changes: RecordChange[]): Promise<Map<string, Model>> {
     const records = new Map<string, Model>();
     for (const table of LOCAL_TABLES) {
       const ids = changes.filter((change) => change.table === table).map((change) => change.id);
@@ -83,12 +104,8 @@ export class LocalStore {
     return records;
   }
 
-  private prepareOperation(
-    { table, id, value }: DocumentChange,
-    record: Model | undefined,
-  ): Model | undefined {
-    if (value === undefined) return record?.prepareDestroyPermanently();
-    const json = JSON.stringify(value);
+  private prepareOperation({ table, id, json }: RecordChange, record: Model | undefined): Model | undefined {
+    if (json === undefined) return record?.prepareDestroyPermanently();
     if (!record) return this.database.get(table).prepareCreateFromDirtyRaw({ id, json });
     return record.prepareUpdate(() => record._setRaw('json', json));
   }

@@ -8,6 +8,7 @@ import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
 import type { Replica } from '../replica/replica';
+import { StorageError } from '../storage/local-store';
 import { Downloader } from './downloader';
 import { pushOutbox } from './push-outbox';
 
@@ -82,7 +83,11 @@ export class SyncEngine {
     // A photo whose upload finishes during the pull may be missing from it without being lost.
     const uploadedPhotos = this.photoStore.listPhotos('uploaded');
     const download = await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? '');
-    await this.replica.applyDownload(download);
+    await this.replica.applyDownload(download).catch(async (error: unknown) => {
+      // A device whose storage is full must still send its work, unless older commands may have to go first.
+      if (error instanceof StorageError && !download.isFull) await pushOutbox(this.api, this.replica);
+      throw error;
+    });
     // A photo's storage error must not fail the sync of commands. The next pull repeats this step.
     await this.photoStore
       .reconcilePhotos(uploadedPhotos, this.replica.snapshot.getValue(), download.serverTime)

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { StorageError } from '@fti/mobile/data/storage/local-store';
+import { describe, expect } from 'vitest';
+import { buildIssue } from '../support/commands';
+import { test as baseTest } from '../support/fixtures';
+import { BLANK_PHOTO } from '../support/receipts';
+import { createSyncedDevice } from '../support/test-device';
+
+const test = baseTest.extend({
+  bin: async ({ organization }, provide) => provide(await organization.createBin({ quantity: 5000 })),
+  async device({ organization, bin: _bin }, provide) {
+    const device = await createSyncedDevice(organization.technician);
+    await provide(device);
+    await device.client.close();
+  },
+});
+
+/** Runs `write` while the storage is full, then frees it, lets a later write succeed, and restarts. */
+async function refuseWrite(device, write) {
+  device.isStorageFull = true;
+  await expect(write()).rejects.toThrow(StorageError);
+  device.isStorageFull = false;
+  await device.synchronize();
+  await device.restart();
+}
+
+describe('a device whose storage is full', () => {
+  test('never sends a command that it reported as not saved', async ({ device, bin }) => {
+    await refuseWrite(device, () => device.queueCommand(buildIssue(bin, 2)));
+
+    expect(device.snapshot.pendingCommands).toEqual([]);
+  });
+
+  test('keeps the draft of a command that it could not save', async ({ device, bin }) => {
+    const draft = { clientId: randomUUID(), values: { qty: 2 } };
+    await device.client.replica.saveDraft('issue', draft);
+
+    await refuseWrite(device, () =>
+      device.client.queueCommands([buildIssue(bin, 2, { client_id: draft.clientId })], 'issue'),
+    );
+
+    expect(device.client.replica.getDraft('issue')).toEqual(draft);
+  });
+
+  test('never uploads a photo that it reported as not saved', async ({ organization, device }) => {
+    await refuseWrite(device, () => device.queuePhoto(BLANK_PHOTO, { location_id: organization.vanId }));
+
+    expect(device.listPhotoStatuses()).toEqual([]);
+  });
+
+  test('still sends the commands that it holds', async ({ organization, device, bin }) => {
+    await device.queueCommand(buildIssue(bin, 2));
+    await device.restart();
+    device.isStorageFull = true;
+
+    await device.synchronize();
+
+    expect(await organization.getQuantity(bin)).toBe(4998);
+  });
+
+  test('shows each command once after space is freed', async ({ device, bin }) => {
+    await device.queueCommand(buildIssue(bin, 2));
+    device.isStorageFull = true;
+    await device.synchronize();
+    device.isStorageFull = false;
+
+    await device.synchronize();
+
+    expect([device.getQuantity(bin), device.snapshot.pendingCommands]).toEqual([4998, []]);
+  });
+});
+
+test('an outbox of 5,000 commands survives a restart and drains in one sync', async ({
+  organization,
+  device,
+  bin,
+}) => {
+  await device.client.queueCommands(Array.from({ length: 5000 }, () => buildIssue(bin, 1)));
+  await device.restart();
+
+  expect(await device.synchronize()).toBeUndefined();
+
+  expect(device.snapshot.pendingCommands).toEqual([]);
+  expect([device.getQuantity(bin), await organization.getQuantity(bin)]).toEqual([0, 0]);
+  expect(await organization.findRows('movements', { type: 'issue' })).toHaveLength(5000);
+});
