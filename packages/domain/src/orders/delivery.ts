@@ -3,8 +3,13 @@ import { addDuration, type Timestamp } from '../time';
 
 export const LATE_AFTER_DAYS = 7;
 
-export function isAwaitingDelivery({ status }: Order): boolean {
-  return status === 'sent' || status === 'partially_received';
+export function isAwaitingDelivery({ status, warehouse_id }: Order): boolean {
+  return !warehouse_id && (status === 'sent' || status === 'partially_received');
+}
+
+/** Whether the order is approved, and is on neither a purchase order nor a pick list. */
+export function isUnplacedOrder({ status, purchase_order_id, warehouse_id }: Order): boolean {
+  return status === 'approved' && !purchase_order_id && !warehouse_id;
 }
 
 export function isLateOrder(order: Order, now: Timestamp): boolean {

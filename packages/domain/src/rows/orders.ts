@@ -9,8 +9,14 @@ export interface Order {
   status: OrderStatus;
   is_opening_stock: boolean;
   created_at: Timestamp;
-  /** The supplier's name or order number, as a manager typed it. */
+  /** The supplier's name or order number, or the warehouse's name. */
   reference?: string | null;
+  /** The purchase order that carries every line of this order. */
+  purchase_order_id?: string | null;
+  /** The warehouse that fills this order. It is then handed over, and never sent or received. */
+  warehouse_id?: string | null;
+  /** When the order joined the warehouse's pick list. Earlier orders get scarce stock first. */
+  pick_listed_at?: Timestamp | null;
   approved_by: string | null;
   rejected_by?: string | null;
   rejection_reason?: string | null;

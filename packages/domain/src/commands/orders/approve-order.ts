@@ -1,12 +1,24 @@
 import { findOrderLines } from '../../orders/order-lines';
-import { Rejection, type CommandDefinition } from '../definition';
-import { requireManager } from '../guards';
+import { formatCount } from '../../text';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeLocation } from '../descriptions';
+import { mapLines, requireManager, requireQuantity } from '../guards';
 import { describeOrder, requireOrder } from './order-guards';
+
+export const MAX_ORDERS_PER_APPROVAL = 500;
+
+export interface ApprovedLine {
+  bin_id: string;
+  /** The proposed quantity that the manager saw. */
+  qty: number;
+  /** The quantity to order instead of `qty`, such as `qty` rounded up to whole packs. */
+  approved_qty?: number;
+}
 
 export interface ApproveOrderPayload {
   order_id: string;
   /** The lines that the manager saw. */
-  lines: { bin_id: string; qty: number }[];
+  lines: ApprovedLine[];
 }
 
 export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
@@ -14,16 +26,43 @@ export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
     requireManager(context);
     const order = requireOrder(context, command.order_id, ['proposed']);
     const lines = findOrderLines(context.rows, order.id);
-    const seenQuantities = new Map(command.lines.map((line) => [line.bin_id, line.qty]));
+    const seenLines = new Map(command.lines.map((line) => [line.bin_id, line]));
     const isUnchanged =
       lines.length === command.lines.length &&
-      lines.every((line) => seenQuantities.get(line.bin_id) === line.qty_ordered);
+      lines.every((line) => seenLines.get(line.bin_id)?.qty === line.qty_ordered);
     if (!isUnchanged) {
       throw new Rejection('conflict', 'This proposal has changed. Check its lines, then approve it again.');
     }
     if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
+    for (const line of lines) {
+      const approvedQuantity = seenLines.get(line.bin_id)?.approved_qty ?? line.qty_ordered;
+      if (approvedQuantity === line.qty_ordered) continue;
+      requireQuantity(approvedQuantity, 'positive');
+      context.rows.putRow('order_lines', { ...line, qty_ordered: approvedQuantity });
+    }
     context.rows.putRow('orders', { ...order, status: 'approved', approved_by: context.actor.memberId });
   },
 
   describe: (command, rows) => `Approve ${describeOrder(rows, command.order_id)}`,
+};
+
+function approveNamingLocation(context: CommandContext, approval: ApproveOrderPayload): void {
+  try {
+    approveOrder.decide(approval, context);
+  } catch (error) {
+    const order = context.rows.getRow('orders', approval.order_id);
+    if (!(error instanceof Rejection) || !order) throw error;
+    throw new Rejection(error.code, `${describeLocation(context.rows, order.location_id)}: ${error.message}`);
+  }
+}
+
+/** Approves every proposal or none. A rejection names the location whose proposal caused it. */
+export const approveOrders: CommandDefinition<{ orders: ApproveOrderPayload[] }> = {
+  decide({ orders }, context) {
+    requireManager(context);
+    if (orders.length === 0) throw new Rejection('invalid', 'Choose at least one proposal');
+    mapLines(orders, (approval) => approveNamingLocation(context, approval));
+  },
+
+  describe: ({ orders }) => `Approve ${formatCount(orders.length, 'proposal')}`,
 };

@@ -1,10 +1,15 @@
-import { approveOrder } from './approve-order';
+import { approveOrder, approveOrders } from './approve-order';
 import { createExternalOrder } from './create-external-order';
+import { createPurchaseOrder } from './create-purchase-order';
+import { handOverOrder } from './hand-over-order';
 import { markOrderSent } from './mark-order-sent';
+import { pickFromWarehouse } from './pick-from-warehouse';
 import { addProposalLine, editProposalLine, removeProposalLine } from './proposal-lines';
 import { proposeRestock } from './propose-restock';
 import { receiveOrder } from './receive-order';
 import { rejectOrder } from './reject-order';
+import { releasePickLines } from './release-pick-lines';
+import { cancelPurchaseOrder, markPurchaseOrderSent } from './settle-purchase-order';
 
 export const orderCommands = {
   propose_restock: proposeRestock,
@@ -12,8 +17,15 @@ export const orderCommands = {
   edit_proposal_line: editProposalLine,
   remove_proposal_line: removeProposalLine,
   approve_order: approveOrder,
+  approve_orders: approveOrders,
   reject_order: rejectOrder,
   mark_order_sent: markOrderSent,
   create_external_order: createExternalOrder,
   receive_order: receiveOrder,
+  create_purchase_order: createPurchaseOrder,
+  mark_purchase_order_sent: markPurchaseOrderSent,
+  cancel_purchase_order: cancelPurchaseOrder,
+  pick_from_warehouse: pickFromWarehouse,
+  hand_over_order: handOverOrder,
+  release_pick_lines: releasePickLines,
 };

@@ -1,12 +1,12 @@
 import type { CommandDefinition } from '../definition';
 import { requireManager, trimToNull } from '../guards';
-import { describeOrder, requireOrder } from './order-guards';
+import { describeOrder, requireUnplacedOrder } from './order-guards';
 
 export const markOrderSent: CommandDefinition<{ order_id: string; reference?: string | null }> = {
   decide(command, context) {
     requireManager(context);
     context.rows.putRow('orders', {
-      ...requireOrder(context, command.order_id, ['approved']),
+      ...requireUnplacedOrder(context, command.order_id),
       status: 'sent',
       reference: trimToNull(command.reference),
       sent_at: context.occurredAt,

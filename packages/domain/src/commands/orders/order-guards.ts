@@ -1,4 +1,4 @@
-import type { Order, OrderStatus } from '../../rows/orders';
+import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
 import type { RowReader } from '../../rows/row-store';
 import { Rejection, type CommandContext } from '../definition';
 import { describeLocation } from '../descriptions';
@@ -23,6 +23,37 @@ export function requireOrder(context: CommandContext, orderId: string, statuses:
   if (!statuses.includes(order.status))
     throw new Rejection('conflict', STATUS_CONFLICT_MESSAGES[order.status]);
   return order;
+}
+
+export function requireNoPurchaseOrder(order: Order): void {
+  if (order.purchase_order_id) throw new Rejection('conflict', 'This order is already on a purchase order');
+}
+
+export function requireNoWarehouse(order: Order): void {
+  if (order.warehouse_id) {
+    throw new Rejection('conflict', 'This order comes from the warehouse. A manager confirms its handover.');
+  }
+}
+
+export function requireUnplacedOrder(context: CommandContext, orderId: string): Order {
+  const order = requireOrder(context, orderId, ['approved']);
+  requireNoPurchaseOrder(order);
+  requireNoWarehouse(order);
+  return order;
+}
+
+export function requireWarehouseOrder(context: CommandContext, orderId: string): Order {
+  const order = requireOrder(context, orderId, ['approved', 'partially_received']);
+  if (!order.warehouse_id) throw new Rejection('conflict', 'This order is not on a pick list');
+  return order;
+}
+
+export function requireOrderLine({ rows }: CommandContext, order: Order, lineId: string): OrderLine {
+  const line = rows.getRow('order_lines', lineId);
+  if (line?.order_id !== order.id || line.removed) {
+    throw new Rejection('not_found', 'That part is not on this order');
+  }
+  return line;
 }
 
 export function requireOrderableLocation(context: CommandContext, locationId: string): void {

@@ -1,13 +1,14 @@
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
-import type { OrderLine, OrderStatus } from '../../rows/orders';
+import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
 import type { RowOverlay } from '../../rows/row-overlay';
 import type { Timestamp } from '../../time';
 import type { CommandContext } from '../definition';
 import { getCurrentRow } from '../guards';
 
-function calculateDeliveryStatus(lines: OrderLine[]): OrderStatus {
+function calculateDeliveryStatus(order: Order, lines: OrderLine[]): OrderStatus {
   if (lines.every((line) => getRemainingQuantity(line) === 0)) return 'closed';
-  return lines.some((line) => line.qty_received > 0) ? 'partially_received' : 'sent';
+  if (lines.some((line) => line.qty_received > 0)) return 'partially_received';
+  return order.warehouse_id ? 'approved' : 'sent';
 }
 
 function refreshLine(rows: RowOverlay, line: OrderLine, closedAt: Timestamp | null): void {
@@ -30,13 +31,15 @@ function refreshLine(rows: RowOverlay, line: OrderLine, closedAt: Timestamp | nu
 
 /**
  * Recomputes `status` and `closed_at` of an order and its lines, reopening it if needed. Call it after
- * changing a line's `qty_received` or `qty_written_off`. An order that was never sent is left unchanged.
+ * changing a line's `qty_received` or `qty_written_off`. An order that was neither sent nor put on a pick
+ * list is left unchanged.
  */
 export function refreshOrderStatus({ rows, receivedAt }: CommandContext, orderId: string): void {
   const order = rows.getRow('orders', orderId);
   const lines = findOrderLines(rows, orderId);
-  if (!order || ['proposed', 'approved', 'rejected'].includes(order.status)) return;
-  const status = calculateDeliveryStatus(lines);
+  if (!order || order.status === 'proposed' || order.status === 'rejected') return;
+  if (order.status === 'approved' && !order.warehouse_id) return;
+  const status = calculateDeliveryStatus(order, lines);
   const closedAt = status === 'closed' ? (order.closed_at ?? receivedAt) : null;
   if (status !== order.status) rows.putRow('orders', { ...order, status, closed_at: closedAt });
   for (const line of lines) refreshLine(rows, line, closedAt);

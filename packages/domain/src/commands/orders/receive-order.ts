@@ -6,7 +6,7 @@ import type { OrderLine } from '../../rows/orders';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
 import { mapLines, requireQuantity, requireText } from '../guards';
-import { describeOrder, requireOrder } from './order-guards';
+import { describeOrder, requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
 export interface DeliveryLine {
@@ -96,6 +96,7 @@ function writeOffRemainder(context: CommandContext, line: OrderLine, reasonText:
 export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
   decide(command, context) {
     const order = requireOrder(context, command.order_id, ['sent', 'partially_received']);
+    requireNoWarehouse(order);
     if (command.lines.length === 0) throw new Rejection('invalid', 'Enter what arrived');
     if (new Set(command.lines.map((line) => line.order_line_id)).size < command.lines.length) {
       throw new Rejection('invalid', 'A delivery can list each part only once');
@@ -104,10 +105,7 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
       const { order_line_id, qty, surplus_qty = 0, write_off_reason = null } = deliveryLine;
       requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');
       requireQuantity(surplus_qty, 'nonNegative');
-      const line = context.rows.getRow('order_lines', order_line_id);
-      if (line?.order_id !== order.id || line.removed) {
-        throw new Rejection('not_found', 'That part is not on this order');
-      }
+      const line = requireOrderLine(context, order, order_line_id);
       const receivedLine = receiveQuantity(context, line, deliveryLine, command);
       if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
     });

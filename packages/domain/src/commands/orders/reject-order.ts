@@ -1,7 +1,7 @@
 import { findOrderLines } from '../../orders/order-lines';
 import type { CommandDefinition } from '../definition';
 import { requireManager, trimToNull } from '../guards';
-import { describeOrder, requireOrder } from './order-guards';
+import { describeOrder, requireNoPurchaseOrder, requireOrder } from './order-guards';
 
 /** Ends an order that has not been sent, which lets its bins be proposed again. */
 export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {
@@ -9,6 +9,7 @@ export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string 
     const { rows, actor, receivedAt } = context;
     requireManager(context);
     const order = requireOrder(context, command.order_id, ['proposed', 'approved']);
+    requireNoPurchaseOrder(order);
     rows.putRow('orders', {
       ...order,
       status: 'rejected',

@@ -1,0 +1,108 @@
+import Big from 'big.js';
+import { DateTime } from 'luxon';
+import { parse as parseUuid } from 'uuid';
+import { CODE_ALPHABET } from '../../accounts/credentials';
+import { deriveId } from '../../ids';
+import { calculateValue, sumValues } from '../../money';
+import { findWholePackSize } from '../../orders/packs';
+import { findProductSupplier } from '../../orders/product-suppliers';
+import type { OrderLine } from '../../rows/orders';
+import type { PurchaseOrderLine, Supplier } from '../../rows/purchasing';
+import { formatCount, joinDetails } from '../../text';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { describeLocation } from '../descriptions';
+import { mapLines, requireManager, requireProduct, trimToNull } from '../guards';
+import { describeSupplier, requireActiveSupplier } from '../suppliers/supplier-guards';
+import { placeLines, requireUnplacedLines } from './split-orders';
+
+const NUMBER_SUFFIX_LENGTH = 5;
+const AMOUNT_DECIMALS = 2;
+
+export interface CreatePurchaseOrderPayload {
+  purchase_order_id: string;
+  supplier_id: string;
+  order_line_ids: string[];
+  note?: string | null;
+}
+
+/**
+ * For example "PO-2701-7K3F9": the year and month, and a suffix derived from `seedId`. A counter would go back
+ * with a restored backup and reissue numbers that suppliers hold. This gives a resent command its first number.
+ */
+function deriveNumber(context: CommandContext, seedId: string): string {
+  const month = DateTime.fromISO(context.occurredAt, { zone: 'utc', locale: 'en-US' }).toFormat('yyMM');
+  const hashedId = deriveId(seedId, 'number');
+  const suffixBytes = parseUuid(hashedId).slice(0, NUMBER_SUFFIX_LENGTH);
+  const suffix = Array.from(suffixBytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join('');
+  const number = `PO-${month}-${suffix}`;
+  const isTaken = context.rows.findRows('purchase_orders', { number }).length > 0;
+  return isTaken ? deriveNumber(context, hashedId) : number;
+}
+
+function insertPrintedLine(
+  context: CommandContext,
+  purchaseOrderId: string,
+  supplier: Supplier,
+  line: OrderLine,
+): PurchaseOrderLine {
+  const { rows } = context;
+  const product = requireProduct(context, line.product_id);
+  const productSupplier = findProductSupplier(rows, product.id);
+  if (productSupplier?.supplier_id !== supplier.id) {
+    throw new Rejection('conflict', `${product.name} is not bought from ${supplier.name}`);
+  }
+  return rows.putRow('purchase_order_lines', {
+    id: deriveId(purchaseOrderId, line.id),
+    purchase_order_id: purchaseOrderId,
+    location_id: line.location_id,
+    location_name: describeLocation(rows, line.location_id),
+    sku: product.sku,
+    product_name: product.name,
+    part_number: productSupplier.part_number,
+    unit: product.unit,
+    qty: line.qty_ordered,
+    pack_size: findWholePackSize(rows, product, line.qty_ordered) ?? null,
+    unit_cost: product.unit_cost,
+    amount: calculateValue(line.qty_ordered, product.unit_cost).round(AMOUNT_DECIMALS).toNumber(),
+  });
+}
+
+/**
+ * Records one supplier's purchase order for approved lines of any number of locations. It mails nothing:
+ * devices resend commands to a restored server, so the mail is requested through a route, which they never resend.
+ */
+export const createPurchaseOrder: CommandDefinition<CreatePurchaseOrderPayload> = {
+  decide({ purchase_order_id: id, supplier_id, order_line_ids, note }, context) {
+    const { rows } = context;
+    requireManager(context);
+    if (rows.getRow('purchase_orders', id))
+      throw new Rejection('conflict', 'This purchase order already exists');
+    const supplier = requireActiveSupplier(context, supplier_id);
+    const lines = requireUnplacedLines(context, order_line_ids);
+    const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
+    const number = deriveNumber(context, id);
+    rows.putRow('purchase_orders', {
+      id,
+      number,
+      status: 'unsent',
+      supplier_id,
+      supplier_name: supplier.name,
+      account_number: supplier.account_number,
+      instructions: supplier.instructions,
+      note: trimToNull(note),
+      line_count: lines.length,
+      location_count: new Set(lines.map((line) => line.location_id)).size,
+      total: sumValues(printedLines.map((line) => new Big(line.amount))).toNumber(),
+      created_by: context.actor.memberId,
+      created_at: context.occurredAt,
+      mail_attempted_at: null,
+      mail_failure: null,
+      sent_to: null,
+      settled_at: null,
+    });
+    placeLines(context, lines, { purchase_order_id: id, reference: joinDetails(supplier.name, number) });
+  },
+
+  describe: ({ supplier_id, order_line_ids }, rows) =>
+    `Order ${formatCount(order_line_ids.length, 'part')} from ${describeSupplier(rows, supplier_id)}`,
+};

@@ -1,0 +1,77 @@
+import { postTransfer } from '../../ledger/post-transfer';
+import { getRemainingQuantity } from '../../orders/order-lines';
+import { addQuantities, formatQuantity } from '../../quantity';
+import type { Order, OrderLine } from '../../rows/orders';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { mapLines, requireCurrentBin, requireManager, requireProduct, requireQuantity } from '../guards';
+import { describeOrder, requireOrderLine, requireWarehouseOrder } from './order-guards';
+import { refreshOrderStatus } from './order-status';
+
+const HANDOVER_REASON = 'warehouse restock';
+
+export interface HandoverLine {
+  order_line_id: string;
+  /** The warehouse bin. An order line that is picked from several bins appears once for each. */
+  from_bin_id: string;
+  qty: number;
+  /** The line's remaining quantity as the manager saw it, so two managers cannot confirm one handover twice. */
+  seen_remaining_qty: number;
+}
+
+export interface HandOverOrderPayload {
+  order_id: string;
+  lines: HandoverLine[];
+}
+
+function handOverLine(
+  context: CommandContext,
+  order: Order,
+  handover: HandoverLine,
+  index: number,
+): OrderLine {
+  const { qty } = handover;
+  requireQuantity(qty, 'positive');
+  const line = requireOrderLine(context, order, handover.order_line_id);
+  const sourceBin = requireCurrentBin(context, handover.from_bin_id);
+  const product = requireProduct(context, line.product_id);
+  if (sourceBin.location_id !== order.warehouse_id || sourceBin.product_id !== product.id) {
+    throw new Rejection('invalid', `That is not the warehouse's bin of ${product.name}`);
+  }
+  const remainingQuantity = getRemainingQuantity(line);
+  if (qty > remainingQuantity) {
+    throw new Rejection(
+      'conflict',
+      `Only ${formatQuantity(remainingQuantity)} left to hand over of ${product.name}`,
+    );
+  }
+  postTransfer(context, {
+    key: index,
+    from_bin_id: sourceBin.id,
+    to_bin_id: line.bin_id,
+    qty,
+    reason: HANDOVER_REASON,
+    order_line_id: line.id,
+  });
+  return context.rows.putRow('order_lines', { ...line, qty_received: addQuantities(line.qty_received, qty) });
+}
+
+/** Moves picked parts from the warehouse to the order's location, as one transfer pair per line. */
+export const handOverOrder: CommandDefinition<HandOverOrderPayload> = {
+  decide({ order_id, lines }, context) {
+    requireManager(context);
+    const order = requireWarehouseOrder(context, order_id);
+    if (lines.length === 0) throw new Rejection('invalid', 'Enter what was handed over');
+    mapLines(lines, ({ order_line_id, seen_remaining_qty }) => {
+      if (getRemainingQuantity(requireOrderLine(context, order, order_line_id)) !== seen_remaining_qty) {
+        throw new Rejection(
+          'conflict',
+          'This order has just changed. Check what is left, then confirm again.',
+        );
+      }
+    });
+    mapLines(lines, (handover, index) => handOverLine(context, order, handover, index));
+    refreshOrderStatus(context, order.id);
+  },
+
+  describe: ({ order_id }, rows) => `Hand over ${describeOrder(rows, order_id)}`,
+};

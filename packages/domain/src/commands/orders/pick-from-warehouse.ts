@@ -1,0 +1,27 @@
+import { formatCount } from '../../text';
+import { Rejection, type CommandDefinition } from '../definition';
+import { describeLocation } from '../descriptions';
+import { requireLocation, requireManager } from '../guards';
+import { placeLines, requireUnplacedLines } from './split-orders';
+
+/** Puts approved lines on a warehouse's pick list. No stock moves until the handover. */
+export const pickFromWarehouse: CommandDefinition<{ warehouse_id: string; order_line_ids: string[] }> = {
+  decide({ warehouse_id, order_line_ids }, context) {
+    requireManager(context);
+    const { name, kind, archived } = requireLocation(context, warehouse_id);
+    if (kind !== 'warehouse' || archived)
+      throw new Rejection('invalid', `${name} is not an active warehouse`);
+    const lines = requireUnplacedLines(context, order_line_ids);
+    if (lines.some((line) => line.location_id === warehouse_id)) {
+      throw new Rejection('invalid', `${name} cannot be restocked from itself`);
+    }
+    placeLines(context, lines, {
+      warehouse_id,
+      pick_listed_at: context.occurredAt,
+      reference: `From ${name}`,
+    });
+  },
+
+  describe: ({ warehouse_id, order_line_ids }, rows) =>
+    `Pick ${formatCount(order_line_ids.length, 'part')} from ${describeLocation(rows, warehouse_id)}`,
+};

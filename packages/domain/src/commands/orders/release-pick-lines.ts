@@ -1,0 +1,89 @@
+import { deriveId } from '../../ids';
+import { groupByKey } from '../../orders/group-by-key';
+import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
+import { subtractQuantities } from '../../quantity';
+import type { Order, OrderLine } from '../../rows/orders';
+import { formatCount } from '../../text';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { mapLines, requireManager, requireQuantity } from '../guards';
+import { requireWarehouseOrder } from './order-guards';
+import { refreshOrderStatus } from './order-status';
+import { NO_PLACEMENT } from './split-orders';
+
+export interface ReleasedLine {
+  order_line_id: string;
+  qty: number;
+  /** The line's remaining quantity as the manager saw it, so one shortfall cannot be released twice. */
+  seen_remaining_qty: number;
+}
+
+interface Release {
+  order: Order;
+  line: OrderLine;
+  qty: number;
+}
+
+function requireRelease(
+  context: CommandContext,
+  { order_line_id, qty, seen_remaining_qty }: ReleasedLine,
+): Release {
+  requireQuantity(qty, 'positive');
+  const line = context.rows.getRow('order_lines', order_line_id);
+  if (!line || line.removed) throw new Rejection('not_found', 'That part is no longer on an order');
+  const order = requireWarehouseOrder(context, line.order_id);
+  if (getRemainingQuantity(line) !== seen_remaining_qty || qty > seen_remaining_qty) {
+    throw new Rejection('conflict', 'The pick list has just changed. Check it, then try again.');
+  }
+  return { order, line, qty };
+}
+
+function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: string): void {
+  if (qty === line.qty_ordered) {
+    rows.putRow('order_lines', { ...line, order_id: orderId });
+    return;
+  }
+  rows.putRow('order_lines', {
+    ...line,
+    qty_ordered: subtractQuantities(line.qty_ordered, qty),
+    reserves_bin: false,
+  });
+  rows.putRow('order_lines', {
+    ...line,
+    id: deriveId(orderId, line.id),
+    order_id: orderId,
+    qty_ordered: qty,
+    qty_received: 0,
+  });
+}
+
+function releaseFromOrder(context: CommandContext, order: Order, releases: Release[]): void {
+  const { rows, clientId } = context;
+  const isWholeOrder =
+    releases.length === findOrderLines(rows, order.id).length &&
+    releases.every(({ line, qty }) => qty === line.qty_ordered);
+  if (isWholeOrder) {
+    rows.putRow('orders', { ...order, ...NO_PLACEMENT });
+    return;
+  }
+  const id = deriveId(clientId, order.id);
+  rows.putRow('orders', { ...order, ...NO_PLACEMENT, id, status: 'approved' });
+  for (const release of releases) moveToOrder(context, release, id);
+  refreshOrderStatus(context, order.id);
+}
+
+/** Takes quantities off a pick list and returns them to approved orders, which can then go to a supplier. */
+export const releasePickLines: CommandDefinition<{ lines: ReleasedLine[] }> = {
+  decide({ lines }, context) {
+    requireManager(context);
+    if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
+    if (new Set(lines.map((line) => line.order_line_id)).size < lines.length) {
+      throw new Rejection('invalid', 'List each part only once');
+    }
+    const releases = mapLines(lines, (line) => requireRelease(context, line));
+    for (const orderReleases of groupByKey(releases, ({ order }) => order.id)) {
+      releaseFromOrder(context, orderReleases[0].order, orderReleases);
+    }
+  },
+
+  describe: ({ lines }) => `Take ${formatCount(lines.length, 'part')} off the pick list`,
+};

@@ -1,0 +1,44 @@
+import { deriveId } from '../../ids';
+import { groupByKey } from '../../orders/group-by-key';
+import { findOrderLines } from '../../orders/order-lines';
+import type { Order, OrderLine } from '../../rows/orders';
+import { Rejection, type CommandContext } from '../definition';
+import { mapLines } from '../guards';
+import { requireUnplacedOrder } from './order-guards';
+
+type Placement = Pick<Order, 'purchase_order_id' | 'warehouse_id' | 'pick_listed_at' | 'reference'>;
+
+export const NO_PLACEMENT: Placement = {
+  purchase_order_id: null,
+  warehouse_id: null,
+  pick_listed_at: null,
+  reference: null,
+};
+
+/** Returns the lines, each of which must be on an approved order that has no purchase order or warehouse. */
+export function requireUnplacedLines(context: CommandContext, lineIds: string[]): OrderLine[] {
+  if (lineIds.length === 0) throw new Rejection('invalid', 'Add at least one part');
+  return mapLines(Array.from(new Set(lineIds)), (lineId) => {
+    const line = context.rows.getRow('order_lines', lineId);
+    if (!line || line.removed) throw new Rejection('not_found', 'That part is no longer on an order');
+    requireUnplacedOrder(context, line.order_id);
+    return line;
+  });
+}
+
+/**
+ * Gives `lines` their supplier or warehouse. Lines that are only part of an order move to a new one and keep
+ * their ids. An order thereby has one source and arrives as one delivery, so its status is true of every line.
+ */
+export function placeLines(context: CommandContext, lines: OrderLine[], placement: Placement): void {
+  const { rows, clientId } = context;
+  for (const placedLines of groupByKey(lines, (line) => line.order_id)) {
+    const order = requireUnplacedOrder(context, placedLines[0].order_id);
+    if (placedLines.length === findOrderLines(rows, order.id).length) {
+      rows.putRow('orders', { ...order, ...placement });
+      continue;
+    }
+    const newOrder = rows.putRow('orders', { ...order, ...placement, id: deriveId(clientId, order.id) });
+    for (const line of placedLines) rows.putRow('order_lines', { ...line, order_id: newOrder.id });
+  }
+}

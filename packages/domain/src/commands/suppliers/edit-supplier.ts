@@ -1,0 +1,56 @@
+import { normalizeEmail, validateEmail } from '../../accounts/credentials';
+import type { Supplier } from '../../rows/purchasing';
+import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
+import { requireManager, requireText, requireValid, trimToNull } from '../guards';
+import { describeSupplier, requireSupplier } from './supplier-guards';
+
+export interface SupplierFields {
+  name: string;
+  email: string;
+  account_number?: string | null;
+  instructions?: string | null;
+}
+
+function putSupplier({ rows }: CommandContext, supplier: Supplier): void {
+  const name = requireText(supplier.name, "Enter the supplier's name");
+  requireValid(validateEmail(supplier.email));
+  rows.putRow('suppliers', {
+    ...supplier,
+    name,
+    email: normalizeEmail(supplier.email),
+    account_number: trimToNull(supplier.account_number),
+    instructions: trimToNull(supplier.instructions),
+  });
+}
+
+export const createSupplier: CommandDefinition<SupplierFields & { supplier_id: string }> = {
+  decide({ supplier_id: id, name, email, account_number = null, instructions = null }, context) {
+    requireManager(context);
+    if (context.rows.getRow('suppliers', id))
+      throw new Rejection('conflict', 'This supplier was already added');
+    putSupplier(context, { id, name, email, account_number, instructions, archived: false });
+  },
+
+  describe: ({ name }) => `Add the supplier ${name}`,
+};
+
+/** Changes only the fields that the command carries. */
+export const updateSupplier: CommandDefinition<
+  Partial<SupplierFields> & { supplier_id: string; archived?: boolean }
+> = {
+  decide(command, context) {
+    requireManager(context);
+    const supplier = requireSupplier(context, command.supplier_id);
+    const {
+      name = supplier.name,
+      email = supplier.email,
+      account_number = supplier.account_number,
+      instructions = supplier.instructions,
+      archived = supplier.archived,
+    } = command;
+    putSupplier(context, { id: supplier.id, name, email, account_number, instructions, archived });
+  },
+
+  describe: ({ supplier_id, archived }, rows) =>
+    `${archived ? 'Archive' : 'Edit'} ${describeSupplier(rows, supplier_id)}`,
+};

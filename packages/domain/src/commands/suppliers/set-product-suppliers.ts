@@ -1,0 +1,45 @@
+import { validatePackSize } from '../../orders/packs';
+import { findProductSupplier } from '../../orders/product-suppliers';
+import { formatCount } from '../../text';
+import { Rejection, type CommandDefinition } from '../definition';
+import { mapLines, requireManager, requireProduct, requireValid, trimToNull } from '../guards';
+import { describeSupplier, requireActiveSupplier } from './supplier-guards';
+
+/** An absent field keeps its value while the supplier stays the same, and is cleared when it changes. */
+export interface ProductSupplierLine {
+  product_id: string;
+  part_number?: string | null;
+  pack_size?: number | null;
+}
+
+export interface SetProductSuppliersPayload {
+  /** Null removes the products' supplier. */
+  supplier_id: string | null;
+  lines: ProductSupplierLine[];
+}
+
+export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> = {
+  decide({ supplier_id, lines }, context) {
+    requireManager(context);
+    if (supplier_id !== null) requireActiveSupplier(context, supplier_id);
+    if (lines.length === 0) throw new Rejection('invalid', 'Choose at least one part');
+    mapLines(lines, (line) => {
+      const { id } = requireProduct(context, line.product_id);
+      const currentRow = findProductSupplier(context.rows, id);
+      const keptRow = currentRow?.supplier_id === supplier_id ? currentRow : undefined;
+      const { part_number = keptRow?.part_number, pack_size = keptRow?.pack_size ?? null } = line;
+      requireValid(validatePackSize(pack_size));
+      context.rows.putRow('product_suppliers', {
+        id,
+        supplier_id,
+        part_number: trimToNull(part_number),
+        pack_size,
+      });
+    });
+  },
+
+  describe: ({ supplier_id, lines }, rows) =>
+    supplier_id === null
+      ? `Remove the supplier of ${formatCount(lines.length, 'part')}`
+      : `Buy ${formatCount(lines.length, 'part')} from ${describeSupplier(rows, supplier_id)}`,
+};

@@ -1,0 +1,19 @@
+import type { Supplier } from '../../rows/purchasing';
+import type { RowReader } from '../../rows/row-store';
+import { Rejection, type CommandContext } from '../definition';
+
+export function requireSupplier({ rows }: CommandContext, supplierId: string): Supplier {
+  const supplier = rows.getRow('suppliers', supplierId);
+  if (!supplier) throw new Rejection('not_found', 'That supplier was not found');
+  return supplier;
+}
+
+export function requireActiveSupplier(context: CommandContext, supplierId: string): Supplier {
+  const supplier = requireSupplier(context, supplierId);
+  if (supplier.archived) throw new Rejection('conflict', `${supplier.name} is archived`);
+  return supplier;
+}
+
+export function describeSupplier(rows: RowReader, supplierId: string): string {
+  return rows.getRow('suppliers', supplierId)?.name ?? 'a supplier';
+}

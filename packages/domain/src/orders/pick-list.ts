@@ -1,0 +1,82 @@
+import { describeLocation } from '../commands/descriptions';
+import { getCurrentRow } from '../commands/guards';
+import { findProductBins } from '../ledger/bins';
+import { subtractQuantities, sumQuantities } from '../quantity';
+import type { Product } from '../rows/catalog';
+import type { Order, OrderLine } from '../rows/orders';
+import type { RowReader } from '../rows/row-store';
+import type { Bin } from '../rows/stock';
+import { compareText } from '../text';
+import { compareTimestamps } from '../time';
+import { groupByKey } from './group-by-key';
+import { findOrderLines, getRemainingQuantity, isOpenLine } from './order-lines';
+
+/** Part or all of an order line's remaining quantity. */
+export interface Allocation {
+  line: OrderLine;
+  product: Product;
+  /** The warehouse bin to take it from. Undefined for a shortfall. */
+  bin: Bin | undefined;
+  qty: number;
+}
+
+/** All allocations of one warehouse bin, or all shortfalls of one product. */
+export interface PickListEntry extends Omit<Allocation, 'line'> {
+  allocations: Allocation[];
+}
+
+/** Returns the orders that wait for a handover from the warehouse, in the order that they get its stock. */
+export function findPickOrders(rows: RowReader, warehouseId: string): Order[] {
+  return (['approved', 'partially_received'] as const)
+    .flatMap((status) => rows.findRows('orders', { warehouse_id: warehouseId, status }))
+    .sort(
+      (left, right) =>
+        compareTimestamps(left.pick_listed_at ?? '', right.pick_listed_at ?? '') ||
+        compareText(describeLocation(rows, left.location_id), describeLocation(rows, right.location_id)) ||
+        compareText(left.id, right.id),
+    );
+}
+
+export function findPickLines(rows: RowReader, warehouseId: string): OrderLine[] {
+  return findPickOrders(rows, warehouseId).flatMap((order) =>
+    findOrderLines(rows, order.id)
+      .filter(isOpenLine)
+      .sort((left, right) => compareText(left.id, right.id)),
+  );
+}
+
+/** Shares the warehouse's stock among `lines`, earlier lines first, so no unit is promised twice. */
+export function allocateStock(rows: RowReader, warehouseId: string, lines: OrderLine[]): Allocation[] {
+  const availableByBinId = new Map<string, number>();
+  const allocations: Allocation[] = [];
+  for (const line of lines) {
+    const product = getCurrentRow(rows, 'products', line.product_id);
+    if (!product) continue;
+    let neededQuantity = getRemainingQuantity(line);
+    for (const bin of findProductBins(rows, warehouseId, product.id)) {
+      const availableQuantity = availableByBinId.get(bin.id) ?? bin.quantity;
+      const qty = Math.min(neededQuantity, availableQuantity);
+      if (qty === 0) continue;
+      allocations.push({ line, product, bin, qty });
+      availableByBinId.set(bin.id, subtractQuantities(availableQuantity, qty));
+      neededQuantity = subtractQuantities(neededQuantity, qty);
+    }
+    if (neededQuantity > 0) allocations.push({ line, product, bin: undefined, qty: neededQuantity });
+  }
+  return allocations;
+}
+
+/** Returns `picks` in the warehouse's shelf order, and `shortfalls` by product name. */
+export function buildPickList(allocations: Allocation[]): Record<'picks' | 'shortfalls', PickListEntry[]> {
+  const entries = groupByKey(allocations, ({ bin, product }) => bin?.id ?? product.id)
+    .map((group): PickListEntry => {
+      const [{ product, bin }] = group;
+      return { product, bin, qty: sumQuantities(group.map(({ qty }) => qty)), allocations: group };
+    })
+    .sort(
+      (left, right) =>
+        compareText(left.bin?.code ?? '', right.bin?.code ?? '') ||
+        compareText(left.product.name, right.product.name),
+    );
+  return { picks: entries.filter(({ bin }) => bin), shortfalls: entries.filter(({ bin }) => !bin) };
+}

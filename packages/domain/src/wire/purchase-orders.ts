@@ -1,0 +1,24 @@
+import type { PurchaseOrder, PurchaseOrderLine } from '../rows/purchasing';
+
+export const PURCHASE_ORDER_FORMATS = ['pdf', 'csv'] as const;
+export type PurchaseOrderFormat = (typeof PURCHASE_ORDER_FORMATS)[number];
+
+export interface PurchaseOrderSection {
+  location_id: string;
+  location_name: string;
+  lines: PurchaseOrderLine[];
+  subtotal: number;
+}
+
+export interface PurchaseOrderDetail {
+  purchase_order: PurchaseOrder;
+  /** One per location, by name. */
+  sections: PurchaseOrderSection[];
+}
+
+/** Newest first. */
+export interface PurchaseOrderPage {
+  purchase_orders: PurchaseOrder[];
+  /** The `before` parameter of the next page. */
+  next_before: string | null;
+}
