@@ -68,10 +68,12 @@ export async function readScores(
   locationIds: string[],
 ): Promise<Map<string, ScoreExplanation>> {
   const scores = new Map<string, ScoreExplanation>();
-  for (let offset = 0; offset < locationIds.length; offset += LOCATIONS_PER_BATCH) {
-    const batchIds = locationIds.slice(offset, offset + LOCATIONS_PER_BATCH);
+  const locations = await readStockValues(transaction, locationIds);
+  for (let offset = 0; offset < locations.length; offset += LOCATIONS_PER_BATCH) {
+    const batch = locations.slice(offset, offset + LOCATIONS_PER_BATCH);
+    const batchIds = batch.map((location) => location.id);
     const rows = await readCandidateRows(transaction, batchIds);
-    for (const { id, stock_value } of await readStockValues(transaction, batchIds)) {
+    for (const { id, stock_value } of batch) {
       scores.set(id, explainScore(rows, { locationId: id, stockValue: stock_value, now: transaction.now }));
     }
   }
