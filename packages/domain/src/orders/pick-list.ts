@@ -1,12 +1,12 @@
 import { describeLocation } from '../commands/descriptions';
 import { getCurrentRow } from '../commands/guards';
 import { findProductBins } from '../ledger/bins';
-import { subtractQuantities, sumQuantities } from '../quantity';
+import { formatQuantity, subtractQuantities, sumQuantities } from '../quantity';
 import type { Product } from '../rows/catalog';
 import type { Order, OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { compareText } from '../text';
+import { compareText, joinDetails } from '../text';
 import { compareTimestamps } from '../time';
 import { groupByKey } from './group-by-key';
 import { findOrderLines, getRemainingQuantity, isOpenLine } from './order-lines';
@@ -79,4 +79,13 @@ export function buildPickList(allocations: Allocation[]): Record<'picks' | 'shor
         compareText(left.product.name, right.product.name),
     );
   return { picks: entries.filter(({ bin }) => bin), shortfalls: entries.filter(({ bin }) => !bin) };
+}
+
+/** For example "Van 1: 4 · Van 3: 6". */
+export function describeShares(rows: RowReader, shares: Pick<Allocation, 'line' | 'qty'>[]): string {
+  const descriptions = groupByKey(shares, ({ line }) => line.location_id).map((group) => {
+    const quantity = sumQuantities(group.map(({ qty }) => qty));
+    return `${describeLocation(rows, group[0].line.location_id)}: ${formatQuantity(quantity)}`;
+  });
+  return joinDetails(...descriptions.sort(compareText));
 }

@@ -1,10 +1,11 @@
+import { describePacks } from '@fti/domain/orders/packs';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Badge, PendingBadge, ShelfTag } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
-import { describeBinLevels, describePacks } from './order-text';
+import { describeBinLevels } from './order-text';
 import type { LineView } from './order-views';
 
 interface OrderLineRowProps {
@@ -14,8 +15,9 @@ interface OrderLineRowProps {
 }
 
 export function OrderLineRow({ view: { line, product, bin }, onEdit }: OrderLineRowProps): ReactNode {
-  const isPending = useSnapshot().isPending('order_lines', line.id);
-  const packs = describePacks(product, line.qty_ordered);
+  const snapshot = useSnapshot();
+  const isPending = snapshot.isPending('order_lines', line.id);
+  const packs = describePacks(snapshot, product, line.qty_ordered);
   return (
     <ListRow
       leading={<ShelfTag code={bin.code} />}

@@ -1,8 +1,7 @@
 import { formatQuantity } from '@fti/domain/quantity';
-import type { Product } from '@fti/domain/rows/catalog';
 import type { Order } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
-import { formatCount, joinDetails } from '@fti/domain/text';
+import { joinDetails } from '@fti/domain/text';
 import { formatDate } from '@fti/domain/time';
 
 export function getOrderName(order: Order): string {
@@ -25,14 +24,4 @@ export function describeBinLevels({ quantity, min_level, max_level }: Bin): stri
     `min ${formatQuantity(min_level)}`,
     max_level !== null && `max ${formatQuantity(max_level)}`,
   );
-}
-
-/** For example "4 packs of 10", when `quantity` is a whole number of one of the product's packs. */
-export function describePacks(product: Product, quantity: number): string | undefined {
-  const [packQuantity] = product.extra_barcodes
-    .map((barcode) => barcode.pack_quantity)
-    .filter((candidate) => candidate > 1 && quantity % candidate === 0)
-    .sort((left, right) => right - left);
-  if (packQuantity === undefined) return undefined;
-  return `${formatCount(quantity / packQuantity, 'pack')} of ${formatQuantity(packQuantity)}`;
 }

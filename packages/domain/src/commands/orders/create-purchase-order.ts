@@ -1,11 +1,10 @@
-import Big from 'big.js';
 import { DateTime } from 'luxon';
 import { parse as parseUuid } from 'uuid';
 import { CODE_ALPHABET } from '../../accounts/credentials';
 import { deriveId } from '../../ids';
-import { calculateValue, sumValues } from '../../money';
 import { findWholePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
+import { calculateAmount, sumAmounts } from '../../orders/purchase-orders';
 import type { OrderLine } from '../../rows/orders';
 import type { PurchaseOrderLine, Supplier } from '../../rows/purchasing';
 import { formatCount, joinDetails } from '../../text';
@@ -16,7 +15,6 @@ import { describeSupplier, requireActiveSupplier } from '../suppliers/supplier-g
 import { placeLines, requireUnplacedLines } from './split-orders';
 
 const NUMBER_SUFFIX_LENGTH = 5;
-const AMOUNT_DECIMALS = 2;
 
 export interface CreatePurchaseOrderPayload {
   purchase_order_id: string;
@@ -63,7 +61,7 @@ function insertPrintedLine(
     qty: line.qty_ordered,
     pack_size: findWholePackSize(rows, product, line.qty_ordered) ?? null,
     unit_cost: product.unit_cost,
-    amount: calculateValue(line.qty_ordered, product.unit_cost).round(AMOUNT_DECIMALS).toNumber(),
+    amount: calculateAmount(line.qty_ordered, product.unit_cost),
   });
 }
 
@@ -92,7 +90,7 @@ export const createPurchaseOrder: CommandDefinition<CreatePurchaseOrderPayload> 
       note: trimToNull(note),
       line_count: lines.length,
       location_count: new Set(lines.map((line) => line.location_id)).size,
-      total: sumValues(printedLines.map((line) => new Big(line.amount))).toNumber(),
+      total: sumAmounts(printedLines),
       created_by: context.actor.memberId,
       created_at: context.occurredAt,
       mail_attempted_at: null,

@@ -1,4 +1,5 @@
 import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
+import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { OrderLine } from '@fti/domain/rows/orders';
@@ -8,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useOrganization } from '@/data/hooks/use-client';
+import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -16,7 +17,7 @@ import { Sheet } from '@/ui/sheet';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
-import { describeBinLevels, describePacks } from '../order-text';
+import { describeBinLevels } from '../order-text';
 
 export interface ProposalPart {
   product: Product;
@@ -42,9 +43,11 @@ function describeCost({ unit_cost }: Product, quantity: number, currency: string
 export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineSheetProps): ReactNode {
   const { product, bin, line, initialQuantity = 1 } = part;
   const client = useClient();
+  const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const showToast = useShowToast();
   const [qty, setQty] = useState(line?.qty_ordered ?? initialQuantity);
+  const roundedQuantity = roundUpToPacks(snapshot, product, qty);
   const queueChange = useAction(async (command: CommandInput, verb: string) => {
     await client.queueCommands([command]);
     onClose();
@@ -81,8 +84,16 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
         </Text>
         <Stepper label="Quantity to order" value={qty} onChange={setQty} />
         <Text variant="detail" color="muted" align="center">
-          {joinDetails(describePacks(product, qty), describeCost(product, qty, currency))}
+          {joinDetails(describePacks(snapshot, product, qty), describeCost(product, qty, currency))}
         </Text>
+        {roundedQuantity !== qty && (
+          <Button
+            label={`Round up to ${describePacks(snapshot, product, roundedQuantity)}`}
+            variant="secondary"
+            shape="compact"
+            onPress={() => setQty(roundedQuantity)}
+          />
+        )}
       </Column>
       <ErrorNotice message={queueChange.error} />
     </Sheet>

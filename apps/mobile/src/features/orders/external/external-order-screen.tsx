@@ -1,4 +1,5 @@
 import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
+import { describePacks } from '@fti/domain/orders/packs';
 import type { Location } from '@fti/domain/rows/locations';
 import { joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
@@ -19,7 +20,7 @@ import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
-import { describeBinLevels, describePacks } from '../order-text';
+import { describeBinLevels } from '../order-text';
 import { ReferenceField } from '../reference-field';
 import { useExternalOrderForm, validateExternalOrder } from './use-external-order-form';
 
@@ -33,7 +34,8 @@ interface OrderedPartsProps {
 
 function OrderedParts({ locationId, lines, onChange }: OrderedPartsProps): ReactNode {
   const { currency } = useOrganization();
-  const resolvedLines = resolveStockLines(useSnapshot(), locationId, lines);
+  const snapshot = useSnapshot();
+  const resolvedLines = resolveStockLines(snapshot, locationId, lines);
   if (resolvedLines.length === 0) {
     return (
       <EmptyState
@@ -56,7 +58,7 @@ function OrderedParts({ locationId, lines, onChange }: OrderedPartsProps): React
               <Text variant="detail" color="muted">
                 {joinDetails(
                   bin ? describeBinLevels(bin) : 'Not stocked here yet',
-                  describePacks(product, line.qty),
+                  describePacks(snapshot, product, line.qty),
                 )}
               </Text>
             </Column>

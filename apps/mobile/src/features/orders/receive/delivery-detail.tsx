@@ -18,7 +18,10 @@ import type { DeliveryFormOptions } from './use-delivery-form';
 function explainUnreceivableOrder(order: Order | undefined): string {
   if (!order) return 'This order closed a while ago, or its location is not assigned to you.';
   if (order.status === 'closed') return 'Everything on this order has already been received or written off.';
-  return order.status === 'rejected' ? 'This order was rejected.' : 'A manager has not sent this order yet.';
+  if (order.status === 'rejected') return 'This order was rejected.';
+  return order.warehouse_id
+    ? 'This order comes from the warehouse. A manager confirms its handover.'
+    : 'A manager has not sent this order yet.';
 }
 
 /** The form for one delivery, or the reason why its order cannot be received. */

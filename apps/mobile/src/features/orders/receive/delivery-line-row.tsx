@@ -1,7 +1,9 @@
+import { describePacks } from '@fti/domain/orders/packs';
 import { formatQuantity } from '@fti/domain/quantity';
 import { joinDetails } from '@fti/domain/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -11,7 +13,6 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors, useIsDesk } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
-import { describePacks } from '../order-text';
 import { hasUndecidedSurplus, type DeliveryEntry, type DeliveryView } from './delivery-values';
 
 interface DeliveryLineRowProps {
@@ -22,13 +23,14 @@ interface DeliveryLineRowProps {
 
 /** Describes the line. Checking it enters the whole remaining quantity. */
 function LineCheckbox({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOff'>): ReactNode {
+  const snapshot = useSnapshot();
   const { line, product, bin } = view;
   return (
     <CheckboxRow
       title={product.name}
       subtitle={joinDetails(
         `Ordered ${formatQuantity(line.qty_ordered)} ${product.unit}`,
-        describePacks(product, line.qty_ordered),
+        describePacks(snapshot, product, line.qty_ordered),
         `received ${formatQuantity(line.qty_received)}`,
       )}
       trailing={<ShelfTag code={bin.code} />}
