@@ -4,6 +4,7 @@ create table issues (
   version bigint not null,
   location_id uuid not null,
   property_id uuid,
+  job_number text,
   note text,
   member_id uuid not null,
   occurred_at timestamptz not null,

@@ -33,6 +33,8 @@ export const MOVEMENT_TYPE_LABELS = {
   write_off: 'Written off',
 } as const;
 export type MovementType = keyof typeof MOVEMENT_TYPE_LABELS;
+export const MOVEMENT_TYPES = Object.keys(MOVEMENT_TYPE_LABELS) as MovementType[];
+export const ADJUSTMENT_TYPES: readonly MovementType[] = ['adjust', 'count_adjust'];
 
 /** The optional columns of a movement. */
 export interface MovementDetails {
@@ -71,12 +73,23 @@ export interface Movement extends MovementDetails {
   paired_location_id?: string | null;
 }
 
+/** A manager's finding on an adjustment. Only managers read it, and devices do not pull it. */
+export interface MovementReview {
+  /** Equals the movement's id. */
+  id: string;
+  note: string;
+  member_id: string;
+  reviewed_at: Timestamp;
+}
+
 /** One Confirm on Issue Parts. Its lines are the movements with this `issue_id`. */
 export interface Issue {
   /** Equals the command's `client_id`. */
   id: string;
   location_id: string;
   property_id: string | null;
+  /** The number of the job or work order in the company's dispatch system. */
+  job_number: string | null;
   note: string | null;
   member_id: string;
   occurred_at: Timestamp;

@@ -6,7 +6,7 @@ import { ORDER_SYNC_RULES, type OrderTables } from './orders';
 import type { Member, Organization } from './organization';
 import { PURCHASING_SYNC_RULES, type PurchasingTables } from './purchasing';
 import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
-import type { Bin, Issue, Movement } from './stock';
+import type { Bin, Issue, Movement, MovementReview } from './stock';
 import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
 /** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
@@ -20,6 +20,7 @@ export interface Tables extends OrderTables, PurchasingTables, ReceiptTables, Te
   properties: Property;
   bins: Bin;
   movements: Movement;
+  movement_reviews: MovementReview;
   issues: Issue;
   cycle_counts: CycleCount;
   count_lines: CountLine;

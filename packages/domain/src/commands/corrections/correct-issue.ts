@@ -6,6 +6,7 @@ import { addDuration, type Timestamp } from '../../time';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
 import { canAccessLocation, mapLines, requireProperty, requireQuantity, trimToNull } from '../guards';
+import { normalizeJobNumber } from '../stock/issue';
 import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 
 export const FREE_REDUCTION_HOURS = 24;
@@ -21,6 +22,8 @@ export interface CorrectIssuePayload extends AlreadyCountedPayload {
   issue_id: string;
   /** When absent, the property stays as it is. */
   property_id?: string;
+  /** When absent, the job number stays as it is. Null or blank text removes it. */
+  job_number?: string | null;
   note?: string | null;
   lines: CorrectionLine[];
 }
@@ -89,11 +92,13 @@ function postReductions(context: CommandContext, issue: Issue, command: CorrectI
 export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
   decide(command, context) {
     const { rows, occurredAt, receivedAt } = context;
+    const { property_id, job_number } = command;
     let issue = requireIssue(context, command.issue_id);
-    if (command.property_id !== undefined) {
+    if (property_id !== undefined || job_number !== undefined) {
       issue = rows.putRow('issues', {
         ...issue,
-        property_id: requireProperty(context, command.property_id).id,
+        ...(property_id !== undefined && { property_id: requireProperty(context, property_id).id }),
+        ...(job_number !== undefined && { job_number: normalizeJobNumber(job_number) }),
       });
     } else if (command.lines.length === 0) {
       throw new Rejection('invalid', 'Choose a property or lower a quantity');
@@ -109,8 +114,12 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
     });
   },
 
-  describe({ property_id, lines }, rows) {
+  describe({ property_id, job_number, lines }, rows) {
     const [firstLine] = lines;
+    if (!firstLine && property_id === undefined && job_number !== undefined) {
+      const jobNumber = normalizeJobNumber(job_number);
+      return jobNumber ? `Set an issue's job number to ${jobNumber}` : "Remove an issue's job number";
+    }
     if (!firstLine) {
       return `Set an issue's property to ${rows.getRow('properties', property_id ?? '')?.label ?? 'another one'}`;
     }

@@ -1,1 +1,3 @@
-export const reviewCommands = {};
+import { reviewMovement } from './review-movement';
+
+export const reviewCommands = { review_movement: reviewMovement };

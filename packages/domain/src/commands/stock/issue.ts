@@ -7,8 +7,14 @@ import { requireSourceLines, type BinLine } from './source-lines';
 export interface IssuePayload {
   /** Null means "Add property later". */
   property_id: string | null;
+  job_number?: string | null;
   note?: string | null;
   lines: BinLine[];
+}
+
+/** Upper-cases `text`, so that "wo-12" and "WO-12" are one job in reports. Returns null when it is blank. */
+export function normalizeJobNumber(text: string | null | undefined): string | null {
+  return trimToNull(text)?.toUpperCase() ?? null;
 }
 
 export const issue: CommandDefinition<IssuePayload> = {
@@ -22,6 +28,7 @@ export const issue: CommandDefinition<IssuePayload> = {
       id: context.clientId,
       location_id: locationId,
       property_id: property?.id ?? null,
+      job_number: normalizeJobNumber(command.job_number),
       note: trimToNull(command.note),
       member_id: context.actor.memberId,
       occurred_at: context.occurredAt,

@@ -1,0 +1,37 @@
+import { ADJUSTMENT_TYPES, type Movement } from '../../rows/stock';
+import { Rejection, type CommandDefinition } from '../definition';
+import { describeProduct } from '../descriptions';
+import { requireManager, requireText } from '../guards';
+
+export const MISSING_REVIEW_NOTE_MESSAGE = 'Say what you found';
+
+export interface ReviewMovementPayload {
+  movement_id: string;
+  note: string;
+}
+
+export function isAdjustment({ type }: Pick<Movement, 'type'>): boolean {
+  return ADJUSTMENT_TYPES.includes(type);
+}
+
+/** Records that a manager looked into an adjustment. It changes neither stock nor the score. */
+export const reviewMovement: CommandDefinition<ReviewMovementPayload> = {
+  decide({ movement_id, note }, context) {
+    const { rows } = context;
+    requireManager(context);
+    const movement = rows.getRow('movements', movement_id);
+    const existingReview = rows.getRow('movement_reviews', movement_id);
+    if (!movement) throw new Rejection('not_found', 'That movement was not found');
+    if (!isAdjustment(movement)) throw new Rejection('invalid', 'Only an adjustment can be marked reviewed');
+    if (existingReview) throw new Rejection('conflict', 'That adjustment has already been reviewed');
+    rows.putRow('movement_reviews', {
+      id: movement.id,
+      note: requireText(note, MISSING_REVIEW_NOTE_MESSAGE),
+      member_id: context.actor.memberId,
+      reviewed_at: context.receivedAt,
+    });
+  },
+
+  describe: ({ movement_id }, rows) =>
+    `Review an adjustment of ${describeProduct(rows, rows.getRow('movements', movement_id)?.product_id ?? '')}`,
+};
