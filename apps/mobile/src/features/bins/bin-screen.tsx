@@ -3,6 +3,7 @@ import { isLowBin } from '@fti/domain/ledger/bins';
 import { formatQuantity } from '@fti/domain/quantity';
 import { joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Diff from 'lucide-react-native/icons/diff';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,7 +12,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getBinView, type BinView } from '@/data/queries/bins';
 import { MovementList } from '@/shared/stock/movement-list';
 import { Badge, PendingBadge } from '@/ui/badge';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -63,6 +64,11 @@ export function BinScreen(): ReactNode {
   const { bin, location } = view;
   const footer = (
     <Row>
+      <IconButton
+        label="Transfer"
+        icon={ArrowLeftRight}
+        onPress={() => router.push(`/transfer?bin=${bin.id}`)}
+      />
       <Button
         fill
         label="Adjust"

@@ -1,4 +1,4 @@
-import { capitalizeText } from '@fti/domain/text';
+import { describeAccess } from '@fti/domain/accounts/members';
 import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import Boxes from 'lucide-react-native/icons/boxes';
@@ -52,7 +52,7 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <DetailRow label="Name" value={getMemberName(snapshot, memberId)} />
           <DetailRow label="Email" value={session.email} />
-          <DetailRow label="Role" value={isAdmin ? 'Manager and admin' : capitalizeText(role)} />
+          <DetailRow label="Role" value={describeAccess({ role, is_admin: isAdmin })} />
           <DetailRow label="Organization" value={organization.name} />
         </RowGroup>
       </Section>

@@ -6,7 +6,7 @@ import { toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { ShelfPicker, USUAL_SHELF_OPTION } from './shelf-picker';
+import { ShelfPicker, USUAL_SHELF_OPTION } from '@/shared/pickers/shelf-picker';
 import { listDestinations, listShelfCodes, type Destination, type TransferValues } from './transfer-values';
 
 function toDestinationOption(destination: Destination): PickerOption {

@@ -9,5 +9,7 @@ export function describeLastCount({ last_counted_at }: Location): string {
 }
 
 export function describeAssignees(snapshot: Snapshot, { assigned_member_ids }: Location): string {
-  return assigned_member_ids.map((memberId) => getMemberName(snapshot, memberId)).join(', ') || 'Unassigned';
+  // A deactivated member keeps their assignments, for the day they are reactivated.
+  const activeIds = assigned_member_ids.filter((memberId) => snapshot.getRow('members', memberId)?.active);
+  return activeIds.map((memberId) => getMemberName(snapshot, memberId)).join(', ') || 'Unassigned';
 }

@@ -16,7 +16,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { ReceiptLayout } from '../receipt-layout';
 import type { PhotoSource } from '../receipt-photo';
-import { useFastPolling } from '../use-fast-polling';
+import { useFastPolling } from '@/shared/use-fast-polling';
 import { DiscardPhotoButton } from './discard-photo-button';
 
 type Stage = 'waiting' | ReceiptStatus;

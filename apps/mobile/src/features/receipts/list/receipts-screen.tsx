@@ -16,7 +16,7 @@ import { Column, Divider } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
-import { useFastPolling } from '../use-fast-polling';
+import { useFastPolling } from '@/shared/use-fast-polling';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
 import { OutgoingPhotoRow, ReceiptRow } from './receipt-rows';
 import { ReceiptsTable } from './receipts-table';

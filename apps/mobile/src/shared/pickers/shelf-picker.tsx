@@ -2,7 +2,7 @@ import { LIMITS } from '@fti/domain/limits';
 import { filterByWords } from '@fti/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import type { PickerOption } from '@/shared/pickers/picker-sheet';
+import type { PickerOption } from './picker-sheet';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
