@@ -41,10 +41,22 @@ function getNetCents(item: ItemCandidate, candidates: Candidate[]): number {
   return netCents;
 }
 
+/** Removes the numbers of a numbered list. Without a dot, it takes three lines to tell them from sizes. */
+function removeLineNumbers(lines: ReadLine[]): ReadLine[] {
+  const separator = lines.length >= 3 ? '(\\. | |(?![./]))' : '\\. ';
+  const unnumberedLines = lines.map((line, index) => ({
+    ...line,
+    description: line.description.replace(new RegExp(`^\\W?${index + 1}${separator}(?=.)`), ''),
+  }));
+  return unnumberedLines.every((line, index) => line.description !== lines[index]?.description)
+    ? unnumberedLines
+    : lines;
+}
+
 /** Turns the selected candidates into lines. */
 export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[] {
   const items = describeItems(candidates, columns);
-  return items.map((item, index) => {
+  const lines = items.map((item): ReadLine => {
     const { cents } = item.candidate;
     const pricing = item.candidate.pricing && restoreQuantityDecimals(item.candidate.pricing, items);
     const countToken = pricing ? undefined : findColumnQuantity(item, items, columns);
@@ -52,10 +64,7 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
     const count = countToken && cents % countToken.number.value === 0 ? countToken.number.value : 1;
     const quantity = pricing?.quantity ?? count;
     const netCents = getNetCents(item.candidate, candidates);
-    const lineNumber = `${index + 1}.`;
-    const words = item.words.filter(
-      (word) => word !== countToken && !isQuantityLabel(word) && word.text !== lineNumber,
-    );
+    const words = item.words.filter((word) => word !== countToken && !isQuantityLabel(word));
     const description = formatDescription(countToken && isOperator(words[0]) ? words.slice(1) : words);
     return {
       description: description.slice(0, LIMITS.nameLength) || (item.code ?? UNREADABLE_DESCRIPTION),
@@ -67,4 +76,5 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
       code: item.code ?? null,
     };
   });
+  return removeLineNumbers(lines);
 }

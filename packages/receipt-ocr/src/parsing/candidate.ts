@@ -2,7 +2,7 @@ import type { Pricing } from './pricing';
 import type { Row, Token } from './tokens';
 
 /** How far a candidate departs from the plain reading of its row. */
-export const PENALTY = { none: 0, plausible: 1, unlikely: 3 } as const;
+export const PENALTY = { none: 0, slight: 0.2, plausible: 1, unlikely: 3 } as const;
 
 interface BaseCandidate {
   row: Row;

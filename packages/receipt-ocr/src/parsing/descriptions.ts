@@ -30,6 +30,7 @@ interface ItemContext {
 }
 
 const MAX_ROW_DISTANCE = 3;
+const MAX_LOCATION_LETTERS = 4;
 const MAX_UNIT_LENGTH = 5;
 /** A shorter row above a description is a department heading, not the description's first part. */
 const MIN_WRAPPED_LENGTH = 24;
@@ -93,10 +94,20 @@ function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
   return next && isContinuation(first, next) ? { ...first, words: [...first.words, ...next.words] } : first;
 }
 
+/** True for a row such as a shelf location or a lot number, which a worded row outranks as the description. */
+function isMostlyDigits({ row }: TextRow): boolean {
+  const digitCount = row.text.replace(/\d{5,}|\D/g, '').length;
+  const letterCount = row.text.replace(/[^A-Z]/gi, '').length;
+  return letterCount <= Math.min(digitCount, MAX_LOCATION_LETTERS);
+}
+
 /** Returns the description of an item whose own row has none, with the nearest code on that side. */
 function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boolean): TextRow {
   const textRows = isBelow ? below : above;
-  const [nearest, second] = textRows.filter(isDescriptive);
+  const descriptiveRows = textRows.filter(isDescriptive);
+  const [nearest, second] = descriptiveRows.every(isMostlyDigits)
+    ? descriptiveRows
+    : descriptiveRows.filter((textRow) => !isMostlyDigits(textRow));
   if (!nearest)
     return { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) };
   const code = textRows.find((textRow) => textRow.code !== undefined)?.code;
@@ -111,6 +122,14 @@ function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boo
 /** Returns the code of the nearest row, if that row holds nothing else. */
 function findLoneCode([nearest]: TextRow[]): string | undefined {
   return nearest && !isDescriptive(nearest) ? nearest.code : undefined;
+}
+
+/** Returns the side on which most items have a code on a row of its own, if there is one. */
+function findCodeSide(contexts: ItemContext[]): 'above' | 'below' | undefined {
+  const aboveCount = contexts.filter(({ above }) => findLoneCode(above)).length;
+  const belowCount = contexts.filter(({ below }) => findLoneCode(below)).length;
+  if (2 * Math.max(aboveCount, belowCount) <= contexts.length) return undefined;
+  return aboveCount > belowCount ? 'above' : 'below';
 }
 
 /** Where the other items have codes, a leading number is this item's code, however short. */
@@ -149,15 +168,12 @@ export function describeItems(candidates: Candidate[], columns: Columns): Descri
   }
 
   const printsCodes = 2 * contexts.filter(({ own }) => own.code !== undefined).length >= contexts.length;
-  const printsCodesAbove =
-    contexts[0] !== undefined &&
-    findLoneCode(contexts[0].above) !== undefined &&
-    findLoneCode(contexts.at(-1)?.below ?? []) === undefined;
+  const codeSide = findCodeSide(contexts);
   return contexts.map((context, index) => {
     const { row, words, code } = findText(context, contexts[index + 1]);
     const text = {
       words,
-      code: context.own.code ?? code ?? findLoneCode(printsCodesAbove ? context.above : context.below),
+      code: context.own.code ?? code ?? (codeSide && findLoneCode(context[codeSide])),
     };
     return {
       candidate: context.candidate,

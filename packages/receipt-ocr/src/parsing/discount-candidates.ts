@@ -4,7 +4,7 @@ import { isNotice } from './row-labels';
 import type { Row } from './tokens';
 
 /** A store prints all its discounts one way, so reading many of them the other way must stay affordable. */
-const ALTERNATIVE_PENALTY = PENALTY.plausible / 4;
+const ALTERNATIVE_PENALTY = PENALTY.plausible / 2;
 
 /** A discount is either still to be subtracted, or already part of the item's price. */
 export function listDiscountCandidates(

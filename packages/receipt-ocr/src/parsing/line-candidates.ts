@@ -29,10 +29,14 @@ function listUnpricedCandidates({ row, columns, previousItem }: RowContext): Can
     if (isDiscount(row)) return listDiscountCandidates(row, amount, previousItem);
     const pricing = findVerifiedPricing(amount.labelTokens, amount.cents);
     const { code, words } = extractItemText(amount.labelTokens);
-    if (pricing || (previousItem && code !== undefined && words.length > 0)) {
+    if (
+      pricing ||
+      isReducedPrice(amount.labelTokens) ||
+      (previousItem && code !== undefined && words.length > 0)
+    ) {
       return [createItem(row, amount, PENALTY.none, pricing), ignoreRow(row, PENALTY.plausible)];
     }
-    candidates.push(createItem(row, amount, PENALTY.plausible));
+    candidates.push(createItem(row, amount, PENALTY.slight));
   }
   const pricing = findStatedPricing(row.tokens);
   const cents = pricing ? toCents(pricing.quantity * pricing.unitCost) : 0;

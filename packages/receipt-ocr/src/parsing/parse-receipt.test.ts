@@ -59,6 +59,17 @@ describe('totals', () => {
     ).toBe(6.48);
   });
 
+  test('finds a total whose label is illegible by its repetition', () => {
+    expect(
+      parseText(`
+        WAX RING             6.00
+        SUBTOTAL             6.00
+        7A% 8%               0.48
+        IOIAI                6.48
+        DEBIT                6.48`).total,
+    ).toBe(6.48);
+  });
+
   test('prefers the total after cash rounding', () => {
     expect(
       parseText(`

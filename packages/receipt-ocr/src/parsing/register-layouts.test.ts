@@ -149,6 +149,14 @@ describe('descriptions', () => {
       CAP $1.00`);
     expect(lines).toEqual(['1 x 2 TEE', '1 x 16 LONG BRASS SHOWER ARM', '1 x 1 CAP']);
   });
+
+  test('skips a shelf location between the description and the price', () => {
+    const lines = parseLines(`
+      WAX RING
+      BAY 14-220
+      1 X 6.00                 6.00`);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
+  });
 });
 
 describe('quantities', () => {

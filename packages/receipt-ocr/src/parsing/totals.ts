@@ -11,9 +11,15 @@ export interface SummaryFigure {
   isDamaged: boolean;
 }
 
+/** Figures that one kind of evidence suggests as the total. */
+interface Evidence {
+  values: number[];
+  weight: number;
+}
+
 /** How much each kind of evidence counts toward a figure being the total. */
 const WEIGHT = { labelled: 3, paid: 2.5, derived: 2, supporting: 1 } as const;
-const MAX_ROUNDING_CENTS = 5;
+const CASH_STEP_CENTS = 5;
 
 export function readSummaryFigures(rows: Row[]): SummaryFigure[] {
   // A tax breakdown has a "total" of its own.
@@ -64,44 +70,58 @@ export function findConfirmedSubtotal(figures: SummaryFigure[]): number | undefi
   );
 }
 
-/** Returns the total that most evidence agrees on, since several rows say "total" and any may be misread. */
-export function findTotal(figures: SummaryFigure[], lineSumCents: number | undefined): number | undefined {
-  const scores = new Map<number, number>();
-  const addEvidence = (values: number[], weight: number): void => {
-    for (const cents of new Set(values)) scores.set(cents, (scores.get(cents) ?? 0) + weight);
-  };
-  const legibleFigures = figures.filter(({ isDamaged }) => !isDamaged);
-  const totals = listCents(legibleFigures, 'total');
+/** Returns the figures above `subtotalCents` that are printed twice, as a total and its payment are. */
+function listRepeatedCents(figures: SummaryFigure[], subtotalCents = 0): number[] {
+  return figures
+    .map(({ cents }) => cents)
+    .filter((cents, index, all) => cents > subtotalCents && all.indexOf(cents) < index);
+}
+
+function getPaymentEvidence(figures: SummaryFigure[]): Evidence {
   const payments = listCents(figures, 'payment').map(Math.abs);
   const [change] = listCents(figures, 'change').map(Math.abs);
+  if (change === undefined) return { values: payments, weight: WEIGHT.supporting };
+  return {
+    values: payments.map((payment) => payment - change).filter((cents) => cents > 0),
+    weight: WEIGHT.paid,
+  };
+}
+
+/** Returns the printed figures that result from applying the cash rounding to one of `unroundedCents`. */
+function listRoundedCents(figures: SummaryFigure[], unroundedCents: number[]): number[] {
+  const rounding = listCents(figures, 'rounding')
+    .map(Math.abs)
+    .find((cents) => cents > 0 && cents <= CASH_STEP_CENTS);
+  return figures
+    .map(({ cents }) => cents)
+    .filter(
+      (cents) =>
+        cents % CASH_STEP_CENTS === 0 && unroundedCents.some((other) => Math.abs(other - cents) === rounding),
+    );
+}
+
+/** Returns the total that most evidence agrees on, since several rows say "total" and any may be misread. */
+export function findTotal(figures: SummaryFigure[], lineSumCents: number | undefined): number | undefined {
+  const legibleFigures = figures.filter(({ isDamaged }) => !isDamaged);
+  const damagedFigures = figures.filter(({ isDamaged }) => isDamaged);
+  const totals = listCents(legibleFigures, 'total');
   const subtotalCents = findPrintedSubtotal(figures) ?? lineSumCents;
   const taxedSubtotals =
     subtotalCents === undefined ? [] : listPossibleTaxes(figures).map((tax) => subtotalCents + tax);
-  const rounding = listCents(figures, 'rounding')
-    .map(Math.abs)
-    .find((cents) => cents > 0 && cents <= MAX_ROUNDING_CENTS);
-  const printedCents = legibleFigures.map(({ cents }) => cents);
+  const evidence: Evidence[] = [
+    {
+      values: totals.length > 0 ? totals : listRepeatedCents(figures, subtotalCents),
+      weight: WEIGHT.labelled,
+    },
+    { values: listCents(damagedFigures, 'total'), weight: WEIGHT.derived },
+    { values: taxedSubtotals, weight: WEIGHT.derived },
+    getPaymentEvidence(figures),
+    { values: listRoundedCents(legibleFigures, [...totals, ...taxedSubtotals]), weight: WEIGHT.labelled },
+  ];
 
-  addEvidence(totals, WEIGHT.labelled);
-  addEvidence(
-    listCents(figures, 'total').filter((cents) => !totals.includes(cents)),
-    WEIGHT.derived,
-  );
-  addEvidence(taxedSubtotals, WEIGHT.derived);
-  if (change === undefined) addEvidence(payments, WEIGHT.supporting);
-  else
-    addEvidence(
-      payments.map((payment) => payment - change).filter((cents) => cents > 0),
-      WEIGHT.paid,
-    );
-  if (rounding !== undefined) {
-    const isRounded = (cents: number): boolean =>
-      cents % 5 === 0 && [...totals, ...taxedSubtotals].some((other) => Math.abs(other - cents) === rounding);
-    addEvidence(printedCents.filter(isRounded), WEIGHT.labelled);
-  }
-  addEvidence(
-    printedCents.filter((cents) => scores.has(cents)),
-    WEIGHT.supporting,
-  );
-  return [...scores].sort(([, left], [, right]) => right - left)[0]?.[0];
+  // Being printed supports a figure, but does not by itself make it a possible total.
+  const printed: Evidence = { values: legibleFigures.map(({ cents }) => cents), weight: WEIGHT.supporting };
+  const getScore = (cents: number): number =>
+    getSum([...evidence, printed].filter(({ values }) => values.includes(cents)).map(({ weight }) => weight));
+  return evidence.flatMap(({ values }) => values).sort((left, right) => getScore(right) - getScore(left))[0];
 }

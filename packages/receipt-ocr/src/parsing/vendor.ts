@@ -153,7 +153,10 @@ export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null
   if (!best) return null;
   // A logo often shows only the first word of the name.
   const { name } =
-    letterheadNames.find((other) => other.name.toUpperCase().startsWith(`${best.name.toUpperCase()} `)) ??
-    best;
+    letterheadNames.find(
+      (other) =>
+        !SLOGAN_PATTERN.test(other.name) &&
+        other.name.toUpperCase().startsWith(`${best.name.toUpperCase()} `),
+    ) ?? best;
   return repairLetters(name).replace(BRANCH_NUMBER_PATTERN, '').slice(0, LIMITS.nameLength);
 }

@@ -7,7 +7,7 @@ const SLANT_ANGLE = -Math.PI / 4;
 const MAX_ANGLE_ERROR = Math.PI / 10;
 /** Detection of stylized lettering depends on its size, so two sizes are tried. */
 const SAMPLE_SIDES = [512, 640];
-const MIN_CONFIDENCE = 0.7;
+const MIN_CONFIDENCE = 0.8;
 /** Text under this share of the tallest word's height is a fragment of the ordinary print. */
 const MIN_HEIGHT_RATIO = 0.6;
 
