@@ -7,13 +7,20 @@ import { decodeStill } from './still-decoder';
 const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['upc_a', 'upc_e', 'ean13', 'ean8', 'itf14', 'code39', 'code128', 'qr', 'datamatrix'],
 };
+const EMPTY_READ_INTERVAL_MS = 250;
 
 /** A live camera that fills its parent. When the preview reads nothing for a while, it tries a still. */
 export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCameraProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   const isReadyRef = useRef(false);
   const hasRecentReadRef = useRef(false);
-  const reportStill = useEffectEvent((codes: string[]) => onRead({ codes, isSecondLook: true }));
+  const reportRead = useEffectEvent(onRead);
+
+  // expo-camera is silent about frames that have no code.
+  useEffect(() => {
+    const timer = setInterval(() => reportRead({ codes: [], isSecondLook: false }), EMPTY_READ_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
 
   useEffect(() => {
     let isMounted = true;
@@ -24,7 +31,7 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
         if (hasRecentReadRef.current || !isReadyRef.current || !cameraRef.current) continue;
         // A still fails while the camera is interrupted or stopping. The next one replaces it.
         const codes = await decodeStill(cameraRef.current).catch(() => []);
-        if (isMounted && codes.length > 0) reportStill(codes);
+        if (isMounted) reportRead({ codes, isSecondLook: true });
       }
     }
     void takeSecondLooks();

@@ -9,7 +9,7 @@ export const SECOND_LOOK_DELAY_MS = 1500;
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;
-  /** Called for every frame in which a code is visible. */
+  /** Called several times a second, also when no code is visible. */
   onRead: (read: CameraRead) => void;
   onStart: (capabilities: { hasTorch: boolean }) => void;
   /** The camera or its decoder could not start, or has stopped. */

@@ -45,7 +45,7 @@ export async function scanVideo(
       const frame = captureFrame(video, canvas);
       const codes = frame ? await decodeInWorker(frame, isSecondLook) : [];
       if (!isSecondLook) isLiveFrameReadable = codes.length > 0;
-      if (!signal.aborted && codes.length > 0) onRead({ codes, isSecondLook });
+      if (!signal.aborted) onRead({ codes, isSecondLook });
     }
   }
 

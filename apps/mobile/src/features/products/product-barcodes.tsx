@@ -73,7 +73,11 @@ export function ProductBarcodes({ product }: { product: Product }): ReactNode {
           <ListRow
             key={`${barcode} ${pack_quantity}`}
             title={barcode}
-            subtitle={`One scan counts as ${formatQuantity(pack_quantity)} ${product.unit}`}
+            subtitle={
+              pack_quantity === 1
+                ? undefined
+                : `One scan counts as ${formatQuantity(pack_quantity)} ${product.unit}`
+            }
             trailing={
               isManager && (
                 <IconButton

@@ -43,5 +43,11 @@ test.for([
 });
 
 test('a lingering label that only second looks can read is one scan', () => {
-  expect(listScans(repeatFrames(5, ['ELBOW']), { intervalMs: 4000, isSecondLook: true })).toEqual(['ELBOW']);
+  expect(listScans(repeatFrames(5, ['ELBOW'], ...repeatFrames(20, [])), { isSecondLook: true })).toEqual([
+    'ELBOW',
+  ]);
+});
+
+test('a stall does not scan a lingering label again', () => {
+  expect(listScans(repeatFrames(3, ['ELBOW']), { intervalMs: 5000 })).toEqual(['ELBOW']);
 });

@@ -6,6 +6,8 @@ const RESCAN_GAP_MS = 1500;
 const SECOND_LOOK_RESCAN_GAP_MS = 10_000;
 /** How long an unknown code waits for a known one on the same label to be read. */
 const UNKNOWN_CODE_DELAY_MS = 800;
+/** A longer interval between reads is a stall, which says nothing about what was in view. */
+const MAX_READ_INTERVAL_MS = 500;
 
 /** Returns an id for what `code` stands for, or undefined when it is unknown. */
 type IdentifyCode = (code: string) => string | undefined;
@@ -22,9 +24,15 @@ interface Sighting {
 /** Turns the camera's stream of reads into scans: one for each time that a label comes into view. */
 export class CameraReadFilter {
   private readonly sightings = new Map<string, Sighting>();
+  private lastReadMs = 0;
+  /** The clock of the sightings. It skips stalls. */
+  private observedMs = 0;
 
-  /** Returns those of `codes` that are new scans. */
-  selectScans(codes: string[], isSecondLook: boolean, nowMs: number, identifyCode: IdentifyCode): string[] {
+  /** Returns those of `codes` that are new scans. Call it for empty reads too. */
+  selectScans(codes: string[], isSecondLook: boolean, timeMs: number, identifyCode: IdentifyCode): string[] {
+    this.observedMs += Math.min(timeMs - this.lastReadMs, MAX_READ_INTERVAL_MS);
+    this.lastReadMs = timeMs;
+    const nowMs = this.observedMs;
     const currentSightings = codes.map((code) =>
       this.recordSighting(code, isSecondLook, nowMs, identifyCode),
     );
