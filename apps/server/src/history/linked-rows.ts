@@ -13,6 +13,7 @@ async function readLinkedRows(transaction: Transaction, movements: Movement[]): 
     ]);
   return {
     movements,
+    movement_reviews: await readRows('movement_reviews', 'id'),
     issues: await readRows('issues', 'issue_id'),
     order_lines: await readRows('order_lines', 'order_line_id'),
     count_lines: await readRows('count_lines', 'count_line_id'),

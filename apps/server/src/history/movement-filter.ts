@@ -1,0 +1,66 @@
+import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
+import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
+import { ADJUSTMENT_TYPES, type MovementType } from '@fti/domain/rows/stock';
+import type { MovementFilter, MovementTypeFilter } from '@fti/domain/wire/history';
+import type { Transaction } from '../db/database';
+import type { QueryParameters } from '../db/query-parameters';
+import { readTimeZone } from './time-zone';
+
+/** Returns a condition on `movements`, and binds its values to `parameters`. */
+export type ConditionBuilder = (parameters: QueryParameters) => string;
+
+/** A value, and the condition that takes its placeholder. An absent value has no condition. */
+type Clause = [value: unknown, buildCondition: (placeholder: string) => string];
+
+function listTypes(type: MovementTypeFilter): readonly MovementType[] {
+  if (type === 'adjustments') return ADJUSTMENT_TYPES;
+  return type === 'transfers' ? ['transfer_out', 'transfer_in'] : [type];
+}
+
+/** Returns `id` and every id that merges connect to it, in either direction. */
+async function readMergedIds(
+  transaction: Transaction,
+  table: 'products' | 'properties',
+  id: string,
+): Promise<string[]> {
+  const rows = await transaction.query<{ id: string }>(
+    `with recursive merges as materialized (select id, replaced_by from ${table} where replaced_by is not null),
+     connected (id) as (
+       select $1::uuid
+       union
+       select unnest(array[merges.id, replaced_by]) from merges join connected on connected.id in (merges.id, replaced_by)
+     )
+     select id from connected`,
+    [id],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Resolves merged ids and local days first, so the planner sees constants that its statistics cover. */
+export async function resolveMovementFilter(
+  transaction: Transaction,
+  filter: MovementFilter,
+): Promise<ConditionBuilder> {
+  const { from, to, type, product_id, property_id } = filter;
+  const timeZone = await readTimeZone(transaction);
+  const productIds = product_id && (await readMergedIds(transaction, 'products', product_id));
+  const propertyIds = property_id && (await readMergedIds(transaction, 'properties', property_id));
+  const clauses: Clause[] = [
+    [from && getDayStart(from, timeZone), (time) => `occurred_at >= ${time}`],
+    [to && getDayEnd(to, timeZone), (time) => `occurred_at < ${time}`],
+    [filter.location_id, (id) => `location_id = ${id}`],
+    [filter.bin_id, (id) => `bin_id = ${id}`],
+    [filter.member_id, (id) => `member_id = ${id}`],
+    [type && listTypes(type), (types) => `type = any (${types})`],
+    [productIds, (ids) => `bin_id in (select id from bins where product_id = any (${ids}))`],
+    [propertyIds, (ids) => `issue_id in (select id from issues where property_id = any (${ids}))`],
+    [
+      normalizeJobNumber(filter.job_number),
+      (text) => `issue_id in (select id from issues where job_number = ${text})`,
+    ],
+  ];
+  return (parameters) =>
+    clauses
+      .flatMap(([value, buildCondition]) => (value ? buildCondition(parameters.bindValue(value)) : []))
+      .join(' and ') || 'true';
+}

@@ -1,0 +1,75 @@
+import { REPORTS, type ReportName, type ReportRow } from '@fti/domain/reports/definitions';
+import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
+import type { ReportPreview, ReportQuery } from '@fti/domain/wire/reports';
+import pLimit from 'p-limit';
+import type { Caller, Database, Transaction } from '../db/database';
+import { readTimeZone } from '../history/time-zone';
+import { createBusyError } from '../http/http-error';
+import { buildPreviewSql, buildRowsSql } from './report-sql';
+import { spoolRows } from './spool-rows';
+
+const MAX_RUNNING_REPORTS = 2;
+const MAX_WAITING_REPORTS = 20;
+const ROWS_PER_FETCH = 2000;
+
+export interface ReportReader {
+  readPreview(caller: Caller, name: ReportName, query: ReportQuery): Promise<ReportPreview>;
+  readRows(caller: Caller, name: ReportName, query: ReportQuery): AsyncIterable<ReportRow>;
+}
+
+/** Returns the parameters of `ReportSource`. A point in time is an empty period at the end of `to`. */
+async function readParameters(
+  transaction: Transaction,
+  name: ReportName,
+  query: ReportQuery,
+): Promise<unknown[]> {
+  const timeZone = await readTimeZone(transaction);
+  const end = getDayEnd(query.to, timeZone);
+  return [REPORTS[name].isPointInTime ? end : getDayStart(query.from, timeZone), end, query.location_id];
+}
+
+/** Each report reads one snapshot. Reports queue without a connection, so they cannot exhaust the pool. */
+export function createReportReader(database: Database): ReportReader {
+  const enqueueReport = pLimit(MAX_RUNNING_REPORTS);
+
+  async function runReport<Result>(
+    caller: Caller,
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    if (enqueueReport.pendingCount >= MAX_WAITING_REPORTS) throw createBusyError();
+    return enqueueReport(() =>
+      database.read(caller, async (transaction) => {
+        // By default a cursor is planned for its first rows, and one total per bin would spill to disk.
+        await transaction.query(
+          "select set_config('cursor_tuple_fraction', '1', true), set_config('work_mem', '64MB', true)",
+        );
+        return callback(transaction);
+      }),
+    );
+  }
+
+  return {
+    readPreview: (caller, name, query) =>
+      runReport(caller, async (transaction) => {
+        const sql = buildPreviewSql(name, query.group_by);
+        const [preview] = await transaction.query<ReportPreview>(
+          sql,
+          await readParameters(transaction, name, query),
+        );
+        if (!preview) throw new Error(`The preview query of report ${name} returned no row`);
+        return preview;
+      }),
+    readRows: (caller, name, query) =>
+      spoolRows<ReportRow>((writePage) =>
+        runReport(caller, async (transaction) => {
+          const sql = `declare report no scroll cursor for ${buildRowsSql(name, query.group_by)}`;
+          await transaction.query(sql, await readParameters(transaction, name, query));
+          for (;;) {
+            const rows = await transaction.query<ReportRow>(`fetch ${ROWS_PER_FETCH} from report`);
+            await writePage(rows);
+            if (rows.length < ROWS_PER_FETCH) return;
+          }
+        }),
+      ),
+  };
+}
