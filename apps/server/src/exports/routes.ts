@@ -31,7 +31,7 @@ export const registerExportRoutes: RouteGroup = (app, { database }) => {
       sendSpreadsheet(reply, {
         title: kind,
         format,
-        columns: listExportColumns(kind),
+        columns: listExportColumns(kind, format),
         rows: readExportRows(database, user, kind),
       }),
   );
@@ -43,7 +43,7 @@ export const registerExportRoutes: RouteGroup = (app, { database }) => {
       sendSpreadsheet(reply, {
         title: `${kind} template`,
         format,
-        columns: listExportColumns(kind),
+        columns: listExportColumns(kind, format),
         rows: TEMPLATE_ROWS[kind],
       }),
   );

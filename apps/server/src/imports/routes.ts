@@ -10,6 +10,7 @@ import type { RouteGroup } from '../http/route-group';
 import { sendSpreadsheet } from '../spreadsheets/download';
 import { confirmDraft, createDraft, updateDraft } from './drafts';
 import { listRecentImports, requireImport, toImportState } from './import-rows';
+import { warmPreviewProcess } from './preview/run-preview';
 import { buildProblemReport } from './problem-report';
 import { importKindField, importOptionsSchema } from './schemas';
 
@@ -67,7 +68,11 @@ const registerDraftRoutes: RouteGroup = (app, services) => {
 const registerReadRoutes: RouteGroup = (app, { database, config }) => {
   const routeOptions = { schema: { params: paramsSchema } };
 
-  app.get('/api/imports', ({ user }) => database.read(user, listRecentImports));
+  app.get('/api/imports', ({ user }) => {
+    // The Import screen reads this list when it opens, so an upload is likely to follow.
+    warmPreviewProcess();
+    return database.read(user, listRecentImports);
+  });
 
   app.get<ImportRoute>('/api/imports/:id', routeOptions, async ({ user, params }) =>
     toImportState(await database.read(user, (transaction) => requireImport(transaction, params.id))),

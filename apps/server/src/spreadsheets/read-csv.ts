@@ -9,6 +9,11 @@ import { UnreadableFileError } from './unreadable-file-error';
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?\n/i;
 const MARKUP_PATTERN = /^\s*(<[!?a-z]|\{\\rtf|\[?\s*\{\s*")/i;
 
+/** Ties go to the earlier one, because a comma is the likeliest to be part of a value. */
+const SEPARATORS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 64 * 1024;
+const MAX_CONTROL_CHARACTER_SHARE = 0.05;
+
 function decodeText(bytes: Buffer): string {
   const encoding = chardet.detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding))
@@ -16,13 +21,37 @@ function decodeText(bytes: Buffer): string {
   return iconv.decode(bytes, encoding);
 }
 
+/** A stray control character is dropped later. Only a file that is full of them is not text. */
+function isBinary(text: string): boolean {
+  const sampleText = text.slice(0, SAMPLE_LENGTH);
+  const controlCount = sampleText.match(/(?![\t\n])\p{Control}/gu)?.length ?? 0;
+  return controlCount > MAX_CONTROL_CHARACTER_SHARE * sampleText.length;
+}
+
+/** Rewards many rows of one width first, and a greater width second. */
+function scoreSeparator(sampleText: string, separator: string): number {
+  const rowCountsByWidth = new Map<number, number>();
+  for (const { length } of Papa.parse<string[]>(sampleText, { delimiter: separator, newline: '\n' }).data)
+    rowCountsByWidth.set(length, (rowCountsByWidth.get(length) ?? 0) + 1);
+  return Math.max(0, ...Array.from(rowCountsByWidth, ([width, rowCount]) => rowCount ** 2 * (width - 1)));
+}
+
+/**
+ * papaparse's own guess takes the separator whose width varies least over ten rows. In a semicolon file with
+ * decimal commas, a title row or a quoted cell makes that the comma.
+ */
+function guessSeparator(text: string): string | undefined {
+  const scores = SEPARATORS.map((separator) => scoreSeparator(text.slice(0, SAMPLE_LENGTH), separator));
+  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+}
+
 /** Reads delimited text, and stops after `maxRowCount` rows. */
 export function readCsv(bytes: Buffer, maxRowCount: number): Cell[][] {
   const text = decodeText(bytes).replace(/\r+\n|\r/g, '\n');
-  if (text.includes('\0') || MARKUP_PATTERN.test(text))
+  if (isBinary(text) || MARKUP_PATTERN.test(text))
     throw new UnreadableFileError('This is not a spreadsheet. Choose a CSV, TSV or XLSX file.');
   const { data: rows, errors } = Papa.parse<string[]>(text.replace(SEPARATOR_LINE_PATTERN, ''), {
-    delimiter: SEPARATOR_LINE_PATTERN.exec(text)?.[1],
+    delimiter: SEPARATOR_LINE_PATTERN.exec(text)?.[1] ?? guessSeparator(text),
     newline: '\n',
     preview: maxRowCount,
     transform: unescapeFormula,

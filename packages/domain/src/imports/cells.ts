@@ -10,7 +10,7 @@ export interface Sheet {
 /** A spreadsheet keeps 15 significant digits. Further digits are binary rounding error. */
 const SPREADSHEET_PRECISION = 15;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
-const PLACEHOLDER_PATTERN = /^(\p{Sc}? *[-–—]+ *\p{Sc}?|n\/?a|null|none)$/iu;
+const PLACEHOLDER_PATTERN = /^(\p{Sc}? *[-–—]+ *\p{Sc}?|n\/a|null|none)$/iu;
 
 export function roundToSpreadsheetPrecision(value: number): number {
   return Number(value.toPrecision(SPREADSHEET_PRECISION));

@@ -5,36 +5,18 @@ import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import type { Timestamp } from '../time';
 import type { ImportProblem } from '../wire/imports';
-import type { PlanStep } from './plan';
+import { MultiMap } from './multi-map';
+import type { BinStep, PlanStep } from './plan';
 
-interface StepGroup {
-  command: CommandBody;
-  steps: PlanStep[];
+function buildSetBins(locationId: string, steps: readonly BinStep[]): CommandBody {
+  return { kind: 'set_bins', location_id: locationId, lines: steps.map((step) => step.settings) };
 }
 
-function buildCommand(step: PlanStep): CommandBody {
-  return 'command' in step
-    ? step.command
-    : { kind: 'set_bins', location_id: step.location_id, lines: [step.settings] };
-}
-
-/** Joins the adjacent bins of a location into one command. */
-function groupSteps(steps: readonly PlanStep[]): StepGroup[] {
-  const groups: StepGroup[] = [];
-  for (const step of steps) {
-    const group = groups.at(-1);
-    if (
-      'settings' in step &&
-      group?.command.kind === 'set_bins' &&
-      group.command.location_id === step.location_id
-    ) {
-      group.command.lines.push(step.settings);
-      group.steps.push(step);
-    } else {
-      groups.push({ command: buildCommand(step), steps: [step] });
-    }
-  }
-  return groups;
+/** Reads both rows before testing either, so that the server loads a whole chunk's in one round. */
+function hasBinParents(rows: RowReader, step: BinStep): boolean {
+  const location = rows.getRow('locations', step.location_id);
+  const product = rows.getRow('products', step.settings.product_id);
+  return location !== undefined && product !== undefined;
 }
 
 /**
@@ -63,14 +45,25 @@ export function decideSteps(
     return decision.rejection?.message;
   }
 
-  for (const group of groupSteps(steps)) {
-    if (group.steps.length > 1 && applyCommand(group.command) === undefined) continue;
-    // A rejected group is applied step by step, so that one bin does not take the others with it.
-    for (const step of group.steps) {
-      const detail = applyCommand(buildCommand(step));
-      if (detail !== undefined)
-        rejections.push({ row: step.row, title: step.title, detail, is_skipped: true });
-    }
+  function rejectStep({ row, title }: PlanStep, detail: string): void {
+    rejections.push({ row, title, detail, is_skipped: true });
+  }
+
+  function applyStep(step: PlanStep, command: CommandBody): void {
+    const message = applyCommand(command);
+    if (message !== undefined) rejectStep(step, message);
+  }
+
+  const binSteps = new MultiMap<BinStep>();
+  for (const step of steps) {
+    if ('command' in step) applyStep(step, step.command);
+    else if (hasBinParents(rows, step)) binSteps.addValue(step.location_id, step);
+    else rejectStep(step, 'Its part or location could not be created');
+  }
+  for (const [locationId, locationSteps] of binSteps.listEntries()) {
+    if (applyCommand(buildSetBins(locationId, locationSteps)) === undefined) continue;
+    // After a rejection each bin is set alone, so that one does not take the others with it.
+    for (const step of locationSteps) applyStep(step, buildSetBins(locationId, [step]));
   }
   return { changes: rows.changes, rejections };
 }

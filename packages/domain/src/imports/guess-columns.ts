@@ -23,6 +23,8 @@ import { isNumericCell } from './numbers';
 const SAMPLE_ROW_COUNT = 200;
 const MAX_HEADER_LENGTH = 100;
 const MIN_DISTINCT_SKU_SHARE = 0.9;
+const REMARK_PATTERN = /[([].*[)\]]/g;
+const HARMLESS_REMARK_PATTERN = /\((each|ea|per unit|net|optional|required)\)/gi;
 const FILLER_WORD_PATTERN =
   /\b(of|de|del|do|da|di|d|usd|cad|aud|nzd|eur|gbp|20\d\d|(ex|excl) (vat|gst|tax))\b/g;
 
@@ -57,17 +59,18 @@ const HEADER_KEYS = new Map(
   Object.entries(HEADER_NAMES).map(([field, names]) => [field, names.split(',').map(buildHeaderKey)]),
 );
 
-/** Returns how well `header` names `field`. Lower is better, and Infinity is no match. */
-function rankHeader(header: string, field: ImportField): number {
-  const keys = HEADER_KEYS.get(field) ?? [];
-  const exactRank = keys.indexOf(buildHeaderKey(header));
-  if (exactRank >= 0) return exactRank;
-  // A remark such as "(total)" or "(per 100)" changes what a cost is, so only harmless ones are ignored there.
-  const remarkPattern =
-    field === 'unit_cost' ? /\((each|ea|per unit|net|optional|required)\)/gi : /[([].*[)\]]/g;
-  const unremarkedRank = keys.indexOf(buildHeaderKey(header.replace(remarkPattern, '')));
-  if (unremarkedRank >= 0) return unremarkedRank + 0.5;
-  return HEADER_PATTERNS[field]?.test(normalizeHeader(header)) ? keys.length : Infinity;
+/** Returns a function that says how well `header` names a field. Lower is better, and Infinity is no match. */
+function createHeaderRanker(header: string): (field: ImportField) => number {
+  const words = normalizeHeader(header);
+  const key = buildHeaderKey(header.replace(HARMLESS_REMARK_PATTERN, ''));
+  const unremarkedKey = buildHeaderKey(header.replace(REMARK_PATTERN, ''));
+  return (field) => {
+    const keys = HEADER_KEYS.get(field) ?? [];
+    if (keys.includes(key)) return keys.indexOf(key);
+    // A remark such as "(total)" or "(per 100)" changes what a cost is.
+    if (field !== 'unit_cost' && keys.includes(unremarkedKey)) return keys.indexOf(unremarkedKey) + 0.5;
+    return HEADER_PATTERNS[field]?.test(words) ? keys.length : Infinity;
+  };
 }
 
 function isMostly(cells: readonly Cell[], predicate: (cell: Cell) => boolean): boolean {
@@ -92,7 +95,7 @@ function canHoldField(column: SheetColumn, field: ImportField): boolean {
 /** Returns the indexes of the columns that may hold `field`, best first. */
 function listCandidates(columns: readonly SheetColumn[], field: ImportField): number[] {
   return columns
-    .map((column, index) => ({ column, index, rank: rankHeader(column.header, field) }))
+    .map((column, index) => ({ column, index, rank: createHeaderRanker(column.header)(field) }))
     .filter(({ column, rank }) => rank < Infinity && canHoldField(column, field))
     .sort((left, right) => left.rank - right.rank)
     .map(({ index }) => index);
@@ -175,9 +178,9 @@ export function findPriceColumn(columns: readonly SheetColumn[]): number | null 
 /** Returns how many of the kind's fields `cells` name, or 0 if they look like data. */
 function scoreHeaderRow(cells: readonly Cell[], kind: ImportKind): number {
   const filledCells = cells.filter(isFilled);
-  const headers = filledCells.map(getHeaderText);
+  const rankers = filledCells.map(getHeaderText).map(createHeaderRanker);
   const { length: fieldCount } = KIND_FIELDS[kind].filter((field) =>
-    headers.some((header) => rankHeader(header, field) < Infinity),
+    rankers.some((rankField) => rankField(field) < Infinity),
   );
   return fieldCount === 1 && filledCells.some(isNumericCell) ? 0 : fieldCount;
 }

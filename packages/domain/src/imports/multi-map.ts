@@ -12,8 +12,7 @@ export class MultiMap<Value> {
     return this.lists.get(key) ?? [];
   }
 
-  /** Returns every value, with those of one key adjacent. */
-  listValues(): Value[] {
-    return Array.from(this.lists.values()).flat();
+  listEntries(): [key: string, values: Value[]][] {
+    return Array.from(this.lists);
   }
 }

@@ -21,10 +21,15 @@ function parseUnsignedNumber(text: string, decimalMark: DecimalMark): number {
   return Number(`0${integerPart.replace(/\D/g, '')}.${fraction}0${exponent}`);
 }
 
+/** Normalizing the whole text would also turn "2²" into "22". */
+function replaceFullWidthCharacters(text: string): string {
+  return text.replace(/[！-～]/g, (character) => character.normalize('NFKC'));
+}
+
 /** Parses a number that may have a currency sign, digit grouping, or an accountant's parentheses. */
 export function parseNumberReadings(text: string): NumberReadings {
   if (/^\d+$/.test(text)) return { '.': Number(text), ',': Number(text) };
-  const amountText = text.replace(CURRENCY_PATTERN, '$1$2').replace(/^\+/, '');
+  const amountText = replaceFullWidthCharacters(text).replace(CURRENCY_PATTERN, '$1$2').replace(/^\+/, '');
   const unsignedText = amountText.replace(NEGATIVE_PATTERN, '$1$2$3');
   const sign = unsignedText === amountText ? 1 : -1;
   return {

@@ -22,7 +22,7 @@ import {
 import { ProductMatcher } from './product-matcher';
 
 const CATALOG_DIFFERS_WARNING = {
-  title: 'Some parts have another name or cost in your catalog',
+  title: 'Some parts have another name, unit or cost in your catalog',
   message: 'Importing bins does not change them. To update them, import this file as Catalog too.',
 };
 
@@ -52,9 +52,13 @@ function describeChanges(bin: ExistingBin | undefined, changes: BinChanges, unit
   );
 }
 
-function differsFromProduct({ name, unit_cost }: ImportRecord, product: ExistingProduct): boolean {
+function differsFromText(text: string | undefined, savedText: string): boolean {
+  return text !== undefined && text !== savedText && buildMatchKey(text) !== buildMatchKey(savedText);
+}
+
+function differsFromProduct({ name, unit, unit_cost }: ImportRecord, product: ExistingProduct): boolean {
   if (unit_cost && unit_cost !== product.unit_cost) return true;
-  return name !== undefined && name !== product.name && buildMatchKey(name) !== buildMatchKey(product.name);
+  return differsFromText(name, product.name) || differsFromText(unit, product.unit);
 }
 
 class BinPlanner {
@@ -125,13 +129,14 @@ class BinPlanner {
     product: ExistingProduct,
     shelf: string | undefined,
   ): ExistingBin | undefined {
+    const preferredCode = shelf ?? DEFAULT_SHELF_CODE;
     let [bin] = this.binsByProduct
       .getValues(location.id + product.id)
       .filter(({ code }) => shelf === undefined || buildMatchKey(code) === buildMatchKey(shelf))
       .sort(
         (left, right) =>
           Number(left.archived) - Number(right.archived) ||
-          Number(right.code === shelf) - Number(left.code === shelf) ||
+          Number(right.code === preferredCode) - Number(left.code === preferredCode) ||
           compareText(left.code, right.code),
       );
     while (bin?.replaced_by) bin = this.binsById.get(bin.replaced_by);
@@ -165,7 +170,10 @@ class BinPlanner {
     }
     if (!differsFromProduct(record, product)) return;
     if (this.products.isPlanned(product))
-      this.plan.addRowWarning(record, 'An earlier row gives this part another name or cost, which is used');
+      this.plan.addRowWarning(
+        record,
+        'An earlier row gives this part another name, unit or cost, which is used',
+      );
     else this.plan.fileWarnings.add(CATALOG_DIFFERS_WARNING);
   }
 }
@@ -181,5 +189,5 @@ export function planBins(
   const locations = new LocationMatcher(existingData.locations, plan, createsLocations);
   const planner = new BinPlanner(existingData.bins, products, locations, plan);
   for (const record of records) plan.addDecision(record, planner.planRecord(record));
-  for (const step of planner.binSteps.listValues()) plan.steps.push(step);
+  for (const step of planner.binSteps.listEntries().flatMap(([, steps]) => steps)) plan.steps.push(step);
 }

@@ -42,7 +42,7 @@ export interface ExistingData {
   properties: Property[];
 }
 
-/** One write, with the row that asked for it. Adjacent bins of a location are applied as one `set_bins`. */
+/** One write, with the row that asked for it. A chunk's bins of one location are applied as one `set_bins`. */
 export type PlanStep = CommandStep | BinStep;
 
 export interface CommandStep {
@@ -100,6 +100,7 @@ export class ImportPlan {
   readonly fileWarnings = new Set<FileWarning>();
   readonly problems: ImportProblem[];
   newProductCount = 0;
+  unpricedProductCount = 0;
   openingStockValue = new Big(0);
 
   constructor(readingProblems: readonly ImportProblem[]) {
@@ -109,7 +110,9 @@ export class ImportPlan {
 
   addCommand(record: ImportRecord, command: CommandBody): void {
     this.steps.push({ row: record.row, title: getRecordTitle(record), command });
-    if (command.kind === 'create_product') this.newProductCount++;
+    if (command.kind !== 'create_product') return;
+    this.newProductCount++;
+    if (command.unit_cost === 0) this.unpricedProductCount++;
   }
 
   addRowWarning(record: ImportRecord, detail: string): void {

@@ -1,10 +1,10 @@
-import { formatMoney } from '../money';
 import { formatCount, joinDetails } from '../text';
-import { IMPORT_LIMITS, type FileWarning, type ImportOptions, type ImportPreview } from '../wire/imports';
-import { calculateMedian, getCellText, isFilled, truncateText, type Cell, type Sheet } from './cells';
+import { IMPORT_LIMITS, type ImportOptions, type ImportPreview } from '../wire/imports';
+import { getCellText, isFilled, truncateText, type Cell, type Sheet } from './cells';
 import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField } from './fields';
-import { findPriceColumn, guessColumns, isSellingPriceHeader } from './guess-columns';
-import { getColumnIndex, resolveLayout, type Layout } from './layout';
+import { listCostWarnings, listLayoutWarnings } from './file-warnings';
+import { findPriceColumn } from './guess-columns';
+import { resolveLayout } from './layout';
 import { ImportPlan, type ExistingData } from './plan';
 import { planBins } from './plan-bins';
 import { planCatalog } from './plan-catalog';
@@ -14,8 +14,6 @@ import { readRecords, type SheetReading } from './read-records';
 const EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 32;
 const LEADING_ROW_CELL_COUNT = 5;
-/** A median unit cost above this suggests that a spreadsheet dropped the decimal marks. */
-const SUSPICIOUS_MEDIAN_COST = 10_000;
 
 type LayoutDescription = Pick<
   ImportPreview,
@@ -42,37 +40,6 @@ function listExamples(cells: readonly Cell[], count: number): string[] {
     .map((text) => truncateText(text, MAX_EXAMPLE_LENGTH));
 }
 
-function listLayoutWarnings(
-  sheets: readonly Sheet[],
-  layout: Layout,
-  { kind }: ImportOptions,
-): FileWarning[] {
-  const warnings: FileWarning[] = [];
-  const filledSheetCount = sheets.filter((sheet) => sheet.rows.length > 0).length;
-  if (filledSheetCount > 1) {
-    const sheetName = sheets[layout.sheetIndex]?.name ?? '';
-    warnings.push({
-      title: `This workbook has ${filledSheetCount} sheets`,
-      message: `Only “${sheetName}” is imported now. You can choose another sheet.`,
-    });
-  }
-  const costHeader = layout.columns[getColumnIndex(layout.sources.unit_cost) ?? -1]?.header ?? '';
-  if (isSellingPriceHeader(costHeader))
-    warnings.push({
-      title: `“${costHeader}” looks like a selling price`,
-      message: 'It will be saved as what you pay for each part.',
-    });
-  if (kind === 'catalog') {
-    const { quantity = -1 } = guessColumns(layout.columns, layout.dataRows, 'bins');
-    if (layout.columns[quantity]?.sampleCells.length)
-      warnings.push({
-        title: 'This file also has quantities',
-        message: 'A catalog import leaves stock alone. Import it as Bins to bring them in.',
-      });
-  }
-  return warnings;
-}
-
 export function readImportFile(sheets: readonly Sheet[], options: ImportOptions): FileReading {
   const layout = resolveLayout(sheets, options);
   const leadingRows = sheets[layout.sheetIndex]?.rows.slice(0, IMPORT_LIMITS.headerRows) ?? [];
@@ -91,7 +58,7 @@ export function readImportFile(sheets: readonly Sheet[], options: ImportOptions)
       })),
       sources: layout.sources,
       price_column_index: isCostUndecided ? findPriceColumn(layout.columns) : null,
-      warnings: listLayoutWarnings(sheets, layout, options),
+      warnings: listLayoutWarnings(sheets, layout, options.kind),
     },
   };
 }
@@ -105,15 +72,8 @@ export function planImport(
   else if (options.kind === 'properties') planProperties(records, existingData, plan);
   else planBins(records, existingData, plan, options.create_locations ?? false);
   plan.problems.sort((left, right) => left.row - right.row);
-  const medianCost = calculateMedian(
-    records.map((record) => record.unit_cost ?? 0).filter((cost) => cost > 0),
-  );
-  if (medianCost > SUSPICIOUS_MEDIAN_COST) {
-    plan.fileWarnings.add({
-      title: `Half of these costs are ${formatMoney(medianCost, existingData.currency)} or more`,
-      message: 'Check that a spreadsheet has not dropped their decimal marks.',
-    });
-  }
+  for (const warning of listCostWarnings(records, plan, existingData.currency))
+    plan.fileWarnings.add(warning);
   return plan;
 }
 

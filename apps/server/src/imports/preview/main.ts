@@ -1,4 +1,4 @@
-// The entry point of the preview process, which answers one `PreviewRequest`.
+// The entry point of the preview process, which answers one `PreviewRequest` at a time.
 import { readFile } from 'node:fs/promises';
 import { buildPreview, planImport, readImportFile, type FileReading } from '@fti/domain/imports/preview';
 import { systemClock } from '@fti/domain/time';
@@ -27,21 +27,33 @@ async function createPreview(request: PreviewRequest): Promise<PreviewResponse> 
   const plan = planImport(reading, existingData);
   await writePlanList(request.planDirectory, 'steps', plan.steps);
   await writePlanList(request.planDirectory, 'problems', plan.problems);
-  return { preview: buildPreview(reading, plan), stepCount: plan.steps.length };
+  return {
+    preview: buildPreview(reading, plan),
+    stepCount: plan.steps.length,
+    residentBytes: process.memoryUsage.rss(),
+  };
 }
 
 function sendResponse(response: PreviewResponse): void {
   process.send?.(response);
 }
 
-setInterval(() => {
+function checkBufferMemory(): void {
   if (process.memoryUsage().arrayBuffers > MAX_BUFFER_BYTES) sendResponse({ refusal: OUT_OF_MEMORY_MESSAGE });
-}, MEMORY_CHECK_INTERVAL_MS);
+}
 
-process.once('disconnect', () => process.exit());
-process.once('message', (request: PreviewRequest) => {
-  createPreview(request).then(sendResponse, (error: unknown) => {
+/** Any error besides a refusal ends the process. */
+async function answerRequest(request: PreviewRequest): Promise<void> {
+  const memoryTimer = setInterval(checkBufferMemory, MEMORY_CHECK_INTERVAL_MS);
+  try {
+    sendResponse(await createPreview(request));
+  } catch (error) {
     if (!(error instanceof UnreadableFileError)) throw error;
     sendResponse({ refusal: error.message });
-  });
-});
+  } finally {
+    clearInterval(memoryTimer);
+  }
+}
+
+process.once('disconnect', () => process.exit());
+process.on('message', (request: PreviewRequest) => void answerRequest(request));

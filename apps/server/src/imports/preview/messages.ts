@@ -13,11 +13,12 @@ export interface PreviewRequest {
 export interface PreviewResult {
   preview: ImportPreview;
   stepCount: number;
+  /** The memory that the process holds after this preview. */
+  residentBytes: number;
 }
 
 /** `refusal` is worded for the user. */
 export type PreviewResponse = PreviewResult | { refusal: string };
 
-export const MAX_HEAP_MEGABYTES = 560;
 export const OUT_OF_MEMORY_MESSAGE =
   'This file holds too much to read at once. Split it and import each part.';

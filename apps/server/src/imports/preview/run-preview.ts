@@ -1,8 +1,8 @@
-import { fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import pLimit from 'p-limit';
 import { createBusyError, HttpError } from '../../http/http-error';
 import {
-  MAX_HEAP_MEGABYTES,
   OUT_OF_MEMORY_MESSAGE,
   type PreviewRequest,
   type PreviewResponse,
@@ -12,31 +12,75 @@ import {
 const MAX_CONCURRENT_PREVIEWS = 2;
 const MAX_WAITING_PREVIEWS = 20;
 const PREVIEW_TIMEOUT_MS = 120_000;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+const MAX_HEAP_MEGABYTES = 560;
+/** A process that has grown past this is not reused, so its memory returns to the system. */
+const MAX_IDLE_RESIDENT_BYTES = 300 * 1024 * 1024;
 
 const enqueuePreview = pLimit(MAX_CONCURRENT_PREVIEWS);
+/** Starting a process takes longer than most previews, so one is kept while someone is importing. */
+let idleProcess: { child: ChildProcess; timer: NodeJS.Timeout } | undefined;
 
-async function runPreviewProcess(request: PreviewRequest): Promise<PreviewResponse> {
+function startProcess(): ChildProcess {
   const child = fork(new URL('main.ts', import.meta.url), {
     // `--import` resolves tsx from the working directory.
     cwd: new URL('.', import.meta.url),
     execArgv: ['--import', 'tsx', `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    timeout: PREVIEW_TIMEOUT_MS,
-    killSignal: 'SIGKILL',
   });
+  child.unref();
+  child.channel?.unref();
+  // `sendRequest` reports errors. Without a listener, one from an idle process would end the server.
+  child.on('error', () => undefined);
+  return child;
+}
+
+function takeIdleProcess(): ChildProcess | undefined {
+  const child = idleProcess?.child;
+  clearTimeout(idleProcess?.timer);
+  idleProcess = undefined;
+  return child?.connected ? child : undefined;
+}
+
+function keepIdleProcess(child: ChildProcess): void {
+  const timer = setTimeout(() => takeIdleProcess()?.kill('SIGKILL'), IDLE_TIMEOUT_MS).unref();
+  idleProcess = { child, timer };
+}
+
+/** Starts a process ahead of an expected upload. */
+export function warmPreviewProcess(): void {
+  if (!idleProcess && enqueuePreview.activeCount === 0) keepIdleProcess(startProcess());
+}
+
+async function sendRequest(child: ChildProcess, request: PreviewRequest): Promise<PreviewResponse> {
+  const timer = setTimeout(() => child.kill('SIGKILL'), PREVIEW_TIMEOUT_MS);
+  const listening = new AbortController();
   try {
-    return await new Promise<PreviewResponse>((resolve, reject) => {
-      child.once('message', resolve);
-      child.on('error', reject);
-      // The heap limit and the timeout both end the process with a signal.
-      child.once('exit', (code, signal) => {
-        if (signal) resolve({ refusal: OUT_OF_MEMORY_MESSAGE });
-        else reject(new Error(`The preview process exited with code ${code}`));
-      });
-      child.send(request);
-    });
+    child.send(request);
+    return await Promise.race([
+      once(child, 'message', listening).then(([response]) => response as PreviewResponse),
+      once(child, 'exit', listening).then(() => {
+        // The heap limit and the timeout both end the process with a signal.
+        if (child.signalCode) return { refusal: OUT_OF_MEMORY_MESSAGE };
+        throw new Error(`The preview process exited with code ${child.exitCode}`);
+      }),
+    ]);
   } finally {
-    child.kill('SIGKILL');
+    clearTimeout(timer);
+    listening.abort();
+  }
+}
+
+async function runInProcess(request: PreviewRequest): Promise<PreviewResponse> {
+  const child = takeIdleProcess() ?? startProcess();
+  let isReusable = false;
+  try {
+    const response = await sendRequest(child, request);
+    isReusable = 'residentBytes' in response && response.residentBytes < MAX_IDLE_RESIDENT_BYTES;
+    return response;
+  } finally {
+    if (isReusable && !idleProcess) keepIdleProcess(child);
+    else child.kill('SIGKILL');
   }
 }
 
@@ -46,7 +90,7 @@ async function runPreviewProcess(request: PreviewRequest): Promise<PreviewRespon
  */
 export async function runPreview(request: PreviewRequest): Promise<PreviewResult> {
   if (enqueuePreview.pendingCount >= MAX_WAITING_PREVIEWS) throw createBusyError();
-  const response = await enqueuePreview(runPreviewProcess, request);
+  const response = await enqueuePreview(runInProcess, request);
   if ('refusal' in response) throw new HttpError(422, 'unreadable_file', response.refusal);
   return response;
 }

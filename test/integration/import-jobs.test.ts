@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, utimes } from 'node:fs/promises';
+import { deleteDirectory, getImportDirectory, ITEMS_PER_PAGE } from '@fti/server/imports/files';
+import { deleteExpiredImports, requeueStalledImports } from '@fti/server/imports/maintenance';
+import { applyNextPage, STEPS_PER_CHUNK } from '@fti/server/imports/run-import';
+import { startWorker } from '@fti/server/jobs/worker';
+import { expect, onTestFinished } from 'vitest';
+import { ManualClock } from '../../dev/stand-ins/manual-clock';
+import { test as baseTest } from '../support/fixtures';
+import { finishImport, previewImport, requestConfirmation, waitForImport } from '../support/imports';
+import { startTestServer } from '../support/test-server';
+
+/** The server runs no jobs until a test starts a worker. */
+const test = baseTest.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({
+        clock: new ManualClock(new Date()),
+        config: { processRole: 'api' },
+      });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'file' },
+  ],
+});
+
+/** Two chunks create the parts, and two more their bins. */
+const ROW_COUNT = 2 * STEPS_PER_CHUNK;
+
+function previewBins({ manager }, rowCount = ROW_COUNT) {
+  const lines = Array.from({ length: rowCount }, (_value, index) => `Van 1,Part ${index},3`);
+  return previewImport(manager, ['Location,Name,Quantity', ...lines].join('\n'), { kind: 'bins' });
+}
+
+/** Returns the job's payload. */
+async function confirmBins(organization, rowCount) {
+  const draft = await previewBins(organization, rowCount);
+  await requestConfirmation(organization.manager, draft);
+  return { org_id: organization.id, id: draft.id };
+}
+
+async function startTestWorker(server) {
+  const worker = await startWorker(server.services, server.app.log);
+  onTestFinished(() => worker.stop());
+}
+
+async function expectImportedOnce(organization, rowCount = ROW_COUNT) {
+  const bins = await organization.findRows('bins');
+  expect(bins.map((bin) => bin.quantity)).toEqual(new Array(rowCount).fill(3));
+  expect(await organization.findRows('products')).toHaveLength(rowCount);
+}
+
+/** Runs the job until its transaction number `failingWriteNumber`, which fails just before it would commit. */
+async function interruptImport({ services, database }, key, failingWriteNumber) {
+  let writeCount = 0;
+  const write = (caller, callback) =>
+    database.write(caller, async (transaction) => {
+      const result = await callback(transaction);
+      if (++writeCount === failingWriteNumber) throw new Error('Interrupted');
+      return result;
+    });
+  await expect(applyNextPage({ ...services, database: { ...database, write } }, key)).rejects.toThrow(
+    'Interrupted',
+  );
+}
+
+test('progress counts the chunks that have committed', async ({ server, organization }) => {
+  const key = await confirmBins(organization);
+  await interruptImport(server, key, 4);
+  const response = await organization.manager.request('GET', `/api/imports/${key.id}`);
+  expect(response.json()).toMatchObject({ status: 'running', progress: 0.75 });
+});
+
+test('an import whose worker was killed is queued again, and finishes without doubling', async ({
+  server,
+  clock,
+  organization,
+}) => {
+  const key = await confirmBins(organization);
+  await interruptImport(server, key, 4);
+  await server.query('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))');
+  clock.advanceTime({ minutes: 1 });
+  await requeueStalledImports(server.services);
+  await startTestWorker(server);
+  await waitForImport(organization.manager, key);
+  await expectImportedOnce(organization);
+});
+
+test('two workers on one import apply each chunk once', async ({ server, organization }) => {
+  const key = await confirmBins(organization);
+  await Promise.all([applyNextPage(server.services, key), applyNextPage(server.services, key)]);
+  expect(await waitForImport(organization.manager, key)).toMatchObject({
+    status: 'finished',
+    rejection_count: 0,
+  });
+  await expectImportedOnce(organization);
+});
+
+test('a plan of several pages is applied to its end', async ({ server, organization }) => {
+  const rowCount = ITEMS_PER_PAGE / 2 + 1;
+  await startTestWorker(server);
+  await waitForImport(organization.manager, await confirmBins(organization, rowCount));
+  await expectImportedOnce(organization, rowCount);
+});
+
+test('confirming two previews of one file doubles nothing', async ({ server, organization }) => {
+  const drafts = [await previewBins(organization, 2), await previewBins(organization, 2)];
+  await startTestWorker(server);
+  for (const draft of drafts) await finishImport(organization.manager, draft);
+  await expectImportedOnce(organization, 2);
+});
+
+test('a second import cannot start while one is running', async ({ organization }) => {
+  await confirmBins(organization, 1);
+  const response = await requestConfirmation(organization.manager, await previewBins(organization, 1));
+  expect(response.json().message).toBe('list.csv is still being imported. Wait for it to finish.');
+});
+
+test('an import stops when its manager is demoted', async ({ server, organization }) => {
+  const key = await confirmBins(organization, 1);
+  await server.query(`update members set role = 'technician' where id = $1`, [organization.manager.id]);
+  await applyNextPage(server.services, key);
+  expect(await waitForImport(organization.admin, key)).toMatchObject({ status: 'failed', progress: 0 });
+});
+
+test('an import whose plan is lost fails instead of running forever', async ({ server, organization }) => {
+  const key = await confirmBins(organization, 1);
+  await deleteDirectory(getImportDirectory(server.config.dataDirectory, key.id));
+  await startTestWorker(server);
+  expect((await waitForImport(organization.manager, key)).status).toBe('failed');
+});
+
+test('an upload is deleted after a day', async ({ server, clock, organization }) => {
+  const directory = getImportDirectory(server.config.dataDirectory, (await previewBins(organization, 1)).id);
+  clock.advanceTime({ hours: 25 });
+  await utimes(directory, 0, 0);
+  await deleteExpiredImports(server.services);
+  expect([(await organization.manager.request('GET', '/api/imports')).json(), existsSync(directory)]).toEqual(
+    [[], false],
+  );
+});
+
+test('an upload that is still being read is not deleted', async ({ server }) => {
+  const directory = getImportDirectory(server.config.dataDirectory, randomUUID());
+  await mkdir(directory, { recursive: true });
+  await deleteExpiredImports(server.services);
+  expect(existsSync(directory)).toBe(true);
+});
