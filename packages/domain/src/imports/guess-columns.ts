@@ -89,7 +89,7 @@ function canHoldField(column: SheetColumn, field: ImportField): boolean {
   if (field === 'unit') return !holdsNumbers(column);
   if (!isNumberField(field)) return true;
   const texts = column.sampleCells.map(getCellText).filter((text) => !isPlaceholder(text));
-  return texts.length === 0 || texts.some((text) => /\d/.test(text));
+  return texts.length === 0 || texts.some((text) => /\p{Decimal_Number}/u.test(text));
 }
 
 /** Returns the indexes of the columns that may hold `field`, best first. */
