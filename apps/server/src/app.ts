@@ -6,6 +6,7 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { createAuthenticationHook } from './accounts/authentication';
+import { registerConnectionDraining } from './http/connection-draining';
 import { handleError } from './http/error-handler';
 import { VALIDATION_OPTIONS } from './http/fields';
 import { registerHealthRoute } from './http/health';
@@ -70,6 +71,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
   });
+  registerConnectionDraining(app);
   app.setErrorHandler(handleError);
   app.setValidatorCompiler<Joi.Schema>(({ schema }) => {
     const configuredSchema = schema.prefs(VALIDATION_OPTIONS);

@@ -35,7 +35,7 @@ interface Settings {
   LOG_LEVEL: string;
   PROCESS_ROLE: ProcessRole;
   REQUESTS_PER_MINUTE: number;
-  TRUSTED_PROXIES: string;
+  TRUSTED_PROXIES: string[];
 }
 
 const secretField = Joi.string()
@@ -45,6 +45,15 @@ const secretField = Joi.string()
       ? secret
       : helpers.message({ custom: '{{#label}} must be random, like the output of `openssl rand -hex 32`' }),
   );
+
+const proxyField = Joi.string().ip().allow('loopback', 'linklocal', 'uniquelocal');
+
+const proxyListField = Joi.string().custom((text: string, helpers) => {
+  const proxies = text.split(',').map((proxy) => proxy.trim());
+  return proxies.some((proxy) => proxyField.validate(proxy).error)
+    ? helpers.message({ custom: '{{#label}} must list IP addresses or CIDR ranges, separated by commas' })
+    : proxies;
+});
 
 const settingsSchema = Joi.object<Settings>({
   DATABASE_URL: Joi.string().required(),
@@ -58,7 +67,7 @@ const settingsSchema = Joi.object<Settings>({
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
   REQUESTS_PER_MINUTE: Joi.number().integer().min(1).default(60_000),
-  TRUSTED_PROXIES: Joi.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListField.default(['loopback']),
 });
 
 /** Returns the validated environment variables, or throws a `StartupError` that names each bad one. */
@@ -83,6 +92,6 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     logLevel: settings.LOG_LEVEL,
     processRole: settings.PROCESS_ROLE,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
-    trustedProxies: settings.TRUSTED_PROXIES.split(',').map((address) => address.trim()),
+    trustedProxies: settings.TRUSTED_PROXIES,
   };
 }

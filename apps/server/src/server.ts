@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { openDatabase } from './db/database';
@@ -14,9 +15,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function prepareDataDirectory(dataDirectory: string): Promise<void> {
+  try {
+    await mkdir(dataDirectory, { recursive: true });
+    await access(dataDirectory, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(`DATA_DIR must name a writable directory (${(error as Error).message}).`);
+  }
+}
+
 /** Migrates the database, then starts the API and the worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { databaseUrl, host, port, processRole } = options.config;
+  const { databaseUrl, dataDirectory, host, port, processRole } = options.config;
+  await prepareDataDirectory(dataDirectory);
   await migrateDatabase(databaseUrl);
   const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
   const app = await buildApp(services);
@@ -25,7 +36,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,
     );
   });
-  const worker = processRole === 'api' ? undefined : await startWorker(services, app.log);
+  const worker = processRole === 'api' ? undefined : startWorker(services, app.log);
   return {
     url,
     app,

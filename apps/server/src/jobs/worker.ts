@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
 import { ACCOUNT_JOBS } from '../accounts/jobs';
 import { IMPORT_JOBS } from '../imports/jobs';
 import { verifyLedgerJob } from '../ledger/verify-ledger';
@@ -10,6 +10,7 @@ import { SCORE_JOBS } from '../score/jobs';
 import type { Services } from '../services';
 import { deleteExpiredRowsJob } from './delete-expired-rows';
 import type { Job } from './job';
+import { startSupervisor, type Supervisor } from './supervisor';
 
 const JOB_CONCURRENCY = 4;
 const LONG_RUNNING_JOB_CONCURRENCY = 2;
@@ -25,21 +26,19 @@ const JOBS: Job[] = [
   verifyLedgerJob,
 ];
 
-function startRunner(
+function buildRunnerOptions(
   services: Services,
   log: FastifyBaseLogger,
   jobs: Job[],
   concurrency: number,
-): Promise<Runner> {
+): RunnerOptions {
   const tasks = jobs.map((job): [string, Task] => [
     job.name,
     (payload, helpers) => job.run(services, payload, helpers),
   ]);
-  return run({
-    connectionString: services.config.databaseUrl,
+  return {
     concurrency,
     maxPoolSize: concurrency + 1,
-    noHandleSignals: true,
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
@@ -49,19 +48,15 @@ function startRunner(
       else if (level === 'warning') log.warn(message);
       else log.debug(message);
     }),
-  });
+  };
 }
 
-export async function startWorker(services: Services, log: FastifyBaseLogger): Promise<Pick<Runner, 'stop'>> {
+export function startWorker(services: Services, log: FastifyBaseLogger): Supervisor {
   const shortJobs = JOBS.filter((job) => !job.isLongRunning);
   const longRunningJobs = JOBS.filter((job) => job.isLongRunning);
-  const runners = [
-    await startRunner(services, log, shortJobs, JOB_CONCURRENCY),
-    await startRunner(services, log, longRunningJobs, LONG_RUNNING_JOB_CONCURRENCY),
+  const runnerOptions = [
+    buildRunnerOptions(services, log, shortJobs, JOB_CONCURRENCY),
+    buildRunnerOptions(services, log, longRunningJobs, LONG_RUNNING_JOB_CONCURRENCY),
   ];
-  return {
-    async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
-    },
-  };
+  return startSupervisor(services.config.databaseUrl, runnerOptions, log);
 }

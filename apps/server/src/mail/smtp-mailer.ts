@@ -10,7 +10,7 @@ const settingsSchema = Joi.object<{ SMTP_URL: string; MAIL_FROM: string }>({
   SMTP_URL: Joi.string()
     .uri({ scheme: ['smtp', 'smtps'] })
     .required(),
-  MAIL_FROM: Joi.string().required(),
+  MAIL_FROM: Joi.string().pattern(/\S@\S/).message('{{#label}} must hold an email address').required(),
 });
 
 /** Sends through the server in `SMTP_URL`, from `MAIL_FROM`. */
