@@ -5,6 +5,7 @@ import type { Order, OrderLine, OrderStatus } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
 import { DEMO_MANAGER, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
 import { pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
+import { buildPurchaseCommands, DEMO_SUPPLIERS } from './purchasing';
 
 /** One order's history. Each number is the `daysAgo` of that event; an absent event never happens. */
 interface OrderTimeline {
@@ -12,11 +13,11 @@ interface OrderTimeline {
   rejected?: number;
   approved?: number;
   sent?: number;
+  pickListed?: number;
   partlyReceived?: number;
   received?: number;
 }
 
-const SUPPLIERS = ['Summit Supply', 'Northside Pipe', 'Allied Air Parts'];
 const ADDED_PART_COUNT = 3;
 const SHORT_SHIPMENT_RATE = 0.3;
 
@@ -34,7 +35,10 @@ const FINAL_TIMELINES: OrderTimeline[][] = [
   [{ proposed: 9, approved: 9, sent: 9 }, { proposed: 1 }],
   [{ proposed: 4, approved: 4, sent: 4, partlyReceived: 2 }],
   [{ proposed: 4, rejected: 3 }, { proposed: 1 }],
-  [{ proposed: 4, approved: 4, sent: 4, received: 2 }],
+  [
+    { proposed: 4, approved: 4, sent: 4, received: 2 },
+    { proposed: 1, approved: 1, pickListed: 1 },
+  ],
 ];
 
 function listDueVans(event: keyof OrderTimeline, daysAgo: number): DemoLocation[] {
@@ -88,11 +92,12 @@ async function proposeOrders(context: DemoContext, daysAgo: number): Promise<voi
 }
 
 function createReference({ random }: DemoContext): string {
-  return `${random.pickItem(SUPPLIERS)} ${random.nextInteger(4000, 4999)}`;
+  return `${random.pickItem(DEMO_SUPPLIERS).name} ${random.nextInteger(4000, 4999)}`;
 }
 
 async function reviewOrders(context: DemoContext, daysAgo: number): Promise<void> {
   const commands: CommandBody[] = [];
+  const purchasedLines: OrderLine[] = [];
   for (const { id } of await listOrders(context, listDueVans('rejected', daysAgo), 'proposed')) {
     commands.push({ kind: 'reject_order', order_id: id, reason: 'Count the van first' });
   }
@@ -104,10 +109,14 @@ async function reviewOrders(context: DemoContext, daysAgo: number): Promise<void
     const seenLines = lines.map((line) => ({ bin_id: line.bin_id, qty: line.qty_ordered }));
     commands.push({ kind: 'approve_order', order_id: id, lines: seenLines });
     if (listDueVans('sent', daysAgo).some((van) => van.id === location_id)) {
-      commands.push({ kind: 'mark_order_sent', order_id: id, reference: createReference(context) });
+      purchasedLines.push(...lines);
+    }
+    if (listDueVans('pickListed', daysAgo).some((van) => van.id === location_id)) {
+      const order_line_ids = lines.map((line) => line.id);
+      commands.push({ kind: 'pick_from_warehouse', warehouse_id: DEMO_WAREHOUSE.id, order_line_ids });
     }
   }
-  await pushAsManager(context, commands);
+  await pushAsManager(context, [...commands, ...buildPurchaseCommands(context, purchasedLines)]);
 }
 
 function buildDeliveryLines({ random }: DemoContext, lines: OrderLine[]): DeliveryLine[] {
@@ -128,6 +137,7 @@ async function receiveOrders(
     for (const order of await listOrders(context, [van], 'sent')) {
       const openLines = order.lines.filter(isOpenLine);
       const lines = buildDeliveryLines(context, event === 'received' ? openLines : openLines.slice(1));
+      if (lines.length === 0) continue;
       await pushCommands(context, van.member, [{ kind: 'receive_order', order_id: order.id, lines }]);
     }
   }

@@ -83,7 +83,7 @@ async function requireMailAllowance(transaction: WriteTransaction): Promise<void
 /** Queues the mail, or retries a queued one now. Repeating the request never sends a second mail. */
 export async function requestMail(transaction: WriteTransaction, id: string): Promise<void> {
   const { status } = await requirePurchaseOrder(transaction, id);
-  if (status === 'cancelled') throw new HttpError(409, 'conflict', 'This purchase order was cancelled');
+  if (status === 'cancelled') throw new HttpError(409, 'conflict', 'This purchase order was withdrawn');
   if (status === 'sending' || status === 'sent') return;
   if (status === 'unsent') {
     await requireMailAllowance(transaction);

@@ -9,7 +9,7 @@ import { NO_PLACEMENT } from './split-orders';
 const STATUS_CONFLICT_MESSAGES: Partial<Record<PurchaseOrderStatus, string>> = {
   sending: 'This purchase order is being emailed right now',
   sent: 'This purchase order has already been sent',
-  cancelled: 'This purchase order was cancelled',
+  cancelled: 'This purchase order was withdrawn',
 };
 
 function requireUnsettledPurchaseOrder(context: CommandContext, id: string): PurchaseOrder {

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits';
 import { validatePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { formatCount } from '../../text';
@@ -23,6 +24,12 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
     requireManager(context);
     if (supplier_id !== null) requireActiveSupplier(context, supplier_id);
     if (lines.length === 0) throw new Rejection('invalid', 'Choose at least one part');
+    if (lines.length > LIMITS.linesPerCommand) {
+      throw new Rejection(
+        'invalid',
+        `Choose at most ${formatCount(LIMITS.linesPerCommand, 'part')} at a time`,
+      );
+    }
     mapLines(lines, (line) => {
       const { id } = requireProduct(context, line.product_id);
       const currentRow = findProductSupplier(context.rows, id);

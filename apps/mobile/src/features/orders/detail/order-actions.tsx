@@ -1,12 +1,17 @@
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import type { Order } from '@fti/domain/rows/orders';
+import type { PurchaseOrder } from '@fti/domain/rows/purchasing';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
+import { WarehouseOffers } from '../warehouse-offers';
 import { MarkSentSheet, RejectSheet } from './order-sheets';
 import { useOrderCommand } from './use-order-command';
 
@@ -23,6 +28,17 @@ function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
   return (
     <>
       <ErrorNotice message={approval.error} />
+      {order.status === 'approved' && !isOffline && (
+        <>
+          <WarehouseOffers lines={lines} />
+          <Button
+            label="Email to suppliers"
+            icon={Mail}
+            variant="secondary"
+            onPress={() => router.push('/reorder?step=send')}
+          />
+        </>
+      )}
       <Row align="stretch">
         {!isOffline && <Button label="Reject" variant="danger" onPress={() => setOpenSheet('reject')} />}
         {order.status === 'proposed' ? (
@@ -47,19 +63,56 @@ function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
   );
 }
 
+function PurchaseOrderLink({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
+  useMailPolling([purchaseOrder]);
+  return (
+    <>
+      <MailFailureNotice purchaseOrder={purchaseOrder} />
+      <Button
+        label={`Open ${purchaseOrder.number}`}
+        variant="secondary"
+        onPress={() => router.push(`/purchase-orders?id=${purchaseOrder.id}`)}
+      />
+    </>
+  );
+}
+
+function describeWait({ status, warehouse_id, purchase_order_id }: Order): string {
+  if (status === 'proposed') return 'You can change it until a manager approves.';
+  if (warehouse_id) return 'Collect it at the warehouse. A manager confirms the handover.';
+  return purchase_order_id
+    ? 'Waiting for the email to the supplier to go out.'
+    : 'Waiting for a manager to send it.';
+}
+
 /** The next step for an order that is still open. */
 export function OrderActions({ order, lines }: OrderWithLines): ReactNode {
-  const { actor } = useSnapshot();
+  const snapshot = useSnapshot();
+  const isManager = snapshot.actor.role === 'manager';
+  const purchaseOrder = snapshot.getRow('purchase_orders', order.purchase_order_id ?? '');
+  const purchaseOrderLink = purchaseOrder && <PurchaseOrderLink purchaseOrder={purchaseOrder} />;
   if (isAwaitingDelivery(order)) {
-    return <Button label="Receive this order" onPress={() => router.push(`/receive?order=${order.id}`)} />;
+    return (
+      <>
+        {purchaseOrderLink}
+        <Button label="Receive this order" onPress={() => router.push(`/receive?order=${order.id}`)} />
+      </>
+    );
+  }
+  if (purchaseOrderLink) return purchaseOrderLink;
+  if (isManager && order.warehouse_id) {
+    return (
+      <Button
+        label="Open the pick list"
+        onPress={() => router.push(`/reorder?step=pick&warehouse=${order.warehouse_id}`)}
+      />
+    );
   }
   // The key closes the sheet and clears the error of the previous status.
-  if (actor.role === 'manager') return <ManagerActions key={order.status} order={order} lines={lines} />;
+  if (isManager) return <ManagerActions key={order.status} order={order} lines={lines} />;
   return (
     <Text variant="detail" color="muted" align="center">
-      {order.status === 'proposed'
-        ? 'You can change it until a manager approves.'
-        : 'Waiting for a manager to send it.'}
+      {describeWait(order)}
     </Text>
   );
 }

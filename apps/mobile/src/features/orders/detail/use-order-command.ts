@@ -11,12 +11,17 @@ interface OrderCommand {
 }
 
 /** Drives a button that sends `command`, which needs a connection. */
-export function useOrderCommand(command: CommandInput, successMessage: string): OrderCommand {
+export function useOrderCommand(
+  command: CommandInput,
+  successMessage: string,
+  onSuccess?: () => void,
+): OrderCommand {
   const sendCommand = useSendCommand();
   const showToast = useShowToast();
   const isOffline = useIsOffline();
   const { run, isRunning, error } = useAction(async () => {
     await sendCommand(command);
+    onSuccess?.();
     showToast({ message: successMessage });
   });
   return {

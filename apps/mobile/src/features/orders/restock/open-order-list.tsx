@@ -1,5 +1,6 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
-import type { Order, OrderStatus } from '@fti/domain/rows/orders';
+import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import type { Order } from '@fti/domain/rows/orders';
 import { compareText } from '@fti/domain/text';
 import { compareTimestamps } from '@fti/domain/time';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -12,10 +13,11 @@ import { VirtualList } from '@/ui/virtual-list';
 import { OrderRow } from '../order-row';
 import { attachLines } from '../order-views';
 
-const SECTIONS: { title: string; statuses: OrderStatus[] }[] = [
-  { title: 'Waiting for approval', statuses: ['proposed'] },
-  { title: 'Waiting to be sent', statuses: ['approved'] },
-  { title: 'On the way', statuses: ['sent', 'partially_received'] },
+const SECTIONS: { title: string; includes: (order: Order) => boolean }[] = [
+  { title: 'Waiting for approval', includes: (order) => order.status === 'proposed' },
+  { title: 'Waiting to be sent', includes: (order) => order.status === 'approved' && !order.warehouse_id },
+  { title: 'On a pick list', includes: (order) => Boolean(order.warehouse_id) && order.closed_at === null },
+  { title: 'On the way', includes: isAwaitingDelivery },
 ];
 
 export interface OrderListProps {
@@ -30,9 +32,10 @@ function listSectionedOrders(
   snapshot: Snapshot,
   locationId: string | undefined,
 ): { order: Order; heading?: string }[] {
-  return SECTIONS.flatMap(({ title, statuses }) =>
-    statuses
-      .flatMap((status) => snapshot.findRows('orders', { status }))
+  return SECTIONS.flatMap(({ title, includes }) =>
+    snapshot
+      .listRows('orders')
+      .filter(includes)
       .filter((order) => locationId === undefined || order.location_id === locationId)
       .sort(
         (left, right) =>

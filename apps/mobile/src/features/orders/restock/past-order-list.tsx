@@ -5,14 +5,11 @@ import type { PastOrderPage } from '@fti/domain/wire/orders';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { describeError } from '@/data/errors';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import type { Snapshot } from '@/data/replica/snapshot';
-import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
-import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { VirtualList } from '@/ui/virtual-list';
+import { OlderOrdersFooter } from '../older-orders-footer';
 import { OrderRow } from '../order-row';
 import type { OrderListProps } from './open-order-list';
 
@@ -44,25 +41,6 @@ export function PastOrderList({ locationId, selectedId, onOpenOrder }: OrderList
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_before,
   });
-  const footer = (
-    <Column padding="lg" gap="sm">
-      {query.error && (
-        <Notice
-          tone="neutral"
-          title="Older orders could not be loaded"
-          message={describeError(query.error)}
-        />
-      )}
-      {(query.hasNextPage || query.isError) && (
-        <Button
-          label="Load older orders"
-          variant="secondary"
-          isBusy={query.isFetching}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
-    </Column>
-  );
   return (
     <VirtualList<PastOrder>
       items={query.data?.pages.flatMap((page) => page.orders) ?? listLocalPastOrders(snapshot, locationId)}
@@ -86,7 +64,7 @@ export function PastOrderList({ locationId, selectedId, onOpenOrder }: OrderList
           />
         )
       }
-      footer={footer}
+      footer={<OlderOrdersFooter query={query} />}
     />
   );
 }

@@ -1,15 +1,11 @@
-import { findProposal, needsProposalLine } from '@fti/domain/orders/restock';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
-import { listLocations } from '@/data/queries/locations';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
-import { useShowToast } from '@/ui/toast';
+import { useProposeRestock } from './use-propose-restock';
 
 interface RestockActionsProps {
   /** Undefined means all locations. */
@@ -18,36 +14,28 @@ interface RestockActionsProps {
 }
 
 export function RestockActions({ location, onOpenOrder }: RestockActionsProps): ReactNode {
-  const client = useClient();
   const snapshot = useSnapshot();
-  const showToast = useShowToast();
-  const proposeRestock = useAction(async () => {
-    const lowBins = (location ? [location] : listLocations(snapshot))
-      .flatMap(({ id }) => snapshot.findRows('bins', { location_id: id }))
-      .filter((bin) => needsProposalLine(snapshot, bin));
-    // A chosen location is always sent, because the server may know of low bins that this device does not.
-    const locationIds = location ? [location.id] : Array.from(new Set(lowBins.map((bin) => bin.location_id)));
-    await client.queueCommands(locationIds.map((id) => ({ kind: 'propose_restock', location_id: id })));
-    showToast({
-      message:
-        lowBins.length > 0
-          ? `Proposed ${formatCount(lowBins.length, 'part')}`
-          : 'Nothing new to propose. No bin is low without an order.',
-    });
-    const proposal = location && findProposal(client.replica.snapshot.getValue(), location.id);
-    if (proposal) onOpenOrder(proposal.id);
-  });
+  const proposeRestock = useProposeRestock(location, onOpenOrder);
   return (
     <>
       <ErrorNotice message={proposeRestock.error} />
       {snapshot.actor.role === 'manager' && (
-        <Button
-          label="Enter an external order"
-          icon={Plus}
-          variant="secondary"
-          shape="compact"
-          onPress={() => router.push(location ? `/orders/new?location=${location.id}` : '/orders/new')}
-        />
+        <Row align="stretch">
+          <Button
+            fill
+            label="Enter an external order"
+            variant="secondary"
+            shape="compact"
+            onPress={() => router.push(location ? `/orders/new?location=${location.id}` : '/orders/new')}
+          />
+          <Button
+            fill
+            label="Approve and send many"
+            variant="secondary"
+            shape="compact"
+            onPress={() => router.push('/reorder')}
+          />
+        </Row>
       )}
       <Button label="Propose Restock" onPress={proposeRestock.run} />
     </>

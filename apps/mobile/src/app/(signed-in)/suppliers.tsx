@@ -1,0 +1,4 @@
+import { SuppliersScreen } from '@/features/suppliers/suppliers-screen';
+import { restrictToRole } from '@/shared/role-gate';
+
+export default restrictToRole('manager', SuppliersScreen);

@@ -1,0 +1,104 @@
+import { formatMoney } from '@fti/domain/money';
+import { formatPacks } from '@fti/domain/orders/packs';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasing';
+import { formatCount, joinDetails } from '@fti/domain/text';
+import { formatDateTime } from '@fti/domain/time';
+import type { PurchaseOrderDetail as Detail } from '@fti/domain/wire/purchase-orders';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useServerQuery } from '@/data/hooks/use-server-query';
+import { getMemberName } from '@/data/queries/members';
+import { Button } from '@/ui/button';
+import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { Figure } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
+import { ListHeading } from '@/ui/list-heading';
+import { ListRow } from '@/ui/list-row';
+import { DetailFrame } from '@/ui/pane';
+import { Text } from '@/ui/text';
+import { useIsDesk } from '@/ui/theme';
+import { VirtualList } from '@/ui/virtual-list';
+import { DownloadButtons, UnsentActions } from './purchase-order-actions';
+import { MailFailureNotice, PurchaseOrderBadge } from './purchase-order-status';
+
+function PurchaseOrderSummary({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
+  const snapshot = useSnapshot();
+  const { currency } = useOrganization();
+  const { status, total, line_count, location_count, created_by, sent_to, settled_at, mail_failure } =
+    purchaseOrder;
+  return (
+    <Column padding="lg" gap="md">
+      <Row justify="space-between">
+        <PurchaseOrderBadge purchaseOrder={purchaseOrder} />
+        <Text variant="heading">{formatMoney(total, currency)}</Text>
+      </Row>
+      <Text variant="detail" color="muted">
+        {formatCount(line_count, 'line')} for {formatCount(location_count, 'location')}, ordered by{' '}
+        {getMemberName(snapshot, created_by)}.
+        {status === 'sent' &&
+          settled_at &&
+          ` ${sent_to ? `Emailed to ${sent_to}` : 'Marked as sent'} on ${formatDateTime(settled_at)}.`}
+      </Text>
+      <MailFailureNotice purchaseOrder={purchaseOrder} />
+      {(status === 'unsent' || mail_failure !== null) && <UnsentActions purchaseOrder={purchaseOrder} />}
+    </Column>
+  );
+}
+
+function PrintedLineRow({ line }: { line: PurchaseOrderLine }): ReactNode {
+  const { currency } = useOrganization();
+  return (
+    <ListRow
+      title={line.product_name}
+      subtitle={joinDetails(
+        line.part_number ?? line.sku,
+        line.pack_size !== null && formatPacks(line.qty, line.pack_size),
+        line.unit_cost > 0 && formatMoney(line.amount, currency),
+      )}
+      trailing={<Figure value={formatQuantity(line.qty)} label={line.unit} />}
+    />
+  );
+}
+
+export function PurchaseOrderDetail({ id }: { id: string }): ReactNode {
+  const { currency } = useOrganization();
+  const { data, error, refetch } = useServerQuery<Detail>(`/api/purchase-orders/${encodeURIComponent(id)}`);
+  const purchaseOrder = useSnapshot().getRow('purchase_orders', id) ?? data?.purchase_order;
+  const items = (data?.sections ?? []).flatMap(({ location_name, subtotal, lines }) =>
+    lines.map((line, index) => ({
+      line,
+      heading: index === 0 && joinDetails(location_name, formatMoney(subtotal, currency)),
+    })),
+  );
+  return (
+    <DetailFrame
+      isPane={useIsDesk()}
+      title={purchaseOrder?.number ?? 'Purchase order'}
+      subtitle={purchaseOrder?.supplier_name}
+      footer={purchaseOrder && <DownloadButtons purchaseOrderId={purchaseOrder.id} />}
+    >
+      <VirtualList
+        items={items}
+        getKey={({ line }) => line.id}
+        header={purchaseOrder && <PurchaseOrderSummary purchaseOrder={purchaseOrder} />}
+        renderItem={({ line, heading }) => (
+          <>
+            {heading !== false && <ListHeading title={heading} />}
+            <PrintedLineRow line={line} />
+          </>
+        )}
+        empty={
+          error ? (
+            <EmptyState icon={SearchX} title="Its lines could not be loaded" message={error}>
+              <Button label="Try again" variant="secondary" onPress={refetch} />
+            </EmptyState>
+          ) : (
+            <LoadingState label="Loading the purchase order" />
+          )
+        }
+      />
+    </DetailFrame>
+  );
+}

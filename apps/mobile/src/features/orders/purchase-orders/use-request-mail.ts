@@ -1,0 +1,11 @@
+import { useClient } from '@/data/hooks/use-client';
+
+/** Returns a function that asks the server to mail a purchase order, then pulls its new status. */
+export function useRequestMail(): (purchaseOrderId: string) => Promise<void> {
+  const { api, sync } = useClient();
+  return async (purchaseOrderId) => {
+    await api.request(`/api/purchase-orders/${purchaseOrderId}/mail`, { json: {} });
+    // The mail is queued, so a failed pull must not be reported as its failure.
+    await sync.synchronize().catch(() => undefined);
+  };
+}

@@ -1,0 +1,149 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import type { ReleasedLine } from '@fti/domain/commands/orders/release-pick-lines';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import { describeShortage } from '@fti/domain/ledger/post-movement';
+import { groupByKey } from '@fti/domain/orders/group-by-key';
+import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
+import type { Allocation } from '@fti/domain/orders/pick-list';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { Order } from '@fti/domain/rows/orders';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Bin } from '@fti/domain/rows/stock';
+import { compareText, formatCount, joinDetails } from '@fti/domain/text';
+import { useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { ShelfTag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Sheet } from '@/ui/sheet';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { useOrderCommand } from '../detail/use-order-command';
+
+type BinPick = Allocation & { bin: Bin };
+
+interface HandoverSheetProps {
+  order: Order;
+  warehouseId: string;
+  /** Those of `order`. Read once, so the commands carry the quantities that the manager saw. */
+  allocations: Allocation[];
+  onClose: () => void;
+}
+
+export function toSeenLine({ line, qty }: Pick<Allocation, 'line' | 'qty'>): ReleasedLine {
+  return { order_line_id: line.id, qty, seen_remaining_qty: getRemainingQuantity(line) };
+}
+
+/** Includes, at 0, the stocked bins that the pick list gave to other orders, so the manager can decide otherwise. */
+function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocation[]): BinPick[] {
+  return groupByKey(allocations, ({ line }) => line.id)
+    .flatMap((group) =>
+      findProductBins(rows, warehouseId, group[0].product.id)
+        .filter((bin) => bin.quantity > 0)
+        .map((bin) => ({
+          ...group[0],
+          bin,
+          qty: group.find((allocation) => allocation.bin?.id === bin.id)?.qty ?? 0,
+        })),
+    )
+    .sort((left, right) => compareText(left.bin.code, right.bin.code));
+}
+
+function BinPickRow({
+  pick: { line, product, bin, qty },
+  onChange,
+}: {
+  pick: BinPick;
+  onChange: (qty: number) => void;
+}): ReactNode {
+  const isShort = qty > bin.quantity;
+  return (
+    <Column padding="md" gap="sm">
+      <Row>
+        <ShelfTag code={bin.code} />
+        <Text variant="label">{product.name}</Text>
+      </Row>
+      <Row justify="space-between">
+        <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
+          {isShort
+            ? describeShortage(bin.quantity)
+            : joinDetails(
+                `Needs ${formatQuantity(getRemainingQuantity(line))} ${product.unit}`,
+                `${formatQuantity(bin.quantity)} on the shelf`,
+              )}
+        </Text>
+        <Stepper label={product.name} value={qty} onChange={onChange} allowsZero isInvalid={isShort} />
+      </Row>
+    </Column>
+  );
+}
+
+export function HandoverSheet({ order, warehouseId, allocations, onClose }: HandoverSheetProps): ReactNode {
+  const snapshot = useSnapshot();
+  const locationName = describeLocation(snapshot, order.location_id);
+  const [seenAllocations] = useState(allocations);
+  const [picks, setPicks] = useState(() => listBinPicks(snapshot, warehouseId, allocations));
+  const lines = picks
+    .filter(({ qty }) => qty > 0)
+    .map((pick) => ({ ...toSeenLine(pick), from_bin_id: pick.bin.id }));
+  const openLines = Array.from(new Set(seenAllocations.map(({ line }) => line)));
+  const shortfalls = seenAllocations.filter(({ bin }) => !bin);
+  const partCount = formatCount(new Set(lines.map((line) => line.order_line_id)).size, 'part');
+  const handover = useOrderCommand(
+    { kind: 'hand_over_order', order_id: order.id, lines },
+    `Handed ${partCount} to ${locationName}`,
+    onClose,
+  );
+  const release = useOrderCommand(
+    {
+      kind: 'release_pick_lines',
+      lines: openLines.map((line) => toSeenLine({ line, qty: getRemainingQuantity(line) })),
+    },
+    'The order is back under Send',
+    onClose,
+  );
+  const footer = (
+    <>
+      <ErrorNotice message={handover.error ?? release.error} />
+      <Button
+        {...handover.buttonProps}
+        label={`Hand ${partCount} to ${locationName}`}
+        blockedReason={lines.length === 0 ? 'Nothing to hand over' : handover.buttonProps.blockedReason}
+      />
+    </>
+  );
+  return (
+    <Sheet title={`Handover to ${locationName}`} onClose={onClose} footer={footer}>
+      {picks.length > 0 && (
+        <RowGroup>
+          {picks.map((pick) => (
+            <BinPickRow
+              key={`${pick.line.id}:${pick.bin.id}`}
+              pick={pick}
+              onChange={(qty) =>
+                setPicks(picks.map((candidate) => (candidate === pick ? { ...pick, qty } : candidate)))
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {shortfalls.length > 0 && (
+        <Notice
+          tone="warning"
+          title="What is short stays on the pick list"
+          message={shortfalls
+            .map(({ product, qty }) => `${formatQuantity(qty)} × ${product.name}`)
+            .join('\n')}
+        />
+      )}
+      <Button
+        {...release.buttonProps}
+        label="Take this order off the pick list"
+        variant="secondary"
+        shape="compact"
+      />
+    </Sheet>
+  );
+}

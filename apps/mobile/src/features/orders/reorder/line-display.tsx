@@ -1,0 +1,116 @@
+import { formatMoney } from '@fti/domain/money';
+import type { Group } from '@fti/domain/orders/group-by-key';
+import { sumAmounts } from '@fti/domain/orders/purchase-orders';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { ReactNode } from 'react';
+import { useOrganization } from '@/data/hooks/use-client';
+import type { IdSet } from '@/shared/use-id-set';
+import { Badge } from '@/ui/badge';
+import { CheckboxRow } from '@/ui/checkbox-row';
+import type { TableColumn } from '@/ui/data-table';
+import { Figure } from '@/ui/figure';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import type { ReorderLine } from './reorder-lines';
+
+interface TwoLineCellProps {
+  text: string;
+  detail: string | undefined;
+  align?: 'right';
+}
+
+export function TwoLineCell({ text, detail, align }: TwoLineCellProps): ReactNode {
+  return (
+    <Column fill>
+      <Text variant="detail" align={align} numberOfLines={2}>
+        {text}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="muted" align={align} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function describeQuantity({ line, product, qty }: ReorderLine): string {
+  const quantity = `${formatQuantity(qty)} ${product.unit}`;
+  return qty === line.qty_ordered ? quantity : `${formatQuantity(line.qty_ordered)} → ${quantity}`;
+}
+
+export function buildLineColumns(
+  currency: string,
+  getDetail: (line: ReorderLine) => string,
+): TableColumn<ReorderLine>[] {
+  return [
+    { title: 'For', weight: 1.2, getValue: (line) => line.locationName },
+    {
+      title: 'Part',
+      weight: 3.6,
+      getValue: (line) => line.product.name,
+      render: (line) => <TwoLineCell text={line.product.name} detail={getDetail(line)} />,
+    },
+    {
+      title: 'Order',
+      weight: 1.6,
+      isNumeric: true,
+      getValue: (line) => line.qty,
+      render: (line) => <TwoLineCell text={describeQuantity(line)} detail={line.packs} align="right" />,
+    },
+    {
+      title: 'Cost',
+      weight: 1.1,
+      isNumeric: true,
+      getValue: (line) => line.amount,
+      render: (line) => (line.product.unit_cost === 0 ? 'Not priced' : formatMoney(line.amount, currency)),
+    },
+  ];
+}
+
+interface ReorderLineRowProps {
+  item: ReorderLine;
+  subtitle: string;
+  onPress: () => void;
+}
+
+export function ReorderLineRow({
+  item: { line, product, qty, packs },
+  ...rowProps
+}: ReorderLineRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      title={product.name}
+      trailing={<Figure value={formatQuantity(qty)} label={product.unit} />}
+    >
+      {packs !== undefined && <Badge label={packs} />}
+      {qty !== line.qty_ordered && (
+        <Badge label={`Up from ${formatQuantity(line.qty_ordered)}`} tone="accent" />
+      )}
+    </ListRow>
+  );
+}
+
+interface GroupCheckboxProps {
+  id: string;
+  title: string;
+  subtitle: string;
+  lines: Group<ReorderLine>;
+  /** The unchecked ids. */
+  exclusions: IdSet;
+}
+
+/** Includes or excludes the lines of one proposal or one supplier. */
+export function GroupCheckbox({ id, lines, exclusions, ...rowProps }: GroupCheckboxProps): ReactNode {
+  const { currency } = useOrganization();
+  return (
+    <CheckboxRow
+      {...rowProps}
+      trailing={<Text variant="label">{formatMoney(sumAmounts(lines), currency)}</Text>}
+      isChecked={!exclusions.ids.has(id)}
+      onChange={(isChecked) => exclusions.setIncluded([id], !isChecked)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { describeLocation } from '@fti/domain/commands/descriptions';
+import { isUnplacedOrder } from '@fti/domain/orders/delivery';
+import { findOrderLines } from '@fti/domain/orders/order-lines';
+import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
+import { findActiveSupplier } from '@fti/domain/orders/product-suppliers';
+import { calculateAmount } from '@fti/domain/orders/purchase-orders';
+import type { Order } from '@fti/domain/rows/orders';
+import type { Supplier } from '@fti/domain/rows/purchasing';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { compareText } from '@fti/domain/text';
+import { listLineViews, type LineView } from '../order-views';
+
+export interface ReorderLine extends LineView {
+  locationName: string;
+  supplier: Supplier | undefined;
+  /** The quantity to order: the line's, or that rounded up to packs. */
+  qty: number;
+  packs: string | undefined;
+  amount: number;
+}
+
+/** Returns the proposals that have a line to approve. */
+export function listProposals(rows: RowReader): Order[] {
+  return rows
+    .findRows('orders', { status: 'proposed' })
+    .filter(({ id }) => findOrderLines(rows, id).length > 0);
+}
+
+export function listUnplacedOrders(rows: RowReader): Order[] {
+  return rows.findRows('orders', { status: 'approved' }).filter(isUnplacedOrder);
+}
+
+/** Returns the lines of `orders` by location, then by shelf. */
+export function listReorderLines(rows: RowReader, orders: Order[], { roundsUp = false } = {}): ReorderLine[] {
+  return listLineViews(
+    rows,
+    orders.flatMap(({ id }) => findOrderLines(rows, id)),
+  )
+    .map((view) => {
+      const { line, product } = view;
+      const qty = roundsUp ? roundUpToPacks(rows, product, line.qty_ordered) : line.qty_ordered;
+      return {
+        ...view,
+        locationName: describeLocation(rows, line.location_id),
+        supplier: findActiveSupplier(rows, product.id),
+        qty,
+        packs: describePacks(rows, product, qty),
+        amount: calculateAmount(qty, product.unit_cost),
+      };
+    })
+    .sort((left, right) => compareText(left.locationName, right.locationName));
+}
+
+export function getSupplierName({ supplier }: ReorderLine): string {
+  return supplier?.name ?? 'No supplier';
+}

@@ -1,0 +1,43 @@
+import { allocateStock, findPickLines } from '@fti/domain/orders/pick-list';
+import type { Location } from '@fti/domain/rows/locations';
+import type { OrderLine } from '@fti/domain/rows/orders';
+import { formatCount } from '@fti/domain/text';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { listLocations } from '@/data/queries/locations';
+import { OnlineCommandButton } from '@/shared/online-command';
+
+interface WarehouseOfferProps {
+  warehouse: Location;
+  /** Approved lines that have no source yet. */
+  lines: OrderLine[];
+}
+
+/** Offers to pick the lines of which the warehouse has stock left over after its current pick list. */
+function WarehouseOffer({ warehouse: { id, name }, lines }: WarehouseOfferProps): ReactNode {
+  const snapshot = useSnapshot();
+  const candidates = new Set(lines.filter((line) => line.location_id !== id));
+  const allocations = allocateStock(snapshot, id, [...findPickLines(snapshot, id), ...candidates]).filter(
+    ({ line }) => candidates.has(line),
+  );
+  const stockedIds = new Set(allocations.filter(({ bin }) => bin).map(({ line }) => line.id));
+  if (stockedIds.size === 0) return null;
+  const shortCount = allocations.filter(({ line, bin }) => !bin && stockedIds.has(line.id)).length;
+  const lineCount = formatCount(stockedIds.size, 'line');
+  return (
+    <OnlineCommandButton
+      command={{ kind: 'pick_from_warehouse', warehouse_id: id, order_line_ids: Array.from(stockedIds) }}
+      icon={Warehouse}
+      label={`Pick ${lineCount} from ${name}`}
+      message={`${name} has stock for ${stockedIds.size} of ${formatCount(candidates.size, 'line')}${shortCount > 0 ? `, ${shortCount} of them only in part` : ''}. They go on its pick list instead of a purchase order. No stock moves until you confirm the handover.`}
+      successMessage={`Added ${lineCount} to the pick list`}
+    />
+  );
+}
+
+export function WarehouseOffers({ lines }: Pick<WarehouseOfferProps, 'lines'>): ReactNode {
+  return listLocations(useSnapshot())
+    .filter(({ kind }) => kind === 'warehouse')
+    .map((warehouse) => <WarehouseOffer key={warehouse.id} warehouse={warehouse} lines={lines} />);
+}

@@ -1,0 +1,67 @@
+import { LIMITS } from '@fti/domain/limits';
+import type { Supplier } from '@fti/domain/rows/purchasing';
+import { formatCount } from '@fti/domain/text';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { useShowToast } from '@/ui/toast';
+import { parsePastedParts } from './pasted-parts';
+
+const VISIBLE_ROW_COUNT = 6;
+const MAX_SHOWN_PROBLEMS = 5;
+
+export function PastePartsSheet({
+  supplier,
+  onClose,
+}: {
+  supplier: Supplier;
+  onClose: () => void;
+}): ReactNode {
+  const client = useClient();
+  const products = useSnapshot().listRows('products');
+  const showToast = useShowToast();
+  const [text, setText] = useState('');
+  const { lines, problems } = useMemo(() => parsePastedParts(text, products), [text, products]);
+  const partCount = formatCount(lines.length, 'part');
+  const save = useAction(async () => {
+    await client.queueCommands([{ kind: 'set_product_suppliers', supplier_id: supplier.id, lines }]);
+    onClose();
+    showToast({ message: `Saved ${partCount}` });
+  });
+  const footer = (
+    <Button
+      label={`Save ${partCount}`}
+      blockedReason={lines.length === 0 ? 'Paste some rows first' : undefined}
+      onPress={save.run}
+    />
+  );
+  return (
+    <Sheet title={`Parts from ${supplier.name}`} onClose={onClose} footer={footer}>
+      <Text>Copy three columns from a spreadsheet: your SKU, their part number and the units in a pack.</Text>
+      <TextField
+        label="Rows"
+        placeholder="PEX-EL-10, 4471203, 10"
+        value={text}
+        onChangeText={setText}
+        multiline
+        numberOfLines={VISIBLE_ROW_COUNT}
+        maxLength={LIMITS.pushBytes}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {problems.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(problems.length, 'row')} will be skipped`}
+          message={problems.slice(0, MAX_SHOWN_PROBLEMS).join('\n')}
+        />
+      )}
+      <ErrorNotice message={save.error} />
+    </Sheet>
+  );
+}
