@@ -1,3 +1,22 @@
-import type { DemoStep } from '../demo-context';
+import type { CommandBody } from '@fti/domain/commands/registry';
+import { deriveId } from '@fti/domain/ids';
+import { DEMO_MANAGER, DEMO_VANS } from '../company';
+import { pushCommands, type DemoStep } from '../demo-context';
 
-export const addTemplates: DemoStep = async () => undefined;
+const SETUP_DAYS_AGO = 30;
+
+const TEMPLATE_NAMES_BY_VAN: Partial<Record<string, string>> = {
+  'Van 1': 'Plumbing service van',
+  'Van 2': 'HVAC service van',
+  'Van 5': 'Electrical van',
+};
+
+export const addTemplates: DemoStep = async (context, daysAgo) => {
+  if (daysAgo !== SETUP_DAYS_AGO) return;
+  const saveCommands = DEMO_VANS.flatMap((van): CommandBody[] => {
+    const name = TEMPLATE_NAMES_BY_VAN[van.name];
+    if (!name) return [];
+    return [{ kind: 'save_template', template_id: deriveId('demo-template', name), name, location_id: van.id }];
+  });
+  await pushCommands(context, DEMO_MANAGER, [...saveCommands, { kind: 'dismiss_setup_checklist' }]);
+};

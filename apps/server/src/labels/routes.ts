@@ -5,11 +5,12 @@ import { MAX_LABEL_LOCATIONS, PART_LABEL_SCOPES, type LabelRequest } from '@fti/
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import pLimit from 'p-limit';
-import type { Caller, Database, WriteTransaction } from '../db/database';
+import type { WriteTransaction } from '../db/database';
 import { decideWithRows } from '../db/row-loader';
 import { writeRows } from '../db/row-writer';
 import { codeField, idListField } from '../http/fields';
 import { createBusyError, HttpError } from '../http/http-error';
+import { createManagerHook } from '../http/manager-hook';
 import type { Services } from '../services';
 import { sendDownload } from '../spreadsheets/download';
 import { readLabels, type Label } from './read-labels';
@@ -26,14 +27,6 @@ const labelRequestSchema = Joi.object<LabelRequest>({
   format: Joi.string().valid(...LABEL_FORMAT_IDS),
   start_position: Joi.number().integer().min(1).optional().default(1),
 });
-
-function readRequestedLabels(database: Database, caller: Caller, request: LabelRequest): Promise<Label[]> {
-  return database.read(caller, (transaction) => {
-    if (transaction.actor.role !== 'manager')
-      throw new HttpError(403, 'forbidden', 'Only a manager can print labels');
-    return readLabels(transaction, request);
-  });
-}
 
 function buildTitle(labels: Label[]): string {
   const locationNames = Array.from(new Set(labels.map((label) => label.location_name)));
@@ -53,13 +46,13 @@ export function registerLabelRoutes(app: FastifyInstance, { database }: Services
   const enqueueRender = pLimit(MAX_CONCURRENT_RENDERS);
   app.post<{ Body: LabelRequest }>(
     '/api/labels',
-    { schema: { body: labelRequestSchema } },
+    { onRequest: createManagerHook(database), schema: { body: labelRequestSchema } },
     async ({ user, body: request }, reply) => {
       const format = LABEL_FORMATS[request.format];
       const startPosition = request.start_position;
       if (startPosition > countLabelsPerPage(format))
         throw new HttpError(400, 'invalid', `${format.name} has no label ${startPosition}`);
-      const labels = await readRequestedLabels(database, user, request);
+      const labels = await database.read(user, (transaction) => readLabels(transaction, request));
       if (enqueueRender.pendingCount >= MAX_WAITING_RENDERS) throw createBusyError();
       const title = buildTitle(labels);
       const body = await enqueueRender(() => renderLabels(labels, { title, format, startPosition }));

@@ -1,0 +1,119 @@
+import { formatQuantity } from '@fti/domain/quantity';
+import { joinDetails } from '@fti/domain/text';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import type { BinView } from '@/data/queries/bins';
+import { ShelfTag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { NumberCell, NumberCellHeading, type CellState } from '@/ui/number-cell';
+import { Text } from '@/ui/text';
+import { useColors, useIsDesk } from '@/ui/theme';
+import { SPACE } from '@/ui/tokens';
+import {
+  getLevelText,
+  LEVEL_LABELS,
+  LEVEL_NAMES,
+  parseChangedLevels,
+  validateLevelTexts,
+  type LevelName,
+  type LevelTexts,
+} from './level-edits';
+import type { LevelsForm } from './use-levels-form';
+
+const PAGE_SIZE = 50;
+
+interface LevelRowProps extends Pick<LevelsForm, 'editLevels'> {
+  view: BinView;
+  rowIndex: number;
+  texts: LevelTexts | undefined;
+  /** The mounted inputs of each column, by row index. */
+  inputs: Record<LevelName, Map<number, TextInput | null>>;
+  onFocusRow: (rowIndex: number) => void;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs, borderBottomWidth: 1 },
+});
+
+const LevelRow = memo(function LevelRow({ view: { bin, product }, rowIndex, texts, inputs, editLevels, onFocusRow }: LevelRowProps): ReactNode {
+  const colors = useColors();
+  const isDesk = useIsDesk();
+  const changedLevels = parseChangedLevels(bin, texts);
+  const error = validateLevelTexts(bin, texts);
+  const changedState: CellState = error ? 'invalid' : 'edited';
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Row>
+        {isDesk && <ShelfTag code={bin.code} />}
+        <Column fill>
+          <Text variant={isDesk ? 'label' : 'caption'} numberOfLines={3}>
+            {product.name}
+          </Text>
+          <Text variant="detail" color="muted">
+            {joinDetails(isDesk ? product.sku : bin.code, `${formatQuantity(bin.quantity)} on hand`)}
+          </Text>
+        </Column>
+        {LEVEL_NAMES.map((name) => (
+          <NumberCell
+            key={name}
+            ref={(input) => void inputs[name].set(rowIndex, input)}
+            label={`${LEVEL_LABELS[name]} of ${product.name} on ${bin.code}`}
+            value={getLevelText(bin, texts, name)}
+            state={name in changedLevels ? changedState : 'saved'}
+            onChangeText={(text) => editLevels([bin.id], { [name]: text })}
+            onFocus={() => onFocusRow(rowIndex)}
+            onMoveFocus={(rowOffset) => inputs[name].get(rowIndex + rowOffset)?.focus()}
+          />
+        ))}
+      </Row>
+      {error && (
+        <Text variant="detail" color="danger" align="right" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+/** Rows are added a page at a time instead of being recycled, which would break the focus and the tab order. */
+export function LevelGrid({ views, form }: { views: BinView[]; form: LevelsForm }): ReactNode {
+  const colors = useColors();
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const [inputs] = useState<LevelRowProps['inputs']>(() => ({ min_level: new Map(), max_level: new Map() }));
+  const mountNextRow = useCallback(
+    (rowIndex: number) => setRowLimit((limit) => (rowIndex + 1 < limit ? limit : limit + PAGE_SIZE)),
+    [],
+  );
+  return (
+    <Column fill>
+      <View style={[styles.row, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}>
+        <Row>
+          <Column fill>
+            <Text variant="overline" color="muted">
+              Part
+            </Text>
+          </Column>
+          <NumberCellHeading title="Min" />
+          <NumberCellHeading title="Max" />
+        </Row>
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {views.slice(0, rowLimit).map((view, rowIndex) => (
+          <LevelRow
+            key={view.bin.id}
+            view={view}
+            rowIndex={rowIndex}
+            texts={form.edits[view.bin.id]}
+            inputs={inputs}
+            editLevels={form.editLevels}
+            onFocusRow={mountNextRow}
+          />
+        ))}
+        {views.length > rowLimit && (
+          <Button label={`Show more (${views.length - rowLimit} left)`} variant="plain" onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} />
+        )}
+      </ScrollView>
+    </Column>
+  );
+}
