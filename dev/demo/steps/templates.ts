@@ -16,7 +16,9 @@ export const addTemplates: DemoStep = async (context, daysAgo) => {
   const saveCommands = DEMO_VANS.flatMap((van): CommandBody[] => {
     const name = TEMPLATE_NAMES_BY_VAN[van.name];
     if (!name) return [];
-    return [{ kind: 'save_template', template_id: deriveId('demo-template', name), name, location_id: van.id }];
+    return [
+      { kind: 'save_template', template_id: deriveId('demo-template', name), name, location_id: van.id },
+    ];
   });
   await pushCommands(context, DEMO_MANAGER, [...saveCommands, { kind: 'dismiss_setup_checklist' }]);
 };

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { buildSelectOnFocusProps } from './select-on-focus';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS, type ColorName } from './tokens';
@@ -40,17 +41,17 @@ const styles = StyleSheet.create({
 });
 
 /** A numeric input in a grid. As in a spreadsheet, typing replaces its value and Enter moves down. */
-export function NumberCell({ label, state, onMoveFocus, ...props }: NumberCellProps): ReactNode {
+export function NumberCell({ label, state, onFocus, onMoveFocus, ...props }: NumberCellProps): ReactNode {
   const colors = useColors();
   const { border, background } = STATE_COLORS[state];
   return (
     <TextInput
       {...props}
+      {...buildSelectOnFocusProps(onFocus)}
       aria-label={label}
       inputMode="decimal"
       enterKeyHint="next"
       maxLength={MAX_LENGTH}
-      selectTextOnFocus
       submitBehavior="submit"
       onSubmitEditing={() => onMoveFocus(1)}
       onKeyPress={(event) => {

@@ -18,6 +18,7 @@ import { listRankedLocations, type RankedLocation } from './ranked-locations';
 import { RankingRow } from './ranking-row';
 import { RankingTable } from './ranking-table';
 import { RejectionsNotice } from './rejections-notice';
+import { SetupChecklist } from './setup-checklist';
 
 /** Returns, for example, "1 poor · 2 fair · 4 good". */
 function summarizeBands(locations: RankedLocation[]): string {
@@ -39,6 +40,7 @@ function LocationRanking({ locations }: { locations: RankedLocation[] }): ReactN
   const header = (
     <>
       <RejectionsNotice />
+      <SetupChecklist />
       <SearchField label="Filter by location or person" value={query} onChangeText={setQuery} />
     </>
   );

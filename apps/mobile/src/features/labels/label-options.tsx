@@ -26,7 +26,11 @@ function ShelfRow({ request: { location_ids, shelf_code }, onChange }: OptionsPr
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={Rows3} title={shelf_code === null ? ALL_SHELVES_OPTION.title : `Only shelf ${shelf_code}`} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={Rows3}
+        title={shelf_code === null ? ALL_SHELVES_OPTION.title : `Only shelf ${shelf_code}`}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <PickerSheet
           title="Choose a shelf"
@@ -72,13 +76,22 @@ export function LabelOptions({ request, onChange }: OptionsProps): ReactNode {
         </RowGroup>
       </Section>
       <Section title="Paper">
-        <Choice label="Paper" options={FORMAT_OPTIONS} value={request.format} onChange={(value) => onChange({ format: value, start_position: 1 })} />
+        <Choice
+          label="Paper"
+          options={FORMAT_OPTIONS}
+          value={request.format}
+          onChange={(value) => onChange({ format: value, start_position: 1 })}
+        />
         <Text variant="detail" color="muted">
           {format.description}
         </Text>
         {countLabelsPerPage(format) > 1 && (
           <RowGroup>
-            <StartPositionRow format={format} startPosition={request.start_position} onChange={(position) => onChange({ start_position: position })} />
+            <StartPositionRow
+              format={format}
+              startPosition={request.start_position}
+              onChange={(position) => onChange({ start_position: position })}
+            />
           </RowGroup>
         )}
         <Text variant="detail" color="muted">

@@ -23,7 +23,9 @@ function needsPartLabel(snapshot: Snapshot, bin: Bin, scope: PartLabelScope): bo
 export function countLabels(snapshot: Snapshot, request: LabelRequest): number {
   const { location_ids, shelf_code, includes_shelves, parts } = request;
   return location_ids.reduce((total, locationId) => {
-    const bins = listActiveBins(snapshot, locationId).filter((bin) => shelf_code === null || bin.code === shelf_code);
+    const bins = listActiveBins(snapshot, locationId).filter(
+      (bin) => shelf_code === null || bin.code === shelf_code,
+    );
     const shelfCount = includes_shelves ? new Set(bins.map((bin) => bin.code)).size : 0;
     return total + shelfCount + bins.filter((bin) => needsPartLabel(snapshot, bin, parts)).length;
   }, 0);

@@ -44,7 +44,8 @@ function PrintFooter({ request }: { request: LabelRequest }): ReactNode {
     await sync.synchronize();
     download.run('/api/labels', { json: request });
   });
-  const selectionError = request.location_ids.length === 0 ? 'Choose locations first' : validateLabelCount(labelCount);
+  const selectionError =
+    request.location_ids.length === 0 ? 'Choose locations first' : validateLabelCount(labelCount);
   return (
     <>
       <ErrorNotice message={download.error} />
@@ -59,7 +60,13 @@ function PrintFooter({ request }: { request: LabelRequest }): ReactNode {
   );
 }
 
-function LocationsSection({ selected, checklist }: { selected: Location[]; checklist: ReactNode }): ReactNode {
+function LocationsSection({
+  selected,
+  checklist,
+}: {
+  selected: Location[];
+  checklist: ReactNode;
+}): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   const title = selected.length > 1 ? formatCount(selected.length, 'location') : selected[0]?.name;
@@ -69,7 +76,12 @@ function LocationsSection({ selected, checklist }: { selected: Location[]; check
         <ListRow icon={Van} title={title ?? 'Choose locations'} onPress={() => setIsOpen(true)} />
       </RowGroup>
       {isOpen && (
-        <Sheet title="Choose locations" layout="fill" footer={<Button label="Done" onPress={closeSheet} />} onClose={closeSheet}>
+        <Sheet
+          title="Choose locations"
+          layout="fill"
+          footer={<Button label="Done" onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
           {checklist}
         </Sheet>
       )}
@@ -83,7 +95,9 @@ export function LabelsScreen(): ReactNode {
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<{ location?: string; shelf?: string }>();
   const [request, setRequest] = useState<LabelRequest>({
-    location_ids: locations.filter(({ id }) => id === params.location || locations.length === 1).map(({ id }) => id),
+    location_ids: locations
+      .filter(({ id }) => id === params.location || locations.length === 1)
+      .map(({ id }) => id),
     shelf_code: params.shelf || null,
     includes_shelves: true,
     parts: 'all',
@@ -99,7 +113,11 @@ export function LabelsScreen(): ReactNode {
   }
   const updateRequest = (changes: Partial<LabelRequest>): void => setRequest({ ...request, ...changes });
   const checklist = (
-    <LocationChecklist locations={locations} selectedIds={request.location_ids} onChange={(location_ids) => updateRequest({ location_ids })} />
+    <LocationChecklist
+      locations={locations}
+      selectedIds={request.location_ids}
+      onChange={(location_ids) => updateRequest({ location_ids })}
+    />
   );
   const options = <LabelOptions request={request} onChange={updateRequest} />;
   const footer = <PrintFooter request={request} />;
@@ -119,7 +137,10 @@ export function LabelsScreen(): ReactNode {
   }
   return (
     <Screen title={TITLE} footer={footer}>
-      <LocationsSection selected={locations.filter(({ id }) => request.location_ids.includes(id))} checklist={checklist} />
+      <LocationsSection
+        selected={locations.filter(({ id }) => request.location_ids.includes(id))}
+        checklist={checklist}
+      />
       {options}
     </Screen>
   );

@@ -41,7 +41,11 @@ export function StartPositionRow({ format, startPosition, onChange }: StartPosit
       <ListRow
         icon={Grid3x3}
         title={`Start at label ${startPosition}`}
-        subtitle={startPosition === 1 ? 'Change this for a partly used sheet' : `Row ${rowNumber}, column ${columnNumber}`}
+        subtitle={
+          startPosition === 1
+            ? 'Change this for a partly used sheet'
+            : `Row ${rowNumber}, column ${columnNumber}`
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

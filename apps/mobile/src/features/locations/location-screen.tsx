@@ -16,6 +16,7 @@ import { useIsDesk } from '@/ui/theme';
 import { LocationActions } from './location-actions';
 import { LocationBins } from './location-bins';
 import { ScoreBreakdown } from './score/score-breakdown';
+import { ShelfScreen } from './shelf-screen';
 
 type LocationView = 'bins' | 'low' | 'movements';
 
@@ -28,10 +29,15 @@ const VIEW_OPTIONS: ChoiceOption<LocationView>[] = [
 export function LocationScreen(): ReactNode {
   const snapshot = useSnapshot();
   const isDesk = useIsDesk();
-  const { id, view = 'bins' } = useLocalSearchParams<{ id: string; view?: LocationView }>();
+  const {
+    id,
+    view = 'bins',
+    shelf,
+  } = useLocalSearchParams<{ id: string; view?: LocationView; shelf?: string }>();
   useLiveScores();
   const location = snapshot.getRow('locations', id);
   if (!location) return <MissingScreen subject="location" />;
+  if (shelf) return <ShelfScreen location={location} code={shelf} />;
   const canAddBin = snapshot.actor.role === 'manager' && !location.archived;
   const overview = (
     <>

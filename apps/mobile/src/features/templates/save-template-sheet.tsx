@@ -70,7 +70,7 @@ export function SaveTemplateSheet({ template, onSaved, onClose }: SaveTemplateSh
     <Sheet title={template ? 'Replace template' : 'New template'} footer={footer} onClose={onClose}>
       <TextField
         label="Name"
-        placeholder="Plumbing service van"
+        placeholder="For example, Service van"
         autoFocus={!template}
         value={name}
         onChangeText={setName}
@@ -82,7 +82,8 @@ export function SaveTemplateSheet({ template, onSaved, onClose }: SaveTemplateSh
         </RowGroup>
       )}
       <Text variant="detail" color="muted">
-        Shelves, minimums and maximums are copied as they are now. No van changes until you apply the template.
+        Shelves, minimums and maximums are copied as they are now. No van changes until you apply the
+        template.
       </Text>
       <ErrorNotice message={save.error} />
     </Sheet>

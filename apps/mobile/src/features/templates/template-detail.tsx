@@ -35,8 +35,8 @@ function TemplateActions({ template, isPane }: TemplateDetailProps): ReactNode {
           <RowGroup>
             <ListRow
               icon={SlidersHorizontal}
-              title={`Copied from ${source.name} on ${formatDate(template.saved_at)}`}
-              subtitle="To change it, edit the levels there, then replace the template."
+              title={`Edit levels in ${source.name}`}
+              subtitle={`Copied from there on ${formatDate(template.saved_at)}. Replace the template to copy again.`}
               onPress={() => router.push(`/levels?location=${source.id}`)}
             />
           </RowGroup>
@@ -65,7 +65,11 @@ function TemplateActions({ template, isPane }: TemplateDetailProps): ReactNode {
 export function TemplateDetail({ template, isPane }: TemplateDetailProps): ReactNode {
   const snapshot = useSnapshot();
   const items = useMemo(
-    () => joinLineProducts(snapshot, template.lines.map((line) => ({ line }))),
+    () =>
+      joinLineProducts(
+        snapshot,
+        template.lines.map((line) => ({ line })),
+      ),
     [snapshot, template],
   );
   return (
@@ -73,7 +77,9 @@ export function TemplateDetail({ template, isPane }: TemplateDetailProps): React
       isPane={isPane}
       title={template.name}
       subtitle={describeLines(template.lines)}
-      footer={<Button label="Apply to locations" onPress={() => router.push(`/templates/${template.id}/apply`)} />}
+      footer={
+        <Button label="Apply to locations" onPress={() => router.push(`/templates/${template.id}/apply`)} />
+      }
     >
       <VirtualList
         header={<TemplateActions template={template} isPane={isPane} />}
@@ -98,5 +104,9 @@ export function TemplateDetail({ template, isPane }: TemplateDetailProps): React
 export function TemplateScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const template = getTemplate(useSnapshot(), id);
-  return template ? <TemplateDetail template={template} isPane={false} /> : <MissingScreen subject="template" />;
+  return template ? (
+    <TemplateDetail template={template} isPane={false} />
+  ) : (
+    <MissingScreen subject="template" />
+  );
 }

@@ -43,5 +43,8 @@ export function describeLines(lines: TemplateLine[]): string {
 }
 
 export function describeLevels({ min_level, max_level }: TemplateLine): string {
-  return joinDetails(`min ${formatQuantity(min_level)}`, max_level !== null && `max ${formatQuantity(max_level)}`);
+  return joinDetails(
+    `min ${formatQuantity(min_level)}`,
+    max_level !== null && `max ${formatQuantity(max_level)}`,
+  );
 }

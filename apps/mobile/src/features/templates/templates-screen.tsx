@@ -55,7 +55,12 @@ export function TemplatesScreen(): ReactNode {
   );
   const actions = (
     <>
-      <Button label="Edit levels" icon={SlidersHorizontal} variant="secondary" onPress={() => router.push('/levels')} />
+      <Button
+        label="Edit levels"
+        icon={SlidersHorizontal}
+        variant="secondary"
+        onPress={() => router.push('/levels')}
+      />
       <Button
         label="New template"
         icon={Plus}

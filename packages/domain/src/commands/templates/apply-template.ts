@@ -9,7 +9,7 @@ import { describeTemplate, requireActiveLocation, requireTemplate } from './temp
 import { planTemplate, resolveTemplateLines, type PlannedLine } from './template-plan';
 
 /** Bounds how long one command holds the organization's write lock. */
-const MAX_BINS_PER_COMMAND = 1000;
+const MAX_BINS_PER_COMMAND = 500;
 
 export interface ApplyTemplatePayload {
   template_id: string;

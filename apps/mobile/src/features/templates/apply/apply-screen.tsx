@@ -19,7 +19,8 @@ function ApplySteps({ template }: { template: VanTemplate }): ReactNode {
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [movesBins, setMovesBins] = useState(false);
   const apply = useApplyTemplate(template);
-  if (apply.progress && !apply.error) return <ProgressStep templateName={template.name} {...apply.progress} />;
+  if (apply.progress && !apply.error)
+    return <ProgressStep templateName={template.name} {...apply.progress} />;
   if (isPreviewing) {
     return (
       <PreviewStep
@@ -41,7 +42,11 @@ function ApplySteps({ template }: { template: VanTemplate }): ReactNode {
   );
   return (
     <Screen layout="fill" title="Apply template" subtitle={template.name} footer={footer}>
-      <LocationChecklist locations={listLocations(snapshot)} selectedIds={locationIds} onChange={setLocationIds} />
+      <LocationChecklist
+        locations={listLocations(snapshot)}
+        selectedIds={locationIds}
+        onChange={setLocationIds}
+      />
     </Screen>
   );
 }

@@ -26,10 +26,16 @@ export function ChangesSheet({ location, lines, movesBins, onClose }: ChangesShe
         items={joinLineProducts(snapshot, planTemplate(snapshot, lines, location.id))}
         getKey={getLineKey}
         renderItem={({ line, product, bin, changesLevels, isOnOtherShelf }) => (
-          <ListRow leading={<ShelfTag code={line.code} />} title={product.name} subtitle={describeLevels(line)}>
+          <ListRow
+            leading={<ShelfTag code={line.code} />}
+            title={product.name}
+            subtitle={describeLevels(line)}
+          >
             {!bin && <Badge label="New bin" tone="accent" />}
             {bin && changesLevels && <Badge label={`Was ${describeLevels(bin)}`} />}
-            {bin && isOnOtherShelf && <Badge label={`${movesBins ? 'Moves from' : 'Stays on'} shelf ${bin.code}`} />}
+            {bin && isOnOtherShelf && (
+              <Badge label={`${movesBins ? 'Moves from' : 'Stays on'} shelf ${bin.code}`} />
+            )}
           </ListRow>
         )}
         empty={<EmptyState icon={CircleCheck} title="Already matches" message="Nothing changes here." />}

@@ -33,7 +33,12 @@ interface PreviewTotalsProps extends MoveOption {
   skippedCount: number;
 }
 
-function PreviewTotals({ changes, skippedCount, movesBins, onChangeMovesBins }: PreviewTotalsProps): ReactNode {
+function PreviewTotals({
+  changes,
+  skippedCount,
+  movesBins,
+  onChangeMovesBins,
+}: PreviewTotalsProps): ReactNode {
   const sumCounts = (name: Exclude<keyof LocationChanges, 'location'>): number =>
     changes.reduce((total, locationChanges) => total + locationChanges[name], 0);
   const otherShelfCount = sumCounts('otherShelfCount');
@@ -57,7 +62,10 @@ function PreviewTotals({ changes, skippedCount, movesBins, onChangeMovesBins }: 
           )}
         </RowGroup>
         {skippedCount > 0 && (
-          <Notice tone="warning" title={`${formatCount(skippedCount, 'archived part is', 'archived parts are')} skipped`} />
+          <Notice
+            tone="warning"
+            title={`${formatCount(skippedCount, 'archived part is', 'archived parts are')} skipped`}
+          />
         )}
         <Text variant="detail" color="muted">
           No quantity changes. New bins start empty, and bins that are not in the template stay.
@@ -75,7 +83,13 @@ interface PreviewStepProps extends MoveOption {
   onChangeLocations: () => void;
 }
 
-export function PreviewStep({ template, locationIds, apply, onChangeLocations, ...moveOption }: PreviewStepProps): ReactNode {
+export function PreviewStep({
+  template,
+  locationIds,
+  apply,
+  onChangeLocations,
+  ...moveOption
+}: PreviewStepProps): ReactNode {
   const snapshot = useSnapshot();
   const offlineReason = useIsOffline() ? 'Needs a connection' : undefined;
   const [openLocation, setOpenLocation] = useState<Location>();
@@ -91,7 +105,9 @@ export function PreviewStep({ template, locationIds, apply, onChangeLocations, .
   const changedIds = changes.filter((item) => hasChanges(item, movesBins)).map((item) => item.location.id);
   const footer = (
     <>
-      {apply.error && <Notice tone="danger" title={apply.error} message="The preview shows what is left to do." />}
+      {apply.error && (
+        <Notice tone="danger" title={apply.error} message="The preview shows what is left to do." />
+      )}
       <Button label="Change locations" variant="plain" shape="compact" onPress={onChangeLocations} />
       <DelayedButton
         label={`Apply to ${formatCount(changedIds.length, 'location')}`}
@@ -117,7 +133,12 @@ export function PreviewStep({ template, locationIds, apply, onChangeLocations, .
         empty={<EmptyState icon={Van} title="Those locations are archived" message="Choose others." />}
       />
       {openLocation && (
-        <ChangesSheet location={openLocation} lines={lines} movesBins={movesBins} onClose={() => setOpenLocation(undefined)} />
+        <ChangesSheet
+          location={openLocation}
+          lines={lines}
+          movesBins={movesBins}
+          onClose={() => setOpenLocation(undefined)}
+        />
       )}
     </Screen>
   );

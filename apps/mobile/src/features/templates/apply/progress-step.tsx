@@ -12,7 +12,11 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import type { ApplyProgress } from './use-apply-template';
 
-export function ProgressStep({ templateName, appliedCount, totalCount }: ApplyProgress & { templateName: string }): ReactNode {
+export function ProgressStep({
+  templateName,
+  appliedCount,
+  totalCount,
+}: ApplyProgress & { templateName: string }): ReactNode {
   const locationsText = formatCount(totalCount, 'location');
   if (appliedCount < totalCount) {
     return (
@@ -29,7 +33,12 @@ export function ProgressStep({ templateName, appliedCount, totalCount }: ApplyPr
   }
   const footer = (
     <>
-      <Button label="Print labels" icon={Tags} variant="secondary" onPress={() => router.replace('/labels')} />
+      <Button
+        label="Print labels"
+        icon={Tags}
+        variant="secondary"
+        onPress={() => router.replace('/labels')}
+      />
       <Button label="Done" onPress={navigateBack} />
     </>
   );

@@ -36,7 +36,14 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs, borderBottomWidth: 1 },
 });
 
-const LevelRow = memo(function LevelRow({ view: { bin, product }, rowIndex, texts, inputs, editLevels, onFocusRow }: LevelRowProps): ReactNode {
+const LevelRow = memo(function LevelRow({
+  view: { bin, product },
+  rowIndex,
+  texts,
+  inputs,
+  editLevels,
+  onFocusRow,
+}: LevelRowProps): ReactNode {
   const colors = useColors();
   const isDesk = useIsDesk();
   const changedLevels = parseChangedLevels(bin, texts);
@@ -111,7 +118,11 @@ export function LevelGrid({ views, form }: { views: BinView[]; form: LevelsForm 
           />
         ))}
         {views.length > rowLimit && (
-          <Button label={`Show more (${views.length - rowLimit} left)`} variant="plain" onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} />
+          <Button
+            label={`Show more (${views.length - rowLimit} left)`}
+            variant="plain"
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
         )}
       </ScrollView>
     </Column>

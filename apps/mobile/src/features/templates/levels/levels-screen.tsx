@@ -28,7 +28,12 @@ function LocationButton({ location }: { location: Location }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Location" icon={LOCATION_GLYPHS[location.kind]} variant="onBrand" onPress={() => setIsOpen(true)} />
+      <Button
+        label="Location"
+        icon={LOCATION_GLYPHS[location.kind]}
+        variant="onBrand"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <PickerSheet
           title="Edit the levels of"
@@ -49,8 +54,16 @@ function LevelsFooter({ form }: { form: LevelsForm }): ReactNode {
     <>
       <ErrorNotice message={form.submit.error} />
       <Row>
-        {form.changedCount > 0 && <IconButton label="Discard changes" icon={Undo2} onPress={() => setIsDiscarding(true)} />}
-        <Button fill label={`Save ${binsText}`} blockedReason={form.blockedReason} isBusy={form.submit.isRunning} onPress={form.submit.run} />
+        {form.changedCount > 0 && (
+          <IconButton label="Discard changes" icon={Undo2} onPress={() => setIsDiscarding(true)} />
+        )}
+        <Button
+          fill
+          label={`Save ${binsText}`}
+          blockedReason={form.blockedReason}
+          isBusy={form.submit.isRunning}
+          onPress={form.submit.run}
+        />
       </Row>
       {isDiscarding && (
         <ConfirmSheet
@@ -73,7 +86,11 @@ function LocationLevels({ location }: { location: Location }): ReactNode {
   const form = useLevelsForm(location);
   const [query, setQuery] = useState('');
   const [isSettingAll, setIsSettingAll] = useState(false);
-  const views = filterByWords(form.binViews, query, ({ bin, product }) => `${bin.code} ${product.sku} ${product.name}`);
+  const views = filterByWords(
+    form.binViews,
+    query,
+    ({ bin, product }) => `${bin.code} ${product.sku} ${product.name}`,
+  );
   return (
     <Screen
       layout="fill"
@@ -86,17 +103,28 @@ function LocationLevels({ location }: { location: Location }): ReactNode {
         <Column fill>
           <SearchField label="Part or shelf" value={query} onChangeText={setQuery} />
         </Column>
-        {views.length > 0 && <Button label="Set all" variant="secondary" onPress={() => setIsSettingAll(true)} />}
+        {views.length > 0 && (
+          <Button label="Set all" variant="secondary" onPress={() => setIsSettingAll(true)} />
+        )}
       </Row>
       {views.length > 0 ? (
         <LevelGrid views={views} form={form} />
       ) : (
-        <EmptyState icon={Boxes} title="No bins here" message="Change the filter, import bins or apply a template." />
+        <EmptyState
+          icon={Boxes}
+          title="No bins here"
+          message="Change the filter, import bins or apply a template."
+        />
       )}
       {isSettingAll && (
         <SetAllSheet
           binCount={views.length}
-          onConfirm={(texts) => form.editLevels(views.map((view) => view.bin.id), texts)}
+          onConfirm={(texts) =>
+            form.editLevels(
+              views.map((view) => view.bin.id),
+              texts,
+            )
+          }
           onClose={() => setIsSettingAll(false)}
         />
       )}

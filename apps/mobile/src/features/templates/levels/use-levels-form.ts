@@ -8,7 +8,13 @@ import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import { buildLevelLines, mergeLevelTexts, validateLevelTexts, type LevelEdits, type LevelTexts } from './level-edits';
+import {
+  buildLevelLines,
+  mergeLevelTexts,
+  validateLevelTexts,
+  type LevelEdits,
+  type LevelTexts,
+} from './level-edits';
 
 export interface LevelsForm {
   binViews: BinView[];
@@ -25,14 +31,18 @@ export function useLevelsForm(location: Location): LevelsForm {
   const client = useClient();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
-  const binViews = useMemo(() => listBinViews(snapshot, { location_id: location.id }), [snapshot, location.id]);
+  const binViews = useMemo(
+    () => listBinViews(snapshot, { location_id: location.id }),
+    [snapshot, location.id],
+  );
   const bins = binViews.map((view) => view.bin);
 
   function validateEdits(edits: LevelEdits): string | undefined {
     const invalidView = binViews.find(({ bin }) => edits[bin.id] && validateLevelTexts(bin, edits[bin.id]));
     if (invalidView) return `Check the levels of ${invalidView.product.name}`;
     const lineCount = buildLevelLines(bins, edits).length;
-    if (lineCount > LIMITS.linesPerCommand) return `Change at most ${formatCount(LIMITS.linesPerCommand, 'bin')} at a time`;
+    if (lineCount > LIMITS.linesPerCommand)
+      return `Change at most ${formatCount(LIMITS.linesPerCommand, 'bin')} at a time`;
     return lineCount === 0 ? 'No changes yet' : undefined;
   }
 

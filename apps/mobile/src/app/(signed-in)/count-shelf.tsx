@@ -1,0 +1,1 @@
+export { CountShelfScreen as default } from '@/features/count/count-shelf-screen';
