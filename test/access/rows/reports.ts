@@ -1,0 +1,34 @@
+import { REPORT_NAMES } from '@fti/domain/reports/definitions';
+import { buildAdjust, buildIssue } from '../../support/commands';
+import { applyMovement } from '../../support/movement-commands';
+import { buildDelivery, createSentOrder } from '../../support/orders';
+import { MANAGERS } from '../support/callers';
+
+function createLoss(company) {
+  return applyMovement(company, company.bin, buildAdjust(company.bin, -1, { reason: 'lost' }));
+}
+
+const reportRow = {
+  allowed: MANAGERS,
+  isolated: ['otherOrganization'],
+  async build(company) {
+    const [orderLine] = await createSentOrder(company, [company.bin], 4);
+    await company.technician.pushCommands([buildDelivery(orderLine, 4), buildIssue(company.bin, 1)]);
+    await createLoss(company);
+    return { query: { from: '2027-03-01', to: '2027-03-01', location_id: company.vanId } };
+  },
+};
+
+export const commands = {
+  review_movement: {
+    allowed: MANAGERS,
+    build: async (company) => ({ movement_id: (await createLoss(company)).id, note: 'Left on site' }),
+  },
+};
+
+export const routes = {
+  ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /reports/${name}`, reportRow])),
+  ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /api/report-previews/${name}`, reportRow])),
+  'GET /reports/movements': reportRow,
+  'GET /api/investigation': reportRow,
+};
