@@ -5,19 +5,9 @@ import sharp from 'sharp';
 import { buildIssue } from '../support/commands';
 import { getButton, getField, getText, openDestination, signIn } from './support/actions';
 import { DESK_VIEWPORT, test } from './support/fixtures';
+import { triggerScanner } from './support/keyboard-scanner';
 
 const BARCODE = '482070001000';
-
-/** Sends the keys with a scanner's timestamps, so that a busy machine cannot make them look typed. */
-async function triggerScanner(page, code) {
-  const session = await page.context().newCDPSession(page);
-  const timestamp = Date.now() / 1000;
-  for (const text of `${code}\r`) {
-    const key = text === '\r' ? 'Enter' : text;
-    await session.send('Input.dispatchKeyEvent', { type: 'keyDown', key, text, timestamp });
-    await session.send('Input.dispatchKeyEvent', { type: 'keyUp', key, timestamp });
-  }
-}
 
 async function openIssueParts(page, organization) {
   await signIn(page, organization.technician);
