@@ -62,7 +62,8 @@ create table movements (
   foreign key (org_id, offsets_movement_id) references movements
 );
 create index on movements (org_id, version, id);
-create index on movements (org_id, occurred_at, id);
+-- The last two columns let a filter for a rare person or type skip the table, without an index of its own.
+create index on movements (org_id, occurred_at, id, member_id, type);
 create index on movements (org_id, bin_id, occurred_at, id);
 create index on movements (org_id, location_id, occurred_at, id);
 create index on movements (org_id, issue_id) where issue_id is not null;

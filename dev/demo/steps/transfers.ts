@@ -95,6 +95,11 @@ const reverseMistypedLoss: Scenario = async (context, van, bin) => {
   });
   await pushCommands(context, DEMO_MANAGER, [
     { kind: 'reverse_movement', movement_id: id, qty: 3, reason: 'mistake', note: 'Typed 4 instead of 1' },
+    {
+      kind: 'review_movement',
+      movement_id: id,
+      note: 'One cracked. The other three are still on the shelf.',
+    },
   ]);
 };
 

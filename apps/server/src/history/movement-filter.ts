@@ -1,10 +1,11 @@
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import { ADJUSTMENT_TYPES, type MovementType } from '@fti/domain/rows/stock';
-import type { MovementFilter, MovementTypeFilter } from '@fti/domain/wire/history';
+import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
 import type { Transaction } from '../db/database';
 import type { QueryParameters } from '../db/query-parameters';
 import { readTimeZone } from './time-zone';
+import { buildVendorKey } from './vendor-key';
 
 /** Returns a condition on `movements`, and binds its values to `parameters`. */
 export type ConditionBuilder = (parameters: QueryParameters) => string;
@@ -36,15 +37,27 @@ async function readMergedIds(
   return rows.map((row) => row.id);
 }
 
+async function readVendorSpellings(transaction: Transaction, vendor: string): Promise<string[]> {
+  const rows = await transaction.query<{ vendor_text: string }>(
+    `with spellings as materialized (select distinct vendor_text from receipts)
+     select vendor_text from spellings where ${buildVendorKey('vendor_text')} = ${buildVendorKey('$1')}`,
+    [vendor],
+  );
+  return rows.map((row) => row.vendor_text);
+}
+
 /** Resolves merged ids and local days first, so the planner sees constants that its statistics cover. */
 export async function resolveMovementFilter(
   transaction: Transaction,
   filter: MovementFilter,
 ): Promise<ConditionBuilder> {
-  const { from, to, type, product_id, property_id } = filter;
+  const { from, to, type, product_id, property_id, vendor } = filter;
+  const lacksProperty = property_id === NO_PROPERTY;
   const timeZone = await readTimeZone(transaction);
   const productIds = product_id && (await readMergedIds(transaction, 'products', product_id));
-  const propertyIds = property_id && (await readMergedIds(transaction, 'properties', property_id));
+  const vendorSpellings = vendor && (await readVendorSpellings(transaction, vendor));
+  const propertyIds =
+    property_id && !lacksProperty && (await readMergedIds(transaction, 'properties', property_id));
   const clauses: Clause[] = [
     [from && getDayStart(from, timeZone), (time) => `occurred_at >= ${time}`],
     [to && getDayEnd(to, timeZone), (time) => `occurred_at < ${time}`],
@@ -52,6 +65,11 @@ export async function resolveMovementFilter(
     [filter.bin_id, (id) => `bin_id = ${id}`],
     [filter.member_id, (id) => `member_id = ${id}`],
     [type && listTypes(type), (types) => `type = any (${types})`],
+    [filter.reason, (text) => `reason = ${text}`],
+    [
+      vendorSpellings,
+      (texts) => `receipt_id in (select id from receipts where vendor_text = any (${texts}))`,
+    ],
     [productIds, (ids) => `bin_id in (select id from bins where product_id = any (${ids}))`],
     [propertyIds, (ids) => `issue_id in (select id from issues where property_id = any (${ids}))`],
     [
@@ -60,7 +78,10 @@ export async function resolveMovementFilter(
     ],
   ];
   return (parameters) =>
-    clauses
-      .flatMap(([value, buildCondition]) => (value ? buildCondition(parameters.bindValue(value)) : []))
-      .join(' and ') || 'true';
+    [
+      lacksProperty ? 'issue_id in (select id from issues where property_id is null)' : 'true',
+      ...clauses.flatMap(([value, buildCondition]) =>
+        value ? buildCondition(parameters.bindValue(value)) : [],
+      ),
+    ].join(' and ');
 }

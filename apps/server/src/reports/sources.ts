@@ -1,4 +1,5 @@
 import type { ReportName } from '@fti/domain/reports/definitions';
+import { buildVendorKey } from '../history/vendor-key';
 
 /**
  * What a report sums. In `factsSql`, $1 is the period's first instant, $2 the first instant after it, and $3 a
@@ -76,14 +77,14 @@ const LOSSES_SOURCE: ReportSource = {
   },
 };
 
-// Spellings that differ in case, spacing, punctuation, a leading "The" or a branch number are one vendor.
+// A vendor is named by its most frequent spelling, without the branch number.
 const PURCHASES_SOURCE: ReportSource = {
   factsSql: String.raw`
     select vendor, receipt_id, movements.location_id, product_id, qty_delta as quantity, unit_cost
     from movements join receipts on receipts.id = receipt_id
     left join (
       select vendor_text, first_value(nullif(trim(regexp_replace(vendor_text, '\s*#\s*\d+', '', 'g')), '')) over (
-        partition by regexp_replace(lower(vendor_text), '^the\s|#\s*\d+|[[:space:][:punct:]]', '', 'g')
+        partition by ${buildVendorKey('vendor_text')}
         order by count(*) desc, vendor_text collate "C" desc
       ) as vendor
       from receipts where status = 'accepted' group by vendor_text

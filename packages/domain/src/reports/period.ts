@@ -16,6 +16,13 @@ export function isLocalDate(text: string): boolean {
   return /^[12]\d{3}-\d\d-\d\d$/.test(text) && parseLocalDate(text).isValid;
 }
 
+/** Returns the message for the user, or undefined when `period` is valid. */
+export function validatePeriod({ from, to }: Period): string | undefined {
+  if (!isLocalDate(from)) return from === to ? 'Enter the day' : 'Enter the first day';
+  if (!isLocalDate(to)) return 'Enter the last day';
+  return from > to ? REVERSED_PERIOD_MESSAGE : undefined;
+}
+
 /** Parses in UTC, so calendar arithmetic and formatting do not depend on the device's time zone. */
 export function parseLocalDate(date: LocalDate): DateTime {
   return DateTime.fromISO(date, { zone: 'utc' });

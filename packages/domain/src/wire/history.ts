@@ -7,6 +7,9 @@ import type { Issue, Movement, MovementReview, MovementType } from '../rows/stoc
 export const MOVEMENT_TYPE_GROUPS = ['adjustments', 'transfers'] as const;
 export type MovementTypeFilter = MovementType | (typeof MOVEMENT_TYPE_GROUPS)[number];
 
+/** The `property_id` filter for issues that have no property. */
+export const NO_PROPERTY = 'none';
+
 /** A movement must match every field that is given. */
 export interface MovementFilter extends Partial<Period> {
   location_id?: string;
@@ -17,6 +20,9 @@ export interface MovementFilter extends Partial<Period> {
   /** The issue's current property, or a duplicate that was merged into it. */
   property_id?: string;
   job_number?: string;
+  /** Any spelling of a receipt's vendor. */
+  vendor?: string;
+  reason?: string;
   type?: MovementTypeFilter;
 }
 

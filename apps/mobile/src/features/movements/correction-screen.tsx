@@ -18,6 +18,7 @@ import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { CountQuestions } from '@/shared/stock/count-questions';
+import { JobNumberField } from '@/shared/stock/job-number-field';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -139,6 +140,10 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
           maxLength={LIMITS.noteLength}
         />
       )}
+      <JobNumberField
+        value={values.jobNumber ?? issue.job_number ?? ''}
+        onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
+      />
       {isPickingProperty && (
         <PropertyPicker
           onSelect={(propertyId) => setValue('propertyId', propertyId)}

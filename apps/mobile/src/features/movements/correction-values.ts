@@ -2,6 +2,7 @@ import {
   validateCorrectedQuantity,
   type CorrectIssuePayload,
 } from '@fti/domain/commands/corrections/correct-issue';
+import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/quantity';
 import type { Property } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -11,6 +12,7 @@ import { listNamedIssueLines, type NamedIssueLine } from '@/data/queries/movemen
 /** Holds only what the user changed, so a draft stays right when another phone corrects the same issue. */
 export interface CorrectionValues {
   propertyId: string | null;
+  jobNumber: string | null;
   /** The quantity that stays issued, by movement id. */
   quantities: Record<string, number>;
   note: string;
@@ -27,11 +29,14 @@ export interface Correction {
   lines: CorrectedLine[];
   loweredLines: CorrectedLine[];
   newProperty: Property | undefined;
+  /** Undefined when it is unchanged, and null when it is removed. */
+  newJobNumber: string | null | undefined;
 }
 
 export function createCorrectionValues(rejected: CorrectIssuePayload | undefined): CorrectionValues {
   return {
     propertyId: rejected?.property_id ?? null,
+    jobNumber: rejected?.job_number === undefined ? null : (rejected.job_number ?? ''),
     quantities: Object.fromEntries(rejected?.lines.map((line) => [line.movement_id, line.qty]) ?? []),
     note: rejected?.note ?? '',
   };
@@ -42,8 +47,10 @@ export function resolveCorrection(rows: RowReader, issue: Issue, values: Correct
     const qty = values.quantities[line.movement.id] ?? line.issuedQuantity;
     return { ...line, qty, returnedQuantity: subtractQuantities(line.issuedQuantity, qty) };
   });
+  const jobNumber = normalizeJobNumber(values.jobNumber ?? issue.job_number);
   return {
     lines,
+    newJobNumber: jobNumber === issue.job_number ? undefined : jobNumber,
     loweredLines: lines.filter((line) => line.returnedQuantity > 0),
     newProperty:
       values.propertyId === issue.property_id
@@ -53,17 +60,28 @@ export function resolveCorrection(rows: RowReader, issue: Issue, values: Correct
 }
 
 /** Returns why the correction cannot be confirmed yet, or undefined. */
-export function validateCorrection({ lines, loweredLines, newProperty }: Correction): string | undefined {
+export function validateCorrection({
+  lines,
+  loweredLines,
+  newProperty,
+  newJobNumber,
+}: Correction): string | undefined {
   const message = lines.map((line) => validateCorrectedQuantity(line, line.qty)).find(Boolean);
   if (message) return message;
-  return loweredLines.length === 0 && !newProperty ? 'Choose a property or lower a quantity' : undefined;
+  const isUnchanged = loweredLines.length === 0 && !newProperty && newJobNumber === undefined;
+  return isUnchanged ? 'Choose a property or lower a quantity' : undefined;
 }
 
 /** Returns the button's label and the toast's message. */
-export function summarizeCorrection({ loweredLines, newProperty }: Correction): {
+export function summarizeCorrection({ loweredLines, newProperty, newJobNumber }: Correction): {
   action: string;
   result: string;
 } {
+  if (loweredLines.length === 0 && !newProperty) {
+    return newJobNumber
+      ? { action: `Set job number to ${newJobNumber}`, result: `Job number set to ${newJobNumber}` }
+      : { action: 'Remove the job number', result: 'Job number removed' };
+  }
   const total = formatQuantity(sumQuantities(loweredLines.map((line) => line.returnedQuantity)));
   if (!newProperty) return { action: `Put back ${total}`, result: `Put ${total} back in stock` };
   const { label } = newProperty;

@@ -83,7 +83,11 @@ export function IssueDetailScreen(): ReactNode {
       )}
       {(issue.property_id !== null || !issue.undone_at) && <PropertySection propertyId={issue.property_id} />}
       <IssuedParts lines={lines} isPending={snapshot.isPending('issues', id)} />
-      <RecordFacts record={issue} isSynced={lines.every(({ movement }) => movement.synced)} />
+      <RecordFacts
+        record={issue}
+        jobNumber={issue.job_number}
+        isSynced={lines.every(({ movement }) => movement.synced)}
+      />
       <MovementSection
         title="Corrections"
         entries={listMovementEntries(rows, { issue_id: id }).filter(

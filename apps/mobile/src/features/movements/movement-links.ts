@@ -11,7 +11,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
+import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { describeOtherSide } from '@/shared/stock/movement-descriptions';
 import type { Glyph } from '@/ui/icon';
 
@@ -93,6 +95,13 @@ const buildBinLink: LinkBuilder = (rows, { bin_id }) => {
   };
 };
 
+const buildBalanceLink: LinkBuilder = (_rows, { bin_id }) => ({
+  icon: History,
+  title: 'Running balance',
+  subtitle: 'Every movement of this bin',
+  href: buildInvestigationHref({ bin_id }),
+});
+
 const LINK_BUILDERS = [
   buildIssueLink,
   buildTransferLink,
@@ -103,6 +112,7 @@ const LINK_BUILDERS = [
 ];
 
 /** Returns the records that `movement` belongs to. */
-export function listMovementLinks(rows: RowReader, movement: Movement): MovementLink[] {
-  return LINK_BUILDERS.flatMap((buildLink) => buildLink(rows, movement) ?? []);
+export function listMovementLinks(rows: RowReader, movement: Movement, isManager: boolean): MovementLink[] {
+  const builders = isManager ? [...LINK_BUILDERS, buildBalanceLink] : LINK_BUILDERS;
+  return builders.flatMap((buildLink) => buildLink(rows, movement) ?? []);
 }

@@ -1,5 +1,6 @@
 import { validateReversible } from '@fti/domain/commands/corrections/reverse-movement';
 import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
+import { isAdjustment } from '@fti/domain/commands/reviews/review-movement';
 import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
 import { formatSignedQuantity } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -14,13 +15,17 @@ import { describeMovement } from '@/shared/stock/movement-descriptions';
 import { MovementSection, renderMovementBadges } from '@/shared/stock/movement-list';
 import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
+import { Row } from '@/ui/layout';
 import { DetailRow, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { DetailFrame } from '@/ui/pane';
 import { RowGroup, Section } from '@/ui/panel';
-import { Screen } from '@/ui/screen';
+import { QueryState } from '@/ui/query-state';
+import { ScrollColumn } from '@/ui/screen';
 import { CorrectButton } from './correct-button';
 import { listMovementLinks } from './movement-links';
 import { RecordFacts } from './record-facts';
+import { ReviewButton, ReviewNotice } from './review';
 import { UnavailableRecordScreen } from './unavailable-record-screen';
 
 function MovementSummary({ rows, entry }: { rows: RowReader; entry: MovementEntry }): ReactNode {
@@ -76,42 +81,79 @@ function RelatedMovements({ rows, movement }: { rows: RowReader; movement: Movem
   );
 }
 
-function ReverseButton({ movement }: { movement: Movement }): ReactNode {
+function ReverseButton({ movement, isSecondary }: { movement: Movement; isSecondary: boolean }): ReactNode {
   return (
     <Button
+      fill
       label="Reverse"
-      icon={Undo}
+      icon={isSecondary ? undefined : Undo}
+      variant={isSecondary ? 'secondary' : 'primary'}
       blockedReason={useIsOffline() ? 'Reversing needs a connection' : undefined}
       onPress={() => router.push(`/movements/${movement.id}/reverse`)}
     />
   );
 }
 
+function renderActions(rows: RowReader, { movement, issue }: MovementEntry, isManager: boolean): ReactNode {
+  if (issue && !issue.undone_at) return <CorrectButton issue={issue} />;
+  const canReverse = isManager && validateReversible(rows, movement) === undefined;
+  const canReview = isManager && isAdjustment(movement) && !rows.getRow('movement_reviews', movement.id);
+  if (!canReverse && !canReview) return null;
+  return (
+    <Row>
+      {canReverse && <ReverseButton movement={movement} isSecondary={canReview} />}
+      {canReview && <ReviewButton movementId={movement.id} />}
+    </Row>
+  );
+}
+
+function MovementDetail({
+  rows,
+  movement,
+  isPane,
+}: {
+  rows: RowReader;
+  movement: Movement;
+  isPane: boolean;
+}): ReactNode {
+  const isManager = useSnapshot().actor.role === 'manager';
+  const entry = toMovementEntry(rows, movement);
+  const review = rows.getRow('movement_reviews', movement.id);
+  return (
+    <DetailFrame
+      isPane={isPane}
+      title="Movement"
+      subtitle={describeLocation(rows, movement.location_id)}
+      footer={renderActions(rows, entry, isManager)}
+    >
+      <ScrollColumn>
+        {review && <ReviewNotice review={review} />}
+        <MovementSummary rows={rows} entry={entry} />
+        <RecordFacts record={movement} jobNumber={entry.issue?.job_number} isSynced={movement.synced} />
+        <RelatedMovements rows={rows} movement={movement} />
+        <Section title="Linked records">
+          <RowGroup>
+            {listMovementLinks(rows, movement, isManager).map(({ href, ...link }) => (
+              <ListRow key={link.title} {...link} onPress={href ? () => router.push(href) : undefined} />
+            ))}
+          </RowGroup>
+        </Section>
+      </ScrollColumn>
+    </DetailFrame>
+  );
+}
+
+/** A movement beside a table. */
+export function MovementPane({ id }: { id: string }): ReactNode {
+  const { record: movement, rows, query } = useHistoryRecord('movements', id);
+  if (movement) return <MovementDetail rows={rows} movement={movement} isPane />;
+  const error = query.data ? 'It was not found. Choose another one.' : query.error;
+  return <QueryState subject="the movement" error={error} onRetry={query.refetch} />;
+}
+
 export function MovementScreen(): ReactNode {
-  const { actor } = useSnapshot();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: movement, rows, query } = useHistoryRecord('movements', id);
   if (!movement) return <UnavailableRecordScreen subject="movement" query={query} />;
-  const entry = toMovementEntry(rows, movement);
-  const canReverse = actor.role === 'manager' && validateReversible(rows, movement) === undefined;
-  const footer =
-    entry.issue && !entry.issue.undone_at ? (
-      <CorrectButton issue={entry.issue} />
-    ) : (
-      canReverse && <ReverseButton movement={movement} />
-    );
-  return (
-    <Screen title="Movement" subtitle={describeLocation(rows, movement.location_id)} footer={footer}>
-      <MovementSummary rows={rows} entry={entry} />
-      <RecordFacts record={movement} isSynced={movement.synced} />
-      <RelatedMovements rows={rows} movement={movement} />
-      <Section title="Linked records">
-        <RowGroup>
-          {listMovementLinks(rows, movement).map(({ href, ...link }) => (
-            <ListRow key={link.title} {...link} onPress={href ? () => router.push(href) : undefined} />
-          ))}
-        </RowGroup>
-      </Section>
-    </Screen>
-  );
+  return <MovementDetail rows={rows} movement={movement} isPane={false} />;
 }

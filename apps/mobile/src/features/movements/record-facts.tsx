@@ -14,14 +14,17 @@ function formatDateTimeWithYear(timestamp: Timestamp): string {
 /** Who recorded a movement or an issue, when it happened and when the server got it. */
 export function RecordFacts({
   record,
+  jobNumber,
   isSynced,
 }: {
   record: Movement | Issue;
+  jobNumber: string | null | undefined;
   isSynced: boolean;
 }): ReactNode {
   const snapshot = useSnapshot();
   return (
     <RowGroup>
+      {jobNumber ? <DetailRow label="Job number" value={jobNumber} isCode /> : null}
       <DetailRow label="By" value={getMemberName(snapshot, record.member_id)} />
       <DetailRow label="Happened" value={formatDateTimeWithYear(record.occurred_at)} />
       <DetailRow label="Synced" value={isSynced ? formatDateTimeWithYear(record.received_at) : 'Not yet'} />

@@ -57,6 +57,7 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
       replaces_client_id: rejected?.client_id,
       issue_id: issue.id,
       property_id: correction.newProperty?.id,
+      job_number: correction.newJobNumber,
       lines: correction.loweredLines.map(({ movement, qty }) => ({ movement_id: movement.id, qty })),
       note,
       already_counted_line_ids: alreadyCountedLineIds,

@@ -1,4 +1,5 @@
 import { formatSignedQuantity } from '@fti/domain/quantity';
+import type { RowReader } from '@fti/domain/rows/row-store';
 import { joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
 import { router } from 'expo-router';
@@ -31,6 +32,12 @@ export function renderMovementBadges(entry: MovementEntry): ReactNode[] {
   ];
 }
 
+/** For example "Issued to Unit 4B · Job 1042 · Warranty call". */
+export function describeMovementDetails(rows: RowReader, entry: MovementEntry): string {
+  const jobNumber = entry.issue?.job_number;
+  return joinDetails(describeMovement(rows, entry), jobNumber && `Job ${jobNumber}`, entry.movement.note);
+}
+
 export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
   const snapshot = useSnapshot();
   const { movement } = entry;
@@ -41,7 +48,7 @@ export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
   return (
     <ListRow
       title={snapshot.getRow('products', movement.product_id)?.name ?? 'A part'}
-      subtitle={`${joinDetails(describeMovement(snapshot, entry), movement.note)}\n${author}`}
+      subtitle={`${describeMovementDetails(snapshot, entry)}\n${author}`}
       trailing={<Text variant="title">{formatSignedQuantity(movement.qty_delta)}</Text>}
       onPress={() => router.push(`/movements/${movement.id}`)}
     >

@@ -1,0 +1,87 @@
+import { trimToNull } from '@fti/domain/commands/guards';
+import { MISSING_REVIEW_NOTE_MESSAGE } from '@fti/domain/commands/reviews/review-movement';
+import { LIMITS } from '@fti/domain/limits';
+import type { MovementReview } from '@fti/domain/rows/stock';
+import { formatDate } from '@fti/domain/time';
+import { useState, type ReactNode } from 'react';
+import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useDraftForm } from '@/data/hooks/use-draft-form';
+import { useSendCommand } from '@/data/hooks/use-send-command';
+import { getMemberName } from '@/data/queries/members';
+import { Button } from '@/ui/button';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { TextField } from '@/ui/text-field';
+import { useShowToast } from '@/ui/toast';
+
+interface ReviewValues {
+  note: string;
+}
+
+function validateReview({ note }: ReviewValues): string | undefined {
+  return trimToNull(note) === null ? MISSING_REVIEW_NOTE_MESSAGE : undefined;
+}
+
+function ReviewSheet({ movementId, onClose }: { movementId: string; onClose: () => void }): ReactNode {
+  const isOffline = useIsOffline();
+  const sendCommand = useSendCommand();
+  const showToast = useShowToast();
+  const { values, setValue, submit } = useDraftForm<ReviewValues>({
+    draftKey: `review-movement.${movementId}`,
+    createInitialValues: (savedValues) => savedValues ?? { note: '' },
+    validate: validateReview,
+    async onSubmit({ note }, draft) {
+      await sendCommand({ kind: 'review_movement', movement_id: movementId, note }, draft.key);
+      onClose();
+      showToast({ message: 'Marked reviewed' });
+    },
+  });
+  const footer = (
+    <Button
+      label="Save review"
+      blockedReason={isOffline ? 'Needs a connection' : validateReview(values)}
+      isBusy={submit.isRunning}
+      onPress={submit.run}
+    />
+  );
+  return (
+    <Sheet title="Mark reviewed" onClose={onClose} footer={footer}>
+      <TextField
+        label="What did you find?"
+        hint="Only managers see this. It changes neither the stock nor the score."
+        value={values.note}
+        onChangeText={(note) => setValue('note', note)}
+        onSubmitEditing={() => submit.run()}
+        maxLength={LIMITS.noteLength}
+        autoFocus
+      />
+      <ErrorNotice message={submit.error} />
+    </Sheet>
+  );
+}
+
+export function ReviewButton({ movementId }: { movementId: string }): ReactNode {
+  const [isReviewing, setIsReviewing] = useState(false);
+  return (
+    <>
+      <Button
+        fill
+        label="Mark reviewed"
+        blockedReason={useIsOffline() ? 'Reviewing needs a connection' : undefined}
+        onPress={() => setIsReviewing(true)}
+      />
+      {isReviewing && <ReviewSheet movementId={movementId} onClose={() => setIsReviewing(false)} />}
+    </>
+  );
+}
+
+export function ReviewNotice({ review }: { review: MovementReview }): ReactNode {
+  const reviewerName = getMemberName(useSnapshot(), review.member_id);
+  return (
+    <Notice
+      tone="success"
+      title={`Reviewed by ${reviewerName}, ${formatDate(review.reviewed_at)}`}
+      message={review.note}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { REPORTS } from '@fti/domain/reports/definitions';
+import { joinDetails } from '@fti/domain/text';
+import type { ReportPreview } from '@fti/domain/wire/reports';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { describeError } from '@/data/errors';
+import { useClient } from '@/data/hooks/use-client';
+import { DownloadAction } from '@/shared/download-action';
+import { usePeriodPresets } from '@/shared/period/use-period-presets';
+import { Divider } from '@/ui/layout';
+import { QueryState } from '@/ui/query-state';
+import { Screen } from '@/ui/screen';
+import { ReportControls } from './report-controls';
+import { ReportRows } from './report-rows';
+import { describeDates, describeGrouping, parseReportView, type ReportParams } from './report-view';
+
+export function ReportScreen(): ReactNode {
+  const { api } = useClient();
+  const view = parseReportView(useLocalSearchParams<ReportParams>(), usePeriodPresets()['This month']);
+  const { name } = view;
+  const query = { ...view.query };
+  const {
+    data: preview,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['report', name, query],
+    queryFn: () => api.request<ReportPreview>(`/api/report-previews/${name}`, { query }),
+    // Every sync refreshes active queries, and a report is too expensive to refresh under another screen.
+    enabled: useIsFocused(),
+  });
+  const description = joinDetails(REPORTS[name].title, describeDates(view), describeGrouping(query.group_by));
+  return (
+    <Screen
+      title="Reports"
+      layout="fill"
+      isWide
+      headerAction={<DownloadAction description={description} path={`/reports/${name}`} query={query} />}
+    >
+      <ReportControls view={view} onChange={(changes) => router.setParams(changes)} />
+      <Divider />
+      {preview ? (
+        <ReportRows key={JSON.stringify(view)} view={view} preview={preview} />
+      ) : (
+        <QueryState
+          subject="the report"
+          error={error ? describeError(error) : undefined}
+          onRetry={() => void refetch()}
+        />
+      )}
+    </Screen>
+  );
+}

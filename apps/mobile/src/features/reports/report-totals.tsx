@@ -1,0 +1,53 @@
+import { formatMoney } from '@fti/domain/money';
+import { REPORTS, type ReportName } from '@fti/domain/reports/definitions';
+import type { ReportPreview } from '@fti/domain/wire/reports';
+import type { ReactNode } from 'react';
+import { useOrganization } from '@/data/hooks/use-client';
+import { StatisticStrip, type Statistic } from '@/ui/figure';
+import { Column } from '@/ui/layout';
+import { DetailRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Text } from '@/ui/text';
+import { useIsDesk } from '@/ui/theme';
+
+const EXPLANATIONS: Record<ReportName, string> = {
+  usage: 'Parts issued, less parts put back, at their cost when issued.',
+  'stock-value': 'Stock at the end of the day, at that day’s catalog costs.',
+  losses: 'Adjustments and count differences, less what was reversed or later explained.',
+  purchases: 'Parts accepted from receipts, less returns, at the price paid before tax.',
+  reconciliation: 'Opening + in − out = closing. In money, cost changes make up the difference.',
+};
+
+export function ReportTotals({ name, preview }: { name: ReportName; preview: ReportPreview }): ReactNode {
+  const { currency } = useOrganization();
+  const { measures, rankingKey } = REPORTS[name];
+  const statistics = measures
+    .filter(({ kind }) => kind === 'money')
+    .map(({ key, label }): Statistic => ({
+      label,
+      value: formatMoney(preview.totals[key] ?? 0, currency),
+      color: key === rankingKey ? 'accent' : undefined,
+    }));
+  return (
+    <Column role="group" aria-label="Totals" padding="md" gap="sm">
+      <RowGroup>
+        {useIsDesk() ? (
+          <StatisticStrip statistics={statistics} />
+        ) : (
+          statistics.map(({ label, value }) => <DetailRow key={label} label={label} value={value} />)
+        )}
+      </RowGroup>
+      <Text variant="detail" color="muted">
+        {EXPLANATIONS[name]}
+      </Text>
+      {preview.row_count > preview.rows.length && (
+        <Notice
+          tone="accent"
+          title={`Showing the largest ${preview.rows.length.toLocaleString()} of ${preview.row_count.toLocaleString()} rows`}
+          message="The totals and the download include every row."
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,9 @@
+import type { MovementFilter } from '@fti/domain/wire/history';
+
+/** Returns the address of the Movements screen, whose parameters are the fields of `filter`. */
+export function buildInvestigationHref(filter: MovementFilter): string {
+  const parameters = Object.entries<string | undefined>({ ...filter }).flatMap(([name, value]) =>
+    value ? `${name}=${encodeURIComponent(value)}` : [],
+  );
+  return `/movements?${parameters.join('&')}`;
+}

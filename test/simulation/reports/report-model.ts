@@ -1,0 +1,150 @@
+import Big from 'big.js';
+import { VENDORS } from './random-history';
+
+// Calculates every report forward from the movements, sharing no code with the server. A fact is a pair of keys
+// and measures, and a report sums the facts that have equal keys.
+
+export function identifyVendor(vendorText) {
+  return Object.keys(VENDORS).find((vendor) => vendorText?.toLowerCase().includes(vendor)) ?? null;
+}
+
+function sumValues(values) {
+  return values.reduce((total, value) => total.plus(value), new Big(0));
+}
+
+export class ReportModel {
+  /** `costs` is the result of `generateHistory`. */
+  static async load(organization, timeZone, costs) {
+    const model = Object.assign(new ReportModel(), {
+      costs,
+      dateFormat: new Intl.DateTimeFormat('en-CA', { timeZone }),
+    });
+    for (const table of ['movements', 'issues', 'products', 'properties', 'receipts', 'count_lines']) {
+      model[table] = new Map((await organization.findRows(table)).map((row) => [row.id, row]));
+    }
+    return model;
+  }
+
+  getLocalDate(timestamp) {
+    return this.dateFormat.format(new Date(timestamp));
+  }
+
+  getCurrentId(table, id) {
+    const replacementId = this[table].get(id)?.replaced_by;
+    return replacementId ? this.getCurrentId(table, replacementId) : id;
+  }
+
+  /** Returns the movements whose local date passes `includesDate`, each with its `value` and current `keys`. */
+  listMovements(includesDate) {
+    return Array.from(this.movements.values())
+      .filter((movement) => includesDate(this.getLocalDate(movement.occurred_at)))
+      .map((movement) => {
+        const issue = this.issues.get(movement.issue_id);
+        const keys = {
+          location_id: movement.location_id,
+          product_id: this.getCurrentId('products', movement.product_id),
+          property_id: this.getCurrentId('properties', issue?.property_id ?? null),
+          job_number: issue?.job_number ?? null,
+          vendor: identifyVendor(this.receipts.get(movement.receipt_id)?.vendor_text),
+        };
+        return { ...movement, keys, value: new Big(movement.qty_delta).times(movement.unit_cost) };
+      });
+  }
+
+  listPeriodMovements({ from, to }, ...types) {
+    const movements = this.listMovements((date) => date >= from && date <= to);
+    return movements.filter(({ type }) => types.length === 0 || types.includes(type));
+  }
+
+  listStockFacts(includesDate) {
+    const costs = this.costs.filter(
+      ({ changed_at }) => !changed_at || includesDate(this.getLocalDate(changed_at)),
+    );
+    return this.listMovements(includesDate).map(({ keys, product_id, qty_delta }) => {
+      const { unit_cost } = costs.findLast((cost) => cost.product_id === product_id);
+      return [keys, { quantity: qty_delta, value: new Big(qty_delta).times(unit_cost) }];
+    });
+  }
+
+  listLossFacts(period) {
+    const allMovements = Array.from(this.movements.values());
+    return this.listPeriodMovements(period, 'adjust', 'count_adjust').map((movement) => {
+      const { keys, qty_delta, value, count_line_id } = movement;
+      const original = this.movements.get(movement.reverses_movement_id) ?? movement;
+      const { member_id } = this.count_lines.get(count_line_id) ?? original;
+      const recordMovements = count_line_id
+        ? allMovements.filter(
+            (other) => other.type === 'count_adjust' && other.count_line_id === count_line_id,
+          )
+        : [original];
+      const measures = sumValues(recordMovements.map((other) => other.qty_delta)).lt(0)
+        ? { lost_quantity: -qty_delta, lost_value: value.neg() }
+        : { found_quantity: qty_delta, found_value: value };
+      return [
+        { ...keys, member_id, reason: original.reason },
+        { ...measures, net_loss_value: value.neg() },
+      ];
+    });
+  }
+
+  listReconciliationFacts(period) {
+    const openingFacts = this.listStockFacts((date) => date < period.from).map(
+      ([keys, { quantity, value }]) => [
+        keys,
+        { opening: quantity, opening_value: value, revaluation: value.neg() },
+      ],
+    );
+    const flowFacts = this.listPeriodMovements(period).map(({ keys, qty_delta, value }) => [
+      keys,
+      {
+        ...(qty_delta > 0 ? { in: qty_delta, in_value: value } : { out: -qty_delta, out_value: value.neg() }),
+        revaluation: value.neg(),
+      },
+    ]);
+    const closingFacts = this.listStockFacts((date) => date <= period.to).map(
+      ([keys, { quantity, value }]) => [
+        keys,
+        { closing: quantity, closing_value: value, revaluation: value },
+      ],
+    );
+    return [...openingFacts, ...flowFacts, ...closingFacts];
+  }
+
+  /** Returns the facts of each report, by its name. */
+  listFactsByReport(period) {
+    return {
+      usage: this.listPeriodMovements(period, 'issue').map(({ keys, qty_delta, value }) => [
+        keys,
+        { quantity: -qty_delta, value: value.neg() },
+      ]),
+      'stock-value': this.listStockFacts((date) => date <= period.to),
+      losses: this.listLossFacts(period),
+      purchases: this.listPeriodMovements(period, 'receipt_scan').map(
+        ({ keys, receipt_id, qty_delta, value }) => [
+          { ...keys, receipt_id },
+          { quantity: qty_delta, value },
+        ],
+      ),
+      reconciliation: this.listReconciliationFacts(period),
+    };
+  }
+}
+
+/** Returns one row per distinct `keyNames`, without the rows whose measures are all 0. */
+export function sumFacts(facts, keyNames, measureNames) {
+  const groups = new Map();
+  for (const fact of facts) {
+    const groupKey = JSON.stringify(keyNames.map((name) => [name, fact[0][name]]));
+    groups.set(groupKey, [...(groups.get(groupKey) ?? []), fact]);
+  }
+  const calculateMeasure = (group, name) =>
+    name === 'receipt_count'
+      ? new Set(group.map(([keys]) => keys.receipt_id)).size
+      : sumValues(group.map(([, measures]) => measures[name] ?? 0)).toNumber();
+  return Array.from(groups, ([groupKey, group]) =>
+    Object.fromEntries([
+      ...JSON.parse(groupKey),
+      ...measureNames.map((name) => [name, calculateMeasure(group, name)]),
+    ]),
+  ).filter((row) => measureNames.some((name) => row[name] !== 0));
+}

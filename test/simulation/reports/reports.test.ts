@@ -1,0 +1,126 @@
+import { listDimensions, listMeasures, REPORT_NAMES, REPORTS } from '@fti/domain/reports/definitions';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { SeededRandom } from '../../../dev/seeded-random';
+import { ManualClock } from '../../../dev/stand-ins/manual-clock';
+import { ALL_DAYS, readInvestigation, readReportPreview, readReportRows } from '../../support/reports';
+import { createTestOrganization } from '../../support/test-organization';
+import { startTestServer } from '../../support/test-server';
+import { generateHistory } from './random-history';
+import { identifyVendor, ReportModel, sumFacts } from './report-model';
+
+const HISTORY_COUNT = Number(process.env.REPORT_HISTORY_COUNT ?? 3);
+const ROUND_COUNT = 3;
+const PERIOD_COUNT = 3;
+const HISTORY_TIMEOUT_MS = 180_000;
+/** A history lasts about two weeks. The first two cross a change of daylight saving time. */
+const SETTINGS = [
+  { timeZone: 'America/Chicago', startTime: '2027-03-08T15:00:00Z' },
+  { timeZone: 'Pacific/Auckland', startTime: '2027-03-28T15:00:00Z' },
+  { timeZone: 'Asia/Kathmandu', startTime: '2027-12-26T15:00:00Z' },
+];
+const KEY_NAMES = {
+  location: 'location_id',
+  property: 'property_id',
+  job: 'job_number',
+  person: 'member_id',
+  reason: 'reason',
+  vendor: 'vendor',
+  part: 'product_id',
+};
+
+/** Returns the `fieldNames` of each row as text, sorted, so that row order does not matter. */
+function serializeRows(rows, fieldNames) {
+  return rows.map((row) => JSON.stringify({ ...row, vendor: identifyVendor(row.vendor) }, fieldNames)).sort();
+}
+
+const clock = new ManualClock(new Date());
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer({ clock, config: { processRole: 'api', requestsPerMinute: 100_000 } });
+});
+afterAll(() => server.stop());
+
+describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('random history %i', (seed) => {
+  const { timeZone, startTime } = SETTINGS[seed % SETTINGS.length];
+  let organization, model, periods;
+
+  beforeAll(async () => {
+    const random = new SeededRandom(seed);
+    clock.setTime(new Date(startTime));
+    organization = await createTestOrganization(server, {
+      time_zone: timeZone,
+      generateId: () => random.nextId(),
+    });
+    const costs = await generateHistory({ organization, clock, random }, ROUND_COUNT);
+    model = await ReportModel.load(organization, timeZone, costs);
+    const dates = model
+      .listPeriodMovements(ALL_DAYS)
+      .map(({ occurred_at }) => model.getLocalDate(occurred_at));
+    periods = Array.from({ length: PERIOD_COUNT }, () => random.pickItems(dates, 2).sort())
+      .map(([from, to]) => ({ from, to }))
+      .concat(ALL_DAYS);
+  }, HISTORY_TIMEOUT_MS);
+
+  test('has corrections, reversals, merges and late syncs', () => {
+    const movements = model.listPeriodMovements(ALL_DAYS);
+    const reversedTypes = movements.filter((row) => row.reverses_movement_id).map(({ type }) => type);
+    expect(reversedTypes).toEqual(expect.arrayContaining(['issue', 'adjust']));
+    expect(movements.some((row) => row.offsets_movement_id)).toBe(true);
+    expect(movements.some((row) => row.product_id !== row.keys.product_id)).toBe(true);
+    expect(movements.some((row) => row.property_id !== row.keys.property_id)).toBe(true);
+  });
+
+  test.each(REPORT_NAMES)('%s equals the model in every grouping', async (name) => {
+    for (const period of periods) {
+      const facts = model.listFactsByReport(period)[name];
+      for (const group_by of [undefined, ...REPORTS[name].dimensions]) {
+        const keyNames = listDimensions(name, group_by).map((dimension) => KEY_NAMES[dimension]);
+        const measureNames = listMeasures(name, group_by).map(({ key }) => key);
+        const fieldNames = [...keyNames, ...measureNames];
+        const rows = await readReportRows(organization, name, { ...period, ...(group_by && { group_by }) });
+        expect(serializeRows(rows, fieldNames)).toEqual(
+          serializeRows(sumFacts(facts, keyNames, measureNames), fieldNames),
+        );
+      }
+    }
+  });
+
+  test.each(REPORT_NAMES)("the %s totals of one location equal the model's", async (name) => {
+    const location_id = organization.vanId;
+    const moneyNames = REPORTS[name].measures.filter(({ kind }) => kind === 'money').map(({ key }) => key);
+    const zeroTotals = Object.fromEntries(moneyNames.map((key) => [key, 0]));
+    for (const period of periods) {
+      const facts = model
+        .listFactsByReport(period)
+        [name].filter(([keys]) => keys.location_id === location_id);
+      const { totals } = await readReportPreview(organization, name, { ...period, location_id });
+      expect(totals).toEqual(sumFacts(facts, [], moneyNames)[0] ?? zeroTotals);
+    }
+  });
+
+  test('the movements report lists each movement of the period once', async () => {
+    const fieldNames = ['id', 'location_id', 'product_id', 'property_id', 'job_number', 'quantity', 'value'];
+    for (const period of periods) {
+      const expectedRows = model.listPeriodMovements(period).map(({ id, keys, qty_delta, value }) => ({
+        id,
+        ...keys,
+        quantity: qty_delta,
+        value: value.toNumber(),
+      }));
+      const rows = await readReportRows(organization, 'movements', period);
+      expect(serializeRows(rows, fieldNames)).toEqual(serializeRows(expectedRows, fieldNames));
+    }
+  });
+
+  test("each bin's running balance is the sum of its movements so far", async () => {
+    for (const bin of await organization.findRows('bins')) {
+      const movements = (await readInvestigation(organization, { bin_id: bin.id })).reverse();
+      let hundredths = 0;
+      const expectedBalances = movements.map(
+        ({ qty_delta }) => (hundredths += Math.round(qty_delta * 100)) / 100,
+      );
+      expect(movements.map(({ balance }) => balance)).toEqual(expectedBalances);
+    }
+  });
+});
