@@ -28,7 +28,10 @@ export const anyNumber = fc.oneof(
   fc.double({ noNaN: true, noDefaultInfinity: true }),
 );
 export const anyText = fc.oneof(fc.constantFrom(...EDGE_TEXTS), fc.string({ unit: 'binary' }));
-export const anyJson = fc.oneof(anyNumber, anyText, fc.jsonValue({ maxDepth: 3 }));
+/** Has no `__proto__` key, for which fastify refuses the whole body before any schema sees it. */
+export const anyJson = fc
+  .oneof(anyNumber, anyText, fc.jsonValue({ maxDepth: 3 }))
+  .filter((value) => !JSON.stringify(value).includes('"__proto__":'));
 
 /** Returns text made of `fragments`, which reaches deeper into a parser than random characters do. */
 export function createFragmentText(fragments) {
