@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect } from 'vitest';
 import {
   acceptInvitation,
@@ -9,6 +11,7 @@ import {
   runAdminCommand,
   takeMail,
 } from '../support/accounts';
+import { PROJECT_DIRECTORY } from './support/deployment';
 import { test } from './support/fixtures';
 
 const BAD_SETTINGS = [
@@ -37,6 +40,16 @@ test('a new installation serves the web app and has no accounts or demo data', a
 }) => {
   expect(await (await fetch(server.url)).text()).toContain('<html');
   expect(await deployment.query('select from users union all select from organizations')).toEqual([]);
+});
+
+test('the web build names no demo account', () => {
+  const webDirectory = join(PROJECT_DIRECTORY, 'apps/mobile/dist');
+  const scripts = readdirSync(webDirectory, { recursive: true }).filter((path) => path.endsWith('.js'));
+  const namesDemoAccount = (path) =>
+    /(tech|manager)@example\.com/.test(readFileSync(join(webDirectory, path), 'utf8'));
+
+  expect(scripts).not.toEqual([]);
+  expect(scripts.filter(namesDemoAccount)).toEqual([]);
 });
 
 test('the most verbose log is JSON lines without a password, token, code or secret', async ({

@@ -8,6 +8,8 @@ import { createPool } from './pool';
 import { readTableCatalog, type TableCatalog } from './table-catalog';
 
 export const MAX_WAITING_WRITES = 2000;
+/** The timeout frees an organization's write lock when its holder freezes or its host loses power. */
+const BEGIN_WRITE_SQL = `begin; set local idle_in_transaction_session_timeout = '30s'`;
 
 /** Whose scope a transaction has: a verified JWT's claims, or a background job's organization. */
 export interface Caller {
@@ -113,7 +115,7 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
         );
       }
       return enqueueWrite(() =>
-        runTransaction(pool, 'begin', async (connection) =>
+        runTransaction(pool, BEGIN_WRITE_SQL, async (connection) =>
           callback({ ...(await beginRequest(connection, caller, true, clock)), tableCatalog }),
         ),
       );

@@ -14,8 +14,8 @@ export async function enqueueReading(transaction: Transaction, receipt: Receipt)
 }
 
 /**
- * Queues another reading of each receipt that has made no progress. graphile-worker keeps the job of a killed
- * worker locked for 4 hours. The job key keeps a long backlog from gaining a duplicate on every run.
+ * Queues another reading of each receipt that has made no progress. A job that hangs in a live worker stays
+ * locked for 4 hours. The job key keeps a long backlog from gaining a duplicate on every run.
  */
 export async function requeueStalledReadings({ database, clock }: Services): Promise<void> {
   const cutoffTime = addDuration(clock.now().toISOString(), { milliseconds: -STALL_TIMEOUT_MS });
