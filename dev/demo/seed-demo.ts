@@ -21,6 +21,8 @@ import { setUpCompany } from './set-up-company';
 import { DAILY_STEPS } from './steps';
 
 const HISTORY_DAYS = 30;
+/** Old enough for untouched opening stock to show as not moving. */
+const COMPANY_AGE_DAYS = 100;
 const DEMO_MEMBERS = [DEMO_MANAGER, ...DEMO_VANS.map((van) => van.member)];
 const DEMO_EMAILS = [UNLINKED_EMAIL, NEW_ADMIN.email, ...DEMO_MEMBERS.map((member) => member.email)];
 
@@ -88,7 +90,7 @@ async function createDemo(services: Services, clock: ManualClock): Promise<void>
  * password. Returns whether the demo is there.
  */
 export async function seedDemo(options: ServerOptions, password: string): Promise<boolean> {
-  const clock = new ManualClock(getStartOfWorkday(HISTORY_DAYS + 1));
+  const clock = new ManualClock(getStartOfWorkday(COMPANY_AGE_DAYS));
   const database = await openDatabase(options.config.databaseUrl, clock);
   try {
     if (!(await database.runAsOwner((connection) => findUserByEmail(connection, UNLINKED_EMAIL)))) {

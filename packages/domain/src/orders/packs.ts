@@ -15,7 +15,7 @@ export function validatePackSize(packSize: number | null): string | undefined {
 }
 
 /** Returns the supplier's pack size or, when that is unknown, those of the pack barcodes, smallest first. */
-function listPackSizes(rows: RowReader, product: Product): number[] {
+export function listPackSizes(rows: RowReader, product: Product): number[] {
   const supplierPackSize = findProductSupplier(rows, product.id)?.pack_size;
   const packSizes = supplierPackSize
     ? [supplierPackSize]

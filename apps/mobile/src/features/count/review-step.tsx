@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { DiscardButton } from './discard-button';
+import { ReviewCauses, type ReviewCausesProps } from './review-causes';
 import { listReviewLines, reviseEntry } from './review-lines';
 import type { CountForm } from './use-count-form';
 import { VarianceRow } from './variance-row';
@@ -25,7 +26,7 @@ function getConfirmLabel({ values, canBeOpeningStock }: CountForm, lines: Varian
   return adjustmentCount === 0 ? 'Confirm count' : `Confirm ${formatCount(adjustmentCount, 'adjustment')}`;
 }
 
-function ReviewHeader({ form, lines }: { form: CountForm; lines: VarianceLine[] }): ReactNode {
+function ReviewHeader({ form, lines, onRecount }: ReviewCausesProps): ReactNode {
   const { currency } = useOrganization();
   const recountCount = lines.filter((line) => line.needsRecount).length;
   return (
@@ -48,6 +49,7 @@ function ReviewHeader({ form, lines }: { form: CountForm; lines: VarianceLine[] 
           message="More has gone out since than you counted. The stock there stays as it is until it is counted again."
         />
       )}
+      <ReviewCauses form={form} lines={lines} onRecount={onRecount} />
       <Text variant="detail" color="muted">
         Tap a bin to recount. Managers see both counts.
       </Text>
@@ -72,7 +74,7 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
 
   const footer = (
     <>
-      <ErrorNotice message={confirm.error} />
+      <ErrorNotice message={confirm.error ?? form.confirmAndOpen.error} />
       <DelayedButton label={getConfirmLabel(form, lines)} onPress={confirm.run} />
     </>
   );
@@ -87,7 +89,7 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
       <VirtualList
         items={lines}
         getKey={(line) => line.binId}
-        header={<ReviewHeader form={form} lines={lines} />}
+        header={<ReviewHeader form={form} lines={lines} onRecount={recountBin} />}
         renderItem={(line) => <VarianceRow line={line} onPress={() => setRecountLine(line)} />}
         empty={
           <EmptyState

@@ -16,7 +16,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { listShelves, type Shelf } from './count-bins';
-import { toBinReference } from './count-values';
+import { CountTodayNotice } from './count-today-notice';
 import type { CountForm } from './use-count-form';
 
 function getStartLabel(shelves: Shelf[], selectedCodes: string[]): string {
@@ -29,13 +29,6 @@ function getStartLabel(shelves: Shelf[], selectedCodes: string[]): string {
 function RecountNotice({ form }: { form: CountForm }): ReactNode {
   const bins = listRecountBins(useSnapshot(), form.location.id);
   if (bins.length === 0) return null;
-
-  function startRecount(): void {
-    form.setValue('shelfCodes', []);
-    form.setValue('extraBins', bins.map(toBinReference));
-    form.setValue('step', 'entry');
-  }
-
   return (
     <Notice
       tone="warning"
@@ -45,7 +38,7 @@ function RecountNotice({ form }: { form: CountForm }): ReactNode {
       <Button
         label={`Recount ${formatCount(bins.length, 'bin')}`}
         variant="secondary"
-        onPress={startRecount}
+        onPress={() => form.startWithBins(bins)}
       />
     </Notice>
   );
@@ -71,6 +64,7 @@ export function ScopeStep({ form }: { form: CountForm }): ReactNode {
         />
       </RowGroup>
       <RecountNotice form={form} />
+      <CountTodayNotice form={form} />
       {shelves.length > 0 && (
         <Text variant="detail" color="muted">
           Count everything, or tick some shelves. Expected quantities stay hidden until you submit.

@@ -4,13 +4,21 @@ import { deriveId } from '@fti/domain/ids';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import type { Location } from '@fti/domain/rows/locations';
 import { formatCount } from '@fti/domain/text';
+import type { Bin } from '@fti/domain/rows/stock';
+import { router } from 'expo-router';
 import type { CommandInput } from '@/data/client';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import { buildDraftKey, createCountValues, toCountEntries, type CountValues } from './count-values';
+import {
+  buildDraftKey,
+  createCountValues,
+  toBinReference,
+  toCountEntries,
+  type CountValues,
+} from './count-values';
 
 export type RejectedCount = Extract<Command, { kind: 'count' }>;
 
@@ -22,6 +30,10 @@ export interface CountForm extends Pick<DraftForm<CountValues>, 'values' | 'setV
   canBeOpeningStock: boolean;
   submit: Action<[]>;
   confirm: Action<[]>;
+  /** Confirms the count, then opens the screen at `href`. */
+  confirmAndOpen: Action<[href: string]>;
+  /** Starts a count of just these bins. */
+  startWithBins: (bins: Bin[]) => void;
 }
 
 export function useCountForm(location: Location, rejected: RejectedCount | undefined): CountForm {
@@ -70,6 +82,12 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
     showToast({ message: `Counted ${formatCount(lines.length, 'bin')} in ${location.name}` });
   }
 
+  function startWithBins(bins: Bin[]): void {
+    setValue('shelfCodes', []);
+    setValue('extraBins', bins.map(toBinReference));
+    setValue('step', 'entry');
+  }
+
   // The app can be killed after Submit is queued and before the draft's step is saved.
   const isSubmitted = submittedCount !== undefined || rejected?.cycle_count_id !== undefined;
   return {
@@ -82,5 +100,7 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
     canBeOpeningStock,
     submit: useAction(submitCount),
     confirm: form.submit,
+    confirmAndOpen: useAction((href: string) => confirmCount(values).then(() => router.push(href))),
+    startWithBins,
   };
 }

@@ -1,8 +1,13 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
+import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
 import type { Location } from '@fti/domain/rows/locations';
+import { formatCount } from '@fti/domain/text';
 import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { listRecountBins } from '@/data/queries/counts';
 import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { StatisticStrip } from '@/ui/figure';
@@ -14,12 +19,14 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
   const snapshot = useSnapshot();
   const filter = { location_id: location.id };
   const lowBinCount = snapshot.findRows('bins', filter).filter(isLowBin).length;
-  const deliveryCount = snapshot
-    .findRows('orders', filter)
-    .filter(({ status }) => status === 'sent' || status === 'partially_received').length;
+  const deliveryCount = snapshot.findRows('orders', filter).filter(isAwaitingDelivery).length;
   const receiptCount = snapshot
     .findRows('receipts', filter)
     .filter(({ status }) => status !== 'accepted').length;
+  const dueCount = new Set([
+    ...listRecountBins(snapshot, location.id),
+    ...useBinsToCount(location.id).map(({ bin }) => bin),
+  ]).size;
   return (
     <RowGroup>
       <ListRow
@@ -46,10 +53,17 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
             label: 'Unparsed receipts',
             value: String(receiptCount),
             color: receiptCount > 0 ? 'warning' : 'text',
-            onPress: () => router.push('/receipts'),
+            onPress: () => router.push(`/receipts?location=${location.id}`),
           },
         ]}
       />
+      {dueCount > 0 && (
+        <ListRow
+          icon={ClipboardList}
+          title={`${formatCount(dueCount, 'bin')} to count today`}
+          onPress={() => router.push(`/count?location=${location.id}`)}
+        />
+      )}
     </RowGroup>
   );
 }

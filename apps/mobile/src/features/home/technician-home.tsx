@@ -10,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
 import { PendingCount } from './pending-count';
+import { ReceiptReminder } from './receipt-reminder';
 import { RejectionsNotice } from './rejections-notice';
 
 const RECENT_MOVEMENT_COUNT = 3;
@@ -28,6 +29,7 @@ export function TechnicianHome(): ReactNode {
       footer={locations.length > 0 && <JobButtons />}
     >
       <RejectionsNotice />
+      <ReceiptReminder />
       {locations.length === 0 && <NoLocationsState />}
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />

@@ -14,6 +14,7 @@ import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { themePreferenceAtom, type ThemePreference } from '@/ui/theme';
 import { RejectionsSection } from './rejections-section';
+import { ReminderSection } from './reminder-section';
 import { SignOutButton } from './sign-out-button';
 import { SyncSection } from './sync-section';
 
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactNode {
           <DetailRow label="Organization" value={organization.name} />
         </RowGroup>
       </Section>
+      <ReminderSection />
       <Section title="Appearance">
         <Choice label="Theme" options={THEME_OPTIONS} value={theme} onChange={changeTheme} />
       </Section>

@@ -6,6 +6,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
@@ -44,6 +45,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Issue parts', href: '/issue', icon: PackageMinus },
       { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
+      { label: 'Stock advice', href: '/advice', icon: Lightbulb },
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],
   },

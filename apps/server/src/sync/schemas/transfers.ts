@@ -1,5 +1,5 @@
 import type { transferCommands } from '@fti/domain/commands/transfers/index';
-import { codeField, createLinesField, idField, noteField, numberField } from '../../http/fields';
+import { codeField, createLinesField, idField, idListField, noteField, numberField } from '../../http/fields';
 import type { PayloadSchemas } from './payload-schemas';
 
 export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
@@ -7,6 +7,7 @@ export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
     to_location_id: idField,
     to_code: codeField.allow(null).optional(),
     note: noteField,
+    already_counted_line_ids: idListField.optional(),
     lines: createLinesField({ bin_id: idField, qty: numberField }),
   },
 };

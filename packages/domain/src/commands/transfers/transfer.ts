@@ -1,10 +1,11 @@
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { getOrCreateBin } from '../../ledger/bins';
 import { postTransfer } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../quantity';
 import type { RowReader } from '../../rows/row-store';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeBinLines, describeProduct } from '../descriptions';
-import { canAccessLocation, getCurrentRow, mapLines, trimToNull } from '../guards';
+import { canAccessLocation, getCurrentRow, mapLines, requireManager, trimToNull } from '../guards';
 import { requireSourceLines, type BinLine } from '../stock/source-lines';
 
 /**
@@ -13,7 +14,7 @@ import { requireSourceLines, type BinLine } from '../stock/source-lines';
  */
 export const MAX_DROP_OFF_QUANTITY = 1_000_000;
 
-export interface TransferPayload {
+export interface TransferPayload extends AlreadyCountedPayload {
   to_location_id: string;
   /** The destination shelf. When absent, each part goes to its existing bin there, or to a new one. */
   to_code?: string | null;
@@ -45,6 +46,9 @@ export const transfer: CommandDefinition<TransferPayload> = {
   decide(command, context) {
     const { lines } = requireSourceLines(context, command.lines, 'transfer');
     requireDestination(context, command);
+    const { already_counted_line_ids = [] } = command;
+    // Dating a transfer before two counts clears a variance in each location.
+    if (already_counted_line_ids.length > 0) requireManager(context);
     mapLines(lines, ({ bin, qty }, index) => {
       const destinationBin = getOrCreateBin(context, {
         location_id: command.to_location_id,
@@ -61,6 +65,8 @@ export const transfer: CommandDefinition<TransferPayload> = {
         to_bin_id: destinationBin.id,
         qty,
         note: trimToNull(command.note),
+        outboundDetails: { already_counted_line_ids },
+        inboundDetails: { already_counted_line_ids },
       });
     });
   },

@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { summarizeVariances } from '../variances';
 import { getCountStatus } from './count-status';
+import { DetailCauses } from './detail-causes';
 import { DetailLineList } from './detail-line-list';
 import { listDetailLines } from './detail-lines';
 import { MarkOpeningStockRow } from './mark-opening-stock-row';
@@ -40,6 +41,7 @@ function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () 
         <StatisticStrip statistics={summarizeVariances(lines, currency)} />
         {detail.can_mark_opening_stock && <MarkOpeningStockRow countId={count.id} onMarked={onChange} />}
       </RowGroup>
+      <DetailCauses detail={detail} lines={lines} />
     </Column>
   );
   return <DetailLineList lines={lines} header={header} />;

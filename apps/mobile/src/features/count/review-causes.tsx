@@ -1,0 +1,66 @@
+import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
+import { formatQuantity } from '@fti/domain/quantity';
+import { useMemo, type ReactNode } from 'react';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { Button, type ButtonProps } from '@/ui/button';
+import { LikelyCauses } from './likely-causes';
+import type { CountForm } from './use-count-form';
+import type { VarianceLine } from './variances';
+
+export interface ReviewCausesProps {
+  form: CountForm;
+  lines: VarianceLine[];
+  onRecount: (binId: string, counted: number) => void;
+}
+
+/** The likely causes of an unconfirmed count's variances, each with its remedy. */
+export function ReviewCauses({ form, lines, onRecount }: ReviewCausesProps): ReactNode {
+  const snapshot = useSnapshot();
+  const { clock } = useClient().platform;
+  const countedAt = form.submittedCount?.submitted_at;
+  const explanations = useMemo(
+    () =>
+      explainVariances(snapshot, {
+        lines,
+        countedAt: countedAt ?? clock.now().toISOString(),
+        viewerRole: snapshot.actor.role,
+      }),
+    [snapshot, lines, countedAt, clock],
+  );
+
+  function resetToExpected(binIds: string[]): void {
+    for (const line of lines.filter(({ binId }) => binIds.includes(binId)))
+      onRecount(line.binId, line.expected);
+  }
+
+  // Paperwork can be dated before a count only once that count is posted, so those remedies confirm first.
+  function getRemedy({ bin, cause }: VarianceExplanation): Pick<ButtonProps, 'label' | 'onPress'> {
+    const confirmAndOpen = (href: string) => () => form.confirmAndOpen.run(href);
+    if (cause.kind === 'delivery')
+      return { label: 'Confirm, then receive it', onPress: confirmAndOpen(`/orders/${cause.orderId}`) };
+    if (cause.kind === 'receipt')
+      return { label: 'Confirm, then accept it', onPress: confirmAndOpen(`/receipts/${cause.receiptId}`) };
+    if (cause.kind === 'pack')
+      return {
+        label: `Count as ${formatQuantity(cause.correctedCount)}`,
+        onPress: () => onRecount(bin.id, cause.correctedCount),
+      };
+    if (cause.otherBin.location_id !== bin.location_id) {
+      return {
+        label: 'Confirm, then record the transfer',
+        onPress: confirmAndOpen(`/counts/${form.submittedCount?.id ?? ''}`),
+      };
+    }
+    return { label: 'I moved them back', onPress: () => resetToExpected([bin.id, cause.otherBin.id]) };
+  }
+
+  if (form.values.isOpeningStock) return null;
+  return (
+    <LikelyCauses
+      explanations={explanations}
+      renderRemedy={(explanation) => (
+        <Button variant="secondary" shape="compact" {...getRemedy(explanation)} />
+      )}
+    />
+  );
+}

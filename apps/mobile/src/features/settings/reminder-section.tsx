@@ -1,0 +1,32 @@
+import type { ReminderPreference } from '@fti/domain/receipts/reminder';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useClient } from '@/data/hooks/use-client';
+import { useServerQuery } from '@/data/hooks/use-server-query';
+import { CheckboxRow } from '@/ui/checkbox-row';
+import { ListRow } from '@/ui/list-row';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup, Section } from '@/ui/panel';
+
+const PREFERENCE_PATH = '/api/reminder-preference';
+const ROW_TITLE = 'Email me before a receipt costs points';
+
+export function ReminderSection(): ReactNode {
+  const { api } = useClient();
+  const { data: preference, error, refetch } = useServerQuery<ReminderPreference>(PREFERENCE_PATH);
+  const save = useAction((is_mail_enabled: boolean) =>
+    api.request(PREFERENCE_PATH, { json: { is_mail_enabled } }).then(refetch),
+  );
+  return (
+    <Section title="Reminders">
+      <RowGroup>
+        {preference ? (
+          <CheckboxRow title={ROW_TITLE} isChecked={preference.is_mail_enabled} onChange={save.run} />
+        ) : (
+          <ListRow title={ROW_TITLE} subtitle={error ?? 'Loading'} />
+        )}
+      </RowGroup>
+      <ErrorNotice message={save.error} />
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Receipt } from '../rows/receipts';
+import { getReceiptDeadline } from '../score/window';
+import { addDuration, type Timestamp } from '../time';
+
+const REMINDER_LEAD_HOURS = 24;
+
+/** A member's choice about reminder mail. */
+export interface ReminderPreference {
+  is_mail_enabled: boolean;
+}
+
+/** Whether the receipt is in the last day in which accepting it costs no points. */
+export function isReminderDue(
+  receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>,
+  now: Timestamp,
+): boolean {
+  if (receipt.accepted_at !== null) return false;
+  const deadline = getReceiptDeadline(receipt.uploaded_at);
+  return now <= deadline && now >= addDuration(deadline, { hours: -REMINDER_LEAD_HOURS });
+}
