@@ -1,12 +1,16 @@
 import { createSmtpMailer } from '@fti/server/mail/smtp-mailer';
 import { holdPendingPurchaseOrders, retryPendingPurchaseOrders } from '@fti/server/purchasing/jobs';
 import { MAIL_JOB_NAME, MAX_MAILS_PER_DAY } from '@fti/server/purchasing/mail-state';
-import { test as baseTest, expect } from 'vitest';
+import { test as baseTest, expect, vi } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { LoopbackSmtpServer } from '../support/loopback-smtp-server';
 import { buildPurchaseOrder, createPurchaseOrder, getOrderOfLine, requestMail } from '../support/purchasing';
 import { createTestOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
+
+function createLoopbackMailer({ port }, query = '') {
+  return createSmtpMailer({ SMTP_URL: `smtp://127.0.0.1:${port}${query}`, MAIL_FROM: 'parts@example.com' });
+}
 
 const test = baseTest.extend({
   smtp: [
@@ -20,10 +24,7 @@ const test = baseTest.extend({
   ],
   server: [
     async ({ smtp }, provide) => {
-      const mailer = createSmtpMailer({
-        SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
-        MAIL_FROM: 'parts@example.com',
-      });
+      const mailer = createLoopbackMailer(smtp);
       const server = await startTestServer({
         mailer,
         clock: new ManualClock(new Date('2027-03-01T15:00:00Z')),
@@ -34,7 +35,8 @@ const test = baseTest.extend({
     { scope: 'file' },
   ],
   async organization({ server, smtp }, provide) {
-    Object.assign(smtp, { sentMails: [], isRefusing: false });
+    vi.restoreAllMocks();
+    smtp.sentMails = [];
     await provide(await createTestOrganization(server, { name: 'Acme\r\nBcc: other@example.com' }));
   },
 });
@@ -177,6 +179,23 @@ test('a refused mail waits for the manager, who sends it to the corrected addres
   await requestMail(organization.manager, id);
 
   await waitForState(organization, id, { status: 'sent', sent_to: 'orders@pipe.example' });
+});
+
+test('a mail that the server took without answering is not sent again', async ({
+  organization,
+  server,
+  smtp,
+}) => {
+  const { id } = await createPurchaseOrder(organization);
+  const shortTimeoutMailer = createLoopbackMailer(smtp, '?socketTimeout=1000');
+  vi.spyOn(server.mailer, 'sendMail').mockImplementation(shortTimeoutMailer.sendMail);
+  vi.spyOn(smtp, 'receiveMail').mockImplementation((stream) => new Promise(() => stream.resume()));
+
+  await requestMail(organization.manager, id);
+  await drainMailJobs(server);
+
+  await waitForState(organization, id, { status: 'unsent', mail_failure: 'unconfirmed' });
+  expect(server.mailer.sendMail).toHaveBeenCalledOnce();
 });
 
 test('a mail whose worker died while sending is not sent again', async ({ organization, server, smtp }) => {

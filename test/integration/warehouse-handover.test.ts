@@ -216,6 +216,6 @@ test('the printed pick list is in shelf order, and shares scarce stock between v
   const { rawPayload } = await manager.request('GET', `/api/locations/${location_id}/pick-list`);
 
   expect((await readPageTexts(rawPayload))[0]).toMatch(
-    /A2 Wax ring.*Van 1: 4 · Van 2: 1 5 each.*A10 Ball valve.*8 each.*Shortfalls.*Wax ring.*Van 2: 3 3 each/,
+    /all locations.*A2 Wax ring \S+ 5 each _+ A10 Ball valve \S+ 8 each.*Shortfalls for Van 2.*Wax ring \S+ 3 each/,
   );
 });

@@ -1,4 +1,4 @@
-import type { PurchaseOrder, Supplier } from '@fti/domain/rows/purchasing';
+import type { MailFailure, PurchaseOrder, Supplier } from '@fti/domain/rows/purchasing';
 import { addDuration } from '@fti/domain/time';
 import { createJobCaller, type Database, type Transaction } from '../db/database';
 import type { Job } from '../jobs/job';
@@ -18,10 +18,16 @@ const SENDING_TIMEOUT_MINUTES = 10;
 
 type PendingMail = PurchaseOrderKey & Pick<PurchaseOrder, 'status'> & { mail_attempted_at: string };
 
-/** Whether the mail server refused the recipient or the message for good. A refused login is an outage. */
-function isPermanentRefusal(error: unknown): boolean {
-  const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
-  return (code === 'EENVELOPE' || code === 'EMESSAGE') && responseCode >= 500;
+/** Classifies a nodemailer error. A refused login counts as an outage, since no manager can correct it. */
+function classifyMailError(error: unknown): MailFailure {
+  const {
+    code,
+    responseCode = 0,
+    timeoutType,
+  } = error as { code?: string; responseCode?: number; timeoutType?: string };
+  // A server that stops answering mid-session may have taken the message.
+  if (timeoutType === 'SOCKET_TIMEOUT') return 'unconfirmed';
+  return (code === 'EENVELOPE' || code === 'EMESSAGE') && responseCode >= 500 ? 'refused' : 'unreachable';
 }
 
 /** Returns the supplier's current address, so a corrected one applies, or undefined unless the mail is queued. */
@@ -51,12 +57,13 @@ const mailPurchaseOrderJob: Job = {
     try {
       await mailer.sendMail(mail);
     } catch (error) {
-      const state = isPermanentRefusal(error)
-        ? ({ status: 'unsent', mail_failure: 'refused' } as const)
-        : ({ status: 'queued', mail_failure: 'unreachable' } as const);
-      await database.write(caller, (transaction) => changeMailState(transaction, id, 'sending', state));
+      const mail_failure = classifyMailError(error);
+      const status = mail_failure === 'unreachable' ? 'queued' : 'unsent';
+      await database.write(caller, (transaction) =>
+        changeMailState(transaction, id, 'sending', { status, mail_failure }),
+      );
       // Throwing on the last attempt would leave a failed job behind for every retry of a long outage.
-      if (state.status === 'queued' && job.attempts < job.max_attempts) throw error;
+      if (status === 'queued' && job.attempts < job.max_attempts) throw error;
       logger.warn(`Purchase order ${id} was not mailed: ${String(error)}`);
       return;
     }

@@ -1,20 +1,22 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
+import { groupByKey } from '@fti/domain/orders/group-by-key';
 import {
   allocateStock,
   buildPickList,
-  describeShares,
   findPickLines,
   findPickOrders,
+  type Allocation,
   type PickListEntry,
 } from '@fti/domain/orders/pick-list';
 import { formatQuantity } from '@fti/domain/quantity';
-import { RowStore, type RowReader } from '@fti/domain/rows/row-store';
+import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { formatCount } from '@fti/domain/text';
 import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
 import type { Transaction } from '../db/database';
 import { HttpError } from '../http/http-error';
+import type { PdfDocument } from '../pdf/document';
 import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from './pdf-layout';
 
 const PICK_ROWS_CLAUSE = `with
@@ -31,17 +33,15 @@ const PICK_ROW_QUERIES: [TableName, string][] = [
 ];
 
 const SHORTFALL_COLUMNS: PdfColumn[] = [
-  { title: 'Part', weight: 48 },
-  { title: 'For', weight: 28 },
+  { title: 'Part', weight: 76 },
   { title: 'Short by', weight: 24, align: 'right' },
 ];
 
 const PICK_COLUMNS: PdfColumn[] = [
-  { title: 'Shelf', weight: 10 },
-  { title: 'Part', weight: 38 },
-  { title: 'For', weight: 28 },
-  { title: 'Pick', weight: 14, align: 'right' },
-  { title: 'Picked', weight: 10, align: 'right' },
+  { title: 'Shelf', weight: 14 },
+  { title: 'Part', weight: 54 },
+  { title: 'Quantity', weight: 20, align: 'right' },
+  { title: 'Done', weight: 12, align: 'right' },
 ];
 
 /** Loads the rows from which the domain builds the same pick list as a manager's device. */
@@ -57,21 +57,46 @@ export async function readPickRows(transaction: Transaction, warehouseId: string
   return rows;
 }
 
-function buildEntryCells(rows: RowReader, { product, qty, allocations }: PickListEntry): PdfCell[] {
+function buildPartCells({ product, qty }: PickListEntry): PdfCell[] {
   return [
     { text: product.name, details: [product.sku] },
-    { text: describeShares(rows, allocations) },
     { text: `${formatQuantity(qty)} ${product.unit}`, font: 'semibold' },
   ];
 }
 
+/** Draws the picks in shelf order, then the shortfalls. */
+async function drawAllocations(
+  document: PdfDocument,
+  allocations: Allocation[],
+  { verb, recipientName }: { verb: string; recipientName: string },
+): Promise<void> {
+  const { picks, shortfalls } = buildPickList(allocations);
+  await drawTable(document, {
+    title: `${verb} for ${recipientName}`,
+    summary: formatCount(picks.length, 'bin'),
+    columns: PICK_COLUMNS,
+    rows: picks.map((entry) => [
+      { text: entry.bin?.code ?? '', font: 'mono' },
+      ...buildPartCells(entry),
+      { text: '______' },
+    ]),
+  });
+  await drawTable(document, {
+    title: `Shortfalls for ${recipientName}`,
+    summary: formatCount(shortfalls.length, 'part'),
+    columns: SHORTFALL_COLUMNS,
+    rows: shortfalls.map(buildPartCells),
+  });
+}
+
+/** Lists one walk through the warehouse for all locations, then each location's share of it. */
 export function renderPickList(rows: RowStore, warehouseId: string, now: Timestamp): Promise<Buffer> {
   const [organization] = rows.listRows('organizations');
   const warehouse = rows.getRow('locations', warehouseId);
   if (!organization || !warehouse) throw new HttpError(404, 'not_found', 'That warehouse was not found');
-  const { picks, shortfalls } = buildPickList(
-    allocateStock(rows, warehouseId, findPickLines(rows, warehouseId)),
-  );
+  const allocations = allocateStock(rows, warehouseId, findPickLines(rows, warehouseId));
+  const shares = groupByKey(allocations, ({ line }) => line.location_id);
+  const isShared = shares.length > 1;
   const localTime = DateTime.fromISO(now, { zone: organization.time_zone });
   const letterhead = {
     organization,
@@ -88,21 +113,11 @@ export function renderPickList(rows: RowStore, warehouseId: string, now: Timesta
       },
       { caption: 'Stock as of', text: localTime.toLocaleString(DateTime.TIME_SIMPLE), font: 'semibold' },
     ]);
-    await drawTable(document, {
-      title: 'Pick in shelf order',
-      summary: formatCount(picks.length, 'bin'),
-      columns: PICK_COLUMNS,
-      rows: picks.map((entry) => [
-        { text: entry.bin?.code ?? '', font: 'mono' },
-        ...buildEntryCells(rows, entry),
-        { text: '______' },
-      ]),
-    });
-    await drawTable(document, {
-      title: 'Shortfalls',
-      summary: formatCount(shortfalls.length, 'part'),
-      columns: SHORTFALL_COLUMNS,
-      rows: shortfalls.map((entry) => buildEntryCells(rows, entry)),
-    });
+    if (isShared)
+      await drawAllocations(document, allocations, { verb: 'Pick', recipientName: 'all locations' });
+    for (const share of shares) {
+      const recipientName = describeLocation(rows, share[0].line.location_id);
+      await drawAllocations(document, share, { verb: isShared ? 'Set aside' : 'Pick', recipientName });
+    }
   });
 }

@@ -57,6 +57,7 @@ function drawParties(
   );
   if (instructions) drawBlock(document, [{ caption: 'Delivery', text: instructions }]);
   if (note) drawBlock(document, [{ caption: 'Note', text: note }]);
+  drawBlock(document, [{ text: 'Quantities are single units, not packs, unless they say packs.' }]);
 }
 
 function renderPurchaseOrderPdf(content: PurchaseOrderDocument): Promise<Buffer> {
@@ -77,7 +78,7 @@ function renderPurchaseOrderPdf(content: PurchaseOrderDocument): Promise<Buffer>
       document,
       [
         {
-          text: `Please pack each section separately, marked with its name and ${purchase_order.number}.`,
+          text: 'Please pack each section separately, marked with its name and this order number.',
           details: [
             'Prices are from our records, per single unit, before tax and freight. A dash means that we have no price.',
           ],

@@ -81,11 +81,14 @@ export function buildPickList(allocations: Allocation[]): Record<'picks' | 'shor
   return { picks: entries.filter(({ bin }) => bin), shortfalls: entries.filter(({ bin }) => !bin) };
 }
 
-/** For example "Van 1: 4 · Van 3: 6". */
+/** For example "Van 1: 4 · Van 3: 6". Each share has no-break spaces, so it stays on one line. */
 export function describeShares(rows: RowReader, shares: Pick<Allocation, 'line' | 'qty'>[]): string {
   const descriptions = groupByKey(shares, ({ line }) => line.location_id).map((group) => {
     const quantity = sumQuantities(group.map(({ qty }) => qty));
-    return `${describeLocation(rows, group[0].line.location_id)}: ${formatQuantity(quantity)}`;
+    return `${describeLocation(rows, group[0].line.location_id)}: ${formatQuantity(quantity)}`.replace(
+      / /g,
+      '\u00A0',
+    );
   });
   return joinDetails(...descriptions.sort(compareText));
 }

@@ -71,6 +71,14 @@ export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupp
   const submit = useAction(() => form.handleSubmit());
   const partCount = formatCount(products.length, 'part');
   const hasSupplier = products.some(({ id }) => findActiveSupplier(snapshot, id));
+
+  /** The saved part number and pack size are the previous supplier's. */
+  function clearSavedTerms(): void {
+    for (const name of ['partNumber', 'packSize'] as const) {
+      if (form.getFieldValue(name) === defaultValues[name]) form.setFieldValue(name, '');
+    }
+  }
+
   const footer = (
     <form.Subscribe selector={(state) => state.values.supplierId}>
       {(supplierId) => (
@@ -85,7 +93,7 @@ export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupp
   );
   return (
     <Sheet title={product?.name ?? `Supplier of ${partCount}`} onClose={onClose} footer={footer}>
-      <form.Field name="supplierId">
+      <form.Field name="supplierId" listeners={{ onChange: clearSavedTerms }}>
         {(field) => <SupplierPickerRow supplierId={field.state.value} onChange={field.handleChange} />}
       </form.Field>
       {product && (

@@ -9,7 +9,7 @@ import { formatQuantity } from '@fti/domain/quantity';
 import type { Order } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
-import { compareText, formatCount, joinDetails } from '@fti/domain/text';
+import { compareText, formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { ShelfTag } from '@/ui/badge';
@@ -48,7 +48,10 @@ function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocat
           qty: group.find((allocation) => allocation.bin?.id === bin.id)?.qty ?? 0,
         })),
     )
-    .sort((left, right) => compareText(left.bin.code, right.bin.code));
+    .sort(
+      (left, right) =>
+        compareText(left.bin.code, right.bin.code) || compareText(left.product.name, right.product.name),
+    );
 }
 
 function BinPickRow({
@@ -69,10 +72,7 @@ function BinPickRow({
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
           {isShort
             ? describeShortage(bin.quantity)
-            : joinDetails(
-                `Needs ${formatQuantity(getRemainingQuantity(line))} ${product.unit}`,
-                `${formatQuantity(bin.quantity)} on the shelf`,
-              )}
+            : `Needs ${formatQuantity(getRemainingQuantity(line))} ${product.unit}\n${formatQuantity(bin.quantity)} on the shelf`}
         </Text>
         <Stepper label={product.name} value={qty} onChange={onChange} allowsZero isInvalid={isShort} />
       </Row>

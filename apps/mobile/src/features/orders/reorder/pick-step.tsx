@@ -27,6 +27,7 @@ import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
+import { Text } from '@/ui/text';
 import { useOrderCommand } from '../detail/use-order-command';
 import { HandoverSheet, toSeenLine } from './handover-sheet';
 import { TwoLineCell } from './line-display';
@@ -46,7 +47,12 @@ function buildColumns(rows: RowReader): TableColumn<PickListEntry>[] {
       getValue: ({ product }) => product.name,
       render: ({ product }) => <TwoLineCell text={product.name} detail={product.sku} />,
     },
-    { title: 'For', weight: 2.2, getValue: ({ allocations }) => describeShares(rows, allocations) },
+    {
+      title: 'For',
+      weight: 2.2,
+      getValue: ({ allocations }) => describeShares(rows, allocations),
+      render: ({ allocations }) => <Text variant="detail">{describeShares(rows, allocations)}</Text>,
+    },
     {
       title: 'Quantity',
       weight: 1.3,
