@@ -14,6 +14,7 @@ import { MAX_ID, type Cursor } from './cursor';
 export const PULL_PAGE_SIZE = 10_000;
 
 type Position = Pick<Cursor, 'version' | 'id'>;
+type PageSummary = Position & { row_count: number; table_names: TableName[] };
 
 export interface ChangedRows {
   changes: RowsByTable;
@@ -44,37 +45,49 @@ function buildCondition(table: TableName, role: Role): string {
 }
 
 /** Selects the tables that have rows in the page, the page's row count and its last position. */
-function buildPageSummaryQuery(role: Role): string {
+function buildPageSummaryQuery(role: Role, pageSize: number): string {
   const selections = SYNCED_TABLES.map(
     (table) => `(select '${table}' as table_name, version, id from ${table}
-      where ${buildCondition(table, role)} order by version, id limit ${PULL_PAGE_SIZE})`,
+      where ${buildCondition(table, role)} order by version, id limit ${pageSize})`,
   );
   // Rows of different tables can share an id, so a page never ends between equal positions.
   return `${PARAMETERS_CLAUSE},
-    page as (${selections.join(' union all ')} order by version, id fetch first ${PULL_PAGE_SIZE} rows with ties)
+    page as (${selections.join(' union all ')} order by version, id fetch first ${pageSize} rows with ties)
     select version, id, (select count(*) from page) as row_count,
            (select array_agg(distinct table_name) from page) as table_names
     from page order by version desc, id desc limit 1`;
 }
 
 const PAGE_SUMMARY_QUERIES: Record<Role, string> = {
-  technician: buildPageSummaryQuery('technician'),
-  manager: buildPageSummaryQuery('manager'),
+  technician: buildPageSummaryQuery('technician', PULL_PAGE_SIZE),
+  manager: buildPageSummaryQuery('manager', PULL_PAGE_SIZE),
 };
+
+/** Only the default `pageSize` is prepared, so callers cannot fill a connection with statements. */
+async function readPageSummary(
+  transaction: Transaction,
+  parameters: unknown[],
+  pageSize: number,
+): Promise<PageSummary | undefined> {
+  const { role } = transaction.actor;
+  const [summary] =
+    pageSize === PULL_PAGE_SIZE
+      ? await transaction.queryPrepared<PageSummary>(PAGE_SUMMARY_QUERIES[role], parameters)
+      : await transaction.query<PageSummary>(buildPageSummaryQuery(role, pageSize), parameters);
+  return summary;
+}
 
 /** Reads the page of rows after `cursor`, in (version, id) order across all synced tables. */
 export async function readChangedRows(
   transaction: Transaction,
   cursor: Position & Pick<Cursor, 'isFullDownload'>,
+  pageSize: number,
 ): Promise<ChangedRows> {
   const { actor, assignedLocationIds, now } = transaction;
   // An incremental pull also sends expired rows, because the device may hold an older state of them.
   const retentionStart = cursor.isFullDownload ? addDuration(now, { days: -RETENTION_DAYS }) : '-infinity';
   const parameters = [cursor.version, cursor.id, retentionStart, actor.memberId, assignedLocationIds];
-  const [page] = await transaction.queryPrepared<Position & { row_count: number; table_names: TableName[] }>(
-    PAGE_SUMMARY_QUERIES[actor.role],
-    [...parameters, transaction.version, MAX_ID],
-  );
+  const page = await readPageSummary(transaction, [...parameters, transaction.version, MAX_ID], pageSize);
   const readTable = async (table: TableName): Promise<[TableName, object[]]> => {
     if (!page?.table_names.includes(table)) return [table, []];
     const sql = `${PARAMETERS_CLAUSE} select * from ${table} where ${buildCondition(table, actor.role)}`;
@@ -82,6 +95,6 @@ export async function readChangedRows(
   };
   return {
     changes: Object.fromEntries(await Promise.all(SYNCED_TABLES.map(readTable))),
-    pageEnd: page && page.row_count >= PULL_PAGE_SIZE ? { version: page.version, id: page.id } : undefined,
+    pageEnd: page && page.row_count >= pageSize ? { version: page.version, id: page.id } : undefined,
   };
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { SYNCED_TABLES } from '@fti/domain/rows/tables';
 import type { PullResponse } from '@fti/domain/wire/sync';
 import type { Transaction } from '../db/database';
-import { readChangedRows, type ChangedRows } from './changed-rows';
+import { PULL_PAGE_SIZE, readChangedRows, type ChangedRows } from './changed-rows';
 import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
 
 const FULL_DOWNLOAD_START = { version: 0, id: MAX_ID, isFullDownload: true };
@@ -27,13 +27,19 @@ async function isCursorInHistory(transaction: Transaction, cursor: Cursor): Prom
 }
 
 /** Returns the next page after `since`. A change of role or assignments restarts with a full download. */
-export async function readPullPage(transaction: Transaction, since: string): Promise<PullResponse> {
+export async function readPullPage(
+  transaction: Transaction,
+  since: string,
+  pageSize = PULL_PAGE_SIZE,
+): Promise<PullResponse> {
   const scope = calculateScopeDigest(transaction);
   const cursor = decodeCursor(since);
   const canResume = cursor?.scope === scope && (await isCursorInHistory(transaction, cursor));
   const start = canResume ? cursor : FULL_DOWNLOAD_START;
   const isUpToDate = start.version === transaction.version && start.id === MAX_ID;
-  const { changes, pageEnd } = isUpToDate ? NO_CHANGED_ROWS : await readChangedRows(transaction, start);
+  const { changes, pageEnd } = isUpToDate
+    ? NO_CHANGED_ROWS
+    : await readChangedRows(transaction, start, pageSize);
   return {
     cursor: encodeCursor({
       ...(pageEnd ?? { version: transaction.version, id: MAX_ID }),

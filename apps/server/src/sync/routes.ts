@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { createTextField, idField, timestampField } from '../http/fields';
 import type { Services } from '../services';
+import { PULL_PAGE_SIZE } from './changed-rows';
 import { readPullPage } from './pull';
 import { applyPush } from './push';
 
@@ -14,7 +15,10 @@ const pushSchema = Joi.object<PushRequest>({
   interactive: Joi.boolean().optional(),
 });
 
-const pullSchema = Joi.object({ since: createTextField(1000).optional().default('') });
+const pullSchema = Joi.object({
+  since: createTextField(1000).optional().default(''),
+  limit: Joi.number().integer().min(1).max(PULL_PAGE_SIZE).optional().prefs({ convert: true }),
+});
 
 export function registerSyncRoutes(app: FastifyInstance, { database }: Services): void {
   app.post<{ Body: PushRequest }>(
@@ -25,10 +29,10 @@ export function registerSyncRoutes(app: FastifyInstance, { database }: Services)
     }),
   );
 
-  app.get<{ Querystring: { since: string } }>(
+  app.get<{ Querystring: { since: string; limit?: number } }>(
     '/sync/pull',
     { schema: { querystring: pullSchema } },
     ({ user, query }): Promise<PullResponse> =>
-      database.read(user, (transaction) => readPullPage(transaction, query.since)),
+      database.read(user, (transaction) => readPullPage(transaction, query.since, query.limit)),
   );
 }
