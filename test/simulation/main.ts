@@ -1,19 +1,72 @@
 import { parseArgs } from 'node:util';
-import { ManualClock } from '../../dev/stand-ins/manual-clock';
-import { startTestServer } from '../support/test-server';
-import { runSimulation } from './run-simulation';
+import { COMMAND_KINDS } from '@fti/domain/commands/registry';
+import Joi from 'joi';
+import { runSimulation, startSimulationServer } from './run-simulation';
 
-const { values } = parseArgs({
-  options: { runs: { type: 'string', default: '10' }, seed: { type: 'string', default: '1' } },
+const DEFAULT_RUN_COUNT = 10;
+const USAGE = 'Usage: npm run simulate -- [--runs N] [--minutes N] [--seed N] [--steps N] [--trace]';
+
+const optionsSchema = Joi.object({
+  runs: Joi.number().integer().positive(),
+  minutes: Joi.number().positive(),
+  seed: Joi.number().integer().default(1),
+  steps: Joi.number().integer().positive(),
+  trace: Joi.boolean(),
 });
-const firstSeed = Number(values.seed);
-const server = await startTestServer({ clock: new ManualClock(new Date('2027-03-01T15:00:00.000Z')) });
-let seed = firstSeed;
+
+function readOptions() {
+  const text = { type: 'string' };
+  try {
+    const { values } = parseArgs({
+      options: { runs: text, minutes: text, seed: text, steps: text, trace: { type: 'boolean' } },
+    });
+    const { value, error } = optionsSchema.validate({ ...values });
+    if (error) throw error;
+    return value;
+  } catch (error) {
+    console.error(`${error.message}\n${USAGE}`);
+    process.exit(2);
+  }
+}
+
+function printSummary({ runCount, eventCounts, appliedKinds }, elapsedMs) {
+  console.table(Object.fromEntries([...eventCounts].toSorted()));
+  console.log(
+    `${runCount} runs passed in ${Math.round(elapsedMs / 1000)} s.`,
+    `They applied ${appliedKinds.size} of ${COMMAND_KINDS.length} command kinds.`,
+  );
+}
+
+/** Runs consecutive seeds until `runs` or `minutes` is reached, or `abortSignal` is aborted. */
+async function runSeeds(server, options, abortSignal) {
+  const { minutes = Infinity, runs = options.minutes ? Infinity : DEFAULT_RUN_COUNT } = options;
+  const totals = { runCount: 0, eventCounts: new Map(), appliedKinds: new Set() };
+  const startMs = Date.now();
+  while (totals.runCount < runs && Date.now() - startMs < minutes * 60_000 && !abortSignal.aborted) {
+    const seed = options.seed + totals.runCount;
+    const { trace, appliedKinds } = await runSimulation(server, seed, {
+      stepCount: options.steps,
+      onTraceLine: options.trace ? console.log : undefined,
+    });
+    console.log(`Seed ${seed} passed.`);
+    totals.runCount++;
+    for (const kind of appliedKinds) totals.appliedKinds.add(kind);
+    for (const [eventName, count] of trace.eventCounts) {
+      totals.eventCounts.set(eventName, (totals.eventCounts.get(eventName) ?? 0) + count);
+    }
+  }
+  printSummary(totals, Date.now() - startMs);
+}
+
+const options = readOptions();
+// Finishing the current run lets `server.stop` drop the database.
+const abortController = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => abortController.abort());
+const server = await startSimulationServer();
 try {
-  for (; seed < firstSeed + Number(values.runs); seed++) await runSimulation(server, seed);
-  console.log(`${values.runs} runs passed.`);
+  await runSeeds(server, options, abortController.signal);
 } catch (error) {
-  console.error(error, `\nReplay with: npm run simulate -- --runs 1 --seed ${seed}`);
+  console.error(options.trace ? error : error.message);
   process.exitCode = 1;
 } finally {
   await server.stop();

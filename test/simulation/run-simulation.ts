@@ -1,76 +1,121 @@
-import assert from 'node:assert/strict';
-import { SeededRandom } from '../../dev/seeded-random';
-import { buildAdjust, buildIssue } from '../support/commands';
-import { createSyncedDevice } from '../support/test-device';
-import { createTestOrganization } from '../support/test-organization';
-import { FaultyNetwork } from './faulty-network';
+import { ManualClock } from '../../dev/stand-ins/manual-clock';
+import { startTestServer } from '../support/test-server';
+import { createSimulation } from './create-simulation';
+import { COMMAND_EVENTS } from './events/command-events';
+import { PHONE_EVENTS } from './events/phone-events';
+import { SERVER_EVENTS } from './events/server-events';
+import { pickWeighted } from './pick-weighted';
+import { Trace } from './trace';
 
-const STEP_COUNT = 120;
-const OPENING_QUANTITY = 12;
+const START_TIME = new Date('2027-03-01T15:00:00.000Z');
+const EVENTS = [...COMMAND_EVENTS, ...PHONE_EVENTS, ...SERVER_EVENTS];
+const DEFAULT_STEP_COUNT = 500;
+const MAX_DELIVERIES_PER_STEP = 3;
+const REPORTED_LINE_COUNT = 12;
 
-async function queueRandomCommand({ random, bins, actions }, device) {
-  const bin = random.pickItem(bins);
-  const delta = random.pickItem([-3, -2, -1, -1, 2]);
-  const clientId = random.nextId();
-  const command = delta < 0 ? buildIssue(bin, -delta) : buildAdjust(bin, delta);
-  try {
-    await device.queueCommand({ ...command, client_id: clientId });
-    actions.push({ clientId, binId: bin.id, delta });
-  } catch (error) {
-    if (error.code !== 'insufficient_stock') throw error;
-  }
+/** Starts a server without a worker, so jobs run only when the simulation runs them. */
+export function startSimulationServer() {
+  return startTestServer({ clock: new ManualClock(START_TIME), config: { processRole: 'api' } });
 }
 
-async function verifyOutcome({ organization, bins, devices, actions }) {
-  const statuses = new Map(
-    (await organization.findRows('command_results')).map((result) => [result.id, result.status]),
+async function waitForPhones({ phones }) {
+  for (const phone of phones) await phone.waitUntilIdle();
+}
+
+async function deliverMessage(simulation) {
+  const { server, random, network } = simulation;
+  server.clock.advanceTime({ milliseconds: random.nextInteger(1, 1000) });
+  await network.deliverMessage();
+  await waitForPhones(simulation);
+}
+
+async function deliverAllMessages(simulation) {
+  await waitForPhones(simulation);
+  while (simulation.network.messages.length > 0) await deliverMessage(simulation);
+}
+
+function pickEvent({ random, phones }) {
+  const choices = phones.flatMap((phone) =>
+    EVENTS.filter((event) => event.isPossible?.(phone) ?? true).map((event) => ({ event, phone })),
   );
-  for (const { clientId } of actions) {
-    assert.ok(statuses.has(clientId), `Command ${clientId} was neither applied nor flagged`);
-    const movements = await organization.findRows('movements', { client_id: clientId });
-    assert.equal(
-      movements.length,
-      statuses.get(clientId) === 'applied' ? 1 : 0,
-      `Movement count of command ${clientId}`,
-    );
-  }
-  for (const bin of bins) {
-    const expectedQuantity = actions
-      .filter((action) => action.binId === bin.id && statuses.get(action.clientId) === 'applied')
-      .reduce((quantity, action) => quantity + action.delta, OPENING_QUANTITY);
-    assert.equal(await organization.getQuantity(bin), expectedQuantity, `Server quantity of bin ${bin.id}`);
-    for (const device of devices)
-      assert.equal(device.getQuantity(bin), expectedQuantity, `Device quantity of bin ${bin.id}`);
+  return pickWeighted(random, choices, ({ event }) => event.weight);
+}
+
+async function runStep(simulation) {
+  const { random, network } = simulation;
+  const { event, phone } = pickEvent(simulation);
+  await event.run(simulation, phone);
+  await waitForPhones(simulation);
+  network.expireMessages();
+  await waitForPhones(simulation);
+  const deliveryCount = random.nextInteger(0, MAX_DELIVERIES_PER_STEP);
+  for (let index = 0; index < deliveryCount; index++) await deliverMessage(simulation);
+}
+
+/** Signs each member of each phone in, and sends and pulls everything. The network must be reliable. */
+async function synchronizePhones(simulation, onSynchronized) {
+  for (const phone of simulation.phones) {
+    for (const member of phone.members) {
+      // A sync also ends a session that the server no longer accepts.
+      if (phone.client && phone.member === member) phone.startSync();
+      else if (phone.client) phone.startSignOut();
+      await deliverAllMessages(simulation);
+      if (!phone.client) phone.startSignIn(member);
+      await deliverAllMessages(simulation);
+      phone.startPhotoUpload();
+      phone.startSync();
+      await deliverAllMessages(simulation);
+      await onSynchronized?.(phone);
+    }
   }
 }
 
-/** Runs one seeded schedule against `server`, which needs a manual clock. Returns the number of confirmed actions. */
-export async function runSimulation(server, seed) {
-  const random = new SeededRandom(seed);
-  const network = new FaultyNetwork(random);
-  const organization = await createTestOrganization(server, { generateId: () => random.nextId() });
-  const bins = [
-    await organization.createBin({ quantity: OPENING_QUANTITY }),
-    await organization.createBin({ quantity: OPENING_QUANTITY }),
-  ];
-  const devices = [];
-  for (const member of [organization.technician, organization.technician, organization.manager]) {
-    devices.push(await createSyncedDevice(member, { fetch: network.fetch }));
-  }
-  const state = { random, organization, bins, devices, actions: [] };
+async function stopFaults(simulation) {
+  simulation.trace.recordEvent('stop_faults');
+  simulation.network.isReliable = true;
+  for (const phone of simulation.phones) Object.assign(phone, { isOnline: true, crashPoint: undefined });
+  await deliverAllMessages(simulation);
+  // Longer than the maximum backoff of a photo upload.
+  simulation.server.clock.advanceTime({ minutes: 10 });
+}
 
+async function runPhases(simulation, stepCount) {
+  const { network, auditor } = simulation;
+  await synchronizePhones(simulation);
   network.isReliable = false;
-  for (let step = 0; step < STEP_COUNT; step++) {
-    server.clock.advanceTime({ seconds: random.nextInteger(1, 40) });
-    const device = random.pickItem(devices);
-    const operation = random.pickItem(['queue', 'queue', 'queue', 'sync', 'sync', 'restart']);
-    if (operation === 'queue') await queueRandomCommand(state, device);
-    else if (operation === 'sync') await device.synchronize();
-    else await device.restart();
-  }
+  for (let step = 0; step < stepCount; step++) await runStep(simulation);
+  await stopFaults(simulation);
+  await synchronizePhones(simulation);
+  await auditor.checkFinalServerRows();
+  await synchronizePhones(simulation, async (phone) => {
+    // A pull can deliver expired rows, which the next pull deletes.
+    phone.startSync();
+    await deliverAllMessages(simulation);
+    await auditor.checkFinalPhone(phone);
+  });
+}
 
-  network.isReliable = true;
-  for (const device of [...devices, ...devices]) assert.equal(await device.synchronize(), undefined);
-  await verifyOutcome(state);
-  return state.actions.length;
+/**
+ * Runs the schedule of `seed` on a server from `startSimulationServer`, which can run each seed once. Throws an
+ * error that names the seed when a check fails.
+ */
+export async function runSimulation(server, seed, { stepCount = DEFAULT_STEP_COUNT, onTraceLine } = {}) {
+  server.clock.setTime(START_TIME);
+  const trace = new Trace(server.clock, onTraceLine);
+  const simulation = await createSimulation(server, seed, trace);
+  try {
+    await runPhases(simulation, stepCount);
+    return { trace, appliedKinds: simulation.auditor.appliedKinds };
+  } catch (error) {
+    const lines = [
+      `Seed ${seed} failed: ${error.message}`,
+      `Replay with: npm run simulate -- --seed ${seed} --runs 1 --steps ${stepCount} --trace`,
+      'Last events:',
+      ...trace.lines.slice(-REPORTED_LINE_COUNT),
+    ];
+    throw new Error(lines.join('\n'), { cause: error });
+  } finally {
+    // The timeout of an unanswered request would keep the process alive.
+    for (const phone of simulation.phones) phone.disconnect();
+  }
 }

@@ -1,0 +1,72 @@
+const UNIT_COSTS = [0, 0.333333, 1.25, 40];
+
+/** Returns the ids of two different active rows. */
+function pickMergeIds(picker, table) {
+  const duplicateId = picker.pickRow(table).id;
+  return [duplicateId, picker.pickRow(table, (row) => !row.archived && row.id !== duplicateId).id];
+}
+
+export const catalogGenerators = {
+  create_product: {
+    generatePayload({ picker, random, snapshot }) {
+      const off_catalog = snapshot.actor.role !== 'manager';
+      return {
+        product_id: random.nextId(),
+        name: picker.pickName('Part'),
+        sku: off_catalog ? null : `SKU-${random.nextInteger(1, 9)}`,
+        unit_cost: random.pickItem(UNIT_COSTS),
+        off_catalog,
+      };
+    },
+  },
+  update_product: {
+    access: 'manager',
+    generatePayload: ({ picker, random }) => ({
+      product_id: picker.pickRow('products').id,
+      ...random.pickItem([
+        { unit_cost: random.pickItem(UNIT_COSTS) },
+        { sku: `SKU-${random.nextInteger(1, 9)}` },
+      ]),
+    }),
+  },
+  archive_product: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload({ picker, snapshot }) {
+      const hasStock = ({ id }) =>
+        snapshot.findRows('bins', { product_id: id }).some((bin) => bin.quantity > 0);
+      const product = picker.pickRow('products', (row) => !row.replaced_by && !hasStock(row));
+      return { product_id: product.id, archived: !product.archived };
+    },
+  },
+  merge_products: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload({ picker }) {
+      const [duplicate_product_id, product_id] = pickMergeIds(picker, 'products');
+      return { duplicate_product_id, product_id };
+    },
+  },
+  create_property: {
+    generatePayload: ({ picker, random }) => ({
+      property_id: random.nextId(),
+      label: picker.pickName('Unit'),
+      address_text: picker.pickName('Route'),
+    }),
+  },
+  update_property: {
+    access: 'manager',
+    generatePayload: ({ picker }) => ({
+      property_id: picker.pickRow('properties').id,
+      label: picker.pickName('Suite'),
+    }),
+  },
+  merge_properties: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload({ picker }) {
+      const [duplicate_property_id, property_id] = pickMergeIds(picker, 'properties');
+      return { duplicate_property_id, property_id };
+    },
+  },
+};

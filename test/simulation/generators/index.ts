@@ -1,0 +1,75 @@
+import { pickWeighted } from '../pick-weighted';
+import { barcodeGenerators } from './barcodes';
+import { binGenerators } from './bins';
+import { catalogGenerators } from './catalog';
+import { correctionGenerators } from './corrections';
+import { countGenerators } from './counts';
+import { locationGenerators } from './locations';
+import { orderGenerators } from './orders';
+import { purchasingGenerators } from './purchasing';
+import { receiptGenerators } from './receipts';
+import { rejectionGenerators } from './rejections';
+import { reviewGenerators } from './reviews';
+import { NoCandidateError, RowPicker } from './row-picker';
+import { stockGenerators } from './stock';
+import { supplierGenerators } from './suppliers';
+import { templateGenerators } from './templates';
+import { transferGenerators } from './transfers';
+
+/** Favours the kinds that the run has not applied yet, so that a few runs apply every kind. */
+const UNAPPLIED_KIND_WEIGHT = 30;
+
+/** One generator per command kind. docs/simulation.md describes their fields. */
+export const GENERATORS = {
+  ...barcodeGenerators,
+  ...binGenerators,
+  ...catalogGenerators,
+  ...correctionGenerators,
+  ...countGenerators,
+  ...locationGenerators,
+  ...orderGenerators,
+  ...purchasingGenerators,
+  ...receiptGenerators,
+  ...rejectionGenerators,
+  ...reviewGenerators,
+  ...stockGenerators,
+  ...supplierGenerators,
+  ...templateGenerators,
+  ...transferGenerators,
+};
+
+function hasAccess(actor, { access = 'member' }) {
+  return { member: true, manager: actor.role === 'manager', admin: actor.isAdmin }[access];
+}
+
+/** Returns undefined when the phone shows nothing that a command of `kind` could act on. */
+function generatePayload(kind, random, { snapshot, client }) {
+  try {
+    const picker = new RowPicker(random, snapshot);
+    return GENERATORS[kind].generatePayload({ picker, random, snapshot, clock: client.replica.clock });
+  } catch (error) {
+    if (error instanceof NoCandidateError) return undefined;
+    throw error;
+  }
+}
+
+/** Returns a command that the phone's user could enter and the stock changes that they expect, or undefined. */
+export function generateCommand({ random, auditor }, phone, { needsConnection }) {
+  const getWeight = (kind) =>
+    Math.max(GENERATORS[kind].weight ?? 1, auditor.appliedKinds.has(kind) ? 0 : UNAPPLIED_KIND_WEIGHT);
+  let kinds = Object.keys(GENERATORS).filter(
+    (kind) =>
+      Boolean(GENERATORS[kind].needsConnection) === needsConnection &&
+      hasAccess(phone.snapshot.actor, GENERATORS[kind]),
+  );
+  while (kinds.length > 0) {
+    const kind = pickWeighted(random, kinds, getWeight);
+    const payload = generatePayload(kind, random, phone);
+    if (payload) {
+      const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
+      return { command: { kind, client_id: random.nextId(), ...payload }, stockChanges, needsConnection };
+    }
+    kinds = kinds.filter((other) => other !== kind);
+  }
+  return undefined;
+}

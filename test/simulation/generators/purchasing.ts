@@ -1,0 +1,90 @@
+import { getOpenQuantity, isUnplacedOrder, pickOpenLines } from './orders';
+
+function pickUnsentPurchaseOrder({ picker }) {
+  return { purchase_order_id: picker.pickRow('purchase_orders', (row) => row.status === 'unsent').id };
+}
+
+/** Returns an order on a pick list, and one of its open lines. */
+function pickWarehouseLine(picker) {
+  const order = picker.pickRow('orders', (row) => row.warehouse_id && row.closed_at === null);
+  return { order, line: pickOpenLines(picker, order)[0] };
+}
+
+export const purchasingGenerators = {
+  create_purchase_order: {
+    access: 'manager',
+    needsConnection: true,
+    weight: 6,
+    generatePayload({ picker, random, snapshot }) {
+      const getSupplierId = (line) => snapshot.getRow('product_suppliers', line.product_id)?.supplier_id;
+      const lines = pickOpenLines(picker, picker.pickRow('orders', isUnplacedOrder));
+      const supplier_id = getSupplierId(picker.pickCandidate(lines.filter(getSupplierId)));
+      return {
+        purchase_order_id: random.nextId(),
+        supplier_id,
+        order_line_ids: lines.filter((line) => getSupplierId(line) === supplier_id).map((line) => line.id),
+      };
+    },
+  },
+  mark_purchase_order_sent: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload: pickUnsentPurchaseOrder,
+  },
+  cancel_purchase_order: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload: pickUnsentPurchaseOrder,
+  },
+  pick_from_warehouse: {
+    access: 'manager',
+    needsConnection: true,
+    weight: 6,
+    generatePayload({ picker }) {
+      const warehouse = picker.pickRow('locations', (row) => row.kind === 'warehouse' && !row.archived);
+      const order = picker.pickRow(
+        'orders',
+        (row) => isUnplacedOrder(row) && row.location_id !== warehouse.id,
+      );
+      return {
+        warehouse_id: warehouse.id,
+        order_line_ids: pickOpenLines(picker, order).map((line) => line.id),
+      };
+    },
+  },
+  hand_over_order: {
+    access: 'manager',
+    needsConnection: true,
+    weight: 6,
+    generatePayload({ picker }) {
+      const { order, line } = pickWarehouseLine(picker);
+      const sourceBin = picker.pickRow(
+        'bins',
+        (bin) =>
+          bin.location_id === order.warehouse_id && bin.product_id === line.product_id && bin.quantity > 0,
+      );
+      const seen_remaining_qty = getOpenQuantity(line);
+      const qty = picker.pickQuantity(Math.min(seen_remaining_qty, sourceBin.quantity));
+      return {
+        order_id: order.id,
+        lines: [{ order_line_id: line.id, from_bin_id: sourceBin.id, qty, seen_remaining_qty }],
+      };
+    },
+    listStockChanges: ({ lines }, snapshot) =>
+      lines.flatMap(({ order_line_id, from_bin_id, qty }) => [
+        { type: 'transfer_out', bin_id: from_bin_id, qty_delta: -qty },
+        { type: 'transfer_in', bin_id: snapshot.getRow('order_lines', order_line_id).bin_id, qty_delta: qty },
+      ]),
+  },
+  release_pick_lines: {
+    access: 'manager',
+    needsConnection: true,
+    generatePayload({ picker }) {
+      const { line } = pickWarehouseLine(picker);
+      const seen_remaining_qty = getOpenQuantity(line);
+      return {
+        lines: [{ order_line_id: line.id, qty: picker.pickQuantity(seen_remaining_qty), seen_remaining_qty }],
+      };
+    },
+  },
+};

@@ -1,0 +1,43 @@
+const MANUAL_LINE = { description: 'Pipe strap', qty: 2, unit_cost: 0.5 };
+
+function generateReviewedLine({ picker, random }, { description, qty, unit_cost }) {
+  return {
+    description,
+    qty,
+    unit_cost,
+    pack_quantity: random.pickItem([1, 1, 5]),
+    product_id: random.nextBoolean(0.7) ? picker.pickRow('products').id : null,
+    accepted: random.nextBoolean(0.8),
+    issued: random.nextBoolean(0.5),
+  };
+}
+
+export const receiptGenerators = {
+  accept_receipt: {
+    weight: 5,
+    generatePayload(context) {
+      const { picker, random } = context;
+      const receipt = picker.pickRow('receipts', (row) => row.status === 'review');
+      const printedLines = picker
+        .listRows('receipt_lines', (line) => line.photo_id === receipt.photo_id)
+        .map((line) => ({ ...generateReviewedLine(context, line), printed_description: line.description }));
+      return {
+        receipt_id: receipt.id,
+        shelf_code: picker.pickOptionalShelfCode(),
+        property_id: random.nextBoolean(0.3) ? picker.pickRow('properties').id : null,
+        reason: 'No parts on it',
+        lines: [...printedLines, generateReviewedLine(context, MANUAL_LINE)],
+      };
+    },
+    listStockChanges({ receipt_id, property_id, lines }, snapshot) {
+      const { location_id } = snapshot.getRow('receipts', receipt_id);
+      return lines
+        .filter((line) => line.accepted)
+        .flatMap(({ product_id, qty, pack_quantity, issued }) => {
+          const purchase = { type: 'receipt_scan', location_id, product_id, qty_delta: qty * pack_quantity };
+          const issue = { ...purchase, type: 'issue', qty_delta: -purchase.qty_delta };
+          return property_id && issued ? [purchase, issue] : [purchase];
+        });
+    },
+  },
+};

@@ -1,0 +1,25 @@
+export const stockGenerators = {
+  issue: {
+    weight: 8,
+    generatePayload: ({ picker, random }) => ({
+      property_id: random.nextBoolean(0.7) ? picker.pickRow('properties').id : null,
+      lines: picker.pickSourceLines(),
+    }),
+    listStockChanges: ({ lines }) =>
+      lines.map(({ bin_id, qty }) => ({ type: 'issue', bin_id, qty_delta: -qty })),
+  },
+  adjust: {
+    weight: 5,
+    generatePayload({ picker, random }) {
+      const bin = picker.pickRow('bins');
+      const isLoss = bin.quantity > 0 && random.nextBoolean(0.4);
+      return {
+        bin_id: bin.id,
+        qty_delta: isLoss ? -picker.pickQuantity() : picker.pickQuantity(),
+        reason: isLoss ? 'lost' : 'found',
+        already_counted_line_ids: picker.pickAlreadyCountedLineIds([bin.id]),
+      };
+    },
+    listStockChanges: ({ bin_id, qty_delta }) => [{ type: 'adjust', bin_id, qty_delta }],
+  },
+};

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { sumColumn } from './quantities';
+import { checkStockChanges } from './stock-changes';
+
+function isApplied(rows, { command }) {
+  const result = rows.getRow('command_results', command.client_id);
+  return result?.status === 'applied' || result?.resolution === 'applied_by_manager';
+}
+
+/** Checks the server's decision against what the user was told. */
+function checkOutcome(rows, { command, outcome, needsConnection, memberId }) {
+  const label = `${command.kind} ${command.client_id}`;
+  const result = rows.getRow('command_results', command.client_id);
+  assert.ok(!result || result.member_id === memberId, `${label} was sent as another member`);
+  if (outcome === 'refused') assert.ok(result?.status !== 'applied', `${label} was refused, but is applied`);
+  if (outcome !== 'confirmed') return;
+  assert.ok(result, `${label} was confirmed, but is neither applied nor flagged`);
+  assert.ok(
+    !needsConnection || result.status === 'applied',
+    `${label} was reported as applied, but is rejected`,
+  );
+}
+
+/** Checks that a flag was cleared only by the action that its `resolution` names. */
+function checkResolution(rows, { command, needsConnection }, commands) {
+  const clientId = command.client_id;
+  const resolution = rows.getRow('command_results', clientId)?.resolution;
+  if (!resolution) return;
+  const hasCommand = (kind) =>
+    commands.some((other) => other.kind === kind && other.rejected_client_id === clientId);
+  const isRequested = {
+    reported: needsConnection,
+    replaced: commands.some((other) => other.replaces_client_id === clientId),
+    discarded: hasCommand('discard_rejection'),
+    applied_by_manager: hasCommand('apply_rejection'),
+  }[resolution];
+  assert.ok(isRequested, `The rejection of ${clientId} is marked ${resolution}, which nobody requested`);
+}
+
+/** A rejected command and all its resent copies are one piece of work. */
+function checkResends(actions, appliedCommands) {
+  const getOriginalId = ({ client_id, replaces_client_id }) =>
+    replaces_client_id ? getOriginalId(actions.get(replaces_client_id).command) : client_id;
+  const originalIds = appliedCommands.map(getOriginalId);
+  const repeatedId = originalIds.find((id, index) => originalIds.indexOf(id) !== index);
+  assert.ok(!repeatedId, `The work of rejected command ${repeatedId} was applied twice`);
+}
+
+/** A correction states the quantity that stays issued, so the lowest applied one holds. */
+function checkIssueCorrections(rows, appliedCommands) {
+  const lines = appliedCommands
+    .filter(({ kind }) => kind === 'correct_issue')
+    .flatMap((command) => command.lines);
+  for (const movement of rows.findRows('movements', { type: 'issue', reverses_movement_id: null })) {
+    const correctedQuantities = lines
+      .filter((line) => line.movement_id === movement.id)
+      .map((line) => line.qty);
+    const expectedQuantity = Math.min(-movement.qty_delta, ...correctedQuantities);
+    const opposites = rows.findRows('movements', { reverses_movement_id: movement.id });
+    const quantity = -sumColumn([movement, ...opposites], 'qty_delta');
+    assert.ok(
+      quantity === expectedQuantity,
+      `Movement ${movement.id} has ${quantity} issued, expected ${expectedQuantity}`,
+    );
+  }
+}
+
+/** Entries of merged bins are stored as one line, so the totals are compared. */
+function checkCountLines(rows, appliedCommands) {
+  const counts = appliedCommands.filter(({ kind }) => kind === 'count');
+  const confirmedCounts = rows.listRows('cycle_counts').filter((count) => count.confirmed_at);
+  assert.ok(
+    confirmedCounts.length === counts.length,
+    `${confirmedCounts.length} counts are confirmed, but ${counts.length} were applied`,
+  );
+  for (const { client_id, cycle_count_id = client_id, lines } of counts) {
+    const total = sumColumn(rows.findRows('count_lines', { cycle_count_id }), 'counted');
+    const expectedTotal = sumColumn(lines, 'counted');
+    assert.ok(
+      total === expectedTotal,
+      `The lines of count ${client_id} total ${total}, expected ${expectedTotal}`,
+    );
+  }
+}
+
+/** Checks that every confirmed action was applied once or flagged, and that nothing else moved stock. */
+export function checkActions(rows, actions, setupClientIds) {
+  const allActions = [...actions.values()];
+  const commands = allActions.map((action) => action.command);
+  const appliedCommands = allActions
+    .filter((action) => isApplied(rows, action))
+    .map((action) => action.command);
+  for (const action of allActions) {
+    checkOutcome(rows, action);
+    checkResolution(rows, action, commands);
+    if (isApplied(rows, action)) checkStockChanges(rows, action.command, action.stockChanges, 'the server');
+  }
+  const appliedIds = new Set([...setupClientIds, ...appliedCommands.map((command) => command.client_id)]);
+  for (const { id, client_id } of rows.listRows('movements')) {
+    assert.ok(
+      appliedIds.has(client_id),
+      `Movement ${id} belongs to command ${client_id}, which was not applied`,
+    );
+  }
+  checkResends(actions, appliedCommands);
+  checkIssueCorrections(rows, appliedCommands);
+  checkCountLines(rows, appliedCommands);
+}

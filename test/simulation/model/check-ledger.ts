@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { addExactly, sumColumn } from './quantities';
+import { isRequestedMovement } from './stock-changes';
+
+/** At one instant, replacements precede movements, which precede counts. Counts sort by line id. */
+function listLedgerEvents(rows, actions) {
+  const replacements = rows
+    .listRows('bins')
+    .filter((bin) => bin.replaced_by)
+    .map((bin) => ({ sortKey: `${bin.replaced_at} 0`, binId: bin.id, replacementId: bin.replaced_by }));
+  const movements = rows
+    .listRows('movements')
+    .filter((movement) => isRequestedMovement(movement, actions.get(movement.client_id)?.command.kind))
+    .map(({ occurred_at, bin_id, qty_delta }) => ({
+      sortKey: `${occurred_at} 1`,
+      binId: bin_id,
+      qtyDelta: qty_delta,
+    }));
+  const counts = rows
+    .findRows('count_lines', { needs_recount: false })
+    .map(({ id, counted_at, bin_id, counted }) => ({
+      sortKey: `${counted_at} 2 ${id}`,
+      binId: bin_id,
+      counted,
+    }));
+  return [...replacements, ...movements, ...counts].sort((left, right) =>
+    left.sortKey < right.sortKey ? -1 : 1,
+  );
+}
+
+/** Returns each bin's latest count plus its later movements. Replaying in time order needs no offsets. */
+function calculateQuantities(rows, actions) {
+  const quantities = new Map(rows.listRows('bins').map((bin) => [bin.id, 0]));
+  const replacementIds = new Map();
+  const resolveBinId = (id) => (replacementIds.has(id) ? resolveBinId(replacementIds.get(id)) : id);
+  const addQuantity = (id, qtyDelta) => quantities.set(id, addExactly(quantities.get(id), qtyDelta));
+
+  for (const event of listLedgerEvents(rows, actions)) {
+    const binId = resolveBinId(event.binId);
+    if ('replacementId' in event) {
+      addQuantity(resolveBinId(event.replacementId), quantities.get(binId));
+      quantities.set(binId, 0);
+      replacementIds.set(binId, event.replacementId);
+    } else if ('counted' in event) {
+      quantities.set(binId, event.counted);
+    } else {
+      addQuantity(binId, event.qtyDelta);
+    }
+  }
+  return quantities;
+}
+
+function checkBins(rows, actions) {
+  const expectedQuantities = calculateQuantities(rows, actions);
+  for (const { id, quantity, archived } of rows.listRows('bins')) {
+    const label = `Bin ${id} holds ${quantity}`;
+    const ledgerQuantity = sumColumn(rows.findRows('movements', { bin_id: id }), 'qty_delta');
+    const expectedQuantity = expectedQuantities.get(id);
+    assert.ok(quantity >= 0, `${label}, which is negative`);
+    assert.ok(quantity === 0 || !archived, `${label}, but is archived`);
+    assert.ok(quantity === ledgerQuantity, `${label}, but its movements sum to ${ledgerQuantity}`);
+    assert.ok(
+      quantity === expectedQuantity,
+      `${label}, but its latest count plus later movements is ${expectedQuantity}`,
+    );
+  }
+}
+
+function checkTransfers(rows) {
+  for (const { transfer_group } of rows.listRows('movements').filter((movement) => movement.transfer_group)) {
+    const total = sumColumn(rows.findRows('movements', { transfer_group }), 'qty_delta');
+    assert.ok(total === 0, `Transfer ${transfer_group} sums to ${total}`);
+  }
+}
+
+function checkOrderLines(rows) {
+  for (const { id, location_id, qty_received } of rows.listRows('order_lines')) {
+    const total = sumColumn(rows.findRows('movements', { order_line_id: id, location_id }), 'qty_delta');
+    assert.ok(
+      total === qty_received,
+      `Order line ${id} has received ${qty_received}, but its movements sum to ${total}`,
+    );
+  }
+}
+
+export function checkLedger(rows, actions) {
+  checkBins(rows, actions);
+  checkTransfers(rows);
+  checkOrderLines(rows);
+}

@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { MAX_REQUEST_DELAY_MS, REPLY_TIMEOUT_MS } from '../faulty-network';
+
+/** The server spaces one phone's commands 1 ms apart, which can cross a bound by up to a batch's size. */
+const SPACING_TOLERANCE_MS = 500;
+/** Neither side can tell a message's delay from a clock error. */
+const LATENCY_TOLERANCE_MS = MAX_REQUEST_DELAY_MS + REPLY_TIMEOUT_MS;
+
+/** Checks the time that the server gave each queued command, whatever its phone's clock said. */
+export function checkTimes(rows, actions) {
+  const previousTimesMs = new Map();
+  for (const { command, phone, memberId, needsConnection, trueTimeMs, lastPullTimeMs } of actions.values()) {
+    const result = rows.getRow('command_results', command.client_id);
+    if (!result || needsConnection) continue;
+    const label = `${command.kind} ${command.client_id} of ${phone.name} is dated ${result.occurred_at}`;
+    const timeMs = Date.parse(result.occurred_at);
+    const outboxKey = `${phone.name} ${memberId}`;
+    assert.ok(timeMs <= Date.parse(result.received_at) + SPACING_TOLERANCE_MS, `${label}, after its arrival`);
+    assert.ok(timeMs >= lastPullTimeMs - SPACING_TOLERANCE_MS, `${label}, before the pull that preceded it`);
+    assert.ok(
+      timeMs > (previousTimesMs.get(outboxKey) ?? 0),
+      `${label}, not after the phone's previous command`,
+    );
+    assert.ok(
+      phone.hasClockJumped || Math.abs(timeMs - trueTimeMs) <= LATENCY_TOLERANCE_MS,
+      `${label}, but happened at ${new Date(trueTimeMs).toISOString()}`,
+    );
+    previousTimesMs.set(outboxKey, timeMs);
+  }
+}

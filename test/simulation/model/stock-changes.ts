@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+
+/** These set or carry a whole balance, so their payloads do not determine their movements. */
+const BALANCE_KINDS = ['count', 'mark_opening_count', 'move_bin', 'merge_products', 'apply_template'];
+
+/**
+ * Whether a user asked for `movement`, which a command of `kind` posted. The other movements keep the ledger
+ * consistent with counts and replaced bins, and the model recalculates their effect.
+ */
+export function isRequestedMovement(movement, kind) {
+  const isForwarded = movement.transfer_group && !movement.paired_movement_id;
+  return (
+    movement.qty_delta !== 0 && !movement.offsets_movement_id && !isForwarded && !BALANCE_KINDS.includes(kind)
+  );
+}
+
+function getCurrentId(rows, table, id) {
+  const replacementId = rows.getRow(table, id)?.replaced_by;
+  return replacementId ? getCurrentId(rows, table, replacementId) : id;
+}
+
+/** A stock change names a bin, or a location and optionally a product. */
+function matchesChange(rows, movement, change) {
+  const isSameRow = (table, column) =>
+    !change[column] ||
+    getCurrentId(rows, table, change[column]) === getCurrentId(rows, table, movement[column]);
+  return (
+    movement.type === change.type &&
+    movement.qty_delta === change.qty_delta &&
+    isSameRow('bins', 'bin_id') &&
+    isSameRow('locations', 'location_id') &&
+    isSameRow('products', 'product_id')
+  );
+}
+
+/** Checks that `rows` has exactly one movement of `command` for each of `stockChanges`, and no other. */
+export function checkStockChanges(rows, command, stockChanges, holderName) {
+  // Its movements depend on earlier corrections, so `checkIssueCorrections` checks their total.
+  if (command.kind === 'correct_issue') return;
+  const label = `${command.kind} ${command.client_id} on ${holderName}`;
+  const unmatchedMovements = rows
+    .findRows('movements', { client_id: command.client_id })
+    .filter((movement) => isRequestedMovement(movement, command.kind));
+  // A change without a product matches any product, so it goes last.
+  const sortedChanges = stockChanges.toSorted(
+    (left, right) => (left.product_id === null) - (right.product_id === null),
+  );
+  for (const change of sortedChanges) {
+    const index = unmatchedMovements.findIndex((movement) => matchesChange(rows, movement, change));
+    assert.ok(index >= 0, `${label} has no movement for ${JSON.stringify(change)}`);
+    unmatchedMovements.splice(index, 1);
+  }
+  assert.ok(
+    unmatchedMovements.length === 0,
+    `${label} has extra movements: ${JSON.stringify(unmatchedMovements)}`,
+  );
+}
