@@ -72,6 +72,8 @@ export class SimulatedPhone extends TestDevice {
       }
     };
     replica.snapshot.subscribe(reportSnapshot);
+    // A pull that wrongly returns no rows moves the cursor without publishing a snapshot.
+    this.client.sync.status.subscribe(reportSnapshot);
     reportSnapshot();
   }
 

@@ -12,6 +12,7 @@ const TIME_SKIPS = [
   { weight: 5, duration: { hours: 9 } },
   { weight: 5, duration: { days: 3 } },
   { weight: 1, duration: { days: 15 } },
+  { weight: 1, duration: { days: 31 } },
 ];
 
 function skipTime({ server, random, trace }) {

@@ -7,7 +7,7 @@ import {
   type SyncRule,
   type TableName,
 } from '@fti/domain/rows/tables';
-import { addDuration } from '@fti/domain/time';
+import { addDuration, type Timestamp } from '@fti/domain/time';
 import type { Transaction } from '../db/database';
 import { MAX_ID, type Cursor } from './cursor';
 
@@ -15,6 +15,16 @@ export const PULL_PAGE_SIZE = 10_000;
 
 type Position = Pick<Cursor, 'version' | 'id'>;
 type PageSummary = Position & { row_count: number; table_names: TableName[] };
+
+export interface PageOptions {
+  /** The page size, `PULL_PAGE_SIZE` by default. */
+  limit?: number;
+  /**
+   * A full download includes the member's command results from this time on, even expired ones. Without them
+   * the device would predict commands that the pulled rows already include.
+   */
+  results_since?: Timestamp;
+}
 
 export interface ChangedRows {
   changes: RowsByTable;
@@ -24,14 +34,17 @@ export interface ChangedRows {
 
 // Every statement here takes the same parameters. This clause gives a type to those that it does not use.
 const PARAMETERS_CLAUSE = `with parameters (
-  after_version, after_id, retention_start, member_id, assigned_location_ids, end_version, end_id
-) as (select $1::bigint, $2::uuid, $3::timestamptz, $4::uuid, $5::uuid[], $6::bigint, $7::uuid)`;
+  after_version, after_id, retention_start, member_id, assigned_location_ids, results_since, end_version, end_id
+) as (select $1::bigint, $2::uuid, $3::timestamptz, $4::uuid, $5::uuid[], $6::timestamptz, $7::bigint, $8::uuid)`;
 
 /** Row-level security applies too. These conditions narrow what a member may read to what a device keeps. */
 function buildCondition(table: TableName, role: Role): string {
   const { retentionColumn, assignedLocationsOnly }: SyncRule = SYNC_RULES[table] ?? {};
-  const conditions = ['(version, id) > ($1, $2)', '(version, id) <= ($6, $7)'];
-  if (retentionColumn) conditions.push(`(${retentionColumn} is null or ${retentionColumn} > $3)`);
+  const conditions = ['(version, id) > ($1, $2)', '(version, id) <= ($7, $8)'];
+  if (retentionColumn) {
+    const exemption = table === 'command_results' ? ' or (member_id = $4 and received_at >= $6)' : '';
+    conditions.push(`(${retentionColumn} is null or ${retentionColumn} > $3${exemption})`);
+  }
   if (assignedLocationsOnly) {
     conditions.push(
       role === 'manager' ? '(location_id = any ($5) or member_id = $4)' : 'location_id = any ($5)',
@@ -81,12 +94,19 @@ async function readPageSummary(
 export async function readChangedRows(
   transaction: Transaction,
   cursor: Position & Pick<Cursor, 'isFullDownload'>,
-  pageSize: number,
+  { limit: pageSize = PULL_PAGE_SIZE, results_since }: PageOptions,
 ): Promise<ChangedRows> {
   const { actor, assignedLocationIds, now } = transaction;
   // An incremental pull also sends expired rows, because the device may hold an older state of them.
   const retentionStart = cursor.isFullDownload ? addDuration(now, { days: -RETENTION_DAYS }) : '-infinity';
-  const parameters = [cursor.version, cursor.id, retentionStart, actor.memberId, assignedLocationIds];
+  const parameters = [
+    cursor.version,
+    cursor.id,
+    retentionStart,
+    actor.memberId,
+    assignedLocationIds,
+    results_since,
+  ];
   const page = await readPageSummary(transaction, [...parameters, transaction.version, MAX_ID], pageSize);
   const readTable = async (table: TableName): Promise<[TableName, object[]]> => {
     if (!page?.table_names.includes(table)) return [table, []];

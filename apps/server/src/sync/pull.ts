@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { SYNCED_TABLES } from '@fti/domain/rows/tables';
 import type { PullResponse } from '@fti/domain/wire/sync';
 import type { Transaction } from '../db/database';
-import { PULL_PAGE_SIZE, readChangedRows, type ChangedRows } from './changed-rows';
+import { readChangedRows, type ChangedRows, type PageOptions } from './changed-rows';
 import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
 
 const FULL_DOWNLOAD_START = { version: 0, id: MAX_ID, isFullDownload: true };
@@ -30,7 +30,7 @@ async function isCursorInHistory(transaction: Transaction, cursor: Cursor): Prom
 export async function readPullPage(
   transaction: Transaction,
   since: string,
-  pageSize = PULL_PAGE_SIZE,
+  options: PageOptions = {},
 ): Promise<PullResponse> {
   const scope = calculateScopeDigest(transaction);
   const cursor = decodeCursor(since);
@@ -39,7 +39,7 @@ export async function readPullPage(
   const isUpToDate = start.version === transaction.version && start.id === MAX_ID;
   const { changes, pageEnd } = isUpToDate
     ? NO_CHANGED_ROWS
-    : await readChangedRows(transaction, start, pageSize);
+    : await readChangedRows(transaction, start, options);
   return {
     cursor: encodeCursor({
       ...(pageEnd ?? { version: transaction.version, id: MAX_ID }),

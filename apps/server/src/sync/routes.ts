@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { createTextField, idField, timestampField } from '../http/fields';
 import type { Services } from '../services';
-import { PULL_PAGE_SIZE } from './changed-rows';
+import { PULL_PAGE_SIZE, type PageOptions } from './changed-rows';
 import { readPullPage } from './pull';
 import { applyPush } from './push';
 
@@ -18,6 +18,7 @@ const pushSchema = Joi.object<PushRequest>({
 const pullSchema = Joi.object({
   since: createTextField(1000).optional().default(''),
   limit: Joi.number().integer().min(1).max(PULL_PAGE_SIZE).optional().prefs({ convert: true }),
+  results_since: timestampField.optional(),
 });
 
 export function registerSyncRoutes(app: FastifyInstance, { database }: Services): void {
@@ -29,10 +30,10 @@ export function registerSyncRoutes(app: FastifyInstance, { database }: Services)
     }),
   );
 
-  app.get<{ Querystring: { since: string; limit?: number } }>(
+  app.get<{ Querystring: { since: string } & PageOptions }>(
     '/sync/pull',
     { schema: { querystring: pullSchema } },
     ({ user, query }): Promise<PullResponse> =>
-      database.read(user, (transaction) => readPullPage(transaction, query.since, query.limit)),
+      database.read(user, (transaction) => readPullPage(transaction, query.since, query)),
   );
 }

@@ -15,6 +15,20 @@ export interface OutboxEntry {
    */
   state: 'queued' | 'sent' | 'settled';
   settledAt?: Timestamp;
+  /** The command queued before this one, which may since have left the outbox. The server dates this one after it. */
+  previousClientId?: string;
+  /** Recorded after the server's reply, so `sequence` does not say when the server applied it. */
+  isInteractive?: boolean;
+}
+
+/** Returns the command that a new one must be dated after. `entries` are oldest first. */
+export function findPreviousClientId(entries: OutboxEntry[]): string | undefined {
+  return entries.filter((entry) => !entry.isInteractive).at(-1)?.command.client_id;
+}
+
+/** Returns a server time that precedes the results of `entries`, which are oldest first. */
+export function findOutboxStartTime(entries: OutboxEntry[]): Timestamp | undefined {
+  return entries.find((entry) => entry.command.not_before)?.command.not_before;
 }
 
 function settleEntry(
@@ -42,8 +56,7 @@ export function reconcileOutbox(
     let updatedEntry: OutboxEntry | undefined = entry;
     if (result) updatedEntry = settleEntry(entry, result, download.serverTime);
     else if (entry.settledAt && entry.settledAt < expiryTime) updatedEntry = undefined;
-    else if (isLostByServer)
-      updatedEntry = { command: entry.command, sequence: entry.sequence, state: 'queued' };
+    else if (isLostByServer) updatedEntry = { ...entry, state: 'queued', settledAt: undefined };
     if (updatedEntry !== entry) updates.set(clientId, updatedEntry);
   }
   return updates;

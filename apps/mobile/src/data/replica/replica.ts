@@ -10,7 +10,7 @@ import { Observable } from '../observable';
 import type { DocumentChange, LocalStore } from '../storage/local-store';
 import { DeviceClock } from './device-clock';
 import { listRowChanges, type Download, type RowChange } from './download';
-import { reconcileOutbox, type OutboxEntry } from './outbox';
+import { findPreviousClientId, reconcileOutbox, type OutboxEntry } from './outbox';
 import { predictCommand } from './prediction';
 import { createSnapshot, type Snapshot } from './snapshot';
 
@@ -118,7 +118,7 @@ export class Replica {
     const updates: OutboxUpdates = new Map(
       entries.map((entry) => [entry.command.client_id, { ...entry, state: 'sent' }]),
     );
-    return this.runExclusively(() => this.commitChanges([], updates, []));
+    return this.runExclusively(() => this.commitOutbox(updates, []));
   }
 
   /** Writes the rows, settles the outbox and saves the cursor in one batch. */
@@ -167,18 +167,21 @@ export class Replica {
     state: OutboxEntry['state'],
     draftKey: string | undefined,
   ): Promise<void> {
-    const nextSequence = (this.listOutbox().at(-1)?.sequence ?? 0) + 1;
+    const entries = this.listOutbox();
+    const nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
     const updates: OutboxUpdates = new Map(
       commands.map((command, index) => [
         command.client_id,
-        { command, sequence: nextSequence + index, state },
+        {
+          command,
+          sequence: nextSequence + index,
+          state,
+          previousClientId: commands[index - 1]?.client_id ?? findPreviousClientId(entries),
+          isInteractive: state === 'sent',
+        },
       ]),
     );
-    await this.commitChanges(
-      [],
-      updates,
-      draftKey ? [{ table: 'drafts', id: draftKey, value: undefined }] : [],
-    );
+    await this.commitOutbox(updates, draftKey ? [{ table: 'drafts', id: draftKey, value: undefined }] : []);
     if (draftKey) this.drafts.delete(draftKey);
   }
 
@@ -187,33 +190,30 @@ export class Replica {
     outboxUpdates: OutboxUpdates,
     lastPull: LastPull | undefined,
   ): Promise<void> {
-    await this.commitChanges(rowChanges, outboxUpdates, [
-      { table: 'sync_state', id: LAST_PULL_ID, value: lastPull },
-    ]);
+    const rowDocuments = rowChanges.map(({ table, id, row }): DocumentChange => ({
+      table: 'pulled_rows',
+      id: table + ROW_ID_SEPARATOR + id,
+      value: row,
+    }));
+    await this.commitOutbox(
+      outboxUpdates,
+      rowDocuments.concat({ table: 'sync_state', id: LAST_PULL_ID, value: lastPull }),
+    );
+    // The current snapshot reads `pulledRows`, so they change in the same tick as the predictions.
+    for (const { table, id, row } of rowChanges) {
+      if (row) this.pulledRows.putRow(table, row);
+      else this.pulledRows.deleteRow(table, id);
+    }
     this.setLastPull(lastPull);
     if (rowChanges.length > 0 || outboxUpdates.size > 0)
       this.replayOutbox(rowChanges.map((change) => change.table));
   }
 
-  private async commitChanges(
-    rowChanges: RowChange[],
-    outboxUpdates: OutboxUpdates,
-    otherChanges: DocumentChange[],
-  ): Promise<void> {
+  /** Stores `otherChanges` in the same batch. */
+  private async commitOutbox(outboxUpdates: OutboxUpdates, otherChanges: DocumentChange[]): Promise<void> {
     await this.store.writeDocuments(
-      otherChanges.concat(
-        rowChanges.map(({ table, id, row }) => ({
-          table: 'pulled_rows',
-          id: table + ROW_ID_SEPARATOR + id,
-          value: row,
-        })),
-        Array.from(outboxUpdates, ([id, value]) => ({ table: 'outbox', id, value })),
-      ),
+      otherChanges.concat(Array.from(outboxUpdates, ([id, value]) => ({ table: 'outbox', id, value }))),
     );
-    for (const { table, id, row } of rowChanges) {
-      if (row) this.pulledRows.putRow(table, row);
-      else this.pulledRows.deleteRow(table, id);
-    }
     for (const [clientId, entry] of outboxUpdates) {
       if (entry) this.outbox.set(clientId, entry);
       else this.outbox.delete(clientId);

@@ -1,6 +1,6 @@
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName } from '@fti/domain/rows/tables';
-import type { Clock } from '@fti/domain/time';
+import type { Clock, Timestamp } from '@fti/domain/time';
 import type { PullResponse } from '@fti/domain/wire/sync';
 import type { ApiClient } from '../api/api-client';
 import type { Download } from '../replica/download';
@@ -14,10 +14,11 @@ export class Downloader {
     private readonly clock: Clock,
   ) {}
 
-  async downloadChanges(since: string): Promise<Download> {
+  /** A full download includes the member's command results from `resultsSince` on, however old. */
+  async downloadChanges(since: string, resultsSince: Timestamp | undefined): Promise<Download> {
     for (;;) {
       const page = await this.api.request<PullResponse>('/sync/pull', {
-        query: { since: this.partialDownload?.cursor ?? since },
+        query: { since: this.partialDownload?.cursor ?? since, results_since: resultsSince },
       });
       const earlierPages = page.reset ? undefined : this.partialDownload;
       const download: Download = {

@@ -21,13 +21,12 @@ function takeBatch(queuedEntries: OutboxEntry[]): OutboxEntry[] {
 /** Sends every queued command, oldest first. Returns whether there were any. */
 export async function pushOutbox(api: ApiClient, replica: Replica): Promise<boolean> {
   for (let batchCount = 0; ; batchCount++) {
-    const entries = replica.listOutbox();
-    const firstIndex = entries.findIndex((entry) => entry.state === 'queued');
-    if (firstIndex === -1) return batchCount > 0;
-    const batch = takeBatch(entries.filter((entry) => entry.state === 'queued'));
+    const batch = takeBatch(replica.listOutbox().filter((entry) => entry.state === 'queued'));
+    const [firstEntry] = batch;
+    if (!firstEntry) return batchCount > 0;
     const request: PushRequest = {
       sent_at: replica.clock.getTimestamp(),
-      previous_client_id: entries[firstIndex - 1]?.command.client_id,
+      previous_client_id: firstEntry.previousClientId,
       commands: batch.map((entry) => entry.command),
     };
     const { results } = await api.request<PushResponse>('/sync/push', { json: request });

@@ -7,6 +7,7 @@ import type { ApiClient } from '../api/api-client';
 import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
+import { findOutboxStartTime, findPreviousClientId } from '../replica/outbox';
 import type { Replica } from '../replica/replica';
 import { StorageError } from '../storage/local-store';
 import { Downloader } from './downloader';
@@ -54,9 +55,11 @@ export class SyncEngine {
   /** Sends `command` after the outbox and waits for the server's decision. Throws if it was not applied. */
   sendCommand(command: Command, draftKey?: string): Promise<void> {
     return this.exchangeQueue(async () => {
+      const previousClientId = findPreviousClientId(this.replica.listOutbox());
       if (this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.exchangeChanges();
       const request: PushRequest = {
         sent_at: this.replica.clock.getTimestamp(),
+        previous_client_id: previousClientId,
         commands: [command],
         interactive: true,
       };
@@ -82,7 +85,10 @@ export class SyncEngine {
   private async pullChanges(): Promise<void> {
     // A photo whose upload finishes during the pull may be missing from it without being lost.
     const uploadedPhotos = this.photoStore.listPhotos('uploaded');
-    const download = await this.downloader.downloadChanges(this.replica.lastPull?.cursor ?? '');
+    const download = await this.downloader.downloadChanges(
+      this.replica.lastPull?.cursor ?? '',
+      findOutboxStartTime(this.replica.listOutbox()),
+    );
     await this.replica.applyDownload(download).catch(async (error: unknown) => {
       // A device whose storage is full must still send its work, unless older commands may have to go first.
       if (error instanceof StorageError && !download.isFull) await pushOutbox(this.api, this.replica);
