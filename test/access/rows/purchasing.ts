@@ -37,7 +37,7 @@ async function buildPurchaseOrder(company) {
   };
 }
 
-async function createPurchaseOrder(company) {
+export async function createPurchaseOrder(company) {
   const command = await buildPurchaseOrder(company);
   await company.admin.applyCommand(command);
   return command.purchase_order_id;

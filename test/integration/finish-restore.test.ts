@@ -1,0 +1,17 @@
+import { finishRestore } from '@fti/server/operator/finish-restore';
+import { expect } from 'vitest';
+import { createPurchaseOrder } from '../access/rows/purchasing';
+import { createCompany, test } from '../access/support/company';
+
+test('a purchase order that was queued for mail in the backup is held', async ({ server }) => {
+  const company = await createCompany(server);
+  const id = await createPurchaseOrder(company);
+  await company.manager.request('POST', `/api/purchase-orders/${id}/mail`);
+
+  await finishRestore.run({}, server.services);
+
+  expect(await company.getRow('purchase_orders', id)).toMatchObject({
+    status: 'unsent',
+    mail_failure: 'unconfirmed',
+  });
+});
