@@ -1,35 +1,44 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import pLimit from 'p-limit';
 import { HttpError } from '../http/http-error';
-import type { Spreadsheet, SpreadsheetColumn } from './spreadsheet';
+import { buildWorkbook, type WorkbookContent } from './build-workbook';
+import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 
-const DEFAULT_COLUMN_WIDTH = 16;
-/** Excel's Text format, which keeps leading zeros when the cell is edited. */
-const TEXT_FORMAT = '@';
+/** Building a workbook is synchronous. Past this size it would delay other requests noticeably. */
+export const MAX_IN_PROCESS_CELLS = 10_000;
+const PROCESS_TIMEOUT_MS = 120_000;
 
-function buildCell<Row>(column: SpreadsheetColumn<Row>, row: Row): Cell {
-  const value = column.getValue(row);
-  if (value === null) return null;
-  return typeof value === 'number'
-    ? { type: Number, value, format: column.numberFormat }
-    : { type: String, value, format: TEXT_FORMAT };
+const enqueueProcess = pLimit(1);
+
+async function buildInChildProcess(content: WorkbookContent): Promise<Buffer> {
+  const execution = promisify(execFile)(process.execPath, ['--import', 'tsx', 'workbook-process.ts'], {
+    cwd: new URL('.', import.meta.url),
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: PROCESS_TIMEOUT_MS,
+  });
+  // If the process ends early, `execution` rejects with the cause, and the broken pipe adds nothing.
+  execution.child.stdin?.on('error', () => undefined).end(JSON.stringify(content));
+  return (await execution).stdout;
 }
 
 /** Builds a workbook with one sheet. Throws a 413 `HttpError` past `MAX_XLSX_EXPORT_ROWS`. */
 export async function buildXlsx<Row>({ columns, rows }: Spreadsheet<Row>): Promise<Buffer> {
-  const cells: Cell[][] = [columns.map((column) => ({ value: column.header, fontWeight: 'bold' }))];
+  const records: SpreadsheetValue[][] = [];
   for await (const row of rows) {
-    if (cells.length > MAX_XLSX_EXPORT_ROWS) {
+    if (records.length === MAX_XLSX_EXPORT_ROWS) {
       throw new HttpError(
         413,
         'too_many_rows',
         `An Excel download holds at most ${MAX_XLSX_EXPORT_ROWS.toLocaleString('en')} rows. Choose CSV instead.`,
       );
     }
-    cells.push(columns.map((column) => buildCell(column, row)));
+    records.push(columns.map((column) => column.getValue(row)));
   }
-  return writeExcelFile(cells, {
-    columns: columns.map((column) => ({ width: column.width ?? DEFAULT_COLUMN_WIDTH })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const content = { columns, records };
+  return records.length * columns.length > MAX_IN_PROCESS_CELLS
+    ? enqueueProcess(buildInChildProcess, content)
+    : buildWorkbook(content);
 }

@@ -58,7 +58,11 @@ export function ProgressScreen({
   }, [hasEnded, sync]);
   const footer = hasEnded && (
     <>
-      <Button label="Import another file" variant="secondary" onPress={() => router.dismissTo('/import')} />
+      <Button
+        label="Import another file"
+        variant="secondary"
+        onPress={() => router.dismissTo(`/import?kind=${state.preview.options.kind}`)}
+      />
       <Button label="Done" onPress={navigateHome} />
     </>
   );

@@ -43,10 +43,12 @@ function NumberQuestion({
   const { field, row, text, readings } = question;
   const answer = options.decimal_marks?.[field] ?? null;
   const title = `What does “${text}” mean in ${FIELD_LABELS[field]}?`;
-  const choices: ChoiceOption<DecimalMark>[] = [
-    { value: '.', label: String(readings['.']), detail: 'Decimal point' },
-    { value: ',', label: String(readings[',']), detail: 'Decimal comma' },
-  ];
+  const markName = text.includes(',') ? 'comma' : 'point';
+  const choices = (['.', ','] as const).map((mark): ChoiceOption<DecimalMark> => ({
+    value: mark,
+    label: String(readings[mark]),
+    detail: `${text.includes(mark) ? 'Decimal' : 'Thousands'} ${markName}`,
+  }));
   return (
     <Notice
       tone={answer ? 'neutral' : 'warning'}
