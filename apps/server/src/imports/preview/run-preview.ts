@@ -11,7 +11,7 @@ import {
 
 const MAX_CONCURRENT_PREVIEWS = 2;
 const MAX_WAITING_PREVIEWS = 20;
-const PREVIEW_TIMEOUT_MS = 120_000;
+const PREVIEW_TIMEOUT_MS = 4 * 60_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const MAX_HEAP_MEGABYTES = 560;
 /** A process that has grown past this is not reused, so its memory returns to the system. */
