@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { useColors, useIsDesk } from './theme';
+import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
@@ -68,15 +68,14 @@ export function FilterChip({ label, value, onPress, onClear }: FilterChipProps):
   );
 }
 
-/** Chips wrap at desk size, and scroll sideways on a phone. */
-export function FilterChipRow({ children }: { children: ReactNode }): ReactNode {
-  const isDesk = useIsDesk();
+/** Without `wrap`, the chips scroll sideways. */
+export function FilterChipRow({ children, wrap }: { children: ReactNode; wrap: boolean }): ReactNode {
   const row = (
-    <Row role="group" aria-label="Filters" padding="md" wrap={isDesk}>
+    <Row role="group" aria-label="Filters" padding="md" wrap={wrap}>
       {children}
     </Row>
   );
-  if (isDesk) return row;
+  if (wrap) return row;
   return (
     <ScrollView
       horizontal

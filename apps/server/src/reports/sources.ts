@@ -64,9 +64,7 @@ const LOSSES_SOURCE: ReportSource = {
       coalesce(original.qty_delta, count_lines.variance, movements.qty_delta) < 0 as is_loss
     from movements
     left join count_lines on count_lines.id = movements.count_line_id
-    left join lateral (
-      select * from movements candidate where id = movements.reverses_movement_id offset 0
-    ) original on true
+    left join movements original on original.id = movements.reverses_movement_id and original.type = 'adjust'
     where movements.type in ('adjust', 'count_adjust') and ${MOVEMENT_SCOPE}`,
   aggregates: {
     lost_quantity: '-sum(qty_delta) filter (where is_loss)',

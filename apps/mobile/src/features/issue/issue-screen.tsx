@@ -6,6 +6,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
@@ -65,6 +66,10 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
             locationId={values.locationId}
             lines={values.lines}
             onChange={(lines) => setValue('lines', lines)}
+          />
+          <JobNumberField
+            value={values.jobNumber}
+            onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
           />
           <TextField
             label="Note (optional)"

@@ -13,6 +13,7 @@ export interface IssueValues {
   lines: StockLine[];
   /** A property id or `PROPERTY_LATER`. Null until the user chooses. */
   property: string | null;
+  jobNumber: string;
   note: string;
 }
 
@@ -21,11 +22,12 @@ export function createIssueValues(
   defaultLocationId: string,
   rejected: IssuePayload | undefined,
 ): IssueValues {
-  if (!rejected) return { locationId: defaultLocationId, lines: [], property: null, note: '' };
+  if (!rejected) return { locationId: defaultLocationId, lines: [], property: null, jobNumber: '', note: '' };
   return {
     locationId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultLocationId,
     lines: toStockLines(snapshot, rejected.lines),
     property: rejected.property_id ?? PROPERTY_LATER,
+    jobNumber: rejected.job_number ?? '',
     note: rejected.note ?? '',
   };
 }
@@ -42,6 +44,7 @@ export function validateIssue(snapshot: Snapshot, values: IssueValues): string |
 export function toIssuePayload(snapshot: Snapshot, values: IssueValues): IssuePayload {
   return {
     property_id: values.property === PROPERTY_LATER ? null : values.property,
+    job_number: values.jobNumber,
     note: values.note,
     lines: resolveStockLines(snapshot, values.locationId, values.lines).flatMap(({ bin, line }) =>
       bin ? [{ bin_id: bin.id, qty: line.qty }] : [],

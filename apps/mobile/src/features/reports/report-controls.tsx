@@ -103,7 +103,7 @@ export function ReportControls({ view, onChange }: ReportControlsProps): ReactNo
           <Divider />
         </>
       )}
-      <FilterChipRow>
+      <FilterChipRow wrap>
         {!isDesk && (
           <FilterChip
             label="Report"

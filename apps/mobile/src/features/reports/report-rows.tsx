@@ -73,21 +73,28 @@ function listTextColumns(dimension: Dimension, showsDetails: boolean): TableColu
     }));
 }
 
-/** Draws each row's ranking measure against the largest, which is the first row's. */
-function buildBarColumn({ view, preview }: ReportRowsProps): TableColumn<ReportRow> {
-  const getValue = (row: ReportRow | undefined): number => Number(row?.[REPORTS[view.name].rankingKey]);
+/** Shows each row's percentage of the total, with a bar that is full for the first row, which is the largest. */
+function buildShareColumn({ view, preview }: ReportRowsProps): TableColumn<ReportRow> {
+  const { rankingKey } = REPORTS[view.name];
+  const getValue = (row: ReportRow | undefined): number => Number(row?.[rankingKey]);
+  const total = preview.totals[rankingKey] ?? 0;
   return {
-    title: 'Compared',
+    title: 'Share',
     weight: 1.6,
     getValue,
-    render: (row) => (
-      <Column fill>
-        <ProgressBar
-          label="Compared with the largest"
-          fraction={getValue(row) > 0 ? getValue(row) / getValue(preview.rows[0]) : 0}
-        />
-      </Column>
-    ),
+    render: (row) =>
+      getValue(row) > 0 &&
+      total > 0 && (
+        <Column fill gap="xs">
+          <Text variant="caption" color="muted">
+            {(getValue(row) / total).toLocaleString(undefined, { style: 'percent' })}
+          </Text>
+          <ProgressBar
+            label="Compared with the largest"
+            fraction={getValue(row) / getValue(preview.rows[0])}
+          />
+        </Column>
+      ),
   };
 }
 
@@ -101,7 +108,7 @@ function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
   const isGrouped = query.group_by !== undefined;
   const columns: TableColumn<ReportRow>[] = [
     ...listDimensions(name, query.group_by).flatMap((dimension) => listTextColumns(dimension, isGrouped)),
-    ...(isGrouped && query.group_by !== 'part' ? [buildBarColumn({ view, preview })] : []),
+    ...(isGrouped && query.group_by !== 'part' ? [buildShareColumn({ view, preview })] : []),
     ...listShownMeasures(view).map((measure) => ({
       title: measure.label,
       isNumeric: true,
@@ -133,7 +140,7 @@ function ReportList({ view, preview }: ReportRowsProps): ReactNode {
   function renderRow(row: ReportRow): ReactElement {
     const names = dimensions.map((dimension) => getRowName(row, dimension));
     const details = [
-      joinDetails(...names.slice(0, -1)),
+      joinDetails(...names.slice(0, -1), String(row.address ?? '')),
       ...detailMeasures.map((measure) => `${measure.label}: ${formatMeasure(row, measure, currency)}`),
     ];
     return (

@@ -16,7 +16,8 @@ const EXPLANATIONS: Record<ReportName, string> = {
   'stock-value': 'Stock at the end of the day, at that day’s catalog costs.',
   losses: 'Adjustments and count differences, less what was reversed or later explained.',
   purchases: 'Parts accepted from receipts, less returns, at the price paid before tax.',
-  reconciliation: 'Opening + in − out = closing. In money, cost changes make up the difference.',
+  reconciliation:
+    'Opening + in − out = closing. Cost changes are new catalog costs, and store prices that differ from the catalog.',
 };
 
 export function ReportTotals({ name, preview }: { name: ReportName; preview: ReportPreview }): ReactNode {
@@ -33,7 +34,13 @@ export function ReportTotals({ name, preview }: { name: ReportName; preview: Rep
     <Column role="group" aria-label="Totals" padding="md" gap="sm">
       <RowGroup>
         {useIsDesk() ? (
-          <StatisticStrip statistics={statistics} />
+          <StatisticStrip
+            statistics={
+              statistics.length > 1
+                ? statistics
+                : [...statistics, { label: 'Rows', value: preview.row_count.toLocaleString() }]
+            }
+          />
         ) : (
           statistics.map(({ label, value }) => <DetailRow key={label} label={label} value={value} />)
         )}

@@ -40,6 +40,12 @@ function toEntryItem(snapshot: Snapshot, { time_zone }: Organization, entry: Inv
   };
 }
 
+/** Names the zone when it differs from the device's, in which other screens show times. */
+function formatLocalTime(localTime: DateTime, format: Intl.DateTimeFormatOptions): string {
+  const isDeviceOffset = localTime.offset === localTime.toLocal().offset;
+  return localTime.toLocaleString(isDeviceOffset ? format : { ...format, timeZoneName: 'short' });
+}
+
 function renderBadges(item: EntryItem): ReactNode[] {
   return [
     ...renderMovementBadges(item),
@@ -61,7 +67,7 @@ function TwoLineCell({
       <Text variant="detail" numberOfLines={1}>
         {title}
       </Text>
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         <Text variant="detail" color="muted" numberOfLines={1}>
           {detail}
         </Text>
@@ -88,7 +94,7 @@ function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryI
       render: ({ localTime }) => (
         <TwoLineCell
           title={localTime.toLocaleString(DateTime.DATE_MED)}
-          detail={localTime.toLocaleString(DateTime.TIME_SIMPLE)}
+          detail={formatLocalTime(localTime, DateTime.TIME_SIMPLE)}
         />
       ),
     },
@@ -153,7 +159,7 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
     return (
       <ListRow
         title={item.productName}
-        subtitle={`${item.description}\n${origin}\n${item.localTime.toLocaleString(DateTime.DATETIME_MED)}`}
+        subtitle={`${item.description}\n${origin}\n${formatLocalTime(item.localTime, DateTime.DATETIME_MED)}`}
         trailing={<Figure value={formatSignedQuantity(movement.qty_delta)} label={figureLabel} />}
         isSelected={movement.id === selectedId}
         onPress={() => onSelect(movement.id)}

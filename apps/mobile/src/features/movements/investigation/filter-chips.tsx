@@ -27,7 +27,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
     : [...chips.filter(({ value }) => value), ...chips.filter(({ value }) => !value)];
   return (
     <>
-      <FilterChipRow key={isDesk ? undefined : Object.keys(filter).join()}>
+      <FilterChipRow key={isDesk ? undefined : Object.keys(filter).join()} wrap={isDesk}>
         {orderedChips.map(({ name, fields, value, onPress }) => (
           <FilterChip
             key={name}

@@ -85,7 +85,7 @@ export function InvestigationScreen(): ReactNode {
   const selectedId = isDesk ? params.selected : undefined;
 
   function selectMovement(id: string): void {
-    if (isDesk) router.setParams({ selected: id === selectedId ? undefined : id });
+    if (isDesk) router.setParams({ selected: id });
     else router.push(`/movements/${id}`);
   }
 
@@ -105,7 +105,10 @@ export function InvestigationScreen(): ReactNode {
     >
       <FilterChips filter={filter} onChange={changeFilter} />
       <Divider />
-      <SidePaneLayout sidePane={selectedId && <MovementPane key={selectedId} id={selectedId} />}>
+      <SidePaneLayout
+        sidePane={selectedId && <MovementPane key={selectedId} id={selectedId} />}
+        onClose={() => router.setParams({ selected: undefined })}
+      >
         {entries ? (
           <Pane footer={entries.length > 0 && <PagingFooter {...investigation} />}>
             <EntryList
