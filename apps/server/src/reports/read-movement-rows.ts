@@ -21,28 +21,34 @@ function buildLookup(table: string, id: string): string {
   return `left join lateral (select * from ${table} where id = ${id} offset 0) ${table} on true`;
 }
 
+/** `page` is materialized because under row-level security a lookup by COALESCE cannot use an index. */
 function buildPageSql(conditions: string[]): string {
-  return `with ${MERGE_QUERIES}
-    select page.id, page.occurred_at, page.received_at, type,
+  return `with ${MERGE_QUERIES}, page as materialized (
+      select movement.*, job_number,
+        coalesce(merged_products.current_id, product_id) as current_product_id,
+        coalesce(merged_properties.current_id, issues.property_id) as current_property_id
+      from (
+        select * from movements where ${conditions.join(' and ')} order by occurred_at, id limit ${MOVEMENTS_PER_PAGE}
+      ) movement
+      ${buildLookup('issues', 'movement.issue_id')}
+      left join merged_products on merged_products.duplicate_id = product_id
+      left join merged_properties on merged_properties.duplicate_id = issues.property_id
+    )
+    select page.id, occurred_at, received_at, type,
       page.location_id, locations.name as location, bin_id, code as shelf,
       products.id as product_id, products.name as part, sku, unit,
       qty_delta as quantity, page.unit_cost, qty_delta * page.unit_cost as value,
       page.member_id, display_name as person,
       properties.id as property_id, label as property, job_number,
       reason, page.note, movement_reviews.note as review_note
-    from (
-      select * from movements where ${conditions.join(' and ')} order by occurred_at, id limit ${MOVEMENTS_PER_PAGE}
-    ) page
-    left join locations on locations.id = page.location_id
-    left join members on members.id = page.member_id
+    from page
+    ${buildLookup('locations', 'page.location_id')}
+    ${buildLookup('members', 'page.member_id')}
     ${buildLookup('bins', 'page.bin_id')}
-    ${buildLookup('issues', 'page.issue_id')}
+    ${buildLookup('products', 'page.current_product_id')}
+    ${buildLookup('properties', 'page.current_property_id')}
     ${buildLookup('movement_reviews', 'page.id')}
-    left join merged_products on merged_products.duplicate_id = page.product_id
-    left join merged_properties on merged_properties.duplicate_id = issues.property_id
-    ${buildLookup('products', 'coalesce(merged_products.current_id, page.product_id)')}
-    ${buildLookup('properties', 'coalesce(merged_properties.current_id, issues.property_id)')}
-    order by page.occurred_at, page.id`;
+    order by occurred_at, page.id`;
 }
 
 /**
