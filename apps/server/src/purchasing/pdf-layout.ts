@@ -134,6 +134,7 @@ export async function drawTable(
   document: PdfDocument,
   { title, summary, columns, rows }: PdfTable,
 ): Promise<void> {
+  if (rows.length === 0) return;
   const layOutTitle = (text: string): RowLayout =>
     layOutRow(
       document,

@@ -22,7 +22,7 @@ import { ProposalLineSheet, type ProposalPart } from './proposal-line-sheet';
 function OrderSummary({ order, lines }: OrderWithLines): ReactNode {
   return (
     <>
-      <Row padding="lg">
+      <Row padding="lg" tabIndex={0}>
         <Column fill gap="xs">
           <Row wrap gap="xs">
             <OrderBadges order={order} />

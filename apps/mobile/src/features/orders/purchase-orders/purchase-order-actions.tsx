@@ -21,25 +21,29 @@ export function UnsentActions({
   return (
     <Column gap="sm">
       <ErrorNotice message={requestMail.error} />
-      <Row wrap>
-        <Button
-          label={status === 'unsent' ? 'Email it now' : 'Try again now'}
-          isBusy={requestMail.isRunning}
-          blockedReason={useIsOffline() ? 'Needs a connection' : undefined}
-          onPress={() => requestMail.run(id)}
-        />
-        <OnlineCommandButton
-          command={{ kind: 'mark_purchase_order_sent', purchase_order_id: id }}
-          label="Mark as sent"
-          message="Do this if the supplier already has the order. No email goes out, and the parts appear in Receive Orders."
-          successMessage={`${number} marked as sent`}
-        />
-        <OnlineCommandButton
-          command={{ kind: 'cancel_purchase_order', purchase_order_id: id }}
-          label="Withdraw"
-          message="No email goes out. The parts stay approved, so you can order them again."
-          successMessage={`${number} withdrawn`}
-        />
+      <Button
+        label={status === 'unsent' ? 'Email it now' : 'Try again now'}
+        isBusy={requestMail.isRunning}
+        blockedReason={useIsOffline() ? 'Needs a connection' : undefined}
+        onPress={() => requestMail.run(id)}
+      />
+      <Row>
+        <Column fill>
+          <OnlineCommandButton
+            command={{ kind: 'mark_purchase_order_sent', purchase_order_id: id }}
+            label="Mark as sent"
+            message="Do this if the supplier already has the order. No email goes out, and the parts appear in Receive Orders."
+            successMessage={`${number} marked as sent`}
+          />
+        </Column>
+        <Column fill>
+          <OnlineCommandButton
+            command={{ kind: 'cancel_purchase_order', purchase_order_id: id }}
+            label="Withdraw"
+            message="No email goes out. The parts stay approved, so you can order them again."
+            successMessage={`${number} withdrawn`}
+          />
+        </Column>
       </Row>
     </Column>
   );

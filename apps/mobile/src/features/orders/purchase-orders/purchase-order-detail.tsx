@@ -29,7 +29,7 @@ function PurchaseOrderSummary({ purchaseOrder }: { purchaseOrder: PurchaseOrder 
   const { status, total, line_count, location_count, created_by, sent_to, settled_at, mail_failure } =
     purchaseOrder;
   return (
-    <Column padding="lg" gap="md">
+    <Column padding="lg" gap="md" tabIndex={0}>
       <Row justify="space-between">
         <PurchaseOrderBadge purchaseOrder={purchaseOrder} />
         <Text variant="heading">{formatMoney(total, currency)}</Text>

@@ -23,7 +23,7 @@ interface TwoLineCellProps {
 export function TwoLineCell({ text, detail, align }: TwoLineCellProps): ReactNode {
   return (
     <Column fill>
-      <Text variant="detail" align={align} numberOfLines={2}>
+      <Text variant="detail" align={align}>
         {text}
       </Text>
       {detail !== undefined && (
