@@ -1,9 +1,10 @@
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { startTestServer } from '../support/test-server';
 import { createSimulation } from './create-simulation';
-import { COMMAND_EVENTS } from './events/command-events';
+import { COMMAND_EVENTS, submitCommand } from './events/command-events';
 import { PHONE_EVENTS } from './events/phone-events';
 import { SERVER_EVENTS } from './events/server-events';
+import { GENERATORS } from './generators';
 import { pickWeighted } from './pick-weighted';
 import { Trace } from './trace';
 
@@ -79,6 +80,18 @@ async function stopFaults(simulation) {
   simulation.server.clock.advanceTime({ minutes: 10 });
 }
 
+/** Managers try each kind that the run has not applied, on the state that the faults left. */
+async function submitUnappliedKinds(simulation) {
+  const { phones, auditor } = simulation;
+  for (const phone of phones.filter(({ snapshot }) => snapshot.actor.role === 'manager')) {
+    for (const kind of Object.keys(GENERATORS)) {
+      if (auditor.appliedKinds.has(kind)) continue;
+      await submitCommand(simulation, phone, kind);
+      await deliverAllMessages(simulation);
+    }
+  }
+}
+
 async function runPhases(simulation, stepCount) {
   const { network, auditor } = simulation;
   await synchronizePhones(simulation);
@@ -86,6 +99,7 @@ async function runPhases(simulation, stepCount) {
   for (let step = 0; step < stepCount; step++) await runStep(simulation);
   await stopFaults(simulation);
   await synchronizePhones(simulation);
+  await submitUnappliedKinds(simulation);
   await auditor.checkFinalServerRows();
   await synchronizePhones(simulation, async (phone) => {
     // A pull can deliver expired rows, which the next pull deletes.

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { hasErrorClass } from '../error-classes';
-import { generateCommand } from '../generators';
+import { generateCommand, GENERATORS } from '../generators';
 import { RowPicker } from '../generators/row-picker';
 import { CRASH_POINTS } from './phone-events';
 
 const DRAFT_KEY = 'form';
+const QUEUED_KINDS = Object.keys(GENERATORS).filter((kind) => !GENERATORS[kind].needsConnection);
+const ONLINE_KINDS = Object.keys(GENERATORS).filter((kind) => GENERATORS[kind].needsConnection);
 
 /** Taps Confirm, and records what the user is told in `action.outcome`. */
 async function confirmAction(action, draftKey) {
@@ -17,18 +19,18 @@ async function confirmAction(action, draftKey) {
   }
 }
 
-function createAction(simulation, phone, { needsConnection }) {
-  const generated = generateCommand(simulation, phone, { needsConnection });
+function createAction(simulation, phone, kinds) {
+  const generated = generateCommand(simulation, phone, kinds);
   return generated && simulation.auditor.recordAction(phone, generated);
 }
 
-async function queueCommand(simulation, phone) {
-  const action = createAction(simulation, phone, { needsConnection: false });
+async function queueCommand(simulation, phone, kinds = QUEUED_KINDS) {
+  const action = createAction(simulation, phone, kinds);
   if (action) await confirmAction(action);
 }
 
 async function confirmTwice(simulation, phone) {
-  const action = createAction(simulation, phone, { needsConnection: false });
+  const action = createAction(simulation, phone, QUEUED_KINDS);
   if (!action) return;
   simulation.trace.recordEvent('double_tap', phone.name);
   await Promise.all([confirmAction(action), confirmAction(action)]);
@@ -36,7 +38,7 @@ async function confirmTwice(simulation, phone) {
 
 /** Kills the app while Confirm is writing. The user confirms again if the draft is still there. */
 async function crashDuringConfirm(simulation, phone) {
-  const action = createAction(simulation, phone, { needsConnection: false });
+  const action = createAction(simulation, phone, QUEUED_KINDS);
   if (!action) return;
   const clientId = action.command.client_id;
   await phone.client.replica.saveDraft(DRAFT_KEY, { clientId, values: action.command });
@@ -65,12 +67,12 @@ async function resendRejectedCommand({ random, auditor, trace }, phone) {
 }
 
 /** Sends a command that needs a connection. Like the screens, it retries an unanswered one with the same id. */
-function sendCommand(simulation, phone) {
+function sendCommand(simulation, phone, kinds = ONLINE_KINDS) {
   phone.startOperation('send_command', async () => {
     const unansweredAction = [...simulation.auditor.actions.values()].find(
       (action) => action.isUnanswered && action.phone === phone && action.memberId === phone.member.id,
     );
-    const action = unansweredAction ?? createAction(simulation, phone, { needsConnection: true });
+    const action = unansweredAction ?? createAction(simulation, phone, kinds);
     if (!action) return;
     action.isUnanswered = false;
     try {
@@ -82,6 +84,16 @@ function sendCommand(simulation, phone) {
       else throw error;
     }
   });
+}
+
+/** Starts sending a command of `kind`, if the phone's user can enter one. */
+export async function submitCommand(simulation, phone, kind) {
+  if (ONLINE_KINDS.includes(kind)) {
+    sendCommand(simulation, phone, [kind]);
+  } else {
+    await queueCommand(simulation, phone, [kind]);
+    phone.startSync();
+  }
 }
 
 const isUsable = (phone) => phone.isUsable;

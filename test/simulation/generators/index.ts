@@ -17,7 +17,7 @@ import { templateGenerators } from './templates';
 import { transferGenerators } from './transfers';
 
 /** Favours the kinds that the run has not applied yet, so that a few runs apply every kind. */
-const UNAPPLIED_KIND_WEIGHT = 30;
+const UNAPPLIED_KIND_WEIGHT = 10;
 
 /** One generator per command kind. docs/simulation.md describes their fields. */
 export const GENERATORS = {
@@ -53,20 +53,17 @@ function generatePayload(kind, random, { snapshot, client }) {
   }
 }
 
-/** Returns a command that the phone's user could enter and the stock changes that they expect, or undefined. */
-export function generateCommand({ random, auditor }, phone, { needsConnection }) {
+/** Returns a command of one of `allowedKinds` and the stock changes that its user expects, or undefined. */
+export function generateCommand({ random, auditor }, phone, allowedKinds) {
   const getWeight = (kind) =>
-    Math.max(GENERATORS[kind].weight ?? 1, auditor.appliedKinds.has(kind) ? 0 : UNAPPLIED_KIND_WEIGHT);
-  let kinds = Object.keys(GENERATORS).filter(
-    (kind) =>
-      Boolean(GENERATORS[kind].needsConnection) === needsConnection &&
-      hasAccess(phone.snapshot.actor, GENERATORS[kind]),
-  );
+    auditor.appliedKinds.has(kind) ? (GENERATORS[kind].weight ?? 1) : UNAPPLIED_KIND_WEIGHT;
+  let kinds = allowedKinds.filter((kind) => hasAccess(phone.snapshot.actor, GENERATORS[kind]));
   while (kinds.length > 0) {
     const kind = pickWeighted(random, kinds, getWeight);
     const payload = generatePayload(kind, random, phone);
     if (payload) {
-      const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
+      const { listStockChanges, needsConnection = false } = GENERATORS[kind];
+      const stockChanges = listStockChanges?.(payload, phone.snapshot) ?? [];
       return { command: { kind, client_id: random.nextId(), ...payload }, stockChanges, needsConnection };
     }
     kinds = kinds.filter((other) => other !== kind);
