@@ -1,0 +1,138 @@
+import type { BinLine } from '../commands/stock/source-lines';
+import { getCurrentRow } from '../commands/guards';
+import { parseRejectedCommand, type Command } from '../commands/registry';
+import { calculateValue, sumValues } from '../money';
+import { isReminderDue } from '../receipts/reminder';
+import type { CommandResult } from '../rows/command-results';
+import type { Location } from '../rows/locations';
+import type { Receipt } from '../rows/receipts';
+import { getReceiptDeadline, getWindowStart } from '../score/window';
+import { addDuration, type Timestamp } from '../time';
+import type { Finding, FleetActivity } from '../wire/fleet';
+import {
+  ATTENTION_KINDS,
+  groupRecords,
+  type AttentionItem,
+  type AttentionKind,
+  type AttentionRecord,
+  type FleetRows,
+} from './attention-item';
+import { listOrderItems } from './order-attention';
+import type { StockByLocation } from './stock-totals';
+import { UNSYNCED_AFTER_DAYS } from './thresholds';
+
+export interface AttentionSources {
+  rows: FleetRows;
+  now: Timestamp;
+  /** This and `catalogItems` read whole tables, so the caller keeps them until those tables change. */
+  stockByLocation: StockByLocation;
+  catalogItems: AttentionItem[];
+  /** Undefined until the server has been read. */
+  activity: FleetActivity | undefined;
+}
+
+function buildReceiptRecord({ id, total, uploaded_at, location_id }: Receipt): AttentionRecord {
+  return {
+    id,
+    value: Math.abs(total ?? 0),
+    time: uploaded_at,
+    groupKey: location_id,
+    locationId: location_id,
+  };
+}
+
+function listReceiptItems(rows: FleetRows, now: Timestamp): AttentionItem[] {
+  const openReceipts = rows.listRows('receipts').filter((receipt) => receipt.accepted_at === null);
+  const dueReceipts = openReceipts.filter((receipt) => isReminderDue(receipt, now));
+  const overdueReceipts = openReceipts.filter((receipt) => now > getReceiptDeadline(receipt.uploaded_at));
+  return [
+    ...groupRecords('due_receipts', dueReceipts.map(buildReceiptRecord)),
+    ...groupRecords('overdue_receipts', overdueReceipts.map(buildReceiptRecord)),
+  ];
+}
+
+function listStockLines(command: Command | undefined): BinLine[] {
+  if (command?.kind === 'issue' || command?.kind === 'transfer') return command.lines;
+  return command?.kind === 'adjust' ? [{ bin_id: command.bin_id, qty: command.qty_delta }] : [];
+}
+
+function buildRejectionRecord(rows: FleetRows, result: CommandResult): AttentionRecord {
+  const values = listStockLines(parseRejectedCommand(result)).map(({ bin_id, qty }) => {
+    const bin = rows.getRow('bins', bin_id);
+    const product = bin && getCurrentRow(rows, 'products', bin.product_id);
+    return calculateValue(qty, product?.unit_cost ?? 0).abs();
+  });
+  return {
+    id: result.id,
+    value: sumValues(values).toNumber(),
+    time: result.received_at,
+    groupKey: result.member_id,
+  };
+}
+
+function listRejectionItems(rows: FleetRows): AttentionItem[] {
+  const records = rows
+    .findRows('command_results', { status: 'rejected' })
+    .filter((result) => result.resolved_at === null)
+    .map((result) => buildRejectionRecord(rows, result));
+  return groupRecords('rejected_changes', records);
+}
+
+/** The money at stake in a van that is not counted or not synced is its whole stock. */
+function listVanItems({ rows, now, stockByLocation, activity }: AttentionSources): AttentionItem[] {
+  const vans = rows.listRows('locations').filter(({ kind, archived }) => kind === 'van' && !archived);
+  const buildItem = (kind: AttentionKind, { id }: Location, since: Timestamp | undefined): AttentionItem => ({
+    kind,
+    recordId: id,
+    recordCount: 1,
+    value: stockByLocation.get(id)?.value ?? 0,
+    locationId: id,
+    since,
+  });
+  const countCutoff = getWindowStart(now);
+  const uncountedItems = vans
+    .filter((van) => stockByLocation.get(van.id)?.hasStock)
+    .filter((van) => van.last_counted_at === null || van.last_counted_at <= countCutoff)
+    .map((van) => buildItem('uncounted_van', van, van.last_counted_at ?? undefined));
+  if (!activity) return uncountedItems;
+
+  // Measured from the read, so vans do not appear unsynced because the manager's own device is offline.
+  const syncCutoff = addDuration(activity.read_at, { days: -UNSYNCED_AFTER_DAYS });
+  const unsyncedItems = vans
+    .filter((van) => van.assigned_member_ids.some((id) => rows.getRow('members', id)?.active))
+    .map((van) => buildItem('unsynced_van', van, activity.last_syncs[van.id]))
+    .filter(({ since }) => since === undefined || since < syncCutoff);
+  return [...uncountedItems, ...unsyncedItems];
+}
+
+function buildFindingItem(finding: Finding): AttentionItem {
+  return {
+    kind: finding.kind,
+    recordId: finding.largest_record_id,
+    recordCount: finding.record_count,
+    value: finding.value,
+    locationId: finding.location_id,
+    since: finding.oldest_at,
+  };
+}
+
+/** Sort comparator, largest money first. */
+export function compareAttentionItems(
+  left: Pick<AttentionItem, 'kind' | 'value'>,
+  right: Pick<AttentionItem, 'kind' | 'value'>,
+): number {
+  return right.value - left.value || ATTENTION_KINDS.indexOf(left.kind) - ATTENTION_KINDS.indexOf(right.kind);
+}
+
+/** Lists everything that needs a manager's attention, largest money first. */
+export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
+  const { rows, now, catalogItems, activity } = sources;
+  return [
+    ...listOrderItems(rows, now),
+    ...listReceiptItems(rows, now),
+    ...listRejectionItems(rows),
+    ...listVanItems(sources),
+    ...(activity?.findings.map(buildFindingItem) ?? []),
+    ...catalogItems,
+  ].sort(compareAttentionItems);
+}

@@ -1,0 +1,63 @@
+import { normalizeBarcode } from '../barcode';
+import { listBarcodes } from '../barcode-lookup';
+import type { Product, Property } from '../rows/catalog';
+import type { AttentionItem, AttentionKind } from './attention-item';
+
+/** Ignores case, spacing and punctuation, except between digits, where "1-12" must differ from "11-2". */
+function normalizeName(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/(\d)[\s-]+(?=\d)/g, '$1+')
+    .replace(/[\s#()_-]|[.,](?!\d)/g, '');
+}
+
+function listProductKeys(product: Product): string[] {
+  const barcodeKeys = listBarcodes(product).map(({ barcode }) => `barcode:${normalizeBarcode(barcode)}`);
+  return [...barcodeKeys, `name:${normalizeName(product.name)}`];
+}
+
+/** Many buildings have a "Unit 1", so the address is part of the key. */
+function listPropertyKeys({ label, address_text }: Property): string[] {
+  return [`${normalizeName(label)} ${normalizeName(address_text)}`];
+}
+
+/** Returns an item for each row that shares a key with an earlier row, which is the one to keep. */
+function findDuplicates<Row extends { id: string }>(
+  kind: AttentionKind,
+  rows: Row[],
+  listKeys: (row: Row) => string[],
+): AttentionItem[] {
+  const keptIdsByKey = new Map<string, string>();
+  const items: AttentionItem[] = [];
+  for (const row of rows) {
+    const keys = listKeys(row);
+    const mergeIntoId = keys.map((key) => keptIdsByKey.get(key)).find((id) => id !== undefined);
+    if (mergeIntoId) items.push({ kind, recordId: row.id, recordCount: 1, value: 0, mergeIntoId });
+    for (const key of keys) if (!keptIdsByKey.has(key)) keptIdsByKey.set(key, row.id);
+  }
+  return items;
+}
+
+/** Lists the unpriced parts as one item, and each likely duplicate. A catalog part is kept over an off-catalog one. */
+export function listProductItems(products: readonly Product[]): AttentionItem[] {
+  const activeProducts = products
+    .filter((product) => !product.archived)
+    .sort((left, right) => Number(left.off_catalog) - Number(right.off_catalog));
+  const items = findDuplicates('duplicate_part', activeProducts, listProductKeys);
+  const unpricedProducts = activeProducts.filter((product) => product.unit_cost === 0);
+  const [firstUnpriced] = unpricedProducts;
+  if (firstUnpriced) {
+    items.push({
+      kind: 'unpriced_parts',
+      recordId: firstUnpriced.id,
+      recordCount: unpricedProducts.length,
+      value: 0,
+    });
+  }
+  return items;
+}
+
+export function listPropertyItems(properties: readonly Property[]): AttentionItem[] {
+  const activeProperties = properties.filter((property) => !property.archived);
+  return findDuplicates('duplicate_property', activeProperties, listPropertyKeys);
+}
