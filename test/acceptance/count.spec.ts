@@ -3,6 +3,7 @@ import { buildCount, buildIssue } from '../support/commands';
 import { waitForScore } from '../support/scores';
 import { getButton, getField, getText, openDestination, signIn } from './support/actions';
 import { DESK_VIEWPORT, test } from './support/fixtures';
+import { triggerScanner } from './support/keyboard-scanner';
 
 const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 const BARCODE = '482070001000';
@@ -288,7 +289,7 @@ test.describe('at a desk', () => {
     await startCount(page);
     await getField(page, 'Part A on A').fill('7');
 
-    await page.keyboard.type(`${BARCODE}\n`.repeat(10));
+    for (let scanCount = 0; scanCount < 10; scanCount++) await triggerScanner(page, BARCODE);
 
     await getButton(page, 'Submit 2 bins').click();
     await expect(getButton(page, /Part A Counted 7,/)).toBeVisible();

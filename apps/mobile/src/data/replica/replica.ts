@@ -44,6 +44,7 @@ export class Replica {
   private readonly listCache = new Map<TableName, unknown[]>();
   private outbox = new Map<string, OutboxEntry>();
   private drafts = new Map<string, Draft>();
+  private readonly latestRequestedDrafts = new Map<string, Draft | undefined>();
   private readonly writeQueue = pLimit(1);
   private isClosed = false;
 
@@ -84,7 +85,10 @@ export class Replica {
 
   /** An undefined `draft` deletes it. A draft whose command is already queued is not saved again. */
   saveDraft(key: string, draft: Draft | undefined): Promise<void> {
+    this.latestRequestedDrafts.set(key, draft);
     return this.runExclusively(async () => {
+      // Fast typing outruns the storage. Skipping superseded saves keeps them from delaying Confirm.
+      if (this.latestRequestedDrafts.get(key) !== draft) return;
       if (draft && this.outbox.has(draft.clientId)) return;
       if (draft) this.drafts.set(key, draft);
       else this.drafts.delete(key);

@@ -1,8 +1,10 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Boxes from 'lucide-react-native/icons/boxes';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -11,9 +13,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -33,9 +38,12 @@ export const SETTINGS: Destination = { label: 'Settings', href: '/settings', ico
 /** A manager's sidebar at desk size, and their Manage tab on a phone. */
 export const MANAGER_DESTINATIONS: Destination[] = [
   { label: 'Restock', href: '/restock', icon: ShoppingCart },
+  { label: 'Reorder', href: '/reorder', icon: Send },
   { label: 'Receive', href: '/receive', icon: PackageCheck },
   { label: 'Receipts', href: '/receipts', icon: ReceiptText },
   { label: 'Counts', href: '/counts', icon: ClipboardList },
+  { label: 'Movements', href: '/movements', icon: ScrollText },
+  { label: 'Reports', href: '/reporting', icon: ChartColumn },
 ];
 
 /** The rest of the Manage screen. */
@@ -45,6 +53,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Issue parts', href: '/issue', icon: PackageMinus },
       { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
+      { label: 'Purchase orders', href: '/purchase-orders', icon: FileText },
       { label: 'Stock advice', href: '/advice', icon: Lightbulb },
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],
@@ -54,6 +63,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Parts', href: '/products', icon: Wrench },
       { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
+      { label: 'Suppliers', href: '/suppliers', icon: Store },
       { label: 'Properties', href: '/properties', icon: MapPin },
     ],
   },

@@ -1,5 +1,6 @@
 import { normalizeBarcode } from '../../barcode';
-import type { ExtraBarcode, Product } from '../../rows/catalog';
+import { listBarcodes } from '../../barcode-lookup';
+import type { Product } from '../../rows/catalog';
 import { replaceBin } from '../bins/replace-bin';
 import { Rejection, type CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
@@ -9,10 +10,6 @@ export interface MergeProductsPayload {
   duplicate_product_id: string;
   /** The product that stays. */
   product_id: string;
-}
-
-function listBarcodes({ barcode, extra_barcodes }: Product): ExtraBarcode[] {
-  return barcode === null ? extra_barcodes : [{ barcode, pack_quantity: 1 }, ...extra_barcodes];
 }
 
 function mergeBarcodes(product: Product, duplicate: Product): Pick<Product, 'barcode' | 'extra_barcodes'> {
