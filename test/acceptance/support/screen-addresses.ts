@@ -8,7 +8,6 @@ const IN_FIRST_VAN = `location_id = '${DEMO_VANS[0].id}'`;
 const SAMPLE_SOURCES = {
   bins: `bins where ${IN_FIRST_VAN} and quantity > 0`,
   counts: `cycle_counts where ${IN_FIRST_VAN}`,
-  imports: 'imports',
   issues: `issues where ${IN_FIRST_VAN} and undone_at is null order by version desc`,
   locations: `locations where id = '${DEMO_VANS[0].id}'`,
   members: `members where id = '${DEMO_VANS[0].member.id}'`,
@@ -17,7 +16,7 @@ const SAMPLE_SOURCES = {
   products: 'products',
   properties: 'properties',
   receipts: `receipts where ${IN_FIRST_VAN} and status = 'review'`,
-  templates: 'templates',
+  templates: 'van_templates',
 };
 
 export const SIGNED_OUT_ROUTES = ['/sign-in', '/accept-invitation', '/forgot-password', '/reset-password'];
