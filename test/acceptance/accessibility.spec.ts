@@ -7,7 +7,12 @@ import { startTestServer } from '../support/test-server';
 import { addPartBySearch, getButton, signIn } from './support/actions';
 import { test as baseTest, WEB_DIRECTORY } from './support/fixtures';
 import { chooseFile } from './support/import-actions';
-import { resolveRoute, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES, TECHNICIAN_ROUTES } from './support/screen-addresses';
+import {
+  resolveRoute,
+  SIGNED_IN_ROUTES,
+  SIGNED_OUT_ROUTES,
+  TECHNICIAN_ROUTES,
+} from './support/screen-addresses';
 
 const IMPORT_ROUTE = '/imports/[id]';
 
@@ -28,10 +33,20 @@ test.describe.configure({ mode: 'default', timeout: 600_000 });
 
 async function expectNoViolations(page, screenName) {
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.locator('[role="progressbar"][aria-hidden="true"]').filter({ visible: true })).toHaveCount(0);
+  await expect(
+    page.locator('[role="progressbar"][aria-hidden="true"]').filter({ visible: true }),
+  ).toHaveCount(0);
   // The default mode opens a second page per run, for cross-origin frames, which the app does not have.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
-  expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), screenName).toEqual([]);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  expect
+    .soft(
+      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      screenName,
+    )
+    .toEqual([]);
 }
 
 async function expectAccessibleRoutes(page, server, routes) {
@@ -73,7 +88,11 @@ test.describe('on a small phone in the dark', () => {
 test('axe finds no violation on any screen at desk size', async ({ deskPage, server }) => {
   await signIn(deskPage, DEMO_MANAGER);
 
-  await expectAccessibleRoutes(deskPage, server, SIGNED_IN_ROUTES.filter((route) => route !== IMPORT_ROUTE));
+  await expectAccessibleRoutes(
+    deskPage,
+    server,
+    SIGNED_IN_ROUTES.filter((route) => route !== IMPORT_ROUTE),
+  );
   await deskPage.goto('/import');
   await chooseFile(deskPage, { kind: 'properties', content: 'Label,Address\nUnit 9,210 Alder Court\n' });
   await expect(getButton(deskPage, /^Import \d/)).toBeVisible();

@@ -17,12 +17,10 @@ test("today's count finds a surplus, and its likely cause leads to the delivery 
   await getButton(page, '1 bin to count today').click();
   await getButton(page, "Start today's 1 bin").click();
   await getButton(page, '8').click();
-  await getButton(page, /^Submit/)
-    .last()
-    .click();
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Submit 1 bin').click();
 
   await getButton(page, 'Confirm, then receive it').click();
-  await getButton(page, /^Receive/).click();
   await getButton(page, 'All arrived').click();
   await page.getByRole('radio', { name: 'Yes, it was' }).click();
   await getButton(page, /^Receive/).click();

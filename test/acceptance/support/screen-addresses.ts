@@ -24,17 +24,46 @@ export const SIGNED_OUT_ROUTES = ['/sign-in', '/accept-invitation', '/forgot-pas
 /** Every signed-in route, read from the route files so that a new screen is included by itself. */
 export const SIGNED_IN_ROUTES = readdirSync(ROUTES_DIRECTORY, { recursive: true })
   .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
-  .map((path) => `/${path.replaceAll('\\', '/').replace('(tabs)/', '').replace(/\/?index\.tsx$|\.tsx$/, '')}`)
+  .map(
+    (path) =>
+      `/${path
+        .replaceAll('\\', '/')
+        .replace('(tabs)/', '')
+        .replace(/\/?index\.tsx$|\.tsx$/, '')}`,
+  )
   .sort();
 
 export const TECHNICIAN_ROUTES = [
-  ...['/', '/search', '/settings', '/issue', '/adjust', '/transfer', '/count', '/receive', '/restock', '/scan-receipt', '/receipts'],
-  ...['/bins/[id]', '/issues/[id]', '/issues/correct', '/locations/[id]', '/locations/[id]/score', '/movements/[id]', '/orders/[id]', '/products/[id]', '/receipts/[id]'],
+  ...[
+    '/',
+    '/search',
+    '/settings',
+    '/issue',
+    '/adjust',
+    '/transfer',
+    '/count',
+    '/receive',
+    '/restock',
+    '/scan-receipt',
+    '/receipts',
+  ],
+  ...[
+    '/bins/[id]',
+    '/issues/[id]',
+    '/issues/correct',
+    '/locations/[id]',
+    '/locations/[id]/score',
+    '/movements/[id]',
+    '/orders/[id]',
+    '/products/[id]',
+    '/receipts/[id]',
+  ],
 ];
 
 /** Returns an address of `route` that shows a record of the demo company. */
 export async function resolveRoute(server, route) {
-  const getSampleId = async (segment) => (await server.query(`select id from ${SAMPLE_SOURCES[segment]} limit 1`))[0].id;
+  const getSampleId = async (segment) =>
+    (await server.query(`select id from ${SAMPLE_SOURCES[segment]} limit 1`))[0].id;
   if (route === '/adjust') return `${route}?bin=${await getSampleId('bins')}`;
   if (route === '/issues/correct') return `${route}?issue=${await getSampleId('issues')}`;
   if (route === '/count-shelf') return `${route}?location=${DEMO_VANS[0].id}&shelf=A1`;

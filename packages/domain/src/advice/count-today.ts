@@ -5,7 +5,7 @@ import { compareText } from '../text';
 import type { Timestamp } from '../time';
 
 const DAILY_BIN_COUNT = 5;
-const MIN_DAYS_BETWEEN_COUNTS = 7;
+const MIN_DAYS_BETWEEN_COUNTS = 5;
 /** A bin that was never counted ranks as if it had been counted this long ago. */
 const MAX_DAYS_SINCE_COUNT = 90;
 const DAY_MS = Duration.fromObject({ days: 1 }).toMillis();

@@ -69,6 +69,13 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
     <Screen
       layout="fill"
       title={TITLE}
+      headerAction={
+        <Button
+          label="Edit levels"
+          variant="onBrand"
+          onPress={() => router.push(`/levels?location=${location.id}`)}
+        />
+      }
       footer={
         <Button
           label="Add bin"

@@ -37,7 +37,10 @@ export function ReviewCauses({ form, lines, onRecount }: ReviewCausesProps): Rea
   function getRemedy({ bin, cause }: VarianceExplanation): Pick<ButtonProps, 'label' | 'onPress'> {
     const confirmAndOpen = (href: string) => () => form.confirmAndOpen.run(href);
     if (cause.kind === 'delivery')
-      return { label: 'Confirm, then receive it', onPress: confirmAndOpen(`/orders/${cause.orderId}`) };
+      return {
+        label: 'Confirm, then receive it',
+        onPress: confirmAndOpen(`/receive?order=${cause.orderId}`),
+      };
     if (cause.kind === 'receipt')
       return { label: 'Confirm, then accept it', onPress: confirmAndOpen(`/receipts/${cause.receiptId}`) };
     if (cause.kind === 'pack')

@@ -18,6 +18,7 @@ import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -72,6 +73,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Import', href: '/import', icon: FileUp },
       { label: 'Van templates', href: '/templates', icon: Copy },
+      { label: 'Edit levels in bulk', href: '/levels', icon: SlidersHorizontal },
       { label: 'Labels', href: '/labels', icon: Tags },
       { label: 'Export', href: '/export', icon: FileDown },
     ],

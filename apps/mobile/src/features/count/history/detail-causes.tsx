@@ -74,7 +74,8 @@ export function DetailCauses({ detail, lines }: { detail: CountDetail; lines: De
 
   function renderRemedy(explanation: VarianceExplanation): ReactNode {
     const { cause } = explanation;
-    if (cause.kind === 'delivery') return renderLink('Open the order', `/orders/${cause.orderId}`);
+    if (cause.kind === 'delivery')
+      return renderLink('Receive the delivery', `/receive?order=${cause.orderId}`);
     if (cause.kind === 'receipt') return renderLink('Open the receipt', `/receipts/${cause.receiptId}`);
     if (cause.kind === 'opposite_variance' && confirmed_at !== null) {
       return <RecordTransferButton detail={detail} explanation={explanation} otherBin={cause.otherBin} />;
