@@ -31,7 +31,6 @@ export const routes = {
   ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /api/report-previews/${name}`, reportRow])),
   'GET /reports/movements': reportRow,
   'GET /api/investigation': reportRow,
-  'GET /api/fleet': { ...reportRow, build: (company) => createLoss(company).then(() => ({})) },
   'GET /api/locations/{id}/usage': {
     allowed: MANAGERS,
     isolated: ['otherOrganization'],
