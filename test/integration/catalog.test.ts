@@ -115,6 +115,22 @@ describe('bins', () => {
     expect(result.reason).toBe('The maximum cannot be below the minimum');
   });
 
+  test('a part is refused on its 101st shelf in one location', async ({ organization }) => {
+    const product_id = await organization.createProduct();
+    const buildCommand = (length) => ({
+      kind: 'set_bins',
+      location_id: organization.vanId,
+      lines: Array.from({ length }, (_, index) => ({ product_id, code: `S${index}` })),
+    });
+
+    const results = await organization.manager.pushCommands([buildCommand(100), buildCommand(101)]);
+
+    expect(results).toMatchObject([
+      { status: 'applied' },
+      { reason: 'A part can be on at most 100 shelves in one location' },
+    ]);
+  });
+
   test('opening stock is received on a closed external order', async ({ organization }) => {
     await organization.createBin({ quantity: 5 });
 

@@ -5,6 +5,7 @@ export const LIMITS = {
   barcodeLength: 200,
   noteLength: 1000,
   linesPerCommand: 5000,
+  shelvesPerProduct: 100,
   commandsPerPush: 500,
   pushBytes: 4 * 1024 * 1024,
   /** The largest value of a numeric(10, 2) column. */

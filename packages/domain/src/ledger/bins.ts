@@ -1,6 +1,7 @@
-import type { CommandContext } from '../commands/definition';
+import { Rejection, type CommandContext } from '../commands/definition';
 import { getCurrentRow, requireProduct, trimToNull } from '../commands/guards';
 import { deriveBinId, deriveId } from '../ids';
+import { LIMITS } from '../limits';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { compareText } from '../text';
@@ -34,7 +35,14 @@ export function findProductBins(rows: RowReader, locationId: string, productId: 
 /** Inserts an empty bin. The caller has checked that the address has no current bin. */
 export function insertBin({ rows }: CommandContext, address: BinAddress & { code: string }): Bin {
   const { location_id, product_id, code } = address;
-  const usedIds = new Set(rows.findRows('bins', { location_id, product_id }).map((bin) => bin.id));
+  const productBins = rows.findRows('bins', { location_id, product_id });
+  if (productBins.filter((bin) => bin.replaced_by === null).length >= LIMITS.shelvesPerProduct) {
+    throw new Rejection(
+      'invalid',
+      `A part can be on at most ${LIMITS.shelvesPerProduct} shelves in one location`,
+    );
+  }
+  const usedIds = new Set(productBins.map((bin) => bin.id));
   let id = deriveBinId(location_id, code, product_id);
   // A replaced bin keeps its id, so a later bin at the same address derives its own from it.
   while (usedIds.has(id)) id = deriveId(id, 'successor');
