@@ -32,6 +32,10 @@ export function listLayoutWarnings(
       title: `“${costHeader}” looks like a selling price`,
       message: 'It will be saved as what you pay for each part.',
     },
+    Boolean(sources.item_type) && {
+      title: 'Rows marked as services are skipped',
+      message: 'If they are really parts, set the column “Part or service” to “Do not import”.',
+    },
     // A cell format can show 17 as 0017, and the workbook reader does not report formats.
     dataRows.some((cells) => typeof getSourceCell(cells, sources.sku) === 'number') && {
       title: 'Some SKUs are stored as numbers',
