@@ -91,9 +91,8 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
     const moneyNames = REPORTS[name].measures.filter(({ kind }) => kind === 'money').map(({ key }) => key);
     const zeroTotals = Object.fromEntries(moneyNames.map((key) => [key, 0]));
     for (const period of periods) {
-      const facts = model
-        .listFactsByReport(period)
-        [name].filter(([keys]) => keys.location_id === location_id);
+      const allFacts = model.listFactsByReport(period)[name];
+      const facts = allFacts.filter(([keys]) => keys.location_id === location_id);
       const { totals } = await readReportPreview(organization, name, { ...period, location_id });
       expect(totals).toEqual(sumFacts(facts, [], moneyNames)[0] ?? zeroTotals);
     }
