@@ -119,6 +119,10 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
         propertyId={values.propertyId ?? issue.property_id}
         onPress={() => setIsPickingProperty(true)}
       />
+      <JobNumberField
+        value={values.jobNumber ?? issue.job_number ?? ''}
+        onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
+      />
       <Section title="What was really used">
         <ReductionCost issue={issue} />
         <RowGroup>
@@ -140,10 +144,6 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
           maxLength={LIMITS.noteLength}
         />
       )}
-      <JobNumberField
-        value={values.jobNumber ?? issue.job_number ?? ''}
-        onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
-      />
       {isPickingProperty && (
         <PropertyPicker
           onSelect={(propertyId) => setValue('propertyId', propertyId)}

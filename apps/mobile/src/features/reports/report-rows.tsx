@@ -34,6 +34,7 @@ interface ReportRowsProps {
   preview: ReportPreview;
 }
 
+const MONEY_COLUMN_WEIGHT = 1.3;
 const COLUMN_WEIGHTS: Record<string, number> = {
   part: 2.6,
   address: 2,
@@ -106,11 +107,13 @@ function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
   const { currency } = useOrganization();
   const { name, query } = view;
   const isGrouped = query.group_by !== undefined;
+  const hasRoomForShare = isGrouped && query.group_by !== 'part' && name !== 'reconciliation';
   const columns: TableColumn<ReportRow>[] = [
     ...listDimensions(name, query.group_by).flatMap((dimension) => listTextColumns(dimension, isGrouped)),
-    ...(isGrouped && query.group_by !== 'part' ? [buildShareColumn({ view, preview })] : []),
+    ...(hasRoomForShare ? [buildShareColumn({ view, preview })] : []),
     ...listShownMeasures(view).map((measure) => ({
       title: measure.label,
+      weight: measure.kind === 'money' ? MONEY_COLUMN_WEIGHT : undefined,
       isNumeric: true,
       getValue: (row: ReportRow) => Number(row[measure.key]),
       render: (row: ReportRow) => formatMeasure(row, measure, currency),
