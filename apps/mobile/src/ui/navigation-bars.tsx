@@ -89,7 +89,7 @@ export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
       <Column padding="lg">
         <Logo />
       </Column>
-      <ScrollView contentContainerStyle={styles.sidebarItems}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sidebarItems}>
         {items.map(({ label, icon, isCurrent, onPress, alertCount }) => (
           <Touchable
             key={label}

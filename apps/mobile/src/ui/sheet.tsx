@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Divider } from './layout';
 import { ErrorNotice } from './notice';
+import { SheetHost } from './sheet-host';
 import { Text } from './text';
 import { useColors, useIsDesk } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
@@ -43,23 +44,14 @@ const styles = StyleSheet.create({
   footer: { padding: SPACE.md, gap: SPACE.sm },
 });
 
-/**
- * A bottom sheet on a phone and a dialog at desk size, open while it is mounted. Render a second sheet inside
- * the first, because iOS presents only one modal from the same parent.
- */
+/** A bottom sheet on a phone and a dialog at desk size, open while it is mounted. */
 export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const sheetColors = { backgroundColor: colors.background, borderColor: colors.border };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetHost label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[isDesk ? styles.deskFrame : styles.phoneFrame, { paddingTop: insets.top + SPACE.xl }]}>
           <View
@@ -92,7 +84,7 @@ export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: S
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetHost>
   );
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { dispatchScan, isActiveListener, useScanListener, type KeyboardScannerProps } from './scan-listeners';
 
-const REFOCUS_INTERVAL_MS = 300;
+const REFOCUS_INTERVAL_MS = 150;
 
 const styles = StyleSheet.create({
   hidden: { position: 'absolute', width: 1, height: 1, opacity: 0 },
@@ -19,8 +19,12 @@ export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactNode {
   const consumedLengthRef = useRef(0);
 
   useEffect(() => {
+    let wasFocusFree = false;
     const timer = setInterval(() => {
-      if (isActiveListener(listenerId) && !TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+      const isFocusFree = !TextInput.State.currentlyFocusedInput();
+      // Two checks in a row, because a field with `autoFocus` reports its focus some frames after it mounts.
+      if (isFocusFree && wasFocusFree && isActiveListener(listenerId)) inputRef.current?.focus();
+      wasFocusFree = isFocusFree;
     }, REFOCUS_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [listenerId]);
