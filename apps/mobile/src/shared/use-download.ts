@@ -1,4 +1,5 @@
 import type { RequestOptions } from '@/data/api/http';
+import { readResponseBytes } from '@/data/api/read-response-bytes';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
 import type { DownloadedFile } from '@/device/downloaded-file';
@@ -13,7 +14,7 @@ async function readDownload(response: Response): Promise<DownloadedFile> {
   return {
     name: /filename="([\w.-]+)"/.exec(disposition)?.[1] ?? 'download',
     mimeType: response.headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',
-    bytes: new Uint8Array(await response.arrayBuffer()),
+    bytes: await readResponseBytes(response),
   };
 }
 
