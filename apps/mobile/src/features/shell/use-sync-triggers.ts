@@ -1,7 +1,18 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useClient } from '@/data/hooks/use-client';
+
+/** Android also emits an event for each change of signal strength, which must not start a sync. */
+function addConnectivityListener(onChange: () => void): { remove(): void } {
+  let previousState: NetworkState | undefined;
+  return addNetworkStateListener((state) => {
+    const hasChanged =
+      state.type !== previousState?.type || state.isInternetReachable !== previousState?.isInternetReachable;
+    previousState = state;
+    if (hasChanged) onChange();
+  });
+}
 
 /** Runs the sync timer, and syncs at once on foreground and on any change of connectivity. */
 export function useSyncTriggers(): void {
@@ -12,7 +23,7 @@ export function useSyncTriggers(): void {
       AppState.addEventListener('change', (state) => {
         if (state === 'active') scheduler.requestSync();
       }),
-      addNetworkStateListener(() => scheduler.requestSync()),
+      addConnectivityListener(() => scheduler.requestSync()),
     ];
     return () => {
       scheduler.stop();
