@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet, type ImageLoadEvent } from 'react-native';
 import { usePhotoUri } from '@/data/hooks/use-photo-uri';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
@@ -12,16 +12,24 @@ export interface PhotoSource {
   image_url?: string;
 }
 
+/** Android's `Image.getSize` rejects a data URI. A browser's load event has no size. */
+const USES_LOAD_EVENT_SIZE = Platform.OS === 'android';
+
 const styles = StyleSheet.create({ image: { width: '100%', borderRadius: RADIUS.control } });
 
 function FullWidthImage({ uri }: { uri: string }): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(1);
-  useEffect(() => Image.getSize(uri, (width, height) => setAspectRatio(width / height)), [uri]);
+  useEffect(() => {
+    if (!USES_LOAD_EVENT_SIZE) Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+  }, [uri]);
+  const handleLoad = ({ nativeEvent: { source } }: ImageLoadEvent): void =>
+    setAspectRatio(source.width / source.height);
   return (
     <Image
       aria-label="Receipt photo"
       source={{ uri }}
       resizeMode="contain"
+      onLoad={USES_LOAD_EVENT_SIZE ? handleLoad : undefined}
       style={[styles.image, { aspectRatio }]}
     />
   );
