@@ -1,13 +1,27 @@
-import BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
+import BarcodeScanning, { BarcodeFormat } from '@react-native-ml-kit/barcode-scanning';
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
+
+/** The formats of the live preview. `scan` takes no filter, and also reads others such as PDF417. */
+const ACCEPTED_FORMATS = new Set([
+  BarcodeFormat.UPC_A,
+  BarcodeFormat.UPC_E,
+  BarcodeFormat.EAN_13,
+  BarcodeFormat.EAN_8,
+  BarcodeFormat.ITF,
+  BarcodeFormat.CODE_39,
+  BarcodeFormat.CODE_128,
+  BarcodeFormat.QR_CODE,
+  BarcodeFormat.DATA_MATRIX,
+]);
 
 /** Gives ML Kit a full-resolution still, which reads labels that the live preview cannot. Phones only. */
 export async function decodeStill(camera: CameraView): Promise<string[]> {
   const { uri } = await camera.takePictureAsync({ shutterSound: false });
   try {
+    const barcodes = (await BarcodeScanning.scan(uri)).filter(({ format }) => ACCEPTED_FORMATS.has(format));
     // On Android, `value` is null for a code that is not UTF-8.
-    return (await BarcodeScanning.scan(uri)).map((barcode) => barcode.value).filter(Boolean);
+    return barcodes.map((barcode) => barcode.value).filter(Boolean);
   } finally {
     new File(uri).delete();
   }
