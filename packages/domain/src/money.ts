@@ -28,10 +28,17 @@ export function validateUnitCost(unitCost: number): string | undefined {
   return undefined;
 }
 
+/** Cached, because Hermes builds a new platform formatter for each `toLocaleString`. */
+const currencyFormatters = new Map<string, Intl.NumberFormat>();
+
 function formatCurrency(amount: number, currency: string, maximumFractionDigits?: number): string {
-  return amount
-    .toLocaleString(undefined, { style: 'currency', currency, maximumFractionDigits })
-    .replace('-', '−');
+  const cacheKey = [currency, maximumFractionDigits].join(':');
+  let formatter = currencyFormatters.get(cacheKey);
+  if (!formatter) {
+    formatter = new Intl.NumberFormat(undefined, { style: 'currency', currency, maximumFractionDigits });
+    currencyFormatters.set(cacheKey, formatter);
+  }
+  return formatter.format(amount).replace('-', '−');
 }
 
 export function formatMoney(amount: Big | number, currency: string): string {

@@ -1,4 +1,6 @@
+// Created once, because Hermes builds a new platform object for each `localeCompare` or `toLocaleString`.
 const naturalCollator = new Intl.Collator('en', { numeric: true });
+const countFormatter = new Intl.NumberFormat();
 
 /** Sort comparator in natural order, which puts "A2" before "A10". */
 export function compareText(left: string, right: string): number {
@@ -20,7 +22,7 @@ export function filterByWords<Item>(
 
 /** Formats a count with its noun, for example "1 bin" or "3 bins". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${countFormatter.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function capitalizeText(text: string): string {
