@@ -1,30 +1,64 @@
+import { formatCount, joinDetails } from '@fti/domain/text';
+import type { Timestamp } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOrganization } from '@/data/hooks/use-client';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { Badge } from '@/ui/badge';
-import { ListRow } from '@/ui/list-row';
+import { Column, Row } from '@/ui/layout';
+import { rowStyles } from '@/ui/list-row';
 import { ScoreBadge } from '@/ui/score-badge';
 import { ScoreTrend } from '@/ui/score-trend';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { formatAge, formatRoundedMoney } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 
 const styles = StyleSheet.create({ trend: { width: SIZE.tile } });
 
-export function RankingRow({ location }: { location: RankedLocation }): ReactNode {
+function describeStock({ stock, lostValue = 0 }: RankedLocation, currency: string): string {
+  return joinDetails(
+    `${formatRoundedMoney(stock.value, currency)} in stock`,
+    lostValue > 0 && `${formatRoundedMoney(lostValue, currency)} lost`,
+    stock.lowBinCount > 0 && formatCount(stock.lowBinCount, 'low bin'),
+  );
+}
+
+export function RankingRow({ location, now }: { location: RankedLocation; now: Timestamp }): ReactNode {
+  const { currency } = useOrganization();
+  const { surface } = useColors();
+  const lastSync = location.lastSyncedAt && `synced ${formatAge(location.lastSyncedAt, now)}`;
   return (
-    <ListRow
-      leading={<ScoreBadge score={location.score} />}
-      title={location.name}
-      subtitle={`${location.assignees}\n${describeLastCount(location)}`}
-      trailing={
-        <View style={styles.trend}>
-          <ScoreTrend trend={location.score_trend} />
-        </View>
-      }
+    <Touchable
       onPress={() => router.push(`/locations/${location.id}`)}
+      style={[rowStyles.row, { backgroundColor: surface }]}
     >
-      <Badge label={describeMainCause(location)} />
-    </ListRow>
+      <Column fill gap="sm">
+        <Row gap="md">
+          <ScoreBadge score={location.score} />
+          <Column fill align="flex-start">
+            <Text variant="label" numberOfLines={3}>
+              {location.name}
+            </Text>
+            <Text variant="detail" color="muted" numberOfLines={2}>
+              {location.assignees}
+            </Text>
+            <Badge label={describeMainCause(location)} />
+          </Column>
+          <View style={styles.trend}>
+            <ScoreTrend trend={location.score_trend} />
+          </View>
+        </Row>
+        <Column>
+          <Text variant="detail">{describeStock(location, currency)}</Text>
+          <Text variant="detail" color="muted">
+            {joinDetails(describeLastCount(location), lastSync)}
+          </Text>
+        </Column>
+      </Column>
+    </Touchable>
   );
 }

@@ -1,79 +1,142 @@
-import { formatSignedQuantity } from '@fti/domain/quantity';
 import { calculateTrendChange, TREND_DAYS } from '@fti/domain/score/trend';
-import { formatDate } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { useOrganization } from '@/data/hooks/use-client';
+import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { DataTable, type TableColumn } from '@/ui/data-table';
-import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { ScoreBadge } from '@/ui/score-badge';
 import { ScoreTrend } from '@/ui/score-trend';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { SIZE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { formatAge, formatRoundedMoney, UNKNOWN_FIGURE } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
+import type { Fleet } from './use-fleet';
 
-const styles = StyleSheet.create({ trendChange: { minWidth: SPACE.xxl } });
+const styles = StyleSheet.create({
+  link: {
+    minHeight: SIZE.compactTarget,
+    minWidth: SIZE.compactTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  underline: { borderBottomWidth: 1 },
+});
 
-const COLUMNS: TableColumn<RankedLocation>[] = [
+/** A loss opens the adjustments that it sums. */
+function LossCell({ location, fleet }: { location: RankedLocation; fleet: Fleet }): ReactNode {
+  const { currency } = useOrganization();
+  const { accent } = useColors();
+  const { id, name, lostValue } = location;
+  const amount = lostValue === undefined ? UNKNOWN_FIGURE : formatRoundedMoney(lostValue, currency);
+  if (!lostValue)
+    return (
+      <Text variant="detail" color="muted">
+        {amount}
+      </Text>
+    );
+  const href = buildInvestigationHref({
+    location_id: id,
+    type: 'adjustments',
+    ...fleet.activity?.losses.period,
+  });
+  return (
+    <Touchable aria-label={`${amount} lost in ${name}`} onPress={() => router.push(href)} style={styles.link}>
+      <View style={[styles.underline, { borderColor: accent }]}>
+        <Text variant="detail" color="accent">
+          {amount}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
   {
     title: 'Score',
-    weight: 1.7,
+    weight: 1.5,
     getValue: ({ score }) => score,
     render: ({ score }) => <ScoreBadge isInline score={score} />,
   },
   {
     title: 'Location',
-    weight: 2.1,
+    weight: 1.7,
     getValue: ({ name }) => name,
-    render: ({ kind, name }) => (
-      <>
-        <Icon glyph={LOCATION_GLYPHS[kind]} color="accent" />
+    render: ({ name, assignees }) => (
+      <Column fill>
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-      </>
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {assignees}
+        </Text>
+      </Column>
     ),
   },
-  { title: 'Assigned to', weight: 1.4, getValue: ({ assignees }) => assignees },
   {
     title: `${TREND_DAYS}-day trend`,
     weight: 2.2,
     getValue: ({ score_trend }) => calculateTrendChange(score_trend),
-    render: ({ score_trend }) => (
-      <>
-        <Column fill padding="xs">
-          <ScoreTrend trend={score_trend} />
-        </Column>
-        <View style={styles.trendChange}>
-          <Text variant="detail" color="muted">
-            {score_trend.length > 1 && formatSignedQuantity(calculateTrendChange(score_trend))}
-          </Text>
-        </View>
-      </>
+    render: (location) => (
+      <Column fill>
+        <ScoreTrend trend={location.score_trend} />
+        <Text variant="caption" color="muted">
+          {describeMainCause(location)}
+        </Text>
+      </Column>
     ),
-  },
-  { title: 'Main cause', weight: 1.6, getValue: describeMainCause },
-  {
-    title: 'Last count',
-    weight: 1.3,
-    getValue: ({ last_counted_at }) => last_counted_at ?? '',
-    render: ({ last_counted_at }) => (last_counted_at ? formatDate(last_counted_at) : 'Never'),
   },
 ];
 
-export function RankingTable({
-  locations,
-  empty,
-}: {
+function listColumns(fleet: Fleet, currency: string): TableColumn<RankedLocation>[] {
+  return [
+    ...SCORE_COLUMNS,
+    {
+      title: 'Stock value',
+      weight: 1.1,
+      isNumeric: true,
+      getValue: ({ stock }) => stock.value,
+      render: ({ stock }) => formatRoundedMoney(stock.value, currency),
+    },
+    {
+      title: `${TREND_DAYS}-day loss`,
+      weight: 0.9,
+      isNumeric: true,
+      getValue: ({ lostValue = 0 }) => lostValue,
+      render: (location) => <LossCell location={location} fleet={fleet} />,
+    },
+    { title: 'Low bins', weight: 0.8, isNumeric: true, getValue: ({ stock }) => stock.lowBinCount },
+    {
+      title: 'Last count',
+      weight: 1.1,
+      isNumeric: true,
+      getValue: ({ last_counted_at }) => last_counted_at ?? '',
+      render: ({ last_counted_at }) => (last_counted_at ? formatAge(last_counted_at, fleet.now) : 'Never'),
+    },
+    {
+      title: 'Last sync',
+      isNumeric: true,
+      getValue: ({ lastSyncedAt = '' }) => lastSyncedAt,
+      render: ({ lastSyncedAt }) => (lastSyncedAt ? formatAge(lastSyncedAt, fleet.now) : UNKNOWN_FIGURE),
+    },
+  ];
+}
+
+interface RankingTableProps {
   locations: RankedLocation[];
+  fleet: Fleet;
   empty: ReactElement;
-}): ReactNode {
+}
+
+export function RankingTable({ locations, fleet, empty }: RankingTableProps): ReactNode {
+  const { currency } = useOrganization();
   return (
     <DataTable
       label="Locations"
-      columns={COLUMNS}
+      columns={listColumns(fleet, currency)}
       items={locations}
       getKey={(location) => location.id}
       empty={empty}
