@@ -63,7 +63,7 @@ const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
   },
   {
     title: 'Location',
-    weight: 1.7,
+    weight: 1.6,
     getValue: ({ name }) => name,
     render: ({ name, assignees }) => (
       <Column fill>
@@ -78,7 +78,7 @@ const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
   },
   {
     title: `${TREND_DAYS}-day trend`,
-    weight: 2.2,
+    weight: 2,
     getValue: ({ score_trend }) => calculateTrendChange(score_trend),
     render: (location) => (
       <Column fill>
@@ -96,19 +96,19 @@ function listColumns(fleet: Fleet, currency: string): TableColumn<RankedLocation
     ...SCORE_COLUMNS,
     {
       title: 'Stock value',
-      weight: 1.1,
+      weight: 1.3,
       isNumeric: true,
       getValue: ({ stock }) => stock.value,
       render: ({ stock }) => formatRoundedMoney(stock.value, currency),
     },
     {
       title: `${TREND_DAYS}-day loss`,
-      weight: 0.9,
+      weight: 0.95,
       isNumeric: true,
       getValue: ({ lostValue = 0 }) => lostValue,
       render: (location) => <LossCell location={location} fleet={fleet} />,
     },
-    { title: 'Low bins', weight: 0.8, isNumeric: true, getValue: ({ stock }) => stock.lowBinCount },
+    { title: 'Low bins', weight: 0.95, isNumeric: true, getValue: ({ stock }) => stock.lowBinCount },
     {
       title: 'Last count',
       weight: 1.1,
