@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, Divider } from './layout';
 
-interface VirtualListProps<Item> {
+export interface VirtualListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Rows are recycled, so they must not hold state of their own. */
