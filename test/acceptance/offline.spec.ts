@@ -72,7 +72,7 @@ test('reloading the moment the toast shows loses nothing', async ({ page, contex
   await context.route('**/sync/*', (route) => route.abort());
 
   await issuePart(page, 'PEX elbow', 2);
-  await page.reload();
+  await page.goto('/');
 
   await expect(getButton(page, '1 pending')).toBeVisible();
 });

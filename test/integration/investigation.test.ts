@@ -96,9 +96,9 @@ test('a vendor is found under any of its spellings', async ({ organization }) =>
 });
 
 test('paging through movements of one instant returns each once', async ({ organization }) => {
-  const product_id = await organization.createProduct();
+  const productIds = [await organization.createProduct(), await organization.createProduct()];
   const lines = Array.from({ length: 121 }, (_value, index) => ({
-    product_id,
+    product_id: productIds[index % 2],
     code: `A${index}`,
     opening_qty: 1,
   }));

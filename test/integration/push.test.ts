@@ -172,6 +172,20 @@ test('an upper-case client_id is rejected, so it cannot evade duplicate detectio
   });
 });
 
+test('a huge rejected command is flagged without its content, which devices would pull', async ({
+  organization,
+}) => {
+  const { client_id } = await organization.technician.pushCommand({
+    kind: 'unknown',
+    note: 'x'.repeat(2_000_000),
+  });
+
+  expect(await organization.getRow('command_results', client_id)).toMatchObject({
+    status: 'rejected',
+    command_json: null,
+  });
+});
+
 test('a push with too many commands is refused', async ({ organization, clock }) => {
   const body = { sent_at: clock.now(), commands: Array(LIMITS.commandsPerPush + 1).fill({}) };
 

@@ -5,7 +5,7 @@ import { useClient } from '@/data/hooks/use-client';
 import type { DownloadedFile } from '@/device/downloaded-file';
 import { saveFile } from '@/device/save-file';
 
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 20 * 60_000;
 
 type DownloadOptions = Pick<RequestOptions<DownloadedFile>, 'query' | 'json'>;
 

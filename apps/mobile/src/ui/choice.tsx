@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   option: {
     minHeight: SIZE.target,
     minWidth: SIZE.target,
-    maxWidth: SIZE.sidebarWidth,
+    maxWidth: SIZE.chipWidth,
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: RADIUS.control,

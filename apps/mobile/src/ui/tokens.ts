@@ -76,6 +76,7 @@ export const SIZE = {
   icon: 22,
   largeIcon: 28,
   viewfinder: 168,
+  chipWidth: 200,
   sidebarWidth: 248,
   dialogWidth: 520,
   listPaneWidth: 420,

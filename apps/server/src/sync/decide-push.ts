@@ -19,10 +19,14 @@ interface PushContext {
   receivedAt: Timestamp;
 }
 
-/** Returns null for input that is nested too deeply to serialize. */
+/** Devices pull rejected commands, and Android cannot read a stored row over 2 MB. Escaping can double the size. */
+const MAX_STORED_COMMAND_BYTES = 900_000;
+
+/** Returns null for input that is too large to store, or nested too deeply to serialize. */
 function serializeCommand(parsed: ParsedCommand): string | null {
   try {
-    return JSON.stringify(parsed.command ?? parsed.input);
+    const json = JSON.stringify(parsed.command ?? parsed.input);
+    return Buffer.byteLength(json) <= MAX_STORED_COMMAND_BYTES ? json : null;
   } catch {
     return null;
   }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { readResponseBytes } from '../api/read-response-bytes';
 import type { Client } from '../client';
 import { describeError } from '../errors';
 import { useClient } from './use-client';
@@ -7,8 +8,7 @@ import type { ServerQuery } from './use-server-query';
 /** Keeps `String.fromCharCode` under the engine's limit on arguments. */
 const ENCODING_CHUNK_BYTES = 8192;
 
-function encodeDataUri(jpegBuffer: ArrayBuffer): string {
-  const bytes = new Uint8Array(jpegBuffer);
+function encodeDataUri(bytes: Uint8Array): string {
   let binaryText = '';
   for (let start = 0; start < bytes.length; start += ENCODING_CHUNK_BYTES) {
     binaryText += String.fromCharCode(...bytes.subarray(start, start + ENCODING_CHUNK_BYTES));
@@ -22,9 +22,9 @@ async function loadPhotoUri(
   imageUrl?: string,
 ): Promise<string | null> {
   const file = await photoStore.readFile(photoId);
-  if (file) return encodeDataUri(await file.arrayBuffer());
+  if (file) return encodeDataUri(new Uint8Array(await file.arrayBuffer()));
   if (imageUrl === undefined) return null;
-  return encodeDataUri(await api.request(imageUrl, { readBody: (response) => response.arrayBuffer() }));
+  return encodeDataUri(await api.request(imageUrl, { readBody: readResponseBytes }));
 }
 
 /**

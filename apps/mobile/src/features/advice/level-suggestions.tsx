@@ -16,9 +16,10 @@ import { listBinViews, type BinView } from '@/data/queries/bins';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
+import { QueryState } from '@/ui/query-state';
 import { useShowToast } from '@/ui/toast';
 import { VirtualList } from '@/ui/virtual-list';
 
@@ -108,11 +109,5 @@ function SuggestionList({ locationId, usage }: { locationId: string; usage: Loca
 export function LevelSuggestions({ locationId }: { locationId: string }): ReactNode {
   const { data: usage, error, refetch } = useServerQuery<LocationUsage>(`/api/locations/${locationId}/usage`);
   if (usage) return <SuggestionList locationId={locationId} usage={usage} />;
-  if (!error) return <LoadingState label="Reading what was used" />;
-  return (
-    <Column padding="lg" gap="md">
-      <ErrorNotice message={error} />
-      <Button label="Try again" variant="secondary" onPress={refetch} />
-    </Column>
-  );
+  return <QueryState subject="what was used" error={error} onRetry={refetch} />;
 }

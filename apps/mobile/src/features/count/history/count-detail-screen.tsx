@@ -11,6 +11,7 @@ import { Badge } from '@/ui/badge';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { RowGroup } from '@/ui/panel';
+import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { summarizeVariances } from '../variances';
@@ -19,7 +20,6 @@ import { DetailCauses } from './detail-causes';
 import { DetailLineList } from './detail-line-list';
 import { listDetailLines } from './detail-lines';
 import { MarkOpeningStockRow } from './mark-opening-stock-row';
-import { PendingRead } from './pending-read';
 
 function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () => void }): ReactNode {
   const snapshot = useSnapshot();
@@ -64,7 +64,7 @@ export function CountDetailScreen(): ReactNode {
       {data ? (
         <CountDetails detail={data} onChange={refetch} />
       ) : (
-        <PendingRead label="Loading the count" error={error} onRetry={refetch} />
+        <QueryState subject="the count" error={error} onRetry={refetch} />
       )}
     </Screen>
   );

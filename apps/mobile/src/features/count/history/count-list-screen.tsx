@@ -9,9 +9,9 @@ import { toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
 import { Button, IconButton } from '@/ui/button';
 import { Banner, ErrorNotice } from '@/ui/notice';
+import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { CountList } from './count-list';
-import { PendingRead } from './pending-read';
 import { useCountPages } from './use-count-pages';
 
 const ALL_LOCATIONS: PickerOption = { id: 'all', title: 'All locations' };
@@ -66,7 +66,7 @@ export function CountListScreen(): ReactNode {
       {counts ? (
         <CountList counts={counts} />
       ) : (
-        <PendingRead label="Loading counts" error={error} onRetry={refetch} />
+        <QueryState subject="counts" error={error} onRetry={refetch} />
       )}
       {isFiltering && (
         <PickerSheet
