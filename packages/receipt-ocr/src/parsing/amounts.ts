@@ -13,7 +13,7 @@ export interface Amount {
 const MAX_FLAG_LENGTH = 5;
 const TRAILING_NOTICE_PATTERN = /^(SAVED?|WAS|REG|TARE|TAXABLE|EXEMPT)\b/i;
 const UNIT_PRICE_PREFIX_PATTERN = /(@|(^| )[\d.]{1,5} ?([A-Z]{2,4} )?(X|\*|AT|FOR|\/))$/i;
-const UNIT_PRICE_SUFFIX_PATTERN = /^(\/ ?[A-Z]+|EA|EACH)\b/i;
+const UNIT_PRICE_SUFFIX_PATTERN = /^(\/ ?[A-Z]+|EA[A-Z]?|EACH)\b/i;
 
 export function toCents(value: number): number {
   return Math.round(value * 100);

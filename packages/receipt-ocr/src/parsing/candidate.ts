@@ -19,7 +19,7 @@ export interface ItemCandidate extends BaseCandidate {
 }
 
 export interface NonItemCandidate extends BaseCandidate {
-  kind: 'discount' | 'charge' | 'ignored';
+  kind: 'discount' | 'void' | 'charge' | 'ignored';
 }
 
 /** One possible meaning of a printed row. */

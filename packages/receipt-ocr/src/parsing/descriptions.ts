@@ -1,15 +1,15 @@
-import { isItem, type Candidate, type ItemCandidate } from './candidate';
-import { extractItemText, type ItemText } from './item-text';
+import type { Candidate, ItemCandidate } from './candidate';
 import {
-  getSummaryLabel,
-  isColumnHeading,
-  isDiscount,
-  isMetadata,
-  isNotice,
-  isSummaryRow,
-} from './row-labels';
+  areDescriptionsBelow,
+  getLength,
+  isDescriptive,
+  listItemContexts,
+  type ItemContext,
+  type TextRow,
+} from './item-contexts';
+import { extractItemText, type ItemText } from './item-text';
 import type { Columns } from './sections';
-import { joinTokens, type Row } from './tokens';
+import type { Row } from './tokens';
 
 export interface DescribedItem extends ItemText {
   candidate: ItemCandidate;
@@ -17,61 +17,10 @@ export interface DescribedItem extends ItemText {
   descriptionRow: Row;
 }
 
-interface TextRow extends ItemText {
-  row: Row;
-}
-
-/** An item with the text rows between it and its neighbouring items, nearest first. */
-interface ItemContext {
-  candidate: ItemCandidate;
-  own: TextRow;
-  above: TextRow[];
-  below: TextRow[];
-}
-
-const MAX_ROW_DISTANCE = 3;
 const MAX_LOCATION_LETTERS = 4;
-const MAX_UNIT_LENGTH = 5;
 /** A shorter row above a description is a department heading, not the description's first part. */
 const MIN_WRAPPED_LENGTH = 24;
-
-const isDescriptive = ({ words }: ItemText): boolean => words.length > 0;
-const getLength = ({ words }: ItemText): number => joinTokens(words).length;
-
-function isOutsideItems(row: Row): boolean {
-  return isColumnHeading(row) || isSummaryRow(row) || isMetadata(row) || getSummaryLabel(row) === 'count';
-}
-
-function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[] {
-  const pricingTokens = item.pricing?.tokens ?? [];
-  const textRows: TextRow[] = [];
-  for (const { kind, row } of neighbors.slice(0, MAX_ROW_DISTANCE)) {
-    if (kind === 'item' || isOutsideItems(row)) break;
-    if (kind !== 'ignored' || isNotice(row.tokens) || isDiscount(row)) continue;
-    const text = extractItemText(row.tokens, pricingTokens);
-    const isUnshippedItem =
-      isDescriptive(text) && row.tokens.some((token) => token.isAlone && token.number?.value === 0);
-    if (isUnshippedItem) break;
-    textRows.push({ row, ...text });
-  }
-  return textRows;
-}
-
-/** A short word within "2 DRUM @ 3.49" is a unit, which leaves the row without a description. */
-function readOwnText({ row, labelTokens, pricing }: ItemCandidate): TextRow {
-  const { words, code } = extractItemText(labelTokens, pricing?.tokens);
-  const isUnitOnly =
-    pricing && /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) && getLength({ words, code }) <= MAX_UNIT_LENGTH;
-  return { row, code, words: isUnitOnly ? [] : words };
-}
-
-/** Rows between two items could belong to either, so the first and last items reveal the layout. */
-function areDescriptionsBelow(contexts: ItemContext[]): boolean {
-  const bareItems = contexts.filter(({ own }) => !isDescriptive(own));
-  const aboveCount = bareItems.filter(({ above }) => above.some(isDescriptive)).length;
-  const belowCount = bareItems.filter(({ below }) => below.some(isDescriptive)).length;
-  return belowCount > aboveCount;
-}
+const SHORT_CODE_PATTERN = /^(\d{3,4})([A-Z]{4}.*)?$/i;
 
 /** Some stores print a code and an abbreviation, then the product's full name on the next row. */
 function hasFullNameBelow({ own, below: [next] }: ItemContext): boolean {
@@ -86,8 +35,14 @@ function hasFullNameBelow({ own, below: [next] }: ItemContext): boolean {
 
 /** True when `next` is the wrapped remainder of the description in `first`. */
 function isContinuation(first: TextRow, next: TextRow): boolean {
-  const indent = (next.words[0]?.left ?? Infinity) - (first.words[0]?.left ?? 0);
-  return next.code === undefined && Math.abs(indent) < first.row.height;
+  // A code that shares the description's cell marks the cell's left edge.
+  const startTokens = first.row.tokens.filter(
+    (token) => token === first.words[0] || (token.text === first.code && !token.isAlone),
+  );
+  const nextLeft = next.words[0]?.left ?? Infinity;
+  return (
+    next.code === undefined && startTokens.some(({ left }) => Math.abs(nextLeft - left) < first.row.height)
+  );
 }
 
 function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
@@ -135,22 +90,14 @@ function findCodeSide(contexts: ItemContext[]): 'above' | 'below' | undefined {
 /** Where the other items have codes, a leading number is this item's code, however short. */
 function separateShortCode(text: ItemText): ItemText {
   const [first, ...words] = text.words;
-  return text.code === undefined && first && /^\d{3,4}$/.test(first.text)
-    ? { words, code: first.text }
-    : text;
+  const [, code, fusedText] = SHORT_CODE_PATTERN.exec(first?.text ?? '') ?? [];
+  if (text.code !== undefined || !first || code === undefined) return text;
+  return { words: fusedText ? [{ ...first, text: fusedText }, ...words] : words, code };
 }
 
 /** Finds each item's description and code, on its own row or on the rows above or below it. */
 export function describeItems(candidates: Candidate[], columns: Columns): DescribedItem[] {
-  const contexts = candidates.filter(isItem).map((candidate): ItemContext => {
-    const index = candidates.indexOf(candidate);
-    return {
-      candidate,
-      own: readOwnText(candidate),
-      above: collectTextRows(candidates.slice(0, index).reverse(), candidate),
-      below: collectTextRows(candidates.slice(index + 1), candidate),
-    };
-  });
+  const contexts = listItemContexts(candidates, columns);
   const isBelow = areDescriptionsBelow(contexts);
   const isTable = columns.headings.length > 0;
   const printsFullNames =

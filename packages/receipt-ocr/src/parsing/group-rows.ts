@@ -1,6 +1,27 @@
-import { getMean, getSum } from '../statistics';
+import { getMean, getMedian, getSum } from '../statistics';
 import type { TextBox } from '../text-box';
 
+export interface Grouping {
+  /** Top to bottom, each ordered left to right. */
+  rows: TextBox[][];
+  /** How far a row descends across the page, in text heights, beyond what the angles of its boxes predict. */
+  skew: number;
+  /** The vertical offsets within the rows, in text heights, plus the largest allowed offset for each row. */
+  misalignment: number;
+}
+
+interface Link {
+  left: TextBox;
+  right: TextBox;
+  /** The horizontal distance between the centres. */
+  run: number;
+  height: number;
+  /** How far `right` is below the row that the local slope predicts. */
+  offset: number;
+}
+
+/** Curled paper shifts the amount column without measurably tilting its short boxes. */
+const SKEWS = [0, 0.5, -0.5, 1, -1];
 /** The largest vertical offset between neighbours in a row, as a share of their mean height. */
 const MAX_OFFSET_RATIO = 0.55;
 
@@ -21,35 +42,64 @@ function overlapHorizontally(first: TextBox, second: TextBox): boolean {
   return overlap > Math.min(first.height, second.height, 0.6 * first.width, 0.6 * second.width);
 }
 
-/** Groups boxes into printed rows, top to bottom, each ordered left to right. */
-export function groupRows(boxes: TextBox[]): TextBox[][] {
-  const links = boxes.flatMap((left) =>
+/** Lists the pairs of boxes that could be in one row. */
+function listLinks(boxes: TextBox[]): Link[] {
+  return boxes.flatMap((left) =>
     boxes.flatMap((right) => {
       const run = right.center.x - left.center.x;
       const rise = right.center.y - left.center.y;
       const height = (left.height + right.height) / 2;
       if (run <= 0 || Math.abs(rise) > height + 0.2 * run || overlapHorizontally(left, right)) return [];
       const slope = getLocalSlope(boxes, left.center.x + run / 2, left.center.y + rise / 2);
-      const offsetRatio = Math.abs(rise - slope * run) / height;
-      const cost = offsetRatio + (0.01 * (getLeft(right) - getRight(left))) / height;
-      return offsetRatio > MAX_OFFSET_RATIO ? [] : [{ left, right, cost }];
+      return [{ left, right, run, height, offset: rise - slope * run }];
     }),
   );
+}
+
+/** Merges linked boxes into rows, the best aligned first. */
+function mergeLinks(boxes: TextBox[], links: Link[], skewSlope: number): Omit<Grouping, 'skew'> {
+  const rankedLinks = links
+    .map(({ left, right, run, height, offset }) => {
+      const offsetRatio = Math.abs(offset - skewSlope * run) / height;
+      return {
+        left,
+        right,
+        offsetRatio,
+        cost: offsetRatio + (0.01 * (getLeft(right) - getRight(left))) / height,
+      };
+    })
+    .filter(({ offsetRatio }) => offsetRatio <= MAX_OFFSET_RATIO)
+    .sort((first, second) => first.cost - second.cost);
 
   const rowByBox = new Map(boxes.map((box) => [box, [box]]));
-  for (const { left, right } of links.toSorted((first, second) => first.cost - second.cost)) {
+  let offsetSum = 0;
+  for (const { left, right, offsetRatio } of rankedLinks) {
     const leftRow = rowByBox.get(left) ?? [];
     const rightRow = rowByBox.get(right) ?? [];
     if (leftRow.some((first) => rightRow.some((second) => overlapHorizontally(first, second)))) continue;
     const row = [...leftRow, ...rightRow].sort((first, second) => first.center.x - second.center.x);
     for (const box of row) rowByBox.set(box, row);
+    offsetSum += offsetRatio;
   }
+  const rows = [...new Set(rowByBox.values())];
+  return { rows, misalignment: offsetSum + MAX_OFFSET_RATIO * rows.length };
+}
 
+/** Groups boxes into printed rows, once for each of `SKEWS`. */
+export function listGroupings(boxes: TextBox[]): Grouping[] {
+  const links = listLinks(boxes);
+  const pageWidth = Math.max(...boxes.map(getRight)) - Math.min(...boxes.map(getLeft));
   const pageCenterX = getMean(boxes.map(({ center }) => center.x));
-  const projectY = ({ center }: TextBox): number =>
-    center.y + getLocalSlope(boxes, center.x, center.y) * (pageCenterX - center.x);
-  return [...new Set(rowByBox.values())]
-    .map((row) => ({ row, y: getMean(row.map(projectY)) }))
-    .sort((first, second) => first.y - second.y)
-    .map(({ row }) => row);
+  const textHeight = getMedian(boxes.map(({ height }) => height));
+  return SKEWS.map((skew) => {
+    const skewSlope = (skew * textHeight) / pageWidth;
+    const projectY = ({ center }: TextBox): number =>
+      center.y + (getLocalSlope(boxes, center.x, center.y) + skewSlope) * (pageCenterX - center.x);
+    const { rows, misalignment } = mergeLinks(boxes, links, skewSlope);
+    const sortedRows = rows
+      .map((row) => ({ row, y: getMean(row.map(projectY)) }))
+      .sort((first, second) => first.y - second.y)
+      .map(({ row }) => row);
+    return { rows: sortedRows, skew, misalignment };
+  });
 }

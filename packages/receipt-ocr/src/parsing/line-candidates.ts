@@ -8,7 +8,8 @@ import { isReturn } from './returns';
 import { isCharge, isDiscount, isMetadata, isNotice, isReducedPrice, isSummaryRow } from './row-labels';
 import { findOwnPricing, findRowPricings } from './row-pricings';
 import type { Columns } from './sections';
-import type { Row } from './tokens';
+import { isPrice, type Row } from './tokens';
+import { isVoid } from './voids';
 
 interface RowContext {
   row: Row;
@@ -18,6 +19,7 @@ interface RowContext {
   previousItem: ItemCandidate | undefined;
   /** The rows between `previousItem` and `row`. */
   interveningRows: Row[];
+  nextRow: Row | undefined;
 }
 
 /** For a row with no legible amount, which is an item only if its other figures or the sum say so. */
@@ -26,7 +28,7 @@ function listUnpricedCandidates({ row, columns, previousItem }: RowContext): Can
   if (isMetadata(row)) return candidates;
   const amount = findDamagedAmount(row);
   if (amount && amount.cents > 0 && amount.token.right >= columns.minAmountRight) {
-    if (isDiscount(row)) return listDiscountCandidates(row, amount, previousItem);
+    if (isDiscount(row)) return listDiscountCandidates(row, amount, previousItem, columns);
     const pricing = findVerifiedPricing(amount.labelTokens, amount.cents);
     const { code, words } = extractItemText(amount.labelTokens);
     if (
@@ -73,11 +75,29 @@ function listItemCandidates(context: RowContext, amount: Amount): Candidate[] {
   ];
 }
 
+function readsAsDiscount(
+  { row, previousItem, interveningRows, nextRow }: RowContext,
+  amount: Amount,
+): boolean {
+  if (amount.cents > 0) return isDiscount(row);
+  const isLabelledBelow = nextRow !== undefined && isDiscount(nextRow) && !nextRow.tokens.some(isPrice);
+  return (
+    (isLabelledBelow && (previousItem?.cents ?? 0) > 0) ||
+    !isReturn(row, amount, interveningRows, previousItem)
+  );
+}
+
 function listRowCandidates(context: RowContext): Candidate[] {
-  const { row, previousItem, interveningRows } = context;
+  const { row, columns, previousItem, interveningRows, nextRow } = context;
   const amount = findAmount(row);
   if (!amount) return listUnpricedCandidates(context);
   if (amount.cents === 0) return [ignoreRow(row, PENALTY.none)];
+  if (previousItem && isVoid(row, amount, [...interveningRows.slice(-1), ...(nextRow ? [nextRow] : [])])) {
+    return [
+      { kind: 'void', row, cents: -Math.abs(amount.cents), penalty: PENALTY.none },
+      ignoreRow(row, PENALTY.plausible),
+    ];
+  }
   if (isCharge(row)) {
     return [
       { kind: 'charge', row, cents: amount.cents, penalty: PENALTY.none },
@@ -93,11 +113,9 @@ function listRowCandidates(context: RowContext): Candidate[] {
       createItem(row, amount, PENALTY.plausible),
     ];
   }
-  const readsAsDiscount =
-    amount.cents < 0 ? !isReturn(row, amount, interveningRows, previousItem) : isDiscount(row);
-  return readsAsDiscount
+  return readsAsDiscount(context, amount)
     ? [
-        ...listDiscountCandidates(row, amount, previousItem),
+        ...listDiscountCandidates(row, amount, previousItem, columns),
         createItem(row, amount, PENALTY.unlikely, findOwnPricing(row)),
       ]
     : listItemCandidates(context, amount);
@@ -113,7 +131,14 @@ export function listCandidates(rows: Row[], columns: Columns): Candidate[][] {
     const pricesAnotherRow = !pricing && row.tokens.some((token) => pricingTokens.has(token));
     if (pricesAnotherRow) return [ignoreRow(row, PENALTY.none)];
     const interveningRows = rows.slice(previousItem ? rows.indexOf(previousItem.row) + 1 : 0, index);
-    const candidates = listRowCandidates({ row, columns, pricing, previousItem, interveningRows });
+    const candidates = listRowCandidates({
+      row,
+      columns,
+      pricing,
+      previousItem,
+      interveningRows,
+      nextRow: rows[index + 1],
+    });
     if (candidates[0]?.kind === 'item') previousItem = candidates[0];
     return candidates;
   });

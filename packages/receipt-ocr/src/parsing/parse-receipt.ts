@@ -1,32 +1,29 @@
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import type { TextBox } from '../text-box';
 import { buildLines } from './build-lines';
-import { groupRows } from './group-rows';
+import { listGroupings } from './group-rows';
 import { listCandidates } from './line-candidates';
 import { repairDigit } from './repair-digit';
 import { splitSections } from './sections';
 import { selectCandidates } from './select-candidates';
+import { readSummaryFigures } from './summary-figures';
 import { tokenizeRow } from './tokens';
-import {
-  findConfirmedSubtotal,
-  findPrintedSubtotal,
-  findTotal,
-  listLineTargets,
-  readSummaryFigures,
-} from './totals';
+import { findConfirmedSubtotal, findPrintedSubtotal, findTotal, listLineTargets } from './totals';
 import { unstackTotals } from './unstack-totals';
 import { findVendor } from './vendor';
 
-/**
- * Reads the vendor, lines and totals from the text boxes of an upright receipt. Each row above the totals gets
- * several candidate meanings, and the combination that adds up to a printed figure is chosen.
- */
-export function parseReceipt(boxes: TextBox[]): ReceiptReading {
-  const rows = unstackTotals(groupRows(boxes)).map(tokenizeRow);
+interface ScoredReading {
+  reading: ReceiptReading;
+  penalty: number;
+}
+
+/** Each row above the totals gets several candidate meanings, and the combination that adds up is chosen. */
+function parseRows(boxesByRow: TextBox[][]): ScoredReading {
+  const rows = unstackTotals(boxesByRow).map(tokenizeRow);
   const { letterheadRows, itemRows, summaryRows, columns } = splitSections(rows);
   const figures = readSummaryFigures(summaryRows);
 
-  const { candidates, matchedCents } = selectCandidates(
+  const { candidates, matchedCents, penalty } = selectCandidates(
     listCandidates(itemRows, columns),
     listLineTargets(figures),
   );
@@ -36,10 +33,27 @@ export function parseReceipt(boxes: TextBox[]): ReceiptReading {
 
   const subtotalCents = matchedCents ?? findPrintedSubtotal(figures);
   const totalCents = findTotal(figures, matchedCents);
-  return {
+  const reading = {
     vendor_text: findVendor(letterheadRows, rows),
     total: totalCents === undefined ? null : totalCents / 100,
     subtotal: subtotalCents === undefined ? null : subtotalCents / 100,
     lines: buildLines(repairedCandidates ?? candidates, columns),
   };
+  return { reading, penalty };
+}
+
+/**
+ * Reads the vendor, lines and totals from the text boxes of an upright receipt. Of the possible groupings into
+ * rows, it uses the one that is best aligned and adds up most plausibly.
+ */
+export function parseReceipt(boxes: TextBox[]): ReceiptReading {
+  const groupings = listGroupings(boxes);
+  const levelMisalignment = groupings.find(({ skew }) => skew === 0)?.misalignment ?? Infinity;
+  return groupings
+    .filter(({ misalignment }) => misalignment <= levelMisalignment)
+    .map(({ rows, skew, misalignment }) => {
+      const { reading, penalty } = parseRows(rows);
+      return { reading, penalty: penalty + Math.abs(skew) + misalignment };
+    })
+    .reduce((best, next) => (next.penalty < best.penalty ? next : best)).reading;
 }

@@ -16,7 +16,7 @@ const MAX_INFERRED_QUANTITY = 200;
 const PRICE_BASES = [1, 100, 1000];
 const OPERATOR_PATTERN = /^(@|X|\*|AT)$/i;
 const UNIT_PATTERN =
-  /^\/?(EA|EACH|PCS?|PCE|UNI|UNITS?|NOS|FT|LF|LBS?|KG|PK|PKT|BX|BOX|BAG|RL|ROLL|SET|PR|CS)\.?$/i;
+  /^\/?(EA|EACH|PCS?|PCE|UNI|UNITS?|NOS|FT|LF|LBS?|KG|PK|PKT|BX|BOX|BAG|RL|ROLL|SET|PR|CS|CTN|BTL|MTR|DOZ|LGTH|SHT|BDL)[.(]?$/i;
 
 export function isOperator(token: Token | undefined): boolean {
   return OPERATOR_PATTERN.test(token?.text ?? '');
@@ -24,6 +24,11 @@ export function isOperator(token: Token | undefined): boolean {
 
 export function isUnit(token: Token | undefined): boolean {
   return UNIT_PATTERN.test(token?.text ?? '');
+}
+
+/** True for a word that is short enough to be a unit outside `UNIT_PATTERN`. */
+export function isShortWord({ text }: Token): boolean {
+  return /^[A-Z]{1,5}$/i.test(text);
 }
 
 export function isQuantityLabel(token: Token | undefined): boolean {
@@ -54,8 +59,15 @@ function getPriceBases(tokens: Token[], price: Token): number[] {
 /** Lists every quantity and price pair, the most plausible first: whole quantities, then those nearest the amount. */
 function listPairs(tokens: Token[]): [quantity: NumberToken, price: NumberToken][] {
   const prices = tokens.filter(isPrice).reverse();
+  const isQuantityCell = (token: Token): boolean => {
+    const [next, afterNext] = tokens.slice(tokens.indexOf(token) + 1);
+    return (
+      token.isAlone ||
+      (/\.0+$/.test(token.text) && isUnit(next) && afterNext !== undefined && isPrice(afterNext))
+    );
+  };
   const getRank = (token: NumberToken): number =>
-    (Number.isInteger(token.number.value) ? 0 : 2) + (token.isAlone ? 0 : 1);
+    (Number.isInteger(token.number.value) ? 0 : 2) + (isQuantityCell(token) ? 0 : 1);
   return tokens
     .filter(isQuantity)
     .reverse()
@@ -130,7 +142,11 @@ function inferQuantity(tokens: Token[], cents: number): Pricing | undefined {
   for (const price of tokens.filter(isPrice).reverse()) {
     const quantity = cents / toCents(price.number.value);
     const isPriceCell = price.isAlone && !isPaddedQuantity(price);
-    const isMarked = isOperator(tokens[tokens.indexOf(price) - 1]) || price.number.suffix.startsWith('/');
+    const index = tokens.indexOf(price);
+    const isMarked =
+      isOperator(tokens[index - 1]) ||
+      price.number.suffix.startsWith('/') ||
+      /^EA(CH)?\b/i.test(tokens[index + 1]?.text ?? '');
     if (
       (isPriceCell || isMarked || quantity === 1) &&
       Number.isInteger(quantity) &&
@@ -157,14 +173,18 @@ export function findVerifiedPricing(tokens: Token[], amountCents: number): Prici
 
 /** Returns the quantity and price that the layout marks as such: "2 @ 3.49", "2 EA 3.49" or two table cells. */
 export function findStatedPricing(tokens: Token[]): Pricing | undefined {
-  for (const [quantity, price] of listPairs(tokens)) {
+  // Without an amount to verify it, a figure that looks like money is the last choice for the quantity.
+  const pairs = listPairs(tokens).sort(([left], [right]) => Number(isPrice(left)) - Number(isPrice(right)));
+  for (const [quantity, price] of pairs) {
     if (quantity.left > price.left || price.number.value === 0) continue;
     const between = tokens.slice(tokens.indexOf(quantity) + 1, tokens.indexOf(price));
     const isMarked =
       between.length > 0 ||
       quantity.number.suffix !== '' ||
       (quantity.isAlone && quantity.number.value < 1000);
-    if (isMarked && between.every((token) => isOperator(token) || isUnit(token))) {
+    const isUnitCell = (token: Token): boolean =>
+      between.length === 1 && quantity.isAlone && token.isAlone && isShortWord(token);
+    if (isMarked && between.every((token) => isOperator(token) || isUnit(token) || isUnitCell(token))) {
       return { quantity: quantity.number.value, unitCost: price.number.value, tokens: [quantity, price] };
     }
   }

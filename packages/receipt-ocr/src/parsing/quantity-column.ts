@@ -17,6 +17,14 @@ function findUnderHeading(
     .find(({ left, right }) => left < heading.right + margin && right > heading.left - margin);
 }
 
+/** Returns the 2 of "QTY 2" or of "2 QTY". */
+function findLabelledCount({ candidate: { labelTokens } }: DescribedItem): NumberToken | undefined {
+  const index = labelTokens.findIndex(isQuantityLabel);
+  if (index < 0) return undefined;
+  const counts = labelTokens.slice(Math.max(0, index - 1), index + 2).filter(isQuantity);
+  return counts.find((count) => count === labelTokens[0]) ?? counts.at(-1);
+}
+
 /** Returns a small whole number that has its own cell before the amount, or starts the description's row. */
 function findCount({ candidate, descriptionRow }: DescribedItem): NumberToken | undefined {
   const cells = candidate.labelTokens.slice(-1).filter(({ isAlone }) => isAlone);
@@ -35,10 +43,8 @@ export function findColumnQuantity(
   items: DescribedItem[],
   columns: Columns,
 ): NumberToken | undefined {
-  const labelledCount = item.candidate.labelTokens.find((_token, index, tokens) =>
-    isQuantityLabel(tokens[index - 1]),
-  );
-  if (labelledCount && isQuantity(labelledCount)) return labelledCount;
+  const labelledCount = findLabelledCount(item);
+  if (labelledCount) return labelledCount;
   const counts = items.flatMap((other) => findCount(other) ?? []);
   const hasCountColumn = 2 * counts.length > items.length && counts.some(({ number }) => number.value === 1);
   const isLineNumber = counts.length > 2 && counts.every(({ number }, index) => number.value === index + 1);

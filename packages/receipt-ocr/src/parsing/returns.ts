@@ -20,18 +20,13 @@ export function isReturn(
   if (!previousItem || previousItem.cents < 0 || /RETURN|REFUND/i.test(row.text)) return true;
 
   const { code, words } = extractItemText(amount.labelTokens);
-  const [firstWord] = words;
-  if (!firstWord) return interveningRows.some(({ tokens }) => extractItemText(tokens).code !== undefined);
+  if (words.length === 0)
+    return interveningRows.some(({ tokens }) => extractItemText(tokens).code !== undefined);
   if (OFFER_PATTERN.test(row.text)) return false;
-  if (
-    code !== undefined ||
-    findVerifiedPricing(amount.labelTokens, amount.cents) ||
-    -amount.cents > previousItem.cents
-  )
-    return true;
+  if (code !== undefined || findVerifiedPricing(amount.labelTokens, amount.cents)) return true;
 
-  // A product is laid out like the other products; a discount is indented, or lacks their codes.
-  const previous = extractItemText(previousItem.labelTokens);
-  const indent = firstWord.left - (previous.words[0]?.left ?? firstWord.left);
-  return previous.code === undefined && Math.abs(indent) < row.height / 3;
+  // A product is laid out like the other products; a discount lacks their codes, or is indented.
+  if (extractItemText(previousItem.labelTokens).code !== undefined) return false;
+  const indent = (row.tokens[0]?.left ?? 0) - (previousItem.row.tokens[0]?.left ?? 0);
+  return -amount.cents > previousItem.cents || Math.abs(indent) < row.height / 3;
 }

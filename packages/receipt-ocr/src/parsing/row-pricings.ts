@@ -47,12 +47,12 @@ export function findRowPricings(rows: Row[], columns: Columns): Map<Row, Pricing
     rows.filter((row) => !amountRows.has(row) && !isDiscount(row) && !isNotice(row.tokens)),
   );
 
-  function takeNearbyPricing(index: number, cents: number): Pricing | undefined {
+  function takeNearbyPricing(index: number, cents: number, minTokenCount: number): Pricing | undefined {
     const nextRow = rows[index + 1];
     const rowAfterNext = nextRow && !amountRows.has(nextRow) ? rows[index + 2] : undefined;
     for (const neighbor of [nextRow, rows[index - 1], rowAfterNext]) {
       const pricing = neighbor && unusedRows.has(neighbor) && findVerifiedPricing(neighbor.tokens, cents);
-      if (!pricing) continue;
+      if (!pricing || pricing.tokens.length < minTokenCount) continue;
       unusedRows.delete(neighbor);
       return pricing;
     }
@@ -60,9 +60,15 @@ export function findRowPricings(rows: Row[], columns: Columns): Map<Row, Pricing
   }
 
   const pricings = new Map<Row, Pricing>();
-  for (const row of amountRows) {
-    const pricing = findOwnPricing(row) ?? takeNearbyPricing(rows.indexOf(row), findAmount(row)?.cents ?? 0);
-    if (pricing) pricings.set(row, pricing);
+  // A printed quantity and price are assigned first, since a price alone may also divide a neighbour's amount.
+  for (const minTokenCount of [2, 1]) {
+    for (const row of amountRows) {
+      const pricing =
+        pricings.get(row) ??
+        findOwnPricing(row) ??
+        takeNearbyPricing(rows.indexOf(row), findAmount(row)?.cents ?? 0, minTokenCount);
+      if (pricing) pricings.set(row, pricing);
+    }
   }
   for (const row of unusedRows) {
     const rowAbove = rows[rows.indexOf(row) - 1];

@@ -57,6 +57,17 @@ function isInterimSubtotal(row: Row, rowsBelow: Row[]): boolean {
   return addedCents > 0 && findAmount(next)?.cents === (findAmount(row)?.cents ?? 0) + addedCents;
 }
 
+/** True for the tax on one item, which more items and then their subtotal follow. */
+function isItemTax(rowsAbove: Row[], rowsBelow: Row[]): boolean {
+  const nextIndex = rowsBelow.findIndex((next) => isSummaryRow(next) && getSummaryLabel(next) !== 'tax');
+  const next = rowsBelow[nextIndex];
+  if (!next || getSummaryLabel(next) !== 'subtotal') return false;
+  return (
+    rowsBelow.slice(0, nextIndex).some(isPossibleItem) &&
+    (findAmount(next)?.cents ?? 0) > sumItemCents(rowsAbove)
+  );
+}
+
 function isNearSum(row: Row, sumCents: number): boolean {
   const amount = findAmount(row);
   return amount !== undefined && Math.abs(amount.cents - sumCents) <= MAX_TAX_RATE * Math.abs(sumCents);
@@ -65,6 +76,7 @@ function isNearSum(row: Row, sumCents: number): boolean {
 function startsSummary(row: Row, rowsAbove: Row[], rowsBelow: Row[]): boolean {
   if (isColumnHeading(row)) return false;
   const label = getSummaryLabel(row);
+  if (label === 'tax' && isItemTax(rowsAbove, rowsBelow)) return false;
   if (isSummaryRow(row)) {
     return label === 'subtotal'
       ? !isInterimSubtotal(row, rowsBelow)
@@ -120,9 +132,11 @@ export function splitSections(rows: Row[]): Sections {
   );
   const summaryIndex = foundSummaryIndex < 0 ? rows.length : foundSummaryIndex;
   const lastItemIndex = rows.slice(0, summaryIndex).findLastIndex(isPossibleItem);
+  // Below the items, "ITEMS: 2  QTY: 5" is a count, even when its figures were not recognised.
+  const isCountRow = (row: Row, index: number): boolean =>
+    index >= lastItemIndex && (/\d/.test(row.text) || rows.slice(0, index).some(findOwnPricing));
   const headingIndex = rows.findIndex(
-    (row, index) =>
-      index < summaryIndex && isColumnHeading(row) && (index < lastItemIndex || !/\d/.test(row.text)),
+    (row, index) => index < summaryIndex && isColumnHeading(row) && !isCountRow(row, index),
   );
   const headingRows =
     headingIndex < 0

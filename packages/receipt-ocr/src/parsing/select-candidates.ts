@@ -5,6 +5,8 @@ export interface Selection {
   candidates: Candidate[];
   /** The target that the candidates add up to, if any. */
   matchedCents: number | undefined;
+  /** The sum of the candidates' penalties. The highest allowed when they add up to no target. */
+  penalty: number;
 }
 
 interface Combination {
@@ -58,6 +60,7 @@ export function selectCandidates(candidatesByRow: Candidate[][], targetsCents: n
     best ?? {
       candidates: candidatesByRow.flatMap((candidates) => candidates.slice(0, 1)),
       matchedCents: undefined,
+      penalty: MAX_PENALTY,
     }
   );
 }

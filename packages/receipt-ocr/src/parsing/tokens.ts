@@ -32,7 +32,7 @@ const MAX_PRICE = 99_999.99;
 /** Applied in order, these repair misread numbers and put spaces around them. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // Currency marks: "$-5.00", "-$5.00", "RM 4.00".
-  [/(-?)(?:[$£€]|(?<![A-Z])(?:RM|USD)\.?) ?(?=-?[\d.])/g, ' $1'],
+  [/(-?)(?:[$£€]|(?<![A-WYZ])(?:RM|USD)\.?) ?(?=-?[\d.])/g, ' $1'],
   // Thousands separators: "1,204.50".
   [/(?<=\d),(?=\d{3}[.,]\d\d)/g, ''],
   // Split or comma decimals: "2. 83", "5 .00", "4,99".
@@ -45,7 +45,16 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/(?<=^|[\d ])[xX*](?= ?\d*\.\d\d(?![A-Za-z])| *$)/g, ' $& '],
   [/(\/|(?<=\d)FOR)(?= ?\d*\.\d\d(?![A-Za-z])|$)/g, ' $1 '],
   // A barcode or price that touches a word.
-  [/(?<=\d{8})(?=[A-Za-z]{3})|(?<=[A-Za-z]{2})(?=\d{10})|(?<=[A-Za-z]{3}|:)(?=\d+\.\d\d$)/g, ' '],
+  [
+    /(?<=\d{8}|\d{3}-\d{3}-\d{3})(?=(?:[A-Za-z]0*){3})|(?<=[A-Za-z]{2})(?=\d{10})|(?<=[A-Za-z]{3}|:)(?=\d+\.\d\d$)/g,
+    ' ',
+  ],
+  // A leading SKU that touches its description, unless it is a rating such as "40000BTU".
+  [/(?<=^\d{5,7})(?=(?:[A-Z]0*){3})(?!BTU|PSI|RPM|MAH|LBS|GAL|GRAIN|LUMEN)/gi, ' '],
+  // A label that touches its figure: "2QTY", "Qty1.5", "2.19FSAVED".
+  [/(?<=^|^\d+ ?)QTY(?=\d)|(?<=^\d+ ?)QTY|(?<=\.\d\d[A-Z]?)SAVED/gi, ' $& '],
+  // A dash between a code and its description.
+  [/(?<=(?:^| )\d{6,7}) ?- ?(?=\W*[A-Za-z]{3})|(?<=\d{8}) ?- ?(?=.*[A-Za-z]{3})/g, ' '],
 ];
 
 const DIGIT_BY_LOOKALIKE: Record<string, string> = {
@@ -59,7 +68,12 @@ const DIGIT_BY_LOOKALIKE: Record<string, string> = {
   l: '1',
 };
 const LOOKALIKE_PRICE_PATTERN = /(?<![\w.])[\dOoBIl]+\.[\dOoDQBSIl]{2}(?![\w.])|(?<![\w.])[OoBIl]\.\d\d/g;
+const LOOKALIKE_CODE_PATTERN = /(?<!\S)(?=(?:[OoIl]?\d){6})[\dOoIl]{6,}\d(?=[A-Z]{0,2}(?!\S))/g;
 const NUMBER_PATTERN = /^([-(]?)(\d+|\d*\.(\d+))([-)]?|CR)((?:[^\d.]\D{0,4}|\/\w{1,4}|[A-Z]\d|\.)?)$/;
+
+function repairDigits(text: string): string {
+  return text.replace(/[A-Za-z]/g, (letter) => DIGIT_BY_LOOKALIKE[letter] ?? letter);
+}
 
 function normalizeText(text: string): string {
   const spacedText = REPLACEMENTS.reduce(
@@ -69,9 +83,8 @@ function normalizeText(text: string): string {
   return spacedText
     .replace(/(?<=[\d /]|^)[1I]b\b/g, 'lb')
     .replace(/(?<![\w.])[S*#](?=\d+\.\d\d\b)/g, '')
-    .replace(LOOKALIKE_PRICE_PATTERN, (price) =>
-      /\d/.test(price) ? price.replace(/[A-Za-z]/g, (letter) => DIGIT_BY_LOOKALIKE[letter] ?? letter) : price,
-    )
+    .replace(LOOKALIKE_PRICE_PATTERN, (price) => (/\d/.test(price) ? repairDigits(price) : price))
+    .replace(LOOKALIKE_CODE_PATTERN, repairDigits)
     .replace(/ +/g, ' ')
     .trim();
 }

@@ -1,15 +1,6 @@
 import { getSum } from '../statistics';
-import { findAmount, findDamagedAmount } from './amounts';
-import { containsApproximately, toLetters } from './fuzzy-text';
-import { getSummaryLabel, type SummaryLabel } from './row-labels';
-import type { Row } from './tokens';
-
-/** An amount printed below the items. */
-export interface SummaryFigure {
-  label: SummaryLabel | undefined;
-  cents: number;
-  isDamaged: boolean;
-}
+import type { SummaryLabel } from './row-labels';
+import type { SummaryFigure } from './summary-figures';
 
 /** Figures that one kind of evidence suggests as the total. */
 interface Evidence {
@@ -20,21 +11,6 @@ interface Evidence {
 /** How much each kind of evidence counts toward a figure being the total. */
 const WEIGHT = { labelled: 3, paid: 2.5, derived: 2, supporting: 1 } as const;
 const CASH_STEP_CENTS = 5;
-
-export function readSummaryFigures(rows: Row[]): SummaryFigure[] {
-  // A tax breakdown has a "total" of its own.
-  const breakdownIndex = rows.findIndex((row) => containsApproximately(toLetters(row.text), 'SUMMARY', 1));
-  return (breakdownIndex < 0 ? rows : rows.slice(0, breakdownIndex)).flatMap((row, index) => {
-    const previousRow = rows[index - 1];
-    // A large or right-aligned figure can sit lower than its label.
-    const isDetached = toLetters(row.text) === '' && previousRow !== undefined && !findAmount(previousRow);
-    const label = getSummaryLabel(isDetached ? previousRow : row);
-    const amount = findAmount(row);
-    const cents = (amount ?? (label && label !== 'count' && !isDetached ? findDamagedAmount(row) : undefined))
-      ?.cents;
-    return cents === undefined ? [] : [{ label, cents, isDamaged: !amount }];
-  });
-}
 
 function listCents(figures: SummaryFigure[], label: SummaryLabel): number[] {
   return figures.filter((figure) => figure.label === label).map(({ cents }) => cents);
@@ -108,13 +84,16 @@ export function findTotal(figures: SummaryFigure[], lineSumCents: number | undef
   const subtotalCents = findPrintedSubtotal(figures) ?? lineSumCents;
   const taxedSubtotals =
     subtotalCents === undefined ? [] : listPossibleTaxes(figures).map((tax) => subtotalCents + tax);
+  const discountedTotals = totals.filter((total) =>
+    listCents(figures, 'savings').some((savings) => taxedSubtotals.includes(total + Math.abs(savings))),
+  );
   const evidence: Evidence[] = [
     {
       values: totals.length > 0 ? totals : listRepeatedCents(figures, subtotalCents),
       weight: WEIGHT.labelled,
     },
     { values: listCents(damagedFigures, 'total'), weight: WEIGHT.derived },
-    { values: taxedSubtotals, weight: WEIGHT.derived },
+    { values: [...taxedSubtotals, ...discountedTotals], weight: WEIGHT.derived },
     getPaymentEvidence(figures),
     { values: listRoundedCents(legibleFigures, [...totals, ...taxedSubtotals]), weight: WEIGHT.labelled },
   ];

@@ -3,6 +3,7 @@ import { getMedian } from '../statistics';
 import { containsApproximately, toLetters } from './fuzzy-text';
 import { repairLetters } from './item-text';
 import type { Row } from './tokens';
+import { listMentions } from './vendor-mentions';
 
 interface VendorCandidate {
   name: string;
@@ -25,43 +26,21 @@ const SCORE = {
 } as const;
 const BLOCK_GAP_ROW_HEIGHTS = 2;
 const TRAILING_PHONE_PATTERN = /\W*(TEL|PHONE)?\W*\d{3}\W{1,3}\d{3}\W{1,3}\d{4}\s*$/i;
-const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?$|SDN|BHD/i;
+const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?( ?\(.*\))?$|SDN|BHD/i;
 const TRADE_PATTERN =
-  /SUPPL(Y|IES)|HARDWARE|PLUMBING|ELECTRIC|HVAC|LUMBER|WHOLESALE|DISTRIBUT|TRADING|ENTERPRISE|TOOLS/i;
+  /SUPPL(Y|IES)|HARDWARE|PLUMBING|ELECTRIC|HVAC|LUMBER|WHOLESALE|DISTRIBUT|TRADING|ENTERPRISE|TOOLS|MACHINERY|MARKETING|TIMBER|REFRIGERATION/i;
 const ADDRESS_PATTERN =
-  /^(NO\W*|LOT ?)?\d+\w?[ ,].*[A-Z]{2}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?(?!CO)[A-Z]{2}$/i;
+  /^(NO\W*|LOT ?)?\d+\w?[ ,].*[A-Z]{2}|^\d{3,}[A-Z]{3}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?(?!CO)[A-Z]{2}$/i;
+/** A name can start with a short number, as an address does, but has no street word or comma. */
+const NUMBERED_NAME_PATTERN = /^\d\d? [A-Z][A-Z &'./-]+(\(.*\))?$/i;
+const STREET_WORD_PATTERN =
+  /\b(ST|STREET|AVE|AVENUE|RD|ROAD|DR|DRIVE|LN|LANE|BLVD|PKWY|HWY|PLAZA|SQUARE|PLACE|JALAN|JLN)\b|WAY\b/i;
 const BOILERPLATE_PATTERN =
   /INVOICE|RECEIPT|WELCOME|THANK|COPY|CASHIER|MANAGER|SURVEY|FEEDBACK|CHANCE|WWW|\.COM|@|\bREG\b|^\W*(SALE|CASH|STORE)\W*\d*$|\b(YOUR?|WE|OUR)\b/i;
 /** Slogans are punctuated as sentences or promise something. */
 const SLOGAN_PATTERN = /[a-z]{4}[.:!]\W*$|\b(MORE|LESS|SAVE|SAVINGS?|PRICES|BETTER|EVERY)\b/i;
-const MENTION_PATTERNS = [
-  /(?:WELCOME ?TO|(?:SHOPPING|SHOP) ?AT|FOR ?(?:CHOOSING|VISITING|SHOPPING(?! ?AT| ?WITH))) ?(?!US\b|OUR\b|YOUR\b)([A-Z][\w'&. -]{2,40}?)[.!*\s]*$/i,
-  /^([\w'& -]{3,30}?) ?RESERVES ?THE/i,
-];
 /** Left in the name, it would make each branch a different vendor. */
 const BRANCH_NUMBER_PATTERN = /(?<=\w.*) ?(STORE ?)?# ?\d.*$/i;
-const DOMAIN_PATTERN = /(?<![\w-]|@ )([A-Z][A-Z\d-]{2,})\. ?(?:C[O0]M|NET|CO\.|US\b|CA\b)/gi;
-
-/** Returns the words in `rows` that spell `letters`, so that a web address gets its spaces back. */
-function findSpelling(rows: Row[], letters: string): string | undefined {
-  const pattern = new RegExp(`\\b${Array.from(letters).join("[ '&-]{0,3}")}\\b(?!\\. ?[A-Z]{2})`, 'i');
-  return rows
-    .map(({ text }) => pattern.exec(repairLetters(text))?.[0])
-    .find((spelling) => spelling !== undefined);
-}
-
-/** Returns the names by which the receipt's sentences and web addresses refer to the store. */
-function listMentions(rows: Row[]): string[] {
-  const phrases = rows.flatMap(({ text }) =>
-    MENTION_PATTERNS.flatMap((pattern) => pattern.exec(repairLetters(text))?.[1] ?? []),
-  );
-  const domains = rows.flatMap(({ text }) =>
-    Array.from(text.matchAll(DOMAIN_PATTERN), ([, domain = '']) => domain.replace(/^W{3}/i, '')),
-  );
-  return [...phrases, ...domains.map((domain) => findSpelling(rows, toLetters(domain)) ?? domain)].filter(
-    (name) => toLetters(name).length >= 3,
-  );
-}
 
 function areSameName(first: string, second: string): boolean {
   const [shorter = '', longer = ''] = [toLetters(first), toLetters(second)].sort(
@@ -70,8 +49,24 @@ function areSameName(first: string, second: string): boolean {
   return containsApproximately(longer, shorter, Math.floor(shorter.length / 6));
 }
 
+/** True when `fullName` is `name` followed by at least one more word. */
+function extendsName(fullName: string, name: string): boolean {
+  return new RegExp(`^${toLetters(name)}[A-Z]{3}`).test(toLetters(fullName));
+}
+
+function isAddress(text: string): boolean {
+  return ADDRESS_PATTERN.test(text) && (!NUMBERED_NAME_PATTERN.test(text) || STREET_WORD_PATTERN.test(text));
+}
+
+/** True for a slogan, also when only the row that completes its sentence shows that it is one. */
+function isSlogan(text: string, nextText = ''): boolean {
+  const sentence =
+    /^[a-z]+ /.test(nextText) && /^[A-Z][a-z]* [a-z ]+$/.test(text) ? `${text} ${nextText}` : text;
+  return SLOGAN_PATTERN.test(sentence) && !LEGAL_FORM_PATTERN.test(text);
+}
+
 function isPossibleName({ text }: Row): boolean {
-  return toLetters(text).length >= 3 && !BOILERPLATE_PATTERN.test(text) && !ADDRESS_PATTERN.test(text);
+  return toLetters(text).length >= 3 && !BOILERPLATE_PATTERN.test(text) && !isAddress(text);
 }
 
 /** An invoice prints its title or phone number level with the name, so this returns the name's part of the row. */
@@ -119,14 +114,14 @@ function listLetterheadCandidates(letterheadRows: Row[], textHeight: number): Ve
     .filter(({ text }) => toLetters(text).length >= 3)
     .slice(0, MAX_LETTERHEAD_ROWS);
   const rows = wholeRows.map(selectNameBlock);
-  const addressIndex = wholeRows.findIndex(({ text }) => ADDRESS_PATTERN.test(text));
+  const addressIndex = wholeRows.findIndex(({ text }) => isAddress(text));
   return rows.flatMap((row, index) => {
     if (!isPossibleName(row)) return [];
     const name = index === addressIndex ? row.text : joinWrappedName(row, rows.slice(index + 1), textHeight);
     let score = SCORE.letterhead + Math.min(2, row.height / textHeight);
     score += SCORE.perNameAbove * rows.slice(0, index).filter(isPossibleName).length;
     if (hasCompanyWord(name)) score += SCORE.companyWord;
-    if (SLOGAN_PATTERN.test(name) && !LEGAL_FORM_PATTERN.test(name)) score += SCORE.slogan;
+    if (isSlogan(name, rows[index + 1]?.text)) score += SCORE.slogan;
     if (addressIndex >= 0 && index > addressIndex) score += SCORE.belowAddress;
     return [{ name, score }];
   });
@@ -153,10 +148,7 @@ export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null
   if (!best) return null;
   // A logo often shows only the first word of the name.
   const { name } =
-    letterheadNames.find(
-      (other) =>
-        !SLOGAN_PATTERN.test(other.name) &&
-        other.name.toUpperCase().startsWith(`${best.name.toUpperCase()} `),
-    ) ?? best;
+    letterheadNames.find((other) => !SLOGAN_PATTERN.test(other.name) && extendsName(other.name, best.name)) ??
+    best;
   return repairLetters(name).replace(BRANCH_NUMBER_PATTERN, '').slice(0, LIMITS.nameLength);
 }
