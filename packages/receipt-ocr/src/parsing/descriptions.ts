@@ -18,8 +18,8 @@ export interface DescribedItem extends ItemText {
 }
 
 const MAX_LOCATION_LETTERS = 4;
-/** A shorter row above a description is a department heading, not the description's first part. */
-const MIN_WRAPPED_LENGTH = 24;
+/** A row that had room for the next row's first word within this length is a heading, not a wrapped description. */
+const MIN_WRAPPED_LENGTH = 26;
 const SHORT_CODE_PATTERN = /^(\d{3,4})([A-Z]{4}.*)?$/i;
 
 /** Some stores print a code and an abbreviation, then the product's full name on the next row. */
@@ -45,8 +45,9 @@ function isContinuation(first: TextRow, next: TextRow): boolean {
   );
 }
 
-function joinRows(first: TextRow, next: TextRow | undefined): TextRow {
-  return next && isContinuation(first, next) ? { ...first, words: [...first.words, ...next.words] } : first;
+function joinRows(first: TextRow, [next, ...laterRows]: (TextRow | undefined)[]): TextRow {
+  if (!next || !isContinuation(first, next)) return first;
+  return joinRows({ ...first, words: [...first.words, ...next.words] }, laterRows);
 }
 
 /** True for a row such as a shelf location or a lot number, which a worded row outranks as the description. */
@@ -66,12 +67,13 @@ function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boo
   if (!nearest)
     return { row: candidate.row, ...extractItemText(candidate.labelTokens, candidate.pricing?.tokens) };
   const code = textRows.find((textRow) => textRow.code !== undefined)?.code;
-  if (isBelow) return { ...joinRows(nearest, second), code };
+  if (isBelow) return { ...joinRows(nearest, [second]), code };
   const isWrapped =
     second !== undefined &&
-    getLength(second) > Math.max(MIN_WRAPPED_LENGTH, getLength(nearest)) &&
+    getLength(second) > getLength(nearest) &&
+    getLength(second) + (nearest.words[0]?.text.length ?? 0) > MIN_WRAPPED_LENGTH &&
     isContinuation(second, nearest);
-  return { ...(isWrapped ? joinRows(second, nearest) : nearest), code };
+  return { ...(isWrapped ? joinRows(second, [nearest]) : nearest), code };
 }
 
 /** Returns the code of the nearest row, if that row holds nothing else. */
@@ -106,11 +108,12 @@ export function describeItems(candidates: Candidate[], columns: Columns): Descri
 
   function findText(context: ItemContext, next: ItemContext | undefined): TextRow {
     if (!isDescriptive(context.own)) return findDetachedText(context, isBelow);
-    const [rowBelow] = context.below;
-    const describesNextItem =
-      next && !isDescriptive(next.own) && findDetachedText(next, isBelow).row === rowBelow?.row;
-    if (!rowBelow || describesNextItem) return context.own;
-    if (isTable) return context.candidate.pricing ? joinRows(context.own, rowBelow) : context.own;
+    const nextItemText = next && !isDescriptive(next.own) ? findDetachedText(next, isBelow) : undefined;
+    const nextItemIndex = context.below.findIndex(({ row }) => row === nextItemText?.row);
+    const rowsBelow = nextItemIndex < 0 ? context.below : context.below.slice(0, nextItemIndex);
+    const [rowBelow] = rowsBelow;
+    if (!rowBelow) return context.own;
+    if (isTable) return context.candidate.pricing ? joinRows(context.own, rowsBelow) : context.own;
     return printsFullNames && hasFullNameBelow(context) ? rowBelow : context.own;
   }
 

@@ -69,6 +69,25 @@ describe('table cells', () => {
     expect(reading).toMatchObject({ lines: [{ description: 'RUN CAPACITOR 370V ROUND', code: 'K41-207' }] });
   });
 
+  test('joins a description that wraps twice', () => {
+    const lines = parseLines(`
+      DESCRIPTION  QTY  PRICE   AMOUNT
+      BRASS          2   3.00     6.00
+      COMPRESSION
+      SLEEVE
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['2 x 3 BRASS COMPRESSION SLEEVE']);
+  });
+
+  test('joins a last word that did not fit its row', () => {
+    const lines = parseLines(`
+      QUARTER TURN ANGLE STOP
+      VALVE
+        2 @ 3.00                  6.00
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['2 x 3 QUARTER TURN ANGLE STOP VALVE']);
+  });
+
   test('prefers a quantity with a unit to an equal line number', () => {
     const lines = parseLines(`
       1   WAX RING   1.00 PC   6.00   6.00
@@ -106,6 +125,21 @@ describe('quantities near the item', () => {
         2 XRM 3.00
       TOTAL                       6.00`);
     expect(lines).toEqual(['2 x 3 WAX RING']);
+  });
+
+  test('reads a quantity that touches the price before it', () => {
+    const lines = parseLines(`
+      WAX RING
+      55012   3.00*2              6.00
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['2 x 3 WAX RING']);
+  });
+
+  test('reads a dollar sign that was recognised as a yen sign', () => {
+    const lines = parseLines(`
+      WAX RING                   ￥6.00
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
   });
 
   test('gives a quantity row to the item that it multiplies out to', () => {

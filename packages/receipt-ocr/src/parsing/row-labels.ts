@@ -7,7 +7,7 @@ export type SummaryLabel =
 const TAX_PATTERN = /TAX|GST|HST|PST|VAT/;
 const PAYMENT_PATTERN =
   /CASH(?!IER|BACK)|TEND|VISA|MASTERC|AMEX|DISCOVER|DEBIT|CREDIT|CARD|CHECK|CHEQUE|PAID|PAYMENT|RECEIVED/;
-const COUNT_PATTERN = /(QTYS?|QUANTITY|ITEMS|(^|TOTAL|TOT|OF)ITEM|(QTY|QUANTITY|ITEM)S?(SOLD|COUNT))$/;
+const COUNT_PATTERN = /(QTYS?|QUANTITY|ITEMS|(^|TOTAL|TOT|OF)ITEM|(QTY|QUANTITY|ITEM)S?(SOLD|COUNT|OUT))$/;
 const TOTAL_PATTERN = /DUE|PAYABLE|TOPAY|BALANCE|^(TAX)?BAL$|^TO?TL?$|^(NETT?|INVOICE|SALE)?(AMOUNT|AMT)$/;
 /** Basic cash registers abbreviate the taxable amount, the tax, the total and the change. */
 const LABEL_BY_ABBREVIATION: Record<string, SummaryLabel> = {
@@ -18,7 +18,7 @@ const LABEL_BY_ABBREVIATION: Record<string, SummaryLabel> = {
 };
 const ABBREVIATED_ROW_PATTERN = /^[A-Z]{2} ?\d? \d*\.\d\d$/;
 const SUMMARY_WORDS_PATTERN = new RegExp(
-  'SUB|T[O0]TAL|TOT|GRAND|GROSS|NETT?|SALES?|ORDER|INVOICE|PURCHASE|MERCHANDISE|AMOUNT|AMT|BALANCE|BAL|DUE|PAYABLE|' +
+  'SUB|T[O0]TAL|TOT|GRAND|GROSS|NET(T(?!OT))?|SALES?|ORDER|INVOICE|PURCHASE|MERCHANDISE|AMOUNT|AMT|BALANCE|BAL|DUE|PAYABLE|' +
     'TOPAY|(IN|EX)CL(UDING|UDED|USIVE)?|BEFORE|AFTER|WITH|OF|STATE|TAX(ABLE)?|GST|HST|PST|VAT|ITEMS?|QTYS?|QUANTITY|COUNT|' +
     'ROUND(ING|ED)?|CASH|TEND(ER|ERED)?|CHANGE|VISA|MASTER|DEBIT|CREDIT|CARD|PAID|PAYMENT|USD|CAD|MYR|RM',
   'g',
@@ -39,7 +39,7 @@ const NOTICE_PATTERN = new RegExp(
   'i',
 );
 const CHARGE_PATTERN =
-  /^(FREIGHT|SHIPPING|DELIVERY|HANDLING|FUELSURCHARGE|SERVICECHARGE)(AND|HANDLING|CHARGES?|FEE)*$/;
+  /^(FREIGHT|SHIPPING|DELIVERY|HANDLING|FUELSURCHARGE|SERV(ICE)?(?=CH))(AND|HANDLING|CHA?R?GE?S?|FEE|INCL|TAX|GST|VAT)*$/;
 const METADATA_PATTERN =
   /(?<![\w-])[0-3]?\d([/-])[0-3]\d\1(20)?\d\d\b(?! ?[/-])|\d:\d\d|CASHIER|SALES ?(PERSON|MAN)|INVOICE|CUSTOMER|THANK|WWW|\b(DATE|TEL|PHONE|STORE|MEMBER)\W*(NO\b|[:#\d]|$)|^\W*SALE\W*$|# ?:|,[A-Z ]*\b[A-Z]{2},? ?\d{5}\b|\b\d{3}\W{1,2}\d{3}-\d{4}\b/i;
 
@@ -80,6 +80,8 @@ function isSubtotal(letters: string): boolean {
 export function isSummaryRow(row: Row): boolean {
   const letters = toLetters(row.text);
   if (isSubtotal(letters)) return true;
+  const hasBarcode = /\b\d{11,14}/.test(row.text);
+  if (hasBarcode) return false;
   if (letters.length === 'TOTAL'.length && containsApproximately(letters, 'TOTAL', 1)) return true;
   return getSummaryLabel(row) !== undefined && letters.replace(SUMMARY_WORDS_PATTERN, '').length <= 2;
 }

@@ -38,6 +38,29 @@ describe('the end of the items', () => {
     expect(lines).toEqual(['2 x 3 WAX RING']);
   });
 
+  test('reads past a product named like the total that has a barcode', () => {
+    const lines = parseLines(`
+      FLAPPER  012345678912       4.00
+      TOTAL 10  012345678905      2.00
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['1 x 4 FLAPPER', '1 x 2 TOTAL 10']);
+  });
+
+  test('ends at a net total that the lines do not add up to', () => {
+    const lines = parseLines(`
+      WAX RING                    6.00
+      NET TOTAL                   9.15`);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
+  });
+
+  test('leaves out an abbreviated charge', () => {
+    const lines = parseLines(`
+      WAX RING                    6.00
+      DELIVERY CHG INCL TAX       5.00
+      TOTAL                      11.00`);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
+  });
+
   test('ends at a merchandise subtotal', () => {
     const lines = parseLines(`
       WAX RING                    6.00

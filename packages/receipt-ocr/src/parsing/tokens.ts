@@ -32,7 +32,7 @@ const MAX_PRICE = 99_999.99;
 /** Applied in order, these repair misread numbers and put spaces around them. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // Currency marks: "$-5.00", "-$5.00", "RM 4.00".
-  [/(-?)(?:[$£€]|(?<![A-WYZ])(?:RM|USD)\.?) ?(?=-?[\d.])/g, ' $1'],
+  [/(-?)(?:[$£€¥￥]|(?<![A-WYZ])(?:RM|USD)\.?) ?(?=-?[\d.])/g, ' $1'],
   // Thousands separators: "1,204.50".
   [/(?<=\d),(?=\d{3}[.,]\d\d)/g, ''],
   // Split or comma decimals: "2. 83", "5 .00", "4,99".
@@ -40,8 +40,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/(?<=^ ?\d+) \.(?=\d\d\b)/g, '.'],
   // A detached minus sign: "4.00 -".
   [/(?<=\.\d\d) -$/g, '-'],
-  // Operators: "2@3.49", "2x3.49", "2/1.00", "1@2FOR".
-  [/[@=]/g, ' $& '],
+  // Operators: "2@3.49", "2x3.49", "3.49*2", "2/1.00", "1@2FOR".
+  [/[@=]|(?<=^\d+\.\d\d)[xX*](?=\d+$)/g, ' $& '],
   [/(?<=^|[\d ])[xX*](?= ?\d*\.\d\d(?![A-Za-z])| *$)/g, ' $& '],
   [/(\/|(?<=\d)FOR)(?= ?\d*\.\d\d(?![A-Za-z])|$)/g, ' $1 '],
   // A barcode or price that touches a word.
