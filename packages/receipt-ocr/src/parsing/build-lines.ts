@@ -6,7 +6,7 @@ import type { Candidate } from './candidate';
 import { describeItems } from './descriptions';
 import { formatDescription } from './item-text';
 import { isOperator, isQuantityLabel } from './pricing';
-import { findColumnQuantity, restoreQuantityDecimals } from './quantity-column';
+import { findColumnQuantity, isPriceInQuantityColumn, restoreQuantityDecimals } from './quantity-column';
 import type { Columns } from './sections';
 import { findVoidedItems } from './voids';
 
@@ -37,7 +37,10 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
   const netCentsByItem = applyDiscounts(candidates, items);
   const lines = items.map((item): ReadLine => {
     const { cents } = item.candidate;
-    const pricing = item.candidate.pricing && restoreQuantityDecimals(item.candidate.pricing, items);
+    const pricing =
+      item.candidate.pricing && !isPriceInQuantityColumn(item, columns)
+        ? restoreQuantityDecimals(item.candidate.pricing, items)
+        : undefined;
     const countToken = pricing ? undefined : findColumnQuantity(item, items, columns);
     // A count that does not divide the amount into whole cents was misread.
     const count = countToken && cents % countToken.number.value === 0 ? countToken.number.value : 1;

@@ -88,6 +88,14 @@ describe('table cells', () => {
     expect(lines).toEqual(['2 x 3 QUARTER TURN ANGLE STOP VALVE']);
   });
 
+  test('reads a quantity with decimals in a table without prices', () => {
+    const lines = parseLines(`
+      DESCRIPTION   QTY         AMOUNT
+      WAX RING     2.00           6.00
+      TOTAL                       6.00`);
+    expect(lines).toEqual(['2 x 3 WAX RING']);
+  });
+
   test('prefers a quantity with a unit to an equal line number', () => {
     const lines = parseLines(`
       1   WAX RING   1.00 PC   6.00   6.00

@@ -1,7 +1,7 @@
 import type { DescribedItem } from './descriptions';
 import { isPaddedQuantity, isQuantity, isQuantityLabel, type Pricing } from './pricing';
 import type { Columns } from './sections';
-import type { NumberToken } from './tokens';
+import { joinTokens, type NumberToken } from './tokens';
 
 function findUnderHeading(
   { candidate, descriptionRow }: DescribedItem,
@@ -52,6 +52,17 @@ export function findColumnQuantity(
   const isMarked = count && (isPaddedQuantity(count) || /^\d+ ?X [A-Z]/i.test(item.descriptionRow.text));
   return (
     findUnderHeading(item, columns) ?? ((hasCountColumn && !isLineNumber) || isMarked ? count : undefined)
+  );
+}
+
+/** True when the figure that was taken for the unit price, such as "2.00", is under the quantity heading. */
+export function isPriceInQuantityColumn(item: DescribedItem, columns: Columns): boolean {
+  const tokens = item.candidate.pricing?.tokens ?? [];
+  return (
+    tokens.length === 1 &&
+    /\.00$/.test(joinTokens(tokens)) &&
+    findUnderHeading(item, columns) === tokens[0] &&
+    !columns.headings.some(({ text }) => /PRICE|U\/P|EACH|RATE/i.test(text))
   );
 }
 

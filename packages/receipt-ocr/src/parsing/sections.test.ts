@@ -61,6 +61,13 @@ describe('the end of the items', () => {
     expect(lines).toEqual(['1 x 6 WAX RING']);
   });
 
+  test('leaves out a tax whose label lost its space', () => {
+    const lines = parseLines(`
+      WAX RING                    6.00
+      COUNTYTAX                   0.42`);
+    expect(lines).toEqual(['1 x 6 WAX RING']);
+  });
+
   test('ends at a merchandise subtotal', () => {
     const lines = parseLines(`
       WAX RING                    6.00
