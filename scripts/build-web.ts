@@ -1,4 +1,6 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { MOBILE_DIRECTORY, runExpo } from './expo-cli';
 
@@ -22,3 +24,14 @@ const { warnings } = await generateSW({
   clientsClaim: true,
 });
 if (warnings.length > 0) throw new Error(`The service worker is incomplete: ${warnings.join(' ')}`);
+
+// The server sends these copies instead of compressing the same large files for every visitor.
+const LARGE_ASSET_PATTERN = /^(_expo|assets).*\.(js|ttf|wasm)$/;
+for (const path of await readdir(outputDirectory, { recursive: true })) {
+  if (!LARGE_ASSET_PATTERN.test(path)) continue;
+  const content = await readFile(join(outputDirectory, path));
+  await writeFile(
+    join(outputDirectory, `${path}.br`),
+    brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}

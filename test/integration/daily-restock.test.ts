@@ -66,8 +66,10 @@ test('a removed line returns only after its proposal is decided', async ({ serve
 });
 
 test('a location whose low bins span several chunks gets one proposal', async ({ server, organization }) => {
-  const product_id = await organization.createProduct();
-  const lines = Array.from({ length: 600 }, () => ({ product_id, code: randomUUID(), min_level: 1 }));
+  const productIds = await Promise.all(Array.from({ length: 6 }, () => organization.createProduct()));
+  const lines = productIds.flatMap((product_id) =>
+    Array.from({ length: 100 }, () => ({ product_id, code: randomUUID(), min_level: 1 })),
+  );
   await organization.manager.applyCommand({ kind: 'set_bins', location_id: organization.vanId, lines });
 
   await proposeDailyRestock(server.database, organization.id);

@@ -14,6 +14,7 @@ export async function registerWebApp(app: FastifyInstance, webDirectory: string)
   }
   await app.register(fastifyStatic, {
     root: webDirectory,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       reply.header(

@@ -4,7 +4,7 @@ import { compareText, filterByWords, formatCount, joinDetails } from '@fti/domai
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import type { ChoiceOption } from '@/ui/choice';
@@ -14,6 +14,7 @@ import { FilterBar } from '@/ui/filter-bar';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
+import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 
 type CatalogView = 'all' | 'unpriced' | 'off-catalog' | 'archived';
@@ -57,7 +58,7 @@ export function CatalogScreen(): ReactNode {
   const isDesk = useIsDesk();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const delayedQuery = useDelayedValue(query);
   const viewProducts = useMemo(
     () =>
       allProducts
@@ -69,10 +70,10 @@ export function CatalogScreen(): ReactNode {
     () =>
       filterByWords(
         viewProducts,
-        deferredQuery,
+        delayedQuery,
         ({ sku, name, barcode }) => `${sku} ${name} ${barcode ?? ''}`,
       ),
-    [viewProducts, deferredQuery],
+    [viewProducts, delayedQuery],
   );
   const openProduct = ({ id }: Product): void => router.push(`/products/${id}/edit`);
   const listProps = {

@@ -2,7 +2,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { filterByWords, formatCount, joinDetails } from '@fti/domain/text';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
 import { useIdSet } from '@/shared/use-id-set';
@@ -13,6 +13,7 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { DetailFrame } from '@/ui/pane';
 import { SearchField } from '@/ui/text-field';
 import { useColors, useIsDesk } from '@/ui/theme';
+import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 import type { PartGroup, SuppliedPart } from './part-groups';
 import { SupplierActions } from './supplier-actions';
@@ -56,13 +57,10 @@ function getSearchText({ product, productSupplier }: SuppliedPart): string {
 
 export function SupplierParts({ group: { title, supplier, parts } }: { group: PartGroup }): ReactNode {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const delayedQuery = useDelayedValue(query);
   const selection = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
-  const shownParts = useMemo(
-    () => filterByWords(parts, deferredQuery, getSearchText),
-    [parts, deferredQuery],
-  );
+  const shownParts = useMemo(() => filterByWords(parts, delayedQuery, getSearchText), [parts, delayedQuery]);
   const shownIds = shownParts.map(({ product }) => product.id);
   const selectedProducts = parts.map(({ product }) => product).filter(({ id }) => selection.ids.has(id));
   const footer =

@@ -1,7 +1,7 @@
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import PackageSearch from 'lucide-react-native/icons/package-search';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useProductSearch } from '@/data/hooks/use-product-search';
 import { listBinViews } from '@/data/queries/bins';
@@ -13,6 +13,7 @@ import { Figure } from '@/ui/figure';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 import { NewProductSheet } from './new-product-sheet';
 
@@ -94,7 +95,7 @@ export function ProductResults({
   selectedId,
   onSelect,
 }: ProductResultsProps): ReactNode {
-  const shownQuery = useDeferredValue(query.trim());
+  const shownQuery = useDelayedValue(query.trim());
   const { items, isProvisional } = useProductSearch(shownQuery, locationId);
   const [isCreating, setIsCreating] = useState(false);
 

@@ -1,9 +1,7 @@
+import { COUNT_REVIEW_DURATION } from '@fti/domain/fleet/thresholds';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import { addDuration } from '@fti/domain/time';
 import type { Tone } from '@/ui/tokens';
-
-/** How long after Submit its author is assumed to be still reviewing the variances. */
-const REVIEW_DURATION = { minutes: 30 };
 
 export interface CountStatus {
   label: string;
@@ -16,7 +14,7 @@ export function getCountStatus(
 ): CountStatus {
   if (count.is_opening_stock) return { label: 'Opening stock', tone: 'accent' };
   if (count.confirmed_at !== null) return { label: 'Confirmed', tone: 'neutral' };
-  return addDuration(count.submitted_at ?? count.started_at, REVIEW_DURATION) < now.toISOString()
+  return addDuration(count.submitted_at ?? count.started_at, COUNT_REVIEW_DURATION) < now.toISOString()
     ? { label: 'Abandoned', tone: 'danger' }
     : { label: 'Not confirmed', tone: 'warning' };
 }
