@@ -3,6 +3,26 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// This list replaces Playwright's own, so it repeats the features that call out or disturb tests.
+const DISABLED_FEATURES = [
+  ...[
+    'AimEnabled',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+  ],
+  ...[
+    'AvoidCorsURLLoaderRestartOnRedirect',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+  ],
+  ...['HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'PaintHolding'],
+  // Each of these starts a renderer for the address bar of every new browser context.
+  ...['WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
+];
+
 function findChromium() {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
@@ -26,6 +46,7 @@ export function buildLaunchOptions(cameraFile) {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       ...cameraArguments,
     ],
   };
