@@ -64,11 +64,8 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
   });
 }
 
-/** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
-export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
-  const { location_id } = address;
-  const product_id = requireProduct(context, address.product_id).id;
-  const code = trimToNull(address.code);
+function getOrCreateCurrentBin(context: CommandContext, address: Required<BinAddress>): Bin {
+  const { location_id, product_id, code } = address;
   const bins = findProductBins(context.rows, location_id, product_id);
   if (code === null)
     return bins[0] ?? insertBin(context, { location_id, product_id, code: DEFAULT_SHELF_CODE });
@@ -77,4 +74,41 @@ export function getOrCreateBin(context: CommandContext, address: BinAddress): Bi
     getCurrentRow(context.rows, 'bins', deriveBinId(location_id, code, product_id)) ??
     insertBin(context, { location_id, product_id, code })
   );
+}
+
+/**
+ * A device that has not pulled a merge predicts a bin of the duplicate, and its later commands name that bin.
+ * So the stock follows that bin's link, and a missing bin is inserted as already replaced.
+ */
+function getOrCreateMergedBin(
+  context: CommandContext,
+  address: Required<BinAddress>,
+  currentProductId: string,
+): Bin {
+  const { rows } = context;
+  const { location_id, product_id, code } = address;
+  const [duplicateBin] = rows
+    .findRows('bins', { location_id, product_id })
+    .filter((bin) => code === null || bin.code === code)
+    .sort((left, right) => compareText(left.code, right.code));
+  const linkedBin = duplicateBin && getCurrentRow(rows, 'bins', duplicateBin.id);
+  if (linkedBin) return linkedBin;
+  const currentBin = getOrCreateCurrentBin(context, { ...address, product_id: currentProductId });
+  rows.putRow('bins', {
+    ...insertBin(context, { ...address, code: code ?? DEFAULT_SHELF_CODE }),
+    archived: true,
+    replaced_by: currentBin.id,
+    replaced_at: context.occurredAt,
+  });
+  return currentBin;
+}
+
+/** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
+export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
+  const { location_id, product_id } = address;
+  const normalizedAddress = { location_id, product_id, code: trimToNull(address.code) };
+  const currentProductId = requireProduct(context, product_id).id;
+  return currentProductId === product_id
+    ? getOrCreateCurrentBin(context, normalizedAddress)
+    : getOrCreateMergedBin(context, normalizedAddress, currentProductId);
 }

@@ -14,7 +14,7 @@ import { getLaterTimestamp } from '../../time';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { canAccessLocation, mapLines, requireText, requireValid, trimToNull } from '../guards';
 import { issue } from '../stock/issue';
-import { getOrCreateLineProduct, recordAliases } from './line-product';
+import { getLineProductId, getOrCreateLineProduct, recordAliases } from './line-product';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
 
 /** It carries the whole review, so it also applies to a restored server that has not read the photo again. */
@@ -62,7 +62,8 @@ function postLine(
 ): Movement {
   const product = getOrCreateLineProduct(context, vendor_text, line);
   recordAliases(context, vendor_text, line, product.id);
-  const bin = getOrCreateBin(context, { location_id, product_id: product.id, code: command.shelf_code });
+  const product_id = getLineProductId(vendor_text, line);
+  const bin = getOrCreateBin(context, { location_id, product_id, code: command.shelf_code });
   const { qty, unit_cost } = convertToStockUnits(line);
   return postMovement(context, {
     key: `receipt:${lineIndex}`,

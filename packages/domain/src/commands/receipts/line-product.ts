@@ -28,6 +28,11 @@ function createOffCatalogProduct(context: CommandContext, productId: string, lin
   );
 }
 
+/** Returns the id that the line names or derives, without following merges. */
+export function getLineProductId(vendorText: string | null, line: ReviewedLine): string {
+  return line.product_id ?? deriveNewProductId(vendorText, line);
+}
+
 /** Returns the product that an accepted line adds stock of. An existing product is never modified. */
 export function getOrCreateLineProduct(
   context: CommandContext,

@@ -1,0 +1,109 @@
+import { deriveBinId } from '@fti/domain/ids';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/ledger/bins';
+import { describe, expect } from 'vitest';
+import { buildAdjust, buildIssue } from '../support/commands';
+import { test as baseTest } from '../support/fixtures';
+import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
+
+const test = baseTest.extend({
+  productId: async ({ organization }, provide) => provide(await organization.createProduct()),
+  duplicateId: async ({ organization }, provide) => provide(await organization.createProduct()),
+  mergeProducts: ({ organization, clock, productId, duplicateId }, provide) =>
+    provide(async () => {
+      await organization.manager.applyCommand({
+        kind: 'merge_products',
+        duplicate_product_id: duplicateId,
+        product_id: productId,
+      });
+      clock.advanceTime({ minutes: 1 });
+    }),
+});
+
+/** Returns the acceptance of a receipt for 4 of `product_id`, with no shelf chosen. */
+async function prepareAcceptance(organization, product_id) {
+  const receipt = await createReadReceipt(organization, {
+    lines: [{ description: 'ELBOW', qty: 4, unit_cost: 1 }],
+  });
+  return buildAcceptReceipt(receipt, {}, [{ product_id }]);
+}
+
+describe('a device that has not pulled a merge', () => {
+  test('adjusts a bin that it added for the duplicate', async ({
+    organization,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    const { technician, vanId } = organization;
+    await mergeProducts();
+
+    await technician.pushCommands([
+      { kind: 'add_bin', location_id: vanId, product_id: duplicateId, code: 'A' },
+      buildAdjust({ id: deriveBinId(vanId, 'A', duplicateId) }, 3),
+    ]);
+
+    expect(await organization.findRows('bins', { product_id: productId })).toMatchObject([{ quantity: 3 }]);
+  });
+
+  test('counts a bin that it added for the duplicate beside the bin that stays', async ({
+    organization,
+    clock,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    const { technician, vanId } = organization;
+    const bin = await organization.createBin({ product_id: productId, quantity: 5 });
+    await mergeProducts();
+    const counted_at = clock.now().toISOString();
+    clock.advanceTime({ minutes: 1 });
+
+    await technician.pushCommands([
+      { kind: 'add_bin', location_id: vanId, product_id: duplicateId, code: 'A' },
+      {
+        kind: 'count',
+        location_id: vanId,
+        lines: [
+          { bin_id: deriveBinId(vanId, 'A', duplicateId), counted: 3, system: 0, counted_at },
+          { bin_id: bin.id, counted: 5, system: 5, counted_at },
+        ],
+      },
+    ]);
+
+    expect(await organization.getQuantity(bin)).toBe(8);
+  });
+
+  test('issues from the bin that its receipt created', async ({
+    organization,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    const { technician, vanId } = organization;
+    const acceptance = await prepareAcceptance(organization, duplicateId);
+    await mergeProducts();
+
+    await technician.pushCommands([
+      acceptance,
+      buildIssue({ id: deriveBinId(vanId, DEFAULT_SHELF_CODE, duplicateId) }, 1),
+    ]);
+
+    expect(await organization.findRows('bins', { product_id: productId })).toMatchObject([{ quantity: 3 }]);
+  });
+
+  test("issues what its receipt added to the duplicate's shelf", async ({
+    organization,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    await organization.createBin({ product_id: productId, code: 'A' });
+    const duplicateBin = await organization.createBin({ product_id: duplicateId, code: 'B', quantity: 0 });
+    const acceptance = await prepareAcceptance(organization, duplicateId);
+    await mergeProducts();
+
+    const results = await organization.technician.pushCommands([acceptance, buildIssue(duplicateBin, 4)]);
+
+    expect(results).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+  });
+});
