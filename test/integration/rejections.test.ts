@@ -81,3 +81,34 @@ test('a manager cannot apply a rejection that has another cause', async ({ organ
 
   expect(result.reason).toBe('That change can no longer be applied');
 });
+
+/** The technician resends an issue without having pulled that a manager applied it. */
+async function resendAppliedIssue(organization) {
+  const { admin, manager, technician, vanId } = organization;
+  const { bin, applyCommand } = await pushIssueAfterReassignment(organization);
+  await manager.applyCommand(applyCommand);
+  await admin.applyCommand({ kind: 'update_location', location_id: vanId, add_member_ids: [technician.id] });
+  const { client_id } = await technician.pushCommand(
+    buildIssue(bin, 2, { replaces_client_id: applyCommand.rejected_client_id }),
+  );
+  return { bin, resentId: client_id };
+}
+
+test('work that a manager applied is not doubled by a second resend', async ({ organization }) => {
+  const { bin, resentId } = await resendAppliedIssue(organization);
+
+  await organization.technician.pushCommand(buildIssue(bin, 2, { replaces_client_id: resentId }));
+
+  expect(await organization.getQuantity(bin)).toBe(3);
+});
+
+test('a resend of work that a manager applied can be discarded', async ({ organization }) => {
+  const { resentId } = await resendAppliedIssue(organization);
+
+  const result = await organization.technician.pushCommand({
+    kind: 'discard_rejection',
+    rejected_client_id: resentId,
+  });
+
+  expect(result.status).toBe('applied');
+});

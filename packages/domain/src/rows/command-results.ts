@@ -7,6 +7,8 @@ export type RejectionCode =
   /** The bin or location does not exist or is not assigned to the member. The two cases look alike. */
   | 'location_unavailable'
   | 'insufficient_stock'
+  /** The command repeats work that was already resent, discarded or applied by a manager. */
+  | 'already_resolved'
   | 'conflict';
 
 /** `reported`: the sender was waiting for the reply and saw the reason, so nothing is left to resolve. */

@@ -1,13 +1,17 @@
 import type { CommandResult, Resolution } from '../../rows/command-results';
 import { Rejection, type CommandContext } from '../definition';
 
+function createAlreadyResolvedRejection(): Rejection {
+  return new Rejection('already_resolved', 'That change has already been dealt with');
+}
+
 /** Marks a rejected command as resolved. It can be resolved once, so its work cannot be posted twice. */
 export function resolveRejection(
   context: CommandContext,
   result: CommandResult,
   resolution: Resolution,
 ): void {
-  if (result.resolved_at !== null) throw new Rejection('conflict', 'That change has already been dealt with');
+  if (result.resolved_at !== null) throw createAlreadyResolvedRejection();
   context.rows.putRow('command_results', { ...result, resolution, resolved_at: context.receivedAt });
 }
 
@@ -18,5 +22,7 @@ export function resolveOwnRejection(context: CommandContext, clientId: string, r
   if (result.member_id !== context.actor.memberId) {
     throw new Rejection('forbidden', 'Only the person who made that change can resend or discard it');
   }
+  // A refused repeat is flagged like any rejection, so resending it would post the same work after all.
+  if (resolution === 'replaced' && result.code === 'already_resolved') throw createAlreadyResolvedRejection();
   resolveRejection(context, result, resolution);
 }
