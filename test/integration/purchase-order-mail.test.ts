@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createSmtpMailer } from '@fti/server/mail/smtp-mailer';
 import { holdPendingPurchaseOrders, retryPendingPurchaseOrders } from '@fti/server/purchasing/jobs';
 import { MAIL_JOB_NAME, MAX_MAILS_PER_DAY } from '@fti/server/purchasing/mail-state';
@@ -197,6 +198,25 @@ test('a mail that the server took without answering is not sent again', async ({
   await waitForState(organization, id, { status: 'unsent', mail_failure: 'unconfirmed' });
   expect(server.mailer.sendMail).toHaveBeenCalledOnce();
 });
+
+test.for(['destroy', 'resetAndDestroy'])(
+  'a mail is not sent again when %s ends the connection after its last byte',
+  async (closeMethod, { organization, server, smtp }) => {
+    const { id } = await createPurchaseOrder(organization);
+    const connection = once(smtp.server.server, 'connection');
+    vi.spyOn(smtp, 'receiveMail').mockImplementationOnce(async (stream) => {
+      await once(stream.resume(), 'end');
+      const [socket] = await connection;
+      socket[closeMethod]();
+    });
+
+    await requestMail(organization.manager, id);
+    await drainMailJobs(server);
+
+    expect(smtp.receiveMail).toHaveBeenCalledOnce();
+    await waitForState(organization, id, { status: 'unsent', mail_failure: 'unconfirmed' });
+  },
+);
 
 test('a mail whose worker died while sending is not sent again', async ({ organization, server, smtp }) => {
   const { id } = await createPurchaseOrder(organization);

@@ -18,15 +18,24 @@ const SENDING_TIMEOUT_MINUTES = 10;
 
 type PendingMail = PurchaseOrderKey & Pick<PurchaseOrder, 'status'> & { mail_attempted_at: string };
 
+interface MailError {
+  code?: string;
+  responseCode?: number;
+  syscall?: string;
+  timeoutType?: string;
+}
+
+/** Whether an open connection timed out, closed or was reset with no reply. nodemailer omits at which step. */
+function isReplyLost({ code, responseCode, syscall, timeoutType }: MailError): boolean {
+  if (timeoutType === 'SOCKET_TIMEOUT' || syscall === 'read') return true;
+  return code === 'ECONNECTION' && responseCode === undefined;
+}
+
 /** Classifies a nodemailer error. A refused login counts as an outage, since no manager can correct it. */
-function classifyMailError(error: unknown): MailFailure {
-  const {
-    code,
-    responseCode = 0,
-    timeoutType,
-  } = error as { code?: string; responseCode?: number; timeoutType?: string };
-  // A server that stops answering mid-session may have taken the message.
-  if (timeoutType === 'SOCKET_TIMEOUT') return 'unconfirmed';
+function classifyMailError(error: MailError): MailFailure {
+  const { code, responseCode = 0 } = error;
+  // The server may have taken the message, so a retry could place the order twice.
+  if (isReplyLost(error)) return 'unconfirmed';
   return (code === 'EENVELOPE' || code === 'EMESSAGE') && responseCode >= 500 ? 'refused' : 'unreachable';
 }
 
@@ -57,7 +66,7 @@ const mailPurchaseOrderJob: Job = {
     try {
       await mailer.sendMail(mail);
     } catch (error) {
-      const mail_failure = classifyMailError(error);
+      const mail_failure = classifyMailError(error as MailError);
       const status = mail_failure === 'unreachable' ? 'queued' : 'unsent';
       await database.write(caller, (transaction) =>
         changeMailState(transaction, id, 'sending', { status, mail_failure }),
