@@ -6,7 +6,7 @@ import { describeLocation } from '../descriptions';
 import { requireManager, requireValid } from '../guards';
 import { requireActiveLocation, requireTemplate } from './template-guards';
 
-export const MAX_TEMPLATE_LINES = 2000;
+const MAX_TEMPLATE_LINES = 2000;
 
 export interface SaveTemplatePayload {
   /** The id of an existing template replaces that template. */

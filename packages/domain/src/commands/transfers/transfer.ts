@@ -12,7 +12,7 @@ import { requireSourceLines, type BinLine } from '../stock/source-lines';
  * A full bin refuses more stock. Far below that capacity, the refusal cannot tell an unassigned technician
  * how much a drop-off location holds.
  */
-export const MAX_DROP_OFF_QUANTITY = 1_000_000;
+const MAX_DROP_OFF_QUANTITY = 1_000_000;
 
 export interface TransferPayload extends AlreadyCountedPayload {
   to_location_id: string;
