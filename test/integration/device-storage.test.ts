@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { describeCommand } from '@fti/domain/commands/registry';
+import { createCommandSender } from '@fti/mobile/data/command-sender';
 import { StorageError } from '@fti/mobile/data/storage/local-store';
-import { describe, expect } from 'vitest';
-import { buildIssue } from '../support/commands';
+import { describe, expect, onTestFinished, vi } from 'vitest';
+import { buildAdjust, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { BLANK_PHOTO } from '../support/receipts';
 import { createSyncedDevice } from '../support/test-device';
@@ -40,6 +42,35 @@ describe('a device whose storage is full', () => {
     );
 
     expect(device.client.replica.getDraft('issue')).toEqual(draft);
+  });
+
+  test('applies an online command once when it is retried after a failed save', async ({
+    organization,
+    device,
+    bin,
+  }) => {
+    const sendCommand = createCommandSender(device.client);
+    device.isStorageFull = true;
+    await expect(sendCommand(buildIssue(bin, 2))).rejects.toThrow(StorageError);
+    device.isStorageFull = false;
+
+    await sendCommand(buildIssue(bin, 2));
+
+    expect(await organization.getQuantity(bin)).toBe(4998);
+  });
+
+  test('sends its outbox although it cannot save the renewed session', async ({
+    organization,
+    device,
+    bin,
+  }) => {
+    await device.queueCommand(buildIssue(bin, 2));
+    await device.restart();
+    device.platform.secrets.setItem = () => Promise.reject(new Error('QuotaExceededError'));
+
+    await device.synchronize();
+
+    expect(await organization.getQuantity(bin)).toBe(4998);
   });
 
   test('never uploads a photo that it reported as not saved', async ({ organization, device }) => {
@@ -83,4 +114,32 @@ test('an outbox of 5,000 commands survives a restart and drains in one sync', as
   expect(device.snapshot.pendingCommands).toEqual([]);
   expect([device.getQuantity(bin), await organization.getQuantity(bin)]).toEqual([0, 0]);
   expect(await organization.findRows('movements', { type: 'issue' })).toHaveLength(5000);
+});
+
+describe('an outbox with a command kind of a later release', () => {
+  /** Queues an adjustment and an issue of 2, then renames the adjustment's kind in the stored database. */
+  async function restartWithUnknownKind(device, bin) {
+    const errorLog = vi.spyOn(console, 'error').mockReturnValue();
+    onTestFinished(() => errorLog.mockRestore());
+    await device.client.queueCommands([buildAdjust(bin, 1), buildIssue(bin, 2)]);
+    for (const [name, text] of device.savedDatabases) {
+      device.savedDatabases.set(name, text.replace(String.raw`\"adjust\"`, String.raw`\"future_kind\"`));
+    }
+    await device.restart();
+  }
+
+  test('still sends its other commands', async ({ organization, device, bin }) => {
+    await restartWithUnknownKind(device, bin);
+
+    await device.synchronize();
+
+    expect(await organization.getQuantity(bin)).toBe(4998);
+  });
+
+  test('lists that command as pending', async ({ device, bin }) => {
+    await restartWithUnknownKind(device, bin);
+
+    const { snapshot } = device;
+    expect(describeCommand(snapshot.pendingCommands[0], snapshot)).toBe('A change made in a newer version');
+  });
 });

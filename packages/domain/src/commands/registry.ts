@@ -88,6 +88,8 @@ export function decideCommand(
 }
 
 export function describeCommand(command: CommandBody, rows: RowReader): string {
+  // An outbox outlives the rollback of a release.
+  if (!COMMAND_KINDS.includes(command.kind)) return 'A change made in a newer version';
   const definition: CommandDefinition<unknown> = definitions[command.kind];
   return definition.describe(command, rows);
 }

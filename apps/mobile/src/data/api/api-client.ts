@@ -1,7 +1,7 @@
 import type { SessionResponse } from '@fti/domain/wire/session';
 import type { Platform } from '../platform';
 import { ApiError, sendRequest, type RequestOptions } from './http';
-import { isSessionExpired, saveSession, SESSION_TIMEOUT_MS, type Session } from './session';
+import { buildSession, isSessionExpired, saveSession, SESSION_TIMEOUT_MS, type Session } from './session';
 
 function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
@@ -61,7 +61,9 @@ export class ApiClient {
     });
     // A browser's cookie can belong to someone else by now. This outbox must not be sent as them.
     if (response.member.id !== member.id || this.isClosed) throw createUnauthorizedError();
-    this.session = await saveSession(this.platform, serverUrl, response);
+    this.session = buildSession(this.platform, serverUrl, response);
+    // The stored sign-in token stays valid, so a device whose storage is full can still send its outbox.
+    await saveSession(this.platform, this.session).catch(() => undefined);
     return response.token;
   }
 }

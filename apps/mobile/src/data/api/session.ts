@@ -25,20 +25,18 @@ export interface Session {
   expiresAt: Timestamp;
 }
 
-export async function saveSession(
-  platform: Platform,
-  serverUrl: string,
-  response: SessionResponse,
-): Promise<Session> {
-  const session: Session = {
+export function buildSession(platform: Platform, serverUrl: string, response: SessionResponse): Session {
+  return {
     serverUrl,
     email: response.email,
     member: response.member,
     signInToken: response.sign_in_token,
     expiresAt: addDuration(platform.clock.now().toISOString(), SIGN_IN_LIFETIME),
   };
+}
+
+export async function saveSession(platform: Platform, session: Session): Promise<void> {
   await platform.secrets.setItem(SESSION_KEY, JSON.stringify(session));
-  return session;
 }
 
 export function isSessionExpired(platform: Platform, session: Session): boolean {
@@ -82,7 +80,9 @@ async function startSession(
   });
   // In a browser the new cookie has replaced the old one, so a later revocation would end the new session.
   await platform.secrets.deleteItem(PENDING_REVOCATION_KEY);
-  return saveSession(platform, serverUrl, response);
+  const session = buildSession(platform, serverUrl, response);
+  await saveSession(platform, session);
+  return session;
 }
 
 export function signIn(

@@ -242,8 +242,14 @@ export class Replica {
   private replayOutbox(changedTables: TableName[]): void {
     const previouslyPredictedTables = this.predictedRows.changes.listTables();
     this.predictedRows = new RowOverlay(this.pulledRows);
-    for (const command of this.listPendingCommands())
-      predictCommand(this.predictedRows, command, this.getActor());
+    for (const command of this.listPendingCommands()) {
+      try {
+        predictCommand(this.predictedRows, command, this.getActor());
+      } catch (error) {
+        // `load` replays too, so throwing here would keep the store from ever opening.
+        console.error(`Cannot predict command ${command.client_id} of kind ${command.kind}`, error);
+      }
+    }
     this.publishSnapshot(
       changedTables.concat(previouslyPredictedTables, this.predictedRows.changes.listTables()),
     );
