@@ -19,6 +19,7 @@ import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { BinFields, parseLevels, validateBinTexts, type BinTexts } from './bin-fields';
+import { resolveShelfCode } from './shelf-codes';
 
 const TITLE = 'New bin';
 
@@ -27,10 +28,16 @@ interface NewBinValues extends BinTexts {
   productId: string;
 }
 
+function getShelfCode(snapshot: Snapshot, { code, locationId }: NewBinValues): string {
+  const activeBins = snapshot.findRows('bins', { location_id: locationId }).filter((bin) => !bin.archived);
+  return resolveShelfCode(code, activeBins);
+}
+
 function validateNewBin(snapshot: Snapshot, values: NewBinValues): string | undefined {
   if (!snapshot.getRow('products', values.productId)) return 'Choose a part';
+  const code = getShelfCode(snapshot, values);
   const exists = findProductBins(snapshot, values.locationId, values.productId).some(
-    (bin) => !bin.archived && bin.code === values.code.trim(),
+    (bin) => !bin.archived && bin.code === code,
   );
   if (exists) return 'That shelf already has a bin for this part';
   return validateBinTexts(values);
@@ -61,15 +68,14 @@ function NewBinForm({
     validate: (submitted) => validateNewBin(snapshot, submitted),
     async onSubmit(submitted, draft) {
       const opening_qty = parseOptionalDecimal(submitted.openingStock) ?? 0;
-      const lines = [
-        { product_id: submitted.productId, code: submitted.code, ...parseLevels(submitted), opening_qty },
-      ];
+      const code = getShelfCode(snapshot, submitted);
+      const lines = [{ product_id: submitted.productId, code, ...parseLevels(submitted), opening_qty }];
       await client.queueCommands(
         [{ kind: 'set_bins', client_id: draft.clientId, location_id: submitted.locationId, lines }],
         draft.key,
       );
       navigateBack();
-      showToast({ message: `Added a bin on shelf ${submitted.code}` });
+      showToast({ message: `Added a bin on shelf ${code}` });
     },
   });
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
