@@ -17,13 +17,17 @@ interface ChoiceProps<Value> {
   options: ChoiceOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  /** `segments` share one row equally, `wrap` flows onto more rows, and `scroll` stays on one row. */
-  layout?: 'segments' | 'wrap' | 'scroll';
+  /**
+   * `segments` share one row, and `wrappingSegments` do so until a label would break.
+   * `wrap` flows onto more rows, and `scroll` stays on one row.
+   */
+  layout?: 'segments' | 'wrappingSegments' | 'wrap' | 'scroll';
 }
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: SPACE.sm },
   wrappingGroup: { flexWrap: 'wrap' },
+  wrappingSegmentGroup: { flexGrow: 1, flexWrap: 'wrap' },
   scroller: { flexGrow: 0 },
   option: {
     minHeight: SIZE.target,
@@ -58,11 +62,16 @@ export function Choice<Value extends string>({
     { backgroundColor: colors.accentSoft, borderColor: colors.accent, outlineColor: colors.accent },
   ];
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
+  const isSegmented = layout === 'segments' || layout === 'wrappingSegments';
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, layout === 'wrap' && styles.wrappingGroup]}
+      style={[
+        styles.group,
+        layout === 'wrap' && styles.wrappingGroup,
+        layout === 'wrappingSegments' && styles.wrappingSegmentGroup,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -74,7 +83,7 @@ export function Choice<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              layout === 'segments' && styles.segment,
+              isSegmented && styles.segment,
               isSelected ? selectedStyle : unselectedStyle,
             ]}
           >

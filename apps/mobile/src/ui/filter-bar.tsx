@@ -4,6 +4,9 @@ import { Column, Divider, Row } from './layout';
 import { SearchField } from './text-field';
 import { useIsDesk } from './theme';
 
+/** More options than this do not fit across a small phone. */
+const MAX_SEGMENT_COUNT = 3;
+
 interface FilterBarProps<View> {
   searchLabel: string;
   query: string;
@@ -22,13 +25,20 @@ export function FilterBar<View extends string>({
   view,
   onChangeView,
 }: FilterBarProps<View>): ReactNode {
+  const isDesk = useIsDesk();
   const searchField = <SearchField label={searchLabel} value={query} onChangeText={onChangeQuery} />;
   const viewChoice = (
-    <Choice label="View" layout="scroll" options={options} value={view} onChange={onChangeView} />
+    <Choice
+      label="View"
+      layout={isDesk || options.length > MAX_SEGMENT_COUNT ? 'scroll' : 'segments'}
+      options={options}
+      value={view}
+      onChange={onChangeView}
+    />
   );
   return (
     <>
-      {useIsDesk() ? (
+      {isDesk ? (
         <Row padding="md">
           <Column fill>{searchField}</Column>
           {viewChoice}

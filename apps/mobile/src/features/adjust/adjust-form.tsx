@@ -20,7 +20,7 @@ import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { StatisticStrip } from '@/ui/figure';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigation';
 import { ErrorNotice } from '@/ui/notice';
@@ -104,15 +104,14 @@ export function AdjustForm({
 
   const footer = (
     <>
-      <Row>
-        <Column fill>
-          <Choice
-            label="Direction"
-            options={DIRECTION_OPTIONS}
-            value={values.direction}
-            onChange={(direction) => setValue('direction', direction)}
-          />
-        </Column>
+      <Row wrap justify="center">
+        <Choice
+          label="Direction"
+          layout="wrappingSegments"
+          options={DIRECTION_OPTIONS}
+          value={values.direction}
+          onChange={(direction) => setValue('direction', direction)}
+        />
         <Stepper
           label={product.name}
           value={values.amount}
@@ -121,6 +120,7 @@ export function AdjustForm({
       </Row>
       <Choice
         label="Reason"
+        layout="wrappingSegments"
         options={REASONS_BY_DIRECTION[values.direction].map((reason) => ({
           value: reason,
           label: capitalizeText(reason),
