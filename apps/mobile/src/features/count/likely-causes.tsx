@@ -18,7 +18,7 @@ function describeCause(rows: RowReader, { bin, variance, cause }: VarianceExplan
     case 'receipt':
       return `A receipt with ${formatQuantity(cause.quantity)} has not been accepted. Accept it, and answer that it was already in this count.`;
     case 'pack':
-      return `${formatCount(cause.packCount, 'pack')} of ${cause.packSize} may have been counted as single pieces.`;
+      return `${formatCount(cause.packCount, 'pack')} of ${cause.packSize} may have been counted as ${formatCount(cause.packCount, 'piece')}.`;
     case 'uncounted_shelf':
       return `It is also kept on shelf ${cause.otherBin.code}, which was not counted. Check that shelf.`;
     case 'opposite_variance': {
