@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildIssue } from '../support/commands';
+import { buildCount, buildIssue } from '../support/commands';
 import {
   chooseProperty,
   enterQuantity,
@@ -131,6 +131,24 @@ test.describe('a rejected change', () => {
     await expect.poll(() => organization.findRows('bins')).toMatchObject([{ quantity: 0 }]);
     await expect(getButton(page, 'Issue')).toBeVisible();
     await expect(getButton(page, 'Resolve')).toBeHidden();
+  });
+
+  test('is not deducted twice when a count has already found its parts missing', async ({
+    page,
+    organization,
+  }) => {
+    const [bin] = await organization.findRows('bins');
+    await organization.manager.applyCommand(buildCount(bin, 1, new Date()));
+    await getButton(page, 'Sync now').click();
+
+    await getButton(page, 'Change and resend').click();
+    await enterQuantity(page, '1');
+    await page.getByRole('radio', { name: 'Yes, it was' }).click();
+    await getButton(page, 'Issue 1 to Unit 4B').click();
+
+    await expect
+      .poll(() => organization.getRow('bins', bin.id))
+      .toMatchObject({ quantity: 1, last_count_variance: 0 });
   });
 
   test('can be discarded', async ({ page, organization }) => {

@@ -143,6 +143,14 @@ describe('syncing', () => {
     expect(device.getQuantity(bin)).toBe(2);
   });
 
+  test('applies a command whose note has a NUL and half an emoji', async ({ organization, device, bin }) => {
+    await device.queueCommand(buildIssue(bin, 1, { note: 'Done\0 👍\ud83d' }));
+
+    await device.synchronize();
+
+    expect(await organization.findRows('issues')).toMatchObject([{ note: 'Done 👍' }]);
+  });
+
   test('renews an expired JWT silently', async ({ device, clock }) => {
     clock.advanceTime({ hours: 1 });
 

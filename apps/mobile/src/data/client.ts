@@ -7,6 +7,7 @@ import { PhotoStore } from './photos/photo-store';
 import { PhotoUploader } from './photos/photo-uploader';
 import type { Platform } from './platform';
 import { Replica } from './replica/replica';
+import { toStorableText } from './replica/storable-text';
 import { LocalStore } from './storage/local-store';
 import { SyncEngine } from './sync/sync-engine';
 import { SyncScheduler } from './sync/sync-scheduler';
@@ -77,7 +78,7 @@ export class Client {
 
   private buildCommand(input: CommandInput): Command {
     return {
-      ...input,
+      ...toStorableText(input),
       client_id: input.client_id ?? this.platform.generateId(),
       occurred_at: this.replica.clock.getTimestamp(),
       not_before: this.replica.lastPull?.serverTime,

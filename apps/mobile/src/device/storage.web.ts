@@ -7,7 +7,20 @@ interface Loki {
   saveDatabase(callback: (error?: unknown) => void): void;
 }
 
+/**
+ * WatermelonDB sets up a new store by deleting it, and Loki logs an error when that has to wait for its own
+ * connection to close, although it then succeeds. Returns a function that restores `console.error`.
+ */
+function suppressBlockedDeletionLog(): () => void {
+  const logError = console.error;
+  console.error = (...args: unknown[]) => {
+    if (!String(args[0]).startsWith("Deleting database failed because it's blocked")) logError(...args);
+  };
+  return () => (console.error = logError);
+}
+
 export async function openStorage(databaseName: string): Promise<StorageBackend> {
+  const restoreLogging = suppressBlockedDeletionLog();
   const [adapter, loki] = await new Promise<[LokiJSAdapter, Loki]>((resolve, reject) => {
     const newAdapter = new LokiJSAdapter({
       dbName: databaseName,
@@ -19,7 +32,7 @@ export async function openStorage(databaseName: string): Promise<StorageBackend>
       onSetUpError: reject,
     });
     newAdapter.unsafeExecute({ loki: (instance: Loki) => resolve([newAdapter, instance]) }, () => undefined);
-  });
+  }).finally(restoreLogging);
   // Without IndexedDB, Loki silently falls back to memory, and a reload would lose the outbox.
   if (loki.persistenceAdapter.mode !== 'incremental') throw new Error('IndexedDB is unavailable');
 

@@ -39,18 +39,18 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
       <StatisticStrip
         statistics={[
           {
-            label: 'Low bins',
+            label: lowBinCount === 1 ? 'Low bin' : 'Low bins',
             value: String(lowBinCount),
             color: lowBinCount > 0 ? 'warning' : 'text',
             onPress: () => router.push(`/locations/${location.id}?view=low`),
           },
           {
-            label: 'Pending deliveries',
+            label: deliveryCount === 1 ? 'Pending delivery' : 'Pending deliveries',
             value: String(deliveryCount),
             onPress: () => router.push('/receive'),
           },
           {
-            label: 'Unparsed receipts',
+            label: receiptCount === 1 ? 'Unparsed receipt' : 'Unparsed receipts',
             value: String(receiptCount),
             color: receiptCount > 0 ? 'warning' : 'text',
             onPress: () => router.push(`/receipts?location=${location.id}`),

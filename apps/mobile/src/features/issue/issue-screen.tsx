@@ -7,6 +7,7 @@ import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
 import { JobNumberField } from '@/shared/stock/job-number-field';
+import { CountQuestions } from '@/shared/stock/count-questions';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
@@ -24,7 +25,7 @@ const TITLE = 'Issue Parts';
 
 function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNode {
   const snapshot = useSnapshot();
-  const { values, setValue, submit } = useIssueForm(defaultLocation.id);
+  const { values, setValue, submit, countQuestions } = useIssueForm(defaultLocation.id);
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
   const footer = (
     <>
@@ -38,7 +39,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
       <ErrorNotice message={submit.error} />
       <Button
         label={`Issue ${summarizeIssue(snapshot, values)}`}
-        blockedReason={validateIssue(snapshot, values)}
+        blockedReason={validateIssue(snapshot, values) ?? countQuestions.blockedReason}
         onPress={submit.run}
       />
     </>
@@ -67,6 +68,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
             lines={values.lines}
             onChange={(lines) => setValue('lines', lines)}
           />
+          <CountQuestions questions={countQuestions.questions} />
           <JobNumberField
             value={values.jobNumber}
             onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}

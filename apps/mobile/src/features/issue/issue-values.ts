@@ -3,7 +3,13 @@ import type { IssuePayload } from '@fti/domain/commands/stock/issue';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { Snapshot } from '@/data/replica/snapshot';
-import { findShortLine, resolveStockLines, toStockLines, type StockLine } from '@/shared/stock/stock-lines';
+import {
+  findShortLine,
+  resolveStockLines,
+  toBinLines,
+  toStockLines,
+  type StockLine,
+} from '@/shared/stock/stock-lines';
 
 /** The `property` value for "Add property later". */
 export const PROPERTY_LATER = 'later';
@@ -46,9 +52,7 @@ export function toIssuePayload(snapshot: Snapshot, values: IssueValues): IssuePa
     property_id: values.property === PROPERTY_LATER ? null : values.property,
     job_number: values.jobNumber,
     note: values.note,
-    lines: resolveStockLines(snapshot, values.locationId, values.lines).flatMap(({ bin, line }) =>
-      bin ? [{ bin_id: bin.id, qty: line.qty }] : [],
-    ),
+    lines: toBinLines(resolveStockLines(snapshot, values.locationId, values.lines)),
   };
 }
 

@@ -5,7 +5,8 @@ import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { undoIssue } from '@/data/undo-issue';
-import { ensureStockLine } from '@/shared/stock/stock-lines';
+import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
+import { ensureStockLine, resolveStockLines } from '@/shared/stock/stock-lines';
 import { navigateHome } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
 import {
@@ -33,7 +34,9 @@ function applyParams(
   };
 }
 
-export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> {
+export function useIssueForm(
+  defaultLocationId: string,
+): DraftForm<IssueValues> & { countQuestions: CountQuestionState } {
   const client = useClient();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
@@ -48,7 +51,7 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
     );
   }
 
-  return useDraftForm<IssueValues>({
+  const form = useDraftForm<IssueValues>({
     draftKey: rejected ? `issue.${rejected.client_id}` : 'issue',
     createInitialValues: (savedValues) =>
       applyParams(
@@ -61,7 +64,14 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
     async onSubmit(values, draft) {
       const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
       await client.queueCommands(
-        [{ kind: 'issue', ...envelope, ...toIssuePayload(snapshot, values) }],
+        [
+          {
+            kind: 'issue',
+            ...envelope,
+            ...toIssuePayload(snapshot, values),
+            already_counted_line_ids: countQuestions.alreadyCountedLineIds,
+          },
+        ],
         draft.key,
       );
       navigateHome();
@@ -71,4 +81,12 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
       });
     },
   });
+  // The parts of a rejected issue left the van earlier, so a count may have found them missing since.
+  const resentLines = rejected ? resolveStockLines(snapshot, form.values.locationId, form.values.lines) : [];
+  const countQuestions: CountQuestionState = useCountQuestions(
+    resentLines
+      .filter(({ bin }) => (bin?.last_counted_at ?? '') > (rejected?.occurred_at ?? ''))
+      .map(({ bin, line }) => ({ bin, qtyDelta: -line.qty })),
+  );
+  return { ...form, countQuestions };
 }

@@ -25,7 +25,8 @@ function RejectionCard({ change: { result, command, description } }: { change: R
     client.queueCommands([{ ...original, client_id: undefined, replaces_client_id: result.id }]),
   );
   const isLocationUnavailable = result.code === 'location_unavailable';
-  const editRoute = command && !isLocationUnavailable ? EDIT_ROUTES[command.kind] : undefined;
+  const canResend = command !== undefined && result.code !== 'already_resolved';
+  const editRoute = canResend && !isLocationUnavailable ? EDIT_ROUTES[command.kind] : undefined;
   return (
     <Panel>
       <Column>
@@ -53,7 +54,7 @@ function RejectionCard({ change: { result, command, description } }: { change: R
             onPress={() => router.push(`${editRoute}?replaces=${result.id}`)}
           />
         )}
-        {command && !editRoute && <Button fill label="Send again" onPress={() => resend.run(command)} />}
+        {canResend && !editRoute && <Button fill label="Send again" onPress={() => resend.run(command)} />}
       </Row>
       {isConfirmingDiscard && (
         <ConfirmSheet

@@ -9,6 +9,7 @@ export const stockSchemas: PayloadSchemas<typeof stockCommands> = {
     property_id: idField.allow(null).optional().default(null),
     job_number: codeField.allow(null).optional(),
     note: noteField,
+    already_counted_line_ids: idListField.optional(),
     lines: createLinesField({ bin_id: idField, qty: numberField }),
   },
   adjust: {

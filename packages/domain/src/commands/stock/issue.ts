@@ -1,10 +1,11 @@
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { Rejection, type CommandDefinition } from '../definition';
 import { describeBinLines } from '../descriptions';
 import { getCurrentRow, mapLines, trimToNull } from '../guards';
 import { requireSourceLines, type BinLine } from './source-lines';
 
-export interface IssuePayload {
+export interface IssuePayload extends AlreadyCountedPayload {
   /** Null means "Add property later". */
   property_id: string | null;
   job_number?: string | null;
@@ -45,6 +46,7 @@ export const issue: CommandDefinition<IssuePayload> = {
         issue_id: id,
         property_id,
         note,
+        already_counted_line_ids: command.already_counted_line_ids,
       }),
     );
   },
