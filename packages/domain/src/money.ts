@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { LIMITS } from './limits';
+import { parseOptionalDecimal } from './quantity';
 
 const UNIT_COST_DECIMALS = 6;
 
@@ -15,6 +16,11 @@ export function sumValues(values: readonly Big[]): Big {
 /** Returns `amount` ÷ `quantity`, rounded half up to the precision of a unit cost. */
 export function calculateUnitCost(amount: number, quantity: number): number {
   return new Big(amount).div(quantity).round(UNIT_COST_DECIMALS).toNumber();
+}
+
+/** Parses a typed cost. Blank text is 0, which leaves the product unpriced. */
+export function parseUnitCost(text: string): number {
+  return parseOptionalDecimal(text) ?? 0;
 }
 
 /** Returns the message for the user, or undefined when `unitCost` is valid. 0 means unpriced. */

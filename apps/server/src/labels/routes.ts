@@ -1,13 +1,11 @@
 import { recordSetupEvent } from '@fti/domain/commands/templates/setup-progress';
 import { countLabelsPerPage, LABEL_FORMAT_IDS, LABEL_FORMATS } from '@fti/domain/labels/label-formats';
-import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { MAX_LABEL_LOCATIONS, PART_LABEL_SCOPES, type LabelRequest } from '@fti/domain/wire/labels';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import pLimit from 'p-limit';
 import type { WriteTransaction } from '../db/database';
-import { decideWithRows } from '../db/row-loader';
-import { writeRows } from '../db/row-writer';
+import { updateRows } from '../db/update-rows';
 import { codeField, idListField } from '../http/fields';
 import { createBusyError, HttpError } from '../http/http-error';
 import { createManagerHook } from '../http/manager-hook';
@@ -34,12 +32,7 @@ function buildTitle(labels: Label[]): string {
 }
 
 async function recordLabelsPrinted(transaction: WriteTransaction): Promise<void> {
-  const changes = await decideWithRows(transaction, (rows) => {
-    const overlay = new RowOverlay(rows);
-    recordSetupEvent(overlay, 'labels_printed_at', transaction.now);
-    return overlay.changes;
-  });
-  await writeRows(transaction, changes);
+  await updateRows(transaction, (rows) => recordSetupEvent(rows, 'labels_printed_at', transaction.now));
 }
 
 export function registerLabelRoutes(app: FastifyInstance, { database }: Services): void {

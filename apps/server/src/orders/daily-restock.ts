@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SYSTEM_ACTOR } from '@fti/domain/commands/definition';
 import { decideCommand } from '@fti/domain/commands/registry';
-import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { createJobCaller, type Database, type Transaction, type WriteTransaction } from '../db/database';
-import { decideWithRows } from '../db/row-loader';
-import { writeRows } from '../db/row-writer';
+import { updateRows } from '../db/update-rows';
 
 /** Bounds how long one transaction holds the organization's write lock. */
 const BINS_PER_CHUNK = 500;
@@ -39,16 +37,13 @@ async function proposeChunk(transaction: WriteTransaction, { payloads }: Chunk):
   const { now } = transaction;
   const envelope = { kind: 'propose_restock', client_id: randomUUID(), occurred_at: now } as const;
   const options = { actor: SYSTEM_ACTOR, occurredAt: now, receivedAt: now, isPrediction: false };
-  const changes = await decideWithRows(transaction, (storedRows) => {
-    const rows = new RowOverlay(storedRows);
+  await updateRows(transaction, (rows) => {
     for (const payload of payloads) {
       const decision = decideCommand({ ...envelope, ...payload }, rows, options);
       // The command rejects an archived location, which must not stop the others.
       if (!decision.rejection) rows.changes.putAllRows(decision.changes);
     }
-    return rows.changes;
   });
-  await writeRows(transaction, changes);
 }
 
 /** Proposes a restock for every location of the organization. Running it again adds no duplicate. */

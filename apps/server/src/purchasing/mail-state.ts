@@ -1,11 +1,9 @@
 import { recordPurchaseOrderSent } from '@fti/domain/commands/orders/settle-purchase-order';
 import type { PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
-import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { addDuration } from '@fti/domain/time';
 import type { Connection } from '../db/connection';
 import type { WriteTransaction } from '../db/database';
-import { decideWithRows } from '../db/row-loader';
-import { writeRows } from '../db/row-writer';
+import { updateRows } from '../db/update-rows';
 import { HttpError } from '../http/http-error';
 import { requirePurchaseOrder } from './read-purchase-orders';
 
@@ -59,12 +57,9 @@ export async function recordMailAccepted(
 ): Promise<void> {
   const purchaseOrder = await requirePurchaseOrder(transaction, id);
   if (purchaseOrder.settled_at !== null) return;
-  const changes = await decideWithRows(transaction, (storedRows) => {
-    const rows = new RowOverlay(storedRows);
+  await updateRows(transaction, (rows) => {
     recordPurchaseOrderSent(rows, purchaseOrder, { sentAt: transaction.now, sentTo });
-    return rows.changes;
   });
-  await writeRows(transaction, changes);
 }
 
 async function requireMailAllowance(transaction: WriteTransaction): Promise<void> {

@@ -3,8 +3,8 @@ import { buildLineKeys, isAwaitingReading } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { WriteTransaction } from '../db/database';
+import { updateRows } from '../db/update-rows';
 import type { PhotoKey } from './photo-files';
-import { updateRows } from './update-rows';
 
 export const MAX_READING_ATTEMPTS = 3;
 

@@ -6,12 +6,12 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import type { Caller, Transaction, WriteTransaction } from '../db/database';
 import { isDataRefusal, SessionRefusedError } from '../db/errors';
+import { updateRows } from '../db/update-rows';
 import { HttpError } from '../http/http-error';
 import type { Services } from '../services';
 import { getPhotoPath, writePhotoFile } from './photo-files';
 import { findReceipt } from './queries';
 import { enqueueReading } from './reading-queue';
-import { updateRows } from './update-rows';
 
 function createUnassignedError(): HttpError {
   return new HttpError(403, 'location_unavailable', 'That location is not assigned to you');

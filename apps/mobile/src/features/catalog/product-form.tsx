@@ -1,7 +1,6 @@
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
 import { LIMITS } from '@fti/domain/limits';
-import { validateUnitCost } from '@fti/domain/money';
-import { parseOptionalDecimal } from '@fti/domain/quantity';
+import { parseUnitCost, validateUnitCost } from '@fti/domain/money';
 import { useForm } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
@@ -38,7 +37,7 @@ export function ProductForm({ title, initialFields, onSubmit, children }: Produc
       onSubmit({
         ...value,
         barcode: value.barcode || null,
-        unit_cost: parseOptionalDecimal(value.unit_cost) ?? 0,
+        unit_cost: parseUnitCost(value.unit_cost),
       }),
   });
   const submit = useAction(() => form.handleSubmit());
@@ -56,7 +55,7 @@ export function ProductForm({ title, initialFields, onSubmit, children }: Produc
         </form.Field>
         <form.Field
           name="unit_cost"
-          validators={{ onChange: ({ value }) => validateUnitCost(parseOptionalDecimal(value) ?? 0) }}
+          validators={{ onChange: ({ value }) => validateUnitCost(parseUnitCost(value)) }}
         >
           {(field) => (
             <FormTextField

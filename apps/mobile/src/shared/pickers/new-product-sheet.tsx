@@ -1,8 +1,7 @@
 import { extractItemCode } from '@fti/domain/barcode';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
 import { LIMITS } from '@fti/domain/limits';
-import { validateUnitCost } from '@fti/domain/money';
-import { parseDecimal } from '@fti/domain/quantity';
+import { parseUnitCost, validateUnitCost } from '@fti/domain/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
@@ -19,11 +18,6 @@ interface NewProductSheetProps {
   initialBarcode?: string;
   onCreate: (product: Product) => void;
   onClose: () => void;
-}
-
-/** A blank cost leaves the product unpriced. */
-function parseUnitCost(text: string): number {
-  return text.trim() === '' ? 0 : parseDecimal(text);
 }
 
 export function NewProductSheet({

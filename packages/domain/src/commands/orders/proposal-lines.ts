@@ -6,7 +6,7 @@ import type { OrderLine } from '../../rows/orders';
 import type { Bin } from '../../rows/stock';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeBinProduct, describeProduct } from '../descriptions';
-import { getCurrentRow, requireBin, requireQuantity } from '../guards';
+import { requireCurrentBin, requireQuantity } from '../guards';
 import { requireOrderableLocation } from './order-guards';
 import {
   getOrCreateProposal,
@@ -17,10 +17,6 @@ import {
 
 // These commands name a line by its bin. A device's predicted order and line ids differ from the server's
 // whenever the server already had a proposal for the location.
-
-function requireCurrentBin(context: CommandContext, binId: string): Bin {
-  return requireBin(context, getCurrentRow(context.rows, 'bins', binId)?.id ?? binId);
-}
 
 /** Returns the bin's line on its location's proposal. Rejects when that line has been approved since. */
 function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undefined {

@@ -1,7 +1,7 @@
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
-import type { WriteTransaction } from '../db/database';
-import { decideWithRows } from '../db/row-loader';
-import { writeRows } from '../db/row-writer';
+import type { WriteTransaction } from './database';
+import { decideWithRows } from './row-loader';
+import { writeRows } from './row-writer';
 
 /** Runs the pure function `update`, writes the rows that it put, and returns its result. */
 export async function updateRows<Result>(
