@@ -37,10 +37,10 @@ async function runMaintenanceStatement(
   }
 }
 
-export function createDatabase(databaseUrl: string): Promise<void> {
+export function createDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
   return runMaintenanceStatement(
     databaseUrl,
-    (name) => `create database ${name} encoding 'UTF8' template template0`,
+    (name) => `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
   );
 }
 

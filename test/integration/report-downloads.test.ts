@@ -4,7 +4,7 @@ import { createReportReader } from '@fti/server/reports/report-reader';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
-import { createLargeCompany } from '../bench/large-company';
+import { createBulkCompany } from '../support/bulk-company';
 import { buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { ALL_DAYS, readReportPreview, readReportRows, requestReport } from '../support/reports';
@@ -18,7 +18,7 @@ const test = baseTest.extend({
   company: [
     async ({ server }, provide) => {
       const size = { vanCount: 10, binsPerVan: BIN_COUNT / 10, partCount: 500, propertyCount: 10 };
-      await provide(await createLargeCompany(server, { ...size, movementCount: MOVEMENT_COUNT }));
+      await provide(await createBulkCompany(server, { ...size, movementCount: MOVEMENT_COUNT }));
     },
     { scope: 'file' },
   ],

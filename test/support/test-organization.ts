@@ -25,13 +25,9 @@ export async function createTestUser(server) {
 /** Creates an organization with an `admin`, a `manager`, a `technician` and an `otherTechnician`, and nothing else. */
 export async function createEmptyOrganization(server, { generateId = randomUUID, ...overrides } = {}) {
   const id = generateId();
-  const members = {};
   const memberRows = [];
-  for (const [name, profile] of Object.entries(MEMBER_PROFILES)) {
-    const row = { id: generateId(), active: true, ...profile, ...(await createTestUser(server)) };
-    memberRows.push(row);
-    members[name] = new TestMember(server, row);
-  }
+  for (const profile of Object.values(MEMBER_PROFILES))
+    memberRows.push({ id: generateId(), active: true, ...profile, ...(await createTestUser(server)) });
   const created_at = server.clock.now().toISOString();
   const organization = {
     id,
@@ -42,6 +38,25 @@ export async function createEmptyOrganization(server, { generateId = randomUUID,
     ...overrides,
   };
   await server.database.runAsOwner((connection) => insertOrganization(connection, organization, memberRows));
+  return openOrganization(server, id, generateId);
+}
+
+async function readProfileMembers(server, orgId) {
+  const rows = await server.query(
+    'select members.id, display_name, email from members join users on users.id = user_id where org_id = $1',
+    [orgId],
+  );
+  const members = {};
+  for (const [name, { display_name }] of Object.entries(MEMBER_PROFILES)) {
+    const memberRow = rows.find((row) => row.display_name === display_name);
+    members[name] = new TestMember(server, memberRow);
+  }
+  return members;
+}
+
+/** Returns the members and methods of an organization that `createEmptyOrganization` has stored. */
+export async function openOrganization(server, id, generateId = randomUUID) {
+  const members = await readProfileMembers(server, id);
 
   async function createRow(idField, command) {
     const rowId = generateId();

@@ -8,23 +8,24 @@ import { startServer } from '@fti/server/server';
 import { createDatabase, dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../../dev/databases';
 import { FixedReceiptReader, RecordingMailer } from './stand-ins';
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName) {
   const databaseUrl = replaceDatabaseName(
     getDatabaseUrl(),
     `inventory_test_${randomBytes(6).toString('hex')}`,
   );
-  await createDatabase(databaseUrl);
+  await createDatabase(databaseUrl, templateName);
   return databaseUrl;
 }
 
 /**
  * Starts the real server and worker on a free loopback port, with a database and a data directory of their
- * own. `options` overrides the `ServerOptions`, and `config` single settings.
+ * own. `options` overrides the `ServerOptions`, and `config` single settings. The database starts as a copy of
+ * `templateName`, if that is given.
  */
-export async function startTestServer({ config: configOverrides, ...options } = {}) {
+export async function startTestServer({ config: configOverrides, templateName, ...options } = {}) {
   const config = {
     ...readConfig({
-      DATABASE_URL: await createTestDatabase(),
+      DATABASE_URL: await createTestDatabase(templateName),
       DATA_DIR: await mkdtemp(join(tmpdir(), 'inventory-test-')),
       JWT_SECRET: randomBytes(32).toString('hex'),
       PUBLIC_URL: 'http://127.0.0.1',
@@ -40,14 +41,18 @@ export async function startTestServer({ config: configOverrides, ...options } = 
     ...options,
     config,
   });
+  let disconnection;
+  const disconnect = () => (disconnection ??= server.stop());
   return {
     ...server,
     ...server.services,
     /** Queries as the database owner, who sees every organization. */
     query: (sql, values) =>
       server.services.database.runAsOwner((connection) => connection.query(sql, values)),
+    /** Stops the server, but keeps its database and data directory until `stop`. */
+    disconnect,
     async stop() {
-      await server.stop();
+      await disconnect();
       await dropDatabase(config.databaseUrl);
       await rm(config.dataDirectory, { recursive: true, force: true });
     },

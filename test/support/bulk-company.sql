@@ -1,4 +1,4 @@
--- Fills one organization with a consistent history. large-company.ts creates the `company` table of parameters.
+-- Fills one organization with a consistent history. bulk-company.ts creates the `company` table of parameters.
 
 create function pg_temp.derive_id(seed uuid, kind text, key text) returns uuid language sql immutable
   return md5(seed::text || kind || key)::uuid;

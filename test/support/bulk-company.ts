@@ -1,21 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createJobCaller } from '@fti/server/db/database';
 import { connectClient } from '@fti/server/db/migrate';
-import { TestMember } from '../support/test-member';
-import { createEmptyOrganization } from '../support/test-organization';
+import { TestMember } from './test-member';
+import { createEmptyOrganization } from './test-organization';
 
-const SECONDS_PER_DAY = 86_400;
+const HISTORY_SECONDS = 365 * 86_400;
 const BULK_TABLES = ['movements', 'issues', 'order_lines', 'receipt_lines', 'count_lines', 'bins'];
-
-/** `movementCount` is rounded up to a whole number of movements per bin. */
-export const LARGE_COMPANY_SIZE = {
-  vanCount: 500,
-  binsPerVan: 200,
-  partCount: 5000,
-  propertyCount: 20_000,
-  movementCount: 2_000_000,
-  dayCount: 365,
-};
 
 /** Building an index or validating a foreign key once is much faster than maintaining it for each row. */
 async function runWithoutIndexes(client, loadRows) {
@@ -41,7 +31,6 @@ async function lockAllTables(client) {
 }
 
 function createParameterTable(client, adminId, now, size) {
-  const durationSeconds = size.dayCount * SECONDS_PER_DAY;
   return client.query(
     `create temp table company on commit drop as
      select org_id, members.id as admin_id, password_hash, version_counters.version + 1 as first_version,
@@ -51,8 +40,8 @@ function createParameterTable(client, adminId, now, size) {
      where members.id = $1`,
     [
       adminId,
-      new Date(now.getTime() - durationSeconds * 1000),
-      durationSeconds,
+      new Date(now.getTime() - HISTORY_SECONDS * 1000),
+      HISTORY_SECONDS,
       size.vanCount,
       size.binsPerVan,
       size.partCount,
@@ -62,7 +51,7 @@ function createParameterTable(client, adminId, now, size) {
   );
 }
 
-async function listVans(server, orgId) {
+export async function listVans(server, orgId) {
   const rows = await server.query(
     `select locations.id as location_id, members.id, email
      from locations join members on members.id = assigned_member_ids[1] join users on users.id = user_id
@@ -73,17 +62,19 @@ async function listVans(server, orgId) {
 }
 
 /**
- * Creates an organization whose history ends at the server's current time, by bulk SQL. Its bins, issues, orders,
+ * Creates an organization whose year of history ends at the server's current time, by bulk SQL. Its bins, issues, orders,
  * receipts and counts agree with its ledger; receipts have no photo. Returns what `createEmptyOrganization` does,
  * plus `vans`, each with its `id` and `technician`. The worker calculates the scores afterwards.
+ *
+ * `size` has `vanCount`, `binsPerVan`, `partCount`, `propertyCount` and `movementCount`, which is rounded up to a
+ * whole number of movements per bin.
  */
-export async function createLargeCompany(server, sizeOverrides = {}) {
-  const size = { ...LARGE_COMPANY_SIZE, ...sizeOverrides };
+export async function createBulkCompany(server, size) {
   if (size.vanCount % 2 !== 0) throw new Error(`vanCount must be even, but is ${size.vanCount}`);
   if (size.partCount < size.binsPerVan)
     throw new Error(`partCount ${size.partCount} is less than binsPerVan ${size.binsPerVan}`);
   const organization = await createEmptyOrganization(server, { name: 'Large Plumbing' });
-  const loadSql = await readFile(new URL('large-company.sql', import.meta.url), 'utf8');
+  const loadSql = await readFile(new URL('bulk-company.sql', import.meta.url), 'utf8');
   const client = await connectClient(server.config.databaseUrl);
   try {
     await client.query("set jit = off; set work_mem = '512MB'; set maintenance_work_mem = '512MB'");
