@@ -52,17 +52,14 @@ test('daily and manual runs at once give one line', async ({ server, organizatio
   expect(await listActiveLines(organization)).toMatchObject([{ qty_ordered: 8 }]);
 });
 
-test('a removed line returns only after its proposal is decided', async ({ server, organization }) => {
+test('a low bin whose line was removed is proposed again', async ({ server, organization }) => {
   const bin = await organization.createBin(LOW_BIN);
-  const proposal = await proposeRestock(organization);
+  await proposeRestock(organization);
   await organization.technician.applyCommand({ kind: 'remove_proposal_line', bin_id: bin.id });
 
   await proposeDailyRestock(server.database, organization.id);
-  expect(await listActiveLines(organization)).toEqual([]);
 
-  await organization.manager.applyCommand({ kind: 'reject_order', order_id: proposal.id });
-  await proposeDailyRestock(server.database, organization.id);
-  expect(await listActiveLines(organization)).toHaveLength(1);
+  expect(await listActiveLines(organization)).toMatchObject([{ qty_ordered: 8 }]);
 });
 
 test('a location whose low bins span several chunks gets one proposal', async ({ server, organization }) => {

@@ -11,10 +11,7 @@ interface Chunk {
   payloads: { location_id: string; bin_ids: string[] }[];
 }
 
-/**
- * Preselects the bins that may need a line, so that no others are loaded; `propose_restock` checks each again.
- * A bin removed from a proposal that still waits for approval is left out, so the job never undoes a review.
- */
+/** Preselects the bins that may need a line, so that no others are loaded. `propose_restock` checks each again. */
 function listCandidateChunks(transaction: Transaction): Promise<Chunk[]> {
   return transaction.query<Chunk>(`
     with candidates as (
@@ -22,8 +19,7 @@ function listCandidateChunks(transaction: Transaction): Promise<Chunk[]> {
       where not archived and quantity <= min_level and quantity < coalesce(max_level, 2 * min_level)
       except
       select location_id, bin_id from order_lines
-      where (closed_at is null and qty_received + qty_written_off < qty_ordered)
-         or (removed and order_id in (select id from orders where status = 'proposed'))
+      where closed_at is null and qty_received + qty_written_off < qty_ordered
     ), numbered_candidates as (
       select *, (row_number() over (order by location_id, id) - 1) / ${BINS_PER_CHUNK} as chunk_index from candidates
     ), payloads as (
