@@ -4,7 +4,7 @@ import { getButton, getText, openDestination, signIn } from './support/actions';
 import { test } from './support/fixtures';
 import { downloadLabels, showLabel } from './support/label-actions';
 
-const SHELF_CODE = 'Tür #2 & 50%';
+const SHELF_CODE = 'TÜR #2 & 50%';
 
 test.beforeEach(async ({ organization }) => {
   await organization.createBin({ code: 'A1', name: 'Elbow' });

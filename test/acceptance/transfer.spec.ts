@@ -52,14 +52,14 @@ test('an offline transfer to a new shelf shows its detail and syncs later', asyn
 
   await getButton(page, 'Usual shelf').click();
   await getField(page, 'Find or name a shelf').fill('Returns');
-  await getButton(page, 'New shelf Returns').click();
+  await getButton(page, 'New shelf RETURNS').click();
   await getButton(page, 'Transfer 2 to Warehouse').click();
   await getButton(page, /Transferred to Warehouse/).click();
   await expect(getText(page, 'Not yet')).toBeVisible();
   await context.setOffline(false);
 
   await expect
-    .poll(() => organization.findRows('bins', { code: 'Returns' }))
+    .poll(() => organization.findRows('bins', { code: 'RETURNS' }))
     .toMatchObject([{ quantity: 2 }]);
 });
 

@@ -1,5 +1,5 @@
 import { deriveBinId } from '@fti/domain/ids';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/ledger/bins';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';

@@ -82,9 +82,9 @@ describe('accepting', () => {
   });
 
   test('puts every line on the chosen shelf', async ({ organization, technician, receipt }) => {
-    await technician.applyCommand(buildAcceptReceipt(receipt, { shelf_code: 'Door' }));
+    await technician.applyCommand(buildAcceptReceipt(receipt, { shelf_code: 'DOOR' }));
 
-    expect((await organization.findRows('bins', { code: 'Door' })).map((bin) => bin.quantity).sort()).toEqual(
+    expect((await organization.findRows('bins', { code: 'DOOR' })).map((bin) => bin.quantity).sort()).toEqual(
       [2, 4],
     );
   });

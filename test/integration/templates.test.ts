@@ -86,21 +86,21 @@ describe('applying', () => {
 
   test('leaves a part on the shelf where the location keeps it', async ({ organization }) => {
     const { product_id, template } = await createTemplate(organization);
-    await createTargetBin(organization, { product_id, code: 'Door', quantity: 7 });
+    await createTargetBin(organization, { product_id, code: 'DOOR', quantity: 7 });
     await applyToTarget(organization, template);
-    expect(await listTargetBins(organization)).toMatchObject([{ ...SOURCE_BIN, code: 'Door', quantity: 7 }]);
+    expect(await listTargetBins(organization)).toMatchObject([{ ...SOURCE_BIN, code: 'DOOR', quantity: 7 }]);
   });
 
   test('posts no movement', async ({ organization }) => {
     const { product_id, template } = await createTemplate(organization);
-    await createTargetBin(organization, { product_id, code: 'Door' });
+    await createTargetBin(organization, { product_id, code: 'DOOR' });
     const { client_id, status } = await applyToTarget(organization, template);
     expect([status, await organization.findRows('movements', { client_id })]).toEqual(['applied', []]);
   });
 
   test("moves a part to the template's shelf with its stock when asked", async ({ organization }) => {
     const { product_id, template } = await createTemplate(organization);
-    await createTargetBin(organization, { product_id, code: 'Door', quantity: 7, min_level: 20 });
+    await createTargetBin(organization, { product_id, code: 'DOOR', quantity: 7, min_level: 20 });
     await applyToTarget(organization, template, { moves_bins: true });
     expect(await listTargetBins(organization)).toMatchObject([{ ...SOURCE_BIN, quantity: 7 }]);
   });
@@ -134,7 +134,7 @@ describe('applying', () => {
   test('writes no bin the second time', async ({ organization }) => {
     await organization.createBin({ code: 'B1' });
     const { product_id, template } = await createTemplate(organization);
-    await createTargetBin(organization, { product_id, code: 'Door' });
+    await createTargetBin(organization, { product_id, code: 'DOOR' });
     await applyToTarget(organization, template);
     const expectedBins = await listTargetBins(organization);
     await applyToTarget(organization, template);

@@ -54,7 +54,7 @@ test('a named shelf gets a new bin', async ({ organization }) => {
 
   await organization.technician.applyCommand(buildDropOff(4, { to_code: ' Returns ' }));
 
-  expect(await organization.findRows('bins', { code: 'Returns' })).toMatchObject([
+  expect(await organization.findRows('bins', { code: 'RETURNS' })).toMatchObject([
     { location_id: organization.warehouseId, quantity: 4 },
   ]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deriveBinId } from '@fti/domain/ids';
+import { normalizeShelfCode } from '@fti/domain/shelf-code';
 import { hashPassword } from '@fti/server/accounts/passwords';
 import { insertOrganization, insertUser } from '@fti/server/accounts/users';
 import { TEST_PASSWORD, TestMember } from './test-member';
@@ -98,7 +99,7 @@ export async function openOrganization(server, id, generateId = randomUUID) {
       product_id ??= await this.createProduct(productFields);
       const lines = [{ product_id, code, min_level, max_level, opening_qty: quantity }];
       await members.admin.applyCommand({ client_id: generateId(), kind: 'set_bins', location_id, lines });
-      return this.getRow('bins', deriveBinId(location_id, code, product_id));
+      return this.getRow('bins', deriveBinId(location_id, normalizeShelfCode(code), product_id));
     },
 
     /** Returns the organization's rows whose columns equal `filter`, in the order of their last write. */

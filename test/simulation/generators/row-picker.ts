@@ -1,5 +1,5 @@
 const QUANTITIES = [1, 1, 1, 2, 2, 3, 5, 9, 0.1, 0.25];
-const SHELF_CODES = ['A', 'B', 'C'];
+const SHELF_CODES = ['A', 'b', 'C'];
 const MAX_LINE_COUNT = 3;
 
 /** The phone shows no row that the command could act on, so another kind is generated. */

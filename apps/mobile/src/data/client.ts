@@ -1,4 +1,5 @@
 import type { Command, CommandBody } from '@fti/domain/commands/registry';
+import { addUsualShelves } from '@fti/domain/commands/usual-shelves';
 import { deriveId } from '@fti/domain/ids';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import { ApiClient } from './api/api-client';
@@ -42,8 +43,9 @@ export class Client {
    * waits for the network. Throws a `Rejection` or a `StorageError`.
    */
   async queueCommands(inputs: CommandInput[], draftKey?: string): Promise<void> {
+    const snapshot = this.replica.snapshot.getValue();
     await this.replica.queueCommands(
-      inputs.map((input) => this.buildCommand(input)),
+      inputs.map((input) => addUsualShelves(this.buildCommand(input), snapshot)),
       draftKey,
     );
     this.scheduler.requestSync();

@@ -4,6 +4,7 @@ import type { Location } from '../rows/locations';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import type { Tables } from '../rows/tables';
+import { normalizeShelfCode } from '../shelf-code';
 import { toTimestamp, type Timestamp } from '../time';
 import { Rejection, type Actor, type CommandContext } from './definition';
 
@@ -26,6 +27,10 @@ export function requireText(text: string | null | undefined, message: string): s
 export function trimToNull(text: string | null | undefined): string | null {
   const trimmedText = text?.trim() ?? '';
   return trimmedText === '' ? null : trimmedText;
+}
+
+export function requireShelfCode(text: string): string {
+  return requireText(normalizeShelfCode(text), 'Enter a shelf');
 }
 
 export function requireManager({ actor }: CommandContext): void {

@@ -1,7 +1,7 @@
 import { validateLevels, type BinSettings } from '../commands/bins/set-bins';
-import { DEFAULT_SHELF_CODE } from '../ledger/bins';
 import { calculateValue } from '../money';
 import { formatQuantity } from '../quantity';
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../shelf-code';
 import { compareText, joinDetails } from '../text';
 import { buildMatchKey } from './cells';
 import type { ImportRecord } from './fields';
@@ -66,8 +66,6 @@ class BinPlanner {
   readonly binSteps = new MultiMap<BinStep>();
   private readonly binsById = new Map<string, ExistingBin>();
   private readonly binsByProduct = new MultiMap<ExistingBin>();
-  /** The spelling of each shelf, so that "a1" joins an existing "A1". */
-  private readonly shelfCodes = new Map<string, string>();
   private readonly firstRows = new Map<string, number>();
 
   constructor(
@@ -79,7 +77,6 @@ class BinPlanner {
     for (const bin of bins) {
       this.binsById.set(bin.id, bin);
       this.binsByProduct.addValue(bin.location_id + bin.product_id, bin);
-      if (!bin.archived) this.shelfCodes.set(bin.location_id + buildMatchKey(bin.code), bin.code);
     }
   }
 
@@ -90,7 +87,8 @@ class BinPlanner {
     if (match && 'outcome' in match) return match;
     const knownProduct = match && this.products.getCurrentProduct(match);
     if (knownProduct?.archived) return skipRow('This part is archived. Restore it first.');
-    const bin = knownProduct && this.findBin(location, knownProduct, record.shelf);
+    const shelfCode = parseOptionalShelfCode(record.shelf);
+    const bin = knownProduct && this.findBin(location, knownProduct, shelfCode);
     const changes = findChanges(bin, record);
     const levelMessage = validateLevels({
       min_level: changes.min_level ?? bin?.min_level ?? 0,
@@ -100,7 +98,7 @@ class BinPlanner {
 
     const product = knownProduct ?? this.products.planProduct(record, this.plan);
     if ('outcome' in product) return product;
-    const code = bin?.code ?? this.resolveShelfCode(location, record.shelf ?? DEFAULT_SHELF_CODE);
+    const code = bin?.code ?? shelfCode ?? DEFAULT_SHELF_CODE;
     const repetition = this.claimAddress(record, [location.id, product.id, code].join());
     if (repetition) return repetition;
     this.reportIgnoredValues(record, product, bin);
@@ -127,27 +125,19 @@ class BinPlanner {
   private findBin(
     location: ExistingLocation,
     product: ExistingProduct,
-    shelf: string | undefined,
+    shelfCode: string | null,
   ): ExistingBin | undefined {
-    const preferredCode = shelf ?? DEFAULT_SHELF_CODE;
     let [bin] = this.binsByProduct
       .getValues(location.id + product.id)
-      .filter(({ code }) => shelf === undefined || buildMatchKey(code) === buildMatchKey(shelf))
+      .filter(({ code }) => shelfCode === null || code === shelfCode)
       .sort(
         (left, right) =>
           Number(left.archived) - Number(right.archived) ||
-          Number(right.code === preferredCode) - Number(left.code === preferredCode) ||
+          Number(right.code === DEFAULT_SHELF_CODE) - Number(left.code === DEFAULT_SHELF_CODE) ||
           compareText(left.code, right.code),
       );
     while (bin?.replaced_by) bin = this.binsById.get(bin.replaced_by);
     return bin;
-  }
-
-  private resolveShelfCode(location: ExistingLocation, shelf: string): string {
-    const key = location.id + buildMatchKey(shelf);
-    const code = this.shelfCodes.get(key) ?? shelf;
-    this.shelfCodes.set(key, code);
-    return code;
   }
 
   /** Gives the address to `record`, unless an earlier row has it. */

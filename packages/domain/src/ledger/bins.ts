@@ -1,13 +1,11 @@
 import { Rejection, type CommandContext } from '../commands/definition';
-import { getCurrentRow, requireProduct, trimToNull } from '../commands/guards';
+import { getCurrentRow, requireProduct } from '../commands/guards';
 import { deriveBinId, deriveId } from '../ids';
 import { LIMITS } from '../limits';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../shelf-code';
 import { compareText } from '../text';
-
-/** The shelf of a bin that was created without one. */
-export const DEFAULT_SHELF_CODE = 'Main';
 
 export interface BinAddress {
   location_id: string;
@@ -32,9 +30,17 @@ export function findProductBins(rows: RowReader, locationId: string, productId: 
     );
 }
 
-/** Inserts an empty bin. The caller has checked that the address has no current bin. */
+/** Returns the shelf that the product goes to in a location when a command names none. */
+export function getUsualShelfCode(rows: RowReader, locationId: string, productId: string): string {
+  const currentProductId = getCurrentRow(rows, 'products', productId)?.id ?? productId;
+  return findProductBins(rows, locationId, currentProductId)[0]?.code ?? DEFAULT_SHELF_CODE;
+}
+
+/** Inserts an empty bin. The caller has normalized `code` and checked that the address has no current bin. */
 export function insertBin({ rows }: CommandContext, address: BinAddress & { code: string }): Bin {
   const { location_id, product_id, code } = address;
+  // Upper-casing can lengthen a code that passed its schema.
+  if (code.length > LIMITS.codeLength) throw new Rejection('invalid', 'That shelf name is too long');
   const productBins = rows.findRows('bins', { location_id, product_id });
   if (productBins.filter((bin) => bin.replaced_by === null).length >= LIMITS.shelvesPerProduct) {
     throw new Rejection(
@@ -106,7 +112,7 @@ function getOrCreateMergedBin(
 /** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
 export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
   const { location_id, product_id } = address;
-  const normalizedAddress = { location_id, product_id, code: trimToNull(address.code) };
+  const normalizedAddress = { location_id, product_id, code: parseOptionalShelfCode(address.code) };
   const currentProductId = requireProduct(context, product_id).id;
   return currentProductId === product_id
     ? getOrCreateCurrentBin(context, normalizedAddress)

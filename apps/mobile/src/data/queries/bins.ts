@@ -39,3 +39,12 @@ export function listBinViews(
         compareText(left.product.name, right.product.name),
     );
 }
+
+/** Returns the distinct shelf codes of the locations' active bins, in shelf order. */
+export function listShelfCodes(snapshot: Snapshot, locationIds: string[]): string[] {
+  const codes = locationIds
+    .flatMap((location_id) => snapshot.findRows('bins', { location_id }))
+    .filter((bin) => !bin.archived)
+    .map((bin) => bin.code);
+  return Array.from(new Set(codes)).sort(compareText);
+}

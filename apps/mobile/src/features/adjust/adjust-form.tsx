@@ -1,5 +1,4 @@
 import { deriveBinId, deriveId } from '@fti/domain/ids';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/ledger/bins';
 import { LIMITS } from '@fti/domain/limits';
 import {
   addQuantities,
@@ -10,6 +9,7 @@ import {
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Bin } from '@fti/domain/rows/stock';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { capitalizeText } from '@fti/domain/text';
 import type { ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';

@@ -1,6 +1,7 @@
 import { hasBinHistory } from '@fti/domain/commands/bins/set-bins';
 import { parseOptionalDecimal } from '@fti/domain/quantity';
 import type { Bin } from '@fti/domain/rows/stock';
+import { normalizeShelfCode } from '@fti/domain/shelf-code';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
@@ -27,7 +28,7 @@ function buildCommands(bin: Bin, texts: BinTexts): CommandInput[] {
     commands.push({ kind: 'set_bin_levels', lines: [{ bin_id, ...levelChanges }] });
   if (opening_qty)
     commands.push({ kind: 'set_bins', location_id, lines: [{ product_id, code, opening_qty }] });
-  if (texts.code.trim() !== code) commands.push({ kind: 'move_bin', bin_id, code: texts.code });
+  if (normalizeShelfCode(texts.code) !== code) commands.push({ kind: 'move_bin', bin_id, code: texts.code });
   return commands;
 }
 
@@ -43,7 +44,8 @@ function EditBinForm({ view: { bin, product, location } }: { view: BinView }): R
     await client.queueCommands(buildCommands(bin, texts));
     navigateBack();
   });
-  const saveLabel = texts.code.trim() === bin.code ? 'Save bin' : `Save and move to ${texts.code.trim()}`;
+  const shelfCode = normalizeShelfCode(texts.code);
+  const saveLabel = shelfCode === bin.code ? 'Save bin' : `Save and move to ${shelfCode}`;
   return (
     <Screen
       title="Edit bin"

@@ -1,6 +1,7 @@
-import { DEFAULT_SHELF_CODE, findProductBins } from '@fti/domain/ledger/bins';
+import { findProductBins } from '@fti/domain/ledger/bins';
 import { parseOptionalDecimal } from '@fti/domain/quantity';
 import type { Location } from '@fti/domain/rows/locations';
+import { DEFAULT_SHELF_CODE, normalizeShelfCode } from '@fti/domain/shelf-code';
 import { useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +20,6 @@ import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { BinFields, parseLevels, validateBinTexts, type BinTexts } from './bin-fields';
-import { resolveShelfCode } from './shelf-codes';
 
 const TITLE = 'New bin';
 
@@ -28,14 +28,9 @@ interface NewBinValues extends BinTexts {
   productId: string;
 }
 
-function getShelfCode(snapshot: Snapshot, { code, locationId }: NewBinValues): string {
-  const activeBins = snapshot.findRows('bins', { location_id: locationId }).filter((bin) => !bin.archived);
-  return resolveShelfCode(code, activeBins);
-}
-
 function validateNewBin(snapshot: Snapshot, values: NewBinValues): string | undefined {
   if (!snapshot.getRow('products', values.productId)) return 'Choose a part';
-  const code = getShelfCode(snapshot, values);
+  const code = normalizeShelfCode(values.code);
   const exists = findProductBins(snapshot, values.locationId, values.productId).some(
     (bin) => !bin.archived && bin.code === code,
   );
@@ -68,7 +63,7 @@ function NewBinForm({
     validate: (submitted) => validateNewBin(snapshot, submitted),
     async onSubmit(submitted, draft) {
       const opening_qty = parseOptionalDecimal(submitted.openingStock) ?? 0;
-      const code = getShelfCode(snapshot, submitted);
+      const code = normalizeShelfCode(submitted.code);
       const lines = [{ product_id: submitted.productId, code, ...parseLevels(submitted), opening_qty }];
       await client.queueCommands(
         [{ kind: 'set_bins', client_id: draft.clientId, location_id: submitted.locationId, lines }],

@@ -1,6 +1,7 @@
 import { deriveBinId } from '@fti/domain/ids';
-import { DEFAULT_SHELF_CODE, findProductBins } from '@fti/domain/ledger/bins';
+import { findProductBins } from '@fti/domain/ledger/bins';
 import type { Product } from '@fti/domain/rows/catalog';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { toBinReference, type BinReference, type CountValues } from './count-values';

@@ -3,13 +3,13 @@ import type { LabelRequest } from '@fti/domain/wire/labels';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { listShelfCodes } from '@/data/queries/bins';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { Choice } from '@/ui/choice';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
-import { listShelfCodes } from './label-selection';
 import { StartPositionRow } from './start-position-row';
 
 const FORMAT_OPTIONS = LABEL_FORMAT_IDS.map((value) => ({ value, label: LABEL_FORMATS[value].name }));

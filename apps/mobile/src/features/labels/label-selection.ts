@@ -1,16 +1,10 @@
 import { listBarcodes } from '@fti/domain/barcode-lookup';
 import type { Bin } from '@fti/domain/rows/stock';
-import { compareText } from '@fti/domain/text';
 import type { LabelRequest, PartLabelScope } from '@fti/domain/wire/labels';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 function listActiveBins(snapshot: Snapshot, locationId: string): Bin[] {
   return snapshot.findRows('bins', { location_id: locationId }).filter((bin) => !bin.archived);
-}
-
-export function listShelfCodes(snapshot: Snapshot, locationIds: string[]): string[] {
-  const codes = locationIds.flatMap((id) => listActiveBins(snapshot, id).map((bin) => bin.code));
-  return Array.from(new Set(codes)).sort(compareText);
 }
 
 function needsPartLabel(snapshot: Snapshot, bin: Bin, scope: PartLabelScope): boolean {

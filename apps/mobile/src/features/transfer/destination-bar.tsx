@@ -7,7 +7,12 @@ import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ShelfPicker, USUAL_SHELF_OPTION } from '@/shared/pickers/shelf-picker';
-import { listDestinations, listShelfCodes, type Destination, type TransferValues } from './transfer-values';
+import {
+  listDestinations,
+  listDestinationShelves,
+  type Destination,
+  type TransferValues,
+} from './transfer-values';
 
 function toDestinationOption(destination: Destination): PickerOption {
   if ('kind' in destination) return toLocationOption(destination);
@@ -59,7 +64,7 @@ export function DestinationBar({ values, sourceName, onChange }: DestinationBarP
       )}
       {openPicker === 'shelf' && destination && (
         <ShelfPicker
-          shelfCodes={listShelfCodes(snapshot, destination)}
+          shelfCodes={listDestinationShelves(snapshot, destination)}
           value={shelfCode}
           onSelect={(code) => onChange(destination.id, code)}
           onClose={closePicker}

@@ -4,6 +4,7 @@ import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { DropOff, Location } from '@fti/domain/rows/locations';
 import { compareText } from '@fti/domain/text';
+import { listShelfCodes } from '@/data/queries/bins';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import {
@@ -38,14 +39,10 @@ export function findDestination(snapshot: Snapshot, destinationId: string | null
   return listDestinations(snapshot).find(({ id }) => id === destinationId);
 }
 
-export function listShelfCodes(snapshot: Snapshot, destination: Destination): string[] {
-  const codes =
-    'shelf_codes' in destination
-      ? destination.shelf_codes
-      : snapshot
-          .findRows('bins', { location_id: destination.id })
-          .flatMap((bin) => (bin.archived ? [] : bin.code));
-  return Array.from(new Set(codes)).sort(compareText);
+export function listDestinationShelves(snapshot: Snapshot, destination: Destination): string[] {
+  return 'shelf_codes' in destination
+    ? destination.shelf_codes.slice().sort(compareText)
+    : listShelfCodes(snapshot, [destination.id]);
 }
 
 /** Returns the member's other location that holds most of the product, preferring a warehouse in a tie. */

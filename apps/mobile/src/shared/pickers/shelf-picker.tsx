@@ -1,4 +1,5 @@
 import { LIMITS } from '@fti/domain/limits';
+import { normalizeShelfCode } from '@fti/domain/shelf-code';
 import { filterByWords } from '@fti/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -20,7 +21,7 @@ function listShelfOptions(shelfCodes: string[], typedCode: string): PickerOption
     title: `Shelf ${code}`,
   }));
   if (typedCode === '') return [USUAL_SHELF_OPTION, ...options];
-  const isKnown = shelfCodes.some((code) => code.toLowerCase() === typedCode.toLowerCase());
+  const isKnown = shelfCodes.includes(typedCode);
   return isKnown ? options : [...options, { id: typedCode, title: `New shelf ${typedCode}`, icon: Plus }];
 }
 
@@ -52,7 +53,7 @@ export function ShelfPicker({ shelfCodes, value, onSelect, onClose }: ShelfPicke
   return (
     <Sheet title="Put on which shelf?" onClose={onClose} layout="fill" footer={footer}>
       <VirtualList
-        items={listShelfOptions(shelfCodes, query.trim())}
+        items={listShelfOptions(shelfCodes, normalizeShelfCode(query))}
         getKey={({ id }) => id}
         renderItem={({ id, ...option }) => (
           <ListRow

@@ -29,6 +29,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
       product_id: idField.allow(null).optional().default(null),
       accepted: Joi.boolean().optional().default(true),
       issued: Joi.boolean().optional().default(true),
+      usual_shelf_code: codeField.optional(),
     }),
     already_counted_line_ids: idListField.optional(),
   },

@@ -8,6 +8,6 @@ export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
     to_code: codeField.allow(null).optional(),
     note: noteField,
     already_counted_line_ids: idListField.optional(),
-    lines: createLinesField({ bin_id: idField, qty: numberField }),
+    lines: createLinesField({ bin_id: idField, qty: numberField, usual_shelf_code: codeField.optional() }),
   },
 };

@@ -1,7 +1,7 @@
 import { getOrCreateBin } from '../../ledger/bins';
 import type { CommandDefinition } from '../definition';
 import { describeLocation, describeProduct } from '../descriptions';
-import { requireLocation, requireText } from '../guards';
+import { requireLocation, requireShelfCode } from '../guards';
 
 export interface AddBinPayload {
   location_id: string;
@@ -16,7 +16,7 @@ export interface AddBinPayload {
 export const addBin: CommandDefinition<AddBinPayload> = {
   decide({ location_id, product_id, code }, context) {
     requireLocation(context, location_id);
-    getOrCreateBin(context, { location_id, product_id, code: requireText(code, 'Enter a shelf') });
+    getOrCreateBin(context, { location_id, product_id, code: requireShelfCode(code) });
   },
 
   describe: (command, rows) =>

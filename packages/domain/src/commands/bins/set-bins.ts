@@ -1,5 +1,6 @@
-import { DEFAULT_SHELF_CODE, findProductBins, insertBin } from '../../ledger/bins';
+import { findProductBins, insertBin } from '../../ledger/bins';
 import { postOpeningStock } from '../../ledger/opening-stock';
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../../shelf-code';
 import { formatCount } from '../../text';
 import { validateQuantity } from '../../quantity';
 import type { Bin } from '../../rows/stock';
@@ -12,7 +13,6 @@ import {
   requireProduct,
   requireQuantity,
   requireValid,
-  trimToNull,
 } from '../guards';
 
 /** An absent level keeps its current value. */
@@ -46,7 +46,7 @@ export function hasBinHistory(bin: Bin): boolean {
 
 function applyBinSettings(context: CommandContext, locationId: string, settings: BinSettings): void {
   const product = requireProduct(context, settings.product_id);
-  const code = trimToNull(settings.code);
+  const code = parseOptionalShelfCode(settings.code);
   const bin =
     findProductBins(context.rows, locationId, product.id).find(
       (candidate) => code === null || candidate.code === code,

@@ -63,7 +63,8 @@ function postLine(
   const product = getOrCreateLineProduct(context, vendor_text, line);
   recordAliases(context, vendor_text, line, product.id);
   const product_id = getLineProductId(vendor_text, line);
-  const bin = getOrCreateBin(context, { location_id, product_id, code: command.shelf_code });
+  const code = trimToNull(command.shelf_code) ?? line.usual_shelf_code;
+  const bin = getOrCreateBin(context, { location_id, product_id, code });
   const { qty, unit_cost } = convertToStockUnits(line);
   return postMovement(context, {
     key: `receipt:${lineIndex}`,

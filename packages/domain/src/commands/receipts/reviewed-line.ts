@@ -17,6 +17,8 @@ export interface ReviewedLine {
   accepted: boolean;
   /** Whether an accepted line is also issued, when the command has a `property_id`. */
   issued: boolean;
+  /** The product's shelf as the device knew it. The command's `shelf_code` overrides it. */
+  usual_shelf_code?: string;
 }
 
 /** Returns the message for the user, or undefined when `line` is valid. */

@@ -14,12 +14,17 @@ import { requireSourceLines, type BinLine } from '../stock/source-lines';
  */
 const MAX_DROP_OFF_QUANTITY = 1_000_000;
 
+interface TransferLine extends BinLine {
+  /** The product's shelf in the destination as the device knew it. `to_code` overrides it. */
+  usual_shelf_code?: string;
+}
+
 export interface TransferPayload extends AlreadyCountedPayload {
   to_location_id: string;
   /** The destination shelf. When absent, each part goes to its existing bin there, or to a new one. */
   to_code?: string | null;
   note?: string | null;
-  lines: BinLine[];
+  lines: TransferLine[];
 }
 
 /** Returns the name of a location that the member can read or drop off at, or undefined. */
@@ -53,7 +58,7 @@ export const transfer: CommandDefinition<TransferPayload> = {
       const destinationBin = getOrCreateBin(context, {
         location_id: command.to_location_id,
         product_id: bin.product_id,
-        code: command.to_code,
+        code: trimToNull(command.to_code) ?? command.lines[index]?.usual_shelf_code,
       });
       if (destinationBin.id === getCurrentRow(context.rows, 'bins', bin.id)?.id) {
         const productName = describeProduct(context.rows, bin.product_id);

@@ -1,8 +1,8 @@
-import { DEFAULT_SHELF_CODE } from '@fti/domain/ledger/bins';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { listBinViews } from '@/data/queries/bins';
+import { listShelfCodes } from '@/data/queries/bins';
 import { ShelfPicker } from '@/shared/pickers/shelf-picker';
 import { ListRow } from '@/ui/list-row';
 
@@ -26,9 +26,7 @@ export function ShelfRow({ locationId, shelfCode, onChange }: ShelfRowProps): Re
       />
       {isPicking && (
         <ShelfPicker
-          shelfCodes={Array.from(
-            new Set(listBinViews(snapshot, { location_id: locationId }).map(({ bin }) => bin.code)),
-          )}
+          shelfCodes={listShelfCodes(snapshot, [locationId])}
           value={shelfCode}
           onSelect={onChange}
           onClose={() => setIsPicking(false)}
