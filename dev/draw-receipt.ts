@@ -12,7 +12,7 @@ const FONT_PATH = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf',
 );
 
-export interface PrintedReceipt extends ReceiptReading {
+interface PrintedReceipt extends ReceiptReading {
   vendor_text: string;
   subtotal: number;
   total: number;

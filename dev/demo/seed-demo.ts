@@ -1,11 +1,13 @@
 import type { Member } from '@fti/domain/rows/organization';
+import { insertOrganization } from '@fti/server/accounts/organizations';
 import { hashPassword } from '@fti/server/accounts/passwords';
 import { createSession } from '@fti/server/accounts/sessions';
-import { findUserByEmail, insertOrganization, insertUser } from '@fti/server/accounts/users';
+import { findUserByEmail } from '@fti/server/accounts/users';
 import type { Connection } from '@fti/server/db/connection';
 import { openDatabase, type Caller } from '@fti/server/db/database';
 import type { ServerOptions, Services } from '@fti/server/services';
 import { DateTime } from 'luxon';
+import { insertUser } from '../insert-user';
 import { SeededRandom } from '../seeded-random';
 import { ManualClock } from '../stand-ins/manual-clock';
 import {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { deriveBinId } from '@fti/domain/ids';
 import { normalizeShelfCode } from '@fti/domain/shelf-code';
 import { hashPassword } from '@fti/server/accounts/passwords';
-import { insertOrganization, insertUser } from '@fti/server/accounts/users';
+import { insertOrganization } from '@fti/server/accounts/organizations';
+import { insertUser } from '../../dev/insert-user';
 import { TEST_PASSWORD, TestMember } from './test-member';
 
 const passwordHash = hashPassword(TEST_PASSWORD);

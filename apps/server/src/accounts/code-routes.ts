@@ -6,12 +6,11 @@ import { createJobCaller } from '../db/database';
 import { codeField } from '../http/fields';
 import type { Services } from '../services';
 import { createInvalidCodeError, hashCode, type CodeTable } from './codes';
-import { emailField, requireValidRequest } from './fields';
+import { emailField, requireValidRequest, signInFields } from './fields';
 import { acceptInvitation } from './invitations';
 import { confirmPasswordReset, requestPasswordReset } from './password-resets';
 import { hashPassword } from './passwords';
 import { buildSessionResponse, createNoOrganizationError } from './session-response';
-import { signInFields } from './session-routes';
 import type { Session } from './sessions';
 import { countAttempt, getRequestSource, verifyWithThrottle } from './throttle';
 

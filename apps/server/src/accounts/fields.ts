@@ -1,7 +1,8 @@
 import { normalizeEmail, validateEmail } from '@fti/domain/accounts/credentials';
 import { toSingleLine, validateDisplayName } from '@fti/domain/accounts/members';
+import type { SignInRequest } from '@fti/domain/wire/session';
 import Joi from 'joi';
-import { createTextField, nameField } from '../http/fields';
+import { createTextField, nameField, type FieldSchemas } from '../http/fields';
 import { HttpError } from '../http/http-error';
 
 /** Throws a 400 error when a domain validator returned a `message`. */
@@ -25,6 +26,12 @@ function addDomainRule(
 }
 
 /** Any text, so that a malformed email gets the same reply as an unknown one. */
-export const enteredEmailField = createTextField(320);
+const enteredEmailField = createTextField(320);
 export const emailField = addDomainRule(enteredEmailField, validateEmail, normalizeEmail);
 export const displayNameField = addDomainRule(nameField, validateDisplayName, toSingleLine);
+
+export const signInFields: FieldSchemas<SignInRequest> = {
+  email: enteredEmailField,
+  password: createTextField(1024),
+  token_delivery: Joi.valid('cookie', 'body').optional(),
+};

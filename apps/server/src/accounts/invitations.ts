@@ -8,7 +8,7 @@ import { HttpError } from '../http/http-error';
 import { replaceAssignments, requireLocationsExist } from './assignments';
 import { createInvalidCodeError } from './codes';
 import { requireValidRequest } from './fields';
-import { enqueueMailJob, sendInvitationJob } from './jobs';
+import { enqueueCodeMail, sendInvitationJob } from './jobs';
 import { writeMember } from './members';
 import { runWithOwnerRole } from './owner-role';
 import { replacePassword } from './password-resets';
@@ -43,7 +43,7 @@ export async function upsertInvitation(
            code_hash = null, expires_at = null, sent_at = null, has_mail_failed = false`,
     [orgId, randomUUID(), email, display_name, role, is_admin, location_ids, mailId],
   );
-  await enqueueMailJob(connection, sendInvitationJob, mailId);
+  await enqueueCodeMail(connection, sendInvitationJob, mailId);
 }
 
 export async function inviteMember(transaction: WriteTransaction, request: InvitationRequest): Promise<void> {

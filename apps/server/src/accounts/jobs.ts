@@ -121,7 +121,7 @@ const deleteExpiredAccountRowsJob: Job = {
   },
 };
 
-export async function enqueueMailJob(connection: Connection, job: Job, mailId: string): Promise<void> {
+export async function enqueueCodeMail(connection: Connection, job: Job, mailId: string): Promise<void> {
   const payload: MailPayload = { mail_id: mailId };
   await connection.query('select enqueue_job($1, $2, $3)', [job.name, payload, MAX_MAIL_ATTEMPTS]);
 }

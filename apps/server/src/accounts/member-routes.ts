@@ -3,17 +3,13 @@ import type { InvitationRequest, MemberDirectory, MemberUpdate } from '@fti/doma
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Caller, Transaction, WriteTransaction } from '../db/database';
-import { idField, idListField, type FieldSchemas } from '../http/fields';
+import { idListField, type FieldSchemas } from '../http/fields';
 import { HttpError } from '../http/http-error';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
 import type { Services } from '../services';
 import { displayNameField, emailField } from './fields';
 import { cancelInvitation, inviteMember, listInvitations, resendInvitation } from './invitations';
 import { readMemberEmails, updateMember } from './members';
-
-interface IdRequest {
-  Params: { id: string };
-}
-const idSchema = Joi.object({ id: idField });
 
 const invitationFields: FieldSchemas<InvitationRequest> = {
   email: emailField,
@@ -59,9 +55,9 @@ export function registerMemberRoutes(app: FastifyInstance, { database }: Service
     }),
   );
 
-  app.post<IdRequest & { Body: MemberUpdate }>(
+  app.post<IdRoute & { Body: MemberUpdate }>(
     '/api/members/:id',
-    { schema: { params: idSchema, body: Joi.object(memberUpdateFields) } },
+    { schema: { params: idParamsSchema, body: Joi.object(memberUpdateFields) } },
     ({ user, params, body }) =>
       writeAsAdmin(user, (transaction) => updateMember(transaction, params.id, body)),
   );
@@ -72,11 +68,15 @@ export function registerMemberRoutes(app: FastifyInstance, { database }: Service
     ({ user, body }) => writeAsAdmin(user, (transaction) => inviteMember(transaction, body)),
   );
 
-  app.post<IdRequest>('/api/invitations/:id/resend', { schema: { params: idSchema } }, ({ user, params }) =>
-    writeAsAdmin(user, (transaction) => resendInvitation(transaction, params.id)),
+  app.post<IdRoute>(
+    '/api/invitations/:id/resend',
+    { schema: { params: idParamsSchema } },
+    ({ user, params }) => writeAsAdmin(user, (transaction) => resendInvitation(transaction, params.id)),
   );
 
-  app.post<IdRequest>('/api/invitations/:id/cancel', { schema: { params: idSchema } }, ({ user, params }) =>
-    writeAsAdmin(user, (transaction) => cancelInvitation(transaction, params.id)),
+  app.post<IdRoute>(
+    '/api/invitations/:id/cancel',
+    { schema: { params: idParamsSchema } },
+    ({ user, params }) => writeAsAdmin(user, (transaction) => cancelInvitation(transaction, params.id)),
   );
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Timestamp } from '@fti/domain/time';
 import type { Connection } from '../db/connection';
 import { createInvalidCodeError } from './codes';
-import { enqueueMailJob, sendPasswordResetJob } from './jobs';
+import { enqueueCodeMail, sendPasswordResetJob } from './jobs';
 import { createSession, type Session } from './sessions';
 import { deletePasswordAttempts } from './throttle';
 import type { User } from './users';
@@ -13,7 +13,7 @@ import type { User } from './users';
 export async function requestPasswordReset(connection: Connection, email: string): Promise<void> {
   const mailId = randomUUID();
   await connection.query('insert into password_resets (mail_id, email) values ($1, $2)', [mailId, email]);
-  await enqueueMailJob(connection, sendPasswordResetJob, mailId);
+  await enqueueCodeMail(connection, sendPasswordResetJob, mailId);
 }
 
 /** Sets the password, creating the user if needed, and revokes the user's sessions and reset codes. */

@@ -2,10 +2,10 @@ import type { SignInRequest } from '@fti/domain/wire/session';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Database } from '../db/database';
-import { createTextField, type FieldSchemas } from '../http/fields';
+import { createTextField } from '../http/fields';
 import { createUnauthorizedError, HttpError } from '../http/http-error';
 import type { Services } from '../services';
-import { enteredEmailField } from './fields';
+import { signInFields } from './fields';
 import { verifyPassword } from './passwords';
 import {
   buildCookieOptions,
@@ -16,12 +16,6 @@ import {
 import { createSession, renewSession, revokeSession } from './sessions';
 import { getRequestSource, verifyWithThrottle } from './throttle';
 import { findUserByEmail, lockPasswordHash, type User } from './users';
-
-export const signInFields: FieldSchemas<SignInRequest> = {
-  email: enteredEmailField,
-  password: createTextField(1024),
-  token_delivery: Joi.valid('cookie', 'body').optional(),
-};
 
 /** Phones send the token in the body. Browsers send an empty object, and the token in the cookie. */
 interface TokenRequest {

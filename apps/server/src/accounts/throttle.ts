@@ -24,7 +24,7 @@ const EMAIL_LOCK_CLASS = 2001;
 const SOURCE_LOCK_CLASS = 2002;
 
 /** Attempts are counted by email, not by user, so the limits do not reveal which accounts exist. */
-export interface Attempt {
+interface Attempt {
   action: keyof typeof ATTEMPT_LIMITS;
   email: string;
   /** The client's IP address, or the organization id of an invitation. */

@@ -1,48 +1,12 @@
-import { USAGE_WINDOW_WEEKS, type LocationUsage } from '@fti/domain/advice/suggest-levels';
-import { addDuration } from '@fti/domain/time';
-import Joi from 'joi';
-import type { Transaction } from '../db/database';
-import { idField } from '../http/fields';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-
-// Usage is what was issued and, for a warehouse, what it supplied to other locations, net of corrections.
-// A merged product's usage counts toward the product that replaced it.
-const USAGE_QUERY = `
-  with recursive usage (product_id, weeks_ago, quantity) as (
-    select product_id,
-           floor(extract(epoch from $3::timestamptz - least(occurred_at, $3)) / (7 * 86400))::integer,
-           -(qty_delta + (select coalesce(sum(qty_delta), 0) from movements where reverses_movement_id = used.id))
-    from movements used
-    where location_id = $1 and occurred_at > $2 and reverses_movement_id is null
-      and (type = 'issue' or (type = 'transfer_out' and paired_location_id <> $1
-                              and (select kind = 'warehouse' from locations where id = $1)))
-    union all
-    select replaced_by, weeks_ago, quantity from usage join products on id = product_id where replaced_by is not null
-  ),
-  weekly_usage as (
-    select product_id, weeks_ago, sum(quantity) as quantity from usage group by product_id, weeks_ago having sum(quantity) > 0
-  ),
-  product_usage as (
-    select product_id, array_agg(quantity order by weeks_ago) as weekly_quantities from weekly_usage group by product_id
-  )
-  select (select coalesce(max(weeks_ago) + 1, 0) from weekly_usage) as week_count,
-         (select coalesce(json_agg(product_usage), '[]') from product_usage) as products`;
-
-async function readUsage(transaction: Transaction, locationId: string): Promise<LocationUsage | undefined> {
-  const windowStart = addDuration(transaction.now, { weeks: -USAGE_WINDOW_WEEKS });
-  const [usage] = await transaction.query<LocationUsage>(USAGE_QUERY, [
-    locationId,
-    windowStart,
-    transaction.now,
-  ]);
-  return usage;
-}
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { readUsage } from './read-usage';
 
 export const registerAdviceRoutes: RouteGroup = (app, { database }) => {
-  app.get<{ Params: { id: string } }>(
+  app.get<IdRoute>(
     '/api/locations/:id/usage',
-    { onRequest: createManagerHook(database), schema: { params: Joi.object({ id: idField }) } },
+    { onRequest: createManagerHook(database), schema: { params: idParamsSchema } },
     ({ user, params }) => database.read(user, (transaction) => readUsage(transaction, params.id)),
   );
 };

@@ -8,6 +8,8 @@ import type {
   CountSummary,
 } from '@fti/domain/wire/counts';
 import type { Transaction } from '../db/database';
+import { HttpError } from '../http/http-error';
+import { buildPage } from '../requests/page';
 
 export const COUNT_PAGE_SIZE = 50;
 
@@ -35,16 +37,13 @@ export async function readCountPage(transaction: Transaction, query: CountQuery)
      order by received_at desc, id desc`,
     [query.location_id, query.before],
   );
-  const counts = rows.slice(0, COUNT_PAGE_SIZE);
-  return { counts, next_before: rows.length > COUNT_PAGE_SIZE ? (counts.at(-1)?.id ?? null) : null };
+  const { rows: counts, next_before } = buildPage(rows, COUNT_PAGE_SIZE);
+  return { counts, next_before };
 }
 
-export async function readCountDetail(
-  transaction: Transaction,
-  id: string,
-): Promise<CountDetail | undefined> {
+export async function readCountDetail(transaction: Transaction, id: string): Promise<CountDetail> {
   const [count] = await transaction.query<CycleCount>('select * from cycle_counts where id = $1', [id]);
-  if (!count) return undefined;
+  if (!count) throw new HttpError(404, 'not_found', 'That count was not found');
   const lines = await transaction.query<CountLine>('select * from count_lines where cycle_count_id = $1', [
     id,
   ]);

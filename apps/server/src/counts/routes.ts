@@ -1,9 +1,9 @@
 import type { CountQuery } from '@fti/domain/wire/counts';
 import Joi from 'joi';
-import type { Transaction } from '../db/database';
 import { idField } from '../http/fields';
-import { HttpError } from '../http/http-error';
+import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
 import { readCountDetail, readCountPage } from './read-counts';
 
 const countQuerySchema = Joi.object<CountQuery>({
@@ -11,30 +11,16 @@ const countQuerySchema = Joi.object<CountQuery>({
   before: idField.optional(),
 });
 
-function requireManagerRole({ actor }: Transaction): void {
-  if (actor.role !== 'manager') throw new HttpError(403, 'forbidden', 'Only a manager can review counts');
-}
-
 export const registerCountRoutes: RouteGroup = (app, { database }) => {
+  const onRequest = createManagerHook(database);
+
   app.get<{ Querystring: CountQuery }>(
     '/api/counts',
-    { schema: { querystring: countQuerySchema } },
-    ({ user, query }) =>
-      database.read(user, (transaction) => {
-        requireManagerRole(transaction);
-        return readCountPage(transaction, query);
-      }),
+    { onRequest, schema: { querystring: countQuerySchema } },
+    ({ user, query }) => database.read(user, (transaction) => readCountPage(transaction, query)),
   );
 
-  app.get<{ Params: { id: string } }>(
-    '/api/counts/:id',
-    { schema: { params: Joi.object({ id: idField }) } },
-    ({ user, params }) =>
-      database.read(user, async (transaction) => {
-        requireManagerRole(transaction);
-        const detail = await readCountDetail(transaction, params.id);
-        if (!detail) throw new HttpError(404, 'not_found', 'That count was not found');
-        return detail;
-      }),
+  app.get<IdRoute>('/api/counts/:id', { onRequest, schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readCountDetail(transaction, params.id)),
   );
 };

@@ -1,15 +1,11 @@
 import type { FleetActivity } from '@fti/domain/wire/fleet';
-import pLimit from 'p-limit';
 import type { Transaction } from '../db/database';
-import { createBusyError } from '../http/http-error';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
+import { createBoundedQueue } from '../requests/bounded-queue';
 import { readFindings } from './read-findings';
 import { readLastSyncs } from './read-last-syncs';
 import { readLosses } from './read-losses';
-
-const MAX_RUNNING_READS = 2;
-const MAX_WAITING_READS = 50;
 
 async function readFleetActivity(transaction: Transaction): Promise<FleetActivity> {
   return {
@@ -22,10 +18,9 @@ async function readFleetActivity(transaction: Transaction): Promise<FleetActivit
 
 export const registerFleetRoutes: RouteGroup = (app, { database }) => {
   // Reads wait without a connection, so open overviews cannot take the pool from technicians' syncs.
-  const enqueueRead = pLimit(MAX_RUNNING_READS);
+  const enqueueRead = createBoundedQueue({ maxRunning: 2, maxWaiting: 50 });
 
-  app.get('/api/fleet', { onRequest: createManagerHook(database) }, async ({ user }) => {
-    if (enqueueRead.pendingCount >= MAX_WAITING_READS) throw createBusyError();
-    return enqueueRead(() => database.read(user, readFleetActivity));
-  });
+  app.get('/api/fleet', { onRequest: createManagerHook(database) }, ({ user }) =>
+    enqueueRead(() => database.read(user, readFleetActivity)),
+  );
 };

@@ -8,7 +8,7 @@ import { readTimeZone } from './time-zone';
 import { buildVendorKey } from './vendor-key';
 
 /** Returns a condition on `movements`, and binds its values to `parameters`. */
-export type ConditionBuilder = (parameters: QueryParameters) => string;
+type ConditionBuilder = (parameters: QueryParameters) => string;
 
 /** A value, and the condition that takes its placeholder. An absent value has no condition. */
 type Clause = [value: unknown, buildCondition: (placeholder: string) => string];

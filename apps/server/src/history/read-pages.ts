@@ -7,6 +7,7 @@ import {
 } from '@fti/domain/wire/history';
 import type { Transaction } from '../db/database';
 import { QueryParameters } from '../db/query-parameters';
+import { buildPage } from '../requests/page';
 import { resolveMovementFilter } from './movement-filter';
 
 const PAGE_SIZE = 50;
@@ -46,11 +47,11 @@ export async function readMovementPage(
      order by ${buildDescendingOrder(sortKeys)} limit ${PAGE_SIZE + 1}`,
     parameters.values,
   );
-  const movements = rows.slice(0, PAGE_SIZE);
+  const { rows: movements, next_before } = buildPage(rows, PAGE_SIZE);
   const issues = await transaction.query<Issue>('select * from issues where id = any ($1)', [
     movements.map((movement) => movement.issue_id),
   ]);
-  return { movements, issues, next_before: rows.length > PAGE_SIZE ? (movements.at(-1)?.id ?? null) : null };
+  return { movements, issues, next_before };
 }
 
 /** Subtracts every later movement of the bin from its quantity, so the filter does not affect a balance. */

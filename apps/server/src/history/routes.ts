@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { idField } from '../http/fields';
 import { createManagerHook } from '../http/manager-hook';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
 import type { Services } from '../services';
 import { readIssueRows, readMovementRows } from './linked-rows';
 import { readInvestigationPage, readMovementPage } from './read-pages';
@@ -13,8 +14,6 @@ const movementQuerySchema = Joi.object<MovementQuery>({
   bin_id: idField.optional(),
   before: idField.optional(),
 }).or('location_id', 'bin_id');
-
-const idParamsSchema = Joi.object({ id: idField.error(() => new Error('That link is not valid')) });
 
 /** History that devices do not keep: older than 30 days, or of a location that a manager is not assigned to. */
 export function registerHistoryRoutes(app: FastifyInstance, { database }: Services): void {
@@ -31,14 +30,10 @@ export function registerHistoryRoutes(app: FastifyInstance, { database }: Servic
     },
     ({ user, query }) => database.read(user, (transaction) => readInvestigationPage(transaction, query)),
   );
-  app.get<{ Params: { id: string } }>(
-    '/api/movements/:id',
-    { schema: { params: idParamsSchema } },
-    ({ user, params }) => database.read(user, (transaction) => readMovementRows(transaction, params.id)),
+  app.get<IdRoute>('/api/movements/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readMovementRows(transaction, params.id)),
   );
-  app.get<{ Params: { id: string } }>(
-    '/api/issues/:id',
-    { schema: { params: idParamsSchema } },
-    ({ user, params }) => database.read(user, (transaction) => readIssueRows(transaction, params.id)),
+  app.get<IdRoute>('/api/issues/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readIssueRows(transaction, params.id)),
   );
 }

@@ -40,7 +40,8 @@ export async function createDraft(
   options: ImportOptions,
 ): Promise<ImportRow> {
   const { dataDirectory } = services.config;
-  const [id, plan_id] = [randomUUID(), randomUUID()];
+  const id = randomUUID();
+  const plan_id = randomUUID();
   try {
     await mkdir(getImportDirectory(dataDirectory, id), { recursive: true });
     await writeFile(getUploadPath(dataDirectory, id), file.bytes);

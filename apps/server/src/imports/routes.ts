@@ -7,6 +7,7 @@ import { createTextField, idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
 import { sendSpreadsheet } from '../spreadsheets/download';
 import { confirmDraft, createDraft, updateDraft } from './drafts';
 import { listRecentImports, requireImport, toImportState } from './import-rows';
@@ -16,12 +17,6 @@ import { importKindField, importOptionsSchema } from './schemas';
 
 const MAX_FILE_NAME_LENGTH = 255;
 const PREVIEW_CONFIG = { rateLimit: { max: 60, timeWindow: '1 minute' } };
-
-const paramsSchema = Joi.object({ id: idField });
-
-interface ImportRoute {
-  Params: { id: string };
-}
 
 const registerUploadRoute: RouteGroup = (app, services) => {
   app.removeAllContentTypeParsers();
@@ -47,15 +42,15 @@ const registerUploadRoute: RouteGroup = (app, services) => {
 };
 
 const registerDraftRoutes: RouteGroup = (app, services) => {
-  app.post<ImportRoute & { Body: ImportOptions }>(
+  app.post<IdRoute & { Body: ImportOptions }>(
     '/api/imports/:id/preview',
-    { config: PREVIEW_CONFIG, schema: { params: paramsSchema, body: importOptionsSchema } },
+    { config: PREVIEW_CONFIG, schema: { params: idParamsSchema, body: importOptionsSchema } },
     async ({ user, params, body }) => toImportState(await updateDraft(services, user, params.id, body)),
   );
 
-  app.post<ImportRoute & { Body: { plan_id: string } }>(
+  app.post<IdRoute & { Body: { plan_id: string } }>(
     '/api/imports/:id/confirm',
-    { schema: { params: paramsSchema, body: Joi.object({ plan_id: idField }) } },
+    { schema: { params: idParamsSchema, body: Joi.object({ plan_id: idField }) } },
     async ({ user, params, body }) =>
       toImportState(
         await services.database.write(user, (transaction) =>
@@ -66,7 +61,7 @@ const registerDraftRoutes: RouteGroup = (app, services) => {
 };
 
 const registerReadRoutes: RouteGroup = (app, { database, config }) => {
-  const routeOptions = { schema: { params: paramsSchema } };
+  const routeOptions = { schema: { params: idParamsSchema } };
 
   app.get('/api/imports', ({ user }) => {
     // The Import screen reads this list when it opens, so an upload is likely to follow.
@@ -74,11 +69,11 @@ const registerReadRoutes: RouteGroup = (app, { database, config }) => {
     return database.read(user, listRecentImports);
   });
 
-  app.get<ImportRoute>('/api/imports/:id', routeOptions, async ({ user, params }) =>
+  app.get<IdRoute>('/api/imports/:id', routeOptions, async ({ user, params }) =>
     toImportState(await database.read(user, (transaction) => requireImport(transaction, params.id))),
   );
 
-  app.get<ImportRoute>('/api/imports/:id/problems', routeOptions, async ({ user, params }, reply) => {
+  app.get<IdRoute>('/api/imports/:id/problems', routeOptions, async ({ user, params }, reply) => {
     const row = await database.read(user, (transaction) => requireImport(transaction, params.id));
     await sendSpreadsheet(reply, {
       title: 'Import problems',

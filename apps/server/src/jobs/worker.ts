@@ -6,6 +6,7 @@ import { verifyLedgerJob } from '../ledger/verify-ledger';
 import { ORDER_JOBS } from '../orders/jobs';
 import { PURCHASING_JOBS } from '../purchasing/jobs';
 import { RECEIPT_JOBS } from '../receipts/jobs';
+import { mailRemindersJob } from '../reminders/mail-reminders';
 import { SCORE_JOBS } from '../score/jobs';
 import type { Services } from '../services';
 import { deleteExpiredRowsJob } from './delete-expired-rows';
@@ -23,6 +24,7 @@ const JOBS: Job[] = [
   ...RECEIPT_JOBS,
   ...SCORE_JOBS,
   deleteExpiredRowsJob,
+  mailRemindersJob,
   verifyLedgerJob,
 ];
 

@@ -46,6 +46,6 @@ export async function readLabels(transaction: Transaction, request: LabelRequest
     request.parts,
   ]);
   const message = validateLabelCount(labels.length);
-  if (message) throw new HttpError(400, 'invalid', message);
+  if (message) throw new HttpError(400, 'invalid_request', message);
   return labels.sort(compareLabels);
 }

@@ -3,19 +3,16 @@ import { countLabelsPerPage, LABEL_FORMAT_IDS, LABEL_FORMATS } from '@fti/domain
 import { MAX_LABEL_LOCATIONS, PART_LABEL_SCOPES, type LabelRequest } from '@fti/domain/wire/labels';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import pLimit from 'p-limit';
 import type { WriteTransaction } from '../db/database';
 import { updateRows } from '../db/update-rows';
 import { codeField, idListField } from '../http/fields';
-import { createBusyError, HttpError } from '../http/http-error';
+import { HttpError } from '../http/http-error';
 import { createManagerHook } from '../http/manager-hook';
+import { createBoundedQueue } from '../requests/bounded-queue';
+import { sendDownload } from '../requests/download';
 import type { Services } from '../services';
-import { sendDownload } from '../spreadsheets/download';
 import { readLabels, type Label } from './read-labels';
 import { renderLabels } from './render-labels';
-
-const MAX_CONCURRENT_RENDERS = 2;
-const MAX_WAITING_RENDERS = 8;
 
 const labelRequestSchema = Joi.object<LabelRequest>({
   location_ids: idListField.max(MAX_LABEL_LOCATIONS).message('Choose at most {{#limit}} locations'),
@@ -36,7 +33,7 @@ async function recordLabelsPrinted(transaction: WriteTransaction): Promise<void>
 }
 
 export function registerLabelRoutes(app: FastifyInstance, { database }: Services): void {
-  const enqueueRender = pLimit(MAX_CONCURRENT_RENDERS);
+  const enqueueRender = createBoundedQueue({ maxRunning: 2, maxWaiting: 8 });
   app.post<{ Body: LabelRequest }>(
     '/api/labels',
     { onRequest: createManagerHook(database), schema: { body: labelRequestSchema } },
@@ -44,9 +41,8 @@ export function registerLabelRoutes(app: FastifyInstance, { database }: Services
       const format = LABEL_FORMATS[request.format];
       const startPosition = request.start_position;
       if (startPosition > countLabelsPerPage(format))
-        throw new HttpError(400, 'invalid', `${format.name} has no label ${startPosition}`);
+        throw new HttpError(400, 'invalid_request', `${format.name} has no label ${startPosition}`);
       const labels = await database.read(user, (transaction) => readLabels(transaction, request));
-      if (enqueueRender.pendingCount >= MAX_WAITING_RENDERS) throw createBusyError();
       const title = buildTitle(labels);
       const body = await enqueueRender(() => renderLabels(labels, { title, format, startPosition }));
       await database.write(user, recordLabelsPrinted);

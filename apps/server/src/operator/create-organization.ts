@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Joi from 'joi';
 import { IANAZone } from 'luxon';
 import { displayNameField } from '../accounts/fields';
-import { insertOrganization } from '../accounts/users';
+import { insertOrganization } from '../accounts/organizations';
 import type { Connection } from '../db/connection';
 import { StartupError } from '../startup-error';
 import { ADMIN_OPTIONS, enqueueAdminInvitation, type AdminOptions } from './invite-admin';

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { toSingleLine } from '@fti/domain/accounts/members';
 import PDFDocument from 'pdfkit';
 
 const require = createRequire(import.meta.url);
@@ -17,10 +18,7 @@ export type PdfDocument = PDFKit.PDFDocument;
 
 /** Composes accents, and replaces each run of white space or control characters with one space. */
 export function toPrintableLine(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\p{Control}]+/gu, ' ')
-    .trim();
+  return toSingleLine(text.normalize('NFC'));
 }
 
 /** Creates a document with the `PdfFont` fonts registered, lets `draw` fill it, and returns the file's bytes. */

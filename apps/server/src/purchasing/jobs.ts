@@ -5,7 +5,7 @@ import type { Job } from '../jobs/job';
 import type { Services } from '../services';
 import {
   changeMailState,
-  enqueueMailJob,
+  enqueuePurchaseOrderMail,
   MAIL_JOB_NAME,
   recordMailAccepted,
   type PurchaseOrderKey,
@@ -105,7 +105,7 @@ export async function retryPendingPurchaseOrders({ database, clock }: Services):
   const timeoutStart = addDuration(clock.now().toISOString(), { minutes: -SENDING_TIMEOUT_MINUTES });
   for (const pendingMail of await listPendingMails(database)) {
     if (pendingMail.status === 'queued') {
-      await database.runAsOwner((connection) => enqueueMailJob(connection, pendingMail, 1));
+      await database.runAsOwner((connection) => enqueuePurchaseOrderMail(connection, pendingMail, 1));
     } else if (pendingMail.mail_attempted_at < timeoutStart) {
       await markUnconfirmed(database, pendingMail);
     }

@@ -21,7 +21,7 @@ export interface PurchaseOrderKey {
 type MailState = Pick<PurchaseOrder, 'status'> &
   Partial<Pick<PurchaseOrder, 'mail_failure' | 'mail_attempted_at'>>;
 
-export async function enqueueMailJob(
+export async function enqueuePurchaseOrderMail(
   connection: Connection,
   { org_id, id }: PurchaseOrderKey,
   maxAttempts: number,
@@ -88,5 +88,5 @@ export async function requestMail(transaction: WriteTransaction, id: string): Pr
       mail_attempted_at: transaction.now,
     });
   }
-  await enqueueMailJob(transaction, { org_id: transaction.orgId, id }, QUICK_ATTEMPT_COUNT);
+  await enqueuePurchaseOrderMail(transaction, { org_id: transaction.orgId, id }, QUICK_ATTEMPT_COUNT);
 }

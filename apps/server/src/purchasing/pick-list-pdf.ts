@@ -9,28 +9,13 @@ import {
   type PickListEntry,
 } from '@fti/domain/orders/pick-list';
 import { formatQuantity } from '@fti/domain/quantity';
-import { RowStore } from '@fti/domain/rows/row-store';
-import type { TableName, Tables } from '@fti/domain/rows/tables';
+import type { RowStore } from '@fti/domain/rows/row-store';
 import { formatCount } from '@fti/domain/text';
 import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
-import type { Transaction } from '../db/database';
 import { HttpError } from '../http/http-error';
 import type { PdfDocument } from '../pdf/document';
 import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from './pdf-layout';
-
-const PICK_ROWS_CLAUSE = `with
-  pick_orders as (select * from orders where warehouse_id = $1 and status in ('approved', 'partially_received')),
-  pick_lines as (select * from order_lines where order_id in (select id from pick_orders))`;
-
-const PICK_ROW_QUERIES: [TableName, string][] = [
-  ['organizations', 'select * from organizations'],
-  ['locations', 'select * from locations where id = $1 or id in (select location_id from pick_orders)'],
-  ['orders', 'select * from pick_orders'],
-  ['order_lines', 'select * from pick_lines'],
-  ['products', 'select * from products where id in (select product_id from pick_lines)'],
-  ['bins', 'select * from bins where location_id = $1 and product_id in (select product_id from pick_lines)'],
-];
 
 const SHORTFALL_COLUMNS: PdfColumn[] = [
   { title: 'Part', weight: 76 },
@@ -43,19 +28,6 @@ const PICK_COLUMNS: PdfColumn[] = [
   { title: 'Quantity', weight: 20, align: 'right' },
   { title: 'Done', weight: 12, align: 'right' },
 ];
-
-/** Loads the rows from which the domain builds the same pick list as a manager's device. */
-export async function readPickRows(transaction: Transaction, warehouseId: string): Promise<RowStore> {
-  const rows = new RowStore();
-  for (const [table, sql] of PICK_ROW_QUERIES) {
-    for (const row of await transaction.query<Tables[TableName]>(`${PICK_ROWS_CLAUSE} ${sql}`, [
-      warehouseId,
-    ])) {
-      rows.putRow(table, row);
-    }
-  }
-  return rows;
-}
 
 function buildPartCells({ product, qty }: PickListEntry): PdfCell[] {
   return [

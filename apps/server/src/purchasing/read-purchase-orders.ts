@@ -7,6 +7,7 @@ import type { PurchaseOrderDetail, PurchaseOrderPage } from '@fti/domain/wire/pu
 import { runWithOwnerRole } from '../accounts/owner-role';
 import type { Transaction } from '../db/database';
 import { HttpError } from '../http/http-error';
+import { buildPage } from '../requests/page';
 
 const PAGE_SIZE = 50;
 
@@ -75,6 +76,6 @@ export async function readPurchaseOrderPage(
      order by created_at desc, id desc limit ${PAGE_SIZE + 1}`,
     [beforeId],
   );
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return { purchase_orders: rows.slice(0, PAGE_SIZE), next_before: lastRow?.id ?? null };
+  const { rows: purchase_orders, next_before } = buildPage(rows, PAGE_SIZE);
+  return { purchase_orders, next_before };
 }

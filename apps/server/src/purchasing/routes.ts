@@ -3,25 +3,24 @@ import Joi from 'joi';
 import { idField } from '../http/fields';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-import { sendDownload } from '../spreadsheets/download';
+import { createBoundedQueue } from '../requests/bounded-queue';
+import { sendDownload } from '../requests/download';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
 import { requestMail } from './mail-state';
-import { readPickRows, renderPickList } from './pick-list-pdf';
+import { renderPickList } from './pick-list-pdf';
 import { renderPurchaseOrder } from './purchase-order-files';
+import { readPickRows } from './read-pick-rows';
 import {
   readPurchaseOrderDetail,
   readPurchaseOrderDocument,
   readPurchaseOrderPage,
 } from './read-purchase-orders';
 
-interface IdRoute {
-  Params: { id: string };
-}
-
-const idParamsSchema = Joi.object({ id: idField });
 const pageQuerySchema = Joi.object({ before: idField.optional() });
 const fileQuerySchema = Joi.object({ format: Joi.string().valid(...PURCHASE_ORDER_FORMATS) });
 
 export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) => {
+  const enqueueRender = createBoundedQueue({ maxRunning: 2, maxWaiting: 8 });
   const onRequest = createManagerHook(database);
   const idRouteOptions = { onRequest, schema: { params: idParamsSchema } };
 
@@ -43,7 +42,7 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
       const content = await database.read(user, (transaction) =>
         readPurchaseOrderDocument(transaction, params.id),
       );
-      const body = await renderPurchaseOrder(content, format);
+      const body = await enqueueRender(() => renderPurchaseOrder(content, format));
       return sendDownload(reply, { title: content.purchase_order.number, format, body });
     },
   );
@@ -55,7 +54,7 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
 
   app.get<IdRoute>('/api/locations/:id/pick-list', idRouteOptions, async ({ user, params }, reply) => {
     const rows = await database.read(user, (transaction) => readPickRows(transaction, params.id));
-    const body = await renderPickList(rows, params.id, clock.now().toISOString());
+    const body = await enqueueRender(() => renderPickList(rows, params.id, clock.now().toISOString()));
     return sendDownload(reply, { title: 'Pick list', format: 'pdf', body });
   });
 };

@@ -3,7 +3,6 @@ import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import { createJobCaller } from '../db/database';
 import type { Job } from '../jobs/job';
-import { mailRemindersJob } from '../reminders/mail-reminders';
 import type { Services } from '../services';
 import { matchToCatalog } from './match-to-catalog';
 import { getPhotoPath, type PhotoKey } from './photo-files';
@@ -58,4 +57,4 @@ const requeueStalledReadingsJob: Job = {
   run: requeueStalledReadings,
 };
 
-export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob, mailRemindersJob];
+export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob];

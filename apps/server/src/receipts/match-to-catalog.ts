@@ -18,7 +18,7 @@ interface CachedCatalog extends Pick<Transaction, 'version' | 'nonce'> {
 
 /** By organization id, least recently used first. */
 const cachedCatalogs = new Map<string, CachedCatalog>();
-const updateQueue = pLimit(1);
+const enqueueUpdate = pLimit(1);
 
 /** A restored backup reuses version numbers with other nonces, which invalidates the cached catalog. */
 async function findValidCatalog(transaction: Transaction): Promise<CachedCatalog | undefined> {
@@ -67,5 +67,5 @@ export async function matchToCatalog(
       listAliasIds(reading),
     ]),
   );
-  return matchReading(reading, await updateQueue(() => updateCatalog(database, orgId)), aliases);
+  return matchReading(reading, await enqueueUpdate(() => updateCatalog(database, orgId)), aliases);
 }

@@ -1,13 +1,13 @@
 import { calculatePhotoSize, PHOTO_LIMITS } from '@fti/domain/receipts/photo';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { HttpError } from '../http/http-error';
+import { createBoundedQueue } from '../requests/bounded-queue';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 90;
 
-// Bounds the memory of decoded photos, and leaves libuv threads free for file and password work.
-const decodeQueue = pLimit(2);
+// Bounds the memory of waiting and decoded photos, and leaves libuv threads free for file and password work.
+const enqueueDecode = createBoundedQueue({ maxRunning: 2, maxWaiting: 50 });
 
 /**
  * Re-encodes an uploaded photo as an upright JPEG of the stored size. That drops all of its metadata, GPS
@@ -34,7 +34,9 @@ export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
     .resize({ ...calculatePhotoSize(metadata.autoOrient), fit: 'fill' })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY });
-  return decodeQueue(() => pipeline.toBuffer()).catch(() => {
-    throw new HttpError(422, 'photo_damaged', 'That photo is damaged or cut off. Take it again.');
-  });
+  return enqueueDecode(() =>
+    pipeline.toBuffer().catch(() => {
+      throw new HttpError(422, 'photo_damaged', 'That photo is damaged or cut off. Take it again.');
+    }),
+  );
 }

@@ -1,15 +1,12 @@
 import { REPORTS, type ReportName, type ReportRow } from '@fti/domain/reports/definitions';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import type { ReportPreview, ReportQuery } from '@fti/domain/wire/reports';
-import pLimit from 'p-limit';
 import type { Caller, Database, Transaction } from '../db/database';
 import { readTimeZone } from '../history/time-zone';
-import { createBusyError } from '../http/http-error';
+import { createBoundedQueue } from '../requests/bounded-queue';
 import { buildPreviewSql, buildRowsSql } from './report-sql';
 import { spoolRows } from './spool-rows';
 
-const MAX_RUNNING_REPORTS = 2;
-const MAX_WAITING_REPORTS = 20;
 const ROWS_PER_FETCH = 2000;
 
 // A report joins whole tables. A nested loop, which outdated statistics or a cursor's default would favour, takes
@@ -19,7 +16,7 @@ const REPORT_SETTINGS_SQL = `
   set local cursor_tuple_fraction = 1;
   set local work_mem = '64MB'`;
 
-export interface ReportReader {
+interface ReportReader {
   readPreview(caller: Caller, name: ReportName, query: ReportQuery): Promise<ReportPreview>;
   readRows(caller: Caller, name: ReportName, query: ReportQuery): AsyncIterable<ReportRow>;
 }
@@ -37,13 +34,12 @@ async function readParameters(
 
 /** Each report reads one snapshot. Reports queue without a connection, so they cannot exhaust the pool. */
 export function createReportReader(database: Database): ReportReader {
-  const enqueueReport = pLimit(MAX_RUNNING_REPORTS);
+  const enqueueReport = createBoundedQueue({ maxRunning: 2, maxWaiting: 20 });
 
-  async function runReport<Result>(
+  function runReport<Result>(
     caller: Caller,
     callback: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    if (enqueueReport.pendingCount >= MAX_WAITING_REPORTS) throw createBusyError();
     return enqueueReport(() =>
       database.read(caller, async (transaction) => {
         await transaction.query(REPORT_SETTINGS_SQL);

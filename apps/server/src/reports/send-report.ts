@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { Readable } from 'node:stream';
 import type { SpreadsheetFormat } from '@fti/domain/wire/spreadsheets';
 import type { FastifyReply } from 'fastify';
+import { openBodyStream } from '../requests/download';
 import { sendSpreadsheet } from '../spreadsheets/download';
 import type { Spreadsheet } from '../spreadsheets/spreadsheet';
 
@@ -30,7 +29,6 @@ export async function sendReport<Row>(
   { format, ...report }: Spreadsheet<Row> & { title: string; format: ReportFormat },
 ): Promise<void> {
   if (format !== 'json') return sendSpreadsheet(reply, { format, ...report });
-  const body = Readable.from(generateJson(report.rows), { objectMode: false });
-  await once(body, 'readable');
+  const body = await openBodyStream(generateJson(report.rows));
   await reply.type('application/json; charset=utf-8').send(body);
 }

@@ -5,7 +5,7 @@ import { buildVendorKey } from '../history/vendor-key';
  * What a report sums. In `factsSql`, $1 is the period's first instant, $2 the first instant after it, and $3 a
  * location id or null.
  */
-export interface ReportSource {
+interface ReportSource {
   /** Selects the key column of each dimension, before merges, and the columns that `aggregates` read. */
   factsSql: string;
   /** The aggregate expression of each measure, by its key. */

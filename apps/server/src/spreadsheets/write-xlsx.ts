@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
-import pLimit from 'p-limit';
 import { HttpError } from '../http/http-error';
+import { createBoundedQueue } from '../requests/bounded-queue';
 import { buildWorkbook, type WorkbookContent } from './build-workbook';
 import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 
@@ -10,7 +10,8 @@ import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 export const MAX_IN_PROCESS_CELLS = 10_000;
 const PROCESS_TIMEOUT_MS = 120_000;
 
-const enqueueProcess = pLimit(1);
+// A waiting workbook holds all of its rows in memory.
+const enqueueProcess = createBoundedQueue({ maxRunning: 1, maxWaiting: 8 });
 
 async function buildInChildProcess(content: WorkbookContent): Promise<Buffer> {
   const execution = promisify(execFile)(process.execPath, ['--import', 'tsx', 'workbook-process.ts'], {
@@ -39,6 +40,6 @@ export async function buildXlsx<Row>({ columns, rows }: Spreadsheet<Row>): Promi
   }
   const content = { columns, records };
   return records.length * columns.length > MAX_IN_PROCESS_CELLS
-    ? enqueueProcess(buildInChildProcess, content)
+    ? enqueueProcess(() => buildInChildProcess(content))
     : buildWorkbook(content);
 }

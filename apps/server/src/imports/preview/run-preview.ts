@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import pLimit from 'p-limit';
-import { createBusyError, HttpError } from '../../http/http-error';
+import { HttpError } from '../../http/http-error';
+import { createBoundedQueue } from '../../requests/bounded-queue';
 import {
   OUT_OF_MEMORY_MESSAGE,
   type PreviewRequest,
@@ -9,15 +9,14 @@ import {
   type PreviewResult,
 } from './messages';
 
-const MAX_CONCURRENT_PREVIEWS = 2;
-const MAX_WAITING_PREVIEWS = 20;
 const PREVIEW_TIMEOUT_MS = 4 * 60_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const MAX_HEAP_MEGABYTES = 560;
 /** A process that has grown past this is not reused, so its memory returns to the system. */
 const MAX_IDLE_RESIDENT_BYTES = 300 * 1024 * 1024;
 
-const enqueuePreview = pLimit(MAX_CONCURRENT_PREVIEWS);
+const enqueuePreview = createBoundedQueue({ maxRunning: 2, maxWaiting: 20 });
+let busyProcessCount = 0;
 /** Starting a process takes longer than most previews, so one is kept while someone is importing. */
 let idleProcess: { child: ChildProcess; timer: NodeJS.Timeout } | undefined;
 
@@ -49,17 +48,17 @@ function keepIdleProcess(child: ChildProcess): void {
 
 /** Starts a process ahead of an expected upload. */
 export function warmPreviewProcess(): void {
-  if (!idleProcess && enqueuePreview.activeCount === 0) keepIdleProcess(startProcess());
+  if (!idleProcess && busyProcessCount === 0) keepIdleProcess(startProcess());
 }
 
 async function sendRequest(child: ChildProcess, request: PreviewRequest): Promise<PreviewResponse> {
   const timer = setTimeout(() => child.kill('SIGKILL'), PREVIEW_TIMEOUT_MS);
-  const listening = new AbortController();
+  const listenerController = new AbortController();
   try {
     child.send(request);
     return await Promise.race([
-      once(child, 'message', listening).then(([response]) => response as PreviewResponse),
-      once(child, 'exit', listening).then(() => {
+      once(child, 'message', listenerController).then(([response]) => response as PreviewResponse),
+      once(child, 'exit', listenerController).then(() => {
         // The heap limit and the timeout both end the process with a signal.
         if (child.signalCode) return { refusal: OUT_OF_MEMORY_MESSAGE };
         throw new Error(`The preview process exited with code ${child.exitCode}`);
@@ -67,18 +66,20 @@ async function sendRequest(child: ChildProcess, request: PreviewRequest): Promis
     ]);
   } finally {
     clearTimeout(timer);
-    listening.abort();
+    listenerController.abort();
   }
 }
 
 async function runInProcess(request: PreviewRequest): Promise<PreviewResponse> {
   const child = takeIdleProcess() ?? startProcess();
   let isReusable = false;
+  busyProcessCount++;
   try {
     const response = await sendRequest(child, request);
     isReusable = 'residentBytes' in response && response.residentBytes < MAX_IDLE_RESIDENT_BYTES;
     return response;
   } finally {
+    busyProcessCount--;
     if (isReusable && !idleProcess) keepIdleProcess(child);
     else child.kill('SIGKILL');
   }
@@ -89,8 +90,7 @@ async function runInProcess(request: PreviewRequest): Promise<PreviewResponse> {
  * hostile one exhausts only that process's memory.
  */
 export async function runPreview(request: PreviewRequest): Promise<PreviewResult> {
-  if (enqueuePreview.pendingCount >= MAX_WAITING_PREVIEWS) throw createBusyError();
-  const response = await enqueuePreview(runInProcess, request);
+  const response = await enqueuePreview(() => runInProcess(request));
   if ('refusal' in response) throw new HttpError(422, 'unreadable_file', response.refusal);
   return response;
 }
