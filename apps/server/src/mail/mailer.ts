@@ -1,3 +1,5 @@
+import type { MailFailure } from '@fti/domain/rows/purchasing';
+
 export interface Mail {
   to: string;
   replyTo?: string;
@@ -6,7 +8,17 @@ export interface Mail {
   attachments?: { filename: string; contentType: string; content: Buffer }[];
 }
 
+/** `message` is logged and stored, so it holds no address and nothing of the mail's content. */
+export class MailError extends Error {
+  constructor(
+    readonly failure: MailFailure,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
 export interface Mailer {
-  /** Resolves once the mail server has accepted `mail`, and rejects otherwise. */
+  /** Resolves once the mail server has accepted `mail`, and rejects with a `MailError` otherwise. */
   sendMail(mail: Mail): Promise<void>;
 }

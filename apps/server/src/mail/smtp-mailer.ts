@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { createTransport } from 'nodemailer';
 import { parseSettings } from '../config';
 import type { Mailer } from './mailer';
+import { toMailError, type SmtpError } from './smtp-error';
 
 // With nodemailer's defaults, an unresponsive server would occupy a worker slot for up to 10 minutes.
 const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 60_000 };
@@ -19,7 +20,9 @@ export function createSmtpMailer(environment: NodeJS.ProcessEnv): Mailer {
   const transport = createTransport({ url: settings.SMTP_URL, ...TIMEOUTS_MS }, { from: settings.MAIL_FROM });
   return {
     async sendMail(mail) {
-      await transport.sendMail(mail);
+      await transport.sendMail(mail).catch((error: SmtpError) => {
+        throw toMailError(error);
+      });
     },
   };
 }

@@ -1,7 +1,8 @@
-import type { MailFailure, PurchaseOrder, Supplier } from '@fti/domain/rows/purchasing';
+import type { PurchaseOrder, Supplier } from '@fti/domain/rows/purchasing';
 import { addDuration } from '@fti/domain/time';
 import { createJobCaller, type Database, type Transaction } from '../db/database';
 import type { Job } from '../jobs/job';
+import { MailError } from '../mail/mailer';
 import type { Services } from '../services';
 import {
   changeMailState,
@@ -17,27 +18,6 @@ import { readPurchaseOrderDocument } from './read-purchase-orders';
 const SENDING_TIMEOUT_MINUTES = 10;
 
 type PendingMail = PurchaseOrderKey & Pick<PurchaseOrder, 'status'> & { mail_attempted_at: string };
-
-interface MailError {
-  code?: string;
-  responseCode?: number;
-  syscall?: string;
-  timeoutType?: string;
-}
-
-/** Whether an open connection timed out, closed or was reset with no reply. nodemailer omits at which step. */
-function isReplyLost({ code, responseCode, syscall, timeoutType }: MailError): boolean {
-  if (timeoutType === 'SOCKET_TIMEOUT' || syscall === 'read') return true;
-  return code === 'ECONNECTION' && responseCode === undefined;
-}
-
-/** Classifies a nodemailer error. A refused login counts as an outage, since no manager can correct it. */
-function classifyMailError(error: MailError): MailFailure {
-  const { code, responseCode = 0 } = error;
-  // The server may have taken the message, so a retry could place the order twice.
-  if (isReplyLost(error)) return 'unconfirmed';
-  return (code === 'EENVELOPE' || code === 'EMESSAGE') && responseCode >= 500 ? 'refused' : 'unreachable';
-}
 
 /** Returns the supplier's current address, so a corrected one applies, or undefined unless the mail is queued. */
 async function findQueuedRecipient(transaction: Transaction, id: string): Promise<string | undefined> {
@@ -66,7 +46,7 @@ const mailPurchaseOrderJob: Job = {
     try {
       await mailer.sendMail(mail);
     } catch (error) {
-      const mail_failure = classifyMailError(error as MailError);
+      const mail_failure = error instanceof MailError ? error.failure : 'unreachable';
       const status = mail_failure === 'unreachable' ? 'queued' : 'unsent';
       await database.write(caller, (transaction) =>
         changeMailState(transaction, id, 'sending', { status, mail_failure }),
