@@ -1,43 +1,22 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/time';
-import { createOcrReader, type OcrReader } from '@fti/receipt-ocr/ocr-reader';
-import { readConfig } from '@fti/server/config';
+import { createOcrReader } from '@fti/receipt-ocr/ocr-reader';
 import { migrateDatabase } from '@fti/server/db/migrate';
 import { startServer } from '@fti/server/server';
-import type { ServerOptions } from '@fti/server/services';
 import { runEntryPoint } from '@fti/server/startup-error';
 import { spawnExpo } from '../scripts/expo-cli';
-import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
+import { readDevConfig } from './config';
+import { createDatabaseIfMissing } from './databases';
 import { DEMO_MANAGER, DEMO_TECHNICIAN, NEW_ADMIN, UNLINKED_EMAIL } from './demo/company';
 import { seedDemo } from './demo/seed-demo';
 import { consoleMailer } from './stand-ins/console-mailer';
 
 const POLL_INTERVAL_MS = 300;
 
-const host = process.env.HOST ?? 'localhost';
-const serverPort = Number(process.env.PORT ?? 3000);
-const appPort = serverPort + 1;
-const appUrl = `http://${host}:${appPort}`;
 const demoPassword = process.env.DEMO_PASSWORD ?? 'demo-password';
 
-function buildServerOptions(receiptReader: OcrReader): ServerOptions {
-  const config = readConfig({
-    // Sign-ins outlive a restart without a fixed secret: the app renews its JWT from the sign-in token.
-    JWT_SECRET: randomBytes(32).toString('hex'),
-    DATA_DIR: fileURLToPath(new URL('../.data', import.meta.url)),
-    LOG_LEVEL: 'warn',
-    ...process.env,
-    DATABASE_URL: getDatabaseUrl(),
-    PUBLIC_URL: appUrl,
-    HOST: host,
-  });
-  return { config, clock: systemClock, mailer: consoleMailer, receiptReader };
-}
-
-function printInstructions(hasDemo: boolean): void {
+function printInstructions(appUrl: string, hasDemo: boolean): void {
   console.log(`\nApp: ${appUrl}\n`);
   if (!hasDemo) {
     console.log('This database holds a real organization, so the demo was not added.');
@@ -51,7 +30,7 @@ function printInstructions(hasDemo: boolean): void {
 `);
 }
 
-function isAppResponding(): Promise<boolean> {
+function isAppResponding(appUrl: string): Promise<boolean> {
   return fetch(appUrl).then(
     (response) => response.ok,
     () => false,
@@ -59,28 +38,29 @@ function isAppResponding(): Promise<boolean> {
 }
 
 await runEntryPoint(async () => {
+  const config = readDevConfig(process.env);
   const receiptReader = createOcrReader();
-  const options = buildServerOptions(receiptReader);
-  await createDatabaseIfMissing(options.config.databaseUrl);
-  await migrateDatabase(options.config.databaseUrl);
+  const options = { config, clock: systemClock, mailer: consoleMailer, receiptReader };
+  await createDatabaseIfMissing(config.databaseUrl);
+  await migrateDatabase(config.databaseUrl);
   console.log('Preparing the demo company and the app...');
   const hasDemo = await seedDemo(options, demoPassword);
   const server = await startServer(options);
 
-  const isLoopback = ['localhost', '127.0.0.1'].includes(host);
+  const isLoopback = ['localhost', '127.0.0.1'].includes(config.host);
   const expo = spawnExpo(
-    ['start', '--dev-client', isLoopback ? '--localhost' : '--lan', '--port', String(appPort)],
-    { EXPO_PUBLIC_SERVER_URL: `http://${host}:${serverPort}` },
+    ['start', '--dev-client', isLoopback ? '--localhost' : '--lan', '--port', String(config.appPort)],
+    { EXPO_PUBLIC_SERVER_URL: config.apiUrl },
     ['ignore', 'ignore', 'inherit'],
   );
   const expoExit = once(expo, 'exit');
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
 
   const isExpoRunning = (): boolean => expo.exitCode === null && !expo.killed;
-  while (isExpoRunning() && !(await isAppResponding())) await sleep(POLL_INTERVAL_MS);
-  if (isExpoRunning()) printInstructions(hasDemo);
+  while (isExpoRunning() && !(await isAppResponding(config.publicUrl))) await sleep(POLL_INTERVAL_MS);
+  if (isExpoRunning()) printInstructions(config.publicUrl, hasDemo);
   else if (!expo.killed)
-    console.error(`The app did not start on port ${appPort}. Set PORT to use another pair of ports.`);
+    console.error(`The app did not start on port ${config.appPort}. Set PORT to use another pair of ports.`);
 
   await expoExit;
   await server.stop();

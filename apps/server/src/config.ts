@@ -11,6 +11,8 @@ export interface ServerConfig {
   jwtSecret: string;
   /** The address at which people open the web app. */
   publicUrl: string;
+  /** The address that people enter in the phone app. It differs from `publicUrl` only in development. */
+  apiUrl: string;
   dataDirectory: string;
   host: string;
   port: number;
@@ -86,6 +88,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     databaseUrl: settings.DATABASE_URL,
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,
+    apiUrl: new URL(settings.PUBLIC_URL).origin,
     dataDirectory: settings.DATA_DIR,
     host: settings.HOST,
     port: settings.PORT,

@@ -2,28 +2,31 @@ import { buildCodeLink, type CodePagePath, type MailedCode } from '@fti/domain/a
 import { toSingleLine } from '@fti/domain/accounts/members';
 import { INVITATION_LIFETIME } from '@fti/domain/wire/members';
 import { PASSWORD_RESET_LIFETIME } from '@fti/domain/wire/session';
+import type { ServerConfig } from '../config';
 import type { Mail } from '../mail/mailer';
+
+type ServerUrls = Pick<ServerConfig, 'publicUrl' | 'apiUrl'>;
 
 /** `buttonLabels` is the path through the phone app to the screen at `path`. */
 function buildInstructions(
-  publicUrl: string,
+  urls: ServerUrls,
   path: CodePagePath,
   buttonLabels: string[],
   mailedCode: MailedCode,
 ): string {
   return `Open this link to choose your password:
 
-${buildCodeLink(publicUrl, path, mailedCode)}
+${buildCodeLink(urls.publicUrl, path, mailedCode)}
 
 Or, in the phone app, tap ${buttonLabels.map((label) => `"${label}"`).join(', then ')}, and enter:
 
-  Server address: ${new URL(publicUrl).origin}
+  Server address: ${urls.apiUrl}
   Email: ${mailedCode.email}
   Code: ${mailedCode.code}`;
 }
 
 export function buildInvitationMail(
-  publicUrl: string,
+  urls: ServerUrls,
   mailedCode: MailedCode,
   names: { display_name: string; organization_name: string },
 ): Mail {
@@ -34,7 +37,7 @@ export function buildInvitationMail(
     text: `Hello ${names.display_name},
 
 You are invited to join ${organizationName} on Field Inventory.
-${buildInstructions(publicUrl, '/accept-invitation', ['I have an invitation'], mailedCode)}
+${buildInstructions(urls, '/accept-invitation', ['I have an invitation'], mailedCode)}
 
 The code works once, within ${INVITATION_LIFETIME.days} days. Don't share it with anyone.
 If you did not expect this invitation, ignore it and nothing changes.
@@ -42,12 +45,12 @@ If you did not expect this invitation, ignore it and nothing changes.
   };
 }
 
-export function buildPasswordResetMail(publicUrl: string, mailedCode: MailedCode): Mail {
+export function buildPasswordResetMail(urls: ServerUrls, mailedCode: MailedCode): Mail {
   return {
     to: mailedCode.email,
     subject: 'Reset your Field Inventory password',
     text: `Someone asked to reset your Field Inventory password.
-${buildInstructions(publicUrl, '/reset-password', ['Forgot password?', 'I already have a code'], mailedCode)}
+${buildInstructions(urls, '/reset-password', ['Forgot password?', 'I already have a code'], mailedCode)}
 
 The code works once, within ${PASSWORD_RESET_LIFETIME.minutes} minutes. Don't share it with anyone.
 If it wasn't you, ignore this email and your password stays the same.

@@ -36,7 +36,7 @@ function queryAsOwner<Row extends object>(
 
 /**
  * Generates the code at the moment of sending, so it is in no job payload and an SMTP outage uses none of its
- * lifetime. A failure revokes the code, because the SMTP error, which the worker stores and logs, can quote it.
+ * lifetime. A failure revokes the code, because a mail server's log or bounce can quote it.
  */
 async function deliverCode(services: Services, delivery: CodeDelivery): Promise<void> {
   const { table, mail_id, email, lifetime, buildMail } = delivery;
@@ -77,7 +77,7 @@ export const sendInvitationJob: Job = {
       mail_id,
       email: invitation.email,
       lifetime: INVITATION_LIFETIME,
-      buildMail: (mailedCode) => buildInvitationMail(services.config.publicUrl, mailedCode, invitation),
+      buildMail: (mailedCode) => buildInvitationMail(services.config, mailedCode, invitation),
     });
   },
 };
@@ -102,7 +102,7 @@ export const sendPasswordResetJob: Job = {
       mail_id,
       email: reset.email,
       lifetime: PASSWORD_RESET_LIFETIME,
-      buildMail: (mailedCode) => buildPasswordResetMail(services.config.publicUrl, mailedCode),
+      buildMail: (mailedCode) => buildPasswordResetMail(services.config, mailedCode),
     });
   },
 };
