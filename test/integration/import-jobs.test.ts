@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, utimes } from 'node:fs/promises';
+import { ROWS_PER_CHUNK } from '@fti/server/imports/chunks';
 import { deleteDirectory, getImportDirectory, ITEMS_PER_PAGE } from '@fti/server/imports/files';
 import { deleteExpiredImports, requeueStalledImports } from '@fti/server/imports/maintenance';
-import { applyNextPage, STEPS_PER_CHUNK } from '@fti/server/imports/run-import';
+import { applyNextPage } from '@fti/server/imports/run-import';
 import { startWorker } from '@fti/server/jobs/worker';
 import { expect, onTestFinished } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
@@ -26,8 +27,8 @@ const test = baseTest.extend({
   ],
 });
 
-/** Two chunks create the parts, and two more their bins. */
-const ROW_COUNT = 2 * STEPS_PER_CHUNK;
+/** One chunk creates the parts, and four more their bins. */
+const ROW_COUNT = ROWS_PER_CHUNK;
 
 function previewBins({ manager }, rowCount = ROW_COUNT) {
   const lines = Array.from({ length: rowCount }, (_value, index) => `Van 1,Part ${index},3`);
@@ -96,6 +97,15 @@ test('two workers on one import apply each chunk once', async ({ server, organiz
     rejection_count: 0,
   });
   await expectImportedOnce(organization);
+});
+
+test('one write transaction of an import sets up at most 50 bins', async ({ server, organization }) => {
+  await applyNextPage(server.services, await confirmBins(organization));
+  const writes = await server.query(
+    'select count(*) as bin_count from bins where org_id = $1 group by version',
+    [organization.id],
+  );
+  expect(writes.map((write) => write.bin_count)).toEqual([50, 50, 50, 50]);
 });
 
 test('a plan of several pages is applied to its end', async ({ server, organization }) => {

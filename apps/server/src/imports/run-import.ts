@@ -7,12 +7,11 @@ import { createJobCaller, type Transaction, type WriteTransaction } from '../db/
 import { decideWithRows } from '../db/row-loader';
 import { writeRows } from '../db/row-writer';
 import type { Services } from '../services';
+import { splitIntoChunks } from './chunks';
 import { getPlanDirectory, readPlanPage, type ImportKey } from './files';
 import { findImport, type ImportRow } from './import-rows';
 
 export const RUN_IMPORT_JOB_NAME = 'run_import';
-/** Sized so that a push waits well under 250 ms for the write lock. */
-export const STEPS_PER_CHUNK = 200;
 
 type ImportProgress = Pick<ImportRow, 'member_id' | 'step_count' | 'rejections'>;
 
@@ -92,13 +91,16 @@ export async function applyNextPage({ database, config }: Services, key: ImportK
     'steps',
     row.applied_step_count,
   );
-  for (let offset = 0; offset < steps.length; offset += STEPS_PER_CHUNK) {
+  const stepLists = splitIntoChunks(steps);
+  let startIndex = row.applied_step_count;
+  for (const stepList of stepLists) {
     const chunk: Chunk = {
       importId: row.id,
-      startIndex: row.applied_step_count + offset,
-      steps: steps.slice(offset, offset + STEPS_PER_CHUNK),
-      isLastOfJob: offset + STEPS_PER_CHUNK >= steps.length,
+      startIndex,
+      steps: stepList,
+      isLastOfJob: stepList === stepLists.at(-1),
     };
     if (!(await database.write(caller, (transaction) => applyChunk(transaction, chunk)))) return;
+    startIndex += stepList.length;
   }
 }
