@@ -145,3 +145,6 @@ export const DEMO_PRODUCTS: DemoProduct[] = Object.entries(FAMILIES)
       familyIndex,
     })),
   );
+
+/** The README's walkthrough issues this part, so the demo's history leaves its stock unchanged. */
+export const WALKTHROUGH_SKU = 'PEX-EL-10';

@@ -5,7 +5,8 @@ import type { Services } from '@fti/server/services';
 import { applyPush } from '@fti/server/sync/push';
 import type { SeededRandom } from '../seeded-random';
 import type { ManualClock } from '../stand-ins/manual-clock';
-import { DEMO_ORGANIZATION, type DemoMember } from './company';
+import { WALKTHROUGH_SKU } from './catalog';
+import { DEMO_ORGANIZATION, type DemoLocation, type DemoMember } from './company';
 
 export interface DemoContext {
   services: Services;
@@ -16,7 +17,9 @@ export interface DemoContext {
   callers: Map<string, Caller>;
 }
 
-/** Adds one feature's activity for one day. `daysAgo` runs from 30 down to 1. */
+export const HISTORY_DAYS = 30;
+
+/** Adds one feature's activity for one day. `daysAgo` runs from `HISTORY_DAYS` down to 1. */
 export type DemoStep = (context: DemoContext, daysAgo: number) => Promise<void>;
 
 export function getCaller({ callers }: DemoContext, member: DemoMember): Caller {
@@ -59,8 +62,17 @@ export function queryRows<Row extends object>(
   );
 }
 
-export function listStockedBins(context: DemoContext, locationId: string): Promise<Bin[]> {
-  return queryRows(context, 'select * from bins where location_id = $1 and quantity >= 1 order by id', [
-    locationId,
-  ]);
+/** Lists the bins that hold at least `minQuantity`, except that of the walkthrough's part. */
+export function listUsableBins(
+  context: DemoContext,
+  location: DemoLocation,
+  minQuantity = 1,
+): Promise<Bin[]> {
+  return queryRows(
+    context,
+    `select * from bins
+     where location_id = $1 and quantity >= $2 and product_id not in (select id from products where sku = $3)
+     order by id`,
+    [location.id, minQuantity, WALKTHROUGH_SKU],
+  );
 }

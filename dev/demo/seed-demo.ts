@@ -19,10 +19,10 @@ import {
   UNLINKED_EMAIL,
   type DemoMember,
 } from './company';
+import { HISTORY_DAYS } from './demo-context';
 import { setUpCompany } from './set-up-company';
 import { DAILY_STEPS } from './steps';
 
-const HISTORY_DAYS = 30;
 /** Old enough for untouched opening stock to show as not moving. */
 const COMPANY_AGE_DAYS = 100;
 const DEMO_MEMBERS = [DEMO_MANAGER, ...DEMO_VANS.map((van) => van.member)];

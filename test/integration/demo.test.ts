@@ -1,32 +1,52 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { verifyLedger } from '@fti/server/ledger/verify-ledger';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { seedDemo } from '../../dev/demo/seed-demo';
 import { createEmptyOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
 
-async function startEmptyServer() {
-  const server = await startTestServer();
-  onTestFinished(() => server.stop());
-  return server;
-}
+describe('a seeded demo', () => {
+  let server;
 
-test(
-  'the demo is seeded into an empty database, and each bin equals its ledger',
-  { timeout: 180_000 },
-  async () => {
-    const server = await startEmptyServer();
-
+  beforeAll(async () => {
+    server = await startTestServer();
     await seedDemo(server.services, 'demo-password');
+  }, 180_000);
 
+  afterAll(() => server.stop());
+
+  test('has six vans', async () => {
     expect(await server.query("select from locations where kind = 'van'")).toHaveLength(6);
-    expect(
-      await server.query(`select id from bins where quantity <>
-      (select coalesce(sum(qty_delta), 0) from movements where org_id = bins.org_id and bin_id = bins.id)`),
-    ).toEqual([]);
-  },
-);
+  });
+
+  test('has a consistent ledger', async () => {
+    expect(await verifyLedger(server.database)).toEqual([]);
+  });
+
+  test('has an order in every status', async () => {
+    const rows = await server.query('select distinct status from orders order by status');
+    expect(rows.map(({ status }) => status)).toEqual([
+      'approved',
+      'closed',
+      'partially_received',
+      'proposed',
+      'rejected',
+      'sent',
+    ]);
+  });
+
+  test('proposes only bins at or below their minimum', async () => {
+    const rows = await server.query(
+      `select distinct quantity <= min_level as is_low
+       from orders join order_lines on order_id = orders.id join bins on bins.id = bin_id
+       where status = 'proposed'`,
+    );
+    expect(rows).toEqual([{ is_low: true }]);
+  });
+});
 
 test('the demo is never seeded beside a real organization', async () => {
-  const server = await startEmptyServer();
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
   await createEmptyOrganization(server);
 
   expect(await seedDemo(server.services, 'demo-password')).toBe(false);

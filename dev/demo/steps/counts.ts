@@ -1,11 +1,9 @@
 import { addQuantities } from '@fti/domain/quantity';
 import type { CountEntry } from '@fti/domain/rows/counts';
 import type { Bin } from '@fti/domain/rows/stock';
+import { WALKTHROUGH_SKU } from '../catalog';
 import { DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
 import { pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
-
-/** The README's walkthrough issues this part, so no count changes it. */
-const WALKTHROUGH_SKU = 'PEX-EL-10';
 
 /** The days on which each location is counted. Van 5 never is. */
 const COUNT_DAYS_AGO: Partial<Record<string, number[]>> = {

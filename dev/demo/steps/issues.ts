@@ -1,20 +1,10 @@
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
-import type { Bin } from '@fti/domain/rows/stock';
-import { DEMO_PRODUCTS } from '../catalog';
 import { DEMO_PROPERTIES, DEMO_VANS, type DemoLocation } from '../company';
-import { listStockedBins, pushCommands, type DemoContext, type DemoStep } from '../demo-context';
+import { listUsableBins, pushCommands, type DemoContext, type DemoStep } from '../demo-context';
 
 const JOBS_PER_DAY = 2;
 const LAST_JOB_NUMBER = 4821;
 const NOTES = ['Warranty call', 'Customer approved on site', 'Second visit', 'After-hours emergency'];
-
-/** The README's walkthrough issues this part, so its stock is left alone. */
-const WALKTHROUGH_PRODUCT = DEMO_PRODUCTS.find((product) => product.sku === 'PEX-EL-10');
-
-async function listUsableBins(context: DemoContext, van: DemoLocation): Promise<Bin[]> {
-  const bins = await listStockedBins(context, van.id);
-  return bins.filter((bin) => bin.product_id !== WALKTHROUGH_PRODUCT?.product_id);
-}
 
 async function issueParts(
   context: DemoContext,

@@ -3,7 +3,7 @@ import type { CommandBody } from '@fti/domain/commands/registry';
 import { getRemainingQuantity, isOpenLine } from '@fti/domain/orders/order-lines';
 import type { Order, OrderLine, OrderStatus } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
-import { DEMO_MANAGER, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
+import { DEMO_MANAGER, DEMO_PROPERTIES, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
 import { pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
 import { buildPurchaseCommands, DEMO_SUPPLIERS } from './purchasing';
 
@@ -18,7 +18,7 @@ interface OrderTimeline {
   received?: number;
 }
 
-const ADDED_PART_COUNT = 3;
+const NEARLY_LOW_BIN_COUNT = 3;
 const SHORT_SHIPMENT_RATE = 0.3;
 
 const WEEKLY_TIMELINES: OrderTimeline[] = [25, 18, 11].map((daysAgo) => ({
@@ -60,20 +60,24 @@ function listOrders(
   );
 }
 
-/** Returns top-up lines for the emptiest bins that are not low, so that no order is empty. */
-async function buildTopUpLines(
-  context: DemoContext,
-  location: DemoLocation,
-): Promise<{ product_id: string; code: string; qty: number }[]> {
-  const bins = await queryRows<Bin>(
+/** Lists the bins that are closest to their minimum while still above it, and are not on order. */
+function listNearlyLowBins(context: DemoContext, location: DemoLocation): Promise<Bin[]> {
+  return queryRows(
     context,
     `select * from bins
      where location_id = $1 and min_level > 0 and quantity > min_level
        and id not in (select bin_id from order_lines where closed_at is null)
-     order by quantity / min_level, id limit ${ADDED_PART_COUNT}`,
+     order by quantity / min_level, id limit ${NEARLY_LOW_BIN_COUNT}`,
     [location.id],
   );
-  return bins.map(({ product_id, code, min_level }) => ({ product_id, code, qty: min_level }));
+}
+
+/** Records a job that takes a few bins below their minimum, so that no proposal is empty. */
+async function issueBelowMinimum(context: DemoContext, van: DemoLocation): Promise<void> {
+  const bins = await listNearlyLowBins(context, van);
+  const lines = bins.map((bin) => ({ bin_id: bin.id, qty: bin.quantity - bin.min_level + 1 }));
+  const { property_id } = context.random.pickItem(DEMO_PROPERTIES);
+  await pushCommands(context, van.member, [{ kind: 'issue', property_id, lines }]);
 }
 
 async function pushAsManager(context: DemoContext, commands: CommandBody[]): Promise<void> {
@@ -81,14 +85,10 @@ async function pushAsManager(context: DemoContext, commands: CommandBody[]): Pro
 }
 
 async function proposeOrders(context: DemoContext, daysAgo: number): Promise<void> {
-  const commands: CommandBody[] = [];
   for (const van of listDueVans('proposed', daysAgo)) {
-    commands.push({ kind: 'propose_restock', location_id: van.id });
-    for (const line of await buildTopUpLines(context, van)) {
-      commands.push({ kind: 'add_proposal_line', location_id: van.id, ...line });
-    }
+    await issueBelowMinimum(context, van);
+    await pushAsManager(context, [{ kind: 'propose_restock', location_id: van.id }]);
   }
-  await pushAsManager(context, commands);
 }
 
 function createReference({ random }: DemoContext): string {
@@ -144,13 +144,14 @@ async function receiveOrders(
 }
 
 async function enterWarehouseOrder(context: DemoContext): Promise<void> {
+  const bins = await listNearlyLowBins(context, DEMO_WAREHOUSE);
   await pushAsManager(context, [
     {
       kind: 'create_external_order',
       order_id: context.random.nextId(),
       location_id: DEMO_WAREHOUSE.id,
       reference: createReference(context),
-      lines: await buildTopUpLines(context, DEMO_WAREHOUSE),
+      lines: bins.map(({ product_id, code, min_level }) => ({ product_id, code, qty: min_level })),
     },
   ]);
 }

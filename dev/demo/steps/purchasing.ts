@@ -4,9 +4,7 @@ import { groupByKey } from '@fti/domain/orders/group-by-key';
 import type { OrderLine } from '@fti/domain/rows/orders';
 import { DEMO_PRODUCTS, type DemoProduct, type Trade } from '../catalog';
 import { DEMO_MANAGER } from '../company';
-import { pushCommands, type DemoContext, type DemoStep } from '../demo-context';
-
-const SETUP_DAYS_AGO = 30;
+import { HISTORY_DAYS, pushCommands, type DemoContext, type DemoStep } from '../demo-context';
 
 export const DEMO_SUPPLIERS = (
   [
@@ -52,7 +50,7 @@ export function buildPurchaseCommands({ random }: DemoContext, lines: OrderLine[
 }
 
 export const addPurchasing: DemoStep = async (context, daysAgo) => {
-  if (daysAgo !== SETUP_DAYS_AGO) return;
+  if (daysAgo !== HISTORY_DAYS) return;
   const commands = DEMO_SUPPLIERS.flatMap(({ trade, ...supplier }): CommandBody[] => [
     {
       kind: 'create_supplier',

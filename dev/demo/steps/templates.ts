@@ -1,9 +1,7 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
 import { deriveId } from '@fti/domain/ids';
 import { DEMO_MANAGER, DEMO_VANS } from '../company';
-import { pushCommands, type DemoStep } from '../demo-context';
-
-const SETUP_DAYS_AGO = 30;
+import { HISTORY_DAYS, pushCommands, type DemoStep } from '../demo-context';
 
 const TEMPLATE_NAMES_BY_VAN: Partial<Record<string, string>> = {
   'Van 1': 'Plumbing service van',
@@ -12,7 +10,7 @@ const TEMPLATE_NAMES_BY_VAN: Partial<Record<string, string>> = {
 };
 
 export const addTemplates: DemoStep = async (context, daysAgo) => {
-  if (daysAgo !== SETUP_DAYS_AGO) return;
+  if (daysAgo !== HISTORY_DAYS) return;
   const saveCommands = DEMO_VANS.flatMap((van): CommandBody[] => {
     const name = TEMPLATE_NAMES_BY_VAN[van.name];
     if (!name) return [];

@@ -1,24 +1,12 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
 import type { Bin, Movement } from '@fti/domain/rows/stock';
 import { DEMO_MANAGER, DEMO_PROPERTIES, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
-import { pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
+import { listUsableBins, pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
 
 /** `bin` is in `van` and holds at least `MIN_QUANTITY`. */
 type Scenario = (context: DemoContext, van: DemoLocation, bin: Bin) => Promise<unknown>;
 
 const MIN_QUANTITY = 4;
-/** The README's walkthrough needs this part's stock. */
-const RESERVED_SKU = 'PEX-EL-10';
-
-function listSpareBins(context: DemoContext, location: DemoLocation): Promise<Bin[]> {
-  return queryRows(
-    context,
-    `select * from bins
-     where location_id = $1 and quantity >= $2 and product_id not in (select id from products where sku = $3)
-     order by id`,
-    [location.id, MIN_QUANTITY, RESERVED_SKU],
-  );
-}
 
 /** Pushes `body` as the van's member, and returns the movement that it posted to `bin`. */
 async function pushMovement(
@@ -59,8 +47,10 @@ const dropOffSurplus: Scenario = (context, van, bin) =>
   pushCommands(context, van.member, [buildDropOff(bin, 2, 'Left over from a job')]);
 
 const loadFromWarehouse: Scenario = async (context, van) => {
-  const productIds = new Set((await listSpareBins(context, van)).map((bin) => bin.product_id));
-  const bins = (await listSpareBins(context, DEMO_WAREHOUSE)).filter((bin) => productIds.has(bin.product_id));
+  const productIds = new Set((await listUsableBins(context, van, MIN_QUANTITY)).map((bin) => bin.product_id));
+  const bins = (await listUsableBins(context, DEMO_WAREHOUSE, MIN_QUANTITY)).filter((bin) =>
+    productIds.has(bin.product_id),
+  );
   const lines = context.random.pickItems(bins, 3).map((bin) => ({ bin_id: bin.id, qty: 2 }));
   if (lines.length > 0)
     await pushCommands(context, DEMO_MANAGER, [{ kind: 'transfer', to_location_id: van.id, lines }]);
@@ -153,6 +143,6 @@ export const addTransfersAndCorrections: DemoStep = async (context, daysAgo) => 
   const entry = SCENARIOS_BY_DAYS_AGO[daysAgo];
   const van = DEMO_VANS.find(({ name }) => name === entry?.vanName);
   if (!entry || !van) return;
-  const bins = await listSpareBins(context, van);
+  const bins = await listUsableBins(context, van, MIN_QUANTITY);
   if (bins.length > 0) await entry.runScenario(context, van, context.random.pickItem(bins));
 };
