@@ -162,12 +162,17 @@ describe.for(LABEL_FORMAT_IDS)('drawing on %s', (formatId) => {
     return code;
   }
 
-  test.for(['0017', 'PEX-EL-10', 'CAP-45/5-440', 'SB-U248LFA-12345678', 'Müller ½', 'x'.repeat(64)])(
-    'the part label of SKU %s scans',
-    async (sku) => {
-      expect(await scanLabel({ product: { sku, name: 'Elbow' } })).toBe(sku);
-    },
-  );
+  test.for([
+    '0017',
+    'PEX-EL-10',
+    'CAP-45/5-440',
+    'SB-U248LFA-12345678',
+    'Müller ½',
+    '球阀-20',
+    'x'.repeat(64),
+  ])('the part label of SKU %s scans', async (sku) => {
+    expect(await scanLabel({ product: { sku, name: 'Elbow' } })).toBe(sku);
+  });
 
   test.for(['A1', 'Tür links, oberste Schublade'])('the label of shelf %s scans', async (code) => {
     expect(parseShelfLabel(await scanLabel({ shelf_code: code }))).toEqual({ locationId, code });

@@ -2,10 +2,21 @@ import { renderPdf, toPrintableLine } from '@fti/server/pdf/document';
 import { expect, test } from 'vitest';
 import { readPdfPages } from '../support/pdf';
 
-test.for(['regular', 'semibold', 'mono'])('the %s font prints fractions, signs and accents', async (font) => {
-  const text = '⅜ in. × 90° Müller łącznik';
+async function printAndReadText(font, text) {
   const [page] = await readPdfPages(await renderPdf({}, (document) => void document.font(font).text(text)));
-  expect(page.textRuns.map((run) => run.text).join(' ')).toBe(text);
+  return page.textRuns.map((run) => run.text).join(' ');
+}
+
+test.for(['regular', 'semibold', 'mono'])(
+  'the %s font prints fractions, signs, accents and Cyrillic',
+  async (font) => {
+    const text = '⅜ in. × 90° Müller łącznik кран';
+    expect(await printAndReadText(font, text)).toBe(text);
+  },
+);
+
+test.for(['regular', 'semibold'])('the %s font prints Greek', async (font) => {
+  expect(await printAndReadText(font, 'βαλβίδα')).toBe('βαλβίδα');
 });
 
 test('a printable line has composed accents and no control characters', () => {

@@ -229,3 +229,8 @@ describe('the routes', () => {
     ]);
   });
 });
+
+test('the CSV keeps a name in a script that the PDF cannot print', async ({ organization }) => {
+  const { id } = await createPurchaseOrder(organization, { productFields: { name: '球阀 バルブ 밸브' } });
+  expect(await downloadCsvRows(organization, id)).toMatchObject([{ Description: '球阀 バルブ 밸브' }]);
+});
