@@ -1,6 +1,6 @@
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
-import { ADJUSTMENT_TYPES, type MovementType } from '@fti/domain/rows/stock';
+import { ADJUSTMENT_TYPES } from '@fti/domain/rows/stock';
 import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
 import type { Transaction } from '../db/database';
 import type { QueryParameters } from '../db/query-parameters';
@@ -13,9 +13,11 @@ type ConditionBuilder = (parameters: QueryParameters) => string;
 /** A value, and the condition that takes its placeholder. An absent value has no condition. */
 type Clause = [value: unknown, buildCondition: (placeholder: string) => string];
 
-function listTypes(type: MovementTypeFilter): readonly MovementType[] {
-  if (type === 'adjustments') return ADJUSTMENT_TYPES;
-  return type === 'transfers' ? ['transfer_out', 'transfer_in'] : [type];
+/** A single type is compared with `=`, because an index scan in time order cannot test `= any`. */
+function buildTypeClause(type: MovementTypeFilter | undefined): Clause {
+  if (type === 'adjustments') return [ADJUSTMENT_TYPES, (types) => `type = any (${types})`];
+  if (type === 'transfers') return [['transfer_out', 'transfer_in'], (types) => `type = any (${types})`];
+  return [type, (text) => `type = ${text}`];
 }
 
 /** Returns `id` and every id that merges connect to it, in either direction. */
@@ -64,7 +66,7 @@ export async function resolveMovementFilter(
     [filter.location_id, (id) => `location_id = ${id}`],
     [filter.bin_id, (id) => `bin_id = ${id}`],
     [filter.member_id, (id) => `member_id = ${id}`],
-    [type && listTypes(type), (types) => `type = any (${types})`],
+    buildTypeClause(type),
     [filter.reason, (text) => `reason = ${text}`],
     [
       vendorSpellings,
