@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { deriveBinId } from '@fti/domain/ids';
 import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
+import { takeTimestamp } from '../support/counts';
 import { test as baseTest } from '../support/fixtures';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
+import { createSyncedDevice } from '../support/test-device';
 
 const test = baseTest.extend({
   productId: async ({ organization }, provide) => provide(await organization.createProduct()),
@@ -105,5 +108,63 @@ describe('a device that has not pulled a merge', () => {
     const results = await organization.technician.pushCommands([acceptance, buildIssue(duplicateBin, 4)]);
 
     expect(results).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+  });
+
+  test('receives the order that it entered for the duplicate', async ({
+    organization,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    const device = await createSyncedDevice(organization.manager);
+    const order_id = randomUUID();
+    const lines = [{ product_id: duplicateId, qty: 4 }];
+    await device.queueCommand({
+      kind: 'create_external_order',
+      order_id,
+      location_id: organization.vanId,
+      lines,
+    });
+    const [line] = device.snapshot.findRows('order_lines', { order_id });
+    await device.queueCommand({
+      kind: 'receive_order',
+      order_id,
+      lines: [{ order_line_id: line.id, qty: 4 }],
+    });
+    await mergeProducts();
+
+    await device.synchronize();
+
+    expect(await organization.findRows('bins', { product_id: productId })).toMatchObject([{ quantity: 4 }]);
+  });
+
+  test('explains a count line that follows the lines of the merged bins', async ({
+    organization,
+    clock,
+    productId,
+    duplicateId,
+    mergeProducts,
+  }) => {
+    const mergedBins = [
+      await organization.createBin({ product_id: productId }),
+      await organization.createBin({ product_id: duplicateId }),
+    ];
+    const bin = await organization.createBin({ quantity: 7 });
+    const device = await createSyncedDevice(organization.technician);
+    await mergeProducts();
+    const counted_at = takeTimestamp(clock);
+    const lines = [...mergedBins, bin].map(({ id, quantity }) => ({
+      bin_id: id,
+      counted: 5,
+      system: quantity,
+      counted_at,
+    }));
+    await device.queueCommand({ kind: 'count', location_id: organization.vanId, lines });
+    const already_counted_line_ids = [device.snapshot.getRow('bins', bin.id).last_count_line_id];
+    await device.queueCommand(buildAdjust(bin, -2, { already_counted_line_ids }));
+
+    await device.synchronize();
+
+    expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 5, last_count_variance: 0 });
   });
 });

@@ -48,8 +48,8 @@ function interleaveEvents(deviceEvents, serverEvents) {
 }
 
 /** Generates opening stock and two arrival orders of the same events. */
-function createScenarioArbitrary(quantityArbitrary) {
-  const common = { minute: minuteArbitrary, binIndex: binIndexArbitrary };
+function createScenarioArbitrary(quantityArbitrary, binIndex = binIndexArbitrary) {
+  const common = { minute: minuteArbitrary, binIndex };
   const deviceEventArbitrary = fc.oneof(
     fc.record({ ...common, kind: fc.constant('count'), counted: quantityArbitrary }),
     fc.record({
@@ -79,7 +79,8 @@ const scarceStockArbitrary = createScenarioArbitrary(createQuantityArbitrary(0, 
 function runEvents(opening, events) {
   const ledger = new MemoryLedger(opening);
   const acceptedEvents = events.filter((event) => ledger.applyEvent(event));
-  return { rows: ledger.rows, acceptedEvents, state: ledger.readState(acceptedEvents) };
+  const postedEvents = acceptedEvents.filter((event) => !ledger.isUnpostedCount(event));
+  return { rows: ledger.rows, acceptedEvents, postedEvents, state: ledger.readState(postedEvents) };
 }
 
 function sumMovements(rows, filter) {
@@ -93,10 +94,24 @@ test('two arrival orders give the same quantities, variances and costs', () => {
   fc.assert(property, PARAMETERS);
 });
 
-test('any arrival order equals its accepted events replayed in time order', () => {
+test('which counts of a bin ask for a recount does not depend on arrival order', () => {
+  const oneBinArbitrary = createScenarioArbitrary(createQuantityArbitrary(0, 6), fc.constant(0));
+  const property = fc.property(oneBinArbitrary, ([opening, firstOrder, secondOrder]) => {
+    const firstRun = runEvents(opening, firstOrder);
+    const secondRun = runEvents(
+      opening,
+      secondOrder.filter((event) => firstRun.acceptedEvents.includes(event)),
+    );
+    fc.pre(secondRun.acceptedEvents.length === firstRun.acceptedEvents.length);
+    expect(secondRun.state).toEqual(firstRun.state);
+  });
+  fc.assert(property, PARAMETERS);
+});
+
+test('any arrival order equals its posted events replayed in time order', () => {
   const property = fc.property(fc.oneof(scarceStockArbitrary, ampleStockArbitrary), ([opening, order]) => {
-    const { state, acceptedEvents } = runEvents(opening, order);
-    expect(state).toEqual(replayInTimeOrder({ ...opening, events: acceptedEvents }));
+    const { state, postedEvents } = runEvents(opening, order);
+    expect(state).toEqual(replayInTimeOrder({ ...opening, events: postedEvents }));
   });
   fc.assert(property, PARAMETERS);
 });

@@ -1,7 +1,7 @@
 import { SYSTEM_ACTOR } from '@fti/domain/commands/definition';
 import { decideCommand } from '@fti/domain/commands/registry';
 import { deriveBinId, deriveId } from '@fti/domain/ids';
-import { postTransfer } from '@fti/domain/ledger/post-transfer';
+import { postReplacement } from '@fti/domain/ledger/post-replacement';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { RowStore } from '@fti/domain/rows/row-store';
 import { addDuration } from '@fti/domain/time';
@@ -52,14 +52,12 @@ export class MemoryLedger {
     return this.rows.getRow('bins', this.binIds[index]);
   }
 
-  /** Returns whether the event was accepted. A count that asks for a recount was not. */
+  /** Returns whether the event was accepted. */
   applyEvent(event) {
     const bin = this.getBin(event.binIndex);
     if (event.kind === 'adjust') return this.applyCommand(buildAdjust(bin, event.qtyDelta), event);
-    if (event.kind === 'count') {
-      this.applyCommand(buildCount(bin, event.counted, toTime(event.minute)), event);
-      return !this.rows.getRow('count_lines', getCountLineId(event)).needs_recount;
-    }
+    if (event.kind === 'count')
+      return this.applyCommand(buildCount(bin, event.counted, toTime(event.minute)), event);
     if (event.kind === 'cost') this.changeCost(bin, event);
     else this.replaceBin(bin, event);
     return true;
@@ -84,16 +82,19 @@ export class MemoryLedger {
     this.rows.putRow('products', { ...product, unit_cost: unitCost, cost_changed_at: toTime(minute) });
   }
 
-  replaceBin(bin, { clientId, minute, binIndex, replacementIndex }) {
+  replaceBin(bin, { clientId, minute, replacementIndex }) {
     const rows = new RowOverlay(this.rows);
-    const to_bin_id = this.binIds[replacementIndex];
-    if (bin.quantity > 0) {
-      const transfer = { key: 0, from_bin_id: bin.id, to_bin_id, qty: bin.quantity };
-      postTransfer({ ...buildOptions(minute), rows, clientId }, transfer);
-    }
+    postReplacement(
+      { ...buildOptions(minute), rows, clientId },
+      bin,
+      this.binIds[replacementIndex],
+      'merged',
+    );
     this.rows.putAllRows(rows.changes);
-    const replacement = { archived: true, replaced_by: to_bin_id, replaced_at: toTime(minute) };
-    this.rows.putRow('bins', { ...this.getBin(binIndex), ...replacement });
+  }
+
+  isUnpostedCount(event) {
+    return this.rows.getRow('count_lines', getCountLineId(event))?.needs_recount === true;
   }
 
   /** Returns the state in the shape that `replayInTimeOrder` does. */

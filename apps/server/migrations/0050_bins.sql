@@ -12,6 +12,7 @@ create table bins (
   last_counted_at timestamptz,
   last_count_line_id uuid,
   last_count_variance numeric(10, 2) not null,
+  needs_recount boolean not null default false,
   archived boolean not null check (quantity = 0 or not archived),
   replaced_by uuid check (replaced_by is null or archived),
   replaced_at timestamptz check ((replaced_at is null) = (replaced_by is null)),

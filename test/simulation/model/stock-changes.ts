@@ -9,9 +9,11 @@ const BALANCE_KINDS = ['count', 'mark_opening_count', 'move_bin', 'merge_product
  */
 export function isRequestedMovement(movement, kind) {
   const isForwarded = movement.transfer_group && !movement.paired_movement_id;
-  return (
-    movement.qty_delta !== 0 && !movement.offsets_movement_id && !isForwarded && !BALANCE_KINDS.includes(kind)
-  );
+  // The commands that set up the organization are not recorded, so they have no `kind`.
+  const setsUpBins = kind === undefined || kind === 'set_bins';
+  // Any command that adds stock can post the variance of a count that was waiting for it.
+  const isVariance = movement.count_line_id || (movement.reason === 'opening stock' && !setsUpBins);
+  return movement.qty_delta !== 0 && !isVariance && !isForwarded && !BALANCE_KINDS.includes(kind);
 }
 
 function getCurrentId(rows, table, id) {

@@ -3,7 +3,6 @@ import { subtractQuantities } from '../quantity';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import type { Timestamp } from '../time';
 
 /** Part of the payload of each command that can be recorded after a count has already found its effect. */
 export interface AlreadyCountedPayload {
@@ -31,13 +30,4 @@ export function findAlreadyCountedLine(
     lines.find((line) => line.bin_id === binId) ??
     lines.find((line) => getCurrentRow(rows, 'bins', line.bin_id)?.id === currentBinId)
   );
-}
-
-/** Returns the time at which `postMovement` dates a movement with these `countLineIds`, if any applies. */
-export function findAlreadyCountedTime(
-  rows: RowReader,
-  binId: string,
-  countLineIds: string[] = [],
-): Timestamp | undefined {
-  return findAlreadyCountedLine(rows, binId, countLineIds)?.counted_at;
 }

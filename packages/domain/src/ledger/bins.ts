@@ -64,6 +64,7 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
     last_counted_at: null,
     last_count_line_id: null,
     last_count_variance: 0,
+    needs_recount: false,
     archived: false,
     replaced_by: null,
     replaced_at: null,

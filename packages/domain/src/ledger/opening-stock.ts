@@ -1,8 +1,10 @@
 import type { CommandContext } from '../commands/definition';
 import { deriveId } from '../ids';
-import type { Bin, Movement } from '../rows/stock';
+import type { CountLine } from '../rows/counts';
+import { OPENING_STOCK_REASON, type Bin } from '../rows/stock';
 import type { Timestamp } from '../time';
-import { OPENING_STOCK_REASON, postMovement, type MovementInput } from './post-movement';
+import { appendMovement } from './append-movement';
+import { getLedgerBin } from './ledger-order';
 
 /**
  * Posts `quantity` as a `receive` on the command's closed external order for the bin's location. An
@@ -12,8 +14,8 @@ export function postOpeningStock(
   context: CommandContext,
   bin: Bin,
   quantity: number,
-  details: Pick<MovementInput, 'occurred_at' | 'count_line_id'> = {},
-): Movement {
+  stockedAt: Timestamp = context.occurredAt,
+): void {
   const { rows, occurredAt } = context;
   const order = rows.putRow('orders', {
     id: deriveId(context.clientId, 'opening-order', bin.location_id),
@@ -39,35 +41,32 @@ export function postOpeningStock(
     removed: false,
     closed_at: occurredAt,
   });
-  return postMovement(context, {
-    ...details,
+  appendMovement(context, bin.id, {
     key: line.id,
     type: 'receive',
-    bin_id: bin.id,
     qty_delta: quantity,
+    occurred_at: stockedAt,
     reason: OPENING_STOCK_REASON,
     order_line_id: line.id,
   });
 }
 
 /**
- * Brings the books to an opening count by posting `variance` just before `countedAt`. An order line cannot be
+ * Brings the books to an opening count by posting the line's variance just before it. An order line cannot be
  * negative, so a shortfall is a negative `receive` without one.
  */
 export function postOpeningVariance(
   context: CommandContext,
-  bin: Bin,
-  variance: number,
-  countedAt: Timestamp,
+  { bin_id, variance, counted_at }: CountLine,
 ): void {
-  if (variance > 0) postOpeningStock(context, bin, variance, { occurred_at: countedAt });
+  const bin = getLedgerBin(context.rows, bin_id);
+  if (variance > 0) postOpeningStock(context, bin, variance, counted_at);
   if (variance < 0) {
-    postMovement(context, {
+    appendMovement(context, bin.id, {
       key: `opening:${bin.id}`,
       type: 'receive',
-      bin_id: bin.id,
       qty_delta: variance,
-      occurred_at: countedAt,
+      occurred_at: counted_at,
       reason: OPENING_STOCK_REASON,
     });
   }

@@ -1,166 +1,28 @@
 import { Rejection, type CommandContext } from '../commands/definition';
-import { deriveId } from '../ids';
-import { LIMITS } from '../limits';
-import { addQuantities, formatQuantity, subtractQuantities } from '../quantity';
-import type { CountLine } from '../rows/counts';
-import type { RowOverlay } from '../rows/row-overlay';
-import type { RowReader } from '../rows/row-store';
-import type { Bin, Movement, MovementDetails, MovementType } from '../rows/stock';
-import { getLaterTimestamp, type Timestamp } from '../time';
+import { formatQuantity } from '../quantity';
+import type { Movement } from '../rows/stock';
+import type { Timestamp } from '../time';
 import { findAlreadyCountedLine } from './already-counted';
-import { buildLedgerKey, findNextCount, getBinAt, getLedgerBin } from './ledger-order';
-import { getUnitCostAt } from './unit-cost';
+import { appendMovement, type LedgerEntry } from './append-movement';
+import { buildLedgerKey, findPostingTarget, getBinAt } from './ledger-order';
+import { reconcileCounts } from './reconcile-counts';
 
-export const CYCLE_COUNT_REASON = 'cycle count';
-export const OPENING_STOCK_REASON = 'opening stock';
-const REPLACED_BIN_REASON = 'bin moved or merged';
-
-export interface MovementInput extends Partial<MovementDetails> {
-  /** Unique within the command. The movement's id is `deriveId(client_id, key)`. */
-  key: string | number;
-  type: MovementType;
+export interface MovementInput extends Omit<LedgerEntry, 'occurred_at' | 'count_line_id'> {
   bin_id: string;
-  qty_delta: number;
-  /** Defaults to the catalog cost at `occurred_at`. */
-  unit_cost?: number;
   /** Defaults to the command's time. */
   occurred_at?: Timestamp;
   /** The command's `already_counted_line_ids`. A line of this bin dates the movement just before that count. */
   already_counted_line_ids?: string[];
-}
-
-type DatedMovementInput = MovementInput & { occurred_at: Timestamp };
-
-interface PostingTarget {
-  bin: Bin;
-  /** The count that already reflects an entry at this position in the ledger. */
-  nextCount: CountLine | undefined;
-  /** The most that the entry may take. */
-  availableQuantity: number;
+  /** The same command takes this stock out again, so it cannot cover the shortfall of an unposted count. */
+  isIssuedImmediately?: boolean;
 }
 
 export function describeShortage(availableQuantity: number): string {
   return `Only ${formatQuantity(availableQuantity)} on hand`;
 }
 
-/** Follows `replaced_by` links until it reaches a later count or the bin that holds the stock now. */
-export function findPostingTarget(rows: RowReader, binId: string, ledgerKey: string): PostingTarget {
-  const bin = getLedgerBin(rows, binId);
-  const nextCount = findNextCount(rows, bin, ledgerKey);
-  if (nextCount) {
-    return { bin, nextCount, availableQuantity: subtractQuantities(nextCount.counted, nextCount.variance) };
-  }
-  if (bin.replaced_by === null) return { bin, nextCount, availableQuantity: bin.quantity };
-  // The replacement's counts cover this stock only from `replaced_at` on.
-  return findPostingTarget(rows, bin.replaced_by, getLaterTimestamp(ledgerKey, bin.replaced_at));
-}
-
-function unarchiveParents(rows: RowOverlay, bin: Bin): void {
-  const product = rows.getRow('products', bin.product_id);
-  if (product?.archived) rows.putRow('products', { ...product, archived: false });
-  const location = rows.getRow('locations', bin.location_id);
-  if (location?.archived) rows.putRow('locations', { ...location, archived: false });
-}
-
-function applyToBin(rows: RowOverlay, bin: Bin, qtyDelta: number, occurredAt: Timestamp): void {
-  const quantity = addQuantities(bin.quantity, qtyDelta);
-  if (quantity > LIMITS.quantity) throw new Rejection('invalid', 'That is more than one bin can hold');
-  rows.putRow('bins', {
-    ...bin,
-    quantity,
-    archived: bin.archived && quantity === 0,
-    last_movement_at: getLaterTimestamp(occurredAt, bin.last_movement_at),
-  });
-  if (quantity > 0) unarchiveParents(rows, bin);
-}
-
-function insertMovement(
-  context: CommandContext,
-  bin: Bin,
-  { key, unit_cost: unitCost, ...input }: DatedMovementInput,
-): Movement {
-  return context.rows.putRow('movements', {
-    id: deriveId(context.clientId, key),
-    type: input.type,
-    location_id: bin.location_id,
-    bin_id: bin.id,
-    product_id: bin.product_id,
-    qty_delta: input.qty_delta,
-    unit_cost: unitCost ?? getUnitCostAt(context.rows, bin.product_id, input.occurred_at),
-    reason: input.reason ?? null,
-    note: input.note ?? null,
-    property_id: input.property_id ?? null,
-    issue_id: input.issue_id ?? null,
-    order_line_id: input.order_line_id ?? null,
-    receipt_id: input.receipt_id ?? null,
-    transfer_group: input.transfer_group ?? null,
-    count_line_id: input.count_line_id ?? null,
-    reverses_movement_id: input.reverses_movement_id ?? null,
-    offsets_movement_id: input.offsets_movement_id ?? null,
-    member_id: context.actor.memberId,
-    client_id: context.clientId,
-    occurred_at: input.occurred_at,
-    received_at: context.receivedAt,
-    synced: !context.isPrediction,
-  });
-}
-
-function offsetAgainstCount(context: CommandContext, bin: Bin, movement: Movement, count: CountLine): void {
-  insertMovement(context, bin, {
-    key: `offset:${movement.id}`,
-    type: count.is_opening_stock ? 'receive' : 'count_adjust',
-    bin_id: bin.id,
-    qty_delta: -movement.qty_delta,
-    unit_cost: count.unit_cost,
-    occurred_at: count.counted_at,
-    reason: count.is_opening_stock ? OPENING_STOCK_REASON : CYCLE_COUNT_REASON,
-    count_line_id: count.id,
-    offsets_movement_id: movement.id,
-  });
-  const variance = subtractQuantities(count.variance, count.is_opening_stock ? 0 : movement.qty_delta);
-  context.rows.putRow('count_lines', { ...count, variance });
-  const last_count_variance = count.id === bin.last_count_line_id ? variance : bin.last_count_variance;
-  applyToBin(context.rows, { ...bin, last_count_variance }, 0, count.counted_at);
-}
-
 /**
- * The transfer that emptied a replaced bin did not include `movement`, which arrived later. A second pair at
- * the time of the replacement transfers the difference, so both bins' books are right at every instant.
- */
-function forwardToReplacement(context: CommandContext, bin: Bin, replacement: Bin, movement: Movement): void {
-  const replacedAt = getLaterTimestamp(movement.occurred_at, bin.replaced_at);
-  const buildLeg = ({ id }: Bin, qtyDelta: number): DatedMovementInput => ({
-    key: `forward:${movement.id}:${id}`,
-    type: qtyDelta > 0 ? 'transfer_in' : 'transfer_out',
-    bin_id: id,
-    qty_delta: qtyDelta,
-    occurred_at: replacedAt,
-    reason: REPLACED_BIN_REASON,
-    transfer_group: deriveId(movement.id, 'forward'),
-  });
-  insertMovement(context, bin, buildLeg(bin, -movement.qty_delta));
-  applyToBin(context.rows, bin, 0, replacedAt);
-  appendMovement(context, replacement, buildLeg(replacement, movement.qty_delta));
-}
-
-function appendMovement(context: CommandContext, bin: Bin, input: DatedMovementInput): Movement {
-  const { rows } = context;
-  const movement = insertMovement(context, bin, input);
-  const nextCount = findNextCount(rows, bin, buildLedgerKey(movement.occurred_at, movement.count_line_id));
-  const movesStock = movement.qty_delta !== 0;
-  if (movesStock && nextCount) {
-    offsetAgainstCount(context, bin, movement, nextCount);
-  } else if (movesStock && bin.replaced_by !== null) {
-    forwardToReplacement(context, bin, getLedgerBin(rows, bin.replaced_by), movement);
-  } else {
-    applyToBin(rows, bin, movement.qty_delta, movement.occurred_at);
-  }
-  return movement;
-}
-
-/**
- * Appends a movement to the ledger; no other code changes a bin's quantity. The caller checks permissions.
- * A movement dated before a count is offset against that count, because the counted quantity includes it.
+ * Dates a movement, checks that the stock suffices, and appends it to the ledger. The caller checks permissions.
  * The movement's `bin_id` is the bin that held the stock at `occurred_at`, which may be replaced by now.
  */
 export function postMovement(context: CommandContext, input: MovementInput): Movement {
@@ -168,12 +30,12 @@ export function postMovement(context: CommandContext, input: MovementInput): Mov
   const countedLine = findAlreadyCountedLine(rows, input.bin_id, input.already_counted_line_ids);
   const occurredAt = countedLine?.counted_at ?? input.occurred_at ?? context.occurredAt;
   const bin = getBinAt(rows, countedLine?.bin_id ?? input.bin_id, occurredAt);
-  const ledgerKey = buildLedgerKey(occurredAt, input.count_line_id ?? null);
-  const { nextCount, availableQuantity } = findPostingTarget(rows, bin.id, ledgerKey);
-  // A count that a later count supersedes only moves variance between the two, so it cannot be short.
-  const isSupersededCount = nextCount !== undefined && Boolean(input.count_line_id);
-  if (input.qty_delta < 0 && -input.qty_delta > availableQuantity && !isSupersededCount) {
-    throw new Rejection('insufficient_stock', describeShortage(Math.max(availableQuantity, 0)));
+  const target = findPostingTarget(rows, bin.id, buildLedgerKey(occurredAt, null));
+  if (input.qty_delta < 0 && -input.qty_delta > target.availableQuantity) {
+    throw new Rejection('insufficient_stock', describeShortage(Math.max(target.availableQuantity, 0)));
   }
-  return appendMovement(context, bin, { ...input, occurred_at: occurredAt });
+  const movement = appendMovement(context, bin.id, { ...input, occurred_at: occurredAt });
+  const addsStock = input.qty_delta > 0 && !input.isIssuedImmediately;
+  if (addsStock && target.mayHaveUnpostedCount) reconcileCounts(context, bin.id, movement.id);
+  return movement;
 }

@@ -32,6 +32,7 @@ export interface Location {
   score_updated_at: Timestamp;
   /** One point a day for the last 30 days, oldest first. */
   score_trend: TrendPoint[];
+  /** The last full count: every bin with stock was counted at this time or later. */
   last_counted_at: Timestamp | null;
 }
 

@@ -12,10 +12,13 @@ export interface Bin {
   min_level: number;
   max_level: number | null;
   last_movement_at: Timestamp | null;
+  /** The latest posted count of this bin, or of a bin that it replaced. */
   last_counted_at: Timestamp | null;
   last_count_line_id: string | null;
   /** A copy of that line's `variance`, for devices that do not hold the line. */
   last_count_variance: number;
+  /** Whether a count after that one could not be posted. */
+  needs_recount: boolean;
   /** Also true for a replaced bin. */
   archived: boolean;
   replaced_by: string | null;
@@ -35,6 +38,9 @@ export const MOVEMENT_TYPE_LABELS = {
 export type MovementType = keyof typeof MOVEMENT_TYPE_LABELS;
 export const MOVEMENT_TYPES = Object.keys(MOVEMENT_TYPE_LABELS) as MovementType[];
 export const ADJUSTMENT_TYPES: readonly MovementType[] = ['adjust', 'count_adjust'];
+
+export const CYCLE_COUNT_REASON = 'cycle count';
+export const OPENING_STOCK_REASON = 'opening stock';
 
 /** The optional columns of a movement. */
 export interface MovementDetails {

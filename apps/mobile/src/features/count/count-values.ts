@@ -1,5 +1,5 @@
 import type { CountPayload } from '@fti/domain/commands/counts/count';
-import { evaluateCount } from '@fti/domain/ledger/post-count-line';
+import { evaluateCount } from '@fti/domain/ledger/evaluate-count';
 import type { CountEntry } from '@fti/domain/rows/counts';
 import type { Bin } from '@fti/domain/rows/stock';
 import type { Snapshot } from '@/data/replica/snapshot';

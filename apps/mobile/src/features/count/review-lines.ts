@@ -1,6 +1,6 @@
-import { combineMergedEntries } from '@fti/domain/commands/counts/count-entries';
+import { combineMergedEntries } from '@fti/domain/commands/counts/combine-merged-entries';
+import { evaluateCount } from '@fti/domain/ledger/evaluate-count';
 import { getBinAt } from '@fti/domain/ledger/ledger-order';
-import { evaluateCount } from '@fti/domain/ledger/post-count-line';
 import { subtractQuantities } from '@fti/domain/quantity';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import { isAssignedLocation } from '@/data/queries/locations';

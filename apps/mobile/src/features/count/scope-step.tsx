@@ -76,7 +76,9 @@ export function ScopeStep({ form }: { form: CountForm }): ReactNode {
     <Screen
       title="Cycle Count"
       subtitle={
-        location.last_counted_at ? `Last counted ${formatDate(location.last_counted_at)}` : 'Never counted'
+        location.last_counted_at
+          ? `Last full count ${formatDate(location.last_counted_at)}`
+          : 'No full count yet'
       }
       layout="fill"
       footer={<Button label={getStartLabel(shelves, selectedCodes)} onPress={startCount} />}

@@ -1,3 +1,4 @@
+import { hasCountedBin } from '@fti/domain/commands/counts/count-coverage';
 import { validateEntryCount } from '@fti/domain/commands/counts/count-entries';
 import type { Command } from '@fti/domain/commands/registry';
 import { deriveId } from '@fti/domain/ids';
@@ -49,7 +50,7 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
   const { values, setValue, draft, discardDraft } = form;
   const cycleCountId: string = rejected?.cycle_count_id ?? deriveId(draft.clientId, 'submit');
   const submittedCount = snapshot.getRow('cycle_counts', cycleCountId);
-  const canBeOpeningStock = snapshot.actor.role === 'manager' && location.last_counted_at === null;
+  const canBeOpeningStock = snapshot.actor.role === 'manager' && !hasCountedBin(snapshot, location.id);
 
   async function submitCount(): Promise<void> {
     const binCommands = values.extraBins

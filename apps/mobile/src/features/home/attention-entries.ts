@@ -115,7 +115,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   }),
   uncounted_van: ({ locationId, locationName, age }) => ({
     title: `${locationName} needs a count`,
-    subtitle: age ? `Last counted ${age}` : 'No count on record',
+    subtitle: age ? `Last full count ${age}` : 'No full count on record',
     href: `/count?location=${locationId}`,
   }),
   unpriced_parts: ({ recordCount }) => ({
@@ -138,7 +138,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
 /** These kinds can apply to every van or part at once, so several of one kind share a row. */
 const GROUP_TEXTS: Partial<Record<AttentionKind, { titleSuffix: string; subtitle: string }>> = {
   unsynced_van: { titleSuffix: 'vans have not synced', subtitle: `No sync in ${UNSYNCED_AFTER_DAYS} days` },
-  uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No count in ${SCORE_WINDOW_DAYS} days` },
+  uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No full count in ${SCORE_WINDOW_DAYS} days` },
   duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode or name' },
   duplicate_property: { titleSuffix: 'likely duplicate properties', subtitle: 'Same label and address' },
 };

@@ -1,10 +1,9 @@
 import { REVERSAL_REASONS, type ReversalReason } from '@fti/domain/commands/corrections/reverse-movement';
 import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
-import { OPENING_STOCK_REASON } from '@fti/domain/ledger/post-movement';
 import { LIMITS } from '@fti/domain/limits';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import type { Movement } from '@fti/domain/rows/stock';
+import { OPENING_STOCK_REASON, type Movement } from '@fti/domain/rows/stock';
 import { joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -5,7 +5,7 @@ import type { Snapshot } from '@/data/replica/snapshot';
 
 /** Stands beside every score, because a location that is never counted loses no points for it. */
 export function describeLastCount({ last_counted_at }: Location): string {
-  return last_counted_at ? `Counted ${formatDate(last_counted_at)}` : 'Never counted';
+  return last_counted_at ? `Counted ${formatDate(last_counted_at)}` : 'No full count';
 }
 
 export function describeAssignees(snapshot: Snapshot, { assigned_member_ids }: Location): string {

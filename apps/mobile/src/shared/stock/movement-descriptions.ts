@@ -1,9 +1,13 @@
 import { getCurrentRow } from '@fti/domain/commands/guards';
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
-import { OPENING_STOCK_REASON } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, subtractQuantities } from '@fti/domain/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { MOVEMENT_TYPE_LABELS, type Movement, type MovementType } from '@fti/domain/rows/stock';
+import {
+  MOVEMENT_TYPE_LABELS,
+  OPENING_STOCK_REASON,
+  type Movement,
+  type MovementType,
+} from '@fti/domain/rows/stock';
 import type { MovementEntry } from '@/data/queries/movements';
 
 const MOVEMENT_NOUNS: Record<MovementType, string> = {

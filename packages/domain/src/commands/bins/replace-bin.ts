@@ -1,9 +1,8 @@
 import { findProductBins, insertBin } from '../../ledger/bins';
-import { postTransfer } from '../../ledger/post-transfer';
+import { postReplacement } from '../../ledger/post-replacement';
 import type { Bin } from '../../rows/stock';
 import { addDuration, getLaterTimestamp, type Timestamp } from '../../time';
 import type { CommandContext } from '../definition';
-import { requireBin } from '../guards';
 import { moveOpenOrderLines } from '../orders/move-open-order-lines';
 
 /** The whole balance moves, so the move is dated after every entry that contributed to it. */
@@ -22,7 +21,7 @@ function combineLevels(bins: Bin[]): Pick<Bin, 'min_level' | 'max_level'> {
   return { min_level, max_level: maximums.length === 0 ? null : Math.max(min_level, ...maximums) };
 }
 
-/** Moves a bin's stock, levels and open order lines to another shelf or product in the same location. */
+/** Moves a bin's stock, last count, levels and open order lines to another shelf or product in its location. */
 export function replaceBin(
   context: CommandContext,
   bin: Bin,
@@ -40,17 +39,6 @@ export function replaceBin(
     archived: bin.archived && !isExistingBinActive,
   });
   const replacedAt = getReplacementTime(context.occurredAt, [bin, replacement]);
-  if (bin.quantity > 0) {
-    postTransfer(
-      { ...context, occurredAt: replacedAt },
-      { key: bin.id, from_bin_id: bin.id, to_bin_id: replacement.id, qty: bin.quantity, reason },
-    );
-  }
+  postReplacement({ ...context, occurredAt: replacedAt }, bin, replacement.id, reason);
   moveOpenOrderLines(context, bin, replacement);
-  rows.putRow('bins', {
-    ...requireBin(context, bin.id),
-    archived: true,
-    replaced_by: replacement.id,
-    replaced_at: replacedAt,
-  });
 }

@@ -1,4 +1,4 @@
-import { findAlreadyCountedTime, type AlreadyCountedPayload } from '../../ledger/already-counted';
+import { findAlreadyCountedLine, type AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../quantity';
@@ -19,7 +19,11 @@ export function buildOppositeDetails(
   original: Movement,
   { already_counted_line_ids }: AlreadyCountedPayload,
 ): LegDetails {
-  const countedAt = findAlreadyCountedTime(context.rows, original.bin_id, already_counted_line_ids);
+  const countedAt = findAlreadyCountedLine(
+    context.rows,
+    original.bin_id,
+    already_counted_line_ids,
+  )?.counted_at;
   const isAlreadyCounted = countedAt !== undefined && countedAt >= original.occurred_at;
   return {
     reverses_movement_id: original.id,

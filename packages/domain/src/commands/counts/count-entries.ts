@@ -1,11 +1,9 @@
-import { getBinAt } from '../../ledger/ledger-order';
-import { evaluateCount } from '../../ledger/post-count-line';
+import { evaluateCount } from '../../ledger/evaluate-count';
 import { LIMITS } from '../../limits';
-import { sumQuantities } from '../../quantity';
 import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
 import type { RowReader } from '../../rows/row-store';
 import { formatCount } from '../../text';
-import { compareTimestamps, getLaterTimestamp } from '../../time';
+import { compareTimestamps } from '../../time';
 import { Rejection, type CommandContext } from '../definition';
 import { describeLocation } from '../descriptions';
 import {
@@ -65,34 +63,6 @@ export function buildCycleCount(
     revised_lines: [],
     is_opening_stock: false,
   };
-}
-
-function sumLatestEntries(binId: string, entries: CountEntry[]): CountEntry[] {
-  const sortedEntries = entries
-    .slice()
-    .sort((left, right) => compareTimestamps(left.counted_at, right.counted_at));
-  const latestEntries = Array.from(new Map(sortedEntries.map((entry) => [entry.bin_id, entry])).values());
-  if (latestEntries.length === 1) return entries;
-  const total = latestEntries.reduce((left, right) => ({
-    ...right,
-    bin_id: binId,
-    counted: sumQuantities([left.counted, right.counted]),
-    counted_at: getLaterTimestamp(left.counted_at, right.counted_at),
-  }));
-  return [total];
-}
-
-/**
- * A device that has not pulled a merge counts the merged bins separately. Each such entry is only a part of
- * the one bin that exists, so they are summed; otherwise the later entry would supersede the earlier.
- */
-export function combineMergedEntries(rows: RowReader, entries: CountEntry[]): CountEntry[] {
-  const entriesByBinId = new Map<string, CountEntry[]>();
-  for (const entry of entries) {
-    const binId = getBinAt(rows, entry.bin_id, entry.counted_at).id;
-    entriesByBinId.set(binId, [...(entriesByBinId.get(binId) ?? []), entry]);
-  }
-  return Array.from(entriesByBinId).flatMap(([binId, binEntries]) => sumLatestEntries(binId, binEntries));
 }
 
 /** Opening stock has one order line per bin. */

@@ -1,11 +1,12 @@
+import { deriveId } from '../../ids';
 import { postCountLine } from '../../ledger/post-count-line';
 import type { CycleCount } from '../../rows/counts';
-import { getLaterTimestamp } from '../../time';
 import { Rejection, type CommandDefinition } from '../definition';
 import { mapLines, requireLocation, requireManager } from '../guards';
+import { combineMergedEntries } from './combine-merged-entries';
+import { calculateFullCountTime, hasCountedBin } from './count-coverage';
 import {
   buildCycleCount,
-  combineMergedEntries,
   describeEntries,
   requireDistinctBins,
   type CountEntriesPayload,
@@ -43,11 +44,16 @@ export const count: CommandDefinition<CountPayload> = {
     const { cycle_count_id = context.clientId, is_opening_stock = false } = command;
     const submitted = rows.getRow('cycle_counts', cycle_count_id);
     const cycleCount = buildCycleCount(context, cycle_count_id, command);
-    const entries = combineMergedEntries(rows, cycleCount.lines);
+    // Ids are assigned first, so that a merge does not shift those that the device predicted.
+    const identifiedEntries = cycleCount.lines.map((entry, index) => ({
+      ...entry,
+      id: deriveId(context.clientId, 'count-line', index),
+    }));
+    const entries = combineMergedEntries(rows, identifiedEntries);
     const location = requireLocation(context, command.location_id);
     if (is_opening_stock) {
       requireManager(context);
-      if (location.last_counted_at !== null) throw new Rejection('conflict', NOT_FIRST_COUNT_MESSAGE);
+      if (hasCountedBin(rows, location.id)) throw new Rejection('conflict', NOT_FIRST_COUNT_MESSAGE);
       requireDistinctBins(entries);
     }
 
@@ -57,16 +63,10 @@ export const count: CommandDefinition<CountPayload> = {
       confirmed_at: context.occurredAt,
       is_opening_stock,
     });
-    rows.putRow('locations', {
-      ...location,
-      last_counted_at: entries.reduce(
-        (latest, entry) => getLaterTimestamp(entry.counted_at, latest),
-        location.last_counted_at,
-      ),
-    });
-    mapLines(entries, (entry, index) =>
-      postCountLine(context, { ...entry, cycle_count_id, is_opening_stock }, index),
-    );
+    mapLines(entries, (entry) => postCountLine(context, { ...entry, cycle_count_id }));
+    const last_counted_at = calculateFullCountTime(rows, location, cycleCount.started_at);
+    if (last_counted_at !== location.last_counted_at)
+      rows.putRow('locations', { ...location, last_counted_at });
   },
 
   describe: (command, rows) => `Count ${describeEntries(command, rows)}`,

@@ -1,7 +1,7 @@
 import { postOpeningVariance } from '../../ledger/opening-stock';
 import type { CycleCount } from '../../rows/counts';
 import { Rejection, type CommandDefinition } from '../definition';
-import { mapLines, requireBin, requireManager } from '../guards';
+import { mapLines, requireManager } from '../guards';
 import { requireDistinctBins } from './count-entries';
 
 export const NOT_FIRST_COUNT_MESSAGE = "Only a location's first count can be its opening stock";
@@ -37,7 +37,7 @@ export const markOpeningCount: CommandDefinition<{ cycle_count_id: string }> = {
 
     rows.putRow('cycle_counts', { ...cycleCount, is_opening_stock: true });
     mapLines(lines, (line) => {
-      postOpeningVariance(context, requireBin(context, line.bin_id), line.variance, line.counted_at);
+      postOpeningVariance(context, line);
       rows.putRow('count_lines', {
         ...(rows.getRow('count_lines', line.id) ?? line),
         is_opening_stock: true,

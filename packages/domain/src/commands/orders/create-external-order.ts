@@ -1,10 +1,12 @@
+import { deriveId } from '../../ids';
 import { getOrCreateBin } from '../../ledger/bins';
+import { parseOptionalShelfCode } from '../../shelf-code';
 import { formatCount } from '../../text';
 import { Rejection, type CommandDefinition } from '../definition';
 import { describeLocation } from '../descriptions';
 import { mapLines, requireManager, requireQuantity, trimToNull } from '../guards';
 import { requireOrderableLocation } from './order-guards';
-import { deriveOrderLineId, increaseOrderLine, insertOrderLine } from './write-order-lines';
+import { increaseOrderLine, insertOrderLine } from './write-order-lines';
 
 export interface ExternalOrderPayload {
   order_id: string;
@@ -37,9 +39,11 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
     mapLines(lines, ({ product_id, code, qty }) => {
       requireQuantity(qty, 'positive');
       const bin = getOrCreateBin(context, { location_id, product_id, code });
-      const existingLine = rows.getRow('order_lines', deriveOrderLineId(order.id, bin.id));
+      // Not derived from `bin`, which may have been replaced since the device queued a delivery of this line.
+      const id = deriveId(order.id, product_id, parseOptionalShelfCode(code) ?? '');
+      const existingLine = rows.getRow('order_lines', id);
       if (existingLine) increaseOrderLine(context, existingLine, qty);
-      else insertOrderLine(context, order, bin, qty);
+      else insertOrderLine(context, order, { id, bin, quantity: qty });
     });
   },
 

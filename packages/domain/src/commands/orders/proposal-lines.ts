@@ -11,7 +11,7 @@ import { requireOrderableLocation } from './order-guards';
 import {
   getOrCreateProposal,
   increaseOrderLine,
-  insertOrderLine,
+  insertProposalLine,
   removeOrderLine,
 } from './write-order-lines';
 
@@ -40,7 +40,7 @@ export const addProposalLine: CommandDefinition<BinAddress & { qty: number }> = 
     const bin = getOrCreateBin(context, command);
     const line = findEditableLine(context, bin);
     if (line) increaseOrderLine(context, line, command.qty);
-    else insertOrderLine(context, getOrCreateProposal(context, bin.location_id), bin, command.qty);
+    else insertProposalLine(context, getOrCreateProposal(context, bin.location_id), bin, command.qty);
   },
 
   describe: ({ product_id, qty }, rows) =>

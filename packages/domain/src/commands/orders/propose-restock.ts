@@ -4,7 +4,7 @@ import type { Bin } from '../../rows/stock';
 import type { CommandDefinition } from '../definition';
 import { describeLocation } from '../descriptions';
 import { requireOrderableLocation } from './order-guards';
-import { getOrCreateProposal, insertOrderLine } from './write-order-lines';
+import { getOrCreateProposal, insertProposalLine } from './write-order-lines';
 
 export interface ProposeRestockPayload {
   location_id: string;
@@ -28,7 +28,7 @@ export const proposeRestock: CommandDefinition<ProposeRestockPayload> = {
     );
     if (bins.length === 0) return;
     const proposal = getOrCreateProposal(context, command.location_id);
-    for (const bin of bins) insertOrderLine(context, proposal, bin, calculateRestockQuantity(bin));
+    for (const bin of bins) insertProposalLine(context, proposal, bin, calculateRestockQuantity(bin));
   },
 
   describe: (command, rows) => `Propose a restock for ${describeLocation(rows, command.location_id)}`,

@@ -23,14 +23,13 @@ export function getOrCreateProposal(context: CommandContext, locationId: string)
   );
 }
 
-export function deriveOrderLineId(orderId: string, binId: string): string {
-  return deriveId(orderId, binId);
-}
-
-/** Adds a line for `bin`, which has none on `order`. It overwrites the tombstone of a removed one. */
-export function insertOrderLine({ rows }: CommandContext, order: Order, bin: Bin, quantity: number): void {
+export function insertOrderLine(
+  { rows }: CommandContext,
+  order: Order,
+  { id, bin, quantity }: { id: string; bin: Bin; quantity: number },
+): void {
   rows.putRow('order_lines', {
-    id: deriveOrderLineId(order.id, bin.id),
+    id,
     order_id: order.id,
     location_id: order.location_id,
     product_id: bin.product_id,
@@ -43,6 +42,16 @@ export function insertOrderLine({ rows }: CommandContext, order: Order, bin: Bin
     removed: false,
     closed_at: null,
   });
+}
+
+/** Adds a line for `bin`, which has none on `proposal`. It overwrites the tombstone of a removed one. */
+export function insertProposalLine(
+  context: CommandContext,
+  proposal: Order,
+  bin: Bin,
+  quantity: number,
+): void {
+  insertOrderLine(context, proposal, { id: deriveId(proposal.id, bin.id), bin, quantity });
 }
 
 export function increaseOrderLine({ rows }: CommandContext, line: OrderLine, quantity: number): void {

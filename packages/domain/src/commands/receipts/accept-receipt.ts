@@ -66,6 +66,7 @@ function postLine(
   const code = trimToNull(command.shelf_code) ?? line.usual_shelf_code;
   const bin = getOrCreateBin(context, { location_id, product_id, code });
   const { qty, unit_cost } = convertToStockUnits(line);
+  const isIssuedImmediately = isIssuedLine(line, command.property_id);
   return postMovement(context, {
     key: `receipt:${lineIndex}`,
     type: 'receipt_scan',
@@ -74,7 +75,8 @@ function postLine(
     unit_cost,
     receipt_id: command.receipt_id,
     // Parts that went straight to the job were never on the shelf for a count to find.
-    already_counted_line_ids: isIssuedLine(line, command.property_id) ? [] : command.already_counted_line_ids,
+    already_counted_line_ids: isIssuedImmediately ? [] : command.already_counted_line_ids,
+    isIssuedImmediately,
   });
 }
 

@@ -22,7 +22,7 @@ function NeverCountedBanner({ locations }: { locations: Location[] }): ReactNode
   if (names.length === 0) return null;
   const remainder =
     names.length > MAX_NAMED_LOCATIONS ? ` and ${names.length - MAX_NAMED_LOCATIONS} more` : '';
-  const message = `Never counted: ${names.slice(0, MAX_NAMED_LOCATIONS).join(', ')}${remainder}`;
+  const message = `No full count yet: ${names.slice(0, MAX_NAMED_LOCATIONS).join(', ')}${remainder}`;
   return <Banner tone="warning" icon={TriangleAlert} message={message} />;
 }
 

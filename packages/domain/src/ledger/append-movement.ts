@@ -1,0 +1,136 @@
+import { Rejection, type CommandContext } from '../commands/definition';
+import { deriveId } from '../ids';
+import { LIMITS } from '../limits';
+import { addQuantities, subtractQuantities } from '../quantity';
+import type { CountLine } from '../rows/counts';
+import type { RowOverlay } from '../rows/row-overlay';
+import {
+  CYCLE_COUNT_REASON,
+  OPENING_STOCK_REASON,
+  type Bin,
+  type Movement,
+  type MovementDetails,
+  type MovementType,
+} from '../rows/stock';
+import { getLaterTimestamp, type Timestamp } from '../time';
+import { putPostedCountLine } from './last-count';
+import { buildLedgerKey, findNextCount, getLedgerBin } from './ledger-order';
+import { getUnitCostAt } from './unit-cost';
+
+const REPLACED_BIN_REASON = 'bin moved or merged';
+
+export interface LedgerEntry extends Partial<MovementDetails> {
+  /** Unique within the command. The movement's id is `deriveId(client_id, key)`. */
+  key: string | number;
+  type: MovementType;
+  qty_delta: number;
+  /** Defaults to the catalog cost at `occurred_at`. */
+  unit_cost?: number;
+  occurred_at: Timestamp;
+}
+
+function unarchiveParents(rows: RowOverlay, bin: Bin): void {
+  const product = rows.getRow('products', bin.product_id);
+  if (product?.archived) rows.putRow('products', { ...product, archived: false });
+  const location = rows.getRow('locations', bin.location_id);
+  if (location?.archived) rows.putRow('locations', { ...location, archived: false });
+}
+
+function applyToBin(rows: RowOverlay, bin: Bin, qtyDelta: number, occurredAt: Timestamp): void {
+  const quantity = addQuantities(bin.quantity, qtyDelta);
+  if (quantity > LIMITS.quantity) throw new Rejection('invalid', 'That is more than one bin can hold');
+  rows.putRow('bins', {
+    ...bin,
+    quantity,
+    archived: bin.archived && quantity === 0,
+    last_movement_at: getLaterTimestamp(occurredAt, bin.last_movement_at),
+  });
+  if (quantity > 0) unarchiveParents(rows, bin);
+}
+
+function insertMovement(
+  context: CommandContext,
+  bin: Bin,
+  { key, unit_cost: unitCost, ...input }: LedgerEntry,
+): Movement {
+  return context.rows.putRow('movements', {
+    id: deriveId(context.clientId, key),
+    type: input.type,
+    location_id: bin.location_id,
+    bin_id: bin.id,
+    product_id: bin.product_id,
+    qty_delta: input.qty_delta,
+    unit_cost: unitCost ?? getUnitCostAt(context.rows, bin.product_id, input.occurred_at),
+    reason: input.reason ?? null,
+    note: input.note ?? null,
+    property_id: input.property_id ?? null,
+    issue_id: input.issue_id ?? null,
+    order_line_id: input.order_line_id ?? null,
+    receipt_id: input.receipt_id ?? null,
+    transfer_group: input.transfer_group ?? null,
+    count_line_id: input.count_line_id ?? null,
+    reverses_movement_id: input.reverses_movement_id ?? null,
+    offsets_movement_id: input.offsets_movement_id ?? null,
+    member_id: context.actor.memberId,
+    client_id: context.clientId,
+    occurred_at: input.occurred_at,
+    received_at: context.receivedAt,
+    synced: !context.isPrediction,
+  });
+}
+
+function offsetAgainstCount(context: CommandContext, bin: Bin, movement: Movement, count: CountLine): void {
+  insertMovement(context, bin, {
+    key: `offset:${movement.id}`,
+    type: count.is_opening_stock ? 'receive' : 'count_adjust',
+    qty_delta: -movement.qty_delta,
+    unit_cost: count.unit_cost,
+    occurred_at: count.counted_at,
+    reason: count.is_opening_stock ? OPENING_STOCK_REASON : CYCLE_COUNT_REASON,
+    count_line_id: count.id,
+    offsets_movement_id: movement.id,
+  });
+  const variance = subtractQuantities(count.variance, count.is_opening_stock ? 0 : movement.qty_delta);
+  applyToBin(context.rows, bin, 0, count.counted_at);
+  putPostedCountLine(context.rows, { ...count, variance });
+}
+
+/**
+ * The transfer that emptied a replaced bin did not include `movement`, which arrived later. A second pair at
+ * the time of the replacement transfers the difference, so both bins' books are right at every instant.
+ */
+function forwardToReplacement(context: CommandContext, bin: Bin, replacement: Bin, movement: Movement): void {
+  const replacedAt = getLaterTimestamp(movement.occurred_at, bin.replaced_at);
+  const buildLeg = ({ id }: Bin, qtyDelta: number): LedgerEntry => ({
+    key: `forward:${movement.id}:${id}`,
+    type: qtyDelta > 0 ? 'transfer_in' : 'transfer_out',
+    qty_delta: qtyDelta,
+    occurred_at: replacedAt,
+    reason: REPLACED_BIN_REASON,
+    transfer_group: deriveId(movement.id, 'forward'),
+  });
+  insertMovement(context, bin, buildLeg(bin, -movement.qty_delta));
+  applyToBin(context.rows, bin, 0, replacedAt);
+  appendMovement(context, replacement.id, buildLeg(replacement, movement.qty_delta));
+}
+
+/**
+ * Appends `input` to the ledger of the bin that held the stock at that time. No other code changes a bin's
+ * quantity. An entry dated before a count is offset against that count, because the counted quantity includes
+ * it. The caller has checked that the stock suffices.
+ */
+export function appendMovement(context: CommandContext, binId: string, input: LedgerEntry): Movement {
+  const { rows } = context;
+  const bin = getLedgerBin(rows, binId);
+  const movement = insertMovement(context, bin, input);
+  const nextCount = findNextCount(rows, bin, buildLedgerKey(movement.occurred_at, movement.count_line_id));
+  const movesStock = movement.qty_delta !== 0;
+  if (movesStock && nextCount) {
+    offsetAgainstCount(context, bin, movement, nextCount);
+  } else if (movesStock && bin.replaced_by !== null) {
+    forwardToReplacement(context, bin, getLedgerBin(rows, bin.replaced_by), movement);
+  } else {
+    applyToBin(rows, bin, movement.qty_delta, movement.occurred_at);
+  }
+  return movement;
+}

@@ -1,0 +1,47 @@
+import type { CommandContext } from '../commands/definition';
+import type { CountLine } from '../rows/counts';
+import { CYCLE_COUNT_REASON } from '../rows/stock';
+import { appendMovement } from './append-movement';
+import { putPostedCountLine } from './last-count';
+import { postOpeningVariance } from './opening-stock';
+
+/** A variance belongs to the member who counted, whoever's command posts it. */
+function createCounterContext(context: CommandContext, line: CountLine): CommandContext {
+  return { ...context, actor: { ...context.actor, memberId: line.member_id } };
+}
+
+function appendCountAdjustment(
+  context: CommandContext,
+  line: CountLine,
+  qtyDelta: number,
+  key: string,
+): void {
+  if (qtyDelta === 0) return;
+  appendMovement(createCounterContext(context, line), line.bin_id, {
+    key,
+    type: 'count_adjust',
+    qty_delta: qtyDelta,
+    unit_cost: line.unit_cost,
+    occurred_at: line.counted_at,
+    reason: CYCLE_COUNT_REASON,
+    count_line_id: line.id,
+  });
+}
+
+/** Brings the books to the counted quantity of an unposted `line`. `key` is unique within the command. */
+export function postVariance(context: CommandContext, line: CountLine, key: string): void {
+  const { rows } = context;
+  if (rows.getRow('cycle_counts', line.cycle_count_id)?.is_opening_stock) {
+    postOpeningVariance(createCounterContext(context, line), line);
+    putPostedCountLine(rows, { ...line, needs_recount: false, is_opening_stock: true, variance: 0 });
+  } else {
+    appendCountAdjustment(context, line, line.variance, key);
+    putPostedCountLine(rows, { ...line, needs_recount: false });
+  }
+}
+
+/** Cancels the variance of a posted `line`. `key` is unique within the command. */
+export function cancelVariance(context: CommandContext, line: CountLine, key: string): void {
+  appendCountAdjustment(context, line, -line.variance, key);
+  context.rows.putRow('count_lines', { ...line, needs_recount: true });
+}
