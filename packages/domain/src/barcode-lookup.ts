@@ -1,6 +1,6 @@
 import { extractItemCode, normalizeBarcode } from './barcode';
-import { getCurrentRow } from './commands/guards';
 import type { ExtraBarcode, Product } from './rows/catalog';
+import { getCurrentRow } from './rows/current-row';
 import type { RowReader } from './rows/row-store';
 
 const UPC_E_LENGTH = 8;

@@ -1,5 +1,7 @@
 import { findGs1Gtin } from './barcode-gs1';
 
+export const UPC_A_LENGTH = 12;
+
 /** Returns the GS1 check digit for `digits`, which exclude it. */
 export function calculateCheckDigit(digits: string): number {
   const weightedSum = Array.from(digits)

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { LIMITS } from './limits';
 import { parseOptionalDecimal } from './quantity';
 
+const AMOUNT_DECIMALS = 2;
 const UNIT_COST_DECIMALS = 6;
 
 /** Returns the exact product of `quantity` and `unitCost`. */
@@ -9,8 +10,17 @@ export function calculateValue(quantity: number, unitCost: number): Big {
   return new Big(quantity).times(unitCost);
 }
 
-export function sumValues(values: readonly Big[]): Big {
-  return values.reduce((total, value) => total.plus(value), new Big(0));
+export function sumValues(values: readonly (Big | number)[]): Big {
+  return values.reduce<Big>((total, value) => total.plus(value), new Big(0));
+}
+
+/** Returns the amount of a printed line. It is rounded to cents, so that the lines add up to their total. */
+export function calculateAmount(quantity: number, unitCost: number): number {
+  return calculateValue(quantity, unitCost).round(AMOUNT_DECIMALS).toNumber();
+}
+
+export function sumAmounts(lines: readonly { amount: number }[]): number {
+  return sumValues(lines.map((line) => line.amount)).toNumber();
 }
 
 /** Returns `amount` ÷ `quantity`, rounded half up to the precision of a unit cost. */

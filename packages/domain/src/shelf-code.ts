@@ -1,3 +1,5 @@
+import { collapseSpaces } from './text';
+
 /** The shelf of a bin that was created without one. */
 export const DEFAULT_SHELF_CODE = 'Main';
 
@@ -6,7 +8,7 @@ export const DEFAULT_SHELF_CODE = 'Main';
  * so offline devices that type "a1" and "A1" create the same bin.
  */
 export function normalizeShelfCode(text: string): string {
-  const code = text.trim().replace(/\s+/g, ' ').toUpperCase();
+  const code = collapseSpaces(text).toUpperCase();
   return code === DEFAULT_SHELF_CODE.toUpperCase() ? DEFAULT_SHELF_CODE : code;
 }
 

@@ -33,3 +33,17 @@ export function capitalizeText(text: string): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function trimToNull(text: string | null | undefined): string | null {
+  const trimmedText = text?.trim() ?? '';
+  return trimmedText === '' ? null : trimmedText;
+}
+
+/** Whether two names differ only in case or spacing. */
+export function isSameName(left: string, right: string): boolean {
+  return collapseSpaces(left).toLowerCase() === collapseSpaces(right).toLowerCase();
+}
+
+export function collapseSpaces(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}

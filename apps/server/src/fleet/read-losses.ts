@@ -1,5 +1,5 @@
 import { sumItemValues } from '@fti/domain/fleet/attention-item';
-import { groupByKey } from '@fti/domain/orders/group-by-key';
+import { groupByKey } from '@fti/domain/group-by-key';
 import { getDayEnd, getDayStart, toLocalDate, type LocalDate } from '@fti/domain/reports/period';
 import { TREND_DAYS } from '@fti/domain/score/trend';
 import type { FleetLosses } from '@fti/domain/wire/fleet';

@@ -1,5 +1,5 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
-import { groupByKey } from '@fti/domain/orders/group-by-key';
+import { groupByKey } from '@fti/domain/group-by-key';
 import {
   allocateStock,
   buildPickList,

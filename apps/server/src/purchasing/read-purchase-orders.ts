@@ -1,5 +1,5 @@
-import { groupByKey } from '@fti/domain/orders/group-by-key';
-import { sumAmounts } from '@fti/domain/orders/purchase-orders';
+import { groupByKey } from '@fti/domain/group-by-key';
+import { sumAmounts } from '@fti/domain/money';
 import type { Organization } from '@fti/domain/rows/organization';
 import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasing';
 import { compareText } from '@fti/domain/text';

@@ -1,9 +1,9 @@
-import { trimToNull } from '@fti/domain/commands/guards';
 import { LIMITS } from '@fti/domain/limits';
 import { calculateUnitCost, validateUnitCost } from '@fti/domain/money';
 import { validateQuantity } from '@fti/domain/quantity';
 import type { ReadLine, ReceiptReading } from '@fti/domain/receipts/reading';
 import { MAX_RECEIPT_LINES } from '@fti/domain/receipts/receipt';
+import { trimToNull } from '@fti/domain/text';
 
 /** The largest value of a numeric(12, 2) column. */
 const MAX_AMOUNT = 9_999_999_999.99;

@@ -3,7 +3,7 @@
 
 export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 12;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 const MIN_DISTINCT_PASSWORD_CHARACTERS = 5;
 
 /** Crockford's base 32, which has no I, L, O or U. */

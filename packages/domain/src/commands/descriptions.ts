@@ -25,3 +25,17 @@ export function describeBinLines(rows: RowReader, lines: readonly { bin_id: stri
   const description = `${formatQuantity(firstLine.qty)} × ${describeBinProduct(rows, firstLine.bin_id)}`;
   return lines.length === 1 ? description : `${description} and ${lines.length - 1} more`;
 }
+
+export function describeOrder(rows: RowReader, orderId: string): string {
+  const order = rows.getRow('orders', orderId);
+  return order ? `the order for ${describeLocation(rows, order.location_id)}` : 'an order';
+}
+
+export function describeSupplier(rows: RowReader, supplierId: string): string {
+  return rows.getRow('suppliers', supplierId)?.name ?? 'a supplier';
+}
+
+export function describeTemplate(rows: RowReader, templateId: string): string {
+  const template = rows.getRow('van_templates', templateId);
+  return template ? `the template ${template.name}` : 'a template';
+}

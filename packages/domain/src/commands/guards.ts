@@ -1,12 +1,14 @@
 import { validateQuantity, type QuantityRule } from '../quantity';
 import type { Product, Property } from '../rows/catalog';
+import { getCurrentRow } from '../rows/current-row';
 import type { Location } from '../rows/locations';
-import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import type { Tables } from '../rows/tables';
 import { normalizeShelfCode } from '../shelf-code';
-import { toTimestamp, type Timestamp } from '../time';
+import { trimToNull } from '../text';
 import { Rejection, type Actor, type CommandContext } from './definition';
+
+export const NO_LINES_MESSAGE = 'Add at least one part';
 
 /** Throws an `invalid` rejection when a validator returned a `message`. */
 export function requireValid(message: string | undefined): void {
@@ -24,13 +26,21 @@ export function requireText(text: string | null | undefined, message: string): s
   return trimmedText;
 }
 
-export function trimToNull(text: string | null | undefined): string | null {
-  const trimmedText = text?.trim() ?? '';
-  return trimmedText === '' ? null : trimmedText;
-}
-
 export function requireShelfCode(text: string): string {
   return requireText(normalizeShelfCode(text), 'Enter a shelf');
+}
+
+export function requireLines(lines: readonly unknown[], message = NO_LINES_MESSAGE): void {
+  if (lines.length === 0) throw new Rejection('invalid', message);
+}
+
+/** Rejects with `message` when two of `lines` have the same value in `column`. */
+export function requireDistinctLines<Line>(
+  lines: readonly Line[],
+  column: keyof Line,
+  message: string,
+): void {
+  if (new Set(lines.map((line) => line[column])).size < lines.length) throw new Rejection('invalid', message);
 }
 
 export function requireManager({ actor }: CommandContext): void {
@@ -54,6 +64,17 @@ export function requireLocation({ rows, actor }: CommandContext, locationId: str
   return location;
 }
 
+/** Returns undefined both for an unknown row and for one in a location that the actor cannot access. */
+export function findAccessibleRow<Table extends 'issues' | 'orders' | 'receipts'>(
+  { rows, actor }: CommandContext,
+  table: Table,
+  id: string,
+): Tables[Table] | undefined {
+  const row = rows.getRow(table, id);
+  const location = row && rows.getRow('locations', row.location_id);
+  return location && canAccessLocation(actor, location) ? row : undefined;
+}
+
 /** Returns the bin as named, replaced or not. An unknown bin and an unassigned one get the same rejection. */
 export function requireBin({ rows, actor }: CommandContext, binId: string): Bin {
   const bin = rows.getRow('bins', binId);
@@ -64,16 +85,6 @@ export function requireBin({ rows, actor }: CommandContext, binId: string): Bin 
     throw new Rejection('location_unavailable', 'That bin is not in a location assigned to you');
   }
   return bin;
-}
-
-/** Follows `replaced_by` links from the row with `id` to the row that stands for it now. */
-export function getCurrentRow<Table extends 'bins' | 'products' | 'properties'>(
-  rows: RowReader,
-  table: Table,
-  id: string,
-): Tables[Table] | undefined {
-  const row = rows.getRow(table, id);
-  return row?.replaced_by ? getCurrentRow(rows, table, row.replaced_by) : row;
 }
 
 /** Like `requireBin`, but returns the bin that holds the stock now. */
@@ -114,11 +125,4 @@ export function mapLines<Line, Result>(
   }
   if (firstRejection) throw firstRejection;
   return results;
-}
-
-/** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
-export function correctDeviceTime(context: CommandContext, deviceTime: Timestamp): Timestamp {
-  return toTimestamp(
-    Math.min(Date.parse(deviceTime) + context.clockOffsetMs, Date.parse(context.occurredAt)),
-  );
 }

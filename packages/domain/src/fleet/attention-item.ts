@@ -1,6 +1,5 @@
-import Big from 'big.js';
+import { groupByKey } from '../group-by-key';
 import { sumValues } from '../money';
-import { groupByKey } from '../orders/group-by-key';
 import type { RowReader } from '../rows/row-store';
 import type { TableName, Tables } from '../rows/tables';
 import { compareTimestamps, type Timestamp } from '../time';
@@ -55,7 +54,7 @@ export interface FleetRows extends RowReader {
 }
 
 export function sumItemValues(items: readonly { value: number }[]): number {
-  return sumValues(items.map(({ value }) => new Big(value))).toNumber();
+  return sumValues(items.map(({ value }) => value)).toNumber();
 }
 
 export function groupRecords(kind: AttentionKind, records: AttentionRecord[]): AttentionItem[] {

@@ -1,9 +1,9 @@
 import type { BinLine } from '../commands/stock/source-lines';
-import { getCurrentRow } from '../commands/guards';
 import { parseRejectedCommand, type Command } from '../commands/registry';
 import { calculateValue, sumValues } from '../money';
 import { isReminderDue } from '../receipts/reminder';
 import type { CommandResult } from '../rows/command-results';
+import { getCurrentRow } from '../rows/current-row';
 import type { Location } from '../rows/locations';
 import type { Receipt } from '../rows/receipts';
 import { getReceiptDeadline, getWindowStart } from '../score/window';

@@ -1,4 +1,4 @@
-import { groupByKey } from '../orders/group-by-key';
+import { groupByKey } from '../group-by-key';
 import type { TrendPoint } from '../rows/locations';
 import { TREND_DAYS } from '../score/trend';
 import { compareText } from '../text';

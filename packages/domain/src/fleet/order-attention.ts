@@ -1,7 +1,7 @@
-import { getCurrentRow } from '../commands/guards';
 import { calculateValue, sumValues } from '../money';
 import { isLateOrder, isUnplacedOrder } from '../orders/delivery';
 import { findOrderLines, getRemainingQuantity } from '../orders/order-lines';
+import { getCurrentRow } from '../rows/current-row';
 import type { Order, OrderLine } from '../rows/orders';
 import type { PurchaseOrder } from '../rows/purchasing';
 import type { Timestamp } from '../time';

@@ -55,8 +55,3 @@ export function isPlaceholder(text: string): boolean {
 export function buildMatchKey(text: string): string {
   return cleanText(text).replace(/ {2,}/g, ' ').toLowerCase();
 }
-
-/** Returns the upper median, or 0 for no values. */
-export function calculateMedian(values: readonly number[]): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;
-}

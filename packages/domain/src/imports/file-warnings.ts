@@ -1,7 +1,8 @@
 import { formatMoney } from '../money';
+import { calculateMedian } from '../statistics';
 import { formatCount } from '../text';
 import type { FileWarning } from '../wire/imports';
-import { calculateMedian, type Sheet } from './cells';
+import { type Sheet } from './cells';
 import type { ImportKind, ImportRecord } from './fields';
 import { guessColumns, isSellingPriceHeader } from './guess-columns';
 import { getColumnIndex, getSourceCell, type Layout } from './layout';

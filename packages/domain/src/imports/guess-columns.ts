@@ -1,13 +1,6 @@
+import { calculateMedian } from '../statistics';
 import { IMPORT_LIMITS } from '../wire/imports';
-import {
-  calculateMedian,
-  countFilledCells,
-  getCellText,
-  isFilled,
-  isPlaceholder,
-  truncateText,
-  type Cell,
-} from './cells';
+import { countFilledCells, getCellText, isFilled, isPlaceholder, truncateText, type Cell } from './cells';
 import { isNumberField, KIND_FIELDS, type ImportField, type ImportKind } from './fields';
 import {
   FALLBACK_SKU_PATTERN,
@@ -24,7 +17,7 @@ const SAMPLE_ROW_COUNT = 200;
 const MAX_HEADER_LENGTH = 100;
 const MIN_DISTINCT_SKU_SHARE = 0.9;
 const REMARK_PATTERN = /[([].*[)\]]/g;
-const HARMLESS_REMARK_PATTERN = /\((each|ea|per unit|net|optional|required)\)/gi;
+const IGNORABLE_REMARK_PATTERN = /\((each|ea|per unit|net|optional|required)\)/gi;
 const FILLER_WORD_PATTERN =
   /\b(of|de|del|do|da|di|d|usd|cad|aud|nzd|eur|gbp|20\d\d|(ex|excl) (vat|gst|tax))\b/g;
 
@@ -62,7 +55,7 @@ const HEADER_KEYS = new Map(
 /** Returns a function that says how well `header` names a field. Lower is better, and Infinity is no match. */
 function createHeaderRanker(header: string): (field: ImportField) => number {
   const words = normalizeHeader(header);
-  const key = buildHeaderKey(header.replace(HARMLESS_REMARK_PATTERN, ''));
+  const key = buildHeaderKey(header.replace(IGNORABLE_REMARK_PATTERN, ''));
   const unremarkedKey = buildHeaderKey(header.replace(REMARK_PATTERN, ''));
   return (field) => {
     const keys = HEADER_KEYS.get(field) ?? [];

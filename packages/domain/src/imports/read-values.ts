@@ -1,4 +1,4 @@
-import { isValidGtin } from '../barcode';
+import { isValidGtin, UPC_A_LENGTH } from '../barcode';
 import { LIMITS } from '../limits';
 import { calculateUnitCost, validateUnitCost } from '../money';
 import { validateQuantity } from '../quantity';
@@ -13,7 +13,6 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d{1,3}$/i;
 const ROUNDED_BARCODE_PATTERN = /^[1-9]\d{5}0{6,}$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 const SMALLEST_INEXACT_INTEGER = 1e15;
-const UPC_LENGTH = 12;
 
 const MAX_LENGTHS: Partial<Record<TextField, number>> = {
   sku: LIMITS.codeLength,
@@ -63,12 +62,12 @@ function hasShortUpcLength(text: string): boolean {
 /** A code of another kind passes the check digit one time in ten, so every short code must pass it. */
 export function hasStrippedUpcZeros(barcodeCells: readonly Cell[]): boolean {
   const shortCodes = barcodeCells.map(getCellText).filter(hasShortUpcLength);
-  return shortCodes.length > 0 && shortCodes.every((code) => isValidGtin(code.padStart(UPC_LENGTH, '0')));
+  return shortCodes.length > 0 && shortCodes.every((code) => isValidGtin(code.padStart(UPC_A_LENGTH, '0')));
 }
 
 export function restoreUpcZeros(reading: CellReading<string>): CellReading<string> {
   if (reading.value === undefined || !hasShortUpcLength(reading.value)) return reading;
-  const value = reading.value.padStart(UPC_LENGTH, '0');
+  const value = reading.value.padStart(UPC_A_LENGTH, '0');
   return {
     value,
     problem: `${describeCell('barcode', reading.value)} lost its leading zero, and is read as ${value}`,

@@ -1,4 +1,5 @@
-import { calculateMedian, countFilledCells, getCellText, isFilled, type Cell } from './cells';
+import { calculateMedian } from '../statistics';
+import { countFilledCells, getCellText, isFilled, type Cell } from './cells';
 import { NON_PART_TYPE_PATTERN } from './header-names';
 import { getSourceCell, type Layout } from './layout';
 

@@ -1,6 +1,6 @@
-import { getCurrentRow } from '../commands/guards';
 import { subtractQuantities } from '../quantity';
 import type { CountLine } from '../rows/counts';
+import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 

@@ -1,7 +1,8 @@
 import { Rejection, type CommandContext } from '../commands/definition';
-import { getCurrentRow, requireProduct } from '../commands/guards';
+import { requireProduct } from '../commands/guards';
 import { deriveBinId, deriveId } from '../ids';
 import { LIMITS } from '../limits';
+import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../shelf-code';

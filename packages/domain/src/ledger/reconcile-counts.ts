@@ -1,6 +1,6 @@
 import type { CommandContext } from '../commands/definition';
-import { getCurrentRow } from '../commands/guards';
 import type { CountLine } from '../rows/counts';
+import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { cancelVariance, postVariance } from './count-variance';

@@ -1,7 +1,7 @@
 import type { Order } from '../rows/orders';
 import { addDuration, type Timestamp } from '../time';
 
-export const LATE_AFTER_DAYS = 7;
+const LATE_AFTER_DAYS = 7;
 
 export function isAwaitingDelivery({ status, warehouse_id }: Order): boolean {
   return !warehouse_id && (status === 'sent' || status === 'partially_received');

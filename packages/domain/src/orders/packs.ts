@@ -5,7 +5,7 @@ import type { RowReader } from '../rows/row-store';
 import { formatCount } from '../text';
 import { findProductSupplier } from './product-suppliers';
 
-export const MAX_PACK_SIZE = 100_000;
+const MAX_PACK_SIZE = 100_000;
 
 /** Returns the message for the user, or undefined. Null means that the supplier's pack size is unknown. */
 export function validatePackSize(packSize: number | null): string | undefined {

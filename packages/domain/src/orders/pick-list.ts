@@ -1,14 +1,14 @@
 import { describeLocation } from '../commands/descriptions';
-import { getCurrentRow } from '../commands/guards';
+import { groupByKey } from '../group-by-key';
 import { findProductBins } from '../ledger/bins';
 import { formatQuantity, subtractQuantities, sumQuantities } from '../quantity';
 import type { Product } from '../rows/catalog';
+import { getCurrentRow } from '../rows/current-row';
 import type { Order, OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { compareText, joinDetails } from '../text';
 import { compareTimestamps } from '../time';
-import { groupByKey } from './group-by-key';
 import { findOrderLines, getRemainingQuantity, isOpenLine } from './order-lines';
 
 /** Part or all of an order line's remaining quantity. */

@@ -1,4 +1,4 @@
-import { getCurrentRow } from '../commands/guards';
+import { getCurrentRow } from '../rows/current-row';
 import type { ProductSupplier, Supplier } from '../rows/purchasing';
 import type { RowReader } from '../rows/row-store';
 import { compareText } from '../text';

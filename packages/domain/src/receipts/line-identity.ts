@@ -1,4 +1,4 @@
-import { calculateCheckDigit, normalizeBarcode } from '../barcode';
+import { isValidGtin, normalizeBarcode, UPC_A_LENGTH } from '../barcode';
 import { deriveId } from '../ids';
 
 /** Returns a comparison key that ignores what text recognition confuses: case, spacing, O with 0, I with 1. */
@@ -17,7 +17,7 @@ function normalizeVendor(vendorText: string | null): string {
 
 /** Whether a printed code is a UPC, EAN or ITF-14, which the package also carries, rather than a store SKU. */
 export function isPrintedBarcode(code: string): boolean {
-  return /^\d{12,14}$/.test(code) && calculateCheckDigit(code.slice(0, -1)) === Number(code.slice(-1));
+  return code.length >= UPC_A_LENGTH && isValidGtin(code);
 }
 
 /** A barcode means the same at every vendor. A store SKU does not. */

@@ -1,7 +1,7 @@
 import { calculateCheckDigit } from '../barcode';
 import { findCodeMatches, type Catalog } from '../barcode-lookup';
-import { getCurrentRow } from '../commands/guards';
 import type { Product } from '../rows/catalog';
+import { getCurrentRow } from '../rows/current-row';
 import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
 import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
 import type { MatchCatalog } from './match-catalog';
@@ -97,10 +97,10 @@ function matchLine(line: ReadLine, context: MatchContext): LineMatch {
   const suggestedIds = new Set<string>();
   for (const [source, findCandidates] of CANDIDATE_SOURCES) {
     const candidates = findCandidates(line, context);
-    const [choice, rival] = candidates.filter((candidate) => candidate.isCertain);
-    // A name is too weak to settle a doubt that a code has raised.
-    const isOutweighed = source === 'name' && suggestedIds.size > 0;
-    if (choice && !rival && !isOutweighed) {
+    const [choice, secondChoice] = candidates.filter((candidate) => candidate.isCertain);
+    // A match by name does not override the uncertain matches of a more reliable source.
+    const hasEarlierSuggestion = source === 'name' && suggestedIds.size > 0;
+    if (choice && !secondChoice && !hasEarlierSuggestion) {
       const { productId: product_id, packQuantity: pack_quantity } = choice;
       return { product_id, pack_quantity, match_source: source, suggested_product_ids: [] };
     }
@@ -113,8 +113,8 @@ function matchLine(line: ReadLine, context: MatchContext): LineMatch {
 /** Matches an unmatched line to the product that has been given its barcode since the receipt was read. */
 export function rematchByBarcode<Line extends ReadLine & LineMatch>(line: Line, catalog: Catalog): Line {
   if (line.product_id !== null || !line.code || !isPrintedBarcode(line.code)) return line;
-  const [match, rival] = findCodeMatches(catalog, line.code);
-  if (!match || rival) return line;
+  const [match, secondMatch] = findCodeMatches(catalog, line.code);
+  if (!match || secondMatch) return line;
   return {
     ...line,
     product_id: match.product.id,

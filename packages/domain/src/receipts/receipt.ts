@@ -1,11 +1,10 @@
 import Big from 'big.js';
 import { deriveId } from '../ids';
-import { calculateUnitCost, calculateValue, sumValues } from '../money';
+import { calculateAmount, calculateUnitCost, sumValues } from '../money';
 import type { Receipt, ReceiptLine } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 
 export const MAX_RECEIPT_LINES = 300;
-const AMOUNT_DECIMALS = 2;
 
 type PricedLine = Pick<ReceiptLine, 'qty' | 'unit_cost'>;
 
@@ -54,5 +53,5 @@ export function convertToStockUnits(line: PricedLine & Pick<ReceiptLine, 'pack_q
 
 /** Sums the lines as a cash register does, rounding each amount to cents first. */
 export function sumLineAmounts(lines: readonly PricedLine[]): Big {
-  return sumValues(lines.map((line) => calculateValue(line.qty, line.unit_cost).round(AMOUNT_DECIMALS)));
+  return sumValues(lines.map((line) => calculateAmount(line.qty, line.unit_cost)));
 }

@@ -24,7 +24,7 @@ export function validatePeriod({ from, to }: Period): string | undefined {
 }
 
 /** Parses in UTC, so calendar arithmetic and formatting do not depend on the device's time zone. */
-export function parseLocalDate(date: LocalDate): DateTime {
+function parseLocalDate(date: LocalDate): DateTime {
   return DateTime.fromISO(date, { zone: 'utc' });
 }
 

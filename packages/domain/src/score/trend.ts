@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { toLocalDate } from '../reports/period';
 import type { Location, TrendPoint } from '../rows/locations';
 import type { Timestamp } from '../time';
 import { PENALTY_KEYS, type Score } from './penalties';
@@ -27,8 +28,7 @@ export function applyScore(
   now: Timestamp,
   timeZone: string,
 ): Location | undefined {
-  const today = DateTime.fromISO(now, { zone: timeZone }).toISODate();
-  if (today === null) throw new Error(`Cannot convert ${now} to time zone ${timeZone}`);
+  const today = toLocalDate(DateTime.fromISO(now, { zone: timeZone }));
   const isUnchanged =
     location.score_trend.at(-1)?.date === today &&
     location.score === score.score &&

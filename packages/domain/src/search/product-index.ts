@@ -64,13 +64,13 @@ export class ProductIndex {
     this.products = products;
   }
 
-  /** Indexes out of turn the waiting rows that `query` is likely to match. */
+  /** Indexes, ahead of the cursor, the rows that `query` is likely to match. */
   private indexLikelyMatches(catalog: Catalog, query: string, { priorities }: SearchOptions): void {
     this.followCatalog(catalog);
-    const waitingProducts = this.products
+    const unindexedProducts = this.products
       .slice(this.cursor)
       .filter((product) => this.codes.getProduct(product.id) !== product);
-    for (const product of selectLikelyMatches(waitingProducts, query, priorities)) this.putProduct(product);
+    for (const product of selectLikelyMatches(unindexedProducts, query, priorities)) this.putProduct(product);
   }
 
   private putProduct(product: Product): void {

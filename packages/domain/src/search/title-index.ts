@@ -41,7 +41,7 @@ function sortCandidates(candidates: Candidate[]): Candidate[] {
 }
 
 /** Returns the lowest term score of a candidate, and how many candidates may have that score. */
-function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; vacancyCount: number } {
+function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; remainingCapacity: number } {
   const bestScore = slots.reduce((best, slot) => Math.max(best, scoresBySlot[slot] ?? 0), 0);
   const countsByScore = new Uint32Array(bestScore + 1);
   for (const slot of slots) {
@@ -49,12 +49,12 @@ function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; vaca
     countsByScore[slotScore] = (countsByScore[slotScore] ?? 0) + 1;
   }
   let score = bestScore;
-  let vacancyCount = CANDIDATE_COUNT;
-  while (score - 1 > bestScore * MIN_SCORE_SHARE && (countsByScore[score] ?? 0) < vacancyCount) {
-    vacancyCount -= countsByScore[score] ?? 0;
+  let remainingCapacity = CANDIDATE_COUNT;
+  while (score - 1 > bestScore * MIN_SCORE_SHARE && (countsByScore[score] ?? 0) < remainingCapacity) {
+    remainingCapacity -= countsByScore[score] ?? 0;
     score--;
   }
-  return { score, vacancyCount };
+  return { score, remainingCapacity };
 }
 
 /** A ranked, typo-tolerant index of titles that is updated one title at a time. */
@@ -106,7 +106,7 @@ export class TitleIndex {
       const score = matches.scoresBySlot[slot] ?? 0;
       if (score !== cutoff.score) return score > cutoff.score;
       tiedCount++;
-      return tiedCount <= cutoff.vacancyCount || prioritySlots.has(slot);
+      return tiedCount <= cutoff.remainingCapacity || prioritySlots.has(slot);
     });
   }
 }

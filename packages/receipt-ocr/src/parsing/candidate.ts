@@ -29,11 +29,11 @@ export function isItem(candidate: Candidate): candidate is ItemCandidate {
   return candidate.kind === 'item';
 }
 
-export function ignoreRow(row: Row, penalty: number): Candidate {
+export function createIgnoredCandidate(row: Row, penalty: number): Candidate {
   return { kind: 'ignored', row, cents: 0, penalty };
 }
 
-export function createItem(
+export function createItemCandidate(
   row: Row,
   { cents, labelTokens }: Pick<ItemCandidate, 'cents' | 'labelTokens'>,
   penalty: number,

@@ -1,7 +1,7 @@
 import type { Candidate, ItemCandidate } from './candidate';
 import {
   areDescriptionsBelow,
-  getLength,
+  getDescriptionLength,
   isDescriptive,
   listItemContexts,
   type ItemContext,
@@ -28,7 +28,7 @@ function hasFullNameBelow({ own, below: [next] }: ItemContext): boolean {
     own.code !== undefined &&
     next !== undefined &&
     next.code === undefined &&
-    getLength(next) > getLength(own) &&
+    getDescriptionLength(next) > getDescriptionLength(own) &&
     own.row.tokens[0]?.text === own.code
   );
 }
@@ -70,8 +70,8 @@ function findDetachedText({ candidate, above, below }: ItemContext, isBelow: boo
   if (isBelow) return { ...joinRows(nearest, [second]), code };
   const isWrapped =
     second !== undefined &&
-    getLength(second) > getLength(nearest) &&
-    getLength(second) + (nearest.words[0]?.text.length ?? 0) > MIN_WRAPPED_LENGTH &&
+    getDescriptionLength(second) > getDescriptionLength(nearest) &&
+    getDescriptionLength(second) + (nearest.words[0]?.text.length ?? 0) > MIN_WRAPPED_LENGTH &&
     isContinuation(second, nearest);
   return { ...(isWrapped ? joinRows(second, [nearest]) : nearest), code };
 }

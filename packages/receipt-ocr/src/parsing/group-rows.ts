@@ -1,4 +1,4 @@
-import { getMean, getMedian, getSum } from '../statistics';
+import { calculateMean, calculateMedian, calculateSum } from '@fti/domain/statistics';
 import type { TextBox } from '../text-box';
 
 export interface Grouping {
@@ -34,7 +34,10 @@ function getLocalSlope(boxes: TextBox[], x: number, y: number): number {
     const distance = Math.hypot((box.center.x - x) / 4, box.center.y - y) / box.height;
     return (box.width / box.height) ** 2 / (4 + distance ** 2);
   });
-  return getSum(boxes.map((box, index) => Math.tan(box.angle) * (weights[index] ?? 0))) / getSum(weights);
+  return (
+    calculateSum(boxes.map((box, index) => Math.tan(box.angle) * (weights[index] ?? 0))) /
+    calculateSum(weights)
+  );
 }
 
 function overlapHorizontally(first: TextBox, second: TextBox): boolean {
@@ -89,15 +92,15 @@ function mergeLinks(boxes: TextBox[], links: Link[], skewSlope: number): Omit<Gr
 export function listGroupings(boxes: TextBox[]): Grouping[] {
   const links = listLinks(boxes);
   const pageWidth = Math.max(...boxes.map(getRight)) - Math.min(...boxes.map(getLeft));
-  const pageCenterX = getMean(boxes.map(({ center }) => center.x));
-  const textHeight = getMedian(boxes.map(({ height }) => height));
+  const pageCenterX = calculateMean(boxes.map(({ center }) => center.x));
+  const textHeight = calculateMedian(boxes.map(({ height }) => height));
   return SKEWS.map((skew) => {
     const skewSlope = (skew * textHeight) / pageWidth;
     const projectY = ({ center }: TextBox): number =>
       center.y + (getLocalSlope(boxes, center.x, center.y) + skewSlope) * (pageCenterX - center.x);
     const { rows, misalignment } = mergeLinks(boxes, links, skewSlope);
     const sortedRows = rows
-      .map((row) => ({ row, y: getMean(row.map(projectY)) }))
+      .map((row) => ({ row, y: calculateMean(row.map(projectY)) }))
       .sort((first, second) => first.y - second.y)
       .map(({ row }) => row);
     return { rows: sortedRows, skew, misalignment };

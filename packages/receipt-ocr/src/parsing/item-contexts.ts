@@ -28,7 +28,7 @@ const MAX_ROW_DISTANCE = 3;
 const MAX_UNIT_LENGTH = 5;
 
 export const isDescriptive = ({ words }: ItemText): boolean => words.length > 0;
-export const getLength = ({ words }: ItemText): number => joinTokens(words).length;
+export const getDescriptionLength = ({ words }: ItemText): number => joinTokens(words).length;
 
 function isOutsideItems(row: Row): boolean {
   return isColumnHeading(row) || isSummaryRow(row) || isMetadata(row) || getSummaryLabel(row) === 'count';
@@ -53,7 +53,9 @@ function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[]
 function readOwnText({ row, labelTokens, pricing }: ItemCandidate): TextRow {
   const { words, code } = extractItemText(labelTokens, pricing?.tokens);
   const isUnitOnly =
-    pricing && /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) && getLength({ words, code }) <= MAX_UNIT_LENGTH;
+    pricing &&
+    /^[\d.]+ ?\S{1,4} [@X*] /i.test(row.text) &&
+    getDescriptionLength({ words, code }) <= MAX_UNIT_LENGTH;
   return { row, code, words: isUnitOnly ? [] : words };
 }
 

@@ -1,6 +1,12 @@
 import { calculateUnitCost } from '@fti/domain/money';
 import { findAmount, findDamagedAmount, isUnitPrice, toCents, type Amount } from './amounts';
-import { createItem, ignoreRow, PENALTY, type Candidate, type ItemCandidate } from './candidate';
+import {
+  createItemCandidate,
+  createIgnoredCandidate,
+  PENALTY,
+  type Candidate,
+  type ItemCandidate,
+} from './candidate';
 import { listDiscountCandidates } from './discount-candidates';
 import { extractItemText, hasWords } from './item-text';
 import { findStatedPricing, findVerifiedPricing, type Pricing } from './pricing';
@@ -24,7 +30,7 @@ interface RowContext {
 
 /** For a row with no legible amount, which is an item only if its other figures or the sum say so. */
 function listUnpricedCandidates({ row, columns, previousItem }: RowContext): Candidate[] {
-  const candidates = [ignoreRow(row, PENALTY.none)];
+  const candidates = [createIgnoredCandidate(row, PENALTY.none)];
   if (isMetadata(row)) return candidates;
   const amount = findDamagedAmount(row);
   if (amount && amount.cents > 0 && amount.token.right >= columns.minAmountRight) {
@@ -36,14 +42,17 @@ function listUnpricedCandidates({ row, columns, previousItem }: RowContext): Can
       isReducedPrice(amount.labelTokens) ||
       (previousItem && code !== undefined && words.length > 0)
     ) {
-      return [createItem(row, amount, PENALTY.none, pricing), ignoreRow(row, PENALTY.plausible)];
+      return [
+        createItemCandidate(row, amount, PENALTY.none, pricing),
+        createIgnoredCandidate(row, PENALTY.plausible),
+      ];
     }
-    candidates.push(createItem(row, amount, PENALTY.slight));
+    candidates.push(createItemCandidate(row, amount, PENALTY.slight));
   }
   const pricing = findStatedPricing(row.tokens);
   const cents = pricing ? toCents(pricing.quantity * pricing.unitCost) : 0;
   if (cents > 0)
-    candidates.push(createItem(row, { cents, labelTokens: row.tokens }, PENALTY.plausible, pricing));
+    candidates.push(createItemCandidate(row, { cents, labelTokens: row.tokens }, PENALTY.plausible, pricing));
   return candidates;
 }
 
@@ -52,30 +61,34 @@ function listConflictCandidates(row: Row, amount: Amount, pricing: Pricing): Can
   const unitCost = calculateUnitCost(Math.abs(amount.cents) / 100, pricing.quantity);
   const productCents = Math.sign(amount.cents) * Math.max(1, toCents(pricing.quantity * pricing.unitCost));
   return [
-    createItem(row, amount, PENALTY.none, { ...pricing, unitCost }),
-    createItem(row, { ...amount, cents: productCents }, PENALTY.plausible, pricing),
-    ignoreRow(row, PENALTY.unlikely),
+    createItemCandidate(row, amount, PENALTY.none, { ...pricing, unitCost }),
+    createItemCandidate(row, { ...amount, cents: productCents }, PENALTY.plausible, pricing),
+    createIgnoredCandidate(row, PENALTY.unlikely),
   ];
 }
 
 function listItemCandidates(context: RowContext, amount: Amount): Candidate[] {
   const { row, columns, pricing } = context;
-  if (pricing) return [createItem(row, amount, PENALTY.none, pricing), ignoreRow(row, PENALTY.unlikely)];
+  if (pricing)
+    return [
+      createItemCandidate(row, amount, PENALTY.none, pricing),
+      createIgnoredCandidate(row, PENALTY.unlikely),
+    ];
   if (isNotice(amount.labelTokens) || isSummaryRow(row)) {
-    return [ignoreRow(row, PENALTY.none), createItem(row, amount, PENALTY.unlikely)];
+    return [createIgnoredCandidate(row, PENALTY.none), createItemCandidate(row, amount, PENALTY.unlikely)];
   }
   const statedPricing = findStatedPricing(amount.labelTokens);
   if (statedPricing) return listConflictCandidates(row, amount, statedPricing);
   if (isUnitPrice(row, amount) || amount.token.right < columns.minAmountRight || isMetadata(row)) {
-    return [...listUnpricedCandidates(context), createItem(row, amount, PENALTY.plausible)];
+    return [...listUnpricedCandidates(context), createItemCandidate(row, amount, PENALTY.plausible)];
   }
   return [
-    createItem(row, amount, PENALTY.none),
-    ignoreRow(row, hasWords(amount.labelTokens) ? PENALTY.unlikely : PENALTY.plausible),
+    createItemCandidate(row, amount, PENALTY.none),
+    createIgnoredCandidate(row, hasWords(amount.labelTokens) ? PENALTY.unlikely : PENALTY.plausible),
   ];
 }
 
-function readsAsDiscount(
+function isDiscountAmount(
   { row, previousItem, interveningRows, nextRow }: RowContext,
   amount: Amount,
 ): boolean {
@@ -91,17 +104,17 @@ function listRowCandidates(context: RowContext): Candidate[] {
   const { row, columns, previousItem, interveningRows, nextRow } = context;
   const amount = findAmount(row);
   if (!amount) return listUnpricedCandidates(context);
-  if (amount.cents === 0) return [ignoreRow(row, PENALTY.none)];
+  if (amount.cents === 0) return [createIgnoredCandidate(row, PENALTY.none)];
   if (previousItem && isVoid(row, amount, [...interveningRows.slice(-1), ...(nextRow ? [nextRow] : [])])) {
     return [
       { kind: 'void', row, cents: -Math.abs(amount.cents), penalty: PENALTY.none },
-      ignoreRow(row, PENALTY.plausible),
+      createIgnoredCandidate(row, PENALTY.plausible),
     ];
   }
   if (isCharge(row)) {
     return [
       { kind: 'charge', row, cents: amount.cents, penalty: PENALTY.none },
-      ignoreRow(row, PENALTY.plausible),
+      createIgnoredCandidate(row, PENALTY.plausible),
     ];
   }
   const followsItem =
@@ -110,13 +123,13 @@ function listRowCandidates(context: RowContext): Candidate[] {
     const cents = amount.cents - previousItem.cents;
     return [
       { kind: 'discount', row, cents, penalty: PENALTY.none },
-      createItem(row, amount, PENALTY.plausible),
+      createItemCandidate(row, amount, PENALTY.plausible),
     ];
   }
-  return readsAsDiscount(context, amount)
+  return isDiscountAmount(context, amount)
     ? [
         ...listDiscountCandidates(row, amount, previousItem, columns),
-        createItem(row, amount, PENALTY.unlikely, findOwnPricing(row)),
+        createItemCandidate(row, amount, PENALTY.unlikely, findOwnPricing(row)),
       ]
     : listItemCandidates(context, amount);
 }
@@ -129,7 +142,7 @@ export function listCandidates(rows: Row[], columns: Columns): Candidate[][] {
   return rows.map((row, index) => {
     const pricing = pricings.get(row);
     const pricesAnotherRow = !pricing && row.tokens.some((token) => pricingTokens.has(token));
-    if (pricesAnotherRow) return [ignoreRow(row, PENALTY.none)];
+    if (pricesAnotherRow) return [createIgnoredCandidate(row, PENALTY.none)];
     const interveningRows = rows.slice(previousItem ? rows.indexOf(previousItem.row) + 1 : 0, index);
     const candidates = listRowCandidates({
       row,

@@ -80,7 +80,7 @@ function listPairs(tokens: Token[]): [quantity: NumberToken, price: NumberToken]
     .sort((left, right) => Number(left[0].left > left[1].left) - Number(right[0].left > right[1].left));
 }
 
-function findProduct(tokens: Token[], cents: number): Pricing | undefined {
+function findPlainPricing(tokens: Token[], cents: number): Pricing | undefined {
   for (const [quantity, price] of listPairs(tokens)) {
     for (const basis of getPriceBases(tokens, price)) {
       const unitCost = calculateUnitCost(price.number.value, basis);
@@ -95,7 +95,7 @@ function findProduct(tokens: Token[], cents: number): Pricing | undefined {
 }
 
 /** Handles a discount column, which holds a percentage, a sum per line or a sum per unit. */
-function findDiscountedProduct(tokens: Token[], cents: number): Pricing | undefined {
+function findDiscountedPricing(tokens: Token[], cents: number): Pricing | undefined {
   for (const [quantityToken, price] of listPairs(tokens)) {
     const quantity = quantityToken.number.value;
     const gross = quantity * price.number.value;
@@ -114,7 +114,7 @@ function findDiscountedProduct(tokens: Token[], cents: number): Pricing | undefi
 }
 
 /** Handles an @ that was read as a digit or a letter: "203.49" or "20 3.49" for "2@3.49". */
-function findFusedProduct(tokens: Token[], cents: number): Pricing | undefined {
+function findFusedPricing(tokens: Token[], cents: number): Pricing | undefined {
   for (const [index, token] of tokens.entries()) {
     for (const span of [[token], tokens.slice(index, index + 2)]) {
       const text = span.map((part) => part.text).join('');
@@ -130,7 +130,7 @@ function findFusedProduct(tokens: Token[], cents: number): Pricing | undefined {
 }
 
 /** Handles a price whose decimal point was lost: "2  410" before an amount of 8.20. */
-function findProductInCents(tokens: Token[], cents: number): Pricing | undefined {
+function findPricingInCents(tokens: Token[], cents: number): Pricing | undefined {
   const [quantity, price] = tokens.filter((token) => !isOperator(token)).slice(-2);
   if (!quantity || !price || !isQuantity(quantity) || !/^\d{3,6}$/.test(price.text)) return undefined;
   if (quantity.number.value * Number(price.text) !== cents) return undefined;
@@ -163,10 +163,10 @@ export function findVerifiedPricing(tokens: Token[], amountCents: number): Prici
   const cents = Math.abs(amountCents);
   if (cents === 0) return undefined;
   return (
-    findProduct(tokens, cents) ??
-    findDiscountedProduct(tokens, cents) ??
-    findFusedProduct(tokens, cents) ??
-    findProductInCents(tokens, cents) ??
+    findPlainPricing(tokens, cents) ??
+    findDiscountedPricing(tokens, cents) ??
+    findFusedPricing(tokens, cents) ??
+    findPricingInCents(tokens, cents) ??
     inferQuantity(tokens, cents)
   );
 }

@@ -1,4 +1,4 @@
-import { getSum } from '../statistics';
+import { calculateSum } from '@fti/domain/statistics';
 import { isItem, type Candidate } from './candidate';
 
 /** Digits that faded thermal print turns into one another. */
@@ -19,15 +19,15 @@ function couldBeMisreadAs(printedCents: number, readCents: number): boolean {
  * exactly one such change exists, so that a doubtful receipt is left for the user to check.
  */
 export function repairDigit(candidates: Candidate[], targetCents: number): Candidate[] | undefined {
-  const shortfall = targetCents - getSum(candidates.map(({ cents }) => cents));
-  const suspects: Candidate[] = candidates
+  const shortfall = targetCents - calculateSum(candidates.map(({ cents }) => cents));
+  const repairableItems: Candidate[] = candidates
     .filter(isItem)
     .filter(
       ({ cents, pricing }) =>
         !pricing && cents + shortfall !== 0 && couldBeMisreadAs(cents + shortfall, cents),
     );
-  if (suspects.length !== 1) return undefined;
+  if (repairableItems.length !== 1) return undefined;
   return candidates.map((candidate) =>
-    suspects.includes(candidate) ? { ...candidate, cents: candidate.cents + shortfall } : candidate,
+    repairableItems.includes(candidate) ? { ...candidate, cents: candidate.cents + shortfall } : candidate,
   );
 }

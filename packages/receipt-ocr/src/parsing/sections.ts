@@ -1,4 +1,4 @@
-import { getMedian, getSum } from '../statistics';
+import { calculateMedian, calculateSum } from '@fti/domain/statistics';
 import { findAmount, findDamagedAmount, isUnitPrice } from './amounts';
 import {
   getSummaryLabel,
@@ -45,7 +45,7 @@ function isPossibleItem(row: Row): boolean {
 }
 
 function sumItemCents(rows: Row[]): number {
-  return getSum(rows.filter(isPossibleItem).map((row) => findAmount(row)?.cents ?? 0));
+  return calculateSum(rows.filter(isPossibleItem).map((row) => findAmount(row)?.cents ?? 0));
 }
 
 /** True when more items were rung up after this subtotal, as the next subtotal shows. */
@@ -111,9 +111,11 @@ function getMinAmountRight(rows: Row[]): number {
     return amount && !isUnitPrice(row, amount) ? [amount.token.right] : [];
   });
   // Notices and unit prices lie left of the column and can outnumber the amounts, hence the upper quartile.
-  const median = getMedian(rightEdges);
-  const columnRight = getMedian(rightEdges.filter((edge) => edge >= median));
-  return columnRight - AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS * getMedian(rows.map(({ height }) => height));
+  const median = calculateMedian(rightEdges);
+  const columnRight = calculateMedian(rightEdges.filter((edge) => edge >= median));
+  return (
+    columnRight - AMOUNT_COLUMN_TOLERANCE_ROW_HEIGHTS * calculateMedian(rows.map(({ height }) => height))
+  );
 }
 
 /** Returns the index of the column heading or the first item. An invoice's letterhead can hold amounts too. */

@@ -1,4 +1,4 @@
-import { getMedian } from '../statistics';
+import { calculateMedian } from '@fti/domain/statistics';
 import type { TextBox } from '../text-box';
 
 export interface PrintedNumber {
@@ -126,7 +126,7 @@ export function tokenizeRow(boxes: TextBox[]): Row {
   const tokens = boxes
     .flatMap(tokenizeBox)
     .filter((token, index, all) => !isReadTwice(token, all[index - 1], all[index + 1]));
-  return { tokens, text: joinTokens(tokens), height: getMedian(boxes.map(({ height }) => height)) };
+  return { tokens, text: joinTokens(tokens), height: calculateMedian(boxes.map(({ height }) => height)) };
 }
 
 export function joinTokens(tokens: Token[]): string {

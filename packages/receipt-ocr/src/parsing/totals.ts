@@ -1,4 +1,4 @@
-import { getSum } from '../statistics';
+import { calculateSum } from '@fti/domain/statistics';
 import type { SummaryLabel } from './row-labels';
 import type { SummaryFigure } from './summary-figures';
 
@@ -19,7 +19,7 @@ function listCents(figures: SummaryFigure[], label: SummaryLabel): number[] {
 /** Several tax rows are either separate taxes or one tax and its base, so each and their sum are listed. */
 function listPossibleTaxes(figures: SummaryFigure[]): number[] {
   const taxes = listCents(figures, 'tax');
-  return [getSum(taxes), ...taxes];
+  return [calculateSum(taxes), ...taxes];
 }
 
 /** Returns the figures that the lines may add up to, the most likely first. */
@@ -101,6 +101,8 @@ export function findTotal(figures: SummaryFigure[], lineSumCents: number | undef
   // Being printed supports a figure, but does not by itself make it a possible total.
   const printed: Evidence = { values: legibleFigures.map(({ cents }) => cents), weight: WEIGHT.supporting };
   const getScore = (cents: number): number =>
-    getSum([...evidence, printed].filter(({ values }) => values.includes(cents)).map(({ weight }) => weight));
+    calculateSum(
+      [...evidence, printed].filter(({ values }) => values.includes(cents)).map(({ weight }) => weight),
+    );
   return evidence.flatMap(({ values }) => values).sort((left, right) => getScore(right) - getScore(left))[0];
 }

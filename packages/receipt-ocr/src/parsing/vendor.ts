@@ -1,5 +1,5 @@
 import { LIMITS } from '@fti/domain/limits';
-import { getMedian } from '../statistics';
+import { calculateMedian } from '@fti/domain/statistics';
 import { containsApproximately, toLetters } from './fuzzy-text';
 import { repairLetters } from './item-text';
 import type { Row } from './tokens';
@@ -132,7 +132,7 @@ export function findVendor(letterheadRows: Row[], allRows: Row[]): string | null
   const mentions: VendorCandidate[] = listMentions(allRows).map((name) => ({ name, score: SCORE.mention }));
   const letterheadNames = listLetterheadCandidates(
     letterheadRows,
-    getMedian(allRows.map(({ height }) => height)),
+    calculateMedian(allRows.map(({ height }) => height)),
   );
   const candidates = [...letterheadNames, ...mentions];
   const [best] = candidates

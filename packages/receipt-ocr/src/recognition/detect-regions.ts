@@ -1,6 +1,7 @@
+import type { GrayImage } from '@fti/domain/gray-image';
 import { Image } from 'paddleocr';
 import type { Point, TextRegion } from '../text-box';
-import { toPipeline, type GrayImage } from './gray-image';
+import { toPipeline } from './gray-image';
 import type { Models } from './models';
 
 /** The detection model needs both sides to be multiples of this. */

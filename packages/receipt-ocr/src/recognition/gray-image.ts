@@ -1,15 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
+import { interpolatePixel, type GrayImage } from '@fti/domain/gray-image';
 import type { TextRegion } from '../text-box';
 
 const MAX_INPUT_PIXELS = 50_000_000;
 const MAX_WORKING_PIXELS = 6_000_000;
-
-/** One byte per pixel, in row-major order. */
-export interface GrayImage {
-  pixels: Uint8Array;
-  width: number;
-  height: number;
-}
 
 export function toPipeline({ pixels, width, height }: GrayImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
@@ -27,16 +21,22 @@ export async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
   return toGrayImage(pipeline.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
 }
 
+/** Returns the lowest gray level that at least `rank` pixels do not exceed. */
+function findLevelAtRank(histogram: Uint32Array, rank: number): number {
+  let pixelCount = 0;
+  for (const [level, count] of histogram.entries()) {
+    pixelCount += count;
+    if (pixelCount >= rank) return level;
+  }
+  return histogram.length - 1;
+}
+
 /** Stretches the gray levels so that `clippedShare` of the pixels become black, and as many white. */
 export function stretchContrast(image: GrayImage, clippedShare: number): GrayImage {
   const histogram = new Uint32Array(256);
   for (const level of image.pixels) histogram[level] = (histogram[level] ?? 0) + 1;
-  const findLevel = (share: number): number => {
-    let pixelCount = 0;
-    return histogram.findIndex((count) => (pixelCount += count) >= share * image.pixels.length);
-  };
-  const black = findLevel(clippedShare);
-  const white = findLevel(1 - clippedShare);
+  const black = findLevelAtRank(histogram, clippedShare * image.pixels.length);
+  const white = findLevelAtRank(histogram, (1 - clippedShare) * image.pixels.length);
   if (white === black) return image;
   const levels = Uint8ClampedArray.from(
     histogram,
@@ -60,16 +60,4 @@ export function sampleRegion(image: GrayImage, region: TextRegion, width: number
     }
   }
   return { pixels, width, height };
-}
-
-function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
-  const clampedX = Math.max(0, Math.min(width - 1, x));
-  const clampedY = Math.max(0, Math.min(height - 1, y));
-  const rightWeight = clampedX - Math.floor(clampedX);
-  const bottomWeight = clampedY - Math.floor(clampedY);
-  const index = Math.floor(clampedY) * width + Math.floor(clampedX);
-  const top = (pixels[index] ?? 0) * (1 - rightWeight) + (pixels[index + 1] ?? 0) * rightWeight;
-  const bottom =
-    (pixels[index + width] ?? 0) * (1 - rightWeight) + (pixels[index + width + 1] ?? 0) * rightWeight;
-  return top * (1 - bottomWeight) + bottom * bottomWeight;
 }

@@ -1,15 +1,15 @@
-import { getSum } from '../statistics';
+import type { GrayImage } from '@fti/domain/gray-image';
+import { calculateSum } from '@fti/domain/statistics';
 import type { TextRegion } from '../text-box';
 import { alignRegion, turnRegion } from './detect-regions';
-import type { GrayImage } from './gray-image';
 import type { Models } from './models';
 import { recognizeRegion } from './recognize-region';
 
 const MAX_SAMPLE_COUNT = 12;
 const MIN_SAMPLE_ASPECT_RATIO = 2.5;
 const MAX_SAMPLE_ASPECT_RATIO = 5;
-/** The lead, in confident characters, at which sampling stops. */
-const DECISIVE_LEAD = 10;
+/** The margin, in confident characters, at which sampling stops. */
+const DECISIVE_MARGIN = 10;
 
 /** Returns the reading direction of the page, in radians clockwise from the x axis. */
 export async function findPageAngle(
@@ -26,22 +26,22 @@ export async function findPageAngle(
 
   async function countConfidentCharacters(region: TextRegion): Promise<number> {
     const characters = await recognizeRegion(models, image, region);
-    return getSum(characters.map(({ probability }) => probability ** 4));
+    return calculateSum(characters.map(({ probability }) => probability ** 4));
   }
 
   // The geometry cannot tell upright from upside-down, but inverted text yields few confident characters.
-  let lead = 0;
+  let uprightMargin = 0;
   for (const sample of samples) {
-    lead +=
+    uprightMargin +=
       (await countConfidentCharacters(sample)) - (await countConfidentCharacters(turnRegion(sample, 2)));
-    if (Math.abs(lead) >= DECISIVE_LEAD) break;
+    if (Math.abs(uprightMargin) >= DECISIVE_MARGIN) break;
   }
-  return lead >= 0 ? axisAngle : axisAngle + Math.PI;
+  return uprightMargin >= 0 ? axisAngle : axisAngle + Math.PI;
 }
 
 /** Returns the regions' mean direction modulo a half turn, weighted by how elongated each one is. */
 function getAxisAngle(regions: TextRegion[]): number {
   const sumComponent = (project: (angle: number) => number): number =>
-    getSum(regions.map(({ width, height, angle }) => (width / height - 1) * project(2 * angle)));
+    calculateSum(regions.map(({ width, height, angle }) => (width / height - 1) * project(2 * angle)));
   return Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / 2;
 }

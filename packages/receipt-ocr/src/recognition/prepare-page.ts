@@ -1,6 +1,7 @@
-import { getMedian } from '../statistics';
+import type { GrayImage } from '@fti/domain/gray-image';
+import { calculateMedian } from '@fti/domain/statistics';
 import { detectRegions } from './detect-regions';
-import { decodeImage, stretchContrast, type GrayImage } from './gray-image';
+import { decodeImage, stretchContrast } from './gray-image';
 import type { Models } from './models';
 import { findPageAngle } from './page-angle';
 import { straightenPage } from './straighten-page';
@@ -26,6 +27,6 @@ export async function preparePage(models: Models, bytes: Uint8Array): Promise<Pa
   if (regions.length === 0) return undefined;
   return {
     image: await straightenPage(photo, regions, await findPageAngle(models, photo, regions)),
-    textHeight: getMedian(regions.map(({ height }) => height)),
+    textHeight: calculateMedian(regions.map(({ height }) => height)),
   };
 }

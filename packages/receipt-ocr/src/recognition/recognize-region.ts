@@ -1,7 +1,8 @@
-import { getMean } from '../statistics';
+import type { GrayImage } from '@fti/domain/gray-image';
+import { calculateMean } from '@fti/domain/statistics';
 import type { TextBox, TextRegion } from '../text-box';
 import type { DecodedCharacter } from './decode-characters';
-import { sampleRegion, stretchContrast, type GrayImage } from './gray-image';
+import { sampleRegion, stretchContrast } from './gray-image';
 import type { Models } from './models';
 import { restoreSpaces } from './restore-spaces';
 
@@ -36,7 +37,7 @@ export async function recognizeRegions(
   const boxes: TextBox[] = [];
   for (const region of regions) {
     const characters = await recognizeRegion(models, image, region);
-    if (getMean(characters.map(({ probability }) => probability)) >= minConfidence) {
+    if (calculateMean(characters.map(({ probability }) => probability)) >= minConfidence) {
       boxes.push({ ...region, text: restoreSpaces(characters) });
     }
   }

@@ -1,4 +1,4 @@
-import { getMean } from '../statistics';
+import { calculateMean } from '@fti/domain/statistics';
 import type { DecodedCharacter } from './decode-characters';
 
 const LIKELY_SPACE_PROBABILITY = 0.1;
@@ -16,7 +16,7 @@ export function restoreSpaces(characters: DecodedCharacter[]): string {
     ...character,
     gap: character.frame - (characters[index - 1]?.frame ?? character.frame),
   }));
-  const pitch = getMean(
+  const pitch = calculateMean(
     spacedCharacters
       .slice(1)
       .filter(({ spaceProbability }) => spaceProbability <= LIKELY_SPACE_PROBABILITY)

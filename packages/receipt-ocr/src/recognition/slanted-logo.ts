@@ -1,5 +1,6 @@
+import type { GrayImage } from '@fti/domain/gray-image';
 import { detectRegions } from './detect-regions';
-import { sampleRegion, type GrayImage } from './gray-image';
+import { sampleRegion } from './gray-image';
 import type { Models } from './models';
 import { recognizeRegions } from './recognize-region';
 

@@ -1,7 +1,8 @@
-import { getMedian } from '../statistics';
+import type { GrayImage } from '@fti/domain/gray-image';
+import { calculateMedian } from '@fti/domain/statistics';
 import type { TextRegion } from '../text-box';
 import { alignRegion } from './detect-regions';
-import { toGrayImage, toPipeline, type GrayImage } from './gray-image';
+import { toGrayImage, toPipeline } from './gray-image';
 
 /** Resampling blurs small print, so a tilt under this is left for row grouping to follow. */
 const MIN_CORRECTED_TILT_DEGREES = 3;
@@ -23,7 +24,7 @@ export async function straightenPage(
 
   const cosine = Math.cos((degrees * Math.PI) / 180);
   const sine = Math.sin((degrees * Math.PI) / 180);
-  const margin = MARGIN_TEXT_HEIGHTS * getMedian(regions.map(({ height }) => height));
+  const margin = MARGIN_TEXT_HEIGHTS * calculateMedian(regions.map(({ height }) => height));
   const xEdges: number[] = [];
   const yEdges: number[] = [];
   for (const region of regions) {

@@ -1,5 +1,5 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '../replica/snapshot';
 

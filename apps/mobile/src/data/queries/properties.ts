@@ -1,4 +1,4 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { compareText } from '@fti/domain/text';
 import type { Property } from '@fti/domain/rows/catalog';
 import { compareTimestamps } from '@fti/domain/time';

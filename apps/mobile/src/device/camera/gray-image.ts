@@ -1,16 +1,11 @@
+import { interpolatePixel, type GrayImage } from '@fti/domain/gray-image';
+
 /** Four bytes a pixel, as in `ImageData`. */
 export interface RgbaImage {
   data: Uint8ClampedArray<ArrayBuffer>;
   width: number;
   height: number;
   colorSpace: 'srgb' | 'display-p3';
-}
-
-/** One byte a pixel. */
-export interface GrayImage {
-  pixels: Uint8ClampedArray;
-  width: number;
-  height: number;
 }
 
 function createImage(width: number, height: number): GrayImage {
@@ -20,22 +15,6 @@ function createImage(width: number, height: number): GrayImage {
 function clampIndex(index: number, length: number): number {
   if (index < 0) return 0;
   return index > length - 1 ? length - 1 : index;
-}
-
-/** Bilinear. A position outside the image reads the nearest edge. */
-function interpolatePixel(
-  { pixels, width, height }: GrayImage,
-  unclampedX: number,
-  unclampedY: number,
-): number {
-  const x = clampIndex(unclampedX, width);
-  const y = clampIndex(unclampedY, height);
-  const index = Math.trunc(y) * width + Math.trunc(x);
-  const rightShare = x - Math.trunc(x);
-  const upper = (pixels[index] ?? 0) * (1 - rightShare) + (pixels[index + 1] ?? 0) * rightShare;
-  const lower =
-    (pixels[index + width] ?? 0) * (1 - rightShare) + (pixels[index + width + 1] ?? 0) * rightShare;
-  return upper + (lower - upper) * (y - Math.trunc(y));
 }
 
 export function convertToGray({ data, width, height }: RgbaImage): GrayImage {

@@ -1,6 +1,6 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { parseDecimal } from '@fti/domain/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

@@ -1,4 +1,5 @@
-import { validateAdjustNote, type AdjustPayload, type AdjustReason } from '@fti/domain/commands/stock/adjust';
+import { validateReasonNote } from '@fti/domain/commands/reason-note';
+import type { AdjustPayload, AdjustReason } from '@fti/domain/commands/stock/adjust';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, validateQuantity } from '@fti/domain/quantity';
 
@@ -39,7 +40,7 @@ export function validateAdjustment(values: AdjustValues, availableQuantity: numb
   if (-getQuantityDelta(values) > availableQuantity) return describeShortage(availableQuantity);
   if (!values.reason || !REASONS_BY_DIRECTION[values.direction].includes(values.reason))
     return 'Choose a reason';
-  return validateQuantity(values.amount, 'positive') ?? validateAdjustNote(values.reason, values.note);
+  return validateQuantity(values.amount, 'positive') ?? validateReasonNote(values.reason, values.note);
 }
 
 /** For example "1 as damaged". */

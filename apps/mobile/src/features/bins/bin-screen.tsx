@@ -1,6 +1,6 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { isLowBin } from '@fti/domain/ledger/bins';
 import { formatQuantity } from '@fti/domain/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';

@@ -1,6 +1,6 @@
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';

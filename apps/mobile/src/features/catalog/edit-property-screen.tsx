@@ -1,5 +1,5 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Property } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';

@@ -2,7 +2,7 @@ import { describeLocation, describeProduct, describeProperty } from '@fti/domain
 import { compareAttentionItems } from '@fti/domain/fleet/attention';
 import { sumItemValues, type AttentionItem, type AttentionKind } from '@fti/domain/fleet/attention-item';
 import { UNSYNCED_AFTER_DAYS } from '@fti/domain/fleet/thresholds';
-import { groupByKey, type Group } from '@fti/domain/orders/group-by-key';
+import { groupByKey, type Group } from '@fti/domain/group-by-key';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { formatCount, joinDetails } from '@fti/domain/text';

@@ -1,7 +1,7 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '@/data/replica/snapshot';
 import {
   findShortLine,

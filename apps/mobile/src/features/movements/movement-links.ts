@@ -1,7 +1,7 @@
 import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
 import { describeLocation } from '@fti/domain/commands/descriptions';
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { formatQuantity } from '@fti/domain/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
 import { joinDetails } from '@fti/domain/text';

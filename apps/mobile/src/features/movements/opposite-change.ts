@@ -1,4 +1,4 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
 import type { StockChange } from '@/shared/stock/count-questions';

@@ -1,4 +1,4 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';

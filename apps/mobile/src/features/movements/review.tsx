@@ -1,7 +1,7 @@
-import { trimToNull } from '@fti/domain/commands/guards';
 import { MISSING_REVIEW_NOTE_MESSAGE } from '@fti/domain/commands/reviews/review-movement';
 import { LIMITS } from '@fti/domain/limits';
 import type { MovementReview } from '@fti/domain/rows/stock';
+import { trimToNull } from '@fti/domain/text';
 import { formatDate } from '@fti/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';

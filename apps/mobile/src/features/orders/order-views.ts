@@ -1,7 +1,7 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { calculateValue, sumValues } from '@fti/domain/money';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';

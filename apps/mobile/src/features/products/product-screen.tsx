@@ -1,4 +1,4 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

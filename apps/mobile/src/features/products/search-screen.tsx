@@ -1,6 +1,6 @@
 import { findCodeMatches } from '@fti/domain/barcode-lookup';
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { joinDetails } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

@@ -1,6 +1,6 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { TemplateLine, VanTemplate } from '@fti/domain/rows/templates';
 import { compareText, formatCount, joinDetails } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,6 +1,6 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
 import { formatQuantity, subtractQuantities } from '@fti/domain/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import {
   MOVEMENT_TYPE_LABELS,

@@ -1,8 +1,8 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { addQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 

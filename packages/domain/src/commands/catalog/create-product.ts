@@ -1,7 +1,8 @@
 import { validateUnitCost } from '../../money';
 import type { RowReader } from '../../rows/row-store';
+import { trimToNull } from '../../text';
 import { Rejection, type CommandDefinition } from '../definition';
-import { requireManager, requireText, requireValid, trimToNull } from '../guards';
+import { requireManager, requireText, requireValid } from '../guards';
 
 export const DEFAULT_UNIT = 'each';
 const GENERATED_SKU_MIN_DIGITS = 6;

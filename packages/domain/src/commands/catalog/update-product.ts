@@ -1,9 +1,10 @@
 import { deriveId } from '../../ids';
 import { validateUnitCost } from '../../money';
 import type { Product } from '../../rows/catalog';
+import { trimToNull } from '../../text';
 import type { CommandContext, CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
-import { requireManager, requireProduct, requireText, requireValid, trimToNull } from '../guards';
+import { requireManager, requireProduct, requireText, requireValid } from '../guards';
 import { requireUnusedSku } from './create-product';
 
 export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog'>;

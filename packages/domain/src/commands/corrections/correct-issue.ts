@@ -2,10 +2,17 @@ import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { formatQuantity, subtractQuantities } from '../../quantity';
 import type { RowReader } from '../../rows/row-store';
 import type { Issue, Movement } from '../../rows/stock';
+import { trimToNull } from '../../text';
 import { addDuration, type Timestamp } from '../../time';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
-import { canAccessLocation, mapLines, requireProperty, requireQuantity, trimToNull } from '../guards';
+import {
+  findAccessibleRow,
+  mapLines,
+  requireDistinctLines,
+  requireProperty,
+  requireQuantity,
+} from '../guards';
 import { normalizeJobNumber } from '../stock/issue';
 import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 
@@ -55,10 +62,10 @@ export function validateCorrectedQuantity({ issuedQuantity }: IssueLine, qty: nu
   return qty > issuedQuantity ? `Only ${formatQuantity(issuedQuantity)} still issued` : undefined;
 }
 
-function requireIssue({ rows, actor }: CommandContext, issueId: string): Issue {
-  const issue = rows.getRow('issues', issueId);
-  const location = issue && rows.getRow('locations', issue.location_id);
-  if (location && canAccessLocation(actor, location)) return issue;
+function requireIssue(context: CommandContext, issueId: string): Issue {
+  const { rows, actor } = context;
+  const issue = findAccessibleRow(context, 'issues', issueId);
+  if (issue) return issue;
   const result = rows.getRow('command_results', issueId);
   if (result?.status === 'rejected' && result.code !== 'location_unavailable') {
     throw new Rejection('not_found', 'The issue itself was rejected, so there is nothing to correct');
@@ -69,9 +76,7 @@ function requireIssue({ rows, actor }: CommandContext, issueId: string): Issue {
 
 /** Puts back the difference of each line that `command` lowers. Returns whether any stock moved. */
 function postReductions(context: CommandContext, issue: Issue, command: CorrectIssuePayload): boolean {
-  if (new Set(command.lines.map((line) => line.movement_id)).size < command.lines.length) {
-    throw new Rejection('invalid', 'A part is listed twice');
-  }
+  requireDistinctLines(command.lines, 'movement_id', 'A part is listed twice');
   const issueLines = new Map(listIssueLines(context.rows, issue.id).map((line) => [line.movement.id, line]));
   const reductions = mapLines(command.lines, ({ movement_id, qty }) => {
     requireQuantity(qty, 'nonNegative');

@@ -1,11 +1,14 @@
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postTransfer } from '../../ledger/post-transfer';
 import { formatQuantity, validateQuantity } from '../../quantity';
+import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementType } from '../../rows/stock';
+import { trimToNull } from '../../text';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
-import { getCurrentRow, requireManager, requireValid, trimToNull } from '../guards';
+import { requireManager, requireValid } from '../guards';
+import { validateReasonNote } from '../reason-note';
 import { getUnreversedQuantity, buildOppositeDetails, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 
@@ -62,7 +65,7 @@ export function validateReversal(
     return 'Part of this was just reversed. Go back and check.';
   }
   if (qty > unreversedQuantity) return `Only ${formatQuantity(unreversedQuantity)} left to reverse`;
-  return reason === 'other' && trimToNull(note) === null ? 'Say what happened' : undefined;
+  return validateReasonNote(reason, note);
 }
 
 function requireMovement(movement: Movement | undefined): Movement {

@@ -1,5 +1,5 @@
+import { groupByKey, type Group } from '../../group-by-key';
 import { getBinAt } from '../../ledger/ledger-order';
-import { groupByKey, type Group } from '../../orders/group-by-key';
 import { sumQuantities } from '../../quantity';
 import type { CountEntry } from '../../rows/counts';
 import type { RowReader } from '../../rows/row-store';

@@ -3,13 +3,13 @@ import { LIMITS } from '../../limits';
 import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
 import type { RowReader } from '../../rows/row-store';
 import { formatCount } from '../../text';
-import { compareTimestamps } from '../../time';
+import { compareTimestamps, toTimestamp, type Timestamp } from '../../time';
 import { Rejection, type CommandContext } from '../definition';
 import { describeLocation } from '../descriptions';
 import {
-  correctDeviceTime,
   mapLines,
   requireBin,
+  requireDistinctLines,
   requireLocation,
   requireQuantity,
   requireValid,
@@ -31,6 +31,13 @@ export function validateEntryCount(entryCount: number): string | undefined {
 /** For example "3 bins in Van 1". */
 export function describeEntries(command: CountEntriesPayload, rows: RowReader): string {
   return `${formatCount(command.lines.length, 'bin')} in ${describeLocation(rows, command.location_id)}`;
+}
+
+/** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
+function correctDeviceTime(context: CommandContext, deviceTime: Timestamp): Timestamp {
+  return toTimestamp(
+    Math.min(Date.parse(deviceTime) + context.clockOffsetMs, Date.parse(context.occurredAt)),
+  );
 }
 
 /** Validates `command` and returns it as an unconfirmed count, with corrected times and book quantities. */
@@ -67,7 +74,5 @@ export function buildCycleCount(
 
 /** Opening stock has one order line per bin. */
 export function requireDistinctBins(lines: readonly { bin_id: string }[]): void {
-  if (new Set(lines.map((line) => line.bin_id)).size < lines.length) {
-    throw new Rejection('invalid', 'Opening stock can list each bin only once');
-  }
+  requireDistinctLines(lines, 'bin_id', 'Opening stock can list each bin only once');
 }

@@ -1,5 +1,6 @@
 import { LOCATION_KINDS, type Location } from '../../rows/locations';
 import type { RowReader } from '../../rows/row-store';
+import { isSameName } from '../../text';
 import { Rejection, type CommandContext } from '../definition';
 import { mapLines, requireValid } from '../guards';
 
@@ -8,19 +9,14 @@ export type LocationFields = Pick<
   'id' | 'name' | 'kind' | 'assigned_member_ids' | 'accepts_drop_offs'
 >;
 
-function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 /**
  * Returns why the location with `locationId` cannot have `name`, or undefined. An archived location keeps its
  * name reserved, because a queued movement can restore it.
  */
 export function validateLocationName(rows: RowReader, locationId: string, name: string): string | undefined {
-  const normalizedName = normalizeName(name);
-  if (normalizedName === '') return 'Enter a name for the location';
+  if (name.trim() === '') return 'Enter a name for the location';
   const duplicate = LOCATION_KINDS.flatMap((kind) => rows.findRows('locations', { kind })).find(
-    (location) => location.id !== locationId && normalizeName(location.name) === normalizedName,
+    (location) => location.id !== locationId && isSameName(location.name, name),
   );
   if (!duplicate) return undefined;
   return duplicate.archived ? 'An archived location has that name' : 'Another location has that name';

@@ -1,9 +1,9 @@
 import { findOrderLines } from '../../orders/order-lines';
 import { formatCount } from '../../text';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { mapLines, requireManager, requireQuantity } from '../guards';
-import { describeOrder, requireOrder } from './order-guards';
+import { describeLocation, describeOrder } from '../descriptions';
+import { mapLines, requireLines, requireManager, requireQuantity } from '../guards';
+import { requireOrder } from './order-guards';
 
 export const MAX_ORDERS_PER_APPROVAL = 500;
 
@@ -33,7 +33,7 @@ export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
     if (!isUnchanged) {
       throw new Rejection('conflict', 'This proposal has changed. Check its lines, then approve it again.');
     }
-    if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
+    requireLines(lines);
     for (const line of lines) {
       const approvedQuantity = seenLines.get(line.bin_id)?.approved_qty ?? line.qty_ordered;
       if (approvedQuantity === line.qty_ordered) continue;
@@ -46,7 +46,7 @@ export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
   describe: (command, rows) => `Approve ${describeOrder(rows, command.order_id)}`,
 };
 
-function approveNamingLocation(context: CommandContext, approval: ApproveOrderPayload): void {
+function approveWithLocationInMessage(context: CommandContext, approval: ApproveOrderPayload): void {
   try {
     approveOrder.decide(approval, context);
   } catch (error) {
@@ -60,8 +60,8 @@ function approveNamingLocation(context: CommandContext, approval: ApproveOrderPa
 export const approveOrders: CommandDefinition<{ orders: ApproveOrderPayload[] }> = {
   decide({ orders }, context) {
     requireManager(context);
-    if (orders.length === 0) throw new Rejection('invalid', 'Choose at least one proposal');
-    mapLines(orders, (approval) => approveNamingLocation(context, approval));
+    requireLines(orders, 'Choose at least one proposal');
+    mapLines(orders, (approval) => approveWithLocationInMessage(context, approval));
   },
 
   describe: ({ orders }) => `Approve ${formatCount(orders.length, 'proposal')}`,

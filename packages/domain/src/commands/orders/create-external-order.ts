@@ -1,10 +1,10 @@
 import { deriveId } from '../../ids';
 import { getOrCreateBin } from '../../ledger/bins';
 import { parseOptionalShelfCode } from '../../shelf-code';
-import { formatCount } from '../../text';
+import { formatCount, trimToNull } from '../../text';
 import { Rejection, type CommandDefinition } from '../definition';
 import { describeLocation } from '../descriptions';
-import { mapLines, requireManager, requireQuantity, trimToNull } from '../guards';
+import { mapLines, requireLines, requireManager, requireQuantity } from '../guards';
 import { requireOrderableLocation } from './order-guards';
 import { increaseOrderLine, insertOrderLine } from './write-order-lines';
 
@@ -22,7 +22,7 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
     const { rows, actor, occurredAt } = context;
     requireManager(context);
     requireOrderableLocation(context, location_id);
-    if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
+    requireLines(lines);
     if (rows.getRow('orders', order_id)) throw new Rejection('conflict', 'This order was already entered');
     const order = rows.putRow('orders', {
       id: order_id,

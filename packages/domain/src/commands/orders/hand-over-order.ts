@@ -3,8 +3,16 @@ import { getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../quantity';
 import type { Order, OrderLine } from '../../rows/orders';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { mapLines, requireCurrentBin, requireManager, requireProduct, requireQuantity } from '../guards';
-import { describeOrder, requireOrderLine, requireWarehouseOrder } from './order-guards';
+import { describeOrder } from '../descriptions';
+import {
+  mapLines,
+  requireCurrentBin,
+  requireLines,
+  requireManager,
+  requireProduct,
+  requireQuantity,
+} from '../guards';
+import { requireOrderLine, requireWarehouseOrder } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
 const HANDOVER_REASON = 'warehouse restock';
@@ -60,7 +68,7 @@ export const handOverOrder: CommandDefinition<HandOverOrderPayload> = {
   decide({ order_id, lines }, context) {
     requireManager(context);
     const order = requireWarehouseOrder(context, order_id);
-    if (lines.length === 0) throw new Rejection('invalid', 'Enter what was handed over');
+    requireLines(lines, 'Enter what was handed over');
     mapLines(lines, ({ order_line_id, seen_remaining_qty }) => {
       if (getRemainingQuantity(requireOrderLine(context, order, order_line_id)) !== seen_remaining_qty) {
         throw new Rejection(

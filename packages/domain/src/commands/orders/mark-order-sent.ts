@@ -1,6 +1,8 @@
+import { trimToNull } from '../../text';
 import type { CommandDefinition } from '../definition';
-import { requireManager, trimToNull } from '../guards';
-import { describeOrder, requireUnplacedOrder } from './order-guards';
+import { describeOrder } from '../descriptions';
+import { requireManager } from '../guards';
+import { requireUnplacedOrder } from './order-guards';
 
 export const markOrderSent: CommandDefinition<{ order_id: string; reference?: string | null }> = {
   decide(command, context) {

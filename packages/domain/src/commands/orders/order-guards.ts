@@ -1,8 +1,6 @@
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
-import type { RowReader } from '../../rows/row-store';
 import { Rejection, type CommandContext } from '../definition';
-import { describeLocation } from '../descriptions';
-import { canAccessLocation, requireLocation } from '../guards';
+import { findAccessibleRow, requireLocation } from '../guards';
 
 const STATUS_CONFLICT_MESSAGES: Record<OrderStatus, string> = {
   proposed: 'This order has not been approved yet',
@@ -15,9 +13,8 @@ const STATUS_CONFLICT_MESSAGES: Record<OrderStatus, string> = {
 
 /** Returns the order if it has one of `statuses`. An unknown order and an unassigned one look alike. */
 export function requireOrder(context: CommandContext, orderId: string, statuses: OrderStatus[]): Order {
-  const order = context.rows.getRow('orders', orderId);
-  const location = order && context.rows.getRow('locations', order.location_id);
-  if (!location || !canAccessLocation(context.actor, location)) {
+  const order = findAccessibleRow(context, 'orders', orderId);
+  if (!order) {
     throw new Rejection('location_unavailable', 'That order is not for a location assigned to you');
   }
   if (!statuses.includes(order.status))
@@ -48,6 +45,12 @@ export function requireWarehouseOrder(context: CommandContext, orderId: string):
   return order;
 }
 
+export function requireUnremovedLine({ rows }: CommandContext, lineId: string): OrderLine {
+  const line = rows.getRow('order_lines', lineId);
+  if (!line || line.removed) throw new Rejection('not_found', 'That part is no longer on an order');
+  return line;
+}
+
 export function requireOrderLine({ rows }: CommandContext, order: Order, lineId: string): OrderLine {
   const line = rows.getRow('order_lines', lineId);
   if (line?.order_id !== order.id || line.removed) {
@@ -59,9 +62,4 @@ export function requireOrderLine({ rows }: CommandContext, order: Order, lineId:
 export function requireOrderableLocation(context: CommandContext, locationId: string): void {
   const { name, archived } = requireLocation(context, locationId);
   if (archived) throw new Rejection('conflict', `${name} is archived, so nothing can be ordered for it`);
-}
-
-export function describeOrder(rows: RowReader, orderId: string): string {
-  const order = rows.getRow('orders', orderId);
-  return order ? `the order for ${describeLocation(rows, order.location_id)}` : 'an order';
 }

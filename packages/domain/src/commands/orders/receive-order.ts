@@ -4,9 +4,9 @@ import { getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../quantity';
 import type { OrderLine } from '../../rows/orders';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { mapLines, requireQuantity, requireText } from '../guards';
-import { describeOrder, requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
+import { describeOrder, describeProduct } from '../descriptions';
+import { mapLines, requireDistinctLines, requireLines, requireQuantity, requireText } from '../guards';
+import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
 export interface DeliveryLine {
@@ -97,10 +97,8 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
   decide(command, context) {
     const order = requireOrder(context, command.order_id, ['sent', 'partially_received']);
     requireNoWarehouse(order);
-    if (command.lines.length === 0) throw new Rejection('invalid', 'Enter what arrived');
-    if (new Set(command.lines.map((line) => line.order_line_id)).size < command.lines.length) {
-      throw new Rejection('invalid', 'A delivery can list each part only once');
-    }
+    requireLines(command.lines, 'Enter what arrived');
+    requireDistinctLines(command.lines, 'order_line_id', 'A delivery can list each part only once');
     mapLines(command.lines, (deliveryLine) => {
       const { order_line_id, qty, surplus_qty = 0, write_off_reason = null } = deliveryLine;
       requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');

@@ -1,7 +1,9 @@
 import { findOrderLines } from '../../orders/order-lines';
+import { trimToNull } from '../../text';
 import type { CommandDefinition } from '../definition';
-import { requireManager, trimToNull } from '../guards';
-import { describeOrder, requireNoPurchaseOrder, requireOrder } from './order-guards';
+import { describeOrder } from '../descriptions';
+import { requireManager } from '../guards';
+import { requireNoPurchaseOrder, requireOrder } from './order-guards';
 
 /** Ends an order that has not been sent, which lets its bins be proposed again. */
 export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {

@@ -1,12 +1,12 @@
+import { groupByKey } from '../../group-by-key';
 import { deriveId } from '../../ids';
-import { groupByKey } from '../../orders/group-by-key';
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
 import { subtractQuantities } from '../../quantity';
 import type { Order, OrderLine } from '../../rows/orders';
 import { formatCount } from '../../text';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { mapLines, requireManager, requireQuantity } from '../guards';
-import { requireWarehouseOrder } from './order-guards';
+import { mapLines, requireDistinctLines, requireLines, requireManager, requireQuantity } from '../guards';
+import { requireUnremovedLine, requireWarehouseOrder } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 import { NO_PLACEMENT } from './split-orders';
 
@@ -28,8 +28,7 @@ function requireRelease(
   { order_line_id, qty, seen_remaining_qty }: ReleasedLine,
 ): Release {
   requireQuantity(qty, 'positive');
-  const line = context.rows.getRow('order_lines', order_line_id);
-  if (!line || line.removed) throw new Rejection('not_found', 'That part is no longer on an order');
+  const line = requireUnremovedLine(context, order_line_id);
   const order = requireWarehouseOrder(context, line.order_id);
   if (getRemainingQuantity(line) !== seen_remaining_qty || qty > seen_remaining_qty) {
     throw new Rejection('conflict', 'The pick list has just changed. Check it, then try again.');
@@ -75,10 +74,8 @@ function releaseFromOrder(context: CommandContext, order: Order, releases: Relea
 export const releasePickLines: CommandDefinition<{ lines: ReleasedLine[] }> = {
   decide({ lines }, context) {
     requireManager(context);
-    if (lines.length === 0) throw new Rejection('invalid', 'Add at least one part');
-    if (new Set(lines.map((line) => line.order_line_id)).size < lines.length) {
-      throw new Rejection('invalid', 'List each part only once');
-    }
+    requireLines(lines);
+    requireDistinctLines(lines, 'order_line_id', 'List each part only once');
     const releases = mapLines(lines, (line) => requireRelease(context, line));
     for (const orderReleases of groupByKey(releases, ({ order }) => order.id)) {
       releaseFromOrder(context, orderReleases[0].order, orderReleases);

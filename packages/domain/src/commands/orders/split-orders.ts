@@ -1,10 +1,10 @@
+import { groupByKey } from '../../group-by-key';
 import { deriveId } from '../../ids';
-import { groupByKey } from '../../orders/group-by-key';
 import { findOrderLines } from '../../orders/order-lines';
 import type { Order, OrderLine } from '../../rows/orders';
-import { Rejection, type CommandContext } from '../definition';
-import { mapLines } from '../guards';
-import { requireUnplacedOrder } from './order-guards';
+import type { CommandContext } from '../definition';
+import { mapLines, requireLines } from '../guards';
+import { requireUnplacedOrder, requireUnremovedLine } from './order-guards';
 
 type Placement = Pick<Order, 'purchase_order_id' | 'warehouse_id' | 'pick_listed_at' | 'reference'>;
 
@@ -17,10 +17,9 @@ export const NO_PLACEMENT: Placement = {
 
 /** Returns the lines, each of which must be on an approved order that has no purchase order or warehouse. */
 export function requireUnplacedLines(context: CommandContext, lineIds: string[]): OrderLine[] {
-  if (lineIds.length === 0) throw new Rejection('invalid', 'Add at least one part');
+  requireLines(lineIds);
   return mapLines(Array.from(new Set(lineIds)), (lineId) => {
-    const line = context.rows.getRow('order_lines', lineId);
-    if (!line || line.removed) throw new Rejection('not_found', 'That part is no longer on an order');
+    const line = requireUnremovedLine(context, lineId);
     requireUnplacedOrder(context, line.order_id);
     return line;
   });

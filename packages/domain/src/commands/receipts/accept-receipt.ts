@@ -9,10 +9,10 @@ import {
 } from '../../receipts/receipt';
 import type { Receipt } from '../../rows/receipts';
 import type { Movement } from '../../rows/stock';
-import { formatCount } from '../../text';
+import { formatCount, trimToNull } from '../../text';
 import { getLaterTimestamp } from '../../time';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { canAccessLocation, mapLines, requireText, requireValid, trimToNull } from '../guards';
+import { findAccessibleRow, mapLines, requireText, requireValid } from '../guards';
 import { issue } from '../stock/issue';
 import { getLineProductId, getOrCreateLineProduct, recordAliases } from './line-product';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
@@ -43,10 +43,9 @@ export function isIssuedLine(line: ReviewedLine, propertyId: string | null | und
 }
 
 /** An unknown receipt and one of an unassigned location get the same rejection. */
-function requireOpenReceipt({ rows, actor }: CommandContext, receiptId: string): Receipt {
-  const receipt = rows.getRow('receipts', receiptId);
-  const location = receipt && rows.getRow('locations', receipt.location_id);
-  if (!location || !canAccessLocation(actor, location)) {
+function requireOpenReceipt(context: CommandContext, receiptId: string): Receipt {
+  const receipt = findAccessibleRow(context, 'receipts', receiptId);
+  if (!receipt) {
     throw new Rejection('location_unavailable', 'That receipt is not in a location assigned to you');
   }
   if (receipt.status === 'accepted') throw new Rejection('conflict', 'That receipt was already accepted');

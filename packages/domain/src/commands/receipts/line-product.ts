@@ -6,9 +6,10 @@ import {
 } from '../../receipts/line-identity';
 import { convertToStockUnits } from '../../receipts/receipt';
 import type { Product } from '../../rows/catalog';
+import { getCurrentRow } from '../../rows/current-row';
 import { createProduct } from '../catalog/create-product';
 import type { CommandContext } from '../definition';
-import { getCurrentRow, requireProduct } from '../guards';
+import { requireProduct } from '../guards';
 import type { ReviewedLine } from './reviewed-line';
 
 function createOffCatalogProduct(context: CommandContext, productId: string, line: ReviewedLine): Product {

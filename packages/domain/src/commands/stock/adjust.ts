@@ -1,9 +1,11 @@
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { formatSignedQuantity } from '../../quantity';
+import { trimToNull } from '../../text';
 import type { CommandDefinition } from '../definition';
 import { describeBinProduct } from '../descriptions';
-import { requireBin, requireQuantity, requireValid, trimToNull } from '../guards';
+import { requireBin, requireQuantity, requireValid } from '../guards';
+import { validateReasonNote } from '../reason-note';
 
 export const ADJUST_REASONS = ['damaged', 'found', 'lost', 'correction', 'other'] as const;
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
@@ -15,17 +17,10 @@ export interface AdjustPayload extends AlreadyCountedPayload {
   note?: string | null;
 }
 
-export function validateAdjustNote(
-  reason: AdjustReason,
-  note: string | null | undefined,
-): string | undefined {
-  return reason === 'other' && trimToNull(note) === null ? 'Say what happened' : undefined;
-}
-
 export const adjust: CommandDefinition<AdjustPayload> = {
   decide({ bin_id, qty_delta, reason, note, already_counted_line_ids }, context) {
     requireQuantity(qty_delta, 'nonZero');
-    requireValid(validateAdjustNote(reason, note));
+    requireValid(validateReasonNote(reason, note));
     requireBin(context, bin_id);
     postMovement(context, {
       key: 0,

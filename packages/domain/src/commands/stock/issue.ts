@@ -1,8 +1,10 @@
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
+import { getCurrentRow } from '../../rows/current-row';
+import { trimToNull } from '../../text';
 import { Rejection, type CommandDefinition } from '../definition';
 import { describeBinLines } from '../descriptions';
-import { getCurrentRow, mapLines, trimToNull } from '../guards';
+import { mapLines } from '../guards';
 import { requireSourceLines, type BinLine } from './source-lines';
 
 export interface IssuePayload extends AlreadyCountedPayload {

@@ -1,6 +1,6 @@
 import type { Bin } from '../../rows/stock';
 import { Rejection, type CommandContext } from '../definition';
-import { mapLines, requireBin, requireQuantity } from '../guards';
+import { mapLines, NO_LINES_MESSAGE, requireBin, requireQuantity } from '../guards';
 
 /** A command line that takes `qty` out of a bin. */
 export interface BinLine {
@@ -19,7 +19,7 @@ export function requireSourceLines(
     return { bin: requireBin(context, bin_id), qty };
   });
   const locationId = lines[0]?.bin.location_id;
-  if (locationId === undefined) throw new Rejection('invalid', 'Add at least one part');
+  if (locationId === undefined) throw new Rejection('invalid', NO_LINES_MESSAGE);
   if (lines.some(({ bin }) => bin.location_id !== locationId)) {
     throw new Rejection('invalid', `All parts of one ${commandNoun} must come from the same location`);
   }

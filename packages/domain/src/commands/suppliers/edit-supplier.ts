@@ -1,8 +1,10 @@
 import { normalizeEmail, validateEmail } from '../../accounts/credentials';
 import type { Supplier } from '../../rows/purchasing';
+import { trimToNull } from '../../text';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { requireManager, requireText, requireValid, trimToNull } from '../guards';
-import { describeSupplier, requireSupplier } from './supplier-guards';
+import { describeSupplier } from '../descriptions';
+import { requireManager, requireText, requireValid } from '../guards';
+import { requireSupplier } from './supplier-guards';
 
 export interface SupplierFields {
   name: string;

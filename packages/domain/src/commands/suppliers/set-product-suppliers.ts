@@ -1,10 +1,11 @@
 import { LIMITS } from '../../limits';
 import { validatePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
-import { formatCount } from '../../text';
+import { formatCount, trimToNull } from '../../text';
 import { Rejection, type CommandDefinition } from '../definition';
-import { mapLines, requireManager, requireProduct, requireValid, trimToNull } from '../guards';
-import { describeSupplier, requireActiveSupplier } from './supplier-guards';
+import { describeSupplier } from '../descriptions';
+import { mapLines, requireLines, requireManager, requireProduct, requireValid } from '../guards';
+import { requireActiveSupplier } from './supplier-guards';
 
 /** An absent field keeps its value while the supplier stays the same, and is cleared when it changes. */
 export interface ProductSupplierLine {
@@ -23,7 +24,7 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
   decide({ supplier_id, lines }, context) {
     requireManager(context);
     if (supplier_id !== null) requireActiveSupplier(context, supplier_id);
-    if (lines.length === 0) throw new Rejection('invalid', 'Choose at least one part');
+    requireLines(lines, 'Choose at least one part');
     if (lines.length > LIMITS.linesPerCommand) {
       throw new Rejection(
         'invalid',

@@ -1,5 +1,4 @@
 import type { Supplier } from '../../rows/purchasing';
-import type { RowReader } from '../../rows/row-store';
 import { Rejection, type CommandContext } from '../definition';
 
 export function requireSupplier({ rows }: CommandContext, supplierId: string): Supplier {
@@ -12,8 +11,4 @@ export function requireActiveSupplier(context: CommandContext, supplierId: strin
   const supplier = requireSupplier(context, supplierId);
   if (supplier.archived) throw new Rejection('conflict', `${supplier.name} is archived`);
   return supplier;
-}
-
-export function describeSupplier(rows: RowReader, supplierId: string): string {
-  return rows.getRow('suppliers', supplierId)?.name ?? 'a supplier';
 }

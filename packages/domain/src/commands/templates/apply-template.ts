@@ -3,9 +3,10 @@ import { formatCount } from '../../text';
 import { moveBin } from '../bins/move-bin';
 import { setBins } from '../bins/set-bins';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { mapLines, requireManager } from '../guards';
+import { describeTemplate } from '../descriptions';
+import { mapLines, requireLines, requireManager } from '../guards';
 import { recordSetupEvent } from './setup-progress';
-import { describeTemplate, requireActiveLocation, requireTemplate } from './template-guards';
+import { requireActiveLocation, requireTemplate } from './template-guards';
 import { planTemplate, resolveTemplateLines, type PlannedLine } from './template-plan';
 
 /** Bounds how long one command holds the organization's write lock. */
@@ -47,7 +48,7 @@ export const applyTemplate: CommandDefinition<ApplyTemplatePayload> = {
     if (template.revision_id !== command.revision_id)
       throw new Rejection('conflict', 'This template has been replaced. Check the preview again.');
     const maxLocationCount = getMaxLocationsPerCommand(template);
-    if (command.location_ids.length === 0) throw new Rejection('invalid', 'Choose a location');
+    requireLines(command.location_ids, 'Choose a location');
     if (command.location_ids.length > maxLocationCount) {
       const limit = formatCount(maxLocationCount, 'location');
       throw new Rejection('invalid', `Apply this template to at most ${limit} at a time`);

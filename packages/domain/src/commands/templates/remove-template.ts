@@ -1,6 +1,7 @@
 import type { CommandDefinition } from '../definition';
+import { describeTemplate } from '../descriptions';
 import { requireManager } from '../guards';
-import { describeTemplate, requireTemplate } from './template-guards';
+import { requireTemplate } from './template-guards';
 
 /** The bins that the template created stay. Its row stays too, so that devices learn of the removal. */
 export const removeTemplate: CommandDefinition<{ template_id: string }> = {

@@ -1,6 +1,6 @@
 import type { RowReader } from '../../rows/row-store';
 import type { TemplateLine } from '../../rows/templates';
-import { compareText, formatCount } from '../../text';
+import { compareText, formatCount, isSameName } from '../../text';
 import type { CommandDefinition } from '../definition';
 import { describeLocation } from '../descriptions';
 import { requireManager, requireValid } from '../guards';
@@ -16,11 +16,10 @@ export interface SaveTemplatePayload {
 }
 
 export function validateTemplateName(rows: RowReader, templateId: string, name: string): string | undefined {
-  const normalizedName = name.trim().toLowerCase();
-  if (normalizedName === '') return 'Enter a name for the template';
+  if (name.trim() === '') return 'Enter a name for the template';
   const isDuplicate = rows
     .findRows('van_templates', { status: 'active' })
-    .some((template) => template.id !== templateId && template.name.toLowerCase() === normalizedName);
+    .some((template) => template.id !== templateId && isSameName(template.name, name));
   return isDuplicate ? 'Another template has that name' : undefined;
 }
 

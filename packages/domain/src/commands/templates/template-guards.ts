@@ -1,5 +1,4 @@
 import type { Location } from '../../rows/locations';
-import type { RowReader } from '../../rows/row-store';
 import type { VanTemplate } from '../../rows/templates';
 import { Rejection, type CommandContext } from '../definition';
 import { requireLocation } from '../guards';
@@ -14,9 +13,4 @@ export function requireActiveLocation(context: CommandContext, locationId: strin
   const location = requireLocation(context, locationId);
   if (location.archived) throw new Rejection('conflict', `${location.name} is archived`);
   return location;
-}
-
-export function describeTemplate(rows: RowReader, templateId: string): string {
-  const template = rows.getRow('van_templates', templateId);
-  return template ? `the template ${template.name}` : 'a template';
 }

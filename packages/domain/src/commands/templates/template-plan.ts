@@ -1,8 +1,8 @@
 import { findProductBins } from '../../ledger/bins';
+import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
 import type { TemplateLine, VanTemplate } from '../../rows/templates';
-import { getCurrentRow } from '../guards';
 
 export interface ResolvedLines {
   /** By current product id. A product has one line per shelf. */

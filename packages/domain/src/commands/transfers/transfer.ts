@@ -2,10 +2,12 @@ import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { getOrCreateBin } from '../../ledger/bins';
 import { postTransfer } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../quantity';
+import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
+import { trimToNull } from '../../text';
 import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
 import { describeBinLines, describeProduct } from '../descriptions';
-import { canAccessLocation, getCurrentRow, mapLines, requireManager, trimToNull } from '../guards';
+import { canAccessLocation, mapLines, requireManager } from '../guards';
 import { requireSourceLines, type BinLine } from '../stock/source-lines';
 
 /**

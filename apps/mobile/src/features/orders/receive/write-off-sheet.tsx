@@ -1,7 +1,6 @@
-import { trimToNull } from '@fti/domain/commands/guards';
 import { LIMITS } from '@fti/domain/limits';
 import { formatQuantity } from '@fti/domain/quantity';
-import { capitalizeText } from '@fti/domain/text';
+import { capitalizeText, trimToNull } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';

@@ -1,7 +1,6 @@
 import { MAX_ORDERS_PER_APPROVAL } from '@fti/domain/commands/orders/approve-order';
-import { formatMoney } from '@fti/domain/money';
-import { groupByKey, type Group } from '@fti/domain/orders/group-by-key';
-import { sumAmounts } from '@fti/domain/orders/purchase-orders';
+import { groupByKey, type Group } from '@fti/domain/group-by-key';
+import { formatMoney, sumAmounts } from '@fti/domain/money';
 import { formatCount, joinDetails } from '@fti/domain/text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useMemo, useState, type ReactNode } from 'react';

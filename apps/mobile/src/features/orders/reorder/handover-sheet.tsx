@@ -1,8 +1,8 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
 import type { ReleasedLine } from '@fti/domain/commands/orders/release-pick-lines';
+import { groupByKey } from '@fti/domain/group-by-key';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { groupByKey } from '@fti/domain/orders/group-by-key';
 import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
 import type { Allocation } from '@fti/domain/orders/pick-list';
 import { formatQuantity } from '@fti/domain/quantity';

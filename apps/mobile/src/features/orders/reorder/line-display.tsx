@@ -1,6 +1,5 @@
-import { formatMoney } from '@fti/domain/money';
-import type { Group } from '@fti/domain/orders/group-by-key';
-import { sumAmounts } from '@fti/domain/orders/purchase-orders';
+import type { Group } from '@fti/domain/group-by-key';
+import { formatMoney, sumAmounts } from '@fti/domain/money';
 import { formatQuantity } from '@fti/domain/quantity';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';

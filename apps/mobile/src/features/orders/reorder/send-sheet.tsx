@@ -1,7 +1,6 @@
+import type { Group } from '@fti/domain/group-by-key';
 import { LIMITS } from '@fti/domain/limits';
-import { formatMoney } from '@fti/domain/money';
-import type { Group } from '@fti/domain/orders/group-by-key';
-import { sumAmounts } from '@fti/domain/orders/purchase-orders';
+import { formatMoney, sumAmounts } from '@fti/domain/money';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import { formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';

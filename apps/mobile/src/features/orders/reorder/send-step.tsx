@@ -1,4 +1,4 @@
-import { groupByKey } from '@fti/domain/orders/group-by-key';
+import { groupByKey } from '@fti/domain/group-by-key';
 import type { Product } from '@fti/domain/rows/catalog';
 import { compareText, formatCount, joinDetails } from '@fti/domain/text';
 import { addDuration, compareTimestamps } from '@fti/domain/time';

@@ -1,7 +1,7 @@
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { formatMoney } from '@fti/domain/money';
 import { formatSignedQuantity } from '@fti/domain/quantity';
 import { convertToStockUnits, isReturnLine, sumLineAmounts } from '@fti/domain/receipts/receipt';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
 import { joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';

@@ -1,10 +1,10 @@
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { formatUnitCost } from '@fti/domain/money';
 import { formatSignedQuantity } from '@fti/domain/quantity';
 import { convertToStockUnits } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource } from '@fti/domain/rows/receipts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PackageCheck from 'lucide-react-native/icons/package-check';

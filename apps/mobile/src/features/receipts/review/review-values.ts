@@ -1,5 +1,4 @@
 import type { Catalog } from '@fti/domain/barcode-lookup';
-import { getCurrentRow } from '@fti/domain/commands/guards';
 import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { findProductBins } from '@fti/domain/ledger/bins';
@@ -7,6 +6,7 @@ import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
 import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
 import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { formatCount } from '@fti/domain/text';
