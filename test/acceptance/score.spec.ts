@@ -65,7 +65,7 @@ test('a manager who was offline gets the records on reconnecting', async ({
   await getButton(page, /Van 1/).click();
   await context.setOffline(true);
   await getButton(page, '0 Receipts').click();
-  await expect(getText(page, 'The records did not load')).toBeVisible();
+  await expect(getText(page, 'Could not load the records')).toBeVisible();
 
   await context.setOffline(false);
 

@@ -16,7 +16,7 @@ import { SyncScheduler } from './sync/sync-scheduler';
 /** A command as a screen gives it. The client adds its time, and a `client_id` if it has none. */
 export type CommandInput = CommandBody & { client_id?: string; replaces_client_id?: string };
 
-export type SessionEndReason = 'signed_out' | 'refused';
+type SessionEndReason = 'signed_out' | 'refused';
 
 /** The data layer of one signed-in member. */
 export class Client {

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
-import { useAction } from '@/data/hooks/use-action';
 import { useIsOffline } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
 import { Button } from '@/ui/button';
 import type { Glyph } from '@/ui/icon';
 import { ConfirmSheet } from '@/ui/sheet';
-import { useShowToast } from '@/ui/toast';
+import { useOnlineCommand } from './use-online-command';
 
 interface OnlineCommandProps {
   command: CommandInput;
@@ -27,22 +25,18 @@ export function OnlineCommandSheet({
   onSuccess,
   onClose,
 }: OnlineCommandProps & { onClose: () => void }): ReactNode {
-  const sendCommand = useSendCommand();
-  const showToast = useShowToast();
-  const send = useAction(async () => {
-    await sendCommand(command);
+  const { buttonProps, error } = useOnlineCommand(command, successMessage, () => {
     onClose();
     onSuccess?.();
-    showToast({ message: successMessage });
   });
   return (
     <ConfirmSheet
       title={`${label}?`}
       message={message}
       confirmLabel={label}
-      isBusy={send.isRunning}
-      error={send.error}
-      onConfirm={send.run}
+      isBusy={buttonProps.isBusy}
+      error={error}
+      onConfirm={buttonProps.onPress}
       onClose={onClose}
     />
   );

@@ -6,7 +6,7 @@ import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'onBrand';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'onBrand';
 
 interface VariantColors {
   foreground: ColorName;

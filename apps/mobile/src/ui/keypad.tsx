@@ -56,7 +56,7 @@ export function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void })
   );
 }
 
-export interface KeypadAction {
+interface KeypadAction {
   label: string;
   icon: Glyph;
   onPress: () => void;

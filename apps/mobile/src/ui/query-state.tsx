@@ -8,14 +8,17 @@ interface QueryStateProps {
   subject: string;
   error: string | undefined;
   onRetry: () => void;
+  /** Further buttons for the error state. */
+  children?: ReactNode;
 }
 
 /** Fills the place of an online read until it has data. */
-export function QueryState({ subject, error, onRetry }: QueryStateProps): ReactNode {
+export function QueryState({ subject, error, onRetry, children }: QueryStateProps): ReactNode {
   if (error === undefined) return <LoadingState label={`Loading ${subject}`} />;
   return (
     <EmptyState icon={CloudOff} title={`Could not load ${subject}`} message={error}>
       <Button label="Try again" variant="secondary" onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

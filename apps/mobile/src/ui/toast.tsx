@@ -13,7 +13,7 @@ import { RADIUS, SIZE, SPACE } from './tokens';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

@@ -6,7 +6,7 @@ import { mergeServerRows } from '../queries/movements';
 import { useSnapshot } from './use-client';
 import { useServerQuery, type ServerQuery } from './use-server-query';
 
-export interface HistoryRecord<Row> {
+interface HistoryRecord<Row> {
   /** Undefined while neither the device nor the server has supplied it. */
   record: Row | undefined;
   /** The device's rows plus the server's rows that link to the record. */

@@ -1,12 +1,12 @@
 import type { MovementPage } from '@fti/domain/wire/history';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { describeError } from '../errors';
 import { isAssignedLocation } from '../queries/locations';
 import { listMovementEntries, mergeServerRows, type MovementEntry } from '../queries/movements';
-import { useClient, useSnapshot } from './use-client';
+import { useSnapshot } from './use-client';
+import { useServerPages } from './use-server-query';
 
-export interface MovementHistory {
+interface MovementHistory {
   /** Newest first. */
   entries: MovementEntry[];
   isLoading: boolean;
@@ -17,19 +17,13 @@ export interface MovementHistory {
 
 /** Merges the movements on the device with pages from the server, which it reads only when it has to. */
 export function useMovements(locationId: string, binId?: string): MovementHistory {
-  const { api } = useClient();
   const snapshot = useSnapshot();
   const [readsServer, setReadsServer] = useState(!isAssignedLocation(snapshot, locationId));
-  const query = useInfiniteQuery({
-    queryKey: ['movements', locationId, binId],
-    queryFn: ({ pageParam }) =>
-      api.request<MovementPage>('/api/movements', {
-        query: { location_id: locationId, bin_id: binId, before: pageParam },
-      }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_before,
-    enabled: readsServer,
-  });
+  const query = useServerPages<MovementPage>(
+    '/api/movements',
+    { location_id: locationId, bin_id: binId },
+    { enabled: readsServer },
+  );
 
   const entries = useMemo(() => {
     const pages = query.data?.pages ?? [];

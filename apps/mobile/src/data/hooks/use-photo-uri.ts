@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { readResponseBytes } from '../api/read-response-bytes';
 import type { Client } from '../client';
-import { describeError } from '../errors';
 import { useClient } from './use-client';
-import type { ServerQuery } from './use-server-query';
+import { toServerQuery, type ServerQuery } from './use-server-query';
 
 /** Keeps `String.fromCharCode` under the engine's limit on arguments. */
 const ENCODING_CHUNK_BYTES = 8192;
@@ -33,11 +32,11 @@ async function loadPhotoUri(
  */
 export function usePhotoUri(photoId: string, imageUrl?: string): ServerQuery<string | null> {
   const client = useClient();
-  const { data, error, refetch } = useQuery({
+  const result = useQuery({
     queryKey: ['receipt-photo', photoId],
     queryFn: () => loadPhotoUri(client, photoId, imageUrl),
     // A photo never changes, so a sync must not download it again.
     staleTime: 'static',
   });
-  return { data, error: error ? describeError(error) : undefined, refetch: () => void refetch() };
+  return toServerQuery(result);
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** In a browser, `denied` also covers a camera that is missing or in use. */
-export type CameraPermission = 'pending' | 'granted' | 'denied';
+type CameraPermission = 'pending' | 'granted' | 'denied';
 
 /** Asks for the camera on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): CameraPermission {

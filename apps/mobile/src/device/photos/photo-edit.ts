@@ -15,7 +15,7 @@ export interface PhotoEdit {
   insets: Record<Edge, number>;
 }
 
-export interface CropRectangle extends ImageSize {
+interface CropRectangle extends ImageSize {
   originX: number;
   originY: number;
 }

@@ -9,6 +9,7 @@ import {
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Bin } from '@fti/domain/rows/stock';
+import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { capitalizeText } from '@fti/domain/text';
 import type { ReactNode } from 'react';
@@ -154,7 +155,7 @@ export function AdjustForm({
       <CountQuestions questions={questions} />
       <TextField
         label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
-        hint="Adjustments lower the compliance score for 30 days"
+        hint={`Adjustments lower the compliance score for ${SCORE_WINDOW_DAYS} days`}
         value={values.note}
         onChangeText={(note) => setValue('note', note)}
         maxLength={LIMITS.noteLength}

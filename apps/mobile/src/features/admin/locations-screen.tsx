@@ -7,7 +7,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
 import { describeAssignees } from '@/shared/score/location-descriptions';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -67,13 +67,7 @@ export function LocationsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [view, setView] = useState('active');
   const locations = snapshot.listRows('locations');
-  if (locations.length === 0) {
-    return (
-      <Screen title={TITLE}>
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (locations.length === 0) return <NoLocationsScreen title={TITLE} />;
   const items = locations
     .filter((location) => location.archived === (view === 'archived'))
     .sort((left, right) => compareText(left.name, right.name))

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Choice } from '@/ui/choice';
 import { Column, Divider } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -40,13 +40,7 @@ export function AdviceScreen(): ReactNode {
   const params = useLocalSearchParams<{ location?: string; view?: string }>();
   const location = snapshot.getRow('locations', params.location ?? '') ?? listLocations(snapshot)[0];
   const { value, summary, Content } = VIEWS.find((view) => view.value === params.view) ?? VIEWS[0];
-  if (!location) {
-    return (
-      <Screen title={TITLE}>
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (!location) return <NoLocationsScreen title={TITLE} />;
   return (
     <Screen title={TITLE} layout="fill">
       <LocationPickerRow

@@ -8,12 +8,13 @@ import { LIMITS } from '@fti/domain/limits';
 import { formatQuantity } from '@fti/domain/quantity';
 import { formatCount } from '@fti/domain/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { useIdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
@@ -54,13 +55,13 @@ function SuggestionList({ locationId, usage }: { locationId: string; usage: Loca
   const client = useClient();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
-  const [skippedIds, setSkippedIds] = useState<string[]>([]);
+  const exclusions = useIdSet();
   const suggestions = useMemo(
     () => listSuggestions(snapshot, locationId, usage),
     [snapshot, locationId, usage],
   );
   const lines = suggestions
-    .filter(({ bin }) => !skippedIds.includes(bin.id))
+    .filter(({ bin }) => !exclusions.ids.has(bin.id))
     .map(({ bin, min_level, max_level }) => ({ bin_id: bin.id, min_level, max_level }));
   const apply = useAction(async () => {
     await client.queueCommands([{ kind: 'set_bin_levels', lines }]);
@@ -79,12 +80,8 @@ function SuggestionList({ locationId, usage }: { locationId: string; usage: Loca
           <CheckboxRow
             title={suggestion.product.name}
             subtitle={describeSuggestion(suggestion, usage.week_count)}
-            isChecked={!skippedIds.includes(suggestion.bin.id)}
-            onChange={(isChecked) =>
-              setSkippedIds((ids) =>
-                isChecked ? ids.filter((id) => id !== suggestion.bin.id) : [...ids, suggestion.bin.id],
-              )
-            }
+            isChecked={!exclusions.ids.has(suggestion.bin.id)}
+            onChange={(isChecked) => exclusions.setIncluded([suggestion.bin.id], !isChecked)}
           />
         )}
         empty={<EmptyState icon={CircleCheck} title="No changes to suggest" message={emptyMessage} />}

@@ -1,4 +1,3 @@
-import { formatQuantity } from '@fti/domain/quantity';
 import type { Location } from '@fti/domain/rows/locations';
 import { filterByWords, joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -9,7 +8,8 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { describeLevels } from '@/shared/stock/stock-descriptions';
 import { PendingBadge, ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -23,15 +23,11 @@ import { ARCHIVE_VIEW_OPTIONS, type ArchiveView } from './archive-view';
 const TITLE = 'Bins';
 
 function renderBin({ bin, product, isPending }: BinView): ReactElement {
-  const levels = [
-    `min ${formatQuantity(bin.min_level)}`,
-    bin.max_level !== null && `max ${formatQuantity(bin.max_level)}`,
-  ];
   return (
     <ListRow
       leading={<ShelfTag code={bin.code} />}
       title={product.name}
-      subtitle={joinDetails(product.sku, ...levels)}
+      subtitle={joinDetails(product.sku, describeLevels(bin))}
       onPress={() => router.push(`/bins/${bin.id}/edit`)}
     >
       {isPending && <PendingBadge />}
@@ -110,9 +106,5 @@ export function BinsScreen(): ReactNode {
   const { location: locationId = '' } = useLocalSearchParams<{ location?: string }>();
   const location = snapshot.getRow('locations', locationId) ?? getCurrentLocation(snapshot);
   if (location) return <LocationBinsScreen location={location} />;
-  return (
-    <Screen title={TITLE}>
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title={TITLE} />;
 }

@@ -1,4 +1,3 @@
-import { formatUnitCost } from '@fti/domain/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import { compareText, filterByWords, formatCount, joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -6,6 +5,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { describeUnitCost } from '@/shared/stock/stock-descriptions';
 import { Button } from '@/ui/button';
 import type { ChoiceOption } from '@/ui/choice';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -32,10 +32,6 @@ function isInView(product: Product, view: CatalogView): boolean {
   return view !== 'off-catalog' || product.off_catalog;
 }
 
-function describeCost({ unit_cost }: Product, currency: string): string {
-  return unit_cost === 0 ? 'Not priced' : formatUnitCost(unit_cost, currency);
-}
-
 function buildColumns(currency: string): TableColumn<Product>[] {
   return [
     { title: 'SKU', weight: 1.5, getValue: (product) => product.sku },
@@ -47,7 +43,7 @@ function buildColumns(currency: string): TableColumn<Product>[] {
       weight: 1.2,
       isNumeric: true,
       getValue: (product) => product.unit_cost,
-      render: (product) => describeCost(product, currency),
+      render: (product) => describeUnitCost(product, currency),
     },
   ];
 }
@@ -107,7 +103,7 @@ export function CatalogScreen(): ReactNode {
           renderItem={(product) => (
             <ListRow
               title={product.name}
-              subtitle={joinDetails(product.sku, describeCost(product, currency))}
+              subtitle={joinDetails(product.sku, describeUnitCost(product, currency))}
               onPress={() => openProduct(product)}
             />
           )}

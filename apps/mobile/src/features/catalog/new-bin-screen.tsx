@@ -11,7 +11,7 @@ import { getCurrentLocation } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductPicker } from '@/shared/pickers/product-picker';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigation';
@@ -125,9 +125,5 @@ export function NewBinScreen(): ReactNode {
   }>();
   const location = snapshot.getRow('locations', locationId) ?? getCurrentLocation(snapshot);
   if (location) return <NewBinForm defaultLocation={location} productId={productId} />;
-  return (
-    <Screen title={TITLE}>
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title={TITLE} />;
 }

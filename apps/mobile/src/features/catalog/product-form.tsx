@@ -1,13 +1,14 @@
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
 import { LIMITS } from '@fti/domain/limits';
-import { parseUnitCost, validateUnitCost } from '@fti/domain/money';
+import { parseUnitCost } from '@fti/domain/money';
 import { useForm } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useOrganization } from '@/data/hooks/use-client';
+import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '@/shared/product-fields';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
-import { FormTextField, requireNonBlank } from '@/ui/form';
+import { FormTextField } from '@/ui/form';
 import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
@@ -50,32 +51,19 @@ export function ProductForm({ title, initialFields, onSubmit, children }: Produc
   return (
     <Screen title={title} footer={footer}>
       <Column gap="lg">
-        <form.Field name="name" validators={requireNonBlank('Enter a name for the part')}>
+        <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
           {(field) => <FormTextField field={field} label="Name" />}
         </form.Field>
-        <form.Field
-          name="unit_cost"
-          validators={{ onChange: ({ value }) => validateUnitCost(parseUnitCost(value)) }}
-        >
+        <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
           {(field) => (
-            <FormTextField
+            <UnitCostField
               field={field}
-              label={`Unit cost (${currency})`}
               hint="What you pay for one. Past movements keep the cost they had."
-              inputMode="decimal"
             />
           )}
         </form.Field>
-        <form.Field name="unit" validators={requireNonBlank('Enter a unit')}>
-          {(field) => (
-            <FormTextField
-              field={field}
-              label="Unit"
-              hint="For example each, ft or lb"
-              autoCapitalize="none"
-              maxLength={LIMITS.codeLength}
-            />
-          )}
+        <form.Field name="unit" validators={PRODUCT_VALIDATORS.unit}>
+          {(field) => <UnitField field={field} />}
         </form.Field>
         <form.Field name="sku">
           {(field) => (
@@ -89,17 +77,7 @@ export function ProductForm({ title, initialFields, onSubmit, children }: Produc
             />
           )}
         </form.Field>
-        <form.Field name="barcode">
-          {(field) => (
-            <FormTextField
-              field={field}
-              label="Barcode (optional)"
-              autoCapitalize="none"
-              autoCorrect={false}
-              maxLength={LIMITS.barcodeLength}
-            />
-          )}
-        </form.Field>
+        <form.Field name="barcode">{(field) => <OptionalBarcodeField field={field} />}</form.Field>
         <form.Field name="off_catalog">
           {(field) => (
             <RowGroup>

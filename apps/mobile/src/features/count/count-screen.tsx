@@ -5,9 +5,8 @@ import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import type { Replica } from '@/data/replica/replica';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { MissingScreen } from '@/ui/missing-screen';
-import { Screen } from '@/ui/screen';
 import { buildDraftKey, type CountValues } from './count-values';
 import { EntryStep } from './entry-step';
 import { ReviewStep } from './review-step';
@@ -48,13 +47,7 @@ export function CountScreen(): ReactNode {
   const [defaultLocationId] = useState(() => getDefaultLocationId(replica));
   const locationId =
     rejected?.location_id || params.location || defaultLocationId || getCurrentLocation(snapshot)?.id;
-  if (!locationId) {
-    return (
-      <Screen title="Cycle Count">
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (!locationId) return <NoLocationsScreen title="Cycle Count" />;
   const location = snapshot.getRow('locations', locationId);
   if (!location) return <MissingScreen subject="location" />;
   return <CountSteps key={rejected?.client_id ?? location.id} location={location} rejected={rejected} />;

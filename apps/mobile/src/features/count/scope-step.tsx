@@ -2,10 +2,11 @@ import { formatCount } from '@fti/domain/text';
 import { formatDate } from '@fti/domain/time';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listRecountBins } from '@/data/queries/counts';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { useIdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
@@ -46,8 +47,10 @@ function RecountNotice({ form }: { form: CountForm }): ReactNode {
 
 export function ScopeStep({ form }: { form: CountForm }): ReactNode {
   const { location, setValue } = form;
-  const shelves = listShelves(useSnapshot(), location.id);
-  const [selectedCodes, setSelectedCodes] = useState<string[]>([]);
+  const snapshot = useSnapshot();
+  const shelves = useMemo(() => listShelves(snapshot, location.id), [snapshot, location.id]);
+  const selection = useIdSet();
+  const selectedCodes = Array.from(selection.ids);
 
   function startCount(): void {
     setValue('shelfCodes', selectedCodes.length > 0 ? selectedCodes : null);
@@ -91,12 +94,8 @@ export function ScopeStep({ form }: { form: CountForm }): ReactNode {
           <CheckboxRow
             title={`Shelf ${code}`}
             trailing={<Text color="muted">{formatCount(binCount, 'bin')}</Text>}
-            isChecked={selectedCodes.includes(code)}
-            onChange={(isChecked) =>
-              setSelectedCodes((codes) =>
-                isChecked ? [...codes, code] : codes.filter((other) => other !== code),
-              )
-            }
+            isChecked={selection.ids.has(code)}
+            onChange={(isChecked) => selection.setIncluded([code], isChecked)}
           />
         )}
         empty={

@@ -5,7 +5,7 @@ import { chooseExtraBin, type CountBin } from './count-bins';
 import type { CountEntryState } from './use-count-entry';
 import type { CountForm } from './use-count-form';
 
-export interface ProductEntryState {
+interface ProductEntryState {
   /** Selects the product's bin, adding one to the count if needed. A scan also adds its `quantity`. */
   enterProduct: (product: Product, quantity?: number) => void;
   /** Set while a product that is on several of the count's shelves waits for the choice of one. */

@@ -20,7 +20,7 @@ interface EntryFields extends Pick<AttentionItem, 'kind' | 'value'>, Omit<Descri
   key: string;
 }
 
-export type LinkEntry = EntryFields & { href: string };
+type LinkEntry = EntryFields & { href: string };
 export type GroupEntry = EntryFields & { entries: LinkEntry[] };
 export type AttentionEntry = LinkEntry | GroupEntry;
 

@@ -5,48 +5,27 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
+
+function JobButton({
+  href,
+  ...props
+}: Pick<ButtonProps, 'label' | 'icon' | 'variant'> & { href: string }): ReactNode {
+  return <Button fill shape="tile" variant="secondary" {...props} onPress={() => router.push(href)} />;
+}
 
 export function JobButtons(): ReactNode {
   return (
     <>
       <Row align="stretch">
-        <Button
-          fill
-          shape="tile"
-          variant="secondary"
-          label="Receive"
-          icon={PackageCheck}
-          onPress={() => router.push('/receive')}
-        />
-        <Button
-          fill
-          shape="tile"
-          variant="secondary"
-          label="Count"
-          icon={ClipboardList}
-          onPress={() => router.push('/count')}
-        />
-        <Button
-          fill
-          shape="tile"
-          variant="secondary"
-          label="Transfer"
-          icon={ArrowLeftRight}
-          onPress={() => router.push('/transfer')}
-        />
+        <JobButton label="Receive" icon={PackageCheck} href="/receive" />
+        <JobButton label="Count" icon={ClipboardList} href="/count" />
+        <JobButton label="Transfer" icon={ArrowLeftRight} href="/transfer" />
       </Row>
       <Row align="stretch">
-        <Button
-          fill
-          shape="tile"
-          variant="secondary"
-          label="Scan Receipt"
-          icon={ReceiptText}
-          onPress={() => router.push('/scan-receipt')}
-        />
-        <Button fill shape="tile" label="Issue" icon={PackageMinus} onPress={() => router.push('/issue')} />
+        <JobButton label="Scan Receipt" icon={ReceiptText} href="/scan-receipt" />
+        <JobButton label="Issue" icon={PackageMinus} href="/issue" variant="primary" />
       </Row>
     </>
   );

@@ -3,9 +3,8 @@ import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { getMemberName } from '@/data/queries/members';
 import { listRecentMovements } from '@/data/queries/movements';
-import { MovementRow } from '@/shared/stock/movement-list';
+import { MovementSection } from '@/shared/stock/movement-list';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
-import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
@@ -34,15 +33,7 @@ export function TechnicianHome(): ReactNode {
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />
       ))}
-      {recentEntries.length > 0 && (
-        <Section title="Your latest">
-          <RowGroup>
-            {recentEntries.map((entry) => (
-              <MovementRow key={entry.movement.id} entry={entry} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <MovementSection title="Your latest" entries={recentEntries} />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { ProgressScreen } from './progress-screen';
 import { ReviewScreen } from './review/review-screen';
@@ -15,14 +14,9 @@ export function ImportDetailScreen(): ReactNode {
   if (state) return <ProgressScreen state={state} error={error} />;
   return (
     <Screen title="Import">
-      {error ? (
-        <EmptyState icon={FileX} title="Cannot open this import" message={error}>
-          <Button label="Try again" variant="secondary" onPress={refetch} />
-          <Button label="Start a new import" variant="plain" onPress={() => router.dismissTo('/import')} />
-        </EmptyState>
-      ) : (
-        <LoadingState label="Loading the import" />
-      )}
+      <QueryState subject="the import" error={error} onRetry={refetch}>
+        <Button label="Start a new import" variant="plain" onPress={() => router.dismissTo('/import')} />
+      </QueryState>
     </Screen>
   );
 }

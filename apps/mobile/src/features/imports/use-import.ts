@@ -7,9 +7,8 @@ import {
 } from '@fti/domain/wire/imports';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { ApiError, type RequestOptions } from '@/data/api/http';
-import { describeError } from '@/data/errors';
 import { useClient } from '@/data/hooks/use-client';
-import type { ServerQuery } from '@/data/hooks/use-server-query';
+import { toServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
 import type { PickedFile } from '@/device/pick-spreadsheet';
 
 export const IMPORTS_PATH = '/api/imports';
@@ -23,12 +22,12 @@ function getQueryKey(importId: string): string[] {
 /** Reads an import, and follows its progress while it runs. */
 export function useImportState(importId: string): ServerQuery<ImportState> {
   const { api } = useClient();
-  const { data, error, refetch } = useQuery({
+  const result = useQuery({
     queryKey: getQueryKey(importId),
     queryFn: () => api.request<ImportState>(`${IMPORTS_PATH}/${encodeURIComponent(importId)}`),
     refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_INTERVAL_MS,
   });
-  return { data, error: error ? describeError(error) : undefined, refetch: () => void refetch() };
+  return toServerQuery(result);
 }
 
 interface ImportApi {

@@ -8,7 +8,7 @@ import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { CountQuestions } from '@/shared/stock/count-questions';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
@@ -88,9 +88,5 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
 export function IssueScreen(): ReactNode {
   const defaultLocation = getCurrentLocation(useSnapshot());
   if (defaultLocation) return <IssueForm defaultLocation={defaultLocation} />;
-  return (
-    <Screen title={TITLE}>
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title={TITLE} />;
 }

@@ -1,13 +1,12 @@
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
-import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '@/data/replica/snapshot';
 import {
-  findShortLine,
   resolveStockLines,
   toBinLines,
   toStockLines,
+  validateStockOnHand,
   type StockLine,
 } from '@/shared/stock/stock-lines';
 
@@ -42,8 +41,8 @@ export function createIssueValues(
 export function validateIssue(snapshot: Snapshot, values: IssueValues): string | undefined {
   const lines = resolveStockLines(snapshot, values.locationId, values.lines);
   if (lines.length === 0) return 'Add a part to issue';
-  const shortLine = findShortLine(lines);
-  if (shortLine) return describeShortage(shortLine.onHand);
+  const shortage = validateStockOnHand(lines);
+  if (shortage) return shortage;
   return values.property === null ? 'Choose a property' : undefined;
 }
 

@@ -1,4 +1,5 @@
 import type { Property } from '@fti/domain/rows/catalog';
+import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -13,7 +14,7 @@ const RECENT_PROPERTY_COUNT = 5;
 const LATER_OPTION: ChoiceOption<string> = {
   value: PROPERTY_LATER,
   label: 'Add property later',
-  detail: 'Costs 3 points until added',
+  detail: `Costs ${POINTS_PER_ISSUE} points until added`,
 };
 
 function toPropertyOption({ id, label, address_text }: Property): ChoiceOption<string> {

@@ -10,7 +10,7 @@ import { useAction } from '@/data/hooks/use-action';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { LocationChecklist } from '@/shared/pickers/location-checklist';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { useDownload } from '@/shared/use-download';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
@@ -104,13 +104,7 @@ export function LabelsScreen(): ReactNode {
     format: 'avery_5160',
     start_position: 1,
   });
-  if (locations.length === 0) {
-    return (
-      <Screen title={TITLE}>
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (locations.length === 0) return <NoLocationsScreen title={TITLE} />;
   const updateRequest = (changes: Partial<LabelRequest>): void => setRequest({ ...request, ...changes });
   const checklist = (
     <LocationChecklist

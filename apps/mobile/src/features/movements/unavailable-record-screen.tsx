@@ -1,10 +1,8 @@
 import { capitalizeText } from '@fti/domain/text';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import type { ServerQuery } from '@/data/hooks/use-server-query';
-import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { MissingScreen } from '@/ui/missing-screen';
+import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 
 interface UnavailableRecordScreenProps {
@@ -16,15 +14,8 @@ interface UnavailableRecordScreenProps {
 export function UnavailableRecordScreen({ subject, query }: UnavailableRecordScreenProps): ReactNode {
   if (query.data) return <MissingScreen subject={subject} />;
   return (
-    <Screen
-      title={capitalizeText(subject)}
-      footer={query.error && <Button label="Try again" onPress={query.refetch} />}
-    >
-      {query.error ? (
-        <EmptyState icon={CloudOff} title={`This ${subject} is not on this device`} message={query.error} />
-      ) : (
-        <LoadingState label={`Loading the ${subject}`} />
-      )}
+    <Screen title={capitalizeText(subject)}>
+      <QueryState subject={`the ${subject}`} error={query.error} onRetry={query.refetch} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { Order } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
 import { joinDetails } from '@fti/domain/text';
 import { formatDate } from '@fti/domain/time';
+import { describeLevels } from '@/shared/stock/stock-descriptions';
 
 export function getOrderName(order: Order): string {
   if (order.is_opening_stock) return 'Opening stock';
@@ -18,10 +19,6 @@ export function describeLatestEvent({ status, created_at, sent_at, closed_at }: 
 }
 
 /** For example "2 on hand · min 3 · max 10". */
-export function describeBinLevels({ quantity, min_level, max_level }: Bin): string {
-  return joinDetails(
-    `${formatQuantity(quantity)} on hand`,
-    `min ${formatQuantity(min_level)}`,
-    max_level !== null && `max ${formatQuantity(max_level)}`,
-  );
+export function describeBinLevels(bin: Bin): string {
+  return joinDetails(`${formatQuantity(bin.quantity)} on hand`, describeLevels(bin));
 }

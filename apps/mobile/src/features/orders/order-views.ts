@@ -14,6 +14,10 @@ export interface LineView {
   bin: Bin;
 }
 
+export function isOnPickList(order: Order): boolean {
+  return Boolean(order.warehouse_id) && order.closed_at === null;
+}
+
 export function attachLines(rows: RowReader, order: Order): OrderWithLines {
   return { order, lines: findOrderLines(rows, order.id) };
 }

@@ -1,10 +1,10 @@
-import { formatUnitCost } from '@fti/domain/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews } from '@/data/queries/bins';
 import { BinRow } from '@/shared/stock/bin-row';
+import { describeUnitCost } from '@/shared/stock/stock-descriptions';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -33,10 +33,7 @@ export function ProductDetails({ product, actions }: { product: Product; actions
         <RowGroup>
           <DetailRow label="SKU" value={product.sku} isCode />
           <DetailRow label="Unit" value={product.unit} />
-          <DetailRow
-            label="Unit cost"
-            value={product.unit_cost === 0 ? 'Not priced' : formatUnitCost(product.unit_cost, currency)}
-          />
+          <DetailRow label="Unit cost" value={describeUnitCost(product, currency)} />
         </RowGroup>
         <ProductBarcodes product={product} />
         <Text variant="overline" color="muted" role="heading" aria-level={3}>

@@ -2,8 +2,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image, Platform, StyleSheet, type ImageLoadEvent } from 'react-native';
 import { usePhotoUri } from '@/data/hooks/use-photo-uri';
-import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/empty-state';
+import { QueryState } from '@/ui/query-state';
 import { RADIUS } from '@/ui/tokens';
 
 export interface PhotoSource {
@@ -39,14 +39,8 @@ function FullWidthImage({ uri }: { uri: string }): ReactNode {
 export function ReceiptPhoto({ source }: { source: PhotoSource }): ReactNode {
   const { data: uri, error, refetch } = usePhotoUri(source.photo_id, source.image_url);
   if (uri) return <FullWidthImage uri={uri} />;
-  if (uri === undefined && !error) return <LoadingState label="Loading the photo" />;
+  if (uri === undefined) return <QueryState subject="the photo" error={error} onRetry={refetch} />;
   return (
-    <EmptyState
-      icon={ImageOff}
-      title="Can't show the photo"
-      message={error ?? 'It is no longer on this device.'}
-    >
-      {error && <Button label="Try again" variant="secondary" shape="compact" onPress={refetch} />}
-    </EmptyState>
+    <EmptyState icon={ImageOff} title="Can't show the photo" message="It is no longer on this device." />
   );
 }

@@ -4,11 +4,10 @@ import type { CommandResult } from '@fti/domain/rows/command-results';
 import { joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
 import type { ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
-import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import type { RejectedChange } from '@/data/queries/rejections';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Figure } from '@/ui/figure';
@@ -17,7 +16,6 @@ import { DetailRow, ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
-import { useShowToast } from '@/ui/toast';
 import { listRejectedLines } from './rejected-lines';
 import { describeRejectionReason, RejectionStatus } from './rejection-status';
 
@@ -75,22 +73,14 @@ export function RejectionDetail({ change }: { change: RejectedChange }): ReactNo
 }
 
 export function ApplyButton({ result }: { result: CommandResult }): ReactNode {
-  const isOffline = useIsOffline();
-  const sendCommand = useSendCommand();
-  const showToast = useShowToast();
-  const apply = useAction(async () => {
-    await sendCommand({ kind: 'apply_rejection', rejected_client_id: result.id });
-    showToast({ message: 'Change applied' });
-  });
+  const apply = useOnlineCommand(
+    { kind: 'apply_rejection', rejected_client_id: result.id },
+    'Change applied',
+  );
   return (
     <Column gap="sm">
       <ErrorNotice message={apply.error && `Not applied: ${apply.error}`} />
-      <Button
-        label="Apply this change"
-        blockedReason={isOffline ? 'Needs a connection' : undefined}
-        isBusy={apply.isRunning}
-        onPress={apply.run}
-      />
+      <Button label="Apply this change" {...apply.buttonProps} />
     </Column>
   );
 }

@@ -4,8 +4,8 @@ import type { ReportPreview } from '@fti/domain/wire/reports';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { describeError } from '@/data/errors';
 import { useClient } from '@/data/hooks/use-client';
+import { toServerQuery } from '@/data/hooks/use-server-query';
 import { DownloadAction } from '@/shared/download-action';
 import { usePeriodPresets } from '@/shared/period/use-period-presets';
 import { Divider } from '@/ui/layout';
@@ -20,16 +20,13 @@ export function ReportScreen(): ReactNode {
   const view = parseReportView(useLocalSearchParams<ReportParams>(), usePeriodPresets()['This month']);
   const { name } = view;
   const query = { ...view.query };
-  const {
-    data: preview,
-    error,
-    refetch,
-  } = useQuery({
+  const result = useQuery({
     queryKey: ['report', name, query],
     queryFn: () => api.request<ReportPreview>(`/api/report-previews/${name}`, { query }),
     // Every sync refreshes active queries, and a report is too expensive to refresh under another screen.
     enabled: useIsFocused(),
   });
+  const { data: preview, error, refetch } = toServerQuery(result);
   const description = joinDetails(REPORTS[name].title, describeDates(view), describeGrouping(query.group_by));
   return (
     <Screen
@@ -43,11 +40,7 @@ export function ReportScreen(): ReactNode {
       {preview ? (
         <ReportRows key={JSON.stringify(view)} view={view} preview={preview} />
       ) : (
-        <QueryState
-          subject="the report"
-          error={error ? describeError(error) : undefined}
-          onRetry={() => void refetch()}
-        />
+        <QueryState subject="the report" error={error} onRetry={refetch} />
       )}
     </Screen>
   );

@@ -17,7 +17,7 @@ import { loadThemePreference } from '@/device/theme-preference';
 import { themePreferenceAtom } from '@/ui/theme';
 import { toastAtom } from '@/ui/toast';
 
-export type StartupStatus = 'starting' | 'ready' | 'open_elsewhere' | 'storage_unavailable';
+type StartupStatus = 'starting' | 'ready' | 'open_elsewhere' | 'storage_unavailable';
 
 export const startupStatusAtom = atom<StartupStatus>('starting');
 export const serverAddressAtom = atom('');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ApiError, UnreachableError } from '@/data/api/http';
 import { useAction, type Action } from '@/data/hooks/use-action';
 
-export interface EntryRequest extends Action<[]> {
+interface EntryRequest extends Action<[]> {
   /** The `code` of the server's refusal. */
   errorCode: string | undefined;
   clearError: () => void;

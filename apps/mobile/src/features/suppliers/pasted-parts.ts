@@ -4,7 +4,7 @@ import { validatePackSize } from '@fti/domain/orders/packs';
 import { parseOptionalDecimal } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 
-export interface PastedParts {
+interface PastedParts {
   lines: ProductSupplierLine[];
   /** One message for each row that cannot be used. */
   problems: string[];

@@ -7,6 +7,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { OnlineCommandButton } from '@/shared/online-command';
+import { describeLevels } from '@/shared/stock/stock-descriptions';
 import { Badge, ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -18,7 +19,7 @@ import { DetailFrame } from '@/ui/pane';
 import { RowGroup } from '@/ui/panel';
 import { VirtualList } from '@/ui/virtual-list';
 import { SaveTemplateSheet } from './save-template-sheet';
-import { describeLevels, describeLines, getLineKey, getTemplate, joinLineProducts } from './template-views';
+import { describeLines, getLineKey, getTemplate, joinLineProducts } from './template-views';
 
 interface TemplateDetailProps {
   template: VanTemplate;

@@ -1,8 +1,7 @@
-import { formatQuantity } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { TemplateLine, VanTemplate } from '@fti/domain/rows/templates';
-import { compareText, formatCount, joinDetails } from '@fti/domain/text';
+import { compareText, formatCount } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 export function listTemplates(snapshot: Snapshot): VanTemplate[] {
@@ -40,11 +39,4 @@ export function getLineKey({ line }: { line: TemplateLine }): string {
 export function describeLines(lines: TemplateLine[]): string {
   const shelfCount = new Set(lines.map((line) => line.code)).size;
   return `${formatCount(lines.length, 'bin')} on ${formatCount(shelfCount, 'shelf', 'shelves')}`;
-}
-
-export function describeLevels({ min_level, max_level }: TemplateLine): string {
-  return joinDetails(
-    `min ${formatQuantity(min_level)}`,
-    max_level !== null && `max ${formatQuantity(max_level)}`,
-  );
 }

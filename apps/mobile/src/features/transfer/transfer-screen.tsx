@@ -7,7 +7,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
@@ -100,9 +100,5 @@ export function TransferScreen(): ReactNode {
     : getCurrentLocation(snapshot);
   if (defaultSource) return <TransferForm params={params} defaultSource={defaultSource} />;
   if (ownDestination) return <NoSourceScreen destination={ownDestination} />;
-  return (
-    <Screen title="Transfer">
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title="Transfer" />;
 }

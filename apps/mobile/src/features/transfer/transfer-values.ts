@@ -1,6 +1,5 @@
 import type { TransferPayload } from '@fti/domain/commands/transfers/transfer';
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { DropOff, Location } from '@fti/domain/rows/locations';
 import { compareText } from '@fti/domain/text';
@@ -8,10 +7,10 @@ import { listShelfCodes } from '@/data/queries/bins';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import {
-  findShortLine,
   resolveStockLines,
   toBinLines,
   toStockLines,
+  validateStockOnHand,
   type StockLine,
 } from '@/shared/stock/stock-lines';
 
@@ -35,7 +34,7 @@ export function listDestinations(snapshot: Snapshot): Destination[] {
   return [...listLocations(snapshot), ...dropOffs].sort((left, right) => compareText(left.name, right.name));
 }
 
-export function findDestination(snapshot: Snapshot, destinationId: string | null): Destination | undefined {
+function findDestination(snapshot: Snapshot, destinationId: string | null): Destination | undefined {
   return listDestinations(snapshot).find(({ id }) => id === destinationId);
 }
 
@@ -82,8 +81,8 @@ export function createTransferValues(
 export function validateTransfer(snapshot: Snapshot, values: TransferValues): string | undefined {
   const lines = resolveStockLines(snapshot, values.sourceId, values.lines);
   if (lines.length === 0) return 'Add a part to transfer';
-  const shortLine = findShortLine(lines);
-  if (shortLine) return describeShortage(shortLine.onHand);
+  const shortage = validateStockOnHand(lines);
+  if (shortage) return shortage;
   if (!findDestination(snapshot, values.destinationId)) return 'Choose a destination';
   if (values.destinationId !== values.sourceId) return undefined;
   const keepsShelf = values.shelfCode === null || lines.some(({ bin }) => bin?.code === values.shelfCode);

@@ -1,7 +1,6 @@
 import { extractItemCode } from '@fti/domain/barcode';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
-import { LIMITS } from '@fti/domain/limits';
-import { parseUnitCost, validateUnitCost } from '@fti/domain/money';
+import { parseUnitCost } from '@fti/domain/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
@@ -9,9 +8,10 @@ import { useAction } from '@/data/hooks/use-action';
 import { useClient, useOrganization } from '@/data/hooks/use-client';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
-import { FormTextField, requireNonBlank } from '@/ui/form';
+import { FormTextField } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '../product-fields';
 
 interface NewProductSheetProps {
   initialName?: string;
@@ -54,38 +54,18 @@ export function NewProductSheet({
       footer={<Button label="Save product" onPress={submit.run} />}
     >
       <KeyboardScanner onCode={(code) => form.setFieldValue('barcode', extractItemCode(code))} />
-      <form.Field name="name" validators={requireNonBlank('Enter a name for the part')}>
+      <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
         {(field) => <FormTextField field={field} label="Name" autoFocus />}
       </form.Field>
-      <form.Field
-        name="unit_cost"
-        validators={{ onChange: ({ value }) => validateUnitCost(parseUnitCost(value)) }}
-      >
+      <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
         {(field) => (
-          <FormTextField
-            field={field}
-            label={`Unit cost (${currency})`}
-            hint="If you leave it blank, a manager is asked to price it"
-            inputMode="decimal"
-          />
+          <UnitCostField field={field} hint="If you leave it blank, a manager is asked to price it" />
         )}
       </form.Field>
-      <form.Field name="unit">
-        {(field) => (
-          <FormTextField field={field} label="Unit" autoCapitalize="none" maxLength={LIMITS.codeLength} />
-        )}
+      <form.Field name="unit" validators={PRODUCT_VALIDATORS.unit}>
+        {(field) => <UnitField field={field} />}
       </form.Field>
-      <form.Field name="barcode">
-        {(field) => (
-          <FormTextField
-            field={field}
-            label="Barcode (optional)"
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={LIMITS.barcodeLength}
-          />
-        )}
-      </form.Field>
+      <form.Field name="barcode">{(field) => <OptionalBarcodeField field={field} />}</form.Field>
       <ErrorNotice message={submit.error} />
     </Sheet>
   );

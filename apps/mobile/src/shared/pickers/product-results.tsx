@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
 import { Column } from '@/ui/layout';
+import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useDelayedValue } from '@/ui/use-delayed-value';
@@ -20,16 +21,6 @@ import { NewProductSheet } from './new-product-sheet';
 const MAX_BIN_BADGES = 8;
 const NO_MATCH_TEXT = { title: 'No part found', message: 'Try other words, scan its barcode, or add it.' };
 const EMPTY_CATALOG_TEXT = { title: 'No parts yet', message: 'Scan a barcode, or add the first part.' };
-
-function GroupHeading({ title }: { title: string }): ReactNode {
-  return (
-    <Column padding="lg">
-      <Text variant="overline" color="muted" role="heading" aria-level={2}>
-        {title}
-      </Text>
-    </Column>
-  );
-}
 
 interface ProductRowProps {
   product: Product;
@@ -131,7 +122,7 @@ export function ProductResults({
         getKey={({ product }) => product.id}
         renderItem={({ product, heading }) => (
           <>
-            {heading !== undefined && <GroupHeading title={heading} />}
+            {heading !== undefined && <ListHeading title={heading} />}
             <ProductRow
               product={product}
               locationId={showsAllLocations ? undefined : locationId}

@@ -1,3 +1,4 @@
+import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { filterByWords } from '@fti/domain/text';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -45,7 +46,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
           <ListRow
             icon={Clock}
             title="Add property later"
-            subtitle="Costs 3 score points until you add it"
+            subtitle={`Costs ${POINTS_PER_ISSUE} score points until you add it`}
             onPress={deferProperty}
           />
         </RowGroup>

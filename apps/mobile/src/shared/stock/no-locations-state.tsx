@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
 
 export function NoLocationsState(): ReactNode {
   if (!useSnapshot().actor.isAdmin) {
@@ -23,5 +24,14 @@ export function NoLocationsState(): ReactNode {
     >
       <Button label="Add a location" onPress={() => router.push('/admin/locations/new')} />
     </EmptyState>
+  );
+}
+
+/** Replaces the screen named `title` while the member has no location. */
+export function NoLocationsScreen({ title }: { title: string }): ReactNode {
+  return (
+    <Screen title={title}>
+      <NoLocationsState />
+    </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { addQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -73,6 +74,8 @@ export function resolveStockLines(
   });
 }
 
-export function findShortLine(lines: ResolvedStockLine[]): ResolvedStockLine | undefined {
-  return lines.find(({ line, onHand }) => line.qty > onHand);
+/** Returns "Only N on hand" for the first line that takes more than its bin holds, or undefined. */
+export function validateStockOnHand(lines: ResolvedStockLine[]): string | undefined {
+  const shortLine = lines.find(({ line, onHand }) => line.qty > onHand);
+  return shortLine && describeShortage(shortLine.onHand);
 }

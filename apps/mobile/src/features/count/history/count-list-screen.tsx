@@ -1,20 +1,19 @@
 import type { Location } from '@fti/domain/rows/locations';
+import type { CountPage } from '@fti/domain/wire/counts';
 import { router, useLocalSearchParams } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { toPagedServerQuery, useServerPages } from '@/data/hooks/use-server-query';
 import { listLocations } from '@/data/queries/locations';
-import { toLocationOption } from '@/shared/pickers/location-picker';
-import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { ALL_LOCATIONS, LocationFilterSheet } from '@/shared/pickers/location-filter-sheet';
 import { Button, IconButton } from '@/ui/button';
 import { Banner, ErrorNotice } from '@/ui/notice';
 import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { CountList } from './count-list';
-import { useCountPages } from './use-count-pages';
 
-const ALL_LOCATIONS: PickerOption = { id: 'all', title: 'All locations' };
 const MAX_NAMED_LOCATIONS = 3;
 
 function NeverCountedBanner({ locations }: { locations: Location[] }): ReactNode {
@@ -32,7 +31,9 @@ export function CountListScreen(): ReactNode {
   const params = useLocalSearchParams<{ location?: string }>();
   const location = snapshot.getRow('locations', params.location ?? '');
   const locations = listLocations(snapshot);
-  const { counts, error, refetch, isLoadingMore, loadMore } = useCountPages(location?.id);
+  const result = useServerPages<CountPage>('/api/counts', { location_id: location?.id });
+  const counts = result.data?.pages.flatMap((page) => page.counts);
+  const { error, refetch, isLoadingMore, loadMore } = toPagedServerQuery(result, counts);
   const [isFiltering, setIsFiltering] = useState(false);
   const footer = (
     <>
@@ -69,11 +70,10 @@ export function CountListScreen(): ReactNode {
         <QueryState subject="counts" error={error} onRetry={refetch} />
       )}
       {isFiltering && (
-        <PickerSheet
+        <LocationFilterSheet
           title="Show counts of"
-          options={[ALL_LOCATIONS, ...locations.map(toLocationOption)]}
-          selectedId={location?.id ?? ALL_LOCATIONS.id}
-          onSelect={(id) => router.setParams({ location: id === ALL_LOCATIONS.id ? undefined : id })}
+          selectedId={location?.id}
+          onSelect={(locationId) => router.setParams({ location: locationId })}
           onClose={() => setIsFiltering(false)}
         />
       )}

@@ -9,17 +9,16 @@ import {
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import type { ServerQuery } from '@/data/hooks/use-server-query';
 import { useLiveScores } from '@/shared/score/use-live-scores';
-import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
 import { MissingScreen } from '@/ui/missing-screen';
 import { Notice } from '@/ui/notice';
+import { QueryState } from '@/ui/query-state';
 import { Screen, ScrollColumn } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
 import { Text } from '@/ui/text';
@@ -36,12 +35,7 @@ function NoEntriesState({ query: { data, error, refetch } }: { query: ServerQuer
     const message = `Nothing from the last ${SCORE_WINDOW_DAYS} days needs fixing.`;
     return <EmptyState icon={CircleCheck} title="No points lost here" message={message} />;
   }
-  if (!error) return <LoadingState label="Loading the records" />;
-  return (
-    <EmptyState icon={CloudOff} title="The records did not load" message={error}>
-      <Button label="Try again" variant="secondary" onPress={refetch} />
-    </EmptyState>
-  );
+  return <QueryState subject="the records" error={error} onRetry={refetch} />;
 }
 
 function ScoreDetails({ location, view }: { location: Location; view: string | undefined }): ReactNode {

@@ -12,9 +12,9 @@ import { renderMovementBadges } from '@/shared/stock/movement-list';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
-import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { TwoLineCell } from '@/ui/two-line-cell';
 import { VirtualList } from '@/ui/virtual-list';
 import type { InvestigationEntry } from './use-investigation';
 
@@ -53,30 +53,6 @@ function renderBadges(item: EntryItem): ReactNode[] {
   ];
 }
 
-function TwoLineCell({
-  title,
-  detail,
-  children,
-}: {
-  title: string;
-  detail: string;
-  children?: ReactNode;
-}): ReactNode {
-  return (
-    <Column fill>
-      <Text variant="detail" numberOfLines={1}>
-        {title}
-      </Text>
-      <Row gap="xs" wrap>
-        <Text variant="detail" color="muted" numberOfLines={1}>
-          {detail}
-        </Text>
-        {children}
-      </Row>
-    </Column>
-  );
-}
-
 const BALANCE_COLUMN: TableColumn<EntryItem> = {
   title: 'Balance',
   weight: 0.8,
@@ -93,7 +69,7 @@ function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryI
       getValue: ({ localTime }) => localTime.toMillis(),
       render: ({ localTime }) => (
         <TwoLineCell
-          title={localTime.toLocaleString(DateTime.DATE_MED)}
+          text={localTime.toLocaleString(DateTime.DATE_MED)}
           detail={formatLocalTime(localTime, DateTime.TIME_SIMPLE)}
         />
       ),
@@ -103,7 +79,7 @@ function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryI
       weight: 3,
       getValue: ({ productName }) => productName,
       render: (item) => (
-        <TwoLineCell title={item.productName} detail={item.description}>
+        <TwoLineCell text={item.productName} detail={item.description}>
           {renderBadges(item)}
         </TwoLineCell>
       ),
@@ -112,7 +88,7 @@ function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryI
       title: 'Location',
       weight: 1.3,
       getValue: ({ locationName }) => locationName,
-      render: ({ locationName, memberName }) => <TwoLineCell title={locationName} detail={memberName} />,
+      render: ({ locationName, memberName }) => <TwoLineCell text={locationName} detail={memberName} />,
     },
     {
       title: 'Qty',

@@ -51,7 +51,7 @@ function NoMovementsState({ filter }: { filter: MovementFilter }): ReactNode {
   );
 }
 
-function PagingFooter({ entries = [], error, isLoadingMore, loadMore }: Investigation): ReactNode {
+function PagingFooter({ data: entries = [], error, isLoadingMore, loadMore }: Investigation): ReactNode {
   return (
     <>
       <ErrorNotice message={error} />
@@ -81,7 +81,7 @@ export function InvestigationScreen(): ReactNode {
   const hasRoomForTableAndPane = useWindowDimensions().width >= SIZE.pageWidth;
   const filter = parseFilter(params);
   const investigation = useInvestigation(filter);
-  const { entries, error, refetch } = investigation;
+  const { data: entries, error, refetch } = investigation;
   const selectedId = isDesk ? params.selected : undefined;
 
   function selectMovement(id: string): void {

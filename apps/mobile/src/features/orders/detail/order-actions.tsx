@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -13,14 +14,13 @@ import { Text } from '@/ui/text';
 import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { WarehouseOffers } from '../warehouse-offers';
 import { MarkSentSheet, RejectSheet } from './order-sheets';
-import { useOrderCommand } from './use-order-command';
 
 function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
   const isOffline = useIsOffline();
   const [openSheet, setOpenSheet] = useState<'reject' | 'markSent'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const seenLines = lines.map((line) => ({ bin_id: line.bin_id, qty: line.qty_ordered }));
-  const approval = useOrderCommand(
+  const approval = useOnlineCommand(
     { kind: 'approve_order', order_id: order.id, lines: seenLines },
     'Order approved',
   );

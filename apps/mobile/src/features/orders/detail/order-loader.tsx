@@ -1,13 +1,11 @@
 import { findProposal } from '@fti/domain/orders/restock';
 import type { Order } from '@fti/domain/rows/orders';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
-import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { DetailFrame } from '@/ui/pane';
+import { QueryState } from '@/ui/query-state';
 import { attachLines } from '../order-views';
 import { OrderDetail } from './order-detail';
 
@@ -32,25 +30,10 @@ function ServerOrder({ orderId, isPane }: OrderLoaderProps): ReactNode {
   const { data, error, refetch } = useServerQuery<OrderWithLines>(
     `/api/orders/${encodeURIComponent(orderId)}`,
   );
-  const isOffline = useIsOffline();
   if (data) return <OrderDetail {...data} isPane={isPane} />;
   return (
     <DetailFrame title="Order" isPane={isPane}>
-      {error ? (
-        <EmptyState
-          icon={SearchX}
-          title="This order is not available"
-          message={
-            isOffline
-              ? 'It is not on this device. Try again with a connection.'
-              : 'It could not be loaded, or you may not have access to it.'
-          }
-        >
-          <Button label="Try again" variant="secondary" onPress={refetch} />
-        </EmptyState>
-      ) : (
-        <LoadingState label="Loading the order" />
-      )}
+      <QueryState subject="the order" error={error} onRetry={refetch} />
     </DetailFrame>
   );
 }

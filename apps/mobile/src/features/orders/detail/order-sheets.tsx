@@ -1,12 +1,12 @@
 import { LIMITS } from '@fti/domain/limits';
 import { useState, type ReactNode } from 'react';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { ReferenceField } from '../reference-field';
-import { useOrderCommand } from './use-order-command';
 
 interface OrderSheetProps {
   orderId: string;
@@ -15,7 +15,7 @@ interface OrderSheetProps {
 
 export function RejectSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
   const [reason, setReason] = useState('');
-  const rejection = useOrderCommand({ kind: 'reject_order', order_id: orderId, reason }, 'Order rejected');
+  const rejection = useOnlineCommand({ kind: 'reject_order', order_id: orderId, reason }, 'Order rejected');
   return (
     <Sheet
       title="Reject this order?"
@@ -36,7 +36,7 @@ export function RejectSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
 
 export function MarkSentSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
   const [reference, setReference] = useState('');
-  const sending = useOrderCommand(
+  const sending = useOnlineCommand(
     { kind: 'mark_order_sent', order_id: orderId, reference },
     'Order marked as sent',
   );

@@ -9,7 +9,7 @@ import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { addStockLine, resolveStockLines, type StockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -119,9 +119,5 @@ export function ExternalOrderScreen(): ReactNode {
   const params = useLocalSearchParams<{ location?: string }>();
   const location = snapshot.getRow('locations', params.location ?? '') ?? getCurrentLocation(snapshot);
   if (location) return <ExternalOrderForm defaultLocation={location} />;
-  return (
-    <Screen title={TITLE}>
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title={TITLE} />;
 }

@@ -5,18 +5,16 @@ import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasi
 import { formatCount, joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
 import type { PurchaseOrderDetail as Detail } from '@fti/domain/wire/purchase-orders';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { getMemberName } from '@/data/queries/members';
-import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import { DetailFrame } from '@/ui/pane';
+import { QueryState } from '@/ui/query-state';
 import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
@@ -89,15 +87,7 @@ export function PurchaseOrderDetail({ id }: { id: string }): ReactNode {
             <PrintedLineRow line={line} />
           </>
         )}
-        empty={
-          error ? (
-            <EmptyState icon={SearchX} title="Its lines could not be loaded" message={error}>
-              <Button label="Try again" variant="secondary" onPress={refetch} />
-            </EmptyState>
-          ) : (
-            <LoadingState label="Loading the purchase order" />
-          )
-        }
+        empty={<QueryState subject="the purchase order" error={error} onRetry={refetch} />}
       />
     </DetailFrame>
   );

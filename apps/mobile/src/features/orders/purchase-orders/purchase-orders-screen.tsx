@@ -1,10 +1,10 @@
 import { compareTimestamps } from '@fti/domain/time';
 import type { PurchaseOrderPage } from '@fti/domain/wire/purchase-orders';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useServerPages } from '@/data/hooks/use-server-query';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -22,18 +22,11 @@ interface PurchaseOrderListProps {
 
 /** Pages through every purchase order online, and shows those on the device until a page arrives. */
 function PurchaseOrderList({ selectedId, onOpen }: PurchaseOrderListProps): ReactNode {
-  const { api } = useClient();
   const localRows = useSnapshot()
     .listRows('purchase_orders')
     .slice()
     .sort((left, right) => compareTimestamps(right.created_at, left.created_at));
-  const query = useInfiniteQuery({
-    queryKey: ['purchase-orders'],
-    queryFn: ({ pageParam }) =>
-      api.request<PurchaseOrderPage>('/api/purchase-orders', { query: { before: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_before,
-  });
+  const query = useServerPages<PurchaseOrderPage>('/api/purchase-orders');
   return (
     <VirtualList
       items={query.data?.pages.flatMap((page) => page.purchase_orders) ?? localRows}

@@ -5,7 +5,6 @@ export function useRequestMail(): (purchaseOrderId: string) => Promise<void> {
   const { api, sync } = useClient();
   return async (purchaseOrderId) => {
     await api.request(`/api/purchase-orders/${purchaseOrderId}/mail`, { json: {} });
-    // The mail is queued, so a failed pull must not be reported as its failure.
-    await sync.synchronize().catch(() => undefined);
+    await sync.synchronize();
   };
 }

@@ -6,13 +6,13 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useIdSet, type IdSet } from '@/shared/use-id-set';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { ProposalLineSheet } from '../detail/proposal-line-sheet';
-import { useOrderCommand } from '../detail/use-order-command';
 import { describeBinLevels } from '../order-text';
 import { useProposeRestock } from '../restock/use-propose-restock';
 import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
@@ -31,7 +31,7 @@ function ApproveButton({ lines }: { lines: ReorderLine[] }): ReactNode {
     lines: group.map(({ line, qty }) => ({ bin_id: line.bin_id, qty: line.qty_ordered, approved_qty: qty })),
   }));
   const proposalCount = formatCount(orders.length, 'proposal');
-  const { buttonProps, error } = useOrderCommand(
+  const { buttonProps, error } = useOnlineCommand(
     { kind: 'approve_orders', orders },
     `Approved ${proposalCount}`,
     () => openStep('send'),

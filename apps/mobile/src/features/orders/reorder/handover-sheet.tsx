@@ -12,6 +12,7 @@ import type { Bin } from '@fti/domain/rows/stock';
 import { compareText, formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -20,7 +21,6 @@ import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
-import { useOrderCommand } from '../detail/use-order-command';
 
 type BinPick = Allocation & { bin: Bin };
 
@@ -91,12 +91,12 @@ export function HandoverSheet({ order, warehouseId, allocations, onClose }: Hand
   const openLines = Array.from(new Set(seenAllocations.map(({ line }) => line)));
   const shortfalls = seenAllocations.filter(({ bin }) => !bin);
   const partCount = formatCount(new Set(lines.map((line) => line.order_line_id)).size, 'part');
-  const handover = useOrderCommand(
+  const handover = useOnlineCommand(
     { kind: 'hand_over_order', order_id: order.id, lines },
     `Handed ${partCount} to ${locationName}`,
     onClose,
   );
-  const release = useOrderCommand(
+  const release = useOnlineCommand(
     {
       kind: 'release_pick_lines',
       lines: openLines.map((line) => toSeenLine({ line, qty: getRemainingQuantity(line) })),

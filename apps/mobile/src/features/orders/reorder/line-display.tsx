@@ -8,31 +8,10 @@ import { Badge } from '@/ui/badge';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import type { TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
-import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { TwoLineCell } from '@/ui/two-line-cell';
 import type { ReorderLine } from './reorder-lines';
-
-interface TwoLineCellProps {
-  text: string;
-  detail: string | undefined;
-  align?: 'right';
-}
-
-export function TwoLineCell({ text, detail, align }: TwoLineCellProps): ReactNode {
-  return (
-    <Column fill>
-      <Text variant="detail" align={align}>
-        {text}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="caption" color="muted" align={align} numberOfLines={1}>
-          {detail}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 function describeQuantity({ line, product, qty }: ReorderLine): string {
   const quantity = `${formatQuantity(qty)} ${product.unit}`;

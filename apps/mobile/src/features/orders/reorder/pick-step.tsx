@@ -18,6 +18,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDownload } from '@/shared/use-download';
+import { useOnlineCommand } from '@/shared/use-online-command';
 import { Badge, ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -28,9 +29,8 @@ import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
-import { useOrderCommand } from '../detail/use-order-command';
+import { TwoLineCell } from '@/ui/two-line-cell';
 import { HandoverSheet, toSeenLine } from './handover-sheet';
-import { TwoLineCell } from './line-display';
 import { openStep } from './step-bar';
 import { StepLayout } from './step-layout';
 
@@ -76,7 +76,7 @@ function PickListRow({ entry: { bin, product, qty, allocations } }: { entry: Pic
 
 function ShortfallNotice({ shortfalls }: { shortfalls: PickListEntry[] }): ReactNode {
   const lines = shortfalls.flatMap((entry) => entry.allocations).map(toSeenLine);
-  const release = useOrderCommand(
+  const release = useOnlineCommand(
     { kind: 'release_pick_lines', lines },
     'The shortfalls are ready to send',
     () => openStep('send'),

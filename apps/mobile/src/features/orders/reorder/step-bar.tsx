@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Choice } from '@/ui/choice';
 import { Column, Divider } from '@/ui/layout';
+import { isOnPickList } from '../order-views';
 import { listProposals, listUnplacedOrders } from './reorder-lines';
 
 export type ReorderStep = 'approve' | 'send' | 'pick';
@@ -14,9 +15,7 @@ export function openStep(step: ReorderStep): void {
 
 export function StepBar({ step }: { step: ReorderStep }): ReactNode {
   const snapshot = useSnapshot();
-  const pickOrders = snapshot
-    .listRows('orders')
-    .filter((order) => order.warehouse_id && order.closed_at === null);
+  const pickOrders = snapshot.listRows('orders').filter(isOnPickList);
   return (
     <>
       <Column padding="md">

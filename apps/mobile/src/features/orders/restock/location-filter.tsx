@@ -1,13 +1,8 @@
 import type { Location } from '@fti/domain/rows/locations';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
-import { listLocations } from '@/data/queries/locations';
-import { toLocationOption } from '@/shared/pickers/location-picker';
-import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { ALL_LOCATIONS, LocationFilterSheet } from '@/shared/pickers/location-filter-sheet';
 import { Button } from '@/ui/button';
-
-const ALL_LOCATIONS: PickerOption = { id: 'all', title: 'All locations', icon: ListFilter };
 
 interface LocationFilterProps {
   /** Undefined means all locations. */
@@ -16,7 +11,6 @@ interface LocationFilterProps {
 }
 
 export function LocationFilter({ location, onChange }: LocationFilterProps): ReactNode {
-  const snapshot = useSnapshot();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -29,11 +23,10 @@ export function LocationFilter({ location, onChange }: LocationFilterProps): Rea
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PickerSheet
+        <LocationFilterSheet
           title="Show orders for"
-          options={[ALL_LOCATIONS, ...listLocations(snapshot).map(toLocationOption)]}
-          selectedId={location?.id ?? ALL_LOCATIONS.id}
-          onSelect={(id) => onChange(id === ALL_LOCATIONS.id ? undefined : id)}
+          selectedId={location?.id}
+          onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -11,12 +11,12 @@ import { EmptyState } from '@/ui/empty-state';
 import { ListHeading } from '@/ui/list-heading';
 import { VirtualList } from '@/ui/virtual-list';
 import { OrderRow } from '../order-row';
-import { attachLines } from '../order-views';
+import { attachLines, isOnPickList } from '../order-views';
 
 const SECTIONS: { title: string; includes: (order: Order) => boolean }[] = [
   { title: 'Waiting for approval', includes: (order) => order.status === 'proposed' },
   { title: 'Waiting to be sent', includes: (order) => order.status === 'approved' && !order.warehouse_id },
-  { title: 'On a pick list', includes: (order) => Boolean(order.warehouse_id) && order.closed_at === null },
+  { title: 'On a pick list', includes: isOnPickList },
   { title: 'On the way', includes: isAwaitingDelivery },
 ];
 

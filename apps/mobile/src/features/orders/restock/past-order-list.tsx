@@ -2,10 +2,10 @@ import { findOrderLines } from '@fti/domain/orders/order-lines';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import { compareTimestamps } from '@fti/domain/time';
 import type { PastOrderPage } from '@fti/domain/wire/orders';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useServerPages } from '@/data/hooks/use-server-query';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { VirtualList } from '@/ui/virtual-list';
@@ -30,17 +30,8 @@ function listLocalPastOrders(snapshot: Snapshot, locationId: string | undefined)
 
 /** Pages through closed and rejected orders online, and shows those on the device until a page arrives. */
 export function PastOrderList({ locationId, selectedId, onOpenOrder }: OrderListProps): ReactNode {
-  const { api } = useClient();
   const snapshot = useSnapshot();
-  const query = useInfiniteQuery({
-    queryKey: ['past-orders', locationId],
-    queryFn: ({ pageParam }) =>
-      api.request<PastOrderPage>('/api/past-orders', {
-        query: { location_id: locationId, before: pageParam },
-      }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_before,
-  });
+  const query = useServerPages<PastOrderPage>('/api/past-orders', { location_id: locationId });
   return (
     <VirtualList<PastOrder>
       items={query.data?.pages.flatMap((page) => page.orders) ?? listLocalPastOrders(snapshot, locationId)}

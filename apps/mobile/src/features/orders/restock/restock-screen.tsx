@@ -3,7 +3,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -33,13 +33,7 @@ export function RestockScreen(): ReactNode {
   const params = useLocalSearchParams<RestockParams>();
   const location = locations.length === 1 ? locations[0] : locations.find(({ id }) => id === params.location);
   const view = params.view === 'past' ? 'past' : 'open';
-  if (locations.length === 0) {
-    return (
-      <Screen title={TITLE}>
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (locations.length === 0) return <NoLocationsScreen title={TITLE} />;
 
   function openOrder(orderId: string): void {
     if (isDesk) router.setParams({ order: orderId });

@@ -1,4 +1,5 @@
 import type { ReceiptStatus } from '@fti/domain/rows/receipts';
+import { RECEIPT_DEADLINE_HOURS } from '@fti/domain/score/window';
 import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -83,7 +84,8 @@ export function ReceiptProgress({ receipt, stage }: ReceiptProgressProps): React
       <Column gap="sm">
         {exitButtons}
         <Text variant="detail" color="muted" align="center">
-          You don't have to wait. Accept it within 48 hours of its upload to keep your score.
+          You don't have to wait. Accept it within {RECEIPT_DEADLINE_HOURS} hours of its upload to keep your
+          score.
         </Text>
         {stage === 'waiting' && <DiscardPhotoButton photoId={receipt.photo_id} />}
       </Column>

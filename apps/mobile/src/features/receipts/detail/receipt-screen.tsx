@@ -1,12 +1,10 @@
 import { isAwaitingReading, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import { useLocalSearchParams } from 'expo-router';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
-import { Button } from '@/ui/button';
-import { EmptyState, LoadingState } from '@/ui/empty-state';
+import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { ReviewScreen } from '../review/review-screen';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
@@ -22,13 +20,7 @@ function OnlineReceipt({ receiptId }: { receiptId: string }): ReactNode {
   if (data?.receipt.status === 'accepted') return <AcceptedReceipt {...data} />;
   return (
     <Screen title="Receipt">
-      {error ? (
-        <EmptyState icon={ReceiptText} title="This receipt is not available" message={error}>
-          <Button label="Try again" variant="secondary" onPress={refetch} />
-        </EmptyState>
-      ) : (
-        <LoadingState label="Loading the receipt" />
-      )}
+      <QueryState subject="the receipt" error={error} onRetry={refetch} />
     </Screen>
   );
 }

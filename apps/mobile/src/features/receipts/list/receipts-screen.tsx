@@ -1,5 +1,6 @@
 import { isAwaitingReading } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
+import { RETENTION_DAYS } from '@fti/domain/rows/tables';
 import { compareTimestamps } from '@fti/domain/time';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -30,7 +31,7 @@ const EMPTY_STATES: Record<Filter, { title: string; message: string }> = {
   open: { title: 'No receipts to accept', message: 'Scan a store receipt, and its parts go into stock.' },
   accepted: {
     title: 'No accepted receipts',
-    message: 'Receipts stay here for 30 days after you accept them.',
+    message: `Receipts stay here for ${RETENTION_DAYS} days after you accept them.`,
   },
 };
 

@@ -19,7 +19,7 @@ import {
   type ReviewValues,
 } from './review-values';
 
-export interface ReviewForm extends DraftForm<ReviewValues> {
+interface ReviewForm extends DraftForm<ReviewValues> {
   countQuestions: CountQuestionState;
   acceptLabel: string;
   blockedReason: string | undefined;

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
 import type { SourcePhoto } from '@/device/photos/photo';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
-import { Screen } from '@/ui/screen';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { CaptureStep } from './capture-step';
 import { SendStep } from './send-step';
 
@@ -20,13 +19,7 @@ export function ScanReceiptScreen(): ReactNode {
   const [photo, setPhoto] = useState<SourcePhoto>();
   const location = snapshot.getRow('locations', locationId) ?? getCurrentLocation(snapshot);
   const title = retakenReceipt ? 'Retake Receipt' : 'Scan Receipt';
-  if (!location) {
-    return (
-      <Screen title={title}>
-        <NoLocationsState />
-      </Screen>
-    );
-  }
+  if (!location) return <NoLocationsScreen title={title} />;
   if (!photo) return <CaptureStep title={title} subtitle={location.name} onPhoto={setPhoto} />;
   return (
     <SendStep

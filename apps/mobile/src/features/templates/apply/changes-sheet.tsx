@@ -3,12 +3,13 @@ import type { Location } from '@fti/domain/rows/locations';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { describeLevels } from '@/shared/stock/stock-descriptions';
 import { Badge, ShelfTag } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { VirtualList } from '@/ui/virtual-list';
-import { describeLevels, getLineKey, joinLineProducts } from '../template-views';
+import { getLineKey, joinLineProducts } from '../template-views';
 
 interface ChangesSheetProps {
   location: Location;

@@ -8,7 +8,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LOCATION_GLYPHS, toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
-import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
@@ -138,9 +138,5 @@ export function LevelsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const location = snapshot.getRow('locations', params.location ?? '') ?? getCurrentLocation(snapshot);
   if (location) return <LocationLevels key={location.id} location={location} />;
-  return (
-    <Screen title={TITLE}>
-      <NoLocationsState />
-    </Screen>
-  );
+  return <NoLocationsScreen title={TITLE} />;
 }

@@ -5,17 +5,17 @@ import { useSendCommand } from '@/data/hooks/use-send-command';
 import type { ButtonProps } from '@/ui/button';
 import { useShowToast } from '@/ui/toast';
 
-interface OrderCommand {
+interface OnlineCommand {
   buttonProps: Pick<ButtonProps, 'onPress' | 'isBusy' | 'blockedReason'>;
   error: string | undefined;
 }
 
 /** Drives a button that sends `command`, which needs a connection. */
-export function useOrderCommand(
+export function useOnlineCommand(
   command: CommandInput,
   successMessage: string,
   onSuccess?: () => void,
-): OrderCommand {
+): OnlineCommand {
   const sendCommand = useSendCommand();
   const showToast = useShowToast();
   const isOffline = useIsOffline();

@@ -1,0 +1,17 @@
+import { formatUnitCost } from '@fti/domain/money';
+import { formatQuantity } from '@fti/domain/quantity';
+import type { Product } from '@fti/domain/rows/catalog';
+import type { Bin } from '@fti/domain/rows/stock';
+import { joinDetails } from '@fti/domain/text';
+
+/** For example "min 3 · max 10". */
+export function describeLevels({ min_level, max_level }: Pick<Bin, 'min_level' | 'max_level'>): string {
+  return joinDetails(
+    `min ${formatQuantity(min_level)}`,
+    max_level !== null && `max ${formatQuantity(max_level)}`,
+  );
+}
+
+export function describeUnitCost({ unit_cost }: Product, currency: string): string {
+  return unit_cost === 0 ? 'Not priced' : formatUnitCost(unit_cost, currency);
+}

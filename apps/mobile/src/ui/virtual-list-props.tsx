@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Column, Divider } from './layout';
+
+export interface VirtualListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so they must not hold state of their own. */
+  renderItem: (item: Item) => ReactElement;
+  /** Shown when there are no items: an empty, loading or error state. */
+  empty: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** The props that FlashList and FlatList have in common. */
+interface CommonListProps<Item> {
+  data: readonly Item[];
+  keyExtractor: (item: Item) => string;
+  renderItem: (info: { item: Item }) => ReactElement;
+  ListEmptyComponent: ReactElement;
+  ListHeaderComponent: ReactElement | undefined;
+  ListFooterComponent: ReactElement | undefined;
+  keyboardShouldPersistTaps: 'handled';
+}
+
+export function toCommonListProps<Item>(props: VirtualListProps<Item>): CommonListProps<Item> {
+  return {
+    data: props.items,
+    keyExtractor: props.getKey,
+    renderItem: ({ item }) => (
+      <>
+        {props.renderItem(item)}
+        <Divider />
+      </>
+    ),
+    // FlatList passes `onLayout` to this element, which a fragment does not accept.
+    ListEmptyComponent: <Column>{props.empty}</Column>,
+    ListHeaderComponent: props.header,
+    ListFooterComponent: props.footer,
+    keyboardShouldPersistTaps: 'handled',
+  };
+}
