@@ -1,7 +1,7 @@
 import { compareText } from '@fti/domain/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -56,21 +56,21 @@ function getCellStyle({
   return [styles.cell, { flex: weight, justifyContent: isNumeric ? 'flex-end' : 'flex-start' }];
 }
 
+function compareValues(left: string | number, right: string | number): number {
+  if (typeof left === 'number' && typeof right === 'number') return left - right;
+  return compareText(String(left), String(right));
+}
+
 function sortItems<Item>(
   items: readonly Item[],
   column: TableColumn<Item>,
   direction: SortOrder['direction'],
 ): Item[] {
   const sign = direction === 'ascending' ? 1 : -1;
-  return items.slice().sort((leftItem, rightItem) => {
-    const [left, right] = [column.getValue(leftItem), column.getValue(rightItem)];
-    return (
-      sign *
-      (typeof left === 'number' && typeof right === 'number'
-        ? left - right
-        : compareText(String(left), String(right)))
-    );
-  });
+  return items
+    .map((item) => ({ item, value: column.getValue(item) }))
+    .sort((left, right) => sign * compareValues(left.value, right.value))
+    .map(({ item }) => item);
 }
 
 function TableCell<Item>({ column, item }: { column: TableColumn<Item>; item: Item }): ReactNode {
@@ -100,8 +100,12 @@ export function DataTable<Item>({
 }: DataTableProps<Item>): ReactNode {
   const colors = useColors();
   const [sortOrder, setSortOrder] = useState<SortOrder>();
-  if (items.length === 0) return empty;
   const sortColumn = columns.find((column) => column.title === sortOrder?.title);
+  const sortedItems = useMemo(
+    () => (sortColumn && sortOrder ? sortItems(items, sortColumn, sortOrder.direction) : items),
+    [items, sortColumn, sortOrder],
+  );
+  if (items.length === 0) return empty;
 
   function renderHeaderCell(column: TableColumn<Item>): ReactElement {
     const direction = column === sortColumn ? sortOrder?.direction : undefined;
@@ -156,12 +160,7 @@ export function DataTable<Item>({
       <View role="row" style={[styles.row, { backgroundColor: colors.surfaceRaised }]}>
         {columns.map(renderHeaderCell)}
       </View>
-      <VirtualList
-        items={sortColumn && sortOrder ? sortItems(items, sortColumn, sortOrder.direction) : items}
-        getKey={getKey}
-        renderItem={renderRow}
-        empty={empty}
-      />
+      <VirtualList items={sortedItems} getKey={getKey} renderItem={renderRow} empty={empty} />
     </Column>
   );
 }

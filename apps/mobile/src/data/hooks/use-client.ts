@@ -1,6 +1,7 @@
 import type { Organization } from '@fti/domain/rows/organization';
+import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { atom, useAtomValue } from 'jotai';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { UnreachableError } from '../api/http';
 import type { Client } from '../client';
 import type { Snapshot } from '../replica/snapshot';
@@ -21,8 +22,28 @@ export function useSnapshot(): Snapshot {
   return useSyncExternalStore(snapshot.subscribe, snapshot.getValue);
 }
 
+/** Renders again only when the result of `select` changes. It must be a primitive or keep its identity. */
+export function useSnapshotSelector<Result>(select: (snapshot: Snapshot) => Result): Result {
+  const { snapshot } = useClient().replica;
+  return useSyncExternalStore(snapshot.subscribe, () => select(snapshot.getValue()));
+}
+
+/** Renders again only when `table` changes. */
+export function useRows<Table extends TableName>(table: Table): readonly Tables[Table][] {
+  return useSnapshotSelector((snapshot) => snapshot.listRows(table));
+}
+
+/** Returns a snapshot that keeps its identity until one of `tables` changes. Read no other table from it. */
+export function useTablesSnapshot(tables: readonly TableName[]): Snapshot {
+  const snapshot = useSnapshot();
+  const rowLists = tables.map((table) => snapshot.listRows(table));
+  const [cached, setCached] = useState({ snapshot, rowLists });
+  if (rowLists.some((rows, index) => rows !== cached.rowLists[index])) setCached({ snapshot, rowLists });
+  return cached.snapshot;
+}
+
 export function useOrganization(): Organization {
-  const [organization] = useSnapshot().listRows('organizations');
+  const [organization] = useRows('organizations');
   if (!organization) throw new Error('useOrganization was called before the first download');
   return organization;
 }

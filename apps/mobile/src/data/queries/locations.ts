@@ -2,13 +2,15 @@ import { compareText } from '@fti/domain/text';
 import type { Location } from '@fti/domain/rows/locations';
 import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
+import { createCachedSort } from './cached-sort';
+
+export const sortLocationsByName = createCachedSort<Location>((left, right) =>
+  compareText(left.name, right.name),
+);
 
 /** Returns the active locations that the member can see, by name. */
 export function listLocations(snapshot: Snapshot): Location[] {
-  return snapshot
-    .listRows('locations')
-    .filter((location) => !location.archived)
-    .sort((left, right) => compareText(left.name, right.name));
+  return sortLocationsByName(snapshot.listRows('locations')).filter((location) => !location.archived);
 }
 
 export function isAssignedLocation(snapshot: Snapshot, locationId: string): boolean {

@@ -2,6 +2,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '../replica/snapshot';
+import { createCachedSort } from './cached-sort';
 
 export const MAX_SEARCH_RESULTS = 50;
 const USUAL_PRODUCT_COUNT = 12;
@@ -13,6 +14,8 @@ export interface ProductListItem {
   /** Set on the first product of each group. */
   heading?: string;
 }
+
+export const sortProductsBySku = createCachedSort<Product>((left, right) => compareText(left.sku, right.sku));
 
 /** Returns, by product id, how many times the member has issued it in the history that the device holds. */
 function countOwnIssues(snapshot: Snapshot): Map<string, number> {
@@ -66,7 +69,8 @@ export function listSuggestedProducts(snapshot: Snapshot, locationId: string | u
   const location = snapshot.getRow('locations', locationId ?? '');
   if (location) {
     const bins = snapshot.findRows('bins', { location_id: location.id }).filter(({ archived }) => !archived);
-    appendGroup(`Stocked in ${location.name}`, getProducts(bins.map((bin) => bin.product_id)));
+    const stockedIds = Array.from(new Set(bins.map((bin) => bin.product_id)));
+    appendGroup(`Stocked in ${location.name}`, getProducts(stockedIds));
   }
   appendGroup('From the catalog', snapshot.listRows('products'));
   return Array.from(itemsById.values());

@@ -3,6 +3,11 @@ import { compareText } from '@fti/domain/text';
 import type { Property } from '@fti/domain/rows/catalog';
 import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
+import { createCachedSort } from './cached-sort';
+
+const sortPropertiesByAddress = createCachedSort<Property>(
+  (left, right) => compareText(left.address_text, right.address_text) || compareText(left.label, right.label),
+);
 
 /** Returns the active properties that the member has issued to, most recent first. Undone issues do not count. */
 export function listRecentProperties(snapshot: Snapshot): Property[] {
@@ -18,12 +23,12 @@ export function listRecentProperties(snapshot: Snapshot): Property[] {
 
 /** Returns every active property: the member's recent ones first, then the rest by address and label. */
 export function listProperties(snapshot: Snapshot): Property[] {
-  const sortedProperties = snapshot
-    .listRows('properties')
-    .filter((property) => !property.archived)
-    .sort(
-      (left, right) =>
-        compareText(left.address_text, right.address_text) || compareText(left.label, right.label),
-    );
+  const sortedProperties = sortPropertiesByAddress(snapshot.listRows('properties')).filter(
+    (property) => !property.archived,
+  );
   return Array.from(new Set(listRecentProperties(snapshot).concat(sortedProperties)));
+}
+
+export function getPropertySearchText({ label, address_text }: Property): string {
+  return `${label} ${address_text}`;
 }

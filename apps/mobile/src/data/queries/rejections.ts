@@ -10,25 +10,32 @@ export interface RejectedChange {
   description: string;
 }
 
-/** Returns the flagged rejections that the member can see, resolved ones included, newest first. */
-export function listRejectedChanges(snapshot: Snapshot): RejectedChange[] {
+function findFlaggedResults(snapshot: Snapshot): CommandResult[] {
   return snapshot
     .findRows('command_results', { status: 'rejected' })
-    .filter((result) => result.resolution !== 'reported')
-    .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
+    .filter((result) => result.resolution !== 'reported');
+}
+
+/** Newest first. */
+function toRejectedChanges(snapshot: Snapshot, results: CommandResult[]): RejectedChange[] {
+  return results
     .map((result) => {
       const command = parseRejectedCommand(result);
-      return {
-        result,
-        command,
-        description: command ? describeCommand(command, snapshot) : 'An unreadable change',
-      };
-    });
+      const description = command ? describeCommand(command, snapshot) : 'An unreadable change';
+      return { result, command, description };
+    })
+    .sort((left, right) => compareTimestamps(right.result.occurred_at, left.result.occurred_at));
+}
+
+/** Returns the flagged rejections that the member can see, resolved ones included, newest first. */
+export function listRejectedChanges(snapshot: Snapshot): RejectedChange[] {
+  return toRejectedChanges(snapshot, findFlaggedResults(snapshot));
 }
 
 /** Returns the member's own rejections that they have yet to resend or discard. */
 export function listOwnOpenRejections(snapshot: Snapshot): RejectedChange[] {
-  return listRejectedChanges(snapshot).filter(
-    ({ result }) => result.member_id === snapshot.actor.memberId && result.resolved_at === null,
+  const results = findFlaggedResults(snapshot).filter(
+    (result) => result.member_id === snapshot.actor.memberId && result.resolved_at === null,
   );
+  return toRejectedChanges(snapshot, results);
 }

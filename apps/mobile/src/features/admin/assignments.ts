@@ -2,6 +2,7 @@ import { describeAccess } from '@fti/domain/accounts/members';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Member } from '@fti/domain/rows/organization';
 import { compareText } from '@fti/domain/text';
+import { createCachedSort } from '@/data/queries/cached-sort';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { describeAssignees } from '@/shared/score/location-descriptions';
@@ -18,10 +19,12 @@ export interface AssignmentOption {
 /** The checkboxes that the admin has changed, by option id. The others follow the saved state. */
 export type AssignmentEdits = Record<string, boolean>;
 
-export function listMembers(snapshot: Snapshot): Member[] {
-  return Array.from(snapshot.listRows('members')).sort((left, right) =>
-    compareText(left.display_name, right.display_name),
-  );
+const sortMembersByName = createCachedSort<Member>((left, right) =>
+  compareText(left.display_name, right.display_name),
+);
+
+export function listMembers(snapshot: Snapshot): readonly Member[] {
+  return sortMembersByName(snapshot.listRows('members'));
 }
 
 /** Includes a deactivated member only while they are assigned, so that they can be unassigned. */

@@ -1,10 +1,11 @@
 import { LOCATION_KIND_LABELS, type Location } from '@fti/domain/rows/locations';
-import { compareText, filterByWords, formatCount } from '@fti/domain/text';
+import { filterByWords, formatCount } from '@fti/domain/text';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Van from 'lucide-react-native/icons/van';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { sortLocationsByName } from '@/data/queries/locations';
 import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
 import { describeAssignees } from '@/shared/score/location-descriptions';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
@@ -66,11 +67,11 @@ export function LocationsScreen(): ReactNode {
   const isDesk = useIsDesk();
   const [query, setQuery] = useState('');
   const [view, setView] = useState('active');
-  const locations = snapshot.listRows('locations');
+  const locations = sortLocationsByName(snapshot.listRows('locations'));
   if (locations.length === 0) return <NoLocationsScreen title={TITLE} />;
   const items = locations
     .filter((location) => location.archived === (view === 'archived'))
-    .sort((left, right) => compareText(left.name, right.name))
+
     .map((location) => ({
       ...location,
       assignees: describeAssignees(snapshot, location),

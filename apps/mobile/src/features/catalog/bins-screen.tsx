@@ -5,7 +5,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { listBinViews, type BinView } from '@/data/queries/bins';
+import { getBinSearchText, listBinViews, type BinView } from '@/data/queries/bins';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
@@ -82,11 +82,7 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
     >
       <VirtualList
         header={header}
-        items={filterByWords(
-          binViews,
-          query,
-          ({ bin, product }) => `${bin.code} ${product.sku} ${product.name}`,
-        )}
+        items={filterByWords(binViews, query, getBinSearchText)}
         getKey={({ bin }) => bin.id}
         renderItem={renderBin}
         empty={

@@ -1,11 +1,13 @@
 import type { Product } from '@fti/domain/rows/catalog';
-import { compareText, filterByWords, formatCount, joinDetails } from '@fti/domain/text';
+import { formatCount, joinDetails } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useRows } from '@/data/hooks/use-client';
+import { sortProductsBySku } from '@/data/queries/products';
 import { describeUnitCost } from '@/shared/stock/stock-descriptions';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { Button } from '@/ui/button';
 import type { ChoiceOption } from '@/ui/choice';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -32,6 +34,10 @@ function isInView(product: Product, view: CatalogView): boolean {
   return view !== 'off-catalog' || product.off_catalog;
 }
 
+function getSearchText({ sku, name, barcode }: Product): string {
+  return `${sku} ${name} ${barcode ?? ''}`;
+}
+
 function buildColumns(currency: string): TableColumn<Product>[] {
   return [
     { title: 'SKU', weight: 1.5, getValue: (product) => product.sku },
@@ -49,28 +55,18 @@ function buildColumns(currency: string): TableColumn<Product>[] {
 }
 
 export function CatalogScreen(): ReactNode {
-  const allProducts = useSnapshot().listRows('products');
+  const allProducts = useRows('products');
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
   const [query, setQuery] = useState('');
   const delayedQuery = useDelayedValue(query);
   const viewProducts = useMemo(
-    () =>
-      allProducts
-        .filter((product) => isInView(product, view))
-        .sort((left, right) => compareText(left.sku, right.sku)),
+    () => sortProductsBySku(allProducts).filter((product) => isInView(product, view)),
     [allProducts, view],
   );
-  const products = useMemo(
-    () =>
-      filterByWords(
-        viewProducts,
-        delayedQuery,
-        ({ sku, name, barcode }) => `${sku} ${name} ${barcode ?? ''}`,
-      ),
-    [viewProducts, delayedQuery],
-  );
+  const products = useWordFilter(viewProducts, delayedQuery, getSearchText);
+  const columns = useMemo(() => buildColumns(currency), [currency]);
   const openProduct = ({ id }: Product): void => router.push(`/products/${id}/edit`);
   const listProps = {
     items: products,
@@ -96,7 +92,7 @@ export function CatalogScreen(): ReactNode {
         onChangeView={(value) => router.setParams({ view: value })}
       />
       {isDesk ? (
-        <DataTable label="Parts" {...listProps} columns={buildColumns(currency)} onPressItem={openProduct} />
+        <DataTable label="Parts" {...listProps} columns={columns} onPressItem={openProduct} />
       ) : (
         <VirtualList
           {...listProps}

@@ -1,11 +1,12 @@
-import { filterByWords, formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/text';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { listProperties } from '@/data/queries/properties';
+import { getPropertySearchText, listProperties } from '@/data/queries/properties';
 import { NewPropertySheet } from '@/shared/pickers/new-property-sheet';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { PendingBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -29,11 +30,7 @@ export function PropertiesScreen(): ReactNode {
             .filter(({ archived, replaced_by }) => archived && replaced_by === null),
     [snapshot, view],
   );
-  const properties = filterByWords(
-    viewProperties,
-    query,
-    ({ label, address_text }) => `${label} ${address_text}`,
-  );
+  const properties = useWordFilter(viewProperties, query, getPropertySearchText);
   const closeSheet = (): void => setIsCreating(false);
   return (
     <Screen

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { RowGroup } from '@/ui/panel';
+import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Text } from '@/ui/text';
 
 interface RowListProps {
@@ -15,7 +15,7 @@ interface RowListProps {
 export function RowList({ rows, totalCount }: RowListProps): ReactNode {
   return (
     <>
-      <RowGroup>
+      <PagedRowGroup>
         {rows.map((row) => (
           <ListRow
             key={`${row.row} ${row.detail}`}
@@ -31,7 +31,7 @@ export function RowList({ rows, totalCount }: RowListProps): ReactNode {
             }
           />
         ))}
-      </RowGroup>
+      </PagedRowGroup>
       {totalCount > rows.length && (
         <Text variant="detail" color="muted" align="center">
           The first {rows.length} of {totalCount.toLocaleString()}

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { listBinViews, type BinView } from '@/data/queries/bins';
+import { getBinSearchText, listBinViews, type BinView } from '@/data/queries/bins';
 import { BinRow } from '@/shared/stock/bin-row';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -63,7 +63,7 @@ export function LocationBins({ locationId, isLowOnly, header }: LocationBinsProp
   const views = filterByWords(
     isLowOnly ? allViews.filter(({ bin }) => isLowBin(bin)) : allViews,
     query,
-    ({ bin, product }) => `${bin.code} ${product.sku} ${product.name}`,
+    getBinSearchText,
   );
   const getKey = ({ bin }: BinView): string => bin.id;
   const empty =

@@ -1,8 +1,8 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
 import { REPORT_NAMES, REPORTS } from '@fti/domain/reports/definitions';
-import { compareText } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { sortLocationsByName } from '@/data/queries/locations';
 import { PeriodSheet } from '@/shared/period/period-sheet';
 import { toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
@@ -70,10 +70,7 @@ function SettingSheet({
       return (
         <PickerSheet
           title="Choose a location"
-          options={snapshot
-            .listRows('locations')
-            .map(toLocationOption)
-            .sort((left, right) => compareText(left.title, right.title))}
+          options={sortLocationsByName(snapshot.listRows('locations')).map(toLocationOption)}
           selectedId={query.location_id}
           onSelect={(location_id) => onChange({ location_id })}
           onClose={onClose}

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { useClient } from '@/data/hooks/use-client';
+import { useEffect, type ReactNode } from 'react';
+import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { useProductIndexing } from '@/data/hooks/use-product-search';
 import { useSessionQueryClient } from '@/data/hooks/use-server-query';
 import { prepareScanFeedback } from '@/device/scan-feedback';
@@ -13,11 +13,7 @@ import { SyncBanner } from './sync-banner';
 import { useSyncTriggers } from './use-sync-triggers';
 
 export function SignedInShell(): ReactNode {
-  const { snapshot } = useClient().replica;
-  const hasDownloaded = useSyncExternalStore(
-    snapshot.subscribe,
-    () => snapshot.getValue().listRows('organizations').length > 0,
-  );
+  const hasDownloaded = useSnapshotSelector((snapshot) => snapshot.listRows('organizations').length > 0);
   const queryClient = useSessionQueryClient();
   useSyncTriggers();
   useProductIndexing();

@@ -1,7 +1,9 @@
+import { groupByKey } from '@fti/domain/orders/group-by-key';
 import { findProductSupplier } from '@fti/domain/orders/product-suppliers';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { ProductSupplier, Supplier } from '@fti/domain/rows/purchasing';
 import { compareText } from '@fti/domain/text';
+import { sortProductsBySku } from '@/data/queries/products';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 export interface SuppliedPart {
@@ -18,12 +20,13 @@ export interface PartGroup {
   parts: SuppliedPart[];
 }
 
+/** The tables that `listPartGroups` reads. */
+export const PART_GROUP_TABLES = ['products', 'product_suppliers', 'suppliers'] as const;
+
 /** Returns "All parts", "No supplier", then the suppliers by name with the archived ones last. */
 export function listPartGroups(snapshot: Snapshot): PartGroup[] {
-  const parts = snapshot
-    .listRows('products')
+  const parts = sortProductsBySku(snapshot.listRows('products'))
     .filter((product) => !product.archived)
-    .sort((left, right) => compareText(left.sku, right.sku))
     .map((product): SuppliedPart => {
       const productSupplier = findProductSupplier(snapshot, product.id);
       return {
@@ -32,6 +35,9 @@ export function listPartGroups(snapshot: Snapshot): PartGroup[] {
         supplier: snapshot.getRow('suppliers', productSupplier?.supplier_id ?? ''),
       };
     });
+  const partsBySupplierId = new Map(
+    groupByKey(parts, ({ supplier }) => supplier?.id ?? '').map((group) => [group[0].supplier?.id, group]),
+  );
   const supplierGroups = snapshot
     .listRows('suppliers')
     .slice()
@@ -42,7 +48,7 @@ export function listPartGroups(snapshot: Snapshot): PartGroup[] {
       id: supplier.id,
       title: supplier.name,
       supplier,
-      parts: parts.filter((part) => part.supplier?.id === supplier.id),
+      parts: partsBySupplierId.get(supplier.id) ?? [],
     }));
   return [
     { id: 'all', title: 'All parts', parts },

@@ -1,11 +1,12 @@
 import type { Product } from '@fti/domain/rows/catalog';
-import { filterByWords, formatCount, joinDetails } from '@fti/domain/text';
+import { formatCount, joinDetails } from '@fti/domain/text';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
 import { useIdSet } from '@/shared/use-id-set';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { Button, IconButton } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
@@ -60,9 +61,12 @@ export function SupplierParts({ group: { title, supplier, parts } }: { group: Pa
   const delayedQuery = useDelayedValue(query);
   const selection = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
-  const shownParts = useMemo(() => filterByWords(parts, delayedQuery, getSearchText), [parts, delayedQuery]);
-  const shownIds = shownParts.map(({ product }) => product.id);
-  const selectedProducts = parts.map(({ product }) => product).filter(({ id }) => selection.ids.has(id));
+  const shownParts = useWordFilter(parts, delayedQuery, getSearchText);
+  const shownIds = useMemo(() => shownParts.map(({ product }) => product.id), [shownParts]);
+  const selectedProducts = useMemo(
+    () => parts.filter(({ product }) => selection.ids.has(product.id)).map(({ product }) => product),
+    [parts, selection.ids],
+  );
   const footer =
     selectedProducts.length > 0 ? (
       <Button

@@ -4,22 +4,23 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
+import { useTablesSnapshot } from '@/data/hooks/use-client';
 import { SupplierSheet } from '@/shared/suppliers/supplier-sheet';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
+import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Pane } from '@/ui/pane';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen, ScrollColumn } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
 import { useIsDesk } from '@/ui/theme';
-import { listPartGroups, type PartGroup } from './part-groups';
+import { listPartGroups, PART_GROUP_TABLES, type PartGroup } from './part-groups';
 import { SupplierParts } from './supplier-parts';
 
 export function SuppliersScreen(): ReactNode {
-  const snapshot = useSnapshot();
+  const snapshot = useTablesSnapshot(PART_GROUP_TABLES);
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<{ supplier?: string }>();
   const [isAdding, setIsAdding] = useState(false);
@@ -55,7 +56,7 @@ export function SuppliersScreen(): ReactNode {
     <Pane footer={isDesk && addButton}>
       <ScrollColumn>
         {supplierGroups.length > 0 ? (
-          <RowGroup>{supplierGroups.map(renderGroup)}</RowGroup>
+          <PagedRowGroup>{supplierGroups.map(renderGroup)}</PagedRowGroup>
         ) : (
           <EmptyState
             icon={Store}

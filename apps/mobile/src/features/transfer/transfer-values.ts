@@ -52,13 +52,17 @@ export function suggestSource(
 ): Location | undefined {
   const getQuantity = ({ id }: Location): number =>
     sumQuantities(findProductBins(snapshot, id, productId).map((bin) => bin.quantity));
-  return listLocations(snapshot)
+  const [bestCandidate] = listLocations(snapshot)
     .filter(({ id }) => id !== destinationId)
+    .map((location) => ({
+      location,
+      quantity: getQuantity(location),
+      isWarehouse: location.kind === 'warehouse',
+    }))
     .sort(
-      (left, right) =>
-        getQuantity(right) - getQuantity(left) ||
-        Number(right.kind === 'warehouse') - Number(left.kind === 'warehouse'),
-    )[0];
+      (left, right) => right.quantity - left.quantity || Number(right.isWarehouse) - Number(left.isWarehouse),
+    );
+  return bestCandidate?.location;
 }
 
 export function createTransferValues(

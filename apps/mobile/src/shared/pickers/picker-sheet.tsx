@@ -1,4 +1,3 @@
-import { filterByWords } from '@fti/domain/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/ui/empty-state';
@@ -8,6 +7,7 @@ import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
+import { useWordFilter } from '../use-word-filter';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -26,9 +26,14 @@ interface PickerSheetProps {
   onClose: () => void;
 }
 
+function getSearchText({ title, subtitle = '' }: PickerOption): string {
+  return `${title} ${subtitle}`;
+}
+
 /** Picks one option and closes. A long list gets a search field. */
 export function PickerSheet({ title, options, selectedId, onSelect, onClose }: PickerSheetProps): ReactNode {
   const [query, setQuery] = useState('');
+  const matches = useWordFilter(options, query, getSearchText);
 
   function renderOption({ id, ...option }: PickerOption): ReactElement {
     const selectOption = (): void => {
@@ -53,7 +58,7 @@ export function PickerSheet({ title, options, selectedId, onSelect, onClose }: P
       footer={<SearchField label="Search" value={query} onChangeText={setQuery} />}
     >
       <VirtualList
-        items={filterByWords(options, query, (option) => `${option.title} ${option.subtitle ?? ''}`)}
+        items={matches}
         getKey={(option) => option.id}
         renderItem={renderOption}
         empty={<EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words." />}

@@ -1,7 +1,7 @@
 import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import PackageSearch from 'lucide-react-native/icons/package-search';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useProductSearch } from '@/data/hooks/use-product-search';
 import { listBinViews } from '@/data/queries/bins';
@@ -38,10 +38,11 @@ function ProductRow({
   isSelected,
   onPress,
 }: ProductRowProps): ReactNode {
-  const binViews = listBinViews(useSnapshot(), {
-    product_id: product.id,
-    ...(locationId && { location_id: locationId }),
-  });
+  const snapshot = useSnapshot();
+  const binViews = useMemo(
+    () => listBinViews(snapshot, { product_id: product.id, ...(locationId && { location_id: locationId }) }),
+    [snapshot, product.id, locationId],
+  );
   const total = sumQuantities(binViews.map(({ bin }) => bin.quantity));
   return (
     <ListRow

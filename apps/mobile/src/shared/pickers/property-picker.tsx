@@ -1,11 +1,10 @@
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
-import { filterByWords } from '@fti/domain/text';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { listProperties } from '@/data/queries/properties';
+import { getPropertySearchText, listProperties } from '@/data/queries/properties';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
@@ -13,6 +12,7 @@ import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
+import { useWordFilter } from '../use-word-filter';
 import { NewPropertySheet } from './new-property-sheet';
 
 interface PropertyPickerProps {
@@ -27,6 +27,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
   const snapshot = useSnapshot();
   const properties = useMemo(() => listProperties(snapshot), [snapshot]);
   const [query, setQuery] = useState('');
+  const matches = useWordFilter(properties, query, getPropertySearchText);
   const [isCreating, setIsCreating] = useState(false);
 
   function selectProperty(propertyId: string): void {
@@ -58,7 +59,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
   return (
     <Sheet title="Choose a property" onClose={onClose} layout="fill" footer={footer}>
       <VirtualList
-        items={filterByWords(properties, query, (property) => `${property.label} ${property.address_text}`)}
+        items={matches}
         getKey={(property) => property.id}
         renderItem={(property) => (
           <ListRow

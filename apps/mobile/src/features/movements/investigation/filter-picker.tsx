@@ -78,12 +78,12 @@ function OptionPicker({
   const snapshot = useSnapshot();
   const { field, listOptions, leadingOptions = [] } = OPTION_SOURCES[name];
   const [options] = useState(() =>
-    listOptions(snapshot).sort((left, right) => compareText(left.title, right.title)),
+    leadingOptions.concat(listOptions(snapshot).sort((left, right) => compareText(left.title, right.title))),
   );
   return (
     <PickerSheet
       title={`Choose a ${name.toLowerCase()}`}
-      options={[...leadingOptions, ...options]}
+      options={options}
       selectedId={filter[field]}
       onSelect={(id) => onChange({ [field]: id })}
       onClose={onClose}

@@ -11,12 +11,13 @@ import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorNotice } from '@/ui/notice';
+import { PagedRowGroup } from '@/ui/paged-row-group';
 import { RowGroup } from '@/ui/panel';
 import { ProposalLineSheet } from '../detail/proposal-line-sheet';
 import { describeBinLevels } from '../order-text';
 import { useProposeRestock } from '../restock/use-propose-restock';
 import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
-import { listProposals, listReorderLines, type ReorderLine } from './reorder-lines';
+import { listProposals, listReorderLines, roundUpLine, type ReorderLine } from './reorder-lines';
 import { openStep } from './step-bar';
 import { StepLayout } from './step-layout';
 
@@ -59,7 +60,7 @@ function ProposalChecklist({ lines, exclusions }: { lines: ReorderLine[]; exclus
   return (
     <>
       {groups.length > 0 && (
-        <RowGroup>
+        <PagedRowGroup>
           {groups.length > 1 && (
             <CheckboxRow
               title="Every proposal"
@@ -80,7 +81,7 @@ function ProposalChecklist({ lines, exclusions }: { lines: ReorderLine[]; exclus
               />
             );
           })}
-        </RowGroup>
+        </PagedRowGroup>
       )}
       <ErrorNotice message={proposeRestock.error} />
       <Button
@@ -124,8 +125,8 @@ export function ApproveStep(): ReactNode {
   const [editedLine, setEditedLine] = useState<ReorderLine>();
   const allLines = useMemo(() => listReorderLines(snapshot, listProposals(snapshot)), [snapshot]);
   const allRoundedLines = useMemo(
-    () => listReorderLines(snapshot, listProposals(snapshot), { roundsUp: true }),
-    [snapshot],
+    () => allLines.map((line) => roundUpLine(snapshot, line)),
+    [snapshot, allLines],
   );
   const isIncluded = ({ line }: ReorderLine): boolean => !exclusions.ids.has(line.order_id);
   const proposedLines = allLines.filter(isIncluded);

@@ -17,10 +17,10 @@ import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 
 type BinPick = Allocation & { bin: Bin };
 
@@ -114,21 +114,8 @@ export function HandoverSheet({ order, warehouseId, allocations, onClose }: Hand
       />
     </>
   );
-  return (
-    <Sheet title={`Handover to ${locationName}`} onClose={onClose} footer={footer}>
-      {picks.length > 0 && (
-        <RowGroup>
-          {picks.map((pick) => (
-            <BinPickRow
-              key={`${pick.line.id}:${pick.bin.id}`}
-              pick={pick}
-              onChange={(qty) =>
-                setPicks(picks.map((candidate) => (candidate === pick ? { ...pick, qty } : candidate)))
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
+  const listFooter = (
+    <Column padding="lg" gap="lg">
       {shortfalls.length > 0 && (
         <Notice
           tone="warning"
@@ -143,6 +130,24 @@ export function HandoverSheet({ order, warehouseId, allocations, onClose }: Hand
         label="Take this order off the pick list"
         variant="secondary"
         shape="compact"
+      />
+    </Column>
+  );
+  return (
+    <Sheet title={`Handover to ${locationName}`} layout="fill" onClose={onClose} footer={footer}>
+      <VirtualList
+        items={picks}
+        getKey={({ line, bin }) => `${line.id}:${bin.id}`}
+        renderItem={(pick) => (
+          <BinPickRow
+            pick={pick}
+            onChange={(qty) =>
+              setPicks(picks.map((candidate) => (candidate === pick ? { ...pick, qty } : candidate)))
+            }
+          />
+        )}
+        empty={<></>}
+        footer={listFooter}
       />
     </Sheet>
   );

@@ -11,12 +11,13 @@ import {
 import { formatQuantity } from '@fti/domain/quantity';
 import type { Order } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { compareText, formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { sortLocationsByName } from '@/data/queries/locations';
 import { useDownload } from '@/shared/use-download';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Badge, ShelfTag } from '@/ui/badge';
@@ -27,7 +28,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { RowGroup, Section } from '@/ui/panel';
+import { PagedRowGroup } from '@/ui/paged-row-group';
+import { Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
 import { HandoverSheet, toSeenLine } from './handover-sheet';
@@ -98,35 +100,41 @@ function ShortfallNotice({ shortfalls }: { shortfalls: PickListEntry[] }): React
   );
 }
 
-interface HandoverListProps {
-  orders: Order[];
+interface HandoverRowProps {
+  order: Order;
+  /** Those of the whole pick list. */
   allocations: Allocation[];
-  onOpen: (order: Order) => void;
+  onPress: () => void;
 }
 
-function HandoverList({ orders, allocations, onOpen }: HandoverListProps): ReactNode {
+function HandoverRow({ order, allocations, onPress }: HandoverRowProps): ReactNode {
   const snapshot = useSnapshot();
+  const orderAllocations = allocations.filter(({ line }) => line.order_id === order.id);
+  const shortCount = orderAllocations.filter(({ bin }) => !bin).length;
+  const lineCount = new Set(orderAllocations.map(({ line }) => line.id)).size;
   return (
-    <Section title="Confirm a handover">
-      <RowGroup>
-        {orders.map((order) => {
-          const orderAllocations = allocations.filter(({ line }) => line.order_id === order.id);
-          const shortCount = orderAllocations.filter(({ bin }) => !bin).length;
-          const lineCount = new Set(orderAllocations.map(({ line }) => line.id)).size;
-          return (
-            <ListRow
-              key={order.id}
-              title={describeLocation(snapshot, order.location_id)}
-              subtitle={formatCount(lineCount, 'part')}
-              onPress={() => onOpen(order)}
-            >
-              {shortCount > 0 && <Badge label={`${shortCount} short`} tone="warning" />}
-            </ListRow>
-          );
-        })}
-      </RowGroup>
-    </Section>
+    <ListRow
+      title={describeLocation(snapshot, order.location_id)}
+      subtitle={formatCount(lineCount, 'part')}
+      onPress={onPress}
+    >
+      {shortCount > 0 && <Badge label={`${shortCount} short`} tone="warning" />}
+    </ListRow>
   );
+}
+
+function usePickList(warehouseId: string | undefined): {
+  allocations: Allocation[];
+  picks: PickListEntry[];
+  shortfalls: PickListEntry[];
+} {
+  const snapshot = useSnapshot();
+  return useMemo(() => {
+    const allocations = warehouseId
+      ? allocateStock(snapshot, warehouseId, findPickLines(snapshot, warehouseId))
+      : [];
+    return { allocations, ...buildPickList(allocations) };
+  }, [snapshot, warehouseId]);
 }
 
 function PrintButton({ warehouseId }: { warehouseId: string }): ReactNode {
@@ -149,15 +157,11 @@ export function PickStep(): ReactNode {
   const snapshot = useSnapshot();
   const params = useLocalSearchParams<{ warehouse?: string }>();
   const [openOrder, setOpenOrder] = useState<Order>();
-  const warehouses = snapshot
-    .listRows('locations')
-    .filter(({ id }) => findPickOrders(snapshot, id).length > 0)
-    .sort((left, right) => compareText(left.name, right.name));
+  const warehouses = sortLocationsByName(snapshot.listRows('locations')).filter(
+    ({ id }) => findPickOrders(snapshot, id).length > 0,
+  );
   const warehouse = warehouses.find(({ id }) => id === params.warehouse) ?? warehouses[0];
-  const allocations = warehouse
-    ? allocateStock(snapshot, warehouse.id, findPickLines(snapshot, warehouse.id))
-    : [];
-  const { picks, shortfalls } = buildPickList(allocations);
+  const { allocations, picks, shortfalls } = usePickList(warehouse?.id);
   const controls = warehouse && (
     <>
       {warehouses.length > 1 && (
@@ -170,11 +174,18 @@ export function PickStep(): ReactNode {
         />
       )}
       {shortfalls.length > 0 && <ShortfallNotice shortfalls={shortfalls} />}
-      <HandoverList
-        orders={findPickOrders(snapshot, warehouse.id)}
-        allocations={allocations}
-        onOpen={setOpenOrder}
-      />
+      <Section title="Confirm a handover">
+        <PagedRowGroup>
+          {findPickOrders(snapshot, warehouse.id).map((order) => (
+            <HandoverRow
+              key={order.id}
+              order={order}
+              allocations={allocations}
+              onPress={() => setOpenOrder(order)}
+            />
+          ))}
+        </PagedRowGroup>
+      </Section>
     </>
   );
   return (

@@ -4,6 +4,7 @@ import { isUnplacedOrder } from '@fti/domain/orders/delivery';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
 import { findActiveSupplier } from '@fti/domain/orders/product-suppliers';
+import type { Product } from '@fti/domain/rows/catalog';
 import type { Order } from '@fti/domain/rows/orders';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -30,24 +31,32 @@ export function listUnplacedOrders(rows: RowReader): Order[] {
   return rows.findRows('orders', { status: 'approved' }).filter(isUnplacedOrder);
 }
 
+function buildQuantityFields(
+  rows: RowReader,
+  product: Product,
+  qty: number,
+): Pick<ReorderLine, 'qty' | 'packs' | 'amount'> {
+  return { qty, packs: describePacks(rows, product, qty), amount: calculateAmount(qty, product.unit_cost) };
+}
+
+/** Returns `item` with its quantity rounded up to whole packs. */
+export function roundUpLine(rows: RowReader, item: ReorderLine): ReorderLine {
+  const qty = roundUpToPacks(rows, item.product, item.qty);
+  return qty === item.qty ? item : { ...item, ...buildQuantityFields(rows, item.product, qty) };
+}
+
 /** Returns the lines of `orders` by location, then by shelf. */
-export function listReorderLines(rows: RowReader, orders: Order[], { roundsUp = false } = {}): ReorderLine[] {
+export function listReorderLines(rows: RowReader, orders: Order[]): ReorderLine[] {
   return listLineViews(
     rows,
     orders.flatMap(({ id }) => findOrderLines(rows, id)),
   )
-    .map((view) => {
-      const { line, product } = view;
-      const qty = roundsUp ? roundUpToPacks(rows, product, line.qty_ordered) : line.qty_ordered;
-      return {
-        ...view,
-        locationName: describeLocation(rows, line.location_id),
-        supplier: findActiveSupplier(rows, product.id),
-        qty,
-        packs: describePacks(rows, product, qty),
-        amount: calculateAmount(qty, product.unit_cost),
-      };
-    })
+    .map((view) => ({
+      ...view,
+      ...buildQuantityFields(rows, view.product, view.line.qty_ordered),
+      locationName: describeLocation(rows, view.line.location_id),
+      supplier: findActiveSupplier(rows, view.product.id),
+    }))
     .sort((left, right) => compareText(left.locationName, right.locationName));
 }
 

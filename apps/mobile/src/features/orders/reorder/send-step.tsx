@@ -11,6 +11,7 @@ import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
+import { PagedRowGroup } from '@/ui/paged-row-group';
 import { RowGroup, Section } from '@/ui/panel';
 import {
   MailFailureNotice,
@@ -43,7 +44,7 @@ function RecentPurchaseOrders(): ReactNode {
   return (
     <Section title="Recent purchase orders">
       {failedOrder && <MailFailureNotice purchaseOrder={failedOrder} />}
-      <RowGroup>
+      <PagedRowGroup>
         {purchaseOrders.map((item) => (
           <PurchaseOrderRow
             key={item.id}
@@ -51,7 +52,7 @@ function RecentPurchaseOrders(): ReactNode {
             onPress={() => router.push(`/purchase-orders?id=${item.id}`)}
           />
         ))}
-      </RowGroup>
+      </PagedRowGroup>
     </Section>
   );
 }

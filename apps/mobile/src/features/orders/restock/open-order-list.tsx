@@ -4,7 +4,7 @@ import type { Order } from '@fti/domain/rows/orders';
 import { compareText } from '@fti/domain/text';
 import { compareTimestamps } from '@fti/domain/time';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { EmptyState } from '@/ui/empty-state';
@@ -50,9 +50,10 @@ function listSectionedOrders(
 
 export function OpenOrderList({ locationId, selectedId, onOpenOrder }: OrderListProps): ReactNode {
   const snapshot = useSnapshot();
+  const items = useMemo(() => listSectionedOrders(snapshot, locationId), [snapshot, locationId]);
   return (
     <VirtualList
-      items={listSectionedOrders(snapshot, locationId)}
+      items={items}
       getKey={({ order }) => order.id}
       renderItem={({ order, heading }) => (
         <>

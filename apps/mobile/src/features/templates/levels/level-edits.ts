@@ -35,6 +35,7 @@ export function validateLevelTexts(bin: Bin, texts: LevelTexts | undefined): str
 
 export function buildLevelLines(bins: Bin[], edits: LevelEdits): SetBinLevelsPayload['lines'] {
   return bins.flatMap((bin) => {
+    if (!edits[bin.id]) return [];
     const changedLevels = parseChangedLevels(bin, edits[bin.id]);
     return Object.keys(changedLevels).length > 0 ? [{ bin_id: bin.id, ...changedLevels }] : [];
   });

@@ -5,6 +5,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { getBinSearchText } from '@/data/queries/bins';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LOCATION_GLYPHS, toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
@@ -86,11 +87,7 @@ function LocationLevels({ location }: { location: Location }): ReactNode {
   const form = useLevelsForm(location);
   const [query, setQuery] = useState('');
   const [isSettingAll, setIsSettingAll] = useState(false);
-  const views = filterByWords(
-    form.binViews,
-    query,
-    ({ bin, product }) => `${bin.code} ${product.sku} ${product.name}`,
-  );
+  const views = filterByWords(form.binViews, query, getBinSearchText);
   return (
     <Screen
       layout="fill"

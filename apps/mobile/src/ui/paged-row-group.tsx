@@ -1,0 +1,23 @@
+import { Children, useState, type ReactNode } from 'react';
+import { Button } from './button';
+import { RowGroup } from './panel';
+
+const PAGE_SIZE = 30;
+
+/** A `RowGroup` that mounts its rows a page at a time, for a long list inside a scrolling parent. */
+export function PagedRowGroup({ children }: { children: ReactNode }): ReactNode {
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = Children.toArray(children);
+  return (
+    <RowGroup>
+      {rows.slice(0, rowLimit)}
+      {rows.length > rowLimit && (
+        <Button
+          label={`Show more (${rows.length - rowLimit} left)`}
+          variant="plain"
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+}
