@@ -5,7 +5,7 @@ import { seedDemo } from '../../dev/demo/seed-demo';
 import { TEST_PASSWORD } from '../support/test-member';
 import { startTestServer } from '../support/test-server';
 import { addPartBySearch, getButton, signIn } from './support/actions';
-import { test as baseTest, WEB_DIRECTORY } from './support/fixtures';
+import { SMALL_PHONE_VIEWPORT, test as baseTest, WEB_DIRECTORY } from './support/fixtures';
 import { chooseFile } from './support/import-actions';
 import {
   resolveRoute,
@@ -58,7 +58,7 @@ async function expectAccessibleRoutes(page, server, routes) {
 }
 
 test.describe('on a small phone in the dark', () => {
-  test.use({ viewport: { width: 360, height: 640 }, colorScheme: 'dark' });
+  test.use({ viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'dark' });
 
   test('axe finds no violation on the signed-out screens', async ({ page, server }) => {
     await expectAccessibleRoutes(page, server, SIGNED_OUT_ROUTES);

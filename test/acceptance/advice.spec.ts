@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import { createSentOrder } from '../support/orders';
 import { createReadReceipt } from '../support/receipts';
-import { getButton, getText, openDestination, signIn } from './support/actions';
+import { getButton, getText, openDestination, signIn, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 
 const getDaysAgo = (days) => new Date(Date.now() - days * 86_400_000);
@@ -41,8 +41,7 @@ test('a manager explains opposite gaps on two vans with one transfer', async ({ 
   });
   await organization.otherTechnician.applyCommand(buildCount(otherBin, 7, new Date()));
   const countId = await organization.technician.applyCommand(buildCount(bin, 7, new Date()));
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/counts/${countId}`);
+  await signInAndOpen(deskPage, organization.manager, `/counts/${countId}`);
 
   await getButton(deskPage, '1 variance has a likely cause').click();
   await expect(getText(deskPage, /^Van 2 was counted 3 over/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getField, getText, openDestination, signIn } from './support/actions';
+import { getButton, getField, getText, openDestination, signIn, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 
 async function openManageScreen(page, manager, name) {
@@ -39,6 +39,17 @@ test('a manager moves a bin to another shelf offline', async ({ page, context, o
   await expect
     .poll(() => organization.findRows('bins', { archived: false }))
     .toMatchObject([{ code: 'C2', quantity: 5, min_level: 4 }]);
+});
+
+test('a bin that is moved to "c2" joins the existing shelf C2', async ({ page, organization }) => {
+  const bin = await organization.createBin();
+  await organization.createBin({ code: 'C2', name: 'Wax ring' });
+  await signInAndOpen(page, organization.manager, `/bins/${bin.id}/edit`);
+
+  await getField(page, 'Shelf').fill('c2');
+  await getButton(page, 'Save and move to C2').click();
+
+  await expect.poll(() => organization.findRows('bins', { code: 'C2' })).toHaveLength(2);
 });
 
 test('a manager merges a duplicate part', async ({ page, organization }) => {

@@ -2,7 +2,14 @@ import { addDuration } from '@fti/domain/time';
 import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import { applyMovement, buildTransfer, createIssuedBin } from '../support/movement-commands';
-import { addPartBySearch, chooseProperty, getButton, getText, signIn } from './support/actions';
+import {
+  addPartBySearch,
+  chooseProperty,
+  getButton,
+  getText,
+  signIn,
+  signInAndOpen,
+} from './support/actions';
 import { test } from './support/fixtures';
 
 test("Undo on an issue's toast puts the parts back, offline too", async ({ page, context, organization }) => {
@@ -50,8 +57,7 @@ test("a manager's late correction of a counted bin says what it costs and asks a
     occurred_at: addDuration(now, { days: -2 }),
   });
   await organization.technician.applyCommand(buildCount(bin, 3, new Date().toISOString()));
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/issues/${movement.issue_id}`);
+  await signInAndOpen(deskPage, organization.manager, `/issues/${movement.issue_id}`);
 
   await getButton(deskPage, 'Add property or correct').click();
   await getButton(deskPage, 'One less').click();
@@ -69,8 +75,7 @@ test('a partial reversal whose reply is lost cannot be sent a second time', asyn
 }) => {
   const bin = await organization.createBin({ quantity: 5 });
   await applyMovement(organization, bin, buildTransfer(bin, 2, organization.warehouseId));
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/bins/${bin.id}`);
+  await signInAndOpen(deskPage, organization.manager, `/bins/${bin.id}`);
   await getButton(deskPage, /Transferred to Warehouse/).click();
   await getButton(deskPage, 'Reverse').click();
   await getButton(deskPage, 'One less').click();
@@ -94,8 +99,7 @@ test('a manager applies a discarded issue from a reassigned van', async ({ page,
   await admin.applyCommand({ kind: 'update_location', location_id: vanId, assigned_member_ids: [] });
   const { client_id } = await technician.pushCommand(buildIssue(bin, 2));
   await technician.applyCommand({ kind: 'discard_rejection', rejected_client_id: client_id });
-  await signIn(page, manager);
-  await page.goto('/rejections');
+  await signInAndOpen(page, manager, '/rejections');
 
   await getButton(page, /Tess Technician.*Discarded/).click();
   await getButton(page, 'Apply this change').click();

@@ -1,11 +1,10 @@
 import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import { waitForScore } from '../support/scores';
-import { getButton, getField, getText, openDestination, signIn } from './support/actions';
-import { DESK_VIEWPORT, test } from './support/fixtures';
+import { getButton, getField, getText, openDestination, signIn, signInAndOpen } from './support/actions';
+import { DESK_VIEWPORT, SMALL_PHONE_VIEWPORT, test } from './support/fixtures';
 import { triggerScanner } from './support/keyboard-scanner';
 
-const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 const BARCODE = '482070001000';
 
 function getTimeMinutesAgo(minutes) {
@@ -206,8 +205,7 @@ for (const [answer, expectedBin] of [
   }) => {
     const bin = await organization.createBin({ quantity: 12 });
     await organization.technician.applyCommand(buildCount(bin, 11, getTimeMinutesAgo(0)));
-    await signIn(page, organization.technician);
-    await page.goto(`/adjust?bin=${bin.id}`);
+    await signInAndOpen(page, organization.technician, `/adjust?bin=${bin.id}`);
 
     await page.getByRole('radio', { name: 'Damaged' }).click();
     await expect(getButton(page, 'Answer the count question above')).toBeDisabled();
@@ -222,8 +220,7 @@ test('the count question names the weekday of the count', async ({ page, organiz
   const bin = await organization.createBin({ quantity: 0 });
   const countedAt = getTimeMinutesAgo(3 * 24 * 60);
   await organization.technician.applyCommand(buildCount(bin, 2, countedAt));
-  await signIn(page, organization.technician);
-  await page.goto(`/adjust?bin=${bin.id}`);
+  await signInAndOpen(page, organization.technician, `/adjust?bin=${bin.id}`);
 
   await page.getByRole('radio', { name: 'Add' }).click();
 
@@ -260,8 +257,7 @@ test.describe('at a desk', () => {
     organization,
   }) => {
     for (const code of ['A', 'B']) await organization.createBin({ code, name: `Part ${code}`, quantity: 0 });
-    await signIn(page, organization.manager);
-    await page.goto(`/count?location=${organization.vanId}`);
+    await signInAndOpen(page, organization.manager, `/count?location=${organization.vanId}`);
     await getButton(page, 'Count all 2 bins').click();
 
     await expect(getField(page, 'Part A on A')).toBeFocused();
@@ -334,8 +330,7 @@ test.describe('at a desk', () => {
   test("a manager marks a technician's first count as opening stock", async ({ page, organization }) => {
     const bin = await organization.createBin({ quantity: 0 });
     const countId = await organization.technician.applyCommand(buildCount(bin, 10, getTimeMinutesAgo(0)));
-    await signIn(page, organization.manager);
-    await page.goto(`/counts/${countId}`);
+    await signInAndOpen(page, organization.manager, `/counts/${countId}`);
 
     await getButton(page, /^Mark as opening stock/).click();
     await getButton(page.getByRole('dialog'), 'Mark as opening stock').click();

@@ -6,14 +6,14 @@ import { waitForScore } from '../support/scores';
 import { getButton, getField, getText, openDestination, signIn } from './support/actions';
 import { DESK_VIEWPORT, test } from './support/fixtures';
 import { approveAndSendEveryOrder } from './support/purchasing-actions';
-import { readTextsInDisplayOrder, readTopRow } from './support/tables';
+import { getTableRows } from './support/tables';
 
 function getAttentionItems(page, name) {
   return page.getByRole('region', { name: 'Needs attention' }).getByRole('button', { name });
 }
 
 /** Van 2 has lost two $90 pumps, and both vans have a proposal. */
-async function plantWeekOfWork(server, organization) {
+async function seedWeekOfWork(server, organization) {
   const { vanId, otherVanId, technician, otherTechnician, manager } = organization;
   const elbowBin = await organization.createBin({ quantity: 51, min_level: 50, max_level: 60 });
   const pumpBin = await organization.createBin({
@@ -39,20 +39,18 @@ test.describe('at a desk', () => {
     server,
     organization,
   }) => {
-    await plantWeekOfWork(server, organization);
+    await seedWeekOfWork(server, organization);
     await signIn(page, organization.manager);
 
     await test.step('find the worst van', async () => {
-      await expect
-        .poll(() => readTopRow(page))
-        .toMatch(/^60PoorVan 2Otto TechnicianAdjustments −40\$90\$1801Never<1h ago$/);
-      await expect
-        .poll(() => readTextsInDisplayOrder(getAttentionItems(page)))
-        .toEqual([
-          expect.stringMatching(/^2 proposals to approve.*\$290$/),
-          expect.stringMatching(/^2 vans need a count.*\$190$/),
-          expect.stringMatching(/^1 large adjustmentVan 2.*\$180$/),
-        ]);
+      await expect(getTableRows(page).first()).toHaveText(
+        /^60PoorVan 2Otto TechnicianAdjustments −40\$90\$1801Never<1h ago$/,
+      );
+      await expect(getAttentionItems(page)).toHaveText([
+        /^2 proposals to approve.*\$290$/,
+        /^2 vans need a count.*\$190$/,
+        /^1 large adjustmentVan 2.*\$180$/,
+      ]);
     });
 
     await test.step('trace its loss to a record, and review it', async () => {
@@ -119,7 +117,7 @@ test.describe('at a desk', () => {
 
     for (const score of expectedScores) {
       await organization.technician.applyCommand(buildIssue(bin, 1));
-      await expect.poll(() => readTopRow(page)).toMatch(new RegExp(`^${score}`));
+      await expect(getTableRows(page).first()).toHaveText(new RegExp(`^${score}`));
     }
 
     // The periodic refresh may fall within the test.

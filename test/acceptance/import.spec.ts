@@ -1,28 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { getButton, getText, signIn } from './support/actions';
+import { downloadFile, getButton, getText, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 import { chooseFile, confirmImport, importFile } from './support/import-actions';
-
-async function openScreen(page, member, path = '/import') {
-  await signIn(page, member);
-  await page.goto(path);
-}
-
-async function downloadFile(page, groupName, formatLabel) {
-  const download = page.waitForEvent('download');
-  await getButton(page.getByRole('group', { name: groupName }), formatLabel).click();
-  return {
-    name: (await download).suggestedFilename(),
-    content: await readFile(await (await download).path()),
-  };
-}
 
 test('an admin imports bins and agrees to create their location', async ({
   deskPage: page,
   organization,
 }) => {
-  await openScreen(page, organization.admin);
+  await signInAndOpen(page, organization.admin, '/import');
   const content = 'Truck,Bin,Part #,Description,Cost,Qty\nVan 7,A1,0042,Ball valve,$11.40,6';
   await importFile(page, { kind: 'bins', content, createsLocations: true });
   await getButton(page, 'Done').click();
@@ -34,7 +19,7 @@ test('a manager on a phone sets one location for the file and answers how to rea
   page,
   organization,
 }) => {
-  await openScreen(page, organization.manager);
+  await signInAndOpen(page, organization.manager, '/import');
   await chooseFile(page, { kind: 'bins', content: 'Name;Quantity\nWire nut;1.500' });
   await getButton(page, 'Set Location').click();
   await getButton(page.getByRole('dialog'), 'Van 1').click();
@@ -47,7 +32,7 @@ test('a manager on a phone sets one location for the file and answers how to rea
 });
 
 test('a manager replaces a guessed column', async ({ deskPage: page, organization }) => {
-  await openScreen(page, organization.manager);
+  await signInAndOpen(page, organization.manager, '/import');
   await chooseFile(page, { kind: 'catalog', content: 'SKU,Name,Cost,Contract\nV1,Ball valve,11.40,9.75' });
   await getButton(page, /^Unit cost/).click();
   await getButton(page.getByRole('dialog'), /Contract/).click();
@@ -57,7 +42,7 @@ test('a manager replaces a guessed column', async ({ deskPage: page, organizatio
 });
 
 test('the preview names the row and cause of a problem', async ({ page, organization }) => {
-  await openScreen(page, organization.manager);
+  await signInAndOpen(page, organization.manager, '/import');
   await chooseFile(page, { kind: 'catalog', content: 'SKU,Name,UPC\nV1,Ball valve,7.12345E+11' });
   await getText(page, 'Row 2').waitFor();
   await expect(
@@ -65,16 +50,28 @@ test('the preview names the row and cause of a problem', async ({ page, organiza
   ).toBeVisible();
 });
 
+test('a long preview shows its rows a page at a time', async ({ page, organization }) => {
+  const rows = Array.from({ length: 40 }, (_, index) => `V${index + 1},Valve ${index + 1}`);
+  await signInAndOpen(page, organization.manager, '/import');
+  await chooseFile(page, { kind: 'catalog', content: ['SKU,Name', ...rows].join('\n') });
+  await expect(getText(page, 'Valve 30')).toBeVisible();
+  await expect(getText(page, 'Valve 40')).toBeHidden();
+
+  await getButton(page, 'Show more (10 left)').click();
+
+  await expect(getText(page, 'Valve 40')).toBeVisible();
+});
+
 test('a PDF renamed .csv is refused in plain words', async ({ page, organization }) => {
-  await openScreen(page, organization.manager);
+  await signInAndOpen(page, organization.manager, '/import');
   await chooseFile(page, { kind: 'catalog', content: '%PDF-1.7\n' });
   await expect(page.getByRole('alert')).toContainText('This is a PDF, not a spreadsheet');
 });
 
 test('a downloaded export imports again with nothing to change', async ({ page, organization }) => {
   await organization.createBin({ sku: '0017', min_level: 2 });
-  await openScreen(page, organization.manager, '/export');
-  const file = await downloadFile(page, 'Export bins', 'Excel');
+  await signInAndOpen(page, organization.manager, '/export');
+  const file = await downloadFile(getButton(page.getByRole('group', { name: 'Export bins' }), 'Excel'));
   await page.goto('/import');
   await chooseFile(page, { kind: 'bins', ...file });
   await getText(page, 'Already up to date').waitFor();

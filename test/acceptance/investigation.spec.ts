@@ -1,15 +1,23 @@
 import { expect } from '@playwright/test';
 import { buildAdjust } from '../support/commands';
 import { createIssuedBin } from '../support/movement-commands';
-import { addPartBySearch, chooseProperty, getButton, getField, getText, signIn } from './support/actions';
-import { chooseFilter, getTableRows } from './support/filter-actions';
+import {
+  addPartBySearch,
+  chooseProperty,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  signInAndOpen,
+} from './support/actions';
+import { chooseFilter } from './support/filter-actions';
 import { test } from './support/fixtures';
+import { getTableRows } from './support/tables';
 
 test('the filters and the selection survive Back and a reload', async ({ deskPage: page, organization }) => {
   await createIssuedBin(organization, { property_id: organization.propertyId, job_number: 'WO-7' });
   await createIssuedBin(organization);
-  await signIn(page, organization.manager);
-  await page.goto('/movements');
+  await signInAndOpen(page, organization.manager, '/movements');
   await chooseFilter(page, 'Person', 'Tess Technician');
   await chooseFilter(page, 'Property', 'Unit 4B');
   await getTableRows(page).filter({ hasText: 'Job WO-7' }).click();
@@ -26,8 +34,7 @@ test('the filters and the selection survive Back and a reload', async ({ deskPag
 test('a location and a part show the running balance on a phone', async ({ page, organization }) => {
   const { bin } = await createIssuedBin(organization);
   await organization.technician.applyCommand(buildAdjust(bin, 4));
-  await signIn(page, organization.manager);
-  await page.goto('/movements');
+  await signInAndOpen(page, organization.manager, '/movements');
 
   await chooseFilter(page, 'Location', 'Van 1');
   await chooseFilter(page, 'Part', 'PEX elbow');
@@ -37,8 +44,7 @@ test('a location and a part show the running balance on a phone', async ({ page,
 
 test('filters that match nothing can be cleared', async ({ deskPage: page, organization }) => {
   await organization.createBin();
-  await signIn(page, organization.manager);
-  await page.goto('/movements?type=write_off&job_number=1');
+  await signInAndOpen(page, organization.manager, '/movements?type=write_off&job_number=1');
 
   await getButton(page, 'Clear filters').click();
 

@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { readSheet } from 'read-excel-file/node';
 import { buildAdjust, buildIssue } from '../support/commands';
-import { getButton, getField, getText, signIn } from './support/actions';
-import { chooseFilter, getTableRows } from './support/filter-actions';
+import { downloadFile, getButton, getField, getText, signInAndOpen } from './support/actions';
+import { chooseFilter } from './support/filter-actions';
 import { test } from './support/fixtures';
+import { getTableRows } from './support/tables';
 
 /** Van 1 starts last month with 20 parts at $5, issues 3 at 23:30 on its last day, loses 2, and issues 1 today. */
 async function recordLastMonth(organization) {
@@ -24,17 +24,14 @@ async function recordLastMonth(organization) {
 
 async function downloadReport(page, formatLabel) {
   await getButton(page, 'Download').click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('dialog').getByRole('button', { name: formatLabel }).click();
-  const content = await readFile(await (await download).path());
+  const { content } = await downloadFile(page.getByRole('dialog').getByRole('button', { name: formatLabel }));
   await getButton(page, 'Close').click();
   return content;
 }
 
 test("a manager closes last month's books", async ({ deskPage: page, organization }) => {
   await recordLastMonth(organization);
-  await signIn(page, organization.manager);
-  await page.goto('/reporting');
+  await signInAndOpen(page, organization.manager, '/reporting');
   await chooseFilter(page, 'Dates', 'Last month');
 
   await test.step('total the parts of each job', async () => {

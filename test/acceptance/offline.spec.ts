@@ -8,6 +8,7 @@ import {
   issuePart,
   openDestination,
   signIn,
+  signInAndOpen,
 } from './support/actions';
 import { test } from './support/fixtures';
 
@@ -35,8 +36,7 @@ test('a part scanned and issued offline reaches a manager once', async ({
   await context.setOffline(false);
   await expect(getButton(page, '1 pending')).toBeHidden();
 
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/locations/${organization.vanId}`);
+  await signInAndOpen(deskPage, organization.manager, `/locations/${organization.vanId}`);
   await expect(
     deskPage.getByRole('row', { name: 'PEX elbow' }).getByRole('cell', { name: '3', exact: true }),
   ).toBeVisible();

@@ -7,14 +7,9 @@ import {
   createSupplier,
   getOrderOfLine,
 } from '../support/purchasing';
-import { getButton, getField, getText, signIn } from './support/actions';
+import { downloadFile, getButton, getField, getText, signIn, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 import { approveAndSendEveryOrder, chooseNewSupplier } from './support/purchasing-actions';
-
-async function openAsManager(page, organization, path) {
-  await signIn(page, organization.manager);
-  await page.goto(path);
-}
 
 test('two vans are approved at once and share one purchase order', async ({ deskPage, organization }) => {
   const lines = [{ product_id: await organization.createProduct(), qty: 4 }];
@@ -35,7 +30,7 @@ test('rounding up to packs applies to the chosen proposals only', async ({ deskP
   await createSupplier(organization, [{ product_id, pack_size: 10 }]);
   await proposeRestock(organization);
   const otherProposal = await createProposal(organization, [{ product_id, qty: 3 }], organization.otherVanId);
-  await openAsManager(deskPage, organization, '/reorder');
+  await signInAndOpen(deskPage, organization.manager, '/reorder');
 
   await deskPage.getByRole('checkbox', { name: /^Van 2/ }).click();
   await deskPage.getByRole('checkbox', { name: /^Round up.*adds \$4\.00/ }).click();
@@ -55,7 +50,7 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
   const product_id = await organization.createProduct();
   const supplierId = await createSupplier(organization, [{ product_id }]);
   const [line] = await createApprovedLines(organization, [{ product_id, qty: 4 }]);
-  await openAsManager(page, organization, '/reorder?step=send');
+  await signInAndOpen(page, organization.manager, '/reorder?step=send');
 
   server.mailer.sendMail = () => Promise.reject(new Error('Connection refused'));
   try {
@@ -73,21 +68,18 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
 
 test('a purchase order is downloaded again from the list', async ({ deskPage, organization }) => {
   const { number } = await createPurchaseOrder(organization);
-  await openAsManager(deskPage, organization, '/purchase-orders');
+  await signInAndOpen(deskPage, organization.manager, '/purchase-orders');
 
   await getButton(deskPage, new RegExp(number)).click();
   await expect(getText(deskPage, 'N-4471 · 4 packs of 10 · $80.00')).toBeVisible();
-  const [download] = await Promise.all([
-    deskPage.waitForEvent('download'),
-    getButton(deskPage, 'PDF').click(),
-  ]);
+  const file = await downloadFile(getButton(deskPage, 'PDF'));
 
-  expect(download.suggestedFilename()).toBe(`${number.toLowerCase()}.pdf`);
+  expect(file.name).toBe(`${number.toLowerCase()}.pdf`);
 });
 
 test('the filtered parts get a supplier and a pack size together', async ({ deskPage, organization }) => {
   for (const name of ['PEX elbow', 'PEX tee', 'Wax ring']) await organization.createProduct({ name });
-  await openAsManager(deskPage, organization, '/suppliers');
+  await signInAndOpen(deskPage, organization.manager, '/suppliers');
 
   await getField(deskPage, 'Filter parts').fill('pex');
   await deskPage.getByRole('checkbox', { name: 'Select all 2 parts' }).click();
@@ -103,7 +95,7 @@ test('the filtered parts get a supplier and a pack size together', async ({ desk
 test("a supplier's part numbers are pasted from a spreadsheet", async ({ page, organization }) => {
   await organization.createProduct({ sku: '0017' });
   await createSupplier(organization);
-  await openAsManager(page, organization, '/suppliers');
+  await signInAndOpen(page, organization.manager, '/suppliers');
 
   await getButton(page, /^Northside Pipe/).click();
   await getButton(page, 'Paste a list').click();
@@ -121,7 +113,7 @@ test('the warehouse hands over what it has, and the shortfall goes to the suppli
   const { product_id } = await organization.createBin({ location_id: organization.warehouseId, quantity: 5 });
   await createSupplier(organization, [{ product_id }]);
   const [line] = await createApprovedLines(organization, [{ product_id, qty: 8 }]);
-  await openAsManager(page, organization, '/reorder?step=send');
+  await signInAndOpen(page, organization.manager, '/reorder?step=send');
 
   await getButton(page, 'Pick 1 line from Warehouse').click();
   await getButton(page.getByRole('dialog'), 'Pick 1 line from Warehouse').click();

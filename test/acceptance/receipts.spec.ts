@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import { buildPrintedReceipt, drawReceipt } from '../../dev/draw-receipt';
 import { buildCount } from '../support/commands';
 import { BLANK_PHOTO, buildAcceptReceipt, createImage, createReadReceipt } from '../support/receipts';
-import { getButton, getField, getText, signIn } from './support/actions';
-import { test as baseTest } from './support/fixtures';
+import { getButton, getField, getText, signIn, signInAndOpen } from './support/actions';
+import { PHONE_VIEWPORTS, test as baseTest } from './support/fixtures';
 
 const ELBOW_LINE = { description: '1/2in PEX elbow', qty: 4, unit_cost: 1.25 };
 
@@ -38,11 +38,10 @@ async function openScanReceipt(page, organization) {
 }
 
 async function openReceipt(page, organization, receipt) {
-  await signIn(page, organization.technician);
-  await page.goto(`/receipts/${receipt.id}`);
+  await signInAndOpen(page, organization.technician, `/receipts/${receipt.id}`);
 }
 
-test('check 7: a scanned receipt adds a matched line and a new off-catalog product to stock', async ({
+test('acceptance 7: a scanned receipt adds a matched line and a new off-catalog product to stock', async ({
   page,
   organization,
   camera,
@@ -72,10 +71,7 @@ test('check 7: a scanned receipt adds a matched line and a new off-catalog produ
   expect(ocrReader.readings).toHaveLength(1);
 });
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-]) {
+for (const viewport of PHONE_VIEWPORTS) {
   test(`a receipt is sent in 3 taps in the lower half of ${viewport.width}×${viewport.height}`, async ({
     page,
     organization,

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { buildCount } from '../support/commands';
 import { buildDelivery, createSentOrder, findOrder } from '../support/orders';
 import { enterQuantity, getButton, getText, openDestination, signIn } from './support/actions';
-import { test } from './support/fixtures';
+import { PHONE_VIEWPORTS, test } from './support/fixtures';
 
 async function openDelivery(page, organization) {
   await signIn(page, organization.technician);
@@ -35,10 +35,7 @@ test('acceptance 5: receiving 7 of 10 and writing off the rest closes the order'
     });
 });
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-]) {
+for (const viewport of PHONE_VIEWPORTS) {
   test(`at ${viewport.width}×${viewport.height}, a complete order takes 4 taps in the lower half`, async ({
     page,
     organization,

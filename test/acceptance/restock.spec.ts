@@ -8,12 +8,12 @@ import {
   getText,
   openDestination,
   signIn,
+  signInAndOpen,
 } from './support/actions';
 import { test } from './support/fixtures';
 
 async function openRestock(page, organization, member = organization.technician) {
-  await signIn(page, member);
-  await page.goto(`/restock?location=${organization.vanId}`);
+  await signInAndOpen(page, member, `/restock?location=${organization.vanId}`);
   await expect(getButton(page, 'Propose Restock')).toBeVisible();
 }
 
@@ -66,8 +66,7 @@ test('an approved order appears in Receive Orders once it is marked as sent', as
 }) => {
   await organization.createBin(LOW_BIN);
   const proposal = await proposeRestock(organization);
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/restock?order=${proposal.id}`);
+  await signInAndOpen(deskPage, organization.manager, `/restock?order=${proposal.id}`);
 
   await getButton(deskPage, 'Approve').click();
   await getButton(deskPage, 'Mark as sent').click();

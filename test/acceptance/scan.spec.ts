@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import bwipjs from 'bwip-js';
 import sharp from 'sharp';
 import { buildIssue } from '../support/commands';
-import { getButton, getField, getText, openDestination, signIn } from './support/actions';
-import { DESK_VIEWPORT, test } from './support/fixtures';
+import { getButton, getField, getText, openDestination, signIn, signInAndOpen } from './support/actions';
+import { DESK_VIEWPORT, PHONE_VIEWPORTS, test } from './support/fixtures';
 import { triggerScanner } from './support/keyboard-scanner';
 
 const BARCODE = '482070001000';
@@ -15,10 +15,7 @@ async function openIssueParts(page, organization) {
   await expect(getButton(page, 'Scan')).toBeVisible();
 }
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-]) {
+for (const viewport of PHONE_VIEWPORTS) {
   test(`a scanned part is issued in 4 taps in the lower half of ${viewport.width}×${viewport.height}`, async ({
     page,
     camera,
@@ -117,8 +114,7 @@ test('a typed unknown code is linked to a part as a pack', async ({ page, camera
 
 test('a manager unlinks a barcode on Product Detail', async ({ page, organization }) => {
   const productId = await organization.createProduct({ barcode: BARCODE });
-  await signIn(page, organization.manager);
-  await page.goto(`/products/${productId}`);
+  await signInAndOpen(page, organization.manager, `/products/${productId}`);
 
   await getButton(page, `Unlink ${BARCODE}`).click();
   await getButton(page, 'Unlink barcode').click();

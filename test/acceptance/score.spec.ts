@@ -4,7 +4,7 @@ import { waitForScore } from '../support/scores';
 import { createEmptyOrganization } from '../support/test-organization';
 import { getButton, getText, signIn } from './support/actions';
 import { test } from './support/fixtures';
-import { readTopRow } from './support/tables';
+import { getTableRows } from './support/tables';
 
 test('an admin of an empty organization sees "Add your first location"', async ({ page, server }) => {
   await signIn(page, (await createEmptyOrganization(server)).admin);
@@ -24,11 +24,11 @@ test("a synced loss moves its van to the top of a manager's open Home", async ({
 }) => {
   const bin = await organization.createBin({ location_id: organization.otherVanId, quantity: 131 });
   await signIn(deskPage, organization.manager);
-  await expect.poll(() => readTopRow(deskPage)).toMatch(/Van 1/);
+  await expect(getTableRows(deskPage).first()).toHaveText(/Van 1/);
 
   await organization.otherTechnician.applyCommand(buildAdjust(bin, -31));
 
-  await expect.poll(() => readTopRow(deskPage)).toMatch(/^69PoorVan 2.*Adjustments −31/);
+  await expect(getTableRows(deskPage).first()).toHaveText(/^69PoorVan 2.*Adjustments −31/);
 });
 
 test('a penalty lists its record with the remedy, and opens it', async ({ page, organization }) => {

@@ -1,14 +1,13 @@
 import { expect } from '@playwright/test';
 import { createEmptyBins, saveTemplate } from '../support/templates';
-import { getButton, getField, getText, signIn } from './support/actions';
+import { getButton, getField, getText, signIn, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 
 test('a template is replaced, then removed, on a phone', async ({ page, organization }) => {
   await organization.createBin();
   await saveTemplate(organization);
   await organization.createBin({ code: 'B', name: 'Wax ring' });
-  await signIn(page, organization.manager);
-  await page.goto('/templates');
+  await signInAndOpen(page, organization.manager, '/templates');
   await getButton(page, 'Plumbing van 1 bin on 1 shelf').click();
 
   await getButton(page, 'Replace template').click();
@@ -27,8 +26,7 @@ test('an interrupted application continues with the locations that are left', as
   // With 300 bins, each location takes a command of its own.
   await createEmptyBins(organization, organization.vanId, 300);
   const template = await saveTemplate(organization);
-  await signIn(page, organization.manager);
-  await page.goto(`/templates/${template.id}/apply`);
+  await signInAndOpen(page, organization.manager, `/templates/${template.id}/apply`);
   await getButton(page, 'All').click();
   await getButton(page, 'Preview 3 locations').click();
   await page
@@ -48,8 +46,7 @@ test('an interrupted application continues with the locations that are left', as
 
 test('levels are typed down a column, past the first page of rows', async ({ deskPage, organization }) => {
   await createEmptyBins(organization, organization.vanId, 60);
-  await signIn(deskPage, organization.manager);
-  await deskPage.goto(`/levels?location=${organization.vanId}`);
+  await signInAndOpen(deskPage, organization.manager, `/levels?location=${organization.vanId}`);
 
   await getField(deskPage, /^Minimum of .* size 48 /).click();
   for (const key of ['3', 'Enter', ...'4.5', 'ArrowDown', '5']) await deskPage.keyboard.press(key);
@@ -71,8 +68,7 @@ test('"Set all" changes the filtered bins, and its edits survive a restart', asy
 }) => {
   const elbowBin = await organization.createBin({ name: 'Elbow', min_level: 1, max_level: 3 });
   const ringBin = await organization.createBin({ name: 'Wax ring', min_level: 1 });
-  await signIn(page, organization.manager);
-  await page.goto(`/levels?location=${organization.vanId}`);
+  await signInAndOpen(page, organization.manager, `/levels?location=${organization.vanId}`);
   await getField(page, 'Part or shelf').fill('elbow');
   await getButton(page, 'Set all').click();
   await getField(page, 'Minimum').fill('4');

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { TEST_PASSWORD } from '../../support/test-member';
 
@@ -29,6 +30,17 @@ export async function signIn(page, member, password) {
   await page.goto('/');
   await submitSignIn(page, member, password);
   await expect(page.getByRole('navigation')).toBeVisible();
+}
+
+export async function signInAndOpen(page, member, path) {
+  await signIn(page, member);
+  await page.goto(path);
+}
+
+/** Clicks `button`, and returns the name and the bytes of the file that it downloads. */
+export async function downloadFile(button) {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
 /** Opens a tab on a phone, or a sidebar item at desk size. */

@@ -4,8 +4,3 @@ export async function chooseFilter(page, chipLabel, optionName) {
   await page.getByRole('group', { name: 'Filters' }).getByRole('button', { name: chipName }).click();
   await page.getByRole('dialog').getByRole('button', { name: optionName }).click();
 }
-
-/** Leaves out the header row. */
-export function getTableRows(page) {
-  return page.getByRole('row').filter({ has: page.getByRole('cell') });
-}

@@ -9,6 +9,8 @@ import { startTestServer } from '../../support/test-server';
 import { FakeCamera } from './fake-camera';
 
 export const WEB_DIRECTORY = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));
+export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
+export const PHONE_VIEWPORTS = [SMALL_PHONE_VIEWPORT, { width: 390, height: 844 }];
 export const DESK_VIEWPORT = { width: 1440, height: 900 };
 
 /** Fails the test on a page error, a policy violation or a request that leaves loopback, which it also blocks. */

@@ -34,30 +34,27 @@ export const SIGNED_IN_ROUTES = readdirSync(ROUTES_DIRECTORY, { recursive: true 
   .sort();
 
 export const TECHNICIAN_ROUTES = [
-  ...[
-    '/',
-    '/search',
-    '/settings',
-    '/issue',
-    '/adjust',
-    '/transfer',
-    '/count',
-    '/receive',
-    '/restock',
-    '/scan-receipt',
-    '/receipts',
-  ],
-  ...[
-    '/bins/[id]',
-    '/issues/[id]',
-    '/issues/correct',
-    '/locations/[id]',
-    '/locations/[id]/score',
-    '/movements/[id]',
-    '/orders/[id]',
-    '/products/[id]',
-    '/receipts/[id]',
-  ],
+  '/',
+  '/search',
+  '/settings',
+  '/issue',
+  '/adjust',
+  '/transfer',
+  '/count',
+  '/receive',
+  '/restock',
+  '/scan-receipt',
+  '/receipts',
+
+  '/bins/[id]',
+  '/issues/[id]',
+  '/issues/correct',
+  '/locations/[id]',
+  '/locations/[id]/score',
+  '/movements/[id]',
+  '/orders/[id]',
+  '/products/[id]',
+  '/receipts/[id]',
 ];
 
 /** Returns an address of `route` that shows a record of the demo company. */

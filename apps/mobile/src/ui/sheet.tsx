@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Divider } from './layout';
@@ -50,6 +50,12 @@ export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: S
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const sheetColors = { backgroundColor: colors.background, borderColor: colors.border };
+
+  // `KeyboardAvoidingView` only listens for events, so a keyboard that is already open would cover the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <SheetHost label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>

@@ -55,8 +55,8 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
       }}
       onBarcodeScanned={({ data, raw }) => {
         hasRecentReadRef.current = true;
-        // On Android, `data` is ML Kit's display text, which may omit part of the code.
-        onRead({ codes: [raw ?? data], isSecondLook: false });
+        // On Android, `data` is ML Kit's display text, which may omit part of the code. Both can be null.
+        onRead({ codes: [raw ?? data].filter(Boolean), isSecondLook: false });
       }}
     />
   );
