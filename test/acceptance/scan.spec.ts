@@ -74,7 +74,7 @@ test('a lingering label with one known code among three adds 1, offline', async 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a blurred label is read on the second look', async ({ page, camera, organization }) => {
+test('a blurred label is read on the fallback decode', async ({ page, camera, organization }) => {
   await organization.createBin({ barcode: BARCODE });
   const label = await bwipjs.toBuffer({
     bcid: 'upca',
@@ -88,7 +88,7 @@ test('a blurred label is read on the second look', async ({ page, camera, organi
 
   await getButton(page, 'Scan').click();
 
-  // The second look is CPU-bound, so a busy machine needs a longer timeout.
+  // The fallback decode is CPU-bound, so a busy machine needs a longer timeout.
   await expect(getButton(page, 'Quantity 1')).toBeVisible({ timeout: 60_000 });
 });
 

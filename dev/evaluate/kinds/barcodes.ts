@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import sharp from 'sharp';
 import {
   decodeFrame,
-  decodeHardFrame,
+  decodeEnhancedFrame,
   loadFrameDecoder,
 } from '../../../apps/mobile/src/device/camera/frame-decoder';
 import type { RgbaImage } from '../../../apps/mobile/src/device/camera/gray-image';
@@ -22,13 +22,13 @@ export async function readFrame(image: string | Buffer): Promise<RgbaImage> {
   return { data: new Uint8ClampedArray(data), width: info.width, height: info.height, colorSpace: 'srgb' };
 }
 
-/** Decodes each image as the web camera does: one pass, then the second look if that reads nothing. */
+/** Decodes each image as the web camera does: one pass, then the fallback decode if that reads nothing. */
 export async function* evaluateFiles(paths: string[]): AsyncIterable<object> {
   for (const file of paths) {
     try {
       const frame = await readFrame(file);
       const codes = await decodeFrame(frame);
-      yield { file, codes: codes.length > 0 ? codes : await decodeHardFrame(frame) };
+      yield { file, codes: codes.length > 0 ? codes : await decodeEnhancedFrame(frame) };
     } catch (error) {
       yield { file, codes: [], error: String(error) };
     }

@@ -14,14 +14,14 @@ export type PhotoStatus =
   /** `reason` is worded for the user. A refused photo is sent again only when they ask. */
   | { state: 'refused'; reason: string };
 
-export interface HeldPhoto {
+export interface StoredPhoto {
   upload: ReceiptUpload;
   takenAt: Timestamp;
   status: PhotoStatus;
 }
 
 /** Whether the pulled `rows` lack the photo although they cover its location. */
-export function isMissingFromRows(rows: RowReader, { upload }: HeldPhoto): boolean {
+export function isMissingFromRows(rows: RowReader, { upload }: StoredPhoto): boolean {
   if (!rows.getRow('locations', upload.location_id)) return false;
   const receipt = rows.getRow('receipts', upload.receipt_id);
   return !receipt || !hasPhoto(receipt, upload.photo_id);
@@ -30,8 +30,8 @@ export function isMissingFromRows(rows: RowReader, { upload }: HeldPhoto): boole
 /** The receipt photos that one member took on this device. Like the outbox, they survive sign-out. */
 export class PhotoStore {
   /** Oldest first. */
-  readonly photos = new Observable<HeldPhoto[]>([]);
-  private photosById = new Map<string, HeldPhoto>();
+  readonly photos = new Observable<StoredPhoto[]>([]);
+  private photosById = new Map<string, StoredPhoto>();
   private readonly writeQueue = pLimit(1);
   private isClosed = false;
 
@@ -52,7 +52,7 @@ export class PhotoStore {
     });
   }
 
-  listPhotos(state: PhotoStatus['state']): HeldPhoto[] {
+  listPhotos(state: PhotoStatus['state']): StoredPhoto[] {
     return this.photos.getValue().filter((photo) => photo.status.state === state);
   }
 
@@ -72,7 +72,7 @@ export class PhotoStore {
   }
 
   /** Does nothing for a photo that has been deleted. */
-  updatePhoto(photoId: string, changes: Partial<HeldPhoto>): Promise<void> {
+  updatePhoto(photoId: string, changes: Partial<StoredPhoto>): Promise<void> {
     return this.runExclusively(async () => {
       const photo = this.photosById.get(photoId);
       if (photo) await this.writeRecord(photoId, { ...photo, ...changes });
@@ -90,7 +90,11 @@ export class PhotoStore {
    * Compares the photos that were uploaded before a pull began with the `rows` after it. Expired photos are
    * deleted. One that the server lacks was lost in a restore, so it waits for upload again.
    */
-  async reconcilePhotos(uploadedPhotos: HeldPhoto[], rows: RowReader, serverTime: Timestamp): Promise<void> {
+  async reconcilePhotos(
+    uploadedPhotos: StoredPhoto[],
+    rows: RowReader,
+    serverTime: Timestamp,
+  ): Promise<void> {
     const expiryTime = addDuration(serverTime, { days: -SETTLED_RETENTION_DAYS });
     for (const photo of uploadedPhotos) {
       const { upload, status } = photo;
@@ -109,7 +113,7 @@ export class PhotoStore {
     });
   }
 
-  private async writeRecord(photoId: string, photo: HeldPhoto | undefined): Promise<void> {
+  private async writeRecord(photoId: string, photo: StoredPhoto | undefined): Promise<void> {
     await this.store.writeDocuments([{ table: 'photos', id: photoId, value: photo }]);
     if (photo) this.photosById.set(photoId, photo);
     else this.photosById.delete(photoId);

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/http';
 import type { DeviceClock } from '../replica/device-clock';
-import type { HeldPhoto, PhotoStatus, PhotoStore } from './photo-store';
+import type { StoredPhoto, PhotoStatus, PhotoStore } from './photo-store';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -50,17 +50,17 @@ export class PhotoUploader {
 
   /** Tries the waiting photos of `receiptIds` now, whatever their backoff. Without any, it returns at once. */
   async uploadReceiptPhotos(receiptIds: string[]): Promise<void> {
-    const isSelected = ({ upload }: HeldPhoto): boolean => receiptIds.includes(upload.receipt_id);
+    const isSelected = ({ upload }: StoredPhoto): boolean => receiptIds.includes(upload.receipt_id);
     if (this.store.listPhotos('waiting').some(isSelected)) await this.uploadPhotos(isSelected);
   }
 
-  private isDue({ upload }: HeldPhoto): boolean {
+  private isDue({ upload }: StoredPhoto): boolean {
     const backoff = this.backoffs.get(upload.photo_id);
     // The absolute value keeps a clock that was set back from postponing the retry.
     return !backoff || Math.abs(this.clock.now().getTime() - backoff.failureTimeMs) >= backoff.delayMs;
   }
 
-  private uploadPhotos(isSelected: (photo: HeldPhoto) => boolean): Promise<boolean> {
+  private uploadPhotos(isSelected: (photo: StoredPhoto) => boolean): Promise<boolean> {
     return this.uploadQueue(async () => {
       // A retake must not overtake the earlier photo of its receipt, which would then replace it.
       const blockedReceiptIds = new Set<string>();

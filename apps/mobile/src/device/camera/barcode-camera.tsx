@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SECOND_LOOK_DELAY_MS, type BarcodeCameraProps } from './camera-read';
+import { FALLBACK_DELAY_MS, type BarcodeCameraProps } from './camera-read';
 import { decodeStill } from './still-decoder';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
@@ -18,23 +18,23 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
 
   // expo-camera is silent about frames that have no code.
   useEffect(() => {
-    const timer = setInterval(() => reportRead({ codes: [], isSecondLook: false }), EMPTY_READ_INTERVAL_MS);
+    const timer = setInterval(() => reportRead({ codes: [], isFallback: false }), EMPTY_READ_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
   useEffect(() => {
     let isMounted = true;
-    async function takeSecondLooks(): Promise<void> {
+    async function runFallbackDecodes(): Promise<void> {
       while (isMounted) {
         hasRecentReadRef.current = false;
-        await new Promise((resolve) => setTimeout(resolve, SECOND_LOOK_DELAY_MS));
+        await new Promise((resolve) => setTimeout(resolve, FALLBACK_DELAY_MS));
         if (hasRecentReadRef.current || !isReadyRef.current || !cameraRef.current) continue;
         // A still fails while the camera is interrupted or stopping. The next one replaces it.
         const codes = await decodeStill(cameraRef.current).catch(() => []);
-        if (isMounted) reportRead({ codes, isSecondLook: true });
+        if (isMounted) reportRead({ codes, isFallback: true });
       }
     }
-    void takeSecondLooks();
+    void runFallbackDecodes();
     return () => {
       isMounted = false;
     };
@@ -56,7 +56,7 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
       onBarcodeScanned={({ data, raw }) => {
         hasRecentReadRef.current = true;
         // On Android, `data` is ML Kit's display text, which may omit part of the code. Both can be null.
-        onRead({ codes: [raw ?? data].filter(Boolean), isSecondLook: false });
+        onRead({ codes: [raw ?? data].filter(Boolean), isFallback: false });
       }}
     />
   );

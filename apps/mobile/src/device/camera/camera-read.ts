@@ -1,11 +1,11 @@
 export interface CameraRead {
   codes: string[];
-  /** A second look takes seconds and lists every code in view. A live read may list only one of them. */
-  isSecondLook: boolean;
+  /** A fallback decode takes seconds and lists every code in view. A live read may list only one of them. */
+  isFallback: boolean;
 }
 
-/** How long the live preview must read nothing before a second look. */
-export const SECOND_LOOK_DELAY_MS = 1500;
+/** How long the live preview must read nothing before a fallback decode. */
+export const FALLBACK_DELAY_MS = 1500;
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;

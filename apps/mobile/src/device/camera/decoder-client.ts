@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { DecoderReply, DecoderRequest } from './decoder-worker';
 
-// Web only. Decoding runs in a Web Worker, because a second look takes up to seconds.
+// Web only. Decoding runs in a Web Worker, because a fallback decode takes up to seconds.
 
 let loadedWorker: Promise<Worker> | undefined;
 
@@ -38,6 +38,6 @@ export function startDecoderWorker(): Promise<Worker> {
   return loadedWorker;
 }
 
-export async function decodeInWorker(frame: ImageData, isSecondLook: boolean): Promise<string[]> {
-  return sendRequest(await startDecoderWorker(), { frame, isSecondLook });
+export async function decodeInWorker(frame: ImageData, isFallback: boolean): Promise<string[]> {
+  return sendRequest(await startDecoderWorker(), { frame, isFallback });
 }

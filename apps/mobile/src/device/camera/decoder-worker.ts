@@ -1,11 +1,11 @@
-import { decodeFrame, decodeHardFrame, loadFrameDecoder } from './frame-decoder';
+import { decodeFrame, decodeEnhancedFrame, loadFrameDecoder } from './frame-decoder';
 
-export type DecoderRequest = { wasmUrl: string } | { frame: ImageData; isSecondLook: boolean };
+export type DecoderRequest = { wasmUrl: string } | { frame: ImageData; isFallback: boolean };
 export type DecoderReply = { codes: string[] } | { error: string };
 
 async function handleRequest(request: DecoderRequest): Promise<string[]> {
   if ('frame' in request)
-    return request.isSecondLook ? decodeHardFrame(request.frame) : decodeFrame(request.frame);
+    return request.isFallback ? decodeEnhancedFrame(request.frame) : decodeFrame(request.frame);
   await loadFrameDecoder({ locateFile: () => request.wasmUrl });
   return [];
 }

@@ -4,7 +4,7 @@ import bwipjs from 'bwip-js';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { readFrame } from '../../../../../dev/evaluate/kinds/barcodes';
-import { decodeFrame, decodeHardFrame } from './frame-decoder';
+import { decodeFrame, decodeEnhancedFrame } from './frame-decoder';
 
 const GTIN = '00042100005264';
 const SHELF_LABEL = encodeShelfLabel('0b7e4c52-91af-4d3e-8a60-5f2c1d9e7b34', 'A1');
@@ -40,13 +40,13 @@ test.for([
   expect(codes.map(normalizeBarcode)).toEqual([expected]);
 });
 
-test('the second look reads a blurred label that one pass cannot', async () => {
+test('the fallback decode reads a blurred label that one pass cannot', async () => {
   const frame = await drawBlurredFrame(1.9);
 
   expect(await decodeFrame(frame)).toEqual([]);
-  expect((await decodeHardFrame(frame)).map(normalizeBarcode)).toEqual([GTIN]);
+  expect((await decodeEnhancedFrame(frame)).map(normalizeBarcode)).toEqual([GTIN]);
 });
 
-test('the second look gives nothing for an illegible label', async () => {
-  expect(await decodeHardFrame(await drawBlurredFrame(6))).toEqual([]);
+test('the fallback decode gives nothing for an illegible label', async () => {
+  expect(await decodeEnhancedFrame(await drawBlurredFrame(6))).toEqual([]);
 });

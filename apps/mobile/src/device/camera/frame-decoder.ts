@@ -19,7 +19,7 @@ const MIN_PASS_COUNT = 2;
 const MIN_LEAD_FACTOR = 4;
 
 const MAX_ENLARGED_SIDE = 1920;
-const SECOND_LOOK_PASSES = [
+const FALLBACK_PASSES = [
   { sharpenRadius: 0, sharpenAmount: 0, scale: 1, degrees: 0 },
   { sharpenRadius: 0, sharpenAmount: 0, scale: 2, degrees: 0 },
   { sharpenRadius: 1, sharpenAmount: 1.5, scale: 3, degrees: 0 },
@@ -66,12 +66,12 @@ export async function decodeFrame(frame: RgbaImage): Promise<string[]> {
   );
 }
 
-/** The second look: reads enlarged, sharpened and rotated copies, and returns the codes on which they agree. */
-export async function decodeHardFrame(frame: RgbaImage): Promise<string[]> {
+/** The fallback decode: reads enlarged, sharpened and rotated copies, and returns the codes on which they agree. */
+export async function decodeEnhancedFrame(frame: RgbaImage): Promise<string[]> {
   const image = convertToGray(frame);
   const maxScale = MAX_ENLARGED_SIDE / Math.max(frame.width, frame.height);
   const passes: ReadResult[][] = [];
-  for (const { sharpenRadius, sharpenAmount, scale, degrees } of SECOND_LOOK_PASSES) {
+  for (const { sharpenRadius, sharpenAmount, scale, degrees } of FALLBACK_PASSES) {
     // Yields to the event loop, so that live frames are decoded between passes.
     await new Promise((resolve) => setTimeout(resolve));
     const sharpened = sharpenImage(image, sharpenRadius, sharpenAmount);

@@ -1,4 +1,4 @@
-import { SECOND_LOOK_DELAY_MS, type CameraRead } from './camera-read';
+import { FALLBACK_DELAY_MS, type CameraRead } from './camera-read';
 import { decodeInWorker } from './decoder-client';
 
 // Web only.
@@ -29,7 +29,7 @@ function captureFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): Image
   return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
-/** Decodes the frames of `video` until `signal` aborts. Live frames continue during a second look. */
+/** Decodes the frames of `video` until `signal` aborts. Live frames continue during a fallback decode. */
 export async function scanVideo(
   video: HTMLVideoElement,
   signal: AbortSignal,
@@ -38,19 +38,16 @@ export async function scanVideo(
   const canvas = document.createElement('canvas');
   let isLiveFrameReadable = false;
 
-  async function decodeRepeatedly(intervalMs: number, isSecondLook: boolean): Promise<void> {
+  async function decodeRepeatedly(intervalMs: number, isFallback: boolean): Promise<void> {
     while (!signal.aborted) {
       await new Promise((resolve) => setTimeout(resolve, intervalMs));
-      if (signal.aborted || (isSecondLook && isLiveFrameReadable)) continue;
+      if (signal.aborted || (isFallback && isLiveFrameReadable)) continue;
       const frame = captureFrame(video, canvas);
-      const codes = frame ? await decodeInWorker(frame, isSecondLook) : [];
-      if (!isSecondLook) isLiveFrameReadable = codes.length > 0;
-      if (!signal.aborted) onRead({ codes, isSecondLook });
+      const codes = frame ? await decodeInWorker(frame, isFallback) : [];
+      if (!isFallback) isLiveFrameReadable = codes.length > 0;
+      if (!signal.aborted) onRead({ codes, isFallback });
     }
   }
 
-  await Promise.all([
-    decodeRepeatedly(FRAME_INTERVAL_MS, false),
-    decodeRepeatedly(SECOND_LOOK_DELAY_MS, true),
-  ]);
+  await Promise.all([decodeRepeatedly(FRAME_INTERVAL_MS, false), decodeRepeatedly(FALLBACK_DELAY_MS, true)]);
 }

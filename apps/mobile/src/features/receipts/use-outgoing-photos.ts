@@ -1,11 +1,11 @@
 import { useSnapshot } from '@/data/hooks/use-client';
-import { useHeldPhotos } from '@/data/hooks/use-held-photos';
-import { isMissingFromRows, type HeldPhoto } from '@/data/photos/photo-store';
+import { useStoredPhotos } from '@/data/hooks/use-stored-photos';
+import { isMissingFromRows, type StoredPhoto } from '@/data/photos/photo-store';
 
 /** Returns the photos that no pulled receipt shows yet: waiting, refused or just uploaded. Newest first. */
-export function useOutgoingPhotos(): HeldPhoto[] {
+export function useOutgoingPhotos(): StoredPhoto[] {
   const snapshot = useSnapshot();
-  return useHeldPhotos()
+  return useStoredPhotos()
     .filter((photo) => photo.status.state !== 'uploaded' || isMissingFromRows(snapshot, photo))
     .reverse();
 }

@@ -8,7 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
-import { useUnsentPhotos } from '@/data/hooks/use-held-photos';
+import { useUnsentPhotos } from '@/data/hooks/use-stored-photos';
 import { usePendingCount } from '@/data/hooks/use-pending-changes';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';

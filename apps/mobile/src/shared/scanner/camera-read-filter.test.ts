@@ -5,10 +5,10 @@ const PRODUCT_IDS = { ELBOW: 'elbow', 'ELBOW-SKU': 'elbow', TEE: 'tee' };
 const UNKNOWN_GTIN = '042100005264';
 
 /** Each frame is the codes read in it. */
-function listScans(frames, { intervalMs = 200, isSecondLook = false } = {}) {
+function listScans(frames, { intervalMs = 200, isFallback = false } = {}) {
   const filter = new CameraReadFilter();
   return frames.flatMap((codes, index) =>
-    filter.selectScans(codes, isSecondLook, index * intervalMs, (code) => PRODUCT_IDS[code]),
+    filter.selectScans(codes, isFallback, index * intervalMs, (code) => PRODUCT_IDS[code]),
   );
 }
 
@@ -42,8 +42,8 @@ test.for([
   expect(listScans(frames)).toEqual(expected);
 });
 
-test('a lingering label that only second looks can read is one scan', () => {
-  expect(listScans(repeatFrames(5, ['ELBOW'], ...repeatFrames(20, [])), { isSecondLook: true })).toEqual([
+test('a lingering label that only fallback decodes can read is one scan', () => {
+  expect(listScans(repeatFrames(5, ['ELBOW'], ...repeatFrames(20, [])), { isFallback: true })).toEqual([
     'ELBOW',
   ]);
 });

@@ -2,8 +2,8 @@ import { isValidGtin, normalizeBarcode } from '@fti/domain/barcode';
 
 /** A code counts again only after it has been out of view this long. */
 const RESCAN_GAP_MS = 1500;
-/** Second looks are seconds apart, so a gap between them does not mean that the label left the view. */
-const SECOND_LOOK_RESCAN_GAP_MS = 10_000;
+/** Fallback decodes are seconds apart, so a gap between them does not mean that the label left the view. */
+const FALLBACK_RESCAN_GAP_MS = 10_000;
 /** How long an unknown code waits for a known one on the same label to be read. */
 const UNKNOWN_CODE_DELAY_MS = 800;
 /** A longer interval between reads is a stall, which says nothing about what was in view. */
@@ -12,82 +12,82 @@ const MAX_READ_INTERVAL_MS = 500;
 /** Returns an id for what `code` stands for, or undefined when it is unknown. */
 type IdentifyCode = (code: string) => string | undefined;
 
-interface Sighting {
+interface Detection {
   code: string;
   targetId: string | undefined;
   firstSeenMs: number;
   lastSeenMs: number;
-  wasSecondLook: boolean;
+  wasFallback: boolean;
   isHandled: boolean;
 }
 
 /** Turns the camera's stream of reads into scans: one for each time that a label comes into view. */
 export class CameraReadFilter {
-  private readonly sightings = new Map<string, Sighting>();
+  private readonly detections = new Map<string, Detection>();
   private lastReadMs = 0;
-  /** The clock of the sightings. It skips stalls. */
+  /** The clock of the detections. It skips stalls. */
   private observedMs = 0;
 
   /** Returns those of `codes` that are new scans. Call it for empty reads too. */
-  selectScans(codes: string[], isSecondLook: boolean, timeMs: number, identifyCode: IdentifyCode): string[] {
+  selectScans(codes: string[], isFallback: boolean, timeMs: number, identifyCode: IdentifyCode): string[] {
     this.observedMs += Math.min(timeMs - this.lastReadMs, MAX_READ_INTERVAL_MS);
     this.lastReadMs = timeMs;
     const nowMs = this.observedMs;
-    const currentSightings = codes.map((code) =>
-      this.recordSighting(code, isSecondLook, nowMs, identifyCode),
+    const currentDetections = codes.map((code) =>
+      this.recordDetection(code, isFallback, nowMs, identifyCode),
     );
-    const visibleSightings = Array.from(this.sightings.values()).filter((sighting) =>
-      isInView(sighting, isSecondLook, nowMs),
+    const visibleDetections = Array.from(this.detections.values()).filter((detection) =>
+      isInView(detection, isFallback, nowMs),
     );
-    const knownSightings = visibleSightings.filter(({ targetId }) => targetId !== undefined);
-    const unknownSightings = currentSightings.filter(({ targetId }) => targetId === undefined);
+    const knownDetections = visibleDetections.filter(({ targetId }) => targetId !== undefined);
+    const unknownDetections = currentDetections.filter(({ targetId }) => targetId === undefined);
     const scans: string[] = [];
 
-    for (const sighting of knownSightings.filter(({ isHandled }) => !isHandled)) {
+    for (const detection of knownDetections.filter(({ isHandled }) => !isHandled)) {
       // A label may carry both a UPC and the SKU of one part.
-      const isRepeat = knownSightings.some(
-        (other) => other.isHandled && other.targetId === sighting.targetId,
+      const isRepeat = knownDetections.some(
+        (other) => other.isHandled && other.targetId === detection.targetId,
       );
-      if (!isRepeat) scans.push(sighting.code);
-      sighting.isHandled = true;
+      if (!isRepeat) scans.push(detection.code);
+      detection.isHandled = true;
     }
 
-    for (const sighting of unknownSightings.filter(({ isHandled }) => !isHandled).sort(compareGtinFirst)) {
-      const sharesLabel = visibleSightings.some(
-        (other) => other.isHandled && other.lastSeenMs >= sighting.firstSeenMs,
+    for (const detection of unknownDetections.filter(({ isHandled }) => !isHandled).sort(compareGtinFirst)) {
+      const sharesLabel = visibleDetections.some(
+        (other) => other.isHandled && other.lastSeenMs >= detection.firstSeenMs,
       );
-      const hasWaited = isSecondLook || nowMs - sighting.firstSeenMs >= UNKNOWN_CODE_DELAY_MS;
-      if (hasWaited && !sharesLabel) scans.push(sighting.code);
-      sighting.isHandled = hasWaited || sharesLabel;
+      const hasWaited = isFallback || nowMs - detection.firstSeenMs >= UNKNOWN_CODE_DELAY_MS;
+      if (hasWaited && !sharesLabel) scans.push(detection.code);
+      detection.isHandled = hasWaited || sharesLabel;
     }
     return scans;
   }
 
-  private recordSighting(
+  private recordDetection(
     code: string,
-    isSecondLook: boolean,
+    isFallback: boolean,
     nowMs: number,
     identifyCode: IdentifyCode,
-  ): Sighting {
+  ): Detection {
     const key = normalizeBarcode(code);
-    const previous = this.sightings.get(key);
+    const previous = this.detections.get(key);
     const origin =
-      previous && isInView(previous, isSecondLook, nowMs)
+      previous && isInView(previous, isFallback, nowMs)
         ? previous
         : { code, targetId: identifyCode(code), firstSeenMs: nowMs, isHandled: false };
-    const sighting = { ...origin, lastSeenMs: nowMs, wasSecondLook: isSecondLook };
-    this.sightings.set(key, sighting);
-    return sighting;
+    const detection = { ...origin, lastSeenMs: nowMs, wasFallback: isFallback };
+    this.detections.set(key, detection);
+    return detection;
   }
 }
 
-function isInView(sighting: Sighting, isSecondLook: boolean, nowMs: number): boolean {
-  const gapMs = isSecondLook || sighting.wasSecondLook ? SECOND_LOOK_RESCAN_GAP_MS : RESCAN_GAP_MS;
-  return nowMs - sighting.lastSeenMs < gapMs;
+function isInView(detection: Detection, isFallback: boolean, nowMs: number): boolean {
+  const gapMs = isFallback || detection.wasFallback ? FALLBACK_RESCAN_GAP_MS : RESCAN_GAP_MS;
+  return nowMs - detection.lastSeenMs < gapMs;
 }
 
 /** Of a label's unknown codes, a GTIN names the part. The others are usually serial or lot numbers. */
-function compareGtinFirst(left: Sighting, right: Sighting): number {
-  const hasGtin = ({ code }: Sighting): boolean => isValidGtin(normalizeBarcode(code));
+function compareGtinFirst(left: Detection, right: Detection): number {
+  const hasGtin = ({ code }: Detection): boolean => isValidGtin(normalizeBarcode(code));
   return Number(hasGtin(right)) - Number(hasGtin(left));
 }

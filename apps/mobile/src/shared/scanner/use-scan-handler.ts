@@ -68,9 +68,9 @@ export function useScanHandler({ onProduct, onShelf = openShelf }: ScanCallbacks
     return parseShelfLabel(code) ? code : findCodeMatches(snapshot.getValue(), code)[0]?.product.id;
   }
 
-  function handleCameraRead({ codes, isSecondLook }: CameraRead): void {
+  function handleCameraRead({ codes, isFallback }: CameraRead): void {
     // The filter also sees the reads behind an open sheet, so closing it does not scan the same label again.
-    const scans = readFilter.selectScans(codes, isSecondLook, performance.now(), identifyCode);
+    const scans = readFilter.selectScans(codes, isFallback, performance.now(), identifyCode);
     if (!unresolvedScan) scans.forEach(handleCode);
   }
 

@@ -8,7 +8,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import type { HeldPhoto, PhotoStatus } from '@/data/photos/photo-store';
+import type { StoredPhoto, PhotoStatus } from '@/data/photos/photo-store';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -22,7 +22,7 @@ const PHOTO_BADGES: Record<PhotoStatus['state'], { label: string; tone: Tone }> 
   refused: { label: 'Not uploaded', tone: 'danger' },
 };
 
-export function OutgoingPhotoRow({ photo: { upload, takenAt, status } }: { photo: HeldPhoto }): ReactNode {
+export function OutgoingPhotoRow({ photo: { upload, takenAt, status } }: { photo: StoredPhoto }): ReactNode {
   const location = useSnapshot().getRow('locations', upload.location_id);
   return (
     <ListRow

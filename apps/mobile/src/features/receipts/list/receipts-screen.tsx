@@ -8,7 +8,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
-import type { HeldPhoto } from '@/data/photos/photo-store';
+import type { StoredPhoto } from '@/data/photos/photo-store';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -49,7 +49,7 @@ function groupReceipts(snapshot: Snapshot, locationId: string | undefined): Reco
 
 interface ReceiptListProps {
   filter: Filter;
-  photos: HeldPhoto[];
+  photos: StoredPhoto[];
   receipts: Receipt[];
 }
 
