@@ -4,7 +4,6 @@ import { parseUnitCost } from '@fti/domain/money';
 import { useForm } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useOrganization } from '@/data/hooks/use-client';
 import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '@/shared/product-fields';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -23,7 +22,6 @@ interface ProductFormProps {
 }
 
 export function ProductForm({ title, initialFields, onSubmit, children }: ProductFormProps): ReactNode {
-  const { currency } = useOrganization();
   const { name, sku, barcode, unit, unit_cost, off_catalog } = initialFields;
   const form = useForm({
     defaultValues: {

@@ -5,7 +5,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useOrganization } from '@/data/hooks/use-client';
+import { useClient } from '@/data/hooks/use-client';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form';
@@ -27,7 +27,6 @@ export function NewProductSheet({
   onClose,
 }: NewProductSheetProps): ReactNode {
   const client = useClient();
-  const { currency } = useOrganization();
   const [productId] = useState(() => client.platform.generateId());
   const form = useForm({
     defaultValues: { name: initialName, barcode: initialBarcode, unit: DEFAULT_UNIT, unit_cost: '' },
