@@ -1,4 +1,4 @@
-import { groupByKey } from '@fti/domain/orders/group-by-key';
+import { groupByKey } from '@fti/domain/group-by-key';
 import { findProductSupplier } from '@fti/domain/orders/product-suppliers';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { ProductSupplier, Supplier } from '@fti/domain/rows/purchasing';
