@@ -1,4 +1,4 @@
-import { ACCOUNT_JOBS } from '@fti/server/accounts/jobs';
+import { deleteExpiredAccountRowsJob } from '@fti/server/jobs/delete-expired-rows';
 import { startServer } from '@fti/server/server';
 import { expect, onTestFinished } from 'vitest';
 import {
@@ -185,7 +185,7 @@ test('the cleanup job deletes only expired attempts', async ({ server, clock }) 
   clock.advanceTime({ minutes: 15 });
   await guessPassword(server, generateEmail(), '192.0.2.9');
 
-  await ACCOUNT_JOBS.find((job) => job.name === 'delete_expired_account_rows').run(server.services);
+  await deleteExpiredAccountRowsJob.run(server.services);
 
   expect(await server.query('select source from counted_attempts')).toEqual([{ source: '192.0.2.9' }]);
 });

@@ -21,7 +21,7 @@ export interface ServerConfig {
   processRole: ProcessRole;
   /** For each sign-in, in each process. */
   requestsPerMinute: number;
-  /** The addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is believed. */
+  /** The addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** The exported web app. When absent, only the API is served. */
   webDirectory?: string;

@@ -12,8 +12,6 @@ import { generateCode, hashCode, type CodeTable } from './codes';
 
 /** The worker's backoff levels off at about 6 hours, so a mail is retried for about 10 days. */
 const MAX_MAIL_ATTEMPTS = 50;
-/** Longer than that backoff, so the row of a mail that is still being retried is kept. */
-const EXPIRED_RESET_RETENTION_DAYS = 7;
 
 interface MailPayload {
   mail_id: string;
@@ -107,23 +105,9 @@ export const sendPasswordResetJob: Job = {
   },
 };
 
-/** Expired invitations are kept, so that an admin can see and resend them. */
-const deleteExpiredAccountRowsJob: Job = {
-  name: 'delete_expired_account_rows',
-  schedule: '40 * * * *',
-  async run(services) {
-    const now = services.clock.now().toISOString();
-    await queryAsOwner(services, 'delete from counted_attempts where expires_at <= $1', [now]);
-    await queryAsOwner(services, 'delete from known_sources where expires_at <= $1', [now]);
-    await queryAsOwner(services, 'delete from password_resets where expires_at <= $1', [
-      addDuration(now, { days: -EXPIRED_RESET_RETENTION_DAYS }),
-    ]);
-  },
-};
-
 export async function enqueueCodeMail(connection: Connection, job: Job, mailId: string): Promise<void> {
   const payload: MailPayload = { mail_id: mailId };
   await connection.query('select enqueue_job($1, $2, $3)', [job.name, payload, MAX_MAIL_ATTEMPTS]);
 }
 
-export const ACCOUNT_JOBS: Job[] = [sendInvitationJob, sendPasswordResetJob, deleteExpiredAccountRowsJob];
+export const ACCOUNT_JOBS: Job[] = [sendInvitationJob, sendPasswordResetJob];

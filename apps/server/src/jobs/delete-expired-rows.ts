@@ -1,18 +1,48 @@
 import { RETENTION_DAYS } from '@fti/domain/rows/tables';
 import { addDuration } from '@fti/domain/time';
+import type { Services } from '../services';
 import type { Job } from './job';
 
-/** Deletes expired sessions and old version nonces. A cursor without its nonce gets a full download. */
-export const deleteExpiredRowsJob: Job = {
-  name: 'delete_expired_rows',
+/** A row is deleted `retentionDays` after the time in `timeColumn`. */
+interface RetentionRule {
+  table: string;
+  timeColumn: string;
+  retentionDays: number;
+}
+
+// Expired invitations are kept, so that an admin can see and resend them.
+const ACCOUNT_RULES: RetentionRule[] = [
+  { table: 'sessions', timeColumn: 'expires_at', retentionDays: 0 },
+  { table: 'counted_attempts', timeColumn: 'expires_at', retentionDays: 0 },
+  { table: 'known_sources', timeColumn: 'expires_at', retentionDays: 0 },
+  // Longer than the worker's backoff, so the row of a mail that is still being retried is kept.
+  { table: 'password_resets', timeColumn: 'expires_at', retentionDays: 7 },
+];
+
+/** A cursor without its nonce gets a full download. */
+const NONCE_RULE: RetentionRule = {
+  table: 'version_nonces',
+  timeColumn: 'created_at',
+  retentionDays: RETENTION_DAYS,
+};
+
+async function deleteExpiredRows({ database, clock }: Services, rules: RetentionRule[]): Promise<void> {
+  for (const { table, timeColumn, retentionDays } of rules) {
+    const cutoffTime = addDuration(clock.now().toISOString(), { days: -retentionDays });
+    await database.runAsOwner((connection) =>
+      connection.query(`delete from ${table} where ${timeColumn} <= $1`, [cutoffTime]),
+    );
+  }
+}
+
+export const deleteExpiredAccountRowsJob: Job = {
+  name: 'delete_expired_account_rows',
+  schedule: '40 * * * *',
+  run: (services) => deleteExpiredRows(services, ACCOUNT_RULES),
+};
+
+export const deleteExpiredNoncesJob: Job = {
+  name: 'delete_expired_nonces',
   schedule: '20 3 * * *',
-  async run({ database, clock }) {
-    const now = clock.now().toISOString();
-    await database.runAsOwner(async (connection) => {
-      await connection.query('delete from sessions where expires_at <= $1', [now]);
-      await connection.query('delete from version_nonces where created_at < $1', [
-        addDuration(now, { days: -RETENTION_DAYS }),
-      ]);
-    });
-  },
+  run: (services) => deleteExpiredRows(services, [NONCE_RULE]),
 };

@@ -9,7 +9,7 @@ import { RECEIPT_JOBS } from '../receipts/jobs';
 import { mailRemindersJob } from '../reminders/mail-reminders';
 import { SCORE_JOBS } from '../score/jobs';
 import type { Services } from '../services';
-import { deleteExpiredRowsJob } from './delete-expired-rows';
+import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from './delete-expired-rows';
 import type { Job } from './job';
 import { startSupervisor, type Supervisor } from './supervisor';
 
@@ -23,7 +23,8 @@ const JOBS: Job[] = [
   ...PURCHASING_JOBS,
   ...RECEIPT_JOBS,
   ...SCORE_JOBS,
-  deleteExpiredRowsJob,
+  deleteExpiredAccountRowsJob,
+  deleteExpiredNoncesJob,
   mailRemindersJob,
   verifyLedgerJob,
 ];

@@ -80,7 +80,7 @@ export async function holdPendingPurchaseOrders(database: Database): Promise<voi
   for (const pendingMail of await listPendingMails(database)) await markUnconfirmed(database, pendingMail);
 }
 
-/** Tries each queued mail again, and gives up on those whose worker died while sending. */
+/** Retries each queued mail, and marks as unconfirmed those that exceeded `SENDING_TIMEOUT_MINUTES`. */
 export async function retryPendingPurchaseOrders({ database, clock }: Services): Promise<void> {
   const timeoutStart = addDuration(clock.now().toISOString(), { minutes: -SENDING_TIMEOUT_MINUTES });
   for (const pendingMail of await listPendingMails(database)) {

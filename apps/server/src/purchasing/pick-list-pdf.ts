@@ -15,7 +15,7 @@ import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
 import { HttpError } from '../http/http-error';
 import type { PdfDocument } from '../pdf/document';
-import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from './pdf-layout';
+import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from '../pdf/layout';
 
 const SHORTFALL_COLUMNS: PdfColumn[] = [
   { title: 'Part', weight: 76 },

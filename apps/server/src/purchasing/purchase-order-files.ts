@@ -7,8 +7,8 @@ import { formatCount, joinDetails } from '@fti/domain/text';
 import type { PurchaseOrderFormat } from '@fti/domain/wire/purchase-orders';
 import { DateTime } from 'luxon';
 import type { PdfDocument } from '../pdf/document';
+import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from '../pdf/layout';
 import { generateCsv } from '../spreadsheets/write-csv';
-import { drawBlock, drawTable, renderLetterheadPdf, type PdfCell, type PdfColumn } from './pdf-layout';
 import type { PurchaseOrderDocument } from './read-purchase-orders';
 
 const LINE_COLUMNS: PdfColumn[] = [

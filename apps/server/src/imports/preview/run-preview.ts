@@ -87,7 +87,7 @@ async function runInProcess(request: PreviewRequest): Promise<PreviewResponse> {
 
 /**
  * Reads and plans a file in a process of its own. A large file therefore never blocks this event loop, and a
- * hostile one exhausts only that process's memory.
+ * malicious one exhausts only that process's memory.
  */
 export async function runPreview(request: PreviewRequest): Promise<PreviewResult> {
   const response = await enqueuePreview(() => runInProcess(request));

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Organization } from '@fti/domain/rows/organization';
-import { renderPdf, toPrintableLine, type PdfDocument, type PdfFont } from '../pdf/document';
+import { renderPdf, toPrintableLine, type PdfDocument, type PdfFont } from './document';
 
 // Lengths are in points.
 const MARGINS = { top: 48, left: 48, right: 48, bottom: 60 };
@@ -35,7 +35,7 @@ interface Paragraph {
   color: string;
 }
 
-interface PlacedParagraph extends Paragraph {
+interface PositionedParagraph extends Paragraph {
   left: number;
   /** From the top of the row. */
   top: number;
@@ -43,7 +43,7 @@ interface PlacedParagraph extends Paragraph {
 }
 
 interface RowLayout {
-  paragraphs: PlacedParagraph[];
+  paragraphs: PositionedParagraph[];
   height: number;
 }
 
