@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { addExactly, sumColumn } from './quantities';
-import { isRequestedMovement } from './stock-changes';
+import { getCurrentId, isRequestedMovement } from './stock-changes';
 
 /** At one instant, replacements precede movements, which precede counts. Counts sort by line id. */
 function listLedgerEvents(rows, actions) {
@@ -66,6 +66,24 @@ function checkBins(rows, actions) {
   }
 }
 
+/** A bin asks for a recount exactly when its latest count, or that of a bin it replaced, is unposted. */
+function checkLastCounts(rows) {
+  const lines = rows
+    .listRows('count_lines')
+    .sort((left, right) => (left.counted_at + left.id < right.counted_at + right.id ? -1 : 1));
+  for (const bin of rows.findRows('bins', { replaced_by: null })) {
+    const binLines = lines.filter((line) => getCurrentId(rows, 'bins', line.bin_id) === bin.id);
+    const lastPostedLine = binLines.findLast((line) => !line.needs_recount);
+    const actual = [bin.needs_recount, bin.last_count_line_id, bin.last_count_variance];
+    const expected = [
+      binLines.at(-1)?.needs_recount ?? false,
+      lastPostedLine?.id ?? null,
+      lastPostedLine?.variance ?? 0,
+    ];
+    assert.deepEqual(actual, expected, `The last count of bin ${bin.id} is ${actual}, expected ${expected}`);
+  }
+}
+
 function checkTransfers(rows) {
   for (const { transfer_group } of rows.listRows('movements').filter((movement) => movement.transfer_group)) {
     const total = sumColumn(rows.findRows('movements', { transfer_group }), 'qty_delta');
@@ -85,6 +103,7 @@ function checkOrderLines(rows) {
 
 export function checkLedger(rows, actions) {
   checkBins(rows, actions);
+  checkLastCounts(rows);
   checkTransfers(rows);
   checkOrderLines(rows);
 }

@@ -16,7 +16,7 @@ export function isRequestedMovement(movement, kind) {
   return movement.qty_delta !== 0 && !isVariance && !isForwarded && !BALANCE_KINDS.includes(kind);
 }
 
-function getCurrentId(rows, table, id) {
+export function getCurrentId(rows, table, id) {
   const replacementId = rows.getRow(table, id)?.replaced_by;
   return replacementId ? getCurrentId(rows, table, replacementId) : id;
 }
