@@ -1,6 +1,6 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
 import type { Bin } from '@fti/domain/rows/stock';
-import { createJobCaller, type Caller } from '@fti/server/db/database';
+import { createJobCaller, type Caller } from '@fti/server/db/transaction';
 import type { Services } from '@fti/server/services';
 import { applyPush } from '@fti/server/sync/push';
 import type { SeededRandom } from '../seeded-random';

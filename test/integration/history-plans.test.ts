@@ -1,4 +1,4 @@
-import { createJobCaller } from '@fti/server/db/database';
+import { createJobCaller } from '@fti/server/db/transaction';
 import { readMovementPage } from '@fti/server/history/read-pages';
 import { expect } from 'vitest';
 import { createBulkCompany } from '../support/bulk-company';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COMMAND_KINDS } from '@fti/domain/commands/registry';
 import { readConfig } from '@fti/server/config';
-import { MAX_WAITING_WRITES } from '@fti/server/db/database';
+import { MAX_RUNNING_WRITES, MAX_WAITING_WRITES } from '@fti/server/db/database';
 import { verifyLedger } from '@fti/server/ledger/verify-ledger';
 import { describe, expect, onTestFinished } from 'vitest';
 import { test } from '../support/fixtures';
@@ -122,7 +122,9 @@ test('a full write queue refuses its own organization and does not block another
 
   const responses = await server.database.write(caller, () => {
     waitingWrites = Promise.allSettled(
-      Array.from({ length: MAX_WAITING_WRITES + 1 }, () => server.database.write(caller, async () => {})),
+      Array.from({ length: MAX_RUNNING_WRITES - 1 + MAX_WAITING_WRITES }, () =>
+        server.database.write(caller, async () => {}),
+      ),
     );
     return Promise.all([organization.admin, otherOrganization.admin].map(pushNothing));
   });

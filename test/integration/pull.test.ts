@@ -10,7 +10,7 @@ async function insertProperties(transaction, rowCount) {
   await transaction.query(
     `insert into properties (org_id, id, version, label, address_text, archived)
      select $1, gen_random_uuid(), $2, 'Unit ' || number, '', false from generate_series(1, $3) number`,
-    [transaction.orgId, transaction.version, rowCount],
+    [transaction.orgId, transaction.writeVersion, rowCount],
   );
 }
 

@@ -64,7 +64,7 @@ async function probeAccess(server, member, table, { orgId, locationId }) {
     await connection.query('savepoint probe');
     // Every scoped transaction reads this table first, so no background job can deadlock with the probe.
     await connection.query('lock table version_counters');
-    await connection.query('select begin_request($1, $2, false, now())', [org_id, sid]);
+    await connection.query('select begin_request($1, $2, false, false)', [org_id, sid]);
     await connection.query('set local role none');
     await dropConstraints(connection, table);
     await connection.query(`delete from ${table.name}`);

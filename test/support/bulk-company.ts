@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createJobCaller } from '@fti/server/db/database';
+import { createJobCaller } from '@fti/server/db/transaction';
 import { connectClient } from '@fti/server/db/migrate';
 import { TestMember } from './test-member';
 import { createEmptyOrganization } from './test-organization';

@@ -17,7 +17,8 @@ create table cycle_counts (
 );
 create index on cycle_counts (org_id, location_id, received_at);
 create index on cycle_counts (org_id, received_at, id);
-create index on cycle_counts (org_id, version, id);
+create index on cycle_counts (org_id, location_id, version);
+create index on cycle_counts (org_id, member_id, version);
 call secure_location_table('cycle_counts');
 
 create table count_lines (
@@ -44,5 +45,6 @@ create table count_lines (
 create index on count_lines (org_id, bin_id, counted_at);
 create index on count_lines (org_id, cycle_count_id);
 create index on count_lines (org_id, location_id, received_at);
-create index on count_lines (org_id, version, id);
+create index on count_lines (org_id, location_id, version);
+create index on count_lines (org_id, member_id, version);
 call secure_location_table('count_lines');

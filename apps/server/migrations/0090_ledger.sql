@@ -15,9 +15,9 @@ create table issues (
   foreign key (org_id, location_id) references locations,
   foreign key (org_id, property_id) references properties
 );
-create index on issues (org_id, location_id, received_at);
 create index on issues (org_id, location_id, late_reduction_at) where late_reduction_at is not null;
-create index on issues (org_id, version, id);
+create index on issues (org_id, location_id, version);
+create index on issues (org_id, member_id, version);
 call secure_location_table('issues');
 
 create table movements (
@@ -61,15 +61,14 @@ create table movements (
   foreign key (org_id, reverses_movement_id) references movements,
   foreign key (org_id, offsets_movement_id) references movements
 );
-create index on movements (org_id, version, id);
+create index on movements (org_id, location_id, version);
+create index on movements (org_id, member_id, version);
 -- The last two columns let a filter for a rare person or type skip the table, without an index of its own.
 create index on movements (org_id, occurred_at, id, member_id, type);
 create index on movements (org_id, bin_id, occurred_at, id);
 create index on movements (org_id, location_id, occurred_at, id);
 create index on movements (org_id, issue_id) where issue_id is not null;
-create index on movements (org_id, order_line_id) where order_line_id is not null;
 create index on movements (org_id, receipt_id) where receipt_id is not null;
-create index on movements (org_id, transfer_group) where transfer_group is not null;
 create index on movements (org_id, count_line_id) where count_line_id is not null;
 create index on movements (org_id, reverses_movement_id) where reverses_movement_id is not null;
 create index on movements (org_id, offsets_movement_id) where offsets_movement_id is not null;

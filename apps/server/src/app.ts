@@ -11,7 +11,7 @@ import { handleError } from './http/error-handler';
 import { VALIDATION_OPTIONS } from './http/fields';
 import { registerHealthRoute } from './http/health';
 import { createBusyError } from './http/http-error';
-import { buildLoggerOptions } from './http/logger';
+import { buildLoggerOptions, RequestLogController } from './http/logger';
 import { registerOpenApi } from './http/openapi';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
@@ -19,6 +19,9 @@ import { AUTHENTICATED_ROUTES, PUBLIC_ROUTES } from './routes';
 import type { Services } from './services';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+/** For a first download, twice as fast as the default level and a tenth larger. */
+const GZIP_LEVEL = 3;
+const CACHED_TOKEN_COUNT = 10_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 /** The time allowed for receiving a request, sized for a photo on a weak connection. */
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
@@ -43,12 +46,12 @@ async function registerAuthenticatedRoutes(scope: FastifyInstance, services: Ser
 
 async function registerApi(app: FastifyInstance, services: Services): Promise<void> {
   const { config } = services;
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress, { globalDecompression: false });
+  await app.register(fastifyCompress, { globalDecompression: false, zlibOptions: { level: GZIP_LEVEL } });
   await app.register(fastifyJwt, {
     secret: config.jwtSecret,
-    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+    verify: { algorithms: ['HS256'], ignoreExpiration: true, cache: CACHED_TOKEN_COUNT },
   });
   await app.register(fastifyCors, {
     origin: [new URL(config.publicUrl).origin],
@@ -67,6 +70,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   const { config } = services;
   const app = fastify({
     logger: buildLoggerOptions(config.logLevel),
+    logController: new RequestLogController(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,

@@ -1,4 +1,4 @@
-import { createJobCaller } from '@fti/server/db/database';
+import { createJobCaller } from '@fti/server/db/transaction';
 import { requestAllScores } from '@fti/server/score/pending-scores';
 import { readScores } from '@fti/server/score/read-scores';
 import { writeScores } from '@fti/server/score/write-scores';

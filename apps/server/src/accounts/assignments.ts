@@ -1,4 +1,4 @@
-import type { Transaction, WriteTransaction } from '../db/database';
+import type { Transaction, WriteTransaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 
 // Each statement names the organization, because accepting an invitation runs them with the owner's role.
@@ -20,7 +20,7 @@ export async function assignLocations(
   await transaction.query(
     `update locations set version = $2, assigned_member_ids = assigned_member_ids || $3::uuid
      where org_id = $1 and id = any ($4) and $3 <> all (assigned_member_ids)`,
-    [transaction.orgId, transaction.version, memberId, locationIds],
+    [transaction.orgId, transaction.writeVersion, memberId, locationIds],
   );
 }
 
@@ -32,7 +32,7 @@ export async function unassignLocations(
   await transaction.query(
     `update locations set version = $2, assigned_member_ids = array_remove(assigned_member_ids, $3::uuid)
      where org_id = $1 and id = any ($4) and $3 = any (assigned_member_ids)`,
-    [transaction.orgId, transaction.version, memberId, locationIds],
+    [transaction.orgId, transaction.writeVersion, memberId, locationIds],
   );
 }
 

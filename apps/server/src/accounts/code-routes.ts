@@ -2,7 +2,7 @@ import { normalizeEmail, validateCode, validateNewPassword } from '@fti/domain/a
 import { CODE_SIGN_IN_PATHS, type CodeSignInRequest } from '@fti/domain/wire/session';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { createJobCaller } from '../db/database';
+import { createJobCaller } from '../db/transaction';
 import { codeField } from '../http/fields';
 import type { Services } from '../services';
 import { createInvalidCodeError, hashCode, type CodeTable } from './codes';

@@ -3,7 +3,7 @@ import { validateAccess } from '@fti/domain/accounts/members';
 import type { Member } from '@fti/domain/rows/organization';
 import type { Invitation, InvitationRequest } from '@fti/domain/wire/members';
 import type { Connection } from '../db/connection';
-import type { Transaction, WriteTransaction } from '../db/database';
+import type { Transaction, WriteTransaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 import { replaceAssignments, requireLocationsExist } from './assignments';
 import { createInvalidCodeError } from './codes';

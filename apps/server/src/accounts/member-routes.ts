@@ -2,7 +2,7 @@ import { ROLES } from '@fti/domain/rows/organization';
 import type { InvitationRequest, MemberDirectory, MemberUpdate } from '@fti/domain/wire/members';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import type { Caller, Transaction, WriteTransaction } from '../db/database';
+import type { Caller, Transaction, WriteTransaction } from '../db/transaction';
 import { idListField, type FieldSchemas } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import { idParamsSchema, type IdRoute } from '../requests/id-route';

@@ -3,7 +3,7 @@ import type { Member } from '@fti/domain/rows/organization';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { MemberUpdate } from '@fti/domain/wire/members';
 import pg from 'pg';
-import type { Transaction, WriteTransaction } from '../db/database';
+import type { Transaction, WriteTransaction } from '../db/transaction';
 import { writeRows } from '../db/row-writer';
 import { HttpError } from '../http/http-error';
 import { assignLocations, requireLocationsExist, unassignLocations } from './assignments';

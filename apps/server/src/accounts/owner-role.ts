@@ -1,4 +1,4 @@
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 /**
  * Runs `callback` as the database owner inside a scoped transaction, so that a change to members and a change

@@ -1,6 +1,6 @@
 import { USAGE_WINDOW_WEEKS, type LocationUsage } from '@fti/domain/advice/suggest-levels';
 import { addDuration } from '@fti/domain/time';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 // Usage is what was issued and, for a warehouse, what it supplied to other locations, net of corrections.
 // A merged product's usage counts toward the product that replaced it.

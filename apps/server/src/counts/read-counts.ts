@@ -7,7 +7,7 @@ import type {
   CountQuery,
   CountSummary,
 } from '@fti/domain/wire/counts';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 import { buildPage } from '../requests/page';
 

@@ -1,9 +1,11 @@
 import type pg from 'pg';
 
+type RunQuery = <Row extends object>(sql: string, values?: unknown[]) => Promise<Row[]>;
+
 export interface Connection {
-  query<Row extends object>(sql: string, values?: unknown[]): Promise<Row[]>;
+  query: RunQuery;
   /** Like `query`, but prepared once per connection. `sql` must come from a small, fixed set. */
-  queryPrepared<Row extends object>(sql: string, values?: unknown[]): Promise<Row[]>;
+  queryPrepared: RunQuery;
 }
 
 const statementNames = new Map<string, string>();
@@ -23,16 +25,21 @@ function wrapClient(client: pg.PoolClient): Connection {
   };
 }
 
-/** Runs `callback` between `beginSql` and COMMIT, and rolls back if it throws. */
+/**
+ * Runs `callback` between `beginSql` and COMMIT, and rolls back if it throws. `callback` may call `commit` as soon
+ * as it has started its last statement, so that both share a round trip.
+ */
 export async function runTransaction<Result>(
   pool: pg.Pool,
   beginSql: string,
-  callback: (connection: Connection) => Promise<Result>,
+  callback: (connection: Connection, commit: () => Promise<unknown>) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let commitPromise: Promise<unknown> | undefined;
+  const commit = (): Promise<unknown> => (commitPromise ??= client.query('commit'));
   try {
-    const [, result] = await Promise.all([client.query(beginSql), callback(wrapClient(client))]);
-    await client.query('commit');
+    const [, result] = await Promise.all([client.query(beginSql), callback(wrapClient(client), commit)]);
+    await commit();
     client.release();
     return result;
   } catch (error) {

@@ -1,38 +1,26 @@
-import { SYSTEM_ACTOR, type Actor } from '@fti/domain/commands/definition';
-import type { Role } from '@fti/domain/rows/organization';
-import type { Clock, Timestamp } from '@fti/domain/time';
+import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
+import type { Clock } from '@fti/domain/time';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { runTransaction, type Connection } from './connection';
-import { isInvalidAuthorization, SessionRefusedError, WriteQueueFullError } from './errors';
+import { DecisionError, StaleReadError, WriteQueueFullError } from './errors';
 import { createPool } from './pool';
-import { readTableCatalog, type TableCatalog } from './table-catalog';
+import { decideWithRows } from './row-loader';
+import { writeRowsUnlessStale } from './row-writer';
+import { readTableCatalog } from './table-catalog';
+import {
+  beginRequest,
+  claimVersion,
+  type Caller,
+  type RequestMode,
+  type Transaction,
+  type WriteTransaction,
+} from './transaction';
 
 export const MAX_WAITING_WRITES = 2000;
-/** The timeout frees an organization's write lock when its holder freezes or its host loses power. */
-const BEGIN_WRITE_SQL = `begin; set local idle_in_transaction_session_timeout = '30s'`;
+/** The rest of an organization's writes wait without a connection, so that it cannot exhaust the pool. */
+export const MAX_RUNNING_WRITES = 4;
 
-/** Whose scope a transaction has: a verified JWT's claims, or a background job's organization. */
-export interface Caller {
-  org_id: string;
-  /** The session id. Null for a background job. */
-  sid: string | null;
-}
-
-/** A transaction under the request role. Row-level security limits it to the caller's scope. */
-export interface Transaction extends Connection {
-  orgId: string;
-  actor: Actor;
-  assignedLocationIds: string[];
-  /** The organization's version. A write transaction has incremented it, and stamps its rows with it. */
-  version: number;
-  nonce: string;
-  /** The business time of the transaction. */
-  now: Timestamp;
-}
-
-export interface WriteTransaction extends Transaction {
-  tableCatalog: TableCatalog;
-}
+type Decide<Result> = (rows: RowReader, transaction: Transaction) => { result: Result; changes: RowStore };
 
 export interface Database {
   /** Runs `callback` on one read-only snapshot. */
@@ -42,85 +30,77 @@ export interface Database {
     caller: Caller,
     callback: (transaction: WriteTransaction) => Promise<Result>,
   ): Promise<Result>;
+  /**
+   * Runs the pure function `decide` without the write lock, and takes the lock only to store its changes. If
+   * another write has changed what it read, it runs again under the lock.
+   */
+  decideAndWrite<Result>(caller: Caller, decide: Decide<Result>): Promise<Result>;
   /** Bypasses row-level security. Only for accounts, operator commands and job fan-out. */
   runAsOwner<Result>(callback: (connection: Connection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
-}
-
-interface RequestScopeRow {
-  member_id: string | null;
-  role: Role;
-  is_admin: boolean;
-  assigned_location_ids: string[];
-  version: number;
-  nonce: string;
-}
-
-export function createJobCaller(orgId: string): Caller {
-  return { org_id: orgId, sid: null };
-}
-
-async function beginRequest(
-  connection: Connection,
-  caller: Caller,
-  isWrite: boolean,
-  clock: Clock,
-): Promise<Transaction> {
-  const now = clock.now().toISOString();
-  const [scope] = await connection
-    .queryPrepared<RequestScopeRow>('select * from begin_request($1, $2, $3, $4)', [
-      caller.org_id,
-      caller.sid,
-      isWrite,
-      now,
-    ])
-    .catch((error: unknown) => {
-      if (isInvalidAuthorization(error)) return [];
-      throw error;
-    });
-  if (!scope)
-    throw new SessionRefusedError(`Session ${caller.sid} is not valid in organization ${caller.org_id}`);
-  return {
-    ...connection,
-    orgId: caller.org_id,
-    actor: scope.member_id
-      ? { memberId: scope.member_id, role: scope.role, isAdmin: scope.is_admin }
-      : SYSTEM_ACTOR,
-    assignedLocationIds: scope.assigned_location_ids,
-    version: scope.version,
-    nonce: scope.nonce,
-    now,
-  };
 }
 
 /** Connects to a migrated database. */
 export async function openDatabase(databaseUrl: string, clock: Clock): Promise<Database> {
   const pool = createPool(databaseUrl);
   const tableCatalog = await runTransaction(pool, 'begin', readTableCatalog);
-  // Writers wait here, without a connection, so one busy organization cannot exhaust the pool. Two run at
-  // once so that the next is already waiting for the row lock when the first commits.
   const writeQueues = new Map<string, LimitFunction>();
+
+  function runRequest<Result>(
+    caller: Caller,
+    mode: RequestMode,
+    callback: (transaction: Transaction, commit: () => Promise<unknown>) => Promise<Result>,
+  ): Promise<Result> {
+    const beginSql = mode.isWrite ? 'begin' : 'begin isolation level repeatable read read only';
+    return runTransaction(pool, beginSql, async (connection, commit) => {
+      const now = clock.now().toISOString();
+      return callback(await beginRequest(connection, caller, mode, { now, tableCatalog }), commit);
+    });
+  }
+
+  async function enqueueWrite<Result>({ org_id }: Caller, runWrite: () => Promise<Result>): Promise<Result> {
+    const writeQueue = writeQueues.get(org_id) ?? pLimit(MAX_RUNNING_WRITES);
+    writeQueues.set(org_id, writeQueue);
+    if (writeQueue.pendingCount >= MAX_WAITING_WRITES)
+      throw new WriteQueueFullError(`${MAX_WAITING_WRITES} writes of organization ${org_id} are waiting`);
+    return writeQueue(runWrite);
+  }
+
+  function attemptDecision<Result>(
+    caller: Caller,
+    takesLock: boolean,
+    decide: Decide<Result>,
+  ): Promise<Result> {
+    return runRequest(caller, { isWrite: true, takesLock }, async (transaction, commit) => {
+      const { decision, readKeys } = await decideWithRows(transaction, (rows) => decide(rows, transaction));
+      const [isWritten] = await Promise.all([
+        writeRowsUnlessStale(transaction, decision.changes, readKeys),
+        commit(),
+      ]);
+      if (!isWritten) throw new StaleReadError();
+      return decision.result;
+    });
+  }
 
   return {
     read: (caller, callback) =>
-      runTransaction(pool, 'begin isolation level repeatable read read only', async (connection) =>
-        callback(await beginRequest(connection, caller, false, clock)),
-      ),
-    async write(caller, callback) {
-      const enqueueWrite = writeQueues.get(caller.org_id) ?? pLimit(2);
-      writeQueues.set(caller.org_id, enqueueWrite);
-      if (enqueueWrite.pendingCount >= MAX_WAITING_WRITES) {
-        throw new WriteQueueFullError(
-          `${MAX_WAITING_WRITES} writes of organization ${caller.org_id} are waiting`,
-        );
-      }
-      return enqueueWrite(() =>
-        runTransaction(pool, BEGIN_WRITE_SQL, async (connection) =>
-          callback({ ...(await beginRequest(connection, caller, true, clock)), tableCatalog }),
+      runRequest(caller, { isWrite: false, takesLock: false }, (transaction) => callback(transaction)),
+    write: (caller, callback) =>
+      enqueueWrite(caller, () =>
+        runRequest(caller, { isWrite: true, takesLock: true }, async (transaction) =>
+          callback(await claimVersion(transaction)),
         ),
-      );
-    },
-    runAsOwner: (callback) => runTransaction(pool, 'begin', callback),
+      ),
+    decideAndWrite: (caller, decide) =>
+      enqueueWrite(caller, () =>
+        attemptDecision(caller, false, decide).catch((error: unknown) => {
+          // Rows from before and after another write can contradict each other, which makes `decide` throw.
+          if (error instanceof StaleReadError || error instanceof DecisionError)
+            return attemptDecision(caller, true, decide);
+          throw error;
+        }),
+      ),
+    runAsOwner: (callback) => runTransaction(pool, 'begin', (connection) => callback(connection)),
     close: () => pool.end(),
   };
 }

@@ -9,6 +9,9 @@ export class WriteQueueFullError extends Error {}
 /** A decision threw something other than a `Rejection` although all of its rows were loaded. */
 export class DecisionError extends Error {}
 
+/** Another write changed a row that a decision had read without the write lock. */
+export class StaleReadError extends Error {}
+
 // SQLSTATE classes 22 (data), 23 (constraint) and 54 (limit), and 42501 (row-level security).
 const REFUSAL_CODE_PATTERN = /^(22|23|54|42501)/;
 // SQLSTATE classes 08 (connection), 53 (resources), 55 (not accepting connections) and 57 (shutdown).

@@ -1,5 +1,5 @@
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
-import type { WriteTransaction } from './database';
+import type { WriteTransaction } from './transaction';
 import { decideWithRows } from './row-loader';
 import { writeRows } from './row-writer';
 
@@ -8,10 +8,10 @@ export async function updateRows<Result>(
   transaction: WriteTransaction,
   update: (rows: RowOverlay) => Result,
 ): Promise<Result> {
-  const { result, changes } = await decideWithRows(transaction, (storedRows) => {
+  const { decision } = await decideWithRows(transaction, (storedRows) => {
     const rows = new RowOverlay(storedRows);
     return { result: update(rows), changes: rows.changes };
   });
-  await writeRows(transaction, changes);
-  return result;
+  await writeRows(transaction, decision.changes);
+  return decision.result;
 }

@@ -2,7 +2,8 @@ import type { ImportKind } from '@fti/domain/imports/fields';
 import { LOCATION_KIND_LABELS, type Location } from '@fti/domain/rows/locations';
 import { compareText } from '@fti/domain/text';
 import type { Connection } from '../db/connection';
-import type { Caller, Database } from '../db/database';
+import type { Database } from '../db/database';
+import type { Caller } from '../db/transaction';
 import type { ExportRow } from './columns';
 
 const ROWS_PER_PAGE = 2000;

@@ -2,7 +2,7 @@ import { COUNT_REVIEW_DURATION, LARGE_MOVEMENT_VALUE } from '@fti/domain/fleet/t
 import { getWindowStart } from '@fti/domain/score/window';
 import { addDuration } from '@fti/domain/time';
 import { FINDING_KINDS, type Finding, type FindingKind } from '@fti/domain/wire/fleet';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 /**
  * Selects the rows of `table` that the server received in the score's window. `offset 0` keeps one index range

@@ -3,7 +3,7 @@ import type { FleetActivity } from '@fti/domain/wire/fleet';
 import { SIGN_IN_LIFETIME } from '@fti/domain/wire/session';
 import { Duration } from 'luxon';
 import { runWithOwnerRole } from '../accounts/owner-role';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 // A syncing device renews its session with each new JWT, so a pull needs no write of its own. Sign-out deletes
 // the session, which leaves the last command. Resolving a rejection raises its version, so those are skipped.

@@ -4,7 +4,7 @@ import { getDayEnd, getDayStart, toLocalDate, type LocalDate } from '@fti/domain
 import { TREND_DAYS } from '@fti/domain/score/trend';
 import type { FleetLosses } from '@fti/domain/wire/fleet';
 import { DateTime } from 'luxon';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { readTimeZone } from '../history/time-zone';
 import { REPORT_SOURCES } from '../reports/sources';
 

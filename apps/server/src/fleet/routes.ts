@@ -1,5 +1,5 @@
 import type { FleetActivity } from '@fti/domain/wire/fleet';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
 import { createBoundedQueue } from '../requests/bounded-queue';

@@ -1,7 +1,7 @@
 import type { Movement } from '@fti/domain/rows/stock';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import type { LinkedRows } from '@fti/domain/wire/history';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 async function readLinkedRows(transaction: Transaction, movements: Movement[]): Promise<LinkedRows> {
   const readRows = <Table extends TableName>(

@@ -2,7 +2,7 @@ import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import { ADJUSTMENT_TYPES } from '@fti/domain/rows/stock';
 import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import type { QueryParameters } from '../db/query-parameters';
 import { readTimeZone } from './time-zone';
 import { buildVendorKey } from './vendor-key';

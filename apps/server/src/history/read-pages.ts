@@ -5,7 +5,7 @@ import {
   type MovementPage,
   type MovementQuery,
 } from '@fti/domain/wire/history';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { QueryParameters } from '../db/query-parameters';
 import { buildPage } from '../requests/page';
 import { resolveMovementFilter } from './movement-filter';

@@ -1,4 +1,4 @@
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 export async function readTimeZone(transaction: Transaction): Promise<string> {
   const [organization] = await transaction.query<{ time_zone: string }>(

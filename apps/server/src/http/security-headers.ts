@@ -1,13 +1,14 @@
-import fastifyHelmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 // Photos are captured, cropped and shown as blob: and data: URLs.
 const LOCAL_SOURCES = [SELF, 'blob:', 'data:'];
 
-export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyHelmet, {
+/** Uses helmet directly, because its fastify plugin parses the options again for every request. */
+export function registerSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -28,4 +29,5 @@ export async function registerSecurityHeaders(app: FastifyInstance): Promise<voi
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

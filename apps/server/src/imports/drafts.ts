@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { ImportOptions } from '@fti/domain/wire/imports';
-import type { Caller, Transaction } from '../db/database';
+import type { Caller, Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 import type { Services } from '../services';
 import { deleteDirectory, getImportDirectory, getPlanDirectory, getUploadPath } from './files';

@@ -1,5 +1,5 @@
 import type { ImportState, ImportSummary } from '@fti/domain/wire/imports';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 
 const RECENT_IMPORT_COUNT = 5;

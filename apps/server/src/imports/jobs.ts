@@ -1,4 +1,4 @@
-import { createJobCaller } from '../db/database';
+import { createJobCaller } from '../db/transaction';
 import { isDatabaseOutage, WriteQueueFullError } from '../db/errors';
 import type { Job } from '../jobs/job';
 import type { ImportKey } from './files';

@@ -3,7 +3,7 @@ import { deriveId } from '@fti/domain/ids';
 import { decideSteps } from '@fti/domain/imports/decide-steps';
 import type { PlanStep } from '@fti/domain/imports/plan';
 import { IMPORT_LIMITS } from '@fti/domain/wire/imports';
-import { createJobCaller, type Transaction, type WriteTransaction } from '../db/database';
+import { createJobCaller, type Transaction, type WriteTransaction } from '../db/transaction';
 import { decideWithRows } from '../db/row-loader';
 import { writeRows } from '../db/row-writer';
 import type { Services } from '../services';
@@ -60,9 +60,9 @@ async function applyChunk(
   }
 
   const chunkId = deriveId(importId, startIndex);
-  const { changes, rejections } = await decideWithRows(transaction, (rows) =>
-    decideSteps(steps, rows, { chunkId, actor, now }),
-  );
+  const {
+    decision: { changes, rejections },
+  } = await decideWithRows(transaction, (rows) => decideSteps(steps, rows, { chunkId, actor, now }));
   await writeRows(transaction, changes);
 
   const appliedStepCount = startIndex + steps.length;

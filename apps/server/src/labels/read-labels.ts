@@ -1,7 +1,7 @@
 import type { Product } from '@fti/domain/rows/catalog';
 import { compareText } from '@fti/domain/text';
 import { MAX_LABELS_PER_PDF, validateLabelCount, type LabelRequest } from '@fti/domain/wire/labels';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 
 export interface Label {

@@ -3,7 +3,7 @@ import { countLabelsPerPage, LABEL_FORMAT_IDS, LABEL_FORMATS } from '@fti/domain
 import { MAX_LABEL_LOCATIONS, PART_LABEL_SCOPES, type LabelRequest } from '@fti/domain/wire/labels';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import type { WriteTransaction } from '../db/database';
+import type { WriteTransaction } from '../db/transaction';
 import { updateRows } from '../db/update-rows';
 import { codeField, idListField } from '../http/fields';
 import { HttpError } from '../http/http-error';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SYSTEM_ACTOR } from '@fti/domain/commands/definition';
 import { decideCommand } from '@fti/domain/commands/registry';
-import { createJobCaller, type Database, type Transaction, type WriteTransaction } from '../db/database';
+import type { Database } from '../db/database';
+import { createJobCaller, type Transaction, type WriteTransaction } from '../db/transaction';
 import { updateRows } from '../db/update-rows';
 
 /** Bounds how long one transaction holds the organization's write lock. */

@@ -1,7 +1,7 @@
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { OrderWithLines, PastOrderPage, PastOrderQuery } from '@fti/domain/wire/orders';
 import Joi from 'joi';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import type { RouteGroup } from '../http/route-group';

@@ -1,6 +1,7 @@
 import type { PurchaseOrder, Supplier } from '@fti/domain/rows/purchasing';
 import { addDuration } from '@fti/domain/time';
-import { createJobCaller, type Database, type Transaction } from '../db/database';
+import type { Database } from '../db/database';
+import { createJobCaller, type Transaction } from '../db/transaction';
 import type { Job } from '../jobs/job';
 import { MailError } from '../mail/mailer';
 import type { Services } from '../services';

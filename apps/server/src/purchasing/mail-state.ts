@@ -2,7 +2,7 @@ import { recordPurchaseOrderSent } from '@fti/domain/commands/orders/settle-purc
 import type { PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
 import { addDuration } from '@fti/domain/time';
 import type { Connection } from '../db/connection';
-import type { WriteTransaction } from '../db/database';
+import type { WriteTransaction } from '../db/transaction';
 import { updateRows } from '../db/update-rows';
 import { HttpError } from '../http/http-error';
 import { requirePurchaseOrder } from './read-purchase-orders';
@@ -45,7 +45,7 @@ export async function changeMailState(
   const { status, mail_failure, mail_attempted_at } = { ...purchaseOrder, ...state };
   await transaction.query(
     'update purchase_orders set version = $2, status = $3, mail_failure = $4, mail_attempted_at = $5 where id = $1',
-    [id, transaction.version, status, mail_failure, mail_attempted_at],
+    [id, transaction.writeVersion, status, mail_failure, mail_attempted_at],
   );
   return true;
 }

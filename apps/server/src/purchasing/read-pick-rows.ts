@@ -1,6 +1,6 @@
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 const PICK_ROWS_CLAUSE = `with
   pick_orders as (select * from orders where warehouse_id = $1 and status in ('approved', 'partially_received')),

@@ -5,7 +5,7 @@ import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasi
 import { compareText } from '@fti/domain/text';
 import type { PurchaseOrderDetail, PurchaseOrderPage } from '@fti/domain/wire/purchase-orders';
 import { runWithOwnerRole } from '../accounts/owner-role';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 import { buildPage } from '../requests/page';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
-import { createJobCaller } from '../db/database';
+import { createJobCaller } from '../db/transaction';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
 import { matchToCatalog } from './match-to-catalog';

@@ -5,7 +5,8 @@ import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { ReceiptAlias } from '@fti/domain/rows/receipts';
 import pLimit from 'p-limit';
-import { createJobCaller, type Database, type Transaction } from '../db/database';
+import type { Database } from '../db/database';
+import { createJobCaller, type Transaction } from '../db/transaction';
 
 const MAX_CACHED_CATALOGS = 8;
 /** Requests are served between slices of this many products, so indexing a large catalog stalls none. */

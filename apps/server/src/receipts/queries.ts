@@ -1,6 +1,6 @@
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
 
 export async function findReceipt(transaction: Transaction, receiptId: string): Promise<Receipt | undefined> {

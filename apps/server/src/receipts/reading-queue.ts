@@ -1,6 +1,6 @@
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { addDuration } from '@fti/domain/time';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 import type { Services } from '../services';
 import type { PhotoKey } from './photo-files';
 

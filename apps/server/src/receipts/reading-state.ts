@@ -2,7 +2,7 @@ import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import { buildLineKeys, isAwaitingReading } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import type { WriteTransaction } from '../db/database';
+import type { WriteTransaction } from '../db/transaction';
 import { updateRows } from '../db/update-rows';
 import type { PhotoKey } from './photo-files';
 

@@ -3,7 +3,7 @@ import fastifyMultipart from '@fastify/multipart';
 import { hasPhoto } from '@fti/domain/receipts/receipt';
 import type { ReceiptUploadResponse } from '@fti/domain/wire/receipts';
 import Joi from 'joi';
-import type { Caller } from '../db/database';
+import type { Caller } from '../db/transaction';
 import { idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import type { RouteGroup } from '../http/route-group';

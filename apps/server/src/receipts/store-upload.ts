@@ -4,7 +4,7 @@ import { hasPhoto, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
-import type { Caller, Transaction, WriteTransaction } from '../db/database';
+import type { Caller, Transaction, WriteTransaction } from '../db/transaction';
 import { isDataRefusal, SessionRefusedError } from '../db/errors';
 import { updateRows } from '../db/update-rows';
 import { HttpError } from '../http/http-error';

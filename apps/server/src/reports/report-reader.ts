@@ -1,7 +1,8 @@
 import { REPORTS, type ReportName, type ReportRow } from '@fti/domain/reports/definitions';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import type { ReportPreview, ReportQuery } from '@fti/domain/wire/reports';
-import type { Caller, Database, Transaction } from '../db/database';
+import type { Database } from '../db/database';
+import type { Caller, Transaction } from '../db/transaction';
 import { readTimeZone } from '../history/time-zone';
 import { createBoundedQueue } from '../requests/bounded-queue';
 import { buildPreviewSql, buildRowsSql } from './report-sql';

@@ -1,4 +1,5 @@
-import { createJobCaller, type Database, type Transaction } from '../db/database';
+import type { Database } from '../db/database';
+import { createJobCaller, type Transaction } from '../db/transaction';
 import { readScores } from './read-scores';
 import { writeScores } from './write-scores';
 

@@ -2,7 +2,7 @@ import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
 import { getWindowStart } from '@fti/domain/score/window';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../db/transaction';
 
 /** Bounds the rows in memory, and how long one calculation blocks the event loop. */
 const LOCATIONS_PER_BATCH = 25;
@@ -44,20 +44,17 @@ async function readCandidateRows(transaction: Transaction, locationIds: string[]
   return rows;
 }
 
-/** `stock_value` is text, because a double would round it. */
+/** `stock_value` is text, because a double would round it. A join in place of the subqueries reads the whole catalog. */
 function readStockValues(
   transaction: Transaction,
   locationIds: string[],
 ): Promise<{ id: string; stock_value: string }[]> {
   return transaction.query(
-    `select id, coalesce(stock_value, 0)::text as stock_value
-     from locations left join (
-       select location_id as id, sum(quantity * unit_cost) as stock_value
-       from bins join products on (products.org_id, products.id) = (bins.org_id, bins.product_id)
-       where location_id = any ($1)
-       group by location_id
-     ) stock using (id)
-     where id = any ($1)`,
+    `select id, (
+       select coalesce(sum(quantity * (select unit_cost from products where id = product_id)), 0)::text
+       from bins where location_id = locations.id and quantity > 0
+     ) as stock_value
+     from locations where id = any ($1)`,
     [locationIds],
   );
 }

@@ -2,7 +2,7 @@ import type { Location } from '@fti/domain/rows/locations';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { Score } from '@fti/domain/score/penalties';
 import { applyScore } from '@fti/domain/score/trend';
-import type { WriteTransaction } from '../db/database';
+import type { WriteTransaction } from '../db/transaction';
 import { writeRows } from '../db/row-writer';
 
 /** Stores `scores`, keyed by location id. An unchanged location is not written, so devices do not pull it. */

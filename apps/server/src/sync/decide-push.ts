@@ -112,7 +112,7 @@ export function decidePush(
   storedRows: RowReader,
   actor: Actor,
   receivedAt: Timestamp,
-): { results: PushResult[]; changes: RowStore } {
+): { result: PushResult[]; changes: RowStore } {
   const rows = new RowOverlay(storedRows);
   const context: PushContext = { push, rows, actor, receivedAt };
   let previousResult = push.previous_client_id
@@ -148,5 +148,5 @@ export function decidePush(
     if (command) previousResult = result;
     return toPushResult(result, false);
   });
-  return { results, changes: rows.changes };
+  return { result: results, changes: rows.changes };
 }

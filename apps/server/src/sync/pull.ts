@@ -1,15 +1,10 @@
 import { createHash } from 'node:crypto';
-import { SYNCED_TABLES } from '@fti/domain/rows/tables';
 import type { PullResponse } from '@fti/domain/wire/sync';
-import type { Transaction } from '../db/database';
-import { readChangedRows, type ChangedRows, type PageOptions } from './changed-rows';
+import type { Transaction } from '../db/transaction';
+import { NO_CHANGED_ROWS, readChangedRows, type PageOptions } from './changed-rows';
 import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
 
 const FULL_DOWNLOAD_START = { version: 0, id: MAX_ID, isFullDownload: true };
-const NO_CHANGED_ROWS: ChangedRows = {
-  changes: Object.fromEntries(SYNCED_TABLES.map((table) => [table, []])),
-  pageEnd: undefined,
-};
 
 function calculateScopeDigest({ actor, assignedLocationIds }: Transaction): string {
   const scope = [actor.memberId, actor.role, ...assignedLocationIds].join();

@@ -1,10 +1,9 @@
 import { Rejection } from '@fti/domain/commands/definition';
 import type { PushRequest, PushResult } from '@fti/domain/wire/sync';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Caller, Database } from '../db/database';
+import type { Database } from '../db/database';
+import type { Caller } from '../db/transaction';
 import { isDataRefusal } from '../db/errors';
-import { decideWithRows } from '../db/row-loader';
-import { writeRows } from '../db/row-writer';
 import { decidePush, type ParsedPush } from './decide-push';
 import { parseCommand } from './parse-command';
 
@@ -20,13 +19,7 @@ function applyInOneTransaction(
   { database, caller }: PushEnvironment,
   push: ParsedPush,
 ): Promise<PushResult[]> {
-  return database.write(caller, async (transaction) => {
-    const { results, changes } = await decideWithRows(transaction, (rows) =>
-      decidePush(push, rows, transaction.actor, transaction.now),
-    );
-    await writeRows(transaction, changes);
-    return results;
-  });
+  return database.decideAndWrite(caller, (rows, { actor, now }) => decidePush(push, rows, actor, now));
 }
 
 async function applyOneAtATime(environment: PushEnvironment, push: ParsedPush): Promise<PushResult[]> {

@@ -68,13 +68,21 @@ export type Decision = { changes: RowStore; rejection?: undefined } | { rejectio
 export function decideCommand(
   command: Command,
   rows: RowReader,
-  options: Pick<CommandContext, 'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction'>,
+  {
+    actor,
+    occurredAt,
+    receivedAt,
+    isPrediction,
+  }: Pick<CommandContext, 'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction'>,
 ): Decision {
   const context: CommandContext = {
-    ...options,
+    actor,
+    occurredAt,
+    receivedAt,
+    isPrediction,
     rows: new RowOverlay(rows),
     clientId: command.client_id,
-    clockOffsetMs: Date.parse(options.occurredAt) - Date.parse(command.occurred_at),
+    clockOffsetMs: Date.parse(occurredAt) - Date.parse(command.occurred_at),
   };
   const definition: CommandDefinition<unknown> = definitions[command.kind];
   try {

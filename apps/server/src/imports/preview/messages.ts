@@ -1,5 +1,5 @@
 import type { ImportOptions, ImportPreview } from '@fti/domain/wire/imports';
-import type { Caller } from '../../db/database';
+import type { Caller } from '../../db/transaction';
 
 export interface PreviewRequest {
   databaseUrl: string;

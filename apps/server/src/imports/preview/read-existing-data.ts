@@ -1,6 +1,6 @@
 import type { ImportKind } from '@fti/domain/imports/fields';
 import type { ExistingData } from '@fti/domain/imports/plan';
-import type { Transaction } from '../../db/database';
+import type { Transaction } from '../../db/transaction';
 
 /** Reads the tables that an import of `kind` is compared with, and leaves the others empty. */
 export async function readExistingData(transaction: Transaction, kind: ImportKind): Promise<ExistingData> {

@@ -1,0 +1,71 @@
+import type { TableName, Tables } from '@fti/domain/rows/tables';
+import type { Transaction } from './transaction';
+
+/** Each combination of lookups is a statement of its own, and the larger ones rarely recur. */
+const MAX_PREPARED_LOOKUPS = 6;
+
+/** A command that names a bin goes on to read these rows, so fetching them with it saves a round trip. */
+const BIN_REFERENCES: [string, TableName][] = [
+  ['location_id', 'locations'],
+  ['product_id', 'products'],
+];
+
+/** Asks for the rows of `table` whose `columns` equal one of `valueLists`. */
+export interface RowLookup {
+  table: TableName;
+  columns: string[];
+  valueLists: unknown[][];
+}
+
+interface Selection extends Omit<RowLookup, 'valueLists'> {
+  /** The SQL of a relation with one row for each list of values. */
+  sourceSql: string;
+}
+
+function listSelections({ tableCatalog }: Transaction, lookups: RowLookup[]): Selection[] {
+  const selections: Selection[] = [];
+  let parameterCount = 0;
+  for (const { table, columns } of lookups) {
+    const { column_types } = tableCatalog.describeTable(table);
+    const arrays = columns.map((column) => `$${++parameterCount}::${column_types[column]}[]`);
+    const selectionName = `selection_${selections.length}`;
+    selections.push({ table, columns, sourceSql: `unnest(${arrays.join()})` });
+    if (table !== 'bins' || !columns.includes('id')) continue;
+    for (const [column, referencedTable] of BIN_REFERENCES) {
+      const sourceSql = `(select distinct ${column} from ${selectionName})`;
+      selections.push({ table: referencedTable, columns: ['id'], sourceSql });
+    }
+  }
+  return selections;
+}
+
+function buildStatement({ tableCatalog }: Transaction, selections: Selection[]): string {
+  const definitions = selections.map(({ table, columns, sourceSql }, index) => {
+    const conditions = columns.map((column) => `${column} = requested.${column}`);
+    // OFFSET 0 keeps the subquery as one index lookup per list of values, whatever the table's statistics say.
+    return `selection_${index} as (
+      select found.* from ${sourceSql} requested (${columns.join()}), lateral (
+        select ${tableCatalog.describeTable(table).json_columns} from ${table} where ${conditions.join(' and ')} offset 0
+      ) found)`;
+  });
+  const aggregates = selections.map(
+    (_selection, index) => `(select json_agg(found) from selection_${index} found)`,
+  );
+  return `with ${definitions.join()} select json_build_array(${aggregates.join()}) as row_lists`;
+}
+
+/** Runs all of `lookups` in one statement. The result may hold further rows that are likely to be read next. */
+export async function runLookups(
+  transaction: Transaction,
+  lookups: RowLookup[],
+): Promise<{ table: TableName; rows: Tables[TableName][] }[]> {
+  const selections = listSelections(transaction, lookups);
+  const runQuery = selections.length <= MAX_PREPARED_LOOKUPS ? transaction.queryPrepared : transaction.query;
+  const [result] = await runQuery<{ row_lists: (Tables[TableName][] | null)[] }>(
+    buildStatement(transaction, selections),
+    lookups.flatMap(({ columns, valueLists }) =>
+      columns.map((_column, index) => valueLists.map((values) => values[index])),
+    ),
+  );
+  return selections.map(({ table }, index) => ({ table, rows: result?.row_lists[index] ?? [] }));
+}

@@ -1,0 +1,93 @@
+import { SYSTEM_ACTOR, type Actor } from '@fti/domain/commands/definition';
+import type { Role } from '@fti/domain/rows/organization';
+import type { Timestamp } from '@fti/domain/time';
+import type { Connection } from './connection';
+import { isInvalidAuthorization, SessionRefusedError } from './errors';
+import type { TableCatalog } from './table-catalog';
+
+/** Whose scope a transaction has: a verified JWT's claims, or a background job's organization. */
+export interface Caller {
+  org_id: string;
+  /** The session id. Null for a background job. */
+  sid: string | null;
+}
+
+/** A transaction under the request role. Row-level security limits it to the caller's scope. */
+export interface Transaction extends Connection {
+  orgId: string;
+  actor: Actor;
+  assignedLocationIds: string[];
+  /** The organization's version when the transaction began. */
+  version: number;
+  nonce: string;
+  /** The business time of the transaction. */
+  now: Timestamp;
+  tableCatalog: TableCatalog;
+}
+
+/** A transaction that holds the organization's write lock. */
+export interface WriteTransaction extends Transaction {
+  /** The version that it stamps its rows with. */
+  writeVersion: number;
+}
+
+export interface RequestMode {
+  /** A write's scope includes the drop-off locations. */
+  isWrite: boolean;
+  takesLock: boolean;
+}
+
+interface RequestScope {
+  member_id: string | null;
+  role: Role;
+  is_admin: boolean;
+  assigned_location_ids: string[];
+  version: number;
+  nonce: string;
+}
+
+export function createJobCaller(orgId: string): Caller {
+  return { org_id: orgId, sid: null };
+}
+
+/** Limits the transaction that is open on `connection` to the scope of `caller`. */
+export async function beginRequest(
+  connection: Connection,
+  caller: Caller,
+  { isWrite, takesLock }: RequestMode,
+  { now, tableCatalog }: Pick<Transaction, 'now' | 'tableCatalog'>,
+): Promise<Transaction> {
+  const [row] = await connection
+    .queryPrepared<{ scope: RequestScope }>('select begin_request($1, $2, $3, $4) as scope', [
+      caller.org_id,
+      caller.sid,
+      isWrite,
+      takesLock,
+    ])
+    .catch((error: unknown) => {
+      if (isInvalidAuthorization(error)) return [];
+      throw error;
+    });
+  if (!row)
+    throw new SessionRefusedError(`Session ${caller.sid} is not valid in organization ${caller.org_id}`);
+  const { member_id, role, is_admin, assigned_location_ids, version, nonce } = row.scope;
+  return {
+    ...connection,
+    orgId: caller.org_id,
+    actor: member_id ? { memberId: member_id, role, isAdmin: is_admin } : SYSTEM_ACTOR,
+    assignedLocationIds: assigned_location_ids,
+    version,
+    nonce,
+    now,
+    tableCatalog,
+  };
+}
+
+/** Gives the next version to a `transaction` that began with the lock. */
+export async function claimVersion(transaction: Transaction): Promise<WriteTransaction> {
+  await transaction.queryPrepared('select claim_version($1, $2, null, null)', [
+    transaction.now,
+    transaction.version,
+  ]);
+  return { ...transaction, writeVersion: transaction.version + 1 };
+}
