@@ -31,25 +31,31 @@ function isExpired(row: object, column: string, retentionStart: Timestamp): bool
   return typeof timestamp === 'string' && timestamp <= retentionStart;
 }
 
-/** Lists what `download` changes in `pulledRows`, including the deletion of rows past their retention. */
-export function listRowChanges(pulledRows: RowStore, download: Download): RowChange[] {
-  const retentionStart = addDuration(download.serverTime, { days: -RETENTION_DAYS });
-  const changes: RowChange[] = [];
-  for (const table of pulledRows.listTables()) {
+/** Lists the deletions of the rows that are past their retention at `serverTime`. */
+export function listExpiredRows(pulledRows: RowStore, serverTime: Timestamp): RowChange[] {
+  const retentionStart = addDuration(serverTime, { days: -RETENTION_DAYS });
+  return pulledRows.listTables().flatMap((table) => {
     const { retentionColumn }: SyncRule = SYNC_RULES[table] ?? {};
-    if (!download.isFull && !retentionColumn) continue;
-    for (const row of pulledRows.listRows(table)) {
-      const isObsolete = download.isFull || isExpired(row, retentionColumn ?? '', retentionStart);
-      if (isObsolete && !download.rows.getRow(table, row.id))
-        changes.push({ table, id: row.id, row: undefined });
-    }
-  }
-  for (const table of download.rows.listTables()) {
-    for (const row of download.rows.listRows(table)) {
-      const heldRow = pulledRows.getRow(table, row.id);
-      if (!heldRow || JSON.stringify(heldRow) !== JSON.stringify(row))
-        changes.push({ table, id: row.id, row });
-    }
+    if (!retentionColumn) return [];
+    const expiredRows = pulledRows
+      .listRows(table)
+      .filter((row) => isExpired(row, retentionColumn, retentionStart));
+    return expiredRows.map(({ id }) => ({ table, id, row: undefined }));
+  });
+}
+
+/** Lists what an incremental `download` changes in `pulledRows`. */
+export function listRowChanges(pulledRows: RowStore, { rows, serverTime }: Download): RowChange[] {
+  const changes = listExpiredRows(pulledRows, serverTime).filter(({ table, id }) => !rows.getRow(table, id));
+  for (const table of rows.listTables()) {
+    for (const row of rows.listRows(table)) changes.push({ table, id: row.id, row });
   }
   return changes;
+}
+
+export function applyRowChanges(rows: RowStore, changes: RowChange[]): void {
+  for (const { table, id, row } of changes) {
+    if (row) rows.putRow(table, row);
+    else rows.deleteRow(table, id);
+  }
 }

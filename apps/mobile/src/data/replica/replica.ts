@@ -3,19 +3,19 @@ import type { Command } from '@fti/domain/commands/registry';
 import type { Member } from '@fti/domain/rows/organization';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { RowStore } from '@fti/domain/rows/row-store';
-import type { TableName, Tables } from '@fti/domain/rows/tables';
+import type { TableName } from '@fti/domain/rows/tables';
 import type { Clock } from '@fti/domain/time';
 import pLimit from 'p-limit';
 import { Observable } from '../observable';
-import type { DocumentChange, LocalStore } from '../storage/local-store';
+import type { DocumentChange, LocalStore, SerializedChange } from '../storage/local-store';
 import { DeviceClock } from './device-clock';
-import { listRowChanges, type Download, type RowChange } from './download';
+import { applyRowChanges, listExpiredRows, listRowChanges, type Download, type RowChange } from './download';
 import { findPreviousClientId, reconcileOutbox, type OutboxEntry } from './outbox';
 import { predictCommand } from './prediction';
+import { EMPTY_LAYOUT, loadPulledRows, planRewrite, planUpdate, type SegmentWrite } from './row-segments';
 import { createSnapshot, type Snapshot } from './snapshot';
 
 const LAST_PULL_ID = 'last_pull';
-const ROW_ID_SEPARATOR = '.';
 
 export type LastPull = Pick<Download, 'cursor' | 'serverTime' | 'clockOffsetMs'>;
 
@@ -39,9 +39,10 @@ export class Replica {
   readonly snapshot: Observable<Snapshot>;
   readonly clock: DeviceClock;
   lastPull: LastPull | undefined;
-  private readonly pulledRows = new RowStore();
+  private pulledRows = new RowStore();
+  private segmentLayout = EMPTY_LAYOUT;
   private predictedRows = new RowOverlay(this.pulledRows);
-  private readonly listCache = new Map<TableName, unknown[]>();
+  private listCache = new Map<TableName, unknown[]>();
   private outbox = new Map<string, OutboxEntry>();
   private drafts = new Map<string, Draft>();
   private readonly latestRequestedDrafts = new Map<string, Draft | undefined>();
@@ -58,12 +59,12 @@ export class Replica {
   }
 
   async load(): Promise<void> {
-    for (const [id, row] of await this.store.readDocuments<Tables[TableName]>('pulled_rows')) {
-      this.pulledRows.putRow(id.slice(0, id.indexOf(ROW_ID_SEPARATOR)) as TableName, row);
-    }
+    this.segmentLayout = await loadPulledRows(this.store, this.pulledRows);
     this.outbox = await this.store.readDocuments('outbox');
     this.drafts = await this.store.readDocuments('drafts');
     this.setLastPull((await this.store.readDocuments<LastPull>('sync_state')).get(LAST_PULL_ID));
+    if (this.lastPull)
+      applyRowChanges(this.pulledRows, listExpiredRows(this.pulledRows, this.lastPull.serverTime));
     this.replayOutbox(this.pulledRows.listTables());
   }
 
@@ -127,27 +128,19 @@ export class Replica {
 
   /** Writes the rows, settles the outbox and saves the cursor in one batch. */
   applyDownload(download: Download): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runExclusively(() => {
       const { cursor, serverTime, clockOffsetMs } = download;
+      const lastPull = { cursor, serverTime, clockOffsetMs };
       const outboxUpdates = reconcileOutbox(this.outbox.values(), download);
-      await this.commitPull(listRowChanges(this.pulledRows, download), outboxUpdates, {
-        cursor,
-        serverTime,
-        clockOffsetMs,
-      });
+      return download.isFull
+        ? this.replacePulledRows(download.rows, outboxUpdates, lastPull)
+        : this.updatePulledRows(listRowChanges(this.pulledRows, download), outboxUpdates, lastPull);
     });
   }
 
   /** Deletes everything that came from the server. The outbox and the drafts stay. */
   erasePulledRows(): Promise<void> {
-    return this.runExclusively(async () => {
-      const deletions = this.pulledRows
-        .listTables()
-        .flatMap((table) =>
-          this.pulledRows.listRows(table).map(({ id }): RowChange => ({ table, id, row: undefined })),
-        );
-      await this.commitPull(deletions, new Map(), undefined);
-    });
+    return this.runExclusively(() => this.replacePulledRows(new RowStore(), new Map(), undefined));
   }
 
   private runExclusively(write: () => Promise<void>): Promise<void> {
@@ -189,32 +182,47 @@ export class Replica {
     if (draftKey) this.drafts.delete(draftKey);
   }
 
-  private async commitPull(
-    rowChanges: RowChange[],
+  private async replacePulledRows(
+    rows: RowStore,
     outboxUpdates: OutboxUpdates,
     lastPull: LastPull | undefined,
   ): Promise<void> {
-    const rowDocuments = rowChanges.map(({ table, id, row }): DocumentChange => ({
-      table: 'pulled_rows',
-      id: table + ROW_ID_SEPARATOR + id,
-      value: row,
-    }));
-    await this.commitOutbox(
-      outboxUpdates,
-      rowDocuments.concat({ table: 'sync_state', id: LAST_PULL_ID, value: lastPull }),
-    );
+    await this.commitPull(planRewrite(this.segmentLayout, rows), outboxUpdates, lastPull);
+    this.pulledRows = rows;
+    this.listCache = new Map();
+    this.replayOutbox([]);
+  }
+
+  private async updatePulledRows(
+    changes: RowChange[],
+    outboxUpdates: OutboxUpdates,
+    lastPull: LastPull,
+  ): Promise<void> {
+    await this.commitPull(planUpdate(this.segmentLayout, this.pulledRows, changes), outboxUpdates, lastPull);
     // The current snapshot reads `pulledRows`, so they change in the same tick as the predictions.
-    for (const { table, id, row } of rowChanges) {
-      if (row) this.pulledRows.putRow(table, row);
-      else this.pulledRows.deleteRow(table, id);
-    }
+    applyRowChanges(this.pulledRows, changes);
+    if (changes.length > 0 || outboxUpdates.size > 0)
+      this.replayOutbox(changes.map((change) => change.table));
+  }
+
+  private async commitPull(
+    { documents, layout }: SegmentWrite,
+    outboxUpdates: OutboxUpdates,
+    lastPull: LastPull | undefined,
+  ): Promise<void> {
+    await this.commitOutbox(outboxUpdates, [
+      ...documents,
+      { table: 'sync_state', id: LAST_PULL_ID, value: lastPull },
+    ]);
+    this.segmentLayout = layout;
     this.setLastPull(lastPull);
-    if (rowChanges.length > 0 || outboxUpdates.size > 0)
-      this.replayOutbox(rowChanges.map((change) => change.table));
   }
 
   /** Stores `otherChanges` in the same batch. */
-  private async commitOutbox(outboxUpdates: OutboxUpdates, otherChanges: DocumentChange[]): Promise<void> {
+  private async commitOutbox(
+    outboxUpdates: OutboxUpdates,
+    otherChanges: (DocumentChange | SerializedChange)[],
+  ): Promise<void> {
     await this.store.writeDocuments(
       otherChanges.concat(Array.from(outboxUpdates, ([id, value]) => ({ table: 'outbox', id, value }))),
     );

@@ -12,7 +12,7 @@ export interface DocumentChange {
   value: unknown;
 }
 
-interface RecordChange extends Omit<DocumentChange, 'value'> {
+export interface SerializedChange extends Omit<DocumentChange, 'value'> {
   json: string | undefined;
 }
 
@@ -25,6 +25,12 @@ export class StorageError extends Error {
 
 function buildDocumentKey({ table, id }: Pick<DocumentChange, 'table' | 'id'>): string {
   return `${table}/${id}`;
+}
+
+function serializeChange(change: DocumentChange | SerializedChange): SerializedChange {
+  if ('json' in change) return change;
+  const { table, id, value } = change;
+  return { table, id, json: value === undefined ? undefined : JSON.stringify(value) };
 }
 
 /** The JSON documents of one member on one server, in WatermelonDB. */
@@ -42,7 +48,7 @@ export class LocalStore {
   }
 
   async readDocuments<Value>(table: LocalTable): Promise<Map<string, Value>> {
-    // Raw records skip the construction of a model per row, which dominates a cold start.
+    // Raw records skip the construction and caching of a model for each document.
     const records = (await this.database.get(table).query().unsafeFetchRaw()) as {
       id: string;
       json: string;
@@ -51,18 +57,14 @@ export class LocalStore {
   }
 
   /** Applies `changes` atomically and durably, or not at all. Of two changes to one document, the later wins. */
-  async writeDocuments(changes: DocumentChange[]): Promise<void> {
-    const recordChanges = Array.from(
+  async writeDocuments(changes: (DocumentChange | SerializedChange)[]): Promise<void> {
+    const serializedChanges = Array.from(
       new Map(changes.map((change) => [buildDocumentKey(change), change])).values(),
-      ({ table, id, value }) => ({
-        table,
-        id,
-        json: value === undefined ? undefined : JSON.stringify(value),
-      }),
+      serializeChange,
     );
     try {
       await this.database.write(async () => {
-        const inverseChanges = await this.applyBatch(recordChanges);
+        const inverseChanges = await this.applyBatch(serializedChanges);
         await this.backend.flush().catch(async (error: unknown) => {
           // The batch is still in the adapter's memory, where the next flush would store it after all.
           await this.applyBatch(inverseChanges);
@@ -75,7 +77,7 @@ export class LocalStore {
   }
 
   /** Returns the changes that undo the batch. */
-  private async applyBatch(changes: RecordChange[]): Promise<RecordChange[]> {
+  private async applyBatch(changes: SerializedChange[]): Promise<SerializedChange[]> {
     const records = await this.fetchRecords(changes);
     const inverseChanges = changes.map((change) => ({
       ...change,
@@ -89,7 +91,7 @@ export class LocalStore {
   }
 
   /** Returns the existing records among `changes`, by document key. */
-  private async fetchRecords(changes: RecordChange[]): Promise<Map<string, Model>> {
+  private async fetchRecords(changes: SerializedChange[]): Promise<Map<string, Model>> {
     const records = new Map<string, Model>();
     for (const table of LOCAL_TABLES) {
       const ids = changes.filter((change) => change.table === table).map((change) => change.id);
@@ -104,7 +106,10 @@ export class LocalStore {
     return records;
   }
 
-  private prepareOperation({ table, id, json }: RecordChange, record: Model | undefined): Model | undefined {
+  private prepareOperation(
+    { table, id, json }: SerializedChange,
+    record: Model | undefined,
+  ): Model | undefined {
     if (json === undefined) return record?.prepareDestroyPermanently();
     if (!record) return this.database.get(table).prepareCreateFromDirtyRaw({ id, json });
     return record.prepareUpdate(() => record._setRaw('json', json));

@@ -1,7 +1,14 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 
-export const LOCAL_TABLES = ['pulled_rows', 'outbox', 'drafts', 'photos', 'sync_state'] as const;
+export const LOCAL_TABLES = [
+  'base_segments',
+  'log_segments',
+  'outbox',
+  'drafts',
+  'photos',
+  'sync_state',
+] as const;
 export type LocalTable = (typeof LOCAL_TABLES)[number];
 
 // Each record is one JSON document, so a new server column or table needs no migration on the device.
