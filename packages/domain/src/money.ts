@@ -51,10 +51,23 @@ function formatCurrency(amount: number, currency: string, maximumFractionDigits?
   const cacheKey = [currency, maximumFractionDigits].join(':');
   let formatter = currencyFormatters.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.NumberFormat(undefined, { style: 'currency', currency, maximumFractionDigits });
+    // Older engines throw when the currency's default minimum exceeds the maximum.
+    const minimumFractionDigits = maximumFractionDigits === 0 ? 0 : undefined;
+    formatter = new Intl.NumberFormat(undefined, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits,
+      maximumFractionDigits,
+    });
     currencyFormatters.set(cacheKey, formatter);
   }
   return formatter.format(amount).replace('-', '−');
+}
+
+/** Formats in whole units of `currency`, for example "$1,235". */
+export function formatRoundedMoney(amount: number, currency: string): string {
+  // Adding 0 turns −0 into 0.
+  return formatCurrency(Math.round(amount) + 0, currency, 0);
 }
 
 export function formatMoney(amount: Big | number, currency: string): string {

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClient } from '@/data/hooks/use-client';
 
@@ -12,6 +12,8 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useFastPolling(isEnabled: boolean): void {
   const { scheduler } = useClient();
   const isForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
-  const shouldPoll = useIsFocused() && isForeground && isEnabled;
-  useEffect(() => (shouldPoll ? scheduler.startFastPolling() : undefined), [scheduler, shouldPoll]);
+  const shouldPoll = isForeground && isEnabled;
+  useFocusEffect(
+    useCallback(() => (shouldPoll ? scheduler.startFastPolling() : undefined), [scheduler, shouldPoll]),
+  );
 }

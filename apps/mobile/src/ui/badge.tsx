@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TONE_COLORS, type Tone } from './tokens';
@@ -24,7 +25,7 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <View style={[styles.badge, getSingleStyle('backgroundColor', colors[background])]}>
       <Text variant="caption" color={foreground}>
         {label}
       </Text>
@@ -40,7 +41,13 @@ export function PendingBadge(): ReactNode {
 export function ShelfTag({ code }: { code: string }): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.shelfTag, { borderColor: colors.border, backgroundColor: colors.background }]}>
+    <View
+      style={[
+        styles.shelfTag,
+        getSingleStyle('borderColor', colors.border),
+        getSingleStyle('backgroundColor', colors.background),
+      ]}
+    >
       <Text variant="code" color="muted" align="center" numberOfLines={2}>
         {code}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, type ColorName } from './tokens';
@@ -67,10 +68,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background, border } = VARIANT_COLORS[blockedReason ? 'blocked' : variant];
-  const variantStyle = {
-    backgroundColor: background ? colors[background] : 'transparent',
-    borderColor: border ? colors[border] : 'transparent',
-  };
+  const variantStyle = [
+    getSingleStyle('backgroundColor', background ? colors[background] : 'transparent'),
+    getSingleStyle('borderColor', border ? colors[border] : 'transparent'),
+  ];
   const showsIcon = !isBusy && (!blockedReason || shape === 'icon');
   return (
     <Touchable

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Column } from './layout';
+import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
 import { SIZE, SPACE } from './tokens';
@@ -47,13 +48,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
+  numericCell: { justifyContent: 'flex-end' },
 });
 
 function getCellStyle({
   weight = 1,
   isNumeric,
 }: Pick<TableColumn<never>, 'weight' | 'isNumeric'>): StyleProp<ViewStyle> {
-  return [styles.cell, { flex: weight, justifyContent: isNumeric ? 'flex-end' : 'flex-start' }];
+  return [styles.cell, getSingleStyle('flex', weight), isNumeric && styles.numericCell];
 }
 
 function compareValues(left: string | number, right: string | number): number {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { getSingleStyle } from './single-style';
 import { useColors } from './theme';
 import { SPACE, type SpaceName } from './tokens';
 
@@ -14,35 +15,37 @@ interface StackProps extends Omit<ViewProps, 'style'> {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   fill: { flex: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
   divider: { height: 1 },
 });
 
-function Stack({
-  isRow,
-  gap = 'none',
-  padding = 'none',
-  align,
-  justify,
-  fill,
-  wrap,
-  ...props
-}: StackProps & { isRow?: boolean }): ReactNode {
-  const layout = { gap: SPACE[gap], padding: SPACE[padding], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[isRow && styles.row, fill && styles.fill, wrap && styles.wrap, layout]} />;
+function renderStack(
+  isRow: boolean,
+  { gap, padding, align, justify, fill, wrap, ...props }: StackProps,
+): ReactNode {
+  const style = [
+    isRow && styles.row,
+    fill && styles.fill,
+    wrap && styles.wrap,
+    gap && getSingleStyle('gap', SPACE[gap]),
+    padding && getSingleStyle('padding', SPACE[padding]),
+    getSingleStyle('alignItems', align),
+    getSingleStyle('justifyContent', justify),
+  ];
+  return <View {...props} style={style} />;
 }
 
 export function Column(props: StackProps): ReactNode {
-  return <Stack {...props} />;
+  return renderStack(false, props);
 }
 
 export function Row(props: StackProps): ReactNode {
-  return <Stack isRow align="center" gap="sm" {...props} />;
+  return renderStack(true, props);
 }
 
 export function Divider(): ReactNode {
   const colors = useColors();
-  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+  return <View style={[styles.divider, getSingleStyle('backgroundColor', colors.border)]} />;
 }

@@ -3,6 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
+import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
 import { SIZE, SPACE } from './tokens';
@@ -44,7 +45,10 @@ export function ListRow({
   isSelected,
 }: ListRowProps): ReactNode {
   const colors = useColors();
-  const style = [rowStyles.row, { backgroundColor: isSelected ? colors.accentSoft : colors.surface }];
+  const style = [
+    rowStyles.row,
+    getSingleStyle('backgroundColor', isSelected ? colors.accentSoft : colors.surface),
+  ];
   const content = (
     <>
       {icon ? <Icon glyph={icon} color="accent" /> : leading}

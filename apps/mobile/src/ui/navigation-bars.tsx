@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from './badge';
@@ -13,9 +13,10 @@ import { Touchable } from './touchable';
 
 export interface NavigationItem {
   label: string;
+  href: string;
   icon: Glyph;
   isCurrent: boolean;
-  onPress: () => void;
+  onOpen: (href: string) => void;
   /** The number of things that need attention there. */
   alertCount?: number;
 }
@@ -51,12 +52,12 @@ export function TabBar({ items }: { items: NavigationItem[] }): ReactNode {
       role="navigation"
       style={[styles.tabBar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
     >
-      {items.map(({ label, icon, isCurrent, onPress, alertCount }) => (
+      {items.map(({ label, href, icon, isCurrent, onOpen, alertCount }) => (
         <Touchable
           key={label}
           aria-current={isCurrent ? 'page' : undefined}
           accessibilityState={{ selected: isCurrent }}
-          onPress={onPress}
+          onPress={() => onOpen(href)}
           style={[styles.tab, { borderColor: isCurrent ? colors.accent : colors.border }]}
         >
           <Icon glyph={icon} color={isCurrent ? 'accent' : 'muted'} />
@@ -74,6 +75,32 @@ export function TabBar({ items }: { items: NavigationItem[] }): ReactNode {
   );
 }
 
+const SidebarItem = memo(function SidebarItem({
+  label,
+  href,
+  icon,
+  isCurrent,
+  onOpen,
+  alertCount,
+}: NavigationItem): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-current={isCurrent ? 'page' : undefined}
+      onPress={() => onOpen(href)}
+      style={[styles.sidebarItem, isCurrent && { backgroundColor: colors.brandRaised }]}
+    >
+      <Icon glyph={icon} color={isCurrent ? 'brandAccent' : 'onBrandMuted'} />
+      <Column fill>
+        <Text variant="label" color={isCurrent ? 'onBrand' : 'onBrandMuted'}>
+          {label}
+        </Text>
+      </Column>
+      {alertCount ? <Badge label={String(alertCount)} tone="danger" /> : null}
+    </Touchable>
+  );
+});
+
 export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -90,21 +117,8 @@ export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
         <Logo />
       </Column>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sidebarItems}>
-        {items.map(({ label, icon, isCurrent, onPress, alertCount }) => (
-          <Touchable
-            key={label}
-            aria-current={isCurrent ? 'page' : undefined}
-            onPress={onPress}
-            style={[styles.sidebarItem, isCurrent && { backgroundColor: colors.brandRaised }]}
-          >
-            <Icon glyph={icon} color={isCurrent ? 'brandAccent' : 'onBrandMuted'} />
-            <Column fill>
-              <Text variant="label" color={isCurrent ? 'onBrand' : 'onBrandMuted'}>
-                {label}
-              </Text>
-            </Column>
-            {alertCount ? <Badge label={String(alertCount)} tone="danger" /> : null}
-          </Touchable>
+        {items.map((item) => (
+          <SidebarItem key={item.href} {...item} />
         ))}
       </ScrollView>
     </View>

@@ -91,7 +91,8 @@ export function ScoreTrend({ trend, variant = 'sparkline' }: ScoreTrendProps): R
       role="img"
       aria-label={`${TREND_DAYS}-day trend from ${oldestPoint.score} to ${latestPoint.score}`}
       style={{ height: VARIANTS[variant].height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      // A covered screen has a width of 0 in a browser.
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {width > 0 && <TrendPlot trend={trend} variant={variant} latestPoint={latestPoint} width={width} />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { getSingleStyle } from './single-style';
 import { useColors } from './theme';
 import { TEXT_VARIANTS, type ColorName, type TextVariant } from './tokens';
 
@@ -20,7 +21,12 @@ export function Text({ variant = 'body', color = 'text', align, ...props }: Text
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[styles.base, styles[variant], { color: colors[color], textAlign: align }]}
+      style={[
+        styles.base,
+        styles[variant],
+        getSingleStyle('color', colors[color]),
+        getSingleStyle('textAlign', align),
+      ]}
     />
   );
 }

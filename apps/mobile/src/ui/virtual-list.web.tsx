@@ -3,7 +3,8 @@ import { FlatList } from 'react-native';
 import { Column } from './layout';
 import { toCommonListProps, type VirtualListProps } from './virtual-list-props';
 
-const INITIAL_ROW_COUNT = 16;
+/** About what a phone shows. The rest follow in the next frames. */
+const INITIAL_ROW_COUNT = 7;
 /** In screen heights: the visible one, and one on each side. */
 const WINDOW_SIZE = 3;
 

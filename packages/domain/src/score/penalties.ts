@@ -25,9 +25,11 @@ export function findLargestPenalty(penalties: Penalties): PenaltyKey | undefined
   return penalties[largestKey] > 0 ? largestKey : undefined;
 }
 
+const oneDigitFormatter = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 1 });
+const oneDecimalFormatter = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+
 /** Formats lost points, for example "−4.3". Less than a tenth keeps one digit, so it does not read as 0. */
 export function formatPenalty(points: number): string {
   if (points === 0) return '0';
-  const precision = points < 0.1 ? { maximumSignificantDigits: 1 } : { maximumFractionDigits: 1 };
-  return `−${points.toLocaleString(undefined, precision)}`;
+  return `−${(points < 0.1 ? oneDigitFormatter : oneDecimalFormatter).format(points)}`;
 }

@@ -1,11 +1,12 @@
 import type { Organization } from '@fti/domain/rows/organization';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { atom, useAtomValue } from 'jotai';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { UnreachableError } from '../api/http';
 import type { Client } from '../client';
 import type { Snapshot } from '../replica/snapshot';
 import type { SyncStatus } from '../sync/sync-engine';
+import { useObservable, useObservableSelector } from './use-observable';
 
 /** Undefined while nobody is signed in. */
 export const clientAtom = atom<Client | undefined>(undefined);
@@ -18,14 +19,12 @@ export function useClient(): Client {
 
 /** Returns the current rows, and renders again whenever a command or a pull changes them. */
 export function useSnapshot(): Snapshot {
-  const { snapshot } = useClient().replica;
-  return useSyncExternalStore(snapshot.subscribe, snapshot.getValue);
+  return useObservable(useClient().replica.snapshot);
 }
 
 /** Renders again only when the result of `select` changes. It must be a primitive or keep its identity. */
 export function useSnapshotSelector<Result>(select: (snapshot: Snapshot) => Result): Result {
-  const { snapshot } = useClient().replica;
-  return useSyncExternalStore(snapshot.subscribe, () => select(snapshot.getValue()));
+  return useObservableSelector(useClient().replica.snapshot, select);
 }
 
 /** Renders again only when `table` changes. */
@@ -49,12 +48,10 @@ export function useOrganization(): Organization {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { status } = useClient().sync;
-  return useSyncExternalStore(status.subscribe, status.getValue);
+  return useObservable(useClient().sync.status);
 }
 
 /** Whether the last sync could not reach the server or its database. */
 export function useIsOffline(): boolean {
-  const { status } = useClient().sync;
-  return useSyncExternalStore(status.subscribe, () => status.getValue().error instanceof UnreachableError);
+  return useObservableSelector(useClient().sync.status, ({ error }) => error instanceof UnreachableError);
 }

@@ -1,5 +1,5 @@
 import { atom, useAtomValue } from 'jotai';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ProductIndexer } from '../product-indexer';
 import {
   calculateSearchPriorities,
@@ -8,6 +8,7 @@ import {
   type ProductListItem,
 } from '../queries/products';
 import { clientAtom, useSnapshot } from './use-client';
+import { useObservable } from './use-observable';
 
 /** Derived from the client, so no index outlives its member's session. */
 const indexerAtom = atom((get) => {
@@ -37,7 +38,7 @@ interface ProductSearch {
 export function useProductSearch(query: string, locationId: string | undefined): ProductSearch {
   const snapshot = useSnapshot();
   const { index, isCurrent } = useIndexer();
-  const isProvisional = !useSyncExternalStore(isCurrent.subscribe, isCurrent.getValue);
+  const isProvisional = !useObservable(isCurrent);
   const priorities = useMemo(() => calculateSearchPriorities(snapshot, locationId), [snapshot, locationId]);
   return useMemo(() => {
     if (query.trim() === '')

@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from 'react';
 import type { StoredPhoto } from '../photos/photo-store';
 import { useClient } from './use-client';
+import { useObservable } from './use-observable';
 
 /** Returns the receipt photos on this device, oldest first, and renders again when one changes. */
 export function useStoredPhotos(): StoredPhoto[] {
-  const { photos } = useClient().photoStore;
-  return useSyncExternalStore(photos.subscribe, photos.getValue);
+  return useObservable(useClient().photoStore.photos);
 }
 
 /** Returns the photos that the server does not have: waiting ones and refused ones. */

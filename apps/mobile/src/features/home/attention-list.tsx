@@ -1,3 +1,4 @@
+import { formatRoundedMoney } from '@fti/domain/money';
 import type { AttentionKind } from '@fti/domain/fleet/attention-item';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -25,7 +26,6 @@ import { Text } from '@/ui/text';
 import type { ColorName } from '@/ui/tokens';
 import { VirtualList } from '@/ui/virtual-list';
 import type { AttentionEntry, GroupEntry } from './attention-entries';
-import { formatRoundedMoney } from './fleet-formats';
 import type { Fleet } from './use-fleet';
 
 /** Red has already gone wrong, amber is about to or is unverified, and the accent is routine work. */

@@ -4,19 +4,6 @@ import { Duration } from 'luxon';
 /** Stands for a figure that has not been read from the server. */
 export const UNKNOWN_FIGURE = '–';
 
-/** Formats in whole units of `currency`, for example "$1,235". */
-export function formatRoundedMoney(amount: number, currency: string): string {
-  // Adding 0 turns −0 into 0.
-  return (Math.round(amount) + 0)
-    .toLocaleString(undefined, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    })
-    .replace('-', '−');
-}
-
 /** For example "<1h ago", "5h ago" or "12d ago". */
 export function formatAge(time: Timestamp, now: Timestamp): string {
   const { days, hours } = Duration.fromMillis(Date.parse(now) - Date.parse(time)).shiftTo('days', 'hours');

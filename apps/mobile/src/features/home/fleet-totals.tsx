@@ -1,3 +1,4 @@
+import { formatRoundedMoney } from '@fti/domain/money';
 import { calculateAverageScore, calculateAverageTrend } from '@fti/domain/fleet/average-trend';
 import { formatSignedQuantity } from '@fti/domain/quantity';
 import { formatLocalDate } from '@fti/domain/reports/period';
@@ -16,7 +17,7 @@ import { SCORE_BAND_STYLES } from '@/ui/score-badge';
 import { ScoreTrend } from '@/ui/score-trend';
 import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
-import { formatRoundedMoney, UNKNOWN_FIGURE } from './fleet-formats';
+import { UNKNOWN_FIGURE } from './fleet-formats';
 import type { RankedLocation } from './ranked-locations';
 
 function ScoreCard({ locations }: { locations: RankedLocation[] }): ReactNode {

@@ -1,3 +1,4 @@
+import { formatRoundedMoney } from '@fti/domain/money';
 import { formatCount, joinDetails } from '@fti/domain/text';
 import type { Timestamp } from '@fti/domain/time';
 import { router } from 'expo-router';
@@ -14,7 +15,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatAge, formatRoundedMoney } from './fleet-formats';
+import { formatAge } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 
 const styles = StyleSheet.create({ trend: { width: SIZE.tile } });

@@ -1,3 +1,4 @@
+import { formatRoundedMoney } from '@fti/domain/money';
 import { calculateTrendChange, TREND_DAYS } from '@fti/domain/score/trend';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatAge, formatRoundedMoney, UNKNOWN_FIGURE } from './fleet-formats';
+import { formatAge, UNKNOWN_FIGURE } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 import type { Fleet } from './use-fleet';
 

@@ -7,8 +7,8 @@ import type { Bin } from '@fti/domain/rows/stock';
 import type { Timestamp } from '@fti/domain/time';
 import type { FleetActivity } from '@fti/domain/wire/fleet';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { listAttentionEntries, type AttentionEntry } from './attention-entries';
@@ -38,7 +38,6 @@ interface DeviceSample {
 /** Reads on focus, on reconnecting, when a command's result arrives, and on an interval. */
 function useActivityQuery(): UseQueryResult<FleetActivity> {
   const { api } = useClient();
-  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   // A manager pulls the results of their own commands, and of other people's only the rejections.
   const commandResults = useSnapshot().listRows('command_results');
@@ -47,12 +46,19 @@ function useActivityQuery(): UseQueryResult<FleetActivity> {
     queryFn: () => api.request<FleetActivity>(FLEET_PATH),
     // A static query is exempt from the refetch after each sync, which a busy fleet triggers every second.
     staleTime: 'static',
-    refetchInterval: isFocused && REFRESH_INTERVAL_MS,
   });
   const { refetch } = query;
   useEffect(() => {
-    if (isFocused) void refetch();
-  }, [refetch, isFocused, isOffline, commandResults]);
+    void refetch();
+  }, [refetch, isOffline, commandResults]);
+  useFocusEffect(
+    useCallback(() => {
+      const refresh = (): void => void refetch({ cancelRefetch: false });
+      refresh();
+      const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [refetch]),
+  );
   return query;
 }
 

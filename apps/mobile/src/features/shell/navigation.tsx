@@ -26,7 +26,7 @@ function useNavigationItems(managerDestinations: Destination[]): NavigationItem[
     ...destination,
     isCurrent: pathname === destination.href || pathname.startsWith(`${destination.href}/`),
     alertCount: destination === SETTINGS ? rejectionCount : 0,
-    onPress: () => openDestination(destination.href),
+    onOpen: openDestination,
   }));
 }
 

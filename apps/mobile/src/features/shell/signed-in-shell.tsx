@@ -9,6 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { ScreenBannerContext } from '@/ui/screen';
 import { FirstDownloadScreen } from './first-download-screen';
 import { AppSidebar } from './navigation';
+import { renderScreenLayout } from './screen-layout';
 import { SyncBanner } from './sync-banner';
 import { useSyncTriggers } from './use-sync-triggers';
 
@@ -25,7 +26,7 @@ export function SignedInShell(): ReactNode {
         <Row fill gap="none" align="stretch">
           <AppSidebar />
           <Column fill role="main">
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
           </Column>
         </Row>
       </ScreenBannerContext>

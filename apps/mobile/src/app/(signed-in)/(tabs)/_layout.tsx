@@ -1,7 +1,21 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { AppTabBar } from '@/features/shell/navigation';
+import { renderScreenLayout } from '@/features/shell/screen-layout';
 
+// The default on phones. Without it, a browser keeps laying out and painting the tabs that are not shown.
+enableScreens();
+
+/** Navigating to one tab renders every mounted tab's route again, so those routes are memoized. */
 export default function TabsLayout(): ReactNode {
-  return <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => <AppTabBar />} />;
+  return (
+    <Tabs
+      detachInactiveScreens
+      backBehavior="history"
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={() => <AppTabBar />}
+    />
+  );
 }

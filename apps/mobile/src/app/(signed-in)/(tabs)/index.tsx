@@ -1,1 +1,4 @@
-export { HomeScreen as default } from '@/features/home/home-screen';
+import { memo } from 'react';
+import { HomeScreen } from '@/features/home/home-screen';
+
+export default memo(HomeScreen);

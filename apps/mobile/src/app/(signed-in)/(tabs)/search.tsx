@@ -1,1 +1,4 @@
-export { SearchScreen as default } from '@/features/products/search-screen';
+import { memo } from 'react';
+import { SearchScreen } from '@/features/products/search-screen';
+
+export default memo(SearchScreen);
