@@ -6,7 +6,7 @@ import { expect, onTestFinished } from 'vitest';
 import { addPartBySearch, chooseProperty, getButton, submitSignIn } from '../acceptance/support/actions';
 import { buildLaunchOptions } from '../support/chromium';
 import { buildIssue } from '../support/commands';
-import { runProgram } from './support/child-process';
+import { runProgram } from '../support/child-process';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 
 const QUOTA_BYTES = 2_000_000;

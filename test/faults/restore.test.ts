@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { buildTransfer } from '../support/movement-commands';
 import { BLANK_PHOTO, buildAcceptReceipt, waitForReceiptStatus } from '../support/receipts';
-import { runProgram } from './support/child-process';
+import { runProgram } from '../support/child-process';
 import { PROJECT_DIRECTORY } from './support/deployment';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 import { readCodeBlock } from './support/operating-guide';

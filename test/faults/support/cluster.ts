@@ -4,7 +4,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ChildProcess, findFreePort, runProgram } from './child-process';
+import { ChildProcess, findFreePort, runProgram } from '../../support/child-process';
 import { readCodeBlock } from './operating-guide';
 
 const DEBIAN_DIRECTORY = '/usr/lib/postgresql';

@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/time';
 import { openDatabase } from '@fti/server/db/database';
-import { ChildProcess, findFreePort } from './child-process';
+import { ChildProcess, findFreePort } from '../../support/child-process';
 import { BINARY_DIRECTORY, createCluster } from './cluster';
 import { PausableSmtpServer } from './pausable-smtp-server';
 
