@@ -5,7 +5,7 @@ import Joi from 'joi';
 import type { Caller, Transaction, WriteTransaction } from '../db/transaction';
 import { idListField, type FieldSchemas } from '../http/fields';
 import { HttpError } from '../http/http-error';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
 import type { Services } from '../services';
 import { displayNameField, emailField } from './fields';
 import { cancelInvitation, inviteMember, listInvitations, resendInvitation } from './invitations';

@@ -1,6 +1,6 @@
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
 import { readUsage } from './read-usage';
 
 export const registerAdviceRoutes: RouteGroup = (app, { database }) => {

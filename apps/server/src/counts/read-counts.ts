@@ -9,7 +9,7 @@ import type {
 } from '@fti/domain/wire/counts';
 import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
-import { buildPage } from '../requests/page';
+import { buildPage } from '../http/page';
 
 export const COUNT_PAGE_SIZE = 50;
 

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { idField } from '../http/fields';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
 import { readCountDetail, readCountPage } from './read-counts';
 
 const countQuerySchema = Joi.object<CountQuery>({

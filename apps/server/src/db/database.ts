@@ -1,8 +1,8 @@
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
 import type { Clock } from '@fti/domain/time';
-import pLimit, { type LimitFunction } from 'p-limit';
+import { createBoundedQueue, type EnqueueTask } from '../bounded-queue';
 import { runTransaction, type Connection } from './connection';
-import { DecisionError, StaleReadError, WriteQueueFullError } from './errors';
+import { DecisionError, StaleReadError } from './errors';
 import { createPool } from './pool';
 import { decideWithRows } from './row-loader';
 import { writeRowsUnlessStale } from './row-writer';
@@ -44,7 +44,7 @@ export interface Database {
 export async function openDatabase(databaseUrl: string, clock: Clock): Promise<Database> {
   const pool = createPool(databaseUrl);
   const tableCatalog = await runTransaction(pool, 'begin', readTableCatalog);
-  const writeQueues = new Map<string, LimitFunction>();
+  const writeQueues = new Map<string, EnqueueTask>();
 
   function runRequest<Result>(
     caller: Caller,
@@ -58,12 +58,12 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
     });
   }
 
-  async function enqueueWrite<Result>({ org_id }: Caller, runWrite: () => Promise<Result>): Promise<Result> {
-    const writeQueue = writeQueues.get(org_id) ?? pLimit(MAX_RUNNING_WRITES);
-    writeQueues.set(org_id, writeQueue);
-    if (writeQueue.pendingCount >= MAX_WAITING_WRITES)
-      throw new WriteQueueFullError(`${MAX_WAITING_WRITES} writes of organization ${org_id} are waiting`);
-    return writeQueue(runWrite);
+  function enqueueWrite<Result>({ org_id }: Caller, runWrite: () => Promise<Result>): Promise<Result> {
+    const enqueueTask =
+      writeQueues.get(org_id) ??
+      createBoundedQueue({ maxRunning: MAX_RUNNING_WRITES, maxWaiting: MAX_WAITING_WRITES });
+    writeQueues.set(org_id, enqueueTask);
+    return enqueueTask(runWrite);
   }
 
   function attemptDecision<Result>(

@@ -3,9 +3,6 @@ import pg from 'pg';
 /** The session was revoked, or its member was deactivated, after the JWT was issued. */
 export class SessionRefusedError extends Error {}
 
-/** Too many of one organization's writes are waiting in this process. */
-export class WriteQueueFullError extends Error {}
-
 /** A decision threw something other than a `Rejection` although all of its rows were loaded. */
 export class DecisionError extends Error {}
 

@@ -2,7 +2,7 @@ import type { FleetActivity } from '@fti/domain/wire/fleet';
 import type { Transaction } from '../db/transaction';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-import { createBoundedQueue } from '../requests/bounded-queue';
+import { createBoundedQueue } from '../bounded-queue';
 import { readFindings } from './read-findings';
 import { readLastSyncs } from './read-last-syncs';
 import { readLosses } from './read-losses';

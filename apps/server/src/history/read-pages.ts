@@ -7,7 +7,7 @@ import {
 } from '@fti/domain/wire/history';
 import type { Transaction } from '../db/transaction';
 import { QueryParameters } from '../db/query-parameters';
-import { buildPage } from '../requests/page';
+import { buildPage } from '../http/page';
 import { resolveMovementFilter } from './movement-filter';
 
 const PAGE_SIZE = 50;

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { idField } from '../http/fields';
 import { createManagerHook } from '../http/manager-hook';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
 import type { Services } from '../services';
 import { readIssueRows, readMovementRows } from './linked-rows';
 import { readInvestigationPage, readMovementPage } from './read-pages';

@@ -1,12 +1,13 @@
 import type { ErrorResponse } from '@fti/domain/wire/session';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseOutage, SessionRefusedError, WriteQueueFullError } from '../db/errors';
+import { QueueFullError } from '../bounded-queue';
+import { isDatabaseOutage, SessionRefusedError } from '../db/errors';
 import { createBusyError, createUnauthorizedError, HttpError } from './http-error';
 
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof SessionRefusedError) return createUnauthorizedError();
-  if (error instanceof WriteQueueFullError) return createBusyError();
+  if (error instanceof QueueFullError) return createBusyError();
   const { statusCode = 500, message } = error;
   if (statusCode < 500) return new HttpError(statusCode, 'invalid_request', message);
   if (isDatabaseOutage(error))

@@ -1,5 +1,6 @@
 import { createJobCaller } from '../db/transaction';
-import { isDatabaseOutage, WriteQueueFullError } from '../db/errors';
+import { QueueFullError } from '../bounded-queue';
+import { isDatabaseOutage } from '../db/errors';
 import type { Job } from '../jobs/job';
 import type { ImportKey } from './files';
 import { deleteExpiredImports, requeueStalledImports } from './maintenance';
@@ -11,7 +12,7 @@ const runImportJob: Job = {
   async run(services, payload, { logger }) {
     const key = payload as ImportKey;
     await applyNextPage(services, key).catch(async (error: Error) => {
-      if (isDatabaseOutage(error) || error instanceof WriteQueueFullError) throw error;
+      if (isDatabaseOutage(error) || error instanceof QueueFullError) throw error;
       logger.error(`Import ${key.id} failed: ${error.stack}`);
       await services.database.write(createJobCaller(key.org_id), (transaction) =>
         failImport(transaction, key.id, 'Something went wrong on the server.'),

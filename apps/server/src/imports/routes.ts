@@ -7,7 +7,7 @@ import { createTextField, idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import { createManagerHook } from '../http/manager-hook';
 import type { RouteGroup } from '../http/route-group';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
 import { sendSpreadsheet } from '../spreadsheets/download';
 import { confirmDraft, createDraft, updateDraft } from './drafts';
 import { listRecentImports, requireImport, toImportState } from './import-rows';

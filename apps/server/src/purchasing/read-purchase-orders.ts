@@ -7,7 +7,7 @@ import type { PurchaseOrderDetail, PurchaseOrderPage } from '@fti/domain/wire/pu
 import { runWithOwnerRole } from '../accounts/owner-role';
 import type { Transaction } from '../db/transaction';
 import { HttpError } from '../http/http-error';
-import { buildPage } from '../requests/page';
+import { buildPage } from '../http/page';
 
 const PAGE_SIZE = 50;
 

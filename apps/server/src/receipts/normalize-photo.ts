@@ -1,7 +1,7 @@
 import { calculatePhotoSize, PHOTO_LIMITS } from '@fti/domain/receipts/photo';
 import sharp from 'sharp';
 import { HttpError } from '../http/http-error';
-import { createBoundedQueue } from '../requests/bounded-queue';
+import { createBoundedQueue } from '../bounded-queue';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 90;

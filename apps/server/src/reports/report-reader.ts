@@ -4,7 +4,7 @@ import type { ReportPreview, ReportQuery } from '@fti/domain/wire/reports';
 import type { Database } from '../db/database';
 import type { Caller, Transaction } from '../db/transaction';
 import { readTimeZone } from '../history/time-zone';
-import { createBoundedQueue } from '../requests/bounded-queue';
+import { createBoundedQueue } from '../bounded-queue';
 import { buildPreviewSql, buildRowsSql } from './report-sql';
 import { spoolRows } from './spool-rows';
 

@@ -1,6 +1,6 @@
 import type { SpreadsheetFormat } from '@fti/domain/wire/spreadsheets';
 import type { FastifyReply } from 'fastify';
-import { openBodyStream } from '../requests/download';
+import { openBodyStream } from '../http/download';
 import { sendSpreadsheet } from '../spreadsheets/download';
 import type { Spreadsheet } from '../spreadsheets/spreadsheet';
 

@@ -1,7 +1,7 @@
 import { SPREADSHEET_FORMATS, type SpreadsheetFormat } from '@fti/domain/wire/spreadsheets';
 import type { FastifyReply } from 'fastify';
 import Joi from 'joi';
-import { openBodyStream, sendDownload } from '../requests/download';
+import { openBodyStream, sendDownload } from '../http/download';
 import type { Spreadsheet } from './spreadsheet';
 import { generateCsv } from './write-csv';
 import { buildXlsx } from './write-xlsx';

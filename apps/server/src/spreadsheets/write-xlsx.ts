@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
 import { HttpError } from '../http/http-error';
-import { createBoundedQueue } from '../requests/bounded-queue';
+import { createBoundedQueue } from '../bounded-queue';
 import { buildWorkbook, type WorkbookContent } from './build-workbook';
 import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 

@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { HttpError } from '../../http/http-error';
-import { createBoundedQueue } from '../../requests/bounded-queue';
+import { createBoundedQueue } from '../../bounded-queue';
 import {
   OUT_OF_MEMORY_MESSAGE,
   type PreviewRequest,

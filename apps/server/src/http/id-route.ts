@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { idField } from '../http/fields';
+import { idField } from './fields';
 
 /** A route whose path has an `:id` parameter. */
 export interface IdRoute {
