@@ -5,6 +5,8 @@ import type { Transaction } from '../db/transaction';
 import { idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import type { RouteGroup } from '../http/route-group';
+import { idParamsSchema, type IdRoute } from '../requests/id-route';
+import { buildPage } from '../requests/page';
 
 const PAGE_SIZE = 25;
 
@@ -39,11 +41,8 @@ async function readPastOrderPage(transaction: Transaction, query: PastOrderQuery
      limit ${PAGE_SIZE + 1}`,
     [query.location_id, query.before],
   );
-  const orders = rows.slice(0, PAGE_SIZE);
-  return {
-    orders: await attachLines(transaction, orders),
-    next_before: rows.length > PAGE_SIZE ? (orders.at(-1)?.id ?? null) : null,
-  };
+  const page = buildPage(rows, PAGE_SIZE);
+  return { orders: await attachLines(transaction, page.rows), next_before: page.next_before };
 }
 
 /** Orders that devices no longer keep: those closed more than 30 days ago. */
@@ -53,9 +52,9 @@ export const registerOrderRoutes: RouteGroup = (app, { database }) => {
     { schema: { querystring: pastOrderQuerySchema } },
     ({ user, query }) => database.read(user, (transaction) => readPastOrderPage(transaction, query)),
   );
-  app.get<{ Params: { id: string } }>(
+  app.get<IdRoute>(
     '/api/orders/:id',
-    { schema: { params: Joi.object({ id: idField }) } },
+    { schema: { params: idParamsSchema } },
     ({ user, params }) => database.read(user, (transaction) => readOrder(transaction, params.id)),
   );
 };
