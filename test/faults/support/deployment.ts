@@ -6,23 +6,12 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/time';
 import { openDatabase } from '@fti/server/db/database';
 import { ChildProcess, findFreePort } from '../../support/child-process';
+import { sendRequest } from '../../support/http-request';
 import { BINARY_DIRECTORY, createCluster } from './cluster';
 import { PausableSmtpServer } from './pausable-smtp-server';
 
 export const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 const SERVER_COMMAND = [process.execPath, '--import', 'tsx', 'apps/server/main.ts'];
-
-/** Sends a real HTTP request, with the parameters and the result of fastify's `inject`. */
-async function sendRequest(serverUrl, { method, url, body, headers }) {
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(serverUrl + url, {
-    method,
-    body: isJson ? JSON.stringify(body) : body,
-    headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },
-  });
-  const text = await response.text();
-  return { statusCode: response.status, body: text, json: () => JSON.parse(text) };
-}
 
 /**
  * Production server processes with a cluster, an SMTP server and a data directory of their own. It has the
