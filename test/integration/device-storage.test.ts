@@ -101,6 +101,40 @@ describe('a device whose storage is full', () => {
   });
 });
 
+// In a browser the flush fails. On a phone the batch itself does, because it is an SQLite transaction.
+describe('after a batch has failed', () => {
+  function failNextBatch(device) {
+    vi.spyOn(device.storageAdapter, 'batch').mockImplementationOnce((_operations, callback) =>
+      callback({ error: new Error('database or disk is full') }),
+    );
+  }
+
+  test('the draft that it would have deleted can be saved again', async ({ device, bin }) => {
+    const clientId = randomUUID();
+    await device.client.replica.saveDraft('issue', { clientId, values: { qty: 2 } });
+    failNextBatch(device);
+    await expect(
+      device.client.queueCommands([buildIssue(bin, 2, { client_id: clientId })], 'issue'),
+    ).rejects.toThrow(StorageError);
+
+    await device.client.replica.saveDraft('issue', { clientId, values: { qty: 3 } });
+    await device.restart();
+
+    expect(device.client.replica.getDraft('issue').values).toEqual({ qty: 3 });
+  });
+
+  test('the next pull stores the rows that it would have stored', async ({ organization, device, bin }) => {
+    await organization.admin.applyCommand(buildIssue(bin, 2));
+    failNextBatch(device);
+    expect(await device.synchronize()).toBeInstanceOf(StorageError);
+
+    await device.synchronize();
+    await device.restart();
+
+    expect(device.getQuantity(bin)).toBe(4998);
+  });
+});
+
 test('an outbox of 5,000 commands survives a restart and drains in one sync', async ({
   organization,
   device,

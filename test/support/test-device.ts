@@ -20,6 +20,8 @@ export class TestDevice {
   secrets = new Map();
   isOnline = true;
   isStorageFull = false;
+  /** The WatermelonDB adapter of the store that was opened last. */
+  storageAdapter = undefined;
   /** Undefined while nobody is signed in. */
   client = undefined;
 
@@ -72,6 +74,7 @@ export class TestDevice {
     );
     const flush = () =>
       new Promise((resolve, reject) => loki.saveDatabase((error) => (error ? reject(error) : resolve())));
+    this.storageAdapter = adapter;
     return { adapter, flush };
   }
 

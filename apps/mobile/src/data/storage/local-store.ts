@@ -12,6 +12,7 @@ export interface DocumentChange {
   value: unknown;
 }
 
+/** A `DocumentChange` whose value is already JSON. */
 export interface SerializedChange extends Omit<DocumentChange, 'value'> {
   json: string | undefined;
 }
@@ -83,10 +84,19 @@ export class LocalStore {
       ...change,
       json: records.get(buildDocumentKey(change))?._getRaw('json') as string | undefined,
     }));
-    // WatermelonDB requires records to be prepared and batched in the same tick.
-    await this.database.batch(
-      changes.flatMap((change) => this.prepareOperation(change, records.get(buildDocumentKey(change))) ?? []),
-    );
+    const storedRawRecords = new Map(Array.from(records.values(), (record) => [record, { ...record._raw }]));
+    try {
+      // WatermelonDB requires records to be prepared and batched in the same tick.
+      await this.database.batch(
+        changes.flatMap(
+          (change) => this.prepareOperation(change, records.get(buildDocumentKey(change))) ?? [],
+        ),
+      );
+    } catch (error) {
+      // WatermelonDB does not roll back its cached records, and refuses to update one that it has marked deleted.
+      for (const [record, rawRecord] of storedRawRecords) record._raw = rawRecord;
+      throw error;
+    }
     return inverseChanges;
   }
 
