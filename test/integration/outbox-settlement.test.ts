@@ -40,7 +40,7 @@ describe('a change is shown once', () => {
   test('to a reader that runs while a pull is being applied', async ({ device, bin }) => {
     await device.queueCommand(buildIssue(bin, 2));
     await pushWithoutPull(device);
-    const { pulledRows } = device.client.replica;
+    const { pulledRows } = device.client.replica.shownRows;
     const putRow = pulledRows.putRow.bind(pulledRows);
     const pendingCounts = new Set();
     vi.spyOn(pulledRows, 'putRow').mockImplementation((table, row) => {

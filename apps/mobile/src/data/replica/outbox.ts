@@ -1,3 +1,4 @@
+import { Rejection } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
 import type { CommandResult } from '@fti/domain/rows/command-results';
 import { addDuration, type Timestamp } from '@fti/domain/time';
@@ -21,6 +22,24 @@ export interface OutboxEntry {
   isInteractive?: boolean;
 }
 
+/** The new value of each changed entry, by client id. Undefined deletes the entry. */
+export type OutboxUpdates = Map<string, OutboxEntry | undefined>;
+
+function serializePayload(command: Command): string {
+  return JSON.stringify({ ...command, occurred_at: undefined, not_before: undefined });
+}
+
+/** A double tap repeats a command. The same id with another payload must not pass as saved, so it throws. */
+export function omitRepeatedCommands(outbox: Map<string, OutboxEntry>, commands: Command[]): Command[] {
+  return commands.filter((command) => {
+    const queuedCommand = outbox.get(command.client_id)?.command;
+    if (queuedCommand && serializePayload(queuedCommand) !== serializePayload(command)) {
+      throw new Rejection('conflict', 'This form was already saved. Go back and start a new one.');
+    }
+    return queuedCommand === undefined;
+  });
+}
+
 /** Returns the command that a new one must be dated after. `entries` are oldest first. */
 export function findPreviousClientId(entries: OutboxEntry[]): string | undefined {
   return entries.filter((entry) => !entry.isInteractive).at(-1)?.command.client_id;
@@ -29,6 +48,27 @@ export function findPreviousClientId(entries: OutboxEntry[]): string | undefined
 /** Returns a server time that precedes the results of `entries`, which are oldest first. */
 export function findOutboxStartTime(entries: OutboxEntry[]): Timestamp | undefined {
   return entries.find((entry) => entry.command.not_before)?.command.not_before;
+}
+
+/** Returns the entries that put `commands` after `entries`, which are oldest first. */
+export function buildNewEntries(
+  entries: OutboxEntry[],
+  commands: Command[],
+  state: OutboxEntry['state'],
+): OutboxUpdates {
+  const nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
+  return new Map(
+    commands.map((command, index) => [
+      command.client_id,
+      {
+        command,
+        sequence: nextSequence + index,
+        state,
+        previousClientId: commands[index - 1]?.client_id ?? findPreviousClientId(entries),
+        isInteractive: state === 'sent',
+      },
+    ]),
+  );
 }
 
 function settleEntry(
@@ -41,13 +81,10 @@ function settleEntry(
   return entry.state === 'settled' ? entry : { ...entry, state: 'settled', settledAt: serverTime };
 }
 
-/** Returns the new value of each entry that `download` changes, by client id. Undefined deletes the entry. */
-export function reconcileOutbox(
-  entries: Iterable<OutboxEntry>,
-  download: Download,
-): Map<string, OutboxEntry | undefined> {
+/** Settles the entries whose results `download` holds, deletes expired ones and requeues lost ones. */
+export function reconcileOutbox(entries: Iterable<OutboxEntry>, download: Download): OutboxUpdates {
   const expiryTime = addDuration(download.serverTime, { days: -SETTLED_RETENTION_DAYS });
-  const updates = new Map<string, OutboxEntry | undefined>();
+  const updates: OutboxUpdates = new Map();
   for (const entry of entries) {
     const clientId = entry.command.client_id;
     const result = download.rows.getRow('command_results', clientId);

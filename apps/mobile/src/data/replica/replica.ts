@@ -1,19 +1,22 @@
-import { Rejection, type Actor } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
 import type { Member } from '@fti/domain/rows/organization';
-import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { RowStore } from '@fti/domain/rows/row-store';
-import type { TableName } from '@fti/domain/rows/tables';
 import type { Clock } from '@fti/domain/time';
 import pLimit from 'p-limit';
-import { Observable } from '../observable';
+import type { Observable } from '../observable';
 import type { DocumentChange, LocalStore, SerializedChange } from '../storage/local-store';
 import { DeviceClock } from './device-clock';
 import { applyRowChanges, listExpiredRows, listRowChanges, type Download, type RowChange } from './download';
-import { findPreviousClientId, reconcileOutbox, type OutboxEntry } from './outbox';
-import { predictCommand } from './prediction';
+import {
+  buildNewEntries,
+  omitRepeatedCommands,
+  reconcileOutbox,
+  type OutboxEntry,
+  type OutboxUpdates,
+} from './outbox';
 import { EMPTY_LAYOUT, loadPulledRows, planRewrite, planUpdate, type SegmentWrite } from './row-segments';
-import { createSnapshot, type Snapshot } from './snapshot';
+import { ShownRows } from './shown-rows';
+import type { Snapshot } from './snapshot';
 
 const LAST_PULL_ID = 'last_pull';
 
@@ -25,24 +28,16 @@ export interface Draft<Values = unknown> {
   values: Values;
 }
 
-type OutboxUpdates = Map<string, OutboxEntry | undefined>;
-
-function serializePayload(command: Command): string {
-  return JSON.stringify({ ...command, occurred_at: undefined, not_before: undefined });
-}
-
 /**
- * The device's copy of the data, held in memory so that screens read it synchronously. Every change is
- * stored durably before it becomes visible, one change at a time.
+ * The device's copy of the data, held in memory so that screens read it synchronously. Changes run one at
+ * a time, and a command or a pull is stored durably before it is shown.
  */
 export class Replica {
   readonly snapshot: Observable<Snapshot>;
   readonly clock: DeviceClock;
   lastPull: LastPull | undefined;
-  private pulledRows = new RowStore();
+  private readonly shownRows: ShownRows;
   private segmentLayout = EMPTY_LAYOUT;
-  private predictedRows = new RowOverlay(this.pulledRows);
-  private listCache = new Map<TableName, unknown[]>();
   private outbox = new Map<string, OutboxEntry>();
   private drafts = new Map<string, Draft>();
   private readonly latestRequestedDrafts = new Map<string, Draft | undefined>();
@@ -51,21 +46,22 @@ export class Replica {
 
   constructor(
     private readonly store: LocalStore,
-    private readonly signedInMember: Member,
+    signedInMember: Member,
     clock: Clock,
   ) {
     this.clock = new DeviceClock(clock);
-    this.snapshot = new Observable(this.buildSnapshot());
+    this.shownRows = new ShownRows(signedInMember);
+    this.snapshot = this.shownRows.snapshot;
   }
 
   async load(): Promise<void> {
-    this.segmentLayout = await loadPulledRows(this.store, this.pulledRows);
+    const pulledRows = new RowStore();
+    this.segmentLayout = await loadPulledRows(this.store, pulledRows);
     this.outbox = await this.store.readDocuments('outbox');
     this.drafts = await this.store.readDocuments('drafts');
     this.setLastPull((await this.store.readDocuments<LastPull>('sync_state')).get(LAST_PULL_ID));
-    if (this.lastPull)
-      applyRowChanges(this.pulledRows, listExpiredRows(this.pulledRows, this.lastPull.serverTime));
-    this.replayOutbox(this.pulledRows.listTables());
+    if (this.lastPull) applyRowChanges(pulledRows, listExpiredRows(pulledRows, this.lastPull.serverTime));
+    this.shownRows.replacePulledRows(pulledRows, this.listPendingCommands());
   }
 
   /** Waits for the writes in progress and refuses later ones, so another tab can open the store. */
@@ -100,15 +96,10 @@ export class Replica {
   /** Queues all of `commands` and deletes their draft atomically, or throws the first `Rejection`. */
   queueCommands(commands: Command[], draftKey?: string): Promise<void> {
     return this.runExclusively(async () => {
-      const newCommands = commands.filter((command) => !this.isRepeat(command));
-      const trialRows = new RowOverlay(this.predictedRows);
-      for (const command of newCommands) {
-        const rejection = predictCommand(trialRows, command, this.getActor());
-        if (rejection) throw rejection;
-      }
+      const newCommands = omitRepeatedCommands(this.outbox, commands);
+      const predictedChanges = this.shownRows.predictChanges(newCommands);
       await this.appendCommands(newCommands, 'queued', draftKey);
-      this.predictedRows.changes.putAllRows(trialRows.changes);
-      this.publishSnapshot(trialRows.changes.listTables());
+      this.shownRows.addPredictedChanges(predictedChanges, this.listPendingCommands());
     });
   }
 
@@ -134,7 +125,7 @@ export class Replica {
       const outboxUpdates = reconcileOutbox(this.outbox.values(), download);
       return download.isFull
         ? this.replacePulledRows(download.rows, outboxUpdates, lastPull)
-        : this.updatePulledRows(listRowChanges(this.pulledRows, download), outboxUpdates, lastPull);
+        : this.updatePulledRows(listRowChanges(this.shownRows.pulledRows, download), outboxUpdates, lastPull);
     });
   }
 
@@ -150,34 +141,12 @@ export class Replica {
     });
   }
 
-  /** A double tap repeats a command. The same id with another payload must not pass as saved. */
-  private isRepeat(command: Command): boolean {
-    const queuedCommand = this.outbox.get(command.client_id)?.command;
-    if (queuedCommand && serializePayload(queuedCommand) !== serializePayload(command)) {
-      throw new Rejection('conflict', 'This form was already saved. Go back and start a new one.');
-    }
-    return queuedCommand !== undefined;
-  }
-
   private async appendCommands(
     commands: Command[],
     state: OutboxEntry['state'],
     draftKey: string | undefined,
   ): Promise<void> {
-    const entries = this.listOutbox();
-    const nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
-    const updates: OutboxUpdates = new Map(
-      commands.map((command, index) => [
-        command.client_id,
-        {
-          command,
-          sequence: nextSequence + index,
-          state,
-          previousClientId: commands[index - 1]?.client_id ?? findPreviousClientId(entries),
-          isInteractive: state === 'sent',
-        },
-      ]),
-    );
+    const updates = buildNewEntries(this.listOutbox(), commands, state);
     await this.commitOutbox(updates, draftKey ? [{ table: 'drafts', id: draftKey, value: undefined }] : []);
     if (draftKey) this.drafts.delete(draftKey);
   }
@@ -188,9 +157,7 @@ export class Replica {
     lastPull: LastPull | undefined,
   ): Promise<void> {
     await this.commitPull(planRewrite(this.segmentLayout, rows), outboxUpdates, lastPull);
-    this.pulledRows = rows;
-    this.listCache = new Map();
-    this.replayOutbox([]);
+    this.shownRows.replacePulledRows(rows, this.listPendingCommands());
   }
 
   private async updatePulledRows(
@@ -198,11 +165,10 @@ export class Replica {
     outboxUpdates: OutboxUpdates,
     lastPull: LastPull,
   ): Promise<void> {
-    await this.commitPull(planUpdate(this.segmentLayout, this.pulledRows, changes), outboxUpdates, lastPull);
-    // The current snapshot reads `pulledRows`, so they change in the same tick as the predictions.
-    applyRowChanges(this.pulledRows, changes);
+    const segmentWrite = planUpdate(this.segmentLayout, this.shownRows.pulledRows, changes);
+    await this.commitPull(segmentWrite, outboxUpdates, lastPull);
     if (changes.length > 0 || outboxUpdates.size > 0)
-      this.replayOutbox(changes.map((change) => change.table));
+      this.shownRows.updatePulledRows(changes, this.listPendingCommands());
   }
 
   private async commitPull(
@@ -237,45 +203,7 @@ export class Replica {
     if (lastPull) this.clock.calibrate(lastPull.serverTime, lastPull.clockOffsetMs);
   }
 
-  private getActor(): Actor {
-    const member = this.pulledRows.getRow('members', this.signedInMember.id) ?? this.signedInMember;
-    return { memberId: member.id, role: member.role, isAdmin: member.is_admin };
-  }
-
   private listPendingCommands(): Command[] {
     return this.listOutbox().flatMap((entry) => (entry.state === 'settled' ? [] : [entry.command]));
-  }
-
-  /** A pending command that now fails locally shows no effect, but is still sent: the server decides. */
-  private replayOutbox(changedTables: TableName[]): void {
-    const previouslyPredictedTables = this.predictedRows.changes.listTables();
-    this.predictedRows = new RowOverlay(this.pulledRows);
-    for (const command of this.listPendingCommands()) {
-      try {
-        predictCommand(this.predictedRows, command, this.getActor());
-      } catch (error) {
-        // `load` replays too, so throwing here would keep the store from ever opening.
-        console.error(`Cannot predict command ${command.client_id} of kind ${command.kind}`, error);
-      }
-    }
-    this.publishSnapshot(
-      changedTables.concat(previouslyPredictedTables, this.predictedRows.changes.listTables()),
-    );
-  }
-
-  private buildSnapshot(): Snapshot {
-    const { pulledRows, predictedRows, listCache } = this;
-    return createSnapshot({
-      actor: this.getActor(),
-      pendingCommands: this.listPendingCommands(),
-      pulledRows,
-      predictedRows,
-      listCache,
-    });
-  }
-
-  private publishSnapshot(changedTables: TableName[]): void {
-    for (const table of changedTables) this.listCache.delete(table);
-    this.snapshot.setValue(this.buildSnapshot());
   }
 }
