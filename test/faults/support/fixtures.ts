@@ -30,16 +30,21 @@ export async function startDevice(member, platformOverrides) {
   return device;
 }
 
-/** Calls `startPush`, then `injectFault` while the push's transaction is blocked on writing its movements. */
-export function interruptPush(deployment, startPush, injectFault) {
-  const blockedWriteSql = `select from pg_locks where relation = 'movements'::regclass and not granted`;
+/** Calls `startWrite`, then `injectFault` while the write's transaction waits for a lock on `table`. */
+export function interruptWrite(deployment, table, startWrite, injectFault) {
+  const blockedWriteSql = `select from pg_locks where relation = '${table}'::regclass and not granted`;
   return deployment.database.runAsOwner(async (connection) => {
-    await connection.query('lock table movements in share mode');
-    await startPush();
+    await connection.query(`lock table ${table} in share mode`);
+    await startWrite();
     await vi.waitUntil(
       async () => (await connection.query(blockedWriteSql)).length > 0,
       LOCK_WAIT_TIMEOUT_MS,
     );
     await injectFault();
   });
+}
+
+/** Calls `startPush`, then `injectFault` when the server has sent the push's write and COMMIT but has no reply. */
+export function interruptPush(deployment, startPush, injectFault) {
+  return interruptWrite(deployment, 'movements', startPush, injectFault);
 }
