@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { RowOverlay } from '@fti/domain/rows/row-overlay';
+import { runWithOwnerRole } from '@fti/server/accounts/owner-role';
 import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
@@ -99,4 +101,80 @@ test('concurrent issues from different bins are each decided once', async ({ ser
   // A conflict would have used up a version between the two.
   const [firstIssue, secondIssue] = await organization.findRows('issues');
   expect(secondIssue.version).toBe(firstIssue.version + 1);
+});
+
+test('a concurrent write counts as a conflict when its record has been deleted', async ({
+  server,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  const caller = await organization.admin.getCaller();
+  const emptyBinWithoutRecord = () =>
+    server.database.write(caller, async (transaction) => {
+      await transaction.query('update bins set quantity = 0');
+      await runWithOwnerRole(transaction, () =>
+        transaction.query('delete from version_nonces where org_id = $1', [organization.id]),
+      );
+    });
+
+  const result = await runConcurrently(server, organization, emptyBinWithoutRecord, () =>
+    organization.technician.pushCommand(buildIssue(bin, 3)),
+  );
+
+  expect(result.reason).toBe('Only 0 on hand');
+});
+
+test('a stale decision is repeated although the database would refuse its rows', async ({
+  server,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  const caller = await organization.admin.getCaller();
+  // `min_level` overflows its column unless the bin is empty.
+  const scaleMinLevel = (storedRows) => {
+    const rows = new RowOverlay(storedRows);
+    const storedBin = rows.getRow('bins', bin.id);
+    rows.putRow('bins', { ...storedBin, min_level: storedBin.quantity * 1e9 });
+    return { result: storedBin.quantity, changes: rows.changes };
+  };
+
+  const decidedQuantity = await runConcurrently(
+    server,
+    organization,
+    () => organization.technician.applyCommand(buildIssue(bin, 5)),
+    () => server.database.decideAndWrite(caller, scaleMinLevel),
+  );
+
+  expect(decidedQuantity).toBe(0);
+});
+
+test('a trigger sees the rows of a write that committed while its statement waited', async ({
+  server,
+  organization,
+}) => {
+  const { admin, warehouseId } = organization;
+  const bins = [
+    await organization.createBin({ location_id: warehouseId, code: 'A', quantity: 0 }),
+    await organization.createBin({ location_id: warehouseId, code: 'B', quantity: 0 }),
+  ];
+  const [archiveFirst, archiveSecond] = bins.map(
+    (bin) => () => admin.applyCommand({ kind: 'archive_bin', bin_id: bin.id, archived: true }),
+  );
+
+  await runConcurrently(server, organization, archiveFirst, archiveSecond);
+
+  expect((await organization.getRow('drop_offs', warehouseId)).shelf_codes).toEqual([]);
+});
+
+test('a write is not dated before the write that it waited for', async ({ server, organization, clock }) => {
+  const caller = await organization.admin.getCaller();
+
+  const writeTime = await runConcurrently(
+    server,
+    organization,
+    () => server.database.write(caller, async () => clock.advanceTime({ seconds: 1 })),
+    () => server.database.write(caller, async (transaction) => transaction.now),
+  );
+
+  expect(writeTime).toBe(clock.now().toISOString());
 });

@@ -159,6 +159,21 @@ describe('a bad command is rejected and stored, and its neighbours apply', () =>
   });
 });
 
+test('a push whose COMMIT fails is answered with an error, not a result', async ({
+  server,
+  organization,
+}) => {
+  const bin = await organization.createBin();
+  await server.query(`
+    create function fail_commit() returns trigger language plpgsql as 'begin raise disk_full; end';
+    create constraint trigger fail_commit after insert on issues initially deferred
+      for each row when (new.note = 'fails at commit') execute function fail_commit()`);
+
+  const resultPromise = organization.technician.pushCommand(buildIssue(bin, 1, { note: 'fails at commit' }));
+
+  await expect(resultPromise).rejects.toThrow('Push returned 503');
+});
+
 test('an upper-case client_id is rejected, so it cannot evade duplicate detection', async ({
   organization,
 }) => {

@@ -96,18 +96,23 @@ end $$;
 
 -- Takes the write lock and returns the organization's next version. Returns null instead when a version after
 -- `read_version` wrote one of `read_keys`; the caller's reads are then stale, and it must write nothing.
+-- The calling statement's snapshot predates the lock. This function and the triggers of a write see the previous
+-- holder's rows only because they are volatile, which gives each of their statements a new snapshot.
 create function claim_version(request_time timestamptz, read_version bigint, read_keys text[], write_keys text[])
 returns bigint language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   counter version_counters;
+  concurrent_version_count bigint;
   has_conflict boolean := false;
 begin
   update version_counters set version = version + 1, nonce = gen_random_uuid()
   where org_id = current_org_id() returning * into counter;
-  if counter.version > read_version + 1 then
-    has_conflict := exists (
-      select from version_nonces
-      where org_id = counter.org_id and version > read_version and (written_keys is null or written_keys && read_keys));
+  concurrent_version_count := counter.version - 1 - read_version;
+  if concurrent_version_count > 0 then
+    -- Counts the versions that are known not to conflict, so null keys and a deleted row are conflicts too.
+    has_conflict := concurrent_version_count > (
+      select count(*) from version_nonces
+      where org_id = counter.org_id and version > read_version and not (written_keys && read_keys));
   end if;
   insert into version_nonces
   values (counter.org_id, counter.version, counter.nonce, request_time, case when has_conflict then '{}' else write_keys end);

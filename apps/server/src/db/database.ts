@@ -1,7 +1,7 @@
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
 import type { Clock } from '@fti/domain/time';
 import { createBoundedQueue, type EnqueueTask } from '../bounded-queue';
-import { runTransaction, type Connection } from './connection';
+import { runTransaction, type Connection, type SendCommit } from './connection';
 import { DecisionError, StaleReadError } from './errors';
 import { createPool } from './pool';
 import { decideWithRows } from './row-loader';
@@ -19,6 +19,10 @@ import {
 export const MAX_WAITING_WRITES = 2000;
 /** The rest of an organization's writes wait without a connection, so that it cannot exhaust the pool. */
 export const MAX_RUNNING_WRITES = 4;
+
+const BEGIN_READ_SQL = 'begin isolation level repeatable read read only';
+/** After waiting for the write lock, a transaction must see what the previous holder committed. */
+const BEGIN_WRITE_SQL = 'begin isolation level read committed';
 
 type Decide<Result> = (rows: RowReader, transaction: Transaction) => { result: Result; changes: RowStore };
 
@@ -49,13 +53,12 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
   function runRequest<Result>(
     caller: Caller,
     mode: RequestMode,
-    callback: (transaction: Transaction, commit: () => Promise<unknown>) => Promise<Result>,
+    callback: (transaction: Transaction, sendCommit: SendCommit) => Promise<Result>,
   ): Promise<Result> {
-    const beginSql = mode.isWrite ? 'begin' : 'begin isolation level repeatable read read only';
-    return runTransaction(pool, beginSql, async (connection, commit) => {
-      const now = clock.now().toISOString();
-      return callback(await beginRequest(connection, caller, mode, { now, tableCatalog }), commit);
-    });
+    const beginSql = mode.isWrite ? BEGIN_WRITE_SQL : BEGIN_READ_SQL;
+    return runTransaction(pool, beginSql, async (connection, sendCommit) =>
+      callback(await beginRequest(connection, caller, mode, { clock, tableCatalog }), sendCommit),
+    );
   }
 
   function enqueueWrite<Result>({ org_id }: Caller, runWrite: () => Promise<Result>): Promise<Result> {
@@ -68,14 +71,14 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
 
   function attemptDecision<Result>(
     caller: Caller,
-    takesLock: boolean,
+    { takesLock }: Pick<RequestMode, 'takesLock'>,
     decide: Decide<Result>,
   ): Promise<Result> {
-    return runRequest(caller, { isWrite: true, takesLock }, async (transaction, commit) => {
+    return runRequest(caller, { isWrite: true, takesLock }, async (transaction, sendCommit) => {
       const { decision, readKeys } = await decideWithRows(transaction, (rows) => decide(rows, transaction));
       const [isWritten] = await Promise.all([
         writeRowsUnlessStale(transaction, decision.changes, readKeys),
-        commit(),
+        sendCommit(),
       ]);
       if (!isWritten) throw new StaleReadError();
       return decision.result;
@@ -93,10 +96,10 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
       ),
     decideAndWrite: (caller, decide) =>
       enqueueWrite(caller, () =>
-        attemptDecision(caller, false, decide).catch((error: unknown) => {
+        attemptDecision(caller, { takesLock: false }, decide).catch((error: unknown) => {
           // Rows from before and after another write can contradict each other, which makes `decide` throw.
           if (error instanceof StaleReadError || error instanceof DecisionError)
-            return attemptDecision(caller, true, decide);
+            return attemptDecision(caller, { takesLock: true }, decide);
           throw error;
         }),
       ),

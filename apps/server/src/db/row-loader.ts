@@ -4,7 +4,11 @@ import { DecisionError } from './errors';
 import { runLookups, type RowLookup } from './row-lookups';
 import type { Transaction } from './transaction';
 
-/** `begin_request` derives the caller's scope from these tables, so every decision depends on them. */
+/**
+ * `begin_request` derives the caller's scope from these tables, so every decision depends on them. `locations`
+ * also covers the columns of `drop_offs` that a trigger copies from it, since triggers record no write keys.
+ * Nothing covers `drop_offs.shelf_codes`, so no decision may depend on that column.
+ */
 const SCOPE_TABLES: TableName[] = ['members', 'locations'];
 
 /** Answers reads from the rows loaded so far, and records the filters that have not been loaded yet. */

@@ -1,6 +1,6 @@
 import { SYSTEM_ACTOR, type Actor } from '@fti/domain/commands/definition';
 import type { Role } from '@fti/domain/rows/organization';
-import type { Timestamp } from '@fti/domain/time';
+import type { Clock, Timestamp } from '@fti/domain/time';
 import type { Connection } from './connection';
 import { isInvalidAuthorization, SessionRefusedError } from './errors';
 import type { TableCatalog } from './table-catalog';
@@ -34,6 +34,7 @@ export interface WriteTransaction extends Transaction {
 export interface RequestMode {
   /** A write's scope includes the drop-off locations. */
   isWrite: boolean;
+  /** Whether it takes the organization's write lock before its first read. */
   takesLock: boolean;
 }
 
@@ -55,7 +56,7 @@ export async function beginRequest(
   connection: Connection,
   caller: Caller,
   { isWrite, takesLock }: RequestMode,
-  { now, tableCatalog }: Pick<Transaction, 'now' | 'tableCatalog'>,
+  { clock, tableCatalog }: { clock: Clock; tableCatalog: TableCatalog },
 ): Promise<Transaction> {
   const [row] = await connection
     .queryPrepared<{ scope: RequestScope }>('select begin_request($1, $2, $3, $4) as scope', [
@@ -78,7 +79,8 @@ export async function beginRequest(
     assignedLocationIds: assigned_location_ids,
     version,
     nonce,
-    now,
+    // Read after `begin_request`, so that no write up to `version` is dated later.
+    now: clock.now().toISOString(),
     tableCatalog,
   };
 }

@@ -7,6 +7,7 @@ import type { ReceiptAlias } from '@fti/domain/rows/receipts';
 import pLimit from 'p-limit';
 import type { Database } from '../db/database';
 import { createJobCaller, type Transaction } from '../db/transaction';
+import { isVersionInHistory } from '../db/version-history';
 
 const MAX_CACHED_CATALOGS = 8;
 /** Requests are served between slices of this many products, so indexing a large catalog stalls none. */
@@ -24,12 +25,7 @@ const enqueueUpdate = pLimit(1);
 /** A restored backup reuses version numbers with other nonces, which invalidates the cached catalog. */
 async function findValidCatalog(transaction: Transaction): Promise<CachedCatalog | undefined> {
   const cached = cachedCatalogs.get(transaction.orgId);
-  if (!cached) return undefined;
-  const nonces = await transaction.query('select from version_nonces where version = $1 and nonce = $2', [
-    cached.version,
-    cached.nonce,
-  ]);
-  return nonces.length > 0 ? cached : undefined;
+  return cached && (await isVersionInHistory(transaction, cached)) ? cached : undefined;
 }
 
 /** Returns the organization's catalog, after indexing the products that changed since its last use. */

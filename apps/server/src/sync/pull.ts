@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { PullResponse } from '@fti/domain/wire/sync';
 import type { Transaction } from '../db/transaction';
+import { isVersionInHistory } from '../db/version-history';
 import { NO_CHANGED_ROWS, readChangedRows, type PageOptions } from './changed-rows';
 import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
 
@@ -11,16 +12,6 @@ function calculateScopeDigest({ actor, assignedLocationIds }: Transaction): stri
   return createHash('sha256').update(scope).digest('base64url').slice(0, 22);
 }
 
-/** False when the cursor comes from a history that a restored backup has discarded, or is too old. */
-async function isCursorInHistory(transaction: Transaction, cursor: Cursor): Promise<boolean> {
-  if (cursor.headVersion === transaction.version) return cursor.headNonce === transaction.nonce;
-  const rows = await transaction.queryPrepared(
-    'select from version_nonces where version = $1 and nonce = $2',
-    [cursor.headVersion, cursor.headNonce],
-  );
-  return rows.length > 0;
-}
-
 /** Returns the next page after `since`. A change of role or assignments restarts with a full download. */
 export async function readPullPage(
   transaction: Transaction,
@@ -29,7 +20,9 @@ export async function readPullPage(
 ): Promise<PullResponse> {
   const scope = calculateScopeDigest(transaction);
   const cursor = decodeCursor(since);
-  const canResume = cursor?.scope === scope && (await isCursorInHistory(transaction, cursor));
+  const canResume =
+    cursor?.scope === scope &&
+    (await isVersionInHistory(transaction, { version: cursor.headVersion, nonce: cursor.headNonce }));
   const start = canResume ? cursor : FULL_DOWNLOAD_START;
   const isUpToDate = start.version === transaction.version && start.id === MAX_ID;
   const { changes, pageEnd } = isUpToDate

@@ -1,0 +1,49 @@
+import { MAX_PREPARED_STATEMENTS, runTransaction } from '@fti/server/db/connection';
+import { createPool } from '@fti/server/db/pool';
+import { expect } from 'vitest';
+import { test as baseTest } from '../support/fixtures';
+
+// A test's transactions run one after another, so they reuse one connection of this pool.
+const test = baseTest.extend({
+  async pool({ server }, provide) {
+    const pool = createPool(server.config.databaseUrl);
+    await provide(pool);
+    await pool.end();
+  },
+});
+
+function runPrepared(pool, sql) {
+  return runTransaction(pool, 'begin', (connection) => connection.queryPrepared(sql));
+}
+
+async function countPreparedStatements(pool) {
+  return (await pool.query('select from pg_prepared_statements')).rowCount;
+}
+
+test('a transaction that PostgreSQL rolled back is not reported as committed', async ({ pool }) => {
+  const resultPromise = runTransaction(pool, 'begin', (connection) =>
+    connection.query('select 1 / 0').catch(() => 'ignored'),
+  );
+
+  await expect(resultPromise).rejects.toThrow('COMMIT was answered with ROLLBACK');
+});
+
+test('a query that starts after its transaction has ended is refused', async ({ pool }) => {
+  const endedConnection = await runTransaction(pool, 'begin', async (connection) => connection);
+
+  await expect(endedConnection.query('select from users')).rejects.toThrow('transaction has ended');
+});
+
+test('a repeated statement is prepared once', async ({ pool }) => {
+  await runPrepared(pool, 'select 1');
+  await runPrepared(pool, 'select 1');
+
+  expect(await countPreparedStatements(pool)).toBe(1);
+});
+
+test('a connection holds a bounded number of prepared statements', async ({ pool }) => {
+  for (let index = 0; index < 2 * MAX_PREPARED_STATEMENTS; index++)
+    await runPrepared(pool, `select ${index}`);
+
+  expect(await countPreparedStatements(pool)).toBeLessThanOrEqual(MAX_PREPARED_STATEMENTS);
+});
