@@ -3,7 +3,7 @@ import type { PullResponse } from '@fti/domain/wire/sync';
 import type { Transaction } from '../db/transaction';
 import { isVersionInHistory } from '../db/version-history';
 import { NO_CHANGED_ROWS, readChangedRows, type PageOptions } from './changed-rows';
-import { decodeCursor, encodeCursor, MAX_ID, type Cursor } from './cursor';
+import { decodeCursor, encodeCursor, MAX_ID } from './cursor';
 
 const FULL_DOWNLOAD_START = { version: 0, id: MAX_ID, isFullDownload: true };
 
