@@ -5,8 +5,8 @@ import type { Transaction } from '../db/transaction';
 import { idField } from '../http/fields';
 import { HttpError } from '../http/http-error';
 import type { RouteGroup } from '../http/route-group';
-import { idParamsSchema, type IdRoute } from '../requests/id-route';
-import { buildPage } from '../requests/page';
+import { idParamsSchema, type IdRoute } from '../http/id-route';
+import { buildPage } from '../http/page';
 
 const PAGE_SIZE = 25;
 
