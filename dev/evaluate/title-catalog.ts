@@ -24,6 +24,7 @@ export function buildProduct(fields: ProductFields): Product {
     cost_changed_at: null,
     off_catalog: false,
     created_by: SYSTEM_ACTOR.memberId,
+    distinct_from_ids: [],
     archived: false,
     replaced_by: null,
     ...fields,

@@ -104,6 +104,18 @@ test.describe('at a desk', () => {
     }
   });
 
+  test('a false duplicate is dismissed', async ({ page, organization }) => {
+    await organization.createProduct({ name: 'Wax ring' });
+    await organization.createProduct({ name: 'WAX RING' });
+    await signIn(page, organization.manager);
+
+    await getAttentionItems(page, 'Likely duplicate part').click();
+    await getButton(page, 'Not a duplicate').click();
+
+    await expect(page).toHaveURL('/');
+    await expect(page.getByRole('region', { name: 'Needs attention' })).not.toContainText('duplicate');
+  });
+
   test("a technician's sync updates the score without another read of the fleet", async ({
     page,
     organization,

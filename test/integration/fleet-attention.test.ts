@@ -207,3 +207,33 @@ test('a property with the same label and address is listed until it is merged', 
 
   expect(await readAttentionItems(organization, 'duplicate_property')).toEqual([]);
 });
+
+async function createDistinctProducts(organization) {
+  const product_id = await organization.createProduct({ name: 'Wax ring' });
+  const distinct_from_id = await organization.createProduct({ name: 'Wax ring' });
+  await organization.manager.applyCommand({ kind: 'update_product', product_id, distinct_from_id });
+}
+
+test('two parts that are marked distinct are not listed', async ({ organization }) => {
+  await createDistinctProducts(organization);
+
+  expect(await readAttentionItems(organization, 'duplicate_part')).toEqual([]);
+});
+
+test('a third part with the name of two distinct ones is listed', async ({ organization }) => {
+  await createDistinctProducts(organization);
+
+  const recordId = await organization.createProduct({ name: 'WAX RING', off_catalog: true });
+
+  expect(await readAttentionItems(organization, 'duplicate_part')).toMatchObject([{ recordId }]);
+});
+
+test('two properties that are marked distinct are not listed', async ({ organization }) => {
+  await organization.manager.applyCommand({
+    kind: 'update_property',
+    property_id: await organization.createProperty('unit #4b', '210 alder court.'),
+    distinct_from_id: organization.propertyId,
+  });
+
+  expect(await readAttentionItems(organization, 'duplicate_property')).toEqual([]);
+});

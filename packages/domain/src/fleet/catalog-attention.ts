@@ -21,19 +21,27 @@ function listPropertyKeys({ label, address_text }: Property): string[] {
   return [`${normalizeName(label)} ${normalizeName(address_text)}`];
 }
 
+function isMarkedDistinct(left: Product | Property, right: Product | Property): boolean {
+  return left.distinct_from_ids.includes(right.id) || right.distinct_from_ids.includes(left.id);
+}
+
 /** Returns an item for each row that shares a key with an earlier row, which is the one to keep. */
-function findDuplicates<Row extends { id: string }>(
+function findDuplicates<Row extends Product | Property>(
   kind: AttentionKind,
   rows: Row[],
   listKeys: (row: Row) => string[],
 ): AttentionItem[] {
-  const keptIdsByKey = new Map<string, string>();
+  const earlierRowsByKey = new Map<string, Row[]>();
   const items: AttentionItem[] = [];
   for (const row of rows) {
-    const keys = listKeys(row);
-    const mergeIntoId = keys.map((key) => keptIdsByKey.get(key)).find((id) => id !== undefined);
-    if (mergeIntoId) items.push({ kind, recordId: row.id, recordCount: 1, value: 0, mergeIntoId });
-    for (const key of keys) if (!keptIdsByKey.has(key)) keptIdsByKey.set(key, row.id);
+    let keptRow: Row | undefined;
+    for (const key of new Set(listKeys(row))) {
+      const earlierRows = earlierRowsByKey.get(key) ?? [];
+      keptRow ??= earlierRows.find((earlierRow) => !isMarkedDistinct(row, earlierRow));
+      earlierRows.push(row);
+      earlierRowsByKey.set(key, earlierRows);
+    }
+    if (keptRow) items.push({ kind, recordId: row.id, recordCount: 1, value: 0, mergeIntoId: keptRow.id });
   }
   return items;
 }

@@ -18,6 +18,8 @@ export interface Product {
   cost_changed_at: Timestamp | null;
   off_catalog: boolean;
   created_by: string;
+  /** Similar products that a manager has marked as not duplicates of this one. */
+  distinct_from_ids: string[];
   archived: boolean;
   replaced_by: string | null;
 }
@@ -35,6 +37,8 @@ export interface Property {
   id: string;
   label: string;
   address_text: string;
+  /** Similar properties that a manager has marked as not duplicates of this one. */
+  distinct_from_ids: string[];
   archived: boolean;
   replaced_by: string | null;
 }

@@ -7,13 +7,14 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { pickChangedFields } from '@/shared/changed-fields';
-import { OnlineCommandButton, OnlineCommandSheet } from '@/shared/online-command';
+import { OnlineCommandButton } from '@/shared/online-command';
 import { ProductPicker } from '@/shared/pickers/product-picker';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
 import { navigateBack } from '@/ui/navigation';
 import { Section } from '@/ui/panel';
 import { useShowToast } from '@/ui/toast';
+import { MergeSheet } from './merge-sheet';
 import { ProductForm } from './product-form';
 
 /** `merge_into` opens the screen on the confirmation of a merge into that product. */
@@ -51,12 +52,20 @@ function MergeButton({ duplicate }: { duplicate: Product }): ReactNode {
         />
       )}
       {keptProduct && (
-        <OnlineCommandSheet
-          command={{ kind: 'merge_products', duplicate_product_id: duplicate.id, product_id: keptProduct.id }}
+        <MergeSheet
+          mergeCommand={{
+            kind: 'merge_products',
+            duplicate_product_id: duplicate.id,
+            product_id: keptProduct.id,
+          }}
+          dismissCommand={
+            keptProduct.id === suggestedId
+              ? { kind: 'update_product', product_id: duplicate.id, distinct_from_id: suggestedId }
+              : undefined
+          }
           label="Merge parts"
           message={`The stock, barcodes and open orders of ${duplicate.name} (${duplicate.sku}) move to ${keptProduct.name} (${keptProduct.sku}). This cannot be undone.`}
-          successMessage={`Merged into ${keptProduct.name}`}
-          onSuccess={navigateBack}
+          keptName={keptProduct.name}
           onClose={() => setKeptProduct(undefined)}
         />
       )}

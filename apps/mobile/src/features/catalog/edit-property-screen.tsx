@@ -9,7 +9,7 @@ import { useAction } from '@/data/hooks/use-action';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { listProperties } from '@/data/queries/properties';
 import { pickChangedFields } from '@/shared/changed-fields';
-import { OnlineCommandButton, OnlineCommandSheet } from '@/shared/online-command';
+import { OnlineCommandButton } from '@/shared/online-command';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
@@ -19,6 +19,7 @@ import { navigateBack } from '@/ui/navigation';
 import { ErrorNotice } from '@/ui/notice';
 import { Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
+import { MergeSheet } from './merge-sheet';
 
 /** `merge_into` opens the screen on the confirmation of a merge into that property. */
 type EditPropertyParams = { id: string; merge_into?: string };
@@ -27,7 +28,8 @@ function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
   const otherProperties = listProperties(useSnapshot()).filter(({ id }) => id !== duplicate.id);
   const isOffline = useIsOffline();
   const [isPicking, setIsPicking] = useState(false);
-  const [keptId, setKeptId] = useState(useLocalSearchParams<EditPropertyParams>().merge_into);
+  const { merge_into: suggestedId } = useLocalSearchParams<EditPropertyParams>();
+  const [keptId, setKeptId] = useState(suggestedId);
   const keptProperty = otherProperties.find(({ id }) => id === keptId);
   if (otherProperties.length === 0) return null;
   return (
@@ -52,16 +54,20 @@ function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
         />
       )}
       {keptProperty && (
-        <OnlineCommandSheet
-          command={{
+        <MergeSheet
+          mergeCommand={{
             kind: 'merge_properties',
             duplicate_property_id: duplicate.id,
             property_id: keptProperty.id,
           }}
+          dismissCommand={
+            keptId === suggestedId
+              ? { kind: 'update_property', property_id: duplicate.id, distinct_from_id: suggestedId }
+              : undefined
+          }
           label="Merge properties"
           message={`Everything issued to ${duplicate.label} will show under ${keptProperty.label}. This cannot be undone.`}
-          successMessage={`Merged into ${keptProperty.label}`}
-          onSuccess={navigateBack}
+          keptName={keptProperty.label}
           onClose={() => setKeptId(undefined)}
         />
       )}

@@ -55,6 +55,7 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
       cost_changed_at: null,
       off_catalog: command.off_catalog,
       created_by: context.actor.memberId,
+      distinct_from_ids: [],
       archived: false,
       replaced_by: null,
     });

@@ -16,6 +16,7 @@ export const createProperty: CommandDefinition<CreatePropertyPayload> = {
       id: command.property_id,
       label: requireText(command.label, 'Enter a label for the property'),
       address_text: command.address_text.trim(),
+      distinct_from_ids: [],
       archived: false,
       replaced_by: null,
     });

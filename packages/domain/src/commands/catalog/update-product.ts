@@ -6,11 +6,12 @@ import type { CommandContext, CommandDefinition } from '../definition';
 import { describeProduct } from '../descriptions';
 import { requireManager, requireProduct, requireText, requireValid } from '../guards';
 import { requireUnusedSku } from './create-product';
+import { addDistinctId, type DistinctFromField } from './distinct-ids';
 
 export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog'>;
 
 /** Carries only the fields that change. */
-export type UpdateProductPayload = Partial<ProductFields> & { product_id: string };
+export type UpdateProductPayload = Partial<ProductFields> & DistinctFromField & { product_id: string };
 
 /**
  * A cost takes effect when the server gets it. If it took effect at the device's time, the cost frozen in a
@@ -48,6 +49,7 @@ export const updateProduct: CommandDefinition<UpdateProductPayload> = {
       barcode: trimToNull(barcode),
       unit: requireText(unit, 'Enter a unit'),
       off_catalog: command.off_catalog ?? product.off_catalog,
+      distinct_from_ids: addDistinctId(product.distinct_from_ids, command),
       ...(unit_cost !== product.unit_cost && recordCostChange(context, product, unit_cost)),
     });
   },
