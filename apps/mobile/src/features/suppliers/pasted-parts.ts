@@ -3,6 +3,7 @@ import { LIMITS } from '@fti/domain/limits';
 import { validatePackSize } from '@fti/domain/orders/packs';
 import { parseOptionalDecimal } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
+import Papa from 'papaparse';
 
 interface PastedParts {
   lines: ProductSupplierLine[];
@@ -16,19 +17,19 @@ export function parsePastedParts(
   products: readonly Pick<Product, 'id' | 'sku'>[],
 ): PastedParts {
   const productIdsBySku = new Map(products.map(({ id, sku }) => [sku.toUpperCase(), id]));
-  const separator = text.includes('\t') ? '\t' : ',';
+  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter: text.includes('\t') ? '\t' : ',' });
   const result: PastedParts = { lines: [], problems: [] };
-  for (const [index, row] of text.split('\n').entries()) {
-    const [sku = '', partNumber = '', packText = '', ...extraCells] = row
-      .split(separator)
-      .map((cell) => cell.trim());
+  for (const [index, row] of rows.entries()) {
+    const cells = row.map((cell) => cell.trim());
+    const [sku = '', partNumber = '', packText = '', ...extraCells] = cells;
     const productId = productIdsBySku.get(sku.toUpperCase());
     const isHeader = index === 0 && productId === undefined && /\bsku\b/i.test(sku);
-    if (row.trim() === '' || isHeader) continue;
+    if (cells.every((cell) => cell === '') || isHeader) continue;
     const packSize = parseOptionalDecimal(packText);
     const packProblem = validatePackSize(packSize);
     const addProblem = (message: string): number => result.problems.push(`Row ${index + 1}: ${message}`);
-    if (productId === undefined) addProblem(`No part has the SKU "${sku.slice(0, LIMITS.codeLength)}"`);
+    if (errors.some((error) => error.row === index)) addProblem('A quotation mark is missing or misplaced');
+    else if (productId === undefined) addProblem(`No part has the SKU "${sku.slice(0, LIMITS.codeLength)}"`);
     else if (extraCells.some(Boolean)) addProblem('It has more than three columns');
     else if (partNumber.length > LIMITS.codeLength) addProblem('The part number is too long');
     else if (packProblem) addProblem(packProblem);
