@@ -24,6 +24,24 @@ test('a manager adds a part, then a bin with levels and opening stock', async ({
   await expect.poll(() => organization.findRows('bins')).toMatchObject([{ quantity: 6, min_level: 2 }]);
 });
 
+for (const { path, field } of [
+  { path: '/bins/new', field: 'Opening stock' },
+  { path: '/orders/new', field: /optional/ },
+]) {
+  test(`a restored draft of ${path} can be discarded`, async ({ page, organization }) => {
+    await signInAndOpen(page, organization.manager, path);
+    await getField(page, field).fill('6');
+    await getButton(page, 'Back').click();
+    await expect(page).toHaveURL('/');
+    await page.goto(path);
+    await expect(getField(page, field)).toHaveValue('6');
+
+    await getButton(page, 'Discard changes').click();
+
+    await expect(getField(page, field)).toHaveValue('');
+  });
+}
+
 test('a manager moves a bin to another shelf offline', async ({ page, context, organization }) => {
   await organization.createBin({ quantity: 5 });
   await openManageScreen(page, organization.manager, 'Bins and levels');

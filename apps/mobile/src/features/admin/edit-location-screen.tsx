@@ -9,6 +9,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { OnlineCommandButton } from '@/shared/online-command';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
 import { navigateBack } from '@/ui/navigation';
@@ -18,7 +19,6 @@ import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { listMemberOptions } from './assignments';
 import { LocationFields, type LocationValues } from './location-fields';
-import { RestoredEditsNotice } from './restored-edits-notice';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
 
@@ -89,7 +89,7 @@ function EditLocationForm({ location }: { location: Location }): ReactNode {
   return (
     <Screen title="Edit location" subtitle={name} footer={<SubmitFooter label="Save location" form={form} />}>
       {location.archived && <ArchivedNotice location={location} />}
-      <RestoredEditsNotice form={form} />
+      <RestoredEditsNotice hasEdits={form.hasEdits} onDiscard={form.discardEdits} />
       <LocationFields form={form} />
       {!location.archived && <StockSection location={location} />}
     </Screen>

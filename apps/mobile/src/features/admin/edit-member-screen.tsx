@@ -4,6 +4,7 @@ import type { MemberUpdate } from '@fti/domain/wire/members';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { MissingScreen } from '@/ui/missing-screen';
 import { navigateBack, navigateHome } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
@@ -13,7 +14,6 @@ import { useShowToast } from '@/ui/toast';
 import { ActivationButton } from './activation-button';
 import { AssignmentSection } from './assignment-section';
 import { listLocationOptions } from './assignments';
-import { RestoredEditsNotice } from './restored-edits-notice';
 import { RoleSection } from './role-section';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
@@ -58,7 +58,7 @@ function EditMemberForm({ member }: { member: Member }): ReactNode {
           <ActivationButton member={member} />
         </Notice>
       )}
-      <RestoredEditsNotice form={form} />
+      <RestoredEditsNotice hasEdits={form.hasEdits} onDiscard={form.discardEdits} />
       <TextField
         label="Name"
         autoCapitalize="words"

@@ -3,6 +3,7 @@ import { validateDisplayName } from '@fti/domain/accounts/members';
 import { INVITATION_LIFETIME, type InvitationRequest } from '@fti/domain/wire/members';
 import type { ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { Column } from '@/ui/layout';
 import { navigateBack } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
@@ -10,7 +11,6 @@ import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
 import { AssignmentSection } from './assignment-section';
 import { listLocationOptions } from './assignments';
-import { RestoredEditsNotice } from './restored-edits-notice';
 import { RoleSection } from './role-section';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
@@ -38,7 +38,7 @@ export function InviteMemberScreen(): ReactNode {
       title="Invite a member"
       footer={<SubmitFooter needsConnection label="Send invitation" form={form} />}
     >
-      <RestoredEditsNotice form={form} />
+      <RestoredEditsNotice hasEdits={form.hasEdits} onDiscard={form.discardEdits} />
       <Column gap="lg">
         <TextField
           label="Name"

@@ -1,12 +1,12 @@
 import { validateLocationName } from '@fti/domain/commands/locations/location-fields';
 import { useState, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { navigateBack } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { listMemberOptions } from './assignments';
 import { LocationFields, type LocationValues } from './location-fields';
-import { RestoredEditsNotice } from './restored-edits-notice';
 import { SubmitFooter } from './submit-footer';
 import { useAdminForm } from './use-admin-form';
 
@@ -42,7 +42,7 @@ export function NewLocationScreen(): ReactNode {
       title="New location"
       footer={<SubmitFooter label={`Add ${form.fields.name.trim()}`} form={form} />}
     >
-      <RestoredEditsNotice form={form} />
+      <RestoredEditsNotice hasEdits={form.hasEdits} onDiscard={form.discardEdits} />
       <LocationFields isNew form={form} />
     </Screen>
   );

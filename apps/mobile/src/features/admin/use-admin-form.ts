@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { Action } from '@/data/hooks/use-action';
 import { useDraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { pickChangedFields } from '@/shared/changed-fields';
@@ -37,8 +36,7 @@ export interface AdminForm<Fields> {
   };
   blockedReason: string | undefined;
   submit: Action<[]>;
-  /** Whether the form opened with changes left from an earlier visit. */
-  hasRestoredEdits: boolean;
+  hasEdits: boolean;
   discardEdits: () => void;
 }
 
@@ -76,12 +74,10 @@ export function useAdminForm<Fields extends object>({
     validate: validateEdits,
     onSubmit: (edits, draft) => onSubmit(applyEdits(edits), draft),
   });
-  const [hasRestoredEdits, setHasRestoredEdits] = useState(() => hasChanges(applyEdits(values)));
 
   function discardEdits(): void {
     setValue('fields', {});
     setValue('assignments', {});
-    setHasRestoredEdits(false);
   }
 
   return {
@@ -94,7 +90,7 @@ export function useAdminForm<Fields extends object>({
     },
     blockedReason: validateEdits(values),
     submit,
-    hasRestoredEdits,
+    hasEdits: hasChanges(applyEdits(values)),
     discardEdits,
   };
 }

@@ -9,8 +9,10 @@ import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { getCurrentLocation } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { pickChangedFields } from '@/shared/changed-fields';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductPicker } from '@/shared/pickers/product-picker';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
@@ -22,6 +24,7 @@ import { useShowToast } from '@/ui/toast';
 import { BinFields, parseLevels, validateBinTexts, type BinTexts } from './bin-fields';
 
 const TITLE = 'New bin';
+const DEFAULT_TEXTS: BinTexts = { code: DEFAULT_SHELF_CODE, minimum: '', maximum: '', openingStock: '' };
 
 interface NewBinValues extends BinTexts {
   locationId: string;
@@ -49,17 +52,10 @@ function NewBinForm({
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const [isPicking, setIsPicking] = useState(false);
+  const defaultValues: NewBinValues = { ...DEFAULT_TEXTS, locationId: defaultLocation.id, productId };
   const { values, setValue, submit } = useDraftForm<NewBinValues>({
     draftKey: `new-bin.${defaultLocation.id}.${productId}`,
-    createInitialValues: (savedValues) =>
-      savedValues ?? {
-        locationId: defaultLocation.id,
-        productId,
-        code: DEFAULT_SHELF_CODE,
-        minimum: '',
-        maximum: '',
-        openingStock: '',
-      },
+    createInitialValues: (savedValues) => savedValues ?? defaultValues,
     validate: (submitted) => validateNewBin(snapshot, submitted),
     async onSubmit(submitted, draft) {
       const opening_qty = parseOptionalDecimal(submitted.openingStock) ?? 0;
@@ -75,6 +71,12 @@ function NewBinForm({
   });
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
   const product = snapshot.getRow('products', values.productId);
+  const editedNames = Object.keys(pickChangedFields(defaultValues, values)) as (keyof NewBinValues)[];
+
+  function discardEdits(): void {
+    for (const name of editedNames) setValue(name, defaultValues[name]);
+  }
+
   return (
     <Screen
       title={TITLE}
@@ -86,6 +88,7 @@ function NewBinForm({
         />
       }
     >
+      <RestoredEditsNotice hasEdits={editedNames.length > 0} onDiscard={discardEdits} />
       <ErrorNotice message={submit.error} />
       <RowGroup>
         <LocationPickerRow

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { addStockLine, resolveStockLines, type StockLine } from '@/shared/stock/stock-lines';
@@ -81,6 +82,14 @@ function ExternalOrderForm({ defaultLocation }: { defaultLocation: Location }): 
   const location = useSnapshot().getRow('locations', values.locationId) ?? defaultLocation;
   const addPart = (productId: string, quantity: number): void =>
     setValue('lines', (lines) => addStockLine(lines, productId, quantity));
+
+  function discardEdits(): void {
+    setValue('locationId', defaultLocation.id);
+    setValue('reference', '');
+    setValue('lines', []);
+  }
+
+  const hasEdits = values.lines.length > 0 || values.reference !== '' || location.id !== defaultLocation.id;
   const footer = (
     <>
       <ProductInputBar locationId={location.id} onProduct={({ id }, quantity) => addPart(id, quantity)} />
@@ -94,6 +103,7 @@ function ExternalOrderForm({ defaultLocation }: { defaultLocation: Location }): 
   );
   return (
     <Screen title={TITLE} footer={footer}>
+      <RestoredEditsNotice hasEdits={hasEdits} onDiscard={discardEdits} />
       <RowGroup>
         <LocationPickerRow
           preposition="Deliver to"
