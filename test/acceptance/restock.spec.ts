@@ -36,6 +36,15 @@ test('acceptance 3: a line for 8 is proposed, and running again adds no duplicat
   expect(await listActiveLines(organization)).toMatchObject([{ qty_ordered: 8 }]);
 });
 
+test('one tap on Location Detail proposes its low bins', async ({ page, organization }) => {
+  await organization.createBin(LOW_BIN);
+  await signInAndOpen(page, organization.technician, `/locations/${organization.vanId}`);
+
+  await getButton(page, 'Propose Restock').click();
+
+  await expect(getButton(page, /^Van 1 · Restock proposal.* 1 part$/)).toBeVisible();
+});
+
 test('acceptance 4: a technician has no Approve button, and a manager approves', async ({
   page,
   deskPage,
@@ -120,7 +129,7 @@ test('a manager enters an external order', async ({ page, organization }) => {
   const bin = await organization.createBin();
   await openRestock(page, organization, organization.manager);
 
-  await getButton(page, 'Enter an external order').click();
+  await getButton(page, 'External order').click();
   await addPartBySearch(page, 'PEX elbow');
   await enterQuantity(page, '25');
   await getButton(page, 'Save order for Van 1').click();

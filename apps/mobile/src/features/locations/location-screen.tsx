@@ -74,7 +74,7 @@ export function LocationScreen(): ReactNode {
           />
         )
       }
-      footer={!location.archived && <LocationActions locationId={id} />}
+      footer={!location.archived && <LocationActions location={location} />}
     >
       {isDesk && overview}
       {view === 'movements' ? (

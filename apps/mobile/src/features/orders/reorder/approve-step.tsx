@@ -3,19 +3,18 @@ import { groupByKey, type Group } from '@fti/domain/group-by-key';
 import { formatMoney, sumAmounts } from '@fti/domain/money';
 import { formatCount, joinDetails } from '@fti/domain/text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { useOnlineCommand } from '@/shared/use-online-command';
+import { useProposeRestock } from '@/shared/use-propose-restock';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorNotice } from '@/ui/notice';
-import { PagedRowGroup } from '@/ui/paged-row-group';
 import { RowGroup } from '@/ui/panel';
 import { ProposalLineSheet } from '../detail/proposal-line-sheet';
 import { describeBinLevels } from '../order-text';
-import { useProposeRestock } from '../restock/use-propose-restock';
 import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
 import { listProposals, listReorderLines, roundUpLine, type ReorderLine } from './reorder-lines';
 import { openStep } from './step-bar';
@@ -53,36 +52,38 @@ function ApproveButton({ lines }: { lines: ReorderLine[] }): ReactNode {
   );
 }
 
-function ProposalChecklist({ lines, exclusions }: { lines: ReorderLine[]; exclusions: IdSet }): ReactNode {
-  const proposeRestock = useProposeRestock(undefined);
+function buildProposalRows(lines: ReorderLine[], exclusions: IdSet): ReactElement[] {
   const groups = groupByOrder(lines);
   const orderIds = groups.map(([{ line }]) => line.order_id);
+  const rows = groups.map((group) => {
+    const [{ line, locationName }] = group;
+    return (
+      <GroupCheckbox
+        key={line.order_id}
+        id={line.order_id}
+        title={locationName}
+        subtitle={formatCount(group.length, 'part')}
+        lines={group}
+        exclusions={exclusions}
+      />
+    );
+  });
+  if (rows.length <= 1) return rows;
+  return [
+    <CheckboxRow
+      key="all"
+      title="Every proposal"
+      isChecked={!orderIds.some((id) => exclusions.ids.has(id))}
+      onChange={(isChecked) => exclusions.setIncluded(orderIds, !isChecked)}
+    />,
+    ...rows,
+  ];
+}
+
+function ProposeButton(): ReactNode {
+  const proposeRestock = useProposeRestock(undefined);
   return (
     <>
-      {groups.length > 0 && (
-        <PagedRowGroup>
-          {groups.length > 1 && (
-            <CheckboxRow
-              title="Every proposal"
-              isChecked={!orderIds.some((id) => exclusions.ids.has(id))}
-              onChange={(isChecked) => exclusions.setIncluded(orderIds, !isChecked)}
-            />
-          )}
-          {groups.map((group) => {
-            const [{ line, locationName }] = group;
-            return (
-              <GroupCheckbox
-                key={line.order_id}
-                id={line.order_id}
-                title={locationName}
-                subtitle={formatCount(group.length, 'part')}
-                lines={group}
-                exclusions={exclusions}
-              />
-            );
-          })}
-        </PagedRowGroup>
-      )}
       <ErrorNotice message={proposeRestock.error} />
       <Button
         label="Check for low bins now"
@@ -137,15 +138,16 @@ export function ApproveStep(): ReactNode {
       step="approve"
       controls={
         <>
+          <ProposeButton />
           <RoundingOption
             proposedLines={proposedLines}
             roundedLines={roundedLines}
             isChecked={roundsUp}
             onChange={setRoundsUp}
           />
-          <ProposalChecklist lines={allLines} exclusions={exclusions} />
         </>
       }
+      orderRows={buildProposalRows(allLines, exclusions)}
       footer={<ApproveButton lines={lines} />}
       label="Proposed parts"
       items={lines}

@@ -28,8 +28,6 @@ import { EmptyState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { PagedRowGroup } from '@/ui/paged-row-group';
-import { Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
 import { HandoverSheet, toSeenLine } from './handover-sheet';
@@ -174,24 +172,24 @@ export function PickStep(): ReactNode {
         />
       )}
       {shortfalls.length > 0 && <ShortfallNotice shortfalls={shortfalls} />}
-      <Section title="Confirm a handover">
-        <PagedRowGroup>
-          {findPickOrders(snapshot, warehouse.id).map((order) => (
-            <HandoverRow
-              key={order.id}
-              order={order}
-              allocations={allocations}
-              onPress={() => setOpenOrder(order)}
-            />
-          ))}
-        </PagedRowGroup>
-      </Section>
+      <Text variant="overline" color="muted" role="heading" aria-level={2}>
+        Confirm a handover
+      </Text>
     </>
   );
+  const pickOrders = warehouse ? findPickOrders(snapshot, warehouse.id) : [];
   return (
     <StepLayout
       step="pick"
       controls={controls}
+      orderRows={pickOrders.map((order) => (
+        <HandoverRow
+          key={order.id}
+          order={order}
+          allocations={allocations}
+          onPress={() => setOpenOrder(order)}
+        />
+      ))}
       footer={warehouse && <PrintButton warehouseId={warehouse.id} />}
       label="Pick list"
       items={[...picks, ...shortfalls]}

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Column } from '@/ui/layout';
 import { ListHeading } from '@/ui/list-heading';
+import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Pane } from '@/ui/pane';
-import { Screen, ScrollColumn } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
@@ -13,6 +14,8 @@ interface StepLayoutProps<Item> {
   step: ReorderStep;
   /** Beside the lines at desk size, and above them on a phone. */
   controls: ReactNode;
+  /** One keyed row for each order, under `controls`. */
+  orderRows?: ReactElement[];
   footer: ReactNode;
   label: string;
   items: Item[];
@@ -31,6 +34,7 @@ interface StepLayoutProps<Item> {
 export function StepLayout<Item>({
   step,
   controls,
+  orderRows = [],
   footer,
   getHeading,
   renderRow,
@@ -44,7 +48,17 @@ export function StepLayout<Item>({
       list={
         <Pane footer={footer}>
           <StepBar step={step} />
-          <ScrollColumn>{controls}</ScrollColumn>
+          <VirtualList
+            items={orderRows}
+            getKey={(row) => String(row.key)}
+            renderItem={(row) => row}
+            header={
+              <Column padding="lg" gap="lg">
+                {controls}
+              </Column>
+            }
+            empty={<></>}
+          />
         </Pane>
       }
       detail={<DataTable {...table} />}
@@ -61,6 +75,7 @@ export function StepLayout<Item>({
         header={
           <Column padding="md" gap="lg">
             {controls}
+            {orderRows.length > 0 && <PagedRowGroup>{orderRows}</PagedRowGroup>}
           </Column>
         }
         renderItem={({ item, startsSection }) => (

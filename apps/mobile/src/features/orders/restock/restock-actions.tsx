@@ -2,10 +2,10 @@ import type { Location } from '@fti/domain/rows/locations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { useProposeRestock } from '@/shared/use-propose-restock';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
-import { useProposeRestock } from './use-propose-restock';
 
 interface RestockActionsProps {
   /** Undefined means all locations. */
@@ -15,7 +15,9 @@ interface RestockActionsProps {
 
 export function RestockActions({ location, onOpenOrder }: RestockActionsProps): ReactNode {
   const snapshot = useSnapshot();
-  const proposeRestock = useProposeRestock(location, onOpenOrder);
+  const proposeRestock = useProposeRestock(location, (orderId) => {
+    if (orderId) onOpenOrder(orderId);
+  });
   return (
     <>
       <ErrorNotice message={proposeRestock.error} />
@@ -23,14 +25,14 @@ export function RestockActions({ location, onOpenOrder }: RestockActionsProps): 
         <Row align="stretch">
           <Button
             fill
-            label="Enter an external order"
+            label="External order"
             variant="secondary"
             shape="compact"
             onPress={() => router.push(location ? `/orders/new?location=${location.id}` : '/orders/new')}
           />
           <Button
             fill
-            label="Approve and send many"
+            label="Approve in bulk"
             variant="secondary"
             shape="compact"
             onPress={() => router.push('/reorder')}

@@ -2,19 +2,22 @@ import { findProposal, needsProposalLine } from '@fti/domain/orders/restock';
 import type { Location } from '@fti/domain/rows/locations';
 import { formatCount } from '@fti/domain/text';
 import { useAction, type Action } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useClient } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { useShowToast } from '@/ui/toast';
 
-/** Proposes a restock of `location` and passes its proposal to `onProposal`, or of all locations when undefined. */
+/**
+ * Proposes a restock of `location`, or of all locations when it is undefined. `onComplete` gets the id of the
+ * location's proposal, if it has one.
+ */
 export function useProposeRestock(
   location: Location | undefined,
-  onProposal?: (orderId: string) => void,
+  onComplete?: (orderId: string | undefined) => void,
 ): Action<[]> {
   const client = useClient();
-  const snapshot = useSnapshot();
   const showToast = useShowToast();
   return useAction(async () => {
+    const snapshot = client.replica.snapshot.getValue();
     const lowBins = (location ? [location] : listLocations(snapshot))
       .flatMap(({ id }) => snapshot.findRows('bins', { location_id: id }))
       .filter((bin) => needsProposalLine(snapshot, bin));
@@ -28,6 +31,6 @@ export function useProposeRestock(
           : 'Nothing new to propose. No bin is low without an order.',
     });
     const proposal = location && findProposal(client.replica.snapshot.getValue(), location.id);
-    if (proposal) onProposal?.(proposal.id);
+    onComplete?.(proposal?.id);
   });
 }
