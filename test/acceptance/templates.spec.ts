@@ -44,11 +44,12 @@ test('an interrupted application continues with the locations that are left', as
   expect(await organization.findRows('bins')).toHaveLength(900);
 });
 
-test('levels are typed down a column, past the first page of rows', async ({ deskPage, organization }) => {
+test('levels are typed down a column, past the rows that mount first', async ({ deskPage, organization }) => {
   await createEmptyBins(organization, organization.vanId, 60);
   await signInAndOpen(deskPage, organization.manager, `/levels?location=${organization.vanId}`);
 
-  await getField(deskPage, /^Minimum of .* size 48 /).click();
+  for (const size of [8, 18, 28, 38, 48])
+    await getField(deskPage, new RegExp(`^Minimum of .* size ${size} `)).click();
   for (const key of ['3', 'Enter', ...'4.5', 'ArrowDown', '5']) await deskPage.keyboard.press(key);
   await getButton(deskPage, 'Save 3 bins').click();
 

@@ -1,10 +1,9 @@
 import { formatQuantity } from '@fti/domain/quantity';
 import { joinDetails } from '@fti/domain/text';
-import { memo, useCallback, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 import type { BinView } from '@/data/queries/bins';
 import { ShelfTag } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { NumberCell, NumberCellHeading, type CellState } from '@/ui/number-cell';
 import { Text } from '@/ui/text';
@@ -21,7 +20,9 @@ import {
 } from './level-edits';
 import type { LevelsForm } from './use-levels-form';
 
-const PAGE_SIZE = 50;
+const INITIAL_ROW_COUNT = 10;
+/** In screen heights. Two stay mounted on each side of the visible one, so the focus has a row to move to. */
+const WINDOW_SIZE = 5;
 
 interface LevelRowProps extends Pick<LevelsForm, 'editLevels'> {
   view: BinView;
@@ -29,7 +30,6 @@ interface LevelRowProps extends Pick<LevelsForm, 'editLevels'> {
   texts: LevelTexts | undefined;
   /** The mounted inputs of each column, by row index. */
   inputs: Record<LevelName, Map<number, TextInput | null>>;
-  onFocusRow: (rowIndex: number) => void;
 }
 
 const styles = StyleSheet.create({
@@ -42,7 +42,6 @@ const LevelRow = memo(function LevelRow({
   texts,
   inputs,
   editLevels,
-  onFocusRow,
 }: LevelRowProps): ReactNode {
   const colors = useColors();
   const isDesk = useIsDesk();
@@ -69,7 +68,7 @@ const LevelRow = memo(function LevelRow({
             value={getLevelText(bin, texts, name)}
             state={name in changedLevels ? changedState : 'saved'}
             onChangeText={(text) => editLevels([bin.id], { [name]: text })}
-            onFocus={() => onFocusRow(rowIndex)}
+            onFocus={() => undefined}
             onMoveFocus={(rowOffset) => inputs[name].get(rowIndex + rowOffset)?.focus()}
           />
         ))}
@@ -83,15 +82,10 @@ const LevelRow = memo(function LevelRow({
   );
 });
 
-/** Rows are added a page at a time instead of being recycled, which would break the focus and the tab order. */
+/** A `FlatList`, because `VirtualList` recycles rows on a phone, which would hand the focus to another bin. */
 export function LevelGrid({ views, form }: { views: BinView[]; form: LevelsForm }): ReactNode {
   const colors = useColors();
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const [inputs] = useState<LevelRowProps['inputs']>(() => ({ min_level: new Map(), max_level: new Map() }));
-  const mountNextRow = useCallback(
-    (rowIndex: number) => setRowLimit((limit) => (rowIndex + 1 < limit ? limit : limit + PAGE_SIZE)),
-    [],
-  );
   return (
     <Column fill>
       <View style={[styles.row, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}>
@@ -105,26 +99,24 @@ export function LevelGrid({ views, form }: { views: BinView[]; form: LevelsForm 
           <NumberCellHeading title="Max" />
         </Row>
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        {views.slice(0, rowLimit).map((view, rowIndex) => (
+      <FlatList
+        data={views}
+        keyExtractor={(view) => view.bin.id}
+        renderItem={({ item, index }) => (
           <LevelRow
-            key={view.bin.id}
-            view={view}
-            rowIndex={rowIndex}
-            texts={form.edits[view.bin.id]}
+            view={item}
+            rowIndex={index}
+            texts={form.edits[item.bin.id]}
             inputs={inputs}
             editLevels={form.editLevels}
-            onFocusRow={mountNextRow}
-          />
-        ))}
-        {views.length > rowLimit && (
-          <Button
-            label={`Show more (${views.length - rowLimit} left)`}
-            variant="plain"
-            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
           />
         )}
-      </ScrollView>
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        // Android cannot focus an input in a clipped row.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+      />
     </Column>
   );
 }
