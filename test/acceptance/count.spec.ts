@@ -327,6 +327,18 @@ test.describe('at a desk', () => {
     ).toBeVisible();
   });
 
+  test('an unconfirmed count offers a new count of its location', async ({ page, organization }) => {
+    const bin = await organization.createBin({ quantity: 12 });
+    const countId = await organization.technician.applyCommand(
+      buildCount(bin, 3, getTimeMinutesAgo(0), { kind: 'submit_count' }),
+    );
+    await signInAndOpen(page, organization.manager, `/counts/${countId}`);
+
+    await getButton(page, 'Count again').click();
+
+    await expect(page).toHaveURL(`/count?location=${organization.vanId}`);
+  });
+
   test("a manager marks a technician's first count as opening stock", async ({ page, organization }) => {
     const bin = await organization.createBin({ quantity: 0 });
     const countId = await organization.technician.applyCommand(buildCount(bin, 10, getTimeMinutesAgo(0)));

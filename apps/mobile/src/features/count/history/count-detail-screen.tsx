@@ -2,12 +2,13 @@ import { describeLocation } from '@fti/domain/commands/descriptions';
 import { joinDetails } from '@fti/domain/text';
 import { formatDateTime } from '@fti/domain/time';
 import type { CountDetail } from '@fti/domain/wire/counts';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { RowGroup } from '@/ui/panel';
@@ -60,6 +61,11 @@ export function CountDetailScreen(): ReactNode {
       }
       layout="fill"
       isWide
+      footer={
+        count?.confirmed_at === null && (
+          <Button label="Count again" onPress={() => router.push(`/count?location=${count.location_id}`)} />
+        )
+      }
     >
       {data ? (
         <CountDetails detail={data} onChange={refetch} />
