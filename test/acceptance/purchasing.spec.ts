@@ -77,6 +77,26 @@ test('a purchase order is downloaded again from the list', async ({ deskPage, or
   expect(file.name).toBe(`${number.toLowerCase()}.pdf`);
 });
 
+test("an order's title keeps its purchase order number on one line of a phone", async ({
+  page,
+  organization,
+}) => {
+  const { number, line } = await createPurchaseOrder(organization);
+  const order = await getOrderOfLine(organization, line);
+  await signInAndOpen(page, organization.manager, `/orders/${order.id}`);
+
+  const lineCount = await page
+    .getByRole('heading', { name: /^Northside Pipe/ })
+    .evaluate(({ firstChild: textNode }, numberLength) => {
+      const range = document.createRange();
+      range.setStart(textNode, textNode.length - numberLength);
+      range.setEnd(textNode, textNode.length);
+      return range.getClientRects().length;
+    }, number.length);
+
+  expect(lineCount).toBe(1);
+});
+
 test('the filtered parts get a supplier and a pack size together', async ({ deskPage, organization }) => {
   for (const name of ['PEX elbow', 'PEX tee', 'Wax ring']) await organization.createProduct({ name });
   await signInAndOpen(deskPage, organization.manager, '/suppliers');

@@ -5,8 +5,12 @@ import { joinDetails } from '@fti/domain/text';
 import { formatDate } from '@fti/domain/time';
 import { describeLevels } from '@/shared/stock/stock-descriptions';
 
+const NON_BREAKING_HYPHEN = '\u2011';
+
+/** A purchase order's number gets non-breaking hyphens, so that it wraps as one word. */
 export function getOrderName(order: Order): string {
   if (order.is_opening_stock) return 'Opening stock';
+  if (order.reference && order.purchase_order_id) return order.reference.replace(/-/g, NON_BREAKING_HYPHEN);
   if (order.reference) return order.reference;
   if (order.source === 'external') return 'External order';
   return order.approved_by === null ? 'Restock proposal' : 'Restock order';
