@@ -53,6 +53,10 @@ test.describe('at a desk', () => {
       ]);
     });
 
+    await test.step('see no 30-day change on the first day', async () => {
+      await expect(getText(page, 'No change in 30 days')).toBeHidden();
+    });
+
     await test.step('trace its loss to a record, and review it', async () => {
       await getButton(page, '$180 lost in Van 2').click();
       await page.getByRole('row', { name: /Condensate pump.*−\$180\.00/ }).click();
@@ -102,6 +106,13 @@ test.describe('at a desk', () => {
       await expect(page).toHaveURL(url);
       await page.goBack();
     }
+  });
+
+  test('an attention item that is worth a few cents shows no "$0"', async ({ page, organization }) => {
+    await organization.createBin({ quantity: 1, unit_cost: 0.25 });
+    await signIn(page, organization.manager);
+
+    await expect(getAttentionItems(page, 'Van 1 needs a count')).toHaveText(/on record$/);
   });
 
   test('a false duplicate is dismissed', async ({ page, organization }) => {

@@ -88,7 +88,7 @@ export function AttentionList({ fleet, header }: AttentionListProps): ReactNode 
         title={entry.title}
         subtitle={entry.subtitle}
         trailing={
-          entry.value > 0 ? (
+          Math.round(entry.value) > 0 ? (
             <Text variant="label">{formatRoundedMoney(entry.value, currency)}</Text>
           ) : undefined
         }

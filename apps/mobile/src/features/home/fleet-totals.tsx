@@ -31,9 +31,11 @@ function ScoreCard({ locations }: { locations: RankedLocation[] }): ReactNode {
   return (
     <MetricCard title="Average score" value={String(score)} badge={<Badge label={word} tone={tone} />}>
       <ScoreTrend trend={trend} />
-      <Text variant="caption" color="muted">
-        {`${change === 0 ? 'No change' : formatSignedQuantity(change)} in ${TREND_DAYS} days`}
-      </Text>
+      {trend.length > 1 && (
+        <Text variant="caption" color="muted">
+          {`${change === 0 ? 'No change' : formatSignedQuantity(change)} in ${TREND_DAYS} days`}
+        </Text>
+      )}
     </MetricCard>
   );
 }

@@ -17,7 +17,7 @@ const EXPLANATIONS: Record<ReportName, string> = {
   losses: 'Adjustments and count differences, less what was reversed or later explained.',
   purchases: 'Parts accepted from receipts, less returns, at the price paid before tax.',
   reconciliation:
-    'Opening + in − out = closing. Cost changes are new catalog costs, and store prices that differ from the catalog.',
+    'Opening + in − out + cost changes = closing. Cost changes are new catalog costs, and store prices that differ from the catalog.',
 };
 
 export function ReportTotals({ name, preview }: { name: ReportName; preview: ReportPreview }): ReactNode {
