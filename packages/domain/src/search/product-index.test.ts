@@ -72,3 +72,14 @@ test('another size is a partial match, after the right size however that is word
     { product: { id: 'large' }, isPartial: true },
   ]);
 });
+
+test.for(['VL-BL-30', 'vl bl 30', 'BOX-30'])('the exact code "%s" has no partial matches', (query) => {
+  const products = [
+    buildProduct({ id: 'valve', sku: 'VL-BL-30', name: 'Stop cock', barcode: 'BOX-30' }),
+    buildProduct({ id: 'fuse', sku: 'FUS-20', name: '30 A cartridge fuse' }),
+  ];
+  const index = new ProductIndex();
+  index.indexNextRows(buildCatalog(products), Infinity);
+
+  expect(searchIds(index, products, query)).toEqual(['valve']);
+});

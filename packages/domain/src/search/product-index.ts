@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import type { Product } from '../rows/catalog';
 import { CodeIndex } from './code-index';
 import { TitleIndex, type SearchOptions } from './title-index';
+import { compactCode } from './tokenizer';
 import { selectLikelyMatches } from './unindexed-matches';
 
 /** One word of four or more characters with a digit or a dash, other than a size such as 1-1/2 or 20x25. */
@@ -36,22 +37,29 @@ export class ProductIndex {
     if (this.isCurrent(catalog) && this.codes.productCount > this.products.length) this.resetIndex();
   }
 
-  /** Returns active products, best first. An exact SKU or barcode precedes every other match. */
+  /**
+   * Returns active products, best first. An exact SKU or barcode precedes every other match, and excludes
+   * partial matches, which would share only a fragment of the code.
+   */
   searchProducts(catalog: Catalog, fullQuery: string, options: SearchOptions): ProductMatch[] {
     const query = fullQuery.slice(0, LIMITS.nameLength).trim();
     if (!this.isCurrent(catalog)) this.indexLikelyMatches(catalog, query, options);
     const titleMatches = this.titles.searchTitles(query, options);
     const { skuMatches, barcodeMatches } = this.codes.findFragmentMatches(query, options);
     const possibleOwners = this.isCurrent(catalog) ? this.codes.findPossibleOwners(query) : this.products;
+    const codeMatches = findCodeMatches(catalog, query, possibleOwners);
+    const isExactCode =
+      codeMatches.length > 0 || skuMatches.some(({ sku }) => compactCode(sku) === compactCode(query));
     const fullMatches = [
-      ...findCodeMatches(catalog, query, possibleOwners).map(({ product }) => product),
+      ...codeMatches.map(({ product }) => product),
       ...(CODE_LIKE_PATTERN.test(query) ? skuMatches : []),
       ...titleMatches.filter((match) => match.matchesEveryTerm),
       ...skuMatches,
       ...barcodeMatches,
     ];
     const fullMatchIds = new Set(fullMatches.map(({ id }) => id));
-    return Array.from(new Set([...fullMatches, ...titleMatches].map(({ id }) => id)))
+    const matches = isExactCode ? fullMatches : [...fullMatches, ...titleMatches];
+    return Array.from(new Set(matches.map(({ id }) => id)))
       .flatMap((id) => catalog.getRow('products', id) ?? [])
       .filter((product) => !product.archived)
       .slice(0, options.limit)
