@@ -50,12 +50,28 @@ test('a double tap on Confirm issues once', async ({ page, organization }) => {
   expect(await organization.getQuantity(bin)).toBe(4);
 });
 
+test('the second tap of a double tap does not press the next screen', async ({ page, organization }) => {
+  await organization.createBin({ quantity: 5 });
+  await signIn(page, organization.technician);
+  await getButton(page, 'Issue').click();
+  await addPartBySearch(page, 'PEX elbow');
+  await chooseProperty(page, 'Unit 4B');
+  await getButton(page, 'Quantity 1').click();
+
+  // The sheet's button covers the one that confirms the issue.
+  await getButton(page, 'Set to 1').dblclick({ delay: 50 });
+  await getButton(page, 'One more').dblclick({ delay: 50 });
+
+  await expect(getButton(page, 'Issue 3 to Unit 4B')).toBeVisible();
+});
+
 test('a shortage can be recorded as found without losing the draft', async ({ page, organization }) => {
   await organization.createProduct({ name: 'Wax ring' });
   await signIn(page, organization.technician);
   await getButton(page, 'Issue').click();
   await addPartBySearch(page, 'Wax ring');
   await chooseProperty(page, 'Unit 4B');
+  await expect(getText(page, 'Record where the part came from, or remove it.')).toBeVisible();
 
   await getButton(page, 'Record as found').click();
   await getButton(page, 'Add 1 as found').click();

@@ -1,11 +1,6 @@
 import { deriveBinId, deriveId } from '@fti/domain/ids';
 import { LIMITS } from '@fti/domain/limits';
-import {
-  addQuantities,
-  formatQuantity,
-  formatSignedQuantity,
-  subtractQuantities,
-} from '@fti/domain/quantity';
+import { addQuantities, formatQuantity, subtractQuantities } from '@fti/domain/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Bin } from '@fti/domain/rows/stock';
@@ -20,8 +15,6 @@ import { CountQuestions, useCountQuestions } from '@/shared/stock/count-question
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
-import { StatisticStrip } from '@/ui/figure';
-import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigation';
 import { ErrorNotice } from '@/ui/notice';
@@ -49,7 +42,7 @@ interface AdjustFormProps {
   product: Product;
   /** Undefined when the part is found in a location that has no bin for it. */
   bin: Bin | undefined;
-  defaultValues: AdjustValues;
+  createInitialValues: (savedValues: AdjustValues | undefined) => AdjustValues;
   replacesClientId: string | undefined;
 }
 
@@ -57,7 +50,7 @@ export function AdjustForm({
   location,
   product,
   bin,
-  defaultValues,
+  createInitialValues,
   replacesClientId,
 }: AdjustFormProps): ReactNode {
   const client = useClient();
@@ -66,7 +59,7 @@ export function AdjustForm({
   const binId = bin?.id ?? deriveBinId(location.id, code, product.id);
   const { values, setValue, draft, submit } = useDraftForm({
     draftKey: `adjust.${replacesClientId ?? binId}`,
-    createInitialValues: (savedValues: AdjustValues | undefined) => savedValues ?? defaultValues,
+    createInitialValues,
     validate: (submittedValues) => validateAdjustment(submittedValues, availableQuantity),
     onSubmit: queueAdjustment,
   });
@@ -105,20 +98,12 @@ export function AdjustForm({
 
   const footer = (
     <>
-      <Row wrap justify="center">
-        <Choice
-          label="Direction"
-          layout="wrappingSegments"
-          options={DIRECTION_OPTIONS}
-          value={values.direction}
-          onChange={(direction) => setValue('direction', direction)}
-        />
-        <Stepper
-          label={product.name}
-          value={values.amount}
-          onChange={(amount) => setValue('amount', amount)}
-        />
-      </Row>
+      <Choice
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+        value={values.direction}
+        onChange={(direction) => setValue('direction', direction)}
+      />
       <Choice
         label="Reason"
         layout="wrappingSegments"
@@ -141,15 +126,16 @@ export function AdjustForm({
     <Screen title="Manual Adjust" subtitle={location.name} footer={footer}>
       <RowGroup>
         <ListRow leading={<ShelfTag code={code} />} title={product.name} subtitle={product.sku} />
-        <StatisticStrip
-          statistics={[
-            { label: 'Now', value: formatQuantity(onHand) },
-            { label: 'Change', value: formatSignedQuantity(qtyDelta), color: 'accent' },
-            {
-              label: 'After',
-              value: formatQuantity(isAlreadyCounted ? onHand : addQuantities(onHand, qtyDelta)),
-            },
-          ]}
+        <ListRow
+          title={`${formatQuantity(onHand)} now`}
+          subtitle={`${formatQuantity(isAlreadyCounted ? onHand : addQuantities(onHand, qtyDelta))} after`}
+          trailing={
+            <Stepper
+              label={product.name}
+              value={values.amount}
+              onChange={(amount) => setValue('amount', amount)}
+            />
+          }
         />
       </RowGroup>
       <CountQuestions questions={questions} />

@@ -33,7 +33,7 @@ export function AdjustScreen(): ReactNode {
       location={location}
       product={product}
       bin={bin}
-      defaultValues={createAdjustValues(rejected, parseDecimal(found))}
+      createInitialValues={(savedValues) => createAdjustValues(savedValues, rejected, parseDecimal(found))}
       replacesClientId={rejected?.client_id}
     />
   );

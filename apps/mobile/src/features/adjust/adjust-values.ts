@@ -17,7 +17,17 @@ export const REASONS_BY_DIRECTION: Record<Direction, AdjustReason[]> = {
   add: ['found', 'correction', 'other'],
 };
 
-export function createAdjustValues(rejected: AdjustPayload | undefined, foundQuantity: number): AdjustValues {
+/** A shortage's `foundQuantity` overrides `savedValues`, which may be an abandoned removal from the same bin. */
+export function createAdjustValues(
+  savedValues: AdjustValues | undefined,
+  rejected: AdjustPayload | undefined,
+  foundQuantity: number,
+): AdjustValues {
+  if (foundQuantity > 0) {
+    const note = savedValues?.reason === 'found' ? savedValues.note : '';
+    return { direction: 'add', amount: foundQuantity, reason: 'found', note };
+  }
+  if (savedValues) return savedValues;
   if (rejected) {
     const direction = rejected.qty_delta > 0 ? 'add' : 'remove';
     return {
@@ -27,7 +37,6 @@ export function createAdjustValues(rejected: AdjustPayload | undefined, foundQua
       note: rejected.note ?? '',
     };
   }
-  if (foundQuantity > 0) return { direction: 'add', amount: foundQuantity, reason: 'found', note: '' };
   return { direction: 'remove', amount: 1, reason: null, note: '' };
 }
 

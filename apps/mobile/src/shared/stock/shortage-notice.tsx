@@ -15,6 +15,10 @@ interface ShortageNoticeProps {
   requestedQuantity: number;
 }
 
+function RemedyButton({ label, href }: { label: string; href: string }): ReactNode {
+  return <Button fill label={label} variant="secondary" shape="compact" onPress={() => router.push(href)} />;
+}
+
 /** "Only N on hand", with the ways to get the missing stock onto the books. The draft stays. */
 export function ShortageNotice({
   locationId,
@@ -24,31 +28,24 @@ export function ShortageNotice({
 }: ShortageNoticeProps): ReactNode {
   const onHand = bin?.quantity ?? 0;
   const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${productId}`;
-  const remedies = [
-    { label: 'Receive', href: '/receive' },
-    { label: 'Scan a receipt', href: `/scan-receipt?location=${locationId}` },
-    { label: 'Transfer in', href: `/transfer?to=${locationId}&product=${productId}` },
-    {
-      label: 'Record as found',
-      href: `/adjust?${target}&found=${subtractQuantities(requestedQuantity, onHand)}`,
-    },
-  ];
+  const foundQuantity = subtractQuantities(requestedQuantity, onHand);
   return (
     <Notice
       tone="danger"
       title={describeShortage(onHand)}
-      message="Lower the quantity, or record where the rest came from."
+      message={
+        onHand === 0
+          ? 'Record where the part came from, or remove it.'
+          : 'Lower the quantity, or record where the rest came from.'
+      }
     >
-      <Row wrap>
-        {remedies.map(({ label, href }) => (
-          <Button
-            key={label}
-            label={label}
-            variant="secondary"
-            shape="compact"
-            onPress={() => router.push(href)}
-          />
-        ))}
+      <Row align="stretch">
+        <RemedyButton label="Receive" href="/receive" />
+        <RemedyButton label="Scan a receipt" href={`/scan-receipt?location=${locationId}`} />
+      </Row>
+      <Row align="stretch">
+        <RemedyButton label="Transfer in" href={`/transfer?to=${locationId}&product=${productId}`} />
+        <RemedyButton label="Record as found" href={`/adjust?${target}&found=${foundQuantity}`} />
       </Row>
     </Notice>
   );

@@ -24,8 +24,8 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
   return (
     <Column padding="md" gap="sm">
       <Text variant="label">{product.name}</Text>
-      <Row justify="space-between" wrap>
-        <Column>
+      <Row>
+        <Column fill>
           <Text variant="detail" color="muted">
             {bin ? `Shelf ${bin.code}` : 'No bin here'}
           </Text>
