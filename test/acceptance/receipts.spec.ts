@@ -146,17 +146,54 @@ test('the review posts only what the reviewer kept, in stock units', async ({ pa
   await expect.poll(() => organization.findRows('bins')).toMatchObject([{ id: bin.id, quantity: 25 }]);
 });
 
-test('the review asks whether a count already found the parts', async ({ page, organization }) => {
-  const bin = await organization.createBin();
-  await organization.technician.applyCommand(buildCount(bin, 9, new Date().toISOString()));
-  await openReceipt(page, organization, await createReadReceipt(organization, { lines: [ELBOW_LINE] }));
+test.describe('a receipt for two parts that a count found', () => {
+  const getQuantities = async (organization) =>
+    Object.fromEntries((await organization.findRows('bins')).map(({ code, quantity }) => [code, quantity]));
 
-  await page.getByRole('radio', { name: 'Yes, it was' }).click();
-  await getButton(page, 'Accept 1 line into Van 1').click();
+  test.beforeEach(async ({ page, organization }) => {
+    const lines = [];
+    for (const [code, name] of [
+      ['A', 'Wax ring'],
+      ['B', 'Sink strainer'],
+    ]) {
+      const bin = await organization.createBin({ code, name, quantity: 5 });
+      await organization.technician.applyCommand(buildCount(bin, 9, new Date().toISOString()));
+      lines.push({ description: name, qty: 4, unit_cost: 2 });
+    }
+    await openReceipt(page, organization, await createReadReceipt(organization, { lines }));
+    await getButton(page, 'Accept 2 lines into Van 1').click();
+  });
 
-  await expect
-    .poll(() => organization.getRow('bins', bin.id))
-    .toMatchObject({ quantity: 9, last_count_variance: 0 });
+  test('takes one answer for both', async ({ page, organization }) => {
+    await page.getByRole('radio', { name: 'Yes, they were' }).click();
+    await getButton(page.getByRole('dialog'), 'Accept 2 lines into Van 1').click();
+
+    await expect.poll(() => organization.findRows('receipts')).toMatchObject([{ status: 'accepted' }]);
+    expect(await getQuantities(organization)).toEqual({ A: 9, B: 9 });
+  });
+
+  test('takes an answer for each part', async ({ page, organization }) => {
+    await getButton(page, 'Answer for each part').click();
+    await page.getByRole('radio', { name: 'Yes, it was' }).first().click();
+    await page.getByRole('radio', { name: 'No, it came after' }).last().click();
+    await getButton(page.getByRole('dialog'), 'Accept 2 lines into Van 1').click();
+
+    await expect.poll(() => getQuantities(organization)).toEqual({ A: 9, B: 13 });
+  });
+});
+
+test('Back asks before it discards an unsent photo', async ({ page, organization }) => {
+  await openScanReceipt(page, organization);
+  await choosePhoto(page, BLANK_PHOTO);
+  await expect(getButton(page, 'Send receipt')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Send receipt')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard photo').click();
+  await expect(getButton(page, 'Issue')).toBeVisible();
 });
 
 test('a receipt that devices no longer keep is read online with its photo', async ({

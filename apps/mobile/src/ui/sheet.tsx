@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.lg,
   },
   content: { padding: SPACE.lg, gap: SPACE.lg },
-  footer: { padding: SPACE.md, gap: SPACE.sm },
+  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
 });
 
 /** A bottom sheet on a phone and a dialog at desk size, open while it is mounted. */

@@ -6,6 +6,7 @@ import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { Notice } from '@/ui/notice';
 
@@ -15,6 +16,11 @@ const ANSWER_OPTIONS: ChoiceOption<Answer>[] = [
   { value: 'yes', label: 'Yes, it was' },
   { value: 'no', label: 'No, it came after' },
 ];
+const COMBINED_ANSWER_OPTIONS: ChoiceOption<Answer>[] = [
+  { value: 'yes', label: 'Yes, they were' },
+  { value: 'no', label: 'No, they came after' },
+];
+const YES_EXPLANATION = 'Yes explains the difference instead of moving the stock again.';
 
 export interface StockChange {
   /** Undefined for a bin that does not exist yet. */
@@ -24,8 +30,10 @@ export interface StockChange {
 
 interface CountQuestion {
   countLineId: string;
-  title: string;
-  message: string;
+  /** For example "Tuesday's count". */
+  countName: string;
+  /** For example "2 more of 1/2 in. PEX elbow". */
+  varianceText: string;
   answer: Answer | null;
   setAnswer: (answer: Answer) => void;
 }
@@ -56,10 +64,10 @@ export function useCountQuestions(changes: StockChange[]): CountQuestionState {
     const { last_count_line_id: countLineId, last_count_variance: variance } = bin;
     questions.set(countLineId, {
       countLineId,
-      title: `Was this already in ${describeCount(bin.last_counted_at, clock.now())}?`,
-      message: `That count found ${formatQuantity(Math.abs(variance))} ${variance > 0 ? 'more' : 'fewer'} of ${describeProduct(snapshot, bin.product_id)} than expected. Yes explains the difference instead of moving the stock again.`,
+      countName: describeCount(bin.last_counted_at, clock.now()),
+      varianceText: `${formatQuantity(Math.abs(variance))} ${variance > 0 ? 'more' : 'fewer'} of ${describeProduct(snapshot, bin.product_id)}`,
       answer: answers[countLineId] ?? null,
-      setAnswer: (answer) => setAnswers({ ...answers, [countLineId]: answer }),
+      setAnswer: (answer) => setAnswers((current) => ({ ...current, [countLineId]: answer })),
     });
   }
   const countLineIds = Array.from(questions.keys());
@@ -70,10 +78,55 @@ export function useCountQuestions(changes: StockChange[]): CountQuestionState {
   };
 }
 
-export function CountQuestions({ questions }: Pick<CountQuestionState, 'questions'>): ReactNode {
-  return questions.map(({ countLineId, title, message, answer, setAnswer }) => (
-    <Notice key={countLineId} tone="warning" title={title} message={message}>
+function SingleQuestion({ countName, varianceText, answer, setAnswer }: CountQuestion): ReactNode {
+  const title = `Was this already in ${countName}?`;
+  return (
+    <Notice
+      tone="warning"
+      title={title}
+      message={`That count found ${varianceText} than expected. ${YES_EXPLANATION}`}
+    >
       <Choice label={title} options={ANSWER_OPTIONS} value={answer} onChange={setAnswer} />
     </Notice>
-  ));
+  );
+}
+
+/** Returns the value that all of `values` equal, or null. */
+function getCommonValue<Value>(values: Value[]): Value | null {
+  return new Set(values).size === 1 ? (values[0] ?? null) : null;
+}
+
+function CombinedQuestion({
+  questions,
+  onSplit,
+}: {
+  questions: CountQuestion[];
+  onSplit: () => void;
+}): ReactNode {
+  const countName = getCommonValue(questions.map((question) => question.countName));
+  const title = `Were these already in ${countName ?? 'their last counts'}?`;
+  const varianceLines = questions.map(({ varianceText }) => `• ${varianceText}`);
+  return (
+    <Notice
+      tone="warning"
+      title={title}
+      message={['Counting found:', ...varianceLines, YES_EXPLANATION].join('\n')}
+    >
+      <Choice
+        label={title}
+        options={COMBINED_ANSWER_OPTIONS}
+        value={getCommonValue(questions.map((question) => question.answer))}
+        onChange={(answer) => questions.forEach((question) => question.setAnswer(answer))}
+      />
+      <Button label="Answer for each part" variant="plain" shape="compact" onPress={onSplit} />
+    </Notice>
+  );
+}
+
+/** The parts of one form usually moved together, so several questions start as one. */
+export function CountQuestions({ questions }: Pick<CountQuestionState, 'questions'>): ReactNode {
+  const [isSplit, setIsSplit] = useState(false);
+  if (questions.length > 1 && !isSplit)
+    return <CombinedQuestion questions={questions} onSplit={() => setIsSplit(true)} />;
+  return questions.map((question) => <SingleQuestion key={question.countLineId} {...question} />);
 }

@@ -2,10 +2,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { Scanner, type ScannerProps } from '@/shared/scanner/scanner';
-import { CountQuestions } from '@/shared/stock/count-questions';
+import { StockSubmitButton } from '@/shared/stock/stock-submit-button';
 import { Button } from '@/ui/button';
-import { ErrorNotice } from '@/ui/notice';
-import { ConfirmSheet, Sheet } from '@/ui/sheet';
+import { ConfirmSheet } from '@/ui/sheet';
 import {
   fillUntouchedEntries,
   isUntouched,
@@ -64,36 +63,18 @@ export function DeliveryFooter({
   onScan: ScannerProps['onProduct'];
 }): ReactNode {
   const { views, countQuestions, submit } = form;
-  const [isAskingAboutCount, setIsAskingAboutCount] = useState(false);
-  const label = summarizeDelivery(views, 'receive', 'write off');
-  const blockedReason = validateDelivery(views);
   return (
     <>
       <Scanner isCompact onProduct={onScan}>
         <FillButton {...form} />
       </Scanner>
-      {!isAskingAboutCount && <ErrorNotice message={submit.error} />}
-      <Button
-        label={label}
-        blockedReason={blockedReason}
-        onPress={countQuestions.questions.length > 0 ? () => setIsAskingAboutCount(true) : submit.run}
+      <StockSubmitButton
+        label={summarizeDelivery(views, 'receive', 'write off')}
+        blockedReason={validateDelivery(views)}
+        sheetTitle="Before you receive"
+        countQuestions={countQuestions}
+        submit={submit}
       />
-      {isAskingAboutCount && (
-        <Sheet
-          title="Before you receive"
-          onClose={() => setIsAskingAboutCount(false)}
-          footer={
-            <Button
-              label={label}
-              blockedReason={blockedReason ?? countQuestions.blockedReason}
-              onPress={submit.run}
-            />
-          }
-        >
-          <CountQuestions questions={countQuestions.questions} />
-          <ErrorNotice message={submit.error} />
-        </Sheet>
-      )}
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
-import { CountQuestions } from '@/shared/stock/count-questions';
+import { StockSubmitButton } from '@/shared/stock/stock-submit-button';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
@@ -29,10 +29,13 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
     />
   );
   const footer = (
-    <>
-      <ErrorNotice message={submit.error} />
-      <Button label={acceptLabel} blockedReason={blockedReason} onPress={submit.run} />
-    </>
+    <StockSubmitButton
+      label={acceptLabel}
+      blockedReason={blockedReason}
+      sheetTitle="Before you accept"
+      countQuestions={countQuestions}
+      submit={submit}
+    />
   );
   return (
     <ReceiptLayout title="Review Receipt" receipt={receipt} footer={footer}>
@@ -74,7 +77,6 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
         </Section>
       )}
       {!isFailed && retakeButton}
-      <CountQuestions questions={countQuestions.questions} />
     </ReceiptLayout>
   );
 }

@@ -79,6 +79,6 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
     ...form,
     countQuestions,
     acceptLabel: `Accept ${summary}`,
-    blockedReason: validateReview(form.values) ?? countQuestions.blockedReason,
+    blockedReason: validateReview(form.values),
   };
 }

@@ -21,6 +21,7 @@ import { JobRow } from '../job-row';
 import { CropControls } from './crop-controls';
 import { CropPreview } from './crop-preview';
 import { PhotoStage } from './photo-stage';
+import { UnsentPhotoGuard } from './unsent-photo-guard';
 
 const TOOL_BUTTON_PROPS = { fill: true, shape: 'compact', variant: 'secondary' } as const;
 
@@ -94,6 +95,7 @@ export function SendStep({
       >
         <CropPreview photo={photo} edit={edit} onChange={isCropping ? setEdit : undefined} />
       </PhotoStage>
+      <UnsentPhotoGuard />
     </Screen>
   );
 }

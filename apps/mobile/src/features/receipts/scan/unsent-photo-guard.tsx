@@ -1,0 +1,28 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet } from '@/ui/sheet';
+
+/** The Back buttons of the header and of Android dispatch `GO_BACK`. The iOS back swipe dispatches `POP`. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** Asks before going back closes the screen and drops its photo. */
+export function UnsentPhotoGuard(): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
+    else navigation.dispatch(action);
+  });
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      isDestructive
+      title="Discard this photo?"
+      message="This receipt has not been sent. Sending works with no signal too."
+      confirmLabel="Discard photo"
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}
