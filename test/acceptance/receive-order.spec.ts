@@ -8,6 +8,7 @@ async function openDelivery(page, organization) {
   await signIn(page, organization.technician);
   await getButton(page, 'Receive').click();
   await getButton(page, 'Receive PO 77').click();
+  await expect(page.getByRole('heading', { name: 'Delivery for Van 1' })).toBeVisible();
 }
 
 test('acceptance 5: receiving 7 of 10 and writing off the rest closes the order', async ({

@@ -78,6 +78,7 @@ export const SIZE = {
   viewfinder: 168,
   chipWidth: 200,
   sidebarWidth: 248,
+  halfRowWidth: 320,
   dialogWidth: 520,
   listPaneWidth: 420,
   formWidth: 720,

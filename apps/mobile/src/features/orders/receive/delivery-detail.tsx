@@ -1,7 +1,6 @@
 import { describeLocation } from '@fti/domain/commands/descriptions';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
 import type { Order } from '@fti/domain/rows/orders';
-import { joinDetails } from '@fti/domain/text';
 import { router } from 'expo-router';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
@@ -34,10 +33,14 @@ export function DeliveryDetail(props: DeliveryFormOptions & { isPane: boolean })
     await client.queueCommands([{ kind: 'discard_rejection', rejected_client_id: clientId }]);
     onSaved();
   });
-  const title = order ? getOrderName(order) : 'Receive Orders';
   if (order && isAwaitingDelivery(order)) {
-    const subtitle = joinDetails(describeLocation(snapshot, order.location_id), describeLatestEvent(order));
-    return <DeliveryForm {...props} title={title} subtitle={subtitle} />;
+    return (
+      <DeliveryForm
+        {...props}
+        title={`Delivery for ${describeLocation(snapshot, order.location_id)}`}
+        subtitle={order.reference ?? describeLatestEvent(order)}
+      />
+    );
   }
   const footer = (
     <>
@@ -53,7 +56,7 @@ export function DeliveryDetail(props: DeliveryFormOptions & { isPane: boolean })
     </>
   );
   return (
-    <DetailFrame title={title} isPane={isPane} footer={footer}>
+    <DetailFrame title={order ? getOrderName(order) : 'Receive Orders'} isPane={isPane} footer={footer}>
       <EmptyState icon={PackageCheck} title="Nothing to receive" message={explainUnreceivableOrder(order)} />
     </DetailFrame>
   );

@@ -7,12 +7,12 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
-import { useColors, useIsDesk } from '@/ui/theme';
-import { SPACE } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { SIZE, SPACE } from '@/ui/tokens';
 import { hasUndecidedSurplus, type DeliveryEntry, type DeliveryView } from './delivery-values';
 
 interface DeliveryLineRowProps {
@@ -88,20 +88,19 @@ function SurplusNotice({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOf
 
 const styles = StyleSheet.create({
   underCheckbox: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-  besideCheckbox: { flexBasis: '45%', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.halfRowWidth },
+  controls: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });
 
 export function DeliveryLineRow({ view, onChange, onWriteOff }: DeliveryLineRowProps): ReactNode {
   const colors = useColors();
-  const isDesk = useIsDesk();
-  const Stack = isDesk ? Row : Column;
   return (
     <View style={{ backgroundColor: colors.surface }}>
-      <Stack>
-        <Column fill={isDesk}>
+      <Row wrap gap="none">
+        <View style={styles.half}>
           <LineCheckbox view={view} onChange={onChange} />
-        </Column>
-        <View style={isDesk ? styles.besideCheckbox : styles.underCheckbox}>
+        </View>
+        <View style={[styles.half, styles.controls]}>
           <Row justify="space-between" wrap>
             <RemainderControl view={view} onChange={onChange} onWriteOff={onWriteOff} />
             <Stepper
@@ -113,7 +112,7 @@ export function DeliveryLineRow({ view, onChange, onWriteOff }: DeliveryLineRowP
             />
           </Row>
         </View>
-      </Stack>
+      </Row>
       {view.surplusQty > 0 && (
         <View style={styles.underCheckbox}>
           <SurplusNotice view={view} onChange={onChange} />

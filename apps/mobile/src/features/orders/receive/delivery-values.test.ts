@@ -4,6 +4,7 @@ import {
   addScannedQuantity,
   buildDeliveryView,
   fillUntouchedEntries,
+  summarizeDelivery,
   toDeliveryLines,
   validateDelivery,
   type DeliveryEntry,
@@ -44,4 +45,13 @@ test('a surplus that grew after it was confirmed blocks the delivery again', () 
   const view = buildDeliveryView(buildLineView('a', 10, 7), { a: buildEntry(12, { foundQty: 2 }) });
 
   expect(validateDelivery([view])).toBe('Only 3 left to receive of Elbow');
+});
+
+test('the summary of several lines gives the quantity of their only write-off', () => {
+  const entries = { a: buildEntry(7, { writeOffReason: 'short shipped' }), b: buildEntry(5) };
+  const views = [buildLineView('a', 10), buildLineView('b', 5)].map((view) =>
+    buildDeliveryView(view, entries),
+  );
+
+  expect(summarizeDelivery(views, 'receive', 'write off')).toBe('Receive 2 parts, write off 3');
 });

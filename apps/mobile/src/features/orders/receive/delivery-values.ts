@@ -110,11 +110,12 @@ export function validateDelivery(views: DeliveryView[]): string | undefined {
   return toDeliveryLines(views).length === 0 ? 'Enter what arrived' : undefined;
 }
 
-/** For example "Receive 7, write off 3" for one line. Several lines differ in unit, so they are counted. */
+/** For example "Receive 7, write off 3". Lines differ in unit, so a clause about several counts them. */
 export function summarizeDelivery(views: DeliveryView[], receiveVerb: string, writeOffVerb: string): string {
-  const isOneLine = toDeliveryLines(views).length === 1;
   const formatAmount = (quantities: number[]): string =>
-    isOneLine ? formatQuantity(sumQuantities(quantities)) : formatCount(quantities.length, 'part');
+    quantities.length === 1
+      ? formatQuantity(sumQuantities(quantities))
+      : formatCount(quantities.length, 'part');
   const receivedQuantities = views.map((view) => view.receivedQty).filter((quantity) => quantity > 0);
   const writtenOffQuantities = views.filter((view) => view.isWrittenOff).map((view) => view.missingQty);
   const clauses = [
