@@ -78,9 +78,10 @@ test('a count survives a restart, and offline a 0 empties its bin while a blank 
   await countBin(page, '');
   await getButton(page, '4').click();
   await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Finish your count')).toBeVisible();
 
   await page.reload();
-  await getButton(page, 'Count').click();
+  await getButton(page, 'Finish your count').click();
   await context.setOffline(true);
   await expect(getText(page, '2 of 3 counted · Van 1')).toBeVisible();
   await getButton(page, 'Done').click();
@@ -88,6 +89,7 @@ test('a count survives a restart, and offline a 0 empties its bin while a blank 
   await getButton(page.getByRole('dialog'), 'Submit 2 bins').click();
   await getButton(page, 'Confirm 2 adjustments').click();
   await expect(page.getByRole('status')).toContainText('Counted 2 bins in Van 1');
+  await expect(getButton(page, 'Finish your count')).toBeHidden();
   await context.setOffline(false);
 
   await expect.poll(() => Promise.all(bins.map((bin) => organization.getQuantity(bin)))).toEqual([0, 5, 4]);
@@ -210,6 +212,7 @@ for (const [answer, expectedBin] of [
     await page.getByRole('radio', { name: 'Damaged' }).click();
     await expect(getButton(page, 'Answer the count question above')).toBeDisabled();
     await page.getByRole('radio', { name: answer }).click();
+    await expect(getText(page, `${expectedBin.quantity} after`)).toBeVisible();
     await getButton(page, 'Remove 1 as damaged').click();
 
     await expect.poll(() => organization.getRow('bins', bin.id)).toMatchObject(expectedBin);

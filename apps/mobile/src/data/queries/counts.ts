@@ -1,4 +1,5 @@
 import type { Bin } from '@fti/domain/rows/stock';
+import type { Replica } from '../replica/replica';
 import type { Snapshot } from '../replica/snapshot';
 
 /** Returns the bins whose latest count could not be posted. Any later count of a bin clears its request. */
@@ -6,4 +7,14 @@ export function listRecountBins(snapshot: Snapshot, locationId: string): Bin[] {
   return snapshot
     .findRows('bins', { location_id: locationId })
     .filter((bin) => bin.needs_recount && !bin.archived);
+}
+
+export function buildCountDraftKey(locationOrCommandId: string): string {
+  return `count.${locationOrCommandId}`;
+}
+
+/** Whether this device holds counted quantities for the location that have not been confirmed. */
+export function hasUnfinishedCount(replica: Replica, locationId: string): boolean {
+  const values = replica.getDraft(buildCountDraftKey(locationId))?.values as { entries: object } | undefined;
+  return Object.keys(values?.entries ?? {}).length > 0;
 }

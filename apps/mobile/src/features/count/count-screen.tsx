@@ -3,11 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { buildCountDraftKey } from '@/data/queries/counts';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import type { Replica } from '@/data/replica/replica';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { MissingScreen } from '@/ui/missing-screen';
-import { buildDraftKey, type CountValues } from './count-values';
+import type { CountValues } from './count-values';
 import { EntryStep } from './entry-step';
 import { ReviewStep } from './review-step';
 import { ScopeStep } from './scope-step';
@@ -34,7 +35,7 @@ function CountSteps({
 /** A location with an unfinished count comes before the current van. */
 function getDefaultLocationId(replica: Replica): string | undefined {
   const snapshot = replica.snapshot.getValue();
-  const draftLocation = listLocations(snapshot).find(({ id }) => replica.getDraft(buildDraftKey(id)));
+  const draftLocation = listLocations(snapshot).find(({ id }) => replica.getDraft(buildCountDraftKey(id)));
   return (draftLocation ?? getCurrentLocation(snapshot))?.id;
 }
 

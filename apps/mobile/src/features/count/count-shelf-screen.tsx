@@ -2,7 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Client } from '@/data/client';
 import { useClient } from '@/data/hooks/use-client';
-import { buildDraftKey, createCountValues, type CountValues } from './count-values';
+import { buildCountDraftKey } from '@/data/queries/counts';
+import { createCountValues, type CountValues } from './count-values';
 
 /** An unfinished count keeps its entries, and gains the shelf unless it is submitted or covers every shelf. */
 function addShelf(values: CountValues, code: string): CountValues {
@@ -12,7 +13,7 @@ function addShelf(values: CountValues, code: string): CountValues {
 }
 
 function saveShelfDraft({ replica, platform }: Client, locationId: string, code: string): Promise<void> {
-  const draftKey = buildDraftKey(locationId);
+  const draftKey = buildCountDraftKey(locationId);
   const draft = replica.getDraft(draftKey) ?? {
     clientId: platform.generateId(),
     values: createCountValues(replica.snapshot.getValue(), undefined),

@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '@fti/domain/text';
+import { compareText, formatCount, joinDetails } from '@fti/domain/text';
 import type { ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
 import { Button } from '@/ui/button';
@@ -12,7 +12,10 @@ export function CountTodayNotice({ form }: { form: CountForm }): ReactNode {
     <Notice
       tone="accent"
       title="Count these today"
-      message={views.map(({ bin, product }) => joinDetails(bin.code, product.name)).join('\n')}
+      message={views
+        .map(({ bin, product }) => joinDetails(bin.code, product.name))
+        .sort(compareText)
+        .join('\n')}
     >
       <Button
         label={`Start today's ${formatCount(views.length, 'bin')}`}

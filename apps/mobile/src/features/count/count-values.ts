@@ -26,10 +26,6 @@ export function toBinReference({ id, code, product_id }: Bin): BinReference {
   return { id, code, product_id };
 }
 
-export function buildDraftKey(locationOrCommandId: string): string {
-  return `count.${locationOrCommandId}`;
-}
-
 /** Returns a blank count, or the entries of a `rejected` one with the times at which they were counted. */
 export function createCountValues(snapshot: Snapshot, rejected: CountPayload | undefined): CountValues {
   if (!rejected)

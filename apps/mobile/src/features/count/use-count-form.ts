@@ -11,15 +11,10 @@ import type { CommandInput } from '@/data/client';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
+import { buildCountDraftKey } from '@/data/queries/counts';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import {
-  buildDraftKey,
-  createCountValues,
-  toBinReference,
-  toCountEntries,
-  type CountValues,
-} from './count-values';
+import { createCountValues, toBinReference, toCountEntries, type CountValues } from './count-values';
 
 export type RejectedCount = Extract<Command, { kind: 'count' }>;
 
@@ -42,7 +37,7 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const form = useDraftForm<CountValues>({
-    draftKey: buildDraftKey(rejected?.client_id ?? location.id),
+    draftKey: buildCountDraftKey(rejected?.client_id ?? location.id),
     createInitialValues: (savedValues) => savedValues ?? createCountValues(snapshot, rejected),
     validate: ({ entries }) => validateEntryCount(Object.keys(entries).length),
     onSubmit: confirmCount,

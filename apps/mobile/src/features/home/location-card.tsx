@@ -6,8 +6,8 @@ import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
-import { useSnapshot } from '@/data/hooks/use-client';
-import { listRecountBins } from '@/data/queries/counts';
+import { useClient, useSnapshot, useSnapshotSelector } from '@/data/hooks/use-client';
+import { hasUnfinishedCount, listRecountBins } from '@/data/queries/counts';
 import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { StatisticStrip } from '@/ui/figure';
@@ -17,6 +17,9 @@ import { ScoreBadge } from '@/ui/score-badge';
 
 export function LocationCard({ location }: { location: Location }): ReactNode {
   const snapshot = useSnapshot();
+  const { replica } = useClient();
+  // Drafts are not in the snapshot, but the selector also runs whenever Home is shown again.
+  const isCounting = useSnapshotSelector(() => hasUnfinishedCount(replica, location.id));
   const filter = { location_id: location.id };
   const lowBinCount = snapshot.findRows('bins', filter).filter(isLowBin).length;
   const deliveryCount = snapshot.findRows('orders', filter).filter(isAwaitingDelivery).length;
@@ -57,10 +60,10 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
           },
         ]}
       />
-      {dueCount > 0 && (
+      {(isCounting || dueCount > 0) && (
         <ListRow
           icon={ClipboardList}
-          title={`${formatCount(dueCount, 'bin')} to count today`}
+          title={isCounting ? 'Finish your count' : `${formatCount(dueCount, 'bin')} to count today`}
           onPress={() => router.push(`/count?location=${location.id}`)}
         />
       )}
