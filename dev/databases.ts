@@ -38,9 +38,12 @@ async function runMaintenanceStatement(
 }
 
 export function createDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
+  // Logging the copy of a large template keeps the disk busy long after the statement returns.
+  const strategy = templateName === 'template0' ? 'wal_log' : 'file_copy';
   return runMaintenanceStatement(
     databaseUrl,
-    (name) => `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
+    (name) =>
+      `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)} strategy ${strategy}`,
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { runWithOwnerRole } from '@fti/server/accounts/owner-role';
+import { createJobCaller } from '@fti/server/db/transaction';
 import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
@@ -177,4 +178,25 @@ test('a write is not dated before the write that it waited for', async ({ server
   );
 
   expect(writeTime).toBe(clock.now().toISOString());
+});
+
+test('a change to a location keeps the score that was stored concurrently', async ({
+  server,
+  organization,
+}) => {
+  const { admin, id, vanId } = organization;
+  const storeScore = (transaction) =>
+    transaction.query('update locations set score = 42, version = $1 where id = $2', [
+      transaction.writeVersion,
+      vanId,
+    ]);
+
+  await runConcurrently(
+    server,
+    organization,
+    () => server.database.write(createJobCaller(id), storeScore, [vanId]),
+    () => admin.applyCommand({ kind: 'update_location', location_id: vanId, name: 'Truck 1' }),
+  );
+
+  expect(await organization.getRow('locations', vanId)).toMatchObject({ name: 'Truck 1', score: 42 });
 });

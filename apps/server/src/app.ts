@@ -21,6 +21,8 @@ import type { Services } from './services';
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** For a first download, twice as fast as the default level and a tenth larger. */
 const GZIP_LEVEL = 3;
+/** For a small response, setting up a compression stream costs more than the compression. */
+const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 32 * 1024;
 const CACHED_TOKEN_COUNT = 10_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 /** The time allowed for receiving a request, sized for a photo on a weak connection. */
@@ -48,7 +50,11 @@ async function registerApi(app: FastifyInstance, services: Services): Promise<vo
   const { config } = services;
   registerSecurityHeaders(app);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress, { globalDecompression: false, zlibOptions: { level: GZIP_LEVEL } });
+  await app.register(fastifyCompress, {
+    globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   await app.register(fastifyJwt, {
     secret: config.jwtSecret,
     verify: { algorithms: ['HS256'], ignoreExpiration: true, cache: CACHED_TOKEN_COUNT },

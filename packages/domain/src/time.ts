@@ -1,4 +1,4 @@
-import { DateTime, type DurationLike } from 'luxon';
+import { DateTime, Duration, type DurationLike } from 'luxon';
 
 /** A UTC instant as `Date.prototype.toISOString` formats it, so string order equals time order. */
 export type Timestamp = string;
@@ -13,8 +13,9 @@ export function toTimestamp(epochMs: number): Timestamp {
   return new Date(epochMs).toISOString();
 }
 
+/** A day is 24 hours, whatever the time zone. */
 export function addDuration(timestamp: Timestamp, duration: DurationLike): Timestamp {
-  return toTimestamp(DateTime.fromMillis(Date.parse(timestamp), { zone: 'utc' }).plus(duration).toMillis());
+  return toTimestamp(Date.parse(timestamp) + Duration.fromDurationLike(duration).toMillis());
 }
 
 export function getLaterTimestamp(timestamp: Timestamp, other: Timestamp | null): Timestamp {

@@ -40,11 +40,22 @@ declare module '@fastify/jwt' {
   }
 }
 
+/** `request.jwtVerify` would also decode the token each time, outside the verifier's cache. */
+function verifyToken(request: FastifyRequest): Claims | undefined {
+  const { jwt } = request.server;
+  try {
+    return jwt.verify<Claims>(jwt.lookupToken(request));
+  } catch {
+    return undefined;
+  }
+}
+
 /** Returns the `onRequest` hook that verifies the JWT and sets `request.user`, before the body is read. */
 export function createAuthenticationHook(clock: Clock): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
-    const claims = await request.jwtVerify<Claims>().catch(() => undefined);
+    const claims = verifyToken(request);
     // Expiry is checked here because the JWT library would use the system time instead of `clock`.
     if (!claims?.sid || !(claims.exp * 1000 > clock.now().getTime())) throw createUnauthorizedError();
+    request.user = claims;
   };
 }

@@ -9,7 +9,7 @@ import { writeRowsUnlessStale } from './row-writer';
 import { readTableCatalog } from './table-catalog';
 import {
   beginRequest,
-  claimVersion,
+  runWithNextVersion,
   type Caller,
   type RequestMode,
   type Transaction,
@@ -29,10 +29,15 @@ type Decide<Result> = (rows: RowReader, transaction: Transaction) => { result: R
 export interface Database {
   /** Runs `callback` on one read-only snapshot. */
   read<Result>(caller: Caller, callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Runs `callback` while it holds the organization's write lock, so keep it short. */
+  /**
+   * Runs `callback` while it holds the organization's write lock, so keep it short. Every concurrent
+   * `decideAndWrite` then runs again. With `updatedRowIds`, only those that read one of these rows do, and
+   * `callback` must change no other row and no column that a search or a caller's scope depends on.
+   */
   write<Result>(
     caller: Caller,
     callback: (transaction: WriteTransaction) => Promise<Result>,
+    updatedRowIds?: string[],
   ): Promise<Result>;
   /**
    * Runs the pure function `decide` without the write lock, and takes the lock only to store its changes. If
@@ -88,10 +93,10 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
   return {
     read: (caller, callback) =>
       runRequest(caller, { isWrite: false, takesLock: false }, (transaction) => callback(transaction)),
-    write: (caller, callback) =>
+    write: (caller, callback, updatedRowIds) =>
       enqueueWrite(caller, () =>
-        runRequest(caller, { isWrite: true, takesLock: true }, async (transaction) =>
-          callback(await claimVersion(transaction)),
+        runRequest(caller, { isWrite: true, takesLock: true }, (transaction) =>
+          runWithNextVersion(transaction, updatedRowIds, callback),
         ),
       ),
     decideAndWrite: (caller, decide) =>

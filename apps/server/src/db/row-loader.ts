@@ -13,7 +13,7 @@ const SCOPE_TABLES: TableName[] = ['members', 'locations'];
 
 /** Answers reads from the rows loaded so far, and records the filters that have not been loaded yet. */
 class RowLoader implements RowReader {
-  /** The ids of the rows that were requested by id, and the names of the tables that were searched. */
+  /** The ids of the rows that were requested or found, and the names of the tables that were searched. */
   readonly readKeys = new Set<string>(SCOPE_TABLES);
   private readonly loadedRows = new RowStore();
   private readonly requestedFilters = new Set<string>();
@@ -31,7 +31,9 @@ class RowLoader implements RowReader {
   findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][] {
     this.readKeys.add(table);
     this.requestRows(table, filter);
-    return this.loadedRows.findRows(table, filter);
+    const rows = this.loadedRows.findRows(table, filter);
+    for (const { id } of rows) this.readKeys.add(id);
+    return rows;
   }
 
   /** Returns how many rows were found. */

@@ -85,11 +85,19 @@ export async function beginRequest(
   };
 }
 
-/** Gives the next version to a `transaction` that began with the lock. */
-export async function claimVersion(transaction: Transaction): Promise<WriteTransaction> {
-  await transaction.queryPrepared('select claim_version($1, $2, null, null)', [
-    transaction.now,
-    transaction.version,
+/** Runs `callback` with the next version, in a `transaction` that began with the lock. */
+export async function runWithNextVersion<Result>(
+  transaction: Transaction,
+  writeKeys: string[] | undefined,
+  callback: (transaction: WriteTransaction) => Promise<Result>,
+): Promise<Result> {
+  const [, result] = await Promise.all([
+    transaction.queryPrepared('select claim_version($1, $2, null, $3)', [
+      transaction.now,
+      transaction.version,
+      writeKeys,
+    ]),
+    callback({ ...transaction, writeVersion: transaction.version + 1 }),
   ]);
-  return { ...transaction, writeVersion: transaction.version + 1 };
+  return result;
 }

@@ -18,12 +18,11 @@ export async function recalculatePendingScores(database: Database, orgId: string
     scores: await readScores(transaction, await listPendingLocationIds(transaction)),
     readVersion: transaction.version,
   }));
-  await database.write(caller, async (transaction) => {
-    // A concurrent job may have settled a location, with a score from a newer snapshot.
-    const pendingIds = new Set(await listPendingLocationIds(transaction));
-    await writeScores(transaction, new Map(Array.from(scores).filter(([id]) => pendingIds.has(id))));
-    await transaction.query('select settle_pending_scores($1, $2)', [Array.from(scores.keys()), readVersion]);
-  });
+  await database.write(
+    caller,
+    (transaction) => writeScores(transaction, scores, readVersion),
+    Array.from(scores.keys()),
+  );
 }
 
 /** Marks every active location of the organization as pending, which enqueues its job. */

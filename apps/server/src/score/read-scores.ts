@@ -1,10 +1,11 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
 import { getWindowStart } from '@fti/domain/score/window';
 import type { Transaction } from '../db/transaction';
 
-/** Bounds the rows in memory, and how long one calculation blocks the event loop. */
+/** Bounds the rows in memory. */
 const LOCATIONS_PER_BATCH = 25;
 
 /**
@@ -72,6 +73,7 @@ export async function readScores(
     const rows = await readCandidateRows(transaction, batchIds);
     for (const { id, stock_value } of batch) {
       scores.set(id, explainScore(rows, { locationId: id, stockValue: stock_value, now: transaction.now }));
+      await yieldToEventLoop();
     }
   }
   return scores;

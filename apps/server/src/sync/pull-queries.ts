@@ -1,5 +1,6 @@
 import type { Role } from '@fti/domain/rows/organization';
 import { SYNC_RULES, SYNCED_TABLES, type SyncRule, type TableName } from '@fti/domain/rows/tables';
+import type { TableCatalog } from '../db/table-catalog';
 
 /** What the text of a pull's statements depends on. */
 export interface PullShape {
@@ -61,4 +62,14 @@ export function buildPageBoundQuery(shape: PullShape): string {
 
 export function buildRowsQuery(table: TableName, shape: PullShape): string {
   return `${PARAMETERS_CLAUSE} select * from ${table} where ${buildCondition(table, shape)}`;
+}
+
+/** Selects the changed rows of every table as one JSON object, with at most `pageSize` rows for each. */
+export function buildPollQuery(tableCatalog: TableCatalog, shape: PullShape): string {
+  const entries = SYNCED_TABLES.map(
+    (table) => `'${table}', array(select changed from (
+      select ${tableCatalog.describeTable(table).json_columns} from ${table}
+      where ${buildCondition(table, shape)} limit ${shape.pageSize}) changed)`,
+  );
+  return `${PARAMETERS_CLAUSE} select json_build_object(${entries.join()}) as changes`;
 }

@@ -39,19 +39,15 @@ function compareNewestFirst(left: PenaltyRecord, right: PenaltyRecord): number {
   return compareTimestamps(right.occurred_at, left.occurred_at) || compareText(left.id, right.id);
 }
 
-function compareHighestValueFirst(left: AdjustmentRecord, right: AdjustmentRecord): number {
-  return (
-    calculateAdjustmentValue(right).cmp(calculateAdjustmentValue(left)) || compareNewestFirst(left, right)
-  );
-}
-
 /** Calculates a location's score. `rows` may also hold rows that cost no points. */
 export function explainScore(rows: RowReader, { locationId, stockValue, now }: ScoreQuery): ScoreExplanation {
-  const adjustments = listAdjustmentRecords(rows, locationId, now).sort(compareHighestValueFirst);
+  const adjustments = listAdjustmentRecords(rows, locationId, now)
+    .map((record) => ({ record, value: calculateAdjustmentValue(record) }))
+    .sort((left, right) => right.value.cmp(left.value) || compareNewestFirst(left.record, right.record));
   const issues = listIssueRecords(rows, locationId, now).sort(compareNewestFirst);
   const receipts = listReceiptRecords(rows, locationId, now).sort(compareNewestFirst);
   const totals = {
-    adjustedValue: sumValues(adjustments.map(calculateAdjustmentValue)),
+    adjustedValue: sumValues(adjustments.map(({ value }) => value)),
     stockValue: new Big(stockValue),
     issueCount: issues.length,
     receiptCount: receipts.length,
@@ -60,7 +56,7 @@ export function explainScore(rows: RowReader, { locationId, stockValue, now }: S
     ...calculateScore(totals),
     stock_value: totals.stockValue.toNumber(),
     adjusted_value: totals.adjustedValue.toNumber(),
-    adjustments,
+    adjustments: adjustments.map(({ record }) => record),
     issues,
     receipts,
   };
