@@ -112,3 +112,13 @@ test.describe('in a locale with a decimal comma', () => {
       .toMatchObject([{ name: 'Boiler', unit_cost: 1234.567 }]);
   });
 });
+
+test('the sidebar marks Manage on a screen under it', async ({ deskPage, organization }) => {
+  await signIn(deskPage, organization.manager);
+  await openDestination(deskPage, 'Manage');
+
+  await getButton(deskPage, 'Parts').click();
+
+  await expect(deskPage).toHaveURL(/\/products/);
+  await expect(deskPage.locator('[aria-current=page]')).toHaveText('Manage');
+});

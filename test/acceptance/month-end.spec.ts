@@ -25,7 +25,7 @@ async function recordLastMonth(organization) {
 async function downloadReport(page, formatLabel) {
   await getButton(page, 'Download').click();
   const { content } = await downloadFile(page.getByRole('dialog').getByRole('button', { name: formatLabel }));
-  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   return content;
 }
 

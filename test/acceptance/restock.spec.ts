@@ -139,3 +139,14 @@ test('a manager enters an external order', async ({ page, organization }) => {
     .poll(() => findOrder(organization, { status: 'sent' }))
     .toMatchObject({ source: 'external', lines: [{ bin_id: bin.id, qty_ordered: 25 }] });
 });
+
+test("at desk size, a toast leaves a pane's main button uncovered", async ({ deskPage, organization }) => {
+  await organization.createBin(LOW_BIN);
+  await signInAndOpen(deskPage, organization.manager, `/locations/${organization.vanId}`);
+
+  await getButton(deskPage, 'Propose Restock').click();
+
+  const buttonBox = await getButton(deskPage, 'Approve').boundingBox();
+  const toastBox = await deskPage.getByRole('status').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+});

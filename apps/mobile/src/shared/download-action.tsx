@@ -22,8 +22,8 @@ interface DownloadActionProps {
 
 /** A screen's `headerAction` that downloads what the screen shows as a spreadsheet. */
 export function DownloadAction({ description, path, query }: DownloadActionProps): ReactNode {
-  const download = useDownload();
   const [isOpen, setIsOpen] = useState(false);
+  const download = useDownload(() => setIsOpen(false));
   const startDownload = (format: SpreadsheetFormat): void =>
     download.run(path, { query: { ...query, format } });
   return (

@@ -19,9 +19,12 @@ async function readDownload(response: Response): Promise<DownloadedFile> {
 }
 
 /** Downloads a file from an authenticated route, and hands it to the browser or the phone's share sheet. */
-export function useDownload(): Action<[path: string, options?: DownloadOptions]> {
+export function useDownload(onSaved?: () => void): Action<[path: string, options?: DownloadOptions]> {
   const { api } = useClient();
-  return useAction(async (path: string, options?: DownloadOptions) =>
-    saveFile(await api.request(path, { ...options, timeoutMs: DOWNLOAD_TIMEOUT_MS, readBody: readDownload })),
-  );
+  return useAction(async (path: string, options?: DownloadOptions) => {
+    await saveFile(
+      await api.request(path, { ...options, timeoutMs: DOWNLOAD_TIMEOUT_MS, readBody: readDownload }),
+    );
+    onSaved?.();
+  });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { buildSelectOnFocusProps } from './select-on-focus';
+import { SELECT_ON_FOCUS_PROPS } from './select-on-focus';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS, type ColorName } from './tokens';
@@ -23,7 +23,6 @@ interface NumberCellProps {
   value: string;
   state: CellState;
   onChangeText: (text: string) => void;
-  onFocus: () => void;
   /** Enter and the down arrow pass 1, and the up arrow passes -1. */
   onMoveFocus: (rowOffset: number) => void;
 }
@@ -41,13 +40,13 @@ const styles = StyleSheet.create({
 });
 
 /** A numeric input in a grid. As in a spreadsheet, typing replaces its value and Enter moves down. */
-export function NumberCell({ label, state, onFocus, onMoveFocus, ...props }: NumberCellProps): ReactNode {
+export function NumberCell({ label, state, onMoveFocus, ...props }: NumberCellProps): ReactNode {
   const colors = useColors();
   const { border, background } = STATE_COLORS[state];
   return (
     <TextInput
       {...props}
-      {...buildSelectOnFocusProps(onFocus)}
+      {...SELECT_ON_FOCUS_PROPS}
       aria-label={label}
       inputMode="decimal"
       enterKeyHint="next"

@@ -7,7 +7,7 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsDesk } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 
 const TOAST_DURATION_MS = 4000;
@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // At desk size a pane has its main button inside the area that the toast covers.
+  deskFrame: { bottom: SIZE.target + 3 * SPACE.md },
   toast: {
     width: '100%',
     maxWidth: SIZE.dialogWidth,
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
 
 export function ToastHost(): ReactNode {
   const colors = useColors();
+  const isDesk = useIsDesk();
   const [toast, setToast] = useAtom(toastAtom);
   if (!toast) return null;
 
@@ -69,7 +72,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isDesk && styles.deskFrame]}>
       <View
         role="status"
         style={[styles.toast, { backgroundColor: colors.brand, borderColor: colors.brandAccent }]}

@@ -79,3 +79,17 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     ],
   },
 ];
+
+/** Returns the one of `destinations` that `pathname` lies under, or else the one that usually leads to it. */
+export function findCurrentDestination(
+  destinations: Destination[],
+  pathname: string,
+): Destination | undefined {
+  const containsPath = ({ href }: Destination): boolean =>
+    pathname === href || pathname.startsWith(`${href}/`);
+  const destination = destinations.find(containsPath);
+  if (destination) return destination;
+  if (MANAGE_SECTIONS.some((section) => section.destinations.some(containsPath))) return MANAGE;
+  if (pathname.startsWith('/admin/')) return SETTINGS;
+  return pathname.startsWith('/locations/') ? HOME : undefined;
+}

@@ -4,7 +4,15 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import { Sidebar, TabBar, type NavigationItem } from '@/ui/navigation-bars';
 import { useIsDesk } from '@/ui/theme';
-import { HOME, MANAGE, MANAGER_DESTINATIONS, SEARCH, SETTINGS, type Destination } from './destinations';
+import {
+  findCurrentDestination,
+  HOME,
+  MANAGE,
+  MANAGER_DESTINATIONS,
+  SEARCH,
+  SETTINGS,
+  type Destination,
+} from './destinations';
 
 /** Closes the screens above the tabs first, so the stack does not grow with every use of the sidebar. */
 function openDestination(href: string): void {
@@ -22,9 +30,10 @@ function useNavigationItems(managerDestinations: Destination[]): NavigationItem[
     ...(snapshot.actor.role === 'manager' ? managerDestinations : []),
     SETTINGS,
   ];
+  const currentDestination = findCurrentDestination(destinations, pathname);
   return destinations.map((destination) => ({
     ...destination,
-    isCurrent: pathname === destination.href || pathname.startsWith(`${destination.href}/`),
+    isCurrent: destination === currentDestination,
     alertCount: destination === SETTINGS ? rejectionCount : 0,
     onOpen: openDestination,
   }));

@@ -68,7 +68,6 @@ const LevelRow = memo(function LevelRow({
             value={getLevelText(bin, texts, name)}
             state={name in changedLevels ? changedState : 'saved'}
             onChangeText={(text) => editLevels([bin.id], { [name]: text })}
-            onFocus={() => undefined}
             onMoveFocus={(rowOffset) => inputs[name].get(rowIndex + rowOffset)?.focus()}
           />
         ))}
