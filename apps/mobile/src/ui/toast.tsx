@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  // At desk size a pane has its main button inside the area that the toast covers.
-  deskFrame: { bottom: SIZE.target + 3 * SPACE.md },
+  // At desk size a pane has up to two rows of buttons inside the area that the toast covers.
+  deskFrame: { bottom: 2 * SIZE.target + 4 * SPACE.md },
   toast: {
     width: '100%',
     maxWidth: SIZE.dialogWidth,

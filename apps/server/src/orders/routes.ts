@@ -52,9 +52,7 @@ export const registerOrderRoutes: RouteGroup = (app, { database }) => {
     { schema: { querystring: pastOrderQuerySchema } },
     ({ user, query }) => database.read(user, (transaction) => readPastOrderPage(transaction, query)),
   );
-  app.get<IdRoute>(
-    '/api/orders/:id',
-    { schema: { params: idParamsSchema } },
-    ({ user, params }) => database.read(user, (transaction) => readOrder(transaction, params.id)),
+  app.get<IdRoute>('/api/orders/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readOrder(transaction, params.id)),
   );
 };
