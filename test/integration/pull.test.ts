@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PULL_PAGE_SIZE } from '@fti/server/sync/changed-rows';
+import { POLL_ROW_LIMIT, PULL_PAGE_SIZE } from '@fti/server/sync/changed-rows';
 import { expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
@@ -134,4 +134,30 @@ test('history pages return every movement once, newest first', async ({ organiza
     deltas.toReversed(),
   );
   expect(secondPage.next_before).toBeNull();
+});
+
+test('an incremental pull includes every row when a table has more than a poll reads', async ({
+  server,
+  organization,
+}) => {
+  const { technician, admin } = organization;
+  const { cursor } = await technician.pullPage();
+  await server.database.write(await admin.getCaller(), (transaction) =>
+    insertProperties(transaction, POLL_ROW_LIMIT + 1),
+  );
+
+  const { changes } = await technician.pullPage(cursor);
+
+  expect(changes.properties).toHaveLength(POLL_ROW_LIMIT + 1);
+});
+
+test('a poll and a full download give a row the same values', async ({ organization }) => {
+  const { technician } = organization;
+  const { cursor } = await technician.pullPage();
+  await organization.createBin({ name: '½" "tee" \\', quantity: 2.25, unit_cost: 0.00445 });
+
+  const [poll, download] = [await technician.pullPage(cursor), await technician.pullPage()];
+
+  for (const table of ['products', 'bins', 'movements', 'orders', 'order_lines'])
+    expect(poll.changes[table]).toEqual([download.changes[table][0]]);
 });

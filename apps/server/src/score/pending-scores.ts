@@ -1,7 +1,8 @@
 import type { Database } from '../db/database';
-import { createJobCaller, type Transaction } from '../db/transaction';
+import { writeRows } from '../db/row-writer';
+import { createJobCaller, type Transaction, type WriteTransaction } from '../db/transaction';
 import { readScores } from './read-scores';
-import { writeScores } from './write-scores';
+import { buildScoreChanges } from './score-changes';
 
 async function listPendingLocationIds(transaction: Transaction): Promise<string[]> {
   const rows = await transaction.query<{ location_id: string }>('select * from list_pending_scores()');
@@ -18,11 +19,22 @@ export async function recalculatePendingScores(database: Database, orgId: string
     scores: await readScores(transaction, await listPendingLocationIds(transaction)),
     readVersion: transaction.version,
   }));
-  await database.write(
-    caller,
-    (transaction) => writeScores(transaction, scores, readVersion),
-    Array.from(scores.keys()),
-  );
+  const locationIds = Array.from(scores.keys());
+
+  async function storeScores(transaction: WriteTransaction): Promise<void> {
+    const [changes, pendingIds] = await Promise.all([
+      buildScoreChanges(transaction, scores),
+      listPendingLocationIds(transaction),
+    ]);
+    // A concurrent job may have settled a location, with a score from a newer snapshot.
+    for (const id of locationIds) if (!pendingIds.includes(id)) changes.deleteRow('locations', id);
+    await Promise.all([
+      writeRows(transaction, changes),
+      transaction.queryPrepared('select settle_pending_scores($1, $2)', [locationIds, readVersion]),
+    ]);
+  }
+
+  await database.write(caller, storeScores, locationIds);
 }
 
 /** Marks every active location of the organization as pending, which enqueues its job. */

@@ -40,7 +40,7 @@ export const NO_CHANGED_ROWS: ChangedRows = {
 };
 
 /** A pull with this many changes in one table is read in pages instead of in one statement. */
-const POLL_ROW_LIMIT = 200;
+export const POLL_ROW_LIMIT = 200;
 const pollQueriesByRole = new Map<Role, string>();
 
 /** Answers the usual pull, which finds few changes, in one round trip. Returns undefined when there are more. */
