@@ -1,9 +1,6 @@
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import type { Transaction } from './transaction';
 
-/** Each combination of lookups is a statement of its own, and the larger ones rarely recur. */
-const MAX_PREPARED_LOOKUPS = 6;
-
 /** A command that names a bin goes on to read these rows, so fetching them with it saves a round trip. */
 const BIN_REFERENCES: [string, TableName][] = [
   ['location_id', 'locations'],
@@ -60,8 +57,7 @@ export async function runLookups(
   lookups: RowLookup[],
 ): Promise<{ table: TableName; rows: Tables[TableName][] }[]> {
   const selections = listSelections(transaction, lookups);
-  const runQuery = selections.length <= MAX_PREPARED_LOOKUPS ? transaction.queryPrepared : transaction.query;
-  const [result] = await runQuery<{ row_lists: (Tables[TableName][] | null)[] }>(
+  const [result] = await transaction.queryPrepared<{ row_lists: (Tables[TableName][] | null)[] }>(
     buildStatement(transaction, selections),
     lookups.flatMap(({ columns, valueLists }) =>
       columns.map((_column, index) => valueLists.map((values) => values[index])),
