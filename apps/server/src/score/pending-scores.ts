@@ -27,7 +27,8 @@ export async function recalculatePendingScores(database: Database, orgId: string
       listPendingLocationIds(transaction),
     ]);
     // A concurrent job may have settled a location, with a score from a newer snapshot.
-    for (const id of locationIds) if (!pendingIds.includes(id)) changes.deleteRow('locations', id);
+    const pendingIdSet = new Set(pendingIds);
+    for (const id of locationIds) if (!pendingIdSet.has(id)) changes.deleteRow('locations', id);
     await Promise.all([
       writeRows(transaction, changes),
       transaction.queryPrepared('select settle_pending_scores($1, $2)', [locationIds, readVersion]),

@@ -91,10 +91,11 @@ export async function readChangedRows(
   { limit, results_since }: PageOptions,
 ): Promise<ChangedRows> {
   const { actor, assignedLocationIds, now } = transaction;
+  const retentionStart = addDuration(now, { days: -RETENTION_DAYS });
   const buildParameters: BuildParameters = (end = { version: transaction.version, id: MAX_ID }) => [
     version,
     id,
-    addDuration(now, { days: -RETENTION_DAYS }),
+    retentionStart,
     actor.memberId,
     assignedLocationIds,
     results_since,
