@@ -6,10 +6,61 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
+const DOMAIN = './packages/domain/src';
+const OCR = './packages/receipt-ocr/src';
+const SERVER = './apps/server/src';
 const MOBILE = './apps/mobile/src';
 const TEST_FILES = ['test/**', '**/*.test.ts'];
-const features = readdirSync(`${import.meta.dirname}/${MOBILE}/features`);
-const toMobilePaths = (...directories) => directories.map((directory) => `${MOBILE}/${directory}`);
+
+/**
+ * The subdirectories that their siblings may import, lowest first. A listed one may import only those before it,
+ * and an unlisted one only the listed ones, so no directories import each other.
+ */
+const LAYERS = {
+  [DOMAIN]: [
+    'primitives',
+    'rows',
+    'codes',
+    'accounts',
+    'labels',
+    'reports',
+    'search',
+    'score',
+    'wire',
+    'decision',
+    'ledger',
+    'orders',
+    'receipts',
+    'commands',
+  ],
+  [`${DOMAIN}/commands`]: ['stock', 'suppliers', 'orders', 'bins', 'catalog'],
+  [OCR]: ['recognition'],
+  [SERVER]: ['infrastructure', 'features'],
+  [`${SERVER}/infrastructure`]: ['runtime', 'db', 'mail', 'services', 'http'],
+  [`${SERVER}/features`]: ['history', 'reports', 'imports'],
+  [MOBILE]: ['ui', 'data', 'device', 'shared', 'features'],
+  [`${MOBILE}/data`]: ['api', 'storage', 'replica', 'photos', 'queries', 'sync'],
+  [`${MOBILE}/shared`]: ['pickers'],
+  [`${MOBILE}/features/orders`]: ['purchase-orders', 'detail'],
+  [`${MOBILE}/features/receipts`]: ['review'],
+};
+
+/** Returns the zones that apply `LAYERS` to every directory below `parent`. */
+function listLayerZones(parent) {
+  const layers = LAYERS[parent] ?? [];
+  const names = readdirSync(`${import.meta.dirname}/${parent}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+  return names.flatMap((name) => {
+    const target = `${parent}/${name}`;
+    const lowerLayers = layers.includes(name) ? layers.slice(0, layers.indexOf(name)) : layers;
+    const from = names
+      .filter((other) => other !== name && !lowerLayers.includes(other))
+      .map((other) => `${parent}/${other}`);
+    const zones = from.length > 0 ? [{ target, from, message: 'See LAYERS in eslint.config.js.' }] : [];
+    return zones.concat(listLayerZones(target));
+  });
+}
 
 /** Each zone names what `target` must not import. docs/architecture.md explains the layers. */
 const importZones = [
@@ -18,16 +69,8 @@ const importZones = [
   { target: ['./packages/domain', './apps/server/src', './apps/mobile'], from: './packages/receipt-ocr' },
   { target: './apps/server', from: './apps/mobile' },
   { target: './apps/mobile', from: './apps/server' },
-  { target: `${MOBILE}/ui`, from: toMobilePaths('app', 'features', 'shared', 'device', 'data') },
-  { target: `${MOBILE}/data`, from: toMobilePaths('app', 'features', 'shared', 'device', 'ui') },
-  { target: `${MOBILE}/device`, from: toMobilePaths('app', 'features', 'shared') },
-  { target: `${MOBILE}/shared`, from: toMobilePaths('app', 'features') },
-  { target: `${MOBILE}/features`, from: `${MOBILE}/app` },
-  ...features.map((feature) => ({
-    target: `${MOBILE}/features/${feature}`,
-    from: `${MOBILE}/features`,
-    except: [`./${feature}`],
-  })),
+  { target: `${MOBILE}/data`, from: `${MOBILE}/ui` },
+  ...[DOMAIN, OCR, SERVER, MOBILE].flatMap(listLayerZones),
 ];
 
 export default defineConfig(
@@ -65,7 +108,16 @@ export default defineConfig(
   { files: ['apps/mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/src/{app,features,shared,ui}/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['@nozbe/watermelondb*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['@nozbe/watermelondb*'] }],
+      'no-restricted-properties': [
+        'error',
+        ...['queueCommands', 'sendCommand'].map((property) => ({
+          property,
+          message: 'Use useSubmitCommand.',
+        })),
+      ],
+    },
   },
   {
     files: ['apps/mobile/src/data/**', 'packages/domain/**'],

@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'test/acceptance',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
+  globalSetup: './test/support/global-setup.ts',
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

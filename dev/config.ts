@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { readConfig, type ServerConfig } from '@fti/server/config';
+import { readConfig, type ServerConfig } from '@fti/server/infrastructure/runtime/config';
 import { getDatabaseUrl } from './databases';
 
 /** In development Expo serves the app, on the port after the server's. */

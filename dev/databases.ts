@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { connectClient } from '@fti/server/db/migrate';
-import { StartupError } from '@fti/server/startup-error';
+import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { StartupError } from '@fti/server/infrastructure/runtime/startup-error';
 import pg from 'pg';
 
 const UNKNOWN_DATABASE = '3D000';
@@ -37,9 +37,12 @@ async function runMaintenanceStatement(
   }
 }
 
-export function createDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
+export function createDatabase(
+  databaseUrl: string,
+  { name: templateName = 'template0', isLarge = false } = {},
+): Promise<void> {
   // Logging the copy of a large template keeps the disk busy long after the statement returns.
-  const strategy = templateName === 'template0' ? 'wal_log' : 'file_copy';
+  const strategy = isLarge ? 'file_copy' : 'wal_log';
   return runMaintenanceStatement(
     databaseUrl,
     (name) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeEmail } from '@fti/domain/accounts/credentials';
-import type { Connection } from '@fti/server/db/connection';
+import type { Connection } from '@fti/server/infrastructure/db/connection';
 
 /** Creates a user without an invitation, and returns its id. `connection` must have the owner's role. */
 export async function insertUser(

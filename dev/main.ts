@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { systemClock } from '@fti/domain/time';
+import { systemClock } from '@fti/domain/primitives/time';
 import { createOcrReader } from '@fti/receipt-ocr/ocr-reader';
-import { migrateDatabase } from '@fti/server/db/migrate';
+import { migrateDatabase } from '@fti/server/infrastructure/db/migrate';
+import { runEntryPoint } from '@fti/server/infrastructure/runtime/startup-error';
 import { startServer } from '@fti/server/server';
-import { runEntryPoint } from '@fti/server/startup-error';
 import { spawnExpo } from '../scripts/expo-cli';
 import { readDevConfig } from './config';
 import { createDatabaseIfMissing } from './databases';

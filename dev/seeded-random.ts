@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { deriveId } from '@fti/domain/ids';
+import { deriveId } from '@fti/domain/primitives/ids';
 
 /** A deterministic source of numbers, choices and UUIDs. */
 export class SeededRandom {

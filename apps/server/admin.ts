@@ -1,14 +1,14 @@
-import { systemClock } from '@fti/domain/time';
+import { systemClock } from '@fti/domain/primitives/time';
 import Joi from 'joi';
-import { parseSettings } from './src/config';
-import { openDatabase } from './src/db/database';
-import { migrateDatabase } from './src/db/migrate';
+import { openDatabase } from './src/infrastructure/db/database';
+import { migrateDatabase } from './src/infrastructure/db/migrate';
+import { parseSettings } from './src/infrastructure/runtime/config';
+import { runEntryPoint, StartupError } from './src/infrastructure/runtime/startup-error';
 import { createOrganization } from './src/operator/create-organization';
 import { finishRestore } from './src/operator/finish-restore';
 import { inviteAdmin } from './src/operator/invite-admin';
 import { formatUsage, parseOptions, type Subcommand } from './src/operator/subcommand';
 import { verifyLedgerSubcommand } from './src/operator/verify-ledger';
-import { runEntryPoint, StartupError } from './src/startup-error';
 
 const SUBCOMMANDS = new Map<string, Subcommand>([
   ['create-organization', createOrganization],

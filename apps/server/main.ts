@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
-import { systemClock } from '@fti/domain/time';
+import { systemClock } from '@fti/domain/primitives/time';
 import { createOcrReader } from '@fti/receipt-ocr/ocr-reader';
-import { readConfig } from './src/config';
-import { createSmtpMailer } from './src/mail/smtp-mailer';
+import { createSmtpMailer } from './src/infrastructure/mail/smtp-mailer';
+import { readConfig } from './src/infrastructure/runtime/config';
+import { runEntryPoint, StartupError } from './src/infrastructure/runtime/startup-error';
 import { startServer } from './src/server';
-import { runEntryPoint, StartupError } from './src/startup-error';
 
 /** Browsers give the camera, service workers and Web Locks only to secure origins. */
 function requireSecureOrigin(publicUrl: string): void {

@@ -1,5 +1,5 @@
-import { calculateCheckDigit } from '@fti/domain/barcode';
-import { deriveId } from '@fti/domain/ids';
+import { calculateCheckDigit } from '@fti/domain/codes/barcode';
+import { deriveId } from '@fti/domain/primitives/ids';
 
 export type Trade = 'plumbing' | 'hvac' | 'electrical';
 

@@ -1,4 +1,4 @@
-import { deriveId } from '@fti/domain/ids';
+import { deriveId } from '@fti/domain/primitives/ids';
 import type { LocationKind } from '@fti/domain/rows/locations';
 import type { Role } from '@fti/domain/rows/organization';
 import type { Trade } from './catalog';

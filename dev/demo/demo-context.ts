@@ -1,8 +1,8 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
 import type { Bin } from '@fti/domain/rows/stock';
-import { createJobCaller, type Caller } from '@fti/server/db/transaction';
-import type { Services } from '@fti/server/services';
-import { applyPush } from '@fti/server/sync/push';
+import { applyPush } from '@fti/server/features/sync/push';
+import { createJobCaller, type Caller } from '@fti/server/infrastructure/db/transaction';
+import type { Services } from '@fti/server/infrastructure/services/services';
 import type { SeededRandom } from '../seeded-random';
 import type { ManualClock } from '../stand-ins/manual-clock';
 import { WALKTHROUGH_SKU } from './catalog';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import type { Catalog } from '@fti/domain/barcode-lookup';
+import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
-import { SYSTEM_ACTOR } from '@fti/domain/commands/definition';
+import { SYSTEM_ACTOR } from '@fti/domain/decision/context';
 import type { Product } from '@fti/domain/rows/catalog';
 import { RowStore } from '@fti/domain/rows/row-store';
 

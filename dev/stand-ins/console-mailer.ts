@@ -1,4 +1,4 @@
-import type { Mailer } from '@fti/server/mail/mailer';
+import type { Mailer } from '@fti/server/infrastructure/mail/mailer';
 
 /** Prints each mail in the terminal instead of sending it. */
 export const consoleMailer: Mailer = {

@@ -1,4 +1,4 @@
-import type { Clock } from '@fti/domain/time';
+import type { Clock } from '@fti/domain/primitives/time';
 import { Duration, type DurationLike } from 'luxon';
 
 /** A clock that moves only when told to, for tests and for the demo's history. */

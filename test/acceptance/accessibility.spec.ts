@@ -1,11 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { DEMO_MANAGER, DEMO_TECHNICIAN } from '../../dev/demo/company';
-import { seedDemo } from '../../dev/demo/seed-demo';
-import { TEST_PASSWORD } from '../support/test-member';
-import { startTestServer } from '../support/test-server';
-import { addPartBySearch, getButton, signIn } from './support/actions';
-import { SMALL_PHONE_VIEWPORT, test as baseTest, WEB_DIRECTORY } from './support/fixtures';
+import { addPartBySearch, getButton, signIn, waitForScreen } from './support/actions';
+import { test } from './support/demo-fixtures';
+import { SMALL_PHONE_VIEWPORT } from './support/fixtures';
 import { chooseFile } from './support/import-actions';
 import {
   resolveRoute,
@@ -16,26 +14,10 @@ import {
 
 const IMPORT_ROUTE = '/imports/[id]';
 
-/** Uses the demo company, so that no screen is empty. */
-const test = baseTest.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({ config: { webDirectory: WEB_DIRECTORY } });
-      await seedDemo(server.services, TEST_PASSWORD);
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 300_000 },
-  ],
-});
-
 test.describe.configure({ mode: 'default', timeout: 600_000 });
 
 async function expectNoViolations(page, screenName) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(
-    page.locator('[role="progressbar"][aria-hidden="true"]').filter({ visible: true }),
-  ).toHaveCount(0);
+  await waitForScreen(page);
   // The default mode opens a second page per run, for cross-origin frames, which the app does not have.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -1,4 +1,4 @@
-import { addDuration } from '@fti/domain/time';
+import { addDuration } from '@fti/domain/primitives/time';
 import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import { applyMovement, buildTransfer, createIssuedBin } from '../support/movement-commands';

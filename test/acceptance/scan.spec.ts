@@ -1,4 +1,4 @@
-import { encodeShelfLabel } from '@fti/domain/shelf-label';
+import { encodeShelfLabel } from '@fti/domain/codes/shelf-label';
 import { expect } from '@playwright/test';
 import bwipjs from 'bwip-js';
 import sharp from 'sharp';

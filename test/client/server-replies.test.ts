@@ -51,7 +51,7 @@ async function createDeviceWithQueuedCommand() {
   return device;
 }
 
-const listOutboxStates = (device) => device.client.replica.listOutbox().map((entry) => entry.state);
+const listOutboxStates = (device) => device.client.replica.outbox.listEntries().map((entry) => entry.state);
 
 test.for([200, 401, 403, 502])(
   'an HTML page with status %i counts as offline and keeps the command queued',
@@ -113,4 +113,23 @@ test('a settled command is queued again when a full download lacks its result', 
   await device.synchronize();
 
   expect(listOutboxStates(device)).toEqual(['queued']);
+});
+
+test('the rows of an unknown table are kept for a later version', async () => {
+  mockServer.use(mockPull(() => buildPage({ changes: { tools: [{ id: 'drill' }] } })));
+  const device = await createDeviceWithQueuedCommand();
+
+  await device.synchronize();
+  await device.restart();
+
+  expect(device.snapshot.listRows('tools')).toEqual([{ id: 'drill' }]);
+});
+
+test('a row from an older server reads with the columns that were added since', async () => {
+  mockServer.use(mockPull(() => buildPage({ changes: { products: [{ id: 'elbow' }] } })));
+  const device = await createDeviceWithQueuedCommand();
+
+  await device.synchronize();
+
+  expect(device.snapshot.getRow('products', 'elbow').distinct_from_ids).toEqual([]);
 });

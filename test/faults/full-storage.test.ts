@@ -4,9 +4,9 @@ import { StorageError } from '@fti/mobile/data/storage/local-store';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished } from 'vitest';
 import { addPartBySearch, chooseProperty, getButton, submitSignIn } from '../acceptance/support/actions';
+import { runProgram } from '../support/child-process';
 import { buildLaunchOptions } from '../support/chromium';
 import { buildIssue } from '../support/commands';
-import { runProgram } from '../support/child-process';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 
 const QUOTA_BYTES = 2_000_000;

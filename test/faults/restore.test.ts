@@ -1,12 +1,12 @@
 import { symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { listOwnOpenRejections } from '@fti/mobile/data/queries/rejections';
-import { verifyLedger } from '@fti/server/ledger/verify-ledger';
+import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { expect } from 'vitest';
+import { runProgram } from '../support/child-process';
 import { buildIssue } from '../support/commands';
 import { buildTransfer } from '../support/movement-commands';
 import { BLANK_PHOTO, buildAcceptReceipt, waitForReceiptStatus } from '../support/receipts';
-import { runProgram } from '../support/child-process';
 import { PROJECT_DIRECTORY } from './support/deployment';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 import { readCodeBlock } from './support/operating-guide';

@@ -1,5 +1,5 @@
-import { createSmtpMailer } from '@fti/server/mail/smtp-mailer';
-import { test as baseTest, expect, onTestFinished } from 'vitest';
+import { createSmtpMailer } from '@fti/server/infrastructure/mail/smtp-mailer';
+import { expect, onTestFinished, test as baseTest } from 'vitest';
 import {
   acceptInvitation,
   confirmPasswordReset,

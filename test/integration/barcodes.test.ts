@@ -1,6 +1,6 @@
-import { findCodeMatches } from '@fti/domain/barcode-lookup';
+import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
+import { encodeShelfLabel } from '@fti/domain/codes/shelf-label';
 import { MAX_BARCODES_PER_PRODUCT } from '@fti/domain/commands/barcodes/link-barcode';
-import { encodeShelfLabel } from '@fti/domain/shelf-label';
 import { expect } from 'vitest';
 import { test as baseTest } from '../support/fixtures';
 import { createSyncedDevice } from '../support/test-device';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
-import { runWithOwnerRole } from '@fti/server/accounts/owner-role';
-import { createJobCaller } from '@fti/server/db/transaction';
+import { runWithOwnerRole } from '@fti/server/infrastructure/db/owner-role';
+import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listRecountBins } from '@fti/mobile/data/queries/counts';
-import { COUNT_PAGE_SIZE } from '@fti/server/counts/read-counts';
+import { COUNT_PAGE_SIZE } from '@fti/server/features/counts/read-counts';
 import { describe, expect } from 'vitest';
 import { buildCount, buildIssue } from '../support/commands';
 import { listCountAdjustments, takeTimestamp, test } from '../support/counts';

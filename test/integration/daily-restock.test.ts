@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { proposeDailyRestock } from '@fti/server/orders/daily-restock';
-import { enqueueDueRestocks } from '@fti/server/orders/jobs';
+import { calculateRestockQuantity } from '@fti/domain/orders/restock';
+import { proposeDailyRestock } from '@fti/server/features/orders/daily-restock';
+import { enqueueDueRestocks } from '@fti/server/features/orders/jobs';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { listActiveLines, LOW_BIN, proposeRestock } from '../support/orders';
@@ -73,4 +74,39 @@ test('a location whose low bins span several chunks gets one proposal', async ({
 
   expect(await organization.findRows('orders')).toHaveLength(1);
   expect(await listActiveLines(organization)).toHaveLength(600);
+});
+
+test('the daily run proposes exactly the bins that the restock rule does', async ({
+  server,
+  organization,
+}) => {
+  const product_id = await organization.createProduct();
+  const levels = [
+    [0, null],
+    [0, 0],
+    [0, 4],
+    [2, null],
+    [2, 2],
+    [2, 5],
+    [2.5, 2.75],
+  ];
+  const lines = levels.flatMap(([min_level, max_level], index) =>
+    [0, 1.99, 2, 2.01, 2.5, 4].map((opening_qty) => ({
+      product_id,
+      code: `${index}/${opening_qty}`,
+      min_level,
+      max_level,
+      opening_qty,
+    })),
+  );
+  await organization.manager.applyCommand({ kind: 'set_bins', location_id: organization.vanId, lines });
+  const expectedBins = (await organization.findRows('bins')).filter(
+    (bin) => calculateRestockQuantity(bin) > 0,
+  );
+
+  await proposeDailyRestock(server.database, organization.id);
+
+  expect(new Set((await listActiveLines(organization)).map((line) => line.bin_id))).toEqual(
+    new Set(expectedBins.map((bin) => bin.id)),
+  );
 });

@@ -1,4 +1,4 @@
-import { verifyLedger } from '@fti/server/ledger/verify-ledger';
+import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { seedDemo } from '../../dev/demo/seed-demo';
 import { createEmptyOrganization } from '../support/test-organization';

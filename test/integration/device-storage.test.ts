@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describeCommand } from '@fti/domain/commands/registry';
-import { createCommandSender } from '@fti/mobile/data/command-sender';
+import { createCommandSubmitter } from '@fti/mobile/data/command-submitter';
 import { StorageError } from '@fti/mobile/data/storage/local-store';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
+import { applyMovement, buildReversal } from '../support/movement-commands';
 import { BLANK_PHOTO } from '../support/receipts';
 import { createSyncedDevice } from '../support/test-device';
 
@@ -35,26 +36,27 @@ describe('a device whose storage is full', () => {
 
   test('keeps the draft of a command that it could not save', async ({ device, bin }) => {
     const draft = { clientId: randomUUID(), values: { qty: 2 } };
-    await device.client.replica.saveDraft('issue', draft);
+    await device.client.replica.drafts.saveDraft('issue', draft);
 
     await refuseWrite(device, () =>
       device.client.queueCommands([buildIssue(bin, 2, { client_id: draft.clientId })], 'issue'),
     );
 
-    expect(device.client.replica.getDraft('issue')).toEqual(draft);
+    expect(device.client.replica.drafts.getDraft('issue')).toEqual(draft);
   });
 
   test('applies an online command once when it is retried after a failed save', async ({
     organization,
-    device,
     bin,
   }) => {
-    const sendCommand = createCommandSender(device.client);
+    const device = await createSyncedDevice(organization.manager);
+    const reversal = buildReversal(await applyMovement(organization, bin, buildAdjust(bin, -4)), 2);
+    const submitCommand = createCommandSubmitter(device.client);
     device.isStorageFull = true;
-    await expect(sendCommand(buildIssue(bin, 2))).rejects.toThrow(StorageError);
+    await expect(submitCommand(reversal)).rejects.toThrow(StorageError);
     device.isStorageFull = false;
 
-    await sendCommand(buildIssue(bin, 2));
+    await submitCommand(reversal);
 
     expect(await organization.getQuantity(bin)).toBe(4998);
   });
@@ -111,16 +113,16 @@ describe('after a batch has failed', () => {
 
   test('the draft that it would have deleted can be saved again', async ({ device, bin }) => {
     const clientId = randomUUID();
-    await device.client.replica.saveDraft('issue', { clientId, values: { qty: 2 } });
+    await device.client.replica.drafts.saveDraft('issue', { clientId, values: { qty: 2 } });
     failNextBatch(device);
     await expect(
       device.client.queueCommands([buildIssue(bin, 2, { client_id: clientId })], 'issue'),
     ).rejects.toThrow(StorageError);
 
-    await device.client.replica.saveDraft('issue', { clientId, values: { qty: 3 } });
+    await device.client.replica.drafts.saveDraft('issue', { clientId, values: { qty: 3 } });
     await device.restart();
 
-    expect(device.client.replica.getDraft('issue').values).toEqual({ qty: 3 });
+    expect(device.client.replica.drafts.getDraft('issue').values).toEqual({ qty: 3 });
   });
 
   test('the next pull stores the rows that it would have stored', async ({ organization, device, bin }) => {

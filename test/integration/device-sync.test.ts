@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { UnreachableError } from '@fti/mobile/data/api/http';
 import { listOwnOpenRejections } from '@fti/mobile/data/queries/rejections';
-import { connectClient } from '@fti/server/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/migrate';
 import { describe, expect } from 'vitest';
 import { replaceDatabaseName } from '../../dev/databases';
 import { buildIssue } from '../support/commands';
@@ -69,13 +69,13 @@ describe('queueing', () => {
 
   test('does not let a late save restore the confirmed draft', async ({ device, bin }) => {
     const draft = { clientId: randomUUID(), values: {} };
-    await device.client.replica.saveDraft('issue', draft);
+    await device.client.replica.drafts.saveDraft('issue', draft);
     await device.client.queueCommands([buildIssue(bin, 1, { client_id: draft.clientId })], 'issue');
 
-    await device.client.replica.saveDraft('issue', draft);
+    await device.client.replica.drafts.saveDraft('issue', draft);
     await device.restart();
 
-    expect(device.client.replica.getDraft('issue')).toBeUndefined();
+    expect(device.client.replica.drafts.getDraft('issue')).toBeUndefined();
   });
 
   test('posts once when it is retried after a storage failure', async ({ device, bin }) => {

@@ -1,4 +1,4 @@
-import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from '@fti/server/jobs/delete-expired-rows';
+import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from '@fti/server/features/retention/jobs';
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
 

@@ -1,4 +1,4 @@
-import { IMPORT_KINDS } from '@fti/domain/imports/fields';
+import { IMPORT_KINDS } from '@fti/domain/wire/import-fields';
 import { SPREADSHEET_FORMATS } from '@fti/domain/wire/spreadsheets';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, utimes } from 'node:fs/promises';
-import { ROWS_PER_CHUNK } from '@fti/server/imports/chunks';
-import { deleteDirectory, getImportDirectory, ITEMS_PER_PAGE } from '@fti/server/imports/files';
-import { deleteExpiredImports, requeueStalledImports } from '@fti/server/imports/maintenance';
-import { applyNextPage } from '@fti/server/imports/run-import';
-import { startWorker } from '@fti/server/jobs/worker';
+import { ROWS_PER_CHUNK } from '@fti/server/features/imports/chunks';
+import { deleteDirectory, getImportDirectory, ITEMS_PER_PAGE } from '@fti/server/features/imports/files';
+import { deleteExpiredImports, requeueStalledImports } from '@fti/server/features/imports/maintenance';
+import { applyNextPage } from '@fti/server/features/imports/run-import';
+import { startWorker } from '@fti/server/infrastructure/jobs/worker';
+import { JOBS } from '@fti/server/jobs';
 import { expect, onTestFinished } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { test as baseTest } from '../support/fixtures';
@@ -43,7 +44,7 @@ async function confirmBins(organization, rowCount) {
 }
 
 async function startTestWorker(server) {
-  const worker = await startWorker(server.services, server.app.log);
+  const worker = await startWorker(server.services, server.app.log, JOBS);
   onTestFinished(() => worker.stop());
 }
 

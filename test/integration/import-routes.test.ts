@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '@fti/domain/wire/imports';
-import { MAX_DRAFTS_PER_MEMBER } from '@fti/server/imports/drafts';
+import { MAX_DRAFTS_PER_MEMBER } from '@fti/server/features/imports/drafts';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { previewImport, requestConfirmation, uploadImportFile, waitForImport } from '../support/imports';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { buildInvitationMail } from '@fti/server/accounts/code-mails';
-import { readConfig } from '@fti/server/config';
+import { buildInvitationMail } from '@fti/server/features/accounts/code-mails';
+import { readConfig } from '@fti/server/infrastructure/runtime/config';
 import { expect, test } from 'vitest';
 import { readDevConfig } from '../../dev/config';
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

@@ -1,6 +1,6 @@
+import { parseShelfLabel } from '@fti/domain/codes/shelf-label';
 import { getLabelRectangle, LABEL_FORMAT_IDS, LABEL_FORMATS } from '@fti/domain/labels/label-formats';
-import { parseShelfLabel } from '@fti/domain/shelf-label';
-import { renderLabels } from '@fti/server/labels/render-labels';
+import { renderLabels } from '@fti/server/features/labels/render-labels';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { decodeFrame } from '../../apps/mobile/src/device/camera/frame-decoder';

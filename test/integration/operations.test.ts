@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { COMMAND_KINDS } from '@fti/domain/commands/registry';
-import { readConfig } from '@fti/server/config';
-import { MAX_RUNNING_WRITES, MAX_WAITING_WRITES } from '@fti/server/db/database';
-import { verifyLedger } from '@fti/server/ledger/verify-ledger';
+import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
+import { MAX_RUNNING_WRITES, MAX_WAITING_WRITES } from '@fti/server/infrastructure/db/database';
+import { readConfig } from '@fti/server/infrastructure/runtime/config';
 import { describe, expect, onTestFinished } from 'vitest';
 import { test } from '../support/fixtures';
 import { createEmptyOrganization } from '../support/test-organization';

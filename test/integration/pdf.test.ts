@@ -1,4 +1,4 @@
-import { renderPdf, toPrintableLine } from '@fti/server/pdf/document';
+import { renderPdf, toPrintableLine } from '@fti/server/infrastructure/pdf/document';
 import { expect, test } from 'vitest';
 import { readPdfPages } from '../support/pdf';
 

@@ -1,4 +1,4 @@
-import { PULL_PAGE_SIZE } from '@fti/server/sync/changed-rows';
+import { PULL_PAGE_SIZE } from '@fti/server/features/sync/changed-rows';
 import { expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

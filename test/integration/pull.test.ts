@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { POLL_ROW_LIMIT, PULL_PAGE_SIZE } from '@fti/server/sync/changed-rows';
+import { POLL_ROW_LIMIT, PULL_PAGE_SIZE } from '@fti/server/features/sync/changed-rows';
 import { expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createSmtpMailer } from '@fti/server/mail/smtp-mailer';
-import { holdPendingPurchaseOrders, retryPendingPurchaseOrders } from '@fti/server/purchasing/jobs';
-import { MAIL_JOB_NAME, MAX_MAILS_PER_DAY } from '@fti/server/purchasing/mail-state';
-import { test as baseTest, expect, vi } from 'vitest';
+import { holdPendingPurchaseOrders, retryPendingPurchaseOrders } from '@fti/server/features/purchasing/jobs';
+import { MAIL_JOB_NAME, MAX_MAILS_PER_DAY } from '@fti/server/features/purchasing/mail-state';
+import { createSmtpMailer } from '@fti/server/infrastructure/mail/smtp-mailer';
+import { expect, test as baseTest, vi } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { LoopbackSmtpServer } from '../support/loopback-smtp-server';
 import { buildPurchaseOrder, createPurchaseOrder, getOrderOfLine, requestMail } from '../support/purchasing';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

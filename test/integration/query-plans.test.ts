@@ -1,6 +1,6 @@
-import { createJobCaller } from '@fti/server/db/transaction';
-import { readMovementPage } from '@fti/server/history/read-pages';
-import { readPullPage } from '@fti/server/sync/pull';
+import { readMovementPage } from '@fti/server/features/history/read-pages';
+import { readPullPage } from '@fti/server/features/sync/pull';
+import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { expect } from 'vitest';
 import { createBulkCompany } from '../support/bulk-company';
 import { buildIssue } from '../support/commands';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { deriveBinId } from '@fti/domain/ids';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
+import { deriveBinId } from '@fti/domain/primitives/ids';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { takeTimestamp } from '../support/counts';

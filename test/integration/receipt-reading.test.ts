@@ -1,4 +1,4 @@
-import { requeueStalledReadings } from '@fti/server/receipts/reading-queue';
+import { requeueStalledReadings } from '@fti/server/features/receipts/reading-queue';
 import { afterEach, expect, onTestFinished, vi } from 'vitest';
 import { buildAdjust } from '../support/commands';
 import { test } from '../support/fixtures';

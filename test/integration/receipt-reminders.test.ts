@@ -1,4 +1,4 @@
-import { mailDueReminders } from '@fti/server/reminders/mail-reminders';
+import { mailDueReminders } from '@fti/server/features/reminders/mail-reminders';
 import { expect } from 'vitest';
 import { test as baseTest } from '../support/fixtures';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';

@@ -1,6 +1,6 @@
 import { MAX_PREVIEW_ROWS } from '@fti/domain/wire/reports';
-import { MOVEMENTS_PER_PAGE, readMovementRows } from '@fti/server/reports/read-movement-rows';
-import { createReportReader } from '@fti/server/reports/report-reader';
+import { MOVEMENTS_PER_PAGE, readMovementRows } from '@fti/server/features/reports/read-movement-rows';
+import { createReportReader } from '@fti/server/features/reports/report-reader';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';

@@ -1,5 +1,5 @@
-import { deriveId } from '@fti/domain/ids';
-import { addDuration } from '@fti/domain/time';
+import { deriveId } from '@fti/domain/primitives/ids';
+import { addDuration } from '@fti/domain/primitives/time';
 import { expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

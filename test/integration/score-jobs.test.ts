@@ -1,5 +1,5 @@
-import { requestHourlyScoresJob } from '@fti/server/score/jobs';
-import { recalculatePendingScores } from '@fti/server/score/pending-scores';
+import { requestHourlyScoresJob } from '@fti/server/features/score/jobs';
+import { recalculatePendingScores } from '@fti/server/features/score/pending-scores';
 import { expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';

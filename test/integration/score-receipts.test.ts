@@ -1,4 +1,4 @@
-import { requestHourlyScoresJob } from '@fti/server/score/jobs';
+import { requestHourlyScoresJob } from '@fti/server/features/score/jobs';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { uploadPhoto, waitForReceiptStatus } from '../support/receipts';

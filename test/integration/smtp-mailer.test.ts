@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
-import { createSmtpMailer } from '@fti/server/mail/smtp-mailer';
-import { test as baseTest, expect } from 'vitest';
+import { createSmtpMailer } from '@fti/server/infrastructure/mail/smtp-mailer';
+import { expect, test as baseTest } from 'vitest';
 import { LoopbackSmtpServer } from '../support/loopback-smtp-server';
 
 const MAIL = { to: 'nia.okoro@example.com', subject: 'Join', text: 'http://127.0.0.1/#7K2QD-M9XWA' };

@@ -1,4 +1,4 @@
-import { migrateDatabase } from '@fti/server/db/migrate';
+import { migrateDatabase } from '@fti/server/infrastructure/db/migrate';
 import { expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../../dev/databases';
 import { createTestDatabase } from '../support/test-server';

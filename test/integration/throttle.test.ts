@@ -1,4 +1,4 @@
-import { deleteExpiredAccountRowsJob } from '@fti/server/jobs/delete-expired-rows';
+import { deleteExpiredAccountRowsJob } from '@fti/server/features/retention/jobs';
 import { startServer } from '@fti/server/server';
 import { expect, onTestFinished } from 'vitest';
 import {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { expect } from 'vitest';
 import { buildCount } from '../support/commands';
 import { test } from '../support/fixtures';

@@ -1,6 +1,6 @@
 import { COMMAND_KINDS } from '@fti/domain/commands/registry';
-import { verifyLedger } from '@fti/server/ledger/verify-ledger';
-import { commandSchemas } from '@fti/server/sync/parse-command';
+import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
+import { commandSchemas } from '@fti/server/features/sync/parse-command';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { createCompany, listIdentifiers, readAllRows, test } from '../access/support/company';

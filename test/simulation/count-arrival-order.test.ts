@@ -1,5 +1,5 @@
-import { deriveId } from '@fti/domain/ids';
-import { sumQuantities } from '@fti/domain/quantity';
+import { deriveId } from '@fti/domain/primitives/ids';
+import { sumQuantities } from '@fti/domain/primitives/quantity';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { replayInTimeOrder } from '../support/ledger-model';

@@ -1,17 +1,8 @@
-import argon2 from 'argon2';
-import { TEST_PASSWORD } from '../support/test-member';
 import { createTestOrganization } from '../support/test-organization';
 
 const PRODUCT_NAMES = ['PEX elbow', 'Ball valve', 'Wax ring', 'Run capacitor'];
 /** Every bin starts at its minimum, so a restock can be proposed at once. */
 const BIN_SETTINGS = { code: 'A', min_level: 12, max_level: 20, opening_qty: 12 };
-
-/** A run signs in dozens of times, and a hash at the production cost would take most of its time. */
-const lowCostPasswordHash = await argon2.hash(TEST_PASSWORD, {
-  memoryCost: 1024,
-  timeCost: 1,
-  parallelism: 1,
-});
 
 async function createStock({ organization, supplier_id, applyCommand }) {
   const { manager, vanId, otherVanId, warehouseId } = organization;
@@ -77,9 +68,5 @@ export async function createSimulationOrganization(server, random) {
   await createStock(setup);
   await placeOrders(setup);
   await createUnusedRows(setup);
-  await server.query(
-    'update users set password_hash = $2 where id in (select user_id from members where org_id = $1)',
-    [organization.id, lowCostPasswordHash],
-  );
   return organization;
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createJobCaller } from '@fti/server/db/transaction';
-import { connectClient } from '@fti/server/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { TestMember } from './test-member';
 import { createEmptyOrganization } from './test-organization';
 

@@ -19,8 +19,15 @@ const DISABLED_FEATURES = [
     'DestroyProfileOnBrowserClose',
   ],
   ...['HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'PaintHolding'],
-  // Each of these starts a renderer for the address bar of every new browser context.
-  ...['WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
+  // Each of these starts a renderer that no test uses, for every new browser context.
+  ...[
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxPopup',
+    'InitialWebUI',
+    'PreloadTopChromeWebUI',
+    'WebUIReloadButton',
+  ],
+  'SpareRendererForSitePerProcess',
 ];
 
 function findChromium() {
@@ -46,6 +53,9 @@ export function buildLaunchOptions(cameraFile) {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      // Blocks every other host, by name or by address. Playwright's routing would also disable the cache.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      '--no-proxy-server',
       `--disable-features=${DISABLED_FEATURES.join()}`,
       ...cameraArguments,
     ],

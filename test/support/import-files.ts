@@ -1,5 +1,5 @@
 import { buildPreview, planImport, readImportFile } from '@fti/domain/imports/preview';
-import { readSheets } from '@fti/server/spreadsheets/read-sheets';
+import { readSheets } from '@fti/server/infrastructure/spreadsheets/read-sheets';
 
 const EMPTY_ORGANIZATION = { currency: 'USD', products: [], locations: [], bins: [], properties: [] };
 

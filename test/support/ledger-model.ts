@@ -1,4 +1,4 @@
-import { deriveId } from '@fti/domain/ids';
+import { deriveId } from '@fti/domain/primitives/ids';
 
 /** At one instant, entries apply in this order, and counts in the order of their line ids. */
 const KIND_ORDER = ['cost', 'replace', 'adjust', 'count'];

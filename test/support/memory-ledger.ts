@@ -1,10 +1,10 @@
-import { SYSTEM_ACTOR } from '@fti/domain/commands/definition';
 import { decideCommand } from '@fti/domain/commands/registry';
-import { deriveBinId, deriveId } from '@fti/domain/ids';
+import { SYSTEM_ACTOR } from '@fti/domain/decision/context';
 import { postReplacement } from '@fti/domain/ledger/post-replacement';
+import { deriveBinId, deriveId } from '@fti/domain/primitives/ids';
+import { addDuration } from '@fti/domain/primitives/time';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { RowStore } from '@fti/domain/rows/row-store';
-import { addDuration } from '@fti/domain/time';
 import { buildAdjust, buildCount } from './commands';
 import { getCountLineId } from './ledger-model';
 

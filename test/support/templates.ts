@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 
 export function buildSaveTemplate(location_id, fields = {}) {
   return { kind: 'save_template', template_id: randomUUID(), name: 'Plumbing van', location_id, ...fields };

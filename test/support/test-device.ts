@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
-import { systemClock } from '@fti/domain/time';
+import { systemClock } from '@fti/domain/primitives/time';
 import { loadSession, signIn } from '@fti/mobile/data/api/session';
 import { openClient } from '@fti/mobile/data/client';
 import { localMigrations, localSchema } from '@fti/mobile/data/storage/schema';
@@ -28,6 +28,7 @@ export class TestDevice {
   constructor(serverUrl, { fetch: fetchUrl = (...args) => fetch(...args), ...platformOverrides } = {}) {
     this.serverUrl = serverUrl;
     this.platform = {
+      appVersion: require('../../apps/mobile/app.json').expo.version,
       fetch: (...args) =>
         this.isOnline ? fetchUrl(...args) : Promise.reject(new TypeError('Network request failed')),
       clock: systemClock,

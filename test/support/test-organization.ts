@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { deriveBinId } from '@fti/domain/ids';
-import { normalizeShelfCode } from '@fti/domain/shelf-code';
-import { hashPassword } from '@fti/server/accounts/passwords';
-import { insertOrganization } from '@fti/server/accounts/organizations';
+import { normalizeShelfCode } from '@fti/domain/codes/shelf-code';
+import { deriveBinId } from '@fti/domain/primitives/ids';
+import { insertOrganization } from '@fti/server/features/accounts/organizations';
+import argon2 from 'argon2';
 import { insertUser } from '../../dev/insert-user';
 import { TEST_PASSWORD, TestMember } from './test-member';
 
-const passwordHash = hashPassword(TEST_PASSWORD);
+/** A hash records its cost. At the production cost, signing in would take most of each test's time. */
+const passwordHash = argon2.hash(TEST_PASSWORD, { memoryCost: 1024, timeCost: 1, parallelism: 1 });
 
 const MEMBER_PROFILES = {
   admin: { display_name: 'Ada Admin', role: 'manager', is_admin: true },

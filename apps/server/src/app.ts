@@ -5,18 +5,19 @@ import fastifyJwt from '@fastify/jwt';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import type Joi from 'joi';
-import { createAuthenticationHook } from './accounts/authentication';
-import { registerConnectionDraining } from './http/connection-draining';
-import { handleError } from './http/error-handler';
-import { VALIDATION_OPTIONS } from './http/fields';
-import { registerHealthRoute } from './http/health';
-import { createBusyError } from './http/http-error';
-import { buildLoggerOptions, RequestLogController } from './http/logger';
-import { registerOpenApi } from './http/openapi';
-import { registerSecurityHeaders } from './http/security-headers';
-import { registerWebApp } from './http/web-app';
+import { createAuthenticationHook } from './features/accounts/authentication';
+import { requireSupportedAppVersion } from './infrastructure/http/app-version';
+import { registerConnectionDraining } from './infrastructure/http/connection-draining';
+import { handleError } from './infrastructure/http/error-handler';
+import { VALIDATION_OPTIONS } from './infrastructure/http/fields';
+import { registerHealthRoute } from './infrastructure/http/health';
+import { createBusyError } from './infrastructure/http/http-error';
+import { buildLoggerOptions, RequestLogController } from './infrastructure/http/logger';
+import { registerOpenApi } from './infrastructure/http/openapi';
+import { registerSecurityHeaders } from './infrastructure/http/security-headers';
+import { registerWebApp } from './infrastructure/http/web-app';
+import type { Services } from './infrastructure/services/services';
 import { AUTHENTICATED_ROUTES, PUBLIC_ROUTES } from './routes';
-import type { Services } from './services';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** For a first download, twice as fast as the default level and a tenth larger. */
@@ -34,6 +35,7 @@ async function registerAuthenticatedRoutes(scope: FastifyInstance, services: Ser
     // A browser's cache outlives sign-out, and the next person may use the same browser.
     reply.header('cache-control', 'no-store');
   });
+  scope.addHook('onRequest', requireSupportedAppVersion);
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ bearerToken: [] }] };
   });

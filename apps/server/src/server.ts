@@ -1,11 +1,12 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
-import { openDatabase } from './db/database';
-import { migrateDatabase } from './db/migrate';
-import { startWorker } from './jobs/worker';
-import type { ServerOptions, Services } from './services';
-import { StartupError } from './startup-error';
+import { openDatabase } from './infrastructure/db/database';
+import { migrateDatabase } from './infrastructure/db/migrate';
+import { startWorker } from './infrastructure/jobs/worker';
+import { StartupError } from './infrastructure/runtime/startup-error';
+import type { ServerOptions, Services } from './infrastructure/services/services';
+import { JOBS } from './jobs';
 
 export interface RunningServer {
   url: string;
@@ -28,7 +29,7 @@ async function prepareDataDirectory(dataDirectory: string): Promise<void> {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, dataDirectory, host, port, processRole } = options.config;
   await prepareDataDirectory(dataDirectory);
-  await migrateDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl, options.config.migrationsDirectory);
   const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
   const app = await buildApp(services);
   const url = await app.listen({ host, port }).catch((error: unknown) => {
@@ -36,7 +37,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,
     );
   });
-  const worker = processRole === 'api' ? undefined : startWorker(services, app.log);
+  const worker = processRole === 'api' ? undefined : startWorker(services, app.log, JOBS);
   return {
     url,
     app,

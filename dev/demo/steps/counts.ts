@@ -1,4 +1,4 @@
-import { addQuantities } from '@fti/domain/quantity';
+import { addQuantities } from '@fti/domain/primitives/quantity';
 import type { CountEntry } from '@fti/domain/rows/counts';
 import type { Bin } from '@fti/domain/rows/stock';
 import { WALKTHROUGH_SKU } from '../catalog';

@@ -1,6 +1,6 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
-import { groupByKey } from '@fti/domain/group-by-key';
-import { deriveId } from '@fti/domain/ids';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { deriveId } from '@fti/domain/primitives/ids';
 import type { OrderLine } from '@fti/domain/rows/orders';
 import { DEMO_PRODUCTS, type DemoProduct, type Trade } from '../catalog';
 import { DEMO_MANAGER } from '../company';

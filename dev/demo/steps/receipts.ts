@@ -1,12 +1,12 @@
+import { deriveId } from '@fti/domain/primitives/ids';
 import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import type { ReadLine } from '@fti/domain/receipts/reading';
 import { isReturnLine } from '@fti/domain/receipts/receipt';
-import { deriveId } from '@fti/domain/ids';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
-import { matchToCatalog } from '@fti/server/receipts/match-to-catalog';
-import { getPhotoPath, writePhotoFile, type PhotoKey } from '@fti/server/receipts/photo-files';
-import { EMPTY_READING, recordReading } from '@fti/server/receipts/reading-state';
-import { recordUpload } from '@fti/server/receipts/store-upload';
+import { matchToCatalog } from '@fti/server/features/receipts/match-to-catalog';
+import { getPhotoPath, writePhotoFile, type PhotoKey } from '@fti/server/features/receipts/photo-files';
+import { EMPTY_READING, recordReading } from '@fti/server/features/receipts/reading-state';
+import { recordUpload } from '@fti/server/features/receipts/store-upload';
 import sharp from 'sharp';
 import { buildPrintedReceipt, drawReceipt } from '../../draw-receipt';
 import { DEMO_PRODUCTS } from '../catalog';

@@ -1,8 +1,8 @@
-import { writeRows } from '@fti/server/db/row-writer';
-import { createJobCaller } from '@fti/server/db/transaction';
-import { requestAllScores } from '@fti/server/score/pending-scores';
-import { readScores } from '@fti/server/score/read-scores';
-import { buildScoreChanges } from '@fti/server/score/score-changes';
+import { requestAllScores } from '@fti/server/features/score/pending-scores';
+import { readScores } from '@fti/server/features/score/read-scores';
+import { buildScoreChanges } from '@fti/server/features/score/score-changes';
+import { writeRows } from '@fti/server/infrastructure/db/row-writer';
+import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { DEMO_ORGANIZATION, DEMO_VANS, DEMO_WAREHOUSE } from '../company';
 import type { DemoStep } from '../demo-context';
 

@@ -1,5 +1,5 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
-import { deriveId } from '@fti/domain/ids';
+import { deriveId } from '@fti/domain/primitives/ids';
 import { DEMO_MANAGER, DEMO_VANS } from '../company';
 import { HISTORY_DAYS, pushCommands, type DemoStep } from '../demo-context';
 

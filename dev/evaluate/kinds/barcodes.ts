@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
 import {
-  decodeFrame,
   decodeEnhancedFrame,
+  decodeFrame,
   loadFrameDecoder,
 } from '../../../apps/mobile/src/device/camera/frame-decoder';
 import type { RgbaImage } from '../../../apps/mobile/src/device/camera/gray-image';

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { KIND_FIELDS } from '@fti/domain/imports/fields';
 import { getColumnIndex } from '@fti/domain/imports/layout';
 import { readImportFile } from '@fti/domain/imports/preview';
-import { readSheets } from '@fti/server/spreadsheets/read-sheets';
-import { UnreadableFileError } from '@fti/server/spreadsheets/unreadable-file-error';
+import { KIND_FIELDS } from '@fti/domain/wire/import-fields';
+import { readSheets } from '@fti/server/infrastructure/spreadsheets/read-sheets';
+import { UnreadableFileError } from '@fti/server/infrastructure/spreadsheets/unreadable-file-error';
 
 /** Reads the file as bins, the kind that has the stock columns as well as a part's. */
 async function readPartsList(file: string): Promise<object> {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { TEST_PASSWORD } from '../../support/test-member';
@@ -25,16 +26,32 @@ export async function submitSignIn(page, { email }, password = TEST_PASSWORD) {
   await getButton(page, 'Sign in').click();
 }
 
-/** Signs in and waits for Home. */
-export async function signIn(page, member, password) {
-  await page.goto('/');
-  await submitSignIn(page, member, password);
-  await expect(page.getByRole('navigation')).toBeVisible();
+/** Gives the browser the cookie and the stored session that the sign-in form would. */
+async function storeSession(page, { email }, password) {
+  const response = await page.request.post('/session', { data: { email, password } });
+  const { member, expires_at } = await response.json();
+  const session = { serverUrl: new URL(response.url()).origin, email, member, expiresAt: expires_at };
+  await page.addInitScript(
+    ({ json, markerKey }) => {
+      // The script runs on every load, and must not undo a later sign-out.
+      if (location.protocol !== 'http:' || localStorage.getItem(markerKey)) return;
+      localStorage.setItem(markerKey, 'stored');
+      localStorage.setItem('session', json);
+    },
+    { json: JSON.stringify(session), markerKey: randomUUID() },
+  );
 }
 
-export async function signInAndOpen(page, member, path) {
-  await signIn(page, member);
+/** Opens `path` as `member`, and waits for the first download. */
+export async function signInAndOpen(page, member, path, password = TEST_PASSWORD) {
+  await storeSession(page, member, password);
   await page.goto(path);
+  await page.getByRole('heading').filter({ hasNotText: 'Getting your stock' }).first().waitFor();
+}
+
+/** Opens Home as `member`. */
+export function signIn(page, member, password) {
+  return signInAndOpen(page, member, '/', password);
 }
 
 /** Clicks `button`, and returns the name and the bytes of the file that it downloads. */
@@ -76,4 +93,12 @@ export async function issuePart(page, name, quantity) {
   await chooseProperty(page, 'Unit 4B');
   await getButton(page, `Issue ${quantity} to Unit 4B`).click();
   await expect(page.getByRole('status')).toContainText(`Issued ${quantity} to Unit 4B`);
+}
+
+/** Waits until the current screen has loaded its data. */
+export async function waitForScreen(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(
+    page.locator('[role="progressbar"][aria-hidden="true"]').filter({ visible: true }),
+  ).toHaveCount(0);
 }

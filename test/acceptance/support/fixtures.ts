@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { buildLaunchOptions } from '../../support/chromium';
 import { createTestOrganization } from '../../support/test-organization';
 import { startTestServer } from '../../support/test-server';
@@ -13,7 +13,7 @@ export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 export const PHONE_VIEWPORTS = [SMALL_PHONE_VIEWPORT, { width: 390, height: 844 }];
 export const DESK_VIEWPORT = { width: 1440, height: 900 };
 
-/** Fails the test on a page error, a policy violation or a request that leaves loopback, which it also blocks. */
+/** Fails the test on a page error, a policy violation or a request that leaves loopback. */
 async function provideGuardedContext(context, provide) {
   const problems = [];
   context.on('weberror', (webError) => problems.push(webError.error().stack));
@@ -21,13 +21,10 @@ async function provideGuardedContext(context, provide) {
     'console',
     (message) => message.text().includes('Content Security Policy') && problems.push(message.text()),
   );
-  await context.route(
-    (url) => url.protocol.startsWith('http') && url.hostname !== '127.0.0.1',
-    (route) => {
-      problems.push(`Request to ${route.request().url()}`);
-      return route.abort();
-    },
-  );
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1') problems.push(`Request to ${request.url()}`);
+  });
   await provide(context);
   expect(problems).toEqual([]);
 }

@@ -1,4 +1,4 @@
-import { IMPORT_KIND_LABELS } from '@fti/domain/imports/fields';
+import { IMPORT_KIND_LABELS } from '@fti/domain/wire/import-fields';
 import { expect } from '@playwright/test';
 import { getButton, getText } from './actions';
 

@@ -1,4 +1,4 @@
-import { sendInvitationJob, sendPasswordResetJob } from '@fti/server/accounts/jobs';
+import { sendInvitationJob, sendPasswordResetJob } from '@fti/server/features/accounts/jobs';
 import {
   generateEmail,
   NEW_PASSWORD,

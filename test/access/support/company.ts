@@ -1,7 +1,7 @@
-import { ManualClock } from '../../../dev/stand-ins/manual-clock';
 import { test as baseTest } from 'vitest';
-import { createSignedInOrganization } from './signed-in-organization';
+import { ManualClock } from '../../../dev/stand-ins/manual-clock';
 import { startTestServer } from '../../support/test-server';
+import { createSignedInOrganization } from './signed-in-organization';
 
 /** A sign-in or a rejected command changes these tables too. */
 const BOOKKEEPING_TABLES = ['command_results', 'sessions', 'version_counters', 'version_nonces'];

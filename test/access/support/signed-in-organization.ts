@@ -1,6 +1,6 @@
-import { signAccessToken } from '@fti/server/accounts/authentication';
-import { createSession } from '@fti/server/accounts/sessions';
-import { findUserByEmail } from '@fti/server/accounts/users';
+import { signAccessToken } from '@fti/server/features/accounts/authentication';
+import { createSession } from '@fti/server/features/accounts/sessions';
+import { findUserByEmail } from '@fti/server/features/accounts/users';
 import { createEmptyOrganization } from '../../support/test-organization';
 
 async function createToken({ app, clock, database }, email) {

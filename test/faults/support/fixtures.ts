@@ -1,4 +1,4 @@
-import { test as baseTest, onTestFinished, vi } from 'vitest';
+import { onTestFinished, test as baseTest, vi } from 'vitest';
 import { buildPrintedReceipt, drawReceipt } from '../../../dev/draw-receipt';
 import { createSyncedDevice } from '../../support/test-device';
 import { createTestOrganization } from '../../support/test-organization';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { verifyLedger } from '@fti/server/ledger/verify-ledger';
+import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { expect, onTestFinished } from 'vitest';
 import { buildIssue } from '../../support/commands';
 import { startDevice } from './fixtures';

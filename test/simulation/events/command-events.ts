@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
+import { COMMAND_KINDS, getCommandDefinition } from '@fti/domain/commands/registry';
 import { hasErrorClass } from '../error-classes';
-import { generateCommand, GENERATORS } from '../generators';
+import { generateCommand } from '../generators';
 import { RowPicker } from '../generators/row-picker';
 import { CRASH_POINTS } from './phone-events';
 
 const DRAFT_KEY = 'form';
-const QUEUED_KINDS = Object.keys(GENERATORS).filter((kind) => !GENERATORS[kind].needsConnection);
-const ONLINE_KINDS = Object.keys(GENERATORS).filter((kind) => GENERATORS[kind].needsConnection);
+// A kind whose need for a connection depends on its payload is in both lists.
+const QUEUED_KINDS = COMMAND_KINDS.filter((kind) => getCommandDefinition(kind).needsConnection !== true);
+const ONLINE_KINDS = COMMAND_KINDS.filter((kind) => getCommandDefinition(kind).needsConnection !== false);
 
 /** Taps Confirm, and records what the user is told in `action.outcome`. */
 async function confirmAction(action, draftKey) {
@@ -19,8 +21,8 @@ async function confirmAction(action, draftKey) {
   }
 }
 
-function createAction(simulation, phone, kinds) {
-  const generated = generateCommand(simulation, phone, kinds);
+function createAction(simulation, phone, kinds, { isOnline = false } = {}) {
+  const generated = generateCommand(simulation, phone, kinds, isOnline);
   return generated && simulation.auditor.recordAction(phone, generated);
 }
 
@@ -41,15 +43,15 @@ async function crashDuringConfirm(simulation, phone) {
   const action = createAction(simulation, phone, QUEUED_KINDS);
   if (!action) return;
   const clientId = action.command.client_id;
-  await phone.client.replica.saveDraft(DRAFT_KEY, { clientId, values: action.command });
+  await phone.client.replica.drafts.saveDraft(DRAFT_KEY, { clientId, values: action.command });
   phone.crashPoint = simulation.random.pickItem(CRASH_POINTS);
   await confirmAction(action, DRAFT_KEY);
   await phone.waitUntilIdle();
   if (!phone.isUsable) return;
 
   const { replica } = phone.client;
-  const hasDraft = replica.getDraft(DRAFT_KEY) !== undefined;
-  const isQueued = replica.listOutbox().some((entry) => entry.command.client_id === clientId);
+  const hasDraft = replica.drafts.getDraft(DRAFT_KEY) !== undefined;
+  const isQueued = replica.outbox.listEntries().some((entry) => entry.command.client_id === clientId);
   assert.notEqual(hasDraft, isQueued, `After a crash, ${clientId} must be either a draft or in the outbox`);
   if (hasDraft) await confirmAction(action, DRAFT_KEY);
 }
@@ -72,7 +74,7 @@ function sendCommand(simulation, phone, kinds = ONLINE_KINDS) {
     const unansweredAction = [...simulation.auditor.actions.values()].find(
       (action) => action.isUnanswered && action.phone === phone && action.memberId === phone.member.id,
     );
-    const action = unansweredAction ?? createAction(simulation, phone, kinds);
+    const action = unansweredAction ?? createAction(simulation, phone, kinds, { isOnline: true });
     if (!action) return;
     action.isUnanswered = false;
     try {
@@ -88,7 +90,7 @@ function sendCommand(simulation, phone, kinds = ONLINE_KINDS) {
 
 /** Starts sending a command of `kind`, if the phone's user can enter one. */
 export async function submitCommand(simulation, phone, kind) {
-  if (ONLINE_KINDS.includes(kind)) {
+  if (!QUEUED_KINDS.includes(kind)) {
     sendCommand(simulation, phone, [kind]);
   } else {
     await queueCommand(simulation, phone, [kind]);

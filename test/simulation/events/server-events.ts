@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { RECEIPT_JOBS } from '@fti/server/receipts/jobs';
-import { READ_RECEIPT_JOB_NAME } from '@fti/server/receipts/reading-queue';
-import { recalculatePendingScores } from '@fti/server/score/pending-scores';
+import { RECEIPT_JOBS } from '@fti/server/features/receipts/jobs';
+import { READ_RECEIPT_JOB_NAME } from '@fti/server/features/receipts/reading-queue';
+import { recalculatePendingScores } from '@fti/server/features/score/pending-scores';
 import { pickWeighted } from '../pick-weighted';
 
 const readReceiptJob = RECEIPT_JOBS.find((job) => job.name === READ_RECEIPT_JOB_NAME);

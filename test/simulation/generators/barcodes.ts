@@ -10,7 +10,6 @@ export const barcodeGenerators = {
     }),
   },
   unlink_barcode: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       product_id: picker.pickRow('products').id,
       barcode: random.pickItem(BARCODES),

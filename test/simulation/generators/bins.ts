@@ -11,26 +11,21 @@ export const binGenerators = {
     }),
   },
   archive_bin: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker }) {
       const bin = picker.pickRow('bins', ({ quantity, replaced_by }) => quantity === 0 && !replaced_by);
       return { bin_id: bin.id, archived: !bin.archived };
     },
   },
   move_bin: {
-    access: 'manager',
     weight: 4,
     generatePayload: ({ picker }) => ({ bin_id: picker.pickRow('bins').id, code: picker.pickShelfCode() }),
   },
   set_bin_levels: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       lines: picker.pickRows('bins').map((bin) => ({ bin_id: bin.id, ...generateLevels(random) })),
     }),
   },
   set_bins: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       location_id: picker.pickRow('locations').id,
       lines: picker.pickRows('products').map((product) => ({

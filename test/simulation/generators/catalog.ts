@@ -20,7 +20,6 @@ export const catalogGenerators = {
     },
   },
   update_product: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       product_id: picker.pickRow('products').id,
       ...random.pickItem([
@@ -30,8 +29,6 @@ export const catalogGenerators = {
     }),
   },
   archive_product: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker, snapshot }) {
       const hasStock = ({ id }) =>
         snapshot.findRows('bins', { product_id: id }).some((bin) => bin.quantity > 0);
@@ -40,8 +37,6 @@ export const catalogGenerators = {
     },
   },
   merge_products: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker }) {
       const [duplicate_product_id, product_id] = pickMergeIds(picker, 'products');
       return { duplicate_product_id, product_id };
@@ -55,15 +50,12 @@ export const catalogGenerators = {
     }),
   },
   update_property: {
-    access: 'manager',
     generatePayload: ({ picker }) => ({
       property_id: picker.pickRow('properties').id,
       label: picker.pickName('Suite'),
     }),
   },
   merge_properties: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker }) {
       const [duplicate_property_id, property_id] = pickMergeIds(picker, 'properties');
       return { duplicate_property_id, property_id };

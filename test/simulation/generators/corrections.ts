@@ -1,4 +1,4 @@
-import { subtractQuantities, sumQuantities } from '@fti/domain/quantity';
+import { subtractQuantities, sumQuantities } from '@fti/domain/primitives/quantity';
 
 const REVERSIBLE_TYPES = ['adjust', 'receive', 'receipt_scan', 'transfer_out', 'transfer_in'];
 const OPPOSITE_TRANSFER_TYPES = { transfer_out: 'transfer_in', transfer_in: 'transfer_out' };
@@ -33,8 +33,6 @@ export const correctionGenerators = {
     },
   },
   reverse_movement: {
-    access: 'manager',
-    needsConnection: true,
     weight: 5,
     generatePayload({ picker, snapshot }) {
       const movement = picker.pickRow('movements', isReversible);

@@ -1,4 +1,4 @@
-import { addDuration } from '@fti/domain/time';
+import { addDuration } from '@fti/domain/primitives/time';
 
 function generateEntries({ picker, random, clock }) {
   const bins = picker.pickLocationBins();
@@ -40,8 +40,6 @@ export const countGenerators = {
     },
   },
   mark_opening_count: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker }) {
       const counts = picker.listRows('cycle_counts', (count) => count.confirmed_at !== null);
       const isFirstCount = ({ location_id, confirmed_at }) =>

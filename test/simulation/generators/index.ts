@@ -1,3 +1,5 @@
+import { getCommandDefinition, needsConnection } from '@fti/domain/commands/registry';
+import { hasAccess } from '@fti/domain/decision/guards';
 import { pickWeighted } from '../pick-weighted';
 import { barcodeGenerators } from './barcodes';
 import { binGenerators } from './bins';
@@ -38,10 +40,6 @@ export const GENERATORS = {
   ...transferGenerators,
 };
 
-function hasAccess(actor, { access = 'member' }) {
-  return { member: true, manager: actor.role === 'manager', admin: actor.isAdmin }[access];
-}
-
 /** Returns undefined when the phone shows nothing that a command of `kind` could act on. */
 function generatePayload(kind, random, { snapshot, client }) {
   try {
@@ -54,17 +52,22 @@ function generatePayload(kind, random, { snapshot, client }) {
 }
 
 /** Returns a command of one of `allowedKinds` and the stock changes that its user expects, or undefined. */
-export function generateCommand({ random, auditor }, phone, allowedKinds) {
+export function generateCommand({ random, auditor }, phone, allowedKinds, isOnline) {
   const getWeight = (kind) =>
     auditor.appliedKinds.has(kind) ? (GENERATORS[kind].weight ?? 1) : UNAPPLIED_KIND_WEIGHT;
-  let kinds = allowedKinds.filter((kind) => hasAccess(phone.snapshot.actor, GENERATORS[kind]));
+  let kinds = allowedKinds.filter((kind) =>
+    hasAccess(phone.snapshot.actor, getCommandDefinition(kind).access),
+  );
   while (kinds.length > 0) {
     const kind = pickWeighted(random, kinds, getWeight);
     const payload = generatePayload(kind, random, phone);
-    if (payload) {
-      const { listStockChanges, needsConnection = false } = GENERATORS[kind];
-      const stockChanges = listStockChanges?.(payload, phone.snapshot) ?? [];
-      return { command: { kind, client_id: random.nextId(), ...payload }, stockChanges, needsConnection };
+    if (payload && needsConnection({ kind, ...payload }, phone.snapshot) === isOnline) {
+      const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
+      return {
+        command: { kind, client_id: random.nextId(), ...payload },
+        stockChanges,
+        needsConnection: isOnline,
+      };
     }
     kinds = kinds.filter((other) => other !== kind);
   }

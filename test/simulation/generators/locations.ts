@@ -1,6 +1,5 @@
 export const locationGenerators = {
   create_location: {
-    access: 'admin',
     generatePayload: ({ picker, random }) => ({
       location_id: random.nextId(),
       name: picker.pickName('Location'),
@@ -9,7 +8,6 @@ export const locationGenerators = {
     }),
   },
   update_location: {
-    access: 'admin',
     generatePayload: ({ picker, random }) => ({
       location_id: picker.pickRow('locations').id,
       ...random.pickItem([
@@ -21,8 +19,6 @@ export const locationGenerators = {
     }),
   },
   archive_location: {
-    access: 'admin',
-    needsConnection: true,
     generatePayload({ picker, snapshot }) {
       const isUnused = ({ id }) =>
         snapshot.findRows('bins', { location_id: id }).every((bin) => bin.quantity === 0) &&
@@ -31,8 +27,6 @@ export const locationGenerators = {
     },
   },
   restore_location: {
-    access: 'admin',
-    needsConnection: true,
     generatePayload: ({ picker }) => ({ location_id: picker.pickRow('locations', (row) => row.archived).id }),
   },
 };

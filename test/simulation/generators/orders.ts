@@ -1,4 +1,4 @@
-import { sumQuantities } from '@fti/domain/quantity';
+import { sumQuantities } from '@fti/domain/primitives/quantity';
 
 function pickOrder(picker, ...statuses) {
   return picker.pickRow('orders', (order) => statuses.includes(order.status));
@@ -54,14 +54,10 @@ export const orderGenerators = {
   },
   remove_proposal_line: { generatePayload: ({ picker }) => ({ bin_id: pickProposedBinId(picker) }) },
   approve_order: {
-    access: 'manager',
-    needsConnection: true,
     weight: 3,
     generatePayload: ({ picker }) => buildApproval(picker, pickOrder(picker, 'proposed')),
   },
   approve_orders: {
-    access: 'manager',
-    needsConnection: true,
     weight: 3,
     generatePayload: ({ picker }) => ({
       orders: picker
@@ -70,18 +66,13 @@ export const orderGenerators = {
     }),
   },
   reject_order: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: ({ picker }) => ({ order_id: pickOrder(picker, 'proposed', 'approved').id }),
   },
   mark_order_sent: {
-    access: 'manager',
-    needsConnection: true,
     weight: 3,
     generatePayload: ({ picker }) => ({ order_id: picker.pickRow('orders', isUnplacedOrder).id }),
   },
   create_external_order: {
-    access: 'manager',
     weight: 2,
     generatePayload: ({ picker, random }) => ({
       order_id: random.nextId(),

@@ -12,8 +12,6 @@ function pickWarehouseLine(picker) {
 
 export const purchasingGenerators = {
   create_purchase_order: {
-    access: 'manager',
-    needsConnection: true,
     weight: 6,
     generatePayload({ picker, random, snapshot }) {
       const getSupplierId = (line) => snapshot.getRow('product_suppliers', line.product_id)?.supplier_id;
@@ -27,18 +25,12 @@ export const purchasingGenerators = {
     },
   },
   mark_purchase_order_sent: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: pickUnsentPurchaseOrder,
   },
   cancel_purchase_order: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: pickUnsentPurchaseOrder,
   },
   pick_from_warehouse: {
-    access: 'manager',
-    needsConnection: true,
     weight: 6,
     generatePayload({ picker }) {
       const warehouse = picker.pickRow('locations', (row) => row.kind === 'warehouse' && !row.archived);
@@ -53,8 +45,6 @@ export const purchasingGenerators = {
     },
   },
   hand_over_order: {
-    access: 'manager',
-    needsConnection: true,
     weight: 6,
     generatePayload({ picker }) {
       const { order, line } = pickWarehouseLine(picker);
@@ -77,8 +67,6 @@ export const purchasingGenerators = {
       ]),
   },
   release_pick_lines: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker }) {
       const { line } = pickWarehouseLine(picker);
       const seen_remaining_qty = getOpenQuantity(line);

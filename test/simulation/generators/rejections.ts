@@ -4,8 +4,6 @@ function isApplicable({ code, resolution }) {
 
 export const rejectionGenerators = {
   apply_rejection: {
-    access: 'manager',
-    needsConnection: true,
     weight: 6,
     generatePayload: ({ picker }) => ({
       rejected_client_id: picker.pickRow('command_results', isApplicable).id,

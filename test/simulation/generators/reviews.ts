@@ -2,8 +2,6 @@ const isAdjustment = ({ type, synced }) => synced && (type === 'adjust' || type 
 
 export const reviewGenerators = {
   review_movement: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: ({ picker }) => ({
       movement_id: picker.pickRow('movements', isAdjustment).id,
       note: 'Asked about it',

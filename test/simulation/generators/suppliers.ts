@@ -1,6 +1,5 @@
 export const supplierGenerators = {
   create_supplier: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       supplier_id: random.nextId(),
       name: picker.pickName('Supplier'),
@@ -8,14 +7,12 @@ export const supplierGenerators = {
     }),
   },
   update_supplier: {
-    access: 'manager',
     generatePayload: ({ picker }) => ({
       supplier_id: picker.pickRow('suppliers').id,
       account_number: picker.pickName('Account'),
     }),
   },
   set_product_suppliers: {
-    access: 'manager',
     generatePayload: ({ picker, random }) => ({
       supplier_id: picker.pickRow('suppliers').id,
       lines: picker

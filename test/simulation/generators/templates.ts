@@ -4,8 +4,6 @@ function pickTemplate(picker) {
 
 export const templateGenerators = {
   save_template: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: ({ picker, random }) => ({
       template_id: random.nextId(),
       name: picker.pickName('Template'),
@@ -13,8 +11,6 @@ export const templateGenerators = {
     }),
   },
   apply_template: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload({ picker, random }) {
       const { id, revision_id } = pickTemplate(picker);
       return {
@@ -26,9 +22,7 @@ export const templateGenerators = {
     },
   },
   remove_template: {
-    access: 'manager',
-    needsConnection: true,
     generatePayload: ({ picker }) => ({ template_id: pickTemplate(picker).id }),
   },
-  dismiss_setup_checklist: { access: 'admin', generatePayload: () => ({}) },
+  dismiss_setup_checklist: { generatePayload: () => ({}) },
 };

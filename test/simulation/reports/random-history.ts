@@ -1,4 +1,4 @@
-import { addDuration } from '@fti/domain/time';
+import { addDuration } from '@fti/domain/primitives/time';
 import { buildAdjust, buildCount, buildIssue } from '../../support/commands';
 import { buildCorrection, buildReversal, buildTransfer } from '../../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../../support/orders';

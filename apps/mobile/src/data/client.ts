@@ -1,6 +1,5 @@
-import type { Command, CommandBody } from '@fti/domain/commands/registry';
-import { addUsualShelves } from '@fti/domain/commands/usual-shelves';
-import { deriveId } from '@fti/domain/ids';
+import { prepareCommand, type Command, type CommandBody } from '@fti/domain/commands/registry';
+import { deriveId } from '@fti/domain/primitives/ids';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import { ApiClient } from './api/api-client';
 import { deleteSession, sendPendingRevocation, type Session } from './api/session';
@@ -45,15 +44,15 @@ export class Client {
   async queueCommands(inputs: CommandInput[], draftKey?: string): Promise<void> {
     const snapshot = this.replica.snapshot.getValue();
     await this.replica.queueCommands(
-      inputs.map((input) => addUsualShelves(this.buildCommand(input), snapshot)),
+      inputs.map((input) => prepareCommand(this.buildCommand(input), snapshot)),
       draftKey,
     );
     this.scheduler.requestSync();
   }
 
   /**
-   * For a command that needs a connection: approving, sending, merging, reversing and archiving. The server
-   * alone decides it. Throws a `Rejection` or an `UnreachableError`.
+   * For a command that needs a connection. The server alone decides it. Throws a `Rejection` or an
+   * `UnreachableError`.
    */
   async sendCommand(input: CommandInput, draftKey?: string): Promise<void> {
     await this.sync

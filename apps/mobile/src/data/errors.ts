@@ -1,4 +1,4 @@
-import { Rejection } from '@fti/domain/commands/definition';
+import { Rejection } from '@fti/domain/decision/rejection';
 import { ApiError, UnreachableError } from './api/http';
 import { StorageError } from './storage/local-store';
 

@@ -1,4 +1,4 @@
-import type { Clock } from '@fti/domain/time';
+import type { Clock } from '@fti/domain/primitives/time';
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 
 export interface KeyValueStore {
@@ -24,6 +24,8 @@ export interface PhotoFiles {
 
 /** Everything that the data layer needs from the phone, the browser or a test. */
 export interface Platform {
+  /** For example "1.2.0". */
+  appVersion: string;
   fetch: typeof fetch;
   clock: Clock;
   generateId(): string;

@@ -1,4 +1,4 @@
-import type { Catalog } from '@fti/domain/barcode-lookup';
+import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import { ProductIndex } from '@fti/domain/search/product-index';
 import { Observable } from './observable';
 

@@ -1,5 +1,5 @@
-import { LIMITS } from '@fti/domain/limits';
-import { parseUnitCost, validateUnitCost } from '@fti/domain/money';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { parseUnitCost, validateUnitCost } from '@fti/domain/primitives/money';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
 import { FormTextField, requireNonBlank, type FormTextFieldProps } from '@/ui/form';

@@ -1,7 +1,7 @@
 import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
 import { useIsOffline } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { ButtonProps } from '@/ui/button';
 import { useShowToast } from '@/ui/toast';
 
@@ -16,11 +16,11 @@ export function useOnlineCommand(
   successMessage: string,
   onSuccess?: () => void,
 ): OnlineCommand {
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const isOffline = useIsOffline();
   const { run, isRunning, error } = useAction(async () => {
-    await sendCommand(command);
+    await submitCommand(command);
     onSuccess?.();
     showToast({ message: successMessage });
   });

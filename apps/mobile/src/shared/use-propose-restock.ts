@@ -1,8 +1,9 @@
 import { findProposal, needsProposalLine } from '@fti/domain/orders/restock';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listLocations } from '@/data/queries/locations';
 import { useShowToast } from '@/ui/toast';
 
@@ -15,6 +16,7 @@ export function useProposeRestock(
   onComplete?: (orderId: string | undefined) => void,
 ): Action<[]> {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   return useAction(async () => {
     const snapshot = client.replica.snapshot.getValue();
@@ -23,7 +25,7 @@ export function useProposeRestock(
       .filter((bin) => needsProposalLine(snapshot, bin));
     // A chosen location is always sent, because the server may know of low bins that this device does not.
     const locationIds = location ? [location.id] : Array.from(new Set(lowBins.map((bin) => bin.location_id)));
-    await client.queueCommands(locationIds.map((id) => ({ kind: 'propose_restock', location_id: id })));
+    await submitCommand(locationIds.map((id) => ({ kind: 'propose_restock', location_id: id })));
     showToast({
       message:
         lowBins.length > 0

@@ -1,4 +1,4 @@
-import { filterByWords } from '@fti/domain/text';
+import { filterByWords } from '@fti/domain/primitives/text';
 import { useMemo } from 'react';
 
 /** A memoized `filterByWords`. `items` and `getText` must keep their identity between renders. */

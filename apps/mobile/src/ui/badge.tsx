@@ -21,7 +21,15 @@ const styles = StyleSheet.create({
   },
 });
 
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+}
+
+/** For a status that only a newer version of the app knows. */
+export const UNKNOWN_STATUS_BADGE: BadgeProps = { label: 'Update to see status' };
+
+export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (

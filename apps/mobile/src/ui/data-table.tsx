@@ -1,4 +1,4 @@
-import { compareText } from '@fti/domain/text';
+import { compareText } from '@fti/domain/primitives/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { formatQuantity, parseDecimal, validateQuantity } from '@fti/domain/quantity';
+import { formatQuantity, parseDecimal, validateQuantity } from '@fti/domain/primitives/quantity';
 import { useState, type ReactNode } from 'react';
 import { Button } from './button';
 import { Keypad } from './keypad';

@@ -1,4 +1,4 @@
-import { addQuantities, formatQuantity } from '@fti/domain/quantity';
+import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';

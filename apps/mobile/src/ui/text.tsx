@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getSingleStyle } from './single-style';
 import { useColors } from './theme';
 import { TEXT_VARIANTS, type ColorName, type TextVariant } from './tokens';

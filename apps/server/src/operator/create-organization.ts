@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import Joi from 'joi';
 import { IANAZone } from 'luxon';
-import { displayNameField } from '../accounts/fields';
-import { insertOrganization } from '../accounts/organizations';
-import type { Connection } from '../db/connection';
-import { StartupError } from '../startup-error';
+import { displayNameField } from '../features/accounts/fields';
+import { insertOrganization } from '../features/accounts/organizations';
+import type { Connection } from '../infrastructure/db/connection';
+import { StartupError } from '../infrastructure/runtime/startup-error';
 import { ADMIN_OPTIONS, enqueueAdminInvitation, type AdminOptions } from './invite-admin';
 import type { Subcommand } from './subcommand';
 

@@ -1,4 +1,4 @@
-import { holdPendingPurchaseOrders } from '../purchasing/jobs';
+import { holdPendingPurchaseOrders } from '../features/purchasing/jobs';
 import type { Subcommand } from './subcommand';
 
 /** A backup brings back sign-ins and codes that were revoked or used after it was taken. */

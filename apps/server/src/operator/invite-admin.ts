@@ -1,8 +1,8 @@
 import { INVITATION_LIFETIME } from '@fti/domain/wire/members';
-import { displayNameField, emailField } from '../accounts/fields';
-import { isActiveMember, upsertInvitation } from '../accounts/invitations';
-import type { Connection } from '../db/connection';
-import { StartupError } from '../startup-error';
+import { displayNameField, emailField } from '../features/accounts/fields';
+import { isActiveMember, upsertInvitation } from '../features/accounts/invitations';
+import type { Connection } from '../infrastructure/db/connection';
+import { StartupError } from '../infrastructure/runtime/startup-error';
 import type { Subcommand } from './subcommand';
 
 export type AdminOptions = Record<'admin-name' | 'admin-email', string>;

@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
-import type { Clock } from '@fti/domain/time';
+import type { Clock } from '@fti/domain/primitives/time';
 import Joi from 'joi';
-import type { Database } from '../db/database';
-import { VALIDATION_OPTIONS } from '../http/fields';
-import { StartupError } from '../startup-error';
+import type { Database } from '../infrastructure/db/database';
+import { VALIDATION_OPTIONS } from '../infrastructure/http/fields';
+import { StartupError } from '../infrastructure/runtime/startup-error';
 
 export interface OptionDefinition {
   description: string;

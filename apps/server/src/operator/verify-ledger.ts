@@ -1,5 +1,5 @@
-import { verifyLedger } from '../ledger/verify-ledger';
-import { StartupError } from '../startup-error';
+import { verifyLedger } from '../features/ledger/verify-ledger';
+import { StartupError } from '../infrastructure/runtime/startup-error';
 import type { Subcommand } from './subcommand';
 
 export const verifyLedgerSubcommand: Subcommand = {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { addDuration } from '../primitives/time';
 import { RowStore } from '../rows/row-store';
-import { addDuration } from '../time';
 import { listBinsToCount } from './count-today';
 import { filterIdleBins } from './idle-stock';
 import { suggestLevels } from './suggest-levels';

@@ -1,8 +1,8 @@
 import { DateTime, Duration } from 'luxon';
+import { compareText } from '../primitives/text';
+import type { Timestamp } from '../primitives/time';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { compareText } from '../text';
-import type { Timestamp } from '../time';
 
 const DAILY_BIN_COUNT = 5;
 const MIN_DAYS_BETWEEN_COUNTS = 5;

@@ -2,12 +2,12 @@ import { findProductBins } from '../ledger/bins';
 import { isAwaitingDelivery } from '../orders/delivery';
 import { findOpenBinLines, getRemainingQuantity } from '../orders/order-lines';
 import { listPackSizes } from '../orders/packs';
-import { subtractQuantities, sumQuantities } from '../quantity';
+import { subtractQuantities, sumQuantities } from '../primitives/quantity';
+import { addDuration, type Timestamp } from '../primitives/time';
 import { listReceiptLines } from '../receipts/receipt';
 import type { Role } from '../rows/organization';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { addDuration, type Timestamp } from '../time';
 
 /** Two counts further apart than this are unlikely to have found the same parts. */
 const MAX_DAYS_BETWEEN_COUNTS = 14;

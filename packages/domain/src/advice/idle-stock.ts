@@ -1,5 +1,5 @@
+import { addDuration, type Timestamp } from '../primitives/time';
 import type { Bin } from '../rows/stock';
-import { addDuration, type Timestamp } from '../time';
 
 export const IDLE_AFTER_DAYS = 90;
 

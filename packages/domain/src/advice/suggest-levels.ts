@@ -1,4 +1,4 @@
-import { sumQuantities } from '../quantity';
+import { sumQuantities } from '../primitives/quantity';
 import type { Bin } from '../rows/stock';
 
 export const USAGE_WINDOW_WEEKS = 13;

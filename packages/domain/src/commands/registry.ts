@@ -1,13 +1,16 @@
+import type { CommandContext } from '../decision/context';
+import type { CommandDefinition } from '../decision/definition';
+import { requireAccess } from '../decision/guards';
+import { Rejection } from '../decision/rejection';
+import type { Timestamp } from '../primitives/time';
 import type { CommandResult } from '../rows/command-results';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
-import type { Timestamp } from '../time';
 import { barcodeCommands } from './barcodes';
 import { binCommands } from './bins';
 import { catalogCommands } from './catalog';
 import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
-import { Rejection, type CommandContext, type CommandDefinition } from './definition';
 import { locationCommands } from './locations';
 import { orderCommands } from './orders';
 import { receiptCommands } from './receipts';
@@ -64,6 +67,20 @@ export type Command = CommandBody & CommandEnvelope;
 
 export type Decision = { changes: RowStore; rejection?: undefined } | { rejection: Rejection };
 
+export function getCommandDefinition(kind: CommandKind): CommandDefinition<object> {
+  return definitions[kind] as CommandDefinition<object>;
+}
+
+export function needsConnection(command: CommandBody, rows: RowReader): boolean {
+  const rule = getCommandDefinition(command.kind).needsConnection;
+  return typeof rule === 'boolean' ? rule : rule(command, rows);
+}
+
+/** Returns `command` as a device with `rows` queues it. */
+export function prepareCommand(command: Command, rows: RowReader): Command {
+  return { ...command, ...getCommandDefinition(command.kind).prepare?.(command, rows) };
+}
+
 /** Decides `command` against `rows` without modifying them. Devices and the server both call this. */
 export function decideCommand(
   command: Command,
@@ -84,9 +101,10 @@ export function decideCommand(
     clientId: command.client_id,
     clockOffsetMs: Date.parse(occurredAt) - Date.parse(command.occurred_at),
   };
-  const definition: CommandDefinition<unknown> = definitions[command.kind];
+  const definition = getCommandDefinition(command.kind);
   try {
     if (command.replaces_client_id) resolveOwnRejection(context, command.replaces_client_id, 'replaced');
+    requireAccess(context, definition.access);
     definition.decide(command, context);
     return { changes: context.rows.changes };
   } catch (error) {
@@ -98,8 +116,7 @@ export function decideCommand(
 export function describeCommand(command: CommandBody, rows: RowReader): string {
   // An outbox outlives the rollback of a release.
   if (!COMMAND_KINDS.includes(command.kind)) return 'A change made in a newer version';
-  const definition: CommandDefinition<unknown> = definitions[command.kind];
-  return definition.describe(command, rows);
+  return getCommandDefinition(command.kind).describe(command, rows);
 }
 
 /** Returns the command of a rejection, unless it was malformed or this release does not know its kind. */

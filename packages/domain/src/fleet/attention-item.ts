@@ -1,8 +1,8 @@
-import { groupByKey } from '../group-by-key';
-import { sumValues } from '../money';
+import { groupByKey } from '../primitives/group-by-key';
+import { sumValues } from '../primitives/money';
+import { compareTimestamps, type Timestamp } from '../primitives/time';
 import type { RowReader } from '../rows/row-store';
 import type { TableName, Tables } from '../rows/tables';
-import { compareTimestamps, type Timestamp } from '../time';
 import { FINDING_KINDS } from '../wire/fleet';
 
 /** Items of equal value are listed in this order. */

@@ -1,14 +1,14 @@
-import type { BinLine } from '../commands/stock/source-lines';
 import { parseRejectedCommand, type Command } from '../commands/registry';
-import { calculateValue, sumValues } from '../money';
+import type { BinLine } from '../commands/stock/source-lines';
+import { calculateValue, sumValues } from '../primitives/money';
+import { addDuration, type Timestamp } from '../primitives/time';
 import { isReminderDue } from '../receipts/reminder';
 import type { CommandResult } from '../rows/command-results';
 import { getCurrentRow } from '../rows/current-row';
 import type { Location } from '../rows/locations';
 import type { Receipt } from '../rows/receipts';
 import { getReceiptDeadline, getWindowStart } from '../score/window';
-import { addDuration, type Timestamp } from '../time';
-import type { Finding, FleetActivity } from '../wire/fleet';
+import { FINDING_KINDS, type Finding, type FleetActivity } from '../wire/fleet';
 import {
   ATTENTION_KINDS,
   groupRecords,
@@ -127,12 +127,14 @@ export function compareAttentionItems(
 /** Lists everything that needs a manager's attention, largest money first. */
 export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
   const { rows, now, catalogItems, activity } = sources;
+  // A newer server may send kinds that this version cannot describe.
+  const findings = activity?.findings.filter(({ kind }) => FINDING_KINDS.includes(kind)) ?? [];
   return [
     ...listOrderItems(rows, now),
     ...listReceiptItems(rows, now),
     ...listRejectionItems(rows),
     ...listVanItems(sources),
-    ...(activity?.findings.map(buildFindingItem) ?? []),
+    ...findings.map(buildFindingItem),
     ...catalogItems,
   ].sort(compareAttentionItems);
 }

@@ -1,7 +1,7 @@
-import { groupByKey } from '../group-by-key';
+import { groupByKey } from '../primitives/group-by-key';
+import { compareText } from '../primitives/text';
 import type { TrendPoint } from '../rows/locations';
 import { TREND_DAYS } from '../score/trend';
-import { compareText } from '../text';
 
 /** Returns the mean of the scores, rounded half up like a score. `scored` must not be empty. */
 export function calculateAverageScore(scored: readonly { score: number }[]): number {

@@ -1,5 +1,5 @@
-import { normalizeBarcode } from '../barcode';
-import { listBarcodes } from '../barcode-lookup';
+import { normalizeBarcode } from '../codes/barcode';
+import { listBarcodes } from '../codes/barcode-lookup';
 import type { Product, Property } from '../rows/catalog';
 import type { AttentionItem, AttentionKind } from './attention-item';
 

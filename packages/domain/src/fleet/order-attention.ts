@@ -1,10 +1,10 @@
-import { calculateValue, sumValues } from '../money';
 import { isLateOrder, isUnplacedOrder } from '../orders/delivery';
 import { findOrderLines, getRemainingQuantity } from '../orders/order-lines';
+import { calculateValue, sumValues } from '../primitives/money';
+import type { Timestamp } from '../primitives/time';
 import { getCurrentRow } from '../rows/current-row';
 import type { Order, OrderLine } from '../rows/orders';
 import type { PurchaseOrder } from '../rows/purchasing';
-import type { Timestamp } from '../time';
 import { groupRecords, type AttentionItem, type AttentionRecord, type FleetRows } from './attention-item';
 
 /** Orders are approved and sent for the whole fleet at once, so they form one item. */

@@ -1,9 +1,9 @@
-import type { Actor } from '../commands/definition';
 import { decideCommand, type CommandBody } from '../commands/registry';
-import { deriveId } from '../ids';
+import type { Actor } from '../decision/context';
+import { deriveId } from '../primitives/ids';
+import type { Timestamp } from '../primitives/time';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
-import type { Timestamp } from '../time';
 import type { ImportProblem } from '../wire/imports';
 import { MultiMap } from './multi-map';
 import type { BinStep, PlanStep } from './plan';

@@ -1,9 +1,9 @@
-import { formatMoney } from '../money';
-import { calculateMedian } from '../statistics';
-import { formatCount } from '../text';
+import { formatMoney } from '../primitives/money';
+import { calculateMedian } from '../primitives/statistics';
+import { formatCount } from '../primitives/text';
+import type { ImportKind, ImportRecord } from '../wire/import-fields';
 import type { FileWarning } from '../wire/imports';
-import { type Sheet } from './cells';
-import type { ImportKind, ImportRecord } from './fields';
+import type { Sheet } from './cells';
 import { guessColumns, isSellingPriceHeader } from './guess-columns';
 import { getColumnIndex, getSourceCell, type Layout } from './layout';
 import type { ImportPlan } from './plan';

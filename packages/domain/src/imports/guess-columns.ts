@@ -1,7 +1,7 @@
-import { calculateMedian } from '../statistics';
+import { calculateMedian } from '../primitives/statistics';
+import { isNumberField, KIND_FIELDS, type ImportField, type ImportKind } from '../wire/import-fields';
 import { IMPORT_LIMITS } from '../wire/imports';
 import { countFilledCells, getCellText, isFilled, isPlaceholder, truncateText, type Cell } from './cells';
-import { isNumberField, KIND_FIELDS, type ImportField, type ImportKind } from './fields';
 import {
   FALLBACK_SKU_PATTERN,
   HEADER_NAMES,

@@ -1,4 +1,4 @@
-import type { ImportField } from './fields';
+import type { ImportField } from '../wire/import-fields';
 
 /**
  * The headers of each field, best first, as people write them and as accounting, inventory and field service

@@ -1,6 +1,6 @@
+import { KIND_FIELDS, type ImportKind } from '../wire/import-fields';
 import type { FieldSource, FieldSources, ImportOptions } from '../wire/imports';
 import type { Cell, Sheet } from './cells';
-import { KIND_FIELDS, type ImportKind } from './fields';
 import { guessColumns, guessHeaderRow, listColumns, type SheetColumn } from './guess-columns';
 
 /** Where the records are in a file, and where each field's value comes from. */

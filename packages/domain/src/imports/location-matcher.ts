@@ -1,6 +1,6 @@
 import { LOCATION_KINDS, type LocationKind } from '../rows/locations';
+import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
-import type { ImportRecord } from './fields';
 import { deriveImportedId, skipRow, type ExistingLocation, type ImportPlan, type SkipDecision } from './plan';
 
 function guessLocationKind(name: string, kindText = ''): LocationKind {

@@ -1,10 +1,10 @@
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../codes/shelf-code';
 import { validateLevels, type BinSettings } from '../commands/bins/set-bins';
-import { calculateValue } from '../money';
-import { formatQuantity } from '../quantity';
-import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../shelf-code';
-import { compareText, joinDetails } from '../text';
+import { calculateValue } from '../primitives/money';
+import { formatQuantity } from '../primitives/quantity';
+import { compareText, joinDetails } from '../primitives/text';
+import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
-import type { ImportRecord } from './fields';
 import { LocationMatcher } from './location-matcher';
 import { MultiMap } from './multi-map';
 import {

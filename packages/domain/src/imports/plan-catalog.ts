@@ -1,8 +1,8 @@
 import type { ProductFields } from '../commands/catalog/update-product';
-import { formatUnitCost } from '../money';
-import { joinDetails } from '../text';
+import { formatUnitCost } from '../primitives/money';
+import { joinDetails } from '../primitives/text';
+import type { ImportRecord } from '../wire/import-fields';
 import { cleanText } from './cells';
-import type { ImportRecord } from './fields';
 import {
   describeChange,
   skipRow,

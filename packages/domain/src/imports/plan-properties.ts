@@ -1,7 +1,7 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../primitives/limits';
 import type { Property } from '../rows/catalog';
+import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
-import type { ImportRecord } from './fields';
 import { MultiMap } from './multi-map';
 import {
   deriveImportedId,

@@ -1,10 +1,11 @@
 import Big from 'big.js';
 import type { BinSettings } from '../commands/bins/set-bins';
 import type { CommandBody } from '../commands/registry';
-import { deriveId } from '../ids';
+import { deriveId } from '../primitives/ids';
 import type { Product, Property } from '../rows/catalog';
 import type { Location } from '../rows/locations';
 import type { Bin } from '../rows/stock';
+import { IDENTITY_FIELDS, type ImportRecord } from '../wire/import-fields';
 import {
   IMPORT_LIMITS,
   type FileWarning,
@@ -13,7 +14,6 @@ import {
   type RowOutcome,
   type UnknownLocation,
 } from '../wire/imports';
-import { IDENTITY_FIELDS, type ImportRecord } from './fields';
 
 export type ExistingProduct = Pick<
   Product,

@@ -1,7 +1,7 @@
-import { formatCount, joinDetails } from '../text';
+import { formatCount, joinDetails } from '../primitives/text';
+import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField } from '../wire/import-fields';
 import { IMPORT_LIMITS, type ImportOptions, type ImportPreview } from '../wire/imports';
 import { getCellText, isFilled, truncateText, type Cell, type Sheet } from './cells';
-import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField } from './fields';
 import { listCostWarnings, listLayoutWarnings } from './file-warnings';
 import { findPriceColumn } from './guess-columns';
 import { resolveLayout } from './layout';

@@ -1,7 +1,7 @@
-import { normalizeBarcode } from '../barcode';
+import { normalizeBarcode } from '../codes/barcode';
 import { DEFAULT_UNIT } from '../commands/catalog/create-product';
+import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
-import type { ImportRecord } from './fields';
 import { MultiMap } from './multi-map';
 import { deriveImportedId, skipRow, type ExistingProduct, type ImportPlan, type SkipDecision } from './plan';
 

@@ -1,5 +1,3 @@
-import type { DecimalMark, DecimalQuestion, ImportOptions, ImportProblem } from '../wire/imports';
-import { getCellText, isFilled, truncateText, type Cell } from './cells';
 import {
   IDENTITY_FIELDS,
   isNumberField,
@@ -8,7 +6,9 @@ import {
   type ImportField,
   type ImportRecord,
   type NumberField,
-} from './fields';
+} from '../wire/import-fields';
+import type { DecimalMark, DecimalQuestion, ImportOptions, ImportProblem } from '../wire/imports';
+import { getCellText, isFilled, truncateText, type Cell } from './cells';
 import { getSourceCell, type Layout } from './layout';
 import { detectNumberStyle, parseNumberReadings } from './numbers';
 import { hasStrippedUpcZeros, readNumber, readText, restoreUpcZeros, type CellReading } from './read-values';

@@ -1,10 +1,10 @@
-import { isValidGtin, UPC_A_LENGTH } from '../barcode';
-import { LIMITS } from '../limits';
-import { calculateUnitCost, validateUnitCost } from '../money';
-import { validateQuantity } from '../quantity';
+import { isValidGtin, UPC_A_LENGTH } from '../codes/barcode';
+import { LIMITS } from '../primitives/limits';
+import { calculateUnitCost, validateUnitCost } from '../primitives/money';
+import { validateQuantity } from '../primitives/quantity';
+import { FIELD_LABELS, type ImportField, type NumberField, type TextField } from '../wire/import-fields';
 import type { DecimalMark } from '../wire/imports';
 import { getCellText, isPlaceholder, roundToSpreadsheetPrecision, truncateText, type Cell } from './cells';
-import { FIELD_LABELS, type ImportField, type NumberField, type TextField } from './fields';
 import { isAmbiguous, listValidMarks, parseNumberReadings } from './numbers';
 
 const MAX_QUOTED_LENGTH = 40;

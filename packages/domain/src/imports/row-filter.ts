@@ -1,4 +1,4 @@
-import { calculateMedian } from '../statistics';
+import { calculateMedian } from '../primitives/statistics';
 import { countFilledCells, getCellText, isFilled, type Cell } from './cells';
 import { NON_PART_TYPE_PATTERN } from './header-names';
 import { getSourceCell, type Layout } from './layout';

@@ -1,4 +1,4 @@
-import { subtractQuantities } from '../quantity';
+import { subtractQuantities } from '../primitives/quantity';
 import type { CountLine } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';

@@ -1,7 +1,9 @@
-import { Rejection, type CommandContext } from '../commands/definition';
-import { deriveId } from '../ids';
-import { LIMITS } from '../limits';
-import { addQuantities, subtractQuantities } from '../quantity';
+import type { CommandContext } from '../decision/context';
+import { Rejection } from '../decision/rejection';
+import { deriveId } from '../primitives/ids';
+import { LIMITS } from '../primitives/limits';
+import { addQuantities, subtractQuantities } from '../primitives/quantity';
+import { getLaterTimestamp, type Timestamp } from '../primitives/time';
 import type { CountLine } from '../rows/counts';
 import type { RowOverlay } from '../rows/row-overlay';
 import {
@@ -12,7 +14,6 @@ import {
   type MovementDetails,
   type MovementType,
 } from '../rows/stock';
-import { getLaterTimestamp, type Timestamp } from '../time';
 import { putPostedCountLine } from './last-count';
 import { buildLedgerKey, findNextCount, getLedgerBin } from './ledger-order';
 import { getUnitCostAt } from './unit-cost';

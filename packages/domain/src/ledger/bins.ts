@@ -1,12 +1,13 @@
-import { Rejection, type CommandContext } from '../commands/definition';
-import { requireProduct } from '../commands/guards';
-import { deriveBinId, deriveId } from '../ids';
-import { LIMITS } from '../limits';
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../codes/shelf-code';
+import type { CommandContext } from '../decision/context';
+import { requireProduct } from '../decision/guards';
+import { Rejection } from '../decision/rejection';
+import { deriveBinId, deriveId } from '../primitives/ids';
+import { LIMITS } from '../primitives/limits';
+import { compareText } from '../primitives/text';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../shelf-code';
-import { compareText } from '../text';
 
 export interface BinAddress {
   location_id: string;
@@ -31,10 +32,17 @@ export function findProductBins(rows: RowReader, locationId: string, productId: 
     );
 }
 
-/** Returns the shelf that the product goes to in a location when a command names none. */
+/**
+ * Returns the shelf that the product goes to in a location when a command names none. A command's `prepare` adds
+ * it, because later queued commands name the predicted bin, even if the product has another shelf by then.
+ */
 export function getUsualShelfCode(rows: RowReader, locationId: string, productId: string): string {
   const currentProductId = getCurrentRow(rows, 'products', productId)?.id ?? productId;
   return findProductBins(rows, locationId, currentProductId)[0]?.code ?? DEFAULT_SHELF_CODE;
+}
+
+export function resolveShelfCode(rows: RowReader, { location_id, product_id, code }: BinAddress): string {
+  return parseOptionalShelfCode(code) ?? getUsualShelfCode(rows, location_id, product_id);
 }
 
 /** Inserts an empty bin. The caller has normalized `code` and checked that the address has no current bin. */

@@ -1,4 +1,4 @@
-import type { CommandContext } from '../commands/definition';
+import type { CommandContext } from '../decision/context';
 import type { CountLine } from '../rows/counts';
 import { CYCLE_COUNT_REASON } from '../rows/stock';
 import { appendMovement } from './append-movement';

@@ -1,4 +1,4 @@
-import { subtractQuantities } from '../quantity';
+import { subtractQuantities } from '../primitives/quantity';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';

@@ -1,9 +1,9 @@
-import { Rejection } from '../commands/definition';
-import { subtractQuantities, sumQuantities } from '../quantity';
+import { Rejection } from '../decision/rejection';
+import { subtractQuantities, sumQuantities } from '../primitives/quantity';
+import { getLaterTimestamp, type Timestamp } from '../primitives/time';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { getLaterTimestamp, type Timestamp } from '../time';
 
 /**
  * Returns the sort key of a ledger entry. At the same instant, ordinary movements precede counts and counts

@@ -1,8 +1,8 @@
-import type { CommandContext } from '../commands/definition';
-import { deriveId } from '../ids';
+import type { CommandContext } from '../decision/context';
+import { deriveId } from '../primitives/ids';
+import type { Timestamp } from '../primitives/time';
 import type { CountLine } from '../rows/counts';
 import { OPENING_STOCK_REASON, type Bin } from '../rows/stock';
-import type { Timestamp } from '../time';
 import { appendMovement } from './append-movement';
 import { getLedgerBin } from './ledger-order';
 

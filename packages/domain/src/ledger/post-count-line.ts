@@ -1,4 +1,4 @@
-import type { CommandContext } from '../commands/definition';
+import type { CommandContext } from '../decision/context';
 import type { CountLine } from '../rows/counts';
 import { postVariance } from './count-variance';
 import { evaluateCount, type BinCount } from './evaluate-count';

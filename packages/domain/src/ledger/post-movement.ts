@@ -1,7 +1,8 @@
-import { Rejection, type CommandContext } from '../commands/definition';
-import { formatQuantity } from '../quantity';
+import type { CommandContext } from '../decision/context';
+import { Rejection } from '../decision/rejection';
+import { formatQuantity } from '../primitives/quantity';
+import type { Timestamp } from '../primitives/time';
 import type { Movement } from '../rows/stock';
-import type { Timestamp } from '../time';
 import { findAlreadyCountedLine } from './already-counted';
 import { appendMovement, type LedgerEntry } from './append-movement';
 import { buildLedgerKey, findPostingTarget, getBinAt } from './ledger-order';

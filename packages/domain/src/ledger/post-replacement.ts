@@ -1,4 +1,4 @@
-import type { CommandContext } from '../commands/definition';
+import type { CommandContext } from '../decision/context';
 import type { Bin } from '../rows/stock';
 import { updateLastCount } from './last-count';
 import { getLedgerBin } from './ledger-order';

@@ -1,4 +1,4 @@
-import type { CommandContext } from '../commands/definition';
+import type { CommandContext } from '../decision/context';
 import type { Movement } from '../rows/stock';
 import { postMovement, type MovementInput } from './post-movement';
 

@@ -1,4 +1,4 @@
-import type { CommandContext } from '../commands/definition';
+import type { CommandContext } from '../decision/context';
 import type { CountLine } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import { Rejection } from '../commands/definition';
+import { Rejection } from '../decision/rejection';
+import type { Timestamp } from '../primitives/time';
 import type { RowReader } from '../rows/row-store';
-import type { Timestamp } from '../time';
 
 /** Returns the catalog cost that the product had at `time`. */
 export function getUnitCostAt(rows: RowReader, productId: string, time: Timestamp): number {

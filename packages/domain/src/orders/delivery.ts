@@ -1,5 +1,5 @@
+import { addDuration, type Timestamp } from '../primitives/time';
 import type { Order } from '../rows/orders';
-import { addDuration, type Timestamp } from '../time';
 
 const LATE_AFTER_DAYS = 7;
 

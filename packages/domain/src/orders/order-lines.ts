@@ -1,4 +1,4 @@
-import { sumQuantities } from '../quantity';
+import { sumQuantities } from '../primitives/quantity';
 import type { OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 

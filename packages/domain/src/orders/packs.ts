@@ -1,8 +1,8 @@
-import { LIMITS } from '../limits';
-import { formatQuantity } from '../quantity';
+import { LIMITS } from '../primitives/limits';
+import { formatQuantity } from '../primitives/quantity';
+import { formatCount } from '../primitives/text';
 import type { Product } from '../rows/catalog';
 import type { RowReader } from '../rows/row-store';
-import { formatCount } from '../text';
 import { findProductSupplier } from './product-suppliers';
 
 const MAX_PACK_SIZE = 100_000;

@@ -1,14 +1,14 @@
-import { describeLocation } from '../commands/descriptions';
-import { groupByKey } from '../group-by-key';
 import { findProductBins } from '../ledger/bins';
-import { formatQuantity, subtractQuantities, sumQuantities } from '../quantity';
+import { groupByKey } from '../primitives/group-by-key';
+import { formatQuantity, subtractQuantities, sumQuantities } from '../primitives/quantity';
+import { compareText, joinDetails } from '../primitives/text';
+import { compareTimestamps } from '../primitives/time';
 import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
+import { describeLocation } from '../rows/descriptions';
 import type { Order, OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { compareText, joinDetails } from '../text';
-import { compareTimestamps } from '../time';
 import { findOrderLines, getRemainingQuantity, isOpenLine } from './order-lines';
 
 /** Part or all of an order line's remaining quantity. */

@@ -1,7 +1,7 @@
+import { compareText } from '../primitives/text';
 import { getCurrentRow } from '../rows/current-row';
 import type { ProductSupplier, Supplier } from '../rows/purchasing';
 import type { RowReader } from '../rows/row-store';
-import { compareText } from '../text';
 
 function findOwnOrInheritedRow(rows: RowReader, productId: string): ProductSupplier | undefined {
   return (

@@ -1,6 +1,6 @@
 import { isLowBin } from '../ledger/bins';
-import { LIMITS } from '../limits';
-import { subtractQuantities } from '../quantity';
+import { LIMITS } from '../primitives/limits';
+import { subtractQuantities } from '../primitives/quantity';
 import type { Order } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';

@@ -1,5 +1,5 @@
-import { isValidGtin, normalizeBarcode, UPC_A_LENGTH } from '../barcode';
-import { deriveId } from '../ids';
+import { isValidGtin, normalizeBarcode, UPC_A_LENGTH } from '../codes/barcode';
+import { deriveId } from '../primitives/ids';
 
 /** Returns a comparison key that ignores what text recognition confuses: case, spacing, O with 0, I with 1. */
 export function normalizeWording(text: string): string {
@@ -10,8 +10,11 @@ export function normalizeWording(text: string): string {
     .replace(/i/g, '1');
 }
 
-/** Branches of one vendor share a key: "The Home Depot #0456" equals "HOMEDEPOT". */
-function normalizeVendor(vendorText: string | null): string {
+/**
+ * Branches of one vendor share a key: "The Home Depot #0456" equals "HOMEDEPOT". Stored alias and product ids
+ * derive from it and from `normalizeWording`, so neither may ever change.
+ */
+function normalizeVendorForIds(vendorText: string | null): string {
   return normalizeWording((vendorText ?? '').replace(/^\s*the|#\s*\d+/gi, ''));
 }
 
@@ -24,11 +27,11 @@ export function isPrintedBarcode(code: string): boolean {
 export function deriveCodeAliasId(vendorText: string | null, code: string): string {
   return isPrintedBarcode(code)
     ? deriveId('receipt-barcode', normalizeBarcode(code))
-    : deriveId('receipt-store-sku', normalizeVendor(vendorText), normalizeWording(code));
+    : deriveId('receipt-store-sku', normalizeVendorForIds(vendorText), normalizeWording(code));
 }
 
 export function deriveWordingAliasId(vendorText: string | null, description: string): string {
-  return deriveId('receipt-wording', normalizeVendor(vendorText), normalizeWording(description));
+  return deriveId('receipt-wording', normalizeVendorForIds(vendorText), normalizeWording(description));
 }
 
 /**

@@ -1,5 +1,5 @@
-import { calculateCheckDigit } from '../barcode';
-import { findCodeMatches, type Catalog } from '../barcode-lookup';
+import { calculateCheckDigit } from '../codes/barcode';
+import { findCodeMatches, type Catalog } from '../codes/barcode-lookup';
 import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';

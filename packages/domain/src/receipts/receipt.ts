@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { deriveId } from '../ids';
-import { calculateAmount, calculateUnitCost, sumValues } from '../money';
+import { deriveId } from '../primitives/ids';
+import { calculateAmount, calculateUnitCost, sumValues } from '../primitives/money';
 import type { Receipt, ReceiptLine } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 

@@ -1,6 +1,6 @@
+import { addDuration, type Timestamp } from '../primitives/time';
 import type { Receipt } from '../rows/receipts';
 import { getReceiptDeadline } from '../score/window';
-import { addDuration, type Timestamp } from '../time';
 
 const REMINDER_LEAD_HOURS = 24;
 

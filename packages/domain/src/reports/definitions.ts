@@ -1,4 +1,4 @@
-import { capitalizeText } from '../text';
+import { capitalizeText } from '../primitives/text';
 
 /** Holds the `key` of each column, and the ids of its location, part, property or person. */
 export type ReportRow = Record<string, string | number | null>;

@@ -1,5 +1,5 @@
 import { DateTime, type DateTimeUnit } from 'luxon';
-import type { Timestamp } from '../time';
+import type { Timestamp } from '../primitives/time';
 import { toLocalDate, type Period } from './period';
 
 export type PeriodPresets = Record<

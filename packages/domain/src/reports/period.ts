@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { toTimestamp, type Timestamp } from '../time';
+import { toTimestamp, type Timestamp } from '../primitives/time';
 
 /** A calendar day in the organization's time zone, as YYYY-MM-DD. */
 export type LocalDate = string;

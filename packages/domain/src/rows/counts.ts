@@ -1,4 +1,4 @@
-import type { Timestamp } from '../time';
+import type { Timestamp } from '../primitives/time';
 
 export interface CountEntry {
   bin_id: string;

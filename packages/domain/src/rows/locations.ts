@@ -1,13 +1,17 @@
-import type { Timestamp } from '../time';
+import { createLookup } from '../primitives/lookup';
+import type { Timestamp } from '../primitives/time';
 
 export const LOCATION_KINDS = ['van', 'warehouse', 'site'] as const;
 export type LocationKind = (typeof LOCATION_KINDS)[number];
 
-export const LOCATION_KIND_LABELS: Record<LocationKind, string> = {
-  van: 'Van',
-  warehouse: 'Warehouse',
-  site: 'Site',
-};
+export const getLocationKindLabel = createLookup<LocationKind, string>(
+  {
+    van: 'Van',
+    warehouse: 'Warehouse',
+    site: 'Site',
+  },
+  'Location',
+);
 
 export interface TrendPoint {
   /** YYYY-MM-DD in the organization's time zone. */

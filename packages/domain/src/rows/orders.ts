@@ -1,4 +1,4 @@
-import type { Timestamp } from '../time';
+import type { Timestamp } from '../primitives/time';
 
 export type OrderStatus = 'proposed' | 'approved' | 'sent' | 'partially_received' | 'closed' | 'rejected';
 

@@ -1,4 +1,5 @@
-import type { Timestamp } from '../time';
+import { createLookup } from '../primitives/lookup';
+import type { Timestamp } from '../primitives/time';
 
 /** One product on one shelf. */
 export interface Bin {
@@ -36,6 +37,8 @@ export const MOVEMENT_TYPE_LABELS = {
   write_off: 'Written off',
 } as const;
 export type MovementType = keyof typeof MOVEMENT_TYPE_LABELS;
+
+export const getMovementTypeLabel = createLookup<MovementType, string>(MOVEMENT_TYPE_LABELS, 'Stock changed');
 export const MOVEMENT_TYPES = Object.keys(MOVEMENT_TYPE_LABELS) as MovementType[];
 export const ADJUSTMENT_TYPES: readonly MovementType[] = ['adjust', 'count_adjust'];
 

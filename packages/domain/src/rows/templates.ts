@@ -1,4 +1,4 @@
-import type { Timestamp } from '../time';
+import type { Timestamp } from '../primitives/time';
 import type { Bin } from './stock';
 
 export type TemplateLine = Pick<Bin, 'product_id' | 'code' | 'min_level' | 'max_level'>;

@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { sumValues } from '../money';
+import { sumValues } from '../primitives/money';
+import { compareText } from '../primitives/text';
+import { compareTimestamps, type Timestamp } from '../primitives/time';
 import type { RowReader } from '../rows/row-store';
-import { compareText } from '../text';
-import { compareTimestamps, type Timestamp } from '../time';
 import { calculateScore } from './formula';
 import type { Score } from './penalties';
 import {

@@ -1,10 +1,10 @@
 import type Big from 'big.js';
-import { calculateValue } from '../money';
-import { sumQuantities } from '../quantity';
+import { calculateValue } from '../primitives/money';
+import { sumQuantities } from '../primitives/quantity';
+import type { Timestamp } from '../primitives/time';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Issue, Movement } from '../rows/stock';
-import type { Timestamp } from '../time';
 import { getExpiryTime, getReceiptDeadline, getWindowStart } from './window';
 
 /** A row that costs points. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import type { Timestamp } from '../primitives/time';
 import type { Location, TrendPoint } from '../rows/locations';
-import type { Timestamp } from '../time';
 import { applyScore } from './trend';
 
 const PREVIOUS_SCORE = { score: 100, penalty_a: 0, penalty_b: 0, penalty_c: 0 };

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
+import type { Timestamp } from '../primitives/time';
 import { toLocalDate } from '../reports/period';
 import type { Location, TrendPoint } from '../rows/locations';
-import type { Timestamp } from '../time';
 import { PENALTY_KEYS, type Score } from './penalties';
 
 export const TREND_DAYS = 30;

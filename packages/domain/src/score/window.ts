@@ -1,4 +1,4 @@
-import { addDuration, type Timestamp } from '../time';
+import { addDuration, type Timestamp } from '../primitives/time';
 
 export const SCORE_WINDOW_DAYS = 30;
 export const RECEIPT_DEADLINE_HOURS = 48;

@@ -1,5 +1,5 @@
-import { extractItemCode, normalizeBarcode } from '../barcode';
-import { listBarcodes } from '../barcode-lookup';
+import { extractItemCode, normalizeBarcode } from '../codes/barcode';
+import { listBarcodes } from '../codes/barcode-lookup';
 import type { Product } from '../rows/catalog';
 import type { SearchOptions } from './title-index';
 import { compactCode } from './tokenizer';

@@ -1,5 +1,5 @@
-import { findCodeMatches, type Catalog } from '../barcode-lookup';
-import { LIMITS } from '../limits';
+import { findCodeMatches, type Catalog } from '../codes/barcode-lookup';
+import { LIMITS } from '../primitives/limits';
 import type { Product } from '../rows/catalog';
 import { CodeIndex } from './code-index';
 import { TitleIndex, type SearchOptions } from './title-index';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../primitives/limits';
 import { Postings } from './postings';
 import { MAX_QUERY_TERMS, scorePositions, scoreTerms, type TermMatches } from './scoring';
 import { tokenizeText } from './tokenizer';

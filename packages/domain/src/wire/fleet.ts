@@ -1,5 +1,5 @@
+import type { Timestamp } from '../primitives/time';
 import type { LocalDate, Period } from '../reports/period';
-import type { Timestamp } from '../time';
 
 export const FINDING_KINDS = [
   'issues_without_property',

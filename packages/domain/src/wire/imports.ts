@@ -1,6 +1,6 @@
-import type { ImportField, ImportKind, NumberField } from '../imports/fields';
+import type { Timestamp } from '../primitives/time';
 import type { LocationKind } from '../rows/locations';
-import type { Timestamp } from '../time';
+import type { ImportField, ImportKind, NumberField } from './import-fields';
 
 export const IMPORT_LIMITS = {
   fileMegabytes: 50,

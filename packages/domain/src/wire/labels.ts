@@ -1,5 +1,5 @@
 import type { LabelFormatId } from '../labels/label-formats';
-import { formatCount } from '../text';
+import { formatCount } from '../primitives/text';
 
 export const MAX_LABELS_PER_PDF = 10_000;
 export const MAX_LABEL_LOCATIONS = 1000;

@@ -1,5 +1,5 @@
+import type { Timestamp } from '../primitives/time';
 import type { Member } from '../rows/organization';
-import type { Timestamp } from '../time';
 
 export const INVITATION_LIFETIME = { days: 7 } as const;
 

@@ -1,5 +1,5 @@
+import type { Timestamp } from '../primitives/time';
 import type { Member } from '../rows/organization';
-import type { Timestamp } from '../time';
 
 export const NO_ORGANIZATION_MESSAGE = 'Your account is not linked to an organization';
 

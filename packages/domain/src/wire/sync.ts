@@ -1,6 +1,6 @@
+import type { Timestamp } from '../primitives/time';
 import type { RejectionCode } from '../rows/command-results';
 import type { RowsByTable } from '../rows/tables';
-import type { Timestamp } from '../time';
 
 export interface PushRequest {
   /** The device's time when it sent the request. */

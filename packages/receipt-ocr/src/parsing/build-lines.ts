@@ -1,5 +1,5 @@
-import { LIMITS } from '@fti/domain/limits';
-import { calculateUnitCost } from '@fti/domain/money';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { calculateUnitCost } from '@fti/domain/primitives/money';
 import type { ReadLine } from '@fti/domain/receipts/reading';
 import { applyDiscounts } from './apply-discounts';
 import type { Candidate } from './candidate';

@@ -1,4 +1,4 @@
-import { calculateMean, calculateMedian, calculateSum } from '@fti/domain/statistics';
+import { calculateMean, calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
 import type { TextBox } from '../text-box';
 
 export interface Grouping {

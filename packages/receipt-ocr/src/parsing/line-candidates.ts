@@ -1,8 +1,8 @@
-import { calculateUnitCost } from '@fti/domain/money';
+import { calculateUnitCost } from '@fti/domain/primitives/money';
 import { findAmount, findDamagedAmount, isUnitPrice, toCents, type Amount } from './amounts';
 import {
-  createItemCandidate,
   createIgnoredCandidate,
+  createItemCandidate,
   PENALTY,
   type Candidate,
   type ItemCandidate,

@@ -1,5 +1,5 @@
-import { validateUnitCost } from '@fti/domain/money';
-import { validateQuantity } from '@fti/domain/quantity';
+import { validateUnitCost } from '@fti/domain/primitives/money';
+import { validateQuantity } from '@fti/domain/primitives/quantity';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { layOutBoxes, parseText } from '../../../../test/support/receipt-layout';

@@ -1,4 +1,4 @@
-import { calculateUnitCost } from '@fti/domain/money';
+import { calculateUnitCost } from '@fti/domain/primitives/money';
 import { toCents } from './amounts';
 import { isNumber, isPrice, type NumberToken, type Token } from './tokens';
 

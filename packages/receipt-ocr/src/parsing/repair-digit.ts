@@ -1,4 +1,4 @@
-import { calculateSum } from '@fti/domain/statistics';
+import { calculateSum } from '@fti/domain/primitives/statistics';
 import { isItem, type Candidate } from './candidate';
 
 /** Digits that faded thermal print turns into one another. */

@@ -1,4 +1,4 @@
-import { calculateUnitCost } from '@fti/domain/money';
+import { calculateUnitCost } from '@fti/domain/primitives/money';
 import { findAmount, isUnitPrice } from './amounts';
 import { containsApproximately } from './fuzzy-text';
 import { hasWords } from './item-text';

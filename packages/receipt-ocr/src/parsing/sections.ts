@@ -1,4 +1,4 @@
-import { calculateMedian, calculateSum } from '@fti/domain/statistics';
+import { calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
 import { findAmount, findDamagedAmount, isUnitPrice } from './amounts';
 import {
   getSummaryLabel,

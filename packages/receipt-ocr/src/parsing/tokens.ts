@@ -1,4 +1,4 @@
-import { calculateMedian } from '@fti/domain/statistics';
+import { calculateMedian } from '@fti/domain/primitives/statistics';
 import type { TextBox } from '../text-box';
 
 export interface PrintedNumber {

@@ -1,4 +1,4 @@
-import { calculateSum } from '@fti/domain/statistics';
+import { calculateSum } from '@fti/domain/primitives/statistics';
 import type { SummaryLabel } from './row-labels';
 import type { SummaryFigure } from './summary-figures';
 

@@ -1,5 +1,5 @@
-import { LIMITS } from '@fti/domain/limits';
-import { calculateMedian } from '@fti/domain/statistics';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { calculateMedian } from '@fti/domain/primitives/statistics';
 import { containsApproximately, toLetters } from './fuzzy-text';
 import { repairLetters } from './item-text';
 import type { Row } from './tokens';

@@ -1,4 +1,4 @@
-import type { GrayImage } from '@fti/domain/gray-image';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
 import { Image } from 'paddleocr';
 import type { Point, TextRegion } from '../text-box';
 import { toPipeline } from './gray-image';

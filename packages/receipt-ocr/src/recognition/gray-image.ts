@@ -1,5 +1,5 @@
+import { interpolatePixel, type GrayImage } from '@fti/domain/primitives/gray-image';
 import sharp, { type Sharp } from 'sharp';
-import { interpolatePixel, type GrayImage } from '@fti/domain/gray-image';
 import type { TextRegion } from '../text-box';
 
 const MAX_INPUT_PIXELS = 50_000_000;

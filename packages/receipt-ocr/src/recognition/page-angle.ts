@@ -1,5 +1,5 @@
-import type { GrayImage } from '@fti/domain/gray-image';
-import { calculateSum } from '@fti/domain/statistics';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
+import { calculateSum } from '@fti/domain/primitives/statistics';
 import type { TextRegion } from '../text-box';
 import { alignRegion, turnRegion } from './detect-regions';
 import type { Models } from './models';

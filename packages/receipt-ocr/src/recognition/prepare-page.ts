@@ -1,5 +1,5 @@
-import type { GrayImage } from '@fti/domain/gray-image';
-import { calculateMedian } from '@fti/domain/statistics';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
+import { calculateMedian } from '@fti/domain/primitives/statistics';
 import { detectRegions } from './detect-regions';
 import { decodeImage, stretchContrast } from './gray-image';
 import type { Models } from './models';

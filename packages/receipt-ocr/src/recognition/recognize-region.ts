@@ -1,5 +1,5 @@
-import type { GrayImage } from '@fti/domain/gray-image';
-import { calculateMean } from '@fti/domain/statistics';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
+import { calculateMean } from '@fti/domain/primitives/statistics';
 import type { TextBox, TextRegion } from '../text-box';
 import type { DecodedCharacter } from './decode-characters';
 import { sampleRegion, stretchContrast } from './gray-image';

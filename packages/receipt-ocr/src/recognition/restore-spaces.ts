@@ -1,4 +1,4 @@
-import { calculateMean } from '@fti/domain/statistics';
+import { calculateMean } from '@fti/domain/primitives/statistics';
 import type { DecodedCharacter } from './decode-characters';
 
 const LIKELY_SPACE_PROBABILITY = 0.1;

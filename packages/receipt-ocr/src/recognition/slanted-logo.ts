@@ -1,4 +1,4 @@
-import type { GrayImage } from '@fti/domain/gray-image';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
 import { detectRegions } from './detect-regions';
 import { sampleRegion } from './gray-image';
 import type { Models } from './models';

@@ -1,5 +1,5 @@
-import type { GrayImage } from '@fti/domain/gray-image';
-import { calculateMedian } from '@fti/domain/statistics';
+import type { GrayImage } from '@fti/domain/primitives/gray-image';
+import { calculateMedian } from '@fti/domain/primitives/statistics';
 import type { TextRegion } from '../text-box';
 import { alignRegion } from './detect-regions';
 import { toGrayImage, toPipeline } from './gray-image';

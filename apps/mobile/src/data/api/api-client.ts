@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER } from '@fti/domain/wire/app-version';
 import type { SessionResponse } from '@fti/domain/wire/session';
 import type { Platform } from '../platform';
 import { ApiError, sendRequest, type RequestOptions } from './http';
@@ -26,7 +27,11 @@ export class ApiClient {
     const sendWithToken = (token: string): Promise<Result> =>
       sendRequest(this.platform.fetch, this.session.serverUrl + path, {
         ...options,
-        headers: { ...options.headers, authorization: `Bearer ${token}` },
+        headers: {
+          ...options.headers,
+          authorization: `Bearer ${token}`,
+          [APP_VERSION_HEADER]: this.platform.appVersion,
+        },
       });
     const usedToken = this.getAccessToken();
     return sendWithToken(await usedToken).catch(async (error: unknown) => {

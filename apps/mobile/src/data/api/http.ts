@@ -1,3 +1,4 @@
+import { UPDATE_REQUIRED_CODE } from '@fti/domain/wire/app-version';
 import type { ErrorResponse } from '@fti/domain/wire/session';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
@@ -20,6 +21,11 @@ export class ApiError extends Error {
     super(body.message);
     this.code = body.code;
   }
+}
+
+/** Whether the server is too new for this app. It then refuses every request but those that send unsent work. */
+export function isUpdateRequired(error: unknown): boolean {
+  return error instanceof ApiError && error.code === UPDATE_REQUIRED_CODE;
 }
 
 export interface RequestOptions<Result> {

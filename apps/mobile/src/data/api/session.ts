@@ -1,5 +1,5 @@
+import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
 import type { Member } from '@fti/domain/rows/organization';
-import { addDuration, type Timestamp } from '@fti/domain/time';
 import {
   CODE_SIGN_IN_PATHS,
   SIGN_IN_LIFETIME,

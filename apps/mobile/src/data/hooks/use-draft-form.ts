@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAction, type Action } from './use-action';
 import { useClient } from './use-client';
 
-/** Pass `clientId` as the command's `client_id`, and `key` as the draft key of `queueCommands`. */
+/** Pass `clientId` as the command's `client_id`, and `key` as the draft key of `submitCommand`. */
 export interface DraftIdentity {
   key: string;
   clientId: string;
@@ -33,10 +33,15 @@ export interface DraftForm<Values> {
 export function useDraftForm<Values extends object>(options: DraftFormOptions<Values>): DraftForm<Values> {
   const { replica, platform } = useClient();
   const [{ draft, defaultValues }] = useState(() => {
-    const savedDraft = replica.getDraft(options.draftKey);
+    const savedDraft = replica.drafts.getDraft(options.draftKey);
+    // A draft from an earlier version lacks the fields that were added since.
+    const savedValues = savedDraft && {
+      ...options.createInitialValues(undefined),
+      ...(savedDraft.values as Values),
+    };
     return {
       draft: { key: options.draftKey, clientId: savedDraft?.clientId ?? platform.generateId() },
-      defaultValues: options.createInitialValues(savedDraft?.values as Values | undefined),
+      defaultValues: options.createInitialValues(savedValues),
     };
   });
   const form = useForm({
@@ -51,7 +56,7 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
   useEffect(() => {
     if (values === defaultValues) return;
     // A failed save keeps the draft in memory. Submitting reports the storage error if it persists.
-    replica.saveDraft(draft.key, { clientId: draft.clientId, values }).catch(() => undefined);
+    replica.drafts.saveDraft(draft.key, { clientId: draft.clientId, values }).catch(() => undefined);
   }, [replica, draft, values, defaultValues]);
 
   return {
@@ -59,6 +64,6 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     setValue: form.setFieldValue as DraftForm<Values>['setValue'],
     draft,
     submit: useAction(() => form.handleSubmit()),
-    discardDraft: () => replica.saveDraft(draft.key, undefined),
+    discardDraft: () => replica.drafts.saveDraft(draft.key, undefined),
   };
 }

@@ -1,11 +1,11 @@
+import { addDuration, compareTimestamps, type Timestamp } from '@fti/domain/primitives/time';
 import { hasPhoto } from '@fti/domain/receipts/receipt';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { addDuration, compareTimestamps, type Timestamp } from '@fti/domain/time';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import pLimit from 'p-limit';
 import { Observable } from '../observable';
 import type { PhotoFiles } from '../platform';
-import { SETTLED_RETENTION_DAYS } from '../replica/outbox';
+import { SETTLED_RETENTION_DAYS } from '../replica/outbox-entries';
 import { StorageError, type LocalStore } from '../storage/local-store';
 
 export type PhotoStatus =

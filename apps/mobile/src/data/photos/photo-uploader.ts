@@ -1,10 +1,10 @@
-import type { Clock } from '@fti/domain/time';
+import type { Clock } from '@fti/domain/primitives/time';
 import type { ReceiptUpload, ReceiptUploadResponse } from '@fti/domain/wire/receipts';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/http';
 import type { DeviceClock } from '../replica/device-clock';
-import type { StoredPhoto, PhotoStatus, PhotoStore } from './photo-store';
+import type { PhotoStatus, PhotoStore, StoredPhoto } from './photo-store';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 2000;

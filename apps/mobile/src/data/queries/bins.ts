@@ -1,4 +1,4 @@
-import { compareText } from '@fti/domain/text';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { RowFilter } from '@fti/domain/rows/row-store';

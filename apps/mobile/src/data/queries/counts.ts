@@ -15,6 +15,7 @@ export function buildCountDraftKey(locationOrCommandId: string): string {
 
 /** Whether this device holds counted quantities for the location that have not been confirmed. */
 export function hasUnfinishedCount(replica: Replica, locationId: string): boolean {
-  const values = replica.getDraft(buildCountDraftKey(locationId))?.values as { entries: object } | undefined;
+  const values = replica.drafts.getDraft(buildCountDraftKey(locationId))?.values as
+    { entries: object } | undefined;
   return Object.keys(values?.entries ?? {}).length > 0;
 }

@@ -1,6 +1,6 @@
-import { compareText } from '@fti/domain/text';
+import { compareText } from '@fti/domain/primitives/text';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
-import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
 

@@ -1,12 +1,12 @@
 import { listIssueLines, type IssueLine } from '@fti/domain/commands/corrections/correct-issue';
 import { getUnreversedQuantity } from '@fti/domain/commands/corrections/opposite-movement';
-import { describeProduct } from '@fti/domain/commands/descriptions';
+import { compareText } from '@fti/domain/primitives/text';
+import { compareTimestamps } from '@fti/domain/primitives/time';
+import { describeProduct } from '@fti/domain/rows/descriptions';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import type { RowFilter, RowReader } from '@fti/domain/rows/row-store';
 import type { Issue, Movement } from '@fti/domain/rows/stock';
 import type { RowsByTable, TableName } from '@fti/domain/rows/tables';
-import { compareText } from '@fti/domain/text';
-import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
 
 export interface MovementEntry {

@@ -1,6 +1,6 @@
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
 

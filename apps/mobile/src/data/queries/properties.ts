@@ -1,7 +1,7 @@
-import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { compareText } from '@fti/domain/text';
+import { compareText } from '@fti/domain/primitives/text';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Property } from '@fti/domain/rows/catalog';
-import { compareTimestamps } from '@fti/domain/time';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
 

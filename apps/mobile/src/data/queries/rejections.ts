@@ -1,6 +1,6 @@
 import { describeCommand, parseRejectedCommand, type Command } from '@fti/domain/commands/registry';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { CommandResult } from '@fti/domain/rows/command-results';
-import { compareTimestamps } from '@fti/domain/time';
 import type { Snapshot } from '../replica/snapshot';
 
 export interface RejectedChange {

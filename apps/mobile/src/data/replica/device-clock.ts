@@ -1,4 +1,4 @@
-import { toTimestamp, type Clock, type Timestamp } from '@fti/domain/time';
+import { toTimestamp, type Clock, type Timestamp } from '@fti/domain/primitives/time';
 
 /** Estimates the server's time from the device's clock and the last pull. */
 export class DeviceClock {

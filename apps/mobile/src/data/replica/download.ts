@@ -1,3 +1,4 @@
+import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
 import type { RowStore } from '@fti/domain/rows/row-store';
 import {
   RETENTION_DAYS,
@@ -6,7 +7,6 @@ import {
   type TableName,
   type Tables,
 } from '@fti/domain/rows/tables';
-import { addDuration, type Timestamp } from '@fti/domain/time';
 
 /** Every page of one pull. Only together are they a consistent state of the server. */
 export interface Download {

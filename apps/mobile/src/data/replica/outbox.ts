@@ -1,100 +1,54 @@
-import { Rejection } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
-import type { CommandResult } from '@fti/domain/rows/command-results';
-import { addDuration, type Timestamp } from '@fti/domain/time';
-import type { Download } from './download';
-
-/** Settled commands and uploaded photos are kept this long, to be resent to a server restored from a backup. */
-export const SETTLED_RETENTION_DAYS = 7;
-
-export interface OutboxEntry {
-  command: Command;
-  sequence: number;
-  /**
-   * `sent`: a push was answered, which only stops resending. `settled`: a pull delivered the command's result
-   * together with the rows that it changed. Until then the command's effect is predicted.
-   */
-  state: 'queued' | 'sent' | 'settled';
-  settledAt?: Timestamp;
-  /** The command queued before this one, which may since have left the outbox. The server dates this one after it. */
-  previousClientId?: string;
-  /** Recorded after the server's reply, so `sequence` does not say when the server applied it. */
-  isInteractive?: boolean;
-}
-
-/** The new value of each changed entry, by client id. Undefined deletes the entry. */
-export type OutboxUpdates = Map<string, OutboxEntry | undefined>;
+import { Rejection } from '@fti/domain/decision/rejection';
+import type { LocalStore } from '../storage/local-store';
+import type { StagedWrite } from '../storage/write-queue';
+import type { OutboxEntry, OutboxUpdates } from './outbox-entries';
 
 function serializePayload(command: Command): string {
   return JSON.stringify({ ...command, occurred_at: undefined, not_before: undefined });
 }
 
-/** A double tap repeats a command. The same id with another payload must not pass as saved, so it throws. */
-export function omitRepeatedCommands(outbox: Map<string, OutboxEntry>, commands: Command[]): Command[] {
-  return commands.filter((command) => {
-    const queuedCommand = outbox.get(command.client_id)?.command;
-    if (queuedCommand && serializePayload(queuedCommand) !== serializePayload(command)) {
-      throw new Rejection('conflict', 'This form was already saved. Go back and start a new one.');
-    }
-    return queuedCommand === undefined;
-  });
-}
+/** The commands that this device has recorded, until a week after the server has settled them. */
+export class Outbox {
+  private entries = new Map<string, OutboxEntry>();
 
-/** Returns the command that a new one must be dated after. `entries` are oldest first. */
-export function findPreviousClientId(entries: OutboxEntry[]): string | undefined {
-  return entries.filter((entry) => !entry.isInteractive).at(-1)?.command.client_id;
-}
-
-/** Returns a server time that precedes the results of `entries`, which are oldest first. */
-export function findOutboxStartTime(entries: OutboxEntry[]): Timestamp | undefined {
-  return entries.find((entry) => entry.command.not_before)?.command.not_before;
-}
-
-/** Returns the entries that put `commands` after `entries`, which are oldest first. */
-export function buildNewEntries(
-  entries: OutboxEntry[],
-  commands: Command[],
-  state: OutboxEntry['state'],
-): OutboxUpdates {
-  const nextSequence = (entries.at(-1)?.sequence ?? 0) + 1;
-  return new Map(
-    commands.map((command, index) => [
-      command.client_id,
-      {
-        command,
-        sequence: nextSequence + index,
-        state,
-        previousClientId: commands[index - 1]?.client_id ?? findPreviousClientId(entries),
-        isInteractive: state === 'sent',
-      },
-    ]),
-  );
-}
-
-function settleEntry(
-  entry: OutboxEntry,
-  result: CommandResult,
-  serverTime: Timestamp,
-): OutboxEntry | undefined {
-  // A replaced or discarded command must never be resent.
-  if (result.resolution !== null) return undefined;
-  return entry.state === 'settled' ? entry : { ...entry, state: 'settled', settledAt: serverTime };
-}
-
-/** Settles the entries whose results `download` holds, deletes expired ones and requeues lost ones. */
-export function reconcileOutbox(entries: Iterable<OutboxEntry>, download: Download): OutboxUpdates {
-  const expiryTime = addDuration(download.serverTime, { days: -SETTLED_RETENTION_DAYS });
-  const updates: OutboxUpdates = new Map();
-  for (const entry of entries) {
-    const clientId = entry.command.client_id;
-    const result = download.rows.getRow('command_results', clientId);
-    // The server acknowledged the command earlier but has no result now, so it was restored from a backup.
-    const isLostByServer = entry.state === 'sent' || (entry.state === 'settled' && download.isFull);
-    let updatedEntry: OutboxEntry | undefined = entry;
-    if (result) updatedEntry = settleEntry(entry, result, download.serverTime);
-    else if (entry.settledAt && entry.settledAt < expiryTime) updatedEntry = undefined;
-    else if (isLostByServer) updatedEntry = { ...entry, state: 'queued', settledAt: undefined };
-    if (updatedEntry !== entry) updates.set(clientId, updatedEntry);
+  async load(store: LocalStore): Promise<void> {
+    this.entries = await store.readDocuments('outbox');
   }
-  return updates;
+
+  hasCommand(clientId: string): boolean {
+    return this.entries.has(clientId);
+  }
+
+  /** Oldest first. */
+  listEntries(): OutboxEntry[] {
+    return Array.from(this.entries.values()).sort((left, right) => left.sequence - right.sequence);
+  }
+
+  listPendingCommands(): Command[] {
+    return this.listEntries().flatMap((entry) => (entry.state === 'settled' ? [] : [entry.command]));
+  }
+
+  /** A double tap repeats a command. The same id with another payload must not pass as saved, so it throws. */
+  omitRepeatedCommands(commands: Command[]): Command[] {
+    return commands.filter((command) => {
+      const queuedCommand = this.entries.get(command.client_id)?.command;
+      if (queuedCommand && serializePayload(queuedCommand) !== serializePayload(command)) {
+        throw new Rejection('conflict', 'This form was already saved. Go back and start a new one.');
+      }
+      return queuedCommand === undefined;
+    });
+  }
+
+  stageUpdates(updates: OutboxUpdates): StagedWrite {
+    return {
+      documents: Array.from(updates, ([id, value]) => ({ table: 'outbox', id, value })),
+      updateMemory: () => {
+        for (const [clientId, entry] of updates) {
+          if (entry) this.entries.set(clientId, entry);
+          else this.entries.delete(clientId);
+        }
+      },
+    };
+  }
 }

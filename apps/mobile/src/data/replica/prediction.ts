@@ -1,5 +1,6 @@
-import type { Actor, Rejection } from '@fti/domain/commands/definition';
 import { decideCommand, type Command } from '@fti/domain/commands/registry';
+import type { Actor } from '@fti/domain/decision/context';
+import type { Rejection } from '@fti/domain/decision/rejection';
 import type { RowOverlay } from '@fti/domain/rows/row-overlay';
 
 /** Writes the predicted effect of `command` to `rows`, or returns why the command would be rejected. */

@@ -9,15 +9,15 @@ function restoreRows(segmentJsons) {
 }
 
 test('rows of one table keep their own columns', () => {
-  const properties = [
+  const rows = [
     { id: '1', label: 'Unit 4B' },
     { id: '2', gate_codes: [1, 2], label: null },
     { id: '3', label: '"Annex"' },
   ];
 
-  const segmentJsons = serializeSegments(properties.map((row) => ({ table: 'properties', row })));
+  const segmentJsons = serializeSegments(rows.map((row) => ({ table: 'members', row })));
 
-  expect(restoreRows(segmentJsons).listRows('properties')).toStrictEqual(properties);
+  expect(restoreRows(segmentJsons).listRows('members')).toStrictEqual(rows);
 });
 
 test('rows with the same columns keep their own tables', () => {
@@ -32,14 +32,22 @@ test('rows with the same columns keep their own tables', () => {
 });
 
 test('an oversized row gets a segment of its own', () => {
-  const properties = ['', 'x'.repeat(MAX_SEGMENT_CHARACTERS), ''].map((label, index) => ({
+  const rows = ['', 'x'.repeat(MAX_SEGMENT_CHARACTERS), ''].map((label, index) => ({
     id: String(index),
     label,
   }));
 
-  const segmentJsons = serializeSegments(properties.map((row) => ({ table: 'properties', row })));
+  const segmentJsons = serializeSegments(rows.map((row) => ({ table: 'members', row })));
 
-  expect(segmentJsons.map((json) => restoreRows([json]).listRows('properties'))).toEqual(
-    properties.map((row) => [row]),
+  expect(segmentJsons.map((json) => restoreRows([json]).listRows('members'))).toEqual(
+    rows.map((row) => [row]),
   );
+});
+
+test('a row that was stored before a column was added reads with its default', () => {
+  const rows = new RowStore();
+
+  readSegment([{ table: 'products', columns: ['id'] }, ['elbow']], rows);
+
+  expect(rows.getRow('products', 'elbow').distinct_from_ids).toEqual([]);
 });

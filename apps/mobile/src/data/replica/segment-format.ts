@@ -1,3 +1,4 @@
+import { ADDED_COLUMNS } from '@fti/domain/rows/added-columns';
 import type { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 
@@ -48,7 +49,10 @@ export function readSegment(segment: Segment, rows: RowStore): number {
   for (const entry of segment) {
     if (!Array.isArray(entry)) {
       header = entry;
-      emptyRow = Object.fromEntries(header.columns.map((column) => [column, null]));
+      emptyRow = {
+        ...Object.fromEntries(header.columns.map((column) => [column, null])),
+        ...ADDED_COLUMNS[header.table],
+      };
     } else if (header) {
       // Copying an object is faster than adding its properties one by one.
       const row = { ...emptyRow };

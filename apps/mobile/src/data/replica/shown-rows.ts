@@ -1,5 +1,5 @@
-import type { Actor } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
+import type { Actor } from '@fti/domain/decision/context';
 import type { Member } from '@fti/domain/rows/organization';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import { RowStore } from '@fti/domain/rows/row-store';

@@ -1,5 +1,5 @@
-import type { Actor } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
+import type { Actor } from '@fti/domain/decision/context';
 import type { RowOverlay } from '@fti/domain/rows/row-overlay';
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';

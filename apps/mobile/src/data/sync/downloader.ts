@@ -1,9 +1,19 @@
+import type { Clock, Timestamp } from '@fti/domain/primitives/time';
+import { ADDED_COLUMNS } from '@fti/domain/rows/added-columns';
 import { RowStore } from '@fti/domain/rows/row-store';
-import type { TableName } from '@fti/domain/rows/tables';
-import type { Clock, Timestamp } from '@fti/domain/time';
+import type { RowsByTable, TableName } from '@fti/domain/rows/tables';
 import type { PullResponse } from '@fti/domain/wire/sync';
 import type { ApiClient } from '../api/api-client';
 import type { Download } from '../replica/download';
+
+/** Tables and columns that this version does not know are kept for a later one. An older server lacks some columns. */
+function putPulledRows(rows: RowStore, changes: RowsByTable): void {
+  for (const table of Object.keys(changes) as TableName[]) {
+    const addedColumns = ADDED_COLUMNS[table];
+    for (const row of changes[table] ?? [])
+      rows.putRow(table, addedColumns ? { ...addedColumns, ...row } : row);
+  }
+}
 
 /** Collects the pages of a pull. After a failure it resumes at the page that failed. */
 export class Downloader {
@@ -28,9 +38,7 @@ export class Downloader {
         serverTime: page.server_time,
         clockOffsetMs: Date.parse(page.server_time) - this.clock.now().getTime(),
       };
-      for (const [table, rows] of Object.entries(page.changes)) {
-        for (const row of rows) download.rows.putRow(table as TableName, row);
-      }
+      putPulledRows(download.rows, page.changes);
       this.partialDownload = page.has_more ? download : undefined;
       if (!page.has_more) return download;
     }

@@ -1,7 +1,7 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
 import type { ApiClient } from '../api/api-client';
-import type { OutboxEntry } from '../replica/outbox';
+import type { OutboxEntry } from '../replica/outbox-entries';
 import type { Replica } from '../replica/replica';
 
 /** Small enough to get through a weak connection before the timeout. A larger command goes alone. */
@@ -21,7 +21,7 @@ function takeBatch(queuedEntries: OutboxEntry[]): OutboxEntry[] {
 /** Sends every queued command, oldest first. Returns whether there were any. */
 export async function pushOutbox(api: ApiClient, replica: Replica): Promise<boolean> {
   for (let batchCount = 0; ; batchCount++) {
-    const batch = takeBatch(replica.listOutbox().filter((entry) => entry.state === 'queued'));
+    const batch = takeBatch(replica.outbox.listEntries().filter((entry) => entry.state === 'queued'));
     const [firstEntry] = batch;
     if (!firstEntry) return batchCount > 0;
     const request: PushRequest = {

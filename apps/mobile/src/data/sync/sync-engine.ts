@@ -1,13 +1,14 @@
-import { Rejection } from '@fti/domain/commands/definition';
 import type { Command } from '@fti/domain/commands/registry';
-import type { Clock, Timestamp } from '@fti/domain/time';
+import { Rejection } from '@fti/domain/decision/rejection';
+import type { Clock, Timestamp } from '@fti/domain/primitives/time';
 import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
+import { isUpdateRequired } from '../api/http';
 import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
-import { findOutboxStartTime, findPreviousClientId } from '../replica/outbox';
+import { findOutboxStartTime, findPreviousClientId } from '../replica/outbox-entries';
 import type { Replica } from '../replica/replica';
 import { StorageError } from '../storage/local-store';
 import { Downloader } from './downloader';
@@ -55,7 +56,7 @@ export class SyncEngine {
   /** Sends `command` after the outbox and waits for the server's decision. Throws if it was not applied. */
   sendCommand(command: Command, draftKey?: string): Promise<void> {
     return this.exchangeQueue(async () => {
-      const previousClientId = findPreviousClientId(this.replica.listOutbox());
+      const previousClientId = findPreviousClientId(this.replica.outbox.listEntries());
       if (this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.exchangeChanges();
       const request: PushRequest = {
         sent_at: this.replica.clock.getTimestamp(),
@@ -72,7 +73,7 @@ export class SyncEngine {
   }
 
   private hasQueuedCommands(): boolean {
-    return this.replica.listOutbox().some((entry) => entry.state === 'queued');
+    return this.replica.outbox.listEntries().some((entry) => entry.state === 'queued');
   }
 
   private hasSyncedRecently(): boolean {
@@ -85,10 +86,15 @@ export class SyncEngine {
   private async pullChanges(): Promise<void> {
     // A photo whose upload finishes during the pull may be missing from it without being lost.
     const uploadedPhotos = this.photoStore.listPhotos('uploaded');
-    const download = await this.downloader.downloadChanges(
-      this.replica.lastPull?.cursor ?? '',
-      findOutboxStartTime(this.replica.listOutbox()),
-    );
+    const download = await this.downloader
+      .downloadChanges(
+        this.replica.lastPull?.cursor ?? '',
+        findOutboxStartTime(this.replica.outbox.listEntries()),
+      )
+      .catch(async (error: unknown) => {
+        if (isUpdateRequired(error)) await pushOutbox(this.api, this.replica);
+        throw error;
+      });
     await this.replica.applyDownload(download).catch(async (error: unknown) => {
       // A device whose storage is full must still send its work, unless older commands may have to go first.
       if (error instanceof StorageError && !download.isFull) await pushOutbox(this.api, this.replica);

@@ -1,4 +1,4 @@
-import { decodeFrame, decodeEnhancedFrame, loadFrameDecoder } from './frame-decoder';
+import { decodeEnhancedFrame, decodeFrame, loadFrameDecoder } from './frame-decoder';
 
 export type DecoderRequest = { wasmUrl: string } | { frame: ImageData; isFallback: boolean };
 export type DecoderReply = { codes: string[] } | { error: string };

@@ -1,10 +1,10 @@
-import { normalizeBarcode } from '@fti/domain/barcode';
-import { encodeShelfLabel } from '@fti/domain/shelf-label';
+import { normalizeBarcode } from '@fti/domain/codes/barcode';
+import { encodeShelfLabel } from '@fti/domain/codes/shelf-label';
 import bwipjs from 'bwip-js';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { readFrame } from '../../../../../dev/evaluate/kinds/barcodes';
-import { decodeFrame, decodeEnhancedFrame } from './frame-decoder';
+import { decodeEnhancedFrame, decodeFrame } from './frame-decoder';
 
 const GTIN = '00042100005264';
 const SHELF_LABEL = encodeShelfLabel('0b7e4c52-91af-4d3e-8a60-5f2c1d9e7b34', 'A1');

@@ -1,4 +1,4 @@
-import { interpolatePixel, type GrayImage } from '@fti/domain/gray-image';
+import { interpolatePixel, type GrayImage } from '@fti/domain/primitives/gray-image';
 
 /** Four bytes a pixel, as in `ImageData`. */
 export interface RgbaImage {

@@ -1,5 +1,5 @@
-import { GROUP_SEPARATOR } from '@fti/domain/barcode-gs1';
-import { ScanKeyDetector } from '@fti/domain/barcode-keys';
+import { GROUP_SEPARATOR } from '@fti/domain/codes/barcode-gs1';
+import { ScanKeyDetector } from '@fti/domain/codes/barcode-keys';
 import { useEffect, type ReactNode } from 'react';
 import { dispatchScan, isActiveListener, useScanListener, type KeyboardScannerProps } from './scan-listeners';
 

@@ -1,16 +1,16 @@
-import { deriveBinId, deriveId } from '@fti/domain/ids';
-import { LIMITS } from '@fti/domain/limits';
-import { addQuantities, formatQuantity, subtractQuantities } from '@fti/domain/quantity';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
+import { deriveBinId, deriveId } from '@fti/domain/primitives/ids';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { addQuantities, formatQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { capitalizeText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Bin } from '@fti/domain/rows/stock';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
-import { capitalizeText } from '@fti/domain/text';
 import type { ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
-import { useClient } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { CountQuestions, useCountQuestions } from '@/shared/stock/count-questions';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -53,7 +53,7 @@ export function AdjustForm({
   createInitialValues,
   replacesClientId,
 }: AdjustFormProps): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const code = bin?.code ?? DEFAULT_SHELF_CODE;
   const binId = bin?.id ?? deriveBinId(location.id, code, product.id);
@@ -89,7 +89,7 @@ export function AdjustForm({
       note,
       already_counted_line_ids: alreadyCountedLineIds,
     };
-    await client.queueCommands(bin ? [adjust] : [addBin, adjust], draft.key);
+    await submitCommand(bin ? [adjust] : [addBin, adjust], draft.key);
     navigateBack();
     showToast({
       message: `${values.direction === 'add' ? 'Added' : 'Removed'} ${summarizeAdjustment(values)}`,

@@ -1,5 +1,5 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { parseDecimal } from '@fti/domain/quantity';
+import { parseDecimal } from '@fti/domain/primitives/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
-import { validateReasonNote } from '@fti/domain/commands/reason-note';
 import type { AdjustPayload, AdjustReason } from '@fti/domain/commands/stock/adjust';
+import { validateReasonNote } from '@fti/domain/decision/reason-note';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { formatQuantity, validateQuantity } from '@fti/domain/quantity';
+import { formatQuantity, validateQuantity } from '@fti/domain/primitives/quantity';
 
 export type Direction = 'remove' | 'add';
 

@@ -1,7 +1,7 @@
 import { describeAccess } from '@fti/domain/accounts/members';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Member } from '@fti/domain/rows/organization';
-import { compareText } from '@fti/domain/text';
 import { createCachedSort } from '@/data/queries/cached-sort';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,13 +1,14 @@
 import { validateLocationArchival } from '@fti/domain/commands/locations/archive-location';
 import { validateLocationName } from '@fti/domain/commands/locations/location-fields';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { ListRow } from '@/ui/list-row';
@@ -67,7 +68,7 @@ function StockSection({ location }: { location: Location }): ReactNode {
 }
 
 function EditLocationForm({ location }: { location: Location }): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const { id: location_id, name, kind: location_kind, accepts_drop_offs } = location;
@@ -78,8 +79,8 @@ function EditLocationForm({ location }: { location: Location }): ReactNode {
     validate: (fields) => validateLocationName(snapshot, location_id, fields.name),
     async onSubmit({ fields, changedFields, addedIds, removedIds }, draft) {
       const changes = { ...changedFields, add_member_ids: addedIds, remove_member_ids: removedIds };
-      await client.queueCommands(
-        [{ kind: 'update_location', client_id: draft.clientId, location_id, ...changes }],
+      await submitCommand(
+        { kind: 'update_location', client_id: draft.clientId, location_id, ...changes },
         draft.key,
       );
       navigateBack();

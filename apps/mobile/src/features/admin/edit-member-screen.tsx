@@ -40,7 +40,7 @@ function EditMemberForm({ member }: { member: Member }): ReactNode {
         remove_location_ids: removedIds,
       };
       await postChange(`/api/members/${id}`, update);
-      await replica.saveDraft(draft.key, undefined);
+      await replica.drafts.saveDraft(draft.key, undefined);
       if (id === snapshot.actor.memberId && !fields.is_admin) navigateHome();
       else navigateBack();
       showToast({ message: `Saved ${fields.display_name.trim()}` });

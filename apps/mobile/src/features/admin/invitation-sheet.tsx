@@ -1,4 +1,4 @@
-import { formatDateTime } from '@fti/domain/time';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { Invitation } from '@fti/domain/wire/members';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';

@@ -28,7 +28,7 @@ export function InviteMemberScreen(): ReactNode {
     async onSubmit({ fields, addedIds }, draft) {
       const request: InvitationRequest = { ...fields, location_ids: addedIds };
       await postChange('/api/invitations', request);
-      await replica.saveDraft(draft.key, undefined);
+      await replica.drafts.saveDraft(draft.key, undefined);
       navigateBack();
       showToast({ message: `Invited ${fields.display_name.trim()}` });
     },

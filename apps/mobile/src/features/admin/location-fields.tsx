@@ -1,4 +1,4 @@
-import { LOCATION_KIND_LABELS, LOCATION_KINDS, type LocationKind } from '@fti/domain/rows/locations';
+import { getLocationKindLabel, LOCATION_KINDS, type LocationKind } from '@fti/domain/rows/locations';
 import type { ReactNode } from 'react';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { Choice } from '@/ui/choice';
@@ -14,7 +14,7 @@ export interface LocationValues {
   accepts_drop_offs: boolean;
 }
 
-const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: LOCATION_KIND_LABELS[kind] }));
+const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: getLocationKindLabel(kind) }));
 
 export function LocationFields({
   form,

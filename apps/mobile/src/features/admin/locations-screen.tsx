@@ -1,12 +1,12 @@
-import { LOCATION_KIND_LABELS, type Location } from '@fti/domain/rows/locations';
-import { filterByWords, formatCount } from '@fti/domain/text';
+import { filterByWords, formatCount } from '@fti/domain/primitives/text';
+import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Van from 'lucide-react-native/icons/van';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { sortLocationsByName } from '@/data/queries/locations';
-import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { describeAssignees } from '@/shared/score/location-descriptions';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Badge, PendingBadge } from '@/ui/badge';
@@ -40,7 +40,7 @@ function renderBadges({ accepts_drop_offs, archived, isPending }: LocationItem):
 
 const COLUMNS: TableColumn<LocationItem>[] = [
   { title: 'Name', weight: 2, getValue: (item) => item.name },
-  { title: 'Kind', getValue: (item) => LOCATION_KIND_LABELS[item.kind] },
+  { title: 'Kind', getValue: (item) => getLocationKindLabel(item.kind) },
   { title: 'Assigned members', weight: 3, getValue: (item) => item.assignees },
   { title: 'Status', weight: 3, getValue: (item) => Number(item.accepts_drop_offs), render: renderBadges },
 ];
@@ -52,7 +52,7 @@ function openLocation({ id }: LocationItem): void {
 function renderRow(item: LocationItem): ReactElement {
   return (
     <ListRow
-      icon={LOCATION_GLYPHS[item.kind]}
+      icon={getLocationGlyph(item.kind)}
       title={item.name}
       subtitle={item.assignees}
       onPress={() => openLocation(item)}

@@ -1,21 +1,25 @@
 import { describeAccess } from '@fti/domain/accounts/members';
+import { createLookup } from '@fti/domain/primitives/lookup';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Invitation, InvitationStatus, MemberDirectory } from '@fti/domain/wire/members';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
-import type { Tone } from '@/ui/tokens';
+import { UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { listMembers } from './assignments';
 
 type MemberStatus = InvitationStatus | 'active' | 'deactivated';
 
-export const STATUS_BADGES: Record<MemberStatus, { label: string; tone: Tone }> = {
-  active: { label: 'Active', tone: 'success' },
-  deactivated: { label: 'Deactivated', tone: 'neutral' },
-  sending: { label: 'Sending invitation', tone: 'accent' },
-  sent: { label: 'Invited', tone: 'accent' },
-  delayed: { label: 'Email delayed', tone: 'warning' },
-  expired: { label: 'Invitation expired', tone: 'warning' },
-};
+export const getStatusBadge = createLookup<MemberStatus, BadgeProps>(
+  {
+    active: { label: 'Active', tone: 'success' },
+    deactivated: { label: 'Deactivated', tone: 'neutral' },
+    sending: { label: 'Sending invitation', tone: 'accent' },
+    sent: { label: 'Invited', tone: 'accent' },
+    delayed: { label: 'Email delayed', tone: 'warning' },
+    expired: { label: 'Invitation expired', tone: 'warning' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 /** A member or an invitation, worded for the list. */
 export interface MemberItem {

@@ -1,4 +1,4 @@
-import { filterByWords, joinDetails } from '@fti/domain/text';
+import { filterByWords, joinDetails } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
@@ -17,7 +17,7 @@ import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
 import { InvitationSheet } from './invitation-sheet';
-import { listMemberItems, STATUS_BADGES, type MemberItem } from './member-items';
+import { getStatusBadge, listMemberItems, type MemberItem } from './member-items';
 import { useMemberDirectory } from './use-member-api';
 
 const VIEW_OPTIONS = [
@@ -32,8 +32,8 @@ const COLUMNS: TableColumn<MemberItem>[] = [
   { title: 'Locations', getValue: (item) => item.locationNames },
   {
     title: 'Status',
-    getValue: (item) => STATUS_BADGES[item.status].label,
-    render: (item) => <Badge {...STATUS_BADGES[item.status]} />,
+    getValue: (item) => getStatusBadge(item.status).label,
+    render: (item) => <Badge {...getStatusBadge(item.status)} />,
   },
 ];
 
@@ -61,7 +61,7 @@ function MemberList({
           subtitle={joinDetails(item.access, item.locationNames)}
           onPress={() => onPress(item)}
         >
-          {item.invitation && <Badge {...STATUS_BADGES[item.status]} />}
+          {item.invitation && <Badge {...getStatusBadge(item.status)} />}
         </ListRow>
       )}
     />

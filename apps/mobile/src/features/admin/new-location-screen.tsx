@@ -1,6 +1,7 @@
 import { validateLocationName } from '@fti/domain/commands/locations/location-fields';
 import { useState, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { navigateBack } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
@@ -12,6 +13,7 @@ import { useAdminForm } from './use-admin-form';
 
 export function NewLocationScreen(): ReactNode {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const [location_id] = useState(() => client.platform.generateId());
@@ -21,16 +23,14 @@ export function NewLocationScreen(): ReactNode {
     assignmentOptions: listMemberOptions(snapshot),
     validate: ({ name }) => validateLocationName(snapshot, location_id, name),
     async onSubmit({ fields, addedIds }, draft) {
-      await client.queueCommands(
-        [
-          {
-            kind: 'create_location',
-            client_id: draft.clientId,
-            location_id,
-            ...fields,
-            assigned_member_ids: addedIds,
-          },
-        ],
+      await submitCommand(
+        {
+          kind: 'create_location',
+          client_id: draft.clientId,
+          location_id,
+          ...fields,
+          assigned_member_ids: addedIds,
+        },
         draft.key,
       );
       navigateBack();

@@ -1,6 +1,7 @@
 import type { MemberAccess } from '@fti/domain/accounts/members';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { capitalizeText } from '@fti/domain/primitives/text';
 import { ROLES, type Role } from '@fti/domain/rows/organization';
-import { capitalizeText } from '@fti/domain/text';
 import type { ReactNode } from 'react';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { Choice } from '@/ui/choice';
@@ -9,10 +10,13 @@ import { Text } from '@/ui/text';
 
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: capitalizeText(role) }));
 
-const ROLE_DESCRIPTIONS: Record<Role, string> = {
-  technician: 'Sees and moves stock in assigned locations only.',
-  manager: 'Sees every location, approves orders, and maintains parts and bins.',
-};
+const describeRole = createLookup<Role, string>(
+  {
+    technician: 'Sees and moves stock in assigned locations only.',
+    manager: 'Sees every location, approves orders, and maintains parts and bins.',
+  },
+  'Update the app to see this role.',
+);
 
 export function RoleSection({
   access: { role, is_admin },
@@ -30,7 +34,7 @@ export function RoleSection({
         onChange={(newRole) => onChange({ role: newRole, is_admin: is_admin && newRole === 'manager' })}
       />
       <Text variant="detail" color="muted">
-        {ROLE_DESCRIPTIONS[role]}
+        {describeRole(role)}
       </Text>
       {role === 'manager' && (
         <RowGroup>

@@ -1,5 +1,5 @@
 import { filterIdleBins, IDLE_AFTER_DAYS } from '@fti/domain/advice/idle-stock';
-import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';

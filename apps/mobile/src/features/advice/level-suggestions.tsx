@@ -4,14 +4,15 @@ import {
   type LevelSuggestion,
   type LocationUsage,
 } from '@fti/domain/advice/suggest-levels';
-import { LIMITS } from '@fti/domain/limits';
-import { formatQuantity } from '@fti/domain/quantity';
-import { formatCount } from '@fti/domain/text';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { useIdSet } from '@/shared/use-id-set';
@@ -52,7 +53,7 @@ function describeSuggestion(
 }
 
 function SuggestionList({ locationId, usage }: { locationId: string; usage: LocationUsage }): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const exclusions = useIdSet();
@@ -64,7 +65,7 @@ function SuggestionList({ locationId, usage }: { locationId: string; usage: Loca
     .filter(({ bin }) => !exclusions.ids.has(bin.id))
     .map(({ bin, min_level, max_level }) => ({ bin_id: bin.id, min_level, max_level }));
   const apply = useAction(async () => {
-    await client.queueCommands([{ kind: 'set_bin_levels', lines }]);
+    await submitCommand({ kind: 'set_bin_levels', lines });
     showToast({ message: `Changed the levels of ${formatCount(lines.length, 'bin')}` });
   });
   const emptyMessage =

@@ -1,8 +1,8 @@
-import { deriveBinId } from '@fti/domain/ids';
+import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { deriveBinId } from '@fti/domain/primitives/ids';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
-import { compareText } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { toBinReference, type BinReference, type CountValues } from './count-values';
 

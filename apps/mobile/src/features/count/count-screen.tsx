@@ -35,7 +35,9 @@ function CountSteps({
 /** A location with an unfinished count comes before the current van. */
 function getDefaultLocationId(replica: Replica): string | undefined {
   const snapshot = replica.snapshot.getValue();
-  const draftLocation = listLocations(snapshot).find(({ id }) => replica.getDraft(buildCountDraftKey(id)));
+  const draftLocation = listLocations(snapshot).find(({ id }) =>
+    replica.drafts.getDraft(buildCountDraftKey(id)),
+  );
   return (draftLocation ?? getCurrentLocation(snapshot))?.id;
 }
 

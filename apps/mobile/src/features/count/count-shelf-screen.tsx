@@ -14,11 +14,14 @@ function addShelf(values: CountValues, code: string): CountValues {
 
 function saveShelfDraft({ replica, platform }: Client, locationId: string, code: string): Promise<void> {
   const draftKey = buildCountDraftKey(locationId);
-  const draft = replica.getDraft(draftKey) ?? {
+  const draft = replica.drafts.getDraft(draftKey) ?? {
     clientId: platform.generateId(),
     values: createCountValues(replica.snapshot.getValue(), undefined),
   };
-  return replica.saveDraft(draftKey, { ...draft, values: addShelf(draft.values as CountValues, code) });
+  return replica.drafts.saveDraft(draftKey, {
+    ...draft,
+    values: addShelf(draft.values as CountValues, code),
+  });
 }
 
 /** Puts `shelf` in the count of `location`, then opens that count. */

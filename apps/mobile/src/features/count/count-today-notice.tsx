@@ -1,4 +1,4 @@
-import { compareText, formatCount, joinDetails } from '@fti/domain/text';
+import { compareText, formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
 import { Button } from '@/ui/button';

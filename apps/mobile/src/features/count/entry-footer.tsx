@@ -1,4 +1,4 @@
-import { joinDetails } from '@fti/domain/text';
+import { joinDetails } from '@fti/domain/primitives/text';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';

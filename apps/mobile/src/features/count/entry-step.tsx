@@ -1,5 +1,5 @@
-import { formatQuantity } from '@fti/domain/quantity';
-import { joinDetails } from '@fti/domain/text';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

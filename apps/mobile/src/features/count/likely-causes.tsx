@@ -1,8 +1,8 @@
 import type { VarianceExplanation } from '@fti/domain/advice/explain-variances';
-import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
-import { formatQuantity, formatSignedQuantity } from '@fti/domain/quantity';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
+import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';

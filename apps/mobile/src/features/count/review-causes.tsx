@@ -1,5 +1,5 @@
 import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { useMemo, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { Button, type ButtonProps } from '@/ui/button';

@@ -1,7 +1,7 @@
 import { combineMergedEntries } from '@fti/domain/commands/counts/combine-merged-entries';
 import { evaluateCount } from '@fti/domain/ledger/evaluate-count';
 import { getBinAt } from '@fti/domain/ledger/ledger-order';
-import { subtractQuantities } from '@fti/domain/quantity';
+import { subtractQuantities } from '@fti/domain/primitives/quantity';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import { isAssignedLocation } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';

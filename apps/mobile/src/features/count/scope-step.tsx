@@ -1,5 +1,5 @@
-import { formatCount } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
+import { formatCount } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useMemo, type ReactNode } from 'react';

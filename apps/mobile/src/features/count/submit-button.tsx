@@ -1,5 +1,5 @@
 import { validateEntryCount } from '@fti/domain/commands/counts/count-entries';
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import { useState, type ReactNode } from 'react';
 import { DelayedButton } from '@/ui/delayed-button';
 import { ErrorNotice } from '@/ui/notice';

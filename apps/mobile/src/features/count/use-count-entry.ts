@@ -1,4 +1,9 @@
-import { addQuantities, formatQuantity, parseDecimal, validateQuantity } from '@fti/domain/quantity';
+import {
+  addQuantities,
+  formatQuantity,
+  parseDecimal,
+  validateQuantity,
+} from '@fti/domain/primitives/quantity';
 import { useMemo, useState } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { applyKeypadKey, type KeypadKey } from '@/ui/keypad-input';

@@ -1,16 +1,17 @@
 import { hasCountedBin } from '@fti/domain/commands/counts/count-coverage';
 import { validateEntryCount } from '@fti/domain/commands/counts/count-entries';
 import type { Command } from '@fti/domain/commands/registry';
-import { deriveId } from '@fti/domain/ids';
+import { deriveId } from '@fti/domain/primitives/ids';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import type { Bin } from '@fti/domain/rows/stock';
 import { router } from 'expo-router';
 import type { CommandInput } from '@/data/client';
 import { useAction, type Action } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { buildCountDraftKey } from '@/data/queries/counts';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
@@ -33,7 +34,7 @@ export interface CountForm extends Pick<DraftForm<CountValues>, 'values' | 'setV
 }
 
 export function useCountForm(location: Location, rejected: RejectedCount | undefined): CountForm {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const form = useDraftForm<CountValues>({
@@ -55,7 +56,7 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
         return { kind: 'add_bin', client_id, location_id: location.id, code, product_id };
       });
     const lines = toCountEntries(snapshot, values.entries);
-    await client.queueCommands([
+    await submitCommand([
       ...binCommands,
       { kind: 'submit_count', client_id: cycleCountId, location_id: location.id, lines },
     ]);
@@ -73,7 +74,7 @@ export function useCountForm(location: Location, rejected: RejectedCount | undef
       is_opening_stock: isOpeningStock && canBeOpeningStock,
       lines,
     };
-    await client.queueCommands([command], draft.key);
+    await submitCommand(command, draft.key);
     navigateBack();
     showToast({ message: `Counted ${formatCount(lines.length, 'bin')} in ${location.name}` });
   }

@@ -1,4 +1,4 @@
-import { formatQuantity, formatSignedQuantity } from '@fti/domain/quantity';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';

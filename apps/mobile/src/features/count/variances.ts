@@ -1,7 +1,7 @@
-import { describeBinProduct } from '@fti/domain/commands/descriptions';
-import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
+import { compareText } from '@fti/domain/primitives/text';
+import { describeBinProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { compareText } from '@fti/domain/text';
 import type { Statistic } from '@/ui/figure';
 import type { ColorName } from '@/ui/tokens';
 

@@ -1,14 +1,14 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
 import { useClient, useSnapshot, useSnapshotSelector } from '@/data/hooks/use-client';
 import { hasUnfinishedCount, listRecountBins } from '@/data/queries/counts';
-import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { StatisticStrip } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
@@ -33,7 +33,7 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
   return (
     <RowGroup>
       <ListRow
-        icon={LOCATION_GLYPHS[location.kind]}
+        icon={getLocationGlyph(location.kind)}
         title={location.name}
         subtitle={describeLastCount(location)}
         trailing={<ScoreBadge score={location.score} />}

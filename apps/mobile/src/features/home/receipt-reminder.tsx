@@ -1,7 +1,7 @@
+import { formatCount } from '@fti/domain/primitives/text';
+import { compareTimestamps, formatDateTime } from '@fti/domain/primitives/time';
 import { isReminderDue } from '@fti/domain/receipts/reminder';
 import { getReceiptDeadline } from '@fti/domain/score/window';
-import { formatCount } from '@fti/domain/text';
-import { compareTimestamps, formatDateTime } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';

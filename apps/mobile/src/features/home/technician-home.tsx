@@ -5,12 +5,12 @@ import { getMemberName } from '@/data/queries/members';
 import { listRecentMovements } from '@/data/queries/movements';
 import { MovementSection } from '@/shared/stock/movement-list';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
+import { PendingCount } from '@/shared/sync/pending-count';
+import { RejectionsNotice } from '@/shared/sync/rejections-notice';
 import { Screen } from '@/ui/screen';
 import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
-import { PendingCount } from './pending-count';
 import { ReceiptReminder } from './receipt-reminder';
-import { RejectionsNotice } from './rejections-notice';
 
 const RECENT_MOVEMENT_COUNT = 3;
 

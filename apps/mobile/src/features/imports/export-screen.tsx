@@ -1,5 +1,5 @@
-import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/imports/fields';
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
+import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/wire/import-fields';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

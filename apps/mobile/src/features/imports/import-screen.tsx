@@ -1,5 +1,5 @@
-import { IMPORT_KINDS, type ImportKind } from '@fti/domain/imports/fields';
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
+import { IMPORT_KINDS, type ImportKind } from '@fti/domain/wire/import-fields';
 import { IMPORT_LIMITS } from '@fti/domain/wire/imports';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';

@@ -1,4 +1,4 @@
-import { formatMoney } from '@fti/domain/money';
+import { formatMoney } from '@fti/domain/primitives/money';
 import type { ImportPreview } from '@fti/domain/wire/imports';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';

@@ -1,5 +1,5 @@
-import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/imports/fields';
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
+import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/wire/import-fields';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Boxes from 'lucide-react-native/icons/boxes';
 import House from 'lucide-react-native/icons/house';

@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { ImportState } from '@fti/domain/wire/imports';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';

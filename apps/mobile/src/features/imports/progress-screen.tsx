@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { ImportState } from '@fti/domain/wire/imports';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';

@@ -1,21 +1,24 @@
-import { formatDateTime } from '@fti/domain/time';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { ImportSummary } from '@fti/domain/wire/imports';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useServerQuery } from '@/data/hooks/use-server-query';
-import { Badge } from '@/ui/badge';
+import { Badge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/tokens';
 import { IMPORTS_PATH } from './use-import';
 
-const STATUS_BADGES: Record<ImportSummary['status'], { label: string; tone: Tone }> = {
-  draft: { label: 'Not confirmed', tone: 'neutral' },
-  running: { label: 'Importing', tone: 'accent' },
-  finished: { label: 'Finished', tone: 'success' },
-  failed: { label: 'Stopped', tone: 'danger' },
-};
+const getStatusBadge = createLookup<ImportSummary['status'], BadgeProps>(
+  {
+    draft: { label: 'Not confirmed', tone: 'neutral' },
+    running: { label: 'Importing', tone: 'accent' },
+    finished: { label: 'Finished', tone: 'success' },
+    failed: { label: 'Stopped', tone: 'danger' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 export function RecentImports(): ReactNode {
   const { data: imports, error } = useServerQuery<ImportSummary[]>(IMPORTS_PATH);
@@ -28,7 +31,7 @@ export function RecentImports(): ReactNode {
               key={id}
               title={file_name}
               subtitle={formatDateTime(updated_at)}
-              trailing={<Badge {...STATUS_BADGES[status]} />}
+              trailing={<Badge {...getStatusBadge(status)} />}
               onPress={() => router.push(`/imports/${id}`)}
             />
           ))}

@@ -1,4 +1,4 @@
-import type { ImportKind } from '@fti/domain/imports/fields';
+import type { ImportKind } from '@fti/domain/wire/import-fields';
 import {
   FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,

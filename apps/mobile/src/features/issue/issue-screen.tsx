@@ -1,4 +1,4 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Location } from '@fti/domain/rows/locations';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
@@ -6,8 +6,8 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
-import { JobNumberField } from '@/shared/stock/job-number-field';
 import { CountQuestions } from '@/shared/stock/count-questions';
+import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';

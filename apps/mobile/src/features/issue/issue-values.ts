@@ -1,5 +1,5 @@
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
-import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
+import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '@/data/replica/snapshot';
 import {

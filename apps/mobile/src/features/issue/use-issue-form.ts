@@ -3,6 +3,7 @@ import { describeError } from '@/data/errors';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { undoIssue } from '@/data/undo-issue';
 import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
@@ -38,6 +39,7 @@ export function useIssueForm(
   defaultLocationId: string,
 ): DraftForm<IssueValues> & { countQuestions: CountQuestionState } {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const params = useLocalSearchParams<IssueParams>();
@@ -63,15 +65,13 @@ export function useIssueForm(
     validate: (values) => validateIssue(snapshot, values),
     async onSubmit(values, draft) {
       const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
-      await client.queueCommands(
-        [
-          {
-            kind: 'issue',
-            ...envelope,
-            ...toIssuePayload(snapshot, values),
-            already_counted_line_ids: countQuestions.alreadyCountedLineIds,
-          },
-        ],
+      await submitCommand(
+        {
+          kind: 'issue',
+          ...envelope,
+          ...toIssuePayload(snapshot, values),
+          already_counted_line_ids: countQuestions.alreadyCountedLineIds,
+        },
         draft.key,
       );
       navigateHome();

@@ -1,4 +1,4 @@
-import { listBarcodes } from '@fti/domain/barcode-lookup';
+import { listBarcodes } from '@fti/domain/codes/barcode-lookup';
 import type { Bin } from '@fti/domain/rows/stock';
 import type { LabelRequest, PartLabelScope } from '@fti/domain/wire/labels';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,6 +1,6 @@
 import { countLabelsPerPage, countPages, LABEL_FORMATS } from '@fti/domain/labels/label-formats';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { validateLabelCount, type LabelRequest } from '@fti/domain/wire/labels';
 import { useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';

@@ -1,6 +1,6 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
-import { calculateValue, formatMoney } from '@fti/domain/money';
-import { filterByWords } from '@fti/domain/text';
+import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
+import { filterByWords } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { LOCATION_KIND_LABELS } from '@fti/domain/rows/locations';
-import { joinDetails } from '@fti/domain/text';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { getLocationKindLabel } from '@fti/domain/rows/locations';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -61,7 +61,7 @@ export function LocationScreen(): ReactNode {
       layout="fill"
       title={location.name}
       subtitle={joinDetails(
-        location.archived ? 'Archived' : LOCATION_KIND_LABELS[location.kind],
+        location.archived ? 'Archived' : getLocationKindLabel(location.kind),
         describeAssignees(snapshot, location),
       )}
       headerAction={

@@ -1,5 +1,5 @@
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount, joinDetails } from '@fti/domain/text';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

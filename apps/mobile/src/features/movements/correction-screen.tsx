@@ -3,14 +3,14 @@ import {
   getFreeReductionDeadline,
   isLateReduction,
 } from '@fti/domain/commands/corrections/correct-issue';
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { LIMITS } from '@fti/domain/limits';
-import { formatQuantity } from '@fti/domain/quantity';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Issue } from '@fti/domain/rows/stock';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useClient } from '@/data/hooks/use-client';

@@ -3,7 +3,7 @@ import {
   type CorrectIssuePayload,
 } from '@fti/domain/commands/corrections/correct-issue';
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
-import { formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/quantity';
+import { formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/primitives/quantity';
 import type { Property } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Issue } from '@fti/domain/rows/stock';

@@ -1,11 +1,11 @@
 import { FREE_REDUCTION_HOURS } from '@fti/domain/commands/corrections/correct-issue';
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
-import { formatQuantity } from '@fti/domain/quantity';
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { getExpiryTime } from '@fti/domain/score/window';
-import { joinDetails } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';

@@ -1,11 +1,11 @@
 import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';

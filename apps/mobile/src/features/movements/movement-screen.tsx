@@ -1,8 +1,8 @@
 import { validateReversible } from '@fti/domain/commands/corrections/reverse-movement';
-import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
 import { isAdjustment } from '@fti/domain/commands/reviews/review-movement';
-import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
 import { router, useLocalSearchParams } from 'expo-router';

@@ -1,5 +1,5 @@
+import type { Timestamp } from '@fti/domain/primitives/time';
 import type { Issue, Movement } from '@fti/domain/rows/stock';
-import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

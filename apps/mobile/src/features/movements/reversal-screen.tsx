@@ -1,10 +1,10 @@
 import { REVERSAL_REASONS, type ReversalReason } from '@fti/domain/commands/corrections/reverse-movement';
-import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
-import { LIMITS } from '@fti/domain/limits';
-import { formatQuantity } from '@fti/domain/quantity';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { OPENING_STOCK_REASON, type Movement } from '@fti/domain/rows/stock';
-import { joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';

@@ -1,12 +1,12 @@
 import { MISSING_REVIEW_NOTE_MESSAGE } from '@fti/domain/commands/reviews/review-movement';
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { trimToNull } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import type { MovementReview } from '@fti/domain/rows/stock';
-import { trimToNull } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getMemberName } from '@/data/queries/members';
 import { Button } from '@/ui/button';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -24,14 +24,14 @@ function validateReview({ note }: ReviewValues): string | undefined {
 
 function ReviewSheet({ movementId, onClose }: { movementId: string; onClose: () => void }): ReactNode {
   const isOffline = useIsOffline();
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const { values, setValue, submit } = useDraftForm<ReviewValues>({
     draftKey: `review-movement.${movementId}`,
     createInitialValues: (savedValues) => savedValues ?? { note: '' },
     validate: validateReview,
     async onSubmit({ note }, draft) {
-      await sendCommand({ kind: 'review_movement', movement_id: movementId, note }, draft.key);
+      await submitCommand({ kind: 'review_movement', movement_id: movementId, note }, draft.key);
       onClose();
       showToast({ message: 'Marked reviewed' });
     },

@@ -1,4 +1,4 @@
-import { capitalizeText } from '@fti/domain/text';
+import { capitalizeText } from '@fti/domain/primitives/text';
 import type { ReactNode } from 'react';
 import type { ServerQuery } from '@/data/hooks/use-server-query';
 import { MissingScreen } from '@/ui/missing-screen';

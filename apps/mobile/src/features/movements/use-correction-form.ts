@@ -2,9 +2,9 @@ import type { Command } from '@fti/domain/commands/registry';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Issue } from '@fti/domain/rows/stock';
 import type { CommandInput } from '@/data/client';
-import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
@@ -32,10 +32,9 @@ interface CorrectionForm extends DraftForm<CorrectionValues>, Pick<CountQuestion
 
 /** Queues the correction when the device holds the issue. Otherwise only the server can decide it. */
 export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): CorrectionForm {
-  const client = useClient();
   const snapshot = useSnapshot();
   const isOffline = useIsOffline();
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const form = useDraftForm<CorrectionValues>({
     draftKey: `correct-issue.${rejected?.client_id ?? issue.id}`,
@@ -62,8 +61,7 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
       note,
       already_counted_line_ids: alreadyCountedLineIds,
     };
-    if (isOnDevice) await client.queueCommands([{ ...command, client_id: draft.clientId }], draft.key);
-    else await sendCommand(command, draft.key);
+    await submitCommand({ ...command, client_id: draft.clientId }, draft.key);
     navigateBack();
     showToast({ message: summarizeCorrection(correction).result });
   }

@@ -6,12 +6,12 @@ import {
   type ReversalReason,
 } from '@fti/domain/commands/corrections/reverse-movement';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { addQuantities, formatQuantity } from '@fti/domain/quantity';
+import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin, Movement } from '@fti/domain/rows/stock';
 import { useIsOffline } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
@@ -57,7 +57,7 @@ function validateValues(
 
 export function useReversalForm(rows: RowReader, movement: Movement): ReversalForm {
   const isOffline = useIsOffline();
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const unreversedQuantity = getUnreversedQuantity(rows, movement);
   const form = useDraftForm<ReversalValues>({
@@ -78,7 +78,7 @@ export function useReversalForm(rows: RowReader, movement: Movement): ReversalFo
   const shortBin = outcomes.find(({ resultingQuantity }) => resultingQuantity < 0)?.bin;
 
   async function sendReversal(values: ReversalValues, draft: DraftIdentity): Promise<void> {
-    await sendCommand(
+    await submitCommand(
       {
         kind: 'reverse_movement',
         movement_id: movement.id,

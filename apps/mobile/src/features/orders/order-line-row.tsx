@@ -1,5 +1,5 @@
 import { describePacks } from '@fti/domain/orders/packs';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Badge, PendingBadge, ShelfTag } from '@/ui/badge';

@@ -1,34 +1,37 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { formatMoney } from '@fti/domain/money';
 import { isLateOrder } from '@fti/domain/orders/delivery';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order, OrderStatus } from '@fti/domain/rows/orders';
-import { formatCount, joinDetails } from '@fti/domain/text';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 import type { ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { Badge, PendingBadge } from '@/ui/badge';
+import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/tokens';
 import { describeLatestEvent, getOrderName } from './order-text';
 import { calculateOrderValue } from './order-views';
 
-const STATUS_BADGES: Record<OrderStatus, { label: string; tone: Tone }> = {
-  proposed: { label: 'Proposed', tone: 'neutral' },
-  approved: { label: 'Approved', tone: 'success' },
-  sent: { label: 'Sent', tone: 'neutral' },
-  partially_received: { label: 'Partially received', tone: 'warning' },
-  closed: { label: 'Closed', tone: 'success' },
-  rejected: { label: 'Rejected', tone: 'danger' },
-};
+const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
+  {
+    proposed: { label: 'Proposed', tone: 'neutral' },
+    approved: { label: 'Approved', tone: 'success' },
+    sent: { label: 'Sent', tone: 'neutral' },
+    partially_received: { label: 'Partially received', tone: 'warning' },
+    closed: { label: 'Closed', tone: 'success' },
+    rejected: { label: 'Rejected', tone: 'danger' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 export function OrderBadges({ order }: { order: Order }): ReactNode {
   const now = useClient().platform.clock.now().toISOString();
   const isPending = useSnapshot().isPending('orders', order.id);
   return (
     <>
-      <Badge {...STATUS_BADGES[order.status]} />
+      <Badge {...getStatusBadge(order.status)} />
       {isLateOrder(order, now) && <Badge label="Late" tone="danger" />}
       {isPending && <PendingBadge />}
     </>

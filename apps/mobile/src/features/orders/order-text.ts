@@ -1,8 +1,8 @@
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import type { Order } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
-import { joinDetails } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
 import { describeLevels } from '@/shared/stock/stock-descriptions';
 
 const NON_BREAKING_HYPHEN = '\u2011';

@@ -1,11 +1,11 @@
-import { calculateValue, sumValues } from '@fti/domain/money';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
+import { calculateValue, sumValues } from '@fti/domain/primitives/money';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
-import { compareText } from '@fti/domain/text';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 
 export interface LineView {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 

@@ -1,7 +1,7 @@
 import { allocateStock, findPickLines } from '@fti/domain/orders/pick-list';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
 import type { OrderLine } from '@fti/domain/rows/orders';
-import { formatCount } from '@fti/domain/text';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

@@ -1,5 +1,5 @@
+import { joinDetails } from '@fti/domain/primitives/text';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { joinDetails } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { PropertyPicker } from '@/shared/pickers/property-picker';

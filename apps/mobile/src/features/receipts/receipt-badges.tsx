@@ -1,20 +1,23 @@
+import { createLookup } from '@fti/domain/primitives/lookup';
 import type { Receipt, ReceiptStatus } from '@fti/domain/rows/receipts';
 import { getReceiptDeadline } from '@fti/domain/score/window';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
-import { Badge, PendingBadge } from '@/ui/badge';
-import type { Tone } from '@/ui/tokens';
+import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 
 const URGENT_HOURS = 12;
 
-const STATUS_BADGES: Record<ReceiptStatus, { label: string; tone: Tone }> = {
-  uploaded: { label: 'Uploaded', tone: 'neutral' },
-  parsing: { label: 'Parsing', tone: 'neutral' },
-  review: { label: 'Ready for review', tone: 'accent' },
-  accepted: { label: 'Accepted', tone: 'success' },
-  failed: { label: 'Failed to read', tone: 'danger' },
-};
+const getStatusBadge = createLookup<ReceiptStatus, BadgeProps>(
+  {
+    uploaded: { label: 'Uploaded', tone: 'neutral' },
+    parsing: { label: 'Parsing', tone: 'neutral' },
+    review: { label: 'Ready for review', tone: 'accent' },
+    accepted: { label: 'Accepted', tone: 'success' },
+    failed: { label: 'Failed to read', tone: 'danger' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 function DeadlineBadge({ receipt }: { receipt: Receipt }): ReactNode {
   const { clock } = useClient().platform;
@@ -31,7 +34,7 @@ export function ReceiptBadges({ receipt }: { receipt: Receipt }): ReactNode {
   const isPending = useSnapshot().isPending('receipts', receipt.id);
   return (
     <>
-      <Badge {...STATUS_BADGES[receipt.status]} />
+      <Badge {...getStatusBadge(receipt.status)} />
       <DeadlineBadge receipt={receipt} />
       {isPending && <PendingBadge />}
     </>

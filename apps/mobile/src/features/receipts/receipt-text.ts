@@ -1,5 +1,5 @@
-import { formatMoney, formatUnitCost } from '@fti/domain/money';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { sumLineAmounts } from '@fti/domain/receipts/receipt';
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 

@@ -1,5 +1,5 @@
 import type { Command } from '@fti/domain/commands/registry';
-import { formatQuantity, formatSignedQuantity } from '@fti/domain/quantity';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { getBinView, type BinView } from '@/data/queries/bins';
 import type { Snapshot } from '@/data/replica/snapshot';
 

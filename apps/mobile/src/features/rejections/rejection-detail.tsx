@@ -1,8 +1,8 @@
 import { canManagerApply } from '@fti/domain/commands/rejections/apply-rejection';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { CommandResult } from '@fti/domain/rows/command-results';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';

@@ -1,21 +1,24 @@
 import { canManagerApply } from '@fti/domain/commands/rejections/apply-rejection';
+import { createLookup } from '@fti/domain/primitives/lookup';
 import type { CommandResult, Resolution } from '@fti/domain/rows/command-results';
 import type { ReactNode } from 'react';
-import { Badge } from '@/ui/badge';
-import type { Tone } from '@/ui/tokens';
+import { Badge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 
-const STATUS_BADGES: Record<Resolution | 'open', { label: string; tone: Tone }> = {
-  open: { label: 'Open', tone: 'danger' },
-  discarded: { label: 'Discarded', tone: 'warning' },
-  replaced: { label: 'Resent', tone: 'neutral' },
-  reported: { label: 'Not recorded', tone: 'neutral' },
-  applied_by_manager: { label: 'Applied by a manager', tone: 'success' },
-};
+const getStatusBadge = createLookup<Resolution | 'open', BadgeProps>(
+  {
+    open: { label: 'Open', tone: 'danger' },
+    discarded: { label: 'Discarded', tone: 'warning' },
+    replaced: { label: 'Resent', tone: 'neutral' },
+    reported: { label: 'Not recorded', tone: 'neutral' },
+    applied_by_manager: { label: 'Applied by a manager', tone: 'success' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 export function RejectionStatus({ result }: { result: CommandResult }): ReactNode {
   return (
     <>
-      <Badge {...STATUS_BADGES[result.resolution ?? 'open']} />
+      <Badge {...getStatusBadge(result.resolution ?? 'open')} />
       {canManagerApply(result) && <Badge label="You can apply it" tone="accent" />}
     </>
   );

@@ -1,7 +1,7 @@
 import { canManagerApply } from '@fti/domain/commands/rejections/apply-rejection';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { RETENTION_DAYS } from '@fti/domain/rows/tables';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

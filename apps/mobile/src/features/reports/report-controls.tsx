@@ -1,5 +1,5 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { REPORT_NAMES, REPORTS } from '@fti/domain/reports/definitions';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { sortLocationsByName } from '@/data/queries/locations';

@@ -1,5 +1,6 @@
-import { formatMoney } from '@fti/domain/money';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import {
   DIMENSIONS,
   getRowName,
@@ -10,7 +11,6 @@ import {
   type ReportColumn,
   type ReportRow,
 } from '@fti/domain/reports/definitions';
-import { joinDetails } from '@fti/domain/text';
 import type { ReportPreview } from '@fti/domain/wire/reports';
 import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';

@@ -1,5 +1,5 @@
+import { joinDetails } from '@fti/domain/primitives/text';
 import { REPORTS } from '@fti/domain/reports/definitions';
-import { joinDetails } from '@fti/domain/text';
 import type { ReportPreview } from '@fti/domain/wire/reports';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';

@@ -1,4 +1,4 @@
-import { formatMoney } from '@fti/domain/money';
+import { formatMoney } from '@fti/domain/primitives/money';
 import { REPORTS, type ReportName } from '@fti/domain/reports/definitions';
 import type { ReportPreview } from '@fti/domain/wire/reports';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';

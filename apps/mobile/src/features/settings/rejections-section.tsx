@@ -1,9 +1,10 @@
 import type { Command } from '@fti/domain/commands/registry';
-import { formatDateTime } from '@fti/domain/time';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listOwnOpenRejections, type RejectedChange } from '@/data/queries/rejections';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -16,13 +17,13 @@ import { EDIT_ROUTES } from './edit-routes';
 const MAX_LISTED_REJECTIONS = 20;
 
 function RejectionCard({ change: { result, command, description } }: { change: RejectedChange }): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const discard = useAction(() =>
-    client.queueCommands([{ kind: 'discard_rejection', rejected_client_id: result.id }]),
+    submitCommand({ kind: 'discard_rejection', rejected_client_id: result.id }),
   );
   const resend = useAction((original: Command) =>
-    client.queueCommands([{ ...original, client_id: undefined, replaces_client_id: result.id }]),
+    submitCommand({ ...original, client_id: undefined, replaces_client_id: result.id }),
   );
   const isLocationUnavailable = result.code === 'location_unavailable';
   const canResend = command !== undefined && result.code !== 'already_resolved';

@@ -25,7 +25,7 @@ const THEME_OPTIONS: ChoiceOption<ThemePreference>[] = [
 ];
 
 export function SettingsScreen(): ReactNode {
-  const { session } = useClient();
+  const { session, platform } = useClient();
   const snapshot = useSnapshot();
   const organization = useOrganization();
   const [theme, setTheme] = useAtom(themePreferenceAtom);
@@ -55,6 +55,7 @@ export function SettingsScreen(): ReactNode {
           <DetailRow label="Email" value={session.email} />
           <DetailRow label="Role" value={describeAccess({ role, is_admin: isAdmin })} />
           <DetailRow label="Organization" value={organization.name} />
+          <DetailRow label="App version" value={platform.appVersion} />
         </RowGroup>
       </Section>
       <ReminderSection />

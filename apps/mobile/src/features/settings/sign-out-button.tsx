@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';

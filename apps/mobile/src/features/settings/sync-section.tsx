@@ -1,6 +1,6 @@
 import { describeCommand } from '@fti/domain/commands/registry';
-import { formatCount } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
+import { formatCount } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -8,8 +8,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
-import { useUnsentPhotos } from '@/data/hooks/use-stored-photos';
 import { usePendingCount } from '@/data/hooks/use-pending-changes';
+import { useUnsentPhotos } from '@/data/hooks/use-stored-photos';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';

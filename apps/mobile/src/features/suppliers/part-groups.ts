@@ -1,8 +1,8 @@
-import { groupByKey } from '@fti/domain/group-by-key';
 import { findProductSupplier } from '@fti/domain/orders/product-suppliers';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { ProductSupplier, Supplier } from '@fti/domain/rows/purchasing';
-import { compareText } from '@fti/domain/text';
 import { sortProductsBySku } from '@/data/queries/products';
 import type { Snapshot } from '@/data/replica/snapshot';
 

@@ -1,9 +1,10 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Supplier } from '@fti/domain/rows/purchasing';
-import { formatCount } from '@fti/domain/text';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
@@ -22,14 +23,14 @@ export function PastePartsSheet({
   supplier: Supplier;
   onClose: () => void;
 }): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const products = useSnapshot().listRows('products');
   const showToast = useShowToast();
   const [text, setText] = useState('');
   const { lines, problems } = useMemo(() => parsePastedParts(text, products), [text, products]);
   const partCount = formatCount(lines.length, 'part');
   const save = useAction(async () => {
-    await client.queueCommands([{ kind: 'set_product_suppliers', supplier_id: supplier.id, lines }]);
+    await submitCommand({ kind: 'set_product_suppliers', supplier_id: supplier.id, lines });
     onClose();
     showToast({ message: `Saved ${partCount}` });
   });

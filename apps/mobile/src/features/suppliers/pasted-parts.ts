@@ -1,7 +1,7 @@
 import type { ProductSupplierLine } from '@fti/domain/commands/suppliers/set-product-suppliers';
-import { LIMITS } from '@fti/domain/limits';
 import { validatePackSize } from '@fti/domain/orders/packs';
-import { parseOptionalDecimal } from '@fti/domain/quantity';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { parseOptionalDecimal } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import Papa from 'papaparse';
 

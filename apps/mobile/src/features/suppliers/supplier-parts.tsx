@@ -1,5 +1,5 @@
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
-import { formatCount, joinDetails } from '@fti/domain/text';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';

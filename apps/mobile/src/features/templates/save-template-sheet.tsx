@@ -8,7 +8,7 @@ import type { VanTemplate } from '@fti/domain/rows/templates';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
@@ -41,7 +41,7 @@ function getSourceLocation(snapshot: Snapshot, locationId: string | undefined): 
 export function SaveTemplateSheet({ template, onSaved, onClose }: SaveTemplateSheetProps): ReactNode {
   const { platform } = useClient();
   const snapshot = useSnapshot();
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   const [templateId] = useState(() => template?.id ?? platform.generateId());
   const [name, setName] = useState(template?.name ?? '');
@@ -53,7 +53,7 @@ export function SaveTemplateSheet({ template, onSaved, onClose }: SaveTemplateSh
     : (validateTemplateLineCount(lines.length) ?? validateTemplateName(snapshot, templateId, name));
   const save = useAction(async () => {
     if (!location || blockedReason) return;
-    await sendCommand({ kind: 'save_template', template_id: templateId, name, location_id: location.id });
+    await submitCommand({ kind: 'save_template', template_id: templateId, name, location_id: location.id });
     onClose();
     onSaved?.(templateId);
     showToast({ message: `Saved ${name.trim()}` });

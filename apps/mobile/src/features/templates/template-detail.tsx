@@ -1,6 +1,6 @@
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import type { VanTemplate } from '@fti/domain/rows/templates';
-import { joinDetails } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';

@@ -1,7 +1,7 @@
+import { compareText, formatCount } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { TemplateLine, VanTemplate } from '@fti/domain/rows/templates';
-import { compareText, formatCount } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 export function listTemplates(snapshot: Snapshot): VanTemplate[] {

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { ShelfPicker, USUAL_SHELF_OPTION } from '@/shared/pickers/shelf-picker';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { ShelfPicker, USUAL_SHELF_OPTION } from '@/shared/pickers/shelf-picker';
 import {
   listDestinations,
   listDestinationShelves,

@@ -1,5 +1,5 @@
+import { compareText } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { compareText } from '@fti/domain/text';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';

@@ -1,8 +1,8 @@
 import type { TransferPayload } from '@fti/domain/commands/transfers/transfer';
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
+import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { compareText } from '@fti/domain/primitives/text';
 import type { DropOff, Location } from '@fti/domain/rows/locations';
-import { compareText } from '@fti/domain/text';
 import { listShelfCodes } from '@/data/queries/bins';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,6 +1,7 @@
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { ensureStockLine } from '@/shared/stock/stock-lines';
 import { navigateBack } from '@/ui/navigation';
@@ -44,7 +45,7 @@ function applyParams(
 }
 
 export function useTransferForm(params: TransferParams, defaultSourceId: string): DraftForm<TransferValues> {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const rejected = useRejectedCommand('transfer', params.replaces);
@@ -56,8 +57,8 @@ export function useTransferForm(params: TransferParams, defaultSourceId: string)
     validate: (values) => validateTransfer(snapshot, values),
     async onSubmit(values, { clientId, key }) {
       const payload = toTransferPayload(snapshot, values);
-      await client.queueCommands(
-        [{ kind: 'transfer', client_id: clientId, replaces_client_id: rejected?.client_id, ...payload }],
+      await submitCommand(
+        { kind: 'transfer', client_id: clientId, replaces_client_id: rejected?.client_id, ...payload },
         key,
       );
       navigateBack();

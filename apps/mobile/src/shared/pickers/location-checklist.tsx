@@ -1,5 +1,5 @@
-import { LOCATION_KIND_LABELS, type Location } from '@fti/domain/rows/locations';
-import { filterByWords } from '@fti/domain/text';
+import { filterByWords } from '@fti/domain/primitives/text';
+import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
@@ -53,7 +53,7 @@ export function LocationChecklist({ locations, selectedIds, onChange }: Location
           title={location.name}
           trailing={
             <Text variant="detail" color="muted">
-              {LOCATION_KIND_LABELS[location.kind]}
+              {getLocationKindLabel(location.kind)}
             </Text>
           }
           isChecked={selectedIds.includes(location.id)}

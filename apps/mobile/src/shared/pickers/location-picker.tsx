@@ -1,4 +1,5 @@
-import { LOCATION_KIND_LABELS, type Location, type LocationKind } from '@fti/domain/rows/locations';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { getLocationKindLabel, type Location, type LocationKind } from '@fti/domain/rows/locations';
 import Building from 'lucide-react-native/icons/building';
 import Van from 'lucide-react-native/icons/van';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -9,14 +10,17 @@ import type { Glyph } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { PickerSheet, type PickerOption } from './picker-sheet';
 
-export const LOCATION_GLYPHS: Record<LocationKind, Glyph> = {
-  van: Van,
-  warehouse: Warehouse,
-  site: Building,
-};
+export const getLocationGlyph = createLookup<LocationKind, Glyph>(
+  {
+    van: Van,
+    warehouse: Warehouse,
+    site: Building,
+  },
+  Building,
+);
 
 export function toLocationOption({ id, name, kind }: Location): PickerOption {
-  return { id, title: name, subtitle: LOCATION_KIND_LABELS[kind], icon: LOCATION_GLYPHS[kind] };
+  return { id, title: name, subtitle: getLocationKindLabel(kind), icon: getLocationGlyph(kind) };
 }
 
 interface LocationPickerRowProps {
@@ -33,7 +37,7 @@ export function LocationPickerRow({ preposition, location, onChange }: LocationP
   return (
     <>
       <ListRow
-        icon={LOCATION_GLYPHS[location.kind]}
+        icon={getLocationGlyph(location.kind)}
         title={`${preposition} ${location.name}`}
         onPress={locations.length > 1 ? () => setIsOpen(true) : undefined}
       />

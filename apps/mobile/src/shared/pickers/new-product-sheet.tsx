@@ -1,11 +1,12 @@
-import { extractItemCode } from '@fti/domain/barcode';
+import { extractItemCode } from '@fti/domain/codes/barcode';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
-import { parseUnitCost } from '@fti/domain/money';
+import { parseUnitCost } from '@fti/domain/primitives/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form';
@@ -27,20 +28,19 @@ export function NewProductSheet({
   onClose,
 }: NewProductSheetProps): ReactNode {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const [productId] = useState(() => client.platform.generateId());
   const form = useForm({
     defaultValues: { name: initialName, barcode: initialBarcode, unit: DEFAULT_UNIT, unit_cost: '' },
     async onSubmit({ value }) {
-      await client.queueCommands([
-        {
-          ...value,
-          kind: 'create_product',
-          client_id: productId,
-          product_id: productId,
-          unit_cost: parseUnitCost(value.unit_cost),
-          off_catalog: true,
-        },
-      ]);
+      await submitCommand({
+        ...value,
+        kind: 'create_product',
+        client_id: productId,
+        product_id: productId,
+        unit_cost: parseUnitCost(value.unit_cost),
+        off_catalog: true,
+      });
       const product = client.replica.snapshot.getValue().getRow('products', productId);
       if (product) onCreate(product);
     },

@@ -2,6 +2,7 @@ import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
@@ -15,13 +16,17 @@ interface NewPropertySheetProps {
 
 export function NewPropertySheet({ initialLabel, onCreate, onClose }: NewPropertySheetProps): ReactNode {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const [propertyId] = useState(() => client.platform.generateId());
   const form = useForm({
     defaultValues: { label: initialLabel, address_text: '' },
     async onSubmit({ value }) {
-      await client.queueCommands([
-        { kind: 'create_property', client_id: propertyId, property_id: propertyId, ...value },
-      ]);
+      await submitCommand({
+        kind: 'create_property',
+        client_id: propertyId,
+        property_id: propertyId,
+        ...value,
+      });
       onCreate(propertyId);
     },
   });

@@ -1,4 +1,4 @@
-import { formatQuantity, sumQuantities } from '@fti/domain/quantity';
+import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useMemo, useState, type ReactNode } from 'react';

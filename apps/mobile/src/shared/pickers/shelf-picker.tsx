@@ -1,13 +1,13 @@
-import { LIMITS } from '@fti/domain/limits';
-import { normalizeShelfCode } from '@fti/domain/shelf-code';
-import { filterByWords } from '@fti/domain/text';
+import { normalizeShelfCode } from '@fti/domain/codes/shelf-code';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { filterByWords } from '@fti/domain/primitives/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import type { PickerOption } from './picker-sheet';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
+import type { PickerOption } from './picker-sheet';
 
 export const USUAL_SHELF_OPTION: PickerOption = {
   id: '',

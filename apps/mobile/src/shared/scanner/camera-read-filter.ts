@@ -1,4 +1,4 @@
-import { isValidGtin, normalizeBarcode } from '@fti/domain/barcode';
+import { isValidGtin, normalizeBarcode } from '@fti/domain/codes/barcode';
 
 /** A code counts again only after it has been out of view this long. */
 const RESCAN_GAP_MS = 1500;

@@ -1,7 +1,7 @@
 import type { LinkBarcodePayload } from '@fti/domain/commands/barcodes/link-barcode';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 
@@ -12,9 +12,9 @@ export function LinkBarcodeButton({
   link: LinkBarcodePayload;
   onLink: () => void;
 }): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const linkBarcode = useAction(async () => {
-    await client.queueCommands([{ kind: 'link_barcode', ...link }]);
+    await submitCommand({ kind: 'link_barcode', ...link });
     onLink();
   });
   return (

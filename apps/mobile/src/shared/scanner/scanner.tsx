@@ -1,6 +1,6 @@
-import type { CodeMatch } from '@fti/domain/barcode-lookup';
-import { formatQuantity } from '@fti/domain/quantity';
-import { joinDetails } from '@fti/domain/text';
+import type { CodeMatch } from '@fti/domain/codes/barcode-lookup';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import { useIsFocused } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import X from 'lucide-react-native/icons/x';

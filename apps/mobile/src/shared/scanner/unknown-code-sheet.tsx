@@ -1,5 +1,5 @@
-import type { CodeMatch } from '@fti/domain/barcode-lookup';
-import { LIMITS } from '@fti/domain/limits';
+import type { CodeMatch } from '@fti/domain/codes/barcode-lookup';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Product } from '@fti/domain/rows/catalog';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

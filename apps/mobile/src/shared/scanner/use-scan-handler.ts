@@ -1,8 +1,8 @@
-import { extractItemCode } from '@fti/domain/barcode';
-import { findCodeMatches, type CodeMatch } from '@fti/domain/barcode-lookup';
-import { addQuantities } from '@fti/domain/quantity';
+import { extractItemCode } from '@fti/domain/codes/barcode';
+import { findCodeMatches, type CodeMatch } from '@fti/domain/codes/barcode-lookup';
+import { parseShelfLabel, type ShelfLabel } from '@fti/domain/codes/shelf-label';
+import { addQuantities } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
-import { parseShelfLabel, type ShelfLabel } from '@fti/domain/shelf-label';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useClient } from '@/data/hooks/use-client';

@@ -1,5 +1,5 @@
+import { formatDate } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatDate } from '@fti/domain/time';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
 

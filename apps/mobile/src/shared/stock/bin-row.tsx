@@ -1,6 +1,6 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
-import { formatQuantity } from '@fti/domain/quantity';
-import { joinDetails } from '@fti/domain/text';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { BinView } from '@/data/queries/bins';

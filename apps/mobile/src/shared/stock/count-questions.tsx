@@ -1,8 +1,8 @@
-import { describeProduct } from '@fti/domain/commands/descriptions';
 import { explainsLastCount } from '@fti/domain/ledger/already-counted';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import type { Timestamp } from '@fti/domain/primitives/time';
+import { describeProduct } from '@fti/domain/rows/descriptions';
 import type { Bin } from '@fti/domain/rows/stock';
-import type { Timestamp } from '@fti/domain/time';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';

@@ -1,8 +1,10 @@
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
-import { formatQuantity, subtractQuantities } from '@fti/domain/quantity';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { formatQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import {
+  getMovementTypeLabel,
   MOVEMENT_TYPE_LABELS,
   OPENING_STOCK_REASON,
   type Movement,
@@ -10,21 +12,24 @@ import {
 } from '@fti/domain/rows/stock';
 import type { MovementEntry } from '@/data/queries/movements';
 
-const MOVEMENT_NOUNS: Record<MovementType, string> = {
-  issue: 'Issue',
-  receive: 'Delivery',
-  receipt_scan: 'Store receipt',
-  adjust: 'Adjustment',
-  count_adjust: 'Cycle count',
-  transfer_out: 'Transfer',
-  transfer_in: 'Transfer',
-  write_off: 'Write-off',
-};
+const getTypeNoun = createLookup<MovementType, string>(
+  {
+    issue: 'Issue',
+    receive: 'Delivery',
+    receipt_scan: 'Store receipt',
+    adjust: 'Adjustment',
+    count_adjust: 'Cycle count',
+    transfer_out: 'Transfer',
+    transfer_in: 'Transfer',
+    write_off: 'Write-off',
+  },
+  'Stock change',
+);
 
 /** For example "Delivery" or "Opening stock". */
 export function getMovementNoun(rows: RowReader, { type, reason, order_line_id }: Movement): string {
   const order = rows.getRow('orders', rows.getRow('order_lines', order_line_id ?? '')?.order_id ?? '');
-  return reason === OPENING_STOCK_REASON || order?.is_opening_stock ? 'Opening stock' : MOVEMENT_NOUNS[type];
+  return reason === OPENING_STOCK_REASON || order?.is_opening_stock ? 'Opening stock' : getTypeNoun(type);
 }
 
 function describeIssueMovement(rows: RowReader, { movement, issue }: MovementEntry): string {
@@ -47,7 +52,7 @@ export function describeOtherSide(rows: RowReader, movement: Movement): string {
 function describeAction(rows: RowReader, movement: Movement): string {
   const isReversal = movement.reverses_movement_id !== null;
   if (movement.transfer_group === null) {
-    return isReversal ? `${getMovementNoun(rows, movement)} reversed` : MOVEMENT_TYPE_LABELS[movement.type];
+    return isReversal ? `${getMovementNoun(rows, movement)} reversed` : getMovementTypeLabel(movement.type);
   }
   const direction = `${movement.type === 'transfer_out' ? 'to' : 'from'} ${describeOtherSide(rows, movement)}`;
   return isReversal ? `Transfer reversed, back ${direction}` : `Transferred ${direction}`;

@@ -1,7 +1,7 @@
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { subtractQuantities } from '@fti/domain/quantity';
+import { subtractQuantities } from '@fti/domain/primitives/quantity';
 import type { Bin } from '@fti/domain/rows/stock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

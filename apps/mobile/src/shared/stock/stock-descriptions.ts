@@ -1,8 +1,8 @@
-import { formatUnitCost } from '@fti/domain/money';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatUnitCost } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Bin } from '@fti/domain/rows/stock';
-import { joinDetails } from '@fti/domain/text';
 
 /** For example "min 3 · max 10". */
 export function describeLevels({ min_level, max_level }: Pick<Bin, 'min_level' | 'max_level'>): string {

@@ -1,7 +1,7 @@
 import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { addQuantities } from '@fti/domain/quantity';
+import { addQuantities } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';

@@ -1,15 +1,16 @@
-import { LIMITS } from '@fti/domain/limits';
 import { validatePackSize } from '@fti/domain/orders/packs';
 import { findActiveSupplier, findProductSupplier } from '@fti/domain/orders/product-suppliers';
-import { parseOptionalDecimal } from '@fti/domain/quantity';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { parseOptionalDecimal } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { formatCount } from '@fti/domain/text';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { FormTextField, validateOnSubmit } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
@@ -56,14 +57,14 @@ function buildCommand(products: Product[], { supplierId, partNumber, packSize }:
 
 /** Sets the supplier and pack size of any number of products, and the supplier's part number of a single one. */
 export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupplierSheetProps): ReactNode {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const product = getSingleItem(products);
   const [defaultValues] = useState(() => buildInitialValues(snapshot, products));
   const form = useForm({
     defaultValues,
     async onSubmit({ value }) {
-      await client.queueCommands([buildCommand(products, value)]);
+      await submitCommand(buildCommand(products, value));
       onClose();
       onSaved?.();
     },

@@ -1,4 +1,4 @@
-import { compareText } from '@fti/domain/text';
+import { compareText } from '@fti/domain/primitives/text';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';

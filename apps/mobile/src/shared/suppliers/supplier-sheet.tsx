@@ -1,10 +1,11 @@
 import { MAX_EMAIL_LENGTH, validateEmail } from '@fti/domain/accounts/credentials';
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank, validateOnSubmit } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
@@ -22,6 +23,7 @@ interface SupplierSheetProps {
 
 export function SupplierSheet({ supplier, onSaved, onClose, children }: SupplierSheetProps): ReactNode {
   const client = useClient();
+  const submitCommand = useSubmitCommand();
   const [defaultValues] = useState({
     name: supplier?.name ?? '',
     email: supplier?.email ?? '',
@@ -32,11 +34,11 @@ export function SupplierSheet({ supplier, onSaved, onClose, children }: Supplier
     defaultValues,
     async onSubmit({ value }) {
       const supplier_id = supplier?.id ?? client.platform.generateId();
-      await client.queueCommands([
+      await submitCommand(
         supplier
           ? { kind: 'update_supplier', supplier_id, ...pickChangedFields(defaultValues, value) }
           : { kind: 'create_supplier', supplier_id, ...value },
-      ]);
+      );
       onSaved(supplier_id);
     },
   });

@@ -1,11 +1,12 @@
-import { extractItemCode } from '../../barcode';
-import { createBarcodeMatcher, listBarcodes } from '../../barcode-lookup';
-import { formatQuantity } from '../../quantity';
+import { extractItemCode } from '../../codes/barcode';
+import { createBarcodeMatcher, listBarcodes } from '../../codes/barcode-lookup';
+import { parseShelfLabel } from '../../codes/shelf-label';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProduct, requireQuantity, requireText } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { formatQuantity } from '../../primitives/quantity';
 import type { ExtraBarcode } from '../../rows/catalog';
-import { parseShelfLabel } from '../../shelf-label';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireProduct, requireQuantity, requireText } from '../guards';
+import { describeProduct } from '../../rows/descriptions';
 
 export const MAX_BARCODES_PER_PRODUCT = 50;
 
@@ -15,6 +16,9 @@ export interface LinkBarcodePayload extends ExtraBarcode {
 
 /** Any member may link. Another product may have the same barcode, and a scan then asks which is meant. */
 export const linkBarcode: CommandDefinition<LinkBarcodePayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     const { pack_quantity } = command;
     const product = requireProduct(context, command.product_id);

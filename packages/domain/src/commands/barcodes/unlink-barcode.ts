@@ -1,7 +1,7 @@
-import { createBarcodeMatcher } from '../../barcode-lookup';
-import type { CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireManager, requireProduct } from '../guards';
+import { createBarcodeMatcher } from '../../codes/barcode-lookup';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProduct } from '../../decision/guards';
+import { describeProduct } from '../../rows/descriptions';
 
 export interface UnlinkBarcodePayload {
   product_id: string;
@@ -9,8 +9,10 @@ export interface UnlinkBarcodePayload {
 }
 
 export const unlinkBarcode: CommandDefinition<UnlinkBarcodePayload> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide(command, context) {
-    requireManager(context);
     const product = requireProduct(context, command.product_id);
     const matchesBarcode = createBarcodeMatcher(command.barcode);
     context.rows.putRow('products', {

@@ -1,7 +1,7 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireLocation, requireShelfCode } from '../../decision/guards';
 import { getOrCreateBin } from '../../ledger/bins';
-import type { CommandDefinition } from '../definition';
-import { describeLocation, describeProduct } from '../descriptions';
-import { requireLocation, requireShelfCode } from '../guards';
+import { describeLocation, describeProduct } from '../../rows/descriptions';
 
 export interface AddBinPayload {
   location_id: string;
@@ -14,6 +14,9 @@ export interface AddBinPayload {
  * Technicians use it for a part that their van has never held.
  */
 export const addBin: CommandDefinition<AddBinPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide({ location_id, product_id, code }, context) {
     requireLocation(context, location_id);
     getOrCreateBin(context, { location_id, product_id, code: requireShelfCode(code) });

@@ -1,11 +1,14 @@
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeBinProduct } from '../descriptions';
-import { requireCurrentBin, requireManager, requireProduct } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireCurrentBin, requireProduct } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { describeBinProduct } from '../../rows/descriptions';
 
 /** Archives an empty bin or, with `archived: false`, restores it together with its product. */
 export const archiveBin: CommandDefinition<{ bin_id: string; archived: boolean }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ bin_id, archived }, context) {
-    requireManager(context);
     const bin = requireCurrentBin(context, bin_id);
     if (archived && bin.quantity > 0)
       throw new Rejection('conflict', 'This bin still holds stock, so it cannot be archived');

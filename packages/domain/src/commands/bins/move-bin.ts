@@ -1,11 +1,13 @@
-import type { CommandDefinition } from '../definition';
-import { describeBinProduct } from '../descriptions';
-import { requireCurrentBin, requireManager, requireShelfCode } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireCurrentBin, requireShelfCode } from '../../decision/guards';
+import { describeBinProduct } from '../../rows/descriptions';
 import { replaceBin } from './replace-bin';
 
 export const moveBin: CommandDefinition<{ bin_id: string; code: string }> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide(command, context) {
-    requireManager(context);
     const bin = requireCurrentBin(context, command.bin_id);
     const code = requireShelfCode(command.code);
     if (code !== bin.code)

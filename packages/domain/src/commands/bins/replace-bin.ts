@@ -1,8 +1,8 @@
+import type { CommandContext } from '../../decision/context';
 import { findProductBins, insertBin } from '../../ledger/bins';
 import { postReplacement } from '../../ledger/post-replacement';
+import { addDuration, getLaterTimestamp, type Timestamp } from '../../primitives/time';
 import type { Bin } from '../../rows/stock';
-import { addDuration, getLaterTimestamp, type Timestamp } from '../../time';
-import type { CommandContext } from '../definition';
 import { moveOpenOrderLines } from '../orders/move-open-order-lines';
 
 /** The whole balance moves, so the move is dated after every entry that contributed to it. */

@@ -1,7 +1,7 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireCurrentBin, requireValid } from '../../decision/guards';
+import { formatCount } from '../../primitives/text';
 import type { Bin } from '../../rows/stock';
-import { formatCount } from '../../text';
-import type { CommandDefinition } from '../definition';
-import { mapLines, requireCurrentBin, requireManager, requireValid } from '../guards';
 import { validateLevels } from './set-bins';
 
 export interface SetBinLevelsPayload {
@@ -11,8 +11,10 @@ export interface SetBinLevelsPayload {
 
 /** Changes the levels of existing bins, following any that were moved or merged meanwhile. */
 export const setBinLevels: CommandDefinition<SetBinLevelsPayload> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide(command, context) {
-    requireManager(context);
     mapLines(command.lines, (line) => {
       const bin = requireCurrentBin(context, line.bin_id);
       const { min_level = bin.min_level, max_level = bin.max_level } = line;

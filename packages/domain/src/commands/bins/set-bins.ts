@@ -1,19 +1,20 @@
-import { findProductBins, insertBin } from '../../ledger/bins';
-import { postOpeningStock } from '../../ledger/opening-stock';
-import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../../shelf-code';
-import { formatCount } from '../../text';
-import { validateQuantity } from '../../quantity';
-import type { Bin } from '../../rows/stock';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
+import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../../codes/shelf-code';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
 import {
   mapLines,
   requireLocation,
-  requireManager,
   requireProduct,
   requireQuantity,
   requireValid,
-} from '../guards';
+} from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { findProductBins, insertBin, resolveShelfCode } from '../../ledger/bins';
+import { postOpeningStock } from '../../ledger/opening-stock';
+import { validateQuantity } from '../../primitives/quantity';
+import { formatCount } from '../../primitives/text';
+import { describeLocation } from '../../rows/descriptions';
+import type { Bin } from '../../rows/stock';
 
 /** An absent level keeps its current value. */
 export interface BinSettings {
@@ -65,8 +66,14 @@ function applyBinSettings(context: CommandContext, locationId: string, settings:
 
 /** Creates bins or changes their levels, optionally with opening stock. */
 export const setBins: CommandDefinition<SetBinsPayload> = {
+  access: 'manager',
+  needsConnection: false,
+
+  prepare: ({ location_id, lines }, rows) => ({
+    lines: lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) })),
+  }),
+
   decide(command, context) {
-    requireManager(context);
     const location = requireLocation(context, command.location_id);
     mapLines(command.lines, (settings) => applyBinSettings(context, location.id, settings));
   },

@@ -1,11 +1,14 @@
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireManager, requireProduct } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProduct } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { describeProduct } from '../../rows/descriptions';
 
 /** Archives a product with its bins or, with `archived: false`, restores the product. */
 export const archiveProduct: CommandDefinition<{ product_id: string; archived: boolean }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ product_id, archived }, context) {
-    requireManager(context);
     const product = requireProduct(context, product_id);
     context.rows.putRow('products', { ...product, archived });
     if (!archived) return;

@@ -1,8 +1,9 @@
-import { validateUnitCost } from '../../money';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireAccess, requireText, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { validateUnitCost } from '../../primitives/money';
+import { trimToNull } from '../../primitives/text';
 import type { RowReader } from '../../rows/row-store';
-import { trimToNull } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { requireManager, requireText, requireValid } from '../guards';
 
 export const DEFAULT_UNIT = 'each';
 const GENERATED_SKU_MIN_DIGITS = 6;
@@ -35,10 +36,13 @@ export function requireUnusedSku(rows: RowReader, sku: string): void {
 }
 
 export const createProduct: CommandDefinition<CreateProductPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     const { rows } = context;
     const sku = trimToNull(command.sku);
-    if (!command.off_catalog || sku !== null) requireManager(context);
+    if (!command.off_catalog || sku !== null) requireAccess(context, 'manager');
     const name = requireText(command.name, 'Enter a name for the part');
     requireValid(validateUnitCost(command.unit_cost));
     if (rows.getRow('products', command.product_id))

@@ -1,5 +1,6 @@
-import { Rejection, type CommandDefinition } from '../definition';
-import { requireText } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireText } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 
 export interface CreatePropertyPayload {
   property_id: string;
@@ -8,6 +9,9 @@ export interface CreatePropertyPayload {
 }
 
 export const createProperty: CommandDefinition<CreatePropertyPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, { rows }) {
     if (rows.getRow('properties', command.property_id)) {
       throw new Rejection('conflict', 'That property already exists');

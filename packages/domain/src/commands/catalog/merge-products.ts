@@ -1,10 +1,11 @@
-import { normalizeBarcode } from '../../barcode';
-import { listBarcodes } from '../../barcode-lookup';
+import { normalizeBarcode } from '../../codes/barcode';
+import { listBarcodes } from '../../codes/barcode-lookup';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireProduct } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { Product } from '../../rows/catalog';
+import { describeProduct } from '../../rows/descriptions';
 import { replaceBin } from '../bins/replace-bin';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { mapLines, requireManager, requireProduct } from '../guards';
 
 export interface MergeProductsPayload {
   duplicate_product_id: string;
@@ -24,9 +25,11 @@ function mergeBarcodes(product: Product, duplicate: Product): Pick<Product, 'bar
 }
 
 export const mergeProducts: CommandDefinition<MergeProductsPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
     const { rows } = context;
-    requireManager(context);
     const duplicate = requireProduct(context, command.duplicate_product_id);
     const product = requireProduct(context, command.product_id);
     if (duplicate.id !== command.duplicate_product_id || duplicate.id === product.id) {

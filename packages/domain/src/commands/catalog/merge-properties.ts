@@ -1,6 +1,7 @@
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeProperty } from '../descriptions';
-import { requireManager, requireProperty } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProperty } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { describeProperty } from '../../rows/descriptions';
 
 export interface MergePropertiesPayload {
   duplicate_property_id: string;
@@ -10,8 +11,10 @@ export interface MergePropertiesPayload {
 
 /** Past issues keep the duplicate's id. Screens and reports follow its `replaced_by`. */
 export const mergeProperties: CommandDefinition<MergePropertiesPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
-    requireManager(context);
     const duplicate = requireProperty(context, command.duplicate_property_id);
     const property = requireProperty(context, command.property_id);
     if (duplicate.id !== command.duplicate_property_id || duplicate.id === property.id) {

@@ -1,10 +1,11 @@
-import { deriveId } from '../../ids';
-import { validateUnitCost } from '../../money';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProduct, requireText, requireValid } from '../../decision/guards';
+import { deriveId } from '../../primitives/ids';
+import { validateUnitCost } from '../../primitives/money';
+import { trimToNull } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
-import { trimToNull } from '../../text';
-import type { CommandContext, CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireManager, requireProduct, requireText, requireValid } from '../guards';
+import { describeProduct } from '../../rows/descriptions';
 import { requireUnusedSku } from './create-product';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
 
@@ -31,8 +32,10 @@ function recordCostChange(context: CommandContext, product: Product, unitCost: n
 }
 
 export const updateProduct: CommandDefinition<UpdateProductPayload> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide(command, context) {
-    requireManager(context);
     const product = requireProduct(context, command.product_id);
     const {
       name = product.name,

@@ -1,7 +1,7 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireProperty, requireText } from '../../decision/guards';
 import type { Property } from '../../rows/catalog';
-import type { CommandDefinition } from '../definition';
-import { describeProperty } from '../descriptions';
-import { requireManager, requireProperty, requireText } from '../guards';
+import { describeProperty } from '../../rows/descriptions';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
 
 /** Carries only the fields that change. */
@@ -9,8 +9,10 @@ export type UpdatePropertyPayload = Partial<Pick<Property, 'label' | 'address_te
   DistinctFromField & { property_id: string };
 
 export const updateProperty: CommandDefinition<UpdatePropertyPayload> = {
+  access: 'manager',
+  needsConnection: ({ archived }) => archived !== undefined,
+
   decide(command, context) {
-    requireManager(context);
     const property = requireProperty(context, command.property_id);
     context.rows.putRow('properties', {
       ...property,

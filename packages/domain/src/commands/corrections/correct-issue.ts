@@ -1,18 +1,20 @@
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
-import { formatQuantity, subtractQuantities } from '../../quantity';
-import type { RowReader } from '../../rows/row-store';
-import type { Issue, Movement } from '../../rows/stock';
-import { trimToNull } from '../../text';
-import { addDuration, type Timestamp } from '../../time';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
 import {
   findAccessibleRow,
   mapLines,
   requireDistinctLines,
   requireProperty,
   requireQuantity,
-} from '../guards';
+} from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import type { AlreadyCountedPayload } from '../../ledger/already-counted';
+import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
+import { trimToNull } from '../../primitives/text';
+import { addDuration, type Timestamp } from '../../primitives/time';
+import { describeProduct } from '../../rows/descriptions';
+import type { RowReader } from '../../rows/row-store';
+import type { Issue, Movement } from '../../rows/stock';
 import { normalizeJobNumber } from '../stock/issue';
 import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 
@@ -95,6 +97,10 @@ function postReductions(context: CommandContext, issue: Issue, command: CorrectI
 }
 
 export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
+  access: 'member',
+  // A device holds only recent issues, and a manager's only their own.
+  needsConnection: ({ issue_id }, rows) => listIssueLines(rows, issue_id).length === 0,
+
   decide(command, context) {
     const { rows, occurredAt, receivedAt } = context;
     const { property_id, job_number } = command;

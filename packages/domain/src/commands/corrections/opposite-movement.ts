@@ -1,11 +1,11 @@
+import type { CommandContext } from '../../decision/context';
 import { findAlreadyCountedLine, type AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
-import { sumQuantities } from '../../quantity';
+import { sumQuantities } from '../../primitives/quantity';
+import { getLaterTimestamp } from '../../primitives/time';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
-import { getLaterTimestamp } from '../../time';
-import type { CommandContext } from '../definition';
 
 /** Returns how much of `movement` no correction or reversal has cancelled. It is never negative. */
 export function getUnreversedQuantity(rows: RowReader, movement: Movement): number {

@@ -1,5 +1,6 @@
-import { addQuantities, subtractQuantities } from '../../quantity';
-import { Rejection, type CommandContext } from '../definition';
+import type { CommandContext } from '../../decision/context';
+import { Rejection } from '../../decision/rejection';
+import { addQuantities, subtractQuantities } from '../../primitives/quantity';
 import { refreshOrderStatus } from '../orders/order-status';
 
 /**

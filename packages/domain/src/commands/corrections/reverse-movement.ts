@@ -1,15 +1,17 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireValid } from '../../decision/guards';
+import { validateReasonNote } from '../../decision/reason-note';
+import { Rejection } from '../../decision/rejection';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postTransfer } from '../../ledger/post-transfer';
-import { formatQuantity, validateQuantity } from '../../quantity';
+import { formatQuantity, validateQuantity } from '../../primitives/quantity';
+import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
+import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementType } from '../../rows/stock';
-import { trimToNull } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireManager, requireValid } from '../guards';
-import { validateReasonNote } from '../reason-note';
-import { getUnreversedQuantity, buildOppositeDetails, postOppositeMovement } from './opposite-movement';
+import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 
 export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
@@ -91,8 +93,10 @@ function reverseTransfer(context: CommandContext, leg: Movement, command: Revers
 }
 
 export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
-    requireManager(context);
     const original = requireMovement(context.rows.getRow('movements', command.movement_id));
     requireValid(validateReversal(context.rows, original, command));
     if (original.transfer_group === null) {

@@ -1,9 +1,9 @@
-import { groupByKey, type Group } from '../../group-by-key';
 import { getBinAt } from '../../ledger/ledger-order';
-import { sumQuantities } from '../../quantity';
+import { groupByKey, type Group } from '../../primitives/group-by-key';
+import { sumQuantities } from '../../primitives/quantity';
+import { compareTimestamps, getLaterTimestamp } from '../../primitives/time';
 import type { CountEntry } from '../../rows/counts';
 import type { RowReader } from '../../rows/row-store';
-import { compareTimestamps, getLaterTimestamp } from '../../time';
 
 function sumLatestEntries<Entry extends CountEntry>(entries: Group<Entry>): Entry[] {
   const sortedEntries = entries

@@ -1,8 +1,8 @@
 import { MAX_LINE_ID } from '../../ledger/evaluate-count';
 import { calculateBookQuantity } from '../../ledger/ledger-order';
+import { compareTimestamps, getLaterTimestamp, type Timestamp } from '../../primitives/time';
 import type { Location } from '../../rows/locations';
 import type { RowReader } from '../../rows/row-store';
-import { compareTimestamps, getLaterTimestamp, type Timestamp } from '../../time';
 
 /** Whether any count of the location has been confirmed, however few bins it had. */
 export function hasCountedBin(rows: RowReader, locationId: string): boolean {

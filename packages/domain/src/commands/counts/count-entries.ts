@@ -1,11 +1,4 @@
-import { evaluateCount } from '../../ledger/evaluate-count';
-import { LIMITS } from '../../limits';
-import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
-import type { RowReader } from '../../rows/row-store';
-import { formatCount } from '../../text';
-import { compareTimestamps, toTimestamp, type Timestamp } from '../../time';
-import { Rejection, type CommandContext } from '../definition';
-import { describeLocation } from '../descriptions';
+import type { CommandContext } from '../../decision/context';
 import {
   mapLines,
   requireBin,
@@ -13,7 +6,15 @@ import {
   requireLocation,
   requireQuantity,
   requireValid,
-} from '../guards';
+} from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { evaluateCount } from '../../ledger/evaluate-count';
+import { LIMITS } from '../../primitives/limits';
+import { formatCount } from '../../primitives/text';
+import { compareTimestamps, toTimestamp, type Timestamp } from '../../primitives/time';
+import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
+import { describeLocation } from '../../rows/descriptions';
+import type { RowReader } from '../../rows/row-store';
 
 export interface CountEntriesPayload {
   location_id: string;

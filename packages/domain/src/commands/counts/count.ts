@@ -1,8 +1,9 @@
-import { deriveId } from '../../ids';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireAccess, requireLocation } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { postCountLine } from '../../ledger/post-count-line';
+import { deriveId } from '../../primitives/ids';
 import type { CycleCount } from '../../rows/counts';
-import { Rejection, type CommandDefinition } from '../definition';
-import { mapLines, requireLocation, requireManager } from '../guards';
 import { combineMergedEntries } from './combine-merged-entries';
 import { calculateFullCountTime, hasCountedBin } from './count-coverage';
 import {
@@ -39,6 +40,9 @@ function getSubmissionFields(submitted: CycleCount, confirmed: CycleCount): Part
 
 /** Confirms a count and posts its variances. Without `cycle_count_id` it is also the submission. */
 export const count: CommandDefinition<CountPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     const { rows } = context;
     const { cycle_count_id = context.clientId, is_opening_stock = false } = command;
@@ -52,7 +56,7 @@ export const count: CommandDefinition<CountPayload> = {
     const entries = combineMergedEntries(rows, identifiedEntries);
     const location = requireLocation(context, command.location_id);
     if (is_opening_stock) {
-      requireManager(context);
+      requireAccess(context, 'manager');
       if (hasCountedBin(rows, location.id)) throw new Rejection('conflict', NOT_FIRST_COUNT_MESSAGE);
       requireDistinctBins(entries);
     }

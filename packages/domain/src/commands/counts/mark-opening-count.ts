@@ -1,7 +1,8 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { postOpeningVariance } from '../../ledger/opening-stock';
 import type { CycleCount } from '../../rows/counts';
-import { Rejection, type CommandDefinition } from '../definition';
-import { mapLines, requireManager } from '../guards';
 import { requireDistinctBins } from './count-entries';
 
 export const NOT_FIRST_COUNT_MESSAGE = "Only a location's first count can be its opening stock";
@@ -24,9 +25,11 @@ export function validateOpeningCount(
 
 /** Turns a location's first count, already confirmed, into opening stock: a receipt explains each variance. */
 export const markOpeningCount: CommandDefinition<{ cycle_count_id: string }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ cycle_count_id }, context) {
     const { rows } = context;
-    requireManager(context);
     const cycleCount = rows.getRow('cycle_counts', cycle_count_id);
     const lines = rows.findRows('count_lines', { cycle_count_id }).filter((line) => !line.needs_recount);
     if (!cycleCount) throw new Rejection('not_found', 'That count was not found');

@@ -1,8 +1,9 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireLocation } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { formatCount } from '../../primitives/text';
+import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import { formatCount } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { requireAdmin, requireLocation } from '../guards';
 
 /** Returns why the location cannot be archived, or undefined. */
 export function validateLocationArchival(rows: RowReader, locationId: string): string | undefined {
@@ -18,8 +19,10 @@ export function validateLocationArchival(rows: RowReader, locationId: string): s
 }
 
 export const archiveLocation: CommandDefinition<{ location_id: string }> = {
+  access: 'admin',
+  needsConnection: true,
+
   decide(command, context) {
-    requireAdmin(context);
     const location = requireLocation(context, command.location_id);
     const reason = validateLocationArchival(context.rows, location.id);
     if (reason) throw new Rejection('conflict', reason);

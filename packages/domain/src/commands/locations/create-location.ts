@@ -1,6 +1,6 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { Rejection } from '../../decision/rejection';
 import type { LocationKind } from '../../rows/locations';
-import { Rejection, type CommandDefinition } from '../definition';
-import { requireAdmin } from '../guards';
 import { requireLocationFields } from './location-fields';
 
 export interface CreateLocationPayload {
@@ -14,8 +14,10 @@ export interface CreateLocationPayload {
 }
 
 export const createLocation: CommandDefinition<CreateLocationPayload> = {
+  access: 'admin',
+  needsConnection: false,
+
   decide(command, context) {
-    requireAdmin(context);
     if (context.rows.getRow('locations', command.location_id)) {
       throw new Rejection('conflict', 'That location already exists');
     }

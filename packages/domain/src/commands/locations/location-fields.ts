@@ -1,8 +1,9 @@
+import type { CommandContext } from '../../decision/context';
+import { mapLines, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { isSameName } from '../../primitives/text';
 import { LOCATION_KINDS, type Location } from '../../rows/locations';
 import type { RowReader } from '../../rows/row-store';
-import { isSameName } from '../../text';
-import { Rejection, type CommandContext } from '../definition';
-import { mapLines, requireValid } from '../guards';
 
 export type LocationFields = Pick<
   Location,

@@ -1,10 +1,12 @@
-import type { CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { requireAdmin, requireLocation } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireLocation } from '../../decision/guards';
+import { describeLocation } from '../../rows/descriptions';
 
 export const restoreLocation: CommandDefinition<{ location_id: string }> = {
+  access: 'admin',
+  needsConnection: true,
+
   decide(command, context) {
-    requireAdmin(context);
     context.rows.putRow('locations', { ...requireLocation(context, command.location_id), archived: false });
   },
 

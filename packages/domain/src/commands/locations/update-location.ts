@@ -1,6 +1,6 @@
-import type { CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { requireAdmin, requireLocation } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireLocation } from '../../decision/guards';
+import { describeLocation } from '../../rows/descriptions';
 import type { CreateLocationPayload } from './create-location';
 import { requireLocationFields } from './location-fields';
 
@@ -13,8 +13,10 @@ export interface UpdateLocationPayload extends Partial<CreateLocationPayload> {
 }
 
 export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
+  access: 'admin',
+  needsConnection: false,
+
   decide(command, context) {
-    requireAdmin(context);
     const location = requireLocation(context, command.location_id);
     const removedIds = new Set(command.remove_member_ids);
     const memberIds = (command.assigned_member_ids ?? location.assigned_member_ids)

@@ -1,8 +1,10 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireLines, requireQuantity } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { findOrderLines } from '../../orders/order-lines';
-import { formatCount } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeLocation, describeOrder } from '../descriptions';
-import { mapLines, requireLines, requireManager, requireQuantity } from '../guards';
+import { formatCount } from '../../primitives/text';
+import { describeLocation, describeOrder } from '../../rows/descriptions';
 import { requireOrder } from './order-guards';
 
 export const MAX_ORDERS_PER_APPROVAL = 500;
@@ -22,8 +24,10 @@ export interface ApproveOrderPayload {
 }
 
 export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
-    requireManager(context);
     const order = requireOrder(context, command.order_id, ['proposed']);
     const lines = findOrderLines(context.rows, order.id);
     const seenLines = new Map(command.lines.map((line) => [line.bin_id, line]));
@@ -58,8 +62,10 @@ function approveWithLocationInMessage(context: CommandContext, approval: Approve
 
 /** Approves every proposal or none. A rejection names the location whose proposal caused it. */
 export const approveOrders: CommandDefinition<{ orders: ApproveOrderPayload[] }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ orders }, context) {
-    requireManager(context);
     requireLines(orders, 'Choose at least one proposal');
     mapLines(orders, (approval) => approveWithLocationInMessage(context, approval));
   },

@@ -1,10 +1,11 @@
-import { deriveId } from '../../ids';
-import { getOrCreateBin } from '../../ledger/bins';
-import { parseOptionalShelfCode } from '../../shelf-code';
-import { formatCount, trimToNull } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { mapLines, requireLines, requireManager, requireQuantity } from '../guards';
+import { parseOptionalShelfCode } from '../../codes/shelf-code';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireLines, requireQuantity } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { getOrCreateBin, resolveShelfCode } from '../../ledger/bins';
+import { deriveId } from '../../primitives/ids';
+import { formatCount, trimToNull } from '../../primitives/text';
+import { describeLocation } from '../../rows/descriptions';
 import { requireOrderableLocation } from './order-guards';
 import { increaseOrderLine, insertOrderLine } from './write-order-lines';
 
@@ -18,9 +19,15 @@ export interface ExternalOrderPayload {
 
 /** Records an order that was placed outside the app. It starts as sent, so it can be received. */
 export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
+  access: 'manager',
+  needsConnection: false,
+
+  prepare: ({ location_id, lines }, rows) => ({
+    lines: lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) })),
+  }),
+
   decide({ order_id, location_id, reference, lines }, context) {
     const { rows, actor, occurredAt } = context;
-    requireManager(context);
     requireOrderableLocation(context, location_id);
     requireLines(lines);
     if (rows.getRow('orders', order_id)) throw new Rejection('conflict', 'This order was already entered');

@@ -1,16 +1,18 @@
 import { DateTime } from 'luxon';
 import { parse as parseUuid } from 'uuid';
 import { CODE_ALPHABET } from '../../accounts/credentials';
-import { deriveId } from '../../ids';
-import { calculateAmount, sumAmounts } from '../../money';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireProduct } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { findWholePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
+import { deriveId } from '../../primitives/ids';
+import { calculateAmount, sumAmounts } from '../../primitives/money';
+import { formatCount, joinDetails, trimToNull } from '../../primitives/text';
+import { describeLocation, describeSupplier } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { PurchaseOrderLine, Supplier } from '../../rows/purchasing';
-import { formatCount, joinDetails, trimToNull } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeLocation, describeSupplier } from '../descriptions';
-import { mapLines, requireManager, requireProduct } from '../guards';
 import { requireActiveSupplier } from '../suppliers/supplier-guards';
 import { placeLines, requireUnplacedLines } from './split-orders';
 
@@ -70,9 +72,11 @@ function insertPrintedLine(
  * devices resend commands to a restored server, so the mail is requested through a route, which they never resend.
  */
 export const createPurchaseOrder: CommandDefinition<CreatePurchaseOrderPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ purchase_order_id: id, supplier_id, order_line_ids, note }, context) {
     const { rows } = context;
-    requireManager(context);
     if (rows.getRow('purchase_orders', id))
       throw new Rejection('conflict', 'This purchase order already exists');
     const supplier = requireActiveSupplier(context, supplier_id);

@@ -1,17 +1,18 @@
-import { postTransfer } from '../../ledger/post-transfer';
-import { getRemainingQuantity } from '../../orders/order-lines';
-import { addQuantities, formatQuantity } from '../../quantity';
-import type { Order, OrderLine } from '../../rows/orders';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeOrder } from '../descriptions';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
 import {
   mapLines,
   requireCurrentBin,
   requireLines,
-  requireManager,
   requireProduct,
   requireQuantity,
-} from '../guards';
+} from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { postTransfer } from '../../ledger/post-transfer';
+import { getRemainingQuantity } from '../../orders/order-lines';
+import { addQuantities, formatQuantity } from '../../primitives/quantity';
+import { describeOrder } from '../../rows/descriptions';
+import type { Order, OrderLine } from '../../rows/orders';
 import { requireOrderLine, requireWarehouseOrder } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
@@ -65,8 +66,10 @@ function handOverLine(
 
 /** Moves picked parts from the warehouse to the order's location, as one transfer pair per line. */
 export const handOverOrder: CommandDefinition<HandOverOrderPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ order_id, lines }, context) {
-    requireManager(context);
     const order = requireWarehouseOrder(context, order_id);
     requireLines(lines, 'Enter what was handed over');
     mapLines(lines, ({ order_line_id, seen_remaining_qty }) => {

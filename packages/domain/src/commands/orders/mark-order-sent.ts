@@ -1,12 +1,13 @@
-import { trimToNull } from '../../text';
-import type { CommandDefinition } from '../definition';
-import { describeOrder } from '../descriptions';
-import { requireManager } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { trimToNull } from '../../primitives/text';
+import { describeOrder } from '../../rows/descriptions';
 import { requireUnplacedOrder } from './order-guards';
 
 export const markOrderSent: CommandDefinition<{ order_id: string; reference?: string | null }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
-    requireManager(context);
     context.rows.putRow('orders', {
       ...requireUnplacedOrder(context, command.order_id),
       status: 'sent',

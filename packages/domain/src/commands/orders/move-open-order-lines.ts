@@ -1,6 +1,6 @@
+import type { CommandContext } from '../../decision/context';
 import { findOpenBinLines } from '../../orders/order-lines';
 import type { Bin } from '../../rows/stock';
-import type { CommandContext } from '../definition';
 import { increaseOrderLine, removeOrderLine } from './write-order-lines';
 
 /**

@@ -1,15 +1,20 @@
+import type { CommandContext } from '../../decision/context';
+import { findAccessibleRow, requireLocation } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { createLookup } from '../../primitives/lookup';
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
-import { Rejection, type CommandContext } from '../definition';
-import { findAccessibleRow, requireLocation } from '../guards';
 
-const STATUS_CONFLICT_MESSAGES: Record<OrderStatus, string> = {
-  proposed: 'This order has not been approved yet',
-  approved: 'This order is approved and waiting to be sent',
-  sent: 'This order has already been sent',
-  partially_received: 'Part of this order has already arrived',
-  closed: 'This order has already been received and closed',
-  rejected: 'This order was rejected',
-};
+const describeStatusConflict = createLookup<OrderStatus, string>(
+  {
+    proposed: 'This order has not been approved yet',
+    approved: 'This order is approved and waiting to be sent',
+    sent: 'This order has already been sent',
+    partially_received: 'Part of this order has already arrived',
+    closed: 'This order has already been received and closed',
+    rejected: 'This order was rejected',
+  },
+  'Update the app to work on this order',
+);
 
 /** Returns the order if it has one of `statuses`. An unknown order and an unassigned one look alike. */
 export function requireOrder(context: CommandContext, orderId: string, statuses: OrderStatus[]): Order {
@@ -17,8 +22,7 @@ export function requireOrder(context: CommandContext, orderId: string, statuses:
   if (!order) {
     throw new Rejection('location_unavailable', 'That order is not for a location assigned to you');
   }
-  if (!statuses.includes(order.status))
-    throw new Rejection('conflict', STATUS_CONFLICT_MESSAGES[order.status]);
+  if (!statuses.includes(order.status)) throw new Rejection('conflict', describeStatusConflict(order.status));
   return order;
 }
 

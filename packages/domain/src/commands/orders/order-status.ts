@@ -1,9 +1,9 @@
+import type { CommandContext } from '../../decision/context';
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
+import type { Timestamp } from '../../primitives/time';
 import { getCurrentRow } from '../../rows/current-row';
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
 import type { RowOverlay } from '../../rows/row-overlay';
-import type { Timestamp } from '../../time';
-import type { CommandContext } from '../definition';
 
 function calculateDeliveryStatus(order: Order, lines: OrderLine[]): OrderStatus {
   if (lines.every((line) => getRemainingQuantity(line) === 0)) return 'closed';

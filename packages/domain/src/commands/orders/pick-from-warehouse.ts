@@ -1,13 +1,16 @@
-import { formatCount } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { requireLocation, requireManager } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireLocation } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { formatCount } from '../../primitives/text';
+import { describeLocation } from '../../rows/descriptions';
 import { placeLines, requireUnplacedLines } from './split-orders';
 
 /** Puts approved lines on a warehouse's pick list. No stock moves until the handover. */
 export const pickFromWarehouse: CommandDefinition<{ warehouse_id: string; order_line_ids: string[] }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ warehouse_id, order_line_ids }, context) {
-    requireManager(context);
     const { name, kind, archived } = requireLocation(context, warehouse_id);
     if (kind !== 'warehouse' || archived)
       throw new Rejection('invalid', `${name} is not an active warehouse`);

@@ -1,12 +1,14 @@
-import { getOrCreateBin, type BinAddress } from '../../ledger/bins';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireCurrentBin, requireQuantity } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { getOrCreateBin, resolveShelfCode, type BinAddress } from '../../ledger/bins';
 import { findOpenBinLines } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
-import { formatQuantity } from '../../quantity';
+import { formatQuantity } from '../../primitives/quantity';
+import { describeBinProduct, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { Bin } from '../../rows/stock';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeBinProduct, describeProduct } from '../descriptions';
-import { requireCurrentBin, requireQuantity } from '../guards';
 import { requireOrderableLocation } from './order-guards';
 import {
   getOrCreateProposal,
@@ -34,6 +36,11 @@ function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undef
 
 /** Adds a part to the location's proposal, or increases its line by `qty`. */
 export const addProposalLine: CommandDefinition<BinAddress & { qty: number }> = {
+  access: 'member',
+  needsConnection: false,
+
+  prepare: (command, rows) => ({ code: resolveShelfCode(rows, command) }),
+
   decide(command, context) {
     requireQuantity(command.qty, 'positive');
     requireOrderableLocation(context, command.location_id);
@@ -48,6 +55,9 @@ export const addProposalLine: CommandDefinition<BinAddress & { qty: number }> = 
 };
 
 export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }> = {
+  access: 'member',
+  needsConnection: false,
+
   decide({ bin_id, qty }, context) {
     requireQuantity(qty, 'positive');
     const line = findEditableLine(context, requireCurrentBin(context, bin_id));
@@ -66,6 +76,9 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
 
 /** Succeeds without a change when the line is already gone. */
 export const removeProposalLine: CommandDefinition<{ bin_id: string }> = {
+  access: 'member',
+  needsConnection: false,
+
   decide({ bin_id }, context) {
     const line = findEditableLine(context, requireCurrentBin(context, bin_id));
     if (line) removeOrderLine(context, line);

@@ -1,8 +1,8 @@
+import type { CommandDefinition } from '../../decision/definition';
 import { calculateRestockQuantity, needsProposalLine } from '../../orders/restock';
+import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
-import type { CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
 import { requireOrderableLocation } from './order-guards';
 import { getOrCreateProposal, insertProposalLine } from './write-order-lines';
 
@@ -21,6 +21,9 @@ function findCandidateBins(rows: RowReader, { location_id, bin_ids }: ProposeRes
 
 /** Adds a line to the location's proposal for each low bin that has no open line. */
 export const proposeRestock: CommandDefinition<ProposeRestockPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     requireOrderableLocation(context, command.location_id);
     const bins = findCandidateBins(context.rows, command).filter((bin) =>

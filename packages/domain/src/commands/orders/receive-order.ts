@@ -1,11 +1,19 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import {
+  mapLines,
+  requireDistinctLines,
+  requireLines,
+  requireQuantity,
+  requireText,
+} from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { getRemainingQuantity } from '../../orders/order-lines';
-import { addQuantities, formatQuantity } from '../../quantity';
+import { addQuantities, formatQuantity } from '../../primitives/quantity';
+import { describeOrder, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeOrder, describeProduct } from '../descriptions';
-import { mapLines, requireDistinctLines, requireLines, requireQuantity, requireText } from '../guards';
 import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
@@ -94,6 +102,9 @@ function writeOffRemainder(context: CommandContext, line: OrderLine, reasonText:
 
 /** Records one delivery. If any line no longer fits its order line, nothing is recorded. */
 export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     const order = requireOrder(context, command.order_id, ['sent', 'partially_received']);
     requireNoWarehouse(order);

@@ -1,15 +1,16 @@
+import type { CommandDefinition } from '../../decision/definition';
 import { findOrderLines } from '../../orders/order-lines';
-import { trimToNull } from '../../text';
-import type { CommandDefinition } from '../definition';
-import { describeOrder } from '../descriptions';
-import { requireManager } from '../guards';
+import { trimToNull } from '../../primitives/text';
+import { describeOrder } from '../../rows/descriptions';
 import { requireNoPurchaseOrder, requireOrder } from './order-guards';
 
 /** Ends an order that has not been sent, which lets its bins be proposed again. */
 export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
     const { rows, actor, receivedAt } = context;
-    requireManager(context);
     const order = requireOrder(context, command.order_id, ['proposed', 'approved']);
     requireNoPurchaseOrder(order);
     rows.putRow('orders', {

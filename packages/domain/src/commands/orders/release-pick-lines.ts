@@ -1,11 +1,13 @@
-import { groupByKey } from '../../group-by-key';
-import { deriveId } from '../../ids';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireDistinctLines, requireLines, requireQuantity } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
-import { subtractQuantities } from '../../quantity';
+import { groupByKey } from '../../primitives/group-by-key';
+import { deriveId } from '../../primitives/ids';
+import { subtractQuantities } from '../../primitives/quantity';
+import { formatCount } from '../../primitives/text';
 import type { Order, OrderLine } from '../../rows/orders';
-import { formatCount } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { mapLines, requireDistinctLines, requireLines, requireManager, requireQuantity } from '../guards';
 import { requireUnremovedLine, requireWarehouseOrder } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 import { NO_PLACEMENT } from './split-orders';
@@ -72,8 +74,10 @@ function releaseFromOrder(context: CommandContext, order: Order, releases: Relea
 
 /** Takes quantities off a pick list and returns them to approved orders, which can then go to a supplier. */
 export const releasePickLines: CommandDefinition<{ lines: ReleasedLine[] }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ lines }, context) {
-    requireManager(context);
     requireLines(lines);
     requireDistinctLines(lines, 'order_line_id', 'List each part only once');
     const releases = mapLines(lines, (line) => requireRelease(context, line));

@@ -1,9 +1,10 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { Rejection } from '../../decision/rejection';
+import type { Timestamp } from '../../primitives/time';
 import type { PurchaseOrder, PurchaseOrderStatus } from '../../rows/purchasing';
 import type { RowOverlay } from '../../rows/row-overlay';
 import type { RowReader } from '../../rows/row-store';
-import type { Timestamp } from '../../time';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { requireManager } from '../guards';
 import { NO_PLACEMENT } from './split-orders';
 
 const STATUS_CONFLICT_MESSAGES: Partial<Record<PurchaseOrderStatus, string>> = {
@@ -13,7 +14,6 @@ const STATUS_CONFLICT_MESSAGES: Partial<Record<PurchaseOrderStatus, string>> = {
 };
 
 function requireUnsettledPurchaseOrder(context: CommandContext, id: string): PurchaseOrder {
-  requireManager(context);
   const purchaseOrder = context.rows.getRow('purchase_orders', id);
   if (!purchaseOrder) throw new Rejection('not_found', 'That purchase order was not found');
   const conflictMessage = STATUS_CONFLICT_MESSAGES[purchaseOrder.status];
@@ -45,6 +45,9 @@ export function recordPurchaseOrderSent(
 
 /** For a purchase order that reached the supplier some other way, or before a backup was restored. */
 export const markPurchaseOrderSent: CommandDefinition<{ purchase_order_id: string }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ purchase_order_id }, context) {
     const purchaseOrder = requireUnsettledPurchaseOrder(context, purchase_order_id);
     recordPurchaseOrderSent(context.rows, purchaseOrder, { sentAt: context.occurredAt, sentTo: null });
@@ -55,6 +58,9 @@ export const markPurchaseOrderSent: CommandDefinition<{ purchase_order_id: strin
 
 /** Withdraws a purchase order that was not sent. Its orders stay approved, and its number is not reused. */
 export const cancelPurchaseOrder: CommandDefinition<{ purchase_order_id: string }> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ purchase_order_id }, context) {
     const { rows } = context;
     rows.putRow('purchase_orders', {

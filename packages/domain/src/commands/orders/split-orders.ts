@@ -1,9 +1,9 @@
-import { groupByKey } from '../../group-by-key';
-import { deriveId } from '../../ids';
+import type { CommandContext } from '../../decision/context';
+import { mapLines, requireLines } from '../../decision/guards';
 import { findOrderLines } from '../../orders/order-lines';
+import { groupByKey } from '../../primitives/group-by-key';
+import { deriveId } from '../../primitives/ids';
 import type { Order, OrderLine } from '../../rows/orders';
-import type { CommandContext } from '../definition';
-import { mapLines, requireLines } from '../guards';
 import { requireUnplacedOrder, requireUnremovedLine } from './order-guards';
 
 type Placement = Pick<Order, 'purchase_order_id' | 'warehouse_id' | 'pick_listed_at' | 'reference'>;

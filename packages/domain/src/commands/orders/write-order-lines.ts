@@ -1,10 +1,10 @@
-import { deriveId } from '../../ids';
+import type { CommandContext } from '../../decision/context';
+import { requireQuantity } from '../../decision/guards';
 import { findProposal } from '../../orders/restock';
-import { addQuantities } from '../../quantity';
+import { deriveId } from '../../primitives/ids';
+import { addQuantities } from '../../primitives/quantity';
 import type { Order, OrderLine } from '../../rows/orders';
 import type { Bin } from '../../rows/stock';
-import type { CommandContext } from '../definition';
-import { requireQuantity } from '../guards';
 
 export function getOrCreateProposal(context: CommandContext, locationId: string): Order {
   return (

@@ -1,6 +1,12 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { findAccessibleRow, mapLines, requireText, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
-import { getOrCreateBin } from '../../ledger/bins';
+import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { postMovement } from '../../ledger/post-movement';
+import { formatCount, trimToNull } from '../../primitives/text';
+import { getLaterTimestamp } from '../../primitives/time';
 import {
   buildLineKeys,
   convertToStockUnits,
@@ -9,10 +15,6 @@ import {
 } from '../../receipts/receipt';
 import type { Receipt } from '../../rows/receipts';
 import type { Movement } from '../../rows/stock';
-import { formatCount, trimToNull } from '../../text';
-import { getLaterTimestamp } from '../../time';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { findAccessibleRow, mapLines, requireText, requireValid } from '../guards';
 import { issue } from '../stock/issue';
 import { getLineProductId, getOrCreateLineProduct, recordAliases } from './line-product';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
@@ -113,6 +115,21 @@ function closeLines({ rows }: CommandContext, receipt: Receipt, lines: PostedLin
 }
 
 export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
+  access: 'member',
+  needsConnection: false,
+
+  prepare(command, rows) {
+    const receipt = rows.getRow('receipts', command.receipt_id);
+    if (!receipt) return {};
+    const { vendor_text = receipt.vendor_text } = command;
+    return {
+      lines: command.lines.map((line) => ({
+        ...line,
+        usual_shelf_code: getUsualShelfCode(rows, receipt.location_id, getLineProductId(vendor_text, line)),
+      })),
+    };
+  },
+
   decide(command, context) {
     const openReceipt = requireOpenReceipt(context, command.receipt_id);
     if (command.lines.length > MAX_RECEIPT_LINES) {

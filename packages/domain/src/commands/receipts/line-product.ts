@@ -1,3 +1,5 @@
+import type { CommandContext } from '../../decision/context';
+import { requireProduct } from '../../decision/guards';
 import {
   deriveCodeAliasId,
   deriveNewProductId,
@@ -8,8 +10,6 @@ import { convertToStockUnits } from '../../receipts/receipt';
 import type { Product } from '../../rows/catalog';
 import { getCurrentRow } from '../../rows/current-row';
 import { createProduct } from '../catalog/create-product';
-import type { CommandContext } from '../definition';
-import { requireProduct } from '../guards';
 import type { ReviewedLine } from './reviewed-line';
 
 function createOffCatalogProduct(context: CommandContext, productId: string, line: ReviewedLine): Product {

@@ -1,5 +1,5 @@
-import { validateUnitCost } from '../../money';
-import { validateQuantity } from '../../quantity';
+import { validateUnitCost } from '../../primitives/money';
+import { validateQuantity } from '../../primitives/quantity';
 import { convertToStockUnits, isReturnLine } from '../../receipts/receipt';
 
 /** One line of a receipt, as its reviewer left it. */

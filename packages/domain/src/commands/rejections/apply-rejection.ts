@@ -1,6 +1,8 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireAccess } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { CommandResult } from '../../rows/command-results';
-import { Rejection, type CommandDefinition } from '../definition';
-import { requireManager } from '../guards';
 import { resolveRejection } from './resolve-rejection';
 
 export function canManagerApply(result: CommandResult): boolean {
@@ -12,11 +14,13 @@ export function canManagerApply(result: CommandResult): boolean {
  * reassigned. The stored command runs under its author's name, role and time; only the assignment is waived.
  */
 export function defineApplyRejection(
-  definitions: Record<string, CommandDefinition<unknown>>,
+  definitions: Record<string, Pick<CommandDefinition<unknown>, 'access' | 'decide'>>,
 ): CommandDefinition<{ rejected_client_id: string }> {
   return {
+    access: 'manager',
+    needsConnection: true,
+
     decide(command, context) {
-      requireManager(context);
       const result = context.rows.getRow('command_results', command.rejected_client_id);
       if (!result?.command_json || !canManagerApply(result)) {
         throw new Rejection('conflict', 'That change can no longer be applied');
@@ -26,13 +30,15 @@ export function defineApplyRejection(
       if (!definition) throw new Rejection('conflict', 'That change can no longer be applied');
       // A discarded rejection is reopened: its author could do nothing else with it.
       resolveRejection(context, { ...result, resolved_at: null }, 'applied_by_manager');
-      definition.decide(storedCommand, {
+      const authorContext: CommandContext = {
         ...context,
         actor: { memberId: result.member_id, role: 'technician', isAdmin: false, isAssignmentWaived: true },
         clientId: result.id,
         occurredAt: result.occurred_at,
         clockOffsetMs: Date.parse(result.occurred_at) - Date.parse(storedCommand.occurred_at),
-      });
+      };
+      requireAccess(authorContext, definition.access);
+      definition.decide(storedCommand, authorContext);
     },
 
     describe: () => 'Apply a rejected change',

@@ -1,5 +1,6 @@
+import type { CommandContext } from '../../decision/context';
+import { Rejection } from '../../decision/rejection';
 import type { CommandResult, Resolution } from '../../rows/command-results';
-import { Rejection, type CommandContext } from '../definition';
 
 function createAlreadyResolvedRejection(): Rejection {
   return new Rejection('already_resolved', 'That change has already been dealt with');

@@ -1,7 +1,8 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireText } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { describeProduct } from '../../rows/descriptions';
 import { ADJUSTMENT_TYPES, type Movement } from '../../rows/stock';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeProduct } from '../descriptions';
-import { requireManager, requireText } from '../guards';
 
 export const MISSING_REVIEW_NOTE_MESSAGE = 'Say what you found';
 
@@ -16,9 +17,11 @@ export function isAdjustment({ type }: Pick<Movement, 'type'>): boolean {
 
 /** Records that a manager looked into an adjustment. It changes neither stock nor the score. */
 export const reviewMovement: CommandDefinition<ReviewMovementPayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ movement_id, note }, context) {
     const { rows } = context;
-    requireManager(context);
     const movement = rows.getRow('movements', movement_id);
     const existingReview = rows.getRow('movement_reviews', movement_id);
     if (!movement) throw new Rejection('not_found', 'That movement was not found');

@@ -1,11 +1,11 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireBin, requireQuantity, requireValid } from '../../decision/guards';
+import { validateReasonNote } from '../../decision/reason-note';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
-import { formatSignedQuantity } from '../../quantity';
-import { trimToNull } from '../../text';
-import type { CommandDefinition } from '../definition';
-import { describeBinProduct } from '../descriptions';
-import { requireBin, requireQuantity, requireValid } from '../guards';
-import { validateReasonNote } from '../reason-note';
+import { formatSignedQuantity } from '../../primitives/quantity';
+import { trimToNull } from '../../primitives/text';
+import { describeBinProduct } from '../../rows/descriptions';
 
 export const ADJUST_REASONS = ['damaged', 'found', 'lost', 'correction', 'other'] as const;
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
@@ -18,6 +18,9 @@ export interface AdjustPayload extends AlreadyCountedPayload {
 }
 
 export const adjust: CommandDefinition<AdjustPayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide({ bin_id, qty_delta, reason, note, already_counted_line_ids }, context) {
     requireQuantity(qty_delta, 'nonZero');
     requireValid(validateReasonNote(reason, note));

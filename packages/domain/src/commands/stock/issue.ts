@@ -1,10 +1,11 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
+import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
-import { trimToNull } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeBinLines } from '../descriptions';
-import { mapLines } from '../guards';
+import { describeBinLines } from '../../rows/descriptions';
 import { requireSourceLines, type BinLine } from './source-lines';
 
 export interface IssuePayload extends AlreadyCountedPayload {
@@ -21,6 +22,9 @@ export function normalizeJobNumber(text: string | null | undefined): string | nu
 }
 
 export const issue: CommandDefinition<IssuePayload> = {
+  access: 'member',
+  needsConnection: false,
+
   decide(command, context) {
     const property =
       command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);

@@ -1,6 +1,7 @@
+import type { CommandContext } from '../../decision/context';
+import { mapLines, NO_LINES_MESSAGE, requireBin, requireQuantity } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { Bin } from '../../rows/stock';
-import { Rejection, type CommandContext } from '../definition';
-import { mapLines, NO_LINES_MESSAGE, requireBin, requireQuantity } from '../guards';
 
 /** A command line that takes `qty` out of a bin. */
 export interface BinLine {

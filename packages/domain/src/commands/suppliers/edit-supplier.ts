@@ -1,9 +1,11 @@
 import { normalizeEmail, validateEmail } from '../../accounts/credentials';
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireText, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { trimToNull } from '../../primitives/text';
+import { describeSupplier } from '../../rows/descriptions';
 import type { Supplier } from '../../rows/purchasing';
-import { trimToNull } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeSupplier } from '../descriptions';
-import { requireManager, requireText, requireValid } from '../guards';
 import { requireSupplier } from './supplier-guards';
 
 export interface SupplierFields {
@@ -26,8 +28,10 @@ function putSupplier({ rows }: CommandContext, supplier: Supplier): void {
 }
 
 export const createSupplier: CommandDefinition<SupplierFields & { supplier_id: string }> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide({ supplier_id: id, name, email, account_number = null, instructions = null }, context) {
-    requireManager(context);
     if (context.rows.getRow('suppliers', id))
       throw new Rejection('conflict', 'This supplier was already added');
     putSupplier(context, { id, name, email, account_number, instructions, archived: false });
@@ -40,8 +44,10 @@ export const createSupplier: CommandDefinition<SupplierFields & { supplier_id: s
 export const updateSupplier: CommandDefinition<
   Partial<SupplierFields> & { supplier_id: string; archived?: boolean }
 > = {
+  access: 'manager',
+  needsConnection: ({ archived }) => archived !== undefined,
+
   decide(command, context) {
-    requireManager(context);
     const supplier = requireSupplier(context, command.supplier_id);
     const {
       name = supplier.name,

@@ -1,10 +1,11 @@
-import { LIMITS } from '../../limits';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireLines, requireProduct, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { validatePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
-import { formatCount, trimToNull } from '../../text';
-import { Rejection, type CommandDefinition } from '../definition';
-import { describeSupplier } from '../descriptions';
-import { mapLines, requireLines, requireManager, requireProduct, requireValid } from '../guards';
+import { LIMITS } from '../../primitives/limits';
+import { formatCount, trimToNull } from '../../primitives/text';
+import { describeSupplier } from '../../rows/descriptions';
 import { requireActiveSupplier } from './supplier-guards';
 
 /** An absent field keeps its value while the supplier stays the same, and is cleared when it changes. */
@@ -21,8 +22,10 @@ export interface SetProductSuppliersPayload {
 }
 
 export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> = {
+  access: 'manager',
+  needsConnection: false,
+
   decide({ supplier_id, lines }, context) {
-    requireManager(context);
     if (supplier_id !== null) requireActiveSupplier(context, supplier_id);
     requireLines(lines, 'Choose at least one part');
     if (lines.length > LIMITS.linesPerCommand) {

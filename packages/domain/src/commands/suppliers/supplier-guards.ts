@@ -1,5 +1,6 @@
+import type { CommandContext } from '../../decision/context';
+import { Rejection } from '../../decision/rejection';
 import type { Supplier } from '../../rows/purchasing';
-import { Rejection, type CommandContext } from '../definition';
 
 export function requireSupplier({ rows }: CommandContext, supplierId: string): Supplier {
   const supplier = rows.getRow('suppliers', supplierId);

@@ -1,10 +1,12 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { mapLines, requireLines } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { formatCount } from '../../primitives/text';
+import { describeTemplate } from '../../rows/descriptions';
 import type { VanTemplate } from '../../rows/templates';
-import { formatCount } from '../../text';
 import { moveBin } from '../bins/move-bin';
 import { setBins } from '../bins/set-bins';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeTemplate } from '../descriptions';
-import { mapLines, requireLines, requireManager } from '../guards';
 import { recordSetupEvent } from './setup-progress';
 import { requireActiveLocation, requireTemplate } from './template-guards';
 import { planTemplate, resolveTemplateLines, type PlannedLine } from './template-plan';
@@ -41,9 +43,11 @@ function applyLine(
 
 /** Adds missing bins and sets levels. It removes no bin, and never changes how much a location holds. */
 export const applyTemplate: CommandDefinition<ApplyTemplatePayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide(command, context) {
     const { rows } = context;
-    requireManager(context);
     const template = requireTemplate(context, command.template_id);
     if (template.revision_id !== command.revision_id)
       throw new Rejection('conflict', 'This template has been replaced. Check the preview again.');

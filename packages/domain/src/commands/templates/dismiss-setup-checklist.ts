@@ -1,11 +1,12 @@
-import type { CommandDefinition } from '../definition';
-import { requireAdmin } from '../guards';
+import type { CommandDefinition } from '../../decision/definition';
 import { recordSetupEvent } from './setup-progress';
 
 /** Hides the checklist on Home for every admin of the organization. */
 export const dismissSetupChecklist: CommandDefinition<object> = {
+  access: 'admin',
+  needsConnection: false,
+
   decide(_command, context) {
-    requireAdmin(context);
     recordSetupEvent(context.rows, 'checklist_dismissed_at', context.receivedAt);
   },
 

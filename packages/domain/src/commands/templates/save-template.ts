@@ -1,9 +1,9 @@
+import type { CommandDefinition } from '../../decision/definition';
+import { requireValid } from '../../decision/guards';
+import { compareText, formatCount, isSameName } from '../../primitives/text';
+import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { TemplateLine } from '../../rows/templates';
-import { compareText, formatCount, isSameName } from '../../text';
-import type { CommandDefinition } from '../definition';
-import { describeLocation } from '../descriptions';
-import { requireManager, requireValid } from '../guards';
 import { requireActiveLocation, requireTemplate } from './template-guards';
 
 const MAX_TEMPLATE_LINES = 2000;
@@ -40,9 +40,11 @@ export function buildTemplateLines(rows: RowReader, locationId: string): Templat
 
 /** Copies a location's shelves and levels into a new or existing template. */
 export const saveTemplate: CommandDefinition<SaveTemplatePayload> = {
+  access: 'manager',
+  needsConnection: true,
+
   decide({ template_id, name, location_id }, context) {
     const { rows } = context;
-    requireManager(context);
     if (rows.getRow('van_templates', template_id)) requireTemplate(context, template_id);
     requireValid(validateTemplateName(rows, template_id, name));
     requireActiveLocation(context, location_id);

@@ -1,8 +1,8 @@
-import { deriveId } from '../../ids';
+import { deriveId } from '../../primitives/ids';
+import type { Timestamp } from '../../primitives/time';
 import type { RowOverlay } from '../../rows/row-overlay';
 import type { RowReader } from '../../rows/row-store';
 import type { SetupEvent, SetupProgress } from '../../rows/templates';
-import type { Timestamp } from '../../time';
 
 const INITIAL_PROGRESS: SetupProgress = {
   id: deriveId('setup-progress'),

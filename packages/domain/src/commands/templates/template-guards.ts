@@ -1,7 +1,8 @@
+import type { CommandContext } from '../../decision/context';
+import { requireLocation } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { Location } from '../../rows/locations';
 import type { VanTemplate } from '../../rows/templates';
-import { Rejection, type CommandContext } from '../definition';
-import { requireLocation } from '../guards';
 
 export function requireTemplate({ rows }: CommandContext, templateId: string): VanTemplate {
   const template = rows.getRow('van_templates', templateId);

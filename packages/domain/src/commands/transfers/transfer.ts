@@ -1,13 +1,15 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { canAccessLocation, mapLines, requireAccess } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { AlreadyCountedPayload } from '../../ledger/already-counted';
-import { getOrCreateBin } from '../../ledger/bins';
+import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { postTransfer } from '../../ledger/post-transfer';
-import { sumQuantities } from '../../quantity';
+import { sumQuantities } from '../../primitives/quantity';
+import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
+import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import { trimToNull } from '../../text';
-import { Rejection, type CommandContext, type CommandDefinition } from '../definition';
-import { describeBinLines, describeProduct } from '../descriptions';
-import { canAccessLocation, mapLines, requireManager } from '../guards';
 import { requireSourceLines, type BinLine } from '../stock/source-lines';
 
 /**
@@ -50,12 +52,29 @@ function requireDestination({ rows, actor }: CommandContext, command: TransferPa
 }
 
 export const transfer: CommandDefinition<TransferPayload> = {
+  access: 'member',
+  // A manager's device does not hold other members' count lines.
+  needsConnection: ({ already_counted_line_ids = [] }) => already_counted_line_ids.length > 0,
+
+  prepare({ to_location_id, lines }, rows) {
+    // A device holds no bins of a drop-off location, so the server chooses the shelf there.
+    if (!rows.getRow('locations', to_location_id)) return {};
+    return {
+      lines: lines.map((line) => {
+        const bin = rows.getRow('bins', line.bin_id);
+        return bin
+          ? { ...line, usual_shelf_code: getUsualShelfCode(rows, to_location_id, bin.product_id) }
+          : line;
+      }),
+    };
+  },
+
   decide(command, context) {
     const { lines } = requireSourceLines(context, command.lines, 'transfer');
     requireDestination(context, command);
     const { already_counted_line_ids = [] } = command;
     // Dating a transfer before two counts clears a variance in each location.
-    if (already_counted_line_ids.length > 0) requireManager(context);
+    if (already_counted_line_ids.length > 0) requireAccess(context, 'manager');
     mapLines(lines, ({ bin, qty }, index) => {
       const destinationBin = getOrCreateBin(context, {
         location_id: command.to_location_id,

@@ -1,4 +1,4 @@
 import { memo } from 'react';
-import { SearchScreen } from '@/features/products/search-screen';
+import { SearchScreen } from '@/features/parts/search-screen';
 
 export default memo(SearchScreen);

@@ -1,4 +1,4 @@
-import { BinsScreen } from '@/features/catalog/bins-screen';
+import { BinsScreen } from '@/features/parts/bins/bins-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', BinsScreen);

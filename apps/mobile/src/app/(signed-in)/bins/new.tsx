@@ -1,4 +1,4 @@
-import { NewBinScreen } from '@/features/catalog/new-bin-screen';
+import { NewBinScreen } from '@/features/parts/bins/new-bin-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', NewBinScreen);

@@ -1,4 +1,4 @@
-import { CatalogScreen } from '@/features/catalog/catalog-screen';
+import { CatalogScreen } from '@/features/parts/catalog-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', CatalogScreen);

@@ -1,4 +1,4 @@
-import { NewProductScreen } from '@/features/catalog/new-product-screen';
+import { NewProductScreen } from '@/features/parts/new-product-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', NewProductScreen);

@@ -1,4 +1,4 @@
-import { EditPropertyScreen } from '@/features/catalog/edit-property-screen';
+import { EditPropertyScreen } from '@/features/properties/edit-property-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', EditPropertyScreen);

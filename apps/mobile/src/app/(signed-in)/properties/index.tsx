@@ -1,4 +1,4 @@
-import { PropertiesScreen } from '@/features/catalog/properties-screen';
+import { PropertiesScreen } from '@/features/properties/properties-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', PropertiesScreen);

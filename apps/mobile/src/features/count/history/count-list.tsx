@@ -1,7 +1,7 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { formatMoney } from '@fti/domain/money';
-import { formatCount, joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { CountSummary } from '@fti/domain/wire/counts';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

@@ -1,6 +1,6 @@
 import { COUNT_REVIEW_DURATION } from '@fti/domain/fleet/thresholds';
+import { addDuration } from '@fti/domain/primitives/time';
 import type { CycleCount } from '@fti/domain/rows/counts';
-import { addDuration } from '@fti/domain/time';
 import type { Tone } from '@/ui/tokens';
 
 export interface CountStatus {

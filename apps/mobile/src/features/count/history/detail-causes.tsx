@@ -1,7 +1,7 @@
 import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Bin } from '@fti/domain/rows/stock';
-import { formatCount } from '@fti/domain/text';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';

@@ -1,4 +1,4 @@
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';

@@ -1,7 +1,7 @@
-import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/quantity';
+import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { CountLine, RecordedEntry } from '@fti/domain/rows/counts';
-import { MOVEMENT_TYPE_LABELS, type Movement } from '@fti/domain/rows/stock';
-import { formatDateTime } from '@fti/domain/time';
+import { getMovementTypeLabel, type Movement } from '@fti/domain/rows/stock';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -20,7 +20,7 @@ function describeExplanation(snapshot: Snapshot, movement: Movement): string {
   const label =
     type === 'count_adjust'
       ? 'An earlier count'
-      : `${MOVEMENT_TYPE_LABELS[type]}${reason ? ` (${reason})` : ''}`;
+      : `${getMovementTypeLabel(type)}${reason ? ` (${reason})` : ''}`;
   return `${label} ${formatSignedQuantity(qty_delta)}, recorded ${formatDateTime(received_at)} by ${getMemberName(snapshot, member_id)}`;
 }
 

@@ -1,5 +1,5 @@
-import { FIELD_LABELS, KIND_FIELDS, type ImportField } from '@fti/domain/imports/fields';
-import { joinDetails } from '@fti/domain/text';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { FIELD_LABELS, KIND_FIELDS, type ImportField } from '@fti/domain/wire/import-fields';
 import type { FieldSource, ImportColumn } from '@fti/domain/wire/imports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';

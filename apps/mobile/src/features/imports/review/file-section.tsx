@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
-import { FIELD_LABELS, type ImportField } from '@fti/domain/imports/fields';
-import { LOCATION_KIND_LABELS } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
+import { getLocationKindLabel } from '@fti/domain/rows/locations';
+import { FIELD_LABELS, type ImportField } from '@fti/domain/wire/import-fields';
 import type { DecimalMark, DecimalQuestion } from '@fti/domain/wire/imports';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -72,7 +72,7 @@ function LocationQuestion({ preview, options, onChangeOptions }: ReviewProps): R
   const locations = preview.unknown_locations;
   const locationCount = formatCount(locations.length, 'location');
   const names = locations.slice(0, MAX_LISTED_LOCATIONS).map(({ name, kind }) => {
-    const kindLabel = LOCATION_KIND_LABELS[kind].toLowerCase();
+    const kindLabel = getLocationKindLabel(kind).toLowerCase();
     return name.toLowerCase().includes(kindLabel) ? name : `${name} (${kindLabel})`;
   });
   const nameList = names.join(', ') + (locations.length > names.length ? ' and more' : '');

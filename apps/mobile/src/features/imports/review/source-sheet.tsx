@@ -1,10 +1,15 @@
-import { FIELD_LABELS, IDENTITY_FIELDS, isNumberField, type ImportField } from '@fti/domain/imports/fields';
-import { filterByWords, joinDetails } from '@fti/domain/text';
+import { filterByWords, joinDetails } from '@fti/domain/primitives/text';
+import {
+  FIELD_LABELS,
+  IDENTITY_FIELDS,
+  isNumberField,
+  type ImportField,
+} from '@fti/domain/wire/import-fields';
 import type { FieldSource, ImportColumn } from '@fti/domain/wire/imports';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
-import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
@@ -62,7 +67,7 @@ function LocationSuggestions({
       {locations.slice(0, MAX_SUGGESTION_COUNT).map(({ id, name, kind }) => (
         <ListRow
           key={id}
-          icon={LOCATION_GLYPHS[kind]}
+          icon={getLocationGlyph(kind)}
           title={name}
           onPress={() => onSelect({ value: name })}
         />

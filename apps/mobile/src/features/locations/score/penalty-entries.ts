@@ -1,7 +1,9 @@
-import { describeProduct } from '@fti/domain/commands/descriptions';
 import { FREE_REDUCTION_HOURS } from '@fti/domain/commands/corrections/correct-issue';
-import { formatMoney } from '@fti/domain/money';
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
+import { describeProduct } from '@fti/domain/rows/descriptions';
 import type { ScoreExplanation } from '@fti/domain/score/explanation';
 import { POINTS_PER_ISSUE, POINTS_PER_RECEIPT, type PenaltyKey } from '@fti/domain/score/penalties';
 import {
@@ -11,8 +13,6 @@ import {
   type PenaltyRecord,
   type ReceiptRecord,
 } from '@fti/domain/score/records';
-import { capitalizeText, joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 /** A record that costs points, in the user's words. */

@@ -1,6 +1,6 @@
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate, formatDateTime } from '@fti/domain/primitives/time';
 import { formatPenalty } from '@fti/domain/score/penalties';
-import { joinDetails } from '@fti/domain/text';
-import { formatDate, formatDateTime } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

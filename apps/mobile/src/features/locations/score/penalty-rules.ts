@@ -1,5 +1,5 @@
 import { FREE_REDUCTION_HOURS } from '@fti/domain/commands/corrections/correct-issue';
-import { formatMoney } from '@fti/domain/money';
+import { formatMoney } from '@fti/domain/primitives/money';
 import type { ScoreExplanation } from '@fti/domain/score/explanation';
 import {
   PENALTY_CAPS,

@@ -1,6 +1,6 @@
+import { formatDate } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
 import { calculateTrendChange } from '@fti/domain/score/trend';
-import { formatDate } from '@fti/domain/time';
 import type { ReactNode } from 'react';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { Column, Row } from '@/ui/layout';

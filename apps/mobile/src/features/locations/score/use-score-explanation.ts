@@ -1,6 +1,6 @@
-import { calculateValue, sumValues } from '@fti/domain/money';
+import { calculateValue, sumValues } from '@fti/domain/primitives/money';
+import type { Timestamp } from '@fti/domain/primitives/time';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
-import type { Timestamp } from '@fti/domain/time';
 import { useMemo } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';

@@ -1,8 +1,8 @@
-import { describeLocation, describeProduct } from '@fti/domain/commands/descriptions';
-import { calculateValue, formatMoney } from '@fti/domain/money';
-import { formatQuantity, formatSignedQuantity } from '@fti/domain/quantity';
+import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { Organization } from '@fti/domain/rows/organization';
-import { joinDetails } from '@fti/domain/text';
 import { DateTime } from 'luxon';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';

@@ -1,7 +1,7 @@
-import { describeLocation, describeProduct, describeProperty } from '@fti/domain/commands/descriptions';
+import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
 import { formatLocalDate, formatPeriod, isLocalDate } from '@fti/domain/reports/period';
+import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import { MOVEMENT_TYPE_LABELS } from '@fti/domain/rows/stock';
-import { capitalizeText, joinDetails } from '@fti/domain/text';
 import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';

@@ -1,5 +1,5 @@
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
-import { compareText, joinDetails } from '@fti/domain/text';
+import { compareText, joinDetails } from '@fti/domain/primitives/text';
 import { NO_PROPERTY, type MovementFilter } from '@fti/domain/wire/history';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

@@ -1,4 +1,4 @@
-import { formatCount } from '@fti/domain/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import { selectsBins, type MovementFilter } from '@fti/domain/wire/history';
 import { router, useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';

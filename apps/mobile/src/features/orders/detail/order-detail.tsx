@@ -1,6 +1,6 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { findProductBins } from '@fti/domain/ledger/bins';
 import type { Product } from '@fti/domain/rows/catalog';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { Order } from '@fti/domain/rows/orders';
-import { formatDateTime } from '@fti/domain/time';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';

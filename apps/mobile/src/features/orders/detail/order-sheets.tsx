@@ -1,4 +1,4 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { useState, type ReactNode } from 'react';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';

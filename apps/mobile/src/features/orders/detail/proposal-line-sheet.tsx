@@ -1,15 +1,16 @@
-import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/money';
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
-import { formatQuantity } from '@fti/domain/quantity';
+import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { OrderLine } from '@fti/domain/rows/orders';
 import type { Bin } from '@fti/domain/rows/stock';
-import { joinDetails } from '@fti/domain/text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -42,14 +43,14 @@ function describeCost({ unit_cost }: Product, quantity: number, currency: string
 
 export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineSheetProps): ReactNode {
   const { product, bin, line, initialQuantity = 1 } = part;
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const showToast = useShowToast();
   const [qty, setQty] = useState(line?.qty_ordered ?? initialQuantity);
   const roundedQuantity = roundUpToPacks(snapshot, product, qty);
   const queueChange = useAction(async (command: CommandInput, verb: string) => {
-    await client.queueCommands([command]);
+    await submitCommand(command);
     onClose();
     showToast({ message: `${verb} ${product.name}` });
   });

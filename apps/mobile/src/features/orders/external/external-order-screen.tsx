@@ -1,7 +1,7 @@
-import { calculateValue, formatMoney, sumValues } from '@fti/domain/money';
 import { describePacks } from '@fti/domain/orders/packs';
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { joinDetails } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useClient } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { StockLine } from '@/shared/stock/stock-lines';
 import { useShowToast } from '@/ui/toast';
 
@@ -15,7 +15,7 @@ export function validateExternalOrder({ lines }: ExternalOrderValues): string | 
 }
 
 export function useExternalOrderForm(defaultLocationId: string): DraftForm<ExternalOrderValues> {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
   return useDraftForm<ExternalOrderValues>({
     draftKey: `external-order.${defaultLocationId}`,
@@ -29,7 +29,7 @@ export function useExternalOrderForm(defaultLocationId: string): DraftForm<Exter
         reference,
         lines: lines.map(({ productId, qty }) => ({ product_id: productId, qty })),
       };
-      await client.queueCommands([{ kind: 'create_external_order', client_id: clientId, ...payload }], key);
+      await submitCommand({ kind: 'create_external_order', client_id: clientId, ...payload }, key);
       router.replace(`/orders/${payload.order_id}`);
       showToast({ message: 'Order saved. It is now in Receive Orders.' });
     },

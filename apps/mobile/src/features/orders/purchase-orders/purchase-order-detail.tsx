@@ -1,9 +1,9 @@
-import { formatMoney } from '@fti/domain/money';
 import { formatPacks } from '@fti/domain/orders/packs';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasing';
-import { formatCount, joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import type { PurchaseOrderDetail as Detail } from '@fti/domain/wire/purchase-orders';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';

@@ -1,17 +1,21 @@
-import { formatMoney } from '@fti/domain/money';
-import type { MailFailure, PurchaseOrder } from '@fti/domain/rows/purchasing';
-import { joinDetails } from '@fti/domain/text';
-import { formatDate } from '@fti/domain/time';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
+import type { MailFailure, PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
 import { useFastPolling } from '@/shared/use-fast-polling';
-import { Badge } from '@/ui/badge';
+import { Badge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 
-const MAIL_FAILURE_TEXTS: Record<MailFailure, { label: string; tone: Tone; title: string; message: string }> =
+const getMailFailureTexts = createLookup<
+  MailFailure,
+  { label: string; tone: Tone; title: string; message: string }
+>(
   {
     unreachable: {
       label: 'Email delayed',
@@ -32,7 +36,20 @@ const MAIL_FAILURE_TEXTS: Record<MailFailure, { label: string; tone: Tone; title
       message:
         'Sending was interrupted, or the server was restored from a backup. Ask the supplier if they have it, then email it or mark it as sent.',
     },
-  };
+  },
+  { label: 'Not sent', tone: 'danger', title: 'Not sent', message: 'Update the app to see why.' },
+);
+
+const getStatusBadge = createLookup<PurchaseOrderStatus, BadgeProps>(
+  {
+    unsent: { label: 'Not sent', tone: 'danger' },
+    queued: { label: 'Sending', tone: 'accent' },
+    sending: { label: 'Sending', tone: 'accent' },
+    sent: { label: 'Sent', tone: 'success' },
+    cancelled: { label: 'Withdrawn' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 function getMailFailure({ status, mail_failure }: PurchaseOrder): MailFailure | null {
   return mail_failure ?? (status === 'unsent' ? 'unconfirmed' : null);
@@ -45,18 +62,12 @@ export function useMailPolling(purchaseOrders: readonly PurchaseOrder[]): void {
 
 export function MailFailureNotice({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
   const failure = getMailFailure(purchaseOrder);
-  return failure && <Notice {...MAIL_FAILURE_TEXTS[failure]} />;
+  return failure && <Notice {...getMailFailureTexts(failure)} />;
 }
 
 export function PurchaseOrderBadge({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
   const failure = getMailFailure(purchaseOrder);
-  if (failure) return <Badge {...MAIL_FAILURE_TEXTS[failure]} />;
-  if (purchaseOrder.status === 'sent') return <Badge label="Sent" tone="success" />;
-  return purchaseOrder.status === 'cancelled' ? (
-    <Badge label="Withdrawn" />
-  ) : (
-    <Badge label="Sending" tone="accent" />
-  );
+  return <Badge {...(failure ? getMailFailureTexts(failure) : getStatusBadge(purchaseOrder.status))} />;
 }
 
 interface PurchaseOrderRowProps {

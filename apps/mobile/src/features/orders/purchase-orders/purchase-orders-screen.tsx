@@ -1,4 +1,4 @@
-import { compareTimestamps } from '@fti/domain/time';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { PurchaseOrderPage } from '@fti/domain/wire/purchase-orders';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';

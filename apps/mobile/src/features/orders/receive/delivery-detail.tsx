@@ -1,11 +1,12 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import { router } from 'expo-router';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorNotice } from '@/ui/notice';
@@ -26,11 +27,11 @@ function explainUnreceivableOrder(order: Order | undefined): string {
 /** The form for one delivery, or the reason why its order cannot be received. */
 export function DeliveryDetail(props: DeliveryFormOptions & { isPane: boolean }): ReactNode {
   const { orderId, rejected, isPane, onSaved } = props;
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const order = snapshot.getRow('orders', orderId);
   const discardRejection = useAction(async (clientId: string) => {
-    await client.queueCommands([{ kind: 'discard_rejection', rejected_client_id: clientId }]);
+    await submitCommand({ kind: 'discard_rejection', rejected_client_id: clientId });
     onSaved();
   });
   if (order && isAwaitingDelivery(order)) {

@@ -1,6 +1,6 @@
 import { describePacks } from '@fti/domain/orders/packs';
-import { formatQuantity } from '@fti/domain/quantity';
-import { joinDetails } from '@fti/domain/text';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from '@/data/hooks/use-client';

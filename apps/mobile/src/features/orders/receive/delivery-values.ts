@@ -1,7 +1,12 @@
 import type { DeliveryLine, ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-order';
 import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
-import { addQuantities, formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/quantity';
-import { capitalizeText, formatCount } from '@fti/domain/text';
+import {
+  addQuantities,
+  formatQuantity,
+  subtractQuantities,
+  sumQuantities,
+} from '@fti/domain/primitives/quantity';
+import { capitalizeText, formatCount } from '@fti/domain/primitives/text';
 import type { LineView } from '../order-views';
 
 export interface DeliveryEntry {

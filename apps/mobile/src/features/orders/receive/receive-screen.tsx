@@ -1,7 +1,7 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { compareTimestamps, formatDateTime } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
-import { compareTimestamps, formatDateTime } from '@fti/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';

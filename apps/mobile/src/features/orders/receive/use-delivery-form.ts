@@ -2,8 +2,9 @@ import type { ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-or
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { useMemo } from 'react';
 import type { Action } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { useShowToast } from '@/ui/toast';
 import { listLineViews } from '../order-views';
@@ -37,7 +38,7 @@ interface DeliveryValues {
 }
 
 export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOptions): DeliveryFormState {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const lineViews = useMemo(
@@ -66,7 +67,7 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
       already_counted_line_ids: countQuestions.alreadyCountedLineIds,
     };
     const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
-    await client.queueCommands([{ kind: 'receive_order', ...envelope, ...payload }], draft.key);
+    await submitCommand({ kind: 'receive_order', ...envelope, ...payload }, draft.key);
     onSaved();
     showToast({ message: summarizeDelivery(submittedViews, 'received', 'wrote off') });
   }

@@ -1,6 +1,6 @@
-import { LIMITS } from '@fti/domain/limits';
-import { formatQuantity } from '@fti/domain/quantity';
-import { capitalizeText, trimToNull } from '@fti/domain/text';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { capitalizeText, trimToNull } from '@fti/domain/primitives/text';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';

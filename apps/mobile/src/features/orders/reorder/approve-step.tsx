@@ -1,7 +1,7 @@
 import { MAX_ORDERS_PER_APPROVAL } from '@fti/domain/commands/orders/approve-order';
-import { groupByKey, type Group } from '@fti/domain/group-by-key';
-import { formatMoney, sumAmounts } from '@fti/domain/money';
-import { formatCount, joinDetails } from '@fti/domain/text';
+import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
+import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';

@@ -1,6 +1,6 @@
-import type { Group } from '@fti/domain/group-by-key';
-import { formatMoney, sumAmounts } from '@fti/domain/money';
-import { formatQuantity } from '@fti/domain/quantity';
+import type { Group } from '@fti/domain/primitives/group-by-key';
+import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
 import type { IdSet } from '@/shared/use-id-set';

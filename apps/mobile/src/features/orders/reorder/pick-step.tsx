@@ -1,4 +1,3 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import {
   allocateStock,
   buildPickList,
@@ -8,10 +7,11 @@ import {
   type Allocation,
   type PickListEntry,
 } from '@fti/domain/orders/pick-list';
-import { formatQuantity } from '@fti/domain/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { formatCount } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Warehouse from 'lucide-react-native/icons/warehouse';

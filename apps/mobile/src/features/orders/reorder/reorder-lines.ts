@@ -1,14 +1,14 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { calculateAmount } from '@fti/domain/money';
 import { isUnplacedOrder } from '@fti/domain/orders/delivery';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
 import { findActiveSupplier } from '@fti/domain/orders/product-suppliers';
+import { calculateAmount } from '@fti/domain/primitives/money';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { compareText } from '@fti/domain/text';
 import { listLineViews, type LineView } from '../order-views';
 
 export interface ReorderLine extends LineView {

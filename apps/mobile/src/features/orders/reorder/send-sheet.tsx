@@ -1,12 +1,12 @@
-import type { Group } from '@fti/domain/group-by-key';
-import { LIMITS } from '@fti/domain/limits';
-import { formatMoney, sumAmounts } from '@fti/domain/money';
+import type { Group } from '@fti/domain/primitives/group-by-key';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Supplier } from '@fti/domain/rows/purchasing';
-import { formatCount } from '@fti/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useOrganization } from '@/data/hooks/use-client';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
@@ -31,7 +31,7 @@ interface SendSheetProps {
 export function SendSheet({ supplierOrders, onClose }: SendSheetProps): ReactNode {
   const { platform, replica } = useClient();
   const { currency } = useOrganization();
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const requestMail = useRequestMail();
   const [note, setNote] = useState('');
   const [drafts] = useState(() => supplierOrders.map((order) => ({ ...order, id: platform.generateId() })));
@@ -39,7 +39,7 @@ export function SendSheet({ supplierOrders, onClose }: SendSheetProps): ReactNod
     for (const { id, supplier, lines } of drafts) {
       if (!replica.snapshot.getValue().getRow('purchase_orders', id)) {
         const order_line_ids = lines.map(({ line }) => line.id);
-        await sendCommand({
+        await submitCommand({
           kind: 'create_purchase_order',
           purchase_order_id: id,
           supplier_id: supplier.id,

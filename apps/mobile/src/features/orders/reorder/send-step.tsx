@@ -1,7 +1,7 @@
-import { groupByKey } from '@fti/domain/group-by-key';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { compareText, formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { addDuration, compareTimestamps } from '@fti/domain/primitives/time';
 import type { Product } from '@fti/domain/rows/catalog';
-import { compareText, formatCount, joinDetails } from '@fti/domain/text';
-import { addDuration, compareTimestamps } from '@fti/domain/time';
 import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useMemo, useState, type ReactNode } from 'react';

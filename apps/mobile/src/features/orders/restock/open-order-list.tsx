@@ -1,8 +1,8 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { compareText } from '@fti/domain/primitives/text';
+import { compareTimestamps } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
-import { compareText } from '@fti/domain/text';
-import { compareTimestamps } from '@fti/domain/time';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useMemo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

@@ -1,6 +1,6 @@
 import { findOrderLines } from '@fti/domain/orders/order-lines';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
-import { compareTimestamps } from '@fti/domain/time';
 import type { PastOrderPage } from '@fti/domain/wire/orders';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';

@@ -1,10 +1,10 @@
-import { formatMoney } from '@fti/domain/money';
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { convertToStockUnits, isReturnLine, sumLineAmounts } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
-import { joinDetails } from '@fti/domain/text';
-import { formatDateTime } from '@fti/domain/time';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,9 +15,9 @@ import { Figure } from '@/ui/figure';
 import { DetailRow, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
-import { describeLinePrice } from '../receipt-text';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
+import { describeLinePrice } from '../receipt-text';
 
 function AcceptedLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const snapshot = useSnapshot();

@@ -7,6 +7,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '@/data/hooks/use-client';
+import { useFastPolling } from '@/shared/use-fast-polling';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -17,7 +18,6 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { ReceiptLayout } from '../receipt-layout';
 import type { PhotoSource } from '../receipt-photo';
-import { useFastPolling } from '@/shared/use-fast-polling';
 import { DiscardPhotoButton } from './discard-photo-button';
 
 type Stage = 'waiting' | ReceiptStatus;

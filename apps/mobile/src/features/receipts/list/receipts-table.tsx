@@ -1,7 +1,7 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
-import { formatMoney } from '@fti/domain/money';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatDateTime } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
-import { formatDateTime } from '@fti/domain/time';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';

@@ -1,9 +1,9 @@
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { findPrintedPackQuantity } from '@fti/domain/receipts/printed-wording';
 import { isReturnLine } from '@fti/domain/receipts/receipt';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { Badge } from '@/ui/badge';

@@ -1,7 +1,8 @@
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
-import { formatUnitCost } from '@fti/domain/money';
-import { formatSignedQuantity } from '@fti/domain/quantity';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import { formatUnitCost } from '@fti/domain/primitives/money';
+import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { convertToStockUnits } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -23,11 +24,14 @@ import { RowGroup } from '@/ui/panel';
 import { createDecidedLine, findLineProduct, isUndecided, type DraftLine } from './review-values';
 
 const NEW_PRODUCT_LABEL = 'New off-catalog part';
-const MATCH_LABELS: Record<MatchSource, string> = {
-  code: 'Matched by code',
-  history: 'Matched as last time',
-  name: 'Matched by name',
-};
+const getMatchLabel = createLookup<MatchSource, string>(
+  {
+    code: 'Matched by code',
+    history: 'Matched as last time',
+    name: 'Matched by name',
+  },
+  'Matched',
+);
 
 export interface LineMatchProps {
   draftLine: DraftLine;
@@ -70,7 +74,7 @@ function ChosenProductRow({
       }
       onPress={onPress}
     >
-      {matchSource && <Badge label={MATCH_LABELS[matchSource]} tone="success" />}
+      {matchSource && <Badge label={getMatchLabel(matchSource)} tone="success" />}
     </ListRow>
   );
 }

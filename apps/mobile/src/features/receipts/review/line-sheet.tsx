@@ -1,6 +1,6 @@
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
-import { formatUnitCost, validateUnitCost } from '@fti/domain/money';
-import { formatQuantity, parseDecimal } from '@fti/domain/quantity';
+import { formatUnitCost, validateUnitCost } from '@fti/domain/primitives/money';
+import { formatQuantity, parseDecimal } from '@fti/domain/primitives/quantity';
 import { convertToStockUnits } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { useForm, useSelector } from '@tanstack/react-form';

@@ -1,7 +1,8 @@
-import type { Catalog } from '@fti/domain/barcode-lookup';
+import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { formatCount } from '@fti/domain/primitives/text';
 import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
 import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
 import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
@@ -9,7 +10,6 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { formatCount } from '@fti/domain/text';
 import type { StockChange } from '@/shared/stock/count-questions';
 
 export interface DraftLine {

@@ -1,5 +1,5 @@
+import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import { DEFAULT_SHELF_CODE } from '@fti/domain/shelf-code';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listShelfCodes } from '@/data/queries/bins';

@@ -1,5 +1,5 @@
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
-import { formatMoney } from '@fti/domain/money';
+import { formatMoney } from '@fti/domain/primitives/money';
 import { sumLineAmounts } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReactNode } from 'react';

@@ -1,11 +1,12 @@
-import { describeLocation } from '@fti/domain/commands/descriptions';
 import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import { formatCount } from '@fti/domain/primitives/text';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
-import { formatCount } from '@fti/domain/text';
 import { useState } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
@@ -49,7 +50,7 @@ function findRejectedClientId(snapshot: Snapshot, receipt: Receipt): string | un
 
 /** A review resumes from the member's rejected acceptance of the receipt, if there is one, and replaces it. */
 export function useReviewForm(receipt: Receipt): ReviewForm {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const [rejectedClientId] = useState(() => findRejectedClientId(snapshot, receipt));
@@ -67,8 +68,8 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
   async function queueAcceptance(clientId: string, draftKey: string): Promise<void> {
     const envelope = { client_id: clientId, replaces_client_id: rejectedClientId };
     const already_counted_line_ids = countQuestions.alreadyCountedLineIds;
-    await client.queueCommands(
-      [{ kind: 'accept_receipt', ...envelope, ...payload, already_counted_line_ids }],
+    await submitCommand(
+      { kind: 'accept_receipt', ...envelope, ...payload, already_counted_line_ids },
       draftKey,
     );
     navigateBack();

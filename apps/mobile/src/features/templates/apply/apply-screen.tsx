@@ -1,5 +1,5 @@
+import { formatCount } from '@fti/domain/primitives/text';
 import type { VanTemplate } from '@fti/domain/rows/templates';
-import { formatCount } from '@fti/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';

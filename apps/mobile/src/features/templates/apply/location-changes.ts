@@ -1,6 +1,6 @@
 import { planTemplate, type ResolvedLines } from '@fti/domain/commands/templates/template-plan';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount, joinDetails } from '@fti/domain/text';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 /** How one location differs from a template, in bins. */

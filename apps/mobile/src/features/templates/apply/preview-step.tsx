@@ -1,12 +1,12 @@
 import { resolveTemplateLines } from '@fti/domain/commands/templates/template-plan';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
 import type { VanTemplate } from '@fti/domain/rows/templates';
-import { formatCount } from '@fti/domain/text';
 import Van from 'lucide-react-native/icons/van';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
-import { LOCATION_GLYPHS } from '@/shared/pickers/location-picker';
+import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { DelayedButton } from '@/ui/delayed-button';
@@ -124,7 +124,7 @@ export function PreviewStep({
         getKey={(item) => item.location.id}
         renderItem={(item) => (
           <ListRow
-            icon={LOCATION_GLYPHS[item.location.kind]}
+            icon={getLocationGlyph(item.location.kind)}
             title={item.location.name}
             subtitle={describeChanges(item)}
             onPress={() => setOpenLocation(item.location)}

@@ -2,7 +2,7 @@ import { getMaxLocationsPerCommand } from '@fti/domain/commands/templates/apply-
 import type { VanTemplate } from '@fti/domain/rows/templates';
 import { useState } from 'react';
 import { useAction, type Action } from '@/data/hooks/use-action';
-import { useSendCommand } from '@/data/hooks/use-send-command';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 
 /** In locations. */
 export interface ApplyProgress {
@@ -17,14 +17,14 @@ export interface ApplyAction extends Action<[locationIds: string[], movesBins: b
 
 /** Sends one short command after another, so that technicians' pushes are decided in between. */
 export function useApplyTemplate(template: VanTemplate): ApplyAction {
-  const sendCommand = useSendCommand();
+  const submitCommand = useSubmitCommand();
   const [progress, setProgress] = useState<ApplyProgress>();
   const action = useAction(async (locationIds: string[], movesBins: boolean) => {
     const totalCount = locationIds.length;
     const chunkSize = getMaxLocationsPerCommand(template);
     for (let appliedCount = 0; appliedCount < totalCount; appliedCount += chunkSize) {
       setProgress({ appliedCount, totalCount });
-      await sendCommand({
+      await submitCommand({
         kind: 'apply_template',
         template_id: template.id,
         revision_id: template.revision_id,

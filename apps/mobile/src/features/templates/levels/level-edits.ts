@@ -1,6 +1,6 @@
 import type { SetBinLevelsPayload } from '@fti/domain/commands/bins/set-bin-levels';
 import { validateLevels } from '@fti/domain/commands/bins/set-bins';
-import { formatQuantity, parseOptionalDecimal } from '@fti/domain/quantity';
+import { formatQuantity, parseOptionalDecimal } from '@fti/domain/primitives/quantity';
 import type { Bin } from '@fti/domain/rows/stock';
 
 export const LEVEL_NAMES = ['min_level', 'max_level'] as const;

@@ -1,5 +1,5 @@
-import { formatQuantity } from '@fti/domain/quantity';
-import { joinDetails } from '@fti/domain/text';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import { memo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 import type { BinView } from '@/data/queries/bins';

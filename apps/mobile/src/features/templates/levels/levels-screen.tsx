@@ -1,5 +1,5 @@
+import { filterByWords, formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { filterByWords, formatCount } from '@fti/domain/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getBinSearchText } from '@/data/queries/bins';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
-import { LOCATION_GLYPHS, toLocationOption } from '@/shared/pickers/location-picker';
+import { getLocationGlyph, toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { Button, IconButton } from '@/ui/button';
@@ -31,7 +31,7 @@ function LocationButton({ location }: { location: Location }): ReactNode {
     <>
       <Button
         label="Location"
-        icon={LOCATION_GLYPHS[location.kind]}
+        icon={getLocationGlyph(location.kind)}
         variant="onBrand"
         onPress={() => setIsOpen(true)}
       />

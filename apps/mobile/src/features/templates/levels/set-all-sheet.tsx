@@ -1,6 +1,6 @@
 import { validateLevels } from '@fti/domain/commands/bins/set-bins';
-import { parseOptionalDecimal } from '@fti/domain/quantity';
-import { formatCount } from '@fti/domain/text';
+import { parseOptionalDecimal } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';

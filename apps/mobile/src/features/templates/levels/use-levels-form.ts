@@ -1,10 +1,11 @@
-import { LIMITS } from '@fti/domain/limits';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
-import { formatCount } from '@fti/domain/text';
 import { useCallback, useMemo } from 'react';
 import type { Action } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
@@ -28,7 +29,7 @@ export interface LevelsForm {
 }
 
 export function useLevelsForm(location: Location): LevelsForm {
-  const client = useClient();
+  const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const binViews = useMemo(
@@ -52,7 +53,7 @@ export function useLevelsForm(location: Location): LevelsForm {
     validate: ({ edits }) => validateEdits(edits),
     async onSubmit({ edits }, draft) {
       const lines = buildLevelLines(bins, edits);
-      await client.queueCommands([{ kind: 'set_bin_levels', client_id: draft.clientId, lines }], draft.key);
+      await submitCommand({ kind: 'set_bin_levels', client_id: draft.clientId, lines }, draft.key);
       navigateBack();
       showToast({ message: `Changed the levels of ${formatCount(lines.length, 'bin')} in ${location.name}` });
     },

@@ -1,4 +1,4 @@
-import { EditBinScreen } from '@/features/catalog/edit-bin-screen';
+import { EditBinScreen } from '@/features/parts/bins/edit-bin-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', EditBinScreen);

@@ -1,1 +1,1 @@
-export { BinScreen as default } from '@/features/bins/bin-screen';
+export { BinScreen as default } from '@/features/parts/bins/bin-screen';

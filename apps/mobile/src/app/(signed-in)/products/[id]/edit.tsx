@@ -1,4 +1,4 @@
-import { EditProductScreen } from '@/features/catalog/edit-product-screen';
+import { EditProductScreen } from '@/features/parts/edit-product-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
 export default restrictToRole('manager', EditProductScreen);

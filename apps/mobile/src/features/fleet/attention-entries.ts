@@ -1,0 +1,174 @@
+import { compareAttentionItems } from '@fti/domain/fleet/attention';
+import { sumItemValues, type AttentionItem, type AttentionKind } from '@fti/domain/fleet/attention-item';
+import { UNSYNCED_AFTER_DAYS } from '@fti/domain/fleet/thresholds';
+import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
+import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
+import { formatAge } from './fleet-formats';
+
+interface Description {
+  title: string;
+  subtitle: string;
+  /** The screen on which it is fixed. */
+  href: string;
+}
+
+interface EntryFields extends Pick<AttentionItem, 'kind' | 'value'>, Omit<Description, 'href'> {
+  key: string;
+}
+
+type LinkEntry = EntryFields & { href: string };
+export type GroupEntry = EntryFields & { entries: LinkEntry[] };
+export type AttentionEntry = LinkEntry | GroupEntry;
+
+interface ItemFacts extends AttentionItem {
+  rows: RowReader;
+  /** Empty when the item spans locations. */
+  locationName: string;
+  /** Empty when the item has no `since`. */
+  age: string;
+}
+
+function buildReceiptsHref({ recordCount, recordId, locationId }: ItemFacts): string {
+  return recordCount === 1 ? `/receipts/${recordId}` : `/receipts?location=${locationId}`;
+}
+
+function describeOldest({ recordCount, age }: Pick<ItemFacts, 'recordCount' | 'age'>): string {
+  return recordCount === 1 ? age : `oldest ${age}`;
+}
+
+const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
+  stuck_purchase_order({ rows, recordId }) {
+    const purchaseOrder = rows.getRow('purchase_orders', recordId);
+    return {
+      title: 'Purchase order not sent',
+      subtitle: joinDetails(purchaseOrder?.number, purchaseOrder?.supplier_name),
+      href: `/purchase-orders?id=${recordId}`,
+    };
+  },
+  rejected_changes({ rows, recordId, recordCount, age }) {
+    const result = rows.getRow('command_results', recordId);
+    return {
+      title: formatCount(recordCount, 'rejected change'),
+      subtitle: joinDetails(
+        result && rows.getRow('members', result.member_id)?.display_name,
+        describeOldest({ recordCount, age }),
+      ),
+      href: `/rejections?view=open&selected=${recordId}`,
+    };
+  },
+  overdue_receipts: (facts) => ({
+    title: formatCount(facts.recordCount, 'overdue receipt'),
+    subtitle: joinDetails(facts.locationName, `scanned ${facts.age}`),
+    href: buildReceiptsHref(facts),
+  }),
+  due_receipts: (facts) => ({
+    title: `${formatCount(facts.recordCount, 'receipt')} nearing ${RECEIPT_DEADLINE_HOURS} h`,
+    subtitle: joinDetails(
+      facts.locationName,
+      facts.since && `due ${formatDateTime(getReceiptDeadline(facts.since))}`,
+    ),
+    href: buildReceiptsHref(facts),
+  }),
+  proposals: ({ recordCount, locationName, age }) => ({
+    title: `${formatCount(recordCount, 'proposal')} to approve`,
+    subtitle: locationName ? joinDetails(locationName, age) : `Oldest ${age}`,
+    href: '/reorder',
+  }),
+  unplaced_orders: ({ recordCount, locationName }) => ({
+    title: `${formatCount(recordCount, 'order')} to send`,
+    subtitle: locationName ? joinDetails(locationName, 'approved') : 'Approved, not yet ordered',
+    href: '/reorder?step=send',
+  }),
+  late_orders: ({ recordCount, recordId, locationName, age }) => ({
+    title: formatCount(recordCount, 'late order'),
+    subtitle: joinDetails(locationName, `sent ${age}`),
+    href: `/orders/${recordId}`,
+  }),
+  issues_without_property: ({ recordCount, recordId, locationName, age }) => ({
+    title: `${formatCount(recordCount, 'issue')} with no property`,
+    subtitle: joinDetails(locationName, describeOldest({ recordCount, age })),
+    href: `/issues/${recordId}`,
+  }),
+  large_adjustments: ({ recordCount, recordId, locationName }) => ({
+    title: formatCount(recordCount, 'large adjustment'),
+    subtitle: joinDetails(locationName, 'not reviewed'),
+    href: `/movements/${recordId}`,
+  }),
+  large_drop_offs: ({ recordCount, recordId, locationName }) => ({
+    title: formatCount(recordCount, 'large drop-off'),
+    subtitle: joinDetails(`From ${locationName}`, 'count the bin it went to'),
+    href: `/movements/${recordId}`,
+  }),
+  abandoned_counts: ({ recordCount, recordId, locationName }) => ({
+    title: formatCount(recordCount, 'abandoned count'),
+    subtitle: joinDetails(locationName, 'needs a recount'),
+    href: `/counts/${recordId}`,
+  }),
+  unsynced_van: ({ locationId, locationName, age }) => ({
+    title: `${locationName} has not synced`,
+    subtitle: age ? `Last synced ${age}` : 'No sync on record',
+    href: `/locations/${locationId}`,
+  }),
+  uncounted_van: ({ locationId, locationName, age }) => ({
+    title: `${locationName} needs a count`,
+    subtitle: age ? `Last full count ${age}` : 'No full count on record',
+    href: `/count?location=${locationId}`,
+  }),
+  unpriced_parts: ({ recordCount }) => ({
+    title: formatCount(recordCount, 'unpriced part'),
+    subtitle: 'Left out of stock value and losses',
+    href: '/products?view=unpriced',
+  }),
+  duplicate_part: ({ rows, recordId, mergeIntoId }) => ({
+    title: 'Likely duplicate part',
+    subtitle: describeProduct(rows, recordId),
+    href: `/products/${recordId}/edit?merge_into=${mergeIntoId}`,
+  }),
+  duplicate_property: ({ rows, recordId, mergeIntoId }) => ({
+    title: 'Likely duplicate property',
+    subtitle: describeProperty(rows, recordId),
+    href: `/properties/${recordId}?merge_into=${mergeIntoId}`,
+  }),
+};
+
+/** These kinds can apply to every van or part at once, so several of one kind share a row. */
+const GROUP_TEXTS: Partial<Record<AttentionKind, { titleSuffix: string; subtitle: string }>> = {
+  unsynced_van: { titleSuffix: 'vans have not synced', subtitle: `No sync in ${UNSYNCED_AFTER_DAYS} days` },
+  uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No full count in ${SCORE_WINDOW_DAYS} days` },
+  duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode or name' },
+  duplicate_property: { titleSuffix: 'likely duplicate properties', subtitle: 'Same label and address' },
+};
+
+function collapseEntries(entries: Group<LinkEntry>): AttentionEntry[] {
+  const { kind } = entries[0];
+  const texts = GROUP_TEXTS[kind];
+  if (!texts || entries.length === 1) return entries;
+  const title = `${entries.length.toLocaleString()} ${texts.titleSuffix}`;
+  return [{ key: kind, kind, title, subtitle: texts.subtitle, value: sumItemValues(entries), entries }];
+}
+
+/** Words `items` as rows, largest money first. An item of several records opens its largest. */
+export function listAttentionEntries(
+  rows: RowReader,
+  items: AttentionItem[],
+  now: Timestamp,
+): AttentionEntry[] {
+  const entries = items.map((item): LinkEntry => {
+    const { kind, value, recordId, locationId, since } = item;
+    const locationName = locationId ? describeLocation(rows, locationId) : '';
+    const description = DESCRIBERS[kind]({
+      ...item,
+      rows,
+      locationName,
+      age: since ? formatAge(since, now) : '',
+    });
+    return { key: `${kind}.${recordId}`, kind, value, ...description };
+  });
+  return groupByKey(entries, (entry) => entry.kind)
+    .flatMap(collapseEntries)
+    .sort(compareAttentionItems);
+}

@@ -1,0 +1,95 @@
+import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
+import { LIMITS } from '@fti/domain/primitives/limits';
+import { parseUnitCost } from '@fti/domain/primitives/money';
+import { useForm } from '@tanstack/react-form';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '@/shared/product-fields';
+import { Button } from '@/ui/button';
+import { CheckboxRow } from '@/ui/checkbox-row';
+import { FormTextField } from '@/ui/form';
+import { Column } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
+
+interface ProductFormProps {
+  title: string;
+  initialFields: ProductFields;
+  onSubmit: (fields: ProductFields) => Promise<void>;
+  /** Shown under the fields. */
+  children?: ReactNode;
+}
+
+export function ProductForm({ title, initialFields, onSubmit, children }: ProductFormProps): ReactNode {
+  const { name, sku, barcode, unit, unit_cost, off_catalog } = initialFields;
+  const form = useForm({
+    defaultValues: {
+      name,
+      sku,
+      unit,
+      off_catalog,
+      barcode: barcode ?? '',
+      unit_cost: unit_cost === 0 ? '' : String(unit_cost),
+    },
+    onSubmit: ({ value }) =>
+      onSubmit({
+        ...value,
+        barcode: value.barcode || null,
+        unit_cost: parseUnitCost(value.unit_cost),
+      }),
+  });
+  const submit = useAction(() => form.handleSubmit());
+  const footer = (
+    <>
+      <ErrorNotice message={submit.error} />
+      <Button label="Save part" onPress={submit.run} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <Column gap="lg">
+        <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
+          {(field) => <FormTextField field={field} label="Name" />}
+        </form.Field>
+        <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
+          {(field) => (
+            <UnitCostField
+              field={field}
+              hint="What you pay for one. Past movements keep the cost they had."
+            />
+          )}
+        </form.Field>
+        <form.Field name="unit" validators={PRODUCT_VALIDATORS.unit}>
+          {(field) => <UnitField field={field} />}
+        </form.Field>
+        <form.Field name="sku">
+          {(field) => (
+            <FormTextField
+              field={field}
+              label="SKU"
+              hint={sku === '' ? 'Leave it blank to have one made' : undefined}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              maxLength={LIMITS.codeLength}
+            />
+          )}
+        </form.Field>
+        <form.Field name="barcode">{(field) => <OptionalBarcodeField field={field} />}</form.Field>
+        <form.Field name="off_catalog">
+          {(field) => (
+            <RowGroup>
+              <CheckboxRow
+                title="Off-catalog"
+                subtitle="Bought on the road, and not a part you normally stock"
+                isChecked={field.state.value}
+                onChange={field.handleChange}
+              />
+            </RowGroup>
+          )}
+        </form.Field>
+      </Column>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
+import type { Product } from '@fti/domain/rows/catalog';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
+import { router, useLocalSearchParams } from 'expo-router';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import { useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getCurrentLocation } from '@/data/queries/locations';
+import { ProductResults } from '@/shared/pickers/product-results';
+import { Scanner } from '@/shared/scanner/scanner';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Divider } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { SplitView } from '@/ui/split-view';
+import { SearchField } from '@/ui/text-field';
+import { useIsDesk } from '@/ui/theme';
+import { ProductActions } from './product-actions';
+import { ProductDetails } from './product-details';
+
+export function SearchScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const isDesk = useIsDesk();
+  const { selected } = useLocalSearchParams<{ selected?: string }>();
+  const selectedProduct = isDesk && selected ? getCurrentRow(snapshot, 'products', selected) : undefined;
+  const [query, setQuery] = useState('');
+
+  function openProduct(product: Product): void {
+    if (isDesk) router.setParams({ selected: product.id });
+    else router.push(`/products/${product.id}`);
+  }
+
+  function openExactMatch(): void {
+    const [match, ...otherMatches] = findCodeMatches(snapshot, query);
+    if (match && otherMatches.length === 0) openProduct(match.product);
+  }
+
+  const searchBar = (
+    <Scanner isCompact onProduct={openProduct}>
+      <SearchField
+        label="Name, SKU or barcode"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={openExactMatch}
+      />
+    </Scanner>
+  );
+  const list = (
+    <>
+      {isDesk && <Column padding="md">{searchBar}</Column>}
+      {isDesk && <Divider />}
+      <ProductResults
+        showsAllLocations
+        query={query}
+        locationId={getCurrentLocation(snapshot)?.id}
+        selectedId={selectedProduct?.id}
+        onSelect={openProduct}
+      />
+    </>
+  );
+  const detail = selectedProduct ? (
+    <ProductDetails product={selectedProduct} actions={<ProductActions product={selectedProduct} />} />
+  ) : (
+    <EmptyState icon={PackageSearch} title="Choose a part" message="Its details and bins appear here." />
+  );
+  return (
+    <Screen isTab isWide title="Product Search" layout="fill" footer={!isDesk && searchBar}>
+      <SplitView list={list} detail={detail} />
+    </Screen>
+  );
+}

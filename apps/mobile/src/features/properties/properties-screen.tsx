@@ -1,0 +1,74 @@
+import { formatCount } from '@fti/domain/primitives/text';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getPropertySearchText, listProperties } from '@/data/queries/properties';
+import { ARCHIVE_VIEW_OPTIONS, type ArchiveView } from '@/shared/archive-view';
+import { NewPropertySheet } from '@/shared/pickers/new-property-sheet';
+import { useWordFilter } from '@/shared/use-word-filter';
+import { PendingBadge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { FilterBar } from '@/ui/filter-bar';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { VirtualList } from '@/ui/virtual-list';
+
+export function PropertiesScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const [query, setQuery] = useState('');
+  const [view, setView] = useState<ArchiveView>('active');
+  const [isCreating, setIsCreating] = useState(false);
+  const viewProperties = useMemo(
+    () =>
+      view === 'active'
+        ? listProperties(snapshot)
+        : snapshot
+            .listRows('properties')
+            .filter(({ archived, replaced_by }) => archived && replaced_by === null),
+    [snapshot, view],
+  );
+  const properties = useWordFilter(viewProperties, query, getPropertySearchText);
+  const closeSheet = (): void => setIsCreating(false);
+  return (
+    <Screen
+      layout="fill"
+      title="Properties"
+      subtitle={formatCount(properties.length, 'property', 'properties')}
+      footer={<Button label="New property" icon={Plus} onPress={() => setIsCreating(true)} />}
+    >
+      <FilterBar
+        searchLabel="Filter properties"
+        query={query}
+        onChangeQuery={setQuery}
+        options={ARCHIVE_VIEW_OPTIONS}
+        view={view}
+        onChangeView={setView}
+      />
+      <VirtualList
+        items={properties}
+        getKey={(property) => property.id}
+        renderItem={({ id, label, address_text }) => (
+          <ListRow
+            icon={MapPin}
+            title={label}
+            subtitle={address_text}
+            onPress={() => router.push(`/properties/${id}`)}
+          >
+            {snapshot.isPending('properties', id) && <PendingBadge />}
+          </ListRow>
+        )}
+        empty={
+          <EmptyState
+            icon={MapPin}
+            title="No properties here"
+            message="Add one now, or let technicians add them as they issue parts."
+          />
+        }
+      />
+      {isCreating && <NewPropertySheet initialLabel={query} onCreate={closeSheet} onClose={closeSheet} />}
+    </Screen>
+  );
+}

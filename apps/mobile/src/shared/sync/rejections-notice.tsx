@@ -1,0 +1,25 @@
+import { formatCount } from '@fti/domain/primitives/text';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { listOwnOpenRejections } from '@/data/queries/rejections';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+
+export function RejectionsNotice(): ReactNode {
+  const rejectionCount = listOwnOpenRejections(useSnapshot()).length;
+  if (rejectionCount === 0) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={`${formatCount(rejectionCount, 'change needs', 'changes need')} your attention`}
+    >
+      <Button
+        label="Resolve"
+        variant="secondary"
+        shape="compact"
+        onPress={() => router.navigate('/settings')}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,113 @@
+import type { MailedCode } from '@fti/domain/accounts/code-link';
+import { addDuration } from '@fti/domain/primitives/time';
+import { INVITATION_LIFETIME } from '@fti/domain/wire/members';
+import { PASSWORD_RESET_LIFETIME } from '@fti/domain/wire/session';
+import type { DurationLike } from 'luxon';
+import type { Connection } from '../../infrastructure/db/connection';
+import type { Job } from '../../infrastructure/jobs/job';
+import type { Mail } from '../../infrastructure/mail/mailer';
+import type { Services } from '../../infrastructure/services/services';
+import { buildInvitationMail, buildPasswordResetMail } from './code-mails';
+import { generateCode, hashCode, type CodeTable } from './codes';
+
+/** The worker's backoff levels off at about 6 hours, so a mail is retried for about 10 days. */
+const MAX_MAIL_ATTEMPTS = 50;
+
+interface MailPayload {
+  mail_id: string;
+}
+
+interface CodeDelivery extends MailPayload {
+  table: CodeTable;
+  email: string;
+  lifetime: DurationLike;
+  buildMail: (mailedCode: MailedCode) => Mail;
+}
+
+function queryAsOwner<Row extends object>(
+  { database }: Services,
+  sql: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return database.runAsOwner((connection) => connection.query<Row>(sql, values));
+}
+
+/**
+ * Generates the code at the moment of sending, so it is in no job payload and an SMTP outage uses none of its
+ * lifetime. A failure revokes the code, because a mail server's log or bounce can quote it.
+ */
+async function deliverCode(services: Services, delivery: CodeDelivery): Promise<void> {
+  const { table, mail_id, email, lifetime, buildMail } = delivery;
+  const updateRow = (assignments: string, values: unknown[]): Promise<object[]> =>
+    queryAsOwner(services, `update ${table} set ${assignments} where mail_id = $1`, [mail_id, ...values]);
+  const mailedCode = { email, code: generateCode() };
+  const now = services.clock.now().toISOString();
+  await updateRow('code_hash = $2, expires_at = $3', [
+    await hashCode(mailedCode),
+    addDuration(now, lifetime),
+  ]);
+  try {
+    await services.mailer.sendMail(buildMail(mailedCode));
+  } catch (error) {
+    await updateRow('code_hash = null, has_mail_failed = true', []);
+    throw error;
+  }
+  await updateRow('sent_at = $2', [now]);
+}
+
+export const sendInvitationJob: Job = {
+  name: 'send_invitation',
+  async run(services, payload) {
+    const { mail_id } = payload as MailPayload;
+    const [invitation] = await queryAsOwner<{
+      email: string;
+      display_name: string;
+      organization_name: string;
+    }>(
+      services,
+      `select email, display_name, organizations.name as organization_name
+       from invitations join organizations using (org_id) where mail_id = $1 and sent_at is null`,
+      [mail_id],
+    );
+    if (!invitation) return;
+    await deliverCode(services, {
+      table: 'invitations',
+      mail_id,
+      email: invitation.email,
+      lifetime: INVITATION_LIFETIME,
+      buildMail: (mailedCode) => buildInvitationMail(services.config, mailedCode, invitation),
+    });
+  },
+};
+
+export const sendPasswordResetJob: Job = {
+  name: 'send_password_reset',
+  async run(services, payload) {
+    const { mail_id } = payload as MailPayload;
+    const [reset] = await queryAsOwner<{ email: string }>(
+      services,
+      'select email from password_resets join users using (email) where mail_id = $1 and sent_at is null',
+      [mail_id],
+    );
+    if (!reset) {
+      await queryAsOwner(services, 'delete from password_resets where mail_id = $1 and sent_at is null', [
+        mail_id,
+      ]);
+      return;
+    }
+    await deliverCode(services, {
+      table: 'password_resets',
+      mail_id,
+      email: reset.email,
+      lifetime: PASSWORD_RESET_LIFETIME,
+      buildMail: (mailedCode) => buildPasswordResetMail(services.config, mailedCode),
+    });
+  },
+};
+
+export async function enqueueCodeMail(connection: Connection, job: Job, mailId: string): Promise<void> {
+  const payload: MailPayload = { mail_id: mailId };
+  await connection.query('select enqueue_job($1, $2, $3)', [job.name, payload, MAX_MAIL_ATTEMPTS]);
+}
+
+export const ACCOUNT_JOBS: Job[] = [sendInvitationJob, sendPasswordResetJob];

@@ -1,0 +1,48 @@
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import {
+  NO_ORGANIZATION_MESSAGE,
+  SIGN_IN_LIFETIME,
+  type SessionResponse,
+  type SignInRequest,
+} from '@fti/domain/wire/session';
+import type { FastifyReply } from 'fastify';
+import { Duration } from 'luxon';
+import { HttpError } from '../../infrastructure/http/http-error';
+import type { ServerConfig } from '../../infrastructure/runtime/config';
+import type { Services } from '../../infrastructure/services/services';
+import { signAccessToken } from './authentication';
+import type { Session } from './sessions';
+
+export const COOKIE_NAME = 'sign_in_token';
+
+export function buildCookieOptions(config: ServerConfig): CookieSerializeOptions {
+  return {
+    path: '/session',
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: config.publicUrl.startsWith('https:'),
+    maxAge: Duration.fromObject(SIGN_IN_LIFETIME).as('seconds'),
+  };
+}
+
+export function createNoOrganizationError(): HttpError {
+  return new HttpError(403, 'no_organization', NO_ORGANIZATION_MESSAGE);
+}
+
+/** Also sets the cookie on `reply`, unless `tokenDelivery` is `body`. */
+export function buildSessionResponse(
+  { config, clock }: Services,
+  reply: FastifyReply,
+  session: Session,
+  tokenDelivery: SignInRequest['token_delivery'],
+): SessionResponse {
+  const usesCookie = tokenDelivery !== 'body';
+  if (usesCookie) reply.setCookie(COOKIE_NAME, session.signInToken, buildCookieOptions(config));
+  return {
+    token: signAccessToken(reply.server, clock, session.id, session.member),
+    sign_in_token: usesCookie ? undefined : session.signInToken,
+    expires_at: session.expiresAt,
+    email: session.email,
+    member: session.member,
+  };
+}

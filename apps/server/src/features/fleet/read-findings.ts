@@ -1,0 +1,96 @@
+import { COUNT_REVIEW_DURATION, LARGE_MOVEMENT_VALUE } from '@fti/domain/fleet/thresholds';
+import { addDuration } from '@fti/domain/primitives/time';
+import { getWindowStart } from '@fti/domain/score/window';
+import { FINDING_KINDS, type Finding, type FindingKind } from '@fti/domain/wire/fleet';
+import type { Transaction } from '../../infrastructure/db/transaction';
+
+/**
+ * Selects the rows of `table` that the server received in the score's window. `offset 0` keeps one index range
+ * per location, where the planner might otherwise scan the whole history.
+ */
+function buildWindowQuery(table: string, condition: string, locationTable = 'locations'): string {
+  return `(
+    select candidate.* from ${locationTable} location, lateral (
+      select * from ${table} where location_id = location.id and received_at > $1 and ${condition} offset 0
+    ) candidate)`;
+}
+
+const IS_LARGE = 'abs(qty_delta) * unit_cost >= $2';
+
+/** Adds `net.value`: the absolute value of `movement` less its reversals. */
+const NET_VALUE_JOIN = `
+  cross join lateral (
+    select abs(movement.qty_delta + coalesce(sum(qty_delta), 0)) * movement.unit_cost as value
+    from movements where reverses_movement_id = movement.id
+  ) net`;
+
+const ISSUES_SQL = `
+  select location_id, id, occurred_at,
+    (select -sum(qty_delta * unit_cost) from movements where issue_id = issue.id) as value
+  from ${buildWindowQuery('issues', 'property_id is null and undone_at is null')} issue`;
+
+const MANUAL_ADJUSTMENTS_SQL = `
+  select location_id, id, occurred_at, net.value
+  from ${buildWindowQuery('movements', `type = 'adjust' and reverses_movement_id is null and ${IS_LARGE}`)} movement
+  ${NET_VALUE_JOIN}
+  where net.value >= $2 and not exists (select from movement_reviews where id = movement.id)`;
+
+// A line's variance is net of the late movements that explain it. Its record is its first movement.
+const COUNT_ADJUSTMENTS_SQL = `
+  select location_id, posted.ids[1], counted_at, abs(variance) * unit_cost
+  from ${buildWindowQuery('count_lines', 'variance <> 0 and not needs_recount and abs(variance) * unit_cost >= $2')} line
+  cross join lateral (
+    select array_agg(id order by version, id) as ids from movements where count_line_id = line.id
+  ) posted
+  where posted.ids is not null and not exists (select from movement_reviews where id = any (posted.ids))`;
+
+// Nobody signs for a drop-off, so it is unverified until its bin is counted. It is listed under its source.
+const DROP_OFFS_SQL = `
+  select paired_location_id as location_id, movement.id, occurred_at, net.value
+  from ${buildWindowQuery('movements', `type = 'transfer_in' and ${IS_LARGE}`, 'drop_offs')} movement
+  join locations destination on destination.id = movement.location_id
+  join members on members.id = member_id
+  join bins on bins.id = bin_id
+  ${NET_VALUE_JOIN}
+  where net.value >= $2 and paired_location_id <> destination.id
+    and members.role = 'technician' and member_id <> all (destination.assigned_member_ids)
+    and not exists (
+      select from bins counted_bin
+      where (counted_bin.id = bins.id or counted_bin.id = bins.replaced_by) and last_counted_at >= occurred_at)`;
+
+// A count stays abandoned while any of its bins has no later count.
+const ABANDONED_COUNTS_SQL = `
+  select cycle_count.location_id, cycle_count.id, cycle_count.submitted_at as occurred_at,
+    sum(abs(counted - system) * unit_cost) as value
+  from ${buildWindowQuery('cycle_counts', 'confirmed_at is null and submitted_at < $3')} cycle_count
+  cross join jsonb_to_recordset(lines)
+    as entry (bin_id uuid, counted numeric, system numeric, unit_cost numeric, counted_at timestamptz)
+  cross join lateral (select archived, last_counted_at from bins where id = bin_id offset 0) bin
+  where not bin.archived and (bin.last_counted_at is null or bin.last_counted_at < counted_at)
+  group by 1, 2, 3`;
+
+/**
+ * Each selects `location_id`, `id`, `occurred_at` and `value`. $1 is the start of the score's window, $2 the
+ * least value that is large, and $3 the time before which an unconfirmed count is abandoned.
+ */
+const RECORD_QUERIES: Record<FindingKind, string> = {
+  issues_without_property: ISSUES_SQL,
+  large_adjustments: `${MANUAL_ADJUSTMENTS_SQL} union all ${COUNT_ADJUSTMENTS_SQL}`,
+  large_drop_offs: DROP_OFFS_SQL,
+  abandoned_counts: ABANDONED_COUNTS_SQL,
+};
+
+const FINDINGS_SQL = FINDING_KINDS.map(
+  (kind) => `
+    select '${kind}' as kind, location_id, count(*) as record_count, coalesce(sum(value), 0) as value,
+      (array_agg(id order by value desc, id))[1] as largest_record_id, min(occurred_at) as oldest_at
+    from (${RECORD_QUERIES[kind]} offset 0) records group by location_id`,
+).join(' union all ');
+
+export function readFindings(transaction: Transaction): Promise<Finding[]> {
+  return transaction.query<Finding>(FINDINGS_SQL, [
+    getWindowStart(transaction.now),
+    LARGE_MOVEMENT_VALUE,
+    addDuration(transaction.now, { minutes: -COUNT_REVIEW_DURATION.minutes }),
+  ]);
+}

@@ -1,0 +1,39 @@
+import type { MovementQuery } from '@fti/domain/wire/history';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { idField } from '../../infrastructure/http/fields';
+import { idParamsSchema, type IdRoute } from '../../infrastructure/http/id-route';
+import { createManagerHook } from '../../infrastructure/http/manager-hook';
+import type { Services } from '../../infrastructure/services/services';
+import { readIssueRows, readMovementRows } from './linked-rows';
+import { readInvestigationPage, readMovementPage } from './read-pages';
+import { movementFilterSchema } from './schemas';
+
+const movementQuerySchema = Joi.object<MovementQuery>({
+  location_id: idField.optional(),
+  bin_id: idField.optional(),
+  before: idField.optional(),
+}).or('location_id', 'bin_id');
+
+/** History that devices do not keep: older than 30 days, or of a location that a manager is not assigned to. */
+export function registerHistoryRoutes(app: FastifyInstance, { database }: Services): void {
+  app.get<{ Querystring: MovementQuery }>(
+    '/api/movements',
+    { schema: { querystring: movementQuerySchema } },
+    ({ user, query }) => database.read(user, (transaction) => readMovementPage(transaction, query)),
+  );
+  app.get<{ Querystring: MovementQuery }>(
+    '/api/investigation',
+    {
+      onRequest: createManagerHook(database),
+      schema: { querystring: movementFilterSchema.keys({ before: idField.optional() }) },
+    },
+    ({ user, query }) => database.read(user, (transaction) => readInvestigationPage(transaction, query)),
+  );
+  app.get<IdRoute>('/api/movements/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readMovementRows(transaction, params.id)),
+  );
+  app.get<IdRoute>('/api/issues/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
+    database.read(user, (transaction) => readIssueRows(transaction, params.id)),
+  );
+}

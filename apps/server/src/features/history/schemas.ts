@@ -1,0 +1,30 @@
+import { isLocalDate, REVERSED_PERIOD_MESSAGE, type Period } from '@fti/domain/reports/period';
+import { MOVEMENT_TYPES } from '@fti/domain/rows/stock';
+import { MOVEMENT_TYPE_GROUPS, NO_PROPERTY, type MovementFilter } from '@fti/domain/wire/history';
+import Joi from 'joi';
+import { codeField, idField, nameField, type FieldSchemas } from '../../infrastructure/http/fields';
+
+export const localDateField = Joi.string().custom((text: string, helpers) =>
+  isLocalDate(text) ? text : helpers.message({ custom: '{{#label}} must be a date such as 2027-01-31' }),
+);
+
+/** An object schema that refuses a `from` later than its `to`. */
+export const periodSchema = Joi.object().custom((period: Partial<Period>, helpers) =>
+  period.from && period.to && period.from > period.to
+    ? helpers.message({ custom: REVERSED_PERIOD_MESSAGE })
+    : period,
+);
+
+export const movementFilterSchema = periodSchema.keys({
+  from: localDateField.optional(),
+  to: localDateField.optional(),
+  location_id: idField.optional(),
+  bin_id: idField.optional(),
+  member_id: idField.optional(),
+  product_id: idField.optional(),
+  property_id: idField.allow(NO_PROPERTY).optional(),
+  job_number: codeField.optional(),
+  vendor: nameField.optional(),
+  reason: nameField.optional(),
+  type: Joi.valid(...MOVEMENT_TYPES, ...MOVEMENT_TYPE_GROUPS).optional(),
+} satisfies FieldSchemas<MovementFilter>);

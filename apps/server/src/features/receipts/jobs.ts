@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+import type { MatchedReading } from '@fti/domain/receipts/match-reading';
+import type { ReceiptReading } from '@fti/domain/receipts/reading';
+import { createJobCaller } from '../../infrastructure/db/transaction';
+import type { Job } from '../../infrastructure/jobs/job';
+import type { ReceiptReader } from '../../infrastructure/services/receipt-reader';
+import type { Services } from '../../infrastructure/services/services';
+import { matchToCatalog } from './match-to-catalog';
+import { getPhotoPath, type PhotoKey } from './photo-files';
+import { READ_RECEIPT_JOB_NAME, READING_TIMEOUT_MS, requeueStalledReadings } from './reading-queue';
+import { EMPTY_READING, MAX_READING_ATTEMPTS, recordReading, startReadingAttempt } from './reading-state';
+import { sanitizeReading } from './sanitize-reading';
+
+function readWithTimeout(reader: ReceiptReader, photo: Buffer): Promise<ReceiptReading> {
+  const reading = reader.readReceipt(photo);
+  let timer: NodeJS.Timeout;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      reject,
+      READING_TIMEOUT_MS,
+      new Error(`readReceipt exceeded ${READING_TIMEOUT_MS} ms`),
+    );
+  });
+  return Promise.race([reading, timeout]).finally(() => clearTimeout(timer));
+}
+
+async function readAndMatchPhoto(services: Services, key: PhotoKey): Promise<MatchedReading> {
+  const photo = await readFile(getPhotoPath(services.config, key));
+  const reading = sanitizeReading(await readWithTimeout(services.receiptReader, photo));
+  return matchToCatalog(services.database, key.org_id, reading);
+}
+
+/** The write lock is held only to change the status, never while reading or matching. */
+const readReceiptJob: Job = {
+  name: READ_RECEIPT_JOB_NAME,
+  isLongRunning: true,
+  async run(services, payload, { logger }) {
+    const { database } = services;
+    const key = payload as PhotoKey;
+    const caller = createJobCaller(key.org_id);
+    const attemptNumber = await database.write(caller, (transaction) =>
+      startReadingAttempt(transaction, key),
+    );
+    if (attemptNumber === undefined) return;
+    const reading = await readAndMatchPhoto(services, key).catch((error: unknown) => {
+      if (attemptNumber < MAX_READING_ATTEMPTS) throw error;
+      logger.error(`Receipt ${key.receipt_id} failed after ${attemptNumber} attempts: ${String(error)}`);
+      return EMPTY_READING;
+    });
+    await database.write(caller, (transaction) => recordReading(transaction, key, reading));
+  },
+};
+
+const requeueStalledReadingsJob: Job = {
+  name: 'requeue_stalled_readings',
+  schedule: '* * * * *',
+  run: requeueStalledReadings,
+};
+
+export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob];

@@ -1,0 +1,42 @@
+import { calculatePhotoSize, PHOTO_LIMITS } from '@fti/domain/receipts/photo';
+import sharp from 'sharp';
+import { HttpError } from '../../infrastructure/http/http-error';
+import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const JPEG_QUALITY = 90;
+
+// Bounds the memory of waiting and decoded photos, and leaves libuv threads free for file and password work.
+const enqueueDecode = createBoundedQueue({ maxRunning: 2, maxWaiting: 50 });
+
+/**
+ * Re-encodes an uploaded photo as an upright JPEG of the stored size. That drops all of its metadata, GPS
+ * position included. Throws a 4xx `HttpError` for input that a retry cannot fix.
+ */
+export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
+  // Only the header is read here, so an image with too many pixels is refused without being decoded.
+  const metadata =
+    upload.length > 0 &&
+    (await sharp(upload, { limitInputPixels: false })
+      .metadata()
+      .catch(() => undefined));
+  if (!metadata || !ACCEPTED_FORMATS.includes(metadata.format)) {
+    throw new HttpError(415, 'not_a_photo', 'That file is not a JPEG, PNG or WebP photo');
+  }
+  if (metadata.width * metadata.height > PHOTO_LIMITS.megapixels * 1_000_000) {
+    throw new HttpError(
+      413,
+      'photo_too_large',
+      `A photo can have at most ${PHOTO_LIMITS.megapixels} megapixels`,
+    );
+  }
+  const pipeline = sharp(upload, { autoOrient: true, failOn: 'error' })
+    .resize({ ...calculatePhotoSize(metadata.autoOrient), fit: 'fill' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY });
+  return enqueueDecode(() =>
+    pipeline.toBuffer().catch(() => {
+      throw new HttpError(422, 'photo_damaged', 'That photo is damaged or cut off. Take it again.');
+    }),
+  );
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { ServerConfig } from '../../infrastructure/runtime/config';
+
+/** Identifies one photo of a receipt. It is also the payload of the reading job. */
+export interface PhotoKey {
+  org_id: string;
+  receipt_id: string;
+  photo_id: string;
+}
+
+export function getPhotoPath({ dataDirectory }: ServerConfig, key: PhotoKey): string {
+  return join(dataDirectory, 'receipts', key.org_id, `${key.receipt_id}.${key.photo_id}.jpg`);
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  // Windows cannot fsync a directory.
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Writes `photo` to `path` atomically and durably, unless the file exists. Returns whether it was written. */
+export async function writePhotoFile(path: string, photo: Buffer): Promise<boolean> {
+  if (existsSync(path)) return false;
+  const directory = dirname(path);
+  const isNewDirectory = (await mkdir(directory, { recursive: true })) !== undefined;
+  const temporaryPath = `${path}.${randomUUID()}.tmp`;
+  try {
+    await writeFile(temporaryPath, photo, { flush: true });
+    await rename(temporaryPath, path);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+  await syncDirectory(directory);
+  if (isNewDirectory) await syncDirectory(dirname(directory));
+  return true;
+}

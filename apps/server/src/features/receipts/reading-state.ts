@@ -1,0 +1,71 @@
+import type { MatchedReading } from '@fti/domain/receipts/match-reading';
+import { buildLineKeys, isAwaitingReading } from '@fti/domain/receipts/receipt';
+import type { Receipt } from '@fti/domain/rows/receipts';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { WriteTransaction } from '../../infrastructure/db/transaction';
+import { updateRows } from '../../infrastructure/db/update-rows';
+import type { PhotoKey } from './photo-files';
+
+export const MAX_READING_ATTEMPTS = 3;
+
+/** Recording this marks the receipt as failed. */
+export const EMPTY_READING: MatchedReading = { vendor_text: null, lines: [] };
+
+/** Returns undefined once the photo has been read or retaken, or its receipt accepted. */
+function findUnreadReceipt(rows: RowReader, key: PhotoKey): Receipt | undefined {
+  const receipt = rows.getRow('receipts', key.receipt_id);
+  return receipt?.photo_id === key.photo_id && isAwaitingReading(receipt) ? receipt : undefined;
+}
+
+/**
+ * Returns the number of the attempt that starts, or undefined when none should. Attempts are counted before
+ * they run, so a photo that kills the worker also fails after `MAX_READING_ATTEMPTS`.
+ */
+export function startReadingAttempt(
+  transaction: WriteTransaction,
+  key: PhotoKey,
+): Promise<number | undefined> {
+  return updateRows(transaction, (rows) => {
+    const receipt = findUnreadReceipt(rows, key);
+    if (!receipt) return undefined;
+    if (receipt.reading_attempt_count >= MAX_READING_ATTEMPTS) {
+      rows.putRow('receipts', { ...receipt, status: 'failed' });
+      return undefined;
+    }
+    return rows.putRow('receipts', {
+      ...receipt,
+      status: 'parsing',
+      reading_attempt_count: receipt.reading_attempt_count + 1,
+      reading_updated_at: transaction.now,
+    }).reading_attempt_count;
+  });
+}
+
+/** Moves the receipt to `review`, or to `failed` when `reading` has no lines. A late reading is ignored. */
+export function recordReading(
+  transaction: WriteTransaction,
+  key: PhotoKey,
+  reading: MatchedReading,
+): Promise<void> {
+  return updateRows(transaction, (rows) => {
+    const receipt = findUnreadReceipt(rows, key);
+    if (!receipt) return;
+    rows.putRow('receipts', {
+      ...receipt,
+      status: reading.lines.length > 0 ? 'review' : 'failed',
+      vendor_text: reading.vendor_text,
+      total: reading.total ?? null,
+      subtotal: reading.subtotal ?? null,
+    });
+    for (const [index, line] of reading.lines.entries()) {
+      rows.putRow('receipt_lines', {
+        ...line,
+        ...buildLineKeys(receipt, index),
+        code: line.code ?? null,
+        accepted: false,
+        issued: false,
+        closed_at: null,
+      });
+    }
+  });
+}

@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+import fastifyMultipart from '@fastify/multipart';
+import { hasPhoto } from '@fti/domain/receipts/receipt';
+import type { ReceiptUploadResponse } from '@fti/domain/wire/receipts';
+import Joi from 'joi';
+import type { Caller } from '../../infrastructure/db/transaction';
+import { idField } from '../../infrastructure/http/fields';
+import { HttpError } from '../../infrastructure/http/http-error';
+import type { RouteGroup } from '../../infrastructure/http/route-group';
+import type { Services } from '../../infrastructure/services/services';
+import { normalizePhoto } from './normalize-photo';
+import { parseUpload } from './parse-upload';
+import { getPhotoPath, type PhotoKey } from './photo-files';
+import { findReceipt, readReceiptDetail } from './queries';
+import { storeUpload } from './store-upload';
+
+type PhotoParams = Omit<PhotoKey, 'org_id'>;
+
+async function readPhoto(
+  { config, database }: Services,
+  caller: Caller,
+  params: PhotoParams,
+): Promise<Buffer> {
+  const notFoundError = new HttpError(404, 'not_found', 'That photo is not available');
+  const receipt = await database.read(caller, (transaction) => findReceipt(transaction, params.receipt_id));
+  if (!receipt || !hasPhoto(receipt, params.photo_id)) throw notFoundError;
+  return readFile(getPhotoPath(config, { ...params, org_id: caller.org_id })).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ENOENT' ? notFoundError : error;
+    },
+  );
+}
+
+export const registerReceiptRoutes: RouteGroup = async (app, services) => {
+  // The multipart parser has a scope of its own, so other routes keep refusing that content type.
+  await app.register(async (scope) => {
+    await scope.register(fastifyMultipart);
+    scope.post('/receipts/upload', async (request): Promise<ReceiptUploadResponse> => {
+      const { upload, file } = await parseUpload(request);
+      const receipt = await storeUpload(services, request.user, upload, await normalizePhoto(file));
+      return { receipt_id: receipt.id, image_url: receipt.image_url };
+    });
+  });
+
+  app.get<{ Params: Pick<PhotoParams, 'receipt_id'> }>(
+    '/api/receipts/:receipt_id',
+    { schema: { params: Joi.object({ receipt_id: idField }) } },
+    ({ user, params }) =>
+      services.database.read(user, (transaction) => readReceiptDetail(transaction, params.receipt_id)),
+  );
+
+  app.get<{ Params: PhotoParams }>(
+    '/api/receipts/:receipt_id/photos/:photo_id',
+    { schema: { params: Joi.object({ receipt_id: idField, photo_id: idField }) } },
+    async ({ user, params }, reply) => {
+      const photo = await readPhoto(services, user, params);
+      return reply.type('image/jpeg').send(photo);
+    },
+  );
+};

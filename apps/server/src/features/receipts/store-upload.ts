@@ -1,0 +1,84 @@
+import { rm } from 'node:fs/promises';
+import { canAccessLocation } from '@fti/domain/decision/guards';
+import { hasPhoto, listReceiptLines } from '@fti/domain/receipts/receipt';
+import type { Location } from '@fti/domain/rows/locations';
+import type { Receipt } from '@fti/domain/rows/receipts';
+import type { ReceiptUpload } from '@fti/domain/wire/receipts';
+import { isDataRefusal, SessionRefusedError } from '../../infrastructure/db/errors';
+import type { Caller, Transaction, WriteTransaction } from '../../infrastructure/db/transaction';
+import { updateRows } from '../../infrastructure/db/update-rows';
+import { HttpError } from '../../infrastructure/http/http-error';
+import type { Services } from '../../infrastructure/services/services';
+import { getPhotoPath, writePhotoFile } from './photo-files';
+import { findReceipt } from './queries';
+import { enqueueReading } from './reading-queue';
+
+function createUnassignedError(): HttpError {
+  return new HttpError(403, 'location_unavailable', 'That location is not assigned to you');
+}
+
+/** A retake keeps the location, author and upload time of `previous`, and starts the reading afresh. */
+function buildReceipt({ actor, now }: Transaction, upload: ReceiptUpload, previous?: Receipt): Receipt {
+  return {
+    id: upload.receipt_id,
+    location_id: previous?.location_id ?? upload.location_id,
+    photo_id: upload.photo_id,
+    replaced_photo_ids: previous ? [...previous.replaced_photo_ids, previous.photo_id] : [],
+    image_url: `/api/receipts/${upload.receipt_id}/photos/${upload.photo_id}`,
+    status: 'uploaded',
+    vendor_text: null,
+    total: null,
+    subtotal: null,
+    property_id: upload.property_id ?? null,
+    member_id: previous?.member_id ?? actor.memberId,
+    uploaded_at: previous?.uploaded_at ?? now,
+    reading_attempt_count: 0,
+    reading_updated_at: now,
+    accepted_at: null,
+    accepted_by: null,
+    no_lines_reason: null,
+  };
+}
+
+/** Creates or retakes the receipt and queues its reading. A repeat of a known `photo_id` changes nothing. */
+export async function recordUpload(transaction: WriteTransaction, upload: ReceiptUpload): Promise<Receipt> {
+  const previous = await findReceipt(transaction, upload.receipt_id);
+  const receipt = buildReceipt(transaction, upload, previous);
+  const [location] = await transaction.query<Location>('select * from locations where id = $1', [
+    receipt.location_id,
+  ]);
+  if (!location || !canAccessLocation(transaction.actor, location)) throw createUnassignedError();
+  if (previous && hasPhoto(previous, upload.photo_id)) return previous;
+  if (previous?.status === 'accepted') {
+    throw new HttpError(409, 'conflict', 'That receipt was already accepted, so its photo stays');
+  }
+  await updateRows(transaction, (rows) => {
+    rows.putRow('receipts', receipt);
+    for (const line of previous ? listReceiptLines(rows, previous) : []) {
+      rows.putRow('receipt_lines', { ...line, closed_at: transaction.now });
+    }
+  });
+  await enqueueReading(transaction, receipt);
+  return receipt;
+}
+
+/** Stores a normalized photo and then its receipt, so no receipt ever names a file that is not on disk. */
+export async function storeUpload(
+  { config, database }: Services,
+  caller: Caller,
+  upload: ReceiptUpload,
+  photo: Buffer,
+): Promise<Receipt> {
+  const path = getPhotoPath(config, { ...upload, org_id: caller.org_id });
+  const isNewFile = await writePhotoFile(path, photo);
+  try {
+    return await database.write(caller, (transaction) => recordUpload(transaction, upload));
+  } catch (error) {
+    // After an outage the file stays, because the commit may have succeeded.
+    const isRefusal =
+      error instanceof HttpError || error instanceof SessionRefusedError || isDataRefusal(error);
+    if (isRefusal && isNewFile) await rm(path, { force: true });
+    // Row-level security refuses the id of a receipt that the caller cannot see.
+    throw isDataRefusal(error) ? createUnassignedError() : error;
+  }
+}

@@ -1,0 +1,117 @@
+import type { ReportName } from '@fti/domain/reports/definitions';
+import { buildVendorGroupSql } from '../history/vendor-group';
+
+/**
+ * What a report sums. In `factsSql`, $1 is the period's first instant, $2 the first instant after it, and $3 a
+ * location id or null.
+ */
+interface ReportSource {
+  /** Selects the key column of each dimension, before merges, and the columns that `aggregates` read. */
+  factsSql: string;
+  /** The aggregate expression of each measure, by its key. */
+  aggregates: Record<string, string>;
+}
+
+function buildLocationCondition(table: string): string {
+  return `($3::uuid is null or ${table}.location_id = $3)`;
+}
+
+const MOVEMENT_SCOPE = `movements.occurred_at >= $1 and movements.occurred_at < $2 and ${buildLocationCondition('movements')}`;
+
+const QUANTITY_AND_VALUE = { quantity: 'sum(quantity)', value: 'sum(quantity * unit_cost)' };
+
+// Balances are calculated backward from each bin's quantity, so a recent period reads only recent movements.
+// Cost changes of one write share a time and have no order. Undoing their sum needs none.
+const BIN_BALANCES_SQL = `
+  select location_id, product_id, qty_in, qty_out, in_value, out_value,
+    quantity - coalesce(delta_since_start, 0) as opening,
+    quantity - coalesce(delta_since_end, 0) as closing,
+    unit_cost - coalesce(increase_since_start, 0) as opening_cost,
+    unit_cost - coalesce(increase_since_end, 0) as closing_cost
+  from bins
+  join products on products.id = product_id
+  left join (
+    select product_id, sum(unit_cost - previous_unit_cost) as increase_since_start,
+      sum(unit_cost - previous_unit_cost) filter (where changed_at >= $2) as increase_since_end
+    from cost_changes where changed_at >= $1 group by product_id
+  ) cost_increases using (product_id)
+  left join (
+    select bin_id, sum(qty_delta) as delta_since_start,
+      sum(qty_delta) filter (where occurred_at >= $2) as delta_since_end,
+      sum(qty_delta) filter (where occurred_at < $2 and qty_delta > 0) as qty_in,
+      -sum(qty_delta) filter (where occurred_at < $2 and qty_delta < 0) as qty_out,
+      sum(qty_delta * unit_cost) filter (where occurred_at < $2 and qty_delta > 0) as in_value,
+      -sum(qty_delta * unit_cost) filter (where occurred_at < $2 and qty_delta < 0) as out_value
+    from movements where occurred_at >= $1 and ${buildLocationCondition('movements')} group by bin_id
+  ) flows on bin_id = bins.id
+  where ${buildLocationCondition('bins')}`;
+
+const USAGE_SOURCE: ReportSource = {
+  factsSql: `
+    select issues.property_id, job_number, product_id, -qty_delta as quantity, unit_cost
+    from movements join issues on issues.id = issue_id
+    where ${MOVEMENT_SCOPE}`,
+  aggregates: QUANTITY_AND_VALUE,
+};
+
+// A reversal belongs to the adjustment that it reverses, and a late movement's offset to the count line that it
+// corrects. Each lowers that record's loss or find, under that record's person and reason.
+const LOSSES_SOURCE: ReportSource = {
+  factsSql: `
+    select movements.location_id, movements.product_id, movements.qty_delta, movements.unit_cost,
+      coalesce(original.member_id, count_lines.member_id, movements.member_id) as member_id,
+      coalesce(original.reason, movements.reason) as reason,
+      coalesce(original.qty_delta, count_lines.variance, movements.qty_delta) < 0 as is_loss
+    from movements
+    left join count_lines on count_lines.id = movements.count_line_id
+    left join movements original on original.id = movements.reverses_movement_id and original.type = 'adjust'
+    where movements.type in ('adjust', 'count_adjust') and ${MOVEMENT_SCOPE}`,
+  aggregates: {
+    lost_quantity: '-sum(qty_delta) filter (where is_loss)',
+    found_quantity: 'sum(qty_delta) filter (where not is_loss)',
+    lost_value: '-sum(qty_delta * unit_cost) filter (where is_loss)',
+    found_value: 'sum(qty_delta * unit_cost) filter (where not is_loss)',
+    net_loss_value: '-sum(qty_delta * unit_cost)',
+  },
+};
+
+// A vendor is named by its most frequent spelling, without the branch number.
+const PURCHASES_SOURCE: ReportSource = {
+  factsSql: String.raw`
+    select vendor, receipt_id, movements.location_id, product_id, qty_delta as quantity, unit_cost
+    from movements join receipts on receipts.id = receipt_id
+    left join (
+      select vendor_text, first_value(nullif(trim(regexp_replace(vendor_text, '\s*#\s*\d+', '', 'g')), '')) over (
+        partition by ${buildVendorGroupSql('vendor_text')}
+        order by count(*) desc, vendor_text collate "C" desc
+      ) as vendor
+      from receipts where status = 'accepted' group by vendor_text
+    ) vendors using (vendor_text)
+    where type = 'receipt_scan' and ${MOVEMENT_SCOPE}`,
+  aggregates: { receipt_count: 'count(distinct receipt_id)', ...QUANTITY_AND_VALUE },
+};
+
+export const REPORT_SOURCES: Record<ReportName, ReportSource> = {
+  usage: USAGE_SOURCE,
+  'stock-value': {
+    factsSql: BIN_BALANCES_SQL,
+    aggregates: { quantity: 'sum(closing)', value: 'sum(closing * closing_cost)' },
+  },
+  losses: LOSSES_SOURCE,
+  purchases: PURCHASES_SOURCE,
+  reconciliation: {
+    factsSql: BIN_BALANCES_SQL,
+    aggregates: {
+      opening: 'sum(opening)',
+      in: 'sum(qty_in)',
+      out: 'sum(qty_out)',
+      closing: 'sum(closing)',
+      opening_value: 'sum(opening * opening_cost)',
+      in_value: 'sum(in_value)',
+      out_value: 'sum(out_value)',
+      revaluation:
+        'sum(closing * closing_cost - opening * opening_cost - coalesce(in_value, 0) + coalesce(out_value, 0))',
+      closing_value: 'sum(closing * closing_cost)',
+    },
+  },
+};

@@ -1,0 +1,71 @@
+import type { Command, CommandEnvelope, CommandKind } from '@fti/domain/commands/registry';
+import { Rejection } from '@fti/domain/decision/rejection';
+import Joi from 'joi';
+import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
+import { barcodeSchemas } from './schemas/barcodes';
+import { binSchemas } from './schemas/bins';
+import { catalogSchemas } from './schemas/catalog';
+import { correctionSchemas } from './schemas/corrections';
+import { countSchemas } from './schemas/counts';
+import { field, toSchemaMap, type Fields, type PayloadSchemas } from './schemas/field';
+import { locationSchemas } from './schemas/locations';
+import { orderSchemas } from './schemas/orders';
+import { receiptSchemas } from './schemas/receipts';
+import { reviewSchemas } from './schemas/reviews';
+import { stockSchemas } from './schemas/stock';
+import { supplierSchemas } from './schemas/suppliers';
+import { templateSchemas } from './schemas/templates';
+import { transferSchemas } from './schemas/transfers';
+
+const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
+  ...barcodeSchemas,
+  ...binSchemas,
+  ...catalogSchemas,
+  ...correctionSchemas,
+  ...countSchemas,
+  ...locationSchemas,
+  ...orderSchemas,
+  ...receiptSchemas,
+  ...reviewSchemas,
+  ...stockSchemas,
+  ...supplierSchemas,
+  ...templateSchemas,
+  ...transferSchemas,
+  apply_rejection: { rejected_client_id: field.id },
+  discard_rejection: { rejected_client_id: field.id },
+};
+
+const envelopeFields: Fields<CommandEnvelope> = {
+  client_id: field.id,
+  occurred_at: field.timestamp,
+  not_before: field.timestamp.optional(),
+  replaces_client_id: field.id.optional(),
+};
+
+export const commandSchemas = new Map(
+  Object.entries(payloadSchemas).map(([kind, fields]) => [
+    kind,
+    Joi.object<Command, false, object>({
+      kind: Joi.valid(kind),
+      ...toSchemaMap({ ...envelopeFields, ...fields }),
+    }).prefs(VALIDATION_OPTIONS),
+  ]),
+);
+
+export type ParsedCommand =
+  | { clientId: string; command: Command }
+  | { clientId: string | null; command?: undefined; rejection: Rejection; input: unknown };
+
+export function parseCommand(input: unknown): ParsedCommand {
+  const { kind, client_id: clientId } = (input ?? {}) as { kind?: string; client_id?: string };
+  const result = commandSchemas.get(kind ?? '')?.validate(input);
+  if (result && !result.error) return { clientId: result.value.client_id, command: result.value };
+  return {
+    clientId: clientId === undefined || idField.validate(clientId).error ? null : clientId,
+    rejection: new Rejection(
+      'invalid',
+      result?.error?.message ?? 'The server does not know this kind of change',
+    ),
+    input,
+  };
+}

@@ -1,0 +1,35 @@
+import type { catalogCommands } from '@fti/domain/commands/catalog/index';
+import { field, type PayloadSchemas } from './field';
+
+export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
+  create_product: {
+    product_id: field.id,
+    name: field.name,
+    sku: field.code.nullable().optional(),
+    barcode: field.barcode.nullable().optional(),
+    unit: field.code.optional(),
+    unit_cost: field.number,
+    off_catalog: field.boolean,
+  },
+  update_product: {
+    product_id: field.id,
+    name: field.name.optional(),
+    sku: field.code.optional(),
+    barcode: field.barcode.nullable().optional(),
+    unit: field.code.optional(),
+    unit_cost: field.number.optional(),
+    off_catalog: field.boolean.optional(),
+    distinct_from_id: field.id.optional(),
+  },
+  archive_product: { product_id: field.id, archived: field.boolean },
+  merge_products: { duplicate_product_id: field.id, product_id: field.id },
+  update_property: {
+    property_id: field.id,
+    label: field.name.optional(),
+    address_text: field.name.optional(),
+    archived: field.boolean.optional(),
+    distinct_from_id: field.id.optional(),
+  },
+  merge_properties: { duplicate_property_id: field.id, property_id: field.id },
+  create_property: { property_id: field.id, label: field.name, address_text: field.name },
+};

@@ -1,0 +1,23 @@
+import type { CorrectionLine } from '@fti/domain/commands/corrections/correct-issue';
+import type { correctionCommands } from '@fti/domain/commands/corrections/index';
+import { REVERSAL_REASONS } from '@fti/domain/commands/corrections/reverse-movement';
+import { field, type PayloadSchemas } from './field';
+
+export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
+  correct_issue: {
+    issue_id: field.id,
+    property_id: field.id.optional(),
+    job_number: field.code.nullable().optional(),
+    note: field.note,
+    lines: field.list<CorrectionLine>({ movement_id: field.id, qty: field.number }).withDefault([]),
+    already_counted_line_ids: field.ids.optional(),
+  },
+  reverse_movement: {
+    movement_id: field.id,
+    qty: field.number,
+    seen_qty: field.number.optional(),
+    reason: field.oneOf(REVERSAL_REASONS),
+    note: field.note,
+    already_counted_line_ids: field.ids.optional(),
+  },
+};

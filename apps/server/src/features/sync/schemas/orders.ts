@@ -1,0 +1,52 @@
+import { MAX_ORDERS_PER_APPROVAL, type ApproveOrderPayload } from '@fti/domain/commands/orders/approve-order';
+import type { orderCommands } from '@fti/domain/commands/orders/index';
+import { field, type Fields, type PayloadSchemas } from './field';
+
+const referenceField = field.name.nullable().optional();
+const productLineFields = { product_id: field.id, code: field.code.nullable().optional(), qty: field.number };
+const approvalFields: Fields<ApproveOrderPayload> = {
+  order_id: field.id,
+  lines: field.list({ bin_id: field.id, qty: field.number, approved_qty: field.number.optional() }),
+};
+const pickLineFields = { order_line_id: field.id, qty: field.number, seen_remaining_qty: field.number };
+
+export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
+  propose_restock: { location_id: field.id, bin_ids: field.ids.optional() },
+  add_proposal_line: { location_id: field.id, ...productLineFields },
+  edit_proposal_line: { bin_id: field.id, qty: field.number },
+  remove_proposal_line: { bin_id: field.id },
+  approve_order: approvalFields,
+  approve_orders: { orders: field.list(approvalFields, MAX_ORDERS_PER_APPROVAL) },
+  reject_order: { order_id: field.id, reason: field.note },
+  mark_order_sent: { order_id: field.id, reference: referenceField },
+  create_external_order: {
+    order_id: field.id,
+    location_id: field.id,
+    reference: referenceField,
+    lines: field.list(productLineFields),
+  },
+  receive_order: {
+    order_id: field.id,
+    lines: field.list({
+      order_line_id: field.id,
+      qty: field.number,
+      write_off_reason: field.note,
+      surplus_qty: field.number.optional(),
+    }),
+    already_counted_line_ids: field.ids.optional(),
+  },
+  create_purchase_order: {
+    purchase_order_id: field.id,
+    supplier_id: field.id,
+    order_line_ids: field.ids,
+    note: field.note,
+  },
+  mark_purchase_order_sent: { purchase_order_id: field.id },
+  cancel_purchase_order: { purchase_order_id: field.id },
+  pick_from_warehouse: { warehouse_id: field.id, order_line_ids: field.ids },
+  hand_over_order: {
+    order_id: field.id,
+    lines: field.list({ ...pickLineFields, from_bin_id: field.id }),
+  },
+  release_pick_lines: { lines: field.list(pickLineFields) },
+};

@@ -1,0 +1,20 @@
+import { ADJUST_REASONS } from '@fti/domain/commands/stock/adjust';
+import type { stockCommands } from '@fti/domain/commands/stock/index';
+import { field, type PayloadSchemas } from './field';
+
+export const stockSchemas: PayloadSchemas<typeof stockCommands> = {
+  issue: {
+    property_id: field.id.nullable().withDefault(null),
+    job_number: field.code.nullable().optional(),
+    note: field.note,
+    already_counted_line_ids: field.ids.optional(),
+    lines: field.list({ bin_id: field.id, qty: field.number }),
+  },
+  adjust: {
+    bin_id: field.id,
+    qty_delta: field.number,
+    reason: field.oneOf(ADJUST_REASONS),
+    note: field.note,
+    already_counted_line_ids: field.ids.optional(),
+  },
+};

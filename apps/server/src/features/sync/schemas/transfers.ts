@@ -1,0 +1,12 @@
+import type { transferCommands } from '@fti/domain/commands/transfers/index';
+import { field, type PayloadSchemas } from './field';
+
+export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
+  transfer: {
+    to_location_id: field.id,
+    to_code: field.code.nullable().optional(),
+    note: field.note,
+    already_counted_line_ids: field.ids.optional(),
+    lines: field.list({ bin_id: field.id, qty: field.number, usual_shelf_code: field.code.optional() }),
+  },
+};

@@ -1,4 +1,0 @@
-import type { FastifyInstance } from 'fastify';
-import type { Services } from '../services';
-
-export type RouteGroup = (app: FastifyInstance, services: Services) => void | Promise<void>;

@@ -1,0 +1,110 @@
+import type { Clock } from '@fti/domain/primitives/time';
+import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
+import { createBoundedQueue, type EnqueueTask } from '../runtime/bounded-queue';
+import { runTransaction, type Connection } from './connection';
+import { DecisionError, StaleReadError } from './errors';
+import { createPool } from './pool';
+import { decideWithRows } from './row-loader';
+import { commitRowsUnlessStale } from './row-writer';
+import { readTableCatalog } from './table-catalog';
+import {
+  beginRequest,
+  runWithNextVersion,
+  type Caller,
+  type RequestMode,
+  type Transaction,
+  type WriteTransaction,
+} from './transaction';
+
+export const MAX_WAITING_WRITES = 2000;
+/** The rest of an organization's writes wait without a connection, so that it cannot exhaust the pool. */
+export const MAX_RUNNING_WRITES = 4;
+
+const BEGIN_READ_SQL = 'begin isolation level repeatable read read only';
+/** After waiting for the write lock, a transaction must see what the previous holder committed. */
+const BEGIN_WRITE_SQL = 'begin isolation level read committed';
+
+type Decide<Result> = (rows: RowReader, transaction: Transaction) => { result: Result; changes: RowStore };
+
+export interface Database {
+  /** Runs `callback` on one read-only snapshot. */
+  read<Result>(caller: Caller, callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /**
+   * Runs `callback` while it holds the organization's write lock, so keep it short. Every concurrent
+   * `decideAndWrite` then runs again. With `updatedRowIds`, only those that read one of these rows do, and
+   * `callback` must change no other row and no column that a search or a caller's scope depends on.
+   */
+  write<Result>(
+    caller: Caller,
+    callback: (transaction: WriteTransaction) => Promise<Result>,
+    updatedRowIds?: string[],
+  ): Promise<Result>;
+  /**
+   * Runs the pure function `decide` without the write lock, and takes the lock only to store its changes. If
+   * another write has changed what it read, it runs again under the lock.
+   */
+  decideAndWrite<Result>(caller: Caller, decide: Decide<Result>): Promise<Result>;
+  /** Bypasses row-level security. Only for accounts, operator commands and job fan-out. */
+  runAsOwner<Result>(callback: (connection: Connection) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Connects to a migrated database. */
+export async function openDatabase(databaseUrl: string, clock: Clock): Promise<Database> {
+  const pool = createPool(databaseUrl);
+  const tableCatalog = await runTransaction(pool, 'begin', readTableCatalog);
+  const writeQueues = new Map<string, EnqueueTask>();
+
+  function runRequest<Result>(
+    caller: Caller,
+    mode: RequestMode,
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const beginSql = mode.isWrite ? BEGIN_WRITE_SQL : BEGIN_READ_SQL;
+    return runTransaction(pool, beginSql, async (connection) =>
+      callback(await beginRequest(connection, caller, mode, { clock, tableCatalog })),
+    );
+  }
+
+  function enqueueWrite<Result>({ org_id }: Caller, runWrite: () => Promise<Result>): Promise<Result> {
+    const enqueueTask =
+      writeQueues.get(org_id) ??
+      createBoundedQueue({ maxRunning: MAX_RUNNING_WRITES, maxWaiting: MAX_WAITING_WRITES });
+    writeQueues.set(org_id, enqueueTask);
+    return enqueueTask(runWrite);
+  }
+
+  function attemptDecision<Result>(
+    caller: Caller,
+    { takesLock }: Pick<RequestMode, 'takesLock'>,
+    decide: Decide<Result>,
+  ): Promise<Result> {
+    return runRequest(caller, { isWrite: true, takesLock }, async (transaction) => {
+      const { decision, readKeys } = await decideWithRows(transaction, (rows) => decide(rows, transaction));
+      const isWritten = await commitRowsUnlessStale(transaction, decision.changes, readKeys);
+      if (!isWritten) throw new StaleReadError();
+      return decision.result;
+    });
+  }
+
+  return {
+    read: (caller, callback) => runRequest(caller, { isWrite: false, takesLock: false }, callback),
+    write: (caller, callback, updatedRowIds) =>
+      enqueueWrite(caller, () =>
+        runRequest(caller, { isWrite: true, takesLock: true }, (transaction) =>
+          runWithNextVersion(transaction, updatedRowIds, callback),
+        ),
+      ),
+    decideAndWrite: (caller, decide) =>
+      enqueueWrite(caller, () =>
+        attemptDecision(caller, { takesLock: false }, decide).catch((error: unknown) => {
+          // Rows from before and after another write can contradict each other, which makes `decide` throw.
+          if (error instanceof StaleReadError || error instanceof DecisionError)
+            return attemptDecision(caller, { takesLock: true }, decide);
+          throw error;
+        }),
+      ),
+    runAsOwner: (callback) => runTransaction(pool, 'begin', callback),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,23 @@
+import { ACCOUNT_JOBS } from './features/accounts/jobs';
+import { IMPORT_JOBS } from './features/imports/jobs';
+import { verifyLedgerJob } from './features/ledger/verify-ledger';
+import { ORDER_JOBS } from './features/orders/jobs';
+import { PURCHASING_JOBS } from './features/purchasing/jobs';
+import { RECEIPT_JOBS } from './features/receipts/jobs';
+import { mailRemindersJob } from './features/reminders/mail-reminders';
+import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from './features/retention/jobs';
+import { SCORE_JOBS } from './features/score/jobs';
+import type { Job } from './infrastructure/jobs/job';
+
+export const JOBS: Job[] = [
+  ...ACCOUNT_JOBS,
+  ...IMPORT_JOBS,
+  ...ORDER_JOBS,
+  ...PURCHASING_JOBS,
+  ...RECEIPT_JOBS,
+  ...SCORE_JOBS,
+  deleteExpiredAccountRowsJob,
+  deleteExpiredNoncesJob,
+  mailRemindersJob,
+  verifyLedgerJob,
+];

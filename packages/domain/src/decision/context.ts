@@ -1,0 +1,32 @@
+import type { Timestamp } from '../primitives/time';
+import type { Role } from '../rows/organization';
+import type { RowOverlay } from '../rows/row-overlay';
+
+export interface Actor {
+  memberId: string;
+  role: Role;
+  isAdmin: boolean;
+  /** Set only while a manager applies this member's rejected command. */
+  isAssignmentWaived?: boolean;
+}
+
+/** The actor of background jobs. It has no row in `members`. */
+export const SYSTEM_ACTOR: Actor = {
+  memberId: '00000000-0000-0000-0000-000000000000',
+  role: 'manager',
+  isAdmin: false,
+};
+
+export interface CommandContext {
+  /** Reads include this command's earlier writes. A rejection discards all of its writes. */
+  rows: RowOverlay;
+  actor: Actor;
+  clientId: string;
+  /** When the command happened, after clock correction. */
+  occurredAt: Timestamp;
+  /** When the server got the command. In a prediction it equals `occurredAt`. */
+  receivedAt: Timestamp;
+  /** What clock correction added to the command's `occurred_at`. */
+  clockOffsetMs: number;
+  isPrediction: boolean;
+}

@@ -1,0 +1,10 @@
+import type { TableName, Tables } from './tables';
+
+/**
+ * The value of each column that a migration added to an existing synced table. A row that a device pulled before
+ * that migration reads with these values until it is pulled again.
+ */
+export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = {
+  products: { distinct_from_ids: [] },
+  properties: { distinct_from_ids: [] },
+};
