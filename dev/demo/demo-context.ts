@@ -1,4 +1,5 @@
 import type { CommandBody } from '@fti/domain/commands/registry';
+import type { AlreadyCountedFields } from '@fti/domain/ledger/already-counted';
 import type { Bin } from '@fti/domain/rows/stock';
 import { applyPush } from '@fti/server/features/sync/push';
 import { createJobCaller, type Caller } from '@fti/server/infrastructure/db/transaction';
@@ -32,7 +33,7 @@ export function getCaller({ callers }: DemoContext, member: DemoMember): Caller 
 export async function pushCommands(
   context: DemoContext,
   member: DemoMember,
-  bodies: CommandBody[],
+  bodies: (CommandBody & AlreadyCountedFields)[],
   expectedStatus: 'applied' | 'rejected' = 'applied',
 ): Promise<string[]> {
   const { services, clock, random } = context;

@@ -27,6 +27,7 @@ export function buildProduct(fields: ProductFields): Product {
     distinct_from_ids: [],
     archived: false,
     replaced_by: null,
+    conversion: null,
     ...fields,
   };
 }

@@ -23,8 +23,7 @@ test("today's count finds a surplus, and its likely cause leads to the delivery 
   await getButton(page, 'Confirm, then receive it').click();
   await getButton(page, 'All arrived').click();
   await getButton(page, 'Receive 6').click();
-  await page.getByRole('radio', { name: 'Yes, it was' }).click();
-  await getButton(page.getByRole('dialog'), 'Receive 6').click();
+  await getButton(page, 'Yes, it was').click();
 
   await expect
     .poll(() => organization.findRows('count_lines'))

@@ -62,8 +62,8 @@ test("a manager's late correction of a counted bin says what it costs and asks a
   await getButton(deskPage, 'Add property or correct').click();
   await getButton(deskPage, 'One less').click();
   await expect(getText(deskPage, 'Lowering a quantity costs 3 points')).toBeVisible();
-  await deskPage.getByRole('radio', { name: 'Yes, it was' }).click();
   await getButton(deskPage, 'Put back 1').click();
+  await getButton(deskPage, 'Yes, it was').click();
 
   await expect(getText(deskPage, 'Lowered after more than 24 hours')).toBeVisible();
   expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 3, last_count_variance: 0 });

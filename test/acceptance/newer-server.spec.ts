@@ -21,10 +21,8 @@ const ROUTES = [
 test.describe.configure({ mode: 'default' });
 
 test('screens open although every kind and status is unknown', async ({ deskPage: page, server }) => {
-  await page.route(/\/(sync\/pull|api\/)/, async (route) => {
-    const response = await route.fetch({
-      headers: { ...route.request().headers(), 'accept-encoding': 'identity' },
-    });
+  await page.route(/\/(sync\/pull|api\/(?!.*photos))/, async (route) => {
+    const response = await route.fetch();
     await route.fulfill({
       json: JSON.parse((await response.text()).replace(ENUM_FIELD_PATTERN, '"$1":"from_next_year"')),
     });

@@ -165,8 +165,7 @@ test.describe('a receipt for two parts that a count found', () => {
   });
 
   test('takes one answer for both', async ({ page, organization }) => {
-    await page.getByRole('radio', { name: 'Yes, they were' }).click();
-    await getButton(page.getByRole('dialog'), 'Accept 2 lines into Van 1').click();
+    await getButton(page, 'Yes, they were').click();
 
     await expect.poll(() => organization.findRows('receipts')).toMatchObject([{ status: 'accepted' }]);
     expect(await getQuantities(organization)).toEqual({ A: 9, B: 9 });
@@ -174,9 +173,8 @@ test.describe('a receipt for two parts that a count found', () => {
 
   test('takes an answer for each part', async ({ page, organization }) => {
     await getButton(page, 'Answer for each part').click();
-    await page.getByRole('radio', { name: 'Yes, it was' }).first().click();
-    await page.getByRole('radio', { name: 'No, it came after' }).last().click();
-    await getButton(page.getByRole('dialog'), 'Accept 2 lines into Van 1').click();
+    await getButton(page, 'Yes, it was').click();
+    await getButton(page, 'No, it came after').click();
 
     await expect.poll(() => getQuantities(organization)).toEqual({ A: 9, B: 13 });
   });

@@ -97,8 +97,7 @@ test('a delivery that a count already found is asked about, and not added twice'
 
   await getButton(page, 'All arrived').click();
   await getButton(page, 'Receive 10').click();
-  await page.getByRole('radio', { name: 'Yes, it was' }).click();
-  await getButton(page.getByRole('dialog'), 'Receive 10').click();
+  await getButton(page, 'Yes, it was').click();
 
   await expect
     .poll(() => organization.getRow('bins', bin.id))

@@ -3,6 +3,7 @@ import { findProductBins } from '@fti/domain/ledger/bins';
 import { describe, expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
+import { buildTransfer } from '../support/movement-commands';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 import { createSyncedDevice } from '../support/test-device';
 
@@ -110,4 +111,18 @@ test.for([
   await organization.manager.applyCommand({ kind, ...buildPayload(bin) });
 
   expect((await organization.findRows('bins')).map(({ code }) => code).sort()).toEqual(['A1', 'B']);
+});
+
+test('a shelf that is chosen after its bin has moved away is used again', async ({ organization, clock }) => {
+  const { manager, vanId, warehouseId } = organization;
+  const bin = await organization.createBin({ code: 'A1' });
+  const source = await organization.createBin({ location_id: warehouseId, product_id: bin.product_id });
+  await manager.applyCommand({ kind: 'move_bin', bin_id: bin.id, code: 'C3' });
+  clock.advanceTime({ minutes: 1 });
+
+  await manager.applyCommand(buildTransfer(source, 1, vanId, { to_code: 'A1' }));
+
+  expect(await organization.findRows('bins', { code: 'A1', archived: false })).toMatchObject([
+    { quantity: 1 },
+  ]);
 });

@@ -94,9 +94,11 @@ test('two arrival orders give the same quantities, variances and costs', () => {
   fc.assert(property, PARAMETERS);
 });
 
-test('which counts of a bin ask for a recount does not depend on arrival order', () => {
-  const oneBinArbitrary = createScenarioArbitrary(createQuantityArbitrary(0, 6), fc.constant(0));
-  const property = fc.property(oneBinArbitrary, ([opening, firstOrder, secondOrder]) => {
+test.for([
+  ['one bin', createScenarioArbitrary(createQuantityArbitrary(0, 6), fc.constant(0))],
+  ['merged bins', scarceStockArbitrary],
+])('which counts of %s ask for a recount does not depend on arrival order', ([, scenarioArbitrary]) => {
+  const property = fc.property(scenarioArbitrary, ([opening, firstOrder, secondOrder]) => {
     const firstRun = runEvents(opening, firstOrder);
     const secondRun = runEvents(
       opening,

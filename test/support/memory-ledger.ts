@@ -85,7 +85,7 @@ export class MemoryLedger {
   replaceBin(bin, { clientId, minute, replacementIndex }) {
     const rows = new RowOverlay(this.rows);
     postReplacement(
-      { ...buildOptions(minute), rows, clientId },
+      { ...buildOptions(minute), rows, clientId, alreadyCounted: new Map() },
       bin,
       this.binIds[replacementIndex],
       'merged',

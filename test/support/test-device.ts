@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { systemClock } from '@fti/domain/primitives/time';
 import { loadSession, signIn } from '@fti/mobile/data/api/session';
 import { openClient } from '@fti/mobile/data/client';
+import { createCommandSubmitter } from '@fti/mobile/data/command-submitter';
 import { localMigrations, localSchema } from '@fti/mobile/data/storage/schema';
 import { TEST_PASSWORD } from './test-member';
 
@@ -32,6 +33,7 @@ export class TestDevice {
       fetch: (...args) =>
         this.isOnline ? fetchUrl(...args) : Promise.reject(new TypeError('Network request failed')),
       clock: systemClock,
+      getUptimeMs: () => 0,
       generateId: randomUUID,
       tokenDelivery: 'body',
       secrets: {
@@ -135,6 +137,16 @@ export class TestDevice {
 
   queueCommand(command) {
     return this.client.queueCommands([command]);
+  }
+
+  /** Submits as a form does. `answerQuestion` returns true for yes. Resolves to the count questions that were asked. */
+  async submitCommand(command, answerQuestion = () => true) {
+    const askedQuestions = [];
+    await createCommandSubmitter(this.client, async (questions) => {
+      askedQuestions.push(...questions);
+      return questions.filter(answerQuestion);
+    })(command);
+    return askedQuestions;
   }
 
   getQuantity(bin) {

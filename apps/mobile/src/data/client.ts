@@ -1,3 +1,4 @@
+import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import { prepareCommand, type Command, type CommandBody } from '@fti/domain/commands/registry';
 import { deriveId } from '@fti/domain/primitives/ids';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
@@ -13,7 +14,7 @@ import { SyncEngine } from './sync/sync-engine';
 import { SyncScheduler } from './sync/sync-scheduler';
 
 /** A command as a screen gives it. The client adds its time, and a `client_id` if it has none. */
-export type CommandInput = CommandBody & { client_id?: string; replaces_client_id?: string };
+export type CommandInput = CommandBody & Partial<Omit<CommandEnvelope, 'occurred_at' | 'not_before'>>;
 
 type SessionEndReason = 'signed_out' | 'refused';
 
@@ -33,7 +34,7 @@ export class Client {
   ) {
     this.api = new ApiClient(platform, session, () => void this.endSession('refused'));
     this.photoUploader = new PhotoUploader(this.api, photoStore, platform.clock, replica.clock);
-    this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform.clock);
+    this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform);
     this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
   }
 
@@ -77,7 +78,8 @@ export class Client {
     await Promise.all([this.replica.close(), this.photoStore.close()]);
   }
 
-  private buildCommand(input: CommandInput): Command {
+  /** Adds the time, and a `client_id` if `input` has none. */
+  buildCommand(input: CommandInput): Command {
     return {
       ...toStorableText(input),
       client_id: input.client_id ?? this.platform.generateId(),
@@ -106,7 +108,7 @@ export async function openClient(
 ): Promise<Client> {
   const storeName = `inventory-${deriveId(session.serverUrl, session.member.id)}`;
   const store = new LocalStore(await platform.openStorage(storeName));
-  const replica = new Replica(store, session.member, platform.clock);
+  const replica = new Replica(store, session.member, platform);
   const photoStore = new PhotoStore(store, await platform.openPhotoFiles(storeName));
   await replica.load();
   await photoStore.load();

@@ -2,6 +2,9 @@ import { Rejection } from '@fti/domain/decision/rejection';
 import { ApiError, UnreachableError } from './api/http';
 import { StorageError } from './storage/local-store';
 
+/** The user closed a question, so the action that asked it stops. It is not a failure. */
+export class CancelledError extends Error {}
+
 const USER_FACING_ERRORS = [Rejection, ApiError, UnreachableError, StorageError];
 
 /** Returns a message for the user. A programming error is logged, and its text is not shown. */

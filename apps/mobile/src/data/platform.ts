@@ -28,6 +28,8 @@ export interface Platform {
   appVersion: string;
   fetch: typeof fetch;
   clock: Clock;
+  /** A monotonic timer, which the user cannot set. It may pause while the device sleeps. */
+  getUptimeMs(): number;
   generateId(): string;
   secrets: KeyValueStore;
   tokenDelivery: 'cookie' | 'body';

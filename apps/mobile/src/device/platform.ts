@@ -11,6 +11,7 @@ export const devicePlatform: Platform = {
   appVersion: appConfig.expo.version,
   fetch: (input, init) => fetch(input, init),
   clock: systemClock,
+  getUptimeMs: () => performance.now(),
   generateId: () => randomUUID().toLowerCase(),
   secrets: keyValueStore,
   tokenDelivery: NativePlatform.OS === 'web' ? 'cookie' : 'body',

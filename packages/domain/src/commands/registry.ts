@@ -1,14 +1,13 @@
-import type { CommandContext } from '../decision/context';
 import type { CommandDefinition } from '../decision/definition';
 import { requireAccess } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
-import type { Timestamp } from '../primitives/time';
 import type { CommandResult } from '../rows/command-results';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import { barcodeCommands } from './barcodes';
 import { binCommands } from './bins';
 import { catalogCommands } from './catalog';
+import { createCommandContext, type CommandEnvelope, type DecisionOptions } from './command-context';
 import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
 import { locationCommands } from './locations';
@@ -53,16 +52,6 @@ export type CommandPayload<Kind extends CommandKind> = Parameters<(typeof defini
 /** A command's kind and payload. */
 export type CommandBody = { [Kind in CommandKind]: { kind: Kind } & CommandPayload<Kind> }[CommandKind];
 
-export interface CommandEnvelope {
-  /** The idempotency key. */
-  client_id: string;
-  occurred_at: Timestamp;
-  /** The server's time at the device's last pull. Clock correction never dates the command earlier. */
-  not_before?: Timestamp;
-  /** The rejected command that this one replaces. */
-  replaces_client_id?: string;
-}
-
 export type Command = CommandBody & CommandEnvelope;
 
 export type Decision = { changes: RowStore; rejection?: undefined } | { rejection: Rejection };
@@ -82,25 +71,8 @@ export function prepareCommand(command: Command, rows: RowReader): Command {
 }
 
 /** Decides `command` against `rows` without modifying them. Devices and the server both call this. */
-export function decideCommand(
-  command: Command,
-  rows: RowReader,
-  {
-    actor,
-    occurredAt,
-    receivedAt,
-    isPrediction,
-  }: Pick<CommandContext, 'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction'>,
-): Decision {
-  const context: CommandContext = {
-    actor,
-    occurredAt,
-    receivedAt,
-    isPrediction,
-    rows: new RowOverlay(rows),
-    clientId: command.client_id,
-    clockOffsetMs: Date.parse(occurredAt) - Date.parse(command.occurred_at),
-  };
+export function decideCommand(command: Command, rows: RowReader, options: DecisionOptions): Decision {
+  const context = createCommandContext(command, new RowOverlay(rows), options);
   const definition = getCommandDefinition(command.kind);
   try {
     if (command.replaces_client_id) resolveOwnRejection(context, command.replaces_client_id, 'replaced');

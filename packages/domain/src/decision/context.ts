@@ -1,4 +1,5 @@
 import type { Timestamp } from '../primitives/time';
+import type { CountReference } from '../rows/counts';
 import type { Role } from '../rows/organization';
 import type { RowOverlay } from '../rows/row-overlay';
 
@@ -28,5 +29,9 @@ export interface CommandContext {
   receivedAt: Timestamp;
   /** What clock correction added to the command's `occurred_at`. */
   clockOffsetMs: number;
+  /** By current bin id: the earliest count that has already found this command's effect on the bin. */
+  alreadyCounted: ReadonlyMap<string, Pick<CountReference, 'bin_id' | 'counted_at'>>;
   isPrediction: boolean;
+  /** Set for a trial run that only lists the command's movements. Its changes are discarded. */
+  ignoresShortages?: boolean;
 }

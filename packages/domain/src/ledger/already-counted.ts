@@ -1,33 +1,44 @@
-import { subtractQuantities } from '../primitives/quantity';
-import type { CountLine } from '../rows/counts';
+import type { CommandContext } from '../decision/context';
+import { compareTimestamps, toTimestamp, type Timestamp } from '../primitives/time';
+import type { CountReference } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
-import type { RowReader } from '../rows/row-store';
-import type { Bin } from '../rows/stock';
+import { isSameCount } from './count-variances';
 
-/** Part of the payload of each command that can be recorded after a count has already found its effect. */
-export interface AlreadyCountedPayload {
-  /** The count lines for which the user answered yes to "Was this already in the count?". */
+/** The fields with which any command says that counts have already found its effect. */
+export interface AlreadyCountedFields {
+  /** The counts for which the user answered yes to "Was this already in the count?". */
+  already_counted?: CountReference[];
+  /** The same for posted counts, by line id alone. */
   already_counted_line_ids?: string[];
 }
 
-/** Whether dating `qtyDelta` before the bin's last count would reduce that count's variance. */
-export function explainsLastCount(bin: Bin, qtyDelta: number): boolean {
-  return Math.abs(subtractQuantities(bin.last_count_variance, qtyDelta)) < Math.abs(bin.last_count_variance);
+/** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
+export function correctDeviceTime(
+  { clockOffsetMs, occurredAt }: Pick<CommandContext, 'clockOffsetMs' | 'occurredAt'>,
+  deviceTime: Timestamp,
+): Timestamp {
+  return toTimestamp(Math.min(Date.parse(deviceTime) + clockOffsetMs, Date.parse(occurredAt)));
 }
 
-/**
- * Returns the line among `countLineIds` that counted the bin, or a bin that has since been moved or merged
- * into it. A movement dated at the line's `counted_at` precedes the count.
- */
-export function findAlreadyCountedLine(
-  rows: RowReader,
-  binId: string,
-  countLineIds: string[] = [],
-): CountLine | undefined {
-  const lines = countLineIds.flatMap((id) => rows.getRow('count_lines', id) ?? []);
-  const currentBinId = getCurrentRow(rows, 'bins', binId)?.id ?? binId;
-  return (
-    lines.find((line) => line.bin_id === binId) ??
-    lines.find((line) => getCurrentRow(rows, 'bins', line.bin_id)?.id === currentBinId)
+/** Returns the `alreadyCounted` of the context of `command`. */
+export function resolveAlreadyCounted(
+  { already_counted = [], already_counted_line_ids = [] }: AlreadyCountedFields,
+  context: Omit<CommandContext, 'alreadyCounted'>,
+): CommandContext['alreadyCounted'] {
+  const { rows } = context;
+  const counts = already_counted.map((count) => {
+    const line = count.count_line_id === null ? undefined : rows.getRow('count_lines', count.count_line_id);
+    const submittedEntry = getCurrentRow(rows, 'bins', count.bin_id)?.count_variances.find((other) =>
+      isSameCount(other, count),
+    );
+    return line ?? submittedEntry ?? { ...count, counted_at: correctDeviceTime(context, count.counted_at) };
+  });
+  const lines = already_counted_line_ids.flatMap((id) => rows.getRow('count_lines', id) ?? []);
+  // Latest first, so that each bin keeps its earliest.
+  const sortedCounts = [...counts, ...lines].sort((left, right) =>
+    compareTimestamps(right.counted_at, left.counted_at),
+  );
+  return new Map(
+    sortedCounts.map((count) => [getCurrentRow(rows, 'bins', count.bin_id)?.id ?? count.bin_id, count]),
   );
 }

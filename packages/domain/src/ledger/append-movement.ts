@@ -4,7 +4,7 @@ import { deriveId } from '../primitives/ids';
 import { LIMITS } from '../primitives/limits';
 import { addQuantities, subtractQuantities } from '../primitives/quantity';
 import { getLaterTimestamp, type Timestamp } from '../primitives/time';
-import type { CountLine } from '../rows/counts';
+import { getCountLineState, type CountVariance } from '../rows/counts';
 import type { RowOverlay } from '../rows/row-overlay';
 import {
   CYCLE_COUNT_REASON,
@@ -14,8 +14,12 @@ import {
   type MovementDetails,
   type MovementType,
 } from '../rows/stock';
-import { putPostedCountLine } from './last-count';
-import { buildLedgerKey, findNextCount, getLedgerBin } from './ledger-order';
+import { convertQuantity } from '../rows/unit-conversion';
+import { findNextCount } from './balances';
+import { getLedgerBin } from './bin-links';
+import { offsetOpenCounts, putCountVariance } from './count-variances';
+import { putCountLine } from './last-count';
+import { getMovementPosition, MAX_LINE_ID } from './position';
 import { getUnitCostAt } from './unit-cost';
 
 const REPLACED_BIN_REASON = 'bin moved or merged';
@@ -80,20 +84,31 @@ function insertMovement(
   });
 }
 
-function offsetAgainstCount(context: CommandContext, bin: Bin, movement: Movement, count: CountLine): void {
+function offsetAgainstCount(
+  context: CommandContext,
+  bin: Bin,
+  movement: Movement,
+  count: CountVariance,
+): void {
+  const { rows } = context;
+  const variance = subtractQuantities(count.variance, movement.qty_delta);
+  // A device may hold only the bin's copy of the line.
+  const line = rows.getRow('count_lines', count.count_line_id ?? MAX_LINE_ID);
+  const isOpeningStock = line !== undefined && getCountLineState(line) === 'opening_stock';
   insertMovement(context, bin, {
     key: `offset:${movement.id}`,
-    type: count.is_opening_stock ? 'receive' : 'count_adjust',
+    type: isOpeningStock ? 'receive' : 'count_adjust',
     qty_delta: -movement.qty_delta,
-    unit_cost: count.unit_cost,
+    unit_cost: line?.unit_cost,
     occurred_at: count.counted_at,
-    reason: count.is_opening_stock ? OPENING_STOCK_REASON : CYCLE_COUNT_REASON,
-    count_line_id: count.id,
+    reason: isOpeningStock ? OPENING_STOCK_REASON : CYCLE_COUNT_REASON,
+    count_line_id: count.count_line_id,
     offsets_movement_id: movement.id,
   });
-  const variance = subtractQuantities(count.variance, count.is_opening_stock ? 0 : movement.qty_delta);
-  applyToBin(context.rows, bin, 0, count.counted_at);
-  putPostedCountLine(context.rows, { ...count, variance });
+  applyToBin(rows, bin, 0, count.counted_at);
+  if (isOpeningStock) return;
+  if (line) putCountLine(rows, { ...line, variance }, 'posted');
+  else putCountVariance(rows, { ...count, variance });
 }
 
 /**
@@ -112,7 +127,8 @@ function forwardToReplacement(context: CommandContext, bin: Bin, replacement: Bi
   });
   insertMovement(context, bin, buildLeg(bin, -movement.qty_delta));
   applyToBin(context.rows, bin, 0, replacedAt);
-  appendMovement(context, replacement.id, buildLeg(replacement, movement.qty_delta));
+  const qtyDelta = convertQuantity(context.rows, movement.qty_delta, bin.product_id, replacement.product_id);
+  if (qtyDelta !== 0) appendMovement(context, replacement.id, buildLeg(replacement, qtyDelta));
 }
 
 /**
@@ -124,7 +140,7 @@ export function appendMovement(context: CommandContext, binId: string, input: Le
   const { rows } = context;
   const bin = getLedgerBin(rows, binId);
   const movement = insertMovement(context, bin, input);
-  const nextCount = findNextCount(rows, bin, buildLedgerKey(movement.occurred_at, movement.count_line_id));
+  const nextCount = findNextCount(rows, bin, getMovementPosition(movement));
   const movesStock = movement.qty_delta !== 0;
   if (movesStock && nextCount) {
     offsetAgainstCount(context, bin, movement, nextCount);
@@ -133,5 +149,6 @@ export function appendMovement(context: CommandContext, binId: string, input: Le
   } else {
     applyToBin(rows, bin, movement.qty_delta, movement.occurred_at);
   }
+  if (!nextCount) offsetOpenCounts(rows, movement);
   return movement;
 }

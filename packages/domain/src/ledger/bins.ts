@@ -8,13 +8,19 @@ import { compareText } from '../primitives/text';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
+import { getCurrentBin } from './bin-links';
+import { NO_LAST_COUNT } from './last-count';
 
 export interface BinAddress {
   location_id: string;
   product_id: string;
   /** The shelf. When absent, the product's existing bin in the location is used. */
   code?: string | null;
+  /** True when nobody chose `code`: it is the product's shelf as the device knew it. */
+  isUsualShelf?: boolean;
 }
+
+type NormalizedAddress = BinAddress & { code: string | null };
 
 /** A bin with neither a minimum nor a maximum is not restocked, so it is never low. */
 export function isLowBin(bin: Bin): boolean {
@@ -45,6 +51,18 @@ export function resolveShelfCode(rows: RowReader, { location_id, product_id, cod
   return parseOptionalShelfCode(code) ?? getUsualShelfCode(rows, location_id, product_id);
 }
 
+/** Returns the id that a new bin at `address` gets. */
+export function deriveNewBinId(
+  rows: RowReader,
+  { location_id, product_id, code }: BinAddress & { code: string },
+): string {
+  const usedIds = new Set(rows.findRows('bins', { location_id, product_id }).map((bin) => bin.id));
+  let id = deriveBinId(location_id, code, product_id);
+  // A replaced bin keeps its id, so a later bin at the same address derives its own from it.
+  while (usedIds.has(id)) id = deriveId(id, 'successor');
+  return id;
+}
+
 /** Inserts an empty bin. The caller has normalized `code` and checked that the address has no current bin. */
 export function insertBin({ rows }: CommandContext, address: BinAddress & { code: string }): Bin {
   const { location_id, product_id, code } = address;
@@ -57,12 +75,8 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
       `A part can be on at most ${LIMITS.shelvesPerProduct} shelves in one location`,
     );
   }
-  const usedIds = new Set(productBins.map((bin) => bin.id));
-  let id = deriveBinId(location_id, code, product_id);
-  // A replaced bin keeps its id, so a later bin at the same address derives its own from it.
-  while (usedIds.has(id)) id = deriveId(id, 'successor');
   return rows.putRow('bins', {
-    id,
+    id: deriveNewBinId(rows, address),
     location_id,
     product_id,
     code,
@@ -70,9 +84,8 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
     min_level: 0,
     max_level: null,
     last_movement_at: null,
-    last_counted_at: null,
-    last_count_line_id: null,
-    last_count_variance: 0,
+    ...NO_LAST_COUNT,
+    count_variances: [],
     needs_recount: false,
     archived: false,
     replaced_by: null,
@@ -80,14 +93,30 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
   });
 }
 
-function getOrCreateCurrentBin(context: CommandContext, address: Required<BinAddress>): Bin {
+/**
+ * Returns the bin that took over from the one at `address`, unless somebody chose that shelf after the move.
+ */
+function findMovedBin(
+  { rows, occurredAt }: CommandContext,
+  { location_id, product_id, code, isUsualShelf }: BinAddress,
+): Bin | undefined {
+  const movedBin = rows
+    .findRows('bins', { location_id, product_id })
+    .find(
+      (bin) =>
+        bin.code === code && bin.replaced_at !== null && (isUsualShelf || bin.replaced_at > occurredAt),
+    );
+  return movedBin && getCurrentBin(rows, movedBin.id);
+}
+
+function getOrCreateCurrentBin(context: CommandContext, address: NormalizedAddress): Bin {
   const { location_id, product_id, code } = address;
   const bins = findProductBins(context.rows, location_id, product_id);
   if (code === null)
     return bins[0] ?? insertBin(context, { location_id, product_id, code: DEFAULT_SHELF_CODE });
   return (
     bins.find((bin) => bin.code === code) ??
-    getCurrentRow(context.rows, 'bins', deriveBinId(location_id, code, product_id)) ??
+    findMovedBin(context, address) ??
     insertBin(context, { location_id, product_id, code })
   );
 }
@@ -98,7 +127,7 @@ function getOrCreateCurrentBin(context: CommandContext, address: Required<BinAdd
  */
 function getOrCreateMergedBin(
   context: CommandContext,
-  address: Required<BinAddress>,
+  address: NormalizedAddress,
   currentProductId: string,
 ): Bin {
   const { rows } = context;
@@ -121,8 +150,8 @@ function getOrCreateMergedBin(
 
 /** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
 export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
-  const { location_id, product_id } = address;
-  const normalizedAddress = { location_id, product_id, code: parseOptionalShelfCode(address.code) };
+  const { product_id } = address;
+  const normalizedAddress = { ...address, code: parseOptionalShelfCode(address.code) };
   const currentProductId = requireProduct(context, product_id).id;
   return currentProductId === product_id
     ? getOrCreateCurrentBin(context, normalizedAddress)

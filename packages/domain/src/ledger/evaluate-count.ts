@@ -2,23 +2,19 @@ import { subtractQuantities } from '../primitives/quantity';
 import type { CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import {
-  calculateBookQuantity,
-  findPostingTarget,
-  getBinAt,
-  getCountKey,
-  type PostingTarget,
-} from './ledger-order';
+import { convertQuantity } from '../rows/unit-conversion';
+import { calculateBookQuantity, findPostingTarget, type PostingTarget } from './balances';
+import { getBinAt, getLedgerBin } from './bin-links';
+import { MAX_LINE_ID } from './position';
 import { getUnitCostAt } from './unit-cost';
-
-/** Sorts a line that has no id yet after every posted line of the same instant. */
-export const MAX_LINE_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export type BinCount = Pick<CountLine, 'bin_id' | 'counted' | 'counted_at'>;
 
 interface CountEvaluation {
   /** The bin that held the stock at `counted_at`. */
   bin: Bin;
+  /** This and the other quantities are in the unit of `bin`. */
+  counted: number;
   bookQuantity: number;
   variance: number;
   unitCost: number;
@@ -29,13 +25,20 @@ interface CountEvaluation {
 
 /** Compares a counted bin with the books at `counted_at`, without posting anything. */
 export function evaluateCount(rows: RowReader, input: BinCount, lineId = MAX_LINE_ID): CountEvaluation {
-  const position = { id: lineId, counted_at: input.counted_at };
+  const position = { time: input.counted_at, countLineId: lineId };
   const bin = getBinAt(rows, input.bin_id, input.counted_at);
   const bookQuantity = calculateBookQuantity(rows, bin, position);
-  const variance = subtractQuantities(input.counted, bookQuantity);
-  const target = findPostingTarget(rows, bin.id, getCountKey(position));
+  const counted = convertQuantity(
+    rows,
+    input.counted,
+    getLedgerBin(rows, input.bin_id).product_id,
+    bin.product_id,
+  );
+  const variance = subtractQuantities(counted, bookQuantity);
+  const target = findPostingTarget(rows, bin.id, position);
   return {
     bin,
+    counted,
     bookQuantity,
     variance,
     unitCost: getUnitCostAt(rows, bin.product_id, input.counted_at),

@@ -1,10 +1,10 @@
 import type { CommandContext } from '../decision/context';
 import { deriveId } from '../primitives/ids';
 import type { Timestamp } from '../primitives/time';
-import type { CountLine } from '../rows/counts';
+import type { UndecidedCountLine } from '../rows/counts';
 import { OPENING_STOCK_REASON, type Bin } from '../rows/stock';
 import { appendMovement } from './append-movement';
-import { getLedgerBin } from './ledger-order';
+import { getLedgerBin } from './bin-links';
 
 /**
  * Posts `quantity` as a `receive` on the command's closed external order for the bin's location. An
@@ -57,7 +57,7 @@ export function postOpeningStock(
  */
 export function postOpeningVariance(
   context: CommandContext,
-  { bin_id, variance, counted_at }: CountLine,
+  { bin_id, variance, counted_at }: UndecidedCountLine,
 ): void {
   const bin = getLedgerBin(context.rows, bin_id);
   if (variance > 0) postOpeningStock(context, bin, variance, counted_at);

@@ -1,19 +1,25 @@
 import type { CommandContext } from '../decision/context';
+import { canAccessLocation } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
 import { formatQuantity } from '../primitives/quantity';
 import type { Timestamp } from '../primitives/time';
-import type { Movement } from '../rows/stock';
-import { findAlreadyCountedLine } from './already-counted';
+import { describeProduct } from '../rows/descriptions';
+import type { RowReader } from '../rows/row-store';
+import type { Bin, Movement } from '../rows/stock';
+import { convertExactly, convertQuantity, convertUnitCost } from '../rows/unit-conversion';
 import { appendMovement, type LedgerEntry } from './append-movement';
-import { buildLedgerKey, findPostingTarget, getBinAt } from './ledger-order';
-import { reconcileCounts } from './reconcile-counts';
+import { findPostingTarget } from './balances';
+import { getBinAt, getCurrentBin, getLedgerBin } from './bin-links';
+import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
 
 export interface MovementInput extends Omit<LedgerEntry, 'occurred_at' | 'count_line_id'> {
   bin_id: string;
-  /** Defaults to the command's time. */
+  /** The product in whose unit `qty_delta` and `unit_cost` are given. Defaults to that of `bin_id`. */
+  product_id?: string;
+  /** Defaults to the command's time. A count in `context.alreadyCounted` can make it earlier. */
   occurred_at?: Timestamp;
-  /** The command's `already_counted_line_ids`. A line of this bin dates the movement just before that count. */
-  already_counted_line_ids?: string[];
+  /** A count before this time cannot have found the movement. */
+  notBefore?: Timestamp;
   /** The same command takes this stock out again, so it cannot cover the shortfall of an unposted count. */
   isIssuedImmediately?: boolean;
 }
@@ -22,21 +28,61 @@ export function describeShortage(availableQuantity: number): string {
   return `Only ${formatQuantity(availableQuantity)} on hand`;
 }
 
+/** Returns when a movement happened, and the bin that held the stock then. A movement precedes a count of its time. */
+export function locateMovement(
+  context: CommandContext,
+  {
+    bin_id,
+    occurred_at = context.occurredAt,
+    notBefore = '',
+  }: Pick<MovementInput, 'bin_id' | 'occurred_at' | 'notBefore'>,
+): { bin: Bin; time: Timestamp } {
+  const { rows, actor } = context;
+  const { id, location_id } = getCurrentBin(rows, bin_id);
+  const count = context.alreadyCounted.get(id);
+  const location = count && rows.getRow('locations', location_id);
+  const isAlreadyCounted =
+    location &&
+    canAccessLocation(actor, location) &&
+    count.counted_at >= notBefore &&
+    count.counted_at <= occurred_at;
+  return isAlreadyCounted
+    ? { bin: getBinAt(rows, count.bin_id, count.counted_at), time: count.counted_at }
+    : { bin: getBinAt(rows, bin_id, occurred_at), time: occurred_at };
+}
+
+/** A device that has not pulled a change of unit gives the old one. */
+function convertToBinUnit(rows: RowReader, input: MovementInput, bin: Bin): MovementInput {
+  const { product_id = getLedgerBin(rows, input.bin_id).product_id, unit_cost } = input;
+  if (product_id === bin.product_id) return input;
+  const qty_delta = convertQuantity(rows, input.qty_delta, product_id, bin.product_id);
+  if (qty_delta !== convertExactly(rows, input.qty_delta, product_id, bin.product_id)) {
+    throw new Rejection(
+      'invalid',
+      `The unit of ${describeProduct(rows, product_id)} has changed, and this quantity does not convert exactly. Enter it again.`,
+    );
+  }
+  return {
+    ...input,
+    qty_delta,
+    unit_cost: unit_cost && convertUnitCost(rows, unit_cost, product_id, bin.product_id),
+  };
+}
+
 /**
  * Dates a movement, checks that the stock suffices, and appends it to the ledger. The caller checks permissions.
- * The movement's `bin_id` is the bin that held the stock at `occurred_at`, which may be replaced by now.
+ * The movement is in the bin that held the stock at its time, which may be replaced by now, and in that bin's unit.
  */
 export function postMovement(context: CommandContext, input: MovementInput): Movement {
   const { rows } = context;
-  const countedLine = findAlreadyCountedLine(rows, input.bin_id, input.already_counted_line_ids);
-  const occurredAt = countedLine?.counted_at ?? input.occurred_at ?? context.occurredAt;
-  const bin = getBinAt(rows, countedLine?.bin_id ?? input.bin_id, occurredAt);
-  const target = findPostingTarget(rows, bin.id, buildLedgerKey(occurredAt, null));
-  if (input.qty_delta < 0 && -input.qty_delta > target.availableQuantity) {
+  const { bin, time } = locateMovement(context, input);
+  const entry = { ...convertToBinUnit(rows, input, bin), occurred_at: time };
+  const target = findPostingTarget(rows, bin.id, { time, countLineId: null });
+  if (entry.qty_delta < 0 && -entry.qty_delta > target.availableQuantity && !context.ignoresShortages) {
     throw new Rejection('insufficient_stock', describeShortage(Math.max(target.availableQuantity, 0)));
   }
-  const movement = appendMovement(context, bin.id, { ...input, occurred_at: occurredAt });
-  const addsStock = input.qty_delta > 0 && !input.isIssuedImmediately;
-  if (addsStock && target.mayHaveUnpostedCount) reconcileCounts(context, bin.id, movement.id);
+  const movement = appendMovement(context, bin.id, entry);
+  if (!input.isIssuedImmediately && affectsUnpostedCount(rows, bin.id, target))
+    reconcileCounts(context, bin.id, movement.id);
   return movement;
 }

@@ -1,7 +1,8 @@
 import type { CommandContext } from '../decision/context';
 import type { Bin } from '../rows/stock';
+import { getLedgerBin } from './bin-links';
+import { updateCountVariances } from './count-variances';
 import { updateLastCount } from './last-count';
-import { getLedgerBin } from './ledger-order';
 import { postTransfer } from './post-transfer';
 import { reconcileCounts } from './reconcile-counts';
 
@@ -13,6 +14,10 @@ export function postReplacement(
   reason: string,
 ): void {
   const { rows } = context;
+  const hasUnpostedCount = bin.needs_recount || getLedgerBin(rows, replacementId).needs_recount;
+  // The counts are reconciled once the bins are linked, not by the transfer between them.
+  for (const id of [bin.id, replacementId])
+    rows.putRow('bins', { ...getLedgerBin(rows, id), needs_recount: false });
   if (bin.quantity > 0) {
     postTransfer(context, {
       key: bin.id,
@@ -25,10 +30,11 @@ export function postReplacement(
   rows.putRow('bins', {
     ...getLedgerBin(rows, bin.id),
     archived: true,
-    needs_recount: false,
+    count_variances: [],
     replaced_by: replacementId,
     replaced_at: context.occurredAt,
   });
   updateLastCount(rows, replacementId, bin);
-  if (bin.needs_recount) reconcileCounts(context, replacementId, bin.id);
+  updateCountVariances(rows, replacementId, (counts) => [...counts, ...bin.count_variances]);
+  if (hasUnpostedCount) reconcileCounts(context, replacementId, bin.id);
 }

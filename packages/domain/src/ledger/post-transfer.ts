@@ -1,16 +1,22 @@
 import type { CommandContext } from '../decision/context';
+import { getEarlierTimestamp } from '../primitives/time';
 import type { Movement } from '../rows/stock';
-import { postMovement, type MovementInput } from './post-movement';
+import { getLedgerBin } from './bin-links';
+import { locateMovement, postMovement, type MovementInput } from './post-movement';
 
 /** The fields that may differ between the two legs. */
 export type LegDetails = Pick<
   MovementInput,
-  'unit_cost' | 'occurred_at' | 'already_counted_line_ids' | 'reverses_movement_id'
+  'unit_cost' | 'occurred_at' | 'notBefore' | 'reverses_movement_id'
 >;
 
-interface TransferInput extends Pick<MovementInput, 'key' | 'reason' | 'note' | 'order_line_id'> {
+interface TransferInput extends Pick<
+  MovementInput,
+  'key' | 'product_id' | 'reason' | 'note' | 'order_line_id'
+> {
   from_bin_id: string;
   to_bin_id: string;
+  /** In the unit of `from_bin_id`, unless `product_id` is given. */
   qty: number;
   outboundDetails?: LegDetails;
   inboundDetails?: LegDetails;
@@ -29,10 +35,17 @@ export function postTransfer(
   context: CommandContext,
   { key, from_bin_id, to_bin_id, qty, outboundDetails, inboundDetails, ...details }: TransferInput,
 ): [outbound: Movement, inbound: Movement] {
-  const common = { ...details, transfer_group: context.clientId };
+  const common = {
+    product_id: getLedgerBin(context.rows, from_bin_id).product_id,
+    ...details,
+    transfer_group: context.clientId,
+  };
+  // Parts that a count found in the destination had left the source by then.
+  const arrivalTime = locateMovement(context, { ...inboundDetails, bin_id: to_bin_id }).time;
   const outbound = postMovement(context, {
     ...common,
     ...outboundDetails,
+    occurred_at: getEarlierTimestamp(arrivalTime, outboundDetails?.occurred_at ?? context.occurredAt),
     key: `${key}:out`,
     type: 'transfer_out',
     bin_id: from_bin_id,

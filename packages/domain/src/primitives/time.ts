@@ -41,3 +41,7 @@ export function formatDateTime(timestamp: Timestamp): string {
     ...DateTime.TIME_SIMPLE,
   });
 }
+
+export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
+  return left < right ? left : right;
+}

@@ -5,6 +5,7 @@ import type { TableName, Tables } from './tables';
  * that migration reads with these values until it is pulled again.
  */
 export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = {
-  products: { distinct_from_ids: [] },
+  bins: { count_variances: [] },
+  products: { distinct_from_ids: [], conversion: null },
   properties: { distinct_from_ids: [] },
 };

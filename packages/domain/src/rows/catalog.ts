@@ -6,6 +6,12 @@ export interface ExtraBarcode {
   pack_quantity: number;
 }
 
+/** `qty` of a product equal `replacement_qty` of the product that replaced it: 1 roll is 100 ft. */
+export interface UnitConversion {
+  qty: number;
+  replacement_qty: number;
+}
+
 export interface Product {
   id: string;
   sku: string;
@@ -22,6 +28,8 @@ export interface Product {
   distinct_from_ids: string[];
   archived: boolean;
   replaced_by: string | null;
+  /** Null unless `replaced_by` has another unit. */
+  conversion: UnitConversion | null;
 }
 
 export interface CostChange {

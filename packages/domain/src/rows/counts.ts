@@ -45,8 +45,41 @@ export interface CountLine {
   first_variance: number;
   /** `first_variance` plus the offsets of every late movement. */
   variance: number;
-  /** True when posting would have left the bin negative, so nothing was posted. */
+  /** Stores the `unposted` state of `getCountLineState`. */
   needs_recount: boolean;
-  /** True when the difference from the books was received as opening stock, so `variance` stays 0. */
+  /** Stores the `opening_stock` state of `getCountLineState`. */
   is_opening_stock: boolean;
+}
+
+/**
+ * `posted`: its variance is in the ledger as `count_adjust` movements.
+ * `opening_stock`: its difference from the books was received, so `variance` stays 0.
+ * `unposted`: it has no effect, because more went out after it than it found.
+ */
+export type CountLineState = 'posted' | 'opening_stock' | 'unposted';
+
+export function getCountLineState(line: CountLine): CountLineState {
+  if (line.needs_recount) return 'unposted';
+  return line.is_opening_stock ? 'opening_stock' : 'posted';
+}
+
+/** A count line whose state has not been decided yet. */
+export type UndecidedCountLine = Omit<CountLine, 'needs_recount' | 'is_opening_stock'>;
+
+export function applyCountLineState(line: UndecidedCountLine, state: CountLineState): CountLine {
+  return { ...line, needs_recount: state === 'unposted', is_opening_stock: state === 'opening_stock' };
+}
+
+/** Identifies the count of one bin. */
+export interface CountReference {
+  /** Null for an entry of a count that is still open. */
+  count_line_id: string | null;
+  bin_id: string;
+  counted_at: Timestamp;
+}
+
+/** The quantities are in the unit of the bin with `bin_id`. */
+export interface CountVariance extends CountReference {
+  counted: number;
+  variance: number;
 }

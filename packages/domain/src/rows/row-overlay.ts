@@ -1,4 +1,4 @@
-import { RowStore, type RowFilter, type RowReader } from './row-store';
+import { RowStore, type RowFilter, type RowReader, type TimeRange } from './row-store';
 import type { TableName, Tables } from './tables';
 
 /** Reads through to `base` and collects writes in `changes`, leaving `base` unmodified. */
@@ -11,11 +11,15 @@ export class RowOverlay implements RowReader {
     return this.changes.getRow(table, id) ?? this.base.getRow(table, id);
   }
 
-  findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][] {
+  findRows<Table extends TableName>(
+    table: Table,
+    filter: RowFilter<Table>,
+    range?: TimeRange<keyof Tables[Table] & string>,
+  ): Tables[Table][] {
     const unchangedRows = this.base
-      .findRows(table, filter)
+      .findRows(table, filter, range)
       .filter((row) => !this.changes.getRow(table, row.id));
-    return unchangedRows.concat(this.changes.findRows(table, filter));
+    return unchangedRows.concat(this.changes.findRows(table, filter, range));
   }
 
   /** Inserts or replaces a whole row, and returns it. */

@@ -1,17 +1,34 @@
+import type { Timestamp } from '../primitives/time';
 import type { TableName, Tables } from './tables';
 
-/** Equality conditions on text or uuid columns. On the server, they must be covered by an index. */
+/** Equality conditions on text, uuid or boolean columns. On the server, they must be covered by an index. */
 export type RowFilter<Table extends TableName> = {
-  [Column in keyof Tables[Table]]?: Tables[Table][Column] & string;
+  [Column in keyof Tables[Table]]?: Tables[Table][Column] & (string | boolean);
 };
+
+/** Inclusive bounds on a timestamp column. On the server, it must follow the filter's columns in an index. */
+export interface TimeRange<Column = string> {
+  column: Column;
+  from: Timestamp;
+  to?: Timestamp;
+}
 
 export interface RowReader {
   getRow<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined;
   /** The order of the result is unspecified. */
-  findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][];
+  findRows<Table extends TableName>(
+    table: Table,
+    filter: RowFilter<Table>,
+    range?: TimeRange<keyof Tables[Table] & string>,
+  ): Tables[Table][];
 }
 
 type AnyRow = Tables[TableName];
+
+function isInRange(row: object, { column, from, to }: TimeRange): boolean {
+  const time = (row as Record<string, Timestamp | null>)[column];
+  return typeof time === 'string' && time >= from && (to === undefined || time <= to);
+}
 
 function buildIndexKey(values: object, columns: string[]): string {
   return columns.map((column) => (values as Record<string, unknown>)[column]).join('\u0000');
@@ -50,7 +67,11 @@ export class RowStore implements RowReader {
     return this.tables.get(table)?.rowsById.get(id) as Tables[Table] | undefined;
   }
 
-  findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][] {
+  findRows<Table extends TableName>(
+    table: Table,
+    filter: RowFilter<Table>,
+    range?: TimeRange<keyof Tables[Table] & string>,
+  ): Tables[Table][] {
     const storedTable = this.tables.get(table);
     if (!storedTable) return [];
     const columns = Object.keys(filter).sort();
@@ -60,7 +81,8 @@ export class RowStore implements RowReader {
       for (const row of storedTable.rowsById.values()) index.addRow(row);
       storedTable.indexes.set(columns.join(), index);
     }
-    return index.findRows(filter) as Tables[Table][];
+    const rows = index.findRows(filter) as Tables[Table][];
+    return range ? rows.filter((row) => isInRange(row, range)) : rows;
   }
 
   listRows<Table extends TableName>(table: Table): Tables[Table][] {

@@ -1,5 +1,6 @@
 import { createLookup } from '../primitives/lookup';
 import type { Timestamp } from '../primitives/time';
+import type { CountVariance } from './counts';
 
 /** One product on one shelf. */
 export interface Bin {
@@ -18,7 +19,9 @@ export interface Bin {
   last_count_line_id: string | null;
   /** A copy of that line's `variance`, for devices that do not hold the line. */
   last_count_variance: number;
-  /** Whether a count after that one could not be posted. */
+  /** The recent counts of this bin and of those that it replaced that differed from the books, oldest first. */
+  count_variances: CountVariance[];
+  /** Whether the bin has an unposted count that no later posted count supersedes. */
   needs_recount: boolean;
   /** Also true for a replaced bin. */
   archived: boolean;

@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import { calculateValue } from '../primitives/money';
 import { sumQuantities } from '../primitives/quantity';
 import type { Timestamp } from '../primitives/time';
-import type { CountLine } from '../rows/counts';
+import { getCountLineState, type CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Issue, Movement } from '../rows/stock';
 import { getExpiryTime, getReceiptDeadline, getWindowStart } from './window';
@@ -20,6 +20,7 @@ export interface PenaltyRecord {
 export interface AdjustmentRecord extends PenaltyRecord {
   /** Null for a manual adjustment, whose `id` is its movement's. */
   cycle_count_id: string | null;
+  bin_id: string;
   product_id: string;
   reason: string | null;
   qty_delta: number;
@@ -50,6 +51,7 @@ function buildManualRecord(rows: RowReader, movement: Movement): AdjustmentRecor
     occurred_at: movement.occurred_at,
     expires_at: getExpiryTime(movement.received_at),
     cycle_count_id: null,
+    bin_id: movement.bin_id,
     product_id: movement.product_id,
     reason: movement.reason,
     qty_delta: sumQuantities([movement, ...reversals].map(({ qty_delta }) => qty_delta)),
@@ -64,6 +66,7 @@ function buildCountRecord(line: CountLine): AdjustmentRecord {
     occurred_at: line.counted_at,
     expires_at: getExpiryTime(line.received_at),
     cycle_count_id: line.cycle_count_id,
+    bin_id: line.bin_id,
     product_id: line.product_id,
     reason: null,
     qty_delta: line.variance,
@@ -84,7 +87,7 @@ export function listAdjustmentRecords(
     .map((movement) => buildManualRecord(rows, movement));
   const countRecords = rows
     .findRows('count_lines', { location_id: locationId })
-    .filter((line) => line.received_at > windowStart && !line.needs_recount)
+    .filter((line) => line.received_at > windowStart && getCountLineState(line) === 'posted')
     .map(buildCountRecord);
   return [...manualRecords, ...countRecords].filter((record) => calculateAdjustmentValue(record).gt(0));
 }

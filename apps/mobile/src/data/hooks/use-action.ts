@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { describeError } from '../errors';
+import { CancelledError, describeError } from '../errors';
 
 export interface Action<Arguments extends unknown[]> {
   /** Ignored while a previous call is running, so a double tap acts once. */
@@ -20,7 +20,10 @@ export function useAction<Arguments extends unknown[] = []>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isRunning: true, error: undefined });
-    const error = await perform(...args).then(() => undefined, describeError);
+    const error = await perform(...args).then(
+      () => undefined,
+      (cause: unknown) => (cause instanceof CancelledError ? undefined : describeError(cause)),
+    );
     isRunningRef.current = false;
     setState({ isRunning: false, error });
   }

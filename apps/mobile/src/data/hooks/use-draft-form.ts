@@ -1,5 +1,6 @@
 import { useForm, useSelector } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
+import { correctTimestamps } from '../replica/clock-correction';
 import { useAction, type Action } from './use-action';
 import { useClient } from './use-client';
 
@@ -59,9 +60,22 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     replica.drafts.saveDraft(draft.key, { clientId: draft.clientId, values }).catch(() => undefined);
   }, [replica, draft, values, defaultValues]);
 
+  const setValue = form.setFieldValue as DraftForm<Values>['setValue'];
+
+  useEffect(() => {
+    const { lastCorrection } = replica.clock;
+    return lastCorrection.subscribe(() => {
+      const correction = lastCorrection.getValue();
+      const currentValues = form.state.values;
+      const correctedValues = correction ? correctTimestamps(currentValues, correction) : currentValues;
+      if (correctedValues === currentValues) return;
+      for (const name in correctedValues) setValue(name, correctedValues[name]);
+    });
+  }, [replica, form, setValue]);
+
   return {
     values,
-    setValue: form.setFieldValue as DraftForm<Values>['setValue'],
+    setValue,
     draft,
     submit: useAction(() => form.handleSubmit()),
     discardDraft: () => replica.drafts.saveDraft(draft.key, undefined),

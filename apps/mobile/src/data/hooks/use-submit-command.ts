@@ -1,8 +1,29 @@
+import type { CountQuestion } from '@fti/domain/ledger/count-questions';
+import { atom, useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 import { createCommandSubmitter, type SubmitCommand } from '../command-submitter';
+import type { AskCountQuestions } from '../count-answers';
+import { CancelledError } from '../errors';
 import { useClient } from './use-client';
+
+export interface CountPrompt {
+  questions: CountQuestion[];
+  /** Takes the questions that were answered with yes. */
+  submitAnswers: (confirmedQuestions: CountQuestion[]) => void;
+  cancel: () => void;
+}
+
+/** The count questions that a submitted command is waiting for. `CountQuestionSheet` shows them. */
+export const countPromptAtom = atom<CountPrompt | undefined>(undefined);
 
 export function useSubmitCommand(): SubmitCommand {
   const client = useClient();
-  return useMemo(() => createCommandSubmitter(client), [client]);
+  const setPrompt = useSetAtom(countPromptAtom);
+  return useMemo(() => {
+    const askQuestions: AskCountQuestions = (questions) =>
+      new Promise<CountQuestion[]>((resolve, reject) =>
+        setPrompt({ questions, submitAnswers: resolve, cancel: () => reject(new CancelledError()) }),
+      ).finally(() => setPrompt(undefined));
+    return createCommandSubmitter(client, askQuestions);
+  }, [client, setPrompt]);
 }

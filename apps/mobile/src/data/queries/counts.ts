@@ -1,3 +1,4 @@
+import type { BinCount } from '@fti/domain/ledger/evaluate-count';
 import type { Bin } from '@fti/domain/rows/stock';
 import type { Replica } from '../replica/replica';
 import type { Snapshot } from '../replica/snapshot';
@@ -18,4 +19,12 @@ export function hasUnfinishedCount(replica: Replica, locationId: string): boolea
   const values = replica.drafts.getDraft(buildCountDraftKey(locationId))?.values as
     { entries: object } | undefined;
   return Object.keys(values?.entries ?? {}).length > 0;
+}
+
+/** Returns the entries of every count on this device that has not been confirmed. */
+export function listDraftCountEntries(replica: Replica): BinCount[] {
+  return replica.drafts.listDrafts(buildCountDraftKey('')).flatMap(({ values }) => {
+    const { entries } = values as { entries: Record<string, Omit<BinCount, 'bin_id'>> };
+    return Object.entries(entries).map(([bin_id, entry]) => ({ bin_id, ...entry }));
+  });
 }

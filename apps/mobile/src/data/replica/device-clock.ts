@@ -1,20 +1,111 @@
-import { toTimestamp, type Clock, type Timestamp } from '@fti/domain/primitives/time';
+import { toTimestamp, type Timestamp } from '@fti/domain/primitives/time';
+import { Observable } from '../observable';
+import type { Platform } from '../platform';
+import type { LocalStore } from '../storage/local-store';
+import type { StagedWrite } from '../storage/write-queue';
+import type { ClockCorrection } from './clock-correction';
+import type { Download } from './download';
 
-/** Estimates the server's time from the device's clock and the last pull. */
+const CLOCK_DOCUMENT_ID = 'clock';
+/** Smaller differences between two clocks are drift or timer precision. */
+const TOLERANCE_MS = 5000;
+
+/**
+ * Two consecutive timestamps between which the wall clock and the uptime advanced by different amounts. Either the
+ * wall clock was changed, or the device slept, or the app was not running.
+ */
+interface ClockGap {
+  /** The timestamp before the gap. */
+  startMs: number;
+  /** The wall clock's advance minus the uptime's. */
+  jumpMs: number;
+}
+
+interface ClockState {
+  /** The server's time minus the wall clock's. */
+  offsetMs: number;
+  /** The server's time at the last pull. */
+  calibratedAtMs: number;
+  lastTimestampMs: number;
+  /** Since the last pull. */
+  gaps: ClockGap[];
+}
+
+type Calibration = Pick<Download, 'serverTime' | 'clockOffsetMs'>;
+
+function createClockState({ serverTime, clockOffsetMs }: Calibration): ClockState {
+  const timeMs = Date.parse(serverTime);
+  return { offsetMs: clockOffsetMs, calibratedAtMs: timeMs, lastTimestampMs: timeMs, gaps: [] };
+}
+
+/** Returns the smallest gap that can have put the clock ahead by `errorMs`. Any gap can have put it behind. */
+function findCausingGap(gaps: ClockGap[], errorMs: number): ClockGap | undefined {
+  return gaps
+    .filter(({ jumpMs }) => errorMs < 0 || jumpMs >= errorMs - TOLERANCE_MS)
+    .sort((left, right) => left.jumpMs - right.jumpMs)[0];
+}
+
+/** Estimates the server's time from the last pull, the wall clock and the uptime. */
 export class DeviceClock {
-  private offsetMs = 0;
-  private lastTimeMs = 0;
+  /** Open forms apply each correction to the timestamps that they hold. */
+  readonly lastCorrection = new Observable<ClockCorrection | undefined>(undefined);
+  private state: ClockState = { offsetMs: 0, calibratedAtMs: 0, lastTimestampMs: 0, gaps: [] };
+  /** The estimated time minus the uptime, at the last reading. */
+  private uptimeOffsetMs = 0;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly platform: Pick<Platform, 'clock' | 'getUptimeMs'>) {}
 
-  calibrate(serverTime: Timestamp, offsetMs: number): void {
-    this.offsetMs = offsetMs;
-    this.lastTimeMs = Date.parse(serverTime);
+  async load(store: LocalStore, lastPull: Calibration | undefined): Promise<void> {
+    const state = (await store.readDocuments<ClockState>('sync_state')).get(CLOCK_DOCUMENT_ID);
+    this.setState(state ?? (lastPull ? createClockState(lastPull) : this.state));
   }
 
-  /** Returns a time later than both the previous result and the last pull, even if the clock was set back. */
+  /** Returns a time later than both the previous result and the last pull. */
   getTimestamp(): Timestamp {
-    this.lastTimeMs = Math.max(this.clock.now().getTime() + this.offsetMs, this.lastTimeMs + 1);
-    return toTimestamp(this.lastTimeMs);
+    const { state } = this;
+    const wallMs = this.platform.clock.now().getTime();
+    const uptimeMs = this.platform.getUptimeMs();
+    const jumpMs = Math.round(wallMs + state.offsetMs - (uptimeMs + this.uptimeOffsetMs));
+    if (Math.abs(jumpMs) > TOLERANCE_MS) state.gaps.push({ startMs: state.lastTimestampMs, jumpMs });
+    // A jump forward may be sleep, which only the next pull can tell. A jump back is always a changed clock.
+    if (jumpMs < -TOLERANCE_MS) state.offsetMs -= jumpMs;
+    this.uptimeOffsetMs = wallMs + state.offsetMs - uptimeMs;
+    state.lastTimestampMs = Math.max(wallMs + state.offsetMs, state.lastTimestampMs + 1);
+    return toTimestamp(state.lastTimestampMs);
+  }
+
+  /** Returns how the timestamps since the previous pull must change, if `download` shows that the clock was wrong. */
+  findCorrection({ clockOffsetMs, requestDurationMs }: Download): ClockCorrection | undefined {
+    const { state } = this;
+    if (state.calibratedAtMs === 0) return undefined;
+    this.getTimestamp();
+    const errorMs = state.offsetMs - clockOffsetMs;
+    // The server read its clock at some point of the request.
+    if (errorMs >= -TOLERANCE_MS && errorMs <= requestDurationMs) return undefined;
+    return {
+      afterMs: findCausingGap(state.gaps, errorMs)?.startMs ?? state.calibratedAtMs,
+      shiftMs: -errorMs,
+    };
+  }
+
+  /** Store this with every timestamp, so that the gaps around it outlast a restart. */
+  stageState(): StagedWrite {
+    return {
+      documents: [{ table: 'sync_state', id: CLOCK_DOCUMENT_ID, value: this.state }],
+      updateMemory: () => undefined,
+    };
+  }
+
+  stageCalibration(calibration: Calibration): StagedWrite {
+    const state = createClockState(calibration);
+    return {
+      documents: [{ table: 'sync_state', id: CLOCK_DOCUMENT_ID, value: state }],
+      updateMemory: () => this.setState(state),
+    };
+  }
+
+  private setState(state: ClockState): void {
+    this.state = state;
+    this.uptimeOffsetMs = state.lastTimestampMs - this.platform.getUptimeMs();
   }
 }

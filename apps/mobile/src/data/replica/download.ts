@@ -17,6 +17,8 @@ export interface Download {
   serverTime: Timestamp;
   /** The server's time minus the device's. */
   clockOffsetMs: number;
+  /** How long the last page took, which bounds the error of `clockOffsetMs`. */
+  requestDurationMs: number;
 }
 
 /** An undefined `row` is a deletion. */

@@ -1,5 +1,7 @@
 import type { LocalStore } from '../storage/local-store';
 import type { StagedWrite, WriteQueue } from '../storage/write-queue';
+import { correctTimestamps, type ClockCorrection } from './clock-correction';
+import type { DeviceClock } from './device-clock';
 import type { Outbox } from './outbox';
 
 /** An unconfirmed form. Its `clientId` becomes the command's, so it can be posted only once. */
@@ -16,6 +18,7 @@ export class DraftStore {
   constructor(
     private readonly writeQueue: WriteQueue,
     private readonly outbox: Outbox,
+    private readonly clock: DeviceClock,
   ) {}
 
   async load(store: LocalStore): Promise<void> {
@@ -24,6 +27,10 @@ export class DraftStore {
 
   getDraft(key: string): Draft | undefined {
     return this.drafts.get(key);
+  }
+
+  listDrafts(keyPrefix: string): Draft[] {
+    return Array.from(this.drafts).flatMap(([key, draft]) => (key.startsWith(keyPrefix) ? draft : []));
   }
 
   /** An undefined `draft` deletes it. A draft whose command is already queued is not saved again. */
@@ -36,7 +43,14 @@ export class DraftStore {
       const write = this.stageDraft(key, draft);
       // The draft stays in memory even if the storage refuses it.
       write.updateMemory();
-      await commit(write);
+      await commit(write, this.clock.stageState());
+    });
+  }
+
+  stageCorrection(correction: ClockCorrection): StagedWrite[] {
+    return Array.from(this.drafts).flatMap(([key, draft]) => {
+      const correctedDraft = correctTimestamps(draft, correction);
+      return correctedDraft === draft ? [] : this.stageDraft(key, correctedDraft);
     });
   }
 

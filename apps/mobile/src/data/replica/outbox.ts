@@ -2,6 +2,7 @@ import type { Command } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
 import type { LocalStore } from '../storage/local-store';
 import type { StagedWrite } from '../storage/write-queue';
+import { correctTimestamps, type ClockCorrection } from './clock-correction';
 import type { OutboxEntry, OutboxUpdates } from './outbox-entries';
 
 function serializePayload(command: Command): string {
@@ -38,6 +39,15 @@ export class Outbox {
       }
       return queuedCommand === undefined;
     });
+  }
+
+  stageCorrection(correction: ClockCorrection): StagedWrite {
+    const updates: OutboxUpdates = new Map();
+    for (const [clientId, entry] of this.entries) {
+      const command = entry.state === 'queued' ? correctTimestamps(entry.command, correction) : entry.command;
+      if (command !== entry.command) updates.set(clientId, { ...entry, command });
+    }
+    return this.stageUpdates(updates);
   }
 
   stageUpdates(updates: OutboxUpdates): StagedWrite {

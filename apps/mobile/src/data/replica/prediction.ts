@@ -1,12 +1,19 @@
+import type { DecisionOptions } from '@fti/domain/commands/command-context';
 import { decideCommand, type Command } from '@fti/domain/commands/registry';
 import type { Actor } from '@fti/domain/decision/context';
 import type { Rejection } from '@fti/domain/decision/rejection';
 import type { RowOverlay } from '@fti/domain/rows/row-overlay';
 
 /** Writes the predicted effect of `command` to `rows`, or returns why the command would be rejected. */
-export function predictCommand(rows: RowOverlay, command: Command, actor: Actor): Rejection | undefined {
+export function predictCommand(
+  rows: RowOverlay,
+  command: Command,
+  actor: Actor,
+  options: Pick<DecisionOptions, 'ignoresShortages'> = {},
+): Rejection | undefined {
   const time = command.occurred_at;
   const decision = decideCommand(command, rows, {
+    ...options,
     actor,
     occurredAt: time,
     receivedAt: time,

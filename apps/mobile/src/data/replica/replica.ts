@@ -1,8 +1,8 @@
 import type { Command } from '@fti/domain/commands/registry';
-import type { Clock } from '@fti/domain/primitives/time';
 import type { Member } from '@fti/domain/rows/organization';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { Observable } from '../observable';
+import type { Platform } from '../platform';
 import type { LocalStore } from '../storage/local-store';
 import { WriteQueue, type StagedWrite } from '../storage/write-queue';
 import { DeviceClock } from './device-clock';
@@ -30,11 +30,11 @@ export class Replica {
   constructor(
     private readonly store: LocalStore,
     signedInMember: Member,
-    clock: Clock,
+    platform: Platform,
   ) {
     this.writeQueue = new WriteQueue(store);
-    this.drafts = new DraftStore(this.writeQueue, this.outbox);
-    this.clock = new DeviceClock(clock);
+    this.clock = new DeviceClock(platform);
+    this.drafts = new DraftStore(this.writeQueue, this.outbox, this.clock);
     this.shownRows = new ShownRows(signedInMember);
     this.snapshot = this.shownRows.snapshot;
   }
@@ -47,7 +47,7 @@ export class Replica {
     const pulledRows = await this.pullStore.load(this.store);
     await this.outbox.load(this.store);
     await this.drafts.load(this.store);
-    if (this.lastPull) this.clock.calibrate(this.lastPull.serverTime, this.lastPull.clockOffsetMs);
+    await this.clock.load(this.store, this.lastPull);
     this.shownRows.replacePulledRows(pulledRows, this.outbox.listPendingCommands());
   }
 
@@ -80,23 +80,29 @@ export class Replica {
     return this.writeQueue.runExclusively((commit) => commit(this.outbox.stageUpdates(updates)));
   }
 
-  /** Writes the rows, settles the outbox and saves the cursor in one batch. */
+  /** Writes the rows, settles the outbox, corrects what a wrong clock dated, and saves the cursor, in one batch. */
   applyDownload(download: Download): Promise<void> {
-    const { outbox, pullStore, shownRows } = this;
-    const { rows, isFull, ...lastPull } = download;
+    const { clock, drafts, outbox, pullStore, shownRows } = this;
+    const { rows, isFull, cursor, serverTime, clockOffsetMs } = download;
+    const lastPull = { cursor, serverTime, clockOffsetMs };
     return this.writeQueue.runExclusively(async (commit) => {
       const outboxUpdates = reconcileOutbox(outbox.listEntries(), download);
-      const outboxWrite = outbox.stageUpdates(outboxUpdates);
+      const correction = clock.findCorrection(download);
+      const writes = [
+        ...(correction ? [outbox.stageCorrection(correction), ...drafts.stageCorrection(correction)] : []),
+        outbox.stageUpdates(outboxUpdates),
+        clock.stageCalibration(download),
+      ];
       if (isFull) {
-        await commit(pullStore.stageReplacement(rows, lastPull), outboxWrite);
+        await commit(pullStore.stageReplacement(rows, lastPull), ...writes);
         shownRows.replacePulledRows(rows, outbox.listPendingCommands());
       } else {
         const changes = listRowChanges(shownRows.pulledRows, download);
-        await commit(pullStore.stageChanges(shownRows.pulledRows, changes, lastPull), outboxWrite);
+        await commit(pullStore.stageChanges(shownRows.pulledRows, changes, lastPull), ...writes);
         if (changes.length > 0 || outboxUpdates.size > 0)
           shownRows.updatePulledRows(changes, outbox.listPendingCommands());
       }
-      this.clock.calibrate(lastPull.serverTime, lastPull.clockOffsetMs);
+      if (correction) clock.lastCorrection.setValue(correction);
     });
   }
 
@@ -111,6 +117,10 @@ export class Replica {
 
   private stageCommands(commands: Command[], state: OutboxEntry['state'], draftKey?: string): StagedWrite[] {
     const outboxWrite = this.outbox.stageUpdates(buildNewEntries(this.outbox.listEntries(), commands, state));
-    return draftKey ? [outboxWrite, this.drafts.stageDraft(draftKey, undefined)] : [outboxWrite];
+    return [
+      outboxWrite,
+      this.clock.stageState(),
+      ...(draftKey ? [this.drafts.stageDraft(draftKey, undefined)] : []),
+    ];
   }
 }

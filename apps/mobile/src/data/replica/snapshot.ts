@@ -36,7 +36,7 @@ export function createSnapshot({
     pendingCommands,
     isPending,
     getRow: (table, id) => predictedRows.getRow(table, id),
-    findRows: (table, filter) => predictedRows.findRows(table, filter),
+    findRows: (table, filter, range) => predictedRows.findRows(table, filter, range),
     listRows<Table extends TableName>(table: Table) {
       if (!listCache.has(table)) {
         const unchangedRows = pulledRows.listRows(table).filter((row) => !isPending(table, row.id));

@@ -1,6 +1,6 @@
 import type { Command } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
-import type { Clock, Timestamp } from '@fti/domain/primitives/time';
+import type { Timestamp } from '@fti/domain/primitives/time';
 import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
@@ -8,6 +8,7 @@ import { isUpdateRequired } from '../api/http';
 import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
+import type { Platform } from '../platform';
 import { findOutboxStartTime, findPreviousClientId } from '../replica/outbox-entries';
 import type { Replica } from '../replica/replica';
 import { StorageError } from '../storage/local-store';
@@ -35,9 +36,9 @@ export class SyncEngine {
     private readonly replica: Replica,
     private readonly photoStore: PhotoStore,
     private readonly photoUploader: PhotoUploader,
-    private readonly clock: Clock,
+    private readonly platform: Platform,
   ) {
-    this.downloader = new Downloader(api, clock);
+    this.downloader = new Downloader(api, platform);
     this.status = new Observable<SyncStatus>({
       error: undefined,
       lastSyncedAt: replica.lastPull?.serverTime,
@@ -79,7 +80,7 @@ export class SyncEngine {
   private hasSyncedRecently(): boolean {
     return (
       this.lastSuccessMs !== undefined &&
-      Math.abs(this.clock.now().getTime() - this.lastSuccessMs) < RECENT_PULL_MS
+      Math.abs(this.platform.clock.now().getTime() - this.lastSuccessMs) < RECENT_PULL_MS
     );
   }
 
@@ -124,7 +125,7 @@ export class SyncEngine {
       if (!this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.pullChanges();
       await this.restoreAcceptedPhotos();
       if (await pushOutbox(this.api, this.replica)) await this.pullChanges();
-      this.lastSuccessMs = this.clock.now().getTime();
+      this.lastSuccessMs = this.platform.clock.now().getTime();
       this.status.setValue({ error: undefined, lastSyncedAt: this.replica.lastPull?.serverTime });
     } catch (error) {
       this.lastSuccessMs = undefined;

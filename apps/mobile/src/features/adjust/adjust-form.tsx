@@ -1,7 +1,9 @@
 import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
-import { deriveBinId, deriveId } from '@fti/domain/primitives/ids';
+import { deriveNewBinId } from '@fti/domain/ledger/bins';
+import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
+import { deriveId } from '@fti/domain/primitives/ids';
 import { LIMITS } from '@fti/domain/primitives/limits';
-import { addQuantities, formatQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
 import { capitalizeText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
@@ -9,9 +11,9 @@ import type { Bin } from '@fti/domain/rows/stock';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import type { ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { CountQuestions, useCountQuestions } from '@/shared/stock/count-questions';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
@@ -54,9 +56,11 @@ export function AdjustForm({
   replacesClientId,
 }: AdjustFormProps): ReactNode {
   const submitCommand = useSubmitCommand();
+  const snapshot = useSnapshot();
   const showToast = useShowToast();
   const code = bin?.code ?? DEFAULT_SHELF_CODE;
-  const binId = bin?.id ?? deriveBinId(location.id, code, product.id);
+  const binId =
+    bin?.id ?? deriveNewBinId(snapshot, { location_id: location.id, product_id: product.id, code });
   const { values, setValue, draft, submit } = useDraftForm({
     draftKey: `adjust.${replacesClientId ?? binId}`,
     createInitialValues,
@@ -64,12 +68,8 @@ export function AdjustForm({
     onSubmit: queueAdjustment,
   });
   const qtyDelta = getQuantityDelta(values);
-  const { questions, alreadyCountedLineIds, blockedReason } = useCountQuestions([{ bin, qtyDelta }]);
-  const isAlreadyCounted = alreadyCountedLineIds.length > 0;
   const onHand = bin?.quantity ?? 0;
-  const availableQuantity: number = isAlreadyCounted
-    ? subtractQuantities(onHand, bin?.last_count_variance ?? 0)
-    : onHand;
+  const availableQuantity: number = bin ? calculateTakeableQuantity(snapshot, bin) : 0;
 
   async function queueAdjustment({ reason, note }: AdjustValues): Promise<void> {
     const addBin: CommandInput = {
@@ -87,7 +87,6 @@ export function AdjustForm({
       qty_delta: qtyDelta,
       reason: reason ?? 'other',
       note,
-      already_counted_line_ids: alreadyCountedLineIds,
     };
     await submitCommand(bin ? [adjust] : [addBin, adjust], draft.key);
     navigateBack();
@@ -117,7 +116,7 @@ export function AdjustForm({
       <ErrorNotice message={submit.error} />
       <Button
         label={`${capitalizeText(values.direction)} ${summarizeAdjustment(values)}`}
-        blockedReason={blockedReason ?? validateAdjustment(values, availableQuantity)}
+        blockedReason={validateAdjustment(values, availableQuantity)}
         onPress={submit.run}
       />
     </>
@@ -128,7 +127,7 @@ export function AdjustForm({
         <ListRow leading={<ShelfTag code={code} />} title={product.name} subtitle={product.sku} />
         <ListRow
           title={`${formatQuantity(onHand)} now`}
-          subtitle={`${formatQuantity(isAlreadyCounted ? onHand : addQuantities(onHand, qtyDelta))} after`}
+          subtitle={`${formatQuantity(Math.max(addQuantities(onHand, qtyDelta), 0))} after`}
           trailing={
             <Stepper
               label={product.name}
@@ -138,7 +137,6 @@ export function AdjustForm({
           }
         />
       </RowGroup>
-      <CountQuestions questions={questions} />
       <TextField
         label={values.reason === 'other' ? 'What happened?' : 'Note (optional)'}
         hint={`Adjustments lower the compliance score for ${SCORE_WINDOW_DAYS} days`}

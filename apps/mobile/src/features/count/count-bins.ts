@@ -1,6 +1,5 @@
 import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
-import { findProductBins } from '@fti/domain/ledger/bins';
-import { deriveBinId } from '@fti/domain/primitives/ids';
+import { deriveNewBinId, findProductBins } from '@fti/domain/ledger/bins';
 import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -41,7 +40,8 @@ export function chooseExtraBin(
 ): BinReference {
   const [existingBin] = findProductBins(snapshot, locationId, productId);
   if (existingBin) return toBinReference(existingBin);
-  return { id: deriveBinId(locationId, shelfCode, productId), code: shelfCode, product_id: productId };
+  const address = { code: shelfCode, product_id: productId };
+  return { id: deriveNewBinId(snapshot, { ...address, location_id: locationId }), ...address };
 }
 
 export interface Shelf {

@@ -10,11 +10,11 @@ import type { VarianceLine } from './variances';
 export interface ReviewCausesProps {
   form: CountForm;
   lines: VarianceLine[];
-  onRecount: (binId: string, counted: number) => void;
+  onRevise: (binId: string, counted: number) => void;
 }
 
 /** The likely causes of an unconfirmed count's variances, each with its remedy. */
-export function ReviewCauses({ form, lines, onRecount }: ReviewCausesProps): ReactNode {
+export function ReviewCauses({ form, lines, onRevise }: ReviewCausesProps): ReactNode {
   const snapshot = useSnapshot();
   const { clock } = useClient().platform;
   const countedAt = form.submittedCount?.submitted_at;
@@ -30,10 +30,9 @@ export function ReviewCauses({ form, lines, onRecount }: ReviewCausesProps): Rea
 
   function resetToExpected(binIds: string[]): void {
     for (const line of lines.filter(({ binId }) => binIds.includes(binId)))
-      onRecount(line.binId, line.expected);
+      onRevise(line.binId, line.expected);
   }
 
-  // Paperwork can be dated before a count only once that count is posted, so those remedies confirm first.
   function getRemedy({ bin, cause }: VarianceExplanation): Pick<ButtonProps, 'label' | 'onPress'> {
     const confirmAndOpen = (href: string) => () => form.confirmAndOpen.run(href);
     if (cause.kind === 'delivery')
@@ -46,7 +45,7 @@ export function ReviewCauses({ form, lines, onRecount }: ReviewCausesProps): Rea
     if (cause.kind === 'pack')
       return {
         label: `Count as ${formatQuantity(cause.correctedCount)}`,
-        onPress: () => onRecount(bin.id, cause.correctedCount),
+        onPress: () => onRevise(bin.id, cause.correctedCount),
       };
     if (cause.otherBin.location_id !== bin.location_id) {
       return {

@@ -1,7 +1,11 @@
+import { getCurrentBin } from '@fti/domain/ledger/bin-links';
+import { addQuantities } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
+import type { Timestamp } from '@fti/domain/primitives/time';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { RecordShortageButton } from '@/shared/stock/record-shortage-button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { DelayedButton } from '@/ui/delayed-button';
 import { EmptyState } from '@/ui/empty-state';
@@ -26,7 +30,7 @@ function getConfirmLabel({ values, canBeOpeningStock }: CountForm, lines: Varian
   return adjustmentCount === 0 ? 'Confirm count' : `Confirm ${formatCount(adjustmentCount, 'adjustment')}`;
 }
 
-function ReviewHeader({ form, lines, onRecount }: ReviewCausesProps): ReactNode {
+function ReviewHeader({ form, lines, onRevise }: ReviewCausesProps): ReactNode {
   const { currency } = useOrganization();
   const recountCount = lines.filter((line) => line.needsRecount).length;
   return (
@@ -49,7 +53,7 @@ function ReviewHeader({ form, lines, onRecount }: ReviewCausesProps): ReactNode 
           message="More has gone out since than you counted. The stock there stays as it is until it is counted again."
         />
       )}
-      <ReviewCauses form={form} lines={lines} onRecount={onRecount} />
+      <ReviewCauses form={form} lines={lines} onRevise={onRevise} />
       <Text variant="detail" color="muted">
         Tap a bin to recount. Managers see both counts.
       </Text>
@@ -67,9 +71,18 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
     [snapshot, values.entries, submittedCount],
   );
 
-  function recountBin(binId: string, counted: number): void {
-    const entry = { counted, counted_at: clock.getTimestamp() };
-    setValue('entries', (entries) => reviseEntry(snapshot, entries, binId, entry));
+  function reviseLine(binId: string, counted: number, recountedAt?: Timestamp): void {
+    setValue('entries', (entries) => reviseEntry(snapshot, entries, { binId, counted, recountedAt }));
+  }
+
+  function renderLine(line: VarianceLine): ReactElement {
+    const isShortage = line.variance < 0 && !line.needsRecount && !values.isOpeningStock;
+    return (
+      <>
+        <VarianceRow line={line} onPress={() => setRecountLine(line)} />
+        {isShortage && <RecordShortageButton binId={line.binId} quantity={-line.variance} />}
+      </>
+    );
   }
 
   const footer = (
@@ -89,8 +102,8 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
       <VirtualList
         items={lines}
         getKey={(line) => line.binId}
-        header={<ReviewHeader form={form} lines={lines} onRecount={recountBin} />}
-        renderItem={(line) => <VarianceRow line={line} onPress={() => setRecountLine(line)} />}
+        header={<ReviewHeader form={form} lines={lines} onRevise={reviseLine} />}
+        renderItem={renderLine}
         empty={
           <EmptyState
             icon={ClipboardList}
@@ -102,9 +115,12 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
       {recountLine && (
         <QuantitySheet
           title={`Recount ${recountLine.productName}`}
-          value={recountLine.counted}
+          value={Math.max(
+            addQuantities(getCurrentBin(snapshot, recountLine.binId).quantity, recountLine.variance),
+            0,
+          )}
           allowsZero
-          onSubmit={(counted) => recountBin(recountLine.binId, counted)}
+          onSubmit={(counted) => reviseLine(recountLine.binId, counted, clock.getTimestamp())}
           onClose={() => setRecountLine(undefined)}
         />
       )}

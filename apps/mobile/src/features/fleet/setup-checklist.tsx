@@ -5,7 +5,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
@@ -32,7 +32,6 @@ function StepRow({ step: { title, detail, href, isDone } }: { step: SetupStep })
 }
 
 function OpenChecklist(): ReactNode {
-  const client = useClient();
   const submitCommand = useSubmitCommand();
   const isDesk = useIsDesk();
   const showToast = useShowToast();
@@ -48,7 +47,7 @@ function OpenChecklist(): ReactNode {
   useEffect(() => {
     // This keeps a finished checklist hidden if an invitation is withdrawn. The next mount retries a failure.
     if (isComplete) submitCommand(DISMISS_COMMAND).catch(() => undefined);
-  }, [client, isComplete]);
+  }, [submitCommand, isComplete]);
 
   if (isComplete) return null;
   return (

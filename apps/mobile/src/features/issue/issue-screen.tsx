@@ -6,7 +6,6 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
-import { CountQuestions } from '@/shared/stock/count-questions';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
@@ -25,7 +24,7 @@ const TITLE = 'Issue Parts';
 
 function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNode {
   const snapshot = useSnapshot();
-  const { values, setValue, submit, countQuestions } = useIssueForm(defaultLocation.id);
+  const { values, setValue, submit } = useIssueForm(defaultLocation.id);
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
   const footer = (
     <>
@@ -39,7 +38,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
       <ErrorNotice message={submit.error} />
       <Button
         label={`Issue ${summarizeIssue(snapshot, values)}`}
-        blockedReason={validateIssue(snapshot, values) ?? countQuestions.blockedReason}
+        blockedReason={validateIssue(snapshot, values)}
         onPress={submit.run}
       />
     </>
@@ -68,7 +67,6 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
             lines={values.lines}
             onChange={(lines) => setValue('lines', lines)}
           />
-          <CountQuestions questions={countQuestions.questions} />
           <JobNumberField
             value={values.jobNumber}
             onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}

@@ -1,3 +1,4 @@
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
 import { describeError } from '@/data/errors';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
@@ -6,9 +7,8 @@ import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { undoIssue } from '@/data/undo-issue';
-import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
-import { ensureStockLine, resolveStockLines } from '@/shared/stock/stock-lines';
-import { navigateHome } from '@/ui/navigation';
+import { ensureStockLine } from '@/shared/stock/stock-lines';
+import { navigateBack, navigateHome } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
 import {
   createIssueValues,
@@ -18,8 +18,11 @@ import {
   type IssueValues,
 } from './issue-values';
 
-/** `product` or `bin` starts the issue with that part. `replaces` reopens a rejected issue. */
-type IssueParams = Partial<Record<'product' | 'bin' | 'replaces', string>>;
+/**
+ * `product` or `bin` starts the issue with that part. `missing` is the quantity that a count found missing
+ * from `bin`. `replaces` reopens a rejected issue.
+ */
+type IssueParams = Partial<Record<'product' | 'bin' | 'missing' | 'replaces', string>>;
 
 function applyParams(
   snapshot: Snapshot,
@@ -27,17 +30,22 @@ function applyParams(
   params: IssueParams,
   defaultLocationId: string,
 ): IssueValues {
-  const bin = snapshot.getRow('bins', params.bin ?? '');
+  const bin = getCurrentRow(snapshot, 'bins', params.bin ?? '');
+  const qty = Number(params.missing);
+  const lines = ensureStockLine(values.lines, bin, params.product);
   return {
     ...values,
     locationId: bin?.location_id ?? snapshot.getRow('locations', values.locationId)?.id ?? defaultLocationId,
-    lines: ensureStockLine(values.lines, bin, params.product),
+    lines: qty > 0 ? lines.map((line) => (line.binId === bin?.id ? { ...line, qty } : line)) : lines,
   };
 }
 
-export function useIssueForm(
-  defaultLocationId: string,
-): DraftForm<IssueValues> & { countQuestions: CountQuestionState } {
+function buildDraftKey({ bin, missing }: IssueParams, rejectedClientId: string | undefined): string {
+  if (rejectedClientId) return `issue.${rejectedClientId}`;
+  return missing ? `issue.missing.${bin}` : 'issue';
+}
+
+export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> {
   const client = useClient();
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
@@ -53,8 +61,8 @@ export function useIssueForm(
     );
   }
 
-  const form = useDraftForm<IssueValues>({
-    draftKey: rejected ? `issue.${rejected.client_id}` : 'issue',
+  return useDraftForm<IssueValues>({
+    draftKey: buildDraftKey(params, rejected?.client_id),
     createInitialValues: (savedValues) =>
       applyParams(
         snapshot,
@@ -70,23 +78,15 @@ export function useIssueForm(
           kind: 'issue',
           ...envelope,
           ...toIssuePayload(snapshot, values),
-          already_counted_line_ids: countQuestions.alreadyCountedLineIds,
         },
         draft.key,
       );
-      navigateHome();
+      if (params.missing) navigateBack();
+      else navigateHome();
       showToast({
         message: `Issued ${summarizeIssue(snapshot, values)}`,
         action: { label: 'Undo', onPress: () => handleUndo(draft.clientId) },
       });
     },
   });
-  // The parts of a rejected issue left the van earlier, so a count may have found them missing since.
-  const resentLines = rejected ? resolveStockLines(snapshot, form.values.locationId, form.values.lines) : [];
-  const countQuestions: CountQuestionState = useCountQuestions(
-    resentLines
-      .filter(({ bin }) => (bin?.last_counted_at ?? '') > (rejected?.occurred_at ?? ''))
-      .map(({ bin, line }) => ({ bin, qtyDelta: -line.qty })),
-  );
-  return { ...form, countQuestions };
 }

@@ -17,7 +17,6 @@ import { useClient } from '@/data/hooks/use-client';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
-import { CountQuestions } from '@/shared/stock/count-questions';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -96,7 +95,7 @@ function CorrectedLineRow({
 
 function CorrectionForm(target: CorrectionTarget): ReactNode {
   const { issue, rows } = target;
-  const { values, setValue, submit, correction, questions, blockedReason } = useCorrectionForm(target);
+  const { values, setValue, submit, correction, blockedReason } = useCorrectionForm(target);
   const [isPickingProperty, setIsPickingProperty] = useState(false);
   const footer = (
     <>
@@ -135,7 +134,6 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
           ))}
         </RowGroup>
       </Section>
-      <CountQuestions questions={questions} />
       {correction.loweredLines.length > 0 && (
         <TextField
           label="Why? (optional)"

@@ -9,7 +9,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { toMovementEntry } from '@/data/queries/movements';
-import { CountQuestions } from '@/shared/stock/count-questions';
 import { getMovementNoun } from '@/shared/stock/movement-descriptions';
 import { MovementRow } from '@/shared/stock/movement-list';
 import { ShelfTag } from '@/ui/badge';
@@ -89,7 +88,7 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
 }
 
 function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
-  const { values, setValue, submit, outcomes, questions, blockedReason } = useReversalForm(rows, movement);
+  const { values, setValue, submit, outcomes, blockedReason } = useReversalForm(rows, movement);
   const requiresNote = values.reason === 'other';
   const noteField = (
     <TextField
@@ -135,7 +134,6 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
       <RowGroup>
         <MovementRow entry={toMovementEntry(rows, movement)} />
       </RowGroup>
-      <CountQuestions questions={questions} />
       <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
       {!requiresNote && noteField}
     </Screen>

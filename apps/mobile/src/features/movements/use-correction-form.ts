@@ -5,7 +5,6 @@ import type { CommandInput } from '@/data/client';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
 import {
@@ -16,7 +15,6 @@ import {
   type Correction,
   type CorrectionValues,
 } from './correction-values';
-import { buildOppositeChange } from './opposite-change';
 
 export interface CorrectionTarget {
   issue: Issue;
@@ -25,7 +23,7 @@ export interface CorrectionTarget {
   rejected: Extract<Command, { kind: 'correct_issue' }> | undefined;
 }
 
-interface CorrectionForm extends DraftForm<CorrectionValues>, Pick<CountQuestionState, 'questions'> {
+interface CorrectionForm extends DraftForm<CorrectionValues> {
   correction: Correction;
   blockedReason: string | undefined;
 }
@@ -43,11 +41,6 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
     onSubmit: saveCorrection,
   });
   const correction = resolveCorrection(rows, issue, form.values);
-  const { questions, alreadyCountedLineIds, blockedReason } = useCountQuestions(
-    correction.loweredLines
-      .map((line) => buildOppositeChange(rows, line.movement, line.returnedQuantity))
-      .filter((change) => change.isCountedSince),
-  );
   const isOnDevice = correction.lines.every(({ movement }) => snapshot.getRow('movements', movement.id));
 
   async function saveCorrection({ note }: CorrectionValues, draft: DraftIdentity): Promise<void> {
@@ -59,9 +52,8 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
       job_number: correction.newJobNumber,
       lines: correction.loweredLines.map(({ movement, qty }) => ({ movement_id: movement.id, qty })),
       note,
-      already_counted_line_ids: alreadyCountedLineIds,
     };
-    await submitCommand({ ...command, client_id: draft.clientId }, draft.key);
+    await submitCommand({ ...command, client_id: draft.clientId }, draft.key, rows);
     navigateBack();
     showToast({ message: summarizeCorrection(correction).result });
   }
@@ -69,8 +61,6 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
   return {
     ...form,
     correction,
-    questions,
-    blockedReason:
-      isOffline && !isOnDevice ? 'Needs a connection' : (validateCorrection(correction) ?? blockedReason),
+    blockedReason: isOffline && !isOnDevice ? 'Needs a connection' : validateCorrection(correction),
   };
 }

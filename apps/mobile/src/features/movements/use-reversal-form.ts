@@ -5,17 +5,19 @@ import {
   validateReversible,
   type ReversalReason,
 } from '@fti/domain/commands/corrections/reverse-movement';
+import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin, Movement } from '@fti/domain/rows/stock';
-import { useIsOffline } from '@/data/hooks/use-client';
+import type { Client, CommandInput } from '@/data/client';
+import { predictTrialChanges } from '@/data/count-answers';
+import { useClient, useIsOffline } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import { buildOppositeChange, type OppositeChange } from './opposite-change';
 
 interface ReversalValues {
   qty: number;
@@ -30,19 +32,32 @@ export interface BinOutcome {
   resultingQuantity: number;
 }
 
-interface ReversalForm extends DraftForm<ReversalValues>, Pick<CountQuestionState, 'questions'> {
+interface ReversalForm extends DraftForm<ReversalValues> {
   outcomes: BinOutcome[];
   blockedReason: string | undefined;
 }
 
-function listBinOutcomes(changes: OppositeChange[], alreadyCountedLineIds: string[]): BinOutcome[] {
-  return changes.flatMap(({ bin, qtyDelta }) => {
-    if (!bin) return [];
-    const isAlreadyCounted = alreadyCountedLineIds.includes(bin.last_count_line_id ?? '');
-    return {
-      bin,
-      resultingQuantity: isAlreadyCounted ? bin.quantity : addQuantities(bin.quantity, qtyDelta),
-    };
+function buildReversal(movement: Movement, values: ReversalValues): CommandInput {
+  return {
+    kind: 'reverse_movement',
+    movement_id: movement.id,
+    ...values,
+    reason: values.reason ?? 'mistake',
+  };
+}
+
+function listBinOutcomes(
+  client: Client,
+  rows: RowReader,
+  movement: Movement,
+  values: ReversalValues,
+): BinOutcome[] {
+  // The preview does not wait for a note that the reason requires.
+  const command = client.buildCommand(buildReversal(movement, { ...values, note: 'Preview' }));
+  const changes = predictTrialChanges(rows, [command], client.replica.snapshot.getValue().actor);
+  return [movement, getPairedMovement(rows, movement)].flatMap((leg) => {
+    const bin = leg && getCurrentRow(rows, 'bins', leg.bin_id);
+    return bin ? { bin, resultingQuantity: (changes.getRow('bins', bin.id) ?? bin).quantity } : [];
   });
 }
 
@@ -56,6 +71,7 @@ function validateValues(
 }
 
 export function useReversalForm(rows: RowReader, movement: Movement): ReversalForm {
+  const client = useClient();
   const isOffline = useIsOffline();
   const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
@@ -70,36 +86,23 @@ export function useReversalForm(rows: RowReader, movement: Movement): ReversalFo
     validate: (values) => validateValues(rows, movement, values),
     onSubmit: sendReversal,
   });
-  const changes = [movement, getPairedMovement(rows, movement)].flatMap((leg) =>
-    leg ? buildOppositeChange(rows, leg, form.values.qty) : [],
-  );
-  const countState = useCountQuestions(changes.filter((change) => change.isCountedSince));
-  const outcomes = listBinOutcomes(changes, countState.alreadyCountedLineIds);
-  const shortBin = outcomes.find(({ resultingQuantity }) => resultingQuantity < 0)?.bin;
+  const outcomes = listBinOutcomes(client, rows, movement, form.values);
+  const shortBin = outcomes.find(
+    ({ bin, resultingQuantity }) =>
+      subtractQuantities(bin.quantity, resultingQuantity) > calculateTakeableQuantity(rows, bin),
+  )?.bin;
 
   async function sendReversal(values: ReversalValues, draft: DraftIdentity): Promise<void> {
-    await submitCommand(
-      {
-        kind: 'reverse_movement',
-        movement_id: movement.id,
-        ...values,
-        reason: values.reason ?? 'other',
-        already_counted_line_ids: countState.alreadyCountedLineIds,
-      },
-      draft.key,
-    );
+    await submitCommand(buildReversal(movement, values), draft.key, rows);
     navigateBack();
     showToast({ message: `Reversed ${formatQuantity(values.qty)}` });
   }
 
   const invalidReason =
-    validateValues(rows, movement, form.values) ??
-    countState.blockedReason ??
-    (shortBin && describeShortage(shortBin.quantity));
+    validateValues(rows, movement, form.values) ?? (shortBin && describeShortage(shortBin.quantity));
   return {
     ...form,
     outcomes,
-    questions: countState.questions,
     blockedReason: isOffline ? 'Needs a connection' : invalidReason,
   };
 }

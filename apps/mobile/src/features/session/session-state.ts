@@ -10,6 +10,7 @@ import {
 } from '@/data/api/session';
 import { openClient } from '@/data/client';
 import { clientAtom } from '@/data/hooks/use-client';
+import { countPromptAtom } from '@/data/hooks/use-submit-command';
 import { acquireInstanceLock } from '@/device/instance-lock';
 import { devicePlatform } from '@/device/platform';
 import { loadServerAddress, saveServerAddress } from '@/device/server-address';
@@ -30,6 +31,7 @@ const openSessionAtom = atom(null, async (_get, set, session: Session) => {
     const client = await openClient(devicePlatform, session, (reason) => {
       set(wasSessionRefusedAtom, reason === 'refused');
       set(toastAtom, undefined);
+      set(countPromptAtom, undefined);
       set(clientAtom, undefined);
     });
     set(clientAtom, client);

@@ -5,6 +5,7 @@ import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { useProductIndexing } from '@/data/hooks/use-product-search';
 import { useSessionQueryClient } from '@/data/hooks/use-server-query';
 import { prepareScanFeedback } from '@/device/scan-feedback';
+import { CountQuestionSheet } from '@/shared/stock/count-question-sheet';
 import { Column, Row } from '@/ui/layout';
 import { ScreenBannerContext } from '@/ui/screen';
 import { FirstDownloadScreen } from './first-download-screen';
@@ -29,6 +30,7 @@ export function SignedInShell(): ReactNode {
             <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
           </Column>
         </Row>
+        <CountQuestionSheet />
       </ScreenBannerContext>
     </QueryClientProvider>
   );

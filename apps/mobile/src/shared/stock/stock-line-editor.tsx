@@ -18,9 +18,8 @@ interface StockLineRowProps {
 }
 
 function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLineRowProps): ReactNode {
-  const { line, product, bins, bin, onHand } = resolvedLine;
+  const { line, product, bins, bin, onHand, isShort } = resolvedLine;
   const [isChoosingShelf, setIsChoosingShelf] = useState(false);
-  const isShort = line.qty > onHand;
   return (
     <Column padding="md" gap="sm">
       <Text variant="label">{product.name}</Text>

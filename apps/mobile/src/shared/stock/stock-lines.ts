@@ -1,5 +1,6 @@
 import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { addQuantities } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
@@ -22,6 +23,8 @@ export interface ResolvedStockLine {
   bins: Bin[];
   bin: Bin | undefined;
   onHand: number;
+  /** Whether the line takes more than the bin holds, and more than a count has found missing from it. */
+  isShort: boolean;
 }
 
 /** Adds `qty` to the product's line, or starts a new line at the top. */
@@ -70,12 +73,13 @@ export function resolveStockLines(
       bins.find(({ id }) => id === line.binId) ??
       bins.find(({ quantity }) => quantity >= line.qty) ??
       bins.slice().sort((left, right) => right.quantity - left.quantity)[0];
-    return [{ line, product, bins, bin, onHand: bin?.quantity ?? 0 }];
+    const isShort = line.qty > (bin ? calculateTakeableQuantity(rows, bin) : 0);
+    return [{ line, product, bins, bin, onHand: bin?.quantity ?? 0, isShort }];
   });
 }
 
 /** Returns "Only N on hand" for the first line that takes more than its bin holds, or undefined. */
 export function validateStockOnHand(lines: ResolvedStockLine[]): string | undefined {
-  const shortLine = lines.find(({ line, onHand }) => line.qty > onHand);
+  const shortLine = lines.find(({ isShort }) => isShort);
   return shortLine && describeShortage(shortLine.onHand);
 }

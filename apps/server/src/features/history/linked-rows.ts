@@ -37,8 +37,10 @@ export async function readMovementRows(transaction: Transaction, movementId: str
 
 /** Every list is empty when the issue does not exist or row-level security hides it. */
 export async function readIssueRows(transaction: Transaction, issueId: string): Promise<LinkedRows> {
-  const movements = await transaction.query<Movement>('select * from movements where issue_id = $1', [
-    issueId,
-  ]);
+  const movements = await transaction.query<Movement>(
+    `select * from movements where issue_id = $1
+     union all select * from movements where offsets_movement_id in (select id from movements where issue_id = $1)`,
+    [issueId],
+  );
   return readLinkedRows(transaction, movements);
 }

@@ -1,4 +1,4 @@
-import type { CommandEnvelope } from '@fti/domain/commands/registry';
+import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import { toTimestamp, type Timestamp } from '@fti/domain/primitives/time';
 
 const CLOCK_TOLERANCE_MS = 2 * 60 * 1000;

@@ -1,5 +1,7 @@
-import type { Command, CommandEnvelope, CommandKind } from '@fti/domain/commands/registry';
+import type { CommandEnvelope } from '@fti/domain/commands/command-context';
+import type { Command, CommandKind } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
+import type { CountReference } from '@fti/domain/rows/counts';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { barcodeSchemas } from './schemas/barcodes';
@@ -40,6 +42,14 @@ const envelopeFields: Fields<CommandEnvelope> = {
   occurred_at: field.timestamp,
   not_before: field.timestamp.optional(),
   replaces_client_id: field.id.optional(),
+  already_counted: field
+    .list<CountReference>({
+      count_line_id: field.id.nullable(),
+      bin_id: field.id,
+      counted_at: field.timestamp,
+    })
+    .optional(),
+  already_counted_line_ids: field.ids.optional(),
 };
 
 export const commandSchemas = new Map(

@@ -1,4 +1,4 @@
-import { RowStore, type RowFilter, type RowReader } from '@fti/domain/rows/row-store';
+import { RowStore, type RowFilter, type RowReader, type TimeRange } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { DecisionError } from './errors';
 import { runLookups, type RowLookup } from './row-lookups';
@@ -28,10 +28,14 @@ class RowLoader implements RowReader {
     return row;
   }
 
-  findRows<Table extends TableName>(table: Table, filter: RowFilter<Table>): Tables[Table][] {
+  findRows<Table extends TableName>(
+    table: Table,
+    filter: RowFilter<Table>,
+    range?: TimeRange<keyof Tables[Table] & string>,
+  ): Tables[Table][] {
     this.readKeys.add(table);
-    this.requestRows(table, filter);
-    const rows = this.loadedRows.findRows(table, filter);
+    this.requestRows(table, filter, range);
+    const rows = this.loadedRows.findRows(table, filter, range);
     for (const { id } of rows) this.readKeys.add(id);
     return rows;
   }
@@ -49,14 +53,20 @@ class RowLoader implements RowReader {
     return rowCount;
   }
 
-  private requestRows(table: TableName, filter: object): void {
+  private requestRows(table: TableName, filter: object, range?: TimeRange): void {
     const columns = Object.keys(filter);
-    const values = Object.values(filter);
-    const lookupKey = `${table}:${columns.join()}`;
+    const values: unknown[] = Object.values(filter);
+    if (range) values.push(range.from, range.to ?? 'infinity');
+    const lookupKey = `${table}:${columns.join()}:${range?.column}`;
     const filterKey = `${lookupKey}:${values.join('\u0000')}`;
     if (this.requestedFilters.has(filterKey)) return;
     this.requestedFilters.add(filterKey);
-    const lookup = this.pendingLookups.get(lookupKey) ?? { table, columns, valueLists: [] };
+    const lookup = this.pendingLookups.get(lookupKey) ?? {
+      table,
+      columns,
+      rangeColumn: range?.column,
+      valueLists: [],
+    };
     lookup.valueLists.push(values);
     this.pendingLookups.set(lookupKey, lookup);
   }

@@ -11,6 +11,8 @@ const BIN_REFERENCES: [string, TableName][] = [
 export interface RowLookup {
   table: TableName;
   columns: string[];
+  /** When set, each list of values ends with the inclusive bounds of this column. */
+  rangeColumn?: string;
   valueLists: unknown[][];
 }
 
@@ -22,11 +24,12 @@ interface Selection extends Omit<RowLookup, 'valueLists'> {
 function listSelections({ tableCatalog }: Transaction, lookups: RowLookup[]): Selection[] {
   const selections: Selection[] = [];
   let parameterCount = 0;
-  for (const { table, columns } of lookups) {
+  for (const { table, columns, rangeColumn } of lookups) {
     const { column_types } = tableCatalog.describeTable(table);
-    const arrays = columns.map((column) => `$${++parameterCount}::${column_types[column]}[]`);
+    const valueColumns = rangeColumn ? [...columns, rangeColumn, rangeColumn] : columns;
+    const arrays = valueColumns.map((column) => `$${++parameterCount}::${column_types[column]}[]`);
     const selectionName = `selection_${selections.length}`;
-    selections.push({ table, columns, sourceSql: `unnest(${arrays.join()})` });
+    selections.push({ table, columns, rangeColumn, sourceSql: `unnest(${arrays.join()})` });
     if (table !== 'bins' || !columns.includes('id')) continue;
     for (const [column, referencedTable] of BIN_REFERENCES) {
       const sourceSql = `(select distinct ${column} from ${selectionName})`;
@@ -37,11 +40,13 @@ function listSelections({ tableCatalog }: Transaction, lookups: RowLookup[]): Se
 }
 
 function buildStatement({ tableCatalog }: Transaction, selections: Selection[]): string {
-  const definitions = selections.map(({ table, columns, sourceSql }, index) => {
+  const definitions = selections.map(({ table, columns, rangeColumn, sourceSql }, index) => {
     const conditions = columns.map((column) => `${column} = requested.${column}`);
+    if (rangeColumn) conditions.push(`${rangeColumn} between range_start and range_end`);
+    const valueNames = rangeColumn ? [...columns, 'range_start', 'range_end'] : columns;
     // OFFSET 0 keeps the subquery as one index lookup per list of values, whatever the table's statistics say.
     return `selection_${index} as (
-      select found.* from ${sourceSql} requested (${columns.join()}), lateral (
+      select found.* from ${sourceSql} requested (${valueNames.join()}), lateral (
         select ${tableCatalog.describeTable(table).json_columns} from ${table} where ${conditions.join(' and ')} offset 0
       ) found)`;
   });
@@ -59,8 +64,8 @@ export async function runLookups(
   const selections = listSelections(transaction, lookups);
   const [result] = await transaction.queryPrepared<{ row_lists: (Tables[TableName][] | null)[] }>(
     buildStatement(transaction, selections),
-    lookups.flatMap(({ columns, valueLists }) =>
-      columns.map((_column, index) => valueLists.map((values) => values[index])),
+    lookups.flatMap(({ valueLists }) =>
+      (valueLists[0] ?? []).map((_value, index) => valueLists.map((values) => values[index])),
     ),
   );
   return selections.map(({ table }, index) => ({ table, rows: result?.row_lists[index] ?? [] }));

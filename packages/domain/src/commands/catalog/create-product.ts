@@ -62,6 +62,7 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
       distinct_from_ids: [],
       archived: false,
       replaced_by: null,
+      conversion: null,
     });
   },
 

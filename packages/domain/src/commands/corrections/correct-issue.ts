@@ -8,7 +8,6 @@ import {
   requireQuantity,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { addDuration, type Timestamp } from '../../primitives/time';
@@ -27,7 +26,7 @@ export interface CorrectionLine {
   qty: number;
 }
 
-export interface CorrectIssuePayload extends AlreadyCountedPayload {
+export interface CorrectIssuePayload {
   issue_id: string;
   /** When absent, the property stays as it is. */
   property_id?: string;
@@ -90,7 +89,6 @@ function postReductions(context: CommandContext, issue: Issue, command: CorrectI
     return postOppositeMovement(context, line.movement, subtractQuantities(line.issuedQuantity, qty), {
       property_id: issue.property_id,
       note: trimToNull(command.note),
-      already_counted_line_ids: command.already_counted_line_ids,
     });
   });
   return reductions.some(Boolean);

@@ -1,35 +1,41 @@
 import type { CommandContext } from '../../decision/context';
-import { findAlreadyCountedLine, type AlreadyCountedPayload } from '../../ledger/already-counted';
+import { findPostingTarget } from '../../ledger/balances';
+import { getMovementPosition } from '../../ledger/position';
 import { postMovement } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../primitives/quantity';
 import { getLaterTimestamp } from '../../primitives/time';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
+import { convertQuantity } from '../../rows/unit-conversion';
 
 /** Returns how much of `movement` no correction or reversal has cancelled. It is never negative. */
 export function getUnreversedQuantity(rows: RowReader, movement: Movement): number {
   const opposites = rows.findRows('movements', { reverses_movement_id: movement.id });
-  return Math.abs(sumQuantities([movement, ...opposites].map(({ qty_delta }) => qty_delta)));
+  const deltas = opposites.map(({ qty_delta, product_id }) =>
+    convertQuantity(rows, qty_delta, product_id, movement.product_id),
+  );
+  return Math.abs(sumQuantities([movement.qty_delta, ...deltas]));
 }
 
-/** Returns the link, cost and time of a movement that cancels `original`. It is never dated before `original`. */
+/**
+ * Returns the link, cost and time of a movement that cancels `original`. It is never dated before `original`.
+ * A mistake moved no parts, so the first count after it has already found its reversal.
+ */
 export function buildOppositeDetails(
   context: CommandContext,
   original: Movement,
-  { already_counted_line_ids }: AlreadyCountedPayload,
+  reason?: string | null,
 ): LegDetails {
-  const countedAt = findAlreadyCountedLine(
-    context.rows,
-    original.bin_id,
-    already_counted_line_ids,
-  )?.counted_at;
-  const isAlreadyCounted = countedAt !== undefined && countedAt >= original.occurred_at;
+  const target =
+    reason === 'mistake'
+      ? findPostingTarget(context.rows, original.bin_id, getMovementPosition(original))
+      : undefined;
   return {
     reverses_movement_id: original.id,
     unit_cost: original.unit_cost,
-    occurred_at: getLaterTimestamp(context.occurredAt, original.occurred_at),
-    already_counted_line_ids: isAlreadyCounted ? already_counted_line_ids : undefined,
+    occurred_at: target?.nextCount?.counted_at ?? getLaterTimestamp(context.occurredAt, original.occurred_at),
+    notBefore: original.occurred_at,
   };
 }
 
@@ -38,14 +44,11 @@ export function postOppositeMovement(
   context: CommandContext,
   original: Movement,
   qty: number,
-  {
-    already_counted_line_ids,
-    ...details
-  }: AlreadyCountedPayload & Partial<Pick<MovementDetails, 'reason' | 'note' | 'property_id'>>,
+  details: Partial<Pick<MovementDetails, 'reason' | 'note' | 'property_id'>>,
 ): Movement {
   return postMovement(context, {
     ...details,
-    ...buildOppositeDetails(context, original, { already_counted_line_ids }),
+    ...buildOppositeDetails(context, original, details.reason),
     key: original.id,
     type: original.type,
     bin_id: original.bin_id,

@@ -3,21 +3,21 @@ import type { CommandDefinition } from '../../decision/definition';
 import { requireValid } from '../../decision/guards';
 import { validateReasonNote } from '../../decision/reason-note';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
-import { postTransfer } from '../../ledger/post-transfer';
+import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatQuantity, validateQuantity } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementType } from '../../rows/stock';
+import { convertUnitCost } from '../../rows/unit-conversion';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 
 export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
 export type ReversalReason = (typeof REVERSAL_REASONS)[number];
 
-export interface ReverseMovementPayload extends AlreadyCountedPayload {
+export interface ReverseMovementPayload {
   /** For a transfer, either leg. */
   movement_id: string;
   qty: number;
@@ -79,16 +79,22 @@ function requireMovement(movement: Movement | undefined): Movement {
 function reverseTransfer(context: CommandContext, leg: Movement, command: ReverseMovementPayload): void {
   const otherLeg = requireMovement(getPairedMovement(context.rows, leg));
   const [outbound, inbound] = leg.type === 'transfer_out' ? [leg, otherLeg] : [otherLeg, leg];
+  // The legs have different units when only one was dated before a change of unit.
+  const buildLegDetails = (original: Movement): LegDetails => ({
+    ...buildOppositeDetails(context, original, command.reason),
+    unit_cost: convertUnitCost(context.rows, original.unit_cost, original.product_id, leg.product_id),
+  });
   postTransfer(context, {
     key: outbound.id,
     from_bin_id: inbound.bin_id,
     to_bin_id: outbound.bin_id,
     qty: command.qty,
+    product_id: leg.product_id,
     reason: command.reason,
     note: trimToNull(command.note),
     order_line_id: leg.order_line_id,
-    outboundDetails: buildOppositeDetails(context, inbound, command),
-    inboundDetails: buildOppositeDetails(context, outbound, command),
+    outboundDetails: buildLegDetails(inbound),
+    inboundDetails: buildLegDetails(outbound),
   });
 }
 
@@ -103,7 +109,6 @@ export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
       postOppositeMovement(context, original, command.qty, {
         reason: command.reason,
         note: trimToNull(command.note),
-        already_counted_line_ids: command.already_counted_line_ids,
       });
     } else {
       reverseTransfer(context, original, command);

@@ -1,5 +1,5 @@
-import { MAX_LINE_ID } from '../../ledger/evaluate-count';
-import { calculateBookQuantity } from '../../ledger/ledger-order';
+import { calculateBookQuantity } from '../../ledger/balances';
+import { MAX_LINE_ID } from '../../ledger/position';
 import { compareTimestamps, getLaterTimestamp, type Timestamp } from '../../primitives/time';
 import type { Location } from '../../rows/locations';
 import type { RowReader } from '../../rows/row-store';
@@ -23,7 +23,7 @@ export function calculateFullCountTime(
   const omittedBinTimes = rows
     .findRows('bins', { location_id: location.id })
     .filter((bin) => bin.last_counted_at === null || bin.last_counted_at < startedAt)
-    .filter((bin) => calculateBookQuantity(rows, bin, { id: MAX_LINE_ID, counted_at: startedAt }) > 0)
+    .filter((bin) => calculateBookQuantity(rows, bin, { time: startedAt, countLineId: MAX_LINE_ID }) > 0)
     .map((bin) => bin.last_counted_at);
   if (!omittedBinTimes.every((time) => time !== null)) return location.last_counted_at;
   const [oldestTime = startedAt] = omittedBinTimes.sort(compareTimestamps);

@@ -8,11 +8,13 @@ import {
   requireValid,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { correctDeviceTime } from '../../ledger/already-counted';
+import { getBinAt } from '../../ledger/bin-links';
 import { evaluateCount } from '../../ledger/evaluate-count';
 import { LIMITS } from '../../primitives/limits';
 import { formatCount } from '../../primitives/text';
-import { compareTimestamps, toTimestamp, type Timestamp } from '../../primitives/time';
-import type { CountEntry, CycleCount, RecordedEntry } from '../../rows/counts';
+import { compareTimestamps } from '../../primitives/time';
+import type { CountEntry, CountReference, CycleCount, RecordedEntry } from '../../rows/counts';
 import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 
@@ -34,13 +36,6 @@ export function describeEntries(command: CountEntriesPayload, rows: RowReader): 
   return `${formatCount(command.lines.length, 'bin')} in ${describeLocation(rows, command.location_id)}`;
 }
 
-/** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
-function correctDeviceTime(context: CommandContext, deviceTime: Timestamp): Timestamp {
-  return toTimestamp(
-    Math.min(Date.parse(deviceTime) + context.clockOffsetMs, Date.parse(context.occurredAt)),
-  );
-}
-
 /** Validates `command` and returns it as an unconfirmed count, with corrected times and book quantities. */
 export function buildCycleCount(
   context: CommandContext,
@@ -49,6 +44,7 @@ export function buildCycleCount(
 ): CycleCount {
   const location = requireLocation(context, command.location_id);
   requireValid(validateEntryCount(command.lines.length));
+  requireDistinctLines(command.lines, 'bin_id', 'A count can list each bin only once');
   const lines = mapLines(command.lines, ({ bin_id, counted, counted_at }): RecordedEntry => {
     requireQuantity(counted, 'nonNegative');
     if (requireBin(context, bin_id).location_id !== location.id) {
@@ -73,7 +69,6 @@ export function buildCycleCount(
   };
 }
 
-/** Opening stock has one order line per bin. */
-export function requireDistinctBins(lines: readonly { bin_id: string }[]): void {
-  requireDistinctLines(lines, 'bin_id', 'Opening stock can list each bin only once');
+export function toOpenCountReference(rows: RowReader, { bin_id, counted_at }: CountEntry): CountReference {
+  return { count_line_id: null, bin_id: getBinAt(rows, bin_id, counted_at).id, counted_at };
 }

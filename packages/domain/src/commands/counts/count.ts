@@ -1,6 +1,7 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireAccess, requireLocation } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { removeCountVariance } from '../../ledger/count-variances';
 import { postCountLine } from '../../ledger/post-count-line';
 import { deriveId } from '../../primitives/ids';
 import type { CycleCount } from '../../rows/counts';
@@ -9,7 +10,7 @@ import { calculateFullCountTime, hasCountedBin } from './count-coverage';
 import {
   buildCycleCount,
   describeEntries,
-  requireDistinctBins,
+  toOpenCountReference,
   type CountEntriesPayload,
 } from './count-entries';
 import { NOT_FIRST_COUNT_MESSAGE } from './mark-opening-count';
@@ -58,7 +59,6 @@ export const count: CommandDefinition<CountPayload> = {
     if (is_opening_stock) {
       requireAccess(context, 'manager');
       if (hasCountedBin(rows, location.id)) throw new Rejection('conflict', NOT_FIRST_COUNT_MESSAGE);
-      requireDistinctBins(entries);
     }
 
     rows.putRow('cycle_counts', {
@@ -67,6 +67,7 @@ export const count: CommandDefinition<CountPayload> = {
       confirmed_at: context.occurredAt,
       is_opening_stock,
     });
+    mapLines(submitted?.lines ?? [], (entry) => removeCountVariance(rows, toOpenCountReference(rows, entry)));
     mapLines(entries, (entry) => postCountLine(context, { ...entry, cycle_count_id }));
     const last_counted_at = calculateFullCountTime(rows, location, cycleCount.started_at);
     if (last_counted_at !== location.last_counted_at)

@@ -1,9 +1,9 @@
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines } from '../../decision/guards';
+import { mapLines, requireDistinctLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { putCountLine } from '../../ledger/last-count';
 import { postOpeningVariance } from '../../ledger/opening-stock';
-import type { CycleCount } from '../../rows/counts';
-import { requireDistinctBins } from './count-entries';
+import { getCountLineState, type CycleCount } from '../../rows/counts';
 
 export const NOT_FIRST_COUNT_MESSAGE = "Only a location's first count can be its opening stock";
 
@@ -31,20 +31,19 @@ export const markOpeningCount: CommandDefinition<{ cycle_count_id: string }> = {
   decide({ cycle_count_id }, context) {
     const { rows } = context;
     const cycleCount = rows.getRow('cycle_counts', cycle_count_id);
-    const lines = rows.findRows('count_lines', { cycle_count_id }).filter((line) => !line.needs_recount);
+    const lines = rows
+      .findRows('count_lines', { cycle_count_id })
+      .filter((line) => getCountLineState(line) === 'posted');
     if (!cycleCount) throw new Rejection('not_found', 'That count was not found');
     const locationCounts = rows.findRows('cycle_counts', { location_id: cycleCount.location_id });
     const message = validateOpeningCount(cycleCount, locationCounts);
     if (message) throw new Rejection('conflict', message);
-    requireDistinctBins(lines);
+    requireDistinctLines(lines, 'bin_id', 'Opening stock can list each bin only once');
 
     rows.putRow('cycle_counts', { ...cycleCount, is_opening_stock: true });
     mapLines(lines, (line) => {
       postOpeningVariance(context, line);
-      rows.putRow('count_lines', {
-        ...(rows.getRow('count_lines', line.id) ?? line),
-        is_opening_stock: true,
-      });
+      putCountLine(rows, { ...line, variance: 0 }, 'opening_stock');
     });
   },
 

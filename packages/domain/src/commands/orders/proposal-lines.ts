@@ -35,7 +35,7 @@ function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undef
 }
 
 /** Adds a part to the location's proposal, or increases its line by `qty`. */
-export const addProposalLine: CommandDefinition<BinAddress & { qty: number }> = {
+export const addProposalLine: CommandDefinition<Omit<BinAddress, 'isUsualShelf'> & { qty: number }> = {
   access: 'member',
   needsConnection: false,
 

@@ -8,7 +8,6 @@ import {
   requireText,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
@@ -27,7 +26,7 @@ export interface DeliveryLine {
   surplus_qty?: number;
 }
 
-export interface ReceiveOrderPayload extends AlreadyCountedPayload {
+export interface ReceiveOrderPayload {
   order_id: string;
   lines: DeliveryLine[];
 }
@@ -36,7 +35,6 @@ function receiveQuantity(
   context: CommandContext,
   line: OrderLine,
   { qty, surplus_qty = 0 }: DeliveryLine,
-  { already_counted_line_ids }: AlreadyCountedPayload,
 ): OrderLine {
   const remainingQuantity = getRemainingQuantity(line);
   const productName = describeProduct(context.rows, line.product_id);
@@ -52,10 +50,9 @@ function receiveQuantity(
   if (surplus_qty > 0 && qty < remainingQuantity) {
     throw new Rejection('invalid', `Receive all that was ordered of ${productName} before recording extra`);
   }
-  const target = { bin_id: line.bin_id, already_counted_line_ids };
   if (qty > 0) {
     postMovement(context, {
-      ...target,
+      bin_id: line.bin_id,
       key: line.id,
       type: 'receive',
       qty_delta: qty,
@@ -64,7 +61,7 @@ function receiveQuantity(
   }
   if (surplus_qty > 0) {
     postMovement(context, {
-      ...target,
+      bin_id: line.bin_id,
       key: `surplus:${line.id}`,
       type: 'adjust',
       qty_delta: surplus_qty,
@@ -115,7 +112,7 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
       requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');
       requireQuantity(surplus_qty, 'nonNegative');
       const line = requireOrderLine(context, order, order_line_id);
-      const receivedLine = receiveQuantity(context, line, deliveryLine, command);
+      const receivedLine = receiveQuantity(context, line, deliveryLine);
       if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
     });
     refreshOrderStatus(context, order.id);

@@ -2,7 +2,6 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { findAccessibleRow, mapLines, requireText, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { postMovement } from '../../ledger/post-movement';
 import { formatCount, trimToNull } from '../../primitives/text';
@@ -20,7 +19,7 @@ import { getLineProductId, getOrCreateLineProduct, recordAliases } from './line-
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
 
 /** It carries the whole review, so it also applies to a restored server that has not read the photo again. */
-export interface AcceptReceiptPayload extends AlreadyCountedPayload {
+export interface AcceptReceiptPayload {
   receipt_id: string;
   /** Defaults to the vendor that was read. */
   vendor_text?: string | null;
@@ -64,8 +63,13 @@ function postLine(
   const product = getOrCreateLineProduct(context, vendor_text, line);
   recordAliases(context, vendor_text, line, product.id);
   const product_id = getLineProductId(vendor_text, line);
-  const code = trimToNull(command.shelf_code) ?? line.usual_shelf_code;
-  const bin = getOrCreateBin(context, { location_id, product_id, code });
+  const chosenCode = trimToNull(command.shelf_code);
+  const bin = getOrCreateBin(context, {
+    location_id,
+    product_id,
+    code: chosenCode ?? line.usual_shelf_code,
+    isUsualShelf: chosenCode === null,
+  });
   const { qty, unit_cost } = convertToStockUnits(line);
   const isIssuedImmediately = isIssuedLine(line, command.property_id);
   return postMovement(context, {
@@ -75,8 +79,7 @@ function postLine(
     qty_delta: qty,
     unit_cost,
     receipt_id: command.receipt_id,
-    // Parts that went straight to the job were never on the shelf for a count to find.
-    already_counted_line_ids: isIssuedImmediately ? [] : command.already_counted_line_ids,
+    product_id,
     isIssuedImmediately,
   });
 }

@@ -1,8 +1,8 @@
-import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import type { CommandResult } from '../../rows/command-results';
+import { createCommandContext, type CommandEnvelope } from '../command-context';
 import { resolveRejection } from './resolve-rejection';
 
 export function canManagerApply(result: CommandResult): boolean {
@@ -25,18 +25,16 @@ export function defineApplyRejection(
       if (!result?.command_json || !canManagerApply(result)) {
         throw new Rejection('conflict', 'That change can no longer be applied');
       }
-      const storedCommand = JSON.parse(result.command_json) as { kind: string; occurred_at: string };
+      const storedCommand = JSON.parse(result.command_json) as CommandEnvelope & { kind: string };
       const definition = definitions[storedCommand.kind];
       if (!definition) throw new Rejection('conflict', 'That change can no longer be applied');
       // A discarded rejection is reopened: its author could do nothing else with it.
       resolveRejection(context, { ...result, resolved_at: null }, 'applied_by_manager');
-      const authorContext: CommandContext = {
+      const authorContext = createCommandContext(storedCommand, context.rows, {
         ...context,
         actor: { memberId: result.member_id, role: 'technician', isAdmin: false, isAssignmentWaived: true },
-        clientId: result.id,
         occurredAt: result.occurred_at,
-        clockOffsetMs: Date.parse(result.occurred_at) - Date.parse(storedCommand.occurred_at),
-      };
+      });
       requireAccess(authorContext, definition.access);
       definition.decide(storedCommand, authorContext);
     },

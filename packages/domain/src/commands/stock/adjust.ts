@@ -1,7 +1,6 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { requireBin, requireQuantity, requireValid } from '../../decision/guards';
 import { validateReasonNote } from '../../decision/reason-note';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { formatSignedQuantity } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
@@ -10,7 +9,7 @@ import { describeBinProduct } from '../../rows/descriptions';
 export const ADJUST_REASONS = ['damaged', 'found', 'lost', 'correction', 'other'] as const;
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
 
-export interface AdjustPayload extends AlreadyCountedPayload {
+export interface AdjustPayload {
   bin_id: string;
   qty_delta: number;
   reason: AdjustReason;
@@ -21,7 +20,7 @@ export const adjust: CommandDefinition<AdjustPayload> = {
   access: 'member',
   needsConnection: false,
 
-  decide({ bin_id, qty_delta, reason, note, already_counted_line_ids }, context) {
+  decide({ bin_id, qty_delta, reason, note }, context) {
     requireQuantity(qty_delta, 'nonZero');
     requireValid(validateReasonNote(reason, note));
     requireBin(context, bin_id);
@@ -32,7 +31,6 @@ export const adjust: CommandDefinition<AdjustPayload> = {
       qty_delta,
       reason,
       note: trimToNull(note),
-      already_counted_line_ids,
     });
   },
 

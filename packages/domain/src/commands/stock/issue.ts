@@ -1,14 +1,13 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { postMovement } from '../../ledger/post-movement';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines } from '../../rows/descriptions';
 import { requireSourceLines, type BinLine } from './source-lines';
 
-export interface IssuePayload extends AlreadyCountedPayload {
+export interface IssuePayload {
   /** Null means "Add property later". */
   property_id: string | null;
   job_number?: string | null;
@@ -52,7 +51,6 @@ export const issue: CommandDefinition<IssuePayload> = {
         issue_id: id,
         property_id,
         note,
-        already_counted_line_ids: command.already_counted_line_ids,
       }),
     );
   },

@@ -1,9 +1,9 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { canAccessLocation, mapLines, requireAccess } from '../../decision/guards';
+import { canAccessLocation, mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { AlreadyCountedPayload } from '../../ledger/already-counted';
 import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
+import { locateMovement } from '../../ledger/post-movement';
 import { postTransfer } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
@@ -23,7 +23,7 @@ interface TransferLine extends BinLine {
   usual_shelf_code?: string;
 }
 
-export interface TransferPayload extends AlreadyCountedPayload {
+export interface TransferPayload {
   to_location_id: string;
   /** The destination shelf. When absent, each part goes to its existing bin there, or to a new one. */
   to_code?: string | null;
@@ -37,9 +37,12 @@ export function findLocationName(rows: RowReader, locationId: string): string | 
   return rows.getRow('locations', locationId)?.name ?? (dropOff?.is_open ? dropOff.name : undefined);
 }
 
-function requireDestination({ rows, actor }: CommandContext, command: TransferPayload): void {
+function requireDestination(
+  { rows, actor }: CommandContext,
+  command: TransferPayload,
+): { isDropOff: boolean } {
   const location = rows.getRow('locations', command.to_location_id);
-  if (location && canAccessLocation(actor, location)) return;
+  if (location && canAccessLocation(actor, location)) return { isDropOff: false };
   if (!rows.getRow('drop_offs', command.to_location_id)?.is_open) {
     throw new Rejection(
       'location_unavailable',
@@ -49,12 +52,12 @@ function requireDestination({ rows, actor }: CommandContext, command: TransferPa
   if (sumQuantities(command.lines.map((line) => line.qty)) > MAX_DROP_OFF_QUANTITY) {
     throw new Rejection('invalid', 'That is too much for one drop-off. Split it into several transfers.');
   }
+  return { isDropOff: true };
 }
 
 export const transfer: CommandDefinition<TransferPayload> = {
   access: 'member',
-  // A manager's device does not hold other members' count lines.
-  needsConnection: ({ already_counted_line_ids = [] }) => already_counted_line_ids.length > 0,
+  needsConnection: false,
 
   prepare({ to_location_id, lines }, rows) {
     // A device holds no bins of a drop-off location, so the server chooses the shelf there.
@@ -71,15 +74,14 @@ export const transfer: CommandDefinition<TransferPayload> = {
 
   decide(command, context) {
     const { lines } = requireSourceLines(context, command.lines, 'transfer');
-    requireDestination(context, command);
-    const { already_counted_line_ids = [] } = command;
-    // Dating a transfer before two counts clears a variance in each location.
-    if (already_counted_line_ids.length > 0) requireAccess(context, 'manager');
+    const { isDropOff } = requireDestination(context, command);
+    const chosenCode = trimToNull(command.to_code);
     mapLines(lines, ({ bin, qty }, index) => {
       const destinationBin = getOrCreateBin(context, {
         location_id: command.to_location_id,
         product_id: bin.product_id,
-        code: trimToNull(command.to_code) ?? command.lines[index]?.usual_shelf_code,
+        code: chosenCode ?? command.lines[index]?.usual_shelf_code,
+        isUsualShelf: chosenCode === null,
       });
       if (destinationBin.id === getCurrentRow(context.rows, 'bins', bin.id)?.id) {
         const productName = describeProduct(context.rows, bin.product_id);
@@ -91,8 +93,8 @@ export const transfer: CommandDefinition<TransferPayload> = {
         to_bin_id: destinationBin.id,
         qty,
         note: trimToNull(command.note),
-        outboundDetails: { already_counted_line_ids },
-        inboundDetails: { already_counted_line_ids },
+        // Nobody is asked about a drop-off location's counts, so the parts arrive there when they leave.
+        inboundDetails: isDropOff ? { occurred_at: locateMovement(context, { bin_id: bin.id }).time } : {},
       });
     });
   },

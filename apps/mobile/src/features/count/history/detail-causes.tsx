@@ -1,4 +1,5 @@
 import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
+import { isOpenCount, toCountVariance } from '@fti/domain/ledger/count-variances';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Bin } from '@fti/domain/rows/stock';
@@ -28,10 +29,12 @@ function RecordTransferButton({
 }: TransferButtonProps): ReactNode {
   const [source, destination] = variance < 0 ? [bin, otherBin] : [otherBin, bin];
   const qty = Math.abs(variance);
-  const countLineIds = [bin, otherBin].flatMap(
-    ({ id, last_count_line_id }) =>
-      detail.lines.find((line) => line.bin_id === id)?.id ?? last_count_line_id ?? [],
-  );
+  const counts = [bin, otherBin].flatMap(({ id, count_variances }) => {
+    const line = detail.lines.find(({ bin_id }) => bin_id === id);
+    return (
+      (line && toCountVariance(line)) ?? count_variances.filter((count) => !isOpenCount(count)).at(-1) ?? []
+    );
+  });
   return (
     <OnlineCommandButton
       command={{
@@ -39,7 +42,7 @@ function RecordTransferButton({
         to_location_id: destination.location_id,
         to_code: destination.code,
         lines: [{ bin_id: source.id, qty }],
-        already_counted_line_ids: countLineIds,
+        already_counted: counts,
       }}
       label="Record the transfer"
       message={`A transfer of ${formatQuantity(qty)} is dated before both counts. No stock changes, and both variances leave the scores.`}

@@ -1,6 +1,6 @@
 import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
 import { formatDateTime } from '@fti/domain/primitives/time';
-import type { CountLine, RecordedEntry } from '@fti/domain/rows/counts';
+import { getCountLineState, type CountLine, type RecordedEntry } from '@fti/domain/rows/counts';
 import { getMovementTypeLabel, type Movement } from '@fti/domain/rows/stock';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { getMemberName } from '@/data/queries/members';
@@ -46,7 +46,8 @@ function buildPostedLine(
 ): DetailLine {
   const notes = [];
   if (submitted) notes.push(`Submitted as ${formatQuantity(submitted.counted)}, then changed`);
-  if (line.needs_recount) notes.push('Not posted: more went out afterwards than was counted');
+  if (getCountLineState(line) === 'unposted')
+    notes.push('Not posted: more went out afterwards than was counted');
   return {
     ...describeBin(snapshot, line.bin_id),
     key: line.id,
@@ -55,7 +56,7 @@ function buildPostedLine(
     firstVariance: line.first_variance,
     variance: line.variance,
     unitCost: line.unit_cost,
-    needsRecount: line.needs_recount,
+    needsRecount: getCountLineState(line) === 'unposted',
     notes,
   };
 }

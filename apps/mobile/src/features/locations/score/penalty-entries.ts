@@ -24,6 +24,8 @@ export interface PenaltyEntry {
   remedy: string;
   points: number;
   href: string;
+  /** Set for a count that found parts missing. */
+  shortage?: { binId: string; quantity: number };
 }
 
 const NO_REMEDY = 'Only time clears it';
@@ -47,6 +49,7 @@ function describeAdjustment(
       cause: `Count variance: ${amount}`,
       remedy: 'Clears if late paperwork explains it',
       href: `/counts/${record.cycle_count_id}`,
+      shortage: record.qty_delta < 0 ? { binId: record.bin_id, quantity: -record.qty_delta } : undefined,
     };
   }
   return {

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
+import { RecordShortageButton } from '@/shared/stock/record-shortage-button';
 import { Badge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
@@ -14,14 +15,17 @@ export function PenaltyRow({ entry }: { entry: PenaltyEntry }): ReactNode {
   const { member_id, occurred_at, expires_at } = entry.record;
   const author = joinDetails(getMemberName(useSnapshot(), member_id), formatDateTime(occurred_at));
   return (
-    <ListRow
-      title={entry.title}
-      subtitle={`${entry.cause}\n${author}`}
-      trailing={<Figure value={formatPenalty(entry.points)} label="points" />}
-      onPress={() => router.push(entry.href)}
-    >
-      <Badge label={entry.remedy} tone="accent" />
-      <Badge label={`Drops off ${formatDate(expires_at)}`} />
-    </ListRow>
+    <>
+      <ListRow
+        title={entry.title}
+        subtitle={`${entry.cause}\n${author}`}
+        trailing={<Figure value={formatPenalty(entry.points)} label="points" />}
+        onPress={() => router.push(entry.href)}
+      >
+        <Badge label={entry.remedy} tone="accent" />
+        <Badge label={`Drops off ${formatDate(expires_at)}`} />
+      </ListRow>
+      {entry.shortage && <RecordShortageButton {...entry.shortage} />}
+    </>
   );
 }

@@ -2,8 +2,8 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { Scanner, type ScannerProps } from '@/shared/scanner/scanner';
-import { StockSubmitButton } from '@/shared/stock/stock-submit-button';
 import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
 import { ConfirmSheet } from '@/ui/sheet';
 import {
   fillUntouchedEntries,
@@ -62,18 +62,17 @@ export function DeliveryFooter({
   form: DeliveryFormState;
   onScan: ScannerProps['onProduct'];
 }): ReactNode {
-  const { views, countQuestions, submit } = form;
+  const { views, submit } = form;
   return (
     <>
       <Scanner isCompact onProduct={onScan}>
         <FillButton {...form} />
       </Scanner>
-      <StockSubmitButton
+      <ErrorNotice message={submit.error} />
+      <Button
         label={summarizeDelivery(views, 'receive', 'write off')}
         blockedReason={validateDelivery(views)}
-        sheetTitle="Before you receive"
-        countQuestions={countQuestions}
-        submit={submit}
+        onPress={submit.run}
       />
     </>
   );

@@ -5,7 +5,6 @@ import type { Action } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { useShowToast } from '@/ui/toast';
 import { listLineViews } from '../order-views';
 import {
@@ -29,7 +28,6 @@ export interface DeliveryFormState {
   /** Open lines first. */
   views: DeliveryView[];
   updateEntries: (update: (entries: DeliveryEntries) => DeliveryEntries) => void;
-  countQuestions: CountQuestionState;
   submit: Action<[]>;
 }
 
@@ -56,15 +54,11 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
     onSubmit: (submittedValues, draft) => queueDelivery(buildViews(submittedValues), draft),
   });
   const views = buildViews(values);
-  const countQuestions = useCountQuestions(
-    views.map(({ bin, entry }) => ({ bin, qtyDelta: entry.arrivedQty })),
-  );
 
   async function queueDelivery(submittedViews: DeliveryView[], draft: DraftIdentity): Promise<void> {
     const payload: ReceiveOrderPayload = {
       order_id: orderId,
       lines: toDeliveryLines(submittedViews),
-      already_counted_line_ids: countQuestions.alreadyCountedLineIds,
     };
     const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
     await submitCommand({ kind: 'receive_order', ...envelope, ...payload }, draft.key);
@@ -72,5 +66,5 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
     showToast({ message: summarizeDelivery(submittedViews, 'received', 'wrote off') });
   }
 
-  return { views, updateEntries: (update) => setValue('entries', update), countQuestions, submit };
+  return { views, updateEntries: (update) => setValue('entries', update), submit };
 }

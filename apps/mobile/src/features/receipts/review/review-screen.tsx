@@ -2,10 +2,9 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
-import { StockSubmitButton } from '@/shared/stock/stock-submit-button';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
@@ -18,7 +17,7 @@ import { SumNotice } from './sum-notice';
 import { useReviewForm } from './use-review-form';
 
 export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
-  const { values, setValue, submit, countQuestions, acceptLabel, blockedReason } = useReviewForm(receipt);
+  const { values, setValue, submit, acceptLabel, blockedReason } = useReviewForm(receipt);
   const isFailed = receipt.status === 'failed';
   const retakeButton = (
     <Button
@@ -29,13 +28,10 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
     />
   );
   const footer = (
-    <StockSubmitButton
-      label={acceptLabel}
-      blockedReason={blockedReason}
-      sheetTitle="Before you accept"
-      countQuestions={countQuestions}
-      submit={submit}
-    />
+    <>
+      <ErrorNotice message={submit.error} />
+      <Button label={acceptLabel} blockedReason={blockedReason} onPress={submit.run} />
+    </>
   );
   return (
     <ReceiptLayout title="Review Receipt" receipt={receipt} footer={footer}>

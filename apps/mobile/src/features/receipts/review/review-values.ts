@@ -1,16 +1,14 @@
 import type { Catalog } from '@fti/domain/codes/barcode-lookup';
-import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
-import { findProductBins } from '@fti/domain/ledger/bins';
 import { formatCount } from '@fti/domain/primitives/text';
 import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
 import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
-import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
+import { isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import type { StockChange } from '@/shared/stock/count-questions';
 
 export interface DraftLine {
   line: ReviewedLine;
@@ -110,22 +108,4 @@ export function toAcceptPayload(
     reason: values.reason,
     lines: values.lines.map(({ line }) => line),
   };
-}
-
-/** Lists what stays in stock after `payload`, which a recent count may already have found. */
-export function listStockChanges(
-  rows: RowReader,
-  receipt: Receipt,
-  payload: AcceptReceiptPayload,
-): StockChange[] {
-  return payload.lines
-    .filter((line) => line.accepted && !isIssuedLine(line, payload.property_id))
-    .map((line) => {
-      const product = findLineProduct(rows, payload.vendor_text ?? null, line);
-      const bins = product ? findProductBins(rows, receipt.location_id, product.id) : [];
-      return {
-        bin: bins.find((bin) => !payload.shelf_code || bin.code === payload.shelf_code),
-        qtyDelta: convertToStockUnits(line).qty,
-      };
-    });
 }

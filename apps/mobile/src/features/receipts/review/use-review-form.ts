@@ -9,19 +9,11 @@ import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import type { Snapshot } from '@/data/replica/snapshot';
-import { useCountQuestions, type CountQuestionState } from '@/shared/stock/count-questions';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import {
-  createReviewValues,
-  listStockChanges,
-  toAcceptPayload,
-  validateReview,
-  type ReviewValues,
-} from './review-values';
+import { createReviewValues, toAcceptPayload, validateReview, type ReviewValues } from './review-values';
 
 interface ReviewForm extends DraftForm<ReviewValues> {
-  countQuestions: CountQuestionState;
   acceptLabel: string;
   blockedReason: string | undefined;
 }
@@ -63,22 +55,16 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
   });
   const payload = toAcceptPayload(snapshot, receipt, form.values);
   const summary = summarizeAcceptance(snapshot, receipt, payload);
-  const countQuestions = useCountQuestions(listStockChanges(snapshot, receipt, payload));
 
   async function queueAcceptance(clientId: string, draftKey: string): Promise<void> {
     const envelope = { client_id: clientId, replaces_client_id: rejectedClientId };
-    const already_counted_line_ids = countQuestions.alreadyCountedLineIds;
-    await submitCommand(
-      { kind: 'accept_receipt', ...envelope, ...payload, already_counted_line_ids },
-      draftKey,
-    );
+    await submitCommand({ kind: 'accept_receipt', ...envelope, ...payload }, draftKey);
     navigateBack();
     showToast({ message: `Accepted ${summary}` });
   }
 
   return {
     ...form,
-    countQuestions,
     acceptLabel: `Accept ${summary}`,
     blockedReason: validateReview(form.values),
   };

@@ -10,7 +10,6 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     job_number: field.code.nullable().optional(),
     note: field.note,
     lines: field.list<CorrectionLine>({ movement_id: field.id, qty: field.number }).withDefault([]),
-    already_counted_line_ids: field.ids.optional(),
   },
   reverse_movement: {
     movement_id: field.id,
@@ -18,6 +17,5 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     seen_qty: field.number.optional(),
     reason: field.oneOf(REVERSAL_REASONS),
     note: field.note,
-    already_counted_line_ids: field.ids.optional(),
   },
 };

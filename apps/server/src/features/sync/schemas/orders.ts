@@ -33,7 +33,6 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
       write_off_reason: field.note,
       surplus_qty: field.number.optional(),
     }),
-    already_counted_line_ids: field.ids.optional(),
   },
   create_purchase_order: {
     purchase_order_id: field.id,

@@ -20,6 +20,5 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
       issued: field.boolean.withDefault(true),
       usual_shelf_code: field.code.optional(),
     }),
-    already_counted_line_ids: field.ids.optional(),
   },
 };

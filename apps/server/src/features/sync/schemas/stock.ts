@@ -7,7 +7,6 @@ export const stockSchemas: PayloadSchemas<typeof stockCommands> = {
     property_id: field.id.nullable().withDefault(null),
     job_number: field.code.nullable().optional(),
     note: field.note,
-    already_counted_line_ids: field.ids.optional(),
     lines: field.list({ bin_id: field.id, qty: field.number }),
   },
   adjust: {
@@ -15,6 +14,5 @@ export const stockSchemas: PayloadSchemas<typeof stockCommands> = {
     qty_delta: field.number,
     reason: field.oneOf(ADJUST_REASONS),
     note: field.note,
-    already_counted_line_ids: field.ids.optional(),
   },
 };

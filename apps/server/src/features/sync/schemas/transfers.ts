@@ -6,7 +6,6 @@ export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
     to_location_id: field.id,
     to_code: field.code.nullable().optional(),
     note: field.note,
-    already_counted_line_ids: field.ids.optional(),
     lines: field.list({ bin_id: field.id, qty: field.number, usual_shelf_code: field.code.optional() }),
   },
 };

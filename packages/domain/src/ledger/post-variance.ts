@@ -1,18 +1,18 @@
 import type { CommandContext } from '../decision/context';
-import type { CountLine } from '../rows/counts';
+import type { CountLine, UndecidedCountLine } from '../rows/counts';
 import { CYCLE_COUNT_REASON } from '../rows/stock';
 import { appendMovement } from './append-movement';
-import { putPostedCountLine } from './last-count';
+import { putCountLine } from './last-count';
 import { postOpeningVariance } from './opening-stock';
 
 /** A variance belongs to the member who counted, whoever's command posts it. */
-function createCounterContext(context: CommandContext, line: CountLine): CommandContext {
+function createCounterContext(context: CommandContext, line: UndecidedCountLine): CommandContext {
   return { ...context, actor: { ...context.actor, memberId: line.member_id } };
 }
 
 function appendCountAdjustment(
   context: CommandContext,
-  line: CountLine,
+  line: UndecidedCountLine,
   qtyDelta: number,
   key: string,
 ): void {
@@ -28,20 +28,20 @@ function appendCountAdjustment(
   });
 }
 
-/** Brings the books to the counted quantity of an unposted `line`. `key` is unique within the command. */
-export function postVariance(context: CommandContext, line: CountLine, key: string): void {
+/** Brings the books to the counted quantity of a new or unposted `line`. `key` is unique within the command. */
+export function postVariance(context: CommandContext, line: UndecidedCountLine, key: string): void {
   const { rows } = context;
   if (rows.getRow('cycle_counts', line.cycle_count_id)?.is_opening_stock) {
     postOpeningVariance(createCounterContext(context, line), line);
-    putPostedCountLine(rows, { ...line, needs_recount: false, is_opening_stock: true, variance: 0 });
+    putCountLine(rows, { ...line, variance: 0 }, 'opening_stock');
   } else {
     appendCountAdjustment(context, line, line.variance, key);
-    putPostedCountLine(rows, { ...line, needs_recount: false });
+    putCountLine(rows, line, 'posted');
   }
 }
 
 /** Cancels the variance of a posted `line`. `key` is unique within the command. */
 export function cancelVariance(context: CommandContext, line: CountLine, key: string): void {
   appendCountAdjustment(context, line, -line.variance, key);
-  context.rows.putRow('count_lines', { ...line, needs_recount: true });
+  putCountLine(context.rows, line, 'unposted');
 }

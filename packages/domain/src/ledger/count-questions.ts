@@ -1,0 +1,160 @@
+import { groupByKey, type Group } from '../primitives/group-by-key';
+import { subtractQuantities, sumQuantities } from '../primitives/quantity';
+import type { CountReference } from '../rows/counts';
+import { getCurrentRow } from '../rows/current-row';
+import { RowOverlay } from '../rows/row-overlay';
+import type { RowReader, RowStore } from '../rows/row-store';
+import { OPENING_STOCK_REASON, type Bin, type Movement } from '../rows/stock';
+import { convertQuantity } from '../rows/unit-conversion';
+import { findPostingTarget } from './balances';
+import { getCurrentBin } from './bin-links';
+import { isOpenCount, isRecentCount, isSameCount, toCountVariance } from './count-variances';
+import { evaluateCount, type BinCount } from './evaluate-count';
+import { compareCounts, getMovementPosition } from './position';
+
+/** "Was this already in the count?" */
+export interface CountQuestion {
+  count: CountReference;
+  productId: string;
+  /** What the command changes in the bin, in the unit of `productId`. */
+  qtyDelta: number;
+  /** What the count found beyond the books. Undefined when that must not be shown, or is not why it is asked. */
+  variance: number | undefined;
+}
+
+type Candidate = CountReference & { variance: number; isBlind?: boolean };
+
+/** Whether the command itself asked for `movement`. The ledger adds the others. */
+function isRequestedMovement(movement: Movement): boolean {
+  const isForwarded = movement.transfer_group !== null && !movement.paired_movement_id;
+  return movement.count_line_id === null && movement.reason !== OPENING_STOCK_REASON && !isForwarded;
+}
+
+/** Whether dating `qtyDelta` before a count would reduce its `variance`. */
+function explainsVariance(variance: number, qtyDelta: number): boolean {
+  return Math.abs(subtractQuantities(variance, qtyDelta)) < Math.abs(variance);
+}
+
+/** Returns the counts of `bin` that may differ from the books, latest first, with variances in its unit. */
+function listCandidates(rows: RowReader, bin: Bin, draftEntries: BinCount[]): Candidate[] {
+  const draftCounts = draftEntries.map((entry): Candidate => {
+    const { bin: countedBin, variance } = evaluateCount(rows, entry);
+    const count = { count_line_id: null, bin_id: countedBin.id, counted_at: entry.counted_at };
+    return { ...count, variance, isBlind: !bin.count_variances.some((other) => isSameCount(other, count)) };
+  });
+  // A bin that was pulled from an older server has no `count_variances`.
+  const lastLine = rows.getRow('count_lines', bin.last_count_line_id ?? '');
+  return [...draftCounts, ...bin.count_variances, ...(lastLine ? [toCountVariance(lastLine)] : [])]
+    .filter((count, index, counts) => counts.findIndex((other) => isSameCount(other, count)) === index)
+    .map((count) => {
+      const { product_id } = rows.getRow('bins', count.bin_id) ?? bin;
+      return { ...count, variance: convertQuantity(rows, count.variance, product_id, bin.product_id) };
+    })
+    .sort((left, right) => compareCounts(right, left));
+}
+
+/** Omits the counts whose variance later posted counts have cancelled. `counts` are latest first. */
+function filterStandingCounts(counts: Candidate[]): Candidate[] {
+  return counts.filter(({ variance }, index) => {
+    const laterCounts = counts.slice(0, index).filter((later) => !isOpenCount(later));
+    return (
+      Math.sign(sumQuantities([variance, ...laterCounts.map((later) => later.variance)])) ===
+      Math.sign(variance)
+    );
+  });
+}
+
+/** Returns the most that can be taken from `bin`: its quantity, or more if a count has already found that missing. */
+export function calculateTakeableQuantity(rows: RowReader, bin: Bin): number {
+  const counts = filterStandingCounts(listCandidates(rows, bin, []));
+  return Math.max(bin.quantity, ...counts.map(({ variance }) => -variance));
+}
+
+/** Returns the count whose variance `original` explained. Cancelling `original` may have to restore that variance. */
+function findExplainedCount(
+  rows: RowReader,
+  original: Movement,
+  candidates: Candidate[],
+): CountReference | undefined {
+  const [offset] = rows.findRows('movements', { offsets_movement_id: original.id });
+  if (offset)
+    return { count_line_id: offset.count_line_id, bin_id: offset.bin_id, counted_at: offset.occurred_at };
+  // A movement that explained a count while it was open has that count's time, and no offset.
+  const { nextCount } = findPostingTarget(rows, original.bin_id, getMovementPosition(original));
+  return [nextCount, ...candidates].find((count) => count?.counted_at === original.occurred_at);
+}
+
+function listBinQuestions(
+  rows: RowReader,
+  movements: Group<Movement>,
+  draftEntries: BinCount[],
+): CountQuestion[] {
+  const [{ bin_id, occurred_at, reverses_movement_id }] = movements;
+  const bin = getCurrentBin(rows, bin_id);
+  const qtyDelta = sumQuantities(
+    movements.map((movement) =>
+      convertQuantity(rows, movement.qty_delta, movement.product_id, bin.product_id),
+    ),
+  );
+  const original = reverses_movement_id === null ? undefined : rows.getRow('movements', reverses_movement_id);
+  const toQuestion = (
+    { count_line_id, bin_id, counted_at }: CountReference,
+    variance?: number,
+  ): CountQuestion => ({
+    count: { count_line_id, bin_id, counted_at },
+    productId: bin.product_id,
+    qtyDelta,
+    variance,
+  });
+
+  const candidates = listCandidates(rows, bin, draftEntries);
+  const questions = filterStandingCounts(candidates)
+    .filter((count) => count.counted_at === bin.last_counted_at || isRecentCount(count, occurred_at))
+    .filter((count) => explainsVariance(count.variance, qtyDelta))
+    .map((count) => toQuestion(count, count.isBlind ? undefined : count.variance));
+  const explainedCount = original && findExplainedCount(rows, original, candidates);
+  if (explainedCount && !questions.some(({ count }) => isSameCount(count, explainedCount)))
+    questions.push(toQuestion(explainedCount));
+  return questions.filter(
+    ({ count }) => count.counted_at < occurred_at && count.counted_at >= (original?.occurred_at ?? ''),
+  );
+}
+
+/**
+ * Returns, for each bin in which `changes` move stock, the counts that may already have found that, latest first.
+ * A no for one count is also a no for those before it. `draftEntries` are those of the counts that are open on this device.
+ */
+export function listCountQuestions(
+  storedRows: RowReader,
+  changes: RowStore,
+  draftEntries: BinCount[],
+): CountQuestion[][] {
+  const movements = changes.listRows('movements').filter(isRequestedMovement);
+  if (movements.length === 0) return [];
+  // An open count can have an entry for a bin that the command creates.
+  const rows = new RowOverlay(storedRows);
+  for (const bin of changes.listRows('bins')) {
+    if (!rows.getRow('bins', bin.id)) rows.putRow('bins', { ...bin, quantity: 0 });
+  }
+  const getBinId = (reader: RowReader, binId: string): string =>
+    getCurrentRow(reader, 'bins', binId)?.id ?? binId;
+  const entriesByBinId = new Map(
+    groupByKey(draftEntries, (entry) => getBinId(rows, entry.bin_id)).map((entries) => [
+      getBinId(rows, entries[0].bin_id),
+      entries,
+    ]),
+  );
+  // A move or a merge carries a bin's counts along with its stock.
+  const isReplacement = ({ bin_id, paired_movement_id }: Movement): boolean => {
+    const otherLeg = changes.getRow('movements', paired_movement_id ?? '');
+    return otherLeg !== undefined && getBinId(changes, otherLeg.bin_id) === getBinId(changes, bin_id);
+  };
+  return groupByKey(
+    movements.filter((movement) => !isReplacement(movement)),
+    (movement) => getBinId(rows, movement.bin_id),
+  )
+    .map((binMovements) =>
+      listBinQuestions(rows, binMovements, entriesByBinId.get(getBinId(rows, binMovements[0].bin_id)) ?? []),
+    )
+    .filter((questions) => questions.length > 0);
+}
