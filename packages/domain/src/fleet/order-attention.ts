@@ -1,8 +1,7 @@
 import { isLateOrder, isUnplacedOrder } from '../orders/delivery';
-import { findOrderLines, getRemainingQuantity } from '../orders/order-lines';
+import { findOrderLines, getLineUnitCost, getRemainingQuantity } from '../orders/order-lines';
 import { calculateValue, sumValues } from '../primitives/money';
 import type { Timestamp } from '../primitives/time';
-import { getCurrentRow } from '../rows/current-row';
 import type { Order, OrderLine } from '../rows/orders';
 import type { PurchaseOrder } from '../rows/purchasing';
 import { groupRecords, type AttentionItem, type AttentionRecord, type FleetRows } from './attention-item';
@@ -11,10 +10,7 @@ import { groupRecords, type AttentionItem, type AttentionRecord, type FleetRows 
 const FLEET_GROUP_KEY = 'fleet';
 
 function calculateRemainingValue(rows: FleetRows, lines: OrderLine[]): number {
-  const values = lines.map((line) => {
-    const unitCost = getCurrentRow(rows, 'products', line.product_id)?.unit_cost ?? 0;
-    return calculateValue(getRemainingQuantity(line), unitCost);
-  });
+  const values = lines.map((line) => calculateValue(getRemainingQuantity(line), getLineUnitCost(rows, line)));
   return sumValues(values).toNumber();
 }
 

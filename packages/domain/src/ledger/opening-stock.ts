@@ -5,6 +5,7 @@ import type { UndecidedCountLine } from '../rows/counts';
 import { OPENING_STOCK_REASON, type Bin } from '../rows/stock';
 import { appendMovement } from './append-movement';
 import { getLedgerBin } from './bin-links';
+import { getUnitCostAt } from './unit-cost';
 
 /**
  * Posts `quantity` as a `receive` on the command's closed external order for the bin's location. An
@@ -38,6 +39,7 @@ export function postOpeningStock(
     qty_received: quantity,
     qty_written_off: 0,
     write_off_reason: null,
+    unit_cost: getUnitCostAt(rows, bin.product_id, stockedAt),
     removed: false,
     closed_at: occurredAt,
   });

@@ -1,4 +1,6 @@
+import { calculateValue, sumValues } from '../primitives/money';
 import { sumQuantities } from '../primitives/quantity';
+import { getCurrentRow } from '../rows/current-row';
 import type { OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 
@@ -19,4 +21,16 @@ export function findOrderLines(rows: RowReader, orderId: string): OrderLine[] {
 
 export function findOpenBinLines(rows: RowReader, binId: string): OrderLine[] {
   return rows.findRows('order_lines', { bin_id: binId }).filter(isOpenLine);
+}
+
+/** Returns the line's frozen cost or, until it has one, the catalog cost. */
+export function getLineUnitCost(rows: RowReader, line: OrderLine): number {
+  return line.unit_cost ?? getCurrentRow(rows, 'products', line.product_id)?.unit_cost ?? 0;
+}
+
+/** Returns the value of the ordered quantities. */
+export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number {
+  return sumValues(
+    lines.map((line) => calculateValue(line.qty_ordered, getLineUnitCost(rows, line))),
+  ).toNumber();
 }

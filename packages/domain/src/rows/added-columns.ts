@@ -6,6 +6,7 @@ import type { TableName, Tables } from './tables';
  */
 export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = {
   bins: { count_variances: [] },
+  order_lines: { unit_cost: null },
   products: { distinct_from_ids: [], conversion: null },
   properties: { distinct_from_ids: [] },
 };

@@ -37,6 +37,11 @@ export interface OrderLine {
   qty_written_off: number;
   write_off_reason: string | null;
   /**
+   * The cost of one unit of `product_id`, frozen when the line is ordered, handed over or rejected. Until then it is
+   * null. Read it with `getLineUnitCost`.
+   */
+  unit_cost: number | null;
+  /**
    * Marks the bin's one open proposal line, which the database enforces. A line that a reversal reopens, or
    * that a merge moves to a bin which already has one, stays open without the mark.
    */

@@ -1,4 +1,5 @@
 import { isLateOrder } from '@fti/domain/orders/delivery';
+import { calculateOrderValue } from '@fti/domain/orders/order-lines';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
@@ -12,7 +13,6 @@ import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { describeLatestEvent, getOrderName } from './order-text';
-import { calculateOrderValue } from './order-views';
 
 const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
   {

@@ -1,5 +1,4 @@
 import { findOrderLines } from '@fti/domain/orders/order-lines';
-import { calculateValue, sumValues } from '@fti/domain/primitives/money';
 import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -34,12 +33,4 @@ export function listLineViews(rows: RowReader, lines: OrderLine[]): LineView[] {
       (left, right) =>
         compareText(left.bin.code, right.bin.code) || compareText(left.product.name, right.product.name),
     );
-}
-
-/** Returns the value of the ordered quantities at today's catalog costs. */
-export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number {
-  const lineValues = lines.map((line) =>
-    calculateValue(line.qty_ordered, getCurrentRow(rows, 'products', line.product_id)?.unit_cost ?? 0),
-  );
-  return sumValues(lineValues).toNumber();
 }

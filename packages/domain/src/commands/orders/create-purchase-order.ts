@@ -15,6 +15,7 @@ import type { OrderLine } from '../../rows/orders';
 import type { PurchaseOrderLine, Supplier } from '../../rows/purchasing';
 import { requireActiveSupplier } from '../suppliers/supplier-guards';
 import { placeLines, requireUnplacedLines } from './split-orders';
+import { freezeLineCosts } from './write-order-lines';
 
 const NUMBER_SUFFIX_LENGTH = 5;
 
@@ -80,7 +81,7 @@ export const createPurchaseOrder: CommandDefinition<CreatePurchaseOrderPayload> 
     if (rows.getRow('purchase_orders', id))
       throw new Rejection('conflict', 'This purchase order already exists');
     const supplier = requireActiveSupplier(context, supplier_id);
-    const lines = requireUnplacedLines(context, order_line_ids);
+    const lines = freezeLineCosts(context, requireUnplacedLines(context, order_line_ids));
     const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
     const number = deriveNumber(context, id);
     rows.putRow('purchase_orders', {

@@ -9,7 +9,7 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { postTransfer } from '../../ledger/post-transfer';
-import { getRemainingQuantity } from '../../orders/order-lines';
+import { getLineUnitCost, getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
 import { describeOrder } from '../../rows/descriptions';
 import type { Order, OrderLine } from '../../rows/orders';
@@ -61,7 +61,11 @@ function handOverLine(
     reason: HANDOVER_REASON,
     order_line_id: line.id,
   });
-  return context.rows.putRow('order_lines', { ...line, qty_received: addQuantities(line.qty_received, qty) });
+  return context.rows.putRow('order_lines', {
+    ...line,
+    qty_received: addQuantities(line.qty_received, qty),
+    unit_cost: getLineUnitCost(context.rows, line),
+  });
 }
 
 /** Moves picked parts from the warehouse to the order's location, as one transfer pair per line. */

@@ -1,7 +1,9 @@
 import type { CommandDefinition } from '../../decision/definition';
+import { findOrderLines } from '../../orders/order-lines';
 import { trimToNull } from '../../primitives/text';
 import { describeOrder } from '../../rows/descriptions';
 import { requireUnplacedOrder } from './order-guards';
+import { freezeLineCosts } from './write-order-lines';
 
 export const markOrderSent: CommandDefinition<{ order_id: string; reference?: string | null }> = {
   access: 'manager',
@@ -14,6 +16,7 @@ export const markOrderSent: CommandDefinition<{ order_id: string; reference?: st
       reference: trimToNull(command.reference),
       sent_at: context.occurredAt,
     });
+    freezeLineCosts(context, findOrderLines(context.rows, command.order_id));
   },
 
   describe: (command, rows) => `Mark ${describeOrder(rows, command.order_id)} as sent`,

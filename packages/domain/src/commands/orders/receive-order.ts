@@ -56,6 +56,8 @@ function receiveQuantity(
       key: line.id,
       type: 'receive',
       qty_delta: qty,
+      // A line that was ordered unpriced (0) takes the catalog cost.
+      unit_cost: line.unit_cost || undefined,
       order_line_id: line.id,
     });
   }

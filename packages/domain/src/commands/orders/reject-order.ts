@@ -3,6 +3,7 @@ import { findOrderLines } from '../../orders/order-lines';
 import { trimToNull } from '../../primitives/text';
 import { describeOrder } from '../../rows/descriptions';
 import { requireNoPurchaseOrder, requireOrder } from './order-guards';
+import { freezeLineCosts } from './write-order-lines';
 
 /** Ends an order that has not been sent, which lets its bins be proposed again. */
 export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {
@@ -20,7 +21,7 @@ export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string 
       rejection_reason: trimToNull(command.reason),
       closed_at: receivedAt,
     });
-    for (const line of findOrderLines(rows, order.id)) {
+    for (const line of freezeLineCosts(context, findOrderLines(rows, order.id))) {
       rows.putRow('order_lines', { ...line, reserves_bin: false, closed_at: receivedAt });
     }
   },

@@ -10,7 +10,7 @@ import { formatCount } from '../../primitives/text';
 import type { Order, OrderLine } from '../../rows/orders';
 import { requireUnremovedLine, requireWarehouseOrder } from './order-guards';
 import { refreshOrderStatus } from './order-status';
-import { NO_PLACEMENT } from './split-orders';
+import { clearPlacement, NO_PLACEMENT } from './split-orders';
 
 export interface ReleasedLine {
   order_line_id: string;
@@ -40,7 +40,7 @@ function requireRelease(
 
 function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: string): void {
   if (qty === line.qty_ordered) {
-    rows.putRow('order_lines', { ...line, order_id: orderId });
+    rows.putRow('order_lines', { ...line, order_id: orderId, unit_cost: null });
     return;
   }
   rows.putRow('order_lines', {
@@ -54,6 +54,7 @@ function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: 
     order_id: orderId,
     qty_ordered: qty,
     qty_received: 0,
+    unit_cost: null,
   });
 }
 
@@ -63,7 +64,7 @@ function releaseFromOrder(context: CommandContext, order: Order, releases: Relea
     releases.length === findOrderLines(rows, order.id).length &&
     releases.every(({ line, qty }) => qty === line.qty_ordered);
   if (isWholeOrder) {
-    rows.putRow('orders', { ...order, ...NO_PLACEMENT });
+    clearPlacement(context, order);
     return;
   }
   const id = deriveId(clientId, order.id);

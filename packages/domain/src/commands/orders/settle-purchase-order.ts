@@ -5,7 +5,7 @@ import type { Timestamp } from '../../primitives/time';
 import type { PurchaseOrder, PurchaseOrderStatus } from '../../rows/purchasing';
 import type { RowOverlay } from '../../rows/row-overlay';
 import type { RowReader } from '../../rows/row-store';
-import { NO_PLACEMENT } from './split-orders';
+import { clearPlacement } from './split-orders';
 
 const STATUS_CONFLICT_MESSAGES: Partial<Record<PurchaseOrderStatus, string>> = {
   sending: 'This purchase order is being emailed right now',
@@ -69,9 +69,7 @@ export const cancelPurchaseOrder: CommandDefinition<{ purchase_order_id: string 
       mail_failure: null,
       settled_at: context.occurredAt,
     });
-    for (const order of rows.findRows('orders', { purchase_order_id })) {
-      rows.putRow('orders', { ...order, ...NO_PLACEMENT });
-    }
+    for (const order of rows.findRows('orders', { purchase_order_id })) clearPlacement(context, order);
   },
 
   describe: ({ purchase_order_id }, rows) => `Cancel ${describePurchaseOrder(rows, purchase_order_id)}`,

@@ -41,3 +41,9 @@ export function placeLines(context: CommandContext, lines: OrderLine[], placemen
     for (const line of placedLines) rows.putRow('order_lines', { ...line, order_id: newOrder.id });
   }
 }
+
+/** Takes `order` off its purchase order or pick list. Its lines follow the catalog cost again. */
+export function clearPlacement({ rows }: CommandContext, order: Order): void {
+  rows.putRow('orders', { ...order, ...NO_PLACEMENT });
+  for (const line of findOrderLines(rows, order.id)) rows.putRow('order_lines', { ...line, unit_cost: null });
+}

@@ -1,5 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { requireQuantity } from '../../decision/guards';
+import { getUnitCostAt } from '../../ledger/unit-cost';
+import { getLineUnitCost } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
 import { deriveId } from '../../primitives/ids';
 import { addQuantities } from '../../primitives/quantity';
@@ -38,6 +40,7 @@ export function insertOrderLine(
     qty_received: 0,
     qty_written_off: 0,
     write_off_reason: null,
+    unit_cost: order.sent_at === null ? null : getUnitCostAt(rows, bin.product_id, order.sent_at),
     reserves_bin: order.source === 'restock_proposal',
     removed: false,
     closed_at: null,
@@ -62,4 +65,9 @@ export function increaseOrderLine({ rows }: CommandContext, line: OrderLine, qua
 
 export function removeOrderLine({ rows, receivedAt }: CommandContext, line: OrderLine): void {
   rows.putRow('order_lines', { ...line, removed: true, reserves_bin: false, closed_at: receivedAt });
+}
+
+/** Stores the catalog cost on each of `lines`, so that a later cost change does not alter their value. */
+export function freezeLineCosts({ rows }: CommandContext, lines: OrderLine[]): OrderLine[] {
+  return lines.map((line) => rows.putRow('order_lines', { ...line, unit_cost: getLineUnitCost(rows, line) }));
 }
