@@ -1,7 +1,7 @@
 import { compareText } from '@fti/domain/primitives/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -10,6 +10,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { setSortOrder, useSortOrder, type SortOrder } from './use-sort-order';
 import { VirtualList } from './virtual-list';
 
 export interface TableColumn<Item> {
@@ -31,11 +32,8 @@ interface DataTableProps<Item> {
   empty: ReactElement;
   onPressItem?: (item: Item) => void;
   selectedKey?: string;
-}
-
-interface SortOrder {
-  title: string;
-  direction: 'ascending' | 'descending';
+  /** The caller has already put `items` in the order of `useSortOrder`, for example on the server. */
+  isPresorted?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -99,13 +97,15 @@ export function DataTable<Item>({
   empty,
   onPressItem,
   selectedKey,
+  isPresorted,
 }: DataTableProps<Item>): ReactNode {
   const colors = useColors();
-  const [sortOrder, setSortOrder] = useState<SortOrder>();
+  const sortOrder = useSortOrder();
   const sortColumn = columns.find((column) => column.title === sortOrder?.title);
   const sortedItems = useMemo(
-    () => (sortColumn && sortOrder ? sortItems(items, sortColumn, sortOrder.direction) : items),
-    [items, sortColumn, sortOrder],
+    () =>
+      sortColumn && sortOrder && !isPresorted ? sortItems(items, sortColumn, sortOrder.direction) : items,
+    [items, sortColumn, sortOrder, isPresorted],
   );
   if (items.length === 0) return empty;
 

@@ -1,0 +1,26 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+const DESCENDING_PREFIX = '-';
+
+export interface SortOrder {
+  /** The title of a `TableColumn`. */
+  title: string;
+  direction: 'ascending' | 'descending';
+}
+
+function parseSortOrder(sort: string): SortOrder {
+  return sort.startsWith(DESCENDING_PREFIX)
+    ? { title: sort.slice(DESCENDING_PREFIX.length), direction: 'descending' }
+    : { title: sort, direction: 'ascending' };
+}
+
+/** Returns the order of the screen's `DataTable`, which is the route's `sort` parameter, for example "-Value". */
+export function useSortOrder(): SortOrder | undefined {
+  const { sort } = useLocalSearchParams();
+  return useMemo(() => (typeof sort === 'string' ? parseSortOrder(sort) : undefined), [sort]);
+}
+
+export function setSortOrder({ title, direction }: SortOrder): void {
+  router.setParams({ sort: direction === 'descending' ? DESCENDING_PREFIX + title : title });
+}
