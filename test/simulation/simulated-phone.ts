@@ -19,7 +19,9 @@ function isInjectedFailure(error) {
 /** A `TestDevice` with a clock of its own, whose process can be killed during a write. */
 export class SimulatedPhone extends TestDevice {
   clockErrorMs = 0;
-  hasClockJumped = false;
+  /** The true times at which the clock jumped, and at which the app started. */
+  jumpTimesMs = [];
+  startTimesMs = [];
   /** `before_flush` or `after_flush` kills the process at that point of its next write. */
   crashPoint = undefined;
   isKilled = false;
@@ -33,6 +35,7 @@ export class SimulatedPhone extends TestDevice {
       fetch: (url, init) =>
         this.isKilled ? Promise.reject(new Error(KILLED_MESSAGE)) : network.sendRequest(this, url, init),
       clock: { now: () => new Date(server.clock.now().getTime() + this.clockErrorMs) },
+      getUptimeMs: () => server.clock.now().getTime(),
       generateId: () => random.nextId(),
     });
     Object.assign(this, { name, members, member: members[0], network, trace, onSnapshot });
@@ -62,6 +65,7 @@ export class SimulatedPhone extends TestDevice {
 
   async openSession(session) {
     await super.openSession(session);
+    this.startTimesMs.push(this.platform.getUptimeMs());
     const { replica } = this.client;
     const reportSnapshot = () => {
       try {

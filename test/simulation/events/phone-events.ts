@@ -17,7 +17,7 @@ function reconnectPhone({ trace }, phone) {
 
 function changeClock({ random, trace }, phone) {
   phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
-  phone.hasClockJumped = true;
+  phone.jumpTimesMs.push(phone.platform.getUptimeMs());
   trace.recordEvent('clock_jump', phone.name, phone.clockErrorMs);
 }
 

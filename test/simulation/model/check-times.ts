@@ -6,6 +6,12 @@ const SPACING_TOLERANCE_MS = 500;
 /** Neither side can tell a message's delay from a clock error. */
 const LATENCY_TOLERANCE_MS = MAX_REQUEST_DELAY_MS + REPLY_TIMEOUT_MS;
 
+/** The uptime does not span a restart, so a phone can tell one jump from one restart, but not from several. */
+function isClockAmbiguous({ jumpTimesMs, startTimesMs }, startMs, endMs) {
+  const countEvents = (timesMs) => timesMs.filter((timeMs) => timeMs >= startMs && timeMs <= endMs).length;
+  return countEvents(jumpTimesMs) * countEvents(startTimesMs) > 1;
+}
+
 /** Checks the time that the server gave each command, whatever its phone's clock said. */
 export function checkTimes(rows, actions) {
   const previousTimesMs = new Map();
@@ -24,7 +30,8 @@ export function checkTimes(rows, actions) {
     // Each retry of such a command has a new time, and queued commands can overtake it.
     if (needsConnection) continue;
     assert.ok(
-      phone.hasClockJumped || Math.abs(timeMs - trueTimeMs) <= LATENCY_TOLERANCE_MS,
+      isClockAmbiguous(phone, lastPullTimeMs, Date.parse(result.received_at)) ||
+        Math.abs(timeMs - trueTimeMs) <= LATENCY_TOLERANCE_MS,
       `${label}, but happened at ${new Date(trueTimeMs).toISOString()}`,
     );
     previousTimesMs.set(outboxKey, timeMs);

@@ -38,11 +38,19 @@ function createClockState({ serverTime, clockOffsetMs }: Calibration): ClockStat
   return { offsetMs: clockOffsetMs, calibratedAtMs: timeMs, lastTimestampMs: timeMs, gaps: [] };
 }
 
-/** Returns the smallest gap that can have put the clock ahead by `errorMs`. Any gap can have put it behind. */
-function findCausingGap(gaps: ClockGap[], errorMs: number): ClockGap | undefined {
-  return gaps
-    .filter(({ jumpMs }) => errorMs < 0 || jumpMs >= errorMs - TOLERANCE_MS)
-    .sort((left, right) => left.jumpMs - right.jumpMs)[0];
+/**
+ * Attributes a clock that is ahead by `errorMs` to the smallest gap that is long enough, or else to the longest gaps
+ * in turn. Any gap can have put it behind. `gaps` are sorted by `jumpMs`.
+ */
+function attributeError(errorMs: number, gaps: ClockGap[], calibratedAtMs: number): ClockCorrection {
+  const sufficientGap = gaps.find(({ jumpMs }) => errorMs < 0 || jumpMs >= errorMs - TOLERANCE_MS);
+  const longestGap = gaps.at(-1);
+  if (sufficientGap || !longestGap || longestGap.jumpMs < 0)
+    return [{ afterMs: sufficientGap?.startMs ?? calibratedAtMs, shiftMs: -errorMs }];
+  return [
+    { afterMs: longestGap.startMs, shiftMs: -longestGap.jumpMs },
+    ...attributeError(errorMs - longestGap.jumpMs, gaps.slice(0, -1), calibratedAtMs),
+  ];
 }
 
 /** Estimates the server's time from the last pull, the wall clock and the uptime. */
@@ -82,10 +90,8 @@ export class DeviceClock {
     const errorMs = state.offsetMs - clockOffsetMs;
     // The server read its clock at some point of the request.
     if (errorMs >= -TOLERANCE_MS && errorMs <= requestDurationMs) return undefined;
-    return {
-      afterMs: findCausingGap(state.gaps, errorMs)?.startMs ?? state.calibratedAtMs,
-      shiftMs: -errorMs,
-    };
+    const gaps = state.gaps.slice().sort((left, right) => left.jumpMs - right.jumpMs);
+    return attributeError(errorMs, gaps, state.calibratedAtMs);
   }
 
   /** Store this with every timestamp, so that the gaps around it outlast a restart. */
