@@ -23,6 +23,14 @@ export const commands = {
     allowed: VAN_USERS,
     build: async (company) => buildCorrection(await createIssue(company), 1),
   },
+  undo_transfer: {
+    allowed: VAN_USERS,
+    async build(company) {
+      const transfer = buildTransfer(company.bin, 1, company.vanId, { to_code: 'B' });
+      const { id, client_id } = await applyMovement(company, company.bin, transfer);
+      return { transfer_id: client_id, movement_ids: [id] };
+    },
+  },
   reverse_movement: {
     allowed: MANAGERS,
     build: async (company) =>

@@ -17,6 +17,17 @@ function isReversible(movement) {
   );
 }
 
+function listReversalChanges({ movement_id, qty }, snapshot) {
+  const original = snapshot.getRow('movements', movement_id);
+  const { type, bin_id, product_id, paired_location_id } = original;
+  const qty_delta = original.qty_delta > 0 ? -qty : qty;
+  if (!original.transfer_group) return [{ type, bin_id, qty_delta }];
+  return [
+    { type: OPPOSITE_TRANSFER_TYPES[type], bin_id, qty_delta },
+    { type, location_id: paired_location_id, product_id, qty_delta: -qty_delta },
+  ];
+}
+
 export const correctionGenerators = {
   correct_issue: {
     weight: 3,
@@ -45,15 +56,20 @@ export const correctionGenerators = {
         already_counted_line_ids: picker.pickAlreadyCountedLineIds([movement.bin_id]),
       };
     },
-    listStockChanges({ movement_id, qty }, snapshot) {
-      const original = snapshot.getRow('movements', movement_id);
-      const { type, bin_id, product_id, paired_location_id } = original;
-      const qty_delta = original.qty_delta > 0 ? -qty : qty;
-      if (!original.transfer_group) return [{ type, bin_id, qty_delta }];
-      return [
-        { type: OPPOSITE_TRANSFER_TYPES[type], bin_id, qty_delta },
-        { type, location_id: paired_location_id, product_id, qty_delta: -qty_delta },
-      ];
+    listStockChanges: listReversalChanges,
+  },
+  undo_transfer: {
+    generatePayload({ picker, snapshot }) {
+      const { id, client_id } = picker.pickRow(
+        'movements',
+        (row) =>
+          row.type === 'transfer_out' &&
+          row.member_id === snapshot.actor.memberId &&
+          !row.reason &&
+          !row.order_line_id &&
+          snapshot.getRow('locations', row.paired_location_id),
+      );
+      return { transfer_id: client_id, movement_ids: [id] };
     },
   },
 };

@@ -65,6 +65,18 @@ function checkIssueCorrections(rows, appliedCommands) {
   }
 }
 
+function checkUndoneTransfers(rows, appliedCommands) {
+  const legIds = appliedCommands
+    .filter(({ kind }) => kind === 'undo_transfer')
+    .flatMap((command) => command.movement_ids)
+    .flatMap((id) => [id, rows.getRow('movements', id).paired_movement_id]);
+  for (const id of legIds) {
+    const opposites = rows.findRows('movements', { reverses_movement_id: id });
+    const quantity = sumColumn([rows.getRow('movements', id), ...opposites], 'qty_delta');
+    assert.ok(quantity === 0, `Movement ${id} was undone, but ${quantity} of it remains`);
+  }
+}
+
 /** Entries of merged bins are stored as one line, so the totals are compared. */
 function checkCountLines(rows, appliedCommands) {
   const counts = appliedCommands.filter(({ kind }) => kind === 'count');
@@ -104,5 +116,6 @@ export function checkActions(rows, actions, setupClientIds) {
   }
   checkResends(actions, appliedCommands);
   checkIssueCorrections(rows, appliedCommands);
+  checkUndoneTransfers(rows, appliedCommands);
   checkCountLines(rows, appliedCommands);
 }

@@ -37,8 +37,8 @@ function matchesChange(rows, movement, change) {
 
 /** Checks that `rows` has exactly one movement of `command` for each of `stockChanges`, and no other. */
 export function checkStockChanges(rows, command, stockChanges, holderName) {
-  // Its movements depend on earlier corrections, so `checkIssueCorrections` checks their total.
-  if (command.kind === 'correct_issue') return;
+  // Their movements depend on earlier corrections and reversals, so `checkActions` checks the totals.
+  if (command.kind === 'correct_issue' || command.kind === 'undo_transfer') return;
   const label = `${command.kind} ${command.client_id} on ${holderName}`;
   const unmatchedMovements = rows
     .findRows('movements', { client_id: command.client_id })

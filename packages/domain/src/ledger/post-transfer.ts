@@ -1,5 +1,5 @@
 import type { CommandContext } from '../decision/context';
-import { getEarlierTimestamp } from '../primitives/time';
+import { getEarlierTimestamp, getLaterTimestamp } from '../primitives/time';
 import type { Movement } from '../rows/stock';
 import { getLedgerBin } from './bin-links';
 import { locateMovement, postMovement, type MovementInput } from './post-movement';
@@ -42,10 +42,12 @@ export function postTransfer(
   };
   // Parts that a count found in the destination had left the source by then.
   const arrivalTime = locateMovement(context, { ...inboundDetails, bin_id: to_bin_id }).time;
+  const departureTime = getEarlierTimestamp(arrivalTime, outboundDetails?.occurred_at ?? context.occurredAt);
   const outbound = postMovement(context, {
     ...common,
     ...outboundDetails,
-    occurred_at: getEarlierTimestamp(arrivalTime, outboundDetails?.occurred_at ?? context.occurredAt),
+    // A leg that cancels another cannot precede it, or a count between the two would absorb it.
+    occurred_at: getLaterTimestamp(departureTime, outboundDetails?.notBefore ?? null),
     key: `${key}:out`,
     type: 'transfer_out',
     bin_id: from_bin_id,

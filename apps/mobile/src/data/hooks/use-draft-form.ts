@@ -10,7 +10,7 @@ export interface DraftIdentity {
   clientId: string;
 }
 
-interface DraftFormOptions<Values> {
+export interface DraftFormOptions<Values> {
   /** Read once. Remount the form to change it. */
   draftKey: string;
   createInitialValues: (savedValues: Values | undefined) => Values;
@@ -25,6 +25,10 @@ export interface DraftForm<Values> {
     name: Name,
     value: Values[Name] | ((current: Values[Name]) => Values[Name]),
   ) => void;
+  /** Replaces every value and deletes the saved draft. The next edit saves a new one. */
+  resetValues: (values: Values) => void;
+  /** The draft that the form found when it opened. */
+  savedValues: Values | undefined;
   draft: DraftIdentity;
   submit: Action<[]>;
   discardDraft: () => Promise<void>;
@@ -33,18 +37,18 @@ export interface DraftForm<Values> {
 /** A TanStack form whose values are saved on every change, so they survive navigation and restarts. */
 export function useDraftForm<Values extends object>(options: DraftFormOptions<Values>): DraftForm<Values> {
   const { replica, platform } = useClient();
-  const [{ draft, defaultValues }] = useState(() => {
+  const [{ draft, savedValues }] = useState(() => {
     const savedDraft = replica.drafts.getDraft(options.draftKey);
-    // A draft from an earlier version lacks the fields that were added since.
-    const savedValues = savedDraft && {
-      ...options.createInitialValues(undefined),
-      ...(savedDraft.values as Values),
-    };
     return {
       draft: { key: options.draftKey, clientId: savedDraft?.clientId ?? platform.generateId() },
-      defaultValues: options.createInitialValues(savedValues),
+      // A draft from an earlier version lacks the fields that were added since.
+      savedValues: savedDraft && {
+        ...options.createInitialValues(undefined),
+        ...(savedDraft.values as Values),
+      },
     };
   });
+  const [defaultValues, setDefaultValues] = useState(() => options.createInitialValues(savedValues));
   const form = useForm({
     defaultValues,
     // Stock can change without an edit to the form, so an earlier validation error must not block a retry.
@@ -73,11 +77,15 @@ export function useDraftForm<Values extends object>(options: DraftFormOptions<Va
     });
   }, [replica, form, setValue]);
 
-  return {
-    values,
-    setValue,
-    draft,
-    submit: useAction(() => form.handleSubmit()),
-    discardDraft: () => replica.drafts.saveDraft(draft.key, undefined),
-  };
+  const discardDraft = (): Promise<void> => replica.drafts.saveDraft(draft.key, undefined);
+
+  function resetValues(newValues: Values): void {
+    setDefaultValues(newValues);
+    form.reset(newValues);
+    // The draft leaves memory even if the storage refuses the deletion.
+    discardDraft().catch(() => undefined);
+  }
+
+  const submit = useAction(() => form.handleSubmit());
+  return { values, setValue, resetValues, savedValues, draft, submit, discardDraft };
 }

@@ -14,6 +14,7 @@ import type { CommandInput } from '@/data/client';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { ClearFormButton } from '@/shared/stock/clear-form-button';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
@@ -26,7 +27,9 @@ import { Stepper } from '@/ui/stepper';
 import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
 import {
+  BLANK_ADJUST_VALUES,
   getQuantityDelta,
+  isBlankAdjustment,
   REASONS_BY_DIRECTION,
   summarizeAdjustment,
   validateAdjustment,
@@ -61,7 +64,7 @@ export function AdjustForm({
   const code = bin?.code ?? DEFAULT_SHELF_CODE;
   const binId =
     bin?.id ?? deriveNewBinId(snapshot, { location_id: location.id, product_id: product.id, code });
-  const { values, setValue, draft, submit } = useDraftForm({
+  const { values, setValue, resetValues, draft, submit } = useDraftForm({
     draftKey: `adjust.${replacesClientId ?? binId}`,
     createInitialValues,
     validate: (submittedValues) => validateAdjustment(submittedValues, availableQuantity),
@@ -122,7 +125,14 @@ export function AdjustForm({
     </>
   );
   return (
-    <Screen title="Manual Adjust" subtitle={location.name} footer={footer}>
+    <Screen
+      title="Manual Adjust"
+      subtitle={location.name}
+      headerAction={
+        !isBlankAdjustment(values) && <ClearFormButton onClear={() => resetValues(BLANK_ADJUST_VALUES)} />
+      }
+      footer={footer}
+    >
       <RowGroup>
         <ListRow leading={<ShelfTag code={code} />} title={product.name} subtitle={product.sku} />
         <ListRow

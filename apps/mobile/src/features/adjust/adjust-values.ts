@@ -12,6 +12,8 @@ export interface AdjustValues {
   note: string;
 }
 
+export const BLANK_ADJUST_VALUES: AdjustValues = { direction: 'remove', amount: 1, reason: null, note: '' };
+
 export const REASONS_BY_DIRECTION: Record<Direction, AdjustReason[]> = {
   remove: ['damaged', 'lost', 'correction', 'other'],
   add: ['found', 'correction', 'other'],
@@ -37,7 +39,14 @@ export function createAdjustValues(
       note: rejected.note ?? '',
     };
   }
-  return { direction: 'remove', amount: 1, reason: null, note: '' };
+  return BLANK_ADJUST_VALUES;
+}
+
+export function isBlankAdjustment({ direction, amount, reason, note }: AdjustValues): boolean {
+  const blank = BLANK_ADJUST_VALUES;
+  return (
+    direction === blank.direction && amount === blank.amount && reason === blank.reason && note === blank.note
+  );
 }
 
 export function getQuantityDelta({ direction, amount }: AdjustValues): number {

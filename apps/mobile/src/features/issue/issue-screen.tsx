@@ -1,11 +1,14 @@
 import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Location } from '@fti/domain/rows/locations';
+import { useLocalSearchParams } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getCurrentLocation, listLocations } from '@/data/queries/locations';
+import { listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { ClearFormButton } from '@/shared/stock/clear-form-button';
+import { DraftPromptSheet } from '@/shared/stock/draft-prompt-sheet';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
@@ -16,7 +19,7 @@ import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
-import { summarizeIssue, validateIssue } from './issue-values';
+import { resolveIssueLines, suggestLocation, summarizeIssue, validateIssue } from './issue-values';
 import { PropertyBar } from './property-bar';
 import { useIssueForm } from './use-issue-form';
 
@@ -24,7 +27,7 @@ const TITLE = 'Issue Parts';
 
 function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNode {
   const snapshot = useSnapshot();
-  const { values, setValue, submit } = useIssueForm(defaultLocation.id);
+  const { values, setValue, submit, draftPrompt, clearForm } = useIssueForm(defaultLocation.id);
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
   const footer = (
     <>
@@ -44,7 +47,13 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
     </>
   );
   return (
-    <Screen title={TITLE} subtitle={location.name} footer={footer}>
+    <Screen
+      title={TITLE}
+      subtitle={location.name}
+      headerAction={clearForm && <ClearFormButton onClear={clearForm} />}
+      footer={footer}
+    >
+      {draftPrompt && <DraftPromptSheet noun="issue" prompt={draftPrompt} />}
       {listLocations(snapshot).length > 1 && (
         <RowGroup>
           <LocationPickerRow
@@ -64,7 +73,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
         <>
           <StockLineEditor
             locationId={values.locationId}
-            lines={values.lines}
+            resolvedLines={resolveIssueLines(snapshot, values)}
             onChange={(lines) => setValue('lines', lines)}
           />
           <JobNumberField
@@ -84,7 +93,8 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
 }
 
 export function IssueScreen(): ReactNode {
-  const defaultLocation = getCurrentLocation(useSnapshot());
+  const { product } = useLocalSearchParams<{ product?: string }>();
+  const defaultLocation = suggestLocation(useSnapshot(), product);
   if (defaultLocation) return <IssueForm defaultLocation={defaultLocation} />;
   return <NoLocationsScreen title={TITLE} />;
 }

@@ -1,12 +1,19 @@
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
-import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { findProductBins } from '@fti/domain/ledger/bins';
+import type { Timestamp } from '@fti/domain/primitives/time';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import type { Location } from '@fti/domain/rows/locations';
+import { getCurrentLocation, isAssignedLocation, listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { listFieldEntries } from '@/shared/stock/stock-descriptions';
 import {
+  describeStockLine,
+  describeTotalQuantity,
   resolveStockLines,
   toBinLines,
   toStockLines,
   validateStockOnHand,
+  type ResolvedStockLine,
   type StockLine,
 } from '@/shared/stock/stock-lines';
 
@@ -20,6 +27,21 @@ export interface IssueValues {
   property: string | null;
   jobNumber: string;
   note: string;
+  /** The time of the rejected issue that this one replaces. */
+  backdatedTo: Timestamp | null;
+}
+
+/** Returns the current location, unless it has none of `productId` and another of the member's locations has some. */
+export function suggestLocation(snapshot: Snapshot, productId: string | undefined): Location | undefined {
+  const currentLocation = getCurrentLocation(snapshot);
+  if (!currentLocation || productId === undefined) return currentLocation;
+  // A manager sees every location. One who has a van must not start from somebody else's.
+  const candidates = listLocations(snapshot)
+    .filter(({ id }) => isAssignedLocation(snapshot, id) === isAssignedLocation(snapshot, currentLocation.id))
+    .sort((left, right) => Number(right.kind === 'van') - Number(left.kind === 'van'));
+  const hasStock = ({ id }: Location): boolean =>
+    findProductBins(snapshot, id, productId).some((bin) => bin.quantity > 0);
+  return [currentLocation, ...candidates].find(hasStock) ?? currentLocation;
 }
 
 export function createIssueValues(
@@ -27,19 +49,32 @@ export function createIssueValues(
   defaultLocationId: string,
   rejected: IssuePayload | undefined,
 ): IssueValues {
-  if (!rejected) return { locationId: defaultLocationId, lines: [], property: null, jobNumber: '', note: '' };
+  if (!rejected)
+    return {
+      locationId: defaultLocationId,
+      lines: [],
+      property: null,
+      jobNumber: '',
+      note: '',
+      backdatedTo: null,
+    };
   return {
     locationId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultLocationId,
     lines: toStockLines(snapshot, rejected.lines),
     property: rejected.property_id ?? PROPERTY_LATER,
     jobNumber: rejected.job_number ?? '',
     note: rejected.note ?? '',
+    backdatedTo: null,
   };
+}
+
+export function resolveIssueLines(snapshot: Snapshot, values: IssueValues): ResolvedStockLine[] {
+  return resolveStockLines(snapshot, values.locationId, values.lines, values.backdatedTo);
 }
 
 /** Returns why the issue cannot be confirmed yet, or undefined. */
 export function validateIssue(snapshot: Snapshot, values: IssueValues): string | undefined {
-  const lines = resolveStockLines(snapshot, values.locationId, values.lines);
+  const lines = resolveIssueLines(snapshot, values);
   if (lines.length === 0) return 'Add a part to issue';
   const shortage = validateStockOnHand(lines);
   if (shortage) return shortage;
@@ -51,13 +86,20 @@ export function toIssuePayload(snapshot: Snapshot, values: IssueValues): IssuePa
     property_id: values.property === PROPERTY_LATER ? null : values.property,
     job_number: values.jobNumber,
     note: values.note,
-    lines: toBinLines(resolveStockLines(snapshot, values.locationId, values.lines)),
+    lines: toBinLines(resolveIssueLines(snapshot, values)),
   };
 }
 
 /** For example "2 to Unit 4B". */
 export function summarizeIssue(snapshot: Snapshot, values: IssueValues): string {
-  const total = formatQuantity(sumQuantities(values.lines.map((line) => line.qty)));
+  const total = describeTotalQuantity(resolveIssueLines(snapshot, values));
   const property = getCurrentRow(snapshot, 'properties', values.property ?? '');
   return property ? `${total} to ${property.label}` : `${total} with no property`;
+}
+
+export function listIssueEntries(snapshot: Snapshot, values: IssueValues): string[] {
+  return [
+    ...resolveIssueLines(snapshot, values).map(describeStockLine),
+    ...listFieldEntries(snapshot, toIssuePayload(snapshot, values)),
+  ];
 }

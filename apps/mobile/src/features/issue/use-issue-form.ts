@@ -1,17 +1,17 @@
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useLocalSearchParams } from 'expo-router';
-import { describeError } from '@/data/errors';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
-import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { undoIssue } from '@/data/undo-issue';
 import { ensureStockLine } from '@/shared/stock/stock-lines';
+import { useStockForm, type StockForm } from '@/shared/stock/use-stock-form';
+import { useUndoToast } from '@/shared/stock/use-undo-toast';
 import { navigateBack, navigateHome } from '@/ui/navigation';
-import { useShowToast } from '@/ui/toast';
 import {
   createIssueValues,
+  listIssueEntries,
   summarizeIssue,
   toIssuePayload,
   validateIssue,
@@ -33,9 +33,12 @@ function applyParams(
   const bin = getCurrentRow(snapshot, 'bins', params.bin ?? '');
   const qty = Number(params.missing);
   const lines = ensureStockLine(values.lines, bin, params.product);
+  // A draft without parts must not keep a named part from opening where it is stocked.
+  const keepsLocation = params.product === undefined || values.lines.length > 0;
+  const draftLocation = keepsLocation ? snapshot.getRow('locations', values.locationId) : undefined;
   return {
     ...values,
-    locationId: bin?.location_id ?? snapshot.getRow('locations', values.locationId)?.id ?? defaultLocationId,
+    locationId: bin?.location_id ?? draftLocation?.id ?? defaultLocationId,
     lines: qty > 0 ? lines.map((line) => (line.binId === bin?.id ? { ...line, qty } : line)) : lines,
   };
 }
@@ -45,23 +48,15 @@ function buildDraftKey({ bin, missing }: IssueParams, rejectedClientId: string |
   return missing ? `issue.missing.${bin}` : 'issue';
 }
 
-export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> {
+export function useIssueForm(defaultLocationId: string): StockForm<IssueValues> {
   const client = useClient();
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   const params = useLocalSearchParams<IssueParams>();
   const rejected = useRejectedCommand('issue', params.replaces);
 
-  /** Runs after the screen is gone, so it reports through the toast. */
-  function handleUndo(issueId: string): void {
-    undoIssue(client, issueId).then(
-      () => showToast({ message: 'Issue undone. The parts are back in stock.' }),
-      (error: unknown) => showToast({ message: `Not undone: ${describeError(error)}`, isError: true }),
-    );
-  }
-
-  return useDraftForm<IssueValues>({
+  return useStockForm<IssueValues>({
     draftKey: buildDraftKey(params, rejected?.client_id),
     createInitialValues: (savedValues) =>
       applyParams(
@@ -70,6 +65,8 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
         params,
         defaultLocationId,
       ),
+    listEntries: (values) => listIssueEntries(snapshot, values),
+    conflictsWithDraft: () => !params.missing && (params.product ?? params.bin) !== undefined,
     validate: (values) => validateIssue(snapshot, values),
     async onSubmit(values, draft) {
       const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
@@ -83,10 +80,12 @@ export function useIssueForm(defaultLocationId: string): DraftForm<IssueValues> 
       );
       if (params.missing) navigateBack();
       else navigateHome();
-      showToast({
-        message: `Issued ${summarizeIssue(snapshot, values)}`,
-        action: { label: 'Undo', onPress: () => handleUndo(draft.clientId) },
-      });
+      const undo = {
+        perform: () => undoIssue(client, draft.clientId),
+        successMessage: 'Issue undone. The parts are back in stock.',
+      };
+      // A resent issue may be older than a count or the free day. Correct asks and warns about those.
+      showUndoToast(`Issued ${summarizeIssue(snapshot, values)}`, rejected ? undefined : undo);
     },
   });
 }

@@ -7,6 +7,8 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { ClearFormButton } from '@/shared/stock/clear-form-button';
+import { DraftPromptSheet } from '@/shared/stock/draft-prompt-sheet';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
@@ -18,7 +20,7 @@ import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { DestinationBar } from './destination-bar';
 import { NoSourceScreen } from './no-source-screen';
-import { suggestSource, summarizeTransfer, validateTransfer } from './transfer-values';
+import { resolveTransferLines, suggestSource, summarizeTransfer, validateTransfer } from './transfer-values';
 import { useTransferForm, type TransferParams } from './use-transfer-form';
 
 function TransferForm({
@@ -29,7 +31,7 @@ function TransferForm({
   defaultSource: Location;
 }): ReactNode {
   const snapshot = useSnapshot();
-  const { values, setValue, submit } = useTransferForm(params, defaultSource.id);
+  const { values, setValue, submit, draftPrompt, clearForm } = useTransferForm(params, defaultSource.id);
   const source = snapshot.getRow('locations', values.sourceId) ?? defaultSource;
   const hasLines = values.lines.length > 0;
 
@@ -60,7 +62,13 @@ function TransferForm({
     </>
   );
   return (
-    <Screen title="Transfer" subtitle={`From ${source.name}`} footer={footer}>
+    <Screen
+      title="Transfer"
+      subtitle={`From ${source.name}`}
+      headerAction={clearForm && <ClearFormButton onClear={clearForm} />}
+      footer={footer}
+    >
+      {draftPrompt && <DraftPromptSheet noun="transfer" prompt={draftPrompt} />}
       {listLocations(snapshot).length > 1 && (
         <RowGroup>
           <LocationPickerRow preposition="From" location={source} onChange={setSource} />
@@ -69,7 +77,7 @@ function TransferForm({
       {hasLines ? (
         <StockLineEditor
           locationId={values.sourceId}
-          lines={values.lines}
+          resolvedLines={resolveTransferLines(snapshot, values)}
           onChange={(lines) => setValue('lines', lines)}
         />
       ) : (

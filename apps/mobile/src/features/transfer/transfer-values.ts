@@ -1,16 +1,22 @@
 import type { TransferPayload } from '@fti/domain/commands/transfers/transfer';
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { sumQuantities } from '@fti/domain/primitives/quantity';
 import { compareText } from '@fti/domain/primitives/text';
+import type { Timestamp } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { DropOff, Location } from '@fti/domain/rows/locations';
 import { listShelfCodes } from '@/data/queries/bins';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { listFieldEntries } from '@/shared/stock/stock-descriptions';
 import {
+  describeStockLine,
+  describeTotalQuantity,
   resolveStockLines,
   toBinLines,
   toStockLines,
   validateStockOnHand,
+  type ResolvedStockLine,
   type StockLine,
 } from '@/shared/stock/stock-lines';
 
@@ -22,6 +28,8 @@ export interface TransferValues {
   shelfCode: string | null;
   lines: StockLine[];
   note: string;
+  /** The time of the rejected transfer that this one replaces. */
+  backdatedTo: Timestamp | null;
 }
 
 export type Destination = Location | DropOff;
@@ -71,25 +79,38 @@ export function createTransferValues(
   rejected: TransferPayload | undefined,
 ): TransferValues {
   if (!rejected)
-    return { sourceId: defaultSourceId, destinationId: null, shelfCode: null, lines: [], note: '' };
+    return {
+      sourceId: defaultSourceId,
+      destinationId: null,
+      shelfCode: null,
+      lines: [],
+      note: '',
+      backdatedTo: null,
+    };
   return {
     sourceId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultSourceId,
     destinationId: rejected.to_location_id,
     shelfCode: rejected.to_code ?? null,
     lines: toStockLines(snapshot, rejected.lines),
     note: rejected.note ?? '',
+    backdatedTo: null,
   };
+}
+
+export function resolveTransferLines(snapshot: Snapshot, values: TransferValues): ResolvedStockLine[] {
+  return resolveStockLines(snapshot, values.sourceId, values.lines, values.backdatedTo);
 }
 
 /** Returns why the transfer cannot be confirmed yet, or undefined. */
 export function validateTransfer(snapshot: Snapshot, values: TransferValues): string | undefined {
-  const lines = resolveStockLines(snapshot, values.sourceId, values.lines);
+  const lines = resolveTransferLines(snapshot, values);
   if (lines.length === 0) return 'Add a part to transfer';
   const shortage = validateStockOnHand(lines);
   if (shortage) return shortage;
   if (!findDestination(snapshot, values.destinationId)) return 'Choose a destination';
   if (values.destinationId !== values.sourceId) return undefined;
-  const keepsShelf = values.shelfCode === null || lines.some(({ bin }) => bin?.code === values.shelfCode);
+  const sourceCodes = lines.flatMap(({ allocations }) => allocations.map(({ bin }) => bin.code));
+  const keepsShelf = values.shelfCode === null || sourceCodes.includes(values.shelfCode);
   return keepsShelf ? 'Choose another shelf' : undefined;
 }
 
@@ -98,13 +119,23 @@ export function toTransferPayload(snapshot: Snapshot, values: TransferValues): T
     to_location_id: values.destinationId ?? values.sourceId,
     to_code: values.shelfCode,
     note: values.note,
-    lines: toBinLines(resolveStockLines(snapshot, values.sourceId, values.lines)),
+    lines: toBinLines(resolveTransferLines(snapshot, values)),
   };
 }
 
 /** For example "4 to Warehouse", or "4 to shelf B2" within one location. */
 export function summarizeTransfer(snapshot: Snapshot, values: TransferValues): string {
-  const total = formatQuantity(sumQuantities(values.lines.map((line) => line.qty)));
+  const total = describeTotalQuantity(resolveTransferLines(snapshot, values));
   if (values.destinationId === values.sourceId) return `${total} to shelf ${values.shelfCode}`;
   return `${total} to ${findDestination(snapshot, values.destinationId)?.name}`;
+}
+
+/** The destination may be a default, and the note shows only with parts, so a transfer without parts is blank. */
+export function listTransferEntries(snapshot: Snapshot, values: TransferValues): string[] {
+  if (values.lines.length === 0) return [];
+  return [
+    ...resolveTransferLines(snapshot, values).map(describeStockLine),
+    `From ${describeLocation(snapshot, values.sourceId)}`,
+    ...listFieldEntries(snapshot, { to_location_id: values.destinationId ?? undefined, note: values.note }),
+  ];
 }

@@ -1,14 +1,16 @@
-import { useSnapshot } from '@/data/hooks/use-client';
-import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { undoTransfer } from '@/data/undo-transfer';
 import { ensureStockLine } from '@/shared/stock/stock-lines';
+import { useStockForm, type StockForm } from '@/shared/stock/use-stock-form';
+import { useUndoToast } from '@/shared/stock/use-undo-toast';
 import { navigateBack } from '@/ui/navigation';
-import { useShowToast } from '@/ui/toast';
 import {
   createTransferValues,
   listDestinations,
+  listTransferEntries,
   summarizeTransfer,
   toTransferPayload,
   validateTransfer,
@@ -44,16 +46,20 @@ function applyParams(
   };
 }
 
-export function useTransferForm(params: TransferParams, defaultSourceId: string): DraftForm<TransferValues> {
+export function useTransferForm(params: TransferParams, defaultSourceId: string): StockForm<TransferValues> {
+  const client = useClient();
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   const rejected = useRejectedCommand('transfer', params.replaces);
-  return useDraftForm<TransferValues>({
+  return useStockForm<TransferValues>({
     // A shortage in one transfer can open a second one with `to`, so that one has a draft of its own.
     draftKey: `transfer.${rejected?.client_id ?? params.to ?? 'new'}`,
     createInitialValues: (savedValues = createTransferValues(snapshot, defaultSourceId, rejected)) =>
       applyParams(snapshot, savedValues, params, defaultSourceId),
+    listEntries: (values) => listTransferEntries(snapshot, values),
+    conflictsWithDraft: ({ sourceId }) =>
+      (params.product ?? params.bin) !== undefined || (params.location ?? sourceId) !== sourceId,
     validate: (values) => validateTransfer(snapshot, values),
     async onSubmit(values, { clientId, key }) {
       const payload = toTransferPayload(snapshot, values);
@@ -62,7 +68,13 @@ export function useTransferForm(params: TransferParams, defaultSourceId: string)
         key,
       );
       navigateBack();
-      showToast({ message: `Transferred ${summarizeTransfer(snapshot, values)}` });
+      const undo = {
+        perform: () => undoTransfer(client, clientId),
+        successMessage: 'Transfer undone. The parts are back where they were.',
+      };
+      // Nothing can be taken from a drop-off location.
+      const canUndo = snapshot.getRow('locations', payload.to_location_id) !== undefined;
+      showUndoToast(`Transferred ${summarizeTransfer(snapshot, values)}`, canUndo ? undo : undefined);
     },
   });
 }

@@ -1,19 +1,11 @@
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { subtractQuantities } from '@fti/domain/primitives/quantity';
-import type { Bin } from '@fti/domain/rows/stock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-
-interface ShortageNoticeProps {
-  locationId: string;
-  productId: string;
-  /** Undefined when the location has no bin for the product. */
-  bin: Bin | undefined;
-  requestedQuantity: number;
-}
+import type { ResolvedStockLine } from './stock-lines';
 
 function RemedyButton({ label, href }: { label: string; href: string }): ReactNode {
   return <Button fill label={label} variant="secondary" shape="compact" onPress={() => router.push(href)} />;
@@ -22,13 +14,13 @@ function RemedyButton({ label, href }: { label: string; href: string }): ReactNo
 /** "Only N on hand", with the ways to get the missing stock onto the books. The draft stays. */
 export function ShortageNotice({
   locationId,
-  productId,
-  bin,
-  requestedQuantity,
-}: ShortageNoticeProps): ReactNode {
-  const onHand = bin?.quantity ?? 0;
-  const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${productId}`;
-  const foundQuantity = subtractQuantities(requestedQuantity, onHand);
+  resolvedLine: { line, product, bin, onHand },
+}: {
+  locationId: string;
+  resolvedLine: ResolvedStockLine;
+}): ReactNode {
+  const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${product.id}`;
+  const foundQuantity = subtractQuantities(line.qty, onHand);
   return (
     <Notice
       tone="danger"
@@ -44,7 +36,7 @@ export function ShortageNotice({
         <RemedyButton label="Scan a receipt" href={`/scan-receipt?location=${locationId}`} />
       </Row>
       <Row align="stretch">
-        <RemedyButton label="Transfer in" href={`/transfer?to=${locationId}&product=${productId}`} />
+        <RemedyButton label="Transfer in" href={`/transfer?to=${locationId}&product=${product.id}`} />
         <RemedyButton label="Record as found" href={`/adjust?${target}&found=${foundQuantity}`} />
       </Row>
     </Notice>

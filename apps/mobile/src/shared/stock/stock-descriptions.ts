@@ -1,7 +1,11 @@
+import type { IssuePayload } from '@fti/domain/commands/stock/issue';
+import { findLocationName, type TransferPayload } from '@fti/domain/commands/transfers/transfer';
 import { formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
+import { describeProperty } from '@fti/domain/rows/descriptions';
+import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 
 /** For example "min 3 · max 10". */
@@ -14,4 +18,17 @@ export function describeLevels({ min_level, max_level }: Pick<Bin, 'min_level' |
 
 export function describeUnitCost({ unit_cost }: Product, currency: string): string {
   return unit_cost === 0 ? 'Not priced' : formatUnitCost(unit_cost, currency);
+}
+
+/** Returns one line of text for each filled field of an issue or a transfer, other than its parts. */
+export function listFieldEntries(
+  rows: RowReader,
+  { property_id, to_location_id, job_number, note }: Partial<Omit<IssuePayload & TransferPayload, 'lines'>>,
+): string[] {
+  return [
+    property_id && `For ${describeProperty(rows, property_id)}`,
+    to_location_id && `To ${findLocationName(rows, to_location_id) ?? 'another location'}`,
+    job_number && `Job ${job_number}`,
+    note && `Note: ${note}`,
+  ].flatMap((entry) => entry || []);
 }

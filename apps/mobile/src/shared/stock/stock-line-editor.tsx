@@ -1,6 +1,5 @@
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { useState, type ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { RowGroup } from '@/ui/panel';
@@ -8,13 +7,23 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { PickerSheet } from '../pickers/picker-sheet';
 import { ShortageNotice } from './shortage-notice';
-import { resolveStockLines, type ResolvedStockLine, type StockLine } from './stock-lines';
+import type { ResolvedStockLine, StockLine } from './stock-lines';
 
 interface StockLineRowProps {
   locationId: string;
   resolvedLine: ResolvedStockLine;
   onChange: (line: StockLine) => void;
   onRemove: () => void;
+}
+
+/** For example "Shelf A", or "5 from A, 1 from B". */
+function describeShelves({ bins, bin, allocations, isShort }: ResolvedStockLine): string {
+  if (!bin) return 'No bin here';
+  if (isShort && bins.length > 1) return `Shelves ${bins.map(({ code }) => code).join(', ')}`;
+  if (allocations.length < 2) return `Shelf ${bin.code}`;
+  return allocations
+    .map((allocation) => `${formatQuantity(allocation.qty)} from ${allocation.bin.code}`)
+    .join(', ');
 }
 
 function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLineRowProps): ReactNode {
@@ -26,7 +35,7 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
       <Row>
         <Column fill>
           <Text variant="detail" color="muted">
-            {bin ? `Shelf ${bin.code}` : 'No bin here'}
+            {describeShelves(resolvedLine)}
           </Text>
           <Text variant="detail" color="muted">{`${formatQuantity(onHand)} ${product.unit} in stock`}</Text>
         </Column>
@@ -46,14 +55,7 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
           onPress={() => setIsChoosingShelf(true)}
         />
       )}
-      {isShort && (
-        <ShortageNotice
-          locationId={locationId}
-          productId={product.id}
-          bin={bin}
-          requestedQuantity={line.qty}
-        />
-      )}
+      {isShort && <ShortageNotice locationId={locationId} resolvedLine={resolvedLine} />}
       {isChoosingShelf && (
         <PickerSheet
           title="Choose a shelf"
@@ -73,16 +75,16 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
 
 interface StockLineEditorProps {
   locationId: string;
-  lines: StockLine[];
+  resolvedLines: ResolvedStockLine[];
   onChange: (lines: StockLine[]) => void;
 }
 
 /** The parts being taken from a location, each with its shelf, a stepper and any shortage. */
-export function StockLineEditor({ locationId, lines, onChange }: StockLineEditorProps): ReactNode {
-  const snapshot = useSnapshot();
+export function StockLineEditor({ locationId, resolvedLines, onChange }: StockLineEditorProps): ReactNode {
+  const lines = resolvedLines.map(({ line }) => line);
   return (
     <RowGroup>
-      {resolveStockLines(snapshot, locationId, lines).map((resolvedLine) => (
+      {resolvedLines.map((resolvedLine) => (
         <StockLineRow
           key={resolvedLine.line.productId}
           locationId={locationId}

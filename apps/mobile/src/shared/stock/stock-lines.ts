@@ -1,17 +1,21 @@
 import type { BinLine } from '@fti/domain/commands/stock/source-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { addQuantities } from '@fti/domain/primitives/quantity';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { addQuantities, formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { formatCount } from '@fti/domain/primitives/text';
+import type { Timestamp } from '@fti/domain/primitives/time';
+import { isSameUnit } from '@fti/domain/primitives/units';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
+import { allocateQuantity, type BinAllocation } from './allocate-quantity';
 
 /** A draft line that takes stock out of a location. */
 export interface StockLine {
   productId: string;
-  /** The shelf that the user chose. When null, the first bin with enough stock is used. */
+  /** The shelf that the user chose to take from first. */
   binId: string | null;
   qty: number;
 }
@@ -21,9 +25,13 @@ export interface ResolvedStockLine {
   product: Product;
   /** The product's active bins in the location. */
   bins: Bin[];
+  /** The first bin that the line takes from, or would if it were not short. */
   bin: Bin | undefined;
+  /** Empty when the line is short. */
+  allocations: BinAllocation[];
+  /** The total of `bins`. */
   onHand: number;
-  /** Whether the line takes more than the bin holds, and more than a count has found missing from it. */
+  /** Whether the line takes more than `bins` hold, and more than counts have found missing from them. */
   isShort: boolean;
 }
 
@@ -46,40 +54,68 @@ export function ensureStockLine(
   return lines.map((line) => (bin && line === existingLine ? { ...line, binId: bin.id } : line));
 }
 
-/** Converts draft lines to a command's lines, omitting products that have no bin. */
+/** Converts draft lines to a command's lines, one for each bin that they take from. */
 export function toBinLines(lines: ResolvedStockLine[]): BinLine[] {
-  return lines.flatMap(({ bin, line }) => (bin ? [{ bin_id: bin.id, qty: line.qty }] : []));
+  return lines.flatMap(({ allocations }) => allocations.map(({ bin, qty }) => ({ bin_id: bin.id, qty })));
 }
 
-/** Converts a command's lines back to draft lines, omitting bins that the device no longer holds. */
+/** Converts a command's lines back to one draft line for each product, omitting bins that the device lacks. */
 export function toStockLines(rows: RowReader, commandLines: BinLine[]): StockLine[] {
-  return commandLines.flatMap(({ bin_id, qty }) => {
+  const lines = commandLines.flatMap(({ bin_id, qty }): StockLine[] => {
     const bin = getCurrentRow(rows, 'bins', bin_id);
     return bin ? [{ productId: bin.product_id, binId: bin.id, qty }] : [];
   });
+  return groupByKey(lines, (line) => line.productId).map((productLines) => ({
+    ...productLines[0],
+    qty: sumQuantities(productLines.map((line) => line.qty)),
+  }));
 }
 
-/** Looks up each line's product and source bin in the current rows. */
+/** Looks up each line's product and source bins. `backdatedTo` is the time of the rejected command that they resend. */
 export function resolveStockLines(
   rows: RowReader,
   locationId: string,
   lines: StockLine[],
+  backdatedTo: Timestamp | null = null,
 ): ResolvedStockLine[] {
   return lines.flatMap((line) => {
     const product = getCurrentRow(rows, 'products', line.productId);
     if (!product) return [];
     const bins = findProductBins(rows, locationId, product.id).filter(({ archived }) => !archived);
-    const bin =
-      bins.find(({ id }) => id === line.binId) ??
-      bins.find(({ quantity }) => quantity >= line.qty) ??
-      bins.slice().sort((left, right) => right.quantity - left.quantity)[0];
-    const isShort = line.qty > (bin ? calculateTakeableQuantity(rows, bin) : 0);
-    return [{ line, product, bins, bin, onHand: bin?.quantity ?? 0, isShort }];
+    const chosenBin = bins.find(({ id }) => id === line.binId);
+    const allocations = allocateQuantity(rows, { bins, chosenBin, qty: line.qty, backdatedTo });
+    return {
+      line,
+      product,
+      bins,
+      bin: allocations?.[0]?.bin ?? chosenBin ?? bins[0],
+      allocations: allocations ?? [],
+      onHand: sumQuantities(bins.map(({ quantity }) => quantity)),
+      isShort: allocations === undefined,
+    };
   });
 }
 
-/** Returns "Only N on hand" for the first line that takes more than its bin holds, or undefined. */
+/** "Only N on hand", with the part's name when `lineCount` leaves doubt about which is meant. */
+export function describeLineShortage({ product, onHand }: ResolvedStockLine, lineCount: number): string {
+  return lineCount > 1 ? `${describeShortage(onHand)}: ${product.name}` : describeShortage(onHand);
+}
+
+/** Returns the shortage of the first line that takes more than the location holds, or undefined. */
 export function validateStockOnHand(lines: ResolvedStockLine[]): string | undefined {
   const shortLine = lines.find(({ isShort }) => isShort);
-  return shortLine && describeShortage(shortLine.onHand);
+  return shortLine && describeLineShortage(shortLine, lines.length);
+}
+
+/** Returns the total quantity, or for example "2 parts" when the lines' units differ. */
+export function describeTotalQuantity(lines: ResolvedStockLine[]): string {
+  const firstUnit = lines[0]?.product.unit ?? '';
+  return lines.some(({ product }) => !isSameUnit(product.unit, firstUnit))
+    ? formatCount(lines.length, 'part')
+    : formatQuantity(sumQuantities(lines.map(({ line }) => line.qty)));
+}
+
+/** For example "2 × 1/2 in. PEX elbow". */
+export function describeStockLine({ line, product }: ResolvedStockLine): string {
+  return `${formatQuantity(line.qty)} × ${product.name}`;
 }

@@ -18,4 +18,5 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     reason: field.oneOf(REVERSAL_REASONS),
     note: field.note,
   },
+  undo_transfer: { transfer_id: field.id, movement_ids: field.ids },
 };

@@ -1,0 +1,81 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { canAccessLocation, mapLines, requireLines, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
+import { formatCount } from '../../primitives/text';
+import type { Movement } from '../../rows/stock';
+import { convertUnitCost } from '../../rows/unit-conversion';
+import { buildOppositeDetails, getUnreversedQuantity } from './opposite-movement';
+import { getPairedMovement, validateReversible } from './reverse-movement';
+
+export interface UndoTransferPayload {
+  /** The `client_id` of the transfer. */
+  transfer_id: string;
+  /** Its `transfer_out` movements. */
+  movement_ids: string[];
+}
+
+/** An unknown transfer and one with a leg in an unassigned location get the same rejection. */
+function requireLegs(
+  { rows, actor }: CommandContext,
+  transferId: string,
+  movementId: string,
+): [outbound: Movement, inbound: Movement] {
+  const isAccessible = (leg: Movement | undefined): leg is Movement => {
+    const location = leg && rows.getRow('locations', leg.location_id);
+    return location !== undefined && canAccessLocation(actor, location);
+  };
+  const outbound = rows.getRow('movements', movementId);
+  const inbound = outbound && getPairedMovement(rows, outbound);
+  if (!isAccessible(outbound) || !isAccessible(inbound)) {
+    throw new Rejection('location_unavailable', 'That transfer is not between locations assigned to you');
+  }
+  if (
+    outbound.client_id !== transferId ||
+    outbound.type !== 'transfer_out' ||
+    outbound.order_line_id !== null
+  ) {
+    throw new Rejection('invalid', 'That movement is not a line of this transfer');
+  }
+  if (outbound.member_id !== actor.memberId && actor.role !== 'manager') {
+    throw new Rejection('forbidden', 'Only the person who made a transfer, or a manager, can undo it');
+  }
+  return [outbound, inbound];
+}
+
+function undoLegs(context: CommandContext, outbound: Movement, inbound: Movement): void {
+  const { rows } = context;
+  requireValid(validateReversible(rows, outbound));
+  // No parts moved. Cancelling each leg at its own time is right for every count since, open ones included.
+  const buildLegDetails = (leg: Movement): LegDetails => ({
+    ...buildOppositeDetails(context, leg),
+    occurred_at: leg.occurred_at,
+    unit_cost: convertUnitCost(rows, leg.unit_cost, leg.product_id, outbound.product_id),
+  });
+  postTransfer(context, {
+    key: outbound.id,
+    from_bin_id: inbound.bin_id,
+    to_bin_id: outbound.bin_id,
+    qty: getUnreversedQuantity(rows, outbound),
+    product_id: outbound.product_id,
+    reason: 'mistake',
+    outboundDetails: buildLegDetails(inbound),
+    inboundDetails: buildLegDetails(outbound),
+  });
+}
+
+/** Cancels a transfer that was entered by mistake. Unlike a reversal, a technician can queue it. */
+export const undoTransfer: CommandDefinition<UndoTransferPayload> = {
+  access: 'member',
+  needsConnection: false,
+
+  decide({ transfer_id, movement_ids }, context) {
+    requireLines(movement_ids, 'That transfer was not recorded, so there is nothing to undo');
+    mapLines(movement_ids, (movementId) =>
+      undoLegs(context, ...requireLegs(context, transfer_id, movementId)),
+    );
+  },
+
+  describe: ({ movement_ids }) => `Undo a transfer of ${formatCount(movement_ids.length, 'part')}`,
+};
