@@ -220,14 +220,14 @@ describe('merging', () => {
     expect(results).toMatchObject([{ status: 'applied' }, { reason: 'That part has already been merged' }]);
   });
 
-  test('is refused for different units', async ({ organization }) => {
+  test('is refused for different units without a conversion', async ({ organization }) => {
     const [bin, duplicateBin] = [
       await organization.createBin({ unit: 'ft' }),
       await organization.createBin({ unit: 'roll' }),
     ];
 
     expect((await organization.manager.pushCommand(buildMerge(duplicateBin, bin))).reason).toContain(
-      'same unit',
+      'counted in roll and the other in ft',
     );
   });
 

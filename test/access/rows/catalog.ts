@@ -20,6 +20,14 @@ export const commands = {
     allowed: MANAGERS,
     build: ({ bin }) => ({ product_id: bin.product_id, name: 'Tee', sku: 'TEE-1', unit_cost: 3 }),
   },
+  change_unit: {
+    allowed: MANAGERS,
+    build: ({ bin }) => ({
+      product_id: bin.product_id,
+      unit: 'ft',
+      conversion: { qty: 1, replacement_qty: 10 },
+    }),
+  },
   archive_product: {
     allowed: MANAGERS,
     build: async (company) => ({ product_id: await company.createProduct(), archived: true }),

@@ -6,6 +6,10 @@ function pickMergeIds(picker, table) {
   return [duplicateId, picker.pickRow(table, (row) => !row.archived && row.id !== duplicateId).id];
 }
 
+function pickConversion(random) {
+  return { qty: 1, replacement_qty: random.pickItem([2, 10]) };
+}
+
 export const catalogGenerators = {
   create_product: {
     generatePayload({ picker, random, snapshot }) {
@@ -28,6 +32,13 @@ export const catalogGenerators = {
       ]),
     }),
   },
+  change_unit: {
+    generatePayload: ({ picker, random }) => ({
+      product_id: picker.pickRow('products').id,
+      unit: picker.pickName('size'),
+      conversion: pickConversion(random),
+    }),
+  },
   archive_product: {
     generatePayload({ picker, snapshot }) {
       const hasStock = ({ id }) =>
@@ -37,9 +48,15 @@ export const catalogGenerators = {
     },
   },
   merge_products: {
-    generatePayload({ picker }) {
+    generatePayload({ picker, random, snapshot }) {
       const [duplicate_product_id, product_id] = pickMergeIds(picker, 'products');
-      return { duplicate_product_id, product_id };
+      const getUnit = (id) => snapshot.getRow('products', id).unit;
+      const hasSameUnit = getUnit(duplicate_product_id) === getUnit(product_id);
+      return {
+        duplicate_product_id,
+        product_id,
+        conversion: hasSameUnit ? undefined : pickConversion(random),
+      };
     },
   },
   create_property: {

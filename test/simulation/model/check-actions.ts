@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { sumColumn } from './quantities';
 import { checkStockChanges } from './stock-changes';
+import { sumInCurrentUnit, toCurrentUnit } from './units';
 
 function isApplied(rows, { command }) {
   const result = rows.getRow('command_results', command.client_id);
@@ -55,9 +55,13 @@ function checkIssueCorrections(rows, appliedCommands) {
     const correctedQuantities = lines
       .filter((line) => line.movement_id === movement.id)
       .map((line) => line.qty);
-    const expectedQuantity = Math.min(-movement.qty_delta, ...correctedQuantities);
+    const expectedQuantity = toCurrentUnit(
+      rows,
+      movement.product_id,
+      Math.min(-movement.qty_delta, ...correctedQuantities),
+    );
     const opposites = rows.findRows('movements', { reverses_movement_id: movement.id });
-    const quantity = -sumColumn([movement, ...opposites], 'qty_delta');
+    const quantity = -sumInCurrentUnit(rows, [movement, ...opposites], 'qty_delta');
     assert.ok(
       quantity === expectedQuantity,
       `Movement ${movement.id} has ${quantity} issued, expected ${expectedQuantity}`,
@@ -86,8 +90,8 @@ function checkCountLines(rows, appliedCommands) {
     `${confirmedCounts.length} counts are confirmed, but ${counts.length} were applied`,
   );
   for (const { client_id, cycle_count_id = client_id, lines } of counts) {
-    const total = sumColumn(rows.findRows('count_lines', { cycle_count_id }), 'counted');
-    const expectedTotal = sumColumn(lines, 'counted');
+    const total = sumInCurrentUnit(rows, rows.findRows('count_lines', { cycle_count_id }), 'counted');
+    const expectedTotal = sumInCurrentUnit(rows, lines, 'counted');
     assert.ok(
       total === expectedTotal,
       `The lines of count ${client_id} total ${total}, expected ${expectedTotal}`,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { addExactly, sumColumn } from './quantities';
 import { getCurrentId, isRequestedMovement } from './stock-changes';
+import { sumInCurrentUnit, toCurrentUnit } from './units';
 
 /** At one instant, replacements precede movements, which precede counts. Counts sort by line id. */
 function listLedgerEvents(rows, actions) {
@@ -11,17 +12,17 @@ function listLedgerEvents(rows, actions) {
   const movements = rows
     .listRows('movements')
     .filter((movement) => isRequestedMovement(movement, actions.get(movement.client_id)?.command.kind))
-    .map(({ occurred_at, bin_id, qty_delta }) => ({
+    .map(({ occurred_at, bin_id, product_id, qty_delta }) => ({
       sortKey: `${occurred_at} 1`,
       binId: bin_id,
-      qtyDelta: qty_delta,
+      qtyDelta: toCurrentUnit(rows, product_id, qty_delta),
     }));
   const counts = rows
     .findRows('count_lines', { needs_recount: false })
-    .map(({ id, counted_at, bin_id, counted }) => ({
+    .map(({ id, counted_at, bin_id, product_id, counted }) => ({
       sortKey: `${counted_at} 2 ${id}`,
       binId: bin_id,
-      counted,
+      counted: toCurrentUnit(rows, product_id, counted),
     }));
   return [...replacements, ...movements, ...counts].sort((left, right) =>
     left.sortKey < right.sortKey ? -1 : 1,
@@ -52,7 +53,7 @@ function calculateQuantities(rows, actions) {
 
 function checkBins(rows, actions) {
   const expectedQuantities = calculateQuantities(rows, actions);
-  for (const { id, quantity, archived } of rows.listRows('bins')) {
+  for (const { id, product_id, quantity, archived } of rows.listRows('bins')) {
     const label = `Bin ${id} holds ${quantity}`;
     const ledgerQuantity = sumColumn(rows.findRows('movements', { bin_id: id }), 'qty_delta');
     const expectedQuantity = expectedQuantities.get(id);
@@ -60,7 +61,7 @@ function checkBins(rows, actions) {
     assert.ok(quantity === 0 || !archived, `${label}, but is archived`);
     assert.ok(quantity === ledgerQuantity, `${label}, but its movements sum to ${ledgerQuantity}`);
     assert.ok(
-      quantity === expectedQuantity,
+      toCurrentUnit(rows, product_id, quantity) === expectedQuantity,
       `${label}, but its latest count plus later movements is ${expectedQuantity}`,
     );
   }
@@ -78,7 +79,7 @@ function checkLastCounts(rows) {
     const expected = [
       binLines.at(-1)?.needs_recount ?? false,
       lastPostedLine?.id ?? null,
-      lastPostedLine?.variance ?? 0,
+      lastPostedLine ? toCurrentUnit(rows, lastPostedLine.product_id, lastPostedLine.variance) : 0,
     ];
     assert.deepEqual(actual, expected, `The last count of bin ${bin.id} is ${actual}, expected ${expected}`);
   }
@@ -86,16 +87,20 @@ function checkLastCounts(rows) {
 
 function checkTransfers(rows) {
   for (const { transfer_group } of rows.listRows('movements').filter((movement) => movement.transfer_group)) {
-    const total = sumColumn(rows.findRows('movements', { transfer_group }), 'qty_delta');
+    const total = sumInCurrentUnit(rows, rows.findRows('movements', { transfer_group }), 'qty_delta');
     assert.ok(total === 0, `Transfer ${transfer_group} sums to ${total}`);
   }
 }
 
 function checkOrderLines(rows) {
-  for (const { id, location_id, qty_received } of rows.listRows('order_lines')) {
-    const total = sumColumn(rows.findRows('movements', { order_line_id: id, location_id }), 'qty_delta');
+  for (const { id, location_id, product_id, qty_received } of rows.listRows('order_lines')) {
+    const total = sumInCurrentUnit(
+      rows,
+      rows.findRows('movements', { order_line_id: id, location_id }),
+      'qty_delta',
+    );
     assert.ok(
-      total === qty_received,
+      total === toCurrentUnit(rows, product_id, qty_received),
       `Order line ${id} has received ${qty_received}, but its movements sum to ${total}`,
     );
   }

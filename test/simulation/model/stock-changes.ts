@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
+import { sumInCurrentUnit } from './units';
 
 /** These set or carry a whole balance, so their payloads do not determine their movements. */
-const BALANCE_KINDS = ['count', 'mark_opening_count', 'move_bin', 'merge_products', 'apply_template'];
+const BALANCE_KINDS = [
+  'count',
+  'mark_opening_count',
+  'move_bin',
+  'merge_products',
+  'change_unit',
+  'apply_template',
+];
 
 /**
  * Whether a user asked for `movement`, which a command of `kind` posted. The other movements keep the ledger
@@ -21,6 +29,20 @@ export function getCurrentId(rows, table, id) {
   return replacementId ? getCurrentId(rows, table, replacementId) : id;
 }
 
+/** A receipt line for a new part does not name it, so it may be in any unit that the part has had. */
+function hasQuantity(rows, movement, change) {
+  const currentId = getCurrentId(rows, 'products', movement.product_id);
+  const readings =
+    change.product_id === null
+      ? rows
+          .listRows('products')
+          .filter(({ id }) => getCurrentId(rows, 'products', id) === currentId)
+          .map(({ id }) => ({ ...change, product_id: id }))
+      : [change];
+  const quantity = sumInCurrentUnit(rows, [movement], 'qty_delta');
+  return readings.some((reading) => sumInCurrentUnit(rows, [reading], 'qty_delta') === quantity);
+}
+
 /** A stock change names a bin, or a location and optionally a product. */
 function matchesChange(rows, movement, change) {
   const isSameRow = (table, column) =>
@@ -28,7 +50,7 @@ function matchesChange(rows, movement, change) {
     getCurrentId(rows, table, change[column]) === getCurrentId(rows, table, movement[column]);
   return (
     movement.type === change.type &&
-    movement.qty_delta === change.qty_delta &&
+    hasQuantity(rows, movement, change) &&
     isSameRow('bins', 'bin_id') &&
     isSameRow('locations', 'location_id') &&
     isSameRow('products', 'product_id')

@@ -1,6 +1,7 @@
 import type { ExtraBarcode, Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
+import { convertQuantity } from '../rows/unit-conversion';
 import { extractItemCode, normalizeBarcode } from './barcode';
 
 const UPC_E_LENGTH = 8;
@@ -59,7 +60,10 @@ export function findCodeMatches(
     if (!product || product.archived) continue;
     // A successor's own pack quantity overrides that of a product merged into it.
     if (product.id === owner.id || !matchesById.has(product.id))
-      matchesById.set(product.id, { product, quantity });
+      matchesById.set(product.id, {
+        product,
+        quantity: convertQuantity(catalog, quantity, owner.id, product.id),
+      });
   }
   return Array.from(matchesById.values());
 }

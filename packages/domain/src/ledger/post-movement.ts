@@ -1,12 +1,12 @@
 import type { CommandContext } from '../decision/context';
+import { requireConvertedQuantity } from '../decision/conversion-guard';
 import { canAccessLocation } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
 import { formatQuantity } from '../primitives/quantity';
 import type { Timestamp } from '../primitives/time';
-import { describeProduct } from '../rows/descriptions';
 import type { RowReader } from '../rows/row-store';
 import type { Bin, Movement } from '../rows/stock';
-import { convertExactly, convertQuantity, convertUnitCost } from '../rows/unit-conversion';
+import { convertUnitCost } from '../rows/unit-conversion';
 import { appendMovement, type LedgerEntry } from './append-movement';
 import { findPostingTarget } from './balances';
 import { getBinAt, getCurrentBin, getLedgerBin } from './bin-links';
@@ -55,16 +55,9 @@ export function locateMovement(
 function convertToBinUnit(rows: RowReader, input: MovementInput, bin: Bin): MovementInput {
   const { product_id = getLedgerBin(rows, input.bin_id).product_id, unit_cost } = input;
   if (product_id === bin.product_id) return input;
-  const qty_delta = convertQuantity(rows, input.qty_delta, product_id, bin.product_id);
-  if (qty_delta !== convertExactly(rows, input.qty_delta, product_id, bin.product_id)) {
-    throw new Rejection(
-      'invalid',
-      `The unit of ${describeProduct(rows, product_id)} has changed, and this quantity does not convert exactly. Enter it again.`,
-    );
-  }
   return {
     ...input,
-    qty_delta,
+    qty_delta: requireConvertedQuantity(rows, input.qty_delta, product_id, bin.product_id),
     unit_cost: unit_cost && convertUnitCost(rows, unit_cost, product_id, bin.product_id),
   };
 }

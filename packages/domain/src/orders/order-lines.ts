@@ -1,8 +1,8 @@
 import { calculateValue, sumValues } from '../primitives/money';
 import { sumQuantities } from '../primitives/quantity';
-import { getCurrentRow } from '../rows/current-row';
 import type { OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
+import { getSameUnitProduct } from '../rows/unit-conversion';
 
 /** Returns the quantity that is neither received nor written off. */
 export function getRemainingQuantity(line: OrderLine): number {
@@ -25,7 +25,7 @@ export function findOpenBinLines(rows: RowReader, binId: string): OrderLine[] {
 
 /** Returns the line's frozen cost or, until it has one, the catalog cost. */
 export function getLineUnitCost(rows: RowReader, line: OrderLine): number {
-  return line.unit_cost ?? getCurrentRow(rows, 'products', line.product_id)?.unit_cost ?? 0;
+  return line.unit_cost ?? getSameUnitProduct(rows, line.product_id)?.unit_cost ?? 0;
 }
 
 /** Returns the value of the ordered quantities. */

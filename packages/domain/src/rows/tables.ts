@@ -4,6 +4,7 @@ import type { CountLine, CycleCount } from './counts';
 import type { DropOff, Location } from './locations';
 import { ORDER_SYNC_RULES, type OrderTables } from './orders';
 import type { Member, Organization } from './organization';
+import type { ProductChange } from './product-changes';
 import { PURCHASING_SYNC_RULES, type PurchasingTables } from './purchasing';
 import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
 import type { Bin, Issue, Movement, MovementReview } from './stock';
@@ -17,6 +18,7 @@ export interface Tables extends OrderTables, PurchasingTables, ReceiptTables, Te
   drop_offs: DropOff;
   products: Product;
   cost_changes: CostChange;
+  product_changes: ProductChange;
   properties: Property;
   bins: Bin;
   movements: Movement;

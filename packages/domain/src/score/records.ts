@@ -5,6 +5,7 @@ import type { Timestamp } from '../primitives/time';
 import { getCountLineState, type CountLine } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
 import type { Issue, Movement } from '../rows/stock';
+import { convertQuantity } from '../rows/unit-conversion';
 import { getExpiryTime, getReceiptDeadline, getWindowStart } from './window';
 
 /** A row that costs points. */
@@ -45,6 +46,9 @@ export function calculateAdjustmentValue(record: AdjustmentRecord): Big {
 
 function buildManualRecord(rows: RowReader, movement: Movement): AdjustmentRecord {
   const reversals = rows.findRows('movements', { type: 'adjust', reverses_movement_id: movement.id });
+  const deltas = [movement, ...reversals].map(({ qty_delta, product_id }) =>
+    convertQuantity(rows, qty_delta, product_id, movement.product_id),
+  );
   return {
     id: movement.id,
     member_id: movement.member_id,
@@ -54,7 +58,7 @@ function buildManualRecord(rows: RowReader, movement: Movement): AdjustmentRecor
     bin_id: movement.bin_id,
     product_id: movement.product_id,
     reason: movement.reason,
-    qty_delta: sumQuantities([movement, ...reversals].map(({ qty_delta }) => qty_delta)),
+    qty_delta: sumQuantities(deltas),
     unit_cost: movement.unit_cost,
   };
 }

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Product } from '@fti/domain/rows/catalog';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
@@ -41,6 +42,11 @@ async function readCandidateRows(transaction: Transaction, locationIds: string[]
   const values = [locationIds, getWindowStart(transaction.now)];
   for (const [table, sql] of CANDIDATE_QUERIES) {
     for (const row of await transaction.query<Tables[TableName]>(sql, values)) rows.putRow(table, row);
+  }
+  // A reversal can be in another unit than its adjustment.
+  if (rows.findRows('movements', { type: 'adjust' }).some((movement) => movement.reverses_movement_id)) {
+    const products = await transaction.query<Product>('select * from products where replaced_by is not null');
+    for (const product of products) rows.putRow('products', product);
   }
   return rows;
 }

@@ -1,6 +1,7 @@
 import { extractItemCode } from '../../codes/barcode';
 import { createBarcodeMatcher, listBarcodes } from '../../codes/barcode-lookup';
 import { parseShelfLabel } from '../../codes/shelf-label';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireProduct, requireQuantity, requireText } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
@@ -20,10 +21,15 @@ export const linkBarcode: CommandDefinition<LinkBarcodePayload> = {
   needsConnection: false,
 
   decide(command, context) {
-    const { pack_quantity } = command;
     const product = requireProduct(context, command.product_id);
     const barcode = requireText(extractItemCode(command.barcode), 'Enter a barcode');
-    requireQuantity(pack_quantity, 'positive');
+    requireQuantity(command.pack_quantity, 'positive');
+    const pack_quantity = requireConvertedQuantity(
+      context.rows,
+      command.pack_quantity,
+      command.product_id,
+      product.id,
+    );
     if (parseShelfLabel(barcode))
       throw new Rejection('invalid', 'That is a shelf label, not a barcode of a part');
 

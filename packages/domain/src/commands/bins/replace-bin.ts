@@ -1,9 +1,16 @@
 import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
+import { Rejection } from '../../decision/rejection';
 import { findProductBins, insertBin } from '../../ledger/bins';
 import { postReplacement } from '../../ledger/post-replacement';
 import { addDuration, getLaterTimestamp, type Timestamp } from '../../primitives/time';
+import { describeLocation } from '../../rows/descriptions';
+import type { BinLevels } from '../../rows/product-changes';
 import type { Bin } from '../../rows/stock';
+import { convertLevels } from '../../rows/unit-conversion';
 import { moveOpenOrderLines } from '../orders/move-open-order-lines';
+import { recordLevelChange } from './record-product-change';
+import { validateLevels } from './set-bins';
 
 /** The whole balance moves, so the move is dated after every entry that contributed to it. */
 function getReplacementTime(occurredAt: Timestamp, bins: Bin[]): Timestamp {
@@ -15,7 +22,7 @@ function getReplacementTime(occurredAt: Timestamp, bins: Bin[]): Timestamp {
     );
 }
 
-function combineLevels(bins: Bin[]): Pick<Bin, 'min_level' | 'max_level'> {
+function combineLevels(bins: Bin[]): BinLevels {
   const min_level = Math.max(...bins.map((bin) => bin.min_level));
   const maximums = bins.flatMap((bin) => bin.max_level ?? []);
   return { min_level, max_level: maximums.length === 0 ? null : Math.max(min_level, ...maximums) };
@@ -33,9 +40,15 @@ export function replaceBin(
     ({ code }) => code === address.code,
   );
   const isExistingBinActive = existingBin !== undefined && !existingBin.archived;
+  const convertedBin = convertLevels(rows, bin, bin.product_id, address.product_id);
+  const levels = combineLevels(isExistingBinActive ? [convertedBin, existingBin] : [convertedBin]);
+  const subject = `Shelf ${bin.code} in ${describeLocation(rows, bin.location_id)}`;
+  requireConvertedQuantity(rows, bin.quantity, bin.product_id, address.product_id, subject);
+  if (validateLevels(levels)) throw new Rejection('invalid', `${subject}: the levels would be too large.`);
+  if (isExistingBinActive) recordLevelChange(context, existingBin, levels);
   const replacement = rows.putRow('bins', {
     ...(existingBin ?? insertBin(context, { location_id: bin.location_id, ...address })),
-    ...combineLevels(isExistingBinActive ? [bin, existingBin] : [bin]),
+    ...levels,
     archived: bin.archived && !isExistingBinActive,
   });
   const replacedAt = getReplacementTime(context.occurredAt, [bin, replacement]);

@@ -1,5 +1,6 @@
 import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../../codes/shelf-code';
 import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import {
   mapLines,
@@ -14,7 +15,10 @@ import { postOpeningStock } from '../../ledger/opening-stock';
 import { validateQuantity } from '../../primitives/quantity';
 import { formatCount } from '../../primitives/text';
 import { describeLocation } from '../../rows/descriptions';
+import type { BinLevels } from '../../rows/product-changes';
 import type { Bin } from '../../rows/stock';
+import { convertLevels } from '../../rows/unit-conversion';
+import { recordLevelChange } from './record-product-change';
 
 /** An absent level keeps its current value. */
 export interface BinSettings {
@@ -31,10 +35,7 @@ export interface SetBinsPayload {
   lines: BinSettings[];
 }
 
-export function validateLevels({
-  min_level,
-  max_level,
-}: Pick<Bin, 'min_level' | 'max_level'>): string | undefined {
+export function validateLevels({ min_level, max_level }: BinLevels): string | undefined {
   const message =
     validateQuantity(min_level, 'nonNegative') ?? validateQuantity(max_level ?? 0, 'nonNegative');
   if (message) return message;
@@ -46,22 +47,31 @@ export function hasBinHistory(bin: Bin): boolean {
 }
 
 function applyBinSettings(context: CommandContext, locationId: string, settings: BinSettings): void {
+  const { rows } = context;
   const product = requireProduct(context, settings.product_id);
   const code = parseOptionalShelfCode(settings.code);
+  const existingBin = findProductBins(rows, locationId, product.id).find(
+    (candidate) => code === null || candidate.code === code,
+  );
   const bin =
-    findProductBins(context.rows, locationId, product.id).find(
-      (candidate) => code === null || candidate.code === code,
-    ) ??
+    existingBin ??
     insertBin(context, { location_id: locationId, product_id: product.id, code: code ?? DEFAULT_SHELF_CODE });
-  const { min_level = bin.min_level, max_level = bin.max_level, opening_qty = 0 } = settings;
+  const levels = convertLevels(rows, settings, settings.product_id, product.id);
+  const { min_level = bin.min_level, max_level = bin.max_level } = levels;
+  const { opening_qty = 0 } = settings;
   requireValid(validateLevels({ min_level, max_level }));
   requireQuantity(opening_qty, 'nonNegative');
-  context.rows.putRow('bins', { ...bin, min_level, max_level, archived: false });
+  if (existingBin) recordLevelChange(context, bin, { min_level, max_level });
+  rows.putRow('bins', { ...bin, min_level, max_level, archived: false });
   if (opening_qty === 0) return;
   if (hasBinHistory(bin)) {
     throw new Rejection('conflict', `${product.name} already has stock history here. Count it instead.`);
   }
-  postOpeningStock(context, bin, opening_qty);
+  postOpeningStock(
+    context,
+    bin,
+    requireConvertedQuantity(rows, opening_qty, settings.product_id, product.id),
+  );
 }
 
 /** Creates bins or changes their levels, optionally with opening stock. */

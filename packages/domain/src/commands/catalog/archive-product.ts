@@ -1,7 +1,7 @@
 import type { CommandDefinition } from '../../decision/definition';
-import { requireProduct } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { describeProduct } from '../../rows/descriptions';
+import { requireUnmergedProduct } from './product-guards';
 
 /** Archives a product with its bins or, with `archived: false`, restores the product. */
 export const archiveProduct: CommandDefinition<{ product_id: string; archived: boolean }> = {
@@ -9,7 +9,7 @@ export const archiveProduct: CommandDefinition<{ product_id: string; archived: b
   needsConnection: true,
 
   decide({ product_id, archived }, context) {
-    const product = requireProduct(context, product_id);
+    const product = requireUnmergedProduct(context, product_id);
     context.rows.putRow('products', { ...product, archived });
     if (!archived) return;
     for (const bin of context.rows.findRows('bins', { product_id: product.id })) {

@@ -1,4 +1,5 @@
 import { archiveProduct } from './archive-product';
+import { changeUnit } from './change-unit';
 import { createProduct } from './create-product';
 import { createProperty } from './create-property';
 import { mergeProducts } from './merge-products';
@@ -8,6 +9,7 @@ import { updateProperty } from './update-property';
 
 export const catalogCommands = {
   archive_product: archiveProduct,
+  change_unit: changeUnit,
   create_product: createProduct,
   create_property: createProperty,
   merge_products: mergeProducts,

@@ -1,27 +1,41 @@
-import { normalizeBarcode } from '../../codes/barcode';
-import { listBarcodes } from '../../codes/barcode-lookup';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireProduct } from '../../decision/guards';
+import { requireProduct, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import type { Product } from '../../rows/catalog';
+import { sumValues } from '../../primitives/money';
+import { isSameUnit } from '../../primitives/units';
+import type { Product, UnitConversion } from '../../rows/catalog';
 import { describeProduct } from '../../rows/descriptions';
-import { replaceBin } from '../bins/replace-bin';
+import { calculateProductStock } from '../../rows/product-stock';
+import { validateConversion } from '../../rows/unit-conversion';
+import { recordProductChange } from '../bins/record-product-change';
+import { requireUnchangedUnit } from './product-guards';
+import { replaceProduct } from './replace-product';
 
 export interface MergeProductsPayload {
   duplicate_product_id: string;
   /** The product that stays. */
   product_id: string;
+  /** From the duplicate's unit. Required exactly when the units differ. */
+  conversion?: UnitConversion;
 }
 
-function mergeBarcodes(product: Product, duplicate: Product): Pick<Product, 'barcode' | 'extra_barcodes'> {
-  const barcode = product.barcode ?? duplicate.barcode;
-  const knownKeys = new Set(
-    listBarcodes({ ...product, barcode }).map((entry) => normalizeBarcode(entry.barcode)),
-  );
-  const newBarcodes = listBarcodes(duplicate).filter(
-    (entry) => !knownKeys.has(normalizeBarcode(entry.barcode)),
-  );
-  return { barcode, extra_barcodes: [...product.extra_barcodes, ...newBarcodes] };
+function requireMergeConversion(
+  duplicate: Product,
+  product: Product,
+  conversion: UnitConversion | undefined,
+): UnitConversion | null {
+  if (isSameUnit(duplicate.unit, product.unit)) {
+    if (conversion) throw new Rejection('conflict', `Both parts are counted in ${product.unit}`);
+    return null;
+  }
+  if (!conversion) {
+    throw new Rejection(
+      'conflict',
+      `One part is counted in ${duplicate.unit} and the other in ${product.unit}. Merge them in the latest app, which asks how they compare.`,
+    );
+  }
+  requireValid(validateConversion(conversion));
+  return conversion;
 }
 
 export const mergeProducts: CommandDefinition<MergeProductsPayload> = {
@@ -35,25 +49,21 @@ export const mergeProducts: CommandDefinition<MergeProductsPayload> = {
     if (duplicate.id !== command.duplicate_product_id || duplicate.id === product.id) {
       throw new Rejection('conflict', 'That part has already been merged');
     }
-    if (duplicate.unit.toLowerCase() !== product.unit.toLowerCase()) {
-      throw new Rejection(
-        'conflict',
-        `One part is counted in ${duplicate.unit} and the other in ${product.unit}. Give them the same unit first.`,
-      );
-    }
-    rows.putRow('products', { ...product, ...mergeBarcodes(product, duplicate), archived: false });
-    const bins = rows
-      .findRows('bins', { product_id: duplicate.id })
-      .filter((bin) => bin.replaced_by === null);
-    mapLines(bins, (bin) =>
-      replaceBin(context, bin, { product_id: product.id, code: bin.code }, 'merged duplicate'),
+    requireUnchangedUnit(rows, command.product_id, product);
+    const conversion = requireMergeConversion(duplicate, product, command.conversion);
+    const previousValue = sumValues(
+      [duplicate, product].map((each) => calculateProductStock(rows, each).value),
     );
-    rows.putRow('products', {
-      ...duplicate,
-      barcode: null,
-      extra_barcodes: [],
-      archived: true,
-      replaced_by: product.id,
+    replaceProduct(
+      context,
+      duplicate,
+      { ...product, archived: false },
+      { conversion, reason: 'merged duplicate' },
+    );
+    recordProductChange(context, product.id, {
+      kind: 'merge',
+      duplicate_product_id: duplicate.id,
+      value_change: previousValue.neg().plus(calculateProductStock(rows, product).value).toNumber(),
     });
   },
 

@@ -1,5 +1,6 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { requireProperty, requireText } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import type { Property } from '../../rows/catalog';
 import { describeProperty } from '../../rows/descriptions';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
@@ -14,6 +15,8 @@ export const updateProperty: CommandDefinition<UpdatePropertyPayload> = {
 
   decide(command, context) {
     const property = requireProperty(context, command.property_id);
+    if (property.id !== command.property_id)
+      throw new Rejection('conflict', `This property has been merged into ${property.label}`);
     context.rows.putRow('properties', {
       ...property,
       label: requireText(command.label ?? property.label, 'Enter a label for the property'),

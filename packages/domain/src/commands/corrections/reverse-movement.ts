@@ -113,7 +113,11 @@ export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
     } else {
       reverseTransfer(context, original, command);
     }
-    if (original.order_line_id !== null) reduceReceivedQuantity(context, original.order_line_id, command);
+    if (original.order_line_id !== null)
+      reduceReceivedQuantity(context, original.order_line_id, {
+        ...command,
+        product_id: original.product_id,
+      });
   },
 
   describe: ({ movement_id, qty }, rows) =>

@@ -7,6 +7,7 @@ import { deriveId } from '../../primitives/ids';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { describeLocation } from '../../rows/descriptions';
 import { requireOrderableLocation } from './order-guards';
+import { refreshOrderStatus } from './order-status';
 import { increaseOrderLine, insertOrderLine } from './write-order-lines';
 
 export interface ExternalOrderPayload {
@@ -50,8 +51,10 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
       const id = deriveId(order.id, product_id, parseOptionalShelfCode(code) ?? '');
       const existingLine = rows.getRow('order_lines', id);
       if (existingLine) increaseOrderLine(context, existingLine, qty);
-      else insertOrderLine(context, order, { id, bin, quantity: qty });
+      else insertOrderLine(context, order, { id, bin: { ...bin, product_id }, quantity: qty });
     });
+    // The lines are in the units of the products as named. This converts those that have been replaced since.
+    refreshOrderStatus(context, order.id);
   },
 
   describe: (command, rows) =>

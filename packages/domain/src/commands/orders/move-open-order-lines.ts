@@ -1,27 +1,81 @@
 import type { CommandContext } from '../../decision/context';
-import { findOpenBinLines } from '../../orders/order-lines';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
+import { findOpenBinLines, getRemainingQuantity, isOpenLine } from '../../orders/order-lines';
+import { deriveId } from '../../primitives/ids';
+import { addQuantities } from '../../primitives/quantity';
+import { describeLocation } from '../../rows/descriptions';
+import type { OrderLine } from '../../rows/orders';
+import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
+import { convertUnitCost } from '../../rows/unit-conversion';
 import { increaseOrderLine, removeOrderLine } from './write-order-lines';
 
+function deriveConvertedLineId(lineId: string): string {
+  return deriveId(lineId, 'converted');
+}
+
+/** Returns the id of the line that took over the remainder of a line in another unit, or else `lineId`. */
+export function getCurrentLineId(rows: RowReader, lineId: string): string {
+  const line = rows.getRow('order_lines', lineId);
+  const convertedLine =
+    line && !isOpenLine(line) && rows.getRow('order_lines', deriveConvertedLineId(lineId));
+  return convertedLine ? getCurrentLineId(rows, convertedLine.id) : lineId;
+}
+
 /**
- * Makes the open lines of `fromBin` follow it to `toBin`, which is in the same location. Two lines of one
- * proposal are combined. Lines of other orders stay separate, because queued deliveries name them by id.
+ * Ends `line` at what is settled, and inserts `remainder` under a new id. A line never changes its unit, because its
+ * movements and the deliveries that are queued for it are in that unit.
  */
-export function moveOpenOrderLines(context: CommandContext, fromBin: Bin, toBin: Bin): void {
+function splitConvertedLine(context: CommandContext, line: OrderLine, remainder: OrderLine): void {
   const { rows } = context;
-  for (const line of findOpenBinLines(rows, fromBin.id)) {
-    const targetLines = findOpenBinLines(rows, toBin.id).filter(({ id }) => id !== line.id);
-    const sameOrderLine = targetLines.find(({ order_id }) => order_id === line.order_id);
-    if (sameOrderLine && rows.getRow('orders', line.order_id)?.status === 'proposed') {
-      increaseOrderLine(context, sameOrderLine, line.qty_ordered);
-      removeOrderLine(context, line);
-      continue;
-    }
-    rows.putRow('order_lines', {
-      ...line,
-      bin_id: toBin.id,
-      product_id: toBin.product_id,
-      reserves_bin: line.reserves_bin && !targetLines.some(({ reserves_bin }) => reserves_bin),
-    });
+  const settledQuantity = addQuantities(line.qty_received, line.qty_written_off);
+  if (settledQuantity === 0) removeOrderLine(context, line);
+  else rows.putRow('order_lines', { ...line, qty_ordered: settledQuantity, reserves_bin: false });
+  let id = deriveConvertedLineId(line.id);
+  // A reversal can reopen a line that was split before.
+  while (rows.getRow('order_lines', id)) id = deriveId(id, 'reopened');
+  rows.putRow('order_lines', {
+    ...remainder,
+    id,
+    qty_received: 0,
+    qty_written_off: 0,
+    write_off_reason: null,
+    unit_cost: line.unit_cost && convertUnitCost(rows, line.unit_cost, line.product_id, remainder.product_id),
+  });
+}
+
+/**
+ * Makes an open line follow its bin to `toBin`, which is in the same location. Two lines of one proposal are
+ * combined. Lines of other orders stay separate, because queued deliveries name them by id.
+ */
+export function moveOrderLine(context: CommandContext, line: OrderLine, toBin: Bin): void {
+  const { rows } = context;
+  const remainingQuantity = getRemainingQuantity(line);
+  const subject = `On order for ${describeLocation(rows, line.location_id)}`;
+  const convertedQuantity = requireConvertedQuantity(
+    rows,
+    remainingQuantity,
+    line.product_id,
+    toBin.product_id,
+    subject,
+  );
+  const targetLines = findOpenBinLines(rows, toBin.id).filter(({ id }) => id !== line.id);
+  const sameOrderLine = targetLines.find(({ order_id }) => order_id === line.order_id);
+  if (sameOrderLine && rows.getRow('orders', line.order_id)?.status === 'proposed') {
+    increaseOrderLine(context, sameOrderLine, convertedQuantity);
+    removeOrderLine(context, line);
+    return;
   }
+  const movedLine = {
+    ...line,
+    bin_id: toBin.id,
+    product_id: toBin.product_id,
+    reserves_bin: line.reserves_bin && !targetLines.some(({ reserves_bin }) => reserves_bin),
+  };
+  if (convertedQuantity === remainingQuantity) rows.putRow('order_lines', movedLine);
+  else splitConvertedLine(context, line, { ...movedLine, qty_ordered: convertedQuantity });
+}
+
+export function moveOpenOrderLines(context: CommandContext, fromBin: Bin, toBin: Bin): void {
+  for (const line of findOpenBinLines(context.rows, fromBin.id)) moveOrderLine(context, line, toBin);
 }

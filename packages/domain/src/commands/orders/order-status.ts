@@ -3,7 +3,7 @@ import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
 import type { Timestamp } from '../../primitives/time';
 import { getCurrentRow } from '../../rows/current-row';
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
-import type { RowOverlay } from '../../rows/row-overlay';
+import { moveOrderLine } from './move-open-order-lines';
 
 function calculateDeliveryStatus(order: Order, lines: OrderLine[]): OrderStatus {
   if (lines.every((line) => getRemainingQuantity(line) === 0)) return 'closed';
@@ -11,22 +11,20 @@ function calculateDeliveryStatus(order: Order, lines: OrderLine[]): OrderStatus 
   return order.warehouse_id ? 'approved' : 'sent';
 }
 
-function refreshLine(rows: RowOverlay, line: OrderLine, closedAt: Timestamp | null): void {
+function refreshLine(context: CommandContext, line: OrderLine, closedAt: Timestamp | null): void {
+  const { rows } = context;
   const isSettled = getRemainingQuantity(line) === 0;
-  // A reopened line was settled when its bin was replaced, so it has not followed the bin yet.
-  const bin = isSettled ? undefined : getCurrentRow(rows, 'bins', line.bin_id);
   const refreshedLine: OrderLine = {
     ...line,
-    bin_id: bin?.id ?? line.bin_id,
-    product_id: bin?.product_id ?? line.product_id,
     reserves_bin: line.reserves_bin && !isSettled,
     closed_at: closedAt,
   };
-  const isChanged =
-    refreshedLine.bin_id !== line.bin_id ||
-    refreshedLine.reserves_bin !== line.reserves_bin ||
-    refreshedLine.closed_at !== line.closed_at;
-  if (isChanged) rows.putRow('order_lines', refreshedLine);
+  if (refreshedLine.reserves_bin !== line.reserves_bin || refreshedLine.closed_at !== line.closed_at)
+    rows.putRow('order_lines', refreshedLine);
+  // A line that was reopened or entered after its bin or product was replaced has not followed it yet.
+  const bin = isSettled ? undefined : getCurrentRow(rows, 'bins', line.bin_id);
+  if (bin && (bin.id !== line.bin_id || bin.product_id !== line.product_id))
+    moveOrderLine(context, refreshedLine, bin);
 }
 
 /**
@@ -34,7 +32,8 @@ function refreshLine(rows: RowOverlay, line: OrderLine, closedAt: Timestamp | nu
  * changing a line's `qty_received` or `qty_written_off`. An order that was neither sent nor put on a pick
  * list is left unchanged.
  */
-export function refreshOrderStatus({ rows, receivedAt }: CommandContext, orderId: string): void {
+export function refreshOrderStatus(context: CommandContext, orderId: string): void {
+  const { rows, receivedAt } = context;
   const order = rows.getRow('orders', orderId);
   const lines = findOrderLines(rows, orderId);
   if (!order || order.status === 'proposed' || order.status === 'rejected') return;
@@ -42,5 +41,5 @@ export function refreshOrderStatus({ rows, receivedAt }: CommandContext, orderId
   const status = calculateDeliveryStatus(order, lines);
   const closedAt = status === 'closed' ? (order.closed_at ?? receivedAt) : null;
   if (status !== order.status) rows.putRow('orders', { ...order, status, closed_at: closedAt });
-  for (const line of lines) refreshLine(rows, line, closedAt);
+  for (const line of lines) refreshLine(context, line, closedAt);
 }

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
-import { requireCurrentBin, requireQuantity } from '../../decision/guards';
+import { requireBin, requireCurrentBin, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { getOrCreateBin, resolveShelfCode, type BinAddress } from '../../ledger/bins';
 import { findOpenBinLines } from '../../orders/order-lines';
@@ -46,8 +47,9 @@ export const addProposalLine: CommandDefinition<Omit<BinAddress, 'isUsualShelf'>
     requireOrderableLocation(context, command.location_id);
     const bin = getOrCreateBin(context, command);
     const line = findEditableLine(context, bin);
-    if (line) increaseOrderLine(context, line, command.qty);
-    else insertProposalLine(context, getOrCreateProposal(context, bin.location_id), bin, command.qty);
+    const qty = requireConvertedQuantity(context.rows, command.qty, command.product_id, bin.product_id);
+    if (line) increaseOrderLine(context, line, qty);
+    else insertProposalLine(context, getOrCreateProposal(context, bin.location_id), bin, qty);
   },
 
   describe: ({ product_id, qty }, rows) =>
@@ -67,7 +69,9 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
         `${describeBinProduct(context.rows, bin_id)} is no longer on the proposal`,
       );
     }
-    context.rows.putRow('order_lines', { ...line, qty_ordered: qty });
+    const { product_id } = requireBin(context, bin_id);
+    const qty_ordered = requireConvertedQuantity(context.rows, qty, product_id, line.product_id);
+    context.rows.putRow('order_lines', { ...line, qty_ordered });
   },
 
   describe: ({ bin_id, qty }, rows) =>

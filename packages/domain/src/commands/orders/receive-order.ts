@@ -1,4 +1,5 @@
 import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import {
   mapLines,
@@ -13,6 +14,7 @@ import { getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
 import { describeOrder, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
+import { getCurrentLineId } from './move-open-order-lines';
 import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
@@ -31,11 +33,18 @@ export interface ReceiveOrderPayload {
   lines: DeliveryLine[];
 }
 
+/** `delivery` is in the unit of `namedLine`, which differs from `line` if the part's unit has changed since. */
 function receiveQuantity(
   context: CommandContext,
   line: OrderLine,
-  { qty, surplus_qty = 0 }: DeliveryLine,
+  namedLine: OrderLine,
+  delivery: DeliveryLine,
 ): OrderLine {
+  const convertToLineUnit = (quantity = 0): number =>
+    requireConvertedQuantity(context.rows, quantity, namedLine.product_id, line.product_id);
+  const qty = convertToLineUnit(delivery.qty);
+  const surplus_qty = convertToLineUnit(delivery.surplus_qty);
+  const destination = { bin_id: namedLine.bin_id, product_id: line.product_id };
   const remainingQuantity = getRemainingQuantity(line);
   const productName = describeProduct(context.rows, line.product_id);
   if (remainingQuantity === 0) {
@@ -52,7 +61,7 @@ function receiveQuantity(
   }
   if (qty > 0) {
     postMovement(context, {
-      bin_id: line.bin_id,
+      ...destination,
       key: line.id,
       type: 'receive',
       qty_delta: qty,
@@ -63,7 +72,7 @@ function receiveQuantity(
   }
   if (surplus_qty > 0) {
     postMovement(context, {
-      bin_id: line.bin_id,
+      ...destination,
       key: `surplus:${line.id}`,
       type: 'adjust',
       qty_delta: surplus_qty,
@@ -113,8 +122,9 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
       const { order_line_id, qty, surplus_qty = 0, write_off_reason = null } = deliveryLine;
       requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');
       requireQuantity(surplus_qty, 'nonNegative');
-      const line = requireOrderLine(context, order, order_line_id);
-      const receivedLine = receiveQuantity(context, line, deliveryLine);
+      const line = requireOrderLine(context, order, getCurrentLineId(context.rows, order_line_id));
+      const namedLine = context.rows.getRow('order_lines', order_line_id) ?? line;
+      const receivedLine = receiveQuantity(context, line, namedLine, deliveryLine);
       if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
     });
     refreshOrderStatus(context, order.id);

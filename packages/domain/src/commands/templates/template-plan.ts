@@ -3,6 +3,7 @@ import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
 import type { TemplateLine, VanTemplate } from '../../rows/templates';
+import { convertLevels } from '../../rows/unit-conversion';
 
 export interface ResolvedLines {
   /** By current product id. A product has one line per shelf. */
@@ -24,12 +25,13 @@ export interface PlannedLine {
 export function resolveTemplateLines(rows: RowReader, template: VanTemplate): ResolvedLines {
   const linesByProductId = new Map<string, TemplateLine[]>();
   const skippedLines: TemplateLine[] = [];
-  for (const line of template.lines) {
-    const product = getCurrentRow(rows, 'products', line.product_id);
+  for (const savedLine of template.lines) {
+    const product = getCurrentRow(rows, 'products', savedLine.product_id);
     if (!product || product.archived) {
-      skippedLines.push(line);
+      skippedLines.push(savedLine);
       continue;
     }
+    const line = convertLevels(rows, savedLine, savedLine.product_id, product.id);
     const productLines = linesByProductId.get(product.id) ?? [];
     const duplicate = productLines.find(({ code }) => code === line.code);
     if (duplicate && duplicate.min_level >= line.min_level) continue;

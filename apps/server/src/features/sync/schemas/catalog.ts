@@ -1,5 +1,17 @@
 import type { catalogCommands } from '@fti/domain/commands/catalog/index';
+import type { UnitConversion } from '@fti/domain/rows/catalog';
 import { field, type PayloadSchemas } from './field';
+
+const conversionField = field.object<UnitConversion>({ qty: field.number, replacement_qty: field.number });
+
+const productEditFields = {
+  product_id: field.id,
+  name: field.name.optional(),
+  sku: field.code.optional(),
+  barcode: field.barcode.nullable().optional(),
+  unit_cost: field.number.optional(),
+  off_catalog: field.boolean.optional(),
+};
 
 export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
   create_product: {
@@ -12,17 +24,17 @@ export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
     off_catalog: field.boolean,
   },
   update_product: {
-    product_id: field.id,
-    name: field.name.optional(),
-    sku: field.code.optional(),
-    barcode: field.barcode.nullable().optional(),
+    ...productEditFields,
     unit: field.code.optional(),
-    unit_cost: field.number.optional(),
-    off_catalog: field.boolean.optional(),
     distinct_from_id: field.id.optional(),
   },
+  change_unit: { ...productEditFields, unit: field.code, conversion: conversionField },
   archive_product: { product_id: field.id, archived: field.boolean },
-  merge_products: { duplicate_product_id: field.id, product_id: field.id },
+  merge_products: {
+    duplicate_product_id: field.id,
+    product_id: field.id,
+    conversion: conversionField.optional(),
+  },
   update_property: {
     property_id: field.id,
     label: field.name.optional(),

@@ -58,6 +58,7 @@ export const field = {
   text: (maxLength: number): Field<string> => new Field(createTextField(maxLength)),
   oneOf: <Value extends string>(values: readonly Value[]): Field<NoInfer<Value>> =>
     new Field(Joi.valid(...values)),
+  object: <Shape>(fields: Fields<Shape>): Field<Shape> => new Field(Joi.object(toSchemaMap(fields))),
   list: <Item>(fields: NoInfer<Fields<Item>>, maxLength: number = LIMITS.linesPerCommand): Field<Item[]> =>
     new Field(
       Joi.array()

@@ -1,0 +1,29 @@
+import type { CommandContext } from '../../decision/context';
+import { requireProduct } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
+import type { Product } from '../../rows/catalog';
+import type { RowReader } from '../../rows/row-store';
+import { getSameUnitProduct } from '../../rows/unit-conversion';
+
+/**
+ * Returns the product that an edit of `productId` applies to. It follows a change of unit, which keeps the SKU, but
+ * not a merge: the edit was not meant for the product that was kept.
+ */
+export function requireUnmergedProduct(context: CommandContext, productId: string): Product {
+  const product = requireProduct(context, productId);
+  if (context.rows.getRow('products', productId)?.sku === product.sku) return product;
+  throw new Rejection('conflict', describeMerge(product));
+}
+
+export function describeMerge({ name, sku }: Product): string {
+  return `This part has been merged into ${name} (${sku})`;
+}
+
+/** Rejects when `productId` has been converted to the unit of `currentProduct`, its current row. */
+export function requireUnchangedUnit(rows: RowReader, productId: string, currentProduct: Product): void {
+  if (getSameUnitProduct(rows, productId)?.id === currentProduct.id) return;
+  throw new Rejection(
+    'conflict',
+    `${currentProduct.name} is now counted in ${currentProduct.unit}. Open it again to make this change.`,
+  );
+}

@@ -1,0 +1,72 @@
+import { normalizeBarcode } from '../../codes/barcode';
+import { listBarcodes } from '../../codes/barcode-lookup';
+import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
+import { mapLines } from '../../decision/guards';
+import { validatePackSize } from '../../orders/packs';
+import { findProductSupplier } from '../../orders/product-suppliers';
+import type { Product, UnitConversion } from '../../rows/catalog';
+import type { ProductSupplier } from '../../rows/purchasing';
+import type { RowOverlay } from '../../rows/row-overlay';
+import { convertExactly } from '../../rows/unit-conversion';
+import { replaceBin } from '../bins/replace-bin';
+
+/** Gives `replacement` the barcodes of `product` that it lacks. A roll's barcode then stands for 100 ft. */
+function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product): void {
+  const knownKeys = new Set(listBarcodes(replacement).map(({ barcode }) => normalizeBarcode(barcode)));
+  const links = listBarcodes(product)
+    .filter(({ barcode }) => !knownKeys.has(normalizeBarcode(barcode)))
+    .map(({ barcode, pack_quantity }) => ({
+      barcode,
+      pack_quantity: requireConvertedQuantity(
+        rows,
+        pack_quantity,
+        product.id,
+        replacement.id,
+        `Barcode ${barcode}`,
+      ),
+    }));
+  const mainLink = replacement.barcode === null ? links.find((link) => link.pack_quantity === 1) : undefined;
+  rows.putRow('products', {
+    ...replacement,
+    barcode: mainLink?.barcode ?? replacement.barcode,
+    extra_barcodes: [...replacement.extra_barcodes, ...links.filter((link) => link !== mainLink)],
+  });
+}
+
+/** A pack that is no whole number of the new unit becomes unknown. */
+function copyProductSupplier(rows: RowOverlay, source: ProductSupplier, productId: string): void {
+  const packSize = source.pack_size && convertExactly(rows, source.pack_size, source.id, productId);
+  rows.putRow('product_suppliers', {
+    ...source,
+    id: productId,
+    pack_size: validatePackSize(packSize) ? null : packSize,
+  });
+}
+
+/** Moves the stock, levels, open order lines, barcodes and supplier of `product` to `replacement`, in its unit. */
+export function replaceProduct(
+  context: CommandContext,
+  product: Product,
+  replacement: Product,
+  { conversion, reason }: { conversion: UnitConversion | null; reason: string },
+): void {
+  const { rows } = context;
+  // Without a conversion, `findProductSupplier` inherits the row through the link.
+  const productSupplier =
+    conversion && (findProductSupplier(rows, replacement.id) ?? findProductSupplier(rows, product.id));
+  // Every conversion below reads this link.
+  rows.putRow('products', {
+    ...product,
+    barcode: null,
+    extra_barcodes: [],
+    archived: true,
+    replaced_by: replacement.id,
+    conversion,
+  });
+  rows.putRow('products', replacement);
+  moveBarcodes(rows, product, replacement);
+  if (productSupplier) copyProductSupplier(rows, productSupplier, replacement.id);
+  const bins = rows.findRows('bins', { product_id: product.id }).filter((bin) => bin.replaced_by === null);
+  mapLines(bins, (bin) => replaceBin(context, bin, { product_id: replacement.id, code: bin.code }, reason));
+}
