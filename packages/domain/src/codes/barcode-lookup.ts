@@ -2,7 +2,7 @@ import type { ExtraBarcode, Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import { convertQuantity } from '../rows/unit-conversion';
-import { extractItemCode, normalizeBarcode } from './barcode';
+import { extractItemCode, GROUPED_DIGITS_PATTERN, normalizeBarcode } from './barcode';
 
 const UPC_E_LENGTH = 8;
 
@@ -27,8 +27,9 @@ export function createBarcodeMatcher(code: string): (barcode: string) => boolean
   const significantText = key.replace(/^0+/, '');
   const checkDigit = key.slice(-1);
   return (barcode) =>
-    (barcode.includes(significantText) ||
-      (barcode.length === UPC_E_LENGTH && barcode.endsWith(checkDigit))) &&
+    (barcode.toUpperCase().includes(significantText) ||
+      (barcode.endsWith(checkDigit) &&
+        (barcode.length === UPC_E_LENGTH || GROUPED_DIGITS_PATTERN.test(barcode)))) &&
     normalizeBarcode(barcode) === key;
 }
 

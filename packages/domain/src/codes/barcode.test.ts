@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest';
-import { normalizeBarcode } from './barcode';
+import { isBarcodeLike, normalizeBarcode } from './barcode';
 
-test.for(['04252614', '042100005264', '0042100005264', '00042100005264'])('%s is one GTIN', (barcode) => {
-  expect(normalizeBarcode(barcode)).toBe('00042100005264');
-});
+test.for(['04252614', '042100005264', '0042100005264', '00042100005264', '0 42100 00526 4', '0-425261-4'])(
+  '%s is one GTIN',
+  (barcode) => {
+    expect(normalizeBarcode(barcode)).toBe('00042100005264');
+  },
+);
 
 test.for([
   ['01234531', '012300000451'],
@@ -37,5 +40,19 @@ test.for([
   ['a lot number that looks like a GTIN field', '100100042100005264'],
   ['a link with the digits in its query', 'https://example.com/?next=/01/00042100005264'],
 ])('%s gives no GTIN', ([, text]) => {
-  expect(normalizeBarcode(text)).toBe(text);
+  expect(normalizeBarcode(text)).toBe(text.toUpperCase());
 });
+
+test.for(['482070001000', '4 82070 00100 0', '(01)00042100005264(10)LOT7', 'box-777'])(
+  '%s looks like a barcode',
+  (text) => {
+    expect(isBarcodeLike(text)).toBe(true);
+  },
+);
+
+test.for(['elbow', 'p-trap', '1-1/2', '20x25x1', '120-volt', 'r410a', '3 4 pex'])(
+  '%s does not look like a barcode',
+  (text) => {
+    expect(isBarcodeLike(text)).toBe(false);
+  },
+);

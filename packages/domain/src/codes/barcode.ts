@@ -1,6 +1,10 @@
 import { findGs1Gtin } from './barcode-gs1';
 
 export const UPC_A_LENGTH = 12;
+/** Digits as they are printed under the bars: "4 82070 00100 0". */
+export const GROUPED_DIGITS_PATTERN = /^(?=\d+[ -])\d(?:[ -]*\d){7,}$/;
+/** One word of six or more characters with a digit, other than a size such as 20x25x1 or 120-volt. */
+const BARCODE_LIKE_PATTERN = /^(?=.*\d)(?!\d+x\d|\d+-?[a-z]+$)[\w-]{6,}$/i;
 
 /** Returns the GS1 check digit for `digits`, which exclude it. */
 export function calculateCheckDigit(digits: string): number {
@@ -35,9 +39,31 @@ export function extractItemCode(scannedText: string): string {
   return gtin !== undefined && isValidGtin(gtin) ? gtin : text;
 }
 
-/** Returns the comparison key of a barcode: its GTIN-14 if it has one, else its item code. */
-export function normalizeBarcode(barcode: string): string {
-  const code = extractItemCode(barcode);
+function toGtin14(code: string): string | undefined {
   const candidates = /^[01]\d{7}$/.test(code) ? [expandUpcE(code), code] : [code];
-  return candidates.find(isValidGtin)?.padStart(14, '0') ?? code;
+  return candidates.find(isValidGtin)?.padStart(14, '0');
+}
+
+/** Returns the form in which a barcode is stored: its item code, without the gaps printed between its digits. */
+export function cleanBarcode(text: string): string {
+  const code = extractItemCode(text);
+  if (!GROUPED_DIGITS_PATTERN.test(code)) return code;
+  const digits = code.replace(/[ -]/g, '');
+  // Dashes may be part of a code that is not a GTIN.
+  return toGtin14(digits) !== undefined || !code.includes('-') ? digits : code;
+}
+
+/** Returns the comparison key of a barcode: its GTIN-14 if it has one, else its stored form in upper case. */
+export function normalizeBarcode(barcode: string): string {
+  const code = cleanBarcode(barcode);
+  return toGtin14(code) ?? code.toUpperCase();
+}
+
+export function hasGtin(barcode: string): boolean {
+  return toGtin14(cleanBarcode(barcode)) !== undefined;
+}
+
+/** Whether text that was typed or scanned into a search field is more likely a barcode than a name. */
+export function isBarcodeLike(text: string): boolean {
+  return BARCODE_LIKE_PATTERN.test(cleanBarcode(text));
 }

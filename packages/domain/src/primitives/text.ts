@@ -7,19 +7,6 @@ export function compareText(left: string, right: string): number {
   return left === right ? 0 : naturalCollator.compare(left, right);
 }
 
-/** Returns the items whose text contains every word of `query`, ignoring case. */
-export function filterByWords<Item>(
-  items: readonly Item[],
-  query: string,
-  getText: (item: Item) => string,
-): Item[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return items.filter((item) => {
-    const text = getText(item).toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-}
-
 /** Formats a count with its noun, for example "1 bin" or "3 bins". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${countFormatter.format(count)} ${count === 1 ? singular : plural}`;

@@ -5,8 +5,8 @@ import type { SearchOptions } from './title-index';
 import { compactCode } from './tokenizer';
 
 const ENTRIES_PER_BLOCK = 128;
-const MIN_SKU_FRAGMENT_LENGTH = 3;
-const MIN_BARCODE_FRAGMENT_LENGTH = 4;
+export const MIN_SKU_FRAGMENT_LENGTH = 3;
+export const MIN_BARCODE_FRAGMENT_LENGTH = 4;
 
 interface CodeEntry {
   product: Product;

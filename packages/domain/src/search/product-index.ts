@@ -1,3 +1,4 @@
+import { hasGtin } from '../codes/barcode';
 import { findCodeMatches, type Catalog } from '../codes/barcode-lookup';
 import { LIMITS } from '../primitives/limits';
 import type { Product } from '../rows/catalog';
@@ -49,7 +50,9 @@ export class ProductIndex {
     const possibleOwners = this.isCurrent(catalog) ? this.codes.findPossibleOwners(query) : this.products;
     const codeMatches = findCodeMatches(catalog, query, possibleOwners);
     const isExactCode =
-      codeMatches.length > 0 || skuMatches.some(({ sku }) => compactCode(sku) === compactCode(query));
+      codeMatches.length > 0 ||
+      hasGtin(query) ||
+      skuMatches.some(({ sku }) => compactCode(sku) === compactCode(query));
     const fullMatches = [
       ...codeMatches.map(({ product }) => product),
       ...(CODE_LIKE_PATTERN.test(query) ? skuMatches : []),

@@ -14,7 +14,7 @@ const QUALITY = {
   oneEdit: 0.7,
   twoEdits: 0.5,
 };
-const MIN_PREFIX_LENGTH = 3;
+export const MIN_PREFIX_LENGTH = 3;
 const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDITS_LENGTH = 6;
 /** A term in this many titles is taken to be spelled correctly. */
@@ -48,7 +48,7 @@ function listCompletions(postings: Postings, prefix: string): string[] {
 }
 
 /** "reducing" gives "reducer" and "reduced", among forms that no title has. */
-function listInflections(word: string): string[] {
+export function listInflections(word: string): string[] {
   const stem = SUFFIX_PATTERN.exec(word)?.[1];
   return stem ? SUFFIXES.map((suffix) => stem + suffix) : [];
 }
@@ -70,14 +70,23 @@ function countEdits(word: string, term: string): number {
   return transposed === term ? 1 : 2;
 }
 
-function findCorrections(postings: Postings, word: string, candidates: Iterable<string>): Variant[] {
+/** Whether the typed `word` is few enough edits away from `term` to stand for it. */
+export function isMisspelling(word: string, term: string): boolean {
   const maxEditCount = word.length >= MIN_TWO_EDITS_LENGTH ? 2 : 1;
+  return (
+    word.length >= MIN_ONE_EDIT_LENGTH &&
+    term !== word &&
+    Math.abs(term.length - word.length) <= maxEditCount &&
+    countEdits(word, term) <= maxEditCount
+  );
+}
+
+function findCorrections(postings: Postings, word: string, candidates: Iterable<string>): Variant[] {
   const corrections: Variant[] = [];
   for (const term of candidates) {
-    if (term === word || Math.abs(term.length - word.length) > maxEditCount) continue;
-    const editCount = countEdits(word, term);
-    if (editCount > maxEditCount) continue;
-    corrections.push(createVariant(postings, [term], editCount === 1 ? QUALITY.oneEdit : QUALITY.twoEdits));
+    if (!isMisspelling(word, term)) continue;
+    const quality = countEdits(word, term) === 1 ? QUALITY.oneEdit : QUALITY.twoEdits;
+    corrections.push(createVariant(postings, [term], quality));
   }
   return corrections;
 }

@@ -9,7 +9,7 @@ const INVERSE_FREQUENCY_WEIGHT = 100;
 /** Added to a term's inverse document frequency, so that the commonest term still counts. */
 const BASE_WEIGHT = 100;
 /** People omit these units and confuse their marks. */
-const LENGTH_UNITS: ReadonlySet<string> = new Set(['inch', 'foot']);
+export const LENGTH_UNITS: ReadonlySet<string> = new Set(['inch', 'foot']);
 const LENGTH_UNIT_FACTOR = 0.3;
 const REPEATED_TERM_FACTOR = 0.5;
 

@@ -7,7 +7,7 @@ const DENOMINATOR_WORDS: ReadonlyMap<string, number> = new Map([
   ['sixteenth', 16],
 ]);
 /** Sizes use powers of two and motors use the rest. "12/2" cable and a "45/5" capacitor are two numbers. */
-const DENOMINATORS: ReadonlySet<number> = new Set([2, 3, 4, 5, 6, 8, 16, 32, 64]);
+export const DENOMINATORS: ReadonlySet<number> = new Set([2, 3, 4, 5, 6, 8, 16, 32, 64]);
 /** From here up, a number and a space before a fraction is a schedule or an angle: "sch 40 1/2", "90 3/4". */
 const SPACED_WHOLE_NUMBER_LIMIT = 40;
 
@@ -26,10 +26,16 @@ function foldCharacters(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/⁄/g, '/')
     .replace(/[“”]/g, '"')
-    .replace(/[‘’′]/g, "'")
+    .replace(/[‘’′ʼ]/g, "'")
     .replace(/[‐-―]/g, '-')
     .replace(/×/g, 'x')
     .replace(/μ/g, 'u');
+}
+
+/** Returns `text` in lower case, without accents and without the apostrophes inside words. */
+export function foldText(text: string): string {
+  const foldedText = foldCharacters(text).toLowerCase();
+  return foldedText.includes("'") ? foldedText.replace(/([a-z])'/g, '$1') : foldedText;
 }
 
 function replaceSpokenForms(text: string): string {

@@ -48,7 +48,3 @@ export function listShelfCodes(snapshot: Snapshot, locationIds: string[]): strin
     .map((bin) => bin.code);
   return Array.from(new Set(codes)).sort(compareText);
 }
-
-export function getBinSearchText({ bin, product }: BinView): string {
-  return `${bin.code} ${product.sku} ${product.name}`;
-}

@@ -28,7 +28,3 @@ export function listProperties(snapshot: Snapshot): Property[] {
   );
   return Array.from(new Set(listRecentProperties(snapshot).concat(sortedProperties)));
 }
-
-export function getPropertySearchText({ label, address_text }: Property): string {
-  return `${label} ${address_text}`;
-}

@@ -1,4 +1,4 @@
-import { filterByWords } from '@fti/domain/primitives/text';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';

@@ -1,5 +1,6 @@
-import { filterByWords, formatCount } from '@fti/domain/primitives/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Van from 'lucide-react-native/icons/van';

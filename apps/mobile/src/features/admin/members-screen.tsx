@@ -1,4 +1,5 @@
-import { filterByWords, joinDetails } from '@fti/domain/primitives/text';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';

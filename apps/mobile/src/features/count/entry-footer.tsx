@@ -2,6 +2,7 @@ import { joinDetails } from '@fti/domain/primitives/text';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
+import { getBinSearchFields } from '@/data/queries/search-fields';
 import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
 import { ProductPicker } from '@/shared/pickers/product-picker';
 import { Scanner } from '@/shared/scanner/scanner';
@@ -16,7 +17,12 @@ import type { CountForm } from './use-count-form';
 import { useProductEntry } from './use-product-entry';
 
 function toBinOption({ id, code, product }: CountBin): PickerOption {
-  return { id, title: product.name, subtitle: joinDetails(`Shelf ${code}`, product.sku) };
+  return {
+    id,
+    title: product.name,
+    subtitle: joinDetails(`Shelf ${code}`, product.sku),
+    getSearchFields: (snapshot) => getBinSearchFields({ bin: { code }, product }, snapshot),
+  };
 }
 
 export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntryState }): ReactNode {

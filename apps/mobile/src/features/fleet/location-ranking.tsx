@@ -1,4 +1,4 @@
-import { filterByWords } from '@fti/domain/primitives/text';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/ui/empty-state';

@@ -1,12 +1,13 @@
 import { isLowBin } from '@fti/domain/ledger/bins';
 import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
-import { filterByWords } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { getBinSearchText, listBinViews, type BinView } from '@/data/queries/bins';
+import { listBinViews, type BinView } from '@/data/queries/bins';
+import { getBinSearchFields } from '@/data/queries/search-fields';
 import { BinRow } from '@/shared/stock/bin-row';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
@@ -60,11 +61,8 @@ export function LocationBins({ locationId, isLowOnly, header }: LocationBinsProp
   const isDesk = useIsDesk();
   const [query, setQuery] = useState('');
   const allViews = useMemo(() => listBinViews(snapshot, { location_id: locationId }), [snapshot, locationId]);
-  const views = filterByWords(
-    isLowOnly ? allViews.filter(({ bin }) => isLowBin(bin)) : allViews,
-    query,
-    getBinSearchText,
-  );
+  const matches = useWordFilter(allViews, query, getBinSearchFields);
+  const views = isLowOnly ? matches.filter(({ bin }) => isLowBin(bin)) : matches;
   const getKey = ({ bin }: BinView): string => bin.id;
   const empty =
     allViews.length === 0 ? (

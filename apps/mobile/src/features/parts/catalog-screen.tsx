@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useRows } from '@/data/hooks/use-client';
 import { sortProductsBySku } from '@/data/queries/products';
+import { getProductSearchFields } from '@/data/queries/search-fields';
 import { describeUnitCost } from '@/shared/stock/stock-descriptions';
 import { useWordFilter } from '@/shared/use-word-filter';
 import { Button } from '@/ui/button';
@@ -16,7 +17,6 @@ import { FilterBar } from '@/ui/filter-bar';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
-import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 
 type CatalogView = 'all' | 'unpriced' | 'off-catalog' | 'archived';
@@ -32,10 +32,6 @@ function isInView(product: Product, view: CatalogView): boolean {
   if (product.replaced_by !== null || product.archived !== (view === 'archived')) return false;
   if (view === 'unpriced') return product.unit_cost === 0;
   return view !== 'off-catalog' || product.off_catalog;
-}
-
-function getSearchText({ sku, name, barcode }: Product): string {
-  return `${sku} ${name} ${barcode ?? ''}`;
 }
 
 function buildColumns(currency: string): TableColumn<Product>[] {
@@ -60,12 +56,11 @@ export function CatalogScreen(): ReactNode {
   const isDesk = useIsDesk();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
   const [query, setQuery] = useState('');
-  const delayedQuery = useDelayedValue(query);
   const viewProducts = useMemo(
     () => sortProductsBySku(allProducts).filter((product) => isInView(product, view)),
     [allProducts, view],
   );
-  const products = useWordFilter(viewProducts, delayedQuery, getSearchText);
+  const products = useWordFilter(viewProducts, query, getProductSearchFields);
   const columns = useMemo(() => buildColumns(currency), [currency]);
   const openProduct = ({ id }: Product): void => router.push(`/products/${id}/edit`);
   const listProps = {

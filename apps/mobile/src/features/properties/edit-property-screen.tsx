@@ -13,6 +13,7 @@ import { pickChangedFields } from '@/shared/changed-fields';
 import { MergeSheet } from '@/shared/merge-sheet';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
+import { toPropertyOption } from '@/shared/pickers/property-picker';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
 import { Column } from '@/ui/layout';
@@ -24,6 +25,10 @@ import { Screen } from '@/ui/screen';
 
 /** `merge_into` opens the screen on the confirmation of a merge into that property. */
 type EditPropertyParams = { id: string; merge_into?: string };
+
+function describeWithAddress({ label, address_text }: Property): string {
+  return `${label} (${address_text || 'no address'})`;
+}
 
 function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
   const otherProperties = listProperties(useSnapshot()).filter(({ id }) => id !== duplicate.id);
@@ -45,11 +50,7 @@ function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
       {isPicking && (
         <PickerSheet
           title="Which property stays?"
-          options={otherProperties.map(({ id, label, address_text }) => ({
-            id,
-            title: label,
-            subtitle: address_text,
-          }))}
+          options={otherProperties.map(toPropertyOption)}
           onSelect={setKeptId}
           onClose={() => setIsPicking(false)}
         />
@@ -67,7 +68,7 @@ function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
               : undefined
           }
           label="Merge properties"
-          message={`Everything issued to ${duplicate.label} will show under ${keptProperty.label}. This cannot be undone.`}
+          message={`Everything issued to ${describeWithAddress(duplicate)} will show under ${describeWithAddress(keptProperty)}. This cannot be undone.`}
           keptName={keptProperty.label}
           onClose={() => setKeptId(undefined)}
         />

@@ -4,7 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getPropertySearchText, listProperties } from '@/data/queries/properties';
+import { listProperties } from '@/data/queries/properties';
+import { getPropertySearchFields } from '@/data/queries/search-fields';
 import { ARCHIVE_VIEW_OPTIONS, type ArchiveView } from '@/shared/archive-view';
 import { NewPropertySheet } from '@/shared/pickers/new-property-sheet';
 import { useWordFilter } from '@/shared/use-word-filter';
@@ -30,7 +31,7 @@ export function PropertiesScreen(): ReactNode {
             .filter(({ archived, replaced_by }) => archived && replaced_by === null),
     [snapshot, view],
   );
-  const properties = useWordFilter(viewProperties, query, getPropertySearchText);
+  const properties = useWordFilter(viewProperties, query, getPropertySearchFields);
   const closeSheet = (): void => setIsCreating(false);
   return (
     <Screen

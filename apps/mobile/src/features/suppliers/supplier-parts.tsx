@@ -1,9 +1,12 @@
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
+import type { SearchFields } from '@fti/domain/search/word-filter';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getProductSearchFields } from '@/data/queries/search-fields';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
 import { useIdSet } from '@/shared/use-id-set';
 import { useWordFilter } from '@/shared/use-word-filter';
@@ -14,7 +17,6 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { DetailFrame } from '@/ui/pane';
 import { SearchField } from '@/ui/text-field';
 import { useColors, useIsDesk } from '@/ui/theme';
-import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 import type { PartGroup, SuppliedPart } from './part-groups';
 import { SupplierActions } from './supplier-actions';
@@ -52,16 +54,16 @@ function PartRow({
   );
 }
 
-function getSearchText({ product, productSupplier }: SuppliedPart): string {
-  return `${product.sku} ${product.name} ${productSupplier?.part_number ?? ''}`;
+function getSearchFields({ product, productSupplier }: SuppliedPart, snapshot: Snapshot): SearchFields {
+  const fields = getProductSearchFields(product, snapshot);
+  return { ...fields, skus: fields.skus.concat(productSupplier?.part_number ?? []) };
 }
 
 export function SupplierParts({ group: { title, supplier, parts } }: { group: PartGroup }): ReactNode {
   const [query, setQuery] = useState('');
-  const delayedQuery = useDelayedValue(query);
   const selection = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
-  const shownParts = useWordFilter(parts, delayedQuery, getSearchText);
+  const shownParts = useWordFilter(parts, query, getSearchFields);
   const shownIds = useMemo(() => shownParts.map(({ product }) => product.id), [shownParts]);
   const selectedProducts = useMemo(
     () => parts.filter(({ product }) => selection.ids.has(product.id)).map(({ product }) => product),

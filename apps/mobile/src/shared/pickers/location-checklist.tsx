@@ -1,5 +1,5 @@
-import { filterByWords } from '@fti/domain/primitives/text';
 import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';

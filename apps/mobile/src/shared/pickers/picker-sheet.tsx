@@ -1,5 +1,7 @@
+import type { SearchFields } from '@fti/domain/search/word-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { EmptyState } from '@/ui/empty-state';
 import type { Glyph } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
@@ -16,6 +18,8 @@ export interface PickerOption {
   title: string;
   subtitle?: string;
   icon?: Glyph;
+  /** By default, a search matches the title and the subtitle. */
+  getSearchFields?: (snapshot: Snapshot) => SearchFields;
 }
 
 interface PickerSheetProps {
@@ -26,14 +30,17 @@ interface PickerSheetProps {
   onClose: () => void;
 }
 
-function getSearchText({ title, subtitle = '' }: PickerOption): string {
-  return `${title} ${subtitle}`;
+function getOptionFields(
+  { title, subtitle = '', getSearchFields }: PickerOption,
+  snapshot: Snapshot,
+): SearchFields {
+  return getSearchFields?.(snapshot) ?? { text: `${title}\n${subtitle}` };
 }
 
 /** Picks one option and closes. A long list gets a search field. */
 export function PickerSheet({ title, options, selectedId, onSelect, onClose }: PickerSheetProps): ReactNode {
   const [query, setQuery] = useState('');
-  const matches = useWordFilter(options, query, getSearchText);
+  const matches = useWordFilter(options, query, getOptionFields);
 
   function renderOption({ id, ...option }: PickerOption): ReactElement {
     const selectOption = (): void => {

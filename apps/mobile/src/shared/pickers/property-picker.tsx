@@ -1,10 +1,12 @@
+import type { Property } from '@fti/domain/rows/catalog';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getPropertySearchText, listProperties } from '@/data/queries/properties';
+import { listProperties } from '@/data/queries/properties';
+import { getPropertySearchFields } from '@/data/queries/search-fields';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
@@ -14,6 +16,16 @@ import { SearchField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
 import { useWordFilter } from '../use-word-filter';
 import { NewPropertySheet } from './new-property-sheet';
+import type { PickerOption } from './picker-sheet';
+
+export function toPropertyOption(property: Property): PickerOption {
+  return {
+    id: property.id,
+    title: property.label,
+    subtitle: property.address_text,
+    getSearchFields: (snapshot) => getPropertySearchFields(property, snapshot),
+  };
+}
 
 interface PropertyPickerProps {
   onSelect: (propertyId: string) => void;
@@ -27,7 +39,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
   const snapshot = useSnapshot();
   const properties = useMemo(() => listProperties(snapshot), [snapshot]);
   const [query, setQuery] = useState('');
-  const matches = useWordFilter(properties, query, getPropertySearchText);
+  const matches = useWordFilter(properties, query, getPropertySearchFields);
   const [isCreating, setIsCreating] = useState(false);
 
   function selectProperty(propertyId: string): void {

@@ -1,6 +1,6 @@
 import { normalizeShelfCode } from '@fti/domain/codes/shelf-code';
 import { LIMITS } from '@fti/domain/primitives/limits';
-import { filterByWords } from '@fti/domain/primitives/text';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { ListRow } from '@/ui/list-row';

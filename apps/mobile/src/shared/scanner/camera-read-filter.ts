@@ -1,4 +1,4 @@
-import { isValidGtin, normalizeBarcode } from '@fti/domain/codes/barcode';
+import { hasGtin, normalizeBarcode } from '@fti/domain/codes/barcode';
 
 /** A code counts again only after it has been out of view this long. */
 const RESCAN_GAP_MS = 1500;
@@ -88,6 +88,5 @@ function isInView(detection: Detection, isFallback: boolean, nowMs: number): boo
 
 /** Of a label's unknown codes, a GTIN names the part. The others are usually serial or lot numbers. */
 function compareGtinFirst(left: Detection, right: Detection): number {
-  const hasGtin = ({ code }: Detection): boolean => isValidGtin(normalizeBarcode(code));
-  return Number(hasGtin(right)) - Number(hasGtin(left));
+  return Number(hasGtin(right.code)) - Number(hasGtin(left.code));
 }

@@ -1,4 +1,5 @@
-import { filterByWords, joinDetails } from '@fti/domain/primitives/text';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { filterByWords } from '@fti/domain/search/word-filter';
 import {
   FIELD_LABELS,
   IDENTITY_FIELDS,

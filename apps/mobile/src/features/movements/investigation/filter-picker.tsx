@@ -3,10 +3,12 @@ import { compareText, joinDetails } from '@fti/domain/primitives/text';
 import { NO_PROPERTY, type MovementFilter } from '@fti/domain/wire/history';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { getProductSearchFields } from '@/data/queries/search-fields';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { PeriodSheet } from '@/shared/period/period-sheet';
 import { toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
+import { toPropertyOption } from '@/shared/pickers/property-picker';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -48,10 +50,11 @@ const OPTION_SOURCES: Record<OptionFilterName, OptionSource> = {
       snapshot
         .listRows('products')
         .filter((product) => product.replaced_by === null)
-        .map(({ id, name, sku, archived }) => ({
-          id,
-          title: name,
-          subtitle: joinDetails(sku, archived && 'Archived'),
+        .map((product) => ({
+          id: product.id,
+          title: product.name,
+          subtitle: joinDetails(product.sku, product.archived && 'Archived'),
+          getSearchFields: () => getProductSearchFields(product, snapshot),
         })),
   },
   Property: {
@@ -61,7 +64,7 @@ const OPTION_SOURCES: Record<OptionFilterName, OptionSource> = {
       snapshot
         .listRows('properties')
         .filter((property) => property.replaced_by === null)
-        .map(({ id, label, address_text }) => ({ id, title: label, subtitle: address_text })),
+        .map(toPropertyOption),
   },
   Type: {
     field: 'type',

@@ -1,16 +1,18 @@
-import { filterByWords, joinDetails } from '@fti/domain/primitives/text';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getBinSearchText, listBinViews, type BinView } from '@/data/queries/bins';
+import { listBinViews, type BinView } from '@/data/queries/bins';
 import { getCurrentLocation } from '@/data/queries/locations';
+import { getBinSearchFields } from '@/data/queries/search-fields';
 import { ARCHIVE_VIEW_OPTIONS, type ArchiveView } from '@/shared/archive-view';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { describeLevels } from '@/shared/stock/stock-descriptions';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { PendingBadge, ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -43,6 +45,7 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
     () => listBinViews(snapshot, { location_id: location.id }, { archived: view === 'archived' }),
     [snapshot, location.id, view],
   );
+  const matches = useWordFilter(binViews, query, getBinSearchFields);
   const header = (
     <>
       <LocationPickerRow
@@ -82,7 +85,7 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
     >
       <VirtualList
         header={header}
-        items={filterByWords(binViews, query, getBinSearchText)}
+        items={matches}
         getKey={({ bin }) => bin.id}
         renderItem={renderBin}
         empty={

@@ -82,7 +82,7 @@ const LevelRow = memo(function LevelRow({
 });
 
 /** A `FlatList`, because `VirtualList` recycles rows on a phone, which would hand the focus to another bin. */
-export function LevelGrid({ views, form }: { views: BinView[]; form: LevelsForm }): ReactNode {
+export function LevelGrid({ views, form }: { views: readonly BinView[]; form: LevelsForm }): ReactNode {
   const colors = useColors();
   const [inputs] = useState<LevelRowProps['inputs']>(() => ({ min_level: new Map(), max_level: new Map() }));
   return (

@@ -1,15 +1,16 @@
-import { filterByWords, formatCount } from '@fti/domain/primitives/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { getBinSearchText } from '@/data/queries/bins';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
+import { getBinSearchFields } from '@/data/queries/search-fields';
 import { getLocationGlyph, toLocationOption } from '@/shared/pickers/location-picker';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { useWordFilter } from '@/shared/use-word-filter';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
@@ -87,7 +88,7 @@ function LocationLevels({ location }: { location: Location }): ReactNode {
   const form = useLevelsForm(location);
   const [query, setQuery] = useState('');
   const [isSettingAll, setIsSettingAll] = useState(false);
-  const views = filterByWords(form.binViews, query, getBinSearchText);
+  const views = useWordFilter(form.binViews, query, getBinSearchFields);
   return (
     <Screen
       layout="fill"

@@ -1,0 +1,35 @@
+/** The words that may precede the number of a dwelling. */
+export const UNIT_DESIGNATORS: readonly string[] = ['unit', 'apartment', 'apt', 'suite', 'ste'];
+
+/** The spellings of each word of an address, the full one first. Part names give most of them other meanings. */
+export const ADDRESS_SPELLINGS: readonly string[][] = [
+  'avenue ave av',
+  'boulevard blvd',
+  'building bldg',
+  'circle cir',
+  'court ct',
+  'crescent cres',
+  'drive dr',
+  'east e',
+  'floor fl',
+  'fort ft',
+  'heights hts',
+  'highway hwy',
+  'lane ln',
+  'mount mt',
+  'north n',
+  'northeast ne',
+  'northwest nw',
+  'parkway pkwy',
+  'place pl',
+  'road rd',
+  'route rte',
+  'south s',
+  'southeast se',
+  'southwest sw',
+  'square sq',
+  'street st',
+  'terrace ter',
+  'trail trl',
+  'west w',
+].map((spellings) => spellings.split(' '));
