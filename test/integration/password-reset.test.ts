@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import {
   acceptInvitation,
   confirmPasswordReset,
@@ -34,18 +34,40 @@ test("a reset ends the member's other sign-ins, and nobody else's", async ({ ser
   expect((await admin.request('GET', '/sync/pull')).statusCode).toBe(200);
 });
 
-test('of two codes used at once, one works', async ({ server, organization }) => {
-  const { email } = organization.technician;
-  const mails = [await requestPasswordReset(server, email), await requestPasswordReset(server, email)];
+test('of several uses of a code at once, one works', async ({ server, organization }) => {
+  const mail = await requestPasswordReset(server, organization.technician.email);
 
-  const responses = await Promise.all([...mails, ...mails].map((mail) => confirmPasswordReset(server, mail)));
+  const responses = await Promise.all(Array.from({ length: 4 }, () => confirmPasswordReset(server, mail)));
 
   expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 400, 400, 400]);
 });
 
-test("a stranger's later request does not revoke the code", async ({ server, organization }) => {
-  const mail = await requestPasswordReset(server, organization.technician.email);
-  await requestPasswordReset(server, organization.technician.email);
+test('a second mail revokes the code of the first', async ({ server, organization }) => {
+  const { email } = organization.technician;
+  const firstMail = await requestPasswordReset(server, email);
+  const secondMail = await requestPasswordReset(server, email);
+  await expect
+    .poll(() => server.query('select from password_resets where email = $1 and sent_at is null', [email]))
+    .toEqual([]);
+
+  expect((await confirmPasswordReset(server, firstMail)).statusCode).toBe(400);
+  expect((await confirmPasswordReset(server, secondMail)).statusCode).toBe(200);
+});
+
+test('a later request whose mail fails does not revoke the code', async ({
+  server,
+  organization,
+  onTestFinished,
+}) => {
+  const { email } = organization.technician;
+  const mail = await requestPasswordReset(server, email);
+  const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('Connection refused'));
+  onTestFinished(() => sendMail.mockRestore());
+
+  await postJson(server, '/api/password-resets', { email });
+  await expect
+    .poll(() => server.query('select from password_resets where email = $1 and has_mail_failed', [email]))
+    .toHaveLength(1);
 
   expect((await confirmPasswordReset(server, mail)).statusCode).toBe(200);
 });

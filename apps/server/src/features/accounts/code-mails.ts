@@ -52,7 +52,7 @@ export function buildPasswordResetMail(urls: ServerUrls, mailedCode: MailedCode)
     text: `Someone asked to reset your Field Inventory password.
 ${buildInstructions(urls, '/reset-password', ['Forgot password?', 'I already have a code'], mailedCode)}
 
-The code works once, within ${PASSWORD_RESET_LIFETIME.minutes} minutes. Don't share it with anyone.
+The code works once, within ${PASSWORD_RESET_LIFETIME.minutes} minutes, and replaces any earlier one. Don't share it with anyone.
 If it wasn't you, ignore this email and your password stays the same.
 `,
   };

@@ -22,6 +22,8 @@ interface CodeDelivery extends MailPayload {
   email: string;
   lifetime: DurationLike;
   buildMail: (mailedCode: MailedCode) => Mail;
+  /** Runs in the transaction that sets `sent_at`, just before it. */
+  onSent?: (connection: Connection) => Promise<void>;
 }
 
 function queryAsOwner<Row extends object>(
@@ -37,7 +39,7 @@ function queryAsOwner<Row extends object>(
  * lifetime. A failure revokes the code, because a mail server's log or bounce can quote it.
  */
 async function deliverCode(services: Services, delivery: CodeDelivery): Promise<void> {
-  const { table, mail_id, email, lifetime, buildMail } = delivery;
+  const { table, mail_id, email, lifetime, buildMail, onSent } = delivery;
   const updateRow = (assignments: string, values: unknown[]): Promise<object[]> =>
     queryAsOwner(services, `update ${table} set ${assignments} where mail_id = $1`, [mail_id, ...values]);
   const mailedCode = { email, code: generateCode() };
@@ -52,7 +54,17 @@ async function deliverCode(services: Services, delivery: CodeDelivery): Promise<
     await updateRow('code_hash = null, has_mail_failed = true', []);
     throw error;
   }
-  await updateRow('sent_at = $2', [now]);
+  await services.database.runAsOwner(async (connection) => {
+    await onSent?.(connection);
+    await connection.query(`update ${table} set sent_at = $2 where mail_id = $1`, [mail_id, now]);
+  });
+}
+
+/** Call it only after a newer code was mailed, so that a stranger's request cannot leave the user without one. */
+async function revokeMailedResets(connection: Connection, email: string): Promise<void> {
+  // The lock orders concurrent deliveries, so the later one sees the `sent_at` of the earlier one.
+  await connection.query('select from users where email = $1 for no key update', [email]);
+  await connection.query('delete from password_resets where email = $1 and sent_at is not null', [email]);
 }
 
 export const sendInvitationJob: Job = {
@@ -101,6 +113,7 @@ export const sendPasswordResetJob: Job = {
       email: reset.email,
       lifetime: PASSWORD_RESET_LIFETIME,
       buildMail: (mailedCode) => buildPasswordResetMail(services.config, mailedCode),
+      onSent: (connection) => revokeMailedResets(connection, reset.email),
     });
   },
 };
