@@ -1,11 +1,18 @@
 import { once } from 'node:events';
+import { MAX_MAILS_PER_DAY } from '@fti/domain/orders/mail-allowance';
 import { holdPendingPurchaseOrders, retryPendingPurchaseOrders } from '@fti/server/features/purchasing/jobs';
-import { MAIL_JOB_NAME, MAX_MAILS_PER_DAY } from '@fti/server/features/purchasing/mail-state';
+import { MAIL_JOB_NAME } from '@fti/server/features/purchasing/mail-state';
 import { createSmtpMailer } from '@fti/server/infrastructure/mail/smtp-mailer';
 import { expect, test as baseTest, vi } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { LoopbackSmtpServer } from '../support/loopback-smtp-server';
-import { buildPurchaseOrder, createPurchaseOrder, getOrderOfLine, requestMail } from '../support/purchasing';
+import {
+  buildPurchaseOrder,
+  copyAsMailed,
+  createPurchaseOrder,
+  getOrderOfLine,
+  requestMail,
+} from '../support/purchasing';
 import { createTestOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
 
@@ -276,12 +283,6 @@ test('a mail that a restored backup still has queued is held for the manager', a
 
 test('a mail beyond the daily limit is refused', async ({ organization, server }) => {
   const { id } = await createPurchaseOrder(organization);
-  await server.query(
-    `insert into purchase_orders
-     select copy.* from purchase_orders original, generate_series(1, $2) copy_number,
-       json_populate_record(original, json_build_object('id', gen_random_uuid(), 'number', copy_number, 'mail_attempted_at', original.created_at)) copy
-     where original.id = $1`,
-    [id, MAX_MAILS_PER_DAY],
-  );
+  await copyAsMailed(server, id, MAX_MAILS_PER_DAY);
   expect((await requestMail(organization.manager, id)).statusCode).toBe(429);
 });

@@ -165,6 +165,18 @@ describe('a purchase order', () => {
     expect((await readPageTexts(await downloadFile(organization, id, 'pdf')))[0]).toContain(name);
   });
 
+  test('a withdrawn one says so', async ({ organization }) => {
+    const { id, number } = await createPurchaseOrder(organization);
+    await organization.manager.applyCommand({ kind: 'cancel_purchase_order', purchase_order_id: id });
+
+    const [pageText] = await readPageTexts(await downloadFile(organization, id, 'pdf'));
+
+    expect(pageText).toContain('Withdrawn on Mar 1, 2027. Do not fill this order.');
+    expect(await downloadCsvRows(organization, id)).toMatchObject([
+      { 'Purchase order': `${number} WITHDRAWN` },
+    ]);
+  });
+
   test('a long one keeps every line inside numbered pages, split by van', async ({ organization }) => {
     const parts = [];
     for (let index = 0; index < 12; index++) {

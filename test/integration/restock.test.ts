@@ -241,7 +241,7 @@ describe('approving', () => {
     await organization.technician.applyCommand(buildRemoval(bin));
 
     expect(await organization.manager.pushCommand(buildApproval({ ...proposal, lines: [] }))).toMatchObject({
-      code: 'invalid',
+      reason: 'Every part was removed from this order',
     });
   });
 

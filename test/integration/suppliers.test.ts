@@ -56,6 +56,26 @@ test('setting a pack size keeps the part number', async ({ organization }) => {
   });
 });
 
+test('a pack size for the parts of several suppliers changes nothing else', async ({ organization }) => {
+  const elbowId = await organization.createProduct();
+  const teeId = await organization.createProduct();
+  const elbowSupplierId = await createSupplier(organization, [{ product_id: elbowId, part_number: 'N-1' }]);
+  const teeSupplierId = await createSupplier(organization, [{ product_id: teeId, part_number: 'H-2' }]);
+
+  await organization.manager.applyCommand({
+    kind: 'set_product_suppliers',
+    lines: [elbowId, teeId].map((product_id) => ({ product_id, pack_size: 25 })),
+  });
+
+  expect([
+    await organization.getRow('product_suppliers', elbowId),
+    await organization.getRow('product_suppliers', teeId),
+  ]).toMatchObject([
+    { supplier_id: elbowSupplierId, part_number: 'N-1', pack_size: 25 },
+    { supplier_id: teeSupplierId, part_number: 'H-2', pack_size: 25 },
+  ]);
+});
+
 test("a new supplier does not inherit the old one's part number and pack size", async ({ organization }) => {
   const product_id = await organization.createProduct();
   await createSupplier(organization, [{ product_id, part_number: 'N-1', pack_size: 5 }]);

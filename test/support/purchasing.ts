@@ -69,3 +69,14 @@ export function requestMail(member, purchaseOrderId) {
 export async function readPageTexts(pdfBytes) {
   return (await readPdfPages(pdfBytes)).map(({ textRuns }) => textRuns.map((run) => run.text).join(' '));
 }
+
+/** Inserts `copyCount` copies of a purchase order, which count toward the daily limit of mails. */
+export async function copyAsMailed(server, id, copyCount) {
+  await server.query(
+    `insert into purchase_orders
+     select copy.* from purchase_orders original, generate_series(1, $2) copy_number,
+       json_populate_record(original, json_build_object('id', gen_random_uuid(), 'number', copy_number, 'mail_attempted_at', original.created_at)) copy
+     where original.id = $1`,
+    [id, copyCount],
+  );
+}

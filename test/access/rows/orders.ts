@@ -32,6 +32,13 @@ export const commands = {
     allowed: VAN_USERS,
     build: async (company) => ({ bin_id: (await createProposalLine(company)).bin_id }),
   },
+  revise_order_lines: {
+    allowed: VAN_USERS,
+    async build(company) {
+      const { id, bin_id } = await createProposalLine(company);
+      return { lines: [{ order_line_id: id, bin_id, qty: 3, supply_qty: 2, min_level: 3, max_level: 5 }] };
+    },
+  },
   approve_order: {
     allowed: MANAGERS,
     build: async (company) => buildApproval(await proposeRestock(company)),

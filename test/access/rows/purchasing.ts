@@ -68,6 +68,13 @@ export const commands = {
     build: async (company) => ({ orders: [buildApproval(await proposeRestock(company))] }),
   },
   create_purchase_order: { allowed: MANAGERS, build: buildPurchaseOrder },
+  send_purchase_orders: {
+    allowed: MANAGERS,
+    async build(company) {
+      const { kind: _kind, ...purchaseOrder } = await buildPurchaseOrder(company);
+      return { purchase_orders: [purchaseOrder] };
+    },
+  },
   cancel_purchase_order: purchaseOrderCommandRow,
   mark_purchase_order_sent: purchaseOrderCommandRow,
 };

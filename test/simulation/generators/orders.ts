@@ -53,6 +53,17 @@ export const orderGenerators = {
     generatePayload: ({ picker }) => ({ bin_id: pickProposedBinId(picker), qty: picker.pickQuantity() }),
   },
   remove_proposal_line: { generatePayload: ({ picker }) => ({ bin_id: pickProposedBinId(picker) }) },
+  revise_order_lines: {
+    generatePayload({ picker, random, snapshot }) {
+      const order = picker.pickRow('orders', (row) => row.status === 'proposed' || isUnplacedOrder(row));
+      const lines = pickOpenLines(picker, order).map(({ id, bin_id }) => {
+        const { quantity, min_level, max_level } = snapshot.getRow('bins', bin_id);
+        const qty = random.pickItem([0, picker.pickQuantity()]);
+        return { order_line_id: id, bin_id, qty, supply_qty: quantity, min_level, max_level };
+      });
+      return { lines };
+    },
+  },
   approve_order: {
     weight: 3,
     generatePayload: ({ picker }) => buildApproval(picker, pickOrder(picker, 'proposed')),

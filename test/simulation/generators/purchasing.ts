@@ -10,19 +10,22 @@ function pickWarehouseLine(picker) {
   return { order, line: pickOpenLines(picker, order)[0] };
 }
 
+function generatePurchaseOrder({ picker, random, snapshot }) {
+  const getSupplierId = (line) => snapshot.getRow('product_suppliers', line.product_id)?.supplier_id;
+  const lines = pickOpenLines(picker, picker.pickRow('orders', isUnplacedOrder));
+  const supplier_id = getSupplierId(picker.pickCandidate(lines.filter(getSupplierId)));
+  return {
+    purchase_order_id: random.nextId(),
+    supplier_id,
+    order_line_ids: lines.filter((line) => getSupplierId(line) === supplier_id).map((line) => line.id),
+  };
+}
+
 export const purchasingGenerators = {
-  create_purchase_order: {
-    weight: 6,
-    generatePayload({ picker, random, snapshot }) {
-      const getSupplierId = (line) => snapshot.getRow('product_suppliers', line.product_id)?.supplier_id;
-      const lines = pickOpenLines(picker, picker.pickRow('orders', isUnplacedOrder));
-      const supplier_id = getSupplierId(picker.pickCandidate(lines.filter(getSupplierId)));
-      return {
-        purchase_order_id: random.nextId(),
-        supplier_id,
-        order_line_ids: lines.filter((line) => getSupplierId(line) === supplier_id).map((line) => line.id),
-      };
-    },
+  create_purchase_order: { weight: 6, generatePayload: generatePurchaseOrder },
+  send_purchase_orders: {
+    weight: 3,
+    generatePayload: (context) => ({ purchase_orders: [generatePurchaseOrder(context)] }),
   },
   mark_purchase_order_sent: {
     generatePayload: pickUnsentPurchaseOrder,

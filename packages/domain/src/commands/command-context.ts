@@ -15,7 +15,7 @@ export interface CommandEnvelope extends AlreadyCountedFields {
 
 export type DecisionOptions = Pick<
   CommandContext,
-  'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction' | 'ignoresShortages'
+  'actor' | 'occurredAt' | 'receivedAt' | 'isPrediction' | 'isInteractive' | 'ignoresShortages'
 >;
 
 export function createCommandContext(

@@ -32,6 +32,8 @@ export interface CommandContext {
   /** By current bin id: the earliest count that has already found this command's effect on the bin. */
   alreadyCounted: ReadonlyMap<string, Pick<CountReference, 'bin_id' | 'counted_at'>>;
   isPrediction: boolean;
+  /** Set while the sender waits for the server's decision. A queued or resent command never has it. */
+  isInteractive?: boolean;
   /** Set for a trial run that only lists the command's movements. Its changes are discarded. */
   ignoresShortages?: boolean;
 }

@@ -16,3 +16,8 @@ export function isLateOrder(order: Order, now: Timestamp): boolean {
   if (!isAwaitingDelivery(order) || order.sent_at === null) return false;
   return now > addDuration(order.sent_at, { days: LATE_AFTER_DAYS });
 }
+
+/** Whether the order ended because every line was removed. */
+export function isEmptiedOrder({ status, rejected_by }: Order): boolean {
+  return status === 'rejected' && !rejected_by;
+}

@@ -1,7 +1,7 @@
 import { findProductBins } from '../ledger/bins';
 import { groupByKey } from '../primitives/group-by-key';
 import { formatQuantity, subtractQuantities, sumQuantities } from '../primitives/quantity';
-import { compareText, joinDetails } from '../primitives/text';
+import { compareText, formatCount, joinDetails } from '../primitives/text';
 import { compareTimestamps } from '../primitives/time';
 import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
@@ -35,6 +35,14 @@ export function findPickOrders(rows: RowReader, warehouseId: string): Order[] {
         compareText(describeLocation(rows, left.location_id), describeLocation(rows, right.location_id)) ||
         compareText(left.id, right.id),
     );
+}
+
+/** Returns why the location must stay an active warehouse, or undefined. */
+export function validateEmptyPickList(rows: RowReader, locationId: string): string | undefined {
+  const orderCount = findPickOrders(rows, locationId).length;
+  return orderCount > 0
+    ? `${formatCount(orderCount, 'order is', 'orders are')} still on its pick list. Finish that under Reorder first.`
+    : undefined;
 }
 
 export function findPickLines(rows: RowReader, warehouseId: string): OrderLine[] {

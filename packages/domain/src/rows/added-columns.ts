@@ -5,8 +5,8 @@ import type { TableName, Tables } from './tables';
  * that migration reads with these values until it is pulled again.
  */
 export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = {
-  bins: { count_variances: [] },
-  order_lines: { unit_cost: null },
+  bins: { count_variances: [], archived_with_product: null },
+  order_lines: { unit_cost: null, basis: null },
   products: { distinct_from_ids: [], conversion: null },
   properties: { distinct_from_ids: [] },
 };

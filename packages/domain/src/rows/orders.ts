@@ -18,11 +18,21 @@ export interface Order {
   /** When the order joined the warehouse's pick list. Earlier orders get scarce stock first. */
   pick_listed_at?: Timestamp | null;
   approved_by: string | null;
+  /** Null on a rejected order whose every line was removed. */
   rejected_by?: string | null;
   rejection_reason?: string | null;
   sent_at: Timestamp | null;
   /** When the order was closed or rejected. */
   closed_at: Timestamp | null;
+}
+
+/** The state of a bin for which a quantity to order was chosen, in the unit of `product_id`. */
+export interface RestockBasis {
+  product_id: string;
+  /** The quantity on hand plus that on placed orders. */
+  supply_qty: number;
+  min_level: number;
+  max_level: number | null;
 }
 
 export interface OrderLine {
@@ -41,6 +51,8 @@ export interface OrderLine {
    * null. Read it with `getLineUnitCost`.
    */
   unit_cost: number | null;
+  /** Set on a proposal's line. `findStaleLine` compares it with the bin. */
+  basis?: RestockBasis | null;
   /**
    * Marks the bin's one open proposal line, which the database enforces. A line that a reversal reopens, or
    * that a merge moves to a bin which already has one, stays open without the mark.

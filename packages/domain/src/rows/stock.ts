@@ -25,6 +25,8 @@ export interface Bin {
   needs_recount: boolean;
   /** Also true for a replaced bin. */
   archived: boolean;
+  /** Whether archiving the product archived this bin. Restoring the product restores only such bins. */
+  archived_with_product?: boolean | null;
   replaced_by: string | null;
   replaced_at: Timestamp | null;
 }

@@ -9,7 +9,7 @@ export interface PushRequest {
   commands: unknown[];
   /** The device's last command before this batch. The batch is dated after it. */
   previous_client_id?: string;
-  /** The sender shows the reply to the user, so a rejection is not flagged for later. */
+  /** The sender shows the reply to the user, so a rejection is not flagged for later. Never set on a resend. */
   interactive?: boolean;
 }
 

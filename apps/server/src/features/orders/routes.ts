@@ -34,7 +34,7 @@ async function readOrder(transaction: Transaction, orderId: string): Promise<Ord
 async function readPastOrderPage(transaction: Transaction, query: PastOrderQuery): Promise<PastOrderPage> {
   const rows = await transaction.query<Order>(
     `select * from orders
-     where closed_at is not null and not is_opening_stock
+     where closed_at is not null and not is_opening_stock and (status = 'closed' or rejected_by is not null)
        and ($1::uuid is null or location_id = $1)
        and ($2::uuid is null or (closed_at, id) < ((select closed_at from orders where id = $2), $2))
      order by closed_at desc, id desc

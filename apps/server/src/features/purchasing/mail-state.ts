@@ -1,14 +1,15 @@
 import { recordPurchaseOrderSent } from '@fti/domain/commands/orders/settle-purchase-order';
-import { addDuration } from '@fti/domain/primitives/time';
+import { validateMailAllowance } from '@fti/domain/orders/mail-allowance';
 import type { PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
 import type { Connection } from '../../infrastructure/db/connection';
+import { decideWithRows } from '../../infrastructure/db/row-loader';
 import type { WriteTransaction } from '../../infrastructure/db/transaction';
 import { updateRows } from '../../infrastructure/db/update-rows';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { requirePurchaseOrder } from './read-purchase-orders';
 
+/** The trigger `enqueue_purchase_order_mail` repeats this name and `QUICK_ATTEMPT_COUNT`. */
 export const MAIL_JOB_NAME = 'mail_purchase_order';
-export const MAX_MAILS_PER_DAY = 200;
 
 /** These span about a minute and a half. After them, the recurring job keeps trying. */
 const QUICK_ATTEMPT_COUNT = 5;
@@ -63,16 +64,10 @@ export async function recordMailAccepted(
 }
 
 async function requireMailAllowance(transaction: WriteTransaction): Promise<void> {
-  const recentMails = await transaction.query('select from purchase_orders where mail_attempted_at > $1', [
-    addDuration(transaction.now, { days: -1 }),
-  ]);
-  if (recentMails.length >= MAX_MAILS_PER_DAY) {
-    throw new HttpError(
-      429,
-      'too_many_requests',
-      `At most ${MAX_MAILS_PER_DAY} purchase orders can be emailed a day`,
-    );
-  }
+  const { decision: message } = await decideWithRows(transaction, (rows) =>
+    validateMailAllowance(rows, 1, transaction.now),
+  );
+  if (message) throw new HttpError(429, 'too_many_requests', message);
 }
 
 /** Queues the mail, or retries a queued one now. Repeating the request never sends a second mail. */

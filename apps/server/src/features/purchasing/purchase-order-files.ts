@@ -3,7 +3,9 @@ import { formatPacks } from '@fti/domain/orders/packs';
 import { formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
-import type { PurchaseOrderLine } from '@fti/domain/rows/purchasing';
+import type { Timestamp } from '@fti/domain/primitives/time';
+import type { Organization } from '@fti/domain/rows/organization';
+import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasing';
 import type { PurchaseOrderFormat } from '@fti/domain/wire/purchase-orders';
 import { DateTime } from 'luxon';
 import type { PdfDocument } from '../../infrastructure/pdf/document';
@@ -39,14 +41,29 @@ function buildLineCells(line: PurchaseOrderLine, currency: string): PdfCell[] {
   ];
 }
 
+function formatLocalDate(time: Timestamp, { time_zone }: Organization): string {
+  return DateTime.fromISO(time, { zone: time_zone }).toLocaleString(DateTime.DATE_MED);
+}
+
+/** Returns the number as every page, CSV row and file name shows it. */
+export function getPrintedNumber({ number, status }: PurchaseOrder): string {
+  return status === 'cancelled' ? `${number} WITHDRAWN` : number;
+}
+
+function drawWithdrawal(
+  document: PdfDocument,
+  { purchase_order: { status, settled_at }, organization }: PurchaseOrderDocument,
+): void {
+  if (status !== 'cancelled' || settled_at === null) return;
+  const text = `Withdrawn on ${formatLocalDate(settled_at, organization)}. Do not fill this order.`;
+  drawBlock(document, [{ text, font: 'semibold', fontSize: 16 }]);
+}
+
 function drawParties(
   document: PdfDocument,
   { purchase_order, organization, buyer }: PurchaseOrderDocument,
 ): void {
   const { supplier_name, account_number, created_at, instructions, note } = purchase_order;
-  const date = DateTime.fromISO(created_at, { zone: organization.time_zone }).toLocaleString(
-    DateTime.DATE_MED,
-  );
   drawBlock(
     document,
     [
@@ -57,7 +74,7 @@ function drawParties(
         details: [account_number && `Our account: ${account_number}`],
       },
       { caption: 'Ordered by', text: buyer.name, font: 'semibold', details: [buyer.email] },
-      { caption: 'Date', text: date, font: 'semibold' },
+      { caption: 'Date', text: formatLocalDate(created_at, organization), font: 'semibold' },
     ],
     [{ weight: 2 }, { weight: 2 }, { weight: 1, align: 'right' }],
   );
@@ -69,8 +86,9 @@ function drawParties(
 function renderPurchaseOrderPdf(content: PurchaseOrderDocument): Promise<Buffer> {
   const { purchase_order, sections, organization } = content;
   const { currency } = organization;
-  const letterhead = { organization, title: 'Purchase order', reference: purchase_order.number };
+  const letterhead = { organization, title: 'Purchase order', reference: getPrintedNumber(purchase_order) };
   return renderLetterheadPdf(letterhead, async (document) => {
+    drawWithdrawal(document, content);
     drawParties(document, content);
     for (const { location_name, lines, subtotal } of sections) {
       await drawTable(document, {
@@ -105,7 +123,7 @@ function renderPurchaseOrderCsv({ purchase_order, sections }: PurchaseOrderDocum
   return buffer(
     generateCsv<PurchaseOrderLine>({
       columns: [
-        { header: 'Purchase order', getValue: () => purchase_order.number },
+        { header: 'Purchase order', getValue: () => getPrintedNumber(purchase_order) },
         { header: 'Account', getValue: () => purchase_order.account_number },
         { header: 'Pack for', getValue: (line) => line.location_name },
         { header: 'Supplier part number', getValue: (line) => line.part_number },

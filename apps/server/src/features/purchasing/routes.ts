@@ -8,7 +8,7 @@ import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
 import { requestMail } from './mail-state';
 import { renderPickList } from './pick-list-pdf';
-import { renderPurchaseOrder } from './purchase-order-files';
+import { getPrintedNumber, renderPurchaseOrder } from './purchase-order-files';
 import { readPickRows } from './read-pick-rows';
 import {
   readPurchaseOrderDetail,
@@ -43,7 +43,7 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
         readPurchaseOrderDocument(transaction, params.id),
       );
       const body = await enqueueRender(() => renderPurchaseOrder(content, format));
-      return sendDownload(reply, { title: content.purchase_order.number, format, body });
+      return sendDownload(reply, { title: getPrintedNumber(content.purchase_order), format, body });
     },
   );
 

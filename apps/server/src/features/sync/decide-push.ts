@@ -89,7 +89,13 @@ function decideNewCommand(
   const { rows, actor, receivedAt } = context;
   const result = buildAppliedResult(context, clientId, occurredAt);
   const decision = parsed.command
-    ? decideCommand(parsed.command, rows, { actor, occurredAt, receivedAt, isPrediction: false })
+    ? decideCommand(parsed.command, rows, {
+        actor,
+        occurredAt,
+        receivedAt,
+        isPrediction: false,
+        isInteractive: context.push.interactive,
+      })
     : { rejection: parsed.rejection };
   if (decision.rejection) {
     closeReplacedRejection(context, parsed.command?.replaces_client_id);

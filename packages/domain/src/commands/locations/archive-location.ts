@@ -1,6 +1,7 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { requireLocation } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { validateEmptyPickList } from '../../orders/pick-list';
 import { formatCount } from '../../primitives/text';
 import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
@@ -15,7 +16,7 @@ export function validateLocationArchival(rows: RowReader, locationId: string): s
     return `${formatCount(stockedBins.length, 'bin still holds', 'bins still hold')} stock. Transfer it out first.`;
   if (openOrders.length > 0)
     return `${formatCount(openOrders.length, 'order is', 'orders are')} still open. Reject or write off what is left first.`;
-  return undefined;
+  return validateEmptyPickList(rows, locationId);
 }
 
 export const archiveLocation: CommandDefinition<{ location_id: string }> = {

@@ -1,5 +1,6 @@
 import type { CommandDefinition } from '../../decision/definition';
-import { requireLocation } from '../../decision/guards';
+import { requireLocation, requireValid } from '../../decision/guards';
+import { validateEmptyPickList } from '../../orders/pick-list';
 import { describeLocation } from '../../rows/descriptions';
 import type { CreateLocationPayload } from './create-location';
 import { requireLocationFields } from './location-fields';
@@ -18,6 +19,9 @@ export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
 
   decide(command, context) {
     const location = requireLocation(context, command.location_id);
+    const kind = command.location_kind ?? location.kind;
+    if (location.kind === 'warehouse' && kind !== 'warehouse')
+      requireValid(validateEmptyPickList(context.rows, location.id));
     const removedIds = new Set(command.remove_member_ids);
     const memberIds = (command.assigned_member_ids ?? location.assigned_member_ids)
       .concat(command.add_member_ids ?? [])
@@ -27,7 +31,7 @@ export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
       ...requireLocationFields(context, {
         id: location.id,
         name: command.name ?? location.name,
-        kind: command.location_kind ?? location.kind,
+        kind,
         assigned_member_ids: memberIds,
         accepts_drop_offs: command.accepts_drop_offs ?? location.accepts_drop_offs,
       }),

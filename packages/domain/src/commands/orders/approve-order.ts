@@ -37,7 +37,6 @@ export const approveOrder: CommandDefinition<ApproveOrderPayload> = {
     if (!isUnchanged) {
       throw new Rejection('conflict', 'This proposal has changed. Check its lines, then approve it again.');
     }
-    requireLines(lines);
     for (const line of lines) {
       const approvedQuantity = seenLines.get(line.bin_id)?.approved_qty ?? line.qty_ordered;
       if (approvedQuantity === line.qty_ordered) continue;

@@ -3,7 +3,7 @@ import { parse as parseUuid } from 'uuid';
 import { CODE_ALPHABET } from '../../accounts/credentials';
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireProduct } from '../../decision/guards';
+import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { findWholePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
@@ -12,8 +12,9 @@ import { calculateAmount, sumAmounts } from '../../primitives/money';
 import { formatCount, joinDetails, trimToNull } from '../../primitives/text';
 import { describeLocation, describeSupplier } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
-import type { PurchaseOrderLine, Supplier } from '../../rows/purchasing';
+import type { PurchaseOrder, PurchaseOrderLine, Supplier } from '../../rows/purchasing';
 import { requireActiveSupplier } from '../suppliers/supplier-guards';
+import { requireOrderableProduct } from './order-guards';
 import { placeLines, requireUnplacedLines } from './split-orders';
 import { freezeLineCosts } from './write-order-lines';
 
@@ -47,7 +48,7 @@ function insertPrintedLine(
   line: OrderLine,
 ): PurchaseOrderLine {
   const { rows } = context;
-  const product = requireProduct(context, line.product_id);
+  const product = requireOrderableProduct(context, line.product_id);
   const productSupplier = findProductSupplier(rows, product.id);
   if (productSupplier?.supplier_id !== supplier.id) {
     throw new Rejection('conflict', `${product.name} is not bought from ${supplier.name}`);
@@ -68,42 +69,47 @@ function insertPrintedLine(
   });
 }
 
-/**
- * Records one supplier's purchase order for approved lines of any number of locations. It mails nothing:
- * devices resend commands to a restored server, so the mail is requested through a route, which they never resend.
- */
+/** Records one supplier's unsent purchase order for approved lines of any number of locations. */
+export function insertPurchaseOrder(
+  context: CommandContext,
+  { purchase_order_id: id, supplier_id, order_line_ids, note }: CreatePurchaseOrderPayload,
+): PurchaseOrder {
+  const { rows } = context;
+  if (rows.getRow('purchase_orders', id))
+    throw new Rejection('conflict', 'This purchase order already exists');
+  const supplier = requireActiveSupplier(context, supplier_id);
+  const lines = freezeLineCosts(context, requireUnplacedLines(context, order_line_ids));
+  const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
+  const number = deriveNumber(context, id);
+  placeLines(context, lines, { purchase_order_id: id, reference: joinDetails(supplier.name, number) });
+  return rows.putRow('purchase_orders', {
+    id,
+    number,
+    status: 'unsent',
+    supplier_id,
+    supplier_name: supplier.name,
+    account_number: supplier.account_number,
+    instructions: supplier.instructions,
+    note: trimToNull(note),
+    line_count: lines.length,
+    location_count: new Set(lines.map((line) => line.location_id)).size,
+    total: sumAmounts(printedLines),
+    created_by: context.actor.memberId,
+    created_at: context.occurredAt,
+    mail_attempted_at: null,
+    mail_failure: null,
+    sent_to: null,
+    settled_at: null,
+  });
+}
+
+/** Mails nothing. The mail is requested through a route, which devices never resend to a restored server. */
 export const createPurchaseOrder: CommandDefinition<CreatePurchaseOrderPayload> = {
   access: 'manager',
   needsConnection: true,
 
-  decide({ purchase_order_id: id, supplier_id, order_line_ids, note }, context) {
-    const { rows } = context;
-    if (rows.getRow('purchase_orders', id))
-      throw new Rejection('conflict', 'This purchase order already exists');
-    const supplier = requireActiveSupplier(context, supplier_id);
-    const lines = freezeLineCosts(context, requireUnplacedLines(context, order_line_ids));
-    const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
-    const number = deriveNumber(context, id);
-    rows.putRow('purchase_orders', {
-      id,
-      number,
-      status: 'unsent',
-      supplier_id,
-      supplier_name: supplier.name,
-      account_number: supplier.account_number,
-      instructions: supplier.instructions,
-      note: trimToNull(note),
-      line_count: lines.length,
-      location_count: new Set(lines.map((line) => line.location_id)).size,
-      total: sumAmounts(printedLines),
-      created_by: context.actor.memberId,
-      created_at: context.occurredAt,
-      mail_attempted_at: null,
-      mail_failure: null,
-      sent_to: null,
-      settled_at: null,
-    });
-    placeLines(context, lines, { purchase_order_id: id, reference: joinDetails(supplier.name, number) });
+  decide(command, context) {
+    insertPurchaseOrder(context, command);
   },
 
   describe: ({ supplier_id, order_line_ids }, rows) =>

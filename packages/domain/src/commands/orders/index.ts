@@ -9,6 +9,8 @@ import { proposeRestock } from './propose-restock';
 import { receiveOrder } from './receive-order';
 import { rejectOrder } from './reject-order';
 import { releasePickLines } from './release-pick-lines';
+import { reviseOrderLines } from './revise-order-lines';
+import { sendPurchaseOrders } from './send-purchase-orders';
 import { cancelPurchaseOrder, markPurchaseOrderSent } from './settle-purchase-order';
 
 export const orderCommands = {
@@ -16,6 +18,7 @@ export const orderCommands = {
   add_proposal_line: addProposalLine,
   edit_proposal_line: editProposalLine,
   remove_proposal_line: removeProposalLine,
+  revise_order_lines: reviseOrderLines,
   approve_order: approveOrder,
   approve_orders: approveOrders,
   reject_order: rejectOrder,
@@ -23,6 +26,7 @@ export const orderCommands = {
   create_external_order: createExternalOrder,
   receive_order: receiveOrder,
   create_purchase_order: createPurchaseOrder,
+  send_purchase_orders: sendPurchaseOrders,
   mark_purchase_order_sent: markPurchaseOrderSent,
   cancel_purchase_order: cancelPurchaseOrder,
   pick_from_warehouse: pickFromWarehouse,

@@ -1,7 +1,9 @@
 import type { CommandContext } from '../../decision/context';
-import { findAccessibleRow, requireLocation } from '../../decision/guards';
+import { findAccessibleRow, requireLocation, requireProduct } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { isEmptiedOrder } from '../../orders/delivery';
 import { createLookup } from '../../primitives/lookup';
+import type { Product } from '../../rows/catalog';
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
 
 const describeStatusConflict = createLookup<OrderStatus, string>(
@@ -22,6 +24,7 @@ export function requireOrder(context: CommandContext, orderId: string, statuses:
   if (!order) {
     throw new Rejection('location_unavailable', 'That order is not for a location assigned to you');
   }
+  if (isEmptiedOrder(order)) throw new Rejection('conflict', 'Every part was removed from this order');
   if (!statuses.includes(order.status)) throw new Rejection('conflict', describeStatusConflict(order.status));
   return order;
 }
@@ -66,4 +69,11 @@ export function requireOrderLine({ rows }: CommandContext, order: Order, lineId:
 export function requireOrderableLocation(context: CommandContext, locationId: string): void {
   const { name, archived } = requireLocation(context, locationId);
   if (archived) throw new Rejection('conflict', `${name} is archived, so nothing can be ordered for it`);
+}
+
+export function requireOrderableProduct(context: CommandContext, productId: string): Product {
+  const product = requireProduct(context, productId);
+  if (product.archived)
+    throw new Rejection('conflict', `${product.name} is archived, so it cannot be ordered`);
+  return product;
 }

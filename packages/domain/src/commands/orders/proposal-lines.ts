@@ -10,19 +10,15 @@ import { formatQuantity } from '../../primitives/quantity';
 import { describeBinProduct, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { Bin } from '../../rows/stock';
-import { requireOrderableLocation } from './order-guards';
-import {
-  getOrCreateProposal,
-  increaseOrderLine,
-  insertProposalLine,
-  removeOrderLine,
-} from './write-order-lines';
+import { requireOrderableLocation, requireOrderableProduct } from './order-guards';
+import { removeOrderLines } from './remove-order-lines';
+import { getOrCreateProposal, increaseOrderLine, insertProposalLine } from './write-order-lines';
 
 // These commands name a line by its bin. A device's predicted order and line ids differ from the server's
 // whenever the server already had a proposal for the location.
 
 /** Returns the bin's line on its location's proposal. Rejects when that line has been approved since. */
-function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undefined {
+export function findEditableLine({ rows }: CommandContext, bin: Bin): OrderLine | undefined {
   const proposal = findProposal(rows, bin.location_id);
   const openLines = findOpenBinLines(rows, bin.id);
   const proposedLine = openLines.find((line) => line.order_id === proposal?.id);
@@ -44,6 +40,7 @@ export const addProposalLine: CommandDefinition<Omit<BinAddress, 'isUsualShelf'>
 
   decide(command, context) {
     requireQuantity(command.qty, 'positive');
+    requireOrderableProduct(context, command.product_id);
     requireOrderableLocation(context, command.location_id);
     const bin = getOrCreateBin(context, command);
     const line = findEditableLine(context, bin);
@@ -85,7 +82,7 @@ export const removeProposalLine: CommandDefinition<{ bin_id: string }> = {
 
   decide({ bin_id }, context) {
     const line = findEditableLine(context, requireCurrentBin(context, bin_id));
-    if (line) removeOrderLine(context, line);
+    if (line) removeOrderLines(context, [line]);
   },
 
   describe: ({ bin_id }, rows) => `Remove ${describeBinProduct(rows, bin_id)} from the restock proposal`,

@@ -21,7 +21,7 @@ function requireUnsettledPurchaseOrder(context: CommandContext, id: string): Pur
   return purchaseOrder;
 }
 
-function describePurchaseOrder(rows: RowReader, id: string): string {
+export function describePurchaseOrder(rows: RowReader, id: string): string {
   return rows.getRow('purchase_orders', id)?.number ?? 'a purchase order';
 }
 

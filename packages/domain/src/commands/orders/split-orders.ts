@@ -25,19 +25,29 @@ export function requireUnplacedLines(context: CommandContext, lineIds: string[])
   });
 }
 
+/** One command can split an order several times, once for each supplier. */
+function deriveSplitOrderId(context: CommandContext, seedId: string): string {
+  const id = deriveId(context.clientId, seedId);
+  return context.rows.changes.getRow('orders', id) ? deriveSplitOrderId(context, id) : id;
+}
+
 /**
  * Gives `lines` their supplier or warehouse. Lines that are only part of an order move to a new one and keep
  * their ids. An order thereby has one source and arrives as one delivery, so its status is true of every line.
  */
 export function placeLines(context: CommandContext, lines: OrderLine[], placement: Placement): void {
-  const { rows, clientId } = context;
+  const { rows } = context;
   for (const placedLines of groupByKey(lines, (line) => line.order_id)) {
     const order = requireUnplacedOrder(context, placedLines[0].order_id);
     if (placedLines.length === findOrderLines(rows, order.id).length) {
       rows.putRow('orders', { ...order, ...placement });
       continue;
     }
-    const newOrder = rows.putRow('orders', { ...order, ...placement, id: deriveId(clientId, order.id) });
+    const newOrder = rows.putRow('orders', {
+      ...order,
+      ...placement,
+      id: deriveSplitOrderId(context, order.id),
+    });
     for (const line of placedLines) rows.putRow('order_lines', { ...line, order_id: newOrder.id });
   }
 }

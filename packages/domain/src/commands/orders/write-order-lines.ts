@@ -3,6 +3,7 @@ import { requireQuantity } from '../../decision/guards';
 import { getUnitCostAt } from '../../ledger/unit-cost';
 import { getLineUnitCost } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
+import { buildRestockBasis } from '../../orders/stale-lines';
 import { deriveId } from '../../primitives/ids';
 import { addQuantities } from '../../primitives/quantity';
 import type { Order, OrderLine } from '../../rows/orders';
@@ -30,6 +31,7 @@ export function insertOrderLine(
   order: Order,
   { id, bin, quantity }: { id: string; bin: Bin; quantity: number },
 ): void {
+  const isProposal = order.source === 'restock_proposal';
   rows.putRow('order_lines', {
     id,
     order_id: order.id,
@@ -41,7 +43,9 @@ export function insertOrderLine(
     qty_written_off: 0,
     write_off_reason: null,
     unit_cost: order.sent_at === null ? null : getUnitCostAt(rows, bin.product_id, order.sent_at),
-    reserves_bin: order.source === 'restock_proposal',
+    // Placed orders are left out, so a line that is added by hand on top of one is flagged.
+    basis: isProposal ? buildRestockBasis(bin, 0) : null,
+    reserves_bin: isProposal,
     removed: false,
     closed_at: null,
   });

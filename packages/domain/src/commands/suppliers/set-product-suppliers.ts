@@ -16,8 +16,8 @@ export interface ProductSupplierLine {
 }
 
 export interface SetProductSuppliersPayload {
-  /** Null removes the products' supplier. */
-  supplier_id: string | null;
+  /** Null removes the products' supplier. When absent, each product keeps its own. */
+  supplier_id?: string | null;
   lines: ProductSupplierLine[];
 }
 
@@ -25,8 +25,9 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
   access: 'manager',
   needsConnection: false,
 
-  decide({ supplier_id, lines }, context) {
-    if (supplier_id !== null) requireActiveSupplier(context, supplier_id);
+  decide(command, context) {
+    const { lines } = command;
+    if (command.supplier_id) requireActiveSupplier(context, command.supplier_id);
     requireLines(lines, 'Choose at least one part');
     if (lines.length > LIMITS.linesPerCommand) {
       throw new Rejection(
@@ -37,6 +38,7 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
     mapLines(lines, (line) => {
       const { id } = requireProduct(context, line.product_id);
       const currentRow = findProductSupplier(context.rows, id);
+      const { supplier_id = currentRow?.supplier_id ?? null } = command;
       const keptRow = currentRow?.supplier_id === supplier_id ? currentRow : undefined;
       const { part_number = keptRow?.part_number, pack_size = keptRow?.pack_size ?? null } = line;
       requireValid(validatePackSize(pack_size));
@@ -49,8 +51,11 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
     });
   },
 
-  describe: ({ supplier_id, lines }, rows) =>
-    supplier_id === null
-      ? `Remove the supplier of ${formatCount(lines.length, 'part')}`
-      : `Buy ${formatCount(lines.length, 'part')} from ${describeSupplier(rows, supplier_id)}`,
+  describe({ supplier_id, lines }, rows) {
+    const partCount = formatCount(lines.length, 'part');
+    if (supplier_id === undefined) return `Edit the supplier details of ${partCount}`;
+    return supplier_id === null
+      ? `Remove the supplier of ${partCount}`
+      : `Buy ${partCount} from ${describeSupplier(rows, supplier_id)}`;
+  },
 };

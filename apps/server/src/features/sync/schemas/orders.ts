@@ -1,4 +1,5 @@
 import { MAX_ORDERS_PER_APPROVAL, type ApproveOrderPayload } from '@fti/domain/commands/orders/approve-order';
+import type { CreatePurchaseOrderPayload } from '@fti/domain/commands/orders/create-purchase-order';
 import type { orderCommands } from '@fti/domain/commands/orders/index';
 import { field, type Fields, type PayloadSchemas } from './field';
 
@@ -8,6 +9,12 @@ const approvalFields: Fields<ApproveOrderPayload> = {
   order_id: field.id,
   lines: field.list({ bin_id: field.id, qty: field.number, approved_qty: field.number.optional() }),
 };
+const purchaseOrderFields: Fields<CreatePurchaseOrderPayload> = {
+  purchase_order_id: field.id,
+  supplier_id: field.id,
+  order_line_ids: field.ids,
+  note: field.note,
+};
 const pickLineFields = { order_line_id: field.id, qty: field.number, seen_remaining_qty: field.number };
 
 export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
@@ -15,6 +22,16 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
   add_proposal_line: { location_id: field.id, ...productLineFields },
   edit_proposal_line: { bin_id: field.id, qty: field.number },
   remove_proposal_line: { bin_id: field.id },
+  revise_order_lines: {
+    lines: field.list({
+      order_line_id: field.id,
+      bin_id: field.id,
+      qty: field.number,
+      supply_qty: field.number,
+      min_level: field.number,
+      max_level: field.number.nullable(),
+    }),
+  },
   approve_order: approvalFields,
   approve_orders: { orders: field.list(approvalFields, MAX_ORDERS_PER_APPROVAL) },
   reject_order: { order_id: field.id, reason: field.note },
@@ -34,12 +51,8 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
       surplus_qty: field.number.optional(),
     }),
   },
-  create_purchase_order: {
-    purchase_order_id: field.id,
-    supplier_id: field.id,
-    order_line_ids: field.ids,
-    note: field.note,
-  },
+  create_purchase_order: purchaseOrderFields,
+  send_purchase_orders: { purchase_orders: field.list(purchaseOrderFields) },
   mark_purchase_order_sent: { purchase_order_id: field.id },
   cancel_purchase_order: { purchase_order_id: field.id },
   pick_from_warehouse: { warehouse_id: field.id, order_line_ids: field.ids },

@@ -15,7 +15,7 @@ export const supplierSchemas: PayloadSchemas<typeof supplierCommands> = {
     archived: field.boolean.optional(),
   },
   set_product_suppliers: {
-    supplier_id: field.id.nullable(),
+    supplier_id: field.id.nullable().optional(),
     lines: field.list({
       product_id: field.id,
       part_number: optionalCodeField,
