@@ -1,24 +1,17 @@
 import { normalizeBarcode } from '../codes/barcode';
 import { listBarcodes } from '../codes/barcode-lookup';
 import type { Product, Property } from '../rows/catalog';
+import { normalizeAddress, normalizeName } from '../search/duplicates';
 import type { AttentionItem, AttentionKind } from './attention-item';
-
-/** Ignores case, spacing and punctuation, except between digits, where "1-12" must differ from "11-2". */
-function normalizeName(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(/(\d)[\s-]+(?=\d)/g, '$1+')
-    .replace(/[\s#()_-]|[.,](?!\d)/g, '');
-}
 
 function listProductKeys(product: Product): string[] {
   const barcodeKeys = listBarcodes(product).map(({ barcode }) => `barcode:${normalizeBarcode(barcode)}`);
-  return [...barcodeKeys, `name:${normalizeName(product.name)}`];
+  return [...barcodeKeys, `sku:${product.sku.toLowerCase()}`, `name:${normalizeName(product.name)}`];
 }
 
 /** Many buildings have a "Unit 1", so the address is part of the key. */
 function listPropertyKeys({ label, address_text }: Property): string[] {
-  return [`${normalizeName(label)} ${normalizeName(address_text)}`];
+  return [`${normalizeAddress(label)} ${normalizeAddress(address_text)}`];
 }
 
 function isMarkedDistinct(left: Product | Property, right: Product | Property): boolean {

@@ -1,5 +1,5 @@
 import { hasGtin } from '../codes/barcode';
-import { findCodeMatches, type Catalog } from '../codes/barcode-lookup';
+import { findCodeMatches, type Catalog, type CodeMatch } from '../codes/barcode-lookup';
 import { LIMITS } from '../primitives/limits';
 import type { Product } from '../rows/catalog';
 import { CodeIndex } from './code-index';
@@ -10,8 +10,8 @@ import { selectLikelyMatches } from './unindexed-matches';
 /** One word of four or more characters with a digit or a dash, other than a size such as 1-1/2 or 20x25. */
 const CODE_LIKE_PATTERN = /^(?=.*[\d-])(?!\d+x\d)[^\s/."]{4,}$/;
 
-export interface ProductMatch {
-  product: Product;
+/** Its `quantity` is 1 unless the query is the barcode of a pack. */
+export interface ProductMatch extends CodeMatch {
   /** The product lacks a word or a size of the query. Partial matches come last. */
   isPartial: boolean;
 }
@@ -66,7 +66,11 @@ export class ProductIndex {
       .flatMap((id) => catalog.getRow('products', id) ?? [])
       .filter((product) => !product.archived)
       .slice(0, options.limit)
-      .map((product) => ({ product, isPartial: !fullMatchIds.has(product.id) }));
+      .map((product) => ({
+        product,
+        quantity: codeMatches.find((match) => match.product.id === product.id)?.quantity ?? 1,
+        isPartial: !fullMatchIds.has(product.id),
+      }));
   }
 
   private followCatalog(catalog: Catalog): void {

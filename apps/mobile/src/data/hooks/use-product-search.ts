@@ -1,3 +1,4 @@
+import { cleanBarcode, isBarcodeLike } from '@fti/domain/codes/barcode';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { ProductIndexer } from '../product-indexer';
@@ -30,6 +31,8 @@ export function useProductIndexing(): void {
 
 interface ProductSearch {
   items: ProductListItem[];
+  /** The query as a barcode, when it looks like one and no product matches all of it. */
+  unknownBarcode?: string;
   /** True while the index is building, when a misspelled query may find less. The search runs again after it. */
   isProvisional: boolean;
 }
@@ -45,10 +48,12 @@ export function useProductSearch(query: string, locationId: string | undefined):
       return { items: listSuggestedProducts(snapshot, locationId), isProvisional: false };
     const matches = index.searchProducts(snapshot, query, { limit: MAX_SEARCH_RESULTS, priorities });
     const firstPartialIndex = matches.findIndex(({ isPartial }) => isPartial);
-    const items = matches.map(({ product }, matchIndex) => ({
+    const items = matches.map(({ product, quantity }, matchIndex) => ({
       product,
+      quantity,
       heading: matchIndex === firstPartialIndex ? 'Similar parts' : undefined,
     }));
-    return { items, isProvisional };
+    const isUnknown = matches.every(({ isPartial }) => isPartial) && isBarcodeLike(query);
+    return { items, isProvisional, unknownBarcode: isUnknown ? cleanBarcode(query) : undefined };
   }, [index, snapshot, query, locationId, priorities, isProvisional]);
 }

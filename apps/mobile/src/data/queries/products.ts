@@ -11,6 +11,8 @@ const IN_STOCK_PRIORITY = 1_000_000;
 
 export interface ProductListItem {
   product: Product;
+  /** How many units the query stands for, when it is a barcode. */
+  quantity?: number;
   /** Set on the first product of each group. */
   heading?: string;
 }

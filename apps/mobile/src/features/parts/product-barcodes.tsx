@@ -2,6 +2,7 @@ import { extractItemCode } from '@fti/domain/codes/barcode';
 import { listBarcodes } from '@fti/domain/codes/barcode-lookup';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
@@ -9,9 +10,9 @@ import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
+import { LinkBarcodeButton } from '@/shared/pickers/link-barcode-button';
+import { PackQuantityRow } from '@/shared/pickers/pack-quantity-row';
 import { BarcodeField } from '@/shared/scanner/barcode-field';
-import { LinkBarcodeButton } from '@/shared/scanner/link-barcode-button';
-import { PackQuantityRow } from '@/shared/scanner/pack-quantity-row';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
@@ -26,11 +27,17 @@ function AddBarcodeSheet({ product, onClose }: BarcodeSheetProps): ReactNode {
   const [barcode, setBarcode] = useState('');
   const [quantity, setQuantity] = useState(1);
   const link = { product_id: product.id, barcode, pack_quantity: quantity };
+
+  function openProduct(productId: string): void {
+    onClose();
+    router.push(`/products/${productId}`);
+  }
+
   return (
     <Sheet
       title="Add a barcode"
       onClose={onClose}
-      footer={<LinkBarcodeButton link={link} onLink={onClose} />}
+      footer={<LinkBarcodeButton link={link} onLink={onClose} onOpenOwner={openProduct} />}
     >
       <KeyboardScanner onCode={(code) => setBarcode(extractItemCode(code))} />
       <BarcodeField value={barcode} onChangeText={setBarcode} autoFocus />

@@ -1,4 +1,4 @@
-import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
+import { findCodeMatches, type CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { ProductResults } from '@/shared/pickers/product-results';
+import { UnknownCodeSheet } from '@/shared/pickers/unknown-code-sheet';
 import { Scanner } from '@/shared/scanner/scanner';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
@@ -23,6 +24,7 @@ export function SearchScreen(): ReactNode {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const selectedProduct = isDesk && selected ? getCurrentRow(snapshot, 'products', selected) : undefined;
   const [query, setQuery] = useState('');
+  const [unknownBarcode, setUnknownBarcode] = useState<string>();
 
   function openProduct(product: Product): void {
     if (isDesk) router.setParams({ selected: product.id });
@@ -32,6 +34,11 @@ export function SearchScreen(): ReactNode {
   function openExactMatch(): void {
     const [match, ...otherMatches] = findCodeMatches(snapshot, query);
     if (match && otherMatches.length === 0) openProduct(match.product);
+  }
+
+  function openLinkedProduct({ product }: CodeMatch): void {
+    setUnknownBarcode(undefined);
+    openProduct(product);
   }
 
   const searchBar = (
@@ -54,6 +61,7 @@ export function SearchScreen(): ReactNode {
         locationId={getCurrentLocation(snapshot)?.id}
         selectedId={selectedProduct?.id}
         onSelect={openProduct}
+        onLinkBarcode={setUnknownBarcode}
       />
     </>
   );
@@ -65,6 +73,14 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen isTab isWide title="Product Search" layout="fill" footer={!isDesk && searchBar}>
       <SplitView list={list} detail={detail} />
+      {unknownBarcode !== undefined && (
+        <UnknownCodeSheet
+          startsPicking
+          code={unknownBarcode}
+          onMatch={openLinkedProduct}
+          onClose={() => setUnknownBarcode(undefined)}
+        />
+      )}
     </Screen>
   );
 }

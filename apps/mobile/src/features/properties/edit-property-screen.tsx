@@ -1,7 +1,7 @@
 import type { Property } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { useForm } from '@tanstack/react-form';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { MergeSheet } from '@/shared/merge-sheet';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { toPropertyOption } from '@/shared/pickers/property-picker';
+import { SaveButton } from '@/shared/pickers/save-button';
 import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
 import { Column } from '@/ui/layout';
@@ -92,8 +93,20 @@ function PropertyForm({ property }: { property: Property }): ReactNode {
     },
   });
   const submit = useAction(() => form.handleSubmit());
+  const footer = (
+    <form.Subscribe selector={(state) => state.values}>
+      {(values) => (
+        <SaveButton
+          label="Save property"
+          duplicateQuery={{ table: 'properties', id: property_id, ...values }}
+          duplicateAction={{ verb: 'Open', onSelect: (id) => router.push(`/properties/${id}`) }}
+          onSave={submit.run}
+        />
+      )}
+    </form.Subscribe>
+  );
   return (
-    <Screen title="Edit property" footer={<Button label="Save property" onPress={submit.run} />}>
+    <Screen title="Edit property" footer={footer}>
       <Column gap="lg">
         <form.Field name="label" validators={requireNonBlank('Enter a label for the property')}>
           {(field) => <FormTextField field={field} label="Label" />}

@@ -33,6 +33,12 @@ export function PropertiesScreen(): ReactNode {
   );
   const properties = useWordFilter(viewProperties, query, getPropertySearchFields);
   const closeSheet = (): void => setIsCreating(false);
+
+  function openProperty(id: string): void {
+    closeSheet();
+    router.push(`/properties/${id}`);
+  }
+
   return (
     <Screen
       layout="fill"
@@ -52,12 +58,7 @@ export function PropertiesScreen(): ReactNode {
         items={properties}
         getKey={(property) => property.id}
         renderItem={({ id, label, address_text }) => (
-          <ListRow
-            icon={MapPin}
-            title={label}
-            subtitle={address_text}
-            onPress={() => router.push(`/properties/${id}`)}
-          >
+          <ListRow icon={MapPin} title={label} subtitle={address_text} onPress={() => openProperty(id)}>
             {snapshot.isPending('properties', id) && <PendingBadge />}
           </ListRow>
         )}
@@ -69,7 +70,14 @@ export function PropertiesScreen(): ReactNode {
           />
         }
       />
-      {isCreating && <NewPropertySheet initialLabel={query} onCreate={closeSheet} onClose={closeSheet} />}
+      {isCreating && (
+        <NewPropertySheet
+          initialLabel={query}
+          onCreate={closeSheet}
+          onUseExisting={openProperty}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

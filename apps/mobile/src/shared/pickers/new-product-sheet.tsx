@@ -1,23 +1,26 @@
 import { extractItemCode } from '@fti/domain/codes/barcode';
+import { findCodeMatches, type CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
 import { parseUnitCost } from '@fti/domain/primitives/money';
-import type { Product } from '@fti/domain/rows/catalog';
 import { useForm } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
-import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '../product-fields';
+import { SaveButton } from './save-button';
 
 interface NewProductSheetProps {
   initialName?: string;
   initialBarcode?: string;
-  onCreate: (product: Product) => void;
+  /** Also called with an existing product that the user takes instead. */
+  onCreate: (match: CodeMatch) => void;
+  /** Takes the place of `onCreate` for an existing product. */
+  onUseExisting?: (productId: string) => void;
   onClose: () => void;
 }
 
@@ -25,11 +28,19 @@ export function NewProductSheet({
   initialName = '',
   initialBarcode = '',
   onCreate,
+  onUseExisting,
   onClose,
 }: NewProductSheetProps): ReactNode {
   const client = useClient();
   const submitCommand = useSubmitCommand();
   const [productId] = useState(() => client.platform.generateId());
+
+  function selectProduct(id: string, barcode: string): void {
+    const snapshot = client.replica.snapshot.getValue();
+    const product = snapshot.getRow('products', id);
+    if (product) onCreate(findCodeMatches(snapshot, barcode, [product])[0] ?? { product, quantity: 1 });
+  }
+
   const form = useForm({
     defaultValues: { name: initialName, barcode: initialBarcode, unit: DEFAULT_UNIT, unit_cost: '' },
     async onSubmit({ value }) {
@@ -41,17 +52,24 @@ export function NewProductSheet({
         unit_cost: parseUnitCost(value.unit_cost),
         off_catalog: true,
       });
-      const product = client.replica.snapshot.getValue().getRow('products', productId);
-      if (product) onCreate(product);
+      selectProduct(productId, value.barcode);
     },
   });
   const submit = useAction(() => form.handleSubmit());
+  const footer = (
+    <form.Subscribe selector={(state) => state.values}>
+      {({ name, barcode }) => (
+        <SaveButton
+          label="Save product"
+          duplicateQuery={{ table: 'products', id: productId, name, barcode }}
+          duplicateAction={{ verb: 'Use', onSelect: (id) => (onUseExisting ?? selectProduct)(id, barcode) }}
+          onSave={submit.run}
+        />
+      )}
+    </form.Subscribe>
+  );
   return (
-    <Sheet
-      title="Create off-catalog product"
-      onClose={onClose}
-      footer={<Button label="Save product" onPress={submit.run} />}
-    >
+    <Sheet title="Create off-catalog product" onClose={onClose} footer={footer}>
       <KeyboardScanner onCode={(code) => form.setFieldValue('barcode', extractItemCode(code))} />
       <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
         {(field) => <FormTextField field={field} label="Name" autoFocus />}

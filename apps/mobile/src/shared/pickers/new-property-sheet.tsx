@@ -3,18 +3,25 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { SaveButton } from './save-button';
 
 interface NewPropertySheetProps {
   initialLabel: string;
   onCreate: (propertyId: string) => void;
+  /** Called with an existing property that the user takes instead. */
+  onUseExisting: (propertyId: string) => void;
   onClose: () => void;
 }
 
-export function NewPropertySheet({ initialLabel, onCreate, onClose }: NewPropertySheetProps): ReactNode {
+export function NewPropertySheet({
+  initialLabel,
+  onCreate,
+  onUseExisting,
+  onClose,
+}: NewPropertySheetProps): ReactNode {
   const client = useClient();
   const submitCommand = useSubmitCommand();
   const [propertyId] = useState(() => client.platform.generateId());
@@ -31,12 +38,20 @@ export function NewPropertySheet({ initialLabel, onCreate, onClose }: NewPropert
     },
   });
   const submit = useAction(() => form.handleSubmit());
+  const footer = (
+    <form.Subscribe selector={(state) => state.values}>
+      {(values) => (
+        <SaveButton
+          label="Save property"
+          duplicateQuery={{ table: 'properties', id: propertyId, ...values }}
+          duplicateAction={{ verb: 'Use', onSelect: onUseExisting }}
+          onSave={submit.run}
+        />
+      )}
+    </form.Subscribe>
+  );
   return (
-    <Sheet
-      title="New property"
-      onClose={onClose}
-      footer={<Button label="Save property" onPress={submit.run} />}
-    >
+    <Sheet title="New property" onClose={onClose} footer={footer}>
       <form.Field name="label" validators={requireNonBlank('Enter a label for the property')}>
         {(field) => (
           <FormTextField
@@ -48,14 +63,7 @@ export function NewPropertySheet({ initialLabel, onCreate, onClose }: NewPropert
         )}
       </form.Field>
       <form.Field name="address_text">
-        {(field) => (
-          <FormTextField
-            field={field}
-            label="Address"
-            autoCapitalize="words"
-            onSubmitEditing={() => submit.run()}
-          />
-        )}
+        {(field) => <FormTextField field={field} label="Address" autoCapitalize="words" />}
       </form.Field>
       <ErrorNotice message={submit.error} />
     </Sheet>

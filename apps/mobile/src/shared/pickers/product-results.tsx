@@ -1,6 +1,10 @@
+import type { CodeMatch } from '@fti/domain/codes/barcode-lookup';
+import { parseShelfLabel } from '@fti/domain/codes/shelf-label';
 import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useProductSearch } from '@/data/hooks/use-product-search';
@@ -24,6 +28,7 @@ const EMPTY_CATALOG_TEXT = { title: 'No parts yet', message: 'Scan a barcode, or
 
 interface ProductRowProps {
   product: Product;
+  quantity: number;
   /** Limits the bins to one location. */
   locationId: string | undefined;
   hidesQuantities: boolean;
@@ -31,8 +36,14 @@ interface ProductRowProps {
   onPress: () => void;
 }
 
+/** For example "PEX-EL-10 · pack of 10". */
+export function describeCodeMatch({ product, quantity }: CodeMatch): string {
+  return joinDetails(product.sku, quantity !== 1 && `pack of ${formatQuantity(quantity)}`);
+}
+
 function ProductRow({
   product,
+  quantity,
   locationId,
   hidesQuantities,
   isSelected,
@@ -47,7 +58,7 @@ function ProductRow({
   return (
     <ListRow
       title={product.name}
-      subtitle={product.sku}
+      subtitle={describeCodeMatch({ product, quantity })}
       trailing={
         !hidesQuantities && (
           <Figure value={formatQuantity(total)} label={product.unit} color={total === 0 ? 'muted' : 'text'} />
@@ -67,7 +78,7 @@ function ProductRow({
   );
 }
 
-interface ProductResultsProps {
+export interface ProductResultsProps {
   query: string;
   /** The location whose stock ranks first. */
   locationId: string | undefined;
@@ -76,7 +87,10 @@ interface ProductResultsProps {
   /** Leaves out the quantities on hand, for a blind count. */
   hidesQuantities?: boolean;
   selectedId?: string;
-  onSelect: (product: Product) => void;
+  /** `quantity` is 1 unless the query is the barcode of a pack. */
+  onSelect: (product: Product, quantity: number) => void;
+  /** When given, a query that is an unknown barcode offers to link it. */
+  onLinkBarcode?: (barcode: string) => void;
 }
 
 export function ProductResults({
@@ -86,20 +100,38 @@ export function ProductResults({
   hidesQuantities = false,
   selectedId,
   onSelect,
+  onLinkBarcode,
 }: ProductResultsProps): ReactNode {
   const shownQuery = useDelayedValue(query.trim());
-  const { items, isProvisional } = useProductSearch(shownQuery, locationId);
+  const { items, unknownBarcode, isProvisional } = useProductSearch(shownQuery, locationId);
   const [isCreating, setIsCreating] = useState(false);
 
-  function selectNewProduct(product: Product): void {
+  function selectNewProduct({ product, quantity }: CodeMatch): void {
     setIsCreating(false);
-    onSelect(product);
+    onSelect(product, quantity);
   }
+
+  if (parseShelfLabel(shownQuery))
+    return (
+      <EmptyState
+        icon={ScanBarcode}
+        title="That is a shelf label"
+        message="Scan the part, or type its name."
+      />
+    );
 
   const createButton = (
     <Button label="Create off-catalog product" variant="secondary" onPress={() => setIsCreating(true)} />
   );
-  const emptyState = (
+  const unknownBarcodeState = unknownBarcode !== undefined && (
+    <EmptyState icon={ScanBarcode} title="No part has this barcode" message={unknownBarcode}>
+      {onLinkBarcode && (
+        <Button label="Link to an existing part" onPress={() => onLinkBarcode(unknownBarcode)} />
+      )}
+      {createButton}
+    </EmptyState>
+  );
+  const emptyState = unknownBarcodeState || (
     <EmptyState icon={PackageSearch} {...(shownQuery === '' ? EMPTY_CATALOG_TEXT : NO_MATCH_TEXT)}>
       {createButton}
     </EmptyState>
@@ -111,7 +143,7 @@ export function ProductResults({
           {`These are the first ${MAX_SEARCH_RESULTS}. Type more to narrow them.`}
         </Text>
       )}
-      {shownQuery !== '' && items.length > 0 && createButton}
+      {shownQuery !== '' && items.length > 0 && !unknownBarcodeState && createButton}
     </Column>
   );
   return (
@@ -119,17 +151,19 @@ export function ProductResults({
       <VirtualList
         // A new query starts at the top, where its best matches are.
         key={shownQuery}
+        header={(items.length > 0 && unknownBarcodeState) || undefined}
         items={items}
         getKey={({ product }) => product.id}
-        renderItem={({ product, heading }) => (
+        renderItem={({ product, quantity = 1, heading }) => (
           <>
             {heading !== undefined && <ListHeading title={heading} />}
             <ProductRow
               product={product}
+              quantity={quantity}
               locationId={showsAllLocations ? undefined : locationId}
               hidesQuantities={hidesQuantities}
               isSelected={product.id === selectedId}
-              onPress={() => onSelect(product)}
+              onPress={() => onSelect(product, quantity)}
             />
           </>
         )}
@@ -138,7 +172,8 @@ export function ProductResults({
       />
       {isCreating && (
         <NewProductSheet
-          initialName={query}
+          initialName={unknownBarcode === undefined ? query : ''}
+          initialBarcode={unknownBarcode}
           onCreate={selectNewProduct}
           onClose={() => setIsCreating(false)}
         />

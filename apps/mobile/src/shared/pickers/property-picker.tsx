@@ -87,6 +87,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
         <NewPropertySheet
           initialLabel={query}
           onCreate={selectProperty}
+          onUseExisting={selectProperty}
           onClose={() => setIsCreating(false)}
         />
       )}

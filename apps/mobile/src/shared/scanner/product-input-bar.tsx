@@ -16,11 +16,7 @@ export function ProductInputBar({ locationId, onProduct, onShelf }: ProductInput
     <Scanner onProduct={onProduct} onShelf={onShelf}>
       <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
       {isSearching && (
-        <ProductPicker
-          locationId={locationId}
-          onSelect={(product) => onProduct(product, 1)}
-          onClose={() => setIsSearching(false)}
-        />
+        <ProductPicker locationId={locationId} onSelect={onProduct} onClose={() => setIsSearching(false)} />
       )}
     </Scanner>
   );

@@ -1,6 +1,5 @@
 import type { CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { joinDetails } from '@fti/domain/primitives/text';
 import { useIsFocused } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import X from 'lucide-react-native/icons/x';
@@ -9,8 +8,9 @@ import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { PickerSheet, type PickerOption } from '../pickers/picker-sheet';
+import { describeCodeMatch } from '../pickers/product-results';
+import { UnknownCodeSheet } from '../pickers/unknown-code-sheet';
 import { ScannerPanel } from './scanner-panel';
-import { UnknownCodeSheet } from './unknown-code-sheet';
 import { useScanHandler, type ScanCallbacks } from './use-scan-handler';
 
 export interface ScannerProps extends ScanCallbacks {
@@ -28,9 +28,8 @@ function describeScan({ product, quantity }: CodeMatch): string {
     : `Scanned ${formatQuantity(quantity)} of ${product.name}`;
 }
 
-function toOwnerOption({ product, quantity }: CodeMatch): PickerOption {
-  const subtitle = joinDetails(product.sku, quantity !== 1 && `pack of ${formatQuantity(quantity)}`);
-  return { id: product.id, title: product.name, subtitle };
+function toOwnerOption(match: CodeMatch): PickerOption {
+  return { id: match.product.id, title: match.product.name, subtitle: describeCodeMatch(match) };
 }
 
 /**

@@ -6,15 +6,17 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useClient } from '@/data/hooks/use-client';
+import type { Snapshot } from '@/data/replica/snapshot';
 import type { CameraRead } from '@/device/camera/camera-read';
 import { signalScan } from '@/device/scan-feedback';
+import { useShowToast } from '@/ui/toast';
 import { CameraReadFilter } from './camera-read-filter';
 
 export interface ScanCallbacks {
   /** `quantity` is the number of units that the scanned code stands for. */
   onProduct: (product: Product, quantity: number) => void;
-  /** By default, a shelf label opens that shelf in its location. */
-  onShelf?: (shelf: ShelfLabel) => void;
+  /** Returns whether it used the label. An unused label opens its shelf, or says why it cannot. */
+  onShelf?: (shelf: ShelfLabel) => boolean;
 }
 
 /** A code that no product has, or that several have. */
@@ -33,12 +35,16 @@ interface ScanHandler {
   resolveScan: (match: CodeMatch | undefined) => void;
 }
 
-function openShelf({ locationId, code }: ShelfLabel): void {
-  router.push(`/locations/${locationId}?shelf=${encodeURIComponent(code)}`);
+function describeUnassignedShelf(snapshot: Snapshot, { locationId, code }: ShelfLabel): string {
+  const dropOff = snapshot.getRow('drop_offs', locationId);
+  return dropOff?.is_open
+    ? `Shelf ${code} is in ${dropOff.name}. Scan it in Transfer to drop parts off there.`
+    : `Shelf ${code} is not in one of your locations`;
 }
 
-export function useScanHandler({ onProduct, onShelf = openShelf }: ScanCallbacks): ScanHandler {
+export function useScanHandler({ onProduct, onShelf }: ScanCallbacks): ScanHandler {
   const { snapshot } = useClient().replica;
+  const showToast = useShowToast();
   const [readFilter] = useState(() => new CameraReadFilter());
   const [lastMatch, setLastMatch] = useState<CodeMatch>();
   const [unresolvedScan, setUnresolvedScan] = useState<UnresolvedScan>();
@@ -52,12 +58,20 @@ export function useScanHandler({ onProduct, onShelf = openShelf }: ScanCallbacks
     onProduct(product, quantity);
   }
 
+  function handleShelf(shelf: ShelfLabel): void {
+    if (onShelf?.(shelf)) return signalScan('accepted');
+    if (snapshot.getValue().getRow('locations', shelf.locationId)) {
+      signalScan('accepted');
+      router.push(`/locations/${shelf.locationId}?shelf=${encodeURIComponent(shelf.code)}`);
+    } else {
+      signalScan('unresolved');
+      showToast({ message: describeUnassignedShelf(snapshot.getValue(), shelf), isError: true });
+    }
+  }
+
   function handleCode(code: string): void {
     const shelf = parseShelfLabel(code);
-    if (shelf) {
-      signalScan('accepted');
-      return onShelf(shelf);
-    }
+    if (shelf) return handleShelf(shelf);
     const matches = findCodeMatches(snapshot.getValue(), code);
     if (matches.length === 1 && matches[0]) return acceptMatch(matches[0]);
     signalScan('unresolved');

@@ -10,14 +10,16 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { NewProductSheet } from '../pickers/new-product-sheet';
-import { ProductPicker } from '../pickers/product-picker';
 import { LinkBarcodeButton } from './link-barcode-button';
+import { NewProductSheet } from './new-product-sheet';
 import { PackQuantityRow } from './pack-quantity-row';
+import { ProductSearchSheet } from './product-search-sheet';
 
 interface UnknownCodeSheetProps {
   code: string;
-  hidesQuantities: boolean | undefined;
+  hidesQuantities?: boolean;
+  /** Set when the user has already chosen to link the code. */
+  startsPicking?: boolean;
   onMatch: (match: CodeMatch) => void;
   onClose: () => void;
 }
@@ -26,14 +28,35 @@ interface UnknownCodeSheetProps {
 export function UnknownCodeSheet({
   code,
   hidesQuantities,
+  startsPicking,
   onMatch,
   onClose,
 }: UnknownCodeSheetProps): ReactNode {
   const snapshot = useSnapshot();
-  const [openSheet, setOpenSheet] = useState<'pick' | 'create'>();
+  const [openSheet, setOpenSheet] = useState<'pick' | 'create' | undefined>(
+    startsPicking ? 'pick' : undefined,
+  );
   const [product, setProduct] = useState<Product>();
   const [quantity, setQuantity] = useState(1);
   const closeSheet = (): void => setOpenSheet(undefined);
+
+  function selectExistingProduct(productId: string): void {
+    closeSheet();
+    setProduct(snapshot.getRow('products', productId));
+  }
+
+  if (openSheet === 'pick') {
+    return (
+      <ProductSearchSheet
+        title={`Link ${code} to which part?`}
+        locationId={getCurrentLocation(snapshot)?.id}
+        hidesQuantities={hidesQuantities}
+        onSelect={({ id }) => selectExistingProduct(id)}
+        onClose={closeSheet}
+      />
+    );
+  }
+
   const isTooLong = code.length > LIMITS.barcodeLength;
   const footer = product ? (
     <LinkBarcodeButton
@@ -66,18 +89,11 @@ export function UnknownCodeSheet({
           <PackQuantityRow unit={product.unit} value={quantity} onChange={setQuantity} />
         </>
       )}
-      {openSheet === 'pick' && (
-        <ProductPicker
-          locationId={getCurrentLocation(snapshot)?.id}
-          hidesQuantities={hidesQuantities}
-          onSelect={setProduct}
-          onClose={closeSheet}
-        />
-      )}
       {openSheet === 'create' && (
         <NewProductSheet
           initialBarcode={code}
-          onCreate={(newProduct) => onMatch({ product: newProduct, quantity: 1 })}
+          onCreate={onMatch}
+          onUseExisting={selectExistingProduct}
           onClose={closeSheet}
         />
       )}

@@ -2,16 +2,17 @@ import type { LinkBarcodePayload } from '@fti/domain/commands/barcodes/link-barc
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
+import { SaveButton } from './save-button';
 
-export function LinkBarcodeButton({
-  link,
-  onLink,
-}: {
+interface LinkBarcodeButtonProps {
   link: LinkBarcodePayload;
   onLink: () => void;
-}): ReactNode {
+  /** Opens another product that has the barcode. */
+  onOpenOwner?: (productId: string) => void;
+}
+
+export function LinkBarcodeButton({ link, onLink, onOpenOwner }: LinkBarcodeButtonProps): ReactNode {
   const submitCommand = useSubmitCommand();
   const linkBarcode = useAction(async () => {
     await submitCommand({ kind: 'link_barcode', ...link });
@@ -20,7 +21,13 @@ export function LinkBarcodeButton({
   return (
     <>
       <ErrorNotice message={linkBarcode.error} />
-      <Button label="Link barcode" onPress={linkBarcode.run} />
+      <SaveButton
+        label="Link barcode"
+        overrideLabel="Link anyway"
+        duplicateQuery={{ table: 'products', id: link.product_id, barcode: link.barcode }}
+        duplicateAction={onOpenOwner && { verb: 'Open', onSelect: onOpenOwner }}
+        onSave={linkBarcode.run}
+      />
     </>
   );
 }
