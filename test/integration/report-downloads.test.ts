@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
 import { createBulkCompany } from '../support/bulk-company';
-import { buildIssue } from '../support/commands';
+import { buildAdjust, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { ALL_DAYS, readReportPreview, readReportRows, requestReport } from '../support/reports';
 
@@ -71,6 +71,27 @@ test('XLSX keeps names as text and amounts as numbers', async ({ organization })
     [FORMULA, null, '+1', FORMULA, '0017', 'each', 2, 4],
   ]);
 });
+
+test("XLSX has times as dates, on the organization's clock", async ({ organization }) => {
+  await organization.createBin();
+  const { rawPayload } = await requestReport(organization.manager, 'movements', { format: 'xlsx' });
+  const [, [happenedAt]] = await readSheet(rawPayload);
+  expect(happenedAt).toEqual(new Date('2027-03-01T09:00:00Z'));
+});
+
+test.for(['usage', 'losses', 'movements'])(
+  "one location's %s download names it",
+  async (name, { organization }) => {
+    const bin = await organization.createBin();
+    await organization.technician.pushCommands([buildIssue(bin, 1), buildAdjust(bin, -1)]);
+    const { headers, body } = await requestReport(organization.manager, name, {
+      location_id: bin.location_id,
+      format: 'csv',
+    });
+    expect(headers['content-disposition']).toContain('-van-1-2020-01-01');
+    expect(Papa.parse(body.trim(), { header: true }).data[0].Location).toBe('Van 1');
+  },
+);
 
 test('a preview is cut to its largest rows, but its totals are not', async ({ company }) => {
   const values = (await readReportRows(company, 'stock-value'))

@@ -2,7 +2,8 @@
 export const ALL_DAYS = { from: '2020-01-01', to: '2099-12-31' };
 
 async function readJson(member, path, query) {
-  const response = await member.request('GET', `${path}?${new URLSearchParams(query)}`);
+  const parameters = Object.entries(query).filter(([, value]) => value !== undefined);
+  const response = await member.request('GET', `${path}?${new URLSearchParams(parameters)}`);
   if (response.statusCode !== 200)
     throw new Error(`${path} returned ${response.statusCode}: ${response.body}`);
   return response.json();
@@ -19,6 +20,14 @@ export async function readReportRows({ manager }, name, query = {}) {
 
 export function readReportPreview({ manager }, name, query = {}) {
   return readJson(manager, `/api/report-previews/${name}`, { ...ALL_DAYS, ...query });
+}
+
+export function readMovementTotals({ manager }, filter = {}) {
+  return readJson(manager, '/api/report-previews/movements', filter);
+}
+
+export function readProductChanges({ manager }, productId, before) {
+  return readJson(manager, `/api/products/${productId}/changes`, { before });
 }
 
 export function readInvestigationPage({ manager }, query = {}) {

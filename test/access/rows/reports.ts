@@ -30,7 +30,19 @@ export const routes = {
   ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /reports/${name}`, reportRow])),
   ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /api/report-previews/${name}`, reportRow])),
   'GET /reports/movements': reportRow,
+  'GET /api/report-previews/movements': reportRow,
   'GET /api/investigation': reportRow,
+  'GET /api/products/{id}/changes': {
+    allowed: MANAGERS,
+    isolated: ['otherOrganization'],
+    async build({ manager, bin }) {
+      await manager.pushCommands([
+        { kind: 'update_product', product_id: bin.product_id, unit_cost: 7 },
+        { kind: 'set_bin_levels', lines: [{ bin_id: bin.id, min_level: 1 }] },
+      ]);
+      return { params: { id: bin.product_id } };
+    },
+  },
   'GET /api/locations/{id}/usage': {
     allowed: MANAGERS,
     isolated: ['otherOrganization'],

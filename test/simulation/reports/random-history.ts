@@ -3,6 +3,7 @@ import { buildAdjust, buildCount, buildIssue } from '../../support/commands';
 import { buildCorrection, buildReversal, buildTransfer } from '../../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../../support/orders';
 import { uploadPhoto } from '../../support/receipts';
+import { readCurrentRow } from '../../support/units';
 
 const PRODUCT_COUNT = 6;
 const PROPERTY_COUNT = 5;
@@ -125,6 +126,20 @@ async function moveBin(history) {
   return pushCommand(history, history.organization.manager, { kind: 'move_bin', bin_id: id, code });
 }
 
+async function changeUnit(history) {
+  const { random, organization } = history;
+  const { id, unit } = await drawRow(history, 'products', { archived: false });
+  const conversion = { qty: 1, replacement_qty: random.pickItem([2, 10]) };
+  await pushCommand(history, organization.manager, {
+    kind: 'change_unit',
+    product_id: id,
+    unit: `part of ${unit}`,
+    conversion,
+  });
+  const { id: product_id, unit_cost } = await readCurrentRow(organization, 'products', id);
+  history.costs.push({ product_id, unit_cost, changed_at: null });
+}
+
 /** Returns an action that merges two rows of `table`, as long as two would remain. */
 function defineMergeAction(table, idField) {
   return async (history) => {
@@ -135,6 +150,7 @@ function defineMergeAction(table, idField) {
       kind: `merge_${table}`,
       [`duplicate_${idField}`]: duplicate.id,
       [idField]: survivor.id,
+      conversion: duplicate.unit === survivor.unit ? undefined : { qty: 1, replacement_qty: 4 },
     };
     return pushCommand(history, history.organization.manager, command);
   };
@@ -151,6 +167,7 @@ const WEIGHTED_ACTIONS = [
   [reverseMovement, 5],
   [changeCost, 3],
   [moveBin, 1],
+  [changeUnit, 1],
   [defineMergeAction('products', 'product_id'), 1],
   [defineMergeAction('properties', 'property_id'), 1],
 ];

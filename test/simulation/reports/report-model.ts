@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { ALL_DAYS } from '../../support/reports';
 import { VENDORS } from './random-history';
 
 // Calculates every report forward from the movements, sharing no code with the server. A fact is a pair of keys
@@ -34,7 +35,16 @@ export class ReportModel {
     return replacementId ? this.getCurrentId(table, replacementId) : id;
   }
 
-  /** Returns the movements whose local date passes `includesDate`, each with its `value` and current `keys`. */
+  toCurrentUnit(productId, quantity) {
+    const { replaced_by, conversion } = this.products.get(productId);
+    if (!replaced_by) return quantity.toNumber();
+    return this.toCurrentUnit(
+      replaced_by,
+      quantity.times(conversion?.replacement_qty ?? 1).div(conversion?.qty ?? 1),
+    );
+  }
+
+  /** Returns the movements whose local date passes `includesDate`, with `value`, and current `keys` and `delta`. */
   listMovements(includesDate) {
     return Array.from(this.movements.values())
       .filter((movement) => includesDate(this.getLocalDate(movement.occurred_at)))
@@ -47,7 +57,8 @@ export class ReportModel {
           job_number: issue?.job_number ?? null,
           vendor: identifyVendor(this.receipts.get(movement.receipt_id)?.vendor_text),
         };
-        return { ...movement, keys, value: new Big(movement.qty_delta).times(movement.unit_cost) };
+        const delta = this.toCurrentUnit(movement.product_id, new Big(movement.qty_delta));
+        return { ...movement, keys, delta, value: new Big(movement.qty_delta).times(movement.unit_cost) };
       });
   }
 
@@ -60,17 +71,23 @@ export class ReportModel {
     const costs = this.costs.filter(
       ({ changed_at }) => !changed_at || includesDate(this.getLocalDate(changed_at)),
     );
-    return this.listMovements(includesDate).map(({ keys, product_id, qty_delta }) => {
+    return this.listMovements(includesDate).map(({ keys, product_id, qty_delta, delta }) => {
       const { unit_cost } = costs.findLast((cost) => cost.product_id === product_id);
-      return [keys, { quantity: qty_delta, value: new Big(qty_delta).times(unit_cost) }];
+      return [keys, { quantity: delta, value: new Big(qty_delta).times(unit_cost) }];
     });
   }
 
-  listLossFacts(period) {
+  /** A reversal counts on the day of its adjustment. */
+  listLossFacts({ from, to }) {
     const allMovements = Array.from(this.movements.values());
-    return this.listPeriodMovements(period, 'adjust', 'count_adjust').map((movement) => {
-      const { keys, qty_delta, value, count_line_id } = movement;
-      const original = this.movements.get(movement.reverses_movement_id) ?? movement;
+    const getOriginal = (movement) => this.movements.get(movement.reverses_movement_id) ?? movement;
+    const adjustments = this.listPeriodMovements(ALL_DAYS, 'adjust', 'count_adjust').filter((movement) => {
+      const date = this.getLocalDate(getOriginal(movement).occurred_at);
+      return date >= from && date <= to;
+    });
+    return adjustments.map((movement) => {
+      const { keys, delta, value, count_line_id } = movement;
+      const original = getOriginal(movement);
       const { member_id } = this.count_lines.get(count_line_id) ?? original;
       const recordMovements = count_line_id
         ? allMovements.filter(
@@ -78,8 +95,8 @@ export class ReportModel {
           )
         : [original];
       const measures = sumValues(recordMovements.map((other) => other.qty_delta)).lt(0)
-        ? { lost_quantity: -qty_delta, lost_value: value.neg() }
-        : { found_quantity: qty_delta, found_value: value };
+        ? { lost_quantity: -delta, lost_value: value.neg() }
+        : { found_quantity: delta, found_value: value };
       return [
         { ...keys, member_id, reason: original.reason },
         { ...measures, net_loss_value: value.neg() },
@@ -94,10 +111,10 @@ export class ReportModel {
         { opening: quantity, opening_value: value, revaluation: value.neg() },
       ],
     );
-    const flowFacts = this.listPeriodMovements(period).map(({ keys, qty_delta, value }) => [
+    const flowFacts = this.listPeriodMovements(period).map(({ keys, delta, value }) => [
       keys,
       {
-        ...(qty_delta > 0 ? { in: qty_delta, in_value: value } : { out: -qty_delta, out_value: value.neg() }),
+        ...(delta > 0 ? { in: delta, in_value: value } : { out: -delta, out_value: value.neg() }),
         revaluation: value.neg(),
       },
     ]);
@@ -113,16 +130,16 @@ export class ReportModel {
   /** Returns the facts of each report, by its name. */
   listFactsByReport(period) {
     return {
-      usage: this.listPeriodMovements(period, 'issue').map(({ keys, qty_delta, value }) => [
+      usage: this.listPeriodMovements(period, 'issue').map(({ keys, delta, value }) => [
         keys,
-        { quantity: -qty_delta, value: value.neg() },
+        { quantity: -delta, value: value.neg() },
       ]),
       'stock-value': this.listStockFacts((date) => date <= period.to),
       losses: this.listLossFacts(period),
       purchases: this.listPeriodMovements(period, 'receipt_scan').map(
-        ({ keys, receipt_id, qty_delta, value }) => [
+        ({ keys, receipt_id, delta, value }) => [
           { ...keys, receipt_id },
-          { quantity: qty_delta, value },
+          { quantity: delta, value },
         ],
       ),
       reconciliation: this.listReconciliationFacts(period),

@@ -1,8 +1,15 @@
 import { listDimensions, listMeasures, REPORT_NAMES, REPORTS } from '@fti/domain/reports/definitions';
+import { buildRowFilter } from '@fti/domain/wire/report-row-filter';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { SeededRandom } from '../../../dev/seeded-random';
 import { ManualClock } from '../../../dev/stand-ins/manual-clock';
-import { ALL_DAYS, readInvestigation, readReportPreview, readReportRows } from '../../support/reports';
+import {
+  ALL_DAYS,
+  readInvestigation,
+  readMovementTotals,
+  readReportPreview,
+  readReportRows,
+} from '../../support/reports';
 import { createTestOrganization } from '../../support/test-organization';
 import { startTestServer } from '../../support/test-server';
 import { generateHistory } from './random-history';
@@ -26,6 +33,19 @@ const KEY_NAMES = {
   reason: 'reason',
   vendor: 'vendor',
   part: 'product_id',
+};
+
+/** The figures of a report's row that the totals of its movements repeat. `0 -` avoids a negative zero. */
+const FIGURES_FROM_TOTALS = {
+  usage: ({ quantity, value }) => ({ quantity: 0 - quantity, value: 0 - value }),
+  'stock-value': ({ quantity }) => ({ quantity }),
+  losses: ({ in_value, out_value, value }) => ({
+    lost_value: out_value,
+    found_value: in_value,
+    net_loss_value: 0 - value,
+  }),
+  purchases: ({ quantity, value }) => ({ quantity, value }),
+  reconciliation: ({ in_value, out_value }) => ({ in_value, out_value }),
 };
 
 /** Returns the `fieldNames` of each row as text, sorted, so that row order does not matter. */
@@ -62,12 +82,13 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
       .concat(ALL_DAYS);
   }, HISTORY_TIMEOUT_MS);
 
-  test('has corrections, reversals, merges and late syncs', () => {
+  test('has corrections, reversals, merges, changed units and late syncs', () => {
     const movements = model.listPeriodMovements(ALL_DAYS);
     const reversedTypes = movements.filter((row) => row.reverses_movement_id).map(({ type }) => type);
     expect(reversedTypes).toEqual(expect.arrayContaining(['issue', 'adjust']));
     expect(movements.some((row) => row.offsets_movement_id)).toBe(true);
     expect(movements.some((row) => row.product_id !== row.keys.product_id)).toBe(true);
+    expect(movements.some((row) => row.delta !== row.qty_delta)).toBe(true);
     expect(movements.some((row) => row.property_id !== row.keys.property_id)).toBe(true);
   });
 
@@ -98,6 +119,17 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
     }
   });
 
+  test.each(REPORT_NAMES)('each row of %s opens the movements that add up to it', async (name) => {
+    for (const group_by of [undefined, ...REPORTS[name].dimensions]) {
+      const query = { ...periods[0], group_by };
+      for (const row of await readReportRows(organization, name, query)) {
+        const totals = await readMovementTotals(organization, buildRowFilter(name, query, row));
+        const figures = Object.entries(FIGURES_FROM_TOTALS[name](totals)).filter(([key]) => key in row);
+        expect(row).toMatchObject(Object.fromEntries(figures));
+      }
+    }
+  });
+
   test('the movements report lists each movement of the period once', async () => {
     const fieldNames = ['id', 'location_id', 'product_id', 'property_id', 'job_number', 'quantity', 'value'];
     for (const period of periods) {
@@ -114,7 +146,8 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
 
   test("each bin's running balance is the sum of its movements so far", async () => {
     for (const bin of await organization.findRows('bins')) {
-      const movements = (await readInvestigation(organization, { bin_id: bin.id })).reverse();
+      const history = await readInvestigation(organization, { bin_id: bin.id });
+      const movements = history.filter(({ bin_id }) => bin_id === bin.id).reverse();
       let hundredths = 0;
       const expectedBalances = movements.map(
         ({ qty_delta }) => (hundredths += Math.round(qty_delta * 100)) / 100,

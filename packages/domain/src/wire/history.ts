@@ -1,18 +1,32 @@
 import type { Period } from '../reports/period';
+import type { CostChange } from '../rows/catalog';
 import type { CountLine } from '../rows/counts';
 import type { OrderLine } from '../rows/orders';
+import type { ProductChange, ProductChangeDetails } from '../rows/product-changes';
 import type { Issue, Movement, MovementReview, MovementType } from '../rows/stock';
+import type { FindingKind } from './fleet';
+
+/**
+ * The values of the `type` filter that select as the losses report does. A reversal or a count's correction matches by
+ * the day, person, reason and sign of what it corrects.
+ */
+const ADJUSTMENT_GROUPS = ['adjustments', 'losses', 'finds'] as const;
 
 /** The values of the `type` filter that stand for two movement types. */
-export const MOVEMENT_TYPE_GROUPS = ['adjustments', 'transfers'] as const;
+export const MOVEMENT_TYPE_GROUPS = [...ADJUSTMENT_GROUPS, 'transfers'] as const;
 export type MovementTypeFilter = MovementType | (typeof MOVEMENT_TYPE_GROUPS)[number];
 
-/** The `property_id` filter for issues that have no property. */
-export const NO_PROPERTY = 'none';
+export function isAdjustmentGroup(type: MovementTypeFilter | undefined): boolean {
+  return ADJUSTMENT_GROUPS.some((group) => group === type);
+}
+
+/** The `property_id`, `job_number` or `vendor` filter for the issues or receipts that have none. */
+export const MISSING_VALUE = 'none';
 
 /** A movement must match every field that is given. */
 export interface MovementFilter extends Partial<Period> {
   location_id?: string;
+  /** Includes the bins that moves and merges connect to it. */
   bin_id?: string;
   member_id?: string;
   /** Includes the duplicates that were merged into the product. */
@@ -24,14 +38,23 @@ export interface MovementFilter extends Partial<Period> {
   vendor?: string;
   reason?: string;
   type?: MovementTypeFilter;
+  /** The movements that a finding on Home sums. `location_id` is then the finding's. */
+  finding?: FindingKind;
 }
 
+export const MOVEMENT_SORTS = ['time', 'part', 'location', 'quantity', 'value'] as const;
+export type MovementSort = (typeof MOVEMENT_SORTS)[number];
+
 export interface MovementQuery extends MovementFilter {
+  /** Defaults to `time`. */
+  sort?: MovementSort;
+  /** Defaults to `descending`. */
+  direction?: 'ascending' | 'descending';
   /** The `next_before` of the previous page. */
   before?: string;
 }
 
-/** Movements, newest first, with the issues that they belong to. */
+/** Movements, in the query's order, with the issues that they belong to. */
 export interface MovementPage {
   movements: Movement[];
   issues: Issue[];
@@ -44,6 +67,33 @@ export interface InvestigationPage extends MovementPage {
   movement_reviews: MovementReview[];
   /** What its bin held after each movement, by movement id. Empty unless `selectsBins(filter)`. */
   balances: Record<string, number>;
+}
+
+/** The sums of every movement that matches a filter. */
+export interface MovementTotals {
+  movement_count: number;
+  /** In the part's current unit. Null unless the filter names a part or a bin. */
+  quantity: number | null;
+  /** For `isAdjustmentGroup`, what was found. */
+  in_value: number;
+  /** For `isAdjustmentGroup`, what was lost. It is not negative. */
+  out_value: number;
+  /** `in_value` minus `out_value`. */
+  value: number;
+}
+
+interface CostChangeDetails extends Pick<CostChange, 'previous_unit_cost' | 'unit_cost'> {
+  kind: 'cost';
+  /** What it did to the value of the stock of that time. */
+  value_change: number;
+}
+
+export type ProductHistoryEntry = ProductChange<ProductChangeDetails | CostChangeDetails>;
+
+/** The changes of a product and of those that it replaced, newest first. */
+export interface ProductChangePage {
+  changes: ProductHistoryEntry[];
+  next_before: string | null;
 }
 
 /** One movement or issue, with the movements and other rows that link to it and that the member may read. */

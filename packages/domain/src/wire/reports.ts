@@ -1,3 +1,4 @@
+import { sumValues } from '../primitives/money';
 import type { Dimension, ReportRow } from '../reports/definitions';
 import type { Period } from '../reports/period';
 
@@ -15,4 +16,10 @@ export interface ReportPreview {
   row_count: number;
   /** The sum of each money column over the whole report. */
   totals: Record<string, number>;
+}
+
+/** Returns what a row's share is measured against. It leaves out credits, which would take a share past 100%. */
+export function calculateShareTotal({ rows, totals }: ReportPreview, rankingKey: string): number {
+  const positiveValues = rows.map((row) => Number(row[rankingKey])).filter((value) => value > 0);
+  return Math.max(totals[rankingKey] ?? 0, sumValues(positiveValues).toNumber());
 }

@@ -11,7 +11,8 @@ import {
   type ReportColumn,
   type ReportRow,
 } from '@fti/domain/reports/definitions';
-import type { ReportPreview } from '@fti/domain/wire/reports';
+import { buildRowFilter } from '@fti/domain/wire/report-row-filter';
+import { calculateShareTotal, type ReportPreview } from '@fti/domain/wire/reports';
 import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import type { ReactElement, ReactNode } from 'react';
@@ -27,7 +28,6 @@ import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
 import { ReportTotals } from './report-totals';
 import type { ReportView } from './report-view';
-import { buildRowFilter } from './row-filter';
 
 interface ReportRowsProps {
   view: ReportView;
@@ -78,14 +78,13 @@ function listTextColumns(dimension: Dimension, showsDetails: boolean): TableColu
 function buildShareColumn({ view, preview }: ReportRowsProps): TableColumn<ReportRow> {
   const { rankingKey } = REPORTS[view.name];
   const getValue = (row: ReportRow | undefined): number => Number(row?.[rankingKey]);
-  const total = preview.totals[rankingKey] ?? 0;
+  const total = calculateShareTotal(preview, rankingKey);
   return {
     title: 'Share',
     weight: 1.6,
     getValue,
     render: (row) =>
-      getValue(row) > 0 &&
-      total > 0 && (
+      getValue(row) > 0 && (
         <Column fill gap="xs">
           <Text variant="caption" color="muted">
             {(getValue(row) / total).toLocaleString(undefined, { style: 'percent' })}
@@ -99,8 +98,11 @@ function buildShareColumn({ view, preview }: ReportRowsProps): TableColumn<Repor
   };
 }
 
-function openMovements(view: ReportView, row: ReportRow): void {
-  router.push(buildInvestigationHref(buildRowFilter(view, row)));
+/** Stock is valued at the catalog cost and movements at their own, so a location's value opens its parts instead. */
+function openRow({ name, query }: ReportView, row: ReportRow): void {
+  if (name === 'stock-value' && query.group_by === 'location')
+    router.push(`/reporting?report=${name}&to=${query.to}&group_by=part&location_id=${row.location_id}`);
+  else router.push(buildInvestigationHref(buildRowFilter(name, query, row)));
 }
 
 function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
@@ -128,7 +130,7 @@ function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
         items={preview.rows}
         getKey={(row) => JSON.stringify(row)}
         empty={NO_ROWS}
-        onPressItem={(row) => openMovements(view, row)}
+        onPressItem={(row) => openRow(view, row)}
       />
     </>
   );
@@ -151,7 +153,7 @@ function ReportList({ view, preview }: ReportRowsProps): ReactNode {
         title={names.at(-1) ?? ''}
         subtitle={details.filter(Boolean).join('\n')}
         trailing={<Text variant="heading">{formatMoney(Number(row[rankingKey]), currency)}</Text>}
-        onPress={() => openMovements(view, row)}
+        onPress={() => openRow(view, row)}
       />
     );
   }

@@ -4,7 +4,7 @@ import type { ReportPreview } from '@fti/domain/wire/reports';
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useClient } from '@/data/hooks/use-client';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { toServerQuery } from '@/data/hooks/use-server-query';
 import { DownloadAction } from '@/shared/download-action';
 import { usePeriodPresets } from '@/shared/period/use-period-presets';
@@ -27,7 +27,13 @@ export function ReportScreen(): ReactNode {
     enabled: useIsFocused(),
   });
   const { data: preview, error, refetch } = toServerQuery(result);
-  const description = joinDetails(REPORTS[name].title, describeDates(view), describeGrouping(query.group_by));
+  const locationName = useSnapshot().getRow('locations', query.location_id ?? '')?.name;
+  const description = joinDetails(
+    REPORTS[name].title,
+    locationName,
+    describeDates(view),
+    describeGrouping(query.group_by),
+  );
   return (
     <Screen
       title="Reports"

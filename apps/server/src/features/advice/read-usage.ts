@@ -1,23 +1,29 @@
 import { USAGE_WINDOW_WEEKS, type LocationUsage } from '@fti/domain/advice/suggest-levels';
 import { addDuration } from '@fti/domain/primitives/time';
 import type { Transaction } from '../../infrastructure/db/transaction';
+import { buildMergeQuery, UNIT_SIZE_SQL } from '../history/merges';
 
 // Usage is what was issued and, for a warehouse, what it supplied to other locations, net of corrections.
-// A merged product's usage counts toward the product that replaced it.
+// A merged product's usage counts toward the product that replaced it, in that one's unit.
 const USAGE_QUERY = `
-  with recursive usage (product_id, weeks_ago, quantity) as (
-    select product_id,
+  with ${buildMergeQuery('products')}, usage (product_id, weeks_ago, quantity) as (
+    select coalesce(current_id, entry.product_id),
            floor(extract(epoch from $3::timestamptz - least(occurred_at, $3)) / (7 * 86400))::integer,
-           -(qty_delta + (select coalesce(sum(qty_delta), 0) from movements where reverses_movement_id = used.id))
+           -entry.qty_delta * ${UNIT_SIZE_SQL}
     from movements used
+    cross join lateral (
+      select used.product_id, used.qty_delta
+      union all
+      select product_id, qty_delta from movements where reverses_movement_id = used.id
+    ) entry
+    left join merged_products on duplicate_id = entry.product_id
     where location_id = $1 and occurred_at > $2 and reverses_movement_id is null
       and (type = 'issue' or (type = 'transfer_out' and paired_location_id <> $1
                               and (select kind = 'warehouse' from locations where id = $1)))
-    union all
-    select replaced_by, weeks_ago, quantity from usage join products on id = product_id where replaced_by is not null
   ),
   weekly_usage as (
-    select product_id, weeks_ago, sum(quantity) as quantity from usage group by product_id, weeks_ago having sum(quantity) > 0
+    select product_id, weeks_ago, round(sum(quantity), 2) as quantity from usage
+    group by product_id, weeks_ago having round(sum(quantity), 2) > 0
   ),
   product_usage as (
     select product_id, array_agg(quantity order by weeks_ago) as weekly_quantities from weekly_usage group by product_id

@@ -3,7 +3,7 @@ import type { Transaction } from '../../infrastructure/db/transaction';
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
-import { readFindings } from './read-findings';
+import { readFindings } from '../history/read-findings';
 import { readLastSyncs } from './read-last-syncs';
 import { readLosses } from './read-losses';
 

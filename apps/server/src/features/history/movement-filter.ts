@@ -1,9 +1,16 @@
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import { ADJUSTMENT_TYPES } from '@fti/domain/rows/stock';
-import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
-import type { QueryParameters } from '../../infrastructure/db/query-parameters';
+import {
+  isAdjustmentGroup,
+  MISSING_VALUE,
+  type MovementFilter,
+  type MovementTypeFilter,
+} from '@fti/domain/wire/history';
+import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
+import { readMergedIds } from './merges';
+import { readFindingMovementIds } from './read-findings';
 import { readTimeZone } from './time-zone';
 import { buildVendorGroupSql } from './vendor-group';
 
@@ -13,30 +20,28 @@ type ConditionBuilder = (parameters: QueryParameters) => string;
 /** A value, and the condition that takes its placeholder. An absent value has no condition. */
 type Clause = [value: unknown, buildCondition: (placeholder: string) => string];
 
+/** The next two repeat the joins of the losses report. */
+const ADJUSTMENT_MEMBER_SQL =
+  'coalesce((select member_id from count_lines where id = count_line_id), member_id)';
+export const IS_LOSS_SQL = `coalesce(
+  (select qty_delta from movements original where original.id = movements.reverses_movement_id),
+  (select variance from count_lines where id = count_line_id),
+  qty_delta) < 0`;
+
 /** A single type is compared with `=`, because an index scan in time order cannot test `= any`. */
 function buildTypeClause(type: MovementTypeFilter | undefined): Clause {
   if (type === 'adjustments') return [ADJUSTMENT_TYPES, (types) => `type = any (${types})`];
+  if (type === 'losses') return [ADJUSTMENT_TYPES, (types) => `type = any (${types}) and ${IS_LOSS_SQL}`];
+  if (type === 'finds') return [ADJUSTMENT_TYPES, (types) => `type = any (${types}) and not ${IS_LOSS_SQL}`];
   if (type === 'transfers') return [['transfer_out', 'transfer_in'], (types) => `type = any (${types})`];
   return [type, (text) => `type = ${text}`];
 }
 
-/** Returns `id` and every id that merges connect to it, in either direction. */
-async function readMergedIds(
-  transaction: Transaction,
-  table: 'products' | 'properties',
-  id: string,
-): Promise<string[]> {
-  const rows = await transaction.query<{ id: string }>(
-    `with recursive merges as materialized (select id, replaced_by from ${table} where replaced_by is not null),
-     connected (id) as (
-       select $1::uuid
-       union
-       select unnest(array[merges.id, replaced_by]) from merges join connected on connected.id in (merges.id, replaced_by)
-     )
-     select id from connected`,
-    [id],
+function joinClauses(clauses: Clause[], parameters: QueryParameters): string {
+  const conditions = clauses.flatMap(([value, buildCondition]) =>
+    value ? buildCondition(parameters.bindValue(value)) : [],
   );
-  return rows.map((row) => row.id);
+  return ['true', ...conditions].join(' and ');
 }
 
 async function readVendorSpellings(transaction: Transaction, vendor: string): Promise<string[]> {
@@ -48,26 +53,72 @@ async function readVendorSpellings(transaction: Transaction, vendor: string): Pr
   return rows.map((row) => row.vendor_text);
 }
 
+/** Resolves the day, person and reason, in which a reversal can differ from its adjustment. */
+async function resolveAttribution(
+  transaction: Transaction,
+  filter: MovementFilter,
+): Promise<ConditionBuilder> {
+  const { from, to, member_id, reason } = filter;
+  const timeZone = await readTimeZone(transaction);
+  const followsAdjustments = isAdjustmentGroup(filter.type);
+  const startClause: Clause = [from && getDayStart(from, timeZone), (time) => `occurred_at >= ${time}`];
+  const clauses: Clause[] = [
+    startClause,
+    [to && getDayEnd(to, timeZone), (time) => `occurred_at < ${time}`],
+    [member_id, (id) => `${followsAdjustments ? ADJUSTMENT_MEMBER_SQL : 'member_id'} = ${id}`],
+    [reason, (text) => `reason = ${text}`],
+  ];
+  if (!followsAdjustments) return (parameters) => joinClauses(clauses, parameters);
+
+  const reversalParameters = new QueryParameters();
+  const reversals = await transaction.query<{ id: string }>(
+    `select id from movements where type = 'adjust' and reverses_movement_id is not null
+       and reverses_movement_id in (
+         select id from movements where type = 'adjust' and ${joinClauses(clauses, reversalParameters)})`,
+    reversalParameters.values,
+  );
+  return (parameters) => {
+    const condition = `reverses_movement_id is null and ${joinClauses(clauses, parameters)}`;
+    if (reversals.length === 0) return condition;
+    const reversalIds = parameters.bindValue(reversals.map(({ id }) => id));
+    // No reversal precedes its adjustment, so the first day still bounds an index scan.
+    return `${joinClauses([startClause], parameters)} and (${condition} or id = any (${reversalIds}))`;
+  };
+}
+
+/** The conditions of the filters that are `MISSING_VALUE`. */
+function listMissingValueConditions({ property_id, job_number, vendor }: MovementFilter): string[] {
+  const conditions: [string | undefined, string][] = [
+    [property_id, 'issue_id in (select id from issues where property_id is null)'],
+    [job_number, 'issue_id in (select id from issues where job_number is null)'],
+    [
+      vendor,
+      `receipt_id in (select id from receipts where coalesce(${buildVendorGroupSql('vendor_text')}, '') = '')`,
+    ],
+  ];
+  return conditions.flatMap(([value, condition]) => (value === MISSING_VALUE ? condition : []));
+}
+
 /** Resolves merged ids and local days first, so the planner sees constants that its statistics cover. */
 export async function resolveMovementFilter(
   transaction: Transaction,
   filter: MovementFilter,
 ): Promise<ConditionBuilder> {
-  const { from, to, type, product_id, property_id, vendor } = filter;
-  const lacksProperty = property_id === NO_PROPERTY;
-  const timeZone = await readTimeZone(transaction);
+  const { location_id, bin_id, product_id, finding } = filter;
+  const [property_id, job_number, vendor] = [filter.property_id, filter.job_number, filter.vendor].map(
+    (value) => (value === MISSING_VALUE ? undefined : value),
+  );
+  const buildAttribution = await resolveAttribution(transaction, filter);
+  const binIds = bin_id && (await readMergedIds(transaction, 'bins', bin_id));
   const productIds = product_id && (await readMergedIds(transaction, 'products', product_id));
+  const propertyIds = property_id && (await readMergedIds(transaction, 'properties', property_id));
   const vendorSpellings = vendor && (await readVendorSpellings(transaction, vendor));
-  const propertyIds =
-    property_id && !lacksProperty && (await readMergedIds(transaction, 'properties', property_id));
   const clauses: Clause[] = [
-    [from && getDayStart(from, timeZone), (time) => `occurred_at >= ${time}`],
-    [to && getDayEnd(to, timeZone), (time) => `occurred_at < ${time}`],
-    [filter.location_id, (id) => `location_id = ${id}`],
-    [filter.bin_id, (id) => `bin_id = ${id}`],
-    [filter.member_id, (id) => `member_id = ${id}`],
-    buildTypeClause(type),
-    [filter.reason, (text) => `reason = ${text}`],
+    finding
+      ? [await readFindingMovementIds(transaction, finding, location_id), (ids) => `id = any (${ids})`]
+      : [location_id, (id) => `location_id = ${id}`],
+    binIds?.length === 1 ? [bin_id, (id) => `bin_id = ${id}`] : [binIds, (ids) => `bin_id = any (${ids})`],
+    buildTypeClause(filter.type),
     [
       vendorSpellings,
       (texts) => `receipt_id in (select id from receipts where vendor_text = any (${texts}))`,
@@ -75,15 +126,14 @@ export async function resolveMovementFilter(
     [productIds, (ids) => `bin_id in (select id from bins where product_id = any (${ids}))`],
     [propertyIds, (ids) => `issue_id in (select id from issues where property_id = any (${ids}))`],
     [
-      normalizeJobNumber(filter.job_number),
+      normalizeJobNumber(job_number),
       (text) => `issue_id in (select id from issues where job_number = ${text})`,
     ],
   ];
   return (parameters) =>
     [
-      lacksProperty ? 'issue_id in (select id from issues where property_id is null)' : 'true',
-      ...clauses.flatMap(([value, buildCondition]) =>
-        value ? buildCondition(parameters.bindValue(value)) : [],
-      ),
+      buildAttribution(parameters),
+      joinClauses(clauses, parameters),
+      ...listMissingValueConditions(filter),
     ].join(' and ');
 }

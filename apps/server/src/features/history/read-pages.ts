@@ -1,9 +1,11 @@
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Issue, Movement, MovementReview } from '@fti/domain/rows/stock';
 import {
   selectsBins,
   type InvestigationPage,
   type MovementPage,
   type MovementQuery,
+  type MovementSort,
 } from '@fti/domain/wire/history';
 import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
@@ -25,26 +27,48 @@ const BALANCE_ORDER = [
   'id',
 ];
 
-function buildDescendingOrder(sortKeys: string[]): string {
-  return sortKeys.map((key) => `${key} desc`).join();
+/** A join adds only `sort_name`, so the filter's columns stay unambiguous. */
+const SORT_SOURCES: Record<MovementSort, { keys: string[]; join?: string }> = {
+  time: { keys: [] },
+  part: {
+    keys: ['sort_name'],
+    join: 'join (select id, lower(name) from products) names (product_id, sort_name) using (product_id)',
+  },
+  location: {
+    keys: ['sort_name'],
+    // Numbers are padded, so that Van 2 precedes Van 10.
+    join: String.raw`join (
+      select id, regexp_replace(regexp_replace(lower(name), '\d+', '000000\&', 'g'), '0+(\d{6})', '\1', 'g')
+      from locations offset 0
+    ) names (location_id, sort_name) using (location_id)`,
+  },
+  quantity: { keys: ['qty_delta'] },
+  value: { keys: ['qty_delta * unit_cost'] },
+};
+
+function buildOrder(sortKeys: string[], direction: MovementQuery['direction']): string {
+  return sortKeys.map((key) => `${key} ${direction === 'ascending' ? 'asc' : 'desc'}`).join();
 }
 
 export async function readMovementPage(
   transaction: Transaction,
   query: MovementQuery,
 ): Promise<MovementPage> {
-  const sortKeys = selectsBins(query) ? BALANCE_ORDER : TIME_ORDER;
+  const { keys, join = '' } = SORT_SOURCES[query.sort ?? 'time'];
+  const sortKeys = [...keys, ...(selectsBins(query) ? BALANCE_ORDER : TIME_ORDER)];
   const parameters = new QueryParameters();
   const buildCondition = await resolveMovementFilter(transaction, query);
   const conditions = [buildCondition(parameters)];
   if (query.before) {
     const cursorId = parameters.bindValue(query.before);
-    const cursorKeys = sortKeys.map((key) => `(select ${key} from movements where id = ${cursorId})`);
-    conditions.push(`(${sortKeys.join()}) < (${cursorKeys.join()})`);
+    const cursorKeys = sortKeys.map((key) => `(select ${key} from movements ${join} where id = ${cursorId})`);
+    conditions.push(
+      `(${sortKeys.join()}) ${query.direction === 'ascending' ? '>' : '<'} (${cursorKeys.join()})`,
+    );
   }
   const rows = await transaction.query<Movement>(
-    `select * from movements where ${conditions.join(' and ')}
-     order by ${buildDescendingOrder(sortKeys)} limit ${PAGE_SIZE + 1}`,
+    `select movements.* from movements ${join} where ${conditions.join(' and ')}
+     order by ${buildOrder(sortKeys, query.direction)} limit ${PAGE_SIZE + 1}`,
     parameters.values,
   );
   const { rows: movements, next_before } = buildPage(rows, PAGE_SIZE);
@@ -59,13 +83,14 @@ async function readBalances(
   transaction: Transaction,
   movements: Movement[],
 ): Promise<Record<string, number>> {
+  const [earliestTime] = movements.map(({ occurred_at }) => occurred_at).sort(compareTimestamps);
   const rows = await transaction.query<{ id: string; balance: number }>(
     `select entry.id, quantity - later_delta as balance from bins, lateral (
-       select id, sum(qty_delta) over (order by ${buildDescendingOrder(BALANCE_ORDER)}) - qty_delta as later_delta
+       select id, sum(qty_delta) over (order by ${buildOrder(BALANCE_ORDER, 'descending')}) - qty_delta as later_delta
        from movements where bin_id = bins.id and occurred_at >= $1
      ) entry
      where bins.id = any ($2) and entry.id = any ($3)`,
-    [movements.at(-1)?.occurred_at, movements.map(({ bin_id }) => bin_id), movements.map(({ id }) => id)],
+    [earliestTime, movements.map(({ bin_id }) => bin_id), movements.map(({ id }) => id)],
   );
   return Object.fromEntries(rows.map(({ id, balance }) => [id, balance]));
 }

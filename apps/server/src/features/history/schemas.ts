@@ -1,6 +1,7 @@
 import { isLocalDate, REVERSED_PERIOD_MESSAGE, type Period } from '@fti/domain/reports/period';
 import { MOVEMENT_TYPES } from '@fti/domain/rows/stock';
-import { MOVEMENT_TYPE_GROUPS, NO_PROPERTY, type MovementFilter } from '@fti/domain/wire/history';
+import { FINDING_KINDS } from '@fti/domain/wire/fleet';
+import { MISSING_VALUE, MOVEMENT_TYPE_GROUPS, type MovementFilter } from '@fti/domain/wire/history';
 import Joi from 'joi';
 import { codeField, idField, nameField, type FieldSchemas } from '../../infrastructure/http/fields';
 
@@ -22,9 +23,10 @@ export const movementFilterSchema = periodSchema.keys({
   bin_id: idField.optional(),
   member_id: idField.optional(),
   product_id: idField.optional(),
-  property_id: idField.allow(NO_PROPERTY).optional(),
+  property_id: idField.allow(MISSING_VALUE).optional(),
   job_number: codeField.optional(),
   vendor: nameField.optional(),
   reason: nameField.optional(),
   type: Joi.valid(...MOVEMENT_TYPES, ...MOVEMENT_TYPE_GROUPS).optional(),
+  finding: Joi.valid(...FINDING_KINDS).optional(),
 } satisfies FieldSchemas<MovementFilter>);

@@ -51,12 +51,17 @@ function listDimensionColumns(dimension: Dimension): SpreadsheetColumn<ReportRow
   ];
 }
 
+/** `locationName` is that of a report for one location. It gets a column unless the rows name it already. */
 export function listReportColumns(
   name: ReportName,
   groupBy: Dimension | undefined,
+  locationName: string | undefined,
 ): SpreadsheetColumn<ReportRow>[] {
+  const dimensions = listDimensions(name, groupBy);
+  const addsLocation = locationName !== undefined && !dimensions.includes('location');
   return [
-    ...listDimensions(name, groupBy).flatMap(listDimensionColumns),
+    ...(addsLocation ? [{ header: 'Location', getValue: () => locationName }] : []),
+    ...dimensions.flatMap(listDimensionColumns),
     ...listMeasures(name, groupBy).map(({ key, label, kind }) => buildColumn(key, label, kind)),
   ];
 }
@@ -80,7 +85,12 @@ export function listMovementColumns(timeZone: string): SpreadsheetColumn<Movemen
     header: string,
   ): SpreadsheetColumn<MovementRow> => {
     const formatLocalTime = createLocalTimeFormatter(timeZone);
-    return { header, getValue: (row) => formatLocalTime(row[key]), width: TIME_COLUMN_WIDTH };
+    return {
+      header,
+      getValue: (row) => formatLocalTime(row[key]),
+      width: TIME_COLUMN_WIDTH,
+      isLocalTime: true,
+    };
   };
   return [
     buildTimeColumn('occurred_at', 'Happened'),

@@ -5,8 +5,8 @@ import type { MovementFilter } from '@fti/domain/wire/history';
 import type { Database } from '../../infrastructure/db/database';
 import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Caller } from '../../infrastructure/db/transaction';
+import { MERGE_QUERIES } from '../history/merges';
 import { resolveMovementFilter } from '../history/movement-filter';
-import { MERGE_QUERIES } from './merges';
 
 export const MOVEMENTS_PER_PAGE = 2000;
 
@@ -37,7 +37,8 @@ function buildPageSql(conditions: string[]): string {
     )
     select page.id, occurred_at, received_at, type,
       page.location_id, locations.name as location, bin_id, code as shelf,
-      products.id as product_id, products.name as part, sku, unit,
+      products.id as product_id, products.name as part, sku,
+      (select unit from products recorded where recorded.id = page.product_id) as unit,
       qty_delta as quantity, page.unit_cost, qty_delta * page.unit_cost as value,
       page.member_id, display_name as person,
       properties.id as property_id, label as property, job_number,

@@ -1,9 +1,11 @@
 import { REPORTS, type ReportName, type ReportRow } from '@fti/domain/reports/definitions';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
+import type { MovementFilter, MovementTotals } from '@fti/domain/wire/history';
 import type { ReportPreview, ReportQuery } from '@fti/domain/wire/reports';
 import type { Database } from '../../infrastructure/db/database';
 import type { Caller, Transaction } from '../../infrastructure/db/transaction';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
+import { readMovementTotals } from '../history/read-totals';
 import { readTimeZone } from '../history/time-zone';
 import { buildPreviewSql, buildRowsSql } from './report-sql';
 import { spoolRows } from './spool-rows';
@@ -20,6 +22,7 @@ const REPORT_SETTINGS_SQL = `
 interface ReportReader {
   readPreview(caller: Caller, name: ReportName, query: ReportQuery): Promise<ReportPreview>;
   readRows(caller: Caller, name: ReportName, query: ReportQuery): AsyncIterable<ReportRow>;
+  readMovementTotals(caller: Caller, filter: MovementFilter): Promise<MovementTotals>;
 }
 
 /** Returns the parameters of `ReportSource`. A point in time is an empty period at the end of `to`. */
@@ -60,6 +63,8 @@ export function createReportReader(database: Database): ReportReader {
         if (!preview) throw new Error(`The preview query of report ${name} returned no row`);
         return preview;
       }),
+    readMovementTotals: (caller, filter) =>
+      enqueueReport(() => database.read(caller, (transaction) => readMovementTotals(transaction, filter))),
     readRows: (caller, name, query) =>
       spoolRows<ReportRow>((writePage) =>
         runReport(caller, async (transaction) => {

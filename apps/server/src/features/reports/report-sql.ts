@@ -7,7 +7,7 @@ import {
   type ReportName,
 } from '@fti/domain/reports/definitions';
 import { MAX_PREVIEW_ROWS } from '@fti/domain/wire/reports';
-import { MERGE_QUERIES } from './merges';
+import { MERGE_QUERIES } from '../history/merges';
 import { REPORT_SOURCES } from './sources';
 
 interface DimensionSource {

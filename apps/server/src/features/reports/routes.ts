@@ -4,6 +4,8 @@ import type { MovementFilter } from '@fti/domain/wire/history';
 import type { ReportQuery } from '@fti/domain/wire/reports';
 import { SPREADSHEET_FORMATS } from '@fti/domain/wire/spreadsheets';
 import Joi from 'joi';
+import type { Database } from '../../infrastructure/db/database';
+import type { Caller } from '../../infrastructure/db/transaction';
 import { idField } from '../../infrastructure/http/fields';
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
@@ -28,9 +30,30 @@ function buildQuerySchema(name: ReportName): Joi.ObjectSchema {
   });
 }
 
-function buildTitle(name: ReportName, { from, to, group_by }: ReportQuery): string {
+async function readLocationName(
+  database: Database,
+  caller: Caller,
+  id: string | undefined,
+): Promise<string | undefined> {
+  if (id === undefined) return undefined;
+  const [location] = await database.read(caller, (transaction) =>
+    transaction.query<{ name: string }>('select name from locations where id = $1', [id]),
+  );
+  return location?.name;
+}
+
+function buildTitle(
+  name: ReportName,
+  { from, to, group_by }: ReportQuery,
+  locationName: string | undefined,
+): string {
   const { title, isPointInTime } = REPORTS[name];
-  return joinDetails(title, group_by && `by ${group_by}`, isPointInTime ? to : `${from} to ${to}`);
+  return joinDetails(
+    title,
+    locationName,
+    group_by && `by ${group_by}`,
+    isPointInTime ? to : `${from} to ${to}`,
+  );
 }
 
 export const registerReportRoutes: RouteGroup = (app, { database }) => {
@@ -42,13 +65,15 @@ export const registerReportRoutes: RouteGroup = (app, { database }) => {
     app.get<{ Querystring: ReportQuery & { format: ReportFormat } }>(
       `/reports/${name}`,
       { onRequest, schema: { querystring: querySchema.keys({ format: formatField }) } },
-      ({ user, query }, reply) =>
-        sendReport(reply, {
-          title: buildTitle(name, query),
+      async ({ user, query }, reply) => {
+        const locationName = await readLocationName(database, user, query.location_id);
+        await sendReport(reply, {
+          title: buildTitle(name, query, locationName),
           format: query.format,
-          columns: listReportColumns(name, query.group_by),
+          columns: listReportColumns(name, query.group_by, locationName),
           rows: reader.readRows(user, name, query),
-        }),
+        });
+      },
     );
     app.get<{ Querystring: ReportQuery }>(
       `/api/report-previews/${name}`,
@@ -57,12 +82,22 @@ export const registerReportRoutes: RouteGroup = (app, { database }) => {
     );
   }
 
+  app.get<{ Querystring: MovementFilter }>(
+    '/api/report-previews/movements',
+    { onRequest, schema: { querystring: movementFilterSchema } },
+    ({ user, query }) => reader.readMovementTotals(user, query),
+  );
   app.get<{ Querystring: MovementFilter & { format: ReportFormat } }>(
     '/reports/movements',
     { onRequest, schema: { querystring: movementFilterSchema.keys({ format: formatField }) } },
     async ({ user, query }, reply) =>
       sendReport(reply, {
-        title: joinDetails('Movements', query.from, query.to && `to ${query.to}`),
+        title: joinDetails(
+          'Movements',
+          await readLocationName(database, user, query.location_id),
+          query.from,
+          query.to && `to ${query.to}`,
+        ),
         format: query.format,
         columns: listMovementColumns(await database.read(user, readTimeZone)),
         rows: readMovementRows(database, user, query),

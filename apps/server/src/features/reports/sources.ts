@@ -1,4 +1,5 @@
 import type { ReportName } from '@fti/domain/reports/definitions';
+import { UNIT_SIZE_SQL } from '../history/merges';
 import { buildVendorGroupSql } from '../history/vendor-group';
 
 /**
@@ -18,7 +19,12 @@ function buildLocationCondition(table: string): string {
 
 const MOVEMENT_SCOPE = `movements.occurred_at >= $1 and movements.occurred_at < $2 and ${buildLocationCondition('movements')}`;
 
-const QUANTITY_AND_VALUE = { quantity: 'sum(quantity)', value: 'sum(quantity * unit_cost)' };
+/** Sums in the part's current unit. Only a report by part selects a quantity, and it joins `merged_products`. */
+function buildQuantitySum(column: string, condition = 'true'): string {
+  return `round(sum(${column} * ${UNIT_SIZE_SQL}) filter (where ${condition}), 2)`;
+}
+
+const QUANTITY_AND_VALUE = { quantity: buildQuantitySum('quantity'), value: 'sum(quantity * unit_cost)' };
 
 // Balances are calculated backward from each bin's quantity, so a recent period reads only recent movements.
 // Cost changes of one write share a time and have no order. Undoing their sum needs none.
@@ -55,20 +61,22 @@ const USAGE_SOURCE: ReportSource = {
 };
 
 // A reversal belongs to the adjustment that it reverses, and a late movement's offset to the count line that it
-// corrects. Each lowers that record's loss or find, under that record's person and reason.
+// corrects. Each lowers that record's loss or find, on that record's day and under its person and reason.
 const LOSSES_SOURCE: ReportSource = {
   factsSql: `
     select movements.location_id, movements.product_id, movements.qty_delta, movements.unit_cost,
-      coalesce(original.member_id, count_lines.member_id, movements.member_id) as member_id,
-      coalesce(original.reason, movements.reason) as reason,
-      coalesce(original.qty_delta, count_lines.variance, movements.qty_delta) < 0 as is_loss
-    from movements
-    left join count_lines on count_lines.id = movements.count_line_id
-    left join movements original on original.id = movements.reverses_movement_id and original.type = 'adjust'
-    where movements.type in ('adjust', 'count_adjust') and ${MOVEMENT_SCOPE}`,
+      coalesce(count_lines.member_id, movements.member_id) as member_id, reason,
+      coalesce(count_lines.variance, qty_delta) < 0 as is_loss
+    from movements left join count_lines on count_lines.id = movements.count_line_id
+    where type in ('adjust', 'count_adjust') and reverses_movement_id is null and ${MOVEMENT_SCOPE}
+    union all
+    select movements.location_id, reversal.product_id, reversal.qty_delta, reversal.unit_cost,
+      movements.member_id, movements.reason, movements.qty_delta < 0
+    from movements join movements reversal on reversal.reverses_movement_id = movements.id
+    where movements.type = 'adjust' and ${MOVEMENT_SCOPE} and reversal.reverses_movement_id is not null`,
   aggregates: {
-    lost_quantity: '-sum(qty_delta) filter (where is_loss)',
-    found_quantity: 'sum(qty_delta) filter (where not is_loss)',
+    lost_quantity: buildQuantitySum('-qty_delta', 'is_loss'),
+    found_quantity: buildQuantitySum('qty_delta', 'not is_loss'),
     lost_value: '-sum(qty_delta * unit_cost) filter (where is_loss)',
     found_value: 'sum(qty_delta * unit_cost) filter (where not is_loss)',
     net_loss_value: '-sum(qty_delta * unit_cost)',
@@ -95,17 +103,17 @@ export const REPORT_SOURCES: Record<ReportName, ReportSource> = {
   usage: USAGE_SOURCE,
   'stock-value': {
     factsSql: BIN_BALANCES_SQL,
-    aggregates: { quantity: 'sum(closing)', value: 'sum(closing * closing_cost)' },
+    aggregates: { quantity: buildQuantitySum('closing'), value: 'sum(closing * closing_cost)' },
   },
   losses: LOSSES_SOURCE,
   purchases: PURCHASES_SOURCE,
   reconciliation: {
     factsSql: BIN_BALANCES_SQL,
     aggregates: {
-      opening: 'sum(opening)',
-      in: 'sum(qty_in)',
-      out: 'sum(qty_out)',
-      closing: 'sum(closing)',
+      opening: buildQuantitySum('opening'),
+      in: buildQuantitySum('qty_in'),
+      out: buildQuantitySum('qty_out'),
+      closing: buildQuantitySum('closing'),
       opening_value: 'sum(opening * opening_cost)',
       in_value: 'sum(in_value)',
       out_value: 'sum(out_value)',

@@ -8,6 +8,8 @@ export interface SpreadsheetColumn<Row> {
   width?: number;
   /** An Excel number format, such as `#,##0.00`. XLSX only. */
   numberFormat?: string;
+  /** The values are texts such as "2027-01-31 23:30:00", which XLSX stores as dates. */
+  isLocalTime?: boolean;
 }
 
 export interface Spreadsheet<Row> {

@@ -2,12 +2,14 @@ import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
 import { formatLocalDate, formatPeriod, isLocalDate } from '@fti/domain/reports/period';
 import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import { MOVEMENT_TYPE_LABELS } from '@fti/domain/rows/stock';
-import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
+import { MISSING_VALUE, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
 
 export const TYPE_FILTER_LABELS: Record<MovementTypeFilter, string> = {
   adjustments: 'Adjusted or counted',
+  losses: 'Losses',
+  finds: 'Finds',
   ...MOVEMENT_TYPE_LABELS,
   transfers: 'Transferred in or out',
 };
@@ -65,7 +67,7 @@ export const PICKER_FILTERS: FilterDefinition<FilterName>[] = [
     name: 'Property',
     fields: ['property_id'],
     describeValue: ({ property_id }, snapshot) =>
-      property_id === NO_PROPERTY ? 'No property' : property_id && describeProperty(snapshot, property_id),
+      property_id === MISSING_VALUE ? 'No property' : property_id && describeProperty(snapshot, property_id),
   },
   {
     name: 'Job',

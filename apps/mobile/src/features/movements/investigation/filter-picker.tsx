@@ -1,6 +1,6 @@
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
 import { compareText, joinDetails } from '@fti/domain/primitives/text';
-import { NO_PROPERTY, type MovementFilter } from '@fti/domain/wire/history';
+import { MISSING_VALUE, type MovementFilter } from '@fti/domain/wire/history';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getProductSearchFields } from '@/data/queries/search-fields';
@@ -59,7 +59,7 @@ const OPTION_SOURCES: Record<OptionFilterName, OptionSource> = {
   },
   Property: {
     field: 'property_id',
-    leadingOptions: [{ id: NO_PROPERTY, title: 'No property' }],
+    leadingOptions: [{ id: MISSING_VALUE, title: 'No property' }],
     listOptions: (snapshot) =>
       snapshot
         .listRows('properties')

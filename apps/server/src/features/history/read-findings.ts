@@ -20,7 +20,7 @@ const IS_LARGE = 'abs(qty_delta) * unit_cost >= $2';
 /** Adds `net.value`: the absolute value of `movement` less its reversals. */
 const NET_VALUE_JOIN = `
   cross join lateral (
-    select abs(movement.qty_delta + coalesce(sum(qty_delta), 0)) * movement.unit_cost as value
+    select abs(movement.qty_delta * movement.unit_cost + coalesce(sum(qty_delta * unit_cost), 0)) as value
     from movements where reverses_movement_id = movement.id
   ) net`;
 
@@ -50,13 +50,16 @@ const DROP_OFFS_SQL = `
   from ${buildWindowQuery('movements', `type = 'transfer_in' and ${IS_LARGE}`, 'drop_offs')} movement
   join locations destination on destination.id = movement.location_id
   join members on members.id = member_id
-  join bins on bins.id = bin_id
   ${NET_VALUE_JOIN}
   where net.value >= $2 and paired_location_id <> destination.id
     and members.role = 'technician' and member_id <> all (destination.assigned_member_ids)
     and not exists (
-      select from bins counted_bin
-      where (counted_bin.id = bins.id or counted_bin.id = bins.replaced_by) and last_counted_at >= occurred_at)`;
+      with recursive chain as (
+        select replaced_by, last_counted_at from bins where id = movement.bin_id
+        union all
+        select bins.replaced_by, bins.last_counted_at from chain join bins on bins.id = chain.replaced_by
+      )
+      select from chain where last_counted_at >= movement.occurred_at)`;
 
 // A count stays abandoned while any of its bins has no later count.
 const ABANDONED_COUNTS_SQL = `
@@ -87,10 +90,35 @@ const FINDINGS_SQL = FINDING_KINDS.map(
     from (${RECORD_QUERIES[kind]} offset 0) records group by location_id`,
 ).join(' union all ');
 
-export function readFindings(transaction: Transaction): Promise<Finding[]> {
-  return transaction.query<Finding>(FINDINGS_SQL, [
-    getWindowStart(transaction.now),
+function listParameters({ now }: Transaction): unknown[] {
+  return [
+    getWindowStart(now),
     LARGE_MOVEMENT_VALUE,
-    addDuration(transaction.now, { minutes: -COUNT_REVIEW_DURATION.minutes }),
-  ]);
+    addDuration(now, { minutes: -COUNT_REVIEW_DURATION.minutes }),
+  ];
+}
+
+export function readFindings(transaction: Transaction): Promise<Finding[]> {
+  return transaction.query<Finding>(FINDINGS_SQL, listParameters(transaction));
+}
+
+/** Returns the movements of a finding's records, with their reversals and corrections. */
+export async function readFindingMovementIds(
+  transaction: Transaction,
+  kind: FindingKind,
+  locationId: string | undefined,
+): Promise<string[]> {
+  // `parameter_types` declares the parameters that the query of `kind` does not use.
+  const rows = await transaction.query<{ id: string }>(
+    `with parameter_types as (select $1::timestamptz, $2::numeric, $3::timestamptz)
+     select linked.id from (${RECORD_QUERIES[kind]} offset 0) record, lateral (
+       select id from movements where id = record.id
+       union select id from movements where issue_id = record.id
+       union select id from movements where reverses_movement_id = record.id
+       union select id from movements where count_line_id = (select count_line_id from movements where id = record.id)
+     ) linked
+     where $4::uuid is null or record.location_id = $4`,
+    [...listParameters(transaction), locationId],
+  );
+  return rows.map(({ id }) => id);
 }

@@ -1,6 +1,6 @@
-import { REPORTS, type ReportName, type ReportRow } from '@fti/domain/reports/definitions';
-import { NO_PROPERTY, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
-import type { ReportView } from './report-view';
+import { REPORTS, type ReportName, type ReportRow } from '../reports/definitions';
+import { MISSING_VALUE, type MovementFilter, type MovementTypeFilter } from './history';
+import type { ReportQuery } from './reports';
 
 const ROW_FIELDS = [
   'location_id',
@@ -19,14 +19,13 @@ const TYPES_BY_REPORT: Partial<Record<ReportName, MovementTypeFilter>> = {
 };
 
 /** Returns the filter that lists the movements behind `row`. */
-export function buildRowFilter({ name, query }: ReportView, row: ReportRow): MovementFilter {
-  const rowFields = ROW_FIELDS.filter((field) => row[field]).map(
-    (field) => [field, String(row[field])] as const,
+export function buildRowFilter(name: ReportName, query: ReportQuery, row: ReportRow): MovementFilter {
+  const rowFields = ROW_FIELDS.filter((field) => field in row).map(
+    (field) => [field, String(row[field] ?? MISSING_VALUE)] as const,
   );
   return {
     location_id: query.location_id,
     ...Object.fromEntries(rowFields),
-    ...(row.property_id === null && { property_id: NO_PROPERTY }),
     type: TYPES_BY_REPORT[name],
     from: REPORTS[name].isPointInTime ? undefined : query.from,
     to: query.to,
