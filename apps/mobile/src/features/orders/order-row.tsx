@@ -1,5 +1,6 @@
-import { isLateOrder } from '@fti/domain/orders/delivery';
+import { isEmptiedOrder, isLateOrder } from '@fti/domain/orders/delivery';
 import { calculateOrderValue } from '@fti/domain/orders/order-lines';
+import { listStaleLines } from '@fti/domain/orders/stale-lines';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
@@ -13,6 +14,7 @@ import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { describeLatestEvent, getOrderName } from './order-text';
+import { describeStaleCount } from './stale-lines';
 
 const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
   {
@@ -31,7 +33,7 @@ export function OrderBadges({ order }: { order: Order }): ReactNode {
   const isPending = useSnapshot().isPending('orders', order.id);
   return (
     <>
-      <Badge {...getStatusBadge(order.status)} />
+      {isEmptiedOrder(order) ? <Badge label="Emptied" /> : <Badge {...getStatusBadge(order.status)} />}
       {isLateOrder(order, now) && <Badge label="Late" tone="danger" />}
       {isPending && <PendingBadge />}
     </>
@@ -58,15 +60,18 @@ interface OrderRowProps extends OrderWithLines {
 }
 
 export function OrderRow({ order, lines, isSelected, onPress }: OrderRowProps): ReactNode {
+  const snapshot = useSnapshot();
+  const staleCount = listStaleLines(snapshot, lines).length;
   return (
     <ListRow
-      title={joinDetails(describeLocation(useSnapshot(), order.location_id), getOrderName(order))}
+      title={joinDetails(describeLocation(snapshot, order.location_id), getOrderName(order))}
       subtitle={describeLatestEvent(order)}
       trailing={<OrderTotals lines={lines} />}
       isSelected={isSelected}
       onPress={onPress}
     >
       <OrderBadges order={order} />
+      {staleCount > 0 && <Badge label={describeStaleCount(staleCount)} tone="warning" />}
     </ListRow>
   );
 }

@@ -2,9 +2,9 @@ import { LIMITS } from '@fti/domain/primitives/limits';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { keepStoredValues } from '@/shared/suppliers/product-supplier-values';
+import { useSupplierEditor } from '@/shared/suppliers/supplier-editor';
 import { Button } from '@/ui/button';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
@@ -23,14 +23,13 @@ export function PastePartsSheet({
   supplier: Supplier;
   onClose: () => void;
 }): ReactNode {
-  const submitCommand = useSubmitCommand();
-  const products = useSnapshot().listRows('products');
+  const snapshot = useSnapshot();
+  const products = snapshot.listRows('products');
   const showToast = useShowToast();
   const [text, setText] = useState('');
   const { lines, problems } = useMemo(() => parsePastedParts(text, products), [text, products]);
   const partCount = formatCount(lines.length, 'part');
-  const save = useAction(async () => {
-    await submitCommand({ kind: 'set_product_suppliers', supplier_id: supplier.id, lines });
+  const { submitEdit, save, question } = useSupplierEditor(() => {
     onClose();
     showToast({ message: `Saved ${partCount}` });
   });
@@ -38,7 +37,7 @@ export function PastePartsSheet({
     <Button
       label={`Save ${partCount}`}
       blockedReason={lines.length === 0 ? 'Paste some rows first' : undefined}
-      onPress={save.run}
+      onPress={() => submitEdit(keepStoredValues(snapshot, { supplier_id: supplier.id, lines }, 'pack_size'))}
     />
   );
   return (
@@ -63,6 +62,7 @@ export function PastePartsSheet({
         />
       )}
       <ErrorNotice message={save.error} />
+      {question}
     </Sheet>
   );
 }

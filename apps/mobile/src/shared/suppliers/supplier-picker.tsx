@@ -1,5 +1,4 @@
 import { compareText } from '@fti/domain/primitives/text';
-import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
@@ -10,15 +9,16 @@ import { PickerSheet, type PickerOption } from '../pickers/picker-sheet';
 import { SupplierSheet } from './supplier-sheet';
 
 const NEW_SUPPLIER: PickerOption = { id: 'new', title: 'New supplier', icon: Plus };
-const NO_SUPPLIER: PickerOption = { id: 'none', title: 'No supplier', icon: Ban };
 
 interface SupplierPickerRowProps {
-  supplierId: string | null;
-  onChange: (supplierId: string | null) => void;
+  supplierId: string | undefined;
+  /** Shown while no supplier is chosen. */
+  hint?: string;
+  onChange: (supplierId: string) => void;
 }
 
 /** Shows a supplier, and lets the manager pick another or add one. */
-export function SupplierPickerRow({ supplierId, onChange }: SupplierPickerRowProps): ReactNode {
+export function SupplierPickerRow({ supplierId, hint, onChange }: SupplierPickerRowProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'picker' | 'new'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const options = useSnapshot()
@@ -29,7 +29,7 @@ export function SupplierPickerRow({ supplierId, onChange }: SupplierPickerRowPro
 
   function selectOption(id: string): void {
     setOpenSheet(id === NEW_SUPPLIER.id ? 'new' : undefined);
-    if (id !== NEW_SUPPLIER.id) onChange(id === NO_SUPPLIER.id ? null : id);
+    if (id !== NEW_SUPPLIER.id) onChange(id);
   }
 
   return (
@@ -38,13 +38,14 @@ export function SupplierPickerRow({ supplierId, onChange }: SupplierPickerRowPro
         <ListRow
           icon={Store}
           title={options.find(({ id }) => id === supplierId)?.title ?? 'Choose a supplier'}
+          subtitle={supplierId ? undefined : hint}
           onPress={() => setOpenSheet('picker')}
         />
       </RowGroup>
       {openSheet === 'picker' && (
         <PickerSheet
           title="Buy from"
-          options={[...options, NEW_SUPPLIER, ...(supplierId ? [NO_SUPPLIER] : [])]}
+          options={[...options, NEW_SUPPLIER]}
           selectedId={supplierId}
           onSelect={selectOption}
           onClose={closeSheet}

@@ -1,4 +1,5 @@
 import type { CommandContext } from '../../decision/context';
+import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import {
   hasAccess,
@@ -16,7 +17,6 @@ import { formatCount } from '../../primitives/text';
 import { describeBinProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { RowReader } from '../../rows/row-store';
-import { convertQuantity } from '../../rows/unit-conversion';
 import { requireUnplacedOrder } from './order-guards';
 import { findEditableLine } from './proposal-lines';
 import { removeOrderLines } from './remove-order-lines';
@@ -49,7 +49,7 @@ function changeQuantity(context: CommandContext, revision: LineRevision): void {
   const { product_id } = requireBin(context, bin_id);
   context.rows.putRow('order_lines', {
     ...line,
-    qty_ordered: convertQuantity(context.rows, qty, product_id, line.product_id),
+    qty_ordered: requireConvertedQuantity(context.rows, qty, product_id, line.product_id),
     basis: { product_id, supply_qty, min_level, max_level },
   });
 }

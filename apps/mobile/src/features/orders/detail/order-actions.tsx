@@ -42,12 +42,7 @@ function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
       <Row align="stretch">
         {!isOffline && <Button label="Reject" variant="danger" onPress={() => setOpenSheet('reject')} />}
         {order.status === 'proposed' ? (
-          <Button
-            fill
-            label="Approve"
-            {...approval.buttonProps}
-            blockedReason={lines.length === 0 ? 'Add a part first' : blockedReason}
-          />
+          <Button fill label="Approve" {...approval.buttonProps} />
         ) : (
           <Button
             fill

@@ -1,4 +1,6 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { isEmptiedOrder } from '@fti/domain/orders/delivery';
+import { listStaleLines } from '@fti/domain/orders/stale-lines';
 import type { Product } from '@fti/domain/rows/catalog';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
@@ -15,26 +17,31 @@ import { OrderLineRow } from '../order-line-row';
 import { OrderBadges, OrderTotals } from '../order-row';
 import { getOrderName } from '../order-text';
 import { listLineViews } from '../order-views';
+import { StaleLinesSummary } from '../stale-lines';
 import { OrderActions } from './order-actions';
 import { OrderHistory } from './order-history';
 import { ProposalLineSheet, type ProposalPart } from './proposal-line-sheet';
 
 function OrderSummary({ order, lines }: OrderWithLines): ReactNode {
+  const staleLines = listStaleLines(useSnapshot(), lines);
   return (
     <>
-      <Row padding="lg" tabIndex={0}>
-        <Column fill gap="xs">
-          <Row wrap gap="xs">
-            <OrderBadges order={order} />
-          </Row>
-          {order.status === 'proposed' && lines.length > 0 && (
-            <Text variant="caption" color="muted">
-              Tap a part to change or remove it
-            </Text>
-          )}
-        </Column>
-        <OrderTotals lines={lines} />
-      </Row>
+      <Column padding="lg" gap="md" tabIndex={0}>
+        <Row>
+          <Column fill gap="xs">
+            <Row wrap gap="xs">
+              <OrderBadges order={order} />
+            </Row>
+            {order.status === 'proposed' && lines.length > 0 && (
+              <Text variant="caption" color="muted">
+                Tap a part to change or remove it
+              </Text>
+            )}
+          </Column>
+          <OrderTotals lines={lines} />
+        </Row>
+        {lines.length > 1 && <StaleLinesSummary staleLines={staleLines} />}
+      </Column>
       <Divider />
     </>
   );
@@ -45,6 +52,8 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
   const [editedPart, setEditedPart] = useState<ProposalPart>();
   const views = listLineViews(snapshot, lines);
   const isProposal = order.status === 'proposed';
+  const isOpen = order.closed_at === null;
+  const acceptsParts = isProposal || isEmptiedOrder(order);
 
   function editProduct(product: Product, quantity: number): void {
     const view = views.find((candidate) => candidate.product.id === product.id);
@@ -53,10 +62,10 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
     setEditedPart((current) => current ?? view ?? { product, bin, initialQuantity: quantity });
   }
 
-  const footer = order.closed_at === null && (
+  const footer = (isOpen || acceptsParts) && (
     <>
-      {isProposal && <ProductInputBar locationId={order.location_id} onProduct={editProduct} />}
-      <OrderActions order={order} lines={lines} />
+      {acceptsParts && <ProductInputBar locationId={order.location_id} onProduct={editProduct} />}
+      {isOpen && <OrderActions order={order} lines={lines} />}
     </>
   );
   return (
@@ -77,7 +86,7 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
           <EmptyState
             icon={PackageOpen}
             title="No parts"
-            message={isProposal ? 'Search or scan to add one.' : 'Every line was removed.'}
+            message="Every part was removed, so nothing is ordered. Search or scan to start a new proposal."
           />
         }
         footer={<OrderHistory order={order} />}

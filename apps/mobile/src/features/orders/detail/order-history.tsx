@@ -17,7 +17,7 @@ export function OrderHistory({ order }: { order: Order }): ReactNode {
     },
     { label: 'Sent on', value: order.sent_at && formatDateTime(order.sent_at) },
     {
-      label: order.status === 'rejected' ? 'Rejected on' : 'Closed on',
+      label: order.rejected_by ? 'Rejected on' : 'Closed on',
       value: order.closed_at && formatDateTime(order.closed_at),
     },
     { label: 'Rejected by', value: order.rejected_by && getMemberName(snapshot, order.rejected_by) },

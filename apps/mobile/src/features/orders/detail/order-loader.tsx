@@ -1,3 +1,4 @@
+import { isEmptiedOrder } from '@fti/domain/orders/delivery';
 import { findProposal } from '@fti/domain/orders/restock';
 import type { Order } from '@fti/domain/rows/orders';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
@@ -15,13 +16,17 @@ interface OrderLoaderProps {
   isPane: boolean;
 }
 
-/** A predicted proposal disappears when the server already had one for its location. This follows to that one. */
+/**
+ * Follows to the location's proposal from an emptied order, and from a predicted proposal that disappears because
+ * the server already had one.
+ */
 function useLocalOrder(orderId: string): Order | undefined {
   const snapshot = useSnapshot();
   const [shownOrder, setShownOrder] = useState<Order>();
-  const order =
-    snapshot.getRow('orders', shownOrder?.id ?? orderId) ??
-    (shownOrder?.status === 'proposed' ? findProposal(snapshot, shownOrder.location_id) : undefined);
+  const storedOrder = snapshot.getRow('orders', shownOrder?.id ?? orderId);
+  const isSuperseded = storedOrder ? isEmptiedOrder(storedOrder) : shownOrder?.approved_by === null;
+  const proposal = shownOrder && isSuperseded ? findProposal(snapshot, shownOrder.location_id) : undefined;
+  const order = proposal ?? storedOrder;
   if (order && order !== shownOrder) setShownOrder(order);
   return order;
 }

@@ -1,4 +1,5 @@
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
+import { buildLineRevision, findStaleLine } from '@fti/domain/orders/stale-lines';
 import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
@@ -11,6 +12,7 @@ import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -19,6 +21,7 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { describeBinLevels } from '../order-text';
+import { describeStaleCause } from '../stale-lines';
 
 export interface ProposalPart {
   product: Product;
@@ -48,6 +51,7 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
   const { currency } = useOrganization();
   const showToast = useShowToast();
   const [qty, setQty] = useState(line?.qty_ordered ?? initialQuantity);
+  const staleLine = line && findStaleLine(snapshot, line);
   const roundedQuantity = roundUpToPacks(snapshot, product, qty);
   const queueChange = useAction(async (command: CommandInput, verb: string) => {
     await submitCommand(command);
@@ -55,13 +59,10 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
     showToast({ message: `${verb} ${product.name}` });
   });
 
-  function saveQuantity(): void {
-    if (line) queueChange.run({ kind: 'edit_proposal_line', bin_id: line.bin_id, qty }, 'Changed');
-    else
-      queueChange.run(
-        { kind: 'add_proposal_line', location_id: locationId, product_id: product.id, qty },
-        'Added',
-      );
+  function buildQuantityCommand(): CommandInput {
+    if (staleLine) return { kind: 'revise_order_lines', lines: [buildLineRevision(staleLine, qty)] };
+    if (line) return { kind: 'edit_proposal_line', bin_id: line.bin_id, qty };
+    return { kind: 'add_proposal_line', location_id: locationId, product_id: product.id, qty };
   }
 
   const footer = (
@@ -74,7 +75,10 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
           onPress={() => queueChange.run({ kind: 'remove_proposal_line', bin_id: line.bin_id }, 'Removed')}
         />
       )}
-      <Button label={`Propose ${formatQuantity(qty)} ${product.unit}`} onPress={saveQuantity} />
+      <Button
+        label={`Propose ${formatQuantity(qty)} ${product.unit}`}
+        onPress={() => queueChange.run(buildQuantityCommand(), line ? 'Changed' : 'Added')}
+      />
     </>
   );
   return (
@@ -83,6 +87,7 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
         <Text variant="detail" color="muted" align="center">
           {bin ? describeBinLevels(bin) : 'Not stocked here yet'}
         </Text>
+        {staleLine && <Badge label={describeStaleCause(staleLine)} tone="warning" />}
         <Stepper label="Quantity to order" value={qty} onChange={setQty} />
         <Text variant="detail" color="muted" align="center">
           {joinDetails(describePacks(snapshot, product, qty), describeCost(product, qty, currency))}

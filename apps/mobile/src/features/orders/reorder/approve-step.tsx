@@ -15,8 +15,15 @@ import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { ProposalLineSheet } from '../detail/proposal-line-sheet';
 import { describeBinLevels } from '../order-text';
+import { StaleLinesSummary } from '../stale-lines';
 import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
-import { listProposals, listReorderLines, roundUpLine, type ReorderLine } from './reorder-lines';
+import {
+  collectStaleLines,
+  listProposals,
+  listReorderLines,
+  roundUpLine,
+  type ReorderLine,
+} from './reorder-lines';
 import { openStep } from './step-bar';
 import { StepLayout } from './step-layout';
 
@@ -138,6 +145,7 @@ export function ApproveStep(): ReactNode {
       step="approve"
       controls={
         <>
+          <StaleLinesSummary staleLines={collectStaleLines(lines)} />
           <ProposeButton />
           <RoundingOption
             proposedLines={proposedLines}

@@ -8,9 +8,11 @@ import { Badge } from '@/ui/badge';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import type { TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
+import { FlaggedRow, StaleLineNotice } from '../stale-lines';
 import type { ReorderLine } from './reorder-lines';
 
 function describeQuantity({ line, product, qty }: ReorderLine): string {
@@ -28,7 +30,14 @@ export function buildLineColumns(
       title: 'Part',
       weight: 3.6,
       getValue: (line) => line.product.name,
-      render: (line) => <TwoLineCell text={line.product.name} detail={getDetail(line)} />,
+      render: (line) => (
+        <Column fill gap="xs">
+          <Row>
+            <TwoLineCell text={line.product.name} detail={getDetail(line)} />
+          </Row>
+          {line.staleLine && <StaleLineNotice key={line.line.id} staleLine={line.staleLine} />}
+        </Column>
+      ),
     },
     {
       title: 'Order',
@@ -54,20 +63,22 @@ interface ReorderLineRowProps {
 }
 
 export function ReorderLineRow({
-  item: { line, product, qty, packs },
+  item: { line, product, qty, packs, staleLine },
   ...rowProps
 }: ReorderLineRowProps): ReactNode {
   return (
-    <ListRow
-      {...rowProps}
-      title={product.name}
-      trailing={<Figure value={formatQuantity(qty)} label={product.unit} />}
-    >
-      {packs !== undefined && <Badge label={packs} />}
-      {qty !== line.qty_ordered && (
-        <Badge label={`Up from ${formatQuantity(line.qty_ordered)}`} tone="accent" />
-      )}
-    </ListRow>
+    <FlaggedRow staleLine={staleLine}>
+      <ListRow
+        {...rowProps}
+        title={product.name}
+        trailing={<Figure value={formatQuantity(qty)} label={product.unit} />}
+      >
+        {packs !== undefined && <Badge label={packs} />}
+        {qty !== line.qty_ordered && (
+          <Badge label={`Up from ${formatQuantity(line.qty_ordered)}`} tone="accent" />
+        )}
+      </ListRow>
+    </FlaggedRow>
   );
 }
 

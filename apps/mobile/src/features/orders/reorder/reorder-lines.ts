@@ -2,6 +2,7 @@ import { isUnplacedOrder } from '@fti/domain/orders/delivery';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
 import { findActiveSupplier } from '@fti/domain/orders/product-suppliers';
+import { findStaleLine, type StaleLine } from '@fti/domain/orders/stale-lines';
 import { calculateAmount } from '@fti/domain/primitives/money';
 import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
@@ -18,13 +19,11 @@ export interface ReorderLine extends LineView {
   qty: number;
   packs: string | undefined;
   amount: number;
+  staleLine: StaleLine | undefined;
 }
 
-/** Returns the proposals that have a line to approve. */
 export function listProposals(rows: RowReader): Order[] {
-  return rows
-    .findRows('orders', { status: 'proposed' })
-    .filter(({ id }) => findOrderLines(rows, id).length > 0);
+  return rows.findRows('orders', { status: 'proposed' });
 }
 
 export function listUnplacedOrders(rows: RowReader): Order[] {
@@ -56,10 +55,15 @@ export function listReorderLines(rows: RowReader, orders: Order[]): ReorderLine[
       ...buildQuantityFields(rows, view.product, view.line.qty_ordered),
       locationName: describeLocation(rows, view.line.location_id),
       supplier: findActiveSupplier(rows, view.product.id),
+      staleLine: findStaleLine(rows, view.line),
     }))
     .sort((left, right) => compareText(left.locationName, right.locationName));
 }
 
 export function getSupplierName({ supplier }: ReorderLine): string {
   return supplier?.name ?? 'No supplier';
+}
+
+export function collectStaleLines(lines: ReorderLine[]): StaleLine[] {
+  return lines.flatMap(({ staleLine }) => staleLine ?? []);
 }

@@ -1,3 +1,4 @@
+import { validateSentLineCount } from '@fti/domain/commands/orders/send-purchase-orders';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { compareText, formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { addDuration, compareTimestamps } from '@fti/domain/primitives/time';
@@ -18,9 +19,16 @@ import {
   PurchaseOrderRow,
   useMailPolling,
 } from '../purchase-orders/purchase-order-status';
+import { StaleLinesSummary } from '../stale-lines';
 import { WarehouseOffers } from '../warehouse-offers';
 import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
-import { getSupplierName, listReorderLines, listUnplacedOrders, type ReorderLine } from './reorder-lines';
+import {
+  collectStaleLines,
+  getSupplierName,
+  listReorderLines,
+  listUnplacedOrders,
+  type ReorderLine,
+} from './reorder-lines';
 import { SendSheet, type SupplierOrder } from './send-sheet';
 import { StepLayout } from './step-layout';
 
@@ -68,8 +76,10 @@ function SendControls({ lines: allLines, exclusions, onEditProducts }: SendContr
   const unsuppliedProducts = Array.from(
     new Set(allLines.filter(({ supplier }) => !supplier).map(({ product }) => product)),
   );
+  const includedLines = allLines.filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''));
   return (
     <>
+      <StaleLinesSummary staleLines={collectStaleLines(includedLines)} />
       {supplierOrders.length > 0 && (
         <RowGroup>
           {supplierOrders.map(({ supplier: { id, name }, lines }) => {
@@ -105,11 +115,7 @@ function SendControls({ lines: allLines, exclusions, onEditProducts }: SendContr
           />
         </Notice>
       )}
-      <WarehouseOffers
-        lines={allLines
-          .filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''))
-          .map(({ line }) => line)}
-      />
+      <WarehouseOffers lines={includedLines.map(({ line }) => line)} />
       <RecentPurchaseOrders />
     </>
   );
@@ -131,6 +137,7 @@ export function SendStep(): ReactNode {
   );
   const lines = allLines.filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''));
   const supplierOrders = groupBySupplier(lines);
+  const limitReason = validateSentLineCount(lines.filter(({ supplier }) => supplier).length);
   const editLine = ({ product }: ReorderLine): void => setEditedProducts([product]);
   return (
     <StepLayout
@@ -139,7 +146,7 @@ export function SendStep(): ReactNode {
       footer={
         <Button
           label={`Email ${formatCount(supplierOrders.length, 'purchase order')}`}
-          blockedReason={supplierOrders.length === 0 ? 'Nothing to email' : offlineReason}
+          blockedReason={supplierOrders.length === 0 ? 'Nothing to email' : (limitReason ?? offlineReason)}
           onPress={() => setIsConfirming(true)}
         />
       }

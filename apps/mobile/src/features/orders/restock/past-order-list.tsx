@@ -1,3 +1,4 @@
+import { isEmptiedOrder } from '@fti/domain/orders/delivery';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
@@ -22,7 +23,7 @@ interface PastOrder {
 function listLocalPastOrders(snapshot: Snapshot, locationId: string | undefined): PastOrder[] {
   return snapshot
     .listRows('orders')
-    .filter((order) => order.closed_at !== null && !order.is_opening_stock)
+    .filter((order) => order.closed_at !== null && !order.is_opening_stock && !isEmptiedOrder(order))
     .filter((order) => locationId === undefined || order.location_id === locationId)
     .sort((left, right) => compareTimestamps(right.closed_at ?? '', left.closed_at ?? ''))
     .map((order) => ({ order }));
