@@ -178,6 +178,37 @@ describe.for(LABEL_FORMAT_IDS)('drawing on %s', (formatId) => {
     expect(parseShelfLabel(await scanLabel({ shelf_code: code }))).toEqual({ locationId, code });
   });
 
+  async function readCompactText(fields) {
+    const [page] = await readPdfPages(await renderLabel(fields));
+    return page.textRuns.map((run) => run.text.replaceAll(' ', '')).join('');
+  }
+
+  const LONG_NAME =
+    'Push-to-connect brass pressure reducing valve with gauge and double union, lead free, 15 to 80 psi, left hand, 3/4 in.';
+  const LONG_SHELF = 'LEFT SIDE REAR CABINET DRAWER 12';
+  const LONG_LOCATION = 'North County Plumbing Service Van 27';
+
+  test.for([
+    ['a shelf', null],
+    ['a Code 128', { sku: 'PRV-075-LH', name: LONG_NAME }],
+    ['a QR', { sku: 'SHARKBITE-PRV-EB45-DOUBLEUNION-LF-075-LH', name: LONG_NAME }],
+  ])('long texts are printed whole on %s label', async ([, product]) => {
+    const text = await readCompactText({ product, shelf_code: LONG_SHELF, location_name: LONG_LOCATION });
+
+    for (const expected of [LONG_SHELF, LONG_LOCATION, ...Object.values(product ?? {})])
+      expect(text).toContain(expected.replaceAll(' ', ''));
+  });
+
+  test('texts that cannot fit keep their ends', async () => {
+    const text = await readCompactText({
+      product: { sku: `${'W'.repeat(60)}-075`, name: `${'W'.repeat(195)} left` },
+      shelf_code: `${'W'.repeat(61)}-12`,
+      location_name: `${'W'.repeat(193)} Van 27`,
+    });
+
+    expect(text).toMatch(/^W+…W+left[W…]+-075[W…]+-12W+…W+Van27$/);
+  });
+
   test.for([
     ['a shelf', null],
     ['a Code 128', { sku: 'W'.repeat(9), name: 'Wide word '.repeat(20) }],
