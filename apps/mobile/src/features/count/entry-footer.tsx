@@ -27,7 +27,7 @@ function toBinOption({ id, code, product }: CountBin): PickerOption {
 
 export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntryState }): ReactNode {
   const isDesk = useIsDesk();
-  const { enterProduct, shelfQuestion } = useProductEntry(form, entry);
+  const { enterProduct, enterShelf, shelfQuestion } = useProductEntry(form, entry);
   const [openSheet, setOpenSheet] = useState<'find' | 'add'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const openFindSheet = (): void => setOpenSheet('find');
@@ -36,7 +36,7 @@ export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntr
   return (
     <>
       {isDesk && selectedBin && <EntryField bin={selectedBin} entry={entry} />}
-      <Scanner isCompact hidesQuantities onProduct={enterProduct}>
+      <Scanner isCompact hidesQuantities onProduct={enterProduct} onShelf={enterShelf}>
         {keypadBin ? (
           <EntryReadout bin={keypadBin} entry={entry} />
         ) : (
@@ -71,7 +71,7 @@ export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntr
         <ProductPicker
           hidesQuantities
           locationId={undefined}
-          onSelect={(product) => enterProduct(product)}
+          onSelect={(product, quantity) => enterProduct(product, quantity === 1 ? undefined : quantity)}
           onClose={closeSheet}
         />
       )}

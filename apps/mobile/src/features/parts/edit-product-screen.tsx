@@ -111,7 +111,7 @@ export function EditProductScreen(): ReactNode {
   };
 
   return (
-    <ProductForm title="Edit part" initialFields={product} onSubmit={saveProduct}>
+    <ProductForm title="Edit part" productId={product.id} initialFields={product} onSubmit={saveProduct}>
       <Section title="Duplicates and old parts">
         <MergeButton duplicate={product} />
         <ArchiveButton product={product} />

@@ -25,5 +25,12 @@ export function NewProductScreen(): ReactNode {
     router.replace(`/products/${productId}`);
   }
 
-  return <ProductForm title="New part" initialFields={BLANK_FIELDS} onSubmit={createProduct} />;
+  return (
+    <ProductForm
+      title="New part"
+      productId={productId}
+      initialFields={BLANK_FIELDS}
+      onSubmit={createProduct}
+    />
+  );
 }

@@ -2,10 +2,11 @@ import type { ProductFields } from '@fti/domain/commands/catalog/update-product'
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { parseUnitCost } from '@fti/domain/primitives/money';
 import { useForm } from '@tanstack/react-form';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
+import { SaveButton } from '@/shared/pickers/save-button';
 import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '@/shared/product-fields';
-import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { FormTextField } from '@/ui/form';
 import { Column } from '@/ui/layout';
@@ -15,13 +16,20 @@ import { Screen } from '@/ui/screen';
 
 interface ProductFormProps {
   title: string;
+  productId: string;
   initialFields: ProductFields;
   onSubmit: (fields: ProductFields) => Promise<void>;
   /** Shown under the fields. */
   children?: ReactNode;
 }
 
-export function ProductForm({ title, initialFields, onSubmit, children }: ProductFormProps): ReactNode {
+export function ProductForm({
+  title,
+  productId,
+  initialFields,
+  onSubmit,
+  children,
+}: ProductFormProps): ReactNode {
   const { name, sku, barcode, unit, unit_cost, off_catalog } = initialFields;
   const form = useForm({
     defaultValues: {
@@ -43,7 +51,16 @@ export function ProductForm({ title, initialFields, onSubmit, children }: Produc
   const footer = (
     <>
       <ErrorNotice message={submit.error} />
-      <Button label="Save part" onPress={submit.run} />
+      <form.Subscribe selector={(state) => state.values}>
+        {(values) => (
+          <SaveButton
+            label="Save part"
+            duplicateQuery={{ table: 'products', id: productId, ...values }}
+            duplicateAction={{ verb: 'Open', onSelect: (id) => router.push(`/products/${id}`) }}
+            onSave={submit.run}
+          />
+        )}
+      </form.Subscribe>
     </>
   );
   return (

@@ -6,11 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { Button } from '@/ui/button';
 import { FormTextField, requireNonBlank, validateOnSubmit } from '@/ui/form';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { pickChangedFields } from '../changed-fields';
+import { SaveButton } from '../pickers/save-button';
 
 interface SupplierSheetProps {
   /** Absent for a new supplier. */
@@ -24,6 +24,7 @@ interface SupplierSheetProps {
 export function SupplierSheet({ supplier, onSaved, onClose, children }: SupplierSheetProps): ReactNode {
   const client = useClient();
   const submitCommand = useSubmitCommand();
+  const [supplier_id] = useState(() => supplier?.id ?? client.platform.generateId());
   const [defaultValues] = useState({
     name: supplier?.name ?? '',
     email: supplier?.email ?? '',
@@ -33,7 +34,6 @@ export function SupplierSheet({ supplier, onSaved, onClose, children }: Supplier
   const form = useForm({
     defaultValues,
     async onSubmit({ value }) {
-      const supplier_id = supplier?.id ?? client.platform.generateId();
       await submitCommand(
         supplier
           ? { kind: 'update_supplier', supplier_id, ...pickChangedFields(defaultValues, value) }
@@ -43,12 +43,20 @@ export function SupplierSheet({ supplier, onSaved, onClose, children }: Supplier
     },
   });
   const submit = useAction(() => form.handleSubmit());
+  const footer = (
+    <form.Subscribe selector={(state) => state.values}>
+      {({ name, email }) => (
+        <SaveButton
+          label="Save supplier"
+          duplicateQuery={{ table: 'suppliers', id: supplier_id, name, email }}
+          duplicateAction={supplier ? undefined : { verb: 'Use', onSelect: onSaved }}
+          onSave={submit.run}
+        />
+      )}
+    </form.Subscribe>
+  );
   return (
-    <Sheet
-      title={supplier ? 'Edit supplier' : 'New supplier'}
-      onClose={onClose}
-      footer={<Button label="Save supplier" onPress={submit.run} />}
-    >
+    <Sheet title={supplier ? 'Edit supplier' : 'New supplier'} onClose={onClose} footer={footer}>
       <form.Field name="name" validators={requireNonBlank("Enter the supplier's name")}>
         {(field) => <FormTextField field={field} label="Name" autoCapitalize="words" />}
       </form.Field>
