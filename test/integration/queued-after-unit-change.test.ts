@@ -11,6 +11,7 @@ import {
   listActiveLines,
   proposeRestock,
 } from '../support/orders';
+import { createSupplier } from '../support/purchasing';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 import { readExplanation } from '../support/scores';
 import { createSyncedDevice } from '../support/test-device';
@@ -131,6 +132,14 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
       { kind: 'set_bin_levels', lines: [{ bin_id: bin.id, min_level: 2 }] },
     ]);
     expect(await readBin()).toMatchObject({ min_level: 200, max_level: 600 });
+  });
+
+  test("sets the supplier's pack to 4 rolls", async ({ organization, clock, changeToFeet, bin }) => {
+    const supplier_id = await createSupplier(organization);
+    await pushLate({ organization, clock, changeToFeet }, () => [
+      { kind: 'set_product_suppliers', supplier_id, lines: [{ product_id: bin.product_id, pack_size: 4 }] },
+    ]);
+    expect(await organization.findRows('product_suppliers')).toMatchObject([{ pack_size: 400 }]);
   });
 
   test('sets up a bin of 3 rolls', async ({ organization, clock, changeToFeet, bin }) => {

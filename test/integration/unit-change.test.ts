@@ -1,4 +1,6 @@
 import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
+import { listProductItems } from '@fti/domain/fleet/catalog-attention';
+import { ProductMatcher } from '@fti/domain/imports/product-matcher';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { describe, expect } from 'vitest';
 import { buildIssue } from '../support/commands';
@@ -80,6 +82,26 @@ describe('changing roll to ft', () => {
     expect(await organization.findRows('bins', { location_id: organization.otherVanId })).toMatchObject([
       { min_level: 100, max_level: 600 },
     ]);
+  });
+
+  test('keeps a mark of "Not a duplicate"', async ({ organization, bin, changeToFeet }) => {
+    const product_id = await organization.createProduct({ name: 'PEX pipe' });
+    await organization.manager.applyCommand({
+      kind: 'update_product',
+      product_id,
+      distinct_from_id: bin.product_id,
+    });
+    await changeToFeet();
+    expect(listProductItems(await organization.findRows('products'))).toEqual([]);
+  });
+
+  test('lets an import find the part by its SKU', async ({ organization, changeToFeet }) => {
+    const { id } = await changeToFeet();
+    const replacedFirst = [
+      ...(await organization.findRows('products', { archived: true })),
+      await organization.getRow('products', id),
+    ];
+    expect(new ProductMatcher(replacedFirst, []).findProduct({ sku: 'PEX-1' })).toMatchObject({ id });
   });
 
   test('is undone by the opposite change', async ({ organization, changeToFeet, readBin }) => {

@@ -17,7 +17,12 @@ interface MergeSheetProps {
   label: string;
   message: string;
   keptName: string;
+  blockedReason?: string;
+  /** Why the device predicts that the merge is refused. */
+  refusal?: string;
   onClose: () => void;
+  /** Shown under `message`. */
+  children?: ReactNode;
 }
 
 /** Confirms a merge or dismisses its suggestion. Either one leaves the screen. */
@@ -27,7 +32,10 @@ export function MergeSheet({
   label,
   message,
   keptName,
+  blockedReason,
+  refusal,
   onClose,
+  children,
 }: MergeSheetProps): ReactNode {
   const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
@@ -50,13 +58,20 @@ export function MergeSheet({
       ) : (
         <Button label="Cancel" variant="plain" onPress={onClose} />
       )}
-      <Button label={label} {...merge.buttonProps} />
+      <Button
+        label={label}
+        {...merge.buttonProps}
+        blockedReason={merge.buttonProps.blockedReason ?? blockedReason}
+      />
     </>
   );
   return (
     <Sheet title={`${label}?`} footer={footer} onClose={onClose}>
       <Text>{message}</Text>
-      <ErrorNotice message={merge.error ?? dismiss.error} />
+      {children}
+      <ErrorNotice
+        message={merge.buttonProps.isBusy ? undefined : (dismiss.error ?? refusal ?? merge.error)}
+      />
     </Sheet>
   );
 }

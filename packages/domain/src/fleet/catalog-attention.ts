@@ -39,10 +39,26 @@ function findDuplicates<Row extends Product | Property>(
   return items;
 }
 
+/** A mark of "Not a duplicate" may name a row that has been replaced since, for example by a change of unit. */
+function resolveDistinctIds(product: Product, replacementIds: ReadonlyMap<string, string | null>): Product {
+  const resolveId = (id: string): string => {
+    const replacementId = replacementIds.get(id);
+    return replacementId ? resolveId(replacementId) : id;
+  };
+  const { distinct_from_ids } = product;
+  return distinct_from_ids.length === 0
+    ? product
+    : { ...product, distinct_from_ids: distinct_from_ids.map(resolveId) };
+}
+
 /** Lists the unpriced parts as one item, and each likely duplicate. A catalog part is kept over an off-catalog one. */
 export function listProductItems(products: readonly Product[]): AttentionItem[] {
+  const replacementIds = new Map(
+    products.filter((product) => product.archived).map(({ id, replaced_by }) => [id, replaced_by]),
+  );
   const activeProducts = products
     .filter((product) => !product.archived)
+    .map((product) => resolveDistinctIds(product, replacementIds))
     .sort((left, right) => Number(left.off_catalog) - Number(right.off_catalog));
   const items = findDuplicates('duplicate_part', activeProducts, listProductKeys);
   const unpricedProducts = activeProducts.filter((product) => product.unit_cost === 0);

@@ -3,6 +3,7 @@ import { validateLevels, type BinSettings } from '../commands/bins/set-bins';
 import { calculateValue } from '../primitives/money';
 import { formatQuantity } from '../primitives/quantity';
 import { compareText, joinDetails } from '../primitives/text';
+import { isSameUnit } from '../primitives/units';
 import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
 import { LocationMatcher } from './location-matcher';
@@ -87,6 +88,10 @@ class BinPlanner {
     if (match && 'outcome' in match) return match;
     const knownProduct = match && this.products.getCurrentProduct(match);
     if (knownProduct?.archived) return skipRow('This part is archived. Restore it first.');
+    if (match && knownProduct && !isSameUnit(match.unit, knownProduct.unit))
+      return skipRow(
+        `This part was merged into ${knownProduct.sku}. Use that SKU, with quantities in ${knownProduct.unit}.`,
+      );
     const shelfCode = parseOptionalShelfCode(record.shelf);
     const bin = knownProduct && this.findBin(location, knownProduct, shelfCode);
     const changes = findChanges(bin, record);

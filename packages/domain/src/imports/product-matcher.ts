@@ -78,8 +78,9 @@ export class ProductMatcher {
   private matchBySku(sku: string, name: string | undefined): ExistingProduct[] {
     const skuKey = buildMatchKey(sku);
     const candidates = this.productsBySku.getValues(stripLeadingZeros(skuKey));
-    const exactMatch = candidates.find((product) => product.sku === sku);
-    if (exactMatch) return [exactMatch];
+    // The rows of a part's earlier units share its SKU.
+    const exactMatches = candidates.filter((product) => product.sku === sku);
+    if (exactMatches.length > 0) return exactMatches;
     return candidates.filter((product) => {
       if (buildMatchKey(product.sku) === skuKey) return true;
       // A spreadsheet turns 0017 into 17, but they can also be two parts, so the name must confirm it.

@@ -3,6 +3,7 @@ import { formatQuantity } from '../primitives/quantity';
 import { formatCount } from '../primitives/text';
 import type { Product } from '../rows/catalog';
 import type { RowReader } from '../rows/row-store';
+import { convertExactly } from '../rows/unit-conversion';
 import { findProductSupplier } from './product-suppliers';
 
 const MAX_PACK_SIZE = 100_000;
@@ -49,4 +50,15 @@ export function formatPacks(quantity: number, packSize: number): string {
 export function describePacks(rows: RowReader, product: Product, quantity: number): string | undefined {
   const packSize = findWholePackSize(rows, product, quantity);
   return packSize === undefined ? undefined : formatPacks(quantity, packSize);
+}
+
+/** Converts between two units of a part. A pack that is no whole number of the new unit becomes unknown. */
+export function convertPackSize(
+  rows: RowReader,
+  packSize: number | null,
+  fromProductId: string,
+  toProductId: string,
+): number | null {
+  const convertedSize = packSize && convertExactly(rows, packSize, fromProductId, toProductId);
+  return validatePackSize(convertedSize) ? null : convertedSize;
 }

@@ -1,3 +1,4 @@
+import { listMergedBins } from '@fti/domain/ledger/bin-links';
 import type { MovementPage } from '@fti/domain/wire/history';
 import { useMemo, useState } from 'react';
 import { describeError } from '../errors';
@@ -15,7 +16,10 @@ interface MovementHistory {
   loadMore: (() => void) | undefined;
 }
 
-/** Merges the movements on the device with pages from the server, which it reads only when it has to. */
+/**
+ * Merges the movements on the device with pages from the server, which it reads only when it has to. A bin's
+ * include those of the bins that were moved or merged into it.
+ */
 export function useMovements(locationId: string, binId?: string): MovementHistory {
   const snapshot = useSnapshot();
   const [readsServer, setReadsServer] = useState(!isAssignedLocation(snapshot, locationId));
@@ -31,7 +35,9 @@ export function useMovements(locationId: string, binId?: string): MovementHistor
       movements: pages.flatMap((page) => page.movements),
       issues: pages.flatMap((page) => page.issues),
     });
-    return listMovementEntries(rows, binId ? { bin_id: binId } : { location_id: locationId });
+    const bin = rows.getRow('bins', binId ?? '');
+    const binFilters = bin && listMergedBins(rows, bin).map(({ id }) => ({ bin_id: id }));
+    return listMovementEntries(rows, binFilters ?? { location_id: locationId });
   }, [snapshot, locationId, binId, query.data]);
 
   /** The first pages repeat what the device holds, so this reads on until one adds a movement. */

@@ -35,14 +35,15 @@ export function toMovementEntry(rows: RowReader, movement: Movement): MovementEn
   };
 }
 
-/** Returns the movements that match `filter`, newest first. */
+/** Returns the movements that match `filter`, or one of several, newest first. */
 export function listMovementEntries(
   rows: RowReader,
-  filter: RowFilter<'movements'>,
+  filter: RowFilter<'movements'> | RowFilter<'movements'>[],
   limit?: number,
 ): MovementEntry[] {
-  return rows
-    .findRows('movements', filter)
+  return [filter]
+    .flat()
+    .flatMap((each) => rows.findRows('movements', each))
     .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
     .slice(0, limit)
     .map((movement) => toMovementEntry(rows, movement));

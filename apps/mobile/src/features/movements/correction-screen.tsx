@@ -9,15 +9,17 @@ import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Issue } from '@fti/domain/rows/stock';
+import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useClient } from '@/data/hooks/use-client';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { JobNumberField } from '@/shared/stock/job-number-field';
+import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -64,12 +66,13 @@ function CorrectedLineRow({
   onChange: (qty: number) => void;
 }): ReactNode {
   const { productName, issuedQuantity, returnedQuantity, qty } = line;
+  const issuedText = appendUnit(useSnapshot(), line.movement.product_id, formatQuantity(issuedQuantity));
   return (
     <Column padding="md" gap="sm">
       <Text variant="label">{productName}</Text>
       <Row justify="space-between" wrap>
         <Column>
-          <Text variant="detail" color="muted">{`${formatQuantity(issuedQuantity)} issued`}</Text>
+          <Text variant="detail" color="muted">{`${issuedText} issued`}</Text>
           {returnedQuantity > 0 && (
             <Text variant="detail" color="accent">{`${formatQuantity(returnedQuantity)} to put back`}</Text>
           )}
@@ -96,6 +99,7 @@ function CorrectedLineRow({
 function CorrectionForm(target: CorrectionTarget): ReactNode {
   const { issue, rows } = target;
   const { values, setValue, submit, correction, blockedReason } = useCorrectionForm(target);
+  const formatTime = useHistoryTimeFormatter();
   const [isPickingProperty, setIsPickingProperty] = useState(false);
   const footer = (
     <>
@@ -111,7 +115,10 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
   return (
     <Screen
       title="Correct Issue"
-      subtitle={joinDetails(describeLocation(rows, issue.location_id), formatDateTime(issue.occurred_at))}
+      subtitle={joinDetails(
+        describeLocation(rows, issue.location_id),
+        formatTime(issue.occurred_at, SHORT_TIME_FORMAT),
+      )}
       footer={footer}
     >
       <PropertySection

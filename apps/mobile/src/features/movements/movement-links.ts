@@ -1,11 +1,11 @@
 import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime } from '@fti/domain/primitives/time';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
+import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -79,7 +79,7 @@ const buildCountLink: LinkBuilder = (rows, { count_line_id }) => {
   return {
     icon: ClipboardList,
     title: 'Cycle count',
-    subtitle: joinDetails(`Counted ${formatQuantity(line.counted)}`, formatDateTime(line.counted_at)),
+    subtitle: `Counted ${appendUnit(rows, line.product_id, formatQuantity(line.counted))}`,
     href: `/counts/${line.cycle_count_id}`,
   };
 };

@@ -5,6 +5,7 @@ import { joinDetails } from '@fti/domain/primitives/text';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { OPENING_STOCK_REASON, type Movement } from '@fti/domain/rows/stock';
+import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
@@ -63,7 +64,7 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
             key={bin.id}
             leading={<ShelfTag code={bin.code} />}
             title={describeLocation(rows, bin.location_id)}
-            subtitle={`${formatQuantity(bin.quantity)} now`}
+            subtitle={`${appendUnit(rows, bin.product_id, formatQuantity(bin.quantity))} now`}
             trailing={
               <Text variant="quantity" color={resultingQuantity < 0 ? 'danger' : 'text'}>
                 {formatQuantity(resultingQuantity)}
@@ -118,7 +119,7 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
       {requiresNote && noteField}
       <ErrorNotice message={submit.error} />
       <Button
-        label={`Reverse ${formatQuantity(values.qty)}`}
+        label={`Reverse ${appendUnit(rows, movement.product_id, formatQuantity(values.qty))}`}
         blockedReason={submit.isRunning ? undefined : blockedReason}
         isBusy={submit.isRunning}
         onPress={submit.run}

@@ -5,6 +5,7 @@ import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
+import { getSameUnitProduct } from '@fti/domain/rows/unit-conversion';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 
 export interface LineView {
@@ -21,11 +22,11 @@ export function attachLines(rows: RowReader, order: Order): OrderWithLines {
   return { order, lines: findOrderLines(rows, order.id) };
 }
 
-/** Returns the lines with their current product and bin, by shelf and product name. */
+/** Returns the lines with their product, in the line's unit, and current bin, by shelf and product name. */
 export function listLineViews(rows: RowReader, lines: OrderLine[]): LineView[] {
   return lines
     .flatMap((line) => {
-      const product = getCurrentRow(rows, 'products', line.product_id);
+      const product = getSameUnitProduct(rows, line.product_id);
       const bin = getCurrentRow(rows, 'bins', line.bin_id);
       return product && bin ? [{ line, product, bin }] : [];
     })

@@ -12,6 +12,7 @@ import { DetailRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
+import { ProductChangesRow } from './changes/product-changes-row';
 import { ProductBarcodes } from './product-barcodes';
 
 /** A product's facts, bins and barcodes. It fills its parent. */
@@ -34,6 +35,7 @@ export function ProductDetails({ product, actions }: { product: Product; actions
           <DetailRow label="SKU" value={product.sku} isCode />
           <DetailRow label="Unit" value={product.unit} />
           <DetailRow label="Unit cost" value={describeUnitCost(product, currency)} />
+          {snapshot.actor.role === 'manager' && <ProductChangesRow productId={product.id} />}
         </RowGroup>
         <ProductBarcodes product={product} />
         <Text variant="overline" color="muted" role="heading" aria-level={3}>

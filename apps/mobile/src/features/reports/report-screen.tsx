@@ -1,13 +1,12 @@
 import { joinDetails } from '@fti/domain/primitives/text';
 import { REPORTS } from '@fti/domain/reports/definitions';
 import type { ReportPreview } from '@fti/domain/wire/reports';
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
-import { toServerQuery } from '@/data/hooks/use-server-query';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { DownloadAction } from '@/shared/download-action';
 import { usePeriodPresets } from '@/shared/period/use-period-presets';
+import { useReportPreview } from '@/shared/use-report-preview';
 import { Divider } from '@/ui/layout';
 import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
@@ -16,17 +15,10 @@ import { ReportRows } from './report-rows';
 import { describeDates, describeGrouping, parseReportView, type ReportParams } from './report-view';
 
 export function ReportScreen(): ReactNode {
-  const { api } = useClient();
   const view = parseReportView(useLocalSearchParams<ReportParams>(), usePeriodPresets()['This month']);
   const { name } = view;
   const query = { ...view.query };
-  const result = useQuery({
-    queryKey: ['report', name, query],
-    queryFn: () => api.request<ReportPreview>(`/api/report-previews/${name}`, { query }),
-    // Every sync refreshes active queries, and a report is too expensive to refresh under another screen.
-    enabled: useIsFocused(),
-  });
-  const { data: preview, error, refetch } = toServerQuery(result);
+  const { data: preview, error, refetch } = useReportPreview<ReportPreview>(name, query);
   const locationName = useSnapshot().getRow('locations', query.location_id ?? '')?.name;
   const description = joinDetails(
     REPORTS[name].title,

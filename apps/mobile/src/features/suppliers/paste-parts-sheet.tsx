@@ -27,7 +27,14 @@ export function PastePartsSheet({
   const products = snapshot.listRows('products');
   const showToast = useShowToast();
   const [text, setText] = useState('');
-  const { lines, problems } = useMemo(() => parsePastedParts(text, products), [text, products]);
+  const { lines, problems } = useMemo(
+    () =>
+      parsePastedParts(
+        text,
+        products.filter(({ conversion }) => !conversion),
+      ),
+    [text, products],
+  );
   const partCount = formatCount(lines.length, 'part');
   const { submitEdit, save, question } = useSupplierEditor(() => {
     onClose();

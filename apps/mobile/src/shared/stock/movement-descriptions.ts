@@ -1,6 +1,7 @@
+import { UNIT_CHANGE_REASON } from '@fti/domain/commands/catalog/change-unit';
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
 import { createLookup } from '@fti/domain/primitives/lookup';
-import { formatQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import {
@@ -10,6 +11,7 @@ import {
   type Movement,
   type MovementType,
 } from '@fti/domain/rows/stock';
+import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import type { MovementEntry } from '@/data/queries/movements';
 
 const getTypeNoun = createLookup<MovementType, string>(
@@ -62,9 +64,21 @@ function describeAction(rows: RowReader, movement: Movement): string {
 export function describeMovement(rows: RowReader, entry: MovementEntry): string {
   const { movement } = entry;
   if (movement.type === 'issue') return describeIssueMovement(rows, entry);
+  if (movement.reason === UNIT_CHANGE_REASON) {
+    const unit = rows.getRow('products', movement.product_id)?.unit ?? 'another unit';
+    return `Unit changed ${movement.qty_delta < 0 ? 'from' : 'to'} ${unit}`;
+  }
   if (movement.offsets_movement_id) return 'Count updated for a late entry';
   const action = describeAction(rows, movement);
   return movement.reason && movement.type !== 'count_adjust' ? `${action}: ${movement.reason}` : action;
+}
+
+/** For example "−2" or "−2 roll", in the unit that the part had at the time. */
+export function describeMovedQuantity(
+  rows: RowReader,
+  { product_id, qty_delta }: Pick<Movement, 'product_id' | 'qty_delta'>,
+): string {
+  return appendUnit(rows, product_id, formatSignedQuantity(qty_delta));
 }
 
 /** For example "2 put back" or "Reversed". Undefined when nothing of the movement was cancelled. */

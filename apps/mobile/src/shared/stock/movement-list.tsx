@@ -1,6 +1,4 @@
-import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime } from '@fti/domain/primitives/time';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -18,7 +16,8 @@ import { ErrorNotice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
-import { describeMovement, describeReversedQuantity } from './movement-descriptions';
+import { describeMovedQuantity, describeMovement, describeReversedQuantity } from './movement-descriptions';
+import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from './use-history-time-formatter';
 
 /** The badges of a movement's row. It is a list, so that a `ListRow` without any leaves no gap. */
 export function renderMovementBadges(entry: MovementEntry): ReactNode[] {
@@ -40,16 +39,17 @@ export function describeMovementDetails(rows: RowReader, entry: MovementEntry): 
 
 export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
   const snapshot = useSnapshot();
+  const formatTime = useHistoryTimeFormatter();
   const { movement } = entry;
   const author = joinDetails(
     getMemberName(snapshot, movement.member_id),
-    formatDateTime(movement.occurred_at),
+    formatTime(movement.occurred_at, SHORT_TIME_FORMAT),
   );
   return (
     <ListRow
       title={snapshot.getRow('products', movement.product_id)?.name ?? 'A part'}
       subtitle={`${describeMovementDetails(snapshot, entry)}\n${author}`}
-      trailing={<Text variant="title">{formatSignedQuantity(movement.qty_delta)}</Text>}
+      trailing={<Text variant="title">{describeMovedQuantity(snapshot, movement)}</Text>}
       onPress={() => router.push(`/movements/${movement.id}`)}
     >
       {renderMovementBadges(entry)}

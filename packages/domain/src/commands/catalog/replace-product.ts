@@ -3,12 +3,10 @@ import { listBarcodes } from '../../codes/barcode-lookup';
 import type { CommandContext } from '../../decision/context';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import { mapLines } from '../../decision/guards';
-import { validatePackSize } from '../../orders/packs';
+import { convertPackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import type { Product, UnitConversion } from '../../rows/catalog';
-import type { ProductSupplier } from '../../rows/purchasing';
 import type { RowOverlay } from '../../rows/row-overlay';
-import { convertExactly } from '../../rows/unit-conversion';
 import { replaceBin } from '../bins/replace-bin';
 
 /** Gives `replacement` the barcodes of `product` that it lacks. A roll's barcode then stands for 100 ft. */
@@ -34,16 +32,6 @@ function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product):
   });
 }
 
-/** A pack that is no whole number of the new unit becomes unknown. */
-function copyProductSupplier(rows: RowOverlay, source: ProductSupplier, productId: string): void {
-  const packSize = source.pack_size && convertExactly(rows, source.pack_size, source.id, productId);
-  rows.putRow('product_suppliers', {
-    ...source,
-    id: productId,
-    pack_size: validatePackSize(packSize) ? null : packSize,
-  });
-}
-
 /** Moves the stock, levels, open order lines, barcodes and supplier of `product` to `replacement`, in its unit. */
 export function replaceProduct(
   context: CommandContext,
@@ -66,7 +54,10 @@ export function replaceProduct(
   });
   rows.putRow('products', replacement);
   moveBarcodes(rows, product, replacement);
-  if (productSupplier) copyProductSupplier(rows, productSupplier, replacement.id);
+  if (productSupplier) {
+    const pack_size = convertPackSize(rows, productSupplier.pack_size, productSupplier.id, replacement.id);
+    rows.putRow('product_suppliers', { ...productSupplier, id: replacement.id, pack_size });
+  }
   const bins = rows.findRows('bins', { product_id: product.id }).filter((bin) => bin.replaced_by === null);
   mapLines(bins, (bin) => replaceBin(context, bin, { product_id: replacement.id, code: bin.code }, reason));
 }

@@ -1,7 +1,7 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireLines, requireProduct, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { validatePackSize } from '../../orders/packs';
+import { convertPackSize, validatePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { LIMITS } from '../../primitives/limits';
 import { formatCount, trimToNull } from '../../primitives/text';
@@ -46,7 +46,7 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
         id,
         supplier_id,
         part_number: trimToNull(part_number),
-        pack_size,
+        pack_size: line.pack_size ? convertPackSize(context.rows, pack_size, line.product_id, id) : pack_size,
       });
     });
   },

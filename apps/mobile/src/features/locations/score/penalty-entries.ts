@@ -1,6 +1,5 @@
 import { FREE_REDUCTION_HOURS } from '@fti/domain/commands/corrections/correct-issue';
 import { formatMoney } from '@fti/domain/primitives/money';
-import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeProduct } from '@fti/domain/rows/descriptions';
@@ -14,6 +13,7 @@ import {
   type ReceiptRecord,
 } from '@fti/domain/score/records';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { describeMovedQuantity } from '@/shared/stock/movement-descriptions';
 
 /** A record that costs points, in the user's words. */
 export interface PenaltyEntry {
@@ -37,7 +37,7 @@ function describeAdjustment(
   currency: string,
 ): PenaltyEntry {
   const value = calculateAdjustmentValue(record);
-  const amount = `${formatSignedQuantity(record.qty_delta)}, worth ${formatMoney(value, currency)}`;
+  const amount = `${describeMovedQuantity(snapshot, record)}, worth ${formatMoney(value, currency)}`;
   const entry = {
     record,
     title: describeProduct(snapshot, record.product_id),

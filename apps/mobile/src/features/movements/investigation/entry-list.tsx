@@ -1,14 +1,18 @@
 import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
-import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
-import type { Organization } from '@fti/domain/rows/organization';
 import { DateTime } from 'luxon';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { describeMovedQuantity } from '@/shared/stock/movement-descriptions';
 import { renderMovementBadges } from '@/shared/stock/movement-list';
+import {
+  useHistoryTimeFormatter,
+  type HistoryTimeFormatter,
+} from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
@@ -19,31 +23,24 @@ import { VirtualList } from '@/ui/virtual-list';
 import type { InvestigationEntry } from './use-investigation';
 
 interface EntryItem extends InvestigationEntry {
-  /** In the organization's time zone, like the date filter. */
-  localTime: DateTime;
+  quantityText: string;
   productName: string;
   locationName: string;
   memberName: string;
   value: number;
 }
 
-function toEntryItem(snapshot: Snapshot, { time_zone }: Organization, entry: InvestigationEntry): EntryItem {
-  const { occurred_at, product_id, location_id, bin_id, member_id, qty_delta, unit_cost } = entry.movement;
+function toEntryItem(snapshot: Snapshot, entry: InvestigationEntry): EntryItem {
+  const { product_id, location_id, bin_id, member_id, qty_delta, unit_cost } = entry.movement;
   const shelfCode = entry.balance !== undefined && snapshot.getRow('bins', bin_id)?.code;
   return {
     ...entry,
-    localTime: DateTime.fromISO(occurred_at, { zone: time_zone }),
+    quantityText: describeMovedQuantity(snapshot, entry.movement),
     productName: describeProduct(snapshot, product_id),
     locationName: joinDetails(describeLocation(snapshot, location_id), shelfCode),
     memberName: getMemberName(snapshot, member_id),
     value: calculateValue(qty_delta, unit_cost).toNumber(),
   };
-}
-
-/** Names the zone when it differs from the device's, in which other screens show times. */
-function formatLocalTime(localTime: DateTime, format: Intl.DateTimeFormatOptions): string {
-  const isDeviceOffset = localTime.offset === localTime.toLocal().offset;
-  return localTime.toLocaleString(isDeviceOffset ? format : { ...format, timeZoneName: 'short' });
 }
 
 function renderBadges(item: EntryItem): ReactNode[] {
@@ -61,16 +58,20 @@ const BALANCE_COLUMN: TableColumn<EntryItem> = {
   render: ({ balance = 0 }) => <Text variant="label">{formatQuantity(balance)}</Text>,
 };
 
-function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryItem>[] {
+function listColumns(
+  currency: string,
+  formatTime: HistoryTimeFormatter,
+  hasBalances: boolean,
+): TableColumn<EntryItem>[] {
   return [
     {
       title: 'When',
       weight: 1.1,
-      getValue: ({ localTime }) => localTime.toMillis(),
-      render: ({ localTime }) => (
+      getValue: ({ movement }) => movement.occurred_at,
+      render: ({ movement }) => (
         <TwoLineCell
-          text={localTime.toLocaleString(DateTime.DATE_MED)}
-          detail={formatLocalTime(localTime, DateTime.TIME_SIMPLE)}
+          text={formatTime(movement.occurred_at, DateTime.DATE_MED)}
+          detail={formatTime(movement.occurred_at, DateTime.TIME_SIMPLE)}
         />
       ),
     },
@@ -92,10 +93,10 @@ function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryI
     },
     {
       title: 'Qty',
-      weight: 0.5,
+      weight: 0.8,
       isNumeric: true,
       getValue: ({ movement }) => movement.qty_delta,
-      render: ({ movement }) => formatSignedQuantity(movement.qty_delta),
+      render: ({ quantityText }) => quantityText,
     },
     {
       title: 'Value',
@@ -119,10 +120,8 @@ interface EntryListProps {
 export function EntryList({ entries, layout, selectedId, onSelect, empty }: EntryListProps): ReactNode {
   const snapshot = useSnapshot();
   const organization = useOrganization();
-  const items = useMemo(
-    () => entries.map((entry) => toEntryItem(snapshot, organization, entry)),
-    [snapshot, organization, entries],
-  );
+  const formatTime = useHistoryTimeFormatter();
+  const items = useMemo(() => entries.map((entry) => toEntryItem(snapshot, entry)), [snapshot, entries]);
   const listProps = { items, empty, getKey: ({ movement }: EntryItem) => movement.id };
 
   function renderRow(item: EntryItem): ReactElement {
@@ -135,8 +134,8 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
     return (
       <ListRow
         title={item.productName}
-        subtitle={`${item.description}\n${origin}\n${formatLocalTime(item.localTime, DateTime.DATETIME_MED)}`}
-        trailing={<Figure value={formatSignedQuantity(movement.qty_delta)} label={figureLabel} />}
+        subtitle={`${item.description}\n${origin}\n${formatTime(movement.occurred_at)}`}
+        trailing={<Figure value={item.quantityText} label={figureLabel} />}
         isSelected={movement.id === selectedId}
         onPress={() => onSelect(movement.id)}
       >
@@ -150,7 +149,8 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
     <DataTable
       {...listProps}
       label="Movements"
-      columns={listColumns(organization.currency, entries[0]?.balance !== undefined)}
+      isPresorted
+      columns={listColumns(organization.currency, formatTime, entries[0]?.balance !== undefined)}
       selectedKey={selectedId}
       onPressItem={({ movement }) => onSelect(movement.id)}
     />

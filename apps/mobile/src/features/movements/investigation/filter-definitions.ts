@@ -2,6 +2,7 @@ import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
 import { formatLocalDate, formatPeriod, isLocalDate } from '@fti/domain/reports/period';
 import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import { MOVEMENT_TYPE_LABELS } from '@fti/domain/rows/stock';
+import type { FindingKind } from '@fti/domain/wire/fleet';
 import { MISSING_VALUE, type MovementFilter, type MovementTypeFilter } from '@fti/domain/wire/history';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -12,6 +13,13 @@ export const TYPE_FILTER_LABELS: Record<MovementTypeFilter, string> = {
   finds: 'Finds',
   ...MOVEMENT_TYPE_LABELS,
   transfers: 'Transferred in or out',
+};
+
+/** The findings on Home that consist of movements. */
+const FINDING_LABELS: Partial<Record<FindingKind, string>> = {
+  issues_without_property: 'Recent issues with no property',
+  large_adjustments: 'Large adjustments to review',
+  large_drop_offs: 'Large drop-offs to count',
 };
 
 /** The filters that have a picker. */
@@ -36,14 +44,23 @@ function describeDates({ from, to }: MovementFilter): string | undefined {
   return to && `Until ${formatLocalDate(to)}`;
 }
 
-/** Only a link from a movement or a report sets these. */
+/** Only a link from a movement, a report or Home sets these. */
 export const LINK_FILTERS: FilterDefinition<string>[] = [
   {
     name: 'Bin',
     fields: ['bin_id'],
     describeValue: ({ bin_id }, snapshot) => bin_id && describeBin(snapshot, bin_id),
   },
-  { name: 'Vendor', fields: ['vendor'], describeValue: ({ vendor }) => vendor },
+  {
+    name: 'Vendor',
+    fields: ['vendor'],
+    describeValue: ({ vendor }) => (vendor === MISSING_VALUE ? 'No vendor' : vendor),
+  },
+  {
+    name: 'Attention',
+    fields: ['finding'],
+    describeValue: ({ finding }) => finding && FINDING_LABELS[finding],
+  },
   { name: 'Reason', fields: ['reason'], describeValue: ({ reason }) => reason && capitalizeText(reason) },
 ];
 
@@ -72,7 +89,8 @@ export const PICKER_FILTERS: FilterDefinition<FilterName>[] = [
   {
     name: 'Job',
     fields: ['job_number'],
-    describeValue: ({ job_number }) => job_number && `Job ${job_number}`,
+    describeValue: ({ job_number }) =>
+      job_number === MISSING_VALUE ? 'No job number' : job_number && `Job ${job_number}`,
   },
   { name: 'Type', fields: ['type'], describeValue: ({ type }) => type && TYPE_FILTER_LABELS[type] },
   { name: 'Dates', fields: ['from', 'to'], describeValue: describeDates },
@@ -89,6 +107,7 @@ export function buildClearedFields(fields: (keyof MovementFilter)[]): MovementFi
 export function parseFilter(params: Partial<Record<string, string>>): MovementFilter {
   const isValid = (field: keyof MovementFilter, value: string): boolean => {
     if (field === 'from' || field === 'to') return isLocalDate(value);
+    if (field === 'finding') return Object.keys(FINDING_LABELS).includes(value);
     return field !== 'type' || Object.keys(TYPE_FILTER_LABELS).includes(value);
   };
   return Object.fromEntries(

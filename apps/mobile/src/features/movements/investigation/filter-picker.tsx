@@ -95,7 +95,7 @@ function OptionPicker({
 }
 
 function JobSheet({ filter, onChange, onClose }: PickerProps): ReactNode {
-  const [text, setText] = useState(filter.job_number ?? '');
+  const [text, setText] = useState(filter.job_number === MISSING_VALUE ? '' : (filter.job_number ?? ''));
   const jobNumber = normalizeJobNumber(text) ?? undefined;
 
   function applyJobNumber(): void {

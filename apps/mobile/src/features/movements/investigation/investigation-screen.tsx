@@ -1,4 +1,3 @@
-import { formatCount } from '@fti/domain/primitives/text';
 import { selectsBins, type MovementFilter } from '@fti/domain/wire/history';
 import { router, useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -8,20 +7,19 @@ import { useWindowDimensions } from 'react-native';
 import { DownloadAction } from '@/shared/download-action';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Divider, Row } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
+import { Divider } from '@/ui/layout';
 import { Pane } from '@/ui/pane';
 import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { SidePaneLayout } from '@/ui/side-pane';
-import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { MovementPane } from '../movement-screen';
 import { EntryList } from './entry-list';
 import { FilterChips } from './filter-chips';
 import { buildClearedFields, FILTER_FIELDS, parseFilter } from './filter-definitions';
-import { useInvestigation, type Investigation } from './use-investigation';
+import { TotalsFooter } from './totals-footer';
+import { useInvestigation } from './use-investigation';
 
 /** `selected` is the id of the movement that is open beside the table. */
 type InvestigationParams = Partial<Record<keyof MovementFilter | 'selected', string>>;
@@ -48,30 +46,6 @@ function NoMovementsState({ filter }: { filter: MovementFilter }): ReactNode {
         onPress={() => changeFilter(buildClearedFields(FILTER_FIELDS))}
       />
     </EmptyState>
-  );
-}
-
-function PagingFooter({ data: entries = [], error, isLoadingMore, loadMore }: Investigation): ReactNode {
-  return (
-    <>
-      <ErrorNotice message={error} />
-      <Row justify="space-between">
-        <Text variant="detail" color="muted">
-          {loadMore
-            ? `The latest ${entries.length.toLocaleString()}`
-            : formatCount(entries.length, 'movement')}
-        </Text>
-        {loadMore && (
-          <Button
-            label="Show older"
-            variant="secondary"
-            shape="compact"
-            isBusy={isLoadingMore}
-            onPress={loadMore}
-          />
-        )}
-      </Row>
-    </>
   );
 }
 
@@ -110,7 +84,7 @@ export function InvestigationScreen(): ReactNode {
         onClose={() => router.setParams({ selected: undefined })}
       >
         {entries ? (
-          <Pane footer={entries.length > 0 && <PagingFooter {...investigation} />}>
+          <Pane footer={entries.length > 0 && <TotalsFooter filter={filter} investigation={investigation} />}>
             <EntryList
               key={JSON.stringify(filter)}
               entries={entries}

@@ -1,10 +1,11 @@
-import type { InvestigationPage, MovementFilter } from '@fti/domain/wire/history';
+import type { InvestigationPage, MovementFilter, MovementSort } from '@fti/domain/wire/history';
 import { useMemo } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { toPagedServerQuery, useServerPages, type PagedServerQuery } from '@/data/hooks/use-server-query';
 import { mergeServerRows, toMovementEntry, type MovementEntry } from '@/data/queries/movements';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { describeMovementDetails } from '@/shared/stock/movement-list';
+import { useSortOrder } from '@/ui/use-sort-order';
 
 export interface InvestigationEntry extends MovementEntry {
   description: string;
@@ -13,7 +14,16 @@ export interface InvestigationEntry extends MovementEntry {
   balance: number | undefined;
 }
 
-/** Newest first. */
+/** By the title of the table's column. */
+const SORTS_BY_TITLE = new Map<string | undefined, MovementSort>([
+  ['When', 'time'],
+  ['Part', 'part'],
+  ['Location', 'location'],
+  ['Qty', 'quantity'],
+  ['Value', 'value'],
+]);
+
+/** In the table's sort order, or else newest first. */
 export type Investigation = PagedServerQuery<InvestigationEntry>;
 
 function listEntries(snapshot: Snapshot, page: InvestigationPage): InvestigationEntry[] {
@@ -37,7 +47,10 @@ function listEntries(snapshot: Snapshot, page: InvestigationPage): Investigation
 /** Reads the organization's movements that match `filter` from the server, a page at a time. */
 export function useInvestigation(filter: MovementFilter): Investigation {
   const snapshot = useSnapshot();
-  const result = useServerPages<InvestigationPage>('/api/investigation', { ...filter });
+  const sortOrder = useSortOrder();
+  const sort = SORTS_BY_TITLE.get(sortOrder?.title);
+  const query = { ...filter, sort, direction: sort && sortOrder?.direction };
+  const result = useServerPages<InvestigationPage>('/api/investigation', query);
   const entries = useMemo(
     () => result.data?.pages.flatMap((page) => listEntries(snapshot, page)),
     [snapshot, result.data],

@@ -20,8 +20,10 @@ import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { ProductChangesRow } from '../changes/product-changes-row';
 
 function BinSummary({ view: { bin, product, isPending } }: { view: BinView }): ReactNode {
+  const isManager = useSnapshot().actor.role === 'manager';
   return (
     <>
       <Column padding="lg" gap="lg">
@@ -46,6 +48,7 @@ function BinSummary({ view: { bin, product, isPending } }: { view: BinView }): R
               { label: 'Maximum', value: bin.max_level === null ? 'None' : formatQuantity(bin.max_level) },
             ]}
           />
+          {isManager && <ProductChangesRow productId={product.id} />}
         </RowGroup>
         <Text variant="overline" color="muted" role="heading" aria-level={2}>
           Movements
