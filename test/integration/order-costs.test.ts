@@ -147,6 +147,24 @@ test("a merge into a part of another cost keeps a sent order's value", async ({ 
   expect(await getShownValue(organization, line)).toBe(56.25);
 });
 
+test("an order's value equals its purchase order's total of rounded lines", async ({ organization }) => {
+  const parts = [];
+  for (const name of ['Screw', 'Washer'])
+    parts.push({ product_id: await organization.createProduct({ name, unit_cost: 0.125 }) });
+  const lines = await createApprovedLines(
+    organization,
+    parts.map((part) => ({ ...part, qty: 1 })),
+  );
+
+  await organization.manager.applyCommand(
+    buildPurchaseOrder(await createSupplier(organization, parts), lines),
+  );
+
+  const { snapshot } = await createSyncedDevice(organization.manager);
+  expect(snapshot.listRows('purchase_orders')).toMatchObject([{ total: 0.26 }]);
+  expect(calculateOrderValue(snapshot, snapshot.listRows('order_lines'))).toBe(0.26);
+});
+
 test('a delivery is posted at the ordered cost', async ({ organization, bin }) => {
   const [line] = await createSentOrder(organization, [bin], 25);
   await changeCost(organization, bin);

@@ -1,4 +1,4 @@
-import { calculateValue, sumValues } from '../primitives/money';
+import { calculateAmount, sumValues } from '../primitives/money';
 import { sumQuantities } from '../primitives/quantity';
 import type { OrderLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
@@ -28,9 +28,8 @@ export function getLineUnitCost(rows: RowReader, line: OrderLine): number {
   return line.unit_cost ?? getSameUnitProduct(rows, line.product_id)?.unit_cost ?? 0;
 }
 
-/** Returns the value of the ordered quantities. */
+/** Returns the value of the ordered quantities. Each line is rounded as a purchase order prints it. */
 export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number {
-  return sumValues(
-    lines.map((line) => calculateValue(line.qty_ordered, getLineUnitCost(rows, line))),
-  ).toNumber();
+  const amounts = lines.map((line) => calculateAmount(line.qty_ordered, getLineUnitCost(rows, line)));
+  return sumValues(amounts).toNumber();
 }

@@ -24,3 +24,8 @@ export function needsProposalLine(rows: RowReader, bin: Bin): boolean {
 export function findProposal(rows: RowReader, locationId: string): Order | undefined {
   return rows.findRows('orders', { location_id: locationId, status: 'proposed' })[0];
 }
+
+export function isProposalLine(rows: RowReader, lineId: string): boolean {
+  const line = rows.getRow('order_lines', lineId);
+  return line !== undefined && rows.getRow('orders', line.order_id)?.status === 'proposed';
+}

@@ -33,6 +33,17 @@ export function buildRestockBasis(bin: Bin, onOrderQuantity: number): RestockBas
   return { product_id, supply_qty: addQuantities(bin.quantity, onOrderQuantity), min_level, max_level };
 }
 
+/** Returns the basis of a line that is split off `line`, which keeps `quantity`. */
+export function addToBasisSupply(
+  rows: RowReader,
+  { basis, product_id }: OrderLine,
+  quantity: number,
+): RestockBasis | null {
+  if (!basis) return null;
+  const addedQuantity = convertQuantity(rows, quantity, product_id, basis.product_id);
+  return { ...basis, supply_qty: addQuantities(basis.supply_qty, addedQuantity) };
+}
+
 /** Whether the line is proposed, or approved and on neither a purchase order nor a pick list. */
 function isWaitingLine(rows: RowReader, line: OrderLine): boolean {
   const order = rows.getRow('orders', line.order_id);

@@ -1,3 +1,4 @@
+import { isProposalLine } from '@fti/domain/orders/restock';
 import { buildLineRevision, type LineRevision, type StaleLine } from '@fti/domain/orders/stale-lines';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
@@ -8,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -29,6 +31,10 @@ export function describeStaleCount(staleCount: number): string {
   return `${formatCount(staleCount, 'line is', 'lines are')} out of date`;
 }
 
+function canReviseLine(snapshot: Snapshot, { line }: StaleLine): boolean {
+  return snapshot.actor.role === 'manager' || isProposalLine(snapshot, line.id);
+}
+
 function useReviseLines(): Action<[LineRevision[], string]> {
   const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
@@ -41,8 +47,12 @@ function useReviseLines(): Action<[LineRevision[], string]> {
 /** Says why a line is out of date, and updates, removes or keeps it in one tap. */
 export function StaleLineNotice({ staleLine }: { staleLine: StaleLine }): ReactNode {
   const { line, neededQuantity } = staleLine;
-  const productName = describeProduct(useSnapshot(), line.product_id);
+  const snapshot = useSnapshot();
   const revision = useReviseLines();
+  const title = describeStaleCause(staleLine);
+  if (!canReviseLine(snapshot, staleLine))
+    return <Notice tone="warning" title={title} message="A manager can still change it." />;
+  const productName = describeProduct(snapshot, line.product_id);
   const choices = [
     neededQuantity === 0
       ? { label: 'Remove', qty: 0, verb: 'Removed' }
@@ -50,7 +60,7 @@ export function StaleLineNotice({ staleLine }: { staleLine: StaleLine }): ReactN
     { label: `Keep ${formatQuantity(line.qty_ordered)}`, qty: line.qty_ordered, verb: 'Kept' },
   ];
   return (
-    <Notice tone="warning" title={describeStaleCause(staleLine)}>
+    <Notice tone="warning" title={title}>
       <Row align="stretch">
         {choices.map(({ label, qty, verb }) => (
           <Button
@@ -71,8 +81,9 @@ export function StaleLineNotice({ staleLine }: { staleLine: StaleLine }): ReactN
 
 /** Counts the lines that are out of date, and gives each the quantity that its bin needs in one tap. */
 export function StaleLinesSummary({ staleLines }: { staleLines: StaleLine[] }): ReactNode {
+  const snapshot = useSnapshot();
   const revision = useReviseLines();
-  if (staleLines.length === 0) return null;
+  if (!staleLines.some((staleLine) => canReviseLine(snapshot, staleLine))) return null;
   const revisions = staleLines
     .slice(0, LIMITS.linesPerCommand)
     .map((staleLine) => buildLineRevision(staleLine, staleLine.neededQuantity));
@@ -84,8 +95,8 @@ export function StaleLinesSummary({ staleLines }: { staleLines: StaleLine[] }): 
       title={describeStaleCount(staleLines.length)}
       message={
         removalCount > 0
-          ? `Updating orders what each bin needs now, and removes ${formatCount(removalCount, 'line')}.`
-          : 'Updating orders what each bin needs now.'
+          ? `Update to what each bin needs now. That removes ${formatCount(removalCount, 'line')}.`
+          : 'Update to what each bin needs now.'
       }
     >
       <Button

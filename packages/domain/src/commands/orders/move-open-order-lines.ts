@@ -62,7 +62,8 @@ export function moveOrderLine(context: CommandContext, line: OrderLine, toBin: B
   const targetLines = findOpenBinLines(rows, toBin.id).filter(({ id }) => id !== line.id);
   const sameOrderLine = targetLines.find(({ order_id }) => order_id === line.order_id);
   if (sameOrderLine && rows.getRow('orders', line.order_id)?.status === 'proposed') {
-    increaseOrderLine(context, sameOrderLine, convertedQuantity);
+    // Nobody chose the sum. Without a `basis`, it is flagged if it exceeds the bin's need.
+    increaseOrderLine(context, { ...sameOrderLine, basis: null }, convertedQuantity);
     removeOrderLine(context, line);
     return;
   }

@@ -3,6 +3,7 @@ import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireDistinctLines, requireLines, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
+import { addToBasisSupply } from '../../orders/stale-lines';
 import { groupByKey } from '../../primitives/group-by-key';
 import { deriveId } from '../../primitives/ids';
 import { subtractQuantities } from '../../primitives/quantity';
@@ -43,11 +44,8 @@ function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: 
     rows.putRow('order_lines', { ...line, order_id: orderId, unit_cost: null });
     return;
   }
-  rows.putRow('order_lines', {
-    ...line,
-    qty_ordered: subtractQuantities(line.qty_ordered, qty),
-    reserves_bin: false,
-  });
+  const listedQuantity = subtractQuantities(line.qty_ordered, qty);
+  rows.putRow('order_lines', { ...line, qty_ordered: listedQuantity, reserves_bin: false });
   rows.putRow('order_lines', {
     ...line,
     id: deriveId(orderId, line.id),
@@ -55,6 +53,7 @@ function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: 
     qty_ordered: qty,
     qty_received: 0,
     unit_cost: null,
+    basis: addToBasisSupply(rows, line, listedQuantity),
   });
 }
 

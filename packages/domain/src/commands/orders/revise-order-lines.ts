@@ -12,19 +12,14 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { findOpenBinLines } from '../../orders/order-lines';
+import { isProposalLine } from '../../orders/restock';
 import type { LineRevision } from '../../orders/stale-lines';
 import { formatCount } from '../../primitives/text';
 import { describeBinProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
-import type { RowReader } from '../../rows/row-store';
 import { requireUnplacedOrder } from './order-guards';
 import { findEditableLine } from './proposal-lines';
 import { removeOrderLines } from './remove-order-lines';
-
-function isProposalLine(rows: RowReader, lineId: string): boolean {
-  const line = rows.getRow('order_lines', lineId);
-  return line !== undefined && rows.getRow('orders', line.order_id)?.status === 'proposed';
-}
 
 /** Returns the named line if a manager revises an approved one, or else the bin's line on the proposal. */
 function findRevisedLine(
