@@ -68,7 +68,7 @@ function EditBinForm({ view: { bin, product, location } }: { view: BinView }): R
         message={
           bin.archived
             ? 'It is counted and restocked again.'
-            : 'It is no longer counted or restocked. It comes back if stock arrives for it.'
+            : 'It is no longer counted or restocked, and leaves any order that has not been sent. It comes back if stock arrives for it.'
         }
         successMessage={`${bin.archived ? 'Restored' : 'Archived'} the bin of ${product.name}`}
         blockedReason={bin.quantity > 0 ? 'A bin with stock cannot be archived' : undefined}
