@@ -207,7 +207,7 @@ test('a correction of a merged part puts the stock back on the part that remains
   expect(await organization.getQuantity(remainingBin)).toBe(15);
 });
 
-test('a manager applies an issue from a reassigned van and then its undo', async ({ organization }) => {
+test('a manager applies an issue from a reassigned van together with its undo', async ({ organization }) => {
   const bin = await organization.createBin({ quantity: 5 });
   const device = await createSyncedDevice(organization.technician);
   const issueId = randomUUID();
@@ -224,11 +224,8 @@ test('a manager applies an issue from a reassigned van and then its undo', async
   });
   await device.synchronize();
 
-  const results = await organization.manager.pushCommands([applyUndo, applyIssue, applyUndo]);
+  const results = await organization.manager.pushCommands([applyUndo, applyIssue]);
 
-  expect(results).toMatchObject([
-    { reason: 'Apply the issue before its correction' },
-    { status: 'applied' },
-    { status: 'applied' },
-  ]);
+  expect(results).toMatchObject([{ reason: 'Apply the issue before its correction' }, { status: 'applied' }]);
+  expect((await organization.getRow('issues', issueId)).undone_at).not.toBeNull();
 });

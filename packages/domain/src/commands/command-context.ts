@@ -9,8 +9,12 @@ export interface CommandEnvelope extends AlreadyCountedFields {
   occurred_at: Timestamp;
   /** The server's time at the device's last pull. Clock correction never dates the command earlier. */
   not_before?: Timestamp;
-  /** The rejected command that this one replaces. */
+  /** The rejected command that this one replaces, and from which it is dated. */
   replaces_client_id?: string;
+  /** The bins of the replaced command's lines that this one leaves for later. Those lines stay flagged. */
+  withheld_bin_ids?: string[];
+  /** The command as its device described it. After a reassignment, the device lacks the rows to do so again. */
+  description?: string;
 }
 
 export type DecisionOptions = Pick<

@@ -1,7 +1,7 @@
 import type { CommandDefinition } from '../decision/definition';
 import { requireAccess } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
-import type { CommandResult } from '../rows/command-results';
+import { LIMITS } from '../primitives/limits';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import { barcodeCommands } from './barcodes';
@@ -14,8 +14,9 @@ import { locationCommands } from './locations';
 import { orderCommands } from './orders';
 import { receiptCommands } from './receipts';
 import { defineApplyRejection } from './rejections/apply-rejection';
+import { decideBackdated } from './rejections/decide-backdated';
 import { discardRejection } from './rejections/discard-rejection';
-import { resolveOwnRejection } from './rejections/resolve-rejection';
+import { claimReplacedWork } from './rejections/resolve-rejection';
 import { reviewCommands } from './reviews';
 import { stockCommands } from './stock';
 import { supplierCommands } from './suppliers';
@@ -67,7 +68,14 @@ export function needsConnection(command: CommandBody, rows: RowReader): boolean 
 
 /** Returns `command` as a device with `rows` queues it. */
 export function prepareCommand(command: Command, rows: RowReader): Command {
-  return { ...command, ...getCommandDefinition(command.kind).prepare?.(command, rows) };
+  const definition = getCommandDefinition(command.kind);
+  const description = definition.describe(command, rows);
+  return {
+    ...command,
+    ...definition.prepare?.(command, rows),
+    // The server would refuse the whole command for a longer description.
+    description: description.length <= LIMITS.noteLength ? description : undefined,
+  };
 }
 
 /** Decides `command` against `rows` without modifying them. Devices and the server both call this. */
@@ -75,9 +83,10 @@ export function decideCommand(command: Command, rows: RowReader, options: Decisi
   const context = createCommandContext(command, new RowOverlay(rows), options);
   const definition = getCommandDefinition(command.kind);
   try {
-    if (command.replaces_client_id) resolveOwnRejection(context, command.replaces_client_id, 'replaced');
+    const replacedWork = claimReplacedWork(context, command);
     requireAccess(context, definition.access);
-    definition.decide(command, context);
+    if (replacedWork) decideBackdated(definition, command, context, replacedWork);
+    else definition.decide(command, context);
     return { changes: context.rows.changes };
   } catch (error) {
     if (error instanceof Rejection) return { rejection: error };
@@ -89,11 +98,4 @@ export function describeCommand(command: CommandBody, rows: RowReader): string {
   // An outbox outlives the rollback of a release.
   if (!COMMAND_KINDS.includes(command.kind)) return 'A change made in a newer version';
   return getCommandDefinition(command.kind).describe(command, rows);
-}
-
-/** Returns the command of a rejection, unless it was malformed or this release does not know its kind. */
-export function parseRejectedCommand(result: CommandResult): Command | undefined {
-  if (!result.is_well_formed || result.command_json === null) return undefined;
-  const command = JSON.parse(result.command_json) as Command;
-  return COMMAND_KINDS.includes(command.kind) ? command : undefined;
 }

@@ -18,12 +18,19 @@ export const SYSTEM_ACTOR: Actor = {
   isAdmin: false,
 };
 
+interface Resend {
+  /** When the resend itself was entered, after clock correction. */
+  enteredAt: Timestamp;
+  /** The bins that the rejected command named. */
+  binIds: ReadonlySet<string>;
+}
+
 export interface CommandContext {
   /** Reads include this command's earlier writes. A rejection discards all of its writes. */
   rows: RowOverlay;
   actor: Actor;
   clientId: string;
-  /** When the command happened, after clock correction. */
+  /** When the command happened, after clock correction. For a resend, when the rejected command did. */
   occurredAt: Timestamp;
   /** When the server got the command. In a prediction it equals `occurredAt`. */
   receivedAt: Timestamp;
@@ -31,6 +38,8 @@ export interface CommandContext {
   clockOffsetMs: number;
   /** By current bin id: the earliest count that has already found this command's effect on the bin. */
   alreadyCounted: ReadonlyMap<string, Pick<CountReference, 'bin_id' | 'counted_at'>>;
+  /** Set when the command records the work of a rejected one. */
+  resend?: Resend;
   isPrediction: boolean;
   /** Set while the sender waits for the server's decision. A queued or resent command never has it. */
   isInteractive?: boolean;

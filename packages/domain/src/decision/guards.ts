@@ -60,23 +60,29 @@ export function canAccessLocation(actor: Actor, location: Location): boolean {
   return location.assigned_member_ids.includes(actor.memberId);
 }
 
-export function requireLocation({ rows, actor }: CommandContext, locationId: string): Location {
+/** Returns undefined both for an unknown location and for one that the actor cannot access. */
+export function findAccessibleLocation(
+  { rows, actor }: CommandContext,
+  locationId: string,
+): Location | undefined {
   const location = rows.getRow('locations', locationId);
-  if (!location || !canAccessLocation(actor, location)) {
-    throw new Rejection('location_unavailable', 'That location is not assigned to you');
-  }
+  return location && canAccessLocation(actor, location) ? location : undefined;
+}
+
+export function requireLocation(context: CommandContext, locationId: string): Location {
+  const location = findAccessibleLocation(context, locationId);
+  if (!location) throw new Rejection('location_unavailable', 'That location is not assigned to you');
   return location;
 }
 
 /** Returns undefined both for an unknown row and for one in a location that the actor cannot access. */
-export function findAccessibleRow<Table extends 'issues' | 'orders' | 'receipts'>(
-  { rows, actor }: CommandContext,
+export function findAccessibleRow<Table extends 'issues' | 'movements' | 'orders' | 'receipts'>(
+  context: CommandContext,
   table: Table,
   id: string,
 ): Tables[Table] | undefined {
-  const row = rows.getRow(table, id);
-  const location = row && rows.getRow('locations', row.location_id);
-  return location && canAccessLocation(actor, location) ? row : undefined;
+  const row = context.rows.getRow(table, id);
+  return row && findAccessibleLocation(context, row.location_id) ? row : undefined;
 }
 
 /** Returns the bin as named, replaced or not. An unknown bin and an unassigned one get the same rejection. */

@@ -1,4 +1,5 @@
-import { parseRejectedCommand, type Command } from '../commands/registry';
+import type { Command } from '../commands/registry';
+import { getRejectedWork, isPartOfTarget } from '../commands/rejections/rejected-work';
 import type { BinLine } from '../commands/stock/source-lines';
 import { calculateValue, sumValues } from '../primitives/money';
 import { addDuration, type Timestamp } from '../primitives/time';
@@ -57,7 +58,7 @@ function listStockLines(command: Command | undefined): BinLine[] {
 }
 
 function buildRejectionRecord(rows: FleetRows, result: CommandResult): AttentionRecord {
-  const values = listStockLines(parseRejectedCommand(result)).map(({ bin_id, qty }) => {
+  const values = listStockLines(getRejectedWork(rows, result).command).map(({ bin_id, qty }) => {
     const bin = rows.getRow('bins', bin_id);
     const product = bin && getCurrentRow(rows, 'products', bin.product_id);
     return calculateValue(qty, product?.unit_cost ?? 0).abs();
@@ -73,7 +74,7 @@ function buildRejectionRecord(rows: FleetRows, result: CommandResult): Attention
 function listRejectionItems(rows: FleetRows): AttentionItem[] {
   const records = rows
     .findRows('command_results', { status: 'rejected' })
-    .filter((result) => result.resolved_at === null)
+    .filter((result) => result.resolved_at === null && !isPartOfTarget(rows, result))
     .map((result) => buildRejectionRecord(rows, result));
   return groupRecords('rejected_changes', records);
 }

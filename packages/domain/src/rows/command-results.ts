@@ -26,7 +26,14 @@ export interface CommandResult {
   command_json: string | null;
   /** Whether `command_json` passed its schema. */
   is_well_formed: boolean;
+  /** On a rejected correction, undo or confirmation: the rejected command that it would have changed. */
+  amends_client_id: string | null;
+  /** When the command was entered, after clock correction. */
   occurred_at: Timestamp;
+  /** On a rejected replacement: when the work that it replaces happened. */
+  original_occurred_at: Timestamp | null;
+  /** On a rejected replacement: when a correction last lowered a quantity of that work. */
+  reduced_at: Timestamp | null;
   received_at: Timestamp;
   resolution: Resolution | null;
   /** Null only for a rejection that still needs attention. */

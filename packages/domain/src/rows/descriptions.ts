@@ -18,11 +18,19 @@ export function describeLocation(rows: RowReader, locationId: string): string {
   return rows.getRow('locations', locationId)?.name ?? 'a location';
 }
 
+type DescribedLine = { bin_id: string; product_id?: string; qty: number };
+
+/** For example "2 × 1/2 in. PEX elbow". */
+export function describeBinLine(rows: RowReader, { bin_id, product_id, qty }: DescribedLine): string {
+  const name = product_id ? describeProduct(rows, product_id) : describeBinProduct(rows, bin_id);
+  return `${formatQuantity(qty)} × ${name}`;
+}
+
 /** For example "2 × 1/2 in. PEX elbow and 3 more". */
-export function describeBinLines(rows: RowReader, lines: readonly { bin_id: string; qty: number }[]): string {
+export function describeBinLines(rows: RowReader, lines: readonly DescribedLine[]): string {
   const [firstLine] = lines;
   if (!firstLine) return 'no parts';
-  const description = `${formatQuantity(firstLine.qty)} × ${describeBinProduct(rows, firstLine.bin_id)}`;
+  const description = describeBinLine(rows, firstLine);
   return lines.length === 1 ? description : `${description} and ${lines.length - 1} more`;
 }
 

@@ -6,7 +6,12 @@ import { correctTimestamps, type ClockCorrection } from './clock-correction';
 import type { OutboxEntry, OutboxUpdates } from './outbox-entries';
 
 function serializePayload(command: Command): string {
-  return JSON.stringify({ ...command, occurred_at: undefined, not_before: undefined });
+  return JSON.stringify({
+    ...command,
+    occurred_at: undefined,
+    not_before: undefined,
+    description: undefined,
+  });
 }
 
 /** The commands that this device has recorded, until a week after the server has settled them. */

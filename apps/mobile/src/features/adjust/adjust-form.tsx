@@ -1,6 +1,6 @@
 import { DEFAULT_SHELF_CODE } from '@fti/domain/codes/shelf-code';
+import type { Command } from '@fti/domain/commands/registry';
 import { deriveNewBinId } from '@fti/domain/ledger/bins';
-import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { deriveId } from '@fti/domain/primitives/ids';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
@@ -14,7 +14,9 @@ import type { CommandInput } from '@/data/client';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { calculateMaxTake } from '@/shared/stock/allocate-quantity';
 import { ClearFormButton } from '@/shared/stock/clear-form-button';
+import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
@@ -48,7 +50,8 @@ interface AdjustFormProps {
   /** Undefined when the part is found in a location that has no bin for it. */
   bin: Bin | undefined;
   createInitialValues: (savedValues: AdjustValues | undefined) => AdjustValues;
-  replacesClientId: string | undefined;
+  /** The rejected adjustment that this one replaces. */
+  rejected: Command | undefined;
 }
 
 export function AdjustForm({
@@ -56,7 +59,7 @@ export function AdjustForm({
   product,
   bin,
   createInitialValues,
-  replacesClientId,
+  rejected,
 }: AdjustFormProps): ReactNode {
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
@@ -65,14 +68,15 @@ export function AdjustForm({
   const binId =
     bin?.id ?? deriveNewBinId(snapshot, { location_id: location.id, product_id: product.id, code });
   const { values, setValue, resetValues, draft, submit } = useDraftForm({
-    draftKey: `adjust.${replacesClientId ?? binId}`,
+    draftKey: `adjust.${rejected?.client_id ?? binId}`,
     createInitialValues,
     validate: (submittedValues) => validateAdjustment(submittedValues, availableQuantity),
     onSubmit: queueAdjustment,
   });
   const qtyDelta = getQuantityDelta(values);
   const onHand = bin?.quantity ?? 0;
-  const availableQuantity: number = bin ? calculateTakeableQuantity(snapshot, bin) : 0;
+  const backdatedTo = rejected?.occurred_at ?? null;
+  const availableQuantity: number = bin ? calculateMaxTake(snapshot, bin, backdatedTo) : 0;
 
   async function queueAdjustment({ reason, note }: AdjustValues): Promise<void> {
     const addBin: CommandInput = {
@@ -85,7 +89,7 @@ export function AdjustForm({
     const adjust: CommandInput = {
       kind: 'adjust',
       client_id: draft.clientId,
-      replaces_client_id: replacesClientId,
+      replaces_client_id: rejected?.client_id,
       bin_id: binId,
       qty_delta: qtyDelta,
       reason: reason ?? 'other',
@@ -127,7 +131,7 @@ export function AdjustForm({
   return (
     <Screen
       title="Manual Adjust"
-      subtitle={location.name}
+      subtitle={addBackdatedTime(location.name, backdatedTo)}
       headerAction={
         !isBlankAdjustment(values) && <ClearFormButton onClear={() => resetValues(BLANK_ADJUST_VALUES)} />
       }

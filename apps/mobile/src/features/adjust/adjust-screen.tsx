@@ -14,16 +14,12 @@ type AdjustParams = Partial<Record<'bin' | 'location' | 'product' | 'replaces' |
 
 export function AdjustScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const {
-    bin: binId = '',
-    location: locationId = '',
-    product: productId = '',
-    replaces,
-    found = '',
-  } = useLocalSearchParams<AdjustParams>();
-  const rejected = useRejectedCommand('adjust', replaces);
+  const params = useLocalSearchParams<AdjustParams>();
+  const rejected = useRejectedCommand('adjust', params.replaces);
+  const locationId = rejected?.location_id ?? params.location ?? '';
+  const productId = rejected?.product_id ?? params.product ?? '';
   const bin =
-    getCurrentRow(snapshot, 'bins', rejected?.bin_id ?? binId) ??
+    getCurrentRow(snapshot, 'bins', rejected?.bin_id ?? params.bin ?? '') ??
     findProductBins(snapshot, locationId, productId)[0];
   const location = snapshot.getRow('locations', bin?.location_id ?? locationId);
   const product = snapshot.getRow('products', bin?.product_id ?? productId);
@@ -33,8 +29,10 @@ export function AdjustScreen(): ReactNode {
       location={location}
       product={product}
       bin={bin}
-      createInitialValues={(savedValues) => createAdjustValues(savedValues, rejected, parseDecimal(found))}
-      replacesClientId={rejected?.client_id}
+      createInitialValues={(savedValues) =>
+        createAdjustValues(savedValues, rejected, parseDecimal(params.found ?? ''))
+      }
+      rejected={rejected}
     />
   );
 }

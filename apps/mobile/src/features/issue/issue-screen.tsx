@@ -11,6 +11,7 @@ import { ClearFormButton } from '@/shared/stock/clear-form-button';
 import { DraftPromptSheet } from '@/shared/stock/draft-prompt-sheet';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
@@ -49,7 +50,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
   return (
     <Screen
       title={TITLE}
-      subtitle={location.name}
+      subtitle={addBackdatedTime(location.name, values.backdatedTo)}
       headerAction={clearForm && <ClearFormButton onClear={clearForm} />}
       footer={footer}
     >

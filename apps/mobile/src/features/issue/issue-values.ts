@@ -5,13 +5,13 @@ import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Location } from '@fti/domain/rows/locations';
 import { getCurrentLocation, isAssignedLocation, listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { reopenLines, type Dated } from '@/shared/stock/reopen-lines';
 import { listFieldEntries } from '@/shared/stock/stock-descriptions';
 import {
   describeStockLine,
   describeTotalQuantity,
   resolveStockLines,
   toBinLines,
-  toStockLines,
   validateStockOnHand,
   type ResolvedStockLine,
   type StockLine,
@@ -47,7 +47,7 @@ export function suggestLocation(snapshot: Snapshot, productId: string | undefine
 export function createIssueValues(
   snapshot: Snapshot,
   defaultLocationId: string,
-  rejected: IssuePayload | undefined,
+  rejected: Dated<IssuePayload> | undefined,
 ): IssueValues {
   if (!rejected)
     return {
@@ -58,13 +58,14 @@ export function createIssueValues(
       note: '',
       backdatedTo: null,
     };
+  const { locationId = defaultLocationId, lines = [] } = reopenLines(snapshot, rejected) ?? {};
   return {
-    locationId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultLocationId,
-    lines: toStockLines(snapshot, rejected.lines),
+    locationId,
+    lines: lines.map(({ line }) => line),
     property: rejected.property_id ?? PROPERTY_LATER,
     jobNumber: rejected.job_number ?? '',
     note: rejected.note ?? '',
-    backdatedTo: null,
+    backdatedTo: rejected.occurred_at,
   };
 }
 

@@ -31,7 +31,7 @@ function describeOutcome(result: CommandResult, authorName: string): string {
 
 export function RejectionDetail({ change }: { change: RejectedChange }): ReactNode {
   const snapshot = useSnapshot();
-  const { result, command, description } = change;
+  const { result, command, description, occurredAt } = change;
   const authorName = getMemberName(snapshot, result.member_id);
   const lines = listRejectedLines(snapshot, command);
   return (
@@ -62,7 +62,7 @@ export function RejectionDetail({ change }: { change: RejectedChange }): ReactNo
       )}
       <RowGroup>
         <DetailRow label="By" value={authorName} />
-        <DetailRow label="Happened" value={formatDateTime(result.occurred_at)} />
+        <DetailRow label="Happened" value={formatDateTime(occurredAt)} />
         <DetailRow label="Rejected" value={formatDateTime(result.received_at)} />
         {result.resolved_at !== null && (
           <DetailRow label="Dealt with" value={formatDateTime(result.resolved_at)} />

@@ -51,10 +51,10 @@ function RejectionList({ changes, view, selectedId }: RejectionListProps): React
       <VirtualList
         items={changes.filter(({ result }) => view === 'all' || view === (result.resolution ?? 'open'))}
         getKey={({ result }) => result.id}
-        renderItem={({ result, description }) => (
+        renderItem={({ result, description, occurredAt }) => (
           <ListRow
             title={description}
-            subtitle={`${describeRejectionReason(result)}\n${joinDetails(getMemberName(snapshot, result.member_id), formatDateTime(result.occurred_at))}`}
+            subtitle={`${describeRejectionReason(result)}\n${joinDetails(getMemberName(snapshot, result.member_id), formatDateTime(occurredAt))}`}
             isSelected={result.id === selectedId}
             onPress={() => router.setParams({ selected: result.id })}
           >

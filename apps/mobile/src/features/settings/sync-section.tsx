@@ -1,4 +1,4 @@
-import { describeCommand } from '@fti/domain/commands/registry';
+import { describeCommand, type Command } from '@fti/domain/commands/registry';
 import { formatCount } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
@@ -13,9 +13,16 @@ import { useUnsentPhotos } from '@/data/hooks/use-stored-photos';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
-import { RowGroup, Section } from '@/ui/panel';
+import { PagedRowGroup } from '@/ui/paged-row-group';
+import { Section } from '@/ui/panel';
 
-const MAX_LISTED_COMMANDS = 10;
+function PendingCommandRow({ command }: { command: Command }): ReactNode {
+  return (
+    <ListRow title={describeCommand(command, useSnapshot())} subtitle={formatDateTime(command.occurred_at)}>
+      <PendingBadge />
+    </ListRow>
+  );
+}
 
 export function SyncSection(): ReactNode {
   const client = useClient();
@@ -26,7 +33,7 @@ export function SyncSection(): ReactNode {
   const synchronize = useAction(() => client.sync.synchronize());
   return (
     <Section title="Sync">
-      <RowGroup>
+      <PagedRowGroup>
         <ListRow
           icon={pendingCount === 0 ? CircleCheck : CloudUpload}
           title={pendingCount === 0 ? 'No changes pending' : `${formatCount(pendingCount, 'change')} pending`}
@@ -51,18 +58,9 @@ export function SyncSection(): ReactNode {
           </ListRow>
         ))}
         {snapshot.pendingCommands
-          .slice(-MAX_LISTED_COMMANDS)
-          .reverse()
-          .map((command) => (
-            <ListRow
-              key={command.client_id}
-              title={describeCommand(command, snapshot)}
-              subtitle={formatDateTime(command.occurred_at)}
-            >
-              <PendingBadge />
-            </ListRow>
-          ))}
-      </RowGroup>
+          .map((command) => <PendingCommandRow key={command.client_id} command={command} />)
+          .reverse()}
+      </PagedRowGroup>
     </Section>
   );
 }

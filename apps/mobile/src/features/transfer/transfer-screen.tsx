@@ -10,6 +10,7 @@ import { ProductInputBar } from '@/shared/scanner/product-input-bar';
 import { ClearFormButton } from '@/shared/stock/clear-form-button';
 import { DraftPromptSheet } from '@/shared/stock/draft-prompt-sheet';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
@@ -64,7 +65,7 @@ function TransferForm({
   return (
     <Screen
       title="Transfer"
-      subtitle={`From ${source.name}`}
+      subtitle={addBackdatedTime(`From ${source.name}`, values.backdatedTo)}
       headerAction={clearForm && <ClearFormButton onClear={clearForm} />}
       footer={footer}
     >

@@ -8,13 +8,13 @@ import type { DropOff, Location } from '@fti/domain/rows/locations';
 import { listShelfCodes } from '@/data/queries/bins';
 import { listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { reopenLines, type Dated } from '@/shared/stock/reopen-lines';
 import { listFieldEntries } from '@/shared/stock/stock-descriptions';
 import {
   describeStockLine,
   describeTotalQuantity,
   resolveStockLines,
   toBinLines,
-  toStockLines,
   validateStockOnHand,
   type ResolvedStockLine,
   type StockLine,
@@ -76,7 +76,7 @@ export function suggestSource(
 export function createTransferValues(
   snapshot: Snapshot,
   defaultSourceId: string,
-  rejected: TransferPayload | undefined,
+  rejected: Dated<TransferPayload> | undefined,
 ): TransferValues {
   if (!rejected)
     return {
@@ -87,13 +87,14 @@ export function createTransferValues(
       note: '',
       backdatedTo: null,
     };
+  const { locationId = defaultSourceId, lines = [] } = reopenLines(snapshot, rejected) ?? {};
   return {
-    sourceId: snapshot.getRow('bins', rejected.lines[0]?.bin_id ?? '')?.location_id ?? defaultSourceId,
+    sourceId: locationId,
     destinationId: rejected.to_location_id,
     shelfCode: rejected.to_code ?? null,
-    lines: toStockLines(snapshot, rejected.lines),
+    lines: lines.map(({ line }) => line),
     note: rejected.note ?? '',
-    backdatedTo: null,
+    backdatedTo: rejected.occurred_at,
   };
 }
 

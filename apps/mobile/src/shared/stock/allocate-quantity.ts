@@ -21,6 +21,14 @@ interface AllocationRequest {
   backdatedTo: Timestamp | null;
 }
 
+/** Returns the most that a form may take from `bin`. A resend may also take what the books held at `backdatedTo`. */
+export function calculateMaxTake(rows: RowReader, bin: Bin, backdatedTo: Timestamp | null): number {
+  const takeableQuantity = calculateTakeableQuantity(rows, bin);
+  if (backdatedTo === null) return takeableQuantity;
+  const { availableQuantity } = findPostingTarget(rows, bin.id, { time: backdatedTo, countLineId: null });
+  return Math.max(takeableQuantity, availableQuantity);
+}
+
 /** Empties `bins` in order until `qty` is reached. Returns undefined when they do not suffice. */
 function fillFromBins(
   bins: Bin[],
@@ -47,13 +55,7 @@ export function allocateQuantity(
   { bins, chosenBin, qty, backdatedTo }: AllocationRequest,
 ): BinAllocation[] | undefined {
   const getOnHand = (bin: Bin): number => bin.quantity;
-  const getTakeable = (bin: Bin): number =>
-    Math.max(
-      calculateTakeableQuantity(rows, bin),
-      backdatedTo === null
-        ? 0
-        : findPostingTarget(rows, bin.id, { time: backdatedTo, countLineId: null }).availableQuantity,
-    );
+  const getTakeable = (bin: Bin): number => calculateMaxTake(rows, bin, backdatedTo);
   if (chosenBin && getTakeable(chosenBin) >= qty) return [{ bin: chosenBin, qty }];
 
   function allocateBy(getCapacity: (bin: Bin) => number): BinAllocation[] | undefined {

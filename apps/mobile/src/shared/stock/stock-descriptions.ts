@@ -3,6 +3,7 @@ import { findLocationName, type TransferPayload } from '@fti/domain/commands/tra
 import { formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
 import type { Product } from '@fti/domain/rows/catalog';
 import { describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -31,4 +32,9 @@ export function listFieldEntries(
     job_number && `Job ${job_number}`,
     note && `Note: ${note}`,
   ].flatMap((entry) => entry || []);
+}
+
+/** Adds the time at which a resend is recorded to a form's `subtitle`. */
+export function addBackdatedTime(subtitle: string, backdatedTo: Timestamp | null): string {
+  return joinDetails(subtitle, backdatedTo && `as of ${formatDateTime(backdatedTo)}`);
 }

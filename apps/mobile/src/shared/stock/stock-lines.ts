@@ -10,6 +10,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
+import { convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { allocateQuantity, type BinAllocation } from './allocate-quantity';
 
 /** A draft line that takes stock out of a location. */
@@ -59,11 +60,17 @@ export function toBinLines(lines: ResolvedStockLine[]): BinLine[] {
   return lines.flatMap(({ allocations }) => allocations.map(({ bin, qty }) => ({ bin_id: bin.id, qty })));
 }
 
-/** Converts a command's lines back to one draft line for each product, omitting bins that the device lacks. */
+/** Converts a command's lines back to one draft line for each product. */
 export function toStockLines(rows: RowReader, commandLines: BinLine[]): StockLine[] {
-  const lines = commandLines.flatMap(({ bin_id, qty }): StockLine[] => {
+  const lines = commandLines.flatMap(({ bin_id, product_id = '', qty }): StockLine[] => {
+    // A bin that the device only predicted is gone again.
     const bin = getCurrentRow(rows, 'bins', bin_id);
-    return bin ? [{ productId: bin.product_id, binId: bin.id, qty }] : [];
+    const productId = bin?.product_id ?? getCurrentRow(rows, 'products', product_id)?.id;
+    if (productId === undefined) return [];
+    const enteredProductId = rows.getRow('bins', bin_id)?.product_id ?? product_id;
+    return [
+      { productId, binId: bin?.id ?? null, qty: convertQuantity(rows, qty, enteredProductId, productId) },
+    ];
   });
   return groupByKey(lines, (line) => line.productId).map((productLines) => ({
     ...productLines[0],

@@ -1,4 +1,5 @@
 import { decideCommand } from '@fti/domain/commands/registry';
+import { flagRejection } from '@fti/domain/commands/rejections/flag-rejection';
 import type { Actor } from '@fti/domain/decision/context';
 import type { Rejection } from '@fti/domain/decision/rejection';
 import type { Timestamp } from '@fti/domain/primitives/time';
@@ -46,7 +47,10 @@ function buildAppliedResult(
     reason: null,
     command_json: null,
     is_well_formed: true,
+    amends_client_id: null,
     occurred_at: occurredAt,
+    original_occurred_at: null,
+    reduced_at: null,
     received_at: receivedAt,
     resolution: null,
     resolved_at: receivedAt,
@@ -69,24 +73,13 @@ function buildRejectionFields(
   };
 }
 
-/** A rejected replacement takes over the flag, so the same work never waits to be resolved twice. */
-function closeReplacedRejection(
-  { rows, actor, receivedAt, push }: PushContext,
-  replacedClientId: string | undefined,
-): void {
-  const replaced =
-    replacedClientId === undefined ? undefined : rows.getRow('command_results', replacedClientId);
-  if (push.interactive || replaced?.member_id !== actor.memberId || replaced.resolved_at !== null) return;
-  rows.putRow('command_results', { ...replaced, resolution: 'replaced', resolved_at: receivedAt });
-}
-
 function decideNewCommand(
   context: PushContext,
   parsed: ParsedCommand,
   clientId: string,
   occurredAt: Timestamp,
 ): CommandResult {
-  const { rows, actor, receivedAt } = context;
+  const { push, rows, actor, receivedAt } = context;
   const result = buildAppliedResult(context, clientId, occurredAt);
   const decision = parsed.command
     ? decideCommand(parsed.command, rows, {
@@ -98,11 +91,10 @@ function decideNewCommand(
       })
     : { rejection: parsed.rejection };
   if (decision.rejection) {
-    closeReplacedRejection(context, parsed.command?.replaces_client_id);
-    return rows.putRow('command_results', {
-      ...result,
-      ...buildRejectionFields(context, parsed, decision.rejection),
-    });
+    const rejectedResult = { ...result, ...buildRejectionFields(context, parsed, decision.rejection) };
+    if (parsed.command && !push.interactive) flagRejection(context, rejectedResult, parsed.command);
+    else rows.putRow('command_results', rejectedResult);
+    return rejectedResult;
   }
   rows.changes.putAllRows(decision.changes);
   return rows.putRow('command_results', result);

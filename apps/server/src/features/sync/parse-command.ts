@@ -1,6 +1,7 @@
 import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import type { Command, CommandKind } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { CountReference } from '@fti/domain/rows/counts';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
@@ -42,6 +43,8 @@ const envelopeFields: Fields<CommandEnvelope> = {
   occurred_at: field.timestamp,
   not_before: field.timestamp.optional(),
   replaces_client_id: field.id.optional(),
+  withheld_bin_ids: field.ids.optional(),
+  description: field.text(LIMITS.noteLength).optional(),
   already_counted: field
     .list<CountReference>({
       count_line_id: field.id.nullable(),

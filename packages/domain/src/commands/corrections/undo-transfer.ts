@@ -1,13 +1,13 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { canAccessLocation, mapLines, requireLines, requireValid } from '../../decision/guards';
+import { findAccessibleRow, mapLines, requireLines, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatCount } from '../../primitives/text';
 import type { Movement } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
 import { buildOppositeDetails, getUnreversedQuantity } from './opposite-movement';
-import { getPairedMovement, validateReversible } from './reverse-movement';
+import { validateReversible } from './reverse-movement';
 
 export interface UndoTransferPayload {
   /** The `client_id` of the transfer. */
@@ -18,17 +18,15 @@ export interface UndoTransferPayload {
 
 /** An unknown transfer and one with a leg in an unassigned location get the same rejection. */
 function requireLegs(
-  { rows, actor }: CommandContext,
+  context: CommandContext,
   transferId: string,
   movementId: string,
 ): [outbound: Movement, inbound: Movement] {
-  const isAccessible = (leg: Movement | undefined): leg is Movement => {
-    const location = leg && rows.getRow('locations', leg.location_id);
-    return location !== undefined && canAccessLocation(actor, location);
-  };
-  const outbound = rows.getRow('movements', movementId);
-  const inbound = outbound && getPairedMovement(rows, outbound);
-  if (!isAccessible(outbound) || !isAccessible(inbound)) {
+  const { actor } = context;
+  const outbound = findAccessibleRow(context, 'movements', movementId);
+  const inbound =
+    outbound?.paired_movement_id && findAccessibleRow(context, 'movements', outbound.paired_movement_id);
+  if (!inbound) {
     throw new Rejection('location_unavailable', 'That transfer is not between locations assigned to you');
   }
   if (

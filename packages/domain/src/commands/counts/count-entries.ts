@@ -1,7 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import {
   mapLines,
-  requireBin,
   requireDistinctLines,
   requireLocation,
   requireQuantity,
@@ -47,8 +46,9 @@ export function buildCycleCount(
   requireDistinctLines(command.lines, 'bin_id', 'A count can list each bin only once');
   const lines = mapLines(command.lines, ({ bin_id, counted, counted_at }): RecordedEntry => {
     requireQuantity(counted, 'nonNegative');
-    if (requireBin(context, bin_id).location_id !== location.id) {
-      throw new Rejection('invalid', `A counted bin is not in ${location.name}`);
+    // An unknown bin was predicted from a command that was rejected. The count can be resent without it.
+    if (context.rows.getRow('bins', bin_id)?.location_id !== location.id) {
+      throw new Rejection('location_unavailable', `A counted bin is not in ${location.name}`);
     }
     const entry = { bin_id, counted, counted_at: correctDeviceTime(context, counted_at) };
     const { bookQuantity, unitCost } = evaluateCount(context.rows, entry);

@@ -5,14 +5,13 @@ import { postMovement } from '../../ledger/post-movement';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines } from '../../rows/descriptions';
-import { requireSourceLines, type BinLine } from './source-lines';
+import { prepareSourceLines, requireSourceLines, type SourceLines } from './source-lines';
 
-export interface IssuePayload {
+export interface IssuePayload extends SourceLines {
   /** Null means "Add property later". */
   property_id: string | null;
   job_number?: string | null;
   note?: string | null;
-  lines: BinLine[];
 }
 
 /** Upper-cases `text`, so that "wo-12" and "WO-12" are one job in reports. Returns null when it is blank. */
@@ -23,11 +22,12 @@ export function normalizeJobNumber(text: string | null | undefined): string | nu
 export const issue: CommandDefinition<IssuePayload> = {
   access: 'member',
   needsConnection: false,
+  prepare: prepareSourceLines,
 
   decide(command, context) {
     const property =
       command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);
-    const { locationId } = requireSourceLines(context, command.lines, 'issue');
+    const { locationId, lines } = requireSourceLines(context, command, 'issue');
     if (property === undefined) throw new Rejection('not_found', 'That property was not found');
 
     const { id, property_id, note } = context.rows.putRow('issues', {
@@ -42,11 +42,13 @@ export const issue: CommandDefinition<IssuePayload> = {
       late_reduction_at: null,
       undone_at: null,
     });
-    mapLines(command.lines, ({ bin_id, qty }, index) =>
+    mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) =>
       postMovement(context, {
         key: index,
         type: 'issue',
-        bin_id,
+        bin_id: bin.id,
+        product_id,
+        occurred_at,
         qty_delta: -qty,
         issue_id: id,
         property_id,

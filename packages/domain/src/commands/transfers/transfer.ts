@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { canAccessLocation, mapLines } from '../../decision/guards';
+import { findAccessibleLocation, mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { locateMovement } from '../../ledger/post-movement';
@@ -10,7 +10,12 @@ import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import { requireSourceLines, type BinLine } from '../stock/source-lines';
+import {
+  prepareSourceLines,
+  requireSourceLines,
+  type BinLine,
+  type SourceLines,
+} from '../stock/source-lines';
 
 /**
  * A full bin refuses more stock. Far below that capacity, the refusal cannot tell an unassigned technician
@@ -23,12 +28,11 @@ interface TransferLine extends BinLine {
   usual_shelf_code?: string;
 }
 
-export interface TransferPayload {
+export interface TransferPayload extends SourceLines<TransferLine> {
   to_location_id: string;
   /** The destination shelf. When absent, each part goes to its existing bin there, or to a new one. */
   to_code?: string | null;
   note?: string | null;
-  lines: TransferLine[];
 }
 
 /** Returns the name of a location that the member can read or drop off at, or undefined. */
@@ -37,13 +41,9 @@ export function findLocationName(rows: RowReader, locationId: string): string | 
   return rows.getRow('locations', locationId)?.name ?? (dropOff?.is_open ? dropOff.name : undefined);
 }
 
-function requireDestination(
-  { rows, actor }: CommandContext,
-  command: TransferPayload,
-): { isDropOff: boolean } {
-  const location = rows.getRow('locations', command.to_location_id);
-  if (location && canAccessLocation(actor, location)) return { isDropOff: false };
-  if (!rows.getRow('drop_offs', command.to_location_id)?.is_open) {
+function requireDestination(context: CommandContext, command: TransferPayload): { isDropOff: boolean } {
+  if (findAccessibleLocation(context, command.to_location_id)) return { isDropOff: false };
+  if (!context.rows.getRow('drop_offs', command.to_location_id)?.is_open) {
     throw new Rejection(
       'location_unavailable',
       'That destination is not assigned to you or open for drop-offs',
@@ -59,27 +59,26 @@ export const transfer: CommandDefinition<TransferPayload> = {
   access: 'member',
   needsConnection: false,
 
-  prepare({ to_location_id, lines }, rows) {
+  prepare(command, rows) {
+    const { to_location_id } = command;
+    const source = prepareSourceLines(command, rows);
     // A device holds no bins of a drop-off location, so the server chooses the shelf there.
-    if (!rows.getRow('locations', to_location_id)) return {};
-    return {
-      lines: lines.map((line) => {
-        const bin = rows.getRow('bins', line.bin_id);
-        return bin
-          ? { ...line, usual_shelf_code: getUsualShelfCode(rows, to_location_id, bin.product_id) }
-          : line;
-      }),
-    };
+    if (!rows.getRow('locations', to_location_id)) return source;
+    const lines = source.lines.map((line) => ({
+      ...line,
+      usual_shelf_code: line.product_id && getUsualShelfCode(rows, to_location_id, line.product_id),
+    }));
+    return { ...source, lines };
   },
 
   decide(command, context) {
-    const { lines } = requireSourceLines(context, command.lines, 'transfer');
+    const { lines } = requireSourceLines(context, command, 'transfer');
     const { isDropOff } = requireDestination(context, command);
     const chosenCode = trimToNull(command.to_code);
-    mapLines(lines, ({ bin, qty }, index) => {
+    mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) => {
       const destinationBin = getOrCreateBin(context, {
         location_id: command.to_location_id,
-        product_id: bin.product_id,
+        product_id,
         code: chosenCode ?? command.lines[index]?.usual_shelf_code,
         isUsualShelf: chosenCode === null,
       });
@@ -92,9 +91,15 @@ export const transfer: CommandDefinition<TransferPayload> = {
         from_bin_id: bin.id,
         to_bin_id: destinationBin.id,
         qty,
+        product_id,
         note: trimToNull(command.note),
+        outboundDetails: { occurred_at },
         // Nobody is asked about a drop-off location's counts, so the parts arrive there when they leave.
-        inboundDetails: isDropOff ? { occurred_at: locateMovement(context, { bin_id: bin.id }).time } : {},
+        inboundDetails: {
+          occurred_at: isDropOff
+            ? locateMovement(context, { bin_id: bin.id, occurred_at }).time
+            : occurred_at,
+        },
       });
     });
   },

@@ -6,6 +6,12 @@ export const transferSchemas: PayloadSchemas<typeof transferCommands> = {
     to_location_id: field.id,
     to_code: field.code.nullable().optional(),
     note: field.note,
-    lines: field.list({ bin_id: field.id, qty: field.number, usual_shelf_code: field.code.optional() }),
+    location_id: field.id.optional(),
+    lines: field.list({
+      bin_id: field.id,
+      product_id: field.id.optional(),
+      qty: field.number,
+      usual_shelf_code: field.code.optional(),
+    }),
   },
 };

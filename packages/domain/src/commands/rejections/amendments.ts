@@ -1,0 +1,59 @@
+import { deriveId } from '../../primitives/ids';
+import { LIMITS } from '../../primitives/limits';
+import { joinDetails } from '../../primitives/text';
+import type { Command } from '../registry';
+
+// An amendment is a command that only changes an earlier one, its target. It fails when its target was rejected.
+
+type CommandOf<Kind extends Command['kind']> = Extract<Command, { kind: Kind }>;
+
+export function getAmendmentTarget(command: Command): Pick<Command, 'kind' | 'client_id'> | undefined {
+  if (command.kind === 'correct_issue') return { kind: 'issue', client_id: command.issue_id };
+  if (command.kind === 'undo_transfer') return { kind: 'transfer', client_id: command.transfer_id };
+  if (command.kind === 'count' && command.cycle_count_id)
+    return { kind: 'submit_count', client_id: command.cycle_count_id };
+  return undefined;
+}
+
+export function hasBinLines(command: Command | undefined): command is CommandOf<'issue' | 'transfer'> {
+  return command?.kind === 'issue' || command?.kind === 'transfer';
+}
+
+function applyCorrection(issue: CommandOf<'issue'>, correction: CommandOf<'correct_issue'>): Command {
+  const { property_id = issue.property_id, job_number = issue.job_number } = correction;
+  const quantities = new Map(correction.lines.map(({ movement_id, qty }) => [movement_id, qty]));
+  const lines = issue.lines.map((line, index) => ({
+    ...line,
+    qty: Math.min(line.qty, quantities.get(deriveId(issue.client_id, index)) ?? line.qty),
+  }));
+  const note = joinDetails(issue.note, correction.note).slice(0, LIMITS.noteLength);
+  return { ...issue, property_id, job_number, note, lines, description: undefined };
+}
+
+function applyUndo(transfer: CommandOf<'transfer'>, undo: CommandOf<'undo_transfer'>): Command {
+  const undoneIds = new Set(undo.movement_ids);
+  const lines = transfer.lines.map((line, index) =>
+    undoneIds.has(deriveId(transfer.client_id, `${index}:out`)) ? { ...line, qty: 0 } : line,
+  );
+  return { ...transfer, lines, description: undefined };
+}
+
+/** Emptied lines stay, because a line's index determines the movement id that later amendments name. */
+function applyAmendment(target: Command, amendment: Command): Command {
+  if (target.kind === 'issue' && amendment.kind === 'correct_issue')
+    return applyCorrection(target, amendment);
+  if (target.kind === 'transfer' && amendment.kind === 'undo_transfer') return applyUndo(target, amendment);
+  // A confirmation repeats every entry of its submission.
+  if (target.kind === 'submit_count' && amendment.kind === 'count')
+    return { ...amendment, client_id: target.client_id };
+  return target;
+}
+
+/** Returns one command with the net effect of `target` and `amendments`, or undefined when they cancel it. */
+export function combineAmendments(target: Command, amendments: Command[]): Command | undefined {
+  if (amendments.length === 0) return target;
+  const command = amendments.reduce(applyAmendment, target);
+  if (!hasBinLines(command)) return command;
+  const lines = command.lines.filter(({ qty }) => qty > 0);
+  return lines.length === 0 ? undefined : { ...command, lines };
+}

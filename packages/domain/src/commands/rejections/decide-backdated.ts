@@ -1,0 +1,43 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { correctDeviceTime } from '../../ledger/already-counted';
+import { getEarlierTimestamp, getLaterTimestamp, type Timestamp } from '../../primitives/time';
+import { isLateReduction } from '../corrections/correct-issue';
+import type { Command } from '../registry';
+import { hasBinLines } from './amendments';
+import type { RejectedWork } from './rejected-work';
+
+/** A resent count may hold recounted entries, and no entry can be later than its command. */
+function calculateBackdatedTime(command: Command, context: CommandContext, work: RejectedWork): Timestamp {
+  const entries = command.kind === 'count' || command.kind === 'submit_count' ? command.lines : [];
+  return entries.reduce(
+    (time, { counted_at }) => getLaterTimestamp(time, correctDeviceTime(context, counted_at)),
+    getEarlierTimestamp(work.occurredAt, context.occurredAt),
+  );
+}
+
+function listNamedBinIds(command: Command | undefined): string[] {
+  if (command?.kind === 'adjust') return [command.bin_id];
+  return hasBinLines(command) ? command.lines.map(({ bin_id }) => bin_id) : [];
+}
+
+/**
+ * Decides `command` at the time of the rejected `work` that it records. The command's own result keeps the time at
+ * which it was entered, so neither the clock correction nor the order of its device's commands changes.
+ */
+export function decideBackdated(
+  definition: Pick<CommandDefinition<object>, 'decide'>,
+  command: Command,
+  context: CommandContext,
+  work: RejectedWork,
+): void {
+  definition.decide(command, {
+    ...context,
+    occurredAt: calculateBackdatedTime(command, context, work),
+    resend: { enteredAt: context.occurredAt, binIds: new Set(listNamedBinIds(work.command)) },
+  });
+  const issue = context.rows.changes.getRow('issues', context.clientId);
+  if (issue && work.reducedAt !== null && isLateReduction(issue, work.reducedAt)) {
+    context.rows.putRow('issues', { ...issue, late_reduction_at: context.receivedAt });
+  }
+}

@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { listOwnOpenRejections } from '@fti/mobile/data/queries/rejections';
+
+/** Queues the device's latest open rejection again, with `fields` changed. Returns the new `client_id`. */
+export async function queueResend(device, fields = {}) {
+  const [{ command }] = listOwnOpenRejections(device.snapshot);
+  const client_id = randomUUID();
+  await device.queueCommand({ ...command, client_id, replaces_client_id: command.client_id, ...fields });
+  return client_id;
+}
+
+export function unassignVan({ admin, vanId }) {
+  return admin.applyCommand({ kind: 'update_location', location_id: vanId, assigned_member_ids: [] });
+}
