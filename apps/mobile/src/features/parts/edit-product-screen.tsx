@@ -1,21 +1,24 @@
+import { describeMerge, isMergedProduct } from '@fti/domain/commands/catalog/product-guards';
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { pickChangedFields } from '@/shared/changed-fields';
-import { MergeSheet } from '@/shared/merge-sheet';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { ProductPicker } from '@/shared/pickers/product-picker';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
 import { navigateBack } from '@/ui/navigation';
+import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/panel';
 import { useShowToast } from '@/ui/toast';
+import { affectsStock, ConfirmEditSheet } from './changes/confirm-edit-sheet';
+import { MergeProductsSheet } from './changes/merge-products-sheet';
 import { ProductForm } from './product-form';
 
 /** `merge_into` opens the screen on the confirmation of a merge into that product. */
@@ -53,20 +56,10 @@ function MergeButton({ duplicate }: { duplicate: Product }): ReactNode {
         />
       )}
       {keptProduct && (
-        <MergeSheet
-          mergeCommand={{
-            kind: 'merge_products',
-            duplicate_product_id: duplicate.id,
-            product_id: keptProduct.id,
-          }}
-          dismissCommand={
-            keptProduct.id === suggestedId
-              ? { kind: 'update_product', product_id: duplicate.id, distinct_from_id: suggestedId }
-              : undefined
-          }
-          label="Merge parts"
-          message={`The stock, barcodes and open orders of ${duplicate.name} (${duplicate.sku}) move to ${keptProduct.name} (${keptProduct.sku}). This cannot be undone.`}
-          keptName={keptProduct.name}
+        <MergeProductsSheet
+          duplicate={duplicate}
+          keptProduct={keptProduct}
+          isSuggested={keptProduct.id === suggestedId}
           onClose={() => setKeptProduct(undefined)}
         />
       )}
@@ -95,27 +88,63 @@ function ArchiveButton({ product }: { product: Product }): ReactNode {
   );
 }
 
+/** For a part that was merged, or got another unit, while its form was open. */
+function ReplacedNotice({ product, replacement }: { product: Product; replacement: Product }): ReactNode {
+  const isMerged = isMergedProduct(useSnapshot(), product.id);
+  return (
+    <Notice
+      tone="warning"
+      title={isMerged ? describeMerge(replacement) : `This part is now counted in ${replacement.unit}`}
+      message="This form is out of date, so it cannot be saved."
+    >
+      <Button
+        label="Open the current part"
+        variant="secondary"
+        onPress={() => router.push(`/products/${replacement.id}/edit`)}
+      />
+    </Notice>
+  );
+}
+
 export function EditProductScreen(): ReactNode {
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const { id } = useLocalSearchParams<EditProductParams>();
   // Changes are measured against the product as it was when the form opened.
   const [product] = useState(() => getCurrentRow(snapshot, 'products', id));
+  const [unconfirmedEdit, setUnconfirmedEdit] = useState<Partial<ProductFields>>();
   if (!product) return <MissingScreen subject="part" />;
+  const currentProduct = getCurrentRow(snapshot, 'products', product.id) ?? product;
 
   const saveProduct = async (fields: ProductFields): Promise<void> => {
-    const changes = pickChangedFields(product, fields);
-    if (Object.keys(changes).length > 0)
-      await submitCommand({ kind: 'update_product', product_id: product.id, ...changes });
+    const edit = pickChangedFields(product, fields);
+    if (affectsStock(snapshot, product, edit)) return setUnconfirmedEdit(edit);
+    if (Object.keys(edit).length > 0)
+      await submitCommand({ kind: 'update_product', product_id: product.id, ...edit });
     navigateBack();
   };
 
   return (
-    <ProductForm title="Edit part" productId={product.id} initialFields={product} onSubmit={saveProduct}>
+    <ProductForm
+      title="Edit part"
+      productId={product.id}
+      initialFields={product}
+      blockingNotice={
+        currentProduct.id !== product.id && <ReplacedNotice product={product} replacement={currentProduct} />
+      }
+      onSubmit={saveProduct}
+    >
       <Section title="Duplicates and old parts">
         <MergeButton duplicate={product} />
         <ArchiveButton product={product} />
       </Section>
+      {unconfirmedEdit && (
+        <ConfirmEditSheet
+          product={product}
+          edit={unconfirmedEdit}
+          onClose={() => setUnconfirmedEdit(undefined)}
+        />
+      )}
     </ProductForm>
   );
 }

@@ -18,6 +18,8 @@ interface ProductFormProps {
   title: string;
   productId: string;
   initialFields: ProductFields;
+  /** Replaces the Save button. */
+  blockingNotice?: ReactNode;
   onSubmit: (fields: ProductFields) => Promise<void>;
   /** Shown under the fields. */
   children?: ReactNode;
@@ -27,6 +29,7 @@ export function ProductForm({
   title,
   productId,
   initialFields,
+  blockingNotice,
   onSubmit,
   children,
 }: ProductFormProps): ReactNode {
@@ -64,7 +67,7 @@ export function ProductForm({
     </>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={blockingNotice || footer}>
       <Column gap="lg">
         <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
           {(field) => <FormTextField field={field} label="Name" />}

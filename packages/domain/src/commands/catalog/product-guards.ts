@@ -2,17 +2,20 @@ import type { CommandContext } from '../../decision/context';
 import { requireProduct } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import type { Product } from '../../rows/catalog';
+import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
 
-/**
- * Returns the product that an edit of `productId` applies to. It follows a change of unit, which keeps the SKU, but
- * not a merge: the edit was not meant for the product that was kept.
- */
+/** A change of unit also replaces the row, but keeps the SKU. */
+export function isMergedProduct(rows: RowReader, productId: string): boolean {
+  return rows.getRow('products', productId)?.sku !== getCurrentRow(rows, 'products', productId)?.sku;
+}
+
+/** Like `requireProduct`, but rejects after a merge, because an edit was not meant for the product that was kept. */
 export function requireUnmergedProduct(context: CommandContext, productId: string): Product {
   const product = requireProduct(context, productId);
-  if (context.rows.getRow('products', productId)?.sku === product.sku) return product;
-  throw new Rejection('conflict', describeMerge(product));
+  if (isMergedProduct(context.rows, productId)) throw new Rejection('conflict', describeMerge(product));
+  return product;
 }
 
 export function describeMerge({ name, sku }: Product): string {

@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+import { buildIssue } from '../support/commands';
+import { getButton, getText, signInAndOpen } from './support/actions';
+import { test } from './support/fixtures';
+import { getTableRows } from './support/tables';
+
+test('sorting and the total cover the movements that are not loaded', async ({
+  deskPage: page,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 100 });
+  await organization.technician.applyCommand(buildIssue(bin, 30));
+  await organization.technician.pushCommands(Array.from({ length: 60 }, () => buildIssue(bin, 1)));
+  await signInAndOpen(page, organization.manager, '/movements?type=issue');
+
+  await page.getByRole('columnheader', { name: 'Value' }).click();
+
+  await expect(getTableRows(page).first()).toContainText('−$60.00');
+  await expect(page.getByRole('group', { name: 'Totals' })).toHaveText('Total −$180.0050 of 61 movements');
+});
+
+test.describe('on a device in another time zone', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test("a movement's detail has the time of its row", async ({ page, organization }) => {
+    await organization.createBin();
+    await signInAndOpen(page, organization.manager, '/movements');
+    const row = getButton(page, /PEX elbow/);
+    const [listedTime] = (await row.innerText()).match(/\w+ \d+, \d{4}.* C[SD]T/);
+
+    await row.click();
+
+    await expect(getText(page, listedTime).first()).toBeVisible();
+  });
+});
