@@ -144,7 +144,6 @@ test.describe('a rejected change', () => {
     await getButton(page, 'Change and resend').click();
     await enterQuantity(page, '1');
     await getButton(page, 'Issue 1 to Unit 4B').click();
-    await getButton(page, 'Yes, it was').click();
 
     await expect
       .poll(() => organization.getRow('bins', bin.id))

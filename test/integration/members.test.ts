@@ -48,6 +48,7 @@ test("the directory holds only the organization's own emails", async ({ server, 
       [admin, manager, technician, otherTechnician].map(({ id, email }) => [id, email]),
     ),
     invitations: [],
+    last_syncs_by_member_id: { [admin.id]: [server.clock.now().toISOString()] },
   });
 });
 

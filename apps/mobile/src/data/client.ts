@@ -1,9 +1,10 @@
 import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import { prepareCommand, type Command, type CommandBody } from '@fti/domain/commands/registry';
-import { deriveId } from '@fti/domain/primitives/ids';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import { ApiClient } from './api/api-client';
+import { isDeactivation } from './api/http';
 import { deleteSession, sendPendingRevocation, type Session } from './api/session';
+import { buildStoreName, countUnsentChanges, retryPendingErasures, setErasurePending } from './member-store';
 import { PhotoStore } from './photos/photo-store';
 import { PhotoUploader } from './photos/photo-uploader';
 import type { Platform } from './platform';
@@ -16,7 +17,10 @@ import { SyncScheduler } from './sync/sync-scheduler';
 /** A command as a screen gives it. The client adds its time, and a `client_id` if it has none. */
 export type CommandInput = CommandBody & Partial<Omit<CommandEnvelope, 'occurred_at' | 'not_before'>>;
 
-type SessionEndReason = 'signed_out' | 'refused';
+export type SessionEndReason = 'signed_out' | 'refused' | 'deactivated';
+
+/** `unsentCount` is the number of changes that stay on the device. */
+type SessionEndListener = (reason: SessionEndReason, unsentCount: number) => void;
 
 /** The data layer of one signed-in member. */
 export class Client {
@@ -30,9 +34,13 @@ export class Client {
     readonly session: Session,
     readonly replica: Replica,
     readonly photoStore: PhotoStore,
-    private readonly onSessionEnd: (reason: SessionEndReason) => void,
+    private readonly onSessionEnd: SessionEndListener,
   ) {
-    this.api = new ApiClient(platform, session, () => void this.endSession('refused'));
+    this.api = new ApiClient(
+      platform,
+      session,
+      (error) => void this.endSession(isDeactivation(error) ? 'deactivated' : 'refused'),
+    );
     this.photoUploader = new PhotoUploader(this.api, photoStore, platform.clock, replica.clock);
     this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform);
     this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
@@ -89,14 +97,20 @@ export class Client {
   }
 
   private async endSession(reason: SessionEndReason): Promise<void> {
+    const { platform, session, replica, photoStore } = this;
+    const storeName = buildStoreName(session.serverUrl, session.member.id);
     // The session ends even when the storage refuses a write.
-    await Promise.allSettled([
-      deleteSession(this.platform, this.session),
-      this.replica.erasePulledRows(),
+    const [erasure] = await Promise.allSettled([
+      replica.erasePulledRows(),
+      deleteSession(platform, session),
+      setErasurePending(platform, storeName, true),
       this.close(),
     ]);
-    this.onSessionEnd(reason);
-    void sendPendingRevocation(this.platform);
+    // An erasure that stays pending is only repeated.
+    if (erasure.status === 'fulfilled')
+      await setErasurePending(platform, storeName, false).catch(() => undefined);
+    this.onSessionEnd(reason, countUnsentChanges(replica.outbox, photoStore));
+    void sendPendingRevocation(platform);
   }
 }
 
@@ -104,9 +118,12 @@ export class Client {
 export async function openClient(
   platform: Platform,
   session: Session,
-  onSessionEnd: (reason: SessionEndReason) => void,
+  onSessionEnd: SessionEndListener,
 ): Promise<Client> {
-  const storeName = `inventory-${deriveId(session.serverUrl, session.member.id)}`;
+  const storeName = buildStoreName(session.serverUrl, session.member.id);
+  // The member is back, so a later retry must not erase the rows that they work with.
+  await setErasurePending(platform, storeName, false);
+  await retryPendingErasures(platform);
   const store = new LocalStore(await platform.openStorage(storeName));
   const replica = new Replica(store, session.member, platform);
   const photoStore = new PhotoStore(store, await platform.openPhotoFiles(storeName));

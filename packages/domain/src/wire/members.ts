@@ -1,5 +1,6 @@
 import type { Timestamp } from '../primitives/time';
 import type { Member } from '../rows/organization';
+import type { ErrorResponse } from './session';
 
 export const INVITATION_LIFETIME = { days: 7 } as const;
 
@@ -22,6 +23,17 @@ export interface Invitation extends InvitationRequest {
 export interface MemberDirectory {
   emails_by_member_id: Record<string, string>;
   invitations: Invitation[];
+  /** When each of a member's signed-in devices last synced, to within a JWT's lifetime. Latest first. Server 1.0.0 omits it. */
+  last_syncs_by_member_id?: Record<string, Timestamp[]>;
+}
+
+export const DEACTIVATED_CODE = 'deactivated';
+export const DEACTIVATED_MESSAGE = 'Your account has been deactivated';
+
+/** The refusal of a deactivated user's sign-in. */
+export interface DeactivatedResponse extends ErrorResponse {
+  /** The user's deactivated members, by which a device finds their unsent work. */
+  member_ids: string[];
 }
 
 /** Carries only the fields that change. */

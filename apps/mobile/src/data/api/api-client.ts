@@ -20,7 +20,7 @@ export class ApiClient {
   constructor(
     private readonly platform: Platform,
     private session: Session,
-    private readonly onSessionRefused: () => void,
+    private readonly onSessionRefused: (error: unknown) => void,
   ) {}
 
   async request<Result>(path: string, options: RequestOptions<Result> = {}): Promise<Result> {
@@ -52,7 +52,7 @@ export class ApiClient {
     this.accessToken ??= this.renewSession().catch((error: unknown) => {
       this.accessToken = undefined;
       const isRefused = isUnauthorized(error) || isSessionExpired(this.platform, this.session);
-      if (isRefused && !this.isClosed) this.onSessionRefused();
+      if (isRefused && !this.isClosed) this.onSessionRefused(error);
       throw error;
     });
     return this.accessToken;

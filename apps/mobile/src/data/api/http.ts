@@ -1,4 +1,5 @@
 import { UPDATE_REQUIRED_CODE } from '@fti/domain/wire/app-version';
+import { DEACTIVATED_CODE } from '@fti/domain/wire/members';
 import type { ErrorResponse } from '@fti/domain/wire/session';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
@@ -16,7 +17,7 @@ export class ApiError extends Error {
 
   constructor(
     readonly status: number,
-    body: ErrorResponse,
+    readonly body: ErrorResponse,
   ) {
     super(body.message);
     this.code = body.code;
@@ -26,6 +27,10 @@ export class ApiError extends Error {
 /** Whether the server is too new for this app. It then refuses every request but those that send unsent work. */
 export function isUpdateRequired(error: unknown): boolean {
   return error instanceof ApiError && error.code === UPDATE_REQUIRED_CODE;
+}
+
+export function isDeactivation(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code === DEACTIVATED_CODE;
 }
 
 export interface RequestOptions<Result> {
@@ -65,9 +70,10 @@ export async function sendRequest<Result>(
       signal: controller.signal,
     });
     if (response.ok) return await (options.readBody?.(response) ?? (response.json() as Promise<Result>));
-    const { code, message } = (await response.json()) as Partial<ErrorResponse>;
+    const { code, message, ...details } = (await response.json()) as Partial<ErrorResponse>;
     // A proxy or a captive portal can also answer 4xx. Only this server's error format is a refusal.
-    if (response.status < 500 && code && message) throw new ApiError(response.status, { code, message });
+    if (response.status < 500 && code && message)
+      throw new ApiError(response.status, { ...details, code, message });
     throw new Error(`${url} returned status ${response.status}`);
   } catch (error) {
     throw error instanceof ApiError ? error : new UnreachableError(error);

@@ -14,11 +14,30 @@ export function buildCountDraftKey(locationOrCommandId: string): string {
   return `count.${locationOrCommandId}`;
 }
 
+function countDraftEntries(replica: Replica, draftKey: string): number {
+  const values = replica.drafts.getDraft(draftKey)?.values as { entries: object } | undefined;
+  return Object.keys(values?.entries ?? {}).length;
+}
+
 /** Whether this device holds counted quantities for the location that have not been confirmed. */
 export function hasUnfinishedCount(replica: Replica, locationId: string): boolean {
-  const values = replica.drafts.getDraft(buildCountDraftKey(locationId))?.values as
-    { entries: object } | undefined;
-  return Object.keys(values?.entries ?? {}).length > 0;
+  return countDraftEntries(replica, buildCountDraftKey(locationId)) > 0;
+}
+
+export interface UnassignedCount {
+  draftKey: string;
+  binCount: number;
+}
+
+/** Returns the unfinished counts of locations that the member no longer has. A reopened count has its rejection. */
+export function listUnassignedCounts(replica: Replica, snapshot: Snapshot): UnassignedCount[] {
+  const keyPrefix = buildCountDraftKey('');
+  return replica.drafts.listKeys(keyPrefix).flatMap((draftKey) => {
+    const id = draftKey.slice(keyPrefix.length);
+    const isReachable = snapshot.getRow('locations', id) ?? snapshot.getRow('command_results', id);
+    const binCount = isReachable ? 0 : countDraftEntries(replica, draftKey);
+    return binCount > 0 ? { draftKey, binCount } : [];
+  });
 }
 
 /** Returns the entries of every count on this device that has not been confirmed. */

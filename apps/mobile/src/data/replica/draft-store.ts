@@ -33,6 +33,10 @@ export class DraftStore {
     return Array.from(this.drafts).flatMap(([key, draft]) => (key.startsWith(keyPrefix) ? draft : []));
   }
 
+  listKeys(keyPrefix: string): string[] {
+    return Array.from(this.drafts.keys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
   /** An undefined `draft` deletes it. A draft whose command is already queued is not saved again. */
   saveDraft(key: string, draft: Draft | undefined): Promise<void> {
     this.latestRequestedDrafts.set(key, draft);

@@ -3,11 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
-import { buildCountDraftKey } from '@/data/queries/counts';
+import { buildCountDraftKey, hasUnfinishedCount } from '@/data/queries/counts';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import type { Replica } from '@/data/replica/replica';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { UnassignedCountNotices } from '@/shared/sync/unassigned-count-notices';
 import { MissingScreen } from '@/ui/missing-screen';
+import { Screen } from '@/ui/screen';
 import type { CountValues } from './count-values';
 import { EntryStep } from './entry-step';
 import { ReviewStep } from './review-step';
@@ -52,6 +54,13 @@ export function CountScreen(): ReactNode {
     rejected?.location_id || params.location || defaultLocationId || getCurrentLocation(snapshot)?.id;
   if (!locationId) return <NoLocationsScreen title="Cycle Count" />;
   const location = snapshot.getRow('locations', locationId);
+  if (!location && hasUnfinishedCount(replica, locationId)) {
+    return (
+      <Screen title="Cycle Count">
+        <UnassignedCountNotices />
+      </Screen>
+    );
+  }
   if (!location) return <MissingScreen subject="location" />;
   return <CountSteps key={rejected?.client_id ?? location.id} location={location} rejected={rejected} />;
 }

@@ -1,5 +1,7 @@
+import type { DeactivatedResponse } from '@fti/domain/wire/members';
 import type { CodeKind } from '@fti/domain/wire/session';
 import { atom } from 'jotai';
+import { isDeactivation } from '@/data/api/http';
 import {
   loadSession,
   requestPasswordReset,
@@ -8,9 +10,10 @@ import {
   signInWithCode,
   type Session,
 } from '@/data/api/session';
-import { openClient } from '@/data/client';
+import { openClient, type SessionEndReason } from '@/data/client';
 import { clientAtom } from '@/data/hooks/use-client';
 import { countPromptAtom } from '@/data/hooks/use-submit-command';
+import { buildStoreName, readUnsentCount, retryPendingErasures } from '@/data/member-store';
 import { acquireInstanceLock } from '@/device/instance-lock';
 import { devicePlatform } from '@/device/platform';
 import { loadServerAddress, saveServerAddress } from '@/device/server-address';
@@ -23,13 +26,13 @@ type StartupStatus = 'starting' | 'ready' | 'open_elsewhere' | 'storage_unavaila
 export const startupStatusAtom = atom<StartupStatus>('starting');
 export const serverAddressAtom = atom('');
 
-/** Whether the last session ended because the server refused it or it expired. */
-export const wasSessionRefusedAtom = atom(false);
+/** Why nobody is signed in, and how many of the last member's changes are still on the device. */
+export const sessionEndAtom = atom<{ reason: SessionEndReason; unsentCount: number } | undefined>(undefined);
 
 const openSessionAtom = atom(null, async (_get, set, session: Session) => {
   try {
-    const client = await openClient(devicePlatform, session, (reason) => {
-      set(wasSessionRefusedAtom, reason === 'refused');
+    const client = await openClient(devicePlatform, session, (reason, unsentCount) => {
+      set(sessionEndAtom, { reason, unsentCount });
       set(toastAtom, undefined);
       set(countPromptAtom, undefined);
       set(clientAtom, undefined);
@@ -61,8 +64,12 @@ export const startAppAtom = atom(null, async (get, set, { takesOver }: { takesOv
       return;
     }
     const session = await loadSession(devicePlatform);
-    if (session) await set(openSessionAtom, session);
-    else void sendPendingRevocation(devicePlatform);
+    if (session) {
+      await set(openSessionAtom, session);
+    } else {
+      await retryPendingErasures(devicePlatform);
+      void sendPendingRevocation(devicePlatform);
+    }
     if (get(startupStatusAtom) === 'starting') set(startupStatusAtom, 'ready');
   } catch (error) {
     console.error(error);
@@ -85,7 +92,16 @@ type SignInValues = AccountValues & { password: string };
 
 export const signInAtom = atom(null, async (_get, set, { serverAddress, ...credentials }: SignInValues) => {
   const serverUrl = await set(saveServerAddressAtom, serverAddress);
-  await set(openSessionAtom, await signIn(devicePlatform, serverUrl, credentials));
+  try {
+    await set(openSessionAtom, await signIn(devicePlatform, serverUrl, credentials));
+  } catch (error) {
+    if (!isDeactivation(error)) throw error;
+    let unsentCount = 0;
+    for (const memberId of (error.body as DeactivatedResponse).member_ids) {
+      unsentCount += await readUnsentCount(devicePlatform, buildStoreName(serverUrl, memberId));
+    }
+    set(sessionEndAtom, { reason: 'deactivated', unsentCount });
+  }
 });
 
 export const signInWithCodeAtom = atom(

@@ -1,22 +1,23 @@
 import { useForm } from '@tanstack/react-form';
 import { router } from 'expo-router';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { FormPasswordField, requireNonBlank } from '@/ui/form';
 import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
+import { DeactivatedScreen } from './deactivated-screen';
 import { EmailField, SERVER_ADDRESS_VALIDATORS, ServerAddressField } from './entry-fields';
 import { buildEntryHref } from './entry-link';
-import { serverAddressAtom, signInAtom, wasSessionRefusedAtom } from './session-state';
+import { serverAddressAtom, sessionEndAtom, signInAtom } from './session-state';
 import { UnlinkedScreen } from './unlinked-screen';
 import { useEntryRequest } from './use-entry-request';
 
 export function SignInScreen(): ReactNode {
   const signIn = useSetAtom(signInAtom);
   const setServerAddress = useSetAtom(serverAddressAtom);
-  const wasSessionRefused = useAtomValue(wasSessionRefusedAtom);
+  const [sessionEnd, setSessionEnd] = useAtom(sessionEndAtom);
   const form = useForm({
     defaultValues: { serverAddress: useAtomValue(serverAddressAtom), email: '', password: '' },
     onSubmit: ({ value }) => signIn(value),
@@ -26,6 +27,7 @@ export function SignInScreen(): ReactNode {
   function resetForm(): void {
     form.reset();
     submit.clearError();
+    setSessionEnd(undefined);
   }
 
   /** Carries over the typed server address and email. */
@@ -35,10 +37,12 @@ export function SignInScreen(): ReactNode {
     router.push(buildEntryHref(path, email));
   }
 
+  if (sessionEnd?.reason === 'deactivated')
+    return <DeactivatedScreen unsentCount={sessionEnd.unsentCount} onClose={resetForm} />;
   if (submit.errorCode === 'no_organization') return <UnlinkedScreen onUseAnotherAccount={resetForm} />;
   return (
     <EntryScreen title="Sign in">
-      {wasSessionRefused && (
+      {sessionEnd?.reason === 'refused' && (
         <Notice
           tone="warning"
           title="Please sign in again"

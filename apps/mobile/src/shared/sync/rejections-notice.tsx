@@ -5,8 +5,9 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { UnassignedCountNotices } from './unassigned-count-notices';
 
-export function RejectionsNotice(): ReactNode {
+function OpenRejectionsNotice(): ReactNode {
   const rejectionCount = listOwnOpenRejections(useSnapshot()).length;
   if (rejectionCount === 0) return null;
   return (
@@ -21,5 +22,15 @@ export function RejectionsNotice(): ReactNode {
         onPress={() => router.navigate('/settings')}
       />
     </Notice>
+  );
+}
+
+/** The member's work that could not be recorded. */
+export function RejectionsNotice(): ReactNode {
+  return (
+    <>
+      <OpenRejectionsNotice />
+      <UnassignedCountNotices />
+    </>
   );
 }

@@ -10,7 +10,7 @@ import { emailField, requireValidRequest, signInFields } from './fields';
 import { acceptInvitation } from './invitations';
 import { confirmPasswordReset, requestPasswordReset } from './password-resets';
 import { hashPassword } from './passwords';
-import { buildSessionResponse, createNoOrganizationError } from './session-response';
+import { buildSessionResponse, refuseInactiveUser } from './session-response';
 import type { Session } from './sessions';
 import { countAttempt, getRequestSource, verifyWithThrottle } from './throttle';
 
@@ -56,7 +56,7 @@ function registerCodeSignIn<Row extends object>(
       );
       if (!row) throw createInvalidCodeError();
       const session = await consumeCode(row, await hashPassword(body.password));
-      if (!session) throw createNoOrganizationError();
+      if (!session) return refuseInactiveUser(services, reply, body.email);
       return buildSessionResponse(services, reply, session, body.token_delivery);
     },
   );

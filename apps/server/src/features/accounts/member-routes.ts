@@ -9,7 +9,7 @@ import { idParamsSchema, type IdRoute } from '../../infrastructure/http/id-route
 import type { Services } from '../../infrastructure/services/services';
 import { displayNameField, emailField } from './fields';
 import { cancelInvitation, inviteMember, listInvitations, resendInvitation } from './invitations';
-import { readMemberEmails, updateMember } from './members';
+import { readDeviceSyncs, readMemberEmails, updateMember } from './members';
 
 const invitationFields: FieldSchemas<InvitationRequest> = {
   email: emailField,
@@ -51,6 +51,7 @@ export function registerMemberRoutes(app: FastifyInstance, { database }: Service
       return {
         emails_by_member_id: await readMemberEmails(transaction),
         invitations: await listInvitations(transaction),
+        last_syncs_by_member_id: await readDeviceSyncs(transaction),
       };
     }),
   );

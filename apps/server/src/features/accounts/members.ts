@@ -1,7 +1,10 @@
 import { validateAccess, validateAdminRemains } from '@fti/domain/accounts/members';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
 import type { Member } from '@fti/domain/rows/organization';
 import { RowStore } from '@fti/domain/rows/row-store';
 import type { MemberUpdate } from '@fti/domain/wire/members';
+import { SIGN_IN_LIFETIME } from '@fti/domain/wire/session';
 import pg from 'pg';
 import { runWithOwnerRole } from '../../infrastructure/db/owner-role';
 import { writeRows } from '../../infrastructure/db/row-writer';
@@ -18,6 +21,22 @@ export async function readMemberEmails(transaction: Transaction): Promise<Record
     ),
   );
   return Object.fromEntries(rows.map(({ id, email }) => [id, email]));
+}
+
+/** A syncing device renews its session with each new JWT, so the expiry tells its last contact. */
+export async function readDeviceSyncs(transaction: Transaction): Promise<Record<string, Timestamp[]>> {
+  const sessions = await runWithOwnerRole(transaction, () =>
+    transaction.query<{ member_id: string; expires_at: Timestamp }>(
+      'select member_id, expires_at from sessions where org_id = $1 and not is_revoked order by expires_at desc',
+      [transaction.orgId],
+    ),
+  );
+  return Object.fromEntries(
+    groupByKey(sessions, (session) => session.member_id).map((memberSessions) => [
+      memberSessions[0].member_id,
+      memberSessions.map(({ expires_at }) => addDuration(expires_at, { days: -SIGN_IN_LIFETIME.days })),
+    ]),
+  );
 }
 
 /** Throws a 409 error with `conflictMessage` when the member's user is active in another organization. */
@@ -43,12 +62,12 @@ async function deleteInvitation(transaction: Transaction, { user_id }: Member): 
   );
 }
 
-/** A later reactivation must not revive the session of a lost phone. */
-async function deleteSessions(transaction: Transaction, { id }: Member): Promise<void> {
-  await transaction.query('delete from sessions where org_id = $1 and member_id = $2', [
-    transaction.orgId,
-    id,
-  ]);
+/** A later reactivation must not revive the session of a lost phone. The new id also ends the session's JWTs. */
+async function revokeSessions(transaction: Transaction, { id }: Member): Promise<void> {
+  await transaction.query(
+    'update sessions set is_revoked = true, id = gen_random_uuid() where org_id = $1 and member_id = $2',
+    [transaction.orgId, id],
+  );
 }
 
 /** The organization's write lock orders concurrent calls, so two admins cannot each remove the other. */
@@ -81,6 +100,6 @@ export async function updateMember(
   await assignLocations(transaction, memberId, add_location_ids);
   await unassignLocations(transaction, memberId, remove_location_ids);
   await runWithOwnerRole(transaction, () =>
-    updatedMember.active ? deleteInvitation(transaction, member) : deleteSessions(transaction, member),
+    updatedMember.active ? deleteInvitation(transaction, member) : revokeSessions(transaction, member),
   );
 }

@@ -1,4 +1,6 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
+import { normalizeEmail } from '@fti/domain/accounts/credentials';
+import { DEACTIVATED_CODE, DEACTIVATED_MESSAGE, type DeactivatedResponse } from '@fti/domain/wire/members';
 import {
   NO_ORGANIZATION_MESSAGE,
   SIGN_IN_LIFETIME,
@@ -25,8 +27,21 @@ export function buildCookieOptions(config: ServerConfig): CookieSerializeOptions
   };
 }
 
-export function createNoOrganizationError(): HttpError {
-  return new HttpError(403, 'no_organization', NO_ORGANIZATION_MESSAGE);
+/** Refuses the user with `email`, who has proved their identity but is not an active member of any organization. */
+export async function refuseInactiveUser(
+  { database }: Services,
+  reply: FastifyReply,
+  email: string,
+): Promise<DeactivatedResponse> {
+  const members = await database.runAsOwner((connection) =>
+    connection.query<{ id: string }>(
+      'select members.id from members join users on users.id = user_id where email = $1',
+      [normalizeEmail(email)],
+    ),
+  );
+  if (members.length === 0) throw new HttpError(403, 'no_organization', NO_ORGANIZATION_MESSAGE);
+  reply.code(403);
+  return { code: DEACTIVATED_CODE, message: DEACTIVATED_MESSAGE, member_ids: members.map(({ id }) => id) };
 }
 
 /** Also sets the cookie on `reply`, unless `tokenDelivery` is `body`. */

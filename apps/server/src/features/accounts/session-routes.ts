@@ -1,3 +1,4 @@
+import { DEACTIVATED_CODE, DEACTIVATED_MESSAGE } from '@fti/domain/wire/members';
 import type { SignInRequest } from '@fti/domain/wire/session';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
@@ -11,9 +12,9 @@ import {
   buildCookieOptions,
   buildSessionResponse,
   COOKIE_NAME,
-  createNoOrganizationError,
+  refuseInactiveUser,
 } from './session-response';
-import { createSession, renewSession, revokeSession } from './sessions';
+import { createSession, isDeactivatedSession, renewSession, revokeSession } from './sessions';
 import { getRequestSource, verifyWithThrottle } from './throttle';
 import { findUserByEmail, lockPasswordHash, type User } from './users';
 
@@ -25,6 +26,15 @@ const tokenSchema = Joi.object({ sign_in_token: createTextField(100).optional() 
 
 function createWrongCredentialsError(): HttpError {
   return new HttpError(401, 'wrong_credentials', 'Wrong email or password');
+}
+
+async function createRenewalError(database: Database, signInToken: string): Promise<HttpError> {
+  const isDeactivated = await database.runAsOwner((connection) =>
+    isDeactivatedSession(connection, signInToken),
+  );
+  return isDeactivated
+    ? new HttpError(401, DEACTIVATED_CODE, DEACTIVATED_MESSAGE)
+    : createUnauthorizedError();
 }
 
 async function findUserByCredentials(
@@ -55,7 +65,7 @@ export function registerSessionRoutes(app: FastifyInstance, services: Services):
           throw createWrongCredentialsError();
         return createSession(connection, user, clock.now().toISOString());
       });
-      if (!session) throw createNoOrganizationError();
+      if (!session) return refuseInactiveUser(services, reply, body.email);
       return buildSessionResponse(services, reply, session, body.token_delivery);
     },
   );
@@ -68,7 +78,7 @@ export function registerSessionRoutes(app: FastifyInstance, services: Services):
       const session = await database.runAsOwner((connection) =>
         renewSession(connection, signInToken, clock.now().toISOString()),
       );
-      if (!session) throw createUnauthorizedError();
+      if (!session) throw await createRenewalError(database, signInToken);
       return buildSessionResponse(services, reply, session, body.sign_in_token ? 'body' : 'cookie');
     },
   );

@@ -52,12 +52,22 @@ export async function renewSession(
   const [row] = await connection.query<Pick<Session, 'id' | 'email' | 'member'>>(
     `update sessions set expires_at = $3
      from members join users on users.id = members.user_id
-     where token_hash = $1 and expires_at > $2
+     where token_hash = $1 and expires_at > $2 and not is_revoked
        and (members.org_id, members.id) = (sessions.org_id, sessions.member_id) and members.active
      returning sessions.id, users.email, to_json(members) as member`,
     [hashToken(signInToken), now, expiresAt],
   );
   return row && { ...row, signInToken, expiresAt };
+}
+
+/** Whether `signInToken` was issued to a member who is deactivated now. */
+export async function isDeactivatedSession(connection: Connection, signInToken: string): Promise<boolean> {
+  const rows = await connection.query(
+    `select from sessions join members on (members.org_id, members.id) = (sessions.org_id, sessions.member_id)
+     where token_hash = $1 and not members.active`,
+    [hashToken(signInToken)],
+  );
+  return rows.length > 0;
 }
 
 export async function revokeSession(connection: Connection, signInToken: string): Promise<void> {
