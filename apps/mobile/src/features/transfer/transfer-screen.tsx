@@ -1,3 +1,4 @@
+import type { ShelfLabel } from '@fti/domain/codes/shelf-label';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Location } from '@fti/domain/rows/locations';
 import { useLocalSearchParams } from 'expo-router';
@@ -21,7 +22,13 @@ import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { DestinationBar } from './destination-bar';
 import { NoSourceScreen } from './no-source-screen';
-import { resolveTransferLines, suggestSource, summarizeTransfer, validateTransfer } from './transfer-values';
+import {
+  listDestinations,
+  resolveTransferLines,
+  suggestSource,
+  summarizeTransfer,
+  validateTransfer,
+} from './transfer-values';
 import { useTransferForm, type TransferParams } from './use-transfer-form';
 
 function TransferForm({
@@ -47,10 +54,21 @@ function TransferForm({
     setValue('sourceId', sourceId);
   }
 
+  /** A label in the source is the destination only of a transfer between its shelves. */
+  function selectShelf({ locationId, code }: ShelfLabel): boolean {
+    const isDestination =
+      locationId === values.sourceId
+        ? locationId === values.destinationId
+        : listDestinations(snapshot).some(({ id }) => id === locationId);
+    if (isDestination) setDestination(locationId, code);
+    return isDestination;
+  }
+
   const footer = (
     <>
       <ProductInputBar
         locationId={source.id}
+        onShelf={selectShelf}
         onProduct={({ id }, quantity) => setValue('lines', (lines) => addStockLine(lines, id, quantity))}
       />
       <DestinationBar values={values} sourceName={source.name} onChange={setDestination} />
