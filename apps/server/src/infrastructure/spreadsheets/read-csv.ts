@@ -1,8 +1,10 @@
 import type { Cell } from '@fti/domain/imports/cells';
-import chardet from 'chardet';
+import type { TextEncoding } from '@fti/domain/wire/import-encodings';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { unescapeFormula } from './formula-escape';
+import { repairQuotes } from './repair-quotes';
 import { UnreadableFileError } from './unreadable-file-error';
 
 /** Excel reads this first line as the separator, and does not show it as a row. */
@@ -14,11 +16,10 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 64 * 1024;
 const MAX_CONTROL_CHARACTER_SHARE = 0.05;
 
-function decodeText(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes) ?? '';
-  if (!iconv.encodingExists(encoding))
-    throw new UnreadableFileError('The text in this file cannot be read. Save it as CSV UTF-8 or XLSX.');
-  return iconv.decode(bytes, encoding);
+/** A parts list has too few accented letters to tell further code pages apart. */
+function detectEncoding(bytes: Buffer): string {
+  const includeEncodings = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+  return chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length || 1 }).encoding ?? 'utf-8';
 }
 
 /** A stray control character is dropped later. Only a file that is full of them is not text. */
@@ -31,7 +32,8 @@ function isBinary(text: string): boolean {
 /** Rewards many rows of one width first, and a greater width second. */
 function scoreSeparator(sampleText: string, separator: string): number {
   const rowCountsByWidth = new Map<number, number>();
-  for (const { length } of Papa.parse<string[]>(sampleText, { delimiter: separator, newline: '\n' }).data)
+  const csvText = repairQuotes(sampleText, separator);
+  for (const { length } of Papa.parse<string[]>(csvText, { delimiter: separator, newline: '\n' }).data)
     rowCountsByWidth.set(length, (rowCountsByWidth.get(length) ?? 0) + 1);
   return Math.max(0, ...Array.from(rowCountsByWidth, ([width, rowCount]) => rowCount ** 2 * (width - 1)));
 }
@@ -40,25 +42,28 @@ function scoreSeparator(sampleText: string, separator: string): number {
  * papaparse's own guess takes the separator whose width varies least over ten rows. In a semicolon file with
  * decimal commas, a title row or a quoted cell makes that the comma.
  */
-function guessSeparator(text: string): string | undefined {
+function guessSeparator(text: string): string {
   const scores = SEPARATORS.map((separator) => scoreSeparator(text.slice(0, SAMPLE_LENGTH), separator));
-  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-/** Reads delimited text, and stops after `maxRowCount` rows. */
-export function readCsv(bytes: Buffer, maxRowCount: number): Cell[][] {
-  const text = decodeText(bytes).replace(/\r+\n|\r/g, '\n');
+/** Reads delimited text, and stops after `maxRowCount` rows. Without `encoding`, it is detected. */
+export function readCsv(bytes: Buffer, maxRowCount: number, encoding?: TextEncoding): Cell[][] {
+  const text = iconv.decode(bytes, encoding ?? detectEncoding(bytes)).replace(/\r+\n|\r/g, '\n');
   if (isBinary(text) || MARKUP_PATTERN.test(text))
     throw new UnreadableFileError('This is not a spreadsheet. Choose a CSV, TSV or XLSX file.');
-  const { data: rows, errors } = Papa.parse<string[]>(text.replace(SEPARATOR_LINE_PATTERN, ''), {
-    delimiter: SEPARATOR_LINE_PATTERN.exec(text)?.[1] ?? guessSeparator(text),
+  const separator = SEPARATOR_LINE_PATTERN.exec(text)?.[1] ?? guessSeparator(text);
+  const csvText = repairQuotes(text.replace(SEPARATOR_LINE_PATTERN, ''), separator);
+  const { data: rows, errors } = Papa.parse<string[]>(csvText, {
+    delimiter: separator,
     newline: '\n',
     preview: maxRowCount,
     transform: unescapeFormula,
   });
-  // A quote that is not closed makes one cell of the rows after it.
+  // A quote that is not closed makes one cell of all that follows it.
   const quoteError = errors.find(
-    ({ type, row = 0 }) => type === 'Quotes' && rows[row]?.some((cell) => cell.includes('\n')),
+    ({ type, code, row = 0 }) =>
+      code === 'MissingQuotes' || (type === 'Quotes' && rows[row]?.some((cell) => cell.includes('\n'))),
   );
   if (quoteError) {
     throw new UnreadableFileError(

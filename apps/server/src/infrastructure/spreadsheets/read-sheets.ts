@@ -1,5 +1,6 @@
 import { isFilled, type Sheet } from '@fti/domain/imports/cells';
 import { formatCount } from '@fti/domain/primitives/text';
+import type { TextEncoding } from '@fti/domain/wire/import-encodings';
 import { FILE_TOO_LARGE_MESSAGE, IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '@fti/domain/wire/imports';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
@@ -28,7 +29,7 @@ function validateSheets(sheets: readonly Sheet[]): string | undefined {
 }
 
 /** Reads a CSV, TSV or XLSX file by its content, whatever its name says. Throws an `UnreadableFileError`. */
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+export async function readSheets(bytes: Buffer, encoding?: TextEncoding): Promise<Sheet[]> {
   if (bytes.length > MAX_IMPORT_FILE_BYTES) throw new UnreadableFileError(FILE_TOO_LARGE_MESSAGE);
   const leadingText = bytes.toString('latin1', 0, 8);
   for (const [signature, message] of Object.entries(MESSAGES_BY_SIGNATURE)) {
@@ -36,7 +37,7 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   }
   const sheets = leadingText.startsWith(ZIP_SIGNATURE)
     ? await readXlsx(bytes)
-    : [{ name: '', rows: readCsv(bytes, MAX_SHEET_ROWS + 1) }];
+    : [{ name: '', rows: readCsv(bytes, MAX_SHEET_ROWS + 1, encoding) }];
   const message = validateSheets(sheets);
   if (message) throw new UnreadableFileError(message);
   return sheets;
