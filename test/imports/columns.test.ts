@@ -27,6 +27,29 @@ test.for([
     'Truck #,Bin Location,Material,Reorder Point,Par\n7,A1,Tee,2,6',
     { location: 'Truck #', shelf: 'Bin Location', name: 'Material', min: 'Reorder Point', max: 'Par' },
   ],
+  [
+    'Entry Name,Entry Type,SID,Quantity,Unit,Min Level,Primary Folder,Subfolder-level1,Barcode/QR1-Type,Barcode/QR1-Data\nTee,Item,S1,4,each,2,Van 1,A1,ean,X',
+    {
+      name: 'Entry Name',
+      sku: 'SID',
+      quantity: 'Quantity',
+      unit: 'Unit',
+      min: 'Min Level',
+      location: 'Primary Folder',
+      shelf: 'Subfolder-level1',
+      barcode: 'Barcode/QR1-Data',
+    },
+  ],
+  [
+    'Name,Vendor,Vendor Part No,Case Qty\nTee,Harbor,HS-9,25',
+    {
+      name: 'Name',
+      supplier: 'Vendor',
+      sku: 'Vendor Part No',
+      supplier_part_number: 'Vendor Part No',
+      pack_size: 'Case Qty',
+    },
+  ],
 ])('the columns of %j are guessed', async ([content, expectedHeaders]) => {
   expect(await guessHeaders(content)).toEqual(expectedHeaders);
 });
@@ -63,6 +86,10 @@ test('the header is found under title rows that name a field', async () => {
   expect(
     (await previewFile('Inventory\nLocation,Depot\n\nSKU,Name,Qty\nT1,Tee,1', { kind: 'bins' })).header_row,
   ).toBe(4);
+});
+
+test('a title row that names the supplier and the date is not the header', async () => {
+  expect((await previewFile('Supplier,Harbor,Date,March\nName,Cost,,\nTee,1,,')).header_row).toBe(2);
 });
 
 test('a file with no header keeps its first row', async () => {

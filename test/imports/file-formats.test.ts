@@ -1,3 +1,4 @@
+import { TEXT_ENCODINGS } from '@fti/domain/wire/import-encodings';
 import { IMPORT_LIMITS } from '@fti/domain/wire/imports';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
@@ -26,6 +27,44 @@ test.for(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'])('text in %s is read'
     iconv.encode(`Código;Descripción\nV1;${name}`, encoding, { addBOM: true }),
   );
   expect(records).toEqual([{ row: 2, sku: 'V1', name }]);
+});
+
+test.for([
+  ['utf-8', '¾ in. union'],
+  ['windows-1252', 'Niño valve'],
+  ['windows-1252', '45° elbow'],
+])('%s with no byte order mark and one letter outside ASCII keeps %s', async ([encoding, name]) => {
+  const { records } = await previewFile(iconv.encode(`SKU,Name\nU1,${name}\nU2,Pipe strap`, encoding));
+  expect(records[0].name).toBe(name);
+});
+
+test('a letter outside ASCII at the end of a long file is kept', async () => {
+  const content = `Name\n${'Pipe strap with a long name\n'.repeat(10_000)}¾ in. union`;
+  const { records } = await previewFile(iconv.encode(content, 'windows-1252'));
+  expect(records.at(-1).name).toBe('¾ in. union');
+});
+
+test('a chosen encoding replaces the detected one', async () => {
+  const content = iconv.encode('SKU,Name\nZ1,Złączka mosiężna', 'windows-1250');
+  const { records } = await previewFile(content, { encoding: 'windows-1250' });
+  expect(records[0].name).toBe('Złączka mosiężna');
+});
+
+test('every encoding on offer can be decoded', () => {
+  expect(TEXT_ENCODINGS.filter((encoding) => !iconv.encodingExists(encoding))).toEqual([]);
+});
+
+test.for([
+  ['"P" trap 1-1/2"', '"P" trap 1-1/2"'],
+  ['"P" trap', '"P" trap'],
+  ['"45" elbow 3/4"', '"45" elbow 3/4"'],
+  ['Nipple 1/2" x 3"', 'Nipple 1/2" x 3"'],
+  ['"Nipple, 1/2" brass"', 'Nipple, 1/2" brass'],
+  ['"Nipple 1/2""', 'Nipple 1/2"'],
+  ['"""P"" trap, 2"""', '"P" trap, 2"'],
+])('the cell %s is read as %s', async ([cell, expectedName]) => {
+  const { records } = await previewFile(`SKU,Name,Cost\nP1,${cell},9\nC1,"Cap",2`);
+  expect(records).toMatchObject([{ name: expectedName, unit_cost: 9 }, { name: 'Cap' }]);
 });
 
 test('mixed line endings each end a row', async () => {
@@ -109,6 +148,7 @@ test.for([
   ],
   ['a truncated workbook', workbook.subarray(0, 500), 'damaged'],
   ['an unclosed quote', 'Name,Cost\n"Tee,1\nCap,2\n', 'Row 2 has a quotation mark that is not closed'],
+  ['an unclosed quote in the last row', 'Name,Cost\n"Tee,1', 'Row 2 has a quotation mark that is not closed'],
   ['too many rows', 'A\n'.repeat(IMPORT_LIMITS.rows + 100), 'at most 250,000 rows'],
   ['too many columns', 'A,'.repeat(IMPORT_LIMITS.columns), 'at most 500 columns'],
 ])('%s is refused with its cause', async ([, content, message]) => {

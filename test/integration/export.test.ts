@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { IMPORT_KINDS } from '@fti/domain/wire/import-fields';
 import { SPREADSHEET_FORMATS } from '@fti/domain/wire/spreadsheets';
 import { expect } from 'vitest';
@@ -36,7 +37,19 @@ async function addFragileValues(organization) {
     quantity: 0,
     location_id: organization.warehouseId,
   });
-  await organization.createProduct({ name: 'Store-bought cap', off_catalog: true });
+  const product_id = await organization.createProduct({ name: 'Store-bought cap', off_catalog: true });
+  const supplier_id = randomUUID();
+  await organization.manager.applyCommand({
+    kind: 'create_supplier',
+    supplier_id,
+    name: 'Harbor, Inc.',
+    email: 'orders@example.com',
+  });
+  await organization.manager.applyCommand({
+    kind: 'set_product_suppliers',
+    supplier_id,
+    lines: [{ product_id, part_number: '0090', pack_size: 25 }],
+  });
   await organization.createProperty('@Café', '');
 }
 
@@ -90,6 +103,6 @@ test('an archived part is not exported', async ({ organization }) => {
   const product_id = await organization.createProduct();
   await organization.manager.applyCommand({ kind: 'archive_product', product_id, archived: true });
   expect(String(await downloadExport(organization, 'catalog')).trim()).toBe(
-    'SKU,Name,Barcode,Unit,Unit cost,Off-catalog',
+    'SKU,Name,Barcode,Unit,Unit cost,Off-catalog,Supplier,Supplier email,Supplier part number,Pack size',
   );
 });

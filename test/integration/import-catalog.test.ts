@@ -1,9 +1,8 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { listProblems } from '../support/import-files';
-import { previewImport, runImport } from '../support/imports';
+import { CATALOG, previewImport, runImport } from '../support/imports';
 
-const CATALOG = { kind: 'catalog' };
 const PROPERTIES = { kind: 'properties' };
 const PARTS = 'SKU,Name,Barcode,Unit,Cost\n0042,Tee,012345678905,each,1.35\nW-1,Wire,,ft,0.004450';
 

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, utimes } from 'node:fs/promises';
 import { ROWS_PER_CHUNK } from '@fti/server/features/imports/chunks';
-import { deleteDirectory, getImportDirectory, ITEMS_PER_PAGE } from '@fti/server/features/imports/files';
+import {
+  deleteDirectory,
+  getImportDirectory,
+  getPlanDirectory,
+  getUploadPath,
+  ITEMS_PER_PAGE,
+  readPlanPage,
+  writePlanList,
+} from '@fti/server/features/imports/files';
 import { deleteExpiredImports, requeueStalledImports } from '@fti/server/features/imports/maintenance';
 import { applyNextPage } from '@fti/server/features/imports/run-import';
 import { startWorker } from '@fti/server/infrastructure/jobs/worker';
@@ -10,7 +18,15 @@ import { JOBS } from '@fti/server/jobs';
 import { expect, onTestFinished } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { test as baseTest } from '../support/fixtures';
-import { finishImport, previewImport, requestConfirmation, waitForImport } from '../support/imports';
+import {
+  finishImport,
+  previewImport,
+  previewUndo,
+  requestConfirmation,
+  requestUndo,
+  undoImport,
+  waitForImport,
+} from '../support/imports';
 import { startTestServer } from '../support/test-server';
 
 /** The server runs no jobs until a test starts a worker. */
@@ -151,6 +167,78 @@ test('an upload is deleted after a day', async ({ server, clock, organization })
   expect([(await organization.manager.request('GET', '/api/imports')).json(), existsSync(directory)]).toEqual(
     [[], false],
   );
+});
+
+test('a confirmed import outlives its upload, and can still be undone', async ({
+  server,
+  clock,
+  organization,
+}) => {
+  const key = await confirmBins(organization, 1);
+  await applyNextPage(server.services, key);
+  clock.advanceTime({ days: 2 });
+  await deleteExpiredImports(server.services);
+  expect(existsSync(getUploadPath(server.config.dataDirectory, key.id))).toBe(false);
+  expect((await previewUndo(organization.manager, key)).preview.reversed_count).toBe(2);
+});
+
+test('a confirmed import is deleted after 90 days', async ({ server, clock, organization }) => {
+  await applyNextPage(server.services, await confirmBins(organization, 1));
+  clock.advanceTime({ days: 91 });
+  await deleteExpiredImports(server.services);
+  expect((await organization.manager.request('GET', '/api/imports')).json()).toEqual([]);
+});
+
+test('an import that stopped halfway is undone as far as it got', async ({ server, organization }) => {
+  const key = await confirmBins(organization);
+  await interruptImport(server, key, 4);
+  await server.query(`update imports set status = 'failed' where id = $1`, [key.id]);
+  await startTestWorker(server);
+  await undoImport(organization.manager, key);
+  expect(await organization.findRows('products', { archived: false })).toEqual([]);
+});
+
+/** Rewrites an import's row and plan as version 1.0.0 stored them. */
+async function storeAsFirstVersion(server, draft) {
+  const planDirectory = getPlanDirectory(server.config.dataDirectory, draft);
+  const steps = await readPlanPage(planDirectory, 'steps', 0);
+  await writePlanList(
+    planDirectory,
+    'steps',
+    steps.map((step) => ({ ...step, other_shelf_codes: undefined })),
+  );
+  await server.query(
+    `update imports set is_undoable = false, preview = preview::jsonb - 'row_questions' where id = $1`,
+    [draft.id],
+  );
+}
+
+test('an import that version 1.0.0 left running finishes, and cannot be undone', async ({
+  server,
+  organization,
+}) => {
+  const draft = await previewBins(organization, 2);
+  await requestConfirmation(organization.manager, draft);
+  await storeAsFirstVersion(server, draft);
+  await applyNextPage(server.services, { org_id: organization.id, id: draft.id });
+  await expectImportedOnce(organization, 2);
+  expect((await requestUndo(organization.manager, draft)).json().message).toBe(
+    'This import cannot be undone',
+  );
+});
+
+test('a draft of version 1.0.0 is planned again before it can be confirmed', async ({
+  server,
+  organization,
+}) => {
+  const draft = await previewBins(organization, 2);
+  await storeAsFirstVersion(server, draft);
+  expect((await requestConfirmation(organization.manager, draft)).json().message).toBe(
+    'The preview has changed. Check it again.',
+  );
+  await startTestWorker(server);
+  await finishImport(organization.manager, await waitForImport(organization.manager, draft));
+  await expectImportedOnce(organization, 2);
 });
 
 test('an upload that is still being read is not deleted', async ({ server }) => {

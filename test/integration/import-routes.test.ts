@@ -3,10 +3,15 @@ import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '@fti/domain/wire/imports';
 import { MAX_DRAFTS_PER_MEMBER } from '@fti/server/features/imports/drafts';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
-import { previewImport, requestConfirmation, uploadImportFile, waitForImport } from '../support/imports';
+import {
+  CATALOG,
+  previewImport,
+  requestConfirmation,
+  uploadImportFile,
+  waitForImport,
+} from '../support/imports';
 import { createEmptyOrganization } from '../support/test-organization';
 
-const CATALOG = { kind: 'catalog' };
 const PARTS = 'Name,Cost\nTee,1';
 
 test.for([
@@ -16,6 +21,7 @@ test.for([
   ['GET', '/api/imports/:id/problems'],
   ['POST', '/api/imports/:id/preview'],
   ['POST', '/api/imports/:id/confirm'],
+  ['POST', '/api/imports/:id/undo'],
   ['GET', '/api/exports/catalog?format=csv'],
   ['GET', '/api/exports/bins/template?format=xlsx'],
 ])('a technician is refused at %s %s', async ([method, path], { organization }) => {

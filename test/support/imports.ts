@@ -40,3 +40,38 @@ export async function finishImport(member, draft) {
 export async function runImport(member, content, options) {
   return finishImport(member, await previewImport(member, content, options));
 }
+
+/** Returns fastify's injected response. */
+export function requestUndo(member, { id }) {
+  return member.request('POST', `/api/imports/${id}/undo`);
+}
+
+/** Returns the `UndoState` of a draft. */
+export async function previewUndo(member, importState) {
+  return parseState(await requestUndo(member, importState));
+}
+
+export async function undoImport(member, importState) {
+  return finishImport(member, await previewUndo(member, importState));
+}
+
+export const BINS = { kind: 'bins' };
+export const CATALOG = { kind: 'catalog' };
+
+export function buildBinsFile(...lines) {
+  return ['Location,Shelf,SKU,Name,Cost,Quantity,Min,Max', ...lines].join('\n');
+}
+
+/** Returns "Van 1 A1 T1: 5" for each active bin, sorted. */
+export async function listStock(organization) {
+  const [bins, products, locations] = await Promise.all(
+    ['bins', 'products', 'locations'].map((table) => organization.findRows(table)),
+  );
+  return bins
+    .filter((bin) => !bin.archived)
+    .map(({ location_id, product_id, code, quantity }) => {
+      const { name } = locations.find(({ id }) => id === location_id);
+      return `${name} ${code} ${products.find(({ id }) => id === product_id).sku}: ${quantity}`;
+    })
+    .sort();
+}

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { runImport } from '../../support/imports';
 import { MANAGERS } from '../support/callers';
 
 const CATALOG_FILE = Buffer.from('Name,SKU,Cost\nSecret valve,BV-34,12.50\n');
@@ -41,6 +43,13 @@ export const routes = {
     async build(_company, member) {
       const { id, plan_id } = await createDraft(member);
       return { params: { id }, body: { plan_id } };
+    },
+  },
+  'POST /api/imports/{id}/undo': {
+    allowed: MANAGERS,
+    async build({ manager }) {
+      const { id } = await runImport(manager, `Name\nSecret valve ${randomUUID()}`, { kind: 'catalog' });
+      return { params: { id } };
     },
   },
   'GET /api/exports/{kind}': exportRow,

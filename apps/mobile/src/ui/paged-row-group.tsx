@@ -5,8 +5,14 @@ import { RowGroup } from './panel';
 const PAGE_SIZE = 30;
 
 /** A `RowGroup` that mounts its rows a page at a time, for a long list inside a scrolling parent. */
-export function PagedRowGroup({ children }: { children: ReactNode }): ReactNode {
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+export function PagedRowGroup({
+  children,
+  firstPageSize = PAGE_SIZE,
+}: {
+  children: ReactNode;
+  firstPageSize?: number;
+}): ReactNode {
+  const [rowLimit, setRowLimit] = useState(firstPageSize);
   const rows = Children.toArray(children);
   return (
     <RowGroup>

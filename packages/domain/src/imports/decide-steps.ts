@@ -1,69 +1,86 @@
-import { decideCommand, type CommandBody } from '../commands/registry';
-import type { Actor } from '../decision/context';
-import { deriveId } from '../primitives/ids';
-import type { Timestamp } from '../primitives/time';
-import { RowOverlay } from '../rows/row-overlay';
+import type { CommandBody } from '../commands/registry';
+import { findProductBins } from '../ledger/bins';
 import type { RowReader, RowStore } from '../rows/row-store';
 import type { ImportProblem } from '../wire/imports';
+import { ChunkDecider, type ChunkOptions } from './chunk-decider';
+import { listJournalEntries, readCommandSubject, type JournalEntry, type JournalSubject } from './journal';
 import { MultiMap } from './multi-map';
 import type { BinStep, PlanStep } from './plan';
 
-function buildSetBins(locationId: string, steps: readonly BinStep[]): CommandBody {
-  return { kind: 'set_bins', location_id: locationId, lines: steps.map((step) => step.settings) };
+function buildBinCommands(locationId: string, steps: readonly BinStep[]): CommandBody[] {
+  const moves = steps.flatMap(({ moved_bin, settings }): CommandBody[] =>
+    moved_bin ? [{ kind: 'move_bin', bin_id: moved_bin.id, code: settings.code }] : [],
+  );
+  return [...moves, { kind: 'set_bins', location_id: locationId, lines: steps.map((step) => step.settings) }];
 }
 
-/** Reads both rows before testing either, so that the server loads a whole chunk's in one round. */
-function hasBinParents(rows: RowReader, step: BinStep): boolean {
-  const location = rows.getRow('locations', step.location_id);
-  const product = rows.getRow('products', step.settings.product_id);
-  return location !== undefined && product !== undefined;
+function readBinSubject(rows: RowReader, { location_id, settings }: BinStep, code: string): JournalSubject {
+  const bins = findProductBins(rows, location_id, settings.product_id);
+  return { table: 'bins', value: bins.find((bin) => bin.code === code) };
+}
+
+/** Reads every row before testing any, so that the server loads a whole chunk's in one round. */
+function validateBinStep(rows: RowReader, step: BinStep): string | undefined {
+  const { location_id, settings, moved_bin, other_shelf_codes } = step;
+  const location = rows.getRow('locations', location_id);
+  const product = rows.getRow('products', settings.product_id);
+  const bins = findProductBins(rows, location_id, settings.product_id).filter((bin) => !bin.archived);
+  if (!location || !product) return 'Its part or location could not be created';
+  if (product.archived || location.archived)
+    return 'Its part or location was archived, merged or given another unit';
+  const unexpectedBin = bins.find(({ code }) =>
+    code === settings.code ? moved_bin : other_shelf_codes?.includes(code) === false,
+  );
+  return unexpectedBin && `${location.name} now holds this part on ${unexpectedBin.code}`;
 }
 
 /**
- * Decides a chunk of a plan as ordinary commands. `chunkId` must be unique to the chunk, because the commands'
- * ids derive from it. A step is rejected only if the data has changed since the plan was made.
+ * Decides a chunk of a plan as ordinary commands, and returns with their changes the journal that can undo them. A
+ * step is rejected only if the data has changed since the plan was made.
  */
 export function decideSteps(
   steps: readonly PlanStep[],
   baseRows: RowReader,
-  { chunkId, actor, now }: { chunkId: string; actor: Actor; now: Timestamp },
-): { changes: RowStore; rejections: ImportProblem[] } {
-  const rows = new RowOverlay(baseRows);
+  options: ChunkOptions,
+): { changes: RowStore; rejections: ImportProblem[]; journal: JournalEntry[] } {
+  const decider = new ChunkDecider(baseRows, options);
+  const { rows } = decider;
   const rejections: ImportProblem[] = [];
-  let commandCount = 0;
+  const journal: JournalEntry[] = [];
 
-  /** Returns the rejection's message, or undefined if the command applied. */
-  function applyCommand(body: CommandBody): string | undefined {
-    const command = { ...body, client_id: deriveId(chunkId, commandCount++), occurred_at: now };
-    const decision = decideCommand(command, rows, {
-      actor,
-      occurredAt: now,
-      receivedAt: now,
-      isPrediction: false,
-    });
-    if (!decision.rejection) rows.changes.putAllRows(decision.changes);
-    return decision.rejection?.message;
+  function applyCommandStep(step: PlanStep, command: CommandBody): string | undefined {
+    const before = readCommandSubject(rows, command);
+    const message = decider.applyCommands([command]);
+    if (message === undefined)
+      journal.push(...listJournalEntries(step, before, readCommandSubject(rows, command)));
+    return message;
   }
 
-  function rejectStep({ row, title }: PlanStep, detail: string): void {
-    rejections.push({ row, title, detail, is_skipped: true });
+  function applyBinSteps(locationId: string, binSteps: readonly BinStep[]): string | undefined {
+    const message = decider.applyCommands(buildBinCommands(locationId, binSteps));
+    if (message !== undefined) return message;
+    for (const step of binSteps) {
+      // A plan has one step for a bin, so `baseRows` still has it as it was.
+      const before = readBinSubject(baseRows, step, step.moved_bin?.code ?? step.settings.code);
+      journal.push(...listJournalEntries(step, before, readBinSubject(rows, step, step.settings.code)));
+    }
+    return undefined;
   }
 
-  function applyStep(step: PlanStep, command: CommandBody): void {
-    const message = applyCommand(command);
-    if (message !== undefined) rejectStep(step, message);
+  function recordOutcome({ row, title }: PlanStep, message: string | undefined): void {
+    if (message !== undefined) rejections.push({ row, title, detail: message, is_skipped: true });
   }
 
-  const binSteps = new MultiMap<BinStep>();
+  const stepsByLocation = new MultiMap<BinStep>();
   for (const step of steps) {
-    if ('command' in step) applyStep(step, step.command);
-    else if (hasBinParents(rows, step)) binSteps.addValue(step.location_id, step);
-    else rejectStep(step, 'Its part or location could not be created');
+    const message = 'command' in step ? applyCommandStep(step, step.command) : validateBinStep(rows, step);
+    recordOutcome(step, message);
+    if ('settings' in step && message === undefined) stepsByLocation.addValue(step.location_id, step);
   }
-  for (const [locationId, locationSteps] of binSteps.listEntries()) {
-    if (applyCommand(buildSetBins(locationId, locationSteps)) === undefined) continue;
+  for (const [locationId, binSteps] of stepsByLocation.listEntries()) {
+    if (applyBinSteps(locationId, binSteps) === undefined) continue;
     // After a rejection each bin is set alone, so that one does not take the others with it.
-    for (const step of locationSteps) applyStep(step, buildSetBins(locationId, [step]));
+    for (const step of binSteps) recordOutcome(step, applyBinSteps(locationId, [step]));
   }
-  return { changes: rows.changes, rejections };
+  return { changes: rows.changes, rejections, journal };
 }

@@ -21,6 +21,9 @@ const IGNORABLE_REMARK_PATTERN = /\((each|ea|per unit|net|optional|required)\)/g
 const FILLER_WORD_PATTERN =
   /\b(of|de|del|do|da|di|d|usd|cad|aud|nzd|eur|gbp|20\d\d|(ex|excl) (vat|gst|tax))\b/g;
 
+/** The titles above a price list name these too, so they do not show that a row is the header. */
+const TITLE_FIELDS: readonly ImportField[] = ['cost_date', 'supplier', 'supplier_email'];
+
 export interface SheetColumn {
   header: string;
   /** The filled cells of the first rows. */
@@ -146,7 +149,8 @@ export function guessColumns(
   }
 
   for (const field of KIND_FIELDS[kind]) {
-    const usedIndexes = Object.values(indexes);
+    // The supplier's number is also the SKU in a list that has no other.
+    const usedIndexes = field === 'supplier_part_number' ? [] : Object.values(indexes);
     indexes[field] = listCandidates(columns, field).find(
       (index) => !usedIndexes.includes(index) && isUseful(field, index),
     );
@@ -172,8 +176,8 @@ export function findPriceColumn(columns: readonly SheetColumn[]): number | null 
 function scoreHeaderRow(cells: readonly Cell[], kind: ImportKind): number {
   const filledCells = cells.filter(isFilled);
   const rankers = filledCells.map(getHeaderText).map(createHeaderRanker);
-  const { length: fieldCount } = KIND_FIELDS[kind].filter((field) =>
-    rankers.some((rankField) => rankField(field) < Infinity),
+  const { length: fieldCount } = KIND_FIELDS[kind].filter(
+    (field) => !TITLE_FIELDS.includes(field) && rankers.some((rankField) => rankField(field) < Infinity),
   );
   return fieldCount === 1 && filledCells.some(isNumericCell) ? 0 : fieldCount;
 }

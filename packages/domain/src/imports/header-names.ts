@@ -11,7 +11,7 @@ export const HEADER_NAMES: Record<ImportField, string> = {
     catalogue number, cat number, order code, code, artikelnummer, artikel number, art number, codigo,
     codigo articulo, cod articulo, cod art, codigo producto, codigo produto, cod, referencia, code article, codice,
     codice articolo, artikelcode, reference, ref, item id, part id, product id, id product, inventory id`,
-  name: `item name, product name, part name, name, product service name, product service full name,
+  name: `item name, product name, part name, name, entry name, product service name, product service full name,
     product service, material name, display name, product title, title, item, product, part, material, article,
     item description, product description, part description, material description, short description, description,
     desc, item desc, purchase description, purchases description, sales description, bezeichnung,
@@ -19,7 +19,7 @@ export const HEADER_NAMES: Record<ImportField, string> = {
     descripcion, descripcion articulo, desc art, nome, nome produto, produto, descricao, nom, designation, libelle,
     produit, descrizione, naam, omschrijving`,
   barcode: `barcode, upc, ean, gtin, upc code, ean code, ean 13, upc a, upc ean, ean upc, gtin 13, gtin 14,
-    codigo barras, cod barras, code barres, code barre, strichcode, codice a barre`,
+    barcode qr 1 data, codigo barras, cod barras, code barres, code barre, strichcode, codice a barre`,
   unit: `unit, uom, unit measure, u m, base unit, stock unit, stock uom, base uom, base unit measure, uom id,
     unit measurement, usage unit, part unit, unit name, unit type, units, sold by, per, einheit, mengeneinheit,
     unidad, unidad medida, unidade, un, unite, unita, eenheid`,
@@ -29,14 +29,26 @@ export const HEADER_NAMES: Record<ImportField, string> = {
     supplier price, vendor price, supply price, valuation rate, einkaufspreis, ek preis, ek, costo, coste,
     precio costo, precio coste, precio compra, costo unitario, custo, preco custo, preco compra, prix achat, cout,
     prezzo acquisto, inkoopprijs`,
+  cost_date: `date of cost, cost date, price date, effective date, purchase date, date purchased, last purchase date,
+    invoice date, bill date, order date, po date, transaction date, txn date, received date, date received, date,
+    datum, rechnungsdatum, fecha, data`,
+  supplier: `supplier, vendor, supplier name, vendor name, preferred supplier, preferred vendor, primary supplier,
+    primary vendor, default supplier, default vendor, last vendor, lieferant, proveedor, fornecedor, fournisseur,
+    fornitore, leverancier`,
+  supplier_email: 'supplier email, vendor email',
+  supplier_part_number: `supplier part number, vendor part number, supplier item number, vendor item number,
+    supplier sku, vendor sku, supplier product code, vendor product code, supplier item code, vendor item code,
+    supplier part, vendor part`,
+  pack_size: `pack size, pack quantity, pack qty, package size, package quantity, package qty, pkg qty, case pack,
+    case quantity, case qty, units per pack, units per case, qty per pack, quantity per pack, verpackungseinheit, vpe`,
   off_catalog: 'off catalog',
-  item_type: `part or service, type, item type, product type, detailed type, kind, category, tipo, typ, produktart`,
+  item_type: `part or service, type, item type, product type, detailed type, entry type, kind, category, tipo, typ, produktart`,
   location: `location, location name, van, truck, vehicle, van name, van number, truck name, truck number,
-    stock location, inventory location, warehouse, warehouse name, storage location, site, lager, lagerort, almacen,
-    ubicacion, entrepot, magazzino`,
+    stock location, inventory location, warehouse, warehouse name, storage location, site, primary folder, lager,
+    lagerort, almacen, ubicacion, entrepot, magazzino`,
   location_kind: 'location type, location kind',
   shelf: `shelf, bin, shelf code, bin code, bin location, shelf location, bin number, shelf number, bin name,
-    sublocation, slot, rack, lagerplatz, fach, estante, prateleira`,
+    sublocation, slot, rack, subfolder level 1, lagerplatz, fach, estante, prateleira`,
   quantity: `quantity on hand, qty on hand, on hand, on hand qty, on hand quantity, qoh, stock on hand, quantity, qty,
     opening stock, opening quantity, opening qty, in stock, qty in stock, quantity in stock, stock, stock quantity,
     stock qty, stock level, current stock, current quantity, variant inventory qty, inventory quantity,
@@ -68,7 +80,7 @@ export const HEADER_NAMES: Record<ImportField, string> = {
 export const SKU_OR_NAME_PATTERN = /^(item|product|part|material|article|artikel|articulo)$/;
 
 export const FALLBACK_SKU_PATTERN =
-  /^((supplier|vendor|manufacturer|mfr|mfg) ((part|item) number|sku)|mpn|model( number)?|id)$/;
+  /^((supplier|vendor|manufacturer|mfr|mfg) ((part|item) number|sku)|mpn|model( number)?|s?id)$/;
 
 /** Fallbacks for headers that are not listed, matched against their normalized words. */
 export const HEADER_PATTERNS: Partial<Record<ImportField, RegExp>> = {
@@ -88,4 +100,4 @@ export const SELLING_PRICE_PATTERN =
 
 /** Values of a type column that mark a row as something other than a part. */
 export const NON_PART_TYPE_PATTERN =
-  /^(services?|labou?r|other charge|fee|discount|subtotal|payment|category|(sales )?tax( item| group)?|dienstleistung|servicios?|servi[cç]os?|servizio)$/i;
+  /^(services?|labou?r|other charge|fee|discount|subtotal|payment|category|folder|(sales )?tax( item| group)?|dienstleistung|servicios?|servi[cç]os?|servizio)$/i;

@@ -1,18 +1,20 @@
-/** A map from a key to a list of values. */
-export class MultiMap<Value> {
-  private readonly lists = new Map<string, Value[]>();
+import type { Group } from '../primitives/group-by-key';
 
-  addValue(key: string, value: Value): void {
+/** A map from a key to a list of values. */
+export class MultiMap<Value, Key = string> {
+  private readonly lists = new Map<Key, Group<Value>>();
+
+  addValue(key: Key, value: Value): void {
     const list = this.lists.get(key);
     if (list) list.push(value);
     else this.lists.set(key, [value]);
   }
 
-  getValues(key: string): readonly Value[] {
+  getValues(key: Key): readonly Value[] {
     return this.lists.get(key) ?? [];
   }
 
-  listEntries(): [key: string, values: Value[]][] {
+  listEntries(): [key: Key, values: Group<Value>][] {
     return Array.from(this.lists);
   }
 }

@@ -1,99 +1,142 @@
-import type { ProductFields } from '../commands/catalog/update-product';
+import { findProductSupplier } from '../orders/product-suppliers';
+import type { Group } from '../primitives/group-by-key';
 import { formatUnitCost } from '../primitives/money';
 import { joinDetails } from '../primitives/text';
-import type { ImportRecord } from '../wire/import-fields';
-import { cleanText } from './cells';
+import { FIELD_LABELS, type ImportField, type ImportRecord } from '../wire/import-fields';
+import { CostSelector } from './cost-selector';
+import { MultiMap } from './multi-map';
+import { NewProductPlanner } from './new-product-planner';
 import {
-  describeChange,
+  isSkipDecision,
   skipRow,
-  type ExistingData,
   type ExistingProduct,
-  type ImportPlan,
+  type PlanningContext,
   type RowDecision,
+  type SkipDecision,
 } from './plan';
-import { parseOffCatalog, ProductMatcher, stripLeadingZeros } from './product-matcher';
+import { describeProductChanges, findProductChanges } from './product-changes';
+import { ProductMatcher } from './product-matcher';
+import { SupplierPlanner } from './supplier-planner';
+import { UnitConverter } from './unit-converter';
 
-/** A blank cell changes nothing, and neither does a cost of 0, which other tools write for "unknown". */
-function findChanges(product: ExistingProduct, record: ImportRecord): Partial<ProductFields> {
-  const { name, barcode, unit, unit_cost } = record;
-  const offCatalog = parseOffCatalog(record);
-  const changes: Partial<ProductFields> = {};
-  if (name && name !== cleanText(product.name)) changes.name = name;
-  if (barcode && stripLeadingZeros(barcode) !== stripLeadingZeros(cleanText(product.barcode ?? '')))
-    changes.barcode = barcode;
-  if (unit && unit !== cleanText(product.unit)) changes.unit = unit;
-  if (unit_cost && unit_cost !== product.unit_cost) changes.unit_cost = unit_cost;
-  if (offCatalog !== undefined && offCatalog !== product.off_catalog) changes.off_catalog = offCatalog;
-  return changes;
+const COMPARED_FIELDS = [
+  'name',
+  'barcode',
+  'unit',
+  'unit_cost',
+  'supplier',
+  'supplier_part_number',
+  'pack_size',
+] as const;
+
+function skipRepeatedProduct(record: ImportRecord, usedRecord: ImportRecord): SkipDecision {
+  if (COMPARED_FIELDS.every((field) => record[field] === usedRecord[field]))
+    return skipRow(`Repeats row ${usedRecord.row}`);
+  const subject = record.sku === undefined ? 'This part' : `SKU ${record.sku}`;
+  const date = usedRecord.cost_date === undefined ? '' : `, dated ${usedRecord.cost_date},`;
+  return skipRow(`${subject} is also in row ${usedRecord.row}${date} with other values. That row is used.`);
 }
 
-function describeNewProduct(product: ExistingProduct, currency: string): string {
-  const cost = product.unit_cost > 0 ? formatUnitCost(product.unit_cost, currency) : 'No cost';
-  return joinDetails(product.sku || 'SKU to be generated', cost, product.unit, product.barcode);
-}
+class CatalogPlanner {
+  readonly suppliers: SupplierPlanner;
+  private readonly products: ProductMatcher;
+  private readonly newProducts: NewProductPlanner;
+  private readonly costs: CostSelector;
+  private readonly units: UnitConverter;
 
-function describeChanges(
-  product: ExistingProduct,
-  changes: Partial<ProductFields>,
-  currency: string,
-): string {
-  const formatCost = (unitCost: number): string => formatUnitCost(unitCost, currency);
-  return joinDetails(
-    product.sku,
-    changes.unit_cost !== undefined &&
-      describeChange('Cost', formatCost(product.unit_cost), formatCost(changes.unit_cost)),
-    changes.name && `Renamed to ${changes.name}`,
-    changes.barcode && describeChange('Barcode', product.barcode, changes.barcode),
-    changes.unit && describeChange('Unit', product.unit, changes.unit),
-    changes.off_catalog !== undefined && (changes.off_catalog ? 'Becomes off-catalog' : 'Joins the catalog'),
-  );
-}
-
-export function planCatalog(
-  records: readonly ImportRecord[],
-  existingData: ExistingData,
-  plan: ImportPlan,
-): void {
-  const { currency } = existingData;
-  const matcher = new ProductMatcher(existingData.products, records);
-  const firstRecords = new Map<ExistingProduct, ImportRecord>();
-
-  function planNewProduct(record: ImportRecord): RowDecision {
-    const product = matcher.planProduct(record, plan);
-    if ('outcome' in product) return product;
-    firstRecords.set(product, record);
-    return { outcome: 'created', title: product.name, describe: () => describeNewProduct(product, currency) };
+  constructor(private readonly context: PlanningContext) {
+    this.suppliers = new SupplierPlanner(context);
+    this.products = new ProductMatcher(context);
+    this.newProducts = new NewProductPlanner(context);
+    this.costs = new CostSelector(context);
+    this.units = new UnitConverter(context);
   }
 
-  function skipRepeatedProduct(record: ImportRecord, firstRecord: ImportRecord): RowDecision {
-    const fields = ['name', 'barcode', 'unit', 'unit_cost'] as const;
-    if (fields.every((field) => record[field] === firstRecord[field]))
-      return skipRow(`Repeats row ${firstRecord.row}`);
-    const subject = record.sku === undefined ? 'This part' : `SKU ${record.sku}`;
-    return skipRow(`${subject} is also in row ${firstRecord.row} with other values. That row is used.`);
-  }
-
-  function planRecord(record: ImportRecord): RowDecision {
-    const product = matcher.findProduct(record);
-    if (!product) return planNewProduct(record);
-    if ('outcome' in product) return product;
+  matchProduct(record: ImportRecord): ExistingProduct | SkipDecision {
+    const product = this.products.matchProduct(record);
+    if (isSkipDecision(product)) return product;
     if (product.replaced_by)
-      return skipRow(`This part was merged into ${matcher.getCurrentProduct(product).sku}`);
-    if (product.archived) return skipRow('This part is archived. Restore it first.');
-    const firstRecord = firstRecords.get(product);
-    if (firstRecord) return skipRepeatedProduct(record, firstRecord);
-    firstRecords.set(product, record);
-    if (record.unit_cost === 0 && product.unit_cost > 0)
-      plan.addRowWarning(record, 'A cost of 0 does not replace the cost that the part has');
-    const changes = findChanges(product, record);
-    if (Object.keys(changes).length === 0) return { outcome: 'unchanged' };
-    plan.addCommand(record, { kind: 'update_product', product_id: product.id, ...changes });
+      return skipRow(`This part was merged into ${this.products.getCurrentProduct(product).sku}`);
+    return product.archived ? skipRow('This part is archived. Restore it first.') : product;
+  }
+
+  planRecords(product: ExistingProduct, records: Group<ImportRecord>): void {
+    const isNew = this.products.isNewProduct(product);
+    const usedRecord = this.costs.selectRecord(records, isNew ? null : product.unit_cost);
+    const decision = isNew ? this.planNewProduct(product, usedRecord) : this.planUpdate(product, usedRecord);
+    for (const record of records)
+      this.context.plan.addDecision(
+        record,
+        record === usedRecord ? decision : skipRepeatedProduct(record, usedRecord),
+      );
+  }
+
+  private planNewProduct(newProduct: ExistingProduct, record: ImportRecord): RowDecision {
+    const product = this.newProducts.buildProduct(newProduct, record);
+    this.newProducts.planProduct(product, record);
+    const hasSupplier = this.suppliers.planProductSupplier(record, product.id) !== '';
+    const describe = (): string =>
+      joinDetails(
+        product.sku || 'SKU to be generated',
+        product.unit_cost > 0
+          ? formatUnitCost(product.unit_cost, this.context.existingData.currency)
+          : 'No cost',
+        product.unit,
+        product.barcode,
+        hasSupplier && record.supplier,
+      );
+    return { outcome: 'created', title: product.name, describe };
+  }
+
+  private planUpdate(product: ExistingProduct, fileRecord: ImportRecord): RowDecision {
+    const { plan, existingData } = this.context;
+    // A cost that the row does not replace would stay per the old unit.
+    const canChangeUnit = !product.has_history && (product.unit_cost === 0 || Boolean(fileRecord.unit_cost));
+    const record = canChangeUnit ? fileRecord : this.units.convertRecord(fileRecord, product);
+    if (isSkipDecision(record)) return record;
+    this.reportKeptValues(product, record);
+    const changes = findProductChanges(product, record);
+    const hasChanges = Object.keys(changes).length > 0;
+    if (hasChanges) plan.addCommand(record, { kind: 'update_product', product_id: product.id, ...changes });
+    const supplierChanges = this.suppliers.planProductSupplier(record, product.id);
+    if (!hasChanges && supplierChanges === '') return { outcome: 'unchanged' };
     return {
       outcome: 'changed',
       title: product.name,
-      describe: () => describeChanges(product, changes, currency),
+      describe: () =>
+        joinDetails(
+          product.sku,
+          describeProductChanges(product, changes, existingData.currency),
+          supplierChanges,
+        ),
     };
   }
 
-  for (const record of records) plan.addDecision(record, planRecord(record));
+  private reportKeptValues(product: ExistingProduct, record: ImportRecord): void {
+    const { plan, existingData } = this.context;
+    if (record.unit_cost === 0 && product.unit_cost > 0)
+      plan.addRowWarning(record, 'A cost of 0 does not replace the cost that the part has');
+    if (!record.blank_fields) return;
+    const supplierRow = findProductSupplier(existingData.productSupplierRows, product.id);
+    const savedValues: Partial<Record<ImportField, unknown>> = {
+      barcode: product.barcode,
+      supplier: supplierRow?.supplier_id,
+      supplier_part_number: supplierRow?.part_number,
+      pack_size: supplierRow?.pack_size,
+    };
+    for (const field of record.blank_fields.filter((blankField) => savedValues[blankField]))
+      plan.addRowWarning(record, `${FIELD_LABELS[field]} is blank, so the part keeps the one it has`);
+  }
+}
+
+export function planCatalog(context: PlanningContext): void {
+  const planner = new CatalogPlanner(context);
+  const recordsByProduct = new MultiMap<ImportRecord, ExistingProduct>();
+  for (const record of context.records) {
+    const product = planner.matchProduct(record);
+    if (isSkipDecision(product)) context.plan.addDecision(record, product);
+    else recordsByProduct.addValue(product, record);
+  }
+  for (const [product, records] of recordsByProduct.listEntries()) planner.planRecords(product, records);
+  planner.suppliers.addFileWarning();
 }

@@ -3,14 +3,7 @@ import type { Property } from '../rows/catalog';
 import type { ImportRecord } from '../wire/import-fields';
 import { buildMatchKey } from './cells';
 import { MultiMap } from './multi-map';
-import {
-  deriveImportedId,
-  describeChange,
-  skipRow,
-  type ExistingData,
-  type ImportPlan,
-  type RowDecision,
-} from './plan';
+import { deriveImportedId, describeChange, skipRow, type PlanningContext, type RowDecision } from './plan';
 
 interface PropertyEntry {
   record: ImportRecord;
@@ -34,15 +27,14 @@ function isSameBuilding(previousAddress: string, address: string): boolean {
   return previousAddress === '' || getHouseNumber(previousAddress) === getHouseNumber(address);
 }
 
-export function planProperties(
-  records: readonly ImportRecord[],
-  { properties }: ExistingData,
-  plan: ImportPlan,
-): void {
+function buildKey(label: string, address: string): string {
+  return `${buildMatchKey(label)}\n${buildMatchKey(address)}`;
+}
+
+export function planProperties({ records, existingData, plan }: PlanningContext): void {
   const entries = records.map(buildEntry);
+  const properties = existingData.properties.filter(({ id }) => !existingData.undoneIds.has(id));
   const existingIds = new Set(properties.map((property) => property.id));
-  const buildKey = (label: string, address: string): string =>
-    `${buildMatchKey(label)}\n${buildMatchKey(address)}`;
   const existingKeys = new Set(properties.map((property) => buildKey(property.label, property.address_text)));
   const propertiesByLabel = new MultiMap<Property>();
   for (const property of properties) propertiesByLabel.addValue(buildMatchKey(property.label), property);
@@ -87,13 +79,14 @@ export function planProperties(
         record,
         'A property at another address has this label. Merge them if they are the same.',
       );
-    const propertyId = deriveImportedId('properties', key, existingIds);
-    plan.addCommand(record, {
-      kind: 'create_property',
-      property_id: propertyId,
+    const fields = {
+      property_id: deriveImportedId('properties', key, existingIds),
       label,
       address_text: address,
-    });
+    };
+    if (existingData.undoneIds.has(fields.property_id))
+      plan.addCommand(record, { kind: 'update_property', ...fields, archived: false });
+    else plan.addCommand(record, { kind: 'create_property', ...fields });
     return { outcome: 'created', title: label, describe: () => address || 'No address' };
   }
 

@@ -1,14 +1,19 @@
 import Big from 'big.js';
 import type { BinSettings } from '../commands/bins/set-bins';
 import type { CommandBody } from '../commands/registry';
+import type { StockHistory } from '../ledger/correct-opening-stock';
 import { deriveId } from '../primitives/ids';
 import type { Product, Property } from '../rows/catalog';
 import type { Location } from '../rows/locations';
+import type { Supplier } from '../rows/purchasing';
+import { RowStore, type RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { IDENTITY_FIELDS, type ImportRecord } from '../wire/import-fields';
+import type { CostQuestion, ShelfQuestion, UnitQuestion } from '../wire/import-questions';
 import {
   IMPORT_LIMITS,
   type FileWarning,
+  type ImportOptions,
   type ImportProblem,
   type RowDescription,
   type RowOutcome,
@@ -18,28 +23,41 @@ import {
 export type ExistingProduct = Pick<
   Product,
   'id' | 'sku' | 'name' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog' | 'archived' | 'replaced_by'
->;
+> & {
+  /** Whether quantities or levels in its unit are on record. */
+  has_history: boolean;
+};
 export type ExistingLocation = Pick<Location, 'id' | 'name' | 'archived'>;
 export type ExistingBin = Pick<
   Bin,
-  | 'id'
-  | 'location_id'
-  | 'product_id'
-  | 'code'
-  | 'quantity'
-  | 'min_level'
-  | 'max_level'
-  | 'archived'
-  | 'replaced_by'
-> & { has_history: boolean };
+  'id' | 'location_id' | 'product_id' | 'code' | 'quantity' | 'min_level' | 'max_level' | 'archived'
+> & { stock_history: StockHistory };
 
-/** The organization's rows that a file is compared with, archived and replaced ones included. */
+/** The organization's rows that a file is compared with, archived ones included. Replaced bins are left out. */
 export interface ExistingData {
   currency: string;
   products: ExistingProduct[];
   locations: ExistingLocation[];
   bins: ExistingBin[];
   properties: Property[];
+  suppliers: Supplier[];
+  /** The rows that `findProductSupplier` reads. */
+  productSupplierRows: RowReader;
+  /** The rows that the undoing of an import archived. A file that names one brings it back. */
+  undoneIds: ReadonlySet<string>;
+}
+
+export function createEmptyData(currency: string): ExistingData {
+  const rowLists = { products: [], locations: [], bins: [], properties: [], suppliers: [] };
+  return { currency, ...rowLists, productSupplierRows: new RowStore(), undoneIds: new Set() };
+}
+
+/** What each planner works with. */
+export interface PlanningContext {
+  records: readonly ImportRecord[];
+  options: ImportOptions;
+  existingData: ExistingData;
+  plan: ImportPlan;
 }
 
 /** One write, with the row that asked for it. A chunk's bins of one location are applied as one `set_bins`. */
@@ -55,7 +73,11 @@ export interface BinStep {
   row: number;
   title: string;
   location_id: string;
-  settings: BinSettings;
+  settings: BinSettings & { code: string };
+  /** The bin that moves to the shelf in `settings`. */
+  moved_bin?: Pick<Bin, 'id' | 'code'>;
+  /** The part's other shelves in the location that the plan knows of. Version 1.0.0 planned without them. */
+  other_shelf_codes?: string[];
 }
 
 /** What a planner decided for a record. `describe` is called only for the rows that a preview lists. */
@@ -73,12 +95,19 @@ export function skipRow(reason: string): SkipDecision {
   return { outcome: 'skipped', reason };
 }
 
-function getRecordTitle(record: ImportRecord): string {
+export function getRecordTitle(record: ImportRecord): string {
   return IDENTITY_FIELDS.map((field) => record[field]).find(Boolean) ?? '';
 }
 
-export function describeChange(label: string, previousText: string | null, text: string): string {
-  return `${label} ${previousText || 'none'} → ${text}`;
+export function isSkipDecision(value: unknown): value is SkipDecision {
+  return value instanceof Object && 'outcome' in value && value.outcome === 'skipped';
+}
+
+type ChangedValue = string | number | null | undefined;
+
+export function describeChange(label: string, previousValue: ChangedValue, value: ChangedValue): string {
+  const formatValue = (changedValue: ChangedValue): string => String(changedValue ?? '') || 'none';
+  return `${label} ${formatValue(previousValue)} → ${formatValue(value)}`;
 }
 
 /**
@@ -97,6 +126,9 @@ export class ImportPlan {
   readonly rowCounts: Record<RowOutcome, number> = { created: 0, changed: 0, unchanged: 0, skipped: 0 };
   readonly listedRows: Record<'created' | 'changed', RowDescription[]> = { created: [], changed: [] };
   readonly unknownLocations: UnknownLocation[] = [];
+  readonly shelfQuestions: ShelfQuestion[] = [];
+  readonly unitQuestions: UnitQuestion[] = [];
+  readonly costQuestions: CostQuestion[] = [];
   readonly fileWarnings = new Set<FileWarning>();
   readonly problems: ImportProblem[];
   newProductCount = 0;
@@ -110,9 +142,6 @@ export class ImportPlan {
 
   addCommand(record: ImportRecord, command: CommandBody): void {
     this.steps.push({ row: record.row, title: getRecordTitle(record), command });
-    if (command.kind !== 'create_product') return;
-    this.newProductCount++;
-    if (command.unit_cost === 0) this.unpricedProductCount++;
   }
 
   addRowWarning(record: ImportRecord, detail: string): void {

@@ -1,11 +1,12 @@
 import { formatCount, joinDetails } from '../primitives/text';
-import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField } from '../wire/import-fields';
+import { FIELD_LABELS, IDENTITY_FIELDS, type ImportField, type ImportKind } from '../wire/import-fields';
+import type { QuestionList } from '../wire/import-questions';
 import { IMPORT_LIMITS, type ImportOptions, type ImportPreview } from '../wire/imports';
 import { getCellText, isFilled, truncateText, type Cell, type Sheet } from './cells';
 import { listCostWarnings, listLayoutWarnings } from './file-warnings';
 import { findPriceColumn } from './guess-columns';
 import { resolveLayout } from './layout';
-import { ImportPlan, type ExistingData } from './plan';
+import { ImportPlan, type ExistingData, type PlanningContext } from './plan';
 import { planBins } from './plan-bins';
 import { planCatalog } from './plan-catalog';
 import { planProperties } from './plan-properties';
@@ -14,6 +15,12 @@ import { readRecords, type SheetReading } from './read-records';
 const EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 32;
 const LEADING_ROW_CELL_COUNT = 5;
+
+const PLANNERS: Record<ImportKind, (context: PlanningContext) => void> = {
+  catalog: planCatalog,
+  bins: planBins,
+  properties: planProperties,
+};
 
 type LayoutDescription = Pick<
   ImportPreview,
@@ -68,10 +75,11 @@ export function planImport(
   existingData: ExistingData,
 ): ImportPlan {
   const plan = new ImportPlan(problems);
-  if (options.kind === 'catalog') planCatalog(records, existingData, plan);
-  else if (options.kind === 'properties') planProperties(records, existingData, plan);
-  else planBins(records, existingData, plan, options.create_locations ?? false);
-  plan.problems.sort((left, right) => left.row - right.row);
+  PLANNERS[options.kind]({ records, options, existingData, plan });
+  // A planner handles the rows of one part together.
+  const { created, changed } = plan.listedRows;
+  for (const list of [plan.problems, plan.shelfQuestions, plan.unitQuestions, created, changed])
+    list.sort((left, right) => left.row - right.row);
   for (const warning of listCostWarnings(records, plan, existingData.currency))
     plan.fileWarnings.add(warning);
   return plan;
@@ -85,7 +93,8 @@ function findMissingField(
     return options.kind === 'properties' ? 'label' : 'name';
   if (sources.location === null) return 'location';
   // A list of known parts needs no names, so they are asked for only when nothing matched.
-  const hasMatches = plan.steps.length > 0 || plan.rowCounts.unchanged > 0;
+  const hasQuestions = plan.shelfQuestions.length > 0 || plan.unitQuestions.length > 0;
+  const hasMatches = plan.steps.length > 0 || plan.rowCounts.unchanged > 0 || hasQuestions;
   return sources.name === null && !hasMatches && plan.unknownLocations.length === 0 ? 'name' : null;
 }
 
@@ -97,8 +106,19 @@ function findBlockedReason(reading: FileReading, plan: ImportPlan): string | nul
     return 'Say how to read the numbers';
   if (options.create_locations && plan.unknownLocations.length > IMPORT_LIMITS.newLocations)
     return `An import creates at most ${formatCount(IMPORT_LIMITS.newLocations, 'location')}`;
+  if (plan.costQuestions.some(({ answer }) => answer === null)) return 'Say which cost to use';
   if (plan.steps.length > 0) return null;
+  if (plan.shelfQuestions.some(({ answer }) => answer === null)) return 'Say whether the parts moved';
+  if (plan.unitQuestions.some(({ answer }) => answer === null)) return 'Say how to convert the units';
   return plan.rowCounts.unchanged > 0 ? 'Nothing to change' : 'Nothing to import';
+}
+
+function listQuestions<Question extends { answer: unknown }>(questions: Question[]): QuestionList<Question> {
+  return {
+    questions: questions.slice(0, IMPORT_LIMITS.listedQuestions),
+    total_count: questions.length,
+    open_count: questions.filter(({ answer }) => answer === null).length,
+  };
 }
 
 export function buildPreview(reading: FileReading, plan: ImportPlan): ImportPreview {
@@ -106,6 +126,11 @@ export function buildPreview(reading: FileReading, plan: ImportPlan): ImportPrev
     ...reading.layout,
     warnings: [...reading.layout.warnings, ...plan.fileWarnings],
     decimal_questions: reading.decimalQuestions,
+    row_questions: {
+      shelves: listQuestions(plan.shelfQuestions),
+      units: listQuestions(plan.unitQuestions),
+      costs: listQuestions(plan.costQuestions),
+    },
     unknown_locations: plan.unknownLocations.slice(0, IMPORT_LIMITS.newLocations),
     missing_field: findMissingField(reading, plan),
     blocked_reason: findBlockedReason(reading, plan),

@@ -18,6 +18,15 @@ const MAX_TITLE_LENGTH = 120;
 /** Without its value for one of these, a row could be matched to the wrong thing, so it is skipped. */
 const KEY_FIELDS: readonly ImportField[] = ['sku', 'name', 'location', 'shelf', 'label', 'address'];
 
+const CLEARABLE_FIELDS: readonly ImportField[] = [
+  'barcode',
+  'min',
+  'max',
+  'supplier',
+  'supplier_part_number',
+  'pack_size',
+];
+
 export interface SheetReading {
   records: ImportRecord[];
   problems: ImportProblem[];
@@ -96,6 +105,9 @@ export function readRecords(layout: Layout, options: ImportOptions): SheetReadin
         getSourceCell(cells, layout.sources[field]),
         styles,
       );
+      const isBlank = value === undefined && problem === undefined;
+      if (isBlank && CLEARABLE_FIELDS.includes(field))
+        record.blank_fields = [...(record.blank_fields ?? []), field];
       if (problem === undefined) continue;
       if (KEY_FIELDS.includes(field)) return addProblem(row, cells, problem, true);
       warnings.push(value === undefined ? `${problem}, so it is left out` : problem);

@@ -1,4 +1,5 @@
 import { isValidGtin, UPC_A_LENGTH } from '../codes/barcode';
+import { validatePackSize } from '../orders/packs';
 import { LIMITS } from '../primitives/limits';
 import { calculateUnitCost, validateUnitCost } from '../primitives/money';
 import { validateQuantity } from '../primitives/quantity';
@@ -17,6 +18,7 @@ const SMALLEST_INEXACT_INTEGER = 1e15;
 const MAX_LENGTHS: Partial<Record<TextField, number>> = {
   sku: LIMITS.codeLength,
   unit: LIMITS.codeLength,
+  supplier_part_number: LIMITS.codeLength,
   shelf: LIMITS.codeLength,
   barcode: LIMITS.barcodeLength,
 };
@@ -39,7 +41,7 @@ function hasLostDigits(cell: Cell, text: string, field: 'sku' | 'barcode'): bool
 }
 
 function findTextDefect(cell: Cell, text: string, field: TextField): string | undefined {
-  if (cell instanceof Date) return 'was turned into a date by a spreadsheet';
+  if (cell instanceof Date && field !== 'cost_date') return 'was turned into a date by a spreadsheet';
   if (SPREADSHEET_ERROR_PATTERN.test(text)) return 'is a spreadsheet error';
   if ((field === 'sku' || field === 'barcode') && hasLostDigits(cell, text, field))
     return 'lost digits in a spreadsheet';
@@ -82,6 +84,12 @@ function parseNumberCell(cell: Cell, text: string, decimalMark: DecimalMark | un
   return usedMark && roundToSpreadsheetPrecision(readings[usedMark]);
 }
 
+function validateNumber(value: number, field: NumberField): string | undefined {
+  if (field === 'unit_cost') return validateUnitCost(value);
+  if (field === 'pack_size') return validatePackSize(value) && 'The size is not a usable whole number';
+  return validateQuantity(value, 'nonNegative');
+}
+
 export function readNumber(
   cell: Cell,
   field: NumberField,
@@ -94,6 +102,6 @@ export function readNumber(
   if (!Number.isFinite(parsedValue)) return { problem: `${describeCell(field, text)} is not a number` };
   // A cost is often a formula's result, such as a pack price divided by 12, so it is rounded. A quantity never is.
   const value = field === 'unit_cost' ? calculateUnitCost(parsedValue, 1) : parsedValue;
-  const message = field === 'unit_cost' ? validateUnitCost(value) : validateQuantity(value, 'nonNegative');
+  const message = validateNumber(value, field);
   return message ? { problem: message.replace(/^The \w+/, () => describeCell(field, text)) } : { value };
 }

@@ -3,9 +3,10 @@ import type { TableName, Tables } from './tables';
 
 /** Reads through to `base` and collects writes in `changes`, leaving `base` unmodified. */
 export class RowOverlay implements RowReader {
-  readonly changes = new RowStore();
-
-  constructor(private readonly base: RowReader) {}
+  constructor(
+    private readonly base: RowReader,
+    readonly changes = new RowStore(),
+  ) {}
 
   getRow<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined {
     return this.changes.getRow(table, id) ?? this.base.getRow(table, id);

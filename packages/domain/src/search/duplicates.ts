@@ -115,6 +115,6 @@ export function findDuplicateSuppliers(
   const matchesName = createTextMatcher(name, normalizeCompanyName);
   return findDuplicates(suppliers, (supplier) => {
     if (matchesName(supplier.name)) return 'name';
-    return supplier.email === normalizeEmail(email) ? 'email' : undefined;
+    return supplier.email !== '' && supplier.email === normalizeEmail(email) ? 'email' : undefined;
   });
 }

@@ -14,6 +14,11 @@ export const FIELD_LABELS = {
   barcode: 'Barcode',
   unit: 'Unit',
   unit_cost: 'Unit cost',
+  cost_date: 'Date of cost',
+  supplier: 'Supplier',
+  supplier_email: 'Supplier email',
+  supplier_part_number: 'Supplier part number',
+  pack_size: 'Pack size',
   off_catalog: 'Off-catalog',
   item_type: 'Part or service',
   location: 'Location',
@@ -31,7 +36,7 @@ export const FIELD_LABELS = {
 } as const;
 export type ImportField = keyof typeof FIELD_LABELS;
 
-export const NUMBER_FIELDS = ['unit_cost', 'quantity', 'min', 'max'] as const;
+export const NUMBER_FIELDS = ['unit_cost', 'quantity', 'min', 'max', 'pack_size'] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
 export type TextField = Exclude<ImportField, NumberField>;
 
@@ -39,8 +44,20 @@ export function isNumberField(field: ImportField): field is NumberField {
   return NUMBER_FIELDS.some((numberField) => numberField === field);
 }
 
+export const SUPPLIER_FIELDS = ['supplier', 'supplier_email', 'supplier_part_number', 'pack_size'] as const;
+
 export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
-  catalog: ['sku', 'name', 'barcode', 'unit', 'unit_cost', 'item_type', 'off_catalog'],
+  catalog: [
+    'sku',
+    'name',
+    'barcode',
+    'unit',
+    'unit_cost',
+    'cost_date',
+    'item_type',
+    'off_catalog',
+    ...SUPPLIER_FIELDS,
+  ],
   bins: [
     'location',
     'shelf',
@@ -52,8 +69,10 @@ export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
     'barcode',
     'unit',
     'unit_cost',
+    'cost_date',
     'item_type',
     'location_kind',
+    ...SUPPLIER_FIELDS,
   ],
   properties: ['label', 'address', 'address_line_2', 'city', 'region', 'postal_code'],
 };
@@ -62,4 +81,8 @@ export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
 export const IDENTITY_FIELDS: readonly TextField[] = ['name', 'sku', 'barcode', 'label', 'address'];
 
 /** The values of one row. A blank or unreadable cell is absent. */
-export type ImportRecord = { row: number } & Partial<Record<TextField, string> & Record<NumberField, number>>;
+export interface ImportRecord extends Partial<Record<TextField, string> & Record<NumberField, number>> {
+  row: number;
+  /** The fields whose cell is blank, where that may mean that somebody cleared a saved value. */
+  blank_fields?: ImportField[];
+}

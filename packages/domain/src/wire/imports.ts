@@ -1,6 +1,8 @@
 import type { Timestamp } from '../primitives/time';
 import type { LocationKind } from '../rows/locations';
+import type { TextEncoding } from './import-encodings';
 import type { ImportField, ImportKind, NumberField } from './import-fields';
+import type { RowAnswers, RowQuestions } from './import-questions';
 
 export const IMPORT_LIMITS = {
   fileMegabytes: 50,
@@ -12,6 +14,11 @@ export const IMPORT_LIMITS = {
   headerRows: 50,
   /** The length of each list in a preview. */
   listedRows: 100,
+  /** How many questions of one kind a preview lists. Their answers must fit in one request. */
+  listedQuestions: 500,
+  listedImports: 200,
+  /** How long a confirmed import is listed and can be undone. */
+  historyDays: 90,
 } as const;
 
 export const MAX_IMPORT_FILE_BYTES = IMPORT_LIMITS.fileMegabytes * 1024 * 1024;
@@ -24,8 +31,10 @@ export type FieldSource = { column_index: number } | { value: string } | null;
 export type FieldSources = Partial<Record<ImportField, FieldSource>>;
 
 /** The manager's choices. Whatever is absent is guessed. */
-export interface ImportOptions {
+export interface ImportOptions extends RowAnswers {
   kind: ImportKind;
+  /** It has no effect on a workbook. */
+  encoding?: TextEncoding;
   sheet_index?: number;
   /** Counts from 1, like every row number. 0 means that the sheet has no header. */
   header_row?: number;
@@ -82,6 +91,8 @@ export interface ImportPreview {
   columns: ImportColumn[];
   sources: FieldSources;
   decimal_questions: DecimalQuestion[];
+  /** Absent once the import is confirmed, and in a preview that version 1.0.0 made. */
+  row_questions?: RowQuestions;
   /** A price column that was not taken for the cost, because it may hold selling prices. */
   price_column_index: number | null;
   unknown_locations: UnknownLocation[];
@@ -92,6 +103,7 @@ export interface ImportPreview {
   blocked_reason: string | null;
   row_counts: Record<RowOutcome, number>;
   new_product_count: number;
+  /** What the opening stock and its corrections add to the value of stock. */
   opening_stock_value: number;
   created_rows: RowDescription[];
   changed_rows: RowDescription[];
@@ -99,21 +111,66 @@ export interface ImportPreview {
   problem_count: number;
 }
 
+/** What undoing an import would do. Its rows are those of the imported file. */
+export interface UndoPreview {
+  blocked_reason: string | null;
+  reversed_rows: RowDescription[];
+  reversed_count: number;
+  /** What has to be left as it is. */
+  problems: ImportProblem[];
+  problem_count: number;
+  /** What taking back opening stock adds to the value of stock, so it is usually negative. */
+  opening_stock_value: number;
+}
+
+export type ImportStatus = 'draft' | 'running' | 'finished' | 'failed';
+
+/** An import, or the undoing of one. A server of version 1.0.0 sends none of the optional fields. */
 export interface ImportSummary {
   id: string;
   file_name: string;
-  status: 'draft' | 'running' | 'finished' | 'failed';
+  status: ImportStatus;
   updated_at: Timestamp;
+  member_id?: string;
+  /** The latest confirmed undo of this import. */
+  undo?: { id: string; status: ImportStatus; member_id: string; updated_at: Timestamp } | null;
 }
 
-export interface ImportState extends ImportSummary {
+interface PlanState extends ImportSummary {
   /** Identifies the plan behind `preview`. Confirming names it, so only what was seen is applied. */
   plan_id: string;
-  preview: ImportPreview;
   /** From 0 to 1. */
   progress: number;
   /** The first of the changes that were rejected because the data changed after the preview. */
   rejections: ImportProblem[];
   rejection_count: number;
   failure_message: string | null;
+}
+
+export interface ImportState extends PlanState {
+  preview: ImportPreview;
+  /** False when version 1.0.0 planned the import, because no record of its changes is kept. */
+  is_undoable?: boolean;
+  undone_import_id?: null;
+}
+
+/** An undo is previewed, confirmed and applied like an import, under an id of its own. */
+export interface UndoState extends PlanState {
+  preview: UndoPreview;
+  undone_import_id: string;
+}
+
+export function isUndoState(state: ImportState | UndoState): state is UndoState {
+  return Boolean(state.undone_import_id);
+}
+
+/** Returns why `state` cannot be undone, or undefined. An undo that stopped halfway can be repeated. */
+export function validateUndoable({
+  status,
+  is_undoable,
+  undo,
+}: Pick<ImportState, 'status' | 'is_undoable' | 'undo'>): string | undefined {
+  if (status === 'draft' || status === 'running') return 'This import has not finished';
+  if (undo && undo.status !== 'failed') return 'This import has already been undone';
+  return is_undoable ? undefined : 'This import cannot be undone';
 }

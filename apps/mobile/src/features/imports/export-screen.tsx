@@ -13,7 +13,7 @@ import { DownloadButtons } from './download-buttons';
 import { formatItemCount, KIND_GLYPHS } from './kinds';
 
 const EXPORTS = {
-  catalog: { table: 'products', contents: 'SKU, name, barcode, unit and cost of every part.' },
+  catalog: { table: 'products', contents: 'SKU, name, barcode, unit, cost and supplier of every part.' },
   bins: { table: 'bins', contents: 'Every shelf of every location, with quantities and levels.' },
   properties: { table: 'properties', contents: 'The label and address of every property.' },
 } as const;

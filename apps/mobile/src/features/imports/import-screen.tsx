@@ -17,7 +17,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { DownloadButtons } from './download-buttons';
 import { KIND_GLYPHS, KindChoice } from './kinds';
-import { RecentImports } from './recent-imports';
+import { PastImports } from './past-imports';
 import { useImportApi } from './use-import';
 
 const GUIDES: Record<ImportKind, { title: string; message: string; columns: string[] }> = {
@@ -25,7 +25,7 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
     title: 'Parts and their costs',
     message:
       'Your item list or a supplier’s price list. New parts are added, known ones are updated, and stock is left alone.',
-    columns: ['SKU', 'Name', 'Barcode', 'Unit', 'Unit cost'],
+    columns: ['SKU', 'Name', 'Barcode', 'Unit', 'Unit cost', 'Supplier', 'Pack size'],
   },
   bins: {
     title: 'What each location holds',
@@ -92,7 +92,7 @@ export function ImportScreen(): ReactNode {
       <Section title="No file yet? Use a template">
         <DownloadButtons label="Download a template" path={`/api/exports/${kind}/template`} />
       </Section>
-      <RecentImports />
+      <PastImports />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export function ImportTotals({ preview }: { preview: ImportPreview }): ReactNode
         <DetailRow label="New parts" value={new_product_count.toLocaleString()} />
       )}
       {newLocationCount > 0 && <DetailRow label="New locations" value={newLocationCount.toLocaleString()} />}
-      {opening_stock_value > 0 && (
+      {opening_stock_value !== 0 && (
         <DetailRow label="Opening stock" value={formatMoney(opening_stock_value, currency)} />
       )}
     </RowGroup>

@@ -1,5 +1,5 @@
 import { formatCount } from '@fti/domain/primitives/text';
-import type { ImportState } from '@fti/domain/wire/imports';
+import type { ImportState, UndoState } from '@fti/domain/wire/imports';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useDownload } from '@/shared/use-download';
@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 import { IMPORTS_PATH } from './use-import';
 
-export function ProblemDownload({ state }: { state: ImportState }): ReactNode {
+export function ProblemDownload({ state }: { state: ImportState | UndoState }): ReactNode {
   const download = useDownload();
   return (
     <>

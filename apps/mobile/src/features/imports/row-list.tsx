@@ -34,7 +34,7 @@ export function RowList({ rows, totalCount }: RowListProps): ReactNode {
       </PagedRowGroup>
       {totalCount > rows.length && (
         <Text variant="detail" color="muted" align="center">
-          The first {rows.length} of {totalCount.toLocaleString()}
+          Showing {rows.length} of {totalCount.toLocaleString()}
         </Text>
       )}
     </>

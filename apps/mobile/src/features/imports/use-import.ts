@@ -4,6 +4,7 @@ import {
   MAX_IMPORT_FILE_BYTES,
   type ImportOptions,
   type ImportState,
+  type UndoState,
 } from '@fti/domain/wire/imports';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { ApiError, type RequestOptions } from '@/data/api/http';
@@ -19,12 +20,12 @@ function getQueryKey(importId: string): string[] {
   return ['import', importId];
 }
 
-/** Reads an import, and follows its progress while it runs. */
-export function useImportState(importId: string): ServerQuery<ImportState> {
+/** Reads an import or an undo, and follows its progress while it runs. */
+export function useImportState(importId: string): ServerQuery<ImportState | UndoState> {
   const { api } = useClient();
   const result = useQuery({
     queryKey: getQueryKey(importId),
-    queryFn: () => api.request<ImportState>(`${IMPORTS_PATH}/${encodeURIComponent(importId)}`),
+    queryFn: () => api.request<ImportState | UndoState>(`${IMPORTS_PATH}/${encodeURIComponent(importId)}`),
     refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_INTERVAL_MS,
   });
   return toServerQuery(result);
@@ -33,7 +34,8 @@ export function useImportState(importId: string): ServerQuery<ImportState> {
 interface ImportApi {
   uploadFile: (kind: ImportKind, file: PickedFile) => Promise<ImportState>;
   changeOptions: (importId: string, options: ImportOptions) => Promise<ImportState>;
-  confirmImport: (state: ImportState) => Promise<ImportState>;
+  previewUndo: (importId: string) => Promise<UndoState>;
+  confirmPlan: (state: ImportState | UndoState) => Promise<ImportState | UndoState>;
 }
 
 /** Each request stores its response as the state that `useImportState` returns. */
@@ -41,7 +43,10 @@ export function useImportApi(): ImportApi {
   const { api } = useClient();
   const queryClient = useQueryClient();
 
-  async function requestState(path: string, options: RequestOptions<ImportState>): Promise<ImportState> {
+  async function requestState<State extends ImportState | UndoState>(
+    path: string,
+    options: RequestOptions<State>,
+  ): Promise<State> {
     const state = await api.request(IMPORTS_PATH + path, { ...options, timeoutMs: PREVIEW_TIMEOUT_MS });
     // A read that started earlier would overwrite the response with the previous plan.
     await queryClient.cancelQueries({ queryKey: getQueryKey(state.id) });
@@ -61,7 +66,8 @@ export function useImportApi(): ImportApi {
       });
     },
     changeOptions: (importId, options) => requestState(`/${importId}/preview`, { json: options }),
-    confirmImport: ({ id, plan_id }) =>
+    previewUndo: (importId) => requestState(`/${importId}/undo`, { json: {} }),
+    confirmPlan: ({ id, plan_id }) =>
       requestState(`/${id}/confirm`, { json: { plan_id } }).catch(async (error: unknown) => {
         // The plan may have been replaced, or only the reply lost.
         await queryClient.invalidateQueries({ queryKey: getQueryKey(id) });

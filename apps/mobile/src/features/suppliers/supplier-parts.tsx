@@ -84,7 +84,10 @@ export function SupplierParts({ group: { title, supplier, parts } }: { group: Pa
       title={title}
       subtitle={
         supplier
-          ? joinDetails(supplier.email, supplier.account_number && `account ${supplier.account_number}`)
+          ? joinDetails(
+              supplier.email || 'No email address yet',
+              supplier.account_number && `account ${supplier.account_number}`,
+            )
           : 'Check parts to set their supplier'
       }
       footer={footer}

@@ -1,5 +1,10 @@
 import { isAmbiguous, parseNumberReadings } from '@fti/domain/imports/numbers';
-import { FIELD_LABELS, type ImportField, type ImportKind } from '@fti/domain/wire/import-fields';
+import {
+  FIELD_LABELS,
+  SUPPLIER_FIELDS,
+  type ImportField,
+  type ImportKind,
+} from '@fti/domain/wire/import-fields';
 import type { SpreadsheetFormat } from '@fti/domain/wire/spreadsheets';
 import type { SpreadsheetColumn, SpreadsheetValue } from '../../infrastructure/spreadsheets/spreadsheet';
 
@@ -8,12 +13,20 @@ export type ExportRow = Partial<Record<ImportField, SpreadsheetValue>>;
 const PRODUCT_FIELDS = ['sku', 'name', 'barcode', 'unit', 'unit_cost'] as const;
 
 const EXPORTED_FIELDS: Record<ImportKind, readonly ImportField[]> = {
-  catalog: [...PRODUCT_FIELDS, 'off_catalog'],
+  catalog: [...PRODUCT_FIELDS, 'off_catalog', ...SUPPLIER_FIELDS],
   bins: ['location', 'location_kind', 'shelf', ...PRODUCT_FIELDS, 'quantity', 'min', 'max'],
   properties: ['label', 'address'],
 };
 
-const COLUMN_WIDTHS: Partial<Record<ImportField, number>> = { sku: 20, name: 48, label: 32, address: 56 };
+const COLUMN_WIDTHS: Partial<Record<ImportField, number>> = {
+  sku: 20,
+  name: 48,
+  label: 32,
+  address: 56,
+  supplier: 28,
+  supplier_email: 28,
+  supplier_part_number: 20,
+};
 
 /** Writes 1.125 as 1.1250, which an import cannot take for 1125. */
 function disambiguateNumber(value: SpreadsheetValue | undefined): SpreadsheetValue | undefined {

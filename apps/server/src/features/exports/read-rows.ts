@@ -1,73 +1,113 @@
+import { findProductSupplier } from '@fti/domain/orders/product-suppliers';
 import { compareText } from '@fti/domain/primitives/text';
 import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
+import type { RowReader } from '@fti/domain/rows/row-store';
 import type { ImportKind } from '@fti/domain/wire/import-fields';
-import type { Connection } from '../../infrastructure/db/connection';
 import type { Database } from '../../infrastructure/db/database';
-import type { Caller } from '../../infrastructure/db/transaction';
+import { decideWithRows } from '../../infrastructure/db/row-loader';
+import type { Caller, Transaction } from '../../infrastructure/db/transaction';
 import type { ExportRow } from './columns';
 
 const ROWS_PER_PAGE = 2000;
 
-type Query = Connection['query'];
+/** Runs `callback` in a transaction of its own, so that no connection is held while the client downloads. */
+type Read = <Result>(callback: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+type PageReader = (transaction: Transaction, ids: string[]) => Promise<ExportRow[]>;
 
-/**
- * Sorts once, by reading the ids that `idSql` selects, and then reads their rows a page at a time. `rowSql` joins
- * `page`, with OFFSET 0 to keep one index lookup per id. No connection is held while the client downloads.
- */
+/** Sorts once, by reading the ids that `idSql` selects, and then reads their rows a page at a time. */
 async function* readInOrder(
-  query: Query,
+  read: Read,
   idSql: string,
   idValues: unknown[],
-  rowSql: string,
+  readPage: PageReader,
 ): AsyncIterable<ExportRow> {
-  const ids = (await query<{ id: string }>(idSql, idValues)).map(({ id }) => id);
-  for (let startIndex = 0; startIndex < ids.length; startIndex += ROWS_PER_PAGE) {
-    yield* await query<ExportRow>(
-      `with page as (select * from unnest($1::uuid[]) with ordinality requested (id, position))
-       ${rowSql} order by position`,
-      [ids.slice(startIndex, startIndex + ROWS_PER_PAGE)],
-    );
+  const idRows = await read((transaction) => transaction.query<{ id: string }>(idSql, idValues));
+  for (let startIndex = 0; startIndex < idRows.length; startIndex += ROWS_PER_PAGE) {
+    const ids = idRows.slice(startIndex, startIndex + ROWS_PER_PAGE).map(({ id }) => id);
+    yield* await read((transaction) => readPage(transaction, ids));
   }
 }
 
-function readCatalog(query: Query): AsyncIterable<ExportRow> {
+/** `rowSql` joins `page`, with OFFSET 0 to keep one index lookup per id. */
+function createPageReader(rowSql: string): PageReader {
+  return (transaction, ids) =>
+    transaction.query<ExportRow>(
+      `with page as (select * from unnest($1::uuid[]) with ordinality requested (id, position))
+       ${rowSql} order by position`,
+      [ids],
+    );
+}
+
+function readSupplierFields(rows: RowReader, productId: string): ExportRow {
+  const { supplier_id, part_number, pack_size } = findProductSupplier(rows, productId) ?? {};
+  const supplier = supplier_id ? rows.getRow('suppliers', supplier_id) : undefined;
+  return {
+    supplier: supplier?.name,
+    supplier_email: supplier?.email,
+    supplier_part_number: part_number,
+    pack_size,
+  };
+}
+
+function readCatalogRow(rows: RowReader, productId: string): ExportRow {
+  const { sku, name, barcode, unit, unit_cost, off_catalog } = rows.getRow('products', productId) ?? {};
+  return {
+    sku,
+    name,
+    barcode,
+    unit,
+    unit_cost,
+    off_catalog: off_catalog ? 'Yes' : 'No',
+    ...readSupplierFields(rows, productId),
+  };
+}
+
+function readCatalog(read: Read): AsyncIterable<ExportRow> {
   return readInOrder(
-    query,
+    read,
     'select id from products where not archived order by sku',
     [],
-    `select sku, name, barcode, unit, unit_cost, case when off_catalog then 'Yes' else 'No' end as off_catalog
-     from page, lateral (select * from products where id = page.id offset 0) product`,
+    async (transaction, ids) => {
+      const { decision } = await decideWithRows(transaction, (rows) =>
+        ids.map((id) => readCatalogRow(rows, id)),
+      );
+      return decision;
+    },
   );
 }
 
-async function* readBins(query: Query): AsyncIterable<ExportRow> {
-  const locations = await query<Pick<Location, 'id' | 'name' | 'kind'>>(
-    'select id, name, kind from locations where not archived',
+async function* readBins(read: Read): AsyncIterable<ExportRow> {
+  const locations = await read((transaction) =>
+    transaction.query<Pick<Location, 'id' | 'name' | 'kind'>>(
+      'select id, name, kind from locations where not archived',
+    ),
   );
   for (const { id, name, kind } of locations.sort((left, right) => compareText(left.name, right.name))) {
     const bins = readInOrder(
-      query,
+      read,
       `select id from bins where location_id = $1 and not archived
        order by code, (select sku from products where id = product_id)`,
       [id],
-      `select code as shelf, sku, name, barcode, unit, unit_cost, quantity, min_level as min, max_level as max
+      createPageReader(`select code as shelf, sku, name, barcode, unit, unit_cost, quantity, min_level as min, max_level as max
        from page, lateral (select * from bins where id = page.id offset 0) bin,
-         lateral (select * from products where id = bin.product_id offset 0) product`,
+         lateral (select * from products where id = bin.product_id offset 0) product`),
     );
     for await (const bin of bins) yield { ...bin, location: name, location_kind: getLocationKindLabel(kind) };
   }
 }
 
-function readProperties(query: Query): AsyncIterable<ExportRow> {
+function readProperties(read: Read): AsyncIterable<ExportRow> {
   return readInOrder(
-    query,
+    read,
     'select id from properties where not archived order by label, address_text',
     [],
-    'select label, address_text as address from page, lateral (select * from properties where id = page.id offset 0) property',
+    createPageReader(
+      'select label, address_text as address from page, lateral (select * from properties where id = page.id offset 0) property',
+    ),
   );
 }
 
-const READERS: Record<ImportKind, (query: Query) => AsyncIterable<ExportRow>> = {
+const READERS: Record<ImportKind, (read: Read) => AsyncIterable<ExportRow>> = {
   catalog: readCatalog,
   bins: readBins,
   properties: readProperties,
@@ -79,7 +119,5 @@ export function readExportRows(
   caller: Caller,
   kind: ImportKind,
 ): AsyncIterable<ExportRow> {
-  return READERS[kind]((sql, values) =>
-    database.read(caller, (transaction) => transaction.query(sql, values)),
-  );
+  return READERS[kind]((callback) => database.read(caller, callback));
 }

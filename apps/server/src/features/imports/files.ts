@@ -1,6 +1,7 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import type { PlanStep } from '@fti/domain/imports/plan';
+import type { UndoStep } from '@fti/domain/imports/undo/decide-undo-steps';
 import type { ImportProblem } from '@fti/domain/wire/imports';
 
 /** A plan's lists are stored in pages, so that no reader holds or parses much at once. */
@@ -13,7 +14,7 @@ export interface ImportKey {
 }
 
 interface PlanItems {
-  steps: PlanStep;
+  steps: PlanStep | UndoStep;
   problems: ImportProblem;
 }
 
@@ -39,6 +40,14 @@ export function getPlanDirectory(
 
 export function deleteDirectory(directory: string): Promise<void> {
   return rm(directory, { recursive: true, force: true });
+}
+
+/** Deletes what an import that has ended no longer needs. Its problems stay for download. */
+export async function deleteUploadAndSteps(importDirectory: string): Promise<void> {
+  for (const path of await readdir(importDirectory, { recursive: true })) {
+    if (/^(upload|steps-\d+\.json)$/.test(basename(path)))
+      await rm(join(importDirectory, path), { force: true });
+  }
 }
 
 function getPagePath(planDirectory: string, list: keyof PlanItems, itemIndex: number): string {

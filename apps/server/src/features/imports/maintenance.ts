@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { addDuration } from '@fti/domain/primitives/time';
+import { IMPORT_LIMITS } from '@fti/domain/wire/imports';
 import type { Services } from '../../infrastructure/services/services';
-import { deleteDirectory, getImportDirectory, getImportsDirectory } from './files';
+import { deleteDirectory, deleteUploadAndSteps, getImportDirectory, getImportsDirectory } from './files';
 import { RUN_IMPORT_JOB_NAME } from './run-import';
 
 const STALL_TIMEOUT_SECONDS = 30;
-const RETENTION_HOURS = 24;
+const UPLOAD_RETENTION_HOURS = 24;
 
 /** Queues each import that has made no progress. graphile-worker keeps a killed worker's job locked for 4 hours. */
 export async function requeueStalledImports({ database, clock }: Services): Promise<void> {
@@ -20,19 +21,32 @@ export async function requeueStalledImports({ database, clock }: Services): Prom
   );
 }
 
-/** Deletes the imports that were last touched a day ago, and the files that no import owns. */
+/** Deletes drafts and uploads after a day, confirmed imports after `historyDays`, and the files that no import owns. */
 export async function deleteExpiredImports({ database, clock, config }: Services): Promise<void> {
-  const cutoffTime = addDuration(clock.now().toISOString(), { hours: -RETENTION_HOURS });
+  const now = clock.now().toISOString();
+  const uploadCutoffTime = addDuration(now, { hours: -UPLOAD_RETENTION_HOURS });
   const keptImports = await database.runAsOwner(async (connection) => {
-    await connection.query(`delete from imports where status <> 'running' and updated_at < $1`, [cutoffTime]);
-    return connection.query<{ id: string }>('select id from imports');
+    await connection.query(
+      `delete from imports
+       where updated_at < case status when 'draft' then $1::timestamptz else $2 end
+         and id not in (select coalesce(undone_import_id, id) from imports where status = 'running')`,
+      [uploadCutoffTime, addDuration(now, { days: -IMPORT_LIMITS.historyDays })],
+    );
+    return connection.query<{ id: string; needs_upload: boolean }>(
+      `select id, status = 'running' or updated_at >= $1 as needs_upload from imports`,
+      [uploadCutoffTime],
+    );
   });
   const importsDirectory = getImportsDirectory(config.dataDirectory);
   if (!existsSync(importsDirectory)) return;
-  const keptIds = new Set(keptImports.map(({ id }) => id));
+  const keptImportsById = new Map(keptImports.map((keptImport) => [keptImport.id, keptImport]));
   for (const importId of await readdir(importsDirectory)) {
-    if (keptIds.has(importId)) continue;
     const directory = getImportDirectory(config.dataDirectory, importId);
+    const keptImport = keptImportsById.get(importId);
+    if (keptImport) {
+      if (!keptImport.needs_upload) await deleteUploadAndSteps(directory);
+      continue;
+    }
     // A new upload has no row until its first preview is ready. File times follow the system's clock.
     const ageHours = (Date.now() - (await stat(directory)).mtimeMs) / 3_600_000;
     if (ageHours > 1) await deleteDirectory(directory);

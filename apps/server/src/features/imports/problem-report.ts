@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import type { ImportProblem } from '@fti/domain/wire/imports';
+import { HttpError } from '../../infrastructure/http/http-error';
 import type { Spreadsheet, SpreadsheetColumn } from '../../infrastructure/spreadsheets/spreadsheet';
 import { getPlanDirectory, ITEMS_PER_PAGE, readPlanPage } from './files';
 import type { ImportRow } from './import-rows';
@@ -18,5 +20,7 @@ async function* readProblems(dataDirectory: string, row: ImportRow): AsyncIterab
 
 /** Lists every problem of the import's plan. A preview holds only the first ones. */
 export function buildProblemReport(dataDirectory: string, row: ImportRow): Spreadsheet<ImportProblem> {
+  if (!existsSync(getPlanDirectory(dataDirectory, row)))
+    throw new HttpError(404, 'not_found', 'The list of problems is no longer available');
   return { columns: COLUMNS, rows: readProblems(dataDirectory, row) };
 }

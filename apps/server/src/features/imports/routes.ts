@@ -9,8 +9,8 @@ import { idParamsSchema, type IdRoute } from '../../infrastructure/http/id-route
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { sendSpreadsheet } from '../../infrastructure/spreadsheets/download';
-import { confirmDraft, createDraft, updateDraft } from './drafts';
-import { listRecentImports, requireImport, toImportState } from './import-rows';
+import { confirmDraft, createDraft, createUndoDraft, updateDraft } from './drafts';
+import { listImports, requireImport, toImportState } from './import-rows';
 import { warmPreviewProcess } from './preview/run-preview';
 import { buildProblemReport } from './problem-report';
 import { importKindField, importOptionsSchema } from './schemas';
@@ -52,11 +52,13 @@ const registerDraftRoutes: RouteGroup = (app, services) => {
     '/api/imports/:id/confirm',
     { schema: { params: idParamsSchema, body: Joi.object({ plan_id: idField }) } },
     async ({ user, params, body }) =>
-      toImportState(
-        await services.database.write(user, (transaction) =>
-          confirmDraft(transaction, params.id, body.plan_id),
-        ),
-      ),
+      toImportState(await confirmDraft(services, user, params.id, body.plan_id)),
+  );
+
+  app.post<IdRoute>(
+    '/api/imports/:id/undo',
+    { config: PREVIEW_CONFIG, schema: { params: idParamsSchema } },
+    async ({ user, params }) => toImportState(await createUndoDraft(services, user, params.id)),
   );
 };
 
@@ -66,7 +68,7 @@ const registerReadRoutes: RouteGroup = (app, { database, config }) => {
   app.get('/api/imports', ({ user }) => {
     // The Import screen reads this list when it opens, so an upload is likely to follow.
     warmPreviewProcess();
-    return database.read(user, listRecentImports);
+    return database.read(user, listImports);
   });
 
   app.get<IdRoute>('/api/imports/:id', routeOptions, async ({ user, params }) =>

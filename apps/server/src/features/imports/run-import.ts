@@ -1,16 +1,12 @@
 import type { Actor } from '@fti/domain/decision/context';
-import { decideSteps } from '@fti/domain/imports/decide-steps';
-import type { PlanStep } from '@fti/domain/imports/plan';
-import { deriveId } from '@fti/domain/primitives/ids';
 import { IMPORT_LIMITS } from '@fti/domain/wire/imports';
-import { decideWithRows } from '../../infrastructure/db/row-loader';
-import { writeRows } from '../../infrastructure/db/row-writer';
 import {
   createJobCaller,
   type Transaction,
   type WriteTransaction,
 } from '../../infrastructure/db/transaction';
 import type { Services } from '../../infrastructure/services/services';
+import { applySteps, type Chunk } from './apply-steps';
 import { splitIntoChunks } from './chunks';
 import { getPlanDirectory, readPlanPage, type ImportKey } from './files';
 import { findImport, type ImportRow } from './import-rows';
@@ -18,13 +14,6 @@ import { findImport, type ImportRow } from './import-rows';
 export const RUN_IMPORT_JOB_NAME = 'run_import';
 
 type ImportProgress = Pick<ImportRow, 'member_id' | 'step_count' | 'rejections'>;
-
-interface Chunk {
-  importId: string;
-  startIndex: number;
-  steps: PlanStep[];
-  isLastOfJob: boolean;
-}
 
 export async function enqueueImport(transaction: Transaction, id: string): Promise<void> {
   const key: ImportKey = { org_id: transaction.orgId, id };
@@ -49,8 +38,10 @@ async function findManager(transaction: Transaction, memberId: string): Promise<
 /** Returns false, and writes no step, if the import has stopped or another job has applied this chunk. */
 async function applyChunk(
   transaction: WriteTransaction,
-  { importId, startIndex, steps, isLastOfJob }: Chunk,
+  chunk: Chunk,
+  { isLastOfJob }: { isLastOfJob: boolean },
 ): Promise<boolean> {
+  const { importId, startIndex, steps } = chunk;
   const { now } = transaction;
   const [progress] = await transaction.queryPrepared<ImportProgress>(
     `select member_id, step_count, rejections from imports where id = $1 and status = 'running' and applied_step_count = $2`,
@@ -63,12 +54,7 @@ async function applyChunk(
     return false;
   }
 
-  const chunkId = deriveId(importId, startIndex);
-  const {
-    decision: { changes, rejections },
-  } = await decideWithRows(transaction, (rows) => decideSteps(steps, rows, { chunkId, actor, now }));
-  await writeRows(transaction, changes);
-
+  const rejections = await applySteps(transaction, chunk, actor);
   const appliedStepCount = startIndex + steps.length;
   const status = appliedStepCount === progress.step_count ? 'finished' : 'running';
   const listedRejections = [...progress.rejections, ...rejections].slice(0, IMPORT_LIMITS.listedRows);
@@ -98,13 +84,10 @@ export async function applyNextPage({ database, config }: Services, key: ImportK
   const stepLists = splitIntoChunks(steps);
   let startIndex = row.applied_step_count;
   for (const stepList of stepLists) {
-    const chunk: Chunk = {
-      importId: row.id,
-      startIndex,
-      steps: stepList,
-      isLastOfJob: stepList === stepLists.at(-1),
-    };
-    if (!(await database.write(caller, (transaction) => applyChunk(transaction, chunk)))) return;
+    const chunk = { importId: row.id, startIndex, steps: stepList };
+    const isLastOfJob = stepList === stepLists.at(-1);
+    if (!(await database.write(caller, (transaction) => applyChunk(transaction, chunk, { isLastOfJob }))))
+      return;
     startIndex += stepList.length;
   }
 }

@@ -11,10 +11,10 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { findProductBins, insertBin, resolveShelfCode } from '../../ledger/bins';
-import { postOpeningStock } from '../../ledger/opening-stock';
+import { getStockHistory, setOpeningStock } from '../../ledger/correct-opening-stock';
 import { validateQuantity } from '../../primitives/quantity';
 import { formatCount } from '../../primitives/text';
-import { describeLocation } from '../../rows/descriptions';
+import { describeLocation, describeProduct } from '../../rows/descriptions';
 import type { BinLevels } from '../../rows/product-changes';
 import type { Bin } from '../../rows/stock';
 import { convertLevels } from '../../rows/unit-conversion';
@@ -26,8 +26,10 @@ export interface BinSettings {
   code?: string | null;
   min_level?: number;
   max_level?: number | null;
-  /** Allowed only for a bin with no history. */
+  /** Allowed only for a bin with no history, unless it is a correction. */
   opening_qty?: number;
+  /** Makes `opening_qty` a correction. The bin must hold this much, and nothing but opening stock. */
+  replaced_opening_qty?: number;
 }
 
 export interface SetBinsPayload {
@@ -46,6 +48,27 @@ export function hasBinHistory(bin: Bin): boolean {
   return bin.last_movement_at !== null || bin.last_counted_at !== null;
 }
 
+function applyOpeningStock(context: CommandContext, bin: Bin, settings: BinSettings): void {
+  const { rows } = context;
+  const { opening_qty, replaced_opening_qty } = settings;
+  if (opening_qty === undefined) return;
+  requireQuantity(opening_qty, 'nonNegative');
+  const isCorrection = replaced_opening_qty !== undefined;
+  if (opening_qty === 0 && !isCorrection) return;
+  const isAllowed = isCorrection
+    ? getStockHistory(rows, bin) !== 'used' && bin.quantity === replaced_opening_qty
+    : !hasBinHistory(bin);
+  if (!isAllowed) {
+    const message = `${describeProduct(rows, bin.product_id)} already has stock history here. Count it instead.`;
+    throw new Rejection('conflict', message);
+  }
+  setOpeningStock(
+    context,
+    bin,
+    requireConvertedQuantity(rows, opening_qty, settings.product_id, bin.product_id),
+  );
+}
+
 function applyBinSettings(context: CommandContext, locationId: string, settings: BinSettings): void {
   const { rows } = context;
   const product = requireProduct(context, settings.product_id);
@@ -58,26 +81,17 @@ function applyBinSettings(context: CommandContext, locationId: string, settings:
     insertBin(context, { location_id: locationId, product_id: product.id, code: code ?? DEFAULT_SHELF_CODE });
   const levels = convertLevels(rows, settings, settings.product_id, product.id);
   const { min_level = bin.min_level, max_level = bin.max_level } = levels;
-  const { opening_qty = 0 } = settings;
   requireValid(validateLevels({ min_level, max_level }));
-  requireQuantity(opening_qty, 'nonNegative');
   if (existingBin) recordLevelChange(context, bin, { min_level, max_level });
   rows.putRow('bins', { ...bin, min_level, max_level, archived: false });
-  if (opening_qty === 0) return;
-  if (hasBinHistory(bin)) {
-    throw new Rejection('conflict', `${product.name} already has stock history here. Count it instead.`);
-  }
-  postOpeningStock(
-    context,
-    bin,
-    requireConvertedQuantity(rows, opening_qty, settings.product_id, product.id),
-  );
+  applyOpeningStock(context, bin, settings);
 }
 
 /** Creates bins or changes their levels, optionally with opening stock. */
 export const setBins: CommandDefinition<SetBinsPayload> = {
   access: 'manager',
-  needsConnection: false,
+  // A manager's device does not hold the movements that show whether opening stock is untouched.
+  needsConnection: ({ lines }) => lines.some((line) => line.replaced_opening_qty !== undefined),
 
   prepare: ({ location_id, lines }, rows) => ({
     lines: lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) })),

@@ -78,6 +78,8 @@ export function insertPurchaseOrder(
   if (rows.getRow('purchase_orders', id))
     throw new Rejection('conflict', 'This purchase order already exists');
   const supplier = requireActiveSupplier(context, supplier_id);
+  if (supplier.email === '')
+    throw new Rejection('conflict', `${supplier.name} has no email address. Add it under Suppliers.`);
   const lines = freezeLineCosts(context, requireUnplacedLines(context, order_line_ids));
   const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
   const number = deriveNumber(context, id);

@@ -10,14 +10,18 @@ import { requireSupplier } from './supplier-guards';
 
 export interface SupplierFields {
   name: string;
-  email: string;
+  /** An import may create a supplier without one, which then needs it before its first purchase order. */
+  email?: string;
   account_number?: string | null;
   instructions?: string | null;
 }
 
+function requireValidEmail(email: string | undefined): void {
+  if (email !== undefined) requireValid(validateEmail(email));
+}
+
 function putSupplier({ rows }: CommandContext, supplier: Supplier): void {
   const name = requireText(supplier.name, "Enter the supplier's name");
-  requireValid(validateEmail(supplier.email));
   rows.putRow('suppliers', {
     ...supplier,
     name,
@@ -34,7 +38,8 @@ export const createSupplier: CommandDefinition<SupplierFields & { supplier_id: s
   decide({ supplier_id: id, name, email, account_number = null, instructions = null }, context) {
     if (context.rows.getRow('suppliers', id))
       throw new Rejection('conflict', 'This supplier was already added');
-    putSupplier(context, { id, name, email, account_number, instructions, archived: false });
+    requireValidEmail(email);
+    putSupplier(context, { id, name, email: email ?? '', account_number, instructions, archived: false });
   },
 
   describe: ({ name }) => `Add the supplier ${name}`,
@@ -56,6 +61,7 @@ export const updateSupplier: CommandDefinition<
       instructions = supplier.instructions,
       archived = supplier.archived,
     } = command;
+    requireValidEmail(command.email);
     putSupplier(context, { id: supplier.id, name, email, account_number, instructions, archived });
   },
 

@@ -1,4 +1,6 @@
 import { formatCount } from '@fti/domain/primitives/text';
+import { ENCODING_LABELS, TEXT_ENCODINGS } from '@fti/domain/wire/import-encodings';
+import Languages from 'lucide-react-native/icons/languages';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';
@@ -9,18 +11,25 @@ import { RowGroup, Section } from '@/ui/panel';
 import { KindChoice } from '../kinds';
 import type { ReviewProps } from './review-props';
 
-interface IndexPickerRowProps {
+const ENCODING_OPTIONS: PickerOption[] = [
+  { id: 'detected', title: 'Automatic', subtitle: 'Choose another if letters in the preview look wrong' },
+  ...TEXT_ENCODINGS.map((encoding) => ({
+    id: encoding,
+    title: ENCODING_LABELS[encoding],
+    subtitle: encoding,
+  })),
+];
+
+interface PickerRowProps {
   title: string;
   icon: Glyph;
-  /** Each `id` is a number. */
   options: PickerOption[];
-  index: number;
-  onChange: (index: number) => void;
+  selectedId: string;
+  onSelect: (id: string) => void;
 }
 
-function IndexPickerRow({ title, icon, options, index, onChange }: IndexPickerRowProps): ReactNode {
+function PickerRow({ title, icon, options, selectedId, onSelect }: PickerRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedId = String(index);
   const subtitle = options.find((option) => option.id === selectedId)?.title;
   return (
     <>
@@ -30,7 +39,7 @@ function IndexPickerRow({ title, icon, options, index, onChange }: IndexPickerRo
           title={title}
           options={options}
           selectedId={selectedId}
-          onSelect={(id) => onChange(Number(id))}
+          onSelect={onSelect}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -40,7 +49,9 @@ function IndexPickerRow({ title, icon, options, index, onChange }: IndexPickerRo
 
 /** Each of these choices changes what the columns are, so it discards the choices made about columns. */
 export function FileSection({ preview, options, onChangeOptions }: ReviewProps): ReactNode {
-  const { kind, sheet_index } = options;
+  const { kind, sheet_index, encoding } = options;
+  // Only a workbook names its sheets.
+  const isTextFile = preview.sheets[0]?.name === '';
   const sheetOptions = preview.sheets.map(({ name, row_count }, index) => ({
     id: String(index),
     title: name,
@@ -51,24 +62,36 @@ export function FileSection({ preview, options, onChangeOptions }: ReviewProps):
     .filter(({ subtitle }) => subtitle !== '');
   return (
     <Section title="Import as">
-      <KindChoice value={kind} onChange={(newKind) => onChangeOptions({ kind: newKind, sheet_index })} />
+      <KindChoice
+        value={kind}
+        onChange={(newKind) => onChangeOptions({ kind: newKind, sheet_index, encoding })}
+      />
       <RowGroup>
         {sheetOptions.length > 1 && (
-          <IndexPickerRow
+          <PickerRow
             title="Sheet"
             icon={Table2}
             options={sheetOptions}
-            index={preview.sheet_index}
-            onChange={(index) => onChangeOptions({ kind, sheet_index: index })}
+            selectedId={String(preview.sheet_index)}
+            onSelect={(id) => onChangeOptions({ kind, sheet_index: Number(id) })}
           />
         )}
-        <IndexPickerRow
+        <PickerRow
           title="Header row"
           icon={Rows3}
           options={[{ id: '0', title: 'No header row' }, ...headerOptions]}
-          index={preview.header_row}
-          onChange={(row) => onChangeOptions({ kind, sheet_index, header_row: row })}
+          selectedId={String(preview.header_row)}
+          onSelect={(id) => onChangeOptions({ kind, sheet_index, encoding, header_row: Number(id) })}
         />
+        {isTextFile && (
+          <PickerRow
+            title="Character set"
+            icon={Languages}
+            options={ENCODING_OPTIONS}
+            selectedId={encoding ?? 'detected'}
+            onSelect={(id) => onChangeOptions({ kind, encoding: TEXT_ENCODINGS.find((name) => name === id) })}
+          />
+        )}
       </RowGroup>
     </Section>
   );

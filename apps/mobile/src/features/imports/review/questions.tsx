@@ -11,8 +11,11 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { getColumnName } from './column-names';
+import { CostQuestions } from './cost-questions';
 import type { ReviewProps } from './review-props';
+import { ShelfQuestions } from './shelf-questions';
 import { SourceSheet } from './source-sheet';
+import { UnitQuestions } from './unit-questions';
 
 const MAX_LISTED_LOCATIONS = 30;
 
@@ -138,11 +141,15 @@ function PriceQuestion({
 /** What the manager has to answer or should know before confirming. */
 export function Questions(props: ReviewProps): ReactNode {
   const { missing_field, decimal_questions, unknown_locations, price_column_index, warnings } = props.preview;
+  const { shelves, units, costs } = props.preview.row_questions ?? {};
   const notices = [
     missing_field && <MissingFieldQuestion key="field" {...props} field={missing_field} />,
+    shelves?.total_count && <ShelfQuestions key="shelves" {...props} list={shelves} />,
     ...decimal_questions.map((question) => (
       <NumberQuestion key={question.field} {...props} question={question} />
     )),
+    units?.total_count && <UnitQuestions key="units" {...props} list={units} />,
+    costs?.total_count && <CostQuestions key="costs" {...props} list={costs} />,
     unknown_locations.length > 0 && <LocationQuestion key="locations" {...props} />,
     price_column_index !== null && <PriceQuestion key="price" {...props} columnIndex={price_column_index} />,
     ...warnings.map((warning) => <Notice key={warning.title} tone="warning" {...warning} />),

@@ -31,8 +31,8 @@ export function ReviewScreen({ state }: { state: ImportState }): ReactNode {
   const isOffline = useIsOffline();
   const [paneName, setPaneName] = useState<PaneName>('preview');
   const { options, setOptions, isUpdating, error } = useImportOptions(state);
-  const { confirmImport } = useImportApi();
-  const confirm = useAction(() => confirmImport(state));
+  const { confirmPlan } = useImportApi();
+  const confirm = useAction(() => confirmPlan(state));
   const reviewProps = { preview, options, onChangeOptions: setOptions };
 
   const panes: Record<PaneName, ReactNode> = {

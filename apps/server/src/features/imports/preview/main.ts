@@ -1,37 +1,74 @@
 // The entry point of the preview process, which answers one `PreviewRequest` at a time.
 import { readFile } from 'node:fs/promises';
+import type { ImportPlan } from '@fti/domain/imports/plan';
 import { buildPreview, planImport, readImportFile, type FileReading } from '@fti/domain/imports/preview';
-import { systemClock } from '@fti/domain/primitives/time';
+import type { UndoPlan } from '@fti/domain/imports/undo/undo-plan';
+import type { ImportOptions } from '@fti/domain/wire/imports';
 import { openDatabase } from '../../../infrastructure/db/database';
+import type { Transaction } from '../../../infrastructure/db/transaction';
 import { readSheets } from '../../../infrastructure/spreadsheets/read-sheets';
 import { UnreadableFileError } from '../../../infrastructure/spreadsheets/unreadable-file-error';
 import { writePlanList } from '../files';
-import { OUT_OF_MEMORY_MESSAGE, type PreviewRequest, type PreviewResponse } from './messages';
+import {
+  OUT_OF_MEMORY_MESSAGE,
+  type PreviewRequest,
+  type PreviewResponse,
+  type PreviewResult,
+} from './messages';
+import { planUndo } from './plan-undo';
 import { readExistingData } from './read-existing-data';
 
 /** The heap limit does not cover buffers, which is what an archive unpacks into. */
 const MAX_BUFFER_BYTES = 400 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 
-async function readUpload({ uploadPath, options }: PreviewRequest): Promise<FileReading> {
-  return readImportFile(await readSheets(await readFile(uploadPath)), options);
+interface PlannedSource {
+  plan: ImportPlan | UndoPlan;
+  preview: PreviewResult['preview'];
+}
+
+/** Runs `callback` on one snapshot, with the organization's currency. */
+async function readDatabase<Result>(
+  { databaseUrl, caller, now }: PreviewRequest,
+  callback: (transaction: Transaction, currency: string) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(databaseUrl, { now: () => new Date(now) });
+  return database
+    .read(caller, async (transaction) => {
+      const [organization] = await transaction.query<{ currency: string }>(
+        'select currency from organizations',
+      );
+      if (!organization) throw new Error(`Organization ${transaction.orgId} does not exist`);
+      return callback(transaction, organization.currency);
+    })
+    .finally(() => database.close());
+}
+
+async function readUpload(uploadPath: string, options: ImportOptions): Promise<FileReading> {
+  return readImportFile(await readSheets(await readFile(uploadPath), options.encoding), options);
+}
+
+async function planSource(request: PreviewRequest): Promise<PlannedSource> {
+  const { source } = request;
+  if ('undoneImportId' in source) {
+    const plan = await readDatabase(request, (transaction, currency) =>
+      planUndo(transaction, source.undoneImportId, currency),
+    );
+    return { plan, preview: plan.buildPreview() };
+  }
+  const reading = await readUpload(source.uploadPath, source.options);
+  const existingData = await readDatabase(request, (transaction, currency) =>
+    readExistingData(transaction, source.options.kind, currency),
+  );
+  const plan = planImport(reading, existingData);
+  return { plan, preview: buildPreview(reading, plan) };
 }
 
 async function createPreview(request: PreviewRequest): Promise<PreviewResponse> {
-  const reading = await readUpload(request);
-  // A read transaction records no time, so the choice of clock has no effect.
-  const database = await openDatabase(request.databaseUrl, systemClock);
-  const existingData = await database
-    .read(request.caller, (transaction) => readExistingData(transaction, request.options.kind))
-    .finally(() => database.close());
-  const plan = planImport(reading, existingData);
+  const { plan, preview } = await planSource(request);
   await writePlanList(request.planDirectory, 'steps', plan.steps);
   await writePlanList(request.planDirectory, 'problems', plan.problems);
-  return {
-    preview: buildPreview(reading, plan),
-    stepCount: plan.steps.length,
-    residentBytes: process.memoryUsage.rss(),
-  };
+  return { preview, stepCount: plan.steps.length, residentBytes: process.memoryUsage.rss() };
 }
 
 function sendResponse(response: PreviewResponse): void {

@@ -1,17 +1,20 @@
-import type { ImportOptions, ImportPreview } from '@fti/domain/wire/imports';
+import type { Timestamp } from '@fti/domain/primitives/time';
+import type { ImportOptions, ImportPreview, UndoPreview } from '@fti/domain/wire/imports';
 import type { Caller } from '../../../infrastructure/db/transaction';
+
+export type PlanSource = { uploadPath: string; options: ImportOptions } | { undoneImportId: string };
 
 export interface PreviewRequest {
   databaseUrl: string;
   caller: Caller;
-  uploadPath: string;
+  now: Timestamp;
   /** Where the plan's steps and problems are written. */
   planDirectory: string;
-  options: ImportOptions;
+  source: PlanSource;
 }
 
 export interface PreviewResult {
-  preview: ImportPreview;
+  preview: ImportPreview | UndoPreview;
   stepCount: number;
   /** The memory that the process holds after this preview. */
   residentBytes: number;

@@ -15,6 +15,7 @@ export const binSchemas: PayloadSchemas<typeof binCommands> = {
       code: field.code.nullable().optional(),
       ...levelFields,
       opening_qty: field.number.optional(),
+      replaced_opening_qty: field.number.optional(),
     }),
   },
 };

@@ -7,7 +7,7 @@ const optionalCodeField = field.code.nullable().optional();
 const commonFields = { supplier_id: field.id, account_number: optionalCodeField, instructions: field.note };
 
 export const supplierSchemas: PayloadSchemas<typeof supplierCommands> = {
-  create_supplier: { ...commonFields, name: field.name, email: emailField },
+  create_supplier: { ...commonFields, name: field.name, email: emailField.optional() },
   update_supplier: {
     ...commonFields,
     name: field.name.optional(),

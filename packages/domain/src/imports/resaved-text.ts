@@ -1,0 +1,98 @@
+import { Info } from 'luxon';
+import { buildMatchKey } from './cells';
+import { MultiMap } from './multi-map';
+
+// A spreadsheet that opens a CSV file takes some text for numbers and dates, and saves it in another form:
+// 00420 as 420, 1E5 as 1.00E+05, 10-24 as 24-Oct or 10/24/2027.
+
+const MONTH_LOCALES = ['cs', 'da', 'de', 'en', 'es', 'fr', 'it', 'nb', 'nl', 'pl', 'pt', 'ro', 'sv', 'tr'];
+const NUMBER_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/;
+const DATE_PATTERN =
+  /^(?:(\d{1,4})[-/. ]+(\d{1,4})|(\d{1,2})[-/. ]*(\p{L}{3,})\.?|(\p{L}{3,})[-/. ]*(\d{1,4}))(?:[-/. ]+(\d{1,4}))?$/u;
+const SAVED_VALUE_PATTERN = /^((0|[1-9]\d*)([.,]\d*[1-9])?|\d([.,]\d+)?E[+-]\d+|TRUE|FALSE)$/;
+const SAVED_NUMERIC_DATE_PATTERN = /^(\d\d?[/.]\d\d?[/.](\d\d){1,2}|\d{4}-\d\d-\d\d)$/;
+const SAVED_NAMED_DATE_PATTERN =
+  /^(\d\d?(-|\/|\. ?)\p{L}\p{Ll}{2,3}\.?(-\d\d)?|\p{L}\p{Ll}{2,3}\.?[-/ ]\d\d)$/u;
+
+const ENGLISH_MONTHS = Info.months('short', { locale: 'en' });
+const MONTH_NUMBERS = new Map(
+  [
+    ...MONTH_LOCALES.map((locale) => Info.months('short', { locale })),
+    Info.months('long', { locale: 'en' }),
+  ].flatMap((names) =>
+    names.map((name, index): [string, number] => [name.toLowerCase().replace('.', ''), index + 1]),
+  ),
+);
+
+/** Returns the two or three numbers of text that reads as a date, in the order written. A year loses its century. */
+function parseDateParts(matchKey: string): number[] | undefined {
+  const texts = DATE_PATTERN.exec(matchKey)?.slice(1).filter(Boolean);
+  const parts = texts?.map((text) => MONTH_NUMBERS.get(text) ?? Number(text) % 100);
+  return parts?.some(Number.isNaN) ? undefined : parts;
+}
+
+/** The order of day and month depends on the spreadsheet's locale, so the key has none. */
+function buildDateKey(parts: readonly number[]): string {
+  return `date:${parts
+    .slice()
+    .sort((left, right) => left - right)
+    .join()}`;
+}
+
+/** Returns keys of which `text` shares at least one with each form in which a spreadsheet saves it. */
+function listResaveKeys(text: string): string[] {
+  const matchKey = buildMatchKey(text);
+  if (/^\d+$/.test(matchKey)) return [stripLeadingZeros(matchKey)];
+  if (NUMBER_PATTERN.test(matchKey)) return [String(Number(matchKey.replace(',', '.')))];
+  const parts = parseDateParts(matchKey);
+  if (!parts) return [matchKey];
+  if (!SAVED_NUMERIC_DATE_PATTERN.test(text)) return [buildDateKey(parts)];
+  // A date without a year is given the current one.
+  const yearlessParts = /^\d{4}/.test(text) ? parts.slice(1) : parts.slice(0, 2);
+  return [buildDateKey(parts), buildDateKey(yearlessParts)];
+}
+
+export function stripLeadingZeros(code: string): string {
+  return code.replace(/^0+(?=\d+$)/, '');
+}
+
+/** Whether only a spreadsheet writes a code like `text`, such as "24-Oct". "2-Set" is a date only in Portuguese. */
+export function isResavedDate(text: string): boolean {
+  return SAVED_NAMED_DATE_PATTERN.test(text) && ENGLISH_MONTHS.includes(text.replace(/\P{L}/gu, ''));
+}
+
+/** Whether a spreadsheet may have turned `original` into `text`. */
+export function isResavedAs(original: string, text: string): boolean {
+  const isSavedForm =
+    SAVED_VALUE_PATTERN.test(text) ||
+    SAVED_NUMERIC_DATE_PATTERN.test(text) ||
+    SAVED_NAMED_DATE_PATTERN.test(text);
+  return isSavedForm && listResaveKeys(text).includes(listResaveKeys(original)[0] ?? '');
+}
+
+/** Whether two texts differ only in case, in spacing, or by what a spreadsheet did to one of them. */
+export function isSameText(left: string, right: string): boolean {
+  if (left === right || buildMatchKey(left) === buildMatchKey(right)) return true;
+  return isResavedAs(left, right) || isResavedAs(right, left);
+}
+
+/** Finds items by a text of theirs, compared with `isSameText`. */
+export class TextIndex<Item> {
+  private readonly itemsByKey = new MultiMap<Item>();
+
+  constructor(
+    private readonly getText: (item: Item) => string,
+    items: Iterable<Item> = [],
+  ) {
+    for (const item of items) this.addItem(item);
+  }
+
+  addItem(item: Item): void {
+    for (const key of listResaveKeys(this.getText(item))) this.itemsByKey.addValue(key, item);
+  }
+
+  findItems(text: string): Item[] {
+    const items = new Set(listResaveKeys(text).flatMap((key) => this.itemsByKey.getValues(key)));
+    return Array.from(items).filter((item) => isSameText(this.getText(item), text));
+  }
+}

@@ -1,0 +1,64 @@
+import type { RowReader } from '../../rows/row-store';
+import type { JournalEntry, RowChange } from '../journal';
+import { describeChange } from '../plan';
+import { hasValues, leaveRow, reverseWith, type Reversal } from './reversal';
+import { reverseBin } from './reverse-bin';
+import { reverseProduct, reverseProductSupplier } from './reverse-product';
+
+function reverseProperty(rows: RowReader, { id, before, after }: RowChange<'properties'>): Reversal {
+  const property = rows.getRow('properties', id);
+  const isInUse = before === null && rows.findRows('issues', { property_id: id }).length > 0;
+  if (!property || property.replaced_by) return leaveRow('The property was merged since');
+  if (before !== null) {
+    if (property.address_text !== after.address_text)
+      return leaveRow('Address was changed since, so it stays');
+    return reverseWith(
+      { kind: 'update_property', property_id: id, address_text: before.address_text },
+      describeChange('Address', after.address_text, before.address_text),
+    );
+  }
+  if (property.archived) return leaveRow();
+  if (isInUse || !hasValues(property, after) || rows.findRows('properties', { replaced_by: id }).length > 0)
+    return leaveRow('The property was used or edited since, so it stays');
+  return reverseWith({ kind: 'update_property', property_id: id, archived: true }, 'Property archived');
+}
+
+/** An import only creates locations. */
+function reverseLocation(rows: RowReader, { id, after }: RowChange<'locations'>): Reversal {
+  const location = rows.getRow('locations', id);
+  const hasBins = rows.findRows('bins', { location_id: id }).some((bin) => !bin.archived);
+  if (!location || location.archived) return leaveRow();
+  if (hasBins || location.assigned_member_ids.length > 0 || !hasValues(location, after))
+    return leaveRow(`The location ${location.name} is in use, so it stays`);
+  return reverseWith({ kind: 'archive_location', location_id: id }, `Location ${location.name} archived`);
+}
+
+/** An import only creates suppliers. */
+function reverseSupplier(rows: RowReader, { id, after }: RowChange<'suppliers'>): Reversal {
+  const supplier = rows.getRow('suppliers', id);
+  const hasProducts = rows.findRows('product_suppliers', { supplier_id: id }).length > 0;
+  if (!supplier || supplier.archived) return leaveRow();
+  if (hasProducts || !hasValues(supplier, after))
+    return leaveRow(`The supplier ${supplier.name} is in use, so it stays`);
+  return reverseWith(
+    { kind: 'update_supplier', supplier_id: id, archived: true },
+    `Supplier ${supplier.name} archived`,
+  );
+}
+
+export function reverseEntry(rows: RowReader, entry: JournalEntry): Reversal {
+  switch (entry.table) {
+    case 'bins':
+      return reverseBin(rows, entry);
+    case 'locations':
+      return reverseLocation(rows, entry);
+    case 'product_suppliers':
+      return reverseProductSupplier(rows, entry);
+    case 'products':
+      return reverseProduct(rows, entry);
+    case 'properties':
+      return reverseProperty(rows, entry);
+    case 'suppliers':
+      return reverseSupplier(rows, entry);
+  }
+}

@@ -1,0 +1,75 @@
+import { findProductSupplier } from '../../orders/product-suppliers';
+import { joinDetails } from '../../primitives/text';
+import type { Product } from '../../rows/catalog';
+import { describeSupplier } from '../../rows/descriptions';
+import type { RowReader } from '../../rows/row-store';
+import { FIELD_LABELS } from '../../wire/import-fields';
+import type { JournalValues, RowChange } from '../journal';
+import { describeProductChanges } from '../product-changes';
+import { compareColumns, hasValues, leaveRow, reverseWith, type Reversal } from './reversal';
+
+const REPLACED_MESSAGE = 'The part was merged or given another unit since';
+const NO_SUPPLIER = { supplier_id: null, part_number: null, pack_size: null };
+
+function isInUse(rows: RowReader, productId: string): boolean {
+  const hasBins = rows.findRows('bins', { product_id: productId }).some((bin) => !bin.archived);
+  return rows.findRows('products', { replaced_by: productId }).length > 0 || hasBins;
+}
+
+function archiveCreatedProduct(product: Product, after: JournalValues<'products'>): Reversal {
+  if (product.archived) return leaveRow();
+  if (!hasValues(product, after) || product.extra_barcodes.length > 0)
+    return leaveRow('The part was edited since, so it stays in the catalog');
+  return reverseWith(
+    { kind: 'archive_product', product_id: product.id, archived: true },
+    `${product.sku} · Part archived`,
+  );
+}
+
+export function reverseProduct(rows: RowReader, { id, before, after }: RowChange<'products'>): Reversal {
+  const product = rows.getRow('products', id);
+  const isKept = before === null && isInUse(rows, id);
+  if (!product || product.replaced_by) return leaveRow(REPLACED_MESSAGE);
+  if (isKept) return leaveRow('The part is in use, so it stays in the catalog');
+  if (before === null) return archiveCreatedProduct(product, after);
+
+  const { restoredValues, touchedColumns } = compareColumns(product, before, after);
+  const problems = touchedColumns.map((column) => `${FIELD_LABELS[column]} was changed since, so it stays`);
+  // A cost is per unit, so neither goes back without the other.
+  const keepsUnit =
+    product.unit !== after.unit || (before.unit !== after.unit && product.unit_cost !== after.unit_cost);
+  if (keepsUnit && (restoredValues.unit ?? restoredValues.unit_cost) !== undefined) {
+    delete restoredValues.unit;
+    delete restoredValues.unit_cost;
+    problems.push(`Its cost is now per ${product.unit}, so the cost and the unit stay`);
+  }
+  if (Object.keys(restoredValues).length === 0) return leaveRow(...problems);
+  return {
+    commands: [{ kind: 'update_product', product_id: id, ...restoredValues }],
+    describe: (currency) =>
+      joinDetails(product.sku, describeProductChanges(product, restoredValues, currency)),
+    problems,
+  };
+}
+
+/** The number and the pack belong to the supplier, so the three go back together. */
+export function reverseProductSupplier(
+  rows: RowReader,
+  { id, before, after }: RowChange<'product_suppliers'>,
+): Reversal {
+  const product = rows.getRow('products', id);
+  const currentValues = findProductSupplier(rows, id) ?? NO_SUPPLIER;
+  if (!product || product.replaced_by) return leaveRow(`${REPLACED_MESSAGE}, so its supplier stays`);
+  if (!hasValues(currentValues, after))
+    return leaveRow('Its supplier, their number or the pack was changed since, so they stay');
+  const { supplier_id, part_number, pack_size } = before ?? NO_SUPPLIER;
+  return reverseWith(
+    { kind: 'set_product_suppliers', supplier_id, lines: [{ product_id: id, part_number, pack_size }] },
+    joinDetails(
+      product.sku,
+      supplier_id ? `Bought from ${describeSupplier(rows, supplier_id)}` : 'No supplier',
+      part_number,
+      pack_size !== null && `Pack of ${pack_size}`,
+    ),
+  );
+}
