@@ -47,10 +47,17 @@ function buildMargins(pixels: number, background: string): ExtendOptions {
 }
 
 /** Returns a JPEG of the receipt lying on a counter. */
-export async function drawReceipt({ vendor_text, lines, subtotal, total }: PrintedReceipt): Promise<Buffer> {
+export async function drawReceipt({
+  vendor_text,
+  purchase_date,
+  lines,
+  subtotal,
+  total,
+}: PrintedReceipt): Promise<Buffer> {
   const rows = [
     centerText(vendor_text.toUpperCase()),
     centerText('1400 INDUSTRIAL PARKWAY'),
+    ...(purchase_date ? [centerText(purchase_date)] : []),
     '',
     ...lines.flatMap(formatLineRows),
     '',

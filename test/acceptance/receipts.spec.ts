@@ -41,6 +41,19 @@ async function openReceipt(page, organization, receipt) {
   await signInAndOpen(page, organization.technician, `/receipts/${receipt.id}`);
 }
 
+async function addLineByHand(page, description, costText) {
+  await getButton(page, 'Add a line by hand').click();
+  await getField(page, 'Description').fill(description);
+  await getField(page, 'Unit cost as printed (USD)').fill(costText);
+  await getButton(page, 'Save line').click();
+}
+
+async function renameStore(page, name) {
+  await getButton(page, 'Edit store name').click();
+  await getField(page, 'Store name').fill(name);
+  await getButton(page, 'Save name').click();
+}
+
 test('acceptance 7: a scanned receipt adds a matched line and a new off-catalog product to stock', async ({
   page,
   organization,
@@ -191,7 +204,8 @@ test('Back asks before it discards an unsent photo', async ({ page, organization
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard photo').click();
-  await expect(getButton(page, 'Issue')).toBeVisible();
+  await getButton(page, 'Scan Receipt').click();
+  await expect(getButton(page, 'Take photo')).toBeVisible();
 });
 
 test('a receipt that devices no longer keep is read online with its photo', async ({
@@ -215,10 +229,7 @@ test('a receipt that devices no longer keep is read online with its photo', asyn
 test('the lines of a failed receipt can be entered by hand', async ({ page, organization }) => {
   await openReceipt(page, organization, await createReadReceipt(organization, { lines: [] }));
 
-  await getButton(page, 'Add a line by hand').click();
-  await getField(page, 'Description').fill('Wax ring');
-  await getField(page, 'Unit cost as printed (USD)').fill('4,20');
-  await getButton(page, 'Save line').click();
+  await addLineByHand(page, 'Wax ring', '4,20');
   await getButton(page, 'Accept 1 line into Van 1').click();
 
   await expect
@@ -237,6 +248,68 @@ test('a failed receipt can be retaken', async ({ page, server, organization }) =
 
   await expect(getButton(page, 'Accept 1 line into Van 1')).toBeVisible();
   expect(await organization.findRows('receipts')).toMatchObject([{ id: receipt.id }]);
+});
+
+test('a retake keeps the line entered by hand, the job and the corrected store', async ({
+  page,
+  server,
+  organization,
+}) => {
+  await openReceipt(page, organization, await createReadReceipt(organization, { lines: [] }));
+  server.receiptReader.reading = { vendor_text: 'THE TOME DEPOT', lines: [ELBOW_LINE] };
+  await addLineByHand(page, 'Wax ring', '4.20');
+  await page.getByRole('checkbox', { name: 'Used on this job' }).click();
+  await getButton(page.getByRole('dialog'), /Unit 4B/).click();
+  await renameStore(page, 'The Home Depot');
+
+  for (const name of ['Retake photo', 'Take photo', 'Send receipt', 'Accept 2 lines, used at Unit 4B']) {
+    await getButton(page, name).click();
+  }
+
+  await expect
+    .poll(() => organization.findRows('receipts'))
+    .toMatchObject([{ status: 'accepted', vendor_text: 'The Home Depot' }]);
+});
+
+test("an accepted receipt's store can be corrected", async ({ page, organization }) => {
+  const receipt = await createReadReceipt(organization, {
+    vendor_text: 'THE TOME DEPOT',
+    lines: [ELBOW_LINE],
+  });
+  await organization.technician.applyCommand(buildAcceptReceipt(receipt));
+  await openReceipt(page, organization, receipt);
+
+  await renameStore(page, 'The Home Depot');
+
+  await expect
+    .poll(() => organization.findRows('receipts'))
+    .toMatchObject([{ vendor_text: 'The Home Depot' }]);
+});
+
+test('an unsent photo survives a reload, as it was turned', async ({ page, organization }) => {
+  await openScanReceipt(page, organization);
+  await choosePhoto(page, await createImage(600, 400).jpeg().toBuffer());
+  await getButton(page, 'Turn').click();
+  await page.getByRole('checkbox', { name: 'Used on this job' }).click();
+  await getButton(page.getByRole('dialog'), /Unit 4B/).click();
+
+  await page.reload();
+  await getButton(page, 'Send receipt').click();
+
+  await expect(getReviewHeading(page)).toBeVisible();
+  const [receipt] = await organization.findRows('receipts');
+  const { rawPayload } = await organization.technician.request('GET', receipt.image_url);
+  expect(await sharp(rawPayload).metadata()).toMatchObject({ width: 400, height: 600 });
+});
+
+test('a part that is stocked by the pack is not offered in pieces', async ({ page, organization }) => {
+  await organization.createBin({ name: 'Wire nuts 10pk', unit_cost: 10 });
+  const lines = [{ description: 'WIRE NUTS 10PK', qty: 1, unit_cost: 10 }];
+
+  await openReceipt(page, organization, await createReadReceipt(organization, { lines }));
+
+  await expect(getText(page, 'Stocked by the pack of 10')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Pack of 10' })).toBeHidden();
 });
 
 test('a rejected acceptance reopens with its edits and is replaced', async ({ page, organization }) => {

@@ -22,7 +22,14 @@ async function uploadAndPull(organization, device, { receipt_id }) {
 
 /** Leaves the organization as a backup from before its first receipt and bin would. */
 async function restoreEarlierBackup(server, organization) {
-  for (const table of ['movements', 'bins', 'receipt_lines', 'receipts', 'command_results']) {
+  for (const table of [
+    'movements',
+    'bins',
+    'receipt_fingerprints',
+    'receipt_lines',
+    'receipts',
+    'command_results',
+  ]) {
     await server.query(`delete from ${table} where org_id = $1`, [organization.id]);
   }
   await server.query('update version_nonces set nonce = gen_random_uuid() where org_id = $1', [

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { calculateValue, sumValues } from '@fti/domain/primitives/money';
 import sharp from 'sharp';
 
 const STATUS_TIMEOUT_MS = 40_000;
@@ -12,12 +13,21 @@ export function createImage(width = 60, height = 80) {
 
 export const BLANK_PHOTO = await createImage().jpeg().toBuffer();
 
+/** Returns a picture that differs for each `id`, which is a UUID. */
+export function createPhoto(id: string = randomUUID()) {
+  const pixels = Buffer.from(id.replaceAll('-', ''), 'hex');
+  return sharp(pixels, { raw: { width: 4, height: 4, channels: 1 } })
+    .resize(60, 80, { fit: 'fill', kernel: 'nearest' })
+    .jpeg()
+    .toBuffer();
+}
+
 /** Posts a photo as `member`. Returns the upload's fields with the response's `status` and `body`. */
-export async function uploadPhoto(member, { photo = BLANK_PHOTO, ...fields }) {
+export async function uploadPhoto(member, { photo, ...fields }) {
   const upload = { receipt_id: randomUUID(), photo_id: randomUUID(), ...fields };
   const formData = new FormData();
   for (const [name, value] of Object.entries(upload)) formData.append(name, value);
-  formData.append('photo', new Blob([photo]), 'receipt.jpg');
+  formData.append('photo', new Blob([photo ?? (await createPhoto())]), 'receipt.jpg');
   const response = await member.request('POST', '/receipts/upload', formData);
   return { upload, status: response.statusCode, body: response.json() };
 }
@@ -32,13 +42,16 @@ export async function waitForReceiptStatus(organization, receiptId, status) {
   }
 }
 
-/** Uploads a receipt to Van 1 that the `FixedReceiptReader` reads as `reading`. Returns it with its `lines`. */
-export async function createReadReceipt(organization, reading, fields = {}) {
-  const { technician, vanId } = organization;
-  technician.server.receiptReader.reading = { vendor_text: 'Supply Depot', ...reading };
-  const { upload } = await uploadPhoto(technician, { location_id: vanId, ...fields });
+/** Uploads a receipt that the `FixedReceiptReader` reads as `reading`. Returns it with its `lines`. */
+export async function createReadReceipt(
+  organization,
+  reading,
+  { member = organization.technician, ...fields } = {},
+) {
+  member.server.receiptReader.reading = { vendor_text: 'Supply Depot', ...reading };
+  const { upload } = await uploadPhoto(member, { location_id: organization.vanId, ...fields });
   await waitForReceiptStatus(organization, upload.receipt_id, reading.lines.length > 0 ? 'review' : 'failed');
-  const { receipt, lines } = (await technician.request('GET', `/api/receipts/${upload.receipt_id}`)).json();
+  const { receipt, lines } = (await member.request('GET', `/api/receipts/${upload.receipt_id}`)).json();
   return { ...receipt, lines };
 }
 
@@ -58,4 +71,12 @@ export function buildAcceptReceipt(receipt, fields = {}, lineChanges = []) {
     lines,
     ...fields,
   };
+}
+
+/** Returns the value of the organization's movements of `type`, reversals included. */
+export async function sumMovementValues(organization, type) {
+  const movements = await organization.findRows('movements', { type });
+  return sumValues(
+    movements.map(({ qty_delta, unit_cost }) => calculateValue(qty_delta, unit_cost)),
+  ).toNumber();
 }

@@ -1,4 +1,4 @@
-import type { DeliveryLine } from '@fti/domain/commands/orders/receive-order';
+import type { DeliveryLine } from '@fti/domain/commands/orders/delivery-line';
 import type { CommandBody } from '@fti/domain/commands/registry';
 import { getRemainingQuantity, isOpenLine } from '@fti/domain/orders/order-lines';
 import type { Order, OrderLine, OrderStatus } from '@fti/domain/rows/orders';

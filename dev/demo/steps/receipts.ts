@@ -80,7 +80,8 @@ async function createPhoto(
   context: DemoContext,
   receipt: DemoReceipt,
 ): Promise<{ photo: Buffer; reading: MatchedReading }> {
-  const printedReceipt = buildPrintedReceipt(receipt.vendor, receipt.lines);
+  const purchase_date = context.clock.now().toISOString().slice(0, 10);
+  const printedReceipt = { ...buildPrintedReceipt(receipt.vendor, receipt.lines), purchase_date };
   const photo = await drawReceipt(printedReceipt);
   if (receipt.isBlurred) return { photo: await sharp(photo).blur(12).toBuffer(), reading: EMPTY_READING };
   return {
@@ -102,7 +103,7 @@ async function uploadReceipt(
   await writePhotoFile(getPhotoPath(config, key), photo);
   context.clock.advanceTime({ minutes: 3 });
   await database.write(getCaller(context, van.member), async (transaction) => {
-    await recordUpload(transaction, { ...key, location_id: van.id });
+    await recordUpload(transaction, { ...key, location_id: van.id }, photo);
     await recordReading(transaction, key, reading);
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { BLANK_PHOTO, uploadPhoto } from '../../support/receipts';
-import { VAN_USERS } from '../support/callers';
+import { MANAGERS, VAN_USERS } from '../support/callers';
 
 async function createReceipt({ technician, vanId }) {
   const { receipt_id, photo_id } = (await uploadPhoto(technician, { location_id: vanId })).upload;
@@ -12,22 +12,51 @@ const receiptRouteRow = {
   build: async (company) => ({ params: await createReceipt(company) }),
 };
 
+/** Returns the payload that accepts a new receipt. All of them look alike. */
+async function buildAcceptance(company) {
+  return {
+    receipt_id: (await createReceipt(company)).receipt_id,
+    vendor_text: 'Supply Depot',
+    lines: [
+      { description: 'Elbow', qty: 2, unit_cost: 1.5, pack_quantity: 1, product_id: company.bin.product_id },
+    ],
+  };
+}
+
+async function createAcceptedReceipt(company) {
+  const payload = await buildAcceptance(company);
+  await company.technician.applyCommand({ kind: 'accept_receipt', ...payload });
+  return company.getRow('receipts', payload.receipt_id);
+}
+
 export const commands = {
-  accept_receipt: {
+  accept_receipt: { allowed: VAN_USERS, build: buildAcceptance },
+  issue_receipt: {
+    allowed: VAN_USERS,
+    async build(company) {
+      const { id: receipt_id } = await createAcceptedReceipt(company);
+      const lines = await company.findRows('receipt_lines', { receipt_id });
+      return {
+        receipt_id,
+        property_id: await company.createProperty('Unit 7'),
+        lines: lines.map(({ id, qty }) => ({ receipt_line_id: id, qty })),
+      };
+    },
+  },
+  set_receipt_vendor: {
     allowed: VAN_USERS,
     build: async (company) => ({
-      receipt_id: (await createReceipt(company)).receipt_id,
+      receipt_id: (await createAcceptedReceipt(company)).id,
       vendor_text: 'Supply Depot',
-      lines: [
-        {
-          description: 'Elbow',
-          qty: 2,
-          unit_cost: 1.5,
-          pack_quantity: 1,
-          product_id: company.bin.product_id,
-        },
-      ],
     }),
+  },
+  resolve_receipt_flag: {
+    allowed: MANAGERS,
+    async build(company) {
+      await createAcceptedReceipt(company);
+      const { id, flags } = await createAcceptedReceipt(company);
+      return { receipt_id: id, other_id: flags[0].other_id, is_same_purchase: true };
+    },
   },
 };
 

@@ -1,4 +1,4 @@
-import { BLANK_PHOTO } from '../../support/receipts';
+import { createPhoto } from '../../support/receipts';
 import { CLOCK_ERRORS_MS } from '../create-simulation';
 import { hasErrorClass } from '../error-classes';
 import { RowPicker } from '../generators/row-picker';
@@ -38,7 +38,7 @@ async function takePhoto({ random, trace, auditor }, phone) {
   const upload = { receipt_id: receipt.id, location_id: receipt.location_id, photo_id: random.nextId() };
   trace.recordEvent('photo', phone.name, JSON.stringify(upload));
   try {
-    await phone.queuePhoto(BLANK_PHOTO, upload);
+    await phone.queuePhoto(await createPhoto(upload.photo_id), upload);
     auditor.photos.push({ phone, memberId: phone.member.id, upload });
   } catch (error) {
     if (!hasErrorClass(error, 'StorageError')) throw error;

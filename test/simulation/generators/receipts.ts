@@ -40,4 +40,34 @@ export const receiptGenerators = {
         });
     },
   },
+  issue_receipt: {
+    generatePayload({ picker, snapshot }) {
+      const isIssuable = (line) =>
+        line.accepted && snapshot.getRow('receipts', line.receipt_id)?.property_id === null;
+      const line = picker.pickRow('receipt_lines', isIssuable);
+      return {
+        receipt_id: line.receipt_id,
+        property_id: picker.pickRow('properties').id,
+        lines: [{ receipt_line_id: line.id, qty: picker.pickQuantity(line.qty * line.pack_quantity) }],
+      };
+    },
+    listStockChanges: ({ lines }, snapshot) =>
+      lines.map(({ receipt_line_id, qty }) => {
+        const { location_id } = snapshot.getRow('receipt_lines', receipt_line_id);
+        // Another acceptance may win, and match the line to another product.
+        return { type: 'issue', location_id, product_id: null, qty_delta: -qty };
+      }),
+  },
+  set_receipt_vendor: {
+    generatePayload: ({ picker, random }) => ({
+      receipt_id: picker.pickRow('receipts', (receipt) => receipt.status === 'accepted').id,
+      vendor_text: random.pickItem(['Supply Depot', null]),
+    }),
+  },
+  resolve_receipt_flag: {
+    generatePayload({ picker }) {
+      const { id, flags } = picker.pickRow('receipts', (receipt) => receipt.flags.length > 0);
+      return { receipt_id: id, other_id: flags[0].other_id, is_same_purchase: false };
+    },
+  },
 };

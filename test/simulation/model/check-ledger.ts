@@ -92,11 +92,20 @@ function checkTransfers(rows) {
   }
 }
 
+/** A receipt may have added a line's goods in place of a delivery. */
 function checkOrderLines(rows) {
+  const purchases = rows
+    .listRows('receipt_lines')
+    .flatMap((line) => line.order_links)
+    .filter((link) => link.posted_by === 'receipt')
+    .map((link) => ({ ...link, qty_delta: link.qty }));
   for (const { id, location_id, product_id, qty_received } of rows.listRows('order_lines')) {
     const total = sumInCurrentUnit(
       rows,
-      rows.findRows('movements', { order_line_id: id, location_id }),
+      [
+        ...rows.findRows('movements', { order_line_id: id, location_id }),
+        ...purchases.filter((link) => link.order_line_id === id),
+      ],
       'qty_delta',
     );
     assert.ok(

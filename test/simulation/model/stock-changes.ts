@@ -64,7 +64,9 @@ export function checkStockChanges(rows, command, stockChanges, holderName) {
   const label = `${command.kind} ${command.client_id} on ${holderName}`;
   const unmatchedMovements = rows
     .findRows('movements', { client_id: command.client_id })
-    .filter((movement) => isRequestedMovement(movement, command.kind));
+    .filter((movement) => isRequestedMovement(movement, command.kind))
+    // The same holds for the issues that the reversal of a purchase takes off a job.
+    .filter((movement) => movement.type !== 'issue' || command.kind !== 'reverse_movement');
   // A change without a product matches any product, so it goes last.
   const sortedChanges = stockChanges.toSorted(
     (left, right) => (left.product_id === null) - (right.product_id === null),

@@ -9,6 +9,7 @@ import { FINDING_KINDS } from '../wire/fleet';
 export const ATTENTION_KINDS = [
   'stuck_purchase_order',
   'rejected_changes',
+  'flagged_receipts',
   'overdue_receipts',
   'due_receipts',
   'proposals',

@@ -3,6 +3,7 @@ import { getRejectedWork, isPartOfTarget } from '../commands/rejections/rejected
 import type { BinLine } from '../commands/stock/source-lines';
 import { calculateValue, sumValues } from '../primitives/money';
 import { addDuration, type Timestamp } from '../primitives/time';
+import { listReceiptLines, sumLineAmounts } from '../receipts/receipt';
 import { isReminderDue } from '../receipts/reminder';
 import type { CommandResult } from '../rows/command-results';
 import { getCurrentRow } from '../rows/current-row';
@@ -46,7 +47,17 @@ function listReceiptItems(rows: FleetRows, now: Timestamp): AttentionItem[] {
   const openReceipts = rows.listRows('receipts').filter((receipt) => receipt.accepted_at === null);
   const dueReceipts = openReceipts.filter((receipt) => isReminderDue(receipt, now));
   const overdueReceipts = openReceipts.filter((receipt) => now > getReceiptDeadline(receipt.uploaded_at));
+  // Each is resolved on its own screen, and may have no printed total.
+  const flaggedRecords = rows
+    .listRows('receipts')
+    .filter((receipt) => receipt.flags.length > 0)
+    .map((receipt) => ({
+      ...buildReceiptRecord(receipt),
+      groupKey: receipt.id,
+      value: sumLineAmounts(listReceiptLines(rows, receipt).filter((line) => line.accepted)).toNumber(),
+    }));
   return [
+    ...groupRecords('flagged_receipts', flaggedRecords),
     ...groupRecords('due_receipts', dueReceipts.map(buildReceiptRecord)),
     ...groupRecords('overdue_receipts', overdueReceipts.map(buildReceiptRecord)),
   ];

@@ -19,7 +19,7 @@ const PRODUCTS = [
 
 function matchLine(description, { code = null, products = PRODUCTS, aliases = [], vendor = VENDOR } = {}) {
   const catalog = new MatchCatalog();
-  const defaults = { barcode: null, extra_barcodes: [], archived: false, replaced_by: null };
+  const defaults = { unit_cost: 1, barcode: null, extra_barcodes: [], archived: false, replaced_by: null };
   for (const product of products) catalog.putProduct({ ...defaults, sku: product.id, ...product });
   const reading = { vendor_text: vendor, lines: [{ description, code, qty: 1, unit_cost: 1 }] };
   return matchReading(reading, catalog, aliases).lines[0];

@@ -1,10 +1,14 @@
 import { calculateCheckDigit } from '../codes/barcode';
 import { findCodeMatches, type Catalog } from '../codes/barcode-lookup';
+import { validateQuantity } from '../primitives/quantity';
 import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
+import { convertExactly } from '../rows/unit-conversion';
 import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
 import type { MatchCatalog } from './match-catalog';
+import { isPlausiblePrice } from './prices';
+import { findPrintedPackQuantity } from './printed-wording';
 import type { ReadLine, ReceiptReading } from './reading';
 
 const MAX_SUGGESTIONS = 3;
@@ -48,7 +52,9 @@ function findAlias(
 ): (ReceiptAlias & { product: Product }) | undefined {
   const alias = aliasesById.get(aliasId);
   const product = alias && getCurrentRow(catalog.rows, 'products', alias.product_id);
-  return product && !product.archived ? { ...alias, product } : undefined;
+  if (!product || product.archived) return undefined;
+  const pack_quantity = convertExactly(catalog.rows, alias.pack_quantity, alias.product_id, product.id);
+  return validateQuantity(pack_quantity, 'positive') ? undefined : { ...alias, product, pack_quantity };
 }
 
 function findByEarlierCode({ code, description }: ReadLine, context: MatchContext): Candidate[] {
@@ -63,24 +69,33 @@ function findByEarlierCode({ code, description }: ReadLine, context: MatchContex
     : [{ productId: alias.product.id, packQuantity: alias.pack_quantity, isCertain: true }];
 }
 
-function findByEarlierWording({ code, description }: ReadLine, context: MatchContext): Candidate[] {
+function findByEarlierWording(
+  { code, description, unit_cost }: ReadLine,
+  context: MatchContext,
+): Candidate[] {
   const alias = findAlias(deriveWordingAliasId(context.vendorText, description), context);
   if (!alias) return [];
   // A store may print one short wording for several sizes, which only their codes tell apart.
   const hasOtherCode = code && alias.code && normalizeWording(code) !== normalizeWording(alias.code);
-  return [{ productId: alias.product.id, packQuantity: alias.pack_quantity, isCertain: !hasOtherCode }];
+  const { product, pack_quantity } = alias;
+  const isCertain = !hasOtherCode && isPlausiblePrice({ unit_cost, pack_quantity }, product.unit_cost);
+  return [{ productId: product.id, packQuantity: pack_quantity, isCertain }];
 }
 
-function findByName({ description }: ReadLine, { catalog }: MatchContext): Candidate[] {
+function findByName({ description, unit_cost }: ReadLine, { catalog }: MatchContext): Candidate[] {
   const candidates = catalog.listNameCandidates(description);
   const hasIdenticalName = candidates.some(({ similarity }) => similarity === 'identical');
   const decisiveSimilarity = hasIdenticalName ? 'identical' : 'certain';
+  const pricedLine = { unit_cost, pack_quantity: findPrintedPackQuantity(description) ?? 1 };
+  // An off-catalog product is named by a receipt, which may print "Fitting" for any of them.
+  const hasPlausiblePrice = (product: Product): boolean =>
+    !product.off_catalog || isPlausiblePrice(pricedLine, product.unit_cost);
   return (['identical', 'certain', 'possible'] as const)
     .flatMap((similarity) => candidates.filter((candidate) => candidate.similarity === similarity))
     .map(({ product, similarity }) => ({
       productId: product.id,
       packQuantity: 1,
-      isCertain: similarity === decisiveSimilarity,
+      isCertain: similarity === decisiveSimilarity && hasPlausiblePrice(product),
     }));
 }
 

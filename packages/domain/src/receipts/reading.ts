@@ -11,6 +11,8 @@ export interface ReadLine {
 /** What a reader found on a receipt photo. */
 export interface ReceiptReading {
   vendor_text: string | null;
+  /** The printed date, as YYYY-MM-DD. */
+  purchase_date?: string | null;
   /** The printed total, tax included. */
   total?: number | null;
   /** The printed figure that the lines should add up to. */

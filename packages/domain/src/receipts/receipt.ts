@@ -1,10 +1,23 @@
 import Big from 'big.js';
 import { deriveId } from '../primitives/ids';
 import { calculateAmount, calculateUnitCost, sumValues } from '../primitives/money';
+import { subtractQuantities } from '../primitives/quantity';
 import type { Receipt, ReceiptLine } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 
 export const MAX_RECEIPT_LINES = 300;
+
+/** The columns of a line that has posted nothing. */
+export const UNPOSTED_LINE_FIELDS: Pick<
+  ReceiptLine,
+  'accepted' | 'issued' | 'order_links' | 'movement_ids' | 'qty_reversed'
+> = {
+  accepted: false,
+  issued: false,
+  order_links: [],
+  movement_ids: [],
+  qty_reversed: 0,
+};
 
 type PricedLine = Pick<ReceiptLine, 'qty' | 'unit_cost'>;
 
@@ -54,4 +67,14 @@ export function convertToStockUnits(line: PricedLine & Pick<ReceiptLine, 'pack_q
 /** Sums the lines as a cash register does, rounding each amount to cents first. */
 export function sumLineAmounts(lines: readonly PricedLine[]): Big {
   return sumValues(lines.map((line) => calculateAmount(line.qty, line.unit_cost)));
+}
+
+/** Returns the stock units that an accepted line bought, less its reversals. It is 0 for any other line. */
+export function getPurchasedQuantity(line: ReceiptLine): number {
+  return line.accepted ? subtractQuantities(convertToStockUnits(line).qty, line.qty_reversed) : 0;
+}
+
+/** For example "the receipt from Supply Depot". */
+export function describeReceipt({ vendor_text }: Pick<Receipt, 'vendor_text'>): string {
+  return vendor_text ? `the receipt from ${vendor_text}` : 'a receipt';
 }

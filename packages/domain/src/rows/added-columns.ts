@@ -10,4 +10,6 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   order_lines: { unit_cost: null, basis: null },
   products: { distinct_from_ids: [], conversion: null },
   properties: { distinct_from_ids: [] },
+  receipt_lines: { order_links: [], movement_ids: [], qty_reversed: 0 },
+  receipts: { photo_digest: null, purchase_date: null, duplicate_of: null, separate_ids: [], flags: [] },
 };

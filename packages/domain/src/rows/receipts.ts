@@ -2,16 +2,33 @@ import type { Timestamp } from '../primitives/time';
 
 export type ReceiptStatus = 'uploaded' | 'parsing' | 'review' | 'accepted' | 'failed';
 
+/** An earlier receipt that may be the same paper. It may be in a location that the reader cannot access. */
+export interface DuplicateMatch {
+  receipt_id: string;
+  uploaded_at: Timestamp;
+  is_same_photo: boolean;
+}
+
+/** Another record of what may be the same purchase. Both added stock, and nobody was asked. A manager resolves it. */
+export interface ReceiptFlag {
+  kind: 'receipt' | 'order';
+  other_id: string;
+}
+
 export interface Receipt {
   id: string;
   location_id: string;
   /** The current photo. A retake replaces it. */
   photo_id: string;
   replaced_photo_ids: string[];
+  /** The SHA-256 of the current photo as stored. Null for a photo that version 1.0.0 stored. */
+  photo_digest: string | null;
   /** The path of the authorized route that serves the current photo. */
   image_url: string;
   status: ReceiptStatus;
   vendor_text: string | null;
+  /** The printed date, as YYYY-MM-DD. */
+  purchase_date: string | null;
   /** The printed total, tax included. */
   total: number | null;
   /** The printed figure that the lines should add up to. */
@@ -29,6 +46,11 @@ export interface Receipt {
   accepted_by: string | null;
   /** Why the receipt was accepted with no lines. */
   no_lines_reason: string | null;
+  /** What the server found when it read the current photo. */
+  duplicate_of: DuplicateMatch | null;
+  /** The receipts and orders that somebody has declared to be other purchases. */
+  separate_ids: string[];
+  flags: ReceiptFlag[];
 }
 
 /** What identified a line's product: its printed code, an earlier receipt of the vendor, or its name. */
@@ -42,6 +64,16 @@ export interface LineMatch {
   suggested_product_ids: string[];
   /** The number of stock units in one purchased unit. */
   pack_quantity: number;
+}
+
+/** Says that `qty` of a receipt line and of an order line are the same goods, which were added to stock once. */
+export interface OrderLink {
+  order_id: string;
+  order_line_id: string;
+  /** The product in whose unit `qty` is given. */
+  product_id: string;
+  qty: number;
+  posted_by: 'receipt' | 'delivery';
 }
 
 export interface ReceiptLine extends LineMatch {
@@ -62,6 +94,11 @@ export interface ReceiptLine extends LineMatch {
   accepted: boolean;
   /** Whether accepting also issued the line to the receipt's property. */
   issued: boolean;
+  order_links: OrderLink[];
+  /** The purchases and issues that the line posted. */
+  movement_ids: string[];
+  /** In stock units. */
+  qty_reversed: number;
   /** When the line's receipt was accepted, or its photo replaced. */
   closed_at: Timestamp | null;
 }
@@ -73,13 +110,28 @@ export interface ReceiptAlias {
   /** The code printed on the accepted line. */
   code: string | null;
   product_id: string;
+  /** In the unit of `product_id`, which may have been replaced since. */
   pack_quantity: number;
+}
+
+/** What identifies a receipt's paper across the organization. It stays on the server. */
+export interface ReceiptFingerprint extends Pick<
+  Receipt,
+  'id' | 'uploaded_at' | 'photo_digest' | 'vendor_text' | 'purchase_date' | 'separate_ids'
+> {
+  /** `pending`: open. `posted`: it added parts. `ignored`: it added none, was reversed, or is an open duplicate. */
+  state: 'pending' | 'posted' | 'ignored';
+  /** This and `line_sum` have 2 decimals. They are text, because they are lookup keys. */
+  total: string | null;
+  line_sum: string | null;
+  lines: { description: string; product_id: string | null; amount: number }[];
 }
 
 export interface ReceiptTables {
   receipts: Receipt;
   receipt_lines: ReceiptLine;
   receipt_aliases: ReceiptAlias;
+  receipt_fingerprints: ReceiptFingerprint;
 }
 
 export const RECEIPT_SYNC_RULES = {

@@ -1,4 +1,5 @@
 import type { Receipt, ReceiptLine } from '../rows/receipts';
+import type { LinkedRows } from './history';
 
 /** The text parts of `POST /receipts/upload`. The photo is its one file part. */
 export interface ReceiptUpload {
@@ -20,4 +21,6 @@ export interface ReceiptDetail {
   receipt: Receipt;
   /** The lines of the current photo, in printed order. */
   lines: ReceiptLine[];
+  /** What the lines posted, and the deliveries of the orders that the receipt is flagged with. */
+  linked_rows: LinkedRows;
 }

@@ -3,6 +3,7 @@ import type { TextBox } from '../text-box';
 import { buildLines } from './build-lines';
 import { listGroupings } from './group-rows';
 import { listCandidates } from './line-candidates';
+import { findPurchaseDate } from './purchase-date';
 import { repairDigit } from './repair-digit';
 import { splitSections } from './sections';
 import { selectCandidates } from './select-candidates';
@@ -35,6 +36,7 @@ function parseRows(boxesByRow: TextBox[][]): ScoredReading {
   const totalCents = findTotal(figures, matchedCents);
   const reading = {
     vendor_text: findVendor(letterheadRows, rows),
+    purchase_date: findPurchaseDate(boxesByRow.map((boxes) => boxes.map((box) => box.text).join(' '))),
     total: totalCents === undefined ? null : totalCents / 100,
     subtotal: subtotalCents === undefined ? null : subtotalCents / 100,
     lines: buildLines(repairedCandidates ?? candidates, columns),

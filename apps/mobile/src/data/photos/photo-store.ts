@@ -60,6 +60,11 @@ export class PhotoStore {
     return this.files.readFile(photoId);
   }
 
+  /** Stores a file that a draft refers to. It is never uploaded, and `deletePhoto` removes it. */
+  writeDraftFile(fileId: string, jpegBytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    return this.runExclusively(() => this.files.writeFile(fileId, jpegBytes));
+  }
+
   /** Durably stores a photo for upload, or throws a `StorageError`. A known `photo_id` changes nothing. */
   addPhoto(upload: ReceiptUpload, jpegBytes: Uint8Array<ArrayBuffer>, takenAt: Timestamp): Promise<void> {
     return this.runExclusively(async () => {

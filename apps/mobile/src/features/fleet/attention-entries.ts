@@ -60,6 +60,11 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
       href: `/rejections?view=open&selected=${recordId}`,
     };
   },
+  flagged_receipts: ({ rows, recordId, locationName }) => ({
+    title: 'Purchase may be recorded twice',
+    subtitle: joinDetails(locationName, rows.getRow('receipts', recordId)?.vendor_text),
+    href: `/receipts/${recordId}`,
+  }),
   overdue_receipts: (facts) => ({
     title: formatCount(facts.recordCount, 'overdue receipt'),
     subtitle: joinDetails(facts.locationName, `scanned ${facts.age}`),
@@ -137,6 +142,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
 
 /** These kinds can apply to every van or part at once, so several of one kind share a row. */
 const GROUP_TEXTS: Partial<Record<AttentionKind, { titleSuffix: string; subtitle: string }>> = {
+  flagged_receipts: { titleSuffix: 'purchases may be recorded twice', subtitle: 'Both records added stock' },
   unsynced_van: { titleSuffix: 'vans have not synced', subtitle: `No sync in ${UNSYNCED_AFTER_DAYS} days` },
   uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No full count in ${SCORE_WINDOW_DAYS} days` },
   duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode or name' },

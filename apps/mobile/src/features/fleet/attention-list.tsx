@@ -35,6 +35,7 @@ const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
   overdue_receipts: { glyph: ReceiptText, color: 'danger' },
   late_orders: { glyph: Clock, color: 'danger' },
   large_adjustments: { glyph: Diff, color: 'danger' },
+  flagged_receipts: { glyph: Copy, color: 'warning' },
   due_receipts: { glyph: ReceiptText, color: 'warning' },
   issues_without_property: { glyph: MapPinOff, color: 'warning' },
   large_drop_offs: { glyph: ArrowLeftRight, color: 'warning' },

@@ -1,13 +1,16 @@
 import { REVERSAL_REASONS, type ReversalReason } from '@fti/domain/commands/corrections/reverse-movement';
+import { listJobReversals } from '@fti/domain/commands/corrections/reverse-purchase';
 import { LIMITS } from '@fti/domain/primitives/limits';
+import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
+import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { OPENING_STOCK_REASON, type Movement } from '@fti/domain/rows/stock';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOrganization } from '@/data/hooks/use-client';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { toMovementEntry } from '@/data/queries/movements';
 import { getMovementNoun } from '@/shared/stock/movement-descriptions';
@@ -88,6 +91,21 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
   );
 }
 
+function JobCreditNotice({ rows, movement, qty }: ReversalProps & { qty: number }): ReactNode {
+  const { currency } = useOrganization();
+  const lots = listJobReversals(rows, movement, qty);
+  const propertyId = rows.getRow('issues', lots[0]?.movement.issue_id ?? '')?.property_id;
+  if (!propertyId) return null;
+  const value = sumValues(lots.map((lot) => calculateValue(lot.qty, lot.movement.unit_cost)));
+  return (
+    <Notice
+      tone="neutral"
+      title={`${describeProperty(rows, propertyId)} is credited ${formatMoney(value, currency)}`}
+      message="These were bought for that job, so they come off it and not out of stock."
+    />
+  );
+}
+
 function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
   const { values, setValue, submit, outcomes, blockedReason } = useReversalForm(rows, movement);
   const requiresNote = values.reason === 'other';
@@ -136,6 +154,7 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
         <MovementRow entry={toMovementEntry(rows, movement)} />
       </RowGroup>
       <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
+      <JobCreditNotice rows={rows} movement={movement} qty={values.qty} />
       {!requiresNote && noteField}
     </Screen>
   );

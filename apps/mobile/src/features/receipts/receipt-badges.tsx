@@ -36,6 +36,7 @@ export function ReceiptBadges({ receipt }: { receipt: Receipt }): ReactNode {
     <>
       <Badge {...getStatusBadge(receipt.status)} />
       <DeadlineBadge receipt={receipt} />
+      {receipt.flags.length > 0 && <Badge label="Possible duplicate" tone="warning" />}
       {isPending && <PendingBadge />}
     </>
   );

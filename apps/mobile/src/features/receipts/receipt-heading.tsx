@@ -8,18 +8,27 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ReceiptBadges } from './receipt-badges';
 import { describeVendor } from './receipt-text';
+import { VendorButton } from './vendor-button';
 
-export function ReceiptHeading({ receipt }: { receipt: Receipt }): ReactNode {
+interface ReceiptHeadingProps {
+  receipt: Receipt;
+  onVendorChange: (vendorText: string | null) => void;
+}
+
+export function ReceiptHeading({ receipt, onVendorChange }: ReceiptHeadingProps): ReactNode {
   const memberName = getMemberName(useSnapshot(), receipt.member_id);
   return (
-    <Column gap="xs">
-      <Text variant="heading">{describeVendor(receipt)}</Text>
-      <Text variant="detail" color="muted">
-        {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
-      </Text>
-      <Row wrap gap="xs">
-        <ReceiptBadges receipt={receipt} />
-      </Row>
-    </Column>
+    <Row align="flex-start">
+      <Column fill gap="xs">
+        <Text variant="heading">{describeVendor(receipt)}</Text>
+        <Text variant="detail" color="muted">
+          {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
+        </Text>
+        <Row wrap gap="xs">
+          <ReceiptBadges receipt={receipt} />
+        </Row>
+      </Column>
+      <VendorButton vendorText={receipt.vendor_text} onChange={onVendorChange} />
+    </Row>
   );
 }

@@ -1,5 +1,6 @@
+import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { Movement } from '@fti/domain/rows/stock';
-import type { TableName, Tables } from '@fti/domain/rows/tables';
+import type { RowsByTable, TableName, Tables } from '@fti/domain/rows/tables';
 import type { LinkedRows } from '@fti/domain/wire/history';
 import type { Transaction } from '../../infrastructure/db/transaction';
 
@@ -20,8 +21,36 @@ async function readLinkedRows(transaction: Transaction, movements: Movement[]): 
   };
 }
 
+/** Returns what `lines` posted and the deliveries of `orderIds`, each with its reversals. */
+function readPurchaseMovements(
+  transaction: Transaction,
+  lines: ReceiptLine[],
+  orderIds: string[],
+): Promise<Movement[]> {
+  return transaction.query<Movement>(
+    `with originals as (
+       select * from movements where id = any ($1)
+       union select * from movements where order_line_id = any (array(select id from order_lines where order_id = any ($2))))
+     select * from originals
+     union select * from movements where reverses_movement_id = any (array(select id from originals))`,
+    [lines.flatMap((line) => line.movement_ids), orderIds],
+  );
+}
+
+export async function readReceiptRows(
+  transaction: Transaction,
+  receipt: Receipt,
+  lines: ReceiptLine[],
+): Promise<LinkedRows> {
+  const orderIds = receipt.flags.filter(({ kind }) => kind === 'order').map((flag) => flag.other_id);
+  return readLinkedRows(transaction, await readPurchaseMovements(transaction, lines, orderIds));
+}
+
 /** Every list is empty when the movement does not exist or row-level security hides it. */
-export async function readMovementRows(transaction: Transaction, movementId: string): Promise<LinkedRows> {
+export async function readMovementRows(
+  transaction: Transaction,
+  movementId: string,
+): Promise<LinkedRows & Pick<RowsByTable, 'receipt_lines'>> {
   const movements = await transaction.query<Movement>(
     `select linked.* from movements movement, lateral (
        select * from movements where id = any (array[
@@ -32,7 +61,14 @@ export async function readMovementRows(transaction: Transaction, movementId: str
      where movement.id = $1`,
     [movementId],
   );
-  return readLinkedRows(transaction, movements);
+  // Reversing a purchase also takes its goods off the job that its receipt line charged.
+  const lines = await transaction.query<ReceiptLine>(
+    'select * from receipt_lines where receipt_id = $1 and $2 = any (movement_ids)',
+    [movements.find(({ id }) => id === movementId)?.receipt_id, movementId],
+  );
+  const lineMovements = lines.length > 0 ? await readPurchaseMovements(transaction, lines, []) : [];
+  const otherMovements = lineMovements.filter((other) => !movements.some(({ id }) => id === other.id));
+  return { ...(await readLinkedRows(transaction, [...movements, ...otherMovements])), receipt_lines: lines };
 }
 
 /** Every list is empty when the issue does not exist or row-level security hides it. */

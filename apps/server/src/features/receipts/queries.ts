@@ -2,6 +2,7 @@ import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
+import { readReceiptRows } from '../history/linked-rows';
 
 export async function findReceipt(transaction: Transaction, receiptId: string): Promise<Receipt | undefined> {
   return (await transaction.query<Receipt>('select * from receipts where id = $1', [receiptId]))[0];
@@ -15,5 +16,5 @@ export async function readReceiptDetail(transaction: Transaction, receiptId: str
     'select * from receipt_lines where receipt_id = $1 and photo_id = $2 order by line_index',
     [receipt.id, receipt.photo_id],
   );
-  return { receipt, lines };
+  return { receipt, lines, linked_rows: await readReceiptRows(transaction, receipt, lines) };
 }

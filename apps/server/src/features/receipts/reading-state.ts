@@ -1,5 +1,11 @@
+import {
+  extractFeatures,
+  findCandidateFingerprints,
+  matchDuplicates,
+  putReceipt,
+} from '@fti/domain/receipts/fingerprint';
 import type { MatchedReading } from '@fti/domain/receipts/match-reading';
-import { buildLineKeys, isAwaitingReading } from '@fti/domain/receipts/receipt';
+import { buildLineKeys, isAwaitingReading, UNPOSTED_LINE_FIELDS } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { WriteTransaction } from '../../infrastructure/db/transaction';
@@ -50,22 +56,25 @@ export function recordReading(
   return updateRows(transaction, (rows) => {
     const receipt = findUnreadReceipt(rows, key);
     if (!receipt) return;
-    rows.putRow('receipts', {
-      ...receipt,
-      status: reading.lines.length > 0 ? 'review' : 'failed',
-      vendor_text: reading.vendor_text,
-      total: reading.total ?? null,
-      subtotal: reading.subtotal ?? null,
-    });
-    for (const [index, line] of reading.lines.entries()) {
+    const lines = reading.lines.map((line, index) =>
       rows.putRow('receipt_lines', {
         ...line,
         ...buildLineKeys(receipt, index),
+        ...UNPOSTED_LINE_FIELDS,
         code: line.code ?? null,
-        accepted: false,
-        issued: false,
         closed_at: null,
-      });
-    }
+      }),
+    );
+    const readReceipt: Receipt = {
+      ...receipt,
+      status: lines.length > 0 ? 'review' : 'failed',
+      vendor_text: reading.vendor_text,
+      purchase_date: reading.purchase_date ?? null,
+      total: reading.total ?? null,
+      subtotal: reading.subtotal ?? null,
+    };
+    const features = extractFeatures(readReceipt, lines);
+    const [duplicate_of = null] = matchDuplicates(features, findCandidateFingerprints(rows, features));
+    putReceipt(rows, { ...readReceipt, duplicate_of });
   });
 }

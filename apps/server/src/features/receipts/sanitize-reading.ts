@@ -7,6 +7,7 @@ import { MAX_RECEIPT_LINES } from '@fti/domain/receipts/receipt';
 
 /** The largest value of a numeric(12, 2) column. */
 const MAX_AMOUNT = 9_999_999_999.99;
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 
 function sanitizeText(text: string | null | undefined, maxLength: number): string | null {
   return trimToNull(text?.slice(0, maxLength).replace(/[\p{Control}\p{Surrogate}]/gu, ' '));
@@ -36,6 +37,7 @@ function sanitizeLine(line: ReadLine): ReadLine | undefined {
 export function sanitizeReading(reading: ReceiptReading): ReceiptReading {
   return {
     vendor_text: sanitizeText(reading.vendor_text, LIMITS.nameLength),
+    purchase_date: reading.purchase_date?.match(ISO_DATE_PATTERN)?.[0] ?? null,
     total: sanitizeAmount(reading.total),
     subtotal: sanitizeAmount(reading.subtotal),
     lines: reading.lines.flatMap((line) => sanitizeLine(line) ?? []).slice(0, MAX_RECEIPT_LINES),

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { canAccessLocation } from '@fti/domain/decision/guards';
 import { hasPhoto, listReceiptLines } from '@fti/domain/receipts/receipt';
@@ -18,15 +19,22 @@ function createUnassignedError(): HttpError {
 }
 
 /** A retake keeps the location, author and upload time of `previous`, and starts the reading afresh. */
-function buildReceipt({ actor, now }: Transaction, upload: ReceiptUpload, previous?: Receipt): Receipt {
+function buildReceipt(
+  { actor, now }: Transaction,
+  upload: ReceiptUpload,
+  photo: Buffer,
+  previous?: Receipt,
+): Receipt {
   return {
     id: upload.receipt_id,
     location_id: previous?.location_id ?? upload.location_id,
     photo_id: upload.photo_id,
     replaced_photo_ids: previous ? [...previous.replaced_photo_ids, previous.photo_id] : [],
+    photo_digest: createHash('sha256').update(photo).digest('hex'),
     image_url: `/api/receipts/${upload.receipt_id}/photos/${upload.photo_id}`,
     status: 'uploaded',
     vendor_text: null,
+    purchase_date: null,
     total: null,
     subtotal: null,
     property_id: upload.property_id ?? null,
@@ -37,13 +45,20 @@ function buildReceipt({ actor, now }: Transaction, upload: ReceiptUpload, previo
     accepted_at: null,
     accepted_by: null,
     no_lines_reason: null,
+    duplicate_of: null,
+    separate_ids: [],
+    flags: [],
   };
 }
 
 /** Creates or retakes the receipt and queues its reading. A repeat of a known `photo_id` changes nothing. */
-export async function recordUpload(transaction: WriteTransaction, upload: ReceiptUpload): Promise<Receipt> {
+export async function recordUpload(
+  transaction: WriteTransaction,
+  upload: ReceiptUpload,
+  photo: Buffer,
+): Promise<Receipt> {
   const previous = await findReceipt(transaction, upload.receipt_id);
-  const receipt = buildReceipt(transaction, upload, previous);
+  const receipt = buildReceipt(transaction, upload, photo, previous);
   const [location] = await transaction.query<Location>('select * from locations where id = $1', [
     receipt.location_id,
   ]);
@@ -72,7 +87,7 @@ export async function storeUpload(
   const path = getPhotoPath(config, { ...upload, org_id: caller.org_id });
   const isNewFile = await writePhotoFile(path, photo);
   try {
-    return await database.write(caller, (transaction) => recordUpload(transaction, upload));
+    return await database.write(caller, (transaction) => recordUpload(transaction, upload, photo));
   } catch (error) {
     // After an outage the file stays, because the commit may have succeeded.
     const isRefusal =

@@ -1,12 +1,12 @@
 import type { CommandContext } from '../../decision/context';
 import { findPostingTarget } from '../../ledger/balances';
 import { getMovementPosition } from '../../ledger/position';
-import { postMovement } from '../../ledger/post-movement';
+import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../primitives/quantity';
 import { getLaterTimestamp } from '../../primitives/time';
 import type { RowReader } from '../../rows/row-store';
-import type { Movement, MovementDetails } from '../../rows/stock';
+import type { Movement } from '../../rows/stock';
 import { convertQuantity } from '../../rows/unit-conversion';
 
 /** Returns how much of `movement` no correction or reversal has cancelled. It is never negative. */
@@ -44,7 +44,7 @@ export function postOppositeMovement(
   context: CommandContext,
   original: Movement,
   qty: number,
-  details: Partial<Pick<MovementDetails, 'reason' | 'note' | 'property_id'>>,
+  details: Pick<MovementInput, 'reason' | 'note' | 'property_id' | 'isIssuedImmediately'>,
 ): Movement {
   return postMovement(context, {
     ...details,

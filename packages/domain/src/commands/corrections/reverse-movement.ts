@@ -13,6 +13,7 @@ import type { Movement, MovementType } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
+import { reversePurchase } from './reverse-purchase';
 
 export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
 export type ReversalReason = (typeof REVERSAL_REASONS)[number];
@@ -105,14 +106,10 @@ export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
   decide(command, context) {
     const original = requireMovement(context.rows.getRow('movements', command.movement_id));
     requireValid(validateReversal(context.rows, original, command));
-    if (original.transfer_group === null) {
-      postOppositeMovement(context, original, command.qty, {
-        reason: command.reason,
-        note: trimToNull(command.note),
-      });
-    } else {
-      reverseTransfer(context, original, command);
-    }
+    const details = { reason: command.reason, note: trimToNull(command.note) };
+    if (original.type === 'receipt_scan') reversePurchase(context, original, command.qty, details);
+    else if (original.transfer_group === null) postOppositeMovement(context, original, command.qty, details);
+    else reverseTransfer(context, original, command);
     if (original.order_line_id !== null)
       reduceReceivedQuantity(context, original.order_line_id, {
         ...command,

@@ -1,5 +1,4 @@
 import type { CommandContext } from '../../decision/context';
-import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import {
   mapLines,
@@ -12,41 +11,33 @@ import { Rejection } from '../../decision/rejection';
 import { postMovement } from '../../ledger/post-movement';
 import { getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
+import { addOrderLink, buildOrderLink } from '../../receipts/order-links';
+import { getUnpairedLot, pairLots, sumLots } from '../../receipts/pair-lots';
 import { describeOrder, describeProduct } from '../../rows/descriptions';
-import type { OrderLine } from '../../rows/orders';
-import { getCurrentLineId } from './move-open-order-lines';
+import type { OrderLine, OrderStatus } from '../../rows/orders';
+import type { CommandEnvelope } from '../command-context';
+import { followUnitChange, type DeliveryLine } from './delivery-line';
 import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
+import { checkReceipts, type ReceiptAnswer, type ReceiptPair } from './receipt-check';
+import { requireNoUnseenDeliveries } from './unseen-deliveries';
 
-export interface DeliveryLine {
-  order_line_id: string;
-  /** The quantity received now. It may be 0 only with a write-off. */
-  qty: number;
-  /** When present, whatever remains after `qty` is written off. */
-  write_off_reason?: string | null;
-  /** What arrived beyond the ordered quantity. It posts as a `found` adjustment, outside the line. */
-  surplus_qty?: number;
-}
+const RECEIVABLE_STATUSES: OrderStatus[] = ['sent', 'partially_received'];
 
 export interface ReceiveOrderPayload {
   order_id: string;
   lines: DeliveryLine[];
+  /** The answers to `listReceiptQuestions`. Absent when the app cannot ask them. */
+  receipt_answers?: ReceiptAnswer[];
 }
 
-/** `delivery` is in the unit of `namedLine`, which differs from `line` if the part's unit has changed since. */
-function receiveQuantity(
-  context: CommandContext,
+function requireFittingQuantity(
+  { rows }: CommandContext,
   line: OrderLine,
-  namedLine: OrderLine,
-  delivery: DeliveryLine,
-): OrderLine {
-  const convertToLineUnit = (quantity = 0): number =>
-    requireConvertedQuantity(context.rows, quantity, namedLine.product_id, line.product_id);
-  const qty = convertToLineUnit(delivery.qty);
-  const surplus_qty = convertToLineUnit(delivery.surplus_qty);
-  const destination = { bin_id: namedLine.bin_id, product_id: line.product_id };
+  { qty, surplus_qty = 0 }: DeliveryLine,
+): void {
   const remainingQuantity = getRemainingQuantity(line);
-  const productName = describeProduct(context.rows, line.product_id);
+  const productName = describeProduct(rows, line.product_id);
   if (remainingQuantity === 0) {
     throw new Rejection('conflict', `${productName} has already been received or written off`);
   }
@@ -59,28 +50,50 @@ function receiveQuantity(
   if (surplus_qty > 0 && qty < remainingQuantity) {
     throw new Rejection('invalid', `Receive all that was ordered of ${productName} before recording extra`);
   }
-  if (qty > 0) {
+}
+
+/** Adds what arrived to stock, except for `receiptPairs`, which receipts have added. They cover ordered goods first. */
+function receiveQuantity(
+  context: CommandContext,
+  line: OrderLine,
+  { qty, surplus_qty = 0, bin_id }: DeliveryLine & { bin_id: string },
+  receiptPairs: ReceiptPair[],
+): OrderLine {
+  const { rows } = context;
+  const { product_id } = line;
+  const orderedLot = { product_id, qty };
+  const surplusLot = { product_id, qty: surplus_qty };
+  const purchasedLots = receiptPairs.map((pair) => ({ ...pair, receiptLine: pair.right.line }));
+  const pairs = pairLots(rows, [orderedLot, surplusLot], purchasedLots);
+  for (const pair of pairs.filter(({ left }) => left === orderedLot)) {
+    addOrderLink(rows, pair.right.receiptLine, buildOrderLink(line, pair, 'receipt'));
+  }
+  const receivedQuantity = sumLots(rows, [getUnpairedLot(rows, orderedLot, pairs)], product_id);
+  const foundQuantity = sumLots(rows, [getUnpairedLot(rows, surplusLot, pairs)], product_id);
+  if (receivedQuantity > 0) {
     postMovement(context, {
-      ...destination,
+      bin_id,
+      product_id,
       key: line.id,
       type: 'receive',
-      qty_delta: qty,
+      qty_delta: receivedQuantity,
       // A line that was ordered unpriced (0) takes the catalog cost.
       unit_cost: line.unit_cost || undefined,
       order_line_id: line.id,
     });
   }
-  if (surplus_qty > 0) {
+  if (foundQuantity > 0) {
     postMovement(context, {
-      ...destination,
+      bin_id,
+      product_id,
       key: `surplus:${line.id}`,
       type: 'adjust',
-      qty_delta: surplus_qty,
+      qty_delta: foundQuantity,
       reason: 'found',
       note: 'Delivered beyond what was ordered',
     });
   }
-  return context.rows.putRow('order_lines', { ...line, qty_received: addQuantities(line.qty_received, qty) });
+  return rows.putRow('order_lines', { ...line, qty_received: addQuantities(line.qty_received, qty) });
 }
 
 function writeOffRemainder(context: CommandContext, line: OrderLine, reasonText: string): void {
@@ -113,18 +126,37 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
   access: 'member',
   needsConnection: false,
 
-  decide(command, context) {
-    const order = requireOrder(context, command.order_id, ['sent', 'partially_received']);
+  prepare: ({ lines }, rows) => ({
+    lines: lines.map((line) => ({
+      ...line,
+      seen_received_qty:
+        line.seen_received_qty ?? rows.getRow('order_lines', line.order_line_id)?.qty_received,
+    })),
+  }),
+
+  decide(command: ReceiveOrderPayload & Pick<CommandEnvelope, 'not_before'>, context) {
+    const order = requireOrder(context, command.order_id, [...RECEIVABLE_STATUSES, 'closed']);
     requireNoWarehouse(order);
     requireLines(command.lines, 'Enter what arrived');
-    requireDistinctLines(command.lines, 'order_line_id', 'A delivery can list each part only once');
-    mapLines(command.lines, (deliveryLine) => {
-      const { order_line_id, qty, surplus_qty = 0, write_off_reason = null } = deliveryLine;
+    const lines = command.lines.map((line) => followUnitChange(context.rows, line));
+    requireDistinctLines(lines, 'order_line_id', 'A delivery can list each part only once');
+    for (const { qty, surplus_qty = 0, write_off_reason = null } of lines) {
       requireQuantity(qty, write_off_reason === null ? 'positive' : 'nonNegative');
       requireQuantity(surplus_qty, 'nonNegative');
-      const line = requireOrderLine(context, order, getCurrentLineId(context.rows, order_line_id));
-      const namedLine = context.rows.getRow('order_lines', order_line_id) ?? line;
-      const receivedLine = receiveQuantity(context, line, namedLine, deliveryLine);
+    }
+    // This goes first, so that the rejection names whoever closed the order.
+    requireNoUnseenDeliveries(context, order, lines, command.not_before ?? context.occurredAt);
+    requireOrder(context, order.id, RECEIVABLE_STATUSES);
+    const receiptPairs = checkReceipts(context, order, { ...command, lines });
+    mapLines(lines, (deliveryLine, index) => {
+      const { order_line_id, write_off_reason = null } = deliveryLine;
+      const line = requireOrderLine(context, order, order_line_id);
+      requireFittingQuantity(context, line, deliveryLine);
+      const linePairs = receiptPairs.filter(({ left }) => left.line.id === line.id);
+      // The bin that the sender knew holds the stock until the change of unit.
+      const { bin_id } =
+        context.rows.getRow('order_lines', command.lines[index]?.order_line_id ?? line.id) ?? line;
+      const receivedLine = receiveQuantity(context, line, { ...deliveryLine, bin_id }, linePairs);
       if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
     });
     refreshOrderStatus(context, order.id);

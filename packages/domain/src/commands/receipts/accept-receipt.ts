@@ -1,21 +1,28 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { findAccessibleRow, mapLines, requireText, requireValid } from '../../decision/guards';
+import { mapLines, requireText, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
-import { postMovement } from '../../ledger/post-movement';
+import { getUsualShelfCode } from '../../ledger/bins';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { getLaterTimestamp } from '../../primitives/time';
+import { putReceipt } from '../../receipts/fingerprint';
 import {
   buildLineKeys,
-  convertToStockUnits,
   listReceiptLines,
   MAX_RECEIPT_LINES,
+  UNPOSTED_LINE_FIELDS,
 } from '../../receipts/receipt';
-import type { Receipt } from '../../rows/receipts';
-import type { Movement } from '../../rows/stock';
-import { issue } from '../stock/issue';
-import { getLineProductId, getOrCreateLineProduct, recordAliases } from './line-product';
+import { requireReceipt } from '../../receipts/receipt-guard';
+import type { Property } from '../../rows/catalog';
+import { getCurrentRow } from '../../rows/current-row';
+import type { Receipt, ReceiptLine } from '../../rows/receipts';
+import type { RowReader } from '../../rows/row-store';
+import { getSameUnitProduct } from '../../rows/unit-conversion';
+import { checkDuplicates, requireOriginal, type DuplicateAnswer } from './duplicate-check';
+import { issuePurchases, type StockedLine } from './issue-purchases';
+import { resolveLineProducts } from './line-product';
+import { checkOrders, listPurchases, settleOrders, type OrderAnswer } from './order-check';
+import { postPurchase } from './post-purchase';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
 
 /** It carries the whole review, so it also applies to a restored server that has not read the photo again. */
@@ -31,90 +38,102 @@ export interface AcceptReceiptPayload {
   reason?: string | null;
   /** In printed order, left-out lines included, then the lines entered by hand. */
   lines: ReviewedLine[];
+  /** The answer to `findDuplicateQuestion`. `same` closes the receipt and adds nothing. */
+  duplicate_answer?: DuplicateAnswer;
+  /** The answers to `listOrderQuestions`. Absent when the app cannot ask them. */
+  order_answers?: OrderAnswer[];
 }
 
-interface PostedLine {
-  line: ReviewedLine;
-  /** Undefined for a line that was left out. */
-  movement: Movement | undefined;
-}
+export const DUPLICATE_REASON = 'Sent twice';
 
 export function isIssuedLine(line: ReviewedLine, propertyId: string | null | undefined): boolean {
   return Boolean(propertyId) && line.accepted && line.issued;
 }
 
-/** An unknown receipt and one of an unassigned location get the same rejection. */
-function requireOpenReceipt(context: CommandContext, receiptId: string): Receipt {
-  const receipt = findAccessibleRow(context, 'receipts', receiptId);
-  if (!receipt) {
-    throw new Rejection('location_unavailable', 'That receipt is not in a location assigned to you');
-  }
-  if (receipt.status === 'accepted') throw new Rejection('conflict', 'That receipt was already accepted');
-  return receipt;
+/** Says who accepted `receipt` first, and what `command` would have charged that nobody has. */
+function describeEarlierAcceptance(rows: RowReader, receipt: Receipt, command: AcceptReceiptPayload): string {
+  const memberName =
+    rows.getRow('members', receipt.accepted_by ?? receipt.member_id)?.display_name ?? 'Someone';
+  const message = `${memberName} had already accepted this receipt`;
+  const findProperty = (id: string | null | undefined): Property | undefined =>
+    id ? getCurrentRow(rows, 'properties', id) : undefined;
+  const property =
+    command.lines.some((line) => isIssuedLine(line, command.property_id)) &&
+    findProperty(command.property_id);
+  const chargedProperty = findProperty(receipt.property_id);
+  if (!property || property.id === chargedProperty?.id) return message;
+  return `${message}${chargedProperty ? ` for ${chargedProperty.label}` : ''}, so ${property.label} was not charged`;
 }
 
-function postLine(
-  context: CommandContext,
-  command: AcceptReceiptPayload,
-  { location_id, vendor_text }: Receipt,
-  line: ReviewedLine,
-  lineIndex: number,
-): Movement {
-  const product = getOrCreateLineProduct(context, vendor_text, line);
-  recordAliases(context, vendor_text, line, product.id);
-  const product_id = getLineProductId(vendor_text, line);
-  const chosenCode = trimToNull(command.shelf_code);
-  const bin = getOrCreateBin(context, {
-    location_id,
-    product_id,
-    code: chosenCode ?? line.usual_shelf_code,
-    isUsualShelf: chosenCode === null,
-  });
-  const { qty, unit_cost } = convertToStockUnits(line);
-  const isIssuedImmediately = isIssuedLine(line, command.property_id);
-  return postMovement(context, {
-    key: `receipt:${lineIndex}`,
-    type: 'receipt_scan',
-    bin_id: bin.id,
-    qty_delta: qty,
-    unit_cost,
-    receipt_id: command.receipt_id,
-    product_id,
-    isIssuedImmediately,
-  });
-}
-
-/** Returns the id of the property that lines were issued to, or null when none was issued. */
-function issueLines(context: CommandContext, propertyId: string | null, lines: PostedLine[]): string | null {
-  const issuedLines = lines.flatMap(({ line, movement }) =>
-    movement && isIssuedLine(line, propertyId) ? [{ bin_id: movement.bin_id, qty: movement.qty_delta }] : [],
-  );
-  if (issuedLines.length === 0) return null;
-  issue.decide({ property_id: propertyId, lines: issuedLines }, context);
-  return propertyId;
-}
-
-/** Overwrites the lines that were read with the reviewed ones. Any beyond those are closed as left out. */
-function closeLines({ rows }: CommandContext, receipt: Receipt, lines: PostedLine[]): void {
+/** Marks `receipt` accepted and overwrites the lines that were read with the reviewed ones, all left out so far. */
+function closeReceipt(context: CommandContext, receipt: Receipt, lines: ReviewedLine[]): Receipt {
+  const { rows } = context;
+  const acceptedReceipt: Receipt = {
+    ...receipt,
+    status: 'accepted',
+    property_id: null,
+    accepted_at: getLaterTimestamp(context.occurredAt, receipt.uploaded_at),
+    accepted_by: context.actor.memberId,
+  };
   for (const line of listReceiptLines(rows, receipt)) {
-    rows.putRow('receipt_lines', { ...line, closed_at: receipt.accepted_at });
+    rows.putRow('receipt_lines', { ...line, closed_at: acceptedReceipt.accepted_at });
   }
-  for (const [index, { line, movement }] of lines.entries()) {
-    rows.putRow('receipt_lines', {
-      ...buildLineKeys(receipt, index),
-      description: line.description.trim(),
-      code: trimToNull(line.code),
-      qty: line.qty,
-      unit_cost: line.unit_cost,
-      pack_quantity: line.pack_quantity,
-      product_id: movement?.product_id ?? null,
-      match_source: null,
-      suggested_product_ids: [],
-      accepted: line.accepted,
-      issued: isIssuedLine(line, receipt.property_id),
-      closed_at: receipt.accepted_at,
+  for (const [index, line] of lines.entries())
+    rows.putRow('receipt_lines', buildStoredLine(acceptedReceipt, line, index));
+  return acceptedReceipt;
+}
+
+function buildStoredLine(receipt: Receipt, line: ReviewedLine, lineIndex: number): ReceiptLine {
+  return {
+    ...buildLineKeys(receipt, lineIndex),
+    ...UNPOSTED_LINE_FIELDS,
+    description: line.description.trim(),
+    code: trimToNull(line.code),
+    qty: line.qty,
+    unit_cost: line.unit_cost,
+    pack_quantity: line.pack_quantity,
+    product_id: null,
+    match_source: null,
+    suggested_product_ids: [],
+    closed_at: receipt.accepted_at,
+  };
+}
+
+/** Adds the accepted lines to stock, settles their orders and charges the job. Returns the updated receipt. */
+function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptReceiptPayload): Receipt {
+  const { rows } = context;
+  const { lines, property_id = null } = command;
+  const purchases = listPurchases(rows, receipt.vendor_text, lines);
+  const duplicates = checkDuplicates(context, receipt, lines, command.duplicate_answer === 'separate');
+  const orders = checkOrders(context, receipt, purchases, command.order_answers);
+  const issuedLines = mapLines(purchases, (purchase): StockedLine[] => {
+    const { lineIndex } = purchase;
+    const isIssued = isIssuedLine(purchase.line, property_id);
+    const { binLots, movementIds, orderLinks } = postPurchase(context, purchase, {
+      receipt,
+      lineIndex,
+      isIssued,
+      shelfCode: trimToNull(command.shelf_code),
+      orderPairs: orders.pairs,
     });
-  }
+    const line = rows.putRow('receipt_lines', {
+      ...buildStoredLine(receipt, purchase.line, lineIndex),
+      accepted: true,
+      product_id: getSameUnitProduct(rows, purchase.product_id)?.id ?? purchase.product_id,
+      movement_ids: movementIds,
+      order_links: orderLinks,
+    });
+    return isIssued ? [{ line, binLots }] : [];
+  }).flat();
+  settleOrders(context, orders.pairs);
+  const chargedPropertyId = issuedLines.length > 0 ? property_id : null;
+  if (chargedPropertyId !== null) issuePurchases(context, chargedPropertyId, issuedLines);
+  return {
+    ...receipt,
+    property_id: chargedPropertyId,
+    flags: [...duplicates.flags, ...orders.flags],
+    separate_ids: [...duplicates.separate_ids, ...orders.separate_ids],
+  };
 }
 
 export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
@@ -123,43 +142,45 @@ export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
 
   prepare(command, rows) {
     const receipt = rows.getRow('receipts', command.receipt_id);
-    if (!receipt) return {};
+    if (!receipt || command.lines.some(validateReviewedLine)) return {};
     const { vendor_text = receipt.vendor_text } = command;
     return {
-      lines: command.lines.map((line) => ({
+      lines: resolveLineProducts(rows, vendor_text, command.lines).map(({ line, productId }) => ({
         ...line,
-        usual_shelf_code: getUsualShelfCode(rows, receipt.location_id, getLineProductId(vendor_text, line)),
+        usual_shelf_code: getUsualShelfCode(rows, receipt.location_id, productId),
       })),
     };
   },
 
   decide(command, context) {
-    const openReceipt = requireOpenReceipt(context, command.receipt_id);
-    if (command.lines.length > MAX_RECEIPT_LINES) {
+    const { rows } = context;
+    const { lines } = command;
+    const openReceipt = requireReceipt(context, command.receipt_id);
+    if (openReceipt.status === 'accepted') {
+      throw new Rejection('conflict', describeEarlierAcceptance(rows, openReceipt, command));
+    }
+    if (lines.length > MAX_RECEIPT_LINES) {
       throw new Rejection('invalid', `A receipt can have at most ${MAX_RECEIPT_LINES} lines`);
     }
-    const hasAcceptedLine = command.lines.some((line) => line.accepted);
-    const reason = hasAcceptedLine ? null : requireText(command.reason, 'Say why this receipt adds no parts');
+    for (const line of lines) requireValid(validateReviewedLine(line));
     const { vendor_text = openReceipt.vendor_text } = command;
-    const receipt = { ...openReceipt, vendor_text: trimToNull(vendor_text) };
-    const postedLines = mapLines(command.lines, (line, index): PostedLine => {
-      requireValid(validateReviewedLine(line));
-      return { line, movement: line.accepted ? postLine(context, command, receipt, line, index) : undefined };
-    });
-    const propertyId = issueLines(context, command.property_id ?? null, postedLines);
-    const acceptedReceipt = context.rows.putRow('receipts', {
-      ...receipt,
-      status: 'accepted',
-      property_id: propertyId,
-      accepted_at: getLaterTimestamp(context.occurredAt, receipt.uploaded_at),
-      accepted_by: context.actor.memberId,
-      no_lines_reason: reason,
-    });
-    closeLines(context, acceptedReceipt, postedLines);
+    const receipt = closeReceipt(context, { ...openReceipt, vendor_text: trimToNull(vendor_text) }, lines);
+    if (command.duplicate_answer === 'same') {
+      requireOriginal(context, receipt, lines);
+      putReceipt(rows, { ...receipt, no_lines_reason: DUPLICATE_REASON });
+    } else if (lines.some((line) => line.accepted)) {
+      putReceipt(rows, postReceipt(context, receipt, command));
+    } else {
+      putReceipt(rows, {
+        ...receipt,
+        no_lines_reason: requireText(command.reason, 'Say why this receipt adds no parts'),
+      });
+    }
   },
 
-  describe({ vendor_text, lines }) {
-    const lineCount = lines.filter((line) => line.accepted).length;
-    return `Accept a receipt${vendor_text ? ` from ${vendor_text}` : ''} with ${formatCount(lineCount, 'line')}`;
+  describe({ vendor_text, lines, duplicate_answer }) {
+    const subject = `a receipt${vendor_text ? ` from ${vendor_text}` : ''}`;
+    if (duplicate_answer === 'same') return `Close ${subject} as sent twice`;
+    return `Accept ${subject} with ${formatCount(lines.filter((line) => line.accepted).length, 'line')}`;
   },
 };

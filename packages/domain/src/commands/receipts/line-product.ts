@@ -1,18 +1,27 @@
 import type { CommandContext } from '../../decision/context';
-import { requireProduct } from '../../decision/guards';
+import { requireProduct, requireValid } from '../../decision/guards';
+import { deriveId } from '../../primitives/ids';
+import { formatQuantity } from '../../primitives/quantity';
 import {
   deriveCodeAliasId,
   deriveNewProductId,
   deriveWordingAliasId,
   isPrintedBarcode,
 } from '../../receipts/line-identity';
+import { isPlausiblePrice, isStockedByPack } from '../../receipts/prices';
 import { convertToStockUnits } from '../../receipts/receipt';
-import type { Product } from '../../rows/catalog';
 import { getCurrentRow } from '../../rows/current-row';
+import type { RowReader } from '../../rows/row-store';
+import { convertUnitCost, getSameUnitProduct } from '../../rows/unit-conversion';
 import { createProduct } from '../catalog/create-product';
 import type { ReviewedLine } from './reviewed-line';
 
-function createOffCatalogProduct(context: CommandContext, productId: string, line: ReviewedLine): Product {
+export interface LineProduct {
+  line: ReviewedLine;
+  productId: string;
+}
+
+function createOffCatalogProduct(context: CommandContext, productId: string, line: ReviewedLine): void {
   const { unit_cost } = convertToStockUnits(line);
   createProduct.decide(
     { product_id: productId, name: line.description, unit_cost, off_catalog: true },
@@ -20,8 +29,8 @@ function createOffCatalogProduct(context: CommandContext, productId: string, lin
   );
   const product = requireProduct(context, productId);
   const { code: barcode, pack_quantity } = line;
-  if (!barcode || !isPrintedBarcode(barcode)) return product;
-  return context.rows.putRow(
+  if (!barcode || !isPrintedBarcode(barcode)) return;
+  context.rows.putRow(
     'products',
     pack_quantity === 1
       ? { ...product, barcode }
@@ -29,22 +38,59 @@ function createOffCatalogProduct(context: CommandContext, productId: string, lin
   );
 }
 
-/** Returns the id that the line names or derives, without following merges. */
-export function getLineProductId(vendorText: string | null, line: ReviewedLine): string {
-  return line.product_id ?? deriveNewProductId(vendorText, line);
+/** Returns what one unit of `productId` costs now, or undefined when there is no such product. */
+function findUnitCost(rows: RowReader, productId: string): number | undefined {
+  const product = getCurrentRow(rows, 'products', productId);
+  return product && convertUnitCost(rows, product.unit_cost, product.id, productId);
 }
 
-/** Returns the product that an accepted line adds stock of. An existing product is never modified. */
-export function getOrCreateLineProduct(
-  context: CommandContext,
+/**
+ * Returns, for each line, the product id that it names or derives, without following merges. The line's
+ * `pack_quantity` is in that product's unit. Wording without a code, such as "Fitting", means one part only
+ * at a similar price. At another price it derives a further id.
+ */
+export function resolveLineProducts(
+  rows: RowReader,
   vendorText: string | null,
+  lines: readonly ReviewedLine[],
+): LineProduct[] {
+  const newProductCosts = new Map<string, number>();
+
+  function resolveProductId(line: ReviewedLine, productId: string): string {
+    const unitCost = newProductCosts.get(productId) ?? findUnitCost(rows, productId);
+    if (unitCost === undefined) {
+      if (line.accepted) newProductCosts.set(productId, convertToStockUnits(line).unit_cost);
+      return productId;
+    }
+    return line.code || isPlausiblePrice(line, unitCost)
+      ? productId
+      : resolveProductId(line, deriveId(productId, 'other-price'));
+  }
+
+  return lines.map((line) => ({
+    line,
+    productId: line.product_id ?? resolveProductId(line, deriveNewProductId(vendorText, line)),
+  }));
+}
+
+/** Returns the message for the user when the line splits a pack that is the stock unit of `productId`. */
+export function validatePackQuantity(
+  rows: RowReader,
   line: ReviewedLine,
-): Product {
-  if (line.product_id !== null) return requireProduct(context, line.product_id);
-  const productId = deriveNewProductId(vendorText, line);
-  return (
-    getCurrentRow(context.rows, 'products', productId) ?? createOffCatalogProduct(context, productId, line)
-  );
+  productId: string,
+): string | undefined {
+  const product = getSameUnitProduct(rows, productId);
+  if (!line.accepted || !product || !isStockedByPack(product, line)) return undefined;
+  return `${product.name} is stocked by the pack. Untick “Pack of ${formatQuantity(line.pack_quantity)}”.`;
+}
+
+/** Creates the product of an unmatched line, unless an earlier one has. An existing product is never modified. */
+export function ensureLineProduct(context: CommandContext, line: ReviewedLine, productId: string): void {
+  if (line.product_id === null && !context.rows.getRow('products', productId)) {
+    createOffCatalogProduct(context, productId, line);
+  }
+  requireProduct(context, productId);
+  requireValid(validatePackQuantity(context.rows, line, productId));
 }
 
 /** Records the line's product under its printed code and wording, for the vendor's next receipt. */

@@ -1,10 +1,12 @@
+import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { postMovement } from '../../ledger/post-movement';
+import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines } from '../../rows/descriptions';
+import type { Movement } from '../../rows/stock';
 import { prepareSourceLines, requireSourceLines, type SourceLines } from './source-lines';
 
 export interface IssuePayload extends SourceLines {
@@ -19,42 +21,52 @@ export function normalizeJobNumber(text: string | null | undefined): string | nu
   return trimToNull(text)?.toUpperCase() ?? null;
 }
 
+/** Records an issue, and returns the movement of each line. `prices` give, by line index, the unit and cost of a purchase. */
+export function postIssue(
+  context: CommandContext,
+  command: IssuePayload,
+  prices: Pick<MovementInput, 'product_id' | 'unit_cost'>[] = [],
+): Movement[] {
+  const property =
+    command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);
+  const { locationId, lines } = requireSourceLines(context, command, 'issue');
+  if (property === undefined) throw new Rejection('not_found', 'That property was not found');
+
+  const { id, property_id, note } = context.rows.putRow('issues', {
+    id: context.clientId,
+    location_id: locationId,
+    property_id: property?.id ?? null,
+    job_number: normalizeJobNumber(command.job_number),
+    note: trimToNull(command.note),
+    member_id: context.actor.memberId,
+    occurred_at: context.occurredAt,
+    received_at: context.receivedAt,
+    late_reduction_at: null,
+    undone_at: null,
+  });
+  return mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) =>
+    postMovement(context, {
+      key: index,
+      type: 'issue',
+      bin_id: bin.id,
+      product_id,
+      occurred_at,
+      qty_delta: -qty,
+      issue_id: id,
+      property_id,
+      note,
+      ...prices[index],
+    }),
+  );
+}
+
 export const issue: CommandDefinition<IssuePayload> = {
   access: 'member',
   needsConnection: false,
   prepare: prepareSourceLines,
 
   decide(command, context) {
-    const property =
-      command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);
-    const { locationId, lines } = requireSourceLines(context, command, 'issue');
-    if (property === undefined) throw new Rejection('not_found', 'That property was not found');
-
-    const { id, property_id, note } = context.rows.putRow('issues', {
-      id: context.clientId,
-      location_id: locationId,
-      property_id: property?.id ?? null,
-      job_number: normalizeJobNumber(command.job_number),
-      note: trimToNull(command.note),
-      member_id: context.actor.memberId,
-      occurred_at: context.occurredAt,
-      received_at: context.receivedAt,
-      late_reduction_at: null,
-      undone_at: null,
-    });
-    mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) =>
-      postMovement(context, {
-        key: index,
-        type: 'issue',
-        bin_id: bin.id,
-        product_id,
-        occurred_at,
-        qty_delta: -qty,
-        issue_id: id,
-        property_id,
-        note,
-      }),
-    );
+    postIssue(context, command);
   },
 
   describe(command, rows) {

@@ -12,6 +12,7 @@ import {
   toDeliveryLines,
   validateDelivery,
 } from './delivery-values';
+import { ReceiptQuestionSheet } from './receipt-question-sheet';
 import type { DeliveryFormState } from './use-delivery-form';
 
 /** Fills the lines that have no entry yet, or offers to clear all entries once none is left. */
@@ -62,7 +63,7 @@ export function DeliveryFooter({
   form: DeliveryFormState;
   onScan: ScannerProps['onProduct'];
 }): ReactNode {
-  const { views, submit } = form;
+  const { views, submit, receiptQuestion, isDiscarding } = form;
   return (
     <>
       <Scanner isCompact onProduct={onScan}>
@@ -70,10 +71,17 @@ export function DeliveryFooter({
       </Scanner>
       <ErrorNotice message={submit.error} />
       <Button
-        label={summarizeDelivery(views, 'receive', 'write off')}
-        blockedReason={validateDelivery(views)}
+        label={isDiscarding ? 'Discard my delivery' : summarizeDelivery(views, 'receive', 'write off')}
+        blockedReason={isDiscarding ? undefined : validateDelivery(views)}
         onPress={submit.run}
       />
+      {receiptQuestion && (
+        <ReceiptQuestionSheet
+          key={receiptQuestion.receipt.id}
+          question={receiptQuestion}
+          onAnswer={form.answerReceiptQuestion}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { describeReceivers } from '@fti/domain/commands/orders/unseen-deliveries';
 import { describePacks } from '@fti/domain/orders/packs';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
@@ -13,7 +14,12 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE, SPACE } from '@/ui/tokens';
-import { hasUndecidedSurplus, type DeliveryEntry, type DeliveryView } from './delivery-values';
+import {
+  hasUndecidedSurplus,
+  resolveOverlap,
+  type DeliveryEntry,
+  type DeliveryView,
+} from './delivery-values';
 
 interface DeliveryLineRowProps {
   view: DeliveryView;
@@ -86,6 +92,30 @@ function SurplusNotice({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOf
   );
 }
 
+function OverlapNotice({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOff'>): ReactNode {
+  const receivers = describeReceivers(useSnapshot(), view.line, view.unseenQty);
+  return (
+    <Notice
+      tone="warning"
+      title={`${receivers} received ${formatQuantity(view.unseenQty)} meanwhile`}
+      message="Are those among the parts that you entered?"
+    >
+      <Button
+        label="Same parts, count them once"
+        variant="secondary"
+        shape="compact"
+        onPress={() => onChange(resolveOverlap(view, true))}
+      />
+      <Button
+        label="Mine are another delivery"
+        variant="secondary"
+        shape="compact"
+        onPress={() => onChange(resolveOverlap(view, false))}
+      />
+    </Notice>
+  );
+}
+
 const styles = StyleSheet.create({
   underCheckbox: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.halfRowWidth },
@@ -113,7 +143,12 @@ export function DeliveryLineRow({ view, onChange, onWriteOff }: DeliveryLineRowP
           </Row>
         </View>
       </Row>
-      {view.surplusQty > 0 && (
+      {view.unseenQty > 0 && (
+        <View style={styles.underCheckbox}>
+          <OverlapNotice view={view} onChange={onChange} />
+        </View>
+      )}
+      {view.surplusQty > 0 && view.unseenQty === 0 && (
         <View style={styles.underCheckbox}>
           <SurplusNotice view={view} onChange={onChange} />
         </View>

@@ -4,6 +4,7 @@ import {
   addScannedQuantity,
   buildDeliveryView,
   fillUntouchedEntries,
+  resolveOverlap,
   summarizeDelivery,
   toDeliveryLines,
   validateDelivery,
@@ -47,11 +48,29 @@ test('a surplus that grew after it was confirmed blocks the delivery again', () 
   expect(validateDelivery([view])).toBe('Only 3 left to receive of Elbow');
 });
 
-test('the summary of several lines gives the quantity of their only write-off', () => {
+test('the summary of several lines counts lines in both clauses', () => {
   const entries = { a: buildEntry(7, { writeOffReason: 'short shipped' }), b: buildEntry(5) };
   const views = [buildLineView('a', 10), buildLineView('b', 5)].map((view) =>
     buildDeliveryView(view, entries),
   );
 
-  expect(summarizeDelivery(views, 'receive', 'write off')).toBe('Receive 2 parts, write off 3');
+  expect(summarizeDelivery(views, 'receive', 'write off')).toBe('Receive 2 lines, write off 1 short line');
+});
+
+test('an entry from before another delivery asks about that, and not about a surplus', () => {
+  const view = buildDeliveryView(buildLineView('a', 6, 2), { a: buildEntry(6, { seenReceivedQty: 0 }) });
+
+  expect(validateDelivery([view])).toBe('Check what was already received of Elbow');
+});
+
+test.for([
+  { isSameGoods: true, expected: 'Write off 4' },
+  { isSameGoods: false, expected: 'Receive 2, write off 2' },
+])('2 of 6 and a write-off, after another 2, become "$expected"', ({ isSameGoods, expected }) => {
+  const entry = buildEntry(2, { seenReceivedQty: 0, writeOffReason: 'short shipped' });
+  const view = buildDeliveryView(buildLineView('a', 6, 2), { a: entry });
+
+  const resolvedView = buildDeliveryView(view, { a: { ...entry, ...resolveOverlap(view, isSameGoods) } });
+
+  expect(summarizeDelivery([resolvedView], 'receive', 'write off')).toBe(expected);
 });

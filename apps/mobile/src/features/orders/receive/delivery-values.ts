@@ -1,4 +1,6 @@
-import type { DeliveryLine, ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-order';
+import { followUnitChange, type DeliveryLine } from '@fti/domain/commands/orders/delivery-line';
+import type { ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-order';
+import { getUnseenQuantity } from '@fti/domain/commands/orders/unseen-deliveries';
 import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
 import {
   addQuantities,
@@ -7,6 +9,7 @@ import {
   sumQuantities,
 } from '@fti/domain/primitives/quantity';
 import { capitalizeText, formatCount } from '@fti/domain/primitives/text';
+import type { RowReader } from '@fti/domain/rows/row-store';
 import type { LineView } from '../order-views';
 
 export interface DeliveryEntry {
@@ -16,6 +19,8 @@ export interface DeliveryEntry {
   writeOffReason: string | null;
   /** The surplus that the user chose to record as found. A different surplus must be confirmed again. */
   foundQty: number;
+  /** The line's `qty_received` when the entry was made. Absent in a draft of version 1.0.0. */
+  seenReceivedQty?: number;
 }
 
 /** By order line id. */
@@ -29,17 +34,57 @@ export interface DeliveryView extends LineView {
   surplusQty: number;
   missingQty: number;
   isWrittenOff: boolean;
+  /** What others received after the entry was made. The user has to say whether it is the same goods. */
+  unseenQty: number;
 }
 
 const EMPTY_ENTRY: DeliveryEntry = { arrivedQty: 0, writeOffReason: null, foundQty: 0 };
 
-export function createEntries(rejected: ReceiveOrderPayload | undefined): DeliveryEntries {
+function isBlankEntry({ arrivedQty, writeOffReason }: DeliveryEntry): boolean {
+  return arrivedQty === 0 && writeOffReason === null;
+}
+
+export function createEntries(rows: RowReader, rejected: ReceiveOrderPayload | undefined): DeliveryEntries {
   return Object.fromEntries(
-    (rejected?.lines ?? []).map(({ order_line_id, qty, surplus_qty = 0, write_off_reason = null }) => [
-      order_line_id,
-      { arrivedQty: addQuantities(qty, surplus_qty), writeOffReason: write_off_reason, foundQty: 0 },
+    (rejected?.lines ?? [])
+      .map((line) => followUnitChange(rows, line))
+      .map(({ order_line_id, qty, surplus_qty = 0, write_off_reason = null, seen_received_qty = 0 }) => [
+        order_line_id,
+        {
+          arrivedQty: addQuantities(qty, surplus_qty),
+          writeOffReason: write_off_reason,
+          foundQty: 0,
+          seenReceivedQty: seen_received_qty,
+        },
+      ]),
+  );
+}
+
+/** Notes, on each entry that was blank in `previousEntries`, how much of its line has been received so far. */
+export function stampNewEntries(
+  rows: RowReader,
+  previousEntries: DeliveryEntries,
+  entries: DeliveryEntries,
+): DeliveryEntries {
+  return Object.fromEntries(
+    Object.entries(entries).map(([lineId, entry]) => [
+      lineId,
+      isBlankEntry(previousEntries[lineId] ?? EMPTY_ENTRY)
+        ? { ...entry, seenReceivedQty: rows.getRow('order_lines', lineId)?.qty_received }
+        : entry,
     ]),
   );
+}
+
+/** Returns the changes to an entry once the user has said whether its `unseenQty` is among the goods they entered. */
+export function resolveOverlap(
+  { entry, line, unseenQty }: DeliveryView,
+  isSameGoods: boolean,
+): Partial<DeliveryEntry> {
+  const arrivedQty = isSameGoods
+    ? Math.max(subtractQuantities(entry.arrivedQty, unseenQty), 0)
+    : entry.arrivedQty;
+  return { arrivedQty, seenReceivedQty: line.qty_received };
 }
 
 export function buildDeliveryView(view: LineView, entries: DeliveryEntries): DeliveryView {
@@ -54,6 +99,7 @@ export function buildDeliveryView(view: LineView, entries: DeliveryEntries): Del
     remainingQty,
     receivedQty,
     missingQty,
+    unseenQty: isBlankEntry(entry) ? 0 : getUnseenQuantity(view.line, entry.seenReceivedQty),
     surplusQty: subtractQuantities(entry.arrivedQty, receivedQty),
     isWrittenOff: missingQty > 0 && entry.writeOffReason !== null,
   };
@@ -99,6 +145,7 @@ export function toDeliveryLines(views: DeliveryView[]): DeliveryLine[] {
       order_line_id: view.line.id,
       qty: view.receivedQty,
       surplus_qty: view.surplusQty,
+      seen_received_qty: view.line.qty_received,
       write_off_reason: view.isWrittenOff ? view.entry.writeOffReason : null,
     }));
 }
@@ -109,23 +156,28 @@ export function hasUndecidedSurplus({ surplusQty, entry }: DeliveryView): boolea
 
 /** Returns why the delivery cannot be saved yet, or undefined. */
 export function validateDelivery(views: DeliveryView[]): string | undefined {
+  const overlapView = views.find((view) => view.unseenQty > 0);
+  if (overlapView) return `Check what was already received of ${overlapView.product.name}`;
   const surplusView = views.find(hasUndecidedSurplus);
   if (surplusView)
     return `Only ${formatQuantity(surplusView.remainingQty)} left to receive of ${surplusView.product.name}`;
   return toDeliveryLines(views).length === 0 ? 'Enter what arrived' : undefined;
 }
 
-/** For example "Receive 7, write off 3". Lines differ in unit, so a clause about several counts them. */
+/**
+ * For example "Receive 7, write off 3" for one line. Lines differ in unit, so with several both clauses count
+ * lines: "Receive 2 lines, write off 1 short line".
+ */
 export function summarizeDelivery(views: DeliveryView[], receiveVerb: string, writeOffVerb: string): string {
-  const formatAmount = (quantities: number[]): string =>
-    quantities.length === 1
-      ? formatQuantity(sumQuantities(quantities))
-      : formatCount(quantities.length, 'part');
+  const isSingleLine = toDeliveryLines(views).length === 1;
+  const formatAmount = (quantities: number[], noun: string): string =>
+    isSingleLine ? formatQuantity(sumQuantities(quantities)) : formatCount(quantities.length, noun);
   const receivedQuantities = views.map((view) => view.receivedQty).filter((quantity) => quantity > 0);
   const writtenOffQuantities = views.filter((view) => view.isWrittenOff).map((view) => view.missingQty);
+  const receivedNoun = writtenOffQuantities.length === 0 ? 'part' : 'line';
   const clauses = [
-    receivedQuantities.length > 0 && `${receiveVerb} ${formatAmount(receivedQuantities)}`,
-    writtenOffQuantities.length > 0 && `${writeOffVerb} ${formatAmount(writtenOffQuantities)}`,
+    receivedQuantities.length > 0 && `${receiveVerb} ${formatAmount(receivedQuantities, receivedNoun)}`,
+    writtenOffQuantities.length > 0 && `${writeOffVerb} ${formatAmount(writtenOffQuantities, 'short line')}`,
   ];
   return capitalizeText(clauses.filter(Boolean).join(', '));
 }

@@ -1,8 +1,13 @@
+import {
+  listReceiptQuestions,
+  type ReceiptAnswer,
+  type ReceiptQuestion,
+} from '@fti/domain/commands/orders/receipt-check';
 import type { ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-order';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
-import { useMemo } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { Action } from '@/data/hooks/use-action';
-import { useSnapshot } from '@/data/hooks/use-client';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftIdentity } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useShowToast } from '@/ui/toast';
@@ -10,6 +15,7 @@ import { listLineViews } from '../order-views';
 import {
   buildDeliveryView,
   createEntries,
+  stampNewEntries,
   summarizeDelivery,
   toDeliveryLines,
   validateDelivery,
@@ -29,6 +35,12 @@ export interface DeliveryFormState {
   views: DeliveryView[];
   updateEntries: (update: (entries: DeliveryEntries) => DeliveryEntries) => void;
   submit: Action<[]>;
+  /** The question that has interrupted `submit`. */
+  receiptQuestion: ReceiptQuestion | undefined;
+  /** Continues `submit`. Undefined cancels it. */
+  answerReceiptQuestion: (answer: ReceiptAnswer | undefined) => void;
+  /** Whether the form replaces a rejected delivery of which nothing is left, so that `submit` discards it. */
+  isDiscarding: boolean;
 }
 
 interface DeliveryValues {
@@ -39,6 +51,9 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
+  const { clock } = useClient().replica;
+  const [receiptQuestion, setReceiptQuestion] = useState<ReceiptQuestion>();
+  const receiptAnswersRef = useRef<ReceiptAnswer[]>([]);
   const lineViews = useMemo(
     () => listLineViews(snapshot, findOrderLines(snapshot, orderId)),
     [snapshot, orderId],
@@ -49,22 +64,50 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
       .sort((left, right) => Number(left.remainingQty === 0) - Number(right.remainingQty === 0));
   const { values, setValue, submit } = useDraftForm<DeliveryValues>({
     draftKey: `receive.${rejected?.client_id ?? orderId}`,
-    createInitialValues: (savedValues) => savedValues ?? { entries: createEntries(rejected) },
-    validate: (submittedValues) => validateDelivery(buildViews(submittedValues)),
+    createInitialValues: (savedValues) => savedValues ?? { entries: createEntries(snapshot, rejected) },
+    validate: (submittedValues): string | undefined =>
+      isDiscarding ? undefined : validateDelivery(buildViews(submittedValues)),
     onSubmit: (submittedValues, draft) => queueDelivery(buildViews(submittedValues), draft),
   });
   const views = buildViews(values);
+  const isDiscarding = rejected !== undefined && toDeliveryLines(views).length === 0;
 
   async function queueDelivery(submittedViews: DeliveryView[], draft: DraftIdentity): Promise<void> {
+    if (rejected && isDiscarding) {
+      await submitCommand({ kind: 'discard_rejection', rejected_client_id: rejected.client_id }, draft.key);
+      onSaved();
+      return;
+    }
     const payload: ReceiveOrderPayload = {
       order_id: orderId,
       lines: toDeliveryLines(submittedViews),
+      receipt_answers: receiptAnswersRef.current,
     };
+    const openQuestion = listReceiptQuestions(snapshot, payload, clock.getTimestamp()).find(
+      ({ receipt }) => !receiptAnswersRef.current.some(({ receipt_id }) => receipt_id === receipt.id),
+    );
+    setReceiptQuestion(openQuestion);
+    if (openQuestion) return;
+    receiptAnswersRef.current = [];
     const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
     await submitCommand({ kind: 'receive_order', ...envelope, ...payload }, draft.key);
     onSaved();
     showToast({ message: summarizeDelivery(submittedViews, 'received', 'wrote off') });
   }
 
-  return { views, updateEntries: (update) => setValue('entries', update), submit };
+  function answerReceiptQuestion(answer: ReceiptAnswer | undefined): void {
+    receiptAnswersRef.current = answer ? [...receiptAnswersRef.current, answer] : [];
+    setReceiptQuestion(undefined);
+    if (answer) submit.run();
+  }
+
+  return {
+    views,
+    updateEntries: (update) =>
+      setValue('entries', (entries) => stampNewEntries(snapshot, entries, update(entries))),
+    submit,
+    receiptQuestion,
+    answerReceiptQuestion,
+    isDiscarding,
+  };
 }

@@ -1,28 +1,34 @@
 import { formatMoney } from '@fti/domain/primitives/money';
-import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { convertToStockUnits, isReturnLine, sumLineAmounts } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
+import { getSameUnitProduct } from '@fti/domain/rows/unit-conversion';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { DetailRow, ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
 import { describeLinePrice } from '../receipt-text';
+import { findRejectedAcceptance } from '../rejected-acceptance';
+import { FlagNotice } from './flag-notice';
+import { SecondAcceptanceNotice } from './second-acceptance-notice';
 
 function AcceptedLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const snapshot = useSnapshot();
   const price = describeLinePrice(line, useOrganization().currency);
-  const product = line.accepted ? getCurrentRow(snapshot, 'products', line.product_id ?? '') : undefined;
+  const product = line.accepted ? getSameUnitProduct(snapshot, line.product_id ?? '') : undefined;
   if (!product) {
     return (
       <ListRow title={line.description} subtitle={price}>
@@ -39,11 +45,15 @@ function AcceptedLineRow({ line }: { line: ReceiptLine }): ReactNode {
     >
       {product.off_catalog && <Badge label="Off-catalog" />}
       {line.issued && <Badge label="Issued to the job" tone="accent" />}
+      {line.order_links.length > 0 && <Badge label="Counted once with its order" />}
+      {line.qty_reversed > 0 && (
+        <Badge label={`${formatQuantity(line.qty_reversed)} reversed`} tone="warning" />
+      )}
     </ListRow>
   );
 }
 
-export function AcceptedReceipt({ receipt, lines }: ReceiptDetail): ReactNode {
+export function AcceptedReceipt({ receipt, lines }: Pick<ReceiptDetail, 'receipt' | 'lines'>): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const property = getCurrentRow(snapshot, 'properties', receipt.property_id ?? '');
@@ -51,9 +61,19 @@ export function AcceptedReceipt({ receipt, lines }: ReceiptDetail): ReactNode {
     receipt.accepted_by && getMemberName(snapshot, receipt.accepted_by),
     receipt.accepted_at && formatDateTime(receipt.accepted_at),
   );
+  const rejected = findRejectedAcceptance(snapshot, receipt.id);
+  const orderIds = new Set(lines.flatMap((line) => line.order_links).map((link) => link.order_id));
+  const submitCommand = useSubmitCommand();
+  const setVendor = useAction((vendor_text: string | null) =>
+    submitCommand({ kind: 'set_receipt_vendor', receipt_id: receipt.id, vendor_text }),
+  );
   return (
     <ReceiptLayout title="Receipt" receipt={receipt}>
-      <ReceiptHeading receipt={receipt} />
+      <ReceiptHeading receipt={receipt} onVendorChange={setVendor.run} />
+      <ErrorNotice message={setVendor.error} />
+      {rejected && <SecondAcceptanceNotice receipt={receipt} {...rejected} />}
+      {snapshot.actor.role === 'manager' &&
+        receipt.flags.map((flag) => <FlagNotice key={flag.other_id} receipt={receipt} flag={flag} />)}
       {receipt.no_lines_reason !== null && (
         <Notice tone="neutral" title="Accepted with no parts" message={receipt.no_lines_reason} />
       )}
@@ -76,6 +96,14 @@ export function AcceptedReceipt({ receipt, lines }: ReceiptDetail): ReactNode {
         )}
         {property && <DetailRow label="Used on" value={joinDetails(property.label, property.address_text)} />}
         <DetailRow label="Accepted by" value={acceptance} />
+        {Array.from(orderIds, (id) => (
+          <ListRow
+            key={id}
+            title="Its order"
+            subtitle={snapshot.getRow('orders', id)?.reference ?? undefined}
+            onPress={() => router.push(`/orders/${id}`)}
+          />
+        ))}
       </RowGroup>
     </ReceiptLayout>
   );

@@ -1,7 +1,9 @@
+import { validatePackQuantity, type LineProduct } from '@fti/domain/commands/receipts/line-product';
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { findPrintedPackQuantity } from '@fti/domain/receipts/printed-wording';
 import { isReturnLine } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -15,19 +17,52 @@ import { RowGroup } from '@/ui/panel';
 import { describeLinePrice } from '../receipt-text';
 import { LineMatch, type LineMatchProps } from './line-match';
 import { LineSheet } from './line-sheet';
+import { editLine } from './review-values';
+
+function findPackQuantity({ pack_quantity, description }: ReviewedLine): number | undefined {
+  return pack_quantity === 1 ? findPrintedPackQuantity(description) : pack_quantity;
+}
+
+/** Offers to split a pack into pieces, unless the part is stocked by that pack. */
+function PackRow({
+  line,
+  productId,
+  onChange,
+}: LineProduct & { onChange: (changes: Partial<ReviewedLine>) => void }): ReactNode {
+  const snapshot = useSnapshot();
+  const packQuantity = findPackQuantity(line) ?? 1;
+  const isChecked = line.pack_quantity === packQuantity;
+  const isStockUnit =
+    validatePackQuantity(snapshot, { ...line, pack_quantity: packQuantity }, productId) !== undefined;
+  if (isStockUnit && !isChecked) {
+    return (
+      <ListRow
+        icon={Package}
+        title={`Stocked by the pack of ${packQuantity}`}
+        subtitle="A manager can change the part's unit"
+      />
+    );
+  }
+  return (
+    <CheckboxRow
+      title={`Pack of ${packQuantity}`}
+      subtitle={isStockUnit ? 'Untick this: the part is stocked by the pack' : 'Stock its pieces one by one'}
+      isChecked={isChecked}
+      onChange={(isPack) => onChange({ pack_quantity: isPack ? packQuantity : 1 })}
+    />
+  );
+}
 
 /** One line under review: whether to add it, its printed figures, and the part that it adds to. */
 export function LineCard({
   propertyId,
   ...matchProps
 }: LineMatchProps & { propertyId: string | null }): ReactNode {
-  const { draftLine, locationId, onChange } = matchProps;
+  const { draftLine, locationId, productId, onChange } = matchProps;
   const { line } = draftLine;
   const property = getCurrentRow(useSnapshot(), 'properties', propertyId ?? '');
   const price = describeLinePrice(line, useOrganization().currency);
   const [isEditing, setIsEditing] = useState(false);
-  const packQuantity =
-    line.pack_quantity === 1 ? findPrintedPackQuantity(line.description) : line.pack_quantity;
   const title = line.description || 'No description';
 
   function updateLine(changes: Partial<ReviewedLine>): void {
@@ -61,13 +96,8 @@ export function LineCard({
           )}
         </Row>
         {line.accepted && <LineMatch {...matchProps} />}
-        {line.accepted && packQuantity !== undefined && (
-          <CheckboxRow
-            title={`Pack of ${packQuantity}`}
-            subtitle="Stock its pieces one by one"
-            isChecked={line.pack_quantity === packQuantity}
-            onChange={(isPack) => updateLine({ pack_quantity: isPack ? packQuantity : 1 })}
-          />
+        {line.accepted && findPackQuantity(line) !== undefined && (
+          <PackRow line={line} productId={productId} onChange={updateLine} />
         )}
         {line.accepted && property && (
           <CheckboxRow
@@ -81,7 +111,7 @@ export function LineCard({
         <LineSheet
           line={line}
           locationId={locationId}
-          onSave={updateLine}
+          onSave={(editedLine) => onChange(editLine(draftLine, editedLine))}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -1,5 +1,4 @@
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
-import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatUnitCost } from '@fti/domain/primitives/money';
 import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
@@ -7,6 +6,7 @@ import { convertToStockUnits } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource } from '@fti/domain/rows/receipts';
+import { convertQuantity, convertUnitCost } from '@fti/domain/rows/unit-conversion';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -21,7 +21,7 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
-import { createDecidedLine, findLineProduct, isUndecided, type DraftLine } from './review-values';
+import { createDecidedLine, isUndecided, type DraftLine } from './review-values';
 
 const NEW_PRODUCT_LABEL = 'New off-catalog part';
 const getMatchLabel = createLookup<MatchSource, string>(
@@ -36,36 +36,35 @@ const getMatchLabel = createLookup<MatchSource, string>(
 export interface LineMatchProps {
   draftLine: DraftLine;
   locationId: string;
-  vendorText: string | null;
+  /** The product that the line names or derives. It may be replaced, or not exist yet. */
+  productId: string;
   onChange: (draftLine: DraftLine) => void;
 }
 
-function describeCost(
-  line: ReviewedLine,
-  product: Product | undefined,
-  currency: string,
-): string | undefined {
-  const { unit_cost } = convertToStockUnits(line);
-  const paidText = formatUnitCost(unit_cost, currency);
+function describeCost(unitCost: number, product: Product | undefined, currency: string): string | undefined {
+  const paidText = formatUnitCost(unitCost, currency);
   if (!product) return `Its cost will be ${paidText}`;
-  if (product.unit_cost === unit_cost) return undefined;
+  if (product.unit_cost === unitCost) return undefined;
   return `Paid ${paidText}. Catalog cost stays ${formatUnitCost(product.unit_cost, currency)}.`;
 }
 
 function ChosenProductRow({
   draftLine,
-  vendorText,
+  productId,
   onPress,
-}: Pick<LineMatchProps, 'draftLine' | 'vendorText'> & { onPress: () => void }): ReactNode {
+}: Pick<LineMatchProps, 'draftLine' | 'productId'> & { onPress: () => void }): ReactNode {
   const { line, matchSource } = draftLine;
   const { currency } = useOrganization();
-  const product = findLineProduct(useSnapshot(), vendorText, line);
-  const quantityText = formatSignedQuantity(convertToStockUnits(line).qty);
+  const snapshot = useSnapshot();
+  const product = getCurrentRow(snapshot, 'products', productId);
+  const currentId = product?.id ?? productId;
+  const { qty, unit_cost } = convertToStockUnits(line);
+  const quantityText = formatSignedQuantity(convertQuantity(snapshot, qty, productId, currentId));
   return (
     <ListRow
       icon={product ? PackageCheck : PackagePlus}
       title={product?.name ?? NEW_PRODUCT_LABEL}
-      subtitle={describeCost(line, product, currency)}
+      subtitle={describeCost(convertUnitCost(snapshot, unit_cost, productId, currentId), product, currency)}
       trailing={
         <Row gap="none">
           <Figure value={quantityText} label={product?.unit ?? DEFAULT_UNIT} />
@@ -80,20 +79,22 @@ function ChosenProductRow({
 }
 
 /** Shows the product that a line adds to, or the choices for it while it is doubtful or being changed. */
-export function LineMatch({ draftLine, locationId, vendorText, onChange }: LineMatchProps): ReactNode {
+export function LineMatch({ draftLine, locationId, productId, onChange }: LineMatchProps): ReactNode {
   const snapshot = useSnapshot();
   const [isChanging, setIsChanging] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
   const { line, suggestedProductIds } = draftLine;
 
-  function chooseProduct(productId: string | null): void {
+  function chooseProduct(chosenId: string | null): void {
     setIsChanging(false);
-    onChange(createDecidedLine({ ...line, product_id: productId }));
+    // The same part keeps the id in whose unit `pack_quantity` is given.
+    const isSamePart = chosenId === getCurrentRow(snapshot, 'products', productId)?.id;
+    onChange(createDecidedLine({ ...line, product_id: isSamePart ? productId : chosenId }));
   }
 
   if (!isChanging && !isUndecided(draftLine)) {
     return (
-      <ChosenProductRow draftLine={draftLine} vendorText={vendorText} onPress={() => setIsChanging(true)} />
+      <ChosenProductRow draftLine={draftLine} productId={productId} onPress={() => setIsChanging(true)} />
     );
   }
   const offeredIds = line.product_id === null ? suggestedProductIds : [line.product_id];

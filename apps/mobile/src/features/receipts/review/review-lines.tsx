@@ -1,11 +1,12 @@
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/panel';
 import { LineCard } from './line-card';
 import { LineSheet } from './line-sheet';
-import { createDecidedLine, type DraftLine, type ReviewValues } from './review-values';
+import { createDecidedLine, listLineProducts, type DraftLine, type ReviewValues } from './review-values';
 
 interface ReviewLinesProps {
   locationId: string;
@@ -14,7 +15,8 @@ interface ReviewLinesProps {
 }
 
 export function ReviewLines({ locationId, values, onChange }: ReviewLinesProps): ReactNode {
-  const { lines, vendorText, propertyId } = values;
+  const { lines, propertyId } = values;
+  const lineProducts = listLineProducts(useSnapshot(), values);
   const [isAdding, setIsAdding] = useState(false);
 
   function replaceLine(lineIndex: number, newLine: DraftLine): void {
@@ -33,7 +35,7 @@ export function ReviewLines({ locationId, values, onChange }: ReviewLinesProps):
           key={index}
           draftLine={draftLine}
           locationId={locationId}
-          vendorText={vendorText}
+          productId={lineProducts[index]?.productId ?? ''}
           propertyId={propertyId}
           onChange={(newLine) => replaceLine(index, newLine)}
         />

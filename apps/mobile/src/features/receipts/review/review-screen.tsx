@@ -1,7 +1,9 @@
+import type { OrderAnswer } from '@fti/domain/commands/receipts/order-check';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
+import type { DraftForm } from '@/data/hooks/use-draft-form';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -9,47 +11,22 @@ import { RowGroup, Section } from '@/ui/panel';
 import { JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
+import { DuplicateNotice } from './duplicate-notice';
 import { NoPartsReason } from './no-parts-reason';
+import { OrderNotice } from './order-notice';
 import { ReviewLines } from './review-lines';
-import { listAcceptedLines } from './review-values';
+import { listAcceptedLines, type ReviewValues } from './review-values';
 import { ShelfRow } from './shelf-row';
 import { SumNotice } from './sum-notice';
 import { useReviewForm } from './use-review-form';
 
-export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
-  const { values, setValue, submit, acceptLabel, blockedReason } = useReviewForm(receipt);
-  const isFailed = receipt.status === 'failed';
-  const retakeButton = (
-    <Button
-      label="Retake photo"
-      icon={Camera}
-      variant="secondary"
-      onPress={() => router.push(`/scan-receipt?retake=${receipt.id}`)}
-    />
-  );
-  const footer = (
-    <>
-      <ErrorNotice message={submit.error} />
-      <Button label={acceptLabel} blockedReason={blockedReason} onPress={submit.run} />
-    </>
-  );
+function ReviewFields({
+  receipt,
+  values,
+  setValue,
+}: { receipt: Receipt } & Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
   return (
-    <ReceiptLayout title="Review Receipt" receipt={receipt} footer={footer}>
-      <Column gap="md">
-        <ReceiptHeading receipt={receipt} />
-        {isFailed && (
-          <Notice
-            tone="warning"
-            title="Couldn't read this receipt"
-            message="Retake the photo, or enter its lines by hand."
-          >
-            {retakeButton}
-          </Notice>
-        )}
-        {values.lines.length > 0 && (
-          <SumNotice receipt={receipt} lines={values.lines.map(({ line }) => line)} />
-        )}
-      </Column>
+    <>
       <ReviewLines
         locationId={receipt.location_id}
         values={values}
@@ -72,6 +49,79 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
           </RowGroup>
         </Section>
       )}
+    </>
+  );
+}
+
+export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
+  const { values, setValue, submit, questions, rejectionReason, acceptLabel, blockedReason } =
+    useReviewForm(receipt);
+  const isFailed = receipt.status === 'failed';
+  const isDuplicate = questions.duplicate?.answer === 'same';
+
+  function changeVendor(vendorText: string | null): void {
+    setValue('vendorText', vendorText);
+    setValue('isVendorEdited', true);
+  }
+
+  function answerOrderQuestion(answer: OrderAnswer): void {
+    setValue('orderAnswers', (answers) => [
+      ...answers.filter(({ order_id }) => order_id !== answer.order_id),
+      answer,
+    ]);
+  }
+
+  const retakeButton = (
+    <Button
+      label="Retake photo"
+      icon={Camera}
+      variant="secondary"
+      onPress={() =>
+        router.push(
+          `/scan-receipt?retake=${receipt.id}${values.propertyId ? `&property=${values.propertyId}` : ''}`,
+        )
+      }
+    />
+  );
+  const footer = (
+    <>
+      <ErrorNotice message={submit.error} />
+      <Button label={acceptLabel} blockedReason={blockedReason} onPress={submit.run} />
+    </>
+  );
+  return (
+    <ReceiptLayout title="Review Receipt" receipt={receipt} footer={footer}>
+      <Column gap="md">
+        <ReceiptHeading
+          receipt={{ ...receipt, vendor_text: values.vendorText }}
+          onVendorChange={changeVendor}
+        />
+        {rejectionReason && (
+          <Notice tone="warning" title="Your review was not saved" message={rejectionReason} />
+        )}
+        {questions.duplicate && (
+          <DuplicateNotice
+            question={questions.duplicate}
+            onAnswer={(answer) => setValue('duplicateAnswer', answer)}
+          />
+        )}
+        {questions.orders.map((question) => (
+          <OrderNotice key={question.order.id} question={question} onAnswer={answerOrderQuestion} />
+        ))}
+        {isFailed && (
+          <Notice
+            tone="warning"
+            title="Couldn't read this receipt"
+            message="Retake the photo, or enter its lines by hand."
+          >
+            {retakeButton}
+          </Notice>
+        )}
+        {values.lines.length > 0 && !isDuplicate && (
+          <SumNotice receipt={receipt} lines={values.lines.map(({ line }) => line)} />
+        )}
+      </Column>
+      {!isDuplicate && <ReviewFields receipt={receipt} values={values} setValue={setValue} />}
       {!isFailed && retakeButton}
     </ReceiptLayout>
   );

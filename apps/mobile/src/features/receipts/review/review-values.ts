@@ -1,14 +1,23 @@
 import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import type { DuplicateAnswer } from '@fti/domain/commands/receipts/duplicate-check';
+import {
+  resolveLineProducts,
+  validatePackQuantity,
+  type LineProduct,
+} from '@fti/domain/commands/receipts/line-product';
+import type { OrderAnswer } from '@fti/domain/commands/receipts/order-check';
 import { validateReviewedLine, type ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
-import { formatCount } from '@fti/domain/primitives/text';
-import { deriveNewProductId } from '@fti/domain/receipts/line-identity';
+import { calculateAmount } from '@fti/domain/primitives/money';
+import { formatCount, isSameName } from '@fti/domain/primitives/text';
 import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
+import { toCurrentLot } from '@fti/domain/receipts/pair-lots';
+import { isPlausiblePrice } from '@fti/domain/receipts/prices';
 import { isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
-import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
+import { convertExactly } from '@fti/domain/rows/unit-conversion';
 
 export interface DraftLine {
   line: ReviewedLine;
@@ -20,10 +29,14 @@ export interface DraftLine {
 
 export interface ReviewValues {
   vendorText: string | null;
+  /** Whether the reviewer typed `vendorText`. */
+  isVendorEdited: boolean;
   lines: DraftLine[];
   shelfCode: string | null;
   propertyId: string | null;
   reason: string;
+  duplicateAnswer: DuplicateAnswer | null;
+  orderAnswers: OrderAnswer[];
 }
 
 export function createDecidedLine(line: ReviewedLine): DraftLine {
@@ -57,22 +70,66 @@ export function createReviewValues(
   const { vendor_text = null, property_id = null } = rejected ?? receipt;
   return {
     vendorText: vendor_text,
+    isVendorEdited: false,
     lines:
       rejected?.lines.map(createDecidedLine) ??
       listReceiptLines(rows, receipt).map((line) => toDraftLine(rematchByBarcode(line, rows))),
     shelfCode: rejected?.shelf_code ?? null,
     propertyId: property_id,
     reason: rejected?.reason ?? '',
+    duplicateAnswer: rejected?.duplicate_answer ?? null,
+    orderAnswers: rejected?.order_answers ?? [],
   };
 }
 
-/** Returns the existing product that accepting `line` adds to, which an earlier receipt may have created. */
-export function findLineProduct(
-  rows: RowReader,
-  vendorText: string | null,
-  line: ReviewedLine,
-): Product | undefined {
-  return getCurrentRow(rows, 'products', line.product_id ?? deriveNewProductId(vendorText, line));
+/**
+ * Adds what the reviewer entered for the previous photo to the `values` of its retake. A line entered by hand takes
+ * the position of a newly read line of the same amount, so it is not added twice.
+ */
+export function carryOverEntries(values: ReviewValues, previousValues: ReviewValues): ReviewValues {
+  const isHandEntered = ({ line }: DraftLine): boolean => line.printed_description === undefined;
+  const getAmount = ({ line }: DraftLine): number => calculateAmount(line.qty, line.unit_cost);
+  // Lines entered by hand come last, so a line that both photos show matches its earlier reading first.
+  const unmatchedLines = new Set(previousValues.lines);
+  const lines = values.lines.map((readLine) => {
+    const previousLine = Array.from(unmatchedLines).find((line) => getAmount(line) === getAmount(readLine));
+    if (!previousLine) return readLine;
+    unmatchedLines.delete(previousLine);
+    return isHandEntered(previousLine) ? previousLine : readLine;
+  });
+  const { vendorText, isVendorEdited, shelfCode } = previousValues;
+  return {
+    ...values,
+    ...(isVendorEdited && { vendorText, isVendorEdited }),
+    shelfCode,
+    lines: [...lines, ...Array.from(unmatchedLines).filter(isHandEntered)],
+  };
+}
+
+/** A match of the wording as it was read becomes a mere suggestion once the line says something else. */
+export function editLine(draftLine: DraftLine, line: ReviewedLine): DraftLine {
+  const { matchSource, line: previousLine } = draftLine;
+  const isSameItem =
+    isSameName(line.description, previousLine.description) && isPlausiblePrice(line, previousLine.unit_cost);
+  if (isSameItem || line.product_id === null || matchSource === null || matchSource === 'code')
+    return { ...draftLine, line };
+  return { line: { ...line, product_id: null }, matchSource: null, suggestedProductIds: [line.product_id] };
+}
+
+/** Returns `line` for the product that stands for its own now, whose unit may differ. */
+export function followProduct(rows: RowReader, line: ReviewedLine): ReviewedLine {
+  if (line.product_id === null) return line;
+  const { product_id, qty } = toCurrentLot(rows, { product_id: line.product_id, qty: line.pack_quantity });
+  const isExact = qty === convertExactly(rows, line.pack_quantity, line.product_id, product_id);
+  return isExact ? { ...line, product_id, pack_quantity: qty } : line;
+}
+
+export function listLineProducts(rows: RowReader, { vendorText, lines }: ReviewValues): LineProduct[] {
+  return resolveLineProducts(
+    rows,
+    vendorText,
+    lines.map(({ line }) => line),
+  );
 }
 
 export function isUndecided({ line, suggestedProductIds }: DraftLine): boolean {
@@ -84,11 +141,11 @@ export function listAcceptedLines(values: ReviewValues): ReviewedLine[] {
 }
 
 /** Returns why the receipt cannot be accepted yet, or undefined. */
-export function validateReview(values: ReviewValues): string | undefined {
+export function validateReview(rows: RowReader, values: ReviewValues): string | undefined {
   const undecidedCount = values.lines.filter(isUndecided).length;
   if (undecidedCount > 0) return `Choose the part for ${formatCount(undecidedCount, 'line')}`;
-  for (const [index, { line }] of values.lines.entries()) {
-    const message = validateReviewedLine(line);
+  for (const [index, { line, productId }] of listLineProducts(rows, values).entries()) {
+    const message = validateReviewedLine(line) ?? validatePackQuantity(rows, line, productId);
     if (message) return `Line ${index + 1}: ${message}`;
   }
   const needsReason = listAcceptedLines(values).length === 0 && values.reason.trim() === '';

@@ -2,18 +2,32 @@ import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/re
 import { formatCount } from '@fti/domain/primitives/text';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
-import { useState } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
+import { useMemo, useState } from 'react';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
-import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { listOwnOpenRejections } from '@/data/queries/rejections';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { navigateBack } from '@/ui/navigation';
 import { useShowToast } from '@/ui/toast';
-import { createReviewValues, toAcceptPayload, validateReview, type ReviewValues } from './review-values';
+import { findRejectedAcceptance } from '../rejected-acceptance';
+import {
+  listReviewQuestions,
+  toAnswerFields,
+  validateAnsweredReview,
+  type ReviewQuestions,
+} from './review-questions';
+import {
+  carryOverEntries,
+  createReviewValues,
+  followProduct,
+  toAcceptPayload,
+  type ReviewValues,
+} from './review-values';
 
 interface ReviewForm extends DraftForm<ReviewValues> {
+  questions: ReviewQuestions;
+  /** Why the acceptance that this review replaces was rejected. */
+  rejectionReason: string | undefined;
   acceptLabel: string;
   blockedReason: string | undefined;
 }
@@ -22,50 +36,73 @@ interface ReviewForm extends DraftForm<ReviewValues> {
 function summarizeAcceptance(
   snapshot: Snapshot,
   receipt: Receipt,
-  { lines, property_id }: AcceptReceiptPayload,
+  { lines, property_id, duplicate_answer, order_answers = [] }: AcceptReceiptPayload,
 ): string {
   const acceptedCount = lines.filter((line) => line.accepted).length;
   const issuedCount = lines.filter((line) => isIssuedLine(line, property_id)).length;
   const property = snapshot.getRow('properties', property_id ?? '');
   const lineCountText = formatCount(acceptedCount, 'line');
-  if (acceptedCount === 0) return 'with no parts';
+  if (acceptedCount === 0 || duplicate_answer === 'same') return 'with no parts';
+  if (issuedCount === 0 && order_answers.some(({ answer }) => answer !== 'separate'))
+    return `${lineCountText} for the order`;
   if (!property || issuedCount === 0)
     return `${lineCountText} into ${describeLocation(snapshot, receipt.location_id)}`;
   return `${lineCountText}, ${issuedCount < acceptedCount ? `${issuedCount} ` : ''}used at ${property.label}`;
 }
 
-function findRejectedClientId(snapshot: Snapshot, receipt: Receipt): string | undefined {
-  return listOwnOpenRejections(snapshot).find(
-    ({ command }) => command?.kind === 'accept_receipt' && command.receipt_id === receipt.id,
-  )?.result.id;
+function buildDraftKey(id: string): string {
+  return `receipt.${id}`;
 }
 
-/** A review resumes from the member's rejected acceptance of the receipt, if there is one, and replaces it. */
+/**
+ * A review resumes from the member's rejected acceptance of the receipt, if there is one, and replaces it. After a
+ * retake it keeps what was entered for the previous photo.
+ */
 export function useReviewForm(receipt: Receipt): ReviewForm {
   const submitCommand = useSubmitCommand();
+  const { clock, drafts } = useClient().replica;
   const snapshot = useSnapshot();
   const showToast = useShowToast();
-  const [rejectedClientId] = useState(() => findRejectedClientId(snapshot, receipt));
-  const rejected = useRejectedCommand('accept_receipt', rejectedClientId);
+  const [rejected] = useState(() => findRejectedAcceptance(snapshot, receipt.id));
+  const previousDraftKeys = receipt.replaced_photo_ids.map(buildDraftKey);
   const form = useDraftForm<ReviewValues>({
-    draftKey: `receipt.${rejectedClientId ?? receipt.photo_id}`,
-    createInitialValues: (savedValues) => savedValues ?? createReviewValues(snapshot, receipt, rejected),
-    validate: validateReview,
+    draftKey: buildDraftKey(rejected?.command.client_id ?? receipt.photo_id),
+    createInitialValues,
+    validate: (): string | undefined => blockedReason,
     onSubmit: (_values, draft) => queueAcceptance(draft.clientId, draft.key),
   });
-  const payload = toAcceptPayload(snapshot, receipt, form.values);
+  const questions = useMemo(
+    () => listReviewQuestions(snapshot, receipt, form.values, clock.getTimestamp()),
+    [snapshot, receipt, form.values, clock],
+  );
+  const blockedReason = validateAnsweredReview(snapshot, form.values, questions);
+  const payload = { ...toAcceptPayload(snapshot, receipt, form.values), ...toAnswerFields(questions) };
   const summary = summarizeAcceptance(snapshot, receipt, payload);
 
+  function createInitialValues(savedValues: ReviewValues | undefined): ReviewValues {
+    const previousDraft = previousDraftKeys.flatMap((key) => drafts.getDraft(key) ?? []).pop();
+    let values = savedValues ?? createReviewValues(snapshot, receipt, rejected?.command);
+    if (previousDraft && !savedValues && !rejected)
+      values = carryOverEntries(values, previousDraft.values as ReviewValues);
+    return {
+      ...values,
+      lines: values.lines.map((each) => ({ ...each, line: followProduct(snapshot, each.line) })),
+    };
+  }
+
   async function queueAcceptance(clientId: string, draftKey: string): Promise<void> {
-    const envelope = { client_id: clientId, replaces_client_id: rejectedClientId };
+    const envelope = { client_id: clientId, replaces_client_id: rejected?.command.client_id };
     await submitCommand({ kind: 'accept_receipt', ...envelope, ...payload }, draftKey);
     navigateBack();
     showToast({ message: `Accepted ${summary}` });
+    await Promise.all(previousDraftKeys.map((key) => drafts.saveDraft(key, undefined)));
   }
 
   return {
     ...form,
+    questions,
+    rejectionReason: rejected?.reason,
     acceptLabel: `Accept ${summary}`,
-    blockedReason: validateReview(form.values),
+    blockedReason,
   };
 }

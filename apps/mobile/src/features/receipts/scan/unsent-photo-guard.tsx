@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/ui/sheet';
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before going back closes the screen and drops its photo. */
-export function UnsentPhotoGuard(): ReactNode {
+export function UnsentPhotoGuard({ onDiscard }: { onDiscard: () => void }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(true, ({ data: { action } }) => {
@@ -21,7 +21,10 @@ export function UnsentPhotoGuard(): ReactNode {
       title="Discard this photo?"
       message="This receipt has not been sent. Sending works with no signal too."
       confirmLabel="Discard photo"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        navigation.dispatch(blockedAction);
+        onDiscard();
+      }}
       onClose={() => setBlockedAction(undefined)}
     />
   );

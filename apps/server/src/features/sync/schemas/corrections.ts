@@ -11,6 +11,7 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     note: field.note,
     lines: field.list<CorrectionLine>({ movement_id: field.id, qty: field.number }).withDefault([]),
   },
+  resolve_receipt_flag: { receipt_id: field.id, other_id: field.id, is_same_purchase: field.boolean },
   reverse_movement: {
     movement_id: field.id,
     qty: field.number,

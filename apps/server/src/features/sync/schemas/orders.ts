@@ -1,6 +1,7 @@
 import { MAX_ORDERS_PER_APPROVAL, type ApproveOrderPayload } from '@fti/domain/commands/orders/approve-order';
 import type { CreatePurchaseOrderPayload } from '@fti/domain/commands/orders/create-purchase-order';
 import type { orderCommands } from '@fti/domain/commands/orders/index';
+import type { ReceiptAnswer } from '@fti/domain/commands/orders/receipt-check';
 import { field, type Fields, type PayloadSchemas } from './field';
 
 const referenceField = field.name.nullable().optional();
@@ -49,7 +50,11 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
       qty: field.number,
       write_off_reason: field.note,
       surplus_qty: field.number.optional(),
+      seen_received_qty: field.number.optional(),
     }),
+    receipt_answers: field
+      .list<ReceiptAnswer>({ receipt_id: field.id, is_same_purchase: field.boolean })
+      .optional(),
   },
   create_purchase_order: purchaseOrderFields,
   send_purchase_orders: { purchase_orders: field.list(purchaseOrderFields) },

@@ -1,4 +1,6 @@
+import { DUPLICATE_ANSWERS } from '@fti/domain/commands/receipts/duplicate-check';
 import type { receiptCommands } from '@fti/domain/commands/receipts/index';
+import { ORDER_ANSWERS, type OrderAnswer } from '@fti/domain/commands/receipts/order-check';
 import { field, type PayloadSchemas } from './field';
 
 export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
@@ -20,5 +22,19 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
       issued: field.boolean.withDefault(true),
       usual_shelf_code: field.code.optional(),
     }),
+    duplicate_answer: field.oneOf(DUPLICATE_ANSWERS).optional(),
+    order_answers: field
+      .list<OrderAnswer>({
+        order_id: field.id,
+        answer: field.oneOf(ORDER_ANSWERS),
+        seen_received_qty: field.number,
+      })
+      .optional(),
+  },
+  set_receipt_vendor: { receipt_id: field.id, vendor_text: field.name.nullable() },
+  issue_receipt: {
+    receipt_id: field.id,
+    property_id: field.id,
+    lines: field.list({ receipt_line_id: field.id, qty: field.number }),
   },
 };

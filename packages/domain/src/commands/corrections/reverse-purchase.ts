@@ -1,0 +1,119 @@
+import type { CommandContext } from '../../decision/context';
+import { Rejection } from '../../decision/rejection';
+import { addQuantities, subtractQuantities } from '../../primitives/quantity';
+import { putReceipt } from '../../receipts/fingerprint';
+import { getUnlinkedLot } from '../../receipts/order-links';
+import { getUnpairedLot, pairLots, sumLots, type Lot } from '../../receipts/pair-lots';
+import type { OrderLink, ReceiptLine } from '../../rows/receipts';
+import type { RowReader } from '../../rows/row-store';
+import type { Movement, MovementDetails } from '../../rows/stock';
+import { convertQuantity } from '../../rows/unit-conversion';
+import { listIssueLines } from './correct-issue';
+import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
+import { reduceReceivedQuantity } from './reduce-received-quantity';
+
+type ReversalDetails = Pick<MovementDetails, 'note'> & { reason: string };
+
+/** What no correction or reversal has cancelled of a movement. */
+type MovementLot = Lot & { movement: Movement };
+
+export function toMovementLot(rows: RowReader, movement: Movement): MovementLot {
+  return { movement, product_id: movement.product_id, qty: getUnreversedQuantity(rows, movement) };
+}
+
+export function listLineLots(
+  rows: RowReader,
+  line: ReceiptLine,
+  type: 'receipt_scan' | 'issue',
+): MovementLot[] {
+  return line.movement_ids
+    .flatMap((id) => rows.getRow('movements', id) ?? [])
+    .filter((movement) => movement.type === type)
+    .map((movement) => toMovementLot(rows, movement))
+    .filter(({ qty }) => qty > 0);
+}
+
+function findPurchaseLine(rows: RowReader, { id, receipt_id }: Movement): ReceiptLine | undefined {
+  if (receipt_id === null) return undefined;
+  return rows.findRows('receipt_lines', { receipt_id }).find((line) => line.movement_ids.includes(id));
+}
+
+/**
+ * Returns the issues that reversing `qty` of `purchase` takes off its job, in their own units. Goods that a
+ * correction has put back in the bin are reversed first.
+ */
+export function listJobReversals(rows: RowReader, purchase: Movement, qty: number): MovementLot[] {
+  const { product_id } = purchase;
+  const line = findPurchaseLine(rows, purchase);
+  if (!line) return [];
+  const issuedLots = listLineLots(rows, line, 'issue');
+  const purchasedQuantity = sumLots(rows, listLineLots(rows, line, 'receipt_scan'), product_id);
+  const stockedQuantity = Math.max(
+    subtractQuantities(purchasedQuantity, sumLots(rows, issuedLots, product_id)),
+    0,
+  );
+  return pairLots(rows, [{ product_id, qty: subtractQuantities(qty, stockedQuantity) }], issuedLots).map(
+    (pair) => ({
+      ...pair.right,
+      qty: sumLots(rows, [pair], pair.right.product_id),
+    }),
+  );
+}
+
+/** Takes goods off a job because their purchase is reversed. Unlike a correction, that costs no score points. */
+export function reverseIssuedLots(
+  context: CommandContext,
+  lots: MovementLot[],
+  details: ReversalDetails,
+): void {
+  const { rows } = context;
+  for (const { movement, qty } of lots) {
+    const issue = movement.issue_id === null ? undefined : rows.getRow('issues', movement.issue_id);
+    if (!issue) throw new Rejection('not_found', 'That issue was not found');
+    postOppositeMovement(context, movement, qty, {
+      ...details,
+      property_id: issue.property_id,
+      isIssuedImmediately: true,
+    });
+    const isUndone = listIssueLines(rows, issue.id).every((line) => line.issuedQuantity === 0);
+    if (isUndone) rows.putRow('issues', { ...issue, undone_at: context.occurredAt });
+  }
+}
+
+/** Reopens the order lines that `line` settled, as far as it no longer has the goods. Returns the remaining links. */
+function releaseOrderLinks(context: CommandContext, line: ReceiptLine, reason: string): OrderLink[] {
+  const { product_id, qty } = getUnlinkedLot(context.rows, line);
+  const postedLinks = line.order_links.filter((link) => link.posted_by === 'receipt');
+  const pairs = pairLots(context.rows, postedLinks, [{ product_id, qty: -qty }]);
+  for (const pair of pairs) reduceReceivedQuantity(context, pair.left.order_line_id, { ...pair, reason });
+  return line.order_links
+    .map((link) => ({ ...link, ...getUnpairedLot(context.rows, link, pairs) }))
+    .filter((link) => link.qty > 0);
+}
+
+/** Cancels `qty` of a receipt's movement, with what the receipt did with those goods: their job and their order. */
+export function reversePurchase(
+  context: CommandContext,
+  purchase: Movement,
+  qty: number,
+  details: ReversalDetails,
+): void {
+  const { rows } = context;
+  const line = findPurchaseLine(rows, purchase);
+  const receipt = line && rows.getRow('receipts', line.receipt_id);
+  reverseIssuedLots(context, listJobReversals(rows, purchase, qty), details);
+  postOppositeMovement(context, purchase, qty, details);
+  if (!receipt) return;
+  const lineQuantity = convertQuantity(
+    rows,
+    qty,
+    purchase.product_id,
+    line.product_id ?? purchase.product_id,
+  );
+  const reducedLine = { ...line, qty_reversed: addQuantities(line.qty_reversed, lineQuantity) };
+  rows.putRow('receipt_lines', {
+    ...reducedLine,
+    order_links: releaseOrderLinks(context, reducedLine, details.reason),
+  });
+  putReceipt(rows, receipt);
+}

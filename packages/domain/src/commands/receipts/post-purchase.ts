@@ -1,0 +1,83 @@
+import type { CommandContext } from '../../decision/context';
+import { getOrCreateBin } from '../../ledger/bins';
+import { postMovement } from '../../ledger/post-movement';
+import { buildOrderLink } from '../../receipts/order-links';
+import { getUnpairedLot, type Lot } from '../../receipts/pair-lots';
+import { convertToStockUnits } from '../../receipts/receipt';
+import type { OrderLink, Receipt } from '../../rows/receipts';
+import { convertUnitCost } from '../../rows/unit-conversion';
+import { ensureLineProduct, recordAliases } from './line-product';
+import type { OrderPair, Purchase } from './order-check';
+
+/** The part of a purchase that is in one bin. */
+export interface BinLot extends Lot {
+  bin_id: string;
+  /** The price paid for one unit of `product_id`. */
+  unit_cost: number;
+}
+
+export interface PostedPurchase {
+  /** Where its goods are, those that a delivery added included. */
+  binLots: BinLot[];
+  movementIds: string[];
+  orderLinks: OrderLink[];
+}
+
+interface PurchaseOptions {
+  receipt: Receipt;
+  lineIndex: number;
+  /** Null puts ordered goods in the bins that they were ordered for, and others on the product's usual shelf. */
+  shelfCode: string | null;
+  isIssued: boolean;
+  orderPairs: OrderPair[];
+}
+
+/** Adds a line's goods to stock at the price paid, except those that a delivery has already added. */
+export function postPurchase(
+  context: CommandContext,
+  purchase: Purchase,
+  options: PurchaseOptions,
+): PostedPurchase {
+  const { rows } = context;
+  const { line, product_id } = purchase;
+  const { receipt, lineIndex, shelfCode } = options;
+  ensureLineProduct(context, line, product_id);
+  recordAliases(context, receipt.vendor_text, line, product_id);
+  const getShelfBinId = (): string =>
+    getOrCreateBin(context, {
+      location_id: receipt.location_id,
+      product_id,
+      code: shelfCode ?? line.usual_shelf_code,
+      isUsualShelf: shelfCode === null,
+    }).id;
+  const posted: PostedPurchase = { binLots: [], movementIds: [], orderLinks: [] };
+
+  function addLot(lot: Lot, bin_id: string, isInStock: boolean): void {
+    const unit_cost = convertUnitCost(rows, convertToStockUnits(line).unit_cost, product_id, lot.product_id);
+    posted.binLots.push({ bin_id, product_id: lot.product_id, qty: lot.qty, unit_cost });
+    if (isInStock) return;
+    const keySuffix = posted.movementIds.length === 0 ? '' : `:${posted.movementIds.length}`;
+    const movement = postMovement(context, {
+      key: `receipt:${lineIndex}${keySuffix}`,
+      type: 'receipt_scan',
+      bin_id,
+      product_id: lot.product_id,
+      qty_delta: lot.qty,
+      unit_cost,
+      receipt_id: receipt.id,
+      isIssuedImmediately: options.isIssued,
+    });
+    posted.movementIds.push(movement.id);
+  }
+
+  const pairs = options.orderPairs.filter((pair) => pair.left === purchase);
+  for (const pair of pairs) {
+    const { line: orderLine, portion } = pair.right;
+    const isDelivered = portion === 'delivered';
+    addLot(pair, isDelivered || shelfCode === null ? orderLine.bin_id : getShelfBinId(), isDelivered);
+    posted.orderLinks.push(buildOrderLink(orderLine, pair, isDelivered ? 'delivery' : 'receipt'));
+  }
+  const unorderedLot = pairs.length === 0 ? purchase : getUnpairedLot(rows, purchase, pairs);
+  if (unorderedLot.qty > 0) addLot(unorderedLot, getShelfBinId(), false);
+  return posted;
+}
