@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { deriveId } from '@fti/domain/primitives/ids';
 import { listOwnOpenRejections, listRejectedChanges } from '@fti/mobile/data/queries/rejections';
 import { undoIssue } from '@fti/mobile/data/undo-issue';
 import { undoTransfer } from '@fti/mobile/data/undo-transfer';
 import { describe, expect } from 'vitest';
+import { unassignVan } from '../support/assignments';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { buildTransfer } from '../support/movement-commands';
-import { queueResend, unassignVan } from '../support/rejections';
+import { queueResend } from '../support/rejections';
 import { createSyncedDevice } from '../support/test-device';
+
+const MIGRATION_URL = new URL('../../apps/server/migrations/0250_rejected_work.sql', import.meta.url);
 
 /** Van 1 holds 10 caps and its last stop. `device` is its technician's. */
 const test = baseTest.extend({
@@ -49,6 +53,24 @@ describe('a rejected issue that was corrected', () => {
     expect(listOpenCommands(device)).toMatchObject([
       { kind: 'issue', property_id, lines: [{ qty: 2 }, { qty: 1 }] },
     ]);
+  });
+
+  test('is linked by the migration when version 1.0.0 rejected it', async ({
+    server,
+    organization,
+    device,
+    issueId,
+  }) => {
+    await device.queueCommand(buildCapCorrection(issueId, 2));
+    await device.synchronize();
+    await server.query('update command_results set amends_client_id = null where org_id = $1', [
+      organization.id,
+    ]);
+    const migration = await readFile(MIGRATION_URL, 'utf8');
+
+    await server.query(migration.slice(migration.indexOf('update command_results')));
+
+    expect(await organization.findRows('command_results', { amends_client_id: issueId })).toHaveLength(1);
   });
 
   test('leaves no flag once it is resent', async ({ organization, device, issueId, caps }) => {

@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
+import { unassignVan } from '../support/assignments';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { takeTimestamp, test as baseTest } from '../support/counts';
 import { buildTransfer } from '../support/movement-commands';
-import { queueResend, unassignVan } from '../support/rejections';
+import { queueResend } from '../support/rejections';
 import { createSyncedDevice } from '../support/test-device';
 
 const test = baseTest.extend({

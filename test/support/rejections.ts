@@ -8,7 +8,3 @@ export async function queueResend(device, fields = {}) {
   await device.queueCommand({ ...command, client_id, replaces_client_id: command.client_id, ...fields });
   return client_id;
 }
-
-export function unassignVan({ admin, vanId }) {
-  return admin.applyCommand({ kind: 'update_location', location_id: vanId, assigned_member_ids: [] });
-}

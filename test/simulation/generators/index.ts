@@ -51,6 +51,13 @@ function generatePayload(kind, random, { snapshot, client }) {
   }
 }
 
+/** A bin that the phone has only predicted may never exist, and the part's other bins in its location then stand in. */
+function widenPredictedBin(snapshot, change) {
+  const bin = snapshot.getRow('bins', change.bin_id);
+  if (!bin || 'version' in bin) return change;
+  return { ...change, bin_id: undefined, location_id: bin.location_id, product_id: bin.product_id };
+}
+
 /** Returns a command of one of `allowedKinds` and the stock changes that its user expects, or undefined. */
 export function generateCommand({ random, auditor }, phone, allowedKinds, isOnline) {
   const getWeight = (kind) =>
@@ -65,7 +72,7 @@ export function generateCommand({ random, auditor }, phone, allowedKinds, isOnli
       const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
       return {
         command: { kind, client_id: random.nextId(), ...payload },
-        stockChanges,
+        stockChanges: stockChanges.map((change) => widenPredictedBin(phone.snapshot, change)),
         needsConnection: isOnline,
       };
     }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { addExactly, sumColumn } from './quantities';
+import { addExactly } from './quantities';
 import { checkStockChanges } from './stock-changes';
 import { sumInCurrentUnit, toCurrentUnit } from './units';
 
@@ -22,17 +22,36 @@ function checkOutcome(rows, { command, outcome, needsConnection, memberId }) {
   );
 }
 
-/** Checks that a flag was cleared only by the action that its `resolution` names. */
+/** Returns the id of the command that a correction, an undo or a count's confirmation changes. */
+function getTargetId({ issue_id, transfer_id, cycle_count_id }) {
+  return issue_id ?? transfer_id ?? cycle_count_id;
+}
+
+/** Whether other `commands` take back every line of `command`. */
+function isUndone(command, commands) {
+  const undoneIds = commands
+    .filter((other) => getTargetId(other) === command.client_id)
+    .flatMap(
+      ({ movement_ids, lines = [] }) =>
+        movement_ids ?? lines.filter(({ qty }) => qty === 0).map((line) => line.movement_id),
+    );
+  return new Set(undoneIds).size === command.lines?.length;
+}
+
+/** Checks that a flag was cleared only by the action that its `resolution` names, on the command or on its target. */
 function checkResolution(rows, { command, needsConnection }, commands) {
   const clientId = command.client_id;
   const resolution = rows.getRow('command_results', clientId)?.resolution;
   if (!resolution) return;
+  const workIds = [clientId, getTargetId(command)].filter(Boolean);
   const hasCommand = (kind) =>
-    commands.some((other) => other.kind === kind && other.rejected_client_id === clientId);
+    commands.some((other) => other.kind === kind && workIds.includes(other.rejected_client_id));
   const isRequested = {
     reported: needsConnection,
-    replaced: commands.some((other) => other.replaces_client_id === clientId),
-    discarded: hasCommand('discard_rejection'),
+    replaced: commands.some((other) => workIds.includes(other.replaces_client_id)),
+    discarded:
+      hasCommand('discard_rejection') ||
+      commands.some((other) => workIds.includes(other.client_id) && isUndone(other, commands)),
     applied_by_manager: hasCommand('apply_rejection'),
   }[resolution];
   assert.ok(isRequested, `The rejection of ${clientId} is marked ${resolution}, which nobody requested`);
@@ -83,7 +102,7 @@ function checkUndoneTransfers(rows, appliedCommands) {
     .flatMap((id) => [id, rows.getRow('movements', id).paired_movement_id]);
   for (const id of legIds) {
     const opposites = rows.findRows('movements', { reverses_movement_id: id });
-    const quantity = sumColumn([rows.getRow('movements', id), ...opposites], 'qty_delta');
+    const quantity = sumInCurrentUnit(rows, [rows.getRow('movements', id), ...opposites], 'qty_delta');
     assert.ok(quantity === 0, `Movement ${id} was undone, but ${quantity} of it remains`);
   }
 }

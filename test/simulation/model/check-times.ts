@@ -12,12 +12,26 @@ function isClockAmbiguous({ jumpTimesMs, startTimesMs }, startMs, endMs) {
   return countEvents(jumpTimesMs) * countEvents(startTimesMs) > 1;
 }
 
+/** Checks that a resent issue is dated no later than any command that it replaces. */
+function checkResendTime(rows, actions, { client_id, replaces_client_id }) {
+  const issue = rows.getRow('issues', client_id);
+  let result = issue && rows.getRow('command_results', replaces_client_id);
+  while (result?.resolution === 'replaced') {
+    assert.ok(
+      issue.occurred_at <= result.occurred_at,
+      `Issue ${client_id} is dated after ${result.id}, which it replaces`,
+    );
+    result = rows.getRow('command_results', actions.get(result.id).command.replaces_client_id);
+  }
+}
+
 /** Checks the time that the server gave each command, whatever its phone's clock said. */
 export function checkTimes(rows, actions) {
   const previousTimesMs = new Map();
   for (const { command, phone, memberId, needsConnection, trueTimeMs, lastPullTimeMs } of actions.values()) {
     const result = rows.getRow('command_results', command.client_id);
     if (!result) continue;
+    checkResendTime(rows, actions, command);
     const label = `${command.kind} ${command.client_id} of ${phone.name} is dated ${result.occurred_at}`;
     const timeMs = Date.parse(result.occurred_at);
     const outboxKey = `${phone.name} ${memberId}`;

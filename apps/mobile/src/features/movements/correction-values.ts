@@ -3,11 +3,12 @@ import {
   type CorrectIssuePayload,
 } from '@fti/domain/commands/corrections/correct-issue';
 import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
-import { formatQuantity, subtractQuantities, sumQuantities } from '@fti/domain/primitives/quantity';
+import { subtractQuantities } from '@fti/domain/primitives/quantity';
 import type { Property } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Issue } from '@fti/domain/rows/stock';
 import { listNamedIssueLines, type NamedIssueLine } from '@/data/queries/movements';
+import { describeQuantitySum } from '@/shared/stock/stock-descriptions';
 
 /** Holds only what the user changed, so a draft stays right when another phone corrects the same issue. */
 export interface CorrectionValues {
@@ -20,6 +21,7 @@ export interface CorrectionValues {
 
 export interface CorrectedLine extends NamedIssueLine {
   qty: number;
+  unit: string;
   /** Negative when `qty` is more than is still issued. */
   returnedQuantity: number;
 }
@@ -45,7 +47,8 @@ export function createCorrectionValues(rejected: CorrectIssuePayload | undefined
 export function resolveCorrection(rows: RowReader, issue: Issue, values: CorrectionValues): Correction {
   const lines = listNamedIssueLines(rows, issue.id).map((line) => {
     const qty = values.quantities[line.movement.id] ?? line.issuedQuantity;
-    return { ...line, qty, returnedQuantity: subtractQuantities(line.issuedQuantity, qty) };
+    const unit = rows.getRow('products', line.movement.product_id)?.unit ?? '';
+    return { ...line, qty, unit, returnedQuantity: subtractQuantities(line.issuedQuantity, qty) };
   });
   const jobNumber = normalizeJobNumber(values.jobNumber ?? issue.job_number);
   return {
@@ -82,7 +85,9 @@ export function summarizeCorrection({ loweredLines, newProperty, newJobNumber }:
       ? { action: `Set job number to ${newJobNumber}`, result: `Job number set to ${newJobNumber}` }
       : { action: 'Remove the job number', result: 'Job number removed' };
   }
-  const total = formatQuantity(sumQuantities(loweredLines.map((line) => line.returnedQuantity)));
+  const total = describeQuantitySum(
+    loweredLines.map(({ returnedQuantity, unit }) => ({ qty: returnedQuantity, unit })),
+  );
   if (!newProperty) return { action: `Put back ${total}`, result: `Put ${total} back in stock` };
   const { label } = newProperty;
   if (loweredLines.length === 0)

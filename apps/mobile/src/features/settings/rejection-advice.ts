@@ -53,7 +53,10 @@ function buildShortageAdvice(
     withheldLines.map(({ bin_id }) => bin_id),
   );
   if (shortLines.length === 0) {
-    const problem = { title: 'There was not enough on hand', message: 'There is now.' };
+    const problem = {
+      title: 'There was not enough on hand',
+      message: 'There is enough now, so you can send it as it is.',
+    };
     return { title, problems: [problem], resend: { label: 'Send again', command: replacement } };
   }
   const otherCount = lines.length - shortLines.length;

@@ -16,6 +16,14 @@ import { parsePastedParts } from './pasted-parts';
 const VISIBLE_ROW_COUNT = 6;
 const MAX_SHOWN_PROBLEMS = 5;
 
+function describeProblems(problems: string[]): string {
+  const hiddenCount = problems.length - MAX_SHOWN_PROBLEMS;
+  return [
+    ...problems.slice(0, MAX_SHOWN_PROBLEMS),
+    ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : []),
+  ].join('\n');
+}
+
 export function PastePartsSheet({
   supplier,
   onClose,
@@ -65,7 +73,7 @@ export function PastePartsSheet({
         <Notice
           tone="warning"
           title={`${formatCount(problems.length, 'row')} will be skipped`}
-          message={problems.slice(0, MAX_SHOWN_PROBLEMS).join('\n')}
+          message={describeProblems(problems)}
         />
       )}
       <ErrorNotice message={save.error} />

@@ -1,9 +1,10 @@
 import type { IssuePayload } from '@fti/domain/commands/stock/issue';
 import { findLocationName, type TransferPayload } from '@fti/domain/commands/transfers/transfer';
 import { formatUnitCost } from '@fti/domain/primitives/money';
-import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { joinDetails } from '@fti/domain/primitives/text';
+import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
+import { isSameUnit } from '@fti/domain/primitives/units';
 import type { Product } from '@fti/domain/rows/catalog';
 import { describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -37,4 +38,12 @@ export function listFieldEntries(
 /** Adds the time at which a resend is recorded to a form's `subtitle`. */
 export function addBackdatedTime(subtitle: string, backdatedTo: Timestamp | null): string {
   return joinDetails(subtitle, backdatedTo && `as of ${formatDateTime(backdatedTo)}`);
+}
+
+/** Returns the sum of `quantities`, or for example "2 parts" when their units differ. */
+export function describeQuantitySum(quantities: { qty: number; unit: string }[]): string {
+  const firstUnit = quantities[0]?.unit ?? '';
+  return quantities.every(({ unit }) => isSameUnit(unit, firstUnit))
+    ? formatQuantity(sumQuantities(quantities.map(({ qty }) => qty)))
+    : formatCount(quantities.length, 'part');
 }

@@ -3,15 +3,14 @@ import { findProductBins } from '@fti/domain/ledger/bins';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { addQuantities, formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
-import { formatCount } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
-import { isSameUnit } from '@fti/domain/primitives/units';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 import { convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { allocateQuantity, type BinAllocation } from './allocate-quantity';
+import { describeQuantitySum } from './stock-descriptions';
 
 /** A draft line that takes stock out of a location. */
 export interface StockLine {
@@ -114,12 +113,8 @@ export function validateStockOnHand(lines: ResolvedStockLine[]): string | undefi
   return shortLine && describeLineShortage(shortLine, lines.length);
 }
 
-/** Returns the total quantity, or for example "2 parts" when the lines' units differ. */
 export function describeTotalQuantity(lines: ResolvedStockLine[]): string {
-  const firstUnit = lines[0]?.product.unit ?? '';
-  return lines.some(({ product }) => !isSameUnit(product.unit, firstUnit))
-    ? formatCount(lines.length, 'part')
-    : formatQuantity(sumQuantities(lines.map(({ line }) => line.qty)));
+  return describeQuantitySum(lines.map(({ line, product }) => ({ qty: line.qty, unit: product.unit })));
 }
 
 /** For example "2 × 1/2 in. PEX elbow". */
