@@ -40,6 +40,15 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect([(await readBin()).quantity, variance * unit_cost]).toEqual([400, -40]);
   });
 
+  test('submits a count of 4 rolls against 5', async ({ organization, clock, changeToFeet, bin }) => {
+    await pushLate({ organization, clock, changeToFeet }, (time) => [
+      buildCount(bin, 4, time, { kind: 'submit_count' }),
+    ]);
+    expect(await organization.findRows('cycle_counts')).toMatchObject([
+      { lines: [{ counted: 4, system: 5, unit_cost: 40 }] },
+    ]);
+  });
+
   test('transfers 2 rolls to a new bin and issues 1 from there', async ({
     organization,
     clock,
@@ -204,6 +213,20 @@ describe('after the change to ft', () => {
     await device.synchronize();
     expect(questions).toMatchObject([{ qtyDelta: -100, variance: -100 }]);
     expect(await readBin()).toMatchObject({ quantity: 400, last_count_variance: 0 });
+  });
+
+  test('a count of 4 rolls that is counted again as 400 ft is not summed', async ({
+    organization,
+    clock,
+    bin,
+    changeToFeet,
+    readBin,
+  }) => {
+    await changeToFeet();
+    const count = buildCount(bin, 4, takeTimestamp(clock));
+    const { lines } = buildCount(await readBin(), 400, takeTimestamp(clock));
+    await organization.technician.applyCommand({ ...count, lines: [...count.lines, ...lines] });
+    expect((await readBin()).quantity).toBe(400);
   });
 
   test('lowering an issue of 2 rolls to 1 puts 100 ft back', async ({

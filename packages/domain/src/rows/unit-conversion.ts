@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { formatQuantity, validateQuantity } from '../primitives/quantity';
 import { isSameUnit } from '../primitives/units';
 import type { Product, UnitConversion } from './catalog';
+import { getCurrentRow } from './current-row';
 import type { BinLevels } from './product-changes';
 import type { RowReader } from './row-store';
 
@@ -93,4 +94,9 @@ export function appendUnit(rows: RowReader, productId: string, quantityText: str
   const product = getSameUnitProduct(rows, productId);
   if (!product || (!product.conversion && isSameUnit(product.unit, 'each'))) return quantityText;
   return `${quantityText} ${product.unit}`;
+}
+
+/** A change of unit also replaces the row, but keeps the SKU. */
+export function isMergedProduct(rows: RowReader, productId: string): boolean {
+  return rows.getRow('products', productId)?.sku !== getCurrentRow(rows, 'products', productId)?.sku;
 }

@@ -1,6 +1,7 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { parseDecimal } from '@fti/domain/primitives/quantity';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import { convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -24,13 +25,19 @@ export function AdjustScreen(): ReactNode {
   const location = snapshot.getRow('locations', bin?.location_id ?? locationId);
   const product = snapshot.getRow('products', bin?.product_id ?? productId);
   if (!location || !product) return <MissingScreen subject="bin" />;
+  // The part's unit may have changed since the rejected adjustment was entered.
+  const enteredProductId = snapshot.getRow('bins', rejected?.bin_id ?? '')?.product_id ?? product.id;
+  const convertedRejection = rejected && {
+    ...rejected,
+    qty_delta: convertQuantity(snapshot, rejected.qty_delta, enteredProductId, product.id),
+  };
   return (
     <AdjustForm
       location={location}
       product={product}
       bin={bin}
       createInitialValues={(savedValues) =>
-        createAdjustValues(savedValues, rejected, parseDecimal(params.found ?? ''))
+        createAdjustValues(savedValues, convertedRejection, parseDecimal(params.found ?? ''))
       }
       rejected={rejected}
     />

@@ -1,7 +1,9 @@
-import { getCurrentBin } from '@fti/domain/ledger/bin-links';
+import { getCurrentBin, getLedgerBin } from '@fti/domain/ledger/bin-links';
 import { addQuantities } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import { convertQuantity } from '@fti/domain/rows/unit-conversion';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
@@ -61,6 +63,12 @@ function ReviewHeader({ form, lines, onRevise }: ReviewCausesProps): ReactNode {
   );
 }
 
+/** Returns what the books hold now, in the unit of `binId`, which may have been replaced. */
+function calculateCurrentQuantity(rows: RowReader, binId: string): number {
+  const { quantity, product_id } = getCurrentBin(rows, binId);
+  return convertQuantity(rows, quantity, product_id, getLedgerBin(rows, binId).product_id);
+}
+
 export function ReviewStep({ form }: { form: CountForm }): ReactNode {
   const { location, values, setValue, submittedCount, confirm } = form;
   const { clock } = useClient().replica;
@@ -116,7 +124,7 @@ export function ReviewStep({ form }: { form: CountForm }): ReactNode {
         <QuantitySheet
           title={`Recount ${recountLine.productName}`}
           value={Math.max(
-            addQuantities(getCurrentBin(snapshot, recountLine.binId).quantity, recountLine.variance),
+            addQuantities(calculateCurrentQuantity(snapshot, recountLine.binId), recountLine.variance),
             0,
           )}
           allowsZero

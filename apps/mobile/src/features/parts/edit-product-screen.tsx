@@ -1,7 +1,8 @@
-import { describeMerge, isMergedProduct } from '@fti/domain/commands/catalog/product-guards';
+import { describeMerge } from '@fti/domain/commands/catalog/product-guards';
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import { isMergedProduct } from '@fti/domain/rows/unit-conversion';
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';

@@ -1,7 +1,9 @@
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { subtractQuantities } from '@fti/domain/primitives/quantity';
+import { convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -20,7 +22,13 @@ export function ShortageNotice({
   resolvedLine: ResolvedStockLine;
 }): ReactNode {
   const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${product.id}`;
-  const foundQuantity = subtractQuantities(line.qty, onHand);
+  const missingQuantity = subtractQuantities(line.qty, onHand);
+  const foundQuantity = convertQuantity(
+    useSnapshot(),
+    missingQuantity,
+    product.id,
+    bin?.product_id ?? product.id,
+  );
   return (
     <Notice
       tone="danger"

@@ -8,7 +8,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
-import { convertQuantity } from '@fti/domain/rows/unit-conversion';
+import { convertQuantity, getSameUnitProduct } from '@fti/domain/rows/unit-conversion';
 import { allocateQuantity, type BinAllocation } from './allocate-quantity';
 import { describeQuantitySum } from './stock-descriptions';
 
@@ -22,6 +22,7 @@ export interface StockLine {
 
 export interface ResolvedStockLine {
   line: StockLine;
+  /** Has the unit of `line` and `onHand`. If that has changed since, `bins` and `allocations` are in the new one. */
   product: Product;
   /** The product's active bins in the location. */
   bins: Bin[];
@@ -85,18 +86,25 @@ export function resolveStockLines(
   backdatedTo: Timestamp | null = null,
 ): ResolvedStockLine[] {
   return lines.flatMap((line) => {
-    const product = getCurrentRow(rows, 'products', line.productId);
-    if (!product) return [];
-    const bins = findProductBins(rows, locationId, product.id).filter(({ archived }) => !archived);
+    const product = getSameUnitProduct(rows, line.productId);
+    const currentId = getCurrentRow(rows, 'products', line.productId)?.id;
+    if (!product || !currentId) return [];
+    const qty = convertQuantity(rows, line.qty, product.id, currentId);
+    const bins = findProductBins(rows, locationId, currentId).filter(({ archived }) => !archived);
     const chosenBin = bins.find(({ id }) => id === line.binId);
-    const allocations = allocateQuantity(rows, { bins, chosenBin, qty: line.qty, backdatedTo });
+    const allocations = allocateQuantity(rows, { bins, chosenBin, qty, backdatedTo });
     return {
       line,
       product,
       bins,
       bin: allocations?.[0]?.bin ?? chosenBin ?? bins[0],
       allocations: allocations ?? [],
-      onHand: sumQuantities(bins.map(({ quantity }) => quantity)),
+      onHand: convertQuantity(
+        rows,
+        sumQuantities(bins.map(({ quantity }) => quantity)),
+        currentId,
+        product.id,
+      ),
       isShort: allocations === undefined,
     };
   });

@@ -2,14 +2,8 @@ import type { CommandContext } from '../../decision/context';
 import { requireProduct } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import type { Product } from '../../rows/catalog';
-import { getCurrentRow } from '../../rows/current-row';
 import type { RowReader } from '../../rows/row-store';
-import { getSameUnitProduct } from '../../rows/unit-conversion';
-
-/** A change of unit also replaces the row, but keeps the SKU. */
-export function isMergedProduct(rows: RowReader, productId: string): boolean {
-  return rows.getRow('products', productId)?.sku !== getCurrentRow(rows, 'products', productId)?.sku;
-}
+import { getSameUnitProduct, isMergedProduct } from '../../rows/unit-conversion';
 
 /** Like `requireProduct`, but rejects after a merge, because an edit was not meant for the product that was kept. */
 export function requireUnmergedProduct(context: CommandContext, productId: string): Product {

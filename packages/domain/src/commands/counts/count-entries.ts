@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import {
   mapLines,
+  requireBin,
   requireDistinctLines,
   requireLocation,
   requireQuantity,
@@ -16,6 +17,7 @@ import { compareTimestamps } from '../../primitives/time';
 import type { CountEntry, CountReference, CycleCount, RecordedEntry } from '../../rows/counts';
 import { describeLocation } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
+import { convertQuantity, convertUnitCost } from '../../rows/unit-conversion';
 
 export interface CountEntriesPayload {
   location_id: string;
@@ -51,8 +53,14 @@ export function buildCycleCount(
       throw new Rejection('location_unavailable', `A counted bin is not in ${location.name}`);
     }
     const entry = { bin_id, counted, counted_at: correctDeviceTime(context, counted_at) };
-    const { bookQuantity, unitCost } = evaluateCount(context.rows, entry);
-    return { ...entry, system: bookQuantity, unit_cost: unitCost };
+    const { bin, bookQuantity, unitCost } = evaluateCount(context.rows, entry);
+    // An entry stays in the unit in which it was counted.
+    const { product_id } = requireBin(context, bin_id);
+    return {
+      ...entry,
+      system: convertQuantity(context.rows, bookQuantity, bin.product_id, product_id),
+      unit_cost: convertUnitCost(context.rows, unitCost, bin.product_id, product_id),
+    };
   });
   const [startedAt = context.occurredAt] = lines.map((line) => line.counted_at).sort(compareTimestamps);
   return {
