@@ -19,6 +19,7 @@ export function buildProduct(fields: ProductFields): Product {
     sku: fields.id,
     barcode: null,
     extra_barcodes: [],
+    technician_barcodes: [],
     unit: DEFAULT_UNIT,
     unit_cost: 0,
     cost_changed_at: null,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
 import { encodeShelfLabel } from '@fti/domain/codes/shelf-label';
 import { MAX_BARCODES_PER_PRODUCT } from '@fti/domain/commands/barcodes/link-barcode';
@@ -13,6 +14,10 @@ const test = baseTest.extend({
 
 function buildLink(product_id, barcode, pack_quantity = 1) {
   return { kind: 'link_barcode', product_id, barcode, pack_quantity };
+}
+
+function buildUnlink(product_id, barcode) {
+  return { kind: 'unlink_barcode', product_id, barcode };
 }
 
 test('a link made offline scans at once', async ({ organization, productId }) => {
@@ -66,15 +71,77 @@ test('a link past the limit is rejected', async ({ organization, productId }) =>
   expect(results.slice(-2).map(({ status }) => status)).toEqual(['applied', 'rejected']);
 });
 
-test('a technician cannot unlink', async ({ organization, productId }) => {
-  const result = await organization.technician.pushCommand({
-    kind: 'unlink_barcode',
-    product_id: productId,
-    barcode: UPC,
-  });
+test.for([
+  ['a manager', UPC],
+  ['a colleague', 'BOX'],
+])(
+  'linking it again does not let a technician unlink the barcode of %s',
+  async ([, barcode], { organization, productId }) => {
+    await organization.otherTechnician.applyCommand(buildLink(productId, 'BOX'));
+    await organization.technician.applyCommand(buildLink(productId, barcode));
 
-  expect(result).toMatchObject({ status: 'rejected', reason: 'Only a manager can do this' });
+    const result = await organization.technician.pushCommand(buildUnlink(productId, barcode));
+
+    expect(result).toMatchObject({
+      status: 'rejected',
+      reason: 'Only a manager can unlink a barcode that someone else added',
+    });
+  },
+);
+
+test("a technician unlinks another part's barcode that they linked", async ({ organization, productId }) => {
+  const wrongProductId = await organization.createProduct();
+  await organization.technician.applyCommand(buildLink(wrongProductId, UPC));
+  const device = await createSyncedDevice(organization.technician);
+
+  await device.queueCommand(buildUnlink(wrongProductId, UPC));
+  await device.synchronize();
+
+  expect(findCodeMatches(device.snapshot, UPC)).toMatchObject([{ product: { id: productId } }]);
 });
+
+test('a technician unlinks the barcode of a part that they created', async ({ organization }) => {
+  const product_id = randomUUID();
+  const fields = { product_id, name: 'Wax ring', barcode: UPC, unit_cost: 0, off_catalog: true };
+  await organization.technician.applyCommand({ kind: 'create_product', ...fields });
+
+  await organization.technician.applyCommand(buildUnlink(product_id, UPC));
+
+  expect((await organization.getRow('products', product_id)).barcode).toBeNull();
+});
+
+test('an unlink that a manager has already made is not rejected', async ({ organization, productId }) => {
+  await organization.technician.applyCommand(buildLink(productId, 'BOX'));
+  await organization.manager.applyCommand(buildUnlink(productId, 'BOX'));
+
+  const result = await organization.technician.pushCommand(buildUnlink(productId, 'BOX'));
+
+  expect(result.status).toBe('applied');
+});
+
+test.for([
+  ['follows a barcode that the merge moved', 'BOX', 'applied'],
+  ["leaves the kept part's own barcode", UPC, 'rejected'],
+])(
+  "after a merge, a technician's unlink %s",
+  async ([, barcode, expectedStatus], { organization, productId }) => {
+    const duplicate_product_id = await organization.createProduct();
+    await organization.technician.applyCommand(buildLink(duplicate_product_id, barcode));
+    await organization.manager.applyCommand({
+      kind: 'merge_products',
+      duplicate_product_id,
+      product_id: productId,
+    });
+
+    const result = await organization.technician.pushCommand(buildUnlink(duplicate_product_id, barcode));
+
+    expect(result.status).toBe(expectedStatus);
+    expect(await organization.getRow('products', productId)).toMatchObject({
+      barcode: UPC,
+      extra_barcodes: [],
+    });
+  },
+);
 
 test('a manager unlinks one code and the others stay', async ({ organization, productId }) => {
   await organization.technician.applyCommand(buildLink(productId, 'BOX', 25));

@@ -2,9 +2,10 @@ import type { ExtraBarcode, Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import { convertQuantity } from '../rows/unit-conversion';
-import { extractItemCode, GROUPED_DIGITS_PATTERN, normalizeBarcode } from './barcode';
+import { extractItemCode, GROUPED_DIGITS_PATTERN, hasGtin, normalizeBarcode } from './barcode';
 
 const UPC_E_LENGTH = 8;
+const SYMBOLOGY_IDENTIFIER_LENGTH = 3;
 
 export interface Catalog extends RowReader {
   listRows(table: 'products'): readonly Product[];
@@ -26,8 +27,10 @@ export function createBarcodeMatcher(code: string): (barcode: string) => boolean
   const key = normalizeBarcode(code);
   const significantText = key.replace(/^0+/, '');
   const checkDigit = key.slice(-1);
+  // A GTIN may be inside a GS1 code of any length.
+  const maxLength = hasGtin(code) ? Infinity : key.length + SYMBOLOGY_IDENTIFIER_LENGTH;
   return (barcode) =>
-    (barcode.toUpperCase().includes(significantText) ||
+    ((barcode.length <= maxLength && barcode.toUpperCase().includes(significantText)) ||
       (barcode.endsWith(checkDigit) &&
         (barcode.length === UPC_E_LENGTH || GROUPED_DIGITS_PATTERN.test(barcode)))) &&
     normalizeBarcode(barcode) === key;

@@ -8,7 +8,7 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   bins: { count_variances: [], archived_with_product: null },
   command_results: { amends_client_id: null, original_occurred_at: null, reduced_at: null },
   order_lines: { unit_cost: null, basis: null },
-  products: { distinct_from_ids: [], conversion: null },
+  products: { distinct_from_ids: [], conversion: null, technician_barcodes: [] },
   properties: { distinct_from_ids: [] },
   receipt_lines: { order_links: [], movement_ids: [], qty_reversed: 0 },
   receipts: { photo_digest: null, purchase_date: null, duplicate_of: null, separate_ids: [], flags: [] },

@@ -18,6 +18,8 @@ export interface Product {
   name: string;
   barcode: string | null;
   extra_barcodes: ExtraBarcode[];
+  /** The barcodes that technicians added. Each may unlink their own. */
+  technician_barcodes: { barcode: string; member_id: string }[];
   unit: string;
   /** 0 means unpriced. */
   unit_cost: number;

@@ -13,6 +13,8 @@ const SHORTEST_ADDRESS_WORDS: ReadonlyMap<string, string> = new Map([
   ...UNIT_DESIGNATORS.map((word) => [word, ''] as const),
 ]);
 const COMPANY_WORD_PATTERN = /^\s*the\s|\sand\s|&|[\s,](?:co|company|corp|inc|llc|ltd)\b/g;
+/** Room for the words that a key leaves out, such as "Apartment" or "The ... Company, Inc." */
+const MAX_OMITTED_WORD_LENGTH = 20;
 
 export interface Duplicate<Row> {
   row: Row;
@@ -22,9 +24,11 @@ export interface Duplicate<Row> {
 
 /** Ignores case, accents, spacing and punctuation, except between digits, where "1-12" must differ from "11-2". */
 export function normalizeName(name: string): string {
-  return foldText(name)
+  const text = foldText(name)
     .replace(/(\d)[\s-]+(?=\d)/g, '$1+')
-    .replace(/[\s#()_-]|[.,](?!\d)/g, '');
+    .replace(/[\t\r\n#()_-]|[.,](?!\d)/g, '');
+  // On Hermes, this is several times faster than a replacement for each space.
+  return text.split(' ').join('');
 }
 
 /** Like `normalizeName`, and "Apt 4B, Alder Ct" equals "#4B Alder Court". */
@@ -39,7 +43,7 @@ function normalizeCompanyName(name: string): string {
 
 /**
  * Returns a predicate for the texts that equal `text` under `normalize`. A blank `text` equals none. It runs over a
- * whole table for each keystroke, so it normalizes only the texts that have the same digits and letters.
+ * whole table for each keystroke, so it first compares lengths, digits and letters.
  */
 function createTextMatcher(
   text: string,
@@ -52,6 +56,7 @@ function createTextMatcher(
   );
   const letters = Array.from(new Set(key.match(/[a-z]/g)));
   return (candidate) => {
+    if (candidate.length > 2 * key.length + MAX_OMITTED_WORD_LENGTH) return false;
     const foldedText = foldText(candidate);
     return (
       digitPattern.test(foldedText) &&

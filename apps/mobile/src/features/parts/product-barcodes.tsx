@@ -1,5 +1,6 @@
 import { extractItemCode } from '@fti/domain/codes/barcode';
 import { listBarcodes } from '@fti/domain/codes/barcode-lookup';
+import { canUnlinkBarcode } from '@fti/domain/commands/barcodes/unlink-barcode';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import type { Product } from '@fti/domain/rows/catalog';
 import { router } from 'expo-router';
@@ -69,9 +70,9 @@ function UnlinkBarcodeSheet({
   );
 }
 
-/** Every barcode of a product, with its pack quantity. Anyone can add one, and a manager can unlink one. */
+/** Every barcode of a product, with its pack quantity. Anyone can add one. */
 export function ProductBarcodes({ product }: { product: Product }): ReactNode {
-  const isManager = useSnapshot().actor.role === 'manager';
+  const { actor } = useSnapshot();
   const [isAdding, setIsAdding] = useState(false);
   const [barcodeToUnlink, setBarcodeToUnlink] = useState<string>();
   return (
@@ -87,7 +88,7 @@ export function ProductBarcodes({ product }: { product: Product }): ReactNode {
                 : `One scan counts as ${formatQuantity(pack_quantity)} ${product.unit}`
             }
             trailing={
-              isManager && (
+              canUnlinkBarcode(actor, product, barcode) && (
                 <IconButton
                   label={`Unlink ${barcode}`}
                   icon={Unlink}

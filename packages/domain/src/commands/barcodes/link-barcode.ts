@@ -1,4 +1,4 @@
-import { extractItemCode } from '../../codes/barcode';
+import { cleanBarcode } from '../../codes/barcode';
 import { createBarcodeMatcher, listBarcodes } from '../../codes/barcode-lookup';
 import { parseShelfLabel } from '../../codes/shelf-label';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
@@ -8,6 +8,8 @@ import { Rejection } from '../../decision/rejection';
 import { formatQuantity } from '../../primitives/quantity';
 import type { ExtraBarcode } from '../../rows/catalog';
 import { describeProduct } from '../../rows/descriptions';
+import { toTechnicianBarcodes } from '../catalog/create-product';
+import { canUnlinkBarcode } from './unlink-barcode';
 
 export const MAX_BARCODES_PER_PRODUCT = 50;
 
@@ -22,7 +24,7 @@ export const linkBarcode: CommandDefinition<LinkBarcodePayload> = {
 
   decide(command, context) {
     const product = requireProduct(context, command.product_id);
-    const barcode = requireText(extractItemCode(command.barcode), 'Enter a barcode');
+    const barcode = requireText(cleanBarcode(command.barcode), 'Enter a barcode');
     requireQuantity(command.pack_quantity, 'positive');
     const pack_quantity = requireConvertedQuantity(
       context.rows,
@@ -39,22 +41,26 @@ export const linkBarcode: CommandDefinition<LinkBarcodePayload> = {
     if (existingLink?.pack_quantity === pack_quantity) return;
     if (existingLink) {
       const quantityText = formatQuantity(existingLink.pack_quantity);
-      throw new Rejection(
-        'conflict',
-        `That barcode already counts as ${quantityText}. A manager can unlink it.`,
-      );
+      const advice = canUnlinkBarcode(context.actor, product, barcode)
+        ? 'Unlink it first'
+        : 'A manager can unlink it';
+      throw new Rejection('conflict', `That barcode already counts as ${quantityText}. ${advice}.`);
     }
     if (barcodes.length >= MAX_BARCODES_PER_PRODUCT) {
       throw new Rejection('invalid', `A part can have at most ${MAX_BARCODES_PER_PRODUCT} barcodes`);
     }
 
     const isMainBarcode = product.barcode === null && pack_quantity === 1;
-    context.rows.putRow(
-      'products',
-      isMainBarcode
-        ? { ...product, barcode }
-        : { ...product, extra_barcodes: [...product.extra_barcodes, { barcode, pack_quantity }] },
-    );
+    context.rows.putRow('products', {
+      ...product,
+      ...(isMainBarcode
+        ? { barcode }
+        : { extra_barcodes: [...product.extra_barcodes, { barcode, pack_quantity }] }),
+      // A barcode that was removed by an edit of the product has left its entry behind.
+      technician_barcodes: product.technician_barcodes
+        .filter((link) => !matchesBarcode(link.barcode))
+        .concat(toTechnicianBarcodes(context.actor, barcode)),
+    });
   },
 
   describe: (command, rows) =>

@@ -1,8 +1,10 @@
+import type { Actor } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess, requireText, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { validateUnitCost } from '../../primitives/money';
 import { trimToNull } from '../../primitives/text';
+import type { Product } from '../../rows/catalog';
 import type { RowReader } from '../../rows/row-store';
 
 export const DEFAULT_UNIT = 'each';
@@ -35,6 +37,11 @@ export function requireUnusedSku(rows: RowReader, sku: string): void {
   if (owner) throw new Rejection('conflict', `SKU ${sku} already belongs to ${owner.name}`);
 }
 
+/** Returns what `technician_barcodes` gains when `actor` adds `barcode`. */
+export function toTechnicianBarcodes(actor: Actor, barcode: string | null): Product['technician_barcodes'] {
+  return actor.role === 'manager' || barcode === null ? [] : [{ barcode, member_id: actor.memberId }];
+}
+
 export const createProduct: CommandDefinition<CreateProductPayload> = {
   access: 'member',
   needsConnection: false,
@@ -42,6 +49,7 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
   decide(command, context) {
     const { rows } = context;
     const sku = trimToNull(command.sku);
+    const barcode = trimToNull(command.barcode);
     if (!command.off_catalog || sku !== null) requireAccess(context, 'manager');
     const name = requireText(command.name, 'Enter a name for the part');
     requireValid(validateUnitCost(command.unit_cost));
@@ -52,8 +60,9 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
       id: command.product_id,
       sku: sku ?? generateSku(rows, command.product_id, command.off_catalog ? 'OC' : 'P'),
       name,
-      barcode: trimToNull(command.barcode),
+      barcode,
       extra_barcodes: [],
+      technician_barcodes: toTechnicianBarcodes(context.actor, barcode),
       unit: trimToNull(command.unit) ?? DEFAULT_UNIT,
       unit_cost: command.unit_cost,
       cost_changed_at: null,

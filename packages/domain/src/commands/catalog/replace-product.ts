@@ -12,8 +12,9 @@ import { replaceBin } from '../bins/replace-bin';
 /** Gives `replacement` the barcodes of `product` that it lacks. A roll's barcode then stands for 100 ft. */
 function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product): void {
   const knownKeys = new Set(listBarcodes(replacement).map(({ barcode }) => normalizeBarcode(barcode)));
+  const isKnown = ({ barcode }: { barcode: string }): boolean => knownKeys.has(normalizeBarcode(barcode));
   const links = listBarcodes(product)
-    .filter(({ barcode }) => !knownKeys.has(normalizeBarcode(barcode)))
+    .filter((link) => !isKnown(link))
     .map(({ barcode, pack_quantity }) => ({
       barcode,
       pack_quantity: requireConvertedQuantity(
@@ -29,6 +30,10 @@ function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product):
     ...replacement,
     barcode: mainLink?.barcode ?? replacement.barcode,
     extra_barcodes: [...replacement.extra_barcodes, ...links.filter((link) => link !== mainLink)],
+    technician_barcodes: [
+      ...replacement.technician_barcodes.filter(isKnown),
+      ...product.technician_barcodes.filter((link) => !isKnown(link)),
+    ],
   });
 }
 

@@ -1,0 +1,1 @@
+alter table products add column technician_barcodes jsonb not null default '[]';
