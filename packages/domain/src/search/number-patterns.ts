@@ -4,7 +4,7 @@ import { NUMBER_WORDS } from './trade-terms';
 // Regular expression sources for the spellings that `tokenizeText` reads as one number.
 const MIXED_NUMBER_SEPARATOR = '(?: ?- ?| +)';
 /** The whole number of "1-1/2" or "1 1/2", but not the gauge of "#8 1/2" or the schedule of "sch 40 1/2". */
-const WHOLE_PART = `[^#.\\d/](?:\\d+-|[1-3]?\\d${MIXED_NUMBER_SEPARATOR})`;
+const WHOLE_PART = `(?:^|[^#.\\d/])(?:\\d+-|[1-3]?\\d${MIXED_NUMBER_SEPARATOR})`;
 /** A digit or a decimal point. The period in "no.4" is not one. */
 const NUMERIC_CHARACTER = '(?:\\d|[^a-wyz]\\.)';
 const OTHER_NUMBER_WORDS: ReadonlyMap<string, string> = new Map([

@@ -25,8 +25,9 @@ function escapeSource(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
+/** A mixed number such as "1 1/2" is one word. */
 function splitWords(query: string): string[] {
-  return query.split(/\s+/).slice(0, MAX_QUERY_TERMS);
+  return (query.match(/(?:\d[ -]+(?=\d+\/)|\S)+/g) ?? []).slice(0, MAX_QUERY_TERMS);
 }
 
 /** Matches a word that starts with one of `prefixes`, or is one of `wholeWords` in the singular or plural. */
@@ -111,5 +112,7 @@ export function buildFragmentPatterns(query: string): RegExp[] {
 
 /** Matches `query` inside a SKU or barcode, ignoring what `compactCode` removes. */
 export function buildCodePattern(query: string): RegExp {
-  return new RegExp(Array.from(compactCode(query), escapeSource).join('[ _-]*'));
+  const source = Array.from(compactCode(query), escapeSource).join('[ _-]*');
+  // "1/2" is not in the SKU "EL-1-1/2".
+  return new RegExp(/^\d+\//.test(query) ? anchorNumberStart(source) : source);
 }

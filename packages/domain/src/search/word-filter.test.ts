@@ -114,6 +114,12 @@ describe('codes', () => {
   });
 });
 
+test('a size does not match a larger one inside a SKU', () => {
+  const filter = new WordFilter(['EL-1/2', 'EL-1-1/2', '1-1/2-EL'], (sku) => ({ text: '', skus: [sku] }));
+
+  expect(filter.filterItems('1/2')).toEqual(['EL-1/2']);
+});
+
 test('any text is found by itself', () => {
   const texts = fc.oneof(
     fc.string(),

@@ -1,3 +1,4 @@
+import { cleanBarcode, isBarcodeLike } from '@fti/domain/codes/barcode';
 import type { CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import { parseShelfLabel } from '@fti/domain/codes/shelf-label';
 import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
@@ -172,8 +173,7 @@ export function ProductResults({
       />
       {isCreating && (
         <NewProductSheet
-          initialName={unknownBarcode === undefined ? query : ''}
-          initialBarcode={unknownBarcode}
+          {...(isBarcodeLike(query) ? { initialBarcode: cleanBarcode(query) } : { initialName: query })}
           onCreate={selectNewProduct}
           onClose={() => setIsCreating(false)}
         />

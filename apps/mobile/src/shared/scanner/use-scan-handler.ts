@@ -1,4 +1,4 @@
-import { extractItemCode } from '@fti/domain/codes/barcode';
+import { cleanBarcode } from '@fti/domain/codes/barcode';
 import { findCodeMatches, type CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import { parseShelfLabel, type ShelfLabel } from '@fti/domain/codes/shelf-label';
 import { addQuantities } from '@fti/domain/primitives/quantity';
@@ -75,7 +75,7 @@ export function useScanHandler({ onProduct, onShelf }: ScanCallbacks): ScanHandl
     const matches = findCodeMatches(snapshot.getValue(), code);
     if (matches.length === 1 && matches[0]) return acceptMatch(matches[0]);
     signalScan('unresolved');
-    setUnresolvedScan((openScan) => openScan ?? { code: extractItemCode(code), matches });
+    setUnresolvedScan((openScan) => openScan ?? { code: cleanBarcode(code), matches });
   }
 
   function identifyCode(code: string): string | undefined {
