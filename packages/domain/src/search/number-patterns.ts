@@ -69,7 +69,8 @@ export function listNumberWords(term: string): string[] {
   return [...NUMBER_WORDS, ...OTHER_NUMBER_WORDS].flatMap(([word, number]) => (number === term ? word : []));
 }
 
-/** Matches `source`, which starts with a digit, only where a number starts. */
-export function anchorNumberStart(source: string): string {
-  return excludePrefix(source, [NUMERIC_CHARACTER, '\\d/', ...(source.includes('/') ? [WHOLE_PART] : [])]);
+/** `source` matches `text`. If that starts with a number, the result does not match inside a larger one. */
+export function anchorNumberStart(source: string, text: string): string {
+  if (!/^\d/.test(text)) return source;
+  return excludePrefix(source, [NUMERIC_CHARACTER, '\\d/', ...(/^\d+\//.test(text) ? [WHOLE_PART] : [])]);
 }

@@ -106,13 +106,13 @@ export function buildTermPatterns(
 /** Returns a pattern for each word of `query` as it is typed: inside any word, or at the start of any number. */
 export function buildFragmentPatterns(query: string): RegExp[] {
   return splitWords(query)
-    .map((word) => escapeSource(word.replace(/^#(?=.)/, '')))
-    .map((source) => new RegExp(/^\d/.test(source) ? anchorNumberStart(source) : source));
+    .map((word) => word.replace(/^#(?=.)/, ''))
+    .map((word) => new RegExp(anchorNumberStart(escapeSource(word), word)));
 }
 
 /** Matches `query` inside a SKU or barcode, ignoring what `compactCode` removes. */
 export function buildCodePattern(query: string): RegExp {
   const source = Array.from(compactCode(query), escapeSource).join('[ _-]*');
   // "1/2" is not in the SKU "EL-1-1/2".
-  return new RegExp(/^\d+\//.test(query) ? anchorNumberStart(source) : source);
+  return new RegExp(/^\d+\//.test(query) ? anchorNumberStart(source, query) : source);
 }

@@ -135,7 +135,10 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   }),
   duplicate_property: ({ rows, recordId, mergeIntoId }) => ({
     title: 'Likely duplicate property',
-    subtitle: describeProperty(rows, recordId),
+    subtitle: joinDetails(
+      describeProperty(rows, recordId),
+      rows.getRow('properties', recordId)?.address_text,
+    ),
     href: `/properties/${recordId}?merge_into=${mergeIntoId}`,
   }),
 };
@@ -145,7 +148,7 @@ const GROUP_TEXTS: Partial<Record<AttentionKind, { titleSuffix: string; subtitle
   flagged_receipts: { titleSuffix: 'purchases may be recorded twice', subtitle: 'Both records added stock' },
   unsynced_van: { titleSuffix: 'vans have not synced', subtitle: `No sync in ${UNSYNCED_AFTER_DAYS} days` },
   uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No full count in ${SCORE_WINDOW_DAYS} days` },
-  duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode or name' },
+  duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode, SKU or name' },
   duplicate_property: { titleSuffix: 'likely duplicate properties', subtitle: 'Same label and address' },
 };
 
