@@ -1,6 +1,8 @@
-import { expect } from 'vitest';
-import { buildAdjust, buildCount } from '../support/commands';
+import { describe, expect } from 'vitest';
+import { updateMember } from '../support/accounts';
+import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
+import { readFleetActivity } from '../support/fleet';
 import { applyMovement, createIssuedBin } from '../support/movement-commands';
 import { createTestOrganization } from '../support/test-organization';
 
@@ -71,4 +73,56 @@ test('a technician cannot read the review of their own adjustment', async ({ org
 test("a manager cannot review another organization's adjustment", async ({ server, adjustment }) => {
   const { manager } = await createTestOrganization(server);
   expect((await manager.pushCommand(buildReview(adjustment))).reason).toBe('That movement was not found');
+});
+
+describe("a manager's own loss of $780", () => {
+  const OTHER_MANAGER_MESSAGE = 'Another manager must review this';
+
+  async function createOwnLoss(organization) {
+    const bin = await organization.createBin({ unit_cost: 390 });
+    return applyMovement(organization, bin, buildAdjust(bin, -2), organization.admin);
+  }
+
+  test('stays on the attention list when they try to review it', async ({ organization }) => {
+    const { reason } = await organization.admin.pushCommand(buildReview(await createOwnLoss(organization)));
+
+    expect(reason).toBe(OTHER_MANAGER_MESSAGE);
+    expect((await readFleetActivity(organization)).findings).toMatchObject([
+      { kind: 'large_adjustments', value: 780 },
+    ]);
+  });
+
+  test('leaves the attention list when another manager reviews it', async ({ organization }) => {
+    await organization.manager.applyCommand(buildReview(await createOwnLoss(organization)));
+
+    expect((await readFleetActivity(organization)).findings).toEqual([]);
+  });
+
+  test.for([{ active: false }, { role: 'technician' }])(
+    'is theirs to review once the other manager becomes %j',
+    async (changes, { organization }) => {
+      const review = buildReview(await createOwnLoss(organization));
+      await updateMember(organization.admin, organization.manager, changes);
+
+      expect(await organization.admin.pushCommand(review)).toMatchObject({ status: 'applied' });
+    },
+  );
+
+  test("in a count cannot be reviewed through the offset of a technician's late issue", async ({
+    organization,
+    clock,
+  }) => {
+    const { admin, technician } = organization;
+    const bin = await organization.createBin({ unit_cost: 390 });
+    clock.advanceTime({ minutes: 1 });
+    const occurred_at = clock.now().toISOString();
+    clock.advanceTime({ minutes: 1 });
+    await admin.applyCommand(buildCount(bin, 2, clock.now().toISOString()));
+    await technician.applyCommand(buildIssue(bin, 1, { occurred_at }));
+    const movements = await organization.findRows('movements', { type: 'count_adjust' });
+
+    const results = await admin.pushCommands(movements.map((movement) => buildReview(movement)));
+
+    expect(results.map(({ reason }) => reason)).toEqual([OTHER_MANAGER_MESSAGE, OTHER_MANAGER_MESSAGE]);
+  });
 });

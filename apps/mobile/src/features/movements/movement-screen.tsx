@@ -102,7 +102,7 @@ function renderActions(rows: RowReader, { movement, issue }: MovementEntry, isMa
   return (
     <Row>
       {canReverse && <ReverseButton movement={movement} isSecondary={canReview} />}
-      {canReview && <ReviewButton movementId={movement.id} />}
+      {canReview && <ReviewButton rows={rows} movement={movement} />}
     </Row>
   );
 }
@@ -118,7 +118,6 @@ function MovementDetail({
 }): ReactNode {
   const isManager = useSnapshot().actor.role === 'manager';
   const entry = toMovementEntry(rows, movement);
-  const review = rows.getRow('movement_reviews', movement.id);
   return (
     <DetailFrame
       isPane={isPane}
@@ -127,7 +126,7 @@ function MovementDetail({
       footer={renderActions(rows, entry, isManager)}
     >
       <ScrollColumn>
-        {review && <ReviewNotice review={review} />}
+        <ReviewNotice rows={rows} movement={movement} />
         <MovementSummary rows={rows} entry={entry} />
         <RecordFacts record={movement} jobNumber={entry.issue?.job_number} isSynced={movement.synced} />
         <RelatedMovements rows={rows} movement={movement} />

@@ -1,8 +1,13 @@
-import { MISSING_REVIEW_NOTE_MESSAGE } from '@fti/domain/commands/reviews/review-movement';
+import {
+  getAdjusterId,
+  MISSING_REVIEW_NOTE_MESSAGE,
+  validateReviewer,
+} from '@fti/domain/commands/reviews/review-movement';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { trimToNull } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
-import type { MovementReview } from '@fti/domain/rows/stock';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
@@ -51,7 +56,6 @@ function ReviewSheet({ movementId, onClose }: { movementId: string; onClose: () 
         hint="Only managers see this. It changes neither the stock nor the score."
         value={values.note}
         onChangeText={(note) => setValue('note', note)}
-        onSubmitEditing={() => submit.run()}
         maxLength={LIMITS.noteLength}
         autoFocus
       />
@@ -60,27 +64,38 @@ function ReviewSheet({ movementId, onClose }: { movementId: string; onClose: () 
   );
 }
 
-export function ReviewButton({ movementId }: { movementId: string }): ReactNode {
+interface ReviewProps {
+  rows: RowReader;
+  movement: Movement;
+}
+
+export function ReviewButton({ rows, movement }: ReviewProps): ReactNode {
+  const { actor } = useSnapshot();
+  const offlineReason = useIsOffline() ? 'Reviewing needs a connection' : undefined;
   const [isReviewing, setIsReviewing] = useState(false);
   return (
     <>
       <Button
         fill
         label="Mark reviewed"
-        blockedReason={useIsOffline() ? 'Reviewing needs a connection' : undefined}
+        blockedReason={validateReviewer(rows, movement, actor.memberId) ?? offlineReason}
         onPress={() => setIsReviewing(true)}
       />
-      {isReviewing && <ReviewSheet movementId={movementId} onClose={() => setIsReviewing(false)} />}
+      {isReviewing && <ReviewSheet movementId={movement.id} onClose={() => setIsReviewing(false)} />}
     </>
   );
 }
 
-export function ReviewNotice({ review }: { review: MovementReview }): ReactNode {
-  const reviewerName = getMemberName(useSnapshot(), review.member_id);
+export function ReviewNotice({ rows, movement }: ReviewProps): ReactNode {
+  const snapshot = useSnapshot();
+  const review = rows.getRow('movement_reviews', movement.id);
+  if (!review) return null;
+  const reviewerName = getMemberName(snapshot, review.member_id);
+  const isSelfReview = review.member_id === getAdjusterId(rows, movement);
   return (
     <Notice
-      tone="success"
-      title={`Reviewed by ${reviewerName}, ${formatDate(review.reviewed_at)}`}
+      tone={isSelfReview ? 'neutral' : 'success'}
+      title={`${isSelfReview ? 'Self-reviewed' : 'Reviewed'} by ${reviewerName}, ${formatDate(review.reviewed_at)}`}
       message={review.note}
     />
   );
