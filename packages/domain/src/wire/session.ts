@@ -36,6 +36,9 @@ export interface SessionResponse {
 }
 
 /** The body of every 4xx and 5xx response. `message` is worded for the user. */
+/** The `code` for a path or query string that fails its schema. The `message` then names the parameter. */
+export const INVALID_LINK_CODE = 'invalid_link';
+
 export interface ErrorResponse {
   code: string;
   message: string;

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '@fti/domain/wire/session';
+import { INVALID_LINK_CODE, type ErrorResponse } from '@fti/domain/wire/session';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseOutage, SessionRefusedError } from '../db/errors';
 import { QueueFullError } from '../runtime/bounded-queue';
@@ -8,7 +8,9 @@ function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof SessionRefusedError) return createUnauthorizedError();
   if (error instanceof QueueFullError) return createBusyError();
-  const { statusCode = 500, message } = error;
+  const { statusCode = 500, message, validationContext } = error;
+  if (validationContext === 'params' || validationContext === 'querystring')
+    return new HttpError(statusCode, INVALID_LINK_CODE, message);
   if (statusCode < 500) return new HttpError(statusCode, 'invalid_request', message);
   if (isDatabaseOutage(error))
     return new HttpError(503, 'unavailable', 'The server is unavailable, try again');
