@@ -258,12 +258,33 @@ describe('the count history', () => {
     expect(explanations).toMatchObject([{ type: 'issue', qty_delta: -2, explained_line_id: lines[0].id }]);
   });
 
-  test('is refused to a technician', async ({ technician, bin, clock }) => {
+  test('is not listed for a technician', async ({ technician }) => {
+    expect((await technician.request('GET', '/api/counts')).statusCode).toBe(403);
+  });
+
+  test("shows a technician their van's count, without the manager's action", async ({
+    technician,
+    bin,
+    clock,
+  }) => {
     const countId = await technician.applyCommand(buildCount(bin, 10, takeTimestamp(clock)));
 
-    for (const url of ['/api/counts', `/api/counts/${countId}`]) {
-      expect((await technician.request('GET', url)).statusCode).toBe(403);
-    }
+    const response = await technician.request('GET', `/api/counts/${countId}`);
+
+    expect(response.json()).toMatchObject({ lines: [{ variance: -2 }], can_mark_opening_stock: false });
+  });
+
+  test("answers a technician 404 for another van's count", async ({
+    organization,
+    technician,
+    bin,
+    clock,
+  }) => {
+    const countId = await technician.applyCommand(buildCount(bin, 10, takeTimestamp(clock)));
+
+    const response = await organization.otherTechnician.request('GET', `/api/counts/${countId}`);
+
+    expect(response.statusCode).toBe(404);
   });
 
   test('answers 404 for an unknown count', async ({ organization }) => {

@@ -27,7 +27,7 @@ export const routes = {
     build: async (company) => ({ query: { location_id: (await createCount(company)).location_id } }),
   },
   'GET /api/counts/{id}': {
-    allowed: MANAGERS,
+    allowed: VAN_USERS,
     build: async (company) => ({ params: { id: (await createCount(company)).id } }),
   },
 };

@@ -63,6 +63,7 @@ export async function readCountDetail(transaction: Transaction, id: string): Pro
     count,
     lines,
     explanations,
-    can_mark_opening_stock: validateOpeningCount(count, locationCounts) === undefined,
+    can_mark_opening_stock:
+      transaction.actor.role === 'manager' && validateOpeningCount(count, locationCounts) === undefined,
   };
 }

@@ -12,15 +12,14 @@ const countQuerySchema = Joi.object<CountQuery>({
 });
 
 export const registerCountRoutes: RouteGroup = (app, { database }) => {
-  const onRequest = createManagerHook(database);
-
   app.get<{ Querystring: CountQuery }>(
     '/api/counts',
-    { onRequest, schema: { querystring: countQuerySchema } },
+    { onRequest: createManagerHook(database), schema: { querystring: countQuerySchema } },
     ({ user, query }) => database.read(user, (transaction) => readCountPage(transaction, query)),
   );
 
-  app.get<IdRoute>('/api/counts/:id', { onRequest, schema: { params: idParamsSchema } }, ({ user, params }) =>
+  // Row-level security limits a technician to the counts of their own locations.
+  app.get<IdRoute>('/api/counts/:id', { schema: { params: idParamsSchema } }, ({ user, params }) =>
     database.read(user, (transaction) => readCountDetail(transaction, params.id)),
   );
 };

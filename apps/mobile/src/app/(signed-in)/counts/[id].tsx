@@ -1,4 +1,1 @@
-import { CountDetailScreen } from '@/features/count/history/count-detail-screen';
-import { restrictToRole } from '@/shared/role-gate';
-
-export default restrictToRole('manager', CountDetailScreen);
+export { CountDetailScreen as default } from '@/features/count/history/count-detail-screen';

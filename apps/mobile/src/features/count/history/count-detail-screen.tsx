@@ -5,7 +5,6 @@ import type { CountDetail } from '@fti/domain/wire/counts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { useServerQuery } from '@/data/hooks/use-server-query';
 import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -21,6 +20,7 @@ import { DetailCauses } from './detail-causes';
 import { DetailLineList } from './detail-line-list';
 import { listDetailLines } from './detail-lines';
 import { MarkOpeningStockRow } from './mark-opening-stock-row';
+import { useCountDetail } from './use-count-detail';
 
 function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () => void }): ReactNode {
   const snapshot = useSnapshot();
@@ -51,7 +51,7 @@ function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () 
 export function CountDetailScreen(): ReactNode {
   const snapshot = useSnapshot();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch } = useServerQuery<CountDetail>(`/api/counts/${encodeURIComponent(id)}`);
+  const { data, error, refetch } = useCountDetail(id);
   const count = data?.count;
   return (
     <Screen
