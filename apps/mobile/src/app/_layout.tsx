@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { clientAtom } from '@/data/hooks/use-client';
 import { prepareDecoder } from '@/device/camera/decoder';
 import { StartupGate } from '@/features/session/startup-gate';
+import { SignInRedirect } from '@/features/shell/sign-in-redirect';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { Text } from '@/ui/text';
@@ -29,6 +30,8 @@ export default function RootLayout(): ReactNode {
     <ThemeProvider>
       <StatusBar style="light" />
       <StartupGate>
+        {/* It must render before the stack, whose guards replace the address. */}
+        <SignInRedirect isSignedIn={isSignedIn} />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isSignedIn}>
             <Stack.Screen name="(signed-in)" />

@@ -59,6 +59,7 @@ export function MergeSheet({
         <Button label="Cancel" variant="plain" onPress={onClose} />
       )}
       <Button
+        isIrreversible
         label={label}
         {...merge.buttonProps}
         blockedReason={merge.buttonProps.blockedReason ?? blockedReason}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSubmitButton } from './form-scope';
 import { Icon, type Glyph } from './icon';
 import { getSingleStyle } from './single-style';
 import { Text } from './text';
@@ -33,6 +34,8 @@ export interface ButtonProps {
   /** Disables the button and replaces its label, so a blocked button always says why. */
   blockedReason?: string;
   isBusy?: boolean;
+  /** For an action that cannot be undone. Enter in a field then does not press the button, as for `danger`. */
+  isIrreversible?: boolean;
   /** `tile` stacks the icon above the label. `icon` shows the icon only. */
   shape?: 'regular' | 'compact' | 'tile' | 'icon';
   /** Shares a `Row` equally with its siblings. */
@@ -63,6 +66,7 @@ export function Button({
   icon,
   blockedReason,
   isBusy,
+  isIrreversible,
   shape = 'regular',
   fill,
 }: ButtonProps): ReactNode {
@@ -73,11 +77,16 @@ export function Button({
     getSingleStyle('borderColor', border ? colors[border] : 'transparent'),
   ];
   const showsIcon = !isBusy && (!blockedReason || shape === 'icon');
+  const isDisabled = Boolean(blockedReason) || isBusy;
+  useSubmitButton(
+    variant === 'primary' && shape !== 'icon',
+    isDisabled || isIrreversible ? undefined : onPress,
+  );
   return (
     <Touchable
       aria-label={shape === 'icon' ? label : undefined}
       aria-busy={isBusy}
-      disabled={Boolean(blockedReason) || isBusy}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.base, styles[shape], fill && styles.fill, variantStyle]}
     >

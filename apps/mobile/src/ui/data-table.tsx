@@ -1,10 +1,11 @@
 import { compareText } from '@fti/domain/primitives/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Column } from './layout';
+import { SelectRowContext } from './list-contexts';
 import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -100,6 +101,7 @@ export function DataTable<Item>({
   isPresorted,
 }: DataTableProps<Item>): ReactNode {
   const colors = useColors();
+  const onSelectRow = useContext(SelectRowContext);
   const sortOrder = useSortOrder();
   const sortColumn = columns.find((column) => column.title === sortOrder?.title);
   const sortedItems = useMemo(
@@ -150,8 +152,12 @@ export function DataTable<Item>({
           {cells}
         </View>
       );
+    const pressRow = (): void => {
+      onSelectRow?.();
+      onPressItem(item);
+    };
     return (
-      <Touchable role="row" onPress={() => onPressItem(item)} style={style}>
+      <Touchable role="row" onPress={pressRow} style={style}>
         {cells}
       </Touchable>
     );

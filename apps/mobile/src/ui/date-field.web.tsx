@@ -4,10 +4,12 @@ import { Column } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import { DARK_COLORS, RADIUS, SIZE, SPACE, TEXT_VARIANTS } from './tokens';
+import { useSubmitOnEnter } from './use-submit-on-enter';
 
 /** The browser's own date input, with its calendar and the locale's format. */
 export function DateField({ label, value, onChangeText }: DateFieldProps): ReactNode {
   const colors = useColors();
+  const submitOnEnter = useSubmitOnEnter();
   const style: CSSProperties = {
     boxSizing: 'border-box',
     width: '100%',
@@ -31,6 +33,7 @@ export function DateField({ label, value, onChangeText }: DateFieldProps): React
         aria-label={label}
         value={value}
         onChange={(event) => onChangeText(event.target.value)}
+        onKeyDown={submitOnEnter}
         style={style}
       />
     </Column>

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, type ReactNode } from 'react';
+import { Children, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
+import { SelectRowContext } from './list-contexts';
 import { getSingleStyle } from './single-style';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -45,6 +46,7 @@ export function ListRow({
   isSelected,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  const onSelectRow = useContext(SelectRowContext);
   const style = [
     rowStyles.row,
     getSingleStyle('backgroundColor', isSelected ? colors.accentSoft : colors.surface),
@@ -73,8 +75,12 @@ export function ListRow({
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
+  const pressRow = (): void => {
+    if (isSelected !== undefined) onSelectRow?.();
+    onPress();
+  };
   return (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable onPress={pressRow} style={style}>
       {content}
     </Touchable>
   );

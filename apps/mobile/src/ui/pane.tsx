@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FormFooter, FormScope } from './form-scope';
 import { Column, Divider } from './layout';
 import { Screen } from './screen';
 import { Text } from './text';
@@ -24,11 +25,17 @@ interface PaneProps {
 /** One side of a `SplitView`, with a footer of its own. */
 export function Pane({ footer, children }: PaneProps): ReactNode {
   return (
-    <Column fill>
-      <Column fill>{children}</Column>
-      {footer ? <Divider /> : null}
-      {footer ? <PaneBar>{footer}</PaneBar> : null}
-    </Column>
+    <FormScope>
+      <Column fill>
+        <Column fill>{children}</Column>
+        {footer ? <Divider /> : null}
+        {footer ? (
+          <PaneBar>
+            <FormFooter>{footer}</FormFooter>
+          </PaneBar>
+        ) : null}
+      </Column>
+    </FormScope>
   );
 }
 

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlueprintGrid } from './blueprint-grid';
 import { IconButton } from './button';
+import { FormFooter, FormScope } from './form-scope';
 import { navigateBack } from './navigation';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -13,6 +14,9 @@ import { SIZE, SPACE } from './tokens';
 
 /** What every screen shows under its title band, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** Whether the sidebar lists the screen, which then has no back button. */
+export const IsSidebarPageContext = createContext(false);
 
 interface ScreenProps {
   title: string;
@@ -35,7 +39,7 @@ const styles = StyleSheet.create({
   centered: { width: '100%', alignSelf: 'center' },
   header: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
   titles: { flex: 1, paddingVertical: SPACE.sm },
-  tabTitles: { paddingLeft: SPACE.lg },
+  topLevelTitles: { paddingLeft: SPACE.lg },
   scrollContent: { padding: SPACE.lg, gap: SPACE.xl },
   footer: { borderTopWidth: 1, flexShrink: 1 },
   footerContent: {
@@ -69,7 +73,7 @@ function FocusedOnly({ children }: { children: ReactNode }): ReactNode {
   return useIsFocused() ? children : null;
 }
 
-export function Screen({
+function ScreenFrame({
   title,
   subtitle,
   headerAction,
@@ -82,14 +86,17 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
+  const isTopLevel = useContext(IsSidebarPageContext) || isTab;
   const maxWidth = isWide ? SIZE.pageWidth : SIZE.formWidth;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={{ backgroundColor: colors.brand, paddingTop: insets.top }}>
         <BlueprintGrid />
         <View style={[styles.centered, styles.header, { maxWidth }]}>
-          {!isTab && <IconButton label="Back" icon={ArrowLeft} variant="onBrand" onPress={navigateBack} />}
-          <View style={[styles.titles, isTab && styles.tabTitles]}>
+          {!isTopLevel && (
+            <IconButton label="Back" icon={ArrowLeft} variant="onBrand" onPress={navigateBack} />
+          )}
+          <View style={[styles.titles, isTopLevel && styles.topLevelTitles]}>
             <Text variant="title" color="onBrand" role="heading" aria-level={1} numberOfLines={2}>
               {title}
             </Text>
@@ -120,7 +127,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.centered, styles.footerContent]}
           >
-            {footer}
+            <FormFooter>{footer}</FormFooter>
           </ScrollView>
         </View>
       ) : null}
@@ -130,5 +137,13 @@ export function Screen({
         />
       )}
     </KeyboardAvoidingView>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  return (
+    <FormScope>
+      <ScreenFrame {...props} />
+    </FormScope>
   );
 }

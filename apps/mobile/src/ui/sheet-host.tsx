@@ -1,2 +1,2 @@
-// Android and browsers stack any number of modals. iOS has its own version of this file.
+// Android stacks any number of modals. iOS and browsers have their own versions of this file.
 export { SheetModal as SheetHost } from './sheet-modal';

@@ -9,7 +9,12 @@ export interface SheetHostProps {
   children: ReactNode;
 }
 
-export function SheetModal({ label, onClose, children }: SheetHostProps): ReactNode {
+export function SheetModal({
+  label,
+  onClose,
+  onShow,
+  children,
+}: SheetHostProps & { onShow?: () => void }): ReactNode {
   return (
     <Modal
       transparent
@@ -17,6 +22,7 @@ export function SheetModal({ label, onClose, children }: SheetHostProps): ReactN
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       {children}
     </Modal>

@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
+import { FormFooter, FormScope } from './form-scope';
 import { Divider } from './layout';
 import { ErrorNotice } from './notice';
 import { SheetHost } from './sheet-host';
@@ -40,6 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: SPACE.lg,
   },
+  title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { padding: SPACE.lg, gap: SPACE.lg },
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
 });
@@ -70,23 +72,30 @@ export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: S
             ]}
           >
             <View style={[styles.header, { backgroundColor: colors.surface }]}>
-              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                {title}
-              </Text>
+              {/* A browser focuses the first focusable element. On Close, Enter would discard the sheet. */}
+              <View tabIndex={-1} style={styles.title}>
+                <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                  {title}
+                </Text>
+              </View>
               <IconButton label="Close" icon={X} variant="plain" onPress={onClose} />
             </View>
             <Divider />
-            {layout === 'fill' ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
-            {footer ? <Divider /> : null}
-            {footer ? (
-              <View style={[styles.footer, { backgroundColor: colors.surface }]}>{footer}</View>
-            ) : null}
+            <FormScope>
+              {layout === 'fill' ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? <Divider /> : null}
+              {footer ? (
+                <View style={[styles.footer, { backgroundColor: colors.surface }]}>
+                  <FormFooter>{footer}</FormFooter>
+                </View>
+              ) : null}
+            </FormScope>
           </View>
         </View>
       </KeyboardAvoidingView>

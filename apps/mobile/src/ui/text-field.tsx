@@ -11,6 +11,7 @@ import { Column } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS } from './tokens';
+import { useSubmitOnEnter } from './use-submit-on-enter';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -79,13 +80,16 @@ function FramedInput({
   );
 }
 
+/** In a browser, Enter submits the form, unless the field is `multiline` or has an `onSubmitEditing`. */
 export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
+  const submitOnEnter = useSubmitOnEnter();
+  const handlesEnter = props.multiline || props.onSubmitEditing !== undefined;
   return (
     <Column gap="xs">
       <Text variant="caption" color="muted">
         {props.label}
       </Text>
-      <FramedInput {...props} />
+      <FramedInput onKeyPress={handlesEnter ? undefined : submitOnEnter} {...props} />
       {props.error ? (
         <Text variant="detail" color="danger" role="alert">
           {props.error}

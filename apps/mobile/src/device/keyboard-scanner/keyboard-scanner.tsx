@@ -8,6 +8,9 @@ const styles = StyleSheet.create({
   hidden: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });
 
+/** On a phone, only the input of a `KeyboardScanner` can detect a scan. */
+export function useScanDetection(): void {}
+
 /**
  * Receives the scans of a Bluetooth or USB keyboard scanner. React Native delivers hardware keys only to a
  * text input, so a hidden one holds the focus whenever no visible field has it.

@@ -1,7 +1,7 @@
 import { GROUP_SEPARATOR } from '@fti/domain/codes/barcode-gs1';
 import { ScanKeyDetector } from '@fti/domain/codes/barcode-keys';
 import { useEffect, type ReactNode } from 'react';
-import { dispatchScan, isActiveListener, useScanListener, type KeyboardScannerProps } from './scan-listeners';
+import { dispatchScan, hasScanListener, useScanListener, type KeyboardScannerProps } from './scan-listeners';
 
 const detector = new ScanKeyDetector();
 /** Undefined when the current burst did not start in a text field. */
@@ -34,23 +34,25 @@ function handleKeyDown(event: KeyboardEvent): void {
     event.stopImmediatePropagation();
   }
   if (meaning.kind === 'scan') {
-    restoreField?.();
+    const isQuantityField = event.target instanceof HTMLInputElement && event.target.inputMode === 'decimal';
+    if (hasScanListener() || isQuantityField) restoreField?.();
     dispatchScan(meaning.code);
   }
 }
 
 /**
- * Receives the scans of a Bluetooth or USB keyboard scanner, wherever the focus is. A scan presses no button,
- * and what it typed into a field is taken out again. A person's keys pass through.
+ * Tells the keys of a Bluetooth or USB scanner from a person's, on every screen. A scan presses no button, submits no
+ * form and fills no quantity. Without a `KeyboardScanner`, its code stays in the focused text field.
  */
-export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactNode {
-  const listenerId = useScanListener(onCode);
+export function useScanDetection(): void {
   useEffect(() => {
-    const listener = (event: KeyboardEvent): void => {
-      if (isActiveListener(listenerId)) handleKeyDown(event);
-    };
-    window.addEventListener('keydown', listener, { capture: true });
-    return () => window.removeEventListener('keydown', listener, { capture: true });
-  }, [listenerId]);
+    window.addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
+  }, []);
+}
+
+/** Receives the scans, wherever the focus is. What a scan typed into a field is taken out again. */
+export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactNode {
+  useScanListener(onCode);
   return null;
 }

@@ -11,6 +11,10 @@ export function dispatchScan(code: string): void {
   listeners.at(-1)?.onCode(code);
 }
 
+export function hasScanListener(): boolean {
+  return listeners.length > 0;
+}
+
 export function isActiveListener(id: string): boolean {
   return listeners.at(-1)?.id === id;
 }

@@ -18,6 +18,7 @@ import { FilterBar } from '@/ui/filter-bar';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
 const TITLE = 'Locations';
@@ -66,7 +67,7 @@ function renderRow(item: LocationItem): ReactElement {
 export function LocationsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const isDesk = useIsDesk();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [view, setView] = useState('active');
   const locations = sortLocationsByName(snapshot.listRows('locations'));
   if (locations.length === 0) return <NoLocationsScreen title={TITLE} />;

@@ -16,6 +16,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 import { InvitationSheet } from './invitation-sheet';
 import { getStatusBadge, listMemberItems, type MemberItem } from './member-items';
@@ -73,7 +74,7 @@ export function MembersScreen(): ReactNode {
   const snapshot = useSnapshot();
   const organization = useOrganization();
   const { data: directory, error } = useMemberDirectory();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [view, setView] = useState('current');
   const [selectedId, setSelectedId] = useState<string>();
   const items = useMemo(() => listMemberItems(snapshot, directory), [snapshot, directory]);

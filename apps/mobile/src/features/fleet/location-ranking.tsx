@@ -1,11 +1,12 @@
 import { filterByWords } from '@fti/domain/search/word-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { SearchField } from '@/ui/text-field';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 import type { RankedLocation } from './ranked-locations';
 import { RankingRow } from './ranking-row';
@@ -21,7 +22,7 @@ interface LocationRankingProps {
 
 export function LocationRanking({ locations, fleet, children }: LocationRankingProps): ReactNode {
   const isDesk = useIsDesk();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const matches = filterByWords(locations, query, ({ name, assignees }) => `${name} ${assignees}`);
   const empty = (
     <EmptyState icon={SearchX} title="No locations match" message="Change the filter to see more." />

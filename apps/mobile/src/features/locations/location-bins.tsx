@@ -2,7 +2,7 @@ import { isLowBin } from '@fti/domain/ledger/bins';
 import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { getBinSearchFields } from '@/data/queries/search-fields';
@@ -14,6 +14,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
 import { SearchField } from '@/ui/text-field';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
 function buildColumns(currency: string): TableColumn<BinView>[] {
@@ -59,7 +60,7 @@ export function LocationBins({ locationId, isLowOnly, header }: LocationBinsProp
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const allViews = useMemo(() => listBinViews(snapshot, { location_id: locationId }), [snapshot, locationId]);
   const matches = useWordFilter(allViews, query, getBinSearchFields);
   const views = isLowOnly ? matches.filter(({ bin }) => isLowBin(bin)) : matches;

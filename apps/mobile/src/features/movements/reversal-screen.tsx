@@ -137,6 +137,7 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
       {requiresNote && noteField}
       <ErrorNotice message={submit.error} />
       <Button
+        isIrreversible
         label={`Reverse ${appendUnit(rows, movement.product_id, formatQuantity(values.qty))}`}
         blockedReason={submit.isRunning ? undefined : blockedReason}
         isBusy={submit.isRunning}

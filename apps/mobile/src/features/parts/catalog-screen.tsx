@@ -3,7 +3,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useOrganization, useRows } from '@/data/hooks/use-client';
 import { sortProductsBySku } from '@/data/queries/products';
 import { getProductSearchFields } from '@/data/queries/search-fields';
@@ -17,6 +17,7 @@ import { FilterBar } from '@/ui/filter-bar';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
 type CatalogView = 'all' | 'unpriced' | 'off-catalog' | 'archived';
@@ -55,7 +56,7 @@ export function CatalogScreen(): ReactNode {
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const viewProducts = useMemo(
     () => sortProductsBySku(allProducts).filter((product) => isInView(product, view)),
     [allProducts, view],

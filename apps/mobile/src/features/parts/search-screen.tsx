@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
 import { SearchField } from '@/ui/text-field';
 import { useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { ProductActions } from './product-actions';
 import { ProductDetails } from './product-details';
 
@@ -23,7 +24,7 @@ export function SearchScreen(): ReactNode {
   const isDesk = useIsDesk();
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const selectedProduct = isDesk && selected ? getCurrentRow(snapshot, 'products', selected) : undefined;
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [unknownBarcode, setUnknownBarcode] = useState<string>();
 
   function openProduct(product: Product): void {
@@ -72,7 +73,7 @@ export function SearchScreen(): ReactNode {
   );
   return (
     <Screen isTab isWide title="Product Search" layout="fill" footer={!isDesk && searchBar}>
-      <SplitView list={list} detail={detail} />
+      <SplitView list={list} detail={detail} onClose={() => router.setParams({ selected: undefined })} />
       {unknownBarcode !== undefined && (
         <UnknownCodeSheet
           startsPicking

@@ -15,11 +15,12 @@ import { EmptyState } from '@/ui/empty-state';
 import { FilterBar } from '@/ui/filter-bar';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
 export function PropertiesScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [view, setView] = useState<ArchiveView>('active');
   const [isCreating, setIsCreating] = useState(false);
   const viewProperties = useMemo(

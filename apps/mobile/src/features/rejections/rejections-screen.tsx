@@ -73,6 +73,10 @@ function RejectionList({ changes, view, selectedId }: RejectionListProps): React
   );
 }
 
+function clearSelection(): void {
+  router.setParams({ selected: undefined });
+}
+
 export function RejectionsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const isDesk = useIsDesk();
@@ -102,13 +106,10 @@ export function RejectionsScreen(): ReactNode {
       <SplitView
         list={<RejectionList changes={changes} view={view} selectedId={selected} />}
         detail={detail}
+        onClose={clearSelection}
       />
       {change && !isDesk && (
-        <Sheet
-          title="Rejected change"
-          footer={applyButton}
-          onClose={() => router.setParams({ selected: undefined })}
-        >
+        <Sheet title="Rejected change" footer={applyButton} onClose={clearSelection}>
           <RejectionDetail change={change} />
         </Sheet>
       )}

@@ -80,6 +80,11 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
   },
 ];
 
+/** Whether the route named `routeName`, such as "movements/index", is one of `MANAGER_DESTINATIONS`. */
+export function isManagerDestination(routeName: string): boolean {
+  return MANAGER_DESTINATIONS.some(({ href }) => href === `/${routeName.replace(/\/index$/, '')}`);
+}
+
 /** Returns the one of `destinations` that `pathname` lies under, or else the one that usually leads to it. */
 export function findCurrentDestination(
   destinations: Destination[],

@@ -13,14 +13,16 @@ import {
   SETTINGS,
   type Destination,
 } from './destinations';
+import { openSidebarPage } from './sidebar-history';
 
-/** Closes the screens above the tabs first, so the stack does not grow with every use of the sidebar. */
-function openDestination(href: string): void {
-  if (router.canDismiss()) router.dismissAll();
+function openTab(href: string): void {
   router.navigate(href);
 }
 
-function useNavigationItems(managerDestinations: Destination[]): NavigationItem[] {
+function useNavigationItems(
+  managerDestinations: Destination[],
+  onOpen: (href: string) => void,
+): NavigationItem[] {
   const pathname = usePathname();
   const snapshot = useSnapshot();
   const rejectionCount = listOwnOpenRejections(snapshot).length;
@@ -35,16 +37,16 @@ function useNavigationItems(managerDestinations: Destination[]): NavigationItem[
     ...destination,
     isCurrent: destination === currentDestination,
     alertCount: destination === SETTINGS ? rejectionCount : 0,
-    onOpen: openDestination,
+    onOpen,
   }));
 }
 
 export function AppTabBar(): ReactNode {
-  const items = useNavigationItems([MANAGE]);
+  const items = useNavigationItems([MANAGE], openTab);
   return useIsDesk() ? null : <TabBar items={items} />;
 }
 
 export function AppSidebar(): ReactNode {
-  const items = useNavigationItems([...MANAGER_DESTINATIONS, MANAGE]);
+  const items = useNavigationItems([...MANAGER_DESTINATIONS, MANAGE], openSidebarPage);
   return useIsDesk() ? <Sidebar items={items} /> : null;
 }

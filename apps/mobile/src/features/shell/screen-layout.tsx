@@ -1,7 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { ScreenFocusContext } from '@/data/hooks/use-observable';
 import { Observable } from '@/data/observable';
+import { IsSidebarPageContext } from '@/ui/screen';
+import { useIsDesk } from '@/ui/theme';
+import { isManagerDestination } from './destinations';
+import { HistoryEntry } from './sidebar-history';
+
+interface ScreenLayoutProps {
+  route: { name: string };
+  children: ReactElement;
+}
 
 /** Provides the focus as an observable, so that losing it renders nothing in the screen. */
 function ScreenFocusProvider({ children }: { children: ReactNode }): ReactNode {
@@ -11,7 +21,21 @@ function ScreenFocusProvider({ children }: { children: ReactNode }): ReactNode {
   return <ScreenFocusContext value={focus}>{children}</ScreenFocusContext>;
 }
 
+function SidebarPageProvider({ route, children }: ScreenLayoutProps): ReactNode {
+  const isManager = useSnapshotSelector(({ actor }) => actor.role === 'manager');
+  const isSidebarPage = useIsDesk() && isManager && isManagerDestination(route.name);
+  return <IsSidebarPageContext value={isSidebarPage}>{children}</IsSidebarPageContext>;
+}
+
 /** The `screenLayout` of every signed-in navigator. */
-export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+export function renderScreenLayout({ route, children }: ScreenLayoutProps): ReactElement {
+  // The tabs are a navigator, whose screens each get this layout.
+  if (route.name === '(tabs)') return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+  return (
+    <HistoryEntry>
+      <ScreenFocusProvider>
+        <SidebarPageProvider route={route}>{children}</SidebarPageProvider>
+      </ScreenFocusProvider>
+    </HistoryEntry>
+  );
 }

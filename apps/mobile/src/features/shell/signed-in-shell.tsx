@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { useProductIndexing } from '@/data/hooks/use-product-search';
 import { useSessionQueryClient } from '@/data/hooks/use-server-query';
+import { useScanDetection } from '@/device/keyboard-scanner/keyboard-scanner';
 import { prepareScanFeedback } from '@/device/scan-feedback';
 import { CountQuestionSheet } from '@/shared/stock/count-question-sheet';
 import { Column, Row } from '@/ui/layout';
@@ -14,24 +15,38 @@ import { renderScreenLayout } from './screen-layout';
 import { SyncBanner } from './sync-banner';
 import { useSyncTriggers } from './use-sync-triggers';
 
-export function SignedInShell(): ReactNode {
+const SYNC_BANNER = <SyncBanner />;
+
+function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const hasDownloaded = useSnapshotSelector((snapshot) => snapshot.listRows('organizations').length > 0);
+  if (!hasDownloaded) return <FirstDownloadScreen />;
+  return (
+    <ScreenBannerContext value={SYNC_BANNER}>
+      <Row fill gap="none" align="stretch">
+        <AppSidebar />
+        <Column fill role="main">
+          {children}
+        </Column>
+      </Row>
+      <CountQuestionSheet />
+    </ScreenBannerContext>
+  );
+}
+
+/** The stack is mounted during the first download too. Without it, the router shows the address of its first route. */
+export function SignedInShell(): ReactNode {
   const queryClient = useSessionQueryClient();
   useSyncTriggers();
   useProductIndexing();
+  useScanDetection();
   useEffect(() => prepareScanFeedback(), []);
-  if (!hasDownloaded) return <FirstDownloadScreen />;
   return (
     <QueryClientProvider client={queryClient}>
-      <ScreenBannerContext value={<SyncBanner />}>
-        <Row fill gap="none" align="stretch">
-          <AppSidebar />
-          <Column fill role="main">
-            <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
-          </Column>
-        </Row>
-        <CountQuestionSheet />
-      </ScreenBannerContext>
+      <Stack
+        layout={({ children }) => <AppFrame>{children}</AppFrame>}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      />
     </QueryClientProvider>
   );
 }

@@ -74,7 +74,6 @@ export function SaveTemplateSheet({ template, onSaved, onClose }: SaveTemplateSh
         autoFocus={!template}
         value={name}
         onChangeText={setName}
-        onSubmitEditing={() => save.run()}
       />
       {location && (
         <RowGroup>

@@ -8,6 +8,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { toPagedServerQuery, useServerPages } from '@/data/hooks/use-server-query';
 import { listLocations } from '@/data/queries/locations';
 import { ALL_LOCATIONS, LocationFilterSheet } from '@/shared/pickers/location-filter-sheet';
+import { useRestoredPages } from '@/shared/use-restored-pages';
 import { Button, IconButton } from '@/ui/button';
 import { Banner, ErrorNotice } from '@/ui/notice';
 import { QueryState } from '@/ui/query-state';
@@ -32,6 +33,7 @@ export function CountListScreen(): ReactNode {
   const location = snapshot.getRow('locations', params.location ?? '');
   const locations = listLocations(snapshot);
   const result = useServerPages<CountPage>('/api/counts', { location_id: location?.id });
+  useRestoredPages(result);
   const counts = result.data?.pages.flatMap((page) => page.counts);
   const { error, refetch, isLoadingMore, loadMore } = toPagedServerQuery(result, counts);
   const [isFiltering, setIsFiltering] = useState(false);

@@ -5,6 +5,7 @@ import { toPagedServerQuery, useServerPages, type PagedServerQuery } from '@/dat
 import { mergeServerRows, toMovementEntry, type MovementEntry } from '@/data/queries/movements';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { describeMovementDetails } from '@/shared/stock/movement-list';
+import { useRestoredPages } from '@/shared/use-restored-pages';
 import { useSortOrder } from '@/ui/use-sort-order';
 
 export interface InvestigationEntry extends MovementEntry {
@@ -51,6 +52,7 @@ export function useInvestigation(filter: MovementFilter): Investigation {
   const sort = SORTS_BY_TITLE.get(sortOrder?.title);
   const query = { ...filter, sort, direction: sort && sortOrder?.direction };
   const result = useServerPages<InvestigationPage>('/api/investigation', query);
+  useRestoredPages(result);
   const entries = useMemo(
     () => result.data?.pages.flatMap((page) => listEntries(snapshot, page)),
     [snapshot, result.data],

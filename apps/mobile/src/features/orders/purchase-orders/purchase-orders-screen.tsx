@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerPages } from '@/data/hooks/use-server-query';
+import { useRestoredPages } from '@/shared/use-restored-pages';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -27,6 +28,7 @@ function PurchaseOrderList({ selectedId, onOpen }: PurchaseOrderListProps): Reac
     .slice()
     .sort((left, right) => compareTimestamps(right.created_at, left.created_at));
   const query = useServerPages<PurchaseOrderPage>('/api/purchase-orders');
+  useRestoredPages(query);
   return (
     <VirtualList
       items={query.data?.pages.flatMap((page) => page.purchase_orders) ?? localRows}
@@ -78,7 +80,11 @@ export function PurchaseOrdersScreen(): ReactNode {
 
   return (
     <Screen isWide layout="fill" title="Purchase Orders">
-      <SplitView list={<PurchaseOrderList selectedId={id} onOpen={openPurchaseOrder} />} detail={detail} />
+      <SplitView
+        list={<PurchaseOrderList selectedId={id} onOpen={openPurchaseOrder} />}
+        detail={detail}
+        onClose={() => router.setParams({ id: undefined })}
+      />
     </Screen>
   );
 }

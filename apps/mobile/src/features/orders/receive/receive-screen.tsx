@@ -116,7 +116,7 @@ export function ReceiveScreen(): ReactNode {
   );
   return (
     <Screen isWide title="Receive Orders" layout="fill" footer={footer}>
-      <SplitView list={list} detail={detail} />
+      <SplitView list={list} detail={detail} onClose={() => selectOrder(undefined)} />
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export function SendSheet({ supplierOrders, onClose }: SendSheetProps): ReactNod
   const footer = (
     <>
       <ErrorNotice message={send.error} />
-      <Button label="Send now" {...send.buttonProps} />
+      <Button isIrreversible label="Send now" {...send.buttonProps} />
     </>
   );
   return (

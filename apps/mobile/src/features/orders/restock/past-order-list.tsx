@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerPages } from '@/data/hooks/use-server-query';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { useRestoredPages } from '@/shared/use-restored-pages';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
 import { VirtualList } from '@/ui/virtual-list';
 import { OlderOrdersFooter } from '../older-orders-footer';
@@ -33,6 +34,7 @@ function listLocalPastOrders(snapshot: Snapshot, locationId: string | undefined)
 export function PastOrderList({ locationId, selectedId, onOpenOrder }: OrderListProps): ReactNode {
   const snapshot = useSnapshot();
   const query = useServerPages<PastOrderPage>('/api/past-orders', { location_id: locationId });
+  useRestoredPages(query);
   return (
     <VirtualList<PastOrder>
       items={query.data?.pages.flatMap((page) => page.orders) ?? listLocalPastOrders(snapshot, locationId)}

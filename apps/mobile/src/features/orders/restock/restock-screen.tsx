@@ -79,7 +79,7 @@ export function RestockScreen(): ReactNode {
   );
   return (
     <Screen isWide title={TITLE} subtitle={location?.name} layout="fill" footer={!isDesk && actions}>
-      <SplitView list={list} detail={detail} />
+      <SplitView list={list} detail={detail} onClose={() => router.setParams({ order: undefined })} />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { FilterBar } from '@/ui/filter-bar';
 import { Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
 const TITLE = 'Bins';
@@ -39,7 +40,7 @@ function renderBin({ bin, product, isPending }: BinView): ReactElement {
 
 function LocationBinsScreen({ location }: { location: Location }): ReactNode {
   const snapshot = useSnapshot();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [view, setView] = useState<ArchiveView>('active');
   const binViews = useMemo(
     () => listBinViews(snapshot, { location_id: location.id }, { archived: view === 'archived' }),
