@@ -3,7 +3,7 @@ import { buildAdjust, buildIssue } from '../support/commands';
 import { buildProposal, LOW_BIN, proposeRestock } from '../support/orders';
 import { createPurchaseOrder } from '../support/purchasing';
 import { waitForScore } from '../support/scores';
-import { getButton, getField, getText, openDestination, signIn } from './support/actions';
+import { getButton, getField, getText, openDestination, signIn, signInAndOpen } from './support/actions';
 import { DESK_VIEWPORT, test } from './support/fixtures';
 import { approveAndSendEveryOrder } from './support/purchasing-actions';
 import { getTableRows } from './support/tables';
@@ -44,7 +44,7 @@ test.describe('at a desk', () => {
 
     await test.step('find the worst van', async () => {
       await expect(getTableRows(page).first()).toHaveText(
-        /^60PoorVan 2Otto TechnicianAdjustments −40\$90\$1801Never<1h ago$/,
+        /^60PoorNot countedVan 2Otto TechnicianAdjustments −40\$90\$1801Never<1h ago$/,
       );
       await expect(getAttentionItems(page)).toHaveText([
         /^2 proposals to approve.*\$290$/,
@@ -169,4 +169,14 @@ test("offline on a phone, the device's own items are listed and open", async ({
   await getButton(page, /^2 vans need a count/).click();
   await getButton(page.getByRole('dialog'), /^Van 2 needs a count/).click();
   await expect(page).toHaveURL(`/count?location=${organization.otherVanId}`);
+});
+
+test('a manager is told that their own adjustment needs another reviewer', async ({ page, organization }) => {
+  const bin = await organization.createBin({ unit_cost: 390 });
+  await organization.manager.applyCommand(buildAdjust(bin, -2));
+  await signInAndOpen(page, organization.manager, '/?view=attention');
+
+  await getButton(page, /^1 large adjustment.*\$780$/).click();
+
+  await expect(getButton(page, 'Another manager must review this')).toBeDisabled();
 });

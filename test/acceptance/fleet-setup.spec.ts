@@ -1,7 +1,7 @@
 import { LABEL_FORMATS } from '@fti/domain/labels/label-formats';
 import { expect } from '@playwright/test';
 import { generateEmail, NEW_PASSWORD, runAdminCommand, takeMail } from '../support/accounts';
-import { getButton, getField, getText, openDestination } from './support/actions';
+import { getButton, getField, getText, openDestination, signIn } from './support/actions';
 import { test } from './support/fixtures';
 import { importFile } from './support/import-actions';
 import { downloadLabels, showLabel } from './support/label-actions';
@@ -70,7 +70,7 @@ async function issueScannedPart(page) {
 /** Goes to Home, checks the checklist's progress, and opens the step named `title`. */
 async function openSetupStep(page, title, expectedDoneCount) {
   await openDestination(page, 'Home');
-  await expect(getText(page, `Get set up: ${expectedDoneCount} of 4 done`)).toBeVisible();
+  await expect(getText(page, `Get set up: ${expectedDoneCount} of 5 done`)).toBeVisible();
   await page.getByRole('button', { name: title }).click();
 }
 
@@ -106,15 +106,15 @@ test('an empty organization gets 25 stocked, labelled vans that all score 100', 
   await getField(deskPage, 'Name').fill('Model van');
   await getButton(deskPage, 'Add Model van').click();
 
-  await openSetupStep(deskPage, 'Import your parts', 0);
+  await openSetupStep(deskPage, 'Import your parts', 1);
   await importSpreadsheets(deskPage);
-  await openSetupStep(deskPage, 'Set up your vans', 1);
+  await openSetupStep(deskPage, 'Set up your vans', 2);
   await applyModelVanToFleet(deskPage);
-  await openSetupStep(deskPage, 'Label your shelves', 2);
+  await openSetupStep(deskPage, 'Label your shelves', 3);
   await getButton(deskPage, 'All vans').click();
   await deskPage.getByRole('checkbox', { name: 'Model van' }).click();
   const pdf = await downloadLabels(deskPage, 'Print 125 labels on 5 sheets');
-  await openSetupStep(deskPage, 'Invite your team', 3);
+  await openSetupStep(deskPage, 'Invite your team', 4);
   await inviteTechnician(deskPage, technicianEmail);
 
   await showLabel(camera, pdf, LABEL_FORMATS.avery_5160, 2);
@@ -130,4 +130,14 @@ test('an empty organization gets 25 stocked, labelled vans that all score 100', 
   await expect.poll(() => readScoredVans(server)).toEqual(expectedVans);
   await expect(getText(deskPage, '26 good')).toBeVisible();
   await expect(getText(deskPage, /^Get set up/)).toBeHidden();
+});
+
+test('the checklist adds another van', async ({ page, organization }) => {
+  await signIn(page, organization.admin);
+
+  await getButton(page, 'Add another van 2 vans so far').click();
+  await getField(page, 'Name').fill('Van 3');
+  await getButton(page, 'Add Van 3').click();
+
+  await expect(getButton(page, 'Add another van 3 vans so far')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { buildAdjust, buildIssue } from '../support/commands';
+import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { waitForScore } from '../support/scores';
 import { createEmptyOrganization } from '../support/test-organization';
-import { getButton, getText, signIn } from './support/actions';
+import { getButton, getText, signIn, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 import { getTableRows } from './support/tables';
 
@@ -28,7 +28,7 @@ test("a synced loss moves its van to the top of a manager's open Home", async ({
 
   await organization.otherTechnician.applyCommand(buildAdjust(bin, -31));
 
-  await expect(getTableRows(deskPage).first()).toHaveText(/^69PoorVan 2.*Adjustments −31/);
+  await expect(getTableRows(deskPage).first()).toHaveText(/^69PoorNot countedVan 2.*Adjustments −31/);
 });
 
 test('a penalty lists its record with the remedy, and opens it', async ({ page, organization }) => {
@@ -96,4 +96,42 @@ test('a technician has no Add bin button', async ({ page, organization }) => {
 
   await expect(getButton(page, 'Propose Restock')).toBeVisible();
   await expect(getButton(page, 'Add bin')).toBeHidden();
+});
+
+test('a technician opens the count behind a variance, offline', async ({
+  page,
+  context,
+  server,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 12 });
+  await organization.technician.applyCommand(buildCount(bin, 10, server.clock.now().toISOString()));
+  await signInAndOpen(page, organization.technician, `/locations/${organization.vanId}/score`);
+  await context.setOffline(true);
+
+  await getButton(page, /Count variance: −2, worth \$4\.00/).click();
+
+  await expect(getText(page, 'Count of Van 1')).toBeVisible();
+  await expect(getButton(page, /PEX elbow.*−2/)).toBeVisible();
+  await expect(getText(page, 'Mark as opening stock')).toBeHidden();
+});
+
+test('empty locations are left out of the average, and say that they were not counted', async ({
+  deskPage,
+  server,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 12 });
+  await organization.technician.applyCommand(buildAdjust(bin, -2));
+  await waitForScore(server, organization);
+
+  await signIn(deskPage, organization.manager);
+
+  await expect(getTableRows(deskPage)).toHaveText([
+    /^80FairNot countedVan 1/,
+    /^100EmptyNot countedVan 2/,
+    /^100EmptyNot countedWarehouse/,
+  ]);
+  await expect(deskPage.getByRole('main')).toContainText('Average score80Fair');
+  await expect(getText(deskPage, '1 fair · 2 empty')).toBeVisible();
 });

@@ -11,8 +11,12 @@ export const SCORE_BAND_STYLES: Record<ScoreBand, { word: string; tone: Tone }> 
   green: { word: 'Good', tone: 'success' },
 };
 
+const UNRATED_STYLE = { word: 'Empty', tone: 'neutral' } as const;
+
 interface ScoreBadgeProps {
   score: number;
+  /** False for an empty location that lost no points, whose 100 earns no colour. */
+  isRated: boolean;
   /** Puts the word beside the number, for a table row. */
   isInline?: boolean;
 }
@@ -25,12 +29,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     padding: SPACE.xs,
   },
-  inlineBadge: { minWidth: 2 * SIZE.compactTarget, flexDirection: 'row', justifyContent: 'space-evenly' },
+  inlineBadge: {
+    minWidth: 2 * SIZE.compactTarget,
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    paddingHorizontal: 0,
+  },
 });
 
-export function ScoreBadge({ score, isInline }: ScoreBadgeProps): ReactNode {
+export function ScoreBadge({ score, isRated, isInline }: ScoreBadgeProps): ReactNode {
   const colors = useColors();
-  const { word, tone } = SCORE_BAND_STYLES[getScoreBand(score)];
+  const { word, tone } = isRated ? SCORE_BAND_STYLES[getScoreBand(score)] : UNRATED_STYLE;
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View

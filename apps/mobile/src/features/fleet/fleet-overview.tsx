@@ -1,8 +1,8 @@
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useIsOffline } from '@/data/hooks/use-client';
 import { RejectionsNotice } from '@/shared/sync/rejections-notice';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
@@ -16,9 +16,9 @@ import { SIZE } from '@/ui/tokens';
 import { AttentionList } from './attention-list';
 import { FleetTotals } from './fleet-totals';
 import { LocationRanking } from './location-ranking';
-import { listRankedLocations, type RankedLocation } from './ranked-locations';
+import type { RankedLocation } from './ranked-locations';
 import { SetupChecklist } from './setup-checklist';
-import { useFleet, type Fleet } from './use-fleet';
+import type { Fleet } from './use-fleet';
 
 type FleetView = 'locations' | 'attention' | 'totals';
 
@@ -114,14 +114,7 @@ function NarrowLayout({ fleet, locations }: LayoutProps): ReactNode {
   );
 }
 
-export function FleetOverview(): ReactNode {
-  const snapshot = useSnapshot();
-  const fleet = useFleet();
-  const { stockByLocation, activity } = fleet;
-  const locations = useMemo(
-    () => listRankedLocations(snapshot, { stockByLocation, activity }),
-    [snapshot, stockByLocation, activity],
-  );
+export function FleetOverview(props: LayoutProps): ReactNode {
   const Layout = useWindowDimensions().width >= SIZE.pageWidth ? WideLayout : NarrowLayout;
-  return <Layout fleet={fleet} locations={locations} />;
+  return <Layout {...props} />;
 }

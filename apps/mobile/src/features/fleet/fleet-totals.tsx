@@ -21,11 +21,14 @@ import { UNKNOWN_FIGURE } from './fleet-formats';
 import type { RankedLocation } from './ranked-locations';
 
 function ScoreCard({ locations }: { locations: RankedLocation[] }): ReactNode {
+  const ratedLocations = useMemo(() => locations.filter((location) => location.isRated), [locations]);
   const trend = useMemo(
-    () => calculateAverageTrend(locations.map(({ score_trend }) => score_trend)),
-    [locations],
+    () => calculateAverageTrend(ratedLocations.map(({ score_trend }) => score_trend)),
+    [ratedLocations],
   );
-  const score = calculateAverageScore(locations);
+  if (ratedLocations.length === 0)
+    return <MetricCard title="Average score" value={UNKNOWN_FIGURE} badge={<Badge label="No stock yet" />} />;
+  const score = calculateAverageScore(ratedLocations);
   const change = calculateTrendChange(trend);
   const { word, tone } = SCORE_BAND_STYLES[getScoreBand(score)];
   return (

@@ -1,7 +1,6 @@
 import { joinDetails } from '@fti/domain/primitives/text';
-import type { Location } from '@fti/domain/rows/locations';
 import { getScoreBand, SCORE_BANDS } from '@fti/domain/score/band';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { useLiveScores } from '@/shared/score/use-live-scores';
@@ -11,38 +10,55 @@ import { RejectionsNotice } from '@/shared/sync/rejections-notice';
 import { SCORE_BAND_STYLES } from '@/ui/score-badge';
 import { Screen, ScrollColumn } from '@/ui/screen';
 import { FleetOverview } from './fleet-overview';
+import { listRankedLocations, type RankedLocation } from './ranked-locations';
+import { useFleet } from './use-fleet';
 
-/** Returns, for example, "1 poor · 2 fair · 4 good". */
-function summarizeBands(locations: Location[]): string {
+/** Returns, for example, "1 poor · 2 fair · 4 good · 3 empty". */
+function summarizeBands(locations: RankedLocation[]): string {
+  const ratedLocations = locations.filter((location) => location.isRated);
+  const emptyCount = locations.length - ratedLocations.length;
   return joinDetails(
     ...SCORE_BANDS.map((band) => {
-      const locationCount = locations.filter(({ score }) => getScoreBand(score) === band).length;
+      const locationCount = ratedLocations.filter(({ score }) => getScoreBand(score) === band).length;
       return locationCount > 0 && `${locationCount} ${SCORE_BAND_STYLES[band].word.toLowerCase()}`;
     }),
+    emptyCount > 0 && `${emptyCount} empty`,
+  );
+}
+
+function HomeScreen({ subtitle, children }: { subtitle?: string; children: ReactNode }): ReactNode {
+  const { name } = useOrganization();
+  return (
+    <Screen isTab isWide layout="fill" title={name} subtitle={subtitle} headerAction={<PendingCount />}>
+      {children}
+    </Screen>
+  );
+}
+
+function FleetHome(): ReactNode {
+  const snapshot = useSnapshot();
+  const fleet = useFleet();
+  const { stockByLocation, activity } = fleet;
+  const locations = useMemo(
+    () => listRankedLocations(snapshot, { stockByLocation, activity }),
+    [snapshot, stockByLocation, activity],
+  );
+  return (
+    <HomeScreen subtitle={summarizeBands(locations)}>
+      <FleetOverview fleet={fleet} locations={locations} />
+    </HomeScreen>
   );
 }
 
 export function ManagerHome(): ReactNode {
-  const organization = useOrganization();
-  const locations = listLocations(useSnapshot());
   useLiveScores();
+  if (listLocations(useSnapshot()).length > 0) return <FleetHome />;
   return (
-    <Screen
-      isTab
-      isWide
-      layout="fill"
-      title={organization.name}
-      subtitle={summarizeBands(locations)}
-      headerAction={<PendingCount />}
-    >
-      {locations.length > 0 ? (
-        <FleetOverview />
-      ) : (
-        <ScrollColumn>
-          <RejectionsNotice />
-          <NoLocationsState />
-        </ScrollColumn>
-      )}
-    </Screen>
+    <HomeScreen>
+      <ScrollColumn>
+        <RejectionsNotice />
+        <NoLocationsState />
+      </ScrollColumn>
+    </HomeScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { isRated } from '@fti/domain/fleet/rated-locations';
 import { EMPTY_STOCK, type StockTotals } from '@fti/domain/fleet/stock-totals';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
@@ -10,6 +11,8 @@ import type { Fleet } from './use-fleet';
 export interface RankedLocation extends Location {
   assignees: string;
   stock: StockTotals;
+  /** Whether its score counts toward the fleet's. */
+  isRated: boolean;
   /** Undefined until the server has been read. */
   lostValue: number | undefined;
   lastSyncedAt: Timestamp | undefined;
@@ -21,13 +24,17 @@ export function listRankedLocations(
   { stockByLocation, activity }: Pick<Fleet, 'stockByLocation' | 'activity'>,
 ): RankedLocation[] {
   return listLocations(snapshot)
-    .map((location) => ({
-      ...location,
-      assignees: describeAssignees(snapshot, location),
-      stock: stockByLocation.get(location.id) ?? EMPTY_STOCK,
-      lostValue: activity && (activity.losses.by_location[location.id] ?? 0),
-      lastSyncedAt: activity?.last_syncs[location.id],
-    }))
+    .map((location) => {
+      const stock = stockByLocation.get(location.id) ?? EMPTY_STOCK;
+      return {
+        ...location,
+        assignees: describeAssignees(snapshot, location),
+        stock,
+        isRated: isRated(location, stock),
+        lostValue: activity && (activity.losses.by_location[location.id] ?? 0),
+        lastSyncedAt: activity?.last_syncs[location.id],
+      };
+    })
     .sort((left, right) => left.score - right.score);
 }
 

@@ -1,5 +1,5 @@
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
-import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { capitalizeText, formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -31,7 +31,10 @@ function describeStock({ stock, lostValue = 0 }: RankedLocation, currency: strin
 export function RankingRow({ location, now }: { location: RankedLocation; now: Timestamp }): ReactNode {
   const { currency } = useOrganization();
   const { surface } = useColors();
+  const lastCount = describeLastCount(location, location.stock);
+  const hasFullCount = location.last_counted_at !== null;
   const lastSync = location.lastSyncedAt && `synced ${formatAge(location.lastSyncedAt, now)}`;
+  const activity = joinDetails(hasFullCount && lastCount, lastSync);
   return (
     <Touchable
       onPress={() => router.push(`/locations/${location.id}`)}
@@ -39,7 +42,7 @@ export function RankingRow({ location, now }: { location: RankedLocation; now: T
     >
       <Column fill gap="sm">
         <Row gap="md">
-          <ScoreBadge score={location.score} />
+          <ScoreBadge score={location.score} isRated={location.isRated} />
           <Column fill align="flex-start">
             <Text variant="label" numberOfLines={3}>
               {location.name}
@@ -47,7 +50,10 @@ export function RankingRow({ location, now }: { location: RankedLocation; now: T
             <Text variant="detail" color="muted" numberOfLines={2}>
               {location.assignees}
             </Text>
-            <Badge label={describeMainCause(location)} />
+            <Row wrap gap="xs">
+              {!hasFullCount && <Badge label={lastCount} tone={location.isRated ? 'warning' : 'neutral'} />}
+              <Badge label={describeMainCause(location)} />
+            </Row>
           </Column>
           <View style={styles.trend}>
             <ScoreTrend trend={location.score_trend} />
@@ -55,9 +61,11 @@ export function RankingRow({ location, now }: { location: RankedLocation; now: T
         </Row>
         <Column>
           <Text variant="detail">{describeStock(location, currency)}</Text>
-          <Text variant="detail" color="muted">
-            {joinDetails(describeLastCount(location), lastSync)}
-          </Text>
+          {activity ? (
+            <Text variant="detail" color="muted">
+              {capitalizeText(activity)}
+            </Text>
+          ) : null}
         </Column>
       </Column>
     </Touchable>

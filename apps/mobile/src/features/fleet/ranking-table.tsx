@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOrganization } from '@/data/hooks/use-client';
+import { describeLastCount } from '@/shared/score/location-descriptions';
 import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Column } from '@/ui/layout';
@@ -60,7 +61,16 @@ const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
     title: 'Score',
     weight: 1.5,
     getValue: ({ score }) => score,
-    render: ({ score }) => <ScoreBadge isInline score={score} />,
+    render: (location) => (
+      <Column align="center">
+        <ScoreBadge isInline score={location.score} isRated={location.isRated} />
+        {location.last_counted_at === null && (
+          <Text variant="caption" color={location.isRated ? 'warning' : 'muted'}>
+            {describeLastCount(location, location.stock)}
+          </Text>
+        )}
+      </Column>
+    ),
   },
   {
     title: 'Location',

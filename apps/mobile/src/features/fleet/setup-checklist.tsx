@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
@@ -16,16 +17,23 @@ import { ErrorNotice } from '@/ui/notice';
 import { Panel, RowGroup, Section } from '@/ui/panel';
 import { useIsDesk } from '@/ui/theme';
 import { useShowToast } from '@/ui/toast';
+import { SIZE } from '@/ui/tokens';
 import { listSetupSteps, type SetupStep } from './setup-steps';
 
 const DISMISS_COMMAND = { kind: 'dismiss_setup_checklist' } as const;
 
-function StepRow({ step: { title, detail, href, isDone } }: { step: SetupStep }): ReactNode {
+const styles = StyleSheet.create({ deskStep: { flexGrow: 1, flexBasis: SIZE.chipWidth } });
+
+function StepRow({
+  step: { title, detail, doneDetail = 'Done', href, isDone },
+}: {
+  step: SetupStep;
+}): ReactNode {
   return (
     <ListRow
       leading={<Icon glyph={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'muted'} />}
       title={title}
-      subtitle={isDone ? 'Done' : detail}
+      subtitle={isDone ? doneDetail : detail}
       onPress={() => router.push(href)}
     />
   );
@@ -41,7 +49,7 @@ function OpenChecklist(): ReactNode {
   const isComplete = doneCount === steps.length;
   const dismiss = useAction(async () => {
     await submitCommand(DISMISS_COMMAND);
-    showToast({ message: 'Import, templates and labels are under Manage' });
+    showToast({ message: 'These steps are also under Manage and Settings' });
   });
 
   useEffect(() => {
@@ -57,11 +65,13 @@ function OpenChecklist(): ReactNode {
     >
       <ErrorNotice message={dismiss.error} />
       {isDesk ? (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {steps.map((step) => (
-            <Panel key={step.href} flush fill>
-              <StepRow step={step} />
-            </Panel>
+            <View key={step.href} style={styles.deskStep}>
+              <Panel flush fill>
+                <StepRow step={step} />
+              </Panel>
+            </View>
           ))}
         </Row>
       ) : (

@@ -10,11 +10,19 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { cacheByRows } from '@/data/queries/cached-sort';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { listAttentionEntries, type AttentionEntry } from './attention-entries';
 
 const FLEET_PATH = '/api/fleet';
 const REFRESH_INTERVAL_MS = 20_000;
+
+// These outlive Home, which a browser mounts anew each time that the sidebar opens it.
+const getStockByLocation = cacheByRows((products: readonly Product[]) =>
+  cacheByRows((bins: readonly Bin[]) => sumStockByLocation(bins, products)),
+);
+const getProductItems = cacheByRows(listProductItems);
+const getPropertyItems = cacheByRows(listPropertyItems);
 
 export interface Fleet {
   now: Timestamp;
@@ -81,16 +89,17 @@ function useDeviceSample(refreshedAtMs: number): DeviceSample {
 
 /** Not deferred: FlashList mutates its state while rendering, so an interrupted render makes it crash. */
 function useCatalogItems(products: readonly Product[], properties: readonly Property[]): AttentionItem[] {
-  const productItems = useMemo(() => listProductItems(products), [products]);
-  const propertyItems = useMemo(() => listPropertyItems(properties), [properties]);
-  return useMemo(() => productItems.concat(propertyItems), [productItems, propertyItems]);
+  return useMemo(
+    () => getProductItems(products).concat(getPropertyItems(properties)),
+    [products, properties],
+  );
 }
 
 /** The totals read whole tables, so they follow each attempt to read the server instead of each pull. */
 export function useFleet(): Fleet {
   const { data: activity, dataUpdatedAt, errorUpdatedAt, refetch } = useActivityQuery();
   const { now, rows, bins, products, properties } = useDeviceSample(Math.max(dataUpdatedAt, errorUpdatedAt));
-  const stockByLocation = useMemo(() => sumStockByLocation(bins, products), [bins, products]);
+  const stockByLocation = getStockByLocation(products)(bins);
   const catalogItems = useCatalogItems(products, properties);
   const attentionEntries = useMemo(() => {
     const items = listAttentionItems({ rows, now, stockByLocation, activity, catalogItems });

@@ -1,3 +1,4 @@
+import { isRated } from '@fti/domain/fleet/rated-locations';
 import { isLowBin } from '@fti/domain/ledger/bins';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
 import { formatCount } from '@fti/domain/primitives/text';
@@ -10,6 +11,7 @@ import { useClient, useSnapshot, useSnapshotSelector } from '@/data/hooks/use-cl
 import { hasUnfinishedCount, listRecountBins } from '@/data/queries/counts';
 import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { describeLastCount } from '@/shared/score/location-descriptions';
+import { useStockState } from '@/shared/score/use-stock-state';
 import { StatisticStrip } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
@@ -20,6 +22,7 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
   const { replica } = useClient();
   // Drafts are not in the snapshot, but the selector also runs whenever Home is shown again.
   const isCounting = useSnapshotSelector(() => hasUnfinishedCount(replica, location.id));
+  const stock = useStockState(location.id);
   const filter = { location_id: location.id };
   const lowBinCount = snapshot.findRows('bins', filter).filter(isLowBin).length;
   const deliveryCount = snapshot.findRows('orders', filter).filter(isAwaitingDelivery).length;
@@ -35,8 +38,8 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
       <ListRow
         icon={getLocationGlyph(location.kind)}
         title={location.name}
-        subtitle={describeLastCount(location)}
-        trailing={<ScoreBadge score={location.score} />}
+        subtitle={describeLastCount(location, stock)}
+        trailing={<ScoreBadge score={location.score} isRated={isRated(location, stock)} />}
         onPress={() => router.push(`/locations/${location.id}`)}
       />
       <StatisticStrip

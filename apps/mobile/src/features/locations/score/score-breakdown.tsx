@@ -1,9 +1,11 @@
+import { isRated } from '@fti/domain/fleet/rated-locations';
 import type { Location } from '@fti/domain/rows/locations';
 import { formatPenalty, PENALTY_KEYS, PENALTY_LABELS } from '@fti/domain/score/penalties';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeLastCount } from '@/shared/score/location-descriptions';
+import { useStockState } from '@/shared/score/use-stock-state';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -18,12 +20,13 @@ const styles = StyleSheet.create({ deskSection: { width: 4 * SIZE.tile } });
 /** A location's score and its three penalties. Each opens the records behind it. */
 export function ScoreBreakdown({ location }: { location: Location }): ReactNode {
   const isDesk = useIsDesk();
+  const stock = useStockState(location.id);
   const scorePath = `/locations/${location.id}/score`;
   const summary = (
     <ListRow
-      leading={<ScoreBadge score={location.score} />}
+      leading={<ScoreBadge score={location.score} isRated={isRated(location, stock)} />}
       title="Compliance score"
-      subtitle={describeLastCount(location)}
+      subtitle={describeLastCount(location, stock)}
       onPress={() => router.push(scorePath)}
     />
   );

@@ -55,7 +55,7 @@ function ScoreDetails({ location, view }: { location: Location; view: string | u
   const overview = (
     <Column gap="md" padding={isDesk ? 'none' : 'md'}>
       {query.isEstimate && <Notice tone="accent" title="Estimated from what is on this device" />}
-      <ScoreSummary location={location} score={score.score} />
+      <ScoreSummary location={location} score={score} />
       <Choice
         label="Penalty"
         options={PENALTY_KEYS.map((key) => ({

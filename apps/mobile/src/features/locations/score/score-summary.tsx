@@ -1,8 +1,11 @@
+import { isRated } from '@fti/domain/fleet/rated-locations';
 import { formatDate } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
+import type { Score } from '@fti/domain/score/penalties';
 import { calculateTrendChange } from '@fti/domain/score/trend';
 import type { ReactNode } from 'react';
 import { describeLastCount } from '@/shared/score/location-descriptions';
+import { useStockState } from '@/shared/score/use-stock-state';
 import { Column, Row } from '@/ui/layout';
 import { Panel } from '@/ui/panel';
 import { ScoreBadge } from '@/ui/score-badge';
@@ -19,15 +22,16 @@ function describeTrend({ score_trend }: Location): string {
 }
 
 /** `score` is the explained one, which can be newer than the location's. */
-export function ScoreSummary({ location, score }: { location: Location; score: number }): ReactNode {
+export function ScoreSummary({ location, score }: { location: Location; score: Score }): ReactNode {
+  const stock = useStockState(location.id);
   return (
     <Panel>
       <Row gap="md">
-        <ScoreBadge score={score} />
+        <ScoreBadge score={score.score} isRated={isRated(score, stock)} />
         <Column fill>
           <Text variant="label">{describeTrend(location)}</Text>
           <Text variant="detail" color="muted">
-            {describeLastCount(location)}
+            {describeLastCount(location, stock)}
           </Text>
         </Column>
       </Row>
