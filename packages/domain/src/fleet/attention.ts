@@ -6,9 +6,9 @@ import { addDuration, type Timestamp } from '../primitives/time';
 import { listReceiptLines, sumLineAmounts } from '../receipts/receipt';
 import { isReminderDue } from '../receipts/reminder';
 import type { CommandResult } from '../rows/command-results';
-import { getCurrentRow } from '../rows/current-row';
 import type { Location } from '../rows/locations';
 import type { Receipt } from '../rows/receipts';
+import { getSameUnitProduct } from '../rows/unit-conversion';
 import { getReceiptDeadline, getWindowStart } from '../score/window';
 import { FINDING_KINDS, type Finding, type FleetActivity } from '../wire/fleet';
 import {
@@ -71,7 +71,7 @@ function listStockLines(command: Command | undefined): BinLine[] {
 function buildRejectionRecord(rows: FleetRows, result: CommandResult): AttentionRecord {
   const values = listStockLines(getRejectedWork(rows, result).command).map(({ bin_id, qty }) => {
     const bin = rows.getRow('bins', bin_id);
-    const product = bin && getCurrentRow(rows, 'products', bin.product_id);
+    const product = bin && getSameUnitProduct(rows, bin.product_id);
     return calculateValue(qty, product?.unit_cost ?? 0).abs();
   });
   return {

@@ -7,6 +7,8 @@ import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
 import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
+import type { FindingKind } from '@fti/domain/wire/fleet';
+import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { formatAge } from './fleet-formats';
 
 interface Description {
@@ -34,6 +36,17 @@ interface ItemFacts extends AttentionItem {
 
 function buildReceiptsHref({ recordCount, recordId, locationId }: ItemFacts): string {
   return recordCount === 1 ? `/receipts/${recordId}` : `/receipts?location=${locationId}`;
+}
+
+/** A single record opens at `recordPath`, and several open as the movements that the finding sums. */
+function buildFindingHref(
+  finding: FindingKind,
+  recordPath: string,
+  { recordCount, recordId, locationId }: ItemFacts,
+): string {
+  return recordCount === 1
+    ? `${recordPath}/${recordId}`
+    : buildInvestigationHref({ finding, location_id: locationId });
 }
 
 function describeOldest({ recordCount, age }: Pick<ItemFacts, 'recordCount' | 'age'>): string {
@@ -88,30 +101,30 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     subtitle: locationName ? joinDetails(locationName, 'approved') : 'Approved, not yet ordered',
     href: '/reorder?step=send',
   }),
-  late_orders: ({ recordCount, recordId, locationName, age }) => ({
+  late_orders: ({ recordCount, recordId, locationId, locationName, age }) => ({
     title: formatCount(recordCount, 'late order'),
     subtitle: joinDetails(locationName, `sent ${age}`),
-    href: `/orders/${recordId}`,
+    href: recordCount === 1 ? `/orders/${recordId}` : '/receive',
   }),
-  issues_without_property: ({ recordCount, recordId, locationName, age }) => ({
-    title: `${formatCount(recordCount, 'issue')} with no property`,
-    subtitle: joinDetails(locationName, describeOldest({ recordCount, age })),
-    href: `/issues/${recordId}`,
+  issues_without_property: (facts) => ({
+    title: `${formatCount(facts.recordCount, 'issue')} with no property`,
+    subtitle: joinDetails(facts.locationName, describeOldest(facts)),
+    href: buildFindingHref('issues_without_property', '/issues', facts),
   }),
-  large_adjustments: ({ recordCount, recordId, locationName }) => ({
-    title: formatCount(recordCount, 'large adjustment'),
-    subtitle: joinDetails(locationName, 'not reviewed'),
-    href: `/movements/${recordId}`,
+  large_adjustments: (facts) => ({
+    title: formatCount(facts.recordCount, 'large adjustment'),
+    subtitle: joinDetails(facts.locationName, 'not reviewed'),
+    href: buildFindingHref('large_adjustments', '/movements', facts),
   }),
-  large_drop_offs: ({ recordCount, recordId, locationName }) => ({
-    title: formatCount(recordCount, 'large drop-off'),
-    subtitle: joinDetails(`From ${locationName}`, 'count the bin it went to'),
-    href: `/movements/${recordId}`,
+  large_drop_offs: (facts) => ({
+    title: formatCount(facts.recordCount, 'large drop-off'),
+    subtitle: joinDetails(`From ${facts.locationName}`, 'count the bin it went to'),
+    href: buildFindingHref('large_drop_offs', '/movements', facts),
   }),
-  abandoned_counts: ({ recordCount, recordId, locationName }) => ({
+  abandoned_counts: ({ recordCount, recordId, locationId, locationName }) => ({
     title: formatCount(recordCount, 'abandoned count'),
     subtitle: joinDetails(locationName, 'needs a recount'),
-    href: `/counts/${recordId}`,
+    href: recordCount === 1 ? `/counts/${recordId}` : `/counts?location=${locationId}`,
   }),
   unsynced_van: ({ locationId, locationName, age }) => ({
     title: `${locationName} has not synced`,
@@ -160,7 +173,7 @@ function collapseEntries(entries: Group<LinkEntry>): AttentionEntry[] {
   return [{ key: kind, kind, title, subtitle: texts.subtitle, value: sumItemValues(entries), entries }];
 }
 
-/** Words `items` as rows, largest money first. An item of several records opens its largest. */
+/** Words `items` as rows, largest money first. */
 export function listAttentionEntries(
   rows: RowReader,
   items: AttentionItem[],
