@@ -30,7 +30,6 @@ async function buildPurchaseOrder(company) {
   const productSupplier = await buildProductSupplier(company);
   await company.admin.applyCommand(productSupplier);
   return {
-    kind: 'create_purchase_order',
     purchase_order_id: randomUUID(),
     supplier_id: productSupplier.supplier_id,
     order_line_ids: [(await createApprovedLine(company)).id],
@@ -38,7 +37,7 @@ async function buildPurchaseOrder(company) {
 }
 
 export async function createPurchaseOrder(company) {
-  const command = await buildPurchaseOrder(company);
+  const command = { kind: 'create_purchase_order', ...(await buildPurchaseOrder(company)) };
   await company.admin.applyCommand(command);
   return command.purchase_order_id;
 }
@@ -70,10 +69,7 @@ export const commands = {
   create_purchase_order: { allowed: MANAGERS, build: buildPurchaseOrder },
   send_purchase_orders: {
     allowed: MANAGERS,
-    async build(company) {
-      const { kind: _kind, ...purchaseOrder } = await buildPurchaseOrder(company);
-      return { purchase_orders: [purchaseOrder] };
-    },
+    build: async (company) => ({ purchase_orders: [await buildPurchaseOrder(company)] }),
   },
   cancel_purchase_order: purchaseOrderCommandRow,
   mark_purchase_order_sent: purchaseOrderCommandRow,
