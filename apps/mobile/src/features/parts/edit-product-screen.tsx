@@ -79,8 +79,8 @@ function ArchiveButton({ product }: { product: Product }): ReactNode {
       label={product.archived ? 'Restore part' : 'Archive part'}
       message={
         product.archived
-          ? 'It appears in search again.'
-          : 'It leaves search and restocking. Its history stays, and you can restore it.'
+          ? 'It appears in search again, and its bins are restocked again.'
+          : 'It leaves search, restocking and any order that has not been sent. Its history stays, and you can restore it.'
       }
       successMessage={`${product.archived ? 'Restored' : 'Archived'} ${product.name}`}
       blockedReason={isInStock ? 'A part in stock cannot be archived' : undefined}
