@@ -102,6 +102,56 @@ test('a resend explains that count after the bin has moved', async ({
   expect(await organization.getRow('bins', newBin.id)).toMatchObject({ quantity: 8, last_count_variance: 0 });
 });
 
+test('a resend in a new unit explains a count in the old one', async ({
+  organization,
+  technician,
+  bin,
+  clock,
+  rejected,
+}) => {
+  await technician.applyCommand(buildCount(bin, 8, takeTimestamp(clock)));
+  const conversion = { qty: 1, replacement_qty: 100 };
+  await organization.manager.applyCommand({
+    kind: 'change_unit',
+    product_id: bin.product_id,
+    unit: 'ft',
+    conversion,
+  });
+  const [newBin] = await organization.findRows('bins', { archived: false });
+  takeTimestamp(clock);
+
+  await technician.applyCommand(buildResend(rejected, newBin, 400));
+
+  expect(await organization.getRow('bins', newBin.id)).toMatchObject({
+    quantity: 800,
+    last_count_variance: 0,
+  });
+});
+
+test('a resent transfer explains a count of its destination after that bin has moved', async ({
+  organization,
+  technician,
+  bin,
+  clock,
+}) => {
+  const location_id = await organization.createLocation('Trailer', [technician]);
+  const trailerBin = await organization.createBin({ location_id, product_id: bin.product_id, quantity: 3 });
+  takeTimestamp(clock);
+  await technician.pushCommand(buildTransfer(bin, 13, location_id));
+  takeTimestamp(clock);
+  await technician.applyCommand(buildCount(trailerBin, 7, takeTimestamp(clock)));
+  await organization.manager.applyCommand({ kind: 'move_bin', bin_id: trailerBin.id, code: 'B' });
+  takeTimestamp(clock);
+  const device = await createSyncedDevice(technician);
+
+  await queueResend(device, buildTransfer(bin, 4, location_id));
+  await device.synchronize();
+
+  expect(await organization.findRows('bins', { code: 'B' })).toMatchObject([
+    { quantity: 7, last_count_variance: 0 },
+  ]);
+});
+
 test('a line whose stock was recorded only after a count is taken after it, and the others before', async ({
   organization,
   technician,

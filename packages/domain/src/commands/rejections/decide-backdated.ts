@@ -1,10 +1,11 @@
+import { parseOptionalShelfCode } from '../../codes/shelf-code';
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { correctDeviceTime } from '../../ledger/already-counted';
+import { deriveBinId } from '../../primitives/ids';
 import { getEarlierTimestamp, getLaterTimestamp, type Timestamp } from '../../primitives/time';
 import { isLateReduction } from '../corrections/correct-issue';
 import type { Command } from '../registry';
-import { hasBinLines } from './amendments';
 import type { RejectedWork } from './rejected-work';
 
 /** A resent count may hold recounted entries, and no entry can be later than its command. */
@@ -18,7 +19,12 @@ function calculateBackdatedTime(command: Command, context: CommandContext, work:
 
 function listNamedBinIds(command: Command | undefined): string[] {
   if (command?.kind === 'adjust') return [command.bin_id];
-  return hasBinLines(command) ? command.lines.map(({ bin_id }) => bin_id) : [];
+  if (command?.kind === 'issue') return command.lines.map(({ bin_id }) => bin_id);
+  if (command?.kind !== 'transfer') return [];
+  return command.lines.flatMap(({ bin_id, product_id, usual_shelf_code }) => {
+    const code = parseOptionalShelfCode(command.to_code) ?? usual_shelf_code;
+    return code && product_id ? [bin_id, deriveBinId(command.to_location_id, code, product_id)] : bin_id;
+  });
 }
 
 /**

@@ -49,6 +49,11 @@ function requireReferencedBin(
   return { bin: fullestBin ?? getOrCreateBin(context, { location_id, product_id }), product_id };
 }
 
+/** For a resend, returns the rejected command's bin, which may have been counted and then moved or merged into `bin`. */
+export function getOriginalBin({ rows, resend }: CommandContext, bin: Bin): Bin {
+  return (resend && listMergedBins(rows, bin).find(({ id }) => resend.binIds.has(id))) ?? bin;
+}
+
 function calculateAvailableQuantity(context: CommandContext, binId: string, productId: string): number {
   const { bin, time } = locateMovement(context, { bin_id: binId });
   const { availableQuantity } = findPostingTarget(context.rows, bin.id, { time, countLineId: null });
@@ -61,12 +66,11 @@ export function requireBinTarget(
   reference: BinReference,
   qtyDelta: number,
 ): BinTarget {
-  const { rows, resend, occurredAt } = context;
+  const { resend, occurredAt } = context;
   const { bin, product_id } = requireReferencedBin(context, reference);
   if (!resend) return { bin, product_id, occurred_at: occurredAt };
 
-  // The rejected command's bin may have been counted, and then moved or merged into `bin`.
-  const originalBin = listMergedBins(rows, bin).find(({ id }) => resend.binIds.has(id)) ?? bin;
+  const originalBin = getOriginalBin(context, bin);
   if (-qtyDelta <= calculateAvailableQuantity(context, originalBin.id, product_id)) {
     return { bin: originalBin, product_id, occurred_at: occurredAt };
   }

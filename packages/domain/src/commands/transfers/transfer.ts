@@ -10,6 +10,7 @@ import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
+import { getOriginalBin } from '../stock/bin-target';
 import {
   prepareSourceLines,
   requireSourceLines,
@@ -89,7 +90,7 @@ export const transfer: CommandDefinition<TransferPayload> = {
       postTransfer(context, {
         key: index,
         from_bin_id: bin.id,
-        to_bin_id: destinationBin.id,
+        to_bin_id: getOriginalBin(context, destinationBin).id,
         qty,
         product_id,
         note: trimToNull(command.note),
