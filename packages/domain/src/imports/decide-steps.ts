@@ -1,11 +1,29 @@
-import type { CommandBody } from '../commands/registry';
+import type { DecisionOptions } from '../commands/command-context';
+import { decideCommand, type Command, type CommandBody, type Decision } from '../commands/registry';
 import { findProductBins } from '../ledger/bins';
+import { deriveId } from '../primitives/ids';
+import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import type { ImportProblem } from '../wire/imports';
-import { ChunkDecider, type ChunkOptions } from './chunk-decider';
+import { toDecisionOptions, type ChunkOptions } from './chunk-options';
 import { listJournalEntries, readCommandSubject, type JournalEntry, type JournalSubject } from './journal';
 import { MultiMap } from './multi-map';
 import type { BinStep, PlanStep } from './plan';
+
+/** Decides each of `commands` on top of those before it, and stops at the first rejection. */
+function decideCommands(
+  commands: readonly Command[],
+  baseRows: RowReader,
+  options: DecisionOptions,
+): Decision {
+  const rows = new RowOverlay(baseRows);
+  for (const command of commands) {
+    const decision = decideCommand(command, rows, options);
+    if (decision.rejection || commands.length === 1) return decision;
+    rows.changes.putAllRows(decision.changes);
+  }
+  return { changes: rows.changes };
+}
 
 function buildBinCommands(locationId: string, steps: readonly BinStep[]): CommandBody[] {
   const moves = steps.flatMap(({ moved_bin, settings }): CommandBody[] =>
@@ -43,21 +61,33 @@ export function decideSteps(
   baseRows: RowReader,
   options: ChunkOptions,
 ): { changes: RowStore; rejections: ImportProblem[]; journal: JournalEntry[] } {
-  const decider = new ChunkDecider(baseRows, options);
-  const { rows } = decider;
+  const rows = new RowOverlay(baseRows);
   const rejections: ImportProblem[] = [];
   const journal: JournalEntry[] = [];
+  let commandCount = 0;
+
+  /** Applies all of `bodies`, or none. Returns the rejection's message, or undefined if they applied. */
+  function applyCommands(bodies: readonly CommandBody[]): string | undefined {
+    const commands = bodies.map((body) => ({
+      client_id: deriveId(options.chunkId, commandCount++),
+      occurred_at: options.now,
+      ...body,
+    }));
+    const decision = decideCommands(commands, rows, toDecisionOptions(options));
+    if (!decision.rejection) rows.changes.putAllRows(decision.changes);
+    return decision.rejection?.message;
+  }
 
   function applyCommandStep(step: PlanStep, command: CommandBody): string | undefined {
     const before = readCommandSubject(rows, command);
-    const message = decider.applyCommands([command]);
+    const message = applyCommands([command]);
     if (message === undefined)
       journal.push(...listJournalEntries(step, before, readCommandSubject(rows, command)));
     return message;
   }
 
   function applyBinSteps(locationId: string, binSteps: readonly BinStep[]): string | undefined {
-    const message = decider.applyCommands(buildBinCommands(locationId, binSteps));
+    const message = applyCommands(buildBinCommands(locationId, binSteps));
     if (message !== undefined) return message;
     for (const step of binSteps) {
       // A plan has one step for a bin, so `baseRows` still has it as it was.

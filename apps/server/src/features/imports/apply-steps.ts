@@ -1,5 +1,5 @@
 import type { Actor } from '@fti/domain/decision/context';
-import type { ChunkOptions } from '@fti/domain/imports/chunk-decider';
+import type { ChunkOptions } from '@fti/domain/imports/chunk-options';
 import { decideSteps } from '@fti/domain/imports/decide-steps';
 import type { PlanStep } from '@fti/domain/imports/plan';
 import { decideUndoSteps, type UndoStep } from '@fti/domain/imports/undo/decide-undo-steps';

@@ -2,7 +2,7 @@ import type { PlanStep } from '@fti/domain/imports/plan';
 import type { UndoStep } from '@fti/domain/imports/undo/decide-undo-steps';
 
 /** A chunk holds the organization's write lock, so this bounds how long a push waits for it. */
-export const ROWS_PER_CHUNK = 200;
+export const ROWS_PER_CHUNK = 500;
 /** The bin, and the order, order line and movement of its opening stock. */
 const ROWS_PER_BIN_STEP = 4;
 

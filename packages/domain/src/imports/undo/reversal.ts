@@ -1,22 +1,24 @@
-import type { CommandBody } from '../../commands/registry';
+import type Big from 'big.js';
+import type { CommandContext } from '../../decision/context';
 
 /** How to take back one entry of an import's journal, as far as nobody has touched its row since. */
 export interface Reversal {
-  commands: CommandBody[];
-  /** What `commands` do. */
+  /** Absent when nothing can be taken back. Like a command's `decide`, it may throw a `Rejection`. */
+  apply?: (context: CommandContext) => void;
+  /** What `apply` does. */
   describe: (currency: string) => string;
   /** What has to be left, and why. */
   problems: string[];
-  /** What `commands` add to the value of stock by changing opening stock. */
-  openingStockValue?: number;
+  /** What `apply` adds to the value of stock by changing opening stock. */
+  openingStockValue?: Big;
 }
 
 export function leaveRow(...problems: string[]): Reversal {
-  return { commands: [], describe: () => '', problems };
+  return { describe: () => '', problems };
 }
 
-export function reverseWith(command: CommandBody, description: string): Reversal {
-  return { commands: [command], describe: () => description, problems: [] };
+export function reverseWith(description: string, apply: Reversal['apply']): Reversal {
+  return { apply, describe: () => description, problems: [] };
 }
 
 /** Whether `row` has every one of `values`. */

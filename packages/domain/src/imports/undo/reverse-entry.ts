@@ -1,3 +1,7 @@
+import { updateProperty } from '../../commands/catalog/update-property';
+import { archiveLocation } from '../../commands/locations/archive-location';
+import { updateSupplier } from '../../commands/suppliers/edit-supplier';
+import { requireAccess } from '../../decision/guards';
 import type { RowReader } from '../../rows/row-store';
 import type { JournalEntry, RowChange } from '../journal';
 import { describeChange } from '../plan';
@@ -12,15 +16,16 @@ function reverseProperty(rows: RowReader, { id, before, after }: RowChange<'prop
   if (before !== null) {
     if (property.address_text !== after.address_text)
       return leaveRow('Address was changed since, so it stays');
-    return reverseWith(
-      { kind: 'update_property', property_id: id, address_text: before.address_text },
-      describeChange('Address', after.address_text, before.address_text),
+    return reverseWith(describeChange('Address', after.address_text, before.address_text), (context) =>
+      updateProperty.decide({ property_id: id, address_text: before.address_text }, context),
     );
   }
   if (property.archived) return leaveRow();
   if (isInUse || !hasValues(property, after) || rows.findRows('properties', { replaced_by: id }).length > 0)
     return leaveRow('The property was used or edited since, so it stays');
-  return reverseWith({ kind: 'update_property', property_id: id, archived: true }, 'Property archived');
+  return reverseWith('Property archived', (context) =>
+    updateProperty.decide({ property_id: id, archived: true }, context),
+  );
 }
 
 /** An import only creates locations. */
@@ -30,7 +35,10 @@ function reverseLocation(rows: RowReader, { id, after }: RowChange<'locations'>)
   if (!location || location.archived) return leaveRow();
   if (hasBins || location.assigned_member_ids.length > 0 || !hasValues(location, after))
     return leaveRow(`The location ${location.name} is in use, so it stays`);
-  return reverseWith({ kind: 'archive_location', location_id: id }, `Location ${location.name} archived`);
+  return reverseWith(`Location ${location.name} archived`, (context) => {
+    requireAccess(context, archiveLocation.access);
+    archiveLocation.decide({ location_id: id }, context);
+  });
 }
 
 /** An import only creates suppliers. */
@@ -40,9 +48,8 @@ function reverseSupplier(rows: RowReader, { id, after }: RowChange<'suppliers'>)
   if (!supplier || supplier.archived) return leaveRow();
   if (hasProducts || !hasValues(supplier, after))
     return leaveRow(`The supplier ${supplier.name} is in use, so it stays`);
-  return reverseWith(
-    { kind: 'update_supplier', supplier_id: id, archived: true },
-    `Supplier ${supplier.name} archived`,
+  return reverseWith(`Supplier ${supplier.name} archived`, (context) =>
+    updateSupplier.decide({ supplier_id: id, archived: true }, context),
   );
 }
 

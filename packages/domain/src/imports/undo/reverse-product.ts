@@ -1,3 +1,5 @@
+import { updateProduct } from '../../commands/catalog/update-product';
+import { setProductSuppliers } from '../../commands/suppliers/set-product-suppliers';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { joinDetails } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
@@ -20,9 +22,9 @@ function archiveCreatedProduct(product: Product, after: JournalValues<'products'
   if (product.archived) return leaveRow();
   if (!hasValues(product, after) || product.extra_barcodes.length > 0)
     return leaveRow('The part was edited since, so it stays in the catalog');
-  return reverseWith(
-    { kind: 'archive_product', product_id: product.id, archived: true },
-    `${product.sku} · Part archived`,
+  // It has no active bin, so there are no bins or order lines to archive with it.
+  return reverseWith(`${product.sku} · Part archived`, ({ rows }) =>
+    rows.putRow('products', { ...product, archived: true }),
   );
 }
 
@@ -45,7 +47,7 @@ export function reverseProduct(rows: RowReader, { id, before, after }: RowChange
   }
   if (Object.keys(restoredValues).length === 0) return leaveRow(...problems);
   return {
-    commands: [{ kind: 'update_product', product_id: id, ...restoredValues }],
+    apply: (context) => updateProduct.decide({ product_id: id, ...restoredValues }, context),
     describe: (currency) =>
       joinDetails(product.sku, describeProductChanges(product, restoredValues, currency)),
     problems,
@@ -63,13 +65,12 @@ export function reverseProductSupplier(
   if (!hasValues(currentValues, after))
     return leaveRow('Its supplier, their number or the pack was changed since, so they stay');
   const { supplier_id, part_number, pack_size } = before ?? NO_SUPPLIER;
-  return reverseWith(
-    { kind: 'set_product_suppliers', supplier_id, lines: [{ product_id: id, part_number, pack_size }] },
-    joinDetails(
-      product.sku,
-      supplier_id ? `Bought from ${describeSupplier(rows, supplier_id)}` : 'No supplier',
-      part_number,
-      pack_size !== null && `Pack of ${pack_size}`,
-    ),
+  const description = joinDetails(
+    product.sku,
+    supplier_id ? `Bought from ${describeSupplier(rows, supplier_id)}` : 'No supplier',
+    part_number,
+    pack_size !== null && `Pack of ${pack_size}`,
   );
+  const lines = [{ product_id: id, part_number, pack_size }];
+  return reverseWith(description, (context) => setProductSuppliers.decide({ supplier_id, lines }, context));
 }

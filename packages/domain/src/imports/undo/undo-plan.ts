@@ -3,7 +3,7 @@ import { RowOverlay } from '../../rows/row-overlay';
 import { RowStore, type RowReader } from '../../rows/row-store';
 import type { TableName } from '../../rows/tables';
 import { IMPORT_LIMITS, type ImportProblem, type RowDescription, type UndoPreview } from '../../wire/imports';
-import type { ChunkOptions } from '../chunk-decider';
+import type { ChunkOptions } from '../chunk-options';
 import { decideUndoSteps, type UndoDecision, type UndoStep } from './decide-undo-steps';
 
 /** Whether a part, a supplier or a location can be archived depends on what earlier chunks did to these. */
@@ -34,7 +34,7 @@ export class UndoPlan {
     }
     this.problems.push(...rejections);
     for (const { entry, reversal } of outcomes) {
-      if (reversal.commands.length === 0) continue;
+      if (!reversal.apply) continue;
       this.steps.push({ entry, listed_problems: reversal.problems });
       this.openingStockValue = this.openingStockValue.plus(reversal.openingStockValue ?? 0);
       if (this.listedRows.length < IMPORT_LIMITS.listedRows)
