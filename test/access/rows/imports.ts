@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { runImport } from '../../support/imports';
+import { applyNextPage } from '@fti/server/features/imports/run-import';
+import { requestConfirmation } from '../../support/imports';
 import { MANAGERS } from '../support/callers';
 
 const CATALOG_FILE = Buffer.from('Name,SKU,Cost\nSecret valve,BV-34,12.50\n');
@@ -47,8 +47,10 @@ export const routes = {
   },
   'POST /api/imports/{id}/undo': {
     allowed: MANAGERS,
-    async build({ manager }) {
-      const { id } = await runImport(manager, `Name\nSecret valve ${randomUUID()}`, { kind: 'catalog' });
+    async build({ id: org_id, server }, member) {
+      const { id, plan_id } = await createDraft(member);
+      await requestConfirmation(member, { id, plan_id });
+      await applyNextPage(server.services, { org_id, id });
       return { params: { id } };
     },
   },

@@ -38,9 +38,7 @@ export function ShelfQuestions({
 }: ReviewProps & { list: QuestionList<ShelfQuestion> }): ReactNode {
   const { shelf_rule = null, shelf_answers } = options;
   const openMessage =
-    list.open_count > 0
-      ? ` ${formatCount(list.open_count, 'row is', 'rows are')} skipped until you answer.`
-      : '';
+    list.open_count > 0 ? ` ${formatCount(list.open_count, 'is', 'are')} skipped until you answer.` : '';
   return (
     <QuestionGroup
       title="Moved, or a second shelf?"
