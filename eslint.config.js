@@ -42,6 +42,7 @@ const LAYERS = {
   [`${MOBILE}/data`]: ['api', 'storage', 'replica', 'photos', 'queries', 'sync'],
   [`${MOBILE}/shared`]: ['pickers'],
   [`${MOBILE}/features/orders`]: ['purchase-orders', 'detail'],
+  [`${MOBILE}/features/parts`]: ['changes'],
   [`${MOBILE}/features/receipts`]: ['review'],
 };
 

@@ -19,6 +19,16 @@ test('sorting and the total cover the movements that are not loaded', async ({
   await expect(page.getByRole('group', { name: 'Totals' })).toHaveText('Total −$180.0050 of 61 movements');
 });
 
+test("Home's issues with no property open together", async ({ deskPage: page, organization }) => {
+  const bin = await organization.createBin();
+  await organization.technician.pushCommands([buildIssue(bin, 1), buildIssue(bin, 2)]);
+  await signInAndOpen(page, organization.manager, '/');
+
+  await getButton(page, /^2 issues with no property/).click();
+
+  await expect(page.getByRole('group', { name: 'Totals' })).toHaveText('Total −$6.002 movements');
+});
+
 test.describe('on a device in another time zone', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 

@@ -15,81 +15,60 @@ import { createSupplier } from '../support/purchasing';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 import { readExplanation } from '../support/scores';
 import { createSyncedDevice } from '../support/test-device';
-import { readCurrentRow, test } from '../support/units';
+import { readCurrentRow, test as baseTest } from '../support/units';
 
 describe.each(['before', 'after'])('a command in rolls, made offline %s the change to ft', (order) => {
-  /** Changes the unit, then pushes the commands that `buildCommands` returns for the time when they were made. */
-  async function pushLate({ organization, clock, changeToFeet }, buildCommands) {
-    clock.advanceTime({ minutes: 1 });
-    const earlierTime = takeTimestamp(clock);
-    await changeToFeet();
-    const occurred_at = order === 'before' ? earlierTime : takeTimestamp(clock);
-    for (const command of buildCommands(occurred_at))
-      await organization.manager.applyCommand({ ...command, occurred_at });
-  }
+  const test = baseTest.extend({
+    /** Changes the unit, then pushes the commands that `buildCommands` returns for the time when they were made. */
+    pushLate: ({ organization, clock, changeToFeet }, provide) =>
+      provide(async (buildCommands) => {
+        clock.advanceTime({ minutes: 1 });
+        const earlierTime = takeTimestamp(clock);
+        await changeToFeet();
+        const occurred_at = order === 'before' ? earlierTime : takeTimestamp(clock);
+        for (const command of buildCommands(occurred_at))
+          await organization.manager.applyCommand({ ...command, occurred_at });
+      }),
+  });
 
-  test('issues 2 rolls for $80', async ({ organization, clock, changeToFeet, bin, readBin }) => {
-    await pushLate({ organization, clock, changeToFeet }, () => [buildIssue(bin, 2)]);
+  test('issues 2 rolls for $80', async ({ organization, bin, readBin }) => {
+    await pushLate(() => [buildIssue(bin, 2)]);
     const [{ qty_delta, unit_cost }] = await organization.findRows('movements', { type: 'issue' });
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([300, -80]);
   });
 
-  test('counts 4 rolls, a loss of $40', async ({ organization, clock, changeToFeet, bin, readBin }) => {
-    await pushLate({ organization, clock, changeToFeet }, (time) => [buildCount(bin, 4, time)]);
+  test('counts 4 rolls, a loss of $40', async ({ organization, bin, readBin }) => {
+    await pushLate((time) => [buildCount(bin, 4, time)]);
     const [{ variance, unit_cost }] = await organization.findRows('count_lines');
     expect([(await readBin()).quantity, variance * unit_cost]).toEqual([400, -40]);
   });
 
-  test('submits a count of 4 rolls against 5', async ({ organization, clock, changeToFeet, bin }) => {
-    await pushLate({ organization, clock, changeToFeet }, (time) => [
-      buildCount(bin, 4, time, { kind: 'submit_count' }),
-    ]);
+  test('submits a count of 4 rolls against 5', async ({ organization, bin }) => {
+    await pushLate((time) => [buildCount(bin, 4, time, { kind: 'submit_count' })]);
     expect(await organization.findRows('cycle_counts')).toMatchObject([
       { lines: [{ counted: 4, system: 5, unit_cost: 40 }] },
     ]);
   });
 
-  test('transfers 2 rolls to a new bin and issues 1 from there', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-  }) => {
+  test('transfers 2 rolls to a new bin and issues 1 from there', async ({ organization, bin }) => {
     const { otherVanId } = organization;
     const predictedBin = { id: deriveBinId(otherVanId, 'B', bin.product_id) };
-    await pushLate({ organization, clock, changeToFeet }, () => [
-      buildTransfer(bin, 2, otherVanId, { to_code: 'B' }),
-      buildIssue(predictedBin, 1),
-    ]);
+    await pushLate(() => [buildTransfer(bin, 2, otherVanId, { to_code: 'B' }), buildIssue(predictedBin, 1)]);
     expect((await readCurrentRow(organization, 'bins', predictedBin.id)).quantity).toBe(100);
   });
 
-  test('accepts a receipt for 2 rolls at $45', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-    readBin,
-  }) => {
+  test('accepts a receipt for 2 rolls at $45', async ({ organization, bin, readBin }) => {
     const receipt = await createReadReceipt(organization, {
       lines: [{ description: 'PEX', qty: 2, unit_cost: 45 }],
     });
-    await pushLate({ organization, clock, changeToFeet }, () => [
-      buildAcceptReceipt(receipt, {}, [{ product_id: bin.product_id }]),
-    ]);
+    await pushLate(() => [buildAcceptReceipt(receipt, {}, [{ product_id: bin.product_id }])]);
     const [{ qty_delta, unit_cost }] = await organization.findRows('movements', { type: 'receipt_scan' });
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([700, 90]);
   });
 
-  test('receives 2 of 3 ordered rolls for $80', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-    readBin,
-  }) => {
+  test('receives 2 of 3 ordered rolls for $80', async ({ organization, bin, readBin }) => {
     const [line] = await createSentOrder(organization, [bin], 3);
-    await pushLate({ organization, clock, changeToFeet }, () => [buildDelivery(line, 2)]);
+    await pushLate(() => [buildDelivery(line, 2)]);
     const { lines } = await findOrder(organization, { id: line.order_id });
     const [{ qty_delta, unit_cost }] = await organization.findRows('movements', {
       order_line_id: lines[0].id,
@@ -98,16 +77,10 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([700, 80]);
   });
 
-  test('enters an order of 3 rolls and receives 1', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-    readBin,
-  }) => {
+  test('enters an order of 3 rolls and receives 1', async ({ organization, bin, readBin }) => {
     const { location_id, product_id, code } = bin;
     const order_id = randomUUID();
-    await pushLate({ organization, clock, changeToFeet }, () => [
+    await pushLate(() => [
       { kind: 'create_external_order', order_id, location_id, lines: [{ product_id, code, qty: 3 }] },
       buildDelivery({ order_id, id: deriveId(order_id, product_id, code) }, 1),
     ]);
@@ -116,44 +89,33 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect((await readBin()).quantity).toBe(600);
   });
 
-  test('proposes 1 roll, changes that to 2 and adds 1', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-  }) => {
+  test('proposes 1 roll, changes that to 2 and adds 1', async ({ organization, bin }) => {
     const addition = {
       kind: 'add_proposal_line',
       location_id: bin.location_id,
       product_id: bin.product_id,
       qty: 1,
     };
-    await pushLate({ organization, clock, changeToFeet }, () => [
-      addition,
-      { kind: 'edit_proposal_line', bin_id: bin.id, qty: 2 },
-      addition,
-    ]);
+    await pushLate(() => [addition, { kind: 'edit_proposal_line', bin_id: bin.id, qty: 2 }, addition]);
     expect(await listActiveLines(organization)).toMatchObject([{ qty_ordered: 300 }]);
   });
 
-  test('sets a minimum of 2 rolls', async ({ organization, clock, changeToFeet, bin, readBin }) => {
-    await pushLate({ organization, clock, changeToFeet }, () => [
-      { kind: 'set_bin_levels', lines: [{ bin_id: bin.id, min_level: 2 }] },
-    ]);
+  test('sets a minimum of 2 rolls', async ({ bin, readBin }) => {
+    await pushLate(() => [{ kind: 'set_bin_levels', lines: [{ bin_id: bin.id, min_level: 2 }] }]);
     expect(await readBin()).toMatchObject({ min_level: 200, max_level: 600 });
   });
 
-  test("sets the supplier's pack to 4 rolls", async ({ organization, clock, changeToFeet, bin }) => {
+  test("sets the supplier's pack to 4 rolls", async ({ organization, bin }) => {
     const supplier_id = await createSupplier(organization);
-    await pushLate({ organization, clock, changeToFeet }, () => [
+    await pushLate(() => [
       { kind: 'set_product_suppliers', supplier_id, lines: [{ product_id: bin.product_id, pack_size: 4 }] },
     ]);
     expect(await organization.findRows('product_suppliers')).toMatchObject([{ pack_size: 400 }]);
   });
 
-  test('sets up a bin of 3 rolls', async ({ organization, clock, changeToFeet, bin }) => {
+  test('sets up a bin of 3 rolls', async ({ organization, bin }) => {
     const location_id = organization.otherVanId;
-    await pushLate({ organization, clock, changeToFeet }, () => [
+    await pushLate(() => [
       {
         kind: 'set_bins',
         location_id,
@@ -165,14 +127,9 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     ]);
   });
 
-  test('prices a roll at $50 and links a barcode for 4 rolls', async ({
-    organization,
-    clock,
-    changeToFeet,
-    bin,
-  }) => {
+  test('prices a roll at $50 and links a barcode for 4 rolls', async ({ organization, bin }) => {
     const { product_id } = bin;
-    await pushLate({ organization, clock, changeToFeet }, () => [
+    await pushLate(() => [
       { kind: 'update_product', product_id, unit_cost: 50 },
       { kind: 'link_barcode', product_id, barcode: 'CASE-4', pack_quantity: 4 },
     ]);
@@ -184,6 +141,8 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
 });
 
 describe('after the change to ft', () => {
+  const test = baseTest;
+
   test('a late delivery that a count in rolls has found adds nothing', async ({
     organization,
     clock,

@@ -20,6 +20,8 @@ export interface TableColumn<Item> {
   weight?: number;
   /** Aligns right. */
   isNumeric?: boolean;
+  /** The header is only a label. */
+  isUnsortable?: boolean;
   /** The sort key, which is also the cell's text unless `render` is given. */
   getValue: (item: Item) => string | number;
   render?: (item: Item) => ReactNode;
@@ -123,6 +125,7 @@ export function DataTable<Item>({
         key={column.title}
         role="columnheader"
         aria-sort={direction}
+        disabled={column.isUnsortable}
         onPress={toggleOrder}
         style={getCellStyle(column)}
       >

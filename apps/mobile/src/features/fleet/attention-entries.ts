@@ -101,7 +101,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     subtitle: locationName ? joinDetails(locationName, 'approved') : 'Approved, not yet ordered',
     href: '/reorder?step=send',
   }),
-  late_orders: ({ recordCount, recordId, locationId, locationName, age }) => ({
+  late_orders: ({ recordCount, recordId, locationName, age }) => ({
     title: formatCount(recordCount, 'late order'),
     subtitle: joinDetails(locationName, `sent ${age}`),
     href: recordCount === 1 ? `/orders/${recordId}` : '/receive',

@@ -42,7 +42,7 @@ function LossCell({ location, fleet }: { location: RankedLocation; fleet: Fleet 
     );
   const href = buildInvestigationHref({
     location_id: id,
-    type: 'adjustments',
+    type: 'losses',
     ...fleet.activity?.losses.period,
   });
   return (

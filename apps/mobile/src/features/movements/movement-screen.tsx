@@ -1,7 +1,6 @@
 import { validateReversible } from '@fti/domain/commands/corrections/reverse-movement';
 import { isAdjustment } from '@fti/domain/commands/reviews/review-movement';
 import { calculateValue, formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
-import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
@@ -11,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { listMovementEntries, toMovementEntry, type MovementEntry } from '@/data/queries/movements';
-import { describeMovement } from '@/shared/stock/movement-descriptions';
+import { describeMovedQuantity, describeMovement } from '@/shared/stock/movement-descriptions';
 import { MovementSection, renderMovementBadges } from '@/shared/stock/movement-list';
 import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
@@ -42,7 +41,7 @@ function MovementSummary({ rows, entry }: { rows: RowReader; entry: MovementEntr
       </ListRow>
       <StatisticStrip
         statistics={[
-          { label: 'Quantity', value: formatSignedQuantity(qty_delta), color: 'accent' },
+          { label: 'Quantity', value: describeMovedQuantity(rows, entry.movement), color: 'accent' },
           { label: 'Value', value: formatMoney(calculateValue(Math.abs(qty_delta), unit_cost), currency) },
         ]}
       />

@@ -54,6 +54,7 @@ const BALANCE_COLUMN: TableColumn<EntryItem> = {
   title: 'Balance',
   weight: 0.8,
   isNumeric: true,
+  isUnsortable: true,
   getValue: ({ balance = 0 }) => balance,
   render: ({ balance = 0 }) => <Text variant="label">{formatQuantity(balance)}</Text>,
 };
