@@ -108,3 +108,21 @@ test('a count that is entered under a jumped clock is corrected while its form i
   await expect.poll(() => organization.findRows('count_lines')).toHaveLength(1);
   expect(await organization.getQuantity(bin)).toBe(10);
 });
+
+test('an issue that a colleague records before Submit is offered as the cause', async ({
+  page,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 11 });
+  await signIn(page, organization.technician);
+  await startCount(page);
+  await countBin(page, '8');
+  await organization.manager.applyCommand(buildIssue(bin, 3));
+  await getButton(page, 'Submit 1 bin').click();
+
+  await getButton(page, 'It was already in my count').click();
+  await getButton(page, 'Confirm count').click();
+
+  await expect.poll(() => organization.findRows('count_lines')).toMatchObject([{ variance: 0 }]);
+  expect(await organization.getQuantity(bin)).toBe(8);
+});

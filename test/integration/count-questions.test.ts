@@ -280,6 +280,21 @@ describe('cancelling a movement', () => {
     expect(await readBooks(organization, bin)).toEqual({ quantity: 11, variances: [0, 0] });
   });
 
+  test('reversing a mistake before its count has arrived adds no stock', async ({
+    organization,
+    phone,
+    desk,
+    bin,
+  }) => {
+    await phone.submitCommand(buildAdjust(bin, -10));
+    const { confirmCount } = await phone.enterCount(bin, 11);
+
+    await desk.submitCommand(buildReversal(await findAdjustment(organization), 9));
+    await confirmCount();
+
+    expect(await readBooks(organization, bin)).toEqual({ quantity: 11, variances: [0] });
+  });
+
   test('undoing an issue that explained a count restores the shortage', async ({
     organization,
     phone,

@@ -2,11 +2,15 @@ import { parseArgs } from 'node:util';
 import { COMMAND_KINDS } from '@fti/domain/commands/registry';
 import Joi from 'joi';
 import { runSimulation, startSimulationServer } from './run-simulation';
+import { runShelfSimulation } from './shelf/run-shelf-simulation';
 
 const DEFAULT_RUN_COUNT = 10;
-const USAGE = 'Usage: npm run simulate -- [--runs N] [--minutes N] [--seed N] [--steps N] [--trace]';
+const MODELS = { commands: runSimulation, shelf: runShelfSimulation };
+const USAGE =
+  'Usage: npm run simulate -- [--model commands | shelf] [--runs N] [--minutes N] [--seed N] [--steps N] [--trace]';
 
 const optionsSchema = Joi.object({
+  model: Joi.valid(...Object.keys(MODELS)),
   runs: Joi.number().integer().positive(),
   minutes: Joi.number().positive(),
   seed: Joi.number().integer().default(1),
@@ -18,7 +22,14 @@ function readOptions() {
   const text = { type: 'string' };
   try {
     const { values } = parseArgs({
-      options: { runs: text, minutes: text, seed: text, steps: text, trace: { type: 'boolean' } },
+      options: {
+        model: text,
+        runs: text,
+        minutes: text,
+        seed: text,
+        steps: text,
+        trace: { type: 'boolean' },
+      },
     });
     const { value, error } = optionsSchema.validate({ ...values });
     if (error) throw error;
@@ -44,16 +55,18 @@ async function runSeeds(server, options, abortSignal) {
   const startMs = Date.now();
   while (totals.runCount < runs && Date.now() - startMs < minutes * 60_000 && !abortSignal.aborted) {
     const seed = options.seed + totals.runCount;
-    const { trace, appliedKinds } = await runSimulation(server, seed, {
-      stepCount: options.steps,
-      onTraceLine: options.trace ? console.log : undefined,
-    });
+    for (const model of options.model ? [options.model] : Object.keys(MODELS)) {
+      const { trace, appliedKinds = [] } = await MODELS[model](server, seed, {
+        stepCount: options.steps,
+        onTraceLine: options.trace ? console.log : undefined,
+      });
+      for (const kind of appliedKinds) totals.appliedKinds.add(kind);
+      for (const [eventName, count] of trace.eventCounts) {
+        totals.eventCounts.set(eventName, (totals.eventCounts.get(eventName) ?? 0) + count);
+      }
+    }
     console.log(`Seed ${seed} passed.`);
     totals.runCount++;
-    for (const kind of appliedKinds) totals.appliedKinds.add(kind);
-    for (const [eventName, count] of trace.eventCounts) {
-      totals.eventCounts.set(eventName, (totals.eventCounts.get(eventName) ?? 0) + count);
-    }
   }
   printSummary(totals, Date.now() - startMs);
 }

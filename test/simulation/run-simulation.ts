@@ -19,6 +19,23 @@ export function startSimulationServer() {
   return startTestServer({ clock: new ManualClock(START_TIME), config: { processRole: 'api' } });
 }
 
+/** Sets the clock of `server` back for a new run. */
+export function startTrace(server, onTraceLine) {
+  server.clock.setTime(START_TIME);
+  return new Trace(server.clock, onTraceLine);
+}
+
+/** `replayOptions` are the command-line options that select the failed run. */
+export function createRunError(cause, trace, replayOptions) {
+  const lines = [
+    cause.message,
+    `Replay with: npm run simulate -- ${replayOptions} --runs 1 --trace`,
+    'Last events:',
+    ...trace.lines.slice(-REPORTED_LINE_COUNT),
+  ];
+  return new Error(lines.join('\n'), { cause });
+}
+
 async function waitForPhones({ phones }) {
   for (const phone of phones) await phone.waitUntilIdle();
 }
@@ -114,20 +131,13 @@ async function runPhases(simulation, stepCount) {
  * error that names the seed when a check fails.
  */
 export async function runSimulation(server, seed, { stepCount = DEFAULT_STEP_COUNT, onTraceLine } = {}) {
-  server.clock.setTime(START_TIME);
-  const trace = new Trace(server.clock, onTraceLine);
+  const trace = startTrace(server, onTraceLine);
   const simulation = await createSimulation(server, seed, trace);
   try {
     await runPhases(simulation, stepCount);
     return { trace, appliedKinds: simulation.auditor.appliedKinds };
   } catch (error) {
-    const lines = [
-      `Seed ${seed} failed: ${error.message}`,
-      `Replay with: npm run simulate -- --seed ${seed} --runs 1 --steps ${stepCount} --trace`,
-      'Last events:',
-      ...trace.lines.slice(-REPORTED_LINE_COUNT),
-    ];
-    throw new Error(lines.join('\n'), { cause: error });
+    throw createRunError(error, trace, `--model commands --seed ${seed} --steps ${stepCount}`);
   } finally {
     // The timeout of an unanswered request would keep the process alive.
     for (const phone of simulation.phones) phone.disconnect();

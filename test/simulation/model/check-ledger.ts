@@ -11,7 +11,12 @@ function listLedgerEvents(rows, actions) {
     .map((bin) => ({ sortKey: `${bin.replaced_at} 0`, binId: bin.id, replacementId: bin.replaced_by }));
   const movements = rows
     .listRows('movements')
-    .filter((movement) => isRequestedMovement(movement, actions.get(movement.client_id)?.command.kind))
+    // A late count can repeat a reversal at another time.
+    .filter(
+      (movement) =>
+        movement.reason === 'mistake' ||
+        isRequestedMovement(movement, actions.get(movement.client_id)?.command.kind),
+    )
     .map(({ occurred_at, bin_id, product_id, qty_delta }) => ({
       sortKey: `${occurred_at} 1`,
       binId: bin_id,

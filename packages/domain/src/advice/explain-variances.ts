@@ -1,4 +1,6 @@
+import { listMovementsAfter } from '../ledger/balances';
 import { findProductBins } from '../ledger/bins';
+import { MAX_LINE_ID } from '../ledger/position';
 import { isAwaitingDelivery } from '../orders/delivery';
 import { findOpenBinLines, getRemainingQuantity } from '../orders/order-lines';
 import { listPackSizes } from '../orders/packs';
@@ -19,9 +21,13 @@ export interface CountedBin {
   counted: number;
   /** What is still unexplained: counted minus the book quantity. */
   variance: number;
+  /** For a count that is not confirmed: who counted the bin, and when. */
+  openEntry?: { memberId: string; countedAt: Timestamp };
 }
 
 export type VarianceCause =
+  /** A colleague has recorded the variance since, and could not be asked about a count that was not submitted. */
+  | { kind: 'later_entry'; memberId: string }
   | { kind: 'delivery'; orderId: string; quantity: number }
   | { kind: 'receipt'; receiptId: string; quantity: number }
   | { kind: 'pack'; packSize: number; packCount: number; correctedCount: number }
@@ -52,6 +58,16 @@ interface Evidence extends CountedBin, Omit<ExplainedCount, 'lines'> {
 /** Whether unrecorded stock of `quantity` is within a factor of two of a surplus. */
 function fitsSurplus(quantity: number, variance: number): boolean {
   return variance > 0 && quantity * 2 >= variance && quantity < variance * 2;
+}
+
+function findLaterEntry({ rows, bin, variance, openEntry }: Evidence): VarianceCause | undefined {
+  if (!openEntry) return undefined;
+  const movements = listMovementsAfter(rows, bin, {
+    time: openEntry.countedAt,
+    countLineId: MAX_LINE_ID,
+  }).filter((movement) => movement.member_id !== openEntry.memberId && movement.count_line_id === null);
+  const movement = movements.find(({ qty_delta }) => qty_delta === variance);
+  return movement && { kind: 'later_entry', memberId: movement.member_id };
 }
 
 function findDelivery({ rows, productBins, variance, countedAt }: Evidence): VarianceCause | undefined {
@@ -131,6 +147,7 @@ function findUncountedShelf({
 /** Tries the causes from the strongest evidence to the weakest. */
 function findCause(evidence: Evidence): VarianceCause | undefined {
   return (
+    findLaterEntry(evidence) ??
     findOppositeShelf(evidence) ??
     findDelivery(evidence) ??
     findReceipt(evidence) ??
@@ -146,11 +163,21 @@ export function explainVariances(
   { lines, ...count }: ExplainedCount,
 ): VarianceExplanation[] {
   const variancesByBinId = new Map(lines.map((line) => [line.binId, line.variance]));
-  return lines.flatMap(({ binId, counted, variance }) => {
+  return lines.flatMap(({ binId, counted, variance, openEntry }) => {
     const bin = variance === 0 ? undefined : rows.getRow('bins', binId);
     if (!bin) return [];
     const productBins = findProductBins(rows, bin.location_id, bin.product_id);
-    const cause = findCause({ ...count, rows, bin, binId, counted, variance, productBins, variancesByBinId });
+    const cause = findCause({
+      ...count,
+      rows,
+      bin,
+      binId,
+      counted,
+      variance,
+      openEntry,
+      productBins,
+      variancesByBinId,
+    });
     // Two shelves of one count explain each other. Only the surplus side is listed.
     const isShortSideOfPair =
       cause?.kind === 'opposite_variance' && variancesByBinId.has(cause.otherBin.id) && variance < 0;

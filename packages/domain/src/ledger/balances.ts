@@ -1,7 +1,7 @@
 import { subtractQuantities, sumQuantities } from '../primitives/quantity';
 import type { CountVariance } from '../rows/counts';
 import type { RowReader } from '../rows/row-store';
-import type { Bin } from '../rows/stock';
+import type { Bin, Movement } from '../rows/stock';
 import { convertExactly } from '../rows/unit-conversion';
 import { getLedgerBin } from './bin-links';
 import { isOpenCount, toCountVariance } from './count-variances';
@@ -33,20 +33,27 @@ export function findNextCount(
     .sort(compareCounts)[0];
 }
 
-/** Returns what the books held in `bin` at `position`, calculated back from its next count or from its quantity. */
-export function calculateBookQuantity(rows: RowReader, bin: Bin, position: LedgerPosition): number {
-  if (bin.last_movement_at === null || bin.last_movement_at < position.time) return bin.quantity;
+/** Returns the movements of `bin` after `position`, up to its next posted count and including that count's own. */
+export function listMovementsAfter(rows: RowReader, bin: Bin, position: LedgerPosition): Movement[] {
+  if (bin.last_movement_at === null || bin.last_movement_at < position.time) return [];
   const nextCount = findNextCount(rows, bin, position);
-  const deltas = rows
+  return rows
     .findRows(
       'movements',
       { bin_id: bin.id },
       { column: 'occurred_at', from: position.time, to: nextCount?.counted_at },
     )
     .filter((movement) => isAfter(getMovementPosition(movement), position))
-    .filter((movement) => !nextCount || !isAfter(getMovementPosition(movement), getCountPosition(nextCount)))
-    .map((movement) => movement.qty_delta);
-  return subtractQuantities(nextCount?.counted ?? bin.quantity, sumQuantities(deltas));
+    .filter((movement) => !nextCount || !isAfter(getMovementPosition(movement), getCountPosition(nextCount)));
+}
+
+/** Returns what the books held in `bin` at `position`, calculated back from its next count or from its quantity. */
+export function calculateBookQuantity(rows: RowReader, bin: Bin, position: LedgerPosition): number {
+  const deltas = listMovementsAfter(rows, bin, position).map((movement) => movement.qty_delta);
+  return subtractQuantities(
+    findNextCount(rows, bin, position)?.counted ?? bin.quantity,
+    sumQuantities(deltas),
+  );
 }
 
 /** The balance that an entry changes: the one just before the next posted count, or else the current one. */

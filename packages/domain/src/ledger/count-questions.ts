@@ -96,6 +96,7 @@ function listBinQuestions(
       convertQuantity(rows, movement.qty_delta, movement.product_id, bin.product_id),
     ),
   );
+  if (qtyDelta === 0) return [];
   const original = reverses_movement_id === null ? undefined : rows.getRow('movements', reverses_movement_id);
   const toQuestion = (
     { count_line_id, bin_id, counted_at }: CountReference,

@@ -1,7 +1,10 @@
 import type { CommandContext } from '../decision/context';
 import type { CountLine, UndecidedCountLine } from '../rows/counts';
+import { getBinAt } from './bin-links';
 import { evaluateCount, type BinCount } from './evaluate-count';
 import { putCountLine } from './last-count';
+import { moveReversalsBeforeCount } from './mistakes';
+import { getLinePosition } from './position';
 import { postVariance } from './post-variance';
 import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
 
@@ -13,7 +16,8 @@ export function postCountLine(
   context: CommandContext,
   input: BinCount & Pick<CountLine, 'id' | 'cycle_count_id'>,
 ): void {
-  const { id, cycle_count_id } = input;
+  const { id, cycle_count_id, counted_at } = input;
+  moveReversalsBeforeCount(context, getBinAt(context.rows, input.bin_id, counted_at), getLinePosition(input));
   const { bin, counted, bookQuantity, variance, unitCost, target, needsRecount } = evaluateCount(
     context.rows,
     input,
@@ -27,7 +31,7 @@ export function postCountLine(
     product_id: bin.product_id,
     member_id: context.actor.memberId,
     counted,
-    counted_at: input.counted_at,
+    counted_at,
     received_at: context.receivedAt,
     unit_cost: unitCost,
     first_variance: variance,

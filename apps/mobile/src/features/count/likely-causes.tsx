@@ -2,17 +2,20 @@ import type { VarianceExplanation } from '@fti/domain/advice/explain-variances';
 import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
-import type { RowReader } from '@fti/domain/rows/row-store';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/panel';
 
 const PAGE_SIZE = 3;
 
-function describeCause(rows: RowReader, { bin, variance, cause }: VarianceExplanation): string {
+function describeCause(rows: Snapshot, { bin, variance, cause }: VarianceExplanation): string {
   switch (cause.kind) {
+    case 'later_entry':
+      return `${getMemberName(rows, cause.memberId)} recorded ${formatSignedQuantity(variance)} after you counted. If that had happened before, it would count twice.`;
     case 'delivery':
       return `A delivery of ${formatQuantity(cause.quantity)} has not been received. Receive it, and answer that it was already in this count.`;
     case 'receipt':

@@ -35,6 +35,8 @@ export function ReviewCauses({ form, lines, onRevise }: ReviewCausesProps): Reac
 
   function getRemedy({ bin, cause }: VarianceExplanation): Pick<ButtonProps, 'label' | 'onPress'> {
     const confirmAndOpen = (href: string) => () => form.confirmAndOpen.run(href);
+    if (cause.kind === 'later_entry')
+      return { label: 'It was already in my count', onPress: () => resetToExpected([bin.id]) };
     if (cause.kind === 'delivery')
       return {
         label: 'Confirm, then receive it',

@@ -49,6 +49,7 @@ export function listReviewLines(
         counted,
         expected,
         variance: subtractQuantities(counted, expected),
+        openEntry: { memberId: snapshot.actor.memberId, countedAt: entry.counted_at },
         unitCost,
         needsRecount,
       };

@@ -1,3 +1,4 @@
+import type { CountedBin } from '@fti/domain/advice/explain-variances';
 import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
 import { compareText } from '@fti/domain/primitives/text';
 import { describeBinProduct } from '@fti/domain/rows/descriptions';
@@ -6,13 +7,10 @@ import type { Statistic } from '@/ui/figure';
 import type { ColorName } from '@/ui/tokens';
 
 /** One counted bin compared with the books. */
-export interface VarianceLine {
-  binId: string;
+export interface VarianceLine extends CountedBin {
   shelfCode: string;
   productName: string;
-  counted: number;
   expected: number;
-  variance: number;
   unitCost: number;
   needsRecount: boolean;
 }

@@ -1,5 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import { findPostingTarget } from '../../ledger/balances';
+import { MISTAKE_REASON } from '../../ledger/mistakes';
 import { getMovementPosition } from '../../ledger/position';
 import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
@@ -28,7 +29,7 @@ export function buildOppositeDetails(
   reason?: string | null,
 ): LegDetails {
   const target =
-    reason === 'mistake'
+    reason === MISTAKE_REASON
       ? findPostingTarget(context.rows, original.bin_id, getMovementPosition(original))
       : undefined;
   return {
