@@ -46,7 +46,7 @@ export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupp
   const form = useForm({
     defaultValues,
     onSubmit({ value }) {
-      if (!getBlockedReason(value)) submitEdit(buildSupplierEdit(snapshot, productIds, defaultValues, value));
+      submitEdit(buildSupplierEdit(snapshot, productIds, defaultValues, value));
     },
   });
   const submit = useAction(() => form.handleSubmit());
@@ -88,7 +88,6 @@ export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupp
               autoCapitalize="characters"
               autoCorrect={false}
               maxLength={LIMITS.codeLength}
-              onSubmitEditing={() => submit.run()}
             />
           )}
         </form.Field>
@@ -103,7 +102,6 @@ export function ProductSupplierSheet({ products, onSaved, onClose }: ProductSupp
             label="Units in a pack (optional)"
             hint={product ? 'Enter 1 if it is sold singly' : 'Leave it blank, and each part keeps its own'}
             inputMode="numeric"
-            onSubmitEditing={() => submit.run()}
           />
         )}
       </form.Field>
