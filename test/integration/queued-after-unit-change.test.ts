@@ -31,33 +31,33 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
       }),
   });
 
-  test('issues 2 rolls for $80', async ({ organization, bin, readBin }) => {
+  test('issues 2 rolls for $80', async ({ pushLate, organization, bin, readBin }) => {
     await pushLate(() => [buildIssue(bin, 2)]);
     const [{ qty_delta, unit_cost }] = await organization.findRows('movements', { type: 'issue' });
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([300, -80]);
   });
 
-  test('counts 4 rolls, a loss of $40', async ({ organization, bin, readBin }) => {
+  test('counts 4 rolls, a loss of $40', async ({ pushLate, organization, bin, readBin }) => {
     await pushLate((time) => [buildCount(bin, 4, time)]);
     const [{ variance, unit_cost }] = await organization.findRows('count_lines');
     expect([(await readBin()).quantity, variance * unit_cost]).toEqual([400, -40]);
   });
 
-  test('submits a count of 4 rolls against 5', async ({ organization, bin }) => {
+  test('submits a count of 4 rolls against 5', async ({ pushLate, organization, bin }) => {
     await pushLate((time) => [buildCount(bin, 4, time, { kind: 'submit_count' })]);
     expect(await organization.findRows('cycle_counts')).toMatchObject([
       { lines: [{ counted: 4, system: 5, unit_cost: 40 }] },
     ]);
   });
 
-  test('transfers 2 rolls to a new bin and issues 1 from there', async ({ organization, bin }) => {
+  test('transfers 2 rolls to a new bin and issues 1 from there', async ({ pushLate, organization, bin }) => {
     const { otherVanId } = organization;
     const predictedBin = { id: deriveBinId(otherVanId, 'B', bin.product_id) };
     await pushLate(() => [buildTransfer(bin, 2, otherVanId, { to_code: 'B' }), buildIssue(predictedBin, 1)]);
     expect((await readCurrentRow(organization, 'bins', predictedBin.id)).quantity).toBe(100);
   });
 
-  test('accepts a receipt for 2 rolls at $45', async ({ organization, bin, readBin }) => {
+  test('accepts a receipt for 2 rolls at $45', async ({ pushLate, organization, bin, readBin }) => {
     const receipt = await createReadReceipt(organization, {
       lines: [{ description: 'PEX', qty: 2, unit_cost: 45 }],
     });
@@ -66,7 +66,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([700, 90]);
   });
 
-  test('receives 2 of 3 ordered rolls for $80', async ({ organization, bin, readBin }) => {
+  test('receives 2 of 3 ordered rolls for $80', async ({ pushLate, organization, bin, readBin }) => {
     const [line] = await createSentOrder(organization, [bin], 3);
     await pushLate(() => [buildDelivery(line, 2)]);
     const { lines } = await findOrder(organization, { id: line.order_id });
@@ -77,7 +77,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect([(await readBin()).quantity, qty_delta * unit_cost]).toEqual([700, 80]);
   });
 
-  test('enters an order of 3 rolls and receives 1', async ({ organization, bin, readBin }) => {
+  test('enters an order of 3 rolls and receives 1', async ({ pushLate, organization, bin, readBin }) => {
     const { location_id, product_id, code } = bin;
     const order_id = randomUUID();
     await pushLate(() => [
@@ -89,7 +89,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect((await readBin()).quantity).toBe(600);
   });
 
-  test('proposes 1 roll, changes that to 2 and adds 1', async ({ organization, bin }) => {
+  test('proposes 1 roll, changes that to 2 and adds 1', async ({ pushLate, organization, bin }) => {
     const addition = {
       kind: 'add_proposal_line',
       location_id: bin.location_id,
@@ -100,12 +100,12 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect(await listActiveLines(organization)).toMatchObject([{ qty_ordered: 300 }]);
   });
 
-  test('sets a minimum of 2 rolls', async ({ bin, readBin }) => {
+  test('sets a minimum of 2 rolls', async ({ pushLate, bin, readBin }) => {
     await pushLate(() => [{ kind: 'set_bin_levels', lines: [{ bin_id: bin.id, min_level: 2 }] }]);
     expect(await readBin()).toMatchObject({ min_level: 200, max_level: 600 });
   });
 
-  test("sets the supplier's pack to 4 rolls", async ({ organization, bin }) => {
+  test("sets the supplier's pack to 4 rolls", async ({ pushLate, organization, bin }) => {
     const supplier_id = await createSupplier(organization);
     await pushLate(() => [
       { kind: 'set_product_suppliers', supplier_id, lines: [{ product_id: bin.product_id, pack_size: 4 }] },
@@ -113,7 +113,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     expect(await organization.findRows('product_suppliers')).toMatchObject([{ pack_size: 400 }]);
   });
 
-  test('sets up a bin of 3 rolls', async ({ organization, bin }) => {
+  test('sets up a bin of 3 rolls', async ({ pushLate, organization, bin }) => {
     const location_id = organization.otherVanId;
     await pushLate(() => [
       {
@@ -127,7 +127,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
     ]);
   });
 
-  test('prices a roll at $50 and links a barcode for 4 rolls', async ({ organization, bin }) => {
+  test('prices a roll at $50 and links a barcode for 4 rolls', async ({ pushLate, organization, bin }) => {
     const { product_id } = bin;
     await pushLate(() => [
       { kind: 'update_product', product_id, unit_cost: 50 },

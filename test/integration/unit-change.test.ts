@@ -1,9 +1,9 @@
 import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
 import { listProductItems } from '@fti/domain/fleet/catalog-attention';
-import { ProductMatcher } from '@fti/domain/imports/product-matcher';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { describe, expect } from 'vitest';
 import { buildIssue } from '../support/commands';
+import { CATALOG, runImport } from '../support/imports';
 import { applyMovement } from '../support/movement-commands';
 import { createSupplier } from '../support/purchasing';
 import { buildApplyTemplate, saveTemplate } from '../support/templates';
@@ -97,11 +97,18 @@ describe('changing roll to ft', () => {
 
   test('lets an import find the part by its SKU', async ({ organization, changeToFeet }) => {
     const { id } = await changeToFeet();
-    const replacedFirst = [
-      ...(await organization.findRows('products', { archived: true })),
-      await organization.getRow('products', id),
-    ];
-    expect(new ProductMatcher(replacedFirst, []).findProduct({ sku: 'PEX-1' })).toMatchObject({ id });
+    await runImport(organization.manager, 'SKU,Name,Unit,Cost\nPEX-1,PEX pipe,ft,0.45', CATALOG);
+    expect((await organization.getRow('products', id)).unit_cost).toBe(0.45);
+  });
+
+  test('keeps the cost of a roll in an old price list off the ft', async ({ organization, changeToFeet }) => {
+    const { id } = await changeToFeet();
+    await runImport(
+      organization.manager,
+      'SKU,Name,Unit,Cost\nPEX-1,PEX pipe,roll,40\nT-1,Tee,each,1',
+      CATALOG,
+    );
+    expect(await organization.getRow('products', id)).toMatchObject({ unit: 'ft', unit_cost: 0.4 });
   });
 
   test('is undone by the opposite change', async ({ organization, changeToFeet, readBin }) => {
