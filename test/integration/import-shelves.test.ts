@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { buildAdjust } from '../support/commands';
 import { test } from '../support/fixtures';
 import { listProblems } from '../support/import-files';
@@ -174,6 +175,18 @@ test('a new row in a resaved file goes on the shelf as the van spells it', async
   await organization.createBin({ sku: 'T1', code: '2-5' });
   await runImport(organization.manager, buildBinsFile('Van 1,5-Feb,W1,Washer,1,4,,'), BINS);
   expect(await listStock(organization)).toContain('Van 1 2-5 W1: 4');
+});
+
+test('the apostrophes of a CSV export are ignored in a workbook that was saved from it', async ({
+  organization,
+}) => {
+  await organization.createBin({ sku: '-5', name: '+GF+ union', quantity: 4 });
+  const workbook = writeExcelFile([
+    ['Location', 'SKU', 'Name', 'Quantity'],
+    ['Van 1', "'-5", "'+GF+ union", 4],
+  ]);
+  const { preview } = await previewImport(organization.manager, await workbook.toBuffer(), BINS);
+  expect(preview).toMatchObject({ blocked_reason: 'Nothing to change', problems: [] });
 });
 
 test('two SKUs that a spreadsheet made the same are told apart by name', async ({ organization }) => {

@@ -252,6 +252,17 @@ test.for([
   },
 );
 
+test('a unit is restored once the import that stocked the part in it is undone', async ({ organization }) => {
+  const product_id = await organization.createProduct({ sku: 'W1', unit: 'ft', unit_cost: 0.5 });
+  const importState = await runImport(organization.manager, 'SKU,Unit,Cost\nW1,roll,50', CATALOG);
+  await undoImport(
+    organization.manager,
+    await runImport(organization.manager, buildBinsFile('Van 1,A,W1,,,2,,'), BINS),
+  );
+  await undoImport(organization.manager, importState);
+  expect(await organization.getRow('products', product_id)).toMatchObject({ unit: 'ft', unit_cost: 0.5 });
+});
+
 test('a property that parts were issued to since is left', async ({ organization }) => {
   const importState = await runImport(organization.manager, 'Label,Address\nLee,5 Oak Lane', PROPERTIES);
   const [property] = await organization.findRows('properties', { label: 'Lee' });

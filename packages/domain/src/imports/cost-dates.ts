@@ -2,6 +2,9 @@ import { DateTime } from 'luxon';
 import type { ImportRecord } from '../wire/import-fields';
 
 const TIME_PATTERN = /[T ]\d\d?:\d\d.*$/;
+/** A spreadsheet's date without its format: days since `SERIAL_EPOCH`. */
+const SERIAL_PATTERN = /^\d{5}$/;
+const SERIAL_EPOCH = DateTime.utc(1899, 12, 30);
 const UNAMBIGUOUS_FORMATS = ['yyyy M d', 'yyyyMMdd', 'MMM d yy', 'MMMM d yy', 'd MMM yy', 'd MMMM yy'];
 /** luxon's `yy` also reads a year of four digits. */
 const AMBIGUOUS_FORMATS = ['M d yy', 'd M yy'];
@@ -18,6 +21,8 @@ function readDates(texts: ReadonlySet<string>, formats: readonly string[]): Date
       .map((parser) => DateTime.fromFormatParser(text, parser, options))
       .find(({ isValid }) => isValid);
     if (date) reading.set(text, date.toMillis());
+    else if (SERIAL_PATTERN.test(text))
+      reading.set(text, SERIAL_EPOCH.plus({ days: Number(text) }).toMillis());
   }
   return reading;
 }

@@ -14,6 +14,15 @@ const SAVED_NUMERIC_DATE_PATTERN = /^(\d\d?[/.]\d\d?[/.](\d\d){1,2}|\d{4}-\d\d-\
 const SAVED_NAMED_DATE_PATTERN =
   /^(\d\d?(-|\/|\. ?)\p{L}\p{Ll}{2,3}\.?(-\d\d)?|\p{L}\p{Ll}{2,3}\.?[-/ ]\d\d)$/u;
 
+/** A CSV export puts an apostrophe before text such as -5, and a workbook that is saved from it keeps that. */
+const FORMULA_ESCAPE_PATTERN = /^'+(?=[=+\-@])/;
+const SAVED_FORM_PATTERNS = [
+  SAVED_VALUE_PATTERN,
+  SAVED_NUMERIC_DATE_PATTERN,
+  SAVED_NAMED_DATE_PATTERN,
+  FORMULA_ESCAPE_PATTERN,
+];
+
 const ENGLISH_MONTHS = Info.months('short', { locale: 'en' });
 const MONTH_NUMBERS = new Map(
   [
@@ -41,7 +50,7 @@ function buildDateKey(parts: readonly number[]): string {
 
 /** Returns keys of which `text` shares at least one with each form in which a spreadsheet saves it. */
 function listResaveKeys(text: string): string[] {
-  const matchKey = buildMatchKey(text);
+  const matchKey = buildMatchKey(text).replace(FORMULA_ESCAPE_PATTERN, '');
   if (/^\d+$/.test(matchKey)) return [stripLeadingZeros(matchKey)];
   if (NUMBER_PATTERN.test(matchKey)) return [String(Number(matchKey.replace(',', '.')))];
   const parts = parseDateParts(matchKey);
@@ -63,10 +72,7 @@ export function isResavedDate(text: string): boolean {
 
 /** Whether a spreadsheet may have turned `original` into `text`. */
 export function isResavedAs(original: string, text: string): boolean {
-  const isSavedForm =
-    SAVED_VALUE_PATTERN.test(text) ||
-    SAVED_NUMERIC_DATE_PATTERN.test(text) ||
-    SAVED_NAMED_DATE_PATTERN.test(text);
+  const isSavedForm = SAVED_FORM_PATTERNS.some((pattern) => pattern.test(text));
   return isSavedForm && listResaveKeys(text).includes(listResaveKeys(original)[0] ?? '');
 }
 

@@ -1,10 +1,13 @@
-import { updateProduct } from '../../commands/catalog/update-product';
+import { editProduct, updateProduct, type ProductFields } from '../../commands/catalog/update-product';
 import { setProductSuppliers } from '../../commands/suppliers/set-product-suppliers';
+import type { CommandContext } from '../../decision/context';
+import { getStockHistory } from '../../ledger/correct-opening-stock';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { joinDetails } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
 import { describeSupplier } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
+import type { Bin } from '../../rows/stock';
 import { FIELD_LABELS } from '../../wire/import-fields';
 import type { JournalValues, RowChange } from '../journal';
 import { describeProductChanges } from '../product-changes';
@@ -28,6 +31,19 @@ function archiveCreatedProduct(product: Product, after: JournalValues<'products'
   );
 }
 
+/** `updateProduct` refuses another unit once a part has movements, even if they were all undone. */
+function restoreProduct(context: CommandContext, product: Product, values: Partial<ProductFields>): void {
+  const { rows } = context;
+  const isUnused = (bin: Bin): boolean =>
+    bin.replaced_by !== null || (bin.archived && getStockHistory(rows, bin) !== 'used');
+  const hasOnlyUndoneStock =
+    values.unit !== undefined &&
+    !isInUse(rows, product.id) &&
+    rows.findRows('bins', { product_id: product.id }).every(isUnused);
+  if (hasOnlyUndoneStock) editProduct(context, product, values);
+  else updateProduct.decide({ product_id: product.id, ...values }, context);
+}
+
 export function reverseProduct(rows: RowReader, { id, before, after }: RowChange<'products'>): Reversal {
   const product = rows.getRow('products', id);
   const isKept = before === null && isInUse(rows, id);
@@ -47,7 +63,7 @@ export function reverseProduct(rows: RowReader, { id, before, after }: RowChange
   }
   if (Object.keys(restoredValues).length === 0) return leaveRow(...problems);
   return {
-    apply: (context) => updateProduct.decide({ product_id: id, ...restoredValues }, context),
+    apply: (context) => restoreProduct(context, product, restoredValues),
     describe: (currency) =>
       joinDetails(product.sku, describeProductChanges(product, restoredValues, currency)),
     problems,
