@@ -137,12 +137,15 @@ test('a resent transfer explains a count of its destination after that bin has m
   const location_id = await organization.createLocation('Trailer', [technician]);
   const trailerBin = await organization.createBin({ location_id, product_id: bin.product_id, quantity: 3 });
   takeTimestamp(clock);
-  await technician.pushCommand(buildTransfer(bin, 13, location_id));
+  const device = await createSyncedDevice(technician);
+  await device.queueCommand(buildTransfer(bin, 12, location_id));
+  await organization.manager.applyCommand(buildIssue(bin, 1));
+  await device.synchronize();
   takeTimestamp(clock);
   await technician.applyCommand(buildCount(trailerBin, 7, takeTimestamp(clock)));
   await organization.manager.applyCommand({ kind: 'move_bin', bin_id: trailerBin.id, code: 'B' });
   takeTimestamp(clock);
-  const device = await createSyncedDevice(technician);
+  await device.synchronize();
 
   await queueResend(device, buildTransfer(bin, 4, location_id));
   await device.synchronize();
