@@ -28,10 +28,10 @@ test.describe('at a desk', () => {
     await chooseFilter(page, 'Location', 'Van 2');
     const valueHeader = page.getByRole('columnheader', { name: /^Value$/i });
     await valueHeader.click();
-    for (const name of ['Counts', 'Home', 'Settings']) await openDestination(page, name);
-    await expect(page).toHaveURL('/settings');
+    for (const name of ['Counts', 'Home', 'Settings', 'Home']) await openDestination(page, name);
+    await expect(page).toHaveURL('/');
 
-    for (const title of ['Test Plumbing', 'Counts', 'Movements']) {
+    for (const title of ['Settings', 'Test Plumbing', 'Counts', 'Movements']) {
       await page.goBack();
       await expect(getTitle(page, title)).toBeVisible();
     }

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+/** Android's Back visits each tab at most once. */
+export const TAB_BACK_BEHAVIOR = 'history';
+
 /** On a tablet, the sidebar works like tabs: it closes the screens above them, so Android's Back leads to Home. */
 export function openSidebarPage(href: string): void {
   if (router.canDismiss()) router.dismissAll();

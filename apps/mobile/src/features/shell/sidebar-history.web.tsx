@@ -4,6 +4,9 @@ import { Observable } from '@/data/observable';
 import { ListPositionContext } from '@/ui/list-contexts';
 import { useInitialParam, useSavedParam } from '@/ui/use-saved-param';
 
+/** A browser's Back retraces every visit to a tab. */
+export const TAB_BACK_BEHAVIOR = 'fullHistory';
+
 /** Every route in the stack slows each navigation a little, so the stack is emptied after this many pages. */
 const MAX_PAGE_COUNT = 100;
 

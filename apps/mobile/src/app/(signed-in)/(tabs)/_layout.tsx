@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { AppTabBar } from '@/features/shell/navigation';
 import { renderScreenLayout } from '@/features/shell/screen-layout';
+import { TAB_BACK_BEHAVIOR } from '@/features/shell/sidebar-history';
 
 // The default on phones. Without it, a browser keeps laying out and painting the tabs that are not shown.
 enableScreens();
@@ -12,7 +13,7 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs
       detachInactiveScreens
-      backBehavior="history"
+      backBehavior={TAB_BACK_BEHAVIOR}
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={() => <AppTabBar />}

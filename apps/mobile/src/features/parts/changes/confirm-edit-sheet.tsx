@@ -61,6 +61,7 @@ export function ConfirmEditSheet({ product, edit, onClose }: ConfirmEditSheetPro
     <>
       <Button label="Cancel" variant="plain" onPress={onClose} />
       <Button
+        isIrreversible
         label={changesUnit ? `Convert to ${unit}` : 'Change cost'}
         isBusy={save.isRunning}
         blockedReason={offlineReason ?? (command ? undefined : NO_CONVERSION_MESSAGE)}
