@@ -45,6 +45,7 @@ test('a manager reverses a flagged look-alike from Home', async ({ page, organiz
   }
   await signIn(page, organization.manager);
 
+  await getRadio(page, /^Attention/).click();
   await getText(page, 'Purchase may be recorded twice').click();
   await getButton(page, 'Same purchase, count it once').click();
   await getButton(page, 'Reverse the duplicate').click();

@@ -120,7 +120,7 @@ test('a delivery flagged because of another phone can be changed and resent', as
 
   await openDestination(page, 'Settings');
   await getButton(page, 'Change and resend').click();
-  await getButton(page, 'Receive only 3').click();
+  await getButton(page, 'Same parts, count them once').click();
   await getButton(page, 'Receive 3').click();
 
   await expect.poll(() => organization.getQuantity(bin)).toBe(15);

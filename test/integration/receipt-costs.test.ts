@@ -221,6 +221,15 @@ describe('"Pack of 10" on a second purchase', () => {
     );
   });
 
+  test('starts ticked at another store, for a part that is stocked by the piece', async ({ organization }) => {
+    await purchasePack(organization, 10);
+    const lines = [{ description: 'WIRE NUTS 10PK', qty: 1, unit_cost: 11 }];
+
+    const receipt = await createReadReceipt(organization, { vendor_text: 'Ferguson', lines });
+
+    expect(receipt.lines).toMatchObject([{ match_source: 'name', pack_quantity: 10 }]);
+  });
+
   test('adds 10 to a part that is stocked by the piece', async ({ organization }) => {
     await purchasePack(organization, 10);
 

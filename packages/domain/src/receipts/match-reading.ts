@@ -7,7 +7,7 @@ import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
 import { convertExactly } from '../rows/unit-conversion';
 import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
 import type { MatchCatalog } from './match-catalog';
-import { isPlausiblePrice } from './prices';
+import { isPlausiblePrice, isStockedByPiece } from './prices';
 import { findPrintedPackQuantity } from './printed-wording';
 import type { ReadLine, ReceiptReading } from './reading';
 
@@ -94,7 +94,7 @@ function findByName({ description, unit_cost }: ReadLine, { catalog }: MatchCont
     .flatMap((similarity) => candidates.filter((candidate) => candidate.similarity === similarity))
     .map(({ product, similarity }) => ({
       productId: product.id,
-      packQuantity: 1,
+      packQuantity: isStockedByPiece(product, pricedLine) ? pricedLine.pack_quantity : 1,
       isCertain: similarity === decisiveSimilarity && hasPlausiblePrice(product),
     }));
 }

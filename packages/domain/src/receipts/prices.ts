@@ -4,7 +4,8 @@ import { findPrintedPackQuantity } from './printed-wording';
 
 /** One part's price varies between stores and over time, but by less than this factor. */
 const MAX_SAME_PART_RATIO = 3;
-const MAX_SAME_PACK_RATIO = 1.25;
+/** A cost this close to a price shows that both are for the same unit. */
+const MAX_SAME_UNIT_RATIO = 1.25;
 
 type PackedLine = Pick<ReceiptLine, 'unit_cost' | 'pack_quantity'>;
 
@@ -26,5 +27,10 @@ export function isStockedByPack(product: Product, { unit_cost, pack_quantity }: 
   if (product.extra_barcodes.some((barcode) => barcode.pack_quantity === pack_quantity)) return false;
   const packRatio = calculateRatio(product.unit_cost, unit_cost);
   if (packRatio >= calculateRatio(product.unit_cost, unit_cost / pack_quantity)) return false;
-  return packRatio <= MAX_SAME_PACK_RATIO || findPrintedPackQuantity(product.name) === pack_quantity;
+  return packRatio <= MAX_SAME_UNIT_RATIO || findPrintedPackQuantity(product.name) === pack_quantity;
+}
+
+/** Whether the cost of `product` is that of one piece of the line's pack. */
+export function isStockedByPiece(product: Product, { unit_cost, pack_quantity }: PackedLine): boolean {
+  return calculateRatio(product.unit_cost, unit_cost / pack_quantity) <= MAX_SAME_UNIT_RATIO;
 }

@@ -49,6 +49,7 @@ function LineCheckbox({ view, onChange }: Omit<DeliveryLineRowProps, 'onWriteOff
 }
 
 function RemainderControl({ view, onChange, onWriteOff }: DeliveryLineRowProps): ReactNode {
+  if (view.unseenQty > 0) return <View />;
   if (view.isWrittenOff) {
     return <Button label="Keep open" variant="plain" onPress={() => onChange({ writeOffReason: null })} />;
   }

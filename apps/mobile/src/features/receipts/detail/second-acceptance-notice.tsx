@@ -1,5 +1,6 @@
 import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import { listIssuableLines } from '@fti/domain/commands/receipts/issue-receipt';
+import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import { formatMoney } from '@fti/domain/primitives/money';
 import { getPurchasedQuantity, sumLineAmounts } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -20,10 +21,14 @@ function listUnchargedLines(
   receipt: Receipt,
   { lines, property_id }: AcceptReceiptPayload,
 ): ReceiptLine[] {
-  return listIssuableLines(rows, receipt).filter(({ line_index }) => {
-    const reviewedLine = lines[line_index];
-    return reviewedLine !== undefined && isIssuedLine(reviewedLine, property_id);
-  });
+  // Two reviews list the lines that were read in one order, but each appends its own lines entered by hand.
+  const isSameLine = (stored: ReceiptLine, line: ReviewedLine, index: number): boolean =>
+    line.printed_description === undefined
+      ? stored.qty === line.qty && stored.unit_cost === line.unit_cost
+      : stored.line_index === index;
+  return listIssuableLines(rows, receipt).filter((stored) =>
+    lines.some((line, index) => isIssuedLine(line, property_id) && isSameLine(stored, line, index)),
+  );
 }
 
 /** Says that the member's own review came second, and offers to charge the job that it named. */

@@ -105,6 +105,9 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
             onAnswer={(answer) => setValue('duplicateAnswer', answer)}
           />
         )}
+        {isDuplicate && values.propertyId !== null && (
+          <Notice tone="neutral" title="This copy charges no job" message="Only the other receipt counts." />
+        )}
         {questions.orders.map((question) => (
           <OrderNotice key={question.order.id} question={question} onAnswer={answerOrderQuestion} />
         ))}
