@@ -3,6 +3,7 @@ import type { CostChange } from '../rows/catalog';
 import type { CountLine } from '../rows/counts';
 import type { OrderLine } from '../rows/orders';
 import type { ProductChange, ProductChangeDetails } from '../rows/product-changes';
+import type { ReceiptLine } from '../rows/receipts';
 import type { Issue, Movement, MovementReview, MovementType } from '../rows/stock';
 import type { FindingKind } from './fleet';
 
@@ -103,6 +104,8 @@ export interface LinkedRows {
   issues: Issue[];
   order_lines: OrderLine[];
   count_lines: CountLine[];
+  /** For one purchase: the line that posted it. */
+  receipt_lines?: ReceiptLine[];
 }
 
 /** Whether `filter` narrows the ledger to one bin, or to the bins of one part in one location. */

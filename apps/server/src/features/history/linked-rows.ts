@@ -1,6 +1,6 @@
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { Movement } from '@fti/domain/rows/stock';
-import type { RowsByTable, TableName, Tables } from '@fti/domain/rows/tables';
+import type { TableName, Tables } from '@fti/domain/rows/tables';
 import type { LinkedRows } from '@fti/domain/wire/history';
 import type { Transaction } from '../../infrastructure/db/transaction';
 
@@ -47,10 +47,7 @@ export async function readReceiptRows(
 }
 
 /** Every list is empty when the movement does not exist or row-level security hides it. */
-export async function readMovementRows(
-  transaction: Transaction,
-  movementId: string,
-): Promise<LinkedRows & Pick<RowsByTable, 'receipt_lines'>> {
+export async function readMovementRows(transaction: Transaction, movementId: string): Promise<LinkedRows> {
   const movements = await transaction.query<Movement>(
     `select linked.* from movements movement, lateral (
        select * from movements where id = any (array[
