@@ -28,7 +28,6 @@ test.for([
   ['ean8', '20123451', '00000020123451'],
   ['itf14', GTIN, GTIN],
   ['code39', 'TRAP-15', 'TRAP-15'],
-  ['code128', 'Trap-15', 'Trap-15'],
   ['qrcode', SHELF_LABEL, SHELF_LABEL],
   ['qrcode', `https://example.com/01/${GTIN}/21/9`, GTIN],
   ['datamatrix', 'TRAP-15', 'TRAP-15'],
@@ -38,6 +37,10 @@ test.for([
   const codes = await decodeFrame(await readFrame(await drawBarcode(symbology, text)));
 
   expect(codes.map(normalizeBarcode)).toEqual([expected]);
+});
+
+test('one pass reads Code 128 in its own case', async () => {
+  expect(await decodeFrame(await readFrame(await drawBarcode('code128', 'Trap-15')))).toEqual(['Trap-15']);
 });
 
 test('the fallback decode reads a blurred label that one pass cannot', async () => {
