@@ -132,3 +132,16 @@ test('a technician is refused every purchasing command', async ({ organization }
   ]);
   expect(new Set(results.map((result) => result.code))).toEqual(new Set(['forbidden']));
 });
+
+test("an edit of a merged part leaves the kept part's own supplier alone", async ({ organization }) => {
+  const merge = await createDuplicates(organization);
+  await createSupplier(organization, [{ product_id: merge.product_id, part_number: 'KEPT-1' }]);
+  await organization.manager.applyCommand(merge);
+
+  await organization.manager.pushCommand({
+    kind: 'set_product_suppliers',
+    lines: [{ product_id: merge.duplicate_product_id, part_number: 'DUP-1' }],
+  });
+
+  expect(await organization.findRows('product_suppliers')).toMatchObject([{ part_number: 'KEPT-1' }]);
+});

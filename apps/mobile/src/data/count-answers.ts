@@ -1,8 +1,8 @@
 import type { Command } from '@fti/domain/commands/registry';
 import type { Actor } from '@fti/domain/decision/context';
+import type { CountAnswer } from '@fti/domain/ledger/already-counted';
 import { listCountQuestions, type CountQuestion } from '@fti/domain/ledger/count-questions';
 import type { Timestamp } from '@fti/domain/primitives/time';
-import type { CountReference } from '@fti/domain/rows/counts';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
 import { listDraftCountEntries } from './queries/counts';
@@ -19,8 +19,8 @@ type DeclinedCounts = Record<string, Timestamp | undefined>;
 export type AskCountQuestions = (questions: CountQuestion[]) => Promise<CountQuestion[]>;
 
 export interface CountAnswers {
-  confirmedCounts: CountReference[];
-  declinedCounts: CountReference[];
+  confirmedCounts: CountAnswer[];
+  declinedCounts: DeclinedCounts;
 }
 
 function getDeclinedCounts({ drafts }: Replica): DeclinedCounts {
@@ -33,13 +33,14 @@ function updateDeclinedCounts(replica: Replica, changes: DeclinedCounts): Promis
   return replica.drafts.saveDraft(DECLINED_COUNTS_KEY, draft).catch(() => undefined);
 }
 
+/** A no about another shelf's count says nothing of that shelf's own issues. */
+function getDeclinedBinId({ count, binId, isOtherShelf }: CountQuestion): string {
+  return isOtherShelf ? binId : count.bin_id;
+}
+
 /** Keeps later issues from asking about `counts` again. */
-export async function rememberDeclinedCounts(replica: Replica, counts: CountReference[]): Promise<void> {
-  if (counts.length === 0) return;
-  await updateDeclinedCounts(
-    replica,
-    Object.fromEntries(counts.map((count) => [count.bin_id, count.counted_at])),
-  );
+export async function rememberDeclinedCounts(replica: Replica, counts: DeclinedCounts): Promise<void> {
+  if (Object.keys(counts).length > 0) await updateDeclinedCounts(replica, counts);
 }
 
 export function forgetDeclinedCounts(replica: Replica, binId: string): Promise<void> {
@@ -62,18 +63,21 @@ export async function collectCountAnswers(
 ): Promise<CountAnswers> {
   const changes = predictTrialChanges(rows, commands, replica.snapshot.getValue().actor);
   const rememberedCounts = commands.some(({ kind }) => kind === 'issue') ? getDeclinedCounts(replica) : {};
-  const isUnanswered = ({ count }: CountQuestion): boolean =>
-    count.counted_at > (rememberedCounts[count.bin_id] ?? '');
+  const isUnanswered = (question: CountQuestion): boolean =>
+    question.count.counted_at > (rememberedCounts[getDeclinedBinId(question)] ?? '');
   let questionsByBin = listCountQuestions(rows, changes, listDraftCountEntries(replica)).map((questions) =>
     questions.filter(isUnanswered),
   );
-  const answers: CountAnswers = { confirmedCounts: [], declinedCounts: [] };
+  const answers: CountAnswers = { confirmedCounts: [], declinedCounts: {} };
   for (;;) {
     const questions = questionsByBin.flatMap(([question]) => question ?? []);
     if (questions.length === 0) return answers;
     const confirmed = new Set(await askQuestions(questions));
-    for (const question of questions)
-      (confirmed.has(question) ? answers.confirmedCounts : answers.declinedCounts).push(question.count);
+    for (const question of questions) {
+      const { count, binId } = question;
+      if (confirmed.has(question)) answers.confirmedCounts.push({ ...count, movement_bin_id: binId });
+      else answers.declinedCounts[getDeclinedBinId(question)] = count.counted_at;
+    }
     questionsByBin = questionsByBin.map(([question, ...earlier]) =>
       question && confirmed.has(question) ? earlier : [],
     );

@@ -36,7 +36,7 @@ export interface CommandContext {
   receivedAt: Timestamp;
   /** What clock correction added to the command's `occurred_at`. */
   clockOffsetMs: number;
-  /** By current bin id: the earliest count that has already found this command's effect on the bin. */
+  /** By the id of a bin when the command was entered: the earliest count that has found the command's effect on it. */
   alreadyCounted: ReadonlyMap<string, Pick<CountReference, 'bin_id' | 'counted_at'>>;
   /** Set when the command records the work of a rejected one. */
   resend?: Resend;

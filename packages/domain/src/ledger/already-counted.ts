@@ -2,12 +2,19 @@ import type { CommandContext } from '../decision/context';
 import { compareTimestamps, toTimestamp, type Timestamp } from '../primitives/time';
 import type { CountReference } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
-import { isSameCount } from './count-variances';
+import type { RowReader } from '../rows/row-store';
+import { getBinIdAt } from './bin-links';
+import { isSameCount, toCountVariance } from './count-variances';
+
+/** A yes to "Was this already in the count?". */
+export interface CountAnswer extends CountReference {
+  /** The bin whose movements the count has found. It defaults to `bin_id`, and may be on another shelf. */
+  movement_bin_id?: string;
+}
 
 /** The fields with which any command says that counts have already found its effect. */
 export interface AlreadyCountedFields {
-  /** The counts for which the user answered yes to "Was this already in the count?". */
-  already_counted?: CountReference[];
+  already_counted?: CountAnswer[];
   /** The same for posted counts, by line id alone. */
   already_counted_line_ids?: string[];
 }
@@ -20,25 +27,34 @@ export function correctDeviceTime(
   return toTimestamp(Math.min(Date.parse(deviceTime) + clockOffsetMs, Date.parse(occurredAt)));
 }
 
+/** Returns the stored count for `count`, whose time is corrected. A count that is still a draft has none. */
+function findStoredCount(
+  rows: RowReader,
+  count: CountReference,
+): Pick<CountReference, 'bin_id' | 'counted_at'> | undefined {
+  const line = count.count_line_id === null ? undefined : rows.getRow('count_lines', count.count_line_id);
+  return (
+    line ??
+    getCurrentRow(rows, 'bins', count.bin_id)?.count_variances.find((other) => isSameCount(other, count))
+  );
+}
+
 /** Returns the `alreadyCounted` of the context of `command`. */
 export function resolveAlreadyCounted(
   { already_counted = [], already_counted_line_ids = [] }: AlreadyCountedFields,
   context: Omit<CommandContext, 'alreadyCounted'>,
 ): CommandContext['alreadyCounted'] {
-  const { rows } = context;
-  const counts = already_counted.map((count) => {
-    const line = count.count_line_id === null ? undefined : rows.getRow('count_lines', count.count_line_id);
-    const submittedEntry = getCurrentRow(rows, 'bins', count.bin_id)?.count_variances.find((other) =>
-      isSameCount(other, count),
-    );
-    return line ?? submittedEntry ?? { ...count, counted_at: correctDeviceTime(context, count.counted_at) };
-  });
+  const { rows, occurredAt } = context;
   const lines = already_counted_line_ids.flatMap((id) => rows.getRow('count_lines', id) ?? []);
+  const answers: CountAnswer[] = [...already_counted, ...lines.map(toCountVariance)];
+  const entries = answers.map((answer) => {
+    const { bin_id, movement_bin_id = bin_id } = answer;
+    const count = findStoredCount(rows, answer) ?? {
+      bin_id,
+      counted_at: correctDeviceTime(context, answer.counted_at),
+    };
+    return [getBinIdAt(rows, movement_bin_id, occurredAt), count] as const;
+  });
   // Latest first, so that each bin keeps its earliest.
-  const sortedCounts = [...counts, ...lines].sort((left, right) =>
-    compareTimestamps(right.counted_at, left.counted_at),
-  );
-  return new Map(
-    sortedCounts.map((count) => [getCurrentRow(rows, 'bins', count.bin_id)?.id ?? count.bin_id, count]),
-  );
+  return new Map(entries.sort(([, left], [, right]) => compareTimestamps(right.counted_at, left.counted_at)));
 }

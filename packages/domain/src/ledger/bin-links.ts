@@ -9,11 +9,15 @@ export function getLedgerBin(rows: RowReader, binId: string): Bin {
   return bin;
 }
 
-/** Follows the `replaced_by` links that existed at `time`. */
+/** Follows the `replaced_by` links that existed at `time`. An unknown `binId` is returned as it is. */
+export function getBinIdAt(rows: RowReader, binId: string, time: Timestamp): string {
+  const { replaced_by, replaced_at } = rows.getRow('bins', binId) ?? {};
+  return replaced_by && replaced_at && replaced_at <= time ? getBinIdAt(rows, replaced_by, time) : binId;
+}
+
+/** Returns the bin that held the stock of `binId` at `time`. */
 export function getBinAt(rows: RowReader, binId: string, time: Timestamp): Bin {
-  const bin = getLedgerBin(rows, binId);
-  const wasReplaced = bin.replaced_at !== null && bin.replaced_at <= time;
-  return bin.replaced_by !== null && wasReplaced ? getBinAt(rows, bin.replaced_by, time) : bin;
+  return getLedgerBin(rows, getBinIdAt(rows, binId, time));
 }
 
 /** Follows every `replaced_by` link. */

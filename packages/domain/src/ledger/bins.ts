@@ -5,10 +5,10 @@ import { Rejection } from '../decision/rejection';
 import { deriveBinId, deriveId } from '../primitives/ids';
 import { LIMITS } from '../primitives/limits';
 import { compareText } from '../primitives/text';
+import { compareTimestamps } from '../primitives/time';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { getCurrentBin } from './bin-links';
 import { NO_LAST_COUNT } from './last-count';
 
 export interface BinAddress {
@@ -93,31 +93,40 @@ export function insertBin({ rows }: CommandContext, address: BinAddress & { code
   });
 }
 
-/**
- * Returns the bin that took over from the one at `address`, unless somebody chose that shelf after the move.
- */
-function findMovedBin(
+/** Returns the bin that was at `address` when the command happened, if it has been moved or merged since. */
+function findLaterReplacedBin(
   { rows, occurredAt }: CommandContext,
-  { location_id, product_id, code, isUsualShelf }: BinAddress,
+  { location_id, product_id, code }: NormalizedAddress,
 ): Bin | undefined {
-  const movedBin = rows
+  const bins = rows
     .findRows('bins', { location_id, product_id })
-    .find(
-      (bin) =>
-        bin.code === code && bin.replaced_at !== null && (isUsualShelf || bin.replaced_at > occurredAt),
-    );
-  return movedBin && getCurrentBin(rows, movedBin.id);
+    .filter((bin) => (bin.replaced_at === null ? !bin.archived : bin.replaced_at > occurredAt));
+  // A shelf that the product was moved to later was not its usual one then.
+  const [usualCode] = bins
+    .filter(({ id }) => !bins.some((other) => other.replaced_by === id))
+    .map((bin) => bin.code)
+    .sort(compareText);
+  return bins
+    .filter((bin) => bin.replaced_at !== null && bin.code === (code ?? usualCode))
+    .sort((left, right) => compareTimestamps(left.replaced_at ?? '', right.replaced_at ?? ''))[0];
 }
 
-function getOrCreateCurrentBin(context: CommandContext, address: NormalizedAddress): Bin {
+/** A device that has not pulled a move still takes the vacated shelf for the usual one. */
+function findMovedUsualBin(
+  rows: RowReader,
+  { location_id, product_id, code, isUsualShelf }: NormalizedAddress,
+): Bin | undefined {
+  if (!isUsualShelf) return undefined;
+  return rows.findRows('bins', { location_id, product_id }).find((bin) => bin.code === code);
+}
+
+function getOrCreateProductBin(context: CommandContext, address: NormalizedAddress): Bin {
   const { location_id, product_id, code } = address;
   const bins = findProductBins(context.rows, location_id, product_id);
-  if (code === null)
-    return bins[0] ?? insertBin(context, { location_id, product_id, code: DEFAULT_SHELF_CODE });
   return (
-    bins.find((bin) => bin.code === code) ??
-    findMovedBin(context, address) ??
-    insertBin(context, { location_id, product_id, code })
+    bins.find((bin) => code === null || bin.code === code) ??
+    findMovedUsualBin(context.rows, address) ??
+    insertBin(context, { location_id, product_id, code: code ?? DEFAULT_SHELF_CODE })
   );
 }
 
@@ -136,24 +145,28 @@ function getOrCreateMergedBin(
     .findRows('bins', { location_id, product_id })
     .filter((bin) => code === null || bin.code === code)
     .sort((left, right) => compareText(left.code, right.code));
-  const linkedBin = duplicateBin && getCurrentRow(rows, 'bins', duplicateBin.id);
-  if (linkedBin) return linkedBin;
-  const currentBin = getOrCreateCurrentBin(context, { ...address, product_id: currentProductId });
+  if (duplicateBin) return duplicateBin;
+  const keptBin = getOrCreateProductBin(context, { ...address, product_id: currentProductId });
   rows.putRow('bins', {
     ...insertBin(context, { ...address, code: code ?? DEFAULT_SHELF_CODE }),
     archived: true,
-    replaced_by: currentBin.id,
+    replaced_by: keptBin.id,
     replaced_at: context.occurredAt,
   });
-  return currentBin;
+  return keptBin;
 }
 
-/** Returns the bin that stock for `address` goes into, creating it if needed. The caller checks permissions. */
+/**
+ * Returns the bin that stock for `address` went into at the command's time, creating it if needed. It may be
+ * replaced by now: `postMovement` follows the links, and so meets the counts on the way. The caller checks permissions.
+ */
 export function getOrCreateBin(context: CommandContext, address: BinAddress): Bin {
   const { product_id } = address;
   const normalizedAddress = { ...address, code: parseOptionalShelfCode(address.code) };
   const currentProductId = requireProduct(context, product_id).id;
+  const replacedBin = findLaterReplacedBin(context, normalizedAddress);
+  if (replacedBin) return replacedBin;
   return currentProductId === product_id
-    ? getOrCreateCurrentBin(context, normalizedAddress)
+    ? getOrCreateProductBin(context, normalizedAddress)
     : getOrCreateMergedBin(context, normalizedAddress, currentProductId);
 }

@@ -7,7 +7,8 @@ import type { RowReader, RowStore } from '../rows/row-store';
 import { OPENING_STOCK_REASON, type Bin, type Movement } from '../rows/stock';
 import { convertQuantity } from '../rows/unit-conversion';
 import { findPostingTarget } from './balances';
-import { getCurrentBin } from './bin-links';
+import { getLedgerBin } from './bin-links';
+import { findProductBins } from './bins';
 import { isOpenCount, isRecentCount, isSameCount, toCountVariance } from './count-variances';
 import { evaluateCount, type BinCount } from './evaluate-count';
 import { compareCounts, getMovementPosition } from './position';
@@ -15,6 +16,10 @@ import { compareCounts, getMovementPosition } from './position';
 /** "Was this already in the count?" */
 export interface CountQuestion {
   count: CountReference;
+  /** The bin in which the command moves stock. */
+  binId: string;
+  /** Whether `count` is of another shelf of the product. A yes posts the movement there. */
+  isOtherShelf: boolean;
   productId: string;
   /** What the command changes in the bin, in the unit of `productId`. */
   qtyDelta: number;
@@ -84,13 +89,15 @@ function findExplainedCount(
   return [nextCount, ...candidates].find((count) => count?.counted_at === original.occurred_at);
 }
 
+/** Returns the questions about the counts of `bin` for `movements`, which share a bin. */
 function listBinQuestions(
   rows: RowReader,
   movements: Group<Movement>,
-  draftEntries: BinCount[],
+  bin: Bin,
+  draftEntries: BinCount[] = [],
 ): CountQuestion[] {
   const [{ bin_id, occurred_at, reverses_movement_id }] = movements;
-  const bin = getCurrentBin(rows, bin_id);
+  const binId = getCurrentBinId(rows, bin_id);
   const qtyDelta = sumQuantities(
     movements.map((movement) =>
       convertQuantity(rows, movement.qty_delta, movement.product_id, bin.product_id),
@@ -103,6 +110,8 @@ function listBinQuestions(
     variance?: number,
   ): CountQuestion => ({
     count: { count_line_id, bin_id, counted_at },
+    binId,
+    isOtherShelf: binId !== bin.id,
     productId: bin.product_id,
     qtyDelta,
     variance,
@@ -121,41 +130,61 @@ function listBinQuestions(
   );
 }
 
+function getCurrentBinId(rows: RowReader, binId: string): string {
+  return getCurrentRow(rows, 'bins', binId)?.id ?? binId;
+}
+
+function groupByCurrentBin<Row extends { bin_id: string }>(
+  rows: RowReader,
+  binRows: Row[],
+): Map<string, Group<Row>> {
+  const getBinId = (row: Row): string => getCurrentBinId(rows, row.bin_id);
+  return new Map(groupByKey(binRows, getBinId).map((group) => [getBinId(group[0]), group]));
+}
+
+/** Whether `movement` is a leg of a move or a merge, which carries a bin's counts along with its stock. */
+function isReplacementLeg(changes: RowReader, { bin_id, paired_movement_id }: Movement): boolean {
+  const otherLeg = changes.getRow('movements', paired_movement_id ?? '');
+  return (
+    otherLeg !== undefined && getCurrentBinId(changes, otherLeg.bin_id) === getCurrentBinId(changes, bin_id)
+  );
+}
+
+/** Whether the user opened `movement`'s own bin to record it. For the others, a form proposes a shelf. */
+function isBoundToBin({ type, reverses_movement_id }: Movement): boolean {
+  return type === 'adjust' || reverses_movement_id !== null;
+}
+
 /**
- * Returns, for each bin in which `changes` move stock, the counts that may already have found that, latest first.
- * A no for one count is also a no for those before it. `draftEntries` are those of the counts that are open on this device.
+ * Returns, for each bin in which `changes` move stock, the counts that may already have found that, latest first:
+ * its own or, without any, those of the product's other shelves. A no for one count is also a no for those before it.
+ * `draftEntries` are those of the counts that are open on this device.
  */
 export function listCountQuestions(
   storedRows: RowReader,
   changes: RowStore,
   draftEntries: BinCount[],
 ): CountQuestion[][] {
-  const movements = changes.listRows('movements').filter(isRequestedMovement);
+  const movements = changes
+    .listRows('movements')
+    .filter((movement) => isRequestedMovement(movement) && !isReplacementLeg(changes, movement));
   if (movements.length === 0) return [];
   // An open count can have an entry for a bin that the command creates.
   const rows = new RowOverlay(storedRows);
   for (const bin of changes.listRows('bins')) {
     if (!rows.getRow('bins', bin.id)) rows.putRow('bins', { ...bin, quantity: 0 });
   }
-  const getBinId = (reader: RowReader, binId: string): string =>
-    getCurrentRow(reader, 'bins', binId)?.id ?? binId;
-  const entriesByBinId = new Map(
-    groupByKey(draftEntries, (entry) => getBinId(rows, entry.bin_id)).map((entries) => [
-      getBinId(rows, entries[0].bin_id),
-      entries,
-    ]),
-  );
-  // A move or a merge carries a bin's counts along with its stock.
-  const isReplacement = ({ bin_id, paired_movement_id }: Movement): boolean => {
-    const otherLeg = changes.getRow('movements', paired_movement_id ?? '');
-    return otherLeg !== undefined && getBinId(changes, otherLeg.bin_id) === getBinId(changes, bin_id);
-  };
-  return groupByKey(
-    movements.filter((movement) => !isReplacement(movement)),
-    (movement) => getBinId(rows, movement.bin_id),
-  )
-    .map((binMovements) =>
-      listBinQuestions(rows, binMovements, entriesByBinId.get(getBinId(rows, binMovements[0].bin_id)) ?? []),
-    )
-    .filter((questions) => questions.length > 0);
+  const entriesByBinId = groupByCurrentBin(rows, draftEntries);
+  const movementsByBinId = groupByCurrentBin(rows, movements);
+  return Array.from(movementsByBinId, ([binId, binMovements]) => {
+    const bin = getLedgerBin(rows, binId);
+    const listQuestions = (countedBin: Bin): CountQuestion[] =>
+      listBinQuestions(rows, binMovements, countedBin, entriesByBinId.get(countedBin.id));
+    const questions = listQuestions(bin);
+    if (questions.length > 0 || binMovements.every(isBoundToBin)) return questions;
+    return findProductBins(rows, bin.location_id, bin.product_id)
+      .filter(({ id }) => !movementsByBinId.has(id))
+      .flatMap(listQuestions)
+      .sort((left, right) => compareCounts(right.count, left.count));
+  }).filter((questions) => questions.length > 0);
 }

@@ -1,15 +1,17 @@
 import type { CommandContext } from '../decision/context';
 import { requireConvertedQuantity } from '../decision/conversion-guard';
-import { canAccessLocation } from '../decision/guards';
+import { findAccessibleLocation } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
 import { formatQuantity } from '../primitives/quantity';
 import type { Timestamp } from '../primitives/time';
+import type { CountReference } from '../rows/counts';
+import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
 import type { Bin, Movement } from '../rows/stock';
 import { convertUnitCost } from '../rows/unit-conversion';
 import { appendMovement, type LedgerEntry } from './append-movement';
 import { findPostingTarget } from './balances';
-import { getBinAt, getCurrentBin, getLedgerBin } from './bin-links';
+import { getBinAt, getBinIdAt, getCurrentBin, getLedgerBin } from './bin-links';
 import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
 
 export interface MovementInput extends Omit<LedgerEntry, 'occurred_at' | 'count_line_id'> {
@@ -28,6 +30,20 @@ export function describeShortage(availableQuantity: number): string {
   return `Only ${formatQuantity(availableQuantity)} on hand`;
 }
 
+/** Returns the command's answer for a bin, unless it names a count of other stock or one that the actor cannot see. */
+function findAnsweredCount(
+  context: CommandContext,
+  binId: string,
+): Pick<CountReference, 'bin_id' | 'counted_at'> | undefined {
+  const { rows, resend, occurredAt } = context;
+  const count = context.alreadyCounted.get(getBinIdAt(rows, binId, resend?.enteredAt ?? occurredAt));
+  if (!count) return undefined;
+  const bin = getCurrentBin(rows, binId);
+  const countedBin = getCurrentRow(rows, 'bins', count.bin_id);
+  const isSameStock = countedBin?.location_id === bin.location_id && countedBin.product_id === bin.product_id;
+  return isSameStock && findAccessibleLocation(context, bin.location_id) ? count : undefined;
+}
+
 /** Returns when a movement happened, and the bin that held the stock then. A movement precedes a count of its time. */
 export function locateMovement(
   context: CommandContext,
@@ -37,15 +53,9 @@ export function locateMovement(
     notBefore = '',
   }: Pick<MovementInput, 'bin_id' | 'occurred_at' | 'notBefore'>,
 ): { bin: Bin; time: Timestamp } {
-  const { rows, actor } = context;
-  const { id, location_id } = getCurrentBin(rows, bin_id);
-  const count = context.alreadyCounted.get(id);
-  const location = count && rows.getRow('locations', location_id);
-  const isAlreadyCounted =
-    location &&
-    canAccessLocation(actor, location) &&
-    count.counted_at >= notBefore &&
-    count.counted_at <= occurred_at;
+  const { rows } = context;
+  const count = findAnsweredCount(context, bin_id);
+  const isAlreadyCounted = count && count.counted_at >= notBefore && count.counted_at <= occurred_at;
   return isAlreadyCounted
     ? { bin: getBinAt(rows, count.bin_id, count.counted_at), time: count.counted_at }
     : { bin: getBinAt(rows, bin_id, occurred_at), time: occurred_at };

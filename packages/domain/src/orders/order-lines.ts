@@ -33,3 +33,8 @@ export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number
   const amounts = lines.map((line) => calculateAmount(line.qty_ordered, getLineUnitCost(rows, line)));
   return sumValues(amounts).toNumber();
 }
+
+/** Returns the bin to post a delivery of `line` to. One from before a move belongs in the old bin, before its counts. */
+export function getDeliveryBinId(line: OrderLine): string {
+  return line.original_bin_id ?? line.bin_id;
+}

@@ -41,6 +41,8 @@ export interface OrderLine {
   location_id: string;
   product_id: string;
   bin_id: string;
+  /** Set once the line has followed a move or a merge. Read it with `getDeliveryBinId`. */
+  original_bin_id?: string | null;
   /** In the product's stock unit, never in packs. */
   qty_ordered: number;
   qty_received: number;

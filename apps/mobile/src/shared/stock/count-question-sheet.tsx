@@ -40,6 +40,12 @@ function describeCountedBin(rows: RowReader, { bin_id, counted_at }: CountRefere
   );
 }
 
+/** For example "Yes only if they were put on shelf D3, not A1.". */
+function describeOtherShelf(rows: RowReader, { count, binId, qtyDelta }: CountQuestion): string {
+  const [countedCode, code] = [count.bin_id, binId].map((id) => rows.getRow('bins', id)?.code);
+  return `Yes only if they were ${qtyDelta > 0 ? 'put on' : 'taken from'} shelf ${countedCode}, not ${code}.`;
+}
+
 /** The parts of one form usually moved together, so several questions start as one. */
 function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNode {
   const snapshot = useSnapshot();
@@ -81,11 +87,12 @@ function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNo
       footer={footer}
     >
       {shownQuestions.map((question) => (
-        <Column key={question.count.bin_id}>
+        <Column key={question.binId}>
           <Text variant="label">{describeFinding(snapshot, question)}</Text>
           <Text variant="detail" color="muted">
             {describeCountedBin(snapshot, question.count)}
           </Text>
+          {question.isOtherShelf && <Text>{describeOtherShelf(snapshot, question)}</Text>}
         </Column>
       ))}
       <Text color="muted">Yes records it as before the count, so the stock does not move a second time.</Text>

@@ -1,8 +1,8 @@
 import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import type { Command, CommandKind } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
+import type { CountAnswer } from '@fti/domain/ledger/already-counted';
 import { LIMITS } from '@fti/domain/primitives/limits';
-import type { CountReference } from '@fti/domain/rows/counts';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { barcodeSchemas } from './schemas/barcodes';
@@ -46,10 +46,11 @@ const envelopeFields: Fields<CommandEnvelope> = {
   withheld_bin_ids: field.ids.optional(),
   description: field.text(LIMITS.noteLength).optional(),
   already_counted: field
-    .list<CountReference>({
+    .list<CountAnswer>({
       count_line_id: field.id.nullable(),
       bin_id: field.id,
       counted_at: field.timestamp,
+      movement_bin_id: field.id.optional(),
     })
     .optional(),
   already_counted_line_ids: field.ids.optional(),

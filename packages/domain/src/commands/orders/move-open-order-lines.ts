@@ -1,6 +1,11 @@
 import type { CommandContext } from '../../decision/context';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
-import { findOpenBinLines, getRemainingQuantity, isOpenLine } from '../../orders/order-lines';
+import {
+  findOpenBinLines,
+  getDeliveryBinId,
+  getRemainingQuantity,
+  isOpenLine,
+} from '../../orders/order-lines';
 import { deriveId } from '../../primitives/ids';
 import { addQuantities } from '../../primitives/quantity';
 import { describeLocation } from '../../rows/descriptions';
@@ -70,6 +75,7 @@ export function moveOrderLine(context: CommandContext, line: OrderLine, toBin: B
   const movedLine = {
     ...line,
     bin_id: toBin.id,
+    original_bin_id: getDeliveryBinId(line),
     product_id: toBin.product_id,
     reserves_bin: line.reserves_bin && !targetLines.some(({ reserves_bin }) => reserves_bin),
   };

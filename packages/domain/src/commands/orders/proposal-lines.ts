@@ -3,6 +3,7 @@ import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireBin, requireCurrentBin, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { getCurrentBin } from '../../ledger/bin-links';
 import { getOrCreateBin, resolveShelfCode, type BinAddress } from '../../ledger/bins';
 import { findOpenBinLines } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
@@ -42,7 +43,7 @@ export const addProposalLine: CommandDefinition<Omit<BinAddress, 'isUsualShelf'>
     requireQuantity(command.qty, 'positive');
     requireOrderableProduct(context, command.product_id);
     requireOrderableLocation(context, command.location_id);
-    const bin = getOrCreateBin(context, command);
+    const bin = getCurrentBin(context.rows, getOrCreateBin(context, command).id);
     const line = findEditableLine(context, bin);
     const qty = requireConvertedQuantity(context.rows, command.qty, command.product_id, bin.product_id);
     if (line) increaseOrderLine(context, line, qty);

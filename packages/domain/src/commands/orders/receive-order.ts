@@ -9,7 +9,7 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { postMovement } from '../../ledger/post-movement';
-import { getRemainingQuantity } from '../../orders/order-lines';
+import { getDeliveryBinId, getRemainingQuantity } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
 import { addOrderLink, buildOrderLink } from '../../receipts/order-links';
 import { getUnpairedLot, pairLots, sumLots } from '../../receipts/pair-lots';
@@ -56,11 +56,12 @@ function requireFittingQuantity(
 function receiveQuantity(
   context: CommandContext,
   line: OrderLine,
-  { qty, surplus_qty = 0, bin_id }: DeliveryLine & { bin_id: string },
+  { qty, surplus_qty = 0 }: DeliveryLine,
   receiptPairs: ReceiptPair[],
 ): OrderLine {
   const { rows } = context;
   const { product_id } = line;
+  const bin_id = getDeliveryBinId(line);
   const orderedLot = { product_id, qty };
   const surplusLot = { product_id, qty: surplus_qty };
   const purchasedLots = receiptPairs.map((pair) => ({ ...pair, receiptLine: pair.right.line }));
@@ -148,15 +149,12 @@ export const receiveOrder: CommandDefinition<ReceiveOrderPayload> = {
     requireNoUnseenDeliveries(context, order, lines, command.not_before ?? context.occurredAt);
     requireOrder(context, order.id, RECEIVABLE_STATUSES);
     const receiptPairs = checkReceipts(context, order, { ...command, lines });
-    mapLines(lines, (deliveryLine, index) => {
+    mapLines(lines, (deliveryLine) => {
       const { order_line_id, write_off_reason = null } = deliveryLine;
       const line = requireOrderLine(context, order, order_line_id);
       requireFittingQuantity(context, line, deliveryLine);
       const linePairs = receiptPairs.filter(({ left }) => left.line.id === line.id);
-      // The bin that the sender knew holds the stock until the change of unit.
-      const { bin_id } =
-        context.rows.getRow('order_lines', command.lines[index]?.order_line_id ?? line.id) ?? line;
-      const receivedLine = receiveQuantity(context, line, { ...deliveryLine, bin_id }, linePairs);
+      const receivedLine = receiveQuantity(context, line, deliveryLine, linePairs);
       if (write_off_reason !== null) writeOffRemainder(context, receivedLine, write_off_reason);
     });
     refreshOrderStatus(context, order.id);

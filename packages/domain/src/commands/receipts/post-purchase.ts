@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { getOrCreateBin } from '../../ledger/bins';
 import { postMovement } from '../../ledger/post-movement';
+import { getDeliveryBinId } from '../../orders/order-lines';
 import { buildOrderLink } from '../../receipts/order-links';
 import { getUnpairedLot, type Lot } from '../../receipts/pair-lots';
 import { convertToStockUnits } from '../../receipts/receipt';
@@ -43,11 +44,13 @@ export function postPurchase(
   const { receipt, lineIndex, shelfCode } = options;
   ensureLineProduct(context, line, product_id);
   recordAliases(context, receipt.vendor_text, line, product_id);
+  // A resend names today's usual shelf, which the product may not have had then.
+  const usualShelfCode = context.resend ? null : line.usual_shelf_code;
   const getShelfBinId = (): string =>
     getOrCreateBin(context, {
       location_id: receipt.location_id,
       product_id,
-      code: shelfCode ?? line.usual_shelf_code,
+      code: shelfCode ?? usualShelfCode,
       isUsualShelf: shelfCode === null,
     }).id;
   const posted: PostedPurchase = { binLots: [], movementIds: [], orderLinks: [] };
@@ -74,7 +77,11 @@ export function postPurchase(
   for (const pair of pairs) {
     const { line: orderLine, portion } = pair.right;
     const isDelivered = portion === 'delivered';
-    addLot(pair, isDelivered || shelfCode === null ? orderLine.bin_id : getShelfBinId(), isDelivered);
+    addLot(
+      pair,
+      isDelivered || shelfCode === null ? getDeliveryBinId(orderLine) : getShelfBinId(),
+      isDelivered,
+    );
     posted.orderLinks.push(buildOrderLink(orderLine, pair, isDelivered ? 'delivery' : 'receipt'));
   }
   const unorderedLot = pairs.length === 0 ? purchase : getUnpairedLot(rows, purchase, pairs);

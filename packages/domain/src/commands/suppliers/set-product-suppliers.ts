@@ -6,6 +6,7 @@ import { findProductSupplier } from '../../orders/product-suppliers';
 import { LIMITS } from '../../primitives/limits';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { describeSupplier } from '../../rows/descriptions';
+import { requireUnmergedProduct } from '../catalog/product-guards';
 import { requireActiveSupplier } from './supplier-guards';
 
 /** An absent field keeps its value while the supplier stays the same, and is cleared when it changes. */
@@ -37,6 +38,9 @@ export const setProductSuppliers: CommandDefinition<SetProductSuppliersPayload> 
     }
     mapLines(lines, (line) => {
       const { id } = requireProduct(context, line.product_id);
+      // An edit of a merged duplicate can give the kept product a supplier, but not overwrite its own.
+      if (context.rows.getRow('product_suppliers', id)?.supplier_id)
+        requireUnmergedProduct(context, line.product_id);
       const currentRow = findProductSupplier(context.rows, id);
       const { supplier_id = currentRow?.supplier_id ?? null } = command;
       const keptRow = currentRow?.supplier_id === supplier_id ? currentRow : undefined;

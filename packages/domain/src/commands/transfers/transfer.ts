@@ -2,12 +2,12 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { findAccessibleLocation, mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { getCurrentBin } from '../../ledger/bin-links';
 import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { locateMovement } from '../../ledger/post-movement';
 import { postTransfer } from '../../ledger/post-transfer';
 import { sumQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
-import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import { getOriginalBin } from '../stock/bin-target';
@@ -83,9 +83,10 @@ export const transfer: CommandDefinition<TransferPayload> = {
         code: chosenCode ?? command.lines[index]?.usual_shelf_code,
         isUsualShelf: chosenCode === null,
       });
-      if (destinationBin.id === getCurrentRow(context.rows, 'bins', bin.id)?.id) {
+      const currentBin = getCurrentBin(context.rows, bin.id);
+      if (getCurrentBin(context.rows, destinationBin.id).id === currentBin.id) {
         const productName = describeProduct(context.rows, bin.product_id);
-        throw new Rejection('invalid', `${productName} is already on shelf ${destinationBin.code}`);
+        throw new Rejection('invalid', `${productName} is already on shelf ${currentBin.code}`);
       }
       postTransfer(context, {
         key: index,
