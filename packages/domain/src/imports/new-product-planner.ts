@@ -1,3 +1,4 @@
+import { hasGeneratedSku } from '../commands/catalog/create-product';
 import { LIMITS } from '../primitives/limits';
 import { isSameUnit } from '../primitives/units';
 import type { ImportRecord } from '../wire/import-fields';
@@ -23,7 +24,7 @@ export class NewProductPlanner {
     const fileSkus = new Set(context.records.map((record) => record.sku));
     for (const product of undoneProducts) {
       if (fileSkus.has(product.sku)) this.undoneProductsBySku.set(product.sku, product);
-      else this.undoneProductsByName.set(buildMatchKey(product.name), product);
+      else if (hasGeneratedSku(product)) this.undoneProductsByName.set(buildMatchKey(product.name), product);
     }
   }
 

@@ -6,6 +6,7 @@ import { OPENING_STOCK_REASON, type Bin, type Movement } from '../rows/stock';
 import { appendMovement } from './append-movement';
 import { getLedgerBin, listMergedBins } from './bin-links';
 import { postOpeningStock } from './opening-stock';
+import { getUnitCostAt } from './unit-cost';
 
 /**
  * `opening`: the bin has had only opening stock, its corrections and moves to an empty shelf, so it can still be
@@ -64,20 +65,31 @@ export function getStockHistory(rows: RowReader, bin: Bin): StockHistory {
     : 'used';
 }
 
+/** Opening stock that was taken back in full is still the original: an undo and a second import are a correction. */
+function addOpeningStock(
+  context: CommandContext,
+  bin: Bin,
+  movements: readonly Movement[],
+  quantity: number,
+): void {
+  const { rows, occurredAt } = context;
+  const original =
+    listOpeningEntries(movements)[0]?.original ??
+    movements.find((movement) => isOpeningMovement(movement) && movement.product_id === bin.product_id);
+  const stockedBin = getLedgerBin(rows, original?.bin_id ?? bin.id);
+  const unitCost = getUnitCostAt(rows, bin.product_id, occurredAt);
+  postOpeningStock(context, stockedBin, quantity, original?.occurred_at, unitCost);
+}
+
 /**
  * Brings a bin whose history is not `used` to `quantity`, at no cost in points. A correction moves no parts, so it has
  * the time of the opening stock, and a count that a phone still has queued is compared with the corrected books.
  */
 export function setOpeningStock(context: CommandContext, bin: Bin, quantity: number): void {
-  const { rows } = context;
-  const entries = listOpeningEntries(findInheritedMovements(rows, bin));
+  const movements = findInheritedMovements(context.rows, bin);
   let excess = subtractQuantities(bin.quantity, quantity);
-  if (excess < 0) {
-    const original = entries[0]?.original;
-    postOpeningStock(context, getLedgerBin(rows, original?.bin_id ?? bin.id), -excess, original?.occurred_at);
-    return;
-  }
-  for (const { original, remainingQuantity } of entries) {
+  if (excess < 0) return addOpeningStock(context, bin, movements, -excess);
+  for (const { original, remainingQuantity } of listOpeningEntries(movements)) {
     const reversedQuantity = Math.min(excess, remainingQuantity);
     if (reversedQuantity === 0) return;
     appendMovement(context, original.bin_id, {

@@ -16,6 +16,7 @@ export function postOpeningStock(
   bin: Bin,
   quantity: number,
   stockedAt: Timestamp = context.occurredAt,
+  unitCost: number = getUnitCostAt(context.rows, bin.product_id, stockedAt),
 ): void {
   const { rows, occurredAt } = context;
   const order = rows.putRow('orders', {
@@ -39,7 +40,7 @@ export function postOpeningStock(
     qty_received: quantity,
     qty_written_off: 0,
     write_off_reason: null,
-    unit_cost: getUnitCostAt(rows, bin.product_id, stockedAt),
+    unit_cost: unitCost,
     removed: false,
     closed_at: occurredAt,
   });
@@ -47,6 +48,7 @@ export function postOpeningStock(
     key: line.id,
     type: 'receive',
     qty_delta: quantity,
+    unit_cost: unitCost,
     occurred_at: stockedAt,
     reason: OPENING_STOCK_REASON,
     order_line_id: line.id,

@@ -16,6 +16,7 @@ import { validateQuantity } from '../../primitives/quantity';
 import { formatCount } from '../../primitives/text';
 import { describeLocation, describeProduct } from '../../rows/descriptions';
 import type { BinLevels } from '../../rows/product-changes';
+import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
 import { convertLevels } from '../../rows/unit-conversion';
 import { recordLevelChange } from './record-product-change';
@@ -26,7 +27,7 @@ export interface BinSettings {
   code?: string | null;
   min_level?: number;
   max_level?: number | null;
-  /** Allowed only for a bin with no history, unless it is a correction. */
+  /** Allowed for a bin with no history, for one that an undo emptied and archived, and as a correction. */
   opening_qty?: number;
   /** Makes `opening_qty` a correction. The bin must hold this much, and nothing but opening stock. */
   replaced_opening_qty?: number;
@@ -55,9 +56,10 @@ function applyOpeningStock(context: CommandContext, bin: Bin, settings: BinSetti
   requireQuantity(opening_qty, 'nonNegative');
   const isCorrection = replaced_opening_qty !== undefined;
   if (opening_qty === 0 && !isCorrection) return;
-  const isAllowed = isCorrection
-    ? getStockHistory(rows, bin) !== 'used' && bin.quantity === replaced_opening_qty
-    : !hasBinHistory(bin);
+  const isAllowed =
+    isCorrection || bin.archived
+      ? getStockHistory(rows, bin) !== 'used' && bin.quantity === (replaced_opening_qty ?? 0)
+      : !hasBinHistory(bin);
   if (!isAllowed) {
     const message = `${describeProduct(rows, bin.product_id)} already has stock history here. Count it instead.`;
     throw new Rejection('conflict', message);
@@ -87,11 +89,21 @@ function applyBinSettings(context: CommandContext, locationId: string, settings:
   applyOpeningStock(context, bin, settings);
 }
 
+/** A manager's device does not hold the movements that show whether earlier opening stock is untouched. */
+function needsStockHistory(rows: RowReader, locationId: string, settings: BinSettings): boolean {
+  if (settings.replaced_opening_qty !== undefined) return true;
+  if (!settings.opening_qty) return false;
+  const code = parseOptionalShelfCode(settings.code);
+  return findProductBins(rows, locationId, settings.product_id).some(
+    (bin) => bin.code === code && bin.archived && hasBinHistory(bin),
+  );
+}
+
 /** Creates bins or changes their levels, optionally with opening stock. */
 export const setBins: CommandDefinition<SetBinsPayload> = {
   access: 'manager',
-  // A manager's device does not hold the movements that show whether opening stock is untouched.
-  needsConnection: ({ lines }) => lines.some((line) => line.replaced_opening_qty !== undefined),
+  needsConnection: ({ location_id, lines }, rows) =>
+    lines.some((line) => needsStockHistory(rows, location_id, line)),
 
   prepare: ({ location_id, lines }, rows) => ({
     lines: lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) })),

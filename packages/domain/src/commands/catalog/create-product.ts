@@ -22,14 +22,23 @@ export interface CreateProductPayload {
   off_catalog: boolean;
 }
 
+function getIdDigits(productId: string): string {
+  return productId.replace(/-/g, '').toUpperCase();
+}
+
 /** Returns the shortest unused prefix of the id's digits, so generated SKUs cannot collide. */
 function generateSku(rows: RowReader, productId: string, prefix: string): string {
-  const digits = productId.replace(/-/g, '').toUpperCase();
+  const digits = getIdDigits(productId);
   for (let digitCount = GENERATED_SKU_MIN_DIGITS; digitCount < digits.length; digitCount++) {
     const sku = `${prefix}-${digits.slice(0, digitCount)}`;
     if (rows.findRows('products', { sku }).length === 0) return sku;
   }
   return `${prefix}-${digits}`;
+}
+
+export function hasGeneratedSku({ id, sku }: Pick<Product, 'id' | 'sku'>): boolean {
+  const [, digits = ''] = sku.split('-');
+  return digits.length >= GENERATED_SKU_MIN_DIGITS && getIdDigits(id).startsWith(digits);
 }
 
 export function requireUnusedSku(rows: RowReader, sku: string): void {
