@@ -68,3 +68,16 @@ test('a file from before a change of unit asks for the factor', async ({ organiz
   const { preview } = await previewImport(organization.manager, COIL_PRICE_FILE, CATALOG);
   expect(preview.row_questions.units.open_count).toBe(1);
 });
+
+test.for(['Price UOM', 'Purchase unit'])(
+  'a cost in another "%s" asks for the factor',
+  async (header, { organization }) => {
+    await organization.createBin(TUBING);
+    const { preview } = await previewImport(
+      organization.manager,
+      `SKU,${header},Cost\nTB-1,Coil,60`,
+      CATALOG,
+    );
+    expect(preview.blocked_reason).toBe('Say how to convert the units');
+  },
+);

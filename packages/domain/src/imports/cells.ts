@@ -8,7 +8,7 @@ export interface Sheet {
 }
 
 /** A spreadsheet keeps 15 significant digits. Further digits are binary rounding error. */
-const SPREADSHEET_PRECISION = 15;
+export const SPREADSHEET_PRECISION = 15;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const PLACEHOLDER_PATTERN = /^(\p{Sc}? *[-–—]+ *\p{Sc}?|n\/a|null|none)$/iu;
 

@@ -5,6 +5,7 @@ import { MultiMap } from './multi-map';
 import {
   isSkipDecision,
   skipRow,
+  type ExistingBin,
   type ExistingLocation,
   type ExistingProduct,
   type PlanningContext,
@@ -18,23 +19,17 @@ export interface LocatedRecord {
   location: ExistingLocation;
 }
 
-/** Returns a function that finds a part of the given name which a location holds, and whose SKU no record has. */
-function createNamesakeFinder(
-  { existingData }: PlanningContext,
+/** Returns the ids of the locations that have an active bin of each part. */
+function indexHoldings(
+  bins: readonly ExistingBin[],
   products: ProductMatcher,
-): (location: ExistingLocation, name: string) => ExistingProduct | undefined {
+): MultiMap<string, ExistingProduct> {
   const locationIdsByProduct = new MultiMap<string, ExistingProduct>();
-  for (const bin of existingData.bins) {
+  for (const bin of bins) {
     const product = products.getProduct(bin.product_id);
-    if (product && !bin.archived && !products.isSkuInFile(product))
-      locationIdsByProduct.addValue(product, bin.location_id);
+    if (product && !bin.archived) locationIdsByProduct.addValue(product, bin.location_id);
   }
-  const heldProducts = locationIdsByProduct.listEntries().map(([product]) => product);
-  const productsByName = new TextIndex((product) => product.name, heldProducts);
-  return (location, name) =>
-    productsByName
-      .findItems(name)
-      .find((product) => locationIdsByProduct.getValues(product).includes(location.id));
+  return locationIdsByProduct;
 }
 
 /** Groups the records of a bins import by their current part, and skips those that name no usable part or location. */
@@ -43,7 +38,12 @@ export function matchBinRecords(
   products: ProductMatcher,
   locations: LocationMatcher,
 ): MultiMap<LocatedRecord, ExistingProduct> {
-  const findNamesake = createNamesakeFinder(context, products);
+  const holdings = indexHoldings(context.existingData.bins, products);
+  const unlistedProducts = holdings
+    .listEntries()
+    .map(([product]) => product)
+    .filter((product) => !products.isSkuInFile(product));
+  const unlistedProductsByName = new TextIndex((product) => product.name, unlistedProducts);
   const recordsByProduct = new MultiMap<LocatedRecord, ExistingProduct>();
 
   function addRecord(record: ImportRecord): SkipDecision | undefined {
@@ -57,8 +57,14 @@ export function matchBinRecords(
       return skipRow(
         `This part was merged into ${product.sku}. Use that SKU, with quantities in ${product.unit}.`,
       );
+    const isHeld = (candidate: ExistingProduct): boolean =>
+      holdings.getValues(candidate).includes(location.id);
+    // The row's quantity and levels are those of one of the merged parts, and the bins hold both.
+    if (match !== product && isHeld(product))
+      return skipRow(`This part was merged into ${product.sku}, which ${location.name} holds. Use that SKU.`);
     // Whatever changed the SKU, a new part would get a second copy of the stock.
-    const namesake = products.isNewProduct(product) && findNamesake(location, product.name);
+    const namesake =
+      products.isNewProduct(product) && unlistedProductsByName.findItems(product.name).find(isHeld);
     if (namesake) {
       return skipRow(
         `${location.name} already holds a part of this name, with SKU ${namesake.sku}. Use that SKU, or another name for another part.`,

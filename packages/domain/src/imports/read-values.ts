@@ -15,6 +15,8 @@ const ROUNDED_BARCODE_PATTERN = /^[1-9]\d{5}0{6,}$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 const SMALLEST_INEXACT_INTEGER = 1e15;
 
+const CODE_FIELDS: readonly TextField[] = ['sku', 'barcode', 'supplier_part_number'];
+
 const MAX_LENGTHS: Partial<Record<TextField, number>> = {
   sku: LIMITS.codeLength,
   unit: LIMITS.codeLength,
@@ -33,7 +35,7 @@ function describeCell(field: ImportField, text: string): string {
   return `${FIELD_LABELS[field]} “${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
-function hasLostDigits(cell: Cell, text: string, field: 'sku' | 'barcode'): boolean {
+function hasLostDigits(cell: Cell, text: string, field: TextField): boolean {
   if (typeof cell === 'number' && cell >= SMALLEST_INEXACT_INTEGER) return true;
   return (
     SCIENTIFIC_NOTATION_PATTERN.test(text) || (field === 'barcode' && ROUNDED_BARCODE_PATTERN.test(text))
@@ -43,8 +45,7 @@ function hasLostDigits(cell: Cell, text: string, field: 'sku' | 'barcode'): bool
 function findTextDefect(cell: Cell, text: string, field: TextField): string | undefined {
   if (cell instanceof Date && field !== 'cost_date') return 'was turned into a date by a spreadsheet';
   if (SPREADSHEET_ERROR_PATTERN.test(text)) return 'is a spreadsheet error';
-  if ((field === 'sku' || field === 'barcode') && hasLostDigits(cell, text, field))
-    return 'lost digits in a spreadsheet';
+  if (CODE_FIELDS.includes(field) && hasLostDigits(cell, text, field)) return 'lost digits in a spreadsheet';
   const maxLength = MAX_LENGTHS[field] ?? LIMITS.nameLength;
   return text.length > maxLength ? `is longer than ${maxLength} characters` : undefined;
 }

@@ -1,5 +1,5 @@
 import { Info } from 'luxon';
-import { buildMatchKey } from './cells';
+import { buildMatchKey, SPREADSHEET_PRECISION } from './cells';
 import { MultiMap } from './multi-map';
 
 // A spreadsheet that opens a CSV file takes some text for numbers and dates, and saves it in another form:
@@ -22,6 +22,14 @@ const SAVED_FORM_PATTERNS = [
   SAVED_NAMED_DATE_PATTERN,
   FORMULA_ESCAPE_PATTERN,
 ];
+
+/** Text that a spreadsheet may take for a number, a fraction, a date or a time, such as (5), 1 1/2 or 3 A. */
+const NUMERIC_CODE_PATTERN = /^[\d .,:/()+-]+( [AP]M?)?$/i;
+/** How a spreadsheet shows such a value in a number or time format. */
+const FORMATTED_VALUE_PATTERN = /^-?[\d.,:]+( [AP]M)?$/;
+const LONG_NUMBER_PATTERN = /^\d{12,}$/;
+/** A long number keeps this many digits once it has been saved in scientific notation. */
+const SCIENTIFIC_DIGIT_COUNT = 6;
 
 const ENGLISH_MONTHS = Info.months('short', { locale: 'en' });
 const MONTH_NUMBERS = new Map(
@@ -70,8 +78,33 @@ export function isResavedDate(text: string): boolean {
   return SAVED_NAMED_DATE_PATTERN.test(text) && ENGLISH_MONTHS.includes(text.replace(/\P{L}/gu, ''));
 }
 
+function isRoundedAs(original: string, text: string): boolean {
+  if (!LONG_NUMBER_PATTERN.test(original)) return false;
+  const digits = stripLeadingZeros(original);
+  return (
+    text === digits.slice(0, SPREADSHEET_PRECISION).padEnd(digits.length, '0') ||
+    Number(text) === Number(Number(digits).toPrecision(SCIENTIFIC_DIGIT_COUNT))
+  );
+}
+
+export function isNumericCode(text: string): boolean {
+  return NUMERIC_CODE_PATTERN.test(text);
+}
+
+/**
+ * Whether `text` may be `original` in some other cell format, such as 11902 for the date 8-32. It compares only their
+ * punctuation, so it is a reason to skip a row and never to match it.
+ */
+export function mayBeReformattedAs(original: string, text: string): boolean {
+  if (!isNumericCode(original) || !FORMATTED_VALUE_PATTERN.test(text)) return false;
+  const hasOtherPunctuation = original.replace(/\d/g, '') !== text.replace(/\d/g, '');
+  const isTime = text.includes(':');
+  return hasOtherPunctuation || isTime || isRoundedAs(original, text);
+}
+
 /** Whether a spreadsheet may have turned `original` into `text`. */
 export function isResavedAs(original: string, text: string): boolean {
+  if (isRoundedAs(original, text)) return true;
   const isSavedForm = SAVED_FORM_PATTERNS.some((pattern) => pattern.test(text));
   return isSavedForm && listResaveKeys(text).includes(listResaveKeys(original)[0] ?? '');
 }
