@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import iconv from 'iconv-lite';
-import { BINS, buildBinsFile, listStock, runImport } from '../support/imports';
+import { BINS, buildBinsFile, CATALOG, listStock, runImport, undoImport } from '../support/imports';
 import { getButton, getText, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 import { chooseFile, confirmImport } from './support/import-actions';
@@ -37,6 +37,20 @@ test('a manager chooses the character set of a file', async ({ deskPage: page, o
   await getButton(page.getByRole('dialog'), /^Central European \(Windows\)/).click();
   await confirmImport(page);
   expect(await organization.findRows('products')).toMatchObject([{ name: 'Złączka' }]);
+});
+
+test('a manager undoes what an earlier undo had to leave', async ({ page, organization }) => {
+  const { manager } = organization;
+  const catalogImport = await runImport(manager, 'SKU,Name\nT1,Tee\nC1,Cap', CATALOG);
+  const binsImport = await runImport(manager, buildBinsFile('Van 1,A1,T1,,,4,,'), BINS);
+  await undoImport(manager, catalogImport);
+  await undoImport(manager, binsImport);
+  await signInAndOpen(page, manager, '/import');
+  await getButton(page, /Partly undone/).click();
+  await getButton(page, 'Undo the rest').click();
+  await getButton(page, 'Undo 1 change').click();
+  await getText(page, 'Import undone').waitFor();
+  expect(await organization.findRows('products', { archived: false })).toEqual([]);
 });
 
 test("a manager undoes a colleague's import from the list of past imports", async ({

@@ -125,6 +125,15 @@ export interface UndoPreview {
 
 export type ImportStatus = 'draft' | 'running' | 'finished' | 'failed';
 
+export interface UndoSummary {
+  id: string;
+  status: ImportStatus;
+  member_id: string;
+  updated_at: Timestamp;
+  /** How many changes it had to leave. */
+  left_count: number;
+}
+
 /** An import, or the undoing of one. A server of version 1.0.0 sends none of the optional fields. */
 export interface ImportSummary {
   id: string;
@@ -133,7 +142,7 @@ export interface ImportSummary {
   updated_at: Timestamp;
   member_id?: string;
   /** The latest confirmed undo of this import. */
-  undo?: { id: string; status: ImportStatus; member_id: string; updated_at: Timestamp } | null;
+  undo?: UndoSummary | null;
 }
 
 interface PlanState extends ImportSummary {
@@ -160,17 +169,23 @@ export interface UndoState extends PlanState {
   undone_import_id: string;
 }
 
+export const ALREADY_UNDONE_MESSAGE = 'This import has already been undone';
+
 export function isUndoState(state: ImportState | UndoState): state is UndoState {
   return Boolean(state.undone_import_id);
 }
 
-/** Returns why `state` cannot be undone, or undefined. An undo that stopped halfway can be repeated. */
+export function isCompleteUndo({ status, left_count }: UndoSummary): boolean {
+  return status === 'finished' && left_count === 0;
+}
+
+/** Returns why `state` cannot be undone, or undefined. An undo that stopped or left something can be repeated. */
 export function validateUndoable({
   status,
   is_undoable,
   undo,
 }: Pick<ImportState, 'status' | 'is_undoable' | 'undo'>): string | undefined {
   if (status === 'draft' || status === 'running') return 'This import has not finished';
-  if (undo && undo.status !== 'failed') return 'This import has already been undone';
+  if (undo && (undo.status === 'running' || isCompleteUndo(undo))) return ALREADY_UNDONE_MESSAGE;
   return is_undoable ? undefined : 'This import cannot be undone';
 }

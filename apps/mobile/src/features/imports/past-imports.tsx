@@ -35,6 +35,12 @@ const getUndoBadge = createLookup<ImportStatus, BadgeProps>(
   UNKNOWN_STATUS_BADGE,
 );
 
+function getBadge({ status, undo }: ImportSummary): BadgeProps {
+  if (!undo) return getImportBadge(status);
+  if (undo.status === 'finished' && undo.left_count > 0) return { label: 'Partly undone', tone: 'warning' };
+  return getUndoBadge(undo.status);
+}
+
 /** For example "Max Manager · Jan 8, 3:05 PM". */
 export function describeAuthor(
   snapshot: Snapshot,
@@ -56,11 +62,7 @@ export function PastImports(): ReactNode {
               key={summary.id}
               title={summary.file_name}
               subtitle={describeAuthor(snapshot, summary)}
-              trailing={
-                <Badge
-                  {...(summary.undo ? getUndoBadge(summary.undo.status) : getImportBadge(summary.status))}
-                />
-              }
+              trailing={<Badge {...getBadge(summary)} />}
               onPress={() => router.push(`/imports/${summary.id}`)}
             />
           ))}

@@ -1,5 +1,5 @@
 import { formatCount } from '@fti/domain/primitives/text';
-import { validateUndoable, type ImportState } from '@fti/domain/wire/imports';
+import { isCompleteUndo, validateUndoable, type ImportState } from '@fti/domain/wire/imports';
 import { router } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -42,14 +42,14 @@ function ImportStatus({ state }: { state: ImportState }): ReactNode {
   return <PlanProgress title={`Importing ${itemCount}`} progress={state.progress} />;
 }
 
-function UndoButton({ importId }: { importId: string }): ReactNode {
+function UndoButton({ state }: { state: ImportState }): ReactNode {
   const isOffline = useIsOffline();
   const { previewUndo } = useImportApi();
-  const openPreview = useAction(async () => router.push(`/imports/${(await previewUndo(importId)).id}`));
+  const openPreview = useAction(async () => router.push(`/imports/${(await previewUndo(state.id)).id}`));
   return (
     <>
       <Button
-        label="Undo import"
+        label={state.undo ? 'Undo the rest' : 'Undo import'}
         icon={Undo2}
         variant="secondary"
         shape="compact"
@@ -89,7 +89,7 @@ export function ProgressScreen({
         <RowGroup>
           <ListRow
             icon={Undo2}
-            title={undo.status === 'finished' ? 'This import was undone' : 'This import is partly undone'}
+            title={isCompleteUndo(undo) ? 'This import was undone' : 'This import is partly undone'}
             subtitle={describeAuthor(snapshot, undo)}
             onPress={() => router.push(`/imports/${undo.id}`)}
           />
@@ -108,7 +108,7 @@ export function ProgressScreen({
       </Section>
       <Section title="Imported by">
         <Text>{describeAuthor(snapshot, state)}</Text>
-        {validateUndoable(state) === undefined && <UndoButton importId={state.id} />}
+        {validateUndoable(state) === undefined && <UndoButton state={state} />}
         {state.is_undoable === false && (
           <Text variant="detail" color="muted">
             It was imported with an earlier version, so it cannot be undone.

@@ -40,13 +40,18 @@ async function applyImportSteps(
   return decision.rejections;
 }
 
+/** The journal of an undo holds the entries that it had to leave, for a later undo. */
 async function applyUndoSteps(
   transaction: WriteTransaction,
+  { importId, startIndex }: Chunk,
   steps: UndoStep[],
   options: ChunkOptions,
 ): Promise<ImportProblem[]> {
   const { decision } = await decideWithRows(transaction, (rows) => decideUndoSteps(steps, rows, options));
-  const { changes } = decision;
+  const { changes, outcomes } = decision;
+  const leftEntries = outcomes
+    .filter(({ reversal }) => reversal.problems.length > 0)
+    .map(({ entry }) => entry);
   const archivedRows = RESTORABLE_TABLES.flatMap((table) => changes.listRows(table)).filter(
     (row) => row.archived,
   );
@@ -56,6 +61,14 @@ async function applyUndoSteps(
       'insert into undone_rows select current_org_id(), unnest($1::uuid[]) on conflict do nothing',
       [archivedRows.map((row) => row.id)],
     );
+  }
+  if (leftEntries.length > 0) {
+    // A journal is in the order of the import, and an undo runs backwards.
+    await transaction.queryPrepared('insert into import_journals values (current_org_id(), $1, $2, $3)', [
+      importId,
+      -startIndex,
+      JSON.stringify(leftEntries.reverse()),
+    ]);
   }
   return decision.rejections;
 }
@@ -70,6 +83,6 @@ export function applySteps(
   const undoSteps = chunk.steps.filter((step) => 'entry' in step);
   const importSteps = chunk.steps.filter((step) => 'row' in step);
   return undoSteps.length > 0
-    ? applyUndoSteps(transaction, undoSteps, options)
+    ? applyUndoSteps(transaction, chunk, undoSteps, options)
     : applyImportSteps(transaction, chunk, importSteps, options);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { validateUndoable, type ImportOptions } from '@fti/domain/wire/imports';
+import { ALREADY_UNDONE_MESSAGE, validateUndoable, type ImportOptions } from '@fti/domain/wire/imports';
 import type { Caller, Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import type { Services } from '../../infrastructure/services/services';
@@ -21,7 +21,7 @@ import { enqueueImport } from './run-import';
 /** A further upload deletes the member's oldest draft, which bounds the disk space that drafts take. */
 export const MAX_DRAFTS_PER_MEMBER = 5;
 
-type DraftFields = Pick<ImportRow, 'id' | 'file_name' | 'undone_import_id'>;
+type DraftFields = Pick<ImportRow, 'id' | 'file_name' | 'undone_import_id' | 'previous_undo_id'>;
 
 /** The preview process has another working directory, so its paths are absolute. */
 function getDataDirectory({ config }: Services): string {
@@ -47,7 +47,7 @@ function writePlan(
 async function insertDraft(
   services: Services,
   caller: Caller,
-  { id, file_name, undone_import_id }: DraftFields,
+  { id, file_name, undone_import_id, previous_undo_id }: DraftFields,
   source: PlanSource,
 ): Promise<ImportRow> {
   const plan_id = randomUUID();
@@ -62,9 +62,22 @@ async function insertDraft(
       [MAX_DRAFTS_PER_MEMBER - 1, isUpload],
     );
     await transaction.query(
-      `insert into imports (org_id, id, member_id, file_name, plan_id, preview, step_count, updated_at, undone_import_id, is_undoable)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-      [orgId, id, actor.memberId, file_name, plan_id, preview, stepCount, now, undone_import_id, isUpload],
+      `insert into imports (org_id, id, member_id, file_name, plan_id, preview, step_count, updated_at,
+         undone_import_id, previous_undo_id, is_undoable)
+       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+      [
+        orgId,
+        id,
+        actor.memberId,
+        file_name,
+        plan_id,
+        preview,
+        stepCount,
+        now,
+        undone_import_id,
+        previous_undo_id,
+        isUpload,
+      ],
     );
     return { row: await requireImport(transaction, id), deletedDrafts };
   });
@@ -89,7 +102,7 @@ export async function createDraft(
     return await insertDraft(
       services,
       caller,
-      { id, file_name: file.name, undone_import_id: null },
+      { id, file_name: file.name, undone_import_id: null, previous_undo_id: null },
       { uploadPath, options },
     );
   } catch (error) {
@@ -105,20 +118,20 @@ async function requireUndoable(transaction: Transaction, importId: string): Prom
   return row;
 }
 
-/** Stores the preview of undoing an import, as a draft of its own. */
+/** Stores the preview of undoing an import, or what its last undo left, as a draft of its own. */
 export async function createUndoDraft(
   services: Services,
   caller: Caller,
   importId: string,
 ): Promise<ImportRow> {
-  const { file_name } = await services.database.read(caller, (transaction) =>
+  const { file_name, undo } = await services.database.read(caller, (transaction) =>
     requireUndoable(transaction, importId),
   );
   return insertDraft(
     services,
     caller,
-    { id: randomUUID(), file_name, undone_import_id: importId },
-    { undoneImportId: importId },
+    { id: randomUUID(), file_name, undone_import_id: importId, previous_undo_id: undo?.id ?? null },
+    { journalImportId: undo?.status === 'finished' ? undo.id : importId },
   );
 }
 
@@ -163,7 +176,11 @@ async function startPlan(transaction: Transaction, id: string, planId: string): 
     throw new HttpError(409, 'conflict', 'The preview has changed. Check it again.');
   if (row.status !== 'draft') return row;
   if (row.preview.blocked_reason) throw new HttpError(409, 'conflict', row.preview.blocked_reason);
-  if (row.undone_import_id !== null) await requireUndoable(transaction, row.undone_import_id);
+  if (row.undone_import_id !== null) {
+    const { undo } = await requireUndoable(transaction, row.undone_import_id);
+    if (undo && undo.id !== row.previous_undo_id)
+      throw new HttpError(409, 'conflict', ALREADY_UNDONE_MESSAGE);
+  }
   const [runningImport] = await transaction.query<DraftFields>(
     `select file_name, undone_import_id from imports where status = 'running'`,
   );

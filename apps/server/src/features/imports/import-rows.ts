@@ -8,7 +8,8 @@ import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 
 const UNDO_SQL = `(
-  select json_build_object('id', id, 'status', status, 'member_id', member_id, 'updated_at', updated_at)
+  select json_build_object('id', id, 'status', status, 'member_id', member_id, 'updated_at', updated_at,
+    'left_count', (preview ->> 'problem_count')::integer + rejection_count)
   from imports undos where undos.undone_import_id = imports.id and status <> 'draft'
   order by status = 'failed', updated_at desc limit 1
 ) as undo`;
@@ -17,6 +18,7 @@ type StoredState<State> = Omit<State, 'progress'> & {
   member_id: string;
   step_count: number;
   applied_step_count: number;
+  previous_undo_id: string | null;
 };
 
 export type UploadRow = StoredState<ImportState> & { undone_import_id: null };
@@ -30,7 +32,7 @@ export function toImportState(row: ImportRow): ImportState | UndoState {
 export async function findImport(transaction: Transaction, importId: string): Promise<ImportRow | undefined> {
   const [row] = await transaction.query<ImportRow>(
     `select id, member_id, file_name, status, updated_at, plan_id, preview, step_count, applied_step_count, rejections,
-       rejection_count, failure_message, is_undoable, undone_import_id, ${UNDO_SQL}
+       rejection_count, failure_message, is_undoable, undone_import_id, previous_undo_id, ${UNDO_SQL}
      from imports where id = $1`,
     [importId],
   );

@@ -53,7 +53,9 @@ function restoreLevels(bin: Bin, before: BinValues, after: BinValues): BinCompar
 function restoreStock(rows: RowReader, bin: Bin, before: BinValues, after: BinValues): BinComparison {
   const wasStocked = before.quantity !== after.quantity;
   if (!wasStocked && !(before.archived && bin.quantity > 0)) return { changes: {}, warnings: [] };
-  if (bin.quantity === after.quantity && getStockHistory(rows, bin) === 'opening')
+  const isUnused = getStockHistory(rows, bin) === 'opening';
+  if (isUnused && bin.quantity === before.quantity) return { changes: {}, warnings: [] };
+  if (isUnused && bin.quantity === after.quantity)
     return { changes: { opening_qty: before.quantity, replaced_opening_qty: bin.quantity }, warnings: [] };
   const warning = `Its stock was used, counted or changed since, so it stays at ${formatQuantity(bin.quantity)}`;
   return { changes: {}, warnings: [warning] };

@@ -19,6 +19,7 @@ export class UndoPlan {
   readonly problems: ImportProblem[] = [];
   private readonly listedRows: RowDescription[] = [];
   private readonly carriedChanges = new RowStore();
+  private reversedCount = 0;
   private openingStockValue = new Big(0);
 
   constructor(private readonly currency: string) {}
@@ -34,8 +35,11 @@ export class UndoPlan {
     }
     this.problems.push(...rejections);
     for (const { entry, reversal } of outcomes) {
+      // The job stores what is left, so such an entry is a step too.
+      if (reversal.apply || reversal.problems.length > 0)
+        this.steps.push({ entry, listed_problems: reversal.problems });
       if (!reversal.apply) continue;
-      this.steps.push({ entry, listed_problems: reversal.problems });
+      this.reversedCount++;
       this.openingStockValue = this.openingStockValue.plus(reversal.openingStockValue ?? 0);
       if (this.listedRows.length < IMPORT_LIMITS.listedRows)
         this.listedRows.push({
@@ -49,9 +53,9 @@ export class UndoPlan {
   /** It also sorts `problems`. */
   buildPreview(): UndoPreview {
     return {
-      blocked_reason: this.steps.length === 0 ? 'Nothing can be undone' : null,
+      blocked_reason: this.reversedCount === 0 ? 'Nothing can be undone' : null,
       reversed_rows: sortByRow(this.listedRows),
-      reversed_count: this.steps.length,
+      reversed_count: this.reversedCount,
       problems: sortByRow(this.problems).slice(0, IMPORT_LIMITS.listedRows),
       problem_count: this.problems.length,
       opening_stock_value: this.openingStockValue.toNumber(),

@@ -50,9 +50,9 @@ async function readUpload(uploadPath: string, options: ImportOptions): Promise<F
 
 async function planSource(request: PreviewRequest): Promise<PlannedSource> {
   const { source } = request;
-  if ('undoneImportId' in source) {
+  if ('journalImportId' in source) {
     const plan = await readDatabase(request, (transaction, currency) =>
-      planUndo(transaction, source.undoneImportId, currency),
+      planUndo(transaction, source.journalImportId, currency),
     );
     return { plan, preview: plan.buildPreview() };
   }

@@ -2,7 +2,7 @@ import type { Timestamp } from '@fti/domain/primitives/time';
 import type { ImportOptions, ImportPreview, UndoPreview } from '@fti/domain/wire/imports';
 import type { Caller } from '../../../infrastructure/db/transaction';
 
-export type PlanSource = { uploadPath: string; options: ImportOptions } | { undoneImportId: string };
+export type PlanSource = { uploadPath: string; options: ImportOptions } | { journalImportId: string };
 
 export interface PreviewRequest {
   databaseUrl: string;
