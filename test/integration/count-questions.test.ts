@@ -3,10 +3,12 @@ import { undoIssue } from '@fti/mobile/data/undo-issue';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { readBooks, test } from '../support/count-users';
+import { takeTimestamp } from '../support/counts';
 import { buildCorrection, buildReversal, buildTransfer } from '../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../support/orders';
 import { createApprovedLines } from '../support/purchasing';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
+import { createSyncedDevice } from '../support/test-device';
 
 const answerNo = () => false;
 
@@ -192,6 +194,45 @@ describe('during a count', () => {
     await phone.submitCommand(buildIssue(bin, 2));
 
     expect(await phone.submitCommand(buildIssue(bin, 2))).toEqual([]);
+  });
+});
+
+describe('an issue is in a draft count, and then the clock steps 200 ms ahead', () => {
+  const issueId = randomUUID();
+
+  /** Returns the device and its count of 10, in which an issue of 2 has synced. */
+  async function recordCountedIssue({ technician, clock, bin }) {
+    let clockErrorMs = 0;
+    const device = await createSyncedDevice(technician, {
+      clock: { now: () => new Date(clock.now().getTime() + clockErrorMs) },
+    });
+    clock.advanceTime({ minutes: 1 });
+    const counted_at = takeTimestamp(clock);
+    const already_counted = [{ count_line_id: null, bin_id: bin.id, counted_at }];
+    await device.queueCommand(buildIssue(bin, 2, { client_id: issueId, already_counted }));
+    await device.synchronize();
+    clock.advanceTime({ seconds: 1 });
+    clockErrorMs = 200;
+    return { device, count: buildCount(bin, 10, counted_at) };
+  }
+
+  test('Confirm takes the parts once', async ({ organization, technician, clock, bin }) => {
+    const { device, count } = await recordCountedIssue({ technician, clock, bin });
+
+    await device.queueCommand(count);
+    await device.synchronize();
+
+    expect(await readBooks(organization, bin)).toEqual({ quantity: 10, variances: [0] });
+  });
+
+  test('Undo restores the shortage', async ({ organization, technician, clock, bin }) => {
+    const { device, count } = await recordCountedIssue({ technician, clock, bin });
+
+    await undoIssue(device.client, issueId);
+    await device.queueCommand(count);
+    await device.synchronize();
+
+    expect(await readBooks(organization, bin)).toEqual({ quantity: 10, variances: [-2] });
   });
 });
 

@@ -27,6 +27,25 @@ export function correctDeviceTime(
   return toTimestamp(Math.min(Date.parse(deviceTime) + clockOffsetMs, Date.parse(occurredAt)));
 }
 
+/**
+ * Corrects the device time of a count's entry. A movement that the entry has found shares its time, and can arrive in
+ * another push. Once that movement is stored, the time stays, because a shift of 1 ms would reorder the two.
+ */
+export function correctCountTime(
+  context: Pick<CommandContext, 'rows' | 'clockOffsetMs' | 'occurredAt'>,
+  { bin_id, counted_at }: Pick<CountReference, 'bin_id' | 'counted_at'>,
+): Timestamp {
+  const { rows, occurredAt } = context;
+  const correctedTime = correctDeviceTime(context, counted_at);
+  if (correctedTime === counted_at || counted_at > occurredAt) return correctedTime;
+  const foundMovements = rows.findRows(
+    'movements',
+    { bin_id: getBinIdAt(rows, bin_id, counted_at) },
+    { column: 'occurred_at', from: counted_at, to: counted_at },
+  );
+  return foundMovements.length > 0 ? counted_at : correctedTime;
+}
+
 /** Returns the stored count for `count`, whose time is corrected. A count that is still a draft has none. */
 function findStoredCount(
   rows: RowReader,
@@ -51,7 +70,7 @@ export function resolveAlreadyCounted(
     const { bin_id, movement_bin_id = bin_id } = answer;
     const count = findStoredCount(rows, answer) ?? {
       bin_id,
-      counted_at: correctDeviceTime(context, answer.counted_at),
+      counted_at: correctCountTime(context, answer),
     };
     return [getBinIdAt(rows, movement_bin_id, occurredAt), count] as const;
   });

@@ -8,7 +8,7 @@ import {
   requireValid,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { correctDeviceTime } from '../../ledger/already-counted';
+import { correctCountTime } from '../../ledger/already-counted';
 import { getBinAt } from '../../ledger/bin-links';
 import { evaluateCount } from '../../ledger/evaluate-count';
 import { LIMITS } from '../../primitives/limits';
@@ -52,7 +52,7 @@ export function buildCycleCount(
     if (context.rows.getRow('bins', bin_id)?.location_id !== location.id) {
       throw new Rejection('location_unavailable', `A counted bin is not in ${location.name}`);
     }
-    const entry = { bin_id, counted, counted_at: correctDeviceTime(context, counted_at) };
+    const entry = { bin_id, counted, counted_at: correctCountTime(context, { bin_id, counted_at }) };
     const { bin, bookQuantity, unitCost } = evaluateCount(context.rows, entry);
     // An entry stays in the unit in which it was counted.
     const { product_id } = requireBin(context, bin_id);
