@@ -16,6 +16,7 @@ import {
   getOrderOfLine,
 } from '../support/purchasing';
 import { createSyncedDevice } from '../support/test-device';
+import { buildUnitChange, readCurrentRow } from '../support/units';
 
 /** A proposal for this bin is 10. */
 const EMPTY_BIN = { quantity: 0, min_level: 3, max_level: 10 };
@@ -214,4 +215,31 @@ describe('a warehouse with an open pick list', () => {
       expect(result.reason).toBe('1 order is still on its pick list. Finish that under Reorder first.');
     },
   );
+});
+
+describe('the bins of an archived part come back', () => {
+  test('when it is restored after a change of unit', async ({ organization }) => {
+    const { id, product_id } = await organization.createBin({ quantity: 0 });
+    const { manager } = organization;
+    await manager.applyCommand({ kind: 'archive_product', product_id, archived: true });
+    await manager.applyCommand(buildUnitChange({ product_id }));
+
+    await manager.applyCommand({ kind: 'archive_product', product_id, archived: false });
+
+    expect(await readCurrentRow(organization, 'bins', id)).toMatchObject({ archived: false });
+  });
+
+  test('when another part is merged into it', async ({ organization }) => {
+    const { id, product_id } = await organization.createBin({ quantity: 0 });
+    const { manager } = organization;
+    await manager.applyCommand({ kind: 'archive_product', product_id, archived: true });
+
+    await manager.applyCommand({
+      kind: 'merge_products',
+      product_id,
+      duplicate_product_id: await organization.createProduct(),
+    });
+
+    expect(await organization.getRow('bins', id)).toMatchObject({ archived: false });
+  });
 });

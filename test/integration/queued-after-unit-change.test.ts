@@ -122,7 +122,7 @@ describe.each(['before', 'after'])('a command in rolls, made offline %s the chan
         lines: [{ product_id: bin.product_id, min_level: 2, opening_qty: 3 }],
       },
     ]);
-    expect(await organization.findRows('bins', { location_id })).toMatchObject([
+    expect(await organization.findRows('bins', { archived: false, location_id })).toMatchObject([
       { quantity: 300, min_level: 200, max_level: null },
     ]);
   });

@@ -183,6 +183,22 @@ test('an order that is entered and received offline explains a count from before
   expect(await readCurrentBooks(organization, bin)).toEqual({ quantity: 18, variances: [] });
 });
 
+test('opening stock that is queued before a move follows the bin', async ({ organization, desk }) => {
+  const emptyBin = await organization.createBin({ quantity: 0 });
+  const { location_id, product_id, code } = emptyBin;
+  const device = await createSyncedDevice(organization.admin);
+  await device.submitCommand({
+    kind: 'set_bins',
+    location_id,
+    lines: [{ product_id, code, opening_qty: 4 }],
+  });
+  await desk.submitCommand(buildMove(emptyBin, 'C3'));
+
+  await device.synchronize();
+
+  expect(await readCurrentBooks(organization, emptyBin)).toEqual({ quantity: 4, variances: [] });
+});
+
 test('a yes for one shelf does not cover the shelf that is moved into it later', async ({
   organization,
   phone,

@@ -50,6 +50,7 @@ export function replaceBin(
     ...(existingBin ?? insertBin(context, { location_id: bin.location_id, ...address })),
     ...levels,
     archived: bin.archived && !isExistingBinActive,
+    archived_with_product: (existingBin ?? bin).archived_with_product,
   });
   const replacedAt = getReplacementTime(context.occurredAt, [bin, replacement]);
   postReplacement({ ...context, occurredAt: replacedAt }, bin, replacement.id, reason);

@@ -1,4 +1,4 @@
-import { DEFAULT_SHELF_CODE, parseOptionalShelfCode } from '../../codes/shelf-code';
+import { parseOptionalShelfCode } from '../../codes/shelf-code';
 import type { CommandContext } from '../../decision/context';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
@@ -10,7 +10,8 @@ import {
   requireValid,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { findProductBins, insertBin, resolveShelfCode } from '../../ledger/bins';
+import { getCurrentBin } from '../../ledger/bin-links';
+import { findProductBins, getOrCreateBin, resolveShelfCode } from '../../ledger/bins';
 import { getStockHistory, setOpeningStock } from '../../ledger/correct-opening-stock';
 import { validateQuantity } from '../../primitives/quantity';
 import { formatCount } from '../../primitives/text';
@@ -74,17 +75,12 @@ function applyOpeningStock(context: CommandContext, bin: Bin, settings: BinSetti
 function applyBinSettings(context: CommandContext, locationId: string, settings: BinSettings): void {
   const { rows } = context;
   const product = requireProduct(context, settings.product_id);
-  const code = parseOptionalShelfCode(settings.code);
-  const existingBin = findProductBins(rows, locationId, product.id).find(
-    (candidate) => code === null || candidate.code === code,
-  );
-  const bin =
-    existingBin ??
-    insertBin(context, { location_id: locationId, product_id: product.id, code: code ?? DEFAULT_SHELF_CODE });
+  const existingBins = findProductBins(rows, locationId, product.id);
+  const bin = getCurrentBin(rows, getOrCreateBin(context, { ...settings, location_id: locationId }).id);
   const levels = convertLevels(rows, settings, settings.product_id, product.id);
   const { min_level = bin.min_level, max_level = bin.max_level } = levels;
   requireValid(validateLevels({ min_level, max_level }));
-  if (existingBin) recordLevelChange(context, bin, { min_level, max_level });
+  if (existingBins.some(({ id }) => id === bin.id)) recordLevelChange(context, bin, { min_level, max_level });
   rows.putRow('bins', { ...bin, min_level, max_level, archived: false });
   applyOpeningStock(context, bin, settings);
 }

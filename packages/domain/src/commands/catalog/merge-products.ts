@@ -8,6 +8,7 @@ import { describeProduct } from '../../rows/descriptions';
 import { calculateProductStock } from '../../rows/product-stock';
 import { validateConversion } from '../../rows/unit-conversion';
 import { recordProductChange } from '../bins/record-product-change';
+import { restoreProduct } from './archive-product';
 import { requireUnchangedUnit } from './product-guards';
 import { replaceProduct } from './replace-product';
 
@@ -54,12 +55,10 @@ export const mergeProducts: CommandDefinition<MergeProductsPayload> = {
     const previousValue = sumValues(
       [duplicate, product].map((each) => calculateProductStock(rows, each).value),
     );
-    replaceProduct(
-      context,
-      duplicate,
-      { ...product, archived: false },
-      { conversion, reason: 'merged duplicate' },
-    );
+    replaceProduct(context, duplicate, product.archived ? restoreProduct(rows, product) : product, {
+      conversion,
+      reason: 'merged duplicate',
+    });
     recordProductChange(context, product.id, {
       kind: 'merge',
       duplicate_product_id: duplicate.id,
