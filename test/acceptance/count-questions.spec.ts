@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
-import { buildCount, buildIssue } from '../support/commands';
+import { buildAdjust, buildCount, buildIssue } from '../support/commands';
+import { applyMovement } from '../support/movement-commands';
+import { createApprovedLines } from '../support/purchasing';
 import { waitForScore } from '../support/scores';
-import { chooseProperty, getButton, issuePart, signIn, signInAndOpen } from './support/actions';
+import { chooseProperty, getButton, getText, issuePart, signIn, signInAndOpen } from './support/actions';
 import { countBin, startCount } from './support/count-actions';
 import { test } from './support/fixtures';
 
@@ -125,4 +127,45 @@ test('an issue that a colleague records before Submit is offered as the cause', 
 
   await expect.poll(() => organization.findRows('count_lines')).toMatchObject([{ variance: 0 }]);
   expect(await organization.getQuantity(bin)).toBe(8);
+});
+
+test('a handover explains the counts of the van and of the emptied warehouse bin', async ({
+  page,
+  organization,
+}) => {
+  const { warehouseId, manager, technician } = organization;
+  const bin = await organization.createBin({ quantity: 20 });
+  const { product_id } = bin;
+  const source = await organization.createBin({ location_id: warehouseId, quantity: 3, product_id });
+  const [line] = await createApprovedLines(organization, [{ product_id, qty: 3 }]);
+  await manager.applyCommand({
+    kind: 'pick_from_warehouse',
+    warehouse_id: warehouseId,
+    order_line_ids: [line.id],
+  });
+  await technician.applyCommand(buildCount(bin, 23, new Date().toISOString()));
+  await manager.applyCommand(buildCount(source, 0, new Date().toISOString()));
+  await signInAndOpen(page, manager, '/reorder?step=pick');
+  await getButton(page, /^Van 1/).click();
+
+  await getButton(page, 'One more').click({ clickCount: 3 });
+  await getButton(page, 'Hand 1 part to Van 1').click();
+  await getButton(page, 'Yes, they were').click();
+
+  await expect
+    .poll(() => organization.findRows('count_lines'))
+    .toMatchObject([{ variance: 0 }, { variance: 0 }]);
+  expect([await organization.getQuantity(bin), await organization.getQuantity(source)]).toEqual([23, 0]);
+});
+
+test("a manager's reversal of a mistake knows of a matching count since", async ({ page, organization }) => {
+  const bin = await organization.createBin({ quantity: 11 });
+  const movement = await applyMovement(organization, bin, buildAdjust(bin, -3));
+  await organization.technician.applyCommand(buildCount(bin, 8, new Date().toISOString()));
+  await signInAndOpen(page, organization.manager, `/movements/${movement.id}`);
+  await getButton(page, 'Reverse').click();
+
+  await page.getByRole('radio', { name: 'Mistake' }).click();
+
+  await expect(getText(page, /^This bin has been counted since/)).toBeVisible();
 });

@@ -50,7 +50,10 @@ function listReasonOptions({ type }: Movement): ChoiceOption<ReversalReason>[] {
   );
 }
 
-function describeSideEffect({ type, order_line_id, reason }: Movement): string {
+function describeSideEffect({ type, order_line_id, reason }: Movement, outcomes: BinOutcome[]): string {
+  if (type === 'adjust' && outcomes.some(({ isOffsetByCount }) => isOffsetByCount)) {
+    return 'This bin has been counted since, so the reversal changes that count’s variance and not the stock.';
+  }
   if (type === 'adjust') return 'The reversed part stops counting against the score.';
   if (order_line_id !== null && reason !== OPENING_STOCK_REASON) {
     return 'The order reopens until these are received again or written off.';
@@ -84,7 +87,7 @@ function BinOutcomes({ rows, movement, outcomes }: ReversalProps & { outcomes: B
         />
       ) : (
         <Text variant="detail" color="muted">
-          {describeSideEffect(movement)}
+          {describeSideEffect(movement, outcomes)}
         </Text>
       )}
     </Section>

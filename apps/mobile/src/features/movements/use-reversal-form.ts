@@ -30,6 +30,8 @@ interface ReversalValues {
 export interface BinOutcome {
   bin: Bin;
   resultingQuantity: number;
+  /** Whether the reversal is dated before a count, which has already found it. */
+  isOffsetByCount: boolean;
 }
 
 interface ReversalForm extends DraftForm<ReversalValues> {
@@ -57,7 +59,13 @@ function listBinOutcomes(
   const changes = predictTrialChanges(rows, [command], client.replica.snapshot.getValue().actor);
   return [movement, getPairedMovement(rows, movement)].flatMap((leg) => {
     const bin = leg && getCurrentRow(rows, 'bins', leg.bin_id);
-    return bin ? { bin, resultingQuantity: (changes.getRow('bins', bin.id) ?? bin).quantity } : [];
+    if (!bin) return [];
+    const offsets = changes.findRows('movements', { type: 'count_adjust', location_id: bin.location_id });
+    return {
+      bin,
+      resultingQuantity: (changes.getRow('bins', bin.id) ?? bin).quantity,
+      isOffsetByCount: offsets.length > 0,
+    };
   });
 }
 

@@ -1,8 +1,27 @@
+import type { CountLine } from '@fti/domain/rows/counts';
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { Movement } from '@fti/domain/rows/stock';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import type { LinkedRows } from '@fti/domain/wire/history';
 import type { Transaction } from '../../infrastructure/db/transaction';
+
+/** Returns the count lines that `movements` name, and the first count after each, before which a reversal may be dated. */
+function readCountLines(transaction: Transaction, movements: Movement[]): Promise<CountLine[]> {
+  return transaction.query<CountLine>(
+    `with recursive holders (bin_id, held_since) as (
+       select bin_id, occurred_at from movements where id = any ($1)
+       union
+       select replaced_by, greatest(held_since, replaced_at) from holders join bins on bins.id = bin_id
+       where replaced_by is not null)
+     select * from count_lines where id = any ($2)
+     union
+     select next_line.* from holders, lateral (
+       select * from count_lines where bin_id = holders.bin_id and not needs_recount and counted_at >= held_since
+       order by counted_at, id limit 1
+     ) next_line`,
+    [movements.map(({ id }) => id), movements.map(({ count_line_id }) => count_line_id)],
+  );
+}
 
 async function readLinkedRows(transaction: Transaction, movements: Movement[]): Promise<LinkedRows> {
   const readRows = <Table extends TableName>(
@@ -17,7 +36,7 @@ async function readLinkedRows(transaction: Transaction, movements: Movement[]): 
     movement_reviews: await readRows('movement_reviews', 'id'),
     issues: await readRows('issues', 'issue_id'),
     order_lines: await readRows('order_lines', 'order_line_id'),
-    count_lines: await readRows('count_lines', 'count_line_id'),
+    count_lines: await readCountLines(transaction, movements),
   };
 }
 

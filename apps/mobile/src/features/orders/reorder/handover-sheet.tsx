@@ -1,5 +1,6 @@
 import type { ReleasedLine } from '@fti/domain/commands/orders/release-pick-lines';
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
 import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
 import type { Allocation } from '@fti/domain/orders/pick-list';
@@ -36,12 +37,15 @@ export function toSeenLine({ line, qty }: Pick<Allocation, 'line' | 'qty'>): Rel
   return { order_line_id: line.id, qty, seen_remaining_qty: getRemainingQuantity(line) };
 }
 
-/** Includes, at 0, the stocked bins that the pick list gave to other orders, so the manager can decide otherwise. */
+/**
+ * Includes, at 0, the stocked bins that the pick list gave to other orders, so the manager can decide otherwise, and
+ * those that a count found empty, because the parts may have been collected before it.
+ */
 function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocation[]): BinPick[] {
   return groupByKey(allocations, ({ line }) => line.id)
     .flatMap((group) =>
       findProductBins(rows, warehouseId, group[0].product.id)
-        .filter((bin) => bin.quantity > 0)
+        .filter((bin) => calculateTakeableQuantity(rows, bin) > 0)
         .map((bin) => ({
           ...group[0],
           bin,
@@ -61,7 +65,7 @@ function BinPickRow({
   pick: BinPick;
   onChange: (qty: number) => void;
 }): ReactNode {
-  const isShort = qty > bin.quantity;
+  const isShort = qty > calculateTakeableQuantity(useSnapshot(), bin);
   return (
     <Column padding="md" gap="sm">
       <Row>
