@@ -229,6 +229,8 @@ describe('an issue is in a draft count, and then the clock steps 200 ms ahead', 
     const { device, count } = await recordCountedIssue({ technician, clock, bin });
 
     await undoIssue(device.client, issueId);
+    await device.synchronize();
+    clock.advanceTime({ minutes: 1 });
     await device.queueCommand(count);
     await device.synchronize();
 
