@@ -1,5 +1,5 @@
-import { describeMerge } from '@fti/domain/commands/catalog/product-guards';
 import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
+import { describeMerge } from '@fti/domain/decision/product-guards';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { isMergedProduct } from '@fti/domain/rows/unit-conversion';

@@ -1,10 +1,10 @@
 import type { CommandDefinition } from '../../decision/definition';
+import { requireUnmergedProduct } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import type { Product } from '../../rows/catalog';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowOverlay } from '../../rows/row-overlay';
 import { cancelUnsentLines } from '../orders/remove-order-lines';
-import { requireUnmergedProduct } from './product-guards';
 
 /** Restores `product` and the bins that were archived with it. */
 export function restoreProduct(rows: RowOverlay, product: Product): Product {

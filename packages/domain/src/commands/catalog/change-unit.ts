@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireProduct, requireText, requireValid } from '../../decision/guards';
+import { requireUnchangedUnit, requireUnmergedProduct } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import { deriveId } from '../../primitives/ids';
 import { calculateUnitCost, calculateValue, validateUnitCost } from '../../primitives/money';
@@ -9,7 +10,6 @@ import type { Product, UnitConversion } from '../../rows/catalog';
 import { describeProduct } from '../../rows/descriptions';
 import { validateConversion } from '../../rows/unit-conversion';
 import { recordProductChange } from '../bins/record-product-change';
-import { requireUnchangedUnit, requireUnmergedProduct } from './product-guards';
 import { replaceProduct } from './replace-product';
 import { editProduct, type ProductFields } from './update-product';
 

@@ -1,5 +1,6 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { requireProduct, requireValid } from '../../decision/guards';
+import { requireUnchangedUnit } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import { sumValues } from '../../primitives/money';
 import { isSameUnit } from '../../primitives/units';
@@ -9,7 +10,6 @@ import { calculateProductStock } from '../../rows/product-stock';
 import { validateConversion } from '../../rows/unit-conversion';
 import { recordProductChange } from '../bins/record-product-change';
 import { restoreProduct } from './archive-product';
-import { requireUnchangedUnit } from './product-guards';
 import { replaceProduct } from './replace-product';
 
 export interface MergeProductsPayload {

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireText, requireValid } from '../../decision/guards';
+import { requireUnchangedUnit, requireUnmergedProduct } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import { deriveId } from '../../primitives/ids';
 import { validateUnitCost } from '../../primitives/money';
@@ -14,7 +15,6 @@ import { convertUnitCost } from '../../rows/unit-conversion';
 import { hasBinHistory } from '../bins/set-bins';
 import { requireUnusedSku } from './create-product';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
-import { requireUnchangedUnit, requireUnmergedProduct } from './product-guards';
 
 export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog'>;
 

@@ -1,12 +1,12 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireLines, requireProduct, requireValid } from '../../decision/guards';
+import { requireUnmergedProduct } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import { convertPackSize, validatePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { LIMITS } from '../../primitives/limits';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { describeSupplier } from '../../rows/descriptions';
-import { requireUnmergedProduct } from '../catalog/product-guards';
 import { requireActiveSupplier } from './supplier-guards';
 
 /** An absent field keeps its value while the supplier stays the same, and is cleared when it changes. */

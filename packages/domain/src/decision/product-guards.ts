@@ -1,9 +1,9 @@
-import type { CommandContext } from '../../decision/context';
-import { requireProduct } from '../../decision/guards';
-import { Rejection } from '../../decision/rejection';
-import type { Product } from '../../rows/catalog';
-import type { RowReader } from '../../rows/row-store';
-import { getSameUnitProduct, isMergedProduct } from '../../rows/unit-conversion';
+import type { Product } from '../rows/catalog';
+import type { RowReader } from '../rows/row-store';
+import { getSameUnitProduct, isMergedProduct } from '../rows/unit-conversion';
+import type { CommandContext } from './context';
+import { requireProduct } from './guards';
+import { Rejection } from './rejection';
 
 /** Like `requireProduct`, but rejects after a merge, because an edit was not meant for the product that was kept. */
 export function requireUnmergedProduct(context: CommandContext, productId: string): Product {
