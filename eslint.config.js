@@ -33,7 +33,7 @@ const LAYERS = {
     'receipts',
     'commands',
   ],
-  [`${DOMAIN}/commands`]: ['stock', 'suppliers', 'orders', 'bins', 'catalog', 'corrections'],
+  [`${DOMAIN}/commands`]: ['stock', 'suppliers', 'orders', 'bins', 'catalog', 'corrections', 'receipts'],
   [OCR]: ['recognition'],
   [SERVER]: ['infrastructure', 'features'],
   [`${SERVER}/infrastructure`]: ['runtime', 'db', 'mail', 'services', 'http'],

@@ -116,7 +116,7 @@ test('a second acceptance says that its job was not charged, and charges it', as
 
   await expect
     .poll(() => organization.getRow('command_results', client_id))
-    .toMatchObject({ resolution: 'discarded' });
+    .toMatchObject({ resolution: 'replaced' });
   expect(await sumMovementValues(organization, 'issue')).toBe(-9);
 });
 

@@ -8,3 +8,9 @@ export async function queueResend(device, fields = {}) {
   await device.queueCommand({ ...command, client_id, replaces_client_id: command.client_id, ...fields });
   return client_id;
 }
+
+/** Queues the discarding of the device's latest open rejection. */
+export function queueDiscard(device) {
+  const [{ result }] = listOwnOpenRejections(device.snapshot);
+  return device.queueCommand({ kind: 'discard_rejection', rejected_client_id: result.id });
+}

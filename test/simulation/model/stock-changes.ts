@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { BACKDATED_NOTE } from '@fti/domain/commands/corrections/backdate-arrivals';
 import { sumInCurrentUnit } from './units';
 
 /** These set or carry a whole balance, so their payloads do not determine their movements. */
@@ -66,7 +67,9 @@ export function checkStockChanges(rows, command, stockChanges, holderName) {
     .findRows('movements', { client_id: command.client_id })
     .filter((movement) => isRequestedMovement(movement, command.kind))
     // The same holds for the issues that the reversal of a purchase takes off a job.
-    .filter((movement) => movement.type !== 'issue' || command.kind !== 'reverse_movement');
+    .filter((movement) => movement.type !== 'issue' || command.kind !== 'reverse_movement')
+    // Backdating a colleague's record of an arrival posts a pair that sums to 0.
+    .filter((movement) => movement.note !== BACKDATED_NOTE);
   // A change without a product matches any product, so it goes last.
   const sortedChanges = stockChanges.toSorted(
     (left, right) => (left.product_id === null) - (right.product_id === null),

@@ -36,7 +36,7 @@ function isRequestedMovement(movement: Movement): boolean {
 }
 
 /** Whether dating `qtyDelta` before a count would reduce its `variance`. */
-function explainsVariance(variance: number, qtyDelta: number): boolean {
+export function explainsVariance(variance: number, qtyDelta: number): boolean {
   return Math.abs(subtractQuantities(variance, qtyDelta)) < Math.abs(variance);
 }
 

@@ -141,3 +141,13 @@ export function findCandidateFingerprints(rows: RowReader, receipt: ReceiptFeatu
   ];
   return groupByKey(candidates.flat(), ({ id }) => id).map(([fingerprint]) => fingerprint);
 }
+
+/** Returns the organization's receipt that is most likely the same paper as `receipt` with `lines`. */
+export function findDuplicate(
+  rows: RowReader,
+  receipt: Receipt,
+  lines: readonly FingerprintedLine[],
+): DuplicateMatch | undefined {
+  const features = extractFeatures(receipt, lines);
+  return matchDuplicates(features, findCandidateFingerprints(rows, features))[0];
+}

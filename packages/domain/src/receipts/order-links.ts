@@ -34,6 +34,15 @@ export function findOrderLinks(rows: RowReader, order: Order): (OrderLink & { re
   );
 }
 
+/** Returns the receipt lines that have a link to `orderLine`. */
+export function findLinkedLines(rows: RowReader, orderLine: OrderLine): ReceiptLine[] {
+  const order = rows.getRow('orders', orderLine.order_id);
+  const lines = order
+    ? findAcceptedLines(rows, order.location_id, getMatchWindowStart(order.created_at))
+    : [];
+  return lines.filter((line) => line.order_links.some((link) => link.order_line_id === orderLine.id));
+}
+
 /** Returns the part of a receipt line that no order accounts for. It is negative after a reversal of linked goods. */
 export function getUnlinkedLot(rows: RowReader, line: ReceiptLine): Lot & { line: ReceiptLine } {
   const product_id = line.product_id ?? '';

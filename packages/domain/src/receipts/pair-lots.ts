@@ -47,6 +47,18 @@ export function pairLots<Left extends Lot, Right extends Lot>(
   return pairs;
 }
 
+/** Returns as much of `lots` as makes up `total`, taking them in order. Each stays in its own unit. */
+export function takeFromLots<Source extends Lot>(
+  rows: RowReader,
+  lots: readonly Source[],
+  total: Lot,
+): Source[] {
+  return pairLots(rows, [total], lots).map((pair) => ({
+    ...pair.right,
+    qty: sumLots(rows, [pair], pair.right.product_id),
+  }));
+}
+
 /** Returns what `pairs` leave of `lot`, which is one of their left lots, in the current product's unit. */
 export function getUnpairedLot<Left extends Lot>(
   rows: RowReader,

@@ -9,6 +9,8 @@ export type RejectionCode =
   | 'insufficient_stock'
   /** The command repeats work that was already resent, discarded or applied by a manager. */
   | 'already_resolved'
+  /** The answer to "Is it the same receipt?" is missing or outdated. */
+  | 'duplicate_receipt'
   | 'conflict';
 
 /** `reported`: the sender was waiting for the reply and saw the reason, so nothing is left to resolve. */

@@ -46,7 +46,7 @@ export interface Receipt {
   accepted_by: string | null;
   /** Why the receipt was accepted with no lines. */
   no_lines_reason: string | null;
-  /** What the server found when it read the current photo. */
+  /** What the server found when it read the current photo, or when it last rejected an acceptance over that. */
   duplicate_of: DuplicateMatch | null;
   /** The receipts and orders that somebody has declared to be other purchases. */
   separate_ids: string[];

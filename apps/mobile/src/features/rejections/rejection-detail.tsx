@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import type { RejectedChange } from '@/data/queries/rejections';
+import { listCommandEntries } from '@/shared/stock/command-entries';
+import { EntryList } from '@/shared/stock/entry-list';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -34,6 +36,7 @@ export function RejectionDetail({ change }: { change: RejectedChange }): ReactNo
   const { result, command, description, occurredAt } = change;
   const authorName = getMemberName(snapshot, result.member_id);
   const lines = listRejectedLines(snapshot, command);
+  const entries = lines.length > 0 ? [] : listCommandEntries(snapshot, command);
   return (
     <>
       <Column gap="sm">
@@ -60,6 +63,7 @@ export function RejectionDetail({ change }: { change: RejectedChange }): ReactNo
           ))}
         </RowGroup>
       )}
+      {entries.length > 0 && <EntryList entries={entries} />}
       <RowGroup>
         <DetailRow label="By" value={authorName} />
         <DetailRow label="Happened" value={formatDateTime(occurredAt)} />

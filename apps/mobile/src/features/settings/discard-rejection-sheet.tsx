@@ -1,23 +1,15 @@
-import { hasBinLines } from '@fti/domain/commands/rejections/amendments';
-import { describeBinLine } from '@fti/domain/rows/descriptions';
-import type { RowReader } from '@fti/domain/rows/row-store';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { buildCountDraftKey } from '@/data/queries/counts';
 import type { RejectedChange } from '@/data/queries/rejections';
+import { listCommandEntries } from '@/shared/stock/command-entries';
 import { EntryList } from '@/shared/stock/entry-list';
-import { listFieldEntries } from '@/shared/stock/stock-descriptions';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-
-function listDroppedEntries(rows: RowReader, { command, description }: RejectedChange): string[] {
-  if (!hasBinLines(command)) return [description];
-  return [...command.lines.map((line) => describeBinLine(rows, line)), ...listFieldEntries(rows, command)];
-}
 
 export function DiscardRejectionSheet({
   change,
@@ -29,6 +21,7 @@ export function DiscardRejectionSheet({
   const snapshot = useSnapshot();
   const submitCommand = useSubmitCommand();
   const { id } = change.result;
+  const entries = listCommandEntries(snapshot, change.command);
   // The draft of a reopened count would go on raising count questions.
   const discard = useAction(() =>
     submitCommand({ kind: 'discard_rejection', rejected_client_id: id }, buildCountDraftKey(id)),
@@ -42,7 +35,7 @@ export function DiscardRejectionSheet({
   return (
     <Sheet title="Discard this change?" footer={footer} onClose={onClose}>
       <Text>None of this will be recorded. Your manager can still see that it was rejected.</Text>
-      <EntryList entries={listDroppedEntries(snapshot, change)} />
+      <EntryList entries={entries.length > 0 ? entries : [change.description]} />
       <ErrorNotice message={discard.error} />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import type { RejectedChange } from '@/data/queries/rejections';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { reopenLines, type ReopenedLines } from '@/shared/stock/reopen-lines';
 import { describeLineShortage, toBinLines, toStockLines } from '@/shared/stock/stock-lines';
-import { describeShortageCause } from './shortage-cause';
+import { describeRejectedSupply, describeShortageCause } from './shortage-cause';
 
 /** The form that reopens a rejected command of each kind, given `?replaces=<client_id>`. */
 const EDIT_ROUTES: Partial<Record<CommandKind, string>> = {
@@ -77,6 +77,29 @@ function buildShortageAdvice(
   };
 }
 
+/** Returns the location of a count, receipt or delivery, as far as the device knows it. */
+function findLocationId(snapshot: Snapshot, command: Command | undefined): string | undefined {
+  if (command?.kind === 'accept_receipt') return snapshot.getRow('receipts', command.receipt_id)?.location_id;
+  if (command?.kind === 'receive_order') return snapshot.getRow('orders', command.order_id)?.location_id;
+  return command?.kind === 'count' ? command.location_id : undefined;
+}
+
+/** Names the rejected receipt that was to create a part of `command`. Until it has, a form would leave that part out. */
+function describeUncreatedPart(
+  snapshot: Snapshot,
+  command: Command,
+  earlierChanges: RejectedChange[],
+): string | undefined {
+  if (!hasBinLines(command)) return undefined;
+  const productId = command.lines.find(
+    ({ product_id }) => product_id && !snapshot.getRow('products', product_id),
+  )?.product_id;
+  return (
+    productId &&
+    describeRejectedSupply(snapshot, productId, { locationId: command.location_id ?? '', earlierChanges })
+  );
+}
+
 /** `earlierChanges` are the member's open rejections from before `change`. */
 export function buildRejectionAdvice(
   snapshot: Snapshot,
@@ -85,7 +108,7 @@ export function buildRejectionAdvice(
 ): RejectionAdvice {
   const reopenedLines = hasBinLines(command) ? reopenLines(snapshot, command) : undefined;
   // With its own location still assigned, a transfer can get another destination, and a count can drop a bin.
-  const locationId = command?.kind === 'count' ? command.location_id : reopenedLines?.locationId;
+  const locationId = reopenedLines?.locationId ?? findLocationId(snapshot, command);
   const isUnassigned =
     result.code === 'location_unavailable' && !snapshot.getRow('locations', locationId ?? '');
   const problems = [
@@ -94,6 +117,10 @@ export function buildRejectionAdvice(
   const correctsMissingIssue =
     command?.kind === 'correct_issue' && !isUnassigned && !snapshot.getRow('issues', command.issue_id);
   if (!command || result.code === 'already_resolved' || correctsMissingIssue) return { title, problems };
+
+  const uncreatedPartText = describeUncreatedPart(snapshot, command, earlierChanges);
+  if (uncreatedPartText)
+    return { title, problems: [{ title: 'A part is not in the catalog yet', message: uncreatedPartText }] };
 
   const editRoute = isUnassigned ? undefined : EDIT_ROUTES[command.kind];
   const editHref = editRoute && `${editRoute}?replaces=${result.id}`;

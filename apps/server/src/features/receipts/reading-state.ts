@@ -1,9 +1,4 @@
-import {
-  extractFeatures,
-  findCandidateFingerprints,
-  matchDuplicates,
-  putReceipt,
-} from '@fti/domain/receipts/fingerprint';
+import { findDuplicate, putReceipt } from '@fti/domain/receipts/fingerprint';
 import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import { buildLineKeys, isAwaitingReading, UNPOSTED_LINE_FIELDS } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
@@ -73,8 +68,6 @@ export function recordReading(
       total: reading.total ?? null,
       subtotal: reading.subtotal ?? null,
     };
-    const features = extractFeatures(readReceipt, lines);
-    const [duplicate_of = null] = matchDuplicates(features, findCandidateFingerprints(rows, features));
-    putReceipt(rows, { ...readReceipt, duplicate_of });
+    putReceipt(rows, { ...readReceipt, duplicate_of: findDuplicate(rows, readReceipt, lines) ?? null });
   });
 }

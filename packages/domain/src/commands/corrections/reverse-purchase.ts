@@ -3,40 +3,17 @@ import { Rejection } from '../../decision/rejection';
 import { addQuantities, subtractQuantities } from '../../primitives/quantity';
 import { putReceipt } from '../../receipts/fingerprint';
 import { getUnlinkedLot } from '../../receipts/order-links';
-import { getUnpairedLot, pairLots, sumLots, type Lot } from '../../receipts/pair-lots';
+import { getUnpairedLot, pairLots, sumLots, takeFromLots } from '../../receipts/pair-lots';
 import type { OrderLink, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
 import { convertQuantity } from '../../rows/unit-conversion';
 import { listIssueLines } from './correct-issue';
-import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
+import { findPurchaseLine, listLineLots, type MovementLot } from './movement-lots';
+import { postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 
 type ReversalDetails = Pick<MovementDetails, 'note'> & { reason: string };
-
-/** What no correction or reversal has cancelled of a movement. */
-type MovementLot = Lot & { movement: Movement };
-
-export function toMovementLot(rows: RowReader, movement: Movement): MovementLot {
-  return { movement, product_id: movement.product_id, qty: getUnreversedQuantity(rows, movement) };
-}
-
-export function listLineLots(
-  rows: RowReader,
-  line: ReceiptLine,
-  type: 'receipt_scan' | 'issue',
-): MovementLot[] {
-  return line.movement_ids
-    .flatMap((id) => rows.getRow('movements', id) ?? [])
-    .filter((movement) => movement.type === type)
-    .map((movement) => toMovementLot(rows, movement))
-    .filter(({ qty }) => qty > 0);
-}
-
-function findPurchaseLine(rows: RowReader, { id, receipt_id }: Movement): ReceiptLine | undefined {
-  if (receipt_id === null) return undefined;
-  return rows.findRows('receipt_lines', { receipt_id }).find((line) => line.movement_ids.includes(id));
-}
 
 /**
  * Returns the issues that reversing `qty` of `purchase` takes off its job, in their own units. Goods that a
@@ -52,12 +29,7 @@ export function listJobReversals(rows: RowReader, purchase: Movement, qty: numbe
     subtractQuantities(purchasedQuantity, sumLots(rows, issuedLots, product_id)),
     0,
   );
-  return pairLots(rows, [{ product_id, qty: subtractQuantities(qty, stockedQuantity) }], issuedLots).map(
-    (pair) => ({
-      ...pair.right,
-      qty: sumLots(rows, [pair], pair.right.product_id),
-    }),
-  );
+  return takeFromLots(rows, issuedLots, { product_id, qty: subtractQuantities(qty, stockedQuantity) });
 }
 
 /** Takes goods off a job because their purchase is reversed. Unlike a correction, that costs no score points. */

@@ -111,10 +111,11 @@ export function listReceiptQuestions(
 
 /**
  * Returns the delivered goods that receipts have already added to stock, and stores each no. A matching receipt that
- * has no answer rejects the delivery. Without `receipt_answers` the app cannot ask, and the receipt is flagged instead.
+ * has no answer rejects the delivery, so that its author is asked. The receipt is flagged instead when they cannot be:
+ * their app sent no `receipt_answers`, or a manager applies the delivery for them.
  */
 export function checkReceipts(
-  { rows, receivedAt }: CommandContext,
+  { rows, actor, receivedAt }: CommandContext,
   order: Order,
   delivery: AnsweredDelivery,
 ): ReceiptPair[] {
@@ -122,7 +123,7 @@ export function checkReceipts(
   requireDistinctLines(answers, 'receipt_id', 'A receipt is listed twice');
   for (const { receipt } of listReceiptQuestions(rows, delivery, receivedAt)) {
     if (answers.some(({ receipt_id }) => receipt_id === receipt.id)) continue;
-    if (delivery.receipt_answers) {
+    if (delivery.receipt_answers && !actor.isAssignmentWaived) {
       throw new Rejection(
         'conflict',
         `These parts are also on ${describeReceipt(receipt)}. Say whether it is the same purchase.`,

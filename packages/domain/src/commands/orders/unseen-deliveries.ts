@@ -76,11 +76,9 @@ export function requireNoUnseenDeliveries(
     const line = requireOrderLine(context, order, deliveryLine.order_line_id);
     const productName = describeProduct(rows, line.product_id);
     const seenQuantity = deliveryLine.seen_received_qty ?? inferSeenQuantity(context, line, lastPullTime);
-    if (deliveryLine.write_off_reason && seenQuantity > line.qty_received) {
-      throw new Rejection(
-        'conflict',
-        `An earlier delivery of ${productName} no longer counts. Check what to write off.`,
-      );
+    if (seenQuantity > line.qty_received) {
+      const advice = deliveryLine.write_off_reason ? 'Check what to write off.' : 'Check what arrived.';
+      throw new Rejection('conflict', `An earlier delivery of ${productName} no longer counts. ${advice}`);
     }
     const quantity = getUnseenQuantity(line, seenQuantity);
     if (quantity === 0) return [];

@@ -18,10 +18,17 @@ import { getCurrentRow } from '../../rows/current-row';
 import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
+import { backdateReceipt } from '../corrections/backdate-arrivals';
 import { checkDuplicates, requireOriginal, type DuplicateAnswer } from './duplicate-check';
 import { issuePurchases, type StockedLine } from './issue-purchases';
 import { resolveLineProducts } from './line-product';
-import { checkOrders, listPurchases, settleOrders, type OrderAnswer } from './order-check';
+import {
+  backdateDeliveries,
+  checkOrders,
+  listPurchases,
+  settleOrders,
+  type OrderAnswer,
+} from './order-check';
 import { postPurchase } from './post-purchase';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
 
@@ -34,6 +41,7 @@ export interface AcceptReceiptPayload {
   shelf_code?: string | null;
   /** "Used on this job": the `issued` lines are issued to this property. */
   property_id?: string | null;
+  job_number?: string | null;
   /** Required when no line is accepted. */
   reason?: string | null;
   /** In printed order, left-out lines included, then the lines entered by hand. */
@@ -102,7 +110,7 @@ function buildStoredLine(receipt: Receipt, line: ReviewedLine, lineIndex: number
 /** Adds the accepted lines to stock, settles their orders and charges the job. Returns the updated receipt. */
 function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptReceiptPayload): Receipt {
   const { rows } = context;
-  const { lines, property_id = null } = command;
+  const { lines, property_id = null, job_number } = command;
   const purchases = listPurchases(rows, receipt.vendor_text, lines);
   const duplicates = checkDuplicates(context, receipt, lines, command.duplicate_answer === 'separate');
   const orders = checkOrders(context, receipt, purchases, command.order_answers);
@@ -123,11 +131,15 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
       movement_ids: movementIds,
       order_links: orderLinks,
     });
-    return isIssued ? [{ line, binLots }] : [];
+    return isIssued ? [{ line, binLots, issuedQuantity: purchase.line.issued_qty }] : [];
   }).flat();
   settleOrders(context, orders.pairs);
+  backdateDeliveries(
+    context,
+    orders.pairs.filter(({ left }) => !isIssuedLine(left.line, property_id)),
+  );
   const chargedPropertyId = issuedLines.length > 0 ? property_id : null;
-  if (chargedPropertyId !== null) issuePurchases(context, chargedPropertyId, issuedLines);
+  if (chargedPropertyId !== null) issuePurchases(context, { property_id, job_number }, issuedLines);
   return {
     ...receipt,
     property_id: chargedPropertyId,
@@ -166,7 +178,8 @@ export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
     const { vendor_text = openReceipt.vendor_text } = command;
     const receipt = closeReceipt(context, { ...openReceipt, vendor_text: trimToNull(vendor_text) }, lines);
     if (command.duplicate_answer === 'same') {
-      requireOriginal(context, receipt, lines);
+      const original = requireOriginal(context, receipt, lines);
+      if (original?.location_id === receipt.location_id) backdateReceipt(context, original);
       putReceipt(rows, { ...receipt, no_lines_reason: DUPLICATE_REASON });
     } else if (lines.some((line) => line.accepted)) {
       putReceipt(rows, postReceipt(context, receipt, command));

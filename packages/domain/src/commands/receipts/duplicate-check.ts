@@ -1,30 +1,24 @@
 import type { CommandContext } from '../../decision/context';
+import { findAccessibleRow } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import {
   buildFingerprint,
   extractFeatures,
   findCandidateFingerprints,
+  findDuplicate,
   matchDuplicates,
+  putReceipt,
   type FingerprintedLine,
 } from '../../receipts/fingerprint';
 import type { DuplicateMatch, Receipt } from '../../rows/receipts';
+import type { RowOverlay } from '../../rows/row-overlay';
 import type { RowReader } from '../../rows/row-store';
 
 export const DUPLICATE_ANSWERS = ['same', 'separate'] as const;
 export type DuplicateAnswer = (typeof DUPLICATE_ANSWERS)[number];
 
-/** It lacks the other receipt's id and time when only a rejection has told the device of it. */
-export type DuplicateQuestion = Partial<DuplicateMatch> & Pick<DuplicateMatch, 'is_same_photo'>;
-
 const SAME_PHOTO_MESSAGE = 'This photo was already accepted as another receipt, so nothing was added';
 const NO_ORIGINAL_MESSAGE = 'The other copy of this receipt added no parts, so this one has to add them';
-
-/** A rejection tells a device what the server knows about receipts that the device cannot see. */
-function findOpenRejectionReason(rows: RowReader, receiptId: string): string | null | undefined {
-  return rows
-    .findRows('command_results', { status: 'rejected' })
-    .find((result) => result.resolved_at === null && result.command_json?.includes(receiptId))?.reason;
-}
 
 /**
  * "Is this the same receipt?" Returns what the review of `receipt` has to ask about, given the `rows` of a device.
@@ -34,53 +28,77 @@ export function findDuplicateQuestion(
   rows: RowReader,
   receipt: Receipt,
   lines: readonly FingerprintedLine[],
-): DuplicateQuestion | undefined {
+): DuplicateMatch | undefined {
   const acceptedFingerprints = rows
     .findRows('receipts', { status: 'accepted' })
     .map((other) => buildFingerprint(rows, other));
   const [acceptedMatch] = matchDuplicates(extractFeatures(receipt, lines), acceptedFingerprints);
   if (acceptedMatch) return acceptedMatch;
-  const rejectionReason = findOpenRejectionReason(rows, receipt.id);
-  if (rejectionReason === SAME_PHOTO_MESSAGE) return { is_same_photo: true };
-  if (rejectionReason === NO_ORIGINAL_MESSAGE || receipt.duplicate_of === null) return undefined;
+  if (receipt.duplicate_of === null) return undefined;
   const original = rows.getRow('receipts', receipt.duplicate_of.receipt_id);
   return original && buildFingerprint(rows, original).state === 'ignored' ? undefined : receipt.duplicate_of;
 }
 
-/** Keeps two copies from each being dismissed in favour of the other. */
+/** Stores the server's current match on a receipt, because its reviewer's device may not hold the other one. */
+export function refreshDuplicateMatch(
+  rows: RowOverlay,
+  {
+    receipt_id,
+    vendor_text,
+    lines,
+  }: { receipt_id: string; vendor_text?: string | null; lines: readonly FingerprintedLine[] },
+): void {
+  const receipt = rows.getRow('receipts', receipt_id);
+  if (!receipt) return;
+  const reviewedReceipt = vendor_text === undefined ? receipt : { ...receipt, vendor_text };
+  putReceipt(rows, { ...receipt, duplicate_of: findDuplicate(rows, reviewedReceipt, lines) ?? null });
+}
+
+/**
+ * Keeps two copies from each being dismissed in favour of the other. Returns the copy that counts, if the actor's
+ * rows include it.
+ */
 export function requireOriginal(
   { rows, isPrediction }: CommandContext,
   receipt: Receipt,
   lines: readonly FingerprintedLine[],
-): void {
-  const original =
-    receipt.duplicate_of && rows.getRow('receipt_fingerprints', receipt.duplicate_of.receipt_id);
-  if (isPrediction || original?.state !== 'ignored') return;
-  const features = extractFeatures(receipt, lines);
-  if (matchDuplicates(features, findCandidateFingerprints(rows, features)).length === 0) {
-    throw new Rejection('conflict', NO_ORIGINAL_MESSAGE);
-  }
+): Receipt | undefined {
+  if (isPrediction) return undefined;
+  const storedMatch = receipt.duplicate_of;
+  const isStoredMatchValid =
+    storedMatch && rows.getRow('receipt_fingerprints', storedMatch.receipt_id)?.state !== 'ignored';
+  const match = isStoredMatchValid ? storedMatch : findDuplicate(rows, receipt, lines);
+  if (!match) throw new Rejection('duplicate_receipt', NO_ORIGINAL_MESSAGE);
+  return rows.getRow('receipts', match.receipt_id);
 }
 
 /** Compares a receipt that adds parts with the organization's others. Unless `isSeparate`, it rejects or flags a match. */
 export function checkDuplicates(
-  { rows }: CommandContext,
+  context: CommandContext,
   receipt: Receipt,
   lines: readonly FingerprintedLine[],
   isSeparate: boolean,
 ): Pick<Receipt, 'flags' | 'separate_ids'> {
   const features = extractFeatures(receipt, lines);
-  const candidates = findCandidateFingerprints(rows, features);
+  const candidates = findCandidateFingerprints(context.rows, features);
+  const [postedMatch] = matchDuplicates(
+    features,
+    candidates.filter(({ state }) => state === 'posted'),
+  );
+  if (postedMatch?.is_same_photo) {
+    // Otherwise the answer was about a look-alike.
+    const isKnownToReviewer =
+      receipt.duplicate_of?.is_same_photo || findAccessibleRow(context, 'receipts', postedMatch.receipt_id);
+    if (!isSeparate || !isKnownToReviewer) throw new Rejection('duplicate_receipt', SAME_PHOTO_MESSAGE);
+  }
   if (isSeparate) {
     return {
       flags: [],
       separate_ids: matchDuplicates(features, candidates).map((match) => match.receipt_id),
     };
   }
-  const [match] = matchDuplicates(
-    features,
-    candidates.filter(({ state }) => state === 'posted'),
-  );
-  if (match?.is_same_photo) throw new Rejection('conflict', SAME_PHOTO_MESSAGE);
-  return { flags: match ? [{ kind: 'receipt', other_id: match.receipt_id }] : [], separate_ids: [] };
+  return {
+    flags: postedMatch ? [{ kind: 'receipt', other_id: postedMatch.receipt_id }] : [],
+    separate_ids: [],
+  };
 }

@@ -1,16 +1,18 @@
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireDistinctLines, requireLines } from '../../decision/guards';
+import { mapLines, requireDistinctLines, requireLines, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { convertToStockUnits, getPurchasedQuantity, listReceiptLines } from '../../receipts/receipt';
+import { getPurchasedQuantity, listReceiptLines } from '../../receipts/receipt';
 import { requireReceipt } from '../../receipts/receipt-guard';
 import { describeProperty } from '../../rows/descriptions';
 import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
-import { issuePurchases, type StockedLine } from './issue-purchases';
+import { listLineLots } from '../corrections/movement-lots';
+import { issuePurchases, locateDeliveredLot, type BinLot, type StockedLine } from './issue-purchases';
 
 export interface IssueReceiptPayload {
   receipt_id: string;
   property_id: string;
+  job_number?: string | null;
   /** Each `qty` is in the stock unit of the receipt line's product. */
   lines: { receipt_line_id: string; qty: number }[];
 }
@@ -22,12 +24,25 @@ export function listIssuableLines(rows: RowReader, receipt: Receipt): ReceiptLin
     : [];
 }
 
-function findLineBinId(
-  rows: RowReader,
-  { movement_ids: [movementId], order_links: [link] }: ReceiptLine,
-): string | undefined {
-  if (movementId !== undefined) return rows.getRow('movements', movementId)?.bin_id;
-  return link && rows.getRow('order_lines', link.order_line_id)?.bin_id;
+/** Returns where the goods of an accepted line are. */
+function listBinLots(rows: RowReader, line: ReceiptLine): BinLot[] {
+  const purchasedLots = listLineLots(rows, line, 'receipt_scan').map(({ movement, ...lot }) => ({
+    ...lot,
+    bin_id: movement.bin_id,
+    stocked_at: movement.occurred_at,
+  }));
+  const deliveredLots = line.order_links.flatMap((link) => {
+    const orderLine = rows.getRow('order_lines', link.order_line_id);
+    return orderLine && link.posted_by === 'delivery' ? locateDeliveredLot(rows, orderLine, link) : [];
+  });
+  return [...purchasedLots, ...deliveredLots];
+}
+
+function hasLinkedRows(rows: RowReader, { movement_ids, order_links }: ReceiptLine): boolean {
+  return (
+    movement_ids.every((id) => rows.getRow('movements', id)) &&
+    order_links.every(({ order_line_id }) => rows.getRow('order_lines', order_line_id))
+  );
 }
 
 /** Charges a job, at the price paid, for lines of a receipt that somebody accepted without "Used on this job". */
@@ -37,25 +52,23 @@ export const issueReceipt: CommandDefinition<IssueReceiptPayload> = {
   needsConnection: ({ lines }, rows) =>
     lines
       .flatMap(({ receipt_line_id }) => rows.getRow('receipt_lines', receipt_line_id) ?? [])
-      .some((line) => !findLineBinId(rows, line)),
+      .some((line) => !hasLinkedRows(rows, line)),
 
-  decide({ receipt_id, property_id, lines }, context) {
+  decide({ receipt_id, property_id, job_number, lines }, context) {
     const { rows } = context;
     const receipt = requireReceipt(context, receipt_id);
     const issuableLines = listIssuableLines(rows, receipt);
     requireLines(lines);
     requireDistinctLines(lines, 'receipt_line_id', 'A part is listed twice');
     const stockedLines = mapLines(lines, ({ receipt_line_id, qty }): StockedLine => {
+      requireQuantity(qty, 'positive');
       const line = issuableLines.find(({ id }) => id === receipt_line_id);
       if (!line || qty > getPurchasedQuantity(line)) {
         throw new Rejection('conflict', 'Those parts have been charged to a job or reversed meanwhile');
       }
-      const bin_id = findLineBinId(rows, line);
-      if (!bin_id || !line.product_id)
-        throw new Rejection('not_found', `The bin of ${line.description} was not found`);
-      return { line, binLots: [{ ...convertToStockUnits(line), bin_id, product_id: line.product_id, qty }] };
+      return { line, binLots: listBinLots(rows, line), issuedQuantity: qty };
     });
-    issuePurchases(context, property_id, stockedLines);
+    issuePurchases(context, { property_id, job_number }, stockedLines);
     rows.putRow('receipts', { ...receipt, property_id });
   },
 

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { requireDistinctLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { groupByKey } from '../../primitives/group-by-key';
 import { addQuantities } from '../../primitives/quantity';
 import type { Timestamp } from '../../primitives/time';
 import {
@@ -17,6 +18,7 @@ import { getUnpairedLot, pairLots, sumLots, type Lot, type LotPair } from '../..
 import { convertToStockUnits } from '../../receipts/receipt';
 import type { Receipt } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
+import { backdateOrderLine } from '../corrections/backdate-arrivals';
 import { refreshOrderStatus } from '../orders/order-status';
 import { resolveLineProducts } from './line-product';
 import type { ReviewedLine } from './reviewed-line';
@@ -105,25 +107,24 @@ export function isOutdatedAnswer(
 
 /**
  * Pairs the receipt's purchases with the orders that `answers` confirm. A matching delivery that has no answer
- * rejects the command, so that its author is asked. Without `answers` the app cannot ask, and it is flagged instead.
+ * rejects the command, so that its author is asked. It is flagged instead when they cannot be: their app sent no
+ * `answers`, or a manager applies the command for them.
  */
 export function checkOrders(
-  { rows, receivedAt }: CommandContext,
+  { rows, actor, receivedAt }: CommandContext,
   receipt: Receipt,
   purchases: Purchase[],
   answers: OrderAnswer[] | undefined,
 ): Pick<Receipt, 'flags' | 'separate_ids'> & { pairs: OrderPair[] } {
-  const order_answers = answers ?? [];
-  requireDistinctLines(order_answers, 'order_id', 'An order is listed twice');
+  requireDistinctLines(answers ?? [], 'order_id', 'An order is listed twice');
+  const order_answers = (answers ?? []).filter((answer) => !isOutdatedAnswer(rows, purchases, answer));
   const lines = purchases.map(({ line }) => line);
   const unansweredOrders = listOrderQuestions(rows, receipt, { lines, order_answers }, receivedAt)
     .filter(({ portions }) => portions.includes('delivered'))
     .map(({ order }) => order)
     .filter(({ id }) => !order_answers.some(({ order_id }) => order_id === id));
-  if (
-    answers &&
-    (unansweredOrders.length > 0 || answers.some((answer) => isOutdatedAnswer(rows, purchases, answer)))
-  ) {
+  const canAsk = answers !== undefined && !actor.isAssignmentWaived;
+  if (canAsk && (unansweredOrders.length > 0 || order_answers.length < answers.length)) {
     throw new Rejection(
       'conflict',
       'An order with these parts was received meanwhile. Say whether this receipt is for it.',
@@ -134,6 +135,15 @@ export function checkOrders(
     flags: unansweredOrders.map(({ id }) => ({ kind: 'order', other_id: id })),
     separate_ids: order_answers.filter(({ answer }) => answer === 'separate').map(({ order_id }) => order_id),
   };
+}
+
+/** Gives the delivered goods of `pairs` the receipt's time, where a count lies between the two. */
+export function backdateDeliveries(context: CommandContext, pairs: OrderPair[]): void {
+  const deliveredPairs = pairs.filter(({ right }) => right.portion === 'delivered');
+  for (const linePairs of groupByKey(deliveredPairs, ({ right }) => right.line.id)) {
+    const { line, product_id } = linePairs[0].right;
+    backdateOrderLine(context, line, { product_id, qty: sumLots(context.rows, linePairs, product_id) });
+  }
 }
 
 /** Marks the outstanding goods of `pairs` as received. */

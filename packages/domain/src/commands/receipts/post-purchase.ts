@@ -7,15 +7,9 @@ import { getUnpairedLot, type Lot } from '../../receipts/pair-lots';
 import { convertToStockUnits } from '../../receipts/receipt';
 import type { OrderLink, Receipt } from '../../rows/receipts';
 import { convertUnitCost } from '../../rows/unit-conversion';
+import { locateDeliveredLot, type BinLot } from './issue-purchases';
 import { ensureLineProduct, recordAliases } from './line-product';
 import type { OrderPair, Purchase } from './order-check';
-
-/** The part of a purchase that is in one bin. */
-export interface BinLot extends Lot {
-  bin_id: string;
-  /** The price paid for one unit of `product_id`. */
-  unit_cost: number;
-}
 
 export interface PostedPurchase {
   /** Where its goods are, those that a delivery added included. */
@@ -55,10 +49,8 @@ export function postPurchase(
     }).id;
   const posted: PostedPurchase = { binLots: [], movementIds: [], orderLinks: [] };
 
-  function addLot(lot: Lot, bin_id: string, isInStock: boolean): void {
-    const unit_cost = convertUnitCost(rows, convertToStockUnits(line).unit_cost, product_id, lot.product_id);
-    posted.binLots.push({ bin_id, product_id: lot.product_id, qty: lot.qty, unit_cost });
-    if (isInStock) return;
+  function postLot(lot: Lot, bin_id: string): void {
+    posted.binLots.push({ bin_id, product_id: lot.product_id, qty: lot.qty });
     const keySuffix = posted.movementIds.length === 0 ? '' : `:${posted.movementIds.length}`;
     const movement = postMovement(context, {
       key: `receipt:${lineIndex}${keySuffix}`,
@@ -66,7 +58,7 @@ export function postPurchase(
       bin_id,
       product_id: lot.product_id,
       qty_delta: lot.qty,
-      unit_cost,
+      unit_cost: convertUnitCost(rows, convertToStockUnits(line).unit_cost, product_id, lot.product_id),
       receipt_id: receipt.id,
       isIssuedImmediately: options.isIssued,
     });
@@ -77,14 +69,11 @@ export function postPurchase(
   for (const pair of pairs) {
     const { line: orderLine, portion } = pair.right;
     const isDelivered = portion === 'delivered';
-    addLot(
-      pair,
-      isDelivered || shelfCode === null ? getDeliveryBinId(orderLine) : getShelfBinId(),
-      isDelivered,
-    );
+    if (isDelivered) posted.binLots.push(locateDeliveredLot(rows, orderLine, pair));
+    else postLot(pair, shelfCode === null ? getDeliveryBinId(orderLine) : getShelfBinId());
     posted.orderLinks.push(buildOrderLink(orderLine, pair, isDelivered ? 'delivery' : 'receipt'));
   }
   const unorderedLot = pairs.length === 0 ? purchase : getUnpairedLot(rows, purchase, pairs);
-  if (unorderedLot.qty > 0) addLot(unorderedLot, getShelfBinId(), false);
+  if (unorderedLot.qty > 0) postLot(unorderedLot, getShelfBinId());
   return posted;
 }

@@ -17,6 +17,8 @@ export interface ReviewedLine {
   accepted: boolean;
   /** Whether an accepted line is also issued, when the command has a `property_id`. */
   issued: boolean;
+  /** The most stock units to issue. A resend has it when the rejected acceptance was corrected. */
+  issued_qty?: number;
   /** The product's shelf as the device knew it. The command's `shelf_code` overrides it. */
   usual_shelf_code?: string;
 }
@@ -26,7 +28,8 @@ export function validateReviewedLine(line: ReviewedLine): string | undefined {
   const storageMessage =
     validateQuantity(line.qty, 'nonZero') ??
     validateUnitCost(line.unit_cost) ??
-    validateQuantity(line.pack_quantity, 'positive');
+    validateQuantity(line.pack_quantity, 'positive') ??
+    (line.issued_qty === undefined ? undefined : validateQuantity(line.issued_qty, 'positive'));
   if (storageMessage !== undefined || !line.accepted) return storageMessage;
   if (isReturnLine(line)) return 'A return cannot add stock';
   if (line.description.trim() === '') return 'Enter a description for the part';

@@ -1,18 +1,17 @@
 import { deriveId } from '../../primitives/ids';
 import { LIMITS } from '../../primitives/limits';
 import { joinDetails } from '../../primitives/text';
+import { isIssuedLine } from '../receipts/accept-receipt';
 import type { Command } from '../registry';
 
 // An amendment is a command that only changes an earlier one, its target. It fails when its target was rejected.
 
 type CommandOf<Kind extends Command['kind']> = Extract<Command, { kind: Kind }>;
 
-export function getAmendmentTarget(command: Command): Pick<Command, 'kind' | 'client_id'> | undefined {
-  if (command.kind === 'correct_issue') return { kind: 'issue', client_id: command.issue_id };
-  if (command.kind === 'undo_transfer') return { kind: 'transfer', client_id: command.transfer_id };
-  if (command.kind === 'count' && command.cycle_count_id)
-    return { kind: 'submit_count', client_id: command.cycle_count_id };
-  return undefined;
+export function getAmendedClientId(command: Command): string | undefined {
+  if (command.kind === 'correct_issue') return command.issue_id;
+  if (command.kind === 'undo_transfer') return command.transfer_id;
+  return command.kind === 'count' ? command.cycle_count_id : undefined;
 }
 
 export function hasBinLines(command: Command | undefined): command is CommandOf<'issue' | 'transfer'> {
@@ -30,6 +29,21 @@ function applyCorrection(issue: CommandOf<'issue'>, correction: CommandOf<'corre
   return { ...issue, property_id, job_number, note, lines, description: undefined };
 }
 
+/** Corrects the issue of "Used on this job", which has one movement for each issued line. */
+function applyReceiptCorrection(
+  acceptance: CommandOf<'accept_receipt'>,
+  correction: CommandOf<'correct_issue'>,
+): Command {
+  const { property_id = acceptance.property_id, job_number = acceptance.job_number } = correction;
+  const quantities = new Map(correction.lines.map(({ movement_id, qty }) => [movement_id, qty]));
+  const issuedLines = acceptance.lines.filter((line) => isIssuedLine(line, property_id));
+  const lines = acceptance.lines.map((line) => ({
+    ...line,
+    issued_qty: quantities.get(deriveId(acceptance.client_id, issuedLines.indexOf(line))) ?? line.issued_qty,
+  }));
+  return { ...acceptance, property_id, job_number, lines };
+}
+
 function applyUndo(transfer: CommandOf<'transfer'>, undo: CommandOf<'undo_transfer'>): Command {
   const undoneIds = new Set(undo.movement_ids);
   const lines = transfer.lines.map((line, index) =>
@@ -38,21 +52,42 @@ function applyUndo(transfer: CommandOf<'transfer'>, undo: CommandOf<'undo_transf
   return { ...transfer, lines, description: undefined };
 }
 
-/** Emptied lines stay, because a line's index determines the movement id that later amendments name. */
-function applyAmendment(target: Command, amendment: Command): Command {
+/**
+ * Returns undefined when the two cannot be combined. Emptied lines stay, because a line's index determines the
+ * movement id that later amendments name.
+ */
+function applyAmendment(target: Command, amendment: Command): Command | undefined {
+  if (target.kind === 'accept_receipt' && amendment.kind === 'correct_issue') {
+    // An order can split a line into several movements, whose ids then identify no line.
+    const hasOrder = target.order_answers?.some(({ answer }) => answer !== 'separate');
+    return hasOrder && amendment.lines.length > 0 ? undefined : applyReceiptCorrection(target, amendment);
+  }
   if (target.kind === 'issue' && amendment.kind === 'correct_issue')
     return applyCorrection(target, amendment);
   if (target.kind === 'transfer' && amendment.kind === 'undo_transfer') return applyUndo(target, amendment);
   // A confirmation repeats every entry of its submission.
   if (target.kind === 'submit_count' && amendment.kind === 'count')
     return { ...amendment, client_id: target.client_id };
-  return target;
+  return undefined;
+}
+
+export function canAmend(target: Command, amendment: Command): boolean {
+  return applyAmendment(target, amendment) !== undefined;
 }
 
 /** Returns one command with the net effect of `target` and `amendments`, or undefined when they cancel it. */
 export function combineAmendments(target: Command, amendments: Command[]): Command | undefined {
   if (amendments.length === 0) return target;
-  const command = amendments.reduce(applyAmendment, target);
+  const command = amendments.reduce(
+    (result, amendment) => applyAmendment(result, amendment) ?? result,
+    target,
+  );
+  if (command.kind === 'accept_receipt') {
+    const lines = command.lines.map((line) =>
+      line.issued_qty === 0 ? { ...line, issued: false, issued_qty: undefined } : line,
+    );
+    return { ...command, lines };
+  }
   if (!hasBinLines(command)) return command;
   const lines = command.lines.filter(({ qty }) => qty > 0);
   return lines.length === 0 ? undefined : { ...command, lines };

@@ -6,6 +6,7 @@ import { deriveBinId } from '../../primitives/ids';
 import { getEarlierTimestamp, getLaterTimestamp, type Timestamp } from '../../primitives/time';
 import { isLateReduction } from '../corrections/correct-issue';
 import type { Command } from '../registry';
+import { backdateDuplicates } from './backdate-duplicates';
 import type { RejectedWork } from './rejected-work';
 
 /** A resent count may hold recounted entries, and no entry can be later than its command. */
@@ -37,6 +38,7 @@ export function decideBackdated(
   context: CommandContext,
   work: RejectedWork,
 ): void {
+  backdateDuplicates(context, work, command);
   definition.decide(command, {
     ...context,
     occurredAt: calculateBackdatedTime(command, context, work),

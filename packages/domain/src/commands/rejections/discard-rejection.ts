@@ -1,4 +1,6 @@
 import type { CommandDefinition } from '../../decision/definition';
+import { backdateDuplicates } from './backdate-duplicates';
+import { buildRejectedWork } from './rejected-work';
 import { requireOwnResult, resolveRejection } from './resolve-rejection';
 
 export const discardRejection: CommandDefinition<{ rejected_client_id: string }> = {
@@ -7,7 +9,9 @@ export const discardRejection: CommandDefinition<{ rejected_client_id: string }>
 
   decide(command, context) {
     const result = requireOwnResult(context, command.rejected_client_id);
-    if (result?.resolved_at === null) resolveRejection(context, result, 'discarded');
+    if (result?.resolved_at !== null) return;
+    backdateDuplicates(context, buildRejectedWork(result, []));
+    resolveRejection(context, result, 'discarded');
   },
 
   describe: () => 'Discard a rejected change',

@@ -1,6 +1,7 @@
 import type { CommandResult } from '../../rows/command-results';
+import { refreshDuplicateMatch } from '../receipts/duplicate-check';
 import type { Command } from '../registry';
-import { getAmendmentTarget } from './amendments';
+import { canAmend, getAmendedClientId } from './amendments';
 import { getRejectedWork, parseStoredCommand } from './rejected-work';
 import { resolveAsReplaced, resolveRejection, type ResolutionContext } from './resolve-rejection';
 
@@ -19,10 +20,9 @@ export function flagRejection(context: ResolutionContext, result: CommandResult,
   const replacedResult = findOpenRejection(command.replaces_client_id);
   const replacedWork = replacedResult && resolveAsReplaced(context, replacedResult, command);
 
-  const target = getAmendmentTarget(command);
-  const targetResult = findOpenRejection(target?.client_id);
-  // An issue may also belong to an accepted receipt, with which a correction cannot be combined.
-  const isAmendment = targetResult !== undefined && parseStoredCommand(targetResult)?.kind === target?.kind;
+  const targetResult = findOpenRejection(getAmendedClientId(command));
+  const target = targetResult && parseStoredCommand(targetResult);
+  const isAmendment = targetResult !== undefined && target !== undefined && canAmend(target, command);
   rows.putRow('command_results', {
     ...result,
     amends_client_id: isAmendment ? targetResult.id : null,
@@ -31,4 +31,6 @@ export function flagRejection(context: ResolutionContext, result: CommandResult,
   });
   if (isAmendment && getRejectedWork(rows, targetResult).isCancelled)
     resolveRejection(context, targetResult, 'discarded');
+  if (command.kind === 'accept_receipt' && result.code === 'duplicate_receipt')
+    refreshDuplicateMatch(rows, command);
 }

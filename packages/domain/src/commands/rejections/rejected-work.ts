@@ -2,7 +2,7 @@ import { compareTimestamps, type Timestamp } from '../../primitives/time';
 import type { CommandResult } from '../../rows/command-results';
 import type { RowReader } from '../../rows/row-store';
 import type { Command } from '../registry';
-import { combineAmendments, getAmendmentTarget } from './amendments';
+import { combineAmendments, getAmendedClientId } from './amendments';
 
 /** What a rejected command and its amendments would have recorded. */
 export interface RejectedWork {
@@ -59,8 +59,6 @@ export function getRejectedWork(
     const command = parseStoredCommand(amendmentResult);
     return command ? { ...command, occurred_at: amendmentResult.occurred_at } : [];
   });
-  const pendingAmendments = pendingCommands.filter(
-    (each) => getAmendmentTarget(each)?.client_id === result.id,
-  );
+  const pendingAmendments = pendingCommands.filter((each) => getAmendedClientId(each) === result.id);
   return buildRejectedWork(result, [...rejectedAmendments, ...pendingAmendments]);
 }

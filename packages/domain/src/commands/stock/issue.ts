@@ -21,11 +21,11 @@ export function normalizeJobNumber(text: string | null | undefined): string | nu
   return trimToNull(text)?.toUpperCase() ?? null;
 }
 
-/** Records an issue, and returns the movement of each line. `prices` give, by line index, the unit and cost of a purchase. */
+/** Records an issue, and returns the movement of each line. `purchases` give, by line index, a purchase's unit, cost and time. */
 export function postIssue(
   context: CommandContext,
   command: IssuePayload,
-  prices: Pick<MovementInput, 'product_id' | 'unit_cost'>[] = [],
+  purchases: Pick<MovementInput, 'product_id' | 'unit_cost' | 'occurred_at'>[] = [],
 ): Movement[] {
   const property =
     command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);
@@ -55,7 +55,7 @@ export function postIssue(
       issue_id: id,
       property_id,
       note,
-      ...prices[index],
+      ...purchases[index],
     }),
   );
 }

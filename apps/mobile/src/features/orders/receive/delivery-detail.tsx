@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorNotice } from '@/ui/notice';
@@ -39,7 +40,10 @@ export function DeliveryDetail(props: DeliveryFormOptions & { isPane: boolean })
       <DeliveryForm
         {...props}
         title={`Delivery for ${describeLocation(snapshot, order.location_id)}`}
-        subtitle={order.reference ?? describeLatestEvent(order)}
+        subtitle={addBackdatedTime(
+          order.reference ?? describeLatestEvent(order),
+          rejected?.occurred_at ?? null,
+        )}
       />
     );
   }

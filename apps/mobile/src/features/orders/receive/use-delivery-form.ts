@@ -1,3 +1,4 @@
+import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import {
   listReceiptQuestions,
   type ReceiptAnswer,
@@ -26,7 +27,7 @@ import {
 export interface DeliveryFormOptions {
   orderId: string;
   /** The rejected delivery that this one replaces. */
-  rejected: (ReceiveOrderPayload & { client_id: string }) | undefined;
+  rejected: (ReceiveOrderPayload & CommandEnvelope) | undefined;
   onSaved: () => void;
 }
 

@@ -61,7 +61,7 @@ export function AcceptedReceipt({ receipt, lines }: Pick<ReceiptDetail, 'receipt
     receipt.accepted_by && getMemberName(snapshot, receipt.accepted_by),
     receipt.accepted_at && formatDateTime(receipt.accepted_at),
   );
-  const rejected = findRejectedAcceptance(snapshot, receipt.id);
+  const rejected = findRejectedAcceptance(snapshot, receipt);
   const orderIds = new Set(lines.flatMap((line) => line.order_links).map((link) => link.order_id));
   const submitCommand = useSubmitCommand();
   const setVendor = useAction((vendor_text: string | null) =>

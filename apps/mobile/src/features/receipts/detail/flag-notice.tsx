@@ -1,3 +1,4 @@
+import { selectDuplicate } from '@fti/domain/commands/corrections/resolve-receipt-flag';
 import type { Receipt, ReceiptFlag } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +20,7 @@ interface FlagText {
   effect: string;
 }
 
-function describeFlag(snapshot: Snapshot, { kind, other_id }: ReceiptFlag): FlagText {
+function describeFlag(snapshot: Snapshot, receipt: Receipt, { kind, other_id }: ReceiptFlag): FlagText {
   if (kind === 'order') {
     const order = snapshot.getRow('orders', other_id);
     return {
@@ -34,13 +35,16 @@ function describeFlag(snapshot: Snapshot, { kind, other_id }: ReceiptFlag): Flag
     message: `Another receipt looks the same, and both added stock. ${original ? describeSender(snapshot, original) : ''}`,
     linkLabel: 'Open the other receipt',
     href: `/receipts/${other_id}`,
-    effect: 'What this receipt added to stock or charged to a job is reversed. The other receipt stays.',
+    effect:
+      original && selectDuplicate(receipt, original) === original
+        ? 'What the other receipt added to stock or charged to a job is reversed. This one stays.'
+        : 'What this receipt added to stock or charged to a job is reversed. The other receipt stays.',
   };
 }
 
 /** Lets a manager say whether a flagged receipt repeats another record of its purchase. */
 export function FlagNotice({ receipt, flag }: { receipt: Receipt; flag: ReceiptFlag }): ReactNode {
-  const { message, linkLabel, href, effect } = describeFlag(useSnapshot(), flag);
+  const { message, linkLabel, href, effect } = describeFlag(useSnapshot(), receipt, flag);
   const rows = useReceiptRows(receipt.id);
   const submitCommand = useSubmitCommand();
   const showToast = useShowToast();

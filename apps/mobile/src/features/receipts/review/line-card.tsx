@@ -1,5 +1,6 @@
 import { validatePackQuantity, type LineProduct } from '@fti/domain/commands/receipts/line-product';
 import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { findPrintedPackQuantity } from '@fti/domain/receipts/printed-wording';
 import { isReturnLine } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -101,9 +102,9 @@ export function LineCard({
         )}
         {line.accepted && property && (
           <CheckboxRow
-            title={`Issue to ${property.label}`}
+            title={`Issue ${line.issued_qty ? `${formatQuantity(line.issued_qty)} ` : ''}to ${property.label}`}
             isChecked={line.issued}
-            onChange={(issued) => updateLine({ issued })}
+            onChange={(issued) => updateLine({ issued, issued_qty: undefined })}
           />
         )}
       </RowGroup>

@@ -1,9 +1,5 @@
 import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
-import {
-  findDuplicateQuestion,
-  type DuplicateAnswer,
-  type DuplicateQuestion,
-} from '@fti/domain/commands/receipts/duplicate-check';
+import { findDuplicateQuestion, type DuplicateAnswer } from '@fti/domain/commands/receipts/duplicate-check';
 import {
   isOutdatedAnswer,
   listOrderQuestions,
@@ -13,13 +9,13 @@ import {
 import { validateReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import type { OrderQuestion } from '@fti/domain/receipts/match-orders';
-import type { Receipt } from '@fti/domain/rows/receipts';
+import type { DuplicateMatch, Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { validateReview, type ReviewValues } from './review-values';
 
 /** What the review asks, each with its answer unless that is missing or outdated. */
 export interface ReviewQuestions {
-  duplicate: (DuplicateQuestion & { answer: DuplicateAnswer | null }) | undefined;
+  duplicate: (DuplicateMatch & { answer: DuplicateAnswer | null }) | undefined;
   orders: (OrderQuestion & { answer: OrderAnswer | undefined })[];
 }
 

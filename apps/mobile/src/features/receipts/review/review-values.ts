@@ -77,7 +77,8 @@ export function createReviewValues(
     shelfCode: rejected?.shelf_code ?? null,
     propertyId: property_id,
     reason: rejected?.reason ?? '',
-    duplicateAnswer: rejected?.duplicate_answer ?? null,
+    // After a rejection, the question may be about another receipt.
+    duplicateAnswer: null,
     orderAnswers: rejected?.order_answers ?? [],
   };
 }

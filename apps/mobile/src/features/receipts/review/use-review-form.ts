@@ -63,10 +63,14 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
   const { clock, drafts } = useClient().replica;
   const snapshot = useSnapshot();
   const showToast = useShowToast();
-  const [rejected] = useState(() => findRejectedAcceptance(snapshot, receipt.id));
-  const previousDraftKeys = receipt.replaced_photo_ids.map(buildDraftKey);
+  const [rejected] = useState(() => findRejectedAcceptance(snapshot, receipt));
+  const resumedCommand = rejected?.isRetaken ? undefined : rejected?.command;
+  const retakenCommand = rejected?.isRetaken ? rejected.command : undefined;
+  const previousDraftKeys = receipt.replaced_photo_ids
+    .concat(retakenCommand?.client_id ?? [])
+    .map(buildDraftKey);
   const form = useDraftForm<ReviewValues>({
-    draftKey: buildDraftKey(rejected?.command.client_id ?? receipt.photo_id),
+    draftKey: buildDraftKey(resumedCommand?.client_id ?? receipt.photo_id),
     createInitialValues,
     validate: (): string | undefined => blockedReason,
     onSubmit: (_values, draft) => queueAcceptance(draft.clientId, draft.key),
@@ -81,9 +85,11 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
 
   function createInitialValues(savedValues: ReviewValues | undefined): ReviewValues {
     const previousDraft = previousDraftKeys.flatMap((key) => drafts.getDraft(key) ?? []).pop();
-    let values = savedValues ?? createReviewValues(snapshot, receipt, rejected?.command);
-    if (previousDraft && !savedValues && !rejected)
-      values = carryOverEntries(values, previousDraft.values as ReviewValues);
+    const previousValues =
+      (previousDraft?.values as ReviewValues | undefined) ??
+      (retakenCommand && createReviewValues(snapshot, receipt, retakenCommand));
+    let values = savedValues ?? createReviewValues(snapshot, receipt, resumedCommand);
+    if (previousValues && !savedValues && !resumedCommand) values = carryOverEntries(values, previousValues);
     return {
       ...values,
       lines: values.lines.map((each) => ({ ...each, line: followProduct(snapshot, each.line) })),
@@ -92,7 +98,10 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
 
   async function queueAcceptance(clientId: string, draftKey: string): Promise<void> {
     const envelope = { client_id: clientId, replaces_client_id: rejected?.command.client_id };
-    await submitCommand({ kind: 'accept_receipt', ...envelope, ...payload }, draftKey);
+    await submitCommand(
+      { kind: 'accept_receipt', ...envelope, ...payload, job_number: rejected?.command.job_number },
+      draftKey,
+    );
     navigateBack();
     showToast({ message: `Accepted ${summary}` });
     await Promise.all(previousDraftKeys.map((key) => drafts.saveDraft(key, undefined)));

@@ -9,6 +9,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
     vendor_text: field.name.nullable().optional(),
     shelf_code: field.code.nullable().optional(),
     property_id: field.id.nullable().optional(),
+    job_number: field.code.nullable().optional(),
     reason: field.note,
     lines: field.list({
       description: field.name,
@@ -20,6 +21,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
       product_id: field.id.nullable().withDefault(null),
       accepted: field.boolean.withDefault(true),
       issued: field.boolean.withDefault(true),
+      issued_qty: field.number.optional(),
       usual_shelf_code: field.code.optional(),
     }),
     duplicate_answer: field.oneOf(DUPLICATE_ANSWERS).optional(),
@@ -35,6 +37,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
   issue_receipt: {
     receipt_id: field.id,
     property_id: field.id,
+    job_number: field.code.nullable().optional(),
     lines: field.list({ receipt_line_id: field.id, qty: field.number }),
   },
 };
