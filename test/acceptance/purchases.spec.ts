@@ -137,3 +137,19 @@ test('reversing a purchase for a job credits the job, although its bin is empty'
 
   await expect.poll(() => sumMovementValues(organization, 'issue')).toBe(0);
 });
+
+test('a copy that adds nothing charges its job from the original', async ({
+  page,
+  organization,
+  invoice,
+}) => {
+  await organization.manager.applyCommand(buildAcceptReceipt(invoice));
+  const copy = await createReadReceipt(organization, INVOICE, { property_id: organization.propertyId });
+  await signInAndOpen(page, organization.technician, `/receipts/${copy.id}`);
+
+  await getRadio(page, 'Same receipt, add nothing').click();
+  await getButton(page, 'Charge $9.00 to Unit 4B').click();
+
+  await expect(getText(page, 'The other receipt charged Unit 4B')).toBeVisible();
+  await expect.poll(() => sumMovementValues(organization, 'issue')).toBe(-9);
+});

@@ -230,3 +230,23 @@ test('a second acceptance charges a line that filled two shelves', async ({
 
   expect([await organization.getQuantity(bin), await organization.getQuantity(otherBin)]).toEqual([5, 5]);
 });
+
+test("an answer about a drop-off location's order does not tell what it has received", async ({
+  organization,
+  technician,
+  manager,
+  bin,
+  receipt,
+}) => {
+  const warehouseBin = await organization.createBin({
+    product_id: bin.product_id,
+    location_id: organization.warehouseId,
+  });
+  const [line] = await createSentOrder(organization, [warehouseBin], 6);
+  await manager.applyCommand(buildDelivery(line, 3));
+  const order_answers = [{ order_id: line.order_id, answer: 'outstanding', seen_received_qty: 0 }];
+
+  const result = await technician.pushCommand(buildAcceptReceipt(receipt, { order_answers }));
+
+  expect(result.status).toBe('applied');
+});

@@ -58,15 +58,12 @@ export function listPurchases(
 
 function pairWithOrders(
   rows: RowReader,
-  receipt: Receipt,
   purchases: Purchase[],
   answers: readonly OrderAnswer[],
 ): OrderPair[] {
   const orderLots = answers.flatMap(({ order_id, answer }) => {
     const order = rows.getRow('orders', order_id);
-    return order?.location_id === receipt.location_id && answer !== 'separate'
-      ? listOrderLots(rows, order, answer)
-      : [];
+    return order && answer !== 'separate' ? listOrderLots(rows, order, answer) : [];
   });
   return pairLots(rows, purchases, orderLots);
 }
@@ -85,7 +82,7 @@ export function listOrderQuestions(
   now: Timestamp,
 ): OrderQuestion[] {
   const purchases = listPurchases(rows, receipt.vendor_text, lines);
-  const pairs = pairWithOrders(rows, receipt, purchases, answers);
+  const pairs = pairWithOrders(rows, purchases, answers);
   const unpairedLots = purchases.map((purchase) => getUnpairedLot(rows, purchase, pairs));
   return matchOrders(rows, receipt, purchases, now).filter(
     ({ order }) =>
@@ -117,21 +114,25 @@ export function checkOrders(
   answers: OrderAnswer[] | undefined,
 ): Pick<Receipt, 'flags' | 'separate_ids'> & { pairs: OrderPair[] } {
   requireDistinctLines(answers ?? [], 'order_id', 'An order is listed twice');
-  const order_answers = (answers ?? []).filter((answer) => !isOutdatedAnswer(rows, purchases, answer));
+  // The outcome must not depend on another location's order, which the sender may not see.
+  const localAnswers = (answers ?? []).filter(
+    ({ order_id }) => rows.getRow('orders', order_id)?.location_id === receipt.location_id,
+  );
+  const order_answers = localAnswers.filter((answer) => !isOutdatedAnswer(rows, purchases, answer));
   const lines = purchases.map(({ line }) => line);
   const unansweredOrders = listOrderQuestions(rows, receipt, { lines, order_answers }, receivedAt)
     .filter(({ portions }) => portions.includes('delivered'))
     .map(({ order }) => order)
     .filter(({ id }) => !order_answers.some(({ order_id }) => order_id === id));
   const canAsk = answers !== undefined && !actor.isAssignmentWaived;
-  if (canAsk && (unansweredOrders.length > 0 || order_answers.length < answers.length)) {
+  if (canAsk && (unansweredOrders.length > 0 || order_answers.length < localAnswers.length)) {
     throw new Rejection(
       'conflict',
       'An order with these parts was received meanwhile. Say whether this receipt is for it.',
     );
   }
   return {
-    pairs: pairWithOrders(rows, receipt, purchases, order_answers),
+    pairs: pairWithOrders(rows, purchases, order_answers),
     flags: unansweredOrders.map(({ id }) => ({ kind: 'order', other_id: id })),
     separate_ids: order_answers.filter(({ answer }) => answer === 'separate').map(({ order_id }) => order_id),
   };

@@ -11,7 +11,7 @@ import { ErrorNotice, Notice } from '@/ui/notice';
 import { ConfirmSheet } from '@/ui/sheet';
 import { useShowToast } from '@/ui/toast';
 import { describeSender, describeSentOrder } from '../receipt-text';
-import { useReceiptRows } from './use-receipt-rows';
+import { useReceiptRows } from '../use-receipt-rows';
 
 interface FlagText {
   message: string;

@@ -11,7 +11,7 @@ import { RowGroup, Section } from '@/ui/panel';
 import { JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
-import { DuplicateNotice } from './duplicate-notice';
+import { DuplicateJobNotice, DuplicateNotice } from './duplicate-notice';
 import { NoPartsReason } from './no-parts-reason';
 import { OrderNotice } from './order-notice';
 import { ReviewLines } from './review-lines';
@@ -54,7 +54,7 @@ function ReviewFields({
 }
 
 export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
-  const { values, setValue, submit, questions, rejectionReason, acceptLabel, blockedReason } =
+  const { values, setValue, submit, questions, payload, rejectionReason, acceptLabel, blockedReason } =
     useReviewForm(receipt);
   const isFailed = receipt.status === 'failed';
   const isDuplicate = questions.duplicate?.answer === 'same';
@@ -105,8 +105,8 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
             onAnswer={(answer) => setValue('duplicateAnswer', answer)}
           />
         )}
-        {isDuplicate && values.propertyId !== null && (
-          <Notice tone="neutral" title="This copy charges no job" message="Only the other receipt counts." />
+        {questions.duplicate && isDuplicate && (
+          <DuplicateJobNotice originalId={questions.duplicate.receipt_id} review={payload} />
         )}
         {questions.orders.map((question) => (
           <OrderNotice key={question.order.id} question={question} onAnswer={answerOrderQuestion} />

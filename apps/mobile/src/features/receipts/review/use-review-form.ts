@@ -26,6 +26,8 @@ import {
 
 interface ReviewForm extends DraftForm<ReviewValues> {
   questions: ReviewQuestions;
+  /** What `submit` would send. */
+  payload: AcceptReceiptPayload;
   /** Why the acceptance that this review replaces was rejected. */
   rejectionReason: string | undefined;
   acceptLabel: string;
@@ -80,7 +82,11 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
     [snapshot, receipt, form.values, clock],
   );
   const blockedReason = validateAnsweredReview(snapshot, form.values, questions);
-  const payload = { ...toAcceptPayload(snapshot, receipt, form.values), ...toAnswerFields(questions) };
+  const payload = {
+    ...toAcceptPayload(snapshot, receipt, form.values),
+    ...toAnswerFields(questions),
+    job_number: rejected?.command.job_number,
+  };
   const summary = summarizeAcceptance(snapshot, receipt, payload);
 
   function createInitialValues(savedValues: ReviewValues | undefined): ReviewValues {
@@ -98,10 +104,7 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
 
   async function queueAcceptance(clientId: string, draftKey: string): Promise<void> {
     const envelope = { client_id: clientId, replaces_client_id: rejected?.command.client_id };
-    await submitCommand(
-      { kind: 'accept_receipt', ...envelope, ...payload, job_number: rejected?.command.job_number },
-      draftKey,
-    );
+    await submitCommand({ kind: 'accept_receipt', ...envelope, ...payload }, draftKey);
     navigateBack();
     showToast({ message: `Accepted ${summary}` });
     await Promise.all(previousDraftKeys.map((key) => drafts.saveDraft(key, undefined)));
@@ -110,6 +113,7 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
   return {
     ...form,
     questions,
+    payload,
     rejectionReason: rejected?.reason,
     acceptLabel: `Accept ${summary}`,
     blockedReason,

@@ -1,0 +1,79 @@
+import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import { listIssuableLines } from '@fti/domain/commands/receipts/issue-receipt';
+import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { convertToStockUnits, getPurchasedQuantity, sumLineAmounts } from '@fti/domain/receipts/receipt';
+import { getCurrentRow } from '@fti/domain/rows/current-row';
+import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
+import type { RowReader } from '@fti/domain/rows/row-store';
+import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
+import { useReceiptRows } from './use-receipt-rows';
+
+/** Returns the lines of `receipt` that `review` would have charged to its job, in stock units. */
+function listUnchargedLines(
+  rows: RowReader,
+  receipt: Receipt,
+  review: AcceptReceiptPayload,
+): { receipt_line_id: string; qty: number; unit_cost: number }[] {
+  // Reviews of one photo list its read lines in one order. Other lines have only their figures in common.
+  const isSameLine = (stored: ReceiptLine, line: ReviewedLine): boolean =>
+    review.receipt_id === receipt.id && line.printed_description !== undefined
+      ? stored.line_index === review.lines.indexOf(line)
+      : stored.qty === line.qty && stored.unit_cost === line.unit_cost;
+  const unmatchedLines = new Set(review.lines);
+  return listIssuableLines(rows, receipt).flatMap((stored) => {
+    const line = Array.from(unmatchedLines).find((each) => isSameLine(stored, each));
+    if (!line) return [];
+    unmatchedLines.delete(line);
+    if (!isIssuedLine(line, review.property_id)) return [];
+    const qty = Math.min(getPurchasedQuantity(stored), line.issued_qty ?? Infinity);
+    return { receipt_line_id: stored.id, qty, unit_cost: convertToStockUnits(stored).unit_cost };
+  });
+}
+
+interface ChargeJobButtonProps {
+  /** An accepted receipt. */
+  receipt: Receipt;
+  /** Another review of the same paper. */
+  review: AcceptReceiptPayload;
+  /** The rejection of `review`, when the charge settles it. */
+  replacesClientId?: string;
+}
+
+/** Charges the job of `review` from `receipt`. It shows nothing when there is nothing to charge. */
+export function ChargeJobButton({ receipt, review, replacesClientId }: ChargeJobButtonProps): ReactNode {
+  const snapshot = useSnapshot();
+  const { currency } = useOrganization();
+  const submitCommand = useSubmitCommand();
+  const rows = useReceiptRows(receipt.id);
+  const property = getCurrentRow(snapshot, 'properties', review.property_id ?? '');
+  const lines = listUnchargedLines(snapshot, receipt, review);
+  const chargeJob = useAction((property_id: string) => {
+    const payload = {
+      receipt_id: receipt.id,
+      property_id,
+      job_number: review.job_number,
+      lines: lines.map(({ receipt_line_id, qty }) => ({ receipt_line_id, qty })),
+    };
+    return submitCommand(
+      { kind: 'issue_receipt', replaces_client_id: replacesClientId, ...payload },
+      undefined,
+      rows,
+    );
+  });
+  if (!property || lines.length === 0) return null;
+  return (
+    <>
+      <ErrorNotice message={chargeJob.error} />
+      <Button
+        label={`Charge ${formatMoney(sumLineAmounts(lines), currency)} to ${property.label}`}
+        onPress={() => chargeJob.run(property.id)}
+      />
+    </>
+  );
+}
