@@ -1,6 +1,7 @@
 import { normalizeBarcode } from '@fti/domain/codes/barcode';
 import { GROUP_SEPARATOR } from '@fti/domain/codes/barcode-gs1';
 import { encodeShelfLabel, parseShelfLabel } from '@fti/domain/codes/shelf-label';
+import { createEmptyData } from '@fti/domain/imports/plan';
 import { buildPreview, planImport, readImportFile } from '@fti/domain/imports/preview';
 import { validateUnitCost } from '@fti/domain/primitives/money';
 import { parseDecimal, validateQuantity } from '@fti/domain/primitives/quantity';
@@ -15,7 +16,7 @@ import { expect, test } from 'vitest';
 import { anyNumber, anyText, createFragmentText, SEED } from './arbitraries';
 
 const UNSTORABLE_ESCAPE_PATTERN = /(?<!\\)\\u(0000|d[89a-f]..)/;
-const EMPTY_COMPANY = { currency: 'USD', products: [], locations: [], bins: [], properties: [] };
+const EMPTY_COMPANY = createEmptyData('USD');
 const numberText = createFragmentText([...'0001259.,- e$()', '000']);
 
 fc.configureGlobal({ seed: SEED, numRuns: 500 });
