@@ -13,7 +13,10 @@ import { findImport, type ImportRow } from './import-rows';
 
 export const RUN_IMPORT_JOB_NAME = 'run_import';
 
-type ImportProgress = Pick<ImportRow, 'member_id' | 'step_count' | 'rejections'>;
+interface ImportProgress extends Pick<ImportRow, 'step_count' | 'rejections'> {
+  /** Null when the member who started the import is no longer an active manager. */
+  actor: Actor | null;
+}
 
 export async function enqueueImport(transaction: Transaction, id: string): Promise<void> {
   const key: ImportKey = { org_id: transaction.orgId, id };
@@ -27,14 +30,6 @@ export async function failImport(transaction: Transaction, id: string, message: 
   );
 }
 
-async function findManager(transaction: Transaction, memberId: string): Promise<Actor | undefined> {
-  const [actor] = await transaction.queryPrepared<Actor>(
-    `select id as "memberId", role, is_admin as "isAdmin" from members where id = $1 and active and role = 'manager'`,
-    [memberId],
-  );
-  return actor;
-}
-
 /** Returns false, and writes no step, if the import has stopped or another job has applied this chunk. */
 async function applyChunk(
   transaction: WriteTransaction,
@@ -44,11 +39,15 @@ async function applyChunk(
   const { importId, startIndex, steps } = chunk;
   const { now } = transaction;
   const [progress] = await transaction.queryPrepared<ImportProgress>(
-    `select member_id, step_count, rejections from imports where id = $1 and status = 'running' and applied_step_count = $2`,
+    `select step_count, rejections, (
+       select json_build_object('memberId', id, 'role', role, 'isAdmin', is_admin)
+       from members where id = member_id and active and role = 'manager'
+     ) as actor
+     from imports where id = $1 and status = 'running' and applied_step_count = $2`,
     [importId, startIndex],
   );
   if (!progress) return false;
-  const actor = await findManager(transaction, progress.member_id);
+  const { actor } = progress;
   if (!actor) {
     await failImport(transaction, importId, 'The person who started it is no longer a manager.');
     return false;
