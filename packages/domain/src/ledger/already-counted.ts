@@ -63,6 +63,7 @@ export function resolveAlreadyCounted(
   { already_counted = [], already_counted_line_ids = [] }: AlreadyCountedFields,
   context: Omit<CommandContext, 'alreadyCounted'>,
 ): CommandContext['alreadyCounted'] {
+  if (already_counted.length + already_counted_line_ids.length === 0) return new Map();
   const { rows, occurredAt } = context;
   const lines = already_counted_line_ids.flatMap((id) => rows.getRow('count_lines', id) ?? []);
   const answers: CountAnswer[] = [...already_counted, ...lines.map(toCountVariance)];
