@@ -221,7 +221,9 @@ describe('"Pack of 10" on a second purchase', () => {
     );
   });
 
-  test('starts ticked at another store, for a part that is stocked by the piece', async ({ organization }) => {
+  test('starts ticked at another store, for a part that is stocked by the piece', async ({
+    organization,
+  }) => {
     await purchasePack(organization, 10);
     const lines = [{ description: 'WIRE NUTS 10PK', qty: 1, unit_cost: 11 }];
 

@@ -29,7 +29,9 @@ function listRecentVendors(rows: RowReader): string[] {
 }
 
 function VendorSheet({ vendorText, onChange, onClose }: VendorProps & { onClose: () => void }): ReactNode {
-  const options = listRecentVendors(useSnapshot()).filter((name) => name !== vendorText).map((name) => ({ value: name, label: name }));
+  const options = listRecentVendors(useSnapshot())
+    .filter((name) => name !== vendorText)
+    .map((name) => ({ value: name, label: name }));
   const [text, setText] = useState(vendorText ?? '');
 
   function saveName(): void {
