@@ -77,10 +77,13 @@ test.describe('a rejected issue of five parts, the last of which a colleague too
     await expect(page.getByRole('alert')).toContainText(/Only 0 on hand: Angle stop.*Max Manager issued 1/);
   });
 
-  test('reopens with the short part in view', async ({ page }) => {
+  test('reopens in the order entered, scrolled to the short part', async ({ page }) => {
     await getButton(page, 'Change and resend').click();
 
-    await expect(getButton(page, 'Record as found')).toBeInViewport();
+    await expect(getButton(page, 'Record as found')).toBeInViewport({ ratio: 1 });
+    await expect(getText(page, 'Angle stop')).toBeInViewport();
+    await expect(page.getByRole('group').first()).toHaveAccessibleName('Cap');
+    await expect(getText(page, 'Cap')).not.toBeInViewport();
   });
 
   test('sends the other four, and keeps the short part flagged', async ({ page, organization }) => {

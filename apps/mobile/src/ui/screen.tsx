@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlueprintGrid } from './blueprint-grid';
 import { IconButton } from './button';
 import { FormFooter, FormScope } from './form-scope';
 import { navigateBack } from './navigation';
+import { ScrollViewContext } from './scroll-target';
 import { Text } from './text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
@@ -58,13 +59,15 @@ export function ScrollColumn({
   children: ReactNode;
   maxWidth?: number;
 }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.centered, styles.scrollContent, { maxWidth }]}
     >
-      {children}
+      <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
     </ScrollView>
   );
 }

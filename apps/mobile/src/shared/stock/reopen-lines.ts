@@ -7,7 +7,6 @@ export type Dated<Payload> = Payload & Pick<Command, 'occurred_at'>;
 
 export interface ReopenedLines {
   locationId: string;
-  /** Short lines come first, where they are in view. */
   lines: ResolvedStockLine[];
 }
 
@@ -22,8 +21,5 @@ export function reopenLines(rows: RowReader, rejected: Dated<SourceLines>): Reop
     toStockLines(rows, rejected.lines),
     rejected.occurred_at,
   );
-  return {
-    locationId: location.id,
-    lines: lines.sort((left, right) => Number(right.isShort) - Number(left.isShort)),
-  };
+  return { locationId: location.id, lines };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { RowGroup } from '@/ui/panel';
+import { ScrollTarget } from '@/ui/scroll-target';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { PickerSheet } from '../pickers/picker-sheet';
@@ -79,21 +80,23 @@ interface StockLineEditorProps {
   onChange: (lines: StockLine[]) => void;
 }
 
-/** The parts being taken from a location, each with its shelf, a stepper and any shortage. */
+/** The parts being taken from a location, each with its shelf, a stepper and any shortage. It opens at the first shortage. */
 export function StockLineEditor({ locationId, resolvedLines, onChange }: StockLineEditorProps): ReactNode {
   const lines = resolvedLines.map(({ line }) => line);
+  const firstShortLine = resolvedLines.find(({ isShort }) => isShort);
   return (
     <RowGroup>
       {resolvedLines.map((resolvedLine) => (
-        <StockLineRow
-          key={resolvedLine.line.productId}
-          locationId={locationId}
-          resolvedLine={resolvedLine}
-          onChange={(changedLine) =>
-            onChange(lines.map((line) => (line === resolvedLine.line ? changedLine : line)))
-          }
-          onRemove={() => onChange(lines.filter((line) => line !== resolvedLine.line))}
-        />
+        <ScrollTarget key={resolvedLine.line.productId} isActive={resolvedLine === firstShortLine}>
+          <StockLineRow
+            locationId={locationId}
+            resolvedLine={resolvedLine}
+            onChange={(changedLine) =>
+              onChange(lines.map((line) => (line === resolvedLine.line ? changedLine : line)))
+            }
+            onRemove={() => onChange(lines.filter((line) => line !== resolvedLine.line))}
+          />
+        </ScrollTarget>
       ))}
     </RowGroup>
   );
