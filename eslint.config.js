@@ -137,6 +137,7 @@ export default defineConfig(
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
+  { files: ['test/phone/**/*.{js,mjs}'], languageOptions: { globals: { URL: 'readonly' } } },
   {
     files: ['apps/mobile/*.config.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },

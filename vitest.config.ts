@@ -4,7 +4,7 @@ import { configDefaults, defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
-    exclude: [...configDefaults.exclude, 'test/faults/**'],
+    exclude: [...configDefaults.exclude, 'test/faults/**', 'test/phone/**'],
     // Tests mock no modules, and importing the server once per file would take most of the run.
     isolate: false,
     // Each worker's server opens up to 19 of PostgreSQL's default 100 connections.
