@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { StorageError } from '@fti/mobile/data/storage/local-store';
 import { chromium } from '@playwright/test';
@@ -7,6 +7,7 @@ import { addPartBySearch, chooseProperty, getButton, submitSignIn } from '../acc
 import { runProgram } from '../support/child-process';
 import { buildLaunchOptions } from '../support/chromium';
 import { buildIssue } from '../support/commands';
+import { createImage } from '../support/receipts';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 
 const QUOTA_BYTES = 2_000_000;
@@ -41,29 +42,33 @@ function attemptIndexedDbWrite(byteCount) {
   });
 }
 
-test('a photo that the full photo directory refuses uploads once there is space', async ({
-  deployment,
-  server,
-  organization,
-}) => {
-  const listPhotoFiles = () => readdir(join(deployment.environment.DATA_DIR, 'receipts', organization.id));
-  const bin = await organization.createBin({ quantity: 5 });
-  const device = await startDevice(organization.technician);
-  await setFileSizeLimit(server, 1024);
+test.for([
+  ['whole', await createImage(600, 800).jpeg().toBuffer()],
+  ['in chunks', RECEIPT_PHOTO],
+])(
+  'a photo that a full disk refuses %s uploads once there is space',
+  async ([, photo], { deployment, server, organization }) => {
+    const photoDirectory = join(deployment.environment.DATA_DIR, 'receipts', organization.id);
+    const listPhotoFiles = () => readdir(photoDirectory);
+    await mkdir(photoDirectory, { recursive: true });
+    const bin = await organization.createBin({ quantity: 5 });
+    const device = await startDevice(organization.technician);
+    await setFileSizeLimit(server, 1024);
 
-  await device.queuePhoto(RECEIPT_PHOTO, { location_id: organization.vanId });
-  await server.waitForOutput('EFBIG');
-  await device.queueCommand(buildIssue(bin, 2));
+    await device.queuePhoto(photo, { location_id: organization.vanId });
+    await server.waitForOutput('EFBIG');
+    await device.queueCommand(buildIssue(bin, 2));
 
-  await expect.poll(() => organization.getQuantity(bin)).toBe(3);
-  await expect.poll(listPhotoFiles).toEqual([]);
-  expect(await organization.findRows('receipts')).toEqual([]);
+    await expect.poll(() => organization.getQuantity(bin)).toBe(3);
+    await expect.poll(listPhotoFiles).toEqual([]);
+    expect(await organization.findRows('receipts')).toEqual([]);
 
-  await setFileSizeLimit(server, 'unlimited');
+    await setFileSizeLimit(server, 'unlimited');
 
-  await expect.poll(() => organization.findRows('receipts')).toHaveLength(1);
-  expect(await listPhotoFiles()).toHaveLength(1);
-});
+    await expect.poll(() => organization.findRows('receipts')).toHaveLength(1);
+    expect(await listPhotoFiles()).toHaveLength(1);
+  },
+);
 
 test('a full device sends what it had saved, and nothing that it refused', async ({ organization }) => {
   const bin = await organization.createBin({ quantity: 5 });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { calculateValue, sumValues } from '@fti/domain/primitives/money';
 import sharp from 'sharp';
@@ -20,6 +20,12 @@ export function createPhoto(id: string = randomUUID()) {
     .resize(60, 80, { fit: 'fill', kernel: 'nearest' })
     .jpeg()
     .toBuffer();
+}
+
+/** Returns a JPEG of `byteCount` bytes. A decoder ignores the random bytes after the picture's end. */
+export async function createLargePhoto(byteCount) {
+  const photo = await createPhoto();
+  return Buffer.concat([photo, randomBytes(byteCount - photo.length)]);
 }
 
 /** Posts a photo as `member`. Returns the upload's fields with the response's `status` and `body`. */

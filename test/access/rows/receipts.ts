@@ -71,6 +71,13 @@ export const routes = {
       return { body };
     },
   },
+  'POST /receipts/upload/chunks': {
+    allowed: VAN_USERS,
+    build: ({ vanId }) => ({
+      query: { receipt_id: randomUUID(), location_id: vanId, size: BLANK_PHOTO.length, offset: 0 },
+      body: BLANK_PHOTO,
+    }),
+  },
   'GET /api/receipts/{receipt_id}': receiptRouteRow,
   'GET /api/receipts/{receipt_id}/photos/{photo_id}': receiptRouteRow,
 };

@@ -41,7 +41,7 @@ export class Client {
       session,
       (error) => void this.endSession(isDeactivation(error) ? 'deactivated' : 'refused'),
     );
-    this.photoUploader = new PhotoUploader(this.api, photoStore, platform.clock, replica.clock);
+    this.photoUploader = new PhotoUploader(this.api, photoStore, platform, replica.clock);
     this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform);
     this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
   }

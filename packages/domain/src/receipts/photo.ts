@@ -1,5 +1,10 @@
 /** What the server accepts. The app sends far less. */
-export const PHOTO_LIMITS = { megabytes: 10, megapixels: 40 } as const;
+export const PHOTO_LIMITS = {
+  megabytes: 10,
+  megapixels: 40,
+  chunkBytes: 256 * 1024,
+  partialUploadsPerMember: 50,
+} as const;
 
 const TARGET_LONG_SIDE_PIXELS = 1600;
 const MIN_SHORT_SIDE_PIXELS = 800;

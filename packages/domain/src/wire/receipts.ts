@@ -17,6 +17,20 @@ export interface ReceiptUploadResponse {
   image_url: string;
 }
 
+/** The query of `POST /receipts/upload/chunks`, whose body is the photo's bytes from `offset` on. */
+export interface PhotoChunkQuery extends ReceiptUpload {
+  /** Of the whole photo, in bytes. */
+  size: number;
+  offset: number;
+}
+
+export interface PhotoChunkResponse {
+  /** The number of bytes that the server holds. */
+  next_offset: number;
+  /** Present once the photo is stored with its receipt. */
+  image_url?: string;
+}
+
 export interface ReceiptDetail {
   receipt: Receipt;
   /** The lines of the current photo, in printed order. */

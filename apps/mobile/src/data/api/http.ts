@@ -6,7 +6,11 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 
 /** No usable reply: the network, the server or its database is down. A retry may succeed. */
 export class UnreachableError extends Error {
-  constructor(cause: unknown) {
+  /** `status` is that of a failure response, if there was one. */
+  constructor(
+    cause: unknown,
+    readonly status?: number,
+  ) {
     super('This needs a connection. Try again when you are online.', { cause });
   }
 }
@@ -31,6 +35,11 @@ export function isUpdateRequired(error: unknown): boolean {
 
 export function isDeactivation(error: unknown): error is ApiError {
   return error instanceof ApiError && error.code === DEACTIVATED_CODE;
+}
+
+/** Returns the HTTP status with which the server or a proxy failed a request, or undefined if none answered. */
+export function getResponseStatus(error: unknown): number | undefined {
+  return error instanceof ApiError || error instanceof UnreachableError ? error.status : undefined;
 }
 
 export interface RequestOptions<Result> {
@@ -61,6 +70,7 @@ export async function sendRequest<Result>(
   const body = isJson ? JSON.stringify(options.json) : options.body;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  let failureStatus: number | undefined;
   try {
     const response = await fetchUrl(url + buildQueryString(options.query), {
       method: body === undefined ? 'GET' : 'POST',
@@ -70,13 +80,14 @@ export async function sendRequest<Result>(
       signal: controller.signal,
     });
     if (response.ok) return await (options.readBody?.(response) ?? (response.json() as Promise<Result>));
+    failureStatus = response.status;
     const { code, message, ...details } = (await response.json()) as Partial<ErrorResponse>;
     // A proxy or a captive portal can also answer 4xx. Only this server's error format is a refusal.
     if (response.status < 500 && code && message)
       throw new ApiError(response.status, { ...details, code, message });
     throw new Error(`${url} returned status ${response.status}`);
   } catch (error) {
-    throw error instanceof ApiError ? error : new UnreachableError(error);
+    throw error instanceof ApiError ? error : new UnreachableError(error, failureStatus);
   } finally {
     clearTimeout(timer);
   }

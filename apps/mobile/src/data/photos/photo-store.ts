@@ -11,13 +11,15 @@ import { StorageError, type LocalStore } from '../storage/local-store';
 export type PhotoStatus =
   | { state: 'waiting' }
   | { state: 'uploaded'; uploadedAt: Timestamp }
-  /** `reason` is worded for the user. A refused photo is sent again only when they ask. */
-  | { state: 'refused'; reason: string };
+  /** `reason` is worded for the user. Unless `isRetried`, the photo is sent again only when they ask. */
+  | { state: 'refused'; reason: string; isRetried?: boolean };
 
 export interface StoredPhoto {
   upload: ReceiptUpload;
   takenAt: Timestamp;
   status: PhotoStatus;
+  /** The number of attempts that the server, or a proxy, answered with a failure. */
+  serverFailureCount?: number;
 }
 
 /** Whether the pulled `rows` lack the photo although they cover its location. */
@@ -54,6 +56,10 @@ export class PhotoStore {
 
   listPhotos(state: PhotoStatus['state']): StoredPhoto[] {
     return this.photos.getValue().filter((photo) => photo.status.state === state);
+  }
+
+  hasPhoto(photoId: string): boolean {
+    return this.photosById.has(photoId);
   }
 
   readFile(photoId: string): Promise<Blob | undefined> {

@@ -1,49 +1,60 @@
-import type { Clock } from '@fti/domain/primitives/time';
-import type { ReceiptUpload, ReceiptUploadResponse } from '@fti/domain/wire/receipts';
+import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
-import { ApiError } from '../api/http';
+import { ApiError, getResponseStatus } from '../api/http';
+import { Observable } from '../observable';
+import type { Platform } from '../platform';
 import type { DeviceClock } from '../replica/device-clock';
+import { PhotoSender } from './photo-sender';
 import type { PhotoStatus, PhotoStore, StoredPhoto } from './photo-store';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
-/** The 4xx statuses that say nothing about the photo: an ended session, a timeout and a rate limit. */
-const RETRYABLE_STATUSES = [401, 408, 429];
+/** The statuses that say nothing about the photo: an ended session, a timeout, a rate limit and an outage. */
+const TRANSIENT_STATUSES = [401, 408, 429, 503];
+/** A photo is flagged at this many server failures. */
+const MAX_SERVER_FAILURES = 5;
+
+const SERVER_FAILURE_STATUS: PhotoStatus = {
+  state: 'refused',
+  reason: 'The server failed to take this photo. The app keeps trying. If this lasts, tell your manager.',
+  isRetried: true,
+};
 
 interface Backoff {
   delayMs: number;
   failureTimeMs: number;
 }
 
-function buildFormData(
-  { receipt_id, photo_id, location_id, property_id }: ReceiptUpload,
-  file: Blob,
-): FormData {
-  const formData = new FormData();
-  formData.append('receipt_id', receipt_id);
-  formData.append('photo_id', photo_id);
-  formData.append('location_id', location_id);
-  if (property_id) formData.append('property_id', property_id);
-  formData.append('photo', file, 'receipt.jpg');
-  return formData;
+interface UploadProgress {
+  photoId: string;
+  fraction: number;
 }
 
-/** Uploads waiting photos one at a time, each with its own exponential backoff. No method rejects. */
+function isPersistentFailure(error: unknown): boolean {
+  const status = getResponseStatus(error);
+  return status !== undefined && !TRANSIENT_STATUSES.includes(status);
+}
+
+/** Uploads waiting photos one at a time, each with its own exponential backoff. */
 export class PhotoUploader {
+  /** Of the photo that was last sent in chunks. */
+  readonly progress = new Observable<UploadProgress | undefined>(undefined);
+  private readonly sender: PhotoSender;
   private readonly uploadQueue = pLimit(1);
   /** By photo id. */
   private readonly backoffs = new Map<string, Backoff>();
 
   constructor(
-    private readonly api: ApiClient,
+    api: ApiClient,
     private readonly store: PhotoStore,
-    private readonly clock: Clock,
+    private readonly platform: Pick<Platform, 'clock' | 'getUptimeMs'>,
     private readonly deviceClock: DeviceClock,
-  ) {}
+  ) {
+    this.sender = new PhotoSender(api, platform);
+  }
 
-  /** Tries each waiting photo whose backoff has elapsed. Returns whether any stopped waiting. */
+  /** Tries each photo whose backoff has elapsed. Returns whether any was uploaded or refused. It never rejects. */
   uploadDuePhotos(): Promise<boolean> {
     return this.uploadPhotos((photo) => this.isDue(photo));
   }
@@ -54,10 +65,29 @@ export class PhotoUploader {
     if (this.store.listPhotos('waiting').some(isSelected)) await this.uploadPhotos(isSelected);
   }
 
+  /** Makes a refused photo due at once, with the fields of `upload`. Throws a `StorageError`. */
+  requeuePhoto(upload: ReceiptUpload): Promise<void> {
+    this.backoffs.delete(upload.photo_id);
+    return this.store.updatePhoto(upload.photo_id, { upload, status: { state: 'waiting' } });
+  }
+
   private isDue({ upload }: StoredPhoto): boolean {
     const backoff = this.backoffs.get(upload.photo_id);
     // The absolute value keeps a clock that was set back from postponing the retry.
-    return !backoff || Math.abs(this.clock.now().getTime() - backoff.failureTimeMs) >= backoff.delayMs;
+    return (
+      !backoff || Math.abs(this.platform.clock.now().getTime() - backoff.failureTimeMs) >= backoff.delayMs
+    );
+  }
+
+  /** Returns the waiting photos, and those that the server failed on unless they were retaken. Oldest first. */
+  private listSendablePhotos(): StoredPhoto[] {
+    return this.store.photos.getValue().filter(({ upload, status }, index, photos) => {
+      if (status.state !== 'refused') return status.state === 'waiting';
+      const isRetaken = photos
+        .slice(index + 1)
+        .some((later) => later.upload.receipt_id === upload.receipt_id);
+      return status.isRetried && !isRetaken;
+    });
   }
 
   private uploadPhotos(isSelected: (photo: StoredPhoto) => boolean): Promise<boolean> {
@@ -65,9 +95,9 @@ export class PhotoUploader {
       // A retake must not overtake the earlier photo of its receipt, which would then replace it.
       const blockedReceiptIds = new Set<string>();
       let hasProgress = false;
-      for (const photo of this.store.listPhotos('waiting')) {
+      for (const photo of this.listSendablePhotos()) {
         const isEligible = isSelected(photo) && !blockedReceiptIds.has(photo.upload.receipt_id);
-        if (isEligible && (await this.attemptUpload(photo.upload))) hasProgress = true;
+        if (isEligible && (await this.attemptUpload(photo))) hasProgress = true;
         else blockedReceiptIds.add(photo.upload.receipt_id);
       }
       return hasProgress;
@@ -75,33 +105,44 @@ export class PhotoUploader {
   }
 
   /** Returns false when the photo has to be retried. */
-  private async attemptUpload(upload: ReceiptUpload): Promise<boolean> {
+  private async attemptUpload(photo: StoredPhoto): Promise<boolean> {
+    const photoId = photo.upload.photo_id;
     try {
-      await this.store.updatePhoto(upload.photo_id, { status: await this.sendPhoto(upload) });
-      this.backoffs.delete(upload.photo_id);
+      await this.store.updatePhoto(photoId, { status: await this.sendPhoto(photo.upload) });
+      this.backoffs.delete(photoId);
       return true;
-    } catch {
-      const backoff = this.backoffs.get(upload.photo_id);
+    } catch (error) {
+      const backoff = this.backoffs.get(photoId);
       const delayMs = backoff ? Math.min(backoff.delayMs * 2, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
-      this.backoffs.set(upload.photo_id, { delayMs, failureTimeMs: this.clock.now().getTime() });
+      this.backoffs.set(photoId, { delayMs, failureTimeMs: this.platform.clock.now().getTime() });
+      if (isPersistentFailure(error)) await this.countServerFailure(photo).catch(() => undefined);
       return false;
     }
   }
 
+  /** The count is stored, because each run of the background task may be a new process. */
+  private countServerFailure({ upload, serverFailureCount = 0 }: StoredPhoto): Promise<void> {
+    return this.store.updatePhoto(upload.photo_id, {
+      serverFailureCount: serverFailureCount + 1,
+      ...(serverFailureCount + 1 >= MAX_SERVER_FAILURES && { status: SERVER_FAILURE_STATUS }),
+    });
+  }
+
   /** Returns the photo's new status, or throws when a retry may succeed. */
   private async sendPhoto(upload: ReceiptUpload): Promise<PhotoStatus> {
-    const file = await this.store.readFile(upload.photo_id);
+    const photoId = upload.photo_id;
+    const file = await this.store.readFile(photoId);
     if (!file) return { state: 'refused', reason: 'The photo is no longer on this device. Take it again.' };
     try {
-      const response = await this.api.request<ReceiptUploadResponse>('/receipts/upload', {
-        body: buildFormData(upload, file),
-        timeoutMs: UPLOAD_TIMEOUT_MS,
+      await this.sender.sendPhoto(upload, file, (fraction) => {
+        if (!this.store.hasPhoto(photoId)) throw new Error(`Photo ${photoId} was deleted during its upload`);
+        this.progress.setValue({ photoId, fraction });
       });
-      if (!response.image_url) throw new Error(`The reply to photo ${upload.photo_id} has no image_url`);
       return { state: 'uploaded', uploadedAt: this.deviceClock.getTimestamp() };
     } catch (error) {
-      if (!(error instanceof ApiError) || RETRYABLE_STATUSES.includes(error.status)) throw error;
-      return { state: 'refused', reason: error.message };
+      if (error instanceof ApiError && isPersistentFailure(error))
+        return { state: 'refused', reason: error.message };
+      throw error;
     }
   }
 }

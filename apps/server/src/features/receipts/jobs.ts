@@ -6,6 +6,7 @@ import type { Job } from '../../infrastructure/jobs/job';
 import type { ReceiptReader } from '../../infrastructure/services/receipt-reader';
 import type { Services } from '../../infrastructure/services/services';
 import { matchToCatalog } from './match-to-catalog';
+import { deleteAbandonedUploads } from './partial-uploads';
 import { getPhotoPath, type PhotoKey } from './photo-files';
 import { READ_RECEIPT_JOB_NAME, READING_TIMEOUT_MS, requeueStalledReadings } from './reading-queue';
 import { EMPTY_READING, MAX_READING_ATTEMPTS, recordReading, startReadingAttempt } from './reading-state';
@@ -57,4 +58,10 @@ const requeueStalledReadingsJob: Job = {
   run: requeueStalledReadings,
 };
 
-export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob];
+const deleteAbandonedUploadsJob: Job = {
+  name: 'delete_abandoned_uploads',
+  schedule: '50 3 * * *',
+  run: ({ config }) => deleteAbandonedUploads(config),
+};
+
+export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob, deleteAbandonedUploadsJob];

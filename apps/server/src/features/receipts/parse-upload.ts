@@ -1,23 +1,37 @@
 import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
-import type { ReceiptUpload } from '@fti/domain/wire/receipts';
+import type { PhotoChunkQuery, ReceiptUpload } from '@fti/domain/wire/receipts';
 import type { FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { HttpError } from '../../infrastructure/http/http-error';
 
+export const MAX_PHOTO_BYTES = PHOTO_LIMITS.megabytes * 1024 * 1024;
+
 const MULTIPART_LIMITS = {
   files: 1,
-  fileSize: PHOTO_LIMITS.megabytes * 1024 * 1024,
+  fileSize: MAX_PHOTO_BYTES,
   fields: 10,
   fieldSize: 100,
 };
 
-const uploadSchema = Joi.object<ReceiptUpload>({
+const UPLOAD_FIELDS = {
   receipt_id: idField,
   photo_id: idField.optional().default(Joi.ref('receipt_id')),
   location_id: idField,
   property_id: idField.optional(),
-}).prefs(VALIDATION_OPTIONS);
+};
+
+const uploadSchema = Joi.object<ReceiptUpload>(UPLOAD_FIELDS).prefs(VALIDATION_OPTIONS);
+
+export const chunkQuerySchema = Joi.object<PhotoChunkQuery>({
+  ...UPLOAD_FIELDS,
+  size: Joi.number().integer().min(1),
+  offset: Joi.number().integer().min(0),
+});
+
+export function createTooLargeError(): HttpError {
+  return new HttpError(413, 'photo_too_large', `A photo can be at most ${PHOTO_LIMITS.megabytes} MB`);
+}
 
 async function readParts(request: FastifyRequest): Promise<{ fields: object; file: Buffer | undefined }> {
   const fields = new Map<string, unknown>();
@@ -28,9 +42,7 @@ async function readParts(request: FastifyRequest): Promise<{ fields: object; fil
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new HttpError(413, 'photo_too_large', `A photo can be at most ${PHOTO_LIMITS.megabytes} MB`);
-    }
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw createTooLargeError();
     throw new HttpError(
       400,
       'invalid_request',

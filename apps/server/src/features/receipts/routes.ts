@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import fastifyMultipart from '@fastify/multipart';
+import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
 import { hasPhoto } from '@fti/domain/receipts/receipt';
-import type { ReceiptUploadResponse } from '@fti/domain/wire/receipts';
+import type { PhotoChunkQuery, ReceiptUploadResponse } from '@fti/domain/wire/receipts';
 import Joi from 'joi';
 import type { Caller } from '../../infrastructure/db/transaction';
 import { idField } from '../../infrastructure/http/fields';
@@ -9,9 +10,10 @@ import { HttpError } from '../../infrastructure/http/http-error';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import type { Services } from '../../infrastructure/services/services';
 import { normalizePhoto } from './normalize-photo';
-import { parseUpload } from './parse-upload';
+import { chunkQuerySchema, parseUpload } from './parse-upload';
 import { getPhotoPath, type PhotoKey } from './photo-files';
 import { findReceipt, readReceiptDetail } from './queries';
+import { receiveChunk } from './receive-chunk';
 import { storeUpload } from './store-upload';
 
 type PhotoParams = Omit<PhotoKey, 'org_id'>;
@@ -40,6 +42,16 @@ export const registerReceiptRoutes: RouteGroup = async (app, services) => {
       const receipt = await storeUpload(services, request.user, upload, await normalizePhoto(file));
       return { receipt_id: receipt.id, image_url: receipt.image_url };
     });
+  });
+
+  await app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    scope.post<{ Querystring: PhotoChunkQuery; Body: Buffer | undefined }>(
+      '/receipts/upload/chunks',
+      { bodyLimit: PHOTO_LIMITS.chunkBytes, schema: { querystring: chunkQuerySchema } },
+      ({ user, query, body }) => receiveChunk(services, user, query, body ?? Buffer.alloc(0)),
+    );
   });
 
   app.get<{ Params: Pick<PhotoParams, 'receipt_id'> }>(

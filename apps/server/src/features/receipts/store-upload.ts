@@ -51,22 +51,31 @@ function buildReceipt(
   };
 }
 
+/** Returns the receipt that `upload` repeats or retakes, if any. Throws a 4xx `HttpError` if it is not allowed. */
+export async function authorizeUpload(
+  transaction: Transaction,
+  upload: ReceiptUpload,
+): Promise<Receipt | undefined> {
+  const previous = await findReceipt(transaction, upload.receipt_id);
+  const [location] = await transaction.query<Location>('select * from locations where id = $1', [
+    previous?.location_id ?? upload.location_id,
+  ]);
+  if (!location || !canAccessLocation(transaction.actor, location)) throw createUnassignedError();
+  if (previous?.status === 'accepted' && !hasPhoto(previous, upload.photo_id)) {
+    throw new HttpError(409, 'conflict', 'That receipt was already accepted, so its photo stays');
+  }
+  return previous;
+}
+
 /** Creates or retakes the receipt and queues its reading. A repeat of a known `photo_id` changes nothing. */
 export async function recordUpload(
   transaction: WriteTransaction,
   upload: ReceiptUpload,
   photo: Buffer,
 ): Promise<Receipt> {
-  const previous = await findReceipt(transaction, upload.receipt_id);
-  const receipt = buildReceipt(transaction, upload, photo, previous);
-  const [location] = await transaction.query<Location>('select * from locations where id = $1', [
-    receipt.location_id,
-  ]);
-  if (!location || !canAccessLocation(transaction.actor, location)) throw createUnassignedError();
+  const previous = await authorizeUpload(transaction, upload);
   if (previous && hasPhoto(previous, upload.photo_id)) return previous;
-  if (previous?.status === 'accepted') {
-    throw new HttpError(409, 'conflict', 'That receipt was already accepted, so its photo stays');
-  }
+  const receipt = buildReceipt(transaction, upload, photo, previous);
   await updateRows(transaction, (rows) => {
     rows.putRow('receipts', receipt);
     for (const line of previous ? listReceiptLines(rows, previous) : []) {

@@ -8,7 +8,7 @@ const MINIMUM_APP_VERSION = '1.0.0';
 const VERSION_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 /** These take a device's unsent work, so they serve every version. */
-const OUTBOX_ROUTES = ['/sync/push', '/receipts/upload'];
+const OUTBOX_ROUTES = ['/sync/push', '/receipts/upload', '/receipts/upload/chunks'];
 
 /** An `onRequest` hook. A request without a version, such as a script's, is always served. */
 export async function requireSupportedAppVersion({ headers, routeOptions }: FastifyRequest): Promise<void> {

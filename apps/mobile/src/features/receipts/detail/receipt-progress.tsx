@@ -6,7 +6,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useIsOffline } from '@/data/hooks/use-client';
+import { useClient, useIsOffline } from '@/data/hooks/use-client';
+import { useObservable } from '@/data/hooks/use-observable';
 import { useFastPolling } from '@/shared/use-fast-polling';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -14,6 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigation';
 import { RowGroup } from '@/ui/panel';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { ReceiptLayout } from '../receipt-layout';
@@ -43,6 +45,19 @@ function StepIndicator({ offset }: { offset: number }): ReactNode {
     <Icon glyph={CircleDot} color="accent" />
   ) : (
     <ActivityIndicator aria-hidden color={colors.accent} />
+  );
+}
+
+function UploadProgress({ photoId }: { photoId: string }): ReactNode {
+  const progress = useObservable(useClient().photoUploader.progress);
+  if (progress?.photoId !== photoId || progress.fraction === 0) return null;
+  return (
+    <Column gap="sm">
+      <ProgressBar label="Photo upload" fraction={progress.fraction} />
+      <Text variant="detail" color="muted" align="center">
+        {Math.floor(progress.fraction * 100)}% uploaded
+      </Text>
+    </Column>
   );
 }
 
@@ -80,6 +95,7 @@ export function ReceiptProgress({ receipt, stage }: ReceiptProgressProps): React
           ))}
         </RowGroup>
       </Column>
+      {stage === 'waiting' && <UploadProgress photoId={receipt.photo_id} />}
       {/* These are not in the footer: Accept appears there by itself, and would catch a tap meant for them. */}
       <Column gap="sm">
         {exitButtons}

@@ -11,14 +11,11 @@ import { DiscardPhotoButton } from './discard-photo-button';
 
 /** A photo whose van was reassigned can be sent to the member's current location instead. */
 export function RefusedPhoto({ upload, reason }: { upload: ReceiptUpload; reason: string }): ReactNode {
-  const { photoStore, scheduler } = useClient();
+  const { photoUploader, scheduler } = useClient();
   const snapshot = useSnapshot();
   const location = snapshot.getRow('locations', upload.location_id) ?? getCurrentLocation(snapshot);
   const resendPhoto = useAction(async (location_id: string) => {
-    await photoStore.updatePhoto(upload.photo_id, {
-      upload: { ...upload, location_id },
-      status: { state: 'waiting' },
-    });
+    await photoUploader.requeuePhoto({ ...upload, location_id });
     scheduler.requestSync();
   });
   const footer = (
