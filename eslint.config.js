@@ -11,6 +11,12 @@ const OCR = './packages/receipt-ocr/src';
 const SERVER = './apps/server/src';
 const MOBILE = './apps/mobile/src';
 const TEST_FILES = ['test/**', '**/*.test.ts'];
+/** Selects a read of a clock, an observable, a draft or a form's state. */
+const MUTABLE_READ = `:matches(${[
+  'CallExpression[callee.property.name=/^(now|getTimestamp|getValue)$/][arguments.length=0]',
+  'CallExpression[callee.property.name=/^(getDraft|getFieldValue)$/]',
+  'MemberExpression[object.name="form"][property.name="state"]',
+].join(', ')})`;
 
 /**
  * The subdirectories that their siblings may import, lowest first. A listed one may import only those before it,
@@ -117,6 +123,13 @@ export default defineConfig(
           property,
           message: 'Use useSubmitCommand.',
         })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `FunctionDeclaration[id.name=/^(use)?[A-Z]/] ${MUTABLE_READ}:not(:function :function *)`,
+          message: 'The React Compiler caches what a render reads. Use useNow, useObservable or useSelector.',
+        },
       ],
     },
   },

@@ -68,6 +68,11 @@ export class DeviceClock {
     this.setState(state ?? (lastPull ? createClockState(lastPull) : this.state));
   }
 
+  /** Returns the estimated time without recording a timestamp. It is never before the last one. */
+  getTimeMs(): number {
+    return Math.max(this.platform.clock.now().getTime() + this.state.offsetMs, this.state.lastTimestampMs);
+  }
+
   /** Returns a time later than both the previous result and the last pull. */
   getTimestamp(): Timestamp {
     const { state } = this;

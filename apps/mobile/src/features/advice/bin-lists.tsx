@@ -3,7 +3,8 @@ import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/m
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
-import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { getBinView, type BinView } from '@/data/queries/bins';
 import { BinRow } from '@/shared/stock/bin-row';
 import { EmptyState } from '@/ui/empty-state';
@@ -20,7 +21,7 @@ const BIN_LIST_PROPS = {
 export function IdleStock({ locationId }: { locationId: string }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
-  const now = useClient().platform.clock.now().toISOString();
+  const now = useNow();
   const views = filterIdleBins(snapshot.findRows('bins', { location_id: locationId }), now)
     .flatMap(({ id }) => getBinView(snapshot, id) ?? [])
     .map((view) => ({ ...view, value: calculateValue(view.bin.quantity, view.product.unit_cost) }))

@@ -1,7 +1,7 @@
 import type { Location } from '@fti/domain/rows/locations';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useClient, useSnapshot, useSnapshotSelector } from '@/data/hooks/use-client';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { buildCountDraftKey, hasUnfinishedCount } from '@/data/queries/counts';
 import { getCurrentLocation, listLocations } from '@/data/queries/locations';
@@ -52,9 +52,10 @@ export function CountScreen(): ReactNode {
   const [defaultLocationId] = useState(() => getDefaultLocationId(replica));
   const locationId =
     rejected?.location_id || params.location || defaultLocationId || getCurrentLocation(snapshot)?.id;
+  const isCounting = useSnapshotSelector(() => hasUnfinishedCount(replica, locationId ?? ''));
   if (!locationId) return <NoLocationsScreen title="Cycle Count" />;
   const location = snapshot.getRow('locations', locationId);
-  if (!location && hasUnfinishedCount(replica, locationId)) {
+  if (!location && isCounting) {
     return (
       <Screen title="Cycle Count">
         <UnassignedCountNotices />

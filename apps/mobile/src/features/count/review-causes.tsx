@@ -1,7 +1,8 @@
 import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { useMemo, type ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { Button, type ButtonProps } from '@/ui/button';
 import { LikelyCauses } from './likely-causes';
 import type { CountForm } from './use-count-form';
@@ -16,16 +17,16 @@ export interface ReviewCausesProps {
 /** The likely causes of an unconfirmed count's variances, each with its remedy. */
 export function ReviewCauses({ form, lines, onRevise }: ReviewCausesProps): ReactNode {
   const snapshot = useSnapshot();
-  const { clock } = useClient().platform;
+  const now = useNow();
   const countedAt = form.submittedCount?.submitted_at;
   const explanations = useMemo(
     () =>
       explainVariances(snapshot, {
         lines,
-        countedAt: countedAt ?? clock.now().toISOString(),
+        countedAt: countedAt ?? now,
         viewerRole: snapshot.actor.role,
       }),
-    [snapshot, lines, countedAt, clock],
+    [snapshot, lines, countedAt, now],
   );
 
   function resetToExpected(binIds: string[]): void {

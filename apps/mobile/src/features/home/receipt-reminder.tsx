@@ -4,14 +4,13 @@ import { isReminderDue } from '@fti/domain/receipts/reminder';
 import { getReceiptDeadline } from '@fti/domain/score/window';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
 export function ReceiptReminder(): ReactNode {
-  // A receipt becomes due by time alone. Every sync attempt, failed ones too, renders this again.
-  useSyncStatus();
-  const now = useClient().platform.clock.now().toISOString();
+  const now = useNow();
   const receipts = useSnapshot()
     .listRows('receipts')
     .filter((receipt) => isReminderDue(receipt, now))

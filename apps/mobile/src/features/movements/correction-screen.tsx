@@ -14,7 +14,8 @@ import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
@@ -37,8 +38,8 @@ import { useCorrectionForm, type CorrectionTarget } from './use-correction-form'
 type CorrectionParams = Partial<Record<'issue' | 'replaces', string>>;
 
 function ReductionCost({ issue }: { issue: Issue }): ReactNode {
-  const { clock } = useClient().replica;
-  if (!isLateReduction(issue, clock.getTimestamp())) {
+  const now = useNow();
+  if (!isLateReduction(issue, now)) {
     return (
       <Text variant="detail" color="muted">
         {`Lowering a quantity costs no score points until ${formatDateTime(getFreeReductionDeadline(issue))}.`}

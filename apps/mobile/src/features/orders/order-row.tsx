@@ -8,7 +8,8 @@ import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order, OrderStatus } from '@fti/domain/rows/orders';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
 import type { ReactNode } from 'react';
-import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -29,7 +30,7 @@ const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
 );
 
 export function OrderBadges({ order }: { order: Order }): ReactNode {
-  const now = useClient().platform.clock.now().toISOString();
+  const now = useNow();
   const isPending = useSnapshot().isPending('orders', order.id);
   return (
     <>

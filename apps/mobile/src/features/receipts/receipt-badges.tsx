@@ -3,7 +3,8 @@ import type { Receipt, ReceiptStatus } from '@fti/domain/rows/receipts';
 import { getReceiptDeadline } from '@fti/domain/score/window';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 
 const URGENT_HOURS = 12;
@@ -20,10 +21,10 @@ const getStatusBadge = createLookup<ReceiptStatus, BadgeProps>(
 );
 
 function DeadlineBadge({ receipt }: { receipt: Receipt }): ReactNode {
-  const { clock } = useClient().platform;
+  const now = useNow();
   const deadline = getReceiptDeadline(receipt.uploaded_at);
   if (receipt.accepted_at) return receipt.accepted_at > deadline && <Badge label="Late" tone="warning" />;
-  const { hours } = DateTime.fromISO(deadline).diff(DateTime.fromJSDate(clock.now()), 'hours');
+  const { hours } = DateTime.fromISO(deadline).diff(DateTime.fromISO(now), 'hours');
   if (hours < 0) return <Badge label="Overdue" tone="danger" />;
   const label = hours < 1 ? 'Under 1 h left' : `${Math.floor(hours)} h left`;
   return <Badge label={label} tone={hours < URGENT_HOURS ? 'warning' : 'neutral'} />;

@@ -1,7 +1,7 @@
 import { buildPeriodPresets, type PeriodPresets } from '@fti/domain/reports/period-presets';
-import { useClient, useOrganization } from '@/data/hooks/use-client';
+import { useOrganization } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 
 export function usePeriodPresets(): PeriodPresets {
-  const { clock } = useClient().replica;
-  return buildPeriodPresets(clock.getTimestamp(), useOrganization().time_zone);
+  return buildPeriodPresets(useNow(), useOrganization().time_zone);
 }

@@ -8,16 +8,17 @@ import type { RowReader } from '@fti/domain/rows/row-store';
 import { useAtomValue } from 'jotai';
 import { DateTime } from 'luxon';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { countPromptAtom, type CountPrompt } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-function describeCount(countedAt: Timestamp, now: Date): string {
+function describeCount(countedAt: Timestamp, now: Timestamp): string {
   const day = DateTime.fromISO(countedAt, { locale: 'en' }).startOf('day');
-  const ageInDays = DateTime.fromJSDate(now).diff(day, 'days').days;
+  const ageInDays = DateTime.fromISO(now).diff(day, 'days').days;
   if (ageInDays < 1) return "today's count";
   return ageInDays < 7 ? `${day.toFormat('cccc')}'s count` : `the count of ${day.toFormat('LLL d')}`;
 }
@@ -49,7 +50,7 @@ function describeOtherShelf(rows: RowReader, { count, binId, qtyDelta }: CountQu
 /** The parts of one form usually moved together, so several questions start as one. */
 function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNode {
   const snapshot = useSnapshot();
-  const now = useClient().platform.clock.now();
+  const now = useNow();
   /** The answers so far, once the user answers for each part. */
   const [answers, setAnswers] = useState<boolean[]>();
   const shownQuestions = answers ? questions.slice(answers.length, answers.length + 1) : questions;

@@ -4,7 +4,8 @@ import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -25,13 +26,13 @@ import { useCountDetail } from './use-count-detail';
 function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () => void }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
-  const { clock } = useClient().platform;
+  const now = useNow();
   const lines = useMemo(() => listDetailLines(snapshot, detail), [snapshot, detail]);
   const { count } = detail;
   const header = (
     <Column padding="lg" gap="md">
       <Row>
-        <Badge {...getCountStatus(count, clock.now())} />
+        <Badge {...getCountStatus(count, now)} />
         <Text variant="detail" color="muted">
           {count.confirmed_at
             ? formatDateTime(count.confirmed_at)

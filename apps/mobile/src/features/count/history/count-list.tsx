@@ -6,7 +6,8 @@ import type { CountSummary } from '@fti/domain/wire/counts';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useClient, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -93,14 +94,14 @@ function renderCountRow(count: CountView): ReactElement {
 export function CountList({ counts }: { counts: CountSummary[] }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
-  const { clock } = useClient().platform;
+  const now = useNow();
   const isDesk = useIsDesk();
   const items = counts.map((count): CountView => ({
     ...count,
     locationName: describeLocation(snapshot, count.location_id),
     memberName: getMemberName(snapshot, count.member_id),
     valueText: formatMoney(count.variance_value, currency),
-    status: getCountStatus(count, clock.now()),
+    status: getCountStatus(count, now),
   }));
   const listProps = { items, getKey: (count: CountView) => count.id, empty: EMPTY_STATE };
   return isDesk ? (

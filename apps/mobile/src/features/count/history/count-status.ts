@@ -1,5 +1,5 @@
 import { COUNT_REVIEW_DURATION } from '@fti/domain/fleet/thresholds';
-import { addDuration } from '@fti/domain/primitives/time';
+import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
 import type { CycleCount } from '@fti/domain/rows/counts';
 import type { Tone } from '@/ui/tokens';
 
@@ -10,11 +10,11 @@ export interface CountStatus {
 
 export function getCountStatus(
   count: Pick<CycleCount, 'started_at' | 'submitted_at' | 'confirmed_at' | 'is_opening_stock'>,
-  now: Date,
+  now: Timestamp,
 ): CountStatus {
   if (count.is_opening_stock) return { label: 'Opening stock', tone: 'accent' };
   if (count.confirmed_at !== null) return { label: 'Confirmed', tone: 'neutral' };
-  return addDuration(count.submitted_at ?? count.started_at, COUNT_REVIEW_DURATION) < now.toISOString()
+  return addDuration(count.submitted_at ?? count.started_at, COUNT_REVIEW_DURATION) < now
     ? { label: 'Abandoned', tone: 'danger' }
     : { label: 'Not confirmed', tone: 'warning' };
 }

@@ -2,7 +2,8 @@ import { calculateValue, sumValues } from '@fti/domain/primitives/money';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
 import { useMemo } from 'react';
-import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
 import { listBinViews } from '@/data/queries/bins';
 import { isAssignedLocation } from '@/data/queries/locations';
@@ -23,14 +24,14 @@ function explainScoreOnDevice(snapshot: Snapshot, locationId: string, now: Times
 
 /** Reads the server's explanation. Without it, an assigned location is explained from the device's rows. */
 export function useScoreExplanation(locationId: string): ExplanationQuery {
-  const { clock } = useClient().replica;
+  const now = useNow();
   const snapshot = useSnapshot();
   const query = useServerQuery<ScoreExplanation>(`/api/locations/${locationId}/score`);
   const isUnavailable = useIsOffline() || query.error !== undefined;
   const usesDevice = isAssignedLocation(snapshot, locationId) && (isUnavailable || !query.data);
   const deviceExplanation = useMemo(
-    () => (usesDevice ? explainScoreOnDevice(snapshot, locationId, clock.getTimestamp()) : undefined),
-    [usesDevice, snapshot, locationId, clock],
+    () => (usesDevice ? explainScoreOnDevice(snapshot, locationId, now) : undefined),
+    [usesDevice, snapshot, locationId, now],
   );
   return { ...query, data: deviceExplanation ?? query.data, isEstimate: usesDevice && isUnavailable };
 }

@@ -6,7 +6,8 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useClient, useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
 import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
@@ -41,7 +42,7 @@ function groupBySupplier(allLines: ReorderLine[]): SupplierOrder[] {
 
 /** Lists the purchase orders that are not sent yet, and those of the last day. */
 function RecentPurchaseOrders(): ReactNode {
-  const dayAgo = addDuration(useClient().replica.clock.getTimestamp(), { days: -1 });
+  const dayAgo = addDuration(useNow(), { days: -1 });
   const purchaseOrders = useSnapshot()
     .listRows('purchase_orders')
     .filter(({ settled_at }) => settled_at === null || settled_at > dayAgo)

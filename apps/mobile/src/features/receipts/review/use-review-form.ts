@@ -4,6 +4,7 @@ import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { useMemo, useState } from 'react';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useDraftForm, type DraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -62,7 +63,8 @@ function buildDraftKey(id: string): string {
  */
 export function useReviewForm(receipt: Receipt): ReviewForm {
   const submitCommand = useSubmitCommand();
-  const { clock, drafts } = useClient().replica;
+  const { drafts } = useClient().replica;
+  const now = useNow();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
   const [rejected] = useState(() => findRejectedAcceptance(snapshot, receipt));
@@ -78,8 +80,8 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
     onSubmit: (_values, draft) => queueAcceptance(draft.clientId, draft.key),
   });
   const questions = useMemo(
-    () => listReviewQuestions(snapshot, receipt, form.values, clock.getTimestamp()),
-    [snapshot, receipt, form.values, clock],
+    () => listReviewQuestions(snapshot, receipt, form.values, now),
+    [snapshot, receipt, form.values, now],
   );
   const blockedReason = validateAnsweredReview(snapshot, form.values, questions);
   const payload = {
