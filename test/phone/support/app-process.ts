@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { jest } from '@jest/globals';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { createElement } from 'react';
 import mobilePackage from '../../../apps/mobile/package.json';
 import { connectNativeModules, disconnectNativeModules } from './native-registry';
@@ -10,6 +10,8 @@ import { connectNativeModules, disconnectNativeModules } from './native-registry
 export const MOBILE_DIRECTORY = join(__dirname, '../../../apps/mobile');
 
 const timers = new Set();
+/** The globals from before the process started. Libraries add their own, such as Jotai's default store. */
+let initialGlobalKeys;
 
 // The test renderer outlives a process, and works only with the React that it was loaded with.
 const react = jest.requireActual('react');
@@ -37,6 +39,7 @@ export function requireFromApp(name) {
 
 /** Evaluates the app's entry point without showing it, as for a background task. Returns the root component. */
 export function startAppProcess() {
+  initialGlobalKeys = new Set(Reflect.ownKeys(globalThis));
   // In this order, because `resetModules` reads the lazy globals and thereby loads `fetch`.
   connectNativeModules();
   jest.resetModules();
@@ -57,8 +60,11 @@ export function launchApp() {
 /** Ends the process as the operating system does: nothing that the app does from here on has any effect. */
 export async function killApp() {
   disconnectNativeModules();
-  cleanup();
+  await cleanupAsync();
   await waitForNextTask();
   for (const timer of timers) clearTimeout(timer);
   timers.clear();
+  for (const key of Reflect.ownKeys(globalThis))
+    if (initialGlobalKeys?.has(key) === false) Reflect.deleteProperty(globalThis, key);
+  initialGlobalKeys = undefined;
 }
