@@ -219,6 +219,7 @@ describe('"Pack of 10" on a second purchase', () => {
     expect((await purchasePack(organization, 10)).reason).toBe(
       'WIRE NUTS 10PK is stocked by the pack. Untick “Pack of 10”.',
     );
+    expect(await organization.findRows('bins')).toMatchObject([{ quantity: 1 }]);
   });
 
   test('starts ticked at another store, for a part that is stocked by the piece', async ({

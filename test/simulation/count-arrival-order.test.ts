@@ -110,6 +110,23 @@ test.for([
   fc.assert(property, PARAMETERS);
 });
 
+test.for(['first', 'second'])(
+  'two bins of 5, counted 1 and 3, merged and lowered by 6, hold 0 when the %s count arrives first',
+  (countName) => {
+    const counts = [
+      { kind: 'count', binIndex: 0, counted: 1, minute: 1 },
+      { kind: 'count', binIndex: 1, counted: 3, minute: 2 },
+    ];
+    const events = [
+      { kind: 'replace', binIndex: 0, replacementIndex: 1, minute: 3 },
+      { kind: 'adjust', binIndex: 1, qtyDelta: -6, minute: 4 },
+      ...(countName === 'first' ? counts : counts.toReversed()),
+    ].map((event) => ({ ...event, clientId: deriveId('device', event.minute) }));
+
+    expect(runEvents({ openingQuantities: [5, 5], unitCost: 2 }, events).state.quantities).toEqual([0, 0]);
+  },
+);
+
 test('any arrival order equals its posted events replayed in time order', () => {
   const property = fc.property(fc.oneof(scarceStockArbitrary, ampleStockArbitrary), ([opening, order]) => {
     const { state, postedEvents } = runEvents(opening, order);
