@@ -53,6 +53,10 @@ describe('the review', () => {
     ['read alike', {}],
     ['with a misread vendor', { vendor_text: 'THE TOME DEPOT #0456' }],
     ['with the vendor and date cut off', { vendor_text: null, purchase_date: null }],
+    ['with a misread day', { purchase_date: '2027-03-07' }],
+    ['with a misread year', { purchase_date: '2021-03-01' }],
+    ['with the day read as the month', { purchase_date: '2027-01-03' }],
+    ['with a date that is still to come', { purchase_date: '2029-08-21' }],
     ['with no total', { total: null }],
     ['with misread wording', { lines: [{ ...ELBOW_LINE, description: '1/2in PFX e1bow' }] }],
     ['with a stray line', { lines: [ELBOW_LINE, { description: 'TAX', qty: 1, unit_cost: 0.41 }] }],
@@ -70,6 +74,7 @@ describe('the review', () => {
 
   test.for([
     ['date', { purchase_date: '2027-03-02' }],
+    ['month', { purchase_date: '2027-02-01' }],
     ['vendor', { vendor_text: 'Ferguson' }],
     ['part at that price', { lines: [{ ...ELBOW_LINE, description: 'HOSE WASHER' }] }],
     ['quantity', { total: 6.77, lines: [{ ...ELBOW_LINE, qty: 5 }] }],

@@ -6,11 +6,12 @@ import type { DuplicateMatch, Receipt, ReceiptFingerprint, ReceiptLine } from '.
 import type { RowOverlay } from '../rows/row-overlay';
 import type { RowReader } from '../rows/row-store';
 import { normalizeWording } from './line-identity';
+import { isMisreadDate, isPlausibleDate } from './misread-date';
 import { getPurchasedQuantity, listReceiptLines, sumLineAmounts } from './receipt';
 
 /** The share of characters in which two readings of one text may differ. */
 const MAX_MISREAD_SHARE = 0.25;
-/** Without two printed dates, receipts that were sent further apart are taken for repeat purchases. */
+/** Without two equal printed dates, receipts that were sent further apart are taken for repeat purchases. */
 const UNDATED_WINDOW_DAYS = 30;
 const LOOKUP_WINDOW_DAYS = 365;
 
@@ -76,9 +77,14 @@ function haveSimilarLines(left: ReceiptFeatures, right: ReceiptFeatures): boolea
   return sharedLines.length * 2 >= fewerLines.length;
 }
 
+function getPlausibleDate({ purchase_date, uploaded_at }: ReceiptFeatures): string | null {
+  return purchase_date !== null && isPlausibleDate(purchase_date, uploaded_at) ? purchase_date : null;
+}
+
 function haveCompatibleDates(left: ReceiptFeatures, right: ReceiptFeatures): boolean {
-  if (left.purchase_date !== null && right.purchase_date !== null)
-    return left.purchase_date === right.purchase_date;
+  if (left.purchase_date !== null && left.purchase_date === right.purchase_date) return true;
+  const [leftDate, rightDate] = [left, right].map(getPlausibleDate);
+  if (leftDate && rightDate && !isMisreadDate(leftDate, rightDate)) return false;
   const earlierTime = getEarlierTimestamp(left.uploaded_at, right.uploaded_at);
   return (
     getLaterTimestamp(left.uploaded_at, right.uploaded_at) <=
