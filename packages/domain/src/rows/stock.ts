@@ -29,6 +29,8 @@ export interface Bin {
   archived_with_product?: boolean | null;
   replaced_by: string | null;
   replaced_at: Timestamp | null;
+  /** Whether `replaced_by` was already in use, with levels of its own. */
+  was_merged?: boolean | null;
 }
 
 export const MOVEMENT_TYPE_LABELS = {

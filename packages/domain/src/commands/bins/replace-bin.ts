@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import { Rejection } from '../../decision/rejection';
+import { getLedgerBin } from '../../ledger/bin-links';
 import { findProductBins, insertBin } from '../../ledger/bins';
 import { postReplacement } from '../../ledger/post-replacement';
 import { addDuration, getLaterTimestamp, type Timestamp } from '../../primitives/time';
@@ -54,5 +55,6 @@ export function replaceBin(
   });
   const replacedAt = getReplacementTime(context.occurredAt, [bin, replacement]);
   postReplacement({ ...context, occurredAt: replacedAt }, bin, replacement.id, reason);
+  if (isExistingBinActive) rows.putRow('bins', { ...getLedgerBin(rows, bin.id), was_merged: true });
   moveOpenOrderLines(context, bin, replacement);
 }

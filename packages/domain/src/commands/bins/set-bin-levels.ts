@@ -1,7 +1,11 @@
+import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireBin, requireCurrentBin, requireValid } from '../../decision/guards';
+import { Rejection } from '../../decision/rejection';
 import { formatCount } from '../../primitives/text';
+import { describeProduct } from '../../rows/descriptions';
 import type { BinLevels } from '../../rows/product-changes';
+import type { Bin } from '../../rows/stock';
 import { convertLevels } from '../../rows/unit-conversion';
 import { recordLevelChange } from './record-product-change';
 import { validateLevels } from './set-bins';
@@ -11,14 +15,26 @@ export interface SetBinLevelsPayload {
   lines: (Partial<BinLevels> & { bin_id: string })[];
 }
 
-/** Changes the levels of existing bins, following any that were moved or merged meanwhile. */
+/** Like `requireCurrentBin`, but rejects after a merge, because the levels were not meant for the bin that was kept. */
+function requireUnmergedBin(context: CommandContext, binId: string): Bin {
+  const bin = requireBin(context, binId);
+  if (bin.replaced_by === null) return bin;
+  if (!bin.was_merged) return requireUnmergedBin(context, bin.replaced_by);
+  const { product_id, code } = requireCurrentBin(context, binId);
+  throw new Rejection(
+    'conflict',
+    `This bin has been merged into ${describeProduct(context.rows, product_id)} on ${code}. Set the levels there.`,
+  );
+}
+
+/** Changes the levels of existing bins, following any that were moved or given another unit meanwhile. */
 export const setBinLevels: CommandDefinition<SetBinLevelsPayload> = {
   access: 'manager',
   needsConnection: false,
 
   decide(command, context) {
     mapLines(command.lines, (line) => {
-      const bin = requireCurrentBin(context, line.bin_id);
+      const bin = requireUnmergedBin(context, line.bin_id);
       const levels = convertLevels(
         context.rows,
         line,
