@@ -1,5 +1,6 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { buildAdjust, buildCount } from '../support/commands';
+import { takeTimestamp } from '../support/counts';
 import { test } from '../support/fixtures';
 import { BINS, buildBinsFile, CATALOG, listStock, runImport, undoImport } from '../support/imports';
 import { waitForScore } from '../support/scores';
@@ -26,6 +27,48 @@ test('a count that was queued before an undo and the corrected file finds no var
   await organization.technician.applyCommand({ ...buildCount(bin, 40, countedAt), occurred_at: countedAt });
   expect(await listStock(organization)).toEqual(['Van 1 A T1: 40']);
   expect((await waitForScore(server, organization)).score).toBe(100);
+});
+
+describe('an undone import that is repeated on another shelf', () => {
+  const MOVED_FILE = buildBinsFile('Van 1,B,T1,Tee,2,40,,');
+
+  /** Returns a count of 40 on shelf A, from before the undo. */
+  async function undoCountedImport(organization, clock) {
+    const importState = await runImport(organization.manager, CORRECTED_FILE, BINS);
+    const [bin] = await organization.findRows('bins');
+    takeTimestamp(clock);
+    const occurred_at = takeTimestamp(clock);
+    await undoImport(organization.manager, importState);
+    return { ...buildCount(bin, 40, occurred_at), occurred_at };
+  }
+
+  test('is not doubled by a queued count of the first shelf', async ({ clock, organization }) => {
+    const count = await undoCountedImport(organization, clock);
+    await runImport(organization.manager, MOVED_FILE, BINS);
+    await organization.technician.applyCommand(count);
+    expect(await listStock(organization)).toEqual(['Van 1 B T1: 40']);
+    expect(await organization.findRows('count_lines')).toMatchObject([{ variance: 0 }]);
+  });
+
+  test('keeps that count on the first shelf when the file lists both', async ({ clock, organization }) => {
+    const count = await undoCountedImport(organization, clock);
+    await runImport(
+      organization.manager,
+      buildBinsFile('Van 1,B,T1,Tee,2,5,,', 'Van 1,A,T1,Tee,2,40,,'),
+      BINS,
+    );
+    await organization.technician.applyCommand(count);
+    expect(await listStock(organization)).toEqual(['Van 1 A T1: 40', 'Van 1 B T1: 5']);
+  });
+
+  test('can be undone and repeated on the first shelf', async ({ clock, organization }) => {
+    const count = await undoCountedImport(organization, clock);
+    await undoImport(organization.manager, await runImport(organization.manager, MOVED_FILE, BINS));
+    expect(await listStock(organization)).toEqual([]);
+    await runImport(organization.manager, CORRECTED_FILE, BINS);
+    await organization.technician.applyCommand(count);
+    expect(await listStock(organization)).toEqual(['Van 1 A T1: 40']);
+  });
 });
 
 test('the stock of a corrected file is received at its corrected cost', async ({ clock, organization }) => {

@@ -26,10 +26,19 @@ function decideCommands(
 }
 
 function buildBinCommands(locationId: string, steps: readonly BinStep[]): CommandBody[] {
-  const moves = steps.flatMap(({ moved_bin, settings }): CommandBody[] =>
-    moved_bin ? [{ kind: 'move_bin', bin_id: moved_bin.id, code: settings.code }] : [],
-  );
-  return [...moves, { kind: 'set_bins', location_id: locationId, lines: steps.map((step) => step.settings) }];
+  const listMoves = (field: 'moved_bin' | 'undone_bin'): CommandBody[] =>
+    steps.flatMap(({ [field]: bin, settings }) =>
+      bin ? { kind: 'move_bin', bin_id: bin.id, code: settings.code } : [],
+    );
+  const lines = steps.map(({ settings, undone_bin }) => ({
+    ...settings,
+    code: (undone_bin ?? settings).code,
+  }));
+  return [
+    ...listMoves('moved_bin'),
+    { kind: 'set_bins', location_id: locationId, lines },
+    ...listMoves('undone_bin'),
+  ];
 }
 
 function readBinSubject(rows: RowReader, { location_id, settings }: BinStep, code: string): JournalSubject {

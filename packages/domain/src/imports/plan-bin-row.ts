@@ -100,6 +100,7 @@ export function planBinRow(
       location_id: location.id,
       settings: { product_id: product.id, code: shelf.code, ...changes },
       moved_bin: movedBin && { id: movedBin.id, code: movedBin.code },
+      undone_bin: shelf.undoneBin && { id: shelf.undoneBin.id, code: shelf.undoneBin.code },
       other_shelf_codes: otherCodes,
     },
   };

@@ -76,6 +76,8 @@ export interface BinStep {
   settings: BinSettings & { code: string };
   /** The bin that moves to the shelf in `settings`. */
   moved_bin?: Pick<Bin, 'id' | 'code'>;
+  /** The bin that gets `settings` and then moves to their shelf, so that a queued count of it meets that stock. */
+  undone_bin?: Pick<Bin, 'id' | 'code'>;
   /** The part's other shelves in the location that the plan knows of. Version 1.0.0 planned without them. */
   other_shelf_codes?: string[];
 }

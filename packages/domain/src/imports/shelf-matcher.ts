@@ -13,6 +13,8 @@ export interface ShelfMatch {
   otherBins: ExistingBin[];
   /** One of `otherBins` that no record names, so it may have moved to `code`. */
   movableBin?: ExistingBin;
+  /** A bin that an undo emptied and no record names. The record's stock is a correction of its stock, on `code`. */
+  undoneBin?: ExistingBin;
 }
 
 /** What one location holds of one part, and the file's records for them. */
@@ -79,6 +81,11 @@ function assignMovableBins(
   }
 }
 
+/** Whether `bin` is as an undo leaves one that its import had created with stock. */
+function isUndoneBin({ archived, stock_history, min_level, max_level }: ExistingBin): boolean {
+  return archived && stock_history === 'opening' && min_level === 0 && max_level === null;
+}
+
 /** Gives each record its shelf. Of several records for one shelf, the first is used. */
 export function matchShelves(holding: Holding): [ImportRecord, ShelfMatch | SkipDecision][] {
   const { records, bins } = holding;
@@ -114,5 +121,9 @@ export function matchShelves(holding: Holding): [ImportRecord, ShelfMatch | Skip
     matches,
     activeBins.filter((bin) => !firstRows.has(bin.code)),
   );
+  const undoneBins = bins.filter((bin) => isUndoneBin(bin) && !firstRows.has(bin.code));
+  for (const [record, match] of matches) {
+    if (record.quantity && !match.bin && !match.movableBin) match.undoneBin = undoneBins.shift();
+  }
   return [...matches, ...skippedRecords];
 }

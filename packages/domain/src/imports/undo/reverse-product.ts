@@ -1,3 +1,4 @@
+import { archiveProduct } from '../../commands/catalog/archive-product';
 import { editProduct, updateProduct, type ProductFields } from '../../commands/catalog/update-product';
 import { setProductSuppliers } from '../../commands/suppliers/set-product-suppliers';
 import type { CommandContext } from '../../decision/context';
@@ -25,9 +26,8 @@ function archiveCreatedProduct(product: Product, after: JournalValues<'products'
   if (product.archived) return leaveRow();
   if (!hasValues(product, after) || product.extra_barcodes.length > 0)
     return leaveRow('The part was edited since, so it stays in the catalog');
-  // It has no active bin, so there are no bins or order lines to archive with it.
-  return reverseWith(`${product.sku} · Part archived`, ({ rows }) =>
-    rows.putRow('products', { ...product, archived: true }),
+  return reverseWith(`${product.sku} · Part archived`, (context) =>
+    archiveProduct.decide({ product_id: product.id, archived: true }, context),
   );
 }
 

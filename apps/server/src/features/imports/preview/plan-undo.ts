@@ -12,12 +12,15 @@ async function* readJournalBackwards(
   transaction: Transaction,
   importId: string,
 ): AsyncIterable<JournalEntry[]> {
-  for (let offset = 0; ; offset += JOURNAL_ROWS_PER_PAGE) {
-    const journalRows = await transaction.query<{ entries: JournalEntry[] }>(
-      'select entries from import_journals where import_id = $1 order by start_index desc limit $2 offset $3',
-      [importId, JOURNAL_ROWS_PER_PAGE, offset],
+  let endIndex: number | undefined;
+  for (;;) {
+    const journalRows: { start_index: number; entries: JournalEntry[] }[] = await transaction.query(
+      `select start_index, entries from import_journals
+       where import_id = $1 and ($2::integer is null or start_index < $2) order by start_index desc limit $3`,
+      [importId, endIndex, JOURNAL_ROWS_PER_PAGE],
     );
-    if (journalRows.length === 0) return;
+    endIndex = journalRows.at(-1)?.start_index;
+    if (endIndex === undefined) return;
     yield journalRows.flatMap(({ entries }) => entries.reverse());
   }
 }
