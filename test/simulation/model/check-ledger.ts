@@ -102,7 +102,6 @@ function checkOrderLines(rows) {
   const purchases = rows
     .listRows('receipt_lines')
     .flatMap((line) => line.order_links)
-    .filter((link) => link.posted_by === 'receipt')
     .map((link) => ({ ...link, qty_delta: link.qty }));
   for (const { id, location_id, product_id, qty_received } of rows.listRows('order_lines')) {
     const total = sumInCurrentUnit(

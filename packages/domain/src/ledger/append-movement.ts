@@ -53,7 +53,8 @@ function applyToBin(rows: RowOverlay, bin: Bin, qtyDelta: number, occurredAt: Ti
   if (quantity > 0) unarchiveParents(rows, bin);
 }
 
-function insertMovement(
+/** Changes no balance, so another module may call it only for entries that cancel in one bin at one time. */
+export function insertMovement(
   context: CommandContext,
   bin: Bin,
   { key, unit_cost: unitCost, ...input }: LedgerEntry,

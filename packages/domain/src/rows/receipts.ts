@@ -73,6 +73,7 @@ export interface OrderLink {
   /** The product in whose unit `qty` is given. */
   product_id: string;
   qty: number;
+  /** Which record added them first. The receipt line's movements hold them either way. */
   posted_by: 'receipt' | 'delivery';
 }
 

@@ -74,7 +74,7 @@ export function backdateReceipt(context: CommandContext, receipt: Receipt): void
 export function backdateOrderLine(context: CommandContext, orderLine: OrderLine, maxLot: Lot): void {
   const { rows, occurredAt } = context;
   const invoicedLots = findLinkedLines(rows, orderLine)
-    .filter((line) => !line.issued)
+    .filter((line) => !line.issued || line.order_links.some((link) => link.posted_by === 'delivery'))
     .flatMap((line) => listLineLots(rows, line, 'receipt_scan'));
   const laterLots = [...listDeliveryLots(rows, orderLine.id), ...invoicedLots]
     .filter(({ movement }) => movement.occurred_at > occurredAt)

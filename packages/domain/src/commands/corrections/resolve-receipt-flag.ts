@@ -20,6 +20,7 @@ import type { Receipt } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import { compareLotTimes, listDeliveryLots, listLineLots, type MovementLot } from './movement-lots';
 import { postOppositeMovement } from './opposite-movement';
+import { replaceDeliveries } from './replace-deliveries';
 import { reverseIssuedLots, reversePurchase } from './reverse-purchase';
 
 export interface ResolveReceiptFlagPayload {
@@ -65,11 +66,11 @@ function reverseDuplicateReceipt(context: CommandContext, receipt: Receipt, othe
   const [firstCopy, secondCopy] = listPostedCopies(rows, receipt, otherId);
   if (!firstCopy || !secondCopy) return;
   mapLines(listReceiptLines(rows, selectDuplicate(firstCopy, secondCopy)), (line) => {
+    // One issue can hold the goods of several purchases, and a command can cancel a movement only once.
+    reverseIssuedLots(context, listLineLots(rows, line, 'issue'), DUPLICATE_DETAILS);
     for (const { movement, qty } of listLineLots(rows, line, 'receipt_scan')) {
       reversePurchase(context, movement, qty, DUPLICATE_DETAILS);
     }
-    // Goods that a delivery had added were issued without a purchase.
-    reverseIssuedLots(context, listLineLots(rows, line, 'issue'), DUPLICATE_DETAILS);
   });
 }
 
@@ -104,6 +105,10 @@ function reverseOrderOverlap(context: CommandContext, receipt: Receipt, orderId:
   mapLines(Array.from(reversalsById.values()), ({ movement, qty }) =>
     postOppositeMovement(context, movement, qty, DUPLICATE_DETAILS),
   );
+  for (const line of listReceiptLines(rows, receipt)) {
+    const earlierLinks = purchasedLots.find((lot) => lot.line.id === line.id)?.line.order_links ?? [];
+    replaceDeliveries(context, line, line.order_links.slice(earlierLinks.length));
+  }
 }
 
 export const resolveReceiptFlag: CommandDefinition<ResolveReceiptFlagPayload> = {

@@ -13,6 +13,7 @@ import type { Movement, MovementType } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
+import { INVOICED_REASON } from './replace-deliveries';
 import { reversePurchase } from './reverse-purchase';
 
 export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
@@ -51,7 +52,12 @@ export function validateReversible(rows: RowReader, movement: Movement): string 
   const typeMessage = IRREVERSIBLE_TYPE_MESSAGES[movement.count_line_id ? 'count_adjust' : movement.type];
   if (typeMessage) return typeMessage;
   if (movement.reverses_movement_id !== null) return 'A reversal cannot be reversed';
-  if (getUnreversedQuantity(rows, movement) === 0) return 'All of this has been reversed';
+  if (getUnreversedQuantity(rows, movement) === 0) {
+    const opposites = rows.findRows('movements', { reverses_movement_id: movement.id });
+    return opposites.some(({ reason }) => reason === INVOICED_REASON)
+      ? 'Its invoice has replaced this delivery. Reverse that store receipt.'
+      : 'All of this has been reversed';
+  }
   return isBinReplacement(rows, movement) ? 'Both sides of this transfer are now the same bin' : undefined;
 }
 

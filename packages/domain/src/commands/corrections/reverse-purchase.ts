@@ -55,8 +55,7 @@ export function reverseIssuedLots(
 /** Reopens the order lines that `line` settled, as far as it no longer has the goods. Returns the remaining links. */
 function releaseOrderLinks(context: CommandContext, line: ReceiptLine, reason: string): OrderLink[] {
   const { product_id, qty } = getUnlinkedLot(context.rows, line);
-  const postedLinks = line.order_links.filter((link) => link.posted_by === 'receipt');
-  const pairs = pairLots(context.rows, postedLinks, [{ product_id, qty: -qty }]);
+  const pairs = pairLots(context.rows, line.order_links, [{ product_id, qty: -qty }]);
   for (const pair of pairs) reduceReceivedQuantity(context, pair.left.order_line_id, { ...pair, reason });
   return line.order_links
     .map((link) => ({ ...link, ...getUnpairedLot(context.rows, link, pairs) }))

@@ -19,6 +19,7 @@ import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
 import { backdateReceipt } from '../corrections/backdate-arrivals';
+import { replaceDeliveries } from '../corrections/replace-deliveries';
 import { checkDuplicates, requireOriginal, type DuplicateAnswer } from './duplicate-check';
 import { issuePurchases, type StockedLine } from './issue-purchases';
 import { resolveLineProducts } from './line-product';
@@ -140,6 +141,7 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
   );
   const chargedPropertyId = issuedLines.length > 0 ? property_id : null;
   if (chargedPropertyId !== null) issuePurchases(context, { property_id, job_number }, issuedLines);
+  for (const line of listReceiptLines(rows, receipt)) replaceDeliveries(context, line, line.order_links);
   return {
     ...receipt,
     property_id: chargedPropertyId,

@@ -1,13 +1,16 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireDistinctLines, requireLines, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { getPurchasedQuantity, listReceiptLines } from '../../receipts/receipt';
+import { sumLots } from '../../receipts/pair-lots';
+import { convertToStockUnits, getPurchasedQuantity, listReceiptLines } from '../../receipts/receipt';
 import { requireReceipt } from '../../receipts/receipt-guard';
 import { describeProperty } from '../../rows/descriptions';
 import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import { listLineLots } from '../corrections/movement-lots';
-import { issuePurchases, locateDeliveredLot, type BinLot, type StockedLine } from './issue-purchases';
+import { isIssuedLine, type AcceptReceiptPayload } from './accept-receipt';
+import { issuePurchases, type BinLot, type StockedLine } from './issue-purchases';
+import type { ReviewedLine } from './reviewed-line';
 
 export interface IssueReceiptPayload {
   receipt_id: string;
@@ -24,25 +27,39 @@ export function listIssuableLines(rows: RowReader, receipt: Receipt): ReceiptLin
     : [];
 }
 
+/** Returns the lines of `receipt` that `review` would have charged to its job, in stock units. */
+export function listUnchargedLines(
+  rows: RowReader,
+  receipt: Receipt,
+  review: AcceptReceiptPayload,
+): { receipt_line_id: string; qty: number; unit_cost: number }[] {
+  // Reviews of one photo list its read lines in one order. Other lines have only their figures in common.
+  const isSameLine = (stored: ReceiptLine, line: ReviewedLine): boolean =>
+    review.receipt_id === receipt.id && line.printed_description !== undefined
+      ? stored.line_index === review.lines.indexOf(line)
+      : stored.qty === line.qty && stored.unit_cost === line.unit_cost;
+  const unmatchedLines = new Set(review.lines);
+  return listIssuableLines(rows, receipt).flatMap((stored) => {
+    const line = Array.from(unmatchedLines).find((each) => isSameLine(stored, each));
+    if (!line) return [];
+    unmatchedLines.delete(line);
+    if (!isIssuedLine(line, review.property_id)) return [];
+    const qty = Math.min(getPurchasedQuantity(stored), line.issued_qty ?? Infinity);
+    return { receipt_line_id: stored.id, qty, unit_cost: convertToStockUnits(stored).unit_cost };
+  });
+}
+
 /** Returns where the goods of an accepted line are. */
 function listBinLots(rows: RowReader, line: ReceiptLine): BinLot[] {
-  const purchasedLots = listLineLots(rows, line, 'receipt_scan').map(({ movement, ...lot }) => ({
+  return listLineLots(rows, line, 'receipt_scan').map(({ movement, ...lot }) => ({
     ...lot,
     bin_id: movement.bin_id,
     stocked_at: movement.occurred_at,
   }));
-  const deliveredLots = line.order_links.flatMap((link) => {
-    const orderLine = rows.getRow('order_lines', link.order_line_id);
-    return orderLine && link.posted_by === 'delivery' ? locateDeliveredLot(rows, orderLine, link) : [];
-  });
-  return [...purchasedLots, ...deliveredLots];
 }
 
-function hasLinkedRows(rows: RowReader, { movement_ids, order_links }: ReceiptLine): boolean {
-  return (
-    movement_ids.every((id) => rows.getRow('movements', id)) &&
-    order_links.every(({ order_line_id }) => rows.getRow('order_lines', order_line_id))
-  );
+function hasPurchaseMovements(rows: RowReader, line: ReceiptLine): boolean {
+  return sumLots(rows, listBinLots(rows, line), line.product_id ?? '') >= getPurchasedQuantity(line);
 }
 
 /** Charges a job, at the price paid, for lines of a receipt that somebody accepted without "Used on this job". */
@@ -52,7 +69,7 @@ export const issueReceipt: CommandDefinition<IssueReceiptPayload> = {
   needsConnection: ({ lines }, rows) =>
     lines
       .flatMap(({ receipt_line_id }) => rows.getRow('receipt_lines', receipt_line_id) ?? [])
-      .some((line) => !hasLinkedRows(rows, line)),
+      .some((line) => !hasPurchaseMovements(rows, line)),
 
   decide({ receipt_id, property_id, job_number, lines }, context) {
     const { rows } = context;
