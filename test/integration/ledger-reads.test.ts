@@ -11,7 +11,9 @@ const LATE_MINUTE = 50;
 function countRowsRead(countCount, lateEvent) {
   const ledger = new MemoryLedger({ openingQuantities: [100, 100], unitCost: 2 });
   const applyEvent = (event) =>
-    expect(ledger.applyEvent({ binIndex: 0, ...event, clientId: deriveId(JSON.stringify(event)) })).toBe(true);
+    expect(ledger.applyEvent({ binIndex: 0, ...event, clientId: deriveId(JSON.stringify(event)) })).toBe(
+      true,
+    );
   for (let minute = 1; minute <= countCount; minute++) {
     for (const binIndex of [0, 1]) {
       applyEvent({ kind: 'adjust', binIndex, qtyDelta: -1, minute });

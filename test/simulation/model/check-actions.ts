@@ -125,6 +125,15 @@ function checkCountLines(rows, appliedCommands) {
   }
 }
 
+/** A manager can apply the acceptance of a receipt that is accepted by then. That at most charges its job. */
+function isSecondAcceptance(rows, { kind, client_id, receipt_id }, appliedCommands) {
+  const acceptances = appliedCommands.filter(
+    (other) => other.kind === 'accept_receipt' && other.receipt_id === receipt_id,
+  );
+  const isAppliedByManager = rows.getRow('command_results', client_id).resolution === 'applied_by_manager';
+  return kind === 'accept_receipt' && isAppliedByManager && acceptances.length > 1;
+}
+
 /** Checks that every confirmed action was applied once or flagged, and that nothing else moved stock. */
 export function checkActions(rows, actions, setupClientIds) {
   const allActions = [...actions.values()];
@@ -135,7 +144,8 @@ export function checkActions(rows, actions, setupClientIds) {
   for (const action of allActions) {
     checkOutcome(rows, action);
     checkResolution(rows, action, commands);
-    if (isApplied(rows, action)) checkStockChanges(rows, action.command, action.stockChanges, 'the server');
+    if (isApplied(rows, action) && !isSecondAcceptance(rows, action.command, appliedCommands))
+      checkStockChanges(rows, action.command, action.stockChanges, 'the server');
   }
   const appliedIds = new Set([...setupClientIds, ...appliedCommands.map((command) => command.client_id)]);
   for (const { id, client_id } of rows.listRows('movements')) {

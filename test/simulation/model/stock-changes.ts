@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { BACKDATED_NOTE } from '@fti/domain/commands/corrections/backdate-arrivals';
+import { PUT_BACK_NOTE } from '@fti/domain/commands/rejections/repeat-put-backs';
 import { sumInCurrentUnit } from './units';
 
 /** These set or carry a whole balance, so their payloads do not determine their movements. */
@@ -68,8 +69,8 @@ export function checkStockChanges(rows, command, stockChanges, holderName) {
     .filter((movement) => isRequestedMovement(movement, command.kind))
     // The same holds for the issues that the reversal of a purchase takes off a job.
     .filter((movement) => movement.type !== 'issue' || command.kind !== 'reverse_movement')
-    // Backdating a colleague's record of an arrival posts a pair that sums to 0.
-    .filter((movement) => movement.note !== BACKDATED_NOTE);
+    // Backdating a colleague's record of an arrival posts a pair that sums to 0, as does a resend's put-back.
+    .filter((movement) => ![BACKDATED_NOTE, PUT_BACK_NOTE].includes(movement.note));
   // A change without a product matches any product, so it goes last.
   const sortedChanges = stockChanges.toSorted(
     (left, right) => (left.product_id === null) - (right.product_id === null),

@@ -1,11 +1,9 @@
-import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
-import { listIssuableLines } from '@fti/domain/commands/receipts/issue-receipt';
-import type { ReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
+import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import { listUnchargedLines } from '@fti/domain/commands/receipts/issue-receipt';
 import { formatMoney } from '@fti/domain/primitives/money';
-import { convertToStockUnits, getPurchasedQuantity, sumLineAmounts } from '@fti/domain/receipts/receipt';
+import { sumLineAmounts } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
-import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
@@ -13,28 +11,6 @@ import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 import { useReceiptRows } from './use-receipt-rows';
-
-/** Returns the lines of `receipt` that `review` would have charged to its job, in stock units. */
-function listUnchargedLines(
-  rows: RowReader,
-  receipt: Receipt,
-  review: AcceptReceiptPayload,
-): { receipt_line_id: string; qty: number; unit_cost: number }[] {
-  // Reviews of one photo list its read lines in one order. Other lines have only their figures in common.
-  const isSameLine = (stored: ReceiptLine, line: ReviewedLine): boolean =>
-    review.receipt_id === receipt.id && line.printed_description !== undefined
-      ? stored.line_index === review.lines.indexOf(line)
-      : stored.qty === line.qty && stored.unit_cost === line.unit_cost;
-  const unmatchedLines = new Set(review.lines);
-  return listIssuableLines(rows, receipt).flatMap((stored) => {
-    const line = Array.from(unmatchedLines).find((each) => isSameLine(stored, each));
-    if (!line) return [];
-    unmatchedLines.delete(line);
-    if (!isIssuedLine(line, review.property_id)) return [];
-    const qty = Math.min(getPurchasedQuantity(stored), line.issued_qty ?? Infinity);
-    return { receipt_line_id: stored.id, qty, unit_cost: convertToStockUnits(stored).unit_cost };
-  });
-}
 
 interface ChargeJobButtonProps {
   /** An accepted receipt. */

@@ -11,10 +11,12 @@ import { Rejection } from '../../decision/rejection';
 import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { addDuration, type Timestamp } from '../../primitives/time';
+import { sumLots } from '../../receipts/pair-lots';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Issue, Movement } from '../../rows/stock';
 import { normalizeJobNumber } from '../stock/issue';
+import { listLineLots } from './movement-lots';
 import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 
 export const FREE_REDUCTION_HOURS = 24;
@@ -26,6 +28,12 @@ export interface CorrectionLine {
   qty: number;
 }
 
+/** What stays issued of one line of the receipt that made the issue, in stock units. */
+export interface CorrectedReceiptLine {
+  line_index: number;
+  issued_qty: number;
+}
+
 export interface CorrectIssuePayload {
   issue_id: string;
   /** When absent, the property stays as it is. */
@@ -34,6 +42,8 @@ export interface CorrectIssuePayload {
   job_number?: string | null;
   note?: string | null;
   lines: CorrectionLine[];
+  /** The effect of `lines` as the device knew it. If the receipt's acceptance is rejected, their movements never exist. */
+  receipt_lines?: CorrectedReceiptLine[];
 }
 
 export interface IssueLine {
@@ -61,6 +71,24 @@ export function isLateReduction(issue: Issue, reducedAt: Timestamp): boolean {
 /** Returns the message for the user, or undefined when `qty` does not raise the line. */
 export function validateCorrectedQuantity({ issuedQuantity }: IssueLine, qty: number): string | undefined {
   return qty > issuedQuantity ? `Only ${formatQuantity(issuedQuantity)} still issued` : undefined;
+}
+
+/** An order can split a receipt's line into several movements, so each line's are summed. */
+function listCorrectedReceiptLines(
+  rows: RowReader,
+  { issue_id, lines }: CorrectIssuePayload,
+): CorrectedReceiptLine[] {
+  const issue = rows.getRow('issues', issue_id);
+  const quantities = new Map(lines.map(({ movement_id, qty }) => [movement_id, qty]));
+  return (issue ? rows.findRows('receipt_lines', { location_id: issue.location_id }) : [])
+    .filter(({ movement_ids }) => movement_ids.some((id) => quantities.has(id)))
+    .map((line) => {
+      const lots = listLineLots(rows, line, 'issue').map((lot) => ({
+        ...lot,
+        qty: quantities.get(lot.movement.id) ?? lot.qty,
+      }));
+      return { line_index: line.line_index, issued_qty: sumLots(rows, lots, line.product_id ?? '') };
+    });
 }
 
 function requireIssue(context: CommandContext, issueId: string): Issue {
@@ -98,6 +126,11 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
   access: 'member',
   // A device holds only recent issues, and a manager's only their own.
   needsConnection: ({ issue_id }, rows) => listIssueLines(rows, issue_id).length === 0,
+
+  prepare(command, rows) {
+    const receipt_lines = listCorrectedReceiptLines(rows, command);
+    return receipt_lines.length > 0 ? { receipt_lines } : {};
+  },
 
   decide(command, context) {
     const { rows, occurredAt, receivedAt } = context;

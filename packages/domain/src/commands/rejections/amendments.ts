@@ -2,6 +2,7 @@ import { deriveId } from '../../primitives/ids';
 import { LIMITS } from '../../primitives/limits';
 import { joinDetails } from '../../primitives/text';
 import { isIssuedLine } from '../receipts/accept-receipt';
+import type { ReviewedLine } from '../receipts/reviewed-line';
 import type { Command } from '../registry';
 
 // An amendment is a command that only changes an earlier one, its target. It fails when its target was rejected.
@@ -29,7 +30,10 @@ function applyCorrection(issue: CommandOf<'issue'>, correction: CommandOf<'corre
   return { ...issue, property_id, job_number, note, lines, description: undefined };
 }
 
-/** Corrects the issue of "Used on this job", which has one movement for each issued line. */
+/**
+ * Corrects the issue of "Used on this job". Version 1.0.0 sends no `receipt_lines`. It also names no order, so its
+ * issue has one movement for each issued line.
+ */
 function applyReceiptCorrection(
   acceptance: CommandOf<'accept_receipt'>,
   correction: CommandOf<'correct_issue'>,
@@ -37,9 +41,13 @@ function applyReceiptCorrection(
   const { property_id = acceptance.property_id, job_number = acceptance.job_number } = correction;
   const quantities = new Map(correction.lines.map(({ movement_id, qty }) => [movement_id, qty]));
   const issuedLines = acceptance.lines.filter((line) => isIssuedLine(line, property_id));
-  const lines = acceptance.lines.map((line) => ({
+  const findQuantity = (line: ReviewedLine, lineIndex: number): number | undefined =>
+    correction.receipt_lines
+      ? correction.receipt_lines.find(({ line_index }) => line_index === lineIndex)?.issued_qty
+      : quantities.get(deriveId(acceptance.client_id, issuedLines.indexOf(line)));
+  const lines = acceptance.lines.map((line, lineIndex) => ({
     ...line,
-    issued_qty: quantities.get(deriveId(acceptance.client_id, issuedLines.indexOf(line))) ?? line.issued_qty,
+    issued_qty: findQuantity(line, lineIndex) ?? line.issued_qty,
   }));
   return { ...acceptance, property_id, job_number, lines };
 }
@@ -56,12 +64,9 @@ function applyUndo(transfer: CommandOf<'transfer'>, undo: CommandOf<'undo_transf
  * Returns undefined when the two cannot be combined. Emptied lines stay, because a line's index determines the
  * movement id that later amendments name.
  */
-function applyAmendment(target: Command, amendment: Command): Command | undefined {
-  if (target.kind === 'accept_receipt' && amendment.kind === 'correct_issue') {
-    // An order can split a line into several movements, whose ids then identify no line.
-    const hasOrder = target.order_answers?.some(({ answer }) => answer !== 'separate');
-    return hasOrder && amendment.lines.length > 0 ? undefined : applyReceiptCorrection(target, amendment);
-  }
+export function applyAmendment(target: Command, amendment: Command): Command | undefined {
+  if (target.kind === 'accept_receipt' && amendment.kind === 'correct_issue')
+    return applyReceiptCorrection(target, amendment);
   if (target.kind === 'issue' && amendment.kind === 'correct_issue')
     return applyCorrection(target, amendment);
   if (target.kind === 'transfer' && amendment.kind === 'undo_transfer') return applyUndo(target, amendment);

@@ -8,6 +8,7 @@ import { isLateReduction } from '../corrections/correct-issue';
 import type { Command } from '../registry';
 import { backdateDuplicates } from './backdate-duplicates';
 import type { RejectedWork } from './rejected-work';
+import { repeatPutBacks } from './repeat-put-backs';
 
 /** A resent count may hold recounted entries, and no entry can be later than its command. */
 function calculateBackdatedTime(command: Command, context: CommandContext, work: RejectedWork): Timestamp {
@@ -39,11 +40,13 @@ export function decideBackdated(
   work: RejectedWork,
 ): void {
   backdateDuplicates(context, work, command);
-  definition.decide(command, {
+  const workContext = {
     ...context,
     occurredAt: calculateBackdatedTime(command, context, work),
     resend: { enteredAt: context.occurredAt, binIds: new Set(listNamedBinIds(work.command)) },
-  });
+  };
+  definition.decide(command, workContext);
+  repeatPutBacks(workContext, command.replaces_client_id);
   const issue = context.rows.changes.getRow('issues', context.clientId);
   if (issue && work.reducedAt !== null && isLateReduction(issue, work.reducedAt)) {
     context.rows.putRow('issues', { ...issue, late_reduction_at: context.receivedAt });

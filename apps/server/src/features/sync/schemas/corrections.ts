@@ -1,4 +1,4 @@
-import type { CorrectionLine } from '@fti/domain/commands/corrections/correct-issue';
+import type { CorrectedReceiptLine, CorrectionLine } from '@fti/domain/commands/corrections/correct-issue';
 import type { correctionCommands } from '@fti/domain/commands/corrections/index';
 import { REVERSAL_REASONS } from '@fti/domain/commands/corrections/reverse-movement';
 import { field, type PayloadSchemas } from './field';
@@ -10,6 +10,9 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     job_number: field.code.nullable().optional(),
     note: field.note,
     lines: field.list<CorrectionLine>({ movement_id: field.id, qty: field.number }).withDefault([]),
+    receipt_lines: field
+      .list<CorrectedReceiptLine>({ line_index: field.number, issued_qty: field.number })
+      .optional(),
   },
   resolve_receipt_flag: { receipt_id: field.id, other_id: field.id, is_same_purchase: field.boolean },
   reverse_movement: {
