@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { describe, expect } from 'vitest';
 import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
+import { readAttentionItems } from '../support/fleet';
+import { createSyncedDevice } from '../support/test-device';
 
 const buildMerge = (duplicateBin, bin) => ({
   kind: 'merge_products',
@@ -244,5 +247,53 @@ describe('merging', () => {
     );
 
     expect(await organization.findRows('issues')).toMatchObject([{ property_id: organization.propertyId }]);
+  });
+});
+
+describe('a typed SKU', () => {
+  const buildCreation = (name, sku = 'WR-1') => ({
+    kind: 'create_product',
+    product_id: randomUUID(),
+    name,
+    sku,
+    unit_cost: 3,
+    off_catalog: false,
+  });
+
+  /** Returns the second of two parts that offline managers gave `sku`. */
+  async function createTwice(organization, sku) {
+    const device = await createSyncedDevice(organization.admin);
+    const command = buildCreation('Toilet seal', sku);
+    await device.queueCommand(command);
+    await organization.manager.applyCommand(buildCreation('Wax ring', sku));
+    await device.synchronize();
+    return organization.getRow('products', command.product_id);
+  }
+
+  test('that the device knows to be in use is refused there', async ({ organization }) => {
+    await organization.manager.applyCommand(buildCreation('Wax ring'));
+    const device = await createSyncedDevice(organization.admin);
+
+    await expect(device.queueCommand(buildCreation('Toilet seal'))).rejects.toThrow(
+      'SKU WR-1 already belongs to Wax ring',
+    );
+  });
+
+  test('that another device used meanwhile gets a suffix', async ({ organization }) => {
+    const { sku } = await createTwice(organization, 'WR-1');
+
+    expect(sku).toMatch(/^WR-1-[0-9A-F]{6}$/);
+  });
+
+  test('of the greatest length is shortened to make room for the suffix', async ({ organization }) => {
+    const { sku } = await createTwice(organization, 'W'.repeat(LIMITS.codeLength));
+
+    expect(sku).toHaveLength(LIMITS.codeLength);
+  });
+
+  test('that another device used meanwhile is listed as a likely duplicate', async ({ organization }) => {
+    await createTwice(organization, 'WR-1');
+
+    expect(await readAttentionItems(organization, 'duplicate_part')).toHaveLength(1);
   });
 });

@@ -1,12 +1,13 @@
 import { normalizeBarcode } from '../codes/barcode';
 import { listBarcodes } from '../codes/barcode-lookup';
+import { getTypedSku } from '../commands/catalog/create-product';
 import type { Product, Property } from '../rows/catalog';
 import { normalizeAddress, normalizeName } from '../search/duplicates';
 import type { AttentionItem, AttentionKind } from './attention-item';
 
 function listProductKeys(product: Product): string[] {
   const barcodeKeys = listBarcodes(product).map(({ barcode }) => `barcode:${normalizeBarcode(barcode)}`);
-  return [...barcodeKeys, `sku:${product.sku.toLowerCase()}`, `name:${normalizeName(product.name)}`];
+  return [...barcodeKeys, `sku:${getTypedSku(product).toLowerCase()}`, `name:${normalizeName(product.name)}`];
 }
 
 /** Many buildings have a "Unit 1", so the address is part of the key. */

@@ -2,6 +2,7 @@ import type { Actor } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess, requireText, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { LIMITS } from '../../primitives/limits';
 import { validateUnitCost } from '../../primitives/money';
 import { trimToNull } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
@@ -9,12 +10,15 @@ import type { RowReader } from '../../rows/row-store';
 
 export const DEFAULT_UNIT = 'each';
 const GENERATED_SKU_MIN_DIGITS = 6;
+const SKU_PREFIXES = { catalog: 'P', offCatalog: 'OC' };
 
 export interface CreateProductPayload {
   product_id: string;
   name: string;
   /** Generated when absent. Only managers choose one. */
   sku?: string | null;
+  /** Whether the device knew no other part with `sku`. If one has taken it since, this part's gets a suffix. */
+  is_sku_unused?: boolean;
   barcode?: string | null;
   unit?: string;
   unit_cost: number;
@@ -29,11 +33,13 @@ function getIdDigits(productId: string): string {
 /** Returns the shortest unused prefix of the id's digits, so generated SKUs cannot collide. */
 function generateSku(rows: RowReader, productId: string, prefix: string): string {
   const digits = getIdDigits(productId);
+  const buildSku = (digitCount: number): string =>
+    `${prefix.slice(0, LIMITS.codeLength - digitCount - 1)}-${digits.slice(0, digitCount)}`;
   for (let digitCount = GENERATED_SKU_MIN_DIGITS; digitCount < digits.length; digitCount++) {
-    const sku = `${prefix}-${digits.slice(0, digitCount)}`;
+    const sku = buildSku(digitCount);
     if (rows.findRows('products', { sku }).length === 0) return sku;
   }
-  return `${prefix}-${digits}`;
+  return buildSku(digits.length);
 }
 
 export function hasGeneratedSku({ id, sku }: Pick<Product, 'id' | 'sku'>): boolean {
@@ -41,9 +47,25 @@ export function hasGeneratedSku({ id, sku }: Pick<Product, 'id' | 'sku'>): boole
   return digits.length >= GENERATED_SKU_MIN_DIGITS && getIdDigits(id).startsWith(digits);
 }
 
+/** Returns the SKU without the suffix that it got for being in use. A generated SKU is returned whole. */
+export function getTypedSku({ id, sku }: Pick<Product, 'id' | 'sku'>): string {
+  const [, prefix = '', digits = ''] = /^(.+)-([0-9A-F]+)$/.exec(sku) ?? [];
+  const hasSuffix = digits.length >= GENERATED_SKU_MIN_DIGITS && getIdDigits(id).startsWith(digits);
+  return hasSuffix && !Object.values(SKU_PREFIXES).includes(prefix) ? prefix : sku;
+}
+
 export function requireUnusedSku(rows: RowReader, sku: string): void {
   const [owner] = rows.findRows('products', { sku });
   if (owner) throw new Rejection('conflict', `SKU ${sku} already belongs to ${owner.name}`);
+}
+
+function chooseSku(rows: RowReader, command: CreateProductPayload): string {
+  const { product_id, off_catalog, is_sku_unused } = command;
+  const sku = trimToNull(command.sku);
+  if (sku === null)
+    return generateSku(rows, product_id, SKU_PREFIXES[off_catalog ? 'offCatalog' : 'catalog']);
+  if (!is_sku_unused) requireUnusedSku(rows, sku);
+  return rows.findRows('products', { sku }).length === 0 ? sku : generateSku(rows, product_id, sku);
 }
 
 /** Returns what `technician_barcodes` gains when `actor` adds `barcode`. */
@@ -55,6 +77,13 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
   access: 'member',
   needsConnection: false,
 
+  prepare(command, rows) {
+    const sku = trimToNull(command.sku);
+    if (sku === null) return {};
+    // After a double tap, `rows` already holds this part.
+    return { is_sku_unused: rows.findRows('products', { sku }).every(({ id }) => id === command.product_id) };
+  },
+
   decide(command, context) {
     const { rows } = context;
     const sku = trimToNull(command.sku);
@@ -64,10 +93,9 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
     requireValid(validateUnitCost(command.unit_cost));
     if (rows.getRow('products', command.product_id))
       throw new Rejection('conflict', 'That part already exists');
-    if (sku !== null) requireUnusedSku(rows, sku);
     rows.putRow('products', {
       id: command.product_id,
-      sku: sku ?? generateSku(rows, command.product_id, command.off_catalog ? 'OC' : 'P'),
+      sku: chooseSku(rows, command),
       name,
       barcode,
       extra_barcodes: [],

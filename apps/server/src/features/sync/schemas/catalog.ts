@@ -18,6 +18,7 @@ export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
     product_id: field.id,
     name: field.name,
     sku: field.code.nullable().optional(),
+    is_sku_unused: field.boolean.optional(),
     barcode: field.barcode.nullable().optional(),
     unit: field.code.optional(),
     unit_cost: field.number,
