@@ -166,6 +166,19 @@ describe('sending the lines that are in stock', () => {
 });
 
 describe('after a reassignment', () => {
+  test('an issue that version 1.0.0 queued names its part', async ({ organization, device, caps }) => {
+    const { client } = device;
+    await client.replica.queueCommands([client.buildCommand(buildIssue(caps, 2))]);
+    await unassignVan(organization);
+    await device.restart();
+
+    await device.synchronize();
+
+    expect(listOwnOpenRejections(device.snapshot)).toMatchObject([
+      { description: 'Issue 2 × Cap', command: { lines: [{ product_id: caps.product_id }] } },
+    ]);
+  });
+
   test('the rejections still name their parts and location', async ({
     organization,
     clock,

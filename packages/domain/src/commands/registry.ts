@@ -66,15 +66,20 @@ export function needsConnection(command: CommandBody, rows: RowReader): boolean 
   return typeof rule === 'boolean' ? rule : rule(command, rows);
 }
 
+/** Returns the `description` with which a device queues `command`. */
+export function prepareDescription(command: Command, rows: RowReader): string | undefined {
+  if (!COMMAND_KINDS.includes(command.kind)) return undefined;
+  const description = describeCommand(command, rows);
+  // The server would refuse the whole command for a longer description.
+  return description.length <= LIMITS.noteLength ? description : undefined;
+}
+
 /** Returns `command` as a device with `rows` queues it. */
 export function prepareCommand(command: Command, rows: RowReader): Command {
-  const definition = getCommandDefinition(command.kind);
-  const description = definition.describe(command, rows);
   return {
     ...command,
-    ...definition.prepare?.(command, rows),
-    // The server would refuse the whole command for a longer description.
-    description: description.length <= LIMITS.noteLength ? description : undefined,
+    ...getCommandDefinition(command.kind).prepare?.(command, rows),
+    description: prepareDescription(command, rows),
   };
 }
 

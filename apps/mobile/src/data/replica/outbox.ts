@@ -1,5 +1,8 @@
-import type { Command } from '@fti/domain/commands/registry';
+import { prepareDescription, type Command } from '@fti/domain/commands/registry';
+import { hasBinLines } from '@fti/domain/commands/rejections/amendments';
+import { prepareSourceLines } from '@fti/domain/commands/stock/source-lines';
 import { Rejection } from '@fti/domain/decision/rejection';
+import type { RowReader } from '@fti/domain/rows/row-store';
 import type { LocalStore } from '../storage/local-store';
 import type { StagedWrite } from '../storage/write-queue';
 import { correctTimestamps, type ClockCorrection } from './clock-correction';
@@ -20,6 +23,16 @@ export class Outbox {
 
   async load(store: LocalStore): Promise<void> {
     this.entries = await store.readDocuments('outbox');
+  }
+
+  /** Version 1.0.0 queued commands without the names that word their rejection once `rows` have left the device. */
+  describeOldCommands(rows: RowReader): void {
+    for (const [clientId, entry] of this.entries) {
+      if (entry.state !== 'queued' || entry.command.description !== undefined) continue;
+      const command = { ...entry.command, description: prepareDescription(entry.command, rows) };
+      if (hasBinLines(command)) Object.assign(command, prepareSourceLines(command, rows));
+      this.entries.set(clientId, { ...entry, command });
+    }
   }
 
   hasCommand(clientId: string): boolean {

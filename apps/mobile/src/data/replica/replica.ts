@@ -49,6 +49,7 @@ export class Replica {
     await this.drafts.load(this.store);
     await this.clock.load(this.store, this.lastPull);
     this.shownRows.replacePulledRows(pulledRows, this.outbox.listPendingCommands());
+    if (this.lastPull) this.outbox.describeOldCommands(this.snapshot.getValue());
   }
 
   close(): Promise<void> {
