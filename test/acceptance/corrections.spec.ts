@@ -69,28 +69,48 @@ test("a manager's late correction of a counted bin says what it costs and asks a
   expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 3, last_count_variance: 0 });
 });
 
-test('a partial reversal whose reply is lost cannot be sent a second time', async ({
-  deskPage,
-  organization,
-}) => {
-  const bin = await organization.createBin({ quantity: 5 });
-  await applyMovement(organization, bin, buildTransfer(bin, 2, organization.warehouseId));
-  await signInAndOpen(deskPage, organization.manager, `/bins/${bin.id}`);
-  await getButton(deskPage, /Transferred to Warehouse/).click();
-  await getButton(deskPage, 'Reverse').click();
-  await getButton(deskPage, 'One less').click();
-  await deskPage.getByRole('radio', { name: 'Mistake' }).click();
+test.describe('a partial reversal whose reply is lost', () => {
+  /** Returns the bin that a transfer of 2 left with 3. `onPush` runs once the server has applied the reversal. */
+  async function reverseWithoutReply(page, organization, onPush = () => undefined) {
+    const bin = await organization.createBin({ quantity: 5 });
+    await applyMovement(organization, bin, buildTransfer(bin, 2, organization.warehouseId));
+    await signInAndOpen(page, organization.manager, `/bins/${bin.id}`);
+    await getButton(page, /Transferred to Warehouse/).click();
+    await getButton(page, 'Reverse').click();
+    await getButton(page, 'One less').click();
+    await page.getByRole('radio', { name: 'Mistake' }).click();
+    await page.route(
+      '**/sync/push',
+      async (route) => {
+        await route.fetch();
+        await onPush();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await getButton(page, 'Reverse 1').click();
+    return bin;
+  }
 
-  await deskPage.route('**/sync/push', async (route) => {
-    await route.fetch();
-    await route.abort();
+  test('says that it was saved', async ({ deskPage, organization }) => {
+    const bin = await reverseWithoutReply(deskPage, organization);
+
+    await expect(deskPage.getByRole('status')).toContainText('Reversed 1');
+    expect(await organization.getQuantity(bin)).toBe(4);
   });
-  await getButton(deskPage, 'Reverse 1').click();
-  await expect(getButton(deskPage, /^Part of this was just reversed/)).toBeDisabled();
-  await getButton(deskPage, 'Back').click();
 
-  await expect(getText(deskPage, '1 reversed')).toBeVisible();
-  expect(await organization.getQuantity(bin)).toBe(4);
+  test('cannot be sent a second time while its outcome is unknown', async ({ deskPage, organization }) => {
+    const bin = await reverseWithoutReply(deskPage, organization, () =>
+      deskPage.route('**/sync/pull*', (route) => route.abort(), { times: 1 }),
+    );
+
+    await expect(deskPage.getByRole('alert')).toContainText('may have been saved');
+    await expect(getButton(deskPage, /^Part of this was just reversed/)).toBeDisabled();
+    await getButton(deskPage, 'Back').click();
+
+    await expect(getText(deskPage, '1 reversed')).toBeVisible();
+    expect(await organization.getQuantity(bin)).toBe(4);
+  });
 });
 
 test('a manager applies a discarded issue from a reassigned van', async ({ page, organization }) => {

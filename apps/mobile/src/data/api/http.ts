@@ -10,8 +10,9 @@ export class UnreachableError extends Error {
   constructor(
     cause: unknown,
     readonly status?: number,
+    message = 'This needs a connection. Try again when you are online.',
   ) {
-    super('This needs a connection. Try again when you are online.', { cause });
+    super(message, { cause });
   }
 }
 

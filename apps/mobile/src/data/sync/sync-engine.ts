@@ -1,10 +1,11 @@
 import type { Command } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
 import type { Timestamp } from '@fti/domain/primitives/time';
+import type { CommandResult } from '@fti/domain/rows/command-results';
 import type { PushRequest, PushResponse } from '@fti/domain/wire/sync';
 import pLimit from 'p-limit';
 import type { ApiClient } from '../api/api-client';
-import { isUpdateRequired } from '../api/http';
+import { isUpdateRequired, UnreachableError } from '../api/http';
 import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
@@ -16,6 +17,7 @@ import { Downloader } from './downloader';
 import { pushOutbox } from './push-outbox';
 
 const RECENT_PULL_MS = 60_000;
+const NO_REPLY_MESSAGE = 'No reply came, so this may have been saved. Trying again will not do it twice.';
 
 export interface SyncStatus {
   /** Why the last attempt failed. Undefined after a success. */
@@ -65,12 +67,24 @@ export class SyncEngine {
         commands: [command],
         interactive: true,
       };
-      const [result] = (await this.api.request<PushResponse>('/sync/push', { json: request })).results;
+      const result = await this.api.request<PushResponse>('/sync/push', { json: request }).then(
+        ({ results }) => results[0],
+        (error: unknown) => this.pullLostResult(command.client_id, error),
+      );
       if (result?.status === 'rejected') throw new Rejection(result.code ?? 'invalid', result.reason ?? '');
       await this.replica.recordSentCommand(command, draftKey);
       // The command is applied, so a failed pull must not be reported as its failure.
       await this.exchangeChanges().catch(() => undefined);
     });
+  }
+
+  /** A push that failed with `error` may have lost only its reply. Throws unless a pull brings the result. */
+  private async pullLostResult(clientId: string, error: unknown): Promise<CommandResult> {
+    if (!(error instanceof UnreachableError)) throw error;
+    await this.pullChanges().catch(() => undefined);
+    const result = this.replica.snapshot.getValue().getRow('command_results', clientId);
+    if (!result) throw new UnreachableError(error, error.status, NO_REPLY_MESSAGE);
+    return result;
   }
 
   private hasQueuedCommands(): boolean {
