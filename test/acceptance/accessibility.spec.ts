@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { DEMO_MANAGER, DEMO_TECHNICIAN } from '../../dev/demo/company';
-import { addPartBySearch, getButton, signIn, waitForScreen } from './support/actions';
+import { addPartBySearch, getButton, signIn, signInAndOpen, waitForScreen } from './support/actions';
 import { test } from './support/demo-fixtures';
 import { SMALL_PHONE_VIEWPORT } from './support/fixtures';
 import { chooseFile } from './support/import-actions';
@@ -64,6 +64,15 @@ test.describe('on a small phone in the dark', () => {
     }
     await getButton(page, 'Scan').click();
     await expectNoViolations(page, 'Scan');
+  });
+
+  test('axe finds no violation in a sheet over another sheet', async ({ page }) => {
+    await signInAndOpen(page, DEMO_TECHNICIAN, '/issue');
+    await getButton(page, 'Find or add a property').click();
+
+    await getButton(page.getByRole('dialog'), /New property/).click();
+
+    await expectNoViolations(page, 'New property');
   });
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, type ModalProps } from 'react-native';
 
 export interface SheetHostProps {
   /** Read by screen readers. */
@@ -12,9 +12,9 @@ export interface SheetHostProps {
 export function SheetModal({
   label,
   onClose,
-  onShow,
   children,
-}: SheetHostProps & { onShow?: () => void }): ReactNode {
+  ...modalProps
+}: SheetHostProps & Pick<ModalProps, 'onShow' | 'aria-hidden'>): ReactNode {
   return (
     <Modal
       transparent
@@ -22,7 +22,7 @@ export function SheetModal({
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}
-      onShow={onShow}
+      {...modalProps}
     >
       {children}
     </Modal>
