@@ -1,11 +1,9 @@
 import type { Property } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { useForm } from '@tanstack/react-form';
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { listProperties } from '@/data/queries/properties';
@@ -14,13 +12,11 @@ import { MergeSheet } from '@/shared/merge-sheet';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { PickerSheet } from '@/shared/pickers/picker-sheet';
 import { toPropertyOption } from '@/shared/pickers/property-picker';
-import { SaveButton } from '@/shared/pickers/save-button';
+import { usePropertyForm } from '@/shared/pickers/use-property-form';
 import { Button } from '@/ui/button';
-import { FormTextField, requireNonBlank } from '@/ui/form';
 import { Column } from '@/ui/layout';
 import { MissingScreen } from '@/ui/missing-screen';
 import { navigateBack } from '@/ui/navigation';
-import { ErrorNotice } from '@/ui/notice';
 import { Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 
@@ -81,41 +77,22 @@ function MergeButton({ duplicate }: { duplicate: Property }): ReactNode {
 function PropertyForm({ property }: { property: Property }): ReactNode {
   const submitCommand = useSubmitCommand();
   const { id: property_id, label, address_text, archived } = property;
-  const form = useForm({
-    defaultValues: { label, address_text },
-    async onSubmit({ value }) {
+  const { fields, footer } = usePropertyForm({
+    propertyId: property_id,
+    initialValues: { label, address_text },
+    duplicateAction: { verb: 'Open', onSelect: (id) => router.push(`/properties/${id}`) },
+    async onSubmit(values) {
       await submitCommand({
         kind: 'update_property',
         property_id,
-        ...pickChangedFields({ label, address_text }, value),
+        ...pickChangedFields({ label, address_text }, values),
       });
       navigateBack();
     },
   });
-  const submit = useAction(() => form.handleSubmit());
-  const footer = (
-    <form.Subscribe selector={(state) => state.values}>
-      {(values) => (
-        <SaveButton
-          label="Save property"
-          duplicateQuery={{ table: 'properties', id: property_id, ...values }}
-          duplicateAction={{ verb: 'Open', onSelect: (id) => router.push(`/properties/${id}`) }}
-          onSave={submit.run}
-        />
-      )}
-    </form.Subscribe>
-  );
   return (
     <Screen title="Edit property" footer={footer}>
-      <Column gap="lg">
-        <form.Field name="label" validators={requireNonBlank('Enter a label for the property')}>
-          {(field) => <FormTextField field={field} label="Label" />}
-        </form.Field>
-        <form.Field name="address_text">
-          {(field) => <FormTextField field={field} label="Address" autoCapitalize="words" />}
-        </form.Field>
-        <ErrorNotice message={submit.error} />
-      </Column>
+      <Column gap="lg">{fields}</Column>
       <Section title="Duplicates and old properties">
         <MergeButton duplicate={property} />
         <OnlineCommandButton
