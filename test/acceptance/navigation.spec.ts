@@ -51,6 +51,21 @@ test.describe('at a desk', () => {
     await expect(getTableRows(page)).toHaveText([/Van 2/, /Van 1/]);
   });
 
+  for (const [path, fieldName] of [
+    ['/suppliers', 'Filter parts'],
+    ['/levels', 'Part or shelf'],
+  ]) {
+    test(`a reload keeps the typed filter of ${path}`, async ({ page, organization }) => {
+      await signInAndOpen(page, organization.manager, path);
+      await getField(page, fieldName).fill('elbow');
+      await page.waitForURL(/q=elbow/);
+
+      await page.reload();
+
+      await expect(getField(page, fieldName)).toHaveValue('elbow');
+    });
+  }
+
   test('a reload returns to the same row of an older page', async ({ page, organization }) => {
     const bin = await organization.createBin();
     for (let quantity = 1; quantity <= 80; quantity++)
@@ -128,4 +143,13 @@ test('a link with a broken id says so in plain words', async ({ page, organizati
   await signInAndOpen(page, organization.manager, '/movements?location_id=4f2a');
 
   await expect(getText(page, 'That link is not valid. Check that all of it was copied.')).toBeVisible();
+});
+
+test('a link with a broken id can be cleared', async ({ page, organization }) => {
+  await organization.createBin();
+  await signInAndOpen(page, organization.manager, '/movements?location_id=4f2a');
+
+  await getButton(page, 'Clear filters').click();
+
+  await expect(getButton(page, /PEX elbow/)).toBeVisible();
 });

@@ -17,6 +17,7 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { DetailFrame } from '@/ui/pane';
 import { SearchField } from '@/ui/text-field';
 import { useColors, useIsDesk } from '@/ui/theme';
+import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 import type { PartGroup, SuppliedPart } from './part-groups';
 import { SupplierActions } from './supplier-actions';
@@ -60,7 +61,7 @@ function getSearchFields({ product, productSupplier }: SuppliedPart, snapshot: S
 }
 
 export function SupplierParts({ group: { title, supplier, parts } }: { group: PartGroup }): ReactNode {
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const selection = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
   const shownParts = useWordFilter(parts, query, getSearchFields);

@@ -32,7 +32,7 @@ export function SuppliersScreen(): ReactNode {
 
   function openGroup(id: string): void {
     setIsAdding(false);
-    if (isDesk) router.setParams({ supplier: id });
+    if (isDesk) router.setParams({ supplier: id, q: undefined });
     else router.push(`/suppliers?supplier=${id}`);
   }
 

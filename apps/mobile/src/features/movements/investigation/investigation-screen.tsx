@@ -28,6 +28,16 @@ function changeFilter(changes: MovementFilter): void {
   router.setParams({ ...changes, selected: undefined });
 }
 
+function ClearFiltersButton(): ReactNode {
+  return (
+    <Button
+      label="Clear filters"
+      variant="secondary"
+      onPress={() => changeFilter(buildClearedFields(FILTER_FIELDS))}
+    />
+  );
+}
+
 function NoMovementsState({ filter }: { filter: MovementFilter }): ReactNode {
   if (Object.keys(filter).length === 0) {
     return (
@@ -40,11 +50,7 @@ function NoMovementsState({ filter }: { filter: MovementFilter }): ReactNode {
   }
   return (
     <EmptyState icon={SearchX} title="No movements match" message="Remove a filter or choose other dates.">
-      <Button
-        label="Clear filters"
-        variant="secondary"
-        onPress={() => changeFilter(buildClearedFields(FILTER_FIELDS))}
-      />
+      <ClearFiltersButton />
     </EmptyState>
   );
 }
@@ -95,7 +101,9 @@ export function InvestigationScreen(): ReactNode {
             />
           </Pane>
         ) : (
-          <QueryState subject="movements" error={error} onRetry={refetch} />
+          <QueryState subject="movements" error={error} onRetry={refetch}>
+            {Object.keys(filter).length > 0 && <ClearFiltersButton />}
+          </QueryState>
         )}
       </SidePaneLayout>
     </Screen>

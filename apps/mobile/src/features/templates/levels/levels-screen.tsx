@@ -18,6 +18,7 @@ import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ConfirmSheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
+import { useFilterText } from '@/ui/use-saved-param';
 import { LevelGrid } from './level-grid';
 import { SetAllSheet } from './set-all-sheet';
 import { useLevelsForm, type LevelsForm } from './use-levels-form';
@@ -86,7 +87,7 @@ function LevelsFooter({ form }: { form: LevelsForm }): ReactNode {
 
 function LocationLevels({ location }: { location: Location }): ReactNode {
   const form = useLevelsForm(location);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterText();
   const [isSettingAll, setIsSettingAll] = useState(false);
   const views = useWordFilter(form.binViews, query, getBinSearchFields);
   return (
