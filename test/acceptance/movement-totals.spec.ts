@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildIssue } from '../support/commands';
+import { buildCount, buildIssue } from '../support/commands';
 import { getButton, getText, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 import { getTableRows } from './support/tables';
@@ -41,5 +41,15 @@ test.describe('on a device in another time zone', () => {
     await row.click();
 
     await expect(getText(page, listedTime).first()).toBeVisible();
+  });
+
+  test("a count's row and detail have the organization's time", async ({ page, organization }) => {
+    const bin = await organization.createBin();
+    await organization.technician.applyCommand(buildCount(bin, 1, new Date().toISOString()));
+    await signInAndOpen(page, organization.manager, '/counts');
+
+    await getButton(page, /^Van 1.* C[SD]T/).click();
+
+    await expect(getText(page, /Technician.* C[SD]T$/)).toBeVisible();
   });
 });

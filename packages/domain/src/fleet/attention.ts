@@ -4,12 +4,12 @@ import type { BinLine } from '../commands/stock/source-lines';
 import { calculateValue, sumValues } from '../primitives/money';
 import { addDuration, type Timestamp } from '../primitives/time';
 import { listReceiptLines, sumLineAmounts } from '../receipts/receipt';
-import { isReminderDue } from '../receipts/reminder';
+import { isOverdue, isReminderDue } from '../receipts/reminder';
 import type { CommandResult } from '../rows/command-results';
 import type { Location } from '../rows/locations';
 import type { Receipt } from '../rows/receipts';
 import { getSameUnitProduct } from '../rows/unit-conversion';
-import { getReceiptDeadline, getWindowStart } from '../score/window';
+import { getWindowStart } from '../score/window';
 import { FINDING_KINDS, type Finding, type FleetActivity } from '../wire/fleet';
 import {
   ATTENTION_KINDS,
@@ -46,7 +46,7 @@ function buildReceiptRecord({ id, total, uploaded_at, location_id }: Receipt): A
 function listReceiptItems(rows: FleetRows, now: Timestamp): AttentionItem[] {
   const openReceipts = rows.listRows('receipts').filter((receipt) => receipt.accepted_at === null);
   const dueReceipts = openReceipts.filter((receipt) => isReminderDue(receipt, now));
-  const overdueReceipts = openReceipts.filter((receipt) => now > getReceiptDeadline(receipt.uploaded_at));
+  const overdueReceipts = openReceipts.filter((receipt) => isOverdue(receipt, now));
   // Each is resolved on its own screen, and may have no printed total.
   const flaggedRecords = rows
     .listRows('receipts')

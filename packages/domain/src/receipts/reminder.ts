@@ -9,6 +9,10 @@ export interface ReminderPreference {
   is_mail_enabled: boolean;
 }
 
+export function isOverdue(receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>, now: Timestamp): boolean {
+  return receipt.accepted_at === null && now > getReceiptDeadline(receipt.uploaded_at);
+}
+
 /** Whether the receipt is in the last day in which accepting it costs no points. */
 export function isReminderDue(
   receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>,

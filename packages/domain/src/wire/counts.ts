@@ -3,6 +3,8 @@ import type { Movement } from '../rows/stock';
 
 export interface CountQuery {
   location_id?: string;
+  /** `abandoned` lists only the counts that a manager's Home reports as abandoned. */
+  view?: 'abandoned';
   /** The `next_before` of the previous page. */
   before?: string;
 }

@@ -34,8 +34,13 @@ interface ItemFacts extends AttentionItem {
   age: string;
 }
 
-function buildReceiptsHref({ recordCount, recordId, locationId }: ItemFacts): string {
-  return recordCount === 1 ? `/receipts/${recordId}` : `/receipts?location=${locationId}`;
+function buildReceiptsHref(
+  deadline: 'overdue' | 'due',
+  { recordCount, recordId, locationId }: ItemFacts,
+): string {
+  return recordCount === 1
+    ? `/receipts/${recordId}`
+    : `/receipts?location=${locationId}&deadline=${deadline}`;
 }
 
 /** A single record opens at `recordPath`, and several open as the movements that the finding sums. */
@@ -64,13 +69,14 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   },
   rejected_changes({ rows, recordId, recordCount, age }) {
     const result = rows.getRow('command_results', recordId);
+    const memberQuery = recordCount > 1 && result ? `&member=${result.member_id}` : '';
     return {
       title: formatCount(recordCount, 'rejected change'),
       subtitle: joinDetails(
         result && rows.getRow('members', result.member_id)?.display_name,
         describeOldest({ recordCount, age }),
       ),
-      href: `/rejections?view=open&selected=${recordId}`,
+      href: `/rejections?view=open${memberQuery}&selected=${recordId}`,
     };
   },
   flagged_receipts: ({ rows, recordId, locationName }) => ({
@@ -81,7 +87,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   overdue_receipts: (facts) => ({
     title: formatCount(facts.recordCount, 'overdue receipt'),
     subtitle: joinDetails(facts.locationName, `scanned ${facts.age}`),
-    href: buildReceiptsHref(facts),
+    href: buildReceiptsHref('overdue', facts),
   }),
   due_receipts: (facts) => ({
     title: `${formatCount(facts.recordCount, 'receipt')} nearing ${RECEIPT_DEADLINE_HOURS} h`,
@@ -89,7 +95,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
       facts.locationName,
       facts.since && `due ${formatDateTime(getReceiptDeadline(facts.since))}`,
     ),
-    href: buildReceiptsHref(facts),
+    href: buildReceiptsHref('due', facts),
   }),
   proposals: ({ recordCount, locationName, age }) => ({
     title: `${formatCount(recordCount, 'proposal')} to approve`,
@@ -101,10 +107,10 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     subtitle: locationName ? joinDetails(locationName, 'approved') : 'Approved, not yet ordered',
     href: '/reorder?step=send',
   }),
-  late_orders: ({ recordCount, recordId, locationName, age }) => ({
+  late_orders: ({ recordCount, recordId, locationId, locationName, age }) => ({
     title: formatCount(recordCount, 'late order'),
     subtitle: joinDetails(locationName, `sent ${age}`),
-    href: recordCount === 1 ? `/orders/${recordId}` : '/receive',
+    href: recordCount === 1 ? `/orders/${recordId}` : `/receive?late=${locationId}`,
   }),
   issues_without_property: (facts) => ({
     title: `${formatCount(facts.recordCount, 'issue')} with no property`,
@@ -124,7 +130,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   abandoned_counts: ({ recordCount, recordId, locationId, locationName }) => ({
     title: formatCount(recordCount, 'abandoned count'),
     subtitle: joinDetails(locationName, 'needs a recount'),
-    href: recordCount === 1 ? `/counts/${recordId}` : `/counts?location=${locationId}`,
+    href: recordCount === 1 ? `/counts/${recordId}` : `/counts?location=${locationId}&view=abandoned`,
   }),
   unsynced_van: ({ locationId, locationName, age }) => ({
     title: `${locationName} has not synced`,

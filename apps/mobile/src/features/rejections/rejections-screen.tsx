@@ -9,6 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { listRejectedChanges, type RejectedChange } from '@/data/queries/rejections';
+import { RouteFilterChip } from '@/shared/route-filter-chip';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
@@ -32,10 +33,12 @@ const VIEW_OPTIONS: ChoiceOption<RejectionView>[] = [
 interface RejectionListProps {
   changes: RejectedChange[];
   view: RejectionView;
+  /** Narrows the list to one member's changes. */
+  memberId: string | undefined;
   selectedId: string | undefined;
 }
 
-function RejectionList({ changes, view, selectedId }: RejectionListProps): ReactNode {
+function RejectionList({ changes, view, memberId, selectedId }: RejectionListProps): ReactNode {
   const snapshot = useSnapshot();
   return (
     <>
@@ -47,9 +50,12 @@ function RejectionList({ changes, view, selectedId }: RejectionListProps): React
           onChange={(value) => router.setParams({ view: value })}
         />
       </Column>
+      {memberId && <RouteFilterChip param="member" value={getMemberName(snapshot, memberId)} />}
       <Divider />
       <VirtualList
-        items={changes.filter(({ result }) => view === 'all' || view === (result.resolution ?? 'open'))}
+        items={changes
+          .filter(({ result }) => !memberId || result.member_id === memberId)
+          .filter(({ result }) => view === 'all' || view === (result.resolution ?? 'open'))}
         getKey={({ result }) => result.id}
         renderItem={({ result, description, occurredAt }) => (
           <ListRow
@@ -80,7 +86,11 @@ function clearSelection(): void {
 export function RejectionsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const isDesk = useIsDesk();
-  const { view = 'all', selected } = useLocalSearchParams<{ view?: RejectionView; selected?: string }>();
+  const {
+    view = 'all',
+    member,
+    selected,
+  } = useLocalSearchParams<{ view?: RejectionView; member?: string; selected?: string }>();
   const changes = useMemo(() => listRejectedChanges(snapshot), [snapshot]);
   const openCount = changes.filter(({ result }) => result.resolution === null).length;
   const change = changes.find(({ result }) => result.id === selected);
@@ -104,7 +114,7 @@ export function RejectionsScreen(): ReactNode {
   return (
     <Screen isWide layout="fill" title="Rejected Changes" subtitle={`${openCount} open`}>
       <SplitView
-        list={<RejectionList changes={changes} view={view} selectedId={selected} />}
+        list={<RejectionList changes={changes} view={view} memberId={member} selectedId={selected} />}
         detail={detail}
         onClose={clearSelection}
       />

@@ -10,14 +10,17 @@ import type {
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { buildPage } from '../../infrastructure/http/page';
+import { readFindingRecordIds } from '../history/read-findings';
 
 export const COUNT_PAGE_SIZE = 50;
 
 export async function readCountPage(transaction: Transaction, query: CountQuery): Promise<CountPage> {
+  const ids = query.view && (await readFindingRecordIds(transaction, 'abandoned_counts'));
   const rows = await transaction.query<CountSummary>(
     `with page as (
        select * from cycle_counts
        where ($1::uuid is null or location_id = $1)
+         and ($3::uuid[] is null or id = any ($3))
          and ($2::uuid is null or (received_at, id) < ((select received_at from cycle_counts where id = $2), $2))
        order by received_at desc, id desc
        limit ${COUNT_PAGE_SIZE + 1})
@@ -35,7 +38,7 @@ export async function readCountPage(transaction: Transaction, query: CountQuery)
          from jsonb_to_recordset(page.lines) as entry (counted numeric, system numeric, unit_cost numeric)
          where page.confirmed_at is null) variances) totals
      order by received_at desc, id desc`,
-    [query.location_id, query.before],
+    [query.location_id, query.before, ids],
   );
   const { rows: counts, next_before } = buildPage(rows, COUNT_PAGE_SIZE);
   return { counts, next_before };

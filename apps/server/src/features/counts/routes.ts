@@ -8,6 +8,7 @@ import { readCountDetail, readCountPage } from './read-counts';
 
 const countQuerySchema = Joi.object<CountQuery>({
   location_id: idField.optional(),
+  view: Joi.valid('abandoned').optional(),
   before: idField.optional(),
 });
 

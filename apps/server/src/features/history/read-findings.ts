@@ -83,6 +83,9 @@ const RECORD_QUERIES: Record<FindingKind, string> = {
   abandoned_counts: ABANDONED_COUNTS_SQL,
 };
 
+/** Declares the parameters that one of `RECORD_QUERIES` may not use. */
+const PARAMETER_TYPES_SQL = 'with parameter_types as (select $1::timestamptz, $2::numeric, $3::timestamptz)';
+
 const FINDINGS_SQL = FINDING_KINDS.map(
   (kind) => `
     select '${kind}' as kind, location_id, count(*) as record_count, coalesce(sum(value), 0) as value,
@@ -102,15 +105,22 @@ export function readFindings(transaction: Transaction): Promise<Finding[]> {
   return transaction.query<Finding>(FINDINGS_SQL, listParameters(transaction));
 }
 
+export async function readFindingRecordIds(transaction: Transaction, kind: FindingKind): Promise<string[]> {
+  const rows = await transaction.query<{ id: string }>(
+    `${PARAMETER_TYPES_SQL} select id from (${RECORD_QUERIES[kind]}) record`,
+    listParameters(transaction),
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Returns the movements of a finding's records, with their reversals and corrections. */
 export async function readFindingMovementIds(
   transaction: Transaction,
   kind: FindingKind,
   locationId: string | undefined,
 ): Promise<string[]> {
-  // `parameter_types` declares the parameters that the query of `kind` does not use.
   const rows = await transaction.query<{ id: string }>(
-    `with parameter_types as (select $1::timestamptz, $2::numeric, $3::timestamptz)
+    `${PARAMETER_TYPES_SQL}
      select linked.id from (${RECORD_QUERIES[kind]} offset 0) record, lateral (
        select id from movements where id = record.id
        union select id from movements where issue_id = record.id

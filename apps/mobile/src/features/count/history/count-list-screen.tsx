@@ -1,6 +1,7 @@
 import type { Location } from '@fti/domain/rows/locations';
 import type { CountPage } from '@fti/domain/wire/counts';
 import { router, useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -8,14 +9,20 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { toPagedServerQuery, useServerPages } from '@/data/hooks/use-server-query';
 import { listLocations } from '@/data/queries/locations';
 import { ALL_LOCATIONS, LocationFilterSheet } from '@/shared/pickers/location-filter-sheet';
+import { RouteFilterChip } from '@/shared/route-filter-chip';
 import { useRestoredPages } from '@/shared/use-restored-pages';
 import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { Banner, ErrorNotice } from '@/ui/notice';
 import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { CountList } from './count-list';
 
 const MAX_NAMED_LOCATIONS = 3;
+
+const NO_ABANDONED_COUNTS_STATE = (
+  <EmptyState icon={CircleCheck} title="No abandoned counts" message="Clear the filter to see every count." />
+);
 
 function NeverCountedBanner({ locations }: { locations: Location[] }): ReactNode {
   const names = locations.filter((location) => location.last_counted_at === null).map(({ name }) => name);
@@ -26,13 +33,14 @@ function NeverCountedBanner({ locations }: { locations: Location[] }): ReactNode
   return <Banner tone="warning" icon={TriangleAlert} message={message} />;
 }
 
-/** `location` narrows the list to one location. */
+/** `location` narrows the list to one location, and `view=abandoned` to the counts that need a recount. */
 export function CountListScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const params = useLocalSearchParams<{ location?: string }>();
+  const params = useLocalSearchParams<{ location?: string; view?: string }>();
+  const view = params.view === 'abandoned' ? params.view : undefined;
   const location = snapshot.getRow('locations', params.location ?? '');
   const locations = listLocations(snapshot);
-  const result = useServerPages<CountPage>('/api/counts', { location_id: location?.id });
+  const result = useServerPages<CountPage>('/api/counts', { location_id: location?.id, view });
   useRestoredPages(result);
   const counts = result.data?.pages.flatMap((page) => page.counts);
   const { error, refetch, isLoadingMore, loadMore } = toPagedServerQuery(result, counts);
@@ -66,8 +74,9 @@ export function CountListScreen(): ReactNode {
       }
     >
       <NeverCountedBanner locations={location ? [location] : locations} />
+      {view && <RouteFilterChip param="view" value="Abandoned" />}
       {counts ? (
-        <CountList counts={counts} />
+        <CountList counts={counts} empty={view && NO_ABANDONED_COUNTS_STATE} />
       ) : (
         <QueryState subject="counts" error={error} onRetry={refetch} />
       )}

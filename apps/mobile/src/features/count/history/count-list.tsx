@@ -1,6 +1,5 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { CountSummary } from '@fti/domain/wire/counts';
 import { router } from 'expo-router';
@@ -9,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { getMemberName } from '@/data/queries/members';
+import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
@@ -22,6 +22,7 @@ import { getCountStatus, type CountStatus } from './count-status';
 interface CountView extends CountSummary {
   locationName: string;
   memberName: string;
+  timeText: string;
   valueText: string;
   status: CountStatus;
 }
@@ -53,7 +54,7 @@ const COLUMNS: TableColumn<CountView>[] = [
     title: 'Counted',
     weight: 1.4,
     getValue: (count) => count.started_at,
-    render: (count) => formatDateTime(count.started_at),
+    render: (count) => count.timeText,
   },
   { title: 'Location', weight: 1.4, getValue: (count) => count.locationName },
   { title: 'By', weight: 1.4, getValue: (count) => count.memberName },
@@ -69,7 +70,7 @@ const COLUMNS: TableColumn<CountView>[] = [
 ];
 
 function renderCountRow(count: CountView): ReactElement {
-  const author = joinDetails(count.memberName, formatDateTime(count.started_at));
+  const author = joinDetails(count.memberName, count.timeText);
   const totals = joinDetails(
     formatCount(count.line_count, 'bin'),
     formatCount(count.variance_count, 'variance'),
@@ -91,19 +92,27 @@ function renderCountRow(count: CountView): ReactElement {
 }
 
 /** Rows on a phone, a sortable table at desk size. It fills its parent. */
-export function CountList({ counts }: { counts: CountSummary[] }): ReactNode {
+export function CountList({
+  counts,
+  empty = EMPTY_STATE,
+}: {
+  counts: CountSummary[];
+  empty?: ReactElement;
+}): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const now = useNow();
+  const formatTime = useHistoryTimeFormatter();
   const isDesk = useIsDesk();
   const items = counts.map((count): CountView => ({
     ...count,
     locationName: describeLocation(snapshot, count.location_id),
     memberName: getMemberName(snapshot, count.member_id),
+    timeText: formatTime(count.started_at, SHORT_TIME_FORMAT),
     valueText: formatMoney(count.variance_value, currency),
     status: getCountStatus(count, now),
   }));
-  const listProps = { items, getKey: (count: CountView) => count.id, empty: EMPTY_STATE };
+  const listProps = { items, getKey: (count: CountView) => count.id, empty };
   return isDesk ? (
     <DataTable {...listProps} label="Counts" columns={COLUMNS} onPressItem={openCount} />
   ) : (

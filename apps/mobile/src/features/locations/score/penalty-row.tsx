@@ -1,11 +1,12 @@
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDate, formatDateTime } from '@fti/domain/primitives/time';
+import { formatDate } from '@fti/domain/primitives/time';
 import { formatPenalty } from '@fti/domain/score/penalties';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { RecordShortageButton } from '@/shared/stock/record-shortage-button';
+import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
@@ -13,7 +14,11 @@ import type { PenaltyEntry } from './penalty-entries';
 
 export function PenaltyRow({ entry }: { entry: PenaltyEntry }): ReactNode {
   const { member_id, occurred_at, expires_at } = entry.record;
-  const author = joinDetails(getMemberName(useSnapshot(), member_id), formatDateTime(occurred_at));
+  const formatTime = useHistoryTimeFormatter();
+  const author = joinDetails(
+    getMemberName(useSnapshot(), member_id),
+    formatTime(occurred_at, SHORT_TIME_FORMAT),
+  );
   return (
     <>
       <ListRow

@@ -1,4 +1,4 @@
-import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { isAwaitingDelivery, isLateOrder } from '@fti/domain/orders/delivery';
 import { compareTimestamps, formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
@@ -7,8 +7,10 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { isAssignedLocation, listLocations } from '@/data/queries/locations';
+import { RouteFilterChip } from '@/shared/route-filter-chip';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { navigateHome } from '@/ui/navigation';
@@ -23,8 +25,8 @@ import { DeliveryDetail } from './delivery-detail';
 /** The footer repeats this many orders, because the first rows of the list are out of a thumb's reach. */
 const SHORTCUT_COUNT = 3;
 
-/** `order` opens that order's delivery. `replaces` reopens a rejected one. */
-type ReceiveParams = Partial<Record<'order' | 'replaces', string>>;
+/** `order` opens that order's delivery. `replaces` reopens a rejected one. `late` is a location whose late orders alone are listed. */
+type ReceiveParams = Partial<Record<'order' | 'replaces' | 'late', string>>;
 
 function OrderShortcuts({
   orders,
@@ -48,6 +50,10 @@ function OrderShortcuts({
   });
 }
 
+const NO_LATE_ORDERS_STATE = (
+  <EmptyState icon={PackageCheck} title="No late orders" message="Clear the filter to see every delivery." />
+);
+
 function NoDeliveriesState(): ReactNode {
   return (
     <EmptyState
@@ -62,6 +68,7 @@ function NoDeliveriesState(): ReactNode {
 
 export function ReceiveScreen(): ReactNode {
   const snapshot = useSnapshot();
+  const now = useNow().toISOString();
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<ReceiveParams>();
   const rejected = useRejectedCommand('receive_order', params.replaces);
@@ -91,6 +98,7 @@ export function ReceiveScreen(): ReactNode {
   const orders = snapshot
     .listRows('orders')
     .filter(isAwaitingDelivery)
+    .filter((order) => !params.late || (order.location_id === params.late && isLateOrder(order, now)))
     .sort((left, right) =>
       compareTimestamps(left.sent_at ?? left.created_at, right.sent_at ?? right.created_at),
     );
@@ -98,18 +106,23 @@ export function ReceiveScreen(): ReactNode {
     .filter((order) => isAssignedLocation(snapshot, order.location_id))
     .slice(0, SHORTCUT_COUNT);
   const list = (
-    <VirtualList
-      items={orders}
-      getKey={(order) => order.id}
-      renderItem={(order) => (
-        <OrderRow
-          {...attachLines(snapshot, order)}
-          isSelected={order.id === selectedId}
-          onPress={() => openOrder(order.id)}
-        />
+    <>
+      {params.late && (
+        <RouteFilterChip param="late" value={`Late for ${describeLocation(snapshot, params.late)}`} />
       )}
-      empty={<NoDeliveriesState />}
-    />
+      <VirtualList
+        items={orders}
+        getKey={(order) => order.id}
+        renderItem={(order) => (
+          <OrderRow
+            {...attachLines(snapshot, order)}
+            isSelected={order.id === selectedId}
+            onPress={() => openOrder(order.id)}
+          />
+        )}
+        empty={params.late ? NO_LATE_ORDERS_STATE : <NoDeliveriesState />}
+      />
+    </>
   );
   const footer = !isDesk && shortcutOrders.length > 0 && (
     <OrderShortcuts orders={shortcutOrders} onOpenOrder={openOrder} />

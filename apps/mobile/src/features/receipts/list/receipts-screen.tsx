@@ -1,15 +1,19 @@
-import { compareTimestamps } from '@fti/domain/primitives/time';
+import { compareTimestamps, type Timestamp } from '@fti/domain/primitives/time';
 import { isAwaitingReading } from '@fti/domain/receipts/receipt';
+import { isOverdue, isReminderDue } from '@fti/domain/receipts/reminder';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { RETENTION_DAYS } from '@fti/domain/rows/tables';
+import { RECEIPT_DEADLINE_HOURS } from '@fti/domain/score/window';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import type { StoredPhoto } from '@/data/photos/photo-store';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { RouteFilterChip } from '@/shared/route-filter-chip';
 import { useFastPolling } from '@/shared/use-fast-polling';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -25,7 +29,17 @@ import { ReceiptsTable } from './receipts-table';
 type Filter = 'open' | 'accepted';
 
 /** `replaces` is a rejected `accept_receipt`, whose review is opened instead of the list. */
-type ReceiptsParams = Partial<Record<'status' | 'location' | 'replaces', string>>;
+type ReceiptsParams = Partial<Record<'status' | 'location' | 'deadline' | 'replaces', string>>;
+
+/** The values of the parameter `deadline`, which narrows the open receipts. */
+const DEADLINE_FILTERS: {
+  value: string;
+  label: string;
+  includes: (receipt: Receipt, now: Timestamp) => boolean;
+}[] = [
+  { value: 'overdue', label: 'Overdue', includes: isOverdue },
+  { value: 'due', label: `Nearing ${RECEIPT_DEADLINE_HOURS} h`, includes: isReminderDue },
+];
 
 const EMPTY_STATES: Record<Filter, { title: string; message: string }> = {
   open: { title: 'No receipts to accept', message: 'Scan a store receipt, and its parts go into stock.' },
@@ -72,6 +86,7 @@ function ReceiptList({ filter, photos, receipts }: ReceiptListProps): ReactNode 
 
 export function ReceiptsScreen(): ReactNode {
   const snapshot = useSnapshot();
+  const now = useNow().toISOString();
   const params = useLocalSearchParams<ReceiptsParams>();
   const rejected = useRejectedCommand('accept_receipt', params.replaces);
   const location = snapshot.getRow('locations', params.location ?? '');
@@ -84,6 +99,7 @@ export function ReceiptsScreen(): ReactNode {
   // An outgoing retake stands for its receipt.
   const retakenIds = new Set(photos.map((photo) => photo.upload.receipt_id));
   const openReceipts = receipts.open.filter((receipt) => !retakenIds.has(receipt.id));
+  const deadlineFilter = DEADLINE_FILTERS.find(({ value }) => value === params.deadline);
   const scanButton = (
     <Button
       label="Scan Receipt"
@@ -101,12 +117,18 @@ export function ReceiptsScreen(): ReactNode {
             { value: 'accepted', label: `Accepted (${receipts.accepted.length})` },
           ]}
           value={filter}
-          onChange={(status) => router.setParams({ status })}
+          onChange={(status) => router.setParams({ status, deadline: undefined })}
         />
       </Column>
+      {deadlineFilter && <RouteFilterChip param="deadline" value={deadlineFilter.label} />}
       <Divider />
       {filter === 'open' ? (
-        <ReceiptList key={filter} filter={filter} photos={photos} receipts={openReceipts} />
+        <ReceiptList
+          key={filter}
+          filter={filter}
+          photos={photos}
+          receipts={openReceipts.filter((receipt) => deadlineFilter?.includes(receipt, now) ?? true)}
+        />
       ) : (
         <ReceiptList key={filter} filter={filter} photos={[]} receipts={receipts.accepted} />
       )}
