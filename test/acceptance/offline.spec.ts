@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildCount, buildIssue } from '../support/commands';
 import {
+  addPartBySearch,
   chooseProperty,
   enterQuantity,
   getButton,
@@ -159,4 +160,20 @@ test.describe('a rejected change', () => {
       .poll(() => organization.findRows('command_results', { resolution: 'discarded' }))
       .toHaveLength(1);
   });
+});
+
+test('Settings lists all of twelve pending changes', async ({ page, context, organization }) => {
+  await organization.createBin({ quantity: 12 });
+  await signIn(page, organization.technician);
+  await context.setOffline(true);
+  for (let issueCount = 0; issueCount < 12; issueCount++) {
+    await getButton(page, 'Issue').click();
+    await addPartBySearch(page, 'PEX elbow');
+    await chooseProperty(page, 'Unit 4B');
+    await getButton(page, 'Issue 1 to Unit 4B').click();
+  }
+
+  await getButton(page, '12 pending').click();
+
+  await expect(getText(page, /^Issue 1 ×/)).toHaveCount(12);
 });

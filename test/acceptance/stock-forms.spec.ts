@@ -103,3 +103,18 @@ test("the last issue's Undo is not shown on the next issue", async ({ page, orga
 
   expect(await getButton(page, 'Undo').count()).toBe(0);
 });
+
+test("a bin's Transfer asks about an abandoned transfer", async ({ page, organization }) => {
+  await organization.createBin({ name: 'Wax ring' });
+  await organization.createBin({ name: 'Cap' });
+  await signIn(page, organization.technician);
+  await getButton(page, 'Transfer').click();
+  await addPartBySearch(page, 'Wax ring');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Van 1/).click();
+  await getButton(page, /Cap/).click();
+
+  await getButton(page, 'Transfer').click();
+
+  await expect(page.getByRole('dialog')).toContainText(/unfinished transfer.*1 × Wax ring/);
+});

@@ -68,7 +68,7 @@ function NoDeliveriesState(): ReactNode {
 
 export function ReceiveScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const now = useNow().toISOString();
+  const now = useNow();
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<ReceiveParams>();
   const rejected = useRejectedCommand('receive_order', params.replaces);

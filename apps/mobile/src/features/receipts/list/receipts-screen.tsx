@@ -86,7 +86,7 @@ function ReceiptList({ filter, photos, receipts }: ReceiptListProps): ReactNode 
 
 export function ReceiptsScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const now = useNow().toISOString();
+  const now = useNow();
   const params = useLocalSearchParams<ReceiptsParams>();
   const rejected = useRejectedCommand('accept_receipt', params.replaces);
   const location = snapshot.getRow('locations', params.location ?? '');
