@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 export const MOBILE_DIRECTORY = fileURLToPath(new URL('../apps/mobile/', import.meta.url));
 
 /** Stops the Expo CLI from contacting Expo's servers, announcing itself on the network or opening a browser. */
-const OFFLINE_ENVIRONMENT = {
+export const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',

@@ -1,7 +1,17 @@
 // Replaces Node's globals with those of a release build on Hermes.
 import { jest } from '@jest/globals';
+import { PLATFORM } from '../support/native-registry';
 
 globalThis.__DEV__ = false;
+
+// The compiler keeps most of these out of the app's own code. Deleting them also covers its libraries.
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+delete globalThis.crypto;
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+if (PLATFORM === 'ios') delete Intl.NumberFormat.prototype.formatToParts;
 
 // The app renders by itself as the server replies, so React must not expect `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;

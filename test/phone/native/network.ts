@@ -1,11 +1,14 @@
 import { beforeEach } from '@jest/globals';
 import { defineExpoModule, emitExpoEvent } from '../support/native-registry';
 
-/** `reachableOrigin` is the only origin that answers. `requests` lists the `method` and `path` of each attempt. */
+/**
+ * `reachableOrigin` is the only origin that answers. `requests` lists each attempt's `method`, `path` and `body`.
+ * `onResponse(path, httpResponse)` runs before the app gets a response, and can delay it or lose it by throwing.
+ */
 export const network = {};
 
 beforeEach(() => {
-  Object.assign(network, { isOnline: true, requests: [] });
+  Object.assign(network, { isOnline: true, requests: [], onResponse: undefined });
 });
 
 function getNetworkState() {

@@ -2,14 +2,22 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { afterEach } from '@jest/globals';
-import { defineReactModule } from '../support/native-registry';
+import { defineReactModule, PLATFORM } from '../support/native-registry';
 import { directories } from './file-system';
+
+/** Android's cursor window, which must hold a whole row. */
+const MAX_ROW_BYTES = PLATFORM === 'android' ? 2 * 1024 * 1024 : Infinity;
 
 const openDatabases = [];
 
 afterEach(() => {
   for (const database of openDatabases.splice(0)) database.close();
 });
+
+/** Returns the JSON text of each document that the last opened database has stored in `table`. */
+export function listStoredDocuments(table) {
+  return Array.from(openDatabases.at(-1).all(`select json from ${table}`), (row) => row.json);
+}
 
 function runTransaction(database, writeRows) {
   database.exec('begin');
@@ -32,15 +40,16 @@ defineReactModule('WMDatabaseBridge', () => {
   }
 
   async function queryRows(tag, sql, values) {
-    return connections
-      .get(tag)
-      .database.all(sql, values)
-      .map((row) => ({ ...row }));
+    return Array.from(connections.get(tag).database.all(sql, values), (row) => {
+      if (Buffer.byteLength(Object.values(row).join('')) > MAX_ROW_BYTES)
+        throw new Error(`Row ${row.id} is too big to fit into a CursorWindow`);
+      return { ...row };
+    });
   }
 
   async function queryRecords(tag, table, sql, values) {
     const { sentKeys } = connections.get(tag);
-    return Array.from(await queryRows(tag, sql, values), (row) => {
+    return (await queryRows(tag, sql, values)).map((row) => {
       if (sentKeys.has(`${table}/${row.id}`)) return row.id;
       sentKeys.add(`${table}/${row.id}`);
       return row;

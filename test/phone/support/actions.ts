@@ -1,7 +1,8 @@
+import { expect } from '@jest/globals';
 import { TEST_PASSWORD } from '../../support/test-member';
-import { launchApp, requireFromApp } from './app-process';
-import { server } from './fixtures';
-import { fillField, findButton, findText, press } from './screen';
+import { killApp, launchApp, requireFromApp } from './app-process';
+import { organization, server } from './fixtures';
+import { fillField, findButton, findText, press, waitUntil } from './screen';
 
 export async function submitSignIn({ email }) {
   await fillField('Server address', server.url);
@@ -15,6 +16,18 @@ export async function signIn(member) {
   launchApp();
   await submitSignIn(member);
   await findButton('Settings');
+}
+
+export async function restartApp() {
+  await killApp();
+  launchApp();
+}
+
+/** Waits until the server's rows of `table` whose columns equal `filter` match `expectedRows`. */
+export function waitForRows(table, filter, expectedRows) {
+  return waitUntil(async () =>
+    expect(await organization.findRows(table, filter)).toMatchObject(expectedRows),
+  );
 }
 
 /** Opens a screen without the taps that lead to it. */

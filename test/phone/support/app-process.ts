@@ -44,6 +44,8 @@ export function startAppProcess() {
   connectNativeModules();
   jest.resetModules();
   requireFromApp('react-native/Libraries/Core/setUpXHR');
+  // In Jest's sandbox, the lazy `Blob` global stays undefined when the fetch polyfill is the first to read it.
+  globalThis.Blob = requireFromApp('react-native/Libraries/Blob/Blob').default;
   requireFromApp('expo/src/winter');
   const registerComponent = jest.spyOn(requireFromApp('react-native').AppRegistry, 'registerComponent');
   const { main } = mobilePackage;
