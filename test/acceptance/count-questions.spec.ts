@@ -169,3 +169,29 @@ test("a manager's reversal of a mistake knows of a matching count since", async 
 
   await expect(getText(page, /^This bin has been counted since/)).toBeVisible();
 });
+
+test('a count confirmed offline asks, after the sync, about the issue that a colleague recorded meanwhile', async ({
+  page,
+  context,
+  organization,
+}) => {
+  const bin = await organization.createBin({ quantity: 11 });
+  await signIn(page, organization.technician);
+  await context.setOffline(true);
+  await startCount(page);
+  await countBin(page, '8');
+  await getButton(page, 'Submit 1 bin').click();
+  await getButton(page, 'Confirm 1 adjustment').click();
+  await organization.manager.applyCommand(
+    buildIssue(bin, 3, { property_id: organization.propertyId, not_counted: [] }),
+  );
+  await context.setOffline(false);
+
+  await expect(getText(page, '1 change may already be in a count')).toBeVisible();
+  await getButton(page, 'Check').click();
+  await expect(getText(page, /^Issued to Unit 4B · −3 · Max Manager/).last()).toBeVisible();
+  await getButton(page, 'Yes, it was').click();
+
+  await expect(getText(page, '1 change may already be in a count')).toBeHidden();
+  await expect.poll(() => organization.getQuantity(bin)).toBe(8);
+});

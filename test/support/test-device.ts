@@ -4,6 +4,7 @@ import { systemClock } from '@fti/domain/primitives/time';
 import { loadSession, signIn } from '@fti/mobile/data/api/session';
 import { openClient } from '@fti/mobile/data/client';
 import { createCommandSubmitter } from '@fti/mobile/data/command-submitter';
+import { answerLateCountQuestions } from '@fti/mobile/data/late-count-answers';
 import { localMigrations, localSchema } from '@fti/mobile/data/storage/schema';
 import { TEST_PASSWORD } from './test-member';
 
@@ -147,6 +148,11 @@ export class TestDevice {
       return questions.filter(answerQuestion);
     })(command);
     return askedQuestions;
+  }
+
+  /** Answers the questions of Home's notice. `answerQuestion` returns true for yes. */
+  answerLateCountQuestions(answerQuestion) {
+    return answerLateCountQuestions(this.client, async (questions) => questions.filter(answerQuestion));
   }
 
   getQuantity(bin) {

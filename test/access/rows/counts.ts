@@ -1,4 +1,4 @@
-import { buildCount } from '../../support/commands';
+import { buildCount, buildIssue } from '../../support/commands';
 import { MANAGERS, VAN_USERS } from '../support/callers';
 
 function buildVanCount({ server, bin }) {
@@ -14,6 +14,19 @@ async function createCount(company) {
 export const commands = {
   count: { allowed: VAN_USERS, build: buildVanCount },
   submit_count: { allowed: VAN_USERS, build: buildVanCount },
+  answer_count_question: {
+    allowed: VAN_USERS,
+    async build(company) {
+      await createCount(company);
+      company.server.clock.advanceTime({ seconds: 1 });
+      const client_id = await company.technician.applyCommand(
+        buildIssue(company.bin, 1, { not_counted: [] }),
+      );
+      const [line] = await company.findRows('count_lines');
+      const [movement] = await company.findRows('movements', { client_id });
+      return { count_line_id: line.id, lines: [{ movement_id: movement.id }], was_counted: true };
+    },
+  },
   mark_opening_count: {
     allowed: MANAGERS,
     build: async (company) => ({ cycle_count_id: (await createCount(company)).id }),

@@ -1,4 +1,5 @@
 import { addDuration } from '@fti/domain/primitives/time';
+import { listOwnLateCountQuestions } from '@fti/mobile/data/late-count-answers';
 
 function generateEntries({ picker, random, clock }) {
   const bins = picker.pickLocationBins();
@@ -37,6 +38,19 @@ export const countGenerators = {
       const entries = generateEntries(context);
       const isFirstCount = snapshot.getRow('locations', entries.location_id).last_counted_at === null;
       return { ...entries, is_opening_stock: role === 'manager' && isFirstCount && random.nextBoolean(0.3) };
+    },
+  },
+  answer_count_question: {
+    weight: 3,
+    generatePayload({ picker, random, snapshot }) {
+      const { countLineId, recordedMovements } = picker.pickCandidate(
+        listOwnLateCountQuestions(snapshot).flat(),
+      );
+      return {
+        count_line_id: countLineId,
+        lines: recordedMovements.map(({ id }) => ({ movement_id: id })),
+        was_counted: random.nextBoolean(0.7),
+      };
     },
   },
   mark_opening_count: {

@@ -71,7 +71,7 @@ export function generateCommand({ random, auditor }, phone, allowedKinds, isOnli
     if (payload && needsConnection({ kind, ...payload }, phone.snapshot) === isOnline) {
       const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
       return {
-        command: { kind, client_id: random.nextId(), ...payload },
+        command: { kind, client_id: random.nextId(), not_counted: [], ...payload },
         stockChanges: stockChanges.map((change) => widenPredictedBin(phone.snapshot, change)),
         needsConnection: isOnline,
       };

@@ -3,6 +3,8 @@ import { addExactly, sumColumn } from './quantities';
 import { getCurrentId, isRequestedMovement } from './stock-changes';
 import { sumInCurrentUnit, toCurrentUnit } from './units';
 
+const REPEATED_REASONS = ['mistake', 'opening stock', 'already counted'];
+
 /** At one instant, replacements precede movements, which precede counts. Counts sort by line id. */
 function listLedgerEvents(rows, actions) {
   const replacements = rows
@@ -11,10 +13,10 @@ function listLedgerEvents(rows, actions) {
     .map((bin) => ({ sortKey: `${bin.replaced_at} 0`, binId: bin.id, replacementId: bin.replaced_by }));
   const movements = rows
     .listRows('movements')
-    // A late count can repeat a reversal at another time.
+    // A late count, or a late answer about one, can repeat an entry at another time.
     .filter(
       (movement) =>
-        movement.reason === 'mistake' ||
+        (REPEATED_REASONS.includes(movement.reason) && !movement.count_line_id) ||
         isRequestedMovement(movement, actions.get(movement.client_id)?.command.kind),
     )
     .map(({ occurred_at, bin_id, product_id, qty_delta }) => ({

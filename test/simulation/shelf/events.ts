@@ -97,9 +97,12 @@ function buyParts(simulation, shelf, person) {
 }
 
 /** An order arrives. Up to two people receive it, and somebody may accept its invoice as a receipt. */
-async function deliverOrder(simulation, shelf, person) {
+async function deliverOrder(simulation, shelf) {
   const { organization, random } = simulation;
-  const purchase = payForParts(simulation, shelf, { unit_cost: CATALOG_COST, orderId: random.nextId() });
+  const recordKinds = random.pickItems(['delivery', 'delivery', 'invoice'], random.nextInteger(1, 3));
+  // Only an invoice can tell the app that the price differs from the order's.
+  const unit_cost = CATALOG_COST + (recordKinds.includes('invoice') ? 0.25 : 0);
+  const purchase = payForParts(simulation, shelf, { unit_cost, orderId: random.nextId() });
   await organization.admin.applyCommand({
     kind: 'create_external_order',
     client_id: random.nextId(),
@@ -107,16 +110,13 @@ async function deliverOrder(simulation, shelf, person) {
     location_id: shelf.locationId,
     lines: [{ product_id: shelf.productId, qty: purchase.paper.qty }],
   });
-  const tasks = [
-    createDeliveryTask({ ...purchase, person }),
-    createDeliveryTask({ ...purchase, person: pickPerson(simulation, shelf) }),
-    createReceiptTask(simulation, {
-      ...purchase,
-      person: pickPerson(simulation, shelf),
-      photoId: random.nextId(),
-    }),
-  ];
-  await scheduleTasks(simulation, ...random.pickItems(tasks, random.nextInteger(1, 3)));
+  const tasks = recordKinds.map((kind) => {
+    const record = { ...purchase, person: pickPerson(simulation, shelf) };
+    return kind === 'delivery'
+      ? createDeliveryTask(record)
+      : createReceiptTask(simulation, { ...record, photoId: random.nextId() });
+  });
+  await scheduleTasks(simulation, ...tasks);
 }
 
 /** Takes the next step of the person's count. */

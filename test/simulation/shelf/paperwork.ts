@@ -2,6 +2,7 @@ import { listReceiptQuestions } from '@fti/domain/commands/orders/receipt-check'
 import { findDuplicateQuestion } from '@fti/domain/commands/receipts/duplicate-check';
 import { listOrderQuestions } from '@fti/domain/commands/receipts/order-check';
 import { forgetDeclinedCounts } from '@fti/mobile/data/count-answers';
+import { listOwnLateCountQuestions } from '@fti/mobile/data/late-count-answers';
 import { RECEIPT_JOBS } from '@fti/server/features/receipts/jobs';
 import { READ_RECEIPT_JOB_NAME } from '@fti/server/features/receipts/reading-queue';
 import { createPhoto, uploadPhoto } from '../../support/receipts';
@@ -115,22 +116,60 @@ async function submitTask({ random, trace, tasksByClientId }, task, replaces_cli
   return true;
 }
 
-/** Resends or discards each rejected change, and has the manager decide each flagged receipt. */
-export async function resolveFlags(simulation) {
-  const { people, manager, papers, tasksByClientId, trace } = simulation;
-  await synchronizeEveryone(simulation);
-  for (const person of people) {
-    for (const { id, reason, resolved_at } of person.rows.findRows('command_results', {
-      status: 'rejected',
-      member_id: person.member.id,
-    })) {
-      if (resolved_at !== null) continue;
-      trace.recordEvent('resolve_rejection', id, reason);
-      if (!(await submitTask(simulation, tasksByClientId.get(id), id)))
-        await person.device.submitCommand({ kind: 'discard_rejection', rejected_client_id: id });
-      await synchronizeEveryone(simulation);
-    }
+/** Returns the real event that `movement` records, itself or as the copy that an answer has moved before a count. */
+function findEvent(simulation, person, { client_id, offsets_movement_id }) {
+  return offsets_movement_id
+    ? findEvent(simulation, person, person.rows.getRow('movements', offsets_movement_id))
+    : simulation.tasksByClientId.get(client_id).event;
+}
+
+/** Returns whether `submit` succeeded. "Only N on hand" can be right until another flag is resolved. */
+function submitUnlessShort(submit) {
+  return submit().then(
+    () => true,
+    (error) => (error.code === 'insufficient_stock' ? false : Promise.reject(error)),
+  );
+}
+
+function answerLateQuestions(simulation, person) {
+  return person.device.answerLateCountQuestions(({ count, recordedMovements: [movement] }) => {
+    simulation.trace.recordEvent('late_count_question', movement.client_id, JSON.stringify(count));
+    return simulation.world.wasInCount(findEvent(simulation, person, movement), count);
+  });
+}
+
+async function resolveRejection(simulation, person, { id, reason }) {
+  simulation.trace.recordEvent('resolve_rejection', id, reason);
+  if (!(await submitTask(simulation, simulation.tasksByClientId.get(id), id)))
+    await person.device.submitCommand({ kind: 'discard_rejection', rejected_client_id: id });
+}
+
+/** Returns a function for each notice on `person`'s Home. */
+function listNotices(simulation, person) {
+  const rejections = person.rows
+    .findRows('command_results', { status: 'rejected', member_id: person.member.id })
+    .filter(({ resolved_at }) => resolved_at === null);
+  return [
+    ...listOwnLateCountQuestions(person.rows)
+      .slice(0, 1)
+      .map(() => () => answerLateQuestions(simulation, person)),
+    ...rejections.map((result) => () => resolveRejection(simulation, person, result)),
+  ];
+}
+
+/** Resolves the first notice that can be, and returns whether there was one. */
+async function resolveNextNotice(simulation) {
+  for (const resolveNotice of simulation.people.flatMap((person) => listNotices(simulation, person))) {
+    if (await submitUnlessShort(resolveNotice)) return true;
   }
+  return false;
+}
+
+/** Answers the late count questions, resends or discards each rejected change, and decides each flagged receipt. */
+export async function resolveFlags(simulation) {
+  const { manager, papers, trace } = simulation;
+  do await synchronizeEveryone(simulation);
+  while (await resolveNextNotice(simulation));
   for (const { id, flags } of manager.rows.listRows('receipts')) {
     const paper = papers.find(({ receiptIds }) => receiptIds.includes(id));
     for (const { other_id } of flags) {
@@ -149,21 +188,15 @@ export async function resolveFlags(simulation) {
 
 export async function completeTask(simulation, task) {
   const { person, event } = task;
-  // No app can ask about a count that the phone has not heard of, so people catch up before such paperwork.
+  // Issue Parts remembers a no. For parts that a count has missed, people use "Record where they went", which asks again.
   if (simulation.world.wasCountedSince(event)) {
-    for (const colleague of simulation.people.filter((other) => other !== person)) {
-      if (colleague.openCount?.isSubmitted === false) await colleague.submitCount();
-    }
-    await resolveFlags(simulation);
-    // "Record where they went" does this.
     for (const { id } of event.shelves) await forgetDeclinedCounts(person.replica, id);
   }
-  try {
-    await submitTask(simulation, task);
-  } catch (error) {
-    // The parts were on the shelf, so "Only N on hand" is right only while a colleague's record has not arrived.
-    if (error.code !== 'insufficient_stock') throw error;
-    await resolveFlags(simulation);
-    await submitTask(simulation, task);
+  if (await submitUnlessShort(() => submitTask(simulation, task))) return;
+  // The parts were on the shelf, so the books lack a colleague's record or count.
+  for (const colleague of simulation.people) {
+    if (colleague.openCount?.isSubmitted === false) await colleague.submitCount();
   }
+  await resolveFlags(simulation);
+  await submitTask(simulation, task);
 }

@@ -45,16 +45,20 @@ export function createCommandSubmitter(client: Client, askQuestions: AskCountQue
   return async (input, draftKey, rows = replica.snapshot.getValue()) => {
     const inputs = [input].flat();
     const commands = inputs.map((each) => prepareCommand(client.buildCommand(each), rows));
-    const { confirmedCounts, declinedCounts } = await collectCountAnswers(
+    const { confirmedCounts, declinedCounts, notCounted } = await collectCountAnswers(
       replica,
       commands,
       rows,
       askQuestions,
     );
-    const addAnswers = (each: CommandInput): CommandInput =>
-      confirmedCounts.length === 0
-        ? each
-        : { ...each, already_counted: [...(each.already_counted ?? []), ...confirmedCounts] };
+    const addAnswers = (each: CommandInput): CommandInput => ({
+      ...each,
+      ...(confirmedCounts.length > 0 && {
+        already_counted: [...(each.already_counted ?? []), ...confirmedCounts],
+      }),
+      not_counted: notCounted,
+    });
+
     if (!Array.isArray(input) && needsConnection(input, replica.snapshot.getValue())) {
       await sendAtMostOnce(addAnswers(input), JSON.stringify(input), draftKey);
     } else {

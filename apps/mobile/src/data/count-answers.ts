@@ -1,6 +1,6 @@
 import type { Command } from '@fti/domain/commands/registry';
 import type { Actor } from '@fti/domain/decision/context';
-import type { CountAnswer } from '@fti/domain/ledger/already-counted';
+import type { CountAnswer, DeclinedCount } from '@fti/domain/ledger/already-counted';
 import { listCountQuestions, type CountQuestion } from '@fti/domain/ledger/count-questions';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
@@ -21,6 +21,8 @@ export type AskCountQuestions = (questions: CountQuestion[]) => Promise<CountQue
 export interface CountAnswers {
   confirmedCounts: CountAnswer[];
   declinedCounts: DeclinedCounts;
+  /** `declinedCounts`, and the remembered ones that were not asked again. */
+  notCounted: DeclinedCount[];
 }
 
 function getDeclinedCounts({ drafts }: Replica): DeclinedCounts {
@@ -65,18 +67,32 @@ export async function collectCountAnswers(
   const rememberedCounts = commands.some(({ kind }) => kind === 'issue') ? getDeclinedCounts(replica) : {};
   const isUnanswered = (question: CountQuestion): boolean =>
     question.count.counted_at > (rememberedCounts[getDeclinedBinId(question)] ?? '');
-  let questionsByBin = listCountQuestions(rows, changes, listDraftCountEntries(replica)).map((questions) =>
-    questions.filter(isUnanswered),
-  );
-  const answers: CountAnswers = { confirmedCounts: [], declinedCounts: {} };
+  const toDeclinedCount = ({ binId, count }: CountQuestion): DeclinedCount => ({
+    bin_id: binId,
+    counted_at: count.counted_at,
+  });
+  const allQuestionsByBin = listCountQuestions(rows, changes, listDraftCountEntries(replica));
+  let questionsByBin = allQuestionsByBin.map((questions) => questions.filter(isUnanswered));
+
+  const answers: CountAnswers = {
+    confirmedCounts: [],
+    declinedCounts: {},
+    notCounted: allQuestionsByBin
+      .flatMap((questions) => questions.find((question) => !isUnanswered(question)) ?? [])
+      .map(toDeclinedCount),
+  };
   for (;;) {
     const questions = questionsByBin.flatMap(([question]) => question ?? []);
     if (questions.length === 0) return answers;
     const confirmed = new Set(await askQuestions(questions));
     for (const question of questions) {
       const { count, binId } = question;
-      if (confirmed.has(question)) answers.confirmedCounts.push({ ...count, movement_bin_id: binId });
-      else answers.declinedCounts[getDeclinedBinId(question)] = count.counted_at;
+      if (confirmed.has(question)) {
+        answers.confirmedCounts.push({ ...count, movement_bin_id: binId });
+      } else {
+        answers.declinedCounts[getDeclinedBinId(question)] = count.counted_at;
+        answers.notCounted.push(toDeclinedCount(question));
+      }
     }
     questionsByBin = questionsByBin.map(([question, ...earlier]) =>
       question && confirmed.has(question) ? earlier : [],

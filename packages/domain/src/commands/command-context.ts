@@ -1,5 +1,9 @@
 import type { CommandContext } from '../decision/context';
-import { resolveAlreadyCounted, type AlreadyCountedFields } from '../ledger/already-counted';
+import {
+  resolveAlreadyCounted,
+  resolveNotCounted,
+  type AlreadyCountedFields,
+} from '../ledger/already-counted';
 import type { Timestamp } from '../primitives/time';
 import type { RowOverlay } from '../rows/row-overlay';
 
@@ -31,7 +35,12 @@ export function createCommandContext(
     ...options,
     rows,
     clientId: command.client_id,
+    pulledAt: command.not_before,
     clockOffsetMs: Date.parse(options.occurredAt) - Date.parse(command.occurred_at),
   };
-  return { ...context, alreadyCounted: resolveAlreadyCounted(command, context) };
+  return {
+    ...context,
+    alreadyCounted: resolveAlreadyCounted(command, context),
+    notCounted: resolveNotCounted(command, context),
+  };
 }

@@ -38,6 +38,10 @@ export interface CommandContext {
   clockOffsetMs: number;
   /** By the id of a bin when the command was entered: the earliest count that has found the command's effect on it. */
   alreadyCounted: ReadonlyMap<string, Pick<CountReference, 'bin_id' | 'counted_at'>>;
+  /** By the id of a current bin: the time of the latest count that has not found it. Unset if the sender asks nothing. */
+  notCounted?: ReadonlyMap<string, Timestamp>;
+  /** The server's time at the sender's last pull. */
+  pulledAt?: Timestamp;
   /** Set when the command records the work of a rejected one. */
   resend?: Resend;
   isPrediction: boolean;

@@ -1,5 +1,5 @@
 import type { CommandContext } from '../decision/context';
-import { compareTimestamps, toTimestamp, type Timestamp } from '../primitives/time';
+import { compareTimestamps, getLaterTimestamp, toTimestamp, type Timestamp } from '../primitives/time';
 import type { CountReference } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
@@ -12,11 +12,16 @@ export interface CountAnswer extends CountReference {
   movement_bin_id?: string;
 }
 
-/** The fields with which any command says that counts have already found its effect. */
+/** A no to that question. `bin_id` is the bin of the command's movements. */
+export type DeclinedCount = Pick<CountReference, 'bin_id' | 'counted_at'>;
+
+/** The fields with which any command says whether counts have already found its effect. */
 export interface AlreadyCountedFields {
   already_counted?: CountAnswer[];
   /** The same for posted counts, by line id alone. */
   already_counted_line_ids?: string[];
+  /** For each bin, the latest count that has not found it. With this field, any later count is asked about afterwards. */
+  not_counted?: DeclinedCount[];
 }
 
 /** Applies the command's clock correction to a device time in its payload, capped at `occurredAt`. */
@@ -77,4 +82,16 @@ export function resolveAlreadyCounted(
   });
   // Latest first, so that each bin keeps its earliest.
   return new Map(entries.sort(([, left], [, right]) => compareTimestamps(right.counted_at, left.counted_at)));
+}
+
+/** Returns the `notCounted` of the context of `command`. Each time covers a stored count and a draft's corrected one. */
+export function resolveNotCounted(
+  { not_counted }: AlreadyCountedFields,
+  context: Omit<CommandContext, 'alreadyCounted'>,
+): CommandContext['notCounted'] {
+  const entries = not_counted?.map(({ bin_id, counted_at }) => {
+    const binId = getCurrentRow(context.rows, 'bins', bin_id)?.id ?? bin_id;
+    return [binId, getLaterTimestamp(counted_at, correctDeviceTime(context, counted_at))] as const;
+  });
+  return entries && new Map(entries);
 }

@@ -77,6 +77,7 @@ export function insertMovement(
     count_line_id: input.count_line_id ?? null,
     reverses_movement_id: input.reverses_movement_id ?? null,
     offsets_movement_id: input.offsets_movement_id ?? null,
+    uncounted_until: input.uncounted_until ?? null,
     member_id: context.actor.memberId,
     client_id: context.clientId,
     occurred_at: input.occurred_at,

@@ -10,6 +10,7 @@ import { findPostingTarget } from './balances';
 import { getLedgerBin } from './bin-links';
 import { findProductBins } from './bins';
 import { isOpenCount, isRecentCount, isSameCount, toCountVariance } from './count-variances';
+import { getDatedEntry } from './dated-entry';
 import { evaluateCount, type BinCount } from './evaluate-count';
 import { compareCounts, getMovementPosition } from './position';
 
@@ -25,6 +26,8 @@ export interface CountQuestion {
   qtyDelta: number;
   /** What the count found beyond the books. Undefined when that must not be shown, or is not why it is asked. */
   variance: number | undefined;
+  /** Set when the question is about movements that are already recorded. */
+  recordedMovements?: Group<Movement>;
 }
 
 type Candidate = CountReference & { variance: number; isBlind?: boolean };
@@ -90,7 +93,7 @@ function findExplainedCount(
 }
 
 /** Returns the questions about the counts of `bin` for `movements`, which share a bin. */
-function listBinQuestions(
+export function listBinQuestions(
   rows: RowReader,
   movements: Group<Movement>,
   bin: Bin,
@@ -104,7 +107,8 @@ function listBinQuestions(
     ),
   );
   if (qtyDelta === 0) return [];
-  const original = reverses_movement_id === null ? undefined : rows.getRow('movements', reverses_movement_id);
+  const reversed = rows.getRow('movements', reverses_movement_id ?? '');
+  const original = reversed && getDatedEntry(rows, reversed);
   const toQuestion = (
     { count_line_id, bin_id, counted_at }: CountReference,
     variance?: number,
@@ -143,7 +147,7 @@ function groupByCurrentBin<Row extends { bin_id: string }>(
 }
 
 /** Whether `movement` is a leg of a move or a merge, which carries a bin's counts along with its stock. */
-function isReplacementLeg(changes: RowReader, { bin_id, paired_movement_id }: Movement): boolean {
+export function isReplacementLeg(changes: RowReader, { bin_id, paired_movement_id }: Movement): boolean {
   const otherLeg = changes.getRow('movements', paired_movement_id ?? '');
   return (
     otherLeg !== undefined && getCurrentBinId(changes, otherLeg.bin_id) === getCurrentBinId(changes, bin_id)

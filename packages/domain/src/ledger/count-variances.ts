@@ -55,7 +55,7 @@ export function putCountVariance(rows: RowOverlay, count: CountVariance): void {
         (other) =>
           !isSameCount(other, count) && !isSuperseded(other) && isRecentCount(other, count.counted_at),
       )
-      .concat(count.variance === 0 ? [] : count),
+      .concat(count.variance === 0 ? [] : { ...counts.find((other) => isSameCount(other, count)), ...count }),
   );
 }
 

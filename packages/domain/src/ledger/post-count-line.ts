@@ -3,7 +3,7 @@ import type { CountLine, UndecidedCountLine } from '../rows/counts';
 import { getBinAt } from './bin-links';
 import { evaluateCount, type BinCount } from './evaluate-count';
 import { putCountLine } from './last-count';
-import { moveReversalsBeforeCount } from './mistakes';
+import { movePaperEntriesBeforeCount } from './paper-entries';
 import { getLinePosition } from './position';
 import { postVariance } from './post-variance';
 import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
@@ -14,10 +14,14 @@ import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
  */
 export function postCountLine(
   context: CommandContext,
-  input: BinCount & Pick<CountLine, 'id' | 'cycle_count_id'>,
+  input: BinCount & Pick<CountLine, 'id' | 'cycle_count_id' | 'is_partial'>,
 ): void {
-  const { id, cycle_count_id, counted_at } = input;
-  moveReversalsBeforeCount(context, getBinAt(context.rows, input.bin_id, counted_at), getLinePosition(input));
+  const { id, cycle_count_id, counted_at, is_partial } = input;
+  movePaperEntriesBeforeCount(
+    context,
+    getBinAt(context.rows, input.bin_id, counted_at),
+    getLinePosition(input),
+  );
   const { bin, counted, bookQuantity, variance, unitCost, target, needsRecount } = evaluateCount(
     context.rows,
     input,
@@ -36,10 +40,12 @@ export function postCountLine(
     unit_cost: unitCost,
     first_variance: variance,
     variance,
+    is_partial,
   };
   // A negative book quantity means that more went out after the preceding count than it found.
   const affectsOtherCounts = bookQuantity < 0 || affectsUnpostedCount(context.rows, bin.id, target);
-  if (needsRecount) putCountLine(context.rows, line, 'unposted');
+  const isUnposted = needsRecount || is_partial;
+  if (isUnposted) putCountLine(context.rows, line, 'unposted');
   else postVariance(context, line, id);
-  if (needsRecount || affectsOtherCounts) reconcileCounts(context, bin.id, id);
+  if (isUnposted || affectsOtherCounts) reconcileCounts(context, bin.id, id);
 }

@@ -3,7 +3,7 @@ import { requireConvertedQuantity } from '../decision/conversion-guard';
 import { findAccessibleLocation } from '../decision/guards';
 import { Rejection } from '../decision/rejection';
 import { formatQuantity } from '../primitives/quantity';
-import type { Timestamp } from '../primitives/time';
+import { toTimestamp, type Timestamp } from '../primitives/time';
 import type { CountReference } from '../rows/counts';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
@@ -13,6 +13,8 @@ import { appendMovement, type LedgerEntry } from './append-movement';
 import { findPostingTarget } from './balances';
 import { getBinAt, getBinIdAt, getCurrentBin, getLedgerBin } from './bin-links';
 import { affectsUnpostedCount, reconcileCounts } from './reconcile-counts';
+
+const BEFORE_ANY_COUNT = toTimestamp(0);
 
 export interface MovementInput extends Omit<LedgerEntry, 'occurred_at' | 'count_line_id'> {
   bin_id: string;
@@ -79,7 +81,9 @@ function convertToBinUnit(rows: RowReader, input: MovementInput, bin: Bin): Move
 export function postMovement(context: CommandContext, input: MovementInput): Movement {
   const { rows } = context;
   const { bin, time } = locateMovement(context, input);
-  const entry = { ...convertToBinUnit(rows, input, bin), occurred_at: time };
+  const uncounted_until =
+    context.notCounted && (context.notCounted.get(getCurrentBin(rows, input.bin_id).id) ?? BEFORE_ANY_COUNT);
+  const entry = { uncounted_until, ...convertToBinUnit(rows, input, bin), occurred_at: time };
   const target = findPostingTarget(rows, bin.id, { time, countLineId: null });
   if (entry.qty_delta < 0 && -entry.qty_delta > target.availableQuantity && !context.ignoresShortages) {
     throw new Rejection('insufficient_stock', describeShortage(Math.max(target.availableQuantity, 0)));

@@ -93,7 +93,7 @@ export function reconcileCounts(context: CommandContext, binId: string, causeId:
   const { rows } = context;
   const bin = getCurrentBin(rows, binId);
   const bins = listMergedBins(rows, bin);
-  const lines = listCountLines(rows, bins);
+  const lines = listCountLines(rows, bins).filter((line) => !line.is_partial);
   const branches = buildCountTree(rows, bin, lines);
   const postedIds = selectPostedCounts(
     branches.map((branch) => branch.node),

@@ -49,12 +49,14 @@ export interface CountLine {
   needs_recount: boolean;
   /** Stores the `opening_stock` state of `getCountLineState`. */
   is_opening_stock: boolean;
+  /** Counted on a device that had not pulled a merge, without the bins that were merged. It is always `unposted`. */
+  is_partial: boolean;
 }
 
 /**
  * `posted`: its variance is in the ledger as `count_adjust` movements.
  * `opening_stock`: its difference from the books was received, so `variance` stays 0.
- * `unposted`: it has no effect, because more went out after it than it found.
+ * `unposted`: it has no effect, because more went out after it than it found, or it `is_partial`.
  */
 export type CountLineState = 'posted' | 'opening_stock' | 'unposted';
 
@@ -82,4 +84,6 @@ export interface CountReference {
 export interface CountVariance extends CountReference {
   counted: number;
   variance: number;
+  /** The later movements for which somebody has since said whether this count found them. */
+  answered_movement_ids?: string[];
 }

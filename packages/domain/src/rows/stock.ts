@@ -50,6 +50,7 @@ export const MOVEMENT_TYPES = Object.keys(MOVEMENT_TYPE_LABELS) as MovementType[
 export const ADJUSTMENT_TYPES: readonly MovementType[] = ['adjust', 'count_adjust'];
 
 export const CYCLE_COUNT_REASON = 'cycle count';
+export const ALREADY_COUNTED_REASON = 'already counted';
 export const OPENING_STOCK_REASON = 'opening stock';
 
 /** The optional columns of a movement. */
@@ -65,8 +66,13 @@ export interface MovementDetails {
   count_line_id: string | null;
   /** The movement that this one corrects or reverses. */
   reverses_movement_id: string | null;
-  /** On a `count_adjust`: the late movement from before the count that this one cancels. */
+  /** The late movement that this one cancels: against a count, or by moving it before one. */
   offsets_movement_id: string | null;
+  /**
+   * The author said that no count up to this time had found the movement, so only later ones are asked about. Null when
+   * the ledger added the movement, or its command answered no count questions.
+   */
+  uncounted_until: Timestamp | null;
 }
 
 export interface Movement extends MovementDetails {

@@ -1,6 +1,6 @@
 import type { CountQuestion } from '@fti/domain/ledger/count-questions';
 import { atom, useSetAtom } from 'jotai';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { createCommandSubmitter, type SubmitCommand } from '../command-submitter';
 import type { AskCountQuestions } from '../count-answers';
 import { CancelledError } from '../errors';
@@ -16,14 +16,19 @@ export interface CountPrompt {
 /** The count questions that a submitted command is waiting for. `CountQuestionSheet` shows them. */
 export const countPromptAtom = atom<CountPrompt | undefined>(undefined);
 
-export function useSubmitCommand(): SubmitCommand {
-  const client = useClient();
+export function useAskCountQuestions(): AskCountQuestions {
   const setPrompt = useSetAtom(countPromptAtom);
-  return useMemo(() => {
-    const askQuestions: AskCountQuestions = (questions) =>
+  return useCallback(
+    (questions) =>
       new Promise<CountQuestion[]>((resolve, reject) =>
         setPrompt({ questions, submitAnswers: resolve, cancel: () => reject(new CancelledError()) }),
-      ).finally(() => setPrompt(undefined));
-    return createCommandSubmitter(client, askQuestions);
-  }, [client, setPrompt]);
+      ).finally(() => setPrompt(undefined)),
+    [setPrompt],
+  );
+}
+
+export function useSubmitCommand(): SubmitCommand {
+  const client = useClient();
+  const askQuestions = useAskCountQuestions();
+  return useMemo(() => createCommandSubmitter(client, askQuestions), [client, askQuestions]);
 }

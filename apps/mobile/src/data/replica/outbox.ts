@@ -13,6 +13,7 @@ function serializePayload(command: Command): string {
     ...command,
     occurred_at: undefined,
     not_before: undefined,
+    not_counted: undefined,
     description: undefined,
   });
 }

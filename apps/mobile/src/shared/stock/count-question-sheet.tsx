@@ -5,16 +5,21 @@ import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
 import type { CountReference } from '@fti/domain/rows/counts';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
 import { useAtomValue } from 'jotai';
 import { DateTime } from 'luxon';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { countPromptAtom, type CountPrompt } from '@/data/hooks/use-submit-command';
+import { getMemberName } from '@/data/queries/members';
+import { toMovementEntry } from '@/data/queries/movements';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { describeMovedQuantity, describeMovement } from './movement-descriptions';
 
 function describeCount(countedAt: Timestamp, now: Timestamp): string {
   const day = DateTime.fromISO(countedAt, { locale: 'en' }).startOf('day');
@@ -45,6 +50,20 @@ function describeCountedBin(rows: RowReader, { bin_id, counted_at }: CountRefere
 function describeOtherShelf(rows: RowReader, { count, binId, qtyDelta }: CountQuestion): string {
   const [countedCode, code] = [count.bin_id, binId].map((id) => rows.getRow('bins', id)?.code);
   return `Yes only if they were ${qtyDelta > 0 ? 'put on' : 'taken from'} shelf ${countedCode}, not ${code}.`;
+}
+
+/** For example "Issued to Unit 4B · −3 · Sam Ortiz · Mar 4, 2:10 PM". */
+function describeRecord(
+  snapshot: Snapshot,
+  movement: Movement,
+  { productId, qtyDelta }: CountQuestion,
+): string {
+  return joinDetails(
+    describeMovement(snapshot, toMovementEntry(snapshot, movement)),
+    describeMovedQuantity(snapshot, { product_id: productId, qty_delta: qtyDelta }),
+    getMemberName(snapshot, movement.member_id),
+    formatDateTime(movement.occurred_at),
+  );
 }
 
 /** The parts of one form usually moved together, so several questions start as one. */
@@ -89,6 +108,9 @@ function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNo
     >
       {shownQuestions.map((question) => (
         <Column key={question.binId}>
+          {question.recordedMovements && (
+            <Text>{describeRecord(snapshot, question.recordedMovements[0], question)}</Text>
+          )}
           <Text variant="label">{describeFinding(snapshot, question)}</Text>
           <Text variant="detail" color="muted">
             {describeCountedBin(snapshot, question.count)}

@@ -5,6 +5,7 @@ import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/d
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import {
+  ALREADY_COUNTED_REASON,
   getMovementTypeLabel,
   MOVEMENT_TYPE_LABELS,
   OPENING_STOCK_REASON,
@@ -67,6 +68,10 @@ export function describeMovement(rows: RowReader, entry: MovementEntry): string 
   if (movement.reason === UNIT_CHANGE_REASON) {
     const unit = rows.getRow('products', movement.product_id)?.unit ?? 'another unit';
     return `Unit changed ${movement.qty_delta < 0 ? 'from' : 'to'} ${unit}`;
+  }
+  if (movement.reason === ALREADY_COUNTED_REASON) {
+    const original = rows.getRow('movements', movement.offsets_movement_id ?? '');
+    return `${original ? getMovementNoun(rows, original) : 'Late entry'} moved before a count`;
   }
   if (movement.offsets_movement_id) return 'Count updated for a late entry';
   const action = describeAction(rows, movement);

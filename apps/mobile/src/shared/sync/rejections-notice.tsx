@@ -5,6 +5,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listOwnOpenRejections } from '@/data/queries/rejections';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { LateCountNotice } from './late-count-notice';
 import { UnassignedCountNotices } from './unassigned-count-notices';
 
 function OpenRejectionsNotice(): ReactNode {
@@ -25,11 +26,12 @@ function OpenRejectionsNotice(): ReactNode {
   );
 }
 
-/** The member's work that could not be recorded. */
+/** The member's work that could not be recorded as it was entered. */
 export function RejectionsNotice(): ReactNode {
   return (
     <>
       <OpenRejectionsNotice />
+      <LateCountNotice />
       <UnassignedCountNotices />
     </>
   );

@@ -1,7 +1,7 @@
 import type { CommandEnvelope } from '@fti/domain/commands/command-context';
 import type { Command, CommandKind } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
-import type { CountAnswer } from '@fti/domain/ledger/already-counted';
+import type { CountAnswer, DeclinedCount } from '@fti/domain/ledger/already-counted';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
@@ -54,6 +54,7 @@ const envelopeFields: Fields<CommandEnvelope> = {
     })
     .optional(),
   already_counted_line_ids: field.ids.optional(),
+  not_counted: field.list<DeclinedCount>({ bin_id: field.id, counted_at: field.timestamp }).optional(),
 };
 
 export const commandSchemas = new Map(

@@ -2,7 +2,7 @@ import type { CommandContext } from '../../decision/context';
 import { findPostingTarget } from '../../ledger/balances';
 import { getBinAt } from '../../ledger/bin-links';
 import { explainsVariance } from '../../ledger/count-questions';
-import { MISTAKE_REASON } from '../../ledger/mistakes';
+import { MISTAKE_REASON } from '../../ledger/paper-entries';
 import { getMovementPosition } from '../../ledger/position';
 import { postMovement } from '../../ledger/post-movement';
 import { findLinkedLines } from '../../receipts/order-links';

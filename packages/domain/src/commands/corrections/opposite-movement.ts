@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { findPostingTarget } from '../../ledger/balances';
-import { MISTAKE_REASON } from '../../ledger/mistakes';
+import { getDatedEntry } from '../../ledger/dated-entry';
+import { MISTAKE_REASON } from '../../ledger/paper-entries';
 import { getMovementPosition } from '../../ledger/position';
 import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import type { LegDetails } from '../../ledger/post-transfer';
@@ -28,15 +29,16 @@ export function buildOppositeDetails(
   original: Movement,
   reason?: string | null,
 ): LegDetails {
+  const datedEntry = getDatedEntry(context.rows, original);
   const target =
     reason === MISTAKE_REASON
-      ? findPostingTarget(context.rows, original.bin_id, getMovementPosition(original))
+      ? findPostingTarget(context.rows, datedEntry.bin_id, getMovementPosition(datedEntry))
       : undefined;
   return {
     reverses_movement_id: original.id,
     unit_cost: original.unit_cost,
     occurred_at: target?.nextCount?.counted_at ?? getLaterTimestamp(context.occurredAt, original.occurred_at),
-    notBefore: original.occurred_at,
+    notBefore: datedEntry.occurred_at,
   };
 }
 

@@ -2,7 +2,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { MISTAKE_REASON } from '../../ledger/mistakes';
+import { MISTAKE_REASON } from '../../ledger/paper-entries';
 import { addQuantities, subtractQuantities } from '../../primitives/quantity';
 import { compareTimestamps } from '../../primitives/time';
 import {

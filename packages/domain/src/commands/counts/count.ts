@@ -14,6 +14,7 @@ import {
   type CountEntriesPayload,
 } from './count-entries';
 import { NOT_FIRST_COUNT_MESSAGE } from './mark-opening-count';
+import { isPartialEntry } from './partial-entries';
 
 export interface CountPayload extends CountEntriesPayload {
   /** The `client_id` of the `submit_count` that this confirms. */
@@ -68,7 +69,11 @@ export const count: CommandDefinition<CountPayload> = {
       is_opening_stock,
     });
     mapLines(submitted?.lines ?? [], (entry) => removeCountVariance(rows, toOpenCountReference(rows, entry)));
-    mapLines(entries, (entry) => postCountLine(context, { ...entry, cycle_count_id }));
+    const countedBinIds = new Set(command.lines.map((entry) => entry.bin_id));
+    mapLines(entries, (entry) => {
+      const is_partial = isPartialEntry(context, entry, countedBinIds);
+      postCountLine(context, { ...entry, cycle_count_id, is_partial });
+    });
     const last_counted_at = calculateFullCountTime(rows, location, cycleCount.started_at);
     if (last_counted_at !== location.last_counted_at)
       rows.putRow('locations', { ...location, last_counted_at });

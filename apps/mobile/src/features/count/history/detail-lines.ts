@@ -50,7 +50,8 @@ function buildPostedLine(
 ): DetailLine {
   const notes = [];
   if (submitted) notes.push(`Submitted as ${formatQuantity(submitted.counted)}, then changed`);
-  if (getCountLineState(line) === 'unposted')
+  if (line.is_partial) notes.push('Not posted: counted without a bin that had been merged with it');
+  else if (getCountLineState(line) === 'unposted')
     notes.push('Not posted: more went out afterwards than was counted');
   return {
     ...describeBin(snapshot, line.bin_id),

@@ -15,5 +15,10 @@ const entryFields: Fields<CountEntriesPayload> = {
 export const countSchemas: PayloadSchemas<typeof countCommands> = {
   count: { ...entryFields, cycle_count_id: field.id.optional(), is_opening_stock: field.boolean.optional() },
   submit_count: entryFields,
+  answer_count_question: {
+    count_line_id: field.id,
+    lines: field.list({ movement_id: field.id }),
+    was_counted: field.boolean,
+  },
   mark_opening_count: { cycle_count_id: field.id },
 };
