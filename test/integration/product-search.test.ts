@@ -1,6 +1,8 @@
-import { ProductIndexer } from '@fti/mobile/data/product-indexer';
+import { randomUUID } from 'node:crypto';
+import { retryPendingErasures } from '@fti/mobile/data/member-store';
+import { MIN_UNSAVED_ROW_COUNT, ProductIndexer } from '@fti/mobile/data/product-indexer';
 import { calculateSearchPriorities, listSuggestedProducts } from '@fti/mobile/data/queries/products';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { createSyncedDevice } from '../support/test-device';
@@ -14,7 +16,7 @@ const test = baseTest.extend({
     await provide(await createSyncedDevice(organization.technician));
   },
   async indexer({ device }, provide) {
-    const indexer = new ProductIndexer(device.client.replica.snapshot);
+    const indexer = new ProductIndexer(device.client.replica.snapshot, device.client.searchIndexStore);
     const stopIndexing = indexer.startIndexing();
     await provide(indexer);
     stopIndexing();
@@ -50,4 +52,68 @@ test('the index catches up with a pull by itself', async ({ organization, device
   await device.synchronize();
 
   await expect.poll(() => states).toEqual([false, true]);
+});
+
+describe('the stored index', () => {
+  const readStorage = (device) => Array.from(device.savedDatabases.values()).join();
+
+  /** Resolves to the number of rows that had to be indexed. */
+  async function runIndexer({ client }) {
+    const indexer = new ProductIndexer(client.replica.snapshot, client.searchIndexStore);
+    const stopIndexing = indexer.startIndexing();
+    await expect.poll(indexer.isCurrent.getValue).toBe(true);
+    stopIndexing();
+    return indexer.index.indexedRowCount;
+  }
+
+  test.beforeEach(async ({ organization, device }) => {
+    await organization.manager.pushCommands(
+      Array.from({ length: MIN_UNSAVED_ROW_COUNT }, (_value, number) => ({
+        kind: 'create_product',
+        product_id: randomUUID(),
+        name: `Gasket ${number}`,
+        unit_cost: 1,
+        off_catalog: false,
+      })),
+    );
+    await device.synchronize();
+    await runIndexer(device);
+    await device.restart();
+  });
+
+  test('leaves only the rows that changed since to be indexed', async ({ organization, device }) => {
+    await organization.createProduct({ name: 'Union' });
+    await device.synchronize();
+
+    expect(await runIndexer(device)).toBe(1);
+  });
+
+  test('is built again by another version of the app', async ({ device }) => {
+    device.platform.appVersion = '99.0.0';
+
+    expect(await runIndexer(device)).toBe(device.snapshot.listRows('products').length);
+  });
+
+  test('is built again when it cannot be parsed', async ({ device }) => {
+    for (const [name, text] of device.savedDatabases)
+      device.savedDatabases.set(name, text.replace('titleTexts', String.raw`\"`));
+
+    expect(await runIndexer(device)).toBe(device.snapshot.listRows('products').length);
+  });
+
+  test('is erased at sign-out', async ({ device }) => {
+    await device.client.signOut();
+
+    expect(readStorage(device)).not.toMatch(/gasket/i);
+  });
+
+  test('is erased later if the storage failed at sign-out', async ({ device }) => {
+    device.isStorageFull = true;
+    await device.client.signOut();
+    device.isStorageFull = false;
+
+    await retryPendingErasures(device.platform);
+
+    expect(readStorage(device)).not.toMatch(/gasket/i);
+  });
 });

@@ -10,6 +10,7 @@ import { PhotoUploader } from './photos/photo-uploader';
 import type { Platform } from './platform';
 import { Replica } from './replica/replica';
 import { toStorableText } from './replica/storable-text';
+import { SearchIndexStore } from './search-index-store';
 import { LocalStore } from './storage/local-store';
 import { SyncEngine } from './sync/sync-engine';
 import { SyncScheduler } from './sync/sync-scheduler';
@@ -28,6 +29,7 @@ export class Client {
   readonly photoUploader: PhotoUploader;
   readonly sync: SyncEngine;
   readonly scheduler: SyncScheduler;
+  readonly searchIndexStore: SearchIndexStore;
 
   constructor(
     readonly platform: Platform,
@@ -44,6 +46,10 @@ export class Client {
     this.photoUploader = new PhotoUploader(this.api, photoStore, platform, replica.clock);
     this.sync = new SyncEngine(this.api, replica, photoStore, this.photoUploader, platform);
     this.scheduler = new SyncScheduler(this.sync, this.photoUploader);
+    this.searchIndexStore = new SearchIndexStore(
+      platform,
+      buildStoreName(session.serverUrl, session.member.id),
+    );
   }
 
   /**
@@ -83,7 +89,7 @@ export class Client {
   async close(): Promise<void> {
     this.scheduler.stop();
     this.api.close();
-    await Promise.all([this.replica.close(), this.photoStore.close()]);
+    await Promise.all([this.replica.close(), this.photoStore.close(), this.searchIndexStore.close()]);
   }
 
   /** Adds the time, and a `client_id` if `input` has none. */
@@ -101,7 +107,7 @@ export class Client {
     const storeName = buildStoreName(session.serverUrl, session.member.id);
     // The session ends even when the storage refuses a write.
     const [erasure] = await Promise.allSettled([
-      replica.erasePulledRows(),
+      Promise.all([replica.erasePulledRows(), this.searchIndexStore.eraseIndex()]),
       deleteSession(platform, session),
       setErasurePending(platform, storeName, true),
       this.close(),

@@ -4,6 +4,7 @@ import { PhotoStore } from './photos/photo-store';
 import type { Platform } from './platform';
 import { Outbox } from './replica/outbox';
 import { PullStore } from './replica/pull-store';
+import { SearchIndexStore } from './search-index-store';
 import { LocalStore } from './storage/local-store';
 
 /** Lists the stores of ended sessions that may still hold pulled rows. */
@@ -51,6 +52,7 @@ async function erasePulledRows(platform: Platform, storeName: string): Promise<v
   const pullStore = new PullStore();
   await pullStore.load(store);
   await store.writeDocuments(pullStore.stageReplacement(new RowStore(), undefined).documents);
+  await new SearchIndexStore(platform, storeName).eraseIndex();
   await setErasurePending(platform, storeName, false);
 }
 

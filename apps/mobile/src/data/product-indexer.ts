@@ -1,33 +1,55 @@
 import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import { ProductIndex } from '@fti/domain/search/product-index';
 import { Observable } from './observable';
+import type { SearchIndexStore } from './search-index-store';
 
-/** Well under a frame, so a tap never waits noticeably behind a slice. */
-const SLICE_DURATION_MS = 6;
+/** Under a frame. On Android a timer waits for the next frame, so a shorter slice leaves most of each one unused. */
+const SLICE_DURATION_MS = 12;
 const ROWS_PER_CLOCK_CHECK = 20;
+/** Indexing fewer rows at each start costs less than storing the index again. */
+export const MIN_UNSAVED_ROW_COUNT = 200;
 
-/** Keeps a `ProductIndex` up to date in short slices of the JavaScript thread. */
+/** Restores the stored `ProductIndex`, keeps it up to date in short slices of the JavaScript thread, and stores it. */
 export class ProductIndexer {
   readonly index = new ProductIndex();
   readonly isCurrent = new Observable(false);
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private restoration: Promise<void> | undefined;
+  private savedRowCount = 0;
 
-  constructor(private readonly catalog: Pick<Observable<Catalog>, 'getValue' | 'subscribe'>) {}
+  constructor(
+    private readonly catalog: Pick<Observable<Catalog>, 'getValue' | 'subscribe'>,
+    private readonly store: SearchIndexStore,
+  ) {}
 
   /** Returns the function that stops it. */
   startIndexing(): () => void {
-    const unsubscribe = this.catalog.subscribe(() => this.scheduleSlice());
-    this.scheduleSlice();
+    let isStopped = false;
+    let unsubscribe: (() => void) | undefined;
+    this.restoration ??= this.restoreIndex();
+    void this.restoration.then(() => {
+      if (isStopped) return;
+      unsubscribe = this.catalog.subscribe(() => this.scheduleSlice());
+      this.indexSlice();
+    });
     return () => {
-      unsubscribe();
+      isStopped = true;
+      unsubscribe?.();
       clearTimeout(this.timer);
     };
+  }
+
+  private async restoreIndex(): Promise<void> {
+    // An index that cannot be read is built again.
+    const storedIndex = await this.store.loadIndex().catch(() => undefined);
+    if (storedIndex) this.index.restore(storedIndex);
   }
 
   private scheduleSlice(): void {
     const isCurrent = this.index.isCurrent(this.catalog.getValue());
     clearTimeout(this.timer);
     if (!isCurrent) this.timer = setTimeout(() => this.indexSlice());
+    else if (this.index.indexedRowCount - this.savedRowCount >= MIN_UNSAVED_ROW_COUNT) this.saveIndex();
     if (isCurrent !== this.isCurrent.getValue()) this.isCurrent.setValue(isCurrent);
   }
 
@@ -38,5 +60,11 @@ export class ProductIndexer {
       this.index.indexNextRows(catalog, ROWS_PER_CLOCK_CHECK);
     }
     this.scheduleSlice();
+  }
+
+  private saveIndex(): void {
+    this.savedRowCount = this.index.indexedRowCount;
+    // Without the stored index, the next start only takes longer.
+    this.store.saveIndex(this.index.toStored()).catch(() => undefined);
   }
 }

@@ -1,112 +1,104 @@
 import { extractItemCode, normalizeBarcode } from '../codes/barcode';
 import { listBarcodes } from '../codes/barcode-lookup';
 import type { Product } from '../rows/catalog';
-import type { SearchOptions } from './title-index';
 import { compactCode } from './tokenizer';
 
-const ENTRIES_PER_BLOCK = 128;
+const SLOTS_PER_BLOCK = 128;
 export const MIN_SKU_FRAGMENT_LENGTH = 3;
 export const MIN_BARCODE_FRAGMENT_LENGTH = 4;
 
-interface CodeEntry {
-  product: Product;
-  compactSku: string;
-  /** Every compact code of the product, each between spaces. */
-  text: string;
-  block: CodeBlock;
+/** By slot, a product's compact codes, each between spaces. */
+export type StoredCodes = Record<'skus' | 'barcodes', string[]>;
+
+interface FragmentOptions {
+  limit: number;
+  /** Returns the slots that come first if they match, best first. */
+  listPrioritySlots: () => number[];
+  isActive: (slot: number) => boolean;
 }
 
-/** One substring search of a block's joined text rules out all of its entries. */
-interface CodeBlock {
-  entries: CodeEntry[];
-  /** Undefined after a change, until the next search. */
-  text: string | undefined;
+/** A text for each slot. One substring search of a block's joined texts rules out all of its slots. */
+class TextColumn {
+  /** A block's entry is undefined after a change, until the next search. */
+  private readonly blockTexts: (string | undefined)[] = [];
+
+  constructor(readonly texts: string[]) {}
+
+  setText(slot: number, text: string): void {
+    this.texts[slot] = text;
+    this.blockTexts[Math.floor(slot / SLOTS_PER_BLOCK)] = undefined;
+  }
+
+  /** Returns the slots that contain `substring` and satisfy `isActive`. It stops after the block that reaches `limit`. */
+  findSlots(substring: string, limit = Infinity, isActive = (_slot: number) => true): number[] {
+    const slots: number[] = [];
+    // A search that starts with a space stops at every code, so the bare text is tried first.
+    const bareText = substring.trim();
+    for (let start = 0; start < this.texts.length && slots.length < limit; start += SLOTS_PER_BLOCK) {
+      const end = start + SLOTS_PER_BLOCK;
+      const blockText = (this.blockTexts[start / SLOTS_PER_BLOCK] ??= this.texts.slice(start, end).join(''));
+      if (!blockText.includes(bareText) || !blockText.includes(substring)) continue;
+      for (let slot = start; slot < end; slot++) {
+        if (this.texts[slot]?.includes(substring) && isActive(slot)) slots.push(slot);
+      }
+    }
+    return slots;
+  }
+
+  /** Returns the slots with a code that equals `fragment`, then those with a priority, then the first others. */
+  findBestSlots(fragment: string, { limit, listPrioritySlots, isActive }: FragmentOptions): number[] {
+    const firstSlots = this.findSlots(fragment, limit, isActive);
+    if (firstSlots.length === 0) return [];
+    const bestSlots = this.findSlots(` ${fragment} `, limit, isActive).concat(
+      listPrioritySlots().filter((slot) => this.texts[slot]?.includes(fragment) && isActive(slot)),
+      firstSlots,
+    );
+    return Array.from(new Set(bestSlots)).slice(0, limit);
+  }
 }
 
-function listTrigrams(text: string): string[] {
-  const trigrams: string[] = [];
-  for (let end = 3; end <= text.length; end++) trigrams.push(text.slice(end - 3, end));
-  return trigrams;
-}
-
-/** Finds products by the whole or a part of a SKU or barcode, ignoring case and dashes. */
+/** Finds the slots of products by the whole or a part of a SKU or barcode, ignoring case and dashes. */
 export class CodeIndex {
-  private readonly entriesById = new Map<string, CodeEntry>();
-  private readonly blocks: CodeBlock[] = [];
-  /** Every trigram that a code has had. Most words contain another one, and need no scan of the blocks. */
-  private readonly trigrams = new Set<string>();
+  private readonly skus: TextColumn;
+  private readonly barcodes: TextColumn;
 
-  get productCount(): number {
-    return this.entriesById.size;
+  constructor(stored?: StoredCodes) {
+    this.skus = new TextColumn(stored?.skus ?? []);
+    this.barcodes = new TextColumn(stored?.barcodes ?? []);
   }
 
-  /** Returns the row as it was last indexed. */
-  getProduct(id: string): Product | undefined {
-    return this.entriesById.get(id)?.product;
+  toStored(): StoredCodes {
+    return { skus: this.skus.texts, barcodes: this.barcodes.texts };
   }
 
-  putProduct(product: Product): void {
+  putProduct(slot: number, product: Product): void {
     const barcodes = listBarcodes(product).flatMap(({ barcode }) => {
       const key = normalizeBarcode(barcode);
       return key.includes(barcode) ? [key] : [key, barcode];
     });
-    const codes = [product.sku, ...barcodes].map(compactCode);
-    const text = ` ${codes.join(' ')} `;
-    for (const trigram of listTrigrams(text)) this.trigrams.add(trigram);
-    const previousEntry = this.entriesById.get(product.id);
-    const block = previousEntry?.block ?? this.getOpenBlock();
-    const entry = { product, compactSku: compactCode(product.sku), text, block };
-    this.entriesById.set(product.id, entry);
-    if (previousEntry) block.entries[block.entries.indexOf(previousEntry)] = entry;
-    else block.entries.push(entry);
-    block.text = undefined;
+    this.skus.setText(slot, ` ${compactCode(product.sku)} `);
+    this.barcodes.setText(slot, ` ${barcodes.map(compactCode).join(' ')} `);
   }
 
-  /** Returns the products, archived or not, that may have exactly `code`. */
-  findPossibleOwners(code: string): Product[] {
+  /** Returns the slots of the products, archived or not, that may have exactly `code`. */
+  findPossibleOwners(code: string): number[] {
     const keys = new Set([extractItemCode(code), normalizeBarcode(code)].map(compactCode));
-    return Array.from(keys).flatMap((key) => this.findEntries(` ${key} `).map(({ product }) => product));
+    keys.delete('');
+    return Array.from(keys).flatMap((key) =>
+      this.skus.findSlots(` ${key} `).concat(this.barcodes.findSlots(` ${key} `)),
+    );
   }
 
   findFragmentMatches(
     query: string,
-    { limit, priorities }: SearchOptions,
-  ): Record<'skuMatches' | 'barcodeMatches', Product[]> {
+    options: FragmentOptions,
+  ): Record<'skuSlots' | 'barcodeSlots', number[]> {
     const fragment = compactCode(query);
-    const entries = fragment.length < MIN_SKU_FRAGMENT_LENGTH ? [] : this.findEntries(fragment);
-    const matchesSku = ({ compactSku }: CodeEntry): boolean => compactSku.includes(fragment);
-    const getRank = ({ product, compactSku }: CodeEntry): number =>
-      compactSku === fragment ? Number.MAX_SAFE_INTEGER : (priorities?.get(product.id) ?? 0);
-    const selectBest = (isMatch: (entry: CodeEntry) => boolean): Product[] =>
-      entries
-        .filter((entry) => !entry.product.archived && isMatch(entry))
-        .filter((entry, index) => index < limit || getRank(entry) > 0)
-        .sort((left, right) => getRank(right) - getRank(left))
-        .slice(0, limit)
-        .map(({ product }) => product);
+    const findSlots = (column: TextColumn, minLength: number): number[] =>
+      fragment.length < minLength ? [] : column.findBestSlots(fragment, options);
     return {
-      skuMatches: selectBest(matchesSku),
-      barcodeMatches:
-        fragment.length < MIN_BARCODE_FRAGMENT_LENGTH ? [] : selectBest((entry) => !matchesSku(entry)),
+      skuSlots: findSlots(this.skus, MIN_SKU_FRAGMENT_LENGTH),
+      barcodeSlots: findSlots(this.barcodes, MIN_BARCODE_FRAGMENT_LENGTH),
     };
-  }
-
-  private findEntries(substring: string): CodeEntry[] {
-    if (!listTrigrams(substring).every((trigram) => this.trigrams.has(trigram))) return [];
-    const entries: CodeEntry[] = [];
-    for (const block of this.blocks) {
-      block.text ??= block.entries.map(({ text }) => text).join('');
-      if (block.text.includes(substring))
-        entries.push(...block.entries.filter(({ text }) => text.includes(substring)));
-    }
-    return entries;
-  }
-
-  private getOpenBlock(): CodeBlock {
-    const lastBlock = this.blocks.at(-1);
-    if (lastBlock && lastBlock.entries.length < ENTRIES_PER_BLOCK) return lastBlock;
-    const block = { entries: [], text: undefined };
-    this.blocks.push(block);
-    return block;
   }
 }

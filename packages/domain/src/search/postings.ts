@@ -1,34 +1,77 @@
-export interface IndexedTitle {
-  id: string;
-  /** A small integer that is unique among the titles, for indexing typed arrays. */
-  slot: number;
-  terms: string[];
-  /** How many leading terms name the part itself, before "with", "for" or a bracket. */
-  subjectLength: number;
+/** The fields of `Postings` as JSON values. */
+export interface StoredPostings {
+  titleTexts: string[];
+  subjectLengths: number[];
+  slotsByTerm: [string, number[]][];
 }
 
-/** The inverted index: for each term, the slots of the titles that contain it. */
+/**
+ * The inverted index: for each term, the slots of the titles that contain it. A slot is a small integer that is
+ * unique among the titles, for indexing arrays.
+ */
 export class Postings {
-  readonly titles: (IndexedTitle | undefined)[] = [];
-  private readonly slotsByTerm = new Map<string, number[]>();
-  private readonly termsByInitial = new Map<string, Set<string>>();
+  /** By slot, the title's terms, each between spaces. One string loads several times faster than an array. */
+  private readonly titleTexts: string[];
+  /** By slot, how many leading terms name the part itself, before "with", "for" or a bracket. */
+  private readonly subjectLengths: number[];
+  private readonly slotsByTerm: Map<string, number[]>;
+  /** The `titleTexts` that a search has split. */
+  private readonly termsBySlot = new Map<number, string[]>();
+  private readonly foundTerms = new Map<string, string[]>();
 
-  addTitle(title: IndexedTitle): void {
-    this.titles[title.slot] = title;
-    for (const term of new Set(title.terms)) {
+  constructor(stored?: StoredPostings) {
+    this.titleTexts = stored?.titleTexts ?? [];
+    this.subjectLengths = stored?.subjectLengths ?? [];
+    this.slotsByTerm = new Map(stored?.slotsByTerm);
+  }
+
+  get slotCount(): number {
+    return this.titleTexts.length;
+  }
+
+  toStored(): StoredPostings {
+    const { titleTexts, subjectLengths } = this;
+    return { titleTexts, subjectLengths, slotsByTerm: Array.from(this.slotsByTerm) };
+  }
+
+  addTitle(slot: number, terms: string[], subjectLength: number): void {
+    this.titleTexts[slot] = ` ${terms.join(' ')} `;
+    this.termsBySlot.delete(slot);
+    this.subjectLengths[slot] = subjectLength;
+    for (const term of new Set(terms)) {
       const slots = this.slotsByTerm.get(term);
-      if (slots) slots.push(title.slot);
-      else this.addTerm(term, title.slot);
+      if (slots) slots.push(slot);
+      else {
+        this.slotsByTerm.set(term, [slot]);
+        this.foundTerms.clear();
+      }
     }
   }
 
   removeTitle(slot: number): void {
-    for (const term of new Set(this.titles[slot]?.terms)) {
+    for (const term of new Set(this.getTerms(slot))) {
       const slots = this.slotsByTerm.get(term) ?? [];
       slots.splice(slots.indexOf(slot), 1);
-      if (slots.length === 0) this.removeTerm(term);
+      if (slots.length > 0) continue;
+      this.slotsByTerm.delete(term);
+      this.foundTerms.clear();
     }
-    this.titles[slot] = undefined;
+    this.titleTexts[slot] = '';
+    this.termsBySlot.delete(slot);
+  }
+
+  getTerms(slot: number): string[] {
+    let terms = this.termsBySlot.get(slot);
+    if (!terms) {
+      const text = this.titleTexts[slot]?.trim();
+      terms = text ? text.split(' ') : [];
+      this.termsBySlot.set(slot, terms);
+    }
+    return terms;
+  }
+
+  getSubjectLength(slot: number): number {
+    return this.subjectLengths[slot] ?? 0;
   }
 
   getSlots(term: string): readonly number[] {
@@ -39,29 +82,16 @@ export class Postings {
   findPhraseSlots(firstTerm: string, secondTerm: string): number[] {
     const firstSlots = this.getSlots(firstTerm);
     const secondSlots = this.getSlots(secondTerm);
+    const phrase = ` ${firstTerm} ${secondTerm} `;
     return (firstSlots.length < secondSlots.length ? firstSlots : secondSlots).filter((slot) =>
-      this.titles[slot]?.terms.some(
-        (term, index, terms) => term === firstTerm && terms[index + 1] === secondTerm,
-      ),
+      this.titleTexts[slot]?.includes(phrase),
     );
   }
 
-  listTerms(): Iterable<string> {
-    return this.slotsByTerm.keys();
-  }
-
-  listTermsByInitial(initial: string): Iterable<string> {
-    return this.termsByInitial.get(initial) ?? [];
-  }
-
-  private addTerm(term: string, slot: number): void {
-    const initial = term.charAt(0);
-    this.slotsByTerm.set(term, [slot]);
-    this.termsByInitial.set(initial, (this.termsByInitial.get(initial) ?? new Set<string>()).add(term));
-  }
-
-  private removeTerm(term: string): void {
-    this.slotsByTerm.delete(term);
-    this.termsByInitial.get(term.charAt(0))?.delete(term);
+  /** Returns the terms that satisfy `isMatch`. The result is kept under `cacheKey` until the vocabulary changes. */
+  findTerms(cacheKey: string, isMatch: (term: string) => boolean): readonly string[] {
+    const terms = this.foundTerms.get(cacheKey) ?? Array.from(this.slotsByTerm.keys()).filter(isMatch);
+    this.foundTerms.set(cacheKey, terms);
+    return terms;
   }
 }

@@ -61,6 +61,44 @@ describe.for([
   });
 });
 
+describe('a restored index', () => {
+  function restoreIndex(products) {
+    const index = new ProductIndex();
+    index.restore(JSON.parse(JSON.stringify(buildIndex().toStored())));
+    index.indexNextRows(buildCatalog(structuredClone(products)), Infinity);
+    return index;
+  }
+
+  test.for(['pex ells 1/2', 'chek vlv', 'cv-204', '05264', 'k'])(
+    'answers "%s" like the original',
+    (query) => {
+      expect(searchIds(restoreIndex(PRODUCTS), PRODUCTS, query)).toEqual(
+        searchIds(buildIndex(), PRODUCTS, query),
+      );
+    },
+  );
+
+  test('indexes no unchanged row, in whatever order they come', () => {
+    expect(restoreIndex(PRODUCTS.toReversed()).indexedRowCount).toBe(0);
+  });
+
+  test.for([
+    [{ name: 'Strainer' }, 'strainer', ['valve']],
+    [{ name: 'Strainer' }, 'check', []],
+    [{ sku: 'ZZ-9' }, 'zz9', ['valve']],
+    [{ barcode: null }, '05264', []],
+    [{ extra_barcodes: [{ barcode: 'CASEQ', pack_quantity: 5 }] }, 'caseq', ['valve']],
+  ])('follows the change %j in a search for "%s"', ([change, query, expected]) => {
+    const products = PRODUCTS.with(-1, { ...VALVE, ...change });
+
+    expect(searchIds(restoreIndex(products), products, query)).toEqual(expected);
+  });
+
+  test('forgets the rows of a replaced catalog', () => {
+    expect(restoreIndex([VALVE]).toStored().titles.ids).toEqual(['valve']);
+  });
+});
+
 test('another size is a partial match, after the right size however that is worded', () => {
   const catalog = buildCatalog([
     buildProduct({ id: 'large', name: '3/4 in. PEX elbow' }),

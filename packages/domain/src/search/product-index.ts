@@ -2,13 +2,15 @@ import { hasGtin } from '../codes/barcode';
 import { findCodeMatches, type Catalog, type CodeMatch } from '../codes/barcode-lookup';
 import { LIMITS } from '../primitives/limits';
 import type { Product } from '../rows/catalog';
-import { CodeIndex } from './code-index';
-import { TitleIndex, type SearchOptions } from './title-index';
+import { CodeIndex, type StoredCodes } from './code-index';
+import { TitleIndex, type SearchOptions, type StoredTitles } from './title-index';
 import { compactCode } from './tokenizer';
 import { selectLikelyMatches } from './unindexed-matches';
 
 /** One word of four or more characters with a digit or a dash, other than a size such as 1-1/2 or 20x25. */
 const CODE_LIKE_PATTERN = /^(?=.*[\d-])(?!\d+x\d)[^\s/."]{4,}$/;
+/** A rejected creation removes one row, which a search then skips. A restored backup can remove thousands. */
+const MAX_REMOVED_ROW_COUNT = 100;
 
 /** Its `quantity` is 1 unless the query is the barcode of a pack. */
 export interface ProductMatch extends CodeMatch {
@@ -16,26 +18,56 @@ export interface ProductMatch extends CodeMatch {
   isPartial: boolean;
 }
 
+/** A `ProductIndex` as JSON values. It is valid only for the code that built it. */
+export interface StoredIndex {
+  titles: StoredTitles;
+  codes: StoredCodes;
+  sources: string[];
+}
+
+/** Returns everything that is indexed of `product`, as one comparable text. */
+function buildSource({ name, sku, barcode, extra_barcodes, archived }: Product): string {
+  const extraCodes = extra_barcodes.length === 0 ? '' : extra_barcodes.map((link) => link.barcode).join('\t');
+  return `${archived ? '' : name}\t${sku}\t${barcode ?? ''}\t${extraCodes}`;
+}
+
 /** Searches a catalog by name, SKU and barcode. It follows changes in steps, and can be searched between them. */
 export class ProductIndex {
+  /** How many times this object has indexed a row. Restored rows do not count. */
+  indexedRowCount = 0;
   private titles = new TitleIndex();
   private codes = new CodeIndex();
+  /** By slot, the `buildSource` of the row that was indexed. */
+  private sources: string[] = [];
+  /** By slot, the latest row that is known to match its source. */
+  private rows: (Product | undefined)[] = [];
   private products: readonly Product[] = [];
-  /** The rows of `products` before this index have been indexed. */
-  private cursor = 0;
+  /** The rows of `products` that are new or have changed. */
+  private staleProducts: Product[] = [];
+
+  /** Replaces the contents. The next use compares them with the catalog, row by row. */
+  restore(stored: StoredIndex | undefined): void {
+    this.titles = new TitleIndex(stored?.titles);
+    this.codes = new CodeIndex(stored?.codes);
+    this.sources = stored?.sources ?? [];
+    this.rows = new Array<Product | undefined>(this.sources.length);
+    this.products = [];
+    this.staleProducts = [];
+  }
+
+  toStored(): StoredIndex {
+    return { titles: this.titles.toStored(), codes: this.codes.toStored(), sources: this.sources };
+  }
 
   /** Whether every row of `catalog` is indexed. */
   isCurrent(catalog: Catalog): boolean {
-    return catalog.listRows('products') === this.products && this.cursor === this.products.length;
+    return catalog.listRows('products') === this.products && this.staleProducts.length === 0;
   }
 
-  /** Checks the next `rowCount` rows of `catalog`, and indexes those that are new or have changed. */
+  /** Indexes the next `rowCount` rows of `catalog` that are new or have changed. */
   indexNextRows(catalog: Catalog, rowCount: number): void {
     this.followCatalog(catalog);
-    const products = this.products.slice(this.cursor, this.cursor + rowCount);
-    for (const product of products) this.putProduct(product);
-    this.cursor += products.length;
-    if (this.isCurrent(catalog) && this.codes.productCount > this.products.length) this.resetIndex();
+    for (const product of this.staleProducts.splice(0, rowCount)) this.putProduct(product);
   }
 
   /**
@@ -44,10 +76,17 @@ export class ProductIndex {
    */
   searchProducts(catalog: Catalog, fullQuery: string, options: SearchOptions): ProductMatch[] {
     const query = fullQuery.slice(0, LIMITS.nameLength).trim();
-    if (!this.isCurrent(catalog)) this.indexLikelyMatches(catalog, query, options);
+    this.indexLikelyMatches(catalog, query, options);
     const titleMatches = this.titles.searchTitles(query, options);
-    const { skuMatches, barcodeMatches } = this.codes.findFragmentMatches(query, options);
-    const possibleOwners = this.isCurrent(catalog) ? this.codes.findPossibleOwners(query) : this.products;
+    const { skuSlots, barcodeSlots } = this.codes.findFragmentMatches(query, {
+      limit: options.limit,
+      listPrioritySlots: () => this.titles.listPrioritySlots(options.priorities),
+      isActive: (slot) => this.rows[slot]?.archived === false,
+    });
+    const skuMatches = this.getRows(skuSlots);
+    const possibleOwners = this.isCurrent(catalog)
+      ? this.getRows(this.codes.findPossibleOwners(query))
+      : this.products;
     const codeMatches = findCodeMatches(catalog, query, possibleOwners);
     const isExactCode =
       codeMatches.length > 0 ||
@@ -58,7 +97,7 @@ export class ProductIndex {
       ...(CODE_LIKE_PATTERN.test(query) ? skuMatches : []),
       ...titleMatches.filter((match) => match.matchesEveryTerm),
       ...skuMatches,
-      ...barcodeMatches,
+      ...this.getRows(barcodeSlots),
     ];
     const fullMatchIds = new Set(fullMatches.map(({ id }) => id));
     const matches = isExactCode ? fullMatches : [...fullMatches, ...titleMatches];
@@ -73,34 +112,43 @@ export class ProductIndex {
       }));
   }
 
+  private getRows(slots: number[]): Product[] {
+    return slots.flatMap((slot) => this.rows[slot] ?? []);
+  }
+
   private followCatalog(catalog: Catalog): void {
     const products = catalog.listRows('products');
-    if (products !== this.products) this.cursor = 0;
+    if (products === this.products) return;
+    const { titles, rows, sources } = this;
+    let removedRowCount = sources.length;
+    this.staleProducts = products.filter((product) => {
+      const slot = titles.getSlot(product.id);
+      if (slot === undefined) return true;
+      removedRowCount--;
+      if (rows[slot] !== product && sources[slot] !== buildSource(product)) return true;
+      rows[slot] = product;
+      return false;
+    });
+    if (removedRowCount > MAX_REMOVED_ROW_COUNT) {
+      this.restore(undefined);
+      this.staleProducts = products.slice();
+    }
     this.products = products;
   }
 
-  /** Indexes, ahead of the cursor, the rows that `query` is likely to match. */
+  /** Indexes, ahead of their turn, the stale rows that `query` is likely to match. */
   private indexLikelyMatches(catalog: Catalog, query: string, { priorities }: SearchOptions): void {
     this.followCatalog(catalog);
-    const unindexedProducts = this.products
-      .slice(this.cursor)
-      .filter((product) => this.codes.getProduct(product.id) !== product);
-    for (const product of selectLikelyMatches(unindexedProducts, query, priorities)) this.putProduct(product);
+    const likelyProducts = new Set(selectLikelyMatches(this.staleProducts, query, priorities));
+    for (const product of likelyProducts) this.putProduct(product);
+    this.staleProducts = this.staleProducts.filter((product) => !likelyProducts.has(product));
   }
 
   private putProduct(product: Product): void {
-    const previous = this.codes.getProduct(product.id);
-    if (previous === product) return;
-    this.codes.putProduct(product);
-    if (product.archived) this.titles.removeTitle(product.id);
-    else if (previous?.name !== product.name || previous.archived)
-      this.titles.putTitle(product.id, product.name);
-  }
-
-  /** Products are archived, never deleted. Rows disappear only on sign-out or after a restored backup. */
-  private resetIndex(): void {
-    this.titles = new TitleIndex();
-    this.codes = new CodeIndex();
-    this.cursor = 0;
+    const slot = this.titles.putTitle(product.id, product.archived ? '' : product.name);
+    this.codes.putProduct(slot, product);
+    this.sources[slot] = buildSource(product);
+    this.rows[slot] = product;
+    this.indexedRowCount++;
   }
 }

@@ -36,11 +36,13 @@ function createVariant(postings: Postings, terms: string[], quality: number): Va
   return { terms, slots, quality };
 }
 
+function listTermsByInitial(postings: Postings, word: string): readonly string[] {
+  const initial = word.charAt(0);
+  return postings.findTerms(`initial ${initial}`, (term) => term[0] === initial);
+}
+
 function listCompletions(postings: Postings, prefix: string): string[] {
-  const completions: string[] = [];
-  for (const term of postings.listTermsByInitial(prefix.charAt(0))) {
-    if (term.startsWith(prefix)) completions.push(term);
-  }
+  const completions = listTermsByInitial(postings, prefix).filter((term) => term.startsWith(prefix));
   for (const [abbreviation, term] of ABBREVIATIONS) {
     if (abbreviation.startsWith(prefix) && !term.startsWith(prefix)) completions.push(term);
   }
@@ -81,14 +83,10 @@ export function isMisspelling(word: string, term: string): boolean {
   );
 }
 
-function findCorrections(postings: Postings, word: string, candidates: Iterable<string>): Variant[] {
-  const corrections: Variant[] = [];
-  for (const term of candidates) {
-    if (!isMisspelling(word, term)) continue;
-    const quality = countEdits(word, term) === 1 ? QUALITY.oneEdit : QUALITY.twoEdits;
-    corrections.push(createVariant(postings, [term], quality));
-  }
-  return corrections;
+function createCorrections(postings: Postings, word: string, terms: readonly string[]): Variant[] {
+  return terms.map((term) =>
+    createVariant(postings, [term], countEdits(word, term) === 1 ? QUALITY.oneEdit : QUALITY.twoEdits),
+  );
 }
 
 function expandWord(postings: Postings, queryTerms: string[], index: number): Variant[] {
@@ -112,9 +110,13 @@ function expandWord(postings: Postings, queryTerms: string[], index: number): Va
 
   const isKnown = postings.getSlots(word).length >= KNOWN_TERM_TITLE_COUNT;
   if (isKnown || word.length < MIN_ONE_EDIT_LENGTH) return variants;
-  variants.push(...findCorrections(postings, word, postings.listTermsByInitial(word.charAt(0))));
+  const isCorrection = (term: string): boolean => isMisspelling(word, term);
+  variants.push(
+    ...createCorrections(postings, word, listTermsByInitial(postings, word).filter(isCorrection)),
+  );
+  if (variants.length > 0) return variants;
   // The first letter is rarely the wrong one, so the whole vocabulary is the last resort.
-  return variants.length > 0 ? variants : findCorrections(postings, word, postings.listTerms());
+  return createCorrections(postings, word, postings.findTerms(`misspelling ${word}`, isCorrection));
 }
 
 /** Returns the variants of `queryTerms[index]`, the highest quality first. */

@@ -1,4 +1,4 @@
-import type { IndexedTitle, Postings } from './postings';
+import type { Postings } from './postings';
 import { expandTerm, type Variant } from './query-expansion';
 
 /** A term mask has one bit for each query term, and must fit a `Uint16Array` element. */
@@ -22,6 +22,7 @@ export interface TermMatches {
   /** The titles that match at least one query term. */
   slots: number[];
   scoresBySlot: Uint16Array;
+  bestScore: number;
   /** Bit `n` of a mask is set when query term `n` matches. */
   masksBySlot: Uint16Array;
   masksByTerm: Map<string, number>;
@@ -57,21 +58,27 @@ function addVariant(
 ): void {
   const { slots, scoresBySlot, masksBySlot, masksByTerm } = matches;
   for (const term of variant.terms) masksByTerm.set(term, (masksByTerm.get(term) ?? 0) | termBit);
-  for (const slot of variant.slots) {
+  const variantSlots = variant.slots;
+  // Without a JIT, an indexed loop takes half the time of an iterator.
+  for (let index = 0; index < variantSlots.length; index++) {
+    const slot = variantSlots[index] ?? 0;
     const mask = masksBySlot[slot] ?? 0;
     if (mask & termBit || (mask === 0 && refinesOnly)) continue;
     if (mask === 0) slots.push(slot);
     masksBySlot[slot] = mask | termBit;
-    scoresBySlot[slot] = (scoresBySlot[slot] ?? 0) + weight;
+    const score = (scoresBySlot[slot] ?? 0) + weight;
+    scoresBySlot[slot] = score;
+    if (score > matches.bestScore) matches.bestScore = score;
   }
 }
 
 /** Gives each title the sum, over `queryTerms`, of the weight of the best variant that it contains. */
 export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatches {
-  const titleCount = postings.titles.length;
+  const titleCount = postings.slotCount;
   const matches: TermMatches = {
     slots: [],
     scoresBySlot: new Uint16Array(titleCount),
+    bestScore: 0,
     masksBySlot: new Uint16Array(titleCount),
     masksByTerm: new Map(),
     requiredMask: queryTerms.reduce(
@@ -95,35 +102,38 @@ export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatche
   return matches;
 }
 
-/** The last term of the subject says what kind of part it is. */
-function getHeadNoun({ terms, subjectLength }: IndexedTitle): string {
-  return terms[subjectLength - 1] ?? '';
-}
-
 function countBits(mask: number): number {
   return mask === 0 ? 0 : (mask & 1) + countBits(mask >> 1);
 }
 
 /**
- * Scores where the matched terms stand in `title`: in the query's order, in the subject, and as its last
+ * Scores where the matched terms stand in a title's `terms`: in the query's order, in the subject, and as its last
  * word. For "drain pan", that puts a drain pan above a "Drain Pan Tablet" and a "Switch for Drain Pan".
  */
-export function scorePositions(title: IndexedTitle, masksByTerm: ReadonlyMap<string, number>): number {
+export function scorePositions(
+  terms: string[],
+  subjectLength: number,
+  masksByTerm: ReadonlyMap<string, number>,
+): number {
   let adjacentMask = 0;
   let subjectMask = 0;
   let previousMask = 0;
-  title.terms.forEach((term, index) => {
+  let matchesEveryTerm = true;
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index] ?? '';
     const mask = masksByTerm.get(term) ?? 0;
+    if (mask === 0) matchesEveryTerm = false;
     adjacentMask |= mask & (previousMask << 1);
-    if (index < title.subjectLength) subjectMask |= mask;
+    if (index < subjectLength) subjectMask |= mask;
     // "20x25" is adjacent in "20 in. x 25 in.".
     previousMask = previousMask !== 0 && LENGTH_UNITS.has(term) ? previousMask | mask : mask;
-  });
-  const matchesHeadNoun = masksByTerm.has(getHeadNoun(title));
+  }
+  // The last term of the subject says what kind of part it is.
+  const matchesHeadNoun = masksByTerm.has(terms[subjectLength - 1] ?? '');
   return (
     ADJACENCY_BONUS * countBits(adjacentMask) +
     SUBJECT_BONUS * countBits(subjectMask) +
     (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) +
-    (title.terms.every((term) => masksByTerm.has(term)) ? WHOLE_TITLE_BONUS : 0)
+    (matchesEveryTerm ? WHOLE_TITLE_BONUS : 0)
   );
 }

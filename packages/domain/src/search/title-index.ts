@@ -1,5 +1,5 @@
 import { LIMITS } from '../primitives/limits';
-import { Postings } from './postings';
+import { Postings, type StoredPostings } from './postings';
 import { MAX_QUERY_TERMS, scorePositions, scoreTerms, type TermMatches } from './scoring';
 import { tokenizeText } from './tokenizer';
 
@@ -20,9 +20,16 @@ export interface SearchOptions {
   priorities?: ReadonlyMap<string, number>;
 }
 
+export interface StoredTitles {
+  /** By slot. */
+  ids: string[];
+  postings: StoredPostings;
+}
+
 interface Candidate extends TitleMatch {
   termScore: number;
   score: number;
+  rank: number;
   priority: number;
 }
 
@@ -32,20 +39,22 @@ function sortCandidates(candidates: Candidate[]): Candidate[] {
   for (const { termScore, score } of candidates) {
     bestScores.set(termScore, Math.max(score, bestScores.get(termScore) ?? score));
   }
-  const getRank = ({ priority, termScore, score }: Candidate): number =>
-    priority > 0 ? (bestScores.get(termScore) ?? score) : score;
+  for (const candidate of candidates) {
+    if (candidate.priority > 0) candidate.rank = bestScores.get(candidate.termScore) ?? candidate.score;
+  }
   return candidates.sort(
-    (left, right) =>
-      getRank(right) - getRank(left) || right.priority - left.priority || right.score - left.score,
+    (left, right) => right.rank - left.rank || right.priority - left.priority || right.score - left.score,
   );
 }
 
 /** Returns the lowest term score of a candidate, and how many candidates may have that score. */
-function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; remainingCapacity: number } {
-  const bestScore = slots.reduce((best, slot) => Math.max(best, scoresBySlot[slot] ?? 0), 0);
+function findCutoff({ slots, scoresBySlot, bestScore }: TermMatches): {
+  score: number;
+  remainingCapacity: number;
+} {
   const countsByScore = new Uint32Array(bestScore + 1);
-  for (const slot of slots) {
-    const slotScore = scoresBySlot[slot] ?? 0;
+  for (let index = 0; index < slots.length; index++) {
+    const slotScore = scoresBySlot[slots[index] ?? 0] ?? 0;
     countsByScore[slotScore] = (countsByScore[slotScore] ?? 0) + 1;
   }
   let score = bestScore;
@@ -57,40 +66,65 @@ function findCutoff({ slots, scoresBySlot }: TermMatches): { score: number; rema
   return { score, remainingCapacity };
 }
 
-/** A ranked, typo-tolerant index of titles that is updated one title at a time. */
+/** A ranked, typo-tolerant index of titles that is updated one title at a time. An id keeps its slot for ever. */
 export class TitleIndex {
-  private readonly postings = new Postings();
+  private readonly postings: Postings;
+  private readonly ids: string[];
   private readonly slotsById = new Map<string, number>();
 
-  /** Adds the title, or replaces the one with the same `id`. */
-  putTitle(id: string, text: string): void {
-    const slot = this.slotsById.get(id) ?? this.postings.titles.length;
+  constructor(stored?: StoredTitles) {
+    this.postings = new Postings(stored?.postings);
+    this.ids = stored?.ids ?? [];
+    this.ids.forEach((id, slot) => this.slotsById.set(id, slot));
+  }
+
+  toStored(): StoredTitles {
+    return { ids: this.ids, postings: this.postings.toStored() };
+  }
+
+  getSlot(id: string): number | undefined {
+    return this.slotsById.get(id);
+  }
+
+  /** Adds the title, or replaces the one with the same `id`. Returns its slot. */
+  putTitle(id: string, text: string): number {
+    const slot = this.slotsById.get(id) ?? this.ids.length;
     const subjectEnd = text.search(SUBJECT_END_PATTERN);
     const subjectTerms = tokenizeText(subjectEnd < 0 ? text : text.slice(0, subjectEnd));
     const terms = subjectEnd < 0 ? subjectTerms : subjectTerms.concat(tokenizeText(text.slice(subjectEnd)));
     this.removeTitle(id);
+    this.ids[slot] = id;
     this.slotsById.set(id, slot);
-    this.postings.addTitle({ id, slot, terms, subjectLength: subjectTerms.length });
+    this.postings.addTitle(slot, terms, subjectTerms.length);
+    return slot;
   }
 
   removeTitle(id: string): void {
     const slot = this.slotsById.get(id);
     if (slot !== undefined) this.postings.removeTitle(slot);
-    this.slotsById.delete(id);
+  }
+
+  /** Returns the slots of the ids in `priorities`, the highest priority first. */
+  listPrioritySlots(priorities: SearchOptions['priorities'] = new Map()): number[] {
+    return Array.from(priorities)
+      .sort((left, right) => right[1] - left[1])
+      .flatMap(([id]) => this.slotsById.get(id) ?? []);
   }
 
   /** Returns the best matches first. A title need not match every term of `query`, not even its sizes. */
   searchTitles(query: string, { limit, priorities = new Map() }: SearchOptions): TitleMatch[] {
+    const { postings } = this;
     const queryTerms = tokenizeText(query.slice(0, LIMITS.nameLength)).slice(0, MAX_QUERY_TERMS);
-    const matches = scoreTerms(this.postings, queryTerms);
-    const candidates = this.selectCandidateSlots(matches, priorities).flatMap((slot): Candidate[] => {
-      const title = this.postings.titles[slot];
-      if (!title) return [];
+    const matches = scoreTerms(postings, queryTerms);
+    const candidates = this.selectCandidateSlots(matches, priorities).map((slot): Candidate => {
+      const id = this.ids[slot] ?? '';
       const termScore = matches.scoresBySlot[slot] ?? 0;
       const matchesEveryTerm =
         ((matches.masksBySlot[slot] ?? 0) & matches.requiredMask) === matches.requiredMask;
-      const score = termScore + scorePositions(title, matches.masksByTerm);
-      return [{ id: title.id, matchesEveryTerm, termScore, score, priority: priorities.get(title.id) ?? 0 }];
+      const score =
+        termScore +
+        scorePositions(postings.getTerms(slot), postings.getSubjectLength(slot), matches.masksByTerm);
+      return { id, matchesEveryTerm, termScore, score, rank: score, priority: priorities.get(id) ?? 0 };
     });
     return sortCandidates(candidates)
       .slice(0, limit)
@@ -99,14 +133,17 @@ export class TitleIndex {
 
   /** Of the titles tied at the cutoff score, it keeps the first ones and all that have a priority. */
   private selectCandidateSlots(matches: TermMatches, priorities: ReadonlyMap<string, number>): number[] {
-    const cutoff = findCutoff(matches);
-    const prioritySlots = new Set(Array.from(priorities.keys(), (id) => this.slotsById.get(id)));
+    const { slots, scoresBySlot } = matches;
+    const { score: cutoffScore, remainingCapacity } = findCutoff(matches);
+    const candidateSlots: number[] = [];
     let tiedCount = 0;
-    return matches.slots.filter((slot) => {
-      const score = matches.scoresBySlot[slot] ?? 0;
-      if (score !== cutoff.score) return score > cutoff.score;
-      tiedCount++;
-      return tiedCount <= cutoff.remainingCapacity || prioritySlots.has(slot);
-    });
+    for (let index = 0; index < slots.length; index++) {
+      const slot = slots[index] ?? 0;
+      const score = scoresBySlot[slot] ?? 0;
+      if (score < cutoffScore) continue;
+      if (score > cutoffScore || ++tiedCount <= remainingCapacity || priorities.has(this.ids[slot] ?? ''))
+        candidateSlots.push(slot);
+    }
+    return candidateSlots;
   }
 }

@@ -49,12 +49,18 @@ export class LocalStore {
   }
 
   async readDocuments<Value>(table: LocalTable): Promise<Map<string, Value>> {
+    const texts = await this.readTexts(table);
+    return new Map(Array.from(texts, ([id, json]) => [id, JSON.parse(json) as Value]));
+  }
+
+  /** Like `readDocuments`, without parsing them. */
+  async readTexts(table: LocalTable): Promise<Map<string, string>> {
     // Raw records skip the construction and caching of a model for each document.
     const records = (await this.database.get(table).query().unsafeFetchRaw()) as {
       id: string;
       json: string;
     }[];
-    return new Map(records.map((record) => [record.id, JSON.parse(record.json) as Value]));
+    return new Map(records.map((record) => [record.id, record.json]));
   }
 
   /** Applies `changes` atomically and durably, or not at all. Of two changes to one document, the later wins. */
