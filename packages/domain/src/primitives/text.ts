@@ -2,9 +2,38 @@
 const naturalCollator = new Intl.Collator('en', { numeric: true });
 const countFormatter = new Intl.NumberFormat();
 
-/** Sort comparator in natural order, which puts "A2" before "A10". */
+/** In the collator's order, which puts all of them before digits and letters. */
+const SYMBOLS = ' _-,;:!?.\'"()[]{}@*/\\&#%`^°+<=>|~$';
+const MAX_SORT_KEY_COUNT = 100_000;
+const sortKeysByText = new Map<string, string>();
+
+/** A number becomes its length and its digits, and a symbol becomes its rank. */
+function encodeSortToken(token: string, digits: string | undefined): string {
+  if (digits === undefined) return String.fromCharCode(SYMBOLS.indexOf(token));
+  return `0${String.fromCharCode(digits.length)}${digits}`;
+}
+
+/** Returns a text whose code units have the collator's order, ignoring case. It is empty for other alphabets. */
+function getSortKey(text: string): string {
+  let key = sortKeysByText.get(text);
+  if (key === undefined) {
+    key = /[^ -~°]/.test(text) ? '' : text.toLowerCase().replace(/0*(\d+)|[^a-z]/g, encodeSortToken);
+    if (sortKeysByText.size === MAX_SORT_KEY_COUNT) sortKeysByText.clear();
+    sortKeysByText.set(text, key);
+  }
+  return key;
+}
+
+/**
+ * Sort comparator in natural order, which puts "A2" before "A10". On Android each call of the collator crosses into
+ * Java, so it decides only what the sort keys cannot.
+ */
 export function compareText(left: string, right: string): number {
-  return left === right ? 0 : naturalCollator.compare(left, right);
+  if (left === right) return 0;
+  const leftKey = getSortKey(left);
+  const rightKey = getSortKey(right);
+  if (leftKey === '' || rightKey === '' || leftKey === rightKey) return naturalCollator.compare(left, right);
+  return leftKey < rightKey ? -1 : 1;
 }
 
 /** Formats a count with its noun, for example "1 bin" or "3 bins". */
