@@ -10,6 +10,8 @@ export interface VirtualListProps<Item> {
   empty: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
+  /** The list scrolls to its top whenever this changes. Unlike a new `key`, it keeps the mounted views. */
+  scrollResetKey?: string;
 }
 
 /** The props that FlashList and FlatList have in common. */

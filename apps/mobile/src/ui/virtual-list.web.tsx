@@ -2,6 +2,7 @@ import { useCallback, useContext, useRef, type ReactElement, type ReactNode } fr
 import { FlatList, type ViewToken } from 'react-native';
 import { Column } from './layout';
 import { ListPositionContext } from './list-contexts';
+import { useScrollReset } from './use-scroll-reset';
 import { toCommonListProps, type VirtualListProps } from './virtual-list-props';
 
 /** About what a phone shows. The rest follow in the next frames. */
@@ -23,6 +24,7 @@ function scrollToElement(element: HTMLElement | null): void {
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
   const { items, getKey } = props;
   const { restoredKey, saveKey } = useContext(ListPositionContext) ?? {};
+  const listRef = useScrollReset<FlatList<Item>>(props.scrollResetKey);
   const hasScrolledRef = useRef(false);
   const isRestoredItem = (item: Item): boolean => getKey(item) === restoredKey;
   const restoredIndex = restoredKey ? items.slice(0, MAX_RESTORED_INDEX).findIndex(isRestoredItem) : -1;
@@ -47,6 +49,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
   return (
     <Column fill>
       <FlatList
+        ref={listRef}
         {...toCommonListProps({ ...props, renderItem })}
         initialNumToRender={restoredIndex > 0 ? restoredIndex + DESK_ROW_COUNT : INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}

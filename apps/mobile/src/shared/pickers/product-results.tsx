@@ -151,7 +151,7 @@ export function ProductResults({
     <>
       <VirtualList
         // A new query starts at the top, where its best matches are.
-        key={shownQuery}
+        scrollResetKey={shownQuery}
         header={(items.length > 0 && unknownBarcodeState) || undefined}
         items={items}
         getKey={({ product }) => product.id}
