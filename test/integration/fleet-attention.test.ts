@@ -187,6 +187,16 @@ test.for([
   expect(await readAttentionItems(organization, 'duplicate_part')).toEqual([]);
 });
 
+test('a rename that makes a duplicate is listed after an earlier read', async ({ organization }) => {
+  await organization.createProduct({ name: 'Wax ring' });
+  const product_id = await organization.createProduct({ name: 'Wax seal', off_catalog: true });
+  expect(await readAttentionItems(organization, 'duplicate_part')).toEqual([]);
+
+  await organization.manager.applyCommand({ kind: 'update_product', product_id, name: 'WAX RING' });
+
+  expect(await readAttentionItems(organization, 'duplicate_part')).toMatchObject([{ recordId: product_id }]);
+});
+
 test('parts whose sizes differ only in punctuation are not duplicates', async ({ organization }) => {
   for (const name of ['7.5 MFD capacitor', '75 MFD capacitor', '1-1/16 in. socket', '11/16 in. socket'])
     await organization.createProduct({ name });

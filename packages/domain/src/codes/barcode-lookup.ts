@@ -18,7 +18,10 @@ export interface CodeMatch {
 }
 
 /** Returns the main barcode, which stands for one unit, and then the extra ones. */
-export function listBarcodes({ barcode, extra_barcodes }: Product): ExtraBarcode[] {
+export function listBarcodes({
+  barcode,
+  extra_barcodes,
+}: Pick<Product, 'barcode' | 'extra_barcodes'>): ExtraBarcode[] {
   return barcode === null ? extra_barcodes : [{ barcode, pack_quantity: 1 }, ...extra_barcodes];
 }
 

@@ -19,6 +19,7 @@ import {
   type AttentionRecord,
   type FleetRows,
 } from './attention-item';
+import { listProductItems, listPropertyItems } from './catalog-attention';
 import { listOrderItems } from './order-attention';
 import type { StockByLocation } from './stock-totals';
 import { UNSYNCED_AFTER_DAYS } from './thresholds';
@@ -26,9 +27,8 @@ import { UNSYNCED_AFTER_DAYS } from './thresholds';
 export interface AttentionSources {
   rows: FleetRows;
   now: Timestamp;
-  /** This and `catalogItems` read whole tables, so the caller keeps them until those tables change. */
+  /** It reads whole tables, so the caller keeps it until those tables change. */
   stockByLocation: StockByLocation;
-  catalogItems: AttentionItem[];
   /** Undefined until the server has been read. */
   activity: FleetActivity | undefined;
 }
@@ -138,15 +138,17 @@ export function compareAttentionItems(
 
 /** Lists everything that needs a manager's attention, largest money first. */
 export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
-  const { rows, now, catalogItems, activity } = sources;
+  const { rows, now, activity } = sources;
   // A newer server may send kinds that this version cannot describe.
   const findings = activity?.findings.filter(({ kind }) => FINDING_KINDS.includes(kind)) ?? [];
+  const candidateIds = new Set(activity?.duplicate_candidate_ids);
   return [
     ...listOrderItems(rows, now),
     ...listReceiptItems(rows, now),
     ...listRejectionItems(rows),
     ...listVanItems(sources),
     ...findings.map(buildFindingItem),
-    ...catalogItems,
+    ...listProductItems(rows.listRows('products'), candidateIds),
+    ...listPropertyItems(rows.listRows('properties'), candidateIds),
   ].sort(compareAttentionItems);
 }

@@ -5,13 +5,20 @@ import type { Product, Property } from '../rows/catalog';
 import { normalizeAddress, normalizeName } from '../search/duplicates';
 import type { AttentionItem, AttentionKind } from './attention-item';
 
-function listProductKeys(product: Product): string[] {
+export type ProductKeyFields = Pick<Product, 'id' | 'sku' | 'name' | 'barcode' | 'extra_barcodes'>;
+export type PropertyKeyFields = Pick<Property, 'id' | 'label' | 'address_text'>;
+
+/** Limits the search for duplicates to some ids, because computing the keys of a whole table is slow. */
+type Candidates = Pick<ReadonlySet<string>, 'has'>;
+const EVERY_ROW: Candidates = { has: () => true };
+
+export function listProductKeys(product: ProductKeyFields): string[] {
   const barcodeKeys = listBarcodes(product).map(({ barcode }) => `barcode:${normalizeBarcode(barcode)}`);
   return [...barcodeKeys, `sku:${getTypedSku(product).toLowerCase()}`, `name:${normalizeName(product.name)}`];
 }
 
 /** Many buildings have a "Unit 1", so the address is part of the key. */
-function listPropertyKeys({ label, address_text }: Property): string[] {
+export function listPropertyKeys({ label, address_text }: PropertyKeyFields): string[] {
   return [`${normalizeAddress(label)} ${normalizeAddress(address_text)}`];
 }
 
@@ -53,17 +60,18 @@ function resolveDistinctIds(product: Product, replacementIds: ReadonlyMap<string
 }
 
 /** Lists the unpriced parts as one item, and each likely duplicate. A catalog part is kept over an off-catalog one. */
-export function listProductItems(products: readonly Product[]): AttentionItem[] {
+export function listProductItems(products: readonly Product[], candidates = EVERY_ROW): AttentionItem[] {
   const replacementIds = new Map(
     products.filter((product) => product.archived).map(({ id, replaced_by }) => [id, replaced_by]),
   );
-  const activeProducts = products
-    .filter((product) => !product.archived)
+  const activeProducts = products.filter((product) => !product.archived);
+  const candidateProducts = activeProducts
+    .filter(({ id }) => candidates.has(id))
     .map((product) => resolveDistinctIds(product, replacementIds))
     .sort((left, right) => Number(left.off_catalog) - Number(right.off_catalog));
-  const items = findDuplicates('duplicate_part', activeProducts, listProductKeys);
+  const items = findDuplicates('duplicate_part', candidateProducts, listProductKeys);
   const unpricedProducts = activeProducts.filter((product) => product.unit_cost === 0);
-  const [firstUnpriced] = unpricedProducts;
+  const firstUnpriced = unpricedProducts.find((product) => !product.off_catalog) ?? unpricedProducts[0];
   if (firstUnpriced) {
     items.push({
       kind: 'unpriced_parts',
@@ -75,7 +83,7 @@ export function listProductItems(products: readonly Product[]): AttentionItem[] 
   return items;
 }
 
-export function listPropertyItems(properties: readonly Property[]): AttentionItem[] {
-  const activeProperties = properties.filter((property) => !property.archived);
-  return findDuplicates('duplicate_property', activeProperties, listPropertyKeys);
+export function listPropertyItems(properties: readonly Property[], candidates = EVERY_ROW): AttentionItem[] {
+  const candidateProperties = properties.filter(({ id, archived }) => !archived && candidates.has(id));
+  return findDuplicates('duplicate_property', candidateProperties, listPropertyKeys);
 }

@@ -43,5 +43,7 @@ export interface FleetActivity {
   /** By location id: when an active assigned member last reached the server. No entry without a record. */
   last_syncs: Record<string, Timestamp>;
   findings: Finding[];
+  /** The active products and properties that share a barcode, SKU, name or address. An older server omits it. */
+  duplicate_candidate_ids?: string[];
   read_at: Timestamp;
 }

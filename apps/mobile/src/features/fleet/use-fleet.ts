@@ -1,14 +1,12 @@
 import { listAttentionItems } from '@fti/domain/fleet/attention';
-import type { AttentionItem } from '@fti/domain/fleet/attention-item';
-import { listProductItems, listPropertyItems } from '@fti/domain/fleet/catalog-attention';
 import { sumStockByLocation, type StockByLocation } from '@fti/domain/fleet/stock-totals';
 import type { Timestamp } from '@fti/domain/primitives/time';
-import type { Product, Property } from '@fti/domain/rows/catalog';
+import type { Product } from '@fti/domain/rows/catalog';
 import type { Bin } from '@fti/domain/rows/stock';
 import type { FleetActivity } from '@fti/domain/wire/fleet';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { cacheByRows } from '@/data/queries/cached-sort';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -17,12 +15,10 @@ import { listAttentionEntries, type AttentionEntry } from './attention-entries';
 const FLEET_PATH = '/api/fleet';
 const REFRESH_INTERVAL_MS = 20_000;
 
-// These outlive Home, which a browser mounts anew each time that the sidebar opens it.
+// It outlives Home, which a browser mounts anew each time that the sidebar opens it.
 const getStockByLocation = cacheByRows((products: readonly Product[]) =>
   cacheByRows((bins: readonly Bin[]) => sumStockByLocation(bins, products)),
 );
-const getProductItems = cacheByRows(listProductItems);
-const getPropertyItems = cacheByRows(listPropertyItems);
 
 export interface Fleet {
   now: Timestamp;
@@ -40,7 +36,6 @@ interface DeviceSample {
   rows: Snapshot;
   bins: readonly Bin[];
   products: readonly Product[];
-  properties: readonly Property[];
 }
 
 /** Reads on focus, on reconnecting, when a command's result arrives, and on an interval. */
@@ -80,31 +75,19 @@ function useDeviceSample(refreshedAtMs: number): DeviceSample {
     rows,
     bins: rows.listRows('bins'),
     products: rows.listRows('products'),
-    properties: rows.listRows('properties'),
   });
   const [sample, setSample] = useState(takeSample);
   if (sample.refreshedAtMs !== refreshedAtMs) setSample(takeSample());
   return sample;
 }
 
-/** Not deferred: FlashList mutates its state while rendering, so an interrupted render makes it crash. */
-function useCatalogItems(products: readonly Product[], properties: readonly Property[]): AttentionItem[] {
-  return useMemo(
-    () => getProductItems(products).concat(getPropertyItems(properties)),
-    [products, properties],
-  );
-}
-
 /** The totals read whole tables, so they follow each attempt to read the server instead of each pull. */
 export function useFleet(): Fleet {
   const { data: activity, dataUpdatedAt, errorUpdatedAt, refetch } = useActivityQuery();
-  const { now, rows, bins, products, properties } = useDeviceSample(Math.max(dataUpdatedAt, errorUpdatedAt));
+  const { now, rows, bins, products } = useDeviceSample(Math.max(dataUpdatedAt, errorUpdatedAt));
   const stockByLocation = getStockByLocation(products)(bins);
-  const catalogItems = useCatalogItems(products, properties);
-  const attentionEntries = useMemo(() => {
-    const items = listAttentionItems({ rows, now, stockByLocation, activity, catalogItems });
-    return listAttentionEntries(rows, items, now);
-  }, [rows, now, stockByLocation, activity, catalogItems]);
+  const items = listAttentionItems({ rows, now, stockByLocation, activity });
+  const attentionEntries = listAttentionEntries(rows, items, now);
   return {
     now,
     stockByLocation,

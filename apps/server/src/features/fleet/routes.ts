@@ -4,21 +4,24 @@ import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
 import { readFindings } from '../history/read-findings';
+import { createCandidateReader } from './duplicate-candidates';
 import { readLastSyncs } from './read-last-syncs';
 import { readLosses } from './read-losses';
-
-async function readFleetActivity(transaction: Transaction): Promise<FleetActivity> {
-  return {
-    losses: await readLosses(transaction),
-    last_syncs: await readLastSyncs(transaction),
-    findings: await readFindings(transaction),
-    read_at: transaction.now,
-  };
-}
 
 export const registerFleetRoutes: RouteGroup = (app, { database }) => {
   // Reads wait without a connection, so open overviews cannot take the pool from technicians' syncs.
   const enqueueRead = createBoundedQueue({ maxRunning: 2, maxWaiting: 50 });
+  const readDuplicateCandidates = createCandidateReader();
+
+  async function readFleetActivity(transaction: Transaction): Promise<FleetActivity> {
+    return {
+      losses: await readLosses(transaction),
+      last_syncs: await readLastSyncs(transaction),
+      findings: await readFindings(transaction),
+      duplicate_candidate_ids: await readDuplicateCandidates(transaction),
+      read_at: transaction.now,
+    };
+  }
 
   app.get('/api/fleet', { onRequest: createManagerHook(database) }, ({ user }) =>
     enqueueRead(() => database.read(user, readFleetActivity)),
