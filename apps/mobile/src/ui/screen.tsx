@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlueprintGrid } from './blueprint-grid';
 import { IconButton } from './button';
+import { AfterFirstFrame } from './first-frame';
 import { FormFooter, FormScope } from './form-scope';
 import { navigateBack } from './navigation';
 import { ScrollViewContext } from './scroll-target';
@@ -32,7 +33,7 @@ interface ScreenProps {
   layout?: 'scroll' | 'fill';
   /** Uses the whole width at desk size. */
   isWide?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
@@ -143,10 +144,13 @@ function ScreenFrame({
   );
 }
 
-export function Screen(props: ScreenProps): ReactNode {
+/** Its first frame has the title and the footer, and `children` follow in the next. */
+export function Screen({ children, ...props }: ScreenProps): ReactNode {
   return (
     <FormScope>
-      <ScreenFrame {...props} />
+      <ScreenFrame {...props}>
+        <AfterFirstFrame>{children}</AfterFirstFrame>
+      </ScreenFrame>
     </FormScope>
   );
 }

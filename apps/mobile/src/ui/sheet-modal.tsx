@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, type ModalProps } from 'react-native';
+import { FirstFrameProvider } from './first-frame';
 
 export interface SheetHostProps {
   /** Read by screen readers. */
@@ -24,7 +25,7 @@ export function SheetModal({
       onRequestClose={onClose}
       {...modalProps}
     >
-      {children}
+      <FirstFrameProvider>{children}</FirstFrameProvider>
     </Modal>
   );
 }

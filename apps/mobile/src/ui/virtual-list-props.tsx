@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PendingContent, useIsFirstFrame } from './first-frame';
 import { Column, Divider } from './layout';
 
 export interface VirtualListProps<Item> {
@@ -25,9 +26,11 @@ interface CommonListProps<Item> {
   keyboardShouldPersistTaps: 'handled';
 }
 
-export function toCommonListProps<Item>(props: VirtualListProps<Item>): CommonListProps<Item> {
+/** In a sheet's first frame, the list has only its header. */
+export function useCommonListProps<Item>(props: VirtualListProps<Item>): CommonListProps<Item> {
+  const isFirstFrame = useIsFirstFrame();
   return {
-    data: props.items,
+    data: isFirstFrame ? [] : props.items,
     keyExtractor: props.getKey,
     renderItem: ({ item }) => (
       <>
@@ -36,9 +39,9 @@ export function toCommonListProps<Item>(props: VirtualListProps<Item>): CommonLi
       </>
     ),
     // FlatList passes `onLayout` to this element, which a fragment does not accept.
-    ListEmptyComponent: <Column>{props.empty}</Column>,
+    ListEmptyComponent: <Column>{isFirstFrame ? <PendingContent /> : props.empty}</Column>,
     ListHeaderComponent: props.header,
-    ListFooterComponent: props.footer,
+    ListFooterComponent: isFirstFrame ? undefined : props.footer,
     keyboardShouldPersistTaps: 'handled',
   };
 }

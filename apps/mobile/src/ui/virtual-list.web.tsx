@@ -3,7 +3,7 @@ import { FlatList, type ViewToken } from 'react-native';
 import { Column } from './layout';
 import { ListPositionContext } from './list-contexts';
 import { useScrollReset } from './use-scroll-reset';
-import { toCommonListProps, type VirtualListProps } from './virtual-list-props';
+import { useCommonListProps, type VirtualListProps } from './virtual-list-props';
 
 /** About what a phone shows. The rest follow in the next frames. */
 const INITIAL_ROW_COUNT = 7;
@@ -46,11 +46,12 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
     );
   }
 
+  const listProps = useCommonListProps({ ...props, renderItem });
   return (
     <Column fill>
       <FlatList
         ref={listRef}
-        {...toCommonListProps({ ...props, renderItem })}
+        {...listProps}
         initialNumToRender={restoredIndex > 0 ? restoredIndex + DESK_ROW_COUNT : INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
         viewabilityConfig={VIEWABILITY_CONFIG}

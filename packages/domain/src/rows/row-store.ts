@@ -94,14 +94,20 @@ export class RowStore implements RowReader {
   }
 
   putRow<Table extends TableName>(table: Table, row: Tables[Table]): void {
-    const storedTable: StoredTable = this.tables.get(table) ?? { rowsById: new Map(), indexes: new Map() };
-    const previousRow = storedTable.rowsById.get(row.id);
-    for (const index of storedTable.indexes.values()) {
-      if (previousRow) index.removeRow(previousRow);
-      index.addRow(row);
+    let storedTable = this.tables.get(table);
+    if (!storedTable) {
+      storedTable = { rowsById: new Map(), indexes: new Map() };
+      this.tables.set(table, storedTable);
+    }
+    // A cold start puts every row before any index exists.
+    if (storedTable.indexes.size > 0) {
+      const previousRow = storedTable.rowsById.get(row.id);
+      for (const index of storedTable.indexes.values()) {
+        if (previousRow) index.removeRow(previousRow);
+        index.addRow(row);
+      }
     }
     storedTable.rowsById.set(row.id, row);
-    this.tables.set(table, storedTable);
   }
 
   deleteRow(table: TableName, id: string): void {

@@ -8,6 +8,7 @@ import { getCurrentLocation, listLocations } from '@/data/queries/locations';
 import type { Replica } from '@/data/replica/replica';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { UnassignedCountNotices } from '@/shared/sync/unassigned-count-notices';
+import { FirstFrameProvider } from '@/ui/first-frame';
 import { MissingScreen } from '@/ui/missing-screen';
 import { Screen } from '@/ui/screen';
 import type { CountValues } from './count-values';
@@ -31,7 +32,11 @@ function CountSteps({
 }): ReactNode {
   const form = useCountForm(location, rejected);
   const StepComponent = STEP_COMPONENTS[form.step];
-  return <StepComponent form={form} />;
+  return (
+    <FirstFrameProvider key={form.step}>
+      <StepComponent form={form} />
+    </FirstFrameProvider>
+  );
 }
 
 /** A location with an unfinished count comes before the current van. */

@@ -7,6 +7,7 @@ import { useLiveScores } from '@/shared/score/use-live-scores';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { PendingCount } from '@/shared/sync/pending-count';
 import { RejectionsNotice } from '@/shared/sync/rejections-notice';
+import { PENDING_TEXT, useIsFirstFrame } from '@/ui/first-frame';
 import { SCORE_BAND_STYLES } from '@/ui/score-badge';
 import { Screen, ScrollColumn } from '@/ui/screen';
 import { FleetOverview } from './fleet-overview';
@@ -26,7 +27,7 @@ function summarizeBands(locations: RankedLocation[]): string {
   );
 }
 
-function HomeScreen({ subtitle, children }: { subtitle?: string; children: ReactNode }): ReactNode {
+function HomeScreen({ subtitle, children }: { subtitle?: string; children?: ReactNode }): ReactNode {
   const { name } = useOrganization();
   return (
     <Screen isTab isWide layout="fill" title={name} subtitle={subtitle} headerAction={<PendingCount />}>
@@ -52,7 +53,9 @@ function FleetHome(): ReactNode {
 
 export function ManagerHome(): ReactNode {
   useLiveScores();
-  if (listLocations(useSnapshot()).length > 0) return <FleetHome />;
+  const snapshot = useSnapshot();
+  if (useIsFirstFrame()) return <HomeScreen subtitle={PENDING_TEXT} />;
+  if (listLocations(snapshot).length > 0) return <FleetHome />;
   return (
     <HomeScreen>
       <ScrollColumn>

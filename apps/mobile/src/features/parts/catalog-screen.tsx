@@ -14,6 +14,7 @@ import type { ChoiceOption } from '@/ui/choice';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { FilterBar } from '@/ui/filter-bar';
+import { PENDING_TEXT, useIsFirstFrame } from '@/ui/first-frame';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
@@ -57,10 +58,10 @@ export function CatalogScreen(): ReactNode {
   const isDesk = useIsDesk();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
   const [query, setQuery] = useFilterText();
-  const viewProducts = useMemo(
-    () => sortProductsBySku(allProducts).filter((product) => isInView(product, view)),
-    [allProducts, view],
-  );
+  const isFirstFrame = useIsFirstFrame();
+  const viewProducts = isFirstFrame
+    ? []
+    : sortProductsBySku(allProducts).filter((product) => isInView(product, view));
   const products = useWordFilter(viewProducts, query, getProductSearchFields);
   const columns = useMemo(() => buildColumns(currency), [currency]);
   const openProduct = ({ id }: Product): void => router.push(`/products/${id}/edit`);
@@ -76,7 +77,7 @@ export function CatalogScreen(): ReactNode {
       isWide
       layout="fill"
       title="Parts"
-      subtitle={formatCount(products.length, 'part')}
+      subtitle={isFirstFrame ? PENDING_TEXT : formatCount(products.length, 'part')}
       footer={<Button label="New part" icon={Plus} onPress={() => router.push('/products/new')} />}
     >
       <FilterBar

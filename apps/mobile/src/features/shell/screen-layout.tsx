@@ -3,6 +3,7 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 're
 import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { ScreenFocusContext } from '@/data/hooks/use-observable';
 import { Observable } from '@/data/observable';
+import { FirstFrameProvider } from '@/ui/first-frame';
 import { IsSidebarPageContext } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
 import { isManagerDestination } from './destinations';
@@ -34,7 +35,9 @@ export function renderScreenLayout({ route, children }: ScreenLayoutProps): Reac
   return (
     <HistoryEntry>
       <ScreenFocusProvider>
-        <SidebarPageProvider route={route}>{children}</SidebarPageProvider>
+        <SidebarPageProvider route={route}>
+          <FirstFrameProvider>{children}</FirstFrameProvider>
+        </SidebarPageProvider>
       </ScreenFocusProvider>
     </HistoryEntry>
   );
