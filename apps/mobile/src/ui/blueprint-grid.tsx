@@ -1,4 +1,4 @@
-import { memo, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { useColors } from './theme';
@@ -7,7 +7,7 @@ import { SPACE } from './tokens';
 const CELL_SIZE = SPACE.lg;
 
 /** Fills its parent with the faint grid of the brand surfaces. Render it as the first child. */
-export const BlueprintGrid = memo(function BlueprintGrid(): ReactNode {
+export function BlueprintGrid(): ReactNode {
   const colors = useColors();
   const patternId = useId();
   return (
@@ -22,4 +22,4 @@ export const BlueprintGrid = memo(function BlueprintGrid(): ReactNode {
       </Svg>
     </View>
   );
-});
+}

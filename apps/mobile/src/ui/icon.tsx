@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import { SIZE, type ColorName } from './tokens';
@@ -14,15 +14,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export const Icon = memo(function Icon({
-  glyph: GlyphComponent,
-  color = 'muted',
-  size = 'icon',
-}: IconProps): ReactNode {
+export function Icon({ glyph: GlyphComponent, color = 'muted', size = 'icon' }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <GlyphComponent color={colors[color]} size={SIZE[size]} />
     </View>
   );
-});
+}

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 
 const DESCENDING_PREFIX = '-';
 
@@ -18,7 +17,7 @@ function parseSortOrder(sort: string): SortOrder {
 /** Returns the order of the screen's `DataTable`, which is the route's `sort` parameter, for example "-Value". */
 export function useSortOrder(): SortOrder | undefined {
   const { sort } = useLocalSearchParams();
-  return useMemo(() => (typeof sort === 'string' ? parseSortOrder(sort) : undefined), [sort]);
+  return typeof sort === 'string' ? parseSortOrder(sort) : undefined;
 }
 
 export function setSortOrder({ title, direction }: SortOrder): void {

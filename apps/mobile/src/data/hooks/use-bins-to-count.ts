@@ -1,5 +1,4 @@
 import { listBinsToCount } from '@fti/domain/advice/count-today';
-import { useMemo } from 'react';
 import { getBinView, type BinView } from '../queries/bins';
 import { useOrganization, useSnapshot } from './use-client';
 import { useNow } from './use-now';
@@ -9,11 +8,7 @@ export function useBinsToCount(locationId: string): BinView[] {
   const snapshot = useSnapshot();
   const now = useNow();
   const { time_zone } = useOrganization();
-  return useMemo(
-    () =>
-      listBinsToCount(snapshot, locationId, new Date(now), time_zone).flatMap(
-        ({ id }) => getBinView(snapshot, id) ?? [],
-      ),
-    [snapshot, locationId, now, time_zone],
+  return listBinsToCount(snapshot, locationId, new Date(now), time_zone).flatMap(
+    ({ id }) => getBinView(snapshot, id) ?? [],
   );
 }

@@ -1,7 +1,7 @@
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listRecountBins } from '@/data/queries/counts';
 import { Badge, ShelfTag } from '@/ui/badge';
@@ -20,10 +20,7 @@ export function EntryStep({ form }: { form: CountForm }): ReactNode {
   const { location, values } = form;
   const snapshot = useSnapshot();
   const entry = useCountEntry(form);
-  const recountBinIds = useMemo(
-    () => new Set(listRecountBins(snapshot, location.id).map((bin) => bin.id)),
-    [snapshot, location.id],
-  );
+  const recountBinIds = new Set(listRecountBins(snapshot, location.id).map((bin) => bin.id));
   const entryCount = Object.keys(values.entries).length;
 
   function renderBin({ id, code, product }: CountBin): ReactElement {

@@ -1,6 +1,6 @@
 import { explainVariances, type VarianceExplanation } from '@fti/domain/advice/explain-variances';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { Button, type ButtonProps } from '@/ui/button';
@@ -19,15 +19,11 @@ export function ReviewCauses({ form, lines, onRevise }: ReviewCausesProps): Reac
   const snapshot = useSnapshot();
   const now = useNow();
   const countedAt = form.submittedCount?.submitted_at;
-  const explanations = useMemo(
-    () =>
-      explainVariances(snapshot, {
-        lines,
-        countedAt: countedAt ?? now,
-        viewerRole: snapshot.actor.role,
-      }),
-    [snapshot, lines, countedAt, now],
-  );
+  const explanations = explainVariances(snapshot, {
+    lines,
+    countedAt: countedAt ?? now,
+    viewerRole: snapshot.actor.role,
+  });
 
   function resetToExpected(binIds: string[]): void {
     for (const line of lines.filter(({ binId }) => binIds.includes(binId)))

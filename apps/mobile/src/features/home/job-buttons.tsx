@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
@@ -15,7 +15,7 @@ function JobButton({
   return <Button fill shape="tile" variant="secondary" {...props} onPress={() => router.push(href)} />;
 }
 
-export const JobButtons = memo(function JobButtons(): ReactNode {
+export function JobButtons(): ReactNode {
   return (
     <>
       <Row align="stretch">
@@ -29,4 +29,4 @@ export const JobButtons = memo(function JobButtons(): ReactNode {
       </Row>
     </>
   );
-});
+}

@@ -2,7 +2,7 @@ import { isLowBin } from '@fti/domain/ledger/bins';
 import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { getBinSearchFields } from '@/data/queries/search-fields';
@@ -61,7 +61,7 @@ export function LocationBins({ locationId, isLowOnly, header }: LocationBinsProp
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
   const [query, setQuery] = useFilterText();
-  const allViews = useMemo(() => listBinViews(snapshot, { location_id: locationId }), [snapshot, locationId]);
+  const allViews = listBinViews(snapshot, { location_id: locationId });
   const matches = useWordFilter(allViews, query, getBinSearchFields);
   const views = isLowOnly ? matches.filter(({ bin }) => isLowBin(bin)) : matches;
   const getKey = ({ bin }: BinView): string => bin.id;

@@ -3,7 +3,7 @@ import type { Product } from '@fti/domain/rows/catalog';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useOrganization, useRows } from '@/data/hooks/use-client';
 import { sortProductsBySku } from '@/data/queries/products';
 import { getProductSearchFields } from '@/data/queries/search-fields';
@@ -63,7 +63,7 @@ export function CatalogScreen(): ReactNode {
     ? []
     : sortProductsBySku(allProducts).filter((product) => isInView(product, view));
   const products = useWordFilter(viewProducts, query, getProductSearchFields);
-  const columns = useMemo(() => buildColumns(currency), [currency]);
+  const columns = buildColumns(currency);
   const openProduct = ({ id }: Product): void => router.push(`/products/${id}/edit`);
   const listProps = {
     items: products,

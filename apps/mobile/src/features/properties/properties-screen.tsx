@@ -2,7 +2,7 @@ import { formatCount } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listProperties } from '@/data/queries/properties';
 import { getPropertySearchFields } from '@/data/queries/search-fields';
@@ -23,15 +23,12 @@ export function PropertiesScreen(): ReactNode {
   const [query, setQuery] = useFilterText();
   const [view, setView] = useState<ArchiveView>('active');
   const [isCreating, setIsCreating] = useState(false);
-  const viewProperties = useMemo(
-    () =>
-      view === 'active'
-        ? listProperties(snapshot)
-        : snapshot
-            .listRows('properties')
-            .filter(({ archived, replaced_by }) => archived && replaced_by === null),
-    [snapshot, view],
-  );
+  const viewProperties =
+    view === 'active'
+      ? listProperties(snapshot)
+      : snapshot
+          .listRows('properties')
+          .filter(({ archived, replaced_by }) => archived && replaced_by === null);
   const properties = useWordFilter(viewProperties, query, getPropertySearchFields);
   const closeSheet = (): void => setIsCreating(false);
 

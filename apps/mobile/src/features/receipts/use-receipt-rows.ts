@@ -1,6 +1,5 @@
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
-import { useMemo } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { mergeServerRows } from '@/data/queries/movements';
@@ -9,5 +8,5 @@ import { mergeServerRows } from '@/data/queries/movements';
 export function useReceiptRows(receiptId: string): RowReader {
   const snapshot = useSnapshot();
   const { data } = useServerQuery<ReceiptDetail>(`/api/receipts/${receiptId}`);
-  return useMemo(() => mergeServerRows(snapshot, data?.linked_rows), [snapshot, data]);
+  return mergeServerRows(snapshot, data?.linked_rows);
 }

@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Observable } from '@/data/observable';
 import { ListPositionContext } from '@/ui/list-contexts';
 import { useInitialParam, useSavedParam } from '@/ui/use-saved-param';
@@ -31,7 +31,7 @@ function ListPositionProvider({ children }: { children: ReactNode }): ReactNode 
     if (navigation.isFocused()) setRow({ key: newKey, isRestored: false });
   });
   const restoredKey = isRestored ? key : undefined;
-  const position = useMemo(() => ({ restoredKey, saveKey }), [restoredKey, saveKey]);
+  const position = { restoredKey, saveKey };
   useSavedParam('row', key);
   return <ListPositionContext value={position}>{children}</ListPositionContext>;
 }

@@ -4,7 +4,7 @@ import type { VanTemplate } from '@fti/domain/rows/templates';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { describeLevels } from '@/shared/stock/stock-descriptions';
@@ -65,13 +65,9 @@ function TemplateActions({ template, isPane }: TemplateDetailProps): ReactNode {
 
 export function TemplateDetail({ template, isPane }: TemplateDetailProps): ReactNode {
   const snapshot = useSnapshot();
-  const items = useMemo(
-    () =>
-      joinLineProducts(
-        snapshot,
-        template.lines.map((line) => ({ line })),
-      ),
-    [snapshot, template],
+  const items = joinLineProducts(
+    snapshot,
+    template.lines.map((line) => ({ line })),
   );
   return (
     <DetailFrame

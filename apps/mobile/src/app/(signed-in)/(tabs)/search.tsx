@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { SearchScreen } from '@/features/parts/search-screen';
-
-export default memo(SearchScreen);
+export { SearchScreen as default } from '@/features/parts/search-screen';

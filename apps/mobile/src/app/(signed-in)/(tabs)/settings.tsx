@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { SettingsScreen } from '@/features/settings/settings-screen';
-
-export default memo(SettingsScreen);
+export { SettingsScreen as default } from '@/features/settings/settings-screen';

@@ -2,7 +2,6 @@ import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { CountLine } from '@fti/domain/rows/counts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { CountDetail, CountExplanation } from '@fti/domain/wire/counts';
-import { useMemo } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
 import { isAssignedLocation } from '@/data/queries/locations';
@@ -31,9 +30,6 @@ export function useCountDetail(countId: string): ServerQuery<CountDetail> {
   const snapshot = useSnapshot();
   const query = useServerQuery<CountDetail>(`/api/counts/${encodeURIComponent(countId)}`);
   const usesDevice = !query.data || query.error !== undefined;
-  const deviceDetail = useMemo(
-    () => (usesDevice ? buildDeviceDetail(snapshot, countId) : undefined),
-    [usesDevice, snapshot, countId],
-  );
+  const deviceDetail = usesDevice ? buildDeviceDetail(snapshot, countId) : undefined;
   return { ...query, data: deviceDetail ?? query.data };
 }

@@ -9,7 +9,7 @@ import {
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import type { ServerQuery } from '@/data/hooks/use-server-query';
 import { useLiveScores } from '@/shared/score/use-live-scores';
@@ -48,10 +48,7 @@ function ScoreDetails({ location, view }: { location: Location; view: string | u
   // Chosen once, so that the list does not switch while someone is clearing its records.
   const [defaultKey] = useState<PenaltyKey>(findLargestPenalty(location) ?? 'penalty_a');
   const penaltyKey = PENALTY_KEYS.find((key) => key === view) ?? defaultKey;
-  const entries = useMemo(
-    () => (explanation ? listPenaltyEntries(snapshot, explanation, penaltyKey, currency) : []),
-    [snapshot, explanation, penaltyKey, currency],
-  );
+  const entries = explanation ? listPenaltyEntries(snapshot, explanation, penaltyKey, currency) : [];
   const overview = (
     <Column gap="md" padding={isDesk ? 'none' : 'md'}>
       {query.isEstimate && <Notice tone="accent" title="Estimated from what is on this device" />}

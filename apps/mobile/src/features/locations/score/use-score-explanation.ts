@@ -1,7 +1,6 @@
 import { calculateValue, sumValues } from '@fti/domain/primitives/money';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { explainScore, type ScoreExplanation } from '@fti/domain/score/explanation';
-import { useMemo } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { useServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
@@ -29,9 +28,6 @@ export function useScoreExplanation(locationId: string): ExplanationQuery {
   const query = useServerQuery<ScoreExplanation>(`/api/locations/${locationId}/score`);
   const isUnavailable = useIsOffline() || query.error !== undefined;
   const usesDevice = isAssignedLocation(snapshot, locationId) && (isUnavailable || !query.data);
-  const deviceExplanation = useMemo(
-    () => (usesDevice ? explainScoreOnDevice(snapshot, locationId, now) : undefined),
-    [usesDevice, snapshot, locationId, now],
-  );
+  const deviceExplanation = usesDevice ? explainScoreOnDevice(snapshot, locationId, now) : undefined;
   return { ...query, data: deviceExplanation ?? query.data, isEstimate: usesDevice && isUnavailable };
 }

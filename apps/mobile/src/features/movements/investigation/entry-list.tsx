@@ -3,7 +3,7 @@ import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import { DateTime } from 'luxon';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -122,7 +122,7 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
   const snapshot = useSnapshot();
   const organization = useOrganization();
   const formatTime = useHistoryTimeFormatter();
-  const items = useMemo(() => entries.map((entry) => toEntryItem(snapshot, entry)), [snapshot, entries]);
+  const items = entries.map((entry) => toEntryItem(snapshot, entry));
   const listProps = { items, empty, getKey: ({ movement }: EntryItem) => movement.id };
 
   function renderRow(item: EntryItem): ReactElement {

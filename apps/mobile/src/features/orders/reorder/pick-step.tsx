@@ -15,7 +15,7 @@ import type { RowReader } from '@fti/domain/rows/row-store';
 import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { sortLocationsByName } from '@/data/queries/locations';
 import { useDownload } from '@/shared/use-download';
@@ -127,12 +127,10 @@ function usePickList(warehouseId: string | undefined): {
   shortfalls: PickListEntry[];
 } {
   const snapshot = useSnapshot();
-  return useMemo(() => {
-    const allocations = warehouseId
-      ? allocateStock(snapshot, warehouseId, findPickLines(snapshot, warehouseId))
-      : [];
-    return { allocations, ...buildPickList(allocations) };
-  }, [snapshot, warehouseId]);
+  const allocations = warehouseId
+    ? allocateStock(snapshot, warehouseId, findPickLines(snapshot, warehouseId))
+    : [];
+  return { allocations, ...buildPickList(allocations) };
 }
 
 function PrintButton({ warehouseId }: { warehouseId: string }): ReactNode {

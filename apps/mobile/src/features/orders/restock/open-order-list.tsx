@@ -4,7 +4,7 @@ import { compareTimestamps } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { EmptyState } from '@/ui/empty-state';
@@ -50,7 +50,7 @@ function listSectionedOrders(
 
 export function OpenOrderList({ locationId, selectedId, onOpenOrder }: OrderListProps): ReactNode {
   const snapshot = useSnapshot();
-  const items = useMemo(() => listSectionedOrders(snapshot, locationId), [snapshot, locationId]);
+  const items = listSectionedOrders(snapshot, locationId);
   return (
     <VirtualList
       items={items}

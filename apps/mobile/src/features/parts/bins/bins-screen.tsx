@@ -3,7 +3,7 @@ import type { Location } from '@fti/domain/rows/locations';
 import { router, useLocalSearchParams } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listBinViews, type BinView } from '@/data/queries/bins';
 import { getCurrentLocation } from '@/data/queries/locations';
@@ -42,10 +42,7 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
   const snapshot = useSnapshot();
   const [query, setQuery] = useFilterText();
   const [view, setView] = useState<ArchiveView>('active');
-  const binViews = useMemo(
-    () => listBinViews(snapshot, { location_id: location.id }, { archived: view === 'archived' }),
-    [snapshot, location.id, view],
-  );
+  const binViews = listBinViews(snapshot, { location_id: location.id }, { archived: view === 'archived' });
   const matches = useWordFilter(binViews, query, getBinSearchFields);
   const header = (
     <>
