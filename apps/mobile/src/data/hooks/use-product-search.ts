@@ -1,4 +1,5 @@
 import { cleanBarcode, isBarcodeLike } from '@fti/domain/codes/barcode';
+import type { ProductIndex } from '@fti/domain/search/product-index';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { ProductIndexer } from '../product-indexer';
@@ -8,6 +9,7 @@ import {
   MAX_SEARCH_RESULTS,
   type ProductListItem,
 } from '../queries/products';
+import type { Snapshot } from '../replica/snapshot';
 import { clientAtom, useSnapshot } from './use-client';
 import { useObservable } from './use-observable';
 
@@ -37,23 +39,32 @@ interface ProductSearch {
   isProvisional: boolean;
 }
 
+/** The index is mutable. `isProvisional` is a parameter so that the React Compiler searches again when it changes. */
+function searchIndex(
+  index: ProductIndex,
+  isProvisional: boolean,
+  snapshot: Snapshot,
+  query: string,
+  priorities: ReadonlyMap<string, number>,
+): ProductSearch {
+  const matches = index.searchProducts(snapshot, query, { limit: MAX_SEARCH_RESULTS, priorities });
+  const firstPartialIndex = matches.findIndex(({ isPartial }) => isPartial);
+  const items = matches.map(({ product, quantity }, matchIndex) => ({
+    product,
+    quantity,
+    heading: matchIndex === firstPartialIndex ? 'Similar parts' : undefined,
+  }));
+  const isUnknown = matches.every(({ isPartial }) => isPartial) && isBarcodeLike(query);
+  return { items, isProvisional, unknownBarcode: isUnknown ? cleanBarcode(query) : undefined };
+}
+
 /** Among equally good matches, those stocked in `locationId` come first. A blank `query` gives suggestions. */
 export function useProductSearch(query: string, locationId: string | undefined): ProductSearch {
   const snapshot = useSnapshot();
   const { index, isCurrent } = useIndexer();
   const isProvisional = !useObservable(isCurrent);
   const priorities = useMemo(() => calculateSearchPriorities(snapshot, locationId), [snapshot, locationId]);
-  return useMemo(() => {
-    if (query.trim() === '')
-      return { items: listSuggestedProducts(snapshot, locationId), isProvisional: false };
-    const matches = index.searchProducts(snapshot, query, { limit: MAX_SEARCH_RESULTS, priorities });
-    const firstPartialIndex = matches.findIndex(({ isPartial }) => isPartial);
-    const items = matches.map(({ product, quantity }, matchIndex) => ({
-      product,
-      quantity,
-      heading: matchIndex === firstPartialIndex ? 'Similar parts' : undefined,
-    }));
-    const isUnknown = matches.every(({ isPartial }) => isPartial) && isBarcodeLike(query);
-    return { items, isProvisional, unknownBarcode: isUnknown ? cleanBarcode(query) : undefined };
-  }, [index, snapshot, query, locationId, priorities, isProvisional]);
+  if (query.trim() === '')
+    return { items: listSuggestedProducts(snapshot, locationId), isProvisional: false };
+  return searchIndex(index, isProvisional, snapshot, query, priorities);
 }
