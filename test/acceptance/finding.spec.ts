@@ -187,3 +187,25 @@ test("a van's bins are filtered by size and shorthand", async ({ page, organizat
   await expect(getText(page, '1-1/2 in. PEX elbow')).toBeHidden();
   await expect(getText(page, '1/2 in. PEX elbow')).toBeVisible();
 });
+
+test('a new query scrolls the same list back to its best match', async ({ page, organization }) => {
+  for (let number = 10; number < 35; number++) await organization.createProduct({ name: `Gasket ${number}` });
+  await signInAndOpen(page, organization.technician, '/search');
+  await getField(page, 'Name, SKU or barcode').fill('gask');
+  const firstRow = getButton(page, /^Gasket/).first();
+  await expect(getButton(page, 'Create off-catalog product')).toBeAttached();
+  const list = await firstRow.evaluateHandle((row) => {
+    let element = row;
+    while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+    return element;
+  });
+  await expect
+    .poll(() => list.evaluate((element) => ((element.scrollTop = 400), element.scrollTop)))
+    .toBe(400);
+
+  await getField(page, 'Name, SKU or barcode').fill('gaske');
+
+  await expect
+    .poll(() => list.evaluate(({ isConnected, scrollTop }) => ({ isConnected, scrollTop })))
+    .toEqual({ isConnected: true, scrollTop: 0 });
+});

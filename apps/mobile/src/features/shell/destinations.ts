@@ -1,28 +1,7 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Boxes from 'lucide-react-native/icons/boxes';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Copy from 'lucide-react-native/icons/copy';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileText from 'lucide-react-native/icons/file-text';
-import FileUp from 'lucide-react-native/icons/file-up';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import PackageCheck from 'lucide-react-native/icons/package-check';
-import PackageMinus from 'lucide-react-native/icons/package-minus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Store from 'lucide-react-native/icons/store';
-import Tags from 'lucide-react-native/icons/tags';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/ui/icon';
 
 export interface Destination {
@@ -36,65 +15,20 @@ export const SEARCH: Destination = { label: 'Search', href: '/search', icon: Sea
 export const MANAGE: Destination = { label: 'Manage', href: '/manage', icon: LayoutGrid };
 export const SETTINGS: Destination = { label: 'Settings', href: '/settings', icon: Settings };
 
-/** A manager's sidebar at desk size, and their Manage tab on a phone. */
-export const MANAGER_DESTINATIONS: Destination[] = [
-  { label: 'Restock', href: '/restock', icon: ShoppingCart },
-  { label: 'Reorder', href: '/reorder', icon: Send },
-  { label: 'Receive', href: '/receive', icon: PackageCheck },
-  { label: 'Receipts', href: '/receipts', icon: ReceiptText },
-  { label: 'Counts', href: '/counts', icon: ClipboardList },
-  { label: 'Movements', href: '/movements', icon: ScrollText },
-  { label: 'Reports', href: '/reporting', icon: ChartColumn },
-];
-
-/** The rest of the Manage screen. */
-export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] = [
-  {
-    title: 'Stock',
-    destinations: [
-      { label: 'Issue parts', href: '/issue', icon: PackageMinus },
-      { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
-      { label: 'Purchase orders', href: '/purchase-orders', icon: FileText },
-      { label: 'Stock advice', href: '/advice', icon: Lightbulb },
-      { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
-    ],
-  },
-  {
-    title: 'Catalog',
-    destinations: [
-      { label: 'Parts', href: '/products', icon: Wrench },
-      { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
-      { label: 'Suppliers', href: '/suppliers', icon: Store },
-      { label: 'Properties', href: '/properties', icon: MapPin },
-    ],
-  },
-  {
-    title: 'Set up',
-    destinations: [
-      { label: 'Import', href: '/import', icon: FileUp },
-      { label: 'Van templates', href: '/templates', icon: Copy },
-      { label: 'Edit levels in bulk', href: '/levels', icon: SlidersHorizontal },
-      { label: 'Labels', href: '/labels', icon: Tags },
-      { label: 'Export', href: '/export', icon: FileDown },
-    ],
-  },
-];
-
-/** Whether the route named `routeName`, such as "movements/index", is one of `MANAGER_DESTINATIONS`. */
-export function isManagerDestination(routeName: string): boolean {
-  return MANAGER_DESTINATIONS.some(({ href }) => href === `/${routeName.replace(/\/index$/, '')}`);
-}
-
-/** Returns the one of `destinations` that `pathname` lies under, or else the one that usually leads to it. */
+/**
+ * Returns the one of `destinations` that `pathname` lies under, or else the one that usually leads to it.
+ * `manageDestinations` are those that Manage leads to.
+ */
 export function findCurrentDestination(
   destinations: Destination[],
+  manageDestinations: Destination[],
   pathname: string,
 ): Destination | undefined {
   const containsPath = ({ href }: Destination): boolean =>
     pathname === href || pathname.startsWith(`${href}/`);
   const destination = destinations.find(containsPath);
   if (destination) return destination;
-  if (MANAGE_SECTIONS.some((section) => section.destinations.some(containsPath))) return MANAGE;
+  if (manageDestinations.some(containsPath)) return MANAGE;
   if (pathname.startsWith('/admin/')) return SETTINGS;
   return pathname.startsWith('/locations/') ? HOME : undefined;
 }

@@ -4,7 +4,7 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
-import { MANAGE_SECTIONS, MANAGER_DESTINATIONS } from './destinations';
+import { MANAGE_SECTIONS, MANAGER_DESTINATIONS } from './manager-destinations';
 
 export function ManageScreen(): ReactNode {
   const sections = useIsDesk()

@@ -6,7 +6,7 @@ import { Observable } from '@/data/observable';
 import { FirstFrameProvider } from '@/ui/first-frame';
 import { IsSidebarPageContext } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
-import { isManagerDestination } from './destinations';
+import { isManagerDestination } from './manager-destinations';
 import { HistoryEntry } from './sidebar-history';
 
 interface ScreenLayoutProps {

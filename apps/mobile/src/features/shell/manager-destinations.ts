@@ -1,0 +1,77 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Boxes from 'lucide-react-native/icons/boxes';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Send from 'lucide-react-native/icons/send';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { Destination } from './destinations';
+
+// Apart from `destinations`, so that a technician's start does not evaluate these icons.
+
+/** A manager's sidebar at desk size, and their Manage tab on a phone. */
+export const MANAGER_DESTINATIONS: Destination[] = [
+  { label: 'Restock', href: '/restock', icon: ShoppingCart },
+  { label: 'Reorder', href: '/reorder', icon: Send },
+  { label: 'Receive', href: '/receive', icon: PackageCheck },
+  { label: 'Receipts', href: '/receipts', icon: ReceiptText },
+  { label: 'Counts', href: '/counts', icon: ClipboardList },
+  { label: 'Movements', href: '/movements', icon: ScrollText },
+  { label: 'Reports', href: '/reporting', icon: ChartColumn },
+];
+
+/** The rest of the Manage screen. */
+export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] = [
+  {
+    title: 'Stock',
+    destinations: [
+      { label: 'Issue parts', href: '/issue', icon: PackageMinus },
+      { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
+      { label: 'Purchase orders', href: '/purchase-orders', icon: FileText },
+      { label: 'Stock advice', href: '/advice', icon: Lightbulb },
+      { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
+    ],
+  },
+  {
+    title: 'Catalog',
+    destinations: [
+      { label: 'Parts', href: '/products', icon: Wrench },
+      { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
+      { label: 'Suppliers', href: '/suppliers', icon: Store },
+      { label: 'Properties', href: '/properties', icon: MapPin },
+    ],
+  },
+  {
+    title: 'Set up',
+    destinations: [
+      { label: 'Import', href: '/import', icon: FileUp },
+      { label: 'Van templates', href: '/templates', icon: Copy },
+      { label: 'Edit levels in bulk', href: '/levels', icon: SlidersHorizontal },
+      { label: 'Labels', href: '/labels', icon: Tags },
+      { label: 'Export', href: '/export', icon: FileDown },
+    ],
+  },
+];
+
+/** Whether the route named `routeName`, such as "movements/index", is one of `MANAGER_DESTINATIONS`. */
+export function isManagerDestination(routeName: string): boolean {
+  return MANAGER_DESTINATIONS.some(({ href }) => href === `/${routeName.replace(/\/index$/, '')}`);
+}
+
+export function listManageDestinations(): Destination[] {
+  return MANAGE_SECTIONS.flatMap((section) => section.destinations);
+}
