@@ -140,7 +140,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, '**/*.config.{js,ts}'],
+    files: [...TEST_FILES, '**/*.config.{js,ts}', 'apps/mobile/plugins/*.js'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',
@@ -152,7 +152,7 @@ export default defineConfig(
   },
   { files: ['test/phone/**/*.{js,mjs}'], languageOptions: { globals: { URL: 'readonly' } } },
   {
-    files: ['apps/mobile/*.config.js'],
+    files: ['apps/mobile/*.config.js', 'apps/mobile/plugins/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
