@@ -1,7 +1,7 @@
-import { atom, useAtom } from 'jotai';
-import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { isTouchScreen } from './browser-keys';
 import { ListPositionContext, SelectRowContext } from './list-contexts';
+import { useIsCoveredBySheet } from './sheet-layer';
 import { SheetModal, type SheetHostProps } from './sheet-modal';
 
 const FIELD_SELECTOR = 'input, textarea';
@@ -18,28 +18,13 @@ function useFocusRestoration(): void {
   );
 }
 
-/** Bottom first. */
-const shownSheetIdsAtom = atom<string[]>([]);
-
-/** Returns whether another sheet was shown after this one, and is still open. */
-function useIsCovered(isShown: boolean): boolean {
-  const id = useId();
-  const [shownIds, setShownIds] = useAtom(shownSheetIdsAtom);
-  useEffect(() => {
-    if (!isShown) return undefined;
-    setShownIds((ids) => [...ids, id]);
-    return () => setShownIds((ids) => ids.filter((otherId) => otherId !== id));
-  }, [id, isShown, setShownIds]);
-  return shownIds.includes(id) && shownIds.at(-1) !== id;
-}
-
 /** Focuses the sheet's first field, so that typing can begin at once. */
 export function SheetHost({ children, ...props }: SheetHostProps): ReactNode {
   const contentRef = useRef<HTMLDivElement>(null);
   // Until this sheet is shown, the focus trap of a sheet under it takes the focus back.
   const [isShown, setIsShown] = useState(false);
   // `Modal` takes the dialog role from a covered sheet, but leaves its content to screen readers.
-  const isCovered = useIsCovered(isShown);
+  const isCovered = useIsCoveredBySheet();
   useFocusRestoration();
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { FormFooter, FormScope } from './form-scope';
 import { Divider } from './layout';
 import { ErrorNotice } from './notice';
 import { SheetHost } from './sheet-host';
+import { SheetLayer } from './sheet-layer';
 import { Text } from './text';
 import { useColors, useIsDesk } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
@@ -46,8 +47,7 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
 });
 
-/** A bottom sheet on a phone and a dialog at desk size, open while it is mounted. */
-export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: SheetProps): ReactNode {
+function SheetFrame({ title, onClose, children, footer, layout = 'scroll' }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
@@ -100,6 +100,15 @@ export function Sheet({ title, onClose, children, footer, layout = 'scroll' }: S
         </View>
       </KeyboardAvoidingView>
     </SheetHost>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog at desk size, open while it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <SheetLayer>
+      <SheetFrame {...props} />
+    </SheetLayer>
   );
 }
 

@@ -8,7 +8,7 @@ const styles = StyleSheet.create({
   frame: { minHeight: SIZE.viewfinder, borderRadius: RADIUS.control, overflow: 'hidden' },
   overlay: { flexGrow: 1, flexDirection: 'row', padding: SPACE.sm, gap: SPACE.sm },
   controls: { justifyContent: 'space-between' },
-  target: { flex: 1, borderWidth: 2, borderRadius: RADIUS.control },
+  target: { flex: 1, borderWidth: 2, borderRadius: RADIUS.control, overflow: 'hidden' },
   caption: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });
 
@@ -19,14 +19,13 @@ interface ViewfinderProps {
   children: ReactNode;
 }
 
-/** Frames a camera preview, with a target outline, controls and a caption over it. */
+/** Frames a camera preview. It fills exactly the outline, so a code that it shows is a code inside the outline. */
 export function Viewfinder({ caption, controls, children }: ViewfinderProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.frame, { backgroundColor: colors.camera }]}>
-      {children}
       <View style={styles.overlay}>
-        <View style={[styles.target, { borderColor: colors.brandAccent }]} />
+        <View style={[styles.target, { borderColor: colors.brandAccent }]}>{children}</View>
         <View style={styles.controls}>{controls}</View>
       </View>
       <View style={[styles.caption, { backgroundColor: colors.brand }]}>

@@ -10,7 +10,13 @@ const VIDEO_STYLE: CSSProperties = {
 };
 
 /** A live camera that fills its parent. expo-camera's web view offers no resolution and decodes on the UI thread. */
-export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCameraProps): ReactNode {
+export function BarcodeCamera({
+  isPaused,
+  isTorchOn,
+  onRead,
+  onStart,
+  onError,
+}: BarcodeCameraProps): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
   const reportRead = useEffectEvent(onRead);
@@ -25,7 +31,6 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
       setTrack(startedTrack);
       // Older versions of Firefox lack `getCapabilities`.
       reportStart({ hasTorch: 'torch' in (startedTrack.getCapabilities?.() ?? {}) });
-      await scanVideo(video, controller.signal, (read) => reportRead(read));
     }
     if (videoRef.current) {
       runCamera(videoRef.current).catch(() => {
@@ -34,6 +39,13 @@ export function BarcodeCamera({ isTorchOn, onRead, onStart, onError }: BarcodeCa
     }
     return () => controller.abort();
   }, []);
+
+  useEffect(() => {
+    if (!videoRef.current || !track || isPaused) return undefined;
+    const controller = new AbortController();
+    scanVideo(videoRef.current, controller.signal, (read) => reportRead(read)).catch(() => reportError());
+    return () => controller.abort();
+  }, [track, isPaused]);
 
   useEffect(() => {
     const torchConstraint: MediaTrackConstraintSet & { torch: boolean } = { torch: isTorchOn };

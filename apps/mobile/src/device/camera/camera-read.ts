@@ -4,12 +4,11 @@ export interface CameraRead {
   isFallback: boolean;
 }
 
-/** How long the live preview must read nothing before a fallback decode. */
-export const FALLBACK_DELAY_MS = 1500;
-
 export interface BarcodeCameraProps {
+  /** Stops the reads and the fallback decodes. The preview and the torch stay on. */
+  isPaused: boolean;
   isTorchOn: boolean;
-  /** Called several times a second, also when no code is visible. */
+  /** Called several times a second, also with no code. It lists only codes that the preview shows. */
   onRead: (read: CameraRead) => void;
   onStart: (capabilities: { hasTorch: boolean }) => void;
   /** The camera or its decoder could not start, or has stopped. */

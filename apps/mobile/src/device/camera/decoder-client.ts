@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
-import type { DecoderReply, DecoderRequest } from './decoder-worker';
+import type { DecoderReply, DecoderRequest, FrameRequest } from './decoder-worker';
 
 // Web only. Decoding runs in a Web Worker, because a fallback decode takes up to seconds.
 
@@ -38,6 +38,6 @@ export function startDecoderWorker(): Promise<Worker> {
   return loadedWorker;
 }
 
-export async function decodeInWorker(frame: ImageData, isFallback: boolean): Promise<string[]> {
-  return sendRequest(await startDecoderWorker(), { frame, isFallback });
+export async function decodeInWorker(request: FrameRequest): Promise<string[]> {
+  return sendRequest(await startDecoderWorker(), request);
 }

@@ -1,11 +1,19 @@
+import type { ImageSize } from '@fti/domain/receipts/photo';
 import { decodeEnhancedFrame, decodeFrame, loadFrameDecoder } from './frame-decoder';
 
-export type DecoderRequest = { wasmUrl: string } | { frame: ImageData; isFallback: boolean };
+export interface FrameRequest {
+  frame: ImageData;
+  visibleSize: ImageSize;
+  isFallback: boolean;
+}
+export type DecoderRequest = { wasmUrl: string } | FrameRequest;
 export type DecoderReply = { codes: string[] } | { error: string };
 
 async function handleRequest(request: DecoderRequest): Promise<string[]> {
-  if ('frame' in request)
-    return request.isFallback ? decodeEnhancedFrame(request.frame) : decodeFrame(request.frame);
+  if ('frame' in request) {
+    const decode = request.isFallback ? decodeEnhancedFrame : decodeFrame;
+    return decode(request.frame, request.visibleSize);
+  }
   await loadFrameDecoder({ locateFile: () => request.wasmUrl });
   return [];
 }

@@ -50,6 +50,17 @@ test('the fallback decode reads a blurred label that one pass cannot', async () 
   expect((await decodeEnhancedFrame(frame)).map(normalizeBarcode)).toEqual([GTIN]);
 });
 
+test.for([decodeFrame, decodeEnhancedFrame])('%o ignores a code outside the visible part', async (decode) => {
+  const labels = await Promise.all(['BIN-1', 'BIN-2', 'BIN-3'].map((text) => drawBarcode('code128', text)));
+  const frame = await readFrame(
+    await sharp(labels, { join: { across: 1 } })
+      .png()
+      .toBuffer(),
+  );
+
+  expect(await decode(frame, { width: frame.width, height: frame.height / 3 })).toEqual(['BIN-2']);
+});
+
 test('the fallback decode gives nothing for an illegible label', async () => {
   expect(await decodeEnhancedFrame(await drawBlurredFrame(6))).toEqual([]);
 });

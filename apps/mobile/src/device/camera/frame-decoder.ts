@@ -1,3 +1,4 @@
+import type { ImageSize } from '@fti/domain/receipts/photo';
 import {
   prepareZXingModule,
   readBarcodes,
@@ -6,6 +7,7 @@ import {
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
 import { convertToGray, convertToRgba, sharpenImage, transformImage, type RgbaImage } from './gray-image';
+import { calculateCenterOffset, isOffsetVisible } from './preview-geometry';
 
 const READER_OPTIONS: ReaderOptions = {
   formats: ['UPCA', 'UPCE', 'EAN13', 'EAN8', 'ITF', 'Code39', 'Code128', 'QRCode', 'DataMatrix'],
@@ -58,16 +60,35 @@ function isConfirmed({ text, symbology }: ReadResult, passes: ReadResult[][]): b
   );
 }
 
-/** Returns the codes that one pass reads beyond doubt. */
-export async function decodeFrame(frame: RgbaImage): Promise<string[]> {
-  const reads = await readBarcodes(frame, READER_OPTIONS);
+/** `image` is the frame after `transformImage` with `scale` and `degrees`. `visibleSize` is in the frame's pixels. */
+async function readVisibleBarcodes(
+  image: RgbaImage,
+  visibleSize: ImageSize,
+  scale = 1,
+  degrees = 0,
+): Promise<ReadResult[]> {
+  const cosine = Math.cos((degrees * Math.PI) / 180) / scale;
+  const sine = Math.sin((degrees * Math.PI) / 180) / scale;
+  const reads = await readBarcodes(image, READER_OPTIONS);
+  return reads.filter(({ position: { topLeft, topRight, bottomRight, bottomLeft } }) => {
+    const { x, y } = calculateCenterOffset([topLeft, topRight, bottomRight, bottomLeft], image);
+    return isOffsetVisible({ x: x * cosine + y * sine, y: y * cosine - x * sine }, visibleSize);
+  });
+}
+
+/** Returns the codes that one pass reads beyond doubt, in the centred part of `frame` that has `visibleSize`. */
+export async function decodeFrame(frame: RgbaImage, visibleSize: ImageSize = frame): Promise<string[]> {
+  const reads = await readVisibleBarcodes(frame, visibleSize);
   return listTexts(
     reads.filter((read) => hasErrorCorrection(read) || read.lineCount >= MIN_SINGLE_PASS_LINE_COUNT),
   );
 }
 
 /** The fallback decode: reads enlarged, sharpened and rotated copies, and returns the codes on which they agree. */
-export async function decodeEnhancedFrame(frame: RgbaImage): Promise<string[]> {
+export async function decodeEnhancedFrame(
+  frame: RgbaImage,
+  visibleSize: ImageSize = frame,
+): Promise<string[]> {
   const image = convertToGray(frame);
   const maxScale = MAX_ENLARGED_SIDE / Math.max(frame.width, frame.height);
   const passes: ReadResult[][] = [];
@@ -75,8 +96,9 @@ export async function decodeEnhancedFrame(frame: RgbaImage): Promise<string[]> {
     // Yields to the event loop, so that live frames are decoded between passes.
     await new Promise((resolve) => setTimeout(resolve));
     const sharpened = sharpenImage(image, sharpenRadius, sharpenAmount);
-    const transformed = transformImage(sharpened, Math.min(scale, maxScale), degrees);
-    passes.push(await readBarcodes(convertToRgba(transformed), READER_OPTIONS));
+    const limitedScale = Math.min(scale, maxScale);
+    const transformed = convertToRgba(transformImage(sharpened, limitedScale, degrees));
+    passes.push(await readVisibleBarcodes(transformed, visibleSize, limitedScale, degrees));
   }
   return listTexts(passes.flat().filter((read) => hasErrorCorrection(read) || isConfirmed(read, passes)));
 }

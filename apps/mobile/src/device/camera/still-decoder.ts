@@ -1,7 +1,10 @@
+import type { ImageSize } from '@fti/domain/receipts/photo';
 import BarcodeScanning, { BarcodeFormat } from '@react-native-ml-kit/barcode-scanning';
-import { scanFromURLAsync, type CameraView } from 'expo-camera';
+import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { Dimensions, Platform } from 'react-native';
+import { calculateVisibleSize } from './preview-geometry';
 
 /** The formats of the live preview. `scan` takes no filter, and also reads others such as PDF417. */
 const ACCEPTED_FORMATS = new Set([
@@ -16,18 +19,36 @@ const ACCEPTED_FORMATS = new Set([
   BarcodeFormat.DATA_MATRIX,
 ]);
 
-/** Uses Core Image on iOS, which reports a QR code that is not text without `data`. */
-async function containsBinaryQrCode(uri: string): Promise<boolean> {
-  const qrCodes = await scanFromURLAsync(uri, ['qr']);
-  return qrCodes.some(({ data }) => !data);
+function isLandscape({ width, height }: ImageSize): boolean {
+  return width > height;
+}
+
+/** Returns the URI of a still of only what the preview shows. */
+async function takeVisibleStill(camera: CameraView, previewSize: ImageSize): Promise<string> {
+  // expo-camera crops a still to the preview on iOS only.
+  if (Platform.OS === 'ios') return (await camera.takePictureAsync({ shutterSound: false })).uri;
+
+  const still = await camera.takePictureAsync({ shutterSound: false, pictureRef: true });
+  // A still is upright for the way the phone is held, and the preview for the window.
+  const isRotated = isLandscape(still) !== isLandscape(Dimensions.get('window'));
+  const rotatedPreviewSize = { width: previewSize.height, height: previewSize.width };
+  const { width, height } = calculateVisibleSize(still, isRotated ? rotatedPreviewSize : previewSize);
+  const originX = Math.floor((still.width - width) / 2);
+  const originY = Math.floor((still.height - height) / 2);
+  const context = ImageManipulator.manipulate(still);
+  try {
+    const image = await context.crop({ originX, originY, width, height }).renderAsync();
+    return (await image.saveAsync().finally(() => image.release())).uri;
+  } finally {
+    context.release();
+    still.release();
+  }
 }
 
 /** Gives ML Kit a full-resolution still, which reads labels that the live preview cannot. Phones only. */
-export async function decodeStill(camera: CameraView): Promise<string[]> {
-  const { uri } = await camera.takePictureAsync({ shutterSound: false });
+export async function decodeStill(camera: CameraView, previewSize: ImageSize): Promise<string[]> {
+  const uri = await takeVisibleStill(camera, previewSize);
   try {
-    // The iOS wrapper of ML Kit inserts each code's text into an NSDictionary, and a nil text aborts the app.
-    if (Platform.OS === 'ios' && (await containsBinaryQrCode(uri))) return [];
     const barcodes = (await BarcodeScanning.scan(uri)).filter(({ format }) => ACCEPTED_FORMATS.has(format));
     // On Android, `value` is null for a code that is not UTF-8.
     return barcodes.map((barcode) => barcode.value).filter(Boolean);

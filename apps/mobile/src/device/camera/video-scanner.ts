@@ -1,5 +1,7 @@
-import { FALLBACK_DELAY_MS, type CameraRead } from './camera-read';
+import type { CameraRead } from './camera-read';
 import { decodeInWorker } from './decoder-client';
+import { scheduleFallbackDecodes } from './fallback-schedule';
+import { calculateVisibleSize } from './preview-geometry';
 
 // Web only.
 
@@ -36,18 +38,20 @@ export async function scanVideo(
   onRead: (read: CameraRead) => void,
 ): Promise<void> {
   const canvas = document.createElement('canvas');
-  let isLiveFrameReadable = false;
 
-  async function decodeRepeatedly(intervalMs: number, isFallback: boolean): Promise<void> {
-    while (!signal.aborted) {
-      await new Promise((resolve) => setTimeout(resolve, intervalMs));
-      if (signal.aborted || (isFallback && isLiveFrameReadable)) continue;
-      const frame = captureFrame(video, canvas);
-      const codes = frame ? await decodeInWorker(frame, isFallback) : [];
-      if (!isFallback) isLiveFrameReadable = codes.length > 0;
-      if (!signal.aborted) onRead({ codes, isFallback });
-    }
+  async function decodeCurrentFrame(isFallback: boolean): Promise<string[]> {
+    const frame = captureFrame(video, canvas);
+    if (!frame) return [];
+    const visibleSize = calculateVisibleSize(frame, video.getBoundingClientRect());
+    return decodeInWorker({ frame, visibleSize, isFallback });
   }
 
-  await Promise.all([decodeRepeatedly(FRAME_INTERVAL_MS, false), decodeRepeatedly(FALLBACK_DELAY_MS, true)]);
+  const restartFallback = scheduleFallbackDecodes(() => decodeCurrentFrame(true), onRead, signal);
+  while (!signal.aborted) {
+    const codes = await decodeCurrentFrame(false);
+    if (signal.aborted) return;
+    if (codes.length > 0) restartFallback();
+    onRead({ codes, isFallback: false });
+    await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS));
+  }
 }

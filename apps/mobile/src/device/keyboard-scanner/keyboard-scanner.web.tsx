@@ -1,7 +1,12 @@
 import { GROUP_SEPARATOR } from '@fti/domain/codes/barcode-gs1';
 import { ScanKeyDetector } from '@fti/domain/codes/barcode-keys';
 import { useEffect, type ReactNode } from 'react';
-import { dispatchScan, hasScanListener, useScanListener, type KeyboardScannerProps } from './scan-listeners';
+import {
+  dispatchScan,
+  hasUncoveredListener,
+  useScanListener,
+  type KeyboardScannerProps,
+} from './scan-listeners';
 
 const detector = new ScanKeyDetector();
 /** Undefined when the current burst did not start in a text field. */
@@ -35,14 +40,16 @@ function handleKeyDown(event: KeyboardEvent): void {
   }
   if (meaning.kind === 'scan') {
     const isQuantityField = event.target instanceof HTMLInputElement && event.target.inputMode === 'decimal';
-    if (hasScanListener() || isQuantityField) restoreField?.();
+    const staysInField = restoreField && !isQuantityField && !hasUncoveredListener();
+    if (staysInField) return;
+    restoreField?.();
     dispatchScan(meaning.code);
   }
 }
 
 /**
  * Tells the keys of a Bluetooth or USB scanner from a person's, on every screen. A scan presses no button, submits no
- * form and fills no quantity. Without a `KeyboardScanner`, its code stays in the focused text field.
+ * form and fills no quantity. Without an uncovered `KeyboardScanner`, its code stays in the focused text field.
  */
 export function useScanDetection(): void {
   useEffect(() => {

@@ -6,7 +6,7 @@ const RESCAN_GAP_MS = 1500;
 const FALLBACK_RESCAN_GAP_MS = 10_000;
 /** How long an unknown code waits for a known one on the same label to be read. */
 const UNKNOWN_CODE_DELAY_MS = 800;
-/** A longer interval between reads is a stall, which says nothing about what was in view. */
+/** A longer interval between reads is a stall or a pause, which says nothing about what was in view. */
 const MAX_READ_INTERVAL_MS = 500;
 
 /** Returns an id for what `code` stands for, or undefined when it is unknown. */

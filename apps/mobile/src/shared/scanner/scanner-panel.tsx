@@ -3,6 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactNode } from 'react';
+import { useIsAppFocused } from '@/device/app-focus';
 import { BarcodeCamera } from '@/device/camera/barcode-camera';
 import type { CameraRead } from '@/device/camera/camera-read';
 import { useCameraPermission } from '@/device/camera/permission';
@@ -10,14 +11,20 @@ import { useHasCamera } from '@/device/camera/presence';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useIsCoveredBySheet } from '@/ui/sheet-layer';
 import { useShowToast } from '@/ui/toast';
 import { Viewfinder } from '@/ui/viewfinder';
 import { BarcodeField } from './barcode-field';
 import { CameraDeniedNotice } from './camera-denied-notice';
+import { useIdleTimeout } from './use-idle-timeout';
+
+/** How long the camera stays on without a new scan. It outlasts the schedule of fallback decodes. */
+const IDLE_TIMEOUT_MS = 45_000;
 
 interface ScannerPanelProps {
   lastScanText: string | undefined;
-  onRead: (read: CameraRead) => void;
+  /** Returns whether the read had a new scan. */
+  onRead: (read: CameraRead) => boolean;
   onTypedCode: (code: string) => void;
 }
 
@@ -60,9 +67,17 @@ interface CameraPanelProps extends Pick<ScannerPanelProps, 'lastScanText' | 'onR
 function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: CameraPanelProps): ReactNode {
   const [liveCamera, setLiveCamera] = useState<{ hasTorch: boolean }>();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isIdle, recordActivity } = useIdleTimeout(IDLE_TIMEOUT_MS);
+  const isCoveredBySheet = useIsCoveredBySheet();
+  const isAppFocused = useIsAppFocused();
   const showToast = useShowToast();
 
+  function handleRead(read: CameraRead): void {
+    if (onRead(read)) recordActivity();
+  }
+
   function toggleTorch(): void {
+    recordActivity();
     if (liveCamera?.hasTorch) setIsTorchOn(!isTorchOn);
     else showToast({ message: 'This camera has no torch', isError: true });
   }
@@ -70,7 +85,7 @@ function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: Cam
   const controls = (
     <>
       <IconButton label="Type a code" icon={Keyboard} onPress={onType} />
-      {liveCamera && (
+      {liveCamera && !isIdle && (
         <IconButton
           label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
           icon={isTorchOn ? FlashlightOff : Flashlight}
@@ -80,11 +95,24 @@ function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: Cam
       )}
     </>
   );
+  if (isIdle) {
+    return (
+      <Viewfinder caption="The camera is off to save battery" controls={controls}>
+        <Button label="Tap to scan" icon={Camera} variant="onBrand" fill onPress={recordActivity} />
+      </Viewfinder>
+    );
+  }
   const prompt = liveCamera ? 'Point at a barcode' : 'Starting the camera';
   return (
     <Viewfinder caption={lastScanText ?? prompt} controls={controls}>
       {isPermitted && (
-        <BarcodeCamera isTorchOn={isTorchOn} onRead={onRead} onStart={setLiveCamera} onError={onError} />
+        <BarcodeCamera
+          isPaused={isCoveredBySheet || !isAppFocused}
+          isTorchOn={isTorchOn}
+          onRead={handleRead}
+          onStart={setLiveCamera}
+          onError={onError}
+        />
       )}
     </Viewfinder>
   );

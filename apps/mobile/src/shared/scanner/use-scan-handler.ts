@@ -31,7 +31,8 @@ interface ScanHandler {
   unresolvedScan: UnresolvedScan | undefined;
   /** For a typed code or a scanner's trigger, each of which counts. */
   handleCode: (code: string) => void;
-  handleCameraRead: (read: CameraRead) => void;
+  /** Returns whether the read had a new scan. */
+  handleCameraRead: (read: CameraRead) => boolean;
   resolveScan: (match: CodeMatch | undefined) => void;
 }
 
@@ -82,10 +83,10 @@ export function useScanHandler({ onProduct, onShelf }: ScanCallbacks): ScanHandl
     return parseShelfLabel(code) ? code : findCodeMatches(snapshot.getValue(), code)[0]?.product.id;
   }
 
-  function handleCameraRead({ codes, isFallback }: CameraRead): void {
-    // The filter also sees the reads behind an open sheet, so closing it does not scan the same label again.
+  function handleCameraRead({ codes, isFallback }: CameraRead): boolean {
     const scans = readFilter.selectScans(codes, isFallback, performance.now(), identifyCode);
-    if (!unresolvedScan) scans.forEach(handleCode);
+    scans.forEach(handleCode);
+    return scans.length > 0;
   }
 
   function resolveScan(match: CodeMatch | undefined): void {
