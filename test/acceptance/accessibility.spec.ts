@@ -43,7 +43,7 @@ test.describe('on a small phone in the dark', () => {
   test.use({ viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'dark' });
 
   test('axe finds no violation on the signed-out screens', async ({ page, server }) => {
-    await expectAccessibleRoutes(page, server, SIGNED_OUT_ROUTES);
+    await expectAccessibleRoutes(page, server, [...SIGNED_OUT_ROUTES, '/get-app']);
   });
 
   test("axe finds no violation on a technician's screens", async ({ page, server }) => {

@@ -21,6 +21,8 @@ test.for([
   ['JWT_SECRET', 'short'],
   ['JWT_SECRET', 'secret'.repeat(8)],
   ['PUBLIC_URL', 'stock.example.com'],
+  ['ANDROID_INSTALL_URL', 'http://stock.example.com/app.apk'],
+  ['IOS_INSTALL_URL', 'the App Store'],
   ['PORT', 'eighty'],
 ])('%s set to %s is refused by name', ([name, value]) => {
   expect(() => readConfig({ ...VALID_SETTINGS, [name]: value })).toThrow(`Invalid settings: "${name}"`);

@@ -1,5 +1,6 @@
 import { registerCodeRoutes } from './features/accounts/code-routes';
 import { registerMemberRoutes } from './features/accounts/member-routes';
+import { registerPhoneSetupRoute } from './features/accounts/phone-setup-route';
 import { registerSessionRoutes } from './features/accounts/session-routes';
 import { registerAdviceRoutes } from './features/advice/routes';
 import { registerCountRoutes } from './features/counts/routes';
@@ -17,7 +18,11 @@ import { registerScoreRoutes } from './features/score/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import type { RouteGroup } from './infrastructure/http/route-group';
 
-export const PUBLIC_ROUTES: RouteGroup[] = [registerSessionRoutes, registerCodeRoutes];
+export const PUBLIC_ROUTES: RouteGroup[] = [
+  registerSessionRoutes,
+  registerCodeRoutes,
+  registerPhoneSetupRoute,
+];
 
 /** These run after the JWT is verified, with its claims in `request.user`. */
 export const AUTHENTICATED_ROUTES: RouteGroup[] = [

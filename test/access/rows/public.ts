@@ -25,6 +25,7 @@ async function buildCodeRequest(server, mailJob, table, email) {
 export const routes = {
   'GET /health': { allowed: ALL_CALLERS, build: () => ({}) },
   'GET /openapi.json': { allowed: ALL_CALLERS, build: () => ({}) },
+  'GET /api/phone-setup': { allowed: ALL_CALLERS, build: () => ({}) },
   'POST /session': {
     allowed: ALL_CALLERS,
     build: ({ technician }) => ({ body: { email: technician.email, password: TEST_PASSWORD } }),

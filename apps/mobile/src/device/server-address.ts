@@ -17,10 +17,15 @@ export function validateServerAddress(text: string): string | undefined {
   return isValid ? undefined : 'Enter an address like stock.company.com';
 }
 
-/** Stores the address as an origin, with https assumed, and returns it. Each spelling would otherwise get its own store. */
-export async function saveServerAddress(text: string): Promise<string> {
+/** Returns the address as an origin, with https assumed. Each spelling would otherwise get its own store. */
+export function normalizeServerAddress(text: string): string {
   const address = text.trim().toLowerCase().replace(/\/+$/, '');
-  const serverUrl = /^https?:\/\//.test(address) ? address : `https://${address}`;
+  return /^https?:\/\//.test(address) ? address : `https://${address}`;
+}
+
+/** Stores the normalized address, and returns it. */
+export async function saveServerAddress(text: string): Promise<string> {
+  const serverUrl = normalizeServerAddress(text);
   await keyValueStore.setItem(SERVER_ADDRESS_KEY, serverUrl);
   return serverUrl;
 }

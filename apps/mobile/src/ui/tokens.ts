@@ -77,6 +77,7 @@ export const SIZE = {
   largeIcon: 28,
   viewfinder: 168,
   chipWidth: 200,
+  qrCode: 240,
   sidebarWidth: 248,
   halfRowWidth: 320,
   dialogWidth: 520,

@@ -5,9 +5,13 @@ export interface MailedCode {
 
 export type CodePagePath = '/accept-invitation' | '/reset-password';
 
+export function buildCodeFragment({ email, code }: MailedCode): string {
+  return `#${encodeURIComponent(email)}:${code}`;
+}
+
 /** Puts the code in the URL fragment, which browsers send to no server, so that no request log holds it. */
-export function buildCodeLink(publicUrl: string, path: CodePagePath, { email, code }: MailedCode): string {
-  return new URL(`${path}#${encodeURIComponent(email)}:${code}`, publicUrl).href;
+export function buildCodeLink(publicUrl: string, path: CodePagePath, mailedCode: MailedCode): string {
+  return new URL(path + buildCodeFragment(mailedCode), publicUrl).href;
 }
 
 /** Parses the percent-decoded `fragment` of a link. A missing part is the empty string. */

@@ -8,11 +8,13 @@ import { EntryScreen } from '@/ui/entry-screen';
 import { navigateHome } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useLinkedServerUrl } from './entry-link';
 
 export function AlreadySignedInScreen({ linkedEmail }: { linkedEmail: string }): ReactNode {
   const client = useClient();
   const pendingCount = usePendingCount();
   const signOut = useAction(() => client.signOut());
+  const linkedServerUrl = useLinkedServerUrl() ?? client.session.serverUrl;
   const isForSomeoneElse = linkedEmail !== '' && linkedEmail !== client.session.email;
   return (
     <EntryScreen title="You are already signed in">
@@ -20,6 +22,13 @@ export function AlreadySignedInScreen({ linkedEmail }: { linkedEmail: string }):
         This device is signed in as {client.session.email}.
         {isForSomeoneElse && ` The link is for ${linkedEmail}.`}
       </Text>
+      {linkedServerUrl !== client.session.serverUrl && (
+        <Notice
+          tone="warning"
+          title="The link is for another server"
+          message={`It leads to ${linkedServerUrl}. This device uses ${client.session.serverUrl}.`}
+        />
+      )}
       {pendingCount > 0 && (
         <Notice
           tone="warning"

@@ -1,4 +1,4 @@
-import type { MailedCode } from '@fti/domain/accounts/code-link';
+import { buildCodeFragment, type MailedCode } from '@fti/domain/accounts/code-link';
 import {
   MIN_PASSWORD_LENGTH,
   validateCode,
@@ -7,13 +7,14 @@ import {
 } from '@fti/domain/accounts/credentials';
 import type { CodeKind } from '@fti/domain/wire/session';
 import { useForm } from '@tanstack/react-form';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
+import { isPhoneBrowser } from '@/device/phone-app-link';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { FormPasswordField, FormTextField, validateOnSubmit } from '@/ui/form';
-import { Column } from '@/ui/layout';
+import { Column, Divider } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import {
@@ -22,6 +23,7 @@ import {
   SERVER_ADDRESS_VALIDATORS,
   ServerAddressField,
 } from './entry-fields';
+import { PhoneAppButtons } from './phone-app-buttons';
 import { serverAddressAtom, signInWithCodeAtom } from './session-state';
 import { UnlinkedScreen } from './unlinked-screen';
 import { useEntryRequest } from './use-entry-request';
@@ -38,6 +40,9 @@ export interface CodeFormProps {
 
 export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): ReactNode {
   const signInWithCode = useSetAtom(signInWithCodeAtom);
+  const path = usePathname();
+  const hasLinkedCode = linkedCode.code !== '';
+  const offersApp = hasLinkedCode && isPhoneBrowser();
   const form = useForm({
     defaultValues: { serverAddress: useAtomValue(serverAddressAtom), ...linkedCode, password: '' },
     onSubmit: ({ value }) => signInWithCode(codeKind, value),
@@ -50,6 +55,13 @@ export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): Rea
   const advice = submit.errorCode === 'invalid_code' ? texts.invalidCodeAdvice : undefined;
   return (
     <EntryScreen title={texts.title}>
+      {offersApp && (
+        <>
+          <PhoneAppButtons path={path} fragment={buildCodeFragment(linkedCode)} />
+          <Divider />
+          <Text variant="heading">Or stay in this browser</Text>
+        </>
+      )}
       <Text color="muted">{texts.introduction}</Text>
       <form.Field name="serverAddress" validators={SERVER_ADDRESS_VALIDATORS}>
         {(field) => <ServerAddressField field={field} />}
@@ -75,7 +87,7 @@ export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): Rea
             label="New password"
             hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
             autoComplete="new-password"
-            autoFocus={linkedCode.code !== ''}
+            autoFocus={hasLinkedCode && !offersApp}
             enterKeyHint="go"
             onSubmitEditing={() => submit.run()}
           />
@@ -83,7 +95,12 @@ export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): Rea
       </form.Field>
       {submit.error ? <Notice tone="danger" title={submit.error} message={advice} /> : null}
       <Column gap="xs">
-        <Button label={texts.submitLabel} isBusy={submit.isRunning} onPress={submit.run} />
+        <Button
+          label={texts.submitLabel}
+          variant={offersApp ? 'secondary' : 'primary'}
+          isBusy={submit.isRunning}
+          onPress={submit.run}
+        />
         <BackToSignInButton />
       </Column>
     </EntryScreen>

@@ -5,12 +5,19 @@ import { clientAtom } from '@/data/hooks/use-client';
 import { AlreadySignedInScreen } from './already-signed-in-screen';
 import { CodeForm, type CodeFormProps } from './code-form';
 import { useLinkedCode } from './entry-link';
+import { LinkedServerGate } from './linked-server-gate';
 
 /** A link can be opened while someone is signed in, so these routes have no guard and handle both states. */
 function CodeScreen(props: CodeFormProps): ReactNode {
   const client = useAtomValue(clientAtom);
   const [initialClient] = useState(client);
-  if (!client) return <CodeForm key={props.linkedCode.code} {...props} />;
+  if (!client) {
+    return (
+      <LinkedServerGate>
+        <CodeForm key={props.linkedCode.code} {...props} />
+      </LinkedServerGate>
+    );
+  }
   if (client === initialClient) return <AlreadySignedInScreen linkedEmail={props.linkedCode.email} />;
   return <Redirect href="/" />;
 }

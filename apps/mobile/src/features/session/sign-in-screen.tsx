@@ -10,11 +10,12 @@ import { ErrorNotice, Notice } from '@/ui/notice';
 import { DeactivatedScreen } from './deactivated-screen';
 import { EmailField, SERVER_ADDRESS_VALIDATORS, ServerAddressField } from './entry-fields';
 import { buildEntryHref } from './entry-link';
+import { LinkedServerGate } from './linked-server-gate';
 import { serverAddressAtom, sessionEndAtom, signInAtom } from './session-state';
 import { UnlinkedScreen } from './unlinked-screen';
 import { useEntryRequest } from './use-entry-request';
 
-export function SignInScreen(): ReactNode {
+function SignInForm(): ReactNode {
   const signIn = useSetAtom(signInAtom);
   const setServerAddress = useSetAtom(serverAddressAtom);
   const [sessionEnd, setSessionEnd] = useAtom(sessionEndAtom);
@@ -83,5 +84,13 @@ export function SignInScreen(): ReactNode {
         />
       </Column>
     </EntryScreen>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  return (
+    <LinkedServerGate>
+      <SignInForm />
+    </LinkedServerGate>
   );
 }

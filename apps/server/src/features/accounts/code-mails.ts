@@ -14,7 +14,7 @@ function buildInstructions(
   buttonLabels: string[],
   mailedCode: MailedCode,
 ): string {
-  return `Open this link to choose your password:
+  return `Open this link to choose your password. On a phone, it leads on to the app:
 
 ${buildCodeLink(urls.publicUrl, path, mailedCode)}
 

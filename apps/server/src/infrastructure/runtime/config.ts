@@ -13,6 +13,9 @@ export interface ServerConfig {
   publicUrl: string;
   /** The address that people enter in the phone app. It differs from `publicUrl` only in development. */
   apiUrl: string;
+  /** Where each platform's phone app is installed from. */
+  androidInstallUrl?: string;
+  iosInstallUrl?: string;
   dataDirectory: string;
   host: string;
   port: number;
@@ -33,6 +36,8 @@ interface Settings {
   DATABASE_URL: string;
   JWT_SECRET: string;
   PUBLIC_URL: string;
+  ANDROID_INSTALL_URL?: string;
+  IOS_INSTALL_URL?: string;
   DATA_DIR: string;
   HOST: string;
   PORT: number;
@@ -59,12 +64,16 @@ const proxyListField = Joi.string().custom((text: string, helpers) => {
     : proxies;
 });
 
+const installUrlField = Joi.string().uri({ scheme: 'https' }).empty('');
+
 const settingsSchema = Joi.object<Settings>({
   DATABASE_URL: Joi.string().required(),
   JWT_SECRET: secretField.required(),
   PUBLIC_URL: Joi.string()
     .uri({ scheme: ['http', 'https'] })
     .required(),
+  ANDROID_INSTALL_URL: installUrlField,
+  IOS_INSTALL_URL: installUrlField,
   DATA_DIR: Joi.string().required(),
   HOST: Joi.string().default('127.0.0.1'),
   PORT: Joi.number().port().default(3000),
@@ -91,6 +100,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,
     apiUrl: new URL(settings.PUBLIC_URL).origin,
+    androidInstallUrl: settings.ANDROID_INSTALL_URL,
+    iosInstallUrl: settings.IOS_INSTALL_URL,
     dataDirectory: settings.DATA_DIR,
     host: settings.HOST,
     port: settings.PORT,

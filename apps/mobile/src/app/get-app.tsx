@@ -1,0 +1,1 @@
+export { GetAppScreen as default } from '@/features/session/get-app-screen';
