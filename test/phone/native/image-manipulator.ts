@@ -7,7 +7,7 @@ class ImageRef extends globalThis.expo.SharedObject {
     this.bytes = bytes;
   }
 
-  async saveAsync({ format, compress, base64 }) {
+  async saveAsync({ format = 'jpeg', compress = 1, base64 } = {}) {
     const { data, info } = await host
       .sharp(this.bytes)
       .toFormat(format, { quality: Math.round(compress * 100) })
@@ -26,9 +26,10 @@ class ImageRef extends globalThis.expo.SharedObject {
 class Context extends globalThis.expo.SharedObject {
   steps = [(image) => image.autoOrient()];
 
-  constructor(uri) {
+  /** `source` is a URI, or a reference to an image in memory. */
+  constructor(source) {
     super();
-    this.uri = uri;
+    this.source = source;
   }
 
   addStep(step) {
@@ -49,10 +50,10 @@ class Context extends globalThis.expo.SharedObject {
   }
 
   async renderAsync() {
-    let bytes = readFileAtUri(this.uri);
+    let bytes = this.source.bytes ?? readFileAtUri(this.source);
     for (const step of this.steps) bytes = await step(host.sharp(bytes)).toBuffer();
     return new ImageRef(bytes);
   }
 }
 
-defineExpoModule('ExpoImageManipulator', () => ({ manipulate: (uri) => new Context(uri) }));
+defineExpoModule('ExpoImageManipulator', () => ({ manipulate: (source) => new Context(source) }));

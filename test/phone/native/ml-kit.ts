@@ -1,11 +1,17 @@
 import { beforeEach } from '@jest/globals';
 import { defineReactModule } from '../support/native-registry';
+import { readFileAtUri } from './file-system';
 
-/** `barcodes` holds the `format` and `value` of each code that ML Kit finds in a still. */
+/** `barcodes` holds the `format` and `value` of each code that ML Kit finds in a still. `stills` records them. */
 export const mlKit = {};
 
 beforeEach(() => {
-  mlKit.barcodes = [];
+  Object.assign(mlKit, { barcodes: [], stills: [] });
 });
 
-defineReactModule('BarcodeScanning', () => ({ scan: async () => mlKit.barcodes }));
+defineReactModule('BarcodeScanning', () => ({
+  async scan(uri) {
+    mlKit.stills.push({ uri, bytes: readFileAtUri(uri) });
+    return mlKit.barcodes;
+  },
+}));
