@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { pushOutbox } from '@fti/mobile/data/sync/push-outbox';
+import { OutboxPusher } from '@fti/mobile/data/sync/outbox-pusher';
 import { describe, expect, vi } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { buildIssue } from '../support/commands';
@@ -14,7 +14,7 @@ const test = baseTest.extend({
 });
 
 function pushWithoutPull({ client }) {
-  return pushOutbox(client.api, client.replica);
+  return new OutboxPusher(client.api, client.replica).pushQueuedCommands();
 }
 
 describe('a change is shown once', () => {

@@ -52,7 +52,7 @@ test("a poll does not fetch a van's earlier movements", async ({ server, company
 
   await server.database.read(await technician.getCaller(), async (transaction) => {
     const initialCount = await countFetchedMovements(transaction);
-    expect((await readPullPage(transaction, cursor)).changes.movements).toHaveLength(1);
+    expect((await readPullPage(transaction, { since: cursor })).changes.movements).toHaveLength(1);
     expect((await countFetchedMovements(transaction)) - initialCount).toBeLessThan(10);
   });
 });

@@ -88,7 +88,7 @@ export class FaultyNetwork {
       this.delayMessage({ ...message, caller: undefined });
     }
     const url = new URL(message.url);
-    if (url.pathname === '/sync/pull' && !this.isReliable) {
+    if (['/sync/pull', '/sync/catalog'].includes(url.pathname) && !this.isReliable) {
       url.searchParams.set('limit', this.random.pickItem(PAGE_SIZES));
     }
     const response = await fetch(url, message.init);

@@ -104,8 +104,9 @@ export class SimulatedPhone extends TestDevice {
       .finally(() => this.runningOperations.delete(operationName));
   }
 
+  /** A second sync pushes beside the pull or the catalog page that the first is waiting for. */
   startSync() {
-    this.startOperation('sync', async () => {
+    this.startOperation(this.runningOperations.has('sync') ? 'second_sync' : 'sync', async () => {
       const error = await this.synchronize();
       if (error) throw error;
     });

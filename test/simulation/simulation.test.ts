@@ -23,6 +23,8 @@ const FAULT_NAMES = [
   'refused_sign_in_token',
   'van_reassignment',
   'page_boundary',
+  'catalog_backlog',
+  'second_sync',
 ];
 
 let server;

@@ -114,10 +114,11 @@ export class TestDevice {
     if (session) await this.openSession(session);
   }
 
-  /** Runs one sync, and returns its error if it failed. */
+  /** Syncs until the catalog is complete, and returns its error if it failed. */
   async synchronize() {
     const { sync } = this.client;
-    await sync.synchronize();
+    do await sync.synchronize();
+    while (!sync.status.getValue().error && (await sync.downloadCatalog()));
     return sync.status.getValue().error;
   }
 

@@ -1,9 +1,9 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyCors from '@fastify/cors';
+import fastifyCors, { type FastifyCorsOptions } from '@fastify/cors';
 import fastifyJwt from '@fastify/jwt';
 import fastifyRateLimit from '@fastify/rate-limit';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type Joi from 'joi';
 import { createAuthenticationHook } from './features/accounts/authentication';
 import { requireSupportedAppVersion } from './infrastructure/http/app-version';
@@ -44,6 +44,11 @@ async function registerAuthenticatedRoutes(scope: FastifyInstance, services: Ser
     timeWindow: '1 minute',
     keyGenerator: (request) => request.user.sid,
     errorResponseBuilder: createBusyError,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
   for (const registerRoutes of AUTHENTICATED_ROUTES) await registerRoutes(scope, services);
 }
@@ -60,12 +65,17 @@ async function registerApi(app: FastifyInstance, services: Services): Promise<vo
   await app.register(fastifyJwt, {
     secret: config.jwtSecret,
     verify: { algorithms: ['HS256'], ignoreExpiration: true, cache: CACHED_TOKEN_COUNT },
+    sign: { noTimestamp: true },
   });
-  await app.register(fastifyCors, {
+  const corsOptions: FastifyCorsOptions = {
     origin: [new URL(config.publicUrl).origin],
     credentials: true,
     exposedHeaders: ['content-disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
+  };
+  // A phone sends no origin, and its polls need not carry these headers.
+  await app.register(fastifyCors, {
+    delegator: async ({ headers }: FastifyRequest) => (headers.origin ? corsOptions : { origin: false }),
   });
   await registerOpenApi(app);
   for (const registerRoutes of PUBLIC_ROUTES) await registerRoutes(app, services);

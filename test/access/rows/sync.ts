@@ -1,5 +1,5 @@
 import { buildIssue } from '../../support/commands';
-import { MANAGERS, VAN_USERS } from '../support/callers';
+import { MANAGERS, MEMBERS, VAN_USERS } from '../support/callers';
 import { buildPushBody } from '../support/requests';
 
 /** Returns the fields that name an issue which the technician made after losing the van. */
@@ -21,6 +21,13 @@ export const routes = {
   'POST /sync/push': {
     allowed: VAN_USERS,
     build: ({ server, bin }) => ({ body: buildPushBody(server, 'issue', buildIssue(bin, 1)) }),
+  },
+  'GET /sync/catalog': {
+    allowed: MEMBERS,
+    async build(_company, member) {
+      const { catalog_backlog } = (await member.request('GET', '/sync/pull?catalog=current&limit=1')).json();
+      return { query: { since: catalog_backlog.cursor } };
+    },
   },
   'GET /sync/pull': {
     allowed: VAN_USERS,

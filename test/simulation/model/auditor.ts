@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { unpackRows } from '@fti/domain/wire/packed-rows';
 import { createSyncedDevice } from '../../support/test-device';
 import { checkActions } from './check-actions';
 import { checkConvergence, checkPhotos } from './check-convergence';
@@ -58,9 +59,11 @@ export class Auditor {
 
   async checkPullPage(memberId, page) {
     if (page.reset) this.trace.recordEvent('full_download');
+    if (page.catalog_backlog) this.trace.recordEvent('catalog_backlog');
     if (page.has_more) this.trace.recordEvent('page_boundary');
     const serverState = await readServerState(this.server, this.organization, memberId);
-    checkScope(serverState, (table) => page.changes[table] ?? [], 'A pull reply');
+    const changes = unpackRows(page.rows);
+    checkScope(serverState, (table) => changes[table] ?? [], 'A pull reply');
     this.serverStatesByCursor.set(page.cursor, serverState);
   }
 

@@ -1,5 +1,4 @@
 import type { RequestOptions } from '@/data/api/http';
-import { readResponseBytes } from '@/data/api/read-response-bytes';
 import { useAction, type Action } from '@/data/hooks/use-action';
 import { useClient } from '@/data/hooks/use-client';
 import type { DownloadedFile } from '@/device/downloaded-file';
@@ -9,12 +8,12 @@ const DOWNLOAD_TIMEOUT_MS = 20 * 60_000;
 
 type DownloadOptions = Pick<RequestOptions<DownloadedFile>, 'query' | 'json'>;
 
-async function readDownload(response: Response): Promise<DownloadedFile> {
-  const disposition = response.headers.get('content-disposition') ?? '';
+function toDownloadedFile(bytes: DownloadedFile['bytes'], headers: Headers): DownloadedFile {
+  const disposition = headers.get('content-disposition') ?? '';
   return {
     name: /filename="([\w.-]+)"/.exec(disposition)?.[1] ?? 'download',
-    mimeType: response.headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',
-    bytes: await readResponseBytes(response),
+    mimeType: headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',
+    bytes,
   };
 }
 
@@ -23,7 +22,7 @@ export function useDownload(onSaved?: () => void): Action<[path: string, options
   const { api } = useClient();
   return useAction(async (path: string, options?: DownloadOptions) => {
     await saveFile(
-      await api.request(path, { ...options, timeoutMs: DOWNLOAD_TIMEOUT_MS, readBody: readDownload }),
+      await api.request(path, { ...options, timeoutMs: DOWNLOAD_TIMEOUT_MS, parseBody: toDownloadedFile }),
     );
     onSaved?.();
   });

@@ -11,6 +11,8 @@ export type RejectionCode =
   | 'already_resolved'
   /** The answer to "Is it the same receipt?" is missing or outdated. */
   | 'duplicate_receipt'
+  /** Every push of the command failed. Only its author's device holds it. */
+  | 'undelivered'
   | 'conflict';
 
 /** `reported`: the sender was waiting for the reply and saw the reason, so nothing is left to resolve. */

@@ -62,3 +62,6 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
 };
 
 export const SYNCED_TABLES = Object.keys(SYNC_RULES) as TableName[];
+
+/** The large synced tables that are the same for every device of an organization. They can trail the others. */
+export const CATALOG_TABLES: readonly TableName[] = ['products', 'properties', 'product_suppliers'];

@@ -2,7 +2,7 @@ import type { Organization } from '@fti/domain/rows/organization';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { atom, useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { UnreachableError } from '../api/http';
+import { isOfflineError } from '../api/http';
 import type { Client } from '../client';
 import type { Snapshot } from '../replica/snapshot';
 import type { SyncStatus } from '../sync/sync-engine';
@@ -53,5 +53,10 @@ export function useSyncStatus(): SyncStatus {
 
 /** Whether the last sync could not reach the server or its database. */
 export function useIsOffline(): boolean {
-  return useObservableSelector(useClient().sync.status, ({ error }) => error instanceof UnreachableError);
+  return useObservableSelector(useClient().sync.status, ({ error }) => isOfflineError(error));
+}
+
+/** How much of the catalog has arrived, from 0 to 99. Undefined once all of it has. Until then no part is unknown. */
+export function useCatalogPercent(): number | undefined {
+  return useObservable(useClient().replica.catalogPercent);
 }

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { readResponseBytes } from '../api/read-response-bytes';
 import type { Client } from '../client';
 import { useClient } from './use-client';
 import { toServerQuery, type ServerQuery } from './use-server-query';
@@ -23,7 +22,7 @@ async function loadPhotoUri(
   const file = await photoStore.readFile(photoId);
   if (file) return encodeDataUri(new Uint8Array(await file.arrayBuffer()));
   if (imageUrl === undefined) return null;
-  return encodeDataUri(await api.request(imageUrl, { readBody: readResponseBytes }));
+  return encodeDataUri(await api.request(imageUrl, { parseBody: (bytes) => bytes }));
 }
 
 /**

@@ -4,7 +4,7 @@ import type { Platform } from '../platform';
 import type { LocalStore } from '../storage/local-store';
 import type { StagedWrite } from '../storage/write-queue';
 import type { ClockCorrection } from './clock-correction';
-import type { Download } from './download';
+import type { ClockReading } from './download';
 
 const CLOCK_DOCUMENT_ID = 'clock';
 /** Smaller differences between two clocks are drift or timer precision. */
@@ -31,7 +31,7 @@ interface ClockState {
   gaps: ClockGap[];
 }
 
-type Calibration = Pick<Download, 'serverTime' | 'clockOffsetMs'>;
+type Calibration = Pick<ClockReading, 'serverTime' | 'clockOffsetMs'>;
 
 function createClockState({ serverTime, clockOffsetMs }: Calibration): ClockState {
   const timeMs = Date.parse(serverTime);
@@ -87,8 +87,8 @@ export class DeviceClock {
     return toTimestamp(state.lastTimestampMs);
   }
 
-  /** Returns how the timestamps since the previous pull must change, if `download` shows that the clock was wrong. */
-  findCorrection({ clockOffsetMs, requestDurationMs }: Download): ClockCorrection | undefined {
+  /** Returns how the timestamps since the previous pull must change, if the reading shows that the clock was wrong. */
+  findCorrection({ clockOffsetMs, requestDurationMs }: ClockReading): ClockCorrection | undefined {
     const { state } = this;
     if (state.calibratedAtMs === 0) return undefined;
     this.getTimestamp();

@@ -19,6 +19,8 @@ export interface OutboxEntry {
   previousClientId?: string;
   /** Recorded after the server's reply, so `sequence` does not say when the server applied it. */
   isInteractive?: boolean;
+  /** The server has flagged the command without getting it, so this is its only copy. */
+  isUndelivered?: boolean;
 }
 
 /** The new value of each changed entry, by client id. Undefined deletes the entry. */
@@ -49,7 +51,8 @@ export function buildNewEntries(
         sequence: nextSequence + index,
         state,
         previousClientId: commands[index - 1]?.client_id ?? findPreviousClientId(entries),
-        isInteractive: state === 'sent',
+        isInteractive: state !== 'queued',
+        settledAt: state === 'settled' ? command.occurred_at : undefined,
       },
     ]),
   );
@@ -62,7 +65,14 @@ function settleEntry(
 ): OutboxEntry | undefined {
   // A replaced or discarded command must never be resent.
   if (result.resolution !== null) return undefined;
-  return entry.state === 'settled' ? entry : { ...entry, state: 'settled', settledAt: serverTime };
+  return entry.state === 'settled'
+    ? entry
+    : {
+        ...entry,
+        state: 'settled',
+        settledAt: serverTime,
+        isUndelivered: result.code === 'undelivered' || undefined,
+      };
 }
 
 /** Settles the entries whose results `download` holds, deletes expired ones and requeues lost ones. */
@@ -73,12 +83,28 @@ export function reconcileOutbox(entries: Iterable<OutboxEntry>, download: Downlo
     const clientId = entry.command.client_id;
     const result = download.rows.getRow('command_results', clientId);
     // The server acknowledged the command earlier but has no result now, so it was restored from a backup.
-    const isLostByServer = entry.state === 'sent' || (entry.state === 'settled' && download.isFull);
+    const isLostByServer =
+      (entry.state === 'sent' && download.sentClientIds.has(clientId)) ||
+      (entry.state === 'settled' && download.isFull);
     let updatedEntry: OutboxEntry | undefined = entry;
     if (result) updatedEntry = settleEntry(entry, result, download.serverTime);
-    else if (entry.settledAt && entry.settledAt < expiryTime) updatedEntry = undefined;
+    else if (entry.settledAt && entry.settledAt < expiryTime && !entry.isUndelivered)
+      updatedEntry = undefined;
     else if (isLostByServer) updatedEntry = { ...entry, state: 'queued', settledAt: undefined };
     if (updatedEntry !== entry) updates.set(clientId, updatedEntry);
   }
   return updates;
+}
+
+/** Puts each undelivered command of `entries` into its result in `download`, so that it can be shown and resent. */
+export function fillUndeliveredResults(entries: OutboxEntry[], { rows }: Download): void {
+  for (const { command } of entries) {
+    const result = rows.getRow('command_results', command.client_id);
+    if (result?.code === 'undelivered')
+      rows.putRow('command_results', {
+        ...result,
+        is_well_formed: true,
+        command_json: JSON.stringify(command),
+      });
+  }
 }

@@ -45,6 +45,11 @@ export class Outbox {
     return Array.from(this.entries.values()).sort((left, right) => left.sequence - right.sequence);
   }
 
+  /** Returns the entries that no push has had answered, oldest first. */
+  listQueuedEntries(): OutboxEntry[] {
+    return this.listEntries().filter((entry) => entry.state === 'queued');
+  }
+
   listPendingCommands(): Command[] {
     return this.listEntries().flatMap((entry) => (entry.state === 'settled' ? [] : [entry.command]));
   }

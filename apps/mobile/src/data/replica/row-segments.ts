@@ -71,17 +71,23 @@ export function planRewrite({ base, log }: SegmentLayout, rows: RowStore): Segme
   };
 }
 
-/** Stores the `changes` that an incremental pull makes to `pulledRows`. */
-export function planUpdate(layout: SegmentLayout, pulledRows: RowStore, changes: RowChange[]): SegmentWrite {
+/** Appends `changes` to the log, however long that gets. */
+export function planAppend(layout: SegmentLayout, changes: RowChange[]): SegmentWrite {
   const tableRows = changes.flatMap(({ table, row }) => (row ? [{ table, row }] : []));
   const segments = buildSegments('log_segments', layout.log.segmentCount, tableRows);
   const log = {
     segmentCount: layout.log.segmentCount + segments.length,
     rowCount: layout.log.rowCount + tableRows.length,
   };
-  const logCapacity = Math.max(MIN_LOG_CAPACITY, layout.base.rowCount / 10);
-  if (log.rowCount <= logCapacity && log.segmentCount <= MAX_LOG_SEGMENTS)
-    return { documents: segments, layout: { base: layout.base, log } };
+  return { documents: segments, layout: { base: layout.base, log } };
+}
+
+/** Stores the `changes` that an incremental pull makes to `pulledRows`. */
+export function planUpdate(layout: SegmentLayout, pulledRows: RowStore, changes: RowChange[]): SegmentWrite {
+  const write = planAppend(layout, changes);
+  const { base, log } = write.layout;
+  if (log.rowCount <= Math.max(MIN_LOG_CAPACITY, base.rowCount / 10) && log.segmentCount <= MAX_LOG_SEGMENTS)
+    return write;
 
   const changedRows = new RowStore();
   changedRows.putAllRows(pulledRows);

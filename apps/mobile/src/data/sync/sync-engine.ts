@@ -10,13 +10,14 @@ import { Observable } from '../observable';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PhotoUploader } from '../photos/photo-uploader';
 import type { Platform } from '../platform';
-import { findOutboxStartTime, findPreviousClientId } from '../replica/outbox-entries';
+import { findPreviousClientId } from '../replica/outbox-entries';
 import type { Replica } from '../replica/replica';
 import { StorageError } from '../storage/local-store';
+import { downloadCatalog } from './download-catalog';
 import { Downloader } from './downloader';
-import { pushOutbox } from './push-outbox';
+import { OutboxPusher } from './outbox-pusher';
 
-const RECENT_PULL_MS = 60_000;
+const RECENT_CONTACT_MS = 60_000;
 const NO_REPLY_MESSAGE = 'No reply came, so this may have been saved. Trying again will not do it twice.';
 
 export interface SyncStatus {
@@ -25,13 +26,17 @@ export interface SyncStatus {
   lastSyncedAt: Timestamp | undefined;
 }
 
-/** Exchanges commands and rows with the server, one exchange at a time. */
+/** Exchanges commands and rows with the server. One push, one pull and one page of the catalog can run side by side. */
 export class SyncEngine {
   readonly status: Observable<SyncStatus>;
   private readonly downloader: Downloader;
+  private readonly pusher: OutboxPusher;
   private readonly exchangeQueue = pLimit(1);
+  private readonly pushQueue = pLimit(1);
+  private catalogDownload: Promise<boolean> | undefined;
   private nextSync: Promise<void> | undefined;
-  private lastSuccessMs: number | undefined;
+  /** When the server last showed that it has the history that the device pulled. Undefined after a failure. */
+  private lastContactMs: number | undefined;
 
   constructor(
     private readonly api: ApiClient,
@@ -40,7 +45,8 @@ export class SyncEngine {
     private readonly photoUploader: PhotoUploader,
     private readonly platform: Platform,
   ) {
-    this.downloader = new Downloader(api, platform);
+    this.downloader = new Downloader(api, replica, platform);
+    this.pusher = new OutboxPusher(api, replica);
     this.status = new Observable<SyncStatus>({
       error: undefined,
       lastSyncedAt: replica.lastPull?.serverTime,
@@ -49,6 +55,8 @@ export class SyncEngine {
 
   /** Pushes and pulls. Calls made while one is waiting to start share it. A failure only sets `status`. */
   synchronize(): Promise<void> {
+    // The exchange that is running may be in a long download. The next one repeats this push if it fails.
+    if (this.exchangeQueue.activeCount > 0) this.pushCommands().catch(() => undefined);
     this.nextSync ??= this.exchangeQueue(() => {
       this.nextSync = undefined;
       return this.exchangeChanges().catch(() => undefined);
@@ -56,11 +64,20 @@ export class SyncEngine {
     return this.nextSync;
   }
 
+  /** Downloads what the catalog lacks, and resolves to whether a sync should follow. The next call resumes after a failure. */
+  downloadCatalog(): Promise<boolean> {
+    if (this.catalogDownload) return this.catalogDownload.then(() => false);
+    this.catalogDownload = downloadCatalog(this.api, this.replica, this.platform)
+      .catch(() => false)
+      .finally(() => (this.catalogDownload = undefined));
+    return this.catalogDownload;
+  }
+
   /** Sends `command` after the outbox and waits for the server's decision. Throws if it was not applied. */
   sendCommand(command: Command, draftKey?: string): Promise<void> {
     return this.exchangeQueue(async () => {
       const previousClientId = findPreviousClientId(this.replica.outbox.listEntries());
-      if (this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.exchangeChanges();
+      if (this.hasQueuedCommands() || !this.hasRecentContact()) await this.exchangeChanges();
       const request: PushRequest = {
         sent_at: this.replica.clock.getTimestamp(),
         previous_client_id: previousClientId,
@@ -88,33 +105,51 @@ export class SyncEngine {
   }
 
   private hasQueuedCommands(): boolean {
-    return this.replica.outbox.listEntries().some((entry) => entry.state === 'queued');
+    return this.replica.outbox.listQueuedEntries().length > 0;
   }
 
-  private hasSyncedRecently(): boolean {
+  private hasRecentContact(): boolean {
     return (
-      this.lastSuccessMs !== undefined &&
-      Math.abs(this.platform.clock.now().getTime() - this.lastSuccessMs) < RECENT_PULL_MS
+      this.lastContactMs !== undefined &&
+      Math.abs(this.platform.clock.now().getTime() - this.lastContactMs) < RECENT_CONTACT_MS
     );
+  }
+
+  /**
+   * After a gap, the device's clock may have jumped, and the server may have been restored from a backup. Returns false
+   * when a pull must first requeue the commands that it lost, ahead of the newer ones that depend on them.
+   */
+  private async prepareFirstPush(): Promise<boolean> {
+    try {
+      const { reading, isSameHistory } = await this.downloader.probeServer();
+      if (!isSameHistory && this.replica.outbox.listEntries().some((entry) => entry.state !== 'queued'))
+        return false;
+      await this.replica.calibrateClock(reading);
+      if (isSameHistory) this.lastContactMs = this.platform.clock.now().getTime();
+    } catch (error) {
+      // An app that is too old to pull, or whose storage is full, must still send its work.
+      if (!isUpdateRequired(error) && !(error instanceof StorageError)) throw error;
+    }
+    return true;
+  }
+
+  /** Resolves to whether it pushed anything. */
+  private pushCommands(): Promise<boolean> {
+    return this.pushQueue(async () => {
+      if (!this.hasQueuedCommands()) return false;
+      if (!this.hasRecentContact() && !(await this.prepareFirstPush())) return false;
+      await this.restoreAcceptedPhotos();
+      await this.pusher.pushQueuedCommands();
+      return true;
+    });
   }
 
   private async pullChanges(): Promise<void> {
     // A photo whose upload finishes during the pull may be missing from it without being lost.
     const uploadedPhotos = this.photoStore.listPhotos('uploaded');
-    const download = await this.downloader
-      .downloadChanges(
-        this.replica.lastPull?.cursor ?? '',
-        findOutboxStartTime(this.replica.outbox.listEntries()),
-      )
-      .catch(async (error: unknown) => {
-        if (isUpdateRequired(error)) await pushOutbox(this.api, this.replica);
-        throw error;
-      });
-    await this.replica.applyDownload(download).catch(async (error: unknown) => {
-      // A device whose storage is full must still send its work, unless older commands may have to go first.
-      if (error instanceof StorageError && !download.isFull) await pushOutbox(this.api, this.replica);
-      throw error;
-    });
+    const download = await this.downloader.downloadChanges();
+    await this.replica.applyDownload(download);
+    this.lastContactMs = this.platform.clock.now().getTime();
     // A photo's storage error must not fail the sync of commands. The next pull repeats this step.
     await this.photoStore
       .reconcilePhotos(uploadedPhotos, this.replica.snapshot.getValue(), download.serverTime)
@@ -134,15 +169,16 @@ export class SyncEngine {
 
   private async exchangeChanges(): Promise<void> {
     try {
-      // After a gap the server may have been restored from a backup. Pulling first requeues the commands that
-      // it lost, ahead of the newer ones that depend on them.
-      if (!this.hasQueuedCommands() || !this.hasSyncedRecently()) await this.pullChanges();
-      await this.restoreAcceptedPhotos();
-      if (await pushOutbox(this.api, this.replica)) await this.pullChanges();
-      this.lastSuccessMs = this.platform.clock.now().getTime();
+      await this.pushCommands().catch(async (error: unknown) => {
+        // Some of the commands may have got through, and the server may still serve its rows.
+        if (this.hasRecentContact()) await this.pullChanges();
+        throw error;
+      });
+      await this.pullChanges();
+      if (await this.pushCommands()) await this.pullChanges();
       this.status.setValue({ error: undefined, lastSyncedAt: this.replica.lastPull?.serverTime });
     } catch (error) {
-      this.lastSuccessMs = undefined;
+      this.lastContactMs = undefined;
       this.status.setValue({ error: error as Error, lastSyncedAt: this.replica.lastPull?.serverTime });
       throw error;
     }

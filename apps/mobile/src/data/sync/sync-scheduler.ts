@@ -1,4 +1,4 @@
-import { UnreachableError } from '../api/http';
+import { isOfflineError } from '../api/http';
 import type { PhotoUploader } from '../photos/photo-uploader';
 import type { SyncEngine } from './sync-engine';
 
@@ -56,8 +56,13 @@ export class SyncScheduler {
 
   /** Skipped while offline, so that photos have no backoff to wait out when the connection returns. */
   private async uploadPhotos(): Promise<void> {
-    if (this.engine.status.getValue().error instanceof UnreachableError) return;
+    if (isOfflineError(this.engine.status.getValue().error)) return;
     if (await this.photoUploader.uploadDuePhotos()) this.requestSync();
+  }
+
+  private async downloadCatalog(): Promise<void> {
+    if (isOfflineError(this.engine.status.getValue().error)) return;
+    if (await this.engine.downloadCatalog()) void this.runSync();
   }
 
   private async runSync(): Promise<void> {
@@ -65,7 +70,8 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     if (!this.isRunning) return;
     this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
-    // Not awaited: a slow upload must not delay commands.
+    // Not awaited: neither may delay commands.
+    void this.downloadCatalog();
     void this.uploadPhotos();
   }
 }

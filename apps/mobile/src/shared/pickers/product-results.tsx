@@ -22,6 +22,7 @@ import { Text } from '@/ui/text';
 import { useDelayedValue } from '@/ui/use-delayed-value';
 import { VirtualList } from '@/ui/virtual-list';
 import { NewProductSheet } from './new-product-sheet';
+import { useIncompleteCatalogText } from './use-incomplete-catalog-text';
 
 const MAX_BIN_BADGES = 8;
 const NO_MATCH_TEXT = { title: 'No part found', message: 'Try other words, scan its barcode, or add it.' };
@@ -105,6 +106,7 @@ export function ProductResults({
 }: ProductResultsProps): ReactNode {
   const shownQuery = useDelayedValue(query.trim());
   const { items, unknownBarcode, isProvisional } = useProductSearch(shownQuery, locationId);
+  const incompleteCatalogText = useIncompleteCatalogText();
   const [isCreating, setIsCreating] = useState(false);
 
   function selectNewProduct({ product, quantity }: CodeMatch): void {
@@ -125,7 +127,12 @@ export function ProductResults({
     <Button label="Create off-catalog product" variant="secondary" onPress={() => setIsCreating(true)} />
   );
   const unknownBarcodeState = unknownBarcode !== undefined && (
-    <EmptyState icon={ScanBarcode} title="No part has this barcode" message={unknownBarcode}>
+    <EmptyState
+      icon={ScanBarcode}
+      title="No part has this barcode"
+      message={unknownBarcode}
+      {...incompleteCatalogText}
+    >
       {onLinkBarcode && (
         <Button label="Link to an existing part" onPress={() => onLinkBarcode(unknownBarcode)} />
       )}
@@ -133,7 +140,11 @@ export function ProductResults({
     </EmptyState>
   );
   const emptyState = unknownBarcodeState || (
-    <EmptyState icon={PackageSearch} {...(shownQuery === '' ? EMPTY_CATALOG_TEXT : NO_MATCH_TEXT)}>
+    <EmptyState
+      icon={PackageSearch}
+      {...(shownQuery === '' ? EMPTY_CATALOG_TEXT : NO_MATCH_TEXT)}
+      {...incompleteCatalogText}
+    >
       {createButton}
     </EmptyState>
   );

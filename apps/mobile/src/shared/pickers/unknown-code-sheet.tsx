@@ -14,6 +14,9 @@ import { LinkBarcodeButton } from './link-barcode-button';
 import { NewProductSheet } from './new-product-sheet';
 import { PackQuantityRow } from './pack-quantity-row';
 import { ProductSearchSheet } from './product-search-sheet';
+import { useIncompleteCatalogText } from './use-incomplete-catalog-text';
+
+const UNKNOWN_CODE_TEXT = { title: 'Unknown barcode', message: 'No part in the catalog has this barcode.' };
 
 interface UnknownCodeSheetProps {
   code: string;
@@ -33,6 +36,7 @@ export function UnknownCodeSheet({
   onClose,
 }: UnknownCodeSheetProps): ReactNode {
   const snapshot = useSnapshot();
+  const { title, message } = useIncompleteCatalogText() ?? UNKNOWN_CODE_TEXT;
   const [openSheet, setOpenSheet] = useState<'pick' | 'create' | undefined>(
     startsPicking ? 'pick' : undefined,
   );
@@ -70,7 +74,7 @@ export function UnknownCodeSheet({
     </>
   );
   return (
-    <Sheet title="Unknown barcode" onClose={onClose} footer={!isTooLong && footer}>
+    <Sheet title={title} onClose={onClose} footer={!isTooLong && footer}>
       <Column gap="xs">
         <Text variant="code" numberOfLines={3}>
           {code}
@@ -78,7 +82,7 @@ export function UnknownCodeSheet({
         <Text color="muted">
           {isTooLong
             ? 'This code is too long to be the barcode of a part. Try another one on the label.'
-            : 'No part in the catalog has this barcode.'}
+            : message}
         </Text>
       </Column>
       {product && (

@@ -1,5 +1,5 @@
 import { decideCommand } from '@fti/domain/commands/registry';
-import { flagRejection } from '@fti/domain/commands/rejections/flag-rejection';
+import { flagRejection, takeOverFlag } from '@fti/domain/commands/rejections/flag-rejection';
 import type { Actor } from '@fti/domain/decision/context';
 import type { Rejection } from '@fti/domain/decision/rejection';
 import type { Timestamp } from '@fti/domain/primitives/time';
@@ -93,6 +93,8 @@ function decideNewCommand(
   if (decision.rejection) {
     const rejectedResult = { ...result, ...buildRejectionFields(context, parsed, decision.rejection) };
     if (parsed.command && !push.interactive) flagRejection(context, rejectedResult, parsed.command);
+    else if (parsed.envelope)
+      rows.putRow('command_results', takeOverFlag(context, rejectedResult, parsed.envelope));
     else rows.putRow('command_results', rejectedResult);
     return rejectedResult;
   }
@@ -134,8 +136,9 @@ export function decidePush(
       previousResult = rows.putRow('command_results', knownResult);
       return toPushResult(knownResult, true);
     }
-    const occurredAt = command
-      ? correctCommandTime(command, {
+    const envelope = command ?? parsed.envelope;
+    const occurredAt = envelope
+      ? correctCommandTime(envelope, {
           sentAt: push.sent_at,
           receivedAt,
           // A malformed command is dated on arrival, which says nothing about the commands after it.

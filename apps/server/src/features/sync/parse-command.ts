@@ -3,6 +3,7 @@ import type { Command, CommandKind } from '@fti/domain/commands/registry';
 import { Rejection } from '@fti/domain/decision/rejection';
 import type { CountAnswer, DeclinedCount } from '@fti/domain/ledger/already-counted';
 import { LIMITS } from '@fti/domain/primitives/limits';
+import { UNDELIVERED_KIND } from '@fti/domain/wire/sync';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { barcodeSchemas } from './schemas/barcodes';
@@ -67,12 +68,27 @@ export const commandSchemas = new Map(
   ]),
 );
 
+const envelopeSchema = Joi.object<CommandEnvelope, false, object>(toSchemaMap(envelopeFields)).prefs(
+  VALIDATION_OPTIONS,
+);
+const UNDELIVERED = new Rejection('undelivered', 'The server failed each time this change was sent');
+
 export type ParsedCommand =
-  | { clientId: string; command: Command }
-  | { clientId: string | null; command?: undefined; rejection: Rejection; input: unknown };
+  | { clientId: string; command: Command; envelope?: undefined }
+  | {
+      clientId: string | null;
+      command?: undefined;
+      /** Set for an undelivered command. */
+      envelope?: CommandEnvelope;
+      rejection: Rejection;
+      input: unknown;
+    };
 
 export function parseCommand(input: unknown): ParsedCommand {
   const { kind, client_id: clientId } = (input ?? {}) as { kind?: string; client_id?: string };
+  const report = kind === UNDELIVERED_KIND ? envelopeSchema.validate(input) : undefined;
+  if (report && !report.error)
+    return { clientId: report.value.client_id, envelope: report.value, rejection: UNDELIVERED, input };
   const result = commandSchemas.get(kind ?? '')?.validate(input);
   if (result && !result.error) return { clientId: result.value.client_id, command: result.value };
   return {

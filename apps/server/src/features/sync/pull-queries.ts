@@ -1,9 +1,10 @@
 import type { Role } from '@fti/domain/rows/organization';
-import { SYNC_RULES, SYNCED_TABLES, type SyncRule, type TableName } from '@fti/domain/rows/tables';
+import { SYNC_RULES, type SyncRule, type TableName } from '@fti/domain/rows/tables';
 import type { TableCatalog } from '../../infrastructure/db/table-catalog';
 
 /** What the text of a pull's statements depends on. */
 export interface PullShape {
+  tables: readonly TableName[];
   role: Role;
   pageSize: number;
   isFullDownload: boolean;
@@ -36,7 +37,7 @@ function buildCondition(table: TableName, shape: PullShape): string {
   return ['(version, id) > ($1, $2)', '(version, id) <= ($7, $8)', ...filters].join(' and ');
 }
 
-function buildPositionsQuery(tables: TableName[], shape: PullShape): string {
+function buildPositionsQuery(tables: readonly TableName[], shape: PullShape): string {
   const selections = tables.map(
     (table) => `(select '${table}' as table_name, version, id from ${table}
       where ${buildCondition(table, shape)} order by version, id limit ${shape.pageSize})`,
@@ -48,7 +49,7 @@ function buildPositionsQuery(tables: TableName[], shape: PullShape): string {
 export function buildPageSummaryQuery(shape: PullShape): string {
   // Rows of different tables can share an id, so a page never ends between equal positions.
   return `${PARAMETERS_CLAUSE},
-    page as (${buildPositionsQuery(SYNCED_TABLES, shape)} fetch first ${shape.pageSize} rows with ties)
+    page as (${buildPositionsQuery(shape.tables, shape)} fetch first ${shape.pageSize} rows with ties)
     select version, id, (select count(*) from page) as row_count,
            (select array_agg(distinct table_name) from page) as table_names
     from page order by version desc, id desc limit 1`;
@@ -56,7 +57,7 @@ export function buildPageSummaryQuery(shape: PullShape): string {
 
 /** Selects the position at which the tables without retention alone fill a page, if they do. */
 export function buildPageBoundQuery(shape: PullShape): string {
-  const tables = SYNCED_TABLES.filter((table) => !SYNC_RULES[table]?.retentionColumn);
+  const tables = shape.tables.filter((table) => !SYNC_RULES[table]?.retentionColumn);
   return `${PARAMETERS_CLAUSE} ${buildPositionsQuery(tables, shape)} offset ${shape.pageSize - 1} limit 1`;
 }
 
@@ -66,7 +67,7 @@ export function buildRowsQuery(table: TableName, shape: PullShape): string {
 
 /** Selects the changed rows of every table as one JSON object, with at most `pageSize` rows for each. */
 export function buildPollQuery(tableCatalog: TableCatalog, shape: PullShape): string {
-  const entries = SYNCED_TABLES.map(
+  const entries = shape.tables.map(
     (table) => `'${table}', array(select changed from (
       select ${tableCatalog.describeTable(table).json_columns} from ${table}
       where ${buildCondition(table, shape)} limit ${shape.pageSize}) changed)`,

@@ -6,6 +6,9 @@ const NONE = "'none'";
 // Photos are captured, cropped and shown as blob: and data: URLs.
 const LOCAL_SOURCES = [SELF, 'blob:', 'data:'];
 
+/** It answers only JSON, and only to a bearer token, so no browser can render it. The headers would double a poll. */
+const POLL_ROUTE = '/sync/pull';
+
 /** Uses helmet directly, because its fastify plugin parses the options again for every request. */
 export function registerSecurityHeaders(app: FastifyInstance): void {
   const setHeaders = helmet({
@@ -29,5 +32,8 @@ export function registerSecurityHeaders(app: FastifyInstance): void {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.routeOptions.url === POLL_ROUTE) done();
+    else setHeaders(request.raw, reply.raw, () => done());
+  });
 }
