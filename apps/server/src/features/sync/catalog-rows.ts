@@ -47,7 +47,7 @@ async function readRowsWithReplacements<Table extends 'products' | 'properties'>
     ({ version, id }) => version > start.version || (version === start.version && id > start.id),
   );
   const replacementIds = rows.map((row) => row.replaced_by);
-  return rows.concat(await readRowsWithReplacements(transaction, table, start, replacementIds));
+  return [...rows, ...(await readRowsWithReplacements(transaction, table, start, replacementIds))];
 }
 
 /**
