@@ -8,6 +8,7 @@ import {
   listNativeDependencies,
   PACKAGES_DIRECTORY,
   projectDirectory,
+  runAutolinking,
 } from './support/native-project';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
@@ -54,7 +55,6 @@ test('the app and its libraries ask for no other permissions', async () => {
     'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
-    'SYSTEM_ALERT_WINDOW',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -86,4 +86,16 @@ test('the build has the version that the app reports to the server', () => {
   const buildScript = readFileSync(join(projectDirectory, 'android/app/build.gradle'), 'utf8');
 
   expect(buildScript).toContain(`versionName "${appConfig.expo.version}"`);
+});
+
+test('expo-camera is compiled from its patched source', async () => {
+  const { configuration } = await runAutolinking('resolve', 'android');
+
+  expect(configuration.buildFromSource).toContain('expo-camera');
+});
+
+test("expo-camera's barcode reader is not disabled, as its ZXing reader is on iOS", () => {
+  const properties = readFileSync(join(projectDirectory, 'android/gradle.properties'), 'utf8');
+
+  expect(properties).not.toContain('expo.camera.barcode-scanner-enabled');
 });

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { beforeAll, expect, test } from '@jest/globals';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
@@ -44,4 +45,10 @@ test("a link with the app's scheme opens the app", () => {
 
 test('the build has the version that the app reports to the server', () => {
   expect(infoPlist.CFBundleShortVersionString).toBe(appConfig.expo.version);
+});
+
+test("expo-camera's ZXing reader, which reports no position, is left out", () => {
+  const properties = JSON.parse(readFileSync(join(projectDirectory, 'ios/Podfile.properties.json'), 'utf8'));
+
+  expect(properties['expo.camera.barcode-scanner-enabled']).toBe('false');
 });

@@ -24,7 +24,7 @@ async function runExpoProgram(name, args, cwd) {
   return stdout;
 }
 
-async function runAutolinking(command, platform) {
+export async function runAutolinking(command, platform) {
   const args = [command, '--platform', platform, '--json'];
   return JSON.parse(await runExpoProgram('autolinking', args, MOBILE_DIRECTORY));
 }
