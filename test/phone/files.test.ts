@@ -20,8 +20,10 @@ describe('the photo picker', () => {
   }
 
   test('a photo reaches the server upright and scaled down', async () => {
+    // Noise keeps the JPEG as large as a real photo, which is uploaded in chunks.
+    const noise = { type: 'gaussian', mean: 128, sigma: 30 };
     const bytes = await host
-      .sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'white' } })
+      .sharp({ create: { width: 2400, height: 1800, channels: 3, background: 'white', noise } })
       .withMetadata({ orientation: ROTATE_CLOCKWISE })
       .jpeg()
       .toBuffer();

@@ -1,14 +1,21 @@
 import { beforeAll, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../support/test-member';
+import { display } from './native/display';
 import { documentPicker } from './native/document-picker';
 import { openRoute, signIn } from './support/actions';
 import { launchApp, requireFromApp } from './support/app-process';
 import { server } from './support/fixtures';
+import { PLATFORM } from './support/native-registry';
 import { assertTextPlacement, findButton, findHeading, listTexts, press, waitUntil } from './support/screen';
 
 const IMPORT_ROUTE = '/imports/[id]';
 const FAILURE_TITLES = ['Something went wrong', 'Not available'];
+/** Only the iPad turns to landscape, where the app has its sidebar and tables. */
+const WINDOW_SIZES = [
+  { width: 390, height: 844 },
+  ...(PLATFORM === 'ios' ? [{ width: 1366, height: 1024 }] : []),
+];
 
 let demo;
 let routes;
@@ -59,7 +66,8 @@ test("a technician's routes render", async () => {
   expect(await listFailingRoutes(routes.TECHNICIAN_ROUTES)).toEqual([]);
 });
 
-test('every signed-in route renders for a manager', async () => {
+test.each(WINDOW_SIZES)('every signed-in route renders for a manager at $width × $height', async (size) => {
+  Object.assign(display, size);
   documentPicker.selection = { name: 'parts.csv', bytes: Buffer.from('SKU,Name\nCU-1,Copper tee\n') };
   await signIn(demo.DEMO_MANAGER);
 
