@@ -72,6 +72,12 @@ test("the Back button reaches the app's handlers", () => {
   expect(getMainApplicationOrThrow(appManifest).$['android:enableOnBackInvokedCallback']).toBe('false');
 });
 
+test('connecting a Bluetooth scanner does not restart the activity', () => {
+  const handledChanges = getMainActivityOrThrow(appManifest).$['android:configChanges'].split('|');
+
+  expect(handledChanges).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+});
+
 test("a link with the app's scheme opens the running activity", () => {
   const activity = getMainActivityOrThrow(appManifest);
   const schemes = activity['intent-filter'].flatMap(({ data = [] }) =>

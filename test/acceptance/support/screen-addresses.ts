@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { DEMO_VANS } from '../../../dev/demo/company';
 
-const ROUTES_DIRECTORY = new URL('../../../apps/mobile/src/app/(signed-in)', import.meta.url);
+const ROUTES_DIRECTORY = new URL('../../../apps/mobile/src/app', import.meta.url);
 const IN_FIRST_VAN = `location_id = '${DEMO_VANS[0].id}'`;
 
 /** Where the demo has a record for the `[id]` that follows each path segment. */
@@ -19,19 +19,17 @@ const SAMPLE_SOURCES = {
   templates: 'van_templates',
 };
 
-export const SIGNED_OUT_ROUTES = ['/sign-in', '/accept-invitation', '/forgot-password', '/reset-password'];
+/** Read from the route files, so that a new screen is included by itself. */
+function listRoutes(isSignedIn) {
+  return readdirSync(ROUTES_DIRECTORY, { recursive: true })
+    .map((path) => `/${path.replaceAll('\\', '/')}`)
+    .filter((path) => /\/[^_+/][^/]*\.tsx$/.test(path) && path.startsWith('/(signed-in)/') === isSignedIn)
+    .map((path) => path.replace(/\/\([^/]+\)/g, '').replace(/(\/index)?\.tsx$/, '') || '/')
+    .sort();
+}
 
-/** Every signed-in route, read from the route files so that a new screen is included by itself. */
-export const SIGNED_IN_ROUTES = readdirSync(ROUTES_DIRECTORY, { recursive: true })
-  .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
-  .map(
-    (path) =>
-      `/${path
-        .replaceAll('\\', '/')
-        .replace('(tabs)/', '')
-        .replace(/\/?index\.tsx$|\.tsx$/, '')}`,
-  )
-  .sort();
+export const SIGNED_OUT_ROUTES = listRoutes(false);
+export const SIGNED_IN_ROUTES = listRoutes(true);
 
 export const TECHNICIAN_ROUTES = [
   '/',
