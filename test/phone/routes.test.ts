@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../support/test-member';
 import { display } from './native/display';
 import { documentPicker } from './native/document-picker';
+import { linking } from './native/linking';
 import { openRoute, signIn } from './support/actions';
 import { launchApp, requireFromApp } from './support/app-process';
 import { server } from './support/fixtures';
@@ -10,6 +11,7 @@ import { PLATFORM } from './support/native-registry';
 import { assertTextPlacement, findButton, findHeading, listTexts, press, waitUntil } from './support/screen';
 
 const IMPORT_ROUTE = '/imports/[id]';
+const BROWSER_ONLY_ROUTE = '/get-app';
 const FAILURE_TITLES = ['Something went wrong', 'Not available'];
 /** Only the iPad turns to landscape, where the app has its sidebar and tables. */
 const WINDOW_SIZES = [
@@ -57,8 +59,20 @@ test('every signed-out route renders', async () => {
   launchApp();
   await findButton('Sign in');
 
-  expect(await listFailingRoutes(routes.SIGNED_OUT_ROUTES)).toEqual([]);
+  const phoneRoutes = routes.SIGNED_OUT_ROUTES.filter((route) => route !== BROWSER_ONLY_ROUTE);
+  expect(await listFailingRoutes(phoneRoutes)).toEqual([]);
 });
+
+test.each([BROWSER_ONLY_ROUTE, '/no-such-page'])(
+  'a link to %s while signed out leads to Sign in',
+  async (path) => {
+    linking.initialUrl = `fieldinventory:/${path}`;
+
+    launchApp();
+
+    expect(await findHeading('Sign in')).toBeOnTheScreen();
+  },
+);
 
 test("a technician's routes render", async () => {
   await signIn(demo.DEMO_TECHNICIAN);

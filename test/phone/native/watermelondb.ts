@@ -14,9 +14,11 @@ afterEach(() => {
   for (const database of openDatabases.splice(0)) database.close();
 });
 
-/** Returns the JSON text of each document that the last opened database has stored in `table`. */
+/** Returns the JSON text of each document that the app's databases hold in `table`. */
 export function listStoredDocuments(table) {
-  return Array.from(openDatabases.at(-1).all(`select json from ${table}`), (row) => row.json);
+  return openDatabases.flatMap((database) =>
+    database.all(`select json from ${table}`).map((row) => row.json),
+  );
 }
 
 function runTransaction(database, writeRows) {
