@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/connect-client';
 import { StartupError } from '@fti/server/infrastructure/runtime/startup-error';
 import pg from 'pg';
 

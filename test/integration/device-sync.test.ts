@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { UnreachableError } from '@fti/mobile/data/api/http';
 import { listOwnOpenRejections } from '@fti/mobile/data/queries/rejections';
-import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/connect-client';
 import { describe, expect } from 'vitest';
 import { replaceDatabaseName } from '../../dev/databases';
 import { buildIssue } from '../support/commands';

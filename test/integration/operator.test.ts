@@ -1,4 +1,4 @@
-import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/connect-client';
 import { expect, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../dev/databases';
 import { acceptInvitation, generateEmail, runAdminCommand, takeMail } from '../support/accounts';

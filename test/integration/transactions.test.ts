@@ -10,7 +10,7 @@ import { test as baseTest } from '../support/fixtures';
 // A test's transactions run one after another, so they reuse one connection of this pool.
 const test = baseTest.extend({
   async pool({ server }, provide) {
-    const pool = createPool(server.config.databaseUrl);
+    const pool = createPool(server.database.connector);
     await provide(pool);
     await pool.end();
   },
@@ -88,4 +88,8 @@ test('a connection discards its plans once its writes add up to the limit', asyn
     );
 
   expect(querySpy.mock.calls.filter(([{ text }]) => text === 'discard plans')).toHaveLength(1);
+});
+
+test('a connection has JIT compilation off', async ({ pool }) => {
+  expect(await runPrepared(pool, 'show jit')).toEqual([{ jit: 'off' }]);
 });

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { connectClient } from '@fti/server/infrastructure/db/migrate';
+import { connectClient } from '@fti/server/infrastructure/db/connect-client';
 import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { TestMember } from './test-member';
 import { createEmptyOrganization } from './test-organization';

@@ -25,7 +25,7 @@ function getServerUser() {
 }
 
 export const BINARY_DIRECTORY = findBinaryDirectory();
-const SERVER_USER = getServerUser();
+export const SERVER_USER = getServerUser();
 
 /** A PostgreSQL cluster in a temporary directory, on a free loopback port. */
 class Cluster {
@@ -41,6 +41,16 @@ class Cluster {
       cwd: this.directory,
     });
     await this.process.waitForOutput('ready to accept connections');
+  }
+
+  runAsSuperuser(sql) {
+    const args = [
+      `--host=${this.directory}`,
+      `--port=${this.port}`,
+      '--username=postgres',
+      '--set=ON_ERROR_STOP=1',
+    ];
+    execFileSync(join(BINARY_DIRECTORY, 'psql'), args, { input: sql });
   }
 
   /** SIGQUIT aborts every backend without a checkpoint, so the next start runs crash recovery. */
@@ -73,10 +83,6 @@ export async function createCluster() {
   const password = randomUUID();
   const cluster = new Cluster(directory, await findFreePort(), password);
   await cluster.start();
-  execFileSync(
-    join(BINARY_DIRECTORY, 'psql'),
-    [`--host=${directory}`, `--port=${cluster.port}`, '--username=postgres', '--set=ON_ERROR_STOP=1'],
-    { input: readCodeBlock('Install', 'sql').replace('...', password) },
-  );
+  cluster.runAsSuperuser(readCodeBlock('Install', 'sql').replace('...', password));
   return cluster;
 }

@@ -2,6 +2,7 @@ import type { Clock } from '@fti/domain/primitives/time';
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
 import { createBoundedQueue, type EnqueueTask } from '../runtime/bounded-queue';
 import { runTransaction, type Connection } from './connection';
+import { openConnector, type Connector } from './connector';
 import { DecisionError, StaleReadError } from './errors';
 import { createPool } from './pool';
 import { decideWithRows } from './row-loader';
@@ -46,12 +47,15 @@ export interface Database {
   decideAndWrite<Result>(caller: Caller, decide: Decide<Result>): Promise<Result>;
   /** Bypasses row-level security. Only for accounts, operator commands and job fan-out. */
   runAsOwner<Result>(callback: (connection: Connection) => Promise<Result>): Promise<Result>;
+  /** For the worker, which needs connections of its own. */
+  connector: Connector;
   close(): Promise<void>;
 }
 
 /** Connects to a migrated database. */
 export async function openDatabase(databaseUrl: string, clock: Clock): Promise<Database> {
-  const pool = createPool(databaseUrl);
+  const connector = await openConnector(databaseUrl);
+  const pool = createPool(connector);
   const tableCatalog = await runTransaction(pool, 'begin', readTableCatalog);
   const writeQueues = new Map<string, EnqueueTask>();
 
@@ -105,6 +109,7 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
         }),
       ),
     runAsOwner: (callback) => runTransaction(pool, 'begin', callback),
-    close: () => pool.end(),
+    connector,
+    close: () => pool.end().then(() => connector.close()),
   };
 }

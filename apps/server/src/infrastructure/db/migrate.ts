@@ -3,37 +3,21 @@ import { Logger, runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import { StartupError } from '../runtime/startup-error';
+import { connectClient } from './connect-client';
+import { requireGrantableRole, requireOwnSession, requireRequestAccess } from './preflight';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 const MIGRATION_LOCK_ID = 7_305_118_642;
-const CONNECTION_TIMEOUT_MS = 5000;
 const INSUFFICIENT_PRIVILEGE = '42501';
-
-/** Opens one connection, or throws a `StartupError` that says how to fix `DATABASE_URL`. */
-export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  try {
-    const client = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    });
-    await client.connect();
-    return client;
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new StartupError(
-      `Cannot connect to PostgreSQL (${message || code}). Start the server, or set DATABASE_URL to ` +
-        'postgres://USER:PASSWORD@HOST:5432/DATABASE.',
-      { cause: error },
-    );
-  }
-}
 
 /** Brings the worker's schema and the application's up to date. Processes that start together take turns. */
 export async function migrateDatabase(databaseUrl: string, directory = MIGRATIONS_DIRECTORY): Promise<void> {
   const client = await connectClient(databaseUrl);
   const ignoreLog = (): void => undefined;
   try {
+    await requireOwnSession(client, databaseUrl);
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await requireGrantableRole(client);
     await runWorkerMigrations({ connectionString: databaseUrl, logger: new Logger(() => ignoreLog) });
     await runMigrations({
       dbClient: client,
@@ -46,6 +30,7 @@ export async function migrateDatabase(databaseUrl: string, directory = MIGRATION
       noLock: true,
       log: ignoreLog,
     });
+    await requireRequestAccess(client);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError)) throw error;
     const remedy =

@@ -1,6 +1,5 @@
 import pg from 'pg';
-
-const CONNECTION_TIMEOUT_MS = 5000;
+import type { Connector } from './connector';
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
@@ -11,19 +10,13 @@ typeParsers.setTypeParser(INT8, Number);
 typeParsers.setTypeParser(NUMERIC, Number);
 typeParsers.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 
-export function createPool(databaseUrl: string): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+export function createPool(connector: Connector): pg.Pool {
+  const pool = connector.createPool({
     types: typeParsers,
     // Queries that are started together share one round trip.
     pipeline: true,
-    // JIT compilation takes longer than any query here.
-    options: '-c jit=off',
   });
-  // A broken connection fails its pending queries and leaves the pool. Without listeners it would also
-  // terminate the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  // JIT compilation takes longer than any query here. PgBouncer refuses this as a startup option.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(() => undefined));
   return pool;
 }

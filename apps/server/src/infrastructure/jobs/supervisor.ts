@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
-import { connectClient } from '../db/migrate';
+import type { Connector } from '../db/connector';
 
 const UNLOCK_INTERVAL_MS = 5000;
 const RESTART_DELAY_MS = 2000;
@@ -39,13 +39,12 @@ async function stopRunner(runner: Runner): Promise<void> {
 
 /** Runs jobs until `signal` aborts or a runner stops itself. Throws when the database connection is lost. */
 async function runJobs(
-  databaseUrl: string,
+  connector: Connector,
   runnerOptions: RunnerOptions[],
   signal: AbortSignal,
 ): Promise<void> {
-  const client = await connectClient(databaseUrl);
-  // A lost connection surfaces as the failure of the next query.
-  client.on('error', () => undefined);
+  const client = await connector.connectClient();
+  const pools: pg.Pool[] = [];
   const runners: Runner[] = [];
   const poolIds: string[] = [];
   let hasRunnerStopped = false;
@@ -53,11 +52,14 @@ async function runJobs(
   events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
   events.on('stop', () => (hasRunnerStopped = true));
   try {
-    for (const options of runnerOptions) {
+    for (const { maxPoolSize, ...options } of runnerOptions) {
+      // A runner waits its turn for a connection, however long its jobs hold them.
+      const pgPool = connector.createPool({ max: maxPoolSize, connectionTimeoutMillis: 0 });
+      pools.push(pgPool);
       runners.push(
         await run({
           ...options,
-          connectionString: databaseUrl,
+          pgPool,
           events,
           noHandleSignals: true,
           // Unbatched, a failure to record a job's outcome is an unhandled rejection, which ends the process.
@@ -73,7 +75,7 @@ async function runJobs(
     }
   } finally {
     await Promise.all(runners.map(stopRunner));
-    await client.end();
+    await Promise.all([client, ...pools].map((each) => each.end()));
   }
 }
 
@@ -83,7 +85,7 @@ function sleepUnlessAborted(durationMs: number, signal: AbortSignal): Promise<vo
 
 /** Keeps one runner going for each of `runnerOptions`, through database outages, and reruns dead workers' jobs. */
 export function startSupervisor(
-  databaseUrl: string,
+  connector: Connector,
   runnerOptions: RunnerOptions[],
   log: FastifyBaseLogger,
 ): Supervisor {
@@ -91,7 +93,7 @@ export function startSupervisor(
 
   async function superviseRunners(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
-      await runJobs(databaseUrl, runnerOptions, signal).catch((error: unknown) =>
+      await runJobs(connector, runnerOptions, signal).catch((error: unknown) =>
         log.error({ err: error }, 'The worker failed, and will restart'),
       );
       await sleepUnlessAborted(RESTART_DELAY_MS, signal);

@@ -39,5 +39,5 @@ export function startWorker(services: Services, log: FastifyBaseLogger, jobs: Jo
     buildRunnerOptions(services, log, shortJobs, JOB_CONCURRENCY),
     buildRunnerOptions(services, log, longRunningJobs, LONG_RUNNING_JOB_CONCURRENCY),
   ];
-  return startSupervisor(services.config.databaseUrl, runnerOptions, log);
+  return startSupervisor(services.database.connector, runnerOptions, log);
 }

@@ -83,14 +83,26 @@ const settingsSchema = Joi.object<Settings>({
   TRUSTED_PROXIES: proxyListField.default(['loopback']),
 });
 
+export const PERCENT_ENCODING_ADVICE =
+  'write each /, #, ? or @ in the user or the password as %2F, %23, %3F or %40';
+
+/** Whether the user or the password in `url` seems to contain a character that ends that part of a URL. */
+export function hasUnencodedCredentials(url: string): boolean {
+  return /[/#?@]/.test(/^\w+:\/\/(.*)@/.exec(url.replace(/\?\w+=.*/, ''))?.[1] ?? '');
+}
+
 /** Returns the validated environment variables, or throws a `StartupError` that names each bad one. */
 export function parseSettings<Values>(
   schema: Joi.ObjectSchema<Values>,
   environment: NodeJS.ProcessEnv,
 ): Values {
   const result = schema.validate({ ...environment }, { abortEarly: false, allowUnknown: true });
-  if (result.error) throw new StartupError(`Invalid settings: ${result.error.message}.`);
-  return result.value;
+  if (!result.error) return result.value;
+  const hints = result.error.details
+    .map(({ path }) => path.join())
+    .filter((name) => hasUnencodedCredentials(environment[name] ?? ''))
+    .map((name) => ` In ${name}, ${PERCENT_ENCODING_ADVICE}.`);
+  throw new StartupError(`Invalid settings: ${result.error.message}.${hints[0] ?? ''}`);
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
