@@ -139,6 +139,26 @@ test('a photo taken offline survives a reload, with the job that it was used on'
   expect(await organization.findRows('receipts')).toMatchObject([{ property_id: organization.propertyId }]);
 });
 
+test('a large photo shows how much has arrived, and resumes after a reload', async ({
+  page,
+  organization,
+}) => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const photo = await sharp({ create: { width: 900, height: 1200, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  await openScanReceipt(page, organization);
+  await page.route(/chunks.*offset=[1-9]\d{5}/, (route) => route.abort());
+  await choosePhoto(page, photo);
+  await getButton(page, 'Send receipt').click();
+  await expect(getText(page, /^[1-9]\d% uploaded$/)).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+
+  await expect(getReviewHeading(page)).toBeVisible();
+});
+
 test('the review posts only what the reviewer kept, in stock units', async ({ page, organization }) => {
   const bin = await organization.createBin();
   const lines = [

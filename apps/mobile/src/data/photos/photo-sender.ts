@@ -65,19 +65,20 @@ export class PhotoSender {
     if (!response.image_url) throw new Error(`The reply to photo ${upload.photo_id} has no image_url`);
   }
 
-  /** Every attempt starts at offset 0, and the first reply says where to resume. */
+  /** Every attempt starts with an empty chunk, whose reply says where to resume. */
   private async sendChunks(
     upload: ReceiptUpload,
     bytes: Uint8Array<ArrayBuffer>,
     onProgress: ProgressListener,
   ): Promise<void> {
-    let offset = 0;
-    let furthestOffset = 0;
+    let offset: number | undefined;
+    let furthestOffset = -1;
     let stalledCount = 0;
     let lastError: unknown;
     while (stalledCount < MAX_STALLED_CHUNKS) {
+      const chunk = offset === undefined ? new Uint8Array() : bytes.slice(offset, offset + this.chunkBytes);
       try {
-        const response = await this.sendChunk(upload, bytes, offset);
+        const response = await this.sendChunk(upload, bytes.length, offset ?? 0, chunk);
         if (response.image_url) return;
         offset = response.next_offset;
         lastError = new Error(`The server did not advance photo ${upload.photo_id} past offset ${offset}`);
@@ -87,30 +88,35 @@ export class PhotoSender {
         if (error instanceof ApiError || (status !== undefined && status !== 413)) throw error;
         lastError = error;
       }
-      stalledCount = offset > furthestOffset ? 0 : stalledCount + 1;
-      furthestOffset = Math.max(furthestOffset, offset);
-      onProgress(furthestOffset / bytes.length);
+      if (offset !== undefined && offset > furthestOffset) {
+        furthestOffset = offset;
+        stalledCount = 0;
+        onProgress(offset / bytes.length);
+      } else {
+        stalledCount++;
+      }
     }
     throw lastError;
   }
 
   private async sendChunk(
     upload: ReceiptUpload,
-    bytes: Uint8Array<ArrayBuffer>,
+    size: number,
     offset: number,
+    chunk: Uint8Array<ArrayBuffer>,
   ): Promise<PhotoChunkResponse> {
-    const chunk = bytes.slice(offset, offset + this.chunkBytes);
     const startMs = this.platform.getUptimeMs();
     const response = await this.api
       .request<PhotoChunkResponse>('/receipts/upload/chunks', {
-        query: { ...upload, size: String(bytes.length), offset: String(offset) },
+        query: { ...upload, size: String(size), offset: String(offset) },
         headers: { 'content-type': 'application/octet-stream' },
         body: chunk,
         timeoutMs: CHUNK_TIMEOUT_MS,
       })
       .catch((error: unknown) => this.shrinkChunksAndThrow(error, chunk.length));
     const durationMs = this.platform.getUptimeMs() - startMs;
-    this.setChunkBytes(this.chunkBytes * Math.min(TARGET_CHUNK_DURATION_MS / durationMs, 2));
+    if (chunk.length > 0)
+      this.setChunkBytes(this.chunkBytes * Math.min(TARGET_CHUNK_DURATION_MS / durationMs, 2));
     return response;
   }
 
