@@ -11,6 +11,7 @@ const MARK_SIZE = 1024;
 const ICONS = [
   { path: 'assets/icon.png', size: 1024, margin: 140, isOpaque: true },
   { path: 'assets/mark.png', size: 1024, margin: 0, isOpaque: false },
+  { path: 'assets/notification.png', size: 96, margin: 230, isOpaque: false },
   { path: 'public/icon-192.png', size: 192, margin: 140, isOpaque: true },
   { path: 'public/icon-512.png', size: 512, margin: 60, isOpaque: true },
 ];

@@ -15,6 +15,26 @@ import { test } from './support/fixtures';
 
 const OFFLINE_BANNER = 'Offline — changes will sync';
 
+test('hiding the page sends what is pending', async ({ page, organization }) => {
+  const bin = await organization.createBin({ quantity: 5 });
+  await page.clock.install();
+  await signIn(page, organization.technician);
+  await page.route('**/sync/**', (route) => route.abort());
+  await issuePart(page, 'PEX elbow', 2);
+  // From here on, no retry timer fires.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  // Each save to IndexedDB waits for a timer of 1 ms.
+  await expect.poll(() => page.clock.runFor(5).then(() => organization.getQuantity(bin))).toBe(3);
+});
+
 test('a part scanned and issued offline reaches a manager once', async ({
   page,
   context,

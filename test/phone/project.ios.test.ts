@@ -33,6 +33,19 @@ test('the camera and the photo library are explained, and nothing else is asked 
   });
 });
 
+test('the system may run the background task', () => {
+  expect(infoPlist.UIBackgroundModes).toContain('processing');
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+});
+
+test('local notifications bring no push entitlement', () => {
+  const path = IOSConfig.Entitlements.getEntitlementsPath(projectDirectory);
+
+  expect(plist.parse(readFileSync(path, 'utf8'))).not.toHaveProperty('aps-environment');
+});
+
 test('a release build allows no plain HTTP beyond the local network', () => {
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });

@@ -27,3 +27,8 @@ jest.unmock('expo/src/winter/FormData');
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('@expo/log-box/lib', () => ({ setupLogBox() {} }));
 jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (component) => component }));
+// The preset defines the native module by which libraries recognize Expo Go.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));

@@ -64,7 +64,9 @@ export function connectNativeModules() {
   appProcess = { isRunning: true };
   for (const [name, createMembers] of expoModuleFactories) {
     const members = bindMembersToProcess(appProcess, createMembers());
-    globalThis.expo.modules[name] = Object.assign(new globalThis.expo.NativeModule(), members);
+    globalThis.expo.modules[name] = Object.assign(new globalThis.expo.NativeModule(), members, {
+      __expo_module_name__: name,
+    });
   }
   for (const [name, createMembers] of reactModuleFactories) {
     const value = bindMembersToProcess(appProcess, createMembers());

@@ -5,6 +5,7 @@ import { ApiClient } from './api/api-client';
 import { isDeactivation } from './api/http';
 import { deleteSession, sendPendingRevocation, type Session } from './api/session';
 import { buildStoreName, countUnsentChanges, retryPendingErasures, setErasurePending } from './member-store';
+import { NotificationScheduler } from './notifications/notification-scheduler';
 import { PhotoStore } from './photos/photo-store';
 import { PhotoUploader } from './photos/photo-uploader';
 import type { Platform } from './platform';
@@ -30,10 +31,12 @@ export class Client {
   readonly sync: SyncEngine;
   readonly scheduler: SyncScheduler;
   readonly searchIndexStore: SearchIndexStore;
+  readonly notifications: NotificationScheduler | undefined;
 
   constructor(
     readonly platform: Platform,
     readonly session: Session,
+    store: LocalStore,
     readonly replica: Replica,
     readonly photoStore: PhotoStore,
     private readonly onSessionEnd: SessionEndListener,
@@ -50,6 +53,9 @@ export class Client {
       platform,
       buildStoreName(session.serverUrl, session.member.id),
     );
+    this.notifications =
+      platform.notifier &&
+      new NotificationScheduler(platform.notifier, store, replica, photoStore, this.sync.status);
   }
 
   /**
@@ -81,6 +87,12 @@ export class Client {
     this.scheduler.requestSync();
   }
 
+  /** Sends what it can and updates the notifications, for an app that is about to be suspended. It never rejects. */
+  async flushChanges(): Promise<void> {
+    await this.scheduler.syncOnce();
+    await this.notifications?.waitUntilIdle();
+  }
+
   /** Works offline. Unsent commands, photos and drafts stay on the device for this member's next sign-in. */
   signOut(): Promise<void> {
     return this.endSession('signed_out');
@@ -89,7 +101,12 @@ export class Client {
   async close(): Promise<void> {
     this.scheduler.stop();
     this.api.close();
-    await Promise.all([this.replica.close(), this.photoStore.close(), this.searchIndexStore.close()]);
+    await Promise.all([
+      this.replica.close(),
+      this.photoStore.close(),
+      this.searchIndexStore.close(),
+      this.notifications?.close(),
+    ]);
   }
 
   /** Adds the time, and a `client_id` if `input` has none. */
@@ -110,6 +127,7 @@ export class Client {
       Promise.all([replica.erasePulledRows(), this.searchIndexStore.eraseIndex()]),
       deleteSession(platform, session),
       setErasurePending(platform, storeName, true),
+      this.notifications?.withdrawNotifications(),
       this.close(),
     ]);
     // An erasure that stays pending is only repeated.
@@ -135,5 +153,5 @@ export async function openClient(
   const photoStore = new PhotoStore(store, await platform.openPhotoFiles(storeName));
   await replica.load();
   await photoStore.load();
-  return new Client(platform, session, replica, photoStore, onSessionEnd);
+  return new Client(platform, session, store, replica, photoStore, onSessionEnd);
 }

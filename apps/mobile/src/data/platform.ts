@@ -22,6 +22,28 @@ export interface PhotoFiles {
   deleteFile(photoId: string): Promise<void>;
 }
 
+/** `blocked`: only the system's settings can grant it. */
+export type NotificationPermission = 'granted' | 'askable' | 'blocked';
+
+export interface NotificationContent {
+  id: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  href: string;
+}
+
+/** The system's local notifications. They appear on time even if the app is not running. */
+export interface Notifier {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Lists the notifications that are scheduled or on display. */
+  listIds(): Promise<string[]>;
+  scheduleNotification(content: NotificationContent, delayMs: number): Promise<void>;
+  /** Cancels the notification, or takes it off display. */
+  withdrawNotification(id: string): Promise<void>;
+}
+
 /** Everything that the data layer needs from the phone, the browser or a test. */
 export interface Platform {
   /** For example "1.2.0". */
@@ -35,4 +57,6 @@ export interface Platform {
   tokenDelivery: 'cookie' | 'body';
   openStorage(databaseName: string): Promise<StorageBackend>;
   openPhotoFiles(storeName: string): Promise<PhotoFiles>;
+  /** Undefined in a browser. */
+  notifier?: Notifier;
 }

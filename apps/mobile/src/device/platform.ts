@@ -4,6 +4,7 @@ import { Platform as NativePlatform } from 'react-native';
 import type { Platform } from '@/data/platform';
 import appConfig from '../../app.json';
 import { keyValueStore } from './key-value-store';
+import { notifier } from './notifications';
 import { openPhotoFiles } from './photo-files';
 import { openStorage } from './storage';
 
@@ -17,4 +18,5 @@ export const devicePlatform: Platform = {
   tokenDelivery: NativePlatform.OS === 'web' ? 'cookie' : 'body',
   openStorage,
   openPhotoFiles,
+  notifier,
 };

@@ -13,12 +13,15 @@ export function isOverdue(receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>,
   return receipt.accepted_at === null && now > getReceiptDeadline(receipt.uploaded_at);
 }
 
+export function getReminderTime(uploadedAt: Timestamp): Timestamp {
+  return addDuration(getReceiptDeadline(uploadedAt), { hours: -REMINDER_LEAD_HOURS });
+}
+
 /** Whether the receipt is in the last day in which accepting it costs no points. */
 export function isReminderDue(
   receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>,
   now: Timestamp,
 ): boolean {
   if (receipt.accepted_at !== null) return false;
-  const deadline = getReceiptDeadline(receipt.uploaded_at);
-  return now <= deadline && now >= addDuration(deadline, { hours: -REMINDER_LEAD_HOURS });
+  return now >= getReminderTime(receipt.uploaded_at) && now <= getReceiptDeadline(receipt.uploaded_at);
 }

@@ -1,4 +1,5 @@
 import { Database, Model, Q } from '@nozbe/watermelondb';
+import pLimit from 'p-limit';
 import type { StorageBackend } from '../platform';
 import { LOCAL_TABLES, type LocalTable } from './schema';
 
@@ -37,6 +38,8 @@ function serializeChange(change: DocumentChange | SerializedChange): SerializedC
 /** The JSON documents of one member on one server, in WatermelonDB. */
 export class LocalStore {
   private readonly database: Database;
+  /** WatermelonDB starts a waiting write from a timer, and Android pauses timers in the background. */
+  private readonly writeQueue = pLimit(1);
 
   constructor(private readonly backend: StorageBackend) {
     const modelClasses = LOCAL_TABLES.map(
@@ -70,14 +73,16 @@ export class LocalStore {
       serializeChange,
     );
     try {
-      await this.database.write(async () => {
-        const inverseChanges = await this.applyBatch(serializedChanges);
-        await this.backend.flush().catch(async (error: unknown) => {
-          // The batch is still in the adapter's memory, where the next flush would store it after all.
-          await this.applyBatch(inverseChanges);
-          throw error;
-        });
-      });
+      await this.writeQueue(() =>
+        this.database.write(async () => {
+          const inverseChanges = await this.applyBatch(serializedChanges);
+          await this.backend.flush().catch(async (error: unknown) => {
+            // The batch is still in the adapter's memory, where the next flush would store it after all.
+            await this.applyBatch(inverseChanges);
+            throw error;
+          });
+        }),
+      );
     } catch (error) {
       throw new StorageError(error);
     }

@@ -37,6 +37,12 @@ export class SyncScheduler {
     void this.runSync();
   }
 
+  /** Syncs, uploads the photos and pulls their receipts. It also works while stopped, and never rejects. */
+  async syncOnce(): Promise<void> {
+    await this.engine.synchronize();
+    if (await this.uploadPhotos()) await this.engine.synchronize();
+  }
+
   /** Polls every second until the returned function is called, for a screen that waits on a job. */
   startFastPolling(): () => void {
     this.fastPollingCount++;
@@ -55,9 +61,9 @@ export class SyncScheduler {
   }
 
   /** Skipped while offline, so that photos have no backoff to wait out when the connection returns. */
-  private async uploadPhotos(): Promise<void> {
-    if (isOfflineError(this.engine.status.getValue().error)) return;
-    if (await this.photoUploader.uploadDuePhotos()) this.requestSync();
+  private async uploadPhotos(): Promise<boolean> {
+    if (isOfflineError(this.engine.status.getValue().error)) return false;
+    return this.photoUploader.uploadDuePhotos();
   }
 
   private async downloadCatalog(): Promise<void> {
@@ -70,8 +76,8 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     if (!this.isRunning) return;
     this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
-    // Not awaited: neither may delay commands.
+    // The timer is already set, so neither delays commands.
     void this.downloadCatalog();
-    void this.uploadPhotos();
+    if (await this.uploadPhotos()) this.requestSync();
   }
 }

@@ -14,6 +14,7 @@ import { openClient, type SessionEndReason } from '@/data/client';
 import { clientAtom } from '@/data/hooks/use-client';
 import { countPromptAtom } from '@/data/hooks/use-submit-command';
 import { buildStoreName, readUnsentCount, retryPendingErasures } from '@/data/member-store';
+import { setBackgroundTaskEnabled } from '@/device/background-task';
 import { acquireInstanceLock } from '@/device/instance-lock';
 import { devicePlatform } from '@/device/platform';
 import { loadServerAddress, saveServerAddress } from '@/device/server-address';
@@ -36,16 +37,24 @@ const openSessionAtom = atom(null, async (_get, set, session: Session) => {
       set(toastAtom, undefined);
       set(countPromptAtom, undefined);
       set(clientAtom, undefined);
+      setBackgroundTaskEnabled(false).catch(console.error);
     });
     set(clientAtom, client);
+    setBackgroundTaskEnabled(true).catch(console.error);
   } catch (error) {
     console.error(error);
     set(startupStatusAtom, 'storage_unavailable');
   }
 });
 
-/** Takes the instance lock and reopens the stored session. It needs no network. */
-export const startAppAtom = atom(null, async (get, set, { takesOver }: { takesOver: boolean }) => {
+/** A session that expired, or whose sign-out was interrupted, leaves its task and notifications behind. */
+async function stopBackgroundWork(): Promise<void> {
+  const { notifier } = devicePlatform;
+  for (const id of (await notifier?.listIds()) ?? []) await notifier?.withdrawNotification(id);
+  await setBackgroundTaskEnabled(false);
+}
+
+const runStartupAtom = atom(null, async (get, set, { takesOver }: { takesOver: boolean }) => {
   async function releaseStore(): Promise<void> {
     const client = get(clientAtom);
     set(startupStatusAtom, 'open_elsewhere');
@@ -69,12 +78,26 @@ export const startAppAtom = atom(null, async (get, set, { takesOver }: { takesOv
     } else {
       await retryPendingErasures(devicePlatform);
       void sendPendingRevocation(devicePlatform);
+      await stopBackgroundWork().catch(console.error);
     }
     if (get(startupStatusAtom) === 'starting') set(startupStatusAtom, 'ready');
   } catch (error) {
     console.error(error);
     set(startupStatusAtom, 'storage_unavailable');
   }
+});
+
+const runningStartupAtom = atom<Promise<void> | undefined>(undefined);
+
+/**
+ * Takes the instance lock and reopens the stored session. It needs no network. The screens and the background task
+ * may call it at the same time, and then share one start.
+ */
+export const startAppAtom = atom(null, (get, set, options: { takesOver: boolean }) => {
+  const startup =
+    get(runningStartupAtom) ?? set(runStartupAtom, options).finally(() => set(runningStartupAtom, undefined));
+  set(runningStartupAtom, startup);
+  return startup;
 });
 
 /** Remembers the typed address, and returns it as a URL. */

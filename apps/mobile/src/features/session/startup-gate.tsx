@@ -5,6 +5,7 @@ import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600Sem
 import { useFonts } from 'expo-font';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { Text } from '@/ui/text';
@@ -23,6 +24,14 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     void startApp({ takesOver: false });
   }, [startApp]);
+  // iOS can launch the app in the background before the first unlock, when it refuses to read the keychain.
+  useEffect(() => {
+    if (status !== 'storage_unavailable') return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void startApp({ takesOver: false });
+    });
+    return () => subscription.remove();
+  }, [status, startApp]);
 
   if (status === 'starting' || (!areFontsLoaded && !fontError)) return null;
   if (status === 'open_elsewhere') {

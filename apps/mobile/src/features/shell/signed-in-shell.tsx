@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useSnapshotSelector } from '@/data/hooks/use-client';
 import { useProductIndexing } from '@/data/hooks/use-product-search';
 import { useSessionQueryClient } from '@/data/hooks/use-server-query';
 import { useScanDetection } from '@/device/keyboard-scanner/keyboard-scanner';
+import { useNotificationTaps } from '@/device/notifications';
 import { prepareScanFeedback } from '@/device/scan-feedback';
 import { CountQuestionSheet } from '@/shared/stock/count-question-sheet';
 import { Column, Row } from '@/ui/layout';
@@ -37,6 +38,7 @@ function AppFrame({ children }: { children: ReactNode }): ReactNode {
 export function SignedInShell(): ReactNode {
   const queryClient = useSessionQueryClient();
   useSyncTriggers();
+  useNotificationTaps(router.navigate);
   useProductIndexing();
   useScanDetection();
   useEffect(() => prepareScanFeedback(), []);

@@ -14,14 +14,21 @@ function addConnectivityListener(onChange: () => void): { remove(): void } {
   });
 }
 
-/** Runs the sync timer, and syncs at once on foreground and on any change of connectivity. */
+/** Runs the sync timer, and syncs at once on entering or leaving the foreground and on any change of connectivity. */
 export function useSyncTriggers(): void {
-  const { scheduler } = useClient();
+  const client = useClient();
   useEffect(() => {
+    const { scheduler, notifications } = client;
     scheduler.start();
     const subscriptions = [
       AppState.addEventListener('change', (state) => {
-        if (state === 'active') scheduler.requestSync();
+        if (state === 'active') {
+          scheduler.requestSync();
+          void notifications?.refreshPermission();
+        } else {
+          // iOS reports `inactive` first, and suspends the app a few seconds after `background`.
+          void client.flushChanges();
+        }
       }),
       addConnectivityListener(() => scheduler.requestSync()),
     ];
@@ -29,5 +36,5 @@ export function useSyncTriggers(): void {
       scheduler.stop();
       for (const subscription of subscriptions) subscription.remove();
     };
-  }, [scheduler]);
+  }, [client]);
 }

@@ -6,6 +6,7 @@ import { listOwnOpenRejections } from '@/data/queries/rejections';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { LateCountNotice } from './late-count-notice';
+import { NotificationOffer } from './notification-offer';
 import { UnassignedCountNotices } from './unassigned-count-notices';
 
 function OpenRejectionsNotice(): ReactNode {
@@ -26,13 +27,14 @@ function OpenRejectionsNotice(): ReactNode {
   );
 }
 
-/** The member's work that could not be recorded as it was entered. */
+/** The member's work that could not be recorded as it was entered, and the offer to notify them of such work. */
 export function RejectionsNotice(): ReactNode {
   return (
     <>
       <OpenRejectionsNotice />
       <LateCountNotice />
       <UnassignedCountNotices />
+      <NotificationOffer />
     </>
   );
 }

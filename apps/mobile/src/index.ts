@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { defineBackgroundSync } from '@/features/session/background-sync';
+
+defineBackgroundSync();
