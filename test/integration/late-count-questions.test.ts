@@ -4,6 +4,8 @@ import { buildAdjust, buildCount, buildIssue } from '../support/commands';
 import { readBooks, test } from '../support/count-users';
 import { takeTimestamp } from '../support/counts';
 import { buildReversal, buildTransfer } from '../support/movement-commands';
+import { buildDelivery, createSentOrder } from '../support/orders';
+import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 import { readReportRows } from '../support/reports';
 
 const listQuestions = ({ device }) => listOwnLateCountQuestions(device.snapshot).flat();
@@ -110,6 +112,26 @@ describe('a count that syncs after the record of parts that it found', () => {
     await organization.manager.applyCommand(buildReversal(adjustment, 3));
 
     expect(await readBooks(organization, bin)).toEqual({ quantity: 9, variances: [-3] });
+  });
+
+  test('a delivery that its invoice has replaced is still asked about', async ({
+    organization,
+    phone,
+    desk,
+    clock,
+    bin,
+  }) => {
+    const [line] = await createSentOrder(organization, [bin], 3);
+    await countOffline({ phone, desk, clock, bin }, 15, buildDelivery(line, 3));
+    const invoice = await createReadReceipt(organization, {
+      lines: [{ description: '1/2in PEX elbow', qty: 3, unit_cost: 1.5 }],
+    });
+    const order_answers = [{ order_id: line.order_id, answer: 'delivered', seen_received_qty: 3 }];
+    await organization.manager.applyCommand(buildAcceptReceipt(invoice, { order_answers }));
+
+    await answerQuestions(phone, true);
+
+    expect(await readBooks(organization, bin)).toEqual({ quantity: 15, variances: [0] });
   });
 
   test('yes follows a bin that has moved since', async ({ organization, phone, desk, clock, bin }) => {

@@ -364,3 +364,28 @@ describe('on two devices that have not seen each other', () => {
     },
   );
 });
+
+describe('a delivery of 60 with 2 more recorded as found', () => {
+  async function acceptInvoice({ organization, technician, line }, qty) {
+    await technician.applyCommand(buildDelivery(line, 60, { surplus_qty: 2 }));
+    await technician.applyCommand(
+      buildAnsweredReceipt(await createInvoice(organization, qty), line, 'delivered', 60),
+    );
+  }
+
+  test('and its invoice for 62 add 62, all of it bought', async ({ organization, technician, line, bin }) => {
+    await acceptInvoice({ organization, technician, line }, 62);
+
+    expect(await organization.getQuantity(bin)).toBe(62);
+    expect(await sumMovementValues(organization, 'receipt_scan')).toBe(93);
+    expect(await sumMovementValues(organization, 'adjust')).toBe(0);
+  });
+
+  test('and its invoice for 60 leave the 2 as found', async ({ organization, technician, line, bin }) => {
+    await acceptInvoice({ organization, technician, line }, 60);
+
+    expect([await organization.getQuantity(bin), await sumMovementValues(organization, 'adjust')]).toEqual([
+      62, 4,
+    ]);
+  });
+});

@@ -16,7 +16,7 @@ export interface LateCountQuestion extends CountQuestion {
   recordedMovements: Group<Movement>;
 }
 
-/** Returns the question about the latest count that may have found `movements`, which share a command and `bin`. */
+/** Returns the question about the latest count that may have found `movements`, which share a command, a time and `bin`. */
 function findQuestion(rows: RowReader, movements: Group<Movement>, bin: Bin): LateCountQuestion | undefined {
   const [{ id, uncounted_until }] = movements;
   const opposites = movements.flatMap((movement) =>
@@ -53,7 +53,10 @@ export function listLateCountQuestions(
       (left, right) =>
         compareTimestamps(left.occurred_at, right.occurred_at) || (left.id < right.id ? -1 : 1),
     );
-  const questions = groupByKey(candidates, ({ client_id, bin_id }) => `${client_id} ${bin_id}`)
+  const questions = groupByKey(
+    candidates,
+    ({ client_id, bin_id, occurred_at }) => `${client_id} ${bin_id} ${occurred_at}`,
+  )
     .flatMap(
       (binMovements) => findQuestion(rows, binMovements, getCurrentBin(rows, binMovements[0].bin_id)) ?? [],
     )

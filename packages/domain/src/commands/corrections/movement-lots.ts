@@ -1,3 +1,4 @@
+import { deriveId } from '../../primitives/ids';
 import { compareTimestamps } from '../../primitives/time';
 import type { Lot } from '../../receipts/pair-lots';
 import type { ReceiptLine } from '../../rows/receipts';
@@ -41,6 +42,22 @@ export function listDeliveryLots(rows: RowReader, orderLineId: string): Movement
     ({ qty_delta, reverses_movement_id }) => qty_delta > 0 && reverses_movement_id === null,
   );
   return toMovementLots(rows, deliveries).sort(compareLotTimes);
+}
+
+/** The key of the movement with which a delivery records a line's surplus as found. */
+export function getSurplusKey(orderLineId: string): string {
+  return `surplus:${orderLineId}`;
+}
+
+/** Returns what the deliveries of an order line recorded as found. */
+export function listSurplusLots(rows: RowReader, orderLineId: string): MovementLot[] {
+  const clientIds = new Set(
+    rows.findRows('movements', { order_line_id: orderLineId }).map(({ client_id }) => client_id),
+  );
+  const surpluses = Array.from(clientIds).flatMap(
+    (id) => rows.getRow('movements', deriveId(id, getSurplusKey(orderLineId))) ?? [],
+  );
+  return toMovementLots(rows, surpluses).sort(compareLotTimes);
 }
 
 export function findPurchaseLine(rows: RowReader, { id, receipt_id }: Movement): ReceiptLine | undefined {

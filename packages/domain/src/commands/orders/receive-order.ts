@@ -16,6 +16,7 @@ import { getUnpairedLot, pairLots, sumLots } from '../../receipts/pair-lots';
 import { describeOrder, describeProduct } from '../../rows/descriptions';
 import type { OrderLine, OrderStatus } from '../../rows/orders';
 import type { CommandEnvelope } from '../command-context';
+import { getSurplusKey } from '../corrections/movement-lots';
 import { followUnitChange, type DeliveryLine } from './delivery-line';
 import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
@@ -87,7 +88,7 @@ function receiveQuantity(
     postMovement(context, {
       bin_id,
       product_id,
-      key: `surplus:${line.id}`,
+      key: getSurplusKey(line.id),
       type: 'adjust',
       qty_delta: foundQuantity,
       reason: 'found',

@@ -2,11 +2,14 @@ import type { CommandContext } from '../../decision/context';
 import { getOrCreateBin } from '../../ledger/bins';
 import { postMovement } from '../../ledger/post-movement';
 import { getDeliveryBinId } from '../../orders/order-lines';
+import { subtractQuantities } from '../../primitives/quantity';
 import { buildOrderLink } from '../../receipts/order-links';
-import { getUnpairedLot, type Lot } from '../../receipts/pair-lots';
+import { getUnpairedLot, sumLots, takeFromLots, type Lot } from '../../receipts/pair-lots';
 import { convertToStockUnits } from '../../receipts/receipt';
 import type { OrderLink, Receipt } from '../../rows/receipts';
 import { convertUnitCost } from '../../rows/unit-conversion';
+import { listSurplusLots } from '../corrections/movement-lots';
+import { replaceWithPurchase } from '../corrections/replace-deliveries';
 import { locateDeliveredLot, type BinLot } from './issue-purchases';
 import { ensureLineProduct, recordAliases } from './line-product';
 import type { OrderPair, Purchase } from './order-check';
@@ -27,7 +30,7 @@ interface PurchaseOptions {
   orderPairs: OrderPair[];
 }
 
-/** Adds a line's goods to stock at the price paid, except those that a delivery has already added. */
+/** Adds a line's goods to stock at the price paid, except those that a delivery has added, even as found. */
 export function postPurchase(
   context: CommandContext,
   purchase: Purchase,
@@ -74,6 +77,21 @@ export function postPurchase(
     posted.orderLinks.push(buildOrderLink(orderLine, pair, isDelivered ? 'delivery' : 'receipt'));
   }
   const unorderedLot = pairs.length === 0 ? purchase : getUnpairedLot(rows, purchase, pairs);
-  if (unorderedLot.qty > 0) postLot(unorderedLot, getShelfBinId());
+  const surplusLots = pairs.flatMap(({ right }) =>
+    right.portion === 'delivered' ? listSurplusLots(rows, right.line.id) : [],
+  );
+  const foundLots = takeFromLots(rows, surplusLots, unorderedLot);
+  for (const lot of foundLots) {
+    const { id, bin_id, occurred_at } = replaceWithPurchase(context, lot, {
+      key: `${lineIndex}:${lot.movement.id}`,
+      receipt_id: receipt.id,
+      product_id,
+      unit_cost: convertToStockUnits(line).unit_cost,
+    });
+    posted.binLots.push({ bin_id, product_id: lot.product_id, qty: lot.qty, stocked_at: occurred_at });
+    posted.movementIds.push(id);
+  }
+  const qty = subtractQuantities(unorderedLot.qty, sumLots(rows, foundLots, unorderedLot.product_id));
+  if (qty > 0) postLot({ ...unorderedLot, qty }, getShelfBinId());
   return posted;
 }
