@@ -1,25 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { POLL_ROW_LIMIT } from '@fti/server/features/sync/changed-rows';
 import { describe, expect } from 'vitest';
+import { createProducts } from '../support/catalog';
 import { buildIssue } from '../support/commands';
 import { test as baseTest } from '../support/fixtures';
 import { createSyncedDevice, TestDevice } from '../support/test-device';
 
 /** More than one small page. */
 const PRODUCT_COUNT = 600;
-
-async function createProducts({ manager }, count) {
-  const commands = Array.from({ length: count }, (_value, index) => ({
-    kind: 'create_product',
-    product_id: randomUUID(),
-    name: `Fitting ${index}`,
-    unit_cost: 1,
-    off_catalog: false,
-  }));
-  await manager.pushCommands(commands.slice(0, 500));
-  await manager.pushCommands(commands.slice(500));
-  return commands.map((command) => command.product_id);
-}
 
 /** Runs one exchange, which leaves the catalog's pages for later. */
 const pullOnce = (device) => device.client.sync.synchronize();
@@ -166,9 +154,9 @@ describe('after a restore that lost a part', () => {
   async function restoreWithoutProduct({ server, organization, device }, productId) {
     await device.synchronize();
     await server.query('delete from products where id = $1', [productId]);
-    await server.query('update version_counters set nonce = gen_random_uuid() where org_id = $1', [
-      organization.id,
-    ]);
+    const nonce = randomUUID();
+    for (const table of ['version_counters', 'version_nonces'])
+      await server.query(`update ${table} set nonce = $2 where org_id = $1`, [organization.id, nonce]);
     await pullOnce(device);
   }
 

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useOrganization, useRows } from '@/data/hooks/use-client';
 import { sortProductsBySku } from '@/data/queries/products';
 import { getProductSearchFields } from '@/data/queries/search-fields';
+import { useIncompleteCatalogText } from '@/shared/pickers/use-incomplete-catalog-text';
 import { describeUnitCost } from '@/shared/stock/stock-descriptions';
 import { useWordFilter } from '@/shared/use-word-filter';
 import { Button } from '@/ui/button';
@@ -56,6 +57,7 @@ export function CatalogScreen(): ReactNode {
   const allProducts = useRows('products');
   const { currency } = useOrganization();
   const isDesk = useIsDesk();
+  const incompleteCatalogText = useIncompleteCatalogText();
   const { view = 'all' } = useLocalSearchParams<{ view?: CatalogView }>();
   const [query, setQuery] = useFilterText();
   const isFirstFrame = useIsFirstFrame();
@@ -69,7 +71,12 @@ export function CatalogScreen(): ReactNode {
     items: products,
     getKey: (product: Product) => product.id,
     empty: (
-      <EmptyState icon={PackageSearch} title="No parts here" message="Change the filter, or add a part." />
+      <EmptyState
+        icon={PackageSearch}
+        title="No parts here"
+        message="Change the filter, or add a part."
+        {...incompleteCatalogText}
+      />
     ),
   };
   return (

@@ -2,7 +2,7 @@ import { LIMITS } from '@fti/domain/primitives/limits';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
+import { useCatalogPercent, useSnapshot } from '@/data/hooks/use-client';
 import { keepStoredValues } from '@/shared/suppliers/product-supplier-values';
 import { useSupplierEditor } from '@/shared/suppliers/supplier-editor';
 import { Button } from '@/ui/button';
@@ -48,10 +48,12 @@ export function PastePartsSheet({
     onClose();
     showToast({ message: `Saved ${partCount}` });
   });
+  const isCatalogComplete = useCatalogPercent() === undefined;
+  const emptyReason = lines.length === 0 ? 'Paste some rows first' : undefined;
   const footer = (
     <Button
       label={`Save ${partCount}`}
-      blockedReason={lines.length === 0 ? 'Paste some rows first' : undefined}
+      blockedReason={isCatalogComplete ? emptyReason : 'Wait for the rest of the catalog'}
       onPress={() => submitEdit(keepStoredValues(snapshot, { supplier_id: supplier.id, lines }, 'pack_size'))}
     />
   );
@@ -69,7 +71,7 @@ export function PastePartsSheet({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {problems.length > 0 && (
+      {isCatalogComplete && problems.length > 0 && (
         <Notice
           tone="warning"
           title={`${formatCount(problems.length, 'row')} will be skipped`}
