@@ -38,3 +38,8 @@ export function calculateOrderValue(rows: RowReader, lines: OrderLine[]): number
 export function getDeliveryBinId(line: OrderLine): string {
   return line.original_bin_id ?? line.bin_id;
 }
+
+/** The key of the movement with which a delivery records a line's surplus as found. */
+export function getSurplusKey(orderLineId: string): string {
+  return `surplus:${orderLineId}`;
+}

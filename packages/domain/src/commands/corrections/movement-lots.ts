@@ -1,3 +1,4 @@
+import { getSurplusKey } from '../../orders/order-lines';
 import { deriveId } from '../../primitives/ids';
 import { compareTimestamps } from '../../primitives/time';
 import type { Lot } from '../../receipts/pair-lots';
@@ -42,11 +43,6 @@ export function listDeliveryLots(rows: RowReader, orderLineId: string): Movement
     ({ qty_delta, reverses_movement_id }) => qty_delta > 0 && reverses_movement_id === null,
   );
   return toMovementLots(rows, deliveries).sort(compareLotTimes);
-}
-
-/** The key of the movement with which a delivery records a line's surplus as found. */
-export function getSurplusKey(orderLineId: string): string {
-  return `surplus:${orderLineId}`;
 }
 
 /** Returns what the deliveries of an order line recorded as found. */

@@ -9,14 +9,13 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { postMovement } from '../../ledger/post-movement';
-import { getDeliveryBinId, getRemainingQuantity } from '../../orders/order-lines';
+import { getDeliveryBinId, getRemainingQuantity, getSurplusKey } from '../../orders/order-lines';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
 import { addOrderLink, buildOrderLink } from '../../receipts/order-links';
 import { getUnpairedLot, pairLots, sumLots } from '../../receipts/pair-lots';
 import { describeOrder, describeProduct } from '../../rows/descriptions';
 import type { OrderLine, OrderStatus } from '../../rows/orders';
 import type { CommandEnvelope } from '../command-context';
-import { getSurplusKey } from '../corrections/movement-lots';
 import { followUnitChange, type DeliveryLine } from './delivery-line';
 import { requireNoWarehouse, requireOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
