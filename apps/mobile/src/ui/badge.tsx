@@ -56,7 +56,7 @@ export function ShelfTag({ code }: { code: string }): ReactNode {
         getSingleStyle('backgroundColor', colors.background),
       ]}
     >
-      <Text variant="code" color="muted" align="center" numberOfLines={2}>
+      <Text variant="code" color="muted" align="center" hasFixedWidth numberOfLines={2}>
         {code}
       </Text>
     </View>

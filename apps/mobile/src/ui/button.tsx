@@ -7,6 +7,8 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, type ColorName } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-text-size';
+import { useIsCompact } from './window-space';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'onBrand';
 
@@ -54,10 +56,14 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
   compact: { minHeight: SIZE.compactTarget, paddingHorizontal: SPACE.md },
-  tile: { minHeight: SIZE.tile, flexDirection: 'column', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  tile: { minHeight: SIZE.tile, flexDirection: 'column', gap: SPACE.xs },
   icon: { minHeight: SIZE.target, width: SIZE.target },
+  compactIcon: { minHeight: SIZE.compactTarget, width: SIZE.compactTarget },
   fill: { flex: 1 },
+  narrowPadding: { paddingHorizontal: SPACE.none },
 });
+
+const COMPACT_STYLES = { regular: styles.compact, icon: styles.compactIcon, compact: null, tile: null };
 
 export function Button({
   label,
@@ -76,6 +82,8 @@ export function Button({
     getSingleStyle('backgroundColor', background ? colors[background] : 'transparent'),
     getSingleStyle('borderColor', border ? colors[border] : 'transparent'),
   ];
+  const compactStyle = useIsCompact() && COMPACT_STYLES[shape];
+  const isLargeText = useIsLargeText();
   const showsIcon = !isBusy && (!blockedReason || shape === 'icon');
   const isDisabled = Boolean(blockedReason) || isBusy;
   useSubmitButton(
@@ -88,7 +96,14 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.base, styles[shape], fill && styles.fill, variantStyle]}
+      style={[
+        styles.base,
+        styles[shape],
+        compactStyle,
+        fill && styles.fill,
+        fill && isLargeText && styles.narrowPadding,
+        variantStyle,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && showsIcon && (
@@ -99,7 +114,8 @@ export function Button({
           variant={variant === 'primary' && !blockedReason && shape !== 'compact' ? 'heading' : 'label'}
           color={foreground}
           align="center"
-          numberOfLines={2}
+          hasFixedWidth={fill}
+          numberOfLines={isLargeText ? undefined : 2}
         >
           {blockedReason ?? label}
         </Text>

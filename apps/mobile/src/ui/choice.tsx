@@ -4,6 +4,8 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-text-size';
+import { useIsCompact } from './window-space';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     paddingHorizontal: SPACE.md,
   },
+  compactOption: { minHeight: SIZE.compactTarget },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -57,12 +60,14 @@ export function Choice<Value extends string>({
   layout = 'segments',
 }: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const selectedStyle = [
     styles.selectedOption,
     { backgroundColor: colors.accentSoft, borderColor: colors.accent, outlineColor: colors.accent },
   ];
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   const isSegmented = layout === 'segments' || layout === 'wrappingSegments';
+  const wrapsSegments = (useIsLargeText() && isSegmented) || layout === 'wrappingSegments';
   const group = (
     <View
       role="radiogroup"
@@ -70,7 +75,7 @@ export function Choice<Value extends string>({
       style={[
         styles.group,
         layout === 'wrap' && styles.wrappingGroup,
-        layout === 'wrappingSegments' && styles.wrappingSegmentGroup,
+        wrapsSegments && styles.wrappingSegmentGroup,
       ]}
     >
       {options.map((option) => {
@@ -83,6 +88,7 @@ export function Choice<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
+              isCompact && styles.compactOption,
               isSegmented && styles.segment,
               isSelected ? selectedStyle : unselectedStyle,
             ]}
@@ -91,12 +97,13 @@ export function Choice<Value extends string>({
               variant="label"
               color={isSelected ? 'accent' : 'text'}
               align="center"
+              hasFixedWidth
               numberOfLines={layout === 'scroll' ? 1 : 2}
             >
               {option.label}
             </Text>
             {option.detail ? (
-              <Text variant="caption" color="muted" align="center" numberOfLines={1}>
+              <Text variant="caption" color="muted" align="center" hasFixedWidth numberOfLines={1}>
                 {option.detail}
               </Text>
             ) : null}

@@ -45,10 +45,10 @@ export function StatisticStrip({ statistics }: { statistics: Statistic[] }): Rea
         const style = [styles.cell, index > 0 && styles.dividedCell, { borderColor: colors.border }];
         const content = (
           <>
-            <Text variant="title" color={color} align="center">
+            <Text variant="title" color={color} align="center" hasFixedWidth>
               {value}
             </Text>
-            <Text variant="caption" color="muted" align="center">
+            <Text variant="caption" color="muted" align="center" hasFixedWidth>
               {label}
             </Text>
           </>

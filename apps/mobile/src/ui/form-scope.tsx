@@ -1,4 +1,6 @@
-import { createContext, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
+import { FieldContainersContext } from './focused-field';
+import { IsCompactContext } from './window-space';
 
 /** The press handler of each primary button in a footer. */
 type PressHandlers = Set<() => void>;
@@ -9,10 +11,15 @@ const FooterContext = createContext<PressHandlers | undefined>(undefined);
 /** Connects the fields of a screen, a sheet or a pane to the primary button in its `FormFooter`. */
 export function FormScope({ children }: { children: ReactNode }): ReactNode {
   const [handlers] = useState<PressHandlers>(() => new Set());
+  const id = useId();
   return (
     <ScopeContext value={handlers}>
       {/* A sheet can be rendered inside the footer of another scope. */}
-      <FooterContext value={undefined}>{children}</FooterContext>
+      <FooterContext value={undefined}>
+        <FieldContainersContext value={[id]}>
+          <IsCompactContext value={false}>{children}</IsCompactContext>
+        </FieldContainersContext>
+      </FooterContext>
     </ScopeContext>
   );
 }

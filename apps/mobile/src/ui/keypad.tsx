@@ -8,12 +8,18 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { useIsCompact } from './window-space';
 
 const KEY_ROWS: KeypadKey[][] = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
   ['.', '0', 'delete'],
+];
+const COMPACT_KEY_ROWS: KeypadKey[][] = [
+  ['1', '2', '3', 'delete'],
+  ['4', '5', '6', '.'],
+  ['7', '8', '9', '0'],
 ];
 const KEY_LABELS: Partial<Record<KeypadKey, string>> = { '.': 'Decimal point', delete: 'Delete digit' };
 
@@ -25,6 +31,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
+  compactKey: { minHeight: SIZE.compactTarget },
   actions: { width: SIZE.tile, gap: SPACE.xs },
   action: { borderWidth: 1 },
   primaryAction: { flex: 2, minHeight: 2 * SIZE.target + SPACE.xs },
@@ -32,16 +39,17 @@ const styles = StyleSheet.create({
 
 export function Keypad({ onKeyPress }: { onKeyPress: (key: KeypadKey) => void }): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
   return (
     <Column gap="xs" role="group" aria-label="Keypad">
-      {KEY_ROWS.map((keys) => (
+      {(isCompact ? COMPACT_KEY_ROWS : KEY_ROWS).map((keys) => (
         <Row key={keys.join()} gap="xs">
           {keys.map((key) => (
             <Touchable
               key={key}
               aria-label={KEY_LABELS[key]}
               onPress={() => onKeyPress(key)}
-              style={[styles.key, { backgroundColor: colors.surfaceRaised }]}
+              style={[styles.key, isCompact && styles.compactKey, { backgroundColor: colors.surfaceRaised }]}
             >
               {key === 'delete' ? (
                 <Icon glyph={Delete} color="text" size="largeIcon" />
@@ -60,21 +68,24 @@ interface KeypadAction {
   label: string;
   icon: Glyph;
   onPress: () => void;
-  /** Fills the key with the accent colour and doubles its height. */
+  /** Fills the key with the accent colour and doubles its height unless the keypad is compact. */
   isPrimary?: boolean;
 }
 
 function ActionKey({ label, icon, onPress, isPrimary }: KeypadAction): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
+  const isLarge = isPrimary && !isCompact;
   const foreground = isPrimary ? 'onAccent' : 'accent';
   const variantStyle = isPrimary
-    ? [styles.primaryAction, { backgroundColor: colors.accent }]
+    ? [isLarge && styles.primaryAction, { backgroundColor: colors.accent }]
     : [styles.action, { borderColor: colors.controlBorder }];
   return (
-    <Touchable onPress={() => onPress()} style={[styles.key, variantStyle]}>
-      <Icon glyph={icon} color={foreground} size={isPrimary ? 'largeIcon' : 'icon'} />
+    <Touchable onPress={() => onPress()} style={[styles.key, isCompact && styles.compactKey, variantStyle]}>
+      <Icon glyph={icon} color={foreground} size={isLarge ? 'largeIcon' : 'icon'} />
       <Text
-        variant={isPrimary ? 'heading' : 'caption'}
+        hasFixedWidth
+        variant={isLarge ? 'heading' : 'caption'}
         color={foreground}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { getSingleStyle } from './single-style';
 import { useColors } from './theme';
 import { SPACE, type SpaceName } from './tokens';
+import { useIsLargeText } from './use-text-size';
 
 interface StackProps extends Omit<ViewProps, 'style'> {
   gap?: SpaceName;
@@ -43,6 +44,18 @@ export function Column(props: StackProps): ReactNode {
 
 export function Row(props: StackProps): ReactNode {
   return renderStack(true, props);
+}
+
+/** Text and then a control, side by side, or one above the other when the user's text is large. */
+export function ControlRow({ children, control }: { children: ReactNode; control: ReactNode }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const Stack = isLargeText ? Column : Row;
+  return (
+    <Stack gap="sm">
+      <Column fill={!isLargeText}>{children}</Column>
+      {control}
+    </Stack>
+  );
 }
 
 export function Divider(): ReactNode {

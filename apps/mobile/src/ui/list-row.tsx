@@ -9,14 +9,17 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-text-size';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: Glyph;
   leading?: ReactNode;
-  /** Replaces the chevron. In a row with `onPress` it must not be a control. */
+  /** Replaces the chevron. With large text it goes under the title. In a row with `onPress` it must not be a control. */
   trailing?: ReactNode;
+  /** Replaces the chevron with an icon that says what a tap does. */
+  actionIcon?: Glyph;
   /** Badges, shown in a row under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -41,22 +44,25 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  actionIcon,
   children,
   onPress,
   isSelected,
 }: ListRowProps): ReactNode {
   const colors = useColors();
   const onSelectRow = useContext(SelectRowContext);
+  const isLargeText = useIsLargeText();
+  const isTrailingBelow = isLargeText && Boolean(trailing);
   const style = [
     rowStyles.row,
     getSingleStyle('backgroundColor', isSelected ? colors.accentSoft : colors.surface),
   ];
   const content = (
     <>
-      {icon ? <Icon glyph={icon} color="accent" /> : leading}
+      {icon ? !isLargeText && <Icon glyph={icon} color="accent" /> : leading}
       <Column fill gap="xs">
         <Column>
-          <Text variant="label" numberOfLines={3}>
+          <Text variant="label" numberOfLines={isLargeText ? undefined : 3}>
             {title}
           </Text>
           {subtitle ? (
@@ -70,8 +76,10 @@ export function ListRow({
             {children}
           </Row>
         )}
+        {isTrailingBelow && <Row justify="flex-end">{trailing}</Row>}
       </Column>
-      {trailing ?? (onPress && <Icon glyph={ChevronRight} />)}
+      {!isTrailingBelow &&
+        (trailing ?? (onPress && <Icon glyph={actionIcon ?? ChevronRight} color={actionIcon && 'accent'} />))}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;

@@ -10,6 +10,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { useIsKeyboardOpen } from './window-space';
 
 export interface NavigationItem {
   label: string;
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
 export function TabBar({ items }: { items: NavigationItem[] }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  if (useIsKeyboardOpen()) return null;
   return (
     <View
       role="navigation"
@@ -61,9 +63,10 @@ export function TabBar({ items }: { items: NavigationItem[] }): ReactNode {
           style={[styles.tab, { borderColor: isCurrent ? colors.accent : colors.border }]}
         >
           <Icon glyph={icon} color={isCurrent ? 'accent' : 'muted'} />
-          <Text variant="caption" color={isCurrent ? 'accent' : 'muted'} numberOfLines={1}>
+          <Text hasFixedWidth variant="caption" color={isCurrent ? 'accent' : 'muted'} numberOfLines={1}>
             {label}
           </Text>
+
           {alertCount ? (
             <View style={styles.tabBadge}>
               <Badge label={String(alertCount)} tone="danger" />

@@ -9,6 +9,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SPACE, TONE_COLORS, type Tone } from './tokens';
+import { useIsCompact } from './window-space';
 
 const TONE_GLYPHS: Record<Tone, Glyph> = {
   neutral: Info,
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     padding: SPACE.sm,
   },
+  compactBanner: { paddingVertical: SPACE.xs / 2 },
 });
 
 export function Notice({ tone, title, message, children }: NoticeProps): ReactNode {
@@ -69,8 +71,12 @@ export function ErrorNotice({ message }: { message: string | undefined }): React
 export function Banner({ tone, icon, message }: { tone: Tone; icon: Glyph; message: string }): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
+  const isCompact = useIsCompact();
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor: colors[background] }]}
+    >
       <Icon glyph={icon} color={foreground} size="smallIcon" />
       <Text variant="caption" color={foreground}>
         {message}

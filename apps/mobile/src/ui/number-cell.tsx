@@ -1,9 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useReportFocus } from './focused-field';
 import { SELECT_ON_FOCUS_PROPS } from './select-on-focus';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS, type ColorName } from './tokens';
+import { useTextSize } from './use-text-size';
 
 const MAX_LENGTH = 11;
 const ROW_OFFSETS_BY_KEY: Partial<Record<string, number>> = { ArrowUp: -1, ArrowDown: 1 };
@@ -35,7 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     textAlign: 'right',
     fontFamily: TEXT_VARIANTS.label.fontFamily,
-    fontSize: TEXT_VARIANTS.label.fontSize,
   },
 });
 
@@ -43,28 +44,38 @@ const styles = StyleSheet.create({
 export function NumberCell({ label, state, onMoveFocus, ...props }: NumberCellProps): ReactNode {
   const colors = useColors();
   const { border, background } = STATE_COLORS[state];
+  const frameRef = useRef<View>(null);
+  const { fontSize, maxFontSizeMultiplier } = useTextSize('label', { hasFixedWidth: true });
+  const reportFocus = useReportFocus();
   return (
-    <TextInput
-      {...props}
-      {...SELECT_ON_FOCUS_PROPS}
-      aria-label={label}
-      inputMode="decimal"
-      enterKeyHint="next"
-      maxLength={MAX_LENGTH}
-      submitBehavior="submit"
-      onSubmitEditing={() => onMoveFocus(1)}
-      onKeyPress={(event) => {
-        const rowOffset = ROW_OFFSETS_BY_KEY[event.nativeEvent.key];
-        if (rowOffset === undefined) return;
-        event.preventDefault();
-        onMoveFocus(rowOffset);
-      }}
-      style={[
-        styles.column,
-        styles.input,
-        { color: colors.text, borderColor: colors[border], backgroundColor: colors[background] },
-      ]}
-    />
+    <View ref={frameRef} collapsable={false}>
+      <TextInput
+        {...props}
+        {...SELECT_ON_FOCUS_PROPS}
+        aria-label={label}
+        inputMode="decimal"
+        enterKeyHint="next"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        onFocus={(event) => {
+          reportFocus(frameRef);
+          SELECT_ON_FOCUS_PROPS.onFocus?.(event);
+        }}
+        maxLength={MAX_LENGTH}
+        submitBehavior="submit"
+        onSubmitEditing={() => onMoveFocus(1)}
+        onKeyPress={(event) => {
+          const rowOffset = ROW_OFFSETS_BY_KEY[event.nativeEvent.key];
+          if (rowOffset === undefined) return;
+          event.preventDefault();
+          onMoveFocus(rowOffset);
+        }}
+        style={[
+          styles.column,
+          styles.input,
+          { fontSize, color: colors.text, borderColor: colors[border], backgroundColor: colors[background] },
+        ]}
+      />
+    </View>
   );
 }
 

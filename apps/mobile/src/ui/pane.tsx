@@ -6,6 +6,7 @@ import { Screen } from './screen';
 import { Text } from './text';
 import { useColors } from './theme';
 import { SPACE } from './tokens';
+import { IsCompactContext, useIsShortWindow } from './window-space';
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
@@ -24,6 +25,7 @@ interface PaneProps {
 
 /** One side of a `SplitView`, with a footer of its own. */
 export function Pane({ footer, children }: PaneProps): ReactNode {
+  const isShort = useIsShortWindow();
   return (
     <FormScope>
       <Column fill>
@@ -31,7 +33,9 @@ export function Pane({ footer, children }: PaneProps): ReactNode {
         {footer ? <Divider /> : null}
         {footer ? (
           <PaneBar>
-            <FormFooter>{footer}</FormFooter>
+            <IsCompactContext value={isShort}>
+              <FormFooter>{footer}</FormFooter>
+            </IsCompactContext>
           </PaneBar>
         ) : null}
       </Column>

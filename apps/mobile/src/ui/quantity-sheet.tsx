@@ -41,7 +41,16 @@ export function QuantitySheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button label={`Set to ${formatQuantity(quantity)}`} blockedReason={error} onPress={submitQuantity} />
+        <>
+          {!isDesk && (
+            <Keypad onKeyPress={(key) => setTypedText((current) => applyKeypadKey(current ?? '', key))} />
+          )}
+          <Button
+            label={`Set to ${formatQuantity(quantity)}`}
+            blockedReason={error}
+            onPress={submitQuantity}
+          />
+        </>
       }
     >
       {isDesk ? (
@@ -55,12 +64,9 @@ export function QuantitySheet({
           selectTextOnFocus
         />
       ) : (
-        <>
-          <Text variant="display" color={typedText ? 'text' : 'muted'} align="center" aria-live="polite">
-            {text || '0'}
-          </Text>
-          <Keypad onKeyPress={(key) => setTypedText((current) => applyKeypadKey(current ?? '', key))} />
-        </>
+        <Text variant="display" color={typedText ? 'text' : 'muted'} align="center" aria-live="polite">
+          {text || '0'}
+        </Text>
       )}
     </Sheet>
   );

@@ -1,18 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, useContext, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BlueprintGrid } from './blueprint-grid';
 import { IconButton } from './button';
 import { AfterFirstFrame } from './first-frame';
-import { FormFooter, FormScope } from './form-scope';
+import { Footer } from './footer';
+import { FormScope } from './form-scope';
+import { FormScrollView } from './form-scroll-view';
+import { HiddenWhileTyping } from './hidden-while-typing';
 import { navigateBack } from './navigation';
-import { ScrollViewContext } from './scroll-target';
 import { Text } from './text';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
 import { SIZE, SPACE } from './tokens';
+import { IsCompactContext, useBottomInset, useIsCompact, useIsShortWindow } from './window-space';
 
 /** What every screen shows under its title band, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -25,7 +28,7 @@ interface ScreenProps {
   subtitle?: string;
   /** Buttons with the `onBrand` variant. */
   headerAction?: ReactNode;
-  /** Stays at the bottom, above the keyboard. The primary button goes last. */
+  /** Stays at the bottom, above the keyboard. The primary button goes last, and other controls in `HiddenWhileTyping`. */
   footer?: ReactNode;
   /** A tab has no back button, and the tab bar covers the bottom inset. */
   isTab?: boolean;
@@ -40,16 +43,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   centered: { width: '100%', alignSelf: 'center' },
   header: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
-  titles: { flex: 1, paddingVertical: SPACE.sm },
+  titles: { flex: 1, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+  compactHeader: { minHeight: SIZE.compactTarget },
+  compactTitles: { paddingTop: SPACE.xs / 2, paddingBottom: SPACE.xs },
   topLevelTitles: { paddingLeft: SPACE.lg },
   scrollContent: { padding: SPACE.lg, gap: SPACE.xl },
-  footer: { borderTopWidth: 1, flexShrink: 1 },
-  footerContent: {
-    maxWidth: SIZE.formWidth,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    gap: SPACE.sm,
-  },
+  compactScrollContent: { paddingVertical: SPACE.sm, gap: SPACE.lg },
+  // Keeps a row of the list in view, however tall the footer is.
+  body: { flex: 1, minHeight: SIZE.row },
 });
 
 /** A padded, scrolling column of sections. */
@@ -60,16 +61,19 @@ export function ScrollColumn({
   children: ReactNode;
   maxWidth?: number;
 }): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const isShort = useIsShortWindow();
   return (
-    <ScrollView
-      ref={scrollViewRef}
+    <FormScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.centered, styles.scrollContent, { maxWidth }]}
+      contentContainerStyle={[
+        styles.centered,
+        styles.scrollContent,
+        isShort && styles.compactScrollContent,
+        { maxWidth },
+      ]}
     >
-      <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
-    </ScrollView>
+      {children}
+    </FormScrollView>
   );
 }
 
@@ -77,44 +81,60 @@ function FocusedOnly({ children }: { children: ReactNode }): ReactNode {
   return useIsFocused() ? children : null;
 }
 
-function ScreenFrame({
+function TitleBand({
   title,
   subtitle,
   headerAction,
-  footer,
   isTab,
-  layout = 'scroll',
   isWide,
-  children,
-}: ScreenProps): ReactNode {
+}: Omit<ScreenProps, 'children'>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const banner = useContext(ScreenBannerContext);
+  const isCompact = useIsCompact();
   const isTopLevel = useContext(IsSidebarPageContext) || isTab;
   const maxWidth = isWide ? SIZE.pageWidth : SIZE.formWidth;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={{ backgroundColor: colors.brand, paddingTop: insets.top }}>
-        <BlueprintGrid />
-        <View style={[styles.centered, styles.header, { maxWidth }]}>
-          {!isTopLevel && (
-            <IconButton label="Back" icon={ArrowLeft} variant="onBrand" onPress={navigateBack} />
-          )}
-          <View style={[styles.titles, isTopLevel && styles.topLevelTitles]}>
-            <Text variant="title" color="onBrand" role="heading" aria-level={1} numberOfLines={2}>
-              {title}
+    <View style={{ backgroundColor: colors.brand, paddingTop: insets.top }}>
+      <BlueprintGrid />
+      <View style={[styles.centered, styles.header, isCompact && styles.compactHeader, { maxWidth }]}>
+        {!isTopLevel && <IconButton label="Back" icon={ArrowLeft} variant="onBrand" onPress={navigateBack} />}
+        <View style={[styles.titles, isCompact && styles.compactTitles, isTopLevel && styles.topLevelTitles]}>
+          <Text
+            variant={isCompact ? 'heading' : 'title'}
+            color="onBrand"
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" color="onBrandMuted" numberOfLines={1}>
+              {subtitle}
             </Text>
-            {subtitle ? (
-              <Text variant="detail" color="onBrandMuted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {headerAction}
+          ) : null}
         </View>
+        {headerAction}
       </View>
-      <FocusedOnly>{banner}</FocusedOnly>
-      <View style={styles.fill}>
+    </View>
+  );
+}
+
+function ScreenFrame({ footer, layout = 'scroll', children, ...props }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const isShort = useIsShortWindow();
+  const banner = useContext(ScreenBannerContext);
+  const maxWidth = props.isWide ? SIZE.pageWidth : SIZE.formWidth;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+      <IsCompactContext value={isShort}>
+        <TitleBand {...props} />
+        <FocusedOnly>
+          <HiddenWhileTyping>{banner}</HiddenWhileTyping>
+        </FocusedOnly>
+      </IsCompactContext>
+      <View style={styles.body}>
         {layout === 'fill' ? (
           <View style={[styles.fill, styles.centered, { maxWidth }]}>{children}</View>
         ) : (
@@ -124,21 +144,9 @@ function ScreenFrame({
           <ToastHost />
         </FocusedOnly>
       </View>
-      {footer ? (
-        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.centered, styles.footerContent]}
-          >
-            <FormFooter>{footer}</FormFooter>
-          </ScrollView>
-        </View>
-      ) : null}
-      {!isTab && (
-        <View
-          style={{ height: insets.bottom, backgroundColor: footer ? colors.surface : colors.background }}
-        />
+      {footer ? <Footer>{footer}</Footer> : null}
+      {!props.isTab && (
+        <View style={{ height: bottomInset, backgroundColor: footer ? colors.surface : colors.background }} />
       )}
     </KeyboardAvoidingView>
   );

@@ -1,10 +1,10 @@
 import { createContext, useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-/** The scroll view of the enclosing `ScrollColumn`. */
+/** The scroll view of the enclosing `FormScrollView`. */
 export const ScrollViewContext = createContext<RefObject<ScrollView | null> | undefined>(undefined);
 
-/** Scrolls the enclosing `ScrollColumn` to `children`, if `isActive` is true at their first layout. */
+/** Scrolls the enclosing `FormScrollView` to `children`, if `isActive` is true at their first layout. */
 export function ScrollTarget({ isActive, children }: { isActive: boolean; children: ReactNode }): ReactNode {
   const scrollViewRef = useContext(ScrollViewContext);
   const viewRef = useRef<View>(null);

@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
-import { FormFooter, FormScope } from './form-scope';
+import { Footer } from './footer';
+import { FormScope } from './form-scope';
+import { FormScrollView } from './form-scroll-view';
 import { Divider } from './layout';
 import { ErrorNotice } from './notice';
 import { SheetHost } from './sheet-host';
@@ -11,6 +13,7 @@ import { SheetLayer } from './sheet-layer';
 import { Text } from './text';
 import { useColors, useIsDesk } from './theme';
 import { RADIUS, SIZE, SPACE } from './tokens';
+import { IsCompactContext, useBottomInset, useIsShortWindow } from './window-space';
 
 interface SheetProps {
   title: string;
@@ -44,13 +47,18 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { padding: SPACE.lg, gap: SPACE.lg },
-  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+  fillBody: { flex: 1, minHeight: SIZE.row },
+  // Shrinks to one row before the footer shrinks at all.
+  scrollBody: { flexShrink: 1000, minHeight: SIZE.row },
 });
 
 function SheetFrame({ title, onClose, children, footer, layout = 'scroll' }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const isDesk = useIsDesk();
+  const isShort = useIsShortWindow();
+  const paddingTop = insets.top + (isShort ? SPACE.none : SPACE.xl);
   const sheetColors = { backgroundColor: colors.background, borderColor: colors.border };
 
   // `KeyboardAvoidingView` only listens for events, so a keyboard that is already open would cover the sheet.
@@ -61,41 +69,35 @@ function SheetFrame({ title, onClose, children, footer, layout = 'scroll' }: She
   return (
     <SheetHost label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <View style={[isDesk ? styles.deskFrame : styles.phoneFrame, { paddingTop: insets.top + SPACE.xl }]}>
+        <View style={[isDesk ? styles.deskFrame : styles.phoneFrame, { paddingTop }]}>
           <View
-            style={[
-              styles.sheet,
-              isDesk && styles.dialog,
-              layout === 'fill' && styles.fill,
-              sheetColors,
-              { paddingBottom: insets.bottom },
-            ]}
+            style={[styles.sheet, isDesk && styles.dialog, layout === 'fill' && styles.fill, sheetColors]}
           >
-            <View style={[styles.header, { backgroundColor: colors.surface }]}>
-              {/* A browser focuses the first focusable element. On Close, Enter would discard the sheet. */}
-              <View tabIndex={-1} style={styles.title}>
-                <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                  {title}
-                </Text>
+            <IsCompactContext value={isShort}>
+              <View style={[styles.header, { backgroundColor: colors.surface }]}>
+                {/* A browser focuses the first focusable element. On Close, Enter would discard the sheet. */}
+                <View tabIndex={-1} style={styles.title}>
+                  <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                    {title}
+                  </Text>
+                </View>
+                <IconButton label="Close" icon={X} variant="plain" onPress={onClose} />
               </View>
-              <IconButton label="Close" icon={X} variant="plain" onPress={onClose} />
-            </View>
+            </IsCompactContext>
             <Divider />
             <FormScope>
               {layout === 'fill' ? (
-                <View style={styles.fill}>{children}</View>
+                <View style={styles.fillBody}>{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <FormScrollView style={styles.scrollBody} contentContainerStyle={styles.content}>
                   {children}
-                </ScrollView>
+                </FormScrollView>
               )}
-              {footer ? <Divider /> : null}
-              {footer ? (
-                <View style={[styles.footer, { backgroundColor: colors.surface }]}>
-                  <FormFooter>{footer}</FormFooter>
-                </View>
-              ) : null}
+              {footer ? <Footer>{footer}</Footer> : null}
             </FormScope>
+            <View
+              style={{ height: bottomInset, backgroundColor: footer ? colors.surface : colors.background }}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -3,15 +3,18 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
+import { useReportFocus } from './focused-field';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS } from './tokens';
 import { useSubmitOnEnter } from './use-submit-on-enter';
+import { useTextSize } from './use-text-size';
+import { useIsCompact, useIsKeyboardOpen } from './window-space';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -21,6 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange
   hint?: string;
   /** A control inside the frame, after the text. */
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 const styles = StyleSheet.create({
@@ -39,11 +43,14 @@ const styles = StyleSheet.create({
     minHeight: SIZE.target,
     paddingRight: SPACE.md,
     fontFamily: TEXT_VARIANTS.body.fontFamily,
-    fontSize: TEXT_VARIANTS.body.fontSize,
     // The frame shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Limits a `multiline` input, which then scrolls.
+  inputAboveKeyboard: { maxHeight: 2 * SIZE.compactTarget },
+  // With its border, the frame is as tall as a compact button.
+  compactInput: { minHeight: SIZE.compactTarget - 2 },
 });
 
 function FramedInput({
@@ -55,10 +62,22 @@ function FramedInput({
 }: Omit<TextFieldProps, 'hint'> & { leading?: ReactNode }): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const isCompact = useIsCompact();
+  const { fontSize, maxFontSizeMultiplier } = useTextSize('body');
+  const reportFocus = useReportFocus();
   const restingColor = error ? colors.danger : colors.controlBorder;
   const borderColor = isFocused ? colors.accent : restingColor;
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    reportFocus(frameRef);
+  }
+
   return (
     <View
+      ref={frameRef}
       style={[
         styles.frame,
         isFocused && styles.focusedFrame,
@@ -70,10 +89,16 @@ function FramedInput({
         aria-label={label}
         maxLength={LIMITS.nameLength}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         {...props}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: colors.text }]}
+        style={[
+          styles.input,
+          isCompact && styles.compactInput,
+          isKeyboardOpen && styles.inputAboveKeyboard,
+          { color: colors.text, fontSize },
+        ]}
       />
       {trailing}
     </View>

@@ -3,11 +3,14 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { getSingleStyle } from './single-style';
 import { useColors } from './theme';
 import { TEXT_VARIANTS, type ColorName, type TextVariant } from './tokens';
+import { useTextSize } from './use-text-size';
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  /** For a label in a box that cannot grow wider, such as a tab. It follows the user's text size only partway. */
+  hasFixedWidth?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -15,15 +18,24 @@ const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
 });
 
-export function Text({ variant = 'body', color = 'text', align, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  hasFixedWidth,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
+  const { fontSize, lineHeight, maxFontSizeMultiplier } = useTextSize(variant, { hasFixedWidth });
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
         styles.base,
         styles[variant],
+        getSingleStyle('fontSize', fontSize),
+        getSingleStyle('lineHeight', lineHeight),
         getSingleStyle('color', colors[color]),
         getSingleStyle('textAlign', align),
       ]}

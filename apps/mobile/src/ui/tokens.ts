@@ -85,6 +85,8 @@ export const SIZE = {
   formWidth: 720,
   pageWidth: 1320,
   deskBreakpoint: 1000,
+  shortBreakpoint: 680,
+  minKeyboardHeight: 120,
 } as const;
 
 export const FONTS = {

@@ -20,6 +20,7 @@ import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigation';
 import { ErrorNotice } from '@/ui/notice';
@@ -104,22 +105,24 @@ export function AdjustForm({
 
   const footer = (
     <>
-      <Choice
-        label="Direction"
-        options={DIRECTION_OPTIONS}
-        value={values.direction}
-        onChange={(direction) => setValue('direction', direction)}
-      />
-      <Choice
-        label="Reason"
-        layout="wrappingSegments"
-        options={REASONS_BY_DIRECTION[values.direction].map((reason) => ({
-          value: reason,
-          label: capitalizeText(reason),
-        }))}
-        value={values.reason}
-        onChange={(reason) => setValue('reason', reason)}
-      />
+      <HiddenWhileTyping>
+        <Choice
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={values.direction}
+          onChange={(direction) => setValue('direction', direction)}
+        />
+        <Choice
+          label="Reason"
+          layout="wrappingSegments"
+          options={REASONS_BY_DIRECTION[values.direction].map((reason) => ({
+            value: reason,
+            label: capitalizeText(reason),
+          }))}
+          value={values.reason}
+          onChange={(reason) => setValue('reason', reason)}
+        />
+      </HiddenWhileTyping>
       <ErrorNotice message={submit.error} />
       <Button
         label={`${capitalizeText(values.direction)} ${summarizeAdjustment(values)}`}

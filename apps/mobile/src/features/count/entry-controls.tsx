@@ -17,13 +17,13 @@ interface SelectedBinProps {
   entry: CountEntryState;
 }
 
-/** Repeats the selected row above the keypad, because an open camera covers the list on a small phone. */
+/** Repeats the selected row above the keypad, because the list may be scrolled away from it. */
 export function EntryReadout({ bin, entry }: SelectedBinProps): ReactNode {
   return (
     <Row aria-live="polite">
       <ShelfTag code={bin.code} />
       <Column fill>
-        <Text variant="caption" color={entry.error ? 'danger' : 'text'} numberOfLines={3}>
+        <Text variant="caption" color={entry.error ? 'danger' : 'text'} numberOfLines={2}>
           {entry.error ?? bin.product.name}
         </Text>
       </Column>

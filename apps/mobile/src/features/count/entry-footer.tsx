@@ -7,6 +7,7 @@ import { PickerSheet, type PickerOption } from '@/shared/pickers/picker-sheet';
 import { ProductPicker } from '@/shared/pickers/product-picker';
 import { Scanner } from '@/shared/scanner/scanner';
 import { Button } from '@/ui/button';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { Row } from '@/ui/layout';
 import { useIsDesk } from '@/ui/theme';
 import type { CountBin } from './count-bins';
@@ -55,7 +56,9 @@ export function EntryFooter({ form, entry }: { form: CountForm; entry: CountEntr
         )}
       </Scanner>
       {keypadBin ? (
-        <EntryKeypad entry={entry} onFind={openFindSheet} />
+        <HiddenWhileTyping>
+          <EntryKeypad entry={entry} onFind={openFindSheet} />
+        </HiddenWhileTyping>
       ) : (
         <SubmitButton form={form} binCount={bins.length} />
       )}

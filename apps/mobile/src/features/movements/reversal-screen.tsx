@@ -18,6 +18,7 @@ import { MovementRow } from '@/shared/stock/movement-list';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -122,21 +123,23 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
   );
   const footer = (
     <>
-      <Row justify="space-between">
-        <Text variant="label">How many?</Text>
-        <Stepper
-          label={describeProduct(rows, movement.product_id)}
-          value={values.qty}
-          isInvalid={values.qty > values.seen_qty}
-          onChange={(qty) => setValue('qty', qty)}
+      <HiddenWhileTyping>
+        <Row justify="space-between">
+          <Text variant="label">How many?</Text>
+          <Stepper
+            label={describeProduct(rows, movement.product_id)}
+            value={values.qty}
+            isInvalid={values.qty > values.seen_qty}
+            onChange={(qty) => setValue('qty', qty)}
+          />
+        </Row>
+        <Choice
+          label="Reason"
+          options={listReasonOptions(movement)}
+          value={values.reason}
+          onChange={(reason) => setValue('reason', reason)}
         />
-      </Row>
-      <Choice
-        label="Reason"
-        options={listReasonOptions(movement)}
-        value={values.reason}
-        onChange={(reason) => setValue('reason', reason)}
-      />
+      </HiddenWhileTyping>
       {requiresNote && noteField}
       <ErrorNotice message={submit.error} />
       <Button

@@ -54,7 +54,11 @@ export function SearchScreen(): ReactNode {
   );
   const list = (
     <>
-      {isDesk && <Column padding="md">{searchBar}</Column>}
+      {isDesk && (
+        <Column padding="md" gap="sm">
+          {searchBar}
+        </Column>
+      )}
       {isDesk && <Divider />}
       <ProductResults
         showsAllLocations

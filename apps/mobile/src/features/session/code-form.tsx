@@ -14,7 +14,7 @@ import { isPhoneBrowser } from '@/device/phone-app-link';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { FormPasswordField, FormTextField, validateOnSubmit } from '@/ui/form';
-import { Column, Divider } from '@/ui/layout';
+import { Divider } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import {
@@ -54,7 +54,18 @@ export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): Rea
     return <UnlinkedScreen onUseAnotherAccount={() => router.dismissTo('/sign-in')} />;
   const advice = submit.errorCode === 'invalid_code' ? texts.invalidCodeAdvice : undefined;
   return (
-    <EntryScreen title={texts.title}>
+    <EntryScreen
+      title={texts.title}
+      submitButton={
+        <Button
+          label={texts.submitLabel}
+          variant={offersApp ? 'secondary' : 'primary'}
+          isBusy={submit.isRunning}
+          onPress={submit.run}
+        />
+      }
+      links={<BackToSignInButton />}
+    >
       {offersApp && (
         <>
           <PhoneAppButtons path={path} fragment={buildCodeFragment(linkedCode)} />
@@ -94,15 +105,6 @@ export function CodeForm({ codeKind, linkedCode, ...texts }: CodeFormProps): Rea
         )}
       </form.Field>
       {submit.error ? <Notice tone="danger" title={submit.error} message={advice} /> : null}
-      <Column gap="xs">
-        <Button
-          label={texts.submitLabel}
-          variant={offersApp ? 'secondary' : 'primary'}
-          isBusy={submit.isRunning}
-          onPress={submit.run}
-        />
-        <BackToSignInButton />
-      </Column>
     </EntryScreen>
   );
 }

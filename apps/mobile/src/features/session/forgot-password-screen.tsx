@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { validateOnSubmit } from '@/ui/form';
-import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import {
@@ -37,7 +36,21 @@ export function ForgotPasswordScreen(): ReactNode {
   });
   const submit = useEntryRequest(() => form.handleSubmit());
   return (
-    <EntryScreen title="Forgot your password?">
+    <EntryScreen
+      title="Forgot your password?"
+      submitButton={<Button label="Email me a code" isBusy={submit.isRunning} onPress={submit.run} />}
+      links={
+        <>
+          <Button
+            label="I already have a code"
+            variant="plain"
+            shape="compact"
+            onPress={() => openResetScreen(form.state.values)}
+          />
+          <BackToSignInButton />
+        </>
+      }
+    >
       <Text color="muted">We'll email you a code to choose a new one.</Text>
       <form.Field name="serverAddress" validators={SERVER_ADDRESS_VALIDATORS}>
         {(field) => <ServerAddressField field={field} />}
@@ -46,16 +59,6 @@ export function ForgotPasswordScreen(): ReactNode {
         {(field) => <EmailField field={field} onSubmit={submit.run} />}
       </form.Field>
       <ErrorNotice message={submit.error} />
-      <Column gap="xs">
-        <Button label="Email me a code" isBusy={submit.isRunning} onPress={submit.run} />
-        <Button
-          label="I already have a code"
-          variant="plain"
-          shape="compact"
-          onPress={() => openResetScreen(form.state.values)}
-        />
-        <BackToSignInButton />
-      </Column>
     </EntryScreen>
   );
 }

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { EntryScreen } from '@/ui/entry-screen';
 import { FormPasswordField, requireNonBlank } from '@/ui/form';
-import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { DeactivatedScreen } from './deactivated-screen';
 import { EmailField, SERVER_ADDRESS_VALIDATORS, ServerAddressField } from './entry-fields';
@@ -42,7 +41,26 @@ function SignInForm(): ReactNode {
     return <DeactivatedScreen unsentCount={sessionEnd.unsentCount} onClose={resetForm} />;
   if (submit.errorCode === 'no_organization') return <UnlinkedScreen onUseAnotherAccount={resetForm} />;
   return (
-    <EntryScreen title="Sign in">
+    <EntryScreen
+      title="Sign in"
+      submitButton={<Button label="Sign in" isBusy={submit.isRunning} onPress={submit.run} />}
+      links={
+        <>
+          <Button
+            label="Forgot password?"
+            variant="plain"
+            shape="compact"
+            onPress={() => openScreen('/forgot-password')}
+          />
+          <Button
+            label="I have an invitation"
+            variant="plain"
+            shape="compact"
+            onPress={() => openScreen('/accept-invitation')}
+          />
+        </>
+      }
+    >
       {sessionEnd?.reason === 'refused' && (
         <Notice
           tone="warning"
@@ -68,21 +86,6 @@ function SignInForm(): ReactNode {
         )}
       </form.Field>
       <ErrorNotice message={submit.error} />
-      <Column gap="xs">
-        <Button label="Sign in" isBusy={submit.isRunning} onPress={submit.run} />
-        <Button
-          label="Forgot password?"
-          variant="plain"
-          shape="compact"
-          onPress={() => openScreen('/forgot-password')}
-        />
-        <Button
-          label="I have an invitation"
-          variant="plain"
-          shape="compact"
-          onPress={() => openScreen('/accept-invitation')}
-        />
-      </Column>
     </EntryScreen>
   );
 }

@@ -7,13 +7,15 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listProperties } from '@/data/queries/properties';
 import { getPropertySearchFields } from '@/data/queries/search-fields';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
+import { useIsKeyboardOpen } from '@/ui/window-space';
 import { useWordFilter } from '../use-word-filter';
 import { NewPropertySheet } from './new-property-sheet';
 import type { PickerOption } from './picker-sheet';
@@ -41,6 +43,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
   const [query, setQuery] = useState('');
   const matches = useWordFilter(properties, query, getPropertySearchFields);
   const [isCreating, setIsCreating] = useState(false);
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   function selectProperty(propertyId: string): void {
     onClose();
@@ -52,9 +55,10 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
     onDefer?.();
   }
 
+  const newButtonProps = { label: 'New property', icon: Plus, onPress: () => setIsCreating(true) };
   const footer = (
     <>
-      {onDefer && query === '' && (
+      {onDefer && query === '' && !isKeyboardOpen && (
         <RowGroup>
           <ListRow
             icon={Clock}
@@ -64,8 +68,13 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
           />
         </RowGroup>
       )}
-      <Button label="New property" icon={Plus} variant="secondary" onPress={() => setIsCreating(true)} />
-      <SearchField label="Search properties" value={query} onChangeText={setQuery} />
+      {!isKeyboardOpen && <Button {...newButtonProps} variant="secondary" />}
+      <Row>
+        <Column fill>
+          <SearchField label="Search properties" value={query} onChangeText={setQuery} />
+        </Column>
+        {isKeyboardOpen && <IconButton {...newButtonProps} />}
+      </Row>
     </>
   );
   return (
@@ -81,7 +90,9 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
             onPress={() => selectProperty(property.id)}
           />
         )}
-        empty={<EmptyState icon={MapPin} title="No property found" message="Tap New property to add it." />}
+        empty={
+          <EmptyState icon={MapPin} title="No property found" message="Tap + to add it as a new property." />
+        }
       />
       {isCreating && (
         <NewPropertySheet

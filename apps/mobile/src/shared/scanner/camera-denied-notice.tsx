@@ -4,12 +4,14 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useIsCompact } from '@/ui/window-space';
 
 /** `alternative` completes the sentence "Allow it in settings, or ...". */
 export function CameraDeniedNotice({ alternative }: { alternative: string }): ReactNode {
   const [showsBrowserSteps, setShowsBrowserSteps] = useState(false);
+  const message = useIsCompact() ? undefined : `Allow it in settings, or ${alternative}.`;
   return (
-    <Notice tone="warning" title="Camera access is off" message={`Allow it in settings, or ${alternative}.`}>
+    <Notice tone="warning" title="Camera access is off" message={message}>
       <Button
         label="Open settings"
         variant="secondary"

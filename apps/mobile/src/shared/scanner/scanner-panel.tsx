@@ -9,11 +9,13 @@ import type { CameraRead } from '@/device/camera/camera-read';
 import { useCameraPermission } from '@/device/camera/permission';
 import { useHasCamera } from '@/device/camera/presence';
 import { Button, IconButton } from '@/ui/button';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useIsCoveredBySheet } from '@/ui/sheet-layer';
 import { useShowToast } from '@/ui/toast';
 import { Viewfinder } from '@/ui/viewfinder';
+import { useIsKeyboardOpen } from '@/ui/window-space';
 import { BarcodeField } from './barcode-field';
 import { CameraDeniedNotice } from './camera-denied-notice';
 import { useIdleTimeout } from './use-idle-timeout';
@@ -43,18 +45,20 @@ function TypedCodeRow({ onTypedCode, onUseCamera }: TypedCodeRowProps): ReactNod
   }
 
   return (
-    <Row align="flex-end">
-      <Column fill>
-        <BarcodeField
-          value={code}
-          onChangeText={setCode}
-          onSubmitEditing={submitCode}
-          autoFocus={onUseCamera !== undefined}
-        />
-      </Column>
-      <Button label="Find" variant="secondary" onPress={submitCode} />
-      {onUseCamera && <IconButton label="Use the camera" icon={Camera} onPress={onUseCamera} />}
-    </Row>
+    <HiddenWhileTyping>
+      <Row align="flex-end">
+        <Column fill>
+          <BarcodeField
+            value={code}
+            onChangeText={setCode}
+            onSubmitEditing={submitCode}
+            autoFocus={onUseCamera !== undefined}
+          />
+        </Column>
+        <Button label="Find" variant="secondary" onPress={submitCode} />
+        {onUseCamera && <IconButton label="Use the camera" icon={Camera} onPress={onUseCamera} />}
+      </Row>
+    </HiddenWhileTyping>
   );
 }
 
@@ -122,27 +126,32 @@ function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: Cam
 export function ScannerPanel({ lastScanText, onRead, onTypedCode }: ScannerPanelProps): ReactNode {
   const permission = useCameraPermission();
   const hasCamera = useHasCamera();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [mode, setMode] = useState<'camera' | 'typing' | 'failed'>('camera');
   const isUnavailable = mode === 'failed' || !hasCamera;
 
   if (isUnavailable || permission === 'denied') {
     return (
       <>
-        {isUnavailable ? (
-          <Notice
-            tone="warning"
-            title="The camera is not available"
-            message="Type the barcode or SKU instead."
-          />
-        ) : (
-          <CameraDeniedNotice alternative="type the barcode" />
-        )}
+        <HiddenWhileTyping>
+          {isUnavailable ? (
+            <Notice
+              tone="warning"
+              title="The camera is not available"
+              message="Type the barcode or SKU instead."
+            />
+          ) : (
+            <CameraDeniedNotice alternative="type the barcode" />
+          )}
+        </HiddenWhileTyping>
         <TypedCodeRow onTypedCode={onTypedCode} />
       </>
     );
   }
   if (mode === 'typing')
     return <TypedCodeRow onTypedCode={onTypedCode} onUseCamera={() => setMode('camera')} />;
+  // The camera is unmounted, not hidden, so that it reads nothing that the user cannot see.
+  if (isKeyboardOpen) return null;
   return (
     <CameraPanel
       lastScanText={lastScanText}

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
 import { Button } from '@/ui/button';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { Column, Row } from '@/ui/layout';
 import { PickerSheet, type PickerOption } from '../pickers/picker-sheet';
 import { describeCodeMatch } from '../pickers/product-results';
@@ -43,7 +44,7 @@ export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: 
   const dismissScan = (): void => resolveScan(undefined);
   const showsLabel = !isCompact && !isOpen;
   return (
-    <Column gap="sm">
+    <>
       {isFocused && <KeyboardScanner onCode={handleCode} />}
       {isOpen && isFocused && (
         <ScannerPanel
@@ -52,17 +53,19 @@ export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: 
           onTypedCode={handleCode}
         />
       )}
-      <Row>
-        <Column fill>{children}</Column>
-        <Button
-          label={isOpen ? 'Stop scanning' : 'Scan'}
-          icon={isOpen ? X : ScanBarcode}
-          variant="secondary"
-          shape={showsLabel ? 'regular' : 'icon'}
-          fill={showsLabel}
-          onPress={() => setIsOpen(!isOpen)}
-        />
-      </Row>
+      <HiddenWhileTyping>
+        <Row>
+          <Column fill>{children}</Column>
+          <Button
+            label={isOpen ? 'Stop scanning' : 'Scan'}
+            icon={isOpen ? X : ScanBarcode}
+            variant="secondary"
+            shape={showsLabel ? 'regular' : 'icon'}
+            fill={showsLabel}
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        </Row>
+      </HiddenWhileTyping>
       {unresolvedScan?.matches.length === 0 && (
         <UnknownCodeSheet
           code={unresolvedScan.code}
@@ -79,6 +82,6 @@ export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: 
           onClose={dismissScan}
         />
       )}
-    </Column>
+    </>
   );
 }

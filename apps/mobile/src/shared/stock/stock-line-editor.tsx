@@ -1,7 +1,7 @@
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column, ControlRow } from '@/ui/layout';
 import { RowGroup } from '@/ui/panel';
 import { ScrollTarget } from '@/ui/scroll-target';
 import { Stepper } from '@/ui/stepper';
@@ -33,21 +33,22 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
   return (
     <Column padding="md" gap="sm">
       <Text variant="label">{product.name}</Text>
-      <Row>
-        <Column fill>
-          <Text variant="detail" color="muted">
-            {describeShelves(resolvedLine)}
-          </Text>
-          <Text variant="detail" color="muted">{`${formatQuantity(onHand)} ${product.unit} in stock`}</Text>
-        </Column>
-        <Stepper
-          label={product.name}
-          value={line.qty}
-          isInvalid={isShort}
-          onChange={(qty) => onChange({ ...line, qty })}
-          onRemove={onRemove}
-        />
-      </Row>
+      <ControlRow
+        control={
+          <Stepper
+            label={product.name}
+            value={line.qty}
+            isInvalid={isShort}
+            onChange={(qty) => onChange({ ...line, qty })}
+            onRemove={onRemove}
+          />
+        }
+      >
+        <Text variant="detail" color="muted">
+          {describeShelves(resolvedLine)}
+        </Text>
+        <Text variant="detail" color="muted">{`${formatQuantity(onHand)} ${product.unit} in stock`}</Text>
+      </ControlRow>
       {bins.length > 1 && (
         <Button
           label="Take from another shelf"

@@ -72,7 +72,7 @@ function BinPickRow({
         <ShelfTag code={bin.code} />
         <Text variant="label">{product.name}</Text>
       </Row>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
           {isShort
             ? describeShortage(bin.quantity)

@@ -85,6 +85,7 @@ export function LineCard({
         <Row gap="none">
           <Column fill>
             <CheckboxRow
+              hasFixedWidth
               title={title}
               subtitle={price}
               trailing={!line.accepted && <Badge label="Left out" />}

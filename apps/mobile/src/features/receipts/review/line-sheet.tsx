@@ -117,7 +117,7 @@ export function LineSheet({ line, locationId, onSave, onClose }: LineSheetProps)
         )}
       </form.Field>
       {STEPPER_FIELDS.map(({ name, label }) => (
-        <Row key={name} justify="space-between">
+        <Row key={name} justify="space-between" wrap>
           <Text variant="label">{label}</Text>
           <Stepper label={label} value={values[name]} onChange={(value) => form.setFieldValue(name, value)} />
         </Row>

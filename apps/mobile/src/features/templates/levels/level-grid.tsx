@@ -4,6 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 import type { BinView } from '@/data/queries/bins';
 import { ShelfTag } from '@/ui/badge';
+import { FormScrollView } from '@/ui/form-scroll-view';
 import { Column, Row } from '@/ui/layout';
 import { NumberCell, NumberCellHeading, type CellState } from '@/ui/number-cell';
 import { Text } from '@/ui/text';
@@ -53,10 +54,10 @@ const LevelRow = memo(function LevelRow({
       <Row>
         {isDesk && <ShelfTag code={bin.code} />}
         <Column fill>
-          <Text variant={isDesk ? 'label' : 'caption'} numberOfLines={3}>
+          <Text variant={isDesk ? 'label' : 'caption'} hasFixedWidth numberOfLines={3}>
             {product.name}
           </Text>
-          <Text variant="detail" color="muted">
+          <Text variant="detail" color="muted" hasFixedWidth>
             {joinDetails(isDesk ? product.sku : bin.code, `${formatQuantity(bin.quantity)} on hand`)}
           </Text>
         </Column>
@@ -99,6 +100,7 @@ export function LevelGrid({ views, form }: { views: readonly BinView[]; form: Le
         </Row>
       </View>
       <FlatList
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
         data={views}
         keyExtractor={(view) => view.bin.id}
         renderItem={({ item, index }) => (

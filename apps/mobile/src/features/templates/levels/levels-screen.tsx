@@ -13,6 +13,7 @@ import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { useWordFilter } from '@/shared/use-word-filter';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -98,14 +99,16 @@ function LocationLevels({ location }: { location: Location }): ReactNode {
       headerAction={<LocationButton location={location} />}
       footer={<LevelsFooter form={form} />}
     >
-      <Row padding="md">
-        <Column fill>
-          <SearchField label="Part or shelf" value={query} onChangeText={setQuery} />
-        </Column>
-        {views.length > 0 && (
-          <Button label="Set all" variant="secondary" onPress={() => setIsSettingAll(true)} />
-        )}
-      </Row>
+      <HiddenWhileTyping>
+        <Row padding="md">
+          <Column fill>
+            <SearchField label="Part or shelf" value={query} onChangeText={setQuery} />
+          </Column>
+          {views.length > 0 && (
+            <Button label="Set all" variant="secondary" onPress={() => setIsSettingAll(true)} />
+          )}
+        </Row>
+      </HiddenWhileTyping>
       {views.length > 0 ? (
         <LevelGrid views={views} form={form} />
       ) : (
