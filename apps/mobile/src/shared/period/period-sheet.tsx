@@ -2,9 +2,9 @@ import { formatPeriod, validatePeriod, type Period } from '@fti/domain/reports/p
 import type { PeriodPresets } from '@fti/domain/reports/period-presets';
 import { useState, type ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
+import { DateField } from '@/device/date-field';
 import { Button } from '@/ui/button';
-import { DateField } from '@/ui/date-field';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { usePeriodPresets } from './use-period-presets';
@@ -64,16 +64,8 @@ export function PeriodSheet({ period, isSingleDay, onSelect, onClose }: PeriodSh
           />
         ))}
       </Row>
-      <Row>
-        {!isSingleDay && (
-          <Column fill>
-            <DateField label="First day" value={from} onChangeText={setFrom} />
-          </Column>
-        )}
-        <Column fill>
-          <DateField label={isSingleDay ? 'Day' : 'Last day'} value={to} onChangeText={setTo} />
-        </Column>
-      </Row>
+      {!isSingleDay && <DateField label="First day" value={from} onChange={setFrom} />}
+      <DateField label={isSingleDay ? 'Day' : 'Last day'} value={to} onChange={setTo} />
       <Text
         variant="detail"
         color="muted"

@@ -1,14 +1,16 @@
 import type { CSSProperties, ReactNode } from 'react';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { DARK_COLORS, RADIUS, SIZE, SPACE, TEXT_VARIANTS } from '@/ui/tokens';
+import { useSubmitOnEnter } from '@/ui/use-submit-on-enter';
+import { useTextSize } from '@/ui/use-text-size';
 import type { DateFieldProps } from './date-field-props';
-import { Column } from './layout';
-import { Text } from './text';
-import { useColors } from './theme';
-import { DARK_COLORS, RADIUS, SIZE, SPACE, TEXT_VARIANTS } from './tokens';
-import { useSubmitOnEnter } from './use-submit-on-enter';
 
 /** The browser's own date input, with its calendar and the locale's format. */
-export function DateField({ label, value, onChangeText }: DateFieldProps): ReactNode {
+export function DateField({ label, value, onChange }: DateFieldProps): ReactNode {
   const colors = useColors();
+  const { fontSize } = useTextSize('body');
   const submitOnEnter = useSubmitOnEnter();
   const style: CSSProperties = {
     boxSizing: 'border-box',
@@ -21,7 +23,7 @@ export function DateField({ label, value, onChangeText }: DateFieldProps): React
     color: colors.text,
     colorScheme: colors === DARK_COLORS ? 'dark' : 'light',
     fontFamily: TEXT_VARIANTS.body.fontFamily,
-    fontSize: TEXT_VARIANTS.body.fontSize,
+    fontSize,
   };
   return (
     <Column gap="xs">
@@ -32,7 +34,7 @@ export function DateField({ label, value, onChangeText }: DateFieldProps): React
         type="date"
         aria-label={label}
         value={value}
-        onChange={(event) => onChangeText(event.target.value)}
+        onChange={(event) => onChange(event.target.value)}
         onKeyDown={submitOnEnter}
         style={style}
       />
