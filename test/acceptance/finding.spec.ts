@@ -33,7 +33,7 @@ test.describe('a typed barcode', () => {
 
     await getButton(page, 'Link to an existing part').click();
 
-    await getButton(page, /PEX elbow/).click();
+    await getButton(page.getByRole('dialog').last(), /PEX elbow/).click();
 
     await getButton(page, 'Link barcode').click();
 

@@ -102,7 +102,7 @@ test('a typed unknown code is linked to a part as a pack', async ({ page, camera
   await getButton(page, 'Find').click();
 
   await getButton(page, 'Link to an existing part').click();
-  await getButton(page, /PEX elbow/).click();
+  await getButton(page.getByRole('dialog'), /PEX elbow/).click();
   await getButton(page, 'One more').click();
   await getButton(page, 'Link barcode').click();
 

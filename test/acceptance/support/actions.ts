@@ -69,7 +69,7 @@ export function openDestination(page, name) {
 export async function addPartBySearch(page, name) {
   await getButton(page.getByRole('main'), 'Search').click();
   await getField(page.getByRole('dialog'), 'Name, SKU or barcode').fill(name);
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).filter({ hasText: name }).click();
 }
 
 export async function chooseProperty(page, label) {

@@ -39,7 +39,7 @@ export function openRoute(href) {
 export async function addPartBySearch(name) {
   await press('Search');
   await fillField('Name, SKU or barcode', name);
-  await press(new RegExp(name));
+  await press(new RegExp(`${name}(?!.* keep searching)`));
 }
 
 export async function chooseProperty(label) {

@@ -1,8 +1,8 @@
 import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
-import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
+import { countIssues, listUsualProducts } from './usual-products';
 
 export const MAX_SEARCH_RESULTS = 50;
 const USUAL_PRODUCT_COUNT = 12;
@@ -19,19 +19,6 @@ export interface ProductListItem {
 
 export const sortProductsBySku = createCachedSort<Product>((left, right) => compareText(left.sku, right.sku));
 
-/** Returns, by product id, how many times the member has issued it in the history that the device holds. */
-function countOwnIssues(snapshot: Snapshot): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const movement of snapshot.findRows('movements', {
-    member_id: snapshot.actor.memberId,
-    type: 'issue',
-  })) {
-    const product = getCurrentRow(snapshot, 'products', movement.product_id);
-    if (product && movement.qty_delta < 0) counts.set(product.id, (counts.get(product.id) ?? 0) + 1);
-  }
-  return counts;
-}
-
 /** Returns the search priority, by id, of each product that `locationId` stocks or that the member issues. */
 export function calculateSearchPriorities(
   snapshot: Snapshot,
@@ -42,14 +29,14 @@ export function calculateSearchPriorities(
     if (!archived)
       priorities.set(product_id, quantity > 0 ? IN_STOCK_PRIORITY : (priorities.get(product_id) ?? 1));
   }
-  for (const [id, issueCount] of countOwnIssues(snapshot))
+  for (const [id, issueCount] of countIssues(snapshot, { member_id: snapshot.actor.memberId }))
     priorities.set(id, (priorities.get(id) ?? 0) + issueCount);
   return priorities;
 }
 
 /** What to show before any typing: the member's usual parts, then the location's, then others. */
 export function listSuggestedProducts(snapshot: Snapshot, locationId: string | undefined): ProductListItem[] {
-  const issueCounts = countOwnIssues(snapshot);
+  const issueCounts = countIssues(snapshot, { member_id: snapshot.actor.memberId, location_id: locationId });
   const compareUsage = (leftId: string, rightId: string): number =>
     (issueCounts.get(rightId) ?? 0) - (issueCounts.get(leftId) ?? 0);
   const getProducts = (ids: string[]): Product[] =>
@@ -66,10 +53,9 @@ export function listSuggestedProducts(snapshot: Snapshot, locationId: string | u
       );
   }
 
-  const usualIds = Array.from(issueCounts.keys()).sort(compareUsage).slice(0, USUAL_PRODUCT_COUNT);
-  appendGroup('Your usual parts', getProducts(usualIds));
   const location = snapshot.getRow('locations', locationId ?? '');
   if (location) {
+    appendGroup('Your usual parts', listUsualProducts(snapshot, location.id).slice(0, USUAL_PRODUCT_COUNT));
     const bins = snapshot.findRows('bins', { location_id: location.id }).filter(({ archived }) => !archived);
     const stockedIds = Array.from(new Set(bins.map((bin) => bin.product_id)));
     appendGroup(`Stocked in ${location.name}`, getProducts(stockedIds));

@@ -1,7 +1,7 @@
 import { LIMITS } from '@fti/domain/primitives/limits';
+import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import { useLocalSearchParams } from 'expo-router';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
@@ -15,13 +15,14 @@ import { addBackdatedTime } from '@/shared/stock/stock-descriptions';
 import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { resolveIssueLines, suggestLocation, summarizeIssue, validateIssue } from './issue-values';
 import { PropertyBar } from './property-bar';
+import { SuggestedParts } from './suggested-parts';
 import { useIssueForm } from './use-issue-form';
 
 const TITLE = 'Issue Parts';
@@ -30,15 +31,15 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
   const snapshot = useSnapshot();
   const { values, setValue, submit, draftPrompt, clearForm } = useIssueForm(defaultLocation.id);
   const location = snapshot.getRow('locations', values.locationId) ?? defaultLocation;
+  const hasLines = values.lines.length > 0;
+  const addProduct = (product: Product, quantity = 1): void =>
+    setValue('lines', (lines) => addStockLine(lines, product.id, quantity));
   const footer = (
     <>
-      <ProductInputBar
-        locationId={location.id}
-        onProduct={(product, quantity) =>
-          setValue('lines', (lines) => addStockLine(lines, product.id, quantity))
-        }
-      />
-      <PropertyBar value={values.property} onChange={(property) => setValue('property', property)} />
+      <ProductInputBar locationId={location.id} lines={values.lines} onProduct={addProduct} />
+      <HiddenWhileTyping>
+        <PropertyBar value={values.property} onChange={(property) => setValue('property', property)} />
+      </HiddenWhileTyping>
       <ErrorNotice message={submit.error} />
       <Button
         label={`Issue ${summarizeIssue(snapshot, values)}`}
@@ -64,19 +65,20 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
           />
         </RowGroup>
       )}
-      {values.lines.length === 0 ? (
-        <EmptyState
-          icon={ScanBarcode}
-          title="What did you install?"
-          message="Scan each part, or search for it."
+      {hasLines && (
+        <StockLineEditor
+          locationId={values.locationId}
+          resolvedLines={resolveIssueLines(snapshot, values)}
+          onChange={(lines) => setValue('lines', lines)}
         />
-      ) : (
+      )}
+      <SuggestedParts
+        location={location}
+        addedIds={values.lines.map(({ productId }) => productId)}
+        onAdd={addProduct}
+      />
+      {hasLines && (
         <>
-          <StockLineEditor
-            locationId={values.locationId}
-            resolvedLines={resolveIssueLines(snapshot, values)}
-            onChange={(lines) => setValue('lines', lines)}
-          />
           <JobNumberField
             value={values.jobNumber}
             onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}

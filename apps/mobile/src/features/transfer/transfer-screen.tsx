@@ -16,6 +16,7 @@ import { StockLineEditor } from '@/shared/stock/stock-line-editor';
 import { addStockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { HiddenWhileTyping } from '@/ui/hidden-while-typing';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
@@ -68,10 +69,13 @@ function TransferForm({
     <>
       <ProductInputBar
         locationId={source.id}
+        lines={values.lines}
         onShelf={selectShelf}
         onProduct={({ id }, quantity) => setValue('lines', (lines) => addStockLine(lines, id, quantity))}
       />
-      <DestinationBar values={values} sourceName={source.name} onChange={setDestination} />
+      <HiddenWhileTyping>
+        <DestinationBar values={values} sourceName={source.name} onChange={setDestination} />
+      </HiddenWhileTyping>
       <ErrorNotice message={submit.error} />
       <Button
         label={`Transfer ${summarizeTransfer(snapshot, values)}`}

@@ -11,6 +11,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { useProductSearch } from '@/data/hooks/use-product-search';
 import { listBinViews } from '@/data/queries/bins';
 import { MAX_SEARCH_RESULTS } from '@/data/queries/products';
+import { AddButtonRow } from '@/ui/add-button-row';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
@@ -91,6 +92,8 @@ export interface ProductResultsProps {
   selectedId?: string;
   /** `quantity` is 1 unless the query is the barcode of a pack. */
   onSelect: (product: Product, quantity: number) => void;
+  /** When given, each row has a button that adds its part to a list, and shows how many the list has. */
+  list?: { quantities: ReadonlyMap<string, number>; onAdd: (product: Product, quantity: number) => void };
   /** When given, a query that is an unknown barcode offers to link it. */
   onLinkBarcode?: (barcode: string) => void;
 }
@@ -102,6 +105,7 @@ export function ProductResults({
   hidesQuantities = false,
   selectedId,
   onSelect,
+  list,
   onLinkBarcode,
 }: ProductResultsProps): ReactNode {
   const shownQuery = useDelayedValue(query.trim());
@@ -112,6 +116,29 @@ export function ProductResults({
   function selectNewProduct({ product, quantity }: CodeMatch): void {
     setIsCreating(false);
     onSelect(product, quantity);
+  }
+
+  function renderRow(product: Product, quantity: number): ReactNode {
+    const row = (
+      <ProductRow
+        product={product}
+        quantity={quantity}
+        locationId={showsAllLocations ? undefined : locationId}
+        hidesQuantities={hidesQuantities}
+        isSelected={product.id === selectedId}
+        onPress={() => onSelect(product, quantity)}
+      />
+    );
+    if (!list) return row;
+    return (
+      <AddButtonRow
+        label={`Add ${product.name} and keep searching`}
+        addedQuantity={list.quantities.get(product.id) ?? 0}
+        onAdd={() => list.onAdd(product, quantity)}
+      >
+        {row}
+      </AddButtonRow>
+    );
   }
 
   if (parseShelfLabel(shownQuery))
@@ -169,14 +196,7 @@ export function ProductResults({
         renderItem={({ product, quantity = 1, heading }) => (
           <>
             {heading !== undefined && <ListHeading title={heading} />}
-            <ProductRow
-              product={product}
-              quantity={quantity}
-              locationId={showsAllLocations ? undefined : locationId}
-              hidesQuantities={hidesQuantities}
-              isSelected={product.id === selectedId}
-              onPress={() => onSelect(product, quantity)}
-            />
+            {renderRow(product, quantity)}
           </>
         )}
         empty={isProvisional ? <LoadingState label="Searching the catalog" /> : emptyState}

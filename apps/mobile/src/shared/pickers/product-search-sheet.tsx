@@ -1,8 +1,12 @@
 import { findCodeMatches } from '@fti/domain/codes/barcode-lookup';
 import type { Product } from '@fti/domain/rows/catalog';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { KeyboardScanner } from '@/device/keyboard-scanner/keyboard-scanner';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { selectInputText } from '@/ui/select-on-focus';
 import { Sheet } from '@/ui/sheet';
 import { SearchField } from '@/ui/text-field';
 import { ProductResults, type ProductResultsProps } from './product-results';
@@ -13,6 +17,8 @@ export interface ProductSearchSheetProps extends Pick<
 > {
   title?: string;
   initialQuery?: string;
+  /** What the form has already, by product id. When given, a row's plus button adds its part without closing. */
+  addedQuantities?: ReadonlyMap<string, number>;
   onClose: () => void;
   /** Sheets that open over this one. */
   children?: ReactNode;
@@ -20,7 +26,8 @@ export interface ProductSearchSheetProps extends Pick<
 
 /** Picks a product by search, and closes. A scanned or entered code with one owner picks it at once. */
 export function ProductSearchSheet({
-  title = 'Choose a part',
+  addedQuantities,
+  title = addedQuantities ? 'Add parts' : 'Choose a part',
   initialQuery = '',
   onSelect,
   onClose,
@@ -29,10 +36,19 @@ export function ProductSearchSheet({
 }: ProductSearchSheetProps): ReactNode {
   const snapshot = useSnapshot();
   const [query, setQuery] = useState(initialQuery);
+  const [hasAdded, setHasAdded] = useState(false);
+  const inputRef = useRef<TextInput>(null);
 
   function selectProduct(product: Product, quantity: number): void {
     onClose();
     onSelect(product, quantity);
+  }
+
+  /** The results stay, for another size of the same part. The next key starts a new query. */
+  function addProduct(product: Product, quantity: number): void {
+    onSelect(product, quantity);
+    setHasAdded(true);
+    if (inputRef.current && query !== '') selectInputText(inputRef.current, query.length);
   }
 
   function submitCode(code: string): void {
@@ -42,18 +58,29 @@ export function ProductSearchSheet({
   }
 
   const footer = (
-    <SearchField
-      label="Name, SKU or barcode"
-      value={query}
-      onChangeText={setQuery}
-      onSubmitEditing={() => submitCode(query)}
-      autoFocus
-    />
+    <Row>
+      <Column fill>
+        <SearchField
+          ref={inputRef}
+          label="Name, SKU or barcode"
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => submitCode(query)}
+          autoFocus
+        />
+      </Column>
+      {hasAdded && <Button label="Done" onPress={onClose} />}
+    </Row>
   );
   return (
     <Sheet title={title} onClose={onClose} layout="fill" footer={footer}>
       <KeyboardScanner onCode={submitCode} />
-      <ProductResults {...resultsProps} query={query} onSelect={selectProduct} />
+      <ProductResults
+        {...resultsProps}
+        query={query}
+        onSelect={selectProduct}
+        list={addedQuantities && { quantities: addedQuantities, onAdd: addProduct }}
+      />
       {children}
     </Sheet>
   );

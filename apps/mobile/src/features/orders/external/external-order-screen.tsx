@@ -14,7 +14,7 @@ import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { addStockLine, resolveStockLines, type StockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
+import { Column, ControlRow } from '@/ui/layout';
 import { DetailRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
@@ -54,22 +54,25 @@ function OrderedParts({ locationId, lines, onChange }: OrderedPartsProps): React
       {resolvedLines.map(({ line, product, bins: [bin] }) => (
         <Column key={line.productId} padding="md" gap="sm">
           <Text variant="label">{product.name}</Text>
-          <Row>
-            <Column fill>
-              <Text variant="detail" color="muted">
-                {joinDetails(
-                  bin ? describeBinLevels(bin) : 'Not stocked here yet',
-                  describePacks(snapshot, product, line.qty),
-                )}
-              </Text>
-            </Column>
-            <Stepper
-              label={product.name}
-              value={line.qty}
-              onChange={(qty) => onChange(lines.map((other) => (other === line ? { ...line, qty } : other)))}
-              onRemove={() => onChange(lines.filter((other) => other !== line))}
-            />
-          </Row>
+          <ControlRow
+            control={
+              <Stepper
+                label={product.name}
+                value={line.qty}
+                onChange={(qty) =>
+                  onChange(lines.map((other) => (other === line ? { ...line, qty } : other)))
+                }
+                onRemove={() => onChange(lines.filter((other) => other !== line))}
+              />
+            }
+          >
+            <Text variant="detail" color="muted">
+              {joinDetails(
+                bin ? describeBinLevels(bin) : 'Not stocked here yet',
+                describePacks(snapshot, product, line.qty),
+              )}
+            </Text>
+          </ControlRow>
         </Column>
       ))}
       <DetailRow label="At catalog cost" value={formatMoney(total, currency)} />
@@ -92,7 +95,11 @@ function ExternalOrderForm({ defaultLocation }: { defaultLocation: Location }): 
   const hasEdits = values.lines.length > 0 || values.reference !== '' || location.id !== defaultLocation.id;
   const footer = (
     <>
-      <ProductInputBar locationId={location.id} onProduct={({ id }, quantity) => addPart(id, quantity)} />
+      <ProductInputBar
+        locationId={location.id}
+        lines={values.lines}
+        onProduct={({ id }, quantity) => addPart(id, quantity)}
+      />
       <ErrorNotice message={submit.error} />
       <Button
         label={`Save order for ${location.name}`}
