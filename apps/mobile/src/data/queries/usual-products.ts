@@ -1,4 +1,5 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { RowFilter } from '@fti/domain/rows/row-store';
@@ -21,13 +22,11 @@ function getActiveProducts(snapshot: Snapshot, ids: string[]): Product[] {
 
 /** Returns what the member has issued from `locationId` and that still has a bin there, most often issued first. */
 export function listUsualProducts(snapshot: Snapshot, locationId: string): Product[] {
-  const ids = Array.from(
-    countIssues(snapshot, { member_id: snapshot.actor.memberId, location_id: locationId }),
-  )
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .map(([id]) => id)
-    .filter((id) => findProductBins(snapshot, locationId, id).some(({ archived }) => !archived));
-  return getActiveProducts(snapshot, ids);
+  const issueCounts = countIssues(snapshot, { member_id: snapshot.actor.memberId, location_id: locationId });
+  const getIssueCount = ({ id }: Product): number => issueCounts.get(id) ?? 0;
+  return getActiveProducts(snapshot, Array.from(issueCounts.keys()))
+    .filter(({ id }) => findProductBins(snapshot, locationId, id).some(({ archived }) => !archived))
+    .sort((left, right) => getIssueCount(right) - getIssueCount(left) || compareText(left.name, right.name));
 }
 
 /**
