@@ -112,6 +112,11 @@ export default defineConfig(
       eqeqeq: 'error',
     },
   },
+  {
+    // `npm run build` must work after an install without devDependencies.
+    files: ['scripts/{build-server,build-web,expo-cli}.ts'],
+    rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
   { files: ['apps/mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['apps/mobile/src/{app,features,shared,ui}/**'],

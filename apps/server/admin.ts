@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/primitives/time';
 import Joi from 'joi';
 import { openDatabase } from './src/infrastructure/db/database';
@@ -32,7 +33,7 @@ async function runSubcommand([name = '', ...args]: string[]): Promise<string> {
     throw new StartupError(`${name ? `Unknown command "${name}".` : 'Name a command.'} ${USAGE}`);
   const options = parseOptions(name, subcommand, args);
   const { DATABASE_URL } = parseSettings(settingsSchema, process.env);
-  await migrateDatabase(DATABASE_URL);
+  await migrateDatabase(DATABASE_URL, fileURLToPath(new URL('migrations', import.meta.url)));
   const database = await openDatabase(DATABASE_URL, systemClock);
   return subcommand.run(options, { database, clock: systemClock }).finally(() => database.close());
 }

@@ -19,7 +19,9 @@ function requireSecureOrigin(publicUrl: string): void {
 await runEntryPoint(async () => {
   const config = {
     ...readConfig(process.env),
-    webDirectory: fileURLToPath(new URL('../mobile/dist', import.meta.url)),
+    // scripts/build-server.ts copies both directories beside the compiled entry point.
+    migrationsDirectory: fileURLToPath(new URL('migrations', import.meta.url)),
+    webDirectory: fileURLToPath(new URL('web', import.meta.url)),
   };
   requireSecureOrigin(config.publicUrl);
   const receiptReader = createOcrReader();

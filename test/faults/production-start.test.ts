@@ -11,7 +11,7 @@ import {
   runAdminCommand,
   takeMail,
 } from '../support/accounts';
-import { PROJECT_DIRECTORY } from './support/deployment';
+import { BUILD_DIRECTORY } from './support/deployment';
 import { test } from './support/fixtures';
 
 const BAD_SETTINGS = [
@@ -43,7 +43,7 @@ test('a new installation serves the web app and has no accounts or demo data', a
 });
 
 test('the web build names no demo account', () => {
-  const webDirectory = join(PROJECT_DIRECTORY, 'apps/mobile/dist');
+  const webDirectory = join(BUILD_DIRECTORY, 'web');
   const scripts = readdirSync(webDirectory, { recursive: true }).filter((path) => path.endsWith('.js'));
   const namesDemoAccount = (path) =>
     /(tech|manager)@example\.com/.test(readFileSync(join(webDirectory, path), 'utf8'));

@@ -7,14 +7,14 @@ import { runProgram } from '../support/child-process';
 import { buildIssue } from '../support/commands';
 import { buildTransfer } from '../support/movement-commands';
 import { BLANK_PHOTO, buildAcceptReceipt, waitForReceiptStatus } from '../support/receipts';
-import { PROJECT_DIRECTORY } from './support/deployment';
+import { BUILD_DIRECTORY } from './support/deployment';
 import { RECEIPT_PHOTO, startDevice, test } from './support/fixtures';
 import { readCodeBlock } from './support/operating-guide';
 
-/** Lets `npm run` work in `directory`, so the backup files are not written into the project. */
-async function linkProject(directory) {
-  for (const name of ['package.json', 'apps', 'node_modules'])
-    await symlink(join(PROJECT_DIRECTORY, name), join(directory, name));
+/** Lets `npm run` work in `directory`, so the backup files are not written into the build. */
+async function linkBuild(directory) {
+  for (const name of ['package.json', 'admin.js'])
+    await symlink(join(BUILD_DIRECTORY, name), join(directory, name));
 }
 
 function runShellBlock({ directory, environment }, heading) {
@@ -47,7 +47,7 @@ test('after a backup is restored into a new cluster, a phone resends its work an
   deployment,
   organization,
 }) => {
-  await linkProject(deployment.directory);
+  await linkBuild(deployment.directory);
   const bin = await organization.createBin({ quantity: 20 });
   const device = await startDevice(organization.technician);
   await device.queuePhoto(BLANK_PHOTO, { location_id: organization.vanId });

@@ -4,6 +4,7 @@ import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { MAX_RUNNING_WRITES, MAX_WAITING_WRITES } from '@fti/server/infrastructure/db/database';
 import { readConfig } from '@fti/server/infrastructure/runtime/config';
 import { describe, expect, onTestFinished } from 'vitest';
+import appConfig from '../../apps/mobile/app.json';
 import { test } from '../support/fixtures';
 import { createEmptyOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
@@ -28,8 +29,11 @@ test.for([
   expect(() => readConfig({ ...VALID_SETTINGS, [name]: value })).toThrow(`Invalid settings: "${name}"`);
 });
 
-test('the health check reaches the database', async ({ server }) => {
-  expect((await server.app.inject('/health')).json()).toEqual({ status: 'ok' });
+test('the health check reaches the database, and gives the version that the app has', async ({ server }) => {
+  expect((await server.app.inject('/health')).json()).toEqual({
+    status: 'ok',
+    version: appConfig.expo.version,
+  });
 });
 
 describe('the OpenAPI document', () => {

@@ -2,16 +2,16 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { systemClock } from '@fti/domain/primitives/time';
 import { openDatabase } from '@fti/server/infrastructure/db/database';
+import { inject } from 'vitest';
 import { ChildProcess, findFreePort } from '../../support/child-process';
 import { sendRequest } from '../../support/http-request';
 import { BINARY_DIRECTORY, createCluster } from './cluster';
 import { PausableSmtpServer } from './pausable-smtp-server';
 
-export const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
-const SERVER_COMMAND = [process.execPath, '--import', 'tsx', 'apps/server/main.ts'];
+export const BUILD_DIRECTORY = inject('buildDirectory');
+const SERVER_COMMAND = [process.execPath, 'main.js'];
 
 /**
  * Production server processes with a cluster, an SMTP server and a data directory of their own. It has the
@@ -40,7 +40,7 @@ class Deployment {
 
   spawnServer(settings = {}, [command, ...args] = SERVER_COMMAND) {
     const env = { ...this.environment, ...settings };
-    const server = new ChildProcess(command, args, { cwd: PROJECT_DIRECTORY, env });
+    const server = new ChildProcess(command, args, { cwd: BUILD_DIRECTORY, env });
     this.processes.push(server);
     return Object.assign(server, { url: `http://127.0.0.1:${env.PORT}` });
   }

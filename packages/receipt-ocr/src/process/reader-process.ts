@@ -2,6 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import type { ReadRequest, ReadResponse } from './messages';
 
+const IS_COMPILED = import.meta.url.endsWith('.js');
+
 export interface ReaderProcess {
   processId: number | undefined;
   isRunning(): boolean;
@@ -11,10 +13,10 @@ export interface ReaderProcess {
 }
 
 export function startReaderProcess(): ReaderProcess {
-  const child = fork(new URL('main.ts', import.meta.url), {
+  const child = fork(new URL(IS_COMPILED ? 'ocr-process.js' : 'ocr-process.ts', import.meta.url), {
     // `--import` resolves tsx from the working directory.
     cwd: new URL('.', import.meta.url),
-    execArgv: ['--import', 'tsx'],
+    execArgv: IS_COMPILED ? [] : ['--import', 'tsx'],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

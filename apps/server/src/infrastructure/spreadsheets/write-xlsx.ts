@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
 import { HttpError } from '../http/http-error';
 import { createBoundedQueue } from '../runtime/bounded-queue';
+import { resolveChildScript } from '../runtime/child-script';
 import { buildWorkbook, type WorkbookContent } from './build-workbook';
 import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 
@@ -14,8 +15,8 @@ const PROCESS_TIMEOUT_MS = 120_000;
 const enqueueProcess = createBoundedQueue({ maxRunning: 1, maxWaiting: 8 });
 
 async function buildInChildProcess(content: WorkbookContent): Promise<Buffer> {
-  const execution = promisify(execFile)(process.execPath, ['--import', 'tsx', 'workbook-process.ts'], {
-    cwd: new URL('.', import.meta.url),
+  const { path, execArgv } = resolveChildScript('workbook-process', import.meta.url);
+  const execution = promisify(execFile)(process.execPath, [...execArgv, path], {
     encoding: 'buffer',
     maxBuffer: Infinity,
     timeout: PROCESS_TIMEOUT_MS,

@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { HttpError } from '../../../infrastructure/http/http-error';
 import { createBoundedQueue } from '../../../infrastructure/runtime/bounded-queue';
+import { resolveChildScript } from '../../../infrastructure/runtime/child-script';
 import {
   OUT_OF_MEMORY_MESSAGE,
   type PreviewRequest,
@@ -21,10 +22,9 @@ let busyProcessCount = 0;
 let idleProcess: { child: ChildProcess; timer: NodeJS.Timeout } | undefined;
 
 function startProcess(): ChildProcess {
-  const child = fork(new URL('main.ts', import.meta.url), {
-    // `--import` resolves tsx from the working directory.
-    cwd: new URL('.', import.meta.url),
-    execArgv: ['--import', 'tsx', `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+  const { path, execArgv } = resolveChildScript('preview-process', import.meta.url);
+  const child = fork(path, {
+    execArgv: [...execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   child.unref();
