@@ -8,6 +8,7 @@ import { TAB_BACK_BEHAVIOR } from '@/features/shell/sidebar-history';
 // The default on phones. Without it, a browser keeps laying out and painting the tabs that are not shown.
 enableScreens();
 
+/** Navigating to one tab renders every mounted tab's route again, so those routes are memoized. */
 export default function TabsLayout(): ReactNode {
   return (
     <Tabs

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { ManagerHome } from '@/features/fleet/manager-home';
 import { TechnicianHome } from '@/features/home/technician-home';
 
-export default function HomeScreen(): ReactNode {
+function HomeScreen(): ReactNode {
   return useSnapshot().actor.role === 'manager' ? <ManagerHome /> : <TechnicianHome />;
 }
+
+export default memo(HomeScreen);

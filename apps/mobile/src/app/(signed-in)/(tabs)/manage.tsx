@@ -1,4 +1,5 @@
+import { memo } from 'react';
 import { ManageScreen } from '@/features/shell/manage-screen';
 import { restrictToRole } from '@/shared/role-gate';
 
-export default restrictToRole('manager', ManageScreen);
+export default memo(restrictToRole('manager', ManageScreen));

@@ -1,1 +1,4 @@
-export { SearchScreen as default } from '@/features/parts/search-screen';
+import { memo } from 'react';
+import { SearchScreen } from '@/features/parts/search-screen';
+
+export default memo(SearchScreen);

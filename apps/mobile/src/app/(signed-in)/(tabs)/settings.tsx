@@ -1,1 +1,4 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { memo } from 'react';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+
+export default memo(SettingsScreen);
