@@ -121,3 +121,15 @@ test('a resend that fails too leaves one flag', async ({ device, bin }) => {
 
   expect(listOwnOpenRejections(device.snapshot)).toMatchObject([{ result: { id: client_id } }]);
 });
+
+test('one run of the background task gets past a command that always fails', async ({
+  organization,
+  device,
+  bin,
+}) => {
+  await queueIssuesAroundFailure(device, bin);
+
+  await device.client.flushChanges();
+
+  expect(await organization.getQuantity(bin)).toBe(15);
+});

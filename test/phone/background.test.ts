@@ -27,6 +27,10 @@ function getClient() {
   return requireFromApp('jotai').getDefaultStore().get(requireFromApp('@/data/hooks/use-client').clientAtom);
 }
 
+function buildIssue(qty) {
+  return { kind: 'issue', property_id: organization.propertyId, lines: [{ bin_id: bin.id, qty }] };
+}
+
 const listTitles = (requests) => Array.from(requests.values(), ({ content }) => content.title);
 
 /** Signs in and records an issue with no signal. The app's own retries stop, as they do once it is suspended. */
@@ -35,9 +39,7 @@ async function issueOffline(qty = 2) {
   network.isOnline = false;
   const client = getClient();
   client.scheduler.stop();
-  await client.queueCommands([
-    { kind: 'issue', property_id: organization.propertyId, lines: [{ bin_id: bin.id, qty }] },
-  ]);
+  await client.queueCommands([buildIssue(qty)]);
   await client.flushChanges();
 }
 
@@ -67,13 +69,13 @@ describe('sync', () => {
   test('concurrent writes finish while Android pauses the timers of an app in the background', async () => {
     const upload = { receipt_id: randomUUID(), photo_id: randomUUID(), location_id: organization.vanId };
     await issueOffline();
-    const { replica, photoStore } = getClient();
+    const client = getClient();
     const startTimer = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
     let finishedCount = 0;
 
     for (const write of [
-      replica.markSent(replica.outbox.listEntries()),
-      photoStore.addPhoto(upload, Uint8Array.of(1), replica.clock.getTimestamp()),
+      client.queueCommands([buildIssue(1)]),
+      client.queuePhoto(upload, Uint8Array.of(1)),
     ]) {
       void write.then(() => finishedCount++);
     }
@@ -214,11 +216,7 @@ describe('a notification', () => {
 
   test('of a rejection that the task finds opens its card from a cold start', async () => {
     await issueOffline(5);
-    await organization.admin.applyCommand({
-      kind: 'issue',
-      property_id: organization.propertyId,
-      lines: [{ bin_id: bin.id, qty: 1 }],
-    });
+    await organization.admin.applyCommand(buildIssue(1));
     await restartHeadless();
     await runBackgroundTasks();
     await killApp();

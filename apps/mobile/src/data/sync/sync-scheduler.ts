@@ -1,5 +1,6 @@
-import { isOfflineError } from '../api/http';
+import { isOfflineError, isServerFailure } from '../api/http';
 import type { PhotoUploader } from '../photos/photo-uploader';
+import { MAX_PUSH_FAILURES } from './outbox-pusher';
 import type { SyncEngine } from './sync-engine';
 
 const IDLE_INTERVAL_MS = 15_000;
@@ -39,7 +40,11 @@ export class SyncScheduler {
 
   /** Syncs, uploads the photos and pulls their receipts. It also works while stopped, and never rejects. */
   async syncOnce(): Promise<void> {
-    await this.engine.synchronize();
+    // Each run of the background task may be a new process, so one run must be enough to flag a failing command.
+    for (let attempt = 0; attempt < MAX_PUSH_FAILURES; attempt++) {
+      await this.engine.synchronize();
+      if (!isServerFailure(this.engine.status.getValue().error)) break;
+    }
     if (await this.uploadPhotos()) await this.engine.synchronize();
   }
 
