@@ -153,7 +153,7 @@ const SHELF_EVENTS = [
   { weight: 16, run: continueCount },
   { weight: 7, isPossible: ({ pendingTasks }) => pendingTasks.length > 0, run: recordLate },
   { weight: 3, run: synchronizePhone },
-  { weight: 4, isPossible: (_simulation, _shelf, person) => !person.hasUncorrectedJump, run: changeClock },
+  { weight: 8, isPossible: (_simulation, _shelf, person) => !person.hasUncorrectedJump, run: changeClock },
 ];
 
 export async function runShelfEvent(simulation) {

@@ -10,6 +10,8 @@ import { Person } from './person';
 import { CATALOG_COST, OPENING_QUANTITY, World } from './world';
 
 const DEFAULT_STEP_COUNT = 200;
+/** A later count corrects a wrong bin, so one check at the end would miss most faults. */
+const STEPS_BETWEEN_CHECKS = 40;
 const PRODUCT_NAMES = ['PEX elbow', 'Ball valve'];
 
 async function createShelfSimulation(server, seed, trace) {
@@ -85,9 +87,12 @@ export async function runShelfSimulation(server, seed, { stepCount = DEFAULT_STE
   const trace = startTrace(server, onTraceLine);
   const simulation = await createShelfSimulation(server, seed, trace);
   try {
-    for (let step = 0; step < stepCount; step++) await runShelfEvent(simulation);
-    await finishPaperwork(simulation);
-    await checkBooks(simulation);
+    for (let step = 1; step <= stepCount; step++) {
+      await runShelfEvent(simulation);
+      if (step % STEPS_BETWEEN_CHECKS !== 0 && step < stepCount) continue;
+      await finishPaperwork(simulation);
+      await checkBooks(simulation);
+    }
     return { trace };
   } catch (error) {
     throw createRunError(error, trace, `--model shelf --seed ${seed} --steps ${stepCount}`);
