@@ -36,6 +36,16 @@ describe('after a confirmed count', () => {
     expect(await phone.device.submitCommand(buildIssue(bin, 1))).toEqual([]);
   });
 
+  test('a resent issue is asked about, although a later issue got a no', async ({ organization, phone, bin }) => {
+    await phone.countBin(bin, 2);
+    const { client_id } = await organization.technician.pushCommand(buildIssue(bin, 10));
+    await phone.submitCommand(buildIssue(bin, 1), answerNo);
+
+    await phone.submitCommand(buildIssue(bin, 10, { replaces_client_id: client_id }));
+
+    expect(await readBooks(organization, bin)).toEqual({ quantity: 1, variances: [0] });
+  });
+
   test('parts that were counted as gone can be issued from the empty bin', async ({
     organization,
     phone,

@@ -64,7 +64,9 @@ export async function collectCountAnswers(
   askQuestions: AskCountQuestions,
 ): Promise<CountAnswers> {
   const changes = predictTrialChanges(rows, commands, replica.snapshot.getValue().actor);
-  const rememberedCounts = commands.some(({ kind }) => kind === 'issue') ? getDeclinedCounts(replica) : {};
+  // A resend is older than the issue that got the no.
+  const isNewIssue = commands.some(({ kind, replaces_client_id }) => kind === 'issue' && !replaces_client_id);
+  const rememberedCounts = isNewIssue ? getDeclinedCounts(replica) : {};
   const isUnanswered = (question: CountQuestion): boolean =>
     question.count.counted_at > (rememberedCounts[getDeclinedBinId(question)] ?? '');
   const toDeclinedCount = ({ binId, count }: CountQuestion): DeclinedCount => ({
