@@ -36,7 +36,11 @@ describe('after a confirmed count', () => {
     expect(await phone.device.submitCommand(buildIssue(bin, 1))).toEqual([]);
   });
 
-  test('a resent issue is asked about, although a later issue got a no', async ({ organization, phone, bin }) => {
+  test('a resent issue is asked about, although a later issue got a no', async ({
+    organization,
+    phone,
+    bin,
+  }) => {
     await phone.countBin(bin, 2);
     const { client_id } = await organization.technician.pushCommand(buildIssue(bin, 10));
     await phone.submitCommand(buildIssue(bin, 1), answerNo);

@@ -16,7 +16,7 @@ const test = baseTest.extend({
     await provide(await createSyncedDevice(organization.technician));
   },
   async indexer({ device }, provide) {
-    const indexer = new ProductIndexer(device.client.replica.snapshot, device.client.searchIndexStore);
+    const indexer = new ProductIndexer(device.client.replica, device.client.searchIndexStore);
     const stopIndexing = indexer.startIndexing();
     await provide(indexer);
     stopIndexing();
@@ -59,7 +59,7 @@ describe('the stored index', () => {
 
   /** Resolves to the number of rows that had to be indexed. */
   async function runIndexer({ client }) {
-    const indexer = new ProductIndexer(client.replica.snapshot, client.searchIndexStore);
+    const indexer = new ProductIndexer(client.replica, client.searchIndexStore);
     const stopIndexing = indexer.startIndexing();
     await expect.poll(indexer.isCurrent.getValue).toBe(true);
     stopIndexing();

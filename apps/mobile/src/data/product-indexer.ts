@@ -1,6 +1,6 @@
-import type { Catalog } from '@fti/domain/codes/barcode-lookup';
 import { ProductIndex } from '@fti/domain/search/product-index';
 import { Observable } from './observable';
+import type { Replica } from './replica/replica';
 import type { SearchIndexStore } from './search-index-store';
 
 /** Under a frame. On Android a timer waits for the next frame, so a shorter slice leaves most of each one unused. */
@@ -18,23 +18,26 @@ export class ProductIndexer {
   private savedRowCount = 0;
 
   constructor(
-    private readonly catalog: Pick<Observable<Catalog>, 'getValue' | 'subscribe'>,
+    private readonly replica: Pick<Replica, 'snapshot' | 'catalogPercent'>,
     private readonly store: SearchIndexStore,
   ) {}
 
   /** Returns the function that stops it. */
   startIndexing(): () => void {
     let isStopped = false;
-    let unsubscribe: (() => void) | undefined;
+    let unsubscribers: (() => void)[] = [];
     this.restoration ??= this.restoreIndex();
     void this.restoration.then(() => {
       if (isStopped) return;
-      unsubscribe = this.catalog.subscribe(() => this.scheduleSlice());
+      const { snapshot, catalogPercent } = this.replica;
+      unsubscribers = [snapshot, catalogPercent].map((source) =>
+        source.subscribe(() => this.scheduleSlice()),
+      );
       this.indexSlice();
     });
     return () => {
       isStopped = true;
-      unsubscribe?.();
+      for (const unsubscribe of unsubscribers) unsubscribe();
       clearTimeout(this.timer);
     };
   }
@@ -46,20 +49,26 @@ export class ProductIndexer {
   }
 
   private scheduleSlice(): void {
-    const isCurrent = this.index.isCurrent(this.catalog.getValue());
+    const isCurrent = this.index.isCurrent(this.replica.snapshot.getValue());
     clearTimeout(this.timer);
     if (!isCurrent) this.timer = setTimeout(() => this.indexSlice());
-    else if (this.index.indexedRowCount - this.savedRowCount >= MIN_UNSAVED_ROW_COUNT) this.saveIndex();
+    else if (this.isSaveDue()) this.saveIndex();
     if (isCurrent !== this.isCurrent.getValue()) this.isCurrent.setValue(isCurrent);
   }
 
   private indexSlice(): void {
-    const catalog = this.catalog.getValue();
+    const catalog = this.replica.snapshot.getValue();
     const deadlineMs = performance.now() + SLICE_DURATION_MS;
     while (!this.index.isCurrent(catalog) && performance.now() < deadlineMs) {
       this.index.indexNextRows(catalog, ROWS_PER_CLOCK_CHECK);
     }
     this.scheduleSlice();
+  }
+
+  /** While the catalog is arriving, each of its pages would store the whole index again. */
+  private isSaveDue(): boolean {
+    const unsavedRowCount = this.index.indexedRowCount - this.savedRowCount;
+    return unsavedRowCount >= MIN_UNSAVED_ROW_COUNT && this.replica.catalogPercent.getValue() === undefined;
   }
 
   private saveIndex(): void {

@@ -16,7 +16,7 @@ import { useObservable } from './use-observable';
 /** Derived from the client, so no index outlives its member's session. */
 const indexerAtom = atom((get) => {
   const client = get(clientAtom);
-  return client && new ProductIndexer(client.replica.snapshot, client.searchIndexStore);
+  return client && new ProductIndexer(client.replica, client.searchIndexStore);
 });
 
 function useIndexer(): ProductIndexer {
