@@ -16,6 +16,7 @@ const ENTRY_POINTS = [
   'apps/server/main.ts',
   'apps/server/admin.ts',
   'apps/server/src/features/imports/preview/preview-process.ts',
+  'apps/server/src/features/receipts/photo-process.ts',
   'apps/server/src/infrastructure/spreadsheets/workbook-process.ts',
   'packages/receipt-ocr/src/process/ocr-process.ts',
 ];

@@ -70,6 +70,22 @@ describe('an upload', () => {
     ],
     ['a truncated JPEG', 422, createTruncatedPhoto],
     ['over 10 MB', 413, async () => Buffer.alloc(10 * 1024 * 1024 + 1)],
+    [
+      'an interlaced PNG of 36 megapixels',
+      413,
+      () => createImage(6000, 6000).png({ progressive: true }).toBuffer(),
+    ],
+    [
+      'a progressive JPEG of 36 megapixels',
+      413,
+      () => createImage(6000, 6000).jpeg({ progressive: true }).toBuffer(),
+    ],
+    ['too long to be scaled down', 413, () => createImage(800, 40_000).jpeg().toBuffer()],
+    [
+      'a large photo that is cut off',
+      422,
+      async () => (await createImage(4000, 3000).png().toBuffer()).subarray(0, 5000),
+    ],
     ['over 40 megapixels', 413, () => createImage(7000, 6000).png({ compressionLevel: 1 }).toBuffer()],
   ])('of %s is refused with status %i', async ([, expectedStatus, createFile], { organization }) => {
     const { status } = await uploadToVan(organization, { photo: await createFile() });

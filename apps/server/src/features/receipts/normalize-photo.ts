@@ -1,13 +1,18 @@
-import { calculatePhotoSize, PHOTO_LIMITS } from '@fti/domain/receipts/photo';
+import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
 import sharp from 'sharp';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
+import { resolveChildScript, runChildScript } from '../../infrastructure/runtime/child-script';
+import { encodePhoto } from './encode-photo';
+import { estimateDecodingBytes, MAX_DECODING_BYTES } from './photo-memory';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
-const JPEG_QUALITY = 90;
+/** glibc keeps much of what a decoder frees, so a photo larger than the app's is decoded in a child process. */
+const MAX_IN_PROCESS_BYTES = 30_000_000;
+const PROCESS_TIMEOUT_MS = 60_000;
 
 // Bounds the memory of waiting and decoded photos, and leaves libuv threads free for file and password work.
-const enqueueDecode = createBoundedQueue({ maxRunning: 2, maxWaiting: 50 });
+const enqueueDecode = createBoundedQueue({ maxRunning: 1, maxWaiting: 50 });
 
 /**
  * Re-encodes an uploaded photo as an upright JPEG of the stored size. That drops all of its metadata, GPS
@@ -30,13 +35,19 @@ export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
       `A photo can have at most ${PHOTO_LIMITS.megapixels} megapixels`,
     );
   }
-  const pipeline = sharp(upload, { autoOrient: true, failOn: 'error' })
-    .resize({ ...calculatePhotoSize(metadata.autoOrient), fit: 'fill' })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY });
-  return enqueueDecode(() =>
-    pipeline.toBuffer().catch(() => {
-      throw new HttpError(422, 'photo_damaged', 'That photo is damaged or cut off. Take it again.');
-    }),
+  const decodingBytes = estimateDecodingBytes(metadata);
+  if (decodingBytes > MAX_DECODING_BYTES)
+    throw new HttpError(
+      413,
+      'photo_too_large',
+      'That photo is too large for its format. Send a smaller copy.',
+    );
+  const photo = await enqueueDecode(() =>
+    decodingBytes > MAX_IN_PROCESS_BYTES
+      ? runChildScript(resolveChildScript('photo-process', import.meta.url), upload, PROCESS_TIMEOUT_MS)
+      : encodePhoto(upload),
   );
+  if (photo.length === 0)
+    throw new HttpError(422, 'photo_damaged', 'That photo is damaged or cut off. Take it again.');
+  return photo;
 }

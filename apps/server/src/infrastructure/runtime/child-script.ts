@@ -1,5 +1,7 @@
+import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 
 interface ChildScript {
   path: string;
@@ -15,4 +17,20 @@ export function resolveChildScript(name: string, parentUrl: string): ChildScript
   if (!parentUrl.endsWith('.ts')) return { path: resolvePath('.js'), execArgv: [] };
   const loaderUrl = pathToFileURL(createRequire(parentUrl).resolve('tsx'));
   return { path: resolvePath('.ts'), execArgv: ['--import', loaderUrl.href] };
+}
+
+/** Runs a script with `input` as its standard input, and returns its standard output. */
+export async function runChildScript(
+  { path, execArgv }: ChildScript,
+  input: string | Buffer,
+  timeoutMs: number,
+): Promise<Buffer> {
+  const execution = promisify(execFile)(process.execPath, [...execArgv, path], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: timeoutMs,
+  });
+  // If the process ends early, `execution` rejects with the cause, and the broken pipe adds nothing.
+  execution.child.stdin?.on('error', () => undefined).end(input);
+  return (await execution).stdout;
 }

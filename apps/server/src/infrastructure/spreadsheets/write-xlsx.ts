@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
 import { HttpError } from '../http/http-error';
 import { createBoundedQueue } from '../runtime/bounded-queue';
-import { resolveChildScript } from '../runtime/child-script';
+import { resolveChildScript, runChildScript } from '../runtime/child-script';
 import { buildWorkbook, type WorkbookContent } from './build-workbook';
 import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 
@@ -14,16 +12,9 @@ const PROCESS_TIMEOUT_MS = 120_000;
 // A waiting workbook holds all of its rows in memory.
 const enqueueProcess = createBoundedQueue({ maxRunning: 1, maxWaiting: 8 });
 
-async function buildInChildProcess(content: WorkbookContent): Promise<Buffer> {
-  const { path, execArgv } = resolveChildScript('workbook-process', import.meta.url);
-  const execution = promisify(execFile)(process.execPath, [...execArgv, path], {
-    encoding: 'buffer',
-    maxBuffer: Infinity,
-    timeout: PROCESS_TIMEOUT_MS,
-  });
-  // If the process ends early, `execution` rejects with the cause, and the broken pipe adds nothing.
-  execution.child.stdin?.on('error', () => undefined).end(JSON.stringify(content));
-  return (await execution).stdout;
+function buildInChildProcess(content: WorkbookContent): Promise<Buffer> {
+  const script = resolveChildScript('workbook-process', import.meta.url);
+  return runChildScript(script, JSON.stringify(content), PROCESS_TIMEOUT_MS);
 }
 
 /** Builds a workbook with one sheet. Throws a 413 `HttpError` past `MAX_XLSX_EXPORT_ROWS`. */
