@@ -56,7 +56,7 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
   try {
     await getButton(page, 'Email 1 purchase order').click();
     await getButton(page, 'Send now').dblclick();
-    await expect(getText(page, "Not sent yet: the mail server can't be reached")).toBeVisible();
+    await expect(getText(page, 'Not sent yet: the mail server has a problem')).toBeVisible();
     expect(await getOrderOfLine(organization, line)).toMatchObject({ status: 'approved' });
   } finally {
     delete server.mailer.sendMail;

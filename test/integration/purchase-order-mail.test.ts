@@ -5,7 +5,7 @@ import { MAIL_JOB_NAME } from '@fti/server/features/purchasing/mail-state';
 import { createSmtpMailer } from '@fti/server/infrastructure/mail/smtp-mailer';
 import { expect, test as baseTest, vi } from 'vitest';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
-import { LoopbackSmtpServer } from '../support/loopback-smtp-server';
+import { createRefusingHandler, LoopbackSmtpServer } from '../support/loopback-smtp-server';
 import {
   buildPurchaseOrder,
   copyAsMailed,
@@ -188,6 +188,27 @@ test('a refused mail waits for the manager, who sends it to the corrected addres
 
   await waitForState(organization, id, { status: 'sent', sent_to: 'orders@pipe.example' });
 });
+
+test.for([
+  ['refuses the sender', 'onMailFrom', createRefusingHandler(550, 'Daily quota exceeded')],
+  ['demands a login', 'onMailFrom', createRefusingHandler(530, 'Authentication required')],
+  ['closes before its greeting', 'onConnect'],
+])(
+  'a mail goes out once, by itself, after a server that %s',
+  async ([, handlerName, handler], { organization, server, smtp }) => {
+    const { id } = await createPurchaseOrder(organization);
+    const connection = once(smtp.server.server, 'connection');
+    const closeConnection = () => connection.then(([socket]) => socket.destroy());
+    vi.spyOn(smtp.server, handlerName).mockImplementationOnce(handler ?? closeConnection);
+    await requestMail(organization.manager, id);
+    await waitForState(organization, id, { status: 'queued', mail_failure: 'unreachable' });
+
+    await drainMailJobs(server);
+
+    await waitForState(organization, id, { status: 'sent' });
+    expect(smtp.sentMails).toHaveLength(1);
+  },
+);
 
 test('a mail that the server took without answering is not sent again', async ({
   organization,

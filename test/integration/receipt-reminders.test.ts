@@ -1,4 +1,5 @@
 import { mailDueReminders } from '@fti/server/features/reminders/mail-reminders';
+import { MailError } from '@fti/server/infrastructure/mail/mailer';
 import { expect } from 'vitest';
 import { test as baseTest } from '../support/fixtures';
 import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
@@ -42,6 +43,16 @@ test('a reminder that failed is mailed by the next run', async ({ server, organi
   });
 
   expect(await runRemindersAfter(1, server, organization)).toHaveLength(1);
+});
+
+test('a reminder that may have been delivered is not mailed again', async ({ server, organization }) => {
+  server.clock.advanceTime({ hours: 24 });
+  await mailDueReminders({
+    ...server.services,
+    mailer: { sendMail: () => Promise.reject(new MailError('unconfirmed', 'connection', 'Timeout')) },
+  });
+
+  expect(await runRemindersAfter(1, server, organization)).toEqual([]);
 });
 
 test('an accepted receipt gets no reminder', async ({ server, organization, receipt }) => {

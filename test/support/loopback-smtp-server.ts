@@ -9,6 +9,11 @@ export class LoopbackSmtpServer {
   isRefusing = false;
   port = 0;
 
+  /** `options` are those of `SMTPServer`. Without any, it offers neither TLS nor a login. */
+  constructor(options = {}) {
+    this.options = options;
+  }
+
   async receiveMail(stream, { envelope }) {
     const [headers, ...paragraphs] = (await readText(stream)).split('\r\n\r\n');
     // Removes the soft line breaks of the quoted-printable encoding.
@@ -23,7 +28,10 @@ export class LoopbackSmtpServer {
       disableReverseLookup: true,
       onData: (stream, session, callback) =>
         this.receiveMail(stream, session).then(() => callback(), callback),
+      ...this.options,
     });
+    // A client that aborts the TLS handshake is reported as an error of the server.
+    this.server.on('error', () => undefined);
     await new Promise((resolve) => this.server.listen(this.port, '127.0.0.1', resolve));
     this.port = this.server.server.address().port;
   }
@@ -31,4 +39,9 @@ export class LoopbackSmtpServer {
   stop() {
     return new Promise((resolve) => this.server.close(resolve));
   }
+}
+
+/** Returns an `SMTPServer` handler, such as `onMailFrom`, that replies with `responseCode` and `text`. */
+export function createRefusingHandler(responseCode, text) {
+  return (_input, _session, callback) => callback(Object.assign(new Error(text), { responseCode }));
 }

@@ -1,6 +1,7 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { checkPhotoFiles } from './features/receipts/missing-photos';
 import { openDatabase } from './infrastructure/db/database';
 import { migrateDatabase } from './infrastructure/db/migrate';
 import { startWorker } from './infrastructure/jobs/worker';
@@ -32,6 +33,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrateDatabase(databaseUrl, options.config.migrationsDirectory);
   const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
   const app = await buildApp(services);
+  await checkPhotoFiles(services, app.log);
   const url = await app.listen({ host, port }).catch((error: unknown) => {
     throw new StartupError(
       `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,

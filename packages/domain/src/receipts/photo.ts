@@ -6,6 +6,9 @@ export const PHOTO_LIMITS = {
   partialUploadsPerMember: 50,
 } as const;
 
+/** How long a device keeps a photo after uploading it, in case the server loses it. */
+export const DEVICE_PHOTO_RETENTION_DAYS = 7;
+
 const TARGET_LONG_SIDE_PIXELS = 1600;
 const MIN_SHORT_SIDE_PIXELS = 800;
 

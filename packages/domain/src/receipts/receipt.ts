@@ -30,6 +30,11 @@ export function hasPhoto(receipt: Receipt, photoId: string): boolean {
   return receipt.photo_id === photoId || receipt.replaced_photo_ids.includes(photoId);
 }
 
+/** Whether `photoId` is the receipt's current photo, and the server has lost its file. */
+export function isPhotoMissing(receipt: Receipt, photoId: string): boolean {
+  return receipt.is_photo_missing && receipt.photo_id === photoId;
+}
+
 /** Returns the identifying columns of the line at `lineIndex` of the receipt's current photo. */
 export function buildLineKeys(
   receipt: Receipt,

@@ -13,5 +13,12 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   products: { distinct_from_ids: [], conversion: null, technician_barcodes: [] },
   properties: { distinct_from_ids: [] },
   receipt_lines: { order_links: [], movement_ids: [], qty_reversed: 0 },
-  receipts: { photo_digest: null, purchase_date: null, duplicate_of: null, separate_ids: [], flags: [] },
+  receipts: {
+    photo_digest: null,
+    purchase_date: null,
+    duplicate_of: null,
+    separate_ids: [],
+    flags: [],
+    is_photo_missing: false,
+  },
 };

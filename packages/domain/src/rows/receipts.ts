@@ -23,6 +23,8 @@ export interface Receipt {
   replaced_photo_ids: string[];
   /** The SHA-256 of the current photo as stored. Null for a photo that version 1.0.0 stored. */
   photo_digest: string | null;
+  /** Whether the server's disk lacks the current photo. */
+  is_photo_missing: boolean;
   /** The path of the authorized route that serves the current photo. */
   image_url: string;
   status: ReceiptStatus;

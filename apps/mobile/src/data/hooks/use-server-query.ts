@@ -51,11 +51,13 @@ export function toServerQuery<Result>({
 export function useServerQuery<Result>(
   path: string,
   query: Record<string, string | undefined> = {},
+  { refetchInterval }: { refetchInterval?: number } = {},
 ): ServerQuery<Result> {
   const { api } = useClient();
   const result = useQuery({
     queryKey: [path, query],
     queryFn: () => api.request<Result>(path, { query }),
+    refetchInterval,
   });
   return toServerQuery(result);
 }

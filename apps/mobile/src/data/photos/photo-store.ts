@@ -1,11 +1,11 @@
 import { addDuration, compareTimestamps, type Timestamp } from '@fti/domain/primitives/time';
-import { hasPhoto } from '@fti/domain/receipts/receipt';
+import { DEVICE_PHOTO_RETENTION_DAYS } from '@fti/domain/receipts/photo';
+import { hasPhoto, isPhotoMissing } from '@fti/domain/receipts/receipt';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import pLimit from 'p-limit';
 import { Observable } from '../observable';
 import type { PhotoFiles } from '../platform';
-import { SETTLED_RETENTION_DAYS } from '../replica/outbox-entries';
 import { StorageError, type LocalStore } from '../storage/local-store';
 
 export type PhotoStatus =
@@ -27,6 +27,12 @@ export function isMissingFromRows(rows: RowReader, { upload }: StoredPhoto): boo
   if (!rows.getRow('locations', upload.location_id)) return false;
   const receipt = rows.getRow('receipts', upload.receipt_id);
   return !receipt || !hasPhoto(receipt, upload.photo_id);
+}
+
+/** Whether the server has the photo's receipt, but has lost its file. */
+export function isFileLostOnServer(rows: RowReader, { upload }: StoredPhoto): boolean {
+  const receipt = rows.getRow('receipts', upload.receipt_id);
+  return receipt !== undefined && isPhotoMissing(receipt, upload.photo_id);
 }
 
 /** The receipt photos that one member took on this device. Like the outbox, they survive sign-out. */
@@ -99,19 +105,20 @@ export class PhotoStore {
 
   /**
    * Compares the photos that were uploaded before a pull began with the `rows` after it. Expired photos are
-   * deleted. One that the server lacks was lost in a restore, so it waits for upload again.
+   * deleted. One that the server lacks was lost in a restore or with its disk, so it waits for upload again.
    */
   async reconcilePhotos(
     uploadedPhotos: StoredPhoto[],
     rows: RowReader,
     serverTime: Timestamp,
   ): Promise<void> {
-    const expiryTime = addDuration(serverTime, { days: -SETTLED_RETENTION_DAYS });
+    const expiryTime = addDuration(serverTime, { days: -DEVICE_PHOTO_RETENTION_DAYS });
     for (const photo of uploadedPhotos) {
       const { upload, status } = photo;
-      if (status.state === 'uploaded' && status.uploadedAt < expiryTime) {
+      const isLost = isFileLostOnServer(rows, photo);
+      if (!isLost && status.state === 'uploaded' && status.uploadedAt < expiryTime) {
         await this.deletePhoto(upload.photo_id);
-      } else if (isMissingFromRows(rows, photo)) {
+      } else if (isLost || isMissingFromRows(rows, photo)) {
         await this.updatePhoto(upload.photo_id, { status: { state: 'waiting' } });
       }
     }

@@ -51,7 +51,7 @@ export function InvitationSheet({ item, invitation, onClose }: InvitationSheetPr
         <Notice
           tone="warning"
           title="The email has not gone out yet"
-          message="We keep trying. Check that the address is right."
+          message="We keep trying. Settings shows whether the mail server or the address is at fault."
         />
       )}
       {invitation.status === 'expired' && <Notice tone="warning" title="This invitation has expired" />}

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { themePreferenceAtom, type ThemePreference } from '@/ui/theme';
 import { RejectionsSection } from './rejections-section';
 import { ReminderSection } from './reminder-section';
+import { ServerSection } from './server-section';
 import { SignOutButton } from './sign-out-button';
 import { SyncSection } from './sync-section';
 
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
     <Screen isTab title="Settings">
       <RejectionsSection />
       <SyncSection />
+      {isAdmin && <ServerSection />}
       {isAdmin && (
         <Section title="Admin">
           <RowGroup>

@@ -6,6 +6,7 @@ import type { DurationLike } from 'luxon';
 import type { Connection } from '../../infrastructure/db/connection';
 import type { Job } from '../../infrastructure/jobs/job';
 import type { Mail } from '../../infrastructure/mail/mailer';
+import { deliverMail } from '../../infrastructure/services/deliver-mail';
 import type { Services } from '../../infrastructure/services/services';
 import { buildInvitationMail, buildPasswordResetMail } from './code-mails';
 import { generateCode, hashCode, type CodeTable } from './codes';
@@ -19,6 +20,8 @@ interface MailPayload {
 
 interface CodeDelivery extends MailPayload {
   table: CodeTable;
+  /** Null for a user who is active in no organization. */
+  org_id: string | null;
   email: string;
   lifetime: DurationLike;
   buildMail: (mailedCode: MailedCode) => Mail;
@@ -39,7 +42,7 @@ function queryAsOwner<Row extends object>(
  * lifetime. A failure revokes the code, because a mail server's log or bounce can quote it.
  */
 async function deliverCode(services: Services, delivery: CodeDelivery): Promise<void> {
-  const { table, mail_id, email, lifetime, buildMail, onSent } = delivery;
+  const { table, org_id, mail_id, email, lifetime, buildMail, onSent } = delivery;
   const updateRow = (assignments: string, values: unknown[]): Promise<object[]> =>
     queryAsOwner(services, `update ${table} set ${assignments} where mail_id = $1`, [mail_id, ...values]);
   const mailedCode = { email, code: generateCode() };
@@ -49,7 +52,7 @@ async function deliverCode(services: Services, delivery: CodeDelivery): Promise<
     addDuration(now, lifetime),
   ]);
   try {
-    await services.mailer.sendMail(buildMail(mailedCode));
+    await deliverMail(services, org_id, buildMail(mailedCode));
   } catch (error) {
     await updateRow('code_hash = null, has_mail_failed = true', []);
     throw error;
@@ -72,18 +75,20 @@ export const sendInvitationJob: Job = {
   async run(services, payload) {
     const { mail_id } = payload as MailPayload;
     const [invitation] = await queryAsOwner<{
+      org_id: string;
       email: string;
       display_name: string;
       organization_name: string;
     }>(
       services,
-      `select email, display_name, organizations.name as organization_name
+      `select org_id, email, display_name, organizations.name as organization_name
        from invitations join organizations using (org_id) where mail_id = $1 and sent_at is null`,
       [mail_id],
     );
     if (!invitation) return;
     await deliverCode(services, {
       table: 'invitations',
+      org_id: invitation.org_id,
       mail_id,
       email: invitation.email,
       lifetime: INVITATION_LIFETIME,
@@ -96,9 +101,10 @@ export const sendPasswordResetJob: Job = {
   name: 'send_password_reset',
   async run(services, payload) {
     const { mail_id } = payload as MailPayload;
-    const [reset] = await queryAsOwner<{ email: string }>(
+    const [reset] = await queryAsOwner<{ email: string; org_id: string | null }>(
       services,
-      'select email from password_resets join users using (email) where mail_id = $1 and sent_at is null',
+      `select email, (select org_id from members where user_id = users.id and active)
+       from password_resets join users using (email) where mail_id = $1 and sent_at is null`,
       [mail_id],
     );
     if (!reset) {
@@ -109,6 +115,7 @@ export const sendPasswordResetJob: Job = {
     }
     await deliverCode(services, {
       table: 'password_resets',
+      org_id: reset.org_id,
       mail_id,
       email: reset.email,
       lifetime: PASSWORD_RESET_LIFETIME,

@@ -2,10 +2,10 @@ import { ROLES } from '@fti/domain/rows/organization';
 import type { InvitationRequest, MemberDirectory, MemberUpdate } from '@fti/domain/wire/members';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import type { Caller, Transaction, WriteTransaction } from '../../infrastructure/db/transaction';
+import type { Caller, WriteTransaction } from '../../infrastructure/db/transaction';
 import { idListField, type FieldSchemas } from '../../infrastructure/http/fields';
-import { HttpError } from '../../infrastructure/http/http-error';
 import { idParamsSchema, type IdRoute } from '../../infrastructure/http/id-route';
+import { requireAdmin } from '../../infrastructure/http/require-admin';
 import type { Services } from '../../infrastructure/services/services';
 import { displayNameField, emailField } from './fields';
 import { cancelInvitation, inviteMember, listInvitations, resendInvitation } from './invitations';
@@ -27,10 +27,6 @@ const memberUpdateFields: FieldSchemas<MemberUpdate> = {
   add_location_ids: idListField.optional(),
   remove_location_ids: idListField.optional(),
 };
-
-function requireAdmin({ actor }: Transaction): void {
-  if (!actor.isAdmin) throw new HttpError(403, 'forbidden', 'Only an admin can do this');
-}
 
 export function registerMemberRoutes(app: FastifyInstance, { database }: Services): void {
   /** Returns the empty response body. */

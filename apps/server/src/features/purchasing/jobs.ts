@@ -4,6 +4,7 @@ import type { Database } from '../../infrastructure/db/database';
 import { createJobCaller, type Transaction } from '../../infrastructure/db/transaction';
 import type { Job } from '../../infrastructure/jobs/job';
 import { MailError } from '../../infrastructure/mail/mailer';
+import { deliverMail } from '../../infrastructure/services/deliver-mail';
 import type { Services } from '../../infrastructure/services/services';
 import {
   changeMailState,
@@ -33,7 +34,8 @@ async function findQueuedRecipient(transaction: Transaction, id: string): Promis
 const mailPurchaseOrderJob: Job = {
   name: MAIL_JOB_NAME,
   isLongRunning: true,
-  async run({ database, mailer }, payload, { job, logger }) {
+  async run(services, payload, { job, logger }) {
+    const { database } = services;
     const { org_id, id } = payload as PurchaseOrderKey;
     const caller = createJobCaller(org_id);
     const recipient = await database.read(caller, (transaction) => findQueuedRecipient(transaction, id));
@@ -45,7 +47,7 @@ const mailPurchaseOrderJob: Job = {
     );
     if (!isClaimed) return;
     try {
-      await mailer.sendMail(mail);
+      await deliverMail(services, org_id, mail);
     } catch (error) {
       const mail_failure = error instanceof MailError ? error.failure : 'unreachable';
       const status = mail_failure === 'unreachable' ? 'queued' : 'unsent';

@@ -6,6 +6,7 @@ import type { Job } from '../../infrastructure/jobs/job';
 import type { ReceiptReader } from '../../infrastructure/services/receipt-reader';
 import type { Services } from '../../infrastructure/services/services';
 import { matchToCatalog } from './match-to-catalog';
+import { checkPhotoFiles } from './missing-photos';
 import { deleteAbandonedUploads } from './partial-uploads';
 import { getPhotoPath, type PhotoKey } from './photo-files';
 import { READ_RECEIPT_JOB_NAME, READING_TIMEOUT_MS, requeueStalledReadings } from './reading-queue';
@@ -64,4 +65,16 @@ const deleteAbandonedUploadsJob: Job = {
   run: ({ config }) => deleteAbandonedUploads(config),
 };
 
-export const RECEIPT_JOBS: Job[] = [readReceiptJob, requeueStalledReadingsJob, deleteAbandonedUploadsJob];
+const checkPhotoFilesJob: Job = {
+  name: 'check_photo_files',
+  schedule: '55 3 * * *',
+  isLongRunning: true,
+  run: (services, _payload, { logger }) => checkPhotoFiles(services, logger),
+};
+
+export const RECEIPT_JOBS: Job[] = [
+  readReceiptJob,
+  requeueStalledReadingsJob,
+  deleteAbandonedUploadsJob,
+  checkPhotoFilesJob,
+];

@@ -3,6 +3,9 @@ import { dirname, join } from 'node:path';
 import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
 import { Duration } from 'luxon';
 import type { ServerConfig } from '../../infrastructure/runtime/config';
+import { ignoreMissingFile } from './photo-files';
+
+// A concurrent request or the cleanup job can delete a partial upload at any time.
 
 const RETENTION_MS = Duration.fromObject({ days: 7 }).toMillis();
 
@@ -10,11 +13,6 @@ interface PartialUploadKey {
   orgId: string;
   memberId: string;
   photoId: string;
-}
-
-/** A concurrent request or the cleanup job can delete a partial upload at any time. */
-function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
 }
 
 function getRootDirectory({ dataDirectory }: ServerConfig): string {

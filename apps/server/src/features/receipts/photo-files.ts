@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ServerConfig } from '../../infrastructure/runtime/config';
 
@@ -11,8 +11,20 @@ export interface PhotoKey {
   photo_id: string;
 }
 
-export function getPhotoPath({ dataDirectory }: ServerConfig, key: PhotoKey): string {
-  return join(dataDirectory, 'receipts', key.org_id, `${key.receipt_id}.${key.photo_id}.jpg`);
+export function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
+
+function getPhotoDirectory({ dataDirectory }: ServerConfig, orgId: string): string {
+  return join(dataDirectory, 'receipts', orgId);
+}
+
+export function getPhotoPath(config: ServerConfig, key: PhotoKey): string {
+  return join(getPhotoDirectory(config, key.org_id), `${key.receipt_id}.${key.photo_id}.jpg`);
+}
+
+export async function listPhotoFileNames(config: ServerConfig, orgId: string): Promise<Set<string>> {
+  return new Set(await readdir(getPhotoDirectory(config, orgId)).catch(ignoreMissingFile));
 }
 
 async function syncDirectory(directory: string): Promise<void> {

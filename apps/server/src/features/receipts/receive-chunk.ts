@@ -1,4 +1,4 @@
-import { hasPhoto } from '@fti/domain/receipts/receipt';
+import { hasPhoto, isPhotoMissing } from '@fti/domain/receipts/receipt';
 import type { PhotoChunkQuery, PhotoChunkResponse } from '@fti/domain/wire/receipts';
 import type { Caller } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
@@ -21,7 +21,7 @@ export async function receiveChunk(
     previous: await authorizeUpload(transaction, upload),
     memberId: transaction.actor.memberId,
   }));
-  if (previous && hasPhoto(previous, upload.photo_id))
+  if (previous && hasPhoto(previous, upload.photo_id) && !isPhotoMissing(previous, upload.photo_id))
     return { next_offset: size, image_url: previous.image_url };
 
   const path = getPartialUploadPath(services.config, {

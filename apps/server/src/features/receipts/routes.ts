@@ -11,10 +11,13 @@ import type { RouteGroup } from '../../infrastructure/http/route-group';
 import type { Services } from '../../infrastructure/services/services';
 import { normalizePhoto } from './normalize-photo';
 import { chunkQuerySchema, parseUpload } from './parse-upload';
-import { getPhotoPath, type PhotoKey } from './photo-files';
+import { getPhotoPath, ignoreMissingFile, type PhotoKey } from './photo-files';
 import { findReceipt, readReceiptDetail } from './queries';
 import { receiveChunk } from './receive-chunk';
 import { storeUpload } from './store-upload';
+
+const LOST_PHOTO_MESSAGE =
+  'The server lost this photo. If the phone that took it still has it, it comes back by itself.';
 
 type PhotoParams = Omit<PhotoKey, 'org_id'>;
 
@@ -23,14 +26,14 @@ async function readPhoto(
   caller: Caller,
   params: PhotoParams,
 ): Promise<Buffer> {
-  const notFoundError = new HttpError(404, 'not_found', 'That photo is not available');
   const receipt = await database.read(caller, (transaction) => findReceipt(transaction, params.receipt_id));
-  if (!receipt || !hasPhoto(receipt, params.photo_id)) throw notFoundError;
-  return readFile(getPhotoPath(config, { ...params, org_id: caller.org_id })).catch(
-    (error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? notFoundError : error;
-    },
+  if (!receipt || !hasPhoto(receipt, params.photo_id))
+    throw new HttpError(404, 'not_found', 'That photo is not available');
+  const photo = await readFile(getPhotoPath(config, { ...params, org_id: caller.org_id })).catch(
+    ignoreMissingFile,
   );
+  if (!photo) throw new HttpError(404, 'not_found', LOST_PHOTO_MESSAGE);
+  return photo;
 }
 
 export const registerReceiptRoutes: RouteGroup = async (app, services) => {

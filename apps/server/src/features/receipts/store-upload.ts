@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { canAccessLocation } from '@fti/domain/decision/guards';
-import { hasPhoto, listReceiptLines } from '@fti/domain/receipts/receipt';
+import { hasPhoto, isAwaitingReading, isPhotoMissing, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
@@ -31,6 +31,7 @@ function buildReceipt(
     photo_id: upload.photo_id,
     replaced_photo_ids: previous ? [...previous.replaced_photo_ids, previous.photo_id] : [],
     photo_digest: createHash('sha256').update(photo).digest('hex'),
+    is_photo_missing: false,
     image_url: `/api/receipts/${upload.receipt_id}/photos/${upload.photo_id}`,
     status: 'uploaded',
     vendor_text: null,
@@ -67,13 +68,28 @@ export async function authorizeUpload(
   return previous;
 }
 
-/** Creates or retakes the receipt and queues its reading. A repeat of a known `photo_id` changes nothing. */
+/** Records that a missing photo is back. Only a receipt that has no lines yet and is not accepted is read again. */
+async function recordRestoredPhoto(transaction: WriteTransaction, previous: Receipt): Promise<Receipt> {
+  const isUnread = isAwaitingReading(previous) || previous.status === 'failed';
+  const receipt: Receipt = {
+    ...previous,
+    is_photo_missing: false,
+    ...(isUnread && { status: 'uploaded', reading_attempt_count: 0, reading_updated_at: transaction.now }),
+  };
+  await updateRows(transaction, (rows) => rows.putRow('receipts', receipt));
+  if (isUnread) await enqueueReading(transaction, receipt);
+  return receipt;
+}
+
+/** Creates or retakes the receipt and queues its reading. A repeat of a stored `photo_id` changes nothing. */
 export async function recordUpload(
   transaction: WriteTransaction,
   upload: ReceiptUpload,
   photo: Buffer,
 ): Promise<Receipt> {
   const previous = await authorizeUpload(transaction, upload);
+  if (previous && isPhotoMissing(previous, upload.photo_id))
+    return recordRestoredPhoto(transaction, previous);
   if (previous && hasPhoto(previous, upload.photo_id)) return previous;
   const receipt = buildReceipt(transaction, upload, photo, previous);
   await updateRows(transaction, (rows) => {

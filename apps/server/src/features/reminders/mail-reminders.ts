@@ -5,7 +5,8 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS } from '@fti/domain/score/window';
 import { DateTime } from 'luxon';
 import type { Job } from '../../infrastructure/jobs/job';
-import type { Mail } from '../../infrastructure/mail/mailer';
+import { MailError, type Mail } from '../../infrastructure/mail/mailer';
+import { deliverMail } from '../../infrastructure/services/deliver-mail';
 import type { Services } from '../../infrastructure/services/services';
 
 interface WaitingReceipt extends Pick<Receipt, 'id' | 'vendor_text' | 'uploaded_at' | 'accepted_at'> {
@@ -45,14 +46,18 @@ function buildReminderMail(receipt: WaitingReceipt, publicUrl: string): Mail {
   };
 }
 
-/** The row is committed only after the mail is accepted, and its lock makes a concurrent run wait. */
-function mailReminder({ database, mailer, config }: Services, receipt: WaitingReceipt): Promise<void> {
-  return database.runAsOwner(async (connection) => {
+/** The row is committed only if the mail may have been accepted, and its lock makes a concurrent run wait. */
+function mailReminder(services: Services, receipt: WaitingReceipt): Promise<void> {
+  return services.database.runAsOwner(async (connection) => {
     const insertedRows = await connection.query(
       'insert into mailed_reminders values ($1, $2) on conflict do nothing returning 1',
       [receipt.org_id, receipt.id],
     );
-    if (insertedRows.length > 0) await mailer.sendMail(buildReminderMail(receipt, config.publicUrl));
+    if (insertedRows.length === 0) return;
+    const mail = buildReminderMail(receipt, services.config.publicUrl);
+    await deliverMail(services, receipt.org_id, mail).catch((error: unknown) => {
+      if (!(error instanceof MailError && error.failure === 'unconfirmed')) throw error;
+    });
   });
 }
 

@@ -1,4 +1,5 @@
 import type { MailFailure } from '@fti/domain/rows/purchasing';
+import type { MailProblem } from '@fti/domain/wire/server-status';
 
 export interface Mail {
   to: string;
@@ -12,6 +13,7 @@ export interface Mail {
 export class MailError extends Error {
   constructor(
     readonly failure: MailFailure,
+    readonly problem: MailProblem,
     message: string,
   ) {
     super(message);

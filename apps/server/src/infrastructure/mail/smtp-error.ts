@@ -1,4 +1,5 @@
 import type { MailFailure } from '@fti/domain/rows/purchasing';
+import type { MailProblem } from '@fti/domain/wire/server-status';
 import { MailError } from './mailer';
 
 /** What nodemailer adds to an error. */
@@ -7,39 +8,52 @@ export interface SmtpError extends Error {
   command?: string;
   response?: string;
   responseCode?: number;
-  syscall?: string;
-  timeoutType?: string;
 }
 
 /** The reply code, and the enhanced status code if one follows, such as "550 5.1.1". */
 const STATUS_PATTERN = /^\d{3}([ -]\d\.\d+\.\d+)?/;
+/** The enhanced status codes for a bad sender address and an exceeded quota. They can follow any command. */
+const SENDER_STATUS_PATTERN = /^\d{3}[ -]5\.(1\.[78]|4\.5)\b/;
+/** After RCPT TO, a policy status means that the server does not relay for this sender. */
+const POLICY_STATUS_PATTERN = /^\d{3}[ -]5\.7\./;
+/** nodemailer reports a failed handshake as a socket error, with Node's message. */
+const HANDSHAKE_MESSAGE_PATTERN = /certificate|SSL routines/i;
+const AUTHENTICATION_REQUIRED_CODE = 530;
 
-/** Whether an open connection timed out, closed or was reset with no reply. nodemailer omits at which step. */
-function isReplyLost({ code, responseCode, syscall, timeoutType }: SmtpError): boolean {
-  if (timeoutType === 'SOCKET_TIMEOUT' || syscall === 'read') return true;
-  return code === 'ECONNECTION' && responseCode === undefined;
+const TLS_ADVICE =
+  'Check that the host in SMTP_URL offers STARTTLS (or use smtps://), with a certificate that Node trusts';
+
+function identifyProblem({
+  code,
+  command,
+  message,
+  response = '',
+  responseCode = 0,
+}: SmtpError): MailProblem {
+  if (code === 'ETLS' || (code === 'ESOCKET' && HANDSHAKE_MESSAGE_PATTERN.test(message))) return 'tls';
+  if (code === 'EAUTH' || responseCode === AUTHENTICATION_REQUIRED_CODE) return 'login';
+  if (responseCode < 500) return 'connection';
+  if (command === 'MAIL FROM' || SENDER_STATUS_PATTERN.test(response)) return 'sender';
+  if (command === 'RCPT TO') return POLICY_STATUS_PATTERN.test(response) ? 'sender' : 'recipient';
+  return code === 'EMESSAGE' ? 'content' : 'connection';
 }
 
-function isEnvelopeOrMessageError({ code }: SmtpError): boolean {
-  return code === 'EENVELOPE' || code === 'EMESSAGE';
-}
-
-/** A refused login counts as an outage, since no manager can correct it. */
-function classifyFailure(error: SmtpError): MailFailure {
+/** Whatever only the operator can correct counts as an outage, and is retried. */
+function classifyFailure(error: SmtpError, isContentSent: boolean): MailFailure {
   // The server may have accepted the mail, so a retry could deliver it twice.
-  if (isReplyLost(error)) return 'unconfirmed';
-  const isPermanent = (error.responseCode ?? 0) >= 500;
-  return isEnvelopeOrMessageError(error) && isPermanent ? 'refused' : 'unreachable';
+  if (isContentSent && (error.responseCode ?? 0) < 400) return 'unconfirmed';
+  return ['recipient', 'content'].includes(identifyProblem(error)) ? 'refused' : 'unreachable';
 }
 
 /** Keeps only the codes of an error whose text can quote an address or the mail's content. */
-function describeFailure(error: SmtpError): string {
-  const { code, command, response, message } = error;
-  if (response === undefined && !isEnvelopeOrMessageError(error)) return message;
+function describeFailure({ code, command, response, message }: SmtpError): string {
+  if (response === undefined && code !== 'EENVELOPE' && code !== 'EMESSAGE') return message;
   return `SMTP ${command} failed with ${code}, status ${response?.match(STATUS_PATTERN)?.[0] ?? 'unknown'}`;
 }
 
 /** The result has no `cause`, because the logger prints that too. */
-export function toMailError(error: SmtpError): MailError {
-  return new MailError(classifyFailure(error), describeFailure(error));
+export function toMailError(error: SmtpError, isContentSent: boolean): MailError {
+  const problem = identifyProblem(error);
+  const message = problem === 'tls' ? `${describeFailure(error)}. ${TLS_ADVICE}` : describeFailure(error);
+  return new MailError(classifyFailure(error, isContentSent), problem, message);
 }

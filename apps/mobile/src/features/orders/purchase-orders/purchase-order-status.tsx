@@ -20,14 +20,16 @@ const getMailFailureTexts = createLookup<
     unreachable: {
       label: 'Email delayed',
       tone: 'warning',
-      title: "Not sent yet: the mail server can't be reached",
-      message: 'The order stays approved, and goes out by itself when the mail server is back.',
+      title: 'Not sent yet: the mail server has a problem',
+      message:
+        'The order stays approved, and goes out by itself once that is fixed. An admin can see the cause in Settings.',
     },
     refused: {
       label: 'Email refused',
       tone: 'danger',
       title: 'Not sent: the mail server refused it',
-      message: "The order stays approved. Check the supplier's email address, then email it again.",
+      message:
+        "The order stays approved. Check the supplier's email address, then email it again. If it is right, tell an admin.",
     },
     unconfirmed: {
       label: 'Not confirmed',
