@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { DEMO_MANAGER, DEMO_TECHNICIAN } from '../../dev/demo/company';
 import { getButton, getField, getText, signIn, waitForScreen } from './support/actions';
 import { test } from './support/demo-fixtures';
+import { chooseFile } from './support/import-actions';
 import { listClippedTexts, PhoneWindow, SMALL_PHONE, USUAL_PHONE } from './support/phone-window';
 import { resolveRoute } from './support/screen-addresses';
 
@@ -10,7 +11,10 @@ const MIN_LIST_HEIGHT = 64;
 /** More than any form has, except a grid. */
 const MAX_FIELD_COUNT = 6;
 
-/** Each form's route, and the buttons that lead from it to the form. */
+const chooseOption = (name) => (page) => page.getByRole('radio', { name }).click();
+const uploadParts = (page) => chooseFile(page, { kind: 'catalog', content: 'SKU,Unit\nPEX-EL-10,bag' });
+
+/** Each form's route, and the steps that lead from it to the form: a button's name, or a function of the page. */
 const TECHNICIAN_FORMS = [
   ['/issue', USUAL_PART],
   ['/issue', 'Scan'],
@@ -29,7 +33,9 @@ const TECHNICIAN_FORMS = [
   ['/receipts/[id]'],
   ['/receipts/[id]', 'Add a line by hand'],
   ['/receipts/[id]', 'Edit store name'],
+  ['/search', (page) => page.getByRole('textbox').fill('zzz'), 'Create off-catalog product'],
   ['/count'],
+  ['/count', /^Count all/, '1', 'Next', 'Done', /^Submit /],
 ];
 
 const MANAGER_FORMS = [
@@ -46,6 +52,10 @@ const MANAGER_FORMS = [
   ['/orders/new', 'Search', /keep searching/, 'Done'],
   ['/orders/[id]', 'Reject'],
   ['/receive', /^Receive /],
+  ['/receive', /^Van .*Sent/],
+  ['/receive', /^Van .*Sent/, /^Write off /, chooseOption('Other')],
+  ['/reorder', chooseOption(/^Send/), /^Email /],
+  ['/reorder', chooseOption(/^Pick list/), /^Van \d/],
   ['/movements/[id]', 'Mark reviewed'],
   ['/movements/[id]/reverse'],
   ['/movements', 'Job'],
@@ -58,6 +68,7 @@ const MANAGER_FORMS = [
   ['/templates/[id]/apply'],
   ['/labels'],
   ['/import'],
+  ['/import', uploadParts, /^How many /],
 ];
 
 const SIGNED_OUT_FORMS = {
@@ -96,11 +107,12 @@ async function expectFormToFit(phoneWindow, formName) {
 
 async function expectFormsToFit(phoneWindow, server, forms) {
   const { page } = phoneWindow;
-  for (const [route, ...buttonNames] of forms) {
-    const formName = [route, ...buttonNames].join(' > ');
+  for (const [route, ...steps] of forms) {
+    const formName = [route, ...steps].join(' > ');
     await test.step(formName, async () => {
       await page.goto(await resolveRoute(server, route));
-      for (const name of buttonNames) await getButton(getTopLayer(page), name).first().click();
+      for (const step of steps)
+        await (typeof step === 'function' ? step(page) : getButton(getTopLayer(page), step).first().click());
       await waitForScreen(page);
       for (const phone of [USUAL_PHONE, SMALL_PHONE]) {
         await phoneWindow.setPhone(phone);
