@@ -35,7 +35,7 @@ const TECHNICIAN_FORMS = [
   ['/receipts/[id]', 'Edit store name'],
   ['/search', (page) => page.getByRole('textbox').fill('zzz'), 'Create off-catalog product'],
   ['/count'],
-  ['/count', /^Count all/, '1', 'Next', 'Done', /^Submit /],
+  ['/count', /^Count all/, '1', 'Next', 'Done', /^Submit /, 'Submit 1 bin'],
 ];
 
 const MANAGER_FORMS = [
