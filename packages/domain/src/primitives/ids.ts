@@ -1,5 +1,8 @@
 import { parse as parseUuid, v5 as uuidV5 } from 'uuid';
 
+/** A lower-case UUID. */
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
 const ID_NAMESPACE = parseUuid('6f1d2c0e-8a53-4b7e-9c41-d25e7b0a93f8');
 
 /** Returns the same UUID for the same `parts` on every device and on the server. */

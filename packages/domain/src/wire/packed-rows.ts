@@ -1,6 +1,6 @@
+import { ID_PATTERN } from '../primitives/ids';
 import type { RowsByTable, TableName } from '../rows/tables';
 
-const ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const PACKED_ID_PATTERN = /(.{8})(.{4})(.{4})(.{4})(.{12})/g;
 
 interface PackedTable {

@@ -2,7 +2,7 @@ import { compareText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
-import { countIssues, listUsualProducts } from './usual-products';
+import { countIssues, getActiveProducts, listUsualProducts } from './usual-products';
 
 export const MAX_SEARCH_RESULTS = 50;
 const USUAL_PRODUCT_COUNT = 12;
@@ -39,8 +39,6 @@ export function listSuggestedProducts(snapshot: Snapshot, locationId: string | u
   const issueCounts = countIssues(snapshot, { member_id: snapshot.actor.memberId, location_id: locationId });
   const compareUsage = (leftId: string, rightId: string): number =>
     (issueCounts.get(rightId) ?? 0) - (issueCounts.get(leftId) ?? 0);
-  const getProducts = (ids: string[]): Product[] =>
-    ids.flatMap((id) => snapshot.getRow('products', id) ?? []);
   const itemsById = new Map<string, ProductListItem>();
 
   function appendGroup(heading: string, candidates: readonly Product[]): void {
@@ -58,7 +56,7 @@ export function listSuggestedProducts(snapshot: Snapshot, locationId: string | u
     appendGroup('Your usual parts', listUsualProducts(snapshot, location.id).slice(0, USUAL_PRODUCT_COUNT));
     const bins = snapshot.findRows('bins', { location_id: location.id }).filter(({ archived }) => !archived);
     const stockedIds = Array.from(new Set(bins.map((bin) => bin.product_id)));
-    appendGroup(`Stocked in ${location.name}`, getProducts(stockedIds));
+    appendGroup(`Stocked in ${location.name}`, getActiveProducts(snapshot, stockedIds));
   }
   appendGroup('From the catalog', snapshot.listRows('products'));
   return Array.from(itemsById.values());

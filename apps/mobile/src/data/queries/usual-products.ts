@@ -16,7 +16,7 @@ export function countIssues(snapshot: Snapshot, filter: RowFilter<'movements'>):
   return counts;
 }
 
-function getActiveProducts(snapshot: Snapshot, ids: string[]): Product[] {
+export function getActiveProducts(snapshot: Snapshot, ids: string[]): Product[] {
   return ids.flatMap((id) => snapshot.getRow('products', id) ?? []).filter(({ archived }) => !archived);
 }
 

@@ -1,3 +1,4 @@
+import { ID_PATTERN } from '@fti/domain/primitives/ids';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import Joi from 'joi';
 
@@ -11,9 +12,7 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
 };
 
 /** Lower case only: ids are compared as text, and `Joi.string().uuid()` accepts other spellings. */
-export const idField = Joi.string()
-  .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
-  .message('{{#label}} must be a lower-case UUID');
+export const idField = Joi.string().pattern(ID_PATTERN).message('{{#label}} must be a lower-case UUID');
 
 export const idListField = Joi.array().max(LIMITS.linesPerCommand).items(idField.optional());
 
