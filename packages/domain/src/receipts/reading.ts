@@ -1,16 +1,25 @@
 export interface ReadLine {
   description: string;
-  /** Negative for a return. */
+  /** The shipped quantity. Negative for a return. */
   qty: number;
-  /** Net of any discount printed with the item. */
+  /** For one unit, net of any discount printed with the item. 0 on a document without prices. */
   unit_cost: number;
   /** The barcode or store SKU printed on the line. */
   code?: string | null;
 }
 
-/** What a reader found on a receipt photo. */
+export const DOCUMENT_KINDS = ['receipt', 'invoice', 'packing_slip', 'credit_memo'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/** What a reader found on the pages of one document. */
 export interface ReceiptReading {
+  /** `receipt` when absent. */
+  document_kind?: DocumentKind;
   vendor_text: string | null;
+  /** The supplier's own number for the document. */
+  invoice_number?: string | null;
+  /** The buyer's reference as printed: a purchase order's number or a job's. */
+  po_number?: string | null;
   /** The printed date, as YYYY-MM-DD. */
   purchase_date?: string | null;
   /** The printed total, tax included. */
