@@ -14,8 +14,8 @@ const test = baseTest.extend({
   async ocrReader({ server }, provide) {
     const reader = createOcrReader();
     const readings = [];
-    server.receiptReader.readReceipt = async (image) => {
-      readings.push(await reader.readReceipt(image));
+    server.receiptReader.readReceipt = async (files) => {
+      readings.push(await reader.readReceipt(files));
       return readings.at(-1);
     };
     await provide({ readings });

@@ -7,7 +7,7 @@ export async function* evaluateFiles(paths: string[]): AsyncIterable<object> {
   try {
     for (const file of paths) {
       try {
-        yield { file, ...(await reader.readReceipt(await readFile(file))) };
+        yield { file, ...(await reader.readReceipt([await readFile(file)])) };
       } catch (error) {
         yield { file, error: String(error) };
       }

@@ -29,19 +29,19 @@ describe('photos', () => {
     ['a tilted', sharp(photo).rotate(17, { background: '#555' })],
     ['a dim', sharp(photo).linear(0.12, 8)],
   ])('reads %s photo', async (_name, pipeline) => {
-    expect(await reader.readReceipt(await pipeline.toBuffer())).toEqual(receipt);
+    expect(await reader.readReceipt([await pipeline.toBuffer()])).toEqual(receipt);
   });
 
   test('returns no lines for a photo without text', async () => {
-    expect(await reader.readReceipt(blankPhoto)).toMatchObject({ vendor_text: null, lines: [] });
+    expect(await reader.readReceipt([blankPhoto])).toMatchObject({ vendor_text: null, lines: [] });
   });
 
   test('rejects a file that is not an image', async () => {
-    await expect(reader.readReceipt(Buffer.from('plain text'))).rejects.toThrow('unsupported image format');
+    await expect(reader.readReceipt([Buffer.from('plain text')])).rejects.toThrow('unsupported image format');
   });
 
   test('rejects a truncated image', async () => {
-    await expect(reader.readReceipt(photo.subarray(0, photo.length / 2))).rejects.toThrow(/premature end/i);
+    await expect(reader.readReceipt([photo.subarray(0, photo.length / 2)])).rejects.toThrow(/premature end/i);
   });
 });
 
@@ -51,14 +51,14 @@ describe('child process', () => {
   });
 
   test('gives each of several concurrent reads its own result', async () => {
-    const readings = await Promise.all([reader.readReceipt(photo), reader.readReceipt(blankPhoto)]);
+    const readings = await Promise.all([reader.readReceipt([photo]), reader.readReceipt([blankPhoto])]);
     expect(readings.map(({ lines }) => lines.length)).toEqual([2, 0]);
   });
 
   test('restarts after a crash, which fails only the read in progress', async () => {
-    await reader.readReceipt(blankPhoto);
-    const interruptedRead = reader.readReceipt(photo);
-    const queuedRead = reader.readReceipt(photo);
+    await reader.readReceipt([blankPhoto]);
+    const interruptedRead = reader.readReceipt([photo]);
+    const queuedRead = reader.readReceipt([photo]);
     process.kill(reader.getProcessId(), 'SIGKILL');
     await expect(interruptedRead).rejects.toThrow();
     expect(await queuedRead).toEqual(receipt);
@@ -66,20 +66,20 @@ describe('child process', () => {
 
   test('is killed when a read times out', async () => {
     const timedReader = createOcrReader({ timeoutMs: 1 });
-    await expect(timedReader.readReceipt(photo)).rejects.toThrow('timed out after 1 ms');
+    await expect(timedReader.readReceipt([photo])).rejects.toThrow('timed out after 1 ms');
     expect(timedReader.getProcessId()).toBeUndefined();
   });
 
   test('is not restarted after close', async () => {
     const closedReader = createOcrReader();
     await closedReader.close();
-    await expect(closedReader.readReceipt(photo)).rejects.toThrow('closed');
+    await expect(closedReader.readReceipt([photo])).rejects.toThrow('closed');
   });
 
   test('exits when a parent outside the project directory is killed', async () => {
     const script = `
       const { createOcrReader } = await import('${new URL('ocr-reader.ts', import.meta.url)}');
-      await createOcrReader().readReceipt(Buffer.from('${blankPhoto.toString('hex')}', 'hex'));
+      await createOcrReader().readReceipt([Buffer.from('${blankPhoto.toString('hex')}', 'hex')]);
       process.kill(process.pid, 'SIGKILL');`;
     const loaderUrl = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
     const parent = spawn(process.execPath, ['--import', loaderUrl, '--input-type=module', '--eval', script], {

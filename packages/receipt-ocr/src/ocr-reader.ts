@@ -5,7 +5,7 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface OcrReader {
   /** Rejects when the image cannot be decoded, or the read times out or crashes. No text gives no lines. */
-  readReceipt(image: Uint8Array): Promise<ReceiptReading>;
+  readReceipt(files: readonly Uint8Array[]): Promise<ReceiptReading>;
   /** Returns the id of the child process, while there is one. */
   getProcessId(): number | undefined;
   close(): Promise<void>;
@@ -25,17 +25,17 @@ export function createOcrReader({ timeoutMs = DEFAULT_TIMEOUT_MS }: OcrReaderOpt
   let queueTail: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 
-  async function readInProcess(image: Uint8Array): Promise<ReceiptReading> {
+  async function readInProcess(files: readonly Uint8Array[]): Promise<ReceiptReading> {
     if (isClosed) throw new Error('The OCR reader is closed');
     if (!readerProcess?.isRunning()) readerProcess = startReaderProcess();
-    const response = await readerProcess.sendRequest({ image }, timeoutMs);
+    const response = await readerProcess.sendRequest({ files }, timeoutMs);
     if ('errorMessage' in response) throw new Error(response.errorMessage);
     return response.reading;
   }
 
   return {
-    readReceipt(image) {
-      const reading = queueTail.then(() => readInProcess(image));
+    readReceipt(files) {
+      const reading = queueTail.then(() => readInProcess(files));
       queueTail = Promise.allSettled([reading]);
       return reading;
     },

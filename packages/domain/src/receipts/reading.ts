@@ -1,6 +1,6 @@
 export interface ReadLine {
   description: string;
-  /** The shipped quantity. Negative for a return. */
+  /** The shipped quantity. Negative for a return, and on a credit memo. */
   qty: number;
   /** For one unit, net of any discount printed with the item. 0 on a document without prices. */
   unit_cost: number;
@@ -20,11 +20,15 @@ export interface ReceiptReading {
   invoice_number?: string | null;
   /** The buyer's reference as printed: a purchase order's number or a job's. */
   po_number?: string | null;
+  /** The job's name or number, where the document has a field for it apart from `po_number`. */
+  job_number?: string | null;
   /** The printed date, as YYYY-MM-DD. */
   purchase_date?: string | null;
   /** The printed total, tax included. */
   total?: number | null;
-  /** The printed figure that the lines should add up to. */
+  /** The figure that the lines should add up to: the printed subtotal, less any charges that it includes. */
   subtotal?: number | null;
+  /** Freight, rental and fees, which are in `total` but not in `lines` or `subtotal`. Tax is not included. */
+  charges?: number | null;
   lines: ReadLine[];
 }

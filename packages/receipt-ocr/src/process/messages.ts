@@ -1,7 +1,7 @@
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 
 export interface ReadRequest {
-  image: Uint8Array;
+  files: readonly Uint8Array[];
 }
 
 export type ReadResponse = { reading: ReceiptReading } | { errorMessage: string };

@@ -8,11 +8,11 @@ sharp.cache(false);
 sharp.concurrency(1);
 const modelsPromise = loadModels();
 
-async function handleRequest({ image }: ReadRequest): Promise<ReadResponse> {
+async function handleRequest({ files }: ReadRequest): Promise<ReadResponse> {
   // A load failure is left unhandled: it ends this process, and the next request starts a new one.
   const models = await modelsPromise;
   try {
-    return { reading: await readReceipt(models, image) };
+    return { reading: await readReceipt(models, files[0] ?? new Uint8Array()) };
   } catch (error) {
     return { errorMessage: error instanceof Error ? error.message : String(error) };
   }

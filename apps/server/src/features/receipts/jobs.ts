@@ -14,7 +14,7 @@ import { EMPTY_READING, MAX_READING_ATTEMPTS, recordReading, startReadingAttempt
 import { sanitizeReading } from './sanitize-reading';
 
 function readWithTimeout(reader: ReceiptReader, photo: Buffer): Promise<ReceiptReading> {
-  const reading = reader.readReceipt(photo);
+  const reading = reader.readReceipt([photo]);
   let timer: NodeJS.Timeout;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(

@@ -1,6 +1,6 @@
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 
 export interface ReceiptReader {
-  /** Reads an encoded photo. Rejects when it cannot be read. */
-  readReceipt(image: Uint8Array): Promise<ReceiptReading>;
+  /** `files` are the photos of one document in order, or one PDF. Rejects when they cannot be read. */
+  readReceipt(files: readonly Uint8Array[]): Promise<ReceiptReading>;
 }
