@@ -34,6 +34,7 @@ const LAYERS = {
     'score',
     'wire',
     'decision',
+    'jobs',
     'ledger',
     'orders',
     'receipts',

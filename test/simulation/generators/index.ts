@@ -6,6 +6,7 @@ import { binGenerators } from './bins';
 import { catalogGenerators } from './catalog';
 import { correctionGenerators } from './corrections';
 import { countGenerators } from './counts';
+import { jobGenerators } from './jobs';
 import { locationGenerators } from './locations';
 import { orderGenerators } from './orders';
 import { purchasingGenerators } from './purchasing';
@@ -28,6 +29,7 @@ export const GENERATORS = {
   ...catalogGenerators,
   ...correctionGenerators,
   ...countGenerators,
+  ...jobGenerators,
   ...locationGenerators,
   ...orderGenerators,
   ...purchasingGenerators,

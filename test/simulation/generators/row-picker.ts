@@ -68,6 +68,11 @@ export class RowPicker {
     return this.random.nextBoolean(0.3) ? this.pickShelfCode() : null;
   }
 
+  /** There are few, so that phones type the same ones. */
+  pickJobNumber() {
+    return this.pickCandidate(['WO-1', 'wo-1', 'WO-2', 'WO-3']);
+  }
+
   pickName(prefix) {
     return `${prefix} ${this.random.nextInteger(1, 99)}`;
   }

@@ -3,6 +3,7 @@ export const stockGenerators = {
     weight: 8,
     generatePayload: ({ picker, random }) => ({
       property_id: random.nextBoolean(0.7) ? picker.pickRow('properties').id : null,
+      job_number: random.nextBoolean(0.7) ? picker.pickJobNumber() : null,
       lines: picker.pickSourceLines(),
     }),
     listStockChanges: ({ lines }) =>

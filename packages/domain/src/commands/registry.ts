@@ -10,6 +10,7 @@ import { catalogCommands } from './catalog';
 import { createCommandContext, type CommandEnvelope, type DecisionOptions } from './command-context';
 import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
+import { jobCommands } from './jobs';
 import { locationCommands } from './locations';
 import { orderCommands } from './orders';
 import { receiptCommands } from './receipts';
@@ -29,6 +30,7 @@ const businessCommands = {
   ...catalogCommands,
   ...correctionCommands,
   ...countCommands,
+  ...jobCommands,
   ...locationCommands,
   ...orderCommands,
   ...receiptCommands,

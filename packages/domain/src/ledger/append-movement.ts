@@ -1,5 +1,6 @@
 import type { CommandContext } from '../decision/context';
 import { Rejection } from '../decision/rejection';
+import { recordJobChange } from '../jobs/job';
 import { deriveId } from '../primitives/ids';
 import { LIMITS } from '../primitives/limits';
 import { addQuantities, subtractQuantities } from '../primitives/quantity';
@@ -59,6 +60,8 @@ export function insertMovement(
   bin: Bin,
   { key, unit_cost: unitCost, ...input }: LedgerEntry,
 ): Movement {
+  const issue = input.issue_id ? context.rows.getRow('issues', input.issue_id) : undefined;
+  if (issue) recordJobChange(context, issue);
   return context.rows.putRow('movements', {
     id: deriveId(context.clientId, key),
     type: input.type,

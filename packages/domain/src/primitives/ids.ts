@@ -1,4 +1,4 @@
-import { parse as parseUuid, v5 as uuidV5 } from 'uuid';
+import { parse as parseUuid, v3 as uuidV3, v5 as uuidV5 } from 'uuid';
 
 /** A lower-case UUID. */
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -12,4 +12,9 @@ export function deriveId(...parts: (string | number)[]): string {
 
 export function deriveBinId(locationId: string, code: string, productId: string): string {
   return deriveId('bin', locationId, code, productId);
+}
+
+/** A version 3 UUID, because `derive_job_id` computes the same in PostgreSQL, which has MD5 and no SHA-1. */
+export function deriveJobId(jobNumber: string): string {
+  return uuidV3(jobNumber, ID_NAMESPACE);
 }

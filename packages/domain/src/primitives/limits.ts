@@ -6,6 +6,8 @@ export const LIMITS = {
   noteLength: 1000,
   linesPerCommand: 5000,
   shelvesPerProduct: 100,
+  nicknamesPerProduct: 20,
+  visitsPerJob: 1000,
   commandsPerPush: 500,
   pushBytes: 4 * 1024 * 1024,
   /** The largest value of a numeric(10, 2) column. */

@@ -10,7 +10,14 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   count_lines: { is_partial: false },
   movements: { uncounted_until: null },
   order_lines: { unit_cost: null, basis: null, original_bin_id: null },
-  products: { distinct_from_ids: [], conversion: null, technician_barcodes: [] },
+  products: {
+    distinct_from_ids: [],
+    conversion: null,
+    technician_barcodes: [],
+    sell_price: null,
+    is_serialized: false,
+    nicknames: [],
+  },
   properties: { distinct_from_ids: [] },
   receipt_lines: { order_links: [], movement_ids: [], qty_reversed: 0 },
   receipts: {

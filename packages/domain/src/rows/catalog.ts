@@ -24,6 +24,12 @@ export interface Product {
   /** 0 means unpriced. */
   unit_cost: number;
   cost_changed_at: Timestamp | null;
+  /** What a customer pays for one unit. Null leaves it to the organization's markup. */
+  sell_price: number | null;
+  /** Whether an issue asks for the serial number of each unit. */
+  is_serialized: boolean;
+  /** The organization's own names for it, which search and receipt matching find. */
+  nicknames: string[];
   off_catalog: boolean;
   created_by: string;
   /** Similar products that a manager has marked as not duplicates of this one. */

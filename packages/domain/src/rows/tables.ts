@@ -1,6 +1,7 @@
 import type { CostChange, Product, Property } from './catalog';
 import type { CommandResult } from './command-results';
 import type { CountLine, CycleCount } from './counts';
+import { JOB_SYNC_RULES, type JobTables } from './jobs';
 import type { DropOff, Location } from './locations';
 import { ORDER_SYNC_RULES, type OrderTables } from './orders';
 import type { Member, Organization } from './organization';
@@ -11,7 +12,7 @@ import type { Bin, Issue, Movement, MovementReview } from './stock';
 import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
 /** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
-export interface Tables extends OrderTables, PurchasingTables, ReceiptTables, TemplateTables {
+export interface Tables extends JobTables, OrderTables, PurchasingTables, ReceiptTables, TemplateTables {
   organizations: Organization;
   members: Member;
   locations: Location;
@@ -39,6 +40,8 @@ export interface SyncRule<Column = string> {
   retentionColumn?: Column;
   /** Devices get only the rows of assigned locations. Managers also get their own, and read the rest online. */
   assignedLocationsOnly?: boolean;
+  /** Devices get only the rows with their member's `member_id`. */
+  ownRowsOnly?: boolean;
 }
 
 /** The tables that devices pull. A table without an entry stays on the server. */
@@ -55,6 +58,7 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
   cycle_counts: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   count_lines: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   command_results: { retentionColumn: 'resolved_at' },
+  ...JOB_SYNC_RULES,
   ...ORDER_SYNC_RULES,
   ...PURCHASING_SYNC_RULES,
   ...RECEIPT_SYNC_RULES,

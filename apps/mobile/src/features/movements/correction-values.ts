@@ -2,7 +2,7 @@ import {
   validateCorrectedQuantity,
   type CorrectIssuePayload,
 } from '@fti/domain/commands/corrections/correct-issue';
-import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
+import { normalizeJobNumber } from '@fti/domain/jobs/job';
 import { subtractQuantities } from '@fti/domain/primitives/quantity';
 import type { Property } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';

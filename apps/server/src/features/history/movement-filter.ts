@@ -1,4 +1,4 @@
-import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
+import { normalizeJobNumber } from '@fti/domain/jobs/job';
 import { getDayEnd, getDayStart } from '@fti/domain/reports/period';
 import { ADJUSTMENT_TYPES } from '@fti/domain/rows/stock';
 import {

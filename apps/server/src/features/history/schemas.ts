@@ -1,13 +1,15 @@
-import { isLocalDate, REVERSED_PERIOD_MESSAGE, type Period } from '@fti/domain/reports/period';
+import { REVERSED_PERIOD_MESSAGE, type Period } from '@fti/domain/reports/period';
 import { MOVEMENT_TYPES } from '@fti/domain/rows/stock';
 import { FINDING_KINDS } from '@fti/domain/wire/fleet';
 import { MISSING_VALUE, MOVEMENT_TYPE_GROUPS, type MovementFilter } from '@fti/domain/wire/history';
 import Joi from 'joi';
-import { codeField, idField, nameField, type FieldSchemas } from '../../infrastructure/http/fields';
-
-export const localDateField = Joi.string().custom((text: string, helpers) =>
-  isLocalDate(text) ? text : helpers.message({ custom: '{{#label}} must be a date such as 2027-01-31' }),
-);
+import {
+  codeField,
+  idField,
+  localDateField,
+  nameField,
+  type FieldSchemas,
+} from '../../infrastructure/http/fields';
 
 /** An object schema that refuses a `from` later than its `to`. */
 export const periodSchema = Joi.object().custom((period: Partial<Period>, helpers) =>

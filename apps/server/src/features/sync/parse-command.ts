@@ -12,6 +12,7 @@ import { catalogSchemas } from './schemas/catalog';
 import { correctionSchemas } from './schemas/corrections';
 import { countSchemas } from './schemas/counts';
 import { field, toSchemaMap, type Fields, type PayloadSchemas } from './schemas/field';
+import { jobSchemas } from './schemas/jobs';
 import { locationSchemas } from './schemas/locations';
 import { orderSchemas } from './schemas/orders';
 import { receiptSchemas } from './schemas/receipts';
@@ -27,6 +28,7 @@ const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...catalogSchemas,
   ...correctionSchemas,
   ...countSchemas,
+  ...jobSchemas,
   ...locationSchemas,
   ...orderSchemas,
   ...receiptSchemas,

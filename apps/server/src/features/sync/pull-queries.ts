@@ -17,7 +17,7 @@ const PARAMETERS_CLAUSE = `with parameters (
 
 /** Row-level security applies too. These conditions narrow what a member may read to what a device keeps. */
 function listFilters(table: TableName, { role, isFullDownload }: PullShape): string[] {
-  const { retentionColumn, assignedLocationsOnly }: SyncRule = SYNC_RULES[table] ?? {};
+  const { retentionColumn, assignedLocationsOnly, ownRowsOnly }: SyncRule = SYNC_RULES[table] ?? {};
   const filters: string[] = [];
   // An incremental pull also sends expired rows, because the device may hold an older state of them.
   if (retentionColumn && isFullDownload) {
@@ -26,6 +26,7 @@ function listFilters(table: TableName, { role, isFullDownload }: PullShape): str
   }
   if (assignedLocationsOnly)
     filters.push(role === 'manager' ? 'location_id = any ($5) or member_id = $4' : 'location_id = any ($5)');
+  if (ownRowsOnly) filters.push('member_id = $4');
   if (table === 'bins' && role === 'technician') filters.push('location_id = any ($5)');
   if (table === 'command_results')
     filters.push(role === 'manager' ? "member_id = $4 or status = 'rejected'" : 'member_id = $4');

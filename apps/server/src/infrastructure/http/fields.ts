@@ -1,5 +1,6 @@
 import { ID_PATTERN } from '@fti/domain/primitives/ids';
 import { LIMITS } from '@fti/domain/primitives/limits';
+import { isLocalDate } from '@fti/domain/reports/period';
 import Joi from 'joi';
 
 // Field schemas for routes and commands. They check shape only; business rules are in @fti/domain.
@@ -21,6 +22,10 @@ export const timestampField = Joi.string().custom((text: string, helpers) => {
   const epochMs = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:?\d\d)$/.test(text) ? Date.parse(text) : NaN;
   return Number.isNaN(epochMs) ? helpers.error('string.isoDate') : new Date(epochMs).toISOString();
 });
+
+export const localDateField = Joi.string().custom((text: string, helpers) =>
+  isLocalDate(text) ? text : helpers.message({ custom: '{{#label}} must be a date such as 2027-01-31' }),
+);
 
 /** `strict` refuses numeric text. `unsafe` leaves the range to the domain, whose message suits users. */
 export const numberField = Joi.number().strict().unsafe();

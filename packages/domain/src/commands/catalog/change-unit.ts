@@ -11,12 +11,12 @@ import { describeProduct } from '../../rows/descriptions';
 import { validateConversion } from '../../rows/unit-conversion';
 import { recordProductChange } from '../bins/record-product-change';
 import { replaceProduct } from './replace-product';
-import { editProduct, type ProductFields } from './update-product';
+import { editProduct, type ProductEdits } from './update-product';
 
 export const UNIT_CHANGE_REASON = 'unit changed';
 
-/** The optional fields are the form's other edits. `unit_cost` and `barcode` are those of one new unit. */
-export interface ChangeUnitPayload extends Partial<ProductFields> {
+/** The optional fields are the form's other edits. `unit_cost`, `sell_price` and `barcode` are those of one new unit. */
+export interface ChangeUnitPayload extends ProductEdits {
   product_id: string;
   unit: string;
   conversion: UnitConversion;
@@ -44,6 +44,7 @@ function convertProduct(
     unit,
     unit_cost,
     cost_changed_at: null,
+    sell_price: null,
     barcode: null,
     extra_barcodes: [],
   };

@@ -7,7 +7,9 @@ import { convertPackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import type { Product, UnitConversion } from '../../rows/catalog';
 import type { RowOverlay } from '../../rows/row-overlay';
+import { convertUnitCost } from '../../rows/unit-conversion';
 import { replaceBin } from '../bins/replace-bin';
+import { normalizeNicknames } from './nicknames';
 
 /** Gives `replacement` the barcodes of `product` that it lacks. A roll's barcode then stands for 100 ft. */
 function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product): void {
@@ -37,6 +39,18 @@ function moveBarcodes(rows: RowOverlay, product: Product, replacement: Product):
   });
 }
 
+/** Returns `replacement` with the nicknames of `product`, and with its sell price and serial numbers if it has none. */
+function inheritDetails(rows: RowOverlay, product: Product, replacement: Product): Product {
+  const { sell_price } = product;
+  return {
+    ...replacement,
+    sell_price:
+      replacement.sell_price ?? (sell_price && convertUnitCost(rows, sell_price, product.id, replacement.id)),
+    is_serialized: replacement.is_serialized || product.is_serialized,
+    nicknames: normalizeNicknames([...replacement.nicknames, ...product.nicknames]),
+  };
+}
+
 /** Moves the stock, levels, open order lines, barcodes and supplier of `product` to `replacement`, in its unit. */
 export function replaceProduct(
   context: CommandContext,
@@ -58,7 +72,7 @@ export function replaceProduct(
     conversion,
   });
   rows.putRow('products', replacement);
-  moveBarcodes(rows, product, replacement);
+  moveBarcodes(rows, product, inheritDetails(rows, product, replacement));
   if (productSupplier) {
     const pack_size = convertPackSize(rows, productSupplier.pack_size, productSupplier.id, replacement.id);
     rows.putRow('product_suppliers', { ...productSupplier, id: replacement.id, pack_size });

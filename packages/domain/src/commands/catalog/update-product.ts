@@ -15,11 +15,15 @@ import { convertUnitCost } from '../../rows/unit-conversion';
 import { hasBinHistory } from '../bins/set-bins';
 import { requireUnusedSku } from './create-product';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
+import { normalizeNicknames } from './nicknames';
 
 export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'off_catalog'>;
+/** The fields that only an existing part has a form for. */
+export type ProductDetails = Pick<Product, 'sell_price' | 'is_serialized' | 'nicknames'>;
+export type ProductEdits = Partial<ProductFields & ProductDetails>;
 
 /** Carries only the fields that change. */
-export type UpdateProductPayload = Partial<ProductFields> & DistinctFromField & { product_id: string };
+export type UpdateProductPayload = ProductEdits & DistinctFromField & { product_id: string };
 
 /**
  * A cost takes effect when the server gets it. If it took effect at the device's time, the cost frozen in a
@@ -55,12 +59,14 @@ export function needsConversion(rows: RowReader, product: Product, unit: string)
 export function editProduct(
   context: CommandContext,
   product: Product,
-  changes: Partial<ProductFields> & DistinctFromField,
+  changes: ProductEdits & DistinctFromField,
 ): void {
   const { rows } = context;
   const { barcode = product.barcode, unit = product.unit, unit_cost = product.unit_cost } = changes;
   const sku = requireText(changes.sku ?? product.sku, 'Enter a SKU');
   const name = requireText(changes.name ?? product.name, 'Enter a name for the part');
+  const { sell_price = product.sell_price } = changes;
+  if (sell_price !== null) requireValid(validateUnitCost(sell_price));
   if (sku !== product.sku) requireUnusedSku(rows, sku);
   if (sku !== product.sku || name !== product.name) {
     // The rows of the part's earlier units share its SKU, and name its history.
@@ -74,6 +80,9 @@ export function editProduct(
     barcode: trimToNull(barcode),
     unit: requireText(unit, 'Enter a unit'),
     off_catalog: changes.off_catalog ?? product.off_catalog,
+    sell_price,
+    is_serialized: changes.is_serialized ?? product.is_serialized,
+    nicknames: normalizeNicknames(changes.nicknames ?? product.nicknames),
     distinct_from_ids: addDistinctId(product.distinct_from_ids, changes),
     ...(unit_cost !== product.unit_cost && recordCostChange(context, product, unit_cost)),
   });
@@ -85,7 +94,7 @@ export const updateProduct: CommandDefinition<UpdateProductPayload> = {
 
   decide(command, context) {
     const { rows } = context;
-    const { product_id, unit, unit_cost } = command;
+    const { product_id, unit, unit_cost, sell_price } = command;
     const product = requireUnmergedProduct(context, product_id);
     // The main barcode stands for one unit.
     if (unit !== undefined || command.barcode !== undefined) requireUnchangedUnit(rows, product_id, product);
@@ -98,6 +107,7 @@ export const updateProduct: CommandDefinition<UpdateProductPayload> = {
     editProduct(context, product, {
       ...command,
       unit_cost: unit_cost && convertUnitCost(rows, unit_cost, product_id, product.id),
+      sell_price: sell_price && convertUnitCost(rows, sell_price, product_id, product.id),
     });
   },
 

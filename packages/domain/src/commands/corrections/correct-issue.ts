@@ -8,6 +8,7 @@ import {
   requireQuantity,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { normalizeJobNumber, recordJobChange } from '../../jobs/job';
 import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { addDuration, type Timestamp } from '../../primitives/time';
@@ -15,7 +16,6 @@ import { sumLots } from '../../receipts/pair-lots';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Issue, Movement } from '../../rows/stock';
-import { normalizeJobNumber } from '../stock/issue';
 import { listLineLots } from './movement-lots';
 import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 
@@ -137,11 +137,13 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
     const { property_id, job_number } = command;
     let issue = requireIssue(context, command.issue_id);
     if (property_id !== undefined || job_number !== undefined) {
+      recordJobChange(context, issue);
       issue = rows.putRow('issues', {
         ...issue,
         ...(property_id !== undefined && { property_id: requireProperty(context, property_id).id }),
         ...(job_number !== undefined && { job_number: normalizeJobNumber(job_number) }),
       });
+      recordJobChange(context, issue);
     } else if (command.lines.length === 0) {
       throw new Rejection('invalid', 'Choose a property or lower a quantity');
     }

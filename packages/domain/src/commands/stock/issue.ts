@@ -2,6 +2,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { normalizeJobNumber, recordJobChange } from '../../jobs/job';
 import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
@@ -16,11 +17,6 @@ export interface IssuePayload extends SourceLines {
   note?: string | null;
 }
 
-/** Upper-cases `text`, so that "wo-12" and "WO-12" are one job in reports. Returns null when it is blank. */
-export function normalizeJobNumber(text: string | null | undefined): string | null {
-  return trimToNull(text)?.toUpperCase() ?? null;
-}
-
 /** Records an issue, and returns the movement of each line. `purchases` give, by line index, a purchase's unit, cost and time. */
 export function postIssue(
   context: CommandContext,
@@ -29,14 +25,19 @@ export function postIssue(
 ): Movement[] {
   const property =
     command.property_id === null ? null : getCurrentRow(context.rows, 'properties', command.property_id);
+  const destination = {
+    property_id: property?.id ?? null,
+    job_number: normalizeJobNumber(command.job_number),
+  };
+  // Before the first guard, so that the server loads the job together with the bins.
+  recordJobChange(context, destination);
   const { locationId, lines } = requireSourceLines(context, command, 'issue');
   if (property === undefined) throw new Rejection('not_found', 'That property was not found');
 
   const { id, property_id, note } = context.rows.putRow('issues', {
     id: context.clientId,
     location_id: locationId,
-    property_id: property?.id ?? null,
-    job_number: normalizeJobNumber(command.job_number),
+    ...destination,
     note: trimToNull(command.note),
     member_id: context.actor.memberId,
     occurred_at: context.occurredAt,

@@ -1,4 +1,4 @@
-import { normalizeJobNumber } from '@fti/domain/commands/stock/issue';
+import { normalizeJobNumber } from '@fti/domain/jobs/job';
 import { compareText, joinDetails } from '@fti/domain/primitives/text';
 import { MISSING_VALUE, type MovementFilter } from '@fti/domain/wire/history';
 import { useState, type ReactNode } from 'react';

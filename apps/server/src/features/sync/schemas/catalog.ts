@@ -1,4 +1,5 @@
 import type { catalogCommands } from '@fti/domain/commands/catalog/index';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import type { UnitConversion } from '@fti/domain/rows/catalog';
 import { field, type PayloadSchemas } from './field';
 
@@ -11,6 +12,9 @@ const productEditFields = {
   barcode: field.barcode.nullable().optional(),
   unit_cost: field.number.optional(),
   off_catalog: field.boolean.optional(),
+  sell_price: field.number.nullable().optional(),
+  is_serialized: field.boolean.optional(),
+  nicknames: field.array(field.code, LIMITS.nicknamesPerProduct).optional(),
 };
 
 export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {

@@ -8,6 +8,7 @@ import {
   createTextField,
   idField,
   idListField,
+  localDateField,
   nameField,
   noteField,
   numberField,
@@ -51,6 +52,7 @@ export const field = {
   number: new Field<number>(numberField),
   boolean: new Field<boolean>(Joi.boolean()),
   timestamp: new Field<Timestamp>(timestampField),
+  date: new Field<string>(localDateField),
   name: new Field<string>(nameField),
   code: new Field<string>(codeField),
   barcode: new Field<string>(barcodeField),
@@ -59,6 +61,8 @@ export const field = {
   oneOf: <Value extends string>(values: readonly Value[]): Field<NoInfer<Value>> =>
     new Field(Joi.valid(...values)),
   object: <Shape>(fields: Fields<Shape>): Field<Shape> => new Field(Joi.object(toSchemaMap(fields))),
+  array: <Item>(item: Field<Item>, maxLength: number): Field<Item[]> =>
+    new Field(Joi.array().max(maxLength).items(item.schema.optional())),
   list: <Item>(fields: NoInfer<Fields<Item>>, maxLength: number = LIMITS.linesPerCommand): Field<Item[]> =>
     new Field(
       Joi.array()

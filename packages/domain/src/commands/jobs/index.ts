@@ -1,0 +1,3 @@
+import { saveJob } from './save-job';
+
+export const jobCommands = { save_job: saveJob };
