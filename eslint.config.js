@@ -38,6 +38,7 @@ const LAYERS = {
     'ledger',
     'orders',
     'receipts',
+    'returns',
     'commands',
   ],
   [`${DOMAIN}/commands`]: ['stock', 'suppliers', 'orders', 'bins', 'catalog', 'corrections', 'receipts'],

@@ -45,14 +45,14 @@ export const correctionGenerators = {
   },
   reverse_movement: {
     weight: 5,
-    generatePayload({ picker, snapshot }) {
+    generatePayload({ picker, random, snapshot }) {
       const movement = picker.pickRow('movements', isReversible);
       const remainingQuantity = getRemainingQuantity(snapshot, movement);
       return {
         movement_id: movement.id,
         qty: picker.pickQuantity(remainingQuantity),
         seen_qty: remainingQuantity,
-        reason: 'mistake',
+        reason: movement.qty_delta > 0 && random.nextBoolean(0.3) ? 'returned to supplier' : 'mistake',
         already_counted_line_ids: picker.pickAlreadyCountedLineIds([movement.bin_id]),
       };
     },

@@ -12,6 +12,7 @@ import { orderGenerators } from './orders';
 import { purchasingGenerators } from './purchasing';
 import { receiptGenerators } from './receipts';
 import { rejectionGenerators } from './rejections';
+import { returnGenerators } from './returns';
 import { reviewGenerators } from './reviews';
 import { NoCandidateError, RowPicker } from './row-picker';
 import { stockGenerators } from './stock';
@@ -35,6 +36,7 @@ export const GENERATORS = {
   ...purchasingGenerators,
   ...receiptGenerators,
   ...rejectionGenerators,
+  ...returnGenerators,
   ...reviewGenerators,
   ...stockGenerators,
   ...supplierGenerators,

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { checkReturns } from './check-returns';
 import { addExactly } from './quantities';
 import { checkStockChanges } from './stock-changes';
 import { sumInCurrentUnit, toCurrentUnit } from './units';
@@ -23,18 +24,18 @@ function checkOutcome(rows, { command, outcome, needsConnection, memberId }) {
 }
 
 /** Returns the id of the command that a correction, an undo or a count's confirmation changes. */
-function getTargetId({ issue_id, transfer_id, cycle_count_id }) {
-  return issue_id ?? transfer_id ?? cycle_count_id;
+function getTargetId({ kind, issue_id, transfer_id, return_id, cycle_count_id }) {
+  return kind === 'undo_return' ? return_id : (issue_id ?? transfer_id ?? cycle_count_id);
 }
 
 /** Whether other `commands` take back every line of `command`. */
 function isUndone(command, commands) {
-  const undoneIds = commands
-    .filter((other) => getTargetId(other) === command.client_id)
-    .flatMap(
-      ({ movement_ids, lines = [] }) =>
-        movement_ids ?? lines.filter(({ qty }) => qty === 0).map((line) => line.movement_id),
-    );
+  const amendments = commands.filter((other) => getTargetId(other) === command.client_id);
+  if (amendments.some(({ kind }) => kind === 'undo_return')) return true;
+  const undoneIds = amendments.flatMap(
+    ({ movement_ids, lines = [] }) =>
+      movement_ids ?? lines.filter(({ qty }) => qty === 0).map((line) => line.movement_id),
+  );
   return new Set(undoneIds).size === command.lines?.length;
 }
 
@@ -157,5 +158,6 @@ export function checkActions(rows, actions, setupClientIds) {
   checkResends(actions, appliedCommands);
   checkIssueCorrections(rows, appliedCommands);
   checkUndoneTransfers(rows, appliedCommands);
+  checkReturns(rows, appliedCommands);
   checkCountLines(rows, appliedCommands);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { BACKDATED_NOTE } from '@fti/domain/commands/corrections/backdate-arrivals';
 import { PUT_BACK_NOTE } from '@fti/domain/commands/rejections/repeat-put-backs';
+import { RETURN_FOLLOW_UP_KINDS } from './check-returns';
 import { sumInCurrentUnit } from './units';
 
 /** These set or carry a whole balance, so their payloads do not determine their movements. */
@@ -63,6 +64,7 @@ function matchesChange(rows, movement, change) {
 export function checkStockChanges(rows, command, stockChanges, holderName) {
   // Their movements depend on earlier corrections and reversals, so `checkActions` checks the totals.
   if (command.kind === 'correct_issue' || command.kind === 'undo_transfer') return;
+  if (RETURN_FOLLOW_UP_KINDS.includes(command.kind)) return;
   const label = `${command.kind} ${command.client_id} on ${holderName}`;
   const unmatchedMovements = rows
     .findRows('movements', { client_id: command.client_id })

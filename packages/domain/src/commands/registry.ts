@@ -18,6 +18,7 @@ import { defineApplyRejection } from './rejections/apply-rejection';
 import { decideBackdated } from './rejections/decide-backdated';
 import { discardRejection } from './rejections/discard-rejection';
 import { claimReplacedWork } from './rejections/resolve-rejection';
+import { returnCommands } from './returns';
 import { reviewCommands } from './reviews';
 import { stockCommands } from './stock';
 import { supplierCommands } from './suppliers';
@@ -34,6 +35,7 @@ const businessCommands = {
   ...locationCommands,
   ...orderCommands,
   ...receiptCommands,
+  ...returnCommands,
   ...reviewCommands,
   ...stockCommands,
   ...supplierCommands,

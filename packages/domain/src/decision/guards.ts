@@ -76,11 +76,9 @@ export function requireLocation(context: CommandContext, locationId: string): Lo
 }
 
 /** Returns undefined both for an unknown row and for one in a location that the actor cannot access. */
-export function findAccessibleRow<Table extends 'issues' | 'movements' | 'orders' | 'receipts'>(
-  context: CommandContext,
-  table: Table,
-  id: string,
-): Tables[Table] | undefined {
+export function findAccessibleRow<
+  Table extends 'issues' | 'movements' | 'orders' | 'receipts' | 'supplier_returns',
+>(context: CommandContext, table: Table, id: string): Tables[Table] | undefined {
   const row = context.rows.getRow(table, id);
   return row && findAccessibleLocation(context, row.location_id) ? row : undefined;
 }

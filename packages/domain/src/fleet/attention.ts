@@ -1,4 +1,5 @@
 import type { Command } from '../commands/registry';
+import { hasBinLines } from '../commands/rejections/amendments';
 import { getRejectedWork, isPartOfTarget } from '../commands/rejections/rejected-work';
 import type { BinLine } from '../commands/stock/source-lines';
 import { calculateValue, sumValues } from '../primitives/money';
@@ -64,7 +65,7 @@ function listReceiptItems(rows: FleetRows, now: Timestamp): AttentionItem[] {
 }
 
 function listStockLines(command: Command | undefined): BinLine[] {
-  if (command?.kind === 'issue' || command?.kind === 'transfer') return command.lines;
+  if (hasBinLines(command)) return command.lines;
   return command?.kind === 'adjust' ? [{ bin_id: command.bin_id, qty: command.qty_delta }] : [];
 }
 

@@ -76,6 +76,7 @@ export function insertMovement(
     issue_id: input.issue_id ?? null,
     order_line_id: input.order_line_id ?? null,
     receipt_id: input.receipt_id ?? null,
+    supplier_return_id: input.supplier_return_id ?? null,
     transfer_group: input.transfer_group ?? null,
     count_line_id: input.count_line_id ?? null,
     reverses_movement_id: input.reverses_movement_id ?? null,

@@ -44,6 +44,17 @@ export function validateUnitCost(unitCost: number): string | undefined {
   return undefined;
 }
 
+/** Returns the message for the user, or undefined when `amount` is a sum of money of at least 0. */
+export function validateAmount(amount: number): string | undefined {
+  if (!Number.isFinite(amount)) return 'Enter the amount as a number, like 42.50';
+  if (amount < 0) return 'The amount cannot be below 0';
+  if (amount > LIMITS.amount) return 'The amount is too large';
+  if (!new Big(amount).round(AMOUNT_DECIMALS).eq(amount)) {
+    return `The amount can have at most ${AMOUNT_DECIMALS} decimals`;
+  }
+  return undefined;
+}
+
 /** Cached, because Hermes builds a new platform formatter for each `toLocaleString`. */
 const currencyFormatters = new Map<string, Intl.NumberFormat>();
 

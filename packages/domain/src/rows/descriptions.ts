@@ -18,10 +18,10 @@ export function describeLocation(rows: RowReader, locationId: string): string {
   return rows.getRow('locations', locationId)?.name ?? 'a location';
 }
 
-type DescribedLine = { bin_id: string; product_id?: string; qty: number };
+type DescribedLine = { bin_id?: string; product_id?: string; qty: number };
 
 /** For example "2 × 1/2 in. PEX elbow". */
-export function describeBinLine(rows: RowReader, { bin_id, product_id, qty }: DescribedLine): string {
+export function describeBinLine(rows: RowReader, { bin_id = '', product_id, qty }: DescribedLine): string {
   const name = product_id ? describeProduct(rows, product_id) : describeBinProduct(rows, bin_id);
   return `${formatQuantity(qty)} × ${name}`;
 }

@@ -52,6 +52,8 @@ export const ADJUSTMENT_TYPES: readonly MovementType[] = ['adjust', 'count_adjus
 export const CYCLE_COUNT_REASON = 'cycle count';
 export const ALREADY_COUNTED_REASON = 'already counted';
 export const OPENING_STOCK_REASON = 'opening stock';
+export const RETURNED_REASON = 'returned to supplier';
+export const UNCREDITED_REASON = 'return not credited';
 
 /** The optional columns of a movement. */
 export interface MovementDetails {
@@ -62,6 +64,8 @@ export interface MovementDetails {
   issue_id: string | null;
   order_line_id: string | null;
   receipt_id: string | null;
+  /** Set on what a return took out, on its reversals, and on the entries that make it a loss. */
+  supplier_return_id: string | null;
   transfer_group: string | null;
   count_line_id: string | null;
   /** The movement that this one corrects or reverses. */

@@ -8,11 +8,13 @@ import type { Member, Organization } from './organization';
 import type { ProductChange } from './product-changes';
 import { PURCHASING_SYNC_RULES, type PurchasingTables } from './purchasing';
 import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
+import { RETURN_SYNC_RULES, type ReturnTables } from './returns';
 import type { Bin, Issue, Movement, MovementReview } from './stock';
 import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
 /** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
-export interface Tables extends JobTables, OrderTables, PurchasingTables, ReceiptTables, TemplateTables {
+export interface Tables
+  extends JobTables, OrderTables, PurchasingTables, ReceiptTables, ReturnTables, TemplateTables {
   organizations: Organization;
   members: Member;
   locations: Location;
@@ -62,6 +64,7 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
   ...ORDER_SYNC_RULES,
   ...PURCHASING_SYNC_RULES,
   ...RECEIPT_SYNC_RULES,
+  ...RETURN_SYNC_RULES,
   ...TEMPLATE_SYNC_RULES,
 };
 

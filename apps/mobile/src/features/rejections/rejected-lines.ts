@@ -12,6 +12,7 @@ function listCommandLines(command: Command): CommandLine[] {
   switch (command.kind) {
     case 'issue':
     case 'transfer':
+    case 'return_to_supplier':
       return command.lines.map(({ bin_id, qty }) => ({ binId: bin_id, quantityText: formatQuantity(-qty) }));
     case 'adjust':
       return [{ binId: command.bin_id, quantityText: formatSignedQuantity(command.qty_delta) }];
@@ -20,7 +21,7 @@ function listCommandLines(command: Command): CommandLine[] {
   }
 }
 
-/** Returns the bins that a rejected issue, transfer or adjustment would have changed. */
+/** Returns the bins that a rejected issue, transfer, return or adjustment would have changed. */
 export function listRejectedLines(
   snapshot: Snapshot,
   command: Command | undefined,

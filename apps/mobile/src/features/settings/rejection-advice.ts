@@ -1,5 +1,5 @@
 import { describeCommand, type Command, type CommandKind } from '@fti/domain/commands/registry';
-import { hasBinLines } from '@fti/domain/commands/rejections/amendments';
+import { hasBinLines, type BinLinesCommand } from '@fti/domain/commands/rejections/amendments';
 import type { CommandInput } from '@/data/client';
 import type { RejectedChange } from '@/data/queries/rejections';
 import type { Snapshot } from '@/data/replica/snapshot';
@@ -37,7 +37,7 @@ function buildReplacement(command: Command, withheld_bin_ids?: string[]): Comman
 /** Compares the lines with the current stock, since the stored reason covers one line and may be outdated. */
 function buildShortageAdvice(
   snapshot: Snapshot,
-  command: Extract<Command, { kind: 'issue' | 'transfer' }>,
+  command: BinLinesCommand,
   { locationId, lines }: ReopenedLines,
   earlierChanges: RejectedChange[],
 ): RejectionAdvice {

@@ -21,6 +21,7 @@ export function listCommandEntries(rows: RowReader, command: Command | undefined
   switch (command?.kind) {
     case 'issue':
     case 'transfer':
+    case 'return_to_supplier':
       return [
         ...command.lines.map((line) => describeBinLine(rows, line)),
         ...listFieldEntries(rows, command),

@@ -29,11 +29,13 @@ const ISSUES_SQL = `
     (select -sum(qty_delta * unit_cost) from movements where issue_id = issue.id) as value
   from ${buildWindowQuery('issues', 'property_id is null and undone_at is null')} issue`;
 
+// A manager recorded the loss of a return, so it needs no review.
 const MANUAL_ADJUSTMENTS_SQL = `
   select location_id, id, occurred_at, net.value
   from ${buildWindowQuery('movements', `type = 'adjust' and reverses_movement_id is null and ${IS_LARGE}`)} movement
   ${NET_VALUE_JOIN}
-  where net.value >= $2 and not exists (select from movement_reviews where id = movement.id)`;
+  where net.value >= $2 and supplier_return_id is null
+    and not exists (select from movement_reviews where id = movement.id)`;
 
 // A line's variance is net of the late movements that explain it. Its record is its first movement.
 const COUNT_ADJUSTMENTS_SQL = `

@@ -16,6 +16,7 @@ import { jobSchemas } from './schemas/jobs';
 import { locationSchemas } from './schemas/locations';
 import { orderSchemas } from './schemas/orders';
 import { receiptSchemas } from './schemas/receipts';
+import { returnSchemas } from './schemas/returns';
 import { reviewSchemas } from './schemas/reviews';
 import { stockSchemas } from './schemas/stock';
 import { supplierSchemas } from './schemas/suppliers';
@@ -32,6 +33,7 @@ const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...locationSchemas,
   ...orderSchemas,
   ...receiptSchemas,
+  ...returnSchemas,
   ...reviewSchemas,
   ...stockSchemas,
   ...supplierSchemas,

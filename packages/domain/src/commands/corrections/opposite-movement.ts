@@ -59,5 +59,6 @@ export function postOppositeMovement(
     issue_id: original.issue_id,
     order_line_id: original.order_line_id,
     receipt_id: original.receipt_id,
+    supplier_return_id: original.supplier_return_id,
   });
 }

@@ -6,17 +6,18 @@ import { Rejection } from '../../decision/rejection';
 import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatQuantity, validateQuantity } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
+import { createReturnForReversal, isPurchaseMovement, reduceReturnedQuantity } from '../../returns/reversals';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import type { Movement, MovementType } from '../../rows/stock';
+import { RETURNED_REASON, UNCREDITED_REASON, type Movement, type MovementType } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 import { INVOICED_REASON } from './replace-deliveries';
 import { reversePurchase } from './reverse-purchase';
 
-export const REVERSAL_REASONS = ['mistake', 'returned to supplier', 'other'] as const;
+export const REVERSAL_REASONS = ['mistake', RETURNED_REASON, 'other'] as const;
 export type ReversalReason = (typeof REVERSAL_REASONS)[number];
 
 export interface ReverseMovementPayload {
@@ -51,6 +52,7 @@ function isBinReplacement(rows: RowReader, movement: Movement): boolean {
 export function validateReversible(rows: RowReader, movement: Movement): string | undefined {
   const typeMessage = IRREVERSIBLE_TYPE_MESSAGES[movement.count_line_id ? 'count_adjust' : movement.type];
   if (typeMessage) return typeMessage;
+  if (movement.reason === UNCREDITED_REASON) return 'To take this loss back, reopen its return';
   if (movement.reverses_movement_id !== null) return 'A reversal cannot be reversed';
   if (getUnreversedQuantity(rows, movement) === 0) {
     const opposites = rows.findRows('movements', { reverses_movement_id: movement.id });
@@ -121,6 +123,10 @@ export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
         ...command,
         product_id: original.product_id,
       });
+    if (original.supplier_return_id !== null)
+      reduceReturnedQuantity(context, original.supplier_return_id, original.id, command.qty);
+    if (command.reason === RETURNED_REASON && isPurchaseMovement(original))
+      createReturnForReversal(context, original);
   },
 
   describe: ({ movement_id, qty }, rows) =>

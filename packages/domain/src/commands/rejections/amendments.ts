@@ -12,11 +12,15 @@ type CommandOf<Kind extends Command['kind']> = Extract<Command, { kind: Kind }>;
 export function getAmendedClientId(command: Command): string | undefined {
   if (command.kind === 'correct_issue') return command.issue_id;
   if (command.kind === 'undo_transfer') return command.transfer_id;
+  if (command.kind === 'undo_return') return command.return_id;
   return command.kind === 'count' ? command.cycle_count_id : undefined;
 }
 
-export function hasBinLines(command: Command | undefined): command is CommandOf<'issue' | 'transfer'> {
-  return command?.kind === 'issue' || command?.kind === 'transfer';
+/** A command whose lines take stock out of bins. */
+export type BinLinesCommand = CommandOf<'issue' | 'transfer' | 'return_to_supplier'>;
+
+export function hasBinLines(command: Command | undefined): command is BinLinesCommand {
+  return command?.kind === 'issue' || command?.kind === 'transfer' || command?.kind === 'return_to_supplier';
 }
 
 function applyCorrection(issue: CommandOf<'issue'>, correction: CommandOf<'correct_issue'>): Command {
@@ -70,6 +74,8 @@ export function applyAmendment(target: Command, amendment: Command): Command | u
   if (target.kind === 'issue' && amendment.kind === 'correct_issue')
     return applyCorrection(target, amendment);
   if (target.kind === 'transfer' && amendment.kind === 'undo_transfer') return applyUndo(target, amendment);
+  const isReturn = target.kind === 'return_to_supplier' || target.kind === 'return_under_warranty';
+  if (isReturn && amendment.kind === 'undo_return') return { ...target, lines: [] };
   // A confirmation repeats every entry of its submission.
   if (target.kind === 'submit_count' && amendment.kind === 'count')
     return { ...amendment, client_id: target.client_id };
@@ -93,6 +99,7 @@ export function combineAmendments(target: Command, amendments: Command[]): Comma
     );
     return { ...command, lines };
   }
+  if (command.kind === 'return_under_warranty' && command.lines.length === 0) return undefined;
   if (!hasBinLines(command)) return command;
   const lines = command.lines.filter(({ qty }) => qty > 0);
   return lines.length === 0 ? undefined : { ...command, lines };

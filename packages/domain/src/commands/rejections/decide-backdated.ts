@@ -21,7 +21,8 @@ function calculateBackdatedTime(command: Command, context: CommandContext, work:
 
 function listNamedBinIds(command: Command | undefined): string[] {
   if (command?.kind === 'adjust') return [command.bin_id];
-  if (command?.kind === 'issue') return command.lines.map(({ bin_id }) => bin_id);
+  if (command?.kind === 'issue' || command?.kind === 'return_to_supplier')
+    return command.lines.map(({ bin_id }) => bin_id);
   if (command?.kind !== 'transfer') return [];
   return command.lines.flatMap(({ bin_id, product_id, usual_shelf_code }) => {
     const code = parseOptionalShelfCode(command.to_code) ?? usual_shelf_code;

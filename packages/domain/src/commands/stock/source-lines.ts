@@ -35,7 +35,7 @@ export function prepareSourceLines<Line extends BinLine>(
 export function requireSourceLines(
   context: CommandContext,
   command: SourceLines,
-  commandNoun: 'issue' | 'transfer',
+  commandNoun: 'issue' | 'transfer' | 'return',
 ): { locationId: string; lines: (BinTarget & { qty: number })[] } {
   const lines = mapLines(command.lines, ({ qty, ...line }) => {
     requireQuantity(qty, 'positive');
