@@ -9,7 +9,7 @@ import { takeMail } from '../support/accounts';
 import { runProgram } from '../support/child-process';
 import { CATALOG, runImport } from '../support/imports';
 import { readPdfPages } from '../support/pdf';
-import { createImage, uploadPhoto, waitForReceiptStatus } from '../support/receipts';
+import { createImage, createPdf, uploadPhoto, waitForReceiptStatus } from '../support/receipts';
 import { BUILD_DIRECTORY } from './support/deployment';
 import { RECEIPT_PHOTO, test } from './support/fixtures';
 
@@ -49,6 +49,14 @@ test('the build imports a CSV file that is not UTF-8', async ({ organization }) 
 
 test('the build stores a photo that needs a child process', async ({ organization }) => {
   const photo = await createImage(4000, 3000).jpeg().toBuffer();
+
+  const { status } = await uploadPhoto(organization.technician, { location_id: organization.vanId, photo });
+
+  expect(status).toBe(200);
+});
+
+test('the build draws the page of a PDF', async ({ organization }) => {
+  const photo = await createPdf();
 
   const { status } = await uploadPhoto(organization.technician, { location_id: organization.vanId, photo });
 

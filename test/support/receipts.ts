@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { calculateValue, sumValues } from '@fti/domain/primitives/money';
+import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 const STATUS_TIMEOUT_MS = 40_000;
@@ -26,6 +28,15 @@ export function createPhoto(id: string = randomUUID()) {
 export async function createLargePhoto(byteCount) {
   const photo = await createPhoto();
   return Buffer.concat([photo, randomBytes(byteCount - photo.length)]);
+}
+
+/** Returns a PDF whose pages each print their number. `options` are pdfkit's. */
+export function createPdf(pageCount = 1, options = {}) {
+  const document = new PDFDocument({ autoFirstPage: false, ...options });
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++)
+    document.addPage().fontSize(40).text(`Invoice page ${pageNumber}`);
+  document.end();
+  return buffer(document);
 }
 
 /** Posts a photo as `member`. Returns the upload's fields with the response's `status` and `body`. */

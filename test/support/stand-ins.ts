@@ -14,7 +14,11 @@ export class FixedReceiptReader {
     lines: [{ description: '1/2in PEX elbow', qty: 4, unit_cost: 1.25 }],
   };
 
-  async readReceipt() {
+  /** The files of the latest call. */
+  files = [];
+
+  async readReceipt(files) {
+    this.files = files;
     if (this.reading instanceof Error) throw this.reading;
     return this.reading;
   }

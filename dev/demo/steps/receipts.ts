@@ -103,7 +103,7 @@ async function uploadReceipt(
   await writePhotoFile(getPhotoPath(config, key), photo);
   context.clock.advanceTime({ minutes: 3 });
   await database.write(getCaller(context, van.member), async (transaction) => {
-    await recordUpload(transaction, { ...key, location_id: van.id }, photo);
+    await recordUpload(transaction, { ...key, location_id: van.id }, { pageCount: 1, pages: [photo] });
     await recordReading(transaction, key, reading);
   });
 }

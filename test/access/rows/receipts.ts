@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { BLANK_PHOTO, uploadPhoto } from '../../support/receipts';
+import { BLANK_PHOTO, createPdf, uploadPhoto } from '../../support/receipts';
 import { MANAGERS, VAN_USERS } from '../support/callers';
 
-async function createReceipt({ technician, vanId }) {
-  const { receipt_id, photo_id } = (await uploadPhoto(technician, { location_id: vanId })).upload;
+async function createReceipt({ technician, vanId }, photo) {
+  const { receipt_id, photo_id } = (await uploadPhoto(technician, { location_id: vanId, photo })).upload;
   return { receipt_id, photo_id };
 }
 
@@ -80,4 +80,8 @@ export const routes = {
   },
   'GET /api/receipts/{receipt_id}': receiptRouteRow,
   'GET /api/receipts/{receipt_id}/photos/{photo_id}': receiptRouteRow,
+  'GET /api/receipts/{receipt_id}/photos/{photo_id}/pdf': {
+    allowed: VAN_USERS,
+    build: async (company) => ({ params: await createReceipt(company, await createPdf()) }),
+  },
 };

@@ -82,8 +82,8 @@ export class Client {
   }
 
   /** Durably stores a receipt photo for upload. It never waits for the network. Throws a `StorageError`. */
-  async queuePhoto(upload: ReceiptUpload, jpegBytes: Uint8Array<ArrayBuffer>): Promise<void> {
-    await this.photoStore.addPhoto(upload, jpegBytes, this.replica.clock.getTimestamp());
+  async queuePhoto(upload: ReceiptUpload, file: Uint8Array<ArrayBuffer>, fileName?: string): Promise<void> {
+    await this.photoStore.addPhoto(upload, file, this.replica.clock.getTimestamp(), fileName);
     this.scheduler.requestSync();
   }
 

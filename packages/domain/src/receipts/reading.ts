@@ -1,3 +1,5 @@
+import type { DocumentKind } from '../rows/receipts';
+
 export interface ReadLine {
   description: string;
   /** The shipped quantity. Negative for a return, and on a credit memo. */
@@ -9,7 +11,7 @@ export interface ReadLine {
 }
 
 export const DOCUMENT_KINDS = ['receipt', 'invoice', 'packing_slip', 'credit_memo'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+export type { DocumentKind };
 
 /** What a reader found on the pages of one document. */
 export interface ReceiptReading {

@@ -27,5 +27,10 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
     separate_ids: [],
     flags: [],
     is_photo_missing: false,
+    page_count: 1,
+    is_pdf: false,
+    document_kind: 'receipt',
+    invoice_number: null,
+    po_number: null,
   },
 };

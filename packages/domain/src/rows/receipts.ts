@@ -2,6 +2,8 @@ import type { Timestamp } from '../primitives/time';
 
 export type ReceiptStatus = 'uploaded' | 'parsing' | 'review' | 'accepted' | 'failed';
 
+export type DocumentKind = 'receipt' | 'invoice' | 'packing_slip' | 'credit_memo';
+
 /** An earlier receipt that may be the same paper. It may be in a location that the reader cannot access. */
 export interface DuplicateMatch {
   receipt_id: string;
@@ -18,17 +20,25 @@ export interface ReceiptFlag {
 export interface Receipt {
   id: string;
   location_id: string;
-  /** The current photo. A retake replaces it. */
+  /** The current photo, which may also be several photos or a PDF. A retake replaces it. */
   photo_id: string;
   replaced_photo_ids: string[];
   /** The SHA-256 of the current photo as stored. Null for a photo that version 1.0.0 stored. */
   photo_digest: string | null;
   /** Whether the server's disk lacks the current photo. */
   is_photo_missing: boolean;
-  /** The path of the authorized route that serves the current photo. */
+  /** The path of the authorized route that serves the current photo. Its query `page` selects a later page. */
   image_url: string;
+  page_count: number;
+  is_pdf: boolean;
   status: ReceiptStatus;
+  /** As read until the receipt is accepted, and then as reviewed. */
+  document_kind: DocumentKind;
   vendor_text: string | null;
+  /** The supplier's own number for the document. */
+  invoice_number: string | null;
+  /** The buyer's reference as printed: a purchase order's number or a job's. */
+  po_number: string | null;
   /** The printed date, as YYYY-MM-DD. */
   purchase_date: string | null;
   /** The printed total, tax included. */

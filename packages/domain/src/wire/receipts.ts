@@ -1,7 +1,7 @@
 import type { Receipt, ReceiptLine } from '../rows/receipts';
 import type { LinkedRows } from './history';
 
-/** The text parts of `POST /receipts/upload`. The photo is its one file part. */
+/** The text parts of `POST /receipts/upload`. Its one file part is a photo, a bundle of photos or a PDF. */
 export interface ReceiptUpload {
   /** An existing receipt's id makes the upload a retake. */
   receipt_id: string;

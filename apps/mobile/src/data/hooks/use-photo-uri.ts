@@ -1,3 +1,4 @@
+import { isPdfFile, unbundlePhotos } from '@fti/domain/receipts/document-file';
 import { useQuery } from '@tanstack/react-query';
 import type { Client } from '../client';
 import { useClient } from './use-client';
@@ -14,26 +15,39 @@ function encodeDataUri(bytes: Uint8Array): string {
   return `data:image/jpeg;base64,${btoa(binaryText)}`;
 }
 
-async function loadPhotoUri(
-  { photoStore, api }: Client,
+/** Only the server draws the pages of a PDF. */
+async function readStoredPage(
+  { photoStore }: Client,
+  photoId: string,
+  pageNumber: number,
+): Promise<Uint8Array | undefined> {
+  const file = await photoStore.readFile(photoId);
+  const bytes = file && new Uint8Array(await file.arrayBuffer());
+  return bytes && !isPdfFile(bytes) ? unbundlePhotos(bytes)[pageNumber - 1] : undefined;
+}
+
+export async function loadPhotoUri(
+  client: Client,
   photoId: string,
   imageUrl?: string,
+  pageNumber = 1,
 ): Promise<string | null> {
-  const file = await photoStore.readFile(photoId);
-  if (file) return encodeDataUri(new Uint8Array(await file.arrayBuffer()));
+  const storedPage = await readStoredPage(client, photoId, pageNumber);
+  if (storedPage) return encodeDataUri(storedPage);
   if (imageUrl === undefined) return null;
-  return encodeDataUri(await api.request(imageUrl, { parseBody: (bytes) => bytes }));
+  const query = { page: pageNumber === 1 ? undefined : String(pageNumber) };
+  return encodeDataUri(await client.api.request(imageUrl, { query, parseBody: (bytes) => bytes }));
 }
 
 /**
- * Returns a receipt photo as a data URI, from this device if it holds the photo and else from `imageUrl`. An
+ * Returns a page of a receipt as a data URI, from this device if it holds the photo and else from `imageUrl`. An
  * image element cannot send the JWT itself. The data is null when there is neither source.
  */
-export function usePhotoUri(photoId: string, imageUrl?: string): ServerQuery<string | null> {
+export function usePhotoUri(photoId: string, imageUrl?: string, pageNumber = 1): ServerQuery<string | null> {
   const client = useClient();
   const result = useQuery({
-    queryKey: ['receipt-photo', photoId],
-    queryFn: () => loadPhotoUri(client, photoId, imageUrl),
+    queryKey: ['receipt-photo', photoId, pageNumber],
+    queryFn: () => loadPhotoUri(client, photoId, imageUrl, pageNumber),
     // A photo never changes, so a sync must not download it again.
     staleTime: 'static',
   });

@@ -1,4 +1,5 @@
 import { addDuration, compareTimestamps, type Timestamp } from '@fti/domain/primitives/time';
+import { detectFormat, type DocumentFormat } from '@fti/domain/receipts/document-file';
 import { DEVICE_PHOTO_RETENTION_DAYS } from '@fti/domain/receipts/photo';
 import { hasPhoto, isPhotoMissing } from '@fti/domain/receipts/receipt';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -14,8 +15,13 @@ export type PhotoStatus =
   /** `reason` is worded for the user. Unless `isRetried`, the photo is sent again only when they ask. */
   | { state: 'refused'; reason: string; isRetried?: boolean };
 
+/** One document's file: a photo, a bundle of photos or a PDF. */
 export interface StoredPhoto {
   upload: ReceiptUpload;
+  /** Absent on a single photo that an earlier version stored. */
+  format?: DocumentFormat;
+  /** Set on a file that was picked or dropped. */
+  fileName?: string;
   takenAt: Timestamp;
   status: PhotoStatus;
   /** The number of attempts that the server, or a proxy, answered with a failure. */
@@ -33,6 +39,10 @@ export function isMissingFromRows(rows: RowReader, { upload }: StoredPhoto): boo
 export function isFileLostOnServer(rows: RowReader, { upload }: StoredPhoto): boolean {
   const receipt = rows.getRow('receipts', upload.receipt_id);
   return receipt !== undefined && isPhotoMissing(receipt, upload.photo_id);
+}
+
+export function describeStoredPhoto({ fileName }: Pick<StoredPhoto, 'fileName'>): string {
+  return fileName ?? 'Receipt photo';
 }
 
 /** The receipt photos that one member took on this device. Like the outbox, they survive sign-out. */
@@ -78,13 +88,24 @@ export class PhotoStore {
   }
 
   /** Durably stores a photo for upload, or throws a `StorageError`. A known `photo_id` changes nothing. */
-  addPhoto(upload: ReceiptUpload, jpegBytes: Uint8Array<ArrayBuffer>, takenAt: Timestamp): Promise<void> {
+  addPhoto(
+    upload: ReceiptUpload,
+    file: Uint8Array<ArrayBuffer>,
+    takenAt: Timestamp,
+    fileName?: string,
+  ): Promise<void> {
     return this.runExclusively(async () => {
       if (this.photosById.has(upload.photo_id)) return;
-      await this.files.writeFile(upload.photo_id, jpegBytes).catch((error: unknown) => {
+      await this.files.writeFile(upload.photo_id, file).catch((error: unknown) => {
         throw new StorageError(error);
       });
-      await this.writeRecord(upload.photo_id, { upload, takenAt, status: { state: 'waiting' } });
+      await this.writeRecord(upload.photo_id, {
+        upload,
+        format: detectFormat(file),
+        fileName,
+        takenAt,
+        status: { state: 'waiting' },
+      });
     });
   }
 

@@ -6,7 +6,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useIsOffline } from '@/data/hooks/use-client';
-import { pickSpreadsheet } from '@/device/pick-spreadsheet';
+import { pickSpreadsheet } from '@/device/pick-files';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';

@@ -10,7 +10,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { ApiError, type RequestOptions } from '@/data/api/http';
 import { useClient } from '@/data/hooks/use-client';
 import { toServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
-import type { PickedFile } from '@/device/pick-spreadsheet';
+import type { PickedFile } from '@/device/pick-files';
 
 export const IMPORTS_PATH = '/api/imports';
 const PROGRESS_INTERVAL_MS = 500;

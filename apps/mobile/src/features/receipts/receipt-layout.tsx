@@ -30,9 +30,10 @@ export function ReceiptLayout({ title, receipt, footer, children }: ReceiptLayou
   const location = useSnapshot().getRow('locations', receipt.location_id);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const photoPaneColors = { backgroundColor: colors.surfaceRaised, borderColor: colors.accent };
+  const photoLabel = receipt.is_pdf ? 'PDF' : 'Photo';
   const photoButton = (
     <Button
-      label={isPhotoOpen ? 'Hide' : 'Photo'}
+      label={isPhotoOpen ? 'Hide' : photoLabel}
       icon={ImageIcon}
       variant="onBrand"
       onPress={() => setIsPhotoOpen(!isPhotoOpen)}

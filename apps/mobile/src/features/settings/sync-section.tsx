@@ -10,6 +10,7 @@ import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot, useSyncStatus } from '@/data/hooks/use-client';
 import { usePendingCount } from '@/data/hooks/use-pending-changes';
 import { useUnsentPhotos } from '@/data/hooks/use-stored-photos';
+import { describeStoredPhoto } from '@/data/photos/photo-store';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
@@ -47,10 +48,10 @@ export function SyncSection(): ReactNode {
             />
           }
         />
-        {unsentPhotos.map(({ upload, takenAt, status }) => (
+        {unsentPhotos.map(({ upload, fileName, takenAt, status }) => (
           <ListRow
             key={upload.photo_id}
-            title="Receipt photo"
+            title={describeStoredPhoto({ fileName })}
             subtitle={status.state === 'refused' ? status.reason : formatDateTime(takenAt)}
             onPress={() => router.push(`/receipts/${upload.receipt_id}`)}
           >

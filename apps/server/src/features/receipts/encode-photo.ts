@@ -8,7 +8,7 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 /** Returns `upload` as an upright JPEG of the stored size. The result is empty if `upload` is damaged. */
-export async function encodePhoto(upload: Buffer): Promise<Buffer> {
+export async function encodePhoto(upload: Uint8Array): Promise<Buffer> {
   const image = sharp(upload, { autoOrient: true, failOn: 'error' });
   const { autoOrient: uprightSize } = await image.metadata();
   return image

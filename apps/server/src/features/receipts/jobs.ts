@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import { createJobCaller } from '../../infrastructure/db/transaction';
 import type { Job } from '../../infrastructure/jobs/job';
 import type { ReceiptReader } from '../../infrastructure/services/receipt-reader';
@@ -8,13 +9,13 @@ import type { Services } from '../../infrastructure/services/services';
 import { matchToCatalog } from './match-to-catalog';
 import { checkPhotoFiles } from './missing-photos';
 import { deleteAbandonedUploads } from './partial-uploads';
-import { getPhotoPath, type PhotoKey } from './photo-files';
+import { listSourcePaths, type PhotoKey } from './photo-files';
 import { READ_RECEIPT_JOB_NAME, READING_TIMEOUT_MS, requeueStalledReadings } from './reading-queue';
 import { EMPTY_READING, MAX_READING_ATTEMPTS, recordReading, startReadingAttempt } from './reading-state';
 import { sanitizeReading } from './sanitize-reading';
 
-function readWithTimeout(reader: ReceiptReader, photo: Buffer): Promise<ReceiptReading> {
-  const reading = reader.readReceipt([photo]);
+function readWithTimeout(reader: ReceiptReader, files: Buffer[]): Promise<ReceiptReading> {
+  const reading = reader.readReceipt(files);
   let timer: NodeJS.Timeout;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
@@ -26,9 +27,15 @@ function readWithTimeout(reader: ReceiptReader, photo: Buffer): Promise<ReceiptR
   return Promise.race([reading, timeout]).finally(() => clearTimeout(timer));
 }
 
-async function readAndMatchPhoto(services: Services, key: PhotoKey): Promise<MatchedReading> {
-  const photo = await readFile(getPhotoPath(services.config, key));
-  const reading = sanitizeReading(await readWithTimeout(services.receiptReader, photo));
+async function readAndMatchPhoto(
+  services: Services,
+  key: PhotoKey,
+  receipt: Receipt,
+): Promise<MatchedReading> {
+  const files = await Promise.all(
+    listSourcePaths(services.config, key, receipt).map((path) => readFile(path)),
+  );
+  const reading = sanitizeReading(await readWithTimeout(services.receiptReader, files));
   return matchToCatalog(services.database, key.org_id, reading);
 }
 
@@ -40,11 +47,10 @@ const readReceiptJob: Job = {
     const { database } = services;
     const key = payload as PhotoKey;
     const caller = createJobCaller(key.org_id);
-    const attemptNumber = await database.write(caller, (transaction) =>
-      startReadingAttempt(transaction, key),
-    );
-    if (attemptNumber === undefined) return;
-    const reading = await readAndMatchPhoto(services, key).catch((error: unknown) => {
+    const receipt = await database.write(caller, (transaction) => startReadingAttempt(transaction, key));
+    if (!receipt) return;
+    const attemptNumber = receipt.reading_attempt_count;
+    const reading = await readAndMatchPhoto(services, key, receipt).catch((error: unknown) => {
       if (attemptNumber < MAX_READING_ATTEMPTS) throw error;
       logger.error(`Receipt ${key.receipt_id} failed after ${attemptNumber} attempts: ${String(error)}`);
       return EMPTY_READING;

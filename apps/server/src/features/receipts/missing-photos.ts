@@ -1,9 +1,10 @@
 import { basename } from 'node:path';
+import type { DocumentFormat } from '@fti/domain/receipts/document-file';
 import { createJobCaller } from '../../infrastructure/db/transaction';
 import type { Services } from '../../infrastructure/services/services';
-import { getPhotoPath, listPhotoFileNames, type PhotoKey } from './photo-files';
+import { listPhotoFileNames, listSourcePaths, type PhotoKey } from './photo-files';
 
-type ReceiptPhoto = PhotoKey & { is_photo_missing: boolean };
+type ReceiptPhoto = PhotoKey & DocumentFormat & { is_photo_missing: boolean };
 
 // A receipt that was retaken since the comparison no longer matches.
 const UPDATE_SQL = `
@@ -17,11 +18,12 @@ async function flagMissingPhotos({ config, database }: Services, orgId: string):
   // A file is written before its receipt, so reading the receipts first never takes a new photo for a missing one.
   const photos = await database.read(caller, (transaction) =>
     transaction.query<ReceiptPhoto>(
-      'select org_id, id as receipt_id, photo_id, is_photo_missing from receipts',
+      'select org_id, id as receipt_id, photo_id, is_pdf, page_count, is_photo_missing from receipts',
     ),
   );
   const fileNames = await listPhotoFileNames(config, orgId);
-  const isMissing = (photo: PhotoKey): boolean => !fileNames.has(basename(getPhotoPath(config, photo)));
+  const isMissing = (photo: ReceiptPhoto): boolean =>
+    listSourcePaths(config, photo, photo).some((path) => !fileNames.has(basename(path)));
   const changes = photos
     .filter((photo) => photo.is_photo_missing !== isMissing(photo))
     .map((photo) => ({ ...photo, is_photo_missing: !photo.is_photo_missing }));

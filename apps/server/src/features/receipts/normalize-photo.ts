@@ -18,7 +18,7 @@ const enqueueDecode = createBoundedQueue({ maxRunning: 1, maxWaiting: 50 });
  * Re-encodes an uploaded photo as an upright JPEG of the stored size. That drops all of its metadata, GPS
  * position included. Throws a 4xx `HttpError` for input that a retry cannot fix.
  */
-export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
+export async function normalizePhoto(upload: Uint8Array): Promise<Buffer> {
   // Only the header is read here, so an image with too many pixels is refused without being decoded.
   const metadata =
     upload.length > 0 &&
@@ -26,7 +26,7 @@ export async function normalizePhoto(upload: Buffer): Promise<Buffer> {
       .metadata()
       .catch(() => undefined));
   if (!metadata || !ACCEPTED_FORMATS.includes(metadata.format)) {
-    throw new HttpError(415, 'not_a_photo', 'That file is not a JPEG, PNG or WebP photo');
+    throw new HttpError(415, 'not_a_photo', 'That file is not a PDF, or a JPEG, PNG or WebP photo');
   }
   if (metadata.width * metadata.height > PHOTO_LIMITS.megapixels * 1_000_000) {
     throw new HttpError(

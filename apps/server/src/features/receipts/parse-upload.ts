@@ -30,7 +30,7 @@ export const chunkQuerySchema = Joi.object<PhotoChunkQuery>({
 });
 
 export function createTooLargeError(): HttpError {
-  return new HttpError(413, 'photo_too_large', `A photo can be at most ${PHOTO_LIMITS.megabytes} MB`);
+  return new HttpError(413, 'photo_too_large', `A file can be at most ${PHOTO_LIMITS.megabytes} MB`);
 }
 
 async function readParts(request: FastifyRequest): Promise<{ fields: object; file: Buffer | undefined }> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { DocumentFormat } from '@fti/domain/receipts/document-file';
 import type { ServerConfig } from '../../infrastructure/runtime/config';
 
 /** Identifies one photo of a receipt. It is also the payload of the reading job. */
@@ -19,8 +20,23 @@ function getPhotoDirectory({ dataDirectory }: ServerConfig, orgId: string): stri
   return join(dataDirectory, 'receipts', orgId);
 }
 
-export function getPhotoPath(config: ServerConfig, key: PhotoKey): string {
-  return join(getPhotoDirectory(config, key.org_id), `${key.receipt_id}.${key.photo_id}.jpg`);
+function getPathPrefix(config: ServerConfig, key: PhotoKey): string {
+  return join(getPhotoDirectory(config, key.org_id), `${key.receipt_id}.${key.photo_id}`);
+}
+
+export function getPhotoPath(config: ServerConfig, key: PhotoKey, pageNumber = 1): string {
+  return `${getPathPrefix(config, key)}${pageNumber === 1 ? '' : `.${pageNumber}`}.jpg`;
+}
+
+export function getPdfPath(config: ServerConfig, key: PhotoKey): string {
+  return `${getPathPrefix(config, key)}.pdf`;
+}
+
+/** Returns the paths of what was uploaded: the PDF, or each photo in order. */
+export function listSourcePaths(config: ServerConfig, key: PhotoKey, format: DocumentFormat): string[] {
+  return format.is_pdf
+    ? [getPdfPath(config, key)]
+    : Array.from({ length: format.page_count }, (_, index) => getPhotoPath(config, key, index + 1));
 }
 
 export async function listPhotoFileNames(config: ServerConfig, orgId: string): Promise<Set<string>> {

@@ -19,13 +19,13 @@ function findUnreadReceipt(rows: RowReader, key: PhotoKey): Receipt | undefined 
 }
 
 /**
- * Returns the number of the attempt that starts, or undefined when none should. Attempts are counted before
+ * Returns the receipt whose attempt starts, or undefined when none should. Attempts are counted before
  * they run, so a photo that kills the worker also fails after `MAX_READING_ATTEMPTS`.
  */
 export function startReadingAttempt(
   transaction: WriteTransaction,
   key: PhotoKey,
-): Promise<number | undefined> {
+): Promise<Receipt | undefined> {
   return updateRows(transaction, (rows) => {
     const receipt = findUnreadReceipt(rows, key);
     if (!receipt) return undefined;
@@ -38,7 +38,7 @@ export function startReadingAttempt(
       status: 'parsing',
       reading_attempt_count: receipt.reading_attempt_count + 1,
       reading_updated_at: transaction.now,
-    }).reading_attempt_count;
+    });
   });
 }
 
@@ -63,7 +63,10 @@ export function recordReading(
     const readReceipt: Receipt = {
       ...receipt,
       status: lines.length > 0 ? 'review' : 'failed',
+      document_kind: reading.document_kind ?? 'receipt',
       vendor_text: reading.vendor_text,
+      invoice_number: reading.invoice_number ?? null,
+      po_number: reading.po_number ?? null,
       purchase_date: reading.purchase_date ?? null,
       total: reading.total ?? null,
       subtotal: reading.subtotal ?? null,

@@ -3,7 +3,7 @@ import type { PhotoChunkQuery, PhotoChunkResponse } from '@fti/domain/wire/recei
 import type { Caller } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import type { Services } from '../../infrastructure/services/services';
-import { normalizePhoto } from './normalize-photo';
+import { normalizeDocument } from './normalize-document';
 import { createTooLargeError, MAX_PHOTO_BYTES } from './parse-upload';
 import { deletePartialUpload, getPartialUploadPath, readPartialUpload, writeChunk } from './partial-uploads';
 import { authorizeUpload, storeUpload } from './store-upload';
@@ -36,7 +36,7 @@ export async function receiveChunk(
   if (!file || file.length < size) return { next_offset: 0 };
 
   try {
-    const { image_url } = await storeUpload(services, caller, upload, await normalizePhoto(file));
+    const { image_url } = await storeUpload(services, caller, upload, await normalizeDocument(file));
     await deletePartialUpload(path);
     return { next_offset: size, image_url };
   } catch (error) {

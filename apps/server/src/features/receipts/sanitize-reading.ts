@@ -2,7 +2,7 @@ import { LIMITS } from '@fti/domain/primitives/limits';
 import { calculateUnitCost, validateUnitCost } from '@fti/domain/primitives/money';
 import { validateQuantity } from '@fti/domain/primitives/quantity';
 import { trimToNull } from '@fti/domain/primitives/text';
-import type { ReadLine, ReceiptReading } from '@fti/domain/receipts/reading';
+import { DOCUMENT_KINDS, type ReadLine, type ReceiptReading } from '@fti/domain/receipts/reading';
 import { MAX_RECEIPT_LINES } from '@fti/domain/receipts/receipt';
 
 /** The largest value of a numeric(12, 2) column. */
@@ -36,7 +36,10 @@ function sanitizeLine(line: ReadLine): ReadLine | undefined {
 /** Fits a reader's output to what the tables and `accept_receipt` allow, so one misread loses no other line. */
 export function sanitizeReading(reading: ReceiptReading): ReceiptReading {
   return {
+    document_kind: DOCUMENT_KINDS.find((kind) => kind === reading.document_kind),
     vendor_text: sanitizeText(reading.vendor_text, LIMITS.nameLength),
+    invoice_number: sanitizeText(reading.invoice_number, LIMITS.codeLength),
+    po_number: sanitizeText(reading.po_number, LIMITS.codeLength),
     purchase_date: reading.purchase_date?.match(ISO_DATE_PATTERN)?.[0] ?? null,
     total: sanitizeAmount(reading.total),
     subtotal: sanitizeAmount(reading.subtotal),

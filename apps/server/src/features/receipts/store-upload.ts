@@ -10,7 +10,8 @@ import type { Caller, Transaction, WriteTransaction } from '../../infrastructure
 import { updateRows } from '../../infrastructure/db/update-rows';
 import { HttpError } from '../../infrastructure/http/http-error';
 import type { Services } from '../../infrastructure/services/services';
-import { getPhotoPath, writePhotoFile } from './photo-files';
+import type { NormalizedDocument } from './normalize-document';
+import { getPdfPath, getPhotoPath, writePhotoFile } from './photo-files';
 import { findReceipt } from './queries';
 import { enqueueReading } from './reading-queue';
 
@@ -22,7 +23,7 @@ function createUnassignedError(): HttpError {
 function buildReceipt(
   { actor, now }: Transaction,
   upload: ReceiptUpload,
-  photo: Buffer,
+  { pageCount, pages, pdf }: NormalizedDocument,
   previous?: Receipt,
 ): Receipt {
   return {
@@ -30,11 +31,18 @@ function buildReceipt(
     location_id: previous?.location_id ?? upload.location_id,
     photo_id: upload.photo_id,
     replaced_photo_ids: previous ? [...previous.replaced_photo_ids, previous.photo_id] : [],
-    photo_digest: createHash('sha256').update(photo).digest('hex'),
+    photo_digest: createHash('sha256')
+      .update(pdf ?? Buffer.concat(pages))
+      .digest('hex'),
     is_photo_missing: false,
     image_url: `/api/receipts/${upload.receipt_id}/photos/${upload.photo_id}`,
+    page_count: pageCount,
+    is_pdf: pdf !== undefined,
     status: 'uploaded',
+    document_kind: 'receipt',
     vendor_text: null,
+    invoice_number: null,
+    po_number: null,
     purchase_date: null,
     total: null,
     subtotal: null,
@@ -85,13 +93,13 @@ async function recordRestoredPhoto(transaction: WriteTransaction, previous: Rece
 export async function recordUpload(
   transaction: WriteTransaction,
   upload: ReceiptUpload,
-  photo: Buffer,
+  document: NormalizedDocument,
 ): Promise<Receipt> {
   const previous = await authorizeUpload(transaction, upload);
   if (previous && isPhotoMissing(previous, upload.photo_id))
     return recordRestoredPhoto(transaction, previous);
   if (previous && hasPhoto(previous, upload.photo_id)) return previous;
-  const receipt = buildReceipt(transaction, upload, photo, previous);
+  const receipt = buildReceipt(transaction, upload, document, previous);
   await updateRows(transaction, (rows) => {
     rows.putRow('receipts', receipt);
     for (const line of previous ? listReceiptLines(rows, previous) : []) {
@@ -102,22 +110,25 @@ export async function recordUpload(
   return receipt;
 }
 
-/** Stores a normalized photo and then its receipt, so no receipt ever names a file that is not on disk. */
+/** Stores a document's files and then its receipt, so no receipt ever names a file that is not on disk. */
 export async function storeUpload(
   { config, database }: Services,
   caller: Caller,
   upload: ReceiptUpload,
-  photo: Buffer,
+  document: NormalizedDocument,
 ): Promise<Receipt> {
-  const path = getPhotoPath(config, { ...upload, org_id: caller.org_id });
-  const isNewFile = await writePhotoFile(path, photo);
+  const key = { ...upload, org_id: caller.org_id };
+  const files = new Map(document.pages.map((page, index) => [getPhotoPath(config, key, index + 1), page]));
+  if (document.pdf) files.set(getPdfPath(config, key), document.pdf);
+  const newPaths: string[] = [];
+  for (const [path, file] of files) if (await writePhotoFile(path, file)) newPaths.push(path);
   try {
-    return await database.write(caller, (transaction) => recordUpload(transaction, upload, photo));
+    return await database.write(caller, (transaction) => recordUpload(transaction, upload, document));
   } catch (error) {
-    // After an outage the file stays, because the commit may have succeeded.
+    // After an outage the files stay, because the commit may have succeeded.
     const isRefusal =
       error instanceof HttpError || error instanceof SessionRefusedError || isDataRefusal(error);
-    if (isRefusal && isNewFile) await rm(path, { force: true });
+    if (isRefusal) await Promise.all(newPaths.map((path) => rm(path, { force: true })));
     // Row-level security refuses the id of a receipt that the caller cannot see.
     throw isDataRefusal(error) ? createUnassignedError() : error;
   }

@@ -22,7 +22,7 @@ export function resolveChildScript(name: string, parentUrl: string): ChildScript
 /** Runs a script with `input` as its standard input, and returns its standard output. */
 export async function runChildScript(
   { path, execArgv }: ChildScript,
-  input: string | Buffer,
+  input: string | Uint8Array,
   timeoutMs: number,
 ): Promise<Buffer> {
   const execution = promisify(execFile)(process.execPath, [...execArgv, path], {

@@ -4,18 +4,20 @@ import { useClient } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigation';
 import { ConfirmSheet } from '@/ui/sheet';
+import type { PhotoSource } from '../receipt-photo';
 
-export function DiscardPhotoButton({ photoId }: { photoId: string }): ReactNode {
+export function DiscardPhotoButton({ source }: { source: PhotoSource }): ReactNode {
+  const noun = source.is_pdf ? 'PDF' : 'photo';
   const { photoStore } = useClient();
   const [isConfirming, setIsConfirming] = useState(false);
-  const discardPhoto = useAction(() => photoStore.deletePhoto(photoId).then(navigateBack));
+  const discardPhoto = useAction(() => photoStore.deletePhoto(source.photo_id).then(navigateBack));
   return (
     <>
-      <Button label="Discard photo" variant="plain" onPress={() => setIsConfirming(true)} />
+      <Button label={`Discard ${noun}`} variant="plain" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title="Discard this photo?"
+          title={`Discard this ${noun}?`}
           message="It has not been uploaded, so its parts will not be added to stock."
           confirmLabel="Discard"
           isBusy={discardPhoto.isRunning}

@@ -103,7 +103,7 @@ export function ReceiptProgress({ receipt, stage }: ReceiptProgressProps): React
           You don't have to wait. Accept it within {RECEIPT_DEADLINE_HOURS} hours of its upload to keep your
           score.
         </Text>
-        {stage === 'waiting' && <DiscardPhotoButton photoId={receipt.photo_id} />}
+        {stage === 'waiting' && <DiscardPhotoButton source={receipt} />}
       </Column>
     </ReceiptLayout>
   );

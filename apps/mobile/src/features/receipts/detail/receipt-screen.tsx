@@ -30,9 +30,9 @@ export function ReceiptScreen(): ReactNode {
   const snapshot = useSnapshot();
   const photo = useOutgoingPhotos().find(({ upload }) => upload.receipt_id === id);
   const receipt = snapshot.getRow('receipts', id);
-  if (photo?.status.state === 'refused')
-    return <RefusedPhoto upload={photo.upload} reason={photo.status.reason} />;
-  if (photo) return <ReceiptProgress receipt={photo.upload} stage={photo.status.state} />;
+  if (photo?.status.state === 'refused') return <RefusedPhoto photo={photo} reason={photo.status.reason} />;
+  if (photo)
+    return <ReceiptProgress receipt={{ ...photo.upload, ...photo.format }} stage={photo.status.state} />;
   if (!receipt) return <OnlineReceipt receiptId={id} />;
   if (isAwaitingReading(receipt)) return <ReceiptProgress receipt={receipt} stage={receipt.status} />;
   if (receipt.status === 'accepted')

@@ -1,7 +1,7 @@
-import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
+import type { StoredPhoto } from '@/data/photos/photo-store';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { Button } from '@/ui/button';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -10,7 +10,8 @@ import { ReceiptPhoto } from '../receipt-photo';
 import { DiscardPhotoButton } from './discard-photo-button';
 
 /** A photo whose van was reassigned can be sent to the member's current location instead. */
-export function RefusedPhoto({ upload, reason }: { upload: ReceiptUpload; reason: string }): ReactNode {
+export function RefusedPhoto({ photo, reason }: { photo: StoredPhoto; reason: string }): ReactNode {
+  const { upload, format, fileName = 'This photo' } = photo;
   const { photoUploader, scheduler } = useClient();
   const snapshot = useSnapshot();
   const location = snapshot.getRow('locations', upload.location_id) ?? getCurrentLocation(snapshot);
@@ -21,7 +22,7 @@ export function RefusedPhoto({ upload, reason }: { upload: ReceiptUpload; reason
   const footer = (
     <>
       <ErrorNotice message={resendPhoto.error} />
-      <DiscardPhotoButton photoId={upload.photo_id} />
+      <DiscardPhotoButton source={{ ...upload, ...format }} />
       {location && (
         <Button label={`Send again for ${location.name}`} onPress={() => resendPhoto.run(location.id)} />
       )}
@@ -29,8 +30,8 @@ export function RefusedPhoto({ upload, reason }: { upload: ReceiptUpload; reason
   );
   return (
     <Screen title="Receipt" footer={footer}>
-      <Notice tone="danger" title="This photo was not uploaded" message={reason} />
-      <ReceiptPhoto source={upload} />
+      <Notice tone="danger" title={`${fileName} was not uploaded`} message={reason} />
+      {!format?.is_pdf && <ReceiptPhoto source={{ ...upload, ...format }} />}
     </Screen>
   );
 }

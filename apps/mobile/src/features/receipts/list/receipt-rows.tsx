@@ -8,7 +8,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import type { PhotoStatus, StoredPhoto } from '@/data/photos/photo-store';
+import { describeStoredPhoto, type PhotoStatus, type StoredPhoto } from '@/data/photos/photo-store';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -22,13 +22,16 @@ const PHOTO_BADGES: Record<PhotoStatus['state'], { label: string; tone: Tone }> 
   refused: { label: 'Not uploaded', tone: 'danger' },
 };
 
-export function OutgoingPhotoRow({ photo: { upload, takenAt, status } }: { photo: StoredPhoto }): ReactNode {
+export function OutgoingPhotoRow({ photo }: { photo: StoredPhoto }): ReactNode {
+  const { upload, takenAt, status } = photo;
   const location = useSnapshot().getRow('locations', upload.location_id);
   return (
     <ListRow
       icon={CloudUpload}
-      title="Receipt photo"
-      subtitle={joinDetails(location?.name, formatDateTime(takenAt))}
+      title={describeStoredPhoto(photo)}
+      subtitle={
+        status.state === 'refused' ? status.reason : joinDetails(location?.name, formatDateTime(takenAt))
+      }
       onPress={() => router.push(`/receipts/${upload.receipt_id}`)}
     >
       <Badge {...PHOTO_BADGES[status.state]} />

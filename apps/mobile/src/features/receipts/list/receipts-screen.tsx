@@ -6,6 +6,7 @@ import { RETENTION_DAYS } from '@fti/domain/rows/tables';
 import { RECEIPT_DEADLINE_HOURS } from '@fti/domain/score/window';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -18,10 +19,11 @@ import { useFastPolling } from '@/shared/use-fast-polling';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Divider } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
+import { useFileIntake } from '../use-file-intake';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
 import { OutgoingPhotoRow, ReceiptRow } from './receipt-rows';
 import { ReceiptsTable } from './receipts-table';
@@ -84,6 +86,31 @@ function ReceiptList({ filter, photos, receipts }: ReceiptListProps): ReactNode 
   );
 }
 
+function ReceiptsFooter({ locationId }: { locationId: string | undefined }): ReactNode {
+  const isDesk = useIsDesk();
+  const { choosePdfs, element } = useFileIntake({ location_id: locationId }, ([firstId, secondId]) =>
+    secondId
+      ? router.setParams({ status: 'open', deadline: undefined })
+      : router.push(`/receipts/${firstId}`),
+  );
+  return (
+    <>
+      {element}
+      <Row>
+        {isDesk && (
+          <Button fill label="Choose or drop PDFs" icon={FileUp} variant="secondary" onPress={choosePdfs} />
+        )}
+        <Button
+          fill
+          label="Scan Receipt"
+          icon={Camera}
+          onPress={() => router.push({ pathname: '/scan-receipt', params: { location: locationId } })}
+        />
+      </Row>
+    </>
+  );
+}
+
 export function ReceiptsScreen(): ReactNode {
   const snapshot = useSnapshot();
   const now = useNow();
@@ -100,15 +127,14 @@ export function ReceiptsScreen(): ReactNode {
   const retakenIds = new Set(photos.map((photo) => photo.upload.receipt_id));
   const openReceipts = receipts.open.filter((receipt) => !retakenIds.has(receipt.id));
   const deadlineFilter = DEADLINE_FILTERS.find(({ value }) => value === params.deadline);
-  const scanButton = (
-    <Button
-      label="Scan Receipt"
-      icon={Camera}
-      onPress={() => router.push({ pathname: '/scan-receipt', params: { location: location?.id } })}
-    />
-  );
   return (
-    <Screen isWide title="Receipts" subtitle={location?.name} layout="fill" footer={scanButton}>
+    <Screen
+      isWide
+      title="Receipts"
+      subtitle={location?.name}
+      layout="fill"
+      footer={<ReceiptsFooter locationId={location?.id} />}
+    >
       <Column padding="md">
         <Choice
           label="Show"

@@ -8,7 +8,7 @@ import { useAction } from '@/data/hooks/use-action';
 import { useCameraPermission } from '@/device/camera/permission';
 import type { PhotoCameraHandle, SourcePhoto } from '@/device/photos/photo';
 import { PhotoCamera } from '@/device/photos/photo-camera';
-import { pickPhoto } from '@/device/photos/pick-photo';
+import { pickPhotos } from '@/device/photos/pick-photos';
 import { CameraDeniedNotice } from '@/shared/scanner/camera-denied-notice';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -19,23 +19,28 @@ import { PhotoStage } from './photo-stage';
 interface CaptureStepProps {
   title: string;
   subtitle: string;
-  /** Gets undefined when the user cancels the picker. */
-  onPhoto: (photo: SourcePhoto | undefined) => void;
+  /** Gets no photos when the user cancels the picker. */
+  onPhotos: (photos: SourcePhoto[]) => void;
+  /** The controls above the shutter. */
+  children: ReactNode;
 }
 
-export function CaptureStep({ title, subtitle, onPhoto }: CaptureStepProps): ReactNode {
+export function CaptureStep({ title, subtitle, onPhotos, children }: CaptureStepProps): ReactNode {
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const takePhoto = useAction(async () => onPhoto(await cameraRef.current?.takePhoto()));
-  const choosePhoto = useAction(async () => onPhoto(await pickPhoto()));
+  const takePhoto = useAction(async () => {
+    if (cameraRef.current) onPhotos([await cameraRef.current.takePhoto()]);
+  });
+  const choosePhoto = useAction(async () => onPhotos(await pickPhotos()));
   const hasCamera = permission !== 'denied' && cameraState !== 'failed';
   const footer = (
     <>
       <ErrorNotice message={takePhoto.error && "Couldn't take the photo. Try again."} />
       <ErrorNotice message={choosePhoto.error && "That file can't be opened as a photo. Choose another."} />
+      {children}
       {hasCamera ? (
         <Row>
           <IconButton label="Choose a photo" icon={Images} onPress={choosePhoto.run} />

@@ -1,14 +1,37 @@
-import { useLocalSearchParams } from 'expo-router';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
+import { useFileIntake } from '../use-file-intake';
 import { CaptureStep } from './capture-step';
 import { SendStep } from './send-step';
-import { useScanForm } from './use-scan-form';
+import { UnsentPhotoGuard } from './unsent-photo-guard';
+import { useScanForm, type ScanForm } from './use-scan-form';
 
 /** `location` is where the parts go, and `property` where they were used. `retake` is the receipt whose photo to replace. */
 type ScanReceiptParams = Partial<Record<'location' | 'property' | 'retake', string>>;
+
+/** `receiptId` is the receipt that is being retaken. */
+function FileControls({ form, receiptId }: { form: ScanForm; receiptId: string | undefined }): ReactNode {
+  const { choosePdfs, element } = useFileIntake(
+    {
+      receipt_id: receiptId,
+      location_id: form.location?.id,
+      property_id: form.values.propertyId ?? undefined,
+    },
+    ([firstId, secondId]) => (firstId && !secondId ? form.openReceipt(firstId) : router.replace('/receipts')),
+  );
+  return (
+    <>
+      {element}
+      <Button label="Choose a PDF" icon={FileText} variant="secondary" shape="compact" onPress={choosePdfs} />
+    </>
+  );
+}
 
 export function ScanReceiptScreen(): ReactNode {
   const params = useLocalSearchParams<ScanReceiptParams>();
@@ -26,7 +49,22 @@ export function ScanReceiptScreen(): ReactNode {
         {null}
       </Screen>
     );
-  if (!photo) return <CaptureStep title={title} subtitle={location.name} onPhoto={form.keepPhoto} />;
+  if (!photo) {
+    const pageCount = form.values.earlierPages.length;
+    const subtitle = joinDetails(location.name, pageCount > 0 && `page ${pageCount + 1}`);
+    return (
+      <CaptureStep title={title} subtitle={subtitle} onPhotos={form.keepPhotos}>
+        {pageCount === 0 ? (
+          <FileControls form={form} receiptId={retakenReceipt?.id} />
+        ) : (
+          <>
+            <Button label="No more pages" variant="secondary" shape="compact" onPress={form.showLastPage} />
+            <UnsentPhotoGuard photoCount={pageCount} onDiscard={form.discardAllPhotos} />
+          </>
+        )}
+      </CaptureStep>
+    );
+  }
   return (
     <SendStep
       title={title}

@@ -1,6 +1,9 @@
+import { joinDetails } from '@fti/domain/primitives/text';
+import { MAX_DOCUMENT_PAGES } from '@fti/domain/receipts/document-file';
 import type { Location } from '@fti/domain/rows/locations';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode, type SetStateAction } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -33,6 +36,7 @@ interface SendStepProps {
 export function SendStep({ title, photo, location, form, isRetake }: SendStepProps): ReactNode {
   const { values, setValue, submit, discardPhoto } = form;
   const { edit } = values;
+  const pageCount = values.earlierPages.length + 1;
   const canChangeLocation = listLocations(useSnapshot()).length > 1 && !isRetake;
   const [isCropping, setIsCropping] = useState(false);
   const setEdit = (update: SetStateAction<PhotoEdit>): void => setValue('edit', update);
@@ -51,6 +55,15 @@ export function SendStep({ title, photo, location, form, isRetake }: SendStepPro
         />
         <Button {...TOOL_BUTTON_PROPS} label="Crop" icon={Crop} onPress={() => setIsCropping(true)} />
       </Row>
+      {pageCount < MAX_DOCUMENT_PAGES && (
+        <Button
+          label="Add a page"
+          icon={FilePlus}
+          variant="secondary"
+          shape="compact"
+          onPress={form.startNextPage}
+        />
+      )}
       <RowGroup>
         {canChangeLocation && (
           <LocationPickerRow
@@ -62,15 +75,27 @@ export function SendStep({ title, photo, location, form, isRetake }: SendStepPro
         <JobRow propertyId={values.propertyId} onChange={(id) => setValue('propertyId', id)} />
       </RowGroup>
       <ErrorNotice message={submit.error} />
-      <Button label="Send receipt" isBusy={submit.isRunning} onPress={submit.run} />
+      <Button
+        label={pageCount === 1 ? 'Send receipt' : `Send ${pageCount} pages`}
+        blockedReason={
+          pageCount > MAX_DOCUMENT_PAGES ? `Send at most ${MAX_DOCUMENT_PAGES} pages` : undefined
+        }
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
     </>
   );
   return (
-    <Screen title={title} subtitle={location.name} layout="fill" footer={footer}>
+    <Screen
+      title={title}
+      subtitle={joinDetails(location.name, pageCount > 1 && `page ${pageCount}`)}
+      layout="fill"
+      footer={footer}
+    >
       <PhotoStage caption={isCropping ? 'Tap where an edge should be, or trim below' : caption}>
         <CropPreview photo={photo} edit={edit} onChange={isCropping ? setEdit : undefined} />
       </PhotoStage>
-      <UnsentPhotoGuard onDiscard={discardPhoto} />
+      <UnsentPhotoGuard photoCount={pageCount} onDiscard={form.discardAllPhotos} />
     </Screen>
   );
 }

@@ -7,7 +7,13 @@ import { ConfirmSheet } from '@/ui/sheet';
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before going back closes the screen and drops its photo. */
-export function UnsentPhotoGuard({ onDiscard }: { onDiscard: () => void }): ReactNode {
+export function UnsentPhotoGuard({
+  photoCount,
+  onDiscard,
+}: {
+  photoCount: number;
+  onDiscard: () => void;
+}): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(true, ({ data: { action } }) => {
@@ -18,9 +24,9 @@ export function UnsentPhotoGuard({ onDiscard }: { onDiscard: () => void }): Reac
   return (
     <ConfirmSheet
       isDestructive
-      title="Discard this photo?"
+      title={photoCount === 1 ? 'Discard this photo?' : `Discard these ${photoCount} photos?`}
       message="This receipt has not been sent. Sending works with no signal too."
-      confirmLabel="Discard photo"
+      confirmLabel={photoCount === 1 ? 'Discard photo' : 'Discard photos'}
       onConfirm={() => {
         navigation.dispatch(blockedAction);
         onDiscard();
