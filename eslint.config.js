@@ -35,6 +35,7 @@ const LAYERS = {
     'wire',
     'decision',
     'jobs',
+    'serial-numbers',
     'ledger',
     'orders',
     'receipts',

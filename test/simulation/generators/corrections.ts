@@ -39,6 +39,7 @@ export const correctionGenerators = {
         issue_id: movement.issue_id,
         property_id: random.nextBoolean(0.3) ? picker.pickRow('properties').id : undefined,
         lines: [{ movement_id: movement.id, qty }],
+        removed_serial_numbers: picker.pickSerialEntries(movement.product_id),
         already_counted_line_ids: picker.pickAlreadyCountedLineIds([movement.bin_id]),
       };
     },

@@ -7,6 +7,7 @@ import { catalogGenerators } from './catalog';
 import { correctionGenerators } from './corrections';
 import { countGenerators } from './counts';
 import { jobGenerators } from './jobs';
+import { kitGenerators } from './kits';
 import { locationGenerators } from './locations';
 import { orderGenerators } from './orders';
 import { purchasingGenerators } from './purchasing';
@@ -31,6 +32,7 @@ export const GENERATORS = {
   ...correctionGenerators,
   ...countGenerators,
   ...jobGenerators,
+  ...kitGenerators,
   ...locationGenerators,
   ...orderGenerators,
   ...purchasingGenerators,

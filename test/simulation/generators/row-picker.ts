@@ -73,6 +73,13 @@ export class RowPicker {
     return this.pickCandidate(['WO-1', 'wo-1', 'WO-2', 'WO-3']);
   }
 
+  /** There are few, so that some repeat. */
+  pickSerialEntries(productId) {
+    return this.random
+      .pickItems(['SN-1', 'sn-1', 'SN-2', 'SN-3'], this.random.nextInteger(0, 2))
+      .map((serial_number) => ({ product_id: productId, serial_number }));
+  }
+
   pickName(prefix) {
     return `${prefix} ${this.random.nextInteger(1, 99)}`;
   }

@@ -1,11 +1,15 @@
 export const stockGenerators = {
   issue: {
     weight: 8,
-    generatePayload: ({ picker, random }) => ({
-      property_id: random.nextBoolean(0.7) ? picker.pickRow('properties').id : null,
-      job_number: random.nextBoolean(0.7) ? picker.pickJobNumber() : null,
-      lines: picker.pickSourceLines(),
-    }),
+    generatePayload: ({ picker, random, snapshot }) => {
+      const lines = picker.pickSourceLines();
+      return {
+        property_id: random.nextBoolean(0.7) ? picker.pickRow('properties').id : null,
+        job_number: random.nextBoolean(0.7) ? picker.pickJobNumber() : null,
+        lines,
+        serial_numbers: picker.pickSerialEntries(snapshot.getRow('bins', lines[0].bin_id).product_id),
+      };
+    },
     listStockChanges: ({ lines }) =>
       lines.map(({ bin_id, qty }) => ({ type: 'issue', bin_id, qty_delta: -qty })),
   },

@@ -1,4 +1,4 @@
-import { listIssueLines } from '@fti/domain/commands/corrections/correct-issue';
+import { listIssueLines } from '@fti/domain/commands/corrections/issue-lines';
 import type { Client } from './client';
 
 /** Puts back every part of an issue made on this device. If the server has rejected it, discards it instead. */

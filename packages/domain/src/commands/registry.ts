@@ -11,6 +11,7 @@ import { createCommandContext, type CommandEnvelope, type DecisionOptions } from
 import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
 import { jobCommands } from './jobs';
+import { kitCommands } from './kits';
 import { locationCommands } from './locations';
 import { orderCommands } from './orders';
 import { receiptCommands } from './receipts';
@@ -32,6 +33,7 @@ const businessCommands = {
   ...correctionCommands,
   ...countCommands,
   ...jobCommands,
+  ...kitCommands,
   ...locationCommands,
   ...orderCommands,
   ...receiptCommands,

@@ -7,6 +7,7 @@ export const LIMITS = {
   linesPerCommand: 5000,
   shelvesPerProduct: 100,
   nicknamesPerProduct: 20,
+  linesPerKit: 200,
   visitsPerJob: 1000,
   commandsPerPush: 500,
   pushBytes: 4 * 1024 * 1024,

@@ -9,6 +9,7 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   command_results: { amends_client_id: null, original_occurred_at: null, reduced_at: null },
   count_lines: { is_partial: false },
   movements: { uncounted_until: null, supplier_return_id: null },
+  issues: { lacks_serial_numbers: false },
   order_lines: { unit_cost: null, basis: null, original_bin_id: null },
   products: {
     distinct_from_ids: [],

@@ -124,4 +124,6 @@ export interface Issue {
   late_reduction_at: Timestamp | null;
   /** When a correction put the last of its parts back. Such an issue needs no property. */
   undone_at: Timestamp | null;
+  /** Whether a serialized part had a unit without a serial number when the issue last changed. */
+  lacks_serial_numbers: boolean;
 }

@@ -2,6 +2,7 @@ import type { CostChange, Product, Property } from './catalog';
 import type { CommandResult } from './command-results';
 import type { CountLine, CycleCount } from './counts';
 import { JOB_SYNC_RULES, type JobTables } from './jobs';
+import type { Kit } from './kits';
 import type { DropOff, Location } from './locations';
 import { ORDER_SYNC_RULES, type OrderTables } from './orders';
 import type { Member, Organization } from './organization';
@@ -9,6 +10,7 @@ import type { ProductChange } from './product-changes';
 import { PURCHASING_SYNC_RULES, type PurchasingTables } from './purchasing';
 import { RECEIPT_SYNC_RULES, type ReceiptTables } from './receipts';
 import { RETURN_SYNC_RULES, type ReturnTables } from './returns';
+import type { SerialNumber } from './serial-numbers';
 import type { Bin, Issue, Movement, MovementReview } from './stock';
 import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
@@ -27,6 +29,8 @@ export interface Tables
   movements: Movement;
   movement_reviews: MovementReview;
   issues: Issue;
+  serial_numbers: SerialNumber;
+  kits: Kit;
   cycle_counts: CycleCount;
   count_lines: CountLine;
   command_results: CommandResult;
@@ -57,6 +61,8 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
   bins: {},
   movements: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   issues: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  serial_numbers: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  kits: {},
   cycle_counts: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   count_lines: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   command_results: { retentionColumn: 'resolved_at' },

@@ -1,4 +1,4 @@
-import { listIssueLines, type IssueLine } from '@fti/domain/commands/corrections/correct-issue';
+import { listIssueLines, type IssueLine } from '@fti/domain/commands/corrections/issue-lines';
 import { getUnreversedQuantity } from '@fti/domain/commands/corrections/opposite-movement';
 import { compareText } from '@fti/domain/primitives/text';
 import { compareTimestamps } from '@fti/domain/primitives/time';

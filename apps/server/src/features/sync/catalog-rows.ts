@@ -59,7 +59,8 @@ export async function readNamedCatalogRows(
   changes: RowsByTable,
   start: Position,
 ): Promise<RowsByTable> {
-  const rows = Object.values(changes).flat() as NamingRow[];
+  const kitLines = (changes.kits ?? []).flatMap((kit) => kit.lines);
+  const rows = [...Object.values(changes).flat(), ...kitLines] as NamingRow[];
   const ownResults = (changes.command_results ?? []).filter(
     (result) => result.member_id === transaction.actor.memberId,
   );

@@ -13,6 +13,7 @@ import { correctionSchemas } from './schemas/corrections';
 import { countSchemas } from './schemas/counts';
 import { field, toSchemaMap, type Fields, type PayloadSchemas } from './schemas/field';
 import { jobSchemas } from './schemas/jobs';
+import { kitSchemas } from './schemas/kits';
 import { locationSchemas } from './schemas/locations';
 import { orderSchemas } from './schemas/orders';
 import { receiptSchemas } from './schemas/receipts';
@@ -30,6 +31,7 @@ const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...correctionSchemas,
   ...countSchemas,
   ...jobSchemas,
+  ...kitSchemas,
   ...locationSchemas,
   ...orderSchemas,
   ...receiptSchemas,

@@ -15,9 +15,12 @@ import { addDuration, type Timestamp } from '../../primitives/time';
 import { sumLots } from '../../receipts/pair-lots';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import type { Issue, Movement } from '../../rows/stock';
+import type { Issue } from '../../rows/stock';
+import type { SerialChanges } from '../../serial-numbers/serial-entries';
+import { correctSerialNumbers } from './correct-serial-numbers';
+import { listIssueLines, type IssueLine } from './issue-lines';
 import { listLineLots } from './movement-lots';
-import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
+import { postOppositeMovement } from './opposite-movement';
 
 export const FREE_REDUCTION_HOURS = 24;
 
@@ -34,7 +37,7 @@ export interface CorrectedReceiptLine {
   issued_qty: number;
 }
 
-export interface CorrectIssuePayload {
+export interface CorrectIssuePayload extends SerialChanges {
   issue_id: string;
   /** When absent, the property stays as it is. */
   property_id?: string;
@@ -44,19 +47,6 @@ export interface CorrectIssuePayload {
   lines: CorrectionLine[];
   /** The effect of `lines` as the device knew it. If the receipt's acceptance is rejected, their movements never exist. */
   receipt_lines?: CorrectedReceiptLine[];
-}
-
-export interface IssueLine {
-  movement: Movement;
-  /** What is still issued after every correction. */
-  issuedQuantity: number;
-}
-
-export function listIssueLines(rows: RowReader, issueId: string): IssueLine[] {
-  return rows
-    .findRows('movements', { issue_id: issueId })
-    .filter((movement) => movement.reverses_movement_id === null)
-    .map((movement) => ({ movement, issuedQuantity: getUnreversedQuantity(rows, movement) }));
 }
 
 /** Returns the last instant at which lowering a quantity of `issue` costs no score points. */
@@ -122,6 +112,10 @@ function postReductions(context: CommandContext, issue: Issue, command: CorrectI
   return reductions.some(Boolean);
 }
 
+export function changesSerialNumbers(changes: SerialChanges): boolean {
+  return Boolean(changes.added_serial_numbers?.length || changes.removed_serial_numbers?.length);
+}
+
 export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
   access: 'member',
   // A device holds only recent issues, and a manager's only their own.
@@ -144,22 +138,31 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
         ...(job_number !== undefined && { job_number: normalizeJobNumber(job_number) }),
       });
       recordJobChange(context, issue);
-    } else if (command.lines.length === 0) {
+    } else if (command.lines.length === 0 && !changesSerialNumbers(command)) {
       throw new Rejection('invalid', 'Choose a property or lower a quantity');
     }
-    if (!postReductions(context, issue, command)) return;
-
-    const isUndone = listIssueLines(rows, issue.id).every((line) => line.issuedQuantity === 0);
-    rows.putRow('issues', {
-      ...issue,
-      // The command's time decides, because its movements may be dated before a count.
-      late_reduction_at: isLateReduction(issue, occurredAt) ? receivedAt : issue.late_reduction_at,
-      undone_at: isUndone ? occurredAt : null,
-    });
+    const isReduced = postReductions(context, issue, command);
+    if (isReduced) {
+      const isUndone = listIssueLines(rows, issue.id).every((line) => line.issuedQuantity === 0);
+      issue = rows.putRow('issues', {
+        ...issue,
+        // The command's time decides, because its movements may be dated before a count.
+        late_reduction_at: isLateReduction(issue, occurredAt) ? receivedAt : issue.late_reduction_at,
+        undone_at: isUndone ? occurredAt : null,
+      });
+    }
+    if (isReduced || changesSerialNumbers(command)) correctSerialNumbers(context, issue, command);
   },
 
-  describe({ property_id, job_number, lines }, rows) {
+  describe(command, rows) {
+    const { property_id, job_number, lines } = command;
     const [firstLine] = lines;
+    if (!firstLine && changesSerialNumbers(command)) {
+      const addedNumbers = command.added_serial_numbers?.map((entry) => entry.serial_number).join(', ');
+      return addedNumbers
+        ? `Add ${addedNumbers} to an issue's serial numbers`
+        : "Remove an issue's serial number";
+    }
     if (!firstLine && property_id === undefined && job_number !== undefined) {
       const jobNumber = normalizeJobNumber(job_number);
       return jobNumber ? `Set an issue's job number to ${jobNumber}` : "Remove an issue's job number";

@@ -8,7 +8,8 @@ import type { OrderLink, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
 import { convertQuantity } from '../../rows/unit-conversion';
-import { listIssueLines } from './correct-issue';
+import { correctSerialNumbers } from './correct-serial-numbers';
+import { listIssueLines } from './issue-lines';
 import { findPurchaseLine, listLineLots, type MovementLot } from './movement-lots';
 import { postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
@@ -48,7 +49,10 @@ export function reverseIssuedLots(
       isIssuedImmediately: true,
     });
     const isUndone = listIssueLines(rows, issue.id).every((line) => line.issuedQuantity === 0);
-    if (isUndone) rows.putRow('issues', { ...issue, undone_at: context.occurredAt });
+    correctSerialNumbers(
+      context,
+      isUndone ? rows.putRow('issues', { ...issue, undone_at: context.occurredAt }) : issue,
+    );
   }
 }
 

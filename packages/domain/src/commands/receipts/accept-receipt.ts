@@ -17,6 +17,7 @@ import type { Property } from '../../rows/catalog';
 import { getCurrentRow } from '../../rows/current-row';
 import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
+import type { SerialEntry } from '../../rows/serial-numbers';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
 import { backdateReceipt } from '../corrections/backdate-arrivals';
 import { replaceDeliveries } from '../corrections/replace-deliveries';
@@ -43,6 +44,7 @@ export interface AcceptReceiptPayload {
   /** "Used on this job": the `issued` lines are issued to this property. */
   property_id?: string | null;
   job_number?: string | null;
+  serial_numbers?: SerialEntry[];
   /** Required when no line is accepted. */
   reason?: string | null;
   /** In printed order, left-out lines included, then the lines entered by hand. */
@@ -111,7 +113,7 @@ function buildStoredLine(receipt: Receipt, line: ReviewedLine, lineIndex: number
 /** Adds the accepted lines to stock, settles their orders and charges the job. Returns the updated receipt. */
 function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptReceiptPayload): Receipt {
   const { rows } = context;
-  const { lines, property_id = null, job_number } = command;
+  const { lines, property_id = null, job_number, serial_numbers } = command;
   const purchases = listPurchases(rows, receipt.vendor_text, lines);
   const duplicates = checkDuplicates(context, receipt, lines, command.duplicate_answer === 'separate');
   const orders = checkOrders(context, receipt, purchases, command.order_answers);
@@ -140,7 +142,8 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
     orders.pairs.filter(({ left }) => !isIssuedLine(left.line, property_id)),
   );
   const chargedPropertyId = issuedLines.length > 0 ? property_id : null;
-  if (chargedPropertyId !== null) issuePurchases(context, { property_id, job_number }, issuedLines);
+  if (chargedPropertyId !== null)
+    issuePurchases(context, { property_id, job_number, serial_numbers }, issuedLines);
   for (const line of listReceiptLines(rows, receipt)) replaceDeliveries(context, line, line.order_links);
   return {
     ...receipt,

@@ -56,14 +56,14 @@ function listIssuedLots(
 /** Issues the goods of `stockedLines` to a job at the price paid, as one issue, and marks the lines. */
 export function issuePurchases(
   context: CommandContext,
-  { property_id, job_number }: Pick<IssuePayload, 'property_id' | 'job_number'>,
+  fields: Pick<IssuePayload, 'property_id' | 'job_number' | 'serial_numbers'>,
   stockedLines: StockedLine[],
 ): void {
   const { rows, occurredAt } = context;
   const lots = stockedLines.flatMap((stockedLine) => listIssuedLots(rows, stockedLine));
   const movements = postIssue(
     context,
-    { property_id, job_number, lines: lots.map(({ bin_id, qty }) => ({ bin_id, qty })) },
+    { ...fields, lines: lots.map(({ bin_id, qty }) => ({ bin_id, qty })) },
     lots.map(({ product_id, unit_cost, stocked_at = occurredAt }) => ({
       product_id,
       unit_cost,

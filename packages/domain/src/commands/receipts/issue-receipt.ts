@@ -7,6 +7,7 @@ import { requireReceipt } from '../../receipts/receipt-guard';
 import { describeProperty } from '../../rows/descriptions';
 import type { Receipt, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
+import type { SerialEntry } from '../../rows/serial-numbers';
 import { listLineLots } from '../corrections/movement-lots';
 import { isIssuedLine, type AcceptReceiptPayload } from './accept-receipt';
 import { issuePurchases, type BinLot, type StockedLine } from './issue-purchases';
@@ -16,6 +17,7 @@ export interface IssueReceiptPayload {
   receipt_id: string;
   property_id: string;
   job_number?: string | null;
+  serial_numbers?: SerialEntry[];
   /** Each `qty` is in the stock unit of the receipt line's product. */
   lines: { receipt_line_id: string; qty: number }[];
 }
@@ -71,7 +73,7 @@ export const issueReceipt: CommandDefinition<IssueReceiptPayload> = {
       .flatMap(({ receipt_line_id }) => rows.getRow('receipt_lines', receipt_line_id) ?? [])
       .some((line) => !hasPurchaseMovements(rows, line)),
 
-  decide({ receipt_id, property_id, job_number, lines }, context) {
+  decide({ receipt_id, property_id, job_number, serial_numbers, lines }, context) {
     const { rows } = context;
     const receipt = requireReceipt(context, receipt_id);
     const issuableLines = listIssuableLines(rows, receipt);
@@ -85,7 +87,7 @@ export const issueReceipt: CommandDefinition<IssueReceiptPayload> = {
       }
       return { line, binLots: listBinLots(rows, line), issuedQuantity: qty };
     });
-    issuePurchases(context, { property_id, job_number }, stockedLines);
+    issuePurchases(context, { property_id, job_number, serial_numbers }, stockedLines);
     rows.putRow('receipts', { ...receipt, property_id });
   },
 

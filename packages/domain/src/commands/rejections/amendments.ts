@@ -1,6 +1,7 @@
 import { deriveId } from '../../primitives/ids';
 import { LIMITS } from '../../primitives/limits';
 import { joinDetails } from '../../primitives/text';
+import { applySerialChanges } from '../../serial-numbers/serial-entries';
 import { isIssuedLine } from '../receipts/accept-receipt';
 import type { ReviewedLine } from '../receipts/reviewed-line';
 import type { Command } from '../registry';
@@ -31,7 +32,8 @@ function applyCorrection(issue: CommandOf<'issue'>, correction: CommandOf<'corre
     qty: Math.min(line.qty, quantities.get(deriveId(issue.client_id, index)) ?? line.qty),
   }));
   const note = joinDetails(issue.note, correction.note).slice(0, LIMITS.noteLength);
-  return { ...issue, property_id, job_number, note, lines, description: undefined };
+  const serial_numbers = applySerialChanges(issue.serial_numbers, correction);
+  return { ...issue, property_id, job_number, note, lines, serial_numbers, description: undefined };
 }
 
 /**
@@ -53,7 +55,8 @@ function applyReceiptCorrection(
     ...line,
     issued_qty: findQuantity(line, lineIndex) ?? line.issued_qty,
   }));
-  return { ...acceptance, property_id, job_number, lines };
+  const serial_numbers = applySerialChanges(acceptance.serial_numbers, correction);
+  return { ...acceptance, property_id, job_number, lines, serial_numbers };
 }
 
 function applyUndo(transfer: CommandOf<'transfer'>, undo: CommandOf<'undo_transfer'>): Command {

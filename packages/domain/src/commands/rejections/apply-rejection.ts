@@ -108,14 +108,14 @@ function applyRemainingReview(
   receipt: Receipt,
   review: Extract<Command, { kind: 'accept_receipt' }>,
 ): void {
-  const { property_id, job_number } = review;
+  const { property_id, job_number, serial_numbers } = review;
   const work = getRejectedWork(context.rows, result);
   const lines = listUnchargedLines(context.rows, receipt, review);
   const authorContext = createAuthorContext(context, result, review);
   resolveRejection(context, result, 'applied_by_manager');
   if (!property_id || lines.length === 0) return backdateDuplicates(authorContext, work);
   const envelope = { client_id: result.id, occurred_at: review.occurred_at, replaces_client_id: result.id };
-  const charge = { receipt_id: receipt.id, property_id, job_number, lines };
+  const charge = { receipt_id: receipt.id, property_id, job_number, serial_numbers, lines };
   decideBackdated(issueReceipt, { kind: 'issue_receipt', ...envelope, ...charge }, authorContext, work);
 }
 

@@ -7,7 +7,9 @@ import { postMovement, type MovementInput } from '../../ledger/post-movement';
 import { trimToNull } from '../../primitives/text';
 import { getCurrentRow } from '../../rows/current-row';
 import { describeBinLines } from '../../rows/descriptions';
+import type { SerialEntry } from '../../rows/serial-numbers';
 import type { Movement } from '../../rows/stock';
+import { putSerialNumbers } from '../../serial-numbers/put-serial-numbers';
 import { prepareSourceLines, requireSourceLines, type SourceLines } from './source-lines';
 
 export interface IssuePayload extends SourceLines {
@@ -15,6 +17,8 @@ export interface IssuePayload extends SourceLines {
   property_id: string | null;
   job_number?: string | null;
   note?: string | null;
+  /** A missing, repeated or surplus one does not reject the issue. */
+  serial_numbers?: SerialEntry[];
 }
 
 /** Records an issue, and returns the movement of each line. `purchases` give, by line index, a purchase's unit, cost and time. */
@@ -34,7 +38,7 @@ export function postIssue(
   const { locationId, lines } = requireSourceLines(context, command, 'issue');
   if (property === undefined) throw new Rejection('not_found', 'That property was not found');
 
-  const { id, property_id, note } = context.rows.putRow('issues', {
+  const issueRow = context.rows.putRow('issues', {
     id: context.clientId,
     location_id: locationId,
     ...destination,
@@ -44,8 +48,10 @@ export function postIssue(
     received_at: context.receivedAt,
     late_reduction_at: null,
     undone_at: null,
+    lacks_serial_numbers: false,
   });
-  return mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) =>
+  const { id, property_id, note } = issueRow;
+  const movements = mapLines(lines, ({ bin, product_id, occurred_at, qty }, index) =>
     postMovement(context, {
       key: index,
       type: 'issue',
@@ -59,6 +65,12 @@ export function postIssue(
       ...purchases[index],
     }),
   );
+  putSerialNumbers(context, issueRow, {
+    quantities: movements.map(({ product_id, qty_delta }) => ({ product_id, qty: -qty_delta })),
+    previousRows: [],
+    entries: command.serial_numbers ?? [],
+  });
+  return movements;
 }
 
 export const issue: CommandDefinition<IssuePayload> = {

@@ -2,6 +2,7 @@ import type { CorrectedReceiptLine, CorrectionLine } from '@fti/domain/commands/
 import type { correctionCommands } from '@fti/domain/commands/corrections/index';
 import { REVERSAL_REASONS } from '@fti/domain/commands/corrections/reverse-movement';
 import { field, type PayloadSchemas } from './field';
+import { serialEntriesField } from './serial-entries';
 
 export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
   correct_issue: {
@@ -9,6 +10,8 @@ export const correctionSchemas: PayloadSchemas<typeof correctionCommands> = {
     property_id: field.id.optional(),
     job_number: field.code.nullable().optional(),
     note: field.note,
+    added_serial_numbers: serialEntriesField,
+    removed_serial_numbers: serialEntriesField,
     lines: field.list<CorrectionLine>({ movement_id: field.id, qty: field.number }).withDefault([]),
     receipt_lines: field
       .list<CorrectedReceiptLine>({ line_index: field.number, issued_qty: field.number })

@@ -2,6 +2,7 @@ import { DUPLICATE_ANSWERS } from '@fti/domain/commands/receipts/duplicate-check
 import type { receiptCommands } from '@fti/domain/commands/receipts/index';
 import { ORDER_ANSWERS, type OrderAnswer } from '@fti/domain/commands/receipts/order-check';
 import { field, type PayloadSchemas } from './field';
+import { serialEntriesField } from './serial-entries';
 
 export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
   accept_receipt: {
@@ -10,6 +11,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
     shelf_code: field.code.nullable().optional(),
     property_id: field.id.nullable().optional(),
     job_number: field.code.nullable().optional(),
+    serial_numbers: serialEntriesField,
     reason: field.note,
     lines: field.list({
       description: field.name,
@@ -38,6 +40,7 @@ export const receiptSchemas: PayloadSchemas<typeof receiptCommands> = {
     receipt_id: field.id,
     property_id: field.id,
     job_number: field.code.nullable().optional(),
+    serial_numbers: serialEntriesField,
     lines: field.list({ receipt_line_id: field.id, qty: field.number }),
   },
 };
