@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { IMPORT_KINDS } from '@fti/domain/wire/import-fields';
+import { EXPORT_KINDS } from '@fti/domain/wire/import-fields';
 import { SPREADSHEET_FORMATS } from '@fti/domain/wire/spreadsheets';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { previewImport, runImport } from '../support/imports';
 import { createEmptyOrganization } from '../support/test-organization';
 
-const CASES = IMPORT_KINDS.flatMap((kind) => SPREADSHEET_FORMATS.map((format) => [kind, format]));
+const CASES = EXPORT_KINDS.flatMap((kind) => SPREADSHEET_FORMATS.map((format) => [kind, format]));
 
 async function downloadExport({ manager }, path, format = 'csv') {
   return (await manager.request('GET', `/api/exports/${path}?format=${format}`)).rawPayload;

@@ -1,7 +1,8 @@
 import { groupByKey, type Group } from '../primitives/group-by-key';
 import type { ImportRecord } from '../wire/import-fields';
 import type { CostRule } from '../wire/import-questions';
-import { listDateReadings, listLatestRecords, type DateReading } from './cost-dates';
+import { listLatestRecords } from './cost-dates';
+import { listDateReadings, type DateReading } from './date-readings';
 import { getRecordTitle, type PlanningContext } from './plan';
 
 const MAX_CHOICE_COUNT = 6;
@@ -31,7 +32,10 @@ export class CostSelector {
   selectRecord(records: Group<ImportRecord>, catalogCost: number | null): ImportRecord {
     const [firstRecord] = records;
     if (records.length === 1) return firstRecord;
-    this.dateReadings ??= listDateReadings(this.context.records);
+    this.dateReadings ??= listDateReadings(
+      this.context.records.map((record) => record.cost_date),
+      'utc',
+    );
     const pricedRecords = records.filter((record) => record.unit_cost);
     const latestRecords = listLatestRecords(pricedRecords, this.dateReadings);
     const hasConflict = listDistinctCosts(latestRecords).length > 1;

@@ -67,14 +67,23 @@ export const HEADER_NAMES: Record<ImportField, string> = {
     unit, location, nombre, nome, nom`,
   address: `address, address text, property address, service address, site address, location address, full address,
     street address, address 1, address line 1, street, street 1, service street 1, shipping address,
-    shipping street, billing address, billing street, adresse, direccion, endereco`,
+    service street, job address, shipping street, billing address, billing street, adresse, direccion, endereco`,
   address_line_2:
     'address line 2, address 2, street 2, service street 2, apt, apartment, suite, unit, unit number',
   city: 'city, town, suburb, service city, shipping city, billing city, ort, ciudad, cidade, ville',
   region: `state, province, state province, region, service state, service province, shipping state, billing state,
     county`,
-  postal_code: `postal code, zip, zip code, postcode, zip postal code, service zip code, service postal code,
+  postal_code: `postal code, zip, service zip, zip code, postcode, zip postal code, service zip code, service postal code,
     shipping zip, billing zip, plz, codigo postal, cep, code postal`,
+  job_number: `job number, job id, work order number, work order, wo number, ticket number, call number, job, ticket,
+    number`,
+  customer: `customer name, client name, customer, client, customer full name, display name, name, company name,
+    company, location name`,
+  job_date: `scheduled date, job scheduled start date, scheduled start date, scheduled start, visit date,
+    appointment date, job date, start date, service date, scheduled, date`,
+  technicians: `technicians, assigned technicians, assigned to, assigned employees, assigned techs, techs, tech,
+    technician, primary technician, team members, employees, employee, assigned`,
+  job_status: 'job status, visit status, status',
 };
 
 /** Headers that are a SKU when their column holds codes, and a name otherwise. */

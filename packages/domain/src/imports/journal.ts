@@ -1,4 +1,5 @@
 import type { CommandBody } from '../commands/registry';
+import { findJob } from '../jobs/job';
 import { findProductSupplier } from '../orders/product-suppliers';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
@@ -8,6 +9,7 @@ import type { PlanStep } from './plan';
 /** The columns that an import can set. Undoing it compares and restores these. */
 const JOURNAL_COLUMNS = {
   bins: ['product_id', 'code', 'quantity', 'min_level', 'max_level', 'archived'],
+  jobs: ['number', 'property_id', 'visits'],
   locations: ['name', 'kind'],
   product_suppliers: ['supplier_id', 'part_number', 'pack_size'],
   products: ['sku', 'name', 'barcode', 'unit', 'unit_cost', 'off_catalog'],
@@ -54,6 +56,8 @@ export function readCommandSubject(rows: RowReader, command: CommandBody): Journ
         table: 'properties',
         value: omitArchived(getCurrentRow(rows, 'properties', command.property_id)),
       };
+    case 'save_job':
+      return { table: 'jobs', value: findJob(rows, command.job_number) };
     case 'create_location':
     case 'restore_location':
       return { table: 'locations', value: omitArchived(rows.getRow('locations', command.location_id)) };

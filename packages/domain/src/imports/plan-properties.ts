@@ -1,6 +1,7 @@
 import { LIMITS } from '../primitives/limits';
 import type { Property } from '../rows/catalog';
 import type { ImportRecord } from '../wire/import-fields';
+import { buildAddress, getStreet } from './address';
 import { buildMatchKey } from './cells';
 import { MultiMap } from './multi-map';
 import { deriveImportedId, describeChange, skipRow, type PlanningContext, type RowDecision } from './plan';
@@ -12,13 +13,7 @@ interface PropertyEntry {
 }
 
 function buildEntry(record: ImportRecord): PropertyEntry {
-  const street = [record.address, record.address_line_2].filter(Boolean).join(', ');
-  const area = [record.region, record.postal_code].filter(Boolean).join(' ');
-  return {
-    record,
-    label: record.label ?? street,
-    address: [street, record.city, area].filter(Boolean).join(', '),
-  };
+  return { record, label: record.label ?? getStreet(record), address: buildAddress(record) };
 }
 
 /** "Unit 4B" exists in many buildings, so another house number means another property. */

@@ -4,6 +4,7 @@ import type { CommandBody } from '../commands/registry';
 import type { StockHistory } from '../ledger/correct-opening-stock';
 import { deriveId } from '../primitives/ids';
 import type { Product, Property } from '../rows/catalog';
+import type { Job } from '../rows/jobs';
 import type { Location } from '../rows/locations';
 import type { Supplier } from '../rows/purchasing';
 import { RowStore, type RowReader } from '../rows/row-store';
@@ -19,6 +20,7 @@ import {
   type RowOutcome,
   type UnknownLocation,
 } from '../wire/imports';
+import type { ExistingMember } from './technician-matcher';
 
 export type ExistingProduct = Pick<
   Product,
@@ -36,6 +38,10 @@ export type ExistingBin = Pick<
 /** The organization's rows that a file is compared with, archived ones included. Replaced bins are left out. */
 export interface ExistingData {
   currency: string;
+  timeZone: string;
+  /** The active ones. */
+  members: ExistingMember[];
+  jobs: Pick<Job, 'number' | 'property_id' | 'visits'>[];
   products: ExistingProduct[];
   locations: ExistingLocation[];
   bins: ExistingBin[];
@@ -48,8 +54,22 @@ export interface ExistingData {
 }
 
 export function createEmptyData(currency: string): ExistingData {
-  const rowLists = { products: [], locations: [], bins: [], properties: [], suppliers: [] };
-  return { currency, ...rowLists, productSupplierRows: new RowStore(), undoneIds: new Set() };
+  const rowLists = {
+    products: [],
+    locations: [],
+    bins: [],
+    properties: [],
+    suppliers: [],
+    members: [],
+    jobs: [],
+  };
+  return {
+    currency,
+    timeZone: 'utc',
+    ...rowLists,
+    productSupplierRows: new RowStore(),
+    undoneIds: new Set(),
+  };
 }
 
 /** What each planner works with. */

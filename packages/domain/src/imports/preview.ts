@@ -9,6 +9,7 @@ import { resolveLayout } from './layout';
 import { ImportPlan, type ExistingData, type PlanningContext } from './plan';
 import { planBins } from './plan-bins';
 import { planCatalog } from './plan-catalog';
+import { planJobs } from './plan-jobs';
 import { planProperties } from './plan-properties';
 import { readRecords, type SheetReading } from './read-records';
 
@@ -20,6 +21,7 @@ const PLANNERS: Record<ImportKind, (context: PlanningContext) => void> = {
   catalog: planCatalog,
   bins: planBins,
   properties: planProperties,
+  jobs: planJobs,
 };
 
 type LayoutDescription = Pick<
@@ -89,6 +91,7 @@ function findMissingField(
   { layout: { options, sources } }: FileReading,
   plan: ImportPlan,
 ): ImportField | null {
+  if (options.kind === 'jobs') return sources.job_number ? null : 'job_number';
   if (!IDENTITY_FIELDS.some((field) => sources[field]))
     return options.kind === 'properties' ? 'label' : 'name';
   if (sources.location === null) return 'location';

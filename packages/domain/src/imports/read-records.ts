@@ -16,7 +16,15 @@ import { createRowFilter } from './row-filter';
 
 const MAX_TITLE_LENGTH = 120;
 /** Without its value for one of these, a row could be matched to the wrong thing, so it is skipped. */
-const KEY_FIELDS: readonly ImportField[] = ['sku', 'name', 'location', 'shelf', 'label', 'address'];
+const KEY_FIELDS: readonly ImportField[] = [
+  'sku',
+  'name',
+  'location',
+  'shelf',
+  'job_number',
+  'label',
+  'address',
+];
 
 const CLEARABLE_FIELDS: readonly ImportField[] = [
   'barcode',

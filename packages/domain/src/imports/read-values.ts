@@ -15,12 +15,15 @@ const ROUNDED_BARCODE_PATTERN = /^[1-9]\d{5}0{6,}$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 const SMALLEST_INEXACT_INTEGER = 1e15;
 
-const CODE_FIELDS: readonly TextField[] = ['sku', 'barcode', 'supplier_part_number'];
+const CODE_FIELDS: readonly TextField[] = ['sku', 'barcode', 'supplier_part_number', 'job_number'];
+const DATE_FIELDS: readonly TextField[] = ['cost_date', 'job_date'];
 
 const MAX_LENGTHS: Partial<Record<TextField, number>> = {
   sku: LIMITS.codeLength,
   unit: LIMITS.codeLength,
   supplier_part_number: LIMITS.codeLength,
+  job_number: LIMITS.codeLength,
+  technicians: LIMITS.noteLength,
   shelf: LIMITS.codeLength,
   barcode: LIMITS.barcodeLength,
 };
@@ -43,7 +46,7 @@ function hasLostDigits(cell: Cell, text: string, field: TextField): boolean {
 }
 
 function findTextDefect(cell: Cell, text: string, field: TextField): string | undefined {
-  if (cell instanceof Date && field !== 'cost_date') return 'was turned into a date by a spreadsheet';
+  if (cell instanceof Date && !DATE_FIELDS.includes(field)) return 'was turned into a date by a spreadsheet';
   if (SPREADSHEET_ERROR_PATTERN.test(text)) return 'is a spreadsheet error';
   if (CODE_FIELDS.includes(field) && hasLostDigits(cell, text, field)) return 'lost digits in a spreadsheet';
   const maxLength = MAX_LENGTHS[field] ?? LIMITS.nameLength;

@@ -20,7 +20,13 @@ function findFooterIndex(filledCounts: readonly number[]): number {
 }
 
 function isTotalRow(cells: readonly Cell[], { sources }: Layout): boolean {
-  const identitySources = [sources.sku, sources.name, sources.label, sources.address].filter(Boolean);
+  const identitySources = [
+    sources.sku,
+    sources.name,
+    sources.job_number,
+    sources.label,
+    sources.address,
+  ].filter(Boolean);
   const filledCount = countFilledCells(identitySources.map((source) => getSourceCell(cells, source)));
   if (filledCount > 1) return false;
   const firstText = getCellText(cells.find(isFilled));

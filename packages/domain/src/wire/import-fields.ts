@@ -1,10 +1,14 @@
-export const IMPORT_KINDS = ['catalog', 'bins', 'properties'] as const;
+export const EXPORT_KINDS = ['catalog', 'bins', 'properties'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+export const IMPORT_KINDS = [...EXPORT_KINDS, 'jobs'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const IMPORT_KIND_LABELS: Record<ImportKind, string> = {
   catalog: 'Catalog',
   bins: 'Bins',
   properties: 'Properties',
+  jobs: 'Jobs',
 };
 
 /** Exports and templates use these labels as their headers. */
@@ -33,6 +37,11 @@ export const FIELD_LABELS = {
   city: 'City',
   region: 'State',
   postal_code: 'Postal code',
+  job_number: 'Job number',
+  customer: 'Customer',
+  job_date: 'Date',
+  technicians: 'Technicians',
+  job_status: 'Status',
 } as const;
 export type ImportField = keyof typeof FIELD_LABELS;
 
@@ -45,6 +54,8 @@ export function isNumberField(field: ImportField): field is NumberField {
 }
 
 export const SUPPLIER_FIELDS = ['supplier', 'supplier_email', 'supplier_part_number', 'pack_size'] as const;
+
+const ADDRESS_FIELDS = ['address', 'address_line_2', 'city', 'region', 'postal_code'] as const;
 
 export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
   catalog: [
@@ -74,11 +85,19 @@ export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
     'location_kind',
     ...SUPPLIER_FIELDS,
   ],
-  properties: ['label', 'address', 'address_line_2', 'city', 'region', 'postal_code'],
+  properties: ['label', ...ADDRESS_FIELDS],
+  jobs: ['job_number', 'customer', ...ADDRESS_FIELDS, 'job_date', 'technicians', 'job_status'],
 };
 
 /** A row needs one of these to say what it describes. They cannot have one value for the whole file. */
-export const IDENTITY_FIELDS: readonly TextField[] = ['name', 'sku', 'barcode', 'label', 'address'];
+export const IDENTITY_FIELDS: readonly TextField[] = [
+  'name',
+  'sku',
+  'barcode',
+  'job_number',
+  'label',
+  'address',
+];
 
 /** The values of one row. A blank or unreadable cell is absent. */
 export interface ImportRecord extends Partial<Record<TextField, string> & Record<NumberField, number>> {

@@ -1,5 +1,5 @@
 import { formatCount } from '@fti/domain/primitives/text';
-import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/wire/import-fields';
+import { EXPORT_KINDS, IMPORT_KIND_LABELS, type ExportKind } from '@fti/domain/wire/import-fields';
 import { MAX_XLSX_EXPORT_ROWS } from '@fti/domain/wire/spreadsheets';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -18,7 +18,7 @@ const EXPORTS = {
   properties: { table: 'properties', contents: 'The label and address of every property.' },
 } as const;
 
-function ExportPanel({ kind }: { kind: ImportKind }): ReactNode {
+function ExportPanel({ kind }: { kind: ExportKind }): ReactNode {
   const { table, contents } = EXPORTS[kind];
   const rowCount = useSnapshot()
     .listRows(table)
@@ -46,7 +46,7 @@ export function ExportScreen(): ReactNode {
   return (
     <Screen title="Export" subtitle="Edit a file, then import it again">
       <Column gap="md">
-        {IMPORT_KINDS.map((kind) => (
+        {EXPORT_KINDS.map((kind) => (
           <ExportPanel key={kind} kind={kind} />
         ))}
         <Text variant="detail" color="muted">

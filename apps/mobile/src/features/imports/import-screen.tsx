@@ -38,6 +38,12 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
     message: 'Your list of job sites or customers. An address can be in one column or several.',
     columns: ['Label', 'Address', 'City', 'State', 'Postal code'],
   },
+  jobs: {
+    title: 'Jobs from your dispatch system',
+    message:
+      'An export from Jobber, Housecall Pro, Workiz, ServiceTitan or the like. Each technician finds the day’s jobs on Home.',
+    columns: ['Job number', 'Customer', 'Address', 'Date', 'Technicians'],
+  },
 };
 
 function KindGuide({ kind }: { kind: ImportKind }): ReactNode {

@@ -2,17 +2,24 @@ import { formatCount } from '@fti/domain/primitives/text';
 import { IMPORT_KIND_LABELS, IMPORT_KINDS, type ImportKind } from '@fti/domain/wire/import-fields';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Boxes from 'lucide-react-native/icons/boxes';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice';
 import type { Glyph } from '@/ui/icon';
 
-export const KIND_GLYPHS: Record<ImportKind, Glyph> = { catalog: BookOpen, bins: Boxes, properties: House };
+export const KIND_GLYPHS: Record<ImportKind, Glyph> = {
+  catalog: BookOpen,
+  bins: Boxes,
+  properties: House,
+  jobs: CalendarDays,
+};
 
 const KIND_NOUNS: Record<ImportKind, [singular: string, plural: string]> = {
   catalog: ['part', 'parts'],
   bins: ['bin', 'bins'],
   properties: ['property', 'properties'],
+  jobs: ['job', 'jobs'],
 };
 
 export function formatItemCount(count: number, kind: ImportKind): string {

@@ -16,12 +16,14 @@ const EXPORTED_FIELDS: Record<ImportKind, readonly ImportField[]> = {
   catalog: [...PRODUCT_FIELDS, 'off_catalog', ...SUPPLIER_FIELDS],
   bins: ['location', 'location_kind', 'shelf', ...PRODUCT_FIELDS, 'quantity', 'min', 'max'],
   properties: ['label', 'address'],
+  jobs: ['job_number', 'customer', 'address', 'job_date', 'technicians'],
 };
 
 const COLUMN_WIDTHS: Partial<Record<ImportField, number>> = {
   sku: 20,
   name: 48,
   label: 32,
+  customer: 32,
   address: 56,
   supplier: 28,
   supplier_email: 28,

@@ -2,7 +2,7 @@ import { findProductSupplier } from '@fti/domain/orders/product-suppliers';
 import { compareText } from '@fti/domain/primitives/text';
 import { getLocationKindLabel, type Location } from '@fti/domain/rows/locations';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import type { ImportKind } from '@fti/domain/wire/import-fields';
+import type { ExportKind } from '@fti/domain/wire/import-fields';
 import type { Database } from '../../infrastructure/db/database';
 import { decideWithRows } from '../../infrastructure/db/row-loader';
 import type { Caller, Transaction } from '../../infrastructure/db/transaction';
@@ -107,7 +107,7 @@ function readProperties(read: Read): AsyncIterable<ExportRow> {
   );
 }
 
-const READERS: Record<ImportKind, (read: Read) => AsyncIterable<ExportRow>> = {
+const READERS: Record<ExportKind, (read: Read) => AsyncIterable<ExportRow>> = {
   catalog: readCatalog,
   bins: readBins,
   properties: readProperties,
@@ -117,7 +117,7 @@ const READERS: Record<ImportKind, (read: Read) => AsyncIterable<ExportRow>> = {
 export function readExportRows(
   database: Database,
   caller: Caller,
-  kind: ImportKind,
+  kind: ExportKind,
 ): AsyncIterable<ExportRow> {
   return READERS[kind]((callback) => database.read(caller, callback));
 }

@@ -25,4 +25,12 @@ export const TEMPLATE_ROWS: Record<ImportKind, ExportRow[]> = {
     { ...VAN, ...TUBING, shelf: 'B2', quantity: 87.5, min: 50, max: 200 },
   ],
   properties: [{ label: 'Example: Unit 12', address: '100 Main Street, Springfield' }],
+  jobs: [
+    {
+      job_number: 'EXAMPLE-1',
+      customer: 'Example: Ana Ruiz',
+      address: '100 Main Street, Springfield',
+      job_date: '2027-01-31',
+    },
+  ],
 };

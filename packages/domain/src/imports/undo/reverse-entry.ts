@@ -1,7 +1,9 @@
 import { updateProperty } from '../../commands/catalog/update-property';
+import { saveJob } from '../../commands/jobs/save-job';
 import { archiveLocation } from '../../commands/locations/archive-location';
 import { updateSupplier } from '../../commands/suppliers/edit-supplier';
 import { requireAccess } from '../../decision/guards';
+import { isSameSchedule } from '../../jobs/visits';
 import type { RowReader } from '../../rows/row-store';
 import type { JournalEntry, RowChange } from '../journal';
 import { describeChange } from '../plan';
@@ -11,7 +13,9 @@ import { reverseProduct, reverseProductSupplier } from './reverse-product';
 
 function reverseProperty(rows: RowReader, { id, before, after }: RowChange<'properties'>): Reversal {
   const property = rows.getRow('properties', id);
-  const isInUse = before === null && rows.findRows('issues', { property_id: id }).length > 0;
+  const isInUse =
+    before === null &&
+    (['issues', 'jobs'] as const).some((table) => rows.findRows(table, { property_id: id }).length > 0);
   if (!property || property.replaced_by) return leaveRow('The property was merged since');
   if (before !== null) {
     if (property.address_text !== after.address_text)
@@ -25,6 +29,18 @@ function reverseProperty(rows: RowReader, { id, before, after }: RowChange<'prop
     return leaveRow('The property was used or edited since, so it stays');
   return reverseWith('Property archived', (context) =>
     updateProperty.decide({ property_id: id, archived: true }, context),
+  );
+}
+
+/** A job cannot be deleted, so one that the import created loses its property and visits, unless it has parts. */
+function reverseJob(rows: RowReader, { id, before, after }: RowChange<'jobs'>): Reversal {
+  const job = rows.getRow('jobs', id);
+  if (job?.property_id !== after.property_id || !isSameSchedule(job.visits, after.visits))
+    return leaveRow('The job was changed since, so it stays');
+  if (before === null && job.parts_changed_at !== null) return leaveRow('The job has parts, so it stays');
+  const { property_id, visits } = before ?? { property_id: null, visits: [] };
+  return reverseWith(before ? 'Property and visits restored' : 'Property and visits removed', (context) =>
+    saveJob.decide({ job_number: job.number, property_id, visits }, context),
   );
 }
 
@@ -57,6 +73,8 @@ export function reverseEntry(rows: RowReader, entry: JournalEntry): Reversal {
   switch (entry.table) {
     case 'bins':
       return reverseBin(rows, entry);
+    case 'jobs':
+      return reverseJob(rows, entry);
     case 'locations':
       return reverseLocation(rows, entry);
     case 'product_suppliers':

@@ -6,8 +6,8 @@ import { IMPORT_LIMITS, type ImportProblem, type RowDescription, type UndoPrevie
 import type { ChunkOptions } from '../chunk-options';
 import { decideUndoSteps, type UndoDecision, type UndoStep } from './decide-undo-steps';
 
-/** Whether a part, a supplier or a location can be archived depends on what earlier chunks did to these. */
-const CARRIED_TABLES: TableName[] = ['bins', 'orders', 'order_lines', 'product_suppliers'];
+/** Whether a part, a property, a supplier or a location can be archived depends on what earlier chunks did to these. */
+const CARRIED_TABLES: TableName[] = ['bins', 'jobs', 'orders', 'order_lines', 'product_suppliers'];
 
 function sortByRow<Item extends RowDescription>(items: Item[]): Item[] {
   return items.sort((left, right) => left.row - right.row);

@@ -12,6 +12,7 @@ import { OPENING_STOCK_REASON } from '@fti/domain/rows/stock';
 import type { ImportKind } from '@fti/domain/wire/import-fields';
 import { decideWithRows } from '../../../infrastructure/db/row-loader';
 import type { Transaction } from '../../../infrastructure/db/transaction';
+import { readTimeZone } from '../../history/time-zone';
 
 const MOVED_BINS_PER_BATCH = 100;
 
@@ -81,7 +82,7 @@ export async function readExistingData(
   currency: string,
 ): Promise<ExistingData> {
   const data = createEmptyData(currency);
-  if (kind === 'properties') {
+  if (kind === 'properties' || kind === 'jobs') {
     data.properties = await transaction.query(
       'select id, label, address_text, archived, replaced_by from properties',
     );
@@ -89,6 +90,11 @@ export async function readExistingData(
     data.products = await transaction.query<ExistingProduct>(PRODUCTS_SQL);
     data.suppliers = await transaction.query('select * from suppliers');
     data.productSupplierRows = await readProductSupplierRows(transaction);
+  }
+  if (kind === 'jobs') {
+    data.timeZone = await readTimeZone(transaction);
+    data.members = await transaction.query('select id, display_name from members where active');
+    data.jobs = await transaction.query('select number, property_id, visits from jobs');
   }
   if (kind === 'bins') {
     data.locations = await transaction.query('select id, name, archived from locations');
