@@ -15,6 +15,7 @@ import { registerReceiptRoutes } from './features/receipts/routes';
 import { registerReminderRoutes } from './features/reminders/routes';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerScoreRoutes } from './features/score/routes';
+import { registerSharedStockRoutes } from './features/shared-stock/routes';
 import { registerStatusRoutes } from './features/status/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import type { RouteGroup } from './infrastructure/http/route-group';
@@ -42,5 +43,6 @@ export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerReminderRoutes,
   registerReportRoutes,
   registerScoreRoutes,
+  registerSharedStockRoutes,
   registerStatusRoutes,
 ];

@@ -13,6 +13,7 @@ import { orderGenerators } from './orders';
 import { purchasingGenerators } from './purchasing';
 import { receiptGenerators } from './receipts';
 import { rejectionGenerators } from './rejections';
+import { requestGenerators } from './requests';
 import { returnGenerators } from './returns';
 import { reviewGenerators } from './reviews';
 import { NoCandidateError, RowPicker } from './row-picker';
@@ -38,6 +39,7 @@ export const GENERATORS = {
   ...purchasingGenerators,
   ...receiptGenerators,
   ...rejectionGenerators,
+  ...requestGenerators,
   ...returnGenerators,
   ...reviewGenerators,
   ...stockGenerators,

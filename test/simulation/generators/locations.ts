@@ -13,6 +13,7 @@ export const locationGenerators = {
       ...random.pickItem([
         { name: picker.pickName('Location') },
         { accepts_drop_offs: random.nextBoolean(0.5) },
+        { shares_stock: random.nextBoolean(0.5) },
         { add_member_ids: [picker.pickRow('members').id] },
         { remove_member_ids: [picker.pickRow('members').id] },
       ]),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { checkReturns } from './check-returns';
 import { addExactly } from './quantities';
-import { checkStockChanges } from './stock-changes';
+import { checkStockChanges, isRequestedMovement } from './stock-changes';
 import { sumInCurrentUnit, toCurrentUnit } from './units';
 
 function isApplied(rows, { command }) {
@@ -108,6 +108,49 @@ function checkUndoneTransfers(rows, appliedCommands) {
   }
 }
 
+/** A settlement takes back what did not arrive and no more. A loss removes that from the source too. */
+function checkSettledHandovers(rows, appliedCommands) {
+  const settlements = appliedCommands.filter(({ kind }) => kind === 'settle_handover');
+  for (const { client_id, handover_id, settlement } of settlements) {
+    const movements = rows
+      .findRows('movements', { client_id })
+      .filter((movement) => isRequestedMovement(movement, 'settle_handover'));
+    const sumType = (type) =>
+      sumInCurrentUnit(
+        rows,
+        movements.filter((row) => row.type === type),
+        'qty_delta',
+      );
+    const expectedLoss = settlement === 'lost' ? sumType('transfer_out') : 0;
+    assert.ok(
+      sumType('adjust') === expectedLoss,
+      `Settlement ${client_id} lost ${sumType('adjust')}, expected ${expectedLoss}`,
+    );
+    for (const line of rows.getRow('handover_answers', handover_id).missing_lines) {
+      const opposites = rows.findRows('movements', { reverses_movement_id: line.movement_id });
+      const remainder = sumInCurrentUnit(
+        rows,
+        [rows.getRow('movements', line.movement_id), ...opposites],
+        'qty_delta',
+      );
+      const takenBack = -sumInCurrentUnit(
+        rows,
+        opposites.filter((row) => row.client_id === client_id),
+        'qty_delta',
+      );
+      const isSettled =
+        settlement === 'arrived'
+          ? takenBack === 0
+          : remainder <= toCurrentUnit(rows, line.product_id, line.qty_received) &&
+            takenBack <= toCurrentUnit(rows, line.product_id, line.qty_missing);
+      assert.ok(
+        isSettled,
+        `Settlement ${client_id} took back ${takenBack} and left ${remainder} of ${line.movement_id}`,
+      );
+    }
+  }
+}
+
 /** Entries of merged bins are stored as one line, so the totals are compared. */
 function checkCountLines(rows, appliedCommands) {
   const counts = appliedCommands.filter(({ kind }) => kind === 'count');
@@ -159,5 +202,6 @@ export function checkActions(rows, actions, setupClientIds) {
   checkIssueCorrections(rows, appliedCommands);
   checkUndoneTransfers(rows, appliedCommands);
   checkReturns(rows, appliedCommands);
+  checkSettledHandovers(rows, appliedCommands);
   checkCountLines(rows, appliedCommands);
 }

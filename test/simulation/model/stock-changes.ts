@@ -63,7 +63,7 @@ function matchesChange(rows, movement, change) {
 /** Checks that `rows` has exactly one movement of `command` for each of `stockChanges`, and no other. */
 export function checkStockChanges(rows, command, stockChanges, holderName) {
   // Their movements depend on earlier corrections and reversals, so `checkActions` checks the totals.
-  if (command.kind === 'correct_issue' || command.kind === 'undo_transfer') return;
+  if (['correct_issue', 'undo_transfer', 'settle_handover'].includes(command.kind)) return;
   if (RETURN_FOLLOW_UP_KINDS.includes(command.kind)) return;
   const label = `${command.kind} ${command.client_id} on ${holderName}`;
   const unmatchedMovements = rows

@@ -10,6 +10,7 @@ import { catalogCommands } from './catalog';
 import { createCommandContext, type CommandEnvelope, type DecisionOptions } from './command-context';
 import { correctionCommands } from './corrections';
 import { countCommands } from './counts';
+import { handoverCommands } from './handovers';
 import { jobCommands } from './jobs';
 import { kitCommands } from './kits';
 import { locationCommands } from './locations';
@@ -19,6 +20,7 @@ import { defineApplyRejection } from './rejections/apply-rejection';
 import { decideBackdated } from './rejections/decide-backdated';
 import { discardRejection } from './rejections/discard-rejection';
 import { claimReplacedWork } from './rejections/resolve-rejection';
+import { requestCommands } from './requests';
 import { returnCommands } from './returns';
 import { reviewCommands } from './reviews';
 import { stockCommands } from './stock';
@@ -32,11 +34,13 @@ const businessCommands = {
   ...catalogCommands,
   ...correctionCommands,
   ...countCommands,
+  ...handoverCommands,
   ...jobCommands,
   ...kitCommands,
   ...locationCommands,
   ...orderCommands,
   ...receiptCommands,
+  ...requestCommands,
   ...returnCommands,
   ...reviewCommands,
   ...stockCommands,

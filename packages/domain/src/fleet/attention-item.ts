@@ -7,6 +7,8 @@ import { FINDING_KINDS } from '../wire/fleet';
 
 /** Items of equal value are listed in this order. */
 export const ATTENTION_KINDS = [
+  'urgent_request',
+  'disputed_handover',
   'stuck_purchase_order',
   'rejected_changes',
   'flagged_receipts',
@@ -17,6 +19,7 @@ export const ATTENTION_KINDS = [
   'late_orders',
   ...FINDING_KINDS,
   'unsynced_van',
+  'changed_hands_van',
   'uncounted_van',
   'unpriced_parts',
   'duplicate_part',

@@ -10,6 +10,7 @@ import type { CommandResult } from '../rows/command-results';
 import type { Location } from '../rows/locations';
 import type { Receipt } from '../rows/receipts';
 import { getSameUnitProduct } from '../rows/unit-conversion';
+import { needsCountAfterChangeOfHands } from '../score/change-of-hands';
 import { getWindowStart } from '../score/window';
 import { FINDING_KINDS, type Finding, type FleetActivity } from '../wire/fleet';
 import {
@@ -22,6 +23,7 @@ import {
 } from './attention-item';
 import { listProductItems, listPropertyItems } from './catalog-attention';
 import { listOrderItems } from './order-attention';
+import { listDisputeItems, listUrgentRequestItems } from './request-attention';
 import type { StockByLocation } from './stock-totals';
 import { UNSYNCED_AFTER_DAYS } from './thresholds';
 
@@ -105,8 +107,12 @@ function listVanItems({ rows, now, stockByLocation, activity }: AttentionSources
   const countCutoff = getWindowStart(now);
   const uncountedItems = vans
     .filter((van) => stockByLocation.get(van.id)?.hasStock)
-    .filter((van) => van.last_counted_at === null || van.last_counted_at <= countCutoff)
-    .map((van) => buildItem('uncounted_van', van, van.last_counted_at ?? undefined));
+    .flatMap((van) => {
+      if (needsCountAfterChangeOfHands(van, now))
+        return buildItem('changed_hands_van', van, van.changed_hands_at ?? undefined);
+      const needsCount = van.last_counted_at === null || van.last_counted_at <= countCutoff;
+      return needsCount ? buildItem('uncounted_van', van, van.last_counted_at ?? undefined) : [];
+    });
   if (!activity) return uncountedItems;
 
   // Measured from the read, so vans do not appear unsynced because the manager's own device is offline.
@@ -129,21 +135,28 @@ function buildFindingItem(finding: Finding): AttentionItem {
   };
 }
 
-/** Sort comparator, largest money first. */
+/** Sort comparator: parts that are needed today, and then largest money first. */
 export function compareAttentionItems(
   left: Pick<AttentionItem, 'kind' | 'value'>,
   right: Pick<AttentionItem, 'kind' | 'value'>,
 ): number {
-  return right.value - left.value || ATTENTION_KINDS.indexOf(left.kind) - ATTENTION_KINDS.indexOf(right.kind);
+  const urgencyOrder = Number(right.kind === 'urgent_request') - Number(left.kind === 'urgent_request');
+  return (
+    urgencyOrder ||
+    right.value - left.value ||
+    ATTENTION_KINDS.indexOf(left.kind) - ATTENTION_KINDS.indexOf(right.kind)
+  );
 }
 
-/** Lists everything that needs a manager's attention, largest money first. */
+/** Lists everything that needs a manager's attention, in the order of `compareAttentionItems`. */
 export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
   const { rows, now, activity } = sources;
   // A newer server may send kinds that this version cannot describe.
   const findings = activity?.findings.filter(({ kind }) => FINDING_KINDS.includes(kind)) ?? [];
   const candidateIds = new Set(activity?.duplicate_candidate_ids);
   return [
+    ...listUrgentRequestItems(rows, now),
+    ...listDisputeItems(rows),
     ...listOrderItems(rows, now),
     ...listReceiptItems(rows, now),
     ...listRejectionItems(rows),

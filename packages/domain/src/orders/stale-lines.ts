@@ -4,6 +4,7 @@ import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 import { convertQuantity } from '../rows/unit-conversion';
 import { isUnplacedOrder } from './delivery';
+import { listRequestIds, sumRequestedQuantity } from './line-requests';
 import { findOpenBinLines, getRemainingQuantity } from './order-lines';
 import { findWholePackSize, roundUpToPacks } from './packs';
 import { calculateRestockQuantity } from './restock';
@@ -26,6 +27,8 @@ export interface LineRevision extends Omit<RestockBasis, 'product_id'> {
   bin_id: string;
   /** 0 removes the line. */
   qty: number;
+  /** A request that is not among these keeps its quantity, on top of `qty`. */
+  seen_request_ids?: string[];
 }
 
 export function buildRestockBasis(bin: Bin, onOrderQuantity: number): RestockBasis {
@@ -55,14 +58,21 @@ function calculateOnOrderQuantity(rows: RowReader, bin: Bin): number {
   return sumQuantities(placedLines.map(getRemainingQuantity));
 }
 
-/** Returns what a proposal would order now, less `onOrderQuantity`. A line of whole packs stays in whole packs. */
+/**
+ * Returns what a proposal would order now, less `onOrderQuantity`, plus what the line's requests wait for. A line of whole
+ * packs stays in whole packs.
+ */
 function calculateNeededQuantity(
   rows: RowReader,
   line: OrderLine,
   bin: Bin,
   onOrderQuantity: number,
 ): number {
-  const quantity = Math.max(0, Math.ceil(subtractQuantities(calculateRestockQuantity(bin), onOrderQuantity)));
+  const restockQuantity = Math.max(
+    0,
+    Math.ceil(subtractQuantities(calculateRestockQuantity(bin), onOrderQuantity)),
+  );
+  const quantity = addQuantities(restockQuantity, sumRequestedQuantity(line));
   const product = rows.getRow('products', bin.product_id);
   return product && findWholePackSize(rows, product, line.qty_ordered)
     ? roundUpToPacks(rows, product, quantity)
@@ -108,5 +118,14 @@ export function listStaleLines(rows: RowReader, lines: OrderLine[]): StaleLine[]
 
 export function buildLineRevision({ line, currentBasis }: StaleLine, qty: number): LineRevision {
   const { supply_qty, min_level, max_level } = currentBasis;
-  return { order_line_id: line.id, bin_id: line.bin_id, qty, supply_qty, min_level, max_level };
+  const seen_request_ids = listRequestIds([line]);
+  return {
+    order_line_id: line.id,
+    bin_id: line.bin_id,
+    qty,
+    supply_qty,
+    min_level,
+    max_level,
+    seen_request_ids,
+  };
 }

@@ -9,6 +9,7 @@ export const LIMITS = {
   nicknamesPerProduct: 20,
   linesPerKit: 200,
   visitsPerJob: 1000,
+  requestsPerLine: 200,
   commandsPerPush: 500,
   pushBytes: 4 * 1024 * 1024,
   /** The largest value of a numeric(10, 2) column. */

@@ -8,9 +8,10 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   bins: { count_variances: [], archived_with_product: null, was_merged: null },
   command_results: { amends_client_id: null, original_occurred_at: null, reduced_at: null },
   count_lines: { is_partial: false },
+  locations: { shares_stock: false, custodian_ids: [], changed_hands_at: null },
   movements: { uncounted_until: null, supplier_return_id: null },
   issues: { lacks_serial_numbers: false },
-  order_lines: { unit_cost: null, basis: null, original_bin_id: null },
+  order_lines: { unit_cost: null, basis: null, original_bin_id: null, requests: null },
   products: {
     distinct_from_ids: [],
     conversion: null,

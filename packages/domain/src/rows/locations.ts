@@ -27,6 +27,12 @@ export interface Location {
   assigned_member_ids: string[];
   /** Whether technicians who are not assigned here may transfer stock in. */
   accepts_drop_offs: boolean;
+  /** Whether every technician may read how many of a part it holds, and who is assigned to it. */
+  shares_stock: boolean;
+  /** The active assignees when it was first assigned or last changed hands. */
+  custodian_ids: string[];
+  /** Set only for a van. See `updateCustody`. */
+  changed_hands_at: Timestamp | null;
   archived: boolean;
   score: number;
   penalty_a: number;

@@ -1,4 +1,5 @@
 import type { Timestamp } from '../primitives/time';
+import type { LineRequest } from './part-requests';
 
 export type OrderStatus = 'proposed' | 'approved' | 'sent' | 'partially_received' | 'closed' | 'rejected';
 
@@ -60,6 +61,8 @@ export interface OrderLine {
    * that a merge moves to a bin which already has one, stays open without the mark.
    */
   reserves_bin?: boolean | null;
+  /** Oldest first. Read them with `listRequestShares`. */
+  requests?: LineRequest[] | null;
   /** A removed line stays as a tombstone, so the removal reaches every device. */
   removed: boolean;
   /** When the line was removed, or its order was closed or rejected. */

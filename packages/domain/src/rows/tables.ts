@@ -1,6 +1,7 @@
 import type { CostChange, Product, Property } from './catalog';
 import type { CommandResult } from './command-results';
 import type { CountLine, CycleCount } from './counts';
+import type { HandoverAnswer } from './handovers';
 import { JOB_SYNC_RULES, type JobTables } from './jobs';
 import type { Kit } from './kits';
 import type { DropOff, Location } from './locations';
@@ -28,6 +29,7 @@ export interface Tables
   bins: Bin;
   movements: Movement;
   movement_reviews: MovementReview;
+  handover_answers: HandoverAnswer;
   issues: Issue;
   serial_numbers: SerialNumber;
   kits: Kit;
@@ -65,6 +67,7 @@ export const SYNC_RULES: { [Table in TableName]?: SyncRule<keyof Tables[Table]> 
   kits: {},
   cycle_counts: { retentionColumn: 'received_at', assignedLocationsOnly: true },
   count_lines: { retentionColumn: 'received_at', assignedLocationsOnly: true },
+  handover_answers: { retentionColumn: 'closed_at' },
   command_results: { retentionColumn: 'resolved_at' },
   ...JOB_SYNC_RULES,
   ...ORDER_SYNC_RULES,

@@ -1,6 +1,7 @@
 import { compareAttentionItems } from '@fti/domain/fleet/attention';
 import { sumItemValues, type AttentionItem, type AttentionKind } from '@fti/domain/fleet/attention-item';
 import { UNSYNCED_AFTER_DAYS } from '@fti/domain/fleet/thresholds';
+import { findPartRequest } from '@fti/domain/orders/part-requests';
 import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
@@ -8,6 +9,8 @@ import { describeLocation, describeProduct, describeProperty } from '@fti/domain
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
 import type { FindingKind } from '@fti/domain/wire/fleet';
+import { describeMissingLines } from '@/shared/requests/handover-text';
+import { describeRequestedPart, getStageBadge } from '@/shared/requests/request-text';
 import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { formatAge } from './fleet-formats';
 
@@ -59,6 +62,22 @@ function describeOldest({ recordCount, age }: Pick<ItemFacts, 'recordCount' | 'a
 }
 
 const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
+  urgent_request({ rows, recordId, locationId = '', locationName, age }) {
+    const request = findPartRequest(rows, locationId, recordId);
+    return {
+      title: `Needed today: ${request ? describeRequestedPart(rows, request) : 'a part'}`,
+      subtitle: joinDetails(locationName, request && getStageBadge(request.stage).label, age),
+      href: `/requests?selected=${recordId}`,
+    };
+  },
+  disputed_handover({ rows, recordId, locationName, age }) {
+    const answer = rows.getRow('handover_answers', recordId);
+    return {
+      title: `${locationName} did not get its parts`,
+      subtitle: joinDetails(answer && describeMissingLines(rows, answer), age),
+      href: `/handovers?selected=${recordId}`,
+    };
+  },
   stuck_purchase_order({ rows, recordId }) {
     const purchaseOrder = rows.getRow('purchase_orders', recordId);
     return {
@@ -137,6 +156,11 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     subtitle: age ? `Last synced ${age}` : 'No sync on record',
     href: `/locations/${locationId}`,
   }),
+  changed_hands_van: ({ locationId, locationName, age }) => ({
+    title: `${locationName} needs a count`,
+    subtitle: `Changed hands ${age}`,
+    href: `/count?location=${locationId}`,
+  }),
   uncounted_van: ({ locationId, locationName, age }) => ({
     title: `${locationName} needs a count`,
     subtitle: age ? `Last full count ${age}` : 'No full count on record',
@@ -179,7 +203,7 @@ function collapseEntries(entries: Group<LinkEntry>): AttentionEntry[] {
   return [{ key: kind, kind, title, subtitle: texts.subtitle, value: sumItemValues(entries), entries }];
 }
 
-/** Words `items` as rows, largest money first. */
+/** Words `items` as rows, in the order of `compareAttentionItems`. */
 export function listAttentionEntries(
   rows: RowReader,
   items: AttentionItem[],

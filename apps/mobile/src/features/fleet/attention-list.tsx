@@ -12,9 +12,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import PackageX from 'lucide-react-native/icons/package-x';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Siren from 'lucide-react-native/icons/siren';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
@@ -30,6 +32,8 @@ import type { Fleet } from './use-fleet';
 
 /** Red has already gone wrong, amber is about to or is unverified, and the accent is routine work. */
 const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
+  urgent_request: { glyph: Siren, color: 'danger' },
+  disputed_handover: { glyph: PackageX, color: 'danger' },
   stuck_purchase_order: { glyph: MailWarning, color: 'danger' },
   rejected_changes: { glyph: CircleAlert, color: 'danger' },
   overdue_receipts: { glyph: ReceiptText, color: 'danger' },
@@ -41,6 +45,7 @@ const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
   large_drop_offs: { glyph: ArrowLeftRight, color: 'warning' },
   abandoned_counts: { glyph: ClipboardX, color: 'warning' },
   unsynced_van: { glyph: CloudOff, color: 'warning' },
+  changed_hands_van: { glyph: ClipboardList, color: 'warning' },
   uncounted_van: { glyph: ClipboardList, color: 'warning' },
   proposals: { glyph: ShoppingCart, color: 'accent' },
   unplaced_orders: { glyph: Send, color: 'accent' },

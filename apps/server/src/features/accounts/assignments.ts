@@ -1,3 +1,5 @@
+import { updateCustody } from '@fti/domain/accounts/custody';
+import type { Location } from '@fti/domain/rows/locations';
 import type { Transaction, WriteTransaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 
@@ -36,6 +38,27 @@ export async function unassignLocations(
   );
 }
 
+/** Call it after changing assignments, or whether a member is active. */
+export async function refreshCustody(transaction: WriteTransaction): Promise<void> {
+  const locations = await transaction.query<Location & { active_ids: string[] }>(
+    `select *, array(
+       select id from members where org_id = $1 and id = any (assigned_member_ids) and active order by id
+     ) as active_ids
+     from locations where org_id = $1`,
+    [transaction.orgId],
+  );
+  const custodies = locations.map((location) => ({
+    id: location.id,
+    ...updateCustody(location, location.active_ids, transaction.now),
+  }));
+  await transaction.query(
+    `update locations set version = $2, custodian_ids = custody.custodian_ids, changed_hands_at = custody.changed_hands_at
+     from json_populate_recordset(null::locations, $3) custody
+     where locations.org_id = $1 and locations.id = custody.id and locations.custodian_ids <> custody.custodian_ids`,
+    [transaction.orgId, transaction.writeVersion, JSON.stringify(custodies)],
+  );
+}
+
 export async function replaceAssignments(
   transaction: WriteTransaction,
   memberId: string,
@@ -48,4 +71,5 @@ export async function replaceAssignments(
   const otherLocationIds = otherLocations.map((location) => location.id);
   await unassignLocations(transaction, memberId, otherLocationIds);
   await assignLocations(transaction, memberId, locationIds);
+  await refreshCustody(transaction);
 }

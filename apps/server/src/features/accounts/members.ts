@@ -10,7 +10,7 @@ import { runWithOwnerRole } from '../../infrastructure/db/owner-role';
 import { writeRows } from '../../infrastructure/db/row-writer';
 import type { Transaction, WriteTransaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
-import { assignLocations, requireLocationsExist, unassignLocations } from './assignments';
+import { assignLocations, refreshCustody, requireLocationsExist, unassignLocations } from './assignments';
 import { requireValidRequest } from './fields';
 
 export async function readMemberEmails(transaction: Transaction): Promise<Record<string, string>> {
@@ -99,6 +99,7 @@ export async function updateMember(
   );
   await assignLocations(transaction, memberId, add_location_ids);
   await unassignLocations(transaction, memberId, remove_location_ids);
+  await refreshCustody(transaction);
   await runWithOwnerRole(transaction, () =>
     updatedMember.active ? deleteInvitation(transaction, member) : revokeSessions(transaction, member),
   );

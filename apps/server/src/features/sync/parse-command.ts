@@ -12,11 +12,13 @@ import { catalogSchemas } from './schemas/catalog';
 import { correctionSchemas } from './schemas/corrections';
 import { countSchemas } from './schemas/counts';
 import { field, toSchemaMap, type Fields, type PayloadSchemas } from './schemas/field';
+import { handoverSchemas } from './schemas/handovers';
 import { jobSchemas } from './schemas/jobs';
 import { kitSchemas } from './schemas/kits';
 import { locationSchemas } from './schemas/locations';
 import { orderSchemas } from './schemas/orders';
 import { receiptSchemas } from './schemas/receipts';
+import { requestSchemas } from './schemas/requests';
 import { returnSchemas } from './schemas/returns';
 import { reviewSchemas } from './schemas/reviews';
 import { stockSchemas } from './schemas/stock';
@@ -30,11 +32,13 @@ const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...catalogSchemas,
   ...correctionSchemas,
   ...countSchemas,
+  ...handoverSchemas,
   ...jobSchemas,
   ...kitSchemas,
   ...locationSchemas,
   ...orderSchemas,
   ...receiptSchemas,
+  ...requestSchemas,
   ...returnSchemas,
   ...reviewSchemas,
   ...stockSchemas,

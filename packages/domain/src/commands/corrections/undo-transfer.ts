@@ -42,25 +42,36 @@ function requireLegs(
   return [outbound, inbound];
 }
 
-function undoLegs(context: CommandContext, outbound: Movement, inbound: Movement): void {
+/** Cancels `qty` of a transfer pair, in the unit of `product_id`, and returns the new pair. */
+export function cancelTransferLegs(
+  context: CommandContext,
+  outbound: Movement,
+  inbound: Movement,
+  details: { qty: number; product_id: string; note?: string | null },
+): [outbound: Movement, inbound: Movement] {
   const { rows } = context;
-  requireValid(validateReversible(rows, outbound));
   // No parts moved. Cancelling each leg at its own time is right for every count since, open ones included.
   const buildLegDetails = (leg: Movement): LegDetails => ({
     ...buildOppositeDetails(context, leg),
     occurred_at: leg.occurred_at,
-    unit_cost: convertUnitCost(rows, leg.unit_cost, leg.product_id, outbound.product_id),
+    unit_cost: convertUnitCost(rows, leg.unit_cost, leg.product_id, details.product_id),
   });
-  postTransfer(context, {
+  return postTransfer(context, {
+    ...details,
     key: outbound.id,
     from_bin_id: inbound.bin_id,
     to_bin_id: outbound.bin_id,
-    qty: getUnreversedQuantity(rows, outbound),
-    product_id: outbound.product_id,
+    order_line_id: outbound.order_line_id,
     reason: 'mistake',
     outboundDetails: buildLegDetails(inbound),
     inboundDetails: buildLegDetails(outbound),
   });
+}
+
+function undoLegs(context: CommandContext, outbound: Movement, inbound: Movement): void {
+  requireValid(validateReversible(context.rows, outbound));
+  const qty = getUnreversedQuantity(context.rows, outbound);
+  cancelTransferLegs(context, outbound, inbound, { qty, product_id: outbound.product_id });
 }
 
 /** Cancels a transfer that was entered by mistake. Unlike a reversal, a technician can queue it. */

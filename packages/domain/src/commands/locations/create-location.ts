@@ -1,7 +1,7 @@
 import type { CommandDefinition } from '../../decision/definition';
 import { Rejection } from '../../decision/rejection';
 import type { LocationKind } from '../../rows/locations';
-import { requireLocationFields } from './location-fields';
+import { putLocation, requireLocationFields } from './location-fields';
 
 export interface CreateLocationPayload {
   location_id: string;
@@ -11,6 +11,8 @@ export interface CreateLocationPayload {
   assigned_member_ids: string[];
   /** Defaults to true for a warehouse. */
   accepts_drop_offs?: boolean;
+  /** Defaults to false. */
+  shares_stock?: boolean;
 }
 
 export const createLocation: CommandDefinition<CreateLocationPayload> = {
@@ -21,14 +23,17 @@ export const createLocation: CommandDefinition<CreateLocationPayload> = {
     if (context.rows.getRow('locations', command.location_id)) {
       throw new Rejection('conflict', 'That location already exists');
     }
-    context.rows.putRow('locations', {
+    putLocation(context, {
       ...requireLocationFields(context, {
         id: command.location_id,
         name: command.name,
         kind: command.location_kind,
         assigned_member_ids: command.assigned_member_ids,
         accepts_drop_offs: command.accepts_drop_offs ?? command.location_kind === 'warehouse',
+        shares_stock: command.shares_stock ?? false,
       }),
+      custodian_ids: [],
+      changed_hands_at: null,
       archived: false,
       score: 100,
       penalty_a: 0,

@@ -1,3 +1,4 @@
+import { updateCustody } from '../../accounts/custody';
 import type { CommandContext } from '../../decision/context';
 import { mapLines, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
@@ -7,7 +8,7 @@ import type { RowReader } from '../../rows/row-store';
 
 export type LocationFields = Pick<
   Location,
-  'id' | 'name' | 'kind' | 'assigned_member_ids' | 'accepts_drop_offs'
+  'id' | 'name' | 'kind' | 'assigned_member_ids' | 'accepts_drop_offs' | 'shares_stock'
 >;
 
 /**
@@ -31,4 +32,12 @@ export function requireLocationFields({ rows }: CommandContext, fields: Location
     return memberId;
   });
   return { ...fields, name: fields.name.trim(), assigned_member_ids: memberIds };
+}
+
+/** Stores `location` with the custody that follows from its assignees. */
+export function putLocation({ rows, occurredAt }: CommandContext, location: Location): void {
+  const activeIds = location.assigned_member_ids.filter(
+    (memberId) => rows.getRow('members', memberId)?.active,
+  );
+  rows.putRow('locations', { ...location, ...updateCustody(location, activeIds, occurredAt) });
 }

@@ -3,7 +3,7 @@ import { requireLocation, requireValid } from '../../decision/guards';
 import { validateEmptyPickList } from '../../orders/pick-list';
 import { describeLocation } from '../../rows/descriptions';
 import type { CreateLocationPayload } from './create-location';
-import { requireLocationFields } from './location-fields';
+import { putLocation, requireLocationFields } from './location-fields';
 
 /** Carries only the fields that change. */
 export interface UpdateLocationPayload extends Partial<CreateLocationPayload> {
@@ -26,7 +26,7 @@ export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
     const memberIds = (command.assigned_member_ids ?? location.assigned_member_ids)
       .concat(command.add_member_ids ?? [])
       .filter((memberId) => !removedIds.has(memberId));
-    context.rows.putRow('locations', {
+    putLocation(context, {
       ...location,
       ...requireLocationFields(context, {
         id: location.id,
@@ -34,6 +34,7 @@ export const updateLocation: CommandDefinition<UpdateLocationPayload> = {
         kind,
         assigned_member_ids: memberIds,
         accepts_drop_offs: command.accepts_drop_offs ?? location.accepts_drop_offs,
+        shares_stock: command.shares_stock ?? location.shares_stock,
       }),
     });
   },

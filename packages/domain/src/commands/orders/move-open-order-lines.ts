@@ -1,5 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import { requireConvertedQuantity } from '../../decision/conversion-guard';
+import { appendRequests, splitOffRequests } from '../../orders/line-requests';
 import {
   findOpenBinLines,
   getDeliveryBinId,
@@ -45,6 +46,7 @@ function splitConvertedLine(context: CommandContext, line: OrderLine, remainder:
     qty_received: 0,
     qty_written_off: 0,
     write_off_reason: null,
+    requests: splitOffRequests(rows, line, settledQuantity, remainder.product_id),
     unit_cost: line.unit_cost && convertUnitCost(rows, line.unit_cost, line.product_id, remainder.product_id),
   });
 }
@@ -67,8 +69,9 @@ export function moveOrderLine(context: CommandContext, line: OrderLine, toBin: B
   const targetLines = findOpenBinLines(rows, toBin.id).filter(({ id }) => id !== line.id);
   const sameOrderLine = targetLines.find(({ order_id }) => order_id === line.order_id);
   if (sameOrderLine && rows.getRow('orders', line.order_id)?.status === 'proposed') {
+    const requests = appendRequests(sameOrderLine, splitOffRequests(rows, line, 0, toBin.product_id));
     // Nobody chose the sum. Without a `basis`, it is flagged if it exceeds the bin's need.
-    increaseOrderLine(context, { ...sameOrderLine, basis: null }, convertedQuantity);
+    increaseOrderLine(context, { ...sameOrderLine, requests, basis: null }, convertedQuantity);
     removeOrderLine(context, line);
     return;
   }

@@ -5,14 +5,16 @@ import { requireBin, requireCurrentBin, requireQuantity } from '../../decision/g
 import { Rejection } from '../../decision/rejection';
 import { getCurrentBin } from '../../ledger/bin-links';
 import { getOrCreateBin, resolveShelfCode, type BinAddress } from '../../ledger/bins';
+import { listRequestIds } from '../../orders/line-requests';
 import { findOpenBinLines } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
 import { formatQuantity } from '../../primitives/quantity';
 import { describeBinProduct, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
+import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
 import { requireOrderableLocation, requireOrderableProduct } from './order-guards';
-import { removeOrderLines } from './remove-order-lines';
+import { setLineQuantity, type SeenRequests } from './unseen-requests';
 import { getOrCreateProposal, increaseOrderLine, insertProposalLine } from './write-order-lines';
 
 // These commands name a line by its bin. A device's predicted order and line ids differ from the server's
@@ -54,11 +56,18 @@ export const addProposalLine: CommandDefinition<Omit<BinAddress, 'isUsualShelf'>
     `Add ${formatQuantity(qty)} × ${describeProduct(rows, product_id)} to the restock proposal`,
 };
 
-export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }> = {
+function prepareSeenRequests({ bin_id }: { bin_id: string }, rows: RowReader): SeenRequests {
+  return { seen_request_ids: listRequestIds(findOpenBinLines(rows, bin_id)) };
+}
+
+export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number } & SeenRequests> = {
   access: 'member',
   needsConnection: false,
 
-  decide({ bin_id, qty }, context) {
+  prepare: prepareSeenRequests,
+
+  decide(command, context) {
+    const { bin_id, qty } = command;
     requireQuantity(qty, 'positive');
     const line = findEditableLine(context, requireCurrentBin(context, bin_id));
     if (!line) {
@@ -68,8 +77,8 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
       );
     }
     const { product_id } = requireBin(context, bin_id);
-    const qty_ordered = requireConvertedQuantity(context.rows, qty, product_id, line.product_id);
-    context.rows.putRow('order_lines', { ...line, qty_ordered });
+    const quantity = requireConvertedQuantity(context.rows, qty, product_id, line.product_id);
+    setLineQuantity(context, line, quantity, command);
   },
 
   describe: ({ bin_id, qty }, rows) =>
@@ -77,13 +86,15 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
 };
 
 /** Succeeds without a change when the line is already gone. */
-export const removeProposalLine: CommandDefinition<{ bin_id: string }> = {
+export const removeProposalLine: CommandDefinition<{ bin_id: string } & SeenRequests> = {
   access: 'member',
   needsConnection: false,
 
-  decide({ bin_id }, context) {
-    const line = findEditableLine(context, requireCurrentBin(context, bin_id));
-    if (line) removeOrderLines(context, [line]);
+  prepare: prepareSeenRequests,
+
+  decide(command, context) {
+    const line = findEditableLine(context, requireCurrentBin(context, command.bin_id));
+    if (line) setLineQuantity(context, line, 0, command);
   },
 
   describe: ({ bin_id }, rows) => `Remove ${describeBinProduct(rows, bin_id)} from the restock proposal`,

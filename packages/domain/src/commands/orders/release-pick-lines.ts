@@ -2,6 +2,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireDistinctLines, requireLines, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { splitOffRequests } from '../../orders/line-requests';
 import { findOrderLines, getRemainingQuantity } from '../../orders/order-lines';
 import { addToBasisSupply } from '../../orders/stale-lines';
 import { groupByKey } from '../../primitives/group-by-key';
@@ -54,6 +55,7 @@ function moveToOrder({ rows }: CommandContext, { line, qty }: Release, orderId: 
     qty_received: 0,
     unit_cost: null,
     basis: addToBasisSupply(rows, line, listedQuantity),
+    requests: splitOffRequests(rows, line, listedQuantity),
   });
 }
 

@@ -19,7 +19,7 @@ import { describeBinProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import { requireUnplacedOrder } from './order-guards';
 import { findEditableLine } from './proposal-lines';
-import { removeOrderLines } from './remove-order-lines';
+import { setLineQuantity } from './unseen-requests';
 
 /** Returns the named line if a manager revises an approved one, or else the bin's line on the proposal. */
 function findRevisedLine(
@@ -42,11 +42,14 @@ function changeQuantity(context: CommandContext, revision: LineRevision): void {
   if (!line)
     throw new Rejection('conflict', `${describeBinProduct(context.rows, bin_id)} is no longer on the order`);
   const { product_id } = requireBin(context, bin_id);
-  context.rows.putRow('order_lines', {
-    ...line,
-    qty_ordered: requireConvertedQuantity(context.rows, qty, product_id, line.product_id),
-    basis: { product_id, supply_qty, min_level, max_level },
-  });
+  const basis = { product_id, supply_qty, min_level, max_level };
+  const quantity = requireConvertedQuantity(context.rows, qty, product_id, line.product_id);
+  setLineQuantity(context, { ...line, basis }, quantity, revision);
+}
+
+function removeLine(context: CommandContext, revision: LineRevision): void {
+  const line = findRevisedLine(context, revision);
+  if (line) setLineQuantity(context, line, 0, revision);
 }
 
 /** Updates, keeps or removes waiting lines that `findStaleLine` flagged. */
@@ -61,10 +64,7 @@ export const reviseOrderLines: CommandDefinition<{ lines: LineRevision[] }> = {
     const changes = lines.filter(({ qty }) => qty !== 0);
     const removals = lines.filter(({ qty }) => qty === 0);
     mapLines(changes, (revision) => changeQuantity(context, revision));
-    removeOrderLines(
-      context,
-      mapLines(removals, (revision) => findRevisedLine(context, revision) ?? []).flat(),
-    );
+    mapLines(removals, (revision) => removeLine(context, revision));
   },
 
   describe: ({ lines }) => `Update ${formatCount(lines.length, 'part')} waiting to be ordered`,

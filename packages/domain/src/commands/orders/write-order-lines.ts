@@ -30,9 +30,9 @@ export function insertOrderLine(
   { rows }: CommandContext,
   order: Order,
   { id, bin, quantity }: { id: string; bin: Bin; quantity: number },
-): void {
+): OrderLine {
   const isProposal = order.source === 'restock_proposal';
-  rows.putRow('order_lines', {
+  return rows.putRow('order_lines', {
     id,
     order_id: order.id,
     location_id: order.location_id,
@@ -51,14 +51,16 @@ export function insertOrderLine(
   });
 }
 
-/** Adds a line for `bin`, which has none on `proposal`. It overwrites the tombstone of a removed one. */
+/** Adds a line for `bin`, which has none on `proposal`. It overwrites a removed one, unless that has requests. */
 export function insertProposalLine(
   context: CommandContext,
   proposal: Order,
   bin: Bin,
   quantity: number,
-): void {
-  insertOrderLine(context, proposal, { id: deriveId(proposal.id, bin.id), bin, quantity });
+): OrderLine {
+  let id = deriveId(proposal.id, bin.id);
+  while (context.rows.getRow('order_lines', id)?.requests?.length) id = deriveId(id, 'successor');
+  return insertOrderLine(context, proposal, { id, bin, quantity });
 }
 
 export function increaseOrderLine({ rows }: CommandContext, line: OrderLine, quantity: number): void {

@@ -11,6 +11,7 @@ export const locationSchemas: PayloadSchemas<typeof locationCommands> = {
     location_kind: locationKindField,
     assigned_member_ids: field.ids,
     accepts_drop_offs: field.boolean.optional(),
+    shares_stock: field.boolean.optional(),
   },
   update_location: {
     location_id: field.id,
@@ -20,6 +21,7 @@ export const locationSchemas: PayloadSchemas<typeof locationCommands> = {
     add_member_ids: field.ids.optional(),
     remove_member_ids: field.ids.optional(),
     accepts_drop_offs: field.boolean.optional(),
+    shares_stock: field.boolean.optional(),
   },
   archive_location: { location_id: field.id },
   restore_location: { location_id: field.id },

@@ -16,13 +16,14 @@ const purchaseOrderFields: Fields<CreatePurchaseOrderPayload> = {
   order_line_ids: field.ids,
   note: field.note,
 };
+const seenRequestFields = { seen_request_ids: field.ids.optional() };
 const pickLineFields = { order_line_id: field.id, qty: field.number, seen_remaining_qty: field.number };
 
 export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
   propose_restock: { location_id: field.id, bin_ids: field.ids.optional() },
   add_proposal_line: { location_id: field.id, ...productLineFields },
-  edit_proposal_line: { bin_id: field.id, qty: field.number },
-  remove_proposal_line: { bin_id: field.id },
+  edit_proposal_line: { bin_id: field.id, qty: field.number, ...seenRequestFields },
+  remove_proposal_line: { bin_id: field.id, ...seenRequestFields },
   revise_order_lines: {
     lines: field.list({
       order_line_id: field.id,
@@ -31,6 +32,7 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
       supply_qty: field.number,
       min_level: field.number,
       max_level: field.number.nullable(),
+      ...seenRequestFields,
     }),
   },
   approve_order: approvalFields,

@@ -1,0 +1,62 @@
+import type { CommandContext } from '../../decision/context';
+import type { CommandDefinition } from '../../decision/definition';
+import { requireAccess, requireLocation, requireProduct } from '../../decision/guards';
+import { listRequestShares, sumRequestedQuantity } from '../../orders/line-requests';
+import { isProposalLine } from '../../orders/restock';
+import { subtractQuantities } from '../../primitives/quantity';
+import { trimToNull } from '../../primitives/text';
+import { describeProduct } from '../../rows/descriptions';
+import type { OrderLine } from '../../rows/orders';
+import type { RequestClosure, RequestOutcome } from '../../rows/part-requests';
+import { removeOrderLines } from '../orders/remove-order-lines';
+import { findOpenProductLines } from './request-part';
+
+export interface CloseRequestPayload {
+  request_id: string;
+  /** With `product_id`, it finds the request's lines, whose ids a device may only have predicted. */
+  location_id: string;
+  product_id: string;
+  /** Only a manager declines. */
+  outcome: RequestOutcome;
+  note?: string | null;
+}
+
+function closeLineRequest(
+  context: CommandContext,
+  line: OrderLine,
+  id: string,
+  closure: RequestClosure,
+): void {
+  const { rows } = context;
+  const freedQuantity = subtractQuantities(sumRequestedQuantity(line), sumRequestedQuantity(line, [id]));
+  if (freedQuantity === 0) return;
+  const requests = listRequestShares(line).map(({ request, arrivedQuantity }) =>
+    request.id === id ? { ...request, line_qty: arrivedQuantity, closure } : request,
+  );
+  if (!isProposalLine(rows, line.id)) {
+    // Without a `basis`, a line that is not placed yet is flagged if it exceeds the bin's need.
+    rows.putRow('order_lines', { ...line, requests, basis: null });
+    return;
+  }
+  const qty_ordered = subtractQuantities(line.qty_ordered, freedQuantity);
+  if (qty_ordered === 0) removeOrderLines(context, [{ ...line, requests }]);
+  else rows.putRow('order_lines', { ...line, requests, qty_ordered });
+}
+
+/** Ends a request, and takes its quantity off the proposal. Succeeds without a change when it has ended already. */
+export const closeRequest: CommandDefinition<CloseRequestPayload> = {
+  access: 'member',
+  needsConnection: false,
+
+  decide({ request_id, location_id, product_id, outcome, note }, context) {
+    const { rows, actor, receivedAt } = context;
+    if (outcome === 'declined') requireAccess(context, 'manager');
+    requireLocation(context, location_id);
+    const closure = { outcome, member_id: actor.memberId, note: trimToNull(note), closed_at: receivedAt };
+    const lines = findOpenProductLines(rows, location_id, requireProduct(context, product_id).id);
+    for (const line of lines) closeLineRequest(context, line, request_id, closure);
+  },
+
+  describe: ({ product_id, outcome }, rows) =>
+    `${outcome === 'declined' ? 'Decline' : 'Cancel'} the request for ${describeProduct(rows, product_id)}`,
+};

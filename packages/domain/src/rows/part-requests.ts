@@ -1,0 +1,33 @@
+import type { Timestamp } from '../primitives/time';
+
+export const REQUEST_OUTCOMES = ['cancelled', 'declined'] as const;
+export type RequestOutcome = (typeof REQUEST_OUTCOMES)[number];
+
+export interface RequestClosure {
+  outcome: RequestOutcome;
+  member_id: string;
+  note: string | null;
+  closed_at: Timestamp;
+}
+
+/**
+ * One "Request this part", as an order line stores it. A request that several lines fill is on each of them. Its
+ * quantities are in the line's unit.
+ */
+export interface LineRequest {
+  /** Equals the command's `client_id`. */
+  id: string;
+  member_id: string;
+  requested_at: Timestamp;
+  received_at: Timestamp;
+  job_number: string | null;
+  /** "Needed today". */
+  is_urgent: boolean;
+  /** The whole requested quantity. */
+  qty: number;
+  /** The part of `qty` that this line is to deliver. */
+  line_qty: number;
+  /** The line's `qty_received` when the request joined it. Those deliveries do not fill the request. */
+  qty_received_before: number;
+  closure: RequestClosure | null;
+}
