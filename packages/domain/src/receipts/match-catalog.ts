@@ -12,7 +12,11 @@ export interface NameCandidate {
   similarity: Similarity;
 }
 
-/** An organization's products, indexed for matching receipt lines by name. */
+function compareProductNames(lineTerms: string[], { name, nicknames }: Product): Similarity {
+  return compareNames(lineTerms, tokenizeText(name), nicknames.map(tokenizeText));
+}
+
+/** An organization's products, indexed for matching receipt lines by name and nickname. */
 export class MatchCatalog {
   readonly rows = new RowStore();
   private readonly titles = new TitleIndex();
@@ -25,12 +29,12 @@ export class MatchCatalog {
       this.titles.removeTitle(product.id);
       return;
     }
-    this.titles.putTitle(product.id, product.name);
-    for (const term of tokenizeText(product.name)) this.vocabulary.add(term);
+    this.titles.putTitle(product.id, product.name, product.nicknames);
+    for (const term of [product.name, ...product.nicknames].flatMap(tokenizeText)) this.vocabulary.add(term);
   }
 
   compareToProduct(description: string, product: Product): Similarity {
-    return compareNames(tokenizePrintedWording(description, this.vocabulary), tokenizeText(product.name));
+    return compareProductNames(tokenizePrintedWording(description, this.vocabulary), product);
   }
 
   /** Returns the active products whose names are closest to `description`, best first. */
@@ -39,6 +43,6 @@ export class MatchCatalog {
     return this.titles
       .searchTitles(terms.join(' '), { limit: CANDIDATE_LIMIT })
       .flatMap(({ id }) => this.rows.getRow('products', id) ?? [])
-      .map((product) => ({ product, similarity: compareNames(terms, tokenizeText(product.name)) }));
+      .map((product) => ({ product, similarity: compareProductNames(terms, product) }));
   }
 }

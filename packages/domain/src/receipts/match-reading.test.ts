@@ -19,7 +19,14 @@ const PRODUCTS = [
 
 function matchLine(description, { code = null, products = PRODUCTS, aliases = [], vendor = VENDOR } = {}) {
   const catalog = new MatchCatalog();
-  const defaults = { unit_cost: 1, barcode: null, extra_barcodes: [], archived: false, replaced_by: null };
+  const defaults = {
+    unit_cost: 1,
+    nicknames: [],
+    barcode: null,
+    extra_barcodes: [],
+    archived: false,
+    replaced_by: null,
+  };
   for (const product of products) catalog.putProduct({ ...defaults, sku: product.id, ...product });
   const reading = { vendor_text: vendor, lines: [{ description, code, qty: 1, unit_cost: 1 }] };
   return matchReading(reading, catalog, aliases).lines[0];
@@ -132,6 +139,41 @@ describe('by history', () => {
     const alias = buildWordingAlias('WIDGET', { product_id: 'merged' });
 
     expect(matchLine('WIDGET', { aliases: [alias], products }).product_id).toBe('trap');
+  });
+});
+
+describe('by trade words and nicknames', () => {
+  const products = [
+    ...PRODUCTS,
+    { id: 'push-coupling', name: '1/2 in. push-fit coupling' },
+    { id: 'rubber-coupling', name: '2 in. flexible rubber coupling' },
+    { id: 'fill-valve', name: 'Toilet fill valve' },
+    { id: 'ring', name: '1/2 in. PEX crimp ring', nicknames: ['blue band'] },
+  ];
+
+  test.for([
+    ['1/2 SHARKBITE CPLG', 'push-coupling'],
+    ['2" FERNCO COUPLING', 'rubber-coupling'],
+    ['BALLCOCK', 'fill-valve'],
+    ['TE COBRE 3/4', 'three-quarter-tee'],
+    ['BLUE BAND', 'ring'],
+    ['1/2 BLUEBAND', 'ring'],
+  ])('%s is chosen as %s', ([description, expectedId]) => {
+    expect(matchLine(description, { products }).product_id).toBe(expectedId);
+  });
+
+  test('a related word only offers the part', () => {
+    expect(matchLine('3/4 SWEAT TEE', { products })).toMatchObject({
+      product_id: null,
+      suggested_product_ids: ['three-quarter-tee'],
+    });
+  });
+
+  test.for(['3/4 BLUE BAND', '3 FERNCO'])('%s is another size, and offers nothing', (description) => {
+    expect(matchLine(description, { products })).toMatchObject({
+      product_id: null,
+      suggested_product_ids: [],
+    });
   });
 });
 

@@ -5,6 +5,7 @@ import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { LineMatch, MatchSource, ReceiptAlias } from '../rows/receipts';
 import { convertExactly } from '../rows/unit-conversion';
+import { MATCH_SIMILARITIES } from './compare-names';
 import { deriveCodeAliasId, deriveWordingAliasId, isPrintedBarcode, normalizeWording } from './line-identity';
 import type { MatchCatalog } from './match-catalog';
 import { isPlausiblePrice, isStockedByPiece } from './prices';
@@ -90,13 +91,13 @@ function findByName({ description, unit_cost }: ReadLine, { catalog }: MatchCont
   // An off-catalog product is named by a receipt, which may print "Fitting" for any of them.
   const hasPlausiblePrice = (product: Product): boolean =>
     !product.off_catalog || isPlausiblePrice(pricedLine, product.unit_cost);
-  return (['identical', 'certain', 'possible'] as const)
-    .flatMap((similarity) => candidates.filter((candidate) => candidate.similarity === similarity))
-    .map(({ product, similarity }) => ({
-      productId: product.id,
-      packQuantity: isStockedByPiece(product, pricedLine) ? pricedLine.pack_quantity : 1,
-      isCertain: similarity === decisiveSimilarity && hasPlausiblePrice(product),
-    }));
+  return MATCH_SIMILARITIES.flatMap((similarity) =>
+    candidates.filter((candidate) => candidate.similarity === similarity),
+  ).map(({ product, similarity }) => ({
+    productId: product.id,
+    packQuantity: isStockedByPiece(product, pricedLine) ? pricedLine.pack_quantity : 1,
+    isCertain: similarity === decisiveSimilarity && hasPlausiblePrice(product),
+  }));
 }
 
 /** In order of trust. */

@@ -1,5 +1,5 @@
+import { ENGLISH_CARDINALS } from './spoken-numbers';
 import { DENOMINATORS } from './tokenizer';
-import { NUMBER_WORDS } from './trade-terms';
 
 // Regular expression sources for the spellings that `tokenizeText` reads as one number.
 const MIXED_NUMBER_SEPARATOR = '(?: ?- ?| +)';
@@ -7,11 +7,12 @@ const MIXED_NUMBER_SEPARATOR = '(?: ?- ?| +)';
 const WHOLE_PART = `(?:^|[^#.\\d/])(?:\\d+-|[1-3]?\\d${MIXED_NUMBER_SEPARATOR})`;
 /** A digit or a decimal point. The period in "no.4" is not one. */
 const NUMERIC_CHARACTER = '(?:\\d|[^a-wyz]\\.)';
-const OTHER_NUMBER_WORDS: ReadonlyMap<string, string> = new Map([
-  ['quarter', '0.25'],
-  ['half', '0.5'],
-  ['single[ -](?:pole|gang)', '1'],
-  ['double[ -](?:pole|gang)', '2'],
+const OTHER_NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
+  ['quarter', 0.25],
+  ['half', 0.5],
+  ['single[ -](?:pole|gang)', 1],
+  ['double[ -](?:pole|gang)', 2],
+  ['triple[ -](?:pole|gang)', 3],
 ]);
 /** `tokenizeText` rounds a fraction to 6 decimals. */
 const ROUNDING_TOLERANCE = 1e-4;
@@ -66,7 +67,9 @@ export function listNumberSources(term: string): string[] {
 
 /** Returns a source for each word that stands for the number term `term`. */
 export function listNumberWords(term: string): string[] {
-  return [...NUMBER_WORDS, ...OTHER_NUMBER_WORDS].flatMap(([word, number]) => (number === term ? word : []));
+  return [...ENGLISH_CARDINALS, ...OTHER_NUMBER_WORDS].flatMap(([word, number]) =>
+    String(number) === term ? word : [],
+  );
 }
 
 /** `source` matches `text`. If that starts with a number, the result does not match inside a larger one. */

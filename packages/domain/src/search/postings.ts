@@ -88,6 +88,20 @@ export class Postings {
     );
   }
 
+  /** Returns the slots of the titles that have all of `terms` and none of `excludedTerms`. */
+  findSlotsWithTerms(terms: string[], excludedTerms: string[]): readonly number[] {
+    const [rarestTerm = '', ...otherTerms] = terms
+      .slice()
+      .sort((left, right) => this.getSlots(left).length - this.getSlots(right).length);
+    let slots = this.getSlots(rarestTerm);
+    for (const term of otherTerms.concat(excludedTerms)) {
+      const text = ` ${term} `;
+      const isRequired = otherTerms.includes(term);
+      slots = slots.filter((slot) => this.titleTexts[slot]?.includes(text) === isRequired);
+    }
+    return slots;
+  }
+
   /** Returns the terms that satisfy `isMatch`. The result is kept under `cacheKey` until the vocabulary changes. */
   findTerms(cacheKey: string, isMatch: (term: string) => boolean): readonly string[] {
     const terms = this.foundTerms.get(cacheKey) ?? Array.from(this.slotsByTerm.keys()).filter(isMatch);

@@ -37,6 +37,7 @@ describe.for([
     ['pxelb', 'elbow'],
     ['pex ells 1/2', 'elbow'],
     ['chek vlv', 'valve'],
+    ['non return valve', 'valve'],
   ])('"%s" finds the %s first', ([query, expected]) => {
     expect(searchIds(buildIndex(rowCount), PRODUCTS, query)[0]).toBe(expected);
   });
@@ -94,6 +95,15 @@ describe('a restored index', () => {
     expect(searchIds(restoreIndex(products), products, query)).toEqual(expected);
   });
 
+  test('of an earlier version is built again', () => {
+    const index = new ProductIndex();
+    index.restore({ ...buildIndex().toStored(), version: undefined });
+
+    index.indexNextRows(buildCatalog(PRODUCTS), Infinity);
+
+    expect(index.indexedRowCount).toBe(PRODUCTS.length);
+  });
+
   test('forgets the rows of a replaced catalog', () => {
     expect(restoreIndex([VALVE]).toStored().titles.ids).toEqual(['valve']);
   });
@@ -120,4 +130,41 @@ test.for(['VL-BL-30', 'vl bl 30', 'BOX-30'])('the exact code "%s" has no partial
   index.indexNextRows(buildCatalog(products), Infinity);
 
   expect(searchIds(index, products, query)).toEqual(['valve']);
+});
+
+describe('nicknames', () => {
+  const RING = buildProduct({
+    id: 'ring',
+    name: '1/2 in. PEX crimp ring',
+    nicknames: ['blue band', 'Joe special'],
+  });
+  const products = [
+    ...OTHER_PRODUCTS,
+    buildProduct({ id: 'saw', name: 'Blue band saw blade' }),
+    buildProduct({ id: 'large-ring', name: '3/4 in. PEX crimp ring', nicknames: ['blue band'] }),
+    RING,
+  ];
+
+  test.for([
+    ['joe special', 'ring'],
+    ['joe spec', 'ring'],
+    ['half inch blue band', 'ring'],
+    ['3/4 blue bands', 'large-ring'],
+  ])('"%s" finds the %s first, before any indexing', ([query, expected]) => {
+    expect(searchIds(new ProductIndex(), products, query)[0]).toBe(expected);
+  });
+
+  test('a whole nickname outranks a name that has the same words', () => {
+    expect(searchIds(new ProductIndex(), products, 'blue band').at(-1)).toBe('saw');
+  });
+
+  test.for([
+    ['a removed nickname', { nicknames: [] }],
+    ['the nickname of an archived product', { archived: true }],
+  ])('%s is not found', ([, change]) => {
+    const index = new ProductIndex();
+    index.indexNextRows(buildCatalog([RING]), Infinity);
+
+    expect(searchIds(index, [{ ...RING, ...change }], 'joe')).toEqual([]);
+  });
 });

@@ -11,6 +11,8 @@ import { selectLikelyMatches } from './unindexed-matches';
 const CODE_LIKE_PATTERN = /^(?=.*[\d-])(?!\d+x\d)[^\s/."]{4,}$/;
 /** A rejected creation removes one row, which a search then skips. A restored backup can remove thousands. */
 const MAX_REMOVED_ROW_COUNT = 100;
+/** Raise it when the terms of a title or the shape of `StoredIndex` change, so that devices index again. */
+const INDEX_VERSION = 2;
 
 /** Its `quantity` is 1 unless the query is the barcode of a pack. */
 export interface ProductMatch extends CodeMatch {
@@ -18,20 +20,23 @@ export interface ProductMatch extends CodeMatch {
   isPartial: boolean;
 }
 
-/** A `ProductIndex` as JSON values. It is valid only for the code that built it. */
+/** A `ProductIndex` as JSON values. */
 export interface StoredIndex {
+  /** Absent in the first version. */
+  version?: number;
   titles: StoredTitles;
   codes: StoredCodes;
   sources: string[];
 }
 
 /** Returns everything that is indexed of `product`, as one comparable text. */
-function buildSource({ name, sku, barcode, extra_barcodes, archived }: Product): string {
+function buildSource({ name, nicknames, sku, barcode, extra_barcodes, archived }: Product): string {
   const extraCodes = extra_barcodes.length === 0 ? '' : extra_barcodes.map((link) => link.barcode).join('\t');
-  return `${archived ? '' : name}\t${sku}\t${barcode ?? ''}\t${extraCodes}`;
+  const names = nicknames.length === 0 ? name : [name, ...nicknames].join('\n');
+  return `${archived ? '' : names}\t${sku}\t${barcode ?? ''}\t${extraCodes}`;
 }
 
-/** Searches a catalog by name, SKU and barcode. It follows changes in steps, and can be searched between them. */
+/** Searches a catalog by name, nickname, SKU and barcode. It follows changes in steps, and can be searched between them. */
 export class ProductIndex {
   /** How many times this object has indexed a row. Restored rows do not count. */
   indexedRowCount = 0;
@@ -45,8 +50,9 @@ export class ProductIndex {
   /** The rows of `products` that are new or have changed. */
   private staleProducts: Product[] = [];
 
-  /** Replaces the contents. The next use compares them with the catalog, row by row. */
-  restore(stored: StoredIndex | undefined): void {
+  /** Replaces the contents. The next use compares them with the catalog, row by row. Another version is dropped. */
+  restore(storedIndex: StoredIndex | undefined): void {
+    const stored = storedIndex?.version === INDEX_VERSION ? storedIndex : undefined;
     this.titles = new TitleIndex(stored?.titles);
     this.codes = new CodeIndex(stored?.codes);
     this.sources = stored?.sources ?? [];
@@ -56,7 +62,12 @@ export class ProductIndex {
   }
 
   toStored(): StoredIndex {
-    return { titles: this.titles.toStored(), codes: this.codes.toStored(), sources: this.sources };
+    return {
+      version: INDEX_VERSION,
+      titles: this.titles.toStored(),
+      codes: this.codes.toStored(),
+      sources: this.sources,
+    };
   }
 
   /** Whether every row of `catalog` is indexed. */
@@ -145,7 +156,8 @@ export class ProductIndex {
   }
 
   private putProduct(product: Product): void {
-    const slot = this.titles.putTitle(product.id, product.archived ? '' : product.name);
+    const { id, name, nicknames, archived } = product;
+    const slot = archived ? this.titles.putTitle(id, '') : this.titles.putTitle(id, name, nicknames);
     this.codes.putProduct(slot, product);
     this.sources[slot] = buildSource(product);
     this.rows[slot] = product;

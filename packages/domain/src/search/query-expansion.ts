@@ -1,30 +1,34 @@
-import { distance } from 'fastest-levenshtein';
+import { findAliases, guessMeanings, type Meaning } from './aliases';
+import { countEdits, isMisspelling, listSoundAlikes, MIN_ONE_EDIT_LENGTH } from './misspelling';
 import type { Postings } from './postings';
 import { isNumberTerm, singularizeWord } from './tokenizer';
-import { ABBREVIATIONS, SYNONYMS } from './trade-terms';
+import { ABBREVIATIONS } from './trade-terms';
 
 /** The share of a query term's weight that each kind of match earns. */
 const QUALITY = {
   exact: 1,
   respaced: 0.95,
+  equivalent: 0.8,
   inflected: 0.8,
   lastTermPrefix: 0.7,
   prefix: 0.6,
-  synonym: 0.6,
+  related: 0.55,
   oneEdit: 0.7,
+  soundAlike: 0.6,
   twoEdits: 0.5,
 };
 export const MIN_PREFIX_LENGTH = 3;
-const MIN_ONE_EDIT_LENGTH = 4;
-const MIN_TWO_EDITS_LENGTH = 6;
 /** A term in this many titles is taken to be spelled correctly. */
 const KNOWN_TERM_TITLE_COUNT = 3;
-const SUFFIXES = ['', 'e', 'ed', 'er', 'or', 'ing', 'ion', 'al'];
+const SUFFIXES = ['', 'e', 'ed', 'er', 'or', 'ing', 'ion', 'ation', 'al', 'able', 'ment'];
 const SUFFIX_PATTERN = new RegExp(`^(.{4,}?)(?:${SUFFIXES.join('|')})$`);
+/** "wire", "wired" and "wiring". Other suffixes make other words of so short a stem: "pipe" and "piper". */
+const SHORT_STEM_PATTERN = /^([^aeiou][aeiou][^aeiou])(?:e|ed|ing)$/;
+const MIN_COMPOUND_PART_LENGTH = 3;
 
 /** One way in which titles can match a query term. */
 export interface Variant {
-  /** One term, or two adjacent ones. */
+  /** The terms that each of those titles has. */
   terms: string[];
   slots: readonly number[];
   quality: number;
@@ -34,6 +38,16 @@ function createVariant(postings: Postings, terms: string[], quality: number): Va
   const [firstTerm = '', secondTerm] = terms;
   const slots = secondTerm ? postings.findPhraseSlots(firstTerm, secondTerm) : postings.getSlots(firstTerm);
   return { terms, slots, quality };
+}
+
+function createAliasVariants(postings: Postings, meanings: Meaning[]): Variant[] {
+  return meanings
+    .map(({ terms, excludedTerms, isEquivalent }) => ({
+      terms,
+      slots: postings.findSlotsWithTerms(terms, excludedTerms),
+      quality: isEquivalent ? QUALITY.equivalent : QUALITY.related,
+    }))
+    .filter((variant) => variant.slots.length > 0);
 }
 
 function listTermsByInitial(postings: Postings, word: string): readonly string[] {
@@ -51,6 +65,8 @@ function listCompletions(postings: Postings, prefix: string): string[] {
 
 /** "reducing" gives "reducer" and "reduced", among forms that no title has. */
 export function listInflections(word: string): string[] {
+  const shortStem = SHORT_STEM_PATTERN.exec(word)?.[1];
+  if (shortStem) return ['e', 'ed', 'ing'].map((suffix) => shortStem + suffix);
   const stem = SUFFIX_PATTERN.exec(word)?.[1];
   return stem ? SUFFIXES.map((suffix) => stem + suffix) : [];
 }
@@ -60,27 +76,6 @@ function listSplits(word: string): string[][] {
     singularizeWord(word.slice(0, index + 1)),
     word.slice(index + 1),
   ]);
-}
-
-/** The Levenshtein distance, except that a single transposition counts as one edit. */
-function countEdits(word: string, term: string): number {
-  const editCount = distance(word, term);
-  if (editCount !== 2 || word.length !== term.length) return editCount;
-  const index = Array.from(word).findIndex((letter, letterIndex) => letter !== term[letterIndex]);
-  const transposed =
-    word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
-  return transposed === term ? 1 : 2;
-}
-
-/** Whether the typed `word` is few enough edits away from `term` to stand for it. */
-export function isMisspelling(word: string, term: string): boolean {
-  const maxEditCount = word.length >= MIN_TWO_EDITS_LENGTH ? 2 : 1;
-  return (
-    word.length >= MIN_ONE_EDIT_LENGTH &&
-    term !== word &&
-    Math.abs(term.length - word.length) <= maxEditCount &&
-    countEdits(word, term) <= maxEditCount
-  );
 }
 
 function createCorrections(postings: Postings, word: string, terms: readonly string[]): Variant[] {
@@ -94,7 +89,7 @@ function expandWord(postings: Postings, queryTerms: string[], index: number): Va
   const createVariants = (terms: string[], quality: number): Variant[] =>
     terms.filter((term) => term !== word).map((term) => createVariant(postings, [term], quality));
   const isCompleted = nextTerm === undefined || word.length >= MIN_PREFIX_LENGTH;
-  const variants = [
+  return [
     createVariant(postings, [word], QUALITY.exact),
     ...createVariants([(previousTerm ?? '') + word, word + (nextTerm ?? '')], QUALITY.respaced),
     ...listSplits(word).map((terms) => createVariant(postings, terms, QUALITY.respaced)),
@@ -103,25 +98,57 @@ function expandWord(postings: Postings, queryTerms: string[], index: number): Va
       isCompleted ? listCompletions(postings, word) : [],
       nextTerm === undefined ? QUALITY.lastTermPrefix : QUALITY.prefix,
     ),
-    ...(SYNONYMS.get(word) ?? []).map((phrase) =>
-      createVariant(postings, phrase.split(' '), QUALITY.synonym),
-    ),
   ].filter((variant) => variant.slots.length > 0);
+}
 
+/** Returns what `word` may be a mistake for. `hasVariants` tells whether it matches a title as it is. */
+function correctWord(postings: Postings, word: string, hasVariants: boolean): Variant[] {
   const isKnown = postings.getSlots(word).length >= KNOWN_TERM_TITLE_COUNT;
-  if (isKnown || word.length < MIN_ONE_EDIT_LENGTH) return variants;
+  if (isKnown || word.length < MIN_ONE_EDIT_LENGTH) return [];
   const isCorrection = (term: string): boolean => isMisspelling(word, term);
-  variants.push(
-    ...createCorrections(postings, word, listTermsByInitial(postings, word).filter(isCorrection)),
+  const terms = listTermsByInitial(postings, word);
+  const corrections = createCorrections(postings, word, terms.filter(isCorrection));
+  if (hasVariants) return corrections;
+  corrections.push(
+    ...createAliasVariants(postings, guessMeanings(word)),
+    ...listSoundAlikes(word, terms).map((term) => createVariant(postings, [term], QUALITY.soundAlike)),
   );
-  if (variants.length > 0) return variants;
+  if (corrections.length > 0) return corrections;
   // The first letter is rarely the wrong one, so the whole vocabulary is the last resort.
   return createCorrections(postings, word, postings.findTerms(`misspelling ${word}`, isCorrection));
 }
 
-/** Returns the variants of `queryTerms[index]`, the highest quality first. */
-export function expandTerm(postings: Postings, queryTerms: string[], index: number): Variant[] {
+/** Returns the variants of `queryTerms[index]`, the highest quality first. `meanings` are those of its aliases. */
+export function expandTerm(
+  postings: Postings,
+  queryTerms: string[],
+  index: number,
+  meanings: Meaning[],
+): Variant[] {
   const term = queryTerms[index] ?? '';
-  if (isNumberTerm(term)) return [createVariant(postings, [term], QUALITY.exact)];
-  return expandWord(postings, queryTerms, index).sort((left, right) => right.quality - left.quality);
+  const variants = createAliasVariants(postings, meanings);
+  const isAlias = variants.length > 0;
+  if (isNumberTerm(term)) variants.push(createVariant(postings, [term], QUALITY.exact));
+  else {
+    variants.push(...expandWord(postings, queryTerms, index));
+    if (!isAlias) variants.push(...correctWord(postings, term, variants.length > 0));
+  }
+  return variants.sort((left, right) => right.quality - left.quality);
+}
+
+/** Returns the two words of a `word` that lost a space, such as "copperelbow", or else `word` alone. */
+export function splitCompound(postings: Postings, word: string): string[] {
+  if (word.length < 2 * MIN_COMPOUND_PART_LENGTH || postings.getSlots(word).length > 0) return [word];
+  const countTitles = (parts: string[]): number =>
+    Math.min(...parts.map((part) => postings.getSlots(part).length));
+  const [bestSplit] = listSplits(word)
+    .filter(
+      (parts) => parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH) && countTitles(parts) > 0,
+    )
+    .sort((left, right) => countTitles(right) - countTitles(left));
+  if (!bestSplit || findAliases([word]).length > 0) return [word];
+  const isOneWord = listTermsByInitial(postings, word).some(
+    (term) => term.startsWith(word) || (isMisspelling(word, term) && countEdits(word, term) === 1),
+  );
+  return isOneWord ? [word] : bestSplit;
 }

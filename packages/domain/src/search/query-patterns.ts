@@ -1,10 +1,11 @@
 import { groupByKey } from '../primitives/group-by-key';
 import { ADDRESS_SPELLINGS, UNIT_DESIGNATORS } from './address-terms';
+import { findTypedAliases, listMeaningsAt, type Meaning } from './aliases';
 import { anchorNumberStart, listNumberSources, listNumberWords } from './number-patterns';
 import { listInflections, MIN_PREFIX_LENGTH } from './query-expansion';
 import { LENGTH_UNITS, MAX_QUERY_TERMS } from './scoring';
-import { compactCode, isNumberTerm, tokenizeText } from './tokenizer';
-import { ABBREVIATIONS, SYNONYMS, UNIT_SUFFIXES } from './trade-terms';
+import { compactCode, isNumberTerm, tokenizeQuery, tokenizeText } from './tokenizer';
+import { ABBREVIATIONS, UNIT_SUFFIXES } from './trade-terms';
 
 // Every `query` here has been through `foldText`. So has the text that a pattern tests, which starts with a space.
 
@@ -52,8 +53,11 @@ function listEquivalentWords(terms: string[], index: number): string[] {
     ...(previousTerm === undefined || isNumberTerm(previousTerm) ? [] : [previousTerm + word]),
     ...SPELLING_GROUPS.filter((spellings) => spellings.some(isSpelling)).flat(),
     ...listInflections(word),
-    ...(SYNONYMS.get(word) ?? []).map((phrase) => phrase.replace(' ', '[ -]')),
   ];
+}
+
+function listUnitSources(term: string): string[] {
+  return listSpellings(UNIT_SUFFIXES, term).map((suffix) => `\\d[ -]?${suffix}(?![a-z])`);
 }
 
 /** Returns the sources that match `terms[index]`. `typedWords` are the words of the query that became it. */
@@ -63,7 +67,34 @@ function listTermSources(terms: string[], index: number, typedWords: string[]): 
     return [...listNumberSources(term), ...listWordSources(typedWords, listNumberWords(term))];
   return [
     ...listWordSources([term, ...typedWords], listEquivalentWords(terms, index)),
-    ...listSpellings(UNIT_SUFFIXES, term).map((suffix) => `\\d[ -]?${suffix}(?![a-z])`),
+    ...listUnitSources(term),
+  ];
+}
+
+function listWholeSpellings(word: string): string[] {
+  return [word.replace(/^non/, 'non[ -]?'), ...listSpellings(ABBREVIATIONS, word)];
+}
+
+/** Matches a term of a meaning. Unlike a typed word, it is never the start of a longer one. */
+function buildWholeTermSource(term: string): string {
+  if (isNumberTerm(term))
+    return [...listNumberSources(term), ...listWordSources([], listNumberWords(term))].join('|');
+  return [...listWordSources([], listWholeSpellings(term)), ...listUnitSources(term)].join('|');
+}
+
+/** The meanings of one word share a source, which is faster. Any other looks ahead from the start for each term. */
+function listMeaningSources(meanings: Meaning[]): string[] {
+  const isOneWord = ({ terms, excludedTerms }: Meaning): boolean =>
+    terms.length === 1 && excludedTerms.length === 0 && !terms.some(isNumberTerm);
+  const buildLookaheads = (terms: string[], operator: '=' | '!'): string =>
+    terms.map((term) => `(?${operator}[^]*?(?:${buildWholeTermSource(term)}))`).join('');
+  const words = meanings.filter(isOneWord).flatMap(({ terms }) => terms.flatMap(listWholeSpellings));
+  const phraseSources = meanings
+    .filter((meaning) => !isOneWord(meaning))
+    .map(({ terms, excludedTerms }) => buildLookaheads(terms, '=') + buildLookaheads(excludedTerms, '!'));
+  return [
+    ...listWordSources([], words),
+    ...(phraseSources.length === 0 ? [] : [`^(?:${phraseSources.join('|')})`]),
   ];
 }
 
@@ -79,24 +110,25 @@ function buildLabelPattern(label: string): RegExp {
 
 /**
  * Returns a pattern for each term of `query`, which matches the term however it is spelled. `listCorrections`
- * returns further words to accept for a term.
+ * returns further meanings to accept for a term.
  */
 export function buildTermPatterns(
   query: string,
-  listCorrections: (term: string) => string[] = () => [],
+  listCorrections: (term: string) => Meaning[] = () => [],
 ): RegExp[] {
   const words = splitWords(query);
   const phrase = words.filter((word) => !LABEL_PATTERN.test(word)).join(' ');
   const letterRuns: string[] = phrase.match(/[a-z]+/g) ?? [];
-  const terms = tokenizeText(phrase)
+  const terms = tokenizeQuery(phrase)
     .filter((term, index, allTerms) => !LENGTH_UNITS.has(term) || !isNumberTerm(allTerms[index - 1] ?? ''))
     .slice(0, MAX_QUERY_TERMS);
+  const aliases = findTypedAliases(terms);
   const termPatterns = terms.map((term, index) => {
     // "cop" is short for copper, and also the start of Copeland.
     const typedWords = letterRuns.filter((run) => (UNIT_SUFFIXES.get(run) ?? tokenizeText(run)[0]) === term);
     const sources = [
       ...listTermSources(terms, index, typedWords),
-      ...listWordSources([], listCorrections(term)),
+      ...listMeaningSources([...listMeaningsAt(aliases, index), ...listCorrections(term)]),
     ];
     return new RegExp(sources.join('|'));
   });

@@ -1,5 +1,7 @@
+import { findTypedAliases, listMeaningsAt } from './aliases';
 import type { Postings } from './postings';
 import { expandTerm, type Variant } from './query-expansion';
+import { SPECIALTY_TERMS } from './trade-terms';
 
 /** A term mask has one bit for each query term, and must fit a `Uint16Array` element. */
 export const MAX_QUERY_TERMS = 16;
@@ -14,9 +16,12 @@ const LENGTH_UNIT_FACTOR = 0.3;
 const REPEATED_TERM_FACTOR = 0.5;
 
 const ADJACENCY_BONUS = 75;
-const SUBJECT_BONUS = 100;
-const HEAD_NOUN_BONUS = 200;
+const SUBJECT_BONUS = 70;
+const HEAD_NOUN_BONUS = 150;
 const WHOLE_TITLE_BONUS = 100;
+const SPECIALTY_PENALTY = 30;
+/** A longer title lists features, so one more word does not make it a special kind. */
+const MAX_SPECIALTY_TITLE_TERMS = 10;
 
 export interface TermMatches {
   /** The titles that match at least one query term. */
@@ -86,13 +91,14 @@ export function scoreTerms(postings: Postings, queryTerms: string[]): TermMatche
       0,
     ),
   };
+  const aliases = findTypedAliases(queryTerms);
   for (const [index, term] of queryTerms.entries()) {
     const unitFactor = LENGTH_UNITS.has(term) ? LENGTH_UNIT_FACTOR : 1;
     const repeatFactor = queryTerms.indexOf(term) < index ? REPEATED_TERM_FACTOR : 1;
     // A unit or the first letter of the next word matches half of the catalog, and means nothing alone.
     const isInitial = index === queryTerms.length - 1 && /^[a-z]$/.test(term);
     const refinesOnly = index > 0 && (isInitial || LENGTH_UNITS.has(term));
-    const variants = expandTerm(postings, queryTerms, index);
+    const variants = expandTerm(postings, queryTerms, index, listMeaningsAt(aliases, index));
     const countsByQuality = countCommonestVariants(variants);
     for (const variant of variants) {
       const weight = weighVariant(variant, countsByQuality.get(variant.quality) ?? 1, titleCount);
@@ -109,31 +115,36 @@ function countBits(mask: number): number {
 /**
  * Scores where the matched terms stand in a title's `terms`: in the query's order, in the subject, and as its last
  * word. For "drain pan", that puts a drain pan above a "Drain Pan Tablet" and a "Switch for Drain Pan".
+ * `titleMask` has the query terms that the title matches, since one term of an alias's meaning is not a match.
  */
 export function scorePositions(
   terms: string[],
   subjectLength: number,
   masksByTerm: ReadonlyMap<string, number>,
+  titleMask: number,
 ): number {
   let adjacentMask = 0;
   let subjectMask = 0;
   let previousMask = 0;
   let matchesEveryTerm = true;
+  let isSpecialty = false;
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] ?? '';
-    const mask = masksByTerm.get(term) ?? 0;
+    const mask = (masksByTerm.get(term) ?? 0) & titleMask;
     if (mask === 0) matchesEveryTerm = false;
+    if (mask === 0 && SPECIALTY_TERMS.has(term)) isSpecialty = true;
     adjacentMask |= mask & (previousMask << 1);
     if (index < subjectLength) subjectMask |= mask;
     // "20x25" is adjacent in "20 in. x 25 in.".
     previousMask = previousMask !== 0 && LENGTH_UNITS.has(term) ? previousMask | mask : mask;
   }
   // The last term of the subject says what kind of part it is.
-  const matchesHeadNoun = masksByTerm.has(terms[subjectLength - 1] ?? '');
+  const matchesHeadNoun = ((masksByTerm.get(terms[subjectLength - 1] ?? '') ?? 0) & titleMask) !== 0;
   return (
     ADJACENCY_BONUS * countBits(adjacentMask) +
     SUBJECT_BONUS * countBits(subjectMask) +
     (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) +
-    (matchesEveryTerm ? WHOLE_TITLE_BONUS : 0)
+    (matchesEveryTerm ? WHOLE_TITLE_BONUS : 0) -
+    (isSpecialty && terms.length <= MAX_SPECIALTY_TITLE_TERMS ? SPECIALTY_PENALTY : 0)
   );
 }

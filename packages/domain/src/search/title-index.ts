@@ -1,13 +1,16 @@
 import { LIMITS } from '../primitives/limits';
 import { Postings, type StoredPostings } from './postings';
+import { splitCompound } from './query-expansion';
 import { MAX_QUERY_TERMS, scorePositions, scoreTerms, type TermMatches } from './scoring';
-import { tokenizeText } from './tokenizer';
+import { tokenizeQuery, tokenizeText } from './tokenizer';
 
 /** How many of the titles with the best term scores also have their positions scored. */
 const CANDIDATE_COUNT = 400;
 /** A title below this share of the best term score is not a match. */
 const MIN_SCORE_SHARE = 0.5;
 const SUBJECT_END_PATTERN = / (?:with|for|w\/|-) | \(|, /i;
+/** The term before each nickname in a title's terms. No text has it as a term. */
+const NICKNAME_SEPARATOR = '|';
 
 export interface TitleMatch {
   id: string;
@@ -87,11 +90,12 @@ export class TitleIndex {
   }
 
   /** Adds the title, or replaces the one with the same `id`. Returns its slot. */
-  putTitle(id: string, text: string): number {
+  putTitle(id: string, text: string, nicknames: readonly string[] = []): number {
     const slot = this.slotsById.get(id) ?? this.ids.length;
     const subjectEnd = text.search(SUBJECT_END_PATTERN);
     const subjectTerms = tokenizeText(subjectEnd < 0 ? text : text.slice(0, subjectEnd));
     const terms = subjectEnd < 0 ? subjectTerms : subjectTerms.concat(tokenizeText(text.slice(subjectEnd)));
+    for (const nickname of nicknames) terms.push(NICKNAME_SEPARATOR, ...tokenizeQuery(nickname));
     this.removeTitle(id);
     this.ids[slot] = id;
     this.slotsById.set(id, slot);
@@ -113,22 +117,39 @@ export class TitleIndex {
 
   /** Returns the best matches first. A title need not match every term of `query`, not even its sizes. */
   searchTitles(query: string, { limit, priorities = new Map() }: SearchOptions): TitleMatch[] {
-    const { postings } = this;
-    const queryTerms = tokenizeText(query.slice(0, LIMITS.nameLength)).slice(0, MAX_QUERY_TERMS);
-    const matches = scoreTerms(postings, queryTerms);
+    const queryTerms = tokenizeQuery(query.slice(0, LIMITS.nameLength))
+      .flatMap((term) => splitCompound(this.postings, term))
+      .slice(0, MAX_QUERY_TERMS);
+    const matches = scoreTerms(this.postings, queryTerms);
     const candidates = this.selectCandidateSlots(matches, priorities).map((slot): Candidate => {
       const id = this.ids[slot] ?? '';
       const termScore = matches.scoresBySlot[slot] ?? 0;
       const matchesEveryTerm =
         ((matches.masksBySlot[slot] ?? 0) & matches.requiredMask) === matches.requiredMask;
-      const score =
-        termScore +
-        scorePositions(postings.getTerms(slot), postings.getSubjectLength(slot), matches.masksByTerm);
+      const score = termScore + this.scoreBestName(slot, matches);
       return { id, matchesEveryTerm, termScore, score, rank: score, priority: priorities.get(id) ?? 0 };
     });
     return sortCandidates(candidates)
       .slice(0, limit)
       .map(({ id, matchesEveryTerm }) => ({ id, matchesEveryTerm }));
+  }
+
+  /** Returns the best position score among the title and its nicknames. All of a nickname is its subject. */
+  private scoreBestName(slot: number, { masksByTerm, masksBySlot }: TermMatches): number {
+    const terms = this.postings.getTerms(slot);
+    const subjectLength = this.postings.getSubjectLength(slot);
+    const titleMask = masksBySlot[slot] ?? 0;
+    if (!terms.includes(NICKNAME_SEPARATOR))
+      return scorePositions(terms, subjectLength, masksByTerm, titleMask);
+    const names = terms
+      .join(' ')
+      .split(NICKNAME_SEPARATOR)
+      .map((name) => name.trim().split(' '));
+    return Math.max(
+      ...names.map((name, index) =>
+        scorePositions(name, index === 0 ? subjectLength : name.length, masksByTerm, titleMask),
+      ),
+    );
   }
 
   /** Of the titles tied at the cutoff score, it keeps the first ones and all that have a priority. */

@@ -1,20 +1,19 @@
-import { ABBREVIATIONS, NUMBER_WORDS, STOP_WORDS, UNIT_SUFFIXES } from './trade-terms';
+import { replaceSpokenNumbers } from './spoken-numbers';
+import { ABBREVIATIONS, STOP_WORDS, UNIT_SUFFIXES } from './trade-terms';
 
-const DENOMINATOR_WORDS: ReadonlyMap<string, number> = new Map([
-  ['half', 2],
-  ['quarter', 4],
-  ['eighth', 8],
-  ['sixteenth', 16],
-]);
 /** Sizes use powers of two and motors use the rest. "12/2" cable and a "45/5" capacitor are two numbers. */
 export const DENOMINATORS: ReadonlySet<number> = new Set([2, 3, 4, 5, 6, 8, 16, 32, 64]);
 /** From here up, a number and a space before a fraction is a schedule or an angle: "sch 40 1/2", "90 3/4". */
 const SPACED_WHOLE_NUMBER_LIMIT = 40;
 
-const NUMBER_WORD_PATTERN = new RegExp(`\\b(?:${Array.from(NUMBER_WORDS.keys()).join('|')})\\b`, 'g');
-const FRACTION_WORD_PATTERN = /\b(?:and )?(?:an? |([1357])[ -])?(half|quarter|eighth|sixteenth)s?\b/g;
 const FRACTION_PATTERN = /(?:([#.]?)(\d+)( ?- ?| +))?(\d+)\/(\d+)/g;
 const TOKEN_PATTERN = /\d*\.\d+|\d+|[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+|["'°]/g;
+/** Words of a spoken query that name nothing. Each needs a word after it, since "con" also starts "contactor". */
+const FILLER_PATTERNS = [
+  /^(?:i need|need|gimme|i want|give me|get me|looking for|necesito|busco|dame)(?: (?:an?|some|una?))? (?=\S)/,
+  /(?:^| )(?:(?:de|del|para|con|por)(?: (?:el|la|los|las))?|number|numero|size|model|from|that|your|please)(?= \S)/g,
+  / (?:over|plus|slash|dash|mas|sobre)(?= [\d.])/g,
+];
 
 /** Folds accents, typographic marks and fraction characters to ASCII. Letters of other scripts stay. */
 function foldCharacters(text: string): string {
@@ -38,18 +37,11 @@ export function foldText(text: string): string {
   return foldedText.includes("'") ? foldedText.replace(/([a-z])'/g, '$1') : foldedText;
 }
 
-function replaceSpokenForms(text: string): string {
+/** "non-fused" is one word, so that "fused" does not match it. */
+function joinCompounds(text: string): string {
   return text
     .replace(/\bhot water (?:heater|tank)/g, 'water heater')
-    .replace(NUMBER_WORD_PATTERN, (word) => NUMBER_WORDS.get(word) ?? word)
-    .replace(/\bsingle(?=[ -](?:pole|gang))/g, '1')
-    .replace(/\bdouble(?=[ -](?:pole|gang))/g, '2')
-    .replace(/\b(?:an |1 )?inch(?= and (?:a )?(?:half|quarter))/g, '1')
-    .replace(
-      FRACTION_WORD_PATTERN,
-      (_match, numerator: string | undefined, word: string) =>
-        `${numerator ?? 1}/${DENOMINATOR_WORDS.get(word)}`,
-    );
+    .replace(/\b(non|horse(?=.power)|micro(?=.farad))[ -](?=[a-z])/g, '$1');
 }
 
 /** Rewrites "1/2" as "0.5" and "1-1/2" as "1.5". In "#8 1/2", the 8 is a gauge and stays apart. */
@@ -65,11 +57,11 @@ function replaceFractions(text: string): string {
   });
 }
 
-/** Removes thousands separators, possessives, and the marks in "o.d.", "a/c" and "in.3". */
+/** Removes thousands separators, possessives, the ending of "3/8ths", and the marks in "o.d.", "a/c" and "in.3". */
 function removePunctuation(text: string): string {
   return text
     .replace(/(\d),(?=\d{3}(?!\d))/g, '$1')
-    .replace(/([a-z])'s\b/g, '$1')
+    .replace(/([a-z])'s\b|(\/\d+)ths?\b/g, '$1$2')
     .replace(/\b([a-z])[./]([a-z])\b/g, '$1$2')
     .replace(/([a-wyz])\./g, '$1 ');
 }
@@ -101,14 +93,28 @@ function normalizeToken(token: string, previousToken: string): string | undefine
   return STOP_WORDS.has(term) || /["'°]/.test(term) ? undefined : term;
 }
 
-/**
- * Splits a title or a query into canonical terms, in order: numbers as decimals, words in the singular, and
- * shorthand in full. `1-1/2" Ells` gives `['1.5', 'elbow']`.
- */
-export function tokenizeText(text: string): string[] {
-  const plainText = removePunctuation(foldCharacters(text).toLowerCase());
-  const tokens: string[] = replaceFractions(replaceSpokenForms(plainText)).match(TOKEN_PATTERN) ?? [];
+function normalizeText(text: string): string {
+  return replaceSpokenNumbers(joinCompounds(removePunctuation(foldCharacters(text).toLowerCase())));
+}
+
+function splitTerms(normalizedText: string): string[] {
+  const tokens: string[] = replaceFractions(normalizedText).match(TOKEN_PATTERN) ?? [];
   return tokens
     .map((token, index) => normalizeToken(token, tokens[index - 1] ?? ''))
     .filter((term) => term !== undefined);
+}
+
+/**
+ * Splits a title into canonical terms, in order: numbers as decimals, words in the singular, and shorthand in
+ * full. `1-1/2" Ells` gives `['1.5', 'elbow']`. A change to its results needs a new `INDEX_VERSION`.
+ */
+export function tokenizeText(text: string): string[] {
+  return splitTerms(normalizeText(text));
+}
+
+/** Like `tokenizeText`, without the filler of speech: "I need a", "codo de cobre", "40 over 5". */
+export function tokenizeQuery(query: string): string[] {
+  return splitTerms(
+    FILLER_PATTERNS.reduce((text, pattern) => text.replace(pattern, ' '), normalizeText(query)),
+  );
 }

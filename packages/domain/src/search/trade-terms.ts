@@ -10,7 +10,9 @@ function invertSpellings(spellingsByTerm: Record<string, string>): ReadonlyMap<s
 /** Spellings that are a unit only directly after a number: "15A" is amps, and "type A" is not. */
 export const UNIT_SUFFIXES = invertSpellings({
   inch: 'in "',
-  foot: "'",
+  foot: "' pie",
+  hp: 'horse caballo',
+  microfarad: 'mf mic micro mike',
   amp: 'a',
   volt: 'v vac',
   watt: 'w',
@@ -22,7 +24,7 @@ export const UNIT_SUFFIXES = invertSpellings({
 export const ABBREVIATIONS = invertSpellings({
   adapter: 'adaptor adpt adptr adap adp',
   aluminum: 'alum aluminium',
-  amp: 'ampere',
+  amp: 'ampere amperio amperaje',
   assembly: 'assy',
   bibb: 'bib',
   black: 'blk',
@@ -34,7 +36,7 @@ export const ABBREVIATIONS = invertSpellings({
   connector: 'conn',
   copper: 'cop cpr',
   coupling: 'cplg cpl coup cplng',
-  degree: 'deg',
+  degree: 'deg grado',
   diameter: 'dia diam',
   double: 'dbl',
   elbow: 'ell elb',
@@ -43,7 +45,7 @@ export const ABBREVIATIONS = invertSpellings({
   fitting: 'ftg',
   foot: 'ft feet',
   fpt: 'fip fnpt fipt',
-  gallon: 'gal',
+  gallon: 'gal galon galone',
   galvanized: 'galv galvanised',
   gasket: 'gskt',
   gauge: 'gage',
@@ -52,7 +54,8 @@ export const ABBREVIATIONS = invertSpellings({
   heater: 'htr',
   high: 'hi',
   hp: 'horsepower',
-  microfarad: 'uf mfd',
+  inch: 'pulgada pulg',
+  microfarad: 'uf mfd microfaradio',
   mpt: 'mip mnpt mipt',
   nipple: 'nip nipl npl',
   ounce: 'oz',
@@ -68,66 +71,18 @@ export const ABBREVIATIONS = invertSpellings({
   temperature: 'temp',
   thermostat: 'tstat',
   threaded: 'thd thrd',
+  ton: 'tonelada',
   valve: 'vlv',
+  volt: 'voltio',
   washer: 'wshr',
   water: 'wtr',
+  watt: 'vatio',
   white: 'wht',
 });
 
-/** Other names for a query term, as space-separated terms. They rank below the term itself. */
-export const SYNONYMS: ReadonlyMap<string, readonly string[]> = new Map(
-  Object.entries({
-    ac: ['air conditioner'],
-    awg: ['gauge'],
-    bath: ['bathroom'],
-    bathroom: ['bath'],
-    bathtub: ['tub'],
-    cable: ['wire'],
-    connector: ['coupling', 'terminal'],
-    coupler: ['coupling'],
-    coupling: ['coupler'],
-    cover: ['plate'],
-    cu: ['copper'],
-    exterior: ['outdoor'],
-    female: ['fpt'],
-    fitting: ['adapter', 'bushing', 'coupling', 'elbow', 'tee', 'union'],
-    fpt: ['female'],
-    gauge: ['awg'],
-    gfci: ['ground fault'],
-    grill: ['grille'],
-    lp: ['propane'],
-    lt: ['light'],
-    male: ['mpt'],
-    metal: ['steel', 'iron'],
-    mpt: ['male'],
-    npt: ['mpt', 'fpt'],
-    outdoor: ['exterior', 'weatherproof'],
-    outlet: ['receptacle'],
-    panel: ['load center'],
-    plate: ['cover'],
-    propane: ['lp'],
-    prv: ['pressure reducing'],
-    receptacle: ['outlet'],
-    romex: ['nm b'],
-    shutoff: ['stop'],
-    sillcock: ['bibb'],
-    spigot: ['bibb', 'sillcock'],
-    ss: ['stainless'],
-    swamp: ['evaporative'],
-    tapping: ['drilling'],
-    teflon: ['ptfe'],
-    tube: ['tubing', 'pipe'],
-    tubing: ['tube', 'pipe'],
-    txv: ['expansion valve'],
-    vent: ['register', 'grille'],
-    wire: ['cable'],
-  }),
-);
-
-export const NUMBER_WORDS: ReadonlyMap<string, string> = new Map(
-  'one two three four five six seven eight nine ten eleven twelve'
-    .split(' ')
-    .map((word, index) => [word, String(index + 1)]),
+/** A title with one of these is a special kind of its part, and ranks lower unless the query asks for that kind. */
+export const SPECIALTY_TERMS: ReadonlySet<string> = new Set(
+  '45 22.5 acr afci blank dual gas gfci press reducing repair street tandem'.split(' '),
 );
 
 export const STOP_WORDS: ReadonlySet<string> = new Set('and by for in my of or the to with x'.split(' '));

@@ -1,6 +1,7 @@
 import type { Product } from '../rows/catalog';
+import { findTypedAliases } from './aliases';
 import { MAX_QUERY_TERMS } from './scoring';
-import { compactCode, isNumberTerm, tokenizeText } from './tokenizer';
+import { compactCode, isNumberTerm, tokenizeQuery } from './tokenizer';
 
 /** How many rows one keystroke may index. */
 const MAX_SELECTED_ROWS = 300;
@@ -8,12 +9,16 @@ const MAX_SELECTED_ROWS = 300;
 const WORD_PREFIX_LENGTH = 3;
 
 function listFragments(query: string): string[] {
-  const numbers: string[] = query.match(/\d[\d./]*/g) ?? [];
+  const terms = tokenizeQuery(query);
+  const numbers: string[] = query.match(/\d[\d./]*/g) ?? terms.filter(isNumberTerm);
   const typedWords: string[] = query.toLowerCase().match(/[a-z]+/g) ?? [];
-  const words = typedWords.concat(tokenizeText(query).filter((term) => !isNumberTerm(term)));
+  const words = typedWords.concat(terms.filter((term) => !isNumberTerm(term)));
   const fragments = numbers.concat(
     words.map((word) => word.slice(0, WORD_PREFIX_LENGTH)),
     words,
+    findTypedAliases(terms).flatMap(({ meaning }) =>
+      meaning.terms.filter((term) => term.length >= WORD_PREFIX_LENGTH),
+    ),
   );
   return Array.from(new Set(fragments)).slice(0, MAX_QUERY_TERMS);
 }
@@ -33,7 +38,7 @@ export function selectLikelyMatches(
   // Indexed by the number of fragments found, less 1. The last group holds the SKU matches.
   const groups = Array.from({ length: fragments.length + 1 }, (): Product[] => []);
   for (const product of products) {
-    const text = `${product.name} ${product.barcode ?? ''}`.toLowerCase();
+    const text = `${product.name} ${product.nicknames.join(' ')} ${product.barcode ?? ''}`.toLowerCase();
     const hitCount = fragments.reduce((count, fragment) => count + Number(text.includes(fragment)), 0);
     const group = groups[compactCode(product.sku).includes(compactQuery) ? fragments.length : hitCount - 1];
     if (!group) continue;

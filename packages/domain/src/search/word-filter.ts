@@ -1,8 +1,9 @@
 import { hasGtin } from '../codes/barcode';
 import { createBarcodeMatcher } from '../codes/barcode-lookup';
 import { LIMITS } from '../primitives/limits';
+import { guessMeanings, type Meaning } from './aliases';
 import { MIN_BARCODE_FRAGMENT_LENGTH, MIN_SKU_FRAGMENT_LENGTH } from './code-index';
-import { isMisspelling } from './query-expansion';
+import { isMisspelling } from './misspelling';
 import { buildCodePattern, buildFragmentPatterns, buildTermPatterns } from './query-patterns';
 import { compactCode, foldText, singularizeWord } from './tokenizer';
 
@@ -26,7 +27,7 @@ interface Entry<Item> {
 
 /**
  * Narrows a list to the items that match every word of a query, in the list's order. It reads a query with the
- * tokenizer and the trade terms of `ProductIndex`, but scans the texts, so a list needs no index.
+ * tokenizer and the vocabulary of `ProductIndex`, but scans the texts, so a list needs no index.
  */
 export class WordFilter<Item> {
   private entries: Entry<Item>[] | undefined;
@@ -114,9 +115,13 @@ export class WordFilter<Item> {
   }
 
   /** A term that the list contains is spelled correctly, and so is its first letter. */
-  private listCorrections(term: string): string[] {
+  private listCorrections(term: string): Meaning[] {
     const words = /^[a-z]/.test(term) ? this.listWords(term.charAt(0)) : [];
-    return words.includes(term) ? [] : words.filter((word) => isMisspelling(term, word));
+    if (words.includes(term)) return [];
+    return words
+      .filter((word) => isMisspelling(term, word))
+      .map((word): Meaning => ({ terms: [word], excludedTerms: [], isEquivalent: false }))
+      .concat(guessMeanings(term));
   }
 
   private listWords(initial: string): string[] {

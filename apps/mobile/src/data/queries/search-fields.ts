@@ -32,7 +32,7 @@ const listMergedProperties = createMergedRowLookup('properties');
 /** A merge moves barcodes to the product that stays, but each SKU remains on its own row. */
 export function getProductSearchFields(product: Product, snapshot: Snapshot): Required<SearchFields> {
   return {
-    text: product.name,
+    text: product.nicknames.length === 0 ? product.name : [product.name, ...product.nicknames].join('\n'),
     skus: [product.sku].concat(listMergedProducts(snapshot, product.id).map(({ sku }) => sku)),
     barcodes: listBarcodes(product).map(({ barcode }) => barcode),
   };
@@ -42,7 +42,8 @@ export function getBinSearchFields(
   { bin, product }: { bin: Pick<Bin, 'code'>; product: Product },
   snapshot: Snapshot,
 ): SearchFields {
-  return { ...getProductSearchFields(product, snapshot), text: `${bin.code}\n${product.name}` };
+  const fields = getProductSearchFields(product, snapshot);
+  return { ...fields, text: `${bin.code}\n${fields.text}` };
 }
 
 export function getPropertySearchFields(property: Property, snapshot: Snapshot): SearchFields {

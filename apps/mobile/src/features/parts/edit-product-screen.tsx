@@ -1,4 +1,4 @@
-import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
+import type { ProductEdits } from '@fti/domain/commands/catalog/update-product';
 import { describeMerge } from '@fti/domain/decision/product-guards';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -20,7 +20,7 @@ import { Section } from '@/ui/panel';
 import { useShowToast } from '@/ui/toast';
 import { affectsStock, ConfirmEditSheet } from './changes/confirm-edit-sheet';
 import { MergeProductsSheet } from './changes/merge-products-sheet';
-import { ProductForm } from './product-form';
+import { ProductForm, type ProductFormFields } from './product-form';
 
 /** `merge_into` opens the screen on the confirmation of a merge into that product. */
 type EditProductParams = { id: string; merge_into?: string };
@@ -113,11 +113,11 @@ export function EditProductScreen(): ReactNode {
   const { id } = useLocalSearchParams<EditProductParams>();
   // Changes are measured against the product as it was when the form opened.
   const [product] = useState(() => getCurrentRow(snapshot, 'products', id));
-  const [unconfirmedEdit, setUnconfirmedEdit] = useState<Partial<ProductFields>>();
+  const [unconfirmedEdit, setUnconfirmedEdit] = useState<ProductEdits>();
   if (!product) return <MissingScreen subject="part" />;
   const currentProduct = getCurrentRow(snapshot, 'products', product.id) ?? product;
 
-  const saveProduct = async (fields: ProductFields): Promise<void> => {
+  const saveProduct = async (fields: ProductFormFields): Promise<void> => {
     const edit = pickChangedFields(product, fields);
     if (affectsStock(snapshot, product, edit)) return setUnconfirmedEdit(edit);
     if (Object.keys(edit).length > 0)

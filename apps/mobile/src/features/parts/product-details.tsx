@@ -13,6 +13,7 @@ import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { ProductChangesRow } from './changes/product-changes-row';
+import { formatNicknames } from './nicknames-field';
 import { ProductBarcodes } from './product-barcodes';
 
 /** A product's facts, bins and barcodes. It fills its parent. */
@@ -32,6 +33,9 @@ export function ProductDetails({ product, actions }: { product: Product; actions
         </Row>
         {actions}
         <RowGroup>
+          {product.nicknames.length > 0 && (
+            <DetailRow label="Nicknames" value={formatNicknames(product.nicknames)} />
+          )}
           <DetailRow label="SKU" value={product.sku} isCode />
           <DetailRow label="Unit" value={product.unit} />
           <DetailRow label="Unit cost" value={describeUnitCost(product, currency)} />

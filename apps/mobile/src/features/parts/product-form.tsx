@@ -1,4 +1,4 @@
-import type { ProductFields } from '@fti/domain/commands/catalog/update-product';
+import type { ProductDetails, ProductFields } from '@fti/domain/commands/catalog/update-product';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { parseUnitCost } from '@fti/domain/primitives/money';
 import { useForm } from '@tanstack/react-form';
@@ -13,14 +13,18 @@ import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
+import { formatNicknames, NICKNAMES_VALIDATORS, NicknamesField, parseNicknames } from './nicknames-field';
+
+/** A new part has no details, and the form then leaves their fields out. */
+export type ProductFormFields = ProductFields & Partial<ProductDetails>;
 
 interface ProductFormProps {
   title: string;
   productId: string;
-  initialFields: ProductFields;
+  initialFields: ProductFormFields;
   /** Replaces the Save button. */
   blockingNotice?: ReactNode;
-  onSubmit: (fields: ProductFields) => Promise<void>;
+  onSubmit: (fields: ProductFormFields) => Promise<void>;
   /** Shown under the fields. */
   children?: ReactNode;
 }
@@ -33,7 +37,8 @@ export function ProductForm({
   onSubmit,
   children,
 }: ProductFormProps): ReactNode {
-  const { name, sku, barcode, unit, unit_cost, off_catalog } = initialFields;
+  const { name, sku, barcode, unit, unit_cost, off_catalog, nicknames } = initialFields;
+  const initialNicknamesText = formatNicknames(nicknames ?? []);
   const form = useForm({
     defaultValues: {
       name,
@@ -42,12 +47,14 @@ export function ProductForm({
       off_catalog,
       barcode: barcode ?? '',
       unit_cost: unit_cost === 0 ? '' : String(unit_cost),
+      nicknamesText: initialNicknamesText,
     },
-    onSubmit: ({ value }) =>
+    onSubmit: ({ value: { nicknamesText, ...value } }) =>
       onSubmit({
         ...value,
         barcode: value.barcode || null,
         unit_cost: parseUnitCost(value.unit_cost),
+        ...(nicknamesText !== initialNicknamesText && { nicknames: parseNicknames(nicknamesText) }),
       }),
   });
   const submit = useAction(() => form.handleSubmit());
@@ -72,6 +79,11 @@ export function ProductForm({
         <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
           {(field) => <FormTextField field={field} label="Name" />}
         </form.Field>
+        {nicknames && (
+          <form.Field name="nicknamesText" validators={NICKNAMES_VALIDATORS}>
+            {(field) => <NicknamesField field={field} />}
+          </form.Field>
+        )}
         <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
           {(field) => (
             <UnitCostField

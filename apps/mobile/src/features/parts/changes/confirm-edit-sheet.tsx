@@ -1,4 +1,4 @@
-import { needsConversion, type ProductFields } from '@fti/domain/commands/catalog/update-product';
+import { needsConversion, type ProductEdits } from '@fti/domain/commands/catalog/update-product';
 import type { Product } from '@fti/domain/rows/catalog';
 import { calculateProductStock } from '@fti/domain/rows/product-stock';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -20,21 +20,19 @@ import {
 } from './conversion-fields';
 import { StockEffectSummary, useStockEffect } from './stock-effect';
 
-type ProductEdit = Partial<ProductFields>;
-
-function isConverted(rows: RowReader, product: Product, { unit = product.unit }: ProductEdit): boolean {
+function isConverted(rows: RowReader, product: Product, { unit = product.unit }: ProductEdits): boolean {
   return needsConversion(rows, product, unit);
 }
 
 /** Whether `edit` changes what the part's stock is counted in, or what it is worth. */
-export function affectsStock(rows: RowReader, product: Product, edit: ProductEdit): boolean {
+export function affectsStock(rows: RowReader, product: Product, edit: ProductEdits): boolean {
   const isRevalued = edit.unit_cost !== undefined && calculateProductStock(rows, product).quantity > 0;
   return isRevalued || isConverted(rows, product, edit);
 }
 
 interface ConfirmEditSheetProps {
   product: Product;
-  edit: ProductEdit;
+  edit: ProductEdits;
   onClose: () => void;
 }
 
