@@ -132,7 +132,7 @@ flex line, flex supply, flex hose, flexi, speedy, speedway, riser, water line, b
 faucet connector, faucet hose, faucet line, sink line, sink hose, sink supply, sink connector, lav supply, lav line, lav riser, basin supply => faucet supply, faucet connector
 toilet connector, toilet hose, toilet line, closet riser, tank supply => toilet supply, toilet connector
 hose, connector ~> supply line
-ice maker, fridge, refrigerator ~> ice maker
+fridge, refrigerator ~> ice maker
 washer hose, washing machine hose, laundry hose
 dw => dishwasher
 lav, lavatory, bathroom sink, basin
