@@ -8,7 +8,7 @@ import { startServer } from '@fti/server/server';
 import { spawnExpo } from '../scripts/expo-cli';
 import { readDevConfig } from './config';
 import { createDatabaseIfMissing } from './databases';
-import { DEMO_MANAGER, DEMO_TECHNICIAN, NEW_ADMIN, UNLINKED_EMAIL } from './demo/company';
+import { DEMO_CLERK, DEMO_MANAGER, DEMO_TECHNICIAN, NEW_ADMIN, UNLINKED_EMAIL } from './demo/company';
 import { seedDemo } from './demo/seed-demo';
 import { consoleMailer } from './stand-ins/console-mailer';
 
@@ -24,6 +24,7 @@ function printInstructions(appUrl: string, hasDemo: boolean): void {
   }
   console.log(`Accounts (password: ${demoPassword})
   ${DEMO_TECHNICIAN.email}       technician
+  ${DEMO_CLERK.email}      technician of the warehouse
   ${DEMO_MANAGER.email}    manager and admin
   ${NEW_ADMIN.email}  admin of an empty organization
   ${UNLINKED_EMAIL}   not in any organization

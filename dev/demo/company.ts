@@ -29,6 +29,7 @@ function defineMember(mailbox: string, name: string, role: Role = 'technician'):
 
 export const DEMO_TECHNICIAN = defineMember('tech', 'Sam Rivera');
 export const DEMO_MANAGER = defineMember('manager', 'Dana Whitfield', 'manager');
+export const DEMO_CLERK = defineMember('clerk', 'Chris Doyle');
 export const NEW_ADMIN = defineMember('new-admin', 'Alex Morgan', 'manager');
 export const UNLINKED_EMAIL = 'unlinked@example.com';
 

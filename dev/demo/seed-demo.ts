@@ -12,6 +12,7 @@ import { insertUser } from '../insert-user';
 import { SeededRandom } from '../seeded-random';
 import { ManualClock } from '../stand-ins/manual-clock';
 import {
+  DEMO_CLERK,
   DEMO_MANAGER,
   DEMO_ORGANIZATION,
   DEMO_VANS,
@@ -26,7 +27,7 @@ import { DAILY_STEPS } from './steps';
 
 /** Old enough for untouched opening stock to show as not moving. */
 const COMPANY_AGE_DAYS = 100;
-const DEMO_MEMBERS = [DEMO_MANAGER, ...DEMO_VANS.map((van) => van.member)];
+const DEMO_MEMBERS = [DEMO_MANAGER, DEMO_CLERK, ...DEMO_VANS.map((van) => van.member)];
 const DEMO_EMAILS = [UNLINKED_EMAIL, NEW_ADMIN.email, ...DEMO_MEMBERS.map((member) => member.email)];
 
 function getStartOfWorkday(daysAgo: number): Date {

@@ -1,6 +1,13 @@
 import type { BinSettings } from '@fti/domain/commands/bins/set-bins';
 import { DEMO_PRODUCTS, type DemoProduct } from './catalog';
-import { DEMO_MANAGER, DEMO_PROPERTIES, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from './company';
+import {
+  DEMO_CLERK,
+  DEMO_MANAGER,
+  DEMO_PROPERTIES,
+  DEMO_VANS,
+  DEMO_WAREHOUSE,
+  type DemoLocation,
+} from './company';
 import { pushCommands, type DemoContext } from './demo-context';
 
 const FAMILIES_PER_SHELF = 2;
@@ -44,8 +51,9 @@ export async function setUpCompany(context: DemoContext): Promise<void> {
   );
   for (const location of [DEMO_WAREHOUSE, ...DEMO_VANS]) {
     const { id: location_id, name, kind, member } = location;
+    const assigned_member_ids = kind === 'warehouse' ? [member.id, DEMO_CLERK.id] : [member.id];
     await pushCommands(context, DEMO_MANAGER, [
-      { kind: 'create_location', location_id, name, location_kind: kind, assigned_member_ids: [member.id] },
+      { kind: 'create_location', location_id, name, location_kind: kind, assigned_member_ids },
       { kind: 'set_bins', location_id, lines: buildBinSettings(location) },
     ]);
   }

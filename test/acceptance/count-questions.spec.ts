@@ -145,7 +145,7 @@ test('a handover explains the counts of the van and of the emptied warehouse bin
   });
   await technician.applyCommand(buildCount(bin, 23, new Date().toISOString()));
   await manager.applyCommand(buildCount(source, 0, new Date().toISOString()));
-  await signInAndOpen(page, manager, '/reorder?step=pick');
+  await signInAndOpen(page, manager, '/orders/pick-list');
   await getButton(page, /^Van 1/).click();
 
   await getButton(page, 'One more').click({ clickCount: 3 });

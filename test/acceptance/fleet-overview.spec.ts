@@ -71,7 +71,7 @@ test.describe('at a desk', () => {
 
     await test.step('approve and send every order', async () => {
       await getAttentionItems(page, '2 proposals to approve').click();
-      await expect(page).toHaveURL('/reorder');
+      await expect(page).toHaveURL('/orders');
       await approveAndSendEveryOrder(page);
       await openDestination(page, 'Home');
       await expect(getAttentionItems(page)).toHaveText([/^2 vans need a count/]);
@@ -94,7 +94,7 @@ test.describe('at a desk', () => {
     const expectedUrls = {
       '1 issue with no property': `/issues/${issueId}`,
       '1 rejected change': `/rejections?view=open&selected=${rejection.client_id}`,
-      'Purchase order not sent': `/purchase-orders?id=${purchaseOrder.id}`,
+      'Purchase order not sent': `/orders?purchase_order=${purchaseOrder.id}`,
       'Van 1 needs a count': `/count?location=${organization.vanId}`,
       '1 unpriced part': '/products?view=unpriced',
       'Likely duplicate part': `/products/${duplicateId}/edit?merge_into=${bin.product_id}`,

@@ -20,7 +20,7 @@ function typeText(page, text) {
 async function openProposalLine(page, organization) {
   await organization.createBin(LOW_BIN);
   const { id, lines } = await proposeRestock(organization);
-  await signInAndOpen(page, organization.manager, `/restock?order=${id}`);
+  await signInAndOpen(page, organization.manager, `/orders?order=${id}`);
   await getButton(page, /PEX elbow/)
     .last()
     .click();
@@ -76,7 +76,7 @@ test('Enter moves down the quantities of a handover, and then hands over', async
     warehouse_id: warehouseId,
     order_line_ids: lines.map(({ id }) => id),
   });
-  await signInAndOpen(page, manager, '/reorder?step=pick');
+  await signInAndOpen(page, manager, '/orders/pick-list');
   await getButton(page, /^Van 1/).click();
   await expect(getField(page, 'Quantity').first()).toBeFocused();
 
@@ -126,7 +126,7 @@ test("Enter does not reject an order, and Escape closes the sheet before the ord
 }) => {
   await organization.createBin(LOW_BIN);
   const { id } = await proposeRestock(organization);
-  await signInAndOpen(page, organization.manager, `/restock?order=${id}`);
+  await signInAndOpen(page, organization.manager, `/orders?order=${id}`);
   await getButton(page, 'Reject').click();
   await expect(getField(page, 'Reason (optional)')).toBeFocused();
 

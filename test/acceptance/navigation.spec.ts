@@ -103,12 +103,12 @@ test.describe('at a desk', () => {
   test('an address that is opened signed out is shown after signing in', async ({ page, organization }) => {
     const visitedPaths = new Set();
     page.on('framenavigated', (frame) => visitedPaths.add(new URL(frame.url()).pathname));
-    await page.goto('/reorder?step=send');
+    await page.goto('/orders?stage=send');
 
     await submitSignIn(page, organization.manager);
 
-    await expect(getTitle(page, 'Reorder')).toBeVisible();
-    await expect(page).toHaveURL('/reorder?step=send');
+    await expect(getTitle(page, 'Orders')).toBeVisible();
+    await expect(page).toHaveURL('/orders?stage=send');
     expect(visitedPaths).not.toContain('/adjust');
   });
 

@@ -12,10 +12,9 @@ const ROUTES = [
   '/movements',
   '/movements/[id]',
   '/orders/[id]',
-  '/purchase-orders',
+  '/orders',
   '/receipts',
   '/receipts/[id]',
-  '/restock',
 ];
 
 test.describe.configure({ mode: 'default' });

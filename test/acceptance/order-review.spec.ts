@@ -35,7 +35,7 @@ test('one tap updates a proposed line that an external order partly covers', asy
   const bin = await organization.createBin(LOW_BIN);
   await proposeRestock(organization);
   await createSentOrder(organization, [bin], 5);
-  await signInAndOpen(deskPage, organization.manager, '/reorder');
+  await signInAndOpen(deskPage, organization.manager, '/orders');
   await expect(getText(deskPage, '5 already on another order')).toBeVisible();
 
   await getButton(deskPage, 'Update to 8').click();
@@ -50,7 +50,7 @@ test('one tap removes an approved line whose bin was filled', async ({ page, org
     buildApproval(await proposeRestock(organization)),
     { kind: 'adjust', bin_id: bin.id, qty_delta: 13, reason: 'found' },
   ]);
-  await signInAndOpen(page, organization.manager, '/reorder?step=send');
+  await signInAndOpen(page, organization.manager, '/orders?stage=send');
 
   await getButton(page, 'Remove').click();
 
@@ -82,7 +82,7 @@ test('three purchase orders are mailed though the page closes after Send now', a
     organization,
     productIds.map((product_id) => ({ product_id, qty: 10 })),
   );
-  await signInAndOpen(deskPage, organization.manager, '/reorder?step=send');
+  await signInAndOpen(deskPage, organization.manager, '/orders?stage=send');
   await getButton(deskPage, 'Email 3 purchase orders').click();
 
   await Promise.all([deskPage.waitForResponse('**/sync/push'), getButton(deskPage, 'Send now').click()]);

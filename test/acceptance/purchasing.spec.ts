@@ -30,7 +30,7 @@ test('rounding up to packs applies to the chosen proposals only', async ({ deskP
   await createSupplier(organization, [{ product_id, pack_size: 10 }]);
   await proposeRestock(organization);
   const otherProposal = await createProposal(organization, [{ product_id, qty: 3 }], organization.otherVanId);
-  await signInAndOpen(deskPage, organization.manager, '/reorder');
+  await signInAndOpen(deskPage, organization.manager, '/orders');
 
   await deskPage.getByRole('checkbox', { name: /^Van 2/ }).click();
   await deskPage.getByRole('checkbox', { name: /^Round up.*adds \$4\.00/ }).click();
@@ -50,7 +50,7 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
   const product_id = await organization.createProduct();
   const supplierId = await createSupplier(organization, [{ product_id }]);
   const [line] = await createApprovedLines(organization, [{ product_id, qty: 4 }]);
-  await signInAndOpen(page, organization.manager, '/reorder?step=send');
+  await signInAndOpen(page, organization.manager, '/orders?stage=send');
 
   server.mailer.sendMail = () => Promise.reject(new Error('Connection refused'));
   try {
@@ -62,13 +62,14 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
     delete server.mailer.sendMail;
   }
 
+  await page.getByRole('radio', { name: /^On the way/ }).click();
   await expect(getButton(page, /^Northside Pipe PO-.* Sent/)).toBeVisible({ timeout: 20_000 });
   expect(server.mailer.sentMails.filter(({ to }) => to.startsWith(supplierId))).toHaveLength(1);
 });
 
 test('a purchase order is downloaded again from the list', async ({ deskPage, organization }) => {
   const { number } = await createPurchaseOrder(organization);
-  await signInAndOpen(deskPage, organization.manager, '/purchase-orders');
+  await signInAndOpen(deskPage, organization.manager, '/orders?stage=send');
 
   await getButton(deskPage, new RegExp(number)).click();
   await expect(getText(deskPage, 'N-4471 · 4 packs of 10 · $80.00')).toBeVisible();
@@ -126,22 +127,28 @@ test("a supplier's part numbers are pasted from a spreadsheet", async ({ page, o
   await expect(getText(page, '0017 · their no. N-1 · pack of 10')).toBeVisible();
 });
 
-test('the warehouse hands over what it has, and the shortfall goes to the supplier', async ({
+test('the warehouse hands over what it has, and the shortfall goes to the supplier in whole packs', async ({
   page,
   organization,
 }) => {
   const { product_id } = await organization.createBin({ location_id: organization.warehouseId, quantity: 5 });
-  await createSupplier(organization, [{ product_id }]);
+  await createSupplier(organization, [{ product_id, pack_size: 10 }]);
   const [line] = await createApprovedLines(organization, [{ product_id, qty: 8 }]);
-  await signInAndOpen(page, organization.manager, '/reorder?step=send');
+  await signInAndOpen(page, organization.manager, '/orders?stage=send');
 
   await getButton(page, 'Pick 1 line from Warehouse').click();
   await getButton(page.getByRole('dialog'), 'Pick 1 line from Warehouse').click();
-  await page.getByRole('radio', { name: 'Pick list 1 order' }).click();
+  await getButton(page, /^Pick list 1 order/).click();
   await getButton(page, /^Van 1.*1 short/).click();
   await getButton(page, 'Hand 1 part to Van 1').click();
   await getButton(page, 'Order shortfalls from suppliers').click();
 
   await expect(page.getByRole('checkbox', { name: /^Northside Pipe.*\$6\.00/ })).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Round up.*adds \$14\.00/ }).click();
+  await getButton(page, 'Email 1 purchase order').click();
+  await getButton(page, 'Send now').click();
+  await expect
+    .poll(() => organization.findRows('purchase_order_lines'))
+    .toMatchObject([{ qty: 10, pack_size: 10 }]);
   expect(await organization.getQuantity({ id: line.bin_id })).toBe(5);
 });

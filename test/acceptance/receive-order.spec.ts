@@ -156,7 +156,7 @@ test('an order that closed too long ago to sync is read online', async ({ page, 
   }
   await signIn(page, organization.technician);
 
-  await page.goto('/restock?view=past');
+  await page.goto('/restock?stage=done');
   await getButton(page, /PO 77/).click();
 
   await expect(getText(page, 'Written off 3: damaged')).toBeVisible();

@@ -58,11 +58,11 @@ test('acceptance 4: a technician has no Approve button, and a manager approves',
   await expect(getButton(page, 'Approve')).toHaveCount(0);
 
   await signIn(deskPage, organization.manager);
-  await openDestination(deskPage, 'Restock');
-  await getButton(deskPage, /Restock proposal/).click();
+  await openDestination(deskPage, 'Orders');
+  await getButton(deskPage, 'Open the proposal of Van 1').click();
   await getButton(deskPage, 'Approve').click();
 
-  await expect(getButton(deskPage, /^Van 1.*Approved/)).toBeVisible();
+  await expect(getButton(deskPage, 'Mark as sent')).toBeVisible();
   expect(await organization.getRow('orders', proposal.id)).toMatchObject({
     status: 'approved',
     approved_by: organization.manager.id,
@@ -75,7 +75,7 @@ test('an approved order appears in Receive Orders once it is marked as sent', as
 }) => {
   await organization.createBin(LOW_BIN);
   const proposal = await proposeRestock(organization);
-  await signInAndOpen(deskPage, organization.manager, `/restock?order=${proposal.id}`);
+  await signInAndOpen(deskPage, organization.manager, `/orders?order=${proposal.id}`);
 
   await getButton(deskPage, 'Approve').click();
   await getButton(deskPage, 'Mark as sent').click();

@@ -76,7 +76,7 @@ test("each of Location Detail's actions opens with its location", async ({ page,
   const paths = {
     Count: '/count',
     Transfer: '/transfer',
-    'Propose Restock': '/restock',
+    'Propose Restock': '/orders',
     'Add bin': '/bins/new',
   };
   await signIn(page, organization.manager);

@@ -212,7 +212,7 @@ describe('a warehouse with an open pick list', () => {
         location_id: organization.warehouseId,
       });
 
-      expect(result.reason).toBe('1 order is still on its pick list. Finish that under Reorder first.');
+      expect(result.reason).toBe('1 order is still on its pick list. Finish that under Orders first.');
     },
   );
 });

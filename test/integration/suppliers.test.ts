@@ -127,7 +127,6 @@ test('a technician is refused every purchasing command', async ({ organization }
     { kind: 'mark_purchase_order_sent', purchase_order_id: id },
     { kind: 'cancel_purchase_order', purchase_order_id: id },
     { kind: 'pick_from_warehouse', warehouse_id: organization.warehouseId, order_line_ids: [] },
-    { kind: 'hand_over_order', order_id: id, lines: [] },
     { kind: 'release_pick_lines', lines: [] },
   ]);
   expect(new Set(results.map((result) => result.code))).toEqual(new Set(['forbidden']));

@@ -27,6 +27,12 @@ async function createStock({ organization, supplier_id, applyCommand }) {
   for (const location_id of [vanId, warehouseId]) {
     await applyCommand({ kind: 'update_location', location_id, add_member_ids: [manager.id] });
   }
+  // This technician is the warehouse's clerk, and the other one can only drop off there.
+  await applyCommand({
+    kind: 'update_location',
+    location_id: warehouseId,
+    add_member_ids: [organization.otherTechnician.id],
+  });
 }
 
 /** Splits one van's proposal between two purchase orders and the warehouse's pick list. */

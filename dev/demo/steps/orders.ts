@@ -36,7 +36,8 @@ const FINAL_TIMELINES: OrderTimeline[][] = [
   [{ proposed: 4, approved: 4, sent: 4, partlyReceived: 2 }],
   [{ proposed: 4, rejected: 3 }, { proposed: 1 }],
   [
-    { proposed: 4, approved: 4, sent: 4, received: 2 },
+    { proposed: 4, approved: 4, sent: 4, received: 3 },
+    { proposed: 3, approved: 3, sent: 3 },
     { proposed: 1, approved: 1, pickListed: 1 },
   ],
 ];

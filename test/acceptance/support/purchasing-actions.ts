@@ -15,9 +15,9 @@ export async function chooseNewSupplier(page, name = 'Northside Pipe') {
  * are accepted. Parts without a supplier get a new one.
  */
 export async function approveAndSendEveryOrder(page) {
-  await page.goto('/reorder');
+  await page.goto('/orders');
   await getButton(page, /^Approve \d+ proposal/).click();
-  await expect(page.getByRole('radio', { name: /^Send/ })).toBeChecked();
+  await expect(page.getByRole('radio', { name: /^To send/ })).toBeChecked();
   if (await getButton(page, 'Set a supplier').isVisible()) {
     await getButton(page, 'Set a supplier').click();
     await chooseNewSupplier(page);

@@ -41,6 +41,7 @@ export const TECHNICIAN_ROUTES = [
   '/count',
   '/receive',
   '/restock',
+  '/orders/pick-list',
   '/scan-receipt',
   '/receipts',
 

@@ -62,6 +62,13 @@ export const commands = {
       lines: [{ product_id: bin.product_id, qty: 4 }],
     }),
   },
+  edit_external_order: {
+    allowed: MANAGERS,
+    async build(company) {
+      const [{ id, order_id }] = await createSentOrder(company, [company.bin], 80);
+      return { order_id, changed_lines: [{ order_line_id: id, qty: 8 }] };
+    },
+  },
   receive_order: {
     allowed: VAN_USERS,
     build: async (company) => buildDelivery((await createSentOrder(company, [company.bin], 4))[0], 1),
@@ -79,7 +86,7 @@ export const routes = {
     async build(company) {
       const [line] = await createSentOrder(company, [company.bin], 4);
       await company.admin.applyCommand(buildDelivery(line, 4));
-      return { query: { location_id: company.vanId } };
+      return { query: { location_id: company.vanId, q: 'PO 77' } };
     },
   },
 };

@@ -1,4 +1,4 @@
-import { MANAGERS } from '../support/callers';
+import { MANAGERS, VAN_USERS } from '../support/callers';
 import { createApprovedLine } from './orders';
 
 async function buildPick(company) {
@@ -26,8 +26,9 @@ export const commands = {
     allowed: MANAGERS,
     build: async (company) => ({ lines: [(await createPick(company)).line] }),
   },
+  // The technician is assigned to the warehouse.
   hand_over_order: {
-    allowed: MANAGERS,
+    allowed: VAN_USERS,
     async build(company) {
       const { warehouseBin, line } = await createPick(company);
       const { order_id } = await company.getRow('order_lines', line.order_line_id);
@@ -38,7 +39,7 @@ export const commands = {
 
 export const routes = {
   'GET /api/locations/{id}/pick-list': {
-    allowed: MANAGERS,
+    allowed: VAN_USERS,
     build: async (company) => ({ params: { id: (await createPick(company)).warehouseBin.location_id } }),
   },
 };

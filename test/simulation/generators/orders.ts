@@ -77,7 +77,7 @@ export const orderGenerators = {
     }),
   },
   reject_order: {
-    generatePayload: ({ picker }) => ({ order_id: pickOrder(picker, 'proposed', 'approved').id }),
+    generatePayload: ({ picker }) => ({ order_id: pickOrder(picker, 'proposed', 'approved', 'sent').id }),
   },
   mark_order_sent: {
     weight: 3,
@@ -90,6 +90,21 @@ export const orderGenerators = {
       location_id: picker.pickRow('locations').id,
       lines: picker.pickRows('products').map(({ id }) => ({ product_id: id, qty: picker.pickQuantity() })),
     }),
+  },
+  edit_external_order: {
+    weight: 2,
+    generatePayload({ picker, random }) {
+      const order = picker.pickRow('orders', (row) => row.source === 'external' && row.status === 'sent');
+      const [line] = pickOpenLines(picker, order);
+      return {
+        order_id: order.id,
+        ...random.pickItem([
+          { reference: 'PO 78' },
+          { changed_lines: [{ order_line_id: line.id, qty: random.pickItem([0, picker.pickQuantity()]) }] },
+          { added_lines: [{ product_id: picker.pickRow('products').id, qty: picker.pickQuantity() }] },
+        ]),
+      };
+    },
   },
   receive_order: {
     weight: 5,

@@ -17,6 +17,7 @@ function generatePurchaseOrder({ picker, random, snapshot }) {
   return {
     purchase_order_id: random.nextId(),
     supplier_id,
+    rounds_up_to_packs: random.pickItem([true, false]),
     order_line_ids: lines.filter((line) => getSupplierId(line) === supplier_id).map((line) => line.id),
   };
 }
@@ -50,24 +51,29 @@ export const purchasingGenerators = {
   hand_over_order: {
     weight: 6,
     generatePayload({ picker }) {
-      const { order, line } = pickWarehouseLine(picker);
+      const {
+        location_id,
+        order_id,
+        order_line_id,
+        product_id,
+        qty: seen_remaining_qty,
+      } = picker.pickRow('pick_lines', (line) => line.qty > 0);
       const sourceBin = picker.pickRow(
         'bins',
-        (bin) =>
-          bin.location_id === order.warehouse_id && bin.product_id === line.product_id && bin.quantity > 0,
+        (bin) => bin.location_id === location_id && bin.product_id === product_id && bin.quantity > 0,
       );
-      const seen_remaining_qty = getOpenQuantity(line);
       const qty = picker.pickQuantity(Math.min(seen_remaining_qty, sourceBin.quantity));
-      return {
-        order_id: order.id,
-        lines: [{ order_line_id: line.id, from_bin_id: sourceBin.id, qty, seen_remaining_qty }],
-      };
+      return { order_id, lines: [{ order_line_id, from_bin_id: sourceBin.id, qty, seen_remaining_qty }] };
     },
     listStockChanges: ({ lines }, snapshot) =>
-      lines.flatMap(({ order_line_id, from_bin_id, qty }) => [
-        { type: 'transfer_out', bin_id: from_bin_id, qty_delta: -qty },
-        { type: 'transfer_in', bin_id: snapshot.getRow('order_lines', order_line_id).bin_id, qty_delta: qty },
-      ]),
+      lines.flatMap(({ order_line_id, from_bin_id, qty }) => {
+        // A clerk's phone has no bins of the recipient.
+        const [{ recipient_id, product_id }] = snapshot.findRows('pick_lines', { order_line_id });
+        return [
+          { type: 'transfer_out', bin_id: from_bin_id, qty_delta: -qty },
+          { type: 'transfer_in', location_id: recipient_id, product_id, qty_delta: qty },
+        ];
+      }),
   },
   release_pick_lines: {
     generatePayload({ picker }) {

@@ -14,6 +14,8 @@ interface FilterBarProps<View> {
   options: ChoiceOption<View>[];
   view: View;
   onChangeView: (view: View) => void;
+  /** Keeps every option in sight on a phone, however many there are. */
+  isSegmented?: boolean;
 }
 
 /** A search field and a choice of views, above a list. */
@@ -24,13 +26,14 @@ export function FilterBar<View extends string>({
   options,
   view,
   onChangeView,
+  isSegmented = options.length <= MAX_SEGMENT_COUNT,
 }: FilterBarProps<View>): ReactNode {
   const isDesk = useIsDesk();
   const searchField = <SearchField label={searchLabel} value={query} onChangeText={onChangeQuery} />;
   const viewChoice = (
     <Choice
       label="View"
-      layout={isDesk || options.length > MAX_SEGMENT_COUNT ? 'scroll' : 'segments'}
+      layout={isDesk || !isSegmented ? 'scroll' : 'segments'}
       options={options}
       value={view}
       onChange={onChangeView}

@@ -21,3 +21,13 @@ export function isLateOrder(order: Order, now: Timestamp): boolean {
 export function isEmptiedOrder({ status, rejected_by }: Order): boolean {
   return status === 'rejected' && !rejected_by;
 }
+
+/** Whether a manager ended the order after entering it as an external one. */
+export function isCancelledOrder({ source, status }: Order): boolean {
+  return source === 'external' && status === 'rejected';
+}
+
+/** An external order can be changed or cancelled until something is received. */
+export function isEditableExternalOrder({ source, status }: Order): boolean {
+  return source === 'external' && status === 'sent';
+}

@@ -5,15 +5,15 @@ import { compareText, formatCount, joinDetails } from '../primitives/text';
 import { compareTimestamps } from '../primitives/time';
 import type { Product } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
-import { describeLocation } from '../rows/descriptions';
-import type { Order, OrderLine } from '../rows/orders';
+import type { PickLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
-import { findOrderLines, getRemainingQuantity, isOpenLine } from './order-lines';
 
-/** Part or all of an order line's remaining quantity. */
-export interface Allocation {
-  line: OrderLine;
+type Demand = Pick<PickLine, 'product_id' | 'qty'>;
+
+/** Part or all of a line's quantity. */
+export interface Allocation<Line = PickLine> {
+  line: Line;
   product: Product;
   /** The warehouse bin to take it from. Undefined for a shortfall. */
   bin: Bin | undefined;
@@ -25,42 +25,46 @@ export interface PickListEntry extends Omit<Allocation, 'line'> {
   allocations: Allocation[];
 }
 
-/** Returns the orders that wait for a handover from the warehouse, in the order that they get its stock. */
-export function findPickOrders(rows: RowReader, warehouseId: string): Order[] {
-  return (['approved', 'partially_received'] as const)
-    .flatMap((status) => rows.findRows('orders', { warehouse_id: warehouseId, status }))
-    .sort(
-      (left, right) =>
-        compareTimestamps(left.pick_listed_at ?? '', right.pick_listed_at ?? '') ||
-        compareText(describeLocation(rows, left.location_id), describeLocation(rows, right.location_id)) ||
-        compareText(left.id, right.id),
-    );
-}
-
 /** Returns why the location must stay an active warehouse, or undefined. */
 export function validateEmptyPickList(rows: RowReader, locationId: string): string | undefined {
-  const orderCount = findPickOrders(rows, locationId).length;
+  const orderCount = (['approved', 'partially_received'] as const).flatMap((status) =>
+    rows.findRows('orders', { warehouse_id: locationId, status }),
+  ).length;
   return orderCount > 0
-    ? `${formatCount(orderCount, 'order is', 'orders are')} still on its pick list. Finish that under Reorder first.`
+    ? `${formatCount(orderCount, 'order is', 'orders are')} still on its pick list. Finish that under Orders first.`
     : undefined;
 }
 
-export function findPickLines(rows: RowReader, warehouseId: string): OrderLine[] {
-  return findPickOrders(rows, warehouseId).flatMap((order) =>
-    findOrderLines(rows, order.id)
-      .filter(isOpenLine)
-      .sort((left, right) => compareText(left.id, right.id)),
-  );
+/** Returns the lines that wait for a handover from the warehouse, in the order that they get its stock. */
+export function findPickLines(rows: RowReader, warehouseId: string): PickLine[] {
+  return rows
+    .findRows('pick_lines', { location_id: warehouseId })
+    .filter(({ qty }) => qty > 0)
+    .sort(
+      (left, right) =>
+        compareTimestamps(left.listed_at, right.listed_at) ||
+        compareText(left.recipient_name, right.recipient_name) ||
+        compareText(left.order_id, right.order_id) ||
+        compareText(left.order_line_id, right.order_line_id),
+    );
+}
+
+export function countPickOrders(lines: PickLine[]): number {
+  return new Set(lines.map((line) => line.order_id)).size;
 }
 
 /** Shares the warehouse's stock among `lines`, earlier lines first, so no unit is promised twice. */
-export function allocateStock(rows: RowReader, warehouseId: string, lines: OrderLine[]): Allocation[] {
+export function allocateStock<Line extends Demand>(
+  rows: RowReader,
+  warehouseId: string,
+  lines: Line[],
+): Allocation<Line>[] {
   const availableByBinId = new Map<string, number>();
-  const allocations: Allocation[] = [];
+  const allocations: Allocation<Line>[] = [];
   for (const line of lines) {
     const product = getCurrentRow(rows, 'products', line.product_id);
     if (!product) continue;
-    let neededQuantity = getRemainingQuantity(line);
+    let neededQuantity = line.qty;
     for (const bin of findProductBins(rows, warehouseId, product.id)) {
       const availableQuantity = availableByBinId.get(bin.id) ?? bin.quantity;
       const qty = Math.min(neededQuantity, availableQuantity);
@@ -90,13 +94,10 @@ export function buildPickList(allocations: Allocation[]): Record<'picks' | 'shor
 }
 
 /** For example "Van 1: 4 · Van 3: 6". Each share has no-break spaces, so it stays on one line. */
-export function describeShares(rows: RowReader, shares: Pick<Allocation, 'line' | 'qty'>[]): string {
-  const descriptions = groupByKey(shares, ({ line }) => line.location_id).map((group) => {
+export function describeShares(shares: Allocation[]): string {
+  const descriptions = groupByKey(shares, ({ line }) => line.recipient_id).map((group) => {
     const quantity = sumQuantities(group.map(({ qty }) => qty));
-    return `${describeLocation(rows, group[0].line.location_id)}: ${formatQuantity(quantity)}`.replace(
-      / /g,
-      '\u00A0',
-    );
+    return `${group[0].line.recipient_name}: ${formatQuantity(quantity)}`.replace(/ /g, '\u00A0');
   });
   return joinDetails(...descriptions.sort(compareText));
 }

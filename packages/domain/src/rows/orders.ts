@@ -69,12 +69,36 @@ export interface OrderLine {
   closed_at: Timestamp | null;
 }
 
+/**
+ * All that a warehouse's clerk may read of another location's order line. Database triggers maintain it, so no
+ * decision on the server may depend on it.
+ */
+export interface PickLine {
+  id: string;
+  /** The warehouse. */
+  location_id: string;
+  order_id: string;
+  order_line_id: string;
+  /** The location that gets the parts. */
+  recipient_id: string;
+  recipient_name: string;
+  product_id: string;
+  /** What is left to hand over. It is 0 once the line has left the pick list. */
+  qty: number;
+  /** The order's `pick_listed_at`. */
+  listed_at: Timestamp;
+  /** The Unix epoch once the line has left the pick list, so that devices drop it at their next pull. */
+  expired_at: Timestamp | null;
+}
+
 export interface OrderTables {
   orders: Order;
   order_lines: OrderLine;
+  pick_lines: PickLine;
 }
 
 export const ORDER_SYNC_RULES = {
   orders: { retentionColumn: 'closed_at' },
   order_lines: { retentionColumn: 'closed_at' },
+  pick_lines: { retentionColumn: 'expired_at' },
 } as const;

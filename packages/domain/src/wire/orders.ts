@@ -1,4 +1,5 @@
 import type { Order, OrderLine } from '../rows/orders';
+import type { PurchaseOrder } from '../rows/purchasing';
 
 export interface OrderWithLines {
   order: Order;
@@ -8,6 +9,8 @@ export interface OrderWithLines {
 
 export interface PastOrderQuery {
   location_id?: string;
+  /** Searches the number, supplier, location and parts. */
+  q?: string;
   /** The `next_before` of the previous page. */
   before?: string;
 }
@@ -15,5 +18,7 @@ export interface PastOrderQuery {
 /** Closed and rejected orders, most recently closed first. */
 export interface PastOrderPage {
   orders: OrderWithLines[];
+  /** For a manager: those of `orders`, and those withdrawn in the page's period. Absent from an older server. */
+  purchase_orders?: PurchaseOrder[];
   next_before: string | null;
 }

@@ -1,7 +1,10 @@
+import type { OrderLine } from '../rows/orders';
 import type { PurchaseOrder, PurchaseOrderLine } from '../rows/purchasing';
 
 export const PURCHASE_ORDER_FORMATS = ['pdf', 'csv'] as const;
 export type PurchaseOrderFormat = (typeof PURCHASE_ORDER_FORMATS)[number];
+
+export type SettledQuantities = Pick<OrderLine, 'qty_received' | 'qty_written_off'>;
 
 export interface PurchaseOrderSection {
   location_id: string;
@@ -14,6 +17,8 @@ export interface PurchaseOrderDetail {
   purchase_order: PurchaseOrder;
   /** One per location, by name. */
   sections: PurchaseOrderSection[];
+  /** By printed line id, in the printed unit. Absent from an older server. */
+  deliveries?: Record<string, SettledQuantities>;
 }
 
 /** Newest first. */

@@ -1,1 +1,1 @@
-export { RestockScreen as default } from '@/features/orders/restock/restock-screen';
+export { RestockScreen as default } from '@/features/orders/page/orders-screen';

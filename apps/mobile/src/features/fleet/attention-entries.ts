@@ -83,7 +83,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     return {
       title: 'Purchase order not sent',
       subtitle: joinDetails(purchaseOrder?.number, purchaseOrder?.supplier_name),
-      href: `/purchase-orders?id=${recordId}`,
+      href: `/orders?purchase_order=${recordId}`,
     };
   },
   rejected_changes({ rows, recordId, recordCount, age }) {
@@ -119,12 +119,12 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   proposals: ({ recordCount, locationName, age }) => ({
     title: `${formatCount(recordCount, 'proposal')} to approve`,
     subtitle: locationName ? joinDetails(locationName, age) : `Oldest ${age}`,
-    href: '/reorder',
+    href: '/orders',
   }),
   unplaced_orders: ({ recordCount, locationName }) => ({
     title: `${formatCount(recordCount, 'order')} to send`,
     subtitle: locationName ? joinDetails(locationName, 'approved') : 'Approved, not yet ordered',
-    href: '/reorder?step=send',
+    href: '/orders?stage=send',
   }),
   late_orders: ({ recordCount, recordId, locationId, locationName, age }) => ({
     title: formatCount(recordCount, 'late order'),

@@ -83,7 +83,7 @@ function StockCards({ locations }: { locations: RankedLocation[] }): ReactNode {
       <MetricCard
         title="Low bins"
         value={lowBinCount.toLocaleString()}
-        onPress={() => router.push('/restock')}
+        onPress={() => router.push('/orders')}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { getMemberName } from '@/data/queries/members';
 import { listRecentMovements } from '@/data/queries/movements';
+import { PickListLinks } from '@/shared/pick-list-links';
 import { MovementSection } from '@/shared/stock/movement-list';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { PendingCount } from '@/shared/sync/pending-count';
@@ -29,6 +30,7 @@ export function TechnicianHome(): ReactNode {
     >
       <RejectionsNotice />
       <ReceiptReminder />
+      <PickListLinks />
       {locations.length === 0 && <NoLocationsState />}
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />

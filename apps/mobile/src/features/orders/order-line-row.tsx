@@ -1,6 +1,8 @@
 import { describePacks } from '@fti/domain/orders/packs';
 import { findStaleLine } from '@fti/domain/orders/stale-lines';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
+import type { OrderLine } from '@fti/domain/rows/orders';
+import type { SettledQuantities } from '@fti/domain/wire/purchase-orders';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { Badge, PendingBadge, ShelfTag } from '@/ui/badge';
@@ -12,8 +14,23 @@ import { FlaggedRow } from './stale-lines';
 
 interface OrderLineRowProps {
   view: LineView;
-  /** Given for a proposal's line, which shows the bin's levels in place of the SKU. */
+  /** Given for a line that can be changed, which shows the bin's levels in place of the SKU. */
   onEdit?: () => void;
+}
+
+/** An array, because a `ListRow` leaves out its row of badges only when it has no children. */
+export function buildDeliveryBadges({
+  qty_received,
+  qty_written_off,
+  write_off_reason,
+}: SettledQuantities & Partial<Pick<OrderLine, 'write_off_reason'>>): ReactNode[] {
+  const writeOff = `Written off ${formatQuantity(qty_written_off)}${write_off_reason ? `: ${write_off_reason}` : ''}`;
+  return [
+    qty_received > 0 && (
+      <Badge key="received" label={`Received ${formatQuantity(qty_received)}`} tone="success" />
+    ),
+    qty_written_off > 0 && <Badge key="writtenOff" label={writeOff} tone="warning" />,
+  ];
 }
 
 export function OrderLineRow({ view: { line, product, bin }, onEdit }: OrderLineRowProps): ReactNode {
@@ -36,15 +53,7 @@ export function OrderLineRow({ view: { line, product, bin }, onEdit }: OrderLine
         onPress={onEdit}
       >
         {packs !== undefined && <Badge label={packs} />}
-        {line.qty_received > 0 && (
-          <Badge label={`Received ${formatQuantity(line.qty_received)}`} tone="success" />
-        )}
-        {line.qty_written_off > 0 && (
-          <Badge
-            label={`Written off ${formatQuantity(line.qty_written_off)}: ${line.write_off_reason}`}
-            tone="warning"
-          />
-        )}
+        {buildDeliveryBadges(line)}
         {isPending && <PendingBadge />}
       </ListRow>
     </FlaggedRow>

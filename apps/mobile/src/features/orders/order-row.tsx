@@ -1,4 +1,4 @@
-import { isEmptiedOrder, isLateOrder } from '@fti/domain/orders/delivery';
+import { isCancelledOrder, isEmptiedOrder, isLateOrder } from '@fti/domain/orders/delivery';
 import { calculateOrderValue } from '@fti/domain/orders/order-lines';
 import { listStaleLines } from '@fti/domain/orders/stale-lines';
 import { createLookup } from '@fti/domain/primitives/lookup';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { describeLatestEvent, getOrderName } from './order-text';
 import { describeStaleCount } from './stale-lines';
 
-const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
+export const getOrderStatusBadge = createLookup<OrderStatus, BadgeProps>(
   {
     proposed: { label: 'Proposed', tone: 'neutral' },
     approved: { label: 'Approved', tone: 'success' },
@@ -29,12 +29,17 @@ const getStatusBadge = createLookup<OrderStatus, BadgeProps>(
   UNKNOWN_STATUS_BADGE,
 );
 
+function getOrderBadge(order: Order): BadgeProps {
+  if (isEmptiedOrder(order)) return { label: 'Emptied' };
+  return isCancelledOrder(order) ? { label: 'Cancelled' } : getOrderStatusBadge(order.status);
+}
+
 export function OrderBadges({ order }: { order: Order }): ReactNode {
   const now = useNow();
   const isPending = useSnapshot().isPending('orders', order.id);
   return (
     <>
-      {isEmptiedOrder(order) ? <Badge label="Emptied" /> : <Badge {...getStatusBadge(order.status)} />}
+      <Badge {...getOrderBadge(order)} />
       {isLateOrder(order, now) && <Badge label="Late" tone="danger" />}
       {isPending && <PendingBadge />}
     </>

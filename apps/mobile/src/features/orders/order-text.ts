@@ -1,3 +1,4 @@
+import { isCancelledOrder } from '@fti/domain/orders/delivery';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
@@ -16,9 +17,15 @@ export function getOrderName(order: Order): string {
   return order.approved_by === null ? 'Restock proposal' : 'Restock order';
 }
 
+export function describeEnding(order: Order): string {
+  if (isCancelledOrder(order)) return 'Cancelled';
+  return order.rejected_by ? 'Rejected' : 'Closed';
+}
+
 /** For example "Sent Jan 8, 2027". */
-export function describeLatestEvent({ status, created_at, sent_at, closed_at }: Order): string {
-  if (closed_at) return `${status === 'rejected' ? 'Rejected' : 'Closed'} ${formatDate(closed_at)}`;
+export function describeLatestEvent(order: Order): string {
+  const { created_at, sent_at, closed_at } = order;
+  if (closed_at) return `${describeEnding(order)} ${formatDate(closed_at)}`;
   return sent_at ? `Sent ${formatDate(sent_at)}` : `Started ${formatDate(created_at)}`;
 }
 

@@ -1,7 +1,9 @@
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { compareText } from '@fti/domain/primitives/text';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
@@ -14,8 +16,20 @@ export interface LineView {
   bin: Bin;
 }
 
-export function isOnPickList(order: Order): boolean {
-  return Boolean(order.warehouse_id) && order.closed_at === null;
+/** Returns the open orders of a purchase order. A device holds all of those, however old. */
+export function findUndeliveredOrders(rows: RowReader, purchaseOrderId: string): Order[] {
+  return rows
+    .findRows('orders', { purchase_order_id: purchaseOrderId })
+    .filter(({ closed_at }) => closed_at === null);
+}
+
+/** Sorts `orders` in place, by their location's name and then oldest first. */
+export function sortByLocation(rows: RowReader, orders: Order[]): Order[] {
+  const getName = (order: Order): string => describeLocation(rows, order.location_id);
+  return orders.sort(
+    (left, right) =>
+      compareText(getName(left), getName(right)) || compareTimestamps(left.created_at, right.created_at),
+  );
 }
 
 export function attachLines(rows: RowReader, order: Order): OrderWithLines {

@@ -4,7 +4,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,7 +11,6 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Send from 'lucide-react-native/icons/send';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Store from 'lucide-react-native/icons/store';
@@ -25,8 +23,7 @@ import type { Destination } from './destinations';
 
 /** A manager's sidebar at desk size, and their Manage tab on a phone. */
 export const MANAGER_DESTINATIONS: Destination[] = [
-  { label: 'Restock', href: '/restock', icon: ShoppingCart },
-  { label: 'Reorder', href: '/reorder', icon: Send },
+  { label: 'Orders', href: '/orders', icon: ShoppingCart },
   { label: 'Receive', href: '/receive', icon: PackageCheck },
   { label: 'Receipts', href: '/receipts', icon: ReceiptText },
   { label: 'Counts', href: '/counts', icon: ClipboardList },
@@ -41,7 +38,6 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Issue parts', href: '/issue', icon: PackageMinus },
       { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
-      { label: 'Purchase orders', href: '/purchase-orders', icon: FileText },
       { label: 'Stock advice', href: '/advice', icon: Lightbulb },
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],

@@ -1,8 +1,8 @@
 import {
   allocateStock,
   buildPickList,
+  countPickOrders,
   findPickLines,
-  findPickOrders,
   type Allocation,
   type PickListEntry,
 } from '@fti/domain/orders/pick-list';
@@ -10,7 +10,6 @@ import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
-import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { RowStore } from '@fti/domain/rows/row-store';
 import { DateTime } from 'luxon';
 import { HttpError } from '../../infrastructure/http/http-error';
@@ -72,8 +71,9 @@ export function renderPickList(rows: RowStore, warehouseId: string, now: Timesta
   const [organization] = rows.listRows('organizations');
   const warehouse = rows.getRow('locations', warehouseId);
   if (!organization || !warehouse) throw new HttpError(404, 'not_found', 'That warehouse was not found');
-  const allocations = allocateStock(rows, warehouseId, findPickLines(rows, warehouseId));
-  const shares = groupByKey(allocations, ({ line }) => line.location_id);
+  const lines = findPickLines(rows, warehouseId);
+  const allocations = allocateStock(rows, warehouseId, lines);
+  const shares = groupByKey(allocations, ({ line }) => line.recipient_id);
   const isShared = shares.length > 1;
   const localTime = DateTime.fromISO(now, { zone: organization.time_zone });
   const letterhead = {
@@ -86,7 +86,7 @@ export function renderPickList(rows: RowStore, warehouseId: string, now: Timesta
       { caption: 'Pick from', text: warehouse.name, font: 'semibold' },
       {
         caption: 'Waiting',
-        text: formatCount(findPickOrders(rows, warehouseId).length, 'order'),
+        text: formatCount(countPickOrders(lines), 'order'),
         font: 'semibold',
       },
       { caption: 'Stock as of', text: localTime.toLocaleString(DateTime.TIME_SIMPLE), font: 'semibold' },
@@ -94,7 +94,7 @@ export function renderPickList(rows: RowStore, warehouseId: string, now: Timesta
     if (isShared)
       await drawAllocations(document, allocations, { verb: 'Pick', recipientName: 'all locations' });
     for (const share of shares) {
-      const recipientName = describeLocation(rows, share[0].line.location_id);
+      const recipientName = share[0].line.recipient_name;
       await drawAllocations(document, share, { verb: isShared ? 'Set aside' : 'Pick', recipientName });
     }
   });

@@ -1,3 +1,5 @@
+import { derivePrintedLineId } from '@fti/domain/commands/orders/create-purchase-order';
+import { sumSettledQuantities } from '@fti/domain/commands/orders/move-open-order-lines';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { sumAmounts } from '@fti/domain/primitives/money';
 import { compareText } from '@fti/domain/primitives/text';
@@ -5,6 +7,7 @@ import type { Organization } from '@fti/domain/rows/organization';
 import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasing';
 import type { PurchaseOrderDetail, PurchaseOrderPage } from '@fti/domain/wire/purchase-orders';
 import { runWithOwnerRole } from '../../infrastructure/db/owner-role';
+import { decideWithRows } from '../../infrastructure/db/row-loader';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { buildPage } from '../../infrastructure/http/page';
@@ -47,6 +50,20 @@ export async function readPurchaseOrderDetail(
       subtotal: sumAmounts(lines),
     })),
   };
+}
+
+export async function readDeliveries(
+  transaction: Transaction,
+  id: string,
+): Promise<PurchaseOrderDetail['deliveries']> {
+  const { decision: entries } = await decideWithRows(transaction, (rows) =>
+    rows
+      .findRows('orders', { purchase_order_id: id })
+      // A change of unit can have removed the line that was printed.
+      .flatMap((order) => rows.findRows('order_lines', { order_id: order.id }))
+      .map((line) => [derivePrintedLineId(id, line.id), sumSettledQuantities(rows, line)] as const),
+  );
+  return Object.fromEntries(entries);
 }
 
 export async function readPurchaseOrderDocument(

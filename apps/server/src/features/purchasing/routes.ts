@@ -11,6 +11,7 @@ import { renderPickList } from './pick-list-pdf';
 import { getPrintedNumber, renderPurchaseOrder } from './purchase-order-files';
 import { readPickRows } from './read-pick-rows';
 import {
+  readDeliveries,
   readPurchaseOrderDetail,
   readPurchaseOrderDocument,
   readPurchaseOrderPage,
@@ -24,6 +25,7 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
   const onRequest = createManagerHook(database);
   const idRouteOptions = { onRequest, schema: { params: idParamsSchema } };
 
+  // Only the Purchase Orders page of older apps reads this.
   app.get<{ Querystring: { before?: string } }>(
     '/api/purchase-orders',
     { onRequest, schema: { querystring: pageQuerySchema } },
@@ -32,7 +34,10 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
   );
 
   app.get<IdRoute>('/api/purchase-orders/:id', idRouteOptions, ({ user, params }) =>
-    database.read(user, (transaction) => readPurchaseOrderDetail(transaction, params.id)),
+    database.read(user, async (transaction) => ({
+      ...(await readPurchaseOrderDetail(transaction, params.id)),
+      deliveries: await readDeliveries(transaction, params.id),
+    })),
   );
 
   app.get<IdRoute & { Querystring: { format: PurchaseOrderFormat } }>(
@@ -52,9 +57,14 @@ export const registerPurchasingRoutes: RouteGroup = (app, { database, clock }) =
     return reply.code(202).send({});
   });
 
-  app.get<IdRoute>('/api/locations/:id/pick-list', idRouteOptions, async ({ user, params }, reply) => {
-    const rows = await database.read(user, (transaction) => readPickRows(transaction, params.id));
-    const body = await enqueueRender(() => renderPickList(rows, params.id, clock.now().toISOString()));
-    return sendDownload(reply, { title: 'Pick list', format: 'pdf', body });
-  });
+  // Row-level security admits managers and the warehouse's own technicians.
+  app.get<IdRoute>(
+    '/api/locations/:id/pick-list',
+    { schema: { params: idParamsSchema } },
+    async ({ user, params }, reply) => {
+      const rows = await database.read(user, (transaction) => readPickRows(transaction, params.id));
+      const body = await enqueueRender(() => renderPickList(rows, params.id, clock.now().toISOString()));
+      return sendDownload(reply, { title: 'Pick list', format: 'pdf', body });
+    },
+  );
 };

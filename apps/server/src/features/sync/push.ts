@@ -5,6 +5,7 @@ import type { Database } from '../../infrastructure/db/database';
 import { isDataRefusal } from '../../infrastructure/db/errors';
 import type { Caller } from '../../infrastructure/db/transaction';
 import { decidePush, type ParsedPush } from './decide-push';
+import { createHandoverScope } from './handover-scope';
 import { parseCommand } from './parse-command';
 
 const REFUSAL = new Rejection('invalid', 'The server could not save this change');
@@ -19,7 +20,11 @@ function applyInOneTransaction(
   { database, caller }: PushEnvironment,
   push: ParsedPush,
 ): Promise<PushResult[]> {
-  return database.decideAndWrite(caller, (rows, { actor, now }) => decidePush(push, rows, actor, now));
+  return database.decideAndWrite(
+    caller,
+    (rows, { actor, now }) => decidePush(push, rows, actor, now),
+    createHandoverScope(push.commands),
+  );
 }
 
 async function applyOneAtATime(environment: PushEnvironment, push: ParsedPush): Promise<PushResult[]> {
@@ -39,6 +44,9 @@ async function applyOneAtATime(environment: PushEnvironment, push: ParsedPush): 
 
 /** Narrows a refusal by the database down to one command and rejects it. An outage is thrown instead. */
 async function applyParsedPush(environment: PushEnvironment, push: ParsedPush): Promise<PushResult[]> {
+  // No other command runs with a handover's wider scope.
+  if (push.commands.length > 1 && createHandoverScope(push.commands))
+    return applyOneAtATime(environment, push);
   try {
     return await applyInOneTransaction(environment, push);
   } catch (error) {

@@ -27,6 +27,9 @@ const BEGIN_WRITE_SQL = 'begin isolation level read committed';
 
 type Decide<Result> = (rows: RowReader, transaction: Transaction) => { result: Result; changes: RowStore };
 
+/** Adds locations to those that row-level security lets `transaction` read and write. */
+export type ExtendScope = (transaction: Transaction) => Promise<void>;
+
 export interface Database {
   /** Runs `callback` on one read-only snapshot. */
   read<Result>(caller: Caller, callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
@@ -44,7 +47,7 @@ export interface Database {
    * Runs the pure function `decide` without the write lock, and takes the lock only to store its changes. If
    * another write has changed what it read, it runs again under the lock.
    */
-  decideAndWrite<Result>(caller: Caller, decide: Decide<Result>): Promise<Result>;
+  decideAndWrite<Result>(caller: Caller, decide: Decide<Result>, extendScope?: ExtendScope): Promise<Result>;
   /** Bypasses row-level security. Only for accounts, operator commands and job fan-out. */
   runAsOwner<Result>(callback: (connection: Connection) => Promise<Result>): Promise<Result>;
   /** For the worker, which needs connections of its own. */
@@ -82,8 +85,10 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
     caller: Caller,
     { takesLock }: Pick<RequestMode, 'takesLock'>,
     decide: Decide<Result>,
+    extendScope?: ExtendScope,
   ): Promise<Result> {
     return runRequest(caller, { isWrite: true, takesLock }, async (transaction) => {
+      await extendScope?.(transaction);
       const { decision, readKeys } = await decideWithRows(transaction, (rows) => decide(rows, transaction));
       const isWritten = await commitRowsUnlessStale(transaction, decision.changes, readKeys);
       if (!isWritten) throw new StaleReadError();
@@ -99,12 +104,12 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
           runWithNextVersion(transaction, updatedRowIds, callback),
         ),
       ),
-    decideAndWrite: (caller, decide) =>
+    decideAndWrite: (caller, decide, extendScope) =>
       enqueueWrite(caller, () =>
-        attemptDecision(caller, { takesLock: false }, decide).catch((error: unknown) => {
+        attemptDecision(caller, { takesLock: false }, decide, extendScope).catch((error: unknown) => {
           // Rows from before and after another write can contradict each other, which makes `decide` throw.
           if (error instanceof StaleReadError || error instanceof DecisionError)
-            return attemptDecision(caller, { takesLock: true }, decide);
+            return attemptDecision(caller, { takesLock: true }, decide, extendScope);
           throw error;
         }),
       ),

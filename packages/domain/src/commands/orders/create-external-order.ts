@@ -1,4 +1,5 @@
 import { parseOptionalShelfCode } from '../../codes/shelf-code';
+import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireLines, requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
@@ -6,16 +7,45 @@ import { getOrCreateBin, resolveShelfCode } from '../../ledger/bins';
 import { deriveId } from '../../primitives/ids';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { describeLocation } from '../../rows/descriptions';
+import type { Order } from '../../rows/orders';
+import type { RowReader } from '../../rows/row-store';
 import { requireOrderableLocation } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 import { increaseOrderLine, insertOrderLine } from './write-order-lines';
+
+/** A line without a `code` goes to the product's existing bin in the location, or to a new one. */
+export interface ExternalLine {
+  product_id: string;
+  code?: string | null;
+  qty: number;
+}
 
 export interface ExternalOrderPayload {
   order_id: string;
   location_id: string;
   reference?: string | null;
-  /** A line without a `code` goes to the product's existing bin in the location, or to a new one. */
-  lines: { product_id: string; code?: string | null; qty: number }[];
+  lines: ExternalLine[];
+}
+
+export function prepareExternalLines(
+  rows: RowReader,
+  location_id: string,
+  lines: ExternalLine[],
+): ExternalLine[] {
+  return lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) }));
+}
+
+/** The lines are in the units of the products as named. `refreshOrderStatus` converts those that have been replaced since. */
+export function addExternalLines(context: CommandContext, order: Order, lines: ExternalLine[]): void {
+  mapLines(lines, ({ product_id, code, qty }) => {
+    requireQuantity(qty, 'positive');
+    const bin = getOrCreateBin(context, { location_id: order.location_id, product_id, code });
+    // Not derived from `bin`, which may have been replaced since the device queued a delivery of this line.
+    const id = deriveId(order.id, product_id, parseOptionalShelfCode(code) ?? '');
+    const existingLine = context.rows.getRow('order_lines', id);
+    if (existingLine && !existingLine.removed) increaseOrderLine(context, existingLine, qty);
+    else insertOrderLine(context, order, { id, bin: { ...bin, product_id }, quantity: qty });
+  });
 }
 
 /** Records an order that was placed outside the app. It starts as sent, so it can be received. */
@@ -23,9 +53,7 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
   access: 'manager',
   needsConnection: false,
 
-  prepare: ({ location_id, lines }, rows) => ({
-    lines: lines.map((line) => ({ ...line, code: resolveShelfCode(rows, { ...line, location_id }) })),
-  }),
+  prepare: ({ location_id, lines }, rows) => ({ lines: prepareExternalLines(rows, location_id, lines) }),
 
   decide({ order_id, location_id, reference, lines }, context) {
     const { rows, actor, occurredAt } = context;
@@ -44,16 +72,7 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
       sent_at: occurredAt,
       closed_at: null,
     });
-    mapLines(lines, ({ product_id, code, qty }) => {
-      requireQuantity(qty, 'positive');
-      const bin = getOrCreateBin(context, { location_id, product_id, code });
-      // Not derived from `bin`, which may have been replaced since the device queued a delivery of this line.
-      const id = deriveId(order.id, product_id, parseOptionalShelfCode(code) ?? '');
-      const existingLine = rows.getRow('order_lines', id);
-      if (existingLine) increaseOrderLine(context, existingLine, qty);
-      else insertOrderLine(context, order, { id, bin: { ...bin, product_id }, quantity: qty });
-    });
-    // The lines are in the units of the products as named. This converts those that have been replaced since.
+    addExternalLines(context, order, lines);
     refreshOrderStatus(context, order.id);
   },
 

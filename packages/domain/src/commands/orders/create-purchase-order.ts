@@ -5,7 +5,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { findWholePackSize } from '../../orders/packs';
+import { findWholePackSize, roundUpToPacks } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { deriveId } from '../../primitives/ids';
 import { calculateAmount, sumAmounts } from '../../primitives/money';
@@ -25,6 +25,8 @@ export interface CreatePurchaseOrderPayload {
   supplier_id: string;
   order_line_ids: string[];
   note?: string | null;
+  /** Raises each line to a whole number of its packs. */
+  rounds_up_to_packs?: boolean;
 }
 
 /**
@@ -41,6 +43,15 @@ function deriveNumber(context: CommandContext, seedId: string): string {
   return isTaken ? deriveNumber(context, hashedId) : number;
 }
 
+export function derivePrintedLineId(purchaseOrderId: string, orderLineId: string): string {
+  return deriveId(purchaseOrderId, orderLineId);
+}
+
+function roundUpLine(context: CommandContext, line: OrderLine): OrderLine {
+  const product = requireOrderableProduct(context, line.product_id);
+  return { ...line, qty_ordered: roundUpToPacks(context.rows, product, line.qty_ordered) };
+}
+
 function insertPrintedLine(
   context: CommandContext,
   purchaseOrderId: string,
@@ -54,7 +65,7 @@ function insertPrintedLine(
     throw new Rejection('conflict', `${product.name} is not bought from ${supplier.name}`);
   }
   return rows.putRow('purchase_order_lines', {
-    id: deriveId(purchaseOrderId, line.id),
+    id: derivePrintedLineId(purchaseOrderId, line.id),
     purchase_order_id: purchaseOrderId,
     location_id: line.location_id,
     location_name: describeLocation(rows, line.location_id),
@@ -72,7 +83,13 @@ function insertPrintedLine(
 /** Records one supplier's unsent purchase order for approved lines of any number of locations. */
 export function insertPurchaseOrder(
   context: CommandContext,
-  { purchase_order_id: id, supplier_id, order_line_ids, note }: CreatePurchaseOrderPayload,
+  {
+    purchase_order_id: id,
+    supplier_id,
+    order_line_ids,
+    note,
+    rounds_up_to_packs,
+  }: CreatePurchaseOrderPayload,
 ): PurchaseOrder {
   const { rows } = context;
   if (rows.getRow('purchase_orders', id))
@@ -80,7 +97,11 @@ export function insertPurchaseOrder(
   const supplier = requireActiveSupplier(context, supplier_id);
   if (supplier.email === '')
     throw new Rejection('conflict', `${supplier.name} has no email address. Add it under Suppliers.`);
-  const lines = freezeLineCosts(context, requireUnplacedLines(context, order_line_ids));
+  const approvedLines = requireUnplacedLines(context, order_line_ids);
+  const lines = freezeLineCosts(
+    context,
+    rounds_up_to_packs ? mapLines(approvedLines, (line) => roundUpLine(context, line)) : approvedLines,
+  );
   const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
   const number = deriveNumber(context, id);
   placeLines(context, lines, { purchase_order_id: id, reference: joinDetails(supplier.name, number) });

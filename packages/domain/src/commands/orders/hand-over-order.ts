@@ -1,6 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import {
+  findAccessibleLocation,
   mapLines,
   requireCurrentBin,
   requireLines,
@@ -8,12 +9,14 @@ import {
   requireQuantity,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { postMovement } from '../../ledger/post-movement';
 import { postTransfer } from '../../ledger/post-transfer';
 import { getLineUnitCost, getRemainingQuantity } from '../../orders/order-lines';
+import { deriveId } from '../../primitives/ids';
 import { addQuantities, formatQuantity } from '../../primitives/quantity';
 import { describeOrder } from '../../rows/descriptions';
 import type { Order, OrderLine } from '../../rows/orders';
-import { requireOrderLine, requireWarehouseOrder } from './order-guards';
+import { requireOrderLine, requirePickListStatus } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 
 const HANDOVER_REASON = 'warehouse restock';
@@ -23,13 +26,42 @@ export interface HandoverLine {
   /** The warehouse bin. An order line that is picked from several bins appears once for each. */
   from_bin_id: string;
   qty: number;
-  /** The line's remaining quantity as the manager saw it, so two managers cannot confirm one handover twice. */
+  /** The line's remaining quantity as the sender saw it, so two people cannot confirm one handover twice. */
   seen_remaining_qty: number;
 }
 
 export interface HandOverOrderPayload {
   order_id: string;
   lines: HandoverLine[];
+}
+
+/** An unknown order and one that is on no pick list of the actor's warehouses look alike. */
+function requirePickOrder(context: CommandContext, orderId: string): Order {
+  const order = context.rows.getRow('orders', orderId);
+  if (order && context.actor.role === 'manager') return requirePickListStatus(order);
+  if (!order?.warehouse_id || !findAccessibleLocation(context, order.warehouse_id)) {
+    throw new Rejection('location_unavailable', "That order is not on your warehouse's pick list");
+  }
+  return requirePickListStatus(order);
+}
+
+/** A clerk's device lacks the order and its location. It predicts the parts leaving, which its count questions need. */
+function predictDepartures(context: CommandContext, lines: HandoverLine[]): void {
+  mapLines(lines, ({ from_bin_id, qty, order_line_id }, index) => {
+    const outbound = postMovement(context, {
+      key: `${index}:out`,
+      type: 'transfer_out',
+      bin_id: requireCurrentBin(context, from_bin_id).id,
+      qty_delta: -qty,
+      reason: HANDOVER_REASON,
+      transfer_group: context.clientId,
+      order_line_id,
+    });
+    context.rows.putRow('movements', {
+      ...outbound,
+      paired_movement_id: deriveId(context.clientId, `${index}:in`),
+    });
+  });
 }
 
 function handOverLine(
@@ -68,13 +100,18 @@ function handOverLine(
   });
 }
 
-/** Moves picked parts from the warehouse to the order's location, as one transfer pair per line. */
+/**
+ * Moves picked parts from the warehouse to the order's location, as one transfer pair per line. A technician of the
+ * warehouse may send it, so no rejection may tell anything of that location's stock.
+ */
 export const handOverOrder: CommandDefinition<HandOverOrderPayload> = {
-  access: 'manager',
+  access: 'member',
   needsConnection: true,
 
   decide({ order_id, lines }, context) {
-    const order = requireWarehouseOrder(context, order_id);
+    if (context.isPrediction && !context.rows.getRow('orders', order_id))
+      return predictDepartures(context, lines);
+    const order = requirePickOrder(context, order_id);
     requireLines(lines, 'Enter what was handed over');
     mapLines(lines, ({ order_line_id, seen_remaining_qty }) => {
       if (getRemainingQuantity(requireOrderLine(context, order, order_line_id)) !== seen_remaining_qty) {

@@ -1,6 +1,7 @@
 import { approveOrder, approveOrders } from './approve-order';
 import { createExternalOrder } from './create-external-order';
 import { createPurchaseOrder } from './create-purchase-order';
+import { editExternalOrder } from './edit-external-order';
 import { handOverOrder } from './hand-over-order';
 import { markOrderSent } from './mark-order-sent';
 import { pickFromWarehouse } from './pick-from-warehouse';
@@ -24,6 +25,7 @@ export const orderCommands = {
   reject_order: rejectOrder,
   mark_order_sent: markOrderSent,
   create_external_order: createExternalOrder,
+  edit_external_order: editExternalOrder,
   receive_order: receiveOrder,
   create_purchase_order: createPurchaseOrder,
   send_purchase_orders: sendPurchaseOrders,

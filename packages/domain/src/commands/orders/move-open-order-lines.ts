@@ -13,7 +13,8 @@ import { describeLocation } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
-import { convertUnitCost } from '../../rows/unit-conversion';
+import { convertQuantity, convertUnitCost } from '../../rows/unit-conversion';
+import type { SettledQuantities } from '../../wire/purchase-orders';
 import { increaseOrderLine, removeOrderLine } from './write-order-lines';
 
 function deriveConvertedLineId(lineId: string): string {
@@ -26,6 +27,20 @@ export function getCurrentLineId(rows: RowReader, lineId: string): string {
   const convertedLine =
     line && !isOpenLine(line) && rows.getRow('order_lines', deriveConvertedLineId(lineId));
   return convertedLine ? getCurrentLineId(rows, convertedLine.id) : lineId;
+}
+
+/** Returns what has been received and written off of `line` and of its converted remainders, in the unit of `line`. */
+export function sumSettledQuantities(rows: RowReader, line: OrderLine): SettledQuantities {
+  const convertedLine = !isOpenLine(line) && rows.getRow('order_lines', deriveConvertedLineId(line.id));
+  const remainder = convertedLine && sumSettledQuantities(rows, convertedLine);
+  const sumColumn = (column: keyof SettledQuantities): number =>
+    remainder
+      ? addQuantities(
+          line[column],
+          convertQuantity(rows, remainder[column], convertedLine.product_id, line.product_id),
+        )
+      : line[column];
+  return { qty_received: sumColumn('qty_received'), qty_written_off: sumColumn('qty_written_off') };
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import { findAccessibleRow, requireLocation, requireProduct } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { isEmptiedOrder } from '../../orders/delivery';
+import { isCancelledOrder, isEditableExternalOrder, isEmptiedOrder } from '../../orders/delivery';
 import { createLookup } from '../../primitives/lookup';
 import type { Product } from '../../rows/catalog';
 import type { Order, OrderLine, OrderStatus } from '../../rows/orders';
@@ -18,15 +18,25 @@ const describeStatusConflict = createLookup<OrderStatus, string>(
   'Update the app to work on this order',
 );
 
-/** Returns the order if it has one of `statuses`. An unknown order and an unassigned one look alike. */
-export function requireOrder(context: CommandContext, orderId: string, statuses: OrderStatus[]): Order {
+/** An unknown order and an unassigned one look alike. */
+export function requireAccessibleOrder(context: CommandContext, orderId: string): Order {
   const order = findAccessibleRow(context, 'orders', orderId);
   if (!order) {
     throw new Rejection('location_unavailable', 'That order is not for a location assigned to you');
   }
+  return order;
+}
+
+function requireStatus(order: Order, statuses: OrderStatus[]): Order {
   if (isEmptiedOrder(order)) throw new Rejection('conflict', 'Every part was removed from this order');
+  if (isCancelledOrder(order)) throw new Rejection('conflict', 'This order was cancelled');
   if (!statuses.includes(order.status)) throw new Rejection('conflict', describeStatusConflict(order.status));
   return order;
+}
+
+/** Returns the order if it has one of `statuses`. */
+export function requireOrder(context: CommandContext, orderId: string, statuses: OrderStatus[]): Order {
+  return requireStatus(requireAccessibleOrder(context, orderId), statuses);
 }
 
 export function requireNoPurchaseOrder(order: Order): void {
@@ -35,7 +45,7 @@ export function requireNoPurchaseOrder(order: Order): void {
 
 export function requireNoWarehouse(order: Order): void {
   if (order.warehouse_id) {
-    throw new Rejection('conflict', 'This order comes from the warehouse. A manager confirms its handover.');
+    throw new Rejection('conflict', 'This order comes from the warehouse, which confirms its handover');
   }
 }
 
@@ -46,8 +56,14 @@ export function requireUnplacedOrder(context: CommandContext, orderId: string): 
   return order;
 }
 
-export function requireWarehouseOrder(context: CommandContext, orderId: string): Order {
-  const order = requireOrder(context, orderId, ['approved', 'partially_received']);
+export function requireEditableExternalOrder(context: CommandContext, orderId: string): Order {
+  const order = requireOrder(context, orderId, ['sent']);
+  if (!isEditableExternalOrder(order)) throw new Rejection('conflict', describeStatusConflict(order.status));
+  return order;
+}
+
+export function requirePickListStatus(order: Order): Order {
+  requireStatus(order, ['approved', 'partially_received']);
   if (!order.warehouse_id) throw new Rejection('conflict', 'This order is not on a pick list');
   return order;
 }

@@ -5,14 +5,15 @@ import { describeOrder } from '../../rows/descriptions';
 import { requireNoPurchaseOrder, requireOrder } from './order-guards';
 import { freezeLineCosts } from './write-order-lines';
 
-/** Ends an order that has not been sent, which lets its bins be proposed again. */
+/** Ends an order that has not been sent, or cancels an external one of which nothing has come. That lets its bins be proposed again. */
 export const rejectOrder: CommandDefinition<{ order_id: string; reason?: string | null }> = {
   access: 'manager',
   needsConnection: true,
 
   decide(command, context) {
     const { rows, actor, receivedAt } = context;
-    const order = requireOrder(context, command.order_id, ['proposed', 'approved']);
+    const isExternal = rows.getRow('orders', command.order_id)?.source === 'external';
+    const order = requireOrder(context, command.order_id, isExternal ? ['sent'] : ['proposed', 'approved']);
     requireNoPurchaseOrder(order);
     rows.putRow('orders', {
       ...order,

@@ -10,7 +10,7 @@ import { deriveId } from '../../primitives/ids';
 import { subtractQuantities } from '../../primitives/quantity';
 import { formatCount } from '../../primitives/text';
 import type { Order, OrderLine } from '../../rows/orders';
-import { requireUnremovedLine, requireWarehouseOrder } from './order-guards';
+import { requireAccessibleOrder, requirePickListStatus, requireUnremovedLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
 import { clearPlacement, NO_PLACEMENT } from './split-orders';
 
@@ -33,7 +33,7 @@ function requireRelease(
 ): Release {
   requireQuantity(qty, 'positive');
   const line = requireUnremovedLine(context, order_line_id);
-  const order = requireWarehouseOrder(context, line.order_id);
+  const order = requirePickListStatus(requireAccessibleOrder(context, line.order_id));
   if (getRemainingQuantity(line) !== seen_remaining_qty || qty > seen_remaining_qty) {
     throw new Rejection('conflict', 'The pick list has just changed. Check it, then try again.');
   }

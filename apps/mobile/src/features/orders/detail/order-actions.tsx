@@ -1,4 +1,4 @@
-import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import { isAwaitingDelivery, isEditableExternalOrder } from '@fti/domain/orders/delivery';
 import type { Order } from '@fti/domain/rows/orders';
 import type { PurchaseOrder } from '@fti/domain/rows/purchasing';
 import type { OrderWithLines } from '@fti/domain/wire/orders';
@@ -13,7 +13,7 @@ import { ErrorNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { WarehouseOffers } from '../warehouse-offers';
-import { MarkSentSheet, RejectSheet } from './order-sheets';
+import { MarkSentSheet, ReferenceSheet, RejectSheet } from './order-sheets';
 
 function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
   const isOffline = useIsOffline();
@@ -35,7 +35,7 @@ function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
             label="Email to suppliers"
             icon={Mail}
             variant="secondary"
-            onPress={() => router.push('/reorder?step=send')}
+            onPress={() => router.push(`/orders?stage=send&only=${order.id}`)}
           />
         </>
       )}
@@ -52,8 +52,35 @@ function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
           />
         )}
       </Row>
-      {openSheet === 'reject' && <RejectSheet orderId={order.id} onClose={closeSheet} />}
-      {openSheet === 'markSent' && <MarkSentSheet orderId={order.id} onClose={closeSheet} />}
+      {openSheet === 'reject' && <RejectSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'markSent' && <MarkSentSheet order={order} onClose={closeSheet} />}
+    </>
+  );
+}
+
+function ExternalOrderActions({ order }: { order: Order }): ReactNode {
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'reference'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  return (
+    <>
+      <Row align="stretch">
+        <Button
+          fill
+          label="Cancel order"
+          variant="danger"
+          shape="compact"
+          onPress={() => setOpenSheet('cancel')}
+        />
+        <Button
+          fill
+          label="Edit number"
+          variant="secondary"
+          shape="compact"
+          onPress={() => setOpenSheet('reference')}
+        />
+      </Row>
+      {openSheet === 'cancel' && <RejectSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'reference' && <ReferenceSheet order={order} onClose={closeSheet} />}
     </>
   );
 }
@@ -66,7 +93,7 @@ function PurchaseOrderLink({ purchaseOrder }: { purchaseOrder: PurchaseOrder }):
       <Button
         label={`Open ${purchaseOrder.number}`}
         variant="secondary"
-        onPress={() => router.push(`/purchase-orders?id=${purchaseOrder.id}`)}
+        onPress={() => router.push(`/orders?purchase_order=${purchaseOrder.id}`)}
       />
     </>
   );
@@ -74,7 +101,7 @@ function PurchaseOrderLink({ purchaseOrder }: { purchaseOrder: PurchaseOrder }):
 
 function describeWait({ status, warehouse_id, purchase_order_id }: Order): string {
   if (status === 'proposed') return 'You can change it until a manager approves.';
-  if (warehouse_id) return 'Collect it at the warehouse. A manager confirms the handover.';
+  if (warehouse_id) return 'Collect it at the warehouse, which confirms the handover.';
   return purchase_order_id
     ? 'Waiting for the email to the supplier to go out.'
     : 'Waiting for a manager to send it.';
@@ -90,6 +117,7 @@ export function OrderActions({ order, lines }: OrderWithLines): ReactNode {
     return (
       <>
         {purchaseOrderLink}
+        {isManager && isEditableExternalOrder(order) && <ExternalOrderActions order={order} />}
         <Button label="Receive this order" onPress={() => router.push(`/receive?order=${order.id}`)} />
       </>
     );
@@ -99,7 +127,7 @@ export function OrderActions({ order, lines }: OrderWithLines): ReactNode {
     return (
       <Button
         label="Open the pick list"
-        onPress={() => router.push(`/reorder?step=pick&warehouse=${order.warehouse_id}`)}
+        onPress={() => router.push(`/orders/pick-list?warehouse=${order.warehouse_id}`)}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
-import { isEmptiedOrder } from '@fti/domain/orders/delivery';
+import { isEditableExternalOrder, isEmptiedOrder } from '@fti/domain/orders/delivery';
 import { listStaleLines } from '@fti/domain/orders/stale-lines';
 import type { Product } from '@fti/domain/rows/catalog';
 import { describeLocation } from '@fti/domain/rows/descriptions';
@@ -22,7 +22,7 @@ import { OrderActions } from './order-actions';
 import { OrderHistory } from './order-history';
 import { ProposalLineSheet, type ProposalPart } from './proposal-line-sheet';
 
-function OrderSummary({ order, lines }: OrderWithLines): ReactNode {
+function OrderSummary({ order, lines, isEditable }: OrderWithLines & { isEditable: boolean }): ReactNode {
   const staleLines = listStaleLines(useSnapshot(), lines);
   return (
     <>
@@ -32,7 +32,7 @@ function OrderSummary({ order, lines }: OrderWithLines): ReactNode {
             <Row wrap gap="xs">
               <OrderBadges order={order} />
             </Row>
-            {order.status === 'proposed' && lines.length > 0 && (
+            {isEditable && lines.length > 0 && (
               <Text variant="caption" color="muted">
                 Tap a part to change or remove it
               </Text>
@@ -51,9 +51,10 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
   const snapshot = useSnapshot();
   const [editedPart, setEditedPart] = useState<ProposalPart>();
   const views = listLineViews(snapshot, lines);
-  const isProposal = order.status === 'proposed';
+  const editsExternalOrder = isEditableExternalOrder(order) && snapshot.actor.role === 'manager';
+  const isEditable = order.status === 'proposed' || editsExternalOrder;
   const isOpen = order.closed_at === null;
-  const acceptsParts = isProposal || isEmptiedOrder(order);
+  const acceptsParts = isEditable || isEmptiedOrder(order);
 
   function editProduct(product: Product, quantity: number): void {
     const view = views.find((candidate) => candidate.product.id === product.id);
@@ -78,9 +79,12 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
       <VirtualList
         items={views}
         getKey={(view) => view.line.id}
-        header={<OrderSummary order={order} lines={lines} />}
+        header={<OrderSummary order={order} lines={lines} isEditable={isEditable} />}
         renderItem={(view) => (
-          <OrderLineRow view={view} onEdit={isProposal ? () => setEditedPart(view) : undefined} />
+          <OrderLineRow
+            view={view}
+            onEdit={isEditable && view.line.qty_written_off === 0 ? () => setEditedPart(view) : undefined}
+          />
         )}
         empty={
           <EmptyState
@@ -94,6 +98,7 @@ export function OrderDetail({ order, lines, isPane }: OrderWithLines & { isPane:
       {editedPart && (
         <ProposalLineSheet
           locationId={order.location_id}
+          externalOrderId={editsExternalOrder ? order.id : undefined}
           part={editedPart}
           onClose={() => setEditedPart(undefined)}
         />

@@ -6,6 +6,7 @@ import { getMemberName } from '@/data/queries/members';
 import { Column } from '@/ui/layout';
 import { DetailRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
+import { describeEnding } from '../order-text';
 
 export function OrderHistory({ order }: { order: Order }): ReactNode {
   const snapshot = useSnapshot();
@@ -17,10 +18,13 @@ export function OrderHistory({ order }: { order: Order }): ReactNode {
     },
     { label: 'Sent on', value: order.sent_at && formatDateTime(order.sent_at) },
     {
-      label: order.rejected_by ? 'Rejected on' : 'Closed on',
+      label: `${describeEnding(order)} on`,
       value: order.closed_at && formatDateTime(order.closed_at),
     },
-    { label: 'Rejected by', value: order.rejected_by && getMemberName(snapshot, order.rejected_by) },
+    {
+      label: `${describeEnding(order)} by`,
+      value: order.rejected_by && getMemberName(snapshot, order.rejected_by),
+    },
     { label: 'Reason', value: order.rejection_reason },
   ];
   return (

@@ -1,5 +1,8 @@
 import { LIMITS } from '@fti/domain/primitives/limits';
+import type { Order } from '@fti/domain/rows/orders';
 import { useState, type ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
@@ -9,20 +12,38 @@ import { TextField } from '@/ui/text-field';
 import { ReferenceField } from '../reference-field';
 
 interface OrderSheetProps {
-  orderId: string;
+  order: Order;
   onClose: () => void;
 }
 
-export function RejectSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
+const REJECTION_TEXTS = {
+  title: 'Reject this order?',
+  label: 'Reject order',
+  message: 'Nothing is ordered. Bins that are still low come up in the next proposal.',
+  successMessage: 'Order rejected',
+};
+
+const CANCELLATION_TEXTS = {
+  title: 'Cancel this order?',
+  label: 'Yes, cancel it',
+  message: 'It leaves Receive Orders, and nothing is written off. The supplier is not told.',
+  successMessage: 'Order cancelled',
+};
+
+export function RejectSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const [reason, setReason] = useState('');
-  const rejection = useOnlineCommand({ kind: 'reject_order', order_id: orderId, reason }, 'Order rejected');
+  const texts = order.source === 'external' ? CANCELLATION_TEXTS : REJECTION_TEXTS;
+  const rejection = useOnlineCommand(
+    { kind: 'reject_order', order_id: order.id, reason },
+    texts.successMessage,
+  );
   return (
     <Sheet
-      title="Reject this order?"
+      title={texts.title}
       onClose={onClose}
-      footer={<Button label="Reject order" variant="danger" {...rejection.buttonProps} />}
+      footer={<Button label={texts.label} variant="danger" {...rejection.buttonProps} />}
     >
-      <Text>Nothing is ordered. Bins that are still low come up in the next proposal.</Text>
+      <Text>{texts.message}</Text>
       <TextField
         label="Reason (optional)"
         value={reason}
@@ -34,10 +55,10 @@ export function RejectSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
   );
 }
 
-export function MarkSentSheet({ orderId, onClose }: OrderSheetProps): ReactNode {
+export function MarkSentSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const [reference, setReference] = useState('');
   const sending = useOnlineCommand(
-    { kind: 'mark_order_sent', order_id: orderId, reference },
+    { kind: 'mark_order_sent', order_id: order.id, reference },
     'Order marked as sent',
   );
   return (
@@ -49,6 +70,21 @@ export function MarkSentSheet({ orderId, onClose }: OrderSheetProps): ReactNode 
       <Text>It then appears in Receive Orders.</Text>
       <ReferenceField value={reference} onChangeText={setReference} />
       <ErrorNotice message={sending.error} />
+    </Sheet>
+  );
+}
+
+export function ReferenceSheet({ order, onClose }: OrderSheetProps): ReactNode {
+  const submitCommand = useSubmitCommand();
+  const [reference, setReference] = useState(order.reference ?? '');
+  const save = useAction(async () => {
+    await submitCommand({ kind: 'edit_external_order', order_id: order.id, reference });
+    onClose();
+  });
+  return (
+    <Sheet title="Edit number" onClose={onClose} footer={<Button label="Save" onPress={save.run} />}>
+      <ReferenceField value={reference} onChangeText={setReference} />
+      <ErrorNotice message={save.error} />
     </Sheet>
   );
 }

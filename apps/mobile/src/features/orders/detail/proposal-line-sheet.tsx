@@ -34,6 +34,8 @@ export interface ProposalPart {
 
 interface ProposalLineSheetProps {
   locationId: string;
+  /** Given for a line of an external order instead of a proposal. */
+  externalOrderId?: string;
   part: ProposalPart;
   onClose: () => void;
 }
@@ -44,7 +46,12 @@ function describeCost({ unit_cost }: Product, quantity: number, currency: string
   return `${formatQuantity(quantity)} × ${formatUnitCost(unit_cost, currency)} = ${total}`;
 }
 
-export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineSheetProps): ReactNode {
+export function ProposalLineSheet({
+  locationId,
+  externalOrderId,
+  part,
+  onClose,
+}: ProposalLineSheetProps): ReactNode {
   const { product, bin, line, initialQuantity = 1 } = part;
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
@@ -59,25 +66,33 @@ export function ProposalLineSheet({ locationId, part, onClose }: ProposalLineShe
     showToast({ message: `${verb} ${product.name}` });
   });
 
-  function buildQuantityCommand(): CommandInput {
+  /** A `qty` of 0 removes the line. */
+  function buildCommand(qty: number): CommandInput {
+    if (externalOrderId) {
+      const change = line
+        ? { changed_lines: [{ order_line_id: line.id, qty }] }
+        : { added_lines: [{ product_id: product.id, qty }] };
+      return { kind: 'edit_external_order', order_id: externalOrderId, ...change };
+    }
+    if (!line) return { kind: 'add_proposal_line', location_id: locationId, product_id: product.id, qty };
+    if (qty === 0) return { kind: 'remove_proposal_line', bin_id: line.bin_id };
     if (staleLine) return { kind: 'revise_order_lines', lines: [buildLineRevision(staleLine, qty)] };
-    if (line) return { kind: 'edit_proposal_line', bin_id: line.bin_id, qty };
-    return { kind: 'add_proposal_line', location_id: locationId, product_id: product.id, qty };
+    return { kind: 'edit_proposal_line', bin_id: line.bin_id, qty };
   }
 
   const footer = (
     <>
       {line && (
         <Button
-          label="Remove from proposal"
+          label={externalOrderId ? 'Remove from order' : 'Remove from proposal'}
           icon={Trash}
           variant="danger"
-          onPress={() => queueChange.run({ kind: 'remove_proposal_line', bin_id: line.bin_id }, 'Removed')}
+          onPress={() => queueChange.run(buildCommand(0), 'Removed')}
         />
       )}
       <Button
-        label={`Propose ${formatQuantity(qty)} ${product.unit}`}
-        onPress={() => queueChange.run(buildQuantityCommand(), line ? 'Changed' : 'Added')}
+        label={`${externalOrderId ? 'Order' : 'Propose'} ${formatQuantity(qty)} ${product.unit}`}
+        onPress={() => queueChange.run(buildCommand(qty), line ? 'Changed' : 'Added')}
       />
     </>
   );

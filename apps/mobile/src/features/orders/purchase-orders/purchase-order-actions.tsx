@@ -3,13 +3,12 @@ import { PURCHASE_ORDER_FORMATS } from '@fti/domain/wire/purchase-orders';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useIsOffline } from '@/data/hooks/use-client';
+import { useClient, useIsOffline } from '@/data/hooks/use-client';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { useDownload } from '@/shared/use-download';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
-import { useRequestMail } from './use-request-mail';
 
 /** The ways on for a purchase order whose mail has not been accepted. */
 export function UnsentActions({
@@ -17,7 +16,11 @@ export function UnsentActions({
 }: {
   purchaseOrder: PurchaseOrder;
 }): ReactNode {
-  const requestMail = useAction(useRequestMail());
+  const { api, sync } = useClient();
+  const requestMail = useAction(async () => {
+    await api.request(`/api/purchase-orders/${id}/mail`, { json: {} });
+    await sync.synchronize();
+  });
   return (
     <Column gap="sm">
       <ErrorNotice message={requestMail.error} />
@@ -25,7 +28,7 @@ export function UnsentActions({
         label={status === 'unsent' ? 'Email it now' : 'Try again now'}
         isBusy={requestMail.isRunning}
         blockedReason={useIsOffline() ? 'Needs a connection' : undefined}
-        onPress={() => requestMail.run(id)}
+        onPress={requestMail.run}
       />
       <Row>
         <Column fill>

@@ -1,16 +1,20 @@
+import { isLateOrder } from '@fti/domain/orders/delivery';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatMoney } from '@fti/domain/primitives/money';
-import { joinDetails } from '@fti/domain/primitives/text';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
 import type { MailFailure, PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
 import type { ReactNode } from 'react';
-import { useOrganization } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { useFastPolling } from '@/shared/use-fast-polling';
 import { Badge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
+import { getOrderStatusBadge } from '../order-row';
+import { findUndeliveredOrders } from '../order-views';
 
 const getMailFailureTexts = createLookup<
   MailFailure,
@@ -42,12 +46,11 @@ const getMailFailureTexts = createLookup<
   { label: 'Not sent', tone: 'danger', title: 'Not sent', message: 'Update the app to see why.' },
 );
 
-const getStatusBadge = createLookup<PurchaseOrderStatus, BadgeProps>(
+const getStatusBadge = createLookup<Exclude<PurchaseOrderStatus, 'sent'>, BadgeProps>(
   {
     unsent: { label: 'Not sent', tone: 'danger' },
     queued: { label: 'Sending', tone: 'accent' },
     sending: { label: 'Sending', tone: 'accent' },
-    sent: { label: 'Sent', tone: 'success' },
     cancelled: { label: 'Withdrawn' },
   },
   UNKNOWN_STATUS_BADGE,
@@ -67,28 +70,49 @@ export function MailFailureNotice({ purchaseOrder }: { purchaseOrder: PurchaseOr
   return failure && <Notice {...getMailFailureTexts(failure)} />;
 }
 
-export function PurchaseOrderBadge({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
+/** Once it is sent, it has the status that its orders have together. */
+export function PurchaseOrderBadges({ purchaseOrder }: { purchaseOrder: PurchaseOrder }): ReactNode {
+  const openOrders = findUndeliveredOrders(useSnapshot(), purchaseOrder.id);
+  const now = useNow();
   const failure = getMailFailure(purchaseOrder);
-  return <Badge {...(failure ? getMailFailureTexts(failure) : getStatusBadge(purchaseOrder.status))} />;
+  if (failure) return <Badge {...getMailFailureTexts(failure)} />;
+  if (purchaseOrder.status !== 'sent') return <Badge {...getStatusBadge(purchaseOrder.status)} />;
+  if (openOrders.length === 0) return <Badge {...getOrderStatusBadge('closed')} />;
+  const closedCount =
+    purchaseOrder.location_count - new Set(openOrders.map((order) => order.location_id)).size;
+  const isStarted = closedCount > 0 || openOrders.some(({ status }) => status === 'partially_received');
+  return (
+    <>
+      <Badge {...getOrderStatusBadge(isStarted ? 'partially_received' : 'sent')} />
+      {closedCount > 0 && (
+        <Badge label={`${closedCount} of ${purchaseOrder.location_count} locations done`} />
+      )}
+      {openOrders.some((order) => isLateOrder(order, now)) && <Badge label="Late" tone="danger" />}
+    </>
+  );
 }
 
 interface PurchaseOrderRowProps {
   purchaseOrder: PurchaseOrder;
-  isSelected?: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
 export function PurchaseOrderRow({ purchaseOrder, ...rowProps }: PurchaseOrderRowProps): ReactNode {
   const { currency } = useOrganization();
-  const { supplier_name, number, created_at, total } = purchaseOrder;
+  const { supplier_name, number, created_at, total, location_count } = purchaseOrder;
   return (
     <ListRow
       {...rowProps}
       title={supplier_name}
-      subtitle={joinDetails(number, formatDate(created_at))}
+      subtitle={joinDetails(
+        number,
+        formatDate(created_at),
+        location_count > 1 && formatCount(location_count, 'location'),
+      )}
       trailing={<Text variant="label">{formatMoney(total, currency)}</Text>}
     >
-      <PurchaseOrderBadge purchaseOrder={purchaseOrder} />
+      <PurchaseOrderBadges purchaseOrder={purchaseOrder} />
     </ListRow>
   );
 }

@@ -1,4 +1,5 @@
 import type { Product } from '@fti/domain/rows/catalog';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -33,13 +34,19 @@ function RejectionNotice({ clientId }: { clientId: string }): ReactNode {
 
 export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFormProps): ReactNode {
   const form = useDeliveryForm(options);
+  const snapshot = useSnapshot();
   const showToast = useShowToast();
   const [scannedProductId, setScannedProductId] = useState<string>();
   const [writeOffLineId, setWriteOffLineId] = useState<string>();
   const writeOffView = form.views.find((view) => view.line.id === writeOffLineId);
-  const firstSettledView = form.views.find((view) => view.remainingQty === 0);
   const isScanned = (view: DeliveryView): boolean =>
     view.product.id === scannedProductId && view.remainingQty > 0;
+
+  const shownViews = [...form.views.filter(isScanned), ...form.views.filter((view) => !isScanned(view))];
+  const headings = shownViews.map(({ line, remainingQty }) => {
+    if (remainingQty === 0) return 'Already settled';
+    return options.orders.length > 1 ? `For ${describeLocation(snapshot, line.location_id)}` : undefined;
+  });
 
   function changeEntry({ line, entry }: DeliveryView, changes: Partial<DeliveryEntry>): void {
     form.updateEntries((entries) => ({ ...entries, [line.id]: { ...entry, ...changes } }));
@@ -67,23 +74,26 @@ export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFo
       {/* The last scanned part moves to the top, and the key resets the scroll offset to show it. */}
       <VirtualList
         key={scannedProductId}
-        items={[...form.views.filter(isScanned), ...form.views.filter((view) => !isScanned(view))]}
-        getKey={(view) => view.line.id}
+        items={shownViews.map((view, index) => ({
+          view,
+          heading: headings[index] === headings[index - 1] ? undefined : headings[index],
+        }))}
+        getKey={({ view }) => view.line.id}
         header={options.rejected && <RejectionNotice clientId={options.rejected.client_id} />}
-        renderItem={(view) =>
-          view.remainingQty === 0 ? (
-            <>
-              {view === firstSettledView && <ListHeading title="Already settled" />}
+        renderItem={({ view, heading }) => (
+          <>
+            {heading !== undefined && <ListHeading title={heading} />}
+            {view.remainingQty === 0 ? (
               <OrderLineRow view={view} />
-            </>
-          ) : (
-            <DeliveryLineRow
-              view={view}
-              onChange={(changes) => changeEntry(view, changes)}
-              onWriteOff={() => setWriteOffLineId(view.line.id)}
-            />
-          )
-        }
+            ) : (
+              <DeliveryLineRow
+                view={view}
+                onChange={(changes) => changeEntry(view, changes)}
+                onWriteOff={() => setWriteOffLineId(view.line.id)}
+              />
+            )}
+          </>
+        )}
         empty={
           <EmptyState icon={PackageOpen} title="No parts" message="Ask a manager to check this order." />
         }

@@ -1,4 +1,6 @@
 import { isAwaitingDelivery, isLateOrder } from '@fti/domain/orders/delivery';
+import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { formatCount } from '@fti/domain/primitives/text';
 import { compareTimestamps, formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
@@ -13,20 +15,26 @@ import { isAssignedLocation, listLocations } from '@/data/queries/locations';
 import { RouteFilterChip } from '@/shared/route-filter-chip';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { ListHeading } from '@/ui/list-heading';
+import { ListRow } from '@/ui/list-row';
 import { navigateHome } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
 import { OrderRow } from '../order-row';
+import { getOrderName } from '../order-text';
 import { attachLines } from '../order-views';
-import { DeliveryDetail } from './delivery-detail';
+import { DeliveryDetail, WholeDeliveryDetail } from './delivery-detail';
 
 /** The footer repeats this many orders, because the first rows of the list are out of a thumb's reach. */
 const SHORTCUT_COUNT = 3;
 
-/** `order` opens that order's delivery. `replaces` reopens a rejected one. `late` is a location whose late orders alone are listed. */
-type ReceiveParams = Partial<Record<'order' | 'replaces' | 'late', string>>;
+/**
+ * `order` opens that order's delivery, and `purchase_order` that of all its orders. `replaces` reopens a rejected one.
+ * `late` is a location whose late orders alone are listed.
+ */
+type ReceiveParams = Partial<Record<'order' | 'purchase_order' | 'replaces' | 'late', string>>;
 
 function OrderShortcuts({
   orders,
@@ -48,6 +56,41 @@ function OrderShortcuts({
       />
     );
   });
+}
+
+/** One row for each purchase order that has several of `orders`. */
+function WholeOrderRows({
+  orders,
+  selectedId,
+  onOpen,
+}: {
+  orders: Order[];
+  selectedId: string | undefined;
+  onOpen: (purchaseOrderId: string) => void;
+}): ReactNode {
+  const groups = groupByKey(orders, (order) => order.purchase_order_id ?? order.id).filter(
+    (group) => group.length > 1,
+  );
+  if (groups.length === 0) return null;
+  return (
+    <>
+      <ListHeading title="Receive a purchase order whole" />
+      {groups.map((group) => {
+        const id = group[0].purchase_order_id ?? '';
+        const locationCount = new Set(group.map((order) => order.location_id)).size;
+        return (
+          <ListRow
+            key={id}
+            title={getOrderName(group[0])}
+            subtitle={`For ${formatCount(locationCount, 'location')}`}
+            isSelected={id === selectedId}
+            onPress={() => onOpen(id)}
+          />
+        );
+      })}
+      <ListHeading title="By location" />
+    </>
+  );
 }
 
 const NO_LATE_ORDERS_STATE = (
@@ -72,19 +115,30 @@ export function ReceiveScreen(): ReactNode {
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<ReceiveParams>();
   const rejected = useRejectedCommand('receive_order', params.replaces);
-  const selectedId = rejected?.order_id ?? params.order;
-  const selectOrder = (orderId?: string): void => router.setParams({ order: orderId, replaces: undefined });
-  const openOrder = isDesk
-    ? selectOrder
-    : (orderId: string): void => router.push(`/receive?order=${orderId}`);
+  const purchaseOrderId = rejected ? undefined : params.purchase_order;
+  const selectedId = rejected?.order_id ?? purchaseOrderId ?? params.order;
+  const select = (selection: ReceiveParams): void =>
+    router.setParams({ order: undefined, purchase_order: undefined, replaces: undefined, ...selection });
+  const open = (selection: ReceiveParams): void =>
+    isDesk ? select(selection) : router.push({ pathname: '/receive', params: selection });
+  const openOrder = (order: string): void => open({ order });
 
+  function leaveDelivery(): void {
+    // The purchase order lists what goes to which location.
+    if (purchaseOrderId && snapshot.actor.role === 'manager')
+      router.replace(`/orders?purchase_order=${purchaseOrderId}`);
+    else if (isDesk) select({});
+    else navigateHome();
+  }
+
+  const Detail = purchaseOrderId ? WholeDeliveryDetail : DeliveryDetail;
   const detail = selectedId ? (
-    <DeliveryDetail
+    <Detail
       key={rejected?.client_id ?? selectedId}
-      orderId={selectedId}
+      deliveryId={selectedId}
       rejected={rejected}
       isPane={isDesk}
-      onSaved={isDesk ? () => selectOrder(undefined) : navigateHome}
+      onSaved={leaveDelivery}
     />
   ) : (
     <EmptyState
@@ -113,6 +167,13 @@ export function ReceiveScreen(): ReactNode {
       <VirtualList
         items={orders}
         getKey={(order) => order.id}
+        header={
+          <WholeOrderRows
+            orders={orders}
+            selectedId={selectedId}
+            onOpen={(purchase_order) => open({ purchase_order })}
+          />
+        }
         renderItem={(order) => (
           <OrderRow
             {...attachLines(snapshot, order)}
@@ -129,7 +190,7 @@ export function ReceiveScreen(): ReactNode {
   );
   return (
     <Screen isWide title="Receive Orders" layout="fill" footer={footer}>
-      <SplitView list={list} detail={detail} onClose={() => selectOrder(undefined)} />
+      <SplitView list={list} detail={detail} onClose={() => select({})} />
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import {
 } from '@fti/domain/commands/orders/receipt-check';
 import type { ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-order';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
+import { deriveId } from '@fti/domain/primitives/ids';
+import type { Order } from '@fti/domain/rows/orders';
 import { useMemo, useRef, useState } from 'react';
 import type { Action } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
@@ -25,14 +27,16 @@ import {
 } from './delivery-values';
 
 export interface DeliveryFormOptions {
-  orderId: string;
+  /** The id of one order, or of a purchase order that is received whole. It names the draft. */
+  deliveryId: string;
+  orders: Order[];
   /** The rejected delivery that this one replaces. */
   rejected: (ReceiveOrderPayload & CommandEnvelope) | undefined;
   onSaved: () => void;
 }
 
 export interface DeliveryFormState {
-  /** Open lines first. */
+  /** Open lines first, and then in the order of `orders`. */
   views: DeliveryView[];
   updateEntries: (update: (entries: DeliveryEntries) => DeliveryEntries) => void;
   submit: Action<[]>;
@@ -48,7 +52,12 @@ interface DeliveryValues {
   entries: DeliveryEntries;
 }
 
-export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOptions): DeliveryFormState {
+export function useDeliveryForm({
+  deliveryId,
+  orders,
+  rejected,
+  onSaved,
+}: DeliveryFormOptions): DeliveryFormState {
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
@@ -56,15 +65,15 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
   const [receiptQuestion, setReceiptQuestion] = useState<ReceiptQuestion>();
   const receiptAnswersRef = useRef<ReceiptAnswer[]>([]);
   const lineViews = useMemo(
-    () => listLineViews(snapshot, findOrderLines(snapshot, orderId)),
-    [snapshot, orderId],
+    () => orders.flatMap(({ id }) => listLineViews(snapshot, findOrderLines(snapshot, id))),
+    [snapshot, orders],
   );
   const buildViews = ({ entries }: DeliveryValues): DeliveryView[] =>
     lineViews
       .map((view) => buildDeliveryView(view, entries))
       .sort((left, right) => Number(left.remainingQty === 0) - Number(right.remainingQty === 0));
   const { values, setValue, submit } = useDraftForm<DeliveryValues>({
-    draftKey: `receive.${rejected?.client_id ?? orderId}`,
+    draftKey: `receive.${rejected?.client_id ?? deliveryId}`,
     createInitialValues: (savedValues) => savedValues ?? { entries: createEntries(snapshot, rejected) },
     validate: (submittedValues): string | undefined =>
       isDiscarding ? undefined : validateDelivery(buildViews(submittedValues)),
@@ -79,19 +88,30 @@ export function useDeliveryForm({ orderId, rejected, onSaved }: DeliveryFormOpti
       onSaved();
       return;
     }
-    const payload: ReceiveOrderPayload = {
-      order_id: orderId,
-      lines: toDeliveryLines(submittedViews),
-      receipt_answers: receiptAnswersRef.current,
-    };
-    const openQuestion = listReceiptQuestions(snapshot, payload, clock.getTimestamp()).find(
-      ({ receipt }) => !receiptAnswersRef.current.some(({ receipt_id }) => receipt_id === receipt.id),
-    );
+    // Each location's order is a command of its own, so a conflict on one leaves the others received.
+    const payloads = orders
+      .map(({ id }): ReceiveOrderPayload => ({
+        order_id: id,
+        lines: toDeliveryLines(submittedViews.filter(({ line }) => line.order_id === id)),
+        receipt_answers: receiptAnswersRef.current,
+      }))
+      .filter(({ lines }) => lines.length > 0);
+    const openQuestion = payloads
+      .flatMap((payload) => listReceiptQuestions(snapshot, payload, clock.getTimestamp()))
+      .find(({ receipt }) => !receiptAnswersRef.current.some(({ receipt_id }) => receipt_id === receipt.id));
     setReceiptQuestion(openQuestion);
     if (openQuestion) return;
     receiptAnswersRef.current = [];
-    const envelope = { client_id: draft.clientId, replaces_client_id: rejected?.client_id };
-    await submitCommand({ kind: 'receive_order', ...envelope, ...payload }, draft.key);
+    await submitCommand(
+      payloads.map((payload) => ({
+        kind: 'receive_order',
+        client_id:
+          payload.order_id === deliveryId ? draft.clientId : deriveId(draft.clientId, payload.order_id),
+        replaces_client_id: rejected?.client_id,
+        ...payload,
+      })),
+      draft.key,
+    );
     onSaved();
     showToast({ message: summarizeDelivery(submittedViews, 'received', 'wrote off') });
   }

@@ -1,5 +1,7 @@
 import { MAX_ORDERS_PER_APPROVAL, type ApproveOrderPayload } from '@fti/domain/commands/orders/approve-order';
+import type { ExternalLine } from '@fti/domain/commands/orders/create-external-order';
 import type { CreatePurchaseOrderPayload } from '@fti/domain/commands/orders/create-purchase-order';
+import type { ChangedLine } from '@fti/domain/commands/orders/edit-external-order';
 import type { orderCommands } from '@fti/domain/commands/orders/index';
 import type { ReceiptAnswer } from '@fti/domain/commands/orders/receipt-check';
 import { field, type Fields, type PayloadSchemas } from './field';
@@ -15,6 +17,7 @@ const purchaseOrderFields: Fields<CreatePurchaseOrderPayload> = {
   supplier_id: field.id,
   order_line_ids: field.ids,
   note: field.note,
+  rounds_up_to_packs: field.boolean.optional(),
 };
 const seenRequestFields = { seen_request_ids: field.ids.optional() };
 const pickLineFields = { order_line_id: field.id, qty: field.number, seen_remaining_qty: field.number };
@@ -44,6 +47,12 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
     location_id: field.id,
     reference: referenceField,
     lines: field.list(productLineFields),
+  },
+  edit_external_order: {
+    order_id: field.id,
+    reference: referenceField,
+    changed_lines: field.list<ChangedLine>({ order_line_id: field.id, qty: field.number }).optional(),
+    added_lines: field.list<ExternalLine>(productLineFields).optional(),
   },
   receive_order: {
     order_id: field.id,

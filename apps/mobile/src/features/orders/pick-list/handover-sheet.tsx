@@ -2,13 +2,10 @@ import type { ReleasedLine } from '@fti/domain/commands/orders/release-pick-line
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
 import type { Allocation } from '@fti/domain/orders/pick-list';
-import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { compareText, formatCount } from '@fti/domain/primitives/text';
-import { describeLocation } from '@fti/domain/rows/descriptions';
-import type { Order } from '@fti/domain/rows/orders';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 import { useState, type ReactNode } from 'react';
@@ -26,19 +23,17 @@ import { VirtualList } from '@/ui/virtual-list';
 type BinPick = Allocation & { bin: Bin };
 
 interface HandoverSheetProps {
-  order: Order;
-  warehouseId: string;
-  /** Those of `order`. Read once, so the commands carry the quantities that the manager saw. */
-  allocations: Allocation[];
+  /** Those of one order, as they were when the sheet opened, so the commands carry the quantities that the user saw. */
+  allocations: Group<Allocation>;
   onClose: () => void;
 }
 
 export function toSeenLine({ line, qty }: Pick<Allocation, 'line' | 'qty'>): ReleasedLine {
-  return { order_line_id: line.id, qty, seen_remaining_qty: getRemainingQuantity(line) };
+  return { order_line_id: line.order_line_id, qty, seen_remaining_qty: line.qty };
 }
 
 /**
- * Includes, at 0, the stocked bins that the pick list gave to other orders, so the manager can decide otherwise, and
+ * Includes, at 0, the stocked bins that the pick list gave to other orders, so the user can decide otherwise, and
  * those that a count found empty, because the parts may have been collected before it.
  */
 function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocation[]): BinPick[] {
@@ -76,7 +71,7 @@ function BinPickRow({
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
           {isShort
             ? describeShortage(bin.quantity)
-            : `Needs ${formatQuantity(getRemainingQuantity(line))} ${product.unit}\n${formatQuantity(bin.quantity)} on the shelf`}
+            : `Needs ${formatQuantity(line.qty)} ${product.unit}\n${formatQuantity(bin.quantity)} on the shelf`}
         </Text>
         <Stepper label={product.name} value={qty} onChange={onChange} allowsZero isInvalid={isShort} />
       </Row>
@@ -84,28 +79,27 @@ function BinPickRow({
   );
 }
 
-export function HandoverSheet({ order, warehouseId, allocations, onClose }: HandoverSheetProps): ReactNode {
+export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): ReactNode {
   const snapshot = useSnapshot();
-  const locationName = describeLocation(snapshot, order.location_id);
-  const [seenAllocations] = useState(allocations);
+  const { order_id, location_id: warehouseId, recipient_name: locationName } = allocations[0].line;
   const [picks, setPicks] = useState(() => listBinPicks(snapshot, warehouseId, allocations));
   const lines = picks
     .filter(({ qty }) => qty > 0)
     .map((pick) => ({ ...toSeenLine(pick), from_bin_id: pick.bin.id }));
-  const openLines = Array.from(new Set(seenAllocations.map(({ line }) => line)));
-  const shortfalls = seenAllocations.filter(({ bin }) => !bin);
+  const openLines = Array.from(new Set(allocations.map(({ line }) => line)));
+  const shortfalls = allocations.filter(({ bin }) => !bin);
   const partCount = formatCount(new Set(lines.map((line) => line.order_line_id)).size, 'part');
   const handover = useOnlineCommand(
-    { kind: 'hand_over_order', order_id: order.id, lines },
+    { kind: 'hand_over_order', order_id, lines },
     `Handed ${partCount} to ${locationName}`,
     onClose,
   );
   const release = useOnlineCommand(
     {
       kind: 'release_pick_lines',
-      lines: openLines.map((line) => toSeenLine({ line, qty: getRemainingQuantity(line) })),
+      lines: openLines.map((line) => toSeenLine({ line, qty: line.qty })),
     },
-    'The order is back under Send',
+    'The order is ready to send',
     onClose,
   );
   const footer = (
@@ -129,12 +123,14 @@ export function HandoverSheet({ order, warehouseId, allocations, onClose }: Hand
             .join('\n')}
         />
       )}
-      <Button
-        {...release.buttonProps}
-        label="Take this order off the pick list"
-        variant="secondary"
-        shape="compact"
-      />
+      {snapshot.actor.role === 'manager' && (
+        <Button
+          {...release.buttonProps}
+          label="Take this order off the pick list"
+          variant="secondary"
+          shape="compact"
+        />
+      )}
     </Column>
   );
   return (

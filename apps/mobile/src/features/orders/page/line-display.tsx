@@ -1,8 +1,9 @@
 import type { Group } from '@fti/domain/primitives/group-by-key';
 import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import type { ReactNode } from 'react';
-import { useOrganization } from '@/data/hooks/use-client';
+import { formatCount } from '@fti/domain/primitives/text';
+import { useState, type ReactNode } from 'react';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import type { IdSet } from '@/shared/use-id-set';
 import { Badge } from '@/ui/badge';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -10,20 +11,22 @@ import type { TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
+import type { LineTable } from '../orders-layout';
 import { FlaggedRow, StaleLineNotice } from '../stale-lines';
-import type { ReorderLine } from './reorder-lines';
+import { isRoundedLine, roundUpLine, type WaitingLine } from './waiting-lines';
 
-function describeQuantity({ line, product, qty }: ReorderLine): string {
+function describeQuantity({ line, product, qty }: WaitingLine): string {
   const quantity = `${formatQuantity(qty)} ${product.unit}`;
   return qty === line.qty_ordered ? quantity : `${formatQuantity(line.qty_ordered)} → ${quantity}`;
 }
 
-export function buildLineColumns(
+function buildLineColumns(
   currency: string,
-  getDetail: (line: ReorderLine) => string,
-): TableColumn<ReorderLine>[] {
+  getDetail: (line: WaitingLine) => string,
+): TableColumn<WaitingLine>[] {
   return [
     { title: 'For', weight: 1.2, getValue: (line) => line.locationName },
     {
@@ -56,16 +59,16 @@ export function buildLineColumns(
   ];
 }
 
-interface ReorderLineRowProps {
-  item: ReorderLine;
+interface WaitingLineRowProps {
+  item: WaitingLine;
   subtitle: string;
   onPress: () => void;
 }
 
-export function ReorderLineRow({
+function WaitingLineRow({
   item: { line, product, qty, packs, staleLine },
   ...rowProps
-}: ReorderLineRowProps): ReactNode {
+}: WaitingLineRowProps): ReactNode {
   return (
     <FlaggedRow staleLine={staleLine}>
       <ListRow
@@ -82,11 +85,57 @@ export function ReorderLineRow({
   );
 }
 
+interface LineTableOptions extends Pick<LineTable<WaitingLine>, 'label' | 'items' | 'getHeading'> {
+  getDetail: (line: WaitingLine) => string;
+  /** On a phone. Defaults to `getDetail`. */
+  getSubtitle?: (line: WaitingLine) => string;
+  onPressItem: (line: WaitingLine) => void;
+}
+
+export function useLineTable({
+  getDetail,
+  getSubtitle = getDetail,
+  ...table
+}: LineTableOptions): LineTable<WaitingLine> {
+  return {
+    ...table,
+    getKey: ({ line }) => line.id,
+    columns: buildLineColumns(useOrganization().currency, getDetail),
+    renderRow: (item) => (
+      <WaitingLineRow item={item} subtitle={getSubtitle(item)} onPress={() => table.onPressItem(item)} />
+    ),
+  };
+}
+
+/** Returns the checkbox that rounds the included lines up to whole packs, and `exactLines` with the chosen quantities. */
+export function usePackRounding(
+  exactLines: WaitingLine[],
+  isIncluded: (line: WaitingLine) => boolean,
+): { lines: WaitingLine[]; checkbox: ReactNode } {
+  const snapshot = useSnapshot();
+  const { currency } = useOrganization();
+  const [isChecked, setIsChecked] = useState(false);
+  const roundedLines = exactLines.map((line) => (isIncluded(line) ? roundUpLine(snapshot, line) : line));
+  const changedCount = roundedLines.filter(isRoundedLine).length;
+  const addedCost = formatMoney(sumAmounts(roundedLines) - sumAmounts(exactLines), currency);
+  const checkbox = changedCount > 0 && (
+    <RowGroup>
+      <CheckboxRow
+        title="Round up to whole packs"
+        subtitle={`Changes ${formatCount(changedCount, 'line')} and adds ${addedCost}`}
+        isChecked={isChecked}
+        onChange={setIsChecked}
+      />
+    </RowGroup>
+  );
+  return { lines: isChecked ? roundedLines : exactLines, checkbox };
+}
+
 interface GroupCheckboxProps {
   id: string;
   title: string;
   subtitle: string;
-  lines: Group<ReorderLine>;
+  lines: Group<WaitingLine>;
   /** The unchecked ids. */
   exclusions: IdSet;
 }

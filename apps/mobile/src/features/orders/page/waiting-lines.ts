@@ -1,4 +1,3 @@
-import { isUnplacedOrder } from '@fti/domain/orders/delivery';
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { describePacks, roundUpToPacks } from '@fti/domain/orders/packs';
 import { findActiveSupplier } from '@fti/domain/orders/product-suppliers';
@@ -12,7 +11,8 @@ import type { Supplier } from '@fti/domain/rows/purchasing';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { listLineViews, type LineView } from '../order-views';
 
-export interface ReorderLine extends LineView {
+/** A line that is proposed, or approved and not placed yet. */
+export interface WaitingLine extends LineView {
   locationName: string;
   supplier: Supplier | undefined;
   /** The quantity to order: the line's, or that rounded up to packs. */
@@ -22,30 +22,26 @@ export interface ReorderLine extends LineView {
   staleLine: StaleLine | undefined;
 }
 
-export function listProposals(rows: RowReader): Order[] {
-  return rows.findRows('orders', { status: 'proposed' });
-}
-
-export function listUnplacedOrders(rows: RowReader): Order[] {
-  return rows.findRows('orders', { status: 'approved' }).filter(isUnplacedOrder);
-}
-
 function buildQuantityFields(
   rows: RowReader,
   product: Product,
   qty: number,
-): Pick<ReorderLine, 'qty' | 'packs' | 'amount'> {
+): Pick<WaitingLine, 'qty' | 'packs' | 'amount'> {
   return { qty, packs: describePacks(rows, product, qty), amount: calculateAmount(qty, product.unit_cost) };
 }
 
 /** Returns `item` with its quantity rounded up to whole packs. */
-export function roundUpLine(rows: RowReader, item: ReorderLine): ReorderLine {
+export function roundUpLine(rows: RowReader, item: WaitingLine): WaitingLine {
   const qty = roundUpToPacks(rows, item.product, item.qty);
   return qty === item.qty ? item : { ...item, ...buildQuantityFields(rows, item.product, qty) };
 }
 
+export function isRoundedLine({ line, qty }: WaitingLine): boolean {
+  return qty !== line.qty_ordered;
+}
+
 /** Returns the lines of `orders` by location, then by shelf. */
-export function listReorderLines(rows: RowReader, orders: Order[]): ReorderLine[] {
+export function listWaitingLines(rows: RowReader, orders: Order[]): WaitingLine[] {
   return listLineViews(
     rows,
     orders.flatMap(({ id }) => findOrderLines(rows, id)),
@@ -60,10 +56,10 @@ export function listReorderLines(rows: RowReader, orders: Order[]): ReorderLine[
     .sort((left, right) => compareText(left.locationName, right.locationName));
 }
 
-export function getSupplierName({ supplier }: ReorderLine): string {
+export function getSupplierName({ supplier }: WaitingLine): string {
   return supplier?.name ?? 'No supplier';
 }
 
-export function collectStaleLines(lines: ReorderLine[]): StaleLine[] {
+export function collectStaleLines(lines: WaitingLine[]): StaleLine[] {
   return lines.flatMap(({ staleLine }) => staleLine ?? []);
 }

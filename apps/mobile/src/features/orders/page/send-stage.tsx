@@ -1,78 +1,55 @@
 import { validateSentLineCount } from '@fti/domain/commands/orders/send-purchase-orders';
+import { isUnplacedOrder } from '@fti/domain/orders/delivery';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { compareText, formatCount, joinDetails } from '@fti/domain/primitives/text';
-import { addDuration, compareTimestamps } from '@fti/domain/primitives/time';
 import type { Product } from '@fti/domain/rows/catalog';
-import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { useNow } from '@/data/hooks/use-now';
+import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
+import { PickListLinks } from '@/shared/pick-list-links';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
 import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
-import { PagedRowGroup } from '@/ui/paged-row-group';
-import { RowGroup, Section } from '@/ui/panel';
-import {
-  MailFailureNotice,
-  PurchaseOrderRow,
-  useMailPolling,
-} from '../purchase-orders/purchase-order-status';
+import { RowGroup } from '@/ui/panel';
+import { OrdersLayout } from '../orders-layout';
+import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { StaleLinesSummary } from '../stale-lines';
 import { WarehouseOffers } from '../warehouse-offers';
-import { buildLineColumns, GroupCheckbox, ReorderLineRow } from './line-display';
-import {
-  collectStaleLines,
-  getSupplierName,
-  listReorderLines,
-  listUnplacedOrders,
-  type ReorderLine,
-} from './reorder-lines';
+import { useEntryRows } from './entry-rows';
+import { GroupCheckbox, useLineTable, usePackRounding } from './line-display';
 import { SendSheet, type SupplierOrder } from './send-sheet';
-import { StepLayout } from './step-layout';
+import type { StageProps } from './stages';
+import { collectStaleLines, getSupplierName, listWaitingLines, type WaitingLine } from './waiting-lines';
 
-function groupBySupplier(allLines: ReorderLine[]): SupplierOrder[] {
+function groupBySupplier(allLines: WaitingLine[]): SupplierOrder[] {
   return groupByKey(allLines, ({ supplier }) => supplier?.id ?? '').flatMap((lines) => {
     const [{ supplier }] = lines;
     return supplier ? { supplier, lines } : [];
   });
 }
 
-/** Lists the purchase orders that are not sent yet, and those of the last day. */
-function RecentPurchaseOrders(): ReactNode {
-  const dayAgo = addDuration(useNow(), { days: -1 });
-  const purchaseOrders = useSnapshot()
-    .listRows('purchase_orders')
-    .filter(({ settled_at }) => settled_at === null || settled_at > dayAgo)
-    .sort((left, right) => compareTimestamps(right.created_at, left.created_at));
+function MailNotice(): ReactNode {
+  const purchaseOrders = useSnapshot().listRows('purchase_orders');
   useMailPolling(purchaseOrders);
-  if (purchaseOrders.length === 0) return null;
   const failedOrder = purchaseOrders.find(({ mail_failure }) => mail_failure !== null);
-  return (
-    <Section title="Recent purchase orders">
-      {failedOrder && <MailFailureNotice purchaseOrder={failedOrder} />}
-      <PagedRowGroup>
-        {purchaseOrders.map((item) => (
-          <PurchaseOrderRow
-            key={item.id}
-            purchaseOrder={item}
-            onPress={() => router.push(`/purchase-orders?id=${item.id}`)}
-          />
-        ))}
-      </PagedRowGroup>
-    </Section>
-  );
+  return failedOrder && <MailFailureNotice purchaseOrder={failedOrder} />;
 }
 
 interface SendControlsProps {
-  lines: ReorderLine[];
+  lines: WaitingLine[];
   exclusions: IdSet;
   onEditProducts: (products: Product[]) => void;
+  roundingCheckbox: ReactNode;
 }
 
-function SendControls({ lines: allLines, exclusions, onEditProducts }: SendControlsProps): ReactNode {
+function SendControls({
+  lines: allLines,
+  exclusions,
+  onEditProducts,
+  roundingCheckbox,
+}: SendControlsProps): ReactNode {
   const supplierOrders = groupBySupplier(allLines);
   const unsuppliedProducts = Array.from(
     new Set(allLines.filter(({ supplier }) => !supplier).map(({ product }) => product)),
@@ -80,6 +57,8 @@ function SendControls({ lines: allLines, exclusions, onEditProducts }: SendContr
   const includedLines = allLines.filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''));
   return (
     <>
+      <MailNotice />
+      <PickListLinks />
       <StaleLinesSummary staleLines={collectStaleLines(includedLines)} />
       {supplierOrders.length > 0 && (
         <RowGroup>
@@ -102,6 +81,7 @@ function SendControls({ lines: allLines, exclusions, onEditProducts }: SendContr
           })}
         </RowGroup>
       )}
+      {roundingCheckbox}
       {unsuppliedProducts.length > 0 && (
         <Notice
           tone="warning"
@@ -117,33 +97,50 @@ function SendControls({ lines: allLines, exclusions, onEditProducts }: SendContr
         </Notice>
       )}
       <WarehouseOffers lines={includedLines.map(({ line }) => line)} />
-      <RecentPurchaseOrders />
     </>
   );
 }
 
-export function SendStep(): ReactNode {
+export function SendStage({ frame, orders, query }: StageProps): ReactNode {
   const snapshot = useSnapshot();
-  const { currency } = useOrganization();
   const offlineReason = useIsOffline() ? 'Needs a connection' : undefined;
   const exclusions = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
   const [isConfirming, setIsConfirming] = useState(false);
   const allLines = useMemo(
     () =>
-      listReorderLines(snapshot, listUnplacedOrders(snapshot)).sort((left, right) =>
+      listWaitingLines(snapshot, orders.filter(isUnplacedOrder)).sort((left, right) =>
         compareText(left.supplier?.name ?? '', right.supplier?.name ?? ''),
       ),
-    [snapshot],
+    [snapshot, orders],
   );
-  const lines = allLines.filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''));
+  const isIncluded = ({ supplier }: WaitingLine): boolean => !exclusions.ids.has(supplier?.id ?? '');
+  const rounding = usePackRounding(allLines, (line) => line.supplier !== undefined && isIncluded(line));
+  const lines = rounding.lines.filter(isIncluded);
   const supplierOrders = groupBySupplier(lines);
   const limitReason = validateSentLineCount(lines.filter(({ supplier }) => supplier).length);
-  const editLine = ({ product }: ReorderLine): void => setEditedProducts([product]);
+  const table = useLineTable({
+    label: 'Approved parts',
+    items: lines,
+    getHeading: getSupplierName,
+    getDetail: getSupplierName,
+    getSubtitle: ({ locationName }) => locationName,
+    onPressItem: ({ product }) => setEditedProducts([product]),
+  });
+  const emptyTitle = query ? 'Nothing to order matches' : 'Nothing is waiting to be ordered';
   return (
-    <StepLayout
-      step="send"
-      controls={<SendControls lines={allLines} exclusions={exclusions} onEditProducts={setEditedProducts} />}
+    <OrdersLayout
+      {...frame}
+      controls={
+        <SendControls
+          lines={rounding.lines}
+          exclusions={exclusions}
+          onEditProducts={setEditedProducts}
+          roundingCheckbox={rounding.checkbox}
+        />
+      }
+      rows={useEntryRows(orders)}
+      table={table}
       footer={
         <Button
           label={`Email ${formatCount(supplierOrders.length, 'purchase order')}`}
@@ -151,19 +148,10 @@ export function SendStep(): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       }
-      label="Approved parts"
-      items={lines}
-      getKey={({ line }) => line.id}
-      columns={buildLineColumns(currency, getSupplierName)}
-      onPressItem={editLine}
-      getHeading={getSupplierName}
-      renderRow={(item) => (
-        <ReorderLineRow item={item} subtitle={item.locationName} onPress={() => editLine(item)} />
-      )}
       empty={
         <EmptyState
           icon={MailCheck}
-          title={allLines.length > 0 ? 'No supplier is chosen' : 'Nothing is waiting to be ordered'}
+          title={allLines.length > 0 ? 'No supplier is chosen' : emptyTitle}
           message="Approved parts appear here, by supplier."
         />
       }
@@ -172,6 +160,6 @@ export function SendStep(): ReactNode {
         <ProductSupplierSheet products={editedProducts} onClose={() => setEditedProducts(undefined)} />
       )}
       {isConfirming && <SendSheet supplierOrders={supplierOrders} onClose={() => setIsConfirming(false)} />}
-    </StepLayout>
+    </OrdersLayout>
   );
 }

@@ -14,11 +14,11 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { describeStaleCount } from '../stale-lines';
-import { collectStaleLines, type ReorderLine } from './reorder-lines';
+import { collectStaleLines, isRoundedLine, type WaitingLine } from './waiting-lines';
 
 export interface SupplierOrder {
   supplier: Supplier;
-  lines: Group<ReorderLine>;
+  lines: Group<WaitingLine>;
 }
 
 interface SendSheetProps {
@@ -38,6 +38,7 @@ export function SendSheet({ supplierOrders, onClose }: SendSheetProps): ReactNod
     supplier_id: supplier.id,
     order_line_ids: lines.map(({ line }) => line.id),
     note,
+    rounds_up_to_packs: lines.some(isRoundedLine),
   }));
   const orderCount = formatCount(drafts.length, 'purchase order');
   const send = useOnlineCommand(

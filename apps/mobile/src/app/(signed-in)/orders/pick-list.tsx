@@ -1,0 +1,1 @@
+export { PickListScreen as default } from '@/features/orders/pick-list/pick-list-screen';

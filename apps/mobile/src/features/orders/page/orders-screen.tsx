@@ -1,0 +1,146 @@
+import { isEmptiedOrder } from '@fti/domain/orders/delivery';
+import { searchOrders } from '@fti/domain/orders/order-search';
+import { describeLocation, describeOrder } from '@fti/domain/rows/descriptions';
+import type { Order } from '@fti/domain/rows/orders';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { listLocations } from '@/data/queries/locations';
+import type { Snapshot } from '@/data/replica/snapshot';
+import { RouteFilterChip } from '@/shared/route-filter-chip';
+import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
+import { FilterBar } from '@/ui/filter-bar';
+import { useIsFirstFrame } from '@/ui/first-frame';
+import { Screen } from '@/ui/screen';
+import { useIsDesk } from '@/ui/theme';
+import { useDelayedValue } from '@/ui/use-delayed-value';
+import { useFilterText } from '@/ui/use-saved-param';
+import { OrderLoader } from '../detail/order-loader';
+import { findUndeliveredOrders, sortByLocation } from '../order-views';
+import { PurchaseOrderDetail } from '../purchase-orders/purchase-order-detail';
+import { ApproveStage } from './approve-stage';
+import { DoneStage } from './done-stage';
+import { DeliveryStage, OpenOrderList } from './open-stages';
+import { SendStage } from './send-stage';
+import { getStage, openStage, STAGE_LABELS, type Stage, type StageProps } from './stages';
+
+/** `location` and `only`, which is an order's id, narrow the list. `order` or `purchase_order` is the selection. */
+type OrdersParams = Partial<Record<'stage' | 'location' | 'only' | 'order' | 'purchase_order', string>>;
+
+interface StageView {
+  value: string;
+  label: string;
+  includes: (order: Order) => boolean;
+  Content: ComponentType<StageProps>;
+}
+
+function buildView(stage: Stage, Content: StageView['Content']): StageView {
+  return {
+    value: stage,
+    label: STAGE_LABELS[stage],
+    includes: (order) => getStage(order) === stage,
+    Content,
+  };
+}
+
+const DONE_VIEW = buildView('done', DoneStage);
+const MANAGER_VIEWS = [
+  buildView('approve', ApproveStage),
+  buildView('send', SendStage),
+  buildView('delivery', DeliveryStage),
+  DONE_VIEW,
+];
+const TECHNICIAN_VIEWS: StageView[] = [
+  { value: 'open', label: 'Open', includes: (order) => order.closed_at === null, Content: OpenOrderList },
+  DONE_VIEW,
+];
+
+function listOrders(snapshot: Snapshot, locationId?: string, orderId?: string): Order[] {
+  const orders = snapshot
+    .listRows('orders')
+    .filter((order) => !order.is_opening_stock && !isEmptiedOrder(order))
+    .filter((order) => order.location_id === (locationId ?? order.location_id))
+    .filter((order) => order.id === (orderId ?? order.id));
+  return sortByLocation(snapshot, orders);
+}
+
+function OrdersPage({
+  title,
+  views,
+  initialStage,
+}: {
+  title: string;
+  views: StageView[];
+  initialStage: string;
+}): ReactNode {
+  const snapshot = useSnapshot();
+  const {
+    stage = initialStage,
+    location,
+    only,
+    order,
+    purchase_order,
+  } = useLocalSearchParams<OrdersParams>();
+  const [text, setText] = useFilterText();
+  const query = useDelayedValue(text).trim();
+  const allOrders = useMemo(() => listOrders(snapshot, location, only), [snapshot, location, only]);
+  const orders = useMemo(() => searchOrders(snapshot, allOrders, query), [snapshot, allOrders, query]);
+  const view = views.find(({ value }) => value === stage) ?? views[0] ?? DONE_VIEW;
+  const options = views.map(({ value, label, includes }) => ({
+    value,
+    label,
+    // The device holds only the recent finished orders.
+    detail: value === 'done' ? undefined : orders.filter(includes).length.toLocaleString(),
+  }));
+  const frame = {
+    title,
+    bar: (
+      <>
+        <FilterBar
+          isSegmented
+          searchLabel="Number, supplier, van or part"
+          query={text}
+          onChangeQuery={setText}
+          options={options}
+          view={view.value}
+          onChangeView={openStage}
+        />
+        {location && <RouteFilterChip param="location" value={describeLocation(snapshot, location)} />}
+        {only && <RouteFilterChip param="only" value={`Only ${describeOrder(snapshot, only)}`} />}
+      </>
+    ),
+    selection: purchase_order ? (
+      <PurchaseOrderDetail key={purchase_order} id={purchase_order} />
+    ) : order ? (
+      <OrderLoader key={order} orderId={order} isPane />
+    ) : undefined,
+    onCloseSelection: () => router.setParams({ order: undefined, purchase_order: undefined }),
+  };
+  return (
+    <view.Content frame={frame} orders={orders.filter(view.includes)} query={query} locationId={location} />
+  );
+}
+
+export function OrdersScreen(): ReactNode {
+  const { purchase_order } = useLocalSearchParams<OrdersParams>();
+  const isDesk = useIsDesk();
+  const snapshot = useSnapshot();
+  // A link to a purchase order opens at its stage, and stays there when it moves on.
+  const [initialStage] = useState(() => {
+    if (!purchase_order) return 'approve';
+    const [openOrder] = findUndeliveredOrders(snapshot, purchase_order);
+    return openOrder ? getStage(openOrder) : 'done';
+  });
+  if (useIsFirstFrame()) return <Screen isWide title="Orders" />;
+  if (purchase_order && !isDesk) return <PurchaseOrderDetail id={purchase_order} />;
+  return <OrdersPage title="Orders" views={MANAGER_VIEWS} initialStage={initialStage} />;
+}
+
+/** Restock Proposals is a technician's page. A manager has Orders instead. */
+export function RestockScreen(): ReactNode {
+  const snapshot = useSnapshot();
+  const params = useLocalSearchParams<OrdersParams>();
+  if (snapshot.actor.role === 'manager') return <Redirect href={{ pathname: '/orders', params }} />;
+  if (listLocations(snapshot).length === 0) return <NoLocationsScreen title="Restock Proposals" />;
+  return <OrdersPage title="Restock Proposals" views={TECHNICIAN_VIEWS} initialStage="open" />;
+}

@@ -1,0 +1,35 @@
+import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
+import type { Order } from '@fti/domain/rows/orders';
+import { router } from 'expo-router';
+import type { OrdersFrame } from '../orders-layout';
+
+export const STAGE_LABELS = {
+  approve: 'To approve',
+  send: 'To send or pick',
+  delivery: 'On the way',
+  done: 'Done',
+};
+
+export type Stage = keyof typeof STAGE_LABELS;
+
+export const OPEN_STAGES: Stage[] = ['approve', 'send', 'delivery'];
+
+export interface StageProps {
+  frame: OrdersFrame;
+  /** The stage's orders on the device that pass the filters, by location. */
+  orders: Order[];
+  /** Trimmed. */
+  query: string;
+  /** Undefined means all locations. */
+  locationId: string | undefined;
+}
+
+export function getStage(order: Order): Stage {
+  if (order.closed_at !== null) return 'done';
+  if (order.status === 'proposed') return 'approve';
+  return isAwaitingDelivery(order) ? 'delivery' : 'send';
+}
+
+export function openStage(stage: string): void {
+  router.setParams({ stage, order: undefined, purchase_order: undefined, only: undefined });
+}
