@@ -32,5 +32,5 @@ export async function createSimulation(server, seed, trace) {
     ([name, members]) => new SimulatedPhone({ name, members, server, network, random, trace, onSnapshot }),
   );
   for (const phone of phones) phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
-  return { server, random, trace, organization, auditor, network, phones };
+  return { server, random, trace, organization, auditor, network, phones, billingView: [] };
 }

@@ -1,6 +1,7 @@
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { startTestServer } from '../support/test-server';
 import { createSimulation } from './create-simulation';
+import { BILLING_EVENTS, reloadBillingView } from './events/billing-events';
 import { COMMAND_EVENTS, submitCommand } from './events/command-events';
 import { PHONE_EVENTS } from './events/phone-events';
 import { SERVER_EVENTS } from './events/server-events';
@@ -9,7 +10,7 @@ import { pickWeighted } from './pick-weighted';
 import { Trace } from './trace';
 
 const START_TIME = new Date('2027-03-01T15:00:00.000Z');
-const EVENTS = [...COMMAND_EVENTS, ...PHONE_EVENTS, ...SERVER_EVENTS];
+const EVENTS = [...COMMAND_EVENTS, ...PHONE_EVENTS, ...SERVER_EVENTS, ...BILLING_EVENTS];
 const DEFAULT_STEP_COUNT = 500;
 const MAX_DELIVERIES_PER_STEP = 3;
 const REPORTED_LINE_COUNT = 12;
@@ -116,6 +117,7 @@ async function runPhases(simulation, stepCount) {
   for (let step = 0; step < stepCount; step++) await runStep(simulation);
   await stopFaults(simulation);
   await synchronizePhones(simulation);
+  await reloadBillingView(simulation);
   await submitUnappliedKinds(simulation);
   await auditor.checkFinalServerRows();
   await synchronizePhones(simulation, async (phone) => {

@@ -3,6 +3,7 @@ import { registerMemberRoutes } from './features/accounts/member-routes';
 import { registerPhoneSetupRoute } from './features/accounts/phone-setup-route';
 import { registerSessionRoutes } from './features/accounts/session-routes';
 import { registerAdviceRoutes } from './features/advice/routes';
+import { registerBillingRoutes } from './features/billing/routes';
 import { registerCountRoutes } from './features/counts/routes';
 import { registerExportRoutes } from './features/exports/routes';
 import { registerFleetRoutes } from './features/fleet/routes';
@@ -30,6 +31,7 @@ export const PUBLIC_ROUTES: RouteGroup[] = [
 export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerSyncRoutes,
   registerAdviceRoutes,
+  registerBillingRoutes,
   registerCountRoutes,
   registerExportRoutes,
   registerFleetRoutes,

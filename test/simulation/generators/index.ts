@@ -2,6 +2,7 @@ import { getCommandDefinition, needsConnection } from '@fti/domain/commands/regi
 import { hasAccess } from '@fti/domain/decision/guards';
 import { pickWeighted } from '../pick-weighted';
 import { barcodeGenerators } from './barcodes';
+import { billingGenerators } from './billing';
 import { binGenerators } from './bins';
 import { catalogGenerators } from './catalog';
 import { correctionGenerators } from './corrections';
@@ -28,6 +29,7 @@ const UNAPPLIED_KIND_WEIGHT = 10;
 /** One generator per command kind. docs/simulation.md describes their fields. */
 export const GENERATORS = {
   ...barcodeGenerators,
+  ...billingGenerators,
   ...binGenerators,
   ...catalogGenerators,
   ...correctionGenerators,
@@ -49,10 +51,16 @@ export const GENERATORS = {
 };
 
 /** Returns undefined when the phone shows nothing that a command of `kind` could act on. */
-function generatePayload(kind, random, { snapshot, client }) {
+function generatePayload(kind, { random, billingView }, { snapshot, client }) {
   try {
     const picker = new RowPicker(random, snapshot);
-    return GENERATORS[kind].generatePayload({ picker, random, snapshot, clock: client.replica.clock });
+    return GENERATORS[kind].generatePayload({
+      picker,
+      random,
+      snapshot,
+      billingView,
+      clock: client.replica.clock,
+    });
   } catch (error) {
     if (error instanceof NoCandidateError) return undefined;
     throw error;
@@ -67,7 +75,8 @@ function widenPredictedBin(snapshot, change) {
 }
 
 /** Returns a command of one of `allowedKinds` and the stock changes that its user expects, or undefined. */
-export function generateCommand({ random, auditor }, phone, allowedKinds, isOnline) {
+export function generateCommand(simulation, phone, allowedKinds, isOnline) {
+  const { random, auditor } = simulation;
   const getWeight = (kind) =>
     auditor.appliedKinds.has(kind) ? (GENERATORS[kind].weight ?? 1) : UNAPPLIED_KIND_WEIGHT;
   let kinds = allowedKinds.filter((kind) =>
@@ -75,7 +84,7 @@ export function generateCommand({ random, auditor }, phone, allowedKinds, isOnli
   );
   while (kinds.length > 0) {
     const kind = pickWeighted(random, kinds, getWeight);
-    const payload = generatePayload(kind, random, phone);
+    const payload = generatePayload(kind, simulation, phone);
     if (payload && needsConnection({ kind, ...payload }, phone.snapshot) === isOnline) {
       const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
       return {

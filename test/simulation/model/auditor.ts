@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { unpackRows } from '@fti/domain/wire/packed-rows';
 import { createSyncedDevice } from '../../support/test-device';
-import { checkActions } from './check-actions';
+import { checkActions, listAppliedCommands } from './check-actions';
+import { checkBilling } from './check-billing';
 import { checkConvergence, checkPhotos } from './check-convergence';
 import { checkLedger } from './check-ledger';
 import { checkScope, checkSnapshot } from './check-snapshot';
@@ -93,6 +94,11 @@ export class Auditor {
     );
   }
 
+  async checkBilling() {
+    const rows = await readServerRows(this.organization);
+    await checkBilling(this.organization, rows, listAppliedCommands(rows, this.actions));
+  }
+
   /** Call once every phone has sent its work. */
   async checkFinalServerRows() {
     this.finalRows = await readServerRows(this.organization);
@@ -101,6 +107,7 @@ export class Auditor {
     checkActions(this.finalRows, this.actions, this.setupClientIds);
     checkLedger(this.finalRows, this.actions);
     checkTimes(this.finalRows, this.actions);
+    await this.checkBilling();
   }
 
   /** Call once `phone` has pulled after `checkFinalServerRows`. */

@@ -9,6 +9,10 @@ function isApplied(rows, { command }) {
   return result?.status === 'applied' || result?.resolution === 'applied_by_manager';
 }
 
+export function listAppliedCommands(rows, actions) {
+  return [...actions.values()].filter((action) => isApplied(rows, action)).map((action) => action.command);
+}
+
 /** Checks the server's decision against what the user was told. */
 function checkOutcome(rows, { command, outcome, needsConnection, memberId }) {
   const label = `${command.kind} ${command.client_id}`;
@@ -182,9 +186,7 @@ function isSecondAcceptance(rows, { kind, client_id, receipt_id }, appliedComman
 export function checkActions(rows, actions, setupClientIds) {
   const allActions = [...actions.values()];
   const commands = allActions.map((action) => action.command);
-  const appliedCommands = allActions
-    .filter((action) => isApplied(rows, action))
-    .map((action) => action.command);
+  const appliedCommands = listAppliedCommands(rows, actions);
   for (const action of allActions) {
     checkOutcome(rows, action);
     checkResolution(rows, action, commands);

@@ -5,6 +5,7 @@ import { LIMITS } from '../primitives/limits';
 import { RowOverlay } from '../rows/row-overlay';
 import type { RowReader, RowStore } from '../rows/row-store';
 import { barcodeCommands } from './barcodes';
+import { billingCommands } from './billing';
 import { binCommands } from './bins';
 import { catalogCommands } from './catalog';
 import { createCommandContext, type CommandEnvelope, type DecisionOptions } from './command-context';
@@ -30,6 +31,7 @@ import { transferCommands } from './transfers';
 
 const businessCommands = {
   ...barcodeCommands,
+  ...billingCommands,
   ...binCommands,
   ...catalogCommands,
   ...correctionCommands,

@@ -1,5 +1,6 @@
 import type { CommandContext } from '../decision/context';
 import { Rejection } from '../decision/rejection';
+import { chargeMovement } from '../jobs/charges';
 import { recordJobChange } from '../jobs/job';
 import { deriveId } from '../primitives/ids';
 import { LIMITS } from '../primitives/limits';
@@ -61,8 +62,7 @@ export function insertMovement(
   { key, unit_cost: unitCost, ...input }: LedgerEntry,
 ): Movement {
   const issue = input.issue_id ? context.rows.getRow('issues', input.issue_id) : undefined;
-  if (issue) recordJobChange(context, issue);
-  return context.rows.putRow('movements', {
+  const movement = context.rows.putRow('movements', {
     id: deriveId(context.clientId, key),
     type: input.type,
     location_id: bin.location_id,
@@ -88,6 +88,11 @@ export function insertMovement(
     received_at: context.receivedAt,
     synced: !context.isPrediction,
   });
+  if (issue) {
+    recordJobChange(context, issue);
+    chargeMovement(context, issue, movement);
+  }
+  return movement;
 }
 
 function offsetAgainstCount(

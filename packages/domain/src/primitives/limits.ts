@@ -15,5 +15,7 @@ export const LIMITS = {
   /** The largest value of a numeric(10, 2) column. */
   quantity: 99_999_999.99,
   unitCost: 9_999_999,
+  markupPercent: 1000,
+  markedUpPrice: 999_999_999,
   amount: 99_999_999,
 } as const;

@@ -33,15 +33,24 @@ export function parseUnitCost(text: string): number {
   return parseOptionalDecimal(text) ?? 0;
 }
 
-/** Returns the message for the user, or undefined when `unitCost` is valid. 0 means unpriced. */
-export function validateUnitCost(unitCost: number): string | undefined {
-  if (!Number.isFinite(unitCost)) return 'Enter the cost as a number, like 4.25';
-  if (unitCost < 0) return 'The cost cannot be below 0';
-  if (unitCost > LIMITS.unitCost) return 'The cost is too large';
-  if (!new Big(unitCost).round(UNIT_COST_DECIMALS).eq(unitCost)) {
-    return `The cost can have at most ${UNIT_COST_DECIMALS} decimals`;
+function validateUnitValue(value: number, noun: string, maximum: number): string | undefined {
+  if (!Number.isFinite(value)) return `Enter the ${noun} as a number, like 4.25`;
+  if (value < 0) return `The ${noun} cannot be below 0`;
+  if (value > maximum) return `The ${noun} is too large`;
+  if (!new Big(value).round(UNIT_COST_DECIMALS).eq(value)) {
+    return `The ${noun} can have at most ${UNIT_COST_DECIMALS} decimals`;
   }
   return undefined;
+}
+
+/** Returns the message for the user, or undefined when `unitCost` is valid. 0 means unpriced. */
+export function validateUnitCost(unitCost: number): string | undefined {
+  return validateUnitValue(unitCost, 'cost', LIMITS.unitCost);
+}
+
+/** Like `validateUnitCost`. A marked-up cost can exceed the default `maximum`. */
+export function validateUnitPrice(unitPrice: number, maximum: number = LIMITS.unitCost): string | undefined {
+  return validateUnitValue(unitPrice, 'price', maximum);
 }
 
 /** Returns the message for the user, or undefined when `amount` is a sum of money of at least 0. */

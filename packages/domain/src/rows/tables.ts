@@ -1,3 +1,4 @@
+import type { BillingTables } from './billing';
 import type { CostChange, Product, Property } from './catalog';
 import type { CommandResult } from './command-results';
 import type { CountLine, CycleCount } from './counts';
@@ -17,7 +18,14 @@ import { TEMPLATE_SYNC_RULES, type TemplateTables } from './templates';
 
 /** The row type of each business table, without the `org_id` and `version` that the server's writer adds. */
 export interface Tables
-  extends JobTables, OrderTables, PurchasingTables, ReceiptTables, ReturnTables, TemplateTables {
+  extends
+    BillingTables,
+    JobTables,
+    OrderTables,
+    PurchasingTables,
+    ReceiptTables,
+    ReturnTables,
+    TemplateTables {
   organizations: Organization;
   members: Member;
   locations: Location;

@@ -23,7 +23,8 @@ export function predictCommand(
   for (const table of decision.changes.listTables()) {
     for (const row of decision.changes.listRows(table)) {
       // The device does not hold a drop-off location's stock, so it cannot predict that location's rows.
-      const isVisible = !('location_id' in row) || rows.getRow('locations', row.location_id) !== undefined;
+      const isVisible =
+        !('location_id' in row) || rows.getRow('locations', row.location_id ?? '') !== undefined;
       if (isVisible) rows.putRow(table, row);
     }
   }

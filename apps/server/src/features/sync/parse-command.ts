@@ -7,6 +7,7 @@ import { UNDELIVERED_KIND } from '@fti/domain/wire/sync';
 import Joi from 'joi';
 import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { barcodeSchemas } from './schemas/barcodes';
+import { billingSchemas } from './schemas/billing';
 import { binSchemas } from './schemas/bins';
 import { catalogSchemas } from './schemas/catalog';
 import { correctionSchemas } from './schemas/corrections';
@@ -28,6 +29,7 @@ import { transferSchemas } from './schemas/transfers';
 
 const payloadSchemas: PayloadSchemas<Record<CommandKind, unknown>> = {
   ...barcodeSchemas,
+  ...billingSchemas,
   ...binSchemas,
   ...catalogSchemas,
   ...correctionSchemas,

@@ -4,7 +4,7 @@ import { requireText, requireValid } from '../../decision/guards';
 import { requireUnchangedUnit, requireUnmergedProduct } from '../../decision/product-guards';
 import { Rejection } from '../../decision/rejection';
 import { deriveId } from '../../primitives/ids';
-import { validateUnitCost } from '../../primitives/money';
+import { validateUnitCost, validateUnitPrice } from '../../primitives/money';
 import { trimToNull } from '../../primitives/text';
 import { isSameUnit } from '../../primitives/units';
 import type { Product } from '../../rows/catalog';
@@ -66,7 +66,7 @@ export function editProduct(
   const sku = requireText(changes.sku ?? product.sku, 'Enter a SKU');
   const name = requireText(changes.name ?? product.name, 'Enter a name for the part');
   const { sell_price = product.sell_price } = changes;
-  if (sell_price !== null) requireValid(validateUnitCost(sell_price));
+  if (sell_price !== null) requireValid(validateUnitPrice(sell_price));
   if (sku !== product.sku) requireUnusedSku(rows, sku);
   if (sku !== product.sku || name !== product.name) {
     // The rows of the part's earlier units share its SKU, and name its history.

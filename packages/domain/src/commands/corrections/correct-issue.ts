@@ -8,6 +8,7 @@ import {
   requireQuantity,
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { moveCharges } from '../../jobs/charges';
 import { normalizeJobNumber, recordJobChange } from '../../jobs/job';
 import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
@@ -131,6 +132,7 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
     const { property_id, job_number } = command;
     let issue = requireIssue(context, command.issue_id);
     if (property_id !== undefined || job_number !== undefined) {
+      const previousIssue = issue;
       recordJobChange(context, issue);
       issue = rows.putRow('issues', {
         ...issue,
@@ -138,6 +140,7 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
         ...(job_number !== undefined && { job_number: normalizeJobNumber(job_number) }),
       });
       recordJobChange(context, issue);
+      moveCharges(context, previousIssue, issue, listIssueLines(rows, issue.id));
     } else if (command.lines.length === 0 && !changesSerialNumbers(command)) {
       throw new Rejection('invalid', 'Choose a property or lower a quantity');
     }

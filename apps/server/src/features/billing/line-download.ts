@@ -1,0 +1,54 @@
+import type { BillingTarget, BillLine } from '@fti/domain/rows/billing';
+import type { LineDownloadQuery, PropertyNames } from '@fti/domain/wire/billing';
+import { QueryParameters } from '../../infrastructure/db/query-parameters';
+import type { Transaction } from '../../infrastructure/db/transaction';
+import type { SpreadsheetColumn } from '../../infrastructure/spreadsheets/spreadsheet';
+import { buildMergeQuery } from '../history/merges';
+import { buildTargetCondition, buildUnbilledLinesQuery } from './priced-lines';
+import { TARGET_JOINS } from './read-unbilled';
+import { buildSearchCondition, PROPERTY_NAMES_SQL } from './search';
+
+type LineRow = BillLine & PropertyNames & Pick<BillingTarget, 'job_number'>;
+
+export const LINE_COLUMNS: SpreadsheetColumn<LineRow>[] = [
+  { header: 'Job', getValue: (row) => row.job_number },
+  { header: 'Property', getValue: (row) => row.property_label },
+  { header: 'Address', getValue: (row) => row.address_text },
+  { header: 'SKU', getValue: (row) => row.sku },
+  { header: 'Part', getValue: (row) => row.name },
+  { header: 'Quantity', getValue: (row) => row.qty },
+  { header: 'Unit', getValue: (row) => row.unit },
+  { header: 'Unit cost', getValue: (row) => row.unit_cost },
+  { header: 'Cost', getValue: (row) => row.cost },
+  { header: 'Unit price', getValue: (row) => row.unit_price },
+  { header: 'Total', getValue: (row) => row.amount },
+];
+
+export function readBillRows(transaction: Transaction, billId: string): Promise<LineRow[]> {
+  return transaction.query<LineRow>(
+    `with ${buildMergeQuery('properties')}
+     select job_number, ${PROPERTY_NAMES_SQL}, line.* from bills target ${TARGET_JOINS}
+     cross join jsonb_to_recordset(lines) line (
+       sku text, name text, unit text, qty numeric, unit_cost numeric, cost numeric, unit_price numeric, amount numeric)
+     where target.id = $1`,
+    [billId],
+  );
+}
+
+/** Returns the unbilled lines of `target`, or without one, of every job that matches `q`. */
+export async function readUnbilledRows(
+  transaction: Transaction,
+  target: BillingTarget | undefined,
+  q: LineDownloadQuery['q'],
+): Promise<LineRow[]> {
+  const parameters = new QueryParameters();
+  const conditionSql = target && (await buildTargetCondition(transaction, target, parameters));
+  return transaction.query<LineRow>(
+    `with ${buildUnbilledLinesQuery(conditionSql)}
+     select job_number, ${PROPERTY_NAMES_SQL}, sku, name, unit, qty, target.unit_cost, cost, unit_price, amount
+     from lines target ${TARGET_JOINS} join products on products.id = product_id
+     where qty <> 0 and ${buildSearchCondition(q, ['job_number'], parameters)}
+     order by job_number, property_label, target.property_id, name, unit_price`,
+    parameters.values,
+  );
+}

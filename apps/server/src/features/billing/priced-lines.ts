@@ -1,0 +1,82 @@
+import type { BillingTarget } from '@fti/domain/rows/billing';
+import type { QueryParameters } from '../../infrastructure/db/query-parameters';
+import type { Transaction } from '../../infrastructure/db/transaction';
+import { MERGE_QUERIES, readMergedIds, UNIT_SIZE_SQL } from '../history/merges';
+
+const MARKUP_SQL = '(select coalesce(max(markup_percent), 0) from billing_settings)';
+const START_SQL = `(select coalesce(max(starts_at), '-infinity') from billing_settings)`;
+
+const UNIT_COST_SQL = `charge.unit_cost / ${UNIT_SIZE_SQL}`;
+
+/** Rounded to cents, except that a part which costs less than 1 keeps 4 decimals, and an unmarked cost all of them. */
+const MARKED_UP_PRICE_SQL = `round(${UNIT_COST_SQL} * (1 + ${MARKUP_SQL} * 0.01),
+  case when ${MARKUP_SQL} = 0 then 6 when ${UNIT_COST_SQL} < 1 then 4 else 2 end)`;
+
+/** An issue's line keeps the price at which it was billed, so its credit has that price too. */
+const BILLED_PRICE_SQL = `case when charge.may_be_billed then (
+  select round(billed.unit_price / ${UNIT_SIZE_SQL}, 6) from charges billed
+  where billed.movement_id = charge.movement_id and billed.bill_id is not null
+  order by billed.job_number is not distinct from charge.job_number desc, billed.version desc limit 1) end`;
+
+/**
+ * Defines `lines`: the net quantity of each target, current product and unit price. `chargesSql` selects the
+ * columns of `charges`, and `may_be_billed`, which is false only if no charge of that movement has been billed.
+ */
+function buildLinesQuery(chargesSql: string): string {
+  return `${MERGE_QUERIES}, lines as (
+    select *, round(qty * unit_price, 2) as amount from (
+      select job_number, property_id, product_id, unit_price, round(sum(qty), 2) as qty, round(sum(cost), 2) as cost,
+        coalesce(round(sum(cost) / nullif(sum(qty), 0), 6), 0) as unit_cost, min(created_at) as since,
+        array_agg(id) as charge_ids
+      from (
+        select charge.id, charge.job_number, coalesce(merged_properties.current_id, charge.property_id) as property_id,
+          coalesce(merged_products.current_id, charge.product_id) as product_id, charge.created_at,
+          charge.qty * ${UNIT_SIZE_SQL} as qty, charge.qty * charge.unit_cost as cost,
+          coalesce(${BILLED_PRICE_SQL}, products.sell_price, ${MARKED_UP_PRICE_SQL}) as unit_price
+        from (${chargesSql}) charge
+        left join merged_properties on merged_properties.duplicate_id = charge.property_id
+        left join merged_products on merged_products.duplicate_id = charge.product_id
+        left join products on products.id = coalesce(merged_products.current_id, charge.product_id)
+          and products.sell_price is not null
+      ) priced_charge
+      group by job_number, property_id, product_id, unit_price
+    ) line)`;
+}
+
+/** Defines `lines` from the unbilled charges that satisfy `conditionSql`. */
+export function buildUnbilledLinesQuery(conditionSql = 'true'): string {
+  const unbilledSql = `charges where bill_id is null and created_at >= ${START_SQL} and ${conditionSql}`;
+  // A line's first charge has its movement's id. Most lines have no other, and need no lookup of a billed price.
+  return buildLinesQuery(`
+    select *, movement_id in (select movement_id from ${unbilledSql} and id <> movement_id) as may_be_billed
+    from ${unbilledSql}`);
+}
+
+/** Defines `lines` from the ledger: all that is still issued, billed or not, on the issues that satisfy `conditionSql`. */
+export function buildIssuedLinesQuery(conditionSql: string): string {
+  return buildLinesQuery(`
+    select original.id, issue.job_number, null::uuid as property_id, original.id as movement_id, original.product_id,
+      original.unit_cost, original.received_at as created_at, true as may_be_billed,
+      -original.qty_delta - coalesce(put_back.qty / ${UNIT_SIZE_SQL}, 0) as qty
+    from (select id, job_number from issues where ${conditionSql}) issue
+    cross join lateral (
+      select * from movements where issue_id = issue.id and reverses_movement_id is null offset 0
+    ) original
+    cross join lateral (
+      select sum(qty_delta * ${UNIT_SIZE_SQL}) as qty
+      from movements left join merged_products on duplicate_id = product_id
+      where reverses_movement_id = original.id
+    ) put_back
+    left join merged_products on duplicate_id = original.product_id`);
+}
+
+/** Returns the condition that selects the charges, bills or issues of `target`. */
+export async function buildTargetCondition(
+  transaction: Transaction,
+  { job_number, property_id }: BillingTarget,
+  parameters: QueryParameters,
+): Promise<string> {
+  if (property_id === null) return `job_number = ${parameters.bindValue(job_number)}`;
+  const propertyIds = await readMergedIds(transaction, 'properties', property_id);
+  return `job_number is null and property_id = any (${parameters.bindValue(propertyIds)})`;
+}
