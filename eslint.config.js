@@ -43,7 +43,7 @@ const LAYERS = {
     'commands',
   ],
   [`${DOMAIN}/commands`]: ['stock', 'suppliers', 'orders', 'bins', 'catalog', 'corrections', 'receipts'],
-  [OCR]: ['recognition'],
+  [OCR]: ['recognition', 'layout', 'parsing', 'table'],
   [SERVER]: ['infrastructure', 'features'],
   [`${SERVER}/infrastructure`]: ['runtime', 'db', 'mail', 'services', 'http'],
   [`${SERVER}/features`]: ['history', 'reports', 'imports'],

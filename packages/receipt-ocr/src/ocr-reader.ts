@@ -1,10 +1,13 @@
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import { startReaderProcess, type ReaderProcess } from './process/reader-process';
 
-const DEFAULT_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 180_000;
 
 export interface OcrReader {
-  /** Rejects when the image cannot be decoded, or the read times out or crashes. No text gives no lines. */
+  /**
+   * `files` are the photos of one document in order, or one PDF. Rejects when they cannot be decoded, or pass the
+   * limit of pages, time or memory. No text gives no lines.
+   */
   readReceipt(files: readonly Uint8Array[]): Promise<ReceiptReading>;
   /** Returns the id of the child process, while there is one. */
   getProcessId(): number | undefined;
@@ -12,7 +15,7 @@ export interface OcrReader {
 }
 
 export interface OcrReaderOptions {
-  /** The limit for one receipt, excluding its time in the queue. */
+  /** The limit for one document, excluding its time in the queue. */
   timeoutMs?: number;
 }
 

@@ -10,7 +10,7 @@ import { findColumnQuantity, isPriceInQuantityColumn, restoreQuantityDecimals } 
 import type { Columns } from './sections';
 import { findVoidedItems } from './voids';
 
-const UNREADABLE_DESCRIPTION = 'Unreadable item';
+export const UNREADABLE_DESCRIPTION = 'Unreadable item';
 const QUANTITY_DECIMALS = 2;
 
 /** Removes the numbers of a numbered list. Without a dot, it takes three lines to tell them from sizes. */

@@ -1,4 +1,4 @@
-import { toLetters } from './fuzzy-text';
+import { toLetters } from '../layout/fuzzy-text';
 import { isOperator, isQuantity, isUnit } from './pricing';
 import { isPrice, joinTokens, type Token } from './tokens';
 

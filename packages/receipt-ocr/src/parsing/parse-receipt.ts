@@ -1,7 +1,7 @@
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
+import { listGroupings } from '../layout/group-rows';
 import type { TextBox } from '../text-box';
 import { buildLines } from './build-lines';
-import { listGroupings } from './group-rows';
 import { listCandidates } from './line-candidates';
 import { findPurchaseDate } from './purchase-date';
 import { repairDigit } from './repair-digit';

@@ -1,4 +1,4 @@
-import { containsApproximately, toLetters } from './fuzzy-text';
+import { containsApproximately, toLetters } from '../layout/fuzzy-text';
 import { isPrice, joinTokens, type Row, type Token } from './tokens';
 
 export type SummaryLabel =

@@ -1,6 +1,6 @@
 import { calculateUnitCost } from '@fti/domain/primitives/money';
 import { findAmount, isUnitPrice } from './amounts';
-import { containsApproximately } from './fuzzy-text';
+import { containsApproximately } from '../layout/fuzzy-text';
 import { hasWords } from './item-text';
 import { findStatedPricing, findVerifiedPricing, isOperator, type Pricing } from './pricing';
 import { isDiscount, isNotice } from './row-labels';

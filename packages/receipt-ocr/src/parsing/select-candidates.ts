@@ -1,6 +1,12 @@
-import { isItem, type Candidate } from './candidate';
+/** One possible meaning of a row. */
+export interface Summand {
+  kind: string;
+  /** What the row adds to the sum. */
+  cents: number;
+  penalty: number;
+}
 
-export interface Selection {
+export interface Selection<Candidate> {
   /** One per row. */
   candidates: Candidate[];
   /** The target that the candidates add up to, if any. */
@@ -9,7 +15,7 @@ export interface Selection {
   penalty: number;
 }
 
-interface Combination {
+interface Combination<Candidate> {
   candidates: Candidate[];
   penalty: number;
 }
@@ -19,10 +25,12 @@ const MAX_PENALTY = 6;
 const MAX_COMBINATIONS = 2000;
 
 /** Maps each reachable sum to the combination that reaches it with the lowest penalty. */
-function combineCandidates(candidatesByRow: Candidate[][]): Map<number, Combination> {
-  let combinations = new Map<number, Combination>([[0, { candidates: [], penalty: 0 }]]);
+function combineCandidates<Candidate extends Summand>(
+  candidatesByRow: Candidate[][],
+): Map<number, Combination<Candidate>> {
+  let combinations = new Map<number, Combination<Candidate>>([[0, { candidates: [], penalty: 0 }]]);
   for (const rowCandidates of candidatesByRow) {
-    const extended = new Map<number, Combination>();
+    const extended = new Map<number, Combination<Candidate>>();
     for (const [cents, combination] of combinations) {
       for (const candidate of rowCandidates) {
         const penalty = combination.penalty + candidate.penalty;
@@ -48,12 +56,17 @@ function combineCandidates(candidatesByRow: Candidate[][]): Map<number, Combinat
  * Chooses the most plausible candidates that add up to one of `targetsCents`, preferring earlier targets.
  * When none do, every row keeps its plain reading.
  */
-export function selectCandidates(candidatesByRow: Candidate[][], targetsCents: number[]): Selection {
+export function selectCandidates<Candidate extends Summand>(
+  candidatesByRow: Candidate[][],
+  targetsCents: number[],
+): Selection<Candidate> {
   const combinations = combineCandidates(candidatesByRow);
   const [best] = targetsCents
     .flatMap((matchedCents) => {
       const combination = combinations.get(matchedCents);
-      return combination?.candidates.some(isItem) ? [{ ...combination, matchedCents }] : [];
+      return combination?.candidates.some(({ kind }) => kind === 'item')
+        ? [{ ...combination, matchedCents }]
+        : [];
     })
     .sort((left, right) => left.penalty - right.penalty);
   return (

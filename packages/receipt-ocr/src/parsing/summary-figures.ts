@@ -1,5 +1,5 @@
 import { findAmount, findDamagedAmount } from './amounts';
-import { containsApproximately, toLetters } from './fuzzy-text';
+import { containsApproximately, toLetters } from '../layout/fuzzy-text';
 import { getSummaryLabel, isSummaryRow, type SummaryLabel } from './row-labels';
 import { isPrice, joinTokens, type Row } from './tokens';
 

@@ -1,4 +1,4 @@
-import { toLetters } from './fuzzy-text';
+import { toLetters } from '../layout/fuzzy-text';
 import { repairLetters } from './item-text';
 import type { Row } from './tokens';
 

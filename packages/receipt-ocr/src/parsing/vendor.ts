@@ -1,6 +1,6 @@
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { calculateMedian } from '@fti/domain/primitives/statistics';
-import { containsApproximately, toLetters } from './fuzzy-text';
+import { containsApproximately, toLetters } from '../layout/fuzzy-text';
 import { repairLetters } from './item-text';
 import type { Row } from './tokens';
 import { listMentions } from './vendor-mentions';
@@ -42,7 +42,7 @@ const SLOGAN_PATTERN = /[a-z]{4}[.:!]\W*$|\b(MORE|LESS|SAVE|SAVINGS?|PRICES|BETT
 /** Left in the name, it would make each branch a different vendor. */
 const BRANCH_NUMBER_PATTERN = /(?<=\w.*) ?(STORE ?)?# ?\d.*$/i;
 
-function areSameName(first: string, second: string): boolean {
+export function areSameName(first: string, second: string): boolean {
   const [shorter = '', longer = ''] = [toLetters(first), toLetters(second)].sort(
     (left, right) => left.length - right.length,
   );
@@ -50,11 +50,11 @@ function areSameName(first: string, second: string): boolean {
 }
 
 /** True when `fullName` is `name` followed by at least one more word. */
-function extendsName(fullName: string, name: string): boolean {
+export function extendsName(fullName: string, name: string): boolean {
   return new RegExp(`^${toLetters(name)}[A-Z]{3}`).test(toLetters(fullName));
 }
 
-function isAddress(text: string): boolean {
+export function isAddress(text: string): boolean {
   return ADDRESS_PATTERN.test(text) && (!NUMBERED_NAME_PATTERN.test(text) || STREET_WORD_PATTERN.test(text));
 }
 
@@ -65,7 +65,7 @@ function isSlogan(text: string, nextText = ''): boolean {
   return SLOGAN_PATTERN.test(sentence) && !LEGAL_FORM_PATTERN.test(text);
 }
 
-function isPossibleName({ text }: Row): boolean {
+export function isPossibleName({ text }: { text: string }): boolean {
   return toLetters(text).length >= 3 && !BOILERPLATE_PATTERN.test(text) && !isAddress(text);
 }
 
@@ -81,7 +81,7 @@ function selectNameBlock(row: Row): Row {
   return blocks.find(isPossibleName) ?? row;
 }
 
-function hasCompanyWord(text: string): boolean {
+export function hasCompanyWord(text: string): boolean {
   return LEGAL_FORM_PATTERN.test(text) || TRADE_PATTERN.test(text);
 }
 

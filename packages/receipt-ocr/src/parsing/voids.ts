@@ -1,6 +1,6 @@
 import type { Amount } from './amounts';
 import { isItem, type Candidate, type ItemCandidate } from './candidate';
-import { toLetters } from './fuzzy-text';
+import { toLetters } from '../layout/fuzzy-text';
 import { isPrice, joinTokens, type Row } from './tokens';
 
 const VOID_PATTERN = /(\b|ITEM)VOID(ED|\b)/i;

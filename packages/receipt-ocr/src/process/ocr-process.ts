@@ -1,18 +1,22 @@
 import sharp from 'sharp';
-import { readReceipt } from '../read-receipt';
-import { loadModels } from '../recognition/models';
+import { readDocument } from '../read-document';
+import { loadModels, type Models } from '../recognition/models';
+import { enforceMemoryLimit } from './memory-limit';
 import type { ReadRequest, ReadResponse } from './messages';
 
 // Entry point of the child process. No image is read twice, so libvips' cache would only hold memory.
 sharp.cache(false);
 sharp.concurrency(1);
-const modelsPromise = loadModels();
+enforceMemoryLimit();
+let models: Models | undefined;
+
+async function loadModelsOnce(): Promise<Models> {
+  return (models ??= await loadModels());
+}
 
 async function handleRequest({ files }: ReadRequest): Promise<ReadResponse> {
-  // A load failure is left unhandled: it ends this process, and the next request starts a new one.
-  const models = await modelsPromise;
   try {
-    return { reading: await readReceipt(models, files[0] ?? new Uint8Array()) };
+    return { reading: await readDocument(loadModelsOnce, files) };
   } catch (error) {
     return { errorMessage: error instanceof Error ? error.message : String(error) };
   }

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { MAX_RESIDENT_MEGABYTES, MEMORY_LIMIT_SIGNAL } from './memory-limit';
 import type { ReadRequest, ReadResponse } from './messages';
 
 const IS_COMPILED = import.meta.url.endsWith('.js');
@@ -10,6 +11,12 @@ export interface ReaderProcess {
   /** Rejects if the process ends first. After `timeoutMs` the process is killed. One request at a time. */
   sendRequest(request: ReadRequest, timeoutMs: number): Promise<ReadResponse>;
   stop(): Promise<void>;
+}
+
+function describeExit(cause: unknown): string {
+  return cause === MEMORY_LIMIT_SIGNAL
+    ? `The OCR process needed more than ${MAX_RESIDENT_MEGABYTES} MB`
+    : `The OCR process exited with ${String(cause)}`;
 }
 
 export function startReaderProcess(): ReaderProcess {
@@ -27,7 +34,7 @@ export function startReaderProcess(): ReaderProcess {
   // The abort reason is the first failure, so a timeout is not reported as the exit that it causes.
   const failure = new AbortController();
   const exitPromise = once(child, 'exit').then(
-    ([code, signal]) => failure.abort(new Error(`The OCR process exited with ${signal ?? code}`)),
+    ([code, signal]) => failure.abort(new Error(describeExit(signal ?? code))),
     (error) => failure.abort(error),
   );
 

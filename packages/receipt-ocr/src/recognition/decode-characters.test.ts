@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 import { createCharacterDecoder } from './decode-characters';
-import { restoreSpaces } from './restore-spaces';
+import { splitWords } from './split-words';
 
 const ALPHABET = ['', 'A', 'B', '工', ' '];
 const BLANK = { '': 1 };
 
 function decodeFrames(frames: Record<string, number>[]): string {
   const probabilities = frames.flatMap((frame) => ALPHABET.map((character) => frame[character] ?? 0));
-  return restoreSpaces(createCharacterDecoder(ALPHABET)(new Float32Array(probabilities)));
+  return splitWords(createCharacterDecoder(ALPHABET)(new Float32Array(probabilities)))
+    .map(({ text }) => text)
+    .join(' ');
 }
 
 test('merges repeated frames unless a blank separates them', () => {

@@ -5,7 +5,7 @@ import type { Services } from '../../infrastructure/services/services';
 import type { PhotoKey } from './photo-files';
 
 export const READ_RECEIPT_JOB_NAME = 'read_receipt';
-export const READING_TIMEOUT_MS = 60_000;
+export const READING_TIMEOUT_MS = 180_000;
 const STALL_TIMEOUT_MS = 1.5 * READING_TIMEOUT_MS;
 
 export async function enqueueReading(transaction: Transaction, receipt: Receipt): Promise<void> {

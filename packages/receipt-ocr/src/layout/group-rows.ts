@@ -1,5 +1,5 @@
 import { calculateMean, calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
-import type { TextBox } from '../text-box';
+import { getLeft, getRight, type TextBox } from '../text-box';
 
 export interface Grouping {
   /** Top to bottom, each ordered left to right. */
@@ -25,9 +25,6 @@ const SKEWS = [0, 0.5, -0.5, 1, -1];
 /** The largest vertical offset between neighbours in a row, as a share of their mean height. */
 const MAX_OFFSET_RATIO = 0.55;
 
-const getLeft = (box: TextBox): number => box.center.x - box.width / 2;
-const getRight = (box: TextBox): number => box.center.x + box.width / 2;
-
 /** Estimates the slope of the print around a point from the long boxes near it, since paper curls. */
 function getLocalSlope(boxes: TextBox[], x: number, y: number): number {
   const weights = boxes.map((box) => {
@@ -46,14 +43,14 @@ function overlapHorizontally(first: TextBox, second: TextBox): boolean {
 }
 
 /** Lists the pairs of boxes that could be in one row. */
-function listLinks(boxes: TextBox[]): Link[] {
+function listLinks(boxes: TextBox[], getSlope: (x: number, y: number) => number): Link[] {
   return boxes.flatMap((left) =>
     boxes.flatMap((right) => {
       const run = right.center.x - left.center.x;
       const rise = right.center.y - left.center.y;
       const height = (left.height + right.height) / 2;
       if (run <= 0 || Math.abs(rise) > height + 0.2 * run || overlapHorizontally(left, right)) return [];
-      const slope = getLocalSlope(boxes, left.center.x + run / 2, left.center.y + rise / 2);
+      const slope = getSlope(left.center.x + run / 2, left.center.y + rise / 2);
       return [{ left, right, run, height, offset: rise - slope * run }];
     }),
   );
@@ -90,7 +87,7 @@ function mergeLinks(boxes: TextBox[], links: Link[], skewSlope: number): Omit<Gr
 
 /** Groups boxes into printed rows, once for each of `SKEWS`. */
 export function listGroupings(boxes: TextBox[]): Grouping[] {
-  const links = listLinks(boxes);
+  const links = listLinks(boxes, (x, y) => getLocalSlope(boxes, x, y));
   const pageWidth = Math.max(...boxes.map(getRight)) - Math.min(...boxes.map(getLeft));
   const pageCenterX = calculateMean(boxes.map(({ center }) => center.x));
   const textHeight = calculateMedian(boxes.map(({ height }) => height));
@@ -105,4 +102,11 @@ export function listGroupings(boxes: TextBox[]): Grouping[] {
       .map(({ row }) => row);
     return { rows: sortedRows, skew, misalignment };
   });
+}
+
+/** Groups the boxes of a page whose rows are level. The rows are ordered top to bottom. */
+export function groupLevelRows(boxes: TextBox[]): TextBox[][] {
+  const getY = (row: TextBox[]): number => calculateMean(row.map(({ center }) => center.y));
+  const links = listLinks(boxes, () => 0);
+  return mergeLinks(boxes, links, 0).rows.sort((first, second) => getY(first) - getY(second));
 }
