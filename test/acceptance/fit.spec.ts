@@ -41,6 +41,8 @@ const TECHNICIAN_FORMS = [
 const MANAGER_FORMS = [
   ['/admin/locations/new'],
   ['/admin/locations/[id]'],
+  ['/admin/integrations', 'New key'],
+  ['/admin/integrations', 'Add an address'],
   ['/admin/members/invite'],
   ['/admin/members/[id]'],
   ['/bins/new'],

@@ -5,7 +5,7 @@ import fastifyJwt from '@fastify/jwt';
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type Joi from 'joi';
-import { createAuthenticationHook } from './features/accounts/authentication';
+import { acceptsApiKey, createAuthenticationHook } from './features/accounts/authentication';
 import { requireSupportedAppVersion } from './infrastructure/http/app-version';
 import { registerConnectionDraining } from './infrastructure/http/connection-draining';
 import { handleError } from './infrastructure/http/error-handler';
@@ -30,19 +30,20 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
 async function registerAuthenticatedRoutes(scope: FastifyInstance, services: Services): Promise<void> {
-  scope.addHook('onRequest', createAuthenticationHook(services.clock));
+  scope.addHook('onRequest', createAuthenticationHook(services));
   scope.addHook('onRequest', async (_request, reply) => {
     // A browser's cache outlives sign-out, and the next person may use the same browser.
     reply.header('cache-control', 'no-store');
   });
   scope.addHook('onRequest', requireSupportedAppVersion);
   scope.addHook('onRoute', (route) => {
-    route.schema = { ...route.schema, security: [{ bearerToken: [] }] };
+    const schemes = acceptsApiKey(route.url) ? ['bearerToken', 'apiKey'] : ['bearerToken'];
+    route.schema = { ...route.schema, security: schemes.map((scheme) => ({ [scheme]: [] })) };
   });
   await scope.register(fastifyRateLimit, {
     max: services.config.requestsPerMinute,
     timeWindow: '1 minute',
-    keyGenerator: (request) => request.user.sid,
+    keyGenerator: ({ user }) => user.sid ?? user.sub,
     errorResponseBuilder: createBusyError,
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,

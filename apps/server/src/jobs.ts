@@ -1,5 +1,6 @@
 import { ACCOUNT_JOBS } from './features/accounts/jobs';
 import { IMPORT_JOBS } from './features/imports/jobs';
+import { deliverWebhooksJob } from './features/integrations/deliver-webhooks';
 import { verifyLedgerJob } from './features/ledger/verify-ledger';
 import { ORDER_JOBS } from './features/orders/jobs';
 import { PURCHASING_JOBS } from './features/purchasing/jobs';
@@ -18,6 +19,7 @@ export const JOBS: Job[] = [
   ...SCORE_JOBS,
   deleteExpiredAccountRowsJob,
   deleteExpiredNoncesJob,
+  deliverWebhooksJob,
   mailRemindersJob,
   verifyLedgerJob,
 ];

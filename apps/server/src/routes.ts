@@ -1,4 +1,5 @@
 import { registerCodeRoutes } from './features/accounts/code-routes';
+import { registerKeyRoutes } from './features/accounts/key-routes';
 import { registerMemberRoutes } from './features/accounts/member-routes';
 import { registerPhoneSetupRoute } from './features/accounts/phone-setup-route';
 import { registerSessionRoutes } from './features/accounts/session-routes';
@@ -9,6 +10,8 @@ import { registerExportRoutes } from './features/exports/routes';
 import { registerFleetRoutes } from './features/fleet/routes';
 import { registerHistoryRoutes } from './features/history/routes';
 import { registerImportRoutes } from './features/imports/routes';
+import { registerApiJobRoutes } from './features/integrations/job-routes';
+import { registerWebhookRoutes } from './features/integrations/webhook-routes';
 import { registerLabelRoutes } from './features/labels/routes';
 import { registerOrderRoutes } from './features/orders/routes';
 import { registerPurchasingRoutes } from './features/purchasing/routes';
@@ -27,16 +30,18 @@ export const PUBLIC_ROUTES: RouteGroup[] = [
   registerPhoneSetupRoute,
 ];
 
-/** These run after the JWT is verified, with its claims in `request.user`. */
+/** These run after the JWT or API key is verified, with the caller in `request.user`. */
 export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerSyncRoutes,
   registerAdviceRoutes,
   registerBillingRoutes,
+  registerApiJobRoutes,
   registerCountRoutes,
   registerExportRoutes,
   registerFleetRoutes,
   registerHistoryRoutes,
   registerImportRoutes,
+  registerKeyRoutes,
   registerLabelRoutes,
   registerMemberRoutes,
   registerOrderRoutes,
@@ -47,4 +52,5 @@ export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerScoreRoutes,
   registerSharedStockRoutes,
   registerStatusRoutes,
+  registerWebhookRoutes,
 ];

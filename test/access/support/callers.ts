@@ -1,13 +1,15 @@
 import { updateMember } from '../../support/accounts';
+import { createApiKey } from '../../support/integrations';
 import { createSignedInOrganization } from './signed-in-organization';
 
 export const ADMINS = ['admin'];
 export const MANAGERS = ['manager', ...ADMINS];
 export const VAN_USERS = ['technician', ...MANAGERS];
 export const MEMBERS = ['otherTechnician', ...VAN_USERS];
-export const UNAUTHENTICATED_CALLERS = ['anonymous', 'expired', 'deactivated'];
+export const INTEGRATIONS = ['apiKey', ...MANAGERS];
+export const UNAUTHENTICATED_CALLERS = ['anonymous', 'expired', 'revokedKey', 'deactivated'];
 // `deactivated` is last, because becoming that caller deactivates `otherTechnician`.
-export const ALL_CALLERS = ['otherOrganization', ...MEMBERS, ...UNAUTHENTICATED_CALLERS];
+export const ALL_CALLERS = ['otherOrganization', 'otherOrganizationKey', 'apiKey', ...MEMBERS, ...UNAUTHENTICATED_CALLERS];
 
 /** Each of these is or was an admin, so only its named defect can explain a refusal. */
 const TOKEN_FACTORIES = {
@@ -23,6 +25,13 @@ const TOKEN_FACTORIES = {
     return server.app.jwt.sign(claims);
   },
   otherOrganization: async ({ server }) => (await createSignedInOrganization(server)).admin.getToken(),
+  apiKey: async (company) => (await createApiKey(company)).key,
+  otherOrganizationKey: async ({ server }) => (await createApiKey(await createSignedInOrganization(server))).key,
+  async revokedKey(company) {
+    const { id, key } = await createApiKey(company);
+    await company.admin.request('POST', `/api/keys/${id}/revoke`);
+    return key;
+  },
 };
 
 /** Returns the headers with which `caller` makes a request about `company`. */

@@ -14,7 +14,7 @@ export interface Job {
   number: string;
   /** Each issue has a property of its own, which may differ. */
   property_id: string | null;
-  /** Empty for a job that was only typed on an issue. */
+  /** By date. Empty for a job that was only typed on an issue. */
   visits: JobVisit[];
   created_at: Timestamp;
   /** When the server last got a change of its parts. */

@@ -2,6 +2,7 @@ import { describeAccess } from '@fti/domain/accounts/members';
 import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import Boxes from 'lucide-react-native/icons/boxes';
+import Plug from 'lucide-react-native/icons/plug';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import Van from 'lucide-react-native/icons/van';
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactNode {
             <ListRow icon={Boxes} title="Bins" onPress={() => router.push('/admin/bins')} />
             <ListRow icon={Users} title="Members" onPress={() => router.push('/admin/members')} />
             <ListRow icon={Smartphone} title="Phone app" onPress={() => router.push('/admin/phone-app')} />
+            <ListRow icon={Plug} title="Integrations" onPress={() => router.push('/admin/integrations')} />
           </RowGroup>
         </Section>
       )}

@@ -1,9 +1,14 @@
 import type { Clock } from '@fti/domain/primitives/time';
 import type { Member, Role } from '@fti/domain/rows/organization';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { createUnauthorizedError } from '../../infrastructure/http/http-error';
+import { createJobCaller, type Caller } from '../../infrastructure/db/transaction';
+import { createUnauthorizedError, HttpError } from '../../infrastructure/http/http-error';
+import type { Services } from '../../infrastructure/services/services';
+import { API_KEY_PREFIX, verifyApiKey } from './api-keys';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const API_KEY_ROUTE_PATTERN = /^\/(api\/v1|reports)\//;
+const API_KEY_HEADER_PATTERN = new RegExp(`^[Bb]earer +(${API_KEY_PREFIX}\\S*)$`);
 
 export interface Claims {
   /** The user id. */
@@ -36,7 +41,8 @@ export function signAccessToken(
 declare module '@fastify/jwt' {
   interface FastifyJWT {
     payload: Claims;
-    user: Claims;
+    /** `sub` is the id of a user or of an API key. */
+    user: Caller & Pick<Claims, 'sub'>;
   }
 }
 
@@ -50,12 +56,27 @@ function verifyToken(request: FastifyRequest): Claims | undefined {
   }
 }
 
-/** Returns the `onRequest` hook that verifies the JWT and sets `request.user`, before the body is read. */
-export function createAuthenticationHook(clock: Clock): (request: FastifyRequest) => Promise<void> {
+export function acceptsApiKey(routeUrl: string): boolean {
+  return API_KEY_ROUTE_PATTERN.test(routeUrl);
+}
+
+/** A key has a background job's scope, which is a manager's, so only the routes of `acceptsApiKey` bound it. */
+async function authenticateApiKey({ database, clock }: Services, request: FastifyRequest, key: string): Promise<void> {
+  const row = await database.runAsOwner((connection) => verifyApiKey(connection, key, clock.now().toISOString()));
+  if (!row) throw new HttpError(401, 'unauthorized', 'This API key is unknown or revoked');
+  if (!acceptsApiKey(request.routeOptions.url ?? ''))
+    throw new HttpError(403, 'forbidden', 'An API key reaches only /api/v1 and /reports');
+  request.user = { ...createJobCaller(row.org_id), sub: row.id };
+}
+
+/** Returns the `onRequest` hook that verifies the JWT or API key and sets `request.user`, before the body is read. */
+export function createAuthenticationHook(services: Services): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
+    const key = API_KEY_HEADER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    if (key) return authenticateApiKey(services, request, key);
     const claims = verifyToken(request);
     // Expiry is checked here because the JWT library would use the system time instead of `clock`.
-    if (!claims?.sid || !(claims.exp * 1000 > clock.now().getTime())) throw createUnauthorizedError();
+    if (!claims?.sid || !(claims.exp * 1000 > services.clock.now().getTime())) throw createUnauthorizedError();
     request.user = claims;
   };
 }

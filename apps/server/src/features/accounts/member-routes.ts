@@ -2,10 +2,9 @@ import { ROLES } from '@fti/domain/rows/organization';
 import type { InvitationRequest, MemberDirectory, MemberUpdate } from '@fti/domain/wire/members';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import type { Caller, WriteTransaction } from '../../infrastructure/db/transaction';
 import { idListField, type FieldSchemas } from '../../infrastructure/http/fields';
 import { idParamsSchema, type IdRoute } from '../../infrastructure/http/id-route';
-import { requireAdmin } from '../../infrastructure/http/require-admin';
+import { requireAdmin, writeAsAdmin } from '../../infrastructure/http/require-admin';
 import type { Services } from '../../infrastructure/services/services';
 import { displayNameField, emailField } from './fields';
 import { cancelInvitation, inviteMember, listInvitations, resendInvitation } from './invitations';
@@ -29,18 +28,6 @@ const memberUpdateFields: FieldSchemas<MemberUpdate> = {
 };
 
 export function registerMemberRoutes(app: FastifyInstance, { database }: Services): void {
-  /** Returns the empty response body. */
-  function writeAsAdmin(
-    caller: Caller,
-    write: (transaction: WriteTransaction) => Promise<void>,
-  ): Promise<object> {
-    return database.write(caller, async (transaction) => {
-      requireAdmin(transaction);
-      await write(transaction);
-      return {};
-    });
-  }
-
   app.get('/api/members', ({ user }) =>
     database.read(user, async (transaction): Promise<MemberDirectory> => {
       requireAdmin(transaction);
@@ -56,24 +43,24 @@ export function registerMemberRoutes(app: FastifyInstance, { database }: Service
     '/api/members/:id',
     { schema: { params: idParamsSchema, body: Joi.object(memberUpdateFields) } },
     ({ user, params, body }) =>
-      writeAsAdmin(user, (transaction) => updateMember(transaction, params.id, body)),
+      writeAsAdmin(database, user, (transaction) => updateMember(transaction, params.id, body)),
   );
 
   app.post<{ Body: InvitationRequest }>(
     '/api/invitations',
     { schema: { body: Joi.object(invitationFields) } },
-    ({ user, body }) => writeAsAdmin(user, (transaction) => inviteMember(transaction, body)),
+    ({ user, body }) => writeAsAdmin(database, user, (transaction) => inviteMember(transaction, body)),
   );
 
   app.post<IdRoute>(
     '/api/invitations/:id/resend',
     { schema: { params: idParamsSchema } },
-    ({ user, params }) => writeAsAdmin(user, (transaction) => resendInvitation(transaction, params.id)),
+    ({ user, params }) => writeAsAdmin(database, user, (transaction) => resendInvitation(transaction, params.id)),
   );
 
   app.post<IdRoute>(
     '/api/invitations/:id/cancel',
     { schema: { params: idParamsSchema } },
-    ({ user, params }) => writeAsAdmin(user, (transaction) => cancelInvitation(transaction, params.id)),
+    ({ user, params }) => writeAsAdmin(database, user, (transaction) => cancelInvitation(transaction, params.id)),
   );
 }

@@ -17,6 +17,7 @@ const ACCOUNT_RULES: RetentionRule[] = [
   { table: 'known_sources', timeColumn: 'expires_at', retentionDays: 0 },
   // Longer than the worker's backoff, so the row of a mail that is still being retried is kept.
   { table: 'password_resets', timeColumn: 'expires_at', retentionDays: 7 },
+  { table: 'webhook_deliveries', timeColumn: 'created_at', retentionDays: 30 },
 ];
 
 /** A cursor without its nonce gets a full download. */

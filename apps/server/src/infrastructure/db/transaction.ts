@@ -8,7 +8,7 @@ import type { TableCatalog } from './table-catalog';
 /** Whose scope a transaction has: a verified JWT's claims, or a background job's organization. */
 export interface Caller {
   org_id: string;
-  /** The session id. Null for a background job. */
+  /** The session id. Null for a background job or an API key. */
   sid: string | null;
 }
 

@@ -26,6 +26,8 @@ export interface ServerConfig {
   requestsPerMinute: number;
   /** The addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
+  /** Whether a webhook may use HTTP and addresses that are not public. */
+  allowsPrivateWebhooks: boolean;
   /** The exported web app. When absent, only the API is served. */
   webDirectory?: string;
   /** Defaults to the migrations of this checkout. */
@@ -45,6 +47,7 @@ interface Settings {
   PROCESS_ROLE: ProcessRole;
   REQUESTS_PER_MINUTE: number;
   TRUSTED_PROXIES: string[];
+  ALLOW_PRIVATE_WEBHOOKS: boolean;
 }
 
 const secretField = Joi.string()
@@ -81,6 +84,7 @@ const settingsSchema = Joi.object<Settings>({
   PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
   REQUESTS_PER_MINUTE: Joi.number().integer().min(1).default(60_000),
   TRUSTED_PROXIES: proxyListField.default(['loopback']),
+  ALLOW_PRIVATE_WEBHOOKS: Joi.boolean().default(false),
 });
 
 export const PERCENT_ENCODING_ADVICE =
@@ -121,5 +125,6 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     processRole: settings.PROCESS_ROLE,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     trustedProxies: settings.TRUSTED_PROXIES,
+    allowsPrivateWebhooks: settings.ALLOW_PRIVATE_WEBHOOKS,
   };
 }

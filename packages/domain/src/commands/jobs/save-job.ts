@@ -3,6 +3,7 @@ import type { CommandDefinition } from '../../decision/definition';
 import { requireProperty, requireText } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { getOrBuildJob, normalizeJobNumber } from '../../jobs/job';
+import { mergeVisits } from '../../jobs/visits';
 import { deriveId } from '../../primitives/ids';
 import { addDuration } from '../../primitives/time';
 import type { Job, JobAssignment, JobVisit } from '../../rows/jobs';
@@ -58,7 +59,7 @@ export const saveJob: CommandDefinition<SaveJobPayload> = {
     const job = context.rows.putRow('jobs', {
       ...previousJob,
       property_id: property_id && requireProperty(context, property_id).id,
-      visits,
+      visits: mergeVisits(visits),
     });
     putAssignments(context, job, [...listMemberIds(previousJob), ...listMemberIds(job)]);
   },
