@@ -1,0 +1,3 @@
+import { defineExpoModule } from '../support/native-registry';
+
+defineExpoModule('ExpoClipboard', () => ({ setStringAsync: async () => true }));
