@@ -2,6 +2,7 @@ import { finishRestore } from '@fti/server/operator/finish-restore';
 import { expect } from 'vitest';
 import { createPurchaseOrder } from '../access/rows/purchasing';
 import { createCompany, test } from '../access/support/company';
+import { createApiKey } from '../support/integrations';
 
 test('a purchase order that was queued for mail in the backup is held', async ({ server }) => {
   const company = await createCompany(server);
@@ -14,4 +15,15 @@ test('a purchase order that was queued for mail in the backup is held', async ({
     status: 'unsent',
     mail_failure: 'unconfirmed',
   });
+});
+
+test('an API key in the backup is void, and its webhook is off', async ({ server }) => {
+  const company = await createCompany(server);
+  await createApiKey(company);
+  await company.admin.request('POST', '/api/webhook', { url: 'https://localhost/' });
+
+  await finishRestore.run({}, server.services);
+
+  expect(await server.query('select from api_keys')).toEqual([]);
+  expect(await server.query('select disabled_reason from webhooks')).toEqual([{ disabled_reason: 'restored' }]);
 });

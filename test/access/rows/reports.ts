@@ -2,7 +2,7 @@ import { REPORT_NAMES } from '@fti/domain/reports/definitions';
 import { buildAdjust, buildIssue } from '../../support/commands';
 import { applyMovement } from '../../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../../support/orders';
-import { MANAGERS } from '../support/callers';
+import { INTEGRATIONS, MANAGERS } from '../support/callers';
 
 function createLoss(company) {
   return applyMovement(company, company.bin, buildAdjust(company.bin, -1, { reason: 'lost' }));
