@@ -5,7 +5,8 @@ import { test } from './support/fixtures';
 
 test('an admin creates a key, uses it and revokes it', async ({ page, server, organization }) => {
   const putJob = async (key) =>
-    (await requestWithKey(server, key, 'PUT', '/api/v1/jobs/7', { customer: 'Ana', address: '8 Elm St' })).statusCode;
+    (await requestWithKey(server, key, 'PUT', '/api/v1/jobs/7', { customer: 'Ana', address: '8 Elm St' }))
+      .statusCode;
   await signInAndOpen(page, organization.admin, '/settings');
   await getText(page, 'Integrations').click();
 
@@ -13,7 +14,6 @@ test('an admin creates a key, uses it and revokes it', async ({ page, server, or
   await getField(page, 'Name').fill('Zapier');
   await getButton(page, 'Create key').click();
   const key = await page.getByText(/^fti_/).textContent();
-  await page.screenshot({ path: '/tmp/scratch-lead/key.png' });
   await getButton(page, 'Done').click();
   expect(await putJob(key)).toBe(200);
 
@@ -36,11 +36,6 @@ test('an admin sees that a private webhook address is refused', async ({ page, o
   await getButton(page, 'Save address').click();
   await getButton(page, 'Send a test').click();
   await expect(page.getByRole('main')).toContainText(/private network\s*Failed/);
-  await page.screenshot({ path: '/tmp/scratch-lead/hook.png' });
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await getText(page, 'Address and signing secret').click();
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: '/tmp/scratch-lead/hook-desk.png' });
   receiver.stop();
   expect(receiver.connectionCount).toBe(0);
 });

@@ -50,7 +50,11 @@ describe('a key', () => {
 describe('PUT', () => {
   test('puts the job on its technician’s phone', async ({ organization, request }) => {
     const { technician } = organization;
-    await request('PUT', JOB_PATH, { ...SITE, scheduled_date: '2027-03-01', technician_emails: [` ${technician.email.toUpperCase()}`] });
+    await request('PUT', JOB_PATH, {
+      ...SITE,
+      scheduled_date: '2027-03-01',
+      technician_emails: [` ${technician.email.toUpperCase()}`],
+    });
     const { job_assignments, properties } = (await technician.pullPage()).changes;
     const property_id = properties.find(({ label }) => label === 'Ana Ruiz').id;
     expect(job_assignments).toMatchObject([{ job_number: 'WO-7', dates: ['2027-03-01'], property_id }]);
@@ -63,13 +67,22 @@ describe('PUT', () => {
 
   test.for(['3/2/2027', '2027-02-30', 'soon'])('refuses the date %s', async (scheduled_date, { request }) => {
     const response = await request('PUT', JOB_PATH, { ...SITE, scheduled_date });
-    expect([response.statusCode, response.json().message]).toEqual([400, expect.stringMatching(/^scheduled_date/)]);
+    expect([response.statusCode, response.json().message]).toEqual([
+      400,
+      expect.stringMatching(/^scheduled_date/),
+    ]);
   });
 
   test('names the emails of no member, and saves the rest', async ({ organization, request }) => {
     const { email } = organization.technician;
-    const response = await request('PUT', JOB_PATH, { ...SITE, technician_emails: `${email}, sub@example.com` });
-    expect(response.json()).toMatchObject({ technician_emails: [email], unknown_technician_emails: ['sub@example.com'] });
+    const response = await request('PUT', JOB_PATH, {
+      ...SITE,
+      technician_emails: `${email}, sub@example.com`,
+    });
+    expect(response.json()).toMatchObject({
+      technician_emails: [email],
+      unknown_technician_emails: ['sub@example.com'],
+    });
   });
 
   test('keeps the fields that it leaves out', async ({ organization, request }) => {
@@ -80,7 +93,10 @@ describe('PUT', () => {
   });
 
   test('uses a property that exists', async ({ organization, request }) => {
-    await request('PUT', JOB_PATH, { customer: 'Ana Ruiz', address: '210 Alder Ct, Apt 4B, Dayton, OH 45402' });
+    await request('PUT', JOB_PATH, {
+      customer: 'Ana Ruiz',
+      address: '210 Alder Ct, Apt 4B, Dayton, OH 45402',
+    });
     expect(await organization.findRows('jobs')).toMatchObject([{ property_id: organization.propertyId }]);
   });
 
@@ -91,7 +107,9 @@ describe('PUT', () => {
   });
 
   test('creates one property for simultaneous jobs', async ({ organization, request }) => {
-    const responses = await Promise.all([1, 2, 3, 4, 5, 6].map((number) => request('PUT', `/api/v1/jobs/${number}`, SITE)));
+    const responses = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map((number) => request('PUT', `/api/v1/jobs/${number}`, SITE)),
+    );
     expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(6).fill(200));
     expect(await organization.findRows('properties', { label: 'Ana Ruiz' })).toHaveLength(1);
   });
@@ -104,7 +122,11 @@ describe('PUT', () => {
 describe('GET', () => {
   test('gives the parts that were issued before the job arrived', async ({ organization, request }) => {
     const bin = await organization.createBin({ sku: 'EL-1', name: 'Elbow', unit_cost: 2 });
-    await organization.manager.applyCommand({ kind: 'update_product', product_id: bin.product_id, sell_price: 5 });
+    await organization.manager.applyCommand({
+      kind: 'update_product',
+      product_id: bin.product_id,
+      sell_price: 5,
+    });
     await organization.technician.applyCommand({ ...buildIssue(bin, 3), job_number: 'wo-7' });
     await request('PUT', JOB_PATH, SITE);
     expect((await request('GET', JOB_PATH)).json()).toMatchObject({

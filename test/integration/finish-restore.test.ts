@@ -25,5 +25,7 @@ test('an API key in the backup is void, and its webhook is off', async ({ server
   await finishRestore.run({}, server.services);
 
   expect(await server.query('select from api_keys')).toEqual([]);
-  expect(await server.query('select disabled_reason from webhooks')).toEqual([{ disabled_reason: 'restored' }]);
+  expect(await server.query('select disabled_reason from webhooks')).toEqual([
+    { disabled_reason: 'restored' },
+  ]);
 });

@@ -34,7 +34,10 @@ async function readState({ admin }) {
 }
 
 async function issueToJob(organization, job_number = 'WO-7') {
-  return organization.technician.applyCommand({ ...buildIssue(await organization.createBin(), 3), job_number });
+  return organization.technician.applyCommand({
+    ...buildIssue(await organization.createBin(), 3),
+    job_number,
+  });
 }
 
 function expectDeliveries(organization) {
@@ -43,25 +46,35 @@ function expectDeliveries(organization) {
 
 /** Makes the waiting retries due, after `attemptCount` attempts. */
 async function hastenRetries(server, { id }, attemptCount) {
-  await server.query('update webhook_deliveries set next_attempt_at = now(), attempt_count = $2 where org_id = $1', [id, attemptCount]);
+  await server.query(
+    'update webhook_deliveries set next_attempt_at = now(), attempt_count = $2 where org_id = $1',
+    [id, attemptCount],
+  );
   await server.query('select enqueue_webhook_job()');
 }
 
 test('an issue sends its job', async ({ organization, receiver }) => {
   await issueToJob(organization);
-  await expectDeliveries(organization).toMatchObject([{ is_delivered: true, next_attempt_at: null, outcome: 'Answered 204' }]);
+  await expectDeliveries(organization).toMatchObject([
+    { is_delivered: true, next_attempt_at: null, outcome: 'Answered 204' },
+  ]);
   expect(JSON.parse(receiver.requests[0].body)).toMatchObject({
     type: 'job.parts_changed',
     data: { number: 'WO-7', cost: 6, parts: [{ qty: 3 }] },
   });
 });
 
-test('the signature is the HMAC of the id, the timestamp and the body', async ({ organization, receiver }) => {
+test('the signature is the HMAC of the id, the timestamp and the body', async ({
+  organization,
+  receiver,
+}) => {
   await organization.admin.request('POST', '/api/webhook/test');
   await expect.poll(() => receiver.requests).toHaveLength(1);
   const [{ headers, body }] = receiver.requests;
   const key = Buffer.from((await readState(organization)).webhook.secret.replace(/^whsec_/, ''), 'base64');
-  const digest = createHmac('sha256', key).update(`${headers['webhook-id']}.${headers['webhook-timestamp']}.${body}`).digest('base64');
+  const digest = createHmac('sha256', key)
+    .update(`${headers['webhook-id']}.${headers['webhook-timestamp']}.${body}`)
+    .digest('base64');
   expect(headers['webhook-signature']).toBe(`v1,${digest}`);
 });
 
@@ -69,15 +82,28 @@ test('a correction sends the job again', async ({ organization, receiver }) => {
   const issue_id = await issueToJob(organization);
   await expect.poll(() => receiver.requests).toHaveLength(1);
   const [{ id }] = await organization.findRows('movements', { issue_id });
-  await organization.technician.applyCommand({ kind: 'correct_issue', issue_id, lines: [{ movement_id: id, qty: 1 }] });
-  await expect.poll(() => receiver.requests.map(({ body }) => JSON.parse(body).data.parts[0].qty)).toEqual([3, 1]);
+  await organization.technician.applyCommand({
+    kind: 'correct_issue',
+    issue_id,
+    lines: [{ movement_id: id, qty: 1 }],
+  });
+  await expect
+    .poll(() => receiver.requests.map(({ body }) => JSON.parse(body).data.parts[0].qty))
+    .toEqual([3, 1]);
 });
 
-test('nothing is sent for a repeated push, a new schedule or an issue without a job', async ({ organization }) => {
+test('nothing is sent for a repeated push, a new schedule or an issue without a job', async ({
+  organization,
+}) => {
   const command = { ...buildIssue(await organization.createBin(), 1), job_number: 'WO-7' };
   const client_id = await organization.technician.applyCommand(command);
   await organization.technician.pushCommand({ ...command, client_id });
-  await organization.manager.applyCommand({ kind: 'save_job', job_number: 'WO-7', property_id: null, visits: [] });
+  await organization.manager.applyCommand({
+    kind: 'save_job',
+    job_number: 'WO-7',
+    property_id: null,
+    visits: [],
+  });
   await issueToJob(organization, null);
   expect((await readState(organization)).deliveries).toHaveLength(1);
 });
@@ -102,20 +128,26 @@ describe('a failed delivery', () => {
     await issueToJob(organization);
     await expectDeliveries(organization).toMatchObject([{ outcome: 'Answered 500' }]);
     await hastenRetries(server, organization, 9);
-    await expectDeliveries(organization).toMatchObject([{ attempt_count: 10, next_attempt_at: null, is_delivered: false }]);
+    await expectDeliveries(organization).toMatchObject([
+      { attempt_count: 10, next_attempt_at: null, is_delivered: false },
+    ]);
   });
 
   test('is not retried if it was a test', async ({ organization, receiver }) => {
     receiver.stop();
     await organization.admin.request('POST', '/api/webhook/test');
-    await expectDeliveries(organization).toMatchObject([{ outcome: 'The connection was refused', next_attempt_at: null }]);
+    await expectDeliveries(organization).toMatchObject([
+      { outcome: 'The connection was refused', next_attempt_at: null },
+    ]);
   });
 });
 
 test('a redirect is not followed', async ({ organization, receiver }) => {
   Object.assign(receiver, { statusCode: 307, headers: { location: '/elsewhere' } });
   await organization.admin.request('POST', '/api/webhook/test');
-  await expectDeliveries(organization).toMatchObject([{ is_delivered: false, outcome: expect.stringMatching(/redirect/) }]);
+  await expectDeliveries(organization).toMatchObject([
+    { is_delivered: false, outcome: expect.stringMatching(/redirect/) },
+  ]);
   expect(receiver.requests.map(({ url }) => url)).toEqual(['/hook']);
 });
 
@@ -134,9 +166,16 @@ test('pushes and scores go on while the address does not answer', async ({ organ
   await issueToJob(organization);
   await expect.poll(() => receiver.requests).toHaveLength(1);
   for (const jobNumber of ['A', 'B', 'C', 'D', 'E']) await issueToJob(organization, jobNumber);
-  await organization.technician.applyCommand({ ...buildIssue(await organization.createBin(), 1), property_id: null });
-  await expect.poll(async () => (await organization.getRow('locations', organization.vanId)).penalty_b).toBeGreaterThan(0);
-  expect((await readState(organization)).deliveries.map(({ outcome }) => outcome)).toEqual(Array(6).fill(null));
+  await organization.technician.applyCommand({
+    ...buildIssue(await organization.createBin(), 1),
+    property_id: null,
+  });
+  await expect
+    .poll(async () => (await organization.getRow('locations', organization.vanId)).penalty_b)
+    .toBeGreaterThan(0);
+  expect((await readState(organization)).deliveries.map(({ outcome }) => outcome)).toEqual(
+    Array(6).fill(null),
+  );
 });
 
 test.for(['127.0.0.1', 'localhost'])('by default, nothing connects to %s', async (host, { receiver }) => {

@@ -22,7 +22,11 @@ export const routes = {
     isolated: ['otherOrganization'],
     build: (company) => createApiKey(company, 'Secret key').then(() => ({})),
   },
-  'POST /api/keys': { allowed: ADMINS, isolated: ['otherOrganization'], build: () => ({ body: { name: 'Dispatch' } }) },
+  'POST /api/keys': {
+    allowed: ADMINS,
+    isolated: ['otherOrganization'],
+    build: () => ({ body: { name: 'Dispatch' } }),
+  },
   'POST /api/keys/{id}/revoke': {
     allowed: ADMINS,
     build: async (company) => ({ params: { id: (await createApiKey(company)).id } }),
@@ -35,6 +39,9 @@ export const routes = {
   'PUT /api/v1/jobs/{number}': {
     allowed: INTEGRATIONS,
     isolated: ['otherOrganization', 'otherOrganizationKey'],
-    build: async (company) => ({ ...(await buildJobRequest(company)), body: { customer: 'Ana', address: '9 Oak St' } }),
+    build: async (company) => ({
+      ...(await buildJobRequest(company)),
+      body: { customer: 'Ana', address: '9 Oak St' },
+    }),
   },
 };

@@ -19,6 +19,12 @@ const reportRow = {
   },
 };
 
+const downloadRow = {
+  ...reportRow,
+  allowed: INTEGRATIONS,
+  isolated: ['otherOrganization', 'otherOrganizationKey'],
+};
+
 export const commands = {
   review_movement: {
     allowed: MANAGERS,
@@ -27,9 +33,9 @@ export const commands = {
 };
 
 export const routes = {
-  ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /reports/${name}`, reportRow])),
+  ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /reports/${name}`, downloadRow])),
   ...Object.fromEntries(REPORT_NAMES.map((name) => [`GET /api/report-previews/${name}`, reportRow])),
-  'GET /reports/movements': reportRow,
+  'GET /reports/movements': downloadRow,
   'GET /api/report-previews/movements': reportRow,
   'GET /api/investigation': reportRow,
   'GET /api/products/{id}/changes': {

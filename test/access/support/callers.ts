@@ -7,9 +7,11 @@ export const MANAGERS = ['manager', ...ADMINS];
 export const VAN_USERS = ['technician', ...MANAGERS];
 export const MEMBERS = ['otherTechnician', ...VAN_USERS];
 export const INTEGRATIONS = ['apiKey', ...MANAGERS];
-export const UNAUTHENTICATED_CALLERS = ['anonymous', 'expired', 'revokedKey', 'deactivated'];
+export const UNAUTHENTICATED_CALLERS = ['anonymous', 'expired', 'deactivated'];
+/** The further callers of a route for `INTEGRATIONS`. */
+export const DENIED_KEY_CALLERS = ['otherOrganizationKey', 'revokedKey'];
 // `deactivated` is last, because becoming that caller deactivates `otherTechnician`.
-export const ALL_CALLERS = ['otherOrganization', 'otherOrganizationKey', 'apiKey', ...MEMBERS, ...UNAUTHENTICATED_CALLERS];
+export const ALL_CALLERS = ['otherOrganization', 'apiKey', ...MEMBERS, ...UNAUTHENTICATED_CALLERS];
 
 /** Each of these is or was an admin, so only its named defect can explain a refusal. */
 const TOKEN_FACTORIES = {
@@ -26,7 +28,8 @@ const TOKEN_FACTORIES = {
   },
   otherOrganization: async ({ server }) => (await createSignedInOrganization(server)).admin.getToken(),
   apiKey: async (company) => (await createApiKey(company)).key,
-  otherOrganizationKey: async ({ server }) => (await createApiKey(await createSignedInOrganization(server))).key,
+  otherOrganizationKey: async ({ server }) =>
+    (await createApiKey(await createSignedInOrganization(server))).key,
   async revokedKey(company) {
     const { id, key } = await createApiKey(company);
     await company.admin.request('POST', `/api/keys/${id}/revoke`);

@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { expect } from 'vitest';
-import { ALL_CALLERS, createHeaders, UNAUTHENTICATED_CALLERS } from './callers';
+import {
+  ALL_CALLERS,
+  createHeaders,
+  DENIED_KEY_CALLERS,
+  INTEGRATIONS,
+  UNAUTHENTICATED_CALLERS,
+} from './callers';
 import { createCompany, listIdentifiers, readAllRows } from './company';
 import { sendRequest } from './requests';
 
@@ -14,7 +20,7 @@ function classifyResponse(route, response) {
 }
 
 function getExpectedOutcome({ isolated = [] }, deniedCaller) {
-  if (UNAUTHENTICATED_CALLERS.includes(deniedCaller)) return 'unauthenticated';
+  if ([...UNAUTHENTICATED_CALLERS, 'revokedKey'].includes(deniedCaller)) return 'unauthenticated';
   return isolated.includes(deniedCaller) ? 'success' : 'refused';
 }
 
@@ -30,7 +36,8 @@ async function checkDeniedCallers(server, route, row) {
   const request = await row.build(company, company[row.allowed.at(-1)] ?? company.admin);
   const sentIdentifiers = listIdentifiers(request.body instanceof FormData ? [...request.body] : request);
 
-  for (const caller of ALL_CALLERS.filter((name) => !row.allowed.includes(name))) {
+  const callers = row.allowed === INTEGRATIONS ? [...DENIED_KEY_CALLERS, ...ALL_CALLERS] : ALL_CALLERS;
+  for (const caller of callers.filter((name) => !row.allowed.includes(name))) {
     const headers = await createHeaders(company, caller);
     const rowsBefore = await readAllRows(company);
     const response = await sendRequest(server, route, row.wrapRequest?.(request) ?? request, headers);

@@ -36,7 +36,7 @@ export async function readAllRows({ server, id }) {
     [BOOKKEEPING_TABLES],
   );
   const selects = tables.map(
-    ({ relname }) => `select to_jsonb(t) as row from ${relname} t where org_id = $1`,
+    ({ relname }) => `select to_jsonb(t) - 'last_used_at' as row from ${relname} t where org_id = $1`,
   );
   return (await server.query(`${selects.join(' union all ')} order by 1`, [id])).map(({ row }) => row);
 }

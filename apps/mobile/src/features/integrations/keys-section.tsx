@@ -1,7 +1,12 @@
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDate, formatDateTime } from '@fti/domain/primitives/time';
-import { API_KEYS_PATH, type ApiKey, type ApiKeyList, type CreatedApiKey } from '@fti/domain/wire/integrations';
+import {
+  API_KEYS_PATH,
+  type ApiKey,
+  type ApiKeyList,
+  type CreatedApiKey,
+} from '@fti/domain/wire/integrations';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -29,7 +34,11 @@ function NewKeySheet({ onClose }: { onClose: () => void }): ReactNode {
   if (key) {
     return (
       <Sheet title={`Key for ${name}`} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-        <Notice tone="warning" title="Copy it now" message="It is not shown again. If you lose it, revoke it and make another." />
+        <Notice
+          tone="warning"
+          title="Copy it now"
+          message="It is not shown again. If you lose it, revoke it and make another."
+        />
         <SecretText secret={key} copyLabel="Copy key" />
       </Sheet>
     );

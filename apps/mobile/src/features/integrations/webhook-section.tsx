@@ -30,7 +30,12 @@ function WebhookDetails({ webhook, onEdit }: { webhook: Webhook; onEdit: () => v
   return (
     <>
       <RowGroup>
-        <ListRow icon={WebhookGlyph} title={webhook.url} subtitle="Address and signing secret" onPress={onEdit} />
+        <ListRow
+          icon={WebhookGlyph}
+          title={webhook.url}
+          subtitle="Address and signing secret"
+          onPress={onEdit}
+        />
       </RowGroup>
       <ErrorNotice message={sendTest.error} />
       {webhook.disabled_reason ? (
@@ -40,14 +45,24 @@ function WebhookDetails({ webhook, onEdit }: { webhook: Webhook; onEdit: () => v
           message={`${describeDisabledReason(webhook.disabled_reason)} Check the address and save it to turn it on. Changes made until then are not sent.`}
         />
       ) : (
-        <Button label="Send a test" icon={Send} variant="secondary" isBusy={sendTest.isRunning} onPress={sendTest.run} />
+        <Button
+          label="Send a test"
+          icon={Send}
+          variant="secondary"
+          isBusy={sendTest.isRunning}
+          onPress={sendTest.run}
+        />
       )}
     </>
   );
 }
 
 export function WebhookSection(): ReactNode {
-  const { data, error, refetch } = useServerQuery<WebhookState>(WEBHOOK_PATH, {}, { refetchInterval: LOG_POLL_INTERVAL_MS });
+  const { data, error, refetch } = useServerQuery<WebhookState>(
+    WEBHOOK_PATH,
+    {},
+    { refetchInterval: LOG_POLL_INTERVAL_MS },
+  );
   const [isEditing, setIsEditing] = useState(false);
   const openSheet = (): void => setIsEditing(true);
   return (
@@ -58,7 +73,9 @@ export function WebhookSection(): ReactNode {
         </Text>
         {!data && <QueryState subject="the webhook" error={error} onRetry={refetch} />}
         {data?.webhook && <WebhookDetails webhook={data.webhook} onEdit={openSheet} />}
-        {data?.webhook === null && <Button label="Add an address" icon={Plus} variant="secondary" onPress={openSheet} />}
+        {data?.webhook === null && (
+          <Button label="Add an address" icon={Plus} variant="secondary" onPress={openSheet} />
+        )}
         {data && isEditing && <WebhookSheet webhook={data.webhook} onClose={() => setIsEditing(false)} />}
       </Section>
       {data?.webhook && <DeliveryLog deliveries={data.deliveries} />}

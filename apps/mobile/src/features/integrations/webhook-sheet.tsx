@@ -8,7 +8,13 @@ import { TextField } from '@/ui/text-field';
 import { SecretText } from './secret-text';
 import { usePostChange } from './use-post-change';
 
-export function WebhookSheet({ webhook, onClose }: { webhook: Webhook | null; onClose: () => void }): ReactNode {
+export function WebhookSheet({
+  webhook,
+  onClose,
+}: {
+  webhook: Webhook | null;
+  onClose: () => void;
+}): ReactNode {
   const postChange = usePostChange(WEBHOOK_PATH);
   const [url, setUrl] = useState(webhook?.url ?? '');
   const [isRemoving, setIsRemoving] = useState(false);

@@ -17,7 +17,11 @@ export function listApiKeys(transaction: Transaction): Promise<ApiKey[]> {
 
 export async function createApiKey(transaction: Transaction, name: string): Promise<CreatedApiKey> {
   if ((await listApiKeys(transaction)).length >= INTEGRATION_LIMITS.apiKeys)
-    throw new HttpError(409, 'conflict', `There can be ${INTEGRATION_LIMITS.apiKeys} keys. Revoke one first.`);
+    throw new HttpError(
+      409,
+      'conflict',
+      `There can be ${INTEGRATION_LIMITS.apiKeys} keys. Revoke one first.`,
+    );
   const id = randomUUID();
   const key = API_KEY_PREFIX + randomBytes(32).toString('hex');
   const { orgId, actor, now } = transaction;
@@ -31,7 +35,8 @@ export async function createApiKey(transaction: Transaction, name: string): Prom
 
 export async function revokeApiKey(transaction: Transaction, id: string): Promise<void> {
   const rows = await transaction.query('delete from api_keys where id = $1 returning id', [id]);
-  if (rows.length === 0) throw new HttpError(404, 'not_found', 'That key was not found. It may already be revoked.');
+  if (rows.length === 0)
+    throw new HttpError(404, 'not_found', 'That key was not found. It may already be revoked.');
 }
 
 /** Looks `key` up as the owner, and notes its use. Returns undefined for an unknown or revoked one. */

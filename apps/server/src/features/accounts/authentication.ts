@@ -61,8 +61,14 @@ export function acceptsApiKey(routeUrl: string): boolean {
 }
 
 /** A key has a background job's scope, which is a manager's, so only the routes of `acceptsApiKey` bound it. */
-async function authenticateApiKey({ database, clock }: Services, request: FastifyRequest, key: string): Promise<void> {
-  const row = await database.runAsOwner((connection) => verifyApiKey(connection, key, clock.now().toISOString()));
+async function authenticateApiKey(
+  { database, clock }: Services,
+  request: FastifyRequest,
+  key: string,
+): Promise<void> {
+  const row = await database.runAsOwner((connection) =>
+    verifyApiKey(connection, key, clock.now().toISOString()),
+  );
   if (!row) throw new HttpError(401, 'unauthorized', 'This API key is unknown or revoked');
   if (!acceptsApiKey(request.routeOptions.url ?? ''))
     throw new HttpError(403, 'forbidden', 'An API key reaches only /api/v1 and /reports');
@@ -76,7 +82,8 @@ export function createAuthenticationHook(services: Services): (request: FastifyR
     if (key) return authenticateApiKey(services, request, key);
     const claims = verifyToken(request);
     // Expiry is checked here because the JWT library would use the system time instead of `clock`.
-    if (!claims?.sid || !(claims.exp * 1000 > services.clock.now().getTime())) throw createUnauthorizedError();
+    if (!claims?.sid || !(claims.exp * 1000 > services.clock.now().getTime()))
+      throw createUnauthorizedError();
     request.user = claims;
   };
 }

@@ -27,7 +27,9 @@ export const registerKeyRoutes: RouteGroup = (app, { database }) => {
       }),
   );
 
-  app.post<IdRoute>(`${API_KEYS_PATH}/:id/revoke`, { schema: { params: idParamsSchema } }, ({ user, params }) =>
-    writeAsAdmin(database, user, (transaction) => revokeApiKey(transaction, params.id)),
+  app.post<IdRoute>(
+    `${API_KEYS_PATH}/:id/revoke`,
+    { schema: { params: idParamsSchema } },
+    ({ user, params }) => writeAsAdmin(database, user, (transaction) => revokeApiKey(transaction, params.id)),
   );
 };

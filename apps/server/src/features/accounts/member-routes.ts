@@ -55,12 +55,14 @@ export function registerMemberRoutes(app: FastifyInstance, { database }: Service
   app.post<IdRoute>(
     '/api/invitations/:id/resend',
     { schema: { params: idParamsSchema } },
-    ({ user, params }) => writeAsAdmin(database, user, (transaction) => resendInvitation(transaction, params.id)),
+    ({ user, params }) =>
+      writeAsAdmin(database, user, (transaction) => resendInvitation(transaction, params.id)),
   );
 
   app.post<IdRoute>(
     '/api/invitations/:id/cancel',
     { schema: { params: idParamsSchema } },
-    ({ user, params }) => writeAsAdmin(database, user, (transaction) => cancelInvitation(transaction, params.id)),
+    ({ user, params }) =>
+      writeAsAdmin(database, user, (transaction) => cancelInvitation(transaction, params.id)),
   );
 }

@@ -16,7 +16,11 @@ const GONE_STATUS_CODE = 410;
 
 type Attempt = Pick<Webhook, 'url' | 'secret'> & Pick<WebhookDelivery, 'id' | 'job_number' | 'created_at'>;
 
-function queryAsOwner<Row extends object>({ database }: Services, sql: string, values?: unknown[]): Promise<Row[]> {
+function queryAsOwner<Row extends object>(
+  { database }: Services,
+  sql: string,
+  values?: unknown[],
+): Promise<Row[]> {
   return limitQueries(() => database.runAsOwner((connection) => connection.query<Row>(sql, values)));
 }
 
@@ -35,7 +39,11 @@ function claimAttempts(services: Services, orgId: string): Promise<Attempt[]> {
 }
 
 /** Each attempt carries the job as it is now, so a late retry never brings back older parts. */
-async function buildBody({ database }: Services, orgId: string, { job_number, created_at }: Attempt): Promise<string> {
+async function buildBody(
+  { database }: Services,
+  orgId: string,
+  { job_number, created_at }: Attempt,
+): Promise<string> {
   if (job_number === null) return JSON.stringify({ type: 'webhook.test', timestamp: created_at, data: {} });
   const data = await limitQueries(() =>
     database.read(createJobCaller(orgId), (transaction) => readApiJob(transaction, job_number)),
@@ -45,8 +53,16 @@ async function buildBody({ database }: Services, orgId: string, { job_number, cr
 
 /** Returns whether it was delivered. */
 async function runAttempt(services: Services, orgId: string, attempt: Attempt): Promise<boolean> {
-  const message = { id: attempt.id, body: await buildBody(services, orgId, attempt), sentAt: services.clock.now() };
-  const { statusCode = 0, outcome } = await sendWebhook(attempt, message, services.config.allowsPrivateWebhooks);
+  const message = {
+    id: attempt.id,
+    body: await buildBody(services, orgId, attempt),
+    sentAt: services.clock.now(),
+  };
+  const { statusCode = 0, outcome } = await sendWebhook(
+    attempt,
+    message,
+    services.config.allowsPrivateWebhooks,
+  );
   const isDelivered = statusCode >= 200 && statusCode < 300;
   await queryAsOwner(
     services,
@@ -55,10 +71,11 @@ async function runAttempt(services: Services, orgId: string, attempt: Attempt): 
     [orgId, attempt.id, outcome, isDelivered],
   );
   if (statusCode === GONE_STATUS_CODE) {
-    await queryAsOwner(services, `update webhooks set disabled_reason = 'gone' where org_id = $1 and url = $2`, [
-      orgId,
-      attempt.url,
-    ]);
+    await queryAsOwner(
+      services,
+      `update webhooks set disabled_reason = 'gone' where org_id = $1 and url = $2`,
+      [orgId, attempt.url],
+    );
   }
   return isDelivered;
 }
@@ -85,7 +102,9 @@ export const deliverWebhooksJob: Job = {
       services,
       `select org_id from (${NEXT_ATTEMPTS_SQL}) webhook where next_attempt_at <= now()`,
     );
-    await pLimit(CONCURRENT_ORGANIZATIONS).map(organizations, ({ org_id }) => deliverForOrganization(services, org_id));
+    await pLimit(CONCURRENT_ORGANIZATIONS).map(organizations, ({ org_id }) =>
+      deliverForOrganization(services, org_id),
+    );
     await queryAsOwner(
       services,
       `select enqueue_webhook_job(min(next_attempt_at)) from (${NEXT_ATTEMPTS_SQL}) webhook

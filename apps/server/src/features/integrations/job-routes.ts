@@ -50,7 +50,10 @@ export const registerApiJobRoutes: RouteGroup = (app, { database }) => {
 
   app.put<JobRoute & { Body: PutJobRequest }>(
     JOB_PATH,
-    { onRequest, schema: { summary: 'Creates or updates a job', params: paramsSchema, body: Joi.object(putJobFields) } },
+    {
+      onRequest,
+      schema: { summary: 'Creates or updates a job', params: paramsSchema, body: Joi.object(putJobFields) },
+    },
     async ({ user, params, body }) => {
       const jobNumber = requireJobNumber(params.number);
       const unknownEmails = await putJob(database, user, jobNumber, body);

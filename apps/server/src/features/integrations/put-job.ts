@@ -40,7 +40,11 @@ async function resolveDate(transaction: Transaction, text: string | null): Promi
   const date = createDateParser('month_first', timeZone)(text);
   // A single value cannot show whether its day or its month comes first.
   if (date && isLocalDate(date) && date === createDateParser('day_first', timeZone)(text)) return date;
-  throw new HttpError(400, 'invalid_request', 'scheduled_date must be a date such as 2027-01-31, or an ISO 8601 time');
+  throw new HttpError(
+    400,
+    'invalid_request',
+    'scheduled_date must be a date such as 2027-01-31, or an ISO 8601 time',
+  );
 }
 
 /** Reads the properties that `site` can match, so that a request does not load them all. */
@@ -49,7 +53,10 @@ function readCandidateProperties(transaction: Transaction, site: JobSite): Promi
   const textSql = `coalesce(nullif(address_text, ''), label)`;
   return houseNumber === ''
     ? transaction.query(`select * from properties where ${textSql} !~ '^\\d+\\w* +[A-Za-z]'`)
-    : transaction.query(`select * from properties where strpos(${textSql}, $1) > 0 and ${textSql} ~ ('\\m' || $1 || '(\\D|$)')`, [houseNumber]);
+    : transaction.query(
+        `select * from properties where strpos(${textSql}, $1) > 0 and ${textSql} ~ ('\\m' || $1 || '(\\D|$)')`,
+        [houseNumber],
+      );
 }
 
 async function resolveRequest(
@@ -58,7 +65,9 @@ async function resolveRequest(
   { scheduled_date, technician_emails }: PutJobRequest,
 ): Promise<ResolvedRequest> {
   const emails = technician_emails?.flatMap((text) => text.split(',').map(normalizeEmail)).filter(Boolean);
-  const idsByEmail = new Map(Object.entries(await readMemberEmails(transaction)).map(([id, email]) => [email, id]));
+  const idsByEmail = new Map(
+    Object.entries(await readMemberEmails(transaction)).map(([id, email]) => [email, id]),
+  );
   return {
     date: scheduled_date === undefined ? undefined : await resolveDate(transaction, scheduled_date),
     memberIds: emails?.flatMap((email) => idsByEmail.get(email) ?? []),
@@ -69,25 +78,37 @@ async function resolveRequest(
 
 function updateVisits(visits: JobVisit[], { date, memberIds }: ResolvedRequest): JobVisit[] {
   const storedVisits = visits.length > 0 ? visits : [{ date: null, member_ids: [] }];
-  return (
-    storedVisits.map((visit) => ({
-      date: date === undefined ? visit.date : date,
-      member_ids: memberIds ?? visit.member_ids,
-    }))
-  );
+  return storedVisits.map((visit) => ({
+    date: date === undefined ? visit.date : date,
+    member_ids: memberIds ?? visit.member_ids,
+  }));
 }
 
 /** Creates or updates a job and its property. Returns the emails of `request` that belong to no member. */
-export async function putJob(database: Database, caller: Caller, jobNumber: string, request: PutJobRequest): Promise<string[]> {
+export async function putJob(
+  database: Database,
+  caller: Caller,
+  jobNumber: string,
+  request: PutJobRequest,
+): Promise<string[]> {
   const site = { label: request.customer.trim(), address_text: request.address.trim() };
-  requireValidRequest(site.label || site.address_text ? undefined : 'customer and address cannot both be blank');
-  const resolvedRequest = await database.read(caller, (transaction) => resolveRequest(transaction, site, request));
+  requireValidRequest(
+    site.label || site.address_text ? undefined : 'customer and address cannot both be blank',
+  );
+  const resolvedRequest = await database.read(caller, (transaction) =>
+    resolveRequest(transaction, site, request),
+  );
   const client_id = randomUUID();
   await database.decideAndWrite(caller, (storedRows, { actor, now }) => {
     const rows = new RowOverlay(storedRows);
     const { property, command } = resolveSite(rows, resolvedRequest.matcher, site);
     const visits = updateVisits(findJob(rows, jobNumber)?.visits ?? [], resolvedRequest);
-    const saveCommand: CommandBody = { kind: 'save_job', job_number: jobNumber, property_id: property.id, visits };
+    const saveCommand: CommandBody = {
+      kind: 'save_job',
+      job_number: jobNumber,
+      property_id: property.id,
+      visits,
+    };
     const options = { actor, occurredAt: now, receivedAt: now, isPrediction: false };
     for (const body of command ? [command, saveCommand] : [saveCommand]) {
       const decision = decideCommand({ ...body, client_id, occurred_at: now }, rows, options);

@@ -19,7 +19,10 @@ export interface ApiJob extends JobParts {
 export async function readApiJob(transaction: Transaction, jobNumber: string): Promise<ApiJob | undefined> {
   const { decision } = await decideWithRows(transaction, (rows) => {
     const job = findJob(rows, jobNumber);
-    return { job, property: job?.property_id ? getCurrentRow(rows, 'properties', job.property_id) : undefined };
+    return {
+      job,
+      property: job?.property_id ? getCurrentRow(rows, 'properties', job.property_id) : undefined,
+    };
   });
   const { job, property } = decision;
   if (!job) return undefined;

@@ -65,7 +65,10 @@ export async function sendWebhook(
     const [{ statusCode = 0 }] = (await once(request.end(body), 'response')) as [IncomingMessage];
     request.on('error', () => undefined).destroy();
     const isRedirect = statusCode >= 300 && statusCode < 400;
-    return { statusCode, outcome: `Answered ${statusCode}${isRedirect ? ', a redirect, which is not followed' : ''}` };
+    return {
+      statusCode,
+      outcome: `Answered ${statusCode}${isRedirect ? ', a redirect, which is not followed' : ''}`,
+    };
   } catch (error) {
     return { outcome: describeFailure(error as Error) };
   }

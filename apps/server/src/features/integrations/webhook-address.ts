@@ -16,7 +16,8 @@ export function isPublicAddress(ipAddress: string): boolean {
 /** Returns the message for the user, or undefined. A host name is checked when it is resolved, by `lookUpPublicHost`. */
 export function validateWebhookUrl(url: string, allowsPrivate: boolean): string | undefined {
   const schemes = allowsPrivate ? ['https:', 'http:'] : ['https:'];
-  if (!URL.canParse(url) || !schemes.includes(new URL(url).protocol)) return 'Enter an address that starts with https://';
+  if (!URL.canParse(url) || !schemes.includes(new URL(url).protocol))
+    return 'Enter an address that starts with https://';
   // `URL` rewrites the decimal, octal and hexadecimal spellings of an IPv4 address.
   const host = new URL(url).hostname.replace(/^\[|\]$/g, '');
   return !allowsPrivate && isIP(host) && !isPublicAddress(host) ? PRIVATE_ADDRESS_MESSAGE : undefined;

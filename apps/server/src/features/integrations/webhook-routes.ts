@@ -18,7 +18,9 @@ import { validateWebhookUrl } from './webhook-address';
 const TESTS_PER_MINUTE = 10;
 
 async function readWebhookState(transaction: Transaction): Promise<WebhookState> {
-  const [webhook = null] = await transaction.query<Webhook>('select url, secret, disabled_reason from webhooks');
+  const [webhook = null] = await transaction.query<Webhook>(
+    'select url, secret, disabled_reason from webhooks',
+  );
   const deliveries = await transaction.query<WebhookDelivery>(
     `select id, job_number, created_at, attempt_count, next_attempt_at, is_delivered, outcome
      from webhook_deliveries order by created_at desc limit ${INTEGRATION_LIMITS.listedDeliveries}`,
@@ -33,7 +35,9 @@ async function saveWebhook(transaction: Transaction, url: string): Promise<void>
      on conflict (org_id) do update set url = $2, disabled_reason = null`,
     [transaction.orgId, url, `whsec_${randomBytes(32).toString('base64')}`],
   );
-  await transaction.query('update webhook_deliveries set next_attempt_at = now() where next_attempt_at > now()');
+  await transaction.query(
+    'update webhook_deliveries set next_attempt_at = now() where next_attempt_at > now()',
+  );
   await transaction.query('select enqueue_webhook_job()');
 }
 

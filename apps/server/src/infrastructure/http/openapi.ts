@@ -53,8 +53,10 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       openapi: '3.1.0',
       info: { title: 'Field Technician Inventory', version: '1' },
       components: {
-        securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
- apiKey: { type: 'http', scheme: 'bearer', description: 'A key from `POST /api/keys`' } },
+        securitySchemes: {
+          bearerToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          apiKey: { type: 'http', scheme: 'bearer', description: 'A key from `POST /api/keys`' },
+        },
       },
     },
     transform({ schema: { documentedBody, ...schema } = {}, url }) {
