@@ -61,8 +61,11 @@ test("a manager closes last month's books", async ({ deskPage: page, organizatio
 
   await test.step('download the reconciliation', async () => {
     await page.getByRole('radio', { name: 'Reconciliation' }).click();
+    await expect(page.getByRole('group', { name: 'Totals' })).toContainText('−$15.00Used value');
     await chooseFilter(page, 'Totals', 'Full detail');
     const [, ...rows] = await readSheet(await downloadReport(page, 'Excel'));
-    expect(rows).toEqual([['Van 1', '1/2 in. PEX elbow', '0017', 'each', 20, 0, 5, 15, 100, 0, 25, 0, 75]]);
+    const balances = [20, 0, 5, 15, 100, 0, 25, 0, 75];
+    const flows = [0, 0, -3, 0, -2, 0, 0, 0, 0, -15, 0, -10, 0, 0];
+    expect(rows).toEqual([['Van 1', '1/2 in. PEX elbow', '0017', 'each', ...balances, ...flows]]);
   });
 });

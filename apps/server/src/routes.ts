@@ -18,6 +18,7 @@ import { registerPurchasingRoutes } from './features/purchasing/routes';
 import { registerReceiptRoutes } from './features/receipts/routes';
 import { registerReminderRoutes } from './features/reminders/routes';
 import { registerReportRoutes } from './features/reports/routes';
+import { registerReturnRoutes } from './features/returns/routes';
 import { registerScoreRoutes } from './features/score/routes';
 import { registerSharedStockRoutes } from './features/shared-stock/routes';
 import { registerStatusRoutes } from './features/status/routes';
@@ -49,6 +50,7 @@ export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerReceiptRoutes,
   registerReminderRoutes,
   registerReportRoutes,
+  registerReturnRoutes,
   registerScoreRoutes,
   registerSharedStockRoutes,
   registerStatusRoutes,

@@ -4,6 +4,7 @@ import { addIssuesAndAdjustments } from './issues';
 import { addOrders } from './orders';
 import { addPurchasing } from './purchasing';
 import { addReceipts } from './receipts';
+import { addReturns } from './returns';
 import { addScores } from './scores';
 import { addTemplates } from './templates';
 import { addTransfersAndCorrections } from './transfers';
@@ -16,6 +17,7 @@ export const DAILY_STEPS: DemoStep[] = [
   addPurchasing,
   addTemplates,
   addReceipts,
+  addReturns,
   addCounts,
   addScores,
 ];

@@ -16,6 +16,7 @@ const SAMPLE_SOURCES = {
   products: 'products',
   properties: 'properties',
   receipts: `receipts where ${IN_FIRST_VAN} and status = 'review'`,
+  returns: `supplier_returns where ${IN_FIRST_VAN} and settled_at is null and credits <> '[]'`,
   templates: 'van_templates',
 };
 
@@ -40,8 +41,9 @@ export const TECHNICIAN_ROUTES = [
   '/transfer',
   '/count',
   '/receive',
-  '/restock',
   '/orders/pick-list',
+  '/return',
+  '/returns',
   '/scan-receipt',
   '/receipts',
 
@@ -54,6 +56,7 @@ export const TECHNICIAN_ROUTES = [
   '/orders/[id]',
   '/products/[id]',
   '/receipts/[id]',
+  '/returns/[id]',
 ];
 
 /** Returns an address of `route` that shows a record of the demo company. */

@@ -42,3 +42,11 @@ export const commands = {
     },
   },
 };
+
+export const routes = {
+  'GET /api/returns/{id}': {
+    allowed: VAN_USERS,
+    isolated: ['otherOrganization', 'otherTechnician'],
+    build: async (company) => ({ params: { id: await createReturn(company) } }),
+  },
+};

@@ -3,6 +3,7 @@ import { buildAdjust, buildCount, buildIssue } from '../../support/commands';
 import { buildCorrection, buildReversal, buildTransfer } from '../../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../../support/orders';
 import { uploadPhoto } from '../../support/receipts';
+import { buildCredit, buildReturn, buildReturnLoss } from '../../support/returns';
 import { readCurrentRow } from '../../support/units';
 
 const PRODUCT_COUNT = 6;
@@ -17,6 +18,10 @@ function drawQuantity({ random }, maximum = 4) {
 
 function drawUnitCost({ random }) {
   return random.nextInteger(1, 20_000_000) / 1e6;
+}
+
+function drawVendor({ random }) {
+  return random.pickItem([null, ...Object.values(VENDORS).flat()]);
 }
 
 function drawMember({ random, organization }, locationId) {
@@ -84,15 +89,30 @@ const acceptReceipt = defineBinAction(async (history, { location_id, product_id 
   return {
     kind: 'accept_receipt',
     receipt_id: upload.receipt_id,
-    vendor_text: random.pickItem([null, ...Object.values(VENDORS).flat()]),
+    vendor_text: drawVendor(history),
     property_id: random.pickItem([null, organization.propertyId]),
     lines: [{ ...line, qty: drawQuantity(history), unit_cost: drawUnitCost(history) }],
   };
 });
 
+const returnParts = defineBinAction((history, bin) =>
+  buildReturn(bin, drawQuantity(history), { supplier_name: drawVendor(history) }),
+);
+
+async function settleReturn(history) {
+  const { random, organization } = history;
+  const supplierReturn = await drawRow(history, 'supplier_returns', {});
+  if (!supplierReturn) return undefined;
+  const { id, closure } = supplierReturn;
+  const commands = closure
+    ? [{ kind: 'reopen_return', return_id: id }]
+    : [buildCredit(id, drawQuantity(history)), buildReturnLoss(id)];
+  return pushCommand(history, organization.manager, random.pickItem(commands));
+}
+
 async function receiveDelivery(history) {
   const bin = await drawRow(history, 'bins', { archived: false });
-  const [line] = await createSentOrder(history.organization, [bin], 10);
+  const [line] = await createSentOrder(history.organization, [bin], 10, drawVendor(history));
   const delivery = buildDelivery(line, drawQuantity(history), { write_off_reason: 'short shipped' });
   return pushCommand(history, drawMember(history, bin.location_id), delivery);
 }
@@ -110,7 +130,9 @@ async function reverseMovement(history) {
   const movement = await drawRow(history, 'movements', { type });
   if (!movement) return undefined;
   const qty = drawQuantity(history, Math.abs(movement.qty_delta));
-  return pushCommand(history, history.organization.admin, buildReversal(movement, qty));
+  const isReturned = ['receipt_scan', 'receive'].includes(type) && history.random.nextBoolean(0.5);
+  const reason = isReturned ? 'returned to supplier' : 'mistake';
+  return pushCommand(history, history.organization.admin, buildReversal(movement, qty, { reason }));
 }
 
 async function changeCost(history) {
@@ -163,6 +185,8 @@ const WEIGHTED_ACTIONS = [
   [transferParts, 3],
   [acceptReceipt, 3],
   [receiveDelivery, 2],
+  [returnParts, 2],
+  [settleReturn, 3],
   [correctIssue, 4],
   [reverseMovement, 5],
   [changeCost, 3],

@@ -20,7 +20,17 @@ export class ReportModel {
       costs,
       dateFormat: new Intl.DateTimeFormat('en-CA', { timeZone }),
     });
-    for (const table of ['movements', 'issues', 'products', 'properties', 'receipts', 'count_lines']) {
+    for (const table of [
+      'movements',
+      'issues',
+      'products',
+      'properties',
+      'receipts',
+      'count_lines',
+      'orders',
+      'order_lines',
+      'supplier_returns',
+    ]) {
       model[table] = new Map((await organization.findRows(table)).map((row) => [row.id, row]));
     }
     return model;
@@ -104,6 +114,51 @@ export class ReportModel {
     });
   }
 
+  getOrder({ order_line_id }) {
+    return this.orders.get(this.order_lines.get(order_line_id)?.order_id);
+  }
+
+  getFlow(movement) {
+    const { type, transfer_group, paired_movement_id, location_id } = movement;
+    if (transfer_group) {
+      const otherLocationId = this.movements.get(paired_movement_id)?.location_id ?? location_id;
+      return otherLocationId === location_id ? 'other' : 'transferred';
+    }
+    if (type === 'issue') return 'used';
+    if (type === 'adjust' || type === 'count_adjust') return 'lost';
+    if (movement.supplier_return_id) return 'returned';
+    return movement.reason === 'opening stock' || this.getOrder(movement)?.is_opening_stock
+      ? 'opening_stock'
+      : 'bought';
+  }
+
+  listSpendFacts({ from, to }) {
+    const isInPeriod = (time) => this.getLocalDate(time) >= from && this.getLocalDate(time) <= to;
+    const buildKeys = ({ id, location_id, vendor_text, reference, supplier_name }) => ({
+      location_id,
+      document_id: id,
+      supplier: identifyVendor(vendor_text ?? reference ?? supplier_name),
+    });
+    const purchaseFacts = this.listPeriodMovements({ from, to }, 'receive', 'receipt_scan')
+      .filter((movement) => this.getFlow(movement) === 'bought')
+      .map(({ value, ...movement }) => [
+        buildKeys(this.receipts.get(movement.receipt_id) ?? this.getOrder(movement)),
+        { value, [movement.receipt_id ? 'receipt_value' : 'order_value']: value },
+      ]);
+    const creditFacts = Array.from(this.supplier_returns.values()).flatMap((supplierReturn) =>
+      supplierReturn.credits
+        .filter(({ credited_at }) => isInPeriod(credited_at))
+        .map(({ amount }) => [buildKeys(supplierReturn), { value: -amount, credit_value: amount }]),
+    );
+    const openOrderFacts = Array.from(this.order_lines.values()).flatMap((line) => {
+      const order = this.orders.get(line.order_id);
+      const quantity = new Big(line.qty_ordered).minus(line.qty_received).minus(line.qty_written_off);
+      const isCounted = !line.removed && order.sent_at && isInPeriod(order.sent_at);
+      return isCounted ? [[buildKeys(order), { open_order_value: quantity.times(line.unit_cost) }]] : [];
+    });
+    return [...purchaseFacts, ...creditFacts, ...openOrderFacts];
+  }
+
   listReconciliationFacts(period) {
     const openingFacts = this.listStockFacts((date) => date < period.from).map(
       ([keys, { quantity, value }]) => [
@@ -111,9 +166,11 @@ export class ReportModel {
         { opening: quantity, opening_value: value, revaluation: value.neg() },
       ],
     );
-    const flowFacts = this.listPeriodMovements(period).map(({ keys, delta, value }) => [
+    const flowFacts = this.listPeriodMovements(period).map(({ keys, delta, value, ...movement }) => [
       keys,
       {
+        [this.getFlow(movement)]: delta,
+        [`${this.getFlow(movement)}_value`]: value,
         ...(delta > 0 ? { in: delta, in_value: value } : { out: -delta, out_value: value.neg() }),
         revaluation: value.neg(),
       },
@@ -136,6 +193,7 @@ export class ReportModel {
       ]),
       'stock-value': this.listStockFacts((date) => date <= period.to),
       losses: this.listLossFacts(period),
+      spend: this.listSpendFacts(period),
       purchases: this.listPeriodMovements(period, 'receipt_scan').map(
         ({ keys, receipt_id, delta, value }) => [
           { ...keys, receipt_id },

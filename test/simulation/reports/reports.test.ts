@@ -33,6 +33,8 @@ const KEY_NAMES = {
   reason: 'reason',
   vendor: 'vendor',
   part: 'product_id',
+  supplier: 'supplier',
+  document: 'document_id',
 };
 
 /** The figures of a report's row that the totals of its movements repeat. `0 -` avoids a negative zero. */
@@ -50,7 +52,14 @@ const FIGURES_FROM_TOTALS = {
 
 /** Returns the `fieldNames` of each row as text, sorted, so that row order does not matter. */
 function serializeRows(rows, fieldNames) {
-  return rows.map((row) => JSON.stringify({ ...row, vendor: identifyVendor(row.vendor) }, fieldNames)).sort();
+  return rows
+    .map((row) =>
+      JSON.stringify(
+        { ...row, vendor: identifyVendor(row.vendor), supplier: identifyVendor(row.supplier) },
+        fieldNames,
+      ),
+    )
+    .sort();
 }
 
 const clock = new ManualClock(new Date());
@@ -82,10 +91,11 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
       .concat(ALL_DAYS);
   }, HISTORY_TIMEOUT_MS);
 
-  test('has corrections, reversals, merges, changed units and late syncs', () => {
+  test('has corrections, reversals, returns, merges, changed units and late syncs', () => {
     const movements = model.listPeriodMovements(ALL_DAYS);
     const reversedTypes = movements.filter((row) => row.reverses_movement_id).map(({ type }) => type);
     expect(reversedTypes).toEqual(expect.arrayContaining(['issue', 'adjust']));
+    expect(movements.some((row) => row.supplier_return_id && row.type === 'adjust')).toBe(true);
     expect(movements.some((row) => row.offsets_movement_id)).toBe(true);
     expect(movements.some((row) => row.product_id !== row.keys.product_id)).toBe(true);
     expect(movements.some((row) => row.delta !== row.qty_delta)).toBe(true);
@@ -119,16 +129,19 @@ describe.each(Array.from({ length: HISTORY_COUNT }, (_value, seed) => seed))('ra
     }
   });
 
-  test.each(REPORT_NAMES)('each row of %s opens the movements that add up to it', async (name) => {
-    for (const group_by of [undefined, ...REPORTS[name].dimensions]) {
-      const query = { ...periods[0], group_by };
-      for (const row of await readReportRows(organization, name, query)) {
-        const totals = await readMovementTotals(organization, buildRowFilter(name, query, row));
-        const figures = Object.entries(FIGURES_FROM_TOTALS[name](totals)).filter(([key]) => key in row);
-        expect(row).toMatchObject(Object.fromEntries(figures));
+  test.each(Object.keys(FIGURES_FROM_TOTALS))(
+    'each row of %s opens the movements that add up to it',
+    async (name) => {
+      for (const group_by of [undefined, ...REPORTS[name].dimensions]) {
+        const query = { ...periods[0], group_by };
+        for (const row of await readReportRows(organization, name, query)) {
+          const totals = await readMovementTotals(organization, buildRowFilter(name, query, row));
+          const figures = Object.entries(FIGURES_FROM_TOTALS[name](totals)).filter(([key]) => key in row);
+          expect(row).toMatchObject(Object.fromEntries(figures));
+        }
       }
-    }
-  });
+    },
+  );
 
   test('the movements report lists each movement of the period once', async () => {
     const fieldNames = ['id', 'location_id', 'product_id', 'property_id', 'job_number', 'quantity', 'value'];

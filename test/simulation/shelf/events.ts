@@ -1,3 +1,4 @@
+import { buildReturn } from '../../support/returns';
 import { pickWeighted } from '../pick-weighted';
 import { completeTask, createDeliveryTask, createReceiptTask } from './paperwork';
 import { CATALOG_COST } from './world';
@@ -39,6 +40,14 @@ function installParts(simulation, shelf, person) {
 function damageParts(simulation, shelf, person) {
   const buildCommand = () => ({ kind: 'adjust', bin_id: shelf.id, qty_delta: -1, reason: 'damaged' });
   return scheduleTasks(simulation, { person, event: simulation.world.moveParts([shelf, -1]), buildCommand });
+}
+
+function returnParts(simulation, shelf, person) {
+  const { world } = simulation;
+  const qty = pickTakenQuantity(simulation, shelf);
+  world.returnedAmount += qty * CATALOG_COST;
+  const buildCommand = () => buildReturn(shelf, qty);
+  return scheduleTasks(simulation, { person, event: world.moveParts([shelf, -qty]), buildCommand });
 }
 
 async function carryParts(simulation, shelf) {
@@ -147,6 +156,7 @@ const canTakeParts = (simulation, shelf) => shelf.quantity > 0 && isRecorded(sim
 const SHELF_EVENTS = [
   { weight: 10, isPossible: canTakeParts, run: installParts },
   { weight: 1, isPossible: canTakeParts, run: damageParts },
+  { weight: 2, isPossible: canTakeParts, run: returnParts },
   { weight: 2, isPossible: canTakeParts, run: carryParts },
   { weight: 3, isPossible: isRecorded, run: buyParts },
   { weight: 3, isPossible: isRecorded, run: deliverOrder },

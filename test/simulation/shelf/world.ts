@@ -7,6 +7,7 @@ export class World {
   shelves = [];
   costsByPropertyId = new Map();
   spentAmount = 0;
+  returnedAmount = 0;
   /** `{ shelf, time, deviceTime }` for each time that somebody counted a shelf. */
   counts = [];
 

@@ -17,6 +17,7 @@ export const ATTENTION_KINDS = [
   'proposals',
   'unplaced_orders',
   'late_orders',
+  'overdue_credits',
   ...FINDING_KINDS,
   'unsynced_van',
   'changed_hands_van',

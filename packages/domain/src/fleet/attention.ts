@@ -24,6 +24,7 @@ import {
 import { listProductItems, listPropertyItems } from './catalog-attention';
 import { listOrderItems } from './order-attention';
 import { listDisputeItems, listUrgentRequestItems } from './request-attention';
+import { listReturnItems } from './return-attention';
 import type { StockByLocation } from './stock-totals';
 import { UNSYNCED_AFTER_DAYS } from './thresholds';
 
@@ -160,6 +161,7 @@ export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
     ...listOrderItems(rows, now),
     ...listReceiptItems(rows, now),
     ...listRejectionItems(rows),
+    ...listReturnItems(rows, now),
     ...listVanItems(sources),
     ...findings.map(buildFindingItem),
     ...listProductItems(rows.listRows('products'), candidateIds),

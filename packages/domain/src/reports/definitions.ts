@@ -10,7 +10,8 @@ export interface ReportColumn {
   kind: 'text' | 'quantity' | 'count' | 'money';
 }
 
-export type Dimension = 'location' | 'property' | 'job' | 'person' | 'reason' | 'vendor' | 'part';
+export type Dimension =
+  'location' | 'property' | 'job' | 'person' | 'reason' | 'vendor' | 'part' | 'supplier' | 'document';
 
 interface DimensionDefinition {
   /** The first column names a row. */
@@ -34,6 +35,8 @@ export const DIMENSIONS: Record<Dimension, DimensionDefinition> = {
   reason: { columns: [defineColumn('reason', 'Reason')] },
   vendor: { columns: [defineColumn('vendor', 'Vendor')], missingLabel: 'No vendor' },
   part: { columns: [defineColumn('part', 'Part'), defineColumn('sku', 'SKU'), defineColumn('unit', 'Unit')] },
+  supplier: { columns: [defineColumn('supplier', 'Supplier')], missingLabel: 'No supplier' },
+  document: { columns: [defineColumn('document', 'Document'), defineColumn('document_date', 'Date')] },
 };
 
 /** For example "Van 1", "Damaged" or "No property". */
@@ -50,14 +53,36 @@ export interface ReportDefinition {
   measures: ReportColumn[];
   /** The key of the measure that ranks rows on screen. */
   rankingKey: string;
+  /** The keys of the measures on screen, in their order there. Defaults to every measure. */
+  shownKeys?: string[];
   /** Whether the report describes the end of the `to` day instead of a period. */
   isPointInTime?: boolean;
 }
 
-export const REPORT_NAMES = ['usage', 'stock-value', 'losses', 'purchases', 'reconciliation'] as const;
+export const REPORT_NAMES = [
+  'usage',
+  'stock-value',
+  'losses',
+  'spend',
+  'purchases',
+  'reconciliation',
+] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
 const QUANTITY_COLUMN = defineColumn('quantity', 'Quantity', 'quantity');
+
+/** What moved stock in or out. The reconciliation has a signed quantity and a signed value for each. */
+const FLOW_LABELS = {
+  opening_stock: 'Setup',
+  bought: 'Bought',
+  used: 'Used',
+  returned: 'Returned',
+  lost: 'Lost',
+  transferred: 'Transferred',
+  other: 'Other',
+} as const;
+export type Flow = keyof typeof FLOW_LABELS;
+export const FLOWS = Object.keys(FLOW_LABELS) as Flow[];
 
 export const REPORTS: Record<ReportName, ReportDefinition> = {
   usage: {
@@ -85,6 +110,18 @@ export const REPORTS: Record<ReportName, ReportDefinition> = {
     ],
     rankingKey: 'lost_value',
   },
+  spend: {
+    title: 'Spend',
+    dimensions: ['supplier', 'location', 'document'],
+    measures: [
+      defineColumn('order_value', 'Orders received', 'money'),
+      defineColumn('receipt_value', 'Receipts', 'money'),
+      defineColumn('credit_value', 'Credits', 'money'),
+      defineColumn('value', 'Spent', 'money'),
+      defineColumn('open_order_value', 'Still on order', 'money'),
+    ],
+    rankingKey: 'value',
+  },
   purchases: {
     title: 'Store purchases',
     dimensions: ['vendor', 'location', 'part'],
@@ -108,6 +145,12 @@ export const REPORTS: Record<ReportName, ReportDefinition> = {
       defineColumn('out_value', 'Value out', 'money'),
       defineColumn('revaluation', 'Cost changes', 'money'),
       defineColumn('closing_value', 'Closing value', 'money'),
+      ...FLOWS.map((flow) => defineColumn(flow, FLOW_LABELS[flow], 'quantity')),
+      ...FLOWS.map((flow) => defineColumn(`${flow}_value`, `${FLOW_LABELS[flow]} value`, 'money')),
+    ],
+    shownKeys: [
+      ...['opening', ...FLOWS, 'closing'],
+      ...['opening_value', ...FLOWS.map((flow) => `${flow}_value`), 'revaluation', 'closing_value'],
     ],
     rankingKey: 'closing_value',
   },

@@ -1,7 +1,8 @@
 import { sumValues } from '../primitives/money';
 import type { Timestamp } from '../primitives/time';
 import type { SupplierReturn } from '../rows/returns';
-import { calculateUncreditedAmount, isCreditOverdue } from './supplier-return';
+import type { RowReader } from '../rows/row-store';
+import { calculateUncreditedAmount, findReturnSupplierName, isCreditOverdue } from './supplier-return';
 
 export interface CreditsOwed {
   return_count: number;
@@ -21,4 +22,9 @@ export function sumCreditsOwed(supplierReturns: readonly SupplierReturn[], now: 
     overdue_count: overdueReturns.length,
     overdue_amount: sumValues(overdueReturns.map(calculateUncreditedAmount)).toNumber(),
   };
+}
+
+/** Returns a key that is equal for the returns to one supplier, whether it was picked or its name was typed. */
+export function getSupplierKey(rows: RowReader, supplierReturn: SupplierReturn): string {
+  return findReturnSupplierName(rows, supplierReturn)?.toLowerCase() ?? '';
 }

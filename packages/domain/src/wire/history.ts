@@ -4,6 +4,7 @@ import type { CountLine } from '../rows/counts';
 import type { OrderLine } from '../rows/orders';
 import type { ProductChange, ProductChangeDetails } from '../rows/product-changes';
 import type { ReceiptLine } from '../rows/receipts';
+import type { SupplierReturn } from '../rows/returns';
 import type { Issue, Movement, MovementReview, MovementType } from '../rows/stock';
 import type { FindingKind } from './fleet';
 
@@ -13,8 +14,8 @@ import type { FindingKind } from './fleet';
  */
 const ADJUSTMENT_GROUPS = ['adjustments', 'losses', 'finds'] as const;
 
-/** The values of the `type` filter that stand for two movement types. */
-export const MOVEMENT_TYPE_GROUPS = [...ADJUSTMENT_GROUPS, 'transfers'] as const;
+/** The values of the `type` filter that are not one movement type. */
+export const MOVEMENT_TYPE_GROUPS = [...ADJUSTMENT_GROUPS, 'transfers', 'returns'] as const;
 export type MovementTypeFilter = MovementType | (typeof MOVEMENT_TYPE_GROUPS)[number];
 
 export function isAdjustmentGroup(type: MovementTypeFilter | undefined): boolean {
@@ -104,6 +105,8 @@ export interface LinkedRows {
   issues: Issue[];
   order_lines: OrderLine[];
   count_lines: CountLine[];
+  /** An older server omits it. */
+  supplier_returns?: SupplierReturn[];
   /** For one purchase: the line that posted it. */
   receipt_lines?: ReceiptLine[];
 }

@@ -7,6 +7,8 @@ export const MAX_PREVIEW_ROWS = 1000;
 export interface ReportQuery extends Period {
   group_by?: Dimension;
   location_id?: string;
+  /** For a report by supplier: the name in one of its rows, or `MISSING_VALUE`. */
+  supplier?: string;
 }
 
 export interface ReportPreview {

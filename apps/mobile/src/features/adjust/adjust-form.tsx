@@ -9,6 +9,8 @@ import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Bin } from '@fti/domain/rows/stock';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
+import { router } from 'expo-router';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import type { CommandInput } from '@/data/client';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -103,6 +105,12 @@ export function AdjustForm({
     });
   }
 
+  function openReturn({ id }: Bin): void {
+    const href = `/return?bin=${id}&qty=${values.amount}`;
+    resetValues(BLANK_ADJUST_VALUES);
+    router.replace(href);
+  }
+
   const footer = (
     <>
       <HiddenWhileTyping>
@@ -161,6 +169,16 @@ export function AdjustForm({
         onChangeText={(note) => setValue('note', note)}
         maxLength={LIMITS.noteLength}
       />
+      {bin && !rejected && values.direction === 'remove' && (
+        <RowGroup>
+          <ListRow
+            icon={Undo2}
+            title="Return to supplier"
+            subtitle="Sending it back? That is no loss, and costs no points."
+            onPress={() => openReturn(bin)}
+          />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

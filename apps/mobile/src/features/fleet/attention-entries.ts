@@ -5,6 +5,7 @@ import { findPartRequest } from '@fti/domain/orders/part-requests';
 import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
+import { findReturnSupplierName } from '@fti/domain/returns/supplier-return';
 import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
@@ -131,6 +132,17 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     subtitle: joinDetails(locationName, `sent ${age}`),
     href: recordCount === 1 ? `/orders/${recordId}` : `/receive?late=${locationId}`,
   }),
+  overdue_credits({ rows, recordCount, recordId, age }) {
+    const supplierReturn = rows.getRow('supplier_returns', recordId);
+    return {
+      title: `${formatCount(recordCount, 'return')} not credited`,
+      subtitle: joinDetails(
+        supplierReturn && findReturnSupplierName(rows, supplierReturn),
+        describeOldest({ recordCount, age }),
+      ),
+      href: `/returns?selected=${recordId}`,
+    };
+  },
   issues_without_property: (facts) => ({
     title: `${formatCount(facts.recordCount, 'issue')} with no property`,
     subtitle: joinDetails(facts.locationName, describeOldest(facts)),

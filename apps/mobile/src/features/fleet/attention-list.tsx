@@ -10,6 +10,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -39,6 +40,7 @@ const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
   overdue_receipts: { glyph: ReceiptText, color: 'danger' },
   late_orders: { glyph: Clock, color: 'danger' },
   large_adjustments: { glyph: Diff, color: 'danger' },
+  overdue_credits: { glyph: HandCoins, color: 'warning' },
   flagged_receipts: { glyph: Copy, color: 'warning' },
   due_receipts: { glyph: ReceiptText, color: 'warning' },
   issues_without_property: { glyph: MapPinOff, color: 'warning' },

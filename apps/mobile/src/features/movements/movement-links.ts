@@ -1,4 +1,5 @@
 import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
+import { describeReturnSupplier } from '@fti/domain/commands/returns/return-details';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -13,6 +14,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { describeOtherSide } from '@/shared/stock/movement-descriptions';
 import type { Glyph } from '@/ui/icon';
@@ -73,6 +75,16 @@ const buildReceiptLink: LinkBuilder = (rows, { receipt_id }) => {
   };
 };
 
+const buildReturnLink: LinkBuilder = (rows, { supplier_return_id }) => {
+  if (supplier_return_id === null) return undefined;
+  return {
+    icon: Undo2,
+    title: `Return to ${describeReturnSupplier(rows, rows.getRow('supplier_returns', supplier_return_id))}`,
+    subtitle: 'The whole return, and its credit',
+    href: `/returns/${supplier_return_id}`,
+  };
+};
+
 const buildCountLink: LinkBuilder = (rows, { count_line_id }) => {
   const line = rows.getRow('count_lines', count_line_id ?? '');
   if (!line) return undefined;
@@ -107,6 +119,7 @@ const LINK_BUILDERS = [
   buildTransferLink,
   buildOrderLink,
   buildReceiptLink,
+  buildReturnLink,
   buildCountLink,
   buildBinLink,
 ];

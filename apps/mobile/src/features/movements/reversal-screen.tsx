@@ -4,9 +4,10 @@ import { LIMITS } from '@fti/domain/primitives/limits';
 import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
+import { isPurchaseMovement } from '@fti/domain/returns/reversals';
 import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { OPENING_STOCK_REASON, type Movement } from '@fti/domain/rows/stock';
+import { OPENING_STOCK_REASON, RETURNED_REASON, type Movement } from '@fti/domain/rows/stock';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -41,17 +42,19 @@ interface ReversalProps {
   movement: Movement;
 }
 
-function listReasonOptions({ type }: Movement): ChoiceOption<ReversalReason>[] {
-  const isPurchase = type === 'receive' || type === 'receipt_scan';
-  return REVERSAL_REASONS.filter((reason) => isPurchase || reason !== 'returned to supplier').map(
-    (reason) => ({
-      value: reason,
-      label: REASON_LABELS[reason],
-    }),
-  );
+function listReasonOptions(movement: Movement): ChoiceOption<ReversalReason>[] {
+  const isPurchase = isPurchaseMovement(movement);
+  return REVERSAL_REASONS.filter((reason) => isPurchase || reason !== RETURNED_REASON).map((reason) => ({
+    value: reason,
+    label: REASON_LABELS[reason],
+  }));
 }
 
-function describeSideEffect({ type, order_line_id, reason }: Movement, outcomes: BinOutcome[]): string {
+function describeSideEffect(
+  { type, order_line_id, supplier_return_id, reason }: Movement,
+  outcomes: BinOutcome[],
+): string {
+  if (supplier_return_id !== null) return 'No credit is owed for the reversed part any more.';
   if (type === 'adjust' && outcomes.some(({ isOffsetByCount }) => isOffsetByCount)) {
     return 'This bin has been counted since, so the reversal changes that count’s variance and not the stock.';
   }
@@ -162,6 +165,13 @@ function ReversalForm({ rows, movement }: ReversalProps): ReactNode {
       </RowGroup>
       <BinOutcomes rows={rows} movement={movement} outcomes={outcomes} />
       <JobCreditNotice rows={rows} movement={movement} qty={values.qty} />
+      {values.reason === RETURNED_REASON && (
+        <Notice
+          tone="neutral"
+          title="This goes under Credits owed"
+          message="Reversing records the return, so do not also enter it with Return to supplier."
+        />
+      )}
       {!requiresNote && noteField}
     </Screen>
   );

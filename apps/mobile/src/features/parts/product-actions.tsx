@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 
 export function ProductActions({ product }: { product: Product }): ReactNode {
@@ -30,11 +31,19 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
           />
         </Row>
       )}
-      <Button
-        label="Issue this part"
-        icon={PackageMinus}
-        onPress={() => router.push(`/issue?product=${product.id}`)}
-      />
+      <Row align="stretch">
+        <IconButton
+          label="Return to supplier"
+          icon={Undo2}
+          onPress={() => router.push(`/return?product=${product.id}`)}
+        />
+        <Button
+          fill
+          label="Issue this part"
+          icon={PackageMinus}
+          onPress={() => router.push(`/issue?product=${product.id}`)}
+        />
+      </Row>
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { useIsDesk } from '@/ui/theme';
 import {
   describeDates,
   describeGrouping,
+  describeSupplierFilter,
   UNGROUPED,
   type ReportParams,
   type ReportView,
@@ -40,7 +41,7 @@ function SettingSheet({
           title="Choose a report"
           options={REPORT_NAMES.map((id) => ({ id, title: REPORTS[id].title }))}
           selectedId={name}
-          onSelect={(report) => onChange({ report, group_by: undefined })}
+          onSelect={(report) => onChange({ report, group_by: undefined, supplier: undefined })}
           onClose={onClose}
         />
       );
@@ -85,6 +86,7 @@ export function ReportControls({ view, onChange }: ReportControlsProps): ReactNo
   const isDesk = useIsDesk();
   const [openSetting, setOpenSetting] = useState<Setting>();
   const { group_by, location_id } = view.query;
+  const clearSupplier = (): void => onChange({ supplier: undefined });
   return (
     <>
       {isDesk && (
@@ -94,7 +96,7 @@ export function ReportControls({ view, onChange }: ReportControlsProps): ReactNo
               label="Report"
               options={REPORT_NAMES.map((value) => ({ value, label: REPORTS[value].title }))}
               value={view.name}
-              onChange={(report) => onChange({ report, group_by: undefined })}
+              onChange={(report) => onChange({ report, group_by: undefined, supplier: undefined })}
             />
           </Column>
           <Divider />
@@ -120,6 +122,14 @@ export function ReportControls({ view, onChange }: ReportControlsProps): ReactNo
           onPress={() => setOpenSetting('location')}
           onClear={() => onChange({ location_id: undefined })}
         />
+        {view.query.supplier !== undefined && (
+          <FilterChip
+            label="Supplier"
+            value={describeSupplierFilter(view)}
+            onPress={clearSupplier}
+            onClear={clearSupplier}
+          />
+        )}
       </FilterChipRow>
       {openSetting && (
         <SettingSheet

@@ -5,19 +5,16 @@ import {
   DIMENSIONS,
   getRowName,
   listDimensions,
-  listMeasures,
   REPORTS,
   type Dimension,
   type ReportColumn,
   type ReportRow,
 } from '@fti/domain/reports/definitions';
-import { buildRowFilter } from '@fti/domain/wire/report-row-filter';
 import { calculateShareTotal, type ReportPreview } from '@fti/domain/wire/reports';
 import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import type { ReactElement, ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
@@ -26,20 +23,26 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
+import { listRowMeasures } from './report-measures';
 import { ReportTotals } from './report-totals';
 import type { ReportView } from './report-view';
+import { buildRowHref } from './row-href';
 
 interface ReportRowsProps {
   view: ReportView;
   preview: ReportPreview;
 }
 
+const MAX_MEASURES_WITH_SHARE = 3;
 const MONEY_COLUMN_WEIGHT = 1.3;
 const COLUMN_WEIGHTS: Record<string, number> = {
   part: 2.6,
   address: 2,
   property: 1.6,
   vendor: 1.6,
+  supplier: 1.8,
+  document: 2,
+  document_date: 1.3,
   unit: 0.6,
 };
 
@@ -53,15 +56,6 @@ const NO_ROWS = (
 
 function formatMeasure(row: ReportRow, { key, kind }: ReportColumn, currency: string): string {
   return kind === 'money' ? formatMoney(Number(row[key]), currency) : formatQuantity(Number(row[key]));
-}
-
-/** Beside quantities there is room for only one money column. The download has them all. */
-function listShownMeasures({ name, query }: ReportView): ReportColumn[] {
-  const measures = listMeasures(name, query.group_by);
-  const hasQuantities = measures.some(({ kind }) => kind === 'quantity');
-  return measures.filter(
-    ({ key, kind }) => !hasQuantities || kind !== 'money' || key === REPORTS[name].rankingKey,
-  );
 }
 
 function listTextColumns(dimension: Dimension, showsDetails: boolean): TableColumn<ReportRow>[] {
@@ -98,22 +92,17 @@ function buildShareColumn({ view, preview }: ReportRowsProps): TableColumn<Repor
   };
 }
 
-/** Stock is valued at the catalog cost and movements at their own, so a location's value opens its parts instead. */
-function openRow({ name, query }: ReportView, row: ReportRow): void {
-  if (name === 'stock-value' && query.group_by === 'location')
-    router.push(`/reporting?report=${name}&to=${query.to}&group_by=part&location_id=${row.location_id}`);
-  else router.push(buildInvestigationHref(buildRowFilter(name, query, row)));
-}
-
 function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
   const { currency } = useOrganization();
   const { name, query } = view;
+  const measures = listRowMeasures(view, preview);
   const isGrouped = query.group_by !== undefined;
-  const hasRoomForShare = isGrouped && query.group_by !== 'part' && name !== 'reconciliation';
+  const hasRoomForShare =
+    isGrouped && query.group_by !== 'part' && measures.length <= MAX_MEASURES_WITH_SHARE;
   const columns: TableColumn<ReportRow>[] = [
     ...listDimensions(name, query.group_by).flatMap((dimension) => listTextColumns(dimension, isGrouped)),
     ...(hasRoomForShare ? [buildShareColumn({ view, preview })] : []),
-    ...listShownMeasures(view).map((measure) => ({
+    ...measures.map((measure) => ({
       title: measure.label,
       weight: measure.kind === 'money' ? MONEY_COLUMN_WEIGHT : undefined,
       isNumeric: true,
@@ -130,7 +119,7 @@ function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
         items={preview.rows}
         getKey={(row) => JSON.stringify(row)}
         empty={NO_ROWS}
-        onPressItem={(row) => openRow(view, row)}
+        onPressItem={(row) => router.push(buildRowHref(view, row))}
       />
     </>
   );
@@ -140,20 +129,22 @@ function ReportList({ view, preview }: ReportRowsProps): ReactNode {
   const { currency } = useOrganization();
   const { rankingKey } = REPORTS[view.name];
   const dimensions = listDimensions(view.name, view.query.group_by);
-  const detailMeasures = listShownMeasures(view).filter(({ key }) => key !== rankingKey);
+  const detailMeasures = listRowMeasures(view, preview).filter(({ key }) => key !== rankingKey);
 
   function renderRow(row: ReportRow): ReactElement {
     const names = dimensions.map((dimension) => getRowName(row, dimension));
     const details = [
-      joinDetails(...names.slice(0, -1), String(row.address ?? '')),
-      ...detailMeasures.map((measure) => `${measure.label}: ${formatMeasure(row, measure, currency)}`),
+      joinDetails(...names.slice(0, -1), String(row.address ?? row.document_date ?? '')),
+      ...detailMeasures
+        .filter(({ key }) => row[key] !== 0)
+        .map((measure) => `${measure.label}: ${formatMeasure(row, measure, currency)}`),
     ];
     return (
       <ListRow
         title={names.at(-1) ?? ''}
         subtitle={details.filter(Boolean).join('\n')}
         trailing={<Text variant="heading">{formatMoney(Number(row[rankingKey]), currency)}</Text>}
-        onPress={() => openRow(view, row)}
+        onPress={() => router.push(buildRowHref(view, row))}
       />
     );
   }
@@ -169,7 +160,7 @@ function ReportList({ view, preview }: ReportRowsProps): ReactNode {
   );
 }
 
-/** A report's totals and rows. A row opens the movements behind it. */
+/** A report's totals and rows. A row opens the records behind it. */
 export function ReportRows(props: ReportRowsProps): ReactNode {
   return useIsDesk() ? <ReportTable {...props} /> : <ReportList {...props} />;
 }

@@ -12,7 +12,13 @@ import { QueryState } from '@/ui/query-state';
 import { Screen } from '@/ui/screen';
 import { ReportControls } from './report-controls';
 import { ReportRows } from './report-rows';
-import { describeDates, describeGrouping, parseReportView, type ReportParams } from './report-view';
+import {
+  describeDates,
+  describeGrouping,
+  describeSupplierFilter,
+  parseReportView,
+  type ReportParams,
+} from './report-view';
 
 export function ReportScreen(): ReactNode {
   const view = parseReportView(useLocalSearchParams<ReportParams>(), usePeriodPresets()['This month']);
@@ -22,6 +28,7 @@ export function ReportScreen(): ReactNode {
   const locationName = useSnapshot().getRow('locations', query.location_id ?? '')?.name;
   const description = joinDetails(
     REPORTS[name].title,
+    describeSupplierFilter(view),
     locationName,
     describeDates(view),
     describeGrouping(query.group_by),

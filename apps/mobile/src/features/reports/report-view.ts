@@ -1,5 +1,12 @@
-import { REPORT_NAMES, REPORTS, type Dimension, type ReportName } from '@fti/domain/reports/definitions';
+import {
+  getRowName,
+  REPORT_NAMES,
+  REPORTS,
+  type Dimension,
+  type ReportName,
+} from '@fti/domain/reports/definitions';
 import { formatLocalDate, formatPeriod, validatePeriod, type Period } from '@fti/domain/reports/period';
+import { MISSING_VALUE } from '@fti/domain/wire/history';
 import type { ReportQuery } from '@fti/domain/wire/reports';
 
 /** The `group_by` parameter for one row per combination of the report's dimensions. */
@@ -24,6 +31,7 @@ export function parseReportView(params: ReportParams, defaultPeriod: Period): Re
       ...(validatePeriod(period) ? defaultPeriod : period),
       group_by: params.group_by === UNGROUPED ? undefined : dimension,
       location_id: params.location_id,
+      supplier: dimensions.includes('supplier') ? params.supplier : undefined,
     },
   };
 }
@@ -34,4 +42,8 @@ export function describeDates({ name, query }: ReportView): string {
 
 export function describeGrouping(groupBy: Dimension | undefined): string {
   return groupBy ? `By ${groupBy}` : 'Full detail';
+}
+
+export function describeSupplierFilter({ query: { supplier } }: ReportView): string | undefined {
+  return supplier && getRowName({ supplier: supplier === MISSING_VALUE ? null : supplier }, 'supplier');
 }

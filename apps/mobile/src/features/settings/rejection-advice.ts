@@ -12,6 +12,7 @@ const EDIT_ROUTES: Partial<Record<CommandKind, string>> = {
   adjust: '/adjust',
   issue: '/issue',
   transfer: '/transfer',
+  return_to_supplier: '/return',
   count: '/count',
   correct_issue: '/issues/correct',
   receive_order: '/receive',

@@ -11,7 +11,7 @@ export function DraftPromptSheet({
   noun,
   prompt,
 }: {
-  noun: 'issue' | 'transfer';
+  noun: 'issue' | 'transfer' | 'return';
   prompt: DraftPrompt;
 }): ReactNode {
   const footer = (

@@ -1,4 +1,5 @@
 import { UNIT_CHANGE_REASON } from '@fti/domain/commands/catalog/change-unit';
+import { describeReturnSupplier } from '@fti/domain/commands/returns/return-details';
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
@@ -9,6 +10,8 @@ import {
   getMovementTypeLabel,
   MOVEMENT_TYPE_LABELS,
   OPENING_STOCK_REASON,
+  RETURNED_REASON,
+  UNCREDITED_REASON,
   type Movement,
   type MovementType,
 } from '@fti/domain/rows/stock';
@@ -30,7 +33,11 @@ const getTypeNoun = createLookup<MovementType, string>(
 );
 
 /** For example "Delivery" or "Opening stock". */
-export function getMovementNoun(rows: RowReader, { type, reason, order_line_id }: Movement): string {
+export function getMovementNoun(
+  rows: RowReader,
+  { type, reason, order_line_id, supplier_return_id }: Movement,
+): string {
+  if (supplier_return_id && type !== 'adjust') return 'Return';
   const order = rows.getRow('orders', rows.getRow('order_lines', order_line_id ?? '')?.order_id ?? '');
   return reason === OPENING_STOCK_REASON || order?.is_opening_stock ? 'Opening stock' : getTypeNoun(type);
 }
@@ -40,6 +47,16 @@ function describeIssueMovement(rows: RowReader, { movement, issue }: MovementEnt
   if (movement.reverses_movement_id)
     return property ? `Put back from ${property.label}` : 'Put back from an issue';
   return property ? `Issued to ${property.label}` : MOVEMENT_TYPE_LABELS.issue;
+}
+
+function describeReturnMovement(rows: RowReader, movement: Movement, returnId: string): string {
+  const { type, reason, qty_delta } = movement;
+  if (reason === RETURNED_REASON && qty_delta < 0)
+    return `Returned to ${describeReturnSupplier(rows, rows.getRow('supplier_returns', returnId))}`;
+  if (reason !== UNCREDITED_REASON) return `Return reversed: ${reason}`;
+  if (type === 'adjust')
+    return qty_delta < 0 ? 'Lost: return not credited' : 'Loss reversed: return reopened';
+  return qty_delta > 0 ? 'Return changed to a loss' : 'Loss changed back to a return';
 }
 
 /** Names a transfer's other location, or its other shelf when both legs are in one location. */
@@ -65,6 +82,7 @@ function describeAction(rows: RowReader, movement: Movement): string {
 export function describeMovement(rows: RowReader, entry: MovementEntry): string {
   const { movement } = entry;
   if (movement.type === 'issue') return describeIssueMovement(rows, entry);
+  if (movement.supplier_return_id) return describeReturnMovement(rows, movement, movement.supplier_return_id);
   if (movement.reason === UNIT_CHANGE_REASON) {
     const unit = rows.getRow('products', movement.product_id)?.unit ?? 'another unit';
     return `Unit changed ${movement.qty_delta < 0 ? 'from' : 'to'} ${unit}`;

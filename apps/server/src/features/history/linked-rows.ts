@@ -36,6 +36,7 @@ async function readLinkedRows(transaction: Transaction, movements: Movement[]): 
     movement_reviews: await readRows('movement_reviews', 'id'),
     issues: await readRows('issues', 'issue_id'),
     order_lines: await readRows('order_lines', 'order_line_id'),
+    supplier_returns: await readRows('supplier_returns', 'supplier_return_id'),
     count_lines: await readCountLines(transaction, movements),
   };
 }

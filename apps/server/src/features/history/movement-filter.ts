@@ -10,6 +10,7 @@ import {
 import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { readMergedIds } from './merges';
+import { IS_RETURN_SQL } from './movement-flow';
 import { readFindingMovementIds } from './read-findings';
 import { readTimeZone } from './time-zone';
 import { buildVendorGroupSql } from './vendor-group';
@@ -34,6 +35,8 @@ function buildTypeClause(type: MovementTypeFilter | undefined): Clause {
   if (type === 'losses') return [ADJUSTMENT_TYPES, (types) => `type = any (${types}) and ${IS_LOSS_SQL}`];
   if (type === 'finds') return [ADJUSTMENT_TYPES, (types) => `type = any (${types}) and not ${IS_LOSS_SQL}`];
   if (type === 'transfers') return [['transfer_out', 'transfer_in'], (types) => `type = any (${types})`];
+  if (type === 'returns')
+    return [['receive', 'receipt_scan'], (types) => `type = any (${types}) and ${IS_RETURN_SQL}`];
   return [type, (text) => `type = ${text}`];
 }
 

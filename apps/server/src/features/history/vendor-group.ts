@@ -5,3 +5,8 @@
 export function buildVendorGroupSql(vendorTextSql: string): string {
   return String.raw`regexp_replace(lower(${vendorTextSql}), '^the\s|#\s*\d+|[[:space:][:punct:]]', '', 'g')`;
 }
+
+/** Returns the SQL for `vendorTextSql` without its branch number, or null when nothing else is left. */
+export function buildVendorNameSql(vendorTextSql: string): string {
+  return String.raw`nullif(trim(regexp_replace(${vendorTextSql}, '\s*#\s*\d+', '', 'g')), '')`;
+}

@@ -25,6 +25,8 @@ const COLUMN_WIDTHS: Record<string, number> = {
   property: 32,
   address: 40,
   vendor: 32,
+  supplier: 32,
+  document: 32,
   person: 24,
   note: 48,
   review_note: 48,

@@ -33,7 +33,9 @@ async function readParameters(
 ): Promise<unknown[]> {
   const timeZone = await readTimeZone(transaction);
   const end = getDayEnd(query.to, timeZone);
-  return [REPORTS[name].isPointInTime ? end : getDayStart(query.from, timeZone), end, query.location_id];
+  const { isPointInTime, dimensions } = REPORTS[name];
+  const parameters = [isPointInTime ? end : getDayStart(query.from, timeZone), end, query.location_id];
+  return dimensions.includes('supplier') ? [...parameters, query.supplier] : parameters;
 }
 
 /** Each report reads one snapshot. Reports queue without a connection, so they cannot exhaust the pool. */

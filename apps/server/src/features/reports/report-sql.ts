@@ -15,6 +15,8 @@ interface DimensionSource {
   keyColumn: string;
   /** The table that `keyColumn` references, and the select list that it adds to a row. */
   lookup?: { table: string; selectList: string };
+  /** Further columns of the facts, which `keyColumn` determines. */
+  detailColumns?: string[];
   /** One of `MERGE_QUERIES`. */
   mergeTable?: string;
 }
@@ -33,6 +35,8 @@ const DIMENSION_SOURCES: Record<Dimension, DimensionSource> = {
   person: { keyColumn: 'member_id', lookup: { table: 'members', selectList: 'display_name as person' } },
   reason: { keyColumn: 'reason' },
   vendor: { keyColumn: 'vendor' },
+  supplier: { keyColumn: 'supplier' },
+  document: { keyColumn: 'document_id', detailColumns: ['document_type', 'document', 'document_date'] },
   part: {
     keyColumn: 'product_id',
     lookup: { table: 'products', selectList: 'products.name as part, sku, unit' },
@@ -45,9 +49,10 @@ function buildWithClause(name: ReportName, groupBy: Dimension | undefined): stri
   const { factsSql, aggregates } = REPORT_SOURCES[name];
   const sources = listDimensions(name, groupBy).map((dimension) => DIMENSION_SOURCES[dimension]);
   const measureKeys = listMeasures(name, groupBy).map(({ key }) => key);
-  const keys = sources.map(({ keyColumn, mergeTable }) =>
+  const keys = sources.flatMap(({ keyColumn, mergeTable, detailColumns = [] }) => [
     mergeTable ? `coalesce(${mergeTable}.current_id, ${keyColumn}) as ${keyColumn}` : keyColumn,
-  );
+    ...detailColumns,
+  ]);
   const mergeJoins = sources.map(({ keyColumn, mergeTable }) =>
     mergeTable ? `left join ${mergeTable} on ${mergeTable}.duplicate_id = ${keyColumn}` : '',
   );

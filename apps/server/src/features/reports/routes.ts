@@ -6,7 +6,7 @@ import { SPREADSHEET_FORMATS } from '@fti/domain/wire/spreadsheets';
 import Joi from 'joi';
 import type { Database } from '../../infrastructure/db/database';
 import type { Caller } from '../../infrastructure/db/transaction';
-import { localDateField, idField } from '../../infrastructure/http/fields';
+import { localDateField, idField, nameField } from '../../infrastructure/http/fields';
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { movementFilterSchema, periodSchema } from '../history/schemas';
@@ -27,6 +27,7 @@ function buildQuerySchema(name: ReportName): Joi.ObjectSchema {
     to: localDateField,
     group_by: Joi.valid(...dimensions).optional(),
     location_id: idField.optional(),
+    ...(dimensions.includes('supplier') && { supplier: nameField.optional() }),
   });
 }
 

@@ -1,23 +1,9 @@
-import type { ReportName } from '@fti/domain/reports/definitions';
+import { FLOWS, type ReportName } from '@fti/domain/reports/definitions';
 import { UNIT_SIZE_SQL } from '../history/merges';
-import { buildVendorGroupSql } from '../history/vendor-group';
-
-/**
- * What a report sums. In `factsSql`, $1 is the period's first instant, $2 the first instant after it, and $3 a
- * location id or null.
- */
-interface ReportSource {
-  /** Selects the key column of each dimension, before merges, and the columns that `aggregates` read. */
-  factsSql: string;
-  /** The aggregate expression of each measure, by its key. */
-  aggregates: Record<string, string>;
-}
-
-function buildLocationCondition(table: string): string {
-  return `($3::uuid is null or ${table}.location_id = $3)`;
-}
-
-const MOVEMENT_SCOPE = `movements.occurred_at >= $1 and movements.occurred_at < $2 and ${buildLocationCondition('movements')}`;
+import { MOVEMENT_FLOW_SQL } from '../history/movement-flow';
+import { buildVendorGroupSql, buildVendorNameSql } from '../history/vendor-group';
+import { buildLocationCondition, MOVEMENT_SCOPE, type ReportSource } from './report-source';
+import { SPEND_SOURCE } from './spend-source';
 
 /** Sums in the part's current unit. Only a report by part selects a quantity, and it joins `merged_products`. */
 function buildQuantitySum(column: string, condition = 'true'): string {
@@ -26,10 +12,23 @@ function buildQuantitySum(column: string, condition = 'true'): string {
 
 const QUANTITY_AND_VALUE = { quantity: buildQuantitySum('quantity'), value: 'sum(quantity * unit_cost)' };
 
+const FLOW_SUMS_SQL = FLOWS.map(
+  (flow) => `sum(qty_delta) filter (where flow = '${flow}') as ${flow},
+    sum(qty_delta * unit_cost) filter (where flow = '${flow}') as ${flow}_value`,
+).join();
+
+const FLOW_AGGREGATES = Object.fromEntries(
+  FLOWS.flatMap((flow) => [
+    [flow, buildQuantitySum(flow)],
+    [`${flow}_value`, `sum(${flow}_value)`],
+  ]),
+);
+
 // Balances are calculated backward from each bin's quantity, so a recent period reads only recent movements.
 // Cost changes of one write share a time and have no order. Undoing their sum needs none.
+// `offset 0` works out each movement's flow once, instead of once for each sum.
 const BIN_BALANCES_SQL = `
-  select location_id, product_id, qty_in, qty_out, in_value, out_value,
+  select location_id, product_id, flows.*,
     quantity - coalesce(delta_since_start, 0) as opening,
     quantity - coalesce(delta_since_end, 0) as closing,
     unit_cost - coalesce(increase_since_start, 0) as opening_cost,
@@ -47,8 +46,12 @@ const BIN_BALANCES_SQL = `
       sum(qty_delta) filter (where occurred_at < $2 and qty_delta > 0) as qty_in,
       -sum(qty_delta) filter (where occurred_at < $2 and qty_delta < 0) as qty_out,
       sum(qty_delta * unit_cost) filter (where occurred_at < $2 and qty_delta > 0) as in_value,
-      -sum(qty_delta * unit_cost) filter (where occurred_at < $2 and qty_delta < 0) as out_value
-    from movements where occurred_at >= $1 and ${buildLocationCondition('movements')} group by bin_id
+      -sum(qty_delta * unit_cost) filter (where occurred_at < $2 and qty_delta < 0) as out_value,
+      ${FLOW_SUMS_SQL}
+    from (
+      select bin_id, qty_delta, unit_cost, occurred_at, case when occurred_at < $2 then ${MOVEMENT_FLOW_SQL} end as flow
+      from movements where occurred_at >= $1 and ${buildLocationCondition('movements')} offset 0
+    ) movement group by bin_id
   ) flows on bin_id = bins.id
   where ${buildLocationCondition('bins')}`;
 
@@ -85,11 +88,11 @@ const LOSSES_SOURCE: ReportSource = {
 
 // A vendor is named by its most frequent spelling, without the branch number.
 const PURCHASES_SOURCE: ReportSource = {
-  factsSql: String.raw`
+  factsSql: `
     select vendor, receipt_id, movements.location_id, product_id, qty_delta as quantity, unit_cost
     from movements join receipts on receipts.id = receipt_id
     left join (
-      select vendor_text, first_value(nullif(trim(regexp_replace(vendor_text, '\s*#\s*\d+', '', 'g')), '')) over (
+      select vendor_text, first_value(${buildVendorNameSql('vendor_text')}) over (
         partition by ${buildVendorGroupSql('vendor_text')}
         order by count(*) desc, vendor_text collate "C" desc
       ) as vendor
@@ -106,6 +109,7 @@ export const REPORT_SOURCES: Record<ReportName, ReportSource> = {
     aggregates: { quantity: buildQuantitySum('closing'), value: 'sum(closing * closing_cost)' },
   },
   losses: LOSSES_SOURCE,
+  spend: SPEND_SOURCE,
   purchases: PURCHASES_SOURCE,
   reconciliation: {
     factsSql: BIN_BALANCES_SQL,
@@ -120,6 +124,7 @@ export const REPORT_SOURCES: Record<ReportName, ReportSource> = {
       revaluation:
         'sum(closing * closing_cost - opening * opening_cost - coalesce(in_value, 0) + coalesce(out_value, 0))',
       closing_value: 'sum(closing * closing_cost)',
+      ...FLOW_AGGREGATES,
     },
   },
 };

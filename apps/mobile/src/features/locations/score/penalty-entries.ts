@@ -3,6 +3,7 @@ import { formatMoney } from '@fti/domain/primitives/money';
 import { capitalizeText, joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeProduct } from '@fti/domain/rows/descriptions';
+import { UNCREDITED_REASON } from '@fti/domain/rows/stock';
 import type { ScoreExplanation } from '@fti/domain/score/explanation';
 import { POINTS_PER_ISSUE, POINTS_PER_RECEIPT, type PenaltyKey } from '@fti/domain/score/penalties';
 import {
@@ -55,7 +56,10 @@ function describeAdjustment(
   return {
     ...entry,
     cause: `${capitalizeText(record.reason ?? 'adjusted')}: ${amount}`,
-    remedy: 'Clears if a manager reverses it',
+    remedy:
+      record.reason === UNCREDITED_REASON
+        ? 'Clears if a manager reopens the return for its credit'
+        : 'Clears if a manager reverses it',
     href: `/movements/${record.id}`,
   };
 }

@@ -13,6 +13,7 @@ export const TYPE_FILTER_LABELS: Record<MovementTypeFilter, string> = {
   finds: 'Finds',
   ...MOVEMENT_TYPE_LABELS,
   transfers: 'Transferred in or out',
+  returns: 'Returned to supplier',
 };
 
 /** The findings on Home that consist of movements. */

@@ -1,0 +1,1 @@
+export { ReturnDetailScreen as default } from '@/features/returns/credits/return-detail-screen';
