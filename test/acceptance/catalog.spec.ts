@@ -24,6 +24,30 @@ test('a manager adds a part, then a bin with levels and opening stock', async ({
   await expect.poll(() => organization.findRows('bins')).toMatchObject([{ quantity: 6, min_level: 2 }]);
 });
 
+test('a nickname that a manager adds offline shows on the part and finds it', async ({
+  page,
+  context,
+  organization,
+}) => {
+  const { product_id } = await organization.createBin({ name: 'Toilet flapper' });
+  await signInAndOpen(page, organization.manager, `/products/${product_id}`);
+  await getButton(page, 'Edit part').click();
+  await expect(getField(page, 'Name')).toHaveValue('Toilet flapper');
+  await context.setOffline(true);
+
+  await getField(page, 'Nicknames (optional)').fill('big red,, Big Red , chatterbox');
+  await getButton(page, 'Save part').click();
+  await expect(getText(page, 'big red, chatterbox')).toBeVisible();
+  await context.setOffline(false);
+  await expect
+    .poll(() => organization.findRows('products'))
+    .toMatchObject([{ nicknames: ['big red', 'chatterbox'] }]);
+  await page.goto('/search');
+  await getField(page, 'Name, SKU or barcode').fill('chatterbox');
+
+  await expect(getButton(page, /Toilet flapper/)).toBeVisible();
+});
+
 for (const { path, field } of [
   { path: '/bins/new', field: 'Opening stock' },
   { path: '/orders/new', field: /optional/ },

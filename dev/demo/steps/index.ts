@@ -1,6 +1,7 @@
 import type { DemoStep } from '../demo-context';
 import { addCounts } from './counts';
 import { addIssuesAndAdjustments } from './issues';
+import { addNicknames } from './nicknames';
 import { addOrders } from './orders';
 import { addPurchasing } from './purchasing';
 import { addReceipts } from './receipts';
@@ -16,6 +17,7 @@ export const DAILY_STEPS: DemoStep[] = [
   addOrders,
   addPurchasing,
   addTemplates,
+  addNicknames,
   addReceipts,
   addReturns,
   addCounts,

@@ -1,11 +1,13 @@
 import { distance } from 'fastest-levenshtein';
-import { findAliases, type AliasMatch } from '../search/aliases';
+import type { AliasMatch } from '../search/aliases';
 import { isNumberTerm } from '../search/tokenizer';
 
 /** A certain match names at least this share of the product's terms. */
 const MIN_CERTAIN_PRODUCT_SHARE = 0.6;
 /** A possible match has at least this share of the line's words, or of the product's. */
 const MIN_POSSIBLE_WORD_SHARE = 0.5;
+/** A match by trade words explains at least this share of the line's terms. */
+const MIN_TRANSLATED_LINE_SHARE = 0.6;
 const MIN_TRUNCATED_LENGTH = 4;
 const MIN_MISREAD_LENGTH = 5;
 const UNIT_TERMS = ['inch', 'degree'];
@@ -17,6 +19,12 @@ const DEFAULT_ANGLE = '90';
 export const MATCH_SIMILARITIES = ['identical', 'certain', 'possible'] as const;
 
 export type Similarity = (typeof MATCH_SIMILARITIES)[number] | 'unrelated' | 'different_size';
+
+/** The terms of a receipt line, and the trade words among them. */
+export interface PrintedName {
+  terms: string[];
+  aliases: AliasMatch[];
+}
 
 interface NameParts {
   sizes: string[];
@@ -77,28 +85,45 @@ function compareTerms(lineTerms: string[], productTerms: string[]): Similarity {
   return wordShare >= MIN_POSSIBLE_WORD_SHARE && (similarCount > 1 || sharesSize) ? 'possible' : 'unrelated';
 }
 
-/** Replaces the `aliases` in `lineTerms` that the product has by their meaning and not as printed, the longest first. */
-function translateTerms(lineTerms: string[], aliases: AliasMatch[], productTerms: string[]): string[] {
-  const fittingAliases = aliases
+/** Returns the aliases of a line that the product has by their meaning and not as printed, the longest first. */
+function findFittingAliases({ terms, aliases }: PrintedName, productTerms: string[]): AliasMatch[] {
+  return aliases
     .filter(
       ({ start, end, meaning }) =>
-        !isSubset(lineTerms.slice(start, end), productTerms) &&
         isSubset(meaning.terms, productTerms) &&
+        !isSubset(terms.slice(start, end), productTerms) &&
         !meaning.excludedTerms.some((term) => productTerms.includes(term)),
     )
     .sort((left, right) => right.end - left.end);
+}
+
+function translateTerms(lineTerms: string[], aliases: AliasMatch[]): string[] {
   const terms: string[] = [];
-  for (let index = 0; index < lineTerms.length;) {
-    const alias = fittingAliases.find(({ start }) => start === index);
+  let index = 0;
+  while (index < lineTerms.length) {
+    const alias = aliases.find(({ start }) => start === index);
     terms.push(...(alias?.meaning.terms ?? lineTerms.slice(index, index + 1)));
     index = alias?.end ?? index + 1;
   }
   // "Fernco coupling" has the coupling twice by now.
-  return terms.filter((term, index) => isNumberTerm(term) || terms.indexOf(term) === index);
+  return terms.filter((term, termIndex) => isNumberTerm(term) || terms.indexOf(term) === termIndex);
 }
 
-function limitSimilarity(similarity: Similarity, limit: 'certain' | 'possible'): Similarity {
-  return similarity === 'identical' || similarity === 'certain' ? limit : similarity;
+/** Compares the line with `aliases` replaced by their meanings. The result is never `identical`. */
+function compareTranslation(lineTerms: string[], aliases: AliasMatch[], productTerms: string[]): Similarity {
+  if (aliases.length === 0) return 'unrelated';
+  // One alias in an unrelated line, such as the WH of "WH MLK", would otherwise count as two shared words.
+  const explainedTerms = lineTerms.filter(
+    (term, index) =>
+      productTerms.includes(term) || aliases.some(({ start, end }) => start <= index && index < end),
+  );
+  if (explainedTerms.length / lineTerms.length < MIN_TRANSLATED_LINE_SHARE) return 'unrelated';
+  const terms = translateTerms(lineTerms, aliases);
+  const similarity = compareTerms(terms, productTerms);
+  if (similarity !== 'identical' && similarity !== 'certain') return similarity;
+  // The last word says what the part is: "hot water" is not a "water heater thermocouple".
+  const hasLastTerm = isSubset(productTerms.slice(-1), terms);
+  return hasLastTerm && aliases.every(({ meaning }) => meaning.isEquivalent) ? 'certain' : 'possible';
 }
 
 /** Returns the best match among `similarities`, or the first one when none is a match. */
@@ -112,19 +137,14 @@ function addSizes(nicknameTerms: string[], nameTerms: string[], lineTerms: strin
   return needsSizes ? splitName(nameTerms).sizes.concat(nicknameTerms) : nicknameTerms;
 }
 
-/**
- * Judges whether the terms of a receipt line mean the product that has `nameTerms` and `nicknames`. A trade word
- * is never identical to the word that it stands for, and one that is only related to it is never certain.
- */
-export function compareNames(lineTerms: string[], nameTerms: string[], nicknames: string[][]): Similarity {
-  const aliases = findAliases(lineTerms);
+/** Judges whether a receipt line means the product that has `nameTerms` and `nicknames`. */
+export function compareNames(line: PrintedName, nameTerms: string[], nicknames: string[][]): Similarity {
+  const aliases = findFittingAliases(line, nameTerms);
   const equivalentAliases = aliases.filter(({ meaning }) => meaning.isEquivalent);
-  const compareTranslation = (usedAliases: AliasMatch[]): Similarity =>
-    compareTerms(translateTerms(lineTerms, usedAliases, nameTerms), nameTerms);
   return selectBestSimilarity([
-    compareTerms(lineTerms, nameTerms),
-    ...nicknames.map((terms) => compareTerms(lineTerms, addSizes(terms, nameTerms, lineTerms))),
-    limitSimilarity(compareTranslation(equivalentAliases), 'certain'),
-    limitSimilarity(compareTranslation(aliases), 'possible'),
+    compareTerms(line.terms, nameTerms),
+    ...nicknames.map((terms) => compareTerms(line.terms, addSizes(terms, nameTerms, line.terms))),
+    compareTranslation(line.terms, equivalentAliases, nameTerms),
+    compareTranslation(line.terms, aliases, nameTerms),
   ]);
 }

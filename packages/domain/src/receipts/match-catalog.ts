@@ -1,8 +1,9 @@
 import type { Product } from '../rows/catalog';
 import { RowStore } from '../rows/row-store';
+import { findAliases } from '../search/aliases';
 import { TitleIndex } from '../search/title-index';
 import { tokenizeText } from '../search/tokenizer';
-import { compareNames, type Similarity } from './compare-names';
+import { compareNames, type PrintedName, type Similarity } from './compare-names';
 import { tokenizePrintedWording } from './printed-wording';
 
 const CANDIDATE_LIMIT = 50;
@@ -12,8 +13,8 @@ export interface NameCandidate {
   similarity: Similarity;
 }
 
-function compareProductNames(lineTerms: string[], { name, nicknames }: Product): Similarity {
-  return compareNames(lineTerms, tokenizeText(name), nicknames.map(tokenizeText));
+function compareProductNames(line: PrintedName, { name, nicknames }: Product): Similarity {
+  return compareNames(line, tokenizeText(name), nicknames.map(tokenizeText));
 }
 
 /** An organization's products, indexed for matching receipt lines by name and nickname. */
@@ -34,15 +35,20 @@ export class MatchCatalog {
   }
 
   compareToProduct(description: string, product: Product): Similarity {
-    return compareProductNames(tokenizePrintedWording(description, this.vocabulary), product);
+    return compareProductNames(this.parseDescription(description), product);
   }
 
   /** Returns the active products whose names are closest to `description`, best first. */
   listNameCandidates(description: string): NameCandidate[] {
-    const terms = tokenizePrintedWording(description, this.vocabulary);
+    const line = this.parseDescription(description);
     return this.titles
-      .searchTitles(terms.join(' '), { limit: CANDIDATE_LIMIT })
+      .searchTitles(line.terms.join(' '), { limit: CANDIDATE_LIMIT })
       .flatMap(({ id }) => this.rows.getRow('products', id) ?? [])
-      .map((product) => ({ product, similarity: compareProductNames(terms, product) }));
+      .map((product) => ({ product, similarity: compareProductNames(line, product) }));
+  }
+
+  private parseDescription(description: string): PrintedName {
+    const terms = tokenizePrintedWording(description, this.vocabulary);
+    return { terms, aliases: findAliases(terms) };
   }
 }

@@ -147,6 +147,7 @@ describe('by trade words and nicknames', () => {
     ...PRODUCTS,
     { id: 'push-coupling', name: '1/2 in. push-fit coupling' },
     { id: 'rubber-coupling', name: '2 in. flexible rubber coupling' },
+    { id: 'thermocouple', name: 'Water heater thermocouple' },
     { id: 'fill-valve', name: 'Toilet fill valve' },
     { id: 'ring', name: '1/2 in. PEX crimp ring', nicknames: ['blue band'] },
   ];
@@ -160,6 +161,14 @@ describe('by trade words and nicknames', () => {
     ['1/2 BLUEBAND', 'ring'],
   ])('%s is chosen as %s', ([description, expectedId]) => {
     expect(matchLine(description, { products }).product_id).toBe(expectedId);
+  });
+
+  test('a trade word for only the start of a name does not choose the part', () => {
+    expect(matchLine('HOT WATER', { products }).product_id).toBeNull();
+  });
+
+  test('one trade word in an unrelated line offers nothing', () => {
+    expect(matchLine('GV WH MLK', { products }).suggested_product_ids).toEqual([]);
   });
 
   test('a related word only offers the part', () => {

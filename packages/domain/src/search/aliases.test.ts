@@ -21,6 +21,7 @@ const TITLES = [
   '60 A non-fused disconnect',
   '60 A fused disconnect',
   'Duplex outlet',
+  '48 in. gas connector',
 ];
 
 function searchTitles(query) {
@@ -45,6 +46,7 @@ describe.for([
     ['a 90 and not a 45', 'copper 90', '1/2 in. copper 90° elbow'],
     ['a dictated size', 'forty five five cap', '45/5 MFD dual run capacitor'],
     ['a meaning with an exclusion', 'single cap', '5 MFD run capacitor'],
+    ['inches by feet', 'four foot gas flex', '48 in. gas connector'],
     ['a negation', 'unfused', '60 A non-fused disconnect'],
     ['Spanish', 'codo de cobre de noventa', '1/2 in. copper 90° elbow'],
     ['the synonym of a translation', 'tomacorriente', 'Duplex outlet'],

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 export const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDITS_LENGTH = 6;
 const MIN_SOUND_KEY_LENGTH = 3;
+const MAX_SOUND_LENGTH_DIFFERENCE = 2;
 
 /** The Levenshtein distance, except that a single transposition counts as one edit. */
 export function countEdits(word: string, term: string): number {
@@ -37,12 +38,13 @@ function buildSoundKey(word: string): string {
     .replace(/(.)\1+/g, '$1');
 }
 
-/** Returns those of `terms` that sound like `word`, for a word that was spelled by ear. */
-export function listSoundAlikes(word: string, terms: readonly string[]): string[] {
+/** Returns a predicate for the terms that sound like `word`, which was perhaps spelled by ear. */
+export function createSoundMatcher(word: string): (term: string) => boolean {
   const key = buildSoundKey(word);
-  if (key.length < MIN_SOUND_KEY_LENGTH) return [];
-  return terms.filter(
-    (term) =>
-      term !== word && distance(word, term) <= Math.ceil(word.length / 2) && buildSoundKey(term) === key,
-  );
+  const maxEditCount = Math.ceil(word.length / 2);
+  return (term) =>
+    key.length >= MIN_SOUND_KEY_LENGTH &&
+    Math.abs(term.length - word.length) <= MAX_SOUND_LENGTH_DIFFERENCE &&
+    distance(word, term) <= maxEditCount &&
+    buildSoundKey(term) === key;
 }

@@ -1,3 +1,5 @@
+const MAX_CACHED_RESULTS = 500;
+
 /** The fields of `Postings` as JSON values. */
 export interface StoredPostings {
   titleTexts: string[];
@@ -18,6 +20,7 @@ export class Postings {
   /** The `titleTexts` that a search has split. */
   private readonly termsBySlot = new Map<number, string[]>();
   private readonly foundTerms = new Map<string, string[]>();
+  private readonly cachedResults = new Map<string, unknown>();
 
   constructor(stored?: StoredPostings) {
     this.titleTexts = stored?.titleTexts ?? [];
@@ -38,6 +41,7 @@ export class Postings {
     this.titleTexts[slot] = ` ${terms.join(' ')} `;
     this.termsBySlot.delete(slot);
     this.subjectLengths[slot] = subjectLength;
+    this.cachedResults.clear();
     for (const term of new Set(terms)) {
       const slots = this.slotsByTerm.get(term);
       if (slots) slots.push(slot);
@@ -57,6 +61,7 @@ export class Postings {
       this.foundTerms.clear();
     }
     this.titleTexts[slot] = '';
+    this.cachedResults.clear();
     this.termsBySlot.delete(slot);
   }
 
@@ -100,6 +105,15 @@ export class Postings {
       slots = slots.filter((slot) => this.titleTexts[slot]?.includes(text) === isRequired);
     }
     return slots;
+  }
+
+  /** Keeps the result of `calculate` until a title changes, since a keystroke leaves most of a query as it was. */
+  cacheResult<Result>(cacheKey: string, calculate: () => Result): Result {
+    if (this.cachedResults.has(cacheKey)) return this.cachedResults.get(cacheKey) as Result;
+    if (this.cachedResults.size >= MAX_CACHED_RESULTS) this.cachedResults.clear();
+    const result = calculate();
+    this.cachedResults.set(cacheKey, result);
+    return result;
   }
 
   /** Returns the terms that satisfy `isMatch`. The result is kept under `cacheKey` until the vocabulary changes. */

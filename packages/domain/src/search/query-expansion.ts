@@ -1,5 +1,5 @@
 import { findAliases, guessMeanings, type Meaning } from './aliases';
-import { countEdits, isMisspelling, listSoundAlikes, MIN_ONE_EDIT_LENGTH } from './misspelling';
+import { countEdits, createSoundMatcher, isMisspelling, MIN_ONE_EDIT_LENGTH } from './misspelling';
 import type { Postings } from './postings';
 import { isNumberTerm, singularizeWord } from './tokenizer';
 import { ABBREVIATIONS } from './trade-terms';
@@ -44,7 +44,9 @@ function createAliasVariants(postings: Postings, meanings: Meaning[]): Variant[]
   return meanings
     .map(({ terms, excludedTerms, isEquivalent }) => ({
       terms,
-      slots: postings.findSlotsWithTerms(terms, excludedTerms),
+      slots: postings.cacheResult(`meaning ${terms.join()} ${excludedTerms.join()}`, () =>
+        postings.findSlotsWithTerms(terms, excludedTerms),
+      ),
       quality: isEquivalent ? QUALITY.equivalent : QUALITY.related,
     }))
     .filter((variant) => variant.slots.length > 0);
@@ -95,7 +97,7 @@ function expandWord(postings: Postings, queryTerms: string[], index: number): Va
     ...listSplits(word).map((terms) => createVariant(postings, terms, QUALITY.respaced)),
     ...createVariants(listInflections(word), QUALITY.inflected),
     ...createVariants(
-      isCompleted ? listCompletions(postings, word) : [],
+      isCompleted ? postings.cacheResult(`completions ${word}`, () => listCompletions(postings, word)) : [],
       nextTerm === undefined ? QUALITY.lastTermPrefix : QUALITY.prefix,
     ),
   ].filter((variant) => variant.slots.length > 0);
@@ -111,7 +113,9 @@ function correctWord(postings: Postings, word: string, hasVariants: boolean): Va
   if (hasVariants) return corrections;
   corrections.push(
     ...createAliasVariants(postings, guessMeanings(word)),
-    ...listSoundAlikes(word, terms).map((term) => createVariant(postings, [term], QUALITY.soundAlike)),
+    ...terms
+      .filter(createSoundMatcher(word))
+      .map((term) => createVariant(postings, [term], QUALITY.soundAlike)),
   );
   if (corrections.length > 0) return corrections;
   // The first letter is rarely the wrong one, so the whole vocabulary is the last resort.
@@ -130,8 +134,15 @@ export function expandTerm(
   const isAlias = variants.length > 0;
   if (isNumberTerm(term)) variants.push(createVariant(postings, [term], QUALITY.exact));
   else {
-    variants.push(...expandWord(postings, queryTerms, index));
-    if (!isAlias) variants.push(...correctWord(postings, term, variants.length > 0));
+    const context = [-1, 0, 1].map((offset) => queryTerms[index + offset]).join();
+    variants.push(...postings.cacheResult(`word ${context}`, () => expandWord(postings, queryTerms, index)));
+    const hasVariants = variants.length > 0;
+    if (!isAlias)
+      variants.push(
+        ...postings.cacheResult(`corrections ${term} ${hasVariants}`, () =>
+          correctWord(postings, term, hasVariants),
+        ),
+      );
   }
   return variants.sort((left, right) => right.quality - left.quality);
 }

@@ -119,11 +119,10 @@ export function buildTermPatterns(
   const words = splitWords(query);
   const phrase = words.filter((word) => !LABEL_PATTERN.test(word)).join(' ');
   const letterRuns: string[] = phrase.match(/[a-z]+/g) ?? [];
-  const terms = tokenizeQuery(phrase)
-    .filter((term, index, allTerms) => !LENGTH_UNITS.has(term) || !isNumberTerm(allTerms[index - 1] ?? ''))
-    .slice(0, MAX_QUERY_TERMS);
+  const terms = tokenizeQuery(phrase).slice(0, MAX_QUERY_TERMS);
   const aliases = findTypedAliases(terms);
-  const termPatterns = terms.map((term, index) => {
+  const termPatterns = terms.flatMap((term, index) => {
+    if (LENGTH_UNITS.has(term) && isNumberTerm(terms[index - 1] ?? '')) return [];
     // "cop" is short for copper, and also the start of Copeland.
     const typedWords = letterRuns.filter((run) => (UNIT_SUFFIXES.get(run) ?? tokenizeText(run)[0]) === term);
     const sources = [

@@ -127,12 +127,10 @@ export function scorePositions(
   let subjectMask = 0;
   let previousMask = 0;
   let matchesEveryTerm = true;
-  let isSpecialty = false;
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] ?? '';
     const mask = (masksByTerm.get(term) ?? 0) & titleMask;
     if (mask === 0) matchesEveryTerm = false;
-    if (mask === 0 && SPECIALTY_TERMS.has(term)) isSpecialty = true;
     adjacentMask |= mask & (previousMask << 1);
     if (index < subjectLength) subjectMask |= mask;
     // "20x25" is adjacent in "20 in. x 25 in.".
@@ -140,11 +138,14 @@ export function scorePositions(
   }
   // The last term of the subject says what kind of part it is.
   const matchesHeadNoun = ((masksByTerm.get(terms[subjectLength - 1] ?? '') ?? 0) & titleMask) !== 0;
+  const isSpecialty =
+    terms.length <= MAX_SPECIALTY_TITLE_TERMS &&
+    terms.some((term) => SPECIALTY_TERMS.has(term) && !masksByTerm.has(term));
   return (
     ADJACENCY_BONUS * countBits(adjacentMask) +
     SUBJECT_BONUS * countBits(subjectMask) +
     (matchesHeadNoun ? HEAD_NOUN_BONUS : 0) +
     (matchesEveryTerm ? WHOLE_TITLE_BONUS : 0) -
-    (isSpecialty && terms.length <= MAX_SPECIALTY_TITLE_TERMS ? SPECIALTY_PENALTY : 0)
+    (isSpecialty ? SPECIALTY_PENALTY : 0)
   );
 }

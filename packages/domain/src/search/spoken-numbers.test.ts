@@ -27,6 +27,7 @@ test.for([
   ['one sixth hp', '0.166667 hp'],
   ['an inch and a quarter', '1.25'],
   ['inch and an eighth', '1.125'],
+  ['2 an a half', '2.5'],
   ['inch and 1/2', '1.5'],
   ['two and three quarters', '2.75'],
   ['two inch and a half', '2.5'],

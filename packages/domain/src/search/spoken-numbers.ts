@@ -58,7 +58,7 @@ const CARDINAL_RUN_PATTERN = new RegExp(
 );
 /** "2 and 1/2", "2 inch and 1/2" or "inch and 1/2", but neither "1/2 inch and 3/4" nor "1 inch and 3/4 inch". */
 const MIXED_NUMBER_PATTERN = new RegExp(
-  `(?:(?<![\\d./])(\\d+)|(?<!\\d[ -]?)\\b(?=${UNIT}))[ -]?(${UNIT})?[ -](?:and|n|y)[ -]+(0\\.\\d+|[1357]/(?:2|4|8|16)\\b)(?=([ -]*${UNIT})?)`,
+  `(?:(?<![\\d./])(\\d+)|(?<!\\d[ -]?)\\b(?=${UNIT}))[ -]?(${UNIT})?[ -](?:and?|n|y)[ -]+(0\\.\\d+|[1357]/(?:2|4|8|16)\\b)(?=([ -]*${UNIT})?)`,
   'g',
 );
 

@@ -38,6 +38,11 @@ test.for([
   ['tail piece', 'Brass tailpiece'],
   ['wirenuts', 'Wire nut, yellow'],
   ['thermastat', 'Heat pump thermostat'],
+  ['brasstailpiece', 'Brass tailpiece'],
+  ['couplingcopper', '3/4 in. copper coupling'],
+  ['capasiter', '35/5 MFD dual run capacitor'],
+  ['thurmastet', 'Heat pump thermostat'],
+  ['wiring', 'Wire nut, yellow'],
   ['vavle', 'Gas ball valve'],
   ['kapacitor', '35/5 MFD dual run capacitor'],
 ])('"%s" finds %s first', ([query, expected]) => {
@@ -70,6 +75,12 @@ test('priority orders thousands of equally good matches', () => {
   expect(searchIds(index, 'gasket', priorities).slice(0, 2)).toEqual(['Gasket 2900', 'Gasket 2500']);
 });
 
+test('among equal matches, the commonest kind of part comes first', () => {
+  const index = buildIndex(['Brass polish', 'Brass tee', 'Brass reducing tee']);
+
+  expect(searchIds(index, 'brass')[0]).toBe('Brass tee');
+});
+
 test('priority does not lift the wrong size', () => {
   const priorities = new Map([['3/4 in. PEX elbow', 100]]);
 
@@ -82,6 +93,15 @@ test('a replaced title is found only by its new words', () => {
   index.putTitle('Brass tailpiece', 'Chrome trap');
 
   expect([searchIds(index, 'tailpiece'), searchIds(index, 'trap')]).toEqual([[], ['Brass tailpiece']]);
+});
+
+test('a title that is added after a search is found by the same search', () => {
+  const index = buildIndex();
+  searchIds(index, 'ballcock');
+
+  index.putTitle('Fill valve', 'Fill valve');
+
+  expect(searchIds(index, 'ballcock')[0]).toBe('Fill valve');
 });
 
 test('a removed title is not found', () => {

@@ -8,6 +8,9 @@ import { tokenizeQuery, tokenizeText } from './tokenizer';
 const CANDIDATE_COUNT = 400;
 /** A title below this share of the best term score is not a match. */
 const MIN_SCORE_SHARE = 0.5;
+/** How many of the best candidates show which kinds of part a query is about. */
+const KIND_SAMPLE_SIZE = 50;
+const COMMON_KIND_WEIGHT = 20;
 const SUBJECT_END_PATTERN = / (?:with|for|w\/|-) | \(|, /i;
 /** The term before each nickname in a title's terms. No text has it as a term. */
 const NICKNAME_SEPARATOR = '|';
@@ -30,10 +33,25 @@ export interface StoredTitles {
 }
 
 interface Candidate extends TitleMatch {
+  /** The last term of the subject, which says what kind of part it is. */
+  headNoun: string | undefined;
   termScore: number;
   score: number;
   rank: number;
   priority: number;
+}
+
+/** Adds a little to the candidates whose kind is common among the best ones, so that an odd match ranks lower. */
+function favorCommonKinds(candidates: Candidate[]): void {
+  const countsByHeadNoun = new Map<Candidate['headNoun'], number>();
+  candidates.sort((left, right) => right.score - left.score);
+  for (const { headNoun } of candidates.slice(0, KIND_SAMPLE_SIZE)) {
+    countsByHeadNoun.set(headNoun, (countsByHeadNoun.get(headNoun) ?? 0) + 1);
+  }
+  for (const candidate of candidates) {
+    candidate.score += COMMON_KIND_WEIGHT * Math.log(1 + (countsByHeadNoun.get(candidate.headNoun) ?? 0));
+    candidate.rank = candidate.score;
+  }
 }
 
 /** A candidate with a priority ranks with the best candidate that has the same term score. */
@@ -118,7 +136,9 @@ export class TitleIndex {
   /** Returns the best matches first. A title need not match every term of `query`, not even its sizes. */
   searchTitles(query: string, { limit, priorities = new Map() }: SearchOptions): TitleMatch[] {
     const queryTerms = tokenizeQuery(query.slice(0, LIMITS.nameLength))
-      .flatMap((term) => splitCompound(this.postings, term))
+      .flatMap((term) =>
+        this.postings.cacheResult(`compound ${term}`, () => splitCompound(this.postings, term)),
+      )
       .slice(0, MAX_QUERY_TERMS);
     const matches = scoreTerms(this.postings, queryTerms);
     const candidates = this.selectCandidateSlots(matches, priorities).map((slot): Candidate => {
@@ -127,8 +147,18 @@ export class TitleIndex {
       const matchesEveryTerm =
         ((matches.masksBySlot[slot] ?? 0) & matches.requiredMask) === matches.requiredMask;
       const score = termScore + this.scoreBestName(slot, matches);
-      return { id, matchesEveryTerm, termScore, score, rank: score, priority: priorities.get(id) ?? 0 };
+      const headNoun = this.postings.getTerms(slot)[this.postings.getSubjectLength(slot) - 1];
+      return {
+        id,
+        headNoun,
+        matchesEveryTerm,
+        termScore,
+        score,
+        rank: score,
+        priority: priorities.get(id) ?? 0,
+      };
     });
+    favorCommonKinds(candidates);
     return sortCandidates(candidates)
       .slice(0, limit)
       .map(({ id, matchesEveryTerm }) => ({ id, matchesEveryTerm }));

@@ -41,7 +41,7 @@ export function foldText(text: string): string {
 function joinCompounds(text: string): string {
   return text
     .replace(/\bhot water (?:heater|tank)/g, 'water heater')
-    .replace(/\b(non|horse(?=.power)|micro(?=.farad))[ -](?=[a-z])/g, '$1');
+    .replace(/\b(non(?=.(?:fus|prog|metal))|horse(?=.power)|micro(?=.farad))[ -](?=[a-z])/g, '$1');
 }
 
 /** Rewrites "1/2" as "0.5" and "1-1/2" as "1.5". In "#8 1/2", the 8 is a gauge and stays apart. */

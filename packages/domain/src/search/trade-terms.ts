@@ -9,22 +9,24 @@ function invertSpellings(spellingsByTerm: Record<string, string>): ReadonlyMap<s
 
 /** Spellings that are a unit only directly after a number: "15A" is amps, and "type A" is not. */
 export const UNIT_SUFFIXES = invertSpellings({
-  inch: 'in "',
+  inch: 'in " pulgada pulg',
   foot: "' pie",
   hp: 'horse caballo',
   microfarad: 'mf mic micro mike',
-  amp: 'a',
-  volt: 'v vac',
-  watt: 'w',
+  amp: 'a amperio',
+  volt: 'v vac voltio',
+  watt: 'w vatio',
   gauge: 'ga',
-  degree: '°',
+  degree: '° grado',
+  gallon: 'galon galone',
+  ton: 'tonelada',
 });
 
 /** Shorthand with one meaning. Titles and queries both store the full term. */
 export const ABBREVIATIONS = invertSpellings({
   adapter: 'adaptor adpt adptr adap adp',
   aluminum: 'alum aluminium',
-  amp: 'ampere amperio amperaje',
+  amp: 'ampere',
   assembly: 'assy',
   bibb: 'bib',
   black: 'blk',
@@ -36,7 +38,7 @@ export const ABBREVIATIONS = invertSpellings({
   connector: 'conn',
   copper: 'cop cpr',
   coupling: 'cplg cpl coup cplng',
-  degree: 'deg grado',
+  degree: 'deg',
   diameter: 'dia diam',
   double: 'dbl',
   elbow: 'ell elb',
@@ -45,7 +47,7 @@ export const ABBREVIATIONS = invertSpellings({
   fitting: 'ftg',
   foot: 'ft feet',
   fpt: 'fip fnpt fipt',
-  gallon: 'gal galon galone',
+  gallon: 'gal',
   galvanized: 'galv galvanised',
   gasket: 'gskt',
   gauge: 'gage',
@@ -54,7 +56,6 @@ export const ABBREVIATIONS = invertSpellings({
   heater: 'htr',
   high: 'hi',
   hp: 'horsepower',
-  inch: 'pulgada pulg',
   microfarad: 'uf mfd microfaradio',
   mpt: 'mip mnpt mipt',
   nipple: 'nip nipl npl',
@@ -71,12 +72,9 @@ export const ABBREVIATIONS = invertSpellings({
   temperature: 'temp',
   thermostat: 'tstat',
   threaded: 'thd thrd',
-  ton: 'tonelada',
   valve: 'vlv',
-  volt: 'voltio',
   washer: 'wshr',
   water: 'wtr',
-  watt: 'vatio',
   white: 'wht',
 });
 

@@ -29,7 +29,7 @@ export function NicknamesField({ field }: Pick<FormTextFieldProps, 'field'>): Re
     <FormTextField
       field={field}
       label="Nicknames (optional)"
-      hint="What your people or your suppliers call it, with commas between. Search and receipts find it by these too."
+      hint="Other names that Search and receipts should know, with commas between"
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={LIMITS.nicknamesPerProduct * (LIMITS.codeLength + ', '.length)}

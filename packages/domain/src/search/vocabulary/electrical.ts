@@ -3,7 +3,7 @@ export const ELECTRICAL_RULES = `
 # Wire
 wire, cable ~> wire, cable
 romex, nm b, nonmetallic cable, nm cable
-nm, house wire, rome x, romax, nmd, loomex, rope => nm b, romex
+nm, house wire, rome x, romax, nmd, loomex => nm b, romex
 yellow romex => 12 nm b, 12 romex
 white romex => 14 nm b, 14 romex
 orange romex => 10 nm b, 10 romex

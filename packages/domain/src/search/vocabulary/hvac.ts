@@ -11,7 +11,7 @@ condensate, condensation, cond
 evap, evaporator
 swamp ~> evaporative
 furn => furnace
-furnace, heater ~> furnace, heater
+heater ~> furnace
 comp => compressor
 copeland, scroll ~> compressor
 
@@ -48,7 +48,8 @@ step down, low voltage transformer, 24 volt transformer => control transformer, 
 low voltage, control voltage ~> 24 volt
 fan relay, blower relay, 90 340, 90 380, switching relay, fan center
 rib, ice cube, peanut relay, isolation relay, spst, spdt, dpdt ~> relay
-time delay, delay on make, delay on break, delay timer, td, anti short cycle, short cycle timer
+time delay, td
+time delay relay, delay on make, delay on break, delay timer, anti short cycle, short cycle timer
 tdr, timer ~> time delay relay
 sequencer, heat relay, strip relay, stack relay, heat strip relay, electric heat relay
 heat strip, heat kit, strip heat, electric heat kit
@@ -95,7 +96,10 @@ sheave, pulley
 # Refrigeration
 drier, filter drier, filter dryer, line dryer, liquid dryer
 dryer ~> drier
-lld, lldrier, catch all, biflow, bi flow drier, sporlan, 083, 163, 083s, 163s ~> drier
+052, 082 => 1/4 drier
+053, 083, 163, 303 => 3/8 drier
+084, 164, 304 => 1/2 drier
+lld, catch all, biflow, bi flow drier, sporlan ~> drier
 ll, high side, small line => liquid line
 suction line, vapor line, big line
 acr, refrigeration, refrigerant copper, refrigerant fitting, ac copper, hvac copper
@@ -125,11 +129,17 @@ pan tab, pan tablet, algae tablet, drain tablet
 
 # Air
 air filter, furnace filter, ac filter, return filter, hvac filter, pleated filter
+1420 ~> 14 20 filter
+1425 ~> 14 25 filter
+1620 ~> 16 20 filter
+1625 ~> 16 25 filter
+2020 ~> 20 20 filter
+2025 ~> 20 25 filter
 pleat, filtrete, media filter, throwaway, aprilaire, paper filter ~> pleated filter, air filter
 merv, murv, merve, mirv
 mpr, fpr, marv, nerve ~> merv
 duct, ductwork, ducting
-sheet metal, tin, hard pipe, snap lock, galvanized, stove pipe ~> duct
+sheet metal, tin, hard pipe, snap lock, galvanized ~> duct
 adjustable, adj, swivel
 start collar, starting collar, starter collar, takeoff, tab collar, spin in, dovetail collar, sticky collar, air tite, duct collar, tap in collar, plenum collar
 flex duct, flexible duct, insulated flex

@@ -36,7 +36,7 @@ mht, ght, hose thread, garden hose thread
 compression, comp
 ferrule, olive, compression sleeve, compression ring
 dielectric, di electric, insulating union, isolation union
-dialectic, die electric, dielectic => dielectric
+water heater union, galvanic union, dialectic, die electric, dielectic => dielectric
 close nipple, all thread nipple
 shoulder nipple, short nipple, pipe stub ~> nipple
 stub out, bullet
@@ -46,12 +46,12 @@ desanco, marvel adapter, trap adapter
 
 # Pipe and ways of joining it
 push fit, push to connect, push on, sharkbite
-gatorbite, tectite, probite, shark, push lock, quick connect, quick fitting, speedfit, john guest, push in fitting, no solder, shark bait, bite, push connect => push fit
-slip on, stab on, snap on ~> push fit
+gatorbite, tectite, probite, shark, push lock, speedfit, john guest, push in fitting, no solder, shark bait, bite, push connect => push fit
+quick connect, quick fitting, slip on, stab on, snap on ~> push fit
 propress, press fit, viega, pro pressed => press
 megapress, zoomlock, powerpress, streamline press ~> press
 sweat, solder, soldered, wrot, wrought, cxc ~> copper -press -crimp -strap, sweat
-cu, coper => copper
+cu, coper, cooper => copper
 copper, sweat ~> wrot, cxc, cxm, cxf, ftgxc
 cxm => copper male, copper mpt
 cxf => copper female, copper fpt
@@ -139,7 +139,9 @@ lav, lavatory, bathroom sink, basin
 lav, sink, tap ~> faucet
 bath, bathroom
 bathtub, tub
-ptrap, j bend, sink trap, u bend, drain trap, tubular trap, lav trap, kitchen trap, pee trap, pea trap, slip joint trap => p trap, j bend
+ptrap, j bend, sink trap, u bend, drain trap, tubular trap, pee trap, pea trap, slip joint trap => p trap, j bend
+kitchen trap, kitchen sink trap => 1-1/2 p trap
+lav trap, bathroom trap, bathroom sink trap => 1-1/4 p trap
 gooseneck, s trap ~> trap
 sj, slip joint
 tailpiece, extension tube, tail pipe
@@ -201,9 +203,10 @@ circulator, circ pump, recirc pump, circulating pump, recirculating pump
 taco, grundfos, b g ~> circulator
 zoeller, liberty ~> sump pump, sewage pump
 ejector pump, sewage pump, grinder pump
-gas flex, flex gas, gas line, gas hose, gas whip, yellow flex, dormont, range connector, stove connector, dryer connector, appliance flex, appliance line, gas supply line, flexible gas, range hose, stove hose, stove line => gas connector
+gas flex, flex gas, range line, gas line, gas hose, gas whip, yellow flex, dormont, range connector, stove connector, dryer connector, appliance flex, appliance line, gas supply line, flexible gas, range hose, stove hose, stove line => gas connector
 flex ~> flexible, connector gas
 drip leg, dirt leg, sediment trap
+fuel ~> gas, oil
 lp, propane, lpg
 ng, nat gas => natural gas
 
