@@ -32,7 +32,7 @@ test('one purchase order for two vans is received whole, offline, and is then fo
   const { purchase_order_id } = command;
   await organization.manager.pushCommands([command, { kind: 'mark_purchase_order_sent', purchase_order_id }]);
   await signInAndOpen(page, organization.manager, '/orders?stage=delivery');
-  await getButton(page, /^Northside Pipe.* 2 locations Sent/).click();
+  await getButton(page, /^Northside Pipe · 2 locations.* Sent/).click();
   await getButton(page, 'Receive the whole order').click();
   await expect(page.getByRole('heading', { name: 'For Van 2' })).toBeVisible();
 

@@ -63,7 +63,7 @@ test('a mail outage is shown, and the order goes out once afterwards', async ({
   }
 
   await page.getByRole('radio', { name: /^On the way/ }).click();
-  await expect(getButton(page, /^Northside Pipe PO-.* Sent/)).toBeVisible({ timeout: 20_000 });
+  await expect(getButton(page, /^Northside Pipe · Van 1 PO-.* Sent/)).toBeVisible({ timeout: 20_000 });
   expect(server.mailer.sentMails.filter(({ to }) => to.startsWith(supplierId))).toHaveLength(1);
 });
 

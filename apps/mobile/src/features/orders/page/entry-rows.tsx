@@ -1,13 +1,19 @@
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { formatMoney } from '@fti/domain/primitives/money';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
+import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { PurchaseOrder } from '@fti/domain/rows/purchasing';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useSnapshot } from '@/data/hooks/use-client';
+import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { OrderRow } from '../order-row';
-import { PurchaseOrderRow } from '../purchase-orders/purchase-order-status';
+import { PurchaseOrderBadges } from '../purchase-orders/purchase-order-status';
 
 /** One row of a list. It shows `purchaseOrder` if there is one. `lines` come with an order from the server. */
 export interface Entry {
@@ -39,6 +45,7 @@ export function useOpenOrder(): (orderId: string) => void {
 
 export function EntryRow({ entry: { id, order, lines, purchaseOrder } }: { entry: Entry }): ReactNode {
   const snapshot = useSnapshot();
+  const { currency } = useOrganization();
   const params = useLocalSearchParams<{ order?: string; purchase_order?: string }>();
   const isDesk = useIsDesk();
   const openOrder = useOpenOrder();
@@ -46,8 +53,18 @@ export function EntryRow({ entry: { id, order, lines, purchaseOrder } }: { entry
   if (purchaseOrder) {
     const openPurchaseOrder = (): void =>
       isDesk ? router.setParams({ purchase_order: id }) : router.push(`/orders?purchase_order=${id}`);
+    const { supplier_name, number, created_at, total, location_count } = purchaseOrder;
+    const locations = order && location_count === 1 ? describeLocation(snapshot, order.location_id) : formatCount(location_count, 'location');
     return (
-      <PurchaseOrderRow purchaseOrder={purchaseOrder} isSelected={isSelected} onPress={openPurchaseOrder} />
+      <ListRow
+        title={joinDetails(supplier_name, locations)}
+        subtitle={joinDetails(number, formatDate(created_at))}
+        trailing={<Text variant="label">{formatMoney(total, currency)}</Text>}
+        isSelected={isSelected}
+        onPress={openPurchaseOrder}
+      >
+        <PurchaseOrderBadges purchaseOrder={purchaseOrder} />
+      </ListRow>
     );
   }
   return (

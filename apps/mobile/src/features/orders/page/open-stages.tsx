@@ -11,7 +11,13 @@ import { ListHeading } from '@/ui/list-heading';
 import { ErrorNotice } from '@/ui/notice';
 import { OrdersLayout } from '../orders-layout';
 import { EntryRow, useEntryRows, useOpenOrder } from './entry-rows';
-import { getStage, OPEN_STAGES, STAGE_LABELS, type StageProps } from './stages';
+import { getStage, type Stage, type StageProps } from './stages';
+
+const TECHNICIAN_HEADINGS: [Stage, string][] = [
+  ['approve', 'Waiting for approval'],
+  ['send', 'Waiting to be sent or picked'],
+  ['delivery', 'On the way'],
+];
 
 type StageButtonProps = Pick<StageProps, 'locationId'> & Pick<ButtonProps, 'variant' | 'shape' | 'fill'>;
 
@@ -52,12 +58,12 @@ export function DeliveryStage({ frame, orders, query, locationId }: StageProps):
 
 /** A technician's open orders of every stage, in one list. */
 export function OpenOrderList({ frame, orders, query, locationId }: StageProps): ReactNode {
-  const rows = OPEN_STAGES.flatMap((stage) =>
+  const rows = TECHNICIAN_HEADINGS.flatMap(([stage, heading]) =>
     orders
       .filter((order) => getStage(order) === stage)
       .map((order, index) => (
         <Fragment key={order.id}>
-          {index === 0 && <ListHeading title={STAGE_LABELS[stage]} />}
+          {index === 0 && <ListHeading title={heading} />}
           <EntryRow entry={{ id: order.id, order }} />
         </Fragment>
       )),

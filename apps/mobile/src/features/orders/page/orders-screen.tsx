@@ -20,40 +20,33 @@ import { findUndeliveredOrders, sortByLocation } from '../order-views';
 import { PurchaseOrderDetail } from '../purchase-orders/purchase-order-detail';
 import { ApproveStage } from './approve-stage';
 import { DoneStage } from './done-stage';
+import { groupEntries } from './entry-rows';
 import { DeliveryStage, OpenOrderList } from './open-stages';
 import { SendStage } from './send-stage';
-import { getStage, openStage, STAGE_LABELS, type Stage, type StageProps } from './stages';
+import { getStage, openStage, type Stage, type StageProps } from './stages';
 
 /** `location` and `only`, which is an order's id, narrow the list. `order` or `purchase_order` is the selection. */
 type OrdersParams = Partial<Record<'stage' | 'location' | 'only' | 'order' | 'purchase_order', string>>;
 
 interface StageView {
-  value: string;
+  /** `open` is every stage before `done`. */
+  value: Stage | 'open';
   label: string;
-  includes: (order: Order) => boolean;
   Content: ComponentType<StageProps>;
 }
 
-function buildView(stage: Stage, Content: StageView['Content']): StageView {
-  return {
-    value: stage,
-    label: STAGE_LABELS[stage],
-    includes: (order) => getStage(order) === stage,
-    Content,
-  };
-}
+const DONE_VIEW: StageView = { value: 'done', label: 'Done', Content: DoneStage };
+const TECHNICIAN_VIEWS: StageView[] = [{ value: 'open', label: 'Open', Content: OpenOrderList }, DONE_VIEW];
+const MANAGER_VIEWS: StageView[] = [
+  { value: 'approve', label: 'To approve', Content: ApproveStage },
+  { value: 'send', label: 'To send or pick', Content: SendStage },
+  { value: 'delivery', label: 'On the way', Content: DeliveryStage },
+  DONE_VIEW,
+];
 
-const DONE_VIEW = buildView('done', DoneStage);
-const MANAGER_VIEWS = [
-  buildView('approve', ApproveStage),
-  buildView('send', SendStage),
-  buildView('delivery', DeliveryStage),
-  DONE_VIEW,
-];
-const TECHNICIAN_VIEWS: StageView[] = [
-  { value: 'open', label: 'Open', includes: (order) => order.closed_at === null, Content: OpenOrderList },
-  DONE_VIEW,
-];
+function filterByView(orders: Order[], { value }: StageView): Order[] {
+  return orders.filter((order) => (value === 'open' ? order.closed_at === null : getStage(order) === value));
+}
 
 function listOrders(snapshot: Snapshot, locationId?: string, orderId?: string): Order[] {
   const orders = snapshot
@@ -85,13 +78,13 @@ function OrdersPage({
   const query = useDelayedValue(text).trim();
   const allOrders = useMemo(() => listOrders(snapshot, location, only), [snapshot, location, only]);
   const orders = useMemo(() => searchOrders(snapshot, allOrders, query), [snapshot, allOrders, query]);
-  const view = views.find(({ value }) => value === stage) ?? views[0] ?? DONE_VIEW;
-  const options = views.map(({ value, label, includes }) => ({
-    value,
-    label,
+  const view = views.find(({ value }) => value === stage) ?? DONE_VIEW;
+  const options = views.map((option) => {
+    const entryCount = groupEntries(filterByView(orders, option).map((order) => ({ order })), snapshot.listRows('purchase_orders')).length;
     // The device holds only the recent finished orders.
-    detail: value === 'done' ? undefined : orders.filter(includes).length.toLocaleString(),
-  }));
+    const doneDetail = query && entryCount > 0 ? `${entryCount}+` : undefined;
+    return { ...option, detail: option === DONE_VIEW ? doneDetail : String(entryCount) };
+  });
   const frame = {
     title,
     bar: (
@@ -117,7 +110,7 @@ function OrdersPage({
     onCloseSelection: () => router.setParams({ order: undefined, purchase_order: undefined }),
   };
   return (
-    <view.Content frame={frame} orders={orders.filter(view.includes)} query={query} locationId={location} />
+    <view.Content frame={frame} orders={filterByView(orders, view)} query={query} locationId={location} />
   );
 }
 

@@ -3,16 +3,7 @@ import type { Order } from '@fti/domain/rows/orders';
 import { router } from 'expo-router';
 import type { OrdersFrame } from '../orders-layout';
 
-export const STAGE_LABELS = {
-  approve: 'To approve',
-  send: 'To send or pick',
-  delivery: 'On the way',
-  done: 'Done',
-};
-
-export type Stage = keyof typeof STAGE_LABELS;
-
-export const OPEN_STAGES: Stage[] = ['approve', 'send', 'delivery'];
+export type Stage = 'approve' | 'send' | 'delivery' | 'done';
 
 export interface StageProps {
   frame: OrdersFrame;

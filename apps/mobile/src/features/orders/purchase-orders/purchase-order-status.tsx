@@ -1,17 +1,12 @@
 import { isLateOrder } from '@fti/domain/orders/delivery';
 import { createLookup } from '@fti/domain/primitives/lookup';
-import { formatMoney } from '@fti/domain/primitives/money';
-import { formatCount, joinDetails } from '@fti/domain/primitives/text';
-import { formatDate } from '@fti/domain/primitives/time';
 import type { MailFailure, PurchaseOrder, PurchaseOrderStatus } from '@fti/domain/rows/purchasing';
 import type { ReactNode } from 'react';
-import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { useFastPolling } from '@/shared/use-fast-polling';
 import { Badge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 import { getOrderStatusBadge } from '../order-row';
 import { findUndeliveredOrders } from '../order-views';
@@ -92,27 +87,3 @@ export function PurchaseOrderBadges({ purchaseOrder }: { purchaseOrder: Purchase
   );
 }
 
-interface PurchaseOrderRowProps {
-  purchaseOrder: PurchaseOrder;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-export function PurchaseOrderRow({ purchaseOrder, ...rowProps }: PurchaseOrderRowProps): ReactNode {
-  const { currency } = useOrganization();
-  const { supplier_name, number, created_at, total, location_count } = purchaseOrder;
-  return (
-    <ListRow
-      {...rowProps}
-      title={supplier_name}
-      subtitle={joinDetails(
-        number,
-        formatDate(created_at),
-        location_count > 1 && formatCount(location_count, 'location'),
-      )}
-      trailing={<Text variant="label">{formatMoney(total, currency)}</Text>}
-    >
-      <PurchaseOrderBadges purchaseOrder={purchaseOrder} />
-    </ListRow>
-  );
-}
