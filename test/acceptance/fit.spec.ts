@@ -60,6 +60,7 @@ const MANAGER_FORMS = [
   ['/receive', /^Van .*Sent/, /^Write off /, chooseOption('Other')],
   ['/orders', chooseOption(/^To send/), /^Email /],
   ['/orders', chooseOption(/^On the way/), /^Warehouse .*Sent/, 'Edit number'],
+  ['/orders', chooseOption(/^On the way/), /^Warehouse .*Sent/, 'Cancel order'],
   ['/orders/pick-list', /^Van \d/],
   ['/movements/[id]', 'Mark reviewed'],
   ['/movements/[id]/reverse'],

@@ -73,10 +73,12 @@ test('an external order of 80 is corrected to 8, and then cancelled', async ({ p
   await getButton(page, 'Yes, cancel it').click();
 
   await expect(getText(page, 'Cancelled by')).toBeVisible();
-  expect(await findOrder(organization, { id: order_id })).toMatchObject({
-    status: 'rejected',
-    lines: [{ qty_ordered: 8 }],
-  });
+  await expect
+    .poll(() => findOrder(organization, { id: order_id }))
+    .toMatchObject({
+      status: 'rejected',
+      lines: [{ qty_ordered: 8 }],
+    });
 });
 
 test("a clerk prints the warehouse's pick list from Home and hands it over", async ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { test as baseTest } from '../support/fixtures';
 import { buildDelivery, createSentOrder, findOrder } from '../support/orders';
+import { createPurchaseOrder } from '../support/purchasing';
 import { createSyncedDevice } from '../support/test-device';
 import { buildUnitChange } from '../support/units';
 
@@ -17,7 +18,7 @@ function buildEdit({ order_id, id }, qty, fields = {}) {
 }
 
 function buildCancellation({ order_id }) {
-  return { kind: 'reject_order', order_id };
+  return { kind: 'cancel_external_order', order_id };
 }
 
 describe('editing', () => {
@@ -108,6 +109,15 @@ test.for([
 });
 
 describe('cancelling', () => {
+  test('is refused for an order that a supplier was emailed', async ({ organization }) => {
+    const { id, line } = await createPurchaseOrder(organization);
+    await organization.manager.applyCommand({ kind: 'mark_purchase_order_sent', purchase_order_id: id });
+
+    expect((await organization.manager.pushCommand(buildCancellation(line))).reason).toBe(
+      'This order has already been sent',
+    );
+  });
+
   test('ends the order without a movement', async ({ organization, line }) => {
     await organization.manager.applyCommand(buildCancellation(line));
 

@@ -69,6 +69,10 @@ export const commands = {
       return { order_id, changed_lines: [{ order_line_id: id, qty: 8 }] };
     },
   },
+  cancel_external_order: {
+    allowed: MANAGERS,
+    build: async (company) => ({ order_id: (await createSentOrder(company, [company.bin], 80))[0].order_id }),
+  },
   receive_order: {
     allowed: VAN_USERS,
     build: async (company) => buildDelivery((await createSentOrder(company, [company.bin], 4))[0], 1),

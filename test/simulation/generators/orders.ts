@@ -4,6 +4,10 @@ function pickOrder(picker, ...statuses) {
   return picker.pickRow('orders', (order) => statuses.includes(order.status));
 }
 
+function pickExternalOrder(picker) {
+  return picker.pickRow('orders', (order) => order.source === 'external' && order.status === 'sent');
+}
+
 function pickProposedBinId(picker) {
   const order = pickOrder(picker, 'proposed');
   return picker.pickRow('order_lines', (line) => line.order_id === order.id && !line.removed).bin_id;
@@ -77,7 +81,7 @@ export const orderGenerators = {
     }),
   },
   reject_order: {
-    generatePayload: ({ picker }) => ({ order_id: pickOrder(picker, 'proposed', 'approved', 'sent').id }),
+    generatePayload: ({ picker }) => ({ order_id: pickOrder(picker, 'proposed', 'approved').id }),
   },
   mark_order_sent: {
     weight: 3,
@@ -94,7 +98,7 @@ export const orderGenerators = {
   edit_external_order: {
     weight: 2,
     generatePayload({ picker, random }) {
-      const order = picker.pickRow('orders', (row) => row.source === 'external' && row.status === 'sent');
+      const order = pickExternalOrder(picker);
       const [line] = pickOpenLines(picker, order);
       return {
         order_id: order.id,
@@ -106,6 +110,7 @@ export const orderGenerators = {
       };
     },
   },
+  cancel_external_order: { generatePayload: ({ picker }) => ({ order_id: pickExternalOrder(picker).id }) },
   receive_order: {
     weight: 5,
     generatePayload(context) {

@@ -8,7 +8,7 @@ import { pickFromWarehouse } from './pick-from-warehouse';
 import { addProposalLine, editProposalLine, removeProposalLine } from './proposal-lines';
 import { proposeRestock } from './propose-restock';
 import { receiveOrder } from './receive-order';
-import { rejectOrder } from './reject-order';
+import { cancelExternalOrder, rejectOrder } from './reject-order';
 import { releasePickLines } from './release-pick-lines';
 import { reviseOrderLines } from './revise-order-lines';
 import { sendPurchaseOrders } from './send-purchase-orders';
@@ -26,6 +26,7 @@ export const orderCommands = {
   mark_order_sent: markOrderSent,
   create_external_order: createExternalOrder,
   edit_external_order: editExternalOrder,
+  cancel_external_order: cancelExternalOrder,
   receive_order: receiveOrder,
   create_purchase_order: createPurchaseOrder,
   send_purchase_orders: sendPurchaseOrders,

@@ -13,7 +13,7 @@ import { ErrorNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { WarehouseOffers } from '../warehouse-offers';
-import { MarkSentSheet, ReferenceSheet, RejectSheet } from './order-sheets';
+import { CancelSheet, MarkSentSheet, ReferenceSheet, RejectSheet } from './order-sheets';
 
 function ManagerActions({ order, lines }: OrderWithLines): ReactNode {
   const isOffline = useIsOffline();
@@ -79,7 +79,7 @@ function ExternalOrderActions({ order }: { order: Order }): ReactNode {
           onPress={() => setOpenSheet('reference')}
         />
       </Row>
-      {openSheet === 'cancel' && <RejectSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'cancel' && <CancelSheet order={order} onClose={closeSheet} />}
       {openSheet === 'reference' && <ReferenceSheet order={order} onClose={closeSheet} />}
     </>
   );

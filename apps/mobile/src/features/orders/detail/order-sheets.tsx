@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { ReferenceField } from '../reference-field';
 
 interface OrderSheetProps {
@@ -16,41 +16,41 @@ interface OrderSheetProps {
   onClose: () => void;
 }
 
-const REJECTION_TEXTS = {
-  title: 'Reject this order?',
-  label: 'Reject order',
-  message: 'Nothing is ordered. Bins that are still low come up in the next proposal.',
-  successMessage: 'Order rejected',
-};
-
-const CANCELLATION_TEXTS = {
-  title: 'Cancel this order?',
-  label: 'Yes, cancel it',
-  message: 'It leaves Receive Orders, and nothing is written off. The supplier is not told.',
-  successMessage: 'Order cancelled',
-};
+function ReasonField(props: Pick<TextFieldProps, 'value' | 'onChangeText'>): ReactNode {
+  return <TextField {...props} label="Reason (optional)" maxLength={LIMITS.noteLength} />;
+}
 
 export function RejectSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const [reason, setReason] = useState('');
-  const texts = order.source === 'external' ? CANCELLATION_TEXTS : REJECTION_TEXTS;
-  const rejection = useOnlineCommand(
-    { kind: 'reject_order', order_id: order.id, reason },
-    texts.successMessage,
+  const rejection = useOnlineCommand({ kind: 'reject_order', order_id: order.id, reason }, 'Order rejected');
+  return (
+    <Sheet
+      title="Reject this order?"
+      onClose={onClose}
+      footer={<Button label="Reject order" variant="danger" {...rejection.buttonProps} />}
+    >
+      <Text>Nothing is ordered. Bins that are still low come up in the next proposal.</Text>
+      <ReasonField value={reason} onChangeText={setReason} />
+      <ErrorNotice message={rejection.error} />
+    </Sheet>
+  );
+}
+
+export function CancelSheet({ order, onClose }: OrderSheetProps): ReactNode {
+  const submitCommand = useSubmitCommand();
+  const [reason, setReason] = useState('');
+  const cancel = useAction(() =>
+    submitCommand({ kind: 'cancel_external_order', order_id: order.id, reason }),
   );
   return (
     <Sheet
-      title={texts.title}
+      title="Cancel this order?"
       onClose={onClose}
-      footer={<Button label={texts.label} variant="danger" {...rejection.buttonProps} />}
+      footer={<Button label="Yes, cancel it" variant="danger" onPress={cancel.run} />}
     >
-      <Text>{texts.message}</Text>
-      <TextField
-        label="Reason (optional)"
-        value={reason}
-        onChangeText={setReason}
-        maxLength={LIMITS.noteLength}
-      />
-      <ErrorNotice message={rejection.error} />
+      <Text>It leaves Receive Orders, and nothing is written off. The supplier is not told.</Text>
+      <ReasonField value={reason} onChangeText={setReason} />
+      <ErrorNotice message={cancel.error} />
     </Sheet>
   );
 }

@@ -54,7 +54,10 @@ export function EntryRow({ entry: { id, order, lines, purchaseOrder } }: { entry
     const openPurchaseOrder = (): void =>
       isDesk ? router.setParams({ purchase_order: id }) : router.push(`/orders?purchase_order=${id}`);
     const { supplier_name, number, created_at, total, location_count } = purchaseOrder;
-    const locations = order && location_count === 1 ? describeLocation(snapshot, order.location_id) : formatCount(location_count, 'location');
+    const locations =
+      order && location_count === 1
+        ? describeLocation(snapshot, order.location_id)
+        : formatCount(location_count, 'location');
     return (
       <ListRow
         title={joinDetails(supplier_name, locations)}

@@ -80,7 +80,10 @@ function OrdersPage({
   const orders = useMemo(() => searchOrders(snapshot, allOrders, query), [snapshot, allOrders, query]);
   const view = views.find(({ value }) => value === stage) ?? DONE_VIEW;
   const options = views.map((option) => {
-    const entryCount = groupEntries(filterByView(orders, option).map((order) => ({ order })), snapshot.listRows('purchase_orders')).length;
+    const entryCount = groupEntries(
+      filterByView(orders, option).map((order) => ({ order })),
+      snapshot.listRows('purchase_orders'),
+    ).length;
     // The device holds only the recent finished orders.
     const doneDetail = query && entryCount > 0 ? `${entryCount}+` : undefined;
     return { ...option, detail: option === DONE_VIEW ? doneDetail : String(entryCount) };

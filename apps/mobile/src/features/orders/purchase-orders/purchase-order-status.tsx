@@ -86,4 +86,3 @@ export function PurchaseOrderBadges({ purchaseOrder }: { purchaseOrder: Purchase
     </>
   );
 }
-

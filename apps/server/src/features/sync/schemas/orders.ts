@@ -54,6 +54,7 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
     changed_lines: field.list<ChangedLine>({ order_line_id: field.id, qty: field.number }).optional(),
     added_lines: field.list<ExternalLine>(productLineFields).optional(),
   },
+  cancel_external_order: { order_id: field.id, reason: field.note },
   receive_order: {
     order_id: field.id,
     lines: field.list({
