@@ -46,7 +46,7 @@ const LAYERS = {
   [OCR]: ['recognition', 'layout', 'parsing', 'table'],
   [SERVER]: ['infrastructure', 'features'],
   [`${SERVER}/infrastructure`]: ['runtime', 'db', 'mail', 'services', 'http'],
-  [`${SERVER}/features`]: ['accounts', 'history', 'reports', 'imports', 'billing'],
+  [`${SERVER}/features`]: ['accounts', 'history', 'invoices', 'reports', 'imports', 'billing'],
   [MOBILE]: ['ui', 'data', 'device', 'shared', 'features'],
   [`${MOBILE}/data`]: ['api', 'storage', 'replica', 'photos', 'queries', 'sync'],
   [`${MOBILE}/shared`]: ['pickers'],

@@ -12,6 +12,7 @@ import { registerHistoryRoutes } from './features/history/routes';
 import { registerImportRoutes } from './features/imports/routes';
 import { registerApiJobRoutes } from './features/integrations/job-routes';
 import { registerWebhookRoutes } from './features/integrations/webhook-routes';
+import { registerInvoiceRoutes } from './features/invoices/routes';
 import { registerLabelRoutes } from './features/labels/routes';
 import { registerOrderRoutes } from './features/orders/routes';
 import { registerPurchasingRoutes } from './features/purchasing/routes';
@@ -48,6 +49,7 @@ export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerOrderRoutes,
   registerPurchasingRoutes,
   registerReceiptRoutes,
+  registerInvoiceRoutes,
   registerReminderRoutes,
   registerReportRoutes,
   registerReturnRoutes,

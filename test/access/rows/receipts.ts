@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createSentOrder } from '../../support/orders';
 import { BLANK_PHOTO, createPdf, uploadPhoto } from '../../support/receipts';
 import { MANAGERS, VAN_USERS } from '../support/callers';
 
@@ -29,7 +30,35 @@ async function createAcceptedReceipt(company) {
   return company.getRow('receipts', payload.receipt_id);
 }
 
+async function buildAttachment(company) {
+  const [{ order_id }] = await createSentOrder(company, [company.bin], 2);
+  return { ...(await buildAcceptance(company)), document_kind: 'invoice', supplier_order_id: order_id };
+}
+
+async function createAttachedInvoice(company) {
+  const payload = await buildAttachment(company);
+  await company.technician.applyCommand({ kind: 'attach_document', ...payload });
+  return payload;
+}
+
 export const commands = {
+  attach_document: { allowed: VAN_USERS, build: buildAttachment },
+  decide_invoice: {
+    allowed: MANAGERS,
+    build: async (company) => ({
+      receipt_id: (await createAttachedInvoice(company)).receipt_id,
+      status: 'accepted',
+    }),
+  },
+  resolve_cost_differences: {
+    allowed: MANAGERS,
+    async build(company) {
+      const lines = await company.findRows('receipt_lines', {
+        receipt_id: (await createAcceptedReceipt(company)).id,
+      });
+      return { receipt_line_ids: lines.map(({ id }) => id), resolution: 'update' };
+    },
+  },
   accept_receipt: { allowed: VAN_USERS, build: buildAcceptance },
   issue_receipt: {
     allowed: VAN_USERS,
@@ -61,6 +90,16 @@ export const commands = {
 };
 
 export const routes = {
+  'GET /api/invoices': {
+    allowed: MANAGERS,
+    isolated: ['otherOrganization'],
+    build: (company) => createAttachedInvoice(company).then(() => ({})),
+  },
+  'GET /api/supplier-orders/{id}': {
+    allowed: MANAGERS,
+    isolated: ['otherOrganization'],
+    build: async (company) => ({ params: { id: (await createAttachedInvoice(company)).supplier_order_id } }),
+  },
   'POST /receipts/upload': {
     allowed: VAN_USERS,
     build({ vanId }) {

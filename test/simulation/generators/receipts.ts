@@ -1,3 +1,6 @@
+import { isOpenInvoice } from '@fti/domain/receipts/receipt';
+import { getSupplierOrderId, isSentToSupplier } from '@fti/domain/receipts/supplier-orders';
+
 const MANUAL_LINE = { description: 'Pipe strap', qty: 2, unit_cost: 0.5 };
 
 function generateReviewedLine({ picker, random }, { description, qty, unit_cost }) {
@@ -39,6 +42,31 @@ export const receiptGenerators = {
           return property_id && issued ? [purchase, issue] : [purchase];
         });
     },
+  },
+  attach_document: {
+    weight: 2,
+    generatePayload(context) {
+      const { picker, random } = context;
+      const order = picker.pickRow('orders', isSentToSupplier);
+      return {
+        receipt_id: picker.pickRow('receipts', (row) => row.status === 'review').id,
+        document_kind: random.pickItem(['invoice', 'invoice', 'invoice', 'packing_slip', 'credit_memo']),
+        supplier_order_id: getSupplierOrderId(order),
+        lines: [generateReviewedLine(context, MANUAL_LINE)],
+      };
+    },
+  },
+  decide_invoice: {
+    generatePayload: ({ picker }) => ({
+      receipt_id: picker.pickRow('receipts', isOpenInvoice).id,
+      status: 'disputed',
+    }),
+  },
+  resolve_cost_differences: {
+    generatePayload: ({ picker, random }) => ({
+      receipt_line_ids: [picker.pickRow('receipt_lines', (line) => line.accepted).id],
+      resolution: random.pickItem(['update', 'dismiss']),
+    }),
   },
   issue_receipt: {
     generatePayload({ picker, snapshot }) {

@@ -22,6 +22,7 @@ import {
   type FleetRows,
 } from './attention-item';
 import { listProductItems, listPropertyItems } from './catalog-attention';
+import { listDocumentItems } from './document-attention';
 import { listOrderItems } from './order-attention';
 import { listDisputeItems, listUrgentRequestItems } from './request-attention';
 import { listReturnItems } from './return-attention';
@@ -160,6 +161,7 @@ export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
     ...listDisputeItems(rows),
     ...listOrderItems(rows, now),
     ...listReceiptItems(rows, now),
+    ...listDocumentItems(rows, activity?.open_invoices),
     ...listRejectionItems(rows),
     ...listReturnItems(rows, now),
     ...listVanItems(sources),

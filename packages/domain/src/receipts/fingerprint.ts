@@ -7,7 +7,7 @@ import type { RowOverlay } from '../rows/row-overlay';
 import type { RowReader } from '../rows/row-store';
 import { normalizeWording } from './line-identity';
 import { isMisreadDate, isPlausibleDate } from './misread-date';
-import { getPurchasedQuantity, listReceiptLines, sumLineAmounts } from './receipt';
+import { getPurchasedQuantity, isAttachedDocument, listReceiptLines, sumLineAmounts } from './receipt';
 
 /** The share of characters in which two readings of one text may differ. */
 const MAX_MISREAD_SHARE = 0.25;
@@ -19,11 +19,12 @@ export type FingerprintedLine = Pick<ReceiptLine, 'description' | 'product_id' |
 export type ReceiptFeatures = Omit<ReceiptFingerprint, 'state'>;
 
 export function extractFeatures(receipt: Receipt, lines: readonly FingerprintedLine[]): ReceiptFeatures {
-  const { id, uploaded_at, photo_digest, vendor_text, purchase_date, separate_ids } = receipt;
+  const { id, uploaded_at, photo_digest, document_kind, vendor_text, purchase_date, separate_ids } = receipt;
   return {
     id,
     uploaded_at,
     photo_digest,
+    document_kind,
     vendor_text,
     purchase_date,
     separate_ids,
@@ -39,6 +40,7 @@ export function extractFeatures(receipt: Receipt, lines: readonly FingerprintedL
 
 function getFingerprintState(receipt: Receipt, lines: ReceiptLine[]): ReceiptFingerprint['state'] {
   if (lines.some((line) => getPurchasedQuantity(line) > 0)) return 'posted';
+  if (isAttachedDocument(receipt) && receipt.invoice_status !== 'cancelled') return 'posted';
   return receipt.status === 'accepted' || receipt.duplicate_of !== null ? 'ignored' : 'pending';
 }
 
@@ -100,10 +102,17 @@ function haveEqualKey(
   return left[key] !== null && left[key] === right[key];
 }
 
+/** A priced packing slip has the figures of its invoice. */
+function areSlipAndInvoice(left: ReceiptFeatures, right: ReceiptFeatures): boolean {
+  const kinds = [left.document_kind, right.document_kind];
+  return kinds.includes('packing_slip') && kinds.includes('invoice');
+}
+
 /** Whether two readings may be of one paper. A vendor or lines that were not read contradict nothing. */
 function isLookAlike(left: ReceiptFeatures, right: ReceiptFeatures): boolean {
   return (
     (haveEqualKey(left, right, 'total') || haveEqualKey(left, right, 'line_sum')) &&
+    !areSlipAndInvoice(left, right) &&
     haveCompatibleDates(left, right) &&
     isSimilarText(left.vendor_text ?? '', right.vendor_text ?? '') &&
     haveSimilarLines(left, right)

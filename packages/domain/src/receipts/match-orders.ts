@@ -7,6 +7,7 @@ import type { Receipt } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 import { findOrderLinks, getMatchWindowStart } from './order-links';
 import { pairLots, sumLots, toCurrentLot, type Lot, type LotPair } from './pair-lots';
+import { isSentToSupplier } from './supplier-orders';
 
 /** Longer after an order closed, only a line of exactly its quantity suggests its invoice. */
 const JUST_RECEIVED_DAYS = 7;
@@ -32,7 +33,7 @@ export interface OrderQuestion {
 
 /** Returns the goods of `order` that no receipt accounts for yet, those of `firstPortion` first. */
 export function listOrderLots(rows: RowReader, order: Order, firstPortion: OrderPortion): OrderLot[] {
-  if (order.sent_at === null || order.is_opening_stock || order.status === 'rejected') return [];
+  if (!isSentToSupplier(order)) return [];
   const lines = findOrderLines(rows, order.id).sort((left, right) => compareText(left.id, right.id));
   const links = findOrderLinks(rows, order);
   const deliveredLots = lines.map((line): OrderLot => {

@@ -5,10 +5,11 @@ import type { OrderLink, ReceiptLine } from '../rows/receipts';
 import type { RowOverlay } from '../rows/row-overlay';
 import type { RowReader } from '../rows/row-store';
 import { sumLots, type Lot } from './pair-lots';
-import { getPurchasedQuantity } from './receipt';
+import { getPurchasedQuantity, listReceiptLines } from './receipt';
+import { findAttachedDocuments, getSupplierOrderId } from './supplier-orders';
 
 /** Less than `RETENTION_DAYS`, so a device holds every record that the server wants an answer about. */
-const MATCH_WINDOW_DAYS = 28;
+export const MATCH_WINDOW_DAYS = 28;
 
 /** Returns the earliest time at which a delivery or a receipt can be another record of a purchase recorded at `time`. */
 export function getMatchWindowStart(time: Timestamp): Timestamp {
@@ -26,20 +27,28 @@ export function findAcceptedLines(rows: RowReader, locationId: string, startTime
     );
 }
 
+/** Returns the lines that can have a link to `order`. Its invoice may have been sent for another location. */
+function findLinkableLines(rows: RowReader, order: Order): ReceiptLine[] {
+  const otherLocationLines = findAttachedDocuments(rows, getSupplierOrderId(order))
+    .filter(({ location_id }) => location_id !== order.location_id)
+    .flatMap((receipt) => listReceiptLines(rows, receipt));
+  return [
+    ...findAcceptedLines(rows, order.location_id, getMatchWindowStart(order.created_at)),
+    ...otherLocationLines,
+  ];
+}
+
 /** Returns the links of all receipts to `order`. */
 export function findOrderLinks(rows: RowReader, order: Order): (OrderLink & { receipt_id: string })[] {
-  return findAcceptedLines(rows, order.location_id, getMatchWindowStart(order.created_at)).flatMap(
-    ({ order_links, receipt_id }) =>
-      order_links.filter((link) => link.order_id === order.id).map((link) => ({ ...link, receipt_id })),
+  return findLinkableLines(rows, order).flatMap(({ order_links, receipt_id }) =>
+    order_links.filter((link) => link.order_id === order.id).map((link) => ({ ...link, receipt_id })),
   );
 }
 
 /** Returns the receipt lines that have a link to `orderLine`. */
 export function findLinkedLines(rows: RowReader, orderLine: OrderLine): ReceiptLine[] {
   const order = rows.getRow('orders', orderLine.order_id);
-  const lines = order
-    ? findAcceptedLines(rows, order.location_id, getMatchWindowStart(order.created_at))
-    : [];
+  const lines = order ? findLinkableLines(rows, order) : [];
   return lines.filter((line) => line.order_links.some((link) => link.order_line_id === orderLine.id));
 }
 

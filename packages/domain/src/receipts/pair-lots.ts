@@ -15,9 +15,14 @@ export interface LotPair<Left, Right> extends Lot {
   right: Right;
 }
 
+/** Follows merges and changes of unit. */
+export function getCurrentProductId(rows: RowReader, productId: string): string {
+  return getCurrentRow(rows, 'products', productId)?.id ?? productId;
+}
+
 /** Returns `lot` in the unit of the product that stands for its product now. */
 export function toCurrentLot(rows: RowReader, { product_id, qty }: Lot): Lot {
-  const currentId = getCurrentRow(rows, 'products', product_id)?.id ?? product_id;
+  const currentId = getCurrentProductId(rows, product_id);
   return { product_id: currentId, qty: convertQuantity(rows, qty, product_id, currentId) };
 }
 

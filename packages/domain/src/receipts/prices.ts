@@ -9,7 +9,7 @@ const MAX_SAME_UNIT_RATIO = 1.25;
 
 type PackedLine = Pick<ReceiptLine, 'unit_cost' | 'pack_quantity'>;
 
-function calculateRatio(leftCost: number, rightCost: number): number {
+export function calculateRatio(leftCost: number, rightCost: number): number {
   return Math.max(leftCost, rightCost) / Math.min(leftCost, rightCost);
 }
 

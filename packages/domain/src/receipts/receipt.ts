@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import { deriveId } from '../primitives/ids';
+import { createLookup } from '../primitives/lookup';
 import { calculateAmount, calculateUnitCost, sumValues } from '../primitives/money';
-import { subtractQuantities } from '../primitives/quantity';
-import type { Receipt, ReceiptLine } from '../rows/receipts';
+import { addQuantities, sumQuantities } from '../primitives/quantity';
+import type { DocumentKind, Receipt, ReceiptLine } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 
 export const MAX_RECEIPT_LINES = 300;
@@ -10,13 +11,21 @@ export const MAX_RECEIPT_LINES = 300;
 /** The columns of a line that has posted nothing. */
 export const UNPOSTED_LINE_FIELDS: Pick<
   ReceiptLine,
-  'accepted' | 'issued' | 'order_links' | 'movement_ids' | 'qty_reversed'
+  | 'accepted'
+  | 'issued'
+  | 'order_links'
+  | 'movement_ids'
+  | 'qty_reversed'
+  | 'qty_unposted'
+  | 'is_cost_dismissed'
 > = {
   accepted: false,
   issued: false,
   order_links: [],
   movement_ids: [],
   qty_reversed: 0,
+  qty_unposted: 0,
+  is_cost_dismissed: false,
 };
 
 type PricedLine = Pick<ReceiptLine, 'qty' | 'unit_cost'>;
@@ -76,8 +85,36 @@ export function sumLineAmounts(lines: readonly PricedLine[]): Big {
 
 /** Returns the stock units that an accepted line bought, less its reversals. It is 0 for any other line. */
 export function getPurchasedQuantity(line: ReceiptLine): number {
-  return line.accepted ? subtractQuantities(convertToStockUnits(line).qty, line.qty_reversed) : 0;
+  if (!line.accepted) return 0;
+  return sumQuantities([convertToStockUnits(line).qty, -line.qty_reversed, -line.qty_unposted]);
 }
+
+/** Returns the stock units that a line bills or ships, less its reversals. It is 0 for a line that was left out. */
+export function getListedQuantity(line: ReceiptLine): number {
+  return addQuantities(getPurchasedQuantity(line), line.qty_unposted);
+}
+
+/** Whether `receipt` is on record as an order's invoice or packing slip, or as a credit memo. */
+export function isAttachedDocument(receipt: Receipt): boolean {
+  if (receipt.status !== 'accepted' || receipt.no_lines_reason !== null) return false;
+  return receipt.supplier_order_id !== null || receipt.document_kind === 'credit_memo';
+}
+
+export function isOpenInvoice({ invoice_status }: Receipt): boolean {
+  return invoice_status === 'unchecked' || invoice_status === 'disputed';
+}
+
+/** Whether a manager can review an attached document again, because nothing was posted or settled for it. */
+export function canCorrectDocument(receipt: Receipt, lines: readonly ReceiptLine[]): boolean {
+  const isSettled = receipt.invoice_status !== null && !isOpenInvoice(receipt);
+  return isAttachedDocument(receipt) && !isSettled && !lines.some((line) => line.accepted);
+}
+
+/** In lower case. */
+export const getDocumentName = createLookup<DocumentKind, string>(
+  { receipt: 'receipt', invoice: 'invoice', packing_slip: 'packing slip', credit_memo: 'credit memo' },
+  'document',
+);
 
 /** For example "the receipt from Supply Depot". */
 export function describeReceipt({ vendor_text }: Pick<Receipt, 'vendor_text'>): string {

@@ -21,7 +21,13 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
     nicknames: [],
   },
   properties: { distinct_from_ids: [] },
-  receipt_lines: { order_links: [], movement_ids: [], qty_reversed: 0 },
+  receipt_lines: {
+    order_links: [],
+    movement_ids: [],
+    qty_reversed: 0,
+    qty_unposted: 0,
+    is_cost_dismissed: false,
+  },
   receipts: {
     photo_digest: null,
     purchase_date: null,
@@ -34,5 +40,10 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
     document_kind: 'receipt',
     invoice_number: null,
     po_number: null,
+    printed_order: null,
+    printed_job: null,
+    supplier_order_id: null,
+    invoice_status: null,
+    invoice_decision: null,
   },
 };

@@ -17,6 +17,21 @@ export interface ReceiptFlag {
   other_id: string;
 }
 
+/** The supplier order, in any location, whose number a document prints. */
+export interface PrintedOrder {
+  supplier_order_id: string;
+  /** A purchase order has one order for each location. */
+  order_count: number;
+}
+
+export type InvoiceStatus = 'unchecked' | 'accepted' | 'disputed' | 'cancelled';
+
+export interface InvoiceDecision {
+  member_id: string;
+  decided_at: Timestamp;
+  note: string | null;
+}
+
 export interface Receipt {
   id: string;
   location_id: string;
@@ -39,6 +54,14 @@ export interface Receipt {
   invoice_number: string | null;
   /** The buyer's reference as printed: a purchase order's number or a job's. */
   po_number: string | null;
+  /** This and `printed_job` are what the server found for `po_number` when it read the document. */
+  printed_order: PrintedOrder | null;
+  printed_job: { number: string; property_id: string | null } | null;
+  /** The purchase order, or the order without one, that the document is attached to. */
+  supplier_order_id: string | null;
+  /** Set on an attached invoice. */
+  invoice_status: InvoiceStatus | null;
+  invoice_decision: InvoiceDecision | null;
   /** The printed date, as YYYY-MM-DD. */
   purchase_date: string | null;
   /** The printed total, tax included. */
@@ -65,8 +88,8 @@ export interface Receipt {
   flags: ReceiptFlag[];
 }
 
-/** What identified a line's product: its printed code, an earlier receipt of the vendor, or its name. */
-export type MatchSource = 'code' | 'history' | 'name';
+/** What identified a line's product: its printed code, an earlier receipt of the vendor, its name, or its order. */
+export type MatchSource = 'code' | 'history' | 'name' | 'order';
 
 export interface LineMatch {
   product_id: string | null;
@@ -103,7 +126,7 @@ export interface ReceiptLine extends LineMatch {
   qty: number;
   /** Of one purchased unit. */
   unit_cost: number;
-  /** Whether the line added stock. */
+  /** Whether the line added stock, or gave its price to delivered goods. */
   accepted: boolean;
   /** Whether accepting also issued the line to the receipt's property. */
   issued: boolean;
@@ -112,6 +135,10 @@ export interface ReceiptLine extends LineMatch {
   movement_ids: string[];
   /** In stock units. */
   qty_reversed: number;
+  /** The stock units that an attached document lists, and that are no purchase of this line. */
+  qty_unposted: number;
+  /** Whether a manager has declined to make the line's price the catalog cost. */
+  is_cost_dismissed: boolean;
   /** When the line's receipt was accepted, or its photo replaced. */
   closed_at: Timestamp | null;
 }
@@ -130,9 +157,9 @@ export interface ReceiptAlias {
 /** What identifies a receipt's paper across the organization. It stays on the server. */
 export interface ReceiptFingerprint extends Pick<
   Receipt,
-  'id' | 'uploaded_at' | 'photo_digest' | 'vendor_text' | 'purchase_date' | 'separate_ids'
+  'id' | 'uploaded_at' | 'photo_digest' | 'document_kind' | 'vendor_text' | 'purchase_date' | 'separate_ids'
 > {
-  /** `pending`: open. `posted`: it added parts. `ignored`: it added none, was reversed, or is an open duplicate. */
+  /** `pending`: open. `posted`: it added parts or is attached. `ignored`: it added none, was reversed, or is an open duplicate. */
   state: 'pending' | 'posted' | 'ignored';
   /** This and `line_sum` have 2 decimals. They are text, because they are lookup keys. */
   total: string | null;

@@ -1,5 +1,6 @@
 import type { Timestamp } from '../primitives/time';
 import type { LocalDate, Period } from '../reports/period';
+import type { OpenInvoice } from './receipts';
 
 export const FINDING_KINDS = [
   'issues_without_property',
@@ -45,5 +46,7 @@ export interface FleetActivity {
   findings: Finding[];
   /** The active products and properties that share a barcode, SKU, name or address. An older server omits it. */
   duplicate_candidate_ids?: string[];
+  /** An older server omits it. */
+  open_invoices?: OpenInvoice[];
   read_at: Timestamp;
 }

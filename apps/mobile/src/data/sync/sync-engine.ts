@@ -163,7 +163,9 @@ export class SyncEngine {
   private restoreAcceptedPhotos(): Promise<void> {
     const { pendingCommands } = this.replica.snapshot.getValue();
     return this.photoUploader.uploadReceiptPhotos(
-      pendingCommands.flatMap((command) => (command.kind === 'accept_receipt' ? [command.receipt_id] : [])),
+      pendingCommands.flatMap((command) =>
+        command.kind === 'accept_receipt' || command.kind === 'attach_document' ? [command.receipt_id] : [],
+      ),
     );
   }
 

@@ -47,6 +47,10 @@ function buildReceiptsHref(
     : `/receipts?location=${locationId}&deadline=${deadline}`;
 }
 
+function buildInvoicesHref({ recordCount, recordId }: ItemFacts): string {
+  return recordCount === 1 ? `/receipts/${recordId}` : '/receipts?status=invoices';
+}
+
 /** A single record opens at `recordPath`, and several open as the movements that the finding sums. */
 function buildFindingHref(
   finding: FindingKind,
@@ -116,6 +120,26 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
       facts.since && `due ${formatDateTime(getReceiptDeadline(facts.since))}`,
     ),
     href: buildReceiptsHref('due', facts),
+  }),
+  unchecked_invoices: (facts) => ({
+    title: `${formatCount(facts.recordCount, 'invoice')} to check`,
+    subtitle: facts.value > 0 ? 'Overcharged against the order' : 'Nothing differs from the order',
+    href: buildInvoicesHref(facts),
+  }),
+  disputed_invoices: (facts) => ({
+    title: formatCount(facts.recordCount, 'disputed invoice'),
+    subtitle: joinDetails('Waiting for the supplier', describeOldest(facts)),
+    href: buildInvoicesHref(facts),
+  }),
+  unapplied_credit_memos: ({ rows, recordId, age }) => ({
+    title: 'Credit memo for a return',
+    subtitle: joinDetails(rows.getRow('receipts', recordId)?.vendor_text, age),
+    href: `/receipts/${recordId}`,
+  }),
+  cost_differences: ({ recordCount }) => ({
+    title: formatCount(recordCount, 'cost difference'),
+    subtitle: 'The price paid is not the catalog cost',
+    href: '/cost-differences',
   }),
   proposals: ({ recordCount, locationName, age }) => ({
     title: `${formatCount(recordCount, 'proposal')} to approve`,

@@ -11,6 +11,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -49,6 +50,10 @@ const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
   unsynced_van: { glyph: CloudOff, color: 'warning' },
   changed_hands_van: { glyph: ClipboardList, color: 'warning' },
   uncounted_van: { glyph: ClipboardList, color: 'warning' },
+  unchecked_invoices: { glyph: FileSearch, color: 'warning' },
+  disputed_invoices: { glyph: FileSearch, color: 'danger' },
+  unapplied_credit_memos: { glyph: ReceiptText, color: 'accent' },
+  cost_differences: { glyph: Tag, color: 'accent' },
   proposals: { glyph: ShoppingCart, color: 'accent' },
   unplaced_orders: { glyph: Send, color: 'accent' },
   unpriced_parts: { glyph: Tag, color: 'accent' },

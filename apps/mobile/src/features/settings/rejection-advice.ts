@@ -80,7 +80,8 @@ function buildShortageAdvice(
 
 /** Returns the location of a count, receipt or delivery, as far as the device knows it. */
 function findLocationId(snapshot: Snapshot, command: Command | undefined): string | undefined {
-  if (command?.kind === 'accept_receipt') return snapshot.getRow('receipts', command.receipt_id)?.location_id;
+  if (command?.kind === 'accept_receipt' || command?.kind === 'attach_document')
+    return snapshot.getRow('receipts', command.receipt_id)?.location_id;
   if (command?.kind === 'receive_order') return snapshot.getRow('orders', command.order_id)?.location_id;
   return command?.kind === 'count' ? command.location_id : undefined;
 }

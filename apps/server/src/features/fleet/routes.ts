@@ -4,6 +4,7 @@ import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
 import { readFindings } from '../history/read-findings';
+import { readOpenInvoices } from '../invoices/read-open-invoices';
 import { createCandidateReader } from './duplicate-candidates';
 import { readLastSyncs } from './read-last-syncs';
 import { readLosses } from './read-losses';
@@ -19,6 +20,7 @@ export const registerFleetRoutes: RouteGroup = (app, { database }) => {
       last_syncs: await readLastSyncs(transaction),
       findings: await readFindings(transaction),
       duplicate_candidate_ids: await readDuplicateCandidates(transaction),
+      open_invoices: await readOpenInvoices(transaction),
       read_at: transaction.now,
     };
   }

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import type { MatchedReading } from '@fti/domain/receipts/match-reading';
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { createJobCaller } from '../../infrastructure/db/transaction';
 import type { Job } from '../../infrastructure/jobs/job';
 import type { ReceiptReader } from '../../infrastructure/services/receipt-reader';
 import type { Services } from '../../infrastructure/services/services';
+import { matchReference, type ReferencedReading } from './match-reference';
 import { matchToCatalog } from './match-to-catalog';
 import { checkPhotoFiles } from './missing-photos';
 import { deleteAbandonedUploads } from './partial-uploads';
@@ -31,12 +31,15 @@ async function readAndMatchPhoto(
   services: Services,
   key: PhotoKey,
   receipt: Receipt,
-): Promise<MatchedReading> {
+): Promise<ReferencedReading> {
   const files = await Promise.all(
     listSourcePaths(services.config, key, receipt).map((path) => readFile(path)),
   );
   const reading = sanitizeReading(await readWithTimeout(services.receiptReader, files));
-  return matchToCatalog(services.database, key.org_id, reading);
+  const matchedReading = await matchToCatalog(services.database, key.org_id, reading);
+  return services.database.read(createJobCaller(key.org_id), (transaction) =>
+    matchReference(transaction, matchedReading, receipt.location_id),
+  );
 }
 
 /** The write lock is held only to change the status, never while reading or matching. */

@@ -5,6 +5,7 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { WriteTransaction } from '../../infrastructure/db/transaction';
 import { updateRows } from '../../infrastructure/db/update-rows';
+import type { ReferencedReading } from './match-reference';
 import type { PhotoKey } from './photo-files';
 
 export const MAX_READING_ATTEMPTS = 3;
@@ -46,7 +47,7 @@ export function startReadingAttempt(
 export function recordReading(
   transaction: WriteTransaction,
   key: PhotoKey,
-  reading: MatchedReading,
+  reading: ReferencedReading,
 ): Promise<void> {
   return updateRows(transaction, (rows) => {
     const receipt = findUnreadReceipt(rows, key);
@@ -67,6 +68,8 @@ export function recordReading(
       vendor_text: reading.vendor_text,
       invoice_number: reading.invoice_number ?? null,
       po_number: reading.po_number ?? null,
+      printed_order: reading.printed_order ?? null,
+      printed_job: reading.printed_job ?? null,
       purchase_date: reading.purchase_date ?? null,
       total: reading.total ?? null,
       subtotal: reading.subtotal ?? null,

@@ -1,4 +1,3 @@
-import type { ExecFileException } from 'node:child_process';
 import { MAX_DOCUMENT_PAGES } from '@fti/domain/receipts/document-file';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
@@ -25,7 +24,7 @@ function createRefusal(problem: PdfProblem): HttpError {
 }
 
 /** A signal ended the process when it passed `PDF_PAGE_LIMITS`. Any other failure is the server's own. */
-function throwProcessFailure(error: ExecFileException): never {
+function throwProcessFailure(error: Error & { signal?: string | null }): never {
   if (!error.signal) throw error;
   throw new HttpError(413, 'photo_too_large', 'That PDF is too complex to open. Take a photo of it instead.');
 }

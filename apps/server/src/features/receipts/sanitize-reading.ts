@@ -3,7 +3,7 @@ import { calculateUnitCost, validateUnitCost } from '@fti/domain/primitives/mone
 import { validateQuantity } from '@fti/domain/primitives/quantity';
 import { trimToNull } from '@fti/domain/primitives/text';
 import { DOCUMENT_KINDS, type ReadLine, type ReceiptReading } from '@fti/domain/receipts/reading';
-import { MAX_RECEIPT_LINES } from '@fti/domain/receipts/receipt';
+import { isReturnLine, MAX_RECEIPT_LINES } from '@fti/domain/receipts/receipt';
 
 /** The largest value of a numeric(12, 2) column. */
 const MAX_AMOUNT = 9_999_999_999.99;
@@ -35,6 +35,9 @@ function sanitizeLine(line: ReadLine): ReadLine | undefined {
 
 /** Fits a reader's output to what the tables and `accept_receipt` allow, so one misread loses no other line. */
 export function sanitizeReading(reading: ReceiptReading): ReceiptReading {
+  const lines = reading.lines.flatMap((line) => sanitizeLine(line) ?? []).slice(0, MAX_RECEIPT_LINES);
+  // Some suppliers print a credit memo without signs, and its goods must never be added to stock.
+  const isUnsignedCredit = reading.document_kind === 'credit_memo' && !lines.some(isReturnLine);
   return {
     document_kind: DOCUMENT_KINDS.find((kind) => kind === reading.document_kind),
     vendor_text: sanitizeText(reading.vendor_text, LIMITS.nameLength),
@@ -43,6 +46,6 @@ export function sanitizeReading(reading: ReceiptReading): ReceiptReading {
     purchase_date: reading.purchase_date?.match(ISO_DATE_PATTERN)?.[0] ?? null,
     total: sanitizeAmount(reading.total),
     subtotal: sanitizeAmount(reading.subtotal),
-    lines: reading.lines.flatMap((line) => sanitizeLine(line) ?? []).slice(0, MAX_RECEIPT_LINES),
+    lines: isUnsignedCredit ? lines.map((line) => ({ ...line, qty: -line.qty })) : lines,
   };
 }

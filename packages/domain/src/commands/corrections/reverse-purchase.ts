@@ -56,10 +56,23 @@ export function reverseIssuedLots(
   }
 }
 
-/** Reopens the order lines that `line` settled, as far as it no longer has the goods. Returns the remaining links. */
-function releaseOrderLinks(context: CommandContext, line: ReceiptLine, reason: string): OrderLink[] {
+/**
+ * Reopens the order lines that `line` settled, as far as it no longer has the goods. An invoice can cover several
+ * locations, so those of `locationId` go first. Returns the remaining links.
+ */
+function releaseOrderLinks(
+  context: CommandContext,
+  line: ReceiptLine,
+  locationId: string,
+  reason: string,
+): OrderLink[] {
   const { product_id, qty } = getUnlinkedLot(context.rows, line);
-  const pairs = pairLots(context.rows, line.order_links, [{ product_id, qty: -qty }]);
+  const isLocal = (link: OrderLink): boolean =>
+    context.rows.getRow('orders', link.order_id)?.location_id === locationId;
+  const links = line.order_links
+    .slice()
+    .sort((left, right) => Number(isLocal(right)) - Number(isLocal(left)));
+  const pairs = pairLots(context.rows, links, [{ product_id, qty: -qty }]);
   for (const pair of pairs) reduceReceivedQuantity(context, pair.left.order_line_id, { ...pair, reason });
   return line.order_links
     .map((link) => ({ ...link, ...getUnpairedLot(context.rows, link, pairs) }))
@@ -88,7 +101,7 @@ export function reversePurchase(
   const reducedLine = { ...line, qty_reversed: addQuantities(line.qty_reversed, lineQuantity) };
   rows.putRow('receipt_lines', {
     ...reducedLine,
-    order_links: releaseOrderLinks(context, reducedLine, details.reason),
+    order_links: releaseOrderLinks(context, reducedLine, purchase.location_id, details.reason),
   });
   putReceipt(rows, receipt);
 }

@@ -1,26 +1,28 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireText, requireValid } from '../../decision/guards';
+import { mapLines, requireText } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { getUsualShelfCode } from '../../ledger/bins';
 import { formatCount, trimToNull } from '../../primitives/text';
-import { getLaterTimestamp } from '../../primitives/time';
 import { putReceipt } from '../../receipts/fingerprint';
-import {
-  buildLineKeys,
-  listReceiptLines,
-  MAX_RECEIPT_LINES,
-  UNPOSTED_LINE_FIELDS,
-} from '../../receipts/receipt';
+import { listReceiptLines } from '../../receipts/receipt';
 import { requireReceipt } from '../../receipts/receipt-guard';
+import { getSupplierOrderId } from '../../receipts/supplier-orders';
 import type { Property } from '../../rows/catalog';
 import { getCurrentRow } from '../../rows/current-row';
-import type { Receipt, ReceiptLine } from '../../rows/receipts';
+import type { Receipt } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import type { SerialEntry } from '../../rows/serial-numbers';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
 import { backdateReceipt } from '../corrections/backdate-arrivals';
 import { replaceDeliveries } from '../corrections/replace-deliveries';
+import {
+  buildStoredLine,
+  closeReceipt,
+  describeAcceptedBy,
+  isOpenToReview,
+  type ReviewPayload,
+} from './close-receipt';
 import { checkDuplicates, requireOriginal, type DuplicateAnswer } from './duplicate-check';
 import { issuePurchases, type StockedLine } from './issue-purchases';
 import { resolveLineProducts } from './line-product';
@@ -30,15 +32,12 @@ import {
   listPurchases,
   settleOrders,
   type OrderAnswer,
+  type OrderPair,
 } from './order-check';
 import { postPurchase } from './post-purchase';
 import { validateReviewedLine, type ReviewedLine } from './reviewed-line';
 
-/** It carries the whole review, so it also applies to a restored server that has not read the photo again. */
-export interface AcceptReceiptPayload {
-  receipt_id: string;
-  /** Defaults to the vendor that was read. */
-  vendor_text?: string | null;
+export interface AcceptReceiptPayload extends ReviewPayload {
   /** When absent, each product goes to its existing bin. */
   shelf_code?: string | null;
   /** "Used on this job": the `issued` lines are issued to this property. */
@@ -47,8 +46,6 @@ export interface AcceptReceiptPayload {
   serial_numbers?: SerialEntry[];
   /** Required when no line is accepted. */
   reason?: string | null;
-  /** In printed order, left-out lines included, then the lines entered by hand. */
-  lines: ReviewedLine[];
   /** The answer to `findDuplicateQuestion`. `same` closes the receipt and adds nothing. */
   duplicate_answer?: DuplicateAnswer;
   /** The answers to `listOrderQuestions`. Absent when the app cannot ask them. */
@@ -63,9 +60,7 @@ export function isIssuedLine(line: ReviewedLine, propertyId: string | null | und
 
 /** Says who accepted `receipt` first, and what `command` would have charged that nobody has. */
 function describeEarlierAcceptance(rows: RowReader, receipt: Receipt, command: AcceptReceiptPayload): string {
-  const memberName =
-    rows.getRow('members', receipt.accepted_by ?? receipt.member_id)?.display_name ?? 'Someone';
-  const message = `${memberName} had already accepted this receipt`;
+  const message = describeAcceptedBy(rows, receipt);
   const findProperty = (id: string | null | undefined): Property | undefined =>
     id ? getCurrentRow(rows, 'properties', id) : undefined;
   const property =
@@ -76,38 +71,15 @@ function describeEarlierAcceptance(rows: RowReader, receipt: Receipt, command: A
   return `${message}${chargedProperty ? ` for ${chargedProperty.label}` : ''}, so ${property.label} was not charged`;
 }
 
-/** Marks `receipt` accepted and overwrites the lines that were read with the reviewed ones, all left out so far. */
-function closeReceipt(context: CommandContext, receipt: Receipt, lines: ReviewedLine[]): Receipt {
-  const { rows } = context;
-  const acceptedReceipt: Receipt = {
-    ...receipt,
-    status: 'accepted',
-    property_id: null,
-    accepted_at: getLaterTimestamp(context.occurredAt, receipt.uploaded_at),
-    accepted_by: context.actor.memberId,
-  };
-  for (const line of listReceiptLines(rows, receipt)) {
-    rows.putRow('receipt_lines', { ...line, closed_at: acceptedReceipt.accepted_at });
-  }
-  for (const [index, line] of lines.entries())
-    rows.putRow('receipt_lines', buildStoredLine(acceptedReceipt, line, index));
-  return acceptedReceipt;
-}
-
-function buildStoredLine(receipt: Receipt, line: ReviewedLine, lineIndex: number): ReceiptLine {
-  return {
-    ...buildLineKeys(receipt, lineIndex),
-    ...UNPOSTED_LINE_FIELDS,
-    description: line.description.trim(),
-    code: trimToNull(line.code),
-    qty: line.qty,
-    unit_cost: line.unit_cost,
-    pack_quantity: line.pack_quantity,
-    product_id: null,
-    match_source: null,
-    suggested_product_ids: [],
-    closed_at: receipt.accepted_at,
-  };
+/** An invoice that came with an order's goods is still checked against that order. Anything else is now a receipt. */
+function buildDocumentFields(
+  rows: RowReader,
+  { document_kind }: Receipt,
+  [firstPair]: OrderPair[],
+): Partial<Receipt> {
+  if (document_kind !== 'invoice') return { document_kind: 'receipt' };
+  const order = firstPair && rows.getRow('orders', firstPair.right.line.order_id);
+  return order ? { supplier_order_id: getSupplierOrderId(order), invoice_status: 'unchecked' } : {};
 }
 
 /** Adds the accepted lines to stock, settles their orders and charges the job. Returns the updated receipt. */
@@ -147,6 +119,7 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
   for (const line of listReceiptLines(rows, receipt)) replaceDeliveries(context, line, line.order_links);
   return {
     ...receipt,
+    ...buildDocumentFields(rows, receipt, orders.pairs),
     property_id: chargedPropertyId,
     flags: [...duplicates.flags, ...orders.flags],
     separate_ids: [...duplicates.separate_ids, ...orders.separate_ids],
@@ -155,7 +128,7 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
 
 export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
   access: 'member',
-  needsConnection: false,
+  needsConnection: ({ is_correction = false }) => is_correction,
 
   prepare(command, rows) {
     const receipt = rows.getRow('receipts', command.receipt_id);
@@ -173,15 +146,10 @@ export const acceptReceipt: CommandDefinition<AcceptReceiptPayload> = {
     const { rows } = context;
     const { lines } = command;
     const openReceipt = requireReceipt(context, command.receipt_id);
-    if (openReceipt.status === 'accepted') {
+    if (!isOpenToReview(context, openReceipt, command)) {
       throw new Rejection('conflict', describeEarlierAcceptance(rows, openReceipt, command));
     }
-    if (lines.length > MAX_RECEIPT_LINES) {
-      throw new Rejection('invalid', `A receipt can have at most ${MAX_RECEIPT_LINES} lines`);
-    }
-    for (const line of lines) requireValid(validateReviewedLine(line));
-    const { vendor_text = openReceipt.vendor_text } = command;
-    const receipt = closeReceipt(context, { ...openReceipt, vendor_text: trimToNull(vendor_text) }, lines);
+    const receipt = closeReceipt(context, openReceipt, command);
     if (command.duplicate_answer === 'same') {
       const original = requireOriginal(context, receipt, lines);
       if (original?.location_id === receipt.location_id) backdateReceipt(context, original);

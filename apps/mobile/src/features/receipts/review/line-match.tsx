@@ -29,6 +29,7 @@ const getMatchLabel = createLookup<MatchSource, string>(
     code: 'Matched by code',
     history: 'Matched as last time',
     name: 'Matched by name',
+    order: 'Matched to the order',
   },
   'Matched',
 );
