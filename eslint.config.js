@@ -49,7 +49,7 @@ const LAYERS = {
   [`${SERVER}/features`]: ['accounts', 'history', 'invoices', 'reports', 'imports', 'billing'],
   [MOBILE]: ['ui', 'data', 'device', 'shared', 'features'],
   [`${MOBILE}/data`]: ['api', 'storage', 'replica', 'photos', 'queries', 'sync'],
-  [`${MOBILE}/shared`]: ['pickers'],
+  [`${MOBILE}/shared`]: ['pickers', 'requests'],
   [`${MOBILE}/features/orders`]: ['purchase-orders', 'detail'],
   [`${MOBILE}/features/parts`]: ['changes'],
   [`${MOBILE}/features/receipts`]: ['review'],

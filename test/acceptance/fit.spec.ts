@@ -35,6 +35,9 @@ const TECHNICIAN_FORMS = [
   ['/receipts/[id]', 'Add a line by hand'],
   ['/receipts/[id]', 'Edit store name'],
   ['/search', (page) => page.getByRole('textbox').fill('zzz'), 'Create off-catalog product'],
+  ['/requests/new'],
+  ['/requests', /Asked/, 'No longer needed'],
+  ['/handovers', /Not checked/, 'I did not get this'],
   ['/count'],
   ['/count', /^Count all/, '1', 'Next', 'Done', /^Submit /, 'Submit 1 bin'],
 ];
@@ -69,6 +72,8 @@ const MANAGER_FORMS = [
   ['/returns/[id]', 'Record credit'],
   ['/returns/[id]', /^\$/],
   ['/returns/[id]', 'Edit'],
+  ['/requests', /Needed today/],
+  ['/handovers', /Reported missing/, 'Settle'],
   ['/levels'],
   ['/levels', 'Set all'],
   ['/suppliers', 'New supplier'],

@@ -5,6 +5,7 @@ import { addNicknames } from './nicknames';
 import { addOrders } from './orders';
 import { addPurchasing } from './purchasing';
 import { addReceipts } from './receipts';
+import { addRequestsAndHandovers } from './requests';
 import { addReturns } from './returns';
 import { addScores } from './scores';
 import { addTemplates } from './templates';
@@ -21,5 +22,6 @@ export const DAILY_STEPS: DemoStep[] = [
   addReceipts,
   addReturns,
   addCounts,
+  addRequestsAndHandovers,
   addScores,
 ];

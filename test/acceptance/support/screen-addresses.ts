@@ -46,6 +46,9 @@ export const TECHNICIAN_ROUTES = [
   '/returns',
   '/scan-receipt',
   '/receipts',
+  '/requests',
+  '/requests/new',
+  '/handovers',
 
   '/bins/[id]',
   '/issues/[id]',
@@ -65,6 +68,7 @@ export async function resolveRoute(server, route) {
     (await server.query(`select id from ${SAMPLE_SOURCES[segment]} limit 1`))[0].id;
   if (route === '/adjust') return `${route}?bin=${await getSampleId('bins')}`;
   if (route === '/issues/correct') return `${route}?issue=${await getSampleId('issues')}`;
+  if (route === '/requests/new') return `${route}?product=${await getSampleId('products')}`;
   if (route === '/count-shelf') return `${route}?location=${DEMO_VANS[0].id}&shelf=A1`;
   const segment = route.match(/([^/]+)\/\[id\]/)?.[1];
   return segment ? route.replace('[id]', await getSampleId(segment)) : route;

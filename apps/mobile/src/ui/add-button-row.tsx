@@ -2,7 +2,7 @@ import { formatQuantity } from '@fti/domain/primitives/quantity';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     paddingHorizontal: SPACE.xs,
   },
+  captionedButton: { paddingHorizontal: SPACE.md },
 });
 
 /** Puts a full-height plus button at the end of a row. */
@@ -48,6 +49,36 @@ export function AddButtonRow({ label, addedQuantity, onAdd, children }: AddButto
             {formatQuantity(addedQuantity)}
           </Text>
         )}
+      </Touchable>
+    </Row>
+  );
+}
+
+interface SideButtonRowProps extends Pick<AddButtonRowProps, 'label' | 'children'> {
+  icon: Glyph;
+  caption: string;
+  onPress: () => void;
+}
+
+/** Puts a full-height button with an icon over a word at the end of a row. */
+export function SideButtonRow({ label, icon, caption, onPress, children }: SideButtonRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Row gap="none" align="stretch">
+      <Column fill>{children}</Column>
+      <Touchable
+        aria-label={label}
+        onPress={() => onPress()}
+        style={[
+          styles.button,
+          styles.captionedButton,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
+        <Icon glyph={icon} color="accent" />
+        <Text variant="caption" color="accent" hasFixedWidth>
+          {caption}
+        </Text>
       </Touchable>
     </Row>
   );

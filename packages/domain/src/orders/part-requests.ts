@@ -27,7 +27,7 @@ export interface PartRequest extends Pick<
   openQuantity: number;
   /** Why it was declined or cancelled, if somebody said so. */
   reason: string | null;
-  /** Null while it is open. Until the order of an arrived request closes, this is when the request was received. */
+  /** Null while it is open. */
   endedAt: Timestamp | null;
 }
 
@@ -44,8 +44,10 @@ export function compareLineStages(rows: RowReader, left: OrderLine, right: Order
 
 type Progress = Pick<PartRequest, 'line' | 'stage' | 'reason' | 'endedAt'>;
 
-function getEndTime({ line, request }: RequestShare): Timestamp {
-  return request.closure?.closed_at ?? getLaterTimestamp(request.received_at, line.closed_at);
+/** A line has no time of its own until its order closes. Its bin's last movement is no earlier than its last delivery. */
+function getEndTime(rows: RowReader, { line, request }: RequestShare): Timestamp {
+  const lineTime = line.closed_at ?? rows.getRow('bins', line.bin_id)?.last_movement_at ?? null;
+  return request.closure?.closed_at ?? getLaterTimestamp(request.received_at, lineTime);
 }
 
 function findProgress(rows: RowReader, shares: Group<RequestShare>): Progress {
@@ -55,9 +57,11 @@ function findProgress(rows: RowReader, shares: Group<RequestShare>): Progress {
     .sort((left, right) => compareLineStages(rows, left, right));
   if (openLine) return { line: openLine, stage: getLineStage(rows, openLine), reason: null, endedAt: null };
 
-  const lastShare = shares.reduce((last, share) => (getEndTime(share) > getEndTime(last) ? share : last));
+  const lastShare = shares.reduce((last, share) =>
+    getEndTime(rows, share) > getEndTime(rows, last) ? share : last,
+  );
   const { line } = lastShare;
-  const endedAt = getEndTime(lastShare);
+  const endedAt = getEndTime(rows, lastShare);
   const closure = shares.find(({ request }) => request.closure)?.request.closure;
   if (closure) return { line, stage: closure.outcome, reason: closure.note, endedAt };
   const stage = shares.some(({ arrivedQuantity }) => arrivedQuantity > 0) ? 'arrived' : 'declined';

@@ -28,10 +28,10 @@ export function isInheritedRecord({ occurred_at }: PenaltyRecord, { changed_hand
   return changed_hands_at !== null && occurred_at < changed_hands_at;
 }
 
-export function isFirstCountRecord(record: AdjustmentRecord, location: Location): boolean {
+export function isFirstCountRecord(record: PenaltyRecord | AdjustmentRecord, location: Location): boolean {
   const { changed_hands_at } = location;
-  if (changed_hands_at === null || record.cycle_count_id === null || isInheritedRecord(record, location))
-    return false;
+  const isCountLine = 'cycle_count_id' in record && record.cycle_count_id !== null;
+  if (changed_hands_at === null || !isCountLine || isInheritedRecord(record, location)) return false;
   return record.occurred_at < addDuration(changed_hands_at, FIRST_COUNT_DURATION);
 }
 

@@ -68,14 +68,7 @@ export function listHandovers(snapshot: Snapshot): Handover[] {
     .sort((left, right) => compareTimestamps(right.movement.occurred_at, left.movement.occurred_at));
 }
 
-/** Returns the answers that named missing parts: those that wait for a manager, and then the rest, newest first. */
+/** Returns the answers that named missing parts. */
 export function listDisputes(snapshot: Snapshot): HandoverAnswer[] {
-  return snapshot
-    .listRows('handover_answers')
-    .filter(({ missing_lines }) => missing_lines.length > 0)
-    .sort(
-      (left, right) =>
-        Number(left.closed_at !== null) - Number(right.closed_at !== null) ||
-        compareTimestamps(right.answered_at, left.answered_at),
-    );
+  return snapshot.listRows('handover_answers').filter(({ missing_lines }) => missing_lines.length > 0);
 }

@@ -71,10 +71,10 @@ function EditLocationForm({ location }: { location: Location }): ReactNode {
   const submitCommand = useSubmitCommand();
   const snapshot = useSnapshot();
   const showToast = useShowToast();
-  const { id: location_id, name, kind: location_kind, accepts_drop_offs } = location;
+  const { id: location_id, name, kind: location_kind, accepts_drop_offs, shares_stock } = location;
   const form = useAdminForm<LocationValues>({
     draftKey: `edit-location.${location_id}`,
-    savedFields: { name, location_kind, accepts_drop_offs },
+    savedFields: { name, location_kind, accepts_drop_offs, shares_stock },
     assignmentOptions: listMemberOptions(snapshot, location),
     validate: (fields) => validateLocationName(snapshot, location_id, fields.name),
     async onSubmit({ fields, changedFields, addedIds, removedIds }, draft) {

@@ -12,6 +12,7 @@ export interface LocationValues {
   name: string;
   location_kind: LocationKind;
   accepts_drop_offs: boolean;
+  shares_stock: boolean;
 }
 
 const KIND_OPTIONS = LOCATION_KINDS.map((kind) => ({ value: kind, label: getLocationKindLabel(kind) }));
@@ -48,6 +49,12 @@ export function LocationFields({
             subtitle="Any technician can transfer stock here, without seeing what it holds"
             isChecked={fields.accepts_drop_offs}
             onChange={(accepts_drop_offs) => editFields({ accepts_drop_offs })}
+          />
+          <CheckboxRow
+            title="Share its stock"
+            subtitle="Any technician who looks a part up sees how many are here, and who is assigned"
+            isChecked={fields.shares_stock}
+            onChange={(shares_stock) => editFields({ shares_stock })}
           />
         </RowGroup>
       </Column>

@@ -19,7 +19,7 @@ export function NewLocationScreen(): ReactNode {
   const [location_id] = useState(() => client.platform.generateId());
   const form = useAdminForm<LocationValues>({
     draftKey: 'new-location',
-    savedFields: { name: '', location_kind: 'van', accepts_drop_offs: false },
+    savedFields: { name: '', location_kind: 'van', accepts_drop_offs: false, shares_stock: false },
     assignmentOptions: listMemberOptions(snapshot),
     validate: ({ name }) => validateLocationName(snapshot, location_id, name),
     async onSubmit({ fields, addedIds }, draft) {

@@ -3,11 +3,13 @@ import { isLowBin } from '@fti/domain/ledger/bins';
 import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { Location } from '@fti/domain/rows/locations';
+import { needsCountAfterChangeOfHands } from '@fti/domain/score/change-of-hands';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useBinsToCount } from '@/data/hooks/use-bins-to-count';
 import { useClient, useSnapshot, useSnapshotSelector } from '@/data/hooks/use-client';
+import { useNow } from '@/data/hooks/use-now';
 import { hasUnfinishedCount, listRecountBins } from '@/data/queries/counts';
 import { getLocationGlyph } from '@/shared/pickers/location-picker';
 import { describeLastCount } from '@/shared/score/location-descriptions';
@@ -16,6 +18,22 @@ import { StatisticStrip } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { ScoreBadge } from '@/ui/score-badge';
+
+interface CountState {
+  isCounting: boolean;
+  isNewlyAssigned: boolean;
+  dueCount: number;
+}
+
+function describeCountPrompt({
+  isCounting,
+  isNewlyAssigned,
+  dueCount,
+}: CountState): { title: string; subtitle?: string } | undefined {
+  if (isCounting) return { title: 'Finish your count' };
+  if (isNewlyAssigned) return { title: 'Count what you took over', subtitle: 'This van has changed hands' };
+  return dueCount > 0 ? { title: `${formatCount(dueCount, 'bin')} to count today` } : undefined;
+}
 
 export function LocationCard({ location }: { location: Location }): ReactNode {
   const snapshot = useSnapshot();
@@ -33,6 +51,8 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
     ...listRecountBins(snapshot, location.id),
     ...useBinsToCount(location.id).map(({ bin }) => bin),
   ]).size;
+  const isNewlyAssigned = needsCountAfterChangeOfHands(location, useNow()) && stock.hasStock;
+  const countPrompt = describeCountPrompt({ isCounting, isNewlyAssigned, dueCount });
   return (
     <RowGroup>
       <ListRow
@@ -63,10 +83,10 @@ export function LocationCard({ location }: { location: Location }): ReactNode {
           },
         ]}
       />
-      {(isCounting || dueCount > 0) && (
+      {countPrompt && (
         <ListRow
           icon={ClipboardList}
-          title={isCounting ? 'Finish your count' : `${formatCount(dueCount, 'bin')} to count today`}
+          {...countPrompt}
           onPress={() => router.push(`/count?location=${location.id}`)}
         />
       )}

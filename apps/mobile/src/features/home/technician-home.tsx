@@ -9,8 +9,10 @@ import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { PendingCount } from '@/shared/sync/pending-count';
 import { RejectionsNotice } from '@/shared/sync/rejections-notice';
 import { Screen } from '@/ui/screen';
+import { HandoverCard } from './handover-card';
 import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
+import { ProgressCard } from './progress-card';
 import { ReceiptReminder } from './receipt-reminder';
 
 const RECENT_MOVEMENT_COUNT = 3;
@@ -35,6 +37,8 @@ export function TechnicianHome(): ReactNode {
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />
       ))}
+      <HandoverCard />
+      <ProgressCard />
       <MovementSection title="Your latest" entries={recentEntries} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { getPairedMovement } from '@fti/domain/commands/corrections/reverse-movement';
+import { deriveHandoverId, isHandoverMovement } from '@fti/domain/commands/handovers/handover-lines';
 import { describeReturnSupplier } from '@fti/domain/commands/returns/return-details';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
@@ -11,6 +12,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
@@ -114,6 +116,20 @@ const buildBalanceLink: LinkBuilder = (_rows, { bin_id }) => ({
   href: buildInvestigationHref({ bin_id }),
 });
 
+/** Lets a technician answer a handover that has left their Home. */
+const buildHandoverLink: LinkBuilder = (rows, movement) => {
+  const location = rows.getRow('locations', movement.location_id);
+  const isHandedOver =
+    location?.kind !== 'warehouse' && !location?.assigned_member_ids.includes(movement.member_id);
+  if (!isHandedOver || !isHandoverMovement(movement)) return undefined;
+  return {
+    icon: PackageOpen,
+    title: 'Handover',
+    subtitle: 'Say whether you got this',
+    href: `/handovers?selected=${deriveHandoverId(movement)}`,
+  };
+};
+
 const LINK_BUILDERS = [
   buildIssueLink,
   buildTransferLink,
@@ -126,6 +142,6 @@ const LINK_BUILDERS = [
 
 /** Returns the records that `movement` belongs to. */
 export function listMovementLinks(rows: RowReader, movement: Movement, isManager: boolean): MovementLink[] {
-  const builders = isManager ? [...LINK_BUILDERS, buildBalanceLink] : LINK_BUILDERS;
+  const builders = [...LINK_BUILDERS, isManager ? buildBalanceLink : buildHandoverLink];
   return builders.flatMap((buildLink) => buildLink(rows, movement) ?? []);
 }

@@ -1,16 +1,30 @@
 import type { Product } from '@fti/domain/rows/catalog';
+import { calculateProductStock } from '@fti/domain/rows/product-stock';
 import { router } from 'expo-router';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { buildRequestHref } from '@/shared/requests/request-text';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 
 export function ProductActions({ product }: { product: Product }): ReactNode {
-  const isManager = useSnapshot().actor.role === 'manager';
+  const snapshot = useSnapshot();
+  const isManager = snapshot.actor.role === 'manager';
+  const canRequest = !isManager && !product.archived;
+  const isRequestMain = canRequest && calculateProductStock(snapshot, product).quantity === 0;
+  const requestButton = canRequest && (
+    <Button
+      label="Request this part"
+      icon={HandHelping}
+      variant={isRequestMain ? 'primary' : 'secondary'}
+      onPress={() => router.push(buildRequestHref(product.id))}
+    />
+  );
   return (
     <Column gap="sm">
       {isManager && (
@@ -31,6 +45,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
           />
         </Row>
       )}
+      {!isRequestMain && requestButton}
       <Row align="stretch">
         <IconButton
           label="Return to supplier"
@@ -41,9 +56,11 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
           fill
           label="Issue this part"
           icon={PackageMinus}
+          variant={isRequestMain ? 'secondary' : 'primary'}
           onPress={() => router.push(`/issue?product=${product.id}`)}
         />
       </Row>
+      {isRequestMain && requestButton}
     </Column>
   );
 }

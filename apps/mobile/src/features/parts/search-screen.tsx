@@ -8,6 +8,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { ProductResults } from '@/shared/pickers/product-results';
 import { UnknownCodeSheet } from '@/shared/pickers/unknown-code-sheet';
+import { buildRequestHref, describeNoStock } from '@/shared/requests/request-text';
 import { Scanner } from '@/shared/scanner/scanner';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Divider } from '@/ui/layout';
@@ -18,6 +19,10 @@ import { useIsDesk } from '@/ui/theme';
 import { useFilterText } from '@/ui/use-saved-param';
 import { ProductActions } from './product-actions';
 import { ProductDetails } from './product-details';
+
+function openRequest({ id }: Product): void {
+  router.push(buildRequestHref(id));
+}
 
 export function SearchScreen(): ReactNode {
   const snapshot = useSnapshot();
@@ -67,6 +72,10 @@ export function SearchScreen(): ReactNode {
         selectedId={selectedProduct?.id}
         onSelect={openProduct}
         onLinkBarcode={setUnknownBarcode}
+        outOfStock={{
+          label: describeNoStock(snapshot.actor),
+          onRequest: snapshot.actor.role === 'technician' ? openRequest : undefined,
+        }}
       />
     </>
   );

@@ -6,10 +6,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -42,6 +44,8 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
       { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
       { label: 'Return to supplier', href: '/return', icon: Undo2 },
       { label: 'Credits owed', href: '/returns', icon: HandCoins },
+      { label: 'Requests', href: '/requests', icon: HandHelping },
+      { label: 'Handovers', href: '/handovers', icon: PackageOpen },
       { label: 'Stock advice', href: '/advice', icon: Lightbulb },
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],

@@ -4,6 +4,7 @@ import { parseShelfLabel } from '@fti/domain/codes/shelf-label';
 import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { useProductSearch } from '@/data/hooks/use-product-search';
 import { listBinViews } from '@/data/queries/bins';
 import { MAX_SEARCH_RESULTS } from '@/data/queries/products';
-import { AddButtonRow } from '@/ui/add-button-row';
+import { AddButtonRow, SideButtonRow } from '@/ui/add-button-row';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState, LoadingState } from '@/ui/empty-state';
@@ -35,6 +36,7 @@ interface ProductRowProps {
   /** Limits the bins to one location. */
   locationId: string | undefined;
   hidesQuantities: boolean;
+  outOfStock: ProductResultsProps['outOfStock'];
   isSelected: boolean;
   onPress: () => void;
 }
@@ -49,6 +51,7 @@ function ProductRow({
   quantity,
   locationId,
   hidesQuantities,
+  outOfStock,
   isSelected,
   onPress,
 }: ProductRowProps): ReactNode {
@@ -58,18 +61,22 @@ function ProductRow({
     [snapshot, product.id, locationId],
   );
   const total = sumQuantities(binViews.map(({ bin }) => bin.quantity));
-  return (
+  const isOutOfStock = outOfStock !== undefined && total === 0;
+  const onRequest = isOutOfStock && !product.archived ? outOfStock.onRequest : undefined;
+  const row = (
     <ListRow
       title={product.name}
       subtitle={describeCodeMatch({ product, quantity })}
       trailing={
-        !hidesQuantities && (
+        !hidesQuantities &&
+        !onRequest && (
           <Figure value={formatQuantity(total)} label={product.unit} color={total === 0 ? 'muted' : 'text'} />
         )
       }
       isSelected={isSelected}
       onPress={onPress}
     >
+      {isOutOfStock && <Badge label={outOfStock.label} />}
       {binViews.slice(0, MAX_BIN_BADGES).map(({ bin, location }) => (
         <Badge
           key={bin.id}
@@ -78,6 +85,17 @@ function ProductRow({
       ))}
       {binViews.length > MAX_BIN_BADGES && <Badge label={`${binViews.length - MAX_BIN_BADGES} more`} />}
     </ListRow>
+  );
+  if (!onRequest) return row;
+  return (
+    <SideButtonRow
+      label={`Request ${product.name}`}
+      icon={HandHelping}
+      caption="Request"
+      onPress={() => onRequest(product)}
+    >
+      {row}
+    </SideButtonRow>
   );
 }
 
@@ -94,6 +112,8 @@ export interface ProductResultsProps {
   onSelect: (product: Product, quantity: number) => void;
   /** When given, each row has a button that adds its part to a list, and shows how many the list has. */
   list?: { quantities: ReadonlyMap<string, number>; onAdd: (product: Product, quantity: number) => void };
+  /** When given, a part with no stock shows `label`, and with `onRequest` also a button to request it. */
+  outOfStock?: { label: string; onRequest?: (product: Product) => void };
   /** When given, a query that is an unknown barcode offers to link it. */
   onLinkBarcode?: (barcode: string) => void;
 }
@@ -106,6 +126,7 @@ export function ProductResults({
   selectedId,
   onSelect,
   list,
+  outOfStock,
   onLinkBarcode,
 }: ProductResultsProps): ReactNode {
   const shownQuery = useDelayedValue(query.trim());
@@ -125,6 +146,7 @@ export function ProductResults({
         quantity={quantity}
         locationId={showsAllLocations ? undefined : locationId}
         hidesQuantities={hidesQuantities}
+        outOfStock={outOfStock}
         isSelected={product.id === selectedId}
         onPress={() => onSelect(product, quantity)}
       />

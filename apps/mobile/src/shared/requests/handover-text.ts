@@ -1,5 +1,7 @@
-import type { HandoverAnswer } from '@fti/domain/rows/handovers';
+import { createLookup } from '@fti/domain/primitives/lookup';
+import type { HandoverAnswer, Settlement } from '@fti/domain/rows/handovers';
 import type { RowReader } from '@fti/domain/rows/row-store';
+import { UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { describePartQuantity } from './request-text';
 
 /** For example "2 × Run capacitor and 3 more". */
@@ -18,4 +20,21 @@ export function describeMissingLines(rows: RowReader, { missing_lines }: Handove
     rows,
     missing_lines.map(({ product_id, qty_missing }) => ({ product_id, qty: qty_missing })),
   );
+}
+
+const getSettlementBadge = createLookup<Settlement, BadgeProps>(
+  {
+    never_left: { label: 'Settled: never left', tone: 'success' },
+    lost: { label: 'Settled: lost on the way', tone: 'success' },
+    arrived: { label: 'Settled: it did arrive' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
+
+export function getAnswerBadge(answer: HandoverAnswer | undefined): BadgeProps {
+  if (!answer) return { label: 'Not checked', tone: 'accent' };
+  if (answer.settlement) return getSettlementBadge(answer.settlement);
+  return answer.missing_lines.length > 0
+    ? { label: 'Reported missing', tone: 'warning' }
+    : { label: 'Got it' };
 }

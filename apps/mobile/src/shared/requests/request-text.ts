@@ -1,3 +1,4 @@
+import type { Actor } from '@fti/domain/decision/context';
 import type { PartRequest, RequestStage } from '@fti/domain/orders/part-requests';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
@@ -25,6 +26,11 @@ export function describePartQuantity(rows: RowReader, productId: string, quantit
 
 export function describeRequestedPart(rows: RowReader, { productId, qty }: PartRequest): string {
   return describePartQuantity(rows, productId, qty);
+}
+
+/** A manager's device holds every location. */
+export function describeNoStock({ role }: Actor): string {
+  return role === 'manager' ? 'None in any location' : 'None in your locations';
 }
 
 export function buildRequestHref(

@@ -7,13 +7,14 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { buildRequestHref } from '../requests/request-text';
 import type { ResolvedStockLine } from './stock-lines';
 
 function RemedyButton({ label, href }: { label: string; href: string }): ReactNode {
   return <Button fill label={label} variant="secondary" shape="compact" onPress={() => router.push(href)} />;
 }
 
-/** "Only N on hand", with the ways to get the missing stock onto the books. The draft stays. */
+/** "Only N on hand", with the ways to get the missing stock onto the books, or to ask for it. The draft stays. */
 export function ShortageNotice({
   locationId,
   resolvedLine: { line, product, bin, onHand },
@@ -46,6 +47,12 @@ export function ShortageNotice({
       <Row align="stretch">
         <RemedyButton label="Transfer in" href={`/transfer?to=${locationId}&product=${product.id}`} />
         <RemedyButton label="Record as found" href={`/adjust?${target}&found=${foundQuantity}`} />
+      </Row>
+      <Row>
+        <RemedyButton
+          label="Request this part"
+          href={buildRequestHref(product.id, { locationId, qty: missingQuantity })}
+        />
       </Row>
     </Notice>
   );

@@ -1,9 +1,13 @@
 import { isRated } from '@fti/domain/fleet/rated-locations';
+import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
+import { findRecentChangeOfHands } from '@fti/domain/score/change-of-hands';
 import { formatPenalty, PENALTY_KEYS, PENALTY_LABELS } from '@fti/domain/score/penalties';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNow } from '@/data/hooks/use-now';
 import { describeLastCount } from '@/shared/score/location-descriptions';
 import { useStockState } from '@/shared/score/use-stock-state';
 import { StatisticStrip } from '@/ui/figure';
@@ -21,12 +25,16 @@ const styles = StyleSheet.create({ deskSection: { width: 4 * SIZE.tile } });
 export function ScoreBreakdown({ location }: { location: Location }): ReactNode {
   const isDesk = useIsDesk();
   const stock = useStockState(location.id);
+  const changedAt = findRecentChangeOfHands(location, useNow());
   const scorePath = `/locations/${location.id}/score`;
   const summary = (
     <ListRow
       leading={<ScoreBadge score={location.score} isRated={isRated(location, stock)} />}
       title="Compliance score"
-      subtitle={describeLastCount(location, stock)}
+      subtitle={joinDetails(
+        describeLastCount(location, stock),
+        changedAt && `changed hands ${formatDate(changedAt)}`,
+      )}
       onPress={() => router.push(scorePath)}
     />
   );

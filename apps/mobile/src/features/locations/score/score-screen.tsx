@@ -24,6 +24,7 @@ import { SplitView } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
+import { ChangeOfHandsNotice } from './change-of-hands-notice';
 import { listPenaltyEntries } from './penalty-entries';
 import { PenaltyRow } from './penalty-row';
 import { describePenaltyRule } from './penalty-rules';
@@ -53,6 +54,7 @@ function ScoreDetails({ location, view }: { location: Location; view: string | u
     <Column gap="md" padding={isDesk ? 'none' : 'md'}>
       {query.isEstimate && <Notice tone="accent" title="Estimated from what is on this device" />}
       <ScoreSummary location={location} score={score} />
+      <ChangeOfHandsNotice location={location} explanation={explanation} />
       <Choice
         label="Penalty"
         options={PENALTY_KEYS.map((key) => ({
@@ -82,7 +84,7 @@ function ScoreDetails({ location, view }: { location: Location; view: string | u
       }
       items={entries}
       getKey={({ record }) => record.id}
-      renderItem={(entry) => <PenaltyRow entry={entry} />}
+      renderItem={(entry) => <PenaltyRow entry={entry} location={location} />}
       empty={<NoEntriesState query={query} />}
     />
   );

@@ -1,0 +1,1 @@
+export { HandoversScreen as default } from '@/features/handovers/handovers-screen';
