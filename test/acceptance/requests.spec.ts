@@ -47,7 +47,9 @@ test('a technician sees who has a part once an admin shares it, and requests it 
   await context.setOffline(false);
   await expect.poll(() => readRequests(organization)).toMatchObject([{ qty: 2, is_urgent: true }]);
 
-  await deskPage.goto('/');
+  await deskPage.goto('/orders');
+  await expect(getText(deskPage, '2 requested by Tess Technician')).toBeVisible();
+  await openDestination(deskPage, 'Home');
   await expect(getButton(deskPage, /^Needed today: 2 × Run capacitor/)).toBeVisible();
   await admin.applyCommand(buildApproval(await findOrder(organization, { status: 'proposed' })));
   await page.goto('/');

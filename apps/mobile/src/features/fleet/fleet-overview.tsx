@@ -73,9 +73,14 @@ function WideLayout({ fleet, locations }: LayoutProps): ReactNode {
 function NarrowLayout({ fleet, locations }: LayoutProps): ReactNode {
   const isDesk = useIsDesk();
   const params = useLocalSearchParams<{ view?: string }>();
+  const urgentCount = fleet.attentionEntries.filter(({ kind }) => kind === 'urgent_request').length;
   const options: ChoiceOption<FleetView>[] = [
     { value: 'locations', label: 'Locations' },
-    { value: 'attention', label: `Attention (${fleet.attentionEntries.length})` },
+    {
+      value: 'attention',
+      label: `Attention (${fleet.attentionEntries.length})`,
+      detail: urgentCount > 0 ? `${urgentCount} needed today` : undefined,
+    },
     { value: 'totals', label: 'Totals' },
   ];
   const view = options.find(({ value }) => value === params.view)?.value ?? 'locations';

@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatCount } from '@fti/domain/primitives/text';
 import { addDuration, formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import { router } from 'expo-router';
@@ -26,15 +26,13 @@ export function HandoverCard(): ReactNode {
   );
   if (!handover) return null;
   const { id, movement, lines } = handover;
+  const sender = getMemberName(snapshot, movement.member_id);
   return (
     <RowGroup>
       <ListRow
         icon={PackageOpen}
         title={describeParts(snapshot, lines)}
-        subtitle={joinDetails(
-          `${getMemberName(snapshot, movement.member_id)} put this on ${describeLocation(snapshot, movement.location_id)}`,
-          formatDateTime(movement.occurred_at),
-        )}
+        subtitle={`${sender} put this on ${describeLocation(snapshot, movement.location_id)}\n${formatDateTime(movement.occurred_at)}`}
         onPress={() => router.push(`/handovers?selected=${id}`)}
       >
         {otherHandovers.length > 0 && (

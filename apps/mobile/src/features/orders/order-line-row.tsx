@@ -5,6 +5,7 @@ import type { OrderLine } from '@fti/domain/rows/orders';
 import type { SettledQuantities } from '@fti/domain/wire/purchase-orders';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { hasOpenRequests, LineRequestBadges } from '@/shared/requests/line-request-badges';
 import { Badge, PendingBadge, ShelfTag } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
@@ -52,6 +53,7 @@ export function OrderLineRow({ view: { line, product, bin }, onEdit }: OrderLine
         }
         onPress={onEdit}
       >
+        {hasOpenRequests(line) && <LineRequestBadges line={line} />}
         {packs !== undefined && <Badge label={packs} />}
         {buildDeliveryBadges(line)}
         {isPending && <PendingBadge />}

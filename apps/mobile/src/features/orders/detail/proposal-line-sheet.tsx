@@ -12,6 +12,7 @@ import type { CommandInput } from '@/data/client';
 import { useAction } from '@/data/hooks/use-action';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
+import { LineRequestBadges } from '@/shared/requests/line-request-badges';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -103,6 +104,7 @@ export function ProposalLineSheet({
           {bin ? describeBinLevels(bin) : 'Not stocked here yet'}
         </Text>
         {staleLine && <Badge label={describeStaleCause(staleLine)} tone="warning" />}
+        {line && <LineRequestBadges line={line} />}
         <Stepper label="Quantity to order" value={qty} onChange={setQty} />
         <Text variant="detail" color="muted" align="center">
           {joinDetails(describePacks(snapshot, product, qty), describeCost(product, qty, currency))}

@@ -4,6 +4,7 @@ import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { hasOpenRequests, LineRequestBadges } from '@/shared/requests/line-request-badges';
 import type { IdSet } from '@/shared/use-id-set';
 import { Badge } from '@/ui/badge';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -38,6 +39,11 @@ function buildLineColumns(
           <Row>
             <TwoLineCell text={line.product.name} detail={getDetail(line)} />
           </Row>
+          {hasOpenRequests(line.line) && (
+            <Row wrap gap="xs">
+              <LineRequestBadges line={line.line} />
+            </Row>
+          )}
           {line.staleLine && <StaleLineNotice key={line.line.id} staleLine={line.staleLine} />}
         </Column>
       ),
@@ -76,6 +82,7 @@ function WaitingLineRow({
         title={product.name}
         trailing={<Figure value={formatQuantity(qty)} label={product.unit} />}
       >
+        {hasOpenRequests(line) && <LineRequestBadges line={line} />}
         {packs !== undefined && <Badge label={packs} />}
         {qty !== line.qty_ordered && (
           <Badge label={`Up from ${formatQuantity(line.qty_ordered)}`} tone="accent" />
