@@ -21,6 +21,7 @@ export const ATTENTION_KINDS = [
   'unplaced_orders',
   'late_orders',
   'overdue_credits',
+  'unbilled_jobs',
   ...FINDING_KINDS,
   'unsynced_van',
   'changed_hands_van',

@@ -126,6 +126,12 @@ function listVanItems({ rows, now, stockByLocation, activity }: AttentionSources
   return [...uncountedItems, ...unsyncedItems];
 }
 
+function listUnbilledItems(activity: FleetActivity | undefined): AttentionItem[] {
+  if (!activity?.unbilled?.overdue.job_count) return [];
+  const { overdue, oldest_at } = activity.unbilled;
+  return [{ kind: 'unbilled_jobs', recordId: '', recordCount: overdue.job_count, value: Math.abs(overdue.price), since: oldest_at }];
+}
+
 function buildFindingItem(finding: Finding): AttentionItem {
   return {
     kind: finding.kind,
@@ -164,6 +170,7 @@ export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
     ...listDocumentItems(rows, activity?.open_invoices),
     ...listRejectionItems(rows),
     ...listReturnItems(rows, now),
+    ...listUnbilledItems(activity),
     ...listVanItems(sources),
     ...findings.map(buildFindingItem),
     ...listProductItems(rows.listRows('products'), candidateIds),

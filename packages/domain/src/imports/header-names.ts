@@ -30,6 +30,8 @@ export const HEADER_NAMES: Record<ImportField, string> = {
     supplier price, vendor price, supply price, valuation rate, einkaufspreis, ek preis, ek, costo, coste,
     precio costo, precio coste, precio compra, costo unitario, custo, preco custo, preco compra, prix achat, cout,
     prezzo acquisto, inkoopprijs`,
+  // Only the export's own header. In a supplier's list, "Sales price" is what the organization pays.
+  sell_price: 'sell price',
   cost_date: `date of cost, cost date, price date, effective date, purchase date, date purchased, last purchase date,
     invoice date, bill date, order date, po date, transaction date, txn date, received date, date received, date,
     datum, rechnungsdatum, fecha, data`,

@@ -12,7 +12,7 @@ const JOURNAL_COLUMNS = {
   jobs: ['number', 'property_id', 'visits'],
   locations: ['name', 'kind'],
   product_suppliers: ['supplier_id', 'part_number', 'pack_size'],
-  products: ['sku', 'name', 'barcode', 'unit', 'unit_cost', 'off_catalog'],
+  products: ['sku', 'name', 'barcode', 'unit', 'unit_cost', 'sell_price', 'off_catalog'],
   properties: ['label', 'address_text'],
   suppliers: ['name', 'email', 'account_number', 'instructions'],
 } as const satisfies { [Table in keyof Tables]?: readonly (keyof Tables[Table])[] };

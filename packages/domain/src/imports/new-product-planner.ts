@@ -44,8 +44,8 @@ export class NewProductPlanner {
   /** Adds a result of `buildProduct` to the plan. */
   planProduct(product: ExistingProduct, record: ImportRecord): void {
     const { plan, existingData } = this.context;
-    const { id: product_id, sku, name, barcode, unit, unit_cost, off_catalog } = product;
-    const fields = { product_id, name, barcode, unit, unit_cost, off_catalog };
+    const { id: product_id, sku, name, barcode, unit, unit_cost, sell_price, off_catalog } = product;
+    const fields = { product_id, name, barcode, unit, unit_cost, sell_price, off_catalog };
     plan.newProductCount++;
     if (unit_cost === 0) plan.unpricedProductCount++;
     if (existingData.undoneIds.has(product_id)) {

@@ -2,7 +2,7 @@ import { findProductSupplier } from '../orders/product-suppliers';
 import type { Group } from '../primitives/group-by-key';
 import { formatUnitCost } from '../primitives/money';
 import { joinDetails } from '../primitives/text';
-import { FIELD_LABELS, type ImportField, type ImportRecord } from '../wire/import-fields';
+import { FIELD_LABELS, MONEY_FIELDS, type ImportField, type ImportRecord } from '../wire/import-fields';
 import { CostSelector } from './cost-selector';
 import { MultiMap } from './multi-map';
 import { NewProductPlanner } from './new-product-planner';
@@ -24,6 +24,7 @@ const COMPARED_FIELDS = [
   'barcode',
   'unit',
   'unit_cost',
+  'sell_price',
   'supplier',
   'supplier_part_number',
   'pack_size',
@@ -81,6 +82,7 @@ class CatalogPlanner {
         product.unit_cost > 0
           ? formatUnitCost(product.unit_cost, this.context.existingData.currency)
           : 'No cost',
+        product.sell_price !== null && `sells for ${formatUnitCost(product.sell_price, this.context.existingData.currency)}`,
         product.unit,
         product.barcode,
         hasSupplier && record.supplier,
@@ -90,8 +92,8 @@ class CatalogPlanner {
 
   private planUpdate(product: ExistingProduct, fileRecord: ImportRecord): RowDecision {
     const { plan, existingData } = this.context;
-    // A cost that the row does not replace would stay per the old unit.
-    const canChangeUnit = !product.has_history && (product.unit_cost === 0 || Boolean(fileRecord.unit_cost));
+    // A cost or price that the row does not replace would stay per the old unit.
+    const canChangeUnit = !product.has_history && MONEY_FIELDS.every((field) => !product[field] || fileRecord[field]);
     const record = canChangeUnit ? fileRecord : this.units.convertRecord(fileRecord, product);
     if (isSkipDecision(record)) return record;
     this.reportKeptValues(product, record);

@@ -18,9 +18,9 @@ function isSavedCost(savedCost: number, cost: number): boolean {
   return cost === savedCost || cost === Number(savedCost.toPrecision(SAVED_DIGIT_COUNT));
 }
 
-/** A blank cell changes nothing, and neither does a cost of 0, which other tools write for "unknown". */
+/** A blank cell changes nothing, and neither does a cost or price of 0, which other tools write for "unknown". */
 export function findProductChanges(product: ProductFields, record: ImportRecord): Partial<ProductFields> {
-  const { name, barcode, unit, unit_cost, off_catalog } = record;
+  const { name, barcode, unit, unit_cost, sell_price, off_catalog } = record;
   const isOffCatalog =
     off_catalog === undefined ? product.off_catalog : /^(yes|y|true|1|x)$/i.test(off_catalog);
   const changes: Partial<ProductFields> = {};
@@ -29,6 +29,7 @@ export function findProductChanges(product: ProductFields, record: ImportRecord)
     changes.barcode = barcode;
   if (unit && !isSavedText(product.unit, unit) && !isSameUnit(product.unit, unit)) changes.unit = unit;
   if (unit_cost && !isSavedCost(product.unit_cost, unit_cost)) changes.unit_cost = unit_cost;
+  if (sell_price && !isSavedCost(product.sell_price ?? 0, sell_price)) changes.sell_price = sell_price;
   if (isOffCatalog !== product.off_catalog) changes.off_catalog = isOffCatalog;
   return changes;
 }
@@ -39,9 +40,11 @@ export function describeProductChanges(
   currency: string,
 ): string {
   const formatCost = (unitCost: number): string => formatUnitCost(unitCost, currency);
+  const formatPrice = (price: number | null): string | null => (price === null ? null : formatCost(price));
   return joinDetails(
     changes.unit_cost !== undefined &&
       describeChange('Cost', formatCost(product.unit_cost), formatCost(changes.unit_cost)),
+    changes.sell_price !== undefined && describeChange('Sell price', formatPrice(product.sell_price), formatPrice(changes.sell_price)),
     changes.name && `Renamed to ${changes.name}`,
     changes.barcode !== undefined && describeChange('Barcode', product.barcode, changes.barcode),
     changes.unit && describeChange('Unit', product.unit, changes.unit),

@@ -103,6 +103,7 @@ export class ProductMatcher {
       barcode: barcode ?? null,
       unit: DEFAULT_UNIT,
       unit_cost: 0,
+      sell_price: null,
       off_catalog: false,
       archived: false,
       replaced_by: null,

@@ -1,7 +1,7 @@
 import { isValidGtin, UPC_A_LENGTH } from '../codes/barcode';
 import { validatePackSize } from '../orders/packs';
 import { LIMITS } from '../primitives/limits';
-import { calculateUnitCost, validateUnitCost } from '../primitives/money';
+import { calculateUnitCost, validateUnitCost, validateUnitPrice } from '../primitives/money';
 import { validateQuantity } from '../primitives/quantity';
 import { FIELD_LABELS, type ImportField, type NumberField, type TextField } from '../wire/import-fields';
 import type { DecimalMark } from '../wire/imports';
@@ -90,6 +90,7 @@ function parseNumberCell(cell: Cell, text: string, decimalMark: DecimalMark | un
 
 function validateNumber(value: number, field: NumberField): string | undefined {
   if (field === 'unit_cost') return validateUnitCost(value);
+  if (field === 'sell_price') return validateUnitPrice(value);
   if (field === 'pack_size') return validatePackSize(value) && 'The size is not a usable whole number';
   return validateQuantity(value, 'nonNegative');
 }
@@ -105,7 +106,8 @@ export function readNumber(
   if (parsedValue === undefined) return { problem: `${describeCell(field, text)} can be read two ways` };
   if (!Number.isFinite(parsedValue)) return { problem: `${describeCell(field, text)} is not a number` };
   // A cost is often a formula's result, such as a pack price divided by 12, so it is rounded. A quantity never is.
-  const value = field === 'unit_cost' ? calculateUnitCost(parsedValue, 1) : parsedValue;
+  const isMoney = field === 'unit_cost' || field === 'sell_price';
+  const value = isMoney ? calculateUnitCost(parsedValue, 1) : parsedValue;
   const message = validateNumber(value, field);
   return message ? { problem: message.replace(/^The \w+/, () => describeCell(field, text)) } : { value };
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { calculateUnitCost, validateUnitCost } from '../primitives/money';
+import { calculateUnitCost, validateUnitCost, validateUnitPrice } from '../primitives/money';
 import { validateQuantity } from '../primitives/quantity';
 import { isSameUnit } from '../primitives/units';
 import type { ImportRecord } from '../wire/import-fields';
@@ -11,8 +11,9 @@ const QUANTITY_FIELDS = ['quantity', 'min', 'max'] as const;
 
 function applyFactor(record: ImportRecord, unit: string, factor: number): ImportRecord | SkipDecision {
   const unit_cost = record.unit_cost && calculateUnitCost(record.unit_cost, factor);
-  const convertedRecord = { ...record, unit, unit_cost, pack_size: undefined };
-  let message = validateUnitCost(unit_cost ?? 0);
+  const sell_price = record.sell_price && calculateUnitCost(record.sell_price, factor);
+  const convertedRecord = { ...record, unit, unit_cost, sell_price, pack_size: undefined };
+  let message = validateUnitCost(unit_cost ?? 0) ?? validateUnitPrice(sell_price ?? 0);
   for (const field of QUANTITY_FIELDS) {
     const value = record[field];
     if (value === undefined) continue;

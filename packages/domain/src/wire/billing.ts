@@ -1,6 +1,7 @@
 import type { Timestamp } from '../primitives/time';
 import type { Bill, BillingSettings, BillingTarget, BillLine, SeenCharge } from '../rows/billing';
 import type { JobVisit } from '../rows/jobs';
+import type { SpreadsheetFormat } from './spreadsheets';
 
 /** A job that has had unbilled parts for this long needs a manager's attention. */
 export const UNBILLED_REMINDER_DAYS = 7;
@@ -120,6 +121,9 @@ export interface JobIssue {
 /** A job, or a property's issues without a job number. */
 export interface BillingDetail extends PropertyNames {
   target: BillingTarget;
+  /** The organization's version at the read. */
+  version: number;
+  settings: BillingSettings;
   property_id: string | null;
   visits: JobVisit[];
   unbilled_lines: UnbilledLine[];
@@ -139,4 +143,7 @@ export interface TargetQuery {
 /** Selects a bill's lines, or else a target's unbilled lines, or else those of every job that matches `q`. */
 export interface LineDownloadQuery extends TargetQuery, Pick<BillingListQuery, 'q'> {
   bill_id?: string;
+  /** Leaves out the charges that came after a `BillingDetail` with this version. */
+  version?: number;
+  format?: SpreadsheetFormat;
 }

@@ -1,6 +1,7 @@
 import type { Timestamp } from '../primitives/time';
 import type { LocalDate, Period } from '../reports/period';
 import type { OpenInvoice } from './receipts';
+import type { UnbilledSummary } from './billing';
 
 export const FINDING_KINDS = [
   'issues_without_property',
@@ -48,5 +49,7 @@ export interface FleetActivity {
   duplicate_candidate_ids?: string[];
   /** An older server omits it. */
   open_invoices?: OpenInvoice[];
+  /** Null when there is nothing to remind of. An older server omits it. */
+  unbilled?: UnbilledSummary | null;
   read_at: Timestamp;
 }

@@ -19,6 +19,7 @@ export const FIELD_LABELS = {
   unit: 'Unit',
   unit_cost: 'Unit cost',
   cost_date: 'Date of cost',
+  sell_price: 'Sell price',
   supplier: 'Supplier',
   supplier_email: 'Supplier email',
   supplier_part_number: 'Supplier part number',
@@ -45,7 +46,8 @@ export const FIELD_LABELS = {
 } as const;
 export type ImportField = keyof typeof FIELD_LABELS;
 
-export const NUMBER_FIELDS = ['unit_cost', 'quantity', 'min', 'max', 'pack_size'] as const;
+export const MONEY_FIELDS = ['unit_cost', 'sell_price'] as const;
+export const NUMBER_FIELDS = [...MONEY_FIELDS, 'quantity', 'min', 'max', 'pack_size'] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
 export type TextField = Exclude<ImportField, NumberField>;
 
@@ -65,6 +67,7 @@ export const KIND_FIELDS: Record<ImportKind, readonly ImportField[]> = {
     'unit',
     'unit_cost',
     'cost_date',
+    'sell_price',
     'item_type',
     'off_catalog',
     ...SUPPLIER_FIELDS,

@@ -167,6 +167,11 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
       href: `/returns?selected=${recordId}`,
     };
   },
+  unbilled_jobs: (facts) => ({
+    title: `${formatCount(facts.recordCount, 'job')} unbilled for a week`,
+    subtitle: joinDetails('To bill', describeOldest(facts)),
+    href: '/billing?sort=oldest',
+  }),
   issues_without_property: (facts) => ({
     title: `${formatCount(facts.recordCount, 'issue')} with no property`,
     subtitle: joinDetails(facts.locationName, describeOldest(facts)),

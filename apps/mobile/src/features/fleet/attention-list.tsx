@@ -2,6 +2,7 @@ import type { AttentionKind } from '@fti/domain/fleet/attention-item';
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -44,6 +45,7 @@ const KIND_ICONS: Record<AttentionKind, { glyph: Glyph; color: ColorName }> = {
   overdue_credits: { glyph: HandCoins, color: 'warning' },
   flagged_receipts: { glyph: Copy, color: 'warning' },
   due_receipts: { glyph: ReceiptText, color: 'warning' },
+  unbilled_jobs: { glyph: BadgeDollarSign, color: 'warning' },
   issues_without_property: { glyph: MapPinOff, color: 'warning' },
   large_drop_offs: { glyph: ArrowLeftRight, color: 'warning' },
   abandoned_counts: { glyph: ClipboardX, color: 'warning' },

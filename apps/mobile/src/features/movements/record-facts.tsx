@@ -1,10 +1,19 @@
 import type { Issue, Movement } from '@fti/domain/rows/stock';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
+import { buildJobHref } from '@/shared/stock/job-link';
 import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
-import { DetailRow } from '@/ui/list-row';
+import { DetailRow, ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
+
+function JobRow({ jobNumber }: { jobNumber: string }): ReactNode {
+  const { role } = useSnapshot().actor;
+  if (role !== 'manager') return <DetailRow label="Job number" value={jobNumber} isCode />;
+  const href = buildJobHref({ job_number: jobNumber, property_id: null });
+  return <ListRow title={jobNumber} subtitle="Job number" onPress={() => router.push(href)} />;
+}
 
 /** Who recorded a movement or an issue, when it happened and when the server got it. */
 export function RecordFacts({
@@ -20,7 +29,7 @@ export function RecordFacts({
   const formatTime = useHistoryTimeFormatter();
   return (
     <RowGroup>
-      {jobNumber ? <DetailRow label="Job number" value={jobNumber} isCode /> : null}
+      {jobNumber ? <JobRow jobNumber={jobNumber} /> : null}
       <DetailRow label="By" value={getMemberName(snapshot, record.member_id)} />
       <DetailRow label="Happened" value={formatTime(record.occurred_at)} />
       <DetailRow label="Synced" value={isSynced ? formatTime(record.received_at) : 'Not yet'} />

@@ -12,6 +12,7 @@ const BLANK_FIELDS: ProductFields = {
   barcode: null,
   unit: DEFAULT_UNIT,
   unit_cost: 0,
+  sell_price: null,
   off_catalog: false,
 };
 

@@ -1,3 +1,4 @@
+import { formatUnitCost } from '@fti/domain/primitives/money';
 import type { Product } from '@fti/domain/rows/catalog';
 import { calculateProductStock } from '@fti/domain/rows/product-stock';
 import Boxes from 'lucide-react-native/icons/boxes';
@@ -49,6 +50,7 @@ export function ProductDetails({ product, actions }: { product: Product; actions
           <DetailRow label="SKU" value={product.sku} isCode />
           <DetailRow label="Unit" value={product.unit} />
           <DetailRow label="Unit cost" value={describeUnitCost(product, currency)} />
+          {product.sell_price !== null && <DetailRow label="Sell price" value={formatUnitCost(product.sell_price, currency)} />}
           {snapshot.actor.role === 'manager' && <ProductChangesRow productId={product.id} />}
         </RowGroup>
         <ProductBarcodes product={product} />

@@ -1,12 +1,13 @@
 import type { ProductDetails, ProductFields } from '@fti/domain/commands/catalog/update-product';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { parseUnitCost } from '@fti/domain/primitives/money';
+import { parseOptionalDecimal } from '@fti/domain/primitives/quantity';
 import { useForm } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { SaveButton } from '@/shared/pickers/save-button';
-import { OptionalBarcodeField, PRODUCT_VALIDATORS, UnitCostField, UnitField } from '@/shared/product-fields';
+import { OptionalBarcodeField, PRODUCT_VALIDATORS, SellPriceField, UnitCostField, UnitField } from '@/shared/product-fields';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { FormTextField } from '@/ui/form';
 import { Column } from '@/ui/layout';
@@ -37,7 +38,7 @@ export function ProductForm({
   onSubmit,
   children,
 }: ProductFormProps): ReactNode {
-  const { name, sku, barcode, unit, unit_cost, off_catalog, nicknames } = initialFields;
+  const { name, sku, barcode, unit, unit_cost, sell_price, off_catalog, nicknames } = initialFields;
   const initialNicknamesText = formatNicknames(nicknames ?? []);
   const form = useForm({
     defaultValues: {
@@ -47,6 +48,7 @@ export function ProductForm({
       off_catalog,
       barcode: barcode ?? '',
       unit_cost: unit_cost === 0 ? '' : String(unit_cost),
+      sell_price: String(sell_price ?? ''),
       nicknamesText: initialNicknamesText,
     },
     onSubmit: ({ value: { nicknamesText, ...value } }) =>
@@ -54,6 +56,7 @@ export function ProductForm({
         ...value,
         barcode: value.barcode || null,
         unit_cost: parseUnitCost(value.unit_cost),
+        sell_price: parseOptionalDecimal(value.sell_price),
         ...(nicknamesText !== initialNicknamesText && { nicknames: parseNicknames(nicknamesText) }),
       }),
   });
@@ -91,6 +94,9 @@ export function ProductForm({
               hint="What you pay for one. Past movements keep the cost they had."
             />
           )}
+        </form.Field>
+        <form.Field name="sell_price" validators={PRODUCT_VALIDATORS.sell_price}>
+          {(field) => <SellPriceField field={field} />}
         </form.Field>
         <form.Field name="unit" validators={PRODUCT_VALIDATORS.unit}>
           {(field) => <UnitField field={field} />}

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -30,6 +31,7 @@ export const MANAGER_DESTINATIONS: Destination[] = [
   { label: 'Orders', href: '/orders', icon: ShoppingCart },
   { label: 'Receive', href: '/receive', icon: PackageCheck },
   { label: 'Receipts', href: '/receipts', icon: ReceiptText },
+  { label: 'To bill', href: '/billing', icon: BadgeDollarSign },
   { label: 'Counts', href: '/counts', icon: ClipboardList },
   { label: 'Movements', href: '/movements', icon: ScrollText },
   { label: 'Reports', href: '/reporting', icon: ChartColumn },

@@ -12,10 +12,10 @@ type LineRow = BillLine & PropertyNames & Pick<BillingTarget, 'job_number'>;
 
 export const LINE_COLUMNS: SpreadsheetColumn<LineRow>[] = [
   { header: 'Job', getValue: (row) => row.job_number },
-  { header: 'Property', getValue: (row) => row.property_label },
-  { header: 'Address', getValue: (row) => row.address_text },
+  { header: 'Property', width: 32, getValue: (row) => row.property_label },
+  { header: 'Address', width: 40, getValue: (row) => row.address_text },
   { header: 'SKU', getValue: (row) => row.sku },
-  { header: 'Part', getValue: (row) => row.name },
+  { header: 'Part', width: 48, getValue: (row) => row.name },
   { header: 'Quantity', getValue: (row) => row.qty },
   { header: 'Unit', getValue: (row) => row.unit },
   { header: 'Unit cost', getValue: (row) => row.unit_cost },
@@ -39,10 +39,11 @@ export function readBillRows(transaction: Transaction, billId: string): Promise<
 export async function readUnbilledRows(
   transaction: Transaction,
   target: BillingTarget | undefined,
-  q: LineDownloadQuery['q'],
+  { q, version = transaction.version }: LineDownloadQuery,
 ): Promise<LineRow[]> {
   const parameters = new QueryParameters();
-  const conditionSql = target && (await buildTargetCondition(transaction, target, parameters));
+  const targetSql = target ? await buildTargetCondition(transaction, target, parameters) : 'true';
+  const conditionSql = `${targetSql} and version <= ${parameters.bindValue(version)}`;
   return transaction.query<LineRow>(
     `with ${buildUnbilledLinesQuery(conditionSql)}
      select job_number, ${PROPERTY_NAMES_SQL}, sku, name, unit, qty, target.unit_cost, cost, unit_price, amount

@@ -6,7 +6,7 @@ import { HttpError } from '../../infrastructure/http/http-error';
 import { buildMergeQuery } from '../history/merges';
 import { buildTargetCondition } from './priced-lines';
 import { readTargetParts, readUnbilledLines } from './read-job-parts';
-import { TARGET_JOINS } from './read-unbilled';
+import { readSettings, TARGET_JOINS } from './read-unbilled';
 import { PROPERTY_NAMES_SQL } from './search';
 
 /** How many bills and issues a detail lists. Only a property can have more. */
@@ -40,6 +40,8 @@ export async function readBillingDetail(
   return {
     ...header,
     target,
+    version: transaction.version,
+    settings: await readSettings(transaction),
     unbilled_lines,
     parts: await readTargetParts(transaction, target, unbilled_lines),
     bills: await transaction.query<BillingDetail['bills'][number]>(

@@ -46,7 +46,7 @@ const USES_BILLING_SQL = `
   exists (select from billing_settings) or exists (select from bills where undone_at is null)
   or exists (select from products where sell_price is not null) or exists (select from jobs where visits <> '[]')`;
 
-async function readSettings(transaction: Transaction): Promise<BillingSettings> {
+export async function readSettings(transaction: Transaction): Promise<BillingSettings> {
   const [settings] = await transaction.query<BillingSettings>(
     'select id, markup_percent, starts_at, has_reminder from billing_settings',
   );

@@ -15,7 +15,7 @@ import { HttpError } from '../../infrastructure/http/http-error';
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
-import { sendSpreadsheet } from '../../infrastructure/spreadsheets/download';
+import { sendSpreadsheet, spreadsheetFormatField } from '../../infrastructure/spreadsheets/download';
 import { LINE_COLUMNS, readBillRows, readUnbilledRows } from './line-download';
 import { readBillingDetail } from './read-detail';
 import { readBillPage, readJobPage } from './read-lists';
@@ -29,7 +29,7 @@ const listSchema = Joi.object({
 });
 const unbilledListSchema = listSchema.keys({ sort: Joi.valid(...UNBILLED_SORTS).optional() });
 const targetSchema = Joi.object({ job_number: codeField.optional(), property_id: idField.optional() });
-const downloadSchema = targetSchema.keys({ q: nameField.optional(), bill_id: idField.optional() });
+const downloadSchema = targetSchema.keys({ q: nameField.optional(), bill_id: idField.optional(), version: Joi.number().integer().min(0).optional(), format: spreadsheetFormatField.optional() });
 
 function parseTarget({ job_number, property_id }: TargetQuery): BillingTarget | undefined {
   return getBillingTarget({ job_number: normalizeJobNumber(job_number), property_id: property_id ?? null });
@@ -75,12 +75,12 @@ export const registerBillingRoutes: RouteGroup = (app, { database }) => {
     '/api/billing/lines',
     { onRequest, schema: { querystring: downloadSchema } },
     async ({ user, query }, reply) => {
-      const { bill_id, job_number = '', q } = query;
+      const { bill_id, job_number = '', format = 'csv' } = query;
       const rows = await runRead(user, (transaction) =>
-        bill_id ? readBillRows(transaction, bill_id) : readUnbilledRows(transaction, parseTarget(query), q),
+        bill_id ? readBillRows(transaction, bill_id) : readUnbilledRows(transaction, parseTarget(query), query),
       );
       const title = `${bill_id ? 'Billed' : 'To bill'} ${job_number}`;
-      await sendSpreadsheet(reply, { title, format: 'csv', columns: LINE_COLUMNS, rows });
+      await sendSpreadsheet(reply, { title, format, columns: LINE_COLUMNS, rows });
     },
   );
 };

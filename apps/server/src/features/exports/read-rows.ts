@@ -50,13 +50,14 @@ function readSupplierFields(rows: RowReader, productId: string): ExportRow {
 }
 
 function readCatalogRow(rows: RowReader, productId: string): ExportRow {
-  const { sku, name, barcode, unit, unit_cost, off_catalog } = rows.getRow('products', productId) ?? {};
+  const { sku, name, barcode, unit, unit_cost, sell_price, off_catalog } = rows.getRow('products', productId) ?? {};
   return {
     sku,
     name,
     barcode,
     unit,
     unit_cost,
+    sell_price,
     off_catalog: off_catalog ? 'Yes' : 'No',
     ...readSupplierFields(rows, productId),
   };

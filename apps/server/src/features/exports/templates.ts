@@ -7,6 +7,7 @@ const VALVE: ExportRow = {
   barcode: '012345678905',
   unit: 'each',
   unit_cost: 11.4,
+  sell_price: 24.5,
   off_catalog: 'No',
 };
 const TUBING: ExportRow = {

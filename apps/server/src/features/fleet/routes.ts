@@ -3,6 +3,7 @@ import type { Transaction } from '../../infrastructure/db/transaction';
 import { createManagerHook } from '../../infrastructure/http/manager-hook';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
+import { readUnbilledSummary } from '../billing/read-unbilled';
 import { readFindings } from '../history/read-findings';
 import { readOpenInvoices } from '../invoices/read-open-invoices';
 import { createCandidateReader } from './duplicate-candidates';
@@ -21,6 +22,7 @@ export const registerFleetRoutes: RouteGroup = (app, { database }) => {
       findings: await readFindings(transaction),
       duplicate_candidate_ids: await readDuplicateCandidates(transaction),
       open_invoices: await readOpenInvoices(transaction),
+      unbilled: await readUnbilledSummary(transaction),
       read_at: transaction.now,
     };
   }

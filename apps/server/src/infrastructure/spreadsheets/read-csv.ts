@@ -1,9 +1,9 @@
+import { unescapeFormula } from '@fti/domain/primitives/formula-escape';
 import type { Cell } from '@fti/domain/imports/cells';
 import type { TextEncoding } from '@fti/domain/wire/import-encodings';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { unescapeFormula } from './formula-escape';
 import { repairQuotes } from './repair-quotes';
 import { UnreadableFileError } from './unreadable-file-error';
 

@@ -1,5 +1,5 @@
+import { FORMULA_PATTERN } from '@fti/domain/primitives/formula-escape';
 import Papa from 'papaparse';
-import { FORMULA_PATTERN } from './formula-escape';
 import type { Spreadsheet, SpreadsheetValue } from './spreadsheet';
 
 const ROWS_PER_CHUNK = 500;

@@ -3,7 +3,7 @@ import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess, requireText, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { LIMITS } from '../../primitives/limits';
-import { validateUnitCost } from '../../primitives/money';
+import { validateUnitCost, validateUnitPrice } from '../../primitives/money';
 import { trimToNull } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
 import type { RowReader } from '../../rows/row-store';
@@ -22,6 +22,8 @@ export interface CreateProductPayload {
   barcode?: string | null;
   unit?: string;
   unit_cost: number;
+  /** Only managers set one. */
+  sell_price?: number | null;
   /** Technicians create only off-catalog products. */
   off_catalog: boolean;
 }
@@ -88,9 +90,11 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
     const { rows } = context;
     const sku = trimToNull(command.sku);
     const barcode = trimToNull(command.barcode);
-    if (!command.off_catalog || sku !== null) requireAccess(context, 'manager');
+    const { sell_price = null } = command;
+    if (!command.off_catalog || sku !== null || sell_price !== null) requireAccess(context, 'manager');
     const name = requireText(command.name, 'Enter a name for the part');
     requireValid(validateUnitCost(command.unit_cost));
+    if (sell_price !== null) requireValid(validateUnitPrice(sell_price));
     if (rows.getRow('products', command.product_id))
       throw new Rejection('conflict', 'That part already exists');
     rows.putRow('products', {
@@ -103,7 +107,7 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
       unit: trimToNull(command.unit) ?? DEFAULT_UNIT,
       unit_cost: command.unit_cost,
       cost_changed_at: null,
-      sell_price: null,
+      sell_price,
       is_serialized: false,
       nicknames: [],
       off_catalog: command.off_catalog,

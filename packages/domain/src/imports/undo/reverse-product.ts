@@ -9,7 +9,7 @@ import type { Product } from '../../rows/catalog';
 import { describeSupplier } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Bin } from '../../rows/stock';
-import { FIELD_LABELS } from '../../wire/import-fields';
+import { FIELD_LABELS, MONEY_FIELDS } from '../../wire/import-fields';
 import type { JournalValues, RowChange } from '../journal';
 import { describeProductChanges } from '../product-changes';
 import { compareColumns, hasValues, leaveRow, reverseWith, type Reversal } from './reversal';
@@ -56,9 +56,10 @@ export function reverseProduct(rows: RowReader, { id, before, after }: RowChange
   // A cost is per unit, so neither goes back without the other.
   const keepsUnit =
     product.unit !== after.unit || (before.unit !== after.unit && product.unit_cost !== after.unit_cost);
-  if (keepsUnit && (restoredValues.unit ?? restoredValues.unit_cost) !== undefined) {
+  if (keepsUnit && ['unit', ...MONEY_FIELDS].some((field) => field in restoredValues)) {
     delete restoredValues.unit;
     delete restoredValues.unit_cost;
+    delete restoredValues.sell_price;
     problems.push(`Its cost is now per ${product.unit}, so the cost and the unit stay`);
   }
   if (Object.keys(restoredValues).length === 0) return leaveRow(...problems);

@@ -18,7 +18,7 @@ const MOVED_BINS_PER_BATCH = 100;
 
 /** `has_history` holds at least wherever `needsConversion` does. */
 const PRODUCTS_SQL = `
-  select id, sku, name, barcode, unit, unit_cost, off_catalog, archived, replaced_by,
+  select id, sku, name, barcode, unit, unit_cost, sell_price, off_catalog, archived, replaced_by,
     exists (select from bins where product_id = products.id offset 0)
       or id in (select replaced_by from products where replaced_by is not null) as has_history
   from products`;

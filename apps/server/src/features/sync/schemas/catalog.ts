@@ -26,6 +26,7 @@ export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
     barcode: field.barcode.nullable().optional(),
     unit: field.code.optional(),
     unit_cost: field.number,
+    sell_price: field.number.nullable().optional(),
     off_catalog: field.boolean,
   },
   update_product: {

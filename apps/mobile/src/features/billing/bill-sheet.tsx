@@ -1,0 +1,54 @@
+import { joinDetails } from '@fti/domain/primitives/text';
+import type { BillingDetail } from '@fti/domain/wire/billing';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '@/data/hooks/use-client';
+import { getMemberName } from '@/data/queries/members';
+import { OnlineCommandButton } from '@/shared/online-command';
+import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
+import { DetailRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/panel';
+import { Sheet } from '@/ui/sheet';
+import { describeInvoice } from './billing-text';
+import { LineActions } from './line-actions';
+import { LineTable } from './line-table';
+
+interface BillSheetProps {
+  bill: BillingDetail['bills'][number];
+  parts: BillingDetail['parts'];
+  onClose: () => void;
+}
+
+export function BillSheet({ bill, parts, onClose }: BillSheetProps): ReactNode {
+  const snapshot = useSnapshot();
+  const formatTime = useHistoryTimeFormatter();
+  const { id, job_number, lines, member_id, billed_at, undone_by, undone_at } = bill;
+  const describeEvent = (memberId: string, time: string): string =>
+    joinDetails(getMemberName(snapshot, memberId), formatTime(time));
+  const footer = (
+    <>
+      <LineActions lines={lines} parts={parts} downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }} />
+      {undone_at === null && (
+        <OnlineCommandButton
+          command={{ kind: 'undo_bill', bill_id: id }}
+          icon={Undo2}
+          label="Mark unbilled"
+          message="These parts go back on To bill. The invoice in your invoicing system does not change."
+          successMessage="The parts are back on To bill"
+          onSuccess={onClose}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={describeInvoice(bill.invoice_number)} footer={footer} onClose={onClose}>
+      <RowGroup>
+        <DetailRow label="Marked billed" value={describeEvent(member_id, billed_at)} />
+        {undone_by !== null && undone_at !== null && (
+          <DetailRow label="Undone" value={describeEvent(undone_by, undone_at)} />
+        )}
+      </RowGroup>
+      <LineTable lines={lines} onLeave={onClose} />
+    </Sheet>
+  );
+}
