@@ -1,5 +1,6 @@
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { startTestServer } from '../support/test-server';
+import { restoreBackup, takeBackup } from './backup';
 import { createSimulation } from './create-simulation';
 import { BILLING_EVENTS, reloadBillingView } from './events/billing-events';
 import { COMMAND_EVENTS, submitCommand } from './events/command-events';
@@ -11,6 +12,10 @@ import { Trace } from './trace';
 
 const START_TIME = new Date('2027-03-01T15:00:00.000Z');
 const EVENTS = [...COMMAND_EVENTS, ...PHONE_EVENTS, ...SERVER_EVENTS, ...BILLING_EVENTS];
+/** Phones keep settled work for 7 days and a restore undoes changes of access, so `SERVER_EVENTS` are left out. */
+const RESTORE_EVENTS = [...COMMAND_EVENTS, ...PHONE_EVENTS, ...BILLING_EVENTS];
+/** The steps between a backup and its restore, and again after it. */
+const RESTORE_STEP_COUNT = 80;
 const DEFAULT_STEP_COUNT = 500;
 const MAX_DELIVERIES_PER_STEP = 3;
 const REPORTED_LINE_COUNT = 12;
@@ -53,16 +58,16 @@ async function deliverAllMessages(simulation) {
   while (simulation.network.messages.length > 0) await deliverMessage(simulation);
 }
 
-function pickEvent({ random, phones }) {
+function pickEvent({ random, phones }, events) {
   const choices = phones.flatMap((phone) =>
-    EVENTS.filter((event) => event.isPossible?.(phone) ?? true).map((event) => ({ event, phone })),
+    events.filter((event) => event.isPossible?.(phone) ?? true).map((event) => ({ event, phone })),
   );
   return pickWeighted(random, choices, ({ event }) => event.weight);
 }
 
-async function runStep(simulation) {
+async function runStep(simulation, events) {
   const { random, network } = simulation;
-  const { event, phone } = pickEvent(simulation);
+  const { event, phone } = pickEvent(simulation, events);
   await event.run(simulation, phone);
   await waitForPhones(simulation);
   network.expireMessages();
@@ -110,22 +115,52 @@ async function submitUnappliedKinds(simulation) {
   }
 }
 
-async function runPhases(simulation, stepCount) {
-  const { network, auditor } = simulation;
+async function runFaultySteps(simulation, events, stepCount) {
+  simulation.network.isReliable = false;
+  for (let step = 0; step < stepCount; step++) await runStep(simulation, events);
+}
+
+function checkPhones(simulation) {
+  return synchronizePhones(simulation, async (phone) => {
+    // A pull can deliver expired rows, which the next pull deletes.
+    phone.startSync();
+    await deliverAllMessages(simulation);
+    await simulation.auditor.checkFinalPhone(phone);
+  });
+}
+
+/** Loses some work and a manager's bill for it to a restore. The phones resend it in any order, among new work. */
+async function runRestore(simulation) {
+  const { server, organization, auditor, trace, phones } = simulation;
+  const backup = await takeBackup(server, organization.id);
+  await runFaultySteps(simulation, RESTORE_EVENTS, RESTORE_STEP_COUNT);
+  await stopFaults(simulation);
   await synchronizePhones(simulation);
-  network.isReliable = false;
-  for (let step = 0; step < stepCount; step++) await runStep(simulation);
+  await reloadBillingView(simulation);
+  await submitCommand(simulation, phones.at(-1), 'mark_billed');
+  await deliverAllMessages(simulation);
+
+  trace.recordEvent('restore');
+  await auditor.recordRestore(() => restoreBackup(server, organization.id, backup));
+  await runFaultySteps(simulation, RESTORE_EVENTS, RESTORE_STEP_COUNT);
+  await stopFaults(simulation);
+  // A phone notices a lost photo in one round, and uploads it in the next.
+  await synchronizePhones(simulation);
+  await synchronizePhones(simulation);
+  await auditor.checkRestoredServerRows();
+  await checkPhones(simulation);
+}
+
+async function runPhases(simulation, stepCount) {
+  await synchronizePhones(simulation);
+  await runFaultySteps(simulation, EVENTS, stepCount);
   await stopFaults(simulation);
   await synchronizePhones(simulation);
   await reloadBillingView(simulation);
   await submitUnappliedKinds(simulation);
-  await auditor.checkFinalServerRows();
-  await synchronizePhones(simulation, async (phone) => {
-    // A pull can deliver expired rows, which the next pull deletes.
-    phone.startSync();
-    await deliverAllMessages(simulation);
-    await auditor.checkFinalPhone(phone);
-  });
+  await simulation.auditor.checkFinalServerRows();
+  await checkPhones(simulation);
+  await runRestore(simulation);
 }
 
 /**

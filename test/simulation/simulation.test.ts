@@ -25,6 +25,7 @@ const FAULT_NAMES = [
   'page_boundary',
   'catalog_backlog',
   'second_sync',
+  'restore',
 ];
 
 let server;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { unpackRows } from '@fti/domain/wire/packed-rows';
 import { createSyncedDevice } from '../../support/test-device';
-import { checkActions, listAppliedCommands } from './check-actions';
+import { checkActions, checkLostActions, listAppliedCommands } from './check-actions';
 import { checkBilling } from './check-billing';
 import { checkConvergence, checkPhotos } from './check-convergence';
 import { checkLedger } from './check-ledger';
@@ -107,6 +107,31 @@ export class Auditor {
     checkActions(this.finalRows, this.actions, this.setupClientIds);
     checkLedger(this.finalRows, this.actions);
     checkTimes(this.finalRows, this.actions);
+    await this.checkBilling();
+  }
+
+  /** Runs `restore`, and forgets the decisions that it erases. The server may decide those commands differently. */
+  async recordRestore(restore) {
+    const appliedIds = (await this.organization.findRows('command_results', { status: 'applied' })).map(
+      ({ id }) => id,
+    );
+    await restore();
+    const keptIds = new Set((await this.organization.findRows('command_results')).map(({ id }) => id));
+    this.lostClientIds = appliedIds.filter((id) => !keptIds.has(id));
+    for (const id of this.firstStatuses.keys()) if (!keptIds.has(id)) this.firstStatuses.delete(id);
+    this.newPhonesByMemberId.clear();
+    for (const name of ['admin', 'manager', 'technician', 'otherTechnician'])
+      this.organization[name].token = undefined;
+  }
+
+  /** Call once every phone has resent its work after `recordRestore`. */
+  async checkRestoredServerRows() {
+    this.finalRows = await readServerRows(this.organization);
+    checkLostActions(
+      this.finalRows,
+      this.lostClientIds.map((id) => this.actions.get(id)),
+    );
+    checkLedger(this.finalRows, this.actions);
     await this.checkBilling();
   }
 

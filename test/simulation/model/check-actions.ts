@@ -207,3 +207,13 @@ export function checkActions(rows, actions, setupClientIds) {
   checkSettledHandovers(rows, appliedCommands);
   checkCountLines(rows, appliedCommands);
 }
+
+/** Checks that each confirmed one of `actions`, which a restore erased, has been applied again or is flagged. */
+export function checkLostActions(rows, actions) {
+  for (const { command } of actions.filter(({ outcome }) => outcome === 'confirmed')) {
+    assert.ok(
+      rows.getRow('command_results', command.client_id),
+      `${command.kind} ${command.client_id} was lost in the restore`,
+    );
+  }
+}
