@@ -1,5 +1,8 @@
+import { readUnbilledSummary } from '@fti/server/features/billing/read-unbilled';
 import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
+import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { DEMO_ORGANIZATION } from '../../dev/demo/company';
 import { seedDemo } from '../../dev/demo/seed-demo';
 import { createEmptyOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
@@ -20,6 +23,14 @@ describe('a seeded demo', () => {
 
   test('has a consistent ledger', async () => {
     expect(await verifyLedger(server.database)).toEqual([]);
+  });
+
+  test('has jobs that have waited a week to be billed', async () => {
+    const { overdue } = await server.database.read(
+      createJobCaller(DEMO_ORGANIZATION.id),
+      readUnbilledSummary,
+    );
+    expect(overdue.job_count).toBe(2);
   });
 
   test('has an order in every status', async () => {

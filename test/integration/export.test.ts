@@ -103,6 +103,6 @@ test('an archived part is not exported', async ({ organization }) => {
   const product_id = await organization.createProduct();
   await organization.manager.applyCommand({ kind: 'archive_product', product_id, archived: true });
   expect(String(await downloadExport(organization, 'catalog')).trim()).toBe(
-    'SKU,Name,Barcode,Unit,Unit cost,Off-catalog,Supplier,Supplier email,Supplier part number,Pack size',
+    'SKU,Name,Barcode,Unit,Unit cost,Off-catalog,Supplier,Supplier email,Supplier part number,Pack size,Sell price',
   );
 });

@@ -162,5 +162,36 @@ select org_id, id, version, type, entries.location_id, bin_id, product_id, qty_d
 from entries left join vans paired_van on paired_van.van_index = entries.van_index # 1 and type like 'transfer%'
 order by occurred_at;
 
+-- Every job was dispatched. All but the last two weeks' parts are billed, at twice their cost.
+insert into jobs (org_id, id, version, number, property_id, visits, created_at, parts_changed_at, parts_change_id)
+select distinct on (job_number) org_id, derive_job_id(job_number), version, job_number, property_id,
+  jsonb_build_array(jsonb_build_object('date', occurred_at::date, 'member_ids', array[member_id])),
+  occurred_at, occurred_at, id
+from issues where org_id = (select org_id from company) and job_number is not null;
+
+create temp table charged_entries on commit drop as
+select id, entries.org_id, version, location_id, product_id, -qty_delta as qty, unit_cost, occurred_at, job_number,
+  case when job_number is null then property_id end as property_id,
+  case when occurred_at < started_at + (duration_seconds - 14 * 86400) * interval '1 second' then
+    pg_temp.derive_id(entries.org_id, 'bill', coalesce(job_number, record_id::text))
+  end as bill_id
+from company, entries, lateral (select case when version % 2 = 0 then 'WO-' || version end as job_number) job
+where type = 'issue' and (job_number is not null or property_id is not null);
+
+insert into bills (org_id, id, version, job_number, property_id, invoice_number, lines, charge_ids, member_id, billed_at)
+select entry.org_id, bill_id, entry.version, job_number, property_id, 'INV-' || entry.version,
+  jsonb_agg(jsonb_build_object('product_id', product_id, 'sku', sku, 'name', name, 'unit', unit, 'qty', qty,
+    'unit_cost', entry.unit_cost, 'cost', qty * entry.unit_cost, 'unit_price', 2 * entry.unit_cost,
+    'amount', 2 * qty * entry.unit_cost)),
+  array_agg(entry.id), admin_id, occurred_at
+from company, charged_entries entry join products on products.id = product_id where bill_id is not null
+group by entry.org_id, bill_id, entry.version, job_number, property_id, admin_id, occurred_at order by occurred_at;
+
+insert into charges (org_id, id, version, location_id, job_number, property_id, movement_id, product_id, qty, unit_cost,
+  created_at, bill_id, unit_price)
+select org_id, id, version, location_id, job_number, property_id, id, product_id, qty, unit_cost,
+  occurred_at, bill_id, case when bill_id is not null then 2 * unit_cost end
+from charged_entries order by occurred_at;
+
 update version_counters set version = first_version + duration_seconds
 from company where version_counters.org_id = company.org_id;

@@ -5,7 +5,17 @@ import { TestMember } from './test-member';
 import { createEmptyOrganization } from './test-organization';
 
 const HISTORY_SECONDS = 365 * 86_400;
-const BULK_TABLES = ['movements', 'issues', 'order_lines', 'receipt_lines', 'count_lines', 'bins'];
+const BULK_TABLES = [
+  'movements',
+  'issues',
+  'order_lines',
+  'receipt_lines',
+  'count_lines',
+  'bins',
+  'jobs',
+  'bills',
+  'charges',
+];
 
 /** Building an index or validating a foreign key once is much faster than maintaining it for each row. */
 async function runWithoutIndexes(client, loadRows) {
@@ -63,7 +73,7 @@ export async function listVans(server, orgId) {
 
 /**
  * Creates an organization whose year of history ends at the server's current time, by bulk SQL. Its bins, issues, orders,
- * receipts and counts agree with its ledger; receipts have no photo. Returns what `createEmptyOrganization` does,
+ * receipts, counts and bills agree with its ledger; receipts have no photo. Returns what `createEmptyOrganization` does,
  * plus `vans`, each with its `id` and `technician`. The worker calculates the scores afterwards.
  *
  * `size` has `vanCount`, `binsPerVan`, `partCount`, `propertyCount` and `movementCount`, which is rounded up to a

@@ -1,4 +1,5 @@
 import type { DemoStep } from '../demo-context';
+import { addBilling } from './billing';
 import { addCounts } from './counts';
 import { addIssuesAndAdjustments } from './issues';
 import { addNicknames } from './nicknames';
@@ -23,5 +24,6 @@ export const DAILY_STEPS: DemoStep[] = [
   addReturns,
   addCounts,
   addRequestsAndHandovers,
+  addBilling,
   addScores,
 ];

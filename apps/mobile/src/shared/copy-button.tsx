@@ -2,10 +2,14 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 
 /** Puts `text` on the clipboard. It shows the outcome itself, because a sheet would cover a toast. */
-export function CopyButton({ label, text }: { label: string; text: string }): ReactNode {
+export function CopyButton({
+  label,
+  text,
+  fill,
+}: Pick<ButtonProps, 'label' | 'fill'> & { text: string }): ReactNode {
   const [attempt, setAttempt] = useState<{ text: string; isCopied: boolean }>();
   const isCopied = attempt?.text === text ? attempt.isCopied : undefined;
 
@@ -19,6 +23,7 @@ export function CopyButton({ label, text }: { label: string; text: string }): Re
       label={isCopied === undefined ? label : outcomeLabel}
       icon={isCopied ? Check : Copy}
       variant="secondary"
+      fill={fill}
       onPress={() => void copyText()}
     />
   );

@@ -129,7 +129,15 @@ function listVanItems({ rows, now, stockByLocation, activity }: AttentionSources
 function listUnbilledItems(activity: FleetActivity | undefined): AttentionItem[] {
   if (!activity?.unbilled?.overdue.job_count) return [];
   const { overdue, oldest_at } = activity.unbilled;
-  return [{ kind: 'unbilled_jobs', recordId: '', recordCount: overdue.job_count, value: Math.abs(overdue.price), since: oldest_at }];
+  return [
+    {
+      kind: 'unbilled_jobs',
+      recordId: '',
+      recordCount: overdue.job_count,
+      value: Math.abs(overdue.price),
+      since: oldest_at,
+    },
+  ];
 }
 
 function buildFindingItem(finding: Finding): AttentionItem {

@@ -82,7 +82,8 @@ class CatalogPlanner {
         product.unit_cost > 0
           ? formatUnitCost(product.unit_cost, this.context.existingData.currency)
           : 'No cost',
-        product.sell_price !== null && `sells for ${formatUnitCost(product.sell_price, this.context.existingData.currency)}`,
+        product.sell_price !== null &&
+          `sells for ${formatUnitCost(product.sell_price, this.context.existingData.currency)}`,
         product.unit,
         product.barcode,
         hasSupplier && record.supplier,
@@ -93,7 +94,8 @@ class CatalogPlanner {
   private planUpdate(product: ExistingProduct, fileRecord: ImportRecord): RowDecision {
     const { plan, existingData } = this.context;
     // A cost or price that the row does not replace would stay per the old unit.
-    const canChangeUnit = !product.has_history && MONEY_FIELDS.every((field) => !product[field] || fileRecord[field]);
+    const canChangeUnit =
+      !product.has_history && MONEY_FIELDS.every((field) => !product[field] || fileRecord[field]);
     const record = canChangeUnit ? fileRecord : this.units.convertRecord(fileRecord, product);
     if (isSkipDecision(record)) return record;
     this.reportKeptValues(product, record);

@@ -24,7 +24,16 @@ import type { ExistingMember } from './technician-matcher';
 
 export type ExistingProduct = Pick<
   Product,
-  'id' | 'sku' | 'name' | 'barcode' | 'unit' | 'unit_cost' | 'sell_price' | 'off_catalog' | 'archived' | 'replaced_by'
+  | 'id'
+  | 'sku'
+  | 'name'
+  | 'barcode'
+  | 'unit'
+  | 'unit_cost'
+  | 'sell_price'
+  | 'off_catalog'
+  | 'archived'
+  | 'replaced_by'
 > & {
   /** Whether quantities or levels in its unit are on record. */
   has_history: boolean;

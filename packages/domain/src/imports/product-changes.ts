@@ -44,7 +44,8 @@ export function describeProductChanges(
   return joinDetails(
     changes.unit_cost !== undefined &&
       describeChange('Cost', formatCost(product.unit_cost), formatCost(changes.unit_cost)),
-    changes.sell_price !== undefined && describeChange('Sell price', formatPrice(product.sell_price), formatPrice(changes.sell_price)),
+    changes.sell_price !== undefined &&
+      describeChange('Sell price', formatPrice(product.sell_price), formatPrice(changes.sell_price)),
     changes.name && `Renamed to ${changes.name}`,
     changes.barcode !== undefined && describeChange('Barcode', product.barcode, changes.barcode),
     changes.unit && describeChange('Unit', product.unit, changes.unit),

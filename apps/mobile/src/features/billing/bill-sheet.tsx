@@ -27,7 +27,11 @@ export function BillSheet({ bill, parts, onClose }: BillSheetProps): ReactNode {
     joinDetails(getMemberName(snapshot, memberId), formatTime(time));
   const footer = (
     <>
-      <LineActions lines={lines} parts={parts} downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }} />
+      <LineActions
+        lines={lines}
+        parts={parts}
+        downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }}
+      />
       {undone_at === null && (
         <OnlineCommandButton
           command={{ kind: 'undo_bill', bill_id: id }}

@@ -28,7 +28,7 @@ import { ListRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
 import { QueryState } from '@/ui/query-state';
 import { Text } from '@/ui/text';
-import { VirtualList, } from '@/ui/virtual-list';
+import { VirtualList } from '@/ui/virtual-list';
 import type { VirtualListProps } from '@/ui/virtual-list-props';
 import { describeInvoice, describeTarget, getTargetKey, NO_JOB_NUMBER } from './billing-text';
 import { useBillingPages, type BillingPages } from './use-billing-pages';
@@ -39,7 +39,10 @@ export interface BillingListProps {
   onSelect: (target: BillingTarget) => void;
 }
 
-interface PagedListProps<Item> extends Pick<VirtualListProps<Item>, 'getKey' | 'renderItem' | 'empty' | 'header'> {
+interface PagedListProps<Item> extends Pick<
+  VirtualListProps<Item>,
+  'getKey' | 'renderItem' | 'empty' | 'header'
+> {
   pages: PagedServerQuery<Item>;
   q: string | undefined;
 }
@@ -48,7 +51,11 @@ function PagedList<Item>({ pages, q, empty, ...listProps }: PagedListProps<Item>
   const { data, error, refetch, loadMore, isLoadingMore } = pages;
   if (!data) return <QueryState subject="jobs" error={error} onRetry={refetch} />;
   const noMatchState = (
-    <EmptyState icon={SearchX} title="Nothing matches" message="Check the spelling, or look in the other lists." />
+    <EmptyState
+      icon={SearchX}
+      title="Nothing matches"
+      message="Check the spelling, or look in the other lists."
+    />
   );
   const footer = (
     <Column padding="md" gap="sm">
@@ -72,7 +79,9 @@ function TargetRow({ item, details, price, selectedTarget, onSelect, children }:
   return (
     <ListRow
       title={describeTarget(item)}
-      subtitle={[job_number === null ? NO_JOB_NUMBER : (property_label ?? 'No property'), details].filter(Boolean).join('\n')}
+      subtitle={[job_number === null ? NO_JOB_NUMBER : (property_label ?? 'No property'), details]
+        .filter(Boolean)
+        .join('\n')}
       trailing={price === undefined ? undefined : <Text variant="label">{formatMoney(price, currency)}</Text>}
       isSelected={selectedTarget !== undefined && getTargetKey(selectedTarget) === getTargetKey(item)}
       onPress={() => onSelect({ job_number, property_id })}
@@ -99,8 +108,12 @@ export function UnbilledList({
     >
       {job.since <= overdueTime && <Badge label={`Since ${formatDate(job.since)}`} tone="warning" />}
       {job.price < 0 && <Badge label="Credit" tone="accent" />}
-      {job.price >= 0 && job.was_billed && job.job_number !== null && <Badge label="Changed since billed" tone="accent" />}
-      {job.unpriced_line_count > 0 && <Badge label={`${job.unpriced_line_count} with no price`} tone="warning" />}
+      {job.price >= 0 && job.was_billed && job.job_number !== null && (
+        <Badge label="Changed since billed" tone="accent" />
+      )}
+      {job.unpriced_line_count > 0 && (
+        <Badge label={`${job.unpriced_line_count} with no price`} tone="warning" />
+      )}
     </TargetRow>
   );
   const empty = (
@@ -110,7 +123,16 @@ export function UnbilledList({
       message="Parts appear here when they are issued: under their job, or without a job number under their property."
     />
   );
-  return <PagedList pages={pages} q={q} header={header} getKey={getTargetKey} renderItem={renderJob} empty={empty} />;
+  return (
+    <PagedList
+      pages={pages}
+      q={q}
+      header={header}
+      getKey={getTargetKey}
+      renderItem={renderJob}
+      empty={empty}
+    />
+  );
 }
 
 export function BillList({ q, ...rowProps }: BillingListProps): ReactNode {
@@ -127,7 +149,11 @@ export function BillList({ q, ...rowProps }: BillingListProps): ReactNode {
     </TargetRow>
   );
   const empty = (
-    <EmptyState icon={FileCheck} title="Nothing billed yet" message="Jobs appear here once you mark them billed." />
+    <EmptyState
+      icon={FileCheck}
+      title="Nothing billed yet"
+      message="Jobs appear here once you mark them billed."
+    />
   );
   return <PagedList pages={pages} q={q} getKey={getKey} renderItem={renderBill} empty={empty} />;
 }

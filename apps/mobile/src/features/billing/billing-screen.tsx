@@ -63,7 +63,12 @@ function BillingLists({ selectedTarget }: { selectedTarget: BillingTarget | unde
   const list = (
     <>
       <Column padding="md" gap="sm">
-        <Choice label="View" options={VIEW_OPTIONS} value={view} onChange={(value) => router.setParams({ view: value })} />
+        <Choice
+          label="View"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={(value) => router.setParams({ view: value })}
+        />
         <SearchField
           label={view === 'billed' ? 'Invoice, job or property' : 'Job or property'}
           value={searchText}
@@ -72,7 +77,11 @@ function BillingLists({ selectedTarget }: { selectedTarget: BillingTarget | unde
       </Column>
       <Divider />
       {view === 'unbilled' && (
-        <UnbilledList {...listProps} pages={pages} header={<UnbilledHeader page={pages.firstPage} sort={sort} />} />
+        <UnbilledList
+          {...listProps}
+          pages={pages}
+          header={<UnbilledHeader page={pages.firstPage} sort={sort} />}
+        />
       )}
       {view === 'billed' && <BillList {...listProps} />}
       {view === 'jobs' && <JobList {...listProps} />}
@@ -96,7 +105,9 @@ function BillingLists({ selectedTarget }: { selectedTarget: BillingTarget | unde
       )}
     </>
   );
-  const detail = selectedTarget && <JobDetail key={getTargetKey(selectedTarget)} target={selectedTarget} isPane />;
+  const detail = selectedTarget && (
+    <JobDetail key={getTargetKey(selectedTarget)} target={selectedTarget} isPane />
+  );
   return (
     <Screen isWide layout="fill" title="To bill" headerAction={actions}>
       <SplitView list={list} detail={detail ?? NO_SELECTION_STATE} onClose={() => setSelection()} />

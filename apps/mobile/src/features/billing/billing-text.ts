@@ -9,7 +9,10 @@ export function getTargetKey({ job_number, property_id }: BillingTarget): string
   return job_number === null ? `property:${property_id}` : `job:${job_number}`;
 }
 
-export function describeTarget({ job_number, property_label }: Pick<BillingTarget, 'job_number'> & PropertyNames): string {
+export function describeTarget({
+  job_number,
+  property_label,
+}: Pick<BillingTarget, 'job_number'> & PropertyNames): string {
   return job_number === null ? (property_label ?? NO_JOB_NUMBER) : `Job ${job_number}`;
 }
 
@@ -27,7 +30,9 @@ function toTextCell(text: string): string {
 export function formatInvoiceLines(lines: BillLine[], parts: JobPart[]): string {
   return lines
     .map(({ product_id, sku, name, qty, unit_price, amount }) => {
-      const serialNumbers = parts.find((part) => part.product_id === product_id && part.qty === qty)?.serial_numbers;
+      const serialNumbers = parts.find(
+        (part) => part.product_id === product_id && part.qty === qty,
+      )?.serial_numbers;
       const description = serialNumbers?.length ? `${name} (serial ${serialNumbers.join(', ')})` : name;
       return [toTextCell(sku), toTextCell(description), qty, unit_price, amount.toFixed(2)].join('\t');
     })

@@ -11,7 +11,13 @@ import { QueryState } from '@/ui/query-state';
 import { ScrollColumn } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { describeTarget, NO_JOB_NUMBER } from './billing-text';
-import { BillsSection, describeSerialNumbers, IssuesSection, PartsSection, VisitsSection } from './job-sections';
+import {
+  BillsSection,
+  describeSerialNumbers,
+  IssuesSection,
+  PartsSection,
+  VisitsSection,
+} from './job-sections';
 import { LineActions } from './line-actions';
 import { LineTable } from './line-table';
 import { MarkBilledSheet } from './mark-billed-sheet';
@@ -21,7 +27,9 @@ function UnbilledSection({ detail }: { detail: BillingDetail }): ReactNode {
   const { target, parts } = detail;
   const lines = listShownLines(detail).map((line) => ({
     ...line,
-    note: describeSerialNumbers(parts.find((part) => part.product_id === line.product_id && part.billed_qty === 0)),
+    note: describeSerialNumbers(
+      parts.find((part) => part.product_id === line.product_id && part.billed_qty === 0),
+    ),
   }));
   if (lines.length === 0) {
     return parts.length > 0 ? (
@@ -36,7 +44,8 @@ function UnbilledSection({ detail }: { detail: BillingDetail }): ReactNode {
       <LineTable lines={lines} />
       {target.job_number === null && (
         <Text variant="detail" color="muted">
-          These parts were issued with no job number, so they are billed by property. To put them on a job, open their issue below and correct it.
+          These parts were issued with no job number, so they are billed by property. To put them on a job,
+          open their issue below and correct it.
         </Text>
       )}
     </Section>
@@ -48,7 +57,10 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
   const { data: detail, error, refetch, showLatest } = useJobDetail(target);
   const isOffline = useIsOffline();
   const [markedDetail, setMarkedDetail] = useState<BillingDetail>();
-  const names = { property_label: detail?.property_label ?? null, address_text: detail?.address_text ?? null };
+  const names = {
+    property_label: detail?.property_label ?? null,
+    address_text: detail?.address_text ?? null,
+  };
   const lines = detail ? listShownLines(detail) : [];
 
   function closeMarkSheet(): void {
@@ -75,7 +87,10 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
     <DetailFrame
       isPane={isPane}
       title={describeTarget({ ...target, ...names })}
-      subtitle={joinDetails(target.job_number === null ? NO_JOB_NUMBER : names.property_label, names.address_text)}
+      subtitle={joinDetails(
+        target.job_number === null ? NO_JOB_NUMBER : names.property_label,
+        names.address_text,
+      )}
       footer={footer}
     >
       {detail ? (

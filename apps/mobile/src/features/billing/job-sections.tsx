@@ -67,7 +67,10 @@ export function PartsSection({ detail: { parts } }: SectionProps): ReactNode {
   const lines = issuedParts.map((part) => ({
     ...part,
     amount: part.price,
-    note: joinDetails(part.unbilled_qty !== 0 && `${formatQuantity(part.billed_qty)} billed`, describeSerialNumbers(part)),
+    note: joinDetails(
+      part.unbilled_qty !== 0 && `${formatQuantity(part.billed_qty)} billed`,
+      describeSerialNumbers(part),
+    ),
   }));
   return (
     <Section title="All parts">
@@ -117,7 +120,9 @@ export function IssuesSection({ detail }: SectionProps): ReactNode {
             title={formatTime(occurred_at)}
             subtitle={joinDetails(
               getMemberName(snapshot, member_id),
-              property_id !== null && property_id !== detail.property_id && describeProperty(snapshot, property_id),
+              property_id !== null &&
+                property_id !== detail.property_id &&
+                describeProperty(snapshot, property_id),
             )}
             onPress={() => router.push(`/issues/${id}`)}
           />

@@ -34,7 +34,9 @@ export function LineTable({ lines, onLeave }: { lines: NotedLine[]; onLeave?: ()
               `cost ${formatMoney(cost, currency)}`,
             ),
             note,
-          ].filter(Boolean).join('\n')}
+          ]
+            .filter(Boolean)
+            .join('\n')}
           trailing={<Text variant="label">{formatMoney(amount, currency)}</Text>}
           onPress={() => openPart(product_id)}
         >

@@ -27,14 +27,22 @@ function parseMarkup(text: string): number {
   return parseOptionalDecimal(text.replace('%', '')) ?? 0;
 }
 
-function StartDateField({ value, onChange }: { value: string; onChange: (value: string) => void }): ReactNode {
+function StartDateField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (value: string) => void;
+}): ReactNode {
   return (
     <Column gap="sm">
       <DateField label="First day to bill (optional)" value={value} onChange={onChange} />
       <Text variant="detail" color="muted">
         Parts recorded before this day count as billed. Set it when you start to use this list.
       </Text>
-      {value !== '' && <Button label="Clear the day" variant="plain" shape="compact" onPress={() => onChange('')} />}
+      {value !== '' && (
+        <Button label="Clear the day" variant="plain" shape="compact" onPress={() => onChange('')} />
+      )}
     </Column>
   );
 }
@@ -104,7 +112,13 @@ function MarkupForm({ settings, onClose }: { settings: BillingSettings; onClose:
   );
 }
 
-export function MarkupSheet({ query, onClose }: { query: ServerQuery<BillingSettings>; onClose: () => void }): ReactNode {
+export function MarkupSheet({
+  query,
+  onClose,
+}: {
+  query: ServerQuery<BillingSettings>;
+  onClose: () => void;
+}): ReactNode {
   if (query.data) return <MarkupForm settings={query.data} onClose={onClose} />;
   return (
     <Sheet title={TITLE} onClose={onClose}>

@@ -15,7 +15,13 @@ import { Text } from '@/ui/text';
 const SORT_LABELS: Record<UnbilledSort, string> = { price: 'Largest first', oldest: 'Oldest first' };
 
 /** The list's total and order, and the issues that cannot be listed. */
-export function UnbilledHeader({ page, sort }: { page: UnbilledPage | undefined; sort: UnbilledSort }): ReactNode {
+export function UnbilledHeader({
+  page,
+  sort,
+}: {
+  page: UnbilledPage | undefined;
+  sort: UnbilledSort;
+}): ReactNode {
   const { currency } = useOrganization();
   if (!page) return null;
   const { total, unassigned_issue_count } = page;

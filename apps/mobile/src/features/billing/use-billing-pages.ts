@@ -16,7 +16,9 @@ export function useSearchQuery(text: string): string | undefined {
   return settledText.trim().slice(0, LIMITS.nameLength) || undefined;
 }
 
-export interface BillingPages<Page extends BillingPage<unknown>> extends PagedServerQuery<Page['rows'][number]> {
+export interface BillingPages<Page extends BillingPage<unknown>> extends PagedServerQuery<
+  Page['rows'][number]
+> {
   firstPage: Page | undefined;
 }
 

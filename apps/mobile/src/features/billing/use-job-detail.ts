@@ -7,7 +7,10 @@ import { toServerQuery, type ServerQuery } from '@/data/hooks/use-server-query';
 
 const PATH = '/api/billing/detail';
 
-export function toTargetQuery({ job_number, property_id }: BillingTarget): Record<string, string | undefined> {
+export function toTargetQuery({
+  job_number,
+  property_id,
+}: BillingTarget): Record<string, string | undefined> {
   return { job_number: job_number ?? undefined, property_id: property_id ?? undefined };
 }
 
@@ -16,7 +19,9 @@ export function listShownLines({ unbilled_lines }: BillingDetail): UnbilledLine[
 }
 
 function serializeLines(detail: BillingDetail): string {
-  return JSON.stringify(listShownLines(detail).map(({ product_id, qty, unit_price }) => [product_id, qty, unit_price]));
+  return JSON.stringify(
+    listShownLines(detail).map(({ product_id, qty, unit_price }) => [product_id, qty, unit_price]),
+  );
 }
 
 function serializeMarks({ bills, settings }: BillingDetail): string {

@@ -50,7 +50,9 @@ export function ProductDetails({ product, actions }: { product: Product; actions
           <DetailRow label="SKU" value={product.sku} isCode />
           <DetailRow label="Unit" value={product.unit} />
           <DetailRow label="Unit cost" value={describeUnitCost(product, currency)} />
-          {product.sell_price !== null && <DetailRow label="Sell price" value={formatUnitCost(product.sell_price, currency)} />}
+          {product.sell_price !== null && (
+            <DetailRow label="Sell price" value={formatUnitCost(product.sell_price, currency)} />
+          )}
           {snapshot.actor.role === 'manager' && <ProductChangesRow productId={product.id} />}
         </RowGroup>
         <ProductBarcodes product={product} />

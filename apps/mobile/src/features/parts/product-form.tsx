@@ -7,7 +7,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { SaveButton } from '@/shared/pickers/save-button';
-import { OptionalBarcodeField, PRODUCT_VALIDATORS, SellPriceField, UnitCostField, UnitField } from '@/shared/product-fields';
+import {
+  OptionalBarcodeField,
+  PRODUCT_VALIDATORS,
+  SellPriceField,
+  UnitCostField,
+  UnitField,
+} from '@/shared/product-fields';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import { FormTextField } from '@/ui/form';
 import { Column } from '@/ui/layout';

@@ -29,7 +29,12 @@ const listSchema = Joi.object({
 });
 const unbilledListSchema = listSchema.keys({ sort: Joi.valid(...UNBILLED_SORTS).optional() });
 const targetSchema = Joi.object({ job_number: codeField.optional(), property_id: idField.optional() });
-const downloadSchema = targetSchema.keys({ q: nameField.optional(), bill_id: idField.optional(), version: Joi.number().integer().min(0).optional(), format: spreadsheetFormatField.optional() });
+const downloadSchema = targetSchema.keys({
+  q: nameField.optional(),
+  bill_id: idField.optional(),
+  version: Joi.number().integer().min(0).optional(),
+  format: spreadsheetFormatField.optional(),
+});
 
 function parseTarget({ job_number, property_id }: TargetQuery): BillingTarget | undefined {
   return getBillingTarget({ job_number: normalizeJobNumber(job_number), property_id: property_id ?? null });
@@ -77,7 +82,9 @@ export const registerBillingRoutes: RouteGroup = (app, { database }) => {
     async ({ user, query }, reply) => {
       const { bill_id, job_number = '', format = 'csv' } = query;
       const rows = await runRead(user, (transaction) =>
-        bill_id ? readBillRows(transaction, bill_id) : readUnbilledRows(transaction, parseTarget(query), query),
+        bill_id
+          ? readBillRows(transaction, bill_id)
+          : readUnbilledRows(transaction, parseTarget(query), query),
       );
       const title = `${bill_id ? 'Billed' : 'To bill'} ${job_number}`;
       await sendSpreadsheet(reply, { title, format, columns: LINE_COLUMNS, rows });

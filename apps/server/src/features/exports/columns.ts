@@ -13,7 +13,7 @@ export type ExportRow = Partial<Record<ImportField, SpreadsheetValue>>;
 const PRODUCT_FIELDS = ['sku', 'name', 'barcode', 'unit', 'unit_cost'] as const;
 
 const EXPORTED_FIELDS: Record<ImportKind, readonly ImportField[]> = {
-  catalog: [...PRODUCT_FIELDS, 'sell_price', 'off_catalog', ...SUPPLIER_FIELDS],
+  catalog: [...PRODUCT_FIELDS, 'off_catalog', ...SUPPLIER_FIELDS, 'sell_price'],
   bins: ['location', 'location_kind', 'shelf', ...PRODUCT_FIELDS, 'quantity', 'min', 'max'],
   properties: ['label', 'address'],
   jobs: ['job_number', 'customer', 'address', 'job_date', 'technicians'],

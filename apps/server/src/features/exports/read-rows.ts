@@ -50,7 +50,8 @@ function readSupplierFields(rows: RowReader, productId: string): ExportRow {
 }
 
 function readCatalogRow(rows: RowReader, productId: string): ExportRow {
-  const { sku, name, barcode, unit, unit_cost, sell_price, off_catalog } = rows.getRow('products', productId) ?? {};
+  const { sku, name, barcode, unit, unit_cost, sell_price, off_catalog } =
+    rows.getRow('products', productId) ?? {};
   return {
     sku,
     name,

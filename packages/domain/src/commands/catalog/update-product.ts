@@ -17,7 +17,10 @@ import { requireUnusedSku } from './create-product';
 import { addDistinctId, type DistinctFromField } from './distinct-ids';
 import { normalizeNicknames } from './nicknames';
 
-export type ProductFields = Pick<Product, 'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'sell_price' | 'off_catalog'>;
+export type ProductFields = Pick<
+  Product,
+  'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'sell_price' | 'off_catalog'
+>;
 /** The fields that only an existing part has a form for. */
 export type ProductDetails = Pick<Product, 'is_serialized' | 'nicknames'>;
 export type ProductEdits = Partial<ProductFields & ProductDetails>;
