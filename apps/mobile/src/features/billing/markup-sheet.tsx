@@ -1,4 +1,7 @@
-import { validateMarkup } from '@fti/domain/commands/billing/set-billing-settings';
+import {
+  validateMarkup,
+  type SetBillingSettingsPayload,
+} from '@fti/domain/commands/billing/set-billing-settings';
 import { parseOptionalDecimal } from '@fti/domain/primitives/quantity';
 import { getDayStart, isLocalDate, toLocalDate } from '@fti/domain/reports/period';
 import type { BillingSettings } from '@fti/domain/rows/billing';
@@ -51,7 +54,7 @@ function MarkupForm({ settings, onClose }: { settings: BillingSettings; onClose:
   const submitCommand = useSubmitCommand();
   const isOffline = useIsOffline();
   const { time_zone } = useOrganization();
-  const [{ id: _id, ...initialSettings }] = useState(settings);
+  const [initialSettings] = useState(settings);
   const { markup_percent, starts_at, has_reminder } = initialSettings;
   const form = useForm({
     defaultValues: {
@@ -60,7 +63,7 @@ function MarkupForm({ settings, onClose }: { settings: BillingSettings; onClose:
       has_reminder,
     },
     async onSubmit({ value }) {
-      const changes = pickChangedFields(initialSettings, {
+      const changes = pickChangedFields<SetBillingSettingsPayload>(initialSettings, {
         markup_percent: parseMarkup(value.markup),
         starts_at: isLocalDate(value.startDate) ? getDayStart(value.startDate, time_zone) : null,
         has_reminder: value.has_reminder,
