@@ -50,6 +50,7 @@ const LAYERS = {
   [MOBILE]: ['ui', 'data', 'device', 'shared', 'features'],
   [`${MOBILE}/data`]: ['api', 'storage', 'replica', 'photos', 'queries', 'sync'],
   [`${MOBILE}/shared`]: ['pickers', 'requests'],
+  [`${MOBILE}/shared`]: ['pickers', 'scanner', 'stock'],
   [`${MOBILE}/features/orders`]: ['purchase-orders', 'detail'],
   [`${MOBILE}/features/parts`]: ['changes'],
   [`${MOBILE}/features/receipts`]: ['review'],

@@ -9,10 +9,12 @@ import { spawnExpo } from '../scripts/expo-cli';
 import { readDevConfig } from './config';
 import { createDatabaseIfMissing } from './databases';
 import { DEMO_CLERK, DEMO_MANAGER, DEMO_TECHNICIAN, NEW_ADMIN, UNLINKED_EMAIL } from './demo/company';
+import { scheduleDemoJobs } from './demo/schedule-jobs';
 import { seedDemo } from './demo/seed-demo';
 import { consoleMailer } from './stand-ins/console-mailer';
 
 const POLL_INTERVAL_MS = 300;
+const SCHEDULE_INTERVAL_MS = 60 * 60_000;
 
 const demoPassword = process.env.DEMO_PASSWORD ?? 'demo-password';
 
@@ -47,6 +49,8 @@ await runEntryPoint(async () => {
   console.log('Preparing the demo company and the app...');
   const hasDemo = await seedDemo(options, demoPassword);
   const server = await startServer(options);
+  const scheduleJobs = (): void => void scheduleDemoJobs(server.services.database).catch(console.error);
+  if (hasDemo) setInterval(scheduleJobs, SCHEDULE_INTERVAL_MS).unref();
 
   const isLoopback = ['localhost', '127.0.0.1'].includes(config.host);
   const expo = spawnExpo(

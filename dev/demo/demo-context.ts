@@ -63,7 +63,7 @@ export function queryRows<Row extends object>(
   );
 }
 
-/** Lists the bins that hold at least `minQuantity`, except that of the walkthrough's part. */
+/** Lists the bins that hold at least `minQuantity`, except those of the walkthrough's part and of serialized parts. */
 export function listUsableBins(
   context: DemoContext,
   location: DemoLocation,
@@ -72,7 +72,7 @@ export function listUsableBins(
   return queryRows(
     context,
     `select * from bins
-     where location_id = $1 and quantity >= $2 and product_id not in (select id from products where sku = $3)
+     where location_id = $1 and quantity >= $2 and product_id not in (select id from products where sku = $3 or is_serialized)
      order by id`,
     [location.id, minQuantity, WALKTHROUGH_SKU],
   );

@@ -22,6 +22,7 @@ import {
   type DemoMember,
 } from './company';
 import { HISTORY_DAYS } from './demo-context';
+import { scheduleDemoJobs } from './schedule-jobs';
 import { setUpCompany } from './set-up-company';
 import { DAILY_STEPS } from './steps';
 
@@ -90,8 +91,8 @@ async function createDemo(services: Services, clock: ManualClock): Promise<void>
 }
 
 /**
- * Creates the demo unless it exists or the database holds a real organization, and sets its accounts'
- * password. Returns whether the demo is there.
+ * Creates the demo unless it exists or the database holds a real organization, schedules its jobs, and sets its
+ * accounts' password. Returns whether the demo is there.
  */
 export async function seedDemo(options: ServerOptions, password: string): Promise<boolean> {
   const clock = new ManualClock(getStartOfWorkday(COMPANY_AGE_DAYS));
@@ -106,6 +107,8 @@ export async function seedDemo(options: ServerOptions, password: string): Promis
       if (realOrganizations.length > 0) return false;
       await createDemo({ ...options, clock, database }, clock);
     }
+    clock.setTime(options.clock.now());
+    await scheduleDemoJobs(database);
     const passwordHash = await hashPassword(password);
     await database.runAsOwner((connection) =>
       connection.query('update users set password_hash = $1 where email = any ($2)', [

@@ -112,6 +112,7 @@ test('a manager archives a property and finds it under Archived', async ({ page,
   await openManageScreen(page, organization.manager, 'Properties');
 
   await getButton(page, /Unit 4B/).click();
+  await getButton(page, 'Edit property').click();
   await getButton(page, 'Archive property').click();
   await getButton(page.getByRole('dialog'), 'Archive property').click();
   await expect(getText(page, 'No properties here')).toBeVisible();

@@ -168,7 +168,7 @@ test.describe('a duplicate', () => {
     await signInAndOpen(
       page,
       organization.manager,
-      `/properties/${duplicateId}?merge_into=${organization.propertyId}`,
+      `/properties/${duplicateId}/edit?merge_into=${organization.propertyId}`,
     );
 
     await expect(page.getByRole('dialog')).toContainText(

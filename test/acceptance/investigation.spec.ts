@@ -56,11 +56,13 @@ test('a technician enters a job number and corrects it', async ({ page, organiza
   await signIn(page, organization.technician);
   await getButton(page, 'Issue').click();
   await addPartBySearch(page, 'PEX elbow');
-  await getField(page, 'Job number (optional)').fill('wo-17');
+  await getButton(page, 'Job').click();
+  await getField(page, 'Job number').fill('wo-17');
+  await getButton(page, 'Use job WO-17').click();
   await chooseProperty(page, 'Unit 4B');
   await getButton(page, 'Issue 1 to Unit 4B').click();
 
-  await getButton(page, /Job WO-17/).click();
+  await getButton(page, /PEX elbow.*Job WO-17/).click();
   await getButton(page, 'Correct').click();
   await getField(page, 'Job number (optional)').fill('WO-71');
   await getButton(page, 'Set job number to WO-71').click();

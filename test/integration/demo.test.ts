@@ -1,9 +1,11 @@
 import { readUnbilledSummary } from '@fti/server/features/billing/read-unbilled';
 import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { createJobCaller } from '@fti/server/infrastructure/db/transaction';
+import { DateTime } from 'luxon';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { DEMO_ORGANIZATION } from '../../dev/demo/company';
+import { DEMO_ORGANIZATION, DEMO_TECHNICIAN, DEMO_VANS } from '../../dev/demo/company';
 import { seedDemo } from '../../dev/demo/seed-demo';
+import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { createEmptyOrganization } from '../support/test-organization';
 import { startTestServer } from '../support/test-server';
 
@@ -19,6 +21,25 @@ describe('a seeded demo', () => {
 
   test('has six vans', async () => {
     expect(await server.query("select from locations where kind = 'van'")).toHaveLength(6);
+  });
+
+  test('has a water heater kit of 15 parts that the first van holds', async () => {
+    const lines = await server.query(
+      `select from kits, jsonb_to_recordset(lines) line (product_id uuid, qty numeric) join bins using (product_id)
+       where name = 'Water heater install' and location_id = $1 and quantity >= qty`,
+      [DEMO_VANS[0].id],
+    );
+    expect(lines).toHaveLength(15);
+  });
+
+  test.for([0, 40])("has today's jobs when it is started %i days after it was seeded", async (days) => {
+    const now = DateTime.now().plus({ days });
+    await seedDemo({ ...server.services, clock: new ManualClock(now.toJSDate()) }, 'demo-password');
+    const assignments = await server.query(
+      'select from job_assignments where member_id = $1 and $2 = any (dates)',
+      [DEMO_TECHNICIAN.id, now.toISODate()],
+    );
+    expect(assignments).toHaveLength(3);
   });
 
   test('has a consistent ledger', async () => {

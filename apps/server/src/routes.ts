@@ -13,6 +13,7 @@ import { registerImportRoutes } from './features/imports/routes';
 import { registerApiJobRoutes } from './features/integrations/job-routes';
 import { registerWebhookRoutes } from './features/integrations/webhook-routes';
 import { registerInvoiceRoutes } from './features/invoices/routes';
+import { registerInstallationRoutes } from './features/installations/routes';
 import { registerLabelRoutes } from './features/labels/routes';
 import { registerOrderRoutes } from './features/orders/routes';
 import { registerPurchasingRoutes } from './features/purchasing/routes';
@@ -44,6 +45,7 @@ export const AUTHENTICATED_ROUTES: RouteGroup[] = [
   registerHistoryRoutes,
   registerImportRoutes,
   registerKeyRoutes,
+  registerInstallationRoutes,
   registerLabelRoutes,
   registerMemberRoutes,
   registerOrderRoutes,

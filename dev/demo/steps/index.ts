@@ -1,6 +1,7 @@
 import type { DemoStep } from '../demo-context';
 import { addBilling } from './billing';
 import { addCounts } from './counts';
+import { addInstalls } from './installs';
 import { addIssuesAndAdjustments } from './issues';
 import { addNicknames } from './nicknames';
 import { addOrders } from './orders';
@@ -24,6 +25,7 @@ export const DAILY_STEPS: DemoStep[] = [
   addReturns,
   addCounts,
   addRequestsAndHandovers,
+  addInstalls,
   addBilling,
   addScores,
 ];

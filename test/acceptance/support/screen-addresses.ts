@@ -9,6 +9,7 @@ const SAMPLE_SOURCES = {
   bins: `bins where ${IN_FIRST_VAN} and quantity > 0`,
   counts: `cycle_counts where ${IN_FIRST_VAN}`,
   issues: `issues where ${IN_FIRST_VAN} and undone_at is null order by version desc`,
+  kits: 'kits',
   locations: `locations where id = '${DEMO_VANS[0].id}'`,
   members: `members where id = '${DEMO_VANS[0].member.id}'`,
   movements: `movements where ${IN_FIRST_VAN} and type = 'adjust' order by version desc`,
@@ -49,6 +50,7 @@ export const TECHNICIAN_ROUTES = [
   '/requests',
   '/requests/new',
   '/handovers',
+  '/serial-numbers',
 
   '/bins/[id]',
   '/issues/[id]',
@@ -58,6 +60,7 @@ export const TECHNICIAN_ROUTES = [
   '/movements/[id]',
   '/orders/[id]',
   '/products/[id]',
+  '/properties/[id]',
   '/receipts/[id]',
   '/returns/[id]',
 ];

@@ -14,6 +14,8 @@ import { useIsLargeText } from './use-text-size';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Cuts the subtitle off after one line, unless the user's text is large. */
+  hasShortSubtitle?: boolean;
   icon?: Glyph;
   leading?: ReactNode;
   /** Replaces the chevron. With large text it goes under the title. In a row with `onPress` it must not be a control. */
@@ -41,6 +43,7 @@ export const rowStyles = StyleSheet.create({
 export function ListRow({
   title,
   subtitle,
+  hasShortSubtitle,
   icon,
   leading,
   trailing,
@@ -66,7 +69,11 @@ export function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="detail" color="muted">
+            <Text
+              variant="detail"
+              color="muted"
+              numberOfLines={hasShortSubtitle && !isLargeText ? 1 : undefined}
+            >
               {subtitle}
             </Text>
           ) : null}

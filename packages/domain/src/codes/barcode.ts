@@ -29,12 +29,17 @@ function expandUpcE(code: string): string {
   return `${code.slice(0, 6)}0000${selector}${checkDigit}`;
 }
 
+/** Some scanners prefix a code with its symbology, such as "]C1". */
+export function removeSymbologyIdentifier(scannedText: string): string {
+  return scannedText.trim().replace(/^\][A-Za-z]\d/, '');
+}
+
 /**
  * Returns the part of a scan that identifies the item: the GTIN of a GS1 code, whose lot and serial number
- * differ from box to box, else the text without the symbology identifier that some scanners prefix.
+ * differ from box to box, else the whole code.
  */
 export function extractItemCode(scannedText: string): string {
-  const text = scannedText.trim().replace(/^\][A-Za-z]\d/, '');
+  const text = removeSymbologyIdentifier(scannedText);
   const gtin = findGs1Gtin(text);
   return gtin !== undefined && isValidGtin(gtin) ? gtin : text;
 }

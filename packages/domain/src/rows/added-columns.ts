@@ -30,6 +30,7 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   },
   receipts: {
     photo_digest: null,
+    job_number: null,
     purchase_date: null,
     duplicate_of: null,
     separate_ids: [],

@@ -70,6 +70,8 @@ export interface Receipt {
   subtotal: number | null;
   /** "Used on this job". Before acceptance it may name a property whose command has not synced. */
   property_id: string | null;
+  /** The job that the photo was taken for. The review starts with it. */
+  job_number: string | null;
   member_id: string;
   /** When the server got the first photo. */
   uploaded_at: Timestamp;

@@ -84,6 +84,18 @@ export function applySerialChanges(
     .concat(added_serial_numbers);
 }
 
+/** Returns the changes that turn `previousEntries` into `entries`. */
+export function diffSerialEntries(previousEntries: SerialEntry[], entries: SerialEntry[]): SerialChanges {
+  const subtractEntries = (left: SerialEntry[], right: SerialEntry[]): SerialEntry[] =>
+    left
+      .filter((entry) => !right.some((other) => isSameSerialEntry(entry, other)))
+      .map(({ product_id, serial_number }) => ({ product_id, serial_number }));
+  return {
+    removed_serial_numbers: subtractEntries(previousEntries, entries),
+    added_serial_numbers: subtractEntries(entries, previousEntries),
+  };
+}
+
 /** Returns the serial numbers that an issue has now, in the order of entry. */
 export function listSerialNumbers(rows: RowReader, issueId: string): SerialNumber[] {
   return rows

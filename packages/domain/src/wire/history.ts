@@ -5,6 +5,7 @@ import type { OrderLine } from '../rows/orders';
 import type { ProductChange, ProductChangeDetails } from '../rows/product-changes';
 import type { ReceiptLine } from '../rows/receipts';
 import type { SupplierReturn } from '../rows/returns';
+import type { SerialNumber } from '../rows/serial-numbers';
 import type { Issue, Movement, MovementReview, MovementType } from '../rows/stock';
 import type { FindingKind } from './fleet';
 
@@ -109,6 +110,8 @@ export interface LinkedRows {
   supplier_returns?: SupplierReturn[];
   /** For one purchase: the line that posted it. */
   receipt_lines?: ReceiptLine[];
+  /** For one issue. */
+  serial_numbers?: SerialNumber[];
 }
 
 /** Whether `filter` narrows the ledger to one bin, or to the bins of one part in one location. */

@@ -12,6 +12,7 @@ export interface ReceiptUpload {
   location_id: string;
   /** "Used on this job". */
   property_id?: string;
+  job_number?: string;
 }
 
 export interface ReceiptUploadResponse {

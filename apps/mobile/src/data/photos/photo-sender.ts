@@ -18,7 +18,7 @@ const MAX_STALLED_CHUNKS = 3;
 type ProgressListener = (fraction: number) => void;
 
 function buildFormData(
-  { receipt_id, photo_id, location_id, property_id }: ReceiptUpload,
+  { receipt_id, photo_id, location_id, property_id, job_number }: ReceiptUpload,
   file: Blob,
 ): FormData {
   const formData = new FormData();
@@ -26,6 +26,7 @@ function buildFormData(
   formData.append('photo_id', photo_id);
   formData.append('location_id', location_id);
   if (property_id) formData.append('property_id', property_id);
+  if (job_number) formData.append('job_number', job_number);
   formData.append('photo', file, 'receipt.jpg');
   return formData;
 }

@@ -1,9 +1,9 @@
 import { compareText } from '@fti/domain/primitives/text';
-import { compareTimestamps } from '@fti/domain/primitives/time';
 import type { Property } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Snapshot } from '../replica/snapshot';
 import { createCachedSort } from './cached-sort';
+import { listOwnIssues } from './jobs';
 
 const sortPropertiesByAddress = createCachedSort<Property>(
   (left, right) => compareText(left.address_text, right.address_text) || compareText(left.label, right.label),
@@ -11,13 +11,9 @@ const sortPropertiesByAddress = createCachedSort<Property>(
 
 /** Returns the active properties that the member has issued to, most recent first. Undone issues do not count. */
 export function listRecentProperties(snapshot: Snapshot): Property[] {
-  const properties = snapshot
-    .findRows('issues', { member_id: snapshot.actor.memberId })
-    .filter((issue) => !issue.undone_at)
-    .sort((left, right) => compareTimestamps(right.occurred_at, left.occurred_at))
-    .flatMap((issue) =>
-      issue.property_id === null ? [] : (getCurrentRow(snapshot, 'properties', issue.property_id) ?? []),
-    );
+  const properties = listOwnIssues(snapshot).flatMap((issue) =>
+    issue.property_id === null ? [] : (getCurrentRow(snapshot, 'properties', issue.property_id) ?? []),
+  );
   return Array.from(new Set(properties)).filter((property) => !property.archived);
 }
 

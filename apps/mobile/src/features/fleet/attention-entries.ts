@@ -223,7 +223,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
       describeProperty(rows, recordId),
       rows.getRow('properties', recordId)?.address_text,
     ),
-    href: `/properties/${recordId}?merge_into=${mergeIntoId}`,
+    href: `/properties/${recordId}/edit?merge_into=${mergeIntoId}`,
   }),
 };
 

@@ -13,7 +13,9 @@ import { HandoverCard } from './handover-card';
 import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
 import { ProgressCard } from './progress-card';
+import { MissingSerialsRow } from './missing-serials-row';
 import { ReceiptReminder } from './receipt-reminder';
+import { TodaysJobs } from './todays-jobs';
 
 const RECENT_MOVEMENT_COUNT = 3;
 
@@ -33,12 +35,13 @@ export function TechnicianHome(): ReactNode {
       <RejectionsNotice />
       <ReceiptReminder />
       <PickListLinks />
-      {locations.length === 0 && <NoLocationsState />}
+      {locations.length === 0 ? <NoLocationsState /> : <TodaysJobs />}
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />
       ))}
       <HandoverCard />
       <ProgressCard />
+      <MissingSerialsRow />
       <MovementSection title="Your latest" entries={recentEntries} />
     </Screen>
   );

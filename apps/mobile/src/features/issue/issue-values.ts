@@ -3,6 +3,8 @@ import { findProductBins } from '@fti/domain/ledger/bins';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Location } from '@fti/domain/rows/locations';
+import type { SerialEntry } from '@fti/domain/rows/serial-numbers';
+import { listIssuedUnits, type IssuedQuantity } from '@fti/domain/serial-numbers/serial-entries';
 import { getCurrentLocation, isAssignedLocation, listLocations } from '@/data/queries/locations';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { reopenLines, type Dated } from '@/shared/stock/reopen-lines';
@@ -26,6 +28,7 @@ export interface IssueValues {
   /** A property id or `PROPERTY_LATER`. Null until the user chooses. */
   property: string | null;
   jobNumber: string;
+  serialNumbers: SerialEntry[];
   note: string;
   /** The time of the rejected issue that this one replaces. */
   backdatedTo: Timestamp | null;
@@ -55,6 +58,7 @@ export function createIssueValues(
       lines: [],
       property: null,
       jobNumber: '',
+      serialNumbers: [],
       note: '',
       backdatedTo: null,
     };
@@ -64,6 +68,7 @@ export function createIssueValues(
     lines: lines.map(({ line }) => line),
     property: rejected.property_id ?? PROPERTY_LATER,
     jobNumber: rejected.job_number ?? '',
+    serialNumbers: rejected.serial_numbers ?? [],
     note: rejected.note ?? '',
     backdatedTo: rejected.occurred_at,
   };
@@ -82,11 +87,18 @@ export function validateIssue(snapshot: Snapshot, values: IssueValues): string |
   return values.property === null ? 'Choose a property' : undefined;
 }
 
+export function listLineQuantities({ lines }: IssueValues): IssuedQuantity[] {
+  return lines.map(({ productId, qty }) => ({ product_id: productId, qty }));
+}
+
 export function toIssuePayload(snapshot: Snapshot, values: IssueValues): IssuePayload {
+  const units = listIssuedUnits(snapshot, listLineQuantities(values), values.serialNumbers);
+  const serialNumbers = units.flatMap(({ entries }) => entries);
   return {
     property_id: values.property === PROPERTY_LATER ? null : values.property,
     job_number: values.jobNumber,
     note: values.note,
+    ...(serialNumbers.length > 0 && { serial_numbers: serialNumbers }),
     lines: toBinLines(resolveIssueLines(snapshot, values)),
   };
 }

@@ -8,10 +8,12 @@ import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
+import type { SerialEntry } from '@fti/domain/rows/serial-numbers';
 import type { Issue } from '@fti/domain/rows/stock';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
+import { diffSerialEntries, listSerialNumbers } from '@fti/domain/serial-numbers/serial-entries';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -19,6 +21,8 @@ import { useNow } from '@/data/hooks/use-now';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
+import { SerialNumberRows } from '@/shared/serial-numbers/serial-number-section';
+import { SerialNumberSheet } from '@/shared/serial-numbers/serial-number-sheet';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Button } from '@/ui/button';
@@ -31,11 +35,12 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { summarizeCorrection, type CorrectedLine } from './correction-values';
 import { PropertySection } from './property-section';
+import { ReturnedSerials } from './returned-serials';
 import { UnavailableRecordScreen } from './unavailable-record-screen';
 import { useCorrectionForm, type CorrectionTarget } from './use-correction-form';
 
-/** The target is `issue`, or the issue of the rejected correction `replaces`. */
-type CorrectionParams = Partial<Record<'issue' | 'replaces', string>>;
+/** The target is `issue`, or the issue of the rejected correction `replaces`. `edit=serials` starts at its serial numbers. */
+type CorrectionParams = Partial<Record<'issue' | 'replaces' | 'edit', string>>;
 
 function ReductionCost({ issue }: { issue: Issue }): ReactNode {
   const now = useNow();
@@ -102,6 +107,12 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
   const { values, setValue, submit, correction, blockedReason } = useCorrectionForm(target);
   const formatTime = useHistoryTimeFormatter();
   const [isPickingProperty, setIsPickingProperty] = useState(false);
+  const startsAtSerials = useLocalSearchParams<CorrectionParams>().edit === 'serials';
+  const [isEditingSerials, setIsEditingSerials] = useState(startsAtSerials);
+  const serialValues = { quantities: correction.quantities, entries: correction.serialEntries };
+  const savesFromSheet = startsAtSerials && blockedReason === undefined;
+  const setSerialEntries = (entries: SerialEntry[]): void =>
+    setValue('serialChanges', diffSerialEntries(listSerialNumbers(rows, issue.id), entries));
   const footer = (
     <>
       <ErrorNotice message={submit.error} />
@@ -142,12 +153,22 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
           ))}
         </RowGroup>
       </Section>
+      <ReturnedSerials correction={correction} onChange={setSerialEntries} />
+      <SerialNumberRows {...serialValues} onPress={() => setIsEditingSerials(true)} />
       {correction.loweredLines.length > 0 && (
         <TextField
           label="Why? (optional)"
           value={values.note}
           onChangeText={(note) => setValue('note', note)}
           maxLength={LIMITS.noteLength}
+        />
+      )}
+      {isEditingSerials && (
+        <SerialNumberSheet
+          field={{ ...serialValues, onChange: setSerialEntries }}
+          confirmLabel={savesFromSheet ? summarizeCorrection(correction).action : 'Done'}
+          onConfirm={savesFromSheet ? submit.run : undefined}
+          onClose={() => setIsEditingSerials(false)}
         />
       )}
       {isPickingProperty && (

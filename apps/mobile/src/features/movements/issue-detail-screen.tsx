@@ -1,4 +1,5 @@
 import { FREE_REDUCTION_HOURS } from '@fti/domain/commands/corrections/correct-issue';
+import { listIssuedQuantities } from '@fti/domain/commands/corrections/issue-lines';
 import { calculateValue, formatMoney, sumValues } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
@@ -6,11 +7,14 @@ import { formatDate } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
 import { getExpiryTime } from '@fti/domain/score/window';
+import { listSerialNumbers } from '@fti/domain/serial-numbers/serial-entries';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { listMovementEntries, listNamedIssueLines, type NamedIssueLine } from '@/data/queries/movements';
+import { SaveKitButton } from '@/shared/kits/save-kit-button';
+import { SerialNumberRows } from '@/shared/serial-numbers/serial-number-section';
 import { MovementSection } from '@/shared/stock/movement-list';
 import { PendingBadge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
@@ -65,6 +69,8 @@ export function IssueDetailScreen(): ReactNode {
   const { record: issue, rows, query } = useHistoryRecord('issues', id);
   if (!issue) return <UnavailableRecordScreen subject="issue" query={query} />;
   const lines = listNamedIssueLines(rows, id);
+  const quantities = listIssuedQuantities(rows, id);
+  const openProperty = (): void => router.push(`/properties/${issue.property_id}`);
   return (
     <Screen
       title="Issue"
@@ -81,8 +87,18 @@ export function IssueDetailScreen(): ReactNode {
           message={`That costs ${POINTS_PER_ISSUE} score points until ${formatDate(getExpiryTime(issue.late_reduction_at))}.`}
         />
       )}
-      {(issue.property_id !== null || !issue.undone_at) && <PropertySection propertyId={issue.property_id} />}
+      {(issue.property_id !== null || !issue.undone_at) && (
+        <PropertySection
+          propertyId={issue.property_id}
+          onPress={issue.property_id === null ? undefined : openProperty}
+        />
+      )}
       <IssuedParts lines={lines} isPending={snapshot.isPending('issues', id)} />
+      <SerialNumberRows
+        quantities={quantities}
+        entries={listSerialNumbers(rows, id)}
+        onPress={() => router.push(`/issues/correct?issue=${id}&edit=serials`)}
+      />
       <RecordFacts
         record={issue}
         jobNumber={issue.job_number}
@@ -94,6 +110,7 @@ export function IssueDetailScreen(): ReactNode {
           ({ movement }) => movement.reverses_movement_id,
         )}
       />
+      {!issue.undone_at && <SaveKitButton quantities={quantities} />}
     </Screen>
   );
 }

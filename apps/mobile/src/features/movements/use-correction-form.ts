@@ -51,6 +51,7 @@ export function useCorrectionForm({ issue, rows, rejected }: CorrectionTarget): 
       property_id: correction.newProperty?.id,
       job_number: correction.newJobNumber,
       lines: correction.loweredLines.map(({ movement, qty }) => ({ movement_id: movement.id, qty })),
+      ...correction.serialChanges,
       note,
     };
     await submitCommand({ ...command, client_id: draft.clientId }, draft.key, rows);

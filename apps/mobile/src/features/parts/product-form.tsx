@@ -52,6 +52,7 @@ export function ProductForm({
       sku,
       unit,
       off_catalog,
+      is_serialized: initialFields.is_serialized,
       barcode: barcode ?? '',
       unit_cost: unit_cost === 0 ? '' : String(unit_cost),
       sell_price: String(sell_price ?? ''),
@@ -131,6 +132,20 @@ export function ProductForm({
               />
             </RowGroup>
           )}
+        </form.Field>
+        <form.Field name="is_serialized">
+          {(field) =>
+            field.state.value !== undefined && (
+              <RowGroup>
+                <CheckboxRow
+                  title="Has serial numbers"
+                  subtitle="Issuing it asks for the serial number of each unit"
+                  isChecked={field.state.value}
+                  onChange={field.handleChange}
+                />
+              </RowGroup>
+            )
+          }
         </form.Field>
       </Column>
       {children}

@@ -1,3 +1,4 @@
+import { hasGtin } from '@fti/domain/codes/barcode';
 import { findCodeMatches, type CodeMatch } from '@fti/domain/codes/barcode-lookup';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -6,6 +7,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
+import { hasSerializedProducts, SerialMatches } from '@/shared/installations/serial-matches';
 import { ProductResults } from '@/shared/pickers/product-results';
 import { UnknownCodeSheet } from '@/shared/pickers/unknown-code-sheet';
 import { buildRequestHref, describeNoStock } from '@/shared/requests/request-text';
@@ -47,8 +49,15 @@ export function SearchScreen(): ReactNode {
     openProduct(product);
   }
 
+  /** The results for a code that no part has show its serial number, and still offer to link it. */
+  function searchSerialNumber(code: string): boolean {
+    const isSerialLike = !hasGtin(code) && hasSerializedProducts(snapshot);
+    if (isSerialLike) setQuery(code);
+    return isSerialLike;
+  }
+
   const searchBar = (
-    <Scanner isCompact onProduct={openProduct}>
+    <Scanner isCompact onProduct={openProduct} onUnknownCode={searchSerialNumber}>
       <SearchField
         label="Name, SKU or barcode"
         value={query}
@@ -65,6 +74,7 @@ export function SearchScreen(): ReactNode {
         </Column>
       )}
       {isDesk && <Divider />}
+      <SerialMatches query={query} />
       <ProductResults
         showsAllLocations
         query={query}

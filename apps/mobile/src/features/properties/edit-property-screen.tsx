@@ -105,7 +105,7 @@ function PropertyForm({ property }: { property: Property }): ReactNode {
               : 'Technicians can no longer choose it. Its history stays, and you can restore it.'
           }
           successMessage={`${archived ? 'Restored' : 'Archived'} ${label}`}
-          onSuccess={navigateBack}
+          onSuccess={() => router.dismissTo('/properties')}
         />
       </Section>
     </Screen>

@@ -34,6 +34,7 @@ export function ChargeJobButton({ receipt, review, replacesClientId }: ChargeJob
       receipt_id: receipt.id,
       property_id,
       job_number: review.job_number,
+      serial_numbers: review.serial_numbers,
       lines: lines.map(({ receipt_line_id, qty }) => ({ receipt_line_id, qty })),
     };
     return submitCommand(

@@ -8,12 +8,14 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
+import Layers from 'lucide-react-native/icons/layers';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -48,6 +50,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
       { label: 'Credits owed', href: '/returns', icon: HandCoins },
       { label: 'Requests', href: '/requests', icon: HandHelping },
       { label: 'Handovers', href: '/handovers', icon: PackageOpen },
+      { label: 'Serial numbers', href: '/serial-numbers', icon: ScanBarcode },
       { label: 'Stock advice', href: '/advice', icon: Lightbulb },
       { label: 'Rejected changes', href: '/rejections', icon: TriangleAlert },
     ],
@@ -56,6 +59,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     title: 'Catalog',
     destinations: [
       { label: 'Parts', href: '/products', icon: Wrench },
+      { label: 'Kits', href: '/kits', icon: Layers },
       { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
       { label: 'Suppliers', href: '/suppliers', icon: Store },
       { label: 'Properties', href: '/properties', icon: MapPin },

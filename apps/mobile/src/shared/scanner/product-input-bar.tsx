@@ -1,22 +1,36 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
 import { ProductPicker } from '../pickers/product-picker';
 import { Scanner, type ScannerProps } from './scanner';
 
 interface ProductInputBarProps extends Pick<ScannerProps, 'onProduct' | 'onShelf'> {
   /** The location whose stock search ranks first and shows. */
-  locationId: string;
+  locationId: string | undefined;
   /** The form's lines. When they are given, one search can add several parts. */
   lines?: { productId: string; qty: number }[];
+  /** A further way to add parts, between Search and Scan. */
+  children?: ReactNode;
 }
 
 /** Search and Scan side by side, for the footer of any screen that builds a list of parts. */
-export function ProductInputBar({ locationId, lines, onProduct, onShelf }: ProductInputBarProps): ReactNode {
+export function ProductInputBar({
+  locationId,
+  lines,
+  onProduct,
+  onShelf,
+  children,
+}: ProductInputBarProps): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   return (
-    <Scanner onProduct={onProduct} onShelf={onShelf}>
-      <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
+    <Scanner isCompact={Boolean(children)} onProduct={onProduct} onShelf={onShelf}>
+      <Row align="stretch">
+        <Column fill>
+          <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
+        </Column>
+        {children}
+      </Row>
       {isSearching && (
         <ProductPicker
           locationId={locationId}

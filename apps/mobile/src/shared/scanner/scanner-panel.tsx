@@ -62,13 +62,15 @@ function TypedCodeRow({ onTypedCode, onUseCamera }: TypedCodeRowProps): ReactNod
   );
 }
 
-interface CameraPanelProps extends Pick<ScannerPanelProps, 'lastScanText' | 'onRead'> {
+interface CameraPanelProps extends Pick<ScannerPanelProps, 'onRead'> {
+  /** Shown once the camera is live. */
+  prompt: string;
   isPermitted: boolean;
   onType: () => void;
   onError: () => void;
 }
 
-function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: CameraPanelProps): ReactNode {
+export function CameraPanel({ prompt, isPermitted, onRead, onType, onError }: CameraPanelProps): ReactNode {
   const [liveCamera, setLiveCamera] = useState<{ hasTorch: boolean }>();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isIdle, recordActivity } = useIdleTimeout(IDLE_TIMEOUT_MS);
@@ -106,9 +108,8 @@ function CameraPanel({ lastScanText, isPermitted, onRead, onType, onError }: Cam
       </Viewfinder>
     );
   }
-  const prompt = liveCamera ? 'Point at a barcode' : 'Starting the camera';
   return (
-    <Viewfinder caption={lastScanText ?? prompt} controls={controls}>
+    <Viewfinder caption={liveCamera ? prompt : 'Starting the camera'} controls={controls}>
       {isPermitted && (
         <BarcodeCamera
           isPaused={isCoveredBySheet || !isAppFocused}
@@ -154,7 +155,7 @@ export function ScannerPanel({ lastScanText, onRead, onTypedCode }: ScannerPanel
   if (isKeyboardOpen) return null;
   return (
     <CameraPanel
-      lastScanText={lastScanText}
+      prompt={lastScanText ?? 'Point at a barcode'}
       isPermitted={permission === 'granted'}
       onRead={onRead}
       onType={() => setMode('typing')}

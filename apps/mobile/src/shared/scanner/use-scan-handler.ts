@@ -17,6 +17,8 @@ export interface ScanCallbacks {
   onProduct: (product: Product, quantity: number) => void;
   /** Returns whether it used the label. An unused label opens its shelf, or says why it cannot. */
   onShelf?: (shelf: ShelfLabel) => boolean;
+  /** Returns whether it used a code that no product has. Otherwise a sheet offers to link the code. */
+  onUnknownCode?: (code: string) => boolean;
 }
 
 /** A code that no product has, or that several have. */
@@ -43,7 +45,7 @@ function describeUnassignedShelf(snapshot: Snapshot, { locationId, code }: Shelf
     : `Shelf ${code} is not in one of your locations`;
 }
 
-export function useScanHandler({ onProduct, onShelf }: ScanCallbacks): ScanHandler {
+export function useScanHandler({ onProduct, onShelf, onUnknownCode }: ScanCallbacks): ScanHandler {
   const { snapshot } = useClient().replica;
   const showToast = useShowToast();
   const [readFilter] = useState(() => new CameraReadFilter());
@@ -75,6 +77,7 @@ export function useScanHandler({ onProduct, onShelf }: ScanCallbacks): ScanHandl
     if (shelf) return handleShelf(shelf);
     const matches = findCodeMatches(snapshot.getValue(), code);
     if (matches.length === 1 && matches[0]) return acceptMatch(matches[0]);
+    if (matches.length === 0 && onUnknownCode?.(cleanBarcode(code))) return signalScan('accepted');
     signalScan('unresolved');
     setUnresolvedScan((openScan) => openScan ?? { code: cleanBarcode(code), matches });
   }

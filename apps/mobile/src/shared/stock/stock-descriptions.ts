@@ -25,12 +25,19 @@ export function describeUnitCost({ unit_cost }: Product, currency: string): stri
 /** Returns one line of text for each filled field of an issue or a transfer, other than its parts. */
 export function listFieldEntries(
   rows: RowReader,
-  { property_id, to_location_id, job_number, note }: Partial<Omit<IssuePayload & TransferPayload, 'lines'>>,
+  {
+    property_id,
+    to_location_id,
+    job_number,
+    serial_numbers = [],
+    note,
+  }: Partial<Omit<IssuePayload & TransferPayload, 'lines'>>,
 ): string[] {
   return [
     property_id && `For ${describeProperty(rows, property_id)}`,
     to_location_id && `To ${findLocationName(rows, to_location_id) ?? 'another location'}`,
     job_number && `Job ${job_number}`,
+    serial_numbers.length > 0 && `Serial ${serial_numbers.map((entry) => entry.serial_number).join(', ')}`,
     note && `Note: ${note}`,
   ].flatMap((entry) => entry || []);
 }

@@ -1,5 +1,6 @@
 import type { CountLine } from '@fti/domain/rows/counts';
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
+import type { SerialNumber } from '@fti/domain/rows/serial-numbers';
 import type { Movement } from '@fti/domain/rows/stock';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import type { LinkedRows } from '@fti/domain/wire/history';
@@ -95,5 +96,9 @@ export async function readIssueRows(transaction: Transaction, issueId: string): 
      union all select * from movements where offsets_movement_id in (select id from movements where issue_id = $1)`,
     [issueId],
   );
-  return readLinkedRows(transaction, movements);
+  const serial_numbers = await transaction.query<SerialNumber>(
+    'select * from serial_numbers where issue_id = $1',
+    [issueId],
+  );
+  return { ...(await readLinkedRows(transaction, movements)), serial_numbers };
 }

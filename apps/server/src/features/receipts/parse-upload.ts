@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
 import type { PhotoChunkQuery, ReceiptUpload } from '@fti/domain/wire/receipts';
 import type { FastifyRequest } from 'fastify';
 import Joi from 'joi';
-import { idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
+import { codeField, idField, VALIDATION_OPTIONS } from '../../infrastructure/http/fields';
 import { HttpError } from '../../infrastructure/http/http-error';
 
 export const MAX_PHOTO_BYTES = PHOTO_LIMITS.megabytes * 1024 * 1024;
@@ -11,7 +11,7 @@ const MULTIPART_LIMITS = {
   files: 1,
   fileSize: MAX_PHOTO_BYTES,
   fields: 10,
-  fieldSize: 100,
+  fieldSize: 256,
 };
 
 const UPLOAD_FIELDS = {
@@ -19,6 +19,7 @@ const UPLOAD_FIELDS = {
   photo_id: idField.optional().default(Joi.ref('receipt_id')),
   location_id: idField,
   property_id: idField.optional(),
+  job_number: codeField.optional(),
 };
 
 const uploadSchema = Joi.object<ReceiptUpload>(UPLOAD_FIELDS).prefs(VALIDATION_OPTIONS);

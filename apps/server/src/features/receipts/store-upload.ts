@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { canAccessLocation } from '@fti/domain/decision/guards';
+import { normalizeJobNumber } from '@fti/domain/jobs/job';
 import { hasPhoto, isAwaitingReading, isPhotoMissing, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Receipt } from '@fti/domain/rows/receipts';
@@ -52,6 +53,7 @@ function buildReceipt(
     total: null,
     subtotal: null,
     property_id: upload.property_id ?? null,
+    job_number: normalizeJobNumber(upload.job_number),
     member_id: previous?.member_id ?? actor.memberId,
     uploaded_at: previous?.uploaded_at ?? now,
     reading_attempt_count: 0,

@@ -4,18 +4,21 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import type { DraftForm } from '@/data/hooks/use-draft-form';
+import { ConfirmIssueButton } from '@/shared/serial-numbers/confirm-issue-button';
+import { SerialNumberSection } from '@/shared/serial-numbers/serial-number-section';
+import type { SerialNumberField } from '@/shared/serial-numbers/use-serial-entry';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
-import { JobRow } from '../job-row';
+import { JobNumberRow, JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
 import { DuplicateJobNotice, DuplicateNotice } from './duplicate-notice';
 import { NoPartsReason } from './no-parts-reason';
 import { OrderNotice } from './order-notice';
 import { ReviewLines } from './review-lines';
-import { listAcceptedLines, type ReviewValues } from './review-values';
+import { listAcceptedLines, listReceiptIssuedQuantities, type ReviewValues } from './review-values';
 import { ShelfRow } from './shelf-row';
 import { SumNotice } from './sum-notice';
 import { useReviewForm } from './use-review-form';
@@ -42,10 +45,8 @@ function ReviewFields({
               shelfCode={values.shelfCode}
               onChange={(shelfCode) => setValue('shelfCode', shelfCode)}
             />
-            <JobRow
-              propertyId={values.propertyId}
-              onChange={(propertyId) => setValue('propertyId', propertyId)}
-            />
+            <JobRow values={values} setValue={setValue} />
+            {values.propertyId !== null && <JobNumberRow values={values} setValue={setValue} />}
           </RowGroup>
         </Section>
       )}
@@ -58,6 +59,11 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
     useReviewForm(receipt);
   const isFailed = receipt.status === 'failed';
   const isDuplicate = questions.duplicate?.answer === 'same';
+  const serialField: SerialNumberField = {
+    quantities: listReceiptIssuedQuantities(payload),
+    entries: values.serialNumbers,
+    onChange: (entries) => setValue('serialNumbers', entries),
+  };
 
   function changeVendor(vendorText: string | null): void {
     setValue('vendorText', vendorText);
@@ -77,16 +83,27 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
       icon={Camera}
       variant="secondary"
       onPress={() =>
-        router.push(
-          `/scan-receipt?retake=${receipt.id}${values.propertyId ? `&property=${values.propertyId}` : ''}`,
-        )
+        router.push({
+          pathname: '/scan-receipt',
+          params: {
+            retake: receipt.id,
+            property: values.propertyId ?? undefined,
+            job: values.jobNumber ?? undefined,
+          },
+        })
       }
     />
   );
   const footer = (
     <>
       <ErrorNotice message={submit.error} />
-      <Button label={acceptLabel} blockedReason={blockedReason} onPress={submit.run} />
+      <ConfirmIssueButton
+        field={serialField}
+        verb="Accept"
+        label={acceptLabel}
+        blockedReason={blockedReason}
+        onPress={submit.run}
+      />
     </>
   );
   return (
@@ -125,6 +142,7 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
         )}
       </Column>
       {!isDuplicate && <ReviewFields receipt={receipt} values={values} setValue={setValue} />}
+      <SerialNumberSection field={serialField} />
       {!isFailed && retakeButton}
     </ReceiptLayout>
   );

@@ -1,5 +1,5 @@
 import type { Catalog } from '@fti/domain/codes/barcode-lookup';
-import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
+import { isIssuedLine, type AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import type { DuplicateAnswer } from '@fti/domain/commands/receipts/duplicate-check';
 import {
   resolveLineProducts,
@@ -13,11 +13,13 @@ import { formatCount, isSameName } from '@fti/domain/primitives/text';
 import { rematchByBarcode } from '@fti/domain/receipts/match-reading';
 import { toCurrentLot } from '@fti/domain/receipts/pair-lots';
 import { isPlausiblePrice } from '@fti/domain/receipts/prices';
-import { isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
+import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
+import type { SerialEntry } from '@fti/domain/rows/serial-numbers';
 import { convertExactly } from '@fti/domain/rows/unit-conversion';
+import type { IssuedQuantity } from '@fti/domain/serial-numbers/serial-entries';
 
 export interface DraftLine {
   line: ReviewedLine;
@@ -34,6 +36,8 @@ export interface ReviewValues {
   lines: DraftLine[];
   shelfCode: string | null;
   propertyId: string | null;
+  jobNumber: string | null;
+  serialNumbers: SerialEntry[];
   reason: string;
   duplicateAnswer: DuplicateAnswer | null;
   orderAnswers: OrderAnswer[];
@@ -67,7 +71,7 @@ export function createReviewValues(
   receipt: Receipt,
   rejected: AcceptReceiptPayload | undefined,
 ): ReviewValues {
-  const { vendor_text = null, property_id = null } = rejected ?? receipt;
+  const { vendor_text = null, property_id = null, job_number = null } = rejected ?? receipt;
   return {
     vendorText: vendor_text,
     isVendorEdited: false,
@@ -76,6 +80,8 @@ export function createReviewValues(
       listReceiptLines(rows, receipt).map((line) => toDraftLine(rematchByBarcode(line, rows))),
     shelfCode: rejected?.shelf_code ?? null,
     propertyId: property_id,
+    jobNumber: job_number,
+    serialNumbers: rejected?.serial_numbers ?? [],
     reason: rejected?.reason ?? '',
     // After a rejection, the question may be about another receipt.
     duplicateAnswer: null,
@@ -98,11 +104,12 @@ export function carryOverEntries(values: ReviewValues, previousValues: ReviewVal
     unmatchedLines.delete(previousLine);
     return isHandEntered(previousLine) ? previousLine : readLine;
   });
-  const { vendorText, isVendorEdited, shelfCode } = previousValues;
+  const { vendorText, isVendorEdited, shelfCode, serialNumbers = [] } = previousValues;
   return {
     ...values,
     ...(isVendorEdited && { vendorText, isVendorEdited }),
     shelfCode,
+    serialNumbers,
     lines: [...lines, ...Array.from(unmatchedLines).filter(isHandEntered)],
   };
 }
@@ -141,6 +148,16 @@ export function listAcceptedLines(values: ReviewValues): ReviewedLine[] {
   return values.lines.map(({ line }) => line).filter((line) => line.accepted);
 }
 
+/** Returns what accepting `payload` issues to its job, of the parts that are in the catalog. */
+export function listReceiptIssuedQuantities(payload: AcceptReceiptPayload): IssuedQuantity[] {
+  const lines = payload.duplicate_answer === 'same' ? [] : payload.lines;
+  return lines.flatMap((line) =>
+    line.product_id !== null && isIssuedLine(line, payload.property_id)
+      ? { product_id: line.product_id, qty: line.issued_qty ?? convertToStockUnits(line).qty }
+      : [],
+  );
+}
+
 /** Returns why the receipt cannot be accepted yet, or undefined. */
 export function validateReview(rows: RowReader, values: ReviewValues): string | undefined {
   const undecidedCount = values.lines.filter(isUndecided).length;
@@ -163,6 +180,8 @@ export function toAcceptPayload(
     vendor_text: values.vendorText,
     shelf_code: values.shelfCode,
     property_id: getCurrentRow(rows, 'properties', values.propertyId ?? '')?.id ?? null,
+    job_number: values.jobNumber,
+    serial_numbers: values.serialNumbers,
     reason: values.reason,
     lines: values.lines.map(({ line }) => line),
   };

@@ -87,7 +87,6 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
   const payload = {
     ...toAcceptPayload(snapshot, receipt, form.values),
     ...toAnswerFields(questions),
-    job_number: rejected?.command.job_number,
   };
   const summary = summarizeAcceptance(snapshot, receipt, payload);
 

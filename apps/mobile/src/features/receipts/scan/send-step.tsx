@@ -72,7 +72,7 @@ export function SendStep({ title, photo, location, form, isRetake }: SendStepPro
             onChange={(id) => setValue('locationId', id)}
           />
         )}
-        <JobRow propertyId={values.propertyId} onChange={(id) => setValue('propertyId', id)} />
+        <JobRow values={values} setValue={setValue} />
       </RowGroup>
       <ErrorNotice message={submit.error} />
       <Button

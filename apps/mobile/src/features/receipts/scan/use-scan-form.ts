@@ -28,6 +28,7 @@ export interface ScanValues {
   earlierPages: DraftPage[];
   locationId: string;
   propertyId: string | null;
+  jobNumber: string | null;
 }
 
 export interface ScanForm extends Pick<DraftForm<ScanValues>, 'values' | 'setValue' | 'submit'> {
@@ -59,7 +60,7 @@ function listPages({ earlierPages, storedPhoto, edit }: ScanValues): DraftPage[]
 /** A photo is kept as a draft from the moment it is taken, so a reload or a restart does not lose it. */
 export function useScanForm(
   retakenReceipt: Receipt | undefined,
-  initialValues: Pick<ScanValues, 'locationId' | 'propertyId'>,
+  initialValues: Pick<ScanValues, 'locationId' | 'propertyId' | 'jobNumber'>,
 ): ScanForm {
   const client = useClient();
   const snapshot = useSnapshot();
@@ -149,6 +150,7 @@ export function useScanForm(
         photo_id: storedPhoto.id,
         location_id: location.id,
         property_id: submittedValues.propertyId ?? undefined,
+        job_number: submittedValues.jobNumber ?? undefined,
       },
       bundlePhotos(jpegs),
     );

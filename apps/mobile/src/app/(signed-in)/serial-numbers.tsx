@@ -1,0 +1,1 @@
+export { SerialNumbersScreen as default } from '@/features/serial-numbers/serial-numbers-screen';
