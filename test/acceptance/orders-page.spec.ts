@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createSentOrder, findOrder } from '../support/orders';
+import { buildDelivery, createSentOrder, findOrder } from '../support/orders';
 import { buildPurchaseOrder, createApprovedLines, createSupplier } from '../support/purchasing';
 import {
   downloadFile,
@@ -104,4 +104,18 @@ test("a clerk prints the warehouse's pick list from Home and hands it over", asy
   await expect(page.getByRole('status')).toContainText('Handed 1 part to Van 1');
   await expect(getButton(page, 'Order shortfalls from suppliers')).toHaveCount(0);
   expect(await organization.getQuantity({ id: lines[0].bin_id })).toBe(3);
+});
+
+test("a van's finished part of a purchase order is found while the rest is on the way", async ({ page, organization }) => {
+  const { supplierId, lines } = await approveTwoVans(organization);
+  const command = buildPurchaseOrder(supplierId, lines);
+  const { purchase_order_id } = command;
+  await organization.manager.pushCommands([command, { kind: 'mark_purchase_order_sent', purchase_order_id }, buildDelivery(lines[0], 4)]);
+  await signInAndOpen(page, organization.manager, '/orders?stage=delivery');
+  await expect(getButton(page, /Partially received 1 of 2 locations done/)).toBeVisible();
+
+  await getField(page, 'Number, supplier, van or part').fill('van 1');
+  await page.getByRole('radio', { name: 'Done 1+' }).click();
+
+  await expect(getButton(page, /^Van 1 · Northside Pipe.* Closed/)).toBeVisible();
 });

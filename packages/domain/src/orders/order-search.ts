@@ -22,7 +22,7 @@ function listProductFields(rows: RowReader, productId: string): SearchFields[] {
   return Array.from(products).flatMap((product) =>
     product
       ? {
-          text: product.name,
+          text: [product.name, ...product.nicknames].join('\n'),
           skus: [product.sku],
           barcodes: listBarcodes(product).map(({ barcode }) => barcode),
         }

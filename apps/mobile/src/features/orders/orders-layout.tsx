@@ -1,5 +1,6 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/ui/button';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
@@ -86,11 +87,14 @@ export function OrdersLayout<Item>(props: OrdersLayoutProps<Item>): ReactNode {
       empty={table ? <></> : empty}
     />
   );
+  const paneFooter = table && props.selection && props.onCloseSelection ? (
+    <Button label="Back to all parts" variant="secondary" onPress={props.onCloseSelection} />
+  ) : footer;
   return (
     <Screen isWide layout="fill" title={props.title} subtitle={props.subtitle} footer={!isDesk && footer}>
       {props.bar}
       <SplitView
-        list={isDesk ? <Pane footer={footer}>{list}</Pane> : list}
+        list={isDesk ? <Pane footer={paneFooter}>{list}</Pane> : list}
         detail={props.selection ?? (table ? <DataTable {...table} empty={empty} /> : NO_SELECTION_STATE)}
         onClose={props.onCloseSelection}
       />

@@ -30,12 +30,12 @@ const PAST_IDS_SQL = `
     coalesce((select closed_at from orders where id = $2), (select settled_at from purchase_orders where id = $2)), $2)
   order by closed_at desc, id desc limit ${PAGE_SIZE + 1}`;
 
-/** The ordered products, and every product through which a `replaced_by` link can lead. */
+/** The searched columns of the ordered products, and of every product through which a `replaced_by` link can lead. */
 const SEARCHED_PRODUCTS_SQL = `
-  select * from products
-  where exists (select from order_lines where product_id = products.id)
-  union select * from products where replaced_by is not null
-  union select * from products where id in (select replaced_by from products where replaced_by is not null)`;
+  select id, name, nicknames, sku, barcode, extra_barcodes, replaced_by from products
+  where id in (
+    select product_id from order_lines
+    union select unnest(array[id, replaced_by]) from products where replaced_by is not null)`;
 
 /** Returns the matching location ids, product ids, references and withdrawn purchase order ids, or no lists for a blank `text`. */
 async function findSearchMatches({ query }: Transaction, text = ''): Promise<(string[] | null)[]> {

@@ -31,18 +31,16 @@ export function DoneStage({ frame, orders, query, locationId }: StageProps): Rea
   useRestoredPages(result);
   const pages = result.data?.pages;
   const purchaseOrders = pages?.flatMap((page) => page.purchase_orders ?? []);
-  const entries = groupEntries(
-    pages?.flatMap((page) => page.orders) ?? orders.map((order) => ({ order })),
-    purchaseOrders ?? snapshot.listRows('purchase_orders'),
-  )
-    .filter(
-      ({ purchaseOrder }) => !purchaseOrder || findUndeliveredOrders(snapshot, purchaseOrder.id).length === 0,
-    )
-    .concat(
-      (purchaseOrders ?? [])
-        .filter(({ status }) => status === 'cancelled')
-        .map((purchaseOrder) => ({ id: purchaseOrder.id, purchaseOrder })),
-    )
+  // While a purchase order is still on the way, its finished orders are listed by themselves.
+  const finishedPurchaseOrders = (purchaseOrders ?? snapshot.listRows('purchase_orders')).filter(
+    ({ id }) => findUndeliveredOrders(snapshot, id).length === 0,
+  );
+  const withdrawnEntries = (purchaseOrders ?? [])
+    .filter(({ status }) => status === 'cancelled')
+    .map((purchaseOrder) => ({ id: purchaseOrder.id, purchaseOrder }));
+  const pastOrders = pages?.flatMap((page) => page.orders) ?? orders.map((order) => ({ order }));
+  const entries = groupEntries(pastOrders, finishedPurchaseOrders)
+    .concat(withdrawnEntries)
     .sort((left, right) => compareTimestamps(getEndTime(right), getEndTime(left)));
   const rowsFooter = (
     <Column padding="lg" gap="sm">
