@@ -106,11 +106,18 @@ test("a clerk prints the warehouse's pick list from Home and hands it over", asy
   expect(await organization.getQuantity({ id: lines[0].bin_id })).toBe(3);
 });
 
-test("a van's finished part of a purchase order is found while the rest is on the way", async ({ page, organization }) => {
+test("a van's finished part of a purchase order is found while the rest is on the way", async ({
+  page,
+  organization,
+}) => {
   const { supplierId, lines } = await approveTwoVans(organization);
   const command = buildPurchaseOrder(supplierId, lines);
   const { purchase_order_id } = command;
-  await organization.manager.pushCommands([command, { kind: 'mark_purchase_order_sent', purchase_order_id }, buildDelivery(lines[0], 4)]);
+  await organization.manager.pushCommands([
+    command,
+    { kind: 'mark_purchase_order_sent', purchase_order_id },
+    buildDelivery(lines[0], 4),
+  ]);
   await signInAndOpen(page, organization.manager, '/orders?stage=delivery');
   await expect(getButton(page, /Partially received 1 of 2 locations done/)).toBeVisible();
 

@@ -87,9 +87,12 @@ export function OrdersLayout<Item>(props: OrdersLayoutProps<Item>): ReactNode {
       empty={table ? <></> : empty}
     />
   );
-  const paneFooter = table && props.selection && props.onCloseSelection ? (
-    <Button label="Back to all parts" variant="secondary" onPress={props.onCloseSelection} />
-  ) : footer;
+  const paneFooter =
+    table && props.selection && props.onCloseSelection ? (
+      <Button label="Back to all parts" variant="secondary" onPress={props.onCloseSelection} />
+    ) : (
+      footer
+    );
   return (
     <Screen isWide layout="fill" title={props.title} subtitle={props.subtitle} footer={!isDesk && footer}>
       {props.bar}
