@@ -108,12 +108,37 @@ test("a job opens with a colleague's parts, and leaves another draft as it was",
   await getButton(page, 'Back').click();
 
   await getButton(page, TODAYS_JOB).click();
-  await expect(getButton(page, 'Job WO-7 already has 1 part 2 × Ball valve')).toBeVisible();
+  await expect(getButton(page, 'Job WO-7 1 part so far: 2 × Ball valve')).toBeVisible();
   await expect(getButton(page, 'Add a part to issue')).toBeDisabled();
 
   await getButton(page, 'Unfinished issue 1 × 1/2 in. PEX elbow').click();
   await expect(getButton(page, 'Choose a property')).toBeDisabled();
   await expect(getButton(page, /^Job WO-7/)).toBeHidden();
+});
+
+test("a receipt photographed offline for today's job charges that job, with a serial number", async ({
+  page,
+  context,
+  server,
+  organization,
+}) => {
+  await createHeaterBin(organization);
+  await assignJob(organization);
+  server.receiptReader.reading = { lines: [{ description: 'Water heater', qty: 1, unit_cost: 640 }] };
+  await signIn(page, organization.technician);
+  await context.setOffline(true);
+  await getButton(page, 'Scan a receipt for job WO-7').click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Send receipt').click();
+
+  await context.setOffline(false);
+  await getButton(page, 'Accept 1 line, used at Unit 4B').click();
+  await getField(page, 'Serial number').fill('Q41');
+  await getButton(page, 'Add this serial number').click();
+  await getButton(page.getByRole('dialog'), 'Accept 1 line, used at Unit 4B').click();
+
+  await expectSyncedToJob(page, organization, 1);
+  expect(await readSerialNumbers(organization)).toEqual(['Q41']);
 });
 
 test('a second trip is offered the job of the first', async ({ page, organization }) => {
@@ -149,6 +174,15 @@ test('a serial number that was left for later is added, and then found', async (
   await getField(page, 'Name, SKU or barcode').fill('2601');
   await getButton(page, /^Water heater Unit 4B.*Serial Q41-2601/).click();
   await expect(getText(page, 'Installed here')).toBeVisible();
+});
+
+test('a manager marks a part as serialized', async ({ page, organization }) => {
+  const productId = await organization.createProduct();
+  await signInAndOpen(page, organization.manager, `/products/${productId}/edit`);
+  await page.getByRole('checkbox', { name: 'Has serial numbers' }).click();
+  await getButton(page, 'Save part').click();
+
+  await expect.poll(() => organization.getRow('products', productId)).toMatchObject({ is_serialized: true });
 });
 
 test('lowering an issue asks which unit goes back', async ({ page, organization }) => {

@@ -3,21 +3,25 @@ import { deriveBinId, deriveId } from '@fti/domain/primitives/ids';
 import type { KitLine } from '@fti/domain/rows/kits';
 import type { Bin } from '@fti/domain/rows/stock';
 import { DEMO_PRODUCTS } from '../catalog';
-import { DEMO_MANAGER, DEMO_PROPERTIES, DEMO_VANS, DEMO_WAREHOUSE } from '../company';
+import { DEMO_MANAGER, DEMO_PROPERTIES, DEMO_VANS, DEMO_WAREHOUSE, type DemoLocation } from '../company';
 import { HISTORY_DAYS, pushCommands, queryRows, type DemoContext, type DemoStep } from '../demo-context';
 
-const [VAN = DEMO_WAREHOUSE] = DEMO_VANS;
+/** The first is that of the demo's technician. */
+const [VAN = DEMO_WAREHOUSE, OTHER_VAN = DEMO_WAREHOUSE] = DEMO_VANS.filter(({ name }) =>
+  ['Van 1', 'Van 6'].includes(name),
+);
 const HEATER_ID = deriveId('demo-product', 'water heater');
 const HEATER_SHELF = 'FLOOR';
-const HEATER_STOCK = 6;
+const HEATER_STOCK = 4;
 
 /** By `daysAgo`. The last install still lacks its serial number. */
-const INSTALLS: Partial<Record<number, { propertyIndex: number; serialNumber?: string }>> = {
-  26: { propertyIndex: 0, serialNumber: 'Q412601873' },
-  17: { propertyIndex: 3, serialNumber: 'Q412602214' },
-  9: { propertyIndex: 7, serialNumber: 'Q422600561' },
-  3: { propertyIndex: 10 },
-};
+const INSTALLS: Partial<Record<number, { van: DemoLocation; propertyIndex: number; serialNumber?: string }>> =
+  {
+    26: { van: OTHER_VAN, propertyIndex: 0, serialNumber: 'Q412601873' },
+    17: { van: OTHER_VAN, propertyIndex: 3, serialNumber: 'Q412602214' },
+    9: { van: OTHER_VAN, propertyIndex: 7, serialNumber: 'Q422600561' },
+    3: { van: VAN, propertyIndex: 10 },
+  };
 
 function buildKitLines(quantitiesBySku: Record<string, number>): KitLine[] {
   return DEMO_PRODUCTS.flatMap(({ sku, product_id }) => {
@@ -55,11 +59,11 @@ async function addHeaterAndKits(context: DemoContext): Promise<void> {
   await pushCommands(context, DEMO_MANAGER, [
     { kind: 'create_product', ...heater, off_catalog: false },
     { kind: 'update_product', product_id, is_serialized: true },
-    {
+    ...[VAN, OTHER_VAN].map(({ id }): CommandBody => ({
       kind: 'set_bins',
-      location_id: VAN.id,
+      location_id: id,
       lines: [{ product_id, code: HEATER_SHELF, opening_qty: HEATER_STOCK }],
-    },
+    })),
     ...Object.entries(KITS).map(([name, lines]): CommandBody => ({
       kind: 'create_kit',
       kit_id: deriveId('demo-kit', name),
@@ -94,12 +98,12 @@ export const addInstalls: DemoStep = async (context, daysAgo) => {
   if (daysAgo === 1) await topUpFittings(context);
   const install = INSTALLS[daysAgo];
   if (!install) return;
-  await pushCommands(context, VAN.member, [
+  await pushCommands(context, install.van.member, [
     {
       kind: 'issue',
       property_id: DEMO_PROPERTIES[install.propertyIndex]?.property_id ?? null,
       job_number: `WO-${4400 - daysAgo}`,
-      lines: [{ bin_id: deriveBinId(VAN.id, HEATER_SHELF, HEATER_ID), qty: 1 }],
+      lines: [{ bin_id: deriveBinId(install.van.id, HEATER_SHELF, HEATER_ID), qty: 1 }],
       serial_numbers: install.serialNumber
         ? [{ product_id: HEATER_ID, serial_number: install.serialNumber }]
         : [],

@@ -28,6 +28,7 @@ export const catalogGenerators = {
       product_id: picker.pickRow('products').id,
       ...random.pickItem([
         { unit_cost: random.pickItem(UNIT_COSTS) },
+        { is_serialized: random.nextBoolean(0.8) },
         { sku: `SKU-${random.nextInteger(1, 9)}` },
       ]),
     }),

@@ -40,6 +40,7 @@ export const correctionGenerators = {
         property_id: random.nextBoolean(0.3) ? picker.pickRow('properties').id : undefined,
         job_number: random.nextBoolean(0.3) ? random.pickItem([picker.pickJobNumber(), null]) : undefined,
         lines: [{ movement_id: movement.id, qty }],
+        added_serial_numbers: random.nextBoolean(0.2) ? picker.pickSerialEntries(movement.product_id) : [],
         removed_serial_numbers: picker.pickSerialEntries(movement.product_id),
         already_counted_line_ids: picker.pickAlreadyCountedLineIds([movement.bin_id]),
       };

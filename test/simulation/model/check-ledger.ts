@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { checkSerialNumbers } from './check-serial-numbers';
 import { addExactly, sumColumn } from './quantities';
 import { getCurrentId, isRequestedMovement } from './stock-changes';
 import { sumInCurrentUnit, toCurrentUnit } from './units';
@@ -126,4 +127,5 @@ export function checkLedger(rows, actions) {
   checkLastCounts(rows);
   checkTransfers(rows);
   checkOrderLines(rows);
+  checkSerialNumbers(rows);
 }

@@ -10,14 +10,21 @@ export interface InstalledPartsResult {
   query: PagedServerQuery<InstallationPage>;
 }
 
-/** Returns the device's matching parts at once, and adds older ones and those of colleagues when the server replies. */
-export function useInstalledParts(filter: InstallationFilter): InstalledPartsResult {
+/**
+ * Returns the device's matching parts at once, and adds older ones and those of colleagues when the server replies.
+ * Without a `filter`, it reads nothing.
+ */
+export function useInstalledParts(filter: InstallationFilter | undefined): InstalledPartsResult {
   const snapshot = useSnapshot();
-  const result = useServerPages<InstallationPage>('/api/installations', { ...filter });
+  const result = useServerPages<InstallationPage>(
+    '/api/installations',
+    { ...filter },
+    { enabled: filter !== undefined },
+  );
   const pages = result.data?.pages;
   const installations = pages?.flatMap((page) => page.installations);
   return {
-    parts: listInstalledParts(snapshot, filter, installations),
+    parts: filter ? listInstalledParts(snapshot, filter, installations) : [],
     isHidden: pages?.[0]?.is_hidden ?? false,
     query: toPagedServerQuery(result, pages),
   };

@@ -116,6 +116,7 @@ function IssueForm({ defaultLocation }: { defaultLocation: Location }): ReactNod
       {hasLines && (
         <StockLineEditor
           locationId={values.locationId}
+          jobNumber={jobNumber}
           resolvedLines={resolveIssueLines(snapshot, values)}
           onChange={(lines) => setValue('lines', lines)}
         />

@@ -7,7 +7,11 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getCurrentLocation } from '@/data/queries/locations';
-import { hasSerializedProducts, SerialMatches } from '@/shared/installations/serial-matches';
+import {
+  hasSerializedProducts,
+  SerialMatches,
+  useSerialMatches,
+} from '@/shared/installations/serial-matches';
 import { ProductResults } from '@/shared/pickers/product-results';
 import { UnknownCodeSheet } from '@/shared/pickers/unknown-code-sheet';
 import { buildRequestHref, describeNoStock } from '@/shared/requests/request-text';
@@ -33,6 +37,7 @@ export function SearchScreen(): ReactNode {
   const selectedProduct = isDesk && selected ? getCurrentRow(snapshot, 'products', selected) : undefined;
   const [query, setQuery] = useFilterText();
   const [unknownBarcode, setUnknownBarcode] = useState<string>();
+  const serialMatches = useSerialMatches(query);
 
   function openProduct(product: Product): void {
     if (isDesk) router.setParams({ selected: product.id });
@@ -49,7 +54,7 @@ export function SearchScreen(): ReactNode {
     openProduct(product);
   }
 
-  /** The results for a code that no part has show its serial number, and still offer to link it. */
+  /** The results show where that serial number is, or else offer to link the code. */
   function searchSerialNumber(code: string): boolean {
     const isSerialLike = !hasGtin(code) && hasSerializedProducts(snapshot);
     if (isSerialLike) setQuery(code);
@@ -74,14 +79,14 @@ export function SearchScreen(): ReactNode {
         </Column>
       )}
       {isDesk && <Divider />}
-      <SerialMatches query={query} />
+      <SerialMatches query={query} parts={serialMatches} />
       <ProductResults
         showsAllLocations
         query={query}
         locationId={getCurrentLocation(snapshot)?.id}
         selectedId={selectedProduct?.id}
         onSelect={openProduct}
-        onLinkBarcode={setUnknownBarcode}
+        onLinkBarcode={serialMatches.length > 0 ? undefined : setUnknownBarcode}
         outOfStock={{
           label: describeNoStock(snapshot.actor),
           onRequest: snapshot.actor.role === 'technician' ? openRequest : undefined,

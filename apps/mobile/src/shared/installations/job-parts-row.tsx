@@ -13,22 +13,13 @@ import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { InstalledPartList } from './installed-part-list';
 
-/** Returns the row's two lines, for example "Already on job 7: 2 parts" and "2 × Elbow, 1 × Tee". */
-function summarizeParts(
-  jobNumber: string,
-  { parts, query }: InstalledPartsResult,
-): { title: string; subtitle: string } {
-  const products = groupByKey(parts, (part) => part.product_id);
-  if (products.length === 0) {
-    const subtitle = query.data ? 'No parts on it yet' : 'No parts from you yet';
-    return { title: `Job ${jobNumber}`, subtitle };
-  }
-  return {
-    title: `Job ${jobNumber} already has ${formatCount(products.length, 'part')}`,
-    subtitle: products
-      .map((group) => `${formatQuantity(sumQuantities(group.map(({ qty }) => qty)))} × ${group[0].name}`)
-      .join(', '),
-  };
+/** For example "2 parts so far: 2 × Elbow, 1 × Tee". */
+function summarizeParts({ parts, query }: InstalledPartsResult): string {
+  const descriptions = groupByKey(parts, (part) => part.product_id).map(
+    (group) => `${formatQuantity(sumQuantities(group.map(({ qty }) => qty)))} × ${group[0].name}`,
+  );
+  if (descriptions.length === 0) return query.data ? 'No parts on it yet' : 'No parts from you yet';
+  return `${formatCount(descriptions.length, 'part')} so far: ${descriptions.join(', ')}`;
 }
 
 /** Shows what is already on a job. Its height does not depend on the reply, so nothing moves under a thumb. */
@@ -56,7 +47,8 @@ export function JobPartsRow({
         <ListRow
           hasShortSubtitle
           icon={BriefcaseBusiness}
-          {...summarizeParts(jobNumber, result)}
+          title={`Job ${jobNumber}`}
+          subtitle={summarizeParts(result)}
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>

@@ -1,3 +1,4 @@
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { toSerialKey } from '@fti/domain/serial-numbers/serial-entries';
 import { MIN_SERIAL_QUERY_LENGTH } from '@fti/domain/wire/installations';
 import { router } from 'expo-router';
@@ -27,8 +28,8 @@ export function getOpenAction({ installation }: InstalledPart): (() => void) | u
   return is_accessible ? () => router.push(`/issues/${id}`) : undefined;
 }
 
-function MatchRows({ query }: { query: string }): ReactNode {
-  const { parts } = useInstalledParts({ serial_number: query });
+/** The first of the `parts` that match `query`. */
+export function SerialMatches({ query, parts }: { query: string; parts: InstalledPart[] }): ReactNode {
   if (parts.length === 0) return null;
   return (
     <>
@@ -49,14 +50,16 @@ function MatchRows({ query }: { query: string }): ReactNode {
   );
 }
 
-/** The installed parts whose serial number matches a search for products. It shows nothing when there are none. */
-export function SerialMatches({ query }: { query: string }): ReactNode {
+/** Returns the installed parts whose serial number matches a search for products. */
+export function useSerialMatches(query: string): InstalledPart[] {
   const snapshot = useSnapshot();
-  const delayedQuery = useDelayedValue(query.trim(), SERIAL_QUERY_DELAY_MS);
+  const serial_number = useDelayedValue(query.trim(), SERIAL_QUERY_DELAY_MS);
   // A fraction, such as 3/4, is the size of a part.
   const isSerialLike =
-    toSerialKey(delayedQuery).length > MIN_SERIAL_QUERY_LENGTH &&
-    /\d/.test(delayedQuery) &&
-    !/\b\d\/\d\b/.test(delayedQuery);
-  return isSerialLike && hasSerializedProducts(snapshot) && <MatchRows query={delayedQuery} />;
+    toSerialKey(serial_number).length > MIN_SERIAL_QUERY_LENGTH &&
+    serial_number.length <= LIMITS.barcodeLength &&
+    /\d/.test(serial_number) &&
+    !/\b\d\/\d\b/.test(serial_number);
+  return useInstalledParts(isSerialLike && hasSerializedProducts(snapshot) ? { serial_number } : undefined)
+    .parts;
 }

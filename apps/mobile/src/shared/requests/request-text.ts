@@ -35,8 +35,9 @@ export function describeNoStock({ role }: Actor): string {
 
 export function buildRequestHref(
   productId: string,
-  { locationId, qty }: { locationId?: string; qty?: number } = {},
+  { locationId, qty, jobNumber }: { locationId?: string; qty?: number; jobNumber?: string | null } = {},
 ): string {
   const locationQuery = locationId ? `&location=${locationId}` : '';
-  return `/requests/new?product=${productId}${locationQuery}${qty ? `&qty=${qty}` : ''}`;
+  const jobQuery = jobNumber ? `&job=${encodeURIComponent(jobNumber)}` : '';
+  return `/requests/new?product=${productId}${locationQuery}${jobQuery}${qty ? `&qty=${qty}` : ''}`;
 }

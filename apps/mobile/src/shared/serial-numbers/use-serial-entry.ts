@@ -7,10 +7,11 @@ import {
   type IssuedQuantity,
   type IssuedUnits,
 } from '@fti/domain/serial-numbers/serial-entries';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import type { CameraRead } from '@/device/camera/camera-read';
 import { signalScan } from '@/device/scan-feedback';
+import { useLabelCodes } from './use-label-codes';
 
 /** What a form issues, and the serial numbers that it has for that. */
 export interface SerialNumberField {
@@ -50,21 +51,15 @@ export function useSerialEntry(field: SerialNumberField): SerialEntryState {
   const allUnits = useSerializedUnits(field);
   const [selectedProductId, selectTarget] = useState<string>();
   const [seenCandidates, setSeenCandidates] = useState<string[]>([]);
+  const [removedNumbers, setRemovedNumbers] = useState<string[]>([]);
   const [error, setError] = useState<string>();
-  // A label stays in view for many frames, and a removed code must not come back by itself.
-  const handledCodesRef = useRef(new Set<string>());
-  // Looking a code up reads the whole catalog, which is too slow for every frame.
-  const numbersByCodeRef = useRef(new Map<string, string | undefined>());
+  const { handleCameraRead, forgetCodes } = useLabelCodes(handleLabel);
   const incompleteUnits = allUnits.filter(({ missingCount }) => missingCount > 0);
   const target =
     incompleteUnits.find(({ product }) => product.id === selectedProductId) ?? incompleteUnits[0];
-  const isEntered = (serialNumber: string): boolean =>
-    allUnits.some((units) => units.entries.some((entry) => entry.serial_number === serialNumber));
 
-  function getSerialNumber(code: string): string | undefined {
-    const numbersByCode = numbersByCodeRef.current;
-    if (!numbersByCode.has(code)) numbersByCode.set(code, extractSerialNumber(snapshot, code));
-    return numbersByCode.get(code);
+  function isEntered(serialNumber: string): boolean {
+    return allUnits.some((units) => units.entries.some((entry) => entry.serial_number === serialNumber));
   }
 
   function addSerialNumber(text: string): void {
@@ -72,41 +67,45 @@ export function useSerialEntry(field: SerialNumberField): SerialEntryState {
     if (!target || serial_number === '') return;
     const isRepeat = target.entries.some((entry) => entry.serial_number === serial_number);
     setError(isRepeat ? `${serial_number} is already entered` : undefined);
-    if (!isRepeat) onChange([...entries, { product_id: target.product.id, serial_number }]);
+    if (isRepeat) return;
+    setSeenCandidates([]);
+    onChange([...entries, { product_id: target.product.id, serial_number }]);
   }
 
   function removeEntry(entry: SerialEntry): void {
-    handledCodesRef.current.add(entry.serial_number);
+    forgetCodes();
+    setRemovedNumbers([...removedNumbers, entry.serial_number]);
     onChange(entries.filter((each) => each !== entry));
   }
 
   function handleScannedCode(code: string): void {
-    const serialNumber = getSerialNumber(code);
+    const serialNumber = extractSerialNumber(snapshot, code);
     signalScan(target && serialNumber !== undefined && !isEntered(serialNumber) ? 'accepted' : 'unresolved');
     if (serialNumber !== undefined) addSerialNumber(serialNumber);
     else setError('That code is not a serial number. Scan another one on the label, or type it.');
   }
 
-  function handleCameraRead({ codes }: CameraRead): boolean {
-    const visibleNumbers = Array.from(new Set(codes.flatMap((code) => getSerialNumber(code) ?? [])));
-    const newNumbers = visibleNumbers.filter(
-      (each) => !handledCodesRef.current.has(each) && !isEntered(each),
+  /** A model number looks like a serial number, and a serial number can pass for a GTIN. In doubt, the user chooses. */
+  function handleLabel(codes: string[]): void {
+    const newNumbers = codes
+      .flatMap((code) => extractSerialNumber(snapshot, code) ?? [])
+      .filter((each) => !isEntered(each));
+    if (newNumbers.length === 0) return;
+    const candidates = Array.from(new Set([...seenCandidates, ...newNumbers]));
+    const [likelyNumber, otherNumber] = candidates.filter(
+      (each) => !hasGtin(each) && !removedNumbers.includes(each),
     );
-    for (const serialNumber of newNumbers) handledCodesRef.current.add(serialNumber);
-    // A model number looks like a serial number, and a serial number can pass for a GTIN. In doubt, the user chooses.
-    const [likelyNumber = '', otherNumber] = visibleNumbers.filter((each) => !hasGtin(each));
-    const isCertain = otherNumber === undefined && newNumbers.includes(likelyNumber);
-    if (newNumbers.length > 0) signalScan(isCertain ? 'accepted' : 'unresolved');
+    const isCertain = likelyNumber !== undefined && otherNumber === undefined;
+    signalScan(isCertain ? 'accepted' : 'unresolved');
     if (isCertain) addSerialNumber(likelyNumber);
-    else if (visibleNumbers.some((each) => !seenCandidates.includes(each))) setSeenCandidates(visibleNumbers);
-    return newNumbers.length > 0;
+    else setSeenCandidates(candidates);
   }
 
   return {
     allUnits,
     target,
     selectTarget,
-    candidates: seenCandidates.filter((each) => !isEntered(each)),
+    candidates: seenCandidates,
     error,
     addSerialNumber,
     removeEntry,

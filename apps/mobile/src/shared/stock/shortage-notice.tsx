@@ -17,9 +17,11 @@ function RemedyButton({ label, href }: { label: string; href: string }): ReactNo
 /** "Only N on hand", with the ways to get the missing stock onto the books, or to ask for it. The draft stays. */
 export function ShortageNotice({
   locationId,
+  jobNumber,
   resolvedLine: { line, product, bin, onHand },
 }: {
   locationId: string;
+  jobNumber?: string | null;
   resolvedLine: ResolvedStockLine;
 }): ReactNode {
   const target = bin ? `bin=${bin.id}` : `location=${locationId}&product=${product.id}`;
@@ -51,7 +53,7 @@ export function ShortageNotice({
       <Row>
         <RemedyButton
           label="Request this part"
-          href={buildRequestHref(product.id, { locationId, qty: missingQuantity })}
+          href={buildRequestHref(product.id, { locationId, qty: missingQuantity, jobNumber })}
         />
       </Row>
     </Notice>

@@ -10,8 +10,7 @@ import { PickerSheet } from '../pickers/picker-sheet';
 import { ShortageNotice } from './shortage-notice';
 import type { ResolvedStockLine, StockLine } from './stock-lines';
 
-interface StockLineRowProps {
-  locationId: string;
+interface StockLineRowProps extends Pick<StockLineEditorProps, 'locationId' | 'jobNumber'> {
   resolvedLine: ResolvedStockLine;
   onChange: (line: StockLine) => void;
   onRemove: () => void;
@@ -27,7 +26,13 @@ function describeShelves({ bins, bin, allocations, isShort }: ResolvedStockLine)
     .join(', ');
 }
 
-function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLineRowProps): ReactNode {
+function StockLineRow({
+  locationId,
+  jobNumber,
+  resolvedLine,
+  onChange,
+  onRemove,
+}: StockLineRowProps): ReactNode {
   const { line, product, bins, bin, onHand, isShort } = resolvedLine;
   const [isChoosingShelf, setIsChoosingShelf] = useState(false);
   return (
@@ -57,7 +62,9 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
           onPress={() => setIsChoosingShelf(true)}
         />
       )}
-      {isShort && <ShortageNotice locationId={locationId} resolvedLine={resolvedLine} />}
+      {isShort && (
+        <ShortageNotice locationId={locationId} jobNumber={jobNumber} resolvedLine={resolvedLine} />
+      )}
       {isChoosingShelf && (
         <PickerSheet
           title="Choose a shelf"
@@ -77,12 +84,19 @@ function StockLineRow({ locationId, resolvedLine, onChange, onRemove }: StockLin
 
 interface StockLineEditorProps {
   locationId: string;
+  /** The job that a request for a short part is for. */
+  jobNumber?: string | null;
   resolvedLines: ResolvedStockLine[];
   onChange: (lines: StockLine[]) => void;
 }
 
 /** The parts being taken from a location, each with its shelf, a stepper and any shortage. It opens at the first shortage. */
-export function StockLineEditor({ locationId, resolvedLines, onChange }: StockLineEditorProps): ReactNode {
+export function StockLineEditor({
+  locationId,
+  jobNumber,
+  resolvedLines,
+  onChange,
+}: StockLineEditorProps): ReactNode {
   const lines = resolvedLines.map(({ line }) => line);
   const firstShortLine = resolvedLines.find(({ isShort }) => isShort);
   return (
@@ -91,6 +105,7 @@ export function StockLineEditor({ locationId, resolvedLines, onChange }: StockLi
         <ScrollTarget key={resolvedLine.line.productId} isActive={resolvedLine === firstShortLine}>
           <StockLineRow
             locationId={locationId}
+            jobNumber={jobNumber}
             resolvedLine={resolvedLine}
             onChange={(changedLine) =>
               onChange(lines.map((line) => (line === resolvedLine.line ? changedLine : line)))
