@@ -8,12 +8,20 @@ import writeExcelFile from 'write-excel-file/node';
 import { takeMail } from '../support/accounts';
 import { runProgram } from '../support/child-process';
 import { CATALOG, runImport } from '../support/imports';
+import { drawScannedPdf, drawTextPdf, INVOICE_LINES, INVOICE_TEXT } from '../support/invoice-pdf';
 import { readPdfPages } from '../support/pdf';
 import { createImage, createPdf, uploadPhoto, waitForReceiptStatus } from '../support/receipts';
 import { BUILD_DIRECTORY } from './support/deployment';
 import { RECEIPT_PHOTO, test } from './support/fixtures';
 
 const MAX_BUILD_BYTES = 200_000_000;
+
+async function readLines(organization, photo: Buffer) {
+  const { technician, vanId } = organization;
+  const { upload } = await uploadPhoto(technician, { location_id: vanId, photo });
+  await waitForReceiptStatus(organization, upload.receipt_id, 'review');
+  return (await technician.request('GET', `/api/receipts/${upload.receipt_id}`)).json().lines;
+}
 
 test('the build is at most 200 MB', () => {
   const byteCount = readdirSync(BUILD_DIRECTORY, { recursive: true })
@@ -33,12 +41,17 @@ test('the build creates an organization in an empty database', async ({ deployme
 });
 
 test('the build reads a receipt', async ({ organization }) => {
-  const { technician, vanId } = organization;
-  const { upload } = await uploadPhoto(technician, { location_id: vanId, photo: RECEIPT_PHOTO });
-  await waitForReceiptStatus(organization, upload.receipt_id, 'review');
+  expect(await readLines(organization, RECEIPT_PHOTO)).toMatchObject([{ qty: 3, unit_cost: 12.5 }]);
+});
 
-  const { lines } = (await technician.request('GET', `/api/receipts/${upload.receipt_id}`)).json();
-  expect(lines).toMatchObject([{ qty: 3, unit_cost: 12.5 }]);
+test('the build reads the text of a PDF', async ({ organization }) => {
+  expect(await readLines(organization, await drawTextPdf(INVOICE_TEXT))).toMatchObject(INVOICE_LINES);
+});
+
+test('the build reads a scanned PDF', async ({ organization }) => {
+  expect(await readLines(organization, await drawScannedPdf(RECEIPT_PHOTO))).toMatchObject([
+    { qty: 3, unit_cost: 12.5 },
+  ]);
 });
 
 test('the build imports a CSV file that is not UTF-8', async ({ organization }) => {

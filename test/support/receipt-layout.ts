@@ -1,3 +1,5 @@
+import type { ReceiptReading } from '@fti/domain/receipts/reading';
+import { parseDocument } from '@fti/receipt-ocr/parse-document';
 import { parseReceipt } from '@fti/receipt-ocr/parsing/parse-receipt';
 import type { TextBox } from '@fti/receipt-ocr/text-box';
 
@@ -21,7 +23,25 @@ export function parseText(text: string) {
   return parseReceipt(layOutBoxes(text));
 }
 
-/** Returns each line of `text` as "quantity x unit cost description". */
+/** Returns each line as "quantity x unit cost description". */
+export function formatLines({ lines }: ReceiptReading): string[] {
+  return lines.map((line) => `${line.qty} x ${line.unit_cost} ${line.description}`);
+}
+
 export function parseLines(text: string): string[] {
-  return parseText(text).lines.map((line) => `${line.qty} x ${line.unit_cost} ${line.description}`);
+  return formatLines(parseText(text));
+}
+
+/** Reads `text` as the text layer of a PDF. */
+export function parseSheet(...pageTexts: string[]) {
+  return parseDocument(pageTexts.map((text) => ({ boxes: layOutBoxes(text), isPicture: false }))).reading;
+}
+
+/** Reads each of `pageBoxes` as what recognition found in one photo. */
+export function parsePhotos(...pageBoxes: TextBox[][]) {
+  return parseDocument(pageBoxes.map((boxes) => ({ boxes, isPicture: true }))).reading;
+}
+
+export function parseSheetLines(...pageTexts: string[]): string[] {
+  return formatLines(parseSheet(...pageTexts));
 }

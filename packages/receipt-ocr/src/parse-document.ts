@@ -1,4 +1,4 @@
-import { calculateMedian } from '@fti/domain/primitives/statistics';
+import { calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
 import type { ReceiptReading } from '@fti/domain/receipts/reading';
 import { findDocumentDate, findDocumentKind, findReferences } from './fields/document-fields';
 import { findSupplierName } from './fields/supplier-name';
@@ -12,49 +12,66 @@ export interface ParsedDocument {
   reading: ReceiptReading;
   /** True when the lines add up to the document's subtotal. */
   isReconciled: boolean;
+  /** True when the lines were read under a table's header. */
+  hasHeader: boolean;
 }
 
 /** Till rolls hold 32 to 48 characters a row, and a sheet 80 or more. */
-const MAX_TILL_CHARACTERS = 58;
+const MAX_TILL_CHARACTERS = 54;
 /** The till parser's time grows with the cube of this. A receipt of 300 lines has about 1,000. */
 const MAX_TILL_BOXES = 1500;
 
-function countCharactersPerRow(rows: PrintedRow[]): number {
-  const phrases = rows.flatMap((row) => row.phrases).filter(({ text }) => text.length > 3);
+function isWiderThanTill(rows: PrintedRow[]): boolean {
   const characterWidth = calculateMedian(
-    phrases.map(({ text, left, right }) => (right - left) / text.length),
+    rows.flatMap(({ phrases }) =>
+      phrases
+        .filter(({ text }) => text.length > 3)
+        .map(({ text, left, right }) => (right - left) / text.length),
+    ),
   );
-  const { left, right } = getSpan(rows.filter((row) => row.phrases.length > 1));
-  return (right - left) / characterWidth;
+  const { left, right } = getSpan(rows);
+  return right - left > MAX_TILL_CHARACTERS * characterWidth;
 }
 
-function buildTableReading(rows: PrintedRow[], table: TableReading): ReceiptReading {
-  const { lines, hasPrices, top, goodsCents, chargeCents, totalCents } = table;
-  const isNegative = lines.every(({ qty }) => qty < 0);
+function describeTable(rows: PrintedRow[], table: TableReading): ParsedDocument {
+  const { lines, hasHeader, hasPrices, isReconciled, top, goodsCents, chargeCents, totalCents } = table;
   const kind = findDocumentKind(
     rows.filter(({ y }) => y < top),
     hasPrices,
-    isNegative,
+    lines.every(({ qty }) => qty < 0),
   );
-  // Some credit memos print every figure without a sign.
-  const sign = kind === 'credit_memo' && lines.every(({ qty }) => qty > 0) ? -1 : 1;
-  const toAmount = (cents: number | undefined): number | null =>
-    hasPrices && cents ? (kind === 'credit_memo' && sign < 0 ? -Math.abs(cents) : cents) / 100 : null;
-  return {
+  // Some credit memos print their lines without a sign.
+  const isUnsignedCredit = kind === 'credit_memo' && lines.every(({ qty }) => qty > 0);
+  const applySign = (value: number): number => (isUnsignedCredit ? -Math.abs(value) : value);
+  const reading = {
     document_kind: kind,
     vendor_text: findSupplierName(rows, top),
     ...findReferences(rows, kind),
     purchase_date: findDocumentDate(rows),
-    total: toAmount(totalCents),
-    subtotal: toAmount(goodsCents),
+    total: hasPrices && totalCents ? applySign(totalCents / 100) : null,
+    subtotal: hasPrices && goodsCents ? applySign(goodsCents / 100) : null,
     charges: hasPrices && chargeCents ? chargeCents / 100 : null,
-    lines: lines.map((line) => ({ ...line, qty: sign * line.qty })),
+    lines: lines.map((line) => ({ ...line, qty: applySign(line.qty) })),
   };
+  return { reading, isReconciled, hasHeader };
 }
 
 function addsUp({ lines, subtotal }: ReceiptReading): boolean {
-  const sum = lines.reduce((total, { qty, unit_cost }) => total + qty * unit_cost, 0);
-  return lines.length > 0 && Math.abs(sum - (subtotal ?? NaN)) < 0.01 * lines.length;
+  const sum = calculateSum(lines.map(({ qty, unit_cost }) => qty * unit_cost));
+  return Math.abs(sum - (subtotal ?? NaN)) < 0.01 * lines.length;
+}
+
+/** True when every line of a narrow table multiplies out, and the till parser read other quantities for them. */
+function disprovesQuantities(
+  { lines, hasHeader, verifiedCount }: TableReading,
+  receipt: ReceiptReading,
+): boolean {
+  return (
+    hasHeader &&
+    verifiedCount >= lines.length &&
+    lines.length === receipt.lines.length &&
+    lines.some(({ qty }, index) => qty !== receipt.lines[index]?.qty)
+  );
 }
 
 /**
@@ -64,25 +81,21 @@ function addsUp({ lines, subtotal }: ReceiptReading): boolean {
 export function parseDocument(pages: PageBoxes[]): ParsedDocument {
   const boxesByRow = joinPages(pages);
   const rows = toPrintedRows(boxesByRow);
-  const isPicture = pages.some((page) => page.isPicture);
-  const table = parseTables(rows, isPicture);
-  const isSheet = countCharactersPerRow(rows) > MAX_TILL_CHARACTERS;
+  const table = parseTables(
+    rows,
+    pages.some(({ isPicture }) => isPicture),
+  );
   const hasTable = table.lines.length > 0;
-  const parsedTable = (): ParsedDocument => ({
-    reading: buildTableReading(rows, table),
-    isReconciled: table.isReconciled,
-  });
-  if (
-    hasTable &&
-    isSheet &&
-    (table.hasHeader || table.isReconciled) &&
-    (table.hasPrices || !table.totalCents)
-  )
-    return parsedTable();
+  const isSheet = hasTable && isWiderThanTill(table.hasPrices ? table.itemRows : rows);
+  // A total over lines without prices means that the prices were missed.
+  const isPlausible = table.isReconciled || (table.hasHeader && (table.hasPrices || !table.totalCents));
+  if (isSheet && isPlausible) return describeTable(rows, table);
 
   // The till parser follows the curl of a single photo by itself.
   const boxes = pages.length === 1 ? (pages[0]?.boxes ?? []) : boxesByRow.flat();
   const receipt = parseReceipt(boxes.slice(0, MAX_TILL_BOXES));
-  if (hasTable && (receipt.lines.length === 0 || (isSheet && !addsUp(receipt)))) return parsedTable();
-  return { reading: { ...receipt, ...findReferences(rows, 'receipt') }, isReconciled: addsUp(receipt) };
+  const isReconciled = addsUp(receipt);
+  const isFallback = !isReconciled && (isSheet || receipt.lines.length === 0);
+  if (hasTable && (isFallback || disprovesQuantities(table, receipt))) return describeTable(rows, table);
+  return { reading: { ...receipt, ...findReferences(rows, 'receipt') }, isReconciled, hasHeader: false };
 }

@@ -42,24 +42,27 @@ async function readPhotos(models: Models, photos: readonly Uint8Array[]): Promis
   return { ...reading, vendor_text: await recognizeSlantedLogo(models, firstImage) };
 }
 
-/** Reads the text layer. OCR reads the scanned pages if the lines are incomplete, and all if there are none. */
+/**
+ * Reads the text layer. If that does not add up, OCR reads the scanned pages. If it has no table either, OCR reads
+ * every page, since the form may be a picture, or the fonts may not map to text.
+ */
 async function readPdf(loadModels: ModelLoader, document: PDFDocumentProxy): Promise<ReceiptReading> {
   checkPageCount(document.numPages);
   const pages: PageBoxes[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     pages.push({ boxes: await readTextLayer(await document.getPage(pageNumber)), isPicture: false });
   }
-  const { reading, isReconciled } = parseDocument(pages);
-  const needsOcr = ({ boxes }: PageBoxes): boolean =>
-    reading.lines.length === 0 || boxes.length <= MAX_SCAN_BOXES;
-  if (isReconciled || !pages.some(needsOcr)) return reading;
+  const fromText = parseDocument(pages);
+  const needsOcr = ({ boxes }: PageBoxes): boolean => !fromText.hasHeader || boxes.length <= MAX_SCAN_BOXES;
+  if (fromText.isReconciled || !pages.some(needsOcr)) return fromText.reading;
 
   for (const [index, page] of pages.entries()) {
     if (!needsOcr(page)) continue;
     const picture = await renderPage(await document.getPage(index + 1));
     pages[index] = (await recognizePicture(await loadModels(), picture)).pageBoxes;
   }
-  return parseDocument(pages).reading;
+  const { reading, isReconciled, hasHeader } = parseDocument(pages);
+  return isReconciled || hasHeader || fromText.reading.lines.length === 0 ? reading : fromText.reading;
 }
 
 /** Reads one PDF, or the photos of one document, in the calling process, whose event loop it blocks. */

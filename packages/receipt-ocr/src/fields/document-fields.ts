@@ -1,4 +1,4 @@
-import type { DocumentKind } from '@fti/domain/receipts/reading';
+import type { DocumentKind, ReceiptReading } from '@fti/domain/receipts/reading';
 import type { PrintedRow } from '../layout/printed-rows';
 import { toLetters } from '../layout/fuzzy-text';
 import { findPurchaseDate } from '../parsing/purchase-date';
@@ -39,7 +39,7 @@ const MAX_REFERENCE_LENGTH = 40;
 function parseDocumentNumber(text: string): string | undefined {
   const [number = ''] = text.replace(/ ?- ?/g, '-').split(' ');
   const isDate = number.includes('/') && findPurchaseDate([number]) !== undefined;
-  return /\d.*\d/.test(number) && number.length > 2 && !isDate && !parseMoney(number) ? number : undefined;
+  return /^(?=.*\d.*\d)\w[\w./-]+\w$/.test(number) && !isDate && !parseMoney(number) ? number : undefined;
 }
 
 /** A buyer's reference is free text. It ends where the next field's label starts. */
@@ -66,7 +66,10 @@ export function findDocumentKind(
 }
 
 /** Returns the numbers by which the supplier and the buyer refer to a document. Absent ones are undefined. */
-export function findReferences(rows: PrintedRow[], kind: DocumentKind) {
+export function findReferences(
+  rows: PrintedRow[],
+  kind: DocumentKind,
+): Pick<ReceiptReading, 'invoice_number' | 'po_number' | 'job_number'> {
   const ownLabels = { credit_memo: CREDIT_LABELS, packing_slip: SLIP_LABELS, invoice: [], receipt: [] }[kind];
   const numberLabels = [...ownLabels, ...INVOICE_LABELS, ...OTHER_NUMBER_LABELS];
   return {

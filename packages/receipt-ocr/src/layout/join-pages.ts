@@ -21,7 +21,10 @@ interface Placement {
 
 /** A photo's edge cuts through this many rows at most, which are then misread. */
 const MAX_EDGE_ROWS = 2;
-const MIN_OVERLAP_ROWS = 2;
+/** An overlap takes one row that is read alike in both photos, or this many that are read nearly alike. */
+const EXACT_MATCH_SCORE = 3;
+/** A shorter match, such as a wrapped word or a unit, recurs by chance. */
+const MIN_OVERLAP_CHARACTERS = 14;
 const MIN_MATCHED_SHARE = 0.7;
 const CHARACTERS_PER_EDIT = 8;
 const ROW_PITCH_TEXT_HEIGHTS = 1.2;
@@ -78,16 +81,19 @@ function findOverlap(upperRows: BoxRow[], lowerRows: BoxRow[]): [number, number]
     .filter((pairs) => {
       const [firstIndex, lastIndex] = [pairs[0]?.[0] ?? 0, pairs.at(-1)?.[0] ?? 0];
       return (
-        pairs.length >= MIN_OVERLAP_ROWS &&
+        pairs.length > 0 &&
         pairs.length >= MIN_MATCHED_SHARE * (lastIndex - firstIndex + 1) &&
         lastIndex >= upperKeys.length - 1 - MAX_EDGE_ROWS
       );
     });
   // Lines for different sizes of one part nearly match, so exact matches count for more.
   const getScore = (pairs: [number, number][]): number =>
-    calculateSum(pairs.map(([upper, lower]) => (upperKeys[upper] === lowerKeys[lower] ? 3 : 1)));
+    calculateSum(
+      pairs.map(([upper, lower]) => (upperKeys[upper] === lowerKeys[lower] ? EXACT_MATCH_SCORE : 1)),
+    );
   const [best = []] = overlaps.sort((first, second) => getScore(second) - getScore(first));
-  return getScore(best) > 2 * MIN_OVERLAP_ROWS - 1 ? best : [];
+  const isLongEnough = best.map(([upper]) => upperKeys[upper]).join('').length >= MIN_OVERLAP_CHARACTERS;
+  return isLongEnough && getScore(best) >= EXACT_MATCH_SCORE ? best : [];
 }
 
 /** Returns the placement that gives `rows` the horizontal extent of `targetRows`. */

@@ -1,5 +1,6 @@
 import { calculateMean, calculateMedian } from '@fti/domain/primitives/statistics';
 import { getLeft, getSpan, type Span, type TextBox } from '../text-box';
+import { toLetters } from './fuzzy-text';
 
 export interface Word extends Span {
   text: string;
@@ -22,6 +23,11 @@ const MAX_SPACE_TEXT_HEIGHTS = 0.75;
 /** Rules and leaders that are drawn with characters. */
 const RULE_PATTERN = /^(\||[-_=.*~]{3,})$/;
 
+/** "D E S C R I P T I O N" */
+const LETTER_SPACED_PATTERN = /^[A-Z]( [A-Z]){2,}$/i;
+
+export const countLetters = ({ text }: Word): number => toLetters(text).length;
+
 export function joinWords(words: Word[]): Phrase {
   return {
     ...getSpan(words),
@@ -33,6 +39,8 @@ export function joinWords(words: Word[]): Phrase {
 }
 
 function splitBox(box: TextBox): Word[] {
+  if (LETTER_SPACED_PATTERN.test(box.text))
+    return splitBox({ ...box, text: box.text.replaceAll(' ', ''), wordSpans: undefined });
   return Array.from(box.text.matchAll(/\S+/g), ({ 0: text, index }, wordIndex) => {
     const { left, right } = box.wordSpans?.[wordIndex] ?? {
       left: index / box.text.length,
@@ -48,13 +56,13 @@ function splitBox(box: TextBox): Word[] {
   });
 }
 
-function splitPhrases(words: Word[]): Phrase[] {
+/** Splits `words` wherever a gap is wider than a space. */
+export function splitPhrases(words: Word[], maxGapTextHeights = MAX_SPACE_TEXT_HEIGHTS): Phrase[] {
   const groups: Word[][] = [];
   for (const [index, word] of words.entries()) {
     const previous = words[index - 1];
     const isAdjacent =
-      previous &&
-      word.left - previous.right < MAX_SPACE_TEXT_HEIGHTS * Math.min(word.height, previous.height);
+      previous && word.left - previous.right < maxGapTextHeights * Math.min(word.height, previous.height);
     if (isAdjacent) groups.at(-1)?.push(word);
     else groups.push([word]);
   }

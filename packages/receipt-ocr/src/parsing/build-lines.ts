@@ -6,7 +6,7 @@ import type { Candidate } from './candidate';
 import { describeItems } from './descriptions';
 import { formatDescription } from './item-text';
 import { isOperator, isQuantityLabel } from './pricing';
-import { findColumnQuantity, isPriceInQuantityColumn, restoreQuantityDecimals } from './quantity-column';
+import { findColumnQuantity, isPriceInQuantityColumn } from './quantity-column';
 import type { Columns } from './sections';
 import { findVoidedItems } from './voids';
 
@@ -14,7 +14,7 @@ export const UNREADABLE_DESCRIPTION = 'Unreadable item';
 const QUANTITY_DECIMALS = 2;
 
 /** Removes the numbers of a numbered list. Without a dot, it takes three lines to tell them from sizes. */
-function removeLineNumbers(lines: ReadLine[]): ReadLine[] {
+export function removeLineNumbers(lines: ReadLine[]): ReadLine[] {
   const separator = lines.length >= 3 ? '(\\. | |(?![./]))' : '\\. ';
   const unnumberedLines = lines.map((line, index) => ({
     ...line,
@@ -37,10 +37,7 @@ export function buildLines(candidates: Candidate[], columns: Columns): ReadLine[
   const netCentsByItem = applyDiscounts(candidates, items);
   const lines = items.map((item): ReadLine => {
     const { cents } = item.candidate;
-    const pricing =
-      item.candidate.pricing && !isPriceInQuantityColumn(item, columns)
-        ? restoreQuantityDecimals(item.candidate.pricing, items)
-        : undefined;
+    const pricing = isPriceInQuantityColumn(item, columns) ? undefined : item.candidate.pricing;
     const countToken = pricing ? undefined : findColumnQuantity(item, items, columns);
     // A count that does not divide the amount into whole cents was misread.
     const count = countToken && cents % countToken.number.value === 0 ? countToken.number.value : 1;

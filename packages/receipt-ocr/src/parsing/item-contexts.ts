@@ -40,11 +40,7 @@ function collectTextRows(neighbors: Candidate[], item: ItemCandidate): TextRow[]
   for (const { kind, row } of neighbors.slice(0, MAX_ROW_DISTANCE)) {
     if (kind === 'item' || isOutsideItems(row)) break;
     if (kind !== 'ignored' || isNotice(row.tokens) || isDiscount(row)) continue;
-    const text = extractItemText(row.tokens, pricingTokens);
-    const isUnshippedItem =
-      isDescriptive(text) && row.tokens.some((token) => token.isAlone && token.number?.value === 0);
-    if (isUnshippedItem) break;
-    textRows.push({ row, ...text });
+    textRows.push({ row, ...extractItemText(row.tokens, pricingTokens) });
   }
   return textRows;
 }

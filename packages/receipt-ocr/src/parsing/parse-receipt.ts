@@ -10,7 +10,6 @@ import { selectCandidates } from './select-candidates';
 import { readSummaryFigures } from './summary-figures';
 import { tokenizeRow } from './tokens';
 import { findConfirmedSubtotal, findPrintedSubtotal, findTotal, listLineTargets } from './totals';
-import { unstackTotals } from './unstack-totals';
 import { findVendor } from './vendor';
 
 interface ScoredReading {
@@ -20,7 +19,7 @@ interface ScoredReading {
 
 /** Each row above the totals gets several candidate meanings, and the combination that adds up is chosen. */
 function parseRows(boxesByRow: TextBox[][]): ScoredReading {
-  const rows = unstackTotals(boxesByRow).map(tokenizeRow);
+  const rows = boxesByRow.map(tokenizeRow);
   const { letterheadRows, itemRows, summaryRows, columns } = splitSections(rows);
   const figures = readSummaryFigures(summaryRows);
 
@@ -45,7 +44,7 @@ function parseRows(boxesByRow: TextBox[][]): ScoredReading {
 }
 
 /**
- * Reads the vendor, lines and totals from the text boxes of an upright receipt. Of the possible groupings into
+ * Reads the vendor, lines and totals from the text boxes of an upright till receipt. Of the possible groupings into
  * rows, it uses the one that is best aligned and adds up most plausibly.
  */
 export function parseReceipt(boxes: TextBox[]): ReceiptReading {

@@ -12,8 +12,6 @@ export interface Pricing {
 const MIN_QUANTITY = 0.01;
 const MAX_QUANTITY = 10_000;
 const MAX_INFERRED_QUANTITY = 200;
-/** Supply houses price fittings per hundred (C) and wire per thousand (M). */
-const PRICE_BASES = [1, 100, 1000];
 const OPERATOR_PATTERN = /^(@|X|\*|AT)$/i;
 const UNIT_PATTERN =
   /^\/?(EA|EACH|PCS?|PCE|UNI|UNITS?|NOS|FT|LF|LBS?|KG|PK|PKT|BX|BOX|BAG|RL|ROLL|SET|PR|CS|CTN|BTL|MTR|DOZ|LGTH|SHT|BDL)[.(]?$/i;
@@ -48,12 +46,12 @@ export function isPaddedQuantity({ text }: Token): boolean {
   return /^\d+\.0{3,}$/.test(text);
 }
 
-/** Returns the numbers of units that `price` may be for: the 3 of "3 FOR 1.00", or else the usual bases. */
-function getPriceBases(tokens: Token[], price: Token): number[] {
+/** Returns the number of units that `price` is for: the 3 of "3 FOR 1.00", or else 1. */
+function getPriceBasis(tokens: Token[], price: Token): number {
   const index = tokens.indexOf(price);
   const count = tokens[index - 2];
   const isMultiBuy = count && isQuantity(count) && /^(FOR|\/)$/i.test(tokens[index - 1]?.text ?? '');
-  return isMultiBuy ? [count.number.value] : PRICE_BASES;
+  return isMultiBuy ? count.number.value : 1;
 }
 
 /** Lists every quantity and price pair, the most plausible first: whole quantities, then those nearest the amount. */
@@ -82,13 +80,12 @@ function listPairs(tokens: Token[]): [quantity: NumberToken, price: NumberToken]
 
 function findPlainPricing(tokens: Token[], cents: number): Pricing | undefined {
   for (const [quantity, price] of listPairs(tokens)) {
-    for (const basis of getPriceBases(tokens, price)) {
-      const unitCost = calculateUnitCost(price.number.value, basis);
-      // The amount is rounded to a cent, and the printed price may be rounded too.
-      const toleranceCents = Math.max(1, Math.min(quantity.number.value / basis / 2, cents / 100));
-      if (Math.abs(quantity.number.value * unitCost * 100 - cents) < toleranceCents + 0.01) {
-        return { quantity: quantity.number.value, unitCost, tokens: [quantity, price] };
-      }
+    const basis = getPriceBasis(tokens, price);
+    const unitCost = calculateUnitCost(price.number.value, basis);
+    // The amount is rounded to a cent, and the printed price may be rounded too.
+    const toleranceCents = Math.max(1, Math.min(quantity.number.value / basis / 2, cents / 100));
+    if (Math.abs(quantity.number.value * unitCost * 100 - cents) < toleranceCents + 0.01) {
+      return { quantity: quantity.number.value, unitCost, tokens: [quantity, price] };
     }
   }
   return undefined;

@@ -1,5 +1,5 @@
 import type { DescribedItem } from './descriptions';
-import { isPaddedQuantity, isQuantity, isQuantityLabel, type Pricing } from './pricing';
+import { isPaddedQuantity, isQuantity, isQuantityLabel } from './pricing';
 import type { Columns } from './sections';
 import { joinTokens, type NumberToken } from './tokens';
 
@@ -7,9 +7,7 @@ function findUnderHeading(
   { candidate, descriptionRow }: DescribedItem,
   { headings }: Columns,
 ): NumberToken | undefined {
-  const heading =
-    headings.find(({ text }) => /^SHI?P/i.test(text)) ??
-    headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
+  const heading = headings.find(({ text }) => /^([QAO]TY|QUANTITY)/i.test(text));
   if (!heading) return undefined;
   const margin = candidate.row.height / 2;
   return [...candidate.labelTokens, ...descriptionRow.tokens.slice(0, 1)]
@@ -64,16 +62,4 @@ export function isPriceInQuantityColumn(item: DescribedItem, columns: Columns): 
     findUnderHeading(item, columns) === tokens[0] &&
     !columns.headings.some(({ text }) => /PRICE|U\/P|EACH|RATE/i.test(text))
   );
-}
-
-/** Where the other quantities are printed like "1.00", a "100" priced per hundred has lost its decimal point. */
-export function restoreQuantityDecimals(pricing: Pricing, items: DescribedItem[]): Pricing {
-  const [quantity, price] = pricing.tokens.map(({ number }) => number);
-  if (!price || quantity?.decimalCount !== 0 || Math.round(price.value / pricing.unitCost) !== 100)
-    return pricing;
-  const printsDecimals = items.some(({ candidate }) => {
-    const [otherQuantity, otherPrice] = candidate.pricing?.tokens ?? [];
-    return otherPrice && otherQuantity?.text.endsWith('.00');
-  });
-  return printsDecimals ? { ...pricing, quantity: pricing.quantity / 100, unitCost: price.value } : pricing;
 }

@@ -24,7 +24,7 @@ const SUMMARY_WORDS_PATTERN = new RegExp(
   'g',
 );
 const HEADING_WORDS_PATTERN =
-  /[QAOG]TY|Q.Y|QUANTITY|ORDERED|SHIPPED|ITE[MN]|SKU|PRODUCT|DESC(RIPTION)?|PRICE|A[MN].UNT|AMT|EXTEN(DED|SION)|(?<!^|SUB)TOTAL/g;
+  /[QAOG]TY|Q.Y|QUANTITY|ITE[MN]|SKU|PRODUCT|DESC(RIPTION)?|PRICE|A[MN].UNT|AMT|EXTEN(DED|SION)|(?<!^|SUB)TOTAL/g;
 const MIN_HEADING_LETTER_RATIO = 1 / 3;
 
 const DISCOUNT_PATTERN =
@@ -33,7 +33,7 @@ const NOTICE_PATTERN = new RegExp(
   [
     'REFUND ?VALUE|(YOU|^) ?SAVED?\\b|COMPAR(E|ABLE)|\\bMSRP|^\\W*(WAS\\b|REG\\b[^A-Z]*($|SALE|SAV|NOW|EA|FOR|PR))',
     '(REG(ULAR)?|ORIG(INAL)?|LIST|RETAIL|NORMAL)\\W*PRICE',
-    'RETURN ?(BY|VALUE|POLICY)|RECEIPT|BACK ?ORDER|\\bTAX\\b|TAX$|^(NON\\W?)?TAXABLE|\\bPOINTS\\b|\\bVOID',
+    'RETURN ?(BY|VALUE|POLICY)|RECEIPT|\\bTAX\\b|TAX$|^(NON\\W?)?TAXABLE|\\bPOINTS\\b|\\bVOID',
     '^(MANUFACTURER|MF[GR]|MODEL|SERIAL|P/?N|S/N|LOT|BIN) ?(PART|NO|NUMBER)?\\W?[#:]',
   ].join('|'),
   'i',
@@ -89,20 +89,17 @@ export function isSummaryRow(row: Row): boolean {
 export function isColumnHeading(row: Row): boolean {
   const letters = toLetters(row.text);
   const headings = letters.match(HEADING_WORDS_PATTERN) ?? [];
-  const hasItemHeading = headings.some((heading) => !/ORDERED|SHIPPED|TOTAL|ITE/.test(heading));
+  const hasItemHeading = headings.some((heading) => !/TOTAL|ITE/.test(heading));
   const isSentence =
     headings.join('').length < MIN_HEADING_LETTER_RATIO * letters.length &&
     !row.tokens.some(({ isAlone }) => isAlone);
   return new Set(headings).size >= 2 && hasItemHeading && !isSentence && !row.tokens.some(isPrice);
 }
 
-/** True for the second row of a column heading, such as "NUMBER  ORD  SHIP  (USD)". */
+/** True for the second row of a column heading, such as "CODE  UNIT  (USD)". */
 export function isHeadingRemainder(row: Row): boolean {
   const letters = toLetters(row.text.replace(/\(.{1,3}\)/g, '')).replace(HEADING_WORDS_PATTERN, '');
-  return (
-    !/\d/.test(row.text) &&
-    letters.replace(/NUMBER|CODE|UNIT|ORD|SHIP|DISC|NET|TAX|GST|UOM|RM/g, '').length <= 2
-  );
+  return !/\d/.test(row.text) && letters.replace(/NUMBER|CODE|UNIT|DISC|NET|TAX|GST|UOM|RM/g, '').length <= 2;
 }
 
 export function isDiscount(row: Row): boolean {

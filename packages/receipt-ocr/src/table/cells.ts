@@ -1,6 +1,6 @@
 import { joinWords, type Phrase, type PrintedRow, type Word } from '../layout/printed-rows';
 import { getGap } from '../text-box';
-import { isFigureRole, isQuantityRole, type Column, type ColumnRole } from './column';
+import { isFigureRole, type Column, type ColumnRole } from './column';
 import { isUnitName, parseFigure, type Figure } from './figures';
 
 export interface Cell extends Phrase {
@@ -61,8 +61,8 @@ function getTypeCost(role: ColumnRole, words: ParsedWord[]): number {
   const [first, ...others] = words.filter((word) => !isFigureMark(word));
   if (others.length > 0 || words.length > MAX_FIGURE_WORDS) return Infinity;
   if (!first?.figure) return COST.wrongType + 3 * extraCost;
-  const isExpected = isQuantityRole(role) || role === 'price' || role === 'amount';
-  return (isExpected ? COST.figure : COST.optionalFigure) + 2 * extraCost;
+  const isOptional = role === 'backordered' || role === 'discount';
+  return (isOptional ? COST.optionalFigure : COST.figure) + 2 * extraCost;
 }
 
 function readFigure(words: ParsedWord[]): Figure | undefined {

@@ -23,3 +23,8 @@ export function isQuantityRole(role: ColumnRole): boolean {
 export function isFigureRole(role: ColumnRole): boolean {
   return (FIGURE_ROLES as readonly ColumnRole[]).includes(role);
 }
+
+/** True when `count` of `total` items are enough to make a pattern. */
+export function isUsual(count: number, total: number): boolean {
+  return count > 0 && count >= 0.6 * total;
+}

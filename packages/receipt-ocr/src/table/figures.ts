@@ -8,12 +8,13 @@ export interface Figure {
 }
 
 const UNITS = new Set(
-  `E EA EACH C M H PC PCS PCE PIECE PIECES UN UNIT UNITS FT LF FOOT FEET IN YD MTR LB LBS KG OZ GAL GL QT PK PKG PACK
+  `E EA EACH C M H PC PCS PCE PIECE PIECES UN UNIT UNITS FT LF FOOT FEET IN YD MTR LB LBS KG OZ GAL GL QT PK PKG PACK PACKS SF
   BX BOX BG BAG RL ROL ROLL SET ST KIT KT PR PAIR CS CASE CT CTN CN CAN BT BTL DZ DOZ LEN LG LGTH JT SH SHT BD BDL
   CL COIL CYL TB TUBE SP HD HU TH CFT MFT CWT LOT`.split(/\s+/),
 );
 const FIGURE_PATTERN =
-  /^(?<prefix>[-(]?(?:US)?[$£€]?[-(]?)(?<digits>[\d.,]*\d)\.?(?<sign>[-)]|CR)?(?<suffix>\/\w{1,7}|[A-Z]{0,6}|[%*])$/;
+  /^(?<prefix>[X×@]?[-(]?(?:US)?[$£€]?[-(]?)(?<digits>[\d.,]*\d)\.?(?<sign>[-)]|CR)?(?<suffix>\/\w{1,7}|[A-Z]{0,6}|[%*])$/;
+const NO_CHARGE_PATTERN = /^N\/C$/i;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 /** Longer numbers are barcodes and part numbers. */
 const MAX_VALUE = 9_999_999;
@@ -29,9 +30,17 @@ function repairDigits(text: string): string {
     : text;
 }
 
-/** Parses "1,204.50", "(19.00)", "100ea", "12.345/ea" or "55.30T". Returns undefined for other text. */
+/** Parses "1,204.50", "(19.00)", "100ea", "12.345/ea", "2of3" or "55.30T". Returns undefined for other text. */
 export function parseFigure(text: string): Figure | undefined {
-  const groups = FIGURE_PATTERN.exec(repairDigits(text.toUpperCase().replace(/[−–]/, '-')))?.groups;
+  if (NO_CHARGE_PATTERN.test(text)) return { value: 0, decimalCount: 2, suffix: '' };
+  const groups = FIGURE_PATTERN.exec(
+    repairDigits(
+      text
+        .toUpperCase()
+        .replace(/[−–]/, '-')
+        .replace(/(?<=^\d+)OF\d+$/, ''),
+    ),
+  )?.groups;
   if (!groups) return undefined;
   const { prefix = '', digits = '', sign, suffix = '' } = groups;
   // OCR confuses commas with points, so the last of either is the decimal mark.

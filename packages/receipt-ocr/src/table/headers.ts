@@ -1,6 +1,6 @@
 import type { Phrase, PrintedRow } from '../layout/printed-rows';
 import { getGap, getSpan, type Span } from '../text-box';
-import { isQuantityRole, type Column, type ColumnRole } from './column';
+import { isQuantityRole, isUsual, type Column, type ColumnRole } from './column';
 import { parseMoney } from './figures';
 import { readTerms, type Meaning, type Term } from './heading-terms';
 
@@ -19,16 +19,16 @@ const STATUSES: Meaning[] = ['ordered', 'shipped', 'backordered'];
 /** The words that continue a heading after each word. Any other word starts the next heading. */
 const FOLLOWERS: Partial<Record<Meaning, Meaning[]>> = {
   quantity: [...STATUSES, 'modifier'],
-  ordered: ['quantity', 'number', 'other'],
-  shipped: ['quantity', 'number', 'other'],
+  ordered: ['quantity', 'number', 'attribute'],
+  shipped: ['quantity', 'number', 'attribute'],
   backordered: ['quantity', 'ordered', 'shipped'],
   item: ['item', 'number', 'code', 'description', 'price', 'amount'],
   code: ['item', 'number', 'code', 'other'],
-  unit: ['price', 'amount', 'measure', 'modifier', 'other'],
+  unit: ['price', 'amount', 'measure', 'modifier', 'attribute', 'other'],
   per: ['unit', 'hundred', 'thousand'],
   price: ['price', 'per', 'hundred', 'thousand'],
-  extended: ['price', 'amount', 'other', 'modifier'],
-  amount: ['price', 'amount', 'other', 'quantity'],
+  extended: ['price', 'amount', 'attribute', 'modifier'],
+  amount: ['price', 'amount', 'attribute', 'quantity'],
   discount: ['discount', 'amount', 'price'],
   line: ['number', 'amount'],
   description: ['modifier'],
@@ -38,6 +38,11 @@ const MAX_HEADER_ROWS = 4;
 const MAX_ROW_PITCH_TEXT_HEIGHTS = 1.7;
 const MIN_KNOWN_SHARE = 0.5;
 const MIN_DECISIVE_WORDS = 3;
+/** A header may hold a number, as in "Price per 100", but few. */
+const WORDS_PER_NUMBER = 4;
+
+const isOnlyModifiers = ({ meanings }: Pick<Heading, 'meanings'>): boolean =>
+  meanings.every((meaning) => meaning === 'modifier');
 
 function continuesHeading({ meanings }: Heading, next: Meaning | undefined): boolean {
   const last = meanings.at(-1);
@@ -52,14 +57,20 @@ function splitHeadings(phrase: Phrase): Heading[] {
   const headings: Heading[] = [];
   for (const { meaning, left, right } of phrase.words.flatMap(readTerms)) {
     const heading = headings.at(-1);
-    if (heading && continuesHeading(heading, meaning)) {
+    // "Catalog # / Description" heads one column.
+    const isJoined = meaning === 'description' && /[/&] ?DESC|AND DESC/i.test(phrase.text);
+    if (heading && (isJoined || continuesHeading(heading, meaning))) {
       heading.meanings.push(meaning);
       heading.right = right;
     } else {
       headings.push({ meanings: [meaning], left, right });
     }
   }
-  return headings;
+  // A modifier with nothing after it heads no column of its own: "Amount USD".
+  const last = headings.at(-1);
+  const previous = headings.at(-2);
+  if (!previous || !last || !isOnlyModifiers(last)) return headings;
+  return [...headings.slice(0, -2), { ...previous, right: last.right }];
 }
 
 /** Adds the headings of a lower row. An upper heading applies to every heading under it. */
@@ -84,28 +95,26 @@ function stackHeadings(upperHeadings: Heading[], lowerHeadings: Heading[]): Head
 
 function getRole({ meanings }: Heading): ColumnRole {
   const has = (...expected: Meaning[]): boolean => expected.some((meaning) => meanings.includes(meaning));
+  const first = meanings.find((meaning) => meaning !== undefined && meaning !== 'modifier');
+  const isCount = has('quantity', ...STATUSES);
   if (has('description')) return 'description';
   if (has('price') && has('unit')) return 'price';
-  if (has('other') && !has('price', 'quantity', 'item', 'extended', 'measure')) return 'other';
+  if (has('attribute') && !has('price', 'quantity', 'item')) return 'other';
+  if (first === 'other' && !has('quantity', 'item', 'measure', 'line')) return 'other';
   if (has('discount') && !has('price')) return 'discount';
-  if (has('extended', 'amount') && !has('quantity', 'unit', ...STATUSES)) {
-    return has('other') && !has('price', 'amount') ? 'other' : 'amount';
-  }
-  if (has('price', 'amount') && !has('quantity', 'measure', ...STATUSES)) return 'price';
-  if (has('line')) return 'line';
+  if (has('extended', 'amount') && !has('quantity', 'unit')) return 'amount';
+  if (has('price', 'amount') && !isCount && !has('measure')) return 'price';
+  if (first === 'line' || (first === 'number' && meanings.length === 1)) return 'line';
   if (has('item', 'code') && !has('quantity', 'shipped')) return 'code';
-  if (has('number') && !has('quantity')) return meanings.length === 1 ? 'line' : 'other';
-  if (
-    has('backordered') &&
-    !(has('shipped') && meanings.indexOf('shipped') < meanings.indexOf('backordered'))
-  ) {
-    return 'backordered';
-  }
-  if (has('shipped')) return 'shipped';
+  if (has('number') && !has('quantity') && first !== 'number') return 'other';
+  if (has('measure') && !has(...STATUSES)) return 'unit';
+  // "Back Ordered" and "Previously Shipped" are named by their first word, and so is "Shipped" above "B/O".
+  const status = meanings.find((meaning) => meaning === 'backordered' || meaning === 'shipped');
+  if (status) return status;
   if (has('ordered')) return 'ordered';
   if (has('quantity')) return 'quantity';
-  if (has('unit', 'measure', 'per')) return 'unit';
-  return meanings.every((meaning) => meaning === 'modifier') ? 'price' : 'other';
+  if (has('unit', 'per')) return 'unit';
+  return isOnlyModifiers({ meanings }) ? 'price' : 'other';
 }
 
 function toColumn(heading: Heading): Column {
@@ -134,16 +143,31 @@ function isItemTable(columns: Column[]): boolean {
   return roles.includes('code') && (figureCount > 1 || roles.some(isQuantityRole));
 }
 
+/** Counts the kinds of column that an item's line is read from. */
+function countKeyRoles(columns: Column[]): number {
+  return new Set(columns.map(({ role }) => role).filter((role) => role !== 'other' && role !== 'unit')).size;
+}
+
 const countKnown = (terms: Term[]): number => terms.filter(({ meaning }) => meaning).length;
 
 /** Returns the number of heading words in `row`, or 0 when it holds mostly other text. */
 function countHeadingWords(row: PrintedRow): number {
-  if (row.words.some(({ text }) => parseMoney(text) ?? /\d{4}|^\d\d?$/.test(text))) return 0;
+  if (row.words.some(({ text }) => parseMoney(text))) return 0;
   const terms = row.words.flatMap(readTerms);
   const knownCount = countKnown(terms);
+  const numberCount = row.words.filter(({ text }) => /\d{4}|^\d+$/.test(text)).length;
+  if (knownCount <= WORDS_PER_NUMBER * numberCount) return 0;
   if (knownCount >= MIN_DECISIVE_WORDS) return knownCount >= MIN_KNOWN_SHARE * terms.length ? knownCount : 0;
   // A short row may be a remark or an item, such as "Location: Yard" or "SERVICE VALVE".
   return knownCount > terms.length / 2 && !row.text.includes(':') ? knownCount : 0;
+}
+
+/** The labels of a box right above the table also look like headings, so this tries each first row. */
+function selectHeader(rows: PrintedRow[], minIndex: number, endIndex: number): Header | undefined {
+  return Array.from({ length: endIndex - minIndex }, (_value, offset) => minIndex + offset)
+    .map((startIndex) => ({ startIndex, endIndex, columns: buildColumns(rows.slice(startIndex, endIndex)) }))
+    .filter(({ columns }) => isItemTable(columns))
+    .sort((first, second) => countKeyRoles(second.columns) - countKeyRoles(first.columns))[0];
 }
 
 /** Returns the headers of the item tables in `rows`: usually one for each page. */
@@ -159,10 +183,11 @@ export function findHeaders(rows: PrintedRow[]): Header[] {
     if (!wordCounts[index]) continue;
     let endIndex = index + 1;
     while (joinsRowAbove(endIndex)) endIndex++;
-    const startIndex = Math.max(index, endIndex - MAX_HEADER_ROWS);
-    const columns = buildColumns(rows.slice(startIndex, endIndex));
-    if (isItemTable(columns)) headers.push({ startIndex, endIndex, columns });
+    const header = selectHeader(rows, Math.max(index, endIndex - MAX_HEADER_ROWS), endIndex);
+    if (header) headers.push(header);
     index = endIndex - 1;
   }
-  return headers;
+  // A much narrower header is that of a list within the table, such as an item's lots.
+  const maxColumnCount = Math.max(...headers.map(({ columns }) => countKeyRoles(columns)));
+  return headers.filter(({ columns }) => isUsual(countKeyRoles(columns), maxColumnCount));
 }

@@ -1,8 +1,5 @@
-import { calculateMedian } from '@fti/domain/primitives/statistics';
-import { joinWords, type Phrase, type PrintedRow, type Word } from '../layout/printed-rows';
-import { toLetters } from '../layout/fuzzy-text';
+import { countLetters, joinWords, type Phrase, type PrintedRow, type Word } from '../layout/printed-rows';
 import { getGap, getSpan } from '../text-box';
-import type { TableRow } from './cells';
 import type { Column, ColumnRole } from './column';
 import { isUnitName, parseFigure, parseMoney } from './figures';
 import { verifyProduct } from './pricings';
@@ -17,8 +14,6 @@ interface Product {
 }
 
 const MAX_ROW_FIGURES = 12;
-
-const countLetters = ({ text }: Word): number => toLetters(text).length;
 
 function listProducts(row: PrintedRow): Product[] {
   const figures = row.words.flatMap((word) => {
@@ -99,31 +94,4 @@ export function inferColumns(rows: PrintedRow[]): Column[] | undefined {
         second.product.quantity.left - first.product.quantity.left,
     );
   return best && buildColumns(best.product);
-}
-
-/** Returns the column that describes the items: without such a heading, the one with the most words. */
-function selectDescriptionColumn(columns: Column[], itemRows: TableRow[]): Column | undefined {
-  const countColumnLetters = (column: Column): number =>
-    itemRows
-      .flatMap(({ cells }) => cells.filter((cell) => cell.column === column).map(({ text }) => text))
-      .join('')
-      .replace(/\d/g, '').length;
-  const headed = columns.filter(({ role }) => role === 'description');
-  return (headed.length > 0 ? headed : columns.filter(({ role }) => role === 'code')).sort(
-    (first, second) => countColumnLetters(second) - countColumnLetters(first),
-  )[0];
-}
-
-/** Widens each column to its cells in `itemRows`, which a heading's position only approximates. */
-export function fitColumns(columns: Column[], itemRows: TableRow[]): Column[] {
-  const description = selectDescriptionColumn(columns, itemRows);
-  return columns.map((column) => {
-    const cells = itemRows.flatMap((row) => row.cells.filter((cell) => cell.column === column));
-    const role =
-      column === description ? 'description' : column.role === 'description' ? 'other' : column.role;
-    if (cells.length === 0) return { ...column, role };
-    const left = calculateMedian(cells.map((cell) => cell.left));
-    const right = calculateMedian(cells.map((cell) => cell.right));
-    return { ...column, ...getSpan([column, { left, right }]), role, textLeft: left };
-  });
 }

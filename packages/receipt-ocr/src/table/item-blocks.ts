@@ -1,5 +1,4 @@
-import { findCell, listFigures, type TableRow } from './cells';
-import { QUANTITY_ROLES } from './column';
+import { findCell, type TableRow } from './cells';
 import { isLabelledValue, isNote } from './labels';
 import { isSumRow, type Table } from './read-table';
 
@@ -13,11 +12,12 @@ export interface ItemBlock {
 
 /** The space between two items is at least this many times that between the rows of one. */
 const MIN_ITEM_GAP_RATIO = 1.15;
+const MIN_WRAPPED_LENGTH = 24;
 const MAX_ROW_PITCH_TEXT_HEIGHTS = 2.4;
 const MIN_CENTERING_OFFSET_TEXT_HEIGHTS = 0.25;
 
 /** Figures that are centred in a tall cell are not level with any row of its text. */
-export const getTextY = (row: TableRow): number => (findCell(row, 'description') ?? row).y;
+const getTextY = (row: TableRow): number => (findCell(row, 'description') ?? row).y;
 
 function isText(row: TableRow): boolean {
   return /[A-Z]{2}/i.test(row.text) && !isNote(row.text) && !isLabelledValue(row.text) && !isSumRow(row);
@@ -47,12 +47,16 @@ function findWidestGap(upper: TableRow, rows: TableRow[], lower: TableRow): numb
 
 /** True when the rows above an item's figures can be its own, as opposed to the title of a section. */
 function canStartAbove({ rowsAbove, row, rowsBelow }: ItemBlock): boolean {
+  const [own, above] = [row, rowsAbove.at(-1)].map((other) => other && findCell(other, 'description'));
+  const isAligned = own && above && Math.abs(own.left - above.left) < row.height;
+  const isWrapped =
+    above && above.right > above.column.right - row.height && above.text.length >= MIN_WRAPPED_LENGTH;
   const figureY = row.cells.find(({ figure }) => figure)?.y ?? row.y;
   return (
     !hasOwnText(row) ||
-    rowsBelow.length >= rowsAbove.length ||
+    Boolean(isAligned && (isWrapped || rowsBelow.length >= rowsAbove.length)) ||
     getTextY(row) - figureY > MIN_CENTERING_OFFSET_TEXT_HEIGHTS * row.height ||
-    rowsAbove.some((above) => above.cells.length > 1 && above.phrases.length > 1)
+    rowsAbove.some((other) => findCell(other, 'description') && other.cells.some(({ figure }) => figure))
   );
 }
 
@@ -85,15 +89,13 @@ export function listItemBlocks(table: Table): ItemBlock[] {
   const startsWithText = rowsBeforeFirst.some(isText);
   const isTextFirst =
     startsWithText && endsWithFigures && 2 * itemRows.filter(hasOwnText).length <= itemRows.length;
-  const isOnlyItem =
-    itemRows.length === 1 && !hasOwnText(firstRow) && !listFigures(firstRow, ...QUANTITY_ROLES).length;
 
   const splitIndexes = rowsAfter.map((group, index) => {
     if (index === rowsAfter.length - 1) return group.length;
     const fallbackIndex = isTextFirst ? Math.max(0, group.findIndex(isText)) : group.length;
     return isSpacedAbove ? (gapIndexes[index] ?? fallbackIndex) : fallbackIndex;
   });
-  const startsAbove = isSpacedAbove || isTextFirst || isOnlyItem;
+  const startsAbove = isSpacedAbove || isTextFirst || (itemRows.length === 1 && startsWithText);
   return itemRows.map((row, index) => {
     const precedingRows =
       index === 0 ? rowsBeforeFirst : (rowsAfter[index - 1]?.slice(splitIndexes[index - 1]) ?? []);

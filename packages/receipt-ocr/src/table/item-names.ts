@@ -1,12 +1,12 @@
 import { calculateMedian } from '@fti/domain/primitives/statistics';
-import { joinWords, type Phrase } from '../layout/printed-rows';
-import { toLetters } from '../layout/fuzzy-text';
-import { repairLetters } from '../parsing/item-text';
+import { countLetters, joinWords, splitPhrases, type Phrase } from '../layout/printed-rows';
 import { getGap } from '../text-box';
 import { findCell, type TableRow } from './cells';
+import { isUsual } from './column';
 import { isUnitName } from './figures';
 import type { ItemBlock } from './item-blocks';
 import { isDiscountLabel, isLabelledValue, isNote } from './labels';
+import { repairName } from './repair-name';
 
 export interface ItemName {
   /** The first row of the description, and then its continuations. */
@@ -14,8 +14,13 @@ export interface ItemName {
   code: string | undefined;
 }
 
+interface TextRow extends Phrase {
+  /** Where the code before the text started. A wrapped row may start there too. */
+  hangingLeft?: number;
+}
+
 interface ItemText {
-  texts: Phrase[];
+  texts: TextRow[];
   code: string | undefined;
 }
 
@@ -26,15 +31,19 @@ const MAX_PITCH_RATIO = 1.45;
 const MAX_PITCH_TEXT_HEIGHTS = 1.8;
 /** In a text layer, smaller type than this share of the description's is a remark. */
 const MIN_TYPE_SIZE_RATIO = 0.9;
+const MAX_SPACE_TEXT_HEIGHTS = 1.6;
 const MAX_CODE_WORDS = 3;
 const MIN_REPEAT_COUNT = 3;
 const DESCRIPTION_LABEL_PATTERN = /^DESC(RIPTION)?\.? ?: ?/i;
+const BRACKETED_CODE_PATTERN = /^\[(?<code>\S+)\] /;
 const CODE_LABEL_PATTERN = /^(SKU|ITEM|PART|MODEL|CAT|MF[GR])\W*(PART|NO|NUMBER)?\W*[#:] ?(?<code>\w\S+)/i;
 /** Has a digit, and is not a size or a rating such as "3/4", "16X25X1" or "120V". */
 const CODE_PATTERN =
   /^(?=.*\d)(?!([\d./-]{1,5}X)+[\d./-]+$|\d{1,3}([./-]\d+)*[A-Z]{0,3}$)[A-Z\d][\w./#-]{3,}$/i;
 
-const countLetters = ({ text }: Phrase): number => toLetters(text).length;
+/** A row that is only a barcode, a serial number or a maker's number. */
+const LONG_NUMBER_PATTERN = /^\S*\d{5}\S*$/;
+
 const isCode = (text: string | undefined): boolean => CODE_PATTERN.test(text ?? '');
 const isRemark = ({ text }: Phrase): boolean =>
   isNote(text) || isLabelledValue(text) || isDiscountLabel(text);
@@ -46,24 +55,24 @@ function findRowText(row: TableRow, block: ItemBlock): Phrase | undefined {
   const ownCell = findCell(block.row, 'description');
   const phrases = row.phrases.filter((phrase) => column && getGap(phrase, column) < 0);
   if (ownCell && phrases.length === 0) return undefined;
-  const isAtEdge =
-    cell && ownCell && Math.abs(cell.left - ownCell.left) < EDGE_TOLERANCE_TEXT_HEIGHTS * row.height;
-  if (
-    isAtEdge &&
-    phrases[0] &&
-    phrases[0].left < cell.left &&
-    !isRemark(phrases[0]) &&
-    ownCell.words.length > 1
-  ) {
+  const [firstPhrase] = phrases;
+  // A wrapped code or a second quantity may be only a space away from the wrapped description.
+  const edgeOffset = Math.abs((cell?.left ?? NaN) - (ownCell?.left ?? NaN)) / row.height;
+  const startsAtEdge = edgeOffset < EDGE_TOLERANCE_TEXT_HEIGHTS && ownCell?.words.length !== 1;
+  if (cell && firstPhrase && startsAtEdge && firstPhrase.left < cell.left && !isRemark(firstPhrase))
     return cell;
+  if (firstPhrase) {
+    // Under a code, the text may run past the column, and have a wide space in it.
+    const [run] = splitPhrases(
+      row.words.filter(({ left }) => left >= firstPhrase.left),
+      MAX_SPACE_TEXT_HEIGHTS,
+    );
+    const right = Math.max(
+      run && !ownCell?.words[1] ? run.right : -Infinity,
+      ...phrases.map((phrase) => phrase.right),
+    );
+    return joinWords(row.words.filter((word) => word.left >= firstPhrase.left && word.right <= right));
   }
-  const figureWords = row.cells
-    .filter(({ figure }) => figure && cell && cell.words.length > 1)
-    .flatMap(({ words }) => words);
-  const words = phrases
-    .filter((phrase) => !phrase.words.every((word) => figureWords.some(({ left }) => left === word.left)))
-    .flatMap((phrase) => phrase.words);
-  if (words.length > 0) return joinWords(words);
   return row.phrases
     .filter((phrase) => countLetters(phrase) > 2 && !isUnitName(phrase.text))
     .sort((first, second) => countLetters(second) - countLetters(first))[0];
@@ -78,49 +87,66 @@ function readItemText(block: ItemBlock): ItemText {
   const codeCell = [row, ...rowsAbove]
     .map((other) => findCell(other, 'code'))
     .find((cell) => cell && !texts.some((text) => text.y === cell.y && getGap(text, cell) < 0));
-  const labelledCode = texts.map(({ text }) => CODE_LABEL_PATTERN.exec(text)?.groups?.code).find(Boolean);
+  const labelledCode = texts
+    .map(({ text }) => (CODE_LABEL_PATTERN.exec(text) ?? BRACKETED_CODE_PATTERN.exec(text))?.groups?.code)
+    .find(Boolean);
   return { texts, code: codeCell?.text ?? labelledCode };
+}
+
+/** True for a row that is shorter than the next, and either has few words or starts with a code and a gap. */
+function isCodeRow(row: Phrase, next: Phrase): boolean {
+  const [code, ...others] = splitPhrases(row.words);
+  const otherLength = joinWords(others).text.length;
+  if (otherLength > 0 && isCode(code?.text)) return otherLength < next.text.length;
+  return row.words.length <= MAX_CODE_WORDS && row.text.length < next.text.length;
 }
 
 /** Removes the code from the description column, if the items repeat it in one position there. */
 function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
   const listPlain = ({ texts }: ItemText): Phrase[] => texts.filter((text) => !isRemark(text));
-  const isUsual = (test: (texts: Phrase[]) => boolean): boolean =>
-    items.filter((item) => test(listPlain(item))).length > 0.6 * items.length;
+  const isPattern = (test: (texts: Phrase[]) => boolean): boolean =>
+    isUsual(items.filter((item) => test(listPlain(item))).length, items.length);
   const removeRow = (item: ItemText, codeText: Phrase | undefined): ItemText =>
     codeText && listPlain(item).length > 1
       ? {
           texts: item.texts.filter((text) => text !== codeText),
-          code: includesCode ? codeText.text : (item.code ?? codeText.text),
+          code: (includesCode ? undefined : item.code) ?? splitPhrases(codeText.words)[0]?.text,
         }
       : item;
 
-  const startsWithCodeRow = isUsual(
+  const startsWithCodeRow = isPattern(
     ([first, second]) =>
       first !== undefined &&
       second !== undefined &&
-      (first.words.every(({ text }) => isCode(text)) ||
-        (includesCode && first.words.length <= MAX_CODE_WORDS && first.text.length < second.text.length)),
+      (first.words.every(({ text }) => isCode(text)) || (includesCode && isCodeRow(first, second))),
   );
   if (startsWithCodeRow) return items.map((item) => removeRow(item, listPlain(item)[0]));
 
   const isRepeated = includesCode || items.length > 1;
   const findCodeRow = (texts: Phrase[]): Phrase | undefined =>
     texts.slice(1).findLast(({ text }) => isCode(text));
-  if (isRepeated && isUsual((texts) => findCodeRow(texts) !== undefined)) {
+  if (isRepeated && isPattern((texts) => findCodeRow(texts) !== undefined)) {
     return items.map((item) => removeRow(item, findCodeRow(listPlain(item))));
   }
 
   const hasCodeColumn = items.some(({ code }) => code !== undefined);
-  if (!isRepeated || hasCodeColumn || !isUsual(([first]) => isCode(first?.words[0]?.text))) return items;
+  if (!isRepeated || hasCodeColumn || !isPattern(([first]) => isCode(first?.words[0]?.text))) return items;
   return items.map((item) => {
     const [first, ...texts] = item.texts;
     const [code, ...words] = first?.words ?? [];
     const rest = words[0]?.text === '-' ? words.slice(1) : words;
     return first && code && rest.length > 0 && (includesCode || isCode(code.text))
-      ? { texts: [{ ...joinWords(rest), left: first.left }, ...texts], code: code.text }
+      ? { texts: [{ ...joinWords(rest), hangingLeft: first.left }, ...texts], code: code.text }
       : item;
   });
+}
+
+/** True when `next` starts under the start of `first`, or both are centred in their column. */
+function isAligned(first: TextRow, next: Phrase): boolean {
+  const centerOffset = (next.left + next.right - first.left - first.right) / 2;
+  return [next.left - first.left, next.left - (first.hangingLeft ?? first.left), 3 * centerOffset].some(
+    (offset) => Math.abs(offset) < MAX_INDENT_TEXT_HEIGHTS * first.height,
+  );
 }
 
 /** True for a sentence under a description in capitals. */
@@ -132,7 +158,7 @@ function changesCase(first: Phrase, next: Phrase): boolean {
 function createWrapTest(
   items: ItemText[],
   isPicture: boolean,
-): (first: Phrase, previous: Phrase, next: Phrase) => boolean {
+): (first: TextRow, previous: Phrase, next: Phrase) => boolean {
   const pitches = items.flatMap(({ texts: [first, second] }) =>
     first && second ? [second.y - first.y] : [],
   );
@@ -145,14 +171,20 @@ function createWrapTest(
     !isRemark(next) &&
     !isBoilerplate(next) &&
     !changesCase(first, next) &&
-    Math.abs(next.left - first.left) < MAX_INDENT_TEXT_HEIGHTS * first.height &&
+    !LONG_NUMBER_PATTERN.test(next.text) &&
+    isAligned(first, next) &&
     next.y - previous.y < Math.min(MAX_PITCH_RATIO * usualPitch, MAX_PITCH_TEXT_HEIGHTS * first.height) &&
     (isPicture || next.height > MIN_TYPE_SIZE_RATIO * first.height);
 }
 
-/** Repairs what OCR makes of letters, and of the narrow space in "1 1/2". */
-function repairText(text: string): string {
-  return repairLetters(text).replace(/(?<![\d/.])([1-9])(1\/[248]|3\/[48]|[57]\/8)(?!\d)/g, '$1 $2');
+function findFirstRow(texts: TextRow[]): TextRow | undefined {
+  const [top] = texts;
+  const labelled = texts.find(({ text }) => DESCRIPTION_LABEL_PATTERN.test(text));
+  const plain = texts.find(({ text }) => !isNote(text) && !isLabelledValue(text));
+  // A long name may hold a colon or start like a remark, and the plain row is then only its wrapped end.
+  const isWrappedEnd =
+    top && plain && top.words.length > plain.words.length + 1 && !CODE_LABEL_PATTERN.test(top.text);
+  return labelled ?? (isWrappedEnd ? top : plain) ?? top;
 }
 
 /** Returns the description and the code of each of `blocks`, by the pattern that the document's items share. */
@@ -162,24 +194,13 @@ export function readItemNames(blocks: ItemBlock[], isPicture: boolean): ItemName
   const items = separateCodes(blocks.map(readItemText), includesCode);
   const isWrapped = createWrapTest(items, isPicture);
   return items.map(({ texts, code }) => {
-    const first =
-      texts.find(({ text }) => DESCRIPTION_LABEL_PATTERN.test(text)) ??
-      texts.find(({ text }) => !isNote(text) && !isLabelledValue(text)) ??
-      texts[0];
-    if (!first) return { descriptionRows: [], code };
-    // A colon or a note's word may also be part of a name, which then starts on the item's first row.
-    const start =
-      texts[0] &&
-      texts[0].words.length > first.words.length + 1 &&
-      !CODE_LABEL_PATTERN.test(texts[0].text) &&
-      !DESCRIPTION_LABEL_PATTERN.test(first.text)
-        ? texts[0]
-        : first;
+    const start = findFirstRow(texts);
+    if (!start) return { descriptionRows: [], code };
     const rest = texts.slice(texts.indexOf(start) + 1);
     const endIndex = rest.findIndex((next, index) => !isWrapped(start, rest[index - 1] ?? start, next));
     const descriptionRows = [start, ...(endIndex < 0 ? rest : rest.slice(0, endIndex))]
-      .map(({ text }) => text.replace(DESCRIPTION_LABEL_PATTERN, ''))
-      .map((text) => (isPicture ? repairText(text) : text));
+      .map(({ text }) => text.replace(DESCRIPTION_LABEL_PATTERN, '').replace(BRACKETED_CODE_PATTERN, ''))
+      .map((text) => (isPicture ? repairName(text) : text));
     return { descriptionRows, code };
   });
 }

@@ -5,13 +5,13 @@ import { toCents } from '../parsing/amounts';
 import { UNREADABLE_DESCRIPTION } from '../parsing/build-lines';
 import { PENALTY } from '../parsing/candidate';
 import type { Summand } from '../parsing/select-candidates';
-import { listFigures, type TableRow } from './cells';
+import { findCell, listFigures, type TableRow } from './cells';
 import { QUANTITY_ROLES } from './column';
 import { parseMoney } from './figures';
 import type { ItemBlock } from './item-blocks';
 import type { ItemName } from './item-names';
 import { isDiscountLabel } from './labels';
-import { listPricings, type LinePricing } from './pricings';
+import { deriveShipped, findVerifiedPricing, listPricings, type LinePricing } from './pricings';
 import type { Table } from './read-table';
 
 /** One possible meaning of an item's block. It has no line when nothing was shipped, or it is not goods. */
@@ -34,23 +34,18 @@ function restoreDecimals(value: number, text: string, otherTexts: string[]): num
  * Returns the row's shipped quantity. An acknowledgement or a pick ticket leaves that column blank throughout, and
  * then the ordered quantity counts.
  */
-export function findQuantity(row: TableRow, { itemRows }: Table, isPicture: boolean): number | undefined {
+function findQuantity(row: TableRow, { itemRows }: Table, isPicture: boolean): number | undefined {
   const role = QUANTITY_ROLES.find((known) =>
     itemRows.some((other) => listFigures(other, known).some(({ value }) => value !== 0)),
   );
+  if (role === 'ordered') return deriveShipped(row) ?? listFigures(row, role)[0]?.value;
   const cell = row.cells.find(({ column, figure }) => column.role === role && figure);
-  if (cell?.figure) {
-    const texts = itemRows.flatMap(({ cells }) =>
-      cells.filter(({ column }) => column === cell.column).map(({ text }) => text),
-    );
-    return isPicture ? restoreDecimals(cell.figure.value, cell.text, texts) : cell.figure.value;
-  }
-  // OCR can miss a lone digit, which the other quantities then imply.
-  const [ordered] = listFigures(row, 'ordered');
-  const [backordered] = listFigures(row, 'backordered');
-  if (!ordered) return undefined;
-  if (backordered) return ordered.value - backordered.value;
-  return isPicture ? undefined : 0;
+  // OCR can miss a lone digit. In a text layer, a blank cell means that none was shipped.
+  if (!cell?.figure) return deriveShipped(row) ?? (isPicture || !findCell(row, 'ordered') ? undefined : 0);
+  const texts = itemRows.flatMap(({ cells }) =>
+    cells.filter(({ column }) => column === cell.column).map(({ text }) => text),
+  );
+  return isPicture ? restoreDecimals(cell.figure.value, cell.text, texts) : cell.figure.value;
 }
 
 /** Lists what an item comes to after a discount on a row below it, which prints the reduction or the result. */
@@ -106,7 +101,8 @@ export function listLineCandidates(block: ItemBlock, name: ItemName, isPicture: 
         : createIgnored(PENALTY.none),
     ];
   }
-  const candidates = listPricings(row, quantity, isPicture)
+  const doubtsQuantity = isPicture && table.itemRows.some(findVerifiedPricing);
+  const candidates = listPricings(row, quantity, doubtsQuantity)
     .flatMap((pricing) => applyDiscountRow(pricing, block))
     .map(({ quantity: count, unitCost, cents, penalty }) => ({
       kind: 'item',
@@ -116,10 +112,7 @@ export function listLineCandidates(block: ItemBlock, name: ItemName, isPicture: 
     }));
   const printsQuantities = table.itemRows.some((other) => listFigures(other, ...QUANTITY_ROLES).length > 0);
   const isBareAmount = printsQuantities && listFigures(row, 'price', ...QUANTITY_ROLES).length === 0;
-  const isUnbilled =
-    candidates[0]?.penalty !== PENALTY.none ||
-    (quantity === undefined && name.descriptionRows.length === 0 && isBareAmount);
-  if (isBareAmount || isUnbilled) {
+  if (isBareAmount || candidates[0]?.penalty !== PENALTY.none) {
     return [
       createIgnored(PENALTY.none),
       ...candidates.map((candidate) => ({ ...candidate, penalty: candidate.penalty + PENALTY.slight })),

@@ -1,7 +1,9 @@
 import { calculateSum } from '@fti/domain/primitives/statistics';
 import type { ReadLine } from '@fti/domain/receipts/reading';
 import type { PrintedRow } from '../layout/printed-rows';
+import { removeLineNumbers } from '../parsing/build-lines';
 import { selectCandidates } from '../parsing/select-candidates';
+import { listFigures } from './cells';
 import type { Column } from './column';
 import { findHeaders, type Header } from './headers';
 import { inferColumns } from './infer-columns';
@@ -28,6 +30,8 @@ export interface TableReading {
   isReconciled: boolean;
   /** The number of rows that multiply out. */
   verifiedCount: number;
+  /** The rows that belong to the items. */
+  itemRows: PrintedRow[];
   /** The vertical position of the first item. */
   top: number;
   goodsCents: number | undefined;
@@ -40,7 +44,10 @@ const SCORE = { reconciled: 3, header: 1.5 } as const;
 
 /** Removes a table that repeats an earlier one, as the customer's copy repeats the office's. */
 function removeCopies(tables: Table[]): Table[] {
-  const keys = tables.map(({ itemRows }) => itemRows.map(({ text }) => text).join('\n'));
+  // Two scans of a page agree on its amounts more surely than on its text.
+  const keys = tables.map(({ itemRows }) =>
+    itemRows.map((row) => listFigures(row, 'amount')[0]?.value || row.text).join(),
+  );
   return tables.filter((_table, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
@@ -71,20 +78,28 @@ function parseUnderHeaders(rows: PrintedRow[], headers: Header[], isPicture: boo
     else candidatesByItem.push(candidates);
   }
 
+  const verifiedBlocks = blocks.filter(({ row }) => findVerifiedPricing(row));
+  const top = (verifiedBlocks[0] ?? blocks[0])?.row.y ?? Infinity;
+  const goodsBlocks = verifiedBlocks.filter(({ row }) => !chargeAmounts.some(({ y }) => y === row.y));
+  const bottom = goodsBlocks.at(-1)?.row.y ?? top;
   const itemWords = new Set(blocks.map(({ row }) => row.words));
   const amounts = [
     ...chargeAmounts,
     ...listLabelledAmounts(rows.filter(({ words }) => !itemWords.has(words))),
   ];
-  const { candidates, matchedCents } = selectCandidates(candidatesByItem, listGoodsTargets(amounts));
+  const { candidates, matchedCents } = selectCandidates(
+    candidatesByItem,
+    listGoodsTargets(amounts, top, bottom),
+  );
   const hasPrices = tables.some((table) => table.hasPrices);
   return {
-    lines: candidates.flatMap(({ line }) => line ?? []),
+    lines: removeLineNumbers(candidates.flatMap(({ line }) => line ?? [])),
     hasHeader: headers.some(({ startIndex, endIndex }) => startIndex < endIndex),
     hasPrices,
     isReconciled: hasPrices && matchedCents !== undefined,
-    verifiedCount: blocks.filter(({ row }) => findVerifiedPricing(row)).length,
-    top: blocks[0]?.row.y ?? Infinity,
+    verifiedCount: verifiedBlocks.length,
+    itemRows: blocks.flatMap(({ row, rowsBelow }) => [row, ...rowsBelow]),
+    top,
     goodsCents: matchedCents ?? findGoodsCents(amounts),
     chargeCents: calculateSum(listCents(amounts, 'charge')),
     totalCents: findTotalCents(amounts, calculateSum(candidates.map(({ cents }) => cents))),

@@ -80,14 +80,24 @@ export function verifyProduct(
   return undefined;
 }
 
+/** Returns the ordered quantity less the back-ordered one, if the row prints both. */
+export function deriveShipped(row: TableRow): number | undefined {
+  const [[ordered], [backordered]] = [listFigures(row, 'ordered'), listFigures(row, 'backordered')];
+  return ordered && backordered && ordered.value - backordered.value;
+}
+
 /** Returns the reading in which the row's quantity and price multiply out to its amount. */
 export function findVerifiedPricing(row: TableRow): LinePricing | undefined {
   const discounts = listFigures(row, 'discount');
+  const quantities = [
+    ...listFigures(row, ...QUANTITY_ROLES).map(({ value }) => value),
+    deriveShipped(row) ?? 0,
+  ];
   for (const amount of listFigures(row, 'amount').reverse()) {
-    for (const quantity of listFigures(row, ...QUANTITY_ROLES)) {
+    for (const quantity of quantities) {
       for (const price of listFigures(row, 'price').reverse()) {
         const bases = [getStatedBasis(row, price), ...PRICE_BASES];
-        const pricing = verifyProduct(quantity.value, price, amount.value, { discounts, bases });
+        const pricing = verifyProduct(quantity, price, amount.value, { discounts, bases });
         if (pricing) return pricing;
       }
     }
@@ -105,9 +115,14 @@ function inferQuantity(unitCost: number, amount: number): number | undefined {
 
 /**
  * Lists the readings of a priced row, the most plausible first. Where its figures disagree, each reading doubts
- * one of them. `quantity` is undefined when the row prints none.
+ * one of them. `quantity` is undefined when the row prints none. Unless `doubtsQuantity`, a price that does not
+ * fit it is taken to be for another unit, such as a foot of a 20-foot pipe.
  */
-export function listPricings(row: TableRow, quantity: number | undefined, isPicture: boolean): LinePricing[] {
+export function listPricings(
+  row: TableRow,
+  quantity: number | undefined,
+  doubtsQuantity: boolean,
+): LinePricing[] {
   const verified = findVerifiedPricing(row);
   if (verified) return [verified];
   const amount = listFigures(row, 'amount').at(-1)?.value;
@@ -118,8 +133,7 @@ export function listPricings(row: TableRow, quantity: number | undefined, isPict
   const inferredQuantity = unitCost && amount ? inferQuantity(unitCost, amount) : undefined;
 
   const pricings: LinePricing[] = [];
-  // In a text layer the printed quantity is right, and the price is for another unit.
-  if (amount && inferredQuantity && (isPicture || !quantity)) {
+  if (amount && inferredQuantity && (doubtsQuantity || !quantity)) {
     pricings.push(buildPricing(inferredQuantity, amount, PENALTY.none, unitCost));
   } else if (amount || (amount === 0 && quantity && !unitCost)) {
     pricings.push(buildPricing(quantity || 1, amount, PENALTY.none));

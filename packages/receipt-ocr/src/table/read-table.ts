@@ -1,8 +1,15 @@
 import { joinWords, type PrintedRow } from '../layout/printed-rows';
 import { assignCells, findCell, listFigures, type Cell, type TableRow } from './cells';
-import { isFigureRole, isQuantityRole, QUANTITY_ROLES, type Column, type ColumnRole } from './column';
+import {
+  isFigureRole,
+  isQuantityRole,
+  isUsual,
+  QUANTITY_ROLES,
+  type Column,
+  type ColumnRole,
+} from './column';
 import { parseFigure } from './figures';
-import { fitColumns } from './infer-columns';
+import { fitColumns } from './fit-columns';
 import { getSumLabel, isDiscountLabel } from './labels';
 import { findVerifiedPricing } from './pricings';
 
@@ -18,7 +25,7 @@ export interface Table {
 /** Blank space of this height ends a table, unless a later row multiplies out. */
 const MAX_BLANK_TEXT_HEIGHTS = 7;
 const MAX_FIGURE_ROW_DISTANCE = 3;
-const MIN_PATTERN_SHARE = 0.6;
+const EDGE_TOLERANCE_TEXT_HEIGHTS = 1;
 
 const hasQuantity = (row: TableRow): boolean => listFigures(row, ...QUANTITY_ROLES).length > 0;
 const hasAmount = (row: TableRow): boolean => listFigures(row, 'amount').length > 0;
@@ -51,7 +58,7 @@ function selectModelRows(rows: TableRow[]): TableRow[] {
   const countedRows = namedRows.some(hasQuantity) ? namedRows.filter(hasQuantity) : namedRows;
   const candidates = countedRows.length > 0 ? countedRows : leadingRows.filter(hasQuantity);
   const maxCellCount = Math.max(...candidates.map(({ cells }) => cells.length));
-  return candidates.filter(({ cells }) => cells.length >= MIN_PATTERN_SHARE * maxCellCount);
+  return candidates.filter(({ cells }) => isUsual(cells.length, maxCellCount));
 }
 
 /** Moves an item's figures to its first row, where they are spread over several and multiply out together. */
@@ -94,9 +101,8 @@ function separateBackorder(row: TableRow, columns: Column[]): TableRow {
 
 /** Returns the columns that most of `modelRows` fill. */
 function findPattern(columns: Column[], modelRows: TableRow[]): Column[] {
-  return columns.filter(
-    (column) =>
-      modelRows.filter((row) => fillsColumn(row, column)).length >= MIN_PATTERN_SHARE * modelRows.length,
+  return columns.filter((column) =>
+    isUsual(modelRows.filter((row) => fillsColumn(row, column)).length, modelRows.length),
   );
 }
 
@@ -106,32 +112,44 @@ function fillsColumn({ cells }: TableRow, column: Column): boolean {
   );
 }
 
-function selectItemRows(rows: TableRow[], pattern: Column[], hasPrices: boolean): TableRow[] {
-  const isIdentifying = (role: ColumnRole): boolean =>
-    isQuantityRole(role) || role === 'line' || role === 'code';
+/** True for a sentence that starts with a number, such as "3 BOXES ON 1 PALLET", and ignores the columns. */
+function isSentence(row: TableRow): boolean {
+  const description = findCell(row, 'description');
+  const offset = Math.abs((description?.left ?? NaN) - (description?.column.textLeft ?? NaN));
+  const hasStrayWords = row.cells.flatMap(({ words }) => words).length < row.words.length;
+  return row.phrases.length === 1 && !(offset < EDGE_TOLERANCE_TEXT_HEIGHTS * row.height && !hasStrayWords);
+}
+
+/** True when a row that does not multiply out still repeats the items' `pattern`. */
+function fitsPattern(row: TableRow, pattern: Column[], hasPrices: boolean): boolean {
+  if (isSumRow(row) || (isDiscountLabel(row.text) && !hasQuantity(row))) return false;
+  if (hasPrices && hasMoney(row) && (hasAmount(row) || (hasQuantity(row) && hasName(row)))) return true;
   // A back-ordered item leaves its price and amount blank.
-  const requiredColumns = pattern.filter(({ role }) => role !== 'price' && role !== 'amount');
+  const expected = pattern.filter(({ role }) => role !== 'price' && role !== 'amount');
+  const filled = expected.filter((column) => fillsColumn(row, column));
+  if (isSentence(row)) return false;
+  if (!hasQuantity(row)) return filled.length > 2 && isUsual(filled.length, expected.length);
+  if (!hasPrices) return 2 * filled.length > expected.length;
+  // A lone quantity under an item restates it in another unit.
+  const keyCount = filled.filter(
+    ({ role }) => isQuantityRole(role) || role === 'line' || role === 'code',
+  ).length;
+  return keyCount > 1 || filled.length === expected.length;
+}
+
+function selectItemRows(rows: TableRow[], pattern: Column[], hasPrices: boolean): TableRow[] {
   let hasEnded = false;
   return rows.filter((row, index) => {
     const isVerified = findVerifiedPricing(row) !== undefined;
-    hasEnded = !isVerified && (hasEnded || endsTable(row, rows[index - 1]));
-    if (isVerified) return true;
-    if (isSumRow(row) || (isDiscountLabel(row.text) && !hasQuantity(row))) return false;
-    const filledColumns = requiredColumns.filter((column) => fillsColumn(row, column));
-    if (hasEnded)
-      return (
-        pattern.length > 2 &&
-        pattern.every((column) => fillsColumn(row, column)) &&
-        hasPrices &&
-        /[A-Z]{3}/i.test(findCell(row, 'description')?.text ?? '')
-      );
-    if (hasPrices && hasMoney(row) && (hasAmount(row) || hasQuantity(row))) return true;
-    const isMostlyFilled = filledColumns.length > MIN_PATTERN_SHARE * requiredColumns.length;
-    if (!hasQuantity(row)) return filledColumns.length > 2 && isMostlyFilled;
-    return hasPrices
-      ? filledColumns.filter(({ role }) => isIdentifying(role)).length > 1 ||
-          filledColumns.length === requiredColumns.length
-      : filledColumns.length > requiredColumns.length / 2;
+    // A sum may close only a page or a section, so a row that is plainly an item reopens the table.
+    const isComplete =
+      pattern.length > 2 &&
+      pattern.every((column) => fillsColumn(row, column)) &&
+      /[A-Z]{3}/i.test(findCell(row, 'description')?.text ?? '') &&
+      (hasPrices || pattern.length > 3) &&
+      !isSumRow(row);
+    hasEnded = !isVerified && !isComplete && (hasEnded || endsTable(row, rows[index - 1]));
+    return isVerified || (!hasEnded && fitsPattern(row, pattern, hasPrices));
   });
 }
 
@@ -139,7 +157,8 @@ function selectItemRows(rows: TableRow[], pattern: Column[], hasPrices: boolean)
 export function readTable(printedRows: PrintedRow[], headedColumns: Column[]): Table {
   const splitRows = (columns: Column[]): TableRow[] =>
     gatherFigures(printedRows.map((row) => separateBackorder(assignCells(row, columns), columns)));
-  const columns = fitColumns(headedColumns, selectModelRows(splitRows(headedColumns)));
+  const draftRows = splitRows(headedColumns);
+  const columns = fitColumns(headedColumns, selectModelRows(draftRows), draftRows);
   const rows = splitRows(columns);
   const modelRows = selectModelRows(rows);
   const hasPrices = modelRows.some((row) =>

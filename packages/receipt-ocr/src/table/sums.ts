@@ -71,9 +71,15 @@ function listAdjustments(amounts: LabelledAmount[]): number[] {
     .reduce((sums, cents) => [...sums, ...sums.map((sum) => sum + cents)], [0]);
 }
 
-/** Returns the figures that the goods may add up to, the most likely first. */
-export function listGoodsTargets(amounts: LabelledAmount[]): number[] {
-  const sums = [...listCents(amounts, 'subtotal'), ...listCents(amounts, 'total')];
+/**
+ * Returns the figures that the goods may add up to, the most likely first. A sum among the items, which lie
+ * from `top` to `bottom`, is only that of a page or a section.
+ */
+export function listGoodsTargets(amounts: LabelledAmount[], top: number, bottom: number): number[] {
+  const outerAmounts = amounts.filter(({ y }) => y < top || y > bottom);
+  const subtotals = listCents(amounts, 'subtotal');
+  const sums = [...listCents(outerAmounts, 'subtotal'), ...listCents(outerAmounts, 'total')];
+  if (subtotals.length > 1) sums.push(calculateSum(subtotals));
   return listAdjustments(amounts).flatMap((adjustment) => sums.map((sum) => sum - adjustment));
 }
 

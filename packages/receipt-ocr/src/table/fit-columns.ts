@@ -1,0 +1,75 @@
+import { calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
+import { countLetters, joinWords, splitPhrases, type Phrase } from '../layout/printed-rows';
+import { getSpan, type Span } from '../text-box';
+import type { Cell, TableRow } from './cells';
+import { isUsual, type Column } from './column';
+
+const MAX_CODE_WORDS = 2;
+const EDGE_TOLERANCE_TEXT_HEIGHTS = 0.6;
+
+function listCells(column: Column, rows: TableRow[]): Cell[] {
+  return rows.flatMap(({ cells }) => cells.filter((cell) => cell.column === column));
+}
+
+function getMedianSpan(spans: Span[]): Span {
+  return {
+    left: calculateMedian(spans.map(({ left }) => left)),
+    right: calculateMedian(spans.map(({ right }) => right)),
+  };
+}
+
+/** Returns the column that describes the items: without such a heading, the one with the most letters. */
+function selectDescriptionColumn(columns: Column[], itemRows: TableRow[]): Column | undefined {
+  const countColumnLetters = (column: Column): number =>
+    calculateSum(listCells(column, itemRows).map(countLetters));
+  const headed = columns.filter(({ role }) => role === 'description');
+  return (headed.length > 0 ? headed : columns.filter(({ role }) => role === 'code')).sort(
+    (first, second) => countColumnLetters(second) - countColumnLetters(first),
+  )[0];
+}
+
+/**
+ * Splits off a line number or a code that has no heading of its own. It shows as a short phrase at the start of the
+ * description's cells, with a gap after it that the next row leaves blank too.
+ */
+function splitUnheadedColumn(column: Column, itemRows: TableRow[], rows: TableRow[]): Column[] | undefined {
+  const splits = itemRows.flatMap((row) => {
+    const [first, ...others] = splitPhrases(listCells(column, [row]).flatMap(({ words }) => words));
+    if (!first || others.length === 0 || first.words.length > MAX_CODE_WORDS) return [];
+    const text = joinWords(others.flatMap(({ words }) => words));
+    const crossesGap = ({ left, right }: Phrase): boolean => left < first.right && right > text.left;
+    const isCrossed = rows[rows.indexOf(row) + 1]?.phrases.some(crossesGap);
+    return isCrossed || countLetters(text) <= countLetters(first) / 2 ? [] : [{ first, text }];
+  });
+  const textSpan = getMedianSpan(splits.map(({ text }) => text));
+  const aligned = splits.filter(
+    ({ text }) => Math.abs(text.left - textSpan.left) < EDGE_TOLERANCE_TEXT_HEIGHTS * text.height,
+  );
+  if (!isUsual(aligned.length, itemRows.length)) return undefined;
+  const isLineNumber = aligned.every(({ first }) => /^\d{1,3}\.?$/.test(first.text));
+  const right = Math.max(column.right, textSpan.right);
+  return [
+    { ...getMedianSpan(aligned.map(({ first }) => first)), role: isLineNumber ? 'other' : 'code' },
+    {
+      role: 'description',
+      left: textSpan.left,
+      right,
+      textLeft: textSpan.left,
+      includesCode: isLineNumber && column.includesCode,
+    },
+  ];
+}
+
+/** Widens each column to its cells in `itemRows`, which a heading's position only approximates. */
+export function fitColumns(columns: Column[], itemRows: TableRow[], rows: TableRow[]): Column[] {
+  const description = selectDescriptionColumn(columns, itemRows);
+  return columns.flatMap((column): Column[] => {
+    const cells = listCells(column, itemRows);
+    const span = cells.length > 0 ? getSpan([column, getMedianSpan(cells)]) : column;
+    const fitted = { ...column, left: span.left, right: span.right };
+    if (column !== description)
+      return [{ ...fitted, role: column.role === 'description' ? 'other' : column.role }];
+    const textLeft = cells.length > 0 ? getMedianSpan(cells).left : undefined;
+    return splitUnheadedColumn(column, itemRows, rows) ?? [{ ...fitted, role: 'description', textLeft }];
+  });
+}
