@@ -69,7 +69,7 @@ test('a heater goes back from Adjust, offline, and its credit closes it', async 
 
 test('a failed part goes back under warranty, and Undo withdraws it', async ({ page, organization, bin }) => {
   await signInAndOpen(page, organization.technician, `/products/${bin.product_id}`);
-  await getButton(page, 'Return to supplier').click();
+  await getButton(page, 'Return').click();
   await page.getByRole('radio', { name: 'Warranty' }).click();
   await getButton(page, 'Return 1 to Ferguson').click();
 

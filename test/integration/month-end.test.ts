@@ -1,5 +1,11 @@
 import { expect } from 'vitest';
 import { buildAdjust, buildIssue } from '../support/commands';
+import {
+  buildAttachment,
+  buildInvoiceDecision,
+  createAttachedInvoice,
+  createTwoVanPurchaseOrder,
+} from '../support/documents';
 import { applyMovement, buildReversal, buildTransfer } from '../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../support/orders';
 import { createPurchaseOrder, createSupplier } from '../support/purchasing';
@@ -84,6 +90,39 @@ test('an invoice in place of a delivery is spent once, and no longer on order', 
   expect(await readSpend(organization)).toMatchObject([
     { supplier: 'Northside Pipe', value: 60, open_order_value: 0 },
   ]);
+});
+
+test("one invoice for two vans' deliveries is spent once, at its prices", async ({
+  organization,
+  manager,
+}) => {
+  const { number, lines } = await createTwoVanPurchaseOrder(organization);
+  await manager.pushCommands(lines.map((line) => buildDelivery(line, line.qty_ordered)));
+  const invoice = await createAttachedInvoice(organization, 60, 2.5, { po_number: number });
+
+  await manager.applyCommand(buildInvoiceDecision(invoice, 'accepted'));
+
+  expect(await readSpend(organization, { group_by: undefined })).toMatchObject([
+    { supplier: 'Northside Pipe', location: 'Van 1', document: `Invoice for ${number}`, value: 100 },
+    { supplier: 'Northside Pipe', location: 'Van 2', document: `Invoice for ${number}`, value: 50 },
+  ]);
+});
+
+test('a credit memo with a fee, and the credit that names it, lower spend once', async ({
+  organization,
+  bin,
+  technician,
+  manager,
+}) => {
+  const returnId = await technician.applyCommand(buildReturn(bin, 1, { supplier_name: 'Supply Depot' }));
+  const lines = [{ description: 'WATER HEATER', qty: -1, unit_cost: 780 }];
+  const memo = await createReadReceipt(organization, { document_kind: 'credit_memo', total: -663, lines });
+  await technician.applyCommand(buildAttachment(memo));
+  expect(await readSpend(organization)).toMatchObject([{ credit_value: 663 }]);
+
+  await manager.applyCommand(buildCredit(returnId, 663, { receipt_id: memo.id }));
+
+  expect(await readSpend(organization)).toMatchObject([{ credit_value: 663 }]);
 });
 
 test('opening stock and transfers are not spend', async ({ organization, bin, technician, manager }) => {

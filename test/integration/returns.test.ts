@@ -143,6 +143,24 @@ test('an undo after a count that found the parts clears its variance', async ({
   expect((await readExplanation(organization)).score).toBe(100);
 });
 
+test('an undo restores the variance that a late answer had cleared', async ({
+  organization,
+  clock,
+  bin,
+  technician,
+}) => {
+  await technician.applyCommand(buildCount(bin, 1, takeTimestamp(clock)));
+  const [line] = await organization.findRows('count_lines');
+  const { id, client_id } = await applyMovement(organization, bin, buildReturn(bin, 1, { not_counted: [] }));
+  const answer = { count_line_id: line.id, lines: [{ movement_id: id }], was_counted: true };
+  await technician.applyCommand({ kind: 'answer_count_question', ...answer });
+
+  await technician.applyCommand(buildUndo(client_id));
+
+  expect(await organization.getQuantity(bin)).toBe(1);
+  expect((await organization.getRow('count_lines', line.id)).variance).toBe(-1);
+});
+
 test('a credited return cannot be undone', async ({ bin, technician, manager }) => {
   const id = await technician.applyCommand(buildReturn(bin, 1));
   await manager.applyCommand(buildCredit(id, 100));

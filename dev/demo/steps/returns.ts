@@ -24,7 +24,7 @@ interface DemoReturn {
 
 const CREDIT_DELAY_DAYS = 6;
 
-/** The first one becomes overdue on the demo's first day. */
+/** The first one is overdue within a day of the demo's creation. */
 const DEMO_RETURNS: DemoReturn[] = [
   { daysAgo: HISTORY_DAYS, vanName: 'Van 2', note: 'Customer cancelled the job' },
   { daysAgo: 21, vanName: 'Van 3', note: 'Wrong size', creditedShare: 1 },

@@ -13,7 +13,7 @@ import {
 
 /** Whether `movement` brought in goods that a supplier can take back. */
 export function isPurchaseMovement({ type, qty_delta, supplier_return_id }: Movement): boolean {
-  return (type === 'receive' || type === 'receipt_scan') && qty_delta > 0 && supplier_return_id === null;
+  return (type === 'receive' || type === 'receipt_scan') && qty_delta > 0 && !supplier_return_id;
 }
 
 function findPurchaseSupplier(rows: RowReader, { id, receipt_id, order_line_id }: Movement): ReturnSupplier {

@@ -106,9 +106,8 @@ export function AdjustForm({
   }
 
   function openReturn({ id }: Bin): void {
-    const href = `/return?bin=${id}&qty=${values.amount}`;
     resetValues(BLANK_ADJUST_VALUES);
-    router.replace(href);
+    router.replace({ pathname: '/return', params: { bin: id, qty: values.amount, note: values.note } });
   }
 
   const footer = (

@@ -78,7 +78,7 @@ const buildReceiptLink: LinkBuilder = (rows, { receipt_id }) => {
 };
 
 const buildReturnLink: LinkBuilder = (rows, { supplier_return_id }) => {
-  if (supplier_return_id === null) return undefined;
+  if (!supplier_return_id) return undefined;
   return {
     icon: Undo2,
     title: `Return to ${describeReturnSupplier(rows, rows.getRow('supplier_returns', supplier_return_id))}`,

@@ -54,7 +54,7 @@ function describeSideEffect(
   { type, order_line_id, supplier_return_id, reason }: Movement,
   outcomes: BinOutcome[],
 ): string {
-  if (supplier_return_id !== null) return 'No credit is owed for the reversed part any more.';
+  if (supplier_return_id) return 'No credit is owed for the reversed part any more.';
   if (type === 'adjust' && outcomes.some(({ isOffsetByCount }) => isOffsetByCount)) {
     return 'This bin has been counted since, so the reversal changes that count’s variance and not the stock.';
   }

@@ -5,11 +5,10 @@ import HandHelping from 'lucide-react-native/icons/hand-helping';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { buildRequestHref } from '@/shared/requests/request-text';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 
 export function ProductActions({ product }: { product: Product }): ReactNode {
@@ -47,9 +46,9 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
       )}
       {!isRequestMain && requestButton}
       <Row align="stretch">
-        <IconButton
-          label="Return to supplier"
-          icon={Undo2}
+        <Button
+          label="Return"
+          variant="secondary"
           onPress={() => router.push(`/return?product=${product.id}`)}
         />
         <Button

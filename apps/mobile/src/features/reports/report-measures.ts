@@ -8,12 +8,12 @@ const RARE_KEYS = ['opening_stock', 'opening_stock_value', 'other', 'other_value
 function selectShownMeasures(
   name: ReportName,
   measures: ReportColumn[],
-  { rows }: ReportPreview,
+  { rows, totals }: ReportPreview,
 ): ReportColumn[] {
   const { shownKeys = measures.map(({ key }) => key) } = REPORTS[name];
   return shownKeys
     .flatMap((shownKey) => measures.filter(({ key }) => key === shownKey))
-    .filter(({ key }) => !RARE_KEYS.includes(key) || rows.some((row) => row[key]));
+    .filter(({ key }) => !RARE_KEYS.includes(key) || [totals, ...rows].some((row) => row[key]));
 }
 
 export function listTotalMeasures(name: ReportName, preview: ReportPreview): ReportColumn[] {

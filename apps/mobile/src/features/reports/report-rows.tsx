@@ -44,6 +44,17 @@ const COLUMN_WEIGHTS: Record<string, number> = {
   document: 2,
   document_date: 1.3,
   unit: 0.6,
+  location: 1.35,
+  transferred: 1.45,
+  transferred_value: 1.4,
+  returned: 1.15,
+  used: 0.8,
+  lost: 0.8,
+  opening_stock: 0.85,
+  other: 0.85,
+  opening_value: 1.45,
+  opening_stock_value: 1.45,
+  closing_value: 1.45,
 };
 
 const NO_ROWS = (
@@ -104,7 +115,7 @@ function ReportTable({ view, preview }: ReportRowsProps): ReactNode {
     ...(hasRoomForShare ? [buildShareColumn({ view, preview })] : []),
     ...measures.map((measure) => ({
       title: measure.label,
-      weight: measure.kind === 'money' ? MONEY_COLUMN_WEIGHT : undefined,
+      weight: COLUMN_WEIGHTS[measure.key] ?? (measure.kind === 'money' ? MONEY_COLUMN_WEIGHT : undefined),
       isNumeric: true,
       getValue: (row: ReportRow) => Number(row[measure.key]),
       render: (row: ReportRow) => formatMeasure(row, measure, currency),

@@ -23,7 +23,7 @@ const EXPLANATIONS: Record<ReportName, string> = {
   purchases:
     'Parts accepted from receipts, less reversals, at the price paid before tax. Spend also covers orders.',
   reconciliation:
-    'Opening plus each signed figure is closing. Lost is net of finds. Cost changes are new catalog costs, and prices paid that differ from the catalog.',
+    'Opening plus each signed figure is closing. Lost is net of finds, and setup is opening stock entered. Cost changes are new catalog costs, and prices paid that differ from them.',
 };
 
 function splitStrips(statistics: Statistic[]): Statistic[][] {

@@ -48,20 +48,30 @@ const RETURN_CREDITS_SQL = `
   select location_id, 'return', return_id, 'credit', amount from credits
   where ${buildPeriodCondition('credited_at')} and ${buildLocationCondition('credits')}`;
 
-// A receipt's negative lines are a credit as far as no return's credit names that receipt. Nobody is asked whether a
-// receipt that adds no parts was sent twice, so those with one vendor, printed date and amount count once.
+// A receipt refunds its negative lines. A credit memo credits all of its lines, or its total when a fee makes that less.
+const REFUND_RECEIPTS_SQL = `
+  select receipts.*, case document_kind
+      when 'credit_memo' then least(nullif(abs(line_sum), 0), nullif(abs(total), 0)) else -negative_sum end as amount
+  from receipts left join (
+    select receipt_id, photo_id, sum(round(qty * unit_cost, 2)) as line_sum,
+      sum(round(qty * unit_cost, 2)) filter (where qty < 0) as negative_sum
+    from receipt_lines where receipt_id in (select receipt_id from receipt_lines where qty < 0) group by 1, 2
+  ) sums on sums.receipt_id = receipts.id and sums.photo_id = receipts.photo_id
+  where status = 'accepted' and case document_kind
+    when 'credit_memo' then no_lines_reason is null
+    else negative_sum < 0 and no_lines_reason is distinct from '${DUPLICATE_REASON}' end`;
+
+// A refund is a credit as far as no return's credit names its receipt. Nobody is asked whether a receipt that adds no
+// parts was sent twice, so those with one vendor, number, printed date and amount count once.
 const REFUNDS_SQL = `
   select location_id, 'receipt', id, 'credit', greatest(amount - named_amount, 0)
   from (
-    select receipts.id, location_id, accepted_at, amount, row_number() over (paper order by accepted_at, receipts.id) as copy_number,
-      coalesce(sum(named_amount) over paper, 0) as named_amount
-    from receipts
-    join (
-      select receipt_id, photo_id, -sum(round(qty * unit_cost, 2)) as amount from receipt_lines where qty < 0 group by 1, 2
-    ) refunds on refunds.receipt_id = receipts.id and refunds.photo_id = receipts.photo_id
-    left join (select receipt_id, sum(amount) as named_amount from credits group by 1) named on named.receipt_id = receipts.id
-    where status = 'accepted' and no_lines_reason is distinct from '${DUPLICATE_REASON}'
-    window paper as (partition by ${buildVendorGroupSql('vendor_text')}, coalesce(purchase_date::text, receipts.id::text), amount)
+    select id, location_id, accepted_at, amount, coalesce(sum(named_amount) over paper, 0) as named_amount,
+      row_number() over (paper order by accepted_at, id) as copy_number
+    from (${REFUND_RECEIPTS_SQL}) refund_receipts
+    left join (select receipt_id, sum(amount) as named_amount from credits group by 1) named on receipt_id = id
+    window paper as (
+      partition by ${buildVendorGroupSql('vendor_text')}, invoice_number, coalesce(purchase_date::text, id::text), amount)
   ) refund
   where copy_number = 1 and ${buildPeriodCondition('accepted_at')} and ${buildLocationCondition('refund')}`;
 
@@ -78,7 +88,9 @@ const ENTRIES_CTE = `entries as materialized (
     coalesce(orders.reference, vendor_text, supplier_returns.supplier_name) as supplier_text,
     case document_type
       when 'order' then coalesce(purchase_orders.number, 'Order')
-      when 'receipt' then coalesce('Invoice for ' || purchase_orders.number, 'Receipt')
+      when 'receipt' then concat_ws(' ',
+        overlay(replace(document_kind, '_', ' ') placing upper(left(document_kind, 1)) from 1),
+        invoice_number, 'for ' || purchase_orders.number)
       else concat_ws(' ', 'Return', return_number)
     end as document,
     to_char(
@@ -90,7 +102,7 @@ const ENTRIES_CTE = `entries as materialized (
   left join receipts on document_type = 'receipt' and receipts.id = document_id
   left join supplier_returns on document_type = 'return' and supplier_returns.id = document_id
   left join (${INVOICED_ORDERS_SQL}) invoiced on invoiced.receipt_id = receipts.id
-  left join purchase_orders on purchase_orders.id = coalesce(orders.purchase_order_id, invoiced.purchase_order_id))`;
+  left join purchase_orders on purchase_orders.id = coalesce(orders.purchase_order_id, invoiced.purchase_order_id, receipts.supplier_order_id))`;
 
 /** A shorter name, such as "Ace", starts too many others. */
 const MIN_PREFIX_LENGTH = 5;

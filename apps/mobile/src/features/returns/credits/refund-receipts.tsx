@@ -1,11 +1,12 @@
-import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
+import { DUPLICATE_REASON } from '@fti/domain/commands/receipts/accept-receipt';
+import { formatMoney, sumAmounts, sumValues } from '@fti/domain/primitives/money';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { compareTimestamps, formatDate } from '@fti/domain/primitives/time';
 import { isReturnLine, listReceiptLines, sumLineAmounts } from '@fti/domain/receipts/receipt';
+import { calculateMemoAmount } from '@fti/domain/returns/match-credit-memo';
 import { listCurrentCredits } from '@fti/domain/returns/supplier-return';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
-import { DUPLICATE_REASON } from '@fti/domain/commands/receipts/accept-receipt';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
@@ -17,8 +18,17 @@ const NO_RECEIPT: PickerOption = { id: 'none', title: 'Not on a receipt here' };
 
 export interface RefundReceipt {
   receipt: Receipt;
-  /** What its negative lines refund beyond the credits that name it. */
+  /** What it refunds beyond the credits that name it. */
   amount: number;
+}
+
+/** Returns the credit that Spend takes `receipt` to be, once it is accepted. */
+function calculateRefund(snapshot: Snapshot, receipt: Receipt): number {
+  const { document_kind, no_lines_reason } = receipt;
+  if (document_kind === 'credit_memo')
+    return no_lines_reason === null ? calculateMemoAmount(snapshot, receipt) : 0;
+  if (no_lines_reason === DUPLICATE_REASON) return 0;
+  return sumLineAmounts(listReceiptLines(snapshot, receipt).filter(isReturnLine)).abs().toNumber();
 }
 
 /** Returns the receipts whose refund no credit has used up, newest first. The credit `ignoredCreditId` uses none. */
@@ -27,19 +37,18 @@ export function listRefundReceipts(snapshot: Snapshot, ignoredCreditId?: string)
     .listRows('supplier_returns')
     .flatMap(listCurrentCredits)
     .filter(({ id }) => id !== ignoredCreditId);
-  const receiptIds = new Set(
+  const refundIds = new Set(
     snapshot
       .listRows('receipt_lines')
       .filter(isReturnLine)
       .map((line) => line.receipt_id),
   );
-  return Array.from(receiptIds)
-    .flatMap((id) => snapshot.getRow('receipts', id) ?? [])
-    .filter(({ no_lines_reason }) => no_lines_reason !== DUPLICATE_REASON)
+  return snapshot
+    .listRows('receipts')
+    .filter(({ id, document_kind }) => document_kind === 'credit_memo' || refundIds.has(id))
     .map((receipt) => {
-      const refundedAmount = sumLineAmounts(listReceiptLines(snapshot, receipt).filter(isReturnLine)).abs();
       const namedAmount = sumAmounts(credits.filter(({ receipt_id }) => receipt_id === receipt.id));
-      return { receipt, amount: refundedAmount.minus(namedAmount).toNumber() };
+      return { receipt, amount: sumValues([calculateRefund(snapshot, receipt), -namedAmount]).toNumber() };
     })
     .filter(({ amount }) => amount > 0)
     .sort((left, right) => compareTimestamps(right.receipt.uploaded_at, left.receipt.uploaded_at));

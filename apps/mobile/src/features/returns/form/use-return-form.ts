@@ -1,3 +1,4 @@
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { parseDecimal, validateQuantity } from '@fti/domain/primitives/quantity';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
@@ -17,8 +18,11 @@ import {
   type ReturnValues,
 } from './return-values';
 
-/** `product` or `bin` starts the return with `qty` of that part, or 1. `replaces` reopens a rejected return. */
-export type ReturnParams = Partial<Record<'product' | 'bin' | 'qty' | 'replaces', string>>;
+/**
+ * `product` or `bin` starts the return with `qty` of that part, or 1, and with `note`.
+ * `replaces` reopens a rejected return.
+ */
+export type ReturnParams = Partial<Record<'product' | 'bin' | 'qty' | 'note' | 'replaces', string>>;
 
 function applyParams(
   rows: RowReader,
@@ -34,6 +38,7 @@ function applyParams(
     ...values,
     locationId: rows.getRow('locations', bin?.location_id ?? values.locationId)?.id ?? defaultLocationId,
     lines: startsWithQuantity ? lines.map((line) => ({ ...line, qty })) : lines,
+    note: values.note || (params.note ?? '').slice(0, LIMITS.noteLength),
   };
 }
 
