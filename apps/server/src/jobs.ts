@@ -5,6 +5,7 @@ import { verifyLedgerJob } from './features/ledger/verify-ledger';
 import { ORDER_JOBS } from './features/orders/jobs';
 import { PURCHASING_JOBS } from './features/purchasing/jobs';
 import { RECEIPT_JOBS } from './features/receipts/jobs';
+import { mailManagersJob } from './features/reminders/mail-managers';
 import { mailRemindersJob } from './features/reminders/mail-reminders';
 import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from './features/retention/jobs';
 import { SCORE_JOBS } from './features/score/jobs';
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   deleteExpiredAccountRowsJob,
   deleteExpiredNoncesJob,
   deliverWebhooksJob,
+  mailManagersJob,
   mailRemindersJob,
   verifyLedgerJob,
 ];

@@ -35,11 +35,22 @@ export function formatDate(timestamp: Timestamp): string {
 
 /** Formats in the device's time zone and locale, for example "Jan 8, 3:05 PM". */
 export function formatDateTime(timestamp: Timestamp): string {
-  return DateTime.fromISO(timestamp).toLocaleString({
+  return formatZonedDateTime(timestamp, 'default');
+}
+
+export function formatZonedDateTime(timestamp: Timestamp, timeZone: string): string {
+  return DateTime.fromISO(timestamp, { zone: timeZone }).toLocaleString({
     month: 'short',
     day: 'numeric',
     ...DateTime.TIME_SIMPLE,
   });
+}
+
+/** For example "<1h ago", "5h ago" or "12d ago". */
+export function formatAge(time: Timestamp, now: Timestamp): string {
+  const { days, hours } = Duration.fromMillis(Date.parse(now) - Date.parse(time)).shiftTo('days', 'hours');
+  if (days >= 1) return `${days}d ago`;
+  return hours >= 1 ? `${Math.floor(hours)}h ago` : '<1h ago';
 }
 
 export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {

@@ -4,9 +4,14 @@ import { getReceiptDeadline } from '../score/window';
 
 const REMINDER_LEAD_HOURS = 24;
 
-/** A member's choice about reminder mail. */
+export const REMINDER_PREFERENCE_PATH = '/api/reminder-preference';
+
+/** A member's choices about mail. */
 export interface ReminderPreference {
+  /** For a receipt's reminder. */
   is_mail_enabled: boolean;
+  /** Only managers get it. A server of version 1.0.0 does not send this field. */
+  is_morning_mail_enabled?: boolean;
 }
 
 export function isOverdue(receipt: Pick<Receipt, 'uploaded_at' | 'accepted_at'>, now: Timestamp): boolean {

@@ -1,12 +1,12 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { UnbilledPage, UnbilledSort } from '@fti/domain/wire/billing';
+import { buildInvestigationHref } from '@fti/domain/wire/investigation-link';
 import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';

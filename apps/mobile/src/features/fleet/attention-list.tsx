@@ -1,3 +1,4 @@
+import type { AttentionEntry, GroupEntry } from '@fti/domain/fleet/attention-entries';
 import type { AttentionKind } from '@fti/domain/fleet/attention-item';
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
 import { router } from 'expo-router';
@@ -30,7 +31,6 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { ColorName } from '@/ui/tokens';
 import { VirtualList } from '@/ui/virtual-list';
-import type { AttentionEntry, GroupEntry } from './attention-entries';
 import type { Fleet } from './use-fleet';
 
 /** Red has already gone wrong, amber is about to or is unverified, and the accent is routine work. */

@@ -1,6 +1,7 @@
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
 import { capitalizeText, formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
+import { formatAge } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,6 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatAge } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 
 const styles = StyleSheet.create({ trend: { width: SIZE.tile } });

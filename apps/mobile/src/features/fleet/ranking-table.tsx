@@ -1,11 +1,12 @@
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
+import { formatAge } from '@fti/domain/primitives/time';
 import { calculateTrendChange, TREND_DAYS } from '@fti/domain/score/trend';
+import { buildInvestigationHref } from '@fti/domain/wire/investigation-link';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOrganization } from '@/data/hooks/use-client';
 import { describeLastCount } from '@/shared/score/location-descriptions';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Column } from '@/ui/layout';
 import { ScoreBadge } from '@/ui/score-badge';
@@ -14,7 +15,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { formatAge, UNKNOWN_FIGURE } from './fleet-formats';
+import { UNKNOWN_FIGURE } from './fleet-formats';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 import type { Fleet } from './use-fleet';
 

@@ -1,4 +1,5 @@
 import { listAttentionItems } from '@fti/domain/fleet/attention';
+import { listAttentionEntries, type AttentionEntry } from '@fti/domain/fleet/attention-entries';
 import { sumStockByLocation, type StockByLocation } from '@fti/domain/fleet/stock-totals';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import type { Product } from '@fti/domain/rows/catalog';
@@ -10,7 +11,6 @@ import { useCallback, useEffect, useState } from 'react';
 import { useClient, useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { cacheByRows } from '@/data/queries/cached-sort';
 import type { Snapshot } from '@/data/replica/snapshot';
-import { listAttentionEntries, type AttentionEntry } from './attention-entries';
 
 const FLEET_PATH = '/api/fleet';
 const REFRESH_INTERVAL_MS = 20_000;

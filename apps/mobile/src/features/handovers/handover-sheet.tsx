@@ -1,4 +1,5 @@
 import { findLocationName } from '@fti/domain/commands/transfers/transfer';
+import { describePartQuantity } from '@fti/domain/orders/request-descriptions';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { HandoverAnswer } from '@fti/domain/rows/handovers';
@@ -8,7 +9,6 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { HandoverButtons } from '@/shared/requests/handover-buttons';
 import { getAnswerBadge } from '@/shared/requests/handover-text';
-import { describePartQuantity } from '@/shared/requests/request-text';
 import { Button } from '@/ui/button';
 import { DetailRow, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';

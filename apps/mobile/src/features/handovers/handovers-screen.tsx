@@ -1,3 +1,4 @@
+import { describeParts } from '@fti/domain/orders/request-descriptions';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
@@ -6,7 +7,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
-import { describeParts, getAnswerBadge } from '@/shared/requests/handover-text';
+import { getAnswerBadge } from '@/shared/requests/handover-text';
 import { Badge, PendingBadge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';

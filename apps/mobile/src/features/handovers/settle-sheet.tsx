@@ -1,11 +1,11 @@
 import { calculateMissingValue } from '@fti/domain/fleet/request-attention';
+import { describeMissingLines } from '@fti/domain/orders/request-descriptions';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { formatMoney } from '@fti/domain/primitives/money';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import { SETTLEMENTS, type HandoverAnswer, type Settlement } from '@fti/domain/rows/handovers';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { describeMissingLines } from '@/shared/requests/handover-text';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';

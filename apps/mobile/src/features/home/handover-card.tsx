@@ -1,3 +1,4 @@
+import { describeParts } from '@fti/domain/orders/request-descriptions';
 import { formatCount } from '@fti/domain/primitives/text';
 import { addDuration, formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
@@ -9,7 +10,6 @@ import { useNow } from '@/data/hooks/use-now';
 import { listHandovers } from '@/data/queries/handovers';
 import { getMemberName } from '@/data/queries/members';
 import { HandoverButtons } from '@/shared/requests/handover-buttons';
-import { describeParts } from '@/shared/requests/handover-text';
 import { Badge } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';

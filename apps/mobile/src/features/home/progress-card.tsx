@@ -1,4 +1,5 @@
 import { listPartRequests, type PartRequest } from '@fti/domain/orders/part-requests';
+import { describeRequestedPart, describeMissingLines } from '@fti/domain/orders/request-descriptions';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { formatCount } from '@fti/domain/primitives/text';
 import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
@@ -10,9 +11,9 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { listDisputes } from '@/data/queries/handovers';
-import { describeMissingLines, getAnswerBadge } from '@/shared/requests/handover-text';
+import { getAnswerBadge } from '@/shared/requests/handover-text';
 import { RequestBadges } from '@/shared/requests/request-row';
-import { describeRequestedPart, getStageBadge } from '@/shared/requests/request-text';
+import { getStageBadge } from '@/shared/requests/request-text';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';

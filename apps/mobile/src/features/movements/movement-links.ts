@@ -8,6 +8,7 @@ import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Movement } from '@fti/domain/rows/stock';
 import { appendUnit } from '@fti/domain/rows/unit-conversion';
+import { buildInvestigationHref } from '@fti/domain/wire/investigation-link';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,7 +18,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShelvingUnit from 'lucide-react-native/icons/shelving-unit';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { describeOtherSide } from '@/shared/stock/movement-descriptions';
 import type { Glyph } from '@/ui/icon';
 

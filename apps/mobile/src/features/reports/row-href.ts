@@ -1,8 +1,8 @@
 import type { ReportRow } from '@fti/domain/reports/definitions';
 import { MISSING_VALUE } from '@fti/domain/wire/history';
+import { buildInvestigationHref } from '@fti/domain/wire/investigation-link';
 import { buildRowFilter } from '@fti/domain/wire/report-row-filter';
 import type { Href } from 'expo-router';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
 import { UNGROUPED, type ReportParams, type ReportView } from './report-view';
 
 function buildReportHref({ name, query }: ReportView, changes: ReportParams): Href {

@@ -1,4 +1,5 @@
 import { findProductBins } from '@fti/domain/ledger/bins';
+import { describePartQuantity } from '@fti/domain/orders/request-descriptions';
 import {
   formatQuantity,
   parseDecimal,
@@ -17,7 +18,6 @@ import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { OpenRequests } from '@/shared/requests/request-row';
-import { describePartQuantity } from '@/shared/requests/request-text';
 import { SharedStock } from '@/shared/requests/shared-stock';
 import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';

@@ -1,4 +1,5 @@
 import { isOpenRequest, type PartRequest } from '@fti/domain/orders/part-requests';
+import { describeRequestedPart } from '@fti/domain/orders/request-descriptions';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
 import { formatDateTime } from '@fti/domain/primitives/time';
@@ -12,7 +13,6 @@ import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { RequestBadges } from '@/shared/requests/request-row';
-import { describeRequestedPart } from '@/shared/requests/request-text';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { DetailRow, ListRow } from '@/ui/list-row';

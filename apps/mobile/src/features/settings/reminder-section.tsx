@@ -1,7 +1,7 @@
-import type { ReminderPreference } from '@fti/domain/receipts/reminder';
+import { REMINDER_PREFERENCE_PATH, type ReminderPreference } from '@fti/domain/receipts/reminder';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
-import { useClient } from '@/data/hooks/use-client';
+import { useClient, useSnapshot } from '@/data/hooks/use-client';
 import { useObservable } from '@/data/hooks/use-observable';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import type { NotificationScheduler } from '@/data/notifications/notification-scheduler';
@@ -11,7 +11,6 @@ import { ListRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
 
-const PREFERENCE_PATH = '/api/reminder-preference';
 const ROW_TITLE = 'Email me before a receipt costs points';
 
 function NotificationsRow({ notifications }: { notifications: NotificationScheduler }): ReactNode {
@@ -27,18 +26,30 @@ function NotificationsRow({ notifications }: { notifications: NotificationSchedu
 
 export function ReminderSection(): ReactNode {
   const { api, notifications } = useClient();
-  const { data: preference, error, refetch } = useServerQuery<ReminderPreference>(PREFERENCE_PATH);
-  const save = useAction((is_mail_enabled: boolean) =>
-    api.request(PREFERENCE_PATH, { json: { is_mail_enabled } }).then(refetch),
+  const { actor } = useSnapshot();
+  const { data: preference, error, refetch } = useServerQuery<ReminderPreference>(REMINDER_PREFERENCE_PATH);
+  const save = useAction((change: Partial<ReminderPreference>) =>
+    api.request(REMINDER_PREFERENCE_PATH, { json: change }).then(refetch),
   );
   return (
     <Section title="Reminders">
       <RowGroup>
         {notifications && <NotificationsRow notifications={notifications} />}
         {preference ? (
-          <CheckboxRow title={ROW_TITLE} isChecked={preference.is_mail_enabled} onChange={save.run} />
+          <CheckboxRow
+            title={ROW_TITLE}
+            isChecked={preference.is_mail_enabled}
+            onChange={(is_mail_enabled) => save.run({ is_mail_enabled })}
+          />
         ) : (
           <ListRow title={ROW_TITLE} subtitle={error ?? 'Loading'} />
+        )}
+        {actor.role === 'manager' && preference?.is_morning_mail_enabled !== undefined && (
+          <CheckboxRow
+            title="Email me each morning what needs attention"
+            isChecked={preference.is_morning_mail_enabled}
+            onChange={(is_morning_mail_enabled) => save.run({ is_morning_mail_enabled })}
+          />
         )}
       </RowGroup>
       <ErrorNotice message={save.error} />

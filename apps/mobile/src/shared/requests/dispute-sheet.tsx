@@ -1,3 +1,4 @@
+import { describePartQuantity } from '@fti/domain/orders/request-descriptions';
 import { LIMITS } from '@fti/domain/primitives/limits';
 import { subtractQuantities } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
@@ -17,7 +18,6 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
-import { describePartQuantity } from './request-text';
 
 interface DisputeValues {
   /** By movement id. A line without an entry has arrived. */

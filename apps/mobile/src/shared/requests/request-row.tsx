@@ -1,4 +1,5 @@
 import { isOpenRequest, listPartRequests, type PartRequest } from '@fti/domain/orders/part-requests';
+import { describeRequestedPart } from '@fti/domain/orders/request-descriptions';
 import { addQuantities, formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDateTime } from '@fti/domain/primitives/time';
@@ -11,7 +12,7 @@ import { Badge, PendingBadge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Section } from '@/ui/panel';
-import { describeRequestedPart, getStageBadge } from './request-text';
+import { getStageBadge } from './request-text';
 
 /** Returns undefined while the stage is true of the whole quantity. */
 function describeShortfall({ qty, arrivedQuantity, openQuantity }: PartRequest): string | undefined {

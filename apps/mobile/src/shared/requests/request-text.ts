@@ -1,31 +1,17 @@
 import type { Actor } from '@fti/domain/decision/context';
-import type { PartRequest, RequestStage } from '@fti/domain/orders/part-requests';
-import { createLookup } from '@fti/domain/primitives/lookup';
-import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { describeProduct } from '@fti/domain/rows/descriptions';
-import type { RowReader } from '@fti/domain/rows/row-store';
-import { appendUnit } from '@fti/domain/rows/unit-conversion';
-import { UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
+import type { RequestStage } from '@fti/domain/orders/part-requests';
+import { REQUEST_STAGE_LABELS } from '@fti/domain/orders/request-descriptions';
+import type { BadgeProps } from '@/ui/badge';
 
-export const getStageBadge = createLookup<RequestStage, BadgeProps>(
-  {
-    asked: { label: 'Asked' },
-    approved: { label: 'Approved', tone: 'accent' },
-    on_the_way: { label: 'On the way', tone: 'accent' },
-    arrived: { label: 'Arrived', tone: 'success' },
-    declined: { label: 'Declined', tone: 'danger' },
-    cancelled: { label: 'Cancelled' },
-  },
-  UNKNOWN_STATUS_BADGE,
-);
+const STAGE_TONES: Partial<Record<RequestStage, BadgeProps['tone']>> = {
+  approved: 'accent',
+  on_the_way: 'accent',
+  arrived: 'success',
+  declined: 'danger',
+};
 
-/** For example "2 × Run capacitor" or "25 ft × PEX pipe". */
-export function describePartQuantity(rows: RowReader, productId: string, quantity: number): string {
-  return `${appendUnit(rows, productId, formatQuantity(quantity))} × ${describeProduct(rows, productId)}`;
-}
-
-export function describeRequestedPart(rows: RowReader, { productId, qty }: PartRequest): string {
-  return describePartQuantity(rows, productId, qty);
+export function getStageBadge(stage: RequestStage): BadgeProps {
+  return { label: REQUEST_STAGE_LABELS[stage], tone: STAGE_TONES[stage] };
 }
 
 /** A manager's device holds every location. */

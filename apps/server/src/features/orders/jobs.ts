@@ -1,5 +1,5 @@
 import type { Organization } from '@fti/domain/rows/organization';
-import { DateTime } from 'luxon';
+import { findDueDate } from '../../infrastructure/jobs/due-date';
 import type { Job } from '../../infrastructure/jobs/job';
 import type { Services } from '../../infrastructure/services/services';
 import { proposeDailyRestock } from './daily-restock';
@@ -11,15 +11,6 @@ const proposeDailyRestockJob: Job = {
   name: 'propose_daily_restock',
   run: ({ database }, payload) => proposeDailyRestock(database, (payload as { org_id: string }).org_id),
 };
-
-/** Returns the local date whose proposal is due at `now`. An organization's first is the next one after its creation. */
-function findDueDate({ time_zone, created_at }: Organization, now: Date): string | null {
-  const dueTime = DateTime.fromJSDate(now, { zone: time_zone })
-    .set({ hour: DAILY_RESTOCK_HOUR })
-    .startOf('hour');
-  const isDue = Date.parse(created_at) <= dueTime.toMillis() && dueTime.toMillis() <= now.getTime();
-  return isDue ? dueTime.toISODate() : null;
-}
 
 /**
  * Enqueues the proposal of each organization that is due and has not had it today, and returns their ids. The
@@ -38,7 +29,7 @@ export function enqueueDueRestocks({ database, clock }: Services): Promise<strin
        select org_id, enqueue_job($3, json_build_object('org_id', org_id)) from due_runs`,
       [
         organizations.map((organization) => organization.id),
-        organizations.map((organization) => findDueDate(organization, clock.now())),
+        organizations.map((organization) => findDueDate(organization, DAILY_RESTOCK_HOUR, clock.now())),
         proposeDailyRestockJob.name,
       ],
     );

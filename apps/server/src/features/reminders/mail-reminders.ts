@@ -5,8 +5,8 @@ import type { Receipt } from '@fti/domain/rows/receipts';
 import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS } from '@fti/domain/score/window';
 import { DateTime } from 'luxon';
 import type { Job } from '../../infrastructure/jobs/job';
-import { MailError, type Mail } from '../../infrastructure/mail/mailer';
-import { deliverMail } from '../../infrastructure/services/deliver-mail';
+import type { Mail } from '../../infrastructure/mail/mailer';
+import { deliverMailOnce } from '../../infrastructure/services/deliver-mail-once';
 import type { Services } from '../../infrastructure/services/services';
 
 interface WaitingReceipt extends Pick<Receipt, 'id' | 'vendor_text' | 'uploaded_at' | 'accepted_at'> {
@@ -46,19 +46,14 @@ function buildReminderMail(receipt: WaitingReceipt, publicUrl: string): Mail {
   };
 }
 
-/** The row is committed only if the mail may have been accepted, and its lock makes a concurrent run wait. */
 function mailReminder(services: Services, receipt: WaitingReceipt): Promise<void> {
-  return services.database.runAsOwner(async (connection) => {
-    const insertedRows = await connection.query(
-      'insert into mailed_reminders values ($1, $2) on conflict do nothing returning 1',
-      [receipt.org_id, receipt.id],
-    );
-    if (insertedRows.length === 0) return;
-    const mail = buildReminderMail(receipt, services.config.publicUrl);
-    await deliverMail(services, receipt.org_id, mail).catch((error: unknown) => {
-      if (!(error instanceof MailError && error.failure === 'unconfirmed')) throw error;
-    });
-  });
+  const mail = buildReminderMail(receipt, services.config.publicUrl);
+  return deliverMailOnce(services, receipt.org_id, mail, (connection) =>
+    connection.query('insert into mailed_reminders values ($1, $2) on conflict do nothing returning 1', [
+      receipt.org_id,
+      receipt.id,
+    ]),
+  );
 }
 
 /** Mails each due reminder once. Returns the failures, which the next run tries again. */

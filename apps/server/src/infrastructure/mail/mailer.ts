@@ -6,6 +6,7 @@ export interface Mail {
   replyTo?: string;
   subject: string;
   text: string;
+  html?: string;
   attachments?: { filename: string; contentType: string; content: Buffer }[];
 }
 

@@ -1,37 +1,29 @@
-import { compareAttentionItems } from '@fti/domain/fleet/attention';
-import { sumItemValues, type AttentionItem, type AttentionKind } from '@fti/domain/fleet/attention-item';
-import { UNSYNCED_AFTER_DAYS } from '@fti/domain/fleet/thresholds';
-import { findPartRequest } from '@fti/domain/orders/part-requests';
-import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
-import { formatCount, joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
-import { findReturnSupplierName } from '@fti/domain/returns/supplier-return';
-import { describeLocation, describeProduct, describeProperty } from '@fti/domain/rows/descriptions';
-import type { RowReader } from '@fti/domain/rows/row-store';
-import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS, SCORE_WINDOW_DAYS } from '@fti/domain/score/window';
-import type { FindingKind } from '@fti/domain/wire/fleet';
-import { describeMissingLines } from '@/shared/requests/handover-text';
-import { describeRequestedPart, getStageBadge } from '@/shared/requests/request-text';
-import { buildInvestigationHref } from '@/shared/stock/investigation-link';
-import { formatAge } from './fleet-formats';
+import { findPartRequest } from '../orders/part-requests';
+import {
+  REQUEST_STAGE_LABELS,
+  describeRequestedPart,
+  describeMissingLines,
+} from '../orders/request-descriptions';
+import { formatCount, joinDetails } from '../primitives/text';
+import { formatAge, formatZonedDateTime, type Timestamp } from '../primitives/time';
+import { findReturnSupplierName } from '../returns/supplier-return';
+import { describeLocation, describeProduct, describeProperty } from '../rows/descriptions';
+import type { RowReader } from '../rows/row-store';
+import { getReceiptDeadline, RECEIPT_DEADLINE_HOURS } from '../score/window';
+import type { FindingKind } from '../wire/fleet';
+import { buildInvestigationHref } from '../wire/investigation-link';
+import type { AttentionItem, AttentionKind } from './attention-item';
 
-interface Description {
+export interface Description {
   title: string;
   subtitle: string;
   /** The screen on which it is fixed. */
   href: string;
 }
 
-interface EntryFields extends Pick<AttentionItem, 'kind' | 'value'>, Omit<Description, 'href'> {
-  key: string;
-}
-
-type LinkEntry = EntryFields & { href: string };
-export type GroupEntry = EntryFields & { entries: LinkEntry[] };
-export type AttentionEntry = LinkEntry | GroupEntry;
-
 interface ItemFacts extends AttentionItem {
   rows: RowReader;
+  timeZone: string;
   /** Empty when the item spans locations. */
   locationName: string;
   /** Empty when the item has no `since`. */
@@ -71,7 +63,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     const request = findPartRequest(rows, locationId, recordId);
     return {
       title: `Needed today: ${request ? describeRequestedPart(rows, request) : 'a part'}`,
-      subtitle: joinDetails(locationName, request && getStageBadge(request.stage).label, age),
+      subtitle: joinDetails(locationName, request && REQUEST_STAGE_LABELS[request.stage], age),
       href: `/requests?selected=${recordId}`,
     };
   },
@@ -117,7 +109,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
     title: `${formatCount(facts.recordCount, 'receipt')} nearing ${RECEIPT_DEADLINE_HOURS} h`,
     subtitle: joinDetails(
       facts.locationName,
-      facts.since && `due ${formatDateTime(getReceiptDeadline(facts.since))}`,
+      facts.since && `due ${formatZonedDateTime(getReceiptDeadline(facts.since), facts.timeZone)}`,
     ),
     href: buildReceiptsHref('due', facts),
   }),
@@ -227,41 +219,13 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   }),
 };
 
-/** These kinds can apply to every van or part at once, so several of one kind share a row. */
-const GROUP_TEXTS: Partial<Record<AttentionKind, { titleSuffix: string; subtitle: string }>> = {
-  flagged_receipts: { titleSuffix: 'purchases may be recorded twice', subtitle: 'Both records added stock' },
-  unsynced_van: { titleSuffix: 'vans have not synced', subtitle: `No sync in ${UNSYNCED_AFTER_DAYS} days` },
-  uncounted_van: { titleSuffix: 'vans need a count', subtitle: `No full count in ${SCORE_WINDOW_DAYS} days` },
-  duplicate_part: { titleSuffix: 'likely duplicate parts', subtitle: 'Same barcode, SKU or name' },
-  duplicate_property: { titleSuffix: 'likely duplicate properties', subtitle: 'Same label and address' },
-};
-
-function collapseEntries(entries: Group<LinkEntry>): AttentionEntry[] {
-  const { kind } = entries[0];
-  const texts = GROUP_TEXTS[kind];
-  if (!texts || entries.length === 1) return entries;
-  const title = `${entries.length.toLocaleString()} ${texts.titleSuffix}`;
-  return [{ key: kind, kind, title, subtitle: texts.subtitle, value: sumItemValues(entries), entries }];
-}
-
-/** Words `items` as rows, in the order of `compareAttentionItems`. */
-export function listAttentionEntries(
+export function describeAttentionItem(
   rows: RowReader,
-  items: AttentionItem[],
+  item: AttentionItem,
   now: Timestamp,
-): AttentionEntry[] {
-  const entries = items.map((item): LinkEntry => {
-    const { kind, value, recordId, locationId, since } = item;
-    const locationName = locationId ? describeLocation(rows, locationId) : '';
-    const description = DESCRIBERS[kind]({
-      ...item,
-      rows,
-      locationName,
-      age: since ? formatAge(since, now) : '',
-    });
-    return { key: `${kind}.${recordId}`, kind, value, ...description };
-  });
-  return groupByKey(entries, (entry) => entry.kind)
-    .flatMap(collapseEntries)
-    .sort(compareAttentionItems);
+  timeZone: string,
+): Description {
+  const { kind, locationId, since } = item;
+  const locationName = locationId ? describeLocation(rows, locationId) : '';
+  return DESCRIBERS[kind]({ ...item, rows, timeZone, locationName, age: since ? formatAge(since, now) : '' });
 }

@@ -1,4 +1,4 @@
-import type { MovementFilter } from '@fti/domain/wire/history';
+import type { MovementFilter } from './history';
 
 /** Returns the address of the Movements screen, whose parameters are the fields of `filter`. */
 export function buildInvestigationHref(filter: MovementFilter): string {
