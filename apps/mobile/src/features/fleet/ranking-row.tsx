@@ -1,7 +1,6 @@
 import { formatRoundedMoney } from '@fti/domain/primitives/money';
 import { capitalizeText, formatCount, joinDetails } from '@fti/domain/primitives/text';
-import type { Timestamp } from '@fti/domain/primitives/time';
-import { formatAge } from '@fti/domain/primitives/time';
+import { formatAge, type Timestamp } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
