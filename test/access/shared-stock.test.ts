@@ -2,6 +2,7 @@ import { SYNCED_TABLES } from '@fti/domain/rows/tables';
 import { expect } from 'vitest';
 import { updateMember } from '../support/accounts';
 import { buildDispute, buildSettlement, loadVan } from '../support/handovers';
+import { createApprovedLines } from '../support/purchasing';
 import { buildRequest } from '../support/requests';
 import { createSyncedDevice } from '../support/test-device';
 import { createTestOrganization } from '../support/test-organization';
@@ -73,13 +74,23 @@ test('a deactivated assignee is not named', async ({ organization, productId }) 
   expect((await readSharedStock(organization, productId)).locations).toMatchObject([{ assignee_names: [] }]);
 });
 
-/** Gives a van of the other technician stock, an issue, a request and a count, and hands some of its stock to Van 1. */
-async function createBusyVan(organization) {
-  const { otherTechnician, technician, manager } = organization;
-  const location_id = await organization.createLocation('Secret van', [otherTechnician]);
+/**
+ * Gives the other technician a warehouse that is closed to drop-offs, with stock, an issue, a request and a count. It hands
+ * some stock to Van 1, and has more for it on its pick list.
+ */
+async function createBusyLocation(organization) {
+  const { admin, otherTechnician, technician, manager } = organization;
+  const location_id = await organization.createLocation('Secret depot', [otherTechnician], 'warehouse');
+  await admin.applyCommand({ kind: 'update_location', location_id, accepts_drop_offs: false });
   const bin = await organization.createBin({ location_id, code: 'Secret shelf', quantity: 9000 });
   await technician.applyCommand(buildDispute(await loadVan(organization, bin, 4), 1));
   await manager.applyCommand(buildSettlement((await organization.findRows('handover_answers'))[0], 'lost'));
+  const [line] = await createApprovedLines(organization, [{ product_id: bin.product_id, qty: 2 }]);
+  await manager.applyCommand({
+    kind: 'pick_from_warehouse',
+    warehouse_id: location_id,
+    order_line_ids: [line.id],
+  });
   await technician.applyCommand(buildRequest({ ...bin, location_id: organization.vanId }, 1));
   await otherTechnician.applyCommand(buildRequest(bin, 2, { job_number: 'Secret job', is_urgent: true }));
   await otherTechnician.applyCommand({
@@ -88,7 +99,7 @@ async function createBusyVan(organization) {
     note: 'Secret note',
     lines: [{ bin_id: bin.id, qty: 1 }],
   });
-  const counted_at = organization.admin.server.clock.now().toISOString();
+  const counted_at = admin.server.clock.now().toISOString();
   await otherTechnician.applyCommand({
     kind: 'count',
     location_id,
@@ -108,23 +119,25 @@ async function readEveryRoute(member, ids) {
   return bodies;
 }
 
-/** A leg of a transfer names the id of its other leg, which opens nothing. */
+/** Leaves out the ids that Van 1's own rows have: a pick line's, and that of a transfer's other leg, which opens nothing. */
 function listHiddenTexts(rows, locationId, vanId) {
-  const pairedIds = rows.filter((row) => row.location_id === vanId).map((row) => row.paired_movement_id);
+  const ownIds = rows
+    .filter((row) => row.location_id === vanId)
+    .flatMap((row) => [row.id, row.paired_movement_id]);
   const ids = rows
-    .filter((row) => row.location_id === locationId && !pairedIds.includes(row.id))
+    .filter((row) => row.location_id === locationId && !ownIds.includes(row.id))
     .map(({ id }) => id);
   return [...ids, 'Secret shelf', 'SECRET SHELF', 'Secret job', 'Secret note'];
 }
 
 test.for([
   ['off', []],
-  ['on', ['Secret van', String(OTHER_QUANTITY)]],
+  ['on', ['Secret depot', String(OTHER_QUANTITY)]],
 ])(
-  "with sharing %s, a technician's device and every route tell only %j of another van",
+  "with sharing %s, a technician's device and every route tell only %j of another location",
   async ([sharing, expectedTexts], { server, organization }) => {
     const { technician, vanId } = organization;
-    const locationId = await createBusyVan(organization);
+    const locationId = await createBusyLocation(organization);
     await setSharing(organization, locationId, sharing === 'on');
     const rows = await readAllRows({ server, id: organization.id });
     const { snapshot } = await createSyncedDevice(technician);
@@ -133,7 +146,7 @@ test.for([
     const deviceRows = SYNCED_TABLES.map((table) => snapshot.listRows(table));
     const text = JSON.stringify([deviceRows, await readEveryRoute(technician, ids)]);
 
-    const candidates = [...listHiddenTexts(rows, locationId, vanId), 'Secret van', String(OTHER_QUANTITY)];
+    const candidates = [...listHiddenTexts(rows, locationId, vanId), 'Secret depot', String(OTHER_QUANTITY)];
     expect(candidates.filter((candidate) => text.includes(candidate))).toEqual(expectedTexts);
   },
 );

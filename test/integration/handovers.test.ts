@@ -222,6 +222,20 @@ describe('settling 3 missing of 4', () => {
     expect(await readAdjustedValues(organization)).toEqual({ van: 0, warehouse: 6 });
   });
 
+  test("tells the source neither the van's name nor the note for its technician", async ({
+    organization,
+    technician,
+    movement,
+  }) => {
+    await technician.applyCommand(buildDispute(movement, 1));
+    const settlement = buildSettlement(await readAnswer(organization), 'lost');
+
+    await organization.manager.applyCommand({ ...settlement, note: 'Secret note' });
+
+    const movements = await organization.findRows('movements', { location_id: organization.warehouseId });
+    expect(JSON.stringify(movements)).not.toMatch(/Van 1|Secret note/);
+  });
+
   test('takes back only what a reversal has left', async ({
     organization,
     technician,

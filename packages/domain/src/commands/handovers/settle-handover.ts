@@ -21,12 +21,10 @@ export interface SettleHandoverPayload {
   note?: string | null;
 }
 
-function takeBackLine(
-  context: CommandContext,
-  line: MissingLine,
-  isLost: boolean,
-  note: string | null,
-): void {
+/** The source's technicians read these movements, so their note says nothing of the recipient. */
+const MOVEMENT_NOTE = 'Handed over, but did not arrive';
+
+function takeBackLine(context: CommandContext, line: MissingLine, isLost: boolean): void {
   const { rows } = context;
   const inbound = rows.getRow('movements', line.movement_id);
   const outbound = inbound && getPairedMovement(rows, inbound);
@@ -34,7 +32,11 @@ function takeBackLine(
   const qty = calculateMissingQuantity(rows, inbound, line.qty_received);
   if (qty === 0) return;
   const { product_id, order_line_id } = inbound;
-  const [, returned] = cancelTransferLegs(context, outbound, inbound, { qty, product_id, note });
+  const [, returned] = cancelTransferLegs(context, outbound, inbound, {
+    qty,
+    product_id,
+    note: MOVEMENT_NOTE,
+  });
   if (order_line_id !== null)
     reduceReceivedQuantity(context, order_line_id, { qty, product_id, reason: MISTAKE_REASON });
   if (!isLost) return;
@@ -48,7 +50,7 @@ function takeBackLine(
     occurred_at: returned.occurred_at,
     notBefore: returned.occurred_at,
     reason: 'lost',
-    note: note ?? `Did not reach ${describeLocation(rows, inbound.location_id)}`,
+    note: MOVEMENT_NOTE,
   });
 }
 
@@ -68,16 +70,13 @@ export const settleHandover: CommandDefinition<SettleHandoverPayload> = {
     if (answer.closed_at !== null || answer.answered_at !== seen_answered_at) {
       throw new Rejection('conflict', 'The technician has just changed their answer. Check it again.');
     }
-    const settlement_note = trimToNull(note);
     if (settlement !== 'arrived')
-      mapLines(answer.missing_lines, (line) =>
-        takeBackLine(context, line, settlement === 'lost', settlement_note),
-      );
+      mapLines(answer.missing_lines, (line) => takeBackLine(context, line, settlement === 'lost'));
     rows.putRow('handover_answers', {
       ...answer,
       settlement,
       settled_by: actor.memberId,
-      settlement_note,
+      settlement_note: trimToNull(note),
       closed_at: receivedAt,
     });
   },

@@ -11,7 +11,7 @@ export const pickFromWarehouse: CommandDefinition<{ warehouse_id: string; order_
   needsConnection: true,
 
   decide({ warehouse_id, order_line_ids }, context) {
-    const { name, kind, archived } = requireLocation(context, warehouse_id);
+    const { name, kind, archived, accepts_drop_offs } = requireLocation(context, warehouse_id);
     if (kind !== 'warehouse' || archived)
       throw new Rejection('invalid', `${name} is not an active warehouse`);
     const lines = requireUnplacedLines(context, order_line_ids);
@@ -21,7 +21,8 @@ export const pickFromWarehouse: CommandDefinition<{ warehouse_id: string; order_
     placeLines(context, lines, {
       warehouse_id,
       pick_listed_at: context.occurredAt,
-      reference: `From ${name}`,
+      // The order's technicians read it, and may know the name of a drop-off location only.
+      reference: accepts_drop_offs ? `From ${name}` : 'From the warehouse',
     });
   },
 
