@@ -61,7 +61,7 @@ const LAYERS = {
   [`${MOBILE}/shared`]: ['pickers', 'requests', 'scanner', 'stock'],
   [`${MOBILE}/features/orders`]: ['purchase-orders', 'detail'],
   [`${MOBILE}/features/parts`]: ['changes'],
-  [`${MOBILE}/features/receipts`]: ['review'],
+  [`${MOBILE}/features/receipts`]: ['invoices', 'review'],
 };
 
 /** Returns the zones that apply `LAYERS` to every directory below `parent`. */

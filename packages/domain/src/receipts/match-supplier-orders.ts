@@ -66,20 +66,7 @@ function countEvidence(
   return match.sharedLineCount + equalLines.length + Number(hasVendor) + Number(hasLocation);
 }
 
-/**
- * Returns the supplier orders to ask about, likeliest first: the one whose number `receipt` prints, or else those that
- * have at least half of its `lines` and those of `localOrders`. Unlike `matchOrders`, it includes billed orders.
- */
-export function matchSupplierOrders(
-  rows: RowReader,
-  receipt: Receipt,
-  lines: CandidateLine[],
-  localOrders: Order[],
-): SupplierOrderMatch[] {
-  if (receipt.printed_order) {
-    const id = receipt.printed_order.supplier_order_id;
-    return [{ id, orders: findSupplierOrders(rows, id), isPrinted: true, sharedLineCount: 0 }];
-  }
+function matchByLines(rows: RowReader, receipt: Receipt, lines: CandidateLine[], localOrders: Order[]): SupplierOrderMatch[] {
   const localIds = localOrders.map(getSupplierOrderId);
   const sharedIds = lines.flatMap((line) => listSupplierOrderIds(rows, line));
   return groupByKey(sharedIds, (id) => id)
@@ -98,4 +85,27 @@ export function matchSupplierOrders(
     .sort((left, right) => right.evidence - left.evidence || compareTimestamps(right.sentAt, left.sentAt))
     .slice(0, MAX_MATCHES)
     .map(({ match }) => match);
+}
+
+/**
+ * Returns the supplier orders to ask about, likeliest first: the one whose number `receipt` prints, or else those that
+ * have at least half of its `lines` and those of `localOrders`. Unlike `matchOrders`, it includes billed orders.
+ */
+export function matchSupplierOrders(
+  rows: RowReader,
+  receipt: Receipt,
+  lines: CandidateLine[],
+  localOrders: Order[],
+): SupplierOrderMatch[] {
+  const printedId = receipt.printed_order?.supplier_order_id;
+  const knownMatches = Array.from(new Set([receipt.supplier_order_id ?? [], printedId ?? []].flat()), (id) => ({
+    id,
+    orders: findSupplierOrders(rows, id),
+    isPrinted: id === printedId,
+    sharedLineCount: 0,
+  }));
+  // A correction of an attached document can also choose by the lines.
+  if (printedId && receipt.supplier_order_id === null) return knownMatches;
+  const lineMatches = matchByLines(rows, receipt, lines, localOrders);
+  return [...knownMatches, ...lineMatches.filter(({ id }) => !knownMatches.some((known) => known.id === id))];
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isSameReference, listJobNumberSpellings } from './printed-reference';
+import { guessJobNumber, isSameReference, listJobNumberSpellings } from './printed-reference';
 
 const PURCHASE_ORDER_REFERENCE = 'Northside Pipe · PO-2701-7K3F9';
 
@@ -27,4 +27,13 @@ test.for([
 
 test('a job number may follow a label', () => {
   expect(listJobNumberSpellings('Job # 4471')).toEqual(['Job # 4471', '4471']);
+});
+
+test.for([
+  ['JOB 4471', '4471'],
+  ['WO-12', 'WO-12'],
+  ['PO-2612-6C2VN', undefined],
+  ['TRUCK STOCK', undefined],
+])('the reference %s is offered as the job %s', ([printedText = '', expectedNumber]) => {
+  expect(guessJobNumber(printedText)).toBe(expectedNumber);
 });

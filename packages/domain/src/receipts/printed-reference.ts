@@ -30,3 +30,9 @@ export function listJobNumberSpellings(printedText: string): string[] {
   const unlabelledText = printedText.replace(/^(job|po)\b\s*(no\b\.?|number)?[\s#:.-]*|^#\s*/i, '');
   return Array.from(new Set([printedText, unlabelledText])).filter((text) => text !== '');
 }
+
+/** Returns `printedText` without its label if it can be a job's number: one word with a digit, and no order's. */
+export function guessJobNumber(printedText: string): string | undefined {
+  if (/^\W*p\W*o\W*\d/i.test(printedText)) return undefined;
+  return listJobNumberSpellings(printedText).reverse().find((text) => /^\S*\d\S*$/.test(text));
+}

@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
+import { InvoiceStatusBadge } from '@/shared/documents/document-labels';
 import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 
 const URGENT_HOURS = 12;
@@ -35,7 +36,7 @@ export function ReceiptBadges({ receipt }: { receipt: Receipt }): ReactNode {
   const isPending = useSnapshot().isPending('receipts', receipt.id);
   return (
     <>
-      <Badge {...getStatusBadge(receipt.status)} />
+      {receipt.invoice_status ? <InvoiceStatusBadge status={receipt.invoice_status} /> : <Badge {...getStatusBadge(receipt.status)} />}
       <DeadlineBadge receipt={receipt} />
       {receipt.flags.length > 0 && <Badge label="Possible duplicate" tone="warning" />}
       {isPending && <PendingBadge />}

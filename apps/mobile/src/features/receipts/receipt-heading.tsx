@@ -7,7 +7,7 @@ import { getMemberName } from '@/data/queries/members';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ReceiptBadges } from './receipt-badges';
-import { describeVendor } from './receipt-text';
+import { describeSupplierDocument, describeVendor } from './receipt-text';
 import { VendorButton } from './vendor-button';
 
 interface ReceiptHeadingProps {
@@ -17,10 +17,12 @@ interface ReceiptHeadingProps {
 
 export function ReceiptHeading({ receipt, onVendorChange }: ReceiptHeadingProps): ReactNode {
   const memberName = getMemberName(useSnapshot(), receipt.member_id);
+  const documentText = joinDetails(describeSupplierDocument(receipt), receipt.po_number && `Your ref. ${receipt.po_number}`);
   return (
     <Row align="flex-start">
       <Column fill gap="xs">
         <Text variant="heading">{describeVendor(receipt)}</Text>
+        {documentText !== '' && <Text variant="label">{documentText}</Text>}
         <Text variant="detail" color="muted">
           {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
         </Text>

@@ -7,9 +7,15 @@ import type { Order } from '@fti/domain/rows/orders';
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
+import { describeDocument } from '@/shared/documents/document-labels';
 
 export function describeVendor(receipt: Receipt): string {
   return receipt.vendor_text ?? 'Store not known';
+}
+
+/** Returns undefined for a store's receipt, which needs no label. */
+export function describeSupplierDocument(receipt: Receipt): string | undefined {
+  return receipt.document_kind === 'receipt' ? undefined : describeDocument(receipt);
 }
 
 /** For example "4 × $1.25 = $5.00" or "2 packs of 10 × $5.00 = $10.00". */
@@ -19,6 +25,7 @@ export function describeLinePrice(
 ): string {
   const packText = ` ${line.qty === 1 ? 'pack' : 'packs'} of ${formatQuantity(line.pack_quantity)}`;
   const quantityText = formatQuantity(line.qty) + (line.pack_quantity === 1 ? '' : packText);
+  if (line.unit_cost === 0) return `${quantityText}, no price`;
   return `${quantityText} × ${formatUnitCost(line.unit_cost, currency)} = ${formatMoney(sumLineAmounts([line]), currency)}`;
 }
 

@@ -4,6 +4,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
+import Diff from 'lucide-react-native/icons/diff';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -60,6 +61,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Parts', href: '/products', icon: Wrench },
       { label: 'Kits', href: '/kits', icon: Layers },
+      { label: 'Cost differences', href: '/cost-differences', icon: Diff },
       { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
       { label: 'Suppliers', href: '/suppliers', icon: Store },
       { label: 'Properties', href: '/properties', icon: MapPin },

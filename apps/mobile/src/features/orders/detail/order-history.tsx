@@ -1,8 +1,10 @@
 import { formatDateTime } from '@fti/domain/primitives/time';
+import { getSupplierOrderId, isSentToSupplier } from '@fti/domain/receipts/supplier-orders';
 import type { Order } from '@fti/domain/rows/orders';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
+import { OrderDocuments } from '@/shared/documents/order-documents';
 import { Column } from '@/ui/layout';
 import { DetailRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
@@ -28,7 +30,8 @@ export function OrderHistory({ order }: { order: Order }): ReactNode {
     { label: 'Reason', value: order.rejection_reason },
   ];
   return (
-    <Column padding="lg">
+    <Column padding="lg" gap="lg">
+      {isSentToSupplier(order) && <OrderDocuments supplierOrderId={getSupplierOrderId(order)} />}
       <Section title="History">
         <RowGroup>
           {facts.map(({ label, value }) =>

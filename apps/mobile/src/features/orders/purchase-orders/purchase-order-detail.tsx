@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useServerQuery } from '@/data/hooks/use-server-query';
 import { getMemberName } from '@/data/queries/members';
+import { OrderDocuments } from '@/shared/documents/order-documents';
 import { Button } from '@/ui/button';
 import { Figure } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
@@ -70,6 +71,7 @@ function PurchaseOrderSummary({
             : `${arrivedCount} of ${line_count} lines arrived in full`}
         </Text>
       )}
+      {status === 'sent' && <OrderDocuments supplierOrderId={purchaseOrder.id} />}
       <MailFailureNotice purchaseOrder={purchaseOrder} />
       {(status === 'unsent' || mail_failure !== null) && <UnsentActions purchaseOrder={purchaseOrder} />}
     </Column>

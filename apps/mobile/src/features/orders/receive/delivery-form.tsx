@@ -1,5 +1,7 @@
+import { getDocumentName } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { describeLocation } from '@fti/domain/rows/descriptions';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -28,6 +30,14 @@ function RejectionNotice({ clientId }: { clientId: string }): ReactNode {
   return (
     <Column padding="md">
       <Notice tone="warning" title="This delivery was not saved" message={reason ?? undefined} />
+    </Column>
+  );
+}
+
+function DocumentNotice({ document }: { document: Receipt }): ReactNode {
+  return (
+    <Column padding="md">
+      <Notice tone="accent" title={`Filled in from the ${getDocumentName(document.document_kind)}`} message="Check it against what arrived." />
     </Column>
   );
 }
@@ -79,7 +89,7 @@ export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFo
           heading: headings[index] === headings[index - 1] ? undefined : headings[index],
         }))}
         getKey={({ view }) => view.line.id}
-        header={options.rejected && <RejectionNotice clientId={options.rejected.client_id} />}
+        header={options.rejected ? <RejectionNotice clientId={options.rejected.client_id} /> : options.document && <DocumentNotice document={options.document} />}
         renderItem={({ view, heading }) => (
           <>
             {heading !== undefined && <ListHeading title={heading} />}

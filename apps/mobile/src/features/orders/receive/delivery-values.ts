@@ -9,6 +9,8 @@ import {
   sumQuantities,
 } from '@fti/domain/primitives/quantity';
 import { capitalizeText, formatCount } from '@fti/domain/primitives/text';
+import { listDocumentArrivals } from '@fti/domain/receipts/document-arrivals';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { LineView } from '../order-views';
 
@@ -57,6 +59,14 @@ export function createEntries(rows: RowReader, rejected: ReceiveOrderPayload | u
           seenReceivedQty: seen_received_qty,
         },
       ]),
+  );
+}
+
+/** Enters what an attached packing slip or invoice lists. Goods that were received without one are then asked about. */
+export function createDocumentEntries(rows: RowReader, document: Receipt, views: LineView[]): DeliveryEntries {
+  const arrivals = listDocumentArrivals(rows, document, views.map(({ line }) => line));
+  return Object.fromEntries(
+    arrivals.map(({ line, qty, accountedQty }) => [line.id, { ...EMPTY_ENTRY, arrivedQty: qty, seenReceivedQty: accountedQty }]),
   );
 }
 

@@ -32,9 +32,9 @@ const SHORTCUT_COUNT = 3;
 
 /**
  * `order` opens that order's delivery, and `purchase_order` that of all its orders. `replaces` reopens a rejected one.
- * `late` is a location whose late orders alone are listed.
+ * `document` is the packing slip or invoice that fills it in. `late` is a location whose late orders alone are listed.
  */
-type ReceiveParams = Partial<Record<'order' | 'purchase_order' | 'replaces' | 'late', string>>;
+type ReceiveParams = Partial<Record<'order' | 'purchase_order' | 'document' | 'replaces' | 'late', string>>;
 
 function OrderShortcuts({
   orders,
@@ -118,7 +118,7 @@ export function ReceiveScreen(): ReactNode {
   const purchaseOrderId = rejected ? undefined : params.purchase_order;
   const selectedId = rejected?.order_id ?? purchaseOrderId ?? params.order;
   const select = (selection: ReceiveParams): void =>
-    router.setParams({ order: undefined, purchase_order: undefined, replaces: undefined, ...selection });
+    router.setParams({ order: undefined, purchase_order: undefined, document: undefined, replaces: undefined, ...selection });
   const open = (selection: ReceiveParams): void =>
     isDesk ? select(selection) : router.push({ pathname: '/receive', params: selection });
   const openOrder = (order: string): void => open({ order });
@@ -134,9 +134,10 @@ export function ReceiveScreen(): ReactNode {
   const Detail = purchaseOrderId ? WholeDeliveryDetail : DeliveryDetail;
   const detail = selectedId ? (
     <Detail
-      key={rejected?.client_id ?? selectedId}
+      key={rejected?.client_id ?? params.document ?? selectedId}
       deliveryId={selectedId}
       rejected={rejected}
+      document={snapshot.getRow('receipts', params.document ?? '')}
       isPane={isDesk}
       onSaved={leaveDelivery}
     />

@@ -8,6 +8,7 @@ import type { ReceiveOrderPayload } from '@fti/domain/commands/orders/receive-or
 import { findOrderLines } from '@fti/domain/orders/order-lines';
 import { deriveId } from '@fti/domain/primitives/ids';
 import type { Order } from '@fti/domain/rows/orders';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import { useMemo, useRef, useState } from 'react';
 import type { Action } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
@@ -17,6 +18,7 @@ import { useShowToast } from '@/ui/toast';
 import { listLineViews } from '../order-views';
 import {
   buildDeliveryView,
+  createDocumentEntries,
   createEntries,
   stampNewEntries,
   summarizeDelivery,
@@ -32,6 +34,8 @@ export interface DeliveryFormOptions {
   orders: Order[];
   /** The rejected delivery that this one replaces. */
   rejected: (ReceiveOrderPayload & CommandEnvelope) | undefined;
+  /** The packing slip or invoice that fills in the form. */
+  document?: Receipt;
   onSaved: () => void;
 }
 
@@ -56,6 +60,7 @@ export function useDeliveryForm({
   deliveryId,
   orders,
   rejected,
+  document,
   onSaved,
 }: DeliveryFormOptions): DeliveryFormState {
   const submitCommand = useSubmitCommand();
@@ -73,8 +78,8 @@ export function useDeliveryForm({
       .map((view) => buildDeliveryView(view, entries))
       .sort((left, right) => Number(left.remainingQty === 0) - Number(right.remainingQty === 0));
   const { values, setValue, submit } = useDraftForm<DeliveryValues>({
-    draftKey: `receive.${rejected?.client_id ?? deliveryId}`,
-    createInitialValues: (savedValues) => savedValues ?? { entries: createEntries(snapshot, rejected) },
+    draftKey: `receive.${rejected?.client_id ?? deliveryId}${document ? `.${document.id}` : ''}`,
+    createInitialValues: (savedValues) => savedValues ?? { entries: document ? createDocumentEntries(snapshot, document, lineViews) : createEntries(snapshot, rejected) },
     validate: (submittedValues): string | undefined =>
       isDiscarding ? undefined : validateDelivery(buildViews(submittedValues)),
     onSubmit: (submittedValues, draft) => queueDelivery(buildViews(submittedValues), draft),

@@ -1,29 +1,20 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
-import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime } from '@fti/domain/primitives/time';
 import { convertToStockUnits, isReturnLine, sumLineAmounts } from '@fti/domain/receipts/receipt';
-import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
 import { getSameUnitProduct } from '@fti/domain/rows/unit-conversion';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAction } from '@/data/hooks/use-action';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { DetailRow, ListRow } from '@/ui/list-row';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
-import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
 import { describeLinePrice } from '../receipt-text';
-import { findRejectedAcceptance } from '../rejected-acceptance';
-import { FlagNotice } from './flag-notice';
-import { SecondAcceptanceNotice } from './second-acceptance-notice';
+import { AcceptanceRows, AcceptedHeading } from './acceptance';
 
 function AcceptedLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const snapshot = useSnapshot();
@@ -56,24 +47,10 @@ function AcceptedLineRow({ line }: { line: ReceiptLine }): ReactNode {
 export function AcceptedReceipt({ receipt, lines }: Pick<ReceiptDetail, 'receipt' | 'lines'>): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
-  const property = getCurrentRow(snapshot, 'properties', receipt.property_id ?? '');
-  const acceptance = joinDetails(
-    receipt.accepted_by && getMemberName(snapshot, receipt.accepted_by),
-    receipt.accepted_at && formatDateTime(receipt.accepted_at),
-  );
-  const rejected = findRejectedAcceptance(snapshot, receipt);
   const orderIds = new Set(lines.flatMap((line) => line.order_links).map((link) => link.order_id));
-  const submitCommand = useSubmitCommand();
-  const setVendor = useAction((vendor_text: string | null) =>
-    submitCommand({ kind: 'set_receipt_vendor', receipt_id: receipt.id, vendor_text }),
-  );
   return (
     <ReceiptLayout title="Receipt" receipt={receipt}>
-      <ReceiptHeading receipt={receipt} onVendorChange={setVendor.run} />
-      <ErrorNotice message={setVendor.error} />
-      {rejected && <SecondAcceptanceNotice receipt={receipt} {...rejected} />}
-      {snapshot.actor.role === 'manager' &&
-        receipt.flags.map((flag) => <FlagNotice key={flag.other_id} receipt={receipt} flag={flag} />)}
+      <AcceptedHeading receipt={receipt} />
       {receipt.no_lines_reason !== null && (
         <Notice tone="neutral" title="Accepted with no parts" message={receipt.no_lines_reason} />
       )}
@@ -94,8 +71,7 @@ export function AcceptedReceipt({ receipt, lines }: Pick<ReceiptDetail, 'receipt
         {receipt.total !== null && (
           <DetailRow label="Printed total" value={formatMoney(receipt.total, currency)} />
         )}
-        {property && <DetailRow label="Used on" value={joinDetails(property.label, property.address_text)} />}
-        <DetailRow label="Accepted by" value={acceptance} />
+        <AcceptanceRows receipt={receipt} label="Accepted by" />
         {Array.from(orderIds, (id) => (
           <ListRow
             key={id}

@@ -1,4 +1,4 @@
-import { isAwaitingReading, listReceiptLines } from '@fti/domain/receipts/receipt';
+import { isAttachedDocument, isAwaitingReading, listReceiptLines } from '@fti/domain/receipts/receipt';
 import type { ReceiptDetail } from '@fti/domain/wire/receipts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,15 +9,20 @@ import { Screen } from '@/ui/screen';
 import { ReviewScreen } from '../review/review-screen';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
 import { AcceptedReceipt } from './accepted-receipt';
+import { AttachedDocument } from './attached-document';
 import { ReceiptProgress } from './receipt-progress';
 import { RefusedPhoto } from './refused-photo';
+
+function ClosedReceipt(props: Pick<ReceiptDetail, 'receipt' | 'lines'>): ReactNode {
+  return isAttachedDocument(props.receipt) ? <AttachedDocument {...props} /> : <AcceptedReceipt {...props} />;
+}
 
 /** For a receipt that is not on the device, usually because it was accepted more than 30 days ago. */
 function OnlineReceipt({ receiptId }: { receiptId: string }): ReactNode {
   const { data, error, refetch } = useServerQuery<ReceiptDetail>(
     `/api/receipts/${encodeURIComponent(receiptId)}`,
   );
-  if (data?.receipt.status === 'accepted') return <AcceptedReceipt {...data} />;
+  if (data?.receipt.status === 'accepted') return <ClosedReceipt {...data} />;
   return (
     <Screen title="Receipt">
       <QueryState subject="the receipt" error={error} onRetry={refetch} />
@@ -36,6 +41,6 @@ export function ReceiptScreen(): ReactNode {
   if (!receipt) return <OnlineReceipt receiptId={id} />;
   if (isAwaitingReading(receipt)) return <ReceiptProgress receipt={receipt} stage={receipt.status} />;
   if (receipt.status === 'accepted')
-    return <AcceptedReceipt receipt={receipt} lines={listReceiptLines(snapshot, receipt)} />;
+    return <ClosedReceipt receipt={receipt} lines={listReceiptLines(snapshot, receipt)} />;
   return <ReviewScreen key={receipt.photo_id} receipt={receipt} />;
 }

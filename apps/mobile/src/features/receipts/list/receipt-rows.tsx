@@ -14,7 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 import { ReceiptBadges } from '../receipt-badges';
-import { describeVendor } from '../receipt-text';
+import { describeSupplierDocument, describeVendor } from '../receipt-text';
 
 const PHOTO_BADGES: Record<PhotoStatus['state'], { label: string; tone: Tone }> = {
   waiting: { label: 'Waiting to upload', tone: 'accent' },
@@ -47,6 +47,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
       icon={ReceiptText}
       title={describeVendor(receipt)}
       subtitle={joinDetails(
+        describeSupplierDocument(receipt),
         describeLocation(snapshot, receipt.location_id),
         formatDateTime(receipt.uploaded_at),
       )}

@@ -23,6 +23,7 @@ import { Column, Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsDesk } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
+import { InvoiceList } from '../invoices/invoice-list';
 import { useFileIntake } from '../use-file-intake';
 import { useOutgoingPhotos } from '../use-outgoing-photos';
 import { OutgoingPhotoRow, ReceiptRow } from './receipt-rows';
@@ -122,7 +123,9 @@ export function ReceiptsScreen(): ReactNode {
   useFastPolling(receipts.open.some(isAwaitingReading));
   if (rejected) return <Redirect href={`/receipts/${rejected.receipt_id}`} />;
 
+  const isManager = snapshot.actor.role === 'manager';
   const filter: Filter = params.status === 'accepted' ? 'accepted' : 'open';
+  const tab = isManager && params.status === 'invoices' ? 'invoices' : filter;
   // An outgoing retake stands for its receipt.
   const retakenIds = new Set(photos.map((photo) => photo.upload.receipt_id));
   const openReceipts = receipts.open.filter((receipt) => !retakenIds.has(receipt.id));
@@ -140,22 +143,25 @@ export function ReceiptsScreen(): ReactNode {
           label="Show"
           options={[
             { value: 'open', label: `To accept (${photos.length + openReceipts.length})` },
+            ...(isManager ? [{ value: 'invoices', label: 'Invoices' }] : []),
             { value: 'accepted', label: `Accepted (${receipts.accepted.length})` },
           ]}
-          value={filter}
+          value={tab}
           onChange={(status) => router.setParams({ status, deadline: undefined })}
         />
       </Column>
       {deadlineFilter && <RouteFilterChip param="deadline" value={deadlineFilter.label} />}
       <Divider />
-      {filter === 'open' ? (
+      {tab === 'invoices' && <InvoiceList />}
+      {tab === 'open' && (
         <ReceiptList
           key={filter}
           filter={filter}
           photos={photos}
           receipts={openReceipts.filter((receipt) => deadlineFilter?.includes(receipt, now) ?? true)}
         />
-      ) : (
+      )}
+      {tab === 'accepted' && (
         <ReceiptList key={filter} filter={filter} photos={[]} receipts={receipts.accepted} />
       )}
     </Screen>

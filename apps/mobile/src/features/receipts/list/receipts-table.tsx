@@ -8,14 +8,15 @@ import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Row } from '@/ui/layout';
+import { TwoLineCell } from '@/ui/two-line-cell';
 import { ReceiptBadges } from '../receipt-badges';
-import { describeVendor } from '../receipt-text';
+import { describeSupplierDocument, describeVendor } from '../receipt-text';
 
 export function ReceiptsTable({ receipts, empty }: { receipts: Receipt[]; empty: ReactElement }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const columns: TableColumn<Receipt>[] = [
-    { title: 'Store', weight: 1.6, getValue: describeVendor },
+    { title: 'Store', weight: 1.8, getValue: describeVendor, render: (receipt) => <TwoLineCell text={describeVendor(receipt)} detail={describeSupplierDocument(receipt)} /> },
     { title: 'Location', getValue: (receipt) => describeLocation(snapshot, receipt.location_id) },
     { title: 'Scanned by', weight: 1.2, getValue: (receipt) => getMemberName(snapshot, receipt.member_id) },
     {

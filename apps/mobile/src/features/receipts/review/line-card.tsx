@@ -59,7 +59,7 @@ export function LineCard({
   propertyId,
   ...matchProps
 }: LineMatchProps & { propertyId: string | null }): ReactNode {
-  const { draftLine, locationId, productId, onChange } = matchProps;
+  const { draftLine, locationId, productId, addsStock, onChange } = matchProps;
   const { line } = draftLine;
   const property = getCurrentRow(useSnapshot(), 'properties', propertyId ?? '');
   const price = describeLinePrice(line, useOrganization().currency);
@@ -113,6 +113,7 @@ export function LineCard({
         <LineSheet
           line={line}
           locationId={locationId}
+          addsStock={addsStock}
           onSave={(editedLine) => onChange(editLine(draftLine, editedLine))}
           onClose={() => setIsEditing(false)}
         />

@@ -1,7 +1,7 @@
 import { DEFAULT_UNIT } from '@fti/domain/commands/catalog/create-product';
 import { createLookup } from '@fti/domain/primitives/lookup';
 import { formatUnitCost } from '@fti/domain/primitives/money';
-import { formatSignedQuantity } from '@fti/domain/primitives/quantity';
+import { formatQuantity, formatSignedQuantity } from '@fti/domain/primitives/quantity';
 import { convertToStockUnits } from '@fti/domain/receipts/receipt';
 import type { Product } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
@@ -23,7 +23,6 @@ import { Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { createDecidedLine, isUndecided, type DraftLine } from './review-values';
 
-const NEW_PRODUCT_LABEL = 'New off-catalog part';
 const getMatchLabel = createLookup<MatchSource, string>(
   {
     code: 'Matched by code',
@@ -39,33 +38,42 @@ export interface LineMatchProps {
   locationId: string;
   /** The product that the line names or derives. It may be replaced, or not exist yet. */
   productId: string;
+  /** False for a document that is attached to its order. */
+  addsStock: boolean;
   onChange: (draftLine: DraftLine) => void;
+}
+
+function describeNoProduct(addsStock: boolean): string {
+  return addsStock ? 'New off-catalog part' : 'Not on the order';
 }
 
 function describeCost(unitCost: number, product: Product | undefined, currency: string): string | undefined {
   const paidText = formatUnitCost(unitCost, currency);
   if (!product) return `Its cost will be ${paidText}`;
-  if (product.unit_cost === unitCost) return undefined;
+  if (product.unit_cost === unitCost || unitCost === 0) return undefined;
   return `Paid ${paidText}. Catalog cost stays ${formatUnitCost(product.unit_cost, currency)}.`;
 }
 
 function ChosenProductRow({
   draftLine,
   productId,
+  addsStock,
   onPress,
-}: Pick<LineMatchProps, 'draftLine' | 'productId'> & { onPress: () => void }): ReactNode {
+}: Pick<LineMatchProps, 'draftLine' | 'productId' | 'addsStock'> & { onPress: () => void }): ReactNode {
   const { line, matchSource } = draftLine;
   const { currency } = useOrganization();
   const snapshot = useSnapshot();
   const product = getCurrentRow(snapshot, 'products', productId);
   const currentId = product?.id ?? productId;
   const { qty, unit_cost } = convertToStockUnits(line);
-  const quantityText = formatSignedQuantity(convertQuantity(snapshot, qty, productId, currentId));
+  const quantity = convertQuantity(snapshot, qty, productId, currentId);
+  const quantityText = addsStock ? formatSignedQuantity(quantity) : formatQuantity(quantity);
+  const costText = describeCost(convertUnitCost(snapshot, unit_cost, productId, currentId), product, currency);
   return (
     <ListRow
       icon={product ? PackageCheck : PackagePlus}
-      title={product?.name ?? NEW_PRODUCT_LABEL}
-      subtitle={describeCost(convertUnitCost(snapshot, unit_cost, productId, currentId), product, currency)}
+      title={product?.name ?? describeNoProduct(addsStock)}
+      subtitle={addsStock ? costText : undefined}
       trailing={
         <Row gap="none">
           <Figure value={quantityText} label={product?.unit ?? DEFAULT_UNIT} />
@@ -80,7 +88,7 @@ function ChosenProductRow({
 }
 
 /** Shows the product that a line adds to, or the choices for it while it is doubtful or being changed. */
-export function LineMatch({ draftLine, locationId, productId, onChange }: LineMatchProps): ReactNode {
+export function LineMatch({ draftLine, locationId, productId, addsStock, onChange }: LineMatchProps): ReactNode {
   const snapshot = useSnapshot();
   const [isChanging, setIsChanging] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
@@ -95,7 +103,7 @@ export function LineMatch({ draftLine, locationId, productId, onChange }: LineMa
 
   if (!isChanging && !isUndecided(draftLine)) {
     return (
-      <ChosenProductRow draftLine={draftLine} productId={productId} onPress={() => setIsChanging(true)} />
+      <ChosenProductRow draftLine={draftLine} productId={productId} addsStock={addsStock} onPress={() => setIsChanging(true)} />
     );
   }
   const offeredIds = line.product_id === null ? suggestedProductIds : [line.product_id];
@@ -114,7 +122,7 @@ export function LineMatch({ draftLine, locationId, productId, onChange }: LineMa
             />
           ))}
           <ListRow icon={Search} title="Search the catalog" onPress={() => setIsSearching(true)} />
-          <ListRow icon={PackagePlus} title={NEW_PRODUCT_LABEL} onPress={() => chooseProduct(null)} />
+          <ListRow icon={PackagePlus} title={describeNoProduct(addsStock)} onPress={() => chooseProduct(null)} />
         </RowGroup>
       </Notice>
       {isSearching && (

@@ -37,6 +37,7 @@ interface LineSheetProps {
   /** Absent for a new line. */
   line?: ReviewedLine;
   locationId: string;
+  addsStock: boolean;
   onSave: (line: ReviewedLine) => void;
   onClose: () => void;
 }
@@ -79,7 +80,7 @@ function CatalogButton({
   );
 }
 
-export function LineSheet({ line, locationId, onSave, onClose }: LineSheetProps): ReactNode {
+export function LineSheet({ line, locationId, addsStock, onSave, onClose }: LineSheetProps): ReactNode {
   const { currency } = useOrganization();
   const form = useForm({
     defaultValues: line ? { ...line, unit_cost: String(line.unit_cost) } : BLANK_VALUES,
@@ -98,7 +99,7 @@ export function LineSheet({ line, locationId, onSave, onClose }: LineSheetProps)
 
   const footer = (
     <>
-      <StockPreview line={toReviewedLine(values)} />
+      {addsStock && <StockPreview line={toReviewedLine(values)} />}
       <Button label="Save line" onPress={() => void form.handleSubmit()} />
     </>
   );

@@ -11,10 +11,11 @@ import { createDecidedLine, listLineProducts, type DraftLine, type ReviewValues 
 interface ReviewLinesProps {
   locationId: string;
   values: ReviewValues;
+  addsStock: boolean;
   onChange: (lines: DraftLine[]) => void;
 }
 
-export function ReviewLines({ locationId, values, onChange }: ReviewLinesProps): ReactNode {
+export function ReviewLines({ locationId, values, addsStock, onChange }: ReviewLinesProps): ReactNode {
   const { lines, propertyId } = values;
   const lineProducts = listLineProducts(useSnapshot(), values);
   const [isAdding, setIsAdding] = useState(false);
@@ -35,14 +36,15 @@ export function ReviewLines({ locationId, values, onChange }: ReviewLinesProps):
           key={index}
           draftLine={draftLine}
           locationId={locationId}
-          productId={lineProducts[index]?.productId ?? ''}
-          propertyId={propertyId}
+          productId={(addsStock ? lineProducts[index]?.productId : draftLine.line.product_id) ?? ''}
+          propertyId={addsStock ? propertyId : null}
+          addsStock={addsStock}
           onChange={(newLine) => replaceLine(index, newLine)}
         />
       ))}
       <Button label="Add a line by hand" icon={Plus} variant="secondary" onPress={() => setIsAdding(true)} />
       {isAdding && (
-        <LineSheet locationId={locationId} onSave={appendLine} onClose={() => setIsAdding(false)} />
+        <LineSheet locationId={locationId} addsStock={addsStock} onSave={appendLine} onClose={() => setIsAdding(false)} />
       )}
     </Section>
   );

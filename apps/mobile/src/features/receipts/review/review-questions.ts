@@ -12,10 +12,15 @@ import type { OrderQuestion } from '@fti/domain/receipts/match-orders';
 import type { DuplicateMatch, Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { validateReview, type ReviewValues } from './review-values';
+import { findSupplierOrderQuestion, NO_ORDER, type SupplierOrderQuestion } from './supplier-order-question';
+
+const OPEN_ORDER_QUESTION_MESSAGE = 'Say if it is for the order';
 
 /** What the review asks, each with its answer unless that is missing or outdated. */
 export interface ReviewQuestions {
   duplicate: (DuplicateMatch & { answer: DuplicateAnswer | null }) | undefined;
+  /** Only a supplier's document is asked this. It replaces the questions of `orders` about the same orders. */
+  supplierOrder: SupplierOrderQuestion | undefined;
   orders: (OrderQuestion & { answer: OrderAnswer | undefined })[];
 }
 
@@ -31,34 +36,43 @@ export function listReviewQuestions(
     .filter((line) => validateReviewedLine(line) === undefined);
   const duplicateQuestion = findDuplicateQuestion(rows, reviewedReceipt, lines);
   const duplicate = duplicateQuestion && { ...duplicateQuestion, answer: values.duplicateAnswer };
-  if (duplicate?.answer === 'same') return { duplicate, orders: [] };
+  if (duplicate?.answer === 'same') return { duplicate, supplierOrder: undefined, orders: [] };
   const purchases = listPurchases(rows, values.vendorText, lines);
-  const order_answers = values.orderAnswers.filter((answer) => !isOutdatedAnswer(rows, purchases, answer));
-  const orders = listOrderQuestions(rows, reviewedReceipt, { lines, order_answers }, now).map((question) => ({
-    ...question,
-    answer: order_answers.find(({ order_id }) => order_id === question.order.id),
-  }));
-  return { duplicate, orders };
+  const listQuestions = (order_answers: OrderAnswer[]): OrderQuestion[] =>
+    listOrderQuestions(rows, reviewedReceipt, { lines, order_answers }, now);
+  const supplierOrder =
+    values.documentKind === 'receipt' ? undefined : findSupplierOrderQuestion(rows, reviewedReceipt, values, listQuestions([]));
+  const impliedAnswers = supplierOrder?.impliedAnswers ?? [];
+  if (supplierOrder && supplierOrder.answer !== NO_ORDER && !supplierOrder.hasGoods) return { duplicate, supplierOrder, orders: [] };
+  const isImplied = (orderId: string): boolean => impliedAnswers.some(({ order_id }) => order_id === orderId);
+  const ownAnswers = values.orderAnswers.filter((answer) => !isImplied(answer.order_id) && !isOutdatedAnswer(rows, purchases, answer));
+  const orders = listQuestions([...impliedAnswers, ...ownAnswers])
+    .filter(({ order }) => !isImplied(order.id))
+    .map((question) => ({ ...question, answer: ownAnswers.find(({ order_id }) => order_id === question.order.id) }));
+  return { duplicate, supplierOrder, orders };
 }
 
 /** Returns why the review cannot be submitted yet, or undefined. */
 export function validateAnsweredReview(
   rows: RowReader,
   values: ReviewValues,
-  { duplicate, orders }: ReviewQuestions,
+  { duplicate, supplierOrder, orders }: ReviewQuestions,
+  addsStock: boolean,
 ): string | undefined {
   if (duplicate?.answer === null) return 'Say if it is the same receipt';
   if (duplicate?.answer === 'same') return undefined;
+  if (supplierOrder?.answer === null) return OPEN_ORDER_QUESTION_MESSAGE;
   const hasOpenQuestion = orders.some(({ answer }) => answer === undefined);
-  return validateReview(rows, values) ?? (hasOpenQuestion ? 'Say if it is for the order' : undefined);
+  return validateReview(rows, values, addsStock) ?? (hasOpenQuestion ? OPEN_ORDER_QUESTION_MESSAGE : undefined);
 }
 
 export function toAnswerFields({
   duplicate,
+  supplierOrder,
   orders,
 }: ReviewQuestions): Pick<AcceptReceiptPayload, 'duplicate_answer' | 'order_answers'> {
   return {
     duplicate_answer: duplicate?.answer ?? undefined,
-    order_answers: orders.flatMap(({ answer }) => answer ?? []),
+    order_answers: [...(supplierOrder?.impliedAnswers ?? []), ...orders.flatMap(({ answer }) => answer ?? [])],
   };
 }

@@ -1,8 +1,12 @@
 import type { OrderAnswer } from '@fti/domain/commands/receipts/order-check';
+import { capitalizeText } from '@fti/domain/primitives/text';
+import { getDocumentName } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
+import { useAction } from '@/data/hooks/use-action';
+import { useSnapshot } from '@/data/hooks/use-client';
 import type { DraftForm } from '@/data/hooks/use-draft-form';
 import { ConfirmIssueButton } from '@/shared/serial-numbers/confirm-issue-button';
 import { SerialNumberSection } from '@/shared/serial-numbers/serial-number-section';
@@ -11,30 +15,42 @@ import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { RowGroup, Section } from '@/ui/panel';
+import { InvoiceCheck } from '../invoices/invoice-check';
 import { JobNumberRow, JobRow } from '../job-row';
 import { ReceiptHeading } from '../receipt-heading';
 import { ReceiptLayout } from '../receipt-layout';
+import { ReturnOffer } from '../return-offer';
+import { toBilledLines } from './document-values';
 import { DuplicateJobNotice, DuplicateNotice } from './duplicate-notice';
+import { KindSection } from './kind-section';
 import { NoPartsReason } from './no-parts-reason';
 import { OrderNotice } from './order-notice';
+import { PrintedJobNotice } from './printed-job-notice';
 import { ReviewLines } from './review-lines';
 import { listAcceptedLines, listReceiptIssuedQuantities, type ReviewValues } from './review-values';
 import { ShelfRow } from './shelf-row';
 import { SumNotice } from './sum-notice';
-import { useReviewForm } from './use-review-form';
+import { SupplierOrderNotice } from './supplier-order-notice';
+import { useReviewForm, type Correction } from './use-review-form';
 
 function ReviewFields({
   receipt,
   values,
   setValue,
-}: { receipt: Receipt } & Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
+  addsStock,
+}: { receipt: Receipt; addsStock: boolean } & Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
+  const lineSection = (
+    <ReviewLines
+      locationId={receipt.location_id}
+      values={values}
+      addsStock={addsStock}
+      onChange={(lines) => setValue('lines', lines)}
+    />
+  );
+  if (!addsStock) return lineSection;
   return (
     <>
-      <ReviewLines
-        locationId={receipt.location_id}
-        values={values}
-        onChange={(lines) => setValue('lines', lines)}
-      />
+      {lineSection}
       {listAcceptedLines(values).length === 0 ? (
         <NoPartsReason reason={values.reason} onChange={(reason) => setValue('reason', reason)} />
       ) : (
@@ -54,9 +70,14 @@ function ReviewFields({
   );
 }
 
-export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
-  const { values, setValue, submit, questions, payload, rejectionReason, acceptLabel, blockedReason } =
-    useReviewForm(receipt);
+export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correction?: Correction }): ReactNode {
+  const form = useReviewForm(receipt, correction);
+  const { values, setValue, submit, questions, attachment, payload, rejectionReason, acceptLabel, blockedReason } = form;
+  const isManager = useSnapshot().actor.role === 'manager';
+  const checkedOrderId = isManager && attachment?.document_kind === 'invoice' && attachment.supplier_order_id;
+  const addsStock = !attachment && questions.supplierOrder?.answer !== null;
+  const reviewedReceipt = { ...receipt, vendor_text: values.vendorText, document_kind: values.documentKind };
+  const cancelCorrection = useAction(() => form.discardDraft().then(correction?.onClose));
   const isFailed = receipt.status === 'failed';
   const isDuplicate = questions.duplicate?.answer === 'same';
   const serialField: SerialNumberField = {
@@ -97,6 +118,7 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const footer = (
     <>
       <ErrorNotice message={submit.error} />
+      {correction && <Button label="Keep it as it was" variant="plain" shape="compact" onPress={cancelCorrection.run} />}
       <ConfirmIssueButton
         field={serialField}
         verb="Accept"
@@ -107,10 +129,10 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
     </>
   );
   return (
-    <ReceiptLayout title="Review Receipt" receipt={receipt} footer={footer}>
+    <ReceiptLayout title={`Review ${capitalizeText(getDocumentName(values.documentKind))}`} receipt={receipt} footer={footer}>
       <Column gap="md">
         <ReceiptHeading
-          receipt={{ ...receipt, vendor_text: values.vendorText }}
+          receipt={reviewedReceipt}
           onVendorChange={changeVendor}
         />
         {rejectionReason && (
@@ -125,9 +147,12 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
         {questions.duplicate && isDuplicate && (
           <DuplicateJobNotice originalId={questions.duplicate.receipt_id} review={payload} />
         )}
+        {questions.supplierOrder && <SupplierOrderNotice receipt={receipt} question={questions.supplierOrder} values={values} setValue={setValue} />}
+        {attachment?.document_kind === 'credit_memo' && <ReturnOffer memo={receipt} />}
         {questions.orders.map((question) => (
           <OrderNotice key={question.order.id} question={question} onAnswer={answerOrderQuestion} />
         ))}
+        {addsStock && !isDuplicate && <PrintedJobNotice receipt={receipt} values={values} setValue={setValue} />}
         {isFailed && (
           <Notice
             tone="warning"
@@ -138,12 +163,14 @@ export function ReviewScreen({ receipt }: { receipt: Receipt }): ReactNode {
           </Notice>
         )}
         {values.lines.length > 0 && !isDuplicate && (
-          <SumNotice receipt={receipt} lines={values.lines.map(({ line }) => line)} />
+          <SumNotice receipt={reviewedReceipt} lines={values.lines.map(({ line }) => line)} />
         )}
       </Column>
-      {!isDuplicate && <ReviewFields receipt={receipt} values={values} setValue={setValue} />}
+      {checkedOrderId && !blockedReason && <InvoiceCheck invoice={receipt} supplierOrderId={checkedOrderId} lines={toBilledLines(payload.lines)} />}
+      {!isDuplicate && <ReviewFields receipt={receipt} values={values} setValue={setValue} addsStock={addsStock} />}
       <SerialNumberSection field={serialField} />
-      {!isFailed && retakeButton}
+      {!isDuplicate && <KindSection values={values} setValue={setValue} />}
+      {!isFailed && !correction && retakeButton}
     </ReceiptLayout>
   );
 }

@@ -15,7 +15,7 @@ import { toCurrentLot } from '@fti/domain/receipts/pair-lots';
 import { isPlausiblePrice } from '@fti/domain/receipts/prices';
 import { convertToStockUnits, isReturnLine, listReceiptLines } from '@fti/domain/receipts/receipt';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import type { MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
+import type { DocumentKind, MatchSource, Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { SerialEntry } from '@fti/domain/rows/serial-numbers';
 import { convertExactly } from '@fti/domain/rows/unit-conversion';
@@ -41,6 +41,11 @@ export interface ReviewValues {
   reason: string;
   duplicateAnswer: DuplicateAnswer | null;
   orderAnswers: OrderAnswer[];
+  documentKind: DocumentKind;
+  /** A supplier order's id, or `NO_ORDER`. */
+  supplierOrderAnswer: string | null;
+  /** Whether the parts came with the invoice. */
+  hasGoods: boolean;
 }
 
 export function createDecidedLine(line: ReviewedLine): DraftLine {
@@ -72,6 +77,8 @@ export function createReviewValues(
   rejected: AcceptReceiptPayload | undefined,
 ): ReviewValues {
   const { vendor_text = null, property_id = null, job_number = null } = rejected ?? receipt;
+  // A store's receipt that prints our order's number is that order's bill, and is handed over with the goods.
+  const isCounterTicket = receipt.document_kind === 'receipt' && receipt.printed_order !== null;
   return {
     vendorText: vendor_text,
     isVendorEdited: false,
@@ -86,6 +93,9 @@ export function createReviewValues(
     // After a rejection, the question may be about another receipt.
     duplicateAnswer: null,
     orderAnswers: rejected?.order_answers ?? [],
+    documentKind: rejected?.document_kind ?? (isCounterTicket ? 'invoice' : receipt.document_kind),
+    supplierOrderAnswer: receipt.supplier_order_id,
+    hasGoods: isCounterTicket,
   };
 }
 
@@ -159,14 +169,14 @@ export function listReceiptIssuedQuantities(payload: AcceptReceiptPayload): Issu
 }
 
 /** Returns why the receipt cannot be accepted yet, or undefined. */
-export function validateReview(rows: RowReader, values: ReviewValues): string | undefined {
+export function validateReview(rows: RowReader, values: ReviewValues, addsStock: boolean): string | undefined {
   const undecidedCount = values.lines.filter(isUndecided).length;
   if (undecidedCount > 0) return `Choose the part for ${formatCount(undecidedCount, 'line')}`;
   for (const [index, { line, productId }] of listLineProducts(rows, values).entries()) {
     const message = validateReviewedLine(line) ?? validatePackQuantity(rows, line, productId);
     if (message) return `Line ${index + 1}: ${message}`;
   }
-  const needsReason = listAcceptedLines(values).length === 0 && values.reason.trim() === '';
+  const needsReason = addsStock && listAcceptedLines(values).length === 0 && values.reason.trim() === '';
   return needsReason ? 'Add a part, or say why there are none' : undefined;
 }
 
@@ -183,6 +193,7 @@ export function toAcceptPayload(
     job_number: values.jobNumber,
     serial_numbers: values.serialNumbers,
     reason: values.reason,
+    document_kind: values.documentKind,
     lines: values.lines.map(({ line }) => line),
   };
 }

@@ -12,13 +12,15 @@ export function SumNotice({ receipt, lines }: { receipt: Receipt; lines: Reviewe
   const sum = sumLineAmounts(lines);
   const title = `Lines add up to ${formatMoney(sum, currency)}`;
   const printedAmount = receipt.subtotal ?? receipt.total;
+  if (receipt.document_kind === 'packing_slip' && sum.eq(0)) return null;
   if (printedAmount === null) {
     return (
       <Notice tone="neutral" title={title} message="No total was read, so check them against the photo." />
     );
   }
   const figureName = receipt.subtotal === null ? 'total' : 'subtotal';
-  const difference = sum.minus(printedAmount);
+  // A credit memo may print its figures with or without a sign.
+  const difference = receipt.document_kind === 'credit_memo' ? sum.abs().minus(Math.abs(printedAmount)) : sum.minus(printedAmount);
   if (difference.eq(0))
     return <Notice tone="success" title={title} message={`That matches the printed ${figureName}.`} />;
   const comparison = `${formatMoney(difference.abs(), currency)} ${difference.lt(0) ? 'less' : 'more'}`;

@@ -10,7 +10,7 @@ import { getMemberName } from '@/data/queries/members';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
-import { CorrectionSheet } from './credit-sheet';
+import { CorrectionSheet } from '@/shared/returns/credit-sheet';
 
 /** The credits of a return, with those that were corrected. A manager taps a current one to correct it. */
 export function CreditList({ supplierReturn }: { supplierReturn: SupplierReturn }): ReactNode {

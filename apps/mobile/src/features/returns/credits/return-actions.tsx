@@ -13,7 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsOffline, useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { OnlineCommandButton, OnlineCommandSheet } from '@/shared/online-command';
 import { Button } from '@/ui/button';
-import { CreditSheet } from './credit-sheet';
+import { CreditSheet } from '@/shared/returns/credit-sheet';
 
 interface ReturnProps {
   supplierReturn: SupplierReturn;

@@ -26,18 +26,21 @@ function AmountField(props: Pick<TextFieldProps, 'value' | 'onChangeText' | 'hin
 
 interface CreditSheetProps {
   supplierReturn: SupplierReturn;
+  /** The credit memo that opened the sheet, and what it credits. */
+  memo?: { id: string; amount: number };
   onClose: () => void;
 }
 
-export function CreditSheet({ supplierReturn, onClose }: CreditSheetProps): ReactNode {
+export function CreditSheet({ supplierReturn, memo, onClose }: CreditSheetProps): ReactNode {
   const { currency } = useOrganization();
   const refunds = listRefundReceipts(useSnapshot());
   // A colleague's credit that syncs while this is open must fail the command, so the sheet keeps what it first showed.
   const [seenReturn] = useState(supplierReturn);
   const owedAmount = calculateUncreditedAmount(seenReturn);
-  const [text, setText] = useState(owedAmount > 0 ? owedAmount.toFixed(2) : '');
+  const initialAmount = memo?.amount || owedAmount;
+  const [text, setText] = useState(initialAmount > 0 ? initialAmount.toFixed(2) : '');
   const [isFinal, setIsFinal] = useState(false);
-  const [chosenReceiptId, setChosenReceiptId] = useState<string | null>();
+  const [chosenReceiptId, setChosenReceiptId] = useState<string | null | undefined>(memo?.id);
   const { amount, error: amountError } = parseAmount(text);
   const suggestedReceiptId = refunds.find((refund) => refund.amount === amount)?.receipt.id ?? null;
   const receiptId = chosenReceiptId === undefined ? suggestedReceiptId : chosenReceiptId;
@@ -82,7 +85,7 @@ export function CreditSheet({ supplierReturn, onClose }: CreditSheetProps): Reac
           />
         </RowGroup>
       )}
-      <RefundReceiptField refunds={refunds} receiptId={receiptId} onChange={setChosenReceiptId} />
+      {!memo && <RefundReceiptField refunds={refunds} receiptId={receiptId} onChange={setChosenReceiptId} />}
       <ErrorNotice message={error} />
     </Sheet>
   );
