@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { DEMO_MANAGER, DEMO_TECHNICIAN } from '../../dev/demo/company';
+import { createPdf } from '../support/receipts';
 import { getButton, getField, getText, signIn, waitForScreen } from './support/actions';
 import { test } from './support/demo-fixtures';
 import { chooseFile } from './support/import-actions';
@@ -13,6 +14,13 @@ const MAX_FIELD_COUNT = 6;
 
 const chooseOption = (name) => (page) => page.getByRole('radio', { name }).click();
 const uploadParts = (page) => chooseFile(page, { kind: 'catalog', content: 'SKU,Unit\nPEX-EL-10,bag' });
+
+async function choosePdf(page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a PDF').click();
+  await (await fileChooser).setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createPdf() });
+  await page.getByRole('dialog').waitFor();
+}
 
 /** Each form's route, and the steps that lead from it to the form: a button's name, or a function of the page. */
 const TECHNICIAN_FORMS = [
@@ -36,6 +44,7 @@ const TECHNICIAN_FORMS = [
   ['/issues/correct'],
   ['/search', 'Scan'],
   ['/orders/[id]'],
+  ['/scan-receipt', choosePdf],
   ['/receipts/[id]'],
   ['/receipts/[id]', 'Add a line by hand'],
   ['/receipts/[id]', 'Edit store name'],
@@ -85,6 +94,11 @@ const MANAGER_FORMS = [
   ['/billing', /^Job WO/],
   ['/billing', /^Job WO/, 'Mark billed'],
   ['/billing', chooseOption('Billed'), /^Job WO/, /^Invoice /],
+  ['/receipts', chooseOption('Invoices'), /To check/],
+  ['/receipts', chooseOption('Invoices'), /To check/, 'Dispute'],
+  ['/receipts', chooseOption('Invoices'), /To check/, 'Correct its lines or order'],
+  ['/receipts', chooseOption(/^Accepted/), /Credit memo/, 'Close this return'],
+  ['/cost-differences'],
   ['/levels'],
   ['/levels', 'Set all'],
   ['/suppliers', 'New supplier'],

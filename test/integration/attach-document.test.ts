@@ -12,8 +12,8 @@ import {
   createInvoice,
   createTwoVanPurchaseOrder,
   readOpenInvoices,
-  test,
 } from '../support/documents';
+import { test } from '../support/document-fixtures';
 import { readAttentionItems } from '../support/fleet';
 import { buildDelivery, createSentOrder } from '../support/orders';
 import { buildAcceptReceipt } from '../support/receipts';

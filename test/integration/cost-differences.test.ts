@@ -4,8 +4,8 @@ import {
   buildInvoiceDecision,
   createAttachedInvoice,
   createInvoice,
-  test as baseTest,
 } from '../support/documents';
+import { test as baseTest } from '../support/document-fixtures';
 import { readAttentionItems } from '../support/fleet';
 import { buildReversal } from '../support/movement-commands';
 import { buildDelivery } from '../support/orders';

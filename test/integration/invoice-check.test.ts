@@ -8,8 +8,8 @@ import {
   createInvoice,
   createTwoVanPurchaseOrder,
   readOpenInvoices,
-  test,
 } from '../support/documents';
+import { test } from '../support/document-fixtures';
 import { readAttentionItems } from '../support/fleet';
 import { buildReversal } from '../support/movement-commands';
 import { buildDelivery } from '../support/orders';

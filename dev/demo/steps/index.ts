@@ -1,6 +1,7 @@
 import type { DemoStep } from '../demo-context';
 import { addBilling } from './billing';
 import { addCounts } from './counts';
+import { addDocuments } from './documents';
 import { addInstalls } from './installs';
 import { addIssuesAndAdjustments } from './issues';
 import { addNicknames } from './nicknames';
@@ -23,6 +24,7 @@ export const DAILY_STEPS: DemoStep[] = [
   addNicknames,
   addReceipts,
   addReturns,
+  addDocuments,
   addCounts,
   addRequestsAndHandovers,
   addInstalls,
