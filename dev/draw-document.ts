@@ -31,7 +31,13 @@ export function drawDocument(reading: ReceiptReading): Promise<Buffer> {
   drawRow(['Item', 'Description', 'Shipped', 'Unit price', 'Amount']);
   pdf.font('Helvetica');
   for (const { code, description, qty, unit_cost } of reading.lines) {
-    drawRow([code ?? '', description, String(qty), formatAmount(unit_cost), formatAmount(calculateAmount(qty, unit_cost))]);
+    drawRow([
+      code ?? '',
+      description,
+      String(qty),
+      formatAmount(unit_cost),
+      formatAmount(calculateAmount(qty, unit_cost)),
+    ]);
   }
   if (total) drawRow(['', '', '', 'Total', formatAmount(total)]);
   pdf.end();

@@ -18,7 +18,9 @@ const uploadParts = (page) => chooseFile(page, { kind: 'catalog', content: 'SKU,
 async function choosePdf(page) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a PDF').click();
-  await (await fileChooser).setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createPdf() });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createPdf() });
   await page.getByRole('dialog').waitFor();
 }
 

@@ -1,10 +1,6 @@
 import { listCostDifferences } from '@fti/domain/receipts/cost-differences';
 import { expect } from 'vitest';
-import {
-  buildInvoiceDecision,
-  createAttachedInvoice,
-  createInvoice,
-} from '../support/documents';
+import { buildInvoiceDecision, createAttachedInvoice, createInvoice } from '../support/documents';
 import { test as baseTest } from '../support/document-fixtures';
 import { readAttentionItems } from '../support/fleet';
 import { buildReversal } from '../support/movement-commands';

@@ -53,7 +53,35 @@ describe('the photo picker', () => {
   });
 });
 
+test('a receipt of two photos is sent as one', async () => {
+  await signIn(organization.technician);
+  await press('Scan Receipt');
+  await press('Take photo');
+  await press('Add a page');
+  await press('Take photo');
+
+  await press('Send 2 pages');
+
+  await waitForRows('receipts', {}, [{ page_count: 2 }]);
+});
+
 describe('the document picker', () => {
+  test("a supplier's PDF reaches the server unchanged", async () => {
+    const bytes = await (await host.importSource('test/support/receipts.ts')).createPdf(2);
+    documentPicker.selection = { name: 'invoice.pdf', bytes };
+    await signIn(organization.technician);
+    await press('Scan Receipt');
+    await press('Choose a PDF');
+
+    await press('Send 1 document');
+
+    await waitForRows('receipts', {}, [{ is_pdf: true, page_count: 2 }]);
+    const [{ image_url }] = await organization.findRows('receipts');
+    expect((await organization.technician.request('GET', `${image_url}/pdf`)).rawPayload.equals(bytes)).toBe(
+      true,
+    );
+  });
+
   async function chooseFile(selection) {
     documentPicker.selection = selection;
     await signIn(organization.manager);

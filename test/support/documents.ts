@@ -59,4 +59,3 @@ export async function createTwoVanPurchaseOrder(organization) {
   const lines = await Promise.all(approvedLines.map(({ id }) => organization.getRow('order_lines', id)));
   return { ...(await organization.getRow('purchase_orders', purchase_order_id)), lines };
 }
-

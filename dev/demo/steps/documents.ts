@@ -38,12 +38,19 @@ async function attachDocument(
   const pdf = await drawDocument(reading);
   await writePhotoFile(getPdfPath(config, key), pdf);
   const catalogReading = await matchToCatalog(database, key.org_id, reading);
-  const { lines, printed_order } = await database.write(getCaller(context, DEMO_MANAGER), async (transaction) => {
-    const orderReading = await matchReference(transaction, catalogReading, DEMO_WAREHOUSE.id);
-    await recordUpload(transaction, { ...key, location_id: DEMO_WAREHOUSE.id }, { pageCount: 1, pages: [], pdf });
-    await recordReading(transaction, key, orderReading);
-    return orderReading;
-  });
+  const { lines, printed_order } = await database.write(
+    getCaller(context, DEMO_MANAGER),
+    async (transaction) => {
+      const orderReading = await matchReference(transaction, catalogReading, DEMO_WAREHOUSE.id);
+      await recordUpload(
+        transaction,
+        { ...key, location_id: DEMO_WAREHOUSE.id },
+        { pageCount: 1, pages: [], pdf },
+      );
+      await recordReading(transaction, key, orderReading);
+      return orderReading;
+    },
+  );
   await pushCommands(context, DEMO_MANAGER, [
     {
       kind: 'attach_document',
@@ -57,7 +64,10 @@ async function attachDocument(
 }
 
 /** Bills all of a purchase order, and its first line at a higher price. */
-async function attachInvoice(context: DemoContext, { id, number, supplier_name }: PurchaseOrder): Promise<string> {
+async function attachInvoice(
+  context: DemoContext,
+  { id, number, supplier_name }: PurchaseOrder,
+): Promise<string> {
   const orderedLines = await queryRows<PurchaseOrderLine>(
     context,
     'select * from purchase_order_lines where purchase_order_id = $1 order by amount desc, id',
@@ -69,16 +79,25 @@ async function attachInvoice(context: DemoContext, { id, number, supplier_name }
     qty,
     unit_cost: index === 0 ? calculateAmount(PRICE_INCREASE, unit_cost) : unit_cost,
   }));
-  return attachDocument(context, { document_kind: 'invoice', vendor_text: supplier_name, po_number: number, lines });
+  return attachDocument(context, {
+    document_kind: 'invoice',
+    vendor_text: supplier_name,
+    po_number: number,
+    lines,
+  });
 }
 
-async function attachCreditMemo(context: DemoContext, { supplier_id, return_number, lines }: SupplierReturn): Promise<void> {
+async function attachCreditMemo(
+  context: DemoContext,
+  { supplier_id, return_number, lines }: SupplierReturn,
+): Promise<void> {
   await attachDocument(context, {
     document_kind: 'credit_memo',
     vendor_text: DEMO_SUPPLIERS.find((supplier) => supplier.supplier_id === supplier_id)?.name ?? null,
     po_number: return_number,
     lines: lines.map(({ product_id, qty, unit_cost }) => ({
-      description: DEMO_PRODUCTS.find((product) => product.product_id === product_id)?.name.toUpperCase() ?? '',
+      description:
+        DEMO_PRODUCTS.find((product) => product.product_id === product_id)?.name.toUpperCase() ?? '',
       qty: -qty,
       unit_cost,
     })),
@@ -97,10 +116,18 @@ export const addDocuments: DemoStep = async (context, daysAgo) => {
   if (disputedOrder) {
     const receipt_id = await attachInvoice(context, disputedOrder);
     await pushCommands(context, DEMO_MANAGER, [
-      { kind: 'decide_invoice', receipt_id, status: 'disputed', note: 'Asked the branch for the quoted price' },
+      {
+        kind: 'decide_invoice',
+        receipt_id,
+        status: 'disputed',
+        note: 'Asked the branch for the quoted price',
+      },
     ]);
   }
   if (uncheckedOrder) await attachInvoice(context, uncheckedOrder);
-  const warrantyReturns = await queryRows<SupplierReturn>(context, "select * from supplier_returns where source = 'warranty'");
+  const warrantyReturns = await queryRows<SupplierReturn>(
+    context,
+    "select * from supplier_returns where source = 'warranty'",
+  );
   for (const supplierReturn of warrantyReturns) await attachCreditMemo(context, supplierReturn);
 };

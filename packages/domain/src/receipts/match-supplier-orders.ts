@@ -66,7 +66,12 @@ function countEvidence(
   return match.sharedLineCount + equalLines.length + Number(hasVendor) + Number(hasLocation);
 }
 
-function matchByLines(rows: RowReader, receipt: Receipt, lines: CandidateLine[], localOrders: Order[]): SupplierOrderMatch[] {
+function matchByLines(
+  rows: RowReader,
+  receipt: Receipt,
+  lines: CandidateLine[],
+  localOrders: Order[],
+): SupplierOrderMatch[] {
   const localIds = localOrders.map(getSupplierOrderId);
   const sharedIds = lines.flatMap((line) => listSupplierOrderIds(rows, line));
   return groupByKey(sharedIds, (id) => id)
@@ -98,12 +103,15 @@ export function matchSupplierOrders(
   localOrders: Order[],
 ): SupplierOrderMatch[] {
   const printedId = receipt.printed_order?.supplier_order_id;
-  const knownMatches = Array.from(new Set([receipt.supplier_order_id ?? [], printedId ?? []].flat()), (id) => ({
-    id,
-    orders: findSupplierOrders(rows, id),
-    isPrinted: id === printedId,
-    sharedLineCount: 0,
-  }));
+  const knownMatches = Array.from(
+    new Set([receipt.supplier_order_id ?? [], printedId ?? []].flat()),
+    (id) => ({
+      id,
+      orders: findSupplierOrders(rows, id),
+      isPrinted: id === printedId,
+      sharedLineCount: 0,
+    }),
+  );
   // A correction of an attached document can also choose by the lines.
   if (printedId && receipt.supplier_order_id === null) return knownMatches;
   const lineMatches = matchByLines(rows, receipt, lines, localOrders);

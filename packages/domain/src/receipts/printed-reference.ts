@@ -34,5 +34,7 @@ export function listJobNumberSpellings(printedText: string): string[] {
 /** Returns `printedText` without its label if it can be a job's number: one word with a digit, and no order's. */
 export function guessJobNumber(printedText: string): string | undefined {
   if (/^\W*p\W*o\W*\d/i.test(printedText)) return undefined;
-  return listJobNumberSpellings(printedText).reverse().find((text) => /^\S*\d\S*$/.test(text));
+  return listJobNumberSpellings(printedText)
+    .reverse()
+    .find((text) => /^\S*\d\S*$/.test(text));
 }

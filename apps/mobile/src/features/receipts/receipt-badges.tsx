@@ -36,7 +36,11 @@ export function ReceiptBadges({ receipt }: { receipt: Receipt }): ReactNode {
   const isPending = useSnapshot().isPending('receipts', receipt.id);
   return (
     <>
-      {receipt.invoice_status ? <InvoiceStatusBadge status={receipt.invoice_status} /> : <Badge {...getStatusBadge(receipt.status)} />}
+      {receipt.invoice_status ? (
+        <InvoiceStatusBadge status={receipt.invoice_status} />
+      ) : (
+        <Badge {...getStatusBadge(receipt.status)} />
+      )}
       <DeadlineBadge receipt={receipt} />
       {receipt.flags.length > 0 && <Badge label="Possible duplicate" tone="warning" />}
       {isPending && <PendingBadge />}

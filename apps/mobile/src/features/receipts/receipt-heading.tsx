@@ -17,12 +17,13 @@ interface ReceiptHeadingProps {
 
 export function ReceiptHeading({ receipt, onVendorChange }: ReceiptHeadingProps): ReactNode {
   const memberName = getMemberName(useSnapshot(), receipt.member_id);
-  const documentText = joinDetails(describeSupplierDocument(receipt), receipt.po_number && `Your ref. ${receipt.po_number}`);
+  const documentText = describeSupplierDocument(receipt);
   return (
     <Row align="flex-start">
       <Column fill gap="xs">
         <Text variant="heading">{describeVendor(receipt)}</Text>
-        {documentText !== '' && <Text variant="label">{documentText}</Text>}
+        {documentText !== undefined && <Text variant="label">{documentText}</Text>}
+        {receipt.po_number !== null && <Text variant="detail">Your reference: {receipt.po_number}</Text>}
         <Text variant="detail" color="muted">
           {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}
         </Text>

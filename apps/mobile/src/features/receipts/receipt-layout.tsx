@@ -19,6 +19,8 @@ const styles = StyleSheet.create({
   panes: { flex: 1 },
   deskPanes: { flexDirection: 'row' },
   photoPane: { flex: 2 },
+  // A PDF's page is wider than a till receipt.
+  pdfPane: { flex: 3 },
   stackedPhotoPane: { borderBottomWidth: 2 },
   contentPane: { flex: 3 },
 });
@@ -50,7 +52,13 @@ export function ReceiptLayout({ title, receipt, footer, children }: ReceiptLayou
     >
       <View style={[styles.panes, isDesk && styles.deskPanes]}>
         {(isDesk || isPhotoOpen) && (
-          <View style={[styles.photoPane, !isDesk && styles.stackedPhotoPane, photoPaneColors]}>
+          <View
+            style={[
+              receipt.is_pdf ? styles.pdfPane : styles.photoPane,
+              !isDesk && styles.stackedPhotoPane,
+              photoPaneColors,
+            ]}
+          >
             <ScrollColumn>
               <ReceiptPhoto source={receipt} />
             </ScrollColumn>

@@ -1,7 +1,11 @@
 import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
-import { calculateUnappliedAmount, listMemoCredits, matchCreditMemo } from '@fti/domain/returns/match-credit-memo';
+import {
+  calculateUnappliedAmount,
+  listMemoCredits,
+  matchCreditMemo,
+} from '@fti/domain/returns/match-credit-memo';
 import { calculateUncreditedAmount, findReturnSupplierName } from '@fti/domain/returns/supplier-return';
 import { describeBinLines } from '@fti/domain/rows/descriptions';
 import type { Receipt } from '@fti/domain/rows/receipts';
@@ -16,16 +20,34 @@ import { Notice } from '@/ui/notice';
 
 const MAX_OFFERS = 3;
 
-function CreditedNotice({ memo, supplierReturn }: { memo: Receipt; supplierReturn: SupplierReturn }): ReactNode {
+function CreditedNotice({
+  memo,
+  supplierReturn,
+}: {
+  memo: Receipt;
+  supplierReturn: SupplierReturn;
+}): ReactNode {
   const snapshot = useSnapshot();
-  const amountText = formatMoney(sumAmounts(listMemoCredits(supplierReturn, memo)), useOrganization().currency);
+  const amountText = formatMoney(
+    sumAmounts(listMemoCredits(supplierReturn, memo)),
+    useOrganization().currency,
+  );
   return (
     <Notice
       tone="success"
-      title={supplierReturn.settled_at ? `Closed its return with ${amountText}` : `Credited ${amountText} to its return`}
+      title={
+        supplierReturn.settled_at
+          ? `Closed its return with ${amountText}`
+          : `Credited ${amountText} to its return`
+      }
       message={describeBinLines(snapshot, supplierReturn.lines)}
     >
-      <Button label="Open the return" variant="plain" shape="compact" onPress={() => router.push(`/returns/${supplierReturn.id}`)} />
+      <Button
+        label="Open the return"
+        variant="plain"
+        shape="compact"
+        onPress={() => router.push(`/returns/${supplierReturn.id}`)}
+      />
     </Notice>
   );
 }
@@ -49,22 +71,45 @@ function OpenReturnOffers({ memo, amount }: { memo: Receipt; amount: number }): 
   const offers = options.filter(({ isLikely }) => isLikely).slice(0, MAX_OFFERS);
   const chosenReturn = snapshot.getRow('supplier_returns', chosenId ?? '');
   if (options.length === 0)
-    return <Notice tone="neutral" title="No return awaits a credit" message="A credit memo moves no stock." />;
+    return (
+      <Notice tone="neutral" title="No return awaits a credit" message="A credit memo moves no stock." />
+    );
   // With several returns on one memo, each is offered what it is owed.
-  const offeredAmount = chosenReturn && offers.length > 1 ? Math.min(amount, calculateUncreditedAmount(chosenReturn)) : amount;
+  const offeredAmount =
+    chosenReturn && offers.length > 1 ? Math.min(amount, calculateUncreditedAmount(chosenReturn)) : amount;
   return (
     <>
       {offers.map(({ id, title, subtitle }) => (
-        <Notice key={id} tone="accent" title="Is this the credit for a return?" message={`${title}. ${subtitle}.`}>
+        <Notice
+          key={id}
+          tone="accent"
+          title="Is this the credit for a return?"
+          message={`${title}. ${subtitle}.`}
+        >
           <Button label="Close this return" variant="secondary" onPress={() => setChosenId(id)} />
         </Notice>
       ))}
       {options.length > offers.length && (
-        <Button label={offers.length > 0 ? 'Choose another return' : 'Choose its return'} variant="secondary" onPress={() => setIsPicking(true)} />
+        <Button
+          label={offers.length > 0 ? 'Choose another return' : 'Choose its return'}
+          variant="secondary"
+          onPress={() => setIsPicking(true)}
+        />
       )}
-      {isPicking && <PickerSheet title="Which return does it credit?" options={options} onSelect={setChosenId} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <PickerSheet
+          title="Which return does it credit?"
+          options={options}
+          onSelect={setChosenId}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
       {chosenReturn && (
-        <CreditSheet supplierReturn={chosenReturn} memo={{ id: memo.id, amount: offeredAmount }} onClose={() => setChosenId(undefined)} />
+        <CreditSheet
+          supplierReturn={chosenReturn}
+          memo={{ id: memo.id, amount: offeredAmount }}
+          onClose={() => setChosenId(undefined)}
+        />
       )}
     </>
   );
@@ -74,8 +119,16 @@ function OpenReturnOffers({ memo, amount }: { memo: Receipt; amount: number }): 
 export function ReturnOffer({ memo }: { memo: Receipt }): ReactNode {
   const snapshot = useSnapshot();
   if (snapshot.actor.role !== 'manager')
-    return <Notice tone="neutral" title="A credit memo moves no stock" message="A manager closes its return with it." />;
-  const creditedReturns = snapshot.listRows('supplier_returns').filter((each) => listMemoCredits(each, memo).length > 0);
+    return (
+      <Notice
+        tone="neutral"
+        title="A credit memo moves no stock"
+        message="A manager closes its return with it."
+      />
+    );
+  const creditedReturns = snapshot
+    .listRows('supplier_returns')
+    .filter((each) => listMemoCredits(each, memo).length > 0);
   const amount = calculateUnappliedAmount(snapshot, memo, creditedReturns);
   return (
     <>

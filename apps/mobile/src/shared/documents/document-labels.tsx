@@ -16,7 +16,10 @@ const getStatusBadge = createLookup<InvoiceStatus, BadgeProps>(
 );
 
 /** For example "Invoice S1042". */
-export function describeDocument({ document_kind, invoice_number }: Pick<Receipt, 'document_kind' | 'invoice_number'>): string {
+export function describeDocument({
+  document_kind,
+  invoice_number,
+}: Pick<Receipt, 'document_kind' | 'invoice_number'>): string {
   return `${capitalizeText(getDocumentName(document_kind))}${invoice_number ? ` ${invoice_number}` : ''}`;
 }
 

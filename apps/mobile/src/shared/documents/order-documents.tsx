@@ -31,7 +31,11 @@ function DocumentSection({ rows, supplierOrderId }: OrderDocumentsProps & { rows
             icon={FileText}
             title={describeDocument(document)}
             subtitle={formatDate(document.uploaded_at)}
-            trailing={document.total === null ? undefined : <Text variant="label">{formatMoney(document.total, currency)}</Text>}
+            trailing={
+              document.total === null ? undefined : (
+                <Text variant="label">{formatMoney(document.total, currency)}</Text>
+              )
+            }
             onPress={() => router.push(`/receipts/${document.id}`)}
           >
             {document.invoice_status && <InvoiceStatusBadge status={document.invoice_status} />}
@@ -43,11 +47,17 @@ function DocumentSection({ rows, supplierOrderId }: OrderDocumentsProps & { rows
 }
 
 function ManagerDocuments({ supplierOrderId }: OrderDocumentsProps): ReactNode {
-  return <DocumentSection rows={useSupplierOrderRows(supplierOrderId).rows} supplierOrderId={supplierOrderId} />;
+  return (
+    <DocumentSection rows={useSupplierOrderRows(supplierOrderId).rows} supplierOrderId={supplierOrderId} />
+  );
 }
 
 /** Lists the invoices, packing slips and credit memos of an order. It is absent when there are none. */
 export function OrderDocuments(props: OrderDocumentsProps): ReactNode {
   const snapshot = useSnapshot();
-  return snapshot.actor.role === 'manager' ? <ManagerDocuments {...props} /> : <DocumentSection {...props} rows={snapshot} />;
+  return snapshot.actor.role === 'manager' ? (
+    <ManagerDocuments {...props} />
+  ) : (
+    <DocumentSection {...props} rows={snapshot} />
+  );
 }

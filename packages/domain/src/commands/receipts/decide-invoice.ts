@@ -50,8 +50,8 @@ function priceLine(
   const pricedLine: ReceiptLine = {
     ...line,
     accepted: true,
-    order_links,
-    movement_ids: purchases.map(({ id }) => id),
+    order_links: [...line.order_links, ...order_links],
+    movement_ids: [...line.movement_ids, ...purchases.map(({ id }) => id)],
     qty_unposted: Math.max(subtractQuantities(unorderedQty, sumLots(rows, foundLots, product_id)), 0),
   };
   replaceDeliveries(context, pricedLine, order_links);
@@ -79,7 +79,7 @@ const DECISION_TEXTS = {
   cancelled: 'Mark an invoice cancelled',
 };
 
-/** Records a manager's decision about an attached invoice. A disputed one stays open for another decision. */
+/** Records a manager's decision about an attached invoice. A dispute reopens a settled one, and undoes no price. */
 export const decideInvoice: CommandDefinition<DecideInvoicePayload> = {
   access: 'manager',
   needsConnection: true,
@@ -89,7 +89,7 @@ export const decideInvoice: CommandDefinition<DecideInvoicePayload> = {
     const invoice = requireReceipt(context, receipt_id);
     if (invoice.invoice_status === null)
       throw new Rejection('conflict', 'That is not the invoice of an order');
-    if (!isOpenInvoice(invoice))
+    if (!isOpenInvoice(invoice) && status !== 'disputed')
       throw new Rejection('conflict', 'A manager has already settled this invoice');
     if (status === 'accepted') priceDeliveries(context, invoice);
     putReceipt(rows, {

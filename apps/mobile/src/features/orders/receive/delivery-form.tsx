@@ -37,7 +37,11 @@ function RejectionNotice({ clientId }: { clientId: string }): ReactNode {
 function DocumentNotice({ document }: { document: Receipt }): ReactNode {
   return (
     <Column padding="md">
-      <Notice tone="accent" title={`Filled in from the ${getDocumentName(document.document_kind)}`} message="Check it against what arrived." />
+      <Notice
+        tone="accent"
+        title={`Filled in from the ${getDocumentName(document.document_kind)}`}
+        message="Check it against what arrived."
+      />
     </Column>
   );
 }
@@ -89,7 +93,13 @@ export function DeliveryForm({ title, subtitle, isPane, ...options }: DeliveryFo
           heading: headings[index] === headings[index - 1] ? undefined : headings[index],
         }))}
         getKey={({ view }) => view.line.id}
-        header={options.rejected ? <RejectionNotice clientId={options.rejected.client_id} /> : options.document && <DocumentNotice document={options.document} />}
+        header={
+          options.rejected ? (
+            <RejectionNotice clientId={options.rejected.client_id} />
+          ) : (
+            options.document && <DocumentNotice document={options.document} />
+          )
+        }
         renderItem={({ view, heading }) => (
           <>
             {heading !== undefined && <ListHeading title={heading} />}

@@ -63,10 +63,21 @@ export function createEntries(rows: RowReader, rejected: ReceiveOrderPayload | u
 }
 
 /** Enters what an attached packing slip or invoice lists. Goods that were received without one are then asked about. */
-export function createDocumentEntries(rows: RowReader, document: Receipt, views: LineView[]): DeliveryEntries {
-  const arrivals = listDocumentArrivals(rows, document, views.map(({ line }) => line));
+export function createDocumentEntries(
+  rows: RowReader,
+  document: Receipt,
+  views: LineView[],
+): DeliveryEntries {
+  const arrivals = listDocumentArrivals(
+    rows,
+    document,
+    views.map(({ line }) => line),
+  );
   return Object.fromEntries(
-    arrivals.map(({ line, qty, accountedQty }) => [line.id, { ...EMPTY_ENTRY, arrivedQty: qty, seenReceivedQty: accountedQty }]),
+    arrivals.map(({ line, qty, accountedQty }) => [
+      line.id,
+      { ...EMPTY_ENTRY, arrivedQty: qty, seenReceivedQty: accountedQty },
+    ]),
   );
 }
 

@@ -118,7 +118,13 @@ export function ReceiveScreen(): ReactNode {
   const purchaseOrderId = rejected ? undefined : params.purchase_order;
   const selectedId = rejected?.order_id ?? purchaseOrderId ?? params.order;
   const select = (selection: ReceiveParams): void =>
-    router.setParams({ order: undefined, purchase_order: undefined, document: undefined, replaces: undefined, ...selection });
+    router.setParams({
+      order: undefined,
+      purchase_order: undefined,
+      document: undefined,
+      replaces: undefined,
+      ...selection,
+    });
   const open = (selection: ReceiveParams): void =>
     isDesk ? select(selection) : router.push({ pathname: '/receive', params: selection });
   const openOrder = (order: string): void => open({ order });

@@ -79,7 +79,12 @@ export function useDeliveryForm({
       .sort((left, right) => Number(left.remainingQty === 0) - Number(right.remainingQty === 0));
   const { values, setValue, submit } = useDraftForm<DeliveryValues>({
     draftKey: `receive.${rejected?.client_id ?? deliveryId}${document ? `.${document.id}` : ''}`,
-    createInitialValues: (savedValues) => savedValues ?? { entries: document ? createDocumentEntries(snapshot, document, lineViews) : createEntries(snapshot, rejected) },
+    createInitialValues: (savedValues) =>
+      savedValues ?? {
+        entries: document
+          ? createDocumentEntries(snapshot, document, lineViews)
+          : createEntries(snapshot, rejected),
+      },
     validate: (submittedValues): string | undefined =>
       isDiscarding ? undefined : validateDelivery(buildViews(submittedValues)),
     onSubmit: (submittedValues, draft) => queueDelivery(buildViews(submittedValues), draft),

@@ -38,7 +38,9 @@ function ChangeBadge({ difference: { product, unitCost } }: { difference: CostDi
   const percent = Math.round((unitCost / product.unit_cost - 1) * 100);
   const isHigher = unitCost > product.unit_cost;
   const sizeText = percent === 0 ? 'Under 1%' : `${Math.abs(percent)}%`;
-  return <Badge label={`${sizeText} ${isHigher ? 'more' : 'less'}`} tone={isHigher ? 'warning' : 'success'} />;
+  return (
+    <Badge label={`${sizeText} ${isHigher ? 'more' : 'less'}`} tone={isHigher ? 'warning' : 'success'} />
+  );
 }
 
 interface DifferenceRowProps {
@@ -55,23 +57,36 @@ function DifferenceRow({ difference, isSelected, onSelect, onResolve }: Differen
   const receipt = useSnapshot().getRow('receipts', line.receipt_id);
   const Stack = isDesk ? Row : Column;
   const priceText = `Paid ${formatUnitCost(unitCost, currency)}, catalog ${formatUnitCost(product.unit_cost, currency)}`;
-  const buttonProps = { shape: 'compact', fill: !isDesk } as const;
   return (
     <Panel flush>
       <Stack role="group" aria-label={product.name} gap="none">
         <Column fill={isDesk}>
           <CheckboxRow
             title={product.name}
-            subtitle={joinDetails(priceText, receipt?.vendor_text, line.closed_at && formatDate(line.closed_at))}
+            subtitle={joinDetails(
+              priceText,
+              receipt?.vendor_text,
+              line.closed_at && formatDate(line.closed_at),
+            )}
             trailing={<ChangeBadge difference={difference} />}
             isChecked={isSelected}
             onChange={onSelect}
           />
         </Column>
-        <Row padding="sm">
-          <Button {...buttonProps} label="Receipt" variant="plain" onPress={() => router.push(`/receipts/${line.receipt_id}`)} />
-          <Button {...buttonProps} label="Dismiss" variant="plain" onPress={() => onResolve('dismiss')} />
-          <Button {...buttonProps} label="Update cost" variant="secondary" onPress={() => onResolve('update')} />
+        <Row padding="sm" justify="flex-end" wrap={!isDesk}>
+          <Button
+            shape="compact"
+            label="Receipt"
+            variant="plain"
+            onPress={() => router.push(`/receipts/${line.receipt_id}`)}
+          />
+          <Button shape="compact" label="Dismiss" variant="plain" onPress={() => onResolve('dismiss')} />
+          <Button
+            shape="compact"
+            label="Update cost"
+            variant="secondary"
+            onPress={() => onResolve('update')}
+          />
         </Row>
       </Stack>
     </Panel>
@@ -96,7 +111,12 @@ export function CostDifferencesScreen(): ReactNode {
       <ErrorNotice message={resolve.error} />
       <Row>
         {selectedIds.length > 0 && (
-          <Button fill label={`Dismiss ${selectedIds.length}`} variant="secondary" onPress={() => resolve.run(selectedIds, 'dismiss')} />
+          <Button
+            fill
+            label={`Dismiss ${selectedIds.length}`}
+            variant="secondary"
+            onPress={() => resolve.run(selectedIds, 'dismiss')}
+          />
         )}
         <Button
           fill

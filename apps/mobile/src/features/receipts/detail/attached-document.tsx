@@ -1,6 +1,12 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { capitalizeText } from '@fti/domain/primitives/text';
-import { canCorrectDocument, getDocumentName, getListedQuantity, isOpenInvoice, isReturnLine } from '@fti/domain/receipts/receipt';
+import {
+  canCorrectDocument,
+  getDocumentName,
+  getListedQuantity,
+  isOpenInvoice,
+  isReturnLine,
+} from '@fti/domain/receipts/receipt';
 import { findSupplierOrders } from '@fti/domain/receipts/supplier-orders';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Receipt, ReceiptLine } from '@fti/domain/rows/receipts';
@@ -27,13 +33,21 @@ function ListedLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const price = describeLinePrice(line, useOrganization().currency);
   return (
     <ListRow title={product?.name ?? line.description} subtitle={price}>
-      {!isReturnLine(line) && getListedQuantity(line) === 0 && <Badge label={line.qty_reversed > 0 ? 'Reversed' : 'Left out'} />}
+      {!isReturnLine(line) && getListedQuantity(line) === 0 && (
+        <Badge label={line.qty_reversed > 0 ? 'Reversed' : 'Left out'} />
+      )}
     </ListRow>
   );
 }
 
 /** A manager opens a purchase order whole, and anybody else their own location's part of it. */
-function OrderLinkRow({ receipt, supplierOrderId }: { receipt: Receipt; supplierOrderId: string }): ReactNode {
+function OrderLinkRow({
+  receipt,
+  supplierOrderId,
+}: {
+  receipt: Receipt;
+  supplierOrderId: string;
+}): ReactNode {
   const snapshot = useSnapshot();
   const [order] = findSupplierOrders(snapshot, supplierOrderId);
   const name = order?.reference ?? receipt.po_number ?? undefined;
@@ -54,7 +68,8 @@ export function AttachedDocument({ receipt, lines }: Pick<ReceiptDetail, 'receip
   if (isCorrecting && canCorrect)
     return <ReviewScreen receipt={receipt} correction={{ lines, onClose: () => setIsCorrecting(false) }} />;
 
-  const isChecked = isManager && supplier_order_id !== null && invoice_status !== null && invoice_status !== 'cancelled';
+  const isChecked =
+    isManager && supplier_order_id !== null && invoice_status !== null && invoice_status !== 'cancelled';
   const listsArrivals = invoice_status !== 'cancelled' && lines.some((line) => line.qty_unposted > 0);
   const receiveHref = listsArrivals ? buildReceiveHref(snapshot, receipt.id, supplier_order_id) : undefined;
   const isSlip = document_kind === 'packing_slip';
@@ -65,7 +80,9 @@ export function AttachedDocument({ receipt, lines }: Pick<ReceiptDetail, 'receip
       onPress={() => router.push(receiveHref)}
     />
   );
-  const footer = isSlip ? receiveButton : isManager && isOpenInvoice(receipt) && <InvoiceActions invoice={receipt} />;
+  const footer = isSlip
+    ? receiveButton
+    : isManager && isOpenInvoice(receipt) && <InvoiceActions invoice={receipt} />;
   return (
     <ReceiptLayout title={capitalizeText(getDocumentName(document_kind))} receipt={receipt} footer={footer}>
       <AcceptedHeading receipt={receipt} />
@@ -83,11 +100,20 @@ export function AttachedDocument({ receipt, lines }: Pick<ReceiptDetail, 'receip
       )}
       {!isSlip && receiveButton}
       <RowGroup>
-        {receipt.total !== null && <DetailRow label="Printed total" value={formatMoney(receipt.total, currency)} />}
+        {receipt.total !== null && (
+          <DetailRow label="Printed total" value={formatMoney(receipt.total, currency)} />
+        )}
         <AcceptanceRows receipt={receipt} label="Attached by" />
         {supplier_order_id !== null && <OrderLinkRow receipt={receipt} supplierOrderId={supplier_order_id} />}
       </RowGroup>
-      {canCorrect && <Button label="Correct its lines or order" icon={Pencil} variant="secondary" onPress={() => setIsCorrecting(true)} />}
+      {canCorrect && (
+        <Button
+          label="Correct its lines or order"
+          icon={Pencil}
+          variant="secondary"
+          onPress={() => setIsCorrecting(true)}
+        />
+      )}
     </ReceiptLayout>
   );
 }

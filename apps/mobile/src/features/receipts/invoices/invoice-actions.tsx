@@ -7,6 +7,7 @@ import { getMemberName } from '@/data/queries/members';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
+import { DelayedButton } from '@/ui/delayed-button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
@@ -20,7 +21,11 @@ function DisputeSheet({ invoice, onClose }: { invoice: Receipt; onClose: () => v
     onClose,
   );
   return (
-    <Sheet title="Dispute this invoice" onClose={onClose} footer={<Button {...buttonProps} label="Mark disputed" />}>
+    <Sheet
+      title="Dispute this invoice"
+      onClose={onClose}
+      footer={<Button {...buttonProps} label="Mark disputed" />}
+    >
       <TextField
         label="Note"
         hint="Optional. Nothing is sent to the supplier."
@@ -37,7 +42,12 @@ function DisputeSheet({ invoice, onClose }: { invoice: Receipt; onClose: () => v
 export function InvoiceActions({ invoice }: { invoice: Receipt }): ReactNode {
   const [isDisputing, setIsDisputing] = useState(false);
   const { buttonProps, error } = useOnlineCommand(
-    { kind: 'decide_invoice', receipt_id: invoice.id, status: 'accepted', note: invoice.invoice_decision?.note },
+    {
+      kind: 'decide_invoice',
+      receipt_id: invoice.id,
+      status: 'accepted',
+      note: invoice.invoice_decision?.note,
+    },
     'Invoice accepted',
   );
   return (
@@ -50,19 +60,21 @@ export function InvoiceActions({ invoice }: { invoice: Receipt }): ReactNode {
           variant="secondary"
           onPress={() => setIsDisputing(true)}
         />
-        <Button {...buttonProps} fill isIrreversible label="Accept invoice" />
+        <DelayedButton {...buttonProps} fill isIrreversible label="Accept invoice" />
       </Row>
       {isDisputing && <DisputeSheet invoice={invoice} onClose={() => setIsDisputing(false)} />}
     </>
   );
 }
 
-/** Says who decided what. A manager can end a dispute from it. */
+/** Says who decided what. From it, a manager can end a dispute or reopen a settled invoice. */
 export function DecisionNotice({ invoice }: { invoice: Receipt }): ReactNode {
   const snapshot = useSnapshot();
   const { id, invoice_status, invoice_decision } = invoice;
   const isManager = snapshot.actor.role === 'manager';
-  if (!invoice_decision) return !isManager && <Notice tone="neutral" title="A manager checks it against the order" />;
+  const [isDisputing, setIsDisputing] = useState(false);
+  if (!invoice_decision)
+    return !isManager && <Notice tone="neutral" title="A manager checks it against the order" />;
   const { member_id, decided_at, note } = invoice_decision;
   const isDisputed = invoice_status === 'disputed';
   return (
@@ -79,6 +91,15 @@ export function DecisionNotice({ invoice }: { invoice: Receipt }): ReactNode {
           successMessage="Marked cancelled"
         />
       )}
+      {!isDisputed && isManager && (
+        <Button
+          label="Reopen as disputed"
+          variant="plain"
+          shape="compact"
+          onPress={() => setIsDisputing(true)}
+        />
+      )}
+      {isDisputing && <DisputeSheet invoice={invoice} onClose={() => setIsDisputing(false)} />}
     </Notice>
   );
 }

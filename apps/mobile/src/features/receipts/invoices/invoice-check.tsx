@@ -1,4 +1,11 @@
-import { checkInvoice, listInvoiceFlags, sumOvercharge, type BilledLine, type InvoiceCheck as Check, type PartCheck } from '@fti/domain/invoices/check-invoice';
+import {
+  checkInvoice,
+  listInvoiceFlags,
+  sumOvercharge,
+  type BilledLine,
+  type InvoiceCheck as Check,
+  type PartCheck,
+} from '@fti/domain/invoices/check-invoice';
 import { formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
@@ -21,7 +28,17 @@ import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
 import { FLAG_LABELS } from './invoice-flags';
 
-function QuantityCell({ label, qty, detail, isFlagged }: { label: string; qty: number; detail?: string; isFlagged?: boolean }): ReactNode {
+function QuantityCell({
+  label,
+  qty,
+  detail,
+  isFlagged,
+}: {
+  label: string;
+  qty: number;
+  detail?: string;
+  isFlagged?: boolean;
+}): ReactNode {
   return (
     <Column fill align="flex-end">
       <Text variant="caption" color="muted" hasFixedWidth>
@@ -44,10 +61,17 @@ function PartBadges({ part }: { part: PartCheck }): ReactNode {
   const { repeatedQty, unreceivedQty, billedBeforeQty, billedUnitCost, orderedUnitCost } = part;
   return (
     <Row wrap gap="xs">
-      {part.isPriceHigher && <Badge tone="danger" label={`${formatUnitCost(billedUnitCost - orderedUnitCost, currency)} more each`} />}
+      {part.isPriceHigher && (
+        <Badge
+          tone="danger"
+          label={`${formatUnitCost(billedUnitCost - orderedUnitCost, currency)} more each`}
+        />
+      )}
       {unreceivedQty > 0 && <Badge tone="danger" label={`${formatQuantity(unreceivedQty)} not received`} />}
       {repeatedQty > 0 && <Badge tone="danger" label={`${formatQuantity(repeatedQty)} billed twice`} />}
-      {repeatedQty === 0 && billedBeforeQty > 0 && <Badge label={`${formatQuantity(billedBeforeQty)} billed before`} />}
+      {repeatedQty === 0 && billedBeforeQty > 0 && (
+        <Badge label={`${formatQuantity(billedBeforeQty)} billed before`} />
+      )}
       {part.orderedQty === 0 && <Badge tone="warning" label="Not on the order" />}
     </Row>
   );
@@ -84,11 +108,23 @@ function CheckSummary({ rows, check }: { rows: RowReader; check: Check }): React
   const { currency } = useOrganization();
   const flags = listInvoiceFlags(check.parts);
   if (flags.length === 0)
-    return <Notice tone="success" title="It agrees with the order" message="All that it bills has arrived, and no price is higher." />;
-  const amounts = flags.map((flag) => `${FLAG_LABELS[flag]} ${formatMoney(check.overcharge[flag], currency)}`);
+    return (
+      <Notice
+        tone="success"
+        title="It agrees with the order"
+        message="All that it bills has arrived, and no price is higher."
+      />
+    );
+  const amounts = flags.map(
+    (flag) => `${FLAG_LABELS[flag]} ${formatMoney(check.overcharge[flag], currency)}`,
+  );
   const otherReceipts = check.repeatedReceiptIds.flatMap((id) => rows.getRow('receipts', id) ?? []);
   return (
-    <Notice tone="danger" title={`${formatMoney(sumOvercharge(check.overcharge), currency)} overcharged`} message={joinDetails(...amounts)}>
+    <Notice
+      tone="danger"
+      title={`${formatMoney(sumOvercharge(check.overcharge), currency)} overcharged`}
+      message={joinDetails(...amounts)}
+    >
       {otherReceipts.map((other) => (
         <Button
           key={other.id}
@@ -115,11 +151,13 @@ export function InvoiceCheck({ invoice, supplierOrderId, lines }: InvoiceCheckPr
   const canUseDeviceRows = error !== undefined && findSupplierOrders(rows, supplierOrderId).length > 0;
   if (!data && !canUseDeviceRows) return <QueryState subject="the order" error={error} onRetry={refetch} />;
   const check = checkInvoice(rows, invoice, supplierOrderId, lines);
+  const isFlagged = (part: PartCheck): boolean => listInvoiceFlags([part]).length > 0;
+  const parts = [...check.parts.filter(isFlagged), ...check.parts.filter((part) => !isFlagged(part))];
   return (
     <Section title="Against the order">
       <CheckSummary rows={rows} check={check} />
       <PagedRowGroup>
-        {check.parts.map((part, index) => (
+        {parts.map((part, index) => (
           <PartRow key={part.productId ?? index} rows={rows} part={part} />
         ))}
       </PagedRowGroup>

@@ -1,7 +1,12 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
-import { INVOICE_FLAGS, MAX_OPEN_INVOICES, type OpenInvoice, type OpenInvoiceList } from '@fti/domain/wire/receipts';
+import {
+  INVOICE_FLAGS,
+  MAX_OPEN_INVOICES,
+  type OpenInvoice,
+  type OpenInvoiceList,
+} from '@fti/domain/wire/receipts';
 import { router } from 'expo-router';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
@@ -18,17 +23,31 @@ import { VirtualList } from '@/ui/virtual-list';
 import { FLAG_LABELS } from './invoice-flags';
 
 const NO_INVOICES_STATE = (
-  <EmptyState icon={FileSearch} title="No invoices to check" message="Send a supplier's invoice, and say which order it is for." />
+  <EmptyState
+    icon={FileSearch}
+    title="No invoices to check"
+    message="Send a supplier's invoice, and say which order it is for."
+  />
 );
 
 function InvoiceRow({ invoice }: { invoice: OpenInvoice }): ReactNode {
   const { currency } = useOrganization();
   const { id, vendor_text, invoice_number, order_reference, accepted_at, total, flags, overcharge } = invoice;
+  const isVendorInReference = order_reference?.toLowerCase().includes(vendor_text?.toLowerCase() ?? '');
   return (
     <ListRow
-      title={joinDetails(vendor_text, describeDocument({ document_kind: 'invoice', invoice_number }))}
-      subtitle={joinDetails(order_reference, formatDate(accepted_at), total !== null && formatMoney(total, currency))}
-      trailing={overcharge > 0 ? <Figure value={formatMoney(overcharge, currency)} label="overcharged" color="danger" /> : undefined}
+      title={describeDocument({ document_kind: 'invoice', invoice_number })}
+      subtitle={joinDetails(
+        !isVendorInReference && vendor_text,
+        order_reference,
+        formatDate(accepted_at),
+        total !== null && formatMoney(total, currency),
+      )}
+      trailing={
+        overcharge > 0 ? (
+          <Figure value={formatMoney(overcharge, currency)} label="overcharged" color="danger" />
+        ) : undefined
+      }
       onPress={() => router.push(`/receipts/${id}`)}
     >
       <InvoiceStatusBadge status={invoice.invoice_status} />
@@ -48,7 +67,11 @@ export function InvoiceList(): ReactNode {
     <VirtualList
       items={invoices}
       getKey={(invoice) => invoice.id}
-      header={invoices.length === MAX_OPEN_INVOICES ? <ListHeading title={`The latest ${MAX_OPEN_INVOICES}`} /> : undefined}
+      header={
+        invoices.length === MAX_OPEN_INVOICES ? (
+          <ListHeading title={`The latest ${MAX_OPEN_INVOICES}`} />
+        ) : undefined
+      }
       renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
       empty={data ? NO_INVOICES_STATE : <QueryState subject="the invoices" error={error} onRetry={refetch} />}
     />

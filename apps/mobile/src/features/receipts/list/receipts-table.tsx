@@ -16,7 +16,14 @@ export function ReceiptsTable({ receipts, empty }: { receipts: Receipt[]; empty:
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const columns: TableColumn<Receipt>[] = [
-    { title: 'Store', weight: 1.8, getValue: describeVendor, render: (receipt) => <TwoLineCell text={describeVendor(receipt)} detail={describeSupplierDocument(receipt)} /> },
+    {
+      title: 'Store',
+      weight: 1.8,
+      getValue: describeVendor,
+      render: (receipt) => (
+        <TwoLineCell text={describeVendor(receipt)} detail={describeSupplierDocument(receipt)} />
+      ),
+    },
     { title: 'Location', getValue: (receipt) => describeLocation(snapshot, receipt.location_id) },
     { title: 'Scanned by', weight: 1.2, getValue: (receipt) => getMemberName(snapshot, receipt.member_id) },
     {

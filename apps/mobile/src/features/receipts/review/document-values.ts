@@ -17,7 +17,10 @@ import { NO_ORDER } from './supplier-order-question';
 export type Attachment = Pick<AttachDocumentPayload, 'document_kind' | 'supplier_order_id'>;
 
 /** Returns undefined for a review that adds its lines to stock, or that closes a duplicate. */
-export function findAttachment({ documentKind }: ReviewValues, { duplicate, supplierOrder }: ReviewQuestions): Attachment | undefined {
+export function findAttachment(
+  { documentKind }: ReviewValues,
+  { duplicate, supplierOrder }: ReviewQuestions,
+): Attachment | undefined {
   if (documentKind === 'receipt' || duplicate?.answer === 'same' || supplierOrder?.hasGoods) return undefined;
   const answer = supplierOrder?.answer ?? NO_ORDER;
   if (answer === NO_ORDER && documentKind !== 'credit_memo') return undefined;
@@ -33,7 +36,17 @@ export function toReviewPayload(receipt: Receipt, lines: ReceiptLine[]): ReviewP
     lines: lines.map((line) => {
       const { description, code, qty, unit_cost, pack_quantity, product_id } = line;
       const accepted = getListedQuantity(line) > 0;
-      return { description, printed_description: description, code, qty, unit_cost, pack_quantity, product_id, accepted, issued: true };
+      return {
+        description,
+        printed_description: description,
+        code,
+        qty,
+        unit_cost,
+        pack_quantity,
+        product_id,
+        accepted,
+        issued: true,
+      };
     }),
   };
 }
@@ -42,29 +55,42 @@ export function toReviewPayload(receipt: Receipt, lines: ReceiptLine[]): ReviewP
 export function adaptLinesToKind({ documentKind, lines }: ReviewValues, newKind: DocumentKind): DraftLine[] {
   const returnCount = lines.filter(({ line }) => isReturnLine(line)).length;
   const becomesCredit = newKind === 'credit_memo' && returnCount === 0;
-  const stopsBeingCredit = documentKind === 'credit_memo' && newKind !== 'credit_memo' && returnCount === lines.length;
+  const stopsBeingCredit =
+    documentKind === 'credit_memo' && newKind !== 'credit_memo' && returnCount === lines.length;
   if (!becomesCredit && !stopsBeingCredit) return lines;
-  return lines.map((each) => ({ ...each, line: { ...each.line, qty: -each.line.qty, accepted: stopsBeingCredit } }));
+  return lines.map((each) => ({
+    ...each,
+    line: { ...each.line, qty: -each.line.qty, accepted: stopsBeingCredit },
+  }));
 }
 
 /** Matches the lines that the reviewer has not decided to the parts of a supplier order. */
 export function matchLinesToOrder(rows: RowReader, lines: DraftLine[], supplierOrderId: string): DraftLine[] {
   const matchedLines = matchOrderParts(
     rows,
-    lines.map((each) => ({ ...each.line, draftLine: each, match_source: each.matchSource, suggested_product_ids: each.suggestedProductIds })),
+    lines.map((each) => ({
+      ...each.line,
+      draftLine: each,
+      match_source: each.matchSource,
+      suggested_product_ids: each.suggestedProductIds,
+    })),
     findSupplierOrderLines(rows, supplierOrderId),
   );
-  return matchedLines.map(({ draftLine, product_id, pack_quantity, match_source, suggested_product_ids }) => ({
-    line: { ...draftLine.line, product_id, pack_quantity },
-    matchSource: match_source,
-    suggestedProductIds: suggested_product_ids,
-  }));
+  return matchedLines.map(
+    ({ draftLine, product_id, pack_quantity, match_source, suggested_product_ids }) => ({
+      line: { ...draftLine.line, product_id, pack_quantity },
+      matchSource: match_source,
+      suggestedProductIds: suggested_product_ids,
+    }),
+  );
 }
 
 /** A packing slip that is no order's adds stock like a receipt. Without prices, its parts cost what the catalog says. */
 export function fillInCatalogCost(rows: RowReader, line: ReviewedLine): ReviewedLine {
   const product = line.unit_cost === 0 ? getSameUnitProduct(rows, line.product_id ?? '') : undefined;
-  return product ? { ...line, unit_cost: calculateValue(line.pack_quantity, product.unit_cost).round(6).toNumber() } : line;
+  return product
+    ? { ...line, unit_cost: calculateValue(line.pack_quantity, product.unit_cost).round(6).toNumber() }
+    : line;
 }
 
 export function toBilledLines(lines: ReviewedLine[]): BilledLine[] {

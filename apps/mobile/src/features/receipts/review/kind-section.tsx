@@ -9,10 +9,16 @@ import { Section } from '@/ui/panel';
 import { adaptLinesToKind } from './document-values';
 import type { ReviewValues } from './review-values';
 
-const KIND_OPTIONS = DOCUMENT_KINDS.map((value) => ({ value, label: capitalizeText(getDocumentName(value)) }));
+const KIND_OPTIONS = DOCUMENT_KINDS.map((value) => ({
+  value,
+  label: capitalizeText(getDocumentName(value)),
+}));
 
 /** Corrects the kind that was read. */
-export function KindSection({ values, setValue }: Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
+export function KindSection({
+  values,
+  setValue,
+}: Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
   function changeKind(kind: DocumentKind): void {
     setValue('lines', adaptLinesToKind(values, kind));
     setValue('documentKind', kind);
@@ -20,7 +26,13 @@ export function KindSection({ values, setValue }: Pick<DraftForm<ReviewValues>, 
 
   return (
     <Section title="Kind of document">
-      <Choice label="Kind of document" layout="wrap" options={KIND_OPTIONS} value={values.documentKind} onChange={changeKind} />
+      <Choice
+        label="Kind of document"
+        layout="wrap"
+        options={KIND_OPTIONS}
+        value={values.documentKind}
+        onChange={changeKind}
+      />
     </Section>
   );
 }

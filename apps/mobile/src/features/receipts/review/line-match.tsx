@@ -68,7 +68,11 @@ function ChosenProductRow({
   const { qty, unit_cost } = convertToStockUnits(line);
   const quantity = convertQuantity(snapshot, qty, productId, currentId);
   const quantityText = addsStock ? formatSignedQuantity(quantity) : formatQuantity(quantity);
-  const costText = describeCost(convertUnitCost(snapshot, unit_cost, productId, currentId), product, currency);
+  const costText = describeCost(
+    convertUnitCost(snapshot, unit_cost, productId, currentId),
+    product,
+    currency,
+  );
   return (
     <ListRow
       icon={product ? PackageCheck : PackagePlus}
@@ -88,7 +92,13 @@ function ChosenProductRow({
 }
 
 /** Shows the product that a line adds to, or the choices for it while it is doubtful or being changed. */
-export function LineMatch({ draftLine, locationId, productId, addsStock, onChange }: LineMatchProps): ReactNode {
+export function LineMatch({
+  draftLine,
+  locationId,
+  productId,
+  addsStock,
+  onChange,
+}: LineMatchProps): ReactNode {
   const snapshot = useSnapshot();
   const [isChanging, setIsChanging] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
@@ -103,7 +113,12 @@ export function LineMatch({ draftLine, locationId, productId, addsStock, onChang
 
   if (!isChanging && !isUndecided(draftLine)) {
     return (
-      <ChosenProductRow draftLine={draftLine} productId={productId} addsStock={addsStock} onPress={() => setIsChanging(true)} />
+      <ChosenProductRow
+        draftLine={draftLine}
+        productId={productId}
+        addsStock={addsStock}
+        onPress={() => setIsChanging(true)}
+      />
     );
   }
   const offeredIds = line.product_id === null ? suggestedProductIds : [line.product_id];
@@ -122,7 +137,11 @@ export function LineMatch({ draftLine, locationId, productId, addsStock, onChang
             />
           ))}
           <ListRow icon={Search} title="Search the catalog" onPress={() => setIsSearching(true)} />
-          <ListRow icon={PackagePlus} title={describeNoProduct(addsStock)} onPress={() => chooseProduct(null)} />
+          <ListRow
+            icon={PackagePlus}
+            title={describeNoProduct(addsStock)}
+            onPress={() => chooseProduct(null)}
+          />
         </RowGroup>
       </Notice>
       {isSearching && (

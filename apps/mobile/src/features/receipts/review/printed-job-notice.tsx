@@ -19,7 +19,8 @@ export function PrintedJobNotice({ receipt, values, setValue }: PrintedJobNotice
   const snapshot = useSnapshot();
   const [isPicking, setIsPicking] = useState(false);
   const { printed_job, printed_order, po_number } = receipt;
-  const jobNumber = printed_job?.number ?? (printed_order ? null : normalizeJobNumber(guessJobNumber(po_number ?? '')));
+  const jobNumber =
+    printed_job?.number ?? (printed_order ? null : normalizeJobNumber(guessJobNumber(po_number ?? '')));
   const property = getCurrentRow(snapshot, 'properties', printed_job?.property_id ?? values.propertyId ?? '');
   if (jobNumber === null || jobNumber === values.jobNumber) return null;
 

@@ -44,7 +44,12 @@ export function ReviewLines({ locationId, values, addsStock, onChange }: ReviewL
       ))}
       <Button label="Add a line by hand" icon={Plus} variant="secondary" onPress={() => setIsAdding(true)} />
       {isAdding && (
-        <LineSheet locationId={locationId} addsStock={addsStock} onSave={appendLine} onClose={() => setIsAdding(false)} />
+        <LineSheet
+          locationId={locationId}
+          addsStock={addsStock}
+          onSave={appendLine}
+          onClose={() => setIsAdding(false)}
+        />
       )}
     </Section>
   );

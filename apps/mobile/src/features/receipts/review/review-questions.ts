@@ -8,6 +8,7 @@ import {
 } from '@fti/domain/commands/receipts/order-check';
 import { validateReviewedLine } from '@fti/domain/commands/receipts/reviewed-line';
 import type { Timestamp } from '@fti/domain/primitives/time';
+import { normalizeWording } from '@fti/domain/receipts/line-identity';
 import type { OrderQuestion } from '@fti/domain/receipts/match-orders';
 import type { DuplicateMatch, Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -24,6 +25,20 @@ export interface ReviewQuestions {
   orders: (OrderQuestion & { answer: OrderAnswer | undefined })[];
 }
 
+/** An invoice that repeats an attached one under another number must reach its order, where it is flagged. */
+function isSecondInvoice(
+  rows: RowReader,
+  receipt: Receipt,
+  values: ReviewValues,
+  match: DuplicateMatch,
+): boolean {
+  const original = rows.getRow('receipts', match.receipt_id);
+  if (match.is_same_photo || values.documentKind !== 'invoice' || values.supplierOrderAnswer === NO_ORDER)
+    return false;
+  if (!original?.invoice_status || !original.invoice_number || !receipt.invoice_number) return false;
+  return normalizeWording(original.invoice_number) !== normalizeWording(receipt.invoice_number);
+}
+
 export function listReviewQuestions(
   rows: RowReader,
   receipt: Receipt,
@@ -35,20 +50,29 @@ export function listReviewQuestions(
     .map(({ line }) => line)
     .filter((line) => validateReviewedLine(line) === undefined);
   const duplicateQuestion = findDuplicateQuestion(rows, reviewedReceipt, lines);
-  const duplicate = duplicateQuestion && { ...duplicateQuestion, answer: values.duplicateAnswer };
+  const isAsked = duplicateQuestion && !isSecondInvoice(rows, receipt, values, duplicateQuestion);
+  const duplicate = isAsked ? { ...duplicateQuestion, answer: values.duplicateAnswer } : undefined;
   if (duplicate?.answer === 'same') return { duplicate, supplierOrder: undefined, orders: [] };
   const purchases = listPurchases(rows, values.vendorText, lines);
   const listQuestions = (order_answers: OrderAnswer[]): OrderQuestion[] =>
     listOrderQuestions(rows, reviewedReceipt, { lines, order_answers }, now);
   const supplierOrder =
-    values.documentKind === 'receipt' ? undefined : findSupplierOrderQuestion(rows, reviewedReceipt, values, listQuestions([]));
+    values.documentKind === 'receipt'
+      ? undefined
+      : findSupplierOrderQuestion(rows, reviewedReceipt, values, listQuestions([]));
   const impliedAnswers = supplierOrder?.impliedAnswers ?? [];
-  if (supplierOrder && supplierOrder.answer !== NO_ORDER && !supplierOrder.hasGoods) return { duplicate, supplierOrder, orders: [] };
+  if (supplierOrder && supplierOrder.answer !== NO_ORDER && !supplierOrder.hasGoods)
+    return { duplicate, supplierOrder, orders: [] };
   const isImplied = (orderId: string): boolean => impliedAnswers.some(({ order_id }) => order_id === orderId);
-  const ownAnswers = values.orderAnswers.filter((answer) => !isImplied(answer.order_id) && !isOutdatedAnswer(rows, purchases, answer));
+  const ownAnswers = values.orderAnswers.filter(
+    (answer) => !isImplied(answer.order_id) && !isOutdatedAnswer(rows, purchases, answer),
+  );
   const orders = listQuestions([...impliedAnswers, ...ownAnswers])
     .filter(({ order }) => !isImplied(order.id))
-    .map((question) => ({ ...question, answer: ownAnswers.find(({ order_id }) => order_id === question.order.id) }));
+    .map((question) => ({
+      ...question,
+      answer: ownAnswers.find(({ order_id }) => order_id === question.order.id),
+    }));
   return { duplicate, supplierOrder, orders };
 }
 
@@ -63,7 +87,9 @@ export function validateAnsweredReview(
   if (duplicate?.answer === 'same') return undefined;
   if (supplierOrder?.answer === null) return OPEN_ORDER_QUESTION_MESSAGE;
   const hasOpenQuestion = orders.some(({ answer }) => answer === undefined);
-  return validateReview(rows, values, addsStock) ?? (hasOpenQuestion ? OPEN_ORDER_QUESTION_MESSAGE : undefined);
+  return (
+    validateReview(rows, values, addsStock) ?? (hasOpenQuestion ? OPEN_ORDER_QUESTION_MESSAGE : undefined)
+  );
 }
 
 export function toAnswerFields({
@@ -73,6 +99,9 @@ export function toAnswerFields({
 }: ReviewQuestions): Pick<AcceptReceiptPayload, 'duplicate_answer' | 'order_answers'> {
   return {
     duplicate_answer: duplicate?.answer ?? undefined,
-    order_answers: [...(supplierOrder?.impliedAnswers ?? []), ...orders.flatMap(({ answer }) => answer ?? [])],
+    order_answers: [
+      ...(supplierOrder?.impliedAnswers ?? []),
+      ...orders.flatMap(({ answer }) => answer ?? []),
+    ],
   };
 }

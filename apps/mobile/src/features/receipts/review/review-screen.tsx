@@ -38,7 +38,10 @@ function ReviewFields({
   values,
   setValue,
   addsStock,
-}: { receipt: Receipt; addsStock: boolean } & Pick<DraftForm<ReviewValues>, 'values' | 'setValue'>): ReactNode {
+}: { receipt: Receipt; addsStock: boolean } & Pick<
+  DraftForm<ReviewValues>,
+  'values' | 'setValue'
+>): ReactNode {
   const lineSection = (
     <ReviewLines
       locationId={receipt.location_id}
@@ -70,11 +73,28 @@ function ReviewFields({
   );
 }
 
-export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correction?: Correction }): ReactNode {
+export function ReviewScreen({
+  receipt,
+  correction,
+}: {
+  receipt: Receipt;
+  correction?: Correction;
+}): ReactNode {
   const form = useReviewForm(receipt, correction);
-  const { values, setValue, submit, questions, attachment, payload, rejectionReason, acceptLabel, blockedReason } = form;
+  const {
+    values,
+    setValue,
+    submit,
+    questions,
+    attachment,
+    payload,
+    rejectionReason,
+    acceptLabel,
+    blockedReason,
+  } = form;
   const isManager = useSnapshot().actor.role === 'manager';
-  const checkedOrderId = isManager && attachment?.document_kind === 'invoice' && attachment.supplier_order_id;
+  const checkedOrderId =
+    isManager && !correction && attachment?.document_kind === 'invoice' && attachment.supplier_order_id;
   const addsStock = !attachment && questions.supplierOrder?.answer !== null;
   const reviewedReceipt = { ...receipt, vendor_text: values.vendorText, document_kind: values.documentKind };
   const cancelCorrection = useAction(() => form.discardDraft().then(correction?.onClose));
@@ -118,7 +138,9 @@ export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correc
   const footer = (
     <>
       <ErrorNotice message={submit.error} />
-      {correction && <Button label="Keep it as it was" variant="plain" shape="compact" onPress={cancelCorrection.run} />}
+      {correction && (
+        <Button label="Keep it as it was" variant="plain" shape="compact" onPress={cancelCorrection.run} />
+      )}
       <ConfirmIssueButton
         field={serialField}
         verb="Accept"
@@ -129,12 +151,13 @@ export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correc
     </>
   );
   return (
-    <ReceiptLayout title={`Review ${capitalizeText(getDocumentName(values.documentKind))}`} receipt={receipt} footer={footer}>
+    <ReceiptLayout
+      title={`Review ${capitalizeText(getDocumentName(values.documentKind))}`}
+      receipt={receipt}
+      footer={footer}
+    >
       <Column gap="md">
-        <ReceiptHeading
-          receipt={reviewedReceipt}
-          onVendorChange={changeVendor}
-        />
+        <ReceiptHeading receipt={reviewedReceipt} onVendorChange={changeVendor} />
         {rejectionReason && (
           <Notice tone="warning" title="Your review was not saved" message={rejectionReason} />
         )}
@@ -147,12 +170,21 @@ export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correc
         {questions.duplicate && isDuplicate && (
           <DuplicateJobNotice originalId={questions.duplicate.receipt_id} review={payload} />
         )}
-        {questions.supplierOrder && <SupplierOrderNotice receipt={receipt} question={questions.supplierOrder} values={values} setValue={setValue} />}
+        {questions.supplierOrder && (
+          <SupplierOrderNotice
+            receipt={receipt}
+            question={questions.supplierOrder}
+            values={values}
+            setValue={setValue}
+          />
+        )}
         {attachment?.document_kind === 'credit_memo' && <ReturnOffer memo={receipt} />}
         {questions.orders.map((question) => (
           <OrderNotice key={question.order.id} question={question} onAnswer={answerOrderQuestion} />
         ))}
-        {addsStock && !isDuplicate && <PrintedJobNotice receipt={receipt} values={values} setValue={setValue} />}
+        {addsStock && !isDuplicate && (
+          <PrintedJobNotice receipt={receipt} values={values} setValue={setValue} />
+        )}
         {isFailed && (
           <Notice
             tone="warning"
@@ -166,8 +198,16 @@ export function ReviewScreen({ receipt, correction }: { receipt: Receipt; correc
           <SumNotice receipt={reviewedReceipt} lines={values.lines.map(({ line }) => line)} />
         )}
       </Column>
-      {checkedOrderId && !blockedReason && <InvoiceCheck invoice={receipt} supplierOrderId={checkedOrderId} lines={toBilledLines(payload.lines)} />}
-      {!isDuplicate && <ReviewFields receipt={receipt} values={values} setValue={setValue} addsStock={addsStock} />}
+      {checkedOrderId && !blockedReason && (
+        <InvoiceCheck
+          invoice={receipt}
+          supplierOrderId={checkedOrderId}
+          lines={toBilledLines(payload.lines)}
+        />
+      )}
+      {!isDuplicate && (
+        <ReviewFields receipt={receipt} values={values} setValue={setValue} addsStock={addsStock} />
+      )}
       <SerialNumberSection field={serialField} />
       {!isDuplicate && <KindSection values={values} setValue={setValue} />}
       {!isFailed && !correction && retakeButton}

@@ -169,7 +169,11 @@ export function listReceiptIssuedQuantities(payload: AcceptReceiptPayload): Issu
 }
 
 /** Returns why the receipt cannot be accepted yet, or undefined. */
-export function validateReview(rows: RowReader, values: ReviewValues, addsStock: boolean): string | undefined {
+export function validateReview(
+  rows: RowReader,
+  values: ReviewValues,
+  addsStock: boolean,
+): string | undefined {
   const undecidedCount = values.lines.filter(isUndecided).length;
   if (undecidedCount > 0) return `Choose the part for ${formatCount(undecidedCount, 'line')}`;
   for (const [index, { line, productId }] of listLineProducts(rows, values).entries()) {

@@ -20,7 +20,10 @@ export function SumNotice({ receipt, lines }: { receipt: Receipt; lines: Reviewe
   }
   const figureName = receipt.subtotal === null ? 'total' : 'subtotal';
   // A credit memo may print its figures with or without a sign.
-  const difference = receipt.document_kind === 'credit_memo' ? sum.abs().minus(Math.abs(printedAmount)) : sum.minus(printedAmount);
+  const difference =
+    receipt.document_kind === 'credit_memo'
+      ? sum.abs().minus(Math.abs(printedAmount))
+      : sum.minus(printedAmount);
   if (difference.eq(0))
     return <Notice tone="success" title={title} message={`That matches the printed ${figureName}.`} />;
   const comparison = `${formatMoney(difference.abs(), currency)} ${difference.lt(0) ? 'less' : 'more'}`;

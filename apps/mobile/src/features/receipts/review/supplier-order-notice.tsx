@@ -25,11 +25,17 @@ const YES_EFFECTS: Partial<Record<DocumentKind, string>> = {
 
 function describeLocations(rows: RowReader, { orders }: SupplierOrderMatch): string | undefined {
   const [order, secondOrder] = orders;
-  return secondOrder ? formatCount(orders.length, 'location') : order && describeLocation(rows, order.location_id);
+  return secondOrder
+    ? formatCount(orders.length, 'location')
+    : order && describeLocation(rows, order.location_id);
 }
 
 /** For example "It has the number of PO 77, sent Jan 8, 2027, for Van 1." */
-function describeMatches(rows: RowReader, receipt: Receipt, [match, secondMatch]: SupplierOrderMatch[]): string {
+function describeMatches(
+  rows: RowReader,
+  receipt: Receipt,
+  [match, secondMatch]: SupplierOrderMatch[],
+): string {
   if (!match || secondMatch) return 'Several orders have its parts.';
   const [order] = match.orders;
   if (!order) return `It has the number of an order${receipt.po_number ? `, ${receipt.po_number}` : ''}.`;
@@ -48,13 +54,21 @@ interface SupplierOrderNoticeProps extends Pick<DraftForm<ReviewValues>, 'values
   question: SupplierOrderQuestion;
 }
 
-export function SupplierOrderNotice({ receipt, question, values, setValue }: SupplierOrderNoticeProps): ReactNode {
+export function SupplierOrderNotice({
+  receipt,
+  question,
+  values,
+  setValue,
+}: SupplierOrderNoticeProps): ReactNode {
   const snapshot = useSnapshot();
   const { matches, answer } = question;
   const title = `Is this ${getDocumentName(values.documentKind)} for an order?`;
   const yesOptions = matches.map((match) => {
     const [order] = match.orders;
-    const detail = joinDetails(describeLocations(snapshot, match), order?.sent_at && formatDate(order.sent_at));
+    const detail = joinDetails(
+      describeLocations(snapshot, match),
+      order?.sent_at && formatDate(order.sent_at),
+    );
     return matches.length === 1
       ? { value: match.id, label: 'Yes, it is for that order' }
       : { value: match.id, label: `Yes, ${order?.reference ?? 'that order'}`, detail };

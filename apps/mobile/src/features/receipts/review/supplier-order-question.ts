@@ -3,7 +3,11 @@ import { isAwaitingDelivery } from '@fti/domain/orders/delivery';
 import type { OrderQuestion } from '@fti/domain/receipts/match-orders';
 import { matchSupplierOrders, type SupplierOrderMatch } from '@fti/domain/receipts/match-supplier-orders';
 import { convertToStockUnits } from '@fti/domain/receipts/receipt';
-import { countSupplierOrders, findSupplierOrders, getSupplierOrderId } from '@fti/domain/receipts/supplier-orders';
+import {
+  countSupplierOrders,
+  findSupplierOrders,
+  getSupplierOrderId,
+} from '@fti/domain/receipts/supplier-orders';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { ReviewValues } from './review-values';
@@ -35,15 +39,23 @@ export function findSupplierOrderQuestion(
       productIds: line.product_id === null ? suggestedProductIds : [line.product_id],
       qty: convertToStockUnits(line).qty,
     }));
-  const matches = matchSupplierOrders(rows, receipt, candidateLines, orderQuestions.map(({ order }) => order));
+  const matches = matchSupplierOrders(
+    rows,
+    receipt,
+    candidateLines,
+    orderQuestions.map(({ order }) => order),
+  );
   const chosenId = values.supplierOrderAnswer ?? NO_ORDER;
   const chosenOrders = findSupplierOrders(rows, chosenId);
   // A yes must outlast edits of the lines, or the document would add stock unasked.
   if (chosenOrders.length > 0 && !matches.some(({ id }) => id === chosenId))
     matches.push({ id: chosenId, orders: chosenOrders, isPrinted: false, sharedLineCount: 0 });
   if (matches.length === 0) return undefined;
-  const answer = [NO_ORDER, ...matches.map(({ id }) => id)].find((id) => id === values.supplierOrderAnswer) ?? null;
-  const replacedQuestions = orderQuestions.filter(({ order }) => matches.some(({ id }) => id === getSupplierOrderId(order)));
+  const answer =
+    [NO_ORDER, ...matches.map(({ id }) => id)].find((id) => id === values.supplierOrderAnswer) ?? null;
+  const replacedQuestions = orderQuestions.filter(({ order }) =>
+    matches.some(({ id }) => id === getSupplierOrderId(order)),
+  );
   const chosenQuestion = replacedQuestions.find(({ order }) => getSupplierOrderId(order) === answer);
   const canHaveGoods =
     values.documentKind === 'invoice' &&

@@ -65,11 +65,22 @@ function summarizeAcceptance(
   return `${lineCountText}, ${issuedCount < acceptedCount ? `${issuedCount} ` : ''}used at ${property.label}`;
 }
 
-function findSlipHref(snapshot: Snapshot, receipt: Receipt, attachment: Attachment | undefined): string | undefined {
-  return attachment?.document_kind === 'packing_slip' ? buildReceiveHref(snapshot, receipt.id, attachment.supplier_order_id) : undefined;
+function findSlipHref(
+  snapshot: Snapshot,
+  receipt: Receipt,
+  attachment: Attachment | undefined,
+): string | undefined {
+  return attachment?.document_kind === 'packing_slip'
+    ? buildReceiveHref(snapshot, receipt.id, attachment.supplier_order_id)
+    : undefined;
 }
 
-function describeAttaching(snapshot: Snapshot, receipt: Receipt, attachment: Attachment, correction: Correction | undefined): string {
+function describeAttaching(
+  snapshot: Snapshot,
+  receipt: Receipt,
+  attachment: Attachment,
+  correction: Correction | undefined,
+): string {
   if (correction) return 'Save correction';
   if (attachment.document_kind === 'credit_memo') return 'Save credit memo';
   return findSlipHref(snapshot, receipt, attachment) ? 'Attach and receive' : 'Attach to the order';
@@ -107,7 +118,9 @@ export function useReviewForm(receipt: Receipt, correction?: Correction): Review
     .concat(retakenCommand?.client_id ?? [])
     .map(buildDraftKey);
   const form = useDraftForm<ReviewValues>({
-    draftKey: buildDraftKey(resumedCommand?.client_id ?? `${receipt.photo_id}${correction ? '.correction' : ''}`),
+    draftKey: buildDraftKey(
+      resumedCommand?.client_id ?? `${receipt.photo_id}${correction ? '.correction' : ''}`,
+    ),
     createInitialValues,
     validate: (): string | undefined => blockedReason,
     onSubmit: (_values, draft) => queueAcceptance(draft.clientId, draft.key),
@@ -134,7 +147,13 @@ export function useReviewForm(receipt: Receipt, correction?: Correction): Review
     const previousValues =
       (previousDraft?.values as ReviewValues | undefined) ??
       (retakenCommand && createReviewValues(snapshot, receipt, retakenCommand));
-    let values = savedValues ?? createReviewValues(snapshot, receipt, correction ? toReviewPayload(receipt, correction.lines) : resumedCommand);
+    let values =
+      savedValues ??
+      createReviewValues(
+        snapshot,
+        receipt,
+        correction ? toReviewPayload(receipt, correction.lines) : resumedCommand,
+      );
     if (previousValues && !savedValues && !resumedCommand) values = carryOverEntries(values, previousValues);
     return {
       ...values,
@@ -161,7 +180,9 @@ export function useReviewForm(receipt: Receipt, correction?: Correction): Review
     attachment,
     payload,
     rejectionReason: rejected?.reason,
-    acceptLabel: attachment ? describeAttaching(snapshot, receipt, attachment, correction) : `Accept ${summary}`,
+    acceptLabel: attachment
+      ? describeAttaching(snapshot, receipt, attachment, correction)
+      : `Accept ${summary}`,
     blockedReason,
   };
 }
