@@ -40,6 +40,9 @@ test('a technician sees who has a part once an admin shares it, and requests it 
   await context.setOffline(true);
   await getButton(page, 'Request this part').click();
   await getButton(page, 'One more').click();
+  await getButton(page, 'Job (optional)').click();
+  await getField(page, 'Job number').fill('j-17');
+  await getButton(page, 'Use job J-17').click();
   await page.getByRole('checkbox', { name: /^Needed today/ }).click();
   await getButton(page, 'Request 2 for Van 1').click();
   await expect(getButton(page, /^2 × Run capacitor.*Asked.*Pending/)).toBeVisible();
@@ -48,7 +51,7 @@ test('a technician sees who has a part once an admin shares it, and requests it 
   await expect.poll(() => readRequests(organization)).toMatchObject([{ qty: 2, is_urgent: true }]);
 
   await deskPage.goto('/orders');
-  await expect(getText(deskPage, '2 requested by Tess Technician')).toBeVisible();
+  await expect(getText(deskPage, '2 requested by Tess Technician · Job J-17')).toBeVisible();
   await openDestination(deskPage, 'Home');
   await expect(getButton(deskPage, /^Needed today: 2 × Run capacitor/)).toBeVisible();
   await admin.applyCommand(buildApproval(await findOrder(organization, { status: 'proposed' })));

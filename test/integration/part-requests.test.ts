@@ -59,7 +59,7 @@ describe('joining an order', () => {
   test('a part that the van has never held starts a proposal', async ({ organization, technician }) => {
     const address = { location_id: organization.vanId, product_id: await organization.createProduct() };
 
-    await technician.applyCommand(buildRequest(address, 2, { job_number: ' J-17 ', is_urgent: true }));
+    await technician.applyCommand(buildRequest(address, 2, { job_number: ' j-17 ', is_urgent: true }));
 
     expect((await findProposal(organization)).lines).toMatchObject([{ ...address, qty_ordered: 2 }]);
     expect(await readRequests(organization)).toMatchObject([

@@ -11,15 +11,16 @@ import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Location } from '@fti/domain/rows/locations';
 import { appendUnit, convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getCurrentLocation } from '@/data/queries/locations';
+import { JobPicker } from '@/shared/pickers/job-picker';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { OpenRequests } from '@/shared/requests/request-row';
 import { SharedStock } from '@/shared/requests/shared-stock';
-import { JobNumberField } from '@/shared/stock/job-number-field';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { Button } from '@/ui/button';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -38,8 +39,34 @@ const TITLE = 'Request a Part';
 interface RequestValues {
   locationId: string;
   qty: number;
-  jobNumber: string;
+  jobNumber: string | null;
   isUrgent: boolean;
+}
+
+interface JobRowProps {
+  jobNumber: string | null;
+  onChange: (jobNumber: string | null) => void;
+}
+
+function JobRow({ jobNumber, onChange }: JobRowProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={BriefcaseBusiness}
+        title={jobNumber ? `Job ${jobNumber}` : 'Job (optional)'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <JobPicker
+          selectedNumber={jobNumber}
+          onSelect={({ number }) => onChange(number)}
+          onClear={() => onChange(null)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 interface RequestFormProps {
@@ -58,7 +85,7 @@ function RequestForm({ product, defaultLocation, linkedValues }: RequestFormProp
   const { values, setValue, submit } = useDraftForm<RequestValues>({
     draftKey: `request.${product.id}`,
     createInitialValues: (savedValues) => ({
-      ...(savedValues ?? { locationId: defaultLocation.id, qty: 1, jobNumber: '', isUrgent: false }),
+      ...(savedValues ?? { locationId: defaultLocation.id, qty: 1, jobNumber: null, isUrgent: false }),
       ...linkedValues,
     }),
     validate: ({ qty }) => validateQuantity(qty, 'positive'),
@@ -108,6 +135,7 @@ function RequestForm({ product, defaultLocation, linkedValues }: RequestFormProp
             location={location}
             onChange={(id) => setValue('locationId', id)}
           />
+          <JobRow jobNumber={values.jobNumber} onChange={(jobNumber) => setValue('jobNumber', jobNumber)} />
           <CheckboxRow
             title="Needed today"
             subtitle="Goes to the top of the managers' list"
@@ -122,10 +150,6 @@ function RequestForm({ product, defaultLocation, linkedValues }: RequestFormProp
             message="It is sent by itself then."
           />
         )}
-        <JobNumberField
-          value={values.jobNumber}
-          onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
-        />
       </Column>
       <OpenRequests productId={product.id} />
       {snapshot.actor.role === 'technician' && <SharedStock isOptional product={product} />}

@@ -3,6 +3,7 @@ import { requireConvertedQuantity } from '../../decision/conversion-guard';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireQuantity } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { normalizeJobNumber } from '../../jobs/job';
 import { getCurrentBin } from '../../ledger/bin-links';
 import { findProductBins, getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { appendRequests, sumRequestedQuantity } from '../../orders/line-requests';
@@ -11,7 +12,7 @@ import { compareLineStages } from '../../orders/part-requests';
 import { calculateRestockQuantity, isProposalLine, needsProposalLine } from '../../orders/restock';
 import { LIMITS } from '../../primitives/limits';
 import { addQuantities, formatQuantity, subtractQuantities } from '../../primitives/quantity';
-import { compareText, trimToNull } from '../../primitives/text';
+import { compareText } from '../../primitives/text';
 import { describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { LineRequest } from '../../rows/part-requests';
@@ -99,7 +100,7 @@ export const requestPart: CommandDefinition<RequestPartPayload> = {
       member_id: context.actor.memberId,
       requested_at: context.occurredAt,
       received_at: context.receivedAt,
-      job_number: trimToNull(command.job_number),
+      job_number: normalizeJobNumber(command.job_number),
       is_urgent: command.is_urgent ?? false,
       qty: requireConvertedQuantity(rows, command.qty, product_id, bin.product_id),
       closure: null,
