@@ -53,12 +53,11 @@ create table charges (
   foreign key (org_id, bill_id) references bills
 );
 create index charges_unbilled on charges (org_id, job_number, property_id, created_at) where bill_id is null;
+create index charges_unbilled_changes on charges (org_id, movement_id) where bill_id is null and id <> movement_id;
 create index charges_billed on charges (org_id, movement_id) where bill_id is not null;
 call secure_location_table('charges');
 create policy manager_updates on charges as restrictive for update using ((select is_manager()));
 
--- These tell whether an organization uses billing.
-create index products_with_sell_price on products (org_id) where sell_price is not null;
+create index products_with_sell_price on products (org_id, id) include (sell_price) where sell_price is not null;
 create index jobs_with_visits on jobs (org_id) where visits <> '[]';
-
 create index jobs_newest on jobs (org_id, created_at, number);

@@ -55,7 +55,7 @@ export interface UnbilledJob extends BillingTarget, PropertyNames {
   unpriced_line_count: number;
   /** When the server got the oldest unbilled change. */
   since: Timestamp;
-  /** Whether it has a bill, so that its lines are only the difference. */
+  /** Whether it is a job with a bill, so that its lines are only the difference. */
   was_billed: boolean;
 }
 

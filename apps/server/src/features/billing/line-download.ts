@@ -4,9 +4,8 @@ import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import type { SpreadsheetColumn } from '../../infrastructure/spreadsheets/spreadsheet';
 import { buildMergeQuery } from '../history/merges';
+import { buildSearchCondition, PROPERTY_NAMES_SQL, TARGET_JOINS } from './list-query';
 import { buildTargetCondition, buildUnbilledLinesQuery } from './priced-lines';
-import { TARGET_JOINS } from './read-unbilled';
-import { buildSearchCondition, PROPERTY_NAMES_SQL } from './search';
 
 type LineRow = BillLine & PropertyNames & Pick<BillingTarget, 'job_number'>;
 

@@ -6,17 +6,34 @@ import { MERGE_QUERIES, readMergedIds, UNIT_SIZE_SQL } from '../history/merges';
 const MARKUP_SQL = '(select coalesce(max(markup_percent), 0) from billing_settings)';
 const START_SQL = `(select coalesce(max(starts_at), '-infinity') from billing_settings)`;
 
-const UNIT_COST_SQL = `charge.unit_cost / ${UNIT_SIZE_SQL}`;
-
 /** Rounded to cents, except that a part which costs less than 1 keeps 4 decimals, and an unmarked cost all of them. */
-const MARKED_UP_PRICE_SQL = `round(${UNIT_COST_SQL} * (1 + ${MARKUP_SQL} * 0.01),
-  case when ${MARKUP_SQL} = 0 then 6 when ${UNIT_COST_SQL} < 1 then 4 else 2 end)`;
+const MARKED_UP_PRICE_SQL = `round(charge.unit_cost * (1 + ${MARKUP_SQL} * 0.01),
+  case when ${MARKUP_SQL} = 0 then 6 when charge.unit_cost < 1 then 4 else 2 end)`;
+
+const SELL_PRICE_SQL = '(select sell_price from products where id = charge.product_id and sell_price is not null)';
 
 /** An issue's line keeps the price at which it was billed, so its credit has that price too. */
 const BILLED_PRICE_SQL = `case when charge.may_be_billed then (
-  select round(billed.unit_price / ${UNIT_SIZE_SQL}, 6) from charges billed
+  select round(billed.unit_price / charge.unit_size, 6) from charges billed
   where billed.movement_id = charge.movement_id and billed.bill_id is not null
   order by billed.job_number is not distinct from charge.job_number desc, billed.version desc limit 1) end`;
+
+/**
+ * Converts the rows of `chargesSql` to their current product, unit and property. Under row-level security a `coalesce`
+ * cannot be an index condition, so `offset 0` keeps it out of the price lookups.
+ */
+function buildCurrentCharges(chargesSql: string): string {
+  return `
+    select id, job_number, movement_id, created_at, may_be_billed, ${UNIT_SIZE_SQL} as unit_size,
+      coalesce(merged_properties.current_id, property_id) as property_id,
+      coalesce(merged_products.current_id, product_id) as product_id,
+      coalesce(unit_cost / merged_products.unit_size, unit_cost) as unit_cost,
+      qty * ${UNIT_SIZE_SQL} as qty, qty * unit_cost as cost
+    from (${chargesSql}) charge
+    left join merged_properties on merged_properties.duplicate_id = property_id
+    left join merged_products on merged_products.duplicate_id = product_id
+    offset 0`;
+}
 
 /**
  * Defines `lines`: the net quantity of each target, current product and unit price. `chargesSql` selects the
@@ -29,15 +46,8 @@ function buildLinesQuery(chargesSql: string): string {
         coalesce(round(sum(cost) / nullif(sum(qty), 0), 6), 0) as unit_cost, min(created_at) as since,
         array_agg(id) as charge_ids
       from (
-        select charge.id, charge.job_number, coalesce(merged_properties.current_id, charge.property_id) as property_id,
-          coalesce(merged_products.current_id, charge.product_id) as product_id, charge.created_at,
-          charge.qty * ${UNIT_SIZE_SQL} as qty, charge.qty * charge.unit_cost as cost,
-          coalesce(${BILLED_PRICE_SQL}, products.sell_price, ${MARKED_UP_PRICE_SQL}) as unit_price
-        from (${chargesSql}) charge
-        left join merged_properties on merged_properties.duplicate_id = charge.property_id
-        left join merged_products on merged_products.duplicate_id = charge.product_id
-        left join products on products.id = coalesce(merged_products.current_id, charge.product_id)
-          and products.sell_price is not null
+        select *, coalesce(${BILLED_PRICE_SQL}, ${SELL_PRICE_SQL}, ${MARKED_UP_PRICE_SQL}) as unit_price
+        from (${buildCurrentCharges(chargesSql)}) charge
       ) priced_charge
       group by job_number, property_id, product_id, unit_price
     ) line)`;
@@ -45,11 +55,12 @@ function buildLinesQuery(chargesSql: string): string {
 
 /** Defines `lines` from the unbilled charges that satisfy `conditionSql`. */
 export function buildUnbilledLinesQuery(conditionSql = 'true'): string {
-  const unbilledSql = `charges where bill_id is null and created_at >= ${START_SQL} and ${conditionSql}`;
   // A line's first charge has its movement's id. Most lines have no other, and need no lookup of a billed price.
   return buildLinesQuery(`
-    select *, movement_id in (select movement_id from ${unbilledSql} and id <> movement_id) as may_be_billed
-    from ${unbilledSql}`);
+    select *, exists (
+      select from charges later where later.movement_id = charges.movement_id and bill_id is null and id <> movement_id
+    ) as may_be_billed
+    from charges where bill_id is null and created_at >= ${START_SQL} and ${conditionSql}`);
 }
 
 /** Defines `lines` from the ledger: all that is still issued, billed or not, on the issues that satisfy `conditionSql`. */

@@ -4,10 +4,10 @@ import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { buildMergeQuery } from '../history/merges';
+import { PROPERTY_NAMES_SQL, TARGET_JOINS } from './list-query';
 import { buildTargetCondition } from './priced-lines';
 import { readTargetParts, readUnbilledLines } from './read-job-parts';
-import { readSettings, TARGET_JOINS } from './read-unbilled';
-import { PROPERTY_NAMES_SQL } from './search';
+import { readSettings } from './read-unbilled';
 
 /** How many bills and issues a detail lists. Only a property can have more. */
 const MAX_RECORD_COUNT = 200;

@@ -1,48 +1,34 @@
 import type { BillingListQuery, BillingPage, BillSummary, JobSummary } from '@fti/domain/wire/billing';
-import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { buildMergeQuery } from '../history/merges';
-import { TARGET_JOINS } from './read-unbilled';
-import {
-  buildOffsetPage,
-  buildPageClause,
-  buildPropertyJoin,
-  buildSearchCondition,
-  PROPERTY_NAMES_SQL,
-} from './search';
+import { buildPropertyJoin, readListPage, TARGET_JOINS, type ListDefinition } from './list-query';
+
+const BILL_LIST: ListDefinition = {
+  withSql: buildMergeQuery('properties'),
+  source: 'bills',
+  joinSql: TARGET_JOINS,
+  searchedColumns: ['job_number', 'invoice_number'],
+  orderSql: 'billed_at desc, target.id desc',
+  selectSql: `target.id, job_number, target.property_id, invoice_number, billed_at, undone_at,
+    (select sum(amount) from jsonb_to_recordset(lines) line (amount numeric)) as price`,
+};
+
+const JOB_LIST: ListDefinition = {
+  withSql: buildMergeQuery('properties'),
+  source: 'jobs',
+  joinSql: buildPropertyJoin('target.property_id'),
+  searchedColumns: ['number'],
+  orderSql: 'target.created_at desc, number desc',
+  selectSql: `number as job_number, parts_changed_at is not null as has_parts,
+    (select max(date) from jsonb_to_recordset(visits) visit (date text)) as date`,
+};
 
 /** Newest first, with those that were undone. */
-export async function readBillPage(
-  transaction: Transaction,
-  { q, before: offset = 0 }: BillingListQuery,
-): Promise<BillingPage<BillSummary>> {
-  const parameters = new QueryParameters();
-  const rows = await transaction.query<BillSummary>(
-    `with ${buildMergeQuery('properties')}
-     select target.id, job_number, target.property_id, invoice_number, billed_at, undone_at, ${PROPERTY_NAMES_SQL},
-       (select sum(amount) from jsonb_to_recordset(lines) line (amount numeric)) as price
-     from bills target ${TARGET_JOINS}
-     where ${buildSearchCondition(q, ['job_number', 'invoice_number'], parameters)}
-     order by billed_at desc, target.id desc ${buildPageClause(offset, parameters)}`,
-    parameters.values,
-  );
-  return buildOffsetPage(rows, offset);
+export function readBillPage(transaction: Transaction, query: BillingListQuery): Promise<BillingPage<BillSummary>> {
+  return readListPage(transaction, BILL_LIST, query);
 }
 
 /** Newest first. */
-export async function readJobPage(
-  transaction: Transaction,
-  { q, before: offset = 0 }: BillingListQuery,
-): Promise<BillingPage<JobSummary>> {
-  const parameters = new QueryParameters();
-  const rows = await transaction.query<JobSummary>(
-    `with ${buildMergeQuery('properties')}
-     select number as job_number, ${PROPERTY_NAMES_SQL}, parts_changed_at is not null as has_parts,
-       (select max(date) from jsonb_to_recordset(visits) visit (date text)) as date
-     from jobs ${buildPropertyJoin('jobs.property_id')}
-     where ${buildSearchCondition(q, ['number'], parameters)}
-     order by jobs.created_at desc, number desc ${buildPageClause(offset, parameters)}`,
-    parameters.values,
-  );
-  return buildOffsetPage(rows, offset);
+export function readJobPage(transaction: Transaction, query: BillingListQuery): Promise<BillingPage<JobSummary>> {
+  return readListPage(transaction, JOB_LIST, query);
 }

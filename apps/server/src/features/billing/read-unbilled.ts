@@ -1,5 +1,5 @@
 import { DEFAULT_BILLING_SETTINGS } from '@fti/domain/commands/billing/set-billing-settings';
-import { addDuration } from '@fti/domain/primitives/time';
+import { addDuration, type Timestamp } from '@fti/domain/primitives/time';
 import type { BillingSettings } from '@fti/domain/rows/billing';
 import { getWindowStart } from '@fti/domain/score/window';
 import {
@@ -10,36 +10,27 @@ import {
   type UnbilledSort,
   type UnbilledSummary,
 } from '@fti/domain/wire/billing';
-import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
+import { readListPage, TARGET_JOINS } from './list-query';
 import { buildUnbilledLinesQuery } from './priced-lines';
-import {
-  buildOffsetPage,
-  buildPageClause,
-  buildPropertyJoin,
-  buildSearchCondition,
-  PROPERTY_NAMES_SQL,
-} from './search';
 
 /** Defines `lines`, and `targets`, which sums them. */
-export const UNBILLED_TARGETS_QUERY = `${buildUnbilledLinesQuery()}, targets as (
+const UNBILLED_TARGETS_QUERY = `${buildUnbilledLinesQuery()}, targets as (
   select job_number, property_id, count(*) as line_count, sum(cost) as cost, sum(amount) as price, min(since) as since,
     count(*) filter (where unit_price = 0) as unpriced_line_count
   from lines where qty <> 0 group by job_number, property_id)`;
 
-/** Joins the job and the property of each row of `target`. */
-export const TARGET_JOINS = `left join jobs on jobs.number = target.job_number
-  ${buildPropertyJoin('coalesce(target.property_id, jobs.property_id)')}`;
-
 /** A large credit matters as much as a large charge. */
-const ORDER_CLAUSES: Record<UnbilledSort, string> = {
-  price: 'order by abs(target.price) desc, target.job_number, target.property_id',
-  oldest: 'order by target.since, target.job_number, target.property_id',
+const ORDER_SQL: Record<UnbilledSort, string> = {
+  price: 'abs(target.price) desc, target.job_number, target.property_id',
+  oldest: 'target.since, target.job_number, target.property_id',
 };
 
-const WAS_BILLED_SQL = `
-  exists (select from bills where job_number = target.job_number and undone_at is null)
-  or exists (select from bills where property_id = target.property_id and undone_at is null)`;
+const WAS_BILLED_SQL = '(select count(*) > 0 from bills where job_number = target.job_number and undone_at is null)';
+
+/** A summary of more jobs is slow to read, and a minute changes little of it. */
+const MAX_UNCACHED_JOB_COUNT = 2000;
+const SUMMARY_CACHE_DURATION = { minutes: 1 };
 
 /** An organization that has done none of these does not bill from the app. */
 const USES_BILLING_SQL = `
@@ -66,26 +57,24 @@ async function countUnassignedIssues(transaction: Transaction): Promise<number> 
 
 export async function readUnbilledPage(
   transaction: Transaction,
-  { q, sort = 'price', before: offset = 0 }: UnbilledListQuery,
+  { sort = 'price', ...query }: UnbilledListQuery,
 ): Promise<UnbilledPage> {
-  const parameters = new QueryParameters();
-  // Without a search, only one page needs its jobs and properties.
-  const searchSql = q
-    ? `${TARGET_JOINS} where ${buildSearchCondition(q, ['target.job_number'], parameters)}`
-    : '';
-  const rows = await transaction.query<UnbilledJob & { total_count: number; total_price: number }>(
-    `with ${UNBILLED_TARGETS_QUERY}, page as materialized (
-       select target.*, count(*) over () as total_count, sum(price) over () as total_price
-       from targets target ${searchSql} ${ORDER_CLAUSES[sort]} ${buildPageClause(offset, parameters)})
-     select target.*, ${PROPERTY_NAMES_SQL}, ${WAS_BILLED_SQL} as was_billed
-     from page target ${TARGET_JOINS} ${ORDER_CLAUSES[sort]}`,
-    parameters.values,
+  const { rows, next_before } = await readListPage<UnbilledJob & { total_count: number; total_price: number }>(
+    transaction,
+    {
+      withSql: UNBILLED_TARGETS_QUERY,
+      source: 'targets',
+      joinSql: TARGET_JOINS,
+      searchedColumns: ['job_number'],
+      orderSql: ORDER_SQL[sort],
+      totalsSql: 'count(*) over () as total_count, sum(price) over () as total_price',
+      selectSql: `target.*, ${WAS_BILLED_SQL} as was_billed`,
+    },
+    query,
   );
   return {
-    ...buildOffsetPage(
-      rows.map(({ total_count: _count, total_price: _price, ...job }) => job),
-      offset,
-    ),
+    rows: rows.map(({ total_count: _count, total_price: _price, ...job }) => job),
+    next_before,
     total: { job_count: rows[0]?.total_count ?? 0, price: rows[0]?.total_price ?? 0 },
     settings: await readSettings(transaction),
     unassigned_issue_count: await countUnassignedIssues(transaction),
@@ -107,4 +96,18 @@ export async function readUnbilledSummary(transaction: Transaction): Promise<Unb
     [addDuration(transaction.now, { days: -UNBILLED_REMINDER_DAYS })],
   );
   return summary ?? null;
+}
+
+/** Returns a `readUnbilledSummary` for frequent reads, which reuses the summary of a long backlog for a while. */
+export function createSummaryReader(): typeof readUnbilledSummary {
+  const cacheByOrgId = new Map<string, { summary: UnbilledSummary; expiresAt: Timestamp }>();
+  return async (transaction) => {
+    const { orgId, now } = transaction;
+    const cached = cacheByOrgId.get(orgId);
+    if (cached && now < cached.expiresAt) return cached.summary;
+    const summary = await readUnbilledSummary(transaction);
+    if (summary && summary.job_count > MAX_UNCACHED_JOB_COUNT)
+      cacheByOrgId.set(orgId, { summary, expiresAt: addDuration(now, SUMMARY_CACHE_DURATION) });
+    return summary;
+  };
 }
