@@ -1,10 +1,8 @@
 import { readJobParts } from '@fti/server/features/billing/read-job-parts';
 import { describe, expect } from 'vitest';
-import { buildMark, issueToJob, markBilled, readBilling } from '../support/billing';
+import { buildMark, issueToJob, JOB, markBilled, readBilling, readUnbilled } from '../support/billing';
 import { test as baseTest } from '../support/fixtures';
 import { buildUnitChange } from '../support/units';
-
-const JOB = { job_number: 'WO-7' };
 
 /** `bin` holds 20 valves that cost $10, and the markup is 50%. */
 const test = baseTest.extend({
@@ -15,12 +13,6 @@ const test = baseTest.extend({
   bin: async ({ organization }, provide) =>
     provide(await organization.createBin({ name: 'Ball valve', sku: 'BV-1', unit_cost: 10, quantity: 20 })),
 });
-
-/** Returns the quantity and unit price of each unbilled line. */
-async function readUnbilled(manager, query = JOB) {
-  const { unbilled_lines } = await readBilling(manager, 'detail', query);
-  return unbilled_lines.filter(({ qty }) => qty !== 0).map(({ qty, unit_price }) => [qty, unit_price]);
-}
 
 function correctIssue({ technician }, { issue_id }, fields) {
   return technician.applyCommand({ kind: 'correct_issue', issue_id, lines: [], ...fields });

@@ -1,6 +1,6 @@
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
+import { restoreBackup, takeBackup } from '../support/backup';
 import { startTestServer } from '../support/test-server';
-import { restoreBackup, takeBackup } from './backup';
 import { createSimulation } from './create-simulation';
 import { BILLING_EVENTS, reloadBillingView } from './events/billing-events';
 import { COMMAND_EVENTS, submitCommand } from './events/command-events';
@@ -141,7 +141,7 @@ async function runRestore(simulation) {
   await deliverAllMessages(simulation);
 
   trace.recordEvent('restore');
-  await auditor.recordRestore(() => restoreBackup(server, organization.id, backup));
+  await auditor.recordRestore(() => restoreBackup(server, organization, backup));
   await runFaultySteps(simulation, RESTORE_EVENTS, RESTORE_STEP_COUNT);
   await stopFaults(simulation);
   // A phone notices a lost photo in one round, and uploads it in the next.

@@ -1,7 +1,5 @@
-import { buildMark, issueToJob, markBilled, readBilling } from '../../support/billing';
+import { buildMark, issueToJob, JOB, markBilled, readBilling } from '../../support/billing';
 import { MANAGERS } from '../support/callers';
-
-const JOB = { job_number: 'WO-7' };
 
 /** Leaves the job with a bill and an unbilled line. */
 async function createBilledJob(company) {

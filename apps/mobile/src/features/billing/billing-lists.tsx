@@ -108,9 +108,7 @@ export function UnbilledList({
     >
       {job.since <= overdueTime && <Badge label={`Since ${formatDate(job.since)}`} tone="warning" />}
       {job.price < 0 && <Badge label="Credit" tone="accent" />}
-      {job.price >= 0 && job.was_billed && (
-        <Badge label="Changed since billed" tone="accent" />
-      )}
+      {job.price >= 0 && job.was_billed && <Badge label="Changed since billed" tone="accent" />}
       {job.unpriced_line_count > 0 && (
         <Badge label={`${job.unpriced_line_count} with no price`} tone="warning" />
       )}

@@ -20,7 +20,11 @@ export const TARGET_JOINS = `left join jobs on jobs.number = target.job_number
   ${buildPropertyJoin('coalesce(target.property_id, jobs.property_id)')}`;
 
 /** Requires each word of `text` in one of `columns`, or in the names of the joined property. */
-export function buildSearchCondition(text: string | undefined, columns: string[], parameters: QueryParameters): string {
+export function buildSearchCondition(
+  text: string | undefined,
+  columns: string[],
+  parameters: QueryParameters,
+): string {
   const searchedSql = `lower(concat_ws(' ', ${columns.join()}, properties.label, properties.address_text))`;
   const words = (text?.match(/[^\s#,]+/g) ?? []).slice(0, MAX_WORD_COUNT);
   const conditions = words.map((word) => `strpos(${searchedSql}, lower(${parameters.bindValue(word)})) > 0`);
@@ -59,5 +63,8 @@ export async function readListPage<Row extends object>(
      select ${selectSql}, ${PROPERTY_NAMES_SQL} from page target ${joinSql} order by ${orderSql}`,
     parameters.values,
   );
-  return { rows: rows.slice(0, PAGE_SIZE), next_before: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null };
+  return {
+    rows: rows.slice(0, PAGE_SIZE),
+    next_before: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
+  };
 }

@@ -10,7 +10,8 @@ const START_SQL = `(select coalesce(max(starts_at), '-infinity') from billing_se
 const MARKED_UP_PRICE_SQL = `round(charge.unit_cost * (1 + ${MARKUP_SQL} * 0.01),
   case when ${MARKUP_SQL} = 0 then 6 when charge.unit_cost < 1 then 4 else 2 end)`;
 
-const SELL_PRICE_SQL = '(select sell_price from products where id = charge.product_id and sell_price is not null)';
+const SELL_PRICE_SQL =
+  '(select sell_price from products where id = charge.product_id and sell_price is not null)';
 
 /** An issue's line keeps the price at which it was billed, so its credit has that price too. */
 const BILLED_PRICE_SQL = `case when charge.may_be_billed then (

@@ -24,11 +24,17 @@ const JOB_LIST: ListDefinition = {
 };
 
 /** Newest first, with those that were undone. */
-export function readBillPage(transaction: Transaction, query: BillingListQuery): Promise<BillingPage<BillSummary>> {
+export function readBillPage(
+  transaction: Transaction,
+  query: BillingListQuery,
+): Promise<BillingPage<BillSummary>> {
   return readListPage(transaction, BILL_LIST, query);
 }
 
 /** Newest first. */
-export function readJobPage(transaction: Transaction, query: BillingListQuery): Promise<BillingPage<JobSummary>> {
+export function readJobPage(
+  transaction: Transaction,
+  query: BillingListQuery,
+): Promise<BillingPage<JobSummary>> {
   return readListPage(transaction, JOB_LIST, query);
 }

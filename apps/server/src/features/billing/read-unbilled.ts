@@ -26,7 +26,8 @@ const ORDER_SQL: Record<UnbilledSort, string> = {
   oldest: 'target.since, target.job_number, target.property_id',
 };
 
-const WAS_BILLED_SQL = '(select count(*) > 0 from bills where job_number = target.job_number and undone_at is null)';
+const WAS_BILLED_SQL =
+  '(select count(*) > 0 from bills where job_number = target.job_number and undone_at is null)';
 
 /** A summary of more jobs is slow to read, and a minute changes little of it. */
 const MAX_UNCACHED_JOB_COUNT = 2000;
@@ -59,7 +60,9 @@ export async function readUnbilledPage(
   transaction: Transaction,
   { sort = 'price', ...query }: UnbilledListQuery,
 ): Promise<UnbilledPage> {
-  const { rows, next_before } = await readListPage<UnbilledJob & { total_count: number; total_price: number }>(
+  const { rows, next_before } = await readListPage<
+    UnbilledJob & { total_count: number; total_price: number }
+  >(
     transaction,
     {
       withSql: UNBILLED_TARGETS_QUERY,

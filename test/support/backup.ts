@@ -1,8 +1,10 @@
+import { TestMember } from './test-member';
+
 const TABLES_SQL = `
   select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
   where attname = 'org_id' and relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'sessions'`;
 
-/** Returns the rows of one organization, as JSON text by table. Runs share a server, so it cannot copy the database. */
+/** Returns the rows of one organization, as JSON text by table. Tests share a server, so it cannot copy the database. */
 export async function takeBackup(server, orgId) {
   const backup = new Map();
   for (const { name } of await server.query(TABLES_SQL)) {
@@ -16,7 +18,9 @@ export async function takeBackup(server, orgId) {
 }
 
 /** Replaces the organization's rows with `backup`, and ends its sessions as `finish-restore` does. */
-export function restoreBackup(server, orgId, backup) {
+export function restoreBackup(server, organization, backup) {
+  for (const member of Object.values(organization))
+    if (member instanceof TestMember) member.token = undefined;
   const tables = [...backup.keys()];
   // Foreign keys are checked at the end of a statement, so one statement covers every table.
   const joinStatements = (statements) =>
@@ -28,7 +32,7 @@ export function restoreBackup(server, orgId, backup) {
   );
   return server.database.runAsOwner(async (connection) => {
     for (const table of tables) await connection.query(`alter table ${table} disable trigger user`);
-    await connection.query(joinStatements(deletes), [orgId]);
+    await connection.query(joinStatements(deletes), [organization.id]);
     await connection.query(joinStatements(inserts), [...backup.values()]);
     await connection.query('set constraints all immediate');
     for (const table of tables) await connection.query(`alter table ${table} enable trigger user`);
