@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Choice, type ChoiceOption } from './choice';
 import { Column, Divider, Row } from './layout';
 import { SearchField } from './text-field';
@@ -14,8 +15,8 @@ interface FilterBarProps<View> {
   options: ChoiceOption<View>[];
   view: View;
   onChangeView: (view: View) => void;
-  /** Keeps every option in sight on a phone, however many there are. */
-  isSegmented?: boolean;
+  /** The window width from which more than `MAX_SEGMENT_COUNT` options fit across it. Below it they scroll. */
+  minSegmentedWidth?: number;
 }
 
 /** A search field and a choice of views, above a list. */
@@ -26,9 +27,11 @@ export function FilterBar<View extends string>({
   options,
   view,
   onChangeView,
-  isSegmented = options.length <= MAX_SEGMENT_COUNT,
+  minSegmentedWidth = Infinity,
 }: FilterBarProps<View>): ReactNode {
   const isDesk = useIsDesk();
+  const { width } = useWindowDimensions();
+  const isSegmented = options.length <= MAX_SEGMENT_COUNT || width >= minSegmentedWidth;
   const searchField = <SearchField label={searchLabel} value={query} onChangeText={onChangeQuery} />;
   const viewChoice = (
     <Choice

@@ -35,6 +35,9 @@ interface StageView {
   Content: ComponentType<StageProps>;
 }
 
+/** A narrower window would cut off a word of the stages' labels. */
+const STAGE_BAR_WIDTH = 375;
+
 const DONE_VIEW: StageView = { value: 'done', label: 'Done', Content: DoneStage };
 const TECHNICIAN_VIEWS: StageView[] = [{ value: 'open', label: 'Open', Content: OpenOrderList }, DONE_VIEW];
 const MANAGER_VIEWS: StageView[] = [
@@ -93,7 +96,7 @@ function OrdersPage({
     bar: (
       <>
         <FilterBar
-          isSegmented
+          minSegmentedWidth={STAGE_BAR_WIDTH}
           searchLabel="Number, supplier, van or part"
           query={text}
           onChangeQuery={setText}
