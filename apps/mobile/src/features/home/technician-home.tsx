@@ -36,10 +36,10 @@ export function TechnicianHome(): ReactNode {
       <ReceiptReminder />
       <PickListLinks />
       {locations.length === 0 ? <NoLocationsState /> : <TodaysJobs />}
+      <HandoverCard />
       {locations.map((location) => (
         <LocationCard key={location.id} location={location} />
       ))}
-      <HandoverCard />
       <ProgressCard />
       <MissingSerialsRow />
       <MovementSection title="Your latest" entries={recentEntries} />
