@@ -17,7 +17,6 @@ const OTHER_NUMBER_LABELS = compileLabels(
   '(RECEIPT|DOCUMENT|TRANSACTION) #',
   '(SALES |OUR )?ORDER #',
   '(SALES ORDER|QUOTE|QUOTATION|ACKNOWLEDGE?MENT|CONFIRMATION) #?',
-  '#',
 );
 const PO_LABELS = compileLabels(
   '(CUST(OMER)? |CUS |YOUR )?(P I?[O0]|PURCHASE ORDER) (JOB )?(NAME|#)?(?! BOX| DATE)',
@@ -37,7 +36,10 @@ const SLIP_TITLE_PATTERN = /^(PACKING(SLIP|LIST)|(DELIVERY|PICK|SHIP)(TICKET|NOT
 const MAX_REFERENCE_LENGTH = 40;
 
 function parseDocumentNumber(text: string): string | undefined {
-  const [number = ''] = text.replace(/ ?- ?/g, '-').split(' ');
+  const [number = ''] = text
+    .replace(/^(#|NO\.) ?/i, '')
+    .replace(/ ?- ?/g, '-')
+    .split(' ');
   const isDate = number.includes('/') && findPurchaseDate([number]) !== undefined;
   return /^(?=.*\d.*\d)\w[\w./-]+\w$/.test(number) && !isDate && !parseMoney(number) ? number : undefined;
 }
@@ -47,6 +49,12 @@ function parseReference(text: string): string | undefined {
   const reference = text.replace(/ [A-Z][A-Z. ]*:.*/i, '').replace(/^P0(?=\W)/, 'PO');
   const isOther = /^BOX\b|^\d\d?\/\d\d?\/\d+$|^N\/?A$/i.test(reference) || !/\w/.test(reference);
   return isOther || reference.length > MAX_REFERENCE_LENGTH ? undefined : reference;
+}
+
+/** A number such as "PO-2701-7K3F9" needs no label. */
+function findUnlabelledOrderNumber(rows: PrintedRow[]): string | undefined {
+  const word = rows.flatMap(({ words }) => words).find(({ text }) => /^P[O0]-\d[\w-]+$/.test(text));
+  return word && parseReference(word.text);
 }
 
 /** Tells the kind of a document from its prices, and from the titles in `letterheadRows`. */
@@ -74,7 +82,7 @@ export function findReferences(
   const numberLabels = [...ownLabels, ...INVOICE_LABELS, ...OTHER_NUMBER_LABELS];
   return {
     invoice_number: findLabelledValue(rows, numberLabels, parseDocumentNumber),
-    po_number: findLabelledValue(rows, PO_LABELS, parseReference),
+    po_number: findLabelledValue(rows, PO_LABELS, parseReference) ?? findUnlabelledOrderNumber(rows),
     job_number: findLabelledValue(rows, JOB_LABELS, parseReference),
   };
 }

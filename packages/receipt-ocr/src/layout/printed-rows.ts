@@ -21,7 +21,7 @@ export interface PrintedRow extends Phrase {
 
 const MAX_SPACE_TEXT_HEIGHTS = 0.75;
 /** Rules and leaders that are drawn with characters. */
-const RULE_PATTERN = /^(\||[-_=.*~]{3,})$/;
+const RULE_PATTERN = /^(\||[-_=.~]{3,}|\*{8,})$/;
 
 /** "D E S C R I P T I O N" */
 const LETTER_SPACED_PATTERN = /^[A-Z]( [A-Z]){2,}$/i;

@@ -28,3 +28,5 @@ export function isFigureRole(role: ColumnRole): boolean {
 export function isUsual(count: number, total: number): boolean {
   return count > 0 && count >= 0.6 * total;
 }
+
+export const LINE_NUMBER_PATTERN = /^\d{1,3}\.?$/;

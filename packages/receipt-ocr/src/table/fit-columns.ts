@@ -2,7 +2,8 @@ import { calculateMedian, calculateSum } from '@fti/domain/primitives/statistics
 import { countLetters, joinWords, splitPhrases, type Phrase } from '../layout/printed-rows';
 import { getSpan, type Span } from '../text-box';
 import type { Cell, TableRow } from './cells';
-import { isUsual, type Column } from './column';
+import { isUsual, LINE_NUMBER_PATTERN, type Column } from './column';
+import { isRemark } from './labels';
 
 const MAX_CODE_WORDS = 2;
 const EDGE_TOLERANCE_TEXT_HEIGHTS = 0.6;
@@ -16,6 +17,15 @@ function getMedianSpan(spans: Span[]): Span {
     left: calculateMedian(spans.map(({ left }) => left)),
     right: calculateMedian(spans.map(({ right }) => right)),
   };
+}
+
+const startsAt = (phrase: Phrase, left: number): boolean =>
+  Math.abs(phrase.left - left) < EDGE_TOLERANCE_TEXT_HEIGHTS * phrase.height;
+
+/** Returns where `cells` start. Centred ones have no such edge. */
+function findLeftEdge(cells: Cell[]): number | undefined {
+  const { left } = getMedianSpan(cells);
+  return isUsual(cells.filter((cell) => startsAt(cell, left)).length, cells.length) ? left : undefined;
 }
 
 /** Returns the column that describes the items: without such a heading, the one with the most letters. */
@@ -37,16 +47,15 @@ function splitUnheadedColumn(column: Column, itemRows: TableRow[], rows: TableRo
     const [first, ...others] = splitPhrases(listCells(column, [row]).flatMap(({ words }) => words));
     if (!first || others.length === 0 || first.words.length > MAX_CODE_WORDS) return [];
     const text = joinWords(others.flatMap(({ words }) => words));
-    const crossesGap = ({ left, right }: Phrase): boolean => left < first.right && right > text.left;
+    const crossesGap = (phrase: Phrase): boolean =>
+      phrase.left < first.right && phrase.right > text.left && !isRemark(phrase.text);
     const isCrossed = rows[rows.indexOf(row) + 1]?.phrases.some(crossesGap);
     return isCrossed || countLetters(text) <= countLetters(first) / 2 ? [] : [{ first, text }];
   });
   const textSpan = getMedianSpan(splits.map(({ text }) => text));
-  const aligned = splits.filter(
-    ({ text }) => Math.abs(text.left - textSpan.left) < EDGE_TOLERANCE_TEXT_HEIGHTS * text.height,
-  );
+  const aligned = splits.filter(({ text }) => startsAt(text, textSpan.left));
   if (!isUsual(aligned.length, itemRows.length)) return undefined;
-  const isLineNumber = aligned.every(({ first }) => /^\d{1,3}\.?$/.test(first.text));
+  const isLineNumber = aligned.every(({ first }) => LINE_NUMBER_PATTERN.test(first.text));
   const right = Math.max(column.right, textSpan.right);
   return [
     { ...getMedianSpan(aligned.map(({ first }) => first)), role: isLineNumber ? 'other' : 'code' },
@@ -69,7 +78,7 @@ export function fitColumns(columns: Column[], itemRows: TableRow[], rows: TableR
     const fitted = { ...column, left: span.left, right: span.right };
     if (column !== description)
       return [{ ...fitted, role: column.role === 'description' ? 'other' : column.role }];
-    const textLeft = cells.length > 0 ? getMedianSpan(cells).left : undefined;
+    const textLeft = findLeftEdge(cells);
     return splitUnheadedColumn(column, itemRows, rows) ?? [{ ...fitted, role: 'description', textLeft }];
   });
 }

@@ -10,14 +10,24 @@ export interface ItemBlock {
   rowsBelow: TableRow[];
 }
 
+interface Spacing {
+  table: Table;
+  rowsBeforeFirst: TableRow[];
+  /** For each item, the rows up to the next item's figures. */
+  rowsAfter: TableRow[][];
+}
+
 /** The space between two items is at least this many times that between the rows of one. */
 const MIN_ITEM_GAP_RATIO = 1.15;
+const MIN_PADDING_RATIO = 1.08;
 const MIN_WRAPPED_LENGTH = 24;
 const MAX_ROW_PITCH_TEXT_HEIGHTS = 2.4;
-const MIN_CENTERING_OFFSET_TEXT_HEIGHTS = 0.25;
+const CENTERING_TOLERANCE_TEXT_HEIGHTS = 0.3;
 
 /** Figures that are centred in a tall cell are not level with any row of its text. */
 const getTextY = (row: TableRow): number => (findCell(row, 'description') ?? row).y;
+
+const getFigureY = (row: TableRow): number => (row.cells.findLast(({ figure }) => figure) ?? row).y;
 
 function isText(row: TableRow): boolean {
   return /[A-Z]{2}/i.test(row.text) && !isNote(row.text) && !isLabelledValue(row.text) && !isSumRow(row);
@@ -38,73 +48,106 @@ function takeAdjacent(start: TableRow, rows: TableRow[]): TableRow[] {
   return endIndex < 0 ? rows : rows.slice(0, endIndex);
 }
 
-/** Returns how many of `rows` are above the one clearly widest gap between `upper` and `lower`. */
-function findWidestGap(upper: TableRow, rows: TableRow[], lower: TableRow): number | undefined {
-  const gaps = [...rows, lower].map((row, index) => getTextY(row) - getTextY(rows[index - 1] ?? upper));
+function takeAdjacentAbove(start: TableRow, rows: TableRow[]): TableRow[] {
+  return takeAdjacent(start, rows.toReversed()).reverse();
+}
+
+/** Returns the index of the row that the one clearly widest gap between `rows` follows. */
+function findWidestGap(rows: TableRow[]): number | undefined {
+  const positions = rows.map(getTextY);
+  const gaps = positions.slice(1).map((y, index) => y - (positions[index] ?? y));
   const [widest = 0, second = Infinity] = gaps.toSorted((first, next) => next - first);
   return widest > MIN_ITEM_GAP_RATIO * second ? gaps.indexOf(widest) : undefined;
 }
 
-/** True when the rows above an item's figures can be its own, as opposed to the title of a section. */
-function canStartAbove({ rowsAbove, row, rowsBelow }: ItemBlock): boolean {
+/** True when the last of `rowsAbove` is the start of a description that wraps onto `row`, or is centred around it. */
+function wrapsOnto(rowsAbove: TableRow[], row: TableRow): boolean {
   const [own, above] = [row, rowsAbove.at(-1)].map((other) => other && findCell(other, 'description'));
-  const isAligned = own && above && Math.abs(own.left - above.left) < row.height;
-  const isWrapped =
-    above && above.right > above.column.right - row.height && above.text.length >= MIN_WRAPPED_LENGTH;
-  const figureY = row.cells.find(({ figure }) => figure)?.y ?? row.y;
-  return (
-    !hasOwnText(row) ||
-    Boolean(isAligned && (isWrapped || rowsBelow.length >= rowsAbove.length)) ||
-    getTextY(row) - figureY > MIN_CENTERING_OFFSET_TEXT_HEIGHTS * row.height ||
-    rowsAbove.some((other) => findCell(other, 'description') && other.cells.some(({ figure }) => figure))
-  );
+  if (!own || !above || !hasOwnText(row) || !isText(row)) return true;
+  const isOffset = Math.abs(own.y - getFigureY(row)) > CENTERING_TOLERANCE_TEXT_HEIGHTS * row.height;
+  const hasFigures = rowsAbove.some((other) => other.cells.some(({ figure }) => figure));
+  // A section's title is short, and a remark is rarely set like the description.
+  const isFull = above.text.length >= MIN_WRAPPED_LENGTH && !above.text.includes(':');
+  return isOffset || hasFigures || isFull;
+}
+
+/** Evenly spaced rows are symmetric by chance, so a cell's `rows` must be set off from `previous` by some padding. */
+function startsCell(previous: ItemBlock | undefined, [first, second]: TableRow[]): boolean {
+  // A row by itself must be a whole item, and not only the code under a name.
+  if (!first || !second) return !/^(\S*\d\S*)?$/.test((first && findCell(first, 'description')?.text) ?? '');
+  if (isNote(first.text) || isLabelledValue(first.text)) return false;
+  if (!previous) return true;
+  const gap = getTextY(first) - getTextY(previous.rowsBelow.at(-1) ?? previous.row);
+  return gap > MIN_PADDING_RATIO * (getTextY(second) - getTextY(first));
+}
+
+/** Returns the blocks if every item's text extends equally far above and below its figures, as in a web page. */
+function listCenteredBlocks({ table, rowsBeforeFirst, rowsAfter }: Spacing): ItemBlock[] | undefined {
+  const blocks: ItemBlock[] = [];
+  let rowsAbove = rowsBeforeFirst;
+  for (const [index, row] of table.itemRows.entries()) {
+    const center = getFigureY(row);
+    const tolerance = CENTERING_TOLERANCE_TEXT_HEIGHTS * row.height;
+    const bottom = 2 * center - Math.min(center, ...[...rowsAbove, row].map(getTextY));
+    const followingRows = rowsAfter[index] ?? [];
+    const rowsBelow = followingRows.filter((other) => getTextY(other) < bottom + tolerance);
+    const reachesBottom = Math.max(center, ...[row, ...rowsBelow].map(getTextY)) > bottom - tolerance;
+    if (!reachesBottom || !startsCell(blocks.at(-1), [...rowsAbove, row]) || !wrapsOnto(rowsAbove, row))
+      return undefined;
+    blocks.push({ table, rowsAbove, row, rowsBelow });
+    rowsAbove = followingRows.slice(rowsBelow.length);
+  }
+  return blocks.some((block) => block.rowsAbove.some(isText)) ? blocks : undefined;
 }
 
 /**
- * Divides a table's rows among its items. Most tables print an item's figures on its first row. Those that print
- * them last or centred show it by their spacing, or by text before the first item and none after the last.
+ * Returns, for each item, how many of the rows after its figures are its own. Text that precedes the figures shows
+ * by the space above it, or by there being text before the first item and none after the last.
  */
+function findBlockEnds({ table: { itemRows }, rowsBeforeFirst, rowsAfter }: Spacing): number[] | undefined {
+  const innerGroups = rowsAfter.slice(0, -1);
+  const gapIndexes = innerGroups.map((group, index) =>
+    findWidestGap(itemRows.slice(index, index + 2).toSpliced(1, 0, ...group)),
+  );
+  const spacedCount = innerGroups.filter((group, index) =>
+    group.slice(gapIndexes[index] ?? group.length).some(isText),
+  ).length;
+  const isSpacedAbove = 2 * spacedCount > innerGroups.filter((group) => group.some(isText)).length;
+
+  const [lastRow, rowsAfterLast = []] = [itemRows.at(-1), rowsAfter.at(-1)];
+  const endsWithText = lastRow && takeAdjacent(lastRow, rowsAfterLast).slice(0, 1).some(isText);
+  const isTextFirst =
+    rowsBeforeFirst.some(isText) &&
+    !endsWithText &&
+    2 * itemRows.filter(hasOwnText).length <= itemRows.length;
+  if (!isSpacedAbove && !isTextFirst) return undefined;
+  const ends = innerGroups.map((group, index) => {
+    const textIndex = isTextFirst ? Math.max(0, group.findIndex(isText)) : group.length;
+    return isSpacedAbove ? (gapIndexes[index] ?? textIndex) : textIndex;
+  });
+  return [...ends, rowsAfterLast.length];
+}
+
+/** Divides a table's rows among its items. Most tables print an item's figures on its first row, but not all. */
 export function listItemBlocks(table: Table): ItemBlock[] {
   const { rows, itemRows } = table;
-  const [firstRow, lastRow] = [itemRows[0], itemRows.at(-1)];
-  if (!firstRow || !lastRow) return [];
+  const [firstRow] = itemRows;
+  if (!firstRow) return [];
   const rowsAfter = itemRows.map((row, index) => {
     const next = itemRows[index + 1];
     return rows.slice(rows.indexOf(row) + 1, next && rows.indexOf(next));
   });
-  const rowsBeforeFirst = takeAdjacent(firstRow, rows.slice(0, rows.indexOf(firstRow)).reverse()).reverse();
-  const gapIndexes = itemRows.map((row, index) => {
-    const next = itemRows[index + 1];
-    return next && findWidestGap(row, rowsAfter[index] ?? [], next);
-  });
+  const rowsBeforeFirst = takeAdjacentAbove(firstRow, rows.slice(0, rows.indexOf(firstRow)));
+  const spacing = { table, rowsBeforeFirst, rowsAfter };
+  const centeredBlocks = listCenteredBlocks(spacing);
+  if (centeredBlocks) return centeredBlocks;
 
-  const innerGroups = rowsAfter.slice(0, -1);
-  const spacedAboveCount = innerGroups.filter((group, index) =>
-    group.slice(gapIndexes[index] ?? group.length).some(isText),
-  ).length;
-  const isSpacedAbove = 2 * spacedAboveCount > innerGroups.filter((group) => group.some(isText)).length;
-  const endsWithFigures = !takeAdjacent(lastRow, rowsAfter.at(-1) ?? [])
-    .slice(0, 1)
-    .some(isText);
-  const startsWithText = rowsBeforeFirst.some(isText);
-  const isTextFirst =
-    startsWithText && endsWithFigures && 2 * itemRows.filter(hasOwnText).length <= itemRows.length;
-
-  const splitIndexes = rowsAfter.map((group, index) => {
-    if (index === rowsAfter.length - 1) return group.length;
-    const fallbackIndex = isTextFirst ? Math.max(0, group.findIndex(isText)) : group.length;
-    return isSpacedAbove ? (gapIndexes[index] ?? fallbackIndex) : fallbackIndex;
-  });
-  const startsAbove = isSpacedAbove || isTextFirst || (itemRows.length === 1 && startsWithText);
+  const ends = findBlockEnds(spacing);
   return itemRows.map((row, index) => {
     const precedingRows =
-      index === 0 ? rowsBeforeFirst : (rowsAfter[index - 1]?.slice(splitIndexes[index - 1]) ?? []);
-    const block = {
-      table,
-      rowsAbove: startsAbove ? takeAdjacent(row, precedingRows.toReversed()).reverse() : [],
-      row,
-      rowsBelow: takeAdjacent(row, rowsAfter[index]?.slice(0, splitIndexes[index]) ?? []),
-    };
-    return canStartAbove(block) ? block : { ...block, rowsAbove: [] };
+      index === 0 ? rowsBeforeFirst : (rowsAfter[index - 1]?.slice(ends?.[index - 1]) ?? []);
+    const rowsAbove = ends ? takeAdjacentAbove(row, precedingRows) : [];
+    const rowsBelow = takeAdjacent(row, rowsAfter[index]?.slice(0, ends?.[index]) ?? []);
+    return { table, rowsAbove: wrapsOnto(rowsAbove, row) ? rowsAbove : [], row, rowsBelow };
   });
 }

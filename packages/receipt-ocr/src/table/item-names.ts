@@ -2,10 +2,10 @@ import { calculateMedian } from '@fti/domain/primitives/statistics';
 import { countLetters, joinWords, splitPhrases, type Phrase } from '../layout/printed-rows';
 import { getGap } from '../text-box';
 import { findCell, type TableRow } from './cells';
-import { isUsual } from './column';
+import { isUsual, LINE_NUMBER_PATTERN } from './column';
 import { isUnitName } from './figures';
 import type { ItemBlock } from './item-blocks';
-import { isDiscountLabel, isLabelledValue, isNote } from './labels';
+import { isLabelledValue, isNote, isRemark } from './labels';
 import { repairName } from './repair-name';
 
 export interface ItemName {
@@ -45,8 +45,6 @@ const CODE_PATTERN =
 const LONG_NUMBER_PATTERN = /^\S*\d{5}\S*$/;
 
 const isCode = (text: string | undefined): boolean => CODE_PATTERN.test(text ?? '');
-const isRemark = ({ text }: Phrase): boolean =>
-  isNote(text) || isLabelledValue(text) || isDiscountLabel(text);
 
 /** Returns the text that a row without the item's figures has in or across the description column. */
 function findRowText(row: TableRow, block: ItemBlock): Phrase | undefined {
@@ -59,7 +57,7 @@ function findRowText(row: TableRow, block: ItemBlock): Phrase | undefined {
   // A wrapped code or a second quantity may be only a space away from the wrapped description.
   const edgeOffset = Math.abs((cell?.left ?? NaN) - (ownCell?.left ?? NaN)) / row.height;
   const startsAtEdge = edgeOffset < EDGE_TOLERANCE_TEXT_HEIGHTS && ownCell?.words.length !== 1;
-  if (cell && firstPhrase && startsAtEdge && firstPhrase.left < cell.left && !isRemark(firstPhrase))
+  if (cell && firstPhrase && startsAtEdge && firstPhrase.left < cell.left && !isRemark(firstPhrase.text))
     return cell;
   if (firstPhrase) {
     // Under a code, the text may run past the column, and have a wide space in it.
@@ -86,7 +84,12 @@ function readItemText(block: ItemBlock): ItemText {
   );
   const codeCell = [row, ...rowsAbove]
     .map((other) => findCell(other, 'code'))
-    .find((cell) => cell && !texts.some((text) => text.y === cell.y && getGap(text, cell) < 0));
+    .find(
+      (cell) =>
+        cell &&
+        !LINE_NUMBER_PATTERN.test(cell.text) &&
+        !texts.some((text) => text.y === cell.y && getGap(text, cell) < 0),
+    );
   const labelledCode = texts
     .map(({ text }) => (CODE_LABEL_PATTERN.exec(text) ?? BRACKETED_CODE_PATTERN.exec(text))?.groups?.code)
     .find(Boolean);
@@ -103,7 +106,8 @@ function isCodeRow(row: Phrase, next: Phrase): boolean {
 
 /** Removes the code from the description column, if the items repeat it in one position there. */
 function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
-  const listPlain = ({ texts }: ItemText): Phrase[] => texts.filter((text) => !isRemark(text));
+  const listPlain = ({ texts }: ItemText): Phrase[] =>
+    texts.filter(({ text }) => !isNote(text) && !isLabelledValue(text));
   const isPattern = (test: (texts: Phrase[]) => boolean): boolean =>
     isUsual(items.filter((item) => test(listPlain(item))).length, items.length);
   const removeRow = (item: ItemText, codeText: Phrase | undefined): ItemText =>
@@ -168,7 +172,7 @@ function createWrapTest(
     items.length >= MIN_REPEAT_COUNT &&
     items.every(({ texts }) => texts.slice(1).some((other) => other.text === text));
   return (first, previous, next) =>
-    !isRemark(next) &&
+    !isRemark(next.text) &&
     !isBoilerplate(next) &&
     !changesCase(first, next) &&
     !LONG_NUMBER_PATTERN.test(next.text) &&

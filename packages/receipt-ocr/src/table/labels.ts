@@ -18,7 +18,10 @@ const CHARGE_PATTERN = new RegExp(
   String.raw`\b(${CHARGE_WORDS})\b|\b(${AMBIGUOUS_CHARGE_WORDS})${LABEL_END}|^(UPS|FEDEX|USPS) (GROUND|NEXT|2ND|PRIORITY)|^MISC\w*\W*$`,
   'i',
 );
-const TAX_PATTERN = new RegExp(String.raw`(\b|SALES)TAX(ES)?\b|\b([GHPQ]ST|VAT)${LABEL_END}`, 'i');
+const TAX_PATTERN = new RegExp(
+  String.raw`(\b|SALES)TAX(ES)?\b|\b([GHPQ]ST|VAT|STATE|COUNTY|CITY)${LABEL_END}`,
+  'i',
+);
 const DISCOUNT_PATTERN =
   /DISCOUNT|\b(COUPON|PROMO(TION)?|REBATE|SAVINGS)\b|^\W*(LESS )?DISC\W*([\d.]+ ?%|$)|% OFF\b/i;
 
@@ -38,7 +41,7 @@ const NOTE_WORDS =
   MADE.IN PROP.65 CONTINUED THANKS? PLEASE NON.?RETURNABLE NON.?CANCELL?ABLE SPECIAL.ORDER ORDERED.AS CUSTOMER REPLACE[SD] SUPERSEDES SUBSTITUTED
   ORIG(INAL)?.(INV|SALE|ORDER)\\w* BIN.LOC\\w* PAGE.\\d+ (LOT|BATCH|HEAT|REF|BIN|SN|INV|PO)\\W+(NO\\W+)?[A-Z]*\\d{3}\\w*`);
 /** No part's name holds a web or mail address, a date with its year, or a phone number. */
-const NOTE_CONTENT = String.raw`www\.|https?:|\w@\w+\.|\b[01]?\d/[0-3]?\d/(20)?[23]\d\b(?!/)|\b\d{3}\W{1,2}\d{3}-\d{4}\b`;
+const NOTE_CONTENT = String.raw`www\.|https?:|\w@\w+\.|\b[01]?\d/[0-3]?\d/(20)?[23]\d\b(?!/)|\b\d\d?[,.] 20\d\d\b|\b\d{3}\W{1,2}\d{3}-\d{4}\b`;
 const NOTE_PATTERN = new RegExp(String.raw`^\W*(${NOTE_WORDS})(?![A-Z])|^(\*\*|<<|>>)|${NOTE_CONTENT}`, 'i');
 /** "Bin: 14-C", "Inv# 3619" or "Your Part No. 77". The gauge in "WIRE #10" has no space after its sign. */
 const LABELLED_VALUE_PATTERN =
@@ -65,6 +68,11 @@ export function getSumLabel(text: string): SumLabel | undefined {
 /** True for a remark that is recognised by its first words. */
 export function isNote(text: string): boolean {
   return NOTE_PATTERN.test(text);
+}
+
+/** True for text under an item that is not part of its name. */
+export function isRemark(text: string): boolean {
+  return isNote(text) || isLabelledValue(text) || isDiscountLabel(text) || getChargeLabel(text) !== undefined;
 }
 
 export function isLabelledValue(text: string): boolean {

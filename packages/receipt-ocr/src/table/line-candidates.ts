@@ -79,6 +79,16 @@ function applyDiscountRow(pricing: LinePricing, { table, row, rowsBelow }: ItemB
   }));
 }
 
+/** Without a column of its own, the quantity may start the name: "2 x Ball valve", "2 of: Ball valve". */
+function separateQuantity(name: ItemName): { name: ItemName; quantity: number | undefined } {
+  const [first = '', ...others] = name.descriptionRows;
+  const [, count, text] = /^(\d+) (?:of:|[x×](?= [A-Z]{2})) (.+)/i.exec(first) ?? [];
+  return {
+    name: text ? { ...name, descriptionRows: [text, ...others] } : name,
+    quantity: text ? Number(count) : undefined,
+  };
+}
+
 function buildLine({ descriptionRows, code }: ItemName, quantity: number, unitCost: number): ReadLine {
   const description = descriptionRows.join(' ').slice(0, LIMITS.nameLength);
   return {
@@ -90,9 +100,16 @@ function buildLine({ descriptionRows, code }: ItemName, quantity: number, unitCo
 }
 
 /** Lists the possible meanings of an item's block, the most plausible first. */
-export function listLineCandidates(block: ItemBlock, name: ItemName, isPicture: boolean): LineCandidate[] {
+export function listLineCandidates(
+  block: ItemBlock,
+  printedName: ItemName,
+  isPicture: boolean,
+): LineCandidate[] {
   const { table, row } = block;
-  const quantity = findQuantity(row, table, isPicture);
+  const printsQuantities = table.itemRows.some((other) => listFigures(other, ...QUANTITY_ROLES).length > 0);
+  const { name, quantity } = printsQuantities
+    ? { name: printedName, quantity: findQuantity(row, table, isPicture) }
+    : separateQuantity(printedName);
   if (!table.hasPrices) {
     const count = quantity ?? listFigures(row, ...QUANTITY_ROLES)[0]?.value ?? Number(isPicture);
     return [
@@ -110,7 +127,6 @@ export function listLineCandidates(block: ItemBlock, name: ItemName, isPicture: 
       penalty,
       line: buildLine(name, count, unitCost),
     }));
-  const printsQuantities = table.itemRows.some((other) => listFigures(other, ...QUANTITY_ROLES).length > 0);
   const isBareAmount = printsQuantities && listFigures(row, 'price', ...QUANTITY_ROLES).length === 0;
   if (isBareAmount || candidates[0]?.penalty !== PENALTY.none) {
     return [

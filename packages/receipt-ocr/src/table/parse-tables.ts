@@ -6,7 +6,7 @@ import { selectCandidates } from '../parsing/select-candidates';
 import { listFigures } from './cells';
 import type { Column } from './column';
 import { findHeaders, type Header } from './headers';
-import { inferColumns } from './infer-columns';
+import { inferHeader } from './infer-columns';
 import { listItemBlocks } from './item-blocks';
 import { readItemNames } from './item-names';
 import { getChargeLabel, isDiscountLabel } from './labels';
@@ -45,8 +45,8 @@ const SCORE = { reconciled: 3, header: 1.5 } as const;
 /** Removes a table that repeats an earlier one, as the customer's copy repeats the office's. */
 function removeCopies(tables: Table[]): Table[] {
   // Two scans of a page agree on its amounts more surely than on its text.
-  const keys = tables.map(({ itemRows }) =>
-    itemRows.map((row) => listFigures(row, 'amount')[0]?.value || row.text).join(),
+  const keys = tables.map(({ itemRows, hasPrices }) =>
+    itemRows.map((row) => (hasPrices ? listFigures(row, 'price', 'amount').at(-1)?.value : row.text)).join(),
   );
   return tables.filter((_table, index) => keys.indexOf(keys[index] ?? '') === index);
 }
@@ -126,10 +126,10 @@ export function parseTables(rows: PrintedRow[], isPicture: boolean): TableReadin
   const headers = findHeaders(rows);
   const headed = parseUnderHeaders(rows, headers, isPicture);
   if (headed.isReconciled) return headed;
-  const inferredColumns = inferColumns(rows);
+  const inferredHeader = inferHeader(rows);
   const alternatives = [
     headers.map((header) => ({ ...header, columns: takePriceAsAmount(header.columns) })),
-    inferredColumns ? [{ startIndex: 0, endIndex: 0, columns: inferredColumns }] : [],
+    inferredHeader ? [inferredHeader] : [],
   ];
   return alternatives
     .map((alternative) => parseUnderHeaders(rows, alternative, isPicture))

@@ -1,14 +1,7 @@
 import { joinWords, type PrintedRow } from '../layout/printed-rows';
 import { assignCells, findCell, listFigures, type Cell, type TableRow } from './cells';
-import {
-  isFigureRole,
-  isQuantityRole,
-  isUsual,
-  QUANTITY_ROLES,
-  type Column,
-  type ColumnRole,
-} from './column';
-import { parseFigure } from './figures';
+import { isFigureRole, isQuantityRole, isUsual, QUANTITY_ROLES, type Column } from './column';
+import { isUnitName, parseFigure } from './figures';
 import { fitColumns } from './fit-columns';
 import { getSumLabel, isDiscountLabel } from './labels';
 import { findVerifiedPricing } from './pricings';
@@ -25,7 +18,7 @@ export interface Table {
 /** Blank space of this height ends a table, unless a later row multiplies out. */
 const MAX_BLANK_TEXT_HEIGHTS = 7;
 const MAX_FIGURE_ROW_DISTANCE = 3;
-const EDGE_TOLERANCE_TEXT_HEIGHTS = 1;
+const EDGE_TOLERANCE_TEXT_HEIGHTS = 1.5;
 
 const hasQuantity = (row: TableRow): boolean => listFigures(row, ...QUANTITY_ROLES).length > 0;
 const hasAmount = (row: TableRow): boolean => listFigures(row, 'amount').length > 0;
@@ -112,23 +105,33 @@ function fillsColumn({ cells }: TableRow, column: Column): boolean {
   );
 }
 
-/** True for a sentence that starts with a number, such as "3 BOXES ON 1 PALLET", and ignores the columns. */
-function isSentence(row: TableRow): boolean {
+/** True for text that ignores the columns, such as an address or "3 BOXES ON 1 PALLET". */
+function ignoresColumns(row: TableRow): boolean {
   const description = findCell(row, 'description');
   const offset = Math.abs((description?.left ?? NaN) - (description?.column.textLeft ?? NaN));
-  const hasStrayWords = row.cells.flatMap(({ words }) => words).length < row.words.length;
-  return row.phrases.length === 1 && !(offset < EDGE_TOLERANCE_TEXT_HEIGHTS * row.height && !hasStrayWords);
+  const strayCount = row.words.length - row.cells.flatMap(({ words }) => words).length;
+  const isOneRun = row.phrases.length === 1;
+  return offset > EDGE_TOLERANCE_TEXT_HEIGHTS * row.height || (isOneRun && (strayCount > 0 || !description));
 }
 
 /** True when a row that does not multiply out still repeats the items' `pattern`. */
 function fitsPattern(row: TableRow, pattern: Column[], hasPrices: boolean): boolean {
   if (isSumRow(row) || (isDiscountLabel(row.text) && !hasQuantity(row))) return false;
-  if (hasPrices && hasMoney(row) && (hasAmount(row) || (hasQuantity(row) && hasName(row)))) return true;
+  const printsOnlyPrices = !pattern.some(({ role }) => role === 'amount' || isQuantityRole(role));
+  if (
+    hasPrices &&
+    hasMoney(row) &&
+    (hasAmount(row) || (hasName(row) && (hasQuantity(row) || printsOnlyPrices)))
+  )
+    return true;
   // A back-ordered item leaves its price and amount blank.
   const expected = pattern.filter(({ role }) => role !== 'price' && role !== 'amount');
   const filled = expected.filter((column) => fillsColumn(row, column));
-  if (isSentence(row)) return false;
-  if (!hasQuantity(row)) return filled.length > 2 && isUsual(filled.length, expected.length);
+  if (ignoresColumns(row)) return false;
+  if (!hasQuantity(row)) {
+    const hasFigure = row.cells.some(({ figure, text }) => figure ?? isUnitName(text));
+    return hasFigure && filled.length > 1 && isUsual(filled.length, expected.length);
+  }
   if (!hasPrices) return 2 * filled.length > expected.length;
   // A lone quantity under an item restates it in another unit.
   const keyCount = filled.filter(
@@ -147,6 +150,7 @@ function selectItemRows(rows: TableRow[], pattern: Column[], hasPrices: boolean)
       pattern.every((column) => fillsColumn(row, column)) &&
       /[A-Z]{3}/i.test(findCell(row, 'description')?.text ?? '') &&
       (hasPrices || pattern.length > 3) &&
+      !ignoresColumns(row) &&
       !isSumRow(row);
     hasEnded = !isVerified && !isComplete && (hasEnded || endsTable(row, rows[index - 1]));
     return isVerified || (!hasEnded && fitsPattern(row, pattern, hasPrices));
