@@ -92,6 +92,16 @@ test('an invoice in place of a delivery is spent once, and no longer on order', 
   ]);
 });
 
+test('a purchase order for two vans is one document', async ({ organization, manager }) => {
+  const { id, number, lines } = await createTwoVanPurchaseOrder(organization);
+
+  await manager.applyCommand(buildDelivery(lines[0], 40));
+
+  expect(await readSpend(organization, { group_by: 'document' })).toMatchObject([
+    { document_id: id, document: number, value: 80, open_order_value: 40 },
+  ]);
+});
+
 test("one invoice for two vans' deliveries is spent once, at its prices", async ({
   organization,
   manager,

@@ -12,6 +12,7 @@ function buildReportHref({ name, query }: ReportView, changes: ReportParams): Hr
 
 /** Credits and open orders are not movements, so a supplier or a location opens its documents. */
 function buildSpendHref(view: ReportView, row: ReportRow): Href {
+  if (row.document_type === 'purchase_order') return `/orders?purchase_order=${row.document_id}`;
   if ('document_id' in row) return `/${row.document_type}s/${row.document_id}`;
   return 'supplier' in row
     ? buildReportHref(view, { group_by: 'document', supplier: String(row.supplier ?? MISSING_VALUE) })

@@ -81,9 +81,13 @@ const INVOICED_ORDERS_SQL = `
   from receipt_lines join orders on orders.id = (order_links -> 0 ->> 'order_id')::uuid
   where order_links <> '[]' and purchase_order_id is not null order by receipt_id, line_index`;
 
-/** Adds each document's name and day, and its supplier's id or else the text that names its supplier. */
+/**
+ * Adds each document's name and day, and its supplier's id or else the text that names its supplier. The orders of
+ * one purchase order become one document.
+ */
 const ENTRIES_CTE = `entries as materialized (
-  select entry.*,
+  select entry.location_id, measure, amount, coalesce(orders.purchase_order_id, document_id) as document_id,
+    case when orders.purchase_order_id is null then document_type else 'purchase_order' end as document_type,
     coalesce(purchase_orders.supplier_id, supplier_returns.supplier_id) as supplier_id,
     coalesce(orders.reference, vendor_text, supplier_returns.supplier_name) as supplier_text,
     case document_type
@@ -94,7 +98,7 @@ const ENTRIES_CTE = `entries as materialized (
       else concat_ws(' ', 'Return', return_number)
     end as document,
     to_char(
-      coalesce(orders.sent_at, orders.created_at, uploaded_at, supplier_returns.occurred_at)
+      coalesce(uploaded_at, supplier_returns.occurred_at, purchase_orders.created_at, orders.sent_at, orders.created_at)
         at time zone (select time_zone from organizations),
       'YYYY-MM-DD') as document_date
   from (${[PURCHASES_SQL, OPEN_ORDERS_SQL, RETURN_CREDITS_SQL, REFUNDS_SQL].join(' union all ')}) entry

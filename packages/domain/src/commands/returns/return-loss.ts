@@ -47,14 +47,14 @@ function listLostLots(supplierReturn: SupplierReturn): LostLot[] {
     remainingAmount = remainingAmount.minus(share);
     remainingValue = remainingValue.minus(value);
     if (share.eq(0)) return [];
-    const unitCount = share.div(line.unit_cost).round(0, Big.roundUp).toNumber();
-    const qty = Math.min(unitCount, getReturnedQuantity(line));
-    const unit_cost = share.eq(value) ? line.unit_cost : calculateUnitCost(share.toNumber(), qty);
-    return {
+    const wholeLot = {
       movementId: line.movement_id,
-      qty: share.eq(value) ? getReturnedQuantity(line) : qty,
-      unit_cost,
+      qty: getReturnedQuantity(line),
+      unit_cost: line.unit_cost,
     };
+    if (share.eq(value)) return wholeLot;
+    const qty = Math.min(share.div(line.unit_cost).round(0, Big.roundUp).toNumber(), wholeLot.qty);
+    return { ...wholeLot, qty, unit_cost: calculateUnitCost(share.toNumber(), qty) };
   });
 }
 

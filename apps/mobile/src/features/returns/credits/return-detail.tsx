@@ -34,8 +34,8 @@ import { Text } from '@/ui/text';
 import { CreditList } from './credit-list';
 import { DetailsSheet } from './details-sheet';
 import { renderReturnActions, UndoButton } from './return-actions';
+import { NO_SUPPLIER_LABEL } from './return-entries';
 import { ReturnBadges } from './return-row';
-import { NO_SUPPLIER_LABEL } from './supplier-groups';
 
 interface ReturnProps {
   supplierReturn: SupplierReturn;

@@ -1,4 +1,5 @@
 import { formatMoney } from '@fti/domain/primitives/money';
+import { joinDetails } from '@fti/domain/primitives/text';
 import { sumCreditsOwed } from '@fti/domain/returns/credits-owed';
 import { CREDIT_DUE_DAYS } from '@fti/domain/returns/supplier-return';
 import type { SupplierReturn } from '@fti/domain/rows/returns';
@@ -12,16 +13,17 @@ import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
 import { StatisticStrip } from '@/ui/figure';
-import { PagedRowGroup } from '@/ui/paged-row-group';
+import { Column } from '@/ui/layout';
+import { ListHeading } from '@/ui/list-heading';
 import { Pane } from '@/ui/pane';
-import { RowGroup, Section } from '@/ui/panel';
-import { Screen, ScrollColumn } from '@/ui/screen';
+import { RowGroup } from '@/ui/panel';
+import { Screen } from '@/ui/screen';
 import { SplitView } from '@/ui/split-view';
-import { Text } from '@/ui/text';
 import { useIsDesk } from '@/ui/theme';
+import { VirtualList } from '@/ui/virtual-list';
 import { ReturnDetail } from './return-detail';
+import { listReturnEntries } from './return-entries';
 import { ReturnRow } from './return-row';
-import { groupBySupplier } from './supplier-groups';
 
 type View = 'owed' | 'closed';
 
@@ -68,7 +70,7 @@ export function ReturnsScreen(): ReactNode {
   const returns = snapshot
     .listRows('supplier_returns')
     .filter(({ settled_at }) => (settled_at === null) === (view === 'owed'));
-  const groups = groupBySupplier(snapshot, returns, now);
+  const entries = listReturnEntries(snapshot, returns, now);
   const selectedReturn = snapshot.getRow('supplier_returns', params.selected ?? '');
 
   function openReturn(id: string): void {
@@ -79,42 +81,49 @@ export function ReturnsScreen(): ReactNode {
   const returnButton = (
     <Button label="Return to supplier" variant="secondary" onPress={() => router.push('/return')} />
   );
+  const header = (
+    <Column padding="lg" gap="lg">
+      <Choice
+        label="Show"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={(value) => router.setParams({ view: value, selected: undefined })}
+      />
+      {view === 'owed' && entries.length > 0 && <OwedTotals returns={returns} />}
+    </Column>
+  );
   const list = (
     <Pane footer={isDesk && returnButton}>
-      <ScrollColumn>
-        <Choice
-          label="Show"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={(value) => router.setParams({ view: value, selected: undefined })}
-        />
-        {groups.length === 0 && <EmptyState icon={HandCoins} {...EMPTY_TEXTS[view]} />}
-        {view === 'owed' && groups.length > 0 && <OwedTotals returns={returns} />}
-        {groups.map((group) => (
-          <Section
-            key={group.key}
-            title={group.name}
-            action={view === 'owed' && <Text variant="label">{formatMoney(group.owedAmount, currency)}</Text>}
-          >
-            <PagedRowGroup>
-              {group.returns.map((supplierReturn) => (
-                <ReturnRow
-                  key={supplierReturn.id}
-                  supplierReturn={supplierReturn}
-                  isSelected={isDesk ? supplierReturn === selectedReturn : undefined}
-                  onPress={() => openReturn(supplierReturn.id)}
-                />
-              ))}
-            </PagedRowGroup>
-          </Section>
-        ))}
-      </ScrollColumn>
+      <VirtualList
+        header={header}
+        items={entries}
+        getKey={({ supplierReturn }) => supplierReturn.id}
+        renderItem={({ supplierReturn, heading }) => (
+          <>
+            {heading && (
+              <ListHeading
+                title={joinDetails(
+                  heading.name,
+                  view === 'owed' && formatMoney(heading.owedAmount, currency),
+                )}
+              />
+            )}
+            <ReturnRow
+              supplierReturn={supplierReturn}
+              isSelected={isDesk ? supplierReturn === selectedReturn : undefined}
+              onPress={() => openReturn(supplierReturn.id)}
+            />
+          </>
+        )}
+        empty={<EmptyState icon={HandCoins} {...EMPTY_TEXTS[view]} />}
+        scrollResetKey={view}
+      />
     </Pane>
   );
   const detail = selectedReturn ? (
     <ReturnDetail key={selectedReturn.id} rows={snapshot} supplierReturn={selectedReturn} isPane />
   ) : (
-    groups.length > 0 && (
+    entries.length > 0 && (
       <EmptyState icon={HandCoins} title="Choose a return" message="Its parts and credits show here." />
     )
   );

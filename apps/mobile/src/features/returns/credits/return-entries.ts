@@ -8,29 +8,32 @@ import type { RowReader } from '@fti/domain/rows/row-store';
 
 export const NO_SUPPLIER_LABEL = 'No supplier';
 
-export interface SupplierGroup {
-  key: string;
-  name: string;
-  owedAmount: number;
-  /** Oldest first. */
-  returns: SupplierReturn[];
+interface ReturnEntry {
+  supplierReturn: SupplierReturn;
+  /** Set on a supplier's first return. */
+  heading: { name: string; owedAmount: number } | undefined;
 }
 
-/** Groups `supplierReturns` by supplier, the one that owes most first. */
-export function groupBySupplier(
+/** Lists `supplierReturns` by supplier, the one that owes most first, and then oldest first. */
+export function listReturnEntries(
   rows: RowReader,
   supplierReturns: SupplierReturn[],
   now: Timestamp,
-): SupplierGroup[] {
+): ReturnEntry[] {
   const oldestFirst = supplierReturns
     .slice()
     .sort((left, right) => compareTimestamps(left.occurred_at, right.occurred_at));
   return groupByKey(oldestFirst, (supplierReturn) => getSupplierKey(rows, supplierReturn))
     .map((returns) => ({
-      key: getSupplierKey(rows, returns[0]),
       name: findReturnSupplierName(rows, returns[0]) ?? NO_SUPPLIER_LABEL,
       owedAmount: sumCreditsOwed(returns, now).amount,
       returns,
     }))
-    .sort((left, right) => right.owedAmount - left.owedAmount || compareText(left.name, right.name));
+    .sort((left, right) => right.owedAmount - left.owedAmount || compareText(left.name, right.name))
+    .flatMap(({ returns, ...heading }) =>
+      returns.map((supplierReturn, index) => ({
+        supplierReturn,
+        heading: index === 0 ? heading : undefined,
+      })),
+    );
 }
