@@ -57,7 +57,7 @@ test.describe('on a small phone in the dark', () => {
     await getButton(page, 'Issue').click();
     await addPartBySearch(page, 'PEX-EL-10');
 
-    for (const buttonName of ['Search', 'Quantity 1', 'Find or add a property']) {
+    for (const buttonName of ['Search', 'Quantity 1', 'Find or add a property', 'Job', 'Kits']) {
       await getButton(page, buttonName).click();
       await expectNoViolations(page, buttonName);
       await getButton(page, 'Close').click();

@@ -35,7 +35,7 @@ const TECHNICIAN_FORMS = [
   ['/issue', 'Find or add a property'],
   ['/issue', 'Find or add a property', 'New property'],
   ['/issue', 'Job'],
-  ['/issue', 'Kits'],
+  ['/issue', 'Kits', /^Toilet rebuild/],
   ['/issues/[id]', 'Save as a kit'],
   ['/serial-numbers'],
   ['/serial-numbers', /serial number missing/],

@@ -9,6 +9,7 @@ import {
   getText,
   signIn,
   signInAndOpen,
+  typeJobNumber,
 } from './support/actions';
 import { chooseFilter } from './support/filter-actions';
 import { test } from './support/fixtures';
@@ -56,9 +57,7 @@ test('a technician enters a job number and corrects it', async ({ page, organiza
   await signIn(page, organization.technician);
   await getButton(page, 'Issue').click();
   await addPartBySearch(page, 'PEX elbow');
-  await getButton(page, 'Job').click();
-  await getField(page, 'Job number').fill('wo-17');
-  await getButton(page, 'Use job WO-17').click();
+  await typeJobNumber(page, 'wo-17');
   await chooseProperty(page, 'Unit 4B');
   await getButton(page, 'Issue 1 to Unit 4B').click();
 

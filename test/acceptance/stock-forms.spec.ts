@@ -9,6 +9,7 @@ import {
   issuePart,
   signIn,
   signInAndOpen,
+  typeJobNumber,
 } from './support/actions';
 import { test } from './support/fixtures';
 
@@ -43,7 +44,7 @@ test.describe('with an abandoned issue, a part opened from its bin', () => {
     await getButton(page, 'Issue').click();
     await addPartBySearch(page, 'Wax ring');
     await chooseProperty(page, 'Unit 4B');
-    await getField(page, /^Job/).fill('WO-7');
+    await typeJobNumber(page, 'WO-7');
     await getButton(page, 'Back').click();
     await getButton(page, /^Van 1/).click();
     await getButton(page, /Cap/).click();

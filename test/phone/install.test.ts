@@ -12,7 +12,7 @@ beforeEach(async () => {
   await organization.manager.applyCommand(buildKit(product_id, { lines: [{ product_id, qty: 1 }] }));
   await assignJob(organization);
   await signIn(organization.technician);
-  await press(/^Unit 4B.*WO-7/);
+  await press(/^WO-7/);
   await press('Kits');
   await press(/^Water heater install/);
   await press('Issue 1 to Unit 4B');

@@ -77,6 +77,12 @@ export async function chooseProperty(page, label) {
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
 
+export async function typeJobNumber(page, text) {
+  await getButton(page, 'Job').click();
+  await getField(page, 'Job number').fill(text);
+  await getButton(page, /^Use job /).click();
+}
+
 /** Sets a stepper's quantity on the in-app keypad. */
 export async function enterQuantity(page, text, stepper = page) {
   await getButton(stepper, /^Quantity /).click();

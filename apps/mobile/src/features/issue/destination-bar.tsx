@@ -44,6 +44,8 @@ export function DestinationBar({ value, onChange }: DestinationBarProps): ReactN
   const [openPicker, setOpenPicker] = useState<'job' | 'property'>();
   // What was chosen in a picker or restored from a draft goes first, where it is in view.
   const [pickedValue, setPickedValue] = useState(value);
+  const isCleared = value.property === null && pickedValue.property !== null;
+  if (isCleared) setPickedValue(value);
   const offers = useMemo(() => listOfferedDestinations(snapshot, jobs), [snapshot, jobs]);
   const destinations = listDestinations(offers, pickedValue, value);
   // The other choices only carry the current job along, so they show their addresses.

@@ -1,12 +1,10 @@
 import { joinDetails } from '@fti/domain/primitives/text';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
-import { JobPicker } from '@/shared/pickers/job-picker';
+import { JobPickerRow } from '@/shared/pickers/job-picker';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { CheckboxRow } from '@/ui/checkbox-row';
-import { ListRow } from '@/ui/list-row';
 
 interface JobValues {
   propertyId: string | null;
@@ -45,25 +43,14 @@ export function JobRow({ values: { propertyId, jobNumber }, setValue }: JobRowPr
 
 /** Choosing a job also sets its property. */
 export function JobNumberRow({ values: { propertyId, jobNumber }, setValue }: JobRowProps): ReactNode {
-  const [isPicking, setIsPicking] = useState(false);
   return (
-    <>
-      <ListRow
-        icon={BriefcaseBusiness}
-        title={jobNumber ? `Job ${jobNumber}` : 'Add a job number'}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <JobPicker
-          selectedNumber={jobNumber}
-          onSelect={({ number, property }) => {
-            setValue('jobNumber', number);
-            setValue('propertyId', property?.id ?? propertyId);
-          }}
-          onClear={() => setValue('jobNumber', null)}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
+    <JobPickerRow
+      selectedNumber={jobNumber}
+      onSelect={({ number, property }) => {
+        setValue('jobNumber', number);
+        setValue('propertyId', property?.id ?? propertyId);
+      }}
+      onClear={() => setValue('jobNumber', null)}
+    />
   );
 }

@@ -11,13 +11,12 @@ import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Location } from '@fti/domain/rows/locations';
 import { appendUnit, convertQuantity } from '@fti/domain/rows/unit-conversion';
 import { useLocalSearchParams } from 'expo-router';
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getCurrentLocation } from '@/data/queries/locations';
-import { JobPicker } from '@/shared/pickers/job-picker';
+import { JobPickerRow } from '@/shared/pickers/job-picker';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { OpenRequests } from '@/shared/requests/request-row';
 import { SharedStock } from '@/shared/requests/shared-stock';
@@ -41,32 +40,6 @@ interface RequestValues {
   qty: number;
   jobNumber: string | null;
   isUrgent: boolean;
-}
-
-interface JobRowProps {
-  jobNumber: string | null;
-  onChange: (jobNumber: string | null) => void;
-}
-
-function JobRow({ jobNumber, onChange }: JobRowProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <ListRow
-        icon={BriefcaseBusiness}
-        title={jobNumber ? `Job ${jobNumber}` : 'Job (optional)'}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <JobPicker
-          selectedNumber={jobNumber}
-          onSelect={({ number }) => onChange(number)}
-          onClear={() => onChange(null)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
 }
 
 interface RequestFormProps {
@@ -135,7 +108,11 @@ function RequestForm({ product, defaultLocation, linkedValues }: RequestFormProp
             location={location}
             onChange={(id) => setValue('locationId', id)}
           />
-          <JobRow jobNumber={values.jobNumber} onChange={(jobNumber) => setValue('jobNumber', jobNumber)} />
+          <JobPickerRow
+            selectedNumber={values.jobNumber}
+            onSelect={({ number }) => setValue('jobNumber', number)}
+            onClear={() => setValue('jobNumber', null)}
+          />
           <CheckboxRow
             title="Needed today"
             subtitle="Goes to the top of the managers' list"

@@ -23,7 +23,7 @@ const TIMING_HEADINGS: Record<OwnJob['timing'], string> = {
 };
 
 /** A typed number that the device does not know has no `property`. */
-export type PickedJob = Pick<OwnJob, 'number' | 'property'>;
+type PickedJob = Pick<OwnJob, 'number' | 'property'>;
 
 interface JobPickerProps {
   selectedNumber?: string | null;
@@ -111,5 +111,20 @@ export function JobPicker({ selectedNumber, onSelect, onClear, onClose }: JobPic
         }
       />
     </Sheet>
+  );
+}
+
+/** A form's row for its optional job. */
+export function JobPickerRow(props: Omit<JobPickerProps, 'onClose'>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={BriefcaseBusiness}
+        title={props.selectedNumber ? `Job ${props.selectedNumber}` : 'Job (optional)'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <JobPicker {...props} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
