@@ -39,10 +39,12 @@ const BRACKETED_CODE_PATTERN = /^\[(?<code>\S+)\] /;
 const CODE_LABEL_PATTERN = /^(SKU|ITEM|PART|MODEL|CAT|MF[GR])\W*(PART|NO|NUMBER)?\W*[#:] ?(?<code>\w\S+)/i;
 /** Has a digit, and is not a size or a rating such as "3/4", "16X25X1" or "120V". */
 const CODE_PATTERN =
-  /^(?=.*\d)(?!([\d./-]{1,5}X)+[\d./-]+$|\d{1,3}([./-]\d+)*[A-Z]{0,3}$)[A-Z\d][\w./#-]{3,}$/i;
+  /^(?=.*\d)(?!([\d./-]{1,5}X)+[\d./-]+$|\d{1,3}(-\d{1,3})?([./]\d{1,3})*[A-Z]{0,3}$)[A-Z\d][\w./#-]{3,}$/i;
 
-/** A row that is only a barcode, a serial number or a maker's number. */
-const LONG_NUMBER_PATTERN = /^\S*\d{5}\S*$/;
+/** A row that is only a barcode, a serial number or a maker's number, perhaps after its label. */
+const LONG_NUMBER_PATTERN = /^([A-Z.]+ ){0,2}\S*\d{5}(?!\d*(BTUH?|RPM|PSI)\b)\S*$/i;
+/** A barcode or a listing's number within a name. */
+const INLINE_NUMBER_PATTERN = / \(?\d{11,14}\)?(?!\S)/;
 
 const isCode = (text: string | undefined): boolean => CODE_PATTERN.test(text ?? '');
 
@@ -203,7 +205,7 @@ export function readItemNames(blocks: ItemBlock[], isPicture: boolean): ItemName
     const rest = texts.slice(texts.indexOf(start) + 1);
     const endIndex = rest.findIndex((next, index) => !isWrapped(start, rest[index - 1] ?? start, next));
     const descriptionRows = [start, ...(endIndex < 0 ? rest : rest.slice(0, endIndex))]
-      .map(({ text }) => text.replace(DESCRIPTION_LABEL_PATTERN, '').replace(BRACKETED_CODE_PATTERN, ''))
+      .map(({ text }) => text.replace(DESCRIPTION_LABEL_PATTERN, '').replace(BRACKETED_CODE_PATTERN, '').replace(INLINE_NUMBER_PATTERN, ''))
       .map((text) => (isPicture ? repairName(text) : text));
     return { descriptionRows, code };
   });

@@ -97,6 +97,8 @@ export function findVerifiedPricing(row: TableRow): LinePricing | undefined {
     for (const quantity of quantities) {
       for (const price of listFigures(row, 'price').reverse()) {
         const bases = [getStatedBasis(row, price), ...PRICE_BASES];
+        // OCR may read "1,250" as "1.250".
+        if (price.decimalCount === 3) bases.push(1 / 1000);
         const pricing = verifyProduct(quantity, price, amount.value, { discounts, bases });
         if (pricing) return pricing;
       }
