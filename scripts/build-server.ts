@@ -40,6 +40,9 @@ const FOREIGN_BINARY_PATTERN = new RegExp(
   String.raw`onnxruntime-node/bin/[^/]+/(?!${process.platform}/${process.arch}$)[^/]+/[^/]+$`,
 );
 
+/** Matches pdf.js's viewer, source maps and browser builds, which come to 30 MB. Node needs only its legacy build. */
+const UNUSED_PDFJS_PATTERN = /pdfjs-dist\/(build$|(legacy\/)?(web|image_decoders)$|.*\.(map|min\.mjs)$)/;
+
 async function bundleEntryPoints(): Promise<void> {
   await build({
     absWorkingDir: PROJECT_DIRECTORY,
@@ -67,7 +70,10 @@ async function copyUnbundledPackages(): Promise<void> {
     await cp(join(PROJECT_DIRECTORY, location), join(OUTPUT_DIRECTORY, location), {
       recursive: true,
       dereference: true,
-      filter: (path) => !FOREIGN_BINARY_PATTERN.test(path.replaceAll('\\', '/')),
+      filter: (path) =>
+        ![FOREIGN_BINARY_PATTERN, UNUSED_PDFJS_PATTERN].some((pattern) =>
+          pattern.test(path.replaceAll('\\', '/')),
+        ),
     });
   }
 }

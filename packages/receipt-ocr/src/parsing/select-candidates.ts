@@ -1,3 +1,5 @@
+import { calculateSum } from '@fti/domain/primitives/statistics';
+
 /** One possible meaning of a row. */
 export interface Summand {
   kind: string;
@@ -60,7 +62,13 @@ export function selectCandidates<Candidate extends Summand>(
   candidatesByRow: Candidate[][],
   targetsCents: number[],
 ): Selection<Candidate> {
-  const combinations = combineCandidates(candidatesByRow);
+  const plainCandidates = candidatesByRow.flatMap((candidates) => candidates.slice(0, 1));
+  const plainCents = calculateSum(plainCandidates.map(({ cents }) => cents));
+  // The search takes seconds for hundreds of rows, and cannot improve on plain readings that add up.
+  const isPlain = targetsCents.includes(plainCents) && plainCandidates.every(({ penalty }) => penalty === 0);
+  const combinations = isPlain
+    ? new Map([[plainCents, { candidates: plainCandidates, penalty: 0 }]])
+    : combineCandidates(candidatesByRow);
   const [best] = targetsCents
     .flatMap((matchedCents) => {
       const combination = combinations.get(matchedCents);
@@ -71,7 +79,7 @@ export function selectCandidates<Candidate extends Summand>(
     .sort((left, right) => left.penalty - right.penalty);
   return (
     best ?? {
-      candidates: candidatesByRow.flatMap((candidates) => candidates.slice(0, 1)),
+      candidates: plainCandidates,
       matchedCents: undefined,
       penalty: MAX_PENALTY,
     }

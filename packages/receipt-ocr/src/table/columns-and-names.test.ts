@@ -79,7 +79,8 @@ describe('names', () => {
     'LOT 558301',
     'Inv# 361948',
     '** WILL CALL **',
-    '049317726058', 'Catalog 77402',
+    '049317726058',
+    'Catalog 77402',
     'Keep the carton until installed',
   ])('leaves out the remark "%s"', (remark) => {
     const lines = parseSheetLines(`${HEADER}

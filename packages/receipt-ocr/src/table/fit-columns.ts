@@ -33,9 +33,9 @@ function selectDescriptionColumn(columns: Column[], itemRows: TableRow[]): Colum
   const countColumnLetters = (column: Column): number =>
     calculateSum(listCells(column, itemRows).map(countLetters));
   const headed = columns.filter(({ role }) => role === 'description');
-  return (headed.length > 0 ? headed : columns.filter(({ role }) => role === 'code' || role === 'other')).sort(
-    (first, second) => countColumnLetters(second) - countColumnLetters(first),
-  )[0];
+  return (
+    headed.length > 0 ? headed : columns.filter(({ role }) => role === 'code' || role === 'other')
+  ).sort((first, second) => countColumnLetters(second) - countColumnLetters(first))[0];
 }
 
 /**

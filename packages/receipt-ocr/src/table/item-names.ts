@@ -1,11 +1,11 @@
 import { calculateMedian } from '@fti/domain/primitives/statistics';
 import { countLetters, joinWords, splitPhrases, type Phrase } from '../layout/printed-rows';
 import { getGap } from '../text-box';
-import { findCell, type TableRow } from './cells';
-import { isUsual, LINE_NUMBER_PATTERN } from './column';
+import { findCell, listFigures, type TableRow } from './cells';
+import { isUsual, LINE_NUMBER_PATTERN, QUANTITY_ROLES } from './column';
 import { isUnitName } from './figures';
 import type { ItemBlock } from './item-blocks';
-import { isLabelledValue, isNote, isRemark } from './labels';
+import { getChargeLabel, isLabelledValue, isNote, isRemark } from './labels';
 import { repairName } from './repair-name';
 
 export interface ItemName {
@@ -21,6 +21,8 @@ interface TextRow extends Phrase {
 
 interface ItemText {
   texts: TextRow[];
+  /** False for a charge or a bare amount, which does not follow the items' pattern. */
+  isGoods: boolean;
   code: string | undefined;
 }
 
@@ -95,7 +97,9 @@ function readItemText(block: ItemBlock): ItemText {
   const labelledCode = texts
     .map(({ text }) => (CODE_LABEL_PATTERN.exec(text) ?? BRACKETED_CODE_PATTERN.exec(text))?.groups?.code)
     .find(Boolean);
-  return { texts, code: codeCell?.text ?? labelledCode };
+  const isGoods =
+    listFigures(row, 'price', ...QUANTITY_ROLES).length > 0 && !getChargeLabel(texts[0]?.text ?? '');
+  return { texts, isGoods, code: codeCell?.text ?? labelledCode };
 }
 
 /** True for a row that is shorter than the next, and either has few words or starts with a code and a gap. */
@@ -108,13 +112,15 @@ function isCodeRow(row: Phrase, next: Phrase): boolean {
 
 /** Removes the code from the description column, if the items repeat it in one position there. */
 function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
+  const goods = items.filter(({ isGoods }) => isGoods);
   const listPlain = ({ texts }: ItemText): Phrase[] =>
     texts.filter(({ text }) => !isNote(text) && !isLabelledValue(text));
   const isPattern = (test: (texts: Phrase[]) => boolean): boolean =>
-    isUsual(items.filter((item) => test(listPlain(item))).length, items.length);
+    isUsual(goods.filter((item) => test(listPlain(item))).length, goods.length);
   const removeRow = (item: ItemText, codeText: Phrase | undefined): ItemText =>
     codeText && listPlain(item).length > 1
       ? {
+          ...item,
           texts: item.texts.filter((text) => text !== codeText),
           code: (includesCode ? undefined : item.code) ?? splitPhrases(codeText.words)[0]?.text,
         }
@@ -128,21 +134,21 @@ function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
   );
   if (startsWithCodeRow) return items.map((item) => removeRow(item, listPlain(item)[0]));
 
-  const isRepeated = includesCode || items.length > 1;
+  const isRepeated = includesCode || goods.length > 1;
   const findCodeRow = (texts: Phrase[]): Phrase | undefined =>
     texts.slice(1).findLast(({ text }) => isCode(text));
   if (isRepeated && isPattern((texts) => findCodeRow(texts) !== undefined)) {
     return items.map((item) => removeRow(item, findCodeRow(listPlain(item))));
   }
 
-  const hasCodeColumn = items.some(({ code }) => code !== undefined);
+  const hasCodeColumn = goods.some(({ code }) => code !== undefined);
   if (!isRepeated || hasCodeColumn || !isPattern(([first]) => isCode(first?.words[0]?.text))) return items;
   return items.map((item) => {
     const [first, ...texts] = item.texts;
     const [code, ...words] = first?.words ?? [];
     const rest = words[0]?.text === '-' ? words.slice(1) : words;
     return first && code && rest.length > 0 && (includesCode || isCode(code.text))
-      ? { texts: [{ ...joinWords(rest), hangingLeft: first.left }, ...texts], code: code.text }
+      ? { ...item, texts: [{ ...joinWords(rest), hangingLeft: first.left }, ...texts], code: code.text }
       : item;
   });
 }
@@ -205,7 +211,12 @@ export function readItemNames(blocks: ItemBlock[], isPicture: boolean): ItemName
     const rest = texts.slice(texts.indexOf(start) + 1);
     const endIndex = rest.findIndex((next, index) => !isWrapped(start, rest[index - 1] ?? start, next));
     const descriptionRows = [start, ...(endIndex < 0 ? rest : rest.slice(0, endIndex))]
-      .map(({ text }) => text.replace(DESCRIPTION_LABEL_PATTERN, '').replace(BRACKETED_CODE_PATTERN, '').replace(INLINE_NUMBER_PATTERN, ''))
+      .map(({ text }) =>
+        text
+          .replace(DESCRIPTION_LABEL_PATTERN, '')
+          .replace(BRACKETED_CODE_PATTERN, '')
+          .replace(INLINE_NUMBER_PATTERN, ''),
+      )
       .map((text) => (isPicture ? repairName(text) : text));
     return { descriptionRows, code };
   });
