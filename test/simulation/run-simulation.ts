@@ -133,6 +133,7 @@ function checkPhones(simulation) {
 async function runRestore(simulation) {
   const { server, organization, auditor, trace, phones } = simulation;
   const backup = await takeBackup(server, organization.id);
+  simulation.backupBinIds = new Set((await organization.findRows('bins')).map(({ id }) => id));
   await runFaultySteps(simulation, RESTORE_EVENTS, RESTORE_STEP_COUNT);
   await stopFaults(simulation);
   await synchronizePhones(simulation);

@@ -67,10 +67,15 @@ function generatePayload(kind, { random, billingView }, { snapshot, client }) {
   }
 }
 
-/** A bin that the phone has only predicted may never exist, and the part's other bins in its location then stand in. */
-function widenPredictedBin(snapshot, change) {
+/**
+ * A bin that the phone has only predicted may never exist, nor one that is newer than a backup. The part's other bins
+ * in its location then stand in.
+ */
+function widenPredictedBin({ backupBinIds }, snapshot, change) {
   const bin = snapshot.getRow('bins', change.bin_id);
-  if (!bin || 'version' in bin) return change;
+  if (!bin) return change;
+  const isDurable = backupBinIds ? backupBinIds.has(bin.id) : 'version' in bin;
+  if (isDurable) return change;
   return { ...change, bin_id: undefined, location_id: bin.location_id, product_id: bin.product_id };
 }
 
@@ -89,7 +94,7 @@ export function generateCommand(simulation, phone, allowedKinds, isOnline) {
       const stockChanges = GENERATORS[kind].listStockChanges?.(payload, phone.snapshot) ?? [];
       return {
         command: { kind, client_id: random.nextId(), not_counted: [], ...payload },
-        stockChanges: stockChanges.map((change) => widenPredictedBin(phone.snapshot, change)),
+        stockChanges: stockChanges.map((change) => widenPredictedBin(simulation, phone.snapshot, change)),
         needsConnection: isOnline,
       };
     }
