@@ -4,7 +4,6 @@ import {
   chooseProperty,
   enterQuantity,
   getButton,
-  getField,
   getText,
   issuePart,
   signIn,

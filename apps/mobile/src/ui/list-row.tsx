@@ -14,7 +14,7 @@ import { useIsLargeText } from './use-text-size';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Cuts the subtitle off after one line, unless the user's text is large. */
+  /** Cuts the subtitle off after one line, or three when the user's text is large. */
   hasShortSubtitle?: boolean;
   icon?: Glyph;
   leading?: ReactNode;
@@ -55,6 +55,7 @@ export function ListRow({
   const colors = useColors();
   const onSelectRow = useContext(SelectRowContext);
   const isLargeText = useIsLargeText();
+  const shortLineCount = isLargeText ? 3 : 1;
   const isTrailingBelow = isLargeText && Boolean(trailing);
   const style = [
     rowStyles.row,
@@ -72,7 +73,7 @@ export function ListRow({
             <Text
               variant="detail"
               color="muted"
-              numberOfLines={hasShortSubtitle && !isLargeText ? 1 : undefined}
+              numberOfLines={hasShortSubtitle ? shortLineCount : undefined}
             >
               {subtitle}
             </Text>
