@@ -62,7 +62,7 @@ test('acceptance 7: a scanned receipt adds a matched line and a new off-catalog 
 }) => {
   const bin = await organization.createBin();
   const lines = [
-    { description: 'BARB FITTING', qty: 4, unit_cost: 1.25 },
+    { description: 'COUNTER SPECIAL', qty: 4, unit_cost: 1.25 },
     { description: 'SINK STRAINER', qty: 2, unit_cost: 11.48 },
   ];
   await camera.showImage(await drawReceipt(buildPrintedReceipt('Supply Depot', lines)));
@@ -71,7 +71,7 @@ test('acceptance 7: a scanned receipt adds a matched line and a new off-catalog 
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Send receipt').click();
   await expect(getText(page, 'That matches the printed subtotal.')).toBeVisible({ timeout: 60_000 });
-  await getButton(page.getByRole('group', { name: /BARB/ }), /^New off-catalog part/).click();
+  await getButton(page.getByRole('group', { name: /SPECIAL/ }), /^New off-catalog part/).click();
   await getButton(page, 'Search the catalog').click();
   await getButton(page.getByRole('dialog'), /PEX elbow/).click();
   await getButton(page, 'Accept 2 lines into Van 1').click();
