@@ -69,6 +69,17 @@ describe('a printed number', () => {
     expect(invoice.lines).toMatchObject([{ product_id: null, suggested_product_ids: [line.product_id] }]);
   });
 
+  test("matches unknown wording that has an ordered part's quantity and price", async ({
+    organization,
+    line,
+  }) => {
+    const invoice = await createInvoice(organization, 0, 0, {
+      lines: [{ description: 'ZQ 4410', qty: 60, unit_cost: 2.001 }],
+    });
+
+    expect(invoice.lines).toMatchObject([{ product_id: line.product_id }]);
+  });
+
   test('names a job', async ({ organization, technician }) => {
     const { propertyId: property_id } = organization;
     await technician.applyCommand(

@@ -37,6 +37,7 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
+  stackedDetailRow: { flexDirection: 'column', alignItems: 'stretch', gap: SPACE.xs },
   detailRow: { minHeight: SIZE.compactTarget, justifyContent: 'space-between' },
 });
 
@@ -112,11 +113,12 @@ export function DetailRow({
   value: string;
   isCode?: boolean;
 }): ReactNode {
+  const isStacked = useIsLargeText();
   return (
-    <View style={[rowStyles.row, rowStyles.detailRow]}>
+    <View style={[rowStyles.row, rowStyles.detailRow, isStacked && rowStyles.stackedDetailRow]}>
       <Text color="muted">{label}</Text>
-      <Column fill>
-        <Text variant={isCode ? 'code' : 'label'} align="right" selectable>
+      <Column fill={!isStacked}>
+        <Text variant={isCode ? 'code' : 'label'} align={isStacked ? 'left' : 'right'} selectable>
           {value}
         </Text>
       </Column>

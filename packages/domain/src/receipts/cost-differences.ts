@@ -44,7 +44,9 @@ function findCostDifference(rows: RowReader, lines: ReceiptLine[]): CostDifferen
   if (!price || price.unitCost === price.product.unit_cost) return undefined;
   const { product, line, unitCost } = price;
   if (product.archived || (product.cost_changed_at ?? '') > (line.closed_at ?? '')) return undefined;
-  const isDismissed = lines.some((each) => each.is_cost_dismissed && findPaidPrice(rows, each)?.unitCost === unitCost);
+  const isDismissed = lines.some(
+    (each) => each.is_cost_dismissed && findPaidPrice(rows, each)?.unitCost === unitCost,
+  );
   return isDismissed ? undefined : toCostDifference(rows, price);
 }
 

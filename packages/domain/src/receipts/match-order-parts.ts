@@ -11,6 +11,8 @@ import { calculateRatio } from './prices';
 import type { ReadLine } from './reading';
 
 const MAX_SUGGESTIONS = 4;
+/** Allows for a unit price that was rounded, or derived from a rounded amount. */
+const MAX_SAME_PRICE_RATIO = 1.005;
 /** A shorter part number occurs in descriptions by chance. */
 const MIN_EMBEDDED_NUMBER_LENGTH = 5;
 
@@ -85,6 +87,10 @@ function comparePrices(line: ReadLine, part: NumberedPart): number {
   return calculateRatio(line.unit_cost / findPackQuantity(line, part), part.unitCost);
 }
 
+function isSuggested(line: MatchedLine, part: NumberedPart): boolean {
+  return line.suggested_product_ids.includes(part.product_id);
+}
+
 function findOnlyPart(
   parts: NumberedPart[],
   isMatch: (part: NumberedPart) => boolean,
@@ -114,21 +120,24 @@ function matchByNumber<Line extends MatchedLine>(line: Line, parts: NumberedPart
   return part ? assignPart(line, part) : line;
 }
 
-/** Chooses among `freeParts`, which no other line has, or else suggests the likeliest of them. */
-function matchByFigures<Line extends MatchedLine>(line: Line, freeParts: NumberedPart[]): Line {
-  const isSuggested = (part: NumberedPart): boolean => line.suggested_product_ids.includes(part.product_id);
+/** Chooses the only one of `freeParts` that has the line's quantity and price, or that its name suggests. */
+function matchByEvidence<Line extends MatchedLine>(line: Line, freeParts: NumberedPart[]): Line {
   const hasSameFigures = (part: NumberedPart): boolean =>
     line.unit_cost > 0 &&
     part.unitCost > 0 &&
-    comparePrices(line, part) === 1 &&
+    comparePrices(line, part) <= MAX_SAME_PRICE_RATIO &&
     hasOrderedQuantity(line, part);
-  const part = findOnlyPart(freeParts, hasSameFigures) ?? findOnlyPart(freeParts, isSuggested);
-  if (part) return assignPart(line, part);
+  const part =
+    findOnlyPart(freeParts, hasSameFigures) ?? findOnlyPart(freeParts, (each) => isSuggested(line, each));
+  return part ? assignPart(line, part) : line;
+}
+
+function suggestParts<Line extends MatchedLine>(line: Line, freeParts: NumberedPart[]): Line {
   const likeliestIds = freeParts
     .slice()
     .sort(
       (left, right) =>
-        Number(isSuggested(right)) - Number(isSuggested(left)) ||
+        Number(isSuggested(line, right)) - Number(isSuggested(line, left)) ||
         Number(hasOrderedQuantity(line, right)) - Number(hasOrderedQuantity(line, left)) ||
         comparePrices(line, left) - comparePrices(line, right),
     )
@@ -137,7 +146,10 @@ function matchByFigures<Line extends MatchedLine>(line: Line, freeParts: Numbere
   return { ...line, suggested_product_ids: Array.from(suggestedIds).slice(0, MAX_SUGGESTIONS) };
 }
 
-/** Matches the lines of a supplier's document to the parts of its order, which its wording alone seldom names. */
+/**
+ * Matches the lines of a supplier's document to the parts of its order, which its wording alone seldom names. Call it
+ * once for a document, because it takes the suggestions in `lines` for those of their names.
+ */
 export function matchOrderParts<Line extends MatchedLine>(
   rows: RowReader,
   lines: readonly Line[],
@@ -146,13 +158,12 @@ export function matchOrderParts<Line extends MatchedLine>(
   const parts = listOrderedParts(rows, orderLines).map((part) => addPartNumbers(rows, part));
   const numberedLines = lines.map((line) => matchByNumber(line, parts));
   const takenIds = new Set(numberedLines.map((line) => line.product_id));
-  return numberedLines.map((line) => {
-    if (line.product_id !== null || line.qty < 0) return line;
-    const matchedLine = matchByFigures(
-      line,
-      parts.filter((part) => !takenIds.has(part.product_id)),
-    );
+  const listFreeParts = (): NumberedPart[] => parts.filter((part) => !takenIds.has(part.product_id));
+  const isUnmatched = (line: Line): boolean => line.product_id === null && line.qty > 0;
+  const matchedLines = numberedLines.map((line) => {
+    const matchedLine = isUnmatched(line) ? matchByEvidence(line, listFreeParts()) : line;
     takenIds.add(matchedLine.product_id);
     return matchedLine;
   });
+  return matchedLines.map((line) => (isUnmatched(line) ? suggestParts(line, listFreeParts()) : line));
 }

@@ -77,7 +77,9 @@ export function SupplierOrderNotice({
 
   function answerQuestion(newAnswer: string): void {
     setValue('supplierOrderAnswer', newAnswer);
-    if (newAnswer !== NO_ORDER) setValue('lines', (lines) => matchLinesToOrder(snapshot, lines, newAnswer));
+    // The server has already matched the lines to an order whose number is printed.
+    if (answer === null && newAnswer !== NO_ORDER && !receipt.printed_order)
+      setValue('lines', (lines) => matchLinesToOrder(snapshot, lines, newAnswer));
   }
 
   return (
