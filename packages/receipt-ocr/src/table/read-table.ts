@@ -50,8 +50,9 @@ function selectModelRows(rows: TableRow[]): TableRow[] {
   const namedRows = leadingRows.filter((row) => hasName(row) && (hasQuantity(row) || hasMoney(row)));
   const countedRows = namedRows.some(hasQuantity) ? namedRows.filter(hasQuantity) : namedRows;
   const candidates = countedRows.length > 0 ? countedRows : leadingRows.filter(hasQuantity);
-  const maxCellCount = Math.max(...candidates.map(({ cells }) => cells.length));
-  return candidates.filter(({ cells }) => isUsual(cells.length, maxCellCount));
+  // A sentence can be split into cells too, but it has no gaps between them.
+  const maxPhraseCount = Math.max(...candidates.map(({ phrases }) => phrases.length));
+  return candidates.filter(({ phrases }) => isUsual(phrases.length, maxPhraseCount));
 }
 
 /** Moves an item's figures to its first row, where they are spread over several and multiply out together. */
