@@ -6,7 +6,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { OnlineCommandButton } from '@/shared/online-command';
 import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
-import { DetailRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
 import { describeInvoice } from './billing-text';
@@ -47,9 +47,9 @@ export function BillSheet({ bill, parts, onClose }: BillSheetProps): ReactNode {
   return (
     <Sheet title={describeInvoice(bill.invoice_number)} footer={footer} onClose={onClose}>
       <RowGroup>
-        <DetailRow label="Marked billed" value={describeEvent(member_id, billed_at)} />
+        <ListRow title="Marked billed" subtitle={describeEvent(member_id, billed_at)} />
         {undone_by !== null && undone_at !== null && (
-          <DetailRow label="Undone" value={describeEvent(undone_by, undone_at)} />
+          <ListRow title="Undone" subtitle={describeEvent(undone_by, undone_at)} />
         )}
       </RowGroup>
       <LineTable lines={lines} onLeave={onClose} />
