@@ -29,6 +29,12 @@ async function provideGuardedContext(context, provide) {
   expect(problems).toEqual([]);
 }
 
+async function provideDeskPage(browser, provide) {
+  const context = await browser.newContext({ viewport: DESK_VIEWPORT });
+  await provideGuardedContext(context, async () => provide(await context.newPage()));
+  await context.close();
+}
+
 /** Each worker has a real server that serves the web build. Each test has an organization of its own. */
 export const test = baseTest.extend({
   server: [
@@ -55,10 +61,7 @@ export const test = baseTest.extend({
   context: ({ context }, provide) => provideGuardedContext(context, provide),
   organization: async ({ server }, provide) => provide(await createTestOrganization(server)),
 
-  /** A second browser, at desk size. */
-  async deskPage({ browser }, provide) {
-    const context = await browser.newContext({ viewport: DESK_VIEWPORT });
-    await provideGuardedContext(context, async () => provide(await context.newPage()));
-    await context.close();
-  },
+  /** Further browsers, at desk size. */
+  deskPage: ({ browser }, provide) => provideDeskPage(browser, provide),
+  secondDeskPage: ({ browser }, provide) => provideDeskPage(browser, provide),
 });
