@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ProductIndex } from '@fti/domain/search/product-index';
 import { WordFilter } from '@fti/domain/search/word-filter';
 import { listBinViews } from '@fti/mobile/data/queries/bins';
@@ -71,4 +72,23 @@ test('a removed nickname no longer matches a receipt line', async ({ server, org
   });
 
   expect(await matchDescription(server, organization, 'BIG RED')).toBeNull();
+});
+
+test('a new part can have nicknames', async ({ organization }) => {
+  const productId = await organization.createProduct({ name: 'Float switch', nicknames: ['ceiling saver'] });
+
+  expect(await searchProductIds(organization, 'ceiling saver')).toEqual([productId]);
+});
+
+test('a technician cannot give a new part nicknames', async ({ organization }) => {
+  const result = await organization.technician.pushCommand({
+    kind: 'create_product',
+    product_id: randomUUID(),
+    name: 'Float switch',
+    unit_cost: 16,
+    off_catalog: true,
+    nicknames: ['ceiling saver'],
+  });
+
+  expect(result.status).toBe('rejected');
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useClient } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
-import { ProductForm } from './product-form';
+import { ProductForm, type ProductFormFields } from './product-form';
 
 const BLANK_FIELDS: ProductFields = {
   name: '',
@@ -21,7 +21,7 @@ export function NewProductScreen(): ReactNode {
   const submitCommand = useSubmitCommand();
   const [productId] = useState(() => client.platform.generateId());
 
-  async function createProduct(fields: ProductFields): Promise<void> {
+  async function createProduct(fields: ProductFormFields): Promise<void> {
     await submitCommand({ kind: 'create_product', client_id: productId, product_id: productId, ...fields });
     router.replace(`/products/${productId}`);
   }

@@ -22,7 +22,7 @@ import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
 import { formatNicknames, NICKNAMES_VALIDATORS, NicknamesField, parseNicknames } from './nicknames-field';
 
-/** A new part has no details, and the form then leaves their fields out. */
+/** Without `is_serialized`, the form leaves that field out. */
 export type ProductFormFields = ProductFields & Partial<ProductDetails>;
 
 interface ProductFormProps {
@@ -89,11 +89,9 @@ export function ProductForm({
         <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
           {(field) => <FormTextField field={field} label="Name" />}
         </form.Field>
-        {nicknames && (
-          <form.Field name="nicknamesText" validators={NICKNAMES_VALIDATORS}>
-            {(field) => <NicknamesField field={field} />}
-          </form.Field>
-        )}
+        <form.Field name="nicknamesText" validators={NICKNAMES_VALIDATORS}>
+          {(field) => <NicknamesField field={field} />}
+        </form.Field>
         <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
           {(field) => (
             <UnitCostField

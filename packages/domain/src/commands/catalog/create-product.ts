@@ -7,6 +7,7 @@ import { validateUnitCost, validateUnitPrice } from '../../primitives/money';
 import { trimToNull } from '../../primitives/text';
 import type { Product } from '../../rows/catalog';
 import type { RowReader } from '../../rows/row-store';
+import { normalizeNicknames } from './nicknames';
 
 export const DEFAULT_UNIT = 'each';
 const GENERATED_SKU_MIN_DIGITS = 6;
@@ -24,6 +25,8 @@ export interface CreateProductPayload {
   unit_cost: number;
   /** Only managers set one. */
   sell_price?: number | null;
+  /** Only managers give them. */
+  nicknames?: string[];
   /** Technicians create only off-catalog products. */
   off_catalog: boolean;
 }
@@ -90,8 +93,8 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
     const { rows } = context;
     const sku = trimToNull(command.sku);
     const barcode = trimToNull(command.barcode);
-    const { sell_price = null } = command;
-    if (!command.off_catalog || sku !== null || sell_price !== null) requireAccess(context, 'manager');
+    const { sell_price = null, nicknames = [] } = command;
+    if (!command.off_catalog || sku !== null || sell_price !== null || nicknames.length > 0) requireAccess(context, 'manager');
     const name = requireText(command.name, 'Enter a name for the part');
     requireValid(validateUnitCost(command.unit_cost));
     if (sell_price !== null) requireValid(validateUnitPrice(sell_price));
@@ -109,7 +112,7 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
       cost_changed_at: null,
       sell_price,
       is_serialized: false,
-      nicknames: [],
+      nicknames: normalizeNicknames(nicknames),
       off_catalog: command.off_catalog,
       created_by: context.actor.memberId,
       distinct_from_ids: [],

@@ -21,7 +21,7 @@ export type ProductFields = Pick<
   Product,
   'name' | 'sku' | 'barcode' | 'unit' | 'unit_cost' | 'sell_price' | 'off_catalog'
 >;
-/** The fields that only an existing part has a form for. */
+/** The fields that a form may leave out. */
 export type ProductDetails = Pick<Product, 'is_serialized' | 'nicknames'>;
 export type ProductEdits = Partial<ProductFields & ProductDetails>;
 

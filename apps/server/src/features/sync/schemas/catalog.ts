@@ -27,6 +27,7 @@ export const catalogSchemas: PayloadSchemas<typeof catalogCommands> = {
     unit: field.code.optional(),
     unit_cost: field.number,
     sell_price: field.number.nullable().optional(),
+    nicknames: productEditFields.nicknames,
     off_catalog: field.boolean,
   },
   update_product: {
