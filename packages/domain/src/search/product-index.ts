@@ -12,7 +12,7 @@ const CODE_LIKE_PATTERN = /^(?=.*[\d-])(?!\d+x\d)[^\s/."]{4,}$/;
 /** A rejected creation removes one row, which a search then skips. A restored backup can remove thousands. */
 const MAX_REMOVED_ROW_COUNT = 100;
 /** Raise it when the terms of a title or the shape of `StoredIndex` change, so that devices index again. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 3;
 
 /** Its `quantity` is 1 unless the query is the barcode of a pack. */
 export interface ProductMatch extends CodeMatch {

@@ -1,6 +1,7 @@
 import { findAliases, guessMeanings, type Meaning } from './aliases';
 import { countEdits, createSoundMatcher, isMisspelling, MIN_ONE_EDIT_LENGTH } from './misspelling';
 import type { Postings } from './postings';
+import { isInRange, isRangeTerm } from './rating-ranges';
 import { isNumberTerm, singularizeWord } from './tokenizer';
 import { ABBREVIATIONS } from './trade-terms';
 
@@ -86,6 +87,17 @@ function createCorrections(postings: Postings, word: string, terms: readonly str
   );
 }
 
+/** A number matches itself, and the ranges that include it if `nextTerm` is their unit. */
+function expandNumber(postings: Postings, number: string, nextTerm: string | undefined): Variant[] {
+  return [
+    createVariant(postings, [number], QUALITY.exact),
+    ...postings
+      .findTerms('ranges', isRangeTerm)
+      .filter((rangeTerm) => isInRange(rangeTerm, Number(number), nextTerm))
+      .map((rangeTerm) => createVariant(postings, [rangeTerm], QUALITY.equivalent)),
+  ];
+}
+
 function expandWord(postings: Postings, queryTerms: string[], index: number): Variant[] {
   const [previousTerm, word = '', nextTerm] = [-1, 0, 1].map((offset) => queryTerms[index + offset]);
   const createVariants = (terms: string[], quality: number): Variant[] =>
@@ -132,7 +144,7 @@ export function expandTerm(
   const term = queryTerms[index] ?? '';
   const variants = createAliasVariants(postings, meanings);
   const isAlias = variants.length > 0;
-  if (isNumberTerm(term)) variants.push(createVariant(postings, [term], QUALITY.exact));
+  if (isNumberTerm(term)) variants.push(...expandNumber(postings, term, queryTerms[index + 1]));
   else {
     const context = [-1, 0, 1].map((offset) => queryTerms[index + offset]).join();
     variants.push(...postings.cacheResult(`word ${context}`, () => expandWord(postings, queryTerms, index)));

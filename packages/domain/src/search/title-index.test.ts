@@ -111,3 +111,22 @@ test('a removed title is not found', () => {
 
   expect(searchIds(index, 'valve')).toEqual([]);
 });
+
+test.for([
+  ['four ton hard start', 'Hard start kit, 3-1/2 to 5 ton'],
+  ['hard start dos toneladas y media', 'Hard start kit, 1 to 3 ton'],
+  ['100 mfd start cap', '88-108 MFD start capacitor'],
+  ['150 mfd start cap', '145-174 MFD start capacitor'],
+  ['quarter horse motor', '1/6 HP - 1/3 HP motor'],
+])('"%s" finds the range that includes it', ([query, expectedTitle]) => {
+  const index = buildIndex([
+    'Hard start kit, 1 to 3 ton',
+    'Hard start kit, 3-1/2 to 5 ton',
+    '88-108 MFD start capacitor',
+    '145-174 MFD start capacitor',
+    '1-1/2 HP motor',
+    '1/6 HP - 1/3 HP motor',
+  ]);
+
+  expect(index.searchTitles(query, { limit: 1 })).toEqual([{ id: expectedTitle, matchesEveryTerm: true }]);
+});

@@ -1,6 +1,7 @@
 import { LIMITS } from '../primitives/limits';
 import { Postings, type StoredPostings } from './postings';
 import { splitCompound } from './query-expansion';
+import { listRangeTerms } from './rating-ranges';
 import { MAX_QUERY_TERMS, scorePositions, scoreTerms, type TermMatches } from './scoring';
 import { tokenizeQuery, tokenizeText } from './tokenizer';
 
@@ -113,11 +114,13 @@ export class TitleIndex {
     const subjectEnd = text.search(SUBJECT_END_PATTERN);
     const subjectTerms = tokenizeText(subjectEnd < 0 ? text : text.slice(0, subjectEnd));
     const terms = subjectEnd < 0 ? subjectTerms : subjectTerms.concat(tokenizeText(text.slice(subjectEnd)));
+    const subjectLength = subjectTerms.length;
+    terms.push(...listRangeTerms(text));
     for (const nickname of nicknames) terms.push(NICKNAME_SEPARATOR, ...tokenizeQuery(nickname));
     this.removeTitle(id);
     this.ids[slot] = id;
     this.slotsById.set(id, slot);
-    this.postings.addTitle(slot, terms, subjectTerms.length);
+    this.postings.addTitle(slot, terms, subjectLength);
     return slot;
   }
 
