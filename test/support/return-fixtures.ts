@@ -1,4 +1,4 @@
-import { readCreditsOwed } from '@fti/server/features/returns/read-credits-owed';
+import { sumCreditsOwed } from '@fti/domain/returns/credits-owed';
 import { test as baseTest } from './fixtures';
 import { readReportPreview } from './reports';
 
@@ -12,8 +12,9 @@ export const test = baseTest.extend({
   manager: ({ organization }, provide) => provide(organization.manager),
 });
 
-export async function readOwedAmount({ manager }) {
-  return (await manager.server.database.read(await manager.getCaller(), readCreditsOwed)).amount;
+export async function readOwedAmount(organization) {
+  const now = organization.manager.server.clock.now().toISOString();
+  return sumCreditsOwed(await organization.findRows('supplier_returns'), now).amount;
 }
 
 export async function readLostValue(organization, period) {

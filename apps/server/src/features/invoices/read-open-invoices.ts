@@ -1,6 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { checkInvoice, listInvoiceFlags, sumOvercharge } from '@fti/domain/invoices/check-invoice';
-import { sumValues } from '@fti/domain/primitives/money';
 import { findSupplierOrders } from '@fti/domain/receipts/supplier-orders';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { RowStore } from '@fti/domain/rows/row-store';
@@ -50,10 +49,4 @@ export async function readOpenInvoices(transaction: Transaction): Promise<OpenIn
     await yieldToEventLoop();
   }
   return openInvoices;
-}
-
-/** Returns what the organization's open invoices bill at a higher price, for goods not received, or a second time. */
-export async function readTotalOvercharged(transaction: Transaction): Promise<number> {
-  const invoices = await readOpenInvoices(transaction);
-  return sumValues(invoices.map(({ overcharge }) => overcharge)).toNumber();
 }
