@@ -132,3 +132,14 @@ export function replaceSpokenNumbers(text: string): string {
     .replace(CARDINAL_RUN_PATTERN, replaceCardinalRun)
     .replace(MIXED_NUMBER_PATTERN, replaceMixedNumber);
 }
+
+/**
+ * Repairs the numbers that dictation writes as other words before a unit: "for inch", "to pole". In "3/4 to inch and
+ * a quarter", the "to" is meant.
+ */
+export function replaceHomophones(query: string): string {
+  return query
+    .replace(/\btoo?(?= (?:inch(?! and)|ton|gallon|pole|gang|by)\b)/gi, 'two')
+    .replace(/\bfore?(?= (?:inch(?! and)|ton|by)\b)/gi, 'four')
+    .replace(/\bate(?= (?:inch|foot|by)\b)/gi, 'eight');
+}

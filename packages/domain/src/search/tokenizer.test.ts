@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { tokenizeText } from './tokenizer';
+import { tokenizeQuery, tokenizeText } from './tokenizer';
 
 test.for(['1/2', '½', '.5', '0.50', '1/2"', '1/2”', '1/2in', '1/2-in.', 'half inch', 'one-half inch'])(
   '%s is half an inch',
@@ -46,4 +46,14 @@ test.for([
 
 test('symbols alone have no terms', () => {
   expect(tokenizeText(`"' -- (*) \\ /`)).toEqual([]);
+});
+
+test.for([
+  ['For inch no hub', '4 inch no hub'],
+  ['thirty amp to pole', '30 amp 2 pole'],
+  ['for by twelve', '4x12'],
+  ['3/4 to inch and a quarter', '3/4 x 1-1/4'],
+  ['cap for inch and a half pipe', 'cap 1-1/2 pipe'],
+])('the dictated "%s" has the terms of "%s"', ([query, expectedText]) => {
+  expect(tokenizeQuery(query)).toEqual(tokenizeQuery(expectedText));
 });

@@ -1,4 +1,4 @@
-import { replaceSpokenNumbers } from './spoken-numbers';
+import { replaceHomophones, replaceSpokenNumbers } from './spoken-numbers';
 import { ABBREVIATIONS, STOP_WORDS, UNIT_SUFFIXES } from './trade-terms';
 
 /** Sizes use powers of two and motors use the rest. "12/2" cable and a "45/5" capacitor are two numbers. */
@@ -115,6 +115,9 @@ export function tokenizeText(text: string): string[] {
 /** Like `tokenizeText`, without the filler of speech: "I need a", "codo de cobre", "40 over 5". */
 export function tokenizeQuery(query: string): string[] {
   return splitTerms(
-    FILLER_PATTERNS.reduce((text, pattern) => text.replace(pattern, ' '), normalizeText(query)),
+    FILLER_PATTERNS.reduce(
+      (text, pattern) => text.replace(pattern, ' '),
+      normalizeText(replaceHomophones(query)),
+    ),
   );
 }

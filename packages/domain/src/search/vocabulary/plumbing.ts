@@ -187,7 +187,7 @@ spud gasket, tank to bowl gasket
 # Water heaters, pumps and gas
 wh, hwh, hwt, hw heater, hot water => water heater
 t p, tpr, temperature pressure, relief valve
-pop off, pop off valve, blow off, blow off valve, tnp, t n p, tmp valve, tp valve, pressure relief, pressure release, safety valve, popoff relief, tee and pee => t p, relief valve
+pop off, pop off valve, blow off, blow off valve, tnp, t n p, tmp valve, tp valve, pressure relief, pressure release, safety valve, popoff relief, tee and pee, tea and pee, tea and pea => t p, relief valve
 anode, sacrificial rod, magnesium rod, mag rod, zinc rod, aluminum rod, sacrificial anode
 heating element, heater element, screw in element
 upper element, lower element, heat rod, calrod => element
