@@ -18,7 +18,18 @@ const LOOKUP_WINDOW_DAYS = 365;
 export type FingerprintedLine = Pick<ReceiptLine, 'description' | 'product_id' | 'qty' | 'unit_cost'>;
 export type ReceiptFeatures = Omit<ReceiptFingerprint, 'state'>;
 
-export function extractFeatures(receipt: Receipt, lines: readonly FingerprintedLine[]): ReceiptFeatures {
+/** Values each unit of an unpriced document at 1, so that packing slips are compared by their quantities. */
+function toComparableLines(lines: readonly FingerprintedLine[]): readonly FingerprintedLine[] {
+  return lines.some(({ unit_cost }) => unit_cost !== 0)
+    ? lines
+    : lines.map((line) => ({ ...line, unit_cost: 1 }));
+}
+
+export function extractFeatures(
+  receipt: Receipt,
+  listedLines: readonly FingerprintedLine[],
+): ReceiptFeatures {
+  const lines = toComparableLines(listedLines);
   const { id, uploaded_at, photo_digest, document_kind, vendor_text, purchase_date, separate_ids } = receipt;
   return {
     id,
@@ -28,7 +39,7 @@ export function extractFeatures(receipt: Receipt, lines: readonly FingerprintedL
     vendor_text,
     purchase_date,
     separate_ids,
-    total: receipt.total?.toFixed(2) ?? null,
+    total: receipt.total ? receipt.total.toFixed(2) : null,
     line_sum: lines.length > 0 ? sumLineAmounts(lines).toFixed(2) : null,
     lines: lines.map(({ description, product_id, qty, unit_cost }) => ({
       description,
