@@ -51,6 +51,18 @@ test('an item of the attention list links to where it is fixed', async ({ server
   );
 });
 
+test("the rest of a long list links to Home's attention list", async ({ server, organization }) => {
+  const product_id = await organization.createProduct();
+  for (const number of [3, 4, 5, 6, 7, 8, 9, 10]) {
+    const location_id = await organization.createLocation(`Van ${number}`);
+    await organization.createBin({ location_id, product_id });
+  }
+
+  const [mail] = await runAtHour(server, 6, organization.manager);
+
+  expect(mail.text).toContain('http://127.0.0.1/?view=attention');
+});
+
 test('a name stays text in the HTML', async ({ server, organization }) => {
   await organization.createBin({ location_id: await organization.createLocation('<b>Van & "3"') });
 

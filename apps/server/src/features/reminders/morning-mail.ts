@@ -6,6 +6,8 @@ import type { Mail } from '../../infrastructure/mail/mailer';
 import type { MorningSummary } from './read-morning-summary';
 
 const LISTED_ENTRY_COUNT = 7;
+/** A narrow Home shows the list only when `view` asks for it. */
+const ATTENTION_HREF = '/?view=attention';
 
 interface Link {
   text: string;
@@ -35,10 +37,12 @@ function listAttentionLinks({ attentionEntries }: MorningSummary, currency: stri
       entry.subtitle,
       Math.round(entry.value) > 0 && formatRoundedMoney(entry.value, currency),
     ),
-    href: 'href' in entry ? entry.href : '/',
+    href: 'href' in entry ? entry.href : ATTENTION_HREF,
   }));
   const omittedCount = attentionEntries.length - links.length;
-  return omittedCount > 0 ? [...links, { text: `${omittedCount} more on Home`, href: '/' }] : links;
+  return omittedCount > 0
+    ? [...links, { text: `${omittedCount} more on Home`, href: ATTENTION_HREF }]
+    : links;
 }
 
 function renderText({ heading, links }: Section): string {
