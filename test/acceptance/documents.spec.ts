@@ -42,6 +42,7 @@ test('a dropped PDF is checked against its order, disputed, and found again', as
     document_kind: 'invoice',
     vendor_text: 'Northside Pipe',
     invoice_number: 'S1042',
+    purchase_date: '2027-01-08',
     po_number: '77',
     lines: [{ description: '1/2in PEX elbow', qty: 60, unit_cost: 2.25 }],
   };
@@ -51,6 +52,7 @@ test('a dropped PDF is checked against its order, disputed, and found again', as
   await dropFiles(page, [{ name: 'S1042.pdf', type: 'application/pdf', buffer: pdf }]);
   await getButton(page, 'Send 1 document').click();
   await answerYes(page);
+  await expect(getText(page, 'Invoice S1042 · Dated Jan 8, 2027')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Page 2 of 2' })).toBeAttached();
   await expect(page.getByRole('group', { name: '1/2 in. PEX elbow' })).toContainText(
     /Ordered60.*Received50Billed60/,
@@ -89,7 +91,9 @@ test('dropped files become documents, and a locked PDF says why it did not', asy
   await getButton(page, 'Send 2 documents').click();
 
   await expect(getButton(page, /locked\.pdf.*locked with a password/)).toBeVisible();
-  await expect.poll(() => organization.findRows('receipts')).toMatchObject([{ page_count: 2 }]);
+  await expect
+    .poll(() => organization.findRows('receipts'))
+    .toMatchObject([{ page_count: 2, location_id: organization.warehouseId }]);
 });
 
 test('two pages survive a reload and are sent as one receipt', async ({ page, organization }) => {

@@ -1,5 +1,5 @@
 import { findOrderLines } from '@fti/domain/orders/order-lines';
-import { listDocumentArrivals } from '@fti/domain/receipts/document-arrivals';
+import { listDocumentArrivals, listsUnreceivedGoods } from '@fti/domain/receipts/document-arrivals';
 import { matchSupplierOrders } from '@fti/domain/receipts/match-supplier-orders';
 import { findSupplierOrderLines } from '@fti/domain/receipts/supplier-orders';
 import { matchCreditMemo } from '@fti/domain/returns/match-credit-memo';
@@ -262,6 +262,39 @@ describe('a packing slip', () => {
     const arrivals = await listArrivals(organization[role], slip, (rows) => findSupplierOrderLines(rows, id));
 
     expect(arrivals.map(({ qty }) => qty).sort()).toEqual(expectedShares);
+  });
+
+  test.for([
+    [20, false],
+    [30, true],
+  ])(
+    'for %d without prices, after one for 30, is taken for a copy: %s',
+    async ([qty, isCopy], { organization, line: _line }) => {
+      await createAttachedInvoice(organization, 30, 0, { ...SLIP, total: 0 });
+
+      const slip = await createInvoice(organization, qty, 0, { ...SLIP, total: 0 });
+
+      expect(slip.duplicate_of !== null).toBe(isCopy);
+    },
+  );
+
+  test('has nothing more to receive once its own goods are in', async ({
+    organization,
+    technician,
+    line,
+  }) => {
+    const slips = [
+      await createAttachedInvoice(organization, 30, 0, SLIP),
+      await createAttachedInvoice(organization, 20, 0, SLIP),
+    ];
+    await technician.applyCommand(buildDelivery(line, 30));
+
+    const { snapshot } = await createSyncedDevice(technician);
+
+    expect(slips.map(({ id }) => listsUnreceivedGoods(snapshot, snapshot.getRow('receipts', id)))).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('with prices is not taken for a copy of its invoice', async ({ organization, line: _line }) => {

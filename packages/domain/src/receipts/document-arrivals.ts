@@ -6,7 +6,7 @@ import type { Receipt } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 import { getUnpairedLot, pairLots, sumLots, toCurrentLot, type Lot } from './pair-lots';
 import { getListedQuantity, listReceiptLines } from './receipt';
-import { countSupplierOrders, findAttachedDocuments } from './supplier-orders';
+import { countSupplierOrders, findAttachedDocuments, findSupplierOrderLines } from './supplier-orders';
 
 /** What a document says has arrived for one order line, in that line's unit. */
 export interface DocumentArrival {
@@ -24,6 +24,27 @@ function listDocumentLots(rows: RowReader, receipt: Receipt): Lot[] {
   );
 }
 
+/** Returns the goods on the order's earlier documents of the same kind as `receipt`. */
+function listEarlierLots(rows: RowReader, receipt: Receipt): Lot[] {
+  return findAttachedDocuments(rows, receipt.supplier_order_id ?? '')
+    .filter(
+      (other) => other.document_kind === receipt.document_kind && other.uploaded_at < receipt.uploaded_at,
+    )
+    .flatMap((other) => listDocumentLots(rows, other));
+}
+
+function listReceivedLots(orderLines: readonly OrderLine[]): (Lot & { line: OrderLine })[] {
+  return orderLines.map((line) => ({ line, product_id: line.product_id, qty: line.qty_received }));
+}
+
+/** Whether the attached `receipt` lists goods that its order's deliveries, less earlier documents' goods, do not cover. */
+export function listsUnreceivedGoods(rows: RowReader, receipt: Receipt): boolean {
+  const lots = listDocumentLots(rows, receipt);
+  const receivedLots = listReceivedLots(findSupplierOrderLines(rows, receipt.supplier_order_id ?? ''));
+  const pairs = pairLots(rows, [...listEarlierLots(rows, receipt), ...lots], receivedLots);
+  return lots.some((lot) => getUnpairedLot(rows, lot, pairs).qty > 0);
+}
+
 /**
  * Spreads the goods that the attached `receipt` lists over the open ones of `orderLines`, in order. An excess goes to
  * the part's last line, unless it may be for an order of the same purchase order that `orderLines` leave out.
@@ -33,21 +54,10 @@ export function listDocumentArrivals(
   receipt: Receipt,
   orderLines: readonly OrderLine[],
 ): DocumentArrival[] {
-  const supplierOrderId = receipt.supplier_order_id ?? '';
   const isWholeOrder =
     new Set(orderLines.map((line) => line.order_id)).size >=
-    countSupplierOrders(rows, receipt, supplierOrderId);
-  const earlierLots = findAttachedDocuments(rows, supplierOrderId)
-    .filter(
-      (other) => other.document_kind === receipt.document_kind && other.uploaded_at < receipt.uploaded_at,
-    )
-    .flatMap((other) => listDocumentLots(rows, other));
-  const receivedLots = orderLines.map((line) => ({
-    line,
-    product_id: line.product_id,
-    qty: line.qty_received,
-  }));
-  const accountedPairs = pairLots(rows, earlierLots, receivedLots);
+    countSupplierOrders(rows, receipt, receipt.supplier_order_id ?? '');
+  const accountedPairs = pairLots(rows, listEarlierLots(rows, receipt), listReceivedLots(orderLines));
   const openLots = orderLines.map((line) => ({
     line,
     product_id: line.product_id,

@@ -1,5 +1,5 @@
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDateTime } from '@fti/domain/primitives/time';
+import { formatDate, formatDateTime } from '@fti/domain/primitives/time';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -17,12 +17,15 @@ interface ReceiptHeadingProps {
 
 export function ReceiptHeading({ receipt, onVendorChange }: ReceiptHeadingProps): ReactNode {
   const memberName = getMemberName(useSnapshot(), receipt.member_id);
-  const documentText = describeSupplierDocument(receipt);
+  const documentText = joinDetails(
+    describeSupplierDocument(receipt),
+    receipt.purchase_date !== null && `Dated ${formatDate(receipt.purchase_date)}`,
+  );
   return (
     <Row align="flex-start">
       <Column fill gap="xs">
         <Text variant="heading">{describeVendor(receipt)}</Text>
-        {documentText !== undefined && <Text variant="label">{documentText}</Text>}
+        {documentText !== '' && <Text variant="label">{documentText}</Text>}
         {receipt.po_number !== null && <Text variant="detail">Your reference: {receipt.po_number}</Text>}
         <Text variant="detail" color="muted">
           {joinDetails(memberName, formatDateTime(receipt.uploaded_at))}

@@ -1,13 +1,15 @@
 import { compareText, formatCount } from '@fti/domain/primitives/text';
 import { bundlePhotos, isPdfFile, MAX_DOCUMENT_PAGES } from '@fti/domain/receipts/document-file';
 import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
+import type { Location } from '@fti/domain/rows/locations';
 import type { ReceiptUpload } from '@fti/domain/wire/receipts';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useClient, useSnapshot } from '@/data/hooks/use-client';
-import { getCurrentLocation, listLocations } from '@/data/queries/locations';
+import { getCurrentLocation, isAssignedLocation, listLocations } from '@/data/queries/locations';
+import type { Snapshot } from '@/data/replica/snapshot';
 import { NO_EDIT } from '@/device/photos/photo-edit';
 import { renderPhoto } from '@/device/photos/render-photo';
 import type { PickedFile } from '@/device/pick-files';
@@ -76,6 +78,13 @@ function validateDocuments(documents: DocumentFiles[], isRetake: boolean): strin
   return isTooLong ? `A document can have at most ${MAX_DOCUMENT_PAGES} pages` : undefined;
 }
 
+/** The office's paperwork goes to a warehouse, so that it does not count against the score of the first van. */
+function getDefaultLocation(snapshot: Snapshot): Location | undefined {
+  const location = getCurrentLocation(snapshot);
+  if (location && isAssignedLocation(snapshot, location.id)) return location;
+  return listLocations(snapshot).find(({ kind }) => kind === 'warehouse') ?? location;
+}
+
 interface SendFilesSheetProps {
   files: ChosenFile[];
   fields: UploadFields;
@@ -89,7 +98,7 @@ export function SendFilesSheet({ files, fields, onSent, onClose }: SendFilesShee
   const snapshot = useSnapshot();
   const [locationId, setLocationId] = useState(fields.location_id ?? '');
   const [arePhotosPages, setArePhotosPages] = useState(true);
-  const location = snapshot.getRow('locations', locationId) ?? getCurrentLocation(snapshot);
+  const location = snapshot.getRow('locations', locationId) ?? getDefaultLocation(snapshot);
   const photoCount = files.filter(({ photo }) => photo).length;
   const documents = groupIntoDocuments(files, arePhotosPages);
   const isRetake = fields.receipt_id !== undefined;

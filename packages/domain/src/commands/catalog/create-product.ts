@@ -94,7 +94,8 @@ export const createProduct: CommandDefinition<CreateProductPayload> = {
     const sku = trimToNull(command.sku);
     const barcode = trimToNull(command.barcode);
     const { sell_price = null, nicknames = [] } = command;
-    if (!command.off_catalog || sku !== null || sell_price !== null || nicknames.length > 0) requireAccess(context, 'manager');
+    if (!command.off_catalog || sku !== null || sell_price !== null || nicknames.length > 0)
+      requireAccess(context, 'manager');
     const name = requireText(command.name, 'Enter a name for the part');
     requireValid(validateUnitCost(command.unit_cost));
     if (sell_price !== null) requireValid(validateUnitPrice(sell_price));

@@ -1,5 +1,6 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { capitalizeText } from '@fti/domain/primitives/text';
+import { listsUnreceivedGoods } from '@fti/domain/receipts/document-arrivals';
 import {
   canCorrectDocument,
   getDocumentName,
@@ -70,7 +71,10 @@ export function AttachedDocument({ receipt, lines }: Pick<ReceiptDetail, 'receip
 
   const isChecked =
     isManager && supplier_order_id !== null && invoice_status !== null && invoice_status !== 'cancelled';
-  const listsArrivals = invoice_status !== 'cancelled' && lines.some((line) => line.qty_unposted > 0);
+  const listsArrivals =
+    invoice_status !== 'cancelled' &&
+    lines.some((line) => line.qty_unposted > 0) &&
+    listsUnreceivedGoods(snapshot, receipt);
   const receiveHref = listsArrivals ? buildReceiveHref(snapshot, receipt.id, supplier_order_id) : undefined;
   const isSlip = document_kind === 'packing_slip';
   const receiveButton = receiveHref && (

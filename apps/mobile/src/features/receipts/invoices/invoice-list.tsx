@@ -33,7 +33,9 @@ const NO_INVOICES_STATE = (
 function InvoiceRow({ invoice }: { invoice: OpenInvoice }): ReactNode {
   const { currency } = useOrganization();
   const { id, vendor_text, invoice_number, order_reference, accepted_at, total, flags, overcharge } = invoice;
-  const isVendorInReference = order_reference?.toLowerCase().includes(vendor_text?.toLowerCase() ?? '');
+  // A letterhead often prints a longer name than the supplier has here.
+  const [vendorFirstWord = ''] = (vendor_text ?? '').toLowerCase().split(' ');
+  const isVendorInReference = order_reference?.toLowerCase().startsWith(vendorFirstWord);
   return (
     <ListRow
       title={describeDocument({ document_kind: 'invoice', invoice_number })}

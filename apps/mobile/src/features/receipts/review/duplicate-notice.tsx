@@ -1,7 +1,9 @@
 import type { AcceptReceiptPayload } from '@fti/domain/commands/receipts/accept-receipt';
 import type { DuplicateAnswer } from '@fti/domain/commands/receipts/duplicate-check';
 import { formatDate } from '@fti/domain/primitives/time';
+import { getDocumentName } from '@fti/domain/receipts/receipt';
 import { describeProperty } from '@fti/domain/rows/descriptions';
+import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -12,41 +14,45 @@ import { ChargeJobButton } from '../charge-job-button';
 import { describeSender } from '../receipt-text';
 import type { ReviewQuestions } from './review-questions';
 
-const ANSWER_OPTIONS: ChoiceOption<DuplicateAnswer>[] = [
-  { value: 'same', label: 'Same receipt, add nothing' },
-  { value: 'separate', label: 'It is a separate purchase' },
-];
-
 interface DuplicateNoticeProps {
+  receipt: Receipt;
   question: NonNullable<ReviewQuestions['duplicate']>;
   onAnswer: (answer: DuplicateAnswer) => void;
 }
 
 /** Names the other receipt's sender and location only when the member can see that receipt. */
-export function DuplicateNotice({ question, onAnswer }: DuplicateNoticeProps): ReactNode {
+export function DuplicateNotice({ receipt, question, onAnswer }: DuplicateNoticeProps): ReactNode {
   const snapshot = useSnapshot();
   const original = snapshot.getRow('receipts', question.receipt_id ?? '');
   const dateText = question.uploaded_at ? ` on ${formatDate(question.uploaded_at)}` : '';
+  const name = getDocumentName(receipt.document_kind);
+  const options: ChoiceOption<DuplicateAnswer>[] = [
+    { value: 'same', label: `Same ${name}, add nothing` },
+    {
+      value: 'separate',
+      label: receipt.document_kind === 'receipt' ? 'It is a separate purchase' : 'It is another one',
+    },
+  ];
   return (
     <Notice
       tone={question.answer ? 'neutral' : 'warning'}
       title={
         question.is_same_photo
-          ? 'This photo was sent before'
-          : 'This looks like a receipt that was sent before'
+          ? `This ${receipt.is_pdf ? 'PDF' : 'photo'} was sent before`
+          : `This looks like ${name === 'invoice' ? 'an' : 'a'} ${name} that was sent before`
       }
       message={original ? describeSender(snapshot, original) : `Someone in your company sent it${dateText}.`}
     >
       <Choice
-        label="Is it the same receipt?"
+        label={`Is it the same ${name}?`}
         layout="wrappingSegments"
-        options={ANSWER_OPTIONS}
+        options={options}
         value={question.answer}
         onChange={onAnswer}
       />
       {original && (
         <Button
-          label="Open the other receipt"
+          label={`Open the other ${getDocumentName(original.document_kind)}`}
           variant="plain"
           shape="compact"
           onPress={() => router.push(`/receipts/${original.id}`)}

@@ -10,6 +10,7 @@ import { validateReviewedLine } from '@fti/domain/commands/receipts/reviewed-lin
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { normalizeWording } from '@fti/domain/receipts/line-identity';
 import type { OrderQuestion } from '@fti/domain/receipts/match-orders';
+import { getDocumentName } from '@fti/domain/receipts/receipt';
 import type { DuplicateMatch, Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { validateReview, type ReviewValues } from './review-values';
@@ -83,7 +84,7 @@ export function validateAnsweredReview(
   { duplicate, supplierOrder, orders }: ReviewQuestions,
   addsStock: boolean,
 ): string | undefined {
-  if (duplicate?.answer === null) return 'Say if it is the same receipt';
+  if (duplicate?.answer === null) return `Say if it is the same ${getDocumentName(values.documentKind)}`;
   if (duplicate?.answer === 'same') return undefined;
   if (supplierOrder?.answer === null) return OPEN_ORDER_QUESTION_MESSAGE;
   const hasOpenQuestion = orders.some(({ answer }) => answer === undefined);

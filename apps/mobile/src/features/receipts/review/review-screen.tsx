@@ -4,6 +4,7 @@ import { getDocumentName } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -120,8 +121,8 @@ export function ReviewScreen({
 
   const retakeButton = (
     <Button
-      label="Retake photo"
-      icon={Camera}
+      label={receipt.is_pdf ? 'Replace the PDF' : 'Retake photo'}
+      icon={receipt.is_pdf ? FileUp : Camera}
       variant="secondary"
       onPress={() =>
         router.push({
@@ -163,6 +164,7 @@ export function ReviewScreen({
         )}
         {questions.duplicate && (
           <DuplicateNotice
+            receipt={reviewedReceipt}
             question={questions.duplicate}
             onAnswer={(answer) => setValue('duplicateAnswer', answer)}
           />
@@ -189,7 +191,7 @@ export function ReviewScreen({
           <Notice
             tone="warning"
             title="Couldn't read this receipt"
-            message="Retake the photo, or enter its lines by hand."
+            message={`${receipt.is_pdf ? 'Send another copy' : 'Retake the photo'}, or enter its lines by hand.`}
           >
             {retakeButton}
           </Notice>
