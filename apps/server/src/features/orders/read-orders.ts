@@ -1,66 +1,92 @@
-import { findMatchingKeys } from '@fti/domain/orders/order-search';
+import { meetsCriteria, parseOrderQuery, type Criterion } from '@fti/domain/orders/order-search';
 import { joinDetails } from '@fti/domain/primitives/text';
-import type { Product } from '@fti/domain/rows/catalog';
 import type { Location } from '@fti/domain/rows/locations';
 import type { Order, OrderLine } from '@fti/domain/rows/orders';
 import type { PurchaseOrder } from '@fti/domain/rows/purchasing';
-import { RowStore } from '@fti/domain/rows/row-store';
 import type { OrderWithLines, PastOrderPage, PastOrderQuery } from '@fti/domain/wire/orders';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import { buildPage } from '../../infrastructure/http/page';
+import type { ReadProductFilter } from './ordered-products';
 
 const PAGE_SIZE = 25;
 
 const IS_PAST_ORDER_SQL = `closed_at is not null and not is_opening_stock
   and (status = 'closed' or rejected_by is not null)`;
 
+/** Adds `value` to a statement's parameters, and returns its placeholder. */
+type BindValue = (value: unknown) => string;
+
+/** The conditions of a search on `orders` and on withdrawn `purchase_orders`. */
+interface SearchConditions {
+  ordersSql: string;
+  withdrawnSql: string;
+}
+
+const NO_CONDITIONS: SearchConditions = { ordersSql: 'true', withdrawnSql: 'true' };
+
 /** A withdrawn purchase order has no orders left, so it is listed by itself. */
-const PAST_IDS_SQL = `
-  select id from (
-    select id, closed_at from orders
-    where ${IS_PAST_ORDER_SQL} and ($1::uuid is null or location_id = $1)
-      and ($3::uuid[] is null or location_id = any ($3) or reference = any ($5)
-           or id in (select order_id from order_lines where product_id = any ($4) and not removed))
-    union all
-    select id, settled_at from purchase_orders
-    where status = 'cancelled' and $1 is null and ($3 is null or id = any ($6))
-  ) past
-  where $2::uuid is null or (closed_at, id) < (
-    coalesce((select closed_at from orders where id = $2), (select settled_at from purchase_orders where id = $2)), $2)
-  order by closed_at desc, id desc limit ${PAGE_SIZE + 1}`;
+function buildPastIdsSql({ ordersSql, withdrawnSql }: SearchConditions): string {
+  return `
+    select id from (
+      select id, closed_at from orders where ${IS_PAST_ORDER_SQL} and ($1::uuid is null or location_id = $1) and ${ordersSql}
+      union all
+      select id, settled_at from purchase_orders where status = 'cancelled' and $1 is null and ${withdrawnSql}
+    ) past
+    where $2::uuid is null or (closed_at, id) < (
+      coalesce((select closed_at from orders where id = $2), (select settled_at from purchase_orders where id = $2)), $2)
+    order by closed_at desc, id desc limit ${PAGE_SIZE + 1}`;
+}
 
-/** The searched columns of the ordered products, and of every product through which a `replaced_by` link can lead. */
-const SEARCHED_PRODUCTS_SQL = `
-  select id, name, nicknames, sku, barcode, extra_barcodes, replaced_by from products
-  where id in (
-    select product_id from order_lines
-    union select unnest(array[id, replaced_by]) from products where replaced_by is not null)`;
+function getReference({ supplier_name, number }: PurchaseOrder): string {
+  return joinDetails(supplier_name, number);
+}
 
-/** Returns the matching location ids, product ids, references and withdrawn purchase order ids, or no lists for a blank `text`. */
-async function findSearchMatches({ query }: Transaction, text = ''): Promise<(string[] | null)[]> {
-  if (text.trim() === '') return [null, null, null, null];
-  const [locations, products, referenceRows, withdrawnOrders] = await Promise.all([
+async function buildSearchConditions(
+  transaction: Transaction,
+  readProductFilter: ReadProductFilter,
+  text: string,
+  bindValue: BindValue,
+): Promise<SearchConditions> {
+  const { query } = transaction;
+  const [locations, referenceRows, withdrawnOrders, productFilter] = await Promise.all([
     query<Pick<Location, 'id' | 'name'>>('select id, name from locations'),
-    query<Product>(SEARCHED_PRODUCTS_SQL),
     query<{ reference: string }>(
       `select distinct reference from orders where ${IS_PAST_ORDER_SQL} and reference is not null`,
     ),
     query<PurchaseOrder>("select * from purchase_orders where status = 'cancelled'"),
+    readProductFilter(transaction),
   ]);
-  const rows = new RowStore();
-  for (const product of products) rows.putRow('products', product);
-  const getReference = ({ supplier_name, number }: PurchaseOrder): string =>
-    joinDetails(supplier_name, number);
-  const productIds = products.map(({ id }) => id);
-  const references = [...referenceRows.map((row) => row.reference), ...withdrawnOrders.map(getReference)];
-  const keys = findMatchingKeys(rows, { namedRows: locations, productIds, references }, text);
-  return [
-    locations.map(({ id }) => id).filter((id) => keys.has(id)),
-    productIds.filter((id) => keys.has(id)),
-    references.filter((reference) => keys.has(reference)),
-    withdrawnOrders.filter((order) => keys.has(getReference(order))).map(({ id }) => id),
-  ];
+  const locationIds = new Set(locations.map(({ id }) => id));
+  const references = new Set([
+    ...referenceRows.map((row) => row.reference),
+    ...withdrawnOrders.map(getReference),
+  ]);
+  const criteria = parseOrderQuery({ locations, references, productFilter }, text);
+
+  // Without the branches that cannot match, PostgreSQL can start from an index of the others.
+  function buildCriterionSql(criterion: Criterion): string {
+    const keys = Array.from(criterion);
+    const matchingLocationIds = keys.filter((key) => locationIds.has(key));
+    const matchingReferences = keys.filter((key) => references.has(key));
+    const productIds = keys.filter((key) => !locationIds.has(key) && !references.has(key));
+    const branches = [
+      matchingLocationIds.length > 0 && `location_id = any (${bindValue(matchingLocationIds)})`,
+      matchingReferences.length > 0 && `reference = any (${bindValue(matchingReferences)})`,
+      productIds.length > 0 &&
+        `exists (select from order_lines
+                 where order_id = orders.id and product_id = any (${bindValue(productIds)}) and not removed)`,
+    ];
+    return `(${branches.filter(Boolean).join(' or ') || 'false'})`;
+  }
+
+  const withdrawnIds = withdrawnOrders
+    .filter((order) => meetsCriteria([getReference(order)], criteria))
+    .map(({ id }) => id);
+  return {
+    ordersSql: criteria.map(buildCriterionSql).join(' and ') || 'true',
+    withdrawnSql: `id = any (${bindValue(withdrawnIds)})`,
+  };
 }
 
 /** Returns the orders that exist, in the order of `ids`. */
@@ -81,10 +107,18 @@ export async function readOrder(transaction: Transaction, orderId: string): Prom
 
 export async function readPastOrderPage(
   transaction: Transaction,
+  readProductFilter: ReadProductFilter,
   { location_id, before, q }: PastOrderQuery,
 ): Promise<PastOrderPage> {
-  const parameters = [location_id, before, ...(await findSearchMatches(transaction, q))];
-  const page = buildPage(await transaction.query<{ id: string }>(PAST_IDS_SQL, parameters), PAGE_SIZE);
+  const parameters: unknown[] = [location_id, before];
+  const bindValue: BindValue = (value) => `$${parameters.push(value)}`;
+  const conditions = q
+    ? await buildSearchConditions(transaction, readProductFilter, q, bindValue)
+    : NO_CONDITIONS;
+  const page = buildPage(
+    await transaction.query<{ id: string }>(buildPastIdsSql(conditions), parameters),
+    PAGE_SIZE,
+  );
   const ids = page.rows.map(({ id }) => id);
   const orders = await readOrdersById(transaction, ids);
   const purchase_orders = await transaction.query<PurchaseOrder>(
