@@ -14,6 +14,14 @@ const QUERIES = [
   ['van 10', ['Depot 900']],
   ['1/2" pex elbows', ['Cañada Supply 4471']],
   ['wr-17', ['Depot 900']],
+  ['van 1 elbow', ['Cañada Supply 4471']],
+  ['1/2 elbow van 1', ['Cañada Supply 4471']],
+  ['van 10 elbow', []],
+  ['van 2', []],
+  ['depot wax ring', ['Depot 900']],
+  ['wr-17 depot van 10', ['Depot 900']],
+  ['canada wax ring', []],
+  ['pex ring', []],
   ["%'; --", []],
 ];
 
@@ -71,6 +79,36 @@ test('the name of the part that stays finds the orders of one merged into it', a
   expect(await listPastReferences(organization.manager, 'crimp')).toEqual(['Cañada Supply 4471']);
 });
 
+test('a search finds a part that was first ordered since the last search', async ({ organization }) => {
+  const product_id = await organization.createProduct({ name: 'Gas cock' });
+  await createClosedOrders(organization);
+  await listPastReferences(organization.manager, 'gas');
+
+  const [line] = await createSentOrder(organization, [await organization.createBin({ product_id })], 1);
+  await organization.manager.applyCommand(buildDelivery(line, 1));
+
+  expect(await listPastReferences(organization.manager, 'gas')).toEqual(['PO 77']);
+});
+
+test('a search finds a part that was renamed since the last search', async ({ organization }) => {
+  const { product_id } = (await createClosedOrders(organization)).elbowBin;
+  await listPastReferences(organization.manager, 'crimp');
+
+  await organization.manager.applyCommand({ kind: 'update_product', product_id, name: 'Crimp ninety' });
+
+  expect(await listPastReferences(organization.manager, 'crimp')).toEqual(['Cañada Supply 4471']);
+});
+
+test("a location's name does not hide a part that starts with it", async ({ organization }) => {
+  const [line] = await createSentOrder(
+    organization,
+    [await organization.createBin({ name: 'Warehouse broom' })],
+    1,
+  );
+
+  expect(await searchDevice(organization.manager, 'warehouse broom')).toMatchObject([{ id: line.order_id }]);
+});
+
 test("a technician's search finds no order of another van", async ({ organization }) => {
   await createClosedOrders(organization);
 
@@ -92,6 +130,31 @@ test('a withdrawn purchase order is found by the end of its number', async ({ or
   expect((await searchPastOrders(organization.manager, number.slice(-5))).purchase_orders).toMatchObject([
     { id },
   ]);
+});
+
+describe.for([
+  { state: 'open', receivedQuantity: 39, expectedCount: 1 },
+  { state: 'fully received', receivedQuantity: 40, expectedCount: 0 },
+])('31 days after it was sent, a purchase order that is $state', ({ receivedQuantity, expectedCount }) => {
+  test.for(['before', 'after'])(
+    `has ${expectedCount} rows on a device that first synced %s those days`,
+    async (syncTime, { organization, clock }) => {
+      const { manager } = organization;
+      const { id, line } = await createPurchaseOrder(organization);
+      await manager.applyCommand({ kind: 'mark_purchase_order_sent', purchase_order_id: id });
+      await manager.applyCommand(buildDelivery(line, receivedQuantity));
+      let device = syncTime === 'before' ? await createSyncedDevice(manager) : undefined;
+
+      // A session lasts 14 days from the last contact.
+      for (const days of [10, 10, 11]) {
+        clock.advanceTime({ days });
+        await device?.synchronize();
+      }
+      device ??= await createSyncedDevice(manager);
+
+      expect(device.snapshot.listRows('purchase_orders')).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('a purchase order of 40 shows', () => {

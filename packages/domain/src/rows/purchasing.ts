@@ -85,5 +85,8 @@ export interface PurchasingTables {
 export const PURCHASING_SYNC_RULES = {
   suppliers: {},
   product_suppliers: {},
-  purchase_orders: { retentionColumn: 'settled_at' },
+  purchase_orders: {
+    retentionColumn: 'settled_at',
+    retainedBy: { table: 'orders', column: 'purchase_order_id' },
+  },
 } as const;

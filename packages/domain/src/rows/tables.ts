@@ -54,6 +54,8 @@ export const RETENTION_DAYS = 30;
 export interface SyncRule<Column = string> {
   /** Devices keep a row while this timestamp column is null or less than `RETENTION_DAYS` old. */
   retentionColumn?: Column;
+  /** They also keep it while a row of `table` names it in `column`, and that row's `closed_at` is null. */
+  retainedBy?: { table: 'orders'; column: 'purchase_order_id' };
   /** Devices get only the rows of assigned locations. Managers also get their own, and read the rest online. */
   assignedLocationsOnly?: boolean;
   /** Devices get only the rows with their member's `member_id`. */

@@ -56,15 +56,23 @@ function isExpired(row: object, column: string, retentionStart: Timestamp): bool
   return typeof timestamp === 'string' && timestamp <= retentionStart;
 }
 
+function isRetained(rows: RowStore, id: string, retainedBy: SyncRule['retainedBy']): boolean {
+  const referringRows = retainedBy ? rows.findRows(retainedBy.table, { [retainedBy.column]: id }) : [];
+  return referringRows.some(({ closed_at }) => closed_at === null);
+}
+
 /** Lists the deletions of the rows that are past their retention at `serverTime`. */
 export function listExpiredRows(pulledRows: RowStore, serverTime: Timestamp): RowChange[] {
   const retentionStart = addDuration(serverTime, { days: -RETENTION_DAYS });
   return pulledRows.listTables().flatMap((table) => {
-    const { retentionColumn }: SyncRule = SYNC_RULES[table] ?? {};
+    const { retentionColumn, retainedBy }: SyncRule = SYNC_RULES[table] ?? {};
     if (!retentionColumn) return [];
     const expiredRows = pulledRows
       .listRows(table)
-      .filter((row) => isExpired(row, retentionColumn, retentionStart));
+      .filter(
+        (row) =>
+          isExpired(row, retentionColumn, retentionStart) && !isRetained(pulledRows, row.id, retainedBy),
+      );
     return expiredRows.map(({ id }) => ({ table, id, row: undefined }));
   });
 }

@@ -17,12 +17,16 @@ const PARAMETERS_CLAUSE = `with parameters (
 
 /** Row-level security applies too. These conditions narrow what a member may read to what a device keeps. */
 function listFilters(table: TableName, { role, isFullDownload }: PullShape): string[] {
-  const { retentionColumn, assignedLocationsOnly, ownRowsOnly }: SyncRule = SYNC_RULES[table] ?? {};
+  const { retentionColumn, retainedBy, assignedLocationsOnly, ownRowsOnly }: SyncRule =
+    SYNC_RULES[table] ?? {};
   const filters: string[] = [];
   // An incremental pull also sends expired rows, because the device may hold an older state of them.
   if (retentionColumn && isFullDownload) {
-    const exemption = table === 'command_results' ? ' or (member_id = $4 and received_at >= $6)' : '';
-    filters.push(`${retentionColumn} is null or ${retentionColumn} > $3${exemption}`);
+    const conditions = [`${retentionColumn} is null`, `${retentionColumn} > $3`];
+    if (table === 'command_results') conditions.push('(member_id = $4 and received_at >= $6)');
+    if (retainedBy)
+      conditions.push(`id in (select ${retainedBy.column} from ${retainedBy.table} where closed_at is null)`);
+    filters.push(conditions.join(' or '));
   }
   if (assignedLocationsOnly)
     filters.push(role === 'manager' ? 'location_id = any ($5) or member_id = $4' : 'location_id = any ($5)');
