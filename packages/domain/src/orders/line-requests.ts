@@ -13,6 +13,8 @@ export interface RequestShare {
   line: OrderLine;
   request: LineRequest;
   arrivedQuantity: number;
+  /** What direct transfers supplied instead. */
+  transferredQuantity: number;
   openQuantity: number;
 }
 
@@ -45,6 +47,7 @@ export function listRequestShares(line: OrderLine): RequestShare[] {
     line,
     request: range.request,
     arrivedQuantity: calculateOverlap(range, receivedUnits),
+    transferredQuantity: sumQuantities((range.request.transfers ?? []).map(({ qty }) => qty)),
     openQuantity: isOpenLine(line) ? calculateOverlap(range, openUnits) : 0,
   }));
 }
@@ -52,6 +55,12 @@ export function listRequestShares(line: OrderLine): RequestShare[] {
 /** Returns what `line` has yet to deliver for its requests, leaving out those with `exceptIds`. */
 export function sumRequestedQuantity(line: OrderLine, exceptIds: readonly string[] = []): number {
   const shares = listRequestShares(line).filter(({ request }) => !exceptIds.includes(request.id));
+  return sumQuantities(shares.map(({ openQuantity }) => openQuantity));
+}
+
+/** Returns what `line` has yet to deliver that is needed today. `sum_urgent_quantity` is its twin in the database. */
+export function sumUrgentQuantity(line: OrderLine): number {
+  const shares = listRequestShares(line).filter(({ request }) => request.is_urgent);
   return sumQuantities(shares.map(({ openQuantity }) => openQuantity));
 }
 
@@ -85,6 +94,7 @@ export function splitOffRequests(
       qty: convert(range.request.qty),
       line_qty: convert(calculateOverlap(range, { start: firstUnit, end: line.qty_ordered })),
       qty_received_before: 0,
+      transfers: [],
     }))
     .filter(({ line_qty }) => line_qty > 0);
 }

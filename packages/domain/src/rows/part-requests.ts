@@ -10,6 +10,13 @@ export interface RequestClosure {
   closed_at: Timestamp;
 }
 
+/** Units that a direct transfer supplied, so that the line no longer has to. */
+export interface RequestTransfer {
+  /** The `transfer_in` movement. */
+  movement_id: string;
+  qty: number;
+}
+
 /**
  * One "Request this part", as an order line stores it. A request that several lines fill is on each of them. Its
  * quantities are in the line's unit.
@@ -29,5 +36,6 @@ export interface LineRequest {
   line_qty: number;
   /** The line's `qty_received` when the request joined it. Those deliveries do not fill the request. */
   qty_received_before: number;
+  transfers?: RequestTransfer[];
   closure: RequestClosure | null;
 }

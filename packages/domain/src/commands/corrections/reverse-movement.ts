@@ -12,6 +12,7 @@ import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import { RETURNED_REASON, UNCREDITED_REASON, type Movement, type MovementType } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
+import { reopenRequests } from '../orders/request-transfers';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 import { INVOICED_REASON } from './replace-deliveries';
@@ -105,6 +106,7 @@ function reverseTransfer(context: CommandContext, leg: Movement, command: Revers
     outboundDetails: buildLegDetails(inbound),
     inboundDetails: buildLegDetails(outbound),
   });
+  reopenRequests(context, inbound, getUnreversedQuantity(context.rows, inbound));
 }
 
 export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {

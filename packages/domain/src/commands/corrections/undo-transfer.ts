@@ -6,6 +6,7 @@ import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatCount } from '../../primitives/text';
 import type { Movement } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
+import { reopenRequests } from '../orders/request-transfers';
 import { buildOppositeDetails, getUnreversedQuantity } from './opposite-movement';
 import { validateReversible } from './reverse-movement';
 
@@ -56,7 +57,7 @@ export function cancelTransferLegs(
     occurred_at: leg.occurred_at,
     unit_cost: convertUnitCost(rows, leg.unit_cost, leg.product_id, details.product_id),
   });
-  return postTransfer(context, {
+  const legs = postTransfer(context, {
     ...details,
     key: outbound.id,
     from_bin_id: inbound.bin_id,
@@ -66,6 +67,8 @@ export function cancelTransferLegs(
     outboundDetails: buildLegDetails(inbound),
     inboundDetails: buildLegDetails(outbound),
   });
+  reopenRequests(context, inbound, getUnreversedQuantity(rows, inbound));
+  return legs;
 }
 
 function undoLegs(context: CommandContext, outbound: Movement, inbound: Movement): void {

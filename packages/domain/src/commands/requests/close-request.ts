@@ -2,14 +2,12 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess, requireLocation, requireProduct } from '../../decision/guards';
 import { listRequestShares, sumRequestedQuantity } from '../../orders/line-requests';
-import { isProposalLine } from '../../orders/restock';
 import { subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
 import type { RequestClosure, RequestOutcome } from '../../rows/part-requests';
-import { removeOrderLines } from '../orders/remove-order-lines';
-import { findOpenProductLines } from './request-part';
+import { findOpenProductLines, releaseRequestedUnits } from '../orders/place-request';
 
 export interface CloseRequestPayload {
   request_id: string;
@@ -27,20 +25,12 @@ function closeLineRequest(
   id: string,
   closure: RequestClosure,
 ): void {
-  const { rows } = context;
   const freedQuantity = subtractQuantities(sumRequestedQuantity(line), sumRequestedQuantity(line, [id]));
   if (freedQuantity === 0) return;
   const requests = listRequestShares(line).map(({ request, arrivedQuantity }) =>
     request.id === id ? { ...request, line_qty: arrivedQuantity, closure } : request,
   );
-  if (!isProposalLine(rows, line.id)) {
-    // Without a `basis`, a line that is not placed yet is flagged if it exceeds the bin's need.
-    rows.putRow('order_lines', { ...line, requests, basis: null });
-    return;
-  }
-  const qty_ordered = subtractQuantities(line.qty_ordered, freedQuantity);
-  if (qty_ordered === 0) removeOrderLines(context, [{ ...line, requests }]);
-  else rows.putRow('order_lines', { ...line, requests, qty_ordered });
+  releaseRequestedUnits(context, { ...line, requests }, freedQuantity);
 }
 
 /** Ends a request, and takes its quantity off the proposal. Succeeds without a change when it has ended already. */

@@ -10,6 +10,7 @@ import { sumQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
+import { fillRequests } from '../orders/request-transfers';
 import { getOriginalBin } from '../stock/bin-target';
 import {
   prepareSourceLines,
@@ -88,7 +89,7 @@ export const transfer: CommandDefinition<TransferPayload> = {
         const productName = describeProduct(context.rows, bin.product_id);
         throw new Rejection('invalid', `${productName} is already on shelf ${currentBin.code}`);
       }
-      postTransfer(context, {
+      const [outbound, inbound] = postTransfer(context, {
         key: index,
         from_bin_id: bin.id,
         to_bin_id: getOriginalBin(context, destinationBin).id,
@@ -103,6 +104,7 @@ export const transfer: CommandDefinition<TransferPayload> = {
             : occurred_at,
         },
       });
+      if (inbound.location_id !== outbound.location_id) fillRequests(context, inbound);
     });
   },
 
