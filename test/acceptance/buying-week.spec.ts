@@ -140,7 +140,12 @@ test('a week from a request at a job to the credit for what was left over', asyn
 
   await test.step('the clerk hands over the 3 that the warehouse has', async () => {
     await signIn(warehouse, organization.otherTechnician);
-    await clickButtons(warehouse, /^Pick list 1 order/, /^Van 1 1 part/, 'Hand 1 part to Van 1');
+    await clickButtons(
+      warehouse,
+      /^Pick list 1 order.*Needed today/,
+      /^Van 1 1 part Needed today/,
+      'Hand 1 part to Van 1',
+    );
     await expect(getText(warehouse, 'Nothing to pick')).toBeVisible();
     await expectQuantities({ inVan: 4, inWarehouse: 0 });
   });

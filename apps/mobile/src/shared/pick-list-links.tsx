@@ -7,24 +7,27 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
+import { UrgentBadge } from './requests/line-request-badges';
 
 /** One row for each of the member's warehouses that has parts to pick. */
 export function PickListLinks(): ReactNode {
   const snapshot = useSnapshot();
   const pickLists = listLocations(snapshot)
-    .map(({ id, name }) => ({ id, name, orderCount: countPickOrders(findPickLines(snapshot, id)) }))
-    .filter(({ orderCount }) => orderCount > 0);
+    .map(({ id, name }) => ({ id, name, lines: findPickLines(snapshot, id) }))
+    .filter(({ lines }) => lines.length > 0);
   if (pickLists.length === 0) return null;
   return (
     <RowGroup>
-      {pickLists.map(({ id, name, orderCount }) => (
+      {pickLists.map(({ id, name, lines }) => (
         <ListRow
           key={id}
           icon={Warehouse}
           title="Pick list"
-          subtitle={`${formatCount(orderCount, 'order')} to hand over from ${name}`}
+          subtitle={`${formatCount(countPickOrders(lines), 'order')} to hand over from ${name}`}
           onPress={() => router.push(`/orders/pick-list?warehouse=${id}`)}
-        />
+        >
+          {lines.some(({ urgent_qty }) => urgent_qty > 0) && <UrgentBadge />}
+        </ListRow>
       ))}
     </RowGroup>
   );

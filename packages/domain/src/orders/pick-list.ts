@@ -9,7 +9,7 @@ import type { PickLine } from '../rows/orders';
 import type { RowReader } from '../rows/row-store';
 import type { Bin } from '../rows/stock';
 
-type Demand = Pick<PickLine, 'product_id' | 'qty'>;
+type Demand = Pick<PickLine, 'order_line_id' | 'product_id' | 'qty' | 'urgent_qty'>;
 
 /** Part or all of a line's quantity. */
 export interface Allocation<Line = PickLine> {
@@ -18,6 +18,8 @@ export interface Allocation<Line = PickLine> {
   /** The warehouse bin to take it from. Undefined for a shortfall. */
   bin: Bin | undefined;
   qty: number;
+  /** Whether any of `qty` is needed today. */
+  isUrgent: boolean;
 }
 
 /** All allocations of one warehouse bin, or all shortfalls of one product. */
@@ -35,7 +37,7 @@ export function validateEmptyPickList(rows: RowReader, locationId: string): stri
     : undefined;
 }
 
-/** Returns the lines that wait for a handover from the warehouse, in the order that they get its stock. */
+/** Returns the lines that wait for a handover from the warehouse, oldest first. */
 export function findPickLines(rows: RowReader, warehouseId: string): PickLine[] {
   return rows
     .findRows('pick_lines', { location_id: warehouseId })
@@ -53,7 +55,7 @@ export function countPickOrders(lines: PickLine[]): number {
   return new Set(lines.map((line) => line.order_id)).size;
 }
 
-/** Shares the warehouse's stock among `lines`, earlier lines first, so no unit is promised twice. */
+/** Shares the warehouse's stock among `lines`, so no unit is promised twice: what is needed today first, then earlier lines. */
 export function allocateStock<Line extends Demand>(
   rows: RowReader,
   warehouseId: string,
@@ -61,21 +63,33 @@ export function allocateStock<Line extends Demand>(
 ): Allocation<Line>[] {
   const availableByBinId = new Map<string, number>();
   const allocations: Allocation<Line>[] = [];
-  for (const line of lines) {
+
+  function allocateQuantity(line: Line, quantity: number, isUrgent: boolean): void {
     const product = getCurrentRow(rows, 'products', line.product_id);
-    if (!product) continue;
-    let neededQuantity = line.qty;
+    if (!product || quantity === 0) return;
+    let neededQuantity = quantity;
     for (const bin of findProductBins(rows, warehouseId, product.id)) {
       const availableQuantity = availableByBinId.get(bin.id) ?? bin.quantity;
       const qty = Math.min(neededQuantity, availableQuantity);
       if (qty === 0) continue;
-      allocations.push({ line, product, bin, qty });
+      allocations.push({ line, product, bin, qty, isUrgent });
       availableByBinId.set(bin.id, subtractQuantities(availableQuantity, qty));
       neededQuantity = subtractQuantities(neededQuantity, qty);
     }
-    if (neededQuantity > 0) allocations.push({ line, product, bin: undefined, qty: neededQuantity });
+    if (neededQuantity > 0)
+      allocations.push({ line, product, bin: undefined, qty: neededQuantity, isUrgent });
   }
-  return allocations;
+
+  for (const line of lines) allocateQuantity(line, line.urgent_qty, true);
+  for (const line of lines) allocateQuantity(line, subtractQuantities(line.qty, line.urgent_qty), false);
+  return groupByKey(allocations, ({ line, bin }) => `${line.order_line_id}:${bin?.id}`).map((group) => ({
+    ...group[0],
+    qty: sumQuantities(group.map(({ qty }) => qty)),
+  }));
+}
+
+export function hasUrgentAllocation(allocations: Allocation[]): boolean {
+  return allocations.some(({ isUrgent }) => isUrgent);
 }
 
 /** Returns `picks` in the warehouse's shelf order, and `shortfalls` by product name. */
@@ -83,7 +97,8 @@ export function buildPickList(allocations: Allocation[]): Record<'picks' | 'shor
   const entries = groupByKey(allocations, ({ bin, product }) => bin?.id ?? product.id)
     .map((group): PickListEntry => {
       const [{ product, bin }] = group;
-      return { product, bin, qty: sumQuantities(group.map(({ qty }) => qty)), allocations: group };
+      const qty = sumQuantities(group.map((allocation) => allocation.qty));
+      return { product, bin, qty, isUrgent: hasUrgentAllocation(group), allocations: group };
     })
     .sort(
       (left, right) =>

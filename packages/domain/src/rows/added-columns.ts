@@ -12,6 +12,7 @@ export const ADDED_COLUMNS: { [Table in TableName]?: Partial<Tables[Table]> } = 
   movements: { uncounted_until: null, supplier_return_id: null },
   issues: { lacks_serial_numbers: false },
   order_lines: { unit_cost: null, basis: null, original_bin_id: null, requests: null },
+  pick_lines: { urgent_qty: 0 },
   products: {
     distinct_from_ids: [],
     conversion: null,

@@ -85,6 +85,8 @@ export interface PickLine {
   product_id: string;
   /** What is left to hand over. It is 0 once the line has left the pick list. */
   qty: number;
+  /** The part of `qty` that is needed today. */
+  urgent_qty: number;
   /** The order's `pick_listed_at`. */
   listed_at: Timestamp;
   /** The Unix epoch once the line has left the pick list, so that devices drop it at their next pull. */

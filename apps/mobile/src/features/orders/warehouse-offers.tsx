@@ -1,3 +1,4 @@
+import { sumUrgentQuantity } from '@fti/domain/orders/line-requests';
 import { getRemainingQuantity } from '@fti/domain/orders/order-lines';
 import { allocateStock, findPickLines } from '@fti/domain/orders/pick-list';
 import { formatCount } from '@fti/domain/primitives/text';
@@ -24,6 +25,7 @@ function WarehouseOffer({ warehouse: { id, name }, lines }: WarehouseOfferProps)
       order_line_id: line.id,
       product_id: line.product_id,
       qty: getRemainingQuantity(line),
+      urgent_qty: sumUrgentQuantity(line),
     }));
   const candidateIds = new Set(candidates.map((line) => line.order_line_id));
   const allocations = allocateStock(snapshot, id, [...findPickLines(snapshot, id), ...candidates]).filter(

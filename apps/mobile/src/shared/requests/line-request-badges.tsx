@@ -1,4 +1,4 @@
-import { listRequestShares } from '@fti/domain/orders/line-requests';
+import { listRequestShares, sumUrgentQuantity } from '@fti/domain/orders/line-requests';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { OrderLine } from '@fti/domain/rows/orders';
@@ -13,6 +13,10 @@ export function hasOpenRequests(line: OrderLine): boolean {
   return listRequestShares(line).some(({ openQuantity }) => openQuantity > 0);
 }
 
+export function UrgentBadge(): ReactNode {
+  return <Badge label="Needed today" tone="warning" />;
+}
+
 /** Who waits for how many of an order line. It belongs in a wrapping row. */
 export function LineRequestBadges({ line }: { line: OrderLine }): ReactNode {
   const snapshot = useSnapshot();
@@ -20,10 +24,10 @@ export function LineRequestBadges({ line }: { line: OrderLine }): ReactNode {
   const otherCount = shares.length - MAX_NAMED_REQUESTS;
   return (
     <>
-      {shares.some(({ request }) => request.is_urgent) && <Badge label="Needed today" tone="warning" />}
-      {shares.slice(0, MAX_NAMED_REQUESTS).map(({ request, openQuantity }) => (
+      {sumUrgentQuantity(line) > 0 && <UrgentBadge />}
+      {shares.slice(0, MAX_NAMED_REQUESTS).map(({ request, openQuantity }, index) => (
         <Badge
-          key={request.id}
+          key={index}
           tone="accent"
           label={joinDetails(
             `${formatQuantity(openQuantity)} requested by ${getMemberName(snapshot, request.member_id)}`,

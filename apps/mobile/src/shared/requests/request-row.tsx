@@ -12,6 +12,7 @@ import { Badge, PendingBadge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Section } from '@/ui/panel';
+import { UrgentBadge } from './line-request-badges';
 import { getStageBadge } from './request-text';
 
 /** Returns undefined while the stage is true of the whole quantity. */
@@ -30,7 +31,7 @@ export function RequestBadges({ request }: { request: PartRequest }): ReactNode 
   return (
     <>
       <Badge {...getStageBadge(request.stage)} />
-      {request.is_urgent && isOpenRequest(request) && <Badge label="Needed today" tone="warning" />}
+      {request.is_urgent && isOpenRequest(request) && <UrgentBadge />}
       {shortfall && <Badge label={shortfall} tone="warning" />}
       {isPending && <PendingBadge />}
     </>

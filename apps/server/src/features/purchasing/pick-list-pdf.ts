@@ -8,7 +8,7 @@ import {
 } from '@fti/domain/orders/pick-list';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { formatCount } from '@fti/domain/primitives/text';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import type { Timestamp } from '@fti/domain/primitives/time';
 import type { RowStore } from '@fti/domain/rows/row-store';
 import { DateTime } from 'luxon';
@@ -34,9 +34,9 @@ const PICK_COLUMNS: PdfColumn[] = [
   { title: 'Done', weight: 12, align: 'right' },
 ];
 
-function buildPartCells({ product, qty }: PickListEntry): PdfCell[] {
+function buildPartCells({ product, qty, isUrgent }: PickListEntry): PdfCell[] {
   return [
-    { text: product.name, details: [product.sku] },
+    { text: product.name, details: [joinDetails(product.sku, isUrgent && 'NEEDED TODAY')] },
     { text: `${formatQuantity(qty)} ${product.unit}`, font: 'semibold' },
   ];
 }

@@ -10,6 +10,7 @@ import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
+import { UrgentBadge } from '@/shared/requests/line-request-badges';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { ShelfTag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -63,9 +64,10 @@ function BinPickRow({
   const isShort = qty > calculateTakeableQuantity(useSnapshot(), bin);
   return (
     <Column padding="md" gap="sm">
-      <Row>
+      <Row wrap>
         <ShelfTag code={bin.code} />
         <Text variant="label">{product.name}</Text>
+        {line.urgent_qty > 0 && <UrgentBadge />}
       </Row>
       <Row justify="space-between" wrap>
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>

@@ -3,6 +3,7 @@ import {
   buildPickList,
   describeShares,
   findPickLines,
+  hasUrgentAllocation,
   type Allocation,
   type PickListEntry,
 } from '@fti/domain/orders/pick-list';
@@ -15,6 +16,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
+import { UrgentBadge } from '@/shared/requests/line-request-badges';
 import { useDownload } from '@/shared/use-download';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Badge, ShelfTag } from '@/ui/badge';
@@ -22,6 +24,7 @@ import { Button } from '@/ui/button';
 import type { TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -39,7 +42,12 @@ const COLUMNS: TableColumn<PickListEntry>[] = [
     title: 'Part',
     weight: 3.4,
     getValue: ({ product }) => product.name,
-    render: ({ product }) => <TwoLineCell text={product.name} detail={product.sku} />,
+    render: ({ product, isUrgent }) => (
+      <Row>
+        <TwoLineCell text={product.name} detail={product.sku} />
+        {isUrgent && <UrgentBadge />}
+      </Row>
+    ),
   },
   {
     title: 'For',
@@ -56,14 +64,20 @@ const COLUMNS: TableColumn<PickListEntry>[] = [
   },
 ];
 
-function PickListRow({ entry: { bin, product, qty, allocations } }: { entry: PickListEntry }): ReactNode {
+function PickListRow({
+  entry: { bin, product, qty, isUrgent, allocations },
+}: {
+  entry: PickListEntry;
+}): ReactNode {
   return (
     <ListRow
       leading={bin && <ShelfTag code={bin.code} />}
       title={product.name}
       subtitle={describeShares(allocations)}
       trailing={<Figure value={formatQuantity(qty)} label={product.unit} color={bin ? 'text' : 'warning'} />}
-    />
+    >
+      {isUrgent && <UrgentBadge />}
+    </ListRow>
   );
 }
 
@@ -113,6 +127,7 @@ function HandoverRow({
       subtitle={formatCount(lineCount, 'part')}
       onPress={onPress}
     >
+      {hasUrgentAllocation(allocations) && <UrgentBadge />}
       {shortCount > 0 && <Badge label={`${shortCount} short`} tone="warning" />}
     </ListRow>
   );
