@@ -62,6 +62,19 @@ test("Email to suppliers on one van's order sends only that order", async ({ pag
     .toMatchObject([{ location_name: 'Van 1', qty: 4 }]);
 });
 
+test('an order that is marked as sent by hand can be rounded up to packs', async ({ page, organization }) => {
+  const product_id = await organization.createProduct();
+  await createSupplier(organization, [{ product_id, pack_size: 10 }]);
+  const [{ id, order_id }] = await createApprovedLines(organization, [{ product_id, qty: 3 }]);
+  await signInAndOpen(page, organization.manager, `/orders/${order_id}`);
+
+  await getButton(page, 'Mark as sent').click();
+  await page.getByRole('checkbox', { name: /^Round up.*adds \$14\.00/ }).click();
+  await getButton(page, 'Yes, it was sent').click();
+
+  await expect.poll(() => organization.getRow('order_lines', id)).toMatchObject({ qty_ordered: 10 });
+});
+
 test('an external order of 80 is corrected to 8, and then cancelled', async ({ page, organization }) => {
   const [{ order_id }] = await createSentOrder(organization, [await organization.createBin()], 80);
   await signInAndOpen(page, organization.manager, `/orders/${order_id}`);

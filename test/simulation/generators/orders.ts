@@ -85,7 +85,10 @@ export const orderGenerators = {
   },
   mark_order_sent: {
     weight: 3,
-    generatePayload: ({ picker }) => ({ order_id: picker.pickRow('orders', isUnplacedOrder).id }),
+    generatePayload: ({ picker, random }) => ({
+      order_id: picker.pickRow('orders', isUnplacedOrder).id,
+      rounds_up_to_packs: random.nextBoolean(0.3),
+    }),
   },
   create_external_order: {
     weight: 2,

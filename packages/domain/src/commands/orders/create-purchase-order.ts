@@ -5,7 +5,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
-import { findWholePackSize, roundUpToPacks } from '../../orders/packs';
+import { findWholePackSize } from '../../orders/packs';
 import { findProductSupplier } from '../../orders/product-suppliers';
 import { deriveId } from '../../primitives/ids';
 import { calculateAmount, sumAmounts } from '../../primitives/money';
@@ -16,7 +16,7 @@ import type { PurchaseOrder, PurchaseOrderLine, Supplier } from '../../rows/purc
 import { requireActiveSupplier } from '../suppliers/supplier-guards';
 import { requireOrderableProduct } from './order-guards';
 import { placeLines, requireUnplacedLines } from './split-orders';
-import { freezeLineCosts } from './write-order-lines';
+import { freezeLineCosts, roundUpLines } from './write-order-lines';
 
 const NUMBER_SUFFIX_LENGTH = 5;
 
@@ -45,11 +45,6 @@ function deriveNumber(context: CommandContext, seedId: string): string {
 
 export function derivePrintedLineId(purchaseOrderId: string, orderLineId: string): string {
   return deriveId(purchaseOrderId, orderLineId);
-}
-
-function roundUpLine(context: CommandContext, line: OrderLine): OrderLine {
-  const product = requireOrderableProduct(context, line.product_id);
-  return { ...line, qty_ordered: roundUpToPacks(context.rows, product, line.qty_ordered) };
 }
 
 function insertPrintedLine(
@@ -100,7 +95,7 @@ export function insertPurchaseOrder(
   const approvedLines = requireUnplacedLines(context, order_line_ids);
   const lines = freezeLineCosts(
     context,
-    rounds_up_to_packs ? mapLines(approvedLines, (line) => roundUpLine(context, line)) : approvedLines,
+    rounds_up_to_packs ? roundUpLines(context, approvedLines) : approvedLines,
   );
   const printedLines = mapLines(lines, (line) => insertPrintedLine(context, id, supplier, line));
   const number = deriveNumber(context, id);

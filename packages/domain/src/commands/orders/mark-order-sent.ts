@@ -3,9 +3,16 @@ import { findOrderLines } from '../../orders/order-lines';
 import { trimToNull } from '../../primitives/text';
 import { describeOrder } from '../../rows/descriptions';
 import { requireUnplacedOrder } from './order-guards';
-import { freezeLineCosts } from './write-order-lines';
+import { freezeLineCosts, roundUpLines } from './write-order-lines';
 
-export const markOrderSent: CommandDefinition<{ order_id: string; reference?: string | null }> = {
+export interface MarkOrderSentPayload {
+  order_id: string;
+  reference?: string | null;
+  /** Raises each line to a whole number of its packs. */
+  rounds_up_to_packs?: boolean;
+}
+
+export const markOrderSent: CommandDefinition<MarkOrderSentPayload> = {
   access: 'manager',
   needsConnection: true,
 
@@ -16,7 +23,8 @@ export const markOrderSent: CommandDefinition<{ order_id: string; reference?: st
       reference: trimToNull(command.reference),
       sent_at: context.occurredAt,
     });
-    freezeLineCosts(context, findOrderLines(context.rows, command.order_id));
+    const lines = findOrderLines(context.rows, command.order_id);
+    freezeLineCosts(context, command.rounds_up_to_packs ? roundUpLines(context, lines) : lines);
   },
 
   describe: (command, rows) => `Mark ${describeOrder(rows, command.order_id)} as sent`,

@@ -1,7 +1,8 @@
 import type { CommandContext } from '../../decision/context';
-import { requireQuantity } from '../../decision/guards';
+import { mapLines, requireProduct, requireQuantity } from '../../decision/guards';
 import { getUnitCostAt } from '../../ledger/unit-cost';
 import { getLineUnitCost } from '../../orders/order-lines';
+import { roundUpToPacks } from '../../orders/packs';
 import { findProposal } from '../../orders/restock';
 import { buildRestockBasis } from '../../orders/stale-lines';
 import { deriveId } from '../../primitives/ids';
@@ -71,6 +72,14 @@ export function increaseOrderLine({ rows }: CommandContext, line: OrderLine, qua
 
 export function removeOrderLine({ rows, receivedAt }: CommandContext, line: OrderLine): void {
   rows.putRow('order_lines', { ...line, removed: true, reserves_bin: false, closed_at: receivedAt });
+}
+
+/** Returns `lines`, each raised to a whole number of its packs. */
+export function roundUpLines(context: CommandContext, lines: OrderLine[]): OrderLine[] {
+  return mapLines(lines, (line) => {
+    const product = requireProduct(context, line.product_id);
+    return { ...line, qty_ordered: roundUpToPacks(context.rows, product, line.qty_ordered) };
+  });
 }
 
 /** Stores the catalog cost on each of `lines`, so that a later cost change does not alter their value. */

@@ -2,6 +2,7 @@ import { LIMITS } from '@fti/domain/primitives/limits';
 import type { Order } from '@fti/domain/rows/orders';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button } from '@/ui/button';
@@ -10,6 +11,8 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { ReferenceField } from '../reference-field';
+import { usePackRounding } from '../use-pack-rounding';
+import { isRoundedLine, listWaitingLines } from '../waiting-lines';
 
 interface OrderSheetProps {
   order: Order;
@@ -57,8 +60,14 @@ export function CancelSheet({ order, onClose }: OrderSheetProps): ReactNode {
 
 export function MarkSentSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const [reference, setReference] = useState('');
+  const rounding = usePackRounding(listWaitingLines(useSnapshot(), [order]));
   const sending = useOnlineCommand(
-    { kind: 'mark_order_sent', order_id: order.id, reference },
+    {
+      kind: 'mark_order_sent',
+      order_id: order.id,
+      reference,
+      rounds_up_to_packs: rounding.lines.some(isRoundedLine),
+    },
     'Order marked as sent',
   );
   return (
@@ -69,6 +78,7 @@ export function MarkSentSheet({ order, onClose }: OrderSheetProps): ReactNode {
     >
       <Text>It then appears in Receive Orders.</Text>
       <ReferenceField value={reference} onChangeText={setReference} />
+      {rounding.checkbox}
       <ErrorNotice message={sending.error} />
     </Sheet>
   );

@@ -19,11 +19,12 @@ import { ProposalLineSheet } from '../detail/proposal-line-sheet';
 import { describeBinLevels } from '../order-text';
 import { OrdersLayout } from '../orders-layout';
 import { StaleLinesSummary } from '../stale-lines';
+import { usePackRounding } from '../use-pack-rounding';
 import { useOpenOrder } from './entry-rows';
-import { GroupCheckbox, useLineTable, usePackRounding } from './line-display';
+import { GroupCheckbox, useLineTable } from './line-display';
 import { ExternalOrderButton, ProposeButton } from './open-stages';
 import { openStage, type StageProps } from './stages';
-import { collectStaleLines, listWaitingLines, type WaitingLine } from './waiting-lines';
+import { collectStaleLines, listWaitingLines, type WaitingLine } from '../waiting-lines';
 
 function groupByOrder(lines: WaitingLine[]): Group<WaitingLine>[] {
   return groupByKey(lines, ({ line }) => line.order_id);

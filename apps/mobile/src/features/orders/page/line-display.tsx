@@ -1,9 +1,8 @@
 import type { Group } from '@fti/domain/primitives/group-by-key';
 import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import { formatCount } from '@fti/domain/primitives/text';
-import { useState, type ReactNode } from 'react';
-import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import type { ReactNode } from 'react';
+import { useOrganization } from '@/data/hooks/use-client';
 import { hasOpenRequests, LineRequestBadges } from '@/shared/requests/line-request-badges';
 import type { IdSet } from '@/shared/use-id-set';
 import { Badge } from '@/ui/badge';
@@ -12,12 +11,11 @@ import type { TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { RowGroup } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
 import type { LineTable } from '../orders-layout';
 import { FlaggedRow, StaleLineNotice } from '../stale-lines';
-import { isRoundedLine, roundUpLine, type WaitingLine } from './waiting-lines';
+import type { WaitingLine } from '../waiting-lines';
 
 function describeQuantity({ line, product, qty }: WaitingLine): string {
   const quantity = `${formatQuantity(qty)} ${product.unit}`;
@@ -112,30 +110,6 @@ export function useLineTable({
       <WaitingLineRow item={item} subtitle={getSubtitle(item)} onPress={() => table.onPressItem(item)} />
     ),
   };
-}
-
-/** Returns the checkbox that rounds the included lines up to whole packs, and `exactLines` with the chosen quantities. */
-export function usePackRounding(
-  exactLines: WaitingLine[],
-  isIncluded: (line: WaitingLine) => boolean,
-): { lines: WaitingLine[]; checkbox: ReactNode } {
-  const snapshot = useSnapshot();
-  const { currency } = useOrganization();
-  const [isChecked, setIsChecked] = useState(false);
-  const roundedLines = exactLines.map((line) => (isIncluded(line) ? roundUpLine(snapshot, line) : line));
-  const changedCount = roundedLines.filter(isRoundedLine).length;
-  const addedCost = formatMoney(sumAmounts(roundedLines) - sumAmounts(exactLines), currency);
-  const checkbox = changedCount > 0 && (
-    <RowGroup>
-      <CheckboxRow
-        title="Round up to whole packs"
-        subtitle={`Changes ${formatCount(changedCount, 'line')} and adds ${addedCost}`}
-        isChecked={isChecked}
-        onChange={setIsChecked}
-      />
-    </RowGroup>
-  );
-  return { lines: isChecked ? roundedLines : exactLines, checkbox };
 }
 
 interface GroupCheckboxProps {

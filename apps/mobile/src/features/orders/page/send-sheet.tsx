@@ -14,7 +14,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { describeStaleCount } from '../stale-lines';
-import { collectStaleLines, isRoundedLine, type WaitingLine } from './waiting-lines';
+import { collectStaleLines, isRoundedLine, type WaitingLine } from '../waiting-lines';
 
 export interface SupplierOrder {
   supplier: Supplier;

@@ -16,12 +16,13 @@ import { RowGroup } from '@/ui/panel';
 import { OrdersLayout } from '../orders-layout';
 import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { StaleLinesSummary } from '../stale-lines';
+import { usePackRounding } from '../use-pack-rounding';
 import { WarehouseOffers } from '../warehouse-offers';
 import { useEntryRows } from './entry-rows';
-import { GroupCheckbox, useLineTable, usePackRounding } from './line-display';
+import { GroupCheckbox, useLineTable } from './line-display';
 import { SendSheet, type SupplierOrder } from './send-sheet';
 import type { StageProps } from './stages';
-import { collectStaleLines, getSupplierName, listWaitingLines, type WaitingLine } from './waiting-lines';
+import { collectStaleLines, getSupplierName, listWaitingLines, type WaitingLine } from '../waiting-lines';
 
 function groupBySupplier(allLines: WaitingLine[]): SupplierOrder[] {
   return groupByKey(allLines, ({ supplier }) => supplier?.id ?? '').flatMap((lines) => {

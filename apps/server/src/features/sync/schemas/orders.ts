@@ -41,7 +41,11 @@ export const orderSchemas: PayloadSchemas<typeof orderCommands> = {
   approve_order: approvalFields,
   approve_orders: { orders: field.list(approvalFields, MAX_ORDERS_PER_APPROVAL) },
   reject_order: { order_id: field.id, reason: field.note },
-  mark_order_sent: { order_id: field.id, reference: referenceField },
+  mark_order_sent: {
+    order_id: field.id,
+    reference: referenceField,
+    rounds_up_to_packs: field.boolean.optional(),
+  },
   create_external_order: {
     order_id: field.id,
     location_id: field.id,

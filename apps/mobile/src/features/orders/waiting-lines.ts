@@ -9,7 +9,7 @@ import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import type { Supplier } from '@fti/domain/rows/purchasing';
 import type { RowReader } from '@fti/domain/rows/row-store';
-import { listLineViews, type LineView } from '../order-views';
+import { listLineViews, type LineView } from './order-views';
 
 /** A line that is proposed, or approved and not placed yet. */
 export interface WaitingLine extends LineView {
