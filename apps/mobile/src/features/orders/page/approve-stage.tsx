@@ -5,12 +5,10 @@ import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { View } from 'react-native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
-import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { useOnlineCommand } from '@/shared/use-online-command';
 import { Button, IconButton } from '@/ui/button';
-import { CheckboxRow } from '@/ui/checkbox-row';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -19,9 +17,8 @@ import { ProposalLineSheet } from '../detail/proposal-line-sheet';
 import { describeBinLevels } from '../order-text';
 import { OrdersLayout } from '../orders-layout';
 import { StaleLinesSummary } from '../stale-lines';
-import { usePackRounding } from '../use-pack-rounding';
 import { useOpenOrder } from './entry-rows';
-import { GroupCheckbox, useLineTable } from './line-display';
+import { useLineSelection, useLineTable } from './line-display';
 import { ExternalOrderButton, ProposeButton } from './open-stages';
 import { openStage, type StageProps } from './stages';
 import { collectStaleLines, listWaitingLines, type WaitingLine } from '../waiting-lines';
@@ -58,58 +55,32 @@ function ApproveButton({ lines }: { lines: WaitingLine[] }): ReactNode {
   );
 }
 
-function ProposalRow({ lines, exclusions }: { lines: Group<WaitingLine>; exclusions: IdSet }): ReactNode {
-  const [{ line, locationName }] = lines;
-  const openOrder = useOpenOrder();
-  return (
-    <View style={{ backgroundColor: useColors().surface }}>
-      <Row gap="none">
-        <Column fill>
-          <GroupCheckbox
-            id={line.order_id}
-            title={locationName}
-            subtitle={formatCount(lines.length, 'part')}
-            lines={lines}
-            exclusions={exclusions}
-          />
-        </Column>
-        <IconButton
-          label={`Open the proposal of ${locationName}`}
-          icon={ChevronRight}
-          variant="plain"
-          onPress={() => openOrder(line.order_id)}
-        />
-      </Row>
-    </View>
-  );
-}
-
-function buildProposalRows(lines: WaitingLine[], exclusions: IdSet): ReactElement[] {
-  const groups = groupByOrder(lines);
-  const orderIds = groups.map(([{ line }]) => line.order_id);
-  const rows = groups.map((group) => (
-    <ProposalRow key={group[0].line.order_id} lines={group} exclusions={exclusions} />
-  ));
-  if (rows.length <= 1) return rows;
-  return [
-    <CheckboxRow
-      key="all"
-      title="Every proposal"
-      isChecked={!orderIds.some((id) => exclusions.ids.has(id))}
-      onChange={(isChecked) => exclusions.setIncluded(orderIds, !isChecked)}
-    />,
-    ...rows,
-  ];
-}
-
 export function ApproveStage({ frame, orders, query, locationId }: StageProps): ReactNode {
   const snapshot = useSnapshot();
-  const exclusions = useIdSet();
+  const { surface } = useColors();
+  const openOrder = useOpenOrder();
   const [editedLine, setEditedLine] = useState<WaitingLine>();
-  const allLines = useMemo(() => listWaitingLines(snapshot, orders), [snapshot, orders]);
-  const isIncluded = ({ line }: WaitingLine): boolean => !exclusions.ids.has(line.order_id);
-  const rounding = usePackRounding(allLines, isIncluded);
-  const lines = rounding.lines.filter(isIncluded);
+  const exactLines = useMemo(() => listWaitingLines(snapshot, orders), [snapshot, orders]);
+  const { allLines, lines, roundingCheckbox, renderCheckbox } = useLineSelection(
+    exactLines,
+    ({ line }) => line.order_id,
+  );
+  const rows = groupByOrder(allLines).map((group) => {
+    const [{ line, locationName }] = group;
+    return (
+      <View key={line.order_id} style={{ backgroundColor: surface }}>
+        <Row gap="none">
+          <Column fill>{renderCheckbox(group, locationName, formatCount(group.length, 'part'))}</Column>
+          <IconButton
+            label={`Open the proposal of ${locationName}`}
+            icon={ChevronRight}
+            variant="plain"
+            onPress={() => openOrder(line.order_id)}
+          />
+        </Row>
+      </View>
+    );
+  });
   const table = useLineTable({
     label: 'Proposed parts',
     items: lines,
@@ -128,10 +99,10 @@ export function ApproveStage({ frame, orders, query, locationId }: StageProps): 
             <ExternalOrderButton fill shape="compact" locationId={locationId} />
             <ProposeButton fill shape="compact" variant="secondary" locationId={locationId} />
           </Row>
-          {rounding.checkbox}
+          {roundingCheckbox}
         </>
       }
-      rows={buildProposalRows(rounding.lines, exclusions)}
+      rows={rows.length > 1 ? [renderCheckbox(allLines, 'Every proposal'), ...rows] : rows}
       table={table}
       footer={<ApproveButton lines={lines} />}
       empty={

@@ -38,8 +38,9 @@ export function DoneStage({ frame, orders, query, locationId }: StageProps): Rea
   const withdrawnEntries = (purchaseOrders ?? [])
     .filter(({ status }) => status === 'cancelled')
     .map((purchaseOrder) => ({ id: purchaseOrder.id, purchaseOrder }));
-  const pastOrders = pages?.flatMap((page) => page.orders) ?? orders.map((order) => ({ order }));
-  const entries = groupEntries(pastOrders, finishedPurchaseOrders)
+  const pastOrders = pages?.flatMap((page) => page.orders);
+  const linesByOrderId = new Map(pastOrders?.map(({ order, lines }) => [order.id, lines]));
+  const entries = groupEntries(pastOrders?.map(({ order }) => order) ?? orders, finishedPurchaseOrders)
     .concat(withdrawnEntries)
     .sort((left, right) => compareTimestamps(getEndTime(right), getEndTime(left)));
   const rowsFooter = (
@@ -65,7 +66,7 @@ export function DoneStage({ frame, orders, query, locationId }: StageProps): Rea
     <OrdersLayout
       {...frame}
       rows={entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} />
+        <EntryRow key={entry.id} entry={entry} lines={linesByOrderId.get(entry.id)} />
       ))}
       rowsFooter={rowsFooter}
       empty={

@@ -15,23 +15,19 @@ import { useIsDesk } from '@/ui/theme';
 import { OrderRow } from '../order-row';
 import { PurchaseOrderBadges } from '../purchase-orders/purchase-order-status';
 
-/** One row of a list. It shows `purchaseOrder` if there is one. `lines` come with an order from the server. */
+/** One row of a list. It shows `purchaseOrder` if there is one. */
 export interface Entry {
   id: string;
   order?: Order;
-  lines?: OrderLine[];
   purchaseOrder?: PurchaseOrder;
 }
 
 /** Replaces the orders of each of `purchaseOrders` by one entry, which keeps the first of them. */
-export function groupEntries(
-  orders: { order: Order; lines?: OrderLine[] }[],
-  purchaseOrders: readonly PurchaseOrder[],
-): Entry[] {
+export function groupEntries(orders: Order[], purchaseOrders: readonly PurchaseOrder[]): Entry[] {
   const purchaseOrdersById = new Map(purchaseOrders.map((row) => [row.id, row]));
-  const entries = orders.map((item) => {
-    const purchaseOrder = purchaseOrdersById.get(item.order.purchase_order_id ?? '');
-    return { ...item, id: (purchaseOrder ?? item.order).id, purchaseOrder };
+  const entries = orders.map((order) => {
+    const purchaseOrder = purchaseOrdersById.get(order.purchase_order_id ?? '');
+    return { id: (purchaseOrder ?? order).id, order, purchaseOrder };
   });
   return groupByKey(entries, ({ id }) => id).map(([entry]) => entry);
 }
@@ -43,7 +39,9 @@ export function useOpenOrder(): (orderId: string) => void {
     isDesk ? router.setParams({ order, purchase_order: undefined }) : router.push(`/orders/${order}`);
 }
 
-export function EntryRow({ entry: { id, order, lines, purchaseOrder } }: { entry: Entry }): ReactNode {
+/** `lines` come with an order from the server. */
+export function EntryRow({ entry, lines }: { entry: Entry; lines?: OrderLine[] }): ReactNode {
+  const { id, order, purchaseOrder } = entry;
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const params = useLocalSearchParams<{ order?: string; purchase_order?: string }>();
@@ -84,9 +82,6 @@ export function EntryRow({ entry: { id, order, lines, purchaseOrder } }: { entry
 
 /** Returns the keyed rows of `orders`, which are on the device. Technicians hold no purchase orders. */
 export function useEntryRows(orders: Order[]): ReactElement[] {
-  const entries = groupEntries(
-    orders.map((order) => ({ order })),
-    useSnapshot().listRows('purchase_orders'),
-  );
+  const entries = groupEntries(orders, useSnapshot().listRows('purchase_orders'));
   return entries.map((entry) => <EntryRow key={entry.id} entry={entry} />);
 }

@@ -1,10 +1,9 @@
-import type { Group } from '@fti/domain/primitives/group-by-key';
 import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOrganization } from '@/data/hooks/use-client';
 import { hasOpenRequests, LineRequestBadges } from '@/shared/requests/line-request-badges';
-import type { IdSet } from '@/shared/use-id-set';
+import { useIdSet } from '@/shared/use-id-set';
 import { Badge } from '@/ui/badge';
 import { CheckboxRow } from '@/ui/checkbox-row';
 import type { TableColumn } from '@/ui/data-table';
@@ -15,6 +14,7 @@ import { Text } from '@/ui/text';
 import { TwoLineCell } from '@/ui/two-line-cell';
 import type { LineTable } from '../orders-layout';
 import { FlaggedRow, StaleLineNotice } from '../stale-lines';
+import { usePackRounding } from '../use-pack-rounding';
 import type { WaitingLine } from '../waiting-lines';
 
 function describeQuantity({ line, product, qty }: WaitingLine): string {
@@ -112,24 +112,43 @@ export function useLineTable({
   };
 }
 
-interface GroupCheckboxProps {
-  id: string;
-  title: string;
-  subtitle: string;
-  lines: Group<WaitingLine>;
-  /** The unchecked ids. */
-  exclusions: IdSet;
+interface LineSelection {
+  /** Every line, with the quantity to order. */
+  allLines: WaitingLine[];
+  /** Those of the checked groups. */
+  lines: WaitingLine[];
+  roundingCheckbox: ReactNode;
+  /** Returns the checkbox that includes or excludes the groups of `groupLines`. */
+  renderCheckbox: (groupLines: WaitingLine[], title: string, subtitle?: string) => ReactElement;
 }
 
-/** Includes or excludes the lines of one proposal or one supplier. */
-export function GroupCheckbox({ id, lines, exclusions, ...rowProps }: GroupCheckboxProps): ReactNode {
+/** Lets the user choose proposals or suppliers, which start checked. A line without a group id is never rounded. */
+export function useLineSelection(
+  exactLines: WaitingLine[],
+  getGroupId: (line: WaitingLine) => string | undefined,
+): LineSelection {
   const { currency } = useOrganization();
-  return (
-    <CheckboxRow
-      {...rowProps}
-      trailing={<Text variant="label">{formatMoney(sumAmounts(lines), currency)}</Text>}
-      isChecked={!exclusions.ids.has(id)}
-      onChange={(isChecked) => exclusions.setIncluded([id], !isChecked)}
-    />
-  );
+  const exclusions = useIdSet();
+  const isIncluded = (line: WaitingLine): boolean => !exclusions.ids.has(getGroupId(line) ?? '');
+  const rounding = usePackRounding(exactLines, (line) => getGroupId(line) !== undefined && isIncluded(line));
+  return {
+    allLines: rounding.lines,
+    lines: rounding.lines.filter(isIncluded),
+    roundingCheckbox: rounding.checkbox,
+    renderCheckbox: (groupLines, title, subtitle) => (
+      <CheckboxRow
+        key={`${title}:${groupLines[0]?.line.id}`}
+        title={title}
+        subtitle={subtitle}
+        trailing={<Text variant="label">{formatMoney(sumAmounts(groupLines), currency)}</Text>}
+        isChecked={groupLines.every(isIncluded)}
+        onChange={(isChecked) =>
+          exclusions.setIncluded(
+            groupLines.flatMap((line) => getGroupId(line) ?? []),
+            !isChecked,
+          )
+        }
+      />
+    ),
+  };
 }

@@ -60,31 +60,18 @@ function listOrders(snapshot: Snapshot, locationId?: string, orderId?: string): 
   return sortByLocation(snapshot, orders);
 }
 
-function OrdersPage({
-  title,
-  views,
-  initialStage,
-}: {
-  title: string;
-  views: StageView[];
-  initialStage: string;
-}): ReactNode {
+function OrdersPage({ isManager, initialStage }: { isManager: boolean; initialStage: string }): ReactNode {
+  const views = isManager ? MANAGER_VIEWS : TECHNICIAN_VIEWS;
   const snapshot = useSnapshot();
-  const {
-    stage = initialStage,
-    location,
-    only,
-    order,
-    purchase_order,
-  } = useLocalSearchParams<OrdersParams>();
+  const { stage, location, only, order, purchase_order } = useLocalSearchParams<OrdersParams>();
   const [text, setText] = useFilterText();
   const query = useDelayedValue(text).trim();
   const allOrders = useMemo(() => listOrders(snapshot, location, only), [snapshot, location, only]);
   const orders = useMemo(() => searchOrders(snapshot, allOrders, query), [snapshot, allOrders, query]);
-  const view = views.find(({ value }) => value === stage) ?? DONE_VIEW;
+  const view = views.find(({ value }) => value === (stage ?? initialStage)) ?? DONE_VIEW;
   const options = views.map((option) => {
     const entryCount = groupEntries(
-      filterByView(orders, option).map((order) => ({ order })),
+      filterByView(orders, option),
       snapshot.listRows('purchase_orders'),
     ).length;
     // The device holds only the recent finished orders.
@@ -92,7 +79,7 @@ function OrdersPage({
     return { ...option, detail: option === DONE_VIEW ? doneDetail : String(entryCount) };
   });
   const frame = {
-    title,
+    title: isManager ? 'Orders' : 'Restock Proposals',
     bar: (
       <>
         <FilterBar
@@ -132,7 +119,7 @@ export function OrdersScreen(): ReactNode {
   });
   if (useIsFirstFrame()) return <Screen isWide title="Orders" />;
   if (purchase_order && !isDesk) return <PurchaseOrderDetail id={purchase_order} />;
-  return <OrdersPage title="Orders" views={MANAGER_VIEWS} initialStage={initialStage} />;
+  return <OrdersPage isManager initialStage={initialStage} />;
 }
 
 /** Restock Proposals is a technician's page. A manager has Orders instead. */
@@ -141,5 +128,5 @@ export function RestockScreen(): ReactNode {
   const params = useLocalSearchParams<OrdersParams>();
   if (snapshot.actor.role === 'manager') return <Redirect href={{ pathname: '/orders', params }} />;
   if (listLocations(snapshot).length === 0) return <NoLocationsScreen title="Restock Proposals" />;
-  return <OrdersPage title="Restock Proposals" views={TECHNICIAN_VIEWS} initialStage="open" />;
+  return <OrdersPage isManager={false} initialStage="open" />;
 }

@@ -8,7 +8,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { PickListLinks } from '@/shared/pick-list-links';
 import { ProductSupplierSheet } from '@/shared/suppliers/product-supplier-sheet';
-import { useIdSet, type IdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
@@ -16,10 +15,9 @@ import { RowGroup } from '@/ui/panel';
 import { OrdersLayout } from '../orders-layout';
 import { MailFailureNotice, useMailPolling } from '../purchase-orders/purchase-order-status';
 import { StaleLinesSummary } from '../stale-lines';
-import { usePackRounding } from '../use-pack-rounding';
 import { WarehouseOffers } from '../warehouse-offers';
 import { useEntryRows } from './entry-rows';
-import { GroupCheckbox, useLineTable } from './line-display';
+import { useLineSelection, useLineTable } from './line-display';
 import { SendSheet, type SupplierOrder } from './send-sheet';
 import type { StageProps } from './stages';
 import { collectStaleLines, getSupplierName, listWaitingLines, type WaitingLine } from '../waiting-lines';
@@ -38,86 +36,52 @@ function MailNotice(): ReactNode {
   return failedOrder && <MailFailureNotice purchaseOrder={failedOrder} />;
 }
 
-interface SendControlsProps {
+function NoSupplierNotice({
+  lines,
+  onEdit,
+}: {
   lines: WaitingLine[];
-  exclusions: IdSet;
-  onEditProducts: (products: Product[]) => void;
-  roundingCheckbox: ReactNode;
+  onEdit: (products: Product[]) => void;
+}): ReactNode {
+  const products = Array.from(
+    new Set(lines.filter(({ supplier }) => !supplier).map(({ product }) => product)),
+  );
+  if (products.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`${formatCount(products.length, 'part has', 'parts have')} no supplier`}
+      message="Parts without one are not emailed. They stay approved and wait here."
+    >
+      <Button label="Set a supplier" variant="secondary" shape="compact" onPress={() => onEdit(products)} />
+    </Notice>
+  );
 }
 
-function SendControls({
-  lines: allLines,
-  exclusions,
-  onEditProducts,
-  roundingCheckbox,
-}: SendControlsProps): ReactNode {
-  const supplierOrders = groupBySupplier(allLines);
-  const unsuppliedProducts = Array.from(
-    new Set(allLines.filter(({ supplier }) => !supplier).map(({ product }) => product)),
-  );
-  const includedLines = allLines.filter(({ supplier }) => !exclusions.ids.has(supplier?.id ?? ''));
-  return (
-    <>
-      <MailNotice />
-      <PickListLinks />
-      <StaleLinesSummary staleLines={collectStaleLines(includedLines)} />
-      {supplierOrders.length > 0 && (
-        <RowGroup>
-          {supplierOrders.map(({ supplier: { id, name }, lines }) => {
-            const locationCount = new Set(lines.map(({ line }) => line.location_id)).size;
-            const subtitle = joinDetails(
-              formatCount(lines.length, 'line'),
-              formatCount(locationCount, 'location'),
-            );
-            return (
-              <GroupCheckbox
-                key={id}
-                id={id}
-                title={name}
-                subtitle={subtitle}
-                lines={lines}
-                exclusions={exclusions}
-              />
-            );
-          })}
-        </RowGroup>
-      )}
-      {roundingCheckbox}
-      {unsuppliedProducts.length > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatCount(unsuppliedProducts.length, 'part has', 'parts have')} no supplier`}
-          message="Parts without one are not emailed. They stay approved and wait here."
-        >
-          <Button
-            label="Set a supplier"
-            variant="secondary"
-            shape="compact"
-            onPress={() => onEditProducts(unsuppliedProducts)}
-          />
-        </Notice>
-      )}
-      <WarehouseOffers lines={includedLines.map(({ line }) => line)} />
-    </>
-  );
+function describeExtent(lines: WaitingLine[]): string {
+  const locationCount = new Set(lines.map(({ line }) => line.location_id)).size;
+  return joinDetails(formatCount(lines.length, 'line'), formatCount(locationCount, 'location'));
 }
 
 export function SendStage({ frame, orders, query }: StageProps): ReactNode {
   const snapshot = useSnapshot();
   const offlineReason = useIsOffline() ? 'Needs a connection' : undefined;
-  const exclusions = useIdSet();
   const [editedProducts, setEditedProducts] = useState<Product[]>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const allLines = useMemo(
+  const exactLines = useMemo(
     () =>
       listWaitingLines(snapshot, orders.filter(isUnplacedOrder)).sort((left, right) =>
         compareText(left.supplier?.name ?? '', right.supplier?.name ?? ''),
       ),
     [snapshot, orders],
   );
-  const isIncluded = ({ supplier }: WaitingLine): boolean => !exclusions.ids.has(supplier?.id ?? '');
-  const rounding = usePackRounding(allLines, (line) => line.supplier !== undefined && isIncluded(line));
-  const lines = rounding.lines.filter(isIncluded);
+  const { allLines, lines, roundingCheckbox, renderCheckbox } = useLineSelection(
+    exactLines,
+    ({ supplier }) => supplier?.id,
+  );
+  const supplierCheckboxes = groupBySupplier(allLines).map((order) =>
+    renderCheckbox(order.lines, order.supplier.name, describeExtent(order.lines)),
+  );
   const supplierOrders = groupBySupplier(lines);
   const limitReason = validateSentLineCount(lines.filter(({ supplier }) => supplier).length);
   const table = useLineTable({
@@ -133,12 +97,15 @@ export function SendStage({ frame, orders, query }: StageProps): ReactNode {
     <OrdersLayout
       {...frame}
       controls={
-        <SendControls
-          lines={rounding.lines}
-          exclusions={exclusions}
-          onEditProducts={setEditedProducts}
-          roundingCheckbox={rounding.checkbox}
-        />
+        <>
+          <MailNotice />
+          <PickListLinks />
+          <StaleLinesSummary staleLines={collectStaleLines(lines)} />
+          {supplierCheckboxes.length > 0 && <RowGroup>{supplierCheckboxes}</RowGroup>}
+          {roundingCheckbox}
+          <NoSupplierNotice lines={lines} onEdit={setEditedProducts} />
+          <WarehouseOffers lines={lines.map(({ line }) => line)} />
+        </>
       }
       rows={useEntryRows(orders)}
       table={table}
