@@ -88,5 +88,5 @@ test('a part is exported with the supplier that it inherits from a merged duplic
     duplicate_product_id: duplicate.id,
   });
   const { body } = await organization.manager.request('GET', '/api/exports/catalog?format=csv');
-  expect(body.split('\r\n')[1]).toBe('T2,Tee,,each,1,No,Harbor Supply,,HS-9,25');
+  expect(body.split('\r\n')[1]).toBe('T2,Tee,,each,1,No,Harbor Supply,,HS-9,25,');
 });
