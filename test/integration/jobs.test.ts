@@ -1,6 +1,7 @@
 import { deriveJobId } from '@fti/domain/primitives/ids';
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
+import { buildCorrection } from '../support/movement-commands';
 
 async function issueToJob(organization, member, fields) {
   const location_id = member === organization.technician ? organization.vanId : organization.otherVanId;
@@ -97,5 +98,63 @@ describe('assignments', () => {
   test('are not written for a job of a past year', async ({ organization }) => {
     await saveJob(organization, [{ date: '2020-03-02', member_ids: [organization.technician.id] }]);
     expect(await organization.findRows('job_assignments')).toEqual([]);
+  });
+});
+
+describe("a job's property", () => {
+  /** Issues to WO-7 at the wrong property. Returns the issue's movement. */
+  async function issueToWrongProperty(organization) {
+    const property_id = await organization.createProperty('Bakery');
+    const issue_id = await issueToJob(organization, organization.technician, {
+      job_number: 'WO-7',
+      property_id,
+    });
+    return (await organization.findRows('movements', { issue_id }))[0];
+  }
+
+  function correctIssue({ technician }, { issue_id }, fields) {
+    return technician.applyCommand({ kind: 'correct_issue', issue_id, lines: [], ...fields });
+  }
+
+  async function readPropertyLabel(organization) {
+    const { property_id } = await organization.getRow('jobs', deriveJobId('WO-7'));
+    return (await organization.getRow('properties', property_id)).label;
+  }
+
+  test('follows a correction of the issue that gave it', async ({ organization }) => {
+    const movement = await issueToWrongProperty(organization);
+    await correctIssue(organization, movement, { property_id: organization.propertyId });
+    expect(await readPropertyLabel(organization)).toBe('Unit 4B');
+  });
+
+  test("is the next issue's after the first was undone", async ({ organization }) => {
+    await organization.technician.applyCommand(buildCorrection(await issueToWrongProperty(organization), 0));
+    await issueToJob(organization, organization.technician, { job_number: 'WO-7' });
+    expect(await readPropertyLabel(organization)).toBe('Unit 4B');
+  });
+
+  test("is the second issue's when the first is undone later", async ({ organization }) => {
+    const movement = await issueToWrongProperty(organization);
+    await issueToJob(organization, organization.technician, { job_number: 'WO-7' });
+    await organization.technician.applyCommand(buildCorrection(movement, 0));
+    expect(await readPropertyLabel(organization)).toBe('Unit 4B');
+  });
+
+  test('is not that of an issue whose number was mistyped', async ({ organization }) => {
+    await correctIssue(organization, await issueToWrongProperty(organization), { job_number: 'WO-8' });
+    await issueToJob(organization, organization.otherTechnician, { job_number: 'WO-7' });
+    expect(await readPropertyLabel(organization)).toBe('Unit 4B');
+  });
+
+  test('stays when all its parts are put back', async ({ organization }) => {
+    await organization.technician.applyCommand(buildCorrection(await issueToWrongProperty(organization), 0));
+    expect(await readPropertyLabel(organization)).toBe('Bakery');
+  });
+
+  test('stays once the dispatch system has given it', async ({ organization }) => {
+    const movement = await issueToWrongProperty(organization);
+    await saveJob(organization, []);
+    await correctIssue(organization, movement, { property_id: await organization.createProperty('Depot') });
+    expect(await readPropertyLabel(organization)).toBe('Unit 4B');
   });
 });

@@ -14,6 +14,10 @@ export interface Job {
   number: string;
   /** Each issue has a property of its own, which may differ. */
   property_id: string | null;
+  /** The issue that `property_id` was taken from. Null when the dispatch system gave it. */
+  property_issue_id: string | null;
+  /** That issue was undone or has left the job, so the next one gives the property. */
+  is_property_stale: boolean;
   /** By date. Empty for a job that was only typed on an issue. */
   visits: JobVisit[];
   created_at: Timestamp;

@@ -9,7 +9,7 @@ import {
 } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { moveCharges } from '../../jobs/charges';
-import { normalizeJobNumber, recordJobChange } from '../../jobs/job';
+import { normalizeJobNumber, recordJobChange, updateJobProperty } from '../../jobs/job';
 import { formatQuantity, subtractQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { addDuration, type Timestamp } from '../../primitives/time';
@@ -130,9 +130,9 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
   decide(command, context) {
     const { rows, occurredAt, receivedAt } = context;
     const { property_id, job_number } = command;
-    let issue = requireIssue(context, command.issue_id);
+    const previousIssue = requireIssue(context, command.issue_id);
+    let issue = previousIssue;
     if (property_id !== undefined || job_number !== undefined) {
-      const previousIssue = issue;
       recordJobChange(context, issue);
       issue = rows.putRow('issues', {
         ...issue,
@@ -155,6 +155,8 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
       });
     }
     if (isReduced || changesSerialNumbers(command)) correctSerialNumbers(context, issue, command);
+    for (const jobNumber of new Set([previousIssue.job_number, issue.job_number]))
+      updateJobProperty(context, jobNumber, issue);
   },
 
   describe(command, rows) {

@@ -59,6 +59,8 @@ export const saveJob: CommandDefinition<SaveJobPayload> = {
     const job = context.rows.putRow('jobs', {
       ...previousJob,
       property_id: property_id && requireProperty(context, property_id).id,
+      property_issue_id: null,
+      is_property_stale: false,
       visits: mergeVisits(visits),
     });
     putAssignments(context, job, [...listMemberIds(previousJob), ...listMemberIds(job)]);

@@ -34,7 +34,7 @@ export function postIssue(
     job_number: normalizeJobNumber(command.job_number),
   };
   // Before the first guard, so that the server loads the job together with the bins.
-  recordJobChange(context, destination);
+  recordJobChange(context, { id: context.clientId, ...destination });
   const { locationId, lines } = requireSourceLines(context, command, 'issue');
   if (property === undefined) throw new Rejection('not_found', 'That property was not found');
 
