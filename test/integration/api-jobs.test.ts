@@ -92,6 +92,22 @@ describe('PUT', () => {
     expect(response.json()).toMatchObject({ scheduled_date: '2027-03-04', technician_emails });
   });
 
+  test('keeps the property when it has no address', async ({ organization, request }) => {
+    await request('PUT', JOB_PATH, SITE);
+    const technician_emails = [organization.technician.email];
+    const response = await request('PUT', JOB_PATH, { technician_emails });
+    expect(response.json()).toMatchObject({ ...SITE, technician_emails });
+  });
+
+  test('needs a customer or an address for a new job', async ({ request }) => {
+    expect((await request('PUT', JOB_PATH, { scheduled_date: '2027-03-01' })).statusCode).toBe(400);
+  });
+
+  test('reads null as blank', async ({ request }) => {
+    const response = await request('PUT', JOB_PATH, { ...SITE, customer: null, technician_emails: null });
+    expect(response.json()).toMatchObject({ address: SITE.address, technician_emails: [] });
+  });
+
   test('uses a property that exists', async ({ organization, request }) => {
     await request('PUT', JOB_PATH, {
       customer: 'Ana Ruiz',

@@ -103,6 +103,16 @@ describe('the property', () => {
     expect((await listJobs(organization)).map(({ label }) => label)).toEqual(['Ana', 'Ana']);
   });
 
+  test('is kept when two phones have created one each at its address', async ({ organization }) => {
+    const property_id = await organization.createProperty('Ruiz house', '8 Elm St');
+    await organization.createProperty('Ana', '8 Elm Street');
+    await organization.technician.applyCommand(
+      buildIssue(await organization.createBin(), 1, { job_number: '7', property_id }),
+    );
+    await importJobs(organization, '7,Ana Ruiz,"8 Elm St, Dayton",,,');
+    expect(await organization.findRows('jobs')).toMatchObject([{ property_id }]);
+  });
+
   test('follows a merge', async ({ organization }) => {
     const { manager, propertyId } = organization;
     const duplicate_property_id = await organization.createProperty('Ana', '8 Elm St');

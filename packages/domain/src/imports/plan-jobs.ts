@@ -8,7 +8,7 @@ import { formatCount, joinDetails } from '../primitives/text';
 import { formatLocalDate } from '../reports/period';
 import type { Property } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
-import type { JobVisit } from '../rows/jobs';
+import type { Job, JobVisit } from '../rows/jobs';
 import { RowStore } from '../rows/row-store';
 import type { ImportRecord } from '../wire/import-fields';
 import { buildAddress } from './address';
@@ -65,9 +65,9 @@ export function planJobs(context: PlanningContext): void {
     return [{ date, member_ids: technicians.listMemberIds(record.technicians ?? '') }];
   }
 
-  function planProperty(record: ImportRecord): Property {
+  function planProperty(record: ImportRecord, job: Pick<Job, 'property_id'> | undefined): Property {
     const site = { label: record.customer ?? '', address_text: buildAddress(record) };
-    const { property, command } = resolveSite(rows, propertyMatcher, site);
+    const { property, command } = resolveSite(rows, propertyMatcher, site, job);
     if (command) plan.addCommand(record, command);
     if (command?.kind === 'create_property') propertyMatcher.addProperty(property);
     rows.putRow('properties', property);
@@ -99,7 +99,7 @@ export function planJobs(context: PlanningContext): void {
     const previousProperty = job?.property_id
       ? getCurrentRow(rows, 'properties', job.property_id)
       : undefined;
-    const property = siteRecord ? planProperty(siteRecord) : previousProperty;
+    const property = siteRecord ? planProperty(siteRecord, job) : previousProperty;
     if (job && property?.id === previousProperty?.id && isSameSchedule(job.visits, visits))
       return { outcome: 'unchanged' };
     plan.addCommand(jobRecords[0], {

@@ -92,14 +92,20 @@ export class PropertyMatcher {
     this.entriesByKey.set(key, entries);
   }
 
-  /** Of several properties at the address, only one with the customer's label matches. Follow its `replaced_by`. */
-  findProperty(site: JobSite): Property | undefined {
+  /**
+   * Of several properties at the address, one with the customer's label matches, or else `jobPropertyId`, which the job
+   * has so far. Follow the result's `replaced_by`.
+   */
+  findProperty(site: JobSite, jobPropertyId?: string | null): Property | undefined {
     const address = parseAddress(site);
     const matches = (this.entriesByKey.get(address.words.slice(0, 2).join()) ?? [])
       .filter((entry) => isSameAddress(entry.address, address))
       .map(({ property }) => property);
     const currentIds = new Set(matches.map(({ id, replaced_by }) => replaced_by ?? id));
     if (currentIds.size === 1) return matches[0];
-    return matches.find(({ label }) => normalizeAddress(label) === normalizeAddress(site.label));
+    return (
+      matches.find(({ label }) => normalizeAddress(label) === normalizeAddress(site.label)) ??
+      matches.find(({ id }) => id === jobPropertyId)
+    );
   }
 }

@@ -18,13 +18,14 @@ interface JobRoute {
 const paramsSchema = Joi.object({ number: codeField });
 
 const putJobFields: FieldSchemas<PutJobRequest> = {
-  customer: nameField,
-  address: nameField,
+  customer: nameField.allow(null).optional(),
+  address: nameField.allow(null).optional(),
   scheduled_date: codeField.allow(null).optional(),
   technician_emails: Joi.array()
     .single()
     .max(MAX_TECHNICIAN_COUNT)
     .items(createTextField(LIMITS.noteLength).optional())
+    .allow(null)
     .optional(),
 };
 

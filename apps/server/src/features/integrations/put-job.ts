@@ -15,15 +15,16 @@ import { HttpError } from '../../infrastructure/http/http-error';
 import { requireValidRequest } from '../accounts/fields';
 import { readMemberEmails } from '../accounts/members';
 import { readTimeZone } from '../history/time-zone';
+import { readJobAndProperty } from './read-api-job';
 
-/** An absent field keeps what the job has. */
+/** An absent field keeps what the job has. Null equals blank. */
 export interface PutJobRequest {
-  customer: string;
-  address: string;
-  /** Null or blank removes the date. */
+  customer?: string | null;
+  address?: string | null;
+  /** Blank removes the date. */
   scheduled_date?: string | null;
   /** An item may list several, separated by commas. */
-  technician_emails?: string[];
+  technician_emails?: string[] | null;
 }
 
 /** The values of a request that depend on stored rows. */
@@ -31,6 +32,8 @@ interface ResolvedRequest {
   date: LocalDate | null | undefined;
   memberIds: string[] | undefined;
   unknownEmails: string[];
+  /** Undefined when the job keeps its property. */
+  site: JobSite | undefined;
   matcher: PropertyMatcher;
 }
 
@@ -59,12 +62,30 @@ function readCandidateProperties(transaction: Transaction, site: JobSite): Promi
       );
 }
 
+/** Returns undefined when the request leaves the property of an existing job as it is. */
+async function readSite(
+  transaction: Transaction,
+  jobNumber: string,
+  { customer, address }: PutJobRequest,
+): Promise<JobSite | undefined> {
+  const { job, property } = await readJobAndProperty(transaction, jobNumber);
+  if (job && address === undefined && (property || customer === undefined)) return undefined;
+  const site = { label: customer?.trim() ?? '', address_text: address?.trim() ?? '' };
+  requireValidRequest(
+    site.label || site.address_text ? undefined : 'customer and address cannot both be blank',
+  );
+  return site;
+}
+
 async function resolveRequest(
   transaction: Transaction,
-  site: JobSite,
-  { scheduled_date, technician_emails }: PutJobRequest,
+  jobNumber: string,
+  request: PutJobRequest,
 ): Promise<ResolvedRequest> {
-  const emails = technician_emails?.flatMap((text) => text.split(',').map(normalizeEmail)).filter(Boolean);
+  const { scheduled_date, technician_emails } = request;
+  const site = await readSite(transaction, jobNumber, request);
+  const emailTexts = technician_emails === null ? [] : technician_emails;
+  const emails = emailTexts?.flatMap((text) => text.split(',').map(normalizeEmail)).filter(Boolean);
   const idsByEmail = new Map(
     Object.entries(await readMemberEmails(transaction)).map(([id, email]) => [email, id]),
   );
@@ -72,7 +93,8 @@ async function resolveRequest(
     date: scheduled_date === undefined ? undefined : await resolveDate(transaction, scheduled_date),
     memberIds: emails?.flatMap((email) => idsByEmail.get(email) ?? []),
     unknownEmails: emails?.filter((email) => !idsByEmail.has(email)) ?? [],
-    matcher: new PropertyMatcher(await readCandidateProperties(transaction, site)),
+    site,
+    matcher: new PropertyMatcher(site ? await readCandidateProperties(transaction, site) : []),
   };
 }
 
@@ -91,22 +113,20 @@ export async function putJob(
   jobNumber: string,
   request: PutJobRequest,
 ): Promise<string[]> {
-  const site = { label: request.customer.trim(), address_text: request.address.trim() };
-  requireValidRequest(
-    site.label || site.address_text ? undefined : 'customer and address cannot both be blank',
-  );
   const resolvedRequest = await database.read(caller, (transaction) =>
-    resolveRequest(transaction, site, request),
+    resolveRequest(transaction, jobNumber, request),
   );
   const client_id = randomUUID();
   await database.decideAndWrite(caller, (storedRows, { actor, now }) => {
     const rows = new RowOverlay(storedRows);
-    const { property, command } = resolveSite(rows, resolvedRequest.matcher, site);
-    const visits = updateVisits(findJob(rows, jobNumber)?.visits ?? [], resolvedRequest);
+    const { site, matcher } = resolvedRequest;
+    const job = findJob(rows, jobNumber);
+    const { property, command } = site ? resolveSite(rows, matcher, site, job) : {};
+    const visits = updateVisits(job?.visits ?? [], resolvedRequest);
     const saveCommand: CommandBody = {
       kind: 'save_job',
       job_number: jobNumber,
-      property_id: property.id,
+      property_id: property?.id ?? job?.property_id ?? null,
       visits,
     };
     const options = { actor, occurredAt: now, receivedAt: now, isPrediction: false };

@@ -1,5 +1,7 @@
 import { findJob } from '@fti/domain/jobs/job';
+import type { Property } from '@fti/domain/rows/catalog';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
+import type { Job } from '@fti/domain/rows/jobs';
 import type { JobParts } from '@fti/domain/wire/billing';
 import { decideWithRows } from '../../infrastructure/db/row-loader';
 import type { Transaction } from '../../infrastructure/db/transaction';
@@ -16,7 +18,10 @@ export interface ApiJob extends JobParts {
   technician_emails: string[];
 }
 
-export async function readApiJob(transaction: Transaction, jobNumber: string): Promise<ApiJob | undefined> {
+export async function readJobAndProperty(
+  transaction: Transaction,
+  jobNumber: string,
+): Promise<{ job: Job | undefined; property: Property | undefined }> {
   const { decision } = await decideWithRows(transaction, (rows) => {
     const job = findJob(rows, jobNumber);
     return {
@@ -24,7 +29,11 @@ export async function readApiJob(transaction: Transaction, jobNumber: string): P
       property: job?.property_id ? getCurrentRow(rows, 'properties', job.property_id) : undefined,
     };
   });
-  const { job, property } = decision;
+  return decision;
+}
+
+export async function readApiJob(transaction: Transaction, jobNumber: string): Promise<ApiJob | undefined> {
+  const { job, property } = await readJobAndProperty(transaction, jobNumber);
   if (!job) return undefined;
   const emailsById = await readMemberEmails(transaction);
   const memberIds = new Set(job.visits.flatMap((visit) => visit.member_ids));

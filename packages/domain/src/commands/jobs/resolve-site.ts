@@ -1,6 +1,7 @@
 import { buildSiteProperty, type JobSite, type PropertyMatcher } from '../../jobs/match-property';
 import type { Property } from '../../rows/catalog';
 import { getCurrentRow } from '../../rows/current-row';
+import type { Job } from '../../rows/jobs';
 import type { RowReader } from '../../rows/row-store';
 import type { CreatePropertyPayload } from '../catalog/create-property';
 import type { UpdatePropertyPayload } from '../catalog/update-property';
@@ -14,10 +15,19 @@ export interface ResolvedSite {
     | ({ kind: 'update_property' } & UpdatePropertyPayload);
 }
 
-/** Returns the property of a job at `site`. One that was created for this address is reused even if it was edited since. */
-export function resolveSite(rows: RowReader, matcher: PropertyMatcher, site: JobSite): ResolvedSite {
+/** Returns the property at `site` for `job`, which is undefined for a new one. One that was created for this address is reused even if it was edited since. */
+export function resolveSite(
+  rows: RowReader,
+  matcher: PropertyMatcher,
+  site: JobSite,
+  job: Pick<Job, 'property_id'> | undefined,
+): ResolvedSite {
   const newProperty = buildSiteProperty(site);
-  const property = getCurrentRow(rows, 'properties', (matcher.findProperty(site) ?? newProperty).id);
+  const property = getCurrentRow(
+    rows,
+    'properties',
+    (matcher.findProperty(site, job?.property_id) ?? newProperty).id,
+  );
   if (!property) {
     const { id, label, address_text } = newProperty;
     return {
