@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { issueToJob, markBilled } from '../support/billing';
+import { issueToJob, JOB, markBilled } from '../support/billing';
+import { createHeaterBin, issueUnits } from '../support/serial-numbers';
 import { downloadFile, getButton, getField, getText, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
 
@@ -43,6 +44,46 @@ test('a manager bills a job, and then only what synced late', async ({ deskPage:
     await markOnScreen(page, '1043', '$15.00');
     await expect(getText(page, 'Nothing to bill')).toBeVisible();
   });
+});
+
+test("a second trip's serial number is copied, and stays on its invoice", async ({
+  deskPage: page,
+  organization,
+}) => {
+  const bin = await createHeaterBin(organization, { sku: 'WH-1' });
+  await issueUnits(organization, bin, 1, ['A1'], JOB);
+  await markBilled(organization.manager, JOB, '1042');
+  await issueUnits(organization, bin, 1, ['B2'], JOB);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signInAndOpen(page, organization.manager, '/billing');
+  await page.getByRole('button', { name: /^Job WO-7/ }).click();
+
+  await getButton(page, 'Copy').click();
+  await expect(getButton(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'WH-1\tWater heater (serial B2)\t1\t600\t600.00',
+  );
+
+  await markOnScreen(page, '1043', '$600.00');
+  await page.getByRole('button', { name: /^Invoice 1043/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Serial B2');
+});
+
+test('a job warns of parts at another property until the two are merged', async ({ page, organization }) => {
+  const { manager, propertyId } = organization;
+  const bin = await organization.createBin();
+  const duplicate_property_id = await organization.createProperty('Ruiz house');
+  await issueToJob(organization, bin, 1);
+  await issueToJob(organization, bin, 1, { property_id: duplicate_property_id });
+  await signInAndOpen(page, manager, '/billing');
+  await page.getByRole('button', { name: /^Job WO-7/ }).click();
+  await expect(getText(page, 'Parts were issued to Ruiz house')).toBeVisible();
+
+  await manager.applyCommand({ kind: 'merge_properties', duplicate_property_id, property_id: propertyId });
+  await page.reload();
+
+  await expect(getButton(page, 'Mark billed')).toBeVisible();
+  await expect(getText(page, 'Check before you bill')).toBeHidden();
 });
 
 test('a manager finds an invoice on a phone, and undoes its mark', async ({ page, organization }) => {

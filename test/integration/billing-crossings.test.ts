@@ -4,9 +4,10 @@ import { buildMark, issueToJob, JOB, markBilled, readBilling, readUnbilled } fro
 import { buildIssue } from '../support/commands';
 import { readAttentionItems } from '../support/fleet';
 import { CATALOG, runImport, undoImport } from '../support/imports';
+import { assignJob } from '../support/jobs';
 import { buildCorrection, buildReversal } from '../support/movement-commands';
 import { buildLaterCount, test } from '../support/purchases';
-import { buildAcceptReceipt } from '../support/receipts';
+import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 
 function setSettings(manager, settings) {
   return manager.applyCommand({ kind: 'set_billing_settings', ...settings });
@@ -41,6 +42,28 @@ describe('parts bought for a billed job', () => {
     const [purchase] = await organization.findRows('movements', { type: 'receipt_scan' });
     await manager.applyCommand(buildReversal(purchase, 1));
     expect(await readUnbilled(manager)).toEqual([[-1, 19.94]]);
+  });
+});
+
+describe('a receipt that was photographed for a job', () => {
+  async function uploadReceipt(organization) {
+    await assignJob(organization);
+    return createReadReceipt(
+      organization,
+      { lines: [{ description: 'Ball valve', qty: 1, unit_cost: 8 }] },
+      JOB,
+    );
+  }
+
+  test('is named on the job', async ({ organization, manager }) => {
+    const { id } = await uploadReceipt(organization);
+    expect((await readBilling(manager, 'detail', JOB)).unaccepted_receipt_ids).toEqual([id]);
+  });
+
+  test('is not named once it is accepted', async ({ organization, manager, bin }) => {
+    const receipt = await uploadReceipt(organization);
+    await manager.applyCommand(buildAcceptReceipt(receipt, {}, [{ product_id: bin.product_id }]));
+    expect((await readBilling(manager, 'detail', JOB)).unaccepted_receipt_ids).toEqual([]);
   });
 });
 

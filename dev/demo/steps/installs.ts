@@ -14,13 +14,14 @@ const HEATER_ID = deriveId('demo-product', 'water heater');
 const HEATER_SHELF = 'FLOOR';
 const HEATER_STOCK = 4;
 
-/** By `daysAgo`. The last install still lacks its serial number. */
+/** By `daysAgo`. One install still lacks its serial number, and the last is not billed yet. */
 const INSTALLS: Partial<Record<number, { van: DemoLocation; propertyIndex: number; serialNumber?: string }>> =
   {
     26: { van: OTHER_VAN, propertyIndex: 0, serialNumber: 'Q412601873' },
     17: { van: OTHER_VAN, propertyIndex: 3, serialNumber: 'Q412602214' },
     9: { van: OTHER_VAN, propertyIndex: 7, serialNumber: 'Q422600561' },
     3: { van: VAN, propertyIndex: 10 },
+    2: { van: OTHER_VAN, propertyIndex: 5, serialNumber: 'Q422601904' },
   };
 
 function buildKitLines(quantitiesBySku: Record<string, number>): KitLine[] {

@@ -42,6 +42,8 @@ export interface BillLine {
   unit_price: number;
   /** `qty` × `unit_price`, rounded to cents. */
   amount: number;
+  /** Those of its units. A credit has none. */
+  serial_numbers: string[];
 }
 
 /** A manager's record that parts went on an invoice in the organization's invoicing system. */

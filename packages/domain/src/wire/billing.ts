@@ -116,6 +116,8 @@ export interface JobIssue {
   occurred_at: Timestamp;
   /** It may differ from the job's. */
   property_id: string | null;
+  lacks_serial_numbers: boolean;
+  undone_at: Timestamp | null;
 }
 
 /** A job, or a property's issues without a job number. */
@@ -132,6 +134,8 @@ export interface BillingDetail extends PropertyNames {
   parts: JobPart[];
   /** The latest ones, newest first. */
   issues: JobIssue[];
+  /** The receipts that were photographed for the target, oldest first. */
+  unaccepted_receipt_ids: string[];
 }
 
 /** Names a job, or a property for its issues without a job number. */

@@ -15,11 +15,10 @@ import { LineTable } from './line-table';
 
 interface BillSheetProps {
   bill: BillingDetail['bills'][number];
-  parts: BillingDetail['parts'];
   onClose: () => void;
 }
 
-export function BillSheet({ bill, parts, onClose }: BillSheetProps): ReactNode {
+export function BillSheet({ bill, onClose }: BillSheetProps): ReactNode {
   const snapshot = useSnapshot();
   const formatTime = useHistoryTimeFormatter();
   const { id, job_number, lines, member_id, billed_at, undone_by, undone_at } = bill;
@@ -27,11 +26,7 @@ export function BillSheet({ bill, parts, onClose }: BillSheetProps): ReactNode {
     joinDetails(getMemberName(snapshot, memberId), formatTime(time));
   const footer = (
     <>
-      <LineActions
-        lines={lines}
-        parts={parts}
-        downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }}
-      />
+      <LineActions lines={lines} downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }} />
       {undone_at === null && (
         <OnlineCommandButton
           command={{ kind: 'undo_bill', bill_id: id }}

@@ -1,7 +1,7 @@
 import { FORMULA_PATTERN } from '@fti/domain/primitives/formula-escape';
 import { collapseSpaces } from '@fti/domain/primitives/text';
 import type { BillingTarget, BillLine } from '@fti/domain/rows/billing';
-import type { JobPart, PropertyNames } from '@fti/domain/wire/billing';
+import type { PropertyNames } from '@fti/domain/wire/billing';
 
 export const NO_JOB_NUMBER = 'No job number';
 
@@ -26,14 +26,11 @@ function toTextCell(text: string): string {
   return FORMULA_PATTERN.test(cell) || cell.startsWith('"') ? `'${cell}` : cell;
 }
 
-/** Returns tab-separated rows for an invoice, so without costs. A line that has all of a part names its serial numbers. */
-export function formatInvoiceLines(lines: BillLine[], parts: JobPart[]): string {
+/** Returns tab-separated rows for an invoice, so without costs. */
+export function formatInvoiceLines(lines: BillLine[]): string {
   return lines
-    .map(({ product_id, sku, name, qty, unit_price, amount }) => {
-      const serialNumbers = parts.find(
-        (part) => part.product_id === product_id && part.qty === qty,
-      )?.serial_numbers;
-      const description = serialNumbers?.length ? `${name} (serial ${serialNumbers.join(', ')})` : name;
+    .map(({ sku, name, qty, unit_price, amount, serial_numbers }) => {
+      const description = serial_numbers.length > 0 ? `${name} (serial ${serial_numbers.join(', ')})` : name;
       return [toTextCell(sku), toTextCell(description), qty, unit_price, amount.toFixed(2)].join('\t');
     })
     .join('\n');

@@ -11,13 +11,8 @@ import { QueryState } from '@/ui/query-state';
 import { ScrollColumn } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { describeTarget, NO_JOB_NUMBER } from './billing-text';
-import {
-  BillsSection,
-  describeSerialNumbers,
-  IssuesSection,
-  PartsSection,
-  VisitsSection,
-} from './job-sections';
+import { ChecksSection } from './checks-section';
+import { BillsSection, IssuesSection, PartsSection, VisitsSection } from './job-sections';
 import { LineActions } from './line-actions';
 import { LineTable } from './line-table';
 import { MarkBilledSheet } from './mark-billed-sheet';
@@ -25,12 +20,7 @@ import { listShownLines, toTargetQuery, useJobDetail } from './use-job-detail';
 
 function UnbilledSection({ detail }: { detail: BillingDetail }): ReactNode {
   const { target, parts } = detail;
-  const lines = listShownLines(detail).map((line) => ({
-    ...line,
-    note: describeSerialNumbers(
-      parts.find((part) => part.product_id === line.product_id && part.billed_qty === 0),
-    ),
-  }));
+  const lines = listShownLines(detail);
   if (lines.length === 0) {
     return parts.length > 0 ? (
       <Notice tone="success" title="Every part is billed" />
@@ -73,7 +63,6 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
     <>
       <LineActions
         lines={lines}
-        parts={detail.parts}
         downloadQuery={{ ...toTargetQuery(target), version: String(detail.version) }}
       />
       <Button
@@ -105,6 +94,7 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
               <Button label="Show the latest" variant="secondary" onPress={showLatest} />
             </Notice>
           )}
+          <ChecksSection detail={detail} />
           <UnbilledSection detail={detail} />
           <BillsSection detail={detail} />
           <PartsSection detail={detail} />

@@ -2,8 +2,7 @@ import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { formatLocalDate } from '@fti/domain/reports/period';
-import { describeProperty } from '@fti/domain/rows/descriptions';
-import type { BillingDetail, JobPart } from '@fti/domain/wire/billing';
+import type { BillingDetail } from '@fti/domain/wire/billing';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -18,6 +17,7 @@ import { Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { BillSheet } from './bill-sheet';
 import { describeInvoice } from './billing-text';
+import { findOtherProperty } from './checks-section';
 import { LineTable } from './line-table';
 
 const FIRST_PAGE_SIZE = 5;
@@ -26,7 +26,7 @@ interface SectionProps {
   detail: BillingDetail;
 }
 
-export function BillsSection({ detail: { bills, parts } }: SectionProps): ReactNode {
+export function BillsSection({ detail: { bills } }: SectionProps): ReactNode {
   const { currency } = useOrganization();
   const formatTime = useHistoryTimeFormatter();
   const [openBillId, setOpenBillId] = useState<string>();
@@ -51,13 +51,9 @@ export function BillsSection({ detail: { bills, parts } }: SectionProps): ReactN
           </ListRow>
         ))}
       </PagedRowGroup>
-      {openBill && <BillSheet bill={openBill} parts={parts} onClose={() => setOpenBillId(undefined)} />}
+      {openBill && <BillSheet bill={openBill} onClose={() => setOpenBillId(undefined)} />}
     </Section>
   );
-}
-
-export function describeSerialNumbers(part: JobPart | undefined): string | undefined {
-  return part?.serial_numbers.length ? `Serial ${part.serial_numbers.join(', ')}` : undefined;
 }
 
 /** Absent while nothing is billed, because it would repeat the unbilled lines. */
@@ -67,10 +63,7 @@ export function PartsSection({ detail: { parts } }: SectionProps): ReactNode {
   const lines = issuedParts.map((part) => ({
     ...part,
     amount: part.price,
-    note: joinDetails(
-      part.unbilled_qty !== 0 && `${formatQuantity(part.billed_qty)} billed`,
-      describeSerialNumbers(part),
-    ),
+    note: part.unbilled_qty === 0 ? undefined : `${formatQuantity(part.billed_qty)} billed`,
   }));
   return (
     <Section title="All parts">
@@ -114,18 +107,18 @@ export function IssuesSection({ detail }: SectionProps): ReactNode {
   return (
     <Section title="Issues">
       <PagedRowGroup firstPageSize={FIRST_PAGE_SIZE}>
-        {detail.issues.map(({ id, member_id, occurred_at, property_id }) => (
+        {detail.issues.map((issue) => (
           <ListRow
-            key={id}
-            title={formatTime(occurred_at)}
+            key={issue.id}
+            title={formatTime(issue.occurred_at)}
             subtitle={joinDetails(
-              getMemberName(snapshot, member_id),
-              property_id !== null &&
-                property_id !== detail.property_id &&
-                describeProperty(snapshot, property_id),
+              getMemberName(snapshot, issue.member_id),
+              findOtherProperty(snapshot, detail, issue)?.label,
             )}
-            onPress={() => router.push(`/issues/${id}`)}
-          />
+            onPress={() => router.push(`/issues/${issue.id}`)}
+          >
+            {issue.undone_at !== null && <Badge label="Undone" />}
+          </ListRow>
         ))}
       </PagedRowGroup>
     </Section>

@@ -1,5 +1,4 @@
 import type { BillLine } from '@fti/domain/rows/billing';
-import type { JobPart } from '@fti/domain/wire/billing';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { CopyButton } from '@/shared/copy-button';
@@ -11,18 +10,17 @@ import { formatInvoiceLines } from './billing-text';
 
 interface LineActionsProps {
   lines: BillLine[];
-  parts: JobPart[];
   /** Selects `lines` on the server. */
   downloadQuery: Record<string, string | undefined>;
 }
 
-export function LineActions({ lines, parts, downloadQuery }: LineActionsProps): ReactNode {
+export function LineActions({ lines, downloadQuery }: LineActionsProps): ReactNode {
   const download = useDownload();
   return (
     <>
       <ErrorNotice message={download.error} />
       <Row>
-        <CopyButton fill label="Copy" text={formatInvoiceLines(lines, parts)} />
+        <CopyButton fill label="Copy" text={formatInvoiceLines(lines)} />
         <Button
           fill
           label="CSV"

@@ -24,7 +24,7 @@ export function LineTable({ lines, onLeave }: { lines: NotedLine[]; onLeave?: ()
 
   return (
     <RowGroup>
-      {lines.map(({ product_id, name, qty, unit, cost, unit_price, amount, note }) => (
+      {lines.map(({ product_id, name, qty, unit, cost, unit_price, amount, serial_numbers, note }) => (
         <ListRow
           key={`${product_id}:${unit_price}`}
           title={name}
@@ -33,7 +33,7 @@ export function LineTable({ lines, onLeave }: { lines: NotedLine[]; onLeave?: ()
               `${formatQuantity(qty)} ${unit} × ${formatUnitCost(unit_price, currency)}`,
               `cost ${formatMoney(cost, currency)}`,
             ),
-            note,
+            joinDetails(note, serial_numbers.length > 0 && `Serial ${serial_numbers.join(', ')}`),
           ]
             .filter(Boolean)
             .join('\n')}

@@ -31,9 +31,10 @@ export function MarkBilledSheet({ detail, onClose }: MarkBilledSheetProps): Reac
       kind: 'mark_billed',
       ...target,
       invoice_number: trimToNull(invoiceNumber),
-      lines: unbilled_lines.map(({ product_id, unit_price, charges }) => ({
+      lines: unbilled_lines.map(({ product_id, unit_price, serial_numbers, charges }) => ({
         product_id,
         unit_price,
+        serial_numbers,
         charges,
       })),
     },

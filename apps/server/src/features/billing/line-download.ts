@@ -5,7 +5,7 @@ import type { Transaction } from '../../infrastructure/db/transaction';
 import type { SpreadsheetColumn } from '../../infrastructure/spreadsheets/spreadsheet';
 import { buildMergeQuery } from '../history/merges';
 import { buildSearchCondition, PROPERTY_NAMES_SQL, TARGET_JOINS } from './list-query';
-import { buildTargetCondition, buildUnbilledLinesQuery } from './priced-lines';
+import { buildTargetCondition, buildUnbilledLinesQuery, LINE_SERIAL_NUMBERS_SQL } from './priced-lines';
 
 type LineRow = BillLine & PropertyNames & Pick<BillingTarget, 'job_number'>;
 
@@ -21,6 +21,7 @@ export const LINE_COLUMNS: SpreadsheetColumn<LineRow>[] = [
   { header: 'Cost', getValue: (row) => row.cost },
   { header: 'Unit price', getValue: (row) => row.unit_price },
   { header: 'Total', getValue: (row) => row.amount },
+  { header: 'Serial numbers', width: 32, getValue: (row) => row.serial_numbers.join(', ') },
 ];
 
 export function readBillRows(transaction: Transaction, billId: string): Promise<LineRow[]> {
@@ -28,7 +29,8 @@ export function readBillRows(transaction: Transaction, billId: string): Promise<
     `with ${buildMergeQuery('properties')}
      select job_number, ${PROPERTY_NAMES_SQL}, line.* from bills target ${TARGET_JOINS}
      cross join jsonb_to_recordset(lines) line (
-       sku text, name text, unit text, qty numeric, unit_cost numeric, cost numeric, unit_price numeric, amount numeric)
+       sku text, name text, unit text, qty numeric, unit_cost numeric, cost numeric, unit_price numeric, amount numeric,
+       serial_numbers text[])
      where target.id = $1`,
     [billId],
   );
@@ -45,8 +47,10 @@ export async function readUnbilledRows(
   const conditionSql = `${targetSql} and version <= ${parameters.bindValue(version)}`;
   return transaction.query<LineRow>(
     `with ${buildUnbilledLinesQuery(conditionSql)}
-     select job_number, ${PROPERTY_NAMES_SQL}, sku, name, unit, qty, target.unit_cost, cost, unit_price, amount
-     from lines target ${TARGET_JOINS} join products on products.id = product_id
+     select job_number, ${PROPERTY_NAMES_SQL}, sku, name, unit, qty, target.unit_cost, cost, unit_price, amount,
+       serial_numbers
+     from (select *, ${LINE_SERIAL_NUMBERS_SQL} as serial_numbers from lines line) target
+     ${TARGET_JOINS} join products on products.id = product_id
      where qty <> 0 and ${buildSearchCondition(q, ['job_number'], parameters)}
      order by job_number, property_label, target.property_id, name, unit_price`,
     parameters.values,

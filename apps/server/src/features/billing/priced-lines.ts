@@ -64,6 +64,16 @@ export function buildUnbilledLinesQuery(conditionSql = 'true'): string {
     from charges where bill_id is null and created_at >= ${START_SQL} and ${conditionSql}`);
 }
 
+/** Selects the serial numbers of `line`, a row of unbilled `lines`: those of the issues that it charges for. */
+export const LINE_SERIAL_NUMBERS_SQL = `array(
+  select serial_number from serial_numbers serial
+  left join merged_products on merged_products.duplicate_id = serial.product_id
+  where line.qty > 0 and not is_removed and coalesce(merged_products.current_id, serial.product_id) = line.product_id
+    and serial.issue_id = any (array(
+      select (select issue_id from movements where id = charges.movement_id) from charges
+      where charges.id = any (line.charge_ids) group by movement_id having sum(charges.qty) > 0))
+  order by received_at, issue_id, entry_index)`;
+
 /** Defines `lines` from the ledger: all that is still issued, billed or not, on the issues that satisfy `conditionSql`. */
 export function buildIssuedLinesQuery(conditionSql: string): string {
   return buildLinesQuery(`
@@ -82,7 +92,7 @@ export function buildIssuedLinesQuery(conditionSql: string): string {
     left join merged_products on duplicate_id = original.product_id`);
 }
 
-/** Returns the condition that selects the charges, bills or issues of `target`. */
+/** Returns the condition that selects the charges, bills, issues or receipts of `target`. */
 export async function buildTargetCondition(
   transaction: Transaction,
   { job_number, property_id }: BillingTarget,

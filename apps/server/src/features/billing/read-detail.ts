@@ -37,6 +37,10 @@ export async function readBillingDetail(
   const parameters = new QueryParameters();
   const conditionSql = await buildTargetCondition(transaction, target, parameters);
   const unbilled_lines = await readUnbilledLines(transaction, target);
+  const receipts = await transaction.query<{ id: string }>(
+    `select id from receipts where status <> 'accepted' and ${conditionSql} order by uploaded_at, id`,
+    parameters.values,
+  );
   return {
     ...header,
     target,
@@ -51,9 +55,10 @@ export async function readBillingDetail(
       parameters.values,
     ),
     issues: await transaction.query<JobIssue>(
-      `select id, member_id, occurred_at, property_id from issues where ${conditionSql}
+      `select id, member_id, occurred_at, property_id, lacks_serial_numbers, undone_at from issues where ${conditionSql}
        order by occurred_at desc, id limit ${MAX_RECORD_COUNT}`,
       parameters.values,
     ),
+    unaccepted_receipt_ids: receipts.map(({ id }) => id),
   };
 }

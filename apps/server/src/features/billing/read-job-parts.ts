@@ -8,29 +8,39 @@ import type { JobPart, JobParts, UnbilledLine } from '@fti/domain/wire/billing';
 import { QueryParameters } from '../../infrastructure/db/query-parameters';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { buildMergeQuery } from '../history/merges';
-import { buildIssuedLinesQuery, buildTargetCondition, buildUnbilledLinesQuery } from './priced-lines';
+import {
+  buildIssuedLinesQuery,
+  buildTargetCondition,
+  buildUnbilledLinesQuery,
+  LINE_SERIAL_NUMBERS_SQL,
+} from './priced-lines';
 
-async function readLines(
+type PricedLine = Omit<BillLine, 'serial_numbers'>;
+
+const PRICED_LINE_SQL = 'product_id, sku, name, unit, qty, line.unit_cost, cost, unit_price, amount';
+const UNBILLED_LINE_SQL = `${PRICED_LINE_SQL}, ${LINE_SERIAL_NUMBERS_SQL} as serial_numbers, (
+  select coalesce(json_agg(charge order by id), '[]') from (
+    select id, movement_id, product_id, qty, unit_cost from charges where id = any (charge_ids)
+  ) charge) as charges`;
+
+async function readLines<Line extends PricedLine>(
   transaction: Transaction,
   target: BillingTarget,
   buildQuery: (conditionSql: string) => string,
-): Promise<UnbilledLine[]> {
+  selectSql: string,
+): Promise<Line[]> {
   const parameters = new QueryParameters();
   const conditionSql = await buildTargetCondition(transaction, target, parameters);
-  const lines = await transaction.query<UnbilledLine>(
+  const lines = await transaction.query<Line>(
     `with ${buildQuery(conditionSql)}
-     select product_id, sku, name, unit, qty, lines.unit_cost, cost, unit_price, amount, (
-       select coalesce(json_agg(charge order by id), '[]') from (
-         select id, movement_id, product_id, qty, unit_cost from charges where id = any (charge_ids)
-       ) charge) as charges
-     from lines join products on products.id = product_id order by sku, unit_price`,
+     select ${selectSql} from lines line join products on products.id = product_id order by sku, unit_price`,
     parameters.values,
   );
   return lines.sort((left, right) => compareText(left.name, right.name));
 }
 
 export function readUnbilledLines(transaction: Transaction, target: BillingTarget): Promise<UnbilledLine[]> {
-  return readLines(transaction, target, buildUnbilledLinesQuery);
+  return readLines(transaction, target, buildUnbilledLinesQuery, UNBILLED_LINE_SQL);
 }
 
 function sumColumn<Column extends string>(rows: Record<Column, number>[], column: Column): number {
@@ -38,7 +48,7 @@ function sumColumn<Column extends string>(rows: Record<Column, number>[], column
 }
 
 /** Weights by quantity. Dividing the rounded total instead would distort a small unit value. */
-function averageColumn(lines: BillLine[], column: 'unit_cost' | 'unit_price'): number {
+function averageColumn(lines: PricedLine[], column: 'unit_cost' | 'unit_price'): number {
   const total = sumValues(lines.map((line) => calculateValue(line.qty, line[column])));
   return calculateUnitCost(total.toNumber(), sumColumn(lines, 'qty'));
 }
@@ -57,8 +67,8 @@ async function readSerialEntries(transaction: Transaction, target: BillingTarget
 }
 
 function buildPart(
-  lines: Group<BillLine>,
-  issuedLines: Set<BillLine>,
+  lines: Group<PricedLine>,
+  issuedLines: Set<PricedLine>,
   serialEntries: SerialEntry[],
 ): JobPart {
   const { product_id, sku, name, unit } = lines[0];
@@ -90,9 +100,9 @@ function buildPart(
 export async function readTargetParts(
   transaction: Transaction,
   target: BillingTarget,
-  unbilledLines: BillLine[],
+  unbilledLines: PricedLine[],
 ): Promise<JobPart[]> {
-  const issuedLines = new Set<BillLine>(await readLines(transaction, target, buildIssuedLinesQuery));
+  const issuedLines = new Set(await readLines(transaction, target, buildIssuedLinesQuery, PRICED_LINE_SQL));
   const lines = [...issuedLines, ...unbilledLines].filter((line) => line.qty !== 0);
   const serialEntries = await readSerialEntries(transaction, target);
   return groupByKey(lines, (line) => line.product_id)

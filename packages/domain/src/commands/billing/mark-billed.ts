@@ -31,6 +31,7 @@ import { convertExactly } from '../../rows/unit-conversion';
 export interface SeenLine {
   product_id: string;
   unit_price: number;
+  serial_numbers: string[];
   charges: SeenCharge[];
 }
 
@@ -89,7 +90,7 @@ function requireUnbilledCharge(
 /** Marks the charges of `line` as billed, and returns their sum in the unit of its product. */
 function billLine(context: CommandContext, target: BillingTarget, line: SeenLine): BillLine {
   const { rows, clientId } = context;
-  const { product_id, unit_price } = line;
+  const { product_id, unit_price, serial_numbers } = line;
   const product = rows.getRow('products', product_id);
   const charges = mapLines(line.charges, (seenCharge) => {
     const charge = requireUnbilledCharge(context, target, seenCharge);
@@ -112,6 +113,7 @@ function billLine(context: CommandContext, target: BillingTarget, line: SeenLine
     cost: cost.round(2).toNumber(),
     unit_price,
     amount: calculateAmount(qty, unit_price),
+    serial_numbers,
   };
 }
 

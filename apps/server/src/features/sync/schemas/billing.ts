@@ -1,4 +1,5 @@
 import type { billingCommands } from '@fti/domain/commands/billing/index';
+import { LIMITS } from '@fti/domain/primitives/limits';
 import { field, type PayloadSchemas } from './field';
 
 export const billingSchemas: PayloadSchemas<typeof billingCommands> = {
@@ -9,6 +10,7 @@ export const billingSchemas: PayloadSchemas<typeof billingCommands> = {
     lines: field.list({
       product_id: field.id,
       unit_price: field.number,
+      serial_numbers: field.array(field.barcode, LIMITS.linesPerCommand).withDefault([]),
       charges: field.list({
         id: field.id,
         movement_id: field.id,
