@@ -109,7 +109,7 @@ describe('the property', () => {
     await organization.technician.applyCommand(
       buildIssue(await organization.createBin(), 1, { job_number: '7', property_id }),
     );
-    await importJobs(organization, '7,Ana Ruiz,"8 Elm St, Dayton",,,');
+    await importJobs(organization, '7,Ana Ruiz,"8 Elm St, Dayton",2027-03-02,Tess,');
     expect(await organization.findRows('jobs')).toMatchObject([{ property_id }]);
   });
 
