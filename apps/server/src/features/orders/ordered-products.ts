@@ -10,14 +10,16 @@ const CACHE_LIFETIME_MS = 60 * 60_000;
 
 /**
  * The searched columns of the products that were ordered after version $1, and of every product through which a
- * `replaced_by` link can lead. An update, which has $1 above 0, also gets every product that has changed.
+ * `replaced_by` link can lead. An update, which has $1 above 0, also gets every product that has changed. $2 has a
+ * technician's locations, from which PostgreSQL can start, and is null for a manager.
  */
 const CHANGED_PRODUCTS_SQL = `
   select id, version, name, nicknames, sku, barcode, extra_barcodes, replaced_by from products
-  where id in (
-    select product_id from order_lines where version > $1
+  where id = any (array(
+    select product_id from order_lines where version > $1 and $2::uuid[] is null
+    union select product_id from order_lines where order_id in (select id from orders where location_id = any ($2))
     union select unnest(array[id, replaced_by]) from products where replaced_by is not null and version > $1
-    union select id from products where $1 > 0 and version > $1)`;
+    union select id from products where $1 > 0 and version > $1))`;
 
 interface OrderedProducts {
   /** Everything up to this version is included. */
@@ -27,10 +29,13 @@ interface OrderedProducts {
 }
 
 async function readOrderedProducts(
-  { query, version }: Transaction,
+  { query, version, actor, assignedLocationIds }: Transaction,
   previous?: OrderedProducts,
 ): Promise<OrderedProducts> {
-  const products = await query<Product & { version: number }>(CHANGED_PRODUCTS_SQL, [previous?.version ?? 0]);
+  const products = await query<Product & { version: number }>(CHANGED_PRODUCTS_SQL, [
+    previous?.version ?? 0,
+    actor.role === 'manager' ? null : assignedLocationIds,
+  ]);
   if (
     previous &&
     products.every((product) => previous.productsById.get(product.id)?.version === product.version)

@@ -74,8 +74,8 @@ async function buildSearchConditions(
       matchingLocationIds.length > 0 && `location_id = any (${bindValue(matchingLocationIds)})`,
       matchingReferences.length > 0 && `reference = any (${bindValue(matchingReferences)})`,
       productIds.length > 0 &&
-        `exists (select from order_lines
-                 where order_id = orders.id and product_id = any (${bindValue(productIds)}) and not removed)`,
+        `exists (select from order_lines where order_id = orders.id and not removed
+                 and product_id = any (${bindValue(productIds)}))`,
     ];
     return `(${branches.filter(Boolean).join(' or ') || 'false'})`;
   }
