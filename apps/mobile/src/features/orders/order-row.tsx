@@ -1,4 +1,5 @@
 import { isCancelledOrder, isEmptiedOrder, isLateOrder } from '@fti/domain/orders/delivery';
+import { sumUrgentQuantity } from '@fti/domain/orders/line-requests';
 import { calculateOrderValue } from '@fti/domain/orders/order-lines';
 import { listStaleLines } from '@fti/domain/orders/stale-lines';
 import { createLookup } from '@fti/domain/primitives/lookup';
@@ -10,6 +11,7 @@ import type { OrderWithLines } from '@fti/domain/wire/orders';
 import type { ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
+import { UrgentBadge } from '@/shared/requests/line-request-badges';
 import { Badge, PendingBadge, UNKNOWN_STATUS_BADGE, type BadgeProps } from '@/ui/badge';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -77,6 +79,7 @@ export function OrderRow({ order, lines, isSelected, onPress }: OrderRowProps): 
       onPress={onPress}
     >
       <OrderBadges order={order} />
+      {lines.some((line) => sumUrgentQuantity(line) > 0) && <UrgentBadge />}
       {staleCount > 0 && <Badge label={describeStaleCount(staleCount)} tone="warning" />}
     </ListRow>
   );

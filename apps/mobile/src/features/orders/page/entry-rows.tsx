@@ -60,7 +60,7 @@ export function EntryRow({ entry, lines }: { entry: Entry; lines?: OrderLine[] }
       <ListRow
         title={joinDetails(supplier_name, locations)}
         subtitle={joinDetails(number, formatDate(created_at))}
-        trailing={<Text variant="label">{formatMoney(total, currency)}</Text>}
+        trailing={<Text variant="heading">{formatMoney(total, currency)}</Text>}
         isSelected={isSelected}
         onPress={openPurchaseOrder}
       >

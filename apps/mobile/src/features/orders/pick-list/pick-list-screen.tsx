@@ -24,7 +24,7 @@ import { Button } from '@/ui/button';
 import type { TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -43,10 +43,16 @@ const COLUMNS: TableColumn<PickListEntry>[] = [
     weight: 3.4,
     getValue: ({ product }) => product.name,
     render: ({ product, isUrgent }) => (
-      <Row>
-        <TwoLineCell text={product.name} detail={product.sku} />
-        {isUrgent && <UrgentBadge />}
-      </Row>
+      <Column fill gap="xs">
+        <Row>
+          <TwoLineCell text={product.name} detail={product.sku} />
+        </Row>
+        {isUrgent && (
+          <Row>
+            <UrgentBadge />
+          </Row>
+        )}
+      </Column>
     ),
   },
   {
