@@ -26,7 +26,6 @@ import { PagedRowGroup } from '@/ui/paged-row-group';
 import { Section } from '@/ui/panel';
 import { QueryState } from '@/ui/query-state';
 import { Text } from '@/ui/text';
-import { useIsDesk } from '@/ui/theme';
 import { FLAG_LABELS } from './invoice-flags';
 
 function QuantityCell({
@@ -80,18 +79,16 @@ function PartBadges({ part }: { part: PartCheck }): ReactNode {
 
 function PartRow({ rows, part }: { rows: RowReader; part: PartCheck }): ReactNode {
   const { currency } = useOrganization();
-  const isDesk = useIsDesk();
   const name = rows.getRow('products', part.productId ?? '')?.name ?? part.description;
   const formatPrice = (unitCost: number): string | undefined =>
     unitCost > 0 ? `at ${formatUnitCost(unitCost, currency)}` : undefined;
-  const Stack = isDesk ? Row : Column;
   return (
-    <Stack role="group" aria-label={name} padding="md" gap="sm">
-      <Column fill={isDesk} gap="xs">
+    <Column role="group" aria-label={name} padding="md" gap="sm">
+      <Column gap="xs">
         <Text variant="label">{name}</Text>
         <PartBadges part={part} />
       </Column>
-      <Row fill={isDesk} align="flex-start">
+      <Row align="flex-start">
         <QuantityCell label="Ordered" qty={part.orderedQty} detail={formatPrice(part.orderedUnitCost)} />
         <QuantityCell label="Received" qty={part.receivedQty} />
         <QuantityCell
@@ -101,7 +98,7 @@ function PartRow({ rows, part }: { rows: RowReader; part: PartCheck }): ReactNod
           isFlagged={part.repeatedQty > 0 || part.unreceivedQty > 0}
         />
       </Row>
-    </Stack>
+    </Column>
   );
 }
 
