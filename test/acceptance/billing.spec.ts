@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { issueToJob, JOB, markBilled } from '../support/billing';
+import { createReadReceipt } from '../support/receipts';
 import { createHeaterBin, issueUnits } from '../support/serial-numbers';
 import { downloadFile, getButton, getField, getText, signInAndOpen } from './support/actions';
 import { test } from './support/fixtures';
@@ -84,6 +85,22 @@ test('a job warns of parts at another property until the two are merged', async 
 
   await expect(getButton(page, 'Mark billed')).toBeVisible();
   await expect(getText(page, 'Check before you bill')).toBeHidden();
+});
+
+test("a manager accepts a job's waiting receipt from To bill", async ({ deskPage: page, organization }) => {
+  await issueToJob(organization, await organization.createBin({ unit_cost: 10 }), 1);
+  const lines = [{ description: 'Expansion tank', qty: 1, unit_cost: 40 }];
+  await createReadReceipt(organization, { lines }, { ...JOB, property_id: organization.propertyId });
+  await signInAndOpen(page, organization.manager, '/billing');
+  await page.getByRole('button', { name: /^Job WO-7/ }).click();
+
+  await getButton(page, /^1 receipt is not accepted yet/).click();
+  await getButton(page, /^Accept 1 line/).click();
+
+  await expect(getButton(page, 'Show the latest')).toBeVisible();
+  await expect(getText(page, 'Check before you bill')).toBeHidden();
+  await getButton(page, 'Show the latest').click();
+  await markOnScreen(page, '1042', '$50.00');
 });
 
 test('a manager finds an invoice on a phone, and undoes its mark', async ({ page, organization }) => {

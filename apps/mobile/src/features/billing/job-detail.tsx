@@ -85,7 +85,7 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
       {detail ? (
         <ScrollColumn>
           <ErrorNotice message={error} />
-          {showLatest && (
+          {showLatest ? (
             <Notice
               tone="warning"
               title="The parts or prices have changed since you opened this"
@@ -93,8 +93,9 @@ export function JobDetail({ target, isPane }: { target: BillingTarget; isPane: b
             >
               <Button label="Show the latest" variant="secondary" onPress={showLatest} />
             </Notice>
+          ) : (
+            <ChecksSection detail={detail} />
           )}
-          <ChecksSection detail={detail} />
           <UnbilledSection detail={detail} />
           <BillsSection detail={detail} />
           <PartsSection detail={detail} />
