@@ -95,5 +95,19 @@ test('the reminder mail can be turned off', async ({ page, organization }) => {
   await expect(page.getByRole('checkbox', { name: 'Email me' })).not.toBeChecked();
   expect((await organization.technician.request('GET', '/api/reminder-preference')).json()).toEqual({
     is_mail_enabled: false,
+    is_morning_mail_enabled: true,
+  });
+});
+
+test('a manager can turn the morning mail off', async ({ page, organization }) => {
+  await signIn(page, organization.manager);
+  await openDestination(page, 'Settings');
+
+  await page.getByRole('checkbox', { name: 'each morning', checked: true }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'each morning' })).not.toBeChecked();
+  expect((await organization.manager.request('GET', '/api/reminder-preference')).json()).toEqual({
+    is_mail_enabled: true,
+    is_morning_mail_enabled: false,
   });
 });

@@ -28,5 +28,5 @@ export function formatItemCount(count: number, kind: ImportKind): string {
 
 export function KindChoice(props: { value: ImportKind; onChange: (kind: ImportKind) => void }): ReactNode {
   const options = IMPORT_KINDS.map((kind) => ({ value: kind, label: IMPORT_KIND_LABELS[kind] }));
-  return <Choice label="What to import" options={options} {...props} />;
+  return <Choice label="What to import" layout="wrappingSegments" options={options} {...props} />;
 }
