@@ -55,6 +55,17 @@ describe('photos', () => {
     expect(listQuantities(parsePhotos(boxes))).toEqual(QUANTITIES);
   });
 
+  test('levels the rows of a curled sheet', () => {
+    // The right edge drops by more than a row.
+    const curvature = 0.0002;
+    const boxes = layOutRows(HEADER, ...ITEM_ROWS).map((box) => {
+      const run = Math.max(0, box.center.x - 350);
+      const center = { x: box.center.x, y: box.center.y + curvature * run ** 2 };
+      return { ...box, center, angle: Math.atan(2 * curvature * run) };
+    });
+    expect(formatLines(parsePhotos(boxes))).toEqual(parseSheetLines([HEADER, ...ITEM_ROWS].join('\n')));
+  });
+
   test('reads the rows that two photos share once', () => {
     const lower = transformBoxes(layOutRows(...ITEM_ROWS.slice(2)), 1.3, -0.02);
     expect(listQuantities(parsePhotos(layOutRows(HEADER, ...ITEM_ROWS.slice(0, 4)), lower))).toEqual(

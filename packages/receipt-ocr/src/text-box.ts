@@ -23,6 +23,8 @@ export interface TextBox extends TextRegion {
   text: string;
   /** The extent of each word of `text`, in shares of `width`. When absent, all characters are equally wide. */
   wordSpans?: Span[];
+  /** Identifies the typeface and weight within one PDF. OCR gives none. */
+  font?: string;
 }
 
 export const getLeft = (region: TextRegion): number => region.center.x - region.width / 2;

@@ -7,6 +7,7 @@ export interface Word extends Span {
   /** The vertical centre. */
   y: number;
   height: number;
+  font?: string;
 }
 
 /** Consecutive words of one row. */
@@ -34,6 +35,7 @@ export function joinWords(words: Word[]): Phrase {
     text: words.map(({ text }) => text).join(' '),
     y: calculateMean(words.map(({ y }) => y)),
     height: calculateMedian(words.map(({ height }) => height)),
+    font: words[0]?.font,
     words,
   };
 }
@@ -52,6 +54,7 @@ function splitBox(box: TextBox): Word[] {
       right: getLeft(box) + right * box.width,
       y: box.center.y,
       height: box.height,
+      font: box.font,
     };
   });
 }

@@ -1,5 +1,6 @@
 import { calculateMean, calculateMedian, calculateSum } from '@fti/domain/primitives/statistics';
 import { getLeft, getRight, type Point, type TextBox } from '../text-box';
+import { flattenCurl } from './flatten-curl';
 
 /** The slope of lines that should be parallel. It changes across a page that was photographed at an angle. */
 interface Tilt {
@@ -14,6 +15,8 @@ const SEARCH_STEPS = Array.from({ length: 31 }, (_value, index) => index / 15 - 
 /** The share of its score that a tilt loses at the edge of the search range, so that chance does not move it. */
 const RANGE_EDGE_PENALTY = 0.05;
 const TOLERANCE_TEXT_HEIGHTS = 0.35;
+/** Smoothing underestimates a curl, so each pass removes some of what the last one left. */
+const CURL_PASS_COUNT = 3;
 
 /** Counts the pairs of `values` that are within `tolerance`, each weighted by its closeness. */
 function scoreAlignment(values: number[], tolerance: number): number {
@@ -57,8 +60,7 @@ function estimateRowTilt(boxes: TextBox[], pageSize: number): Tilt {
   };
 }
 
-/** Moves the boxes of a photo so that its rows are level and its columns are vertical. */
-export function rectifyBoxes(photoBoxes: TextBox[]): TextBox[] {
+function removePerspective(photoBoxes: TextBox[]): TextBox[] {
   const originX = calculateMean(photoBoxes.map(({ center }) => center.x));
   const originY = calculateMean(photoBoxes.map(({ center }) => center.y));
   const boxes = photoBoxes.map((box) => ({
@@ -94,4 +96,22 @@ export function rectifyBoxes(photoBoxes: TextBox[]): TextBox[] {
     width: box.width * (1 - (columnTilt.convergence * box.center.y) / pageSize),
     angle: box.angle - Math.atan(getSlope(rowTilt, box.center.y)),
   }));
+}
+
+/** Moves the boxes of a photo so that its rows are level and its columns are vertical. */
+export function rectifyBoxes(photoBoxes: TextBox[]): TextBox[] {
+  const tolerance = TOLERANCE_TEXT_HEIGHTS * calculateMedian(photoBoxes.map(({ height }) => height));
+  const scoreRows = (boxes: TextBox[]): number =>
+    scoreAlignment(
+      boxes.map(({ center }) => center.y),
+      tolerance,
+    );
+  let best = removePerspective(photoBoxes);
+  let flattened = best;
+  for (let pass = 0; pass < CURL_PASS_COUNT; pass++) {
+    flattened = flattenCurl(flattened);
+    // On a flat sheet, the errors in the boxes' angles would only add a curl.
+    if (scoreRows(flattened) > scoreRows(best)) best = flattened;
+  }
+  return best;
 }

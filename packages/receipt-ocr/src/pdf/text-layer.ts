@@ -6,6 +6,7 @@ import { getSpan, type Span, type TextBox } from '../text-box';
 interface TextRun extends Span {
   text: string;
   baseline: number;
+  font: string;
   fontSize: number;
   /** The reading direction, clockwise from the x axis. */
   degrees: number;
@@ -43,6 +44,7 @@ async function listRuns(page: PDFPageProxy): Promise<TextRun[]> {
       left,
       right: left + item.width,
       baseline: y * Math.cos(angle) - x * Math.sin(angle),
+      font: item.fontName,
       fontSize: item.height,
       degrees: ((Math.round(quarterTurns) + 4) % 4) * 90,
       isMonospaced: styles[item.fontName]?.fontFamily === 'monospace',
@@ -124,6 +126,8 @@ function toTextBox(words: TextRun[]): TextBox {
     width,
     height: HEIGHT_EMS * fontSize,
     angle: 0,
+    // A symbol may come from another font than the words around it.
+    font: words.reduce((longest, word) => (word.text.length > longest.text.length ? word : longest)).font,
     wordSpans: words.map((word) => ({
       left: (word.left - left) / width,
       right: (word.right - left) / width,

@@ -72,13 +72,25 @@ function splitUnheadedColumn(column: Column, itemRows: TableRow[], rows: TableRo
 /** Widens each column to its cells in `itemRows`, which a heading's position only approximates. */
 export function fitColumns(columns: Column[], itemRows: TableRow[], rows: TableRow[]): Column[] {
   const description = selectDescriptionColumn(columns, itemRows);
+  const textLeft = description && findLeftEdge(listCells(description, itemRows));
+  // Two headings over cells that start in the same position head one column: "Product and Description".
+  const codeColumn = columns.find((column) => {
+    if (column === description || column.role !== 'code') return false;
+    const cells = listCells(column, itemRows);
+    return isUsual(cells.filter((cell) => startsAt(cell, textLeft ?? NaN)).length, cells.length);
+  });
   return columns.flatMap((column): Column[] => {
+    if (column === codeColumn) return [];
     const cells = listCells(column, itemRows);
     const span = cells.length > 0 ? getSpan([column, getMedianSpan(cells)]) : column;
     const fitted = { ...column, left: span.left, right: span.right };
     if (column !== description)
       return [{ ...fitted, role: column.role === 'description' ? 'other' : column.role }];
-    const textLeft = findLeftEdge(cells);
-    return splitUnheadedColumn(column, itemRows, rows) ?? [{ ...fitted, role: 'description', textLeft }];
+    const includesCode = codeColumn !== undefined || column.includesCode;
+    return (
+      splitUnheadedColumn(column, itemRows, rows) ?? [
+        { ...fitted, role: 'description', textLeft, includesCode },
+      ]
+    );
   });
 }

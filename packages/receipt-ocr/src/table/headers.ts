@@ -37,6 +37,7 @@ const FOLLOWERS: Partial<Record<Meaning, Meaning[]>> = {
 const MAX_HEADER_ROWS = 4;
 const MAX_ROW_PITCH_TEXT_HEIGHTS = 1.7;
 const MIN_KNOWN_SHARE = 0.5;
+const MIN_KNOWN_SHARE_WITHOUT_GAPS = 0.7;
 const MIN_DECISIVE_WORDS = 3;
 /** A header may hold a number, as in "Price per 100", but few. */
 const WORDS_PER_NUMBER = 4;
@@ -157,7 +158,9 @@ function countHeadingWords(row: PrintedRow): number {
   const knownCount = countKnown(terms);
   const numberCount = row.words.filter(({ text }) => /\d{4}|^\d+$/.test(text)).length;
   if (knownCount <= WORDS_PER_NUMBER * numberCount) return 0;
-  if (knownCount >= MIN_DECISIVE_WORDS) return knownCount >= MIN_KNOWN_SHARE * terms.length ? knownCount : 0;
+  // Without gaps between them, the words may be a sentence: "These items were shipped to".
+  const minShare = row.phrases.length > 1 ? MIN_KNOWN_SHARE : MIN_KNOWN_SHARE_WITHOUT_GAPS;
+  if (knownCount >= MIN_DECISIVE_WORDS) return knownCount >= minShare * terms.length ? knownCount : 0;
   // A short row may be a remark or an item, such as "Location: Yard" or "SERVICE VALVE".
   return knownCount > terms.length / 2 && !row.text.includes(':') ? knownCount : 0;
 }

@@ -19,6 +19,8 @@ interface Spacing {
 
 /** The space between two items is at least this many times that between the rows of one. */
 const MIN_ITEM_GAP_RATIO = 1.15;
+/** The centre of a detected box moves with its letters' ascenders and descenders. */
+const MIN_PICTURE_ITEM_GAP_RATIO = 1.3;
 const MIN_PADDING_RATIO = 1.08;
 const MIN_WRAPPED_LENGTH = 24;
 const MAX_ROW_PITCH_TEXT_HEIGHTS = 2.4;
@@ -33,8 +35,9 @@ function isText(row: TableRow): boolean {
   return /[A-Z]{2}/i.test(row.text) && !isNote(row.text) && !isLabelledValue(row.text) && !isSumRow(row);
 }
 
+/** True when the row's description has several words, and so is more than a code. */
 function hasOwnText(row: TableRow): boolean {
-  return /[A-Z]{2}.* | .*[A-Z]{2}/i.test(findCell(row, 'description')?.text ?? '');
+  return /[A-Z]{2}.*[ ,]|[ ,].*[A-Z]{2}/i.test(findCell(row, 'description')?.text ?? '');
 }
 
 /** Returns the leading `rows` that follow one another closely from `start`, which may be above or below them. */
@@ -53,11 +56,11 @@ function takeAdjacentAbove(start: TableRow, rows: TableRow[]): TableRow[] {
 }
 
 /** Returns the index of the row that the one clearly widest gap between `rows` follows. */
-function findWidestGap(rows: TableRow[]): number | undefined {
+function findWidestGap(rows: TableRow[], minRatio: number): number | undefined {
   const positions = rows.map(getTextY);
   const gaps = positions.slice(1).map((y, index) => y - (positions[index] ?? y));
   const [widest = 0, second = Infinity] = gaps.toSorted((first, next) => next - first);
-  return widest > MIN_ITEM_GAP_RATIO * second ? gaps.indexOf(widest) : undefined;
+  return widest > minRatio * second ? gaps.indexOf(widest) : undefined;
 }
 
 /** True when the last of `rowsAbove` is the start of a description that wraps onto `row`, or is centred around it. */
@@ -104,10 +107,13 @@ function listCenteredBlocks({ table, rowsBeforeFirst, rowsAfter }: Spacing): Ite
  * Returns, for each item, how many of the rows after its figures are its own. Text that precedes the figures shows
  * by the space above it, or by there being text before the first item and none after the last.
  */
-function findBlockEnds({ table: { itemRows }, rowsBeforeFirst, rowsAfter }: Spacing): number[] | undefined {
+function findBlockEnds(
+  { table: { itemRows }, rowsBeforeFirst, rowsAfter }: Spacing,
+  minGapRatio: number,
+): number[] | undefined {
   const innerGroups = rowsAfter.slice(0, -1);
   const gapIndexes = innerGroups.map((group, index) =>
-    findWidestGap(itemRows.slice(index, index + 2).toSpliced(1, 0, ...group)),
+    findWidestGap(itemRows.slice(index, index + 2).toSpliced(1, 0, ...group), minGapRatio),
   );
   const spacedCount = innerGroups.filter((group, index) =>
     group.slice(gapIndexes[index] ?? group.length).some(isText),
@@ -129,7 +135,7 @@ function findBlockEnds({ table: { itemRows }, rowsBeforeFirst, rowsAfter }: Spac
 }
 
 /** Divides a table's rows among its items. Most tables print an item's figures on its first row, but not all. */
-export function listItemBlocks(table: Table): ItemBlock[] {
+export function listItemBlocks(table: Table, isPicture: boolean): ItemBlock[] {
   const { rows, itemRows } = table;
   const [firstRow] = itemRows;
   if (!firstRow) return [];
@@ -142,7 +148,7 @@ export function listItemBlocks(table: Table): ItemBlock[] {
   const centeredBlocks = listCenteredBlocks(spacing);
   if (centeredBlocks) return centeredBlocks;
 
-  const ends = findBlockEnds(spacing);
+  const ends = findBlockEnds(spacing, isPicture ? MIN_PICTURE_ITEM_GAP_RATIO : MIN_ITEM_GAP_RATIO);
   return itemRows.map((row, index) => {
     const precedingRows =
       index === 0 ? rowsBeforeFirst : (rowsAfter[index - 1]?.slice(ends?.[index - 1]) ?? []);

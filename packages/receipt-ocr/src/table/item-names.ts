@@ -7,16 +7,12 @@ import { isUnitName } from './figures';
 import type { ItemBlock } from './item-blocks';
 import { getChargeLabel, isLabelledValue, isNote, isRemark } from './labels';
 import { repairName } from './repair-name';
+import { measureTextLayout, takeWrappedRows, type TextRow } from './wrapped-rows';
 
 export interface ItemName {
   /** The first row of the description, and then its continuations. */
   descriptionRows: string[];
   code: string | undefined;
-}
-
-interface TextRow extends Phrase {
-  /** Where the code before the text started. A wrapped row may start there too. */
-  hangingLeft?: number;
 }
 
 interface ItemText {
@@ -26,25 +22,17 @@ interface ItemText {
   code: string | undefined;
 }
 
-const MAX_INDENT_TEXT_HEIGHTS = 1.3;
 const EDGE_TOLERANCE_TEXT_HEIGHTS = 0.5;
-/** A wrapped row follows at no more than this multiple of the document's usual pitch. */
-const MAX_PITCH_RATIO = 1.45;
-const MAX_PITCH_TEXT_HEIGHTS = 1.8;
-/** In a text layer, smaller type than this share of the description's is a remark. */
-const MIN_TYPE_SIZE_RATIO = 0.9;
 const MAX_SPACE_TEXT_HEIGHTS = 1.6;
 const MAX_CODE_WORDS = 3;
-const MIN_REPEAT_COUNT = 3;
-const DESCRIPTION_LABEL_PATTERN = /^DESC(RIPTION)?\.? ?: ?/i;
+const MIN_STOCK_NUMBER_LENGTH = 5;
+const MAX_INITIALS_LENGTH = 3;
+const DESCRIPTION_LABEL_PATTERN = /^.*\bDESC(RIPTION)?\.? ?: ?/i;
 const BRACKETED_CODE_PATTERN = /^\[(?<code>\S+)\] /;
 const CODE_LABEL_PATTERN = /^(SKU|ITEM|PART|MODEL|CAT|MF[GR])\W*(PART|NO|NUMBER)?\W*[#:] ?(?<code>\w\S+)/i;
 /** Has a digit, and is not a size or a rating such as "3/4", "16X25X1" or "120V". */
 const CODE_PATTERN =
-  /^(?=.*\d)(?!([\d./-]{1,5}X)+[\d./-]+$|\d{1,3}(-\d{1,3})?([./]\d{1,3})*[A-Z]{0,3}$)[A-Z\d][\w./#-]{3,}$/i;
-
-/** A row that is only a barcode, a serial number or a maker's number, perhaps after its label. */
-const LONG_NUMBER_PATTERN = /^([A-Z.]+ ){0,2}\S*\d{5}(?!\d*(BTUH?|RPM|PSI)\b)\S*$/i;
+  /^(?=.*\d)(?!([\d./-]{1,5}X)+[\d./-]+$|\d{1,3}(-\d{1,3})?([./]\d{1,3})*[A-Z]{0,3}$)[\w.][\w./#-]{3,}$/i;
 /** A barcode or a listing's number within a name. */
 const INLINE_NUMBER_PATTERN = / \(?\d{11,14}\)?(?!\S)/;
 
@@ -102,12 +90,19 @@ function readItemText(block: ItemBlock): ItemText {
   return { texts, isGoods, code: codeCell?.text ?? labelledCode };
 }
 
-/** True for a row that is shorter than the next, and either has few words or starts with a code and a gap. */
-function isCodeRow(row: Phrase, next: Phrase): boolean {
-  const [code, ...others] = splitPhrases(row.words);
-  const otherLength = joinWords(others).text.length;
-  if (otherLength > 0 && isCode(code?.text)) return otherLength < next.text.length;
-  return row.words.length <= MAX_CODE_WORDS && row.text.length < next.text.length;
+/** True for a row that holds only a code, with perhaps the initials of its maker: "HW R8285D". */
+function isBareCode({ words }: Phrase): boolean {
+  const others = words.filter(({ text }) => !isCode(text));
+  return (
+    others.length < Math.min(words.length, MAX_CODE_WORDS) &&
+    others.every(({ text }) => text.length <= MAX_INITIALS_LENGTH)
+  );
+}
+
+/** True for a row that may hold a code and its maker's name, and is shorter than the description in `next`. */
+function isShortCodeRow({ text, words: [code, ...others] }: Phrase, next: Phrase): boolean {
+  if (isCode(code?.text)) return joinWords(others).text.length < next.text.length;
+  return others.length < MAX_CODE_WORDS && text.length < next.text.length;
 }
 
 /** Removes the code from the description column, if the items repeat it in one position there. */
@@ -122,7 +117,9 @@ function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
       ? {
           ...item,
           texts: item.texts.filter((text) => text !== codeText),
-          code: (includesCode ? undefined : item.code) ?? splitPhrases(codeText.words)[0]?.text,
+          code:
+            (includesCode ? undefined : item.code) ??
+            (codeText.words.find(({ text }) => isCode(text)) ?? splitPhrases(codeText.words)[0])?.text,
         }
       : item;
 
@@ -130,19 +127,27 @@ function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
     ([first, second]) =>
       first !== undefined &&
       second !== undefined &&
-      (first.words.every(({ text }) => isCode(text)) || (includesCode && isCodeRow(first, second))),
+      (isBareCode(first) || (includesCode && isShortCodeRow(first, second))),
   );
   if (startsWithCodeRow) return items.map((item) => removeRow(item, listPlain(item)[0]));
 
   const isRepeated = includesCode || goods.length > 1;
-  const findCodeRow = (texts: Phrase[]): Phrase | undefined =>
-    texts.slice(1).findLast(({ text }) => isCode(text));
+  const findCodeRow = (texts: Phrase[]): Phrase | undefined => texts.slice(1).findLast(isBareCode);
   if (isRepeated && isPattern((texts) => findCodeRow(texts) !== undefined)) {
     return items.map((item) => removeRow(item, findCodeRow(listPlain(item))));
   }
 
   const hasCodeColumn = goods.some(({ code }) => code !== undefined);
-  if (!isRepeated || hasCodeColumn || !isPattern(([first]) => isCode(first?.words[0]?.text))) return items;
+  // Stock numbers have one length, or a separator. Other numbers are part of the name: "BX48 V-BELT".
+  const codeLength = calculateMedian(goods.map((item) => listPlain(item)[0]?.words[0]?.text.length ?? 0));
+  const startsWithCode = isPattern(([first]) => {
+    const [code, next] = first?.words.map(({ text }) => text) ?? [];
+    return (
+      isCode(code) &&
+      (includesCode || next === '-' || (code?.length === codeLength && codeLength >= MIN_STOCK_NUMBER_LENGTH))
+    );
+  });
+  if (!isRepeated || hasCodeColumn || !startsWithCode) return items;
   return items.map((item) => {
     const [first, ...texts] = item.texts;
     const [code, ...words] = first?.words ?? [];
@@ -151,42 +156,6 @@ function separateCodes(items: ItemText[], includesCode: boolean): ItemText[] {
       ? { ...item, texts: [{ ...joinWords(rest), hangingLeft: first.left }, ...texts], code: code.text }
       : item;
   });
-}
-
-/** True when `next` starts under the start of `first`, or both are centred in their column. */
-function isAligned(first: TextRow, next: Phrase): boolean {
-  const centerOffset = (next.left + next.right - first.left - first.right) / 2;
-  return [next.left - first.left, next.left - (first.hangingLeft ?? first.left), 3 * centerOffset].some(
-    (offset) => Math.abs(offset) < MAX_INDENT_TEXT_HEIGHTS * first.height,
-  );
-}
-
-/** True for a sentence under a description in capitals. */
-function changesCase(first: Phrase, next: Phrase): boolean {
-  return !/[a-z]{3}/.test(first.text) && (next.text.match(/\b[A-Za-z][a-z]{2,}/g) ?? []).length > 1;
-}
-
-/** Returns a function that tells whether `next` continues the description that starts at `first`. */
-function createWrapTest(
-  items: ItemText[],
-  isPicture: boolean,
-): (first: TextRow, previous: Phrase, next: Phrase) => boolean {
-  const pitches = items.flatMap(({ texts: [first, second] }) =>
-    first && second ? [second.y - first.y] : [],
-  );
-  const usualPitch = calculateMedian(pitches);
-  const isBoilerplate = ({ text, words }: Phrase): boolean =>
-    words.length > 1 &&
-    items.length >= MIN_REPEAT_COUNT &&
-    items.every(({ texts }) => texts.slice(1).some((other) => other.text === text));
-  return (first, previous, next) =>
-    !isRemark(next.text) &&
-    !isBoilerplate(next) &&
-    !changesCase(first, next) &&
-    !LONG_NUMBER_PATTERN.test(next.text) &&
-    isAligned(first, next) &&
-    next.y - previous.y < Math.min(MAX_PITCH_RATIO * usualPitch, MAX_PITCH_TEXT_HEIGHTS * first.height) &&
-    (isPicture || next.height > MIN_TYPE_SIZE_RATIO * first.height);
 }
 
 function findFirstRow(texts: TextRow[]): TextRow | undefined {
@@ -204,13 +173,14 @@ export function readItemNames(blocks: ItemBlock[], isPicture: boolean): ItemName
   const includesCode =
     blocks[0]?.table.columns.find(({ role }) => role === 'description')?.includesCode ?? false;
   const items = separateCodes(blocks.map(readItemText), includesCode);
-  const isWrapped = createWrapTest(items, isPicture);
+  const layout = measureTextLayout(
+    items.filter(({ isGoods }) => isGoods).map(({ texts }) => texts),
+    isPicture,
+  );
   return items.map(({ texts, code }) => {
     const start = findFirstRow(texts);
     if (!start) return { descriptionRows: [], code };
-    const rest = texts.slice(texts.indexOf(start) + 1);
-    const endIndex = rest.findIndex((next, index) => !isWrapped(start, rest[index - 1] ?? start, next));
-    const descriptionRows = [start, ...(endIndex < 0 ? rest : rest.slice(0, endIndex))]
+    const descriptionRows = takeWrappedRows(start, texts.slice(texts.indexOf(start) + 1), layout)
       .map(({ text }) =>
         text
           .replace(DESCRIPTION_LABEL_PATTERN, '')

@@ -18,6 +18,8 @@ const CHARGE_PATTERN = new RegExp(
   String.raw`\b(${CHARGE_WORDS})\b|\b(${AMBIGUOUS_CHARGE_WORDS})${LABEL_END}|^(UPS|FEDEX|USPS) (GROUND|NEXT|2ND|PRIORITY)|^MISC\w*\W*$`,
   'i',
 );
+/** A charge is named within this many characters. A long name may mention one: "..., includes freight". */
+const MAX_CHARGE_OFFSET = 36;
 const TAX_PATTERN = new RegExp(
   String.raw`(\b|SALES)TAX(ES)?\b|\b([GHPQ]ST|VAT|STATE|COUNTY|CITY)${LABEL_END}`,
   'i',
@@ -45,11 +47,11 @@ const NOTE_CONTENT = String.raw`www\.|https?:|\w@\w+\.|\b[01]?\d/[0-3]?\d/(20)?[
 const NOTE_PATTERN = new RegExp(String.raw`^\W*(${NOTE_WORDS})(?![A-Z])|^(\*\*|<<|>>)|${NOTE_CONTENT}`, 'i');
 /** "Bin: 14-C", "Inv# 3619" or "Your Part No. 77". The gauge in "WIRE #10" has no space after its sign. */
 const LABELLED_VALUE_PATTERN =
-  /^[A-Z][A-Z\d ./#'&()-]{0,30}(?<!\d):|^([A-Z.]+ ){0,2}[A-Z.]+ ?# |^([A-Z.]+ ){0,2}(PART|ITEM|MODEL|CAT|MF[GR]|MANUFACTURER|INV|INVOICE|ORDER|PO|QUOTE)\.? ?(#|NO\b|NUM|NBR)/i;
+  /^[A-Z][A-Z\d ./#'&()-]{0,30}(?<!\d):|^([A-Z.]+ ){0,2}[A-Z.]+ ?# |^([A-Z.]+ ){0,2}(PART|ITEM|MODEL|CAT|MF[GR]|MANUFACTURER|INV|INVOICE|ORDER|PO|QUOTE)\.? ?(#|NO\b|NUM|NBR)|:$/i;
 
 /** Classifies the name of a charge that buys no goods. */
 export function getChargeLabel(text: string): ChargeLabel | undefined {
-  if (CHARGE_PATTERN.test(text)) return 'charge';
+  if ((CHARGE_PATTERN.exec(text)?.index ?? Infinity) <= MAX_CHARGE_OFFSET) return 'charge';
   return TAX_PATTERN.test(text) ? 'tax' : undefined;
 }
 

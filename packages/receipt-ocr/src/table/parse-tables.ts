@@ -64,7 +64,7 @@ function readTables(rows: PrintedRow[], headers: Header[]): Table[] {
 
 function parseUnderHeaders(rows: PrintedRow[], headers: Header[], isPicture: boolean): TableReading {
   const tables = readTables(rows, headers);
-  const blocks = tables.flatMap(listItemBlocks);
+  const blocks = tables.flatMap((table) => listItemBlocks(table, isPicture));
   const names = readItemNames(blocks, isPicture);
   const candidatesByItem: LineCandidate[][] = [];
   const chargeAmounts: LabelledAmount[] = [];
@@ -73,7 +73,7 @@ function parseUnderHeaders(rows: PrintedRow[], headers: Header[], isPicture: boo
     const candidates = listLineCandidates(block, name, isPicture);
     const title = name.descriptionRows[0] ?? name.code ?? '';
     const cents = candidates.find(({ line }) => line)?.cents ?? 0;
-    const label = getChargeLabel(title) ?? (cents < 0 && isDiscountLabel(title) ? 'discount' : undefined);
+    const label = getChargeLabel(title) ?? (cents <= 0 && isDiscountLabel(title) ? 'discount' : undefined);
     if (label) chargeAmounts.push({ label, cents, y: block.row.y });
     else candidatesByItem.push(candidates);
   }

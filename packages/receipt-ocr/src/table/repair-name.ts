@@ -4,8 +4,8 @@ import { repairLetters } from '../parsing/item-text';
 const REPAIRS: [pattern: RegExp, replacement: string][] = [
   // "7/8 0D", "W/0", "N0."
   [/(?<![\w./-])0(?=[A-Z](?![\w.]))|(?<=\b[A-Z]{1,2}\/|\b[CKNT])0\b/g, 'O'],
-  // "1O0", "2OA", "R41OA", but not "8OZ" or "7/8OD".
-  [/(?<=\d)O(?=\d|[AV]?\b)/g, '0'],
+  // "1O0", "2OA", "R41OA", "O.50", but not "8OZ" or "7/8OD".
+  [/(?<=\d)O(?=\d|[AV]?\b)|(?<![\w/])O(?=\.\d)/g, '0'],
   // "I/2", "l-1/4"
   [/(?<![\w/])[Il|](?=\/\d|[ -]\d\/\d)/g, '1'],
   // "Ba11", "Fu11"
