@@ -1,5 +1,5 @@
 import { useCallback, useContext, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, type ViewToken } from 'react-native';
+import { FlatList, InteractionManager, type ViewToken } from 'react-native';
 import { Column } from './layout';
 import { ListPositionContext } from './list-contexts';
 import { useScrollReset } from './use-scroll-reset';
@@ -15,6 +15,12 @@ const MAX_RESTORED_INDEX = 500;
 /** Enough rows under a restored one to fill a desk's window, so that it can scroll to the top. */
 const DESK_ROW_COUNT = 25;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+const RENDER_DEADLINE_MS = 50;
+
+// Without a deadline, FlatList adds rows in an idle callback, which a busy browser never runs while the wheel turns.
+// eslint-disable-next-line @typescript-eslint/no-deprecated -- The types are those of React Native, not of react-native-web.
+InteractionManager.setDeadline(RENDER_DEADLINE_MS);
 
 function scrollToElement(element: HTMLElement | null): void {
   element?.scrollIntoView();

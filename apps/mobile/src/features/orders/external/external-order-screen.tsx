@@ -10,17 +10,15 @@ import { getCurrentLocation } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { RestoredEditsNotice } from '@/shared/restored-edits-notice';
 import { ProductInputBar } from '@/shared/scanner/product-input-bar';
+import { LineStepperRow } from '@/shared/stock/line-stepper-row';
 import { NoLocationsScreen } from '@/shared/stock/no-locations-state';
 import { addStockLine, resolveStockLines, type StockLine } from '@/shared/stock/stock-lines';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, ControlRow } from '@/ui/layout';
 import { DetailRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
 import { RowGroup } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
-import { Stepper } from '@/ui/stepper';
-import { Text } from '@/ui/text';
 import { describeBinLevels } from '../order-text';
 import { ReferenceField } from '../reference-field';
 import { useExternalOrderForm, validateExternalOrder } from './use-external-order-form';
@@ -52,28 +50,17 @@ function OrderedParts({ locationId, lines, onChange }: OrderedPartsProps): React
   return (
     <RowGroup>
       {resolvedLines.map(({ line, product, bins: [bin] }) => (
-        <Column key={line.productId} padding="md" gap="sm">
-          <Text variant="label">{product.name}</Text>
-          <ControlRow
-            control={
-              <Stepper
-                label={product.name}
-                value={line.qty}
-                onChange={(qty) =>
-                  onChange(lines.map((other) => (other === line ? { ...line, qty } : other)))
-                }
-                onRemove={() => onChange(lines.filter((other) => other !== line))}
-              />
-            }
-          >
-            <Text variant="detail" color="muted">
-              {joinDetails(
-                bin ? describeBinLevels(bin) : 'Not stocked here yet',
-                describePacks(snapshot, product, line.qty),
-              )}
-            </Text>
-          </ControlRow>
-        </Column>
+        <LineStepperRow
+          key={line.productId}
+          title={product.name}
+          detail={joinDetails(
+            bin ? describeBinLevels(bin) : 'Not stocked here yet',
+            describePacks(snapshot, product, line.qty),
+          )}
+          line={line}
+          lines={lines}
+          onChange={onChange}
+        />
       ))}
       <DetailRow label="At catalog cost" value={formatMoney(total, currency)} />
     </RowGroup>
