@@ -126,7 +126,7 @@ test('acceptance 7: a receipt adds a matched line and a new off-catalog product 
   const bin = await organization.createBin({ quantity: 5 });
   server.receiptReader.reading.lines = [
     { description: 'SINK STRAINER', qty: 2, unit_cost: 11.48 },
-    { description: 'BARB FITTING', qty: 4, unit_cost: 1.25 },
+    { description: 'COUNTER SPECIAL', qty: 4, unit_cost: 1.25 },
   ];
   await signIn(organization.technician);
 
