@@ -4,7 +4,7 @@ import { trimToNull } from '../primitives/text';
 import type { Product, Property } from '../rows/catalog';
 import { getCurrentRow } from '../rows/current-row';
 import type { Location } from '../rows/locations';
-import type { Bin } from '../rows/stock';
+import type { Bin, Movement } from '../rows/stock';
 import type { Tables } from '../rows/tables';
 import type { Actor, CommandContext } from './context';
 import type { Access } from './definition';
@@ -105,6 +105,11 @@ export function requireProduct({ rows }: CommandContext, productId: string): Pro
   const product = getCurrentRow(rows, 'products', productId);
   if (!product) throw new Rejection('not_found', 'That part is not in the catalog');
   return product;
+}
+
+export function requireMovement(movement: Movement | undefined): Movement {
+  if (!movement) throw new Rejection('not_found', 'That movement was not found');
+  return movement;
 }
 
 export function requireProperty({ rows }: CommandContext, propertyId: string): Property {

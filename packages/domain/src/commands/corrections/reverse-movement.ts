@@ -1,8 +1,7 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { requireValid } from '../../decision/guards';
+import { requireMovement, requireValid } from '../../decision/guards';
 import { validateReasonNote } from '../../decision/reason-note';
-import { Rejection } from '../../decision/rejection';
 import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatQuantity, validateQuantity } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
@@ -78,11 +77,6 @@ export function validateReversal(
   }
   if (qty > unreversedQuantity) return `Only ${formatQuantity(unreversedQuantity)} left to reverse`;
   return validateReasonNote(reason, note);
-}
-
-function requireMovement(movement: Movement | undefined): Movement {
-  if (!movement) throw new Rejection('not_found', 'That movement was not found');
-  return movement;
 }
 
 /** Posts a new pair in the opposite direction. Each new leg reverses the original leg of its bin. */

@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines } from '../../decision/guards';
+import { mapLines, requireMovement } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { MISTAKE_REASON } from '../../ledger/paper-entries';
 import { postMovement } from '../../ledger/post-movement';
@@ -26,9 +26,8 @@ const MOVEMENT_NOTE = 'Handed over, but did not arrive';
 
 function takeBackLine(context: CommandContext, line: MissingLine, isLost: boolean): void {
   const { rows } = context;
-  const inbound = rows.getRow('movements', line.movement_id);
-  const outbound = inbound && getPairedMovement(rows, inbound);
-  if (!inbound || !outbound) throw new Rejection('not_found', 'That movement was not found');
+  const inbound = requireMovement(rows.getRow('movements', line.movement_id));
+  const outbound = requireMovement(getPairedMovement(rows, inbound));
   const qty = calculateMissingQuantity(rows, inbound, line.qty_received);
   if (qty === 0) return;
   const { product_id, order_line_id } = inbound;

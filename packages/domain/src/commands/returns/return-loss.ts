@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireValid } from '../../decision/guards';
+import { mapLines, requireMovement, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { insertMovement } from '../../ledger/append-movement';
 import { getLedgerBin } from '../../ledger/bin-links';
@@ -58,12 +58,6 @@ function listLostLots(supplierReturn: SupplierReturn): LostLot[] {
   });
 }
 
-function requireMovement({ rows }: CommandContext, movementId: string): Movement {
-  const movement = rows.getRow('movements', movementId);
-  if (!movement) throw new Rejection('not_found', 'That movement was not found');
-  return movement;
-}
-
 /** Inserts `adjustment` in the bin of `source`, with the `receive` that cancels it. Returns the adjustment. */
 function insertAdjustmentPair(
   context: CommandContext,
@@ -104,7 +98,7 @@ export const recordReturnLoss: CommandDefinition<RecordReturnLossPayload> = {
     requireSeenCredits(supplierReturn, command.seen_credited_amount);
     requireValid(validateLoss(supplierReturn));
     const losses = mapLines(listLostLots(supplierReturn), ({ movementId, qty, unit_cost }) =>
-      insertAdjustmentPair(context, requireMovement(context, movementId), {
+      insertAdjustmentPair(context, requireMovement(context.rows.getRow('movements', movementId)), {
         qty_delta: -qty,
         unit_cost,
         note: trimToNull(command.note),
@@ -131,7 +125,7 @@ export const reopenReturn: CommandDefinition<{ return_id: string }> = {
     const supplierReturn = requireReturn(context, return_id);
     if (!supplierReturn.closure) throw new Rejection('conflict', 'This return is not closed');
     mapLines(supplierReturn.closure.loss_movement_ids, (movementId) => {
-      const loss = requireMovement(context, movementId);
+      const loss = requireMovement(context.rows.getRow('movements', movementId));
       insertAdjustmentPair(context, loss, {
         qty_delta: -loss.qty_delta,
         unit_cost: loss.unit_cost,

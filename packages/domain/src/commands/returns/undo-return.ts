@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
-import { mapLines, requireValid } from '../../decision/guards';
+import { mapLines, requireMovement, requireValid } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { getDatedEntry } from '../../ledger/dated-entry';
 import { MISTAKE_REASON } from '../../ledger/paper-entries';
@@ -27,8 +27,7 @@ export function validateUndoable(supplierReturn: SupplierReturn): string | undef
 function undoLine(context: CommandContext, line: ReturnLine): void {
   const qty = getReturnedQuantity(line);
   if (line.movement_id === null || qty === 0) return;
-  const movement = context.rows.getRow('movements', line.movement_id);
-  if (!movement) throw new Rejection('not_found', 'That movement was not found');
+  const movement = requireMovement(context.rows.getRow('movements', line.movement_id));
   const { bin_id, occurred_at } = getDatedEntry(context.rows, movement);
   postMovement(context, {
     key: movement.id,
