@@ -47,7 +47,7 @@ test('a usual part is issued from Home in 4 taps', async ({ page, organization, 
   const getTapCount = await startTapCounter(page);
 
   await getButton(page, 'Issue').click();
-  await getButton(page, /^PEX elbow Shelf A · 8 each in stock/).click();
+  await getButton(page, /^PEX elbow Shelf A · 8 each on hand/).click();
   await confirmIssue(page, 1);
 
   expect(await getTapCount()).toBe(4);

@@ -57,7 +57,7 @@ test('an invitation is resent and canceled', async ({ page, server, organization
   await getButton(page, /^Nia Newhire/).click();
   await getButton(page, 'Cancel invitation').click();
 
-  await expect(page.getByRole('status')).toContainText('Invitation canceled');
+  await expect(page.getByRole('status')).toContainText('Invitation cancelled');
   expect(await listInvitations(organization.admin)).toEqual([]);
 });
 

@@ -68,7 +68,7 @@ for (const { path, field } of [
 
 test('a manager moves a bin to another shelf offline', async ({ page, context, organization }) => {
   await organization.createBin({ quantity: 5 });
-  await openManageScreen(page, organization.manager, 'Bins and levels');
+  await openManageScreen(page, organization.manager, 'Bins');
   await context.setOffline(true);
 
   await getButton(page, /PEX elbow/).click();

@@ -7,7 +7,7 @@ import { chooseFile } from './support/import-actions';
 import { listClippedTexts, PhoneWindow, SMALL_PHONE, USUAL_PHONE } from './support/phone-window';
 import { resolveRoute } from './support/screen-addresses';
 
-const USUAL_PART = / Shelf .* in stock$/;
+const USUAL_PART = / Shelf .* on hand$/;
 const MIN_LIST_HEIGHT = 64;
 /** More than any form has, except a grid. */
 const MAX_FIELD_COUNT = 6;

@@ -27,7 +27,7 @@ test('a photo that another van sent adds nothing, and that van is not named', as
   );
   const copy = await createReadReceipt(organization, INVOICE, { photo });
   await signInAndOpen(page, organization.technician, `/receipts/${copy.id}`);
-  await expect(getText(page, /^Someone in your company sent it on/)).toBeVisible();
+  await expect(getText(page, /^Someone else sent it on/)).toBeVisible();
   await expect(getButton(page, 'Say if it is the same receipt')).toBeDisabled();
 
   await getRadio(page, 'Same receipt, add nothing').click();

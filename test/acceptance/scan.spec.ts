@@ -209,7 +209,7 @@ test('an unknown barcode offers to create an off-catalog product', async ({ page
   await getButton(page.getByRole('dialog'), 'Create off-catalog product').click();
   await getField(page, 'Name').fill('Jumbo wax ring');
   await getField(page, 'Unit cost (USD)').fill('1,35');
-  await getButton(page, 'Save product').click();
+  await getButton(page, 'Save part').click();
 
   await expect(getText(page, 'Off-catalog')).toBeVisible();
   await expect

@@ -32,7 +32,7 @@ test('"Issue this part" opens on the van that has it', async ({ page, organizati
 
   await getButton(page, 'Issue this part').click();
 
-  await expect(getText(page, '5 each in stock')).toBeVisible();
+  await expect(getText(page, '5 each on hand')).toBeVisible();
 });
 
 test.describe('with an abandoned issue, a part opened from its bin', () => {

@@ -98,6 +98,6 @@ test('names add no header, recipient or line', async ({ smtp, server, email }) =
   await postInvitation(admin, { email, display_name: name });
   const { headers, text } = await takeMail(smtp, email);
 
-  expect(headers).toContain('Subject: Join Acme Bcc: spy@example.com on Field Inventory');
+  expect(headers).toContain('Subject: Join Acme Bcc: spy@example.com on Field Technician Inventory');
   expect(`${headers}\n${text}`).not.toMatch(/^Bcc:/m);
 });

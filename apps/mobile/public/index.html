@@ -10,7 +10,7 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <title>Field Inventory</title>
+    <title>Field Technician Inventory</title>
     <style>
       html,
       body,
@@ -28,7 +28,7 @@
     </style>
   </head>
   <body>
-    <noscript>Field Inventory needs JavaScript.</noscript>
+    <noscript>Field Technician Inventory needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -30,7 +30,7 @@ export function InvitationSheet({ item, invitation, onClose }: InvitationSheetPr
   }
 
   const resend = useAction(() => changeInvitation('resend', `Invited ${item.name} again`));
-  const cancel = useAction(() => changeInvitation('cancel', 'Invitation canceled'));
+  const cancel = useAction(() => changeInvitation('cancel', 'Invitation cancelled'));
   const footer = (
     <>
       <ErrorNotice message={cancel.error ?? resend.error} />

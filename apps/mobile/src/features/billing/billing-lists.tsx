@@ -107,7 +107,7 @@ export function UnbilledList({
       details={joinDetails(formatCount(job.line_count, 'part'), `cost ${formatMoney(job.cost, currency)}`)}
     >
       {job.since <= overdueTime && <Badge label={`Since ${formatDate(job.since)}`} tone="warning" />}
-      {job.price < 0 && <Badge label="Credit" tone="accent" />}
+      {job.price < 0 && <Badge label="Customer credit" tone="accent" />}
       {job.price >= 0 && job.was_billed && <Badge label="Changed since billed" tone="accent" />}
       {job.unpriced_line_count > 0 && (
         <Badge label={`${job.unpriced_line_count} with no price`} tone="warning" />

@@ -40,7 +40,7 @@ export function LineTable({ lines, onLeave }: { lines: NotedLine[]; onLeave?: ()
           trailing={<Text variant="label">{formatMoney(amount, currency)}</Text>}
           onPress={() => openPart(product_id)}
         >
-          {qty < 0 && <Badge label="Credit" tone="accent" />}
+          {qty < 0 && <Badge label="Customer credit" tone="accent" />}
           {unit_price === 0 && <Badge label="No price" tone="warning" />}
         </ListRow>
       ))}

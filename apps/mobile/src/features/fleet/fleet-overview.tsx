@@ -34,7 +34,7 @@ function ReadFailureNotice({ fleet: { hasReadFailed, activity, refetch } }: { fl
   if (!hasReadFailed) return null;
   const state = activity ? `are from ${formatDateTime(activity.read_at)}` : 'did not load';
   return (
-    <Notice tone="neutral" title={`Losses, last syncs and some attention items ${state}`}>
+    <Notice tone="neutral" title={`Losses, last syncs and part of what needs attention ${state}`}>
       {!isOffline && <Button label="Try again" variant="secondary" shape="compact" onPress={refetch} />}
     </Notice>
   );

@@ -75,7 +75,7 @@ function StockCards({ locations }: { locations: RankedLocation[] }): ReactNode {
   return (
     <>
       <MetricCard
-        title="In stock"
+        title="Stock value"
         value={formatRoundedMoney(stockValue, currency)}
         onPress={() => router.push('/reporting?report=stock-value')}
       />

@@ -50,7 +50,7 @@ export function ExportScreen(): ReactNode {
           <ExportPanel key={kind} kind={kind} />
         ))}
         <Text variant="detail" color="muted">
-          Archived items are left out. An Excel file holds up to {formatCount(MAX_XLSX_EXPORT_ROWS, 'row')}{' '}
+          Archived records are left out. An Excel file holds up to {formatCount(MAX_XLSX_EXPORT_ROWS, 'row')}{' '}
           and keeps leading zeros when you open it. CSV has no limit.
         </Text>
       </Column>

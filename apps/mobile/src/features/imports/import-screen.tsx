@@ -24,7 +24,7 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
   catalog: {
     title: 'Parts and their costs',
     message:
-      'Your item list or a supplier’s price list. New parts are added, known ones are updated, and stock is left alone.',
+      'Your parts list or a supplier’s price list. New parts are added, known ones are updated, and stock is left alone.',
     columns: ['SKU', 'Name', 'Barcode', 'Unit', 'Unit cost', 'Supplier', 'Pack size'],
   },
   bins: {
@@ -35,7 +35,7 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
   },
   properties: {
     title: 'Where parts get installed',
-    message: 'Your list of job sites or customers. An address can be in one column or several.',
+    message: 'Your list of properties or customers. An address can be in one column or several.',
     columns: ['Label', 'Address', 'City', 'State', 'Postal code'],
   },
   jobs: {

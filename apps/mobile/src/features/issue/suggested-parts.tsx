@@ -28,7 +28,7 @@ function describeStock(snapshot: Snapshot, locationId: string, product: Product)
   const onHand = sumQuantities(bins.map(({ quantity }) => quantity));
   return joinDetails(
     `${bins.length > 1 ? 'Shelves' : 'Shelf'} ${bins.map(({ code }) => code).join(', ')}`,
-    onHand === 0 ? 'None left' : `${formatQuantity(onHand)} ${product.unit} in stock`,
+    onHand === 0 ? 'None left' : `${formatQuantity(onHand)} ${product.unit} on hand`,
   );
 }
 

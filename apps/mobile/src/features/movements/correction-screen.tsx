@@ -47,7 +47,7 @@ function ReductionCost({ issue }: { issue: Issue }): ReactNode {
   if (!isLateReduction(issue, now)) {
     return (
       <Text variant="detail" color="muted">
-        {`Lowering a quantity costs no score points until ${formatDateTime(getFreeReductionDeadline(issue))}.`}
+        {`Lowering a quantity costs no points until ${formatDateTime(getFreeReductionDeadline(issue))}.`}
       </Text>
     );
   }
@@ -126,7 +126,7 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
   );
   return (
     <Screen
-      title="Correct Issue"
+      title="Correct an issue"
       subtitle={joinDetails(
         describeLocation(rows, issue.location_id),
         formatTime(issue.occurred_at, SHORT_TIME_FORMAT),

@@ -84,7 +84,7 @@ export function IssueDetailScreen(): ReactNode {
         <Notice
           tone="warning"
           title={`Lowered after more than ${FREE_REDUCTION_HOURS} hours`}
-          message={`That costs ${POINTS_PER_ISSUE} score points until ${formatDate(getExpiryTime(issue.late_reduction_at))}.`}
+          message={`That costs ${POINTS_PER_ISSUE} points until ${formatDate(getExpiryTime(issue.late_reduction_at))}.`}
         />
       )}
       {(issue.property_id !== null || !issue.undone_at) && (

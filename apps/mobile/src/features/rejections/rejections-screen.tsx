@@ -112,7 +112,7 @@ export function RejectionsScreen(): ReactNode {
     )
   );
   return (
-    <Screen isWide layout="fill" title="Rejected Changes" subtitle={`${openCount} open`}>
+    <Screen isWide layout="fill" title="Rejected changes" subtitle={`${openCount} open`}>
       <SplitView
         list={<RejectionList changes={changes} view={view} memberId={member} selectedId={selected} />}
         detail={detail}

@@ -17,7 +17,7 @@ const MAX_STRIP_LENGTH = 5;
 const EXPLANATIONS: Record<ReportName, string> = {
   usage: 'Parts issued, less parts put back, at their cost when issued.',
   'stock-value': 'Stock at the end of the day, at that day’s catalog costs.',
-  losses: 'Adjustments and count differences, less what was reversed or later explained.',
+  losses: 'Adjustments and count variances, less what was reversed or later explained.',
   spend:
     'Orders received + receipts − credits = spent, before tax. An order’s invoice counts once, under receipts. What is still on order is not spent yet.',
   purchases:

@@ -33,7 +33,7 @@ import { Screen } from '@/ui/screen';
 import { Stepper } from '@/ui/stepper';
 import { useShowToast } from '@/ui/toast';
 
-const TITLE = 'Request a Part';
+const TITLE = 'Request a part';
 
 interface RequestValues {
   locationId: string;

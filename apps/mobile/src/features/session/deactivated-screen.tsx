@@ -15,7 +15,7 @@ export function DeactivatedScreen({
 }): ReactNode {
   return (
     <EntryScreen title={DEACTIVATED_MESSAGE}>
-      <Text color="muted">Only your company's admin can reactivate it.</Text>
+      <Text color="muted">Only an admin can reactivate it.</Text>
       {unsentCount === 0 ? (
         <Text color="muted">No unsent changes are on this device.</Text>
       ) : (

@@ -29,7 +29,7 @@ export function LinkedServerGate({ children }: { children: ReactNode }): ReactNo
     <EntryScreen title="Connect to this server?">
       <Text variant="code">{linkedServerUrl}</Text>
       <Text color="muted">
-        Your password and your work will go there. Connect only if it is your company's.
+        Your password and your work will go there. Connect only if it is your organization's.
       </Text>
       {serverAddress !== '' && (
         <Notice

@@ -7,7 +7,7 @@ import { Text } from '@/ui/text';
 export function UnlinkedScreen({ onUseAnotherAccount }: { onUseAnotherAccount: () => void }): ReactNode {
   return (
     <EntryScreen title={NO_ORGANIZATION_MESSAGE}>
-      <Text color="muted">Ask your company's admin to invite you.</Text>
+      <Text color="muted">Ask your admin to invite you.</Text>
       <Button label="Use another account" variant="secondary" onPress={onUseAnotherAccount} />
     </EntryScreen>
   );

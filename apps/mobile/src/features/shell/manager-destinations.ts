@@ -45,7 +45,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
   {
     title: 'Stock',
     destinations: [
-      { label: 'Issue parts', href: '/issue', icon: PackageMinus },
+      { label: 'Issue Parts', href: '/issue', icon: PackageMinus },
       { label: 'Transfer', href: '/transfer', icon: ArrowLeftRight },
       { label: 'Return to supplier', href: '/return', icon: Undo2 },
       { label: 'Credits owed', href: '/returns', icon: HandCoins },
@@ -62,7 +62,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
       { label: 'Parts', href: '/products', icon: Wrench },
       { label: 'Kits', href: '/kits', icon: Layers },
       { label: 'Cost differences', href: '/cost-differences', icon: Diff },
-      { label: 'Bins and levels', href: '/admin/bins', icon: Boxes },
+      { label: 'Bins', href: '/admin/bins', icon: Boxes },
       { label: 'Suppliers', href: '/suppliers', icon: Store },
       { label: 'Properties', href: '/properties', icon: MapPin },
     ],
@@ -72,7 +72,7 @@ export const MANAGE_SECTIONS: { title: string; destinations: Destination[] }[] =
     destinations: [
       { label: 'Import', href: '/import', icon: FileUp },
       { label: 'Van templates', href: '/templates', icon: Copy },
-      { label: 'Edit levels in bulk', href: '/levels', icon: SlidersHorizontal },
+      { label: 'Edit levels', href: '/levels', icon: SlidersHorizontal },
       { label: 'Labels', href: '/labels', icon: Tags },
       { label: 'Export', href: '/export', icon: FileDown },
     ],

@@ -89,7 +89,7 @@ export function SupplierParts({ group: { title, supplier, parts } }: { group: Pa
               supplier.email || 'No email address yet',
               supplier.account_number && `account ${supplier.account_number}`,
             )
-          : 'Check parts to set their supplier'
+          : 'Tick parts to set their supplier'
       }
       footer={footer}
     >

@@ -45,7 +45,7 @@ function SaveKitSheet({ lines, onClose }: { lines: KitLine[]; onClose: () => voi
         onChangeText={setName}
       />
       <Text variant="detail" color="muted">
-        Everyone in the company can then add these parts to an issue at once.
+        Every member can then add these parts to an issue at once.
       </Text>
       <EntryList
         entries={lines.map(

@@ -106,7 +106,7 @@ export function JobPicker({ selectedNumber, onSelect, onClear, onClose }: JobPic
           <EmptyState
             icon={BriefcaseBusiness}
             title={typedNumber === null ? 'No recent jobs' : 'Not one of your recent jobs'}
-            message="Type the number of any job or work order."
+            message="Type the number of any job."
           />
         }
       />

@@ -60,7 +60,7 @@ export function NewProductSheet({
     <form.Subscribe selector={(state) => state.values}>
       {({ name, barcode }) => (
         <SaveButton
-          label="Save product"
+          label="Save part"
           duplicateQuery={{ table: 'products', id: productId, name, barcode }}
           duplicateAction={{ verb: 'Use', onSelect: (id) => (onUseExisting ?? selectProduct)(id, barcode) }}
           onSave={submit.run}

@@ -63,7 +63,7 @@ export function PropertyPicker({ onSelect, onDefer, onClose }: PropertyPickerPro
           <ListRow
             icon={Clock}
             title="Add property later"
-            subtitle={`Costs ${POINTS_PER_ISSUE} score points until you add it`}
+            subtitle={`Costs ${POINTS_PER_ISSUE} points until you add it`}
             onPress={deferProperty}
           />
         </RowGroup>

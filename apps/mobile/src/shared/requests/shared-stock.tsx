@@ -54,7 +54,7 @@ export function SharedStock({ product, isOptional }: SharedStockProps): ReactNod
           <ListRow
             key={location_name}
             title={location_name}
-            subtitle={assignee_names.join(', ') || 'Unassigned'}
+            subtitle={assignee_names.join(', ') || 'Nobody assigned'}
             trailing={<Figure value={formatQuantity(quantity)} label={product.unit} />}
           />
         ))}

@@ -13,5 +13,5 @@ export function describeLastCount({ last_counted_at }: Location, { hasCountedBin
 export function describeAssignees(snapshot: Snapshot, { assigned_member_ids }: Location): string {
   // A deactivated member keeps their assignments, for the day they are reactivated.
   const activeIds = assigned_member_ids.filter((memberId) => snapshot.getRow('members', memberId)?.active);
-  return activeIds.map((memberId) => getMemberName(snapshot, memberId)).join(', ') || 'Unassigned';
+  return activeIds.map((memberId) => getMemberName(snapshot, memberId)).join(', ') || 'Nobody assigned';
 }

@@ -52,7 +52,7 @@ function StockLineRow({
         <Text variant="detail" color="muted">
           {describeShelves(resolvedLine)}
         </Text>
-        <Text variant="detail" color="muted">{`${formatQuantity(onHand)} ${product.unit} in stock`}</Text>
+        <Text variant="detail" color="muted">{`${formatQuantity(onHand)} ${product.unit} on hand`}</Text>
       </ControlRow>
       {bins.length > 1 && (
         <Button

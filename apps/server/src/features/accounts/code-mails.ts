@@ -33,10 +33,10 @@ export function buildInvitationMail(
   const organizationName = toSingleLine(names.organization_name);
   return {
     to: mailedCode.email,
-    subject: `Join ${organizationName} on Field Inventory`,
+    subject: `Join ${organizationName} on Field Technician Inventory`,
     text: `Hello ${names.display_name},
 
-You are invited to join ${organizationName} on Field Inventory.
+You are invited to join ${organizationName} on Field Technician Inventory.
 ${buildInstructions(urls, '/accept-invitation', ['I have an invitation'], mailedCode)}
 
 The code works once, within ${INVITATION_LIFETIME.days} days. Don't share it with anyone.
@@ -48,8 +48,8 @@ If you did not expect this invitation, ignore it and nothing changes.
 export function buildPasswordResetMail(urls: ServerUrls, mailedCode: MailedCode): Mail {
   return {
     to: mailedCode.email,
-    subject: 'Reset your Field Inventory password',
-    text: `Someone asked to reset your Field Inventory password.
+    subject: 'Reset your Field Technician Inventory password',
+    text: `Someone asked to reset your Field Technician Inventory password.
 ${buildInstructions(urls, '/reset-password', ['Forgot password?', 'I already have a code'], mailedCode)}
 
 The code works once, within ${PASSWORD_RESET_LIFETIME.minutes} minutes, and replaces any earlier one. Don't share it with anyone.

@@ -59,7 +59,7 @@ export async function inviteMember(transaction: WriteTransaction, request: Invit
 }
 
 function createInvitationNotFoundError(): HttpError {
-  return new HttpError(404, 'not_found', 'That invitation was already accepted or canceled');
+  return new HttpError(404, 'not_found', 'That invitation was already accepted or cancelled');
 }
 
 export async function resendInvitation(transaction: WriteTransaction, invitationId: string): Promise<void> {

@@ -23,7 +23,7 @@ import { describeBinLevels } from '../order-text';
 import { ReferenceField } from '../reference-field';
 import { useExternalOrderForm, validateExternalOrder } from './use-external-order-form';
 
-const TITLE = 'External Order';
+const TITLE = 'External order';
 
 interface OrderedPartsProps {
   locationId: string;

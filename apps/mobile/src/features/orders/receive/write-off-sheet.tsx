@@ -10,10 +10,12 @@ import { TextField } from '@/ui/text-field';
 import type { DeliveryView } from './delivery-values';
 
 const OTHER_REASON = 'other';
-const REASON_OPTIONS = ['short shipped', 'damaged', 'wrong part', 'canceled', OTHER_REASON].map((reason) => ({
-  value: reason,
-  label: capitalizeText(reason),
-}));
+const REASON_OPTIONS = ['short shipped', 'damaged', 'wrong part', 'cancelled', OTHER_REASON].map(
+  (reason) => ({
+    value: reason,
+    label: capitalizeText(reason),
+  }),
+);
 
 interface WriteOffSheetProps {
   view: DeliveryView;

@@ -58,7 +58,7 @@ export function StockEffectSummary({ effect }: { effect: StockEffect | undefined
     <>
       <RowGroup>
         <DetailRow
-          label="In stock"
+          label="On hand"
           value={formatChange(before.map(describeStock).join(' + '), describeStock(after))}
         />
         <DetailRow

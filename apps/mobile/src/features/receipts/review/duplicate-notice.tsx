@@ -41,7 +41,7 @@ export function DuplicateNotice({ receipt, question, onAnswer }: DuplicateNotice
           ? `This ${receipt.is_pdf ? 'PDF' : 'photo'} was sent before`
           : `This looks like ${name === 'invoice' ? 'an' : 'a'} ${name} that was sent before`
       }
-      message={original ? describeSender(snapshot, original) : `Someone in your company sent it${dateText}.`}
+      message={original ? describeSender(snapshot, original) : `Someone else sent it${dateText}.`}
     >
       <Choice
         label={`Is it the same ${name}?`}

@@ -45,7 +45,7 @@ export function ScanReceiptScreen(): ReactNode {
     jobNumber: normalizeJobNumber(params.job),
   });
   const { location, photo } = form;
-  const title = retakenReceipt ? 'Retake Receipt' : 'Scan Receipt';
+  const title = retakenReceipt ? 'Retake receipt' : 'Scan Receipt';
   if (!location) return <NoLocationsScreen title={title} />;
   if (form.isLoading)
     return (

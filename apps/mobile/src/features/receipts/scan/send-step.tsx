@@ -46,7 +46,7 @@ export function SendStep({ title, photo, location, form, isRetake }: SendStepPro
   ) : (
     <>
       <Row>
-        <Button {...TOOL_BUTTON_PROPS} label="Redo" icon={Camera} onPress={discardPhoto} />
+        <Button {...TOOL_BUTTON_PROPS} label="Retake" icon={Camera} onPress={discardPhoto} />
         <Button
           {...TOOL_BUTTON_PROPS}
           label="Turn"
