@@ -29,14 +29,6 @@ interface CodeDelivery extends MailPayload {
   onSent?: (connection: Connection) => Promise<void>;
 }
 
-function queryAsOwner<Row extends object>(
-  { database }: Services,
-  sql: string,
-  values: unknown[],
-): Promise<Row[]> {
-  return database.runAsOwner((connection) => connection.query<Row>(sql, values));
-}
-
 /**
  * Generates the code at the moment of sending, so it is in no job payload and an SMTP outage uses none of its
  * lifetime. A failure revokes the code, because a mail server's log or bounce can quote it.
@@ -44,7 +36,9 @@ function queryAsOwner<Row extends object>(
 async function deliverCode(services: Services, delivery: CodeDelivery): Promise<void> {
   const { table, org_id, mail_id, email, lifetime, buildMail, onSent } = delivery;
   const updateRow = (assignments: string, values: unknown[]): Promise<object[]> =>
-    queryAsOwner(services, `update ${table} set ${assignments} where mail_id = $1`, [mail_id, ...values]);
+    services.database.runAsOwner((connection) =>
+      connection.query(`update ${table} set ${assignments} where mail_id = $1`, [mail_id, ...values]),
+    );
   const mailedCode = { email, code: generateCode() };
   const now = services.clock.now().toISOString();
   await updateRow('code_hash = $2, expires_at = $3', [
@@ -74,16 +68,17 @@ export const sendInvitationJob: Job = {
   name: 'send_invitation',
   async run(services, payload) {
     const { mail_id } = payload as MailPayload;
-    const [invitation] = await queryAsOwner<{
-      org_id: string;
-      email: string;
-      display_name: string;
-      organization_name: string;
-    }>(
-      services,
-      `select org_id, email, display_name, organizations.name as organization_name
+    const [invitation] = await services.database.runAsOwner((connection) =>
+      connection.query<{
+        org_id: string;
+        email: string;
+        display_name: string;
+        organization_name: string;
+      }>(
+        `select org_id, email, display_name, organizations.name as organization_name
        from invitations join organizations using (org_id) where mail_id = $1 and sent_at is null`,
-      [mail_id],
+        [mail_id],
+      ),
     );
     if (!invitation) return;
     await deliverCode(services, {
@@ -101,16 +96,17 @@ export const sendPasswordResetJob: Job = {
   name: 'send_password_reset',
   async run(services, payload) {
     const { mail_id } = payload as MailPayload;
-    const [reset] = await queryAsOwner<{ email: string; org_id: string | null }>(
-      services,
-      `select email, (select org_id from members where user_id = users.id and active)
+    const [reset] = await services.database.runAsOwner((connection) =>
+      connection.query<{ email: string; org_id: string | null }>(
+        `select email, (select org_id from members where user_id = users.id and active)
        from password_resets join users using (email) where mail_id = $1 and sent_at is null`,
-      [mail_id],
+        [mail_id],
+      ),
     );
     if (!reset) {
-      await queryAsOwner(services, 'delete from password_resets where mail_id = $1 and sent_at is null', [
-        mail_id,
-      ]);
+      await services.database.runAsOwner((connection) =>
+        connection.query('delete from password_resets where mail_id = $1 and sent_at is null', [mail_id]),
+      );
       return;
     }
     await deliverCode(services, {
