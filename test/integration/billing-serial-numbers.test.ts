@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { JOB, markBilled, readBilling } from '../support/billing';
 import { test as baseTest } from '../support/fixtures';
 import { buildCorrection } from '../support/movement-commands';
-import { createHeaterBin, issueUnits } from '../support/serial-numbers';
+import { buildSerialEntries, createHeaterBin, issueUnits } from '../support/serial-numbers';
 
 const test = baseTest.extend({
   bin: async ({ organization }, provide) => provide(await createHeaterBin(organization)),
@@ -61,12 +61,66 @@ describe('an unbilled line', () => {
     });
     expect(await readLineSerials(organization)).toEqual([['A1']]);
   });
+});
 
-  test('does not name the unit that stays when it is a credit', async ({ organization, installHeaters }) => {
+describe('a credit', () => {
+  function moveIssue({ technician }, { issue_id }, job_number) {
+    return technician.applyCommand({ kind: 'correct_issue', issue_id, job_number, lines: [] });
+  }
+
+  function changeSerials({ technician }, bin, command, { removed = [], added = [] }) {
+    return technician.applyCommand({
+      ...command,
+      removed_serial_numbers: buildSerialEntries(bin, ...removed),
+      added_serial_numbers: buildSerialEntries(bin, ...added),
+    });
+  }
+
+  test('names the unit that went back', async ({ organization, bin, installHeaters }) => {
     const movement = await installHeaters('A1', 'B2');
     await markBilled(organization.manager, JOB);
+    await changeSerials(organization, bin, buildCorrection(movement, 1), { removed: ['A1'] });
+    expect(await readLineSerials(organization)).toEqual([['A1']]);
+  });
+
+  test('does not name a serial number that was mistyped', async ({ organization, bin, installHeaters }) => {
+    const movement = await installHeaters('AI', 'B2');
+    await markBilled(organization.manager, JOB);
+    await changeSerials(organization, bin, buildCorrection(movement, 2), { removed: ['AI'], added: ['A1'] });
+    await changeSerials(organization, bin, buildCorrection(movement, 1), { removed: ['B2'] });
+    expect(await readLineSerials(organization)).toEqual([['B2']]);
+  });
+
+  test('does not name the unit of an earlier credit', async ({ organization, installHeaters }) => {
+    const movement = await installHeaters('A1', 'B2');
+    for (const qty of [1, 0]) {
+      await markBilled(organization.manager, JOB);
+      await organization.technician.applyCommand(buildCorrection(movement, qty));
+    }
+    expect(await readLineSerials(organization)).toEqual([['A1']]);
+  });
+
+  test('does not name a unit that was never billed', async ({ organization, installHeaters }) => {
+    const billedMovement = await installHeaters('A1');
+    await markBilled(organization.manager, JOB);
+    for (const movement of [billedMovement, await installHeaters('B2')])
+      await organization.technician.applyCommand(buildCorrection(movement, 0));
+    expect(await readLineSerials(organization)).toEqual([['A1']]);
+  });
+
+  test('names the units that moved to another job', async ({ organization, installHeaters }) => {
+    const movement = await installHeaters('A1', 'B2');
+    await markBilled(organization.manager, JOB);
+    await moveIssue(organization, movement, 'WO-8');
+    expect(await readLineSerials(organization)).toEqual([['A1', 'B2']]);
+  });
+
+  test('does not name a unit that moved away and back', async ({ organization, installHeaters }) => {
+    const movement = await installHeaters('A1', 'B2');
+    await markBilled(organization.manager, JOB);
+    for (const jobNumber of ['WO-8', 'WO-7']) await moveIssue(organization, movement, jobNumber);
     await organization.technician.applyCommand(buildCorrection(movement, 1));
-    expect(await readLineSerials(organization)).toEqual([[]]);
+    expect(await readLineSerials(organization)).toEqual([['B2']]);
   });
 });
 

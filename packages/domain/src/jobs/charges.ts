@@ -1,8 +1,9 @@
 import type { CommandContext } from '../decision/context';
 import { deriveId } from '../primitives/ids';
-import type { BillingTarget } from '../rows/billing';
+import type { BillingTarget, Charge } from '../rows/billing';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
+import type { SerialEntry } from '../rows/serial-numbers';
 import type { Issue, Movement } from '../rows/stock';
 import { convertQuantity } from '../rows/unit-conversion';
 
@@ -22,12 +23,20 @@ export function isSameTarget(rows: RowReader, left: Destination, right: Destinat
   return getCurrentId(left.property_id) === getCurrentId(right.property_id);
 }
 
+/** Returns the serial numbers among `entries` of `productId`, or of a product that was merged with it. */
+function selectSerialNumbers(rows: RowReader, entries: SerialEntry[], productId: string): string[] {
+  const getCurrentId = (id: string): string | undefined => getCurrentRow(rows, 'products', id)?.id;
+  return entries
+    .filter((entry) => getCurrentId(entry.product_id) === getCurrentId(productId))
+    .map((entry) => entry.serial_number);
+}
+
 /** `qty` is in the unit of `original`, the first movement of the issue's line. */
 function putCharge(
   context: CommandContext,
   issue: Issue,
   original: Movement,
-  { id, qty }: { id: string; qty: number },
+  { id, qty, serial_numbers }: Pick<Charge, 'id' | 'qty' | 'serial_numbers'>,
 ): void {
   const target = getBillingTarget(issue);
   if (!target || qty === 0 || context.isPrediction) return;
@@ -39,6 +48,7 @@ function putCharge(
     product_id: original.product_id,
     qty,
     unit_cost: original.unit_cost,
+    serial_numbers,
     created_at: context.receivedAt,
     bill_id: null,
     unit_price: null,
@@ -52,7 +62,7 @@ export function chargeMovement(context: CommandContext, issue: Issue, movement: 
   const original = reverses_movement_id === null ? movement : rows.getRow('movements', reverses_movement_id);
   if (!original) return;
   const qty = convertQuantity(rows, -qty_delta, product_id, original.product_id);
-  putCharge(context, issue, original, { id, qty });
+  putCharge(context, issue, original, { id, qty, serial_numbers: [] });
 }
 
 /** If a correction changed the issue's target, credits the previous one for `lines` and charges the new one. */
@@ -61,12 +71,28 @@ export function moveCharges(
   previousIssue: Issue,
   issue: Issue,
   lines: { movement: Movement; issuedQuantity: number }[],
+  serialEntries: SerialEntry[],
 ): void {
   if (isSameTarget(context.rows, previousIssue, issue)) return;
   for (const { movement, issuedQuantity } of lines) {
+    const serial_numbers = selectSerialNumbers(context.rows, serialEntries, movement.product_id);
     const creditId = deriveId(context.clientId, 'credit', movement.id);
-    putCharge(context, previousIssue, movement, { id: creditId, qty: -issuedQuantity });
+    putCharge(context, previousIssue, movement, { id: creditId, qty: -issuedQuantity, serial_numbers });
     const chargeId = deriveId(context.clientId, 'charge', movement.id);
-    putCharge(context, issue, movement, { id: chargeId, qty: issuedQuantity });
+    putCharge(context, issue, movement, { id: chargeId, qty: issuedQuantity, serial_numbers });
+  }
+}
+
+/** Names `removedEntries` on the credits for what the command has put back from `issue`. */
+export function creditSerialNumbers(
+  { rows }: CommandContext,
+  issue: Issue,
+  removedEntries: SerialEntry[],
+): void {
+  for (const { id, qty_delta } of rows.changes.findRows('movements', { issue_id: issue.id })) {
+    const credit = qty_delta > 0 && rows.changes.getRow('charges', id);
+    if (!credit) continue;
+    const serialNumbers = selectSerialNumbers(rows, removedEntries, credit.product_id);
+    rows.putRow('charges', { ...credit, serial_numbers: [...credit.serial_numbers, ...serialNumbers] });
   }
 }

@@ -17,6 +17,8 @@ export interface Charge extends BillingTarget {
   /** Negative for a credit. */
   qty: number;
   unit_cost: number;
+  /** Those that a correction took off the target or moved to it. An issue's own charge has none, since they can follow later. */
+  serial_numbers: string[];
   /** When the server got the change. */
   created_at: Timestamp;
   /** Null while the charge is unbilled, as is `unit_price`. */
@@ -42,7 +44,7 @@ export interface BillLine {
   unit_price: number;
   /** `qty` × `unit_price`, rounded to cents. */
   amount: number;
-  /** Those of its units. A credit has none. */
+  /** Those of its units. */
   serial_numbers: string[];
 }
 

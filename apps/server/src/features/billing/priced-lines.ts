@@ -64,15 +64,27 @@ export function buildUnbilledLinesQuery(conditionSql = 'true'): string {
     from charges where bill_id is null and created_at >= ${START_SQL} and ${conditionSql}`);
 }
 
-/** Selects the serial numbers of `line`, a row of unbilled `lines`: those of the issues that it charges for. */
-export const LINE_SERIAL_NUMBERS_SQL = `array(
+/** Those of the issues that `line` charges for. */
+const CHARGED_SERIAL_NUMBERS_SQL = `
   select serial_number from serial_numbers serial
   left join merged_products on merged_products.duplicate_id = serial.product_id
-  where line.qty > 0 and not is_removed and coalesce(merged_products.current_id, serial.product_id) = line.product_id
+  where not is_removed and coalesce(merged_products.current_id, serial.product_id) = line.product_id
     and serial.issue_id = any (array(
       select (select issue_id from movements where id = charges.movement_id) from charges
       where charges.id = any (line.charge_ids) group by movement_id having sum(charges.qty) > 0))
-  order by received_at, issue_id, entry_index)`;
+  order by received_at, issue_id, entry_index`;
+
+/** Those that have left the movements that `line` credits, unless a correction has moved them back. */
+const CREDITED_SERIAL_NUMBERS_SQL = `
+  select serial_number from (
+    select qty, serial_numbers, sum(qty) over (partition by movement_id) as net_qty
+    from charges where id = any (line.charge_ids)
+  ) charge, unnest(serial_numbers) serial_number
+  where net_qty < 0 group by serial_number having sum(sign(qty)) < 0 order by serial_number`;
+
+/** Selects the serial numbers of `line`, a row of unbilled `lines`. */
+export const LINE_SERIAL_NUMBERS_SQL = `case
+  when line.qty > 0 then array(${CHARGED_SERIAL_NUMBERS_SQL}) else array(${CREDITED_SERIAL_NUMBERS_SQL}) end`;
 
 /** Defines `lines` from the ledger: all that is still issued, billed or not, on the issues that satisfy `conditionSql`. */
 export function buildIssuedLinesQuery(conditionSql: string): string {

@@ -59,6 +59,7 @@ function recreateCharge(context: CommandContext, target: BillingTarget, seenChar
     ...seenCharge,
     ...target,
     location_id: null,
+    serial_numbers: [],
     created_at: receivedAt,
     bill_id: null,
     unit_price: null,

@@ -17,7 +17,7 @@ import { sumLots } from '../../receipts/pair-lots';
 import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import type { Issue } from '../../rows/stock';
-import type { SerialChanges } from '../../serial-numbers/serial-entries';
+import { listSerialNumbers, type SerialChanges } from '../../serial-numbers/serial-entries';
 import { correctSerialNumbers } from './correct-serial-numbers';
 import { listIssueLines, type IssueLine } from './issue-lines';
 import { listLineLots } from './movement-lots';
@@ -140,7 +140,13 @@ export const correctIssue: CommandDefinition<CorrectIssuePayload> = {
         ...(job_number !== undefined && { job_number: normalizeJobNumber(job_number) }),
       });
       recordJobChange(context, issue);
-      moveCharges(context, previousIssue, issue, listIssueLines(rows, issue.id));
+      moveCharges(
+        context,
+        previousIssue,
+        issue,
+        listIssueLines(rows, issue.id),
+        listSerialNumbers(rows, issue.id),
+      );
     } else if (command.lines.length === 0 && !changesSerialNumbers(command)) {
       throw new Rejection('invalid', 'Choose a property or lower a quantity');
     }

@@ -1,5 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import { Rejection } from '../../decision/rejection';
+import { creditSerialNumbers } from '../../jobs/charges';
 import type { Issue } from '../../rows/stock';
 import { putSerialNumbers } from '../../serial-numbers/put-serial-numbers';
 import {
@@ -29,6 +30,8 @@ export function correctSerialNumbers(
   const storedNumbers = new Set(
     units.flatMap(({ entries }) => entries.map((entry) => normalizeSerialNumber(entry.serial_number))),
   );
+  const removedRows = previousRows.filter((row) => !storedNumbers.has(row.serial_number));
+  creditSerialNumbers(context, issue, removedRows);
   const surplusNumber = changes.added_serial_numbers
     ?.map((entry) => normalizeSerialNumber(entry.serial_number))
     .find((serialNumber) => serialNumber !== '' && !storedNumbers.has(serialNumber));

@@ -1,0 +1,1 @@
+alter table charges add column serial_numbers text[] not null default '{}';
