@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { buildIssue } from '../support/commands';
 import { test } from '../support/fixtures';
 import { previewImport, runImport, undoImport } from '../support/imports';
+import { assignJob, getLocalDate } from '../support/jobs';
 
 const JOBS = { kind: 'jobs' };
 
@@ -89,6 +90,44 @@ describe('visits', () => {
     expect(await listJobs(organization)).toMatchObject([
       { address_text: '10 Elm St', visits: [{ date: '2027-03-02' }] },
     ]);
+  });
+});
+
+describe('a file without dates', () => {
+  const UNDATED_ROW = '7,Ana,8 Elm St,,Tess,';
+
+  test('puts no job on a phone', async ({ organization }) => {
+    await importJobs(organization, UNDATED_ROW);
+    expect(await organization.findRows('job_assignments')).toEqual([]);
+  });
+
+  test('says so in its preview', async ({ organization }) => {
+    expect(JSON.stringify(await previewJobs(organization, UNDATED_ROW))).toContain(
+      '1 row has a technician but no date',
+    );
+  });
+
+  test('reaches the phones with one date for every row', async ({ organization, clock }) => {
+    const date = getLocalDate(clock);
+    const { manager } = organization;
+    const { preview } = await previewImport(manager, buildFile(UNDATED_ROW), JOBS);
+    const sources = { ...preview.sources, job_date: { value: date } };
+    await runImport(manager, buildFile(UNDATED_ROW), { ...JOBS, sources });
+    expect(await organization.findRows('job_assignments')).toMatchObject([
+      { is_assigned: true, dates: [date] },
+    ]);
+  });
+
+  test('leaves a scheduled job on its phone', async ({ organization }) => {
+    await assignJob(organization, { job_number: '7' });
+    await importJobs(organization, UNDATED_ROW);
+    expect(await organization.findRows('job_assignments')).toMatchObject([{ is_assigned: true }]);
+  });
+
+  test('withdraws a canceled job', async ({ organization }) => {
+    await assignJob(organization, { job_number: '7' });
+    await importJobs(organization, '7,Ana,8 Elm St,,,Canceled');
+    expect(await organization.findRows('job_assignments')).toMatchObject([{ is_assigned: false }]);
   });
 });
 

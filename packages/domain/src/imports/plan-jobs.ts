@@ -19,6 +19,10 @@ import { TechnicianMatcher } from './technician-matcher';
 const LISTED_NAME_COUNT = 10;
 const CANCELED_STATUS_PATTERN = /cancel/i;
 
+function isCanceled(record: ImportRecord): boolean {
+  return CANCELED_STATUS_PATTERN.test(record.job_status ?? '');
+}
+
 /** Where the column allows both orders, only a company that counts in US dollars writes the month first. */
 function chooseDateReading({ records, existingData, plan }: PlanningContext): DateReading {
   const readings = listDateReadings(
@@ -46,7 +50,19 @@ function warnOfUnknownNames({ plan }: PlanningContext, { unknownNames }: Technic
   });
 }
 
-/** A job has a row for each visit. Its rows replace the visits that it had, unless the file has none for any job. */
+function warnOfUndatedRows({ records, plan }: PlanningContext): void {
+  const rowCount = records.filter(
+    (record) => record.technicians && !record.job_date && !isCanceled(record),
+  ).length;
+  if (rowCount === 0) return;
+  plan.fileWarnings.add({
+    title: `${formatCount(rowCount, 'row has', 'rows have')} a technician but no date`,
+    message:
+      'A job needs a date to be on a technician’s phone. If the file is one day’s jobs, open Date and give it one value for every row.',
+  });
+}
+
+/** A job has a row for each visit. Its rows replace the visits that it had, unless the file says less about them. */
 export function planJobs(context: PlanningContext): void {
   const { records, existingData, plan } = context;
   const dates = chooseDateReading(context);
@@ -55,14 +71,21 @@ export function planJobs(context: PlanningContext): void {
   const rows = new RowStore();
   for (const property of existingData.properties) rows.putRow('properties', property);
   const jobsByNumber = new Map(existingData.jobs.map((job) => [job.number, job]));
-  const hasSchedule = records.some((record) => record.job_date ?? record.technicians);
+  const hasDates = records.some((record) => record.job_date);
+  const hasTechnicians = records.some((record) => record.technicians);
 
   function listVisits(record: ImportRecord): JobVisit[] {
-    if (CANCELED_STATUS_PATTERN.test(record.job_status ?? '')) return [];
+    if (isCanceled(record)) return [];
     const date = dates.get(record.job_date ?? '') ?? null;
     if (record.job_date && !date)
       plan.addRowWarning(record, `Date “${record.job_date}” is not a date, so it is left out`);
     return [{ date, member_ids: technicians.listMemberIds(record.technicians ?? '') }];
+  }
+
+  function planVisits(jobRecords: ImportRecord[], storedVisits: JobVisit[]): JobVisit[] {
+    const isScheduled = storedVisits.some(({ date }) => date !== null);
+    const replacesVisits = hasDates || (hasTechnicians && !isScheduled) || jobRecords.every(isCanceled);
+    return replacesVisits ? mergeVisits(jobRecords.flatMap(listVisits)) : storedVisits;
   }
 
   function planProperty(record: ImportRecord, job: Pick<Job, 'property_id'> | undefined): Property {
@@ -89,7 +112,7 @@ export function planJobs(context: PlanningContext): void {
 
   function planJob(number: string, jobRecords: [ImportRecord, ...ImportRecord[]]): RowDecision {
     const job = jobsByNumber.get(number);
-    const visits = hasSchedule ? mergeVisits(jobRecords.flatMap(listVisits)) : (job?.visits ?? []);
+    const visits = planVisits(jobRecords, job?.visits ?? []);
     const siteRecord = jobRecords.find((record) => record.address ?? record.customer);
     if (visits.length > LIMITS.visitsPerJob)
       return skipRow(`Has more than ${formatCount(LIMITS.visitsPerJob, 'visit')}`);
@@ -107,6 +130,7 @@ export function planJobs(context: PlanningContext): void {
       job_number: number,
       property_id: property?.id ?? null,
       visits,
+      requires_date: true,
     });
     return {
       outcome: job ? 'changed' : 'created',
@@ -121,4 +145,5 @@ export function planJobs(context: PlanningContext): void {
     else for (const record of jobRecords) plan.addDecision(record, skipRow('Has no job number'));
   }
   warnOfUnknownNames(context, technicians);
+  warnOfUndatedRows(context);
 }

@@ -14,6 +14,8 @@ export interface SaveJobPayload {
   property_id: string | null;
   /** They replace the job's earlier visits. */
   visits: JobVisit[];
+  /** Keeps visits without a date off the devices. An import sets it, because an export can list the jobs of years. */
+  requires_date?: boolean;
 }
 
 function listMemberIds({ visits }: Job): string[] {
@@ -53,7 +55,7 @@ export const saveJob: CommandDefinition<SaveJobPayload> = {
   access: 'manager',
   needsConnection: true,
 
-  decide({ job_number, property_id, visits }, context) {
+  decide({ job_number, property_id, visits, requires_date }, context) {
     const number = requireText(normalizeJobNumber(job_number) ?? '', 'Enter a job number');
     const previousJob = getOrBuildJob(context, number);
     const job = context.rows.putRow('jobs', {
@@ -63,7 +65,11 @@ export const saveJob: CommandDefinition<SaveJobPayload> = {
       is_property_stale: false,
       visits: mergeVisits(visits),
     });
-    putAssignments(context, job, [...listMemberIds(previousJob), ...listMemberIds(job)]);
+    const assignedVisits = job.visits.filter(({ date }) => date !== null || !requires_date);
+    putAssignments(context, { ...job, visits: assignedVisits }, [
+      ...listMemberIds(previousJob),
+      ...listMemberIds(job),
+    ]);
   },
 
   describe: ({ job_number }) => `Save job ${job_number}`,

@@ -40,7 +40,7 @@ function reverseJob(rows: RowReader, { id, before, after }: RowChange<'jobs'>): 
   if (before === null && job.parts_changed_at !== null) return leaveRow('The job has parts, so it stays');
   const { property_id, visits } = before ?? { property_id: null, visits: [] };
   return reverseWith(before ? 'Property and visits restored' : 'Property and visits removed', (context) =>
-    saveJob.decide({ job_number: job.number, property_id, visits }, context),
+    saveJob.decide({ job_number: job.number, property_id, visits, requires_date: true }, context),
   );
 }
 

@@ -7,5 +7,6 @@ export const jobSchemas: PayloadSchemas<typeof jobCommands> = {
     job_number: field.code,
     property_id: field.id.nullable(),
     visits: field.list({ date: field.date.nullable(), member_ids: field.ids }, LIMITS.visitsPerJob),
+    requires_date: field.boolean.optional(),
   },
 };
