@@ -204,6 +204,13 @@ test('parts whose sizes differ only in punctuation are not duplicates', async ({
   expect(await readAttentionItems(organization, 'duplicate_part')).toEqual([]);
 });
 
+test('two properties at one address are listed whatever their labels', async ({ organization }) => {
+  await organization.createProperty('Ruiz house', '8 Elm St');
+  await organization.createProperty('Ana Ruiz', '8 Elm Street, Dayton');
+
+  expect(await readAttentionItems(organization, 'duplicate_property')).toHaveLength(1);
+});
+
 test('a property with the same label and address is listed until it is merged', async ({ organization }) => {
   await organization.createProperty('Unit 4B', '9 Birch Road');
   const duplicate_property_id = await organization.createProperty('unit #4b', '210 alder court.');

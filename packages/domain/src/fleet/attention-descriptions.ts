@@ -212,7 +212,7 @@ const DESCRIBERS: Record<AttentionKind, (facts: ItemFacts) => Description> = {
   duplicate_property: ({ rows, recordId, mergeIntoId }) => ({
     title: 'Likely duplicate property',
     subtitle: joinDetails(
-      describeProperty(rows, recordId),
+      `${describeProperty(rows, recordId)} and ${describeProperty(rows, mergeIntoId ?? '')}`,
       rows.getRow('properties', recordId)?.address_text,
     ),
     href: `/properties/${recordId}/edit?merge_into=${mergeIntoId}`,

@@ -1,7 +1,9 @@
 import { normalizeBarcode } from '../codes/barcode';
 import { listBarcodes } from '../codes/barcode-lookup';
 import { getTypedSku } from '../commands/catalog/create-product';
+import { groupByKey } from '../primitives/group-by-key';
 import type { Product, Property } from '../rows/catalog';
+import { getDwellingKey, isSameDwelling } from '../search/addresses';
 import { normalizeAddress, normalizeName } from '../search/duplicates';
 import type { AttentionItem, AttentionKind } from './attention-item';
 
@@ -12,25 +14,34 @@ export type PropertyKeyFields = Pick<Property, 'id' | 'label' | 'address_text'>;
 type Candidates = Pick<ReadonlySet<string>, 'has'>;
 const EVERY_ROW: Candidates = { has: () => true };
 
+/** More properties than this at one address are taken for the tenants of a building. */
+const MAX_DUPLICATES_PER_DWELLING = 3;
+
 export function listProductKeys(product: ProductKeyFields): string[] {
   const barcodeKeys = listBarcodes(product).map(({ barcode }) => `barcode:${normalizeBarcode(barcode)}`);
   return [...barcodeKeys, `sku:${getTypedSku(product).toLowerCase()}`, `name:${normalizeName(product.name)}`];
 }
 
 /** Many buildings have a "Unit 1", so the address is part of the key. */
-export function listPropertyKeys({ label, address_text }: PropertyKeyFields): string[] {
-  return [`${normalizeAddress(label)} ${normalizeAddress(address_text)}`];
+function getLabelKey({ label, address_text }: PropertyKeyFields): string {
+  return `label:${normalizeAddress(label)} ${normalizeAddress(address_text)}`;
+}
+
+export function listPropertyKeys(property: PropertyKeyFields): string[] {
+  const dwellingKey = getDwellingKey(property);
+  return dwellingKey === undefined ? [getLabelKey(property)] : [getLabelKey(property), dwellingKey];
 }
 
 function isMarkedDistinct(left: Product | Property, right: Product | Property): boolean {
   return left.distinct_from_ids.includes(right.id) || right.distinct_from_ids.includes(left.id);
 }
 
-/** Returns an item for each row that shares a key with an earlier row, which is the one to keep. */
+/** Returns an item for each row that shares a key with an earlier row, which is the one to keep, and that `isDuplicate` confirms. */
 function findDuplicates<Row extends Product | Property>(
   kind: AttentionKind,
   rows: Row[],
   listKeys: (row: Row) => string[],
+  isDuplicate: (row: Row, earlierRow: Row) => boolean = () => true,
 ): AttentionItem[] {
   const earlierRowsByKey = new Map<string, Row[]>();
   const items: AttentionItem[] = [];
@@ -38,7 +49,9 @@ function findDuplicates<Row extends Product | Property>(
     let keptRow: Row | undefined;
     for (const key of new Set(listKeys(row))) {
       const earlierRows = earlierRowsByKey.get(key) ?? [];
-      keptRow ??= earlierRows.find((earlierRow) => !isMarkedDistinct(row, earlierRow));
+      keptRow ??= earlierRows.find(
+        (earlierRow) => !isMarkedDistinct(row, earlierRow) && isDuplicate(row, earlierRow),
+      );
       earlierRows.push(row);
       earlierRowsByKey.set(key, earlierRows);
     }
@@ -85,5 +98,12 @@ export function listProductItems(products: readonly Product[], candidates = EVER
 
 export function listPropertyItems(properties: readonly Property[], candidates = EVERY_ROW): AttentionItem[] {
   const candidateProperties = properties.filter(({ id, archived }) => !archived && candidates.has(id));
-  return findDuplicates('duplicate_property', candidateProperties, listPropertyKeys);
+  const tenants = new Set(
+    groupByKey(candidateProperties, (property) => getDwellingKey(property) ?? property.id)
+      .filter((group) => group.length > MAX_DUPLICATES_PER_DWELLING)
+      .flat(),
+  );
+  const isDuplicate = (left: Property, right: Property): boolean =>
+    getLabelKey(left) === getLabelKey(right) || (!tenants.has(left) && isSameDwelling(left, right));
+  return findDuplicates('duplicate_property', candidateProperties, listPropertyKeys, isDuplicate);
 }

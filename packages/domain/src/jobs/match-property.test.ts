@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildSiteProperty, getHouseNumber, PropertyMatcher } from './match-property';
+import { getHouseNumber } from '../search/addresses';
+import { buildSiteProperty, PropertyMatcher } from './match-property';
 
 function findLabel(properties, label, address_text) {
   const rows = properties.map(([label, address_text], index) => ({

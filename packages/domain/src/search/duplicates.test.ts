@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildProduct } from '../../../../dev/evaluate/title-catalog';
 import { listProductItems, listPropertyItems } from '../fleet/catalog-attention';
-import { findDuplicateProducts, findDuplicateProperties, findDuplicateSuppliers } from './duplicates';
+import { findDuplicateProperties } from './duplicate-properties';
+import { findDuplicateProducts, findDuplicateSuppliers } from './duplicates';
 
 const ELBOW = buildProduct({
   id: 'elbow',
@@ -37,6 +38,7 @@ test.for([
   ['4B', '', 'label'],
   ['210 Alder Ct', '', 'address'],
   ['OBrien house', '9 Birch Road', 'label'],
+  ['Ana Ruiz', '210 Alder Ct #4B, Dayton', 'address'],
   ['Unit 4B', '9 Birch Road', undefined],
   ['Unit 4A', '210 Alder Court', undefined],
   ['', '', undefined],
@@ -66,4 +68,23 @@ test('the attention list has a property whose address is abbreviated', () => {
   const properties = [buildProperty('Unit 4B', '210 Alder Court'), buildProperty('#4b', '210 Alder Ct')];
 
   expect(listPropertyItems(properties)).toMatchObject([{ recordId: '#4b', mergeIntoId: 'Unit 4B' }]);
+});
+
+test.for([
+  ['Ana Ruiz', '8 Elm Street, Dayton', 1],
+  ['8 elm st', '', 1],
+  ['Ana Ruiz', '8 Elm Avenue', 0],
+  ['Ana Ruiz', '8 Elm St, Akron', 0],
+  ['Ana Ruiz', '8 Elm St, Apt 2', 0],
+  ['2B', '8 Elm St', 0],
+])('"%s" at "%s" has %i duplicates in a house at 8 Elm St, Dayton', ([label, address, expectedCount]) => {
+  const properties = [buildProperty('Ruiz house', '8 Elm St, Dayton'), buildProperty(label, address)];
+
+  expect(listPropertyItems(properties)).toHaveLength(expectedCount);
+});
+
+test("the attention list leaves out a building's tenants", () => {
+  const labels = ['Bakery', 'Dentist', 'Florist', 'Laundry'];
+
+  expect(listPropertyItems(labels.map((label) => buildProperty(label, '75 Commerce Way')))).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { normalizeEmail } from '../accounts/credentials';
 import { createBarcodeMatcher, listBarcodes } from '../codes/barcode-lookup';
-import type { Product, Property } from '../rows/catalog';
+import type { Product } from '../rows/catalog';
 import type { Supplier } from '../rows/purchasing';
 import { ADDRESS_SPELLINGS, UNIT_DESIGNATORS } from './address-terms';
 import { foldText } from './tokenizer';
@@ -45,7 +45,7 @@ function normalizeCompanyName(name: string): string {
  * Returns a predicate for the texts that equal `text` under `normalize`. A blank `text` equals none. It runs over a
  * whole table for each keystroke, so it first compares lengths, digits and letters.
  */
-function createTextMatcher(
+export function createTextMatcher(
   text: string,
   normalize: (text: string) => string,
 ): (candidate: string) => boolean {
@@ -67,7 +67,7 @@ function createTextMatcher(
 }
 
 /** `findField` returns what a row has in common with the form, or undefined. */
-function findDuplicates<Row>(
+export function findDuplicates<Row>(
   rows: readonly Row[],
   findField: (row: Row) => string | undefined,
 ): Duplicate<Row>[] {
@@ -93,23 +93,6 @@ export function findDuplicateProducts(
     if (matchesBarcode && listBarcodes(product).some((link) => matchesBarcode(link.barcode)))
       return 'barcode';
     return matchesName(product.name) ? 'name' : undefined;
-  });
-}
-
-/** Many buildings have a "Unit 1", so a label counts only where the addresses agree or one of them is blank. */
-export function findDuplicateProperties(
-  properties: readonly Property[],
-  { label, address_text }: Pick<Property, 'label' | 'address_text'>,
-): Duplicate<Property>[] {
-  const matchesLabel = createTextMatcher(label, normalizeAddress);
-  const matchesAddress = createTextMatcher(address_text, normalizeAddress);
-  const hasAddress = address_text.trim() !== '';
-  return findDuplicates(properties, (property) => {
-    // An address that was typed into the picker's search becomes the new property's label.
-    if (!matchesLabel(property.label))
-      return !hasAddress && matchesLabel(property.address_text) ? 'address' : undefined;
-    if (matchesAddress(property.address_text)) return 'label and address';
-    return hasAddress && property.address_text !== '' ? undefined : 'label';
   });
 }
 

@@ -1,12 +1,8 @@
 import { joinDetails } from '@fti/domain/primitives/text';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import type { Tables } from '@fti/domain/rows/tables';
-import {
-  findDuplicateProducts,
-  findDuplicateProperties,
-  findDuplicateSuppliers,
-  type Duplicate,
-} from '@fti/domain/search/duplicates';
+import { findDuplicateProperties } from '@fti/domain/search/duplicate-properties';
+import { findDuplicateProducts, findDuplicateSuppliers, type Duplicate } from '@fti/domain/search/duplicates';
 import type { Snapshot } from '../replica/snapshot';
 
 /** The identifying fields of a form. `id` is the row that it edits. */
