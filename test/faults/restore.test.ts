@@ -1,5 +1,6 @@
 import { symlink } from 'node:fs/promises';
 import { join } from 'node:path';
+import { compareTimestamps } from '@fti/domain/primitives/time';
 import { listOwnOpenRejections } from '@fti/mobile/data/queries/rejections';
 import { verifyLedger } from '@fti/server/features/ledger/verify-ledger';
 import { expect } from 'vitest';
@@ -36,9 +37,14 @@ async function acceptNewReceipt(organization, device) {
 async function readBooks(organization) {
   const readColumns = async (table, columns) =>
     (await organization.findRows(table)).map((row) => columns.map((name) => row[name]).join()).toSorted();
+  const movements = await organization.findRows('movements');
   return {
     bins: await readColumns('bins', ['id', 'quantity']),
-    movements: await readColumns('movements', ['id', 'type', 'qty_delta', 'member_id', 'occurred_at']),
+    movements: await readColumns('movements', ['id', 'type', 'qty_delta', 'member_id']),
+    // A pull during a push can correct the device's copy of a command by milliseconds, so only the order is exact.
+    commandOrder: movements
+      .toSorted((left, right) => compareTimestamps(left.occurred_at, right.occurred_at))
+      .map(({ client_id }) => client_id),
     receipts: await readColumns('receipts', ['id', 'photo_id', 'accepted_by']),
   };
 }
@@ -61,6 +67,7 @@ test('after a backup is restored into a new cluster, a phone resends its work an
 
   await deployment.replaceHost();
   const { stdout } = await runShellBlock(deployment, 'Restore');
+  const restoredAt = new Date().toISOString();
   await deployment.startServer();
 
   expect(stdout).toContain(organization.admin.email);
@@ -73,6 +80,8 @@ test('after a backup is restored into a new cluster, a phone resends its work an
   await expect.poll(() => readBooks(organization)).toEqual(expectedBooks);
   await expect.poll(() => device.snapshot.pendingCommands).toEqual([]);
   expect(device.getQuantity(bin)).toBe(13);
+  const movements = await organization.findRows('movements');
+  expect(movements.filter(({ occurred_at }) => occurred_at >= restoredAt)).toEqual([]);
   expect(listOwnOpenRejections(device.snapshot)).toEqual([]);
   expect(await verifyLedger(deployment.database)).toEqual([]);
   for (const { image_url } of await organization.findRows('receipts')) {
