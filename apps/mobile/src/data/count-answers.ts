@@ -5,9 +5,12 @@ import { listCountQuestions, type CountQuestion } from '@fti/domain/ledger/count
 import type { Timestamp } from '@fti/domain/primitives/time';
 import { RowOverlay } from '@fti/domain/rows/row-overlay';
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
+import type { Movement } from '@fti/domain/rows/stock';
 import { listDraftCountEntries } from './queries/counts';
+import { listOpenShortages } from './queries/rejections';
 import { predictCommand } from './replica/prediction';
 import type { Replica } from './replica/replica';
+import type { Snapshot } from './replica/snapshot';
 
 /** Stored as a draft, so that it outlasts a restart. */
 const DECLINED_COUNTS_KEY = 'declined-counts';
@@ -56,6 +59,17 @@ export function predictTrialChanges(rows: RowReader, commands: Command[], actor:
   return trialRows.changes;
 }
 
+/** Returns what the open rejections for lack of stock would have posted, except those that `commands` resolve. */
+export function predictRejectedMovements(snapshot: Snapshot, commands: Command[] = []): Movement[] {
+  const resolvedIds = commands.map((command) =>
+    command.kind === 'apply_rejection' ? command.rejected_client_id : command.replaces_client_id,
+  );
+  const rejectedCommands = listOpenShortages(snapshot)
+    .filter(({ result }) => !resolvedIds.includes(result.id))
+    .flatMap(({ command }) => command ?? []);
+  return predictTrialChanges(snapshot, rejectedCommands, snapshot.actor).listRows('movements');
+}
+
 /** Asks about each count that may already have found what `commands` move. */
 export async function collectCountAnswers(
   replica: Replica,
@@ -63,7 +77,8 @@ export async function collectCountAnswers(
   rows: RowReader,
   askQuestions: AskCountQuestions,
 ): Promise<CountAnswers> {
-  const changes = predictTrialChanges(rows, commands, replica.snapshot.getValue().actor);
+  const snapshot = replica.snapshot.getValue();
+  const changes = predictTrialChanges(rows, commands, snapshot.actor);
   // A resend is older than the issue that got the no.
   const isNewIssue = commands.some(({ kind, replaces_client_id }) => kind === 'issue' && !replaces_client_id);
   const rememberedCounts = isNewIssue ? getDeclinedCounts(replica) : {};
@@ -73,7 +88,10 @@ export async function collectCountAnswers(
     bin_id: binId,
     counted_at: count.counted_at,
   });
-  const allQuestionsByBin = listCountQuestions(rows, changes, listDraftCountEntries(replica));
+  const allQuestionsByBin = listCountQuestions(rows, changes, {
+    draftEntries: listDraftCountEntries(replica),
+    rejectedMovements: predictRejectedMovements(snapshot, commands),
+  });
   let questionsByBin = allQuestionsByBin.map((questions) => questions.filter(isUnanswered));
 
   const answers: CountAnswers = {

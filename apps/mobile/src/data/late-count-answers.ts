@@ -1,11 +1,16 @@
 import { listLateCountQuestions, type LateCountQuestion } from '@fti/domain/ledger/late-count-questions';
 import type { Client } from './client';
-import type { AskCountQuestions } from './count-answers';
+import { predictRejectedMovements, type AskCountQuestions } from './count-answers';
 import type { Snapshot } from './replica/snapshot';
 
 /** Returns the member's open questions, one group for each recorded command. */
 export function listOwnLateCountQuestions(snapshot: Snapshot): LateCountQuestion[][] {
-  return listLateCountQuestions(snapshot, snapshot.listRows('movements'), snapshot.actor.memberId);
+  return listLateCountQuestions(
+    snapshot,
+    snapshot.listRows('movements'),
+    snapshot.actor.memberId,
+    predictRejectedMovements(snapshot),
+  );
 }
 
 /** Asks the open questions, and queues each answer before it derives the next, which that answer may have settled. */

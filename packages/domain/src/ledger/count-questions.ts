@@ -30,6 +30,14 @@ export interface CountQuestion {
   recordedMovements?: Group<Movement>;
 }
 
+/** What a device knows to have happened, although the books lack it. */
+export interface UnpostedWork {
+  /** The entries of the counts that are open on the device. */
+  draftEntries: BinCount[];
+  /** What the rejected commands that nobody has resolved would have posted. */
+  rejectedMovements: Movement[];
+}
+
 type Candidate = CountReference & { variance: number; isBlind?: boolean };
 
 /** Whether the command itself asked for `movement`. The ledger adds the others. */
@@ -72,6 +80,37 @@ function filterStandingCounts(counts: Candidate[]): Candidate[] {
   });
 }
 
+/**
+ * Returns the counts that `qtyDelta` explains together with the rejected movements that they have found as well. An
+ * issue of 6 that was rejected for lack of an unrecorded purchase of 8 leaves a variance of only 2.
+ */
+function filterMaskedCounts(
+  counts: Candidate[],
+  rejectedMovements: Movement[],
+  qtyDelta: number,
+): Candidate[] {
+  return counts.filter(({ counted_at, variance }, index) => {
+    const previousCountTime = counts[index + 1]?.counted_at ?? '';
+    const rejectedDeltas = rejectedMovements
+      .filter(({ occurred_at }) => occurred_at > previousCountTime && occurred_at <= counted_at)
+      .map(({ qty_delta }) => qty_delta);
+    return (
+      rejectedDeltas.length > 0 &&
+      explainsVariance(subtractQuantities(variance, sumQuantities(rejectedDeltas)), qtyDelta)
+    );
+  });
+}
+
+/** Returns the movements that were requested in `bin` or in a bin that it replaces, in its unit. */
+function listBinMovements(rows: RowReader, movements: Movement[], bin: Bin): Movement[] {
+  return movements
+    .filter((movement) => isRequestedMovement(movement) && getCurrentBinId(rows, movement.bin_id) === bin.id)
+    .map((movement) => ({
+      ...movement,
+      qty_delta: convertQuantity(rows, movement.qty_delta, movement.product_id, bin.product_id),
+    }));
+}
+
 /** Returns the most that can be taken from `bin`: its quantity, or more if a count has already found that missing. */
 export function calculateTakeableQuantity(rows: RowReader, bin: Bin): number {
   const counts = filterStandingCounts(listCandidates(rows, bin, []));
@@ -97,7 +136,7 @@ export function listBinQuestions(
   rows: RowReader,
   movements: Group<Movement>,
   bin: Bin,
-  draftEntries: BinCount[] = [],
+  { draftEntries, rejectedMovements }: UnpostedWork,
 ): CountQuestion[] {
   const [{ bin_id, occurred_at, reverses_movement_id }] = movements;
   const binId = getCurrentBinId(rows, bin_id);
@@ -122,10 +161,20 @@ export function listBinQuestions(
   });
 
   const candidates = listCandidates(rows, bin, draftEntries);
-  const questions = filterStandingCounts(candidates)
+  const explainedCounts = filterStandingCounts(candidates).filter((count) =>
+    explainsVariance(count.variance, qtyDelta),
+  );
+  const maskedCounts = filterMaskedCounts(
+    candidates,
+    listBinMovements(rows, rejectedMovements, bin),
+    qtyDelta,
+  );
+  const questions = candidates
+    .filter((count) => explainedCounts.includes(count) || maskedCounts.includes(count))
     .filter((count) => count.counted_at === bin.last_counted_at || isRecentCount(count, occurred_at))
-    .filter((count) => explainsVariance(count.variance, qtyDelta))
-    .map((count) => toQuestion(count, count.isBlind ? undefined : count.variance));
+    .map((count) =>
+      toQuestion(count, explainedCounts.includes(count) && !count.isBlind ? count.variance : undefined),
+    );
   const explainedCount = original && findExplainedCount(rows, original, candidates);
   if (explainedCount && !questions.some(({ count }) => isSameCount(count, explainedCount)))
     questions.push(toQuestion(explainedCount));
@@ -162,12 +211,11 @@ function isBoundToBin({ type, reverses_movement_id }: Movement): boolean {
 /**
  * Returns, for each bin in which `changes` move stock, the counts that may already have found that, latest first:
  * its own or, without any, those of the product's other shelves. A no for one count is also a no for those before it.
- * `draftEntries` are those of the counts that are open on this device.
  */
 export function listCountQuestions(
   storedRows: RowReader,
   changes: RowStore,
-  draftEntries: BinCount[],
+  { draftEntries, rejectedMovements }: UnpostedWork,
 ): CountQuestion[][] {
   const movements = changes
     .listRows('movements')
@@ -183,7 +231,10 @@ export function listCountQuestions(
   return Array.from(movementsByBinId, ([binId, binMovements]) => {
     const bin = getLedgerBin(rows, binId);
     const listQuestions = (countedBin: Bin): CountQuestion[] =>
-      listBinQuestions(rows, binMovements, countedBin, entriesByBinId.get(countedBin.id));
+      listBinQuestions(rows, binMovements, countedBin, {
+        draftEntries: entriesByBinId.get(countedBin.id) ?? [],
+        rejectedMovements,
+      });
     const questions = listQuestions(bin);
     if (questions.length > 0 || binMovements.every(isBoundToBin)) return questions;
     return findProductBins(rows, bin.location_id, bin.product_id)

@@ -2,7 +2,7 @@ import { groupByKey, type Group } from '../primitives/group-by-key';
 import { compareTimestamps } from '../primitives/time';
 import { getCurrentRow } from '../rows/current-row';
 import type { RowReader } from '../rows/row-store';
-import type { Bin, Movement } from '../rows/stock';
+import type { Movement } from '../rows/stock';
 import { getCurrentBin } from './bin-links';
 import { isReplacementLeg, listBinQuestions, type CountQuestion } from './count-questions';
 import { getDatedEntry } from './dated-entry';
@@ -16,13 +16,21 @@ export interface LateCountQuestion extends CountQuestion {
   recordedMovements: Group<Movement>;
 }
 
-/** Returns the question about the latest count that may have found `movements`, which share a command, a time and `bin`. */
-function findQuestion(rows: RowReader, movements: Group<Movement>, bin: Bin): LateCountQuestion | undefined {
-  const [{ id, uncounted_until }] = movements;
+/** Returns the question about the latest count that may have found `movements`, which share a command, a time and a bin. */
+function findQuestion(
+  rows: RowReader,
+  movements: Group<Movement>,
+  rejectedMovements: Movement[],
+): LateCountQuestion | undefined {
+  const [{ id, bin_id, uncounted_until }] = movements;
+  const bin = getCurrentBin(rows, bin_id);
   const opposites = movements.flatMap((movement) =>
     rows.findRows('movements', { reverses_movement_id: movement.id }),
   );
-  const [question] = listBinQuestions(rows, [...movements, ...opposites], bin);
+  const [question] = listBinQuestions(rows, [...movements, ...opposites], bin, {
+    draftEntries: [],
+    rejectedMovements,
+  });
   const countLineId = question?.count.count_line_id;
   // A count that is still open has changed no stock.
   if (!question || !countLineId || question.count.counted_at <= (uncounted_until ?? '')) return undefined;
@@ -46,6 +54,7 @@ export function listLateCountQuestions(
   rows: RowReader,
   movements: readonly Movement[],
   memberId: string,
+  rejectedMovements: Movement[] = [],
 ): Group<LateCountQuestion>[] {
   const candidates = movements
     .filter((movement) => canBeAsked(rows, movement))
@@ -57,9 +66,7 @@ export function listLateCountQuestions(
     candidates,
     ({ client_id, bin_id, occurred_at }) => `${client_id} ${bin_id} ${occurred_at}`,
   )
-    .flatMap(
-      (binMovements) => findQuestion(rows, binMovements, getCurrentBin(rows, binMovements[0].bin_id)) ?? [],
-    )
+    .flatMap((binMovements) => findQuestion(rows, binMovements, rejectedMovements) ?? [])
     .filter(({ countLineId, recordedMovements: [movement] }) =>
       [movement, rows.getRow('count_lines', countLineId)].some((row) => row?.member_id === memberId),
     );

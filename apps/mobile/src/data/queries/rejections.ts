@@ -66,3 +66,11 @@ export function listOwnOpenRejections(snapshot: Snapshot): RejectedChange[] {
   );
   return toRejectedChanges(snapshot, results);
 }
+
+/** Returns anyone's rejections for lack of stock that have yet to be resent or discarded. */
+export function listOpenShortages(snapshot: Snapshot): RejectedChange[] {
+  const results = findFlaggedResults(snapshot).filter(
+    (result) => result.code === 'insufficient_stock' && result.resolved_at === null,
+  );
+  return toRejectedChanges(snapshot, results);
+}
