@@ -4,7 +4,13 @@ import { listReceiptLines } from '@fti/domain/receipts/receipt';
 import { startServer } from '@fti/server/server';
 import { expect, vi } from 'vitest';
 import { test as baseTest } from '../support/fixtures';
-import { buildAcceptReceipt, createLargePhoto, createPhoto, waitForReceiptStatus } from '../support/receipts';
+import {
+  buildAcceptReceipt,
+  createLargePhoto,
+  createPhoto,
+  uploadPhoto,
+  waitForReceiptStatus,
+} from '../support/receipts';
 import { createSyncedDevice } from '../support/test-device';
 
 const test = baseTest.extend({
@@ -53,6 +59,48 @@ test.for([
   await synchronizeAndUpload(device);
 
   expect(await getPhotoStatusCode(organization, receipt)).toBe(200);
+});
+
+test('another photo is refused in place of a lost one', async ({ server, organization, device }) => {
+  const receipt = await sendReceipt(organization, device);
+  const { id, photo_id, location_id } = receipt;
+  await restartWithoutData(server);
+
+  const { status } = await uploadPhoto(organization.technician, { receipt_id: id, photo_id, location_id });
+
+  expect(status).toBe(409);
+  expect(await getPhotoStatusCode(organization, receipt)).toBe(404);
+});
+
+test('a lost photo of version 1.0.0, which has no digest, comes back', async ({
+  server,
+  organization,
+  device,
+}) => {
+  const receipt = await sendReceipt(organization, device);
+  await server.query('update receipts set photo_digest = null where id = $1', [receipt.id]);
+  await restartWithoutData(server);
+
+  await synchronizeAndUpload(device);
+
+  expect(await getPhotoStatusCode(organization, receipt)).toBe(200);
+});
+
+test('the server listens while the receipts are still being read', async ({
+  server,
+  organization: _organization,
+  onTestFinished,
+}) => {
+  const { services } = server;
+  const config = { ...services.config, processRole: 'api' };
+
+  const startedServer = await services.database.runAsOwner(async (connection) => {
+    await connection.query('lock table receipts');
+    return startServer({ ...services, config });
+  });
+  onTestFinished(() => startedServer.stop());
+
+  expect((await fetch(`${startedServer.url}/health`)).status).toBe(200);
 });
 
 test('a photo that came back is not sent a third time', async ({ server, organization, device }) => {

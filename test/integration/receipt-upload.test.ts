@@ -1,9 +1,16 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
-import { buildAcceptReceipt, createImage, createReadReceipt, uploadPhoto } from '../support/receipts';
+import {
+  buildAcceptReceipt,
+  createImage,
+  createPhoto,
+  createReadReceipt,
+  uploadPhoto,
+} from '../support/receipts';
 import { createTestOrganization } from '../support/test-organization';
 
 const READING = { lines: [{ description: 'WAX RING', qty: 1, unit_cost: 4 }] };
@@ -115,12 +122,34 @@ describe('an upload', () => {
   });
 
   test('sent again restores a file that is missing', async ({ server, organization }) => {
+    const photo = await createPhoto();
+    const { upload, body } = await uploadToVan(organization, { photo });
+    await rm(getPhotoDirectory(server, organization), { recursive: true });
+
+    await uploadToVan(organization, { ...upload, photo });
+
+    expect((await organization.technician.request('GET', body.image_url)).statusCode).toBe(200);
+  });
+
+  test('of another file under a stored photo_id writes nothing', async ({ server, organization }) => {
     const { upload, body } = await uploadToVan(organization);
     await rm(getPhotoDirectory(server, organization), { recursive: true });
 
-    await uploadToVan(organization, upload);
+    await uploadToVan(organization, { ...upload, photo: await createPhoto() });
 
-    expect((await organization.technician.request('GET', body.image_url)).statusCode).toBe(200);
+    expect((await organization.technician.request('GET', body.image_url)).statusCode).toBe(404);
+  });
+
+  test.for([
+    ['stored', createPhoto],
+    ['refused', async () => Buffer.alloc(10 * 1024 * 1024 + 1)],
+  ])('that is %s leaves no temporary file', async ([, createFile], { server, organization }) => {
+    await uploadToVan(organization, { photo: await createFile() });
+
+    const entries = await readdir(join(server.config.dataDirectory, 'partial-uploads'), {
+      withFileTypes: true,
+    });
+    expect(entries.filter((entry) => entry.isFile())).toEqual([]);
   });
 
   test.for(['otherVanId', 'warehouseId'])(
@@ -129,7 +158,7 @@ describe('an upload', () => {
       const { status } = await uploadToVan(organization, { location_id: organization[idName] });
 
       expect(status).toBe(403);
-      expect(await readdir(getPhotoDirectory(server, organization))).toEqual([]);
+      expect(existsSync(getPhotoDirectory(server, organization))).toBe(false);
     },
   );
 });

@@ -33,19 +33,22 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrateDatabase(databaseUrl, options.config.migrationsDirectory);
   const services: Services = { ...options, database: await openDatabase(databaseUrl, options.clock) };
   const app = await buildApp(services);
-  await checkPhotoFiles(services, app.log);
   const url = await app.listen({ host, port }).catch((error: unknown) => {
     throw new StartupError(
       `Cannot listen on ${host}:${port} (${(error as Error).message}). Set HOST or PORT.`,
     );
   });
   const worker = processRole === 'api' ? undefined : startWorker(services, app.log, JOBS);
+  // Its time grows with the number of receipts, so the server does not wait for it.
+  const photoCheck = checkPhotoFiles(services, app.log).catch((error: unknown) =>
+    app.log.error(`Cannot check the receipt photos in DATA_DIR: ${String(error)}`),
+  );
   return {
     url,
     app,
     services,
     async stop() {
-      await Promise.all([app.close(), worker?.stop()]);
+      await Promise.all([app.close(), worker?.stop(), photoCheck]);
       await services.database.close();
     },
   };

@@ -6,6 +6,7 @@ import type { PurchaseOrder, PurchaseOrderLine } from '@fti/domain/rows/purchasi
 import type { SupplierReturn } from '@fti/domain/rows/returns';
 import { matchReference } from '@fti/server/features/receipts/match-reference';
 import { matchToCatalog } from '@fti/server/features/receipts/match-to-catalog';
+import { calculateDigest } from '@fti/server/features/receipts/normalize-document';
 import { getPdfPath, writePhotoFile } from '@fti/server/features/receipts/photo-files';
 import { recordReading } from '@fti/server/features/receipts/reading-state';
 import { recordUpload } from '@fti/server/features/receipts/store-upload';
@@ -45,7 +46,7 @@ async function attachDocument(
       await recordUpload(
         transaction,
         { ...key, location_id: DEMO_WAREHOUSE.id },
-        { pageCount: 1, pages: [], pdf },
+        { digest: calculateDigest(pdf), pageCount: 1, pages: [], pdf },
       );
       await recordReading(transaction, key, orderReading);
       return orderReading;

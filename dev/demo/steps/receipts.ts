@@ -4,6 +4,7 @@ import type { ReadLine } from '@fti/domain/receipts/reading';
 import { isReturnLine } from '@fti/domain/receipts/receipt';
 import type { ReceiptLine } from '@fti/domain/rows/receipts';
 import { matchToCatalog } from '@fti/server/features/receipts/match-to-catalog';
+import { calculateDigest } from '@fti/server/features/receipts/normalize-document';
 import { getPhotoPath, writePhotoFile, type PhotoKey } from '@fti/server/features/receipts/photo-files';
 import { EMPTY_READING, recordReading } from '@fti/server/features/receipts/reading-state';
 import { recordUpload } from '@fti/server/features/receipts/store-upload';
@@ -103,7 +104,11 @@ async function uploadReceipt(
   await writePhotoFile(getPhotoPath(config, key), photo);
   context.clock.advanceTime({ minutes: 3 });
   await database.write(getCaller(context, van.member), async (transaction) => {
-    await recordUpload(transaction, { ...key, location_id: van.id }, { pageCount: 1, pages: [photo] });
+    await recordUpload(
+      transaction,
+      { ...key, location_id: van.id },
+      { digest: calculateDigest(photo), pageCount: 1, pages: [photo] },
+    );
     await recordReading(transaction, key, reading);
   });
 }

@@ -1,7 +1,7 @@
 import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { HttpError } from '../../infrastructure/http/http-error';
-import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
 import { resolveChildScript, runChildScript } from '../../infrastructure/runtime/child-script';
 import { encodePhoto } from './encode-photo';
 import { estimateDecodingBytes, MAX_DECODING_BYTES } from './photo-memory';
@@ -11,8 +11,8 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_IN_PROCESS_BYTES = 30_000_000;
 const PROCESS_TIMEOUT_MS = 60_000;
 
-// Bounds the memory of waiting and decoded photos, and leaves libuv threads free for file and password work.
-const enqueueDecode = createBoundedQueue({ maxRunning: 1, maxWaiting: 50 });
+// Bounds the memory of decoded photos, and leaves libuv threads free for file and password work.
+const enqueueDecode = pLimit(1);
 
 /**
  * Re-encodes an uploaded photo as an upright JPEG of the stored size. That drops all of its metadata, GPS

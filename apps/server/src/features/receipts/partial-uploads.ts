@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { constants, mkdir, open, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { PHOTO_LIMITS } from '@fti/domain/receipts/photo';
@@ -14,6 +15,14 @@ interface PartialUploadKey {
   memberId: string;
   photoId: string;
 }
+
+/** An upload of which all `size` bytes have arrived. */
+export interface UploadedFile {
+  path: string;
+  size: number;
+}
+
+export class IncompleteUploadError extends Error {}
 
 function getRootDirectory({ dataDirectory }: ServerConfig): string {
   return join(dataDirectory, 'partial-uploads');
@@ -60,8 +69,17 @@ export async function writeChunk(path: string, offset: number, chunk: Buffer): P
   }
 }
 
-export function readPartialUpload(path: string): Promise<Buffer | undefined> {
-  return readFile(path).catch(ignoreMissingFile);
+/** Returns a new path for the file of one multipart request. */
+export async function createMultipartPath(config: ServerConfig): Promise<string> {
+  await mkdir(getRootDirectory(config), { recursive: true });
+  return join(getRootDirectory(config), randomUUID());
+}
+
+/** Throws an `IncompleteUploadError` if the file has been deleted, or started again, since it was whole. */
+export async function readUploadedFile({ path, size }: UploadedFile): Promise<Buffer> {
+  const file = await readFile(path).catch(ignoreMissingFile);
+  if (!file || file.length < size) throw new IncompleteUploadError(`${path} no longer has ${size} bytes`);
+  return file;
 }
 
 export function deletePartialUpload(path: string): Promise<void> {

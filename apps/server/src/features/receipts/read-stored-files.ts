@@ -27,7 +27,7 @@ export async function readPage(
   if (key.photo_id !== receipt.photo_id || pageNumber > receipt.page_count)
     throw new HttpError(404, 'not_found', 'That page is not available');
   if (!receipt.is_pdf) throw new HttpError(404, 'not_found', LOST_FILE_MESSAGE);
-  const { jpeg } = await renderPdfPage(await readPdf(config, key), pageNumber);
+  const { jpeg } = await renderPdfPage(() => readPdf(config, key), pageNumber);
   await writePhotoFile(path, jpeg);
   return jpeg;
 }

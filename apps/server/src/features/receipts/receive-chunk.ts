@@ -3,9 +3,13 @@ import type { PhotoChunkQuery, PhotoChunkResponse } from '@fti/domain/wire/recei
 import type { Caller } from '../../infrastructure/db/transaction';
 import { HttpError } from '../../infrastructure/http/http-error';
 import type { Services } from '../../infrastructure/services/services';
-import { normalizeDocument } from './normalize-document';
 import { createTooLargeError, MAX_PHOTO_BYTES } from './parse-upload';
-import { deletePartialUpload, getPartialUploadPath, readPartialUpload, writeChunk } from './partial-uploads';
+import {
+  deletePartialUpload,
+  getPartialUploadPath,
+  IncompleteUploadError,
+  writeChunk,
+} from './partial-uploads';
 import { authorizeUpload, storeUpload } from './store-upload';
 
 /** Adds `chunk` to a partial upload. Once that is whole, it is stored as a multipart upload is. */
@@ -31,15 +35,14 @@ export async function receiveChunk(
   });
   const storedSize = await writeChunk(path, offset, chunk);
   if (storedSize < size) return { next_offset: storedSize };
-  const file = await readPartialUpload(path);
-  // A concurrent request finished the upload and deleted the file. The next chunk gets its outcome.
-  if (!file || file.length < size) return { next_offset: 0 };
 
   try {
-    const { image_url } = await storeUpload(services, caller, upload, await normalizeDocument(file));
+    const { image_url } = await storeUpload(services, caller, upload, { path, size });
     await deletePartialUpload(path);
     return { next_offset: size, image_url };
   } catch (error) {
+    // A concurrent request finished the upload and deleted the file. The next chunk gets its outcome.
+    if (error instanceof IncompleteUploadError) return { next_offset: 0 };
     // After any failure but a refusal the file stays, so that a retry costs one chunk.
     if (error instanceof HttpError) await deletePartialUpload(path);
     throw error;

@@ -29,13 +29,16 @@ function throwProcessFailure(error: Error & { signal?: string | null }): never {
   throw new HttpError(413, 'photo_too_large', 'That PDF is too complex to open. Take a photo of it instead.');
 }
 
-/** Draws one page as a JPEG, in a child process. Throws a 4xx `HttpError` for a file that a retry cannot fix. */
+/**
+ * Draws one page as a JPEG, in a child process. `readPdf` is called only when the page's turn comes. Throws a 4xx
+ * `HttpError` for a file that a retry cannot fix.
+ */
 export async function renderPdfPage(
-  pdf: Buffer,
+  readPdf: () => Promise<Buffer>,
   pageNumber: number,
 ): Promise<{ pageCount: number; jpeg: Buffer }> {
-  const output = await enqueueRender(() => {
-    const request: PdfPageRequest = { pdf: pdf.toString('base64'), pageNumber };
+  const output = await enqueueRender(async () => {
+    const request: PdfPageRequest = { pdf: (await readPdf()).toString('base64'), pageNumber };
     const script = resolveChildScript('pdf-page-process', import.meta.url);
     return runChildScript(script, JSON.stringify(request), PDF_PAGE_LIMITS.timeoutMs).catch(
       throwProcessFailure,

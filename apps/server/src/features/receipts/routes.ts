@@ -11,8 +11,8 @@ import { idField } from '../../infrastructure/http/fields';
 import { HttpError } from '../../infrastructure/http/http-error';
 import type { RouteGroup } from '../../infrastructure/http/route-group';
 import type { Services } from '../../infrastructure/services/services';
-import { normalizeDocument } from './normalize-document';
 import { chunkQuerySchema, parseUpload } from './parse-upload';
+import { createMultipartPath, deletePartialUpload } from './partial-uploads';
 import type { PhotoKey } from './photo-files';
 import { findReceipt, readReceiptDetail } from './queries';
 import { readPage, readPdf } from './read-stored-files';
@@ -40,9 +40,14 @@ export const registerReceiptRoutes: RouteGroup = async (app, services) => {
   await app.register(async (scope) => {
     await scope.register(fastifyMultipart);
     scope.post('/receipts/upload', async (request): Promise<ReceiptUploadResponse> => {
-      const { upload, file } = await parseUpload(request);
-      const receipt = await storeUpload(services, request.user, upload, await normalizeDocument(file));
-      return { receipt_id: receipt.id, image_url: receipt.image_url };
+      const path = await createMultipartPath(services.config);
+      try {
+        const { upload, file } = await parseUpload(request, path);
+        const receipt = await storeUpload(services, request.user, upload, file);
+        return { receipt_id: receipt.id, image_url: receipt.image_url };
+      } finally {
+        await deletePartialUpload(path);
+      }
     });
   });
 

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { canAccessLocation } from '@fti/domain/decision/guards';
 import { normalizeJobNumber } from '@fti/domain/jobs/job';
@@ -10,11 +9,16 @@ import { isDataRefusal, SessionRefusedError } from '../../infrastructure/db/erro
 import type { Caller, Transaction, WriteTransaction } from '../../infrastructure/db/transaction';
 import { updateRows } from '../../infrastructure/db/update-rows';
 import { HttpError } from '../../infrastructure/http/http-error';
+import { createBoundedQueue } from '../../infrastructure/runtime/bounded-queue';
 import type { Services } from '../../infrastructure/services/services';
-import type { NormalizedDocument } from './normalize-document';
+import { normalizeDocument, type NormalizedDocument } from './normalize-document';
+import { readUploadedFile, type UploadedFile } from './partial-uploads';
 import { getPdfPath, getPhotoPath, writePhotoFile } from './photo-files';
 import { findReceipt } from './queries';
 import { enqueueReading } from './reading-queue';
+
+// A waiting upload is on disk, so only the running ones take memory.
+const enqueueUpload = createBoundedQueue({ maxRunning: 4, maxWaiting: 50 });
 
 function createUnassignedError(): HttpError {
   return new HttpError(403, 'location_unavailable', 'That location is not assigned to you');
@@ -24,7 +28,7 @@ function createUnassignedError(): HttpError {
 function buildReceipt(
   { actor, now }: Transaction,
   upload: ReceiptUpload,
-  { pageCount, pages, pdf }: NormalizedDocument,
+  { digest, pageCount, pdf }: NormalizedDocument,
   previous?: Receipt,
 ): Receipt {
   return {
@@ -32,9 +36,7 @@ function buildReceipt(
     location_id: previous?.location_id ?? upload.location_id,
     photo_id: upload.photo_id,
     replaced_photo_ids: previous ? [...previous.replaced_photo_ids, previous.photo_id] : [],
-    photo_digest: createHash('sha256')
-      .update(pdf ?? Buffer.concat(pages))
-      .digest('hex'),
+    photo_digest: digest,
     is_photo_missing: false,
     image_url: `/api/receipts/${upload.receipt_id}/photos/${upload.photo_id}`,
     page_count: pageCount,
@@ -118,7 +120,7 @@ export async function recordUpload(
 }
 
 /** Stores a document's files and then its receipt, so no receipt ever names a file that is not on disk. */
-export async function storeUpload(
+async function storeDocument(
   { config, database }: Services,
   caller: Caller,
   upload: ReceiptUpload,
@@ -139,4 +141,33 @@ export async function storeUpload(
     // Row-level security refuses the id of a receipt that the caller cannot see.
     throw isDataRefusal(error) ? createUnassignedError() : error;
   }
+}
+
+/** Version 1.0.0 recorded no digest, so any file passes for one of its photos. */
+function isCurrentFile(receipt: Receipt, upload: ReceiptUpload, digest: string): boolean {
+  return receipt.photo_id === upload.photo_id && [digest, null].includes(receipt.photo_digest);
+}
+
+/** Checks and stores an upload in its turn. Throws a 4xx `HttpError` for one that a retry cannot fix. */
+export function storeUpload(
+  services: Services,
+  caller: Caller,
+  upload: ReceiptUpload,
+  file: UploadedFile,
+): Promise<Receipt> {
+  return enqueueUpload(async () => {
+    const previous = await services.database.read(caller, (transaction) =>
+      authorizeUpload(transaction, upload),
+    );
+    const document = await normalizeDocument(await readUploadedFile(file));
+    if (
+      previous &&
+      hasPhoto(previous, upload.photo_id) &&
+      !isCurrentFile(previous, upload, document.digest)
+    ) {
+      if (!isPhotoMissing(previous, upload.photo_id)) return previous;
+      throw new HttpError(409, 'conflict', 'That is not the photo that this receipt had');
+    }
+    return storeDocument(services, caller, upload, document);
+  });
 }
