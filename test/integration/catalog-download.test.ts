@@ -42,6 +42,12 @@ describe('before the catalog has arrived', () => {
     expect(getPercent(device)).toBe(0);
   });
 
+  test('the background sync completes it', async ({ device }) => {
+    await device.client.flushChanges();
+
+    expect([countProducts(device), getPercent(device)]).toEqual([PRODUCT_COUNT + 1, undefined]);
+  });
+
   test('an issue is sent and settled', async ({ organization, device, bin }) => {
     await device.queueCommand(buildIssue(bin, 2));
     await pullOnce(device);

@@ -38,7 +38,7 @@ export class SyncScheduler {
     void this.runSync();
   }
 
-  /** Syncs, uploads the photos and pulls their receipts. It also works while stopped, and never rejects. */
+  /** Syncs, uploads the photos, pulls their receipts and completes the catalog. It also works while stopped, and never rejects. */
   async syncOnce(): Promise<void> {
     // Each run of the background task may be a new process, so one run must be enough to flag a failing command.
     for (let attempt = 0; attempt < MAX_PUSH_FAILURES; attempt++) {
@@ -46,6 +46,7 @@ export class SyncScheduler {
       if (!isServerFailure(this.engine.status.getValue().error)) break;
     }
     if (await this.uploadPhotos()) await this.engine.synchronize();
+    if (await this.downloadCatalog()) await this.engine.synchronize();
   }
 
   /** Polls every second until the returned function is called, for a screen that waits on a job. */
@@ -71,9 +72,9 @@ export class SyncScheduler {
     return this.photoUploader.uploadDuePhotos();
   }
 
-  private async downloadCatalog(): Promise<void> {
-    if (isOfflineError(this.engine.status.getValue().error)) return;
-    if (await this.engine.downloadCatalog()) void this.runSync();
+  private async downloadCatalog(): Promise<boolean> {
+    if (isOfflineError(this.engine.status.getValue().error)) return false;
+    return this.engine.downloadCatalog();
   }
 
   private async runSync(): Promise<void> {
@@ -82,7 +83,7 @@ export class SyncScheduler {
     if (!this.isRunning) return;
     this.timer = setTimeout(() => void this.runSync(), this.takeNextDelayMs());
     // The timer is already set, so neither delays commands.
-    void this.downloadCatalog();
+    void this.downloadCatalog().then((hasNewPages) => (hasNewPages ? this.runSync() : undefined));
     if (await this.uploadPhotos()) this.requestSync();
   }
 }
