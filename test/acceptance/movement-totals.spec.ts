@@ -43,6 +43,14 @@ test.describe('on a device in another time zone', () => {
     await expect(getText(page, listedTime).first()).toBeVisible();
   });
 
+  test("a rejection has the organization's time", async ({ page, organization }) => {
+    await organization.technician.pushCommand(buildIssue(await organization.createBin({ quantity: 1 }), 2));
+
+    await signInAndOpen(page, organization.manager, '/rejections');
+
+    await expect(getButton(page, /Only 1 on hand.* C[SD]T/s)).toBeVisible();
+  });
+
   test("a count's row and detail have the organization's time", async ({ page, organization }) => {
     const bin = await organization.createBin();
     await organization.technician.applyCommand(buildCount(bin, 1, new Date().toISOString()));

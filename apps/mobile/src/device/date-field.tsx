@@ -14,11 +14,13 @@ import type { DateFieldProps } from './date-field-props';
 
 /** The system's pickers show an instant in the device's time zone. Without a valid `value`, they start at today. */
 function toPickerDate(value: LocalDate): Date {
-  return isLocalDate(value) ? DateTime.fromISO(value).set({ hour: 12 }).toJSDate() : new Date();
+  return isLocalDate(value)
+    ? DateTime.fromISO(value, { zone: 'system' }).set({ hour: 12 }).toJSDate()
+    : new Date();
 }
 
 function fromPickerDate(date: Date): LocalDate {
-  return toLocalDate(DateTime.fromJSDate(date));
+  return toLocalDate(DateTime.fromJSDate(date, { zone: 'system' }));
 }
 
 /** iOS has no date dialog. Its calendar also reports a change of month, so a button confirms the day. */

@@ -1,4 +1,4 @@
-import { DateTime, Duration, type DurationLike } from 'luxon';
+import { DateTime, Duration, Settings, type DurationLike } from 'luxon';
 
 /** A UTC instant as `Date.prototype.toISOString` formats it, so string order equals time order. */
 export type Timestamp = string;
@@ -28,22 +28,42 @@ export function compareTimestamps(left: Timestamp, right: Timestamp): number {
   return left < right ? -1 : 1;
 }
 
-/** Formats in the device's time zone and locale, for example "Jan 8, 2027". */
-export function formatDate(timestamp: Timestamp): string {
-  return DateTime.fromISO(timestamp).toLocaleString(DateTime.DATE_MED);
+const SHORT_TIME_FORMAT: Intl.DateTimeFormatOptions = {
+  month: 'short',
+  day: 'numeric',
+  ...DateTime.TIME_SIMPLE,
+};
+
+/**
+ * Sets the zone in which the app shows every date and time. Without `timeZone` that is the device's. The server has
+ * many organizations, so it never calls this.
+ */
+export function setDisplayTimeZone(timeZone: string | undefined): void {
+  Settings.defaultZone = timeZone ?? 'system';
 }
 
-/** Formats in the device's time zone and locale, for example "Jan 8, 3:05 PM". */
+/** Formats in the display time zone. A time of day names that zone if the device's clock differs from it. */
+export function formatTimestamp(
+  timestamp: Timestamp,
+  format: Intl.DateTimeFormatOptions = DateTime.DATETIME_MED,
+): string {
+  const time = DateTime.fromISO(timestamp);
+  const namesZone = format.hour !== undefined && time.offset !== time.setZone('system').offset;
+  return time.toLocaleString(namesZone ? { ...format, timeZoneName: 'short' } : format);
+}
+
+/** For example "Jan 8, 2027". */
+export function formatDate(timestamp: Timestamp): string {
+  return formatTimestamp(timestamp, DateTime.DATE_MED);
+}
+
+/** For example "Jan 8, 3:05 PM". */
 export function formatDateTime(timestamp: Timestamp): string {
-  return formatZonedDateTime(timestamp, 'default');
+  return formatTimestamp(timestamp, SHORT_TIME_FORMAT);
 }
 
 export function formatZonedDateTime(timestamp: Timestamp, timeZone: string): string {
-  return DateTime.fromISO(timestamp, { zone: timeZone }).toLocaleString({
-    month: 'short',
-    day: 'numeric',
-    ...DateTime.TIME_SIMPLE,
-  });
+  return DateTime.fromISO(timestamp, { zone: timeZone }).toLocaleString(SHORT_TIME_FORMAT);
 }
 
 /** For example "<1h ago", "5h ago" or "12d ago". */

@@ -1,11 +1,11 @@
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatTimestamp } from '@fti/domain/primitives/time';
 import type { BillingDetail } from '@fti/domain/wire/billing';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { OnlineCommandButton } from '@/shared/online-command';
-import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 import { Sheet } from '@/ui/sheet';
@@ -20,10 +20,9 @@ interface BillSheetProps {
 
 export function BillSheet({ bill, onClose }: BillSheetProps): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   const { id, job_number, lines, member_id, billed_at, undone_by, undone_at } = bill;
   const describeEvent = (memberId: string, time: string): string =>
-    joinDetails(getMemberName(snapshot, memberId), formatTime(time));
+    joinDetails(getMemberName(snapshot, memberId), formatTimestamp(time));
   const footer = (
     <>
       <LineActions lines={lines} downloadQuery={{ bill_id: id, job_number: job_number ?? undefined }} />

@@ -1,6 +1,7 @@
 import { formatMoney, sumAmounts } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatTimestamp } from '@fti/domain/primitives/time';
 import { formatLocalDate } from '@fti/domain/reports/period';
 import type { BillingDetail } from '@fti/domain/wire/billing';
 import { router } from 'expo-router';
@@ -9,7 +10,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
-import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 import { PagedRowGroup } from '@/ui/paged-row-group';
@@ -28,7 +28,6 @@ interface SectionProps {
 
 export function BillsSection({ detail: { bills } }: SectionProps): ReactNode {
   const { currency } = useOrganization();
-  const formatTime = useHistoryTimeFormatter();
   const [openBillId, setOpenBillId] = useState<string>();
   const openBill = bills.find(({ id }) => id === openBillId);
   if (bills.length === 0) return null;
@@ -39,7 +38,7 @@ export function BillsSection({ detail: { bills } }: SectionProps): ReactNode {
           <ListRow
             key={id}
             title={describeInvoice(invoice_number)}
-            subtitle={formatTime(billed_at)}
+            subtitle={formatTimestamp(billed_at)}
             trailing={
               <Text variant="label" color={undone_at === null ? 'text' : 'muted'}>
                 {formatMoney(sumAmounts(lines), currency)}
@@ -102,7 +101,6 @@ export function VisitsSection({ detail }: SectionProps): ReactNode {
 
 export function IssuesSection({ detail }: SectionProps): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   if (detail.issues.length === 0) return null;
   return (
     <Section title="Issues">
@@ -110,7 +108,7 @@ export function IssuesSection({ detail }: SectionProps): ReactNode {
         {detail.issues.map((issue) => (
           <ListRow
             key={issue.id}
-            title={formatTime(issue.occurred_at)}
+            title={formatTimestamp(issue.occurred_at)}
             subtitle={joinDetails(
               getMemberName(snapshot, issue.member_id),
               findOtherProperty(snapshot, detail, issue)?.label,

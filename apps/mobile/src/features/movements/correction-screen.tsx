@@ -24,7 +24,6 @@ import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { SerialNumberRows } from '@/shared/serial-numbers/serial-number-section';
 import { SerialNumberSheet } from '@/shared/serial-numbers/serial-number-sheet';
 import { JobNumberField } from '@/shared/stock/job-number-field';
-import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -105,7 +104,6 @@ function CorrectedLineRow({
 function CorrectionForm(target: CorrectionTarget): ReactNode {
   const { issue, rows } = target;
   const { values, setValue, submit, correction, blockedReason } = useCorrectionForm(target);
-  const formatTime = useHistoryTimeFormatter();
   const [isPickingProperty, setIsPickingProperty] = useState(false);
   const startsAtSerials = useLocalSearchParams<CorrectionParams>().edit === 'serials';
   const [isEditingSerials, setIsEditingSerials] = useState(startsAtSerials);
@@ -127,10 +125,7 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
   return (
     <Screen
       title="Correct an issue"
-      subtitle={joinDetails(
-        describeLocation(rows, issue.location_id),
-        formatTime(issue.occurred_at, SHORT_TIME_FORMAT),
-      )}
+      subtitle={joinDetails(describeLocation(rows, issue.location_id), formatDateTime(issue.occurred_at))}
       footer={footer}
     >
       <PropertySection

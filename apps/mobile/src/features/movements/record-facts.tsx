@@ -1,10 +1,10 @@
+import { formatTimestamp } from '@fti/domain/primitives/time';
 import type { Issue, Movement } from '@fti/domain/rows/stock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { buildJobHref } from '@/shared/stock/job-link';
-import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { DetailRow, ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/panel';
 
@@ -26,13 +26,12 @@ export function RecordFacts({
   isSynced: boolean;
 }): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   return (
     <RowGroup>
       {jobNumber ? <JobRow jobNumber={jobNumber} /> : null}
       <DetailRow label="By" value={getMemberName(snapshot, record.member_id)} />
-      <DetailRow label="Happened" value={formatTime(record.occurred_at)} />
-      <DetailRow label="Synced" value={isSynced ? formatTime(record.received_at) : 'Not yet'} />
+      <DetailRow label="Happened" value={formatTimestamp(record.occurred_at)} />
+      <DetailRow label="Synced" value={isSynced ? formatTimestamp(record.received_at) : 'Not yet'} />
       {record.note !== null && <DetailRow label="Note" value={record.note} />}
     </RowGroup>
   );

@@ -1,3 +1,4 @@
+import { setDisplayTimeZone } from '@fti/domain/primitives/time';
 import type { DeactivatedResponse } from '@fti/domain/wire/members';
 import type { CodeKind } from '@fti/domain/wire/session';
 import { atom } from 'jotai';
@@ -10,7 +11,7 @@ import {
   signInWithCode,
   type Session,
 } from '@/data/api/session';
-import { openClient, type SessionEndReason } from '@/data/client';
+import { openClient, type Client, type SessionEndReason } from '@/data/client';
 import { clientAtom } from '@/data/hooks/use-client';
 import { countPromptAtom } from '@/data/hooks/use-submit-command';
 import { buildStoreName, readUnsentCount, retryPendingErasures } from '@/data/member-store';
@@ -30,6 +31,14 @@ export const serverAddressAtom = atom('');
 /** Why nobody is signed in, and how many of the last member's changes are still on the device. */
 export const sessionEndAtom = atom<{ reason: SessionEndReason; unsentCount: number } | undefined>(undefined);
 
+/** Call before a screen subscribes to the snapshot, so that the zone is set before its first render. */
+function followOrganizationTimeZone({ replica: { snapshot } }: Client): void {
+  const applyTimeZone = (): void =>
+    setDisplayTimeZone(snapshot.getValue().listRows('organizations')[0]?.time_zone);
+  applyTimeZone();
+  snapshot.subscribe(applyTimeZone);
+}
+
 const openSessionAtom = atom(null, async (_get, set, session: Session) => {
   try {
     const client = await openClient(devicePlatform, session, (reason, unsentCount) => {
@@ -39,6 +48,7 @@ const openSessionAtom = atom(null, async (_get, set, session: Session) => {
       set(clientAtom, undefined);
       setBackgroundTaskEnabled(false).catch(console.error);
     });
+    followOrganizationTimeZone(client);
     set(clientAtom, client);
     setBackgroundTaskEnabled(true).catch(console.error);
   } catch (error) {

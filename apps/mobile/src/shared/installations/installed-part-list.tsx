@@ -1,7 +1,7 @@
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDate } from '@fti/domain/primitives/time';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
-import { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import type { InstalledPartsResult } from '@/data/hooks/use-installed-parts';
@@ -15,7 +15,6 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { QueryState } from '@/ui/query-state';
 import { VirtualList } from '@/ui/virtual-list';
-import { useHistoryTimeFormatter } from '../stock/use-history-time-formatter';
 
 interface InstalledPartRowProps {
   part: InstalledPart;
@@ -26,7 +25,6 @@ interface InstalledPartRowProps {
 
 export function InstalledPartRow({ part, sharedFact, onPress }: InstalledPartRowProps): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   const { id, property_id, job_number, member_id, occurred_at } = part.installation;
   const property = getCurrentRow(snapshot, 'properties', property_id ?? '');
   return (
@@ -34,7 +32,7 @@ export function InstalledPartRow({ part, sharedFact, onPress }: InstalledPartRow
       title={part.name}
       subtitle={joinDetails(
         sharedFact === undefined && (property?.label ?? 'No property'),
-        formatTime(occurred_at, DateTime.DATE_MED),
+        formatDate(occurred_at),
         getMemberName(snapshot, member_id),
         sharedFact !== 'job' && job_number && `Job ${job_number}`,
       )}

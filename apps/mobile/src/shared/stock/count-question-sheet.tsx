@@ -1,7 +1,7 @@
 import type { CountQuestion } from '@fti/domain/ledger/count-questions';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import type { Timestamp } from '@fti/domain/primitives/time';
+import { formatDateTime, type Timestamp } from '@fti/domain/primitives/time';
 import type { CountReference } from '@fti/domain/rows/counts';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -20,11 +20,6 @@ import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { describeMovedQuantity, describeMovement } from './movement-descriptions';
-import {
-  SHORT_TIME_FORMAT,
-  useHistoryTimeFormatter,
-  type HistoryTimeFormatter,
-} from './use-history-time-formatter';
 
 function describeCount(countedAt: Timestamp, now: Timestamp): string {
   const day = DateTime.fromISO(countedAt, { locale: 'en' }).startOf('day');
@@ -42,16 +37,12 @@ function describeFinding(rows: RowReader, { productId, qtyDelta, variance }: Cou
   return `It found ${formatQuantity(Math.abs(variance))} ${variance > 0 ? 'more' : 'fewer'} of ${productName} than expected.`;
 }
 
-function describeCountedBin(
-  rows: RowReader,
-  { bin_id, counted_at }: CountReference,
-  formatTime: HistoryTimeFormatter,
-): string {
+function describeCountedBin(rows: RowReader, { bin_id, counted_at }: CountReference): string {
   const bin = rows.getRow('bins', bin_id);
   return joinDetails(
     bin && describeLocation(rows, bin.location_id),
     bin && `Shelf ${bin.code}`,
-    formatTime(counted_at, SHORT_TIME_FORMAT),
+    formatDateTime(counted_at),
   );
 }
 
@@ -66,20 +57,18 @@ function describeRecord(
   snapshot: Snapshot,
   movement: Movement,
   { productId, qtyDelta }: CountQuestion,
-  formatTime: HistoryTimeFormatter,
 ): string {
   return joinDetails(
     describeMovement(snapshot, toMovementEntry(snapshot, movement)),
     describeMovedQuantity(snapshot, { product_id: productId, qty_delta: qtyDelta }),
     getMemberName(snapshot, movement.member_id),
-    formatTime(movement.occurred_at, SHORT_TIME_FORMAT),
+    formatDateTime(movement.occurred_at),
   );
 }
 
 /** The parts of one form usually moved together, so several questions start as one. */
 function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   const now = useNow();
   /** The answers so far, once the user answers for each part. */
   const [answers, setAnswers] = useState<boolean[]>();
@@ -120,11 +109,11 @@ function PromptSheet({ questions, submitAnswers, cancel }: CountPrompt): ReactNo
       {shownQuestions.map((question) => (
         <Column key={question.binId}>
           {question.recordedMovements && (
-            <Text>{describeRecord(snapshot, question.recordedMovements[0], question, formatTime)}</Text>
+            <Text>{describeRecord(snapshot, question.recordedMovements[0], question)}</Text>
           )}
           <Text variant="label">{describeFinding(snapshot, question)}</Text>
           <Text variant="detail" color="muted">
-            {describeCountedBin(snapshot, question.count, formatTime)}
+            {describeCountedBin(snapshot, question.count)}
           </Text>
           {question.isOtherShelf && <Text>{describeOtherShelf(snapshot, question)}</Text>}
         </Column>

@@ -1,4 +1,5 @@
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -17,7 +18,6 @@ import { RowGroup, Section } from '@/ui/panel';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 import { describeMovedQuantity, describeMovement, describeReversedQuantity } from './movement-descriptions';
-import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from './use-history-time-formatter';
 
 /** The badges of a movement's row. It is a list, so that a `ListRow` without any leaves no gap. */
 export function renderMovementBadges(entry: MovementEntry): ReactNode[] {
@@ -39,11 +39,10 @@ export function describeMovementDetails(rows: RowReader, entry: MovementEntry): 
 
 export function MovementRow({ entry }: { entry: MovementEntry }): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   const { movement } = entry;
   const author = joinDetails(
     getMemberName(snapshot, movement.member_id),
-    formatTime(movement.occurred_at, SHORT_TIME_FORMAT),
+    formatDateTime(movement.occurred_at),
   );
   return (
     <ListRow

@@ -1,4 +1,5 @@
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -6,7 +7,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { getMemberName } from '@/data/queries/members';
-import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
@@ -27,8 +27,7 @@ function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () 
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const now = useNow();
-  const formatTime = useHistoryTimeFormatter();
-  const lines = useMemo(() => listDetailLines(snapshot, detail, formatTime), [snapshot, detail, formatTime]);
+  const lines = useMemo(() => listDetailLines(snapshot, detail), [snapshot, detail]);
   const { count } = detail;
   const header = (
     <Column padding="lg" gap="md">
@@ -36,7 +35,7 @@ function CountDetails({ detail, onChange }: { detail: CountDetail; onChange: () 
         <Badge {...getCountStatus(count, now)} />
         <Text variant="detail" color="muted">
           {count.confirmed_at
-            ? formatTime(count.confirmed_at, SHORT_TIME_FORMAT)
+            ? formatDateTime(count.confirmed_at)
             : 'The variances were seen, but no stock changed.'}
         </Text>
       </Row>
@@ -54,14 +53,12 @@ export function CountDetailScreen(): ReactNode {
   const snapshot = useSnapshot();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, refetch } = useCountDetail(id);
-  const formatTime = useHistoryTimeFormatter();
   const count = data?.count;
   return (
     <Screen
       title={count ? `Count of ${describeLocation(snapshot, count.location_id)}` : 'Count'}
       subtitle={
-        count &&
-        joinDetails(getMemberName(snapshot, count.member_id), formatTime(count.started_at, SHORT_TIME_FORMAT))
+        count && joinDetails(getMemberName(snapshot, count.member_id), formatDateTime(count.started_at))
       }
       layout="fill"
       isWide

@@ -1,5 +1,6 @@
 import { formatMoney } from '@fti/domain/primitives/money';
 import { formatCount, joinDetails } from '@fti/domain/primitives/text';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import type { CountSummary } from '@fti/domain/wire/counts';
 import { router } from 'expo-router';
@@ -8,7 +9,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { getMemberName } from '@/data/queries/members';
-import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { EmptyState } from '@/ui/empty-state';
@@ -102,13 +102,12 @@ export function CountList({
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
   const now = useNow();
-  const formatTime = useHistoryTimeFormatter();
   const isDesk = useIsDesk();
   const items = counts.map((count): CountView => ({
     ...count,
     locationName: describeLocation(snapshot, count.location_id),
     memberName: getMemberName(snapshot, count.member_id),
-    timeText: formatTime(count.started_at, SHORT_TIME_FORMAT),
+    timeText: formatDateTime(count.started_at),
     valueText: formatMoney(count.variance_value, currency),
     status: getCountStatus(count, now),
   }));

@@ -1,10 +1,10 @@
 import { formatQuantity, formatSignedQuantity, subtractQuantities } from '@fti/domain/primitives/quantity';
+import { formatDateTime } from '@fti/domain/primitives/time';
 import { getCountLineState, type CountLine, type RecordedEntry } from '@fti/domain/rows/counts';
 import { getMovementTypeLabel, type Movement } from '@fti/domain/rows/stock';
 import type { CountDetail } from '@fti/domain/wire/counts';
 import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
-import { SHORT_TIME_FORMAT, type HistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { compareVariances, describeBin, type VarianceLine } from '../variances';
 
 /** `expected` is the book quantity when the count was recorded, and `variance` is what is still unexplained. */
@@ -15,17 +15,13 @@ export interface DetailLine extends VarianceLine {
   notes: string[];
 }
 
-function describeExplanation(
-  snapshot: Snapshot,
-  movement: Movement,
-  formatTime: HistoryTimeFormatter,
-): string {
+function describeExplanation(snapshot: Snapshot, movement: Movement): string {
   const { type, reason, qty_delta, member_id, received_at } = movement;
   const label =
     type === 'count_adjust'
       ? 'An earlier count'
       : `${getMovementTypeLabel(type)}${reason ? ` (${reason})` : ''}`;
-  return `${label} ${formatSignedQuantity(qty_delta)}, recorded ${formatTime(received_at, SHORT_TIME_FORMAT)} by ${getMemberName(snapshot, member_id)}`;
+  return `${label} ${formatSignedQuantity(qty_delta)}, recorded ${formatDateTime(received_at)} by ${getMemberName(snapshot, member_id)}`;
 }
 
 function buildSubmittedLine(snapshot: Snapshot, entry: RecordedEntry, index: number): DetailLine {
@@ -66,19 +62,13 @@ function buildPostedLine(
   };
 }
 
-function listConfirmedLines(
-  snapshot: Snapshot,
-  { count, lines, explanations }: CountDetail,
-  formatTime: HistoryTimeFormatter,
-): DetailLine[] {
+function listConfirmedLines(snapshot: Snapshot, { count, lines, explanations }: CountDetail): DetailLine[] {
   const revisedEntries = new Map(count.revised_lines.map((entry) => [entry.bin_id, entry]));
   const postedLines = new Map(
     lines.map((line) => [line.id, buildPostedLine(snapshot, line, revisedEntries.get(line.bin_id))]),
   );
   for (const movement of explanations) {
-    postedLines
-      .get(movement.explained_line_id)
-      ?.notes.push(describeExplanation(snapshot, movement, formatTime));
+    postedLines.get(movement.explained_line_id)?.notes.push(describeExplanation(snapshot, movement));
   }
   const confirmedBinIds = new Set(count.lines.map((entry) => entry.bin_id));
   const removedLines = count.revised_lines
@@ -92,15 +82,11 @@ function listConfirmedLines(
 }
 
 /** Returns the count's lines, those that matched from the start last. */
-export function listDetailLines(
-  snapshot: Snapshot,
-  detail: CountDetail,
-  formatTime: HistoryTimeFormatter,
-): DetailLine[] {
+export function listDetailLines(snapshot: Snapshot, detail: CountDetail): DetailLine[] {
   const lines =
     detail.count.confirmed_at === null
       ? detail.count.lines.map((entry, index) => buildSubmittedLine(snapshot, entry, index))
-      : listConfirmedLines(snapshot, detail, formatTime);
+      : listConfirmedLines(snapshot, detail);
   const isPlainMatch = (line: DetailLine): boolean => line.variance === 0 && line.notes.length === 0;
   return lines.sort(
     (left, right) =>

@@ -1,5 +1,5 @@
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDate } from '@fti/domain/primitives/time';
+import { formatDate, formatDateTime } from '@fti/domain/primitives/time';
 import type { Location } from '@fti/domain/rows/locations';
 import { isFirstCountRecord, isInheritedRecord } from '@fti/domain/score/change-of-hands';
 import { formatPenalty } from '@fti/domain/score/penalties';
@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
 import { RecordShortageButton } from '@/shared/stock/record-shortage-button';
-import { SHORT_TIME_FORMAT, useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { Figure } from '@/ui/figure';
 import { ListRow } from '@/ui/list-row';
@@ -16,11 +15,7 @@ import type { PenaltyEntry } from './penalty-entries';
 
 export function PenaltyRow({ entry, location }: { entry: PenaltyEntry; location: Location }): ReactNode {
   const { member_id, occurred_at, expires_at } = entry.record;
-  const formatTime = useHistoryTimeFormatter();
-  const author = joinDetails(
-    getMemberName(useSnapshot(), member_id),
-    formatTime(occurred_at, SHORT_TIME_FORMAT),
-  );
+  const author = joinDetails(getMemberName(useSnapshot(), member_id), formatDateTime(occurred_at));
   return (
     <>
       <ListRow

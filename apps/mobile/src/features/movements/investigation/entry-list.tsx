@@ -1,6 +1,7 @@
 import { calculateValue, formatMoney } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatDate, formatTimestamp } from '@fti/domain/primitives/time';
 import { describeLocation, describeProduct } from '@fti/domain/rows/descriptions';
 import { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,10 +10,6 @@ import { getMemberName } from '@/data/queries/members';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { describeMovedQuantity } from '@/shared/stock/movement-descriptions';
 import { renderMovementBadges } from '@/shared/stock/movement-list';
-import {
-  useHistoryTimeFormatter,
-  type HistoryTimeFormatter,
-} from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { DataTable, type TableColumn } from '@/ui/data-table';
 import { Figure } from '@/ui/figure';
@@ -59,11 +56,7 @@ const BALANCE_COLUMN: TableColumn<EntryItem> = {
   render: ({ balance = 0 }) => <Text variant="label">{formatQuantity(balance)}</Text>,
 };
 
-function listColumns(
-  currency: string,
-  formatTime: HistoryTimeFormatter,
-  hasBalances: boolean,
-): TableColumn<EntryItem>[] {
+function listColumns(currency: string, hasBalances: boolean): TableColumn<EntryItem>[] {
   return [
     {
       title: 'When',
@@ -71,8 +64,8 @@ function listColumns(
       getValue: ({ movement }) => movement.occurred_at,
       render: ({ movement }) => (
         <TwoLineCell
-          text={formatTime(movement.occurred_at, DateTime.DATE_MED)}
-          detail={formatTime(movement.occurred_at, DateTime.TIME_SIMPLE)}
+          text={formatDate(movement.occurred_at)}
+          detail={formatTimestamp(movement.occurred_at, DateTime.TIME_SIMPLE)}
         />
       ),
     },
@@ -121,7 +114,6 @@ interface EntryListProps {
 export function EntryList({ entries, layout, selectedId, onSelect, empty }: EntryListProps): ReactNode {
   const snapshot = useSnapshot();
   const organization = useOrganization();
-  const formatTime = useHistoryTimeFormatter();
   const items = entries.map((entry) => toEntryItem(snapshot, entry));
   const listProps = { items, empty, getKey: ({ movement }: EntryItem) => movement.id };
 
@@ -135,7 +127,7 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
     return (
       <ListRow
         title={item.productName}
-        subtitle={`${item.description}\n${origin}\n${formatTime(movement.occurred_at)}`}
+        subtitle={`${item.description}\n${origin}\n${formatTimestamp(movement.occurred_at)}`}
         trailing={<Figure value={item.quantityText} label={figureLabel} />}
         isSelected={movement.id === selectedId}
         onPress={() => onSelect(movement.id)}
@@ -151,7 +143,7 @@ export function EntryList({ entries, layout, selectedId, onSelect, empty }: Entr
       {...listProps}
       label="Movements"
       isPresorted
-      columns={listColumns(organization.currency, formatTime, entries[0]?.balance !== undefined)}
+      columns={listColumns(organization.currency, entries[0]?.balance !== undefined)}
       selectedKey={selectedId}
       onPressItem={({ movement }) => onSelect(movement.id)}
     />

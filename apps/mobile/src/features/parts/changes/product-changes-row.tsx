@@ -1,11 +1,11 @@
 import { joinDetails } from '@fti/domain/primitives/text';
+import { formatTimestamp } from '@fti/domain/primitives/time';
 import type { ProductChangePage, ProductHistoryEntry } from '@fti/domain/wire/history';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { toPagedServerQuery, useServerPages } from '@/data/hooks/use-server-query';
 import { getMemberName } from '@/data/queries/members';
-import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
@@ -18,7 +18,6 @@ import { describeProductChange } from './change-descriptions';
 function ProductChangesSheet({ productId, onClose }: { productId: string; onClose: () => void }): ReactNode {
   const snapshot = useSnapshot();
   const { currency } = useOrganization();
-  const formatTime = useHistoryTimeFormatter();
   const result = useServerPages<ProductChangePage>(`/api/products/${productId}/changes`);
   const query = toPagedServerQuery(
     result,
@@ -27,7 +26,7 @@ function ProductChangesSheet({ productId, onClose }: { productId: string; onClos
 
   function renderChange(change: ProductHistoryEntry): ReactElement {
     const { title, detail } = describeProductChange(snapshot, change, currency);
-    const author = joinDetails(getMemberName(snapshot, change.member_id), formatTime(change.changed_at));
+    const author = joinDetails(getMemberName(snapshot, change.member_id), formatTimestamp(change.changed_at));
     return <ListRow title={title} subtitle={detail ? `${detail}\n${author}` : author} />;
   }
 

@@ -2,7 +2,7 @@ import { describeReturnSupplier } from '@fti/domain/commands/returns/return-deta
 import { formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import { formatDate } from '@fti/domain/primitives/time';
+import { formatDate, formatTimestamp } from '@fti/domain/primitives/time';
 import {
   calculateCreditedAmount,
   calculateLineValue,
@@ -20,7 +20,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
 import { getMemberName } from '@/data/queries/members';
-import { useHistoryTimeFormatter } from '@/shared/stock/use-history-time-formatter';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
@@ -108,7 +107,6 @@ function ReturnLines({ rows, supplierReturn }: ReturnProps & { rows: RowReader }
 
 function ReturnFacts({ supplierReturn }: ReturnProps): ReactNode {
   const snapshot = useSnapshot();
-  const formatTime = useHistoryTimeFormatter();
   const [isEditing, setIsEditing] = useState(false);
   const { return_number, member_id, occurred_at, note } = supplierReturn;
   const editButton = snapshot.actor.role === 'manager' && (
@@ -123,7 +121,7 @@ function ReturnFacts({ supplierReturn }: ReturnProps): ReactNode {
         />
         {return_number !== null && <DetailRow label="Return number" value={return_number} isCode />}
         <DetailRow label="By" value={getMemberName(snapshot, member_id)} />
-        <DetailRow label="Returned" value={formatTime(occurred_at)} />
+        <DetailRow label="Returned" value={formatTimestamp(occurred_at)} />
         {note !== null && <DetailRow label="Note" value={note} />}
       </RowGroup>
       {isEditing && <DetailsSheet supplierReturn={supplierReturn} onClose={() => setIsEditing(false)} />}
