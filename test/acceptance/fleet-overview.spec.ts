@@ -171,6 +171,17 @@ test("offline on a phone, the device's own items are listed and open", async ({
   await expect(page).toHaveURL(`/count?location=${organization.otherVanId}`);
 });
 
+test('offline, likely duplicates are still listed', async ({ page, context, organization }) => {
+  await organization.createBin({ name: 'Wax ring' });
+  await organization.createProduct({ name: 'WAX RING' });
+  await context.route('**/api/fleet*', (route) => route.abort());
+  await signInAndOpen(page, organization.manager, '/?view=attention');
+
+  await context.setOffline(true);
+
+  await expect(getButton(page, /^Likely duplicate part/)).toBeVisible();
+});
+
 test('a manager is told that their own adjustment needs another reviewer', async ({ page, organization }) => {
   const bin = await organization.createBin({ unit_cost: 390 });
   await organization.manager.applyCommand(buildAdjust(bin, -2));

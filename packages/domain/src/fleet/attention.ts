@@ -36,6 +36,8 @@ export interface AttentionSources {
   stockByLocation: StockByLocation;
   /** Undefined until the server has been read. */
   activity: FleetActivity | undefined;
+  /** Stands in for the `duplicate_candidate_ids` of an `activity` that could not be read. */
+  deviceCandidateIds?: string[];
 }
 
 function buildReceiptRecord({ id, total, uploaded_at, location_id }: Receipt): AttentionRecord {
@@ -169,7 +171,7 @@ export function listAttentionItems(sources: AttentionSources): AttentionItem[] {
   const { rows, now, activity } = sources;
   // A newer server may send kinds that this version cannot describe.
   const findings = activity?.findings.filter(({ kind }) => FINDING_KINDS.includes(kind)) ?? [];
-  const candidateIds = new Set(activity?.duplicate_candidate_ids);
+  const candidateIds = new Set(activity?.duplicate_candidate_ids ?? sources.deviceCandidateIds);
   return [
     ...listUrgentRequestItems(rows, now),
     ...listDisputeItems(rows),

@@ -107,3 +107,10 @@ export function listPropertyItems(properties: readonly Property[], candidates = 
     getLabelKey(left) === getLabelKey(right) || (!tenants.has(left) && isSameDwelling(left, right));
   return findDuplicates('duplicate_property', candidateProperties, listPropertyKeys, isDuplicate);
 }
+
+/** Returns the ids of both rows of each likely duplicate. It computes the keys of every row. */
+export function listDuplicateIds(products: readonly Product[], properties: readonly Property[]): string[] {
+  return listProductItems(products)
+    .concat(listPropertyItems(properties))
+    .flatMap(({ recordId, mergeIntoId }) => (mergeIntoId ? [recordId, mergeIntoId] : []));
+}

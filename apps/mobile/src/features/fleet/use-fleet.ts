@@ -1,8 +1,9 @@
 import { listAttentionItems } from '@fti/domain/fleet/attention';
 import { listAttentionEntries, type AttentionEntry } from '@fti/domain/fleet/attention-entries';
+import { listDuplicateIds } from '@fti/domain/fleet/catalog-attention';
 import { sumStockByLocation, type StockByLocation } from '@fti/domain/fleet/stock-totals';
 import type { Timestamp } from '@fti/domain/primitives/time';
-import type { Product } from '@fti/domain/rows/catalog';
+import type { Product, Property } from '@fti/domain/rows/catalog';
 import type { Bin } from '@fti/domain/rows/stock';
 import type { FleetActivity } from '@fti/domain/wire/fleet';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -15,9 +16,12 @@ import type { Snapshot } from '@/data/replica/snapshot';
 const FLEET_PATH = '/api/fleet';
 const REFRESH_INTERVAL_MS = 20_000;
 
-// It outlives Home, which a browser mounts anew each time that the sidebar opens it.
+// These outlive Home, which a browser mounts anew each time that the sidebar opens it.
 const getStockByLocation = cacheByRows((products: readonly Product[]) =>
   cacheByRows((bins: readonly Bin[]) => sumStockByLocation(bins, products)),
+);
+const getDuplicateIds = cacheByRows((products: readonly Product[]) =>
+  cacheByRows((properties: readonly Property[]) => listDuplicateIds(products, properties)),
 );
 
 export interface Fleet {
@@ -36,6 +40,7 @@ interface DeviceSample {
   rows: Snapshot;
   bins: readonly Bin[];
   products: readonly Product[];
+  properties: readonly Property[];
 }
 
 /** Reads on focus, on reconnecting, when a command's result arrives, and on an interval. */
@@ -75,6 +80,7 @@ function useDeviceSample(refreshedAtMs: number): DeviceSample {
     rows,
     bins: rows.listRows('bins'),
     products: rows.listRows('products'),
+    properties: rows.listRows('properties'),
   });
   const [sample, setSample] = useState(takeSample);
   if (sample.refreshedAtMs !== refreshedAtMs) setSample(takeSample());
@@ -84,16 +90,18 @@ function useDeviceSample(refreshedAtMs: number): DeviceSample {
 /** The totals read whole tables, so they follow each attempt to read the server instead of each pull. */
 export function useFleet(): Fleet {
   const { data: activity, dataUpdatedAt, errorUpdatedAt, refetch } = useActivityQuery();
-  const { now, rows, bins, products } = useDeviceSample(Math.max(dataUpdatedAt, errorUpdatedAt));
+  const { now, rows, bins, products, properties } = useDeviceSample(Math.max(dataUpdatedAt, errorUpdatedAt));
   const stockByLocation = getStockByLocation(products)(bins);
-  const items = listAttentionItems({ rows, now, stockByLocation, activity });
+  const hasReadFailed = errorUpdatedAt > dataUpdatedAt;
+  const deviceCandidateIds = hasReadFailed && !activity ? getDuplicateIds(products)(properties) : undefined;
+  const items = listAttentionItems({ rows, now, stockByLocation, activity, deviceCandidateIds });
   const attentionEntries = listAttentionEntries(rows, items, now);
   return {
     now,
     stockByLocation,
     attentionEntries,
     activity,
-    hasReadFailed: errorUpdatedAt > dataUpdatedAt,
+    hasReadFailed,
     refetch: () => void refetch(),
   };
 }
