@@ -81,7 +81,7 @@ test('Home reminds a technician of a receipt that will soon cost points', async 
   await signIn(page, organization.technician);
 
   await expect(getText(page, '1 receipt will soon cost points')).toBeVisible();
-  await getButton(page, 'Review receipt').click();
+  await getButton(page, 'Review').click();
 
   await expect(page).toHaveURL(`/receipts/${receipt.id}`);
 });

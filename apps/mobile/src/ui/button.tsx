@@ -42,6 +42,8 @@ export interface ButtonProps {
   shape?: 'regular' | 'compact' | 'tile' | 'icon';
   /** Shares a `Row` equally with its siblings. */
   fill?: boolean;
+  /** For a short label in a crowded row. It has no side padding, and its text grows only partway. */
+  isNarrow?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -56,14 +58,20 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
   compact: { minHeight: SIZE.compactTarget, paddingHorizontal: SPACE.md },
-  tile: { minHeight: SIZE.tile, flexDirection: 'column', gap: SPACE.xs },
+  tile: { minHeight: SIZE.row, flexDirection: 'column', gap: SPACE.none },
   icon: { minHeight: SIZE.target, width: SIZE.target },
   compactIcon: { minHeight: SIZE.compactTarget, width: SIZE.compactTarget },
+  compactTile: { minHeight: SIZE.target },
   fill: { flex: 1 },
-  narrowPadding: { paddingHorizontal: SPACE.none },
+  narrow: { minWidth: SIZE.target, paddingHorizontal: SPACE.none },
 });
 
-const COMPACT_STYLES = { regular: styles.compact, icon: styles.compactIcon, compact: null, tile: null };
+const COMPACT_STYLES = {
+  regular: styles.compact,
+  icon: styles.compactIcon,
+  compact: null,
+  tile: styles.compactTile,
+};
 
 export function Button({
   label,
@@ -75,6 +83,7 @@ export function Button({
   isIrreversible,
   shape = 'regular',
   fill,
+  isNarrow,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background, border } = VARIANT_COLORS[blockedReason ? 'blocked' : variant];
@@ -82,7 +91,8 @@ export function Button({
     getSingleStyle('backgroundColor', background ? colors[background] : 'transparent'),
     getSingleStyle('borderColor', border ? colors[border] : 'transparent'),
   ];
-  const compactStyle = useIsCompact() && COMPACT_STYLES[shape];
+  const isCompact = useIsCompact();
+  const compactStyle = isCompact && COMPACT_STYLES[shape];
   const isLargeText = useIsLargeText();
   const showsIcon = !isBusy && (!blockedReason || shape === 'icon');
   const isDisabled = Boolean(blockedReason) || isBusy;
@@ -101,20 +111,20 @@ export function Button({
         styles[shape],
         compactStyle,
         fill && styles.fill,
-        fill && isLargeText && styles.narrowPadding,
+        (isNarrow || (fill && isLargeText)) && styles.narrow,
         variantStyle,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && showsIcon && (
-        <Icon glyph={icon} color={foreground} size={shape === 'tile' ? 'largeIcon' : 'icon'} />
+        <Icon glyph={icon} color={foreground} size={shape === 'tile' && !isCompact ? 'largeIcon' : 'icon'} />
       )}
       {shape !== 'icon' && (
         <Text
           variant={variant === 'primary' && !blockedReason && shape !== 'compact' ? 'heading' : 'label'}
           color={foreground}
           align="center"
-          hasFixedWidth={fill}
+          hasFixedWidth={fill || isNarrow}
           numberOfLines={isLargeText ? undefined : 2}
         >
           {blockedReason ?? label}

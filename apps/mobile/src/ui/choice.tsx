@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
   },
   compactOption: { minHeight: SIZE.compactTarget },
   segment: {

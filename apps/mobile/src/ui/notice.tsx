@@ -5,10 +5,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { Column, Row } from './layout';
+import { Column, ControlRow, Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SPACE, TONE_COLORS, type Tone } from './tokens';
+import { useIsLargeText } from './use-text-size';
 import { useIsCompact } from './window-space';
 
 const TONE_GLYPHS: Record<Tone, Glyph> = {
@@ -23,12 +24,15 @@ interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;
-  /** Buttons that act on the notice. */
+  /** One button with a short label, beside the text. */
+  action?: ReactNode;
+  /** Buttons that act on the notice, under the text. */
   children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.control, padding: SPACE.md, gap: SPACE.sm },
+  actionNotice: { paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,24 +43,28 @@ const styles = StyleSheet.create({
   compactBanner: { paddingVertical: SPACE.xs / 2 },
 });
 
-export function Notice({ tone, title, message, children }: NoticeProps): ReactNode {
+export function Notice({ tone, title, message, action, children }: NoticeProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
+  const text = (
+    <Row align="flex-start">
+      {!isLargeText && <Icon glyph={TONE_GLYPHS[tone]} color={foreground} />}
+      <Column fill>
+        <Text variant="label" color={foreground}>
+          {title}
+        </Text>
+        {message ? <Text variant="detail">{message}</Text> : null}
+      </Column>
+    </Row>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[styles.notice, Boolean(action) && styles.actionNotice, { backgroundColor: colors[background] }]}
     >
-      <Row align="flex-start">
-        <Icon glyph={TONE_GLYPHS[tone]} color={foreground} />
-        <Column fill>
-          <Text variant="label" color={foreground}>
-            {title}
-          </Text>
-          {message ? <Text variant="detail">{message}</Text> : null}
-        </Column>
-      </Row>
+      {action ? <ControlRow control={action}>{text}</ControlRow> : text}
       {children}
     </View>
   );

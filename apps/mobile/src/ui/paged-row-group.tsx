@@ -14,10 +14,12 @@ export function PagedRowGroup({
 }): ReactNode {
   const [rowLimit, setRowLimit] = useState(firstPageSize);
   const rows = Children.toArray(children);
+  // The button is as tall as a row, so it never stands for only one.
+  const shownCount = rows.length > rowLimit + 1 ? rowLimit : rows.length;
   return (
     <RowGroup>
-      {rows.slice(0, rowLimit)}
-      {rows.length > rowLimit && (
+      {rows.slice(0, shownCount)}
+      {rows.length > shownCount && (
         <Button
           label={`Show more (${rows.length - rowLimit} left)`}
           variant="plain"

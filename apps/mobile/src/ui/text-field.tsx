@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multilineInput: { paddingVertical: SPACE.sm },
   // Limits a `multiline` input, which then scrolls.
   inputAboveKeyboard: { maxHeight: 2 * SIZE.compactTarget },
   // With its border, the frame is as tall as a compact button.
@@ -95,6 +96,7 @@ function FramedInput({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
+          props.multiline && styles.multilineInput,
           isCompact && styles.compactInput,
           isKeyboardOpen && styles.inputAboveKeyboard,
           { color: colors.text, fontSize },

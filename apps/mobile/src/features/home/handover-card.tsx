@@ -1,6 +1,6 @@
 import { describeParts } from '@fti/domain/orders/request-descriptions';
 import { formatCount } from '@fti/domain/primitives/text';
-import { addDuration, formatDateTime } from '@fti/domain/primitives/time';
+import { addDuration } from '@fti/domain/primitives/time';
 import { describeLocation } from '@fti/domain/rows/descriptions';
 import { router } from 'expo-router';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -32,7 +32,7 @@ export function HandoverCard(): ReactNode {
       <ListRow
         icon={PackageOpen}
         title={describeParts(snapshot, lines)}
-        subtitle={`${sender} put this on ${describeLocation(snapshot, movement.location_id)}\n${formatDateTime(movement.occurred_at)}`}
+        subtitle={`${sender} put this on ${describeLocation(snapshot, movement.location_id)}`}
         onPress={() => router.push(`/handovers?selected=${id}`)}
       >
         {otherHandovers.length > 0 && (

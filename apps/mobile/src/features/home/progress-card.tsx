@@ -7,10 +7,12 @@ import type { HandoverAnswer } from '@fti/domain/rows/handovers';
 import { router } from 'expo-router';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import PackageX from 'lucide-react-native/icons/package-x';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { listDisputes } from '@/data/queries/handovers';
+import { listInstalledParts } from '@/data/queries/installations';
 import { getAnswerBadge } from '@/shared/requests/handover-text';
 import { RequestBadges } from '@/shared/requests/request-row';
 import { getStageBadge } from '@/shared/requests/request-text';
@@ -78,7 +80,7 @@ function DisputesRow({ disputes }: { disputes: HandoverAnswer[] }): ReactNode {
   );
 }
 
-/** What the technician has asked of the managers, while it is open and for a while after. */
+/** The serial numbers to add, and what the technician has asked of the managers, until a while after its answer. */
 export function ProgressCard(): ReactNode {
   const snapshot = useSnapshot();
   const cutoff = addDuration(useNow(), { days: -ENDED_SHOWN_DAYS });
@@ -87,9 +89,20 @@ export function ProgressCard(): ReactNode {
     isCurrent(endedAt),
   );
   const disputes = listDisputes(snapshot).filter(({ closed_at }) => isCurrent(closed_at));
-  if (requests.length + disputes.length === 0) return null;
+  const missingSerialCount = listInstalledParts(snapshot, { missing: 'serial_numbers' }).reduce(
+    (sum, part) => sum + part.missingCount,
+    0,
+  );
+  if (missingSerialCount + requests.length + disputes.length === 0) return null;
   return (
     <RowGroup>
+      {missingSerialCount > 0 && (
+        <ListRow
+          icon={ScanBarcode}
+          title={`${formatCount(missingSerialCount, 'serial number')} to add`}
+          onPress={() => router.push('/serial-numbers')}
+        />
+      )}
       {requests.length > 0 && <RequestsRow requests={requests} />}
       {disputes.length > 0 && <DisputesRow disputes={disputes} />}
     </RowGroup>

@@ -21,14 +21,15 @@ export function ReceiptReminder(): ReactNode {
     <Notice
       tone="warning"
       title={`${formatCount(receipts.length, 'receipt')} will soon cost points`}
-      message={`Accept by ${formatDateTime(getReceiptDeadline(oldestReceipt.uploaded_at))} to keep your score.`}
-    >
-      <Button
-        label="Review receipt"
-        variant="secondary"
-        shape="compact"
-        onPress={() => router.push(`/receipts/${oldestReceipt.id}`)}
-      />
-    </Notice>
+      message={`Accept by ${formatDateTime(getReceiptDeadline(oldestReceipt.uploaded_at))}`}
+      action={
+        <Button
+          label="Review"
+          variant="secondary"
+          shape="compact"
+          onPress={() => router.push(`/receipts/${oldestReceipt.id}`)}
+        />
+      }
+    />
   );
 }

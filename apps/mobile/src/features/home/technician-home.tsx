@@ -8,12 +8,12 @@ import { MovementSection } from '@/shared/stock/movement-list';
 import { NoLocationsState } from '@/shared/stock/no-locations-state';
 import { PendingCount } from '@/shared/sync/pending-count';
 import { RejectionsNotice } from '@/shared/sync/rejections-notice';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { ActionButtons } from './action-buttons';
 import { HandoverCard } from './handover-card';
-import { JobButtons } from './job-buttons';
 import { LocationCard } from './location-card';
 import { ProgressCard } from './progress-card';
-import { MissingSerialsRow } from './missing-serials-row';
 import { ReceiptReminder } from './receipt-reminder';
 import { TodaysJobs } from './todays-jobs';
 
@@ -30,19 +30,20 @@ export function TechnicianHome(): ReactNode {
       title={getMemberName(snapshot, snapshot.actor.memberId)}
       subtitle={organization.name}
       headerAction={<PendingCount />}
-      footer={locations.length > 0 && <JobButtons />}
+      footer={locations.length > 0 && <ActionButtons />}
     >
-      <RejectionsNotice />
-      <ReceiptReminder />
-      <PickListLinks />
-      {locations.length === 0 ? <NoLocationsState /> : <TodaysJobs />}
-      <HandoverCard />
-      {locations.map((location) => (
-        <LocationCard key={location.id} location={location} />
-      ))}
-      <ProgressCard />
-      <MissingSerialsRow />
-      <MovementSection title="Your latest" entries={recentEntries} />
+      <Column gap="lg">
+        <RejectionsNotice />
+        <ReceiptReminder />
+        <PickListLinks />
+        {locations.length === 0 ? <NoLocationsState /> : <TodaysJobs />}
+        <HandoverCard />
+        {locations.map((location) => (
+          <LocationCard key={location.id} location={location} />
+        ))}
+        <ProgressCard />
+        <MovementSection title="Your latest" entries={recentEntries} />
+      </Column>
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function KitButton({
 
   return (
     <>
-      <Button label="Kits" variant="secondary" onPress={() => setIsPicking(true)} />
+      <Button isNarrow label="Kits" variant="secondary" onPress={() => setIsPicking(true)} />
       {isPicking && (
         <PickerSheet
           title="Add a kit"

@@ -30,6 +30,7 @@ export function HandoverButtons({ handover }: { handover: Handover }): ReactNode
       <Row align="stretch">
         <Button
           fill
+          isNarrow
           label={isDisputed ? 'Change report' : 'I did not get this'}
           variant="secondary"
           shape="compact"

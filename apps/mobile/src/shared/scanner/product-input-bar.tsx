@@ -1,7 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
 import { ProductPicker } from '../pickers/product-picker';
 import { Scanner, type ScannerProps } from './scanner';
 
@@ -10,7 +9,7 @@ interface ProductInputBarProps extends Pick<ScannerProps, 'onProduct' | 'onShelf
   locationId: string | undefined;
   /** The form's lines. When they are given, one search can add several parts. */
   lines?: { productId: string; qty: number }[];
-  /** A further way to add parts, between Search and Scan. */
+  /** A narrow button for a further way to add parts, between Search and Scan. */
   children?: ReactNode;
 }
 
@@ -24,13 +23,14 @@ export function ProductInputBar({
 }: ProductInputBarProps): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   return (
-    <Scanner isCompact={Boolean(children)} onProduct={onProduct} onShelf={onShelf}>
-      <Row align="stretch">
-        <Column fill>
-          <Button label="Search" icon={Search} variant="secondary" onPress={() => setIsSearching(true)} />
-        </Column>
-        {children}
-      </Row>
+    <Scanner middleButton={children} onProduct={onProduct} onShelf={onShelf}>
+      <Button
+        isNarrow
+        label="Search"
+        icon={Search}
+        variant="secondary"
+        onPress={() => setIsSearching(true)}
+      />
       {isSearching && (
         <ProductPicker
           locationId={locationId}

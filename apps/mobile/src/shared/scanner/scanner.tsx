@@ -21,6 +21,8 @@ export interface ScannerProps extends ScanCallbacks {
   hidesQuantities?: boolean;
   /** Shown to the left of the scan button, usually a search control. */
   children?: ReactNode;
+  /** A narrow button between `children` and the scan button. */
+  middleButton?: ReactNode;
 }
 
 function describeScan({ product, quantity }: CodeMatch): string {
@@ -37,7 +39,13 @@ function toOwnerOption(match: CodeMatch): PickerOption {
  * A scan button for a screen's footer. The camera opens above it and stays open between scans. A keyboard
  * scanner works whenever the screen has the focus, with the camera open or not.
  */
-export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: ScannerProps): ReactNode {
+export function Scanner({
+  isCompact,
+  hidesQuantities,
+  children,
+  middleButton,
+  ...callbacks
+}: ScannerProps): ReactNode {
   const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
   const { lastMatch, unresolvedScan, handleCode, handleCameraRead, resolveScan } = useScanHandler(callbacks);
@@ -56,12 +64,14 @@ export function Scanner({ isCompact, hidesQuantities, children, ...callbacks }: 
       <HiddenWhileTyping>
         <Row>
           <Column fill>{children}</Column>
+          {middleButton}
           <Button
             label={isOpen ? 'Stop scanning' : 'Scan'}
             icon={isOpen ? X : ScanBarcode}
             variant="secondary"
             shape={showsLabel ? 'regular' : 'icon'}
             fill={showsLabel}
+            isNarrow={showsLabel}
             onPress={() => setIsOpen(!isOpen)}
           />
         </Row>

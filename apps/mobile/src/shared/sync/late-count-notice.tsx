@@ -19,8 +19,7 @@ export function LateCountNotice(): ReactNode {
       tone="warning"
       title={`${formatCount(changeCount, 'change')} may already be in a count`}
       message={answer.error ?? 'If so, its parts are booked twice.'}
-    >
-      <Button label="Check" variant="secondary" shape="compact" onPress={answer.run} />
-    </Notice>
+      action={<Button label="Check" variant="secondary" shape="compact" onPress={answer.run} />}
+    />
   );
 }

@@ -16,14 +16,15 @@ function OpenRejectionsNotice(): ReactNode {
     <Notice
       tone="danger"
       title={`${formatCount(rejectionCount, 'change needs', 'changes need')} your attention`}
-    >
-      <Button
-        label="Resolve"
-        variant="secondary"
-        shape="compact"
-        onPress={() => router.navigate('/settings')}
-      />
-    </Notice>
+      action={
+        <Button
+          label="Resolve"
+          variant="secondary"
+          shape="compact"
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+    />
   );
 }
 

@@ -8,24 +8,24 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
-function JobButton({
+function ActionButton({
   href,
   ...props
 }: Pick<ButtonProps, 'label' | 'icon' | 'variant'> & { href: string }): ReactNode {
   return <Button fill shape="tile" variant="secondary" {...props} onPress={() => router.push(href)} />;
 }
 
-export function JobButtons(): ReactNode {
+export function ActionButtons(): ReactNode {
   return (
     <>
       <Row align="stretch">
-        <JobButton label="Receive" icon={PackageCheck} href="/receive" />
-        <JobButton label="Count" icon={ClipboardList} href="/count" />
-        <JobButton label="Transfer" icon={ArrowLeftRight} href="/transfer" />
+        <ActionButton label="Receive" icon={PackageCheck} href="/receive" />
+        <ActionButton label="Count" icon={ClipboardList} href="/count" />
+        <ActionButton label="Transfer" icon={ArrowLeftRight} href="/transfer" />
       </Row>
       <Row align="stretch">
-        <JobButton label="Scan Receipt" icon={ReceiptText} href="/scan-receipt" />
-        <JobButton label="Issue" icon={PackageMinus} href="/issue" variant="primary" />
+        <ActionButton label="Scan Receipt" icon={ReceiptText} href="/scan-receipt" />
+        <ActionButton label="Issue" icon={PackageMinus} href="/issue" variant="primary" />
       </Row>
     </>
   );
