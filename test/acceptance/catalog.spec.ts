@@ -15,7 +15,7 @@ test('a manager adds a part, then a bin with levels and opening stock', async ({
   await getField(page, 'Name').fill('Wax ring');
   await getField(page, 'Unit cost (USD)').fill('4.20');
   await getButton(page, 'Save part').click();
-  await getButton(page, 'Add bin').click();
+  await getButton(page, 'New bin').click();
   await getField(page, 'Minimum').fill('2');
   await getField(page, 'Opening stock').fill('6');
   await getButton(page, 'Add bin to Van 1').click();

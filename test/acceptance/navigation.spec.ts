@@ -20,6 +20,26 @@ function getTitle(page, name) {
 test.describe('at a desk', () => {
   test.use({ viewport: DESK_VIEWPORT });
 
+  test("a manager's sidebar has eleven entries", async ({ page, organization }) => {
+    await signIn(page, organization.manager);
+
+    await expect(page.getByRole('navigation').getByRole('button')).toHaveText([
+      ...['Home', 'Search', 'Orders', 'Receive', 'Receipts', 'To bill'],
+      ...['Counts', 'Movements', 'Reports', 'Manage', 'Settings'],
+    ]);
+  });
+
+  test('each entry of Manage opens a screen of the same name', async ({ page, organization }) => {
+    await signInAndOpen(page, organization.manager, '/manage');
+    await getButton(page, 'Export').waitFor();
+
+    for (const name of await page.getByRole('main').getByRole('button').allTextContents()) {
+      await getButton(page.getByRole('main'), name).click();
+      await expect.soft(getTitle(page, name)).toHaveText(name);
+      await getButton(page, 'Back').click();
+    }
+  });
+
   test('Back retraces the sidebar, to a page with its filter and sort', async ({ page, organization }) => {
     await organization.createBin();
     await organization.createBin({ location_id: organization.otherVanId });

@@ -74,7 +74,7 @@ test('acceptance 12: a company starts from nothing and issues its first part', a
     await getButton(deskPage, 'New part').click();
     await getField(deskPage, 'Name').fill('Wax ring');
     await getButton(deskPage, 'Save part').click();
-    await getButton(deskPage, 'Add bin').click();
+    await getButton(deskPage, 'New bin').click();
     await getField(deskPage, 'Opening stock').fill('6');
     await getButton(deskPage, 'Add bin to Van 1').click();
     await expect.poll(readBins).toEqual([{ quantity: 6 }]);

@@ -24,7 +24,7 @@ const test = baseTest.extend({
   },
 });
 
-const getReviewHeading = (page) => page.getByRole('heading', { name: 'Review Receipt' });
+const getReviewHeading = (page) => page.getByRole('heading', { name: 'Review receipt' });
 
 async function choosePhoto(page, buffer) {
   const fileChooser = page.waitForEvent('filechooser');

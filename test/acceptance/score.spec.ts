@@ -77,7 +77,7 @@ test("each of Location Detail's actions opens with its location", async ({ page,
     Count: '/count',
     Transfer: '/transfer',
     'Propose Restock': '/orders',
-    'Add bin': '/bins/new',
+    'New bin': '/bins/new',
   };
   await signIn(page, organization.manager);
   await getButton(page, /Van 2/).click();
@@ -89,13 +89,13 @@ test("each of Location Detail's actions opens with its location", async ({ page,
   }
 });
 
-test('a technician has no Add bin button', async ({ page, organization }) => {
+test('a technician has no New bin button', async ({ page, organization }) => {
   await signIn(page, organization.technician);
 
   await getButton(page, /^Van 1/).click();
 
   await expect(getButton(page, 'Propose Restock')).toBeVisible();
-  await expect(getButton(page, 'Add bin')).toBeHidden();
+  await expect(getButton(page, 'New bin')).toBeHidden();
 });
 
 test('a technician opens the count behind a variance, offline', async ({

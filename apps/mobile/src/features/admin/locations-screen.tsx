@@ -33,9 +33,10 @@ interface LocationItem extends Location {
   isPending: boolean;
 }
 
-function renderBadges({ accepts_drop_offs, archived, isPending }: LocationItem): ReactNode[] {
+function renderBadges({ accepts_drop_offs, shares_stock, archived, isPending }: LocationItem): ReactNode[] {
   return [
     accepts_drop_offs && !archived && <Badge key="drop-offs" label="Open for drop-offs" />,
+    shares_stock && !archived && <Badge key="shared" label="Shares its stock" />,
     isPending && <PendingBadge key="pending" />,
   ];
 }
@@ -92,9 +93,7 @@ export function LocationsScreen(): ReactNode {
       layout="fill"
       title={TITLE}
       subtitle={formatCount(items.length, `${view} location`)}
-      footer={
-        <Button label="Add a location" icon={Plus} onPress={() => router.push('/admin/locations/new')} />
-      }
+      footer={<Button label="New location" icon={Plus} onPress={() => router.push('/admin/locations/new')} />}
     >
       <FilterBar
         searchLabel="Filter locations"

@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
+import { useSnapshot } from '@/data/hooks/use-client';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DataTable, type TableColumn } from '@/ui/data-table';
@@ -72,7 +72,6 @@ function MemberList({
 
 export function MembersScreen(): ReactNode {
   const snapshot = useSnapshot();
-  const organization = useOrganization();
   const { data: directory, error } = useMemberDirectory();
   const [query, setQuery] = useFilterText();
   const [view, setView] = useState('current');
@@ -91,7 +90,7 @@ export function MembersScreen(): ReactNode {
       isWide
       layout="fill"
       title="Members"
-      subtitle={directory || error ? organization.name : 'Loading invitations…'}
+      subtitle={directory || error ? undefined : 'Loading invitations…'}
       footer={
         <Button
           label="Invite a member"

@@ -1,10 +1,11 @@
-import { formatCount } from '@fti/domain/primitives/text';
+import { formatCount, joinDetails } from '@fti/domain/primitives/text';
 import { formatDate } from '@fti/domain/primitives/time';
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useMemo, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listRecountBins } from '@/data/queries/counts';
+import { listLocations } from '@/data/queries/locations';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { useIdSet } from '@/shared/use-id-set';
 import { Button } from '@/ui/button';
@@ -59,13 +60,15 @@ export function ScopeStep({ form }: { form: CountForm }): ReactNode {
 
   const header = (
     <Column padding="lg" gap="md">
-      <RowGroup>
-        <LocationPickerRow
-          preposition="In"
-          location={location}
-          onChange={(locationId) => router.setParams({ location: locationId })}
-        />
-      </RowGroup>
+      {listLocations(snapshot).length > 1 && (
+        <RowGroup>
+          <LocationPickerRow
+            preposition="In"
+            location={location}
+            onChange={(locationId) => router.setParams({ location: locationId })}
+          />
+        </RowGroup>
+      )}
       <RecountNotice form={form} />
       <CountTodayNotice form={form} />
       {shelves.length > 0 && (
@@ -78,11 +81,12 @@ export function ScopeStep({ form }: { form: CountForm }): ReactNode {
   return (
     <Screen
       title="Cycle Count"
-      subtitle={
+      subtitle={joinDetails(
+        location.name,
         location.last_counted_at
-          ? `Last full count ${formatDate(location.last_counted_at)}`
-          : 'No full count yet'
-      }
+          ? `last full count ${formatDate(location.last_counted_at)}`
+          : 'no full count yet',
+      )}
       layout="fill"
       footer={<Button label={getStartLabel(shelves, selectedCodes)} onPress={startCount} />}
     >

@@ -60,7 +60,7 @@ function WideLayout({ fleet, locations }: LayoutProps): ReactNode {
         </LocationRanking>
         <View role="region" aria-label="Needs attention" style={styles.attentionPane}>
           <Panel flush fill>
-            <ListHeading title="Needs attention · largest first" />
+            <ListHeading title="Needs attention" />
             <AttentionList fleet={fleet} />
           </Panel>
         </View>

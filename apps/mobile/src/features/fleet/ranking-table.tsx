@@ -60,7 +60,7 @@ function LossCell({ location, fleet }: { location: RankedLocation; fleet: Fleet 
 const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
   {
     title: 'Score',
-    weight: 1.5,
+    weight: 1.6,
     getValue: ({ score }) => score,
     render: (location) => (
       <Column align="center">
@@ -75,7 +75,7 @@ const SCORE_COLUMNS: TableColumn<RankedLocation>[] = [
   },
   {
     title: 'Location',
-    weight: 1.6,
+    weight: 1.9,
     getValue: ({ name }) => name,
     render: ({ name, assignees }) => (
       <Column fill>
@@ -120,7 +120,7 @@ function listColumns(fleet: Fleet, currency: string): TableColumn<RankedLocation
       getValue: ({ lostValue = 0 }) => lostValue,
       render: (location) => <LossCell location={location} fleet={fleet} />,
     },
-    { title: 'Low bins', weight: 0.95, isNumeric: true, getValue: ({ stock }) => stock.lowBinCount },
+    { title: 'Low bins', weight: 0.8, isNumeric: true, getValue: ({ stock }) => stock.lowBinCount },
     {
       title: 'Last count',
       weight: 1.1,

@@ -67,7 +67,7 @@ export function LocationScreen(): ReactNode {
       headerAction={
         canAddBin && (
           <Button
-            label="Add bin"
+            label="New bin"
             icon={Plus}
             variant="onBrand"
             onPress={() => router.push(`/bins/new?location=${id}`)}

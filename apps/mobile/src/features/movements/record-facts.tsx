@@ -15,7 +15,7 @@ function JobRow({ jobNumber }: { jobNumber: string }): ReactNode {
   return <ListRow title={jobNumber} subtitle="Job number" onPress={() => router.push(href)} />;
 }
 
-/** Who recorded a movement or an issue, when it happened and when the server got it. */
+/** Who recorded a movement or an issue, when it happened and, if that was later, when the server got it. */
 export function RecordFacts({
   record,
   jobNumber,
@@ -26,12 +26,14 @@ export function RecordFacts({
   isSynced: boolean;
 }): ReactNode {
   const snapshot = useSnapshot();
+  const happenedText = formatTimestamp(record.occurred_at);
+  const syncedText = isSynced ? formatTimestamp(record.received_at) : 'Not yet';
   return (
     <RowGroup>
       {jobNumber ? <JobRow jobNumber={jobNumber} /> : null}
       <DetailRow label="By" value={getMemberName(snapshot, record.member_id)} />
-      <DetailRow label="Happened" value={formatTimestamp(record.occurred_at)} />
-      <DetailRow label="Synced" value={isSynced ? formatTimestamp(record.received_at) : 'Not yet'} />
+      <DetailRow label="Happened" value={happenedText} />
+      {syncedText !== happenedText && <DetailRow label="Synced" value={syncedText} />}
       {record.note !== null && <DetailRow label="Note" value={record.note} />}
     </RowGroup>
   );

@@ -22,6 +22,8 @@ import { useIsDesk } from '@/ui/theme';
 import { useFilterText } from '@/ui/use-saved-param';
 import { VirtualList } from '@/ui/virtual-list';
 
+const MIN_SEGMENTED_WIDTH = 380;
+
 type CatalogView = 'all' | 'unpriced' | 'off-catalog' | 'archived';
 
 const VIEW_OPTIONS: ChoiceOption<CatalogView>[] = [
@@ -92,6 +94,7 @@ export function CatalogScreen(): ReactNode {
         query={query}
         onChangeQuery={setQuery}
         options={VIEW_OPTIONS}
+        minSegmentedWidth={MIN_SEGMENTED_WIDTH}
         view={view}
         onChangeView={(value) => router.setParams({ view: value })}
       />

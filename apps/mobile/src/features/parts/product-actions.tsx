@@ -37,7 +37,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
           />
           <Button
             fill
-            label="Add bin"
+            label="New bin"
             icon={Plus}
             variant="secondary"
             onPress={() => router.push(`/bins/new?product=${product.id}`)}

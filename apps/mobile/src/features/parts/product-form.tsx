@@ -89,9 +89,6 @@ export function ProductForm({
         <form.Field name="name" validators={PRODUCT_VALIDATORS.name}>
           {(field) => <FormTextField field={field} label="Name" />}
         </form.Field>
-        <form.Field name="nicknamesText" validators={NICKNAMES_VALIDATORS}>
-          {(field) => <NicknamesField field={field} />}
-        </form.Field>
         <form.Field name="unit_cost" validators={PRODUCT_VALIDATORS.unit_cost}>
           {(field) => (
             <UnitCostField
@@ -119,6 +116,9 @@ export function ProductForm({
           )}
         </form.Field>
         <form.Field name="barcode">{(field) => <OptionalBarcodeField field={field} />}</form.Field>
+        <form.Field name="nicknamesText" validators={NICKNAMES_VALIDATORS}>
+          {(field) => <NicknamesField field={field} />}
+        </form.Field>
         <form.Field name="off_catalog">
           {(field) => (
             <RowGroup>

@@ -16,6 +16,7 @@ import { useIsOffline, useSnapshot } from '@/data/hooks/use-client';
 import { useDraftForm } from '@/data/hooks/use-draft-form';
 import { useSubmitCommand } from '@/data/hooks/use-submit-command';
 import { getCurrentLocation } from '@/data/queries/locations';
+import { listLocations } from '@/data/queries/locations';
 import { JobPickerRow } from '@/shared/pickers/job-picker';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
 import { OpenRequests } from '@/shared/requests/request-row';
@@ -103,11 +104,13 @@ function RequestForm({ product, defaultLocation, linkedValues }: RequestFormProp
               <Stepper label={product.name} value={values.qty} onChange={(qty) => setValue('qty', qty)} />
             }
           />
-          <LocationPickerRow
-            preposition="For"
-            location={location}
-            onChange={(id) => setValue('locationId', id)}
-          />
+          {listLocations(snapshot).length > 1 && (
+            <LocationPickerRow
+              preposition="For"
+              location={location}
+              onChange={(id) => setValue('locationId', id)}
+            />
+          )}
           <JobPickerRow
             selectedNumber={values.jobNumber}
             onSelect={({ number }) => setValue('jobNumber', number)}

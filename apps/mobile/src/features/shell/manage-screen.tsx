@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup, Section } from '@/ui/panel';
 import { Screen } from '@/ui/screen';
@@ -7,20 +8,28 @@ import { useIsDesk } from '@/ui/theme';
 import { MANAGE_SECTIONS, MANAGER_DESTINATIONS } from './manager-destinations';
 
 export function ManageScreen(): ReactNode {
-  const sections = useIsDesk()
+  const isDesk = useIsDesk();
+  const sections = isDesk
     ? MANAGE_SECTIONS
     : [{ title: 'Every day', destinations: MANAGER_DESTINATIONS }, ...MANAGE_SECTIONS];
+  const groups = sections.map(({ title, destinations }) => (
+    <Section key={title} title={title} fill={isDesk}>
+      <RowGroup>
+        {destinations.map(({ label, href, icon }) => (
+          <ListRow key={href} icon={icon} title={label} onPress={() => router.push(href)} />
+        ))}
+      </RowGroup>
+    </Section>
+  ));
   return (
-    <Screen isTab title="Manage">
-      {sections.map(({ title, destinations }) => (
-        <Section key={title} title={title}>
-          <RowGroup>
-            {destinations.map(({ label, href, icon }) => (
-              <ListRow key={href} icon={icon} title={label} onPress={() => router.push(href)} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+    <Screen isTab isWide={isDesk} title="Manage">
+      {isDesk ? (
+        <Row gap="lg" align="flex-start">
+          {groups}
+        </Row>
+      ) : (
+        groups
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { listLocations } from '@/data/queries/locations';
@@ -53,28 +52,20 @@ export function TemplatesScreen(): ReactNode {
       }
     />
   );
-  const actions = (
-    <>
-      <Button
-        label="Edit levels"
-        icon={SlidersHorizontal}
-        variant="secondary"
-        onPress={() => router.push('/levels')}
-      />
-      <Button
-        label="New template"
-        icon={Plus}
-        variant={selected ? 'secondary' : 'primary'}
-        blockedReason={listLocations(snapshot).length === 0 ? 'Add a location first' : undefined}
-        onPress={() => setIsCreating(true)}
-      />
-    </>
+  const newButton = (
+    <Button
+      label="New template"
+      icon={Plus}
+      variant={selected ? 'secondary' : 'primary'}
+      blockedReason={listLocations(snapshot).length === 0 ? 'Add a location first' : undefined}
+      onPress={() => setIsCreating(true)}
+    />
   );
   return (
-    <Screen isWide layout="fill" title="Van templates" footer={!selected && actions}>
+    <Screen isWide layout="fill" title="Van templates" footer={!selected && newButton}>
       {selected ? (
         <SplitView
-          list={<Pane footer={actions}>{list}</Pane>}
+          list={<Pane footer={newButton}>{list}</Pane>}
           detail={<TemplateDetail key={selected.id} isPane template={selected} />}
         />
       ) : (

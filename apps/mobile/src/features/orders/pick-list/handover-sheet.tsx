@@ -73,7 +73,7 @@ function BinPickRow({
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
           {isShort
             ? describeShortage(bin.quantity)
-            : `Needs ${formatQuantity(line.qty)} ${product.unit}\n${formatQuantity(bin.quantity)} on the shelf`}
+            : `Needs ${formatQuantity(line.qty)} ${product.unit}\n${formatQuantity(bin.quantity)} on hand`}
         </Text>
         <Stepper label={product.name} value={qty} onChange={onChange} allowsZero isInvalid={isShort} />
       </Row>

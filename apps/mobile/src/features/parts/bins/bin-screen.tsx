@@ -3,16 +3,13 @@ import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { router, useLocalSearchParams } from 'expo-router';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Diff from 'lucide-react-native/icons/diff';
-import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { getBinView, type BinView } from '@/data/queries/bins';
 import { MovementList } from '@/shared/stock/movement-list';
 import { Badge, PendingBadge } from '@/ui/badge';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { StatisticStrip } from '@/ui/figure';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -67,19 +64,14 @@ export function BinScreen(): ReactNode {
   const { bin, location } = view;
   const footer = (
     <Row>
-      <IconButton
-        label="Transfer"
-        icon={ArrowLeftRight}
-        onPress={() => router.push(`/transfer?bin=${bin.id}`)}
-      />
       <Button
         fill
-        label="Adjust"
-        icon={Diff}
+        label="Transfer"
         variant="secondary"
-        onPress={() => router.push(`/adjust?bin=${bin.id}`)}
+        onPress={() => router.push(`/transfer?bin=${bin.id}`)}
       />
-      <Button fill label="Issue" icon={PackageMinus} onPress={() => router.push(`/issue?bin=${bin.id}`)} />
+      <Button fill label="Adjust" variant="secondary" onPress={() => router.push(`/adjust?bin=${bin.id}`)} />
+      <Button fill label="Issue" onPress={() => router.push(`/issue?bin=${bin.id}`)} />
     </Row>
   );
   return (

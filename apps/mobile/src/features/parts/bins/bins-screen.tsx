@@ -75,7 +75,7 @@ function LocationBinsScreen({ location }: { location: Location }): ReactNode {
       }
       footer={
         <Button
-          label="Add bin"
+          label="New bin"
           icon={Plus}
           onPress={() => router.push(`/bins/new?location=${location.id}`)}
         />

@@ -1,5 +1,4 @@
 import type { OrderAnswer } from '@fti/domain/commands/receipts/order-check';
-import { capitalizeText } from '@fti/domain/primitives/text';
 import { getDocumentName } from '@fti/domain/receipts/receipt';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { router } from 'expo-router';
@@ -152,11 +151,7 @@ export function ReviewScreen({
     </>
   );
   return (
-    <ReceiptLayout
-      title={`Review ${capitalizeText(getDocumentName(values.documentKind))}`}
-      receipt={receipt}
-      footer={footer}
-    >
+    <ReceiptLayout title={`Review ${getDocumentName(values.documentKind)}`} receipt={receipt} footer={footer}>
       <Column gap="md">
         <ReceiptHeading receipt={reviewedReceipt} onVendorChange={changeVendor} />
         {rejectionReason && (

@@ -44,7 +44,7 @@ export function useLevelsForm(location: Location): LevelsForm {
     const lineCount = buildLevelLines(bins, edits).length;
     if (lineCount > LIMITS.linesPerCommand)
       return `Change at most ${formatCount(LIMITS.linesPerCommand, 'bin')} at a time`;
-    return lineCount === 0 ? 'No changes yet' : undefined;
+    return lineCount === 0 ? 'No changes to save' : undefined;
   }
 
   const { values, setValue, submit } = useDraftForm<{ edits: LevelEdits }>({
