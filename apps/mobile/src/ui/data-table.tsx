@@ -1,4 +1,4 @@
-import { compareText } from '@fti/domain/primitives/text';
+import { sortByText } from '@fti/domain/primitives/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
@@ -59,20 +59,17 @@ function getCellStyle({
   return [styles.cell, getSingleStyle('flex', weight), isNumeric && styles.numericCell];
 }
 
-function compareValues(left: string | number, right: string | number): number {
-  if (typeof left === 'number' && typeof right === 'number') return left - right;
-  return compareText(String(left), String(right));
-}
-
 function sortItems<Item>(
   items: readonly Item[],
   column: TableColumn<Item>,
   direction: SortOrder['direction'],
 ): Item[] {
   const sign = direction === 'ascending' ? 1 : -1;
+  if (items.some((item) => typeof column.getValue(item) === 'string'))
+    return sortByText(items, (item) => String(column.getValue(item)), sign);
   return items
-    .map((item) => ({ item, value: column.getValue(item) }))
-    .sort((left, right) => sign * compareValues(left.value, right.value))
+    .map((item) => ({ item, value: Number(column.getValue(item)) }))
+    .sort((left, right) => sign * (left.value - right.value))
     .map(({ item }) => item);
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { compareText } from './text';
+import { compareText, sortByText } from './text';
 
 const COLLATOR = new Intl.Collator('en', { numeric: true });
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_value, index) => String.fromCharCode(32 + index));
@@ -28,4 +28,15 @@ test('sorting a catalog does not call the collator', ({ onTestFinished }) => {
 
   expect(names).toEqual(['1/2" Cap', 'pex-2 tee', 'PEX-10 90° elbow']);
   expect(getCompare).not.toHaveBeenCalled();
+});
+
+test.for([1, -1])('sortByText with the sign %i is a stable sort in the order of compareText', (sign) => {
+  const item = fc.record({ text: buildTextArbitrary(Array.from('019aAé- ')), id: fc.nat() });
+  fc.assert(
+    fc.property(fc.array(item, { size: 'medium' }), (items) => {
+      const expectedItems = items.slice().sort((left, right) => sign * compareText(left.text, right.text));
+      expect(sortByText(items, ({ text }) => text, sign)).toEqual(expectedItems);
+    }),
+    { seed: 1 },
+  );
 });

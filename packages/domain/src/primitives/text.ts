@@ -4,8 +4,8 @@ const countFormatter = new Intl.NumberFormat();
 
 /** In the collator's order, which puts all of them before digits and letters. */
 const SYMBOLS = ' _-,;:!?.\'"()[]{}@*/\\&#%`^°+<=>|~$';
-const MAX_SORT_KEY_COUNT = 100_000;
-const sortKeysByText = new Map<string, string>();
+const MAX_CACHED_TEXT_COUNT = 100_000;
+const sortableTexts = new Map<string, SortableText>();
 
 /** A number becomes its length and its digits, and a symbol becomes its rank. */
 function encodeSortToken(token: string, digits: string | undefined): string {
@@ -13,27 +13,46 @@ function encodeSortToken(token: string, digits: string | undefined): string {
   return `0${String.fromCharCode(digits.length)}${digits}`;
 }
 
-/** Returns a text whose code units have the collator's order, ignoring case. It is empty for other alphabets. */
-function getSortKey(text: string): string {
-  let key = sortKeysByText.get(text);
-  if (key === undefined) {
-    key = /[^ -~°]/.test(text) ? '' : text.toLowerCase().replace(/0*(\d+)|[^a-z]/g, encodeSortToken);
-    if (sortKeysByText.size === MAX_SORT_KEY_COUNT) sortKeysByText.clear();
-    sortKeysByText.set(text, key);
-  }
-  return key;
+interface SortableText {
+  text: string;
+  /** Its code units have the collator's order, ignoring case. It is empty for other alphabets. */
+  key: string;
 }
 
-/**
- * Sort comparator in natural order, which puts "A2" before "A10". On Android each call of the collator crosses into
- * Java, so it decides only what the sort keys cannot.
- */
+function toSortableText(text: string): SortableText {
+  const key = /[^ -~°]/.test(text) ? '' : text.toLowerCase().replace(/0*(\d+)|[^a-z]/g, encodeSortToken);
+  return { text, key };
+}
+
+function getCachedSortableText(text: string): SortableText {
+  let sortableText = sortableTexts.get(text);
+  if (!sortableText) {
+    sortableText = toSortableText(text);
+    if (sortableTexts.size === MAX_CACHED_TEXT_COUNT) sortableTexts.clear();
+    sortableTexts.set(text, sortableText);
+  }
+  return sortableText;
+}
+
+/** On Android each call of the collator crosses into Java, so it decides only what the keys cannot. */
+function compareSortableTexts(left: SortableText, right: SortableText): number {
+  if (left.text === right.text) return 0;
+  if (left.key === '' || right.key === '' || left.key === right.key)
+    return naturalCollator.compare(left.text, right.text);
+  return left.key < right.key ? -1 : 1;
+}
+
+/** Sort comparator in natural order, which puts "A2" before "A10". For a whole catalog, use `sortByText`. */
 export function compareText(left: string, right: string): number {
-  if (left === right) return 0;
-  const leftKey = getSortKey(left);
-  const rightKey = getSortKey(right);
-  if (leftKey === '' || rightKey === '' || leftKey === rightKey) return naturalCollator.compare(left, right);
-  return leftKey < rightKey ? -1 : 1;
+  return left === right ? 0 : compareSortableTexts(getCachedSortableText(left), getCachedSortableText(right));
+}
+
+/** Returns a copy of `items` in the order of `compareText`, which a `sign` of -1 reverses. It builds each key once. */
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string, sign = 1): Item[] {
+  return items
+    .map((item) => ({ item, sortableText: toSortableText(getText(item)) }))
+    .sort((left, right) => sign * compareSortableTexts(left.sortableText, right.sortableText))
+    .map(({ item }) => item);
 }
 
 /** Formats a count with its noun, for example "1 bin" or "3 bins". */

@@ -1,7 +1,7 @@
-import { compareText } from '@fti/domain/primitives/text';
+import { compareText, sortByText } from '@fti/domain/primitives/text';
 import type { Product } from '@fti/domain/rows/catalog';
 import type { Snapshot } from '../replica/snapshot';
-import { createCachedSort } from './cached-sort';
+import { cacheByRows } from './cached-sort';
 import { countIssues, getActiveProducts, listUsualProducts } from './usual-products';
 
 export const MAX_SEARCH_RESULTS = 50;
@@ -17,7 +17,9 @@ export interface ProductListItem {
   heading?: string;
 }
 
-export const sortProductsBySku = createCachedSort<Product>((left, right) => compareText(left.sku, right.sku));
+export const sortProductsBySku = cacheByRows((products: readonly Product[]): readonly Product[] =>
+  sortByText(products, (product) => product.sku),
+);
 
 /** Returns the search priority, by id, of each product that `locationId` stocks or that the member issues. */
 export function calculateSearchPriorities(
