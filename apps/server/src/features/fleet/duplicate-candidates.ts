@@ -10,13 +10,7 @@ import type { Transaction } from '../../infrastructure/db/transaction';
 /** About 5 ms of work, after which other requests get a turn. */
 const ROWS_PER_SLICE = 1000;
 
-const CATALOG_VERSION_SQL = `
-  select concat_ws(' ',
-    (select max(version) from products where org_id = $1),
-    (select max(version) from properties where org_id = $1)) as version`;
-const PRODUCTS_SQL =
-  'select id, sku, name, barcode, extra_barcodes from products where org_id = $1 and not archived';
-const PROPERTIES_SQL = 'select id, label, address_text from properties where org_id = $1 and not archived';
+type ReadIds = (transaction: Transaction) => Promise<string[]>;
 
 async function findIdsSharingKeys<Row extends { id: string }>(
   rows: Row[],
@@ -35,25 +29,44 @@ async function findIdsSharingKeys<Row extends { id: string }>(
   return Array.from(ids);
 }
 
-async function readCandidateIds(transaction: Transaction): Promise<string[]> {
-  const products = await transaction.query<ProductKeyFields>(PRODUCTS_SQL, [transaction.orgId]);
-  const properties = await transaction.query<PropertyKeyFields>(PROPERTIES_SQL, [transaction.orgId]);
-  const productIds = await findIdsSharingKeys(products, listProductKeys);
-  return productIds.concat(await findIdsSharingKeys(properties, listPropertyKeys));
-}
-
-/**
- * Returns a function that reads the ids of the active products and properties that share a comparison key with
- * another. It scans an organization's catalog again only after a change to it.
- */
-export function createCandidateReader(): (transaction: Transaction) => Promise<string[]> {
-  const resultsByOrgId = new Map<string, { version: string | undefined; ids: string[] }>();
-  return async (transaction) => {
-    const [catalog] = await transaction.query<{ version: string }>(CATALOG_VERSION_SQL, [transaction.orgId]);
-    const cachedResult = resultsByOrgId.get(transaction.orgId);
-    if (cachedResult && cachedResult.version === catalog?.version) return cachedResult.ids;
-    const ids = await readCandidateIds(transaction);
-    resultsByOrgId.set(transaction.orgId, { version: catalog?.version, ids });
+/** The returned function scans an organization's `table` again only after a change to it. */
+function createTableReader<Row extends { id: string }>(
+  table: 'products' | 'properties',
+  columns: (keyof Row & string)[],
+  listKeys: (row: Row) => string[],
+): ReadIds {
+  const resultsByOrgId = new Map<string, { version: number | null | undefined; ids: string[] }>();
+  return async ({ query, orgId }) => {
+    const [latest] = await query<{ version: number | null }>(
+      `select max(version) as version from ${table} where org_id = $1`,
+      [orgId],
+    );
+    const cachedResult = resultsByOrgId.get(orgId);
+    if (cachedResult && cachedResult.version === latest?.version) return cachedResult.ids;
+    const rows = await query<Row>(
+      `select ${columns.join()} from ${table} where org_id = $1 and not archived`,
+      [orgId],
+    );
+    const ids = await findIdsSharingKeys(rows, listKeys);
+    resultsByOrgId.set(orgId, { version: latest?.version, ids });
     return ids;
   };
+}
+
+/** Returns a function that reads the ids of the active products and properties that share a comparison key with another. */
+export function createCandidateReader(): ReadIds {
+  const readProductIds = createTableReader<ProductKeyFields>(
+    'products',
+    ['id', 'sku', 'name', 'barcode', 'extra_barcodes'],
+    listProductKeys,
+  );
+  const readPropertyIds = createTableReader<PropertyKeyFields>(
+    'properties',
+    ['id', 'label', 'address_text'],
+    listPropertyKeys,
+  );
+  return async (transaction) => [
+    ...(await readProductIds(transaction)),
+    ...(await readPropertyIds(transaction)),
+  ];
 }
