@@ -1,4 +1,4 @@
-import { searchOrders } from '@fti/domain/orders/order-search';
+import { createOrderSearch } from '@fti/domain/orders/order-search';
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
 import { buildDelivery, createSentOrder } from '../support/orders';
@@ -50,7 +50,7 @@ async function listPastReferences(member, query) {
 async function searchDevice(member, query) {
   const { snapshot } = await createSyncedDevice(member);
   const orders = snapshot.listRows('orders').filter((order) => !order.is_opening_stock);
-  return searchOrders(snapshot, orders, query);
+  return createOrderSearch(snapshot, orders)(query);
 }
 
 test.for(QUERIES)(

@@ -126,13 +126,15 @@ export function meetsCriteria(keys: string[], criteria: Criterion[]): boolean {
   return criteria.every((criterion) => keys.some((key) => criterion.has(key)));
 }
 
-/** Returns those of `orders` whose number, supplier, location and parts match `query`. */
-export function searchOrders(
-  rows: RowReader & { listRows(table: 'locations'): readonly Location[] },
-  orders: Order[],
-  query: string,
-): Order[] {
-  if (query.trim() === '') return orders;
+type OrderRows = RowReader & { listRows(table: 'locations'): readonly Location[] };
+
+interface OrderIndex {
+  scope: OrderSearchScope;
+  /** Each order with the keys that a `Criterion` can have. */
+  entries: { order: Order; keys: string[] }[];
+}
+
+function buildOrderIndex(rows: OrderRows, orders: Order[]): OrderIndex {
   const entries = orders.map((order) => {
     const productIds = findOrderLines(rows, order.id).map((line) => line.product_id);
     // An order that is not placed yet goes to the suppliers of its parts.
@@ -140,17 +142,23 @@ export function searchOrders(
     const references = isWaiting
       ? productIds.flatMap((id) => findActiveSupplier(rows, id)?.name ?? [])
       : [order.reference ?? ''];
-    return { order, productIds, references };
+    return { order, productIds, references, keys: [order.location_id, ...references, ...productIds] };
   });
   const scope = {
     locations: rows.listRows('locations'),
     references: new Set(entries.flatMap((entry) => entry.references)),
     productFilter: createProductFilter(rows, new Set(entries.flatMap((entry) => entry.productIds))),
   };
-  const criteria = parseOrderQuery(scope, query);
-  return entries
-    .filter(({ order, productIds, references }) =>
-      meetsCriteria([order.location_id, ...references, ...productIds], criteria),
-    )
-    .map(({ order }) => order);
+  return { scope, entries };
+}
+
+/** Returns a function that lists those of `orders` whose number, supplier, location and parts match a query. */
+export function createOrderSearch(rows: OrderRows, orders: Order[]): (query: string) => Order[] {
+  let index: OrderIndex | undefined;
+  return (query) => {
+    if (query.trim() === '') return orders;
+    index ??= buildOrderIndex(rows, orders);
+    const criteria = parseOrderQuery(index.scope, query);
+    return index.entries.filter(({ keys }) => meetsCriteria(keys, criteria)).map(({ order }) => order);
+  };
 }

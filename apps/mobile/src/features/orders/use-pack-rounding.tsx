@@ -16,8 +16,9 @@ export function usePackRounding(
   const [isChecked, setIsChecked] = useState(false);
   const roundedLines = exactLines.map((line) => (isIncluded(line) ? roundUpLine(snapshot, line) : line));
   const changedCount = roundedLines.filter(isRoundedLine).length;
+  if (changedCount === 0) return { lines: exactLines, checkbox: null };
   const addedCost = formatMoney(sumAmounts(roundedLines) - sumAmounts(exactLines), currency);
-  const checkbox = changedCount > 0 && (
+  const checkbox = (
     <RowGroup>
       <CheckboxRow
         title="Round up to whole packs"

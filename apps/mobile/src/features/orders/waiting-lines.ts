@@ -56,6 +56,11 @@ export function listWaitingLines(rows: RowReader, orders: Order[]): WaitingLine[
     .sort((left, right) => compareText(left.locationName, right.locationName));
 }
 
+export function filterLinesByOrders(lines: WaitingLine[], orders: Order[]): WaitingLine[] {
+  const orderIds = new Set(orders.map(({ id }) => id));
+  return lines.filter(({ line }) => orderIds.has(line.order_id));
+}
+
 export function getSupplierName({ supplier }: WaitingLine): string {
   return supplier?.name ?? 'No supplier';
 }

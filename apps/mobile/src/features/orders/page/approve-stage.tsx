@@ -21,7 +21,7 @@ import { useOpenOrder } from './entry-rows';
 import { useLineSelection, useLineTable } from './line-display';
 import { ExternalOrderButton, ProposeButton } from './open-stages';
 import { openStage, type StageProps } from './stages';
-import { collectStaleLines, listWaitingLines, type WaitingLine } from '../waiting-lines';
+import { collectStaleLines, filterLinesByOrders, listWaitingLines, type WaitingLine } from '../waiting-lines';
 
 function groupByOrder(lines: WaitingLine[]): Group<WaitingLine>[] {
   return groupByKey(lines, ({ line }) => line.order_id);
@@ -55,14 +55,14 @@ function ApproveButton({ lines }: { lines: WaitingLine[] }): ReactNode {
   );
 }
 
-export function ApproveStage({ frame, orders, query, locationId }: StageProps): ReactNode {
+export function ApproveStage({ frame, stageOrders, orders, query, locationId }: StageProps): ReactNode {
   const snapshot = useSnapshot();
   const { surface } = useColors();
   const openOrder = useOpenOrder();
   const [editedLine, setEditedLine] = useState<WaitingLine>();
-  const exactLines = useMemo(() => listWaitingLines(snapshot, orders), [snapshot, orders]);
+  const stageLines = useMemo(() => listWaitingLines(snapshot, stageOrders), [snapshot, stageOrders]);
   const { allLines, lines, roundingCheckbox, renderCheckbox } = useLineSelection(
-    exactLines,
+    filterLinesByOrders(stageLines, orders),
     ({ line }) => line.order_id,
   );
   const rows = groupByOrder(allLines).map((group) => {

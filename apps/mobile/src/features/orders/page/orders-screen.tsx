@@ -1,5 +1,5 @@
 import { isEmptiedOrder } from '@fti/domain/orders/delivery';
-import { searchOrders } from '@fti/domain/orders/order-search';
+import { createOrderSearch } from '@fti/domain/orders/order-search';
 import { describeLocation, describeOrder } from '@fti/domain/rows/descriptions';
 import type { Order } from '@fti/domain/rows/orders';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
@@ -67,8 +67,10 @@ function OrdersPage({ isManager, initialStage }: { isManager: boolean; initialSt
   const [text, setText] = useFilterText();
   const query = useDelayedValue(text).trim();
   const allOrders = useMemo(() => listOrders(snapshot, location, only), [snapshot, location, only]);
-  const orders = useMemo(() => searchOrders(snapshot, allOrders, query), [snapshot, allOrders, query]);
+  const searchOrders = useMemo(() => createOrderSearch(snapshot, allOrders), [snapshot, allOrders]);
+  const orders = useMemo(() => searchOrders(query), [searchOrders, query]);
   const view = views.find(({ value }) => value === (stage ?? initialStage)) ?? DONE_VIEW;
+  const stageOrders = useMemo(() => filterByView(allOrders, view), [allOrders, view]);
   const options = views.map((option) => {
     const entryCount = groupEntries(
       filterByView(orders, option),
@@ -103,7 +105,13 @@ function OrdersPage({ isManager, initialStage }: { isManager: boolean; initialSt
     onCloseSelection: () => router.setParams({ order: undefined, purchase_order: undefined }),
   };
   return (
-    <view.Content frame={frame} orders={filterByView(orders, view)} query={query} locationId={location} />
+    <view.Content
+      frame={frame}
+      stageOrders={stageOrders}
+      orders={filterByView(orders, view)}
+      query={query}
+      locationId={location}
+    />
   );
 }
 

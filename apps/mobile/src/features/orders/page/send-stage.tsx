@@ -20,7 +20,13 @@ import { useEntryRows } from './entry-rows';
 import { useLineSelection, useLineTable } from './line-display';
 import { SendSheet, type SupplierOrder } from './send-sheet';
 import type { StageProps } from './stages';
-import { collectStaleLines, getSupplierName, listWaitingLines, type WaitingLine } from '../waiting-lines';
+import {
+  collectStaleLines,
+  getSupplierName,
+  filterLinesByOrders,
+  listWaitingLines,
+  type WaitingLine,
+} from '../waiting-lines';
 
 function groupBySupplier(allLines: WaitingLine[]): SupplierOrder[] {
   return groupByKey(allLines, ({ supplier }) => supplier?.id ?? '').flatMap((lines) => {
@@ -63,20 +69,20 @@ function describeExtent(lines: WaitingLine[]): string {
   return joinDetails(formatCount(lines.length, 'line'), formatCount(locationCount, 'location'));
 }
 
-export function SendStage({ frame, orders, query }: StageProps): ReactNode {
+export function SendStage({ frame, stageOrders, orders, query }: StageProps): ReactNode {
   const snapshot = useSnapshot();
   const offlineReason = useIsOffline() ? 'Needs a connection' : undefined;
   const [editedProducts, setEditedProducts] = useState<Product[]>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const exactLines = useMemo(
+  const stageLines = useMemo(
     () =>
-      listWaitingLines(snapshot, orders.filter(isUnplacedOrder)).sort((left, right) =>
+      listWaitingLines(snapshot, stageOrders.filter(isUnplacedOrder)).sort((left, right) =>
         compareText(left.supplier?.name ?? '', right.supplier?.name ?? ''),
       ),
-    [snapshot, orders],
+    [snapshot, stageOrders],
   );
   const { allLines, lines, roundingCheckbox, renderCheckbox } = useLineSelection(
-    exactLines,
+    filterLinesByOrders(stageLines, orders),
     ({ supplier }) => supplier?.id,
   );
   const supplierCheckboxes = groupBySupplier(allLines).map((order) =>

@@ -8,6 +8,8 @@ export type Stage = 'approve' | 'send' | 'delivery' | 'done';
 export interface StageProps {
   frame: OrdersFrame;
   /** The stage's orders on the device that pass the filters, by location. */
+  stageOrders: Order[];
+  /** Those of `stageOrders` that match `query`. */
   orders: Order[];
   /** Trimmed. */
   query: string;
