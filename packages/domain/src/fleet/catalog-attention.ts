@@ -73,7 +73,11 @@ function resolveDistinctIds(product: Product, replacementIds: ReadonlyMap<string
 }
 
 /** Lists the unpriced parts as one item, and each likely duplicate. A catalog part is kept over an off-catalog one. */
-export function listProductItems(products: readonly Product[], candidates = EVERY_ROW): AttentionItem[] {
+export function listProductItems(catalog: readonly Product[], candidates = EVERY_ROW): AttentionItem[] {
+  // This is the only pass over the whole catalog.
+  const products = catalog.filter(
+    ({ id, archived, unit_cost }) => archived || unit_cost === 0 || candidates.has(id),
+  );
   const replacementIds = new Map(
     products.filter((product) => product.archived).map(({ id, replaced_by }) => [id, replaced_by]),
   );

@@ -70,10 +70,14 @@ export function isReturnLine({ qty }: Pick<ReceiptLine, 'qty'>): boolean {
   return qty < 0;
 }
 
+function calculateStockQuantity(line: Pick<ReceiptLine, 'qty' | 'pack_quantity'>): number {
+  return new Big(line.qty).times(line.pack_quantity).toNumber();
+}
+
 /** Converts purchased units to stock units: 2 packs of 10 at 5.00 are 20 at 0.50. */
 export function convertToStockUnits(line: PricedLine & Pick<ReceiptLine, 'pack_quantity'>): PricedLine {
   return {
-    qty: new Big(line.qty).times(line.pack_quantity).toNumber(),
+    qty: calculateStockQuantity(line),
     unit_cost: calculateUnitCost(line.unit_cost, line.pack_quantity),
   };
 }
@@ -86,7 +90,7 @@ export function sumLineAmounts(lines: readonly PricedLine[]): Big {
 /** Returns the stock units that an accepted line bought, less its reversals. It is 0 for any other line. */
 export function getPurchasedQuantity(line: ReceiptLine): number {
   if (!line.accepted) return 0;
-  return sumQuantities([convertToStockUnits(line).qty, -line.qty_reversed, -line.qty_unposted]);
+  return sumQuantities([calculateStockQuantity(line), -line.qty_reversed, -line.qty_unposted]);
 }
 
 /** Returns the stock units that a line bills or ships, less its reversals. It is 0 for a line that was left out. */
