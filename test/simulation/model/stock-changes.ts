@@ -73,10 +73,9 @@ export function checkStockChanges(rows, command, stockChanges, holderName) {
     .filter((movement) => movement.type !== 'issue' || command.kind !== 'reverse_movement')
     // Backdating a colleague's record of an arrival posts a pair that sums to 0, as does a resend's put-back.
     .filter((movement) => ![BACKDATED_NOTE, PUT_BACK_NOTE].includes(movement.note));
-  // A change without a product matches any product, so it goes last.
-  const sortedChanges = stockChanges.toSorted(
-    (left, right) => (left.product_id === null) - (right.product_id === null),
-  );
+  // A change without a bin matches any shelf, and one without a product any product, so they go last.
+  const countWildcards = ({ bin_id, product_id }) => Number(!bin_id) + Number(product_id === null);
+  const sortedChanges = stockChanges.toSorted((left, right) => countWildcards(left) - countWildcards(right));
   for (const change of sortedChanges) {
     const index = unmatchedMovements.findIndex((movement) => matchesChange(rows, movement, change));
     assert.ok(index >= 0, `${label} has no movement for ${JSON.stringify(change)}`);
