@@ -1,9 +1,9 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyCors, { type FastifyCorsOptions } from '@fastify/cors';
+import fastifyCors from '@fastify/cors';
 import fastifyJwt from '@fastify/jwt';
 import fastifyRateLimit from '@fastify/rate-limit';
-import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { acceptsApiKey, createAuthenticationHook } from './features/accounts/authentication';
 import { requireSupportedAppVersion } from './infrastructure/http/app-version';
@@ -68,15 +68,13 @@ async function registerApi(app: FastifyInstance, services: Services): Promise<vo
     verify: { algorithms: ['HS256'], ignoreExpiration: true, cache: CACHED_TOKEN_COUNT },
     sign: { noTimestamp: true },
   });
-  const corsOptions: FastifyCorsOptions = {
-    origin: [new URL(config.publicUrl).origin],
+  const allowedOrigins = [new URL(config.publicUrl).origin];
+  await app.register(fastifyCors, {
+    // A phone sends no origin, and its polls need not carry these headers.
+    origin: (origin, callback) => callback(null, origin ? allowedOrigins : false),
     credentials: true,
     exposedHeaders: ['content-disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
-  };
-  // A phone sends no origin, and its polls need not carry these headers.
-  await app.register(fastifyCors, {
-    delegator: async ({ headers }: FastifyRequest) => (headers.origin ? corsOptions : { origin: false }),
   });
   await registerOpenApi(app);
   for (const registerRoutes of PUBLIC_ROUTES) await registerRoutes(app, services);

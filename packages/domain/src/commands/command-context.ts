@@ -32,15 +32,15 @@ export function createCommandContext(
   options: DecisionOptions,
 ): CommandContext {
   const context = {
-    ...options,
     rows,
     clientId: command.client_id,
     pulledAt: command.not_before,
     clockOffsetMs: Date.parse(options.occurredAt) - Date.parse(command.occurred_at),
+    ...options,
   };
   return {
-    ...context,
     alreadyCounted: resolveAlreadyCounted(command, context),
     notCounted: resolveNotCounted(command, context),
+    ...context,
   };
 }

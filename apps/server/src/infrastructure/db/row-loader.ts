@@ -1,7 +1,7 @@
 import { RowStore, type RowFilter, type RowReader, type TimeRange } from '@fti/domain/rows/row-store';
 import type { TableName, Tables } from '@fti/domain/rows/tables';
 import { DecisionError } from './errors';
-import { runLookups, type RowLookup } from './row-lookups';
+import { buildLookupKey, runLookups, type RowLookup } from './row-lookups';
 import type { Transaction } from './transaction';
 
 /**
@@ -57,18 +57,24 @@ class RowLoader implements RowReader {
     const columns = Object.keys(filter);
     const values: unknown[] = Object.values(filter);
     if (range) values.push(range.from, range.to ?? 'infinity');
-    const lookupKey = `${table}:${columns.join()}:${range?.column}`;
+    const emptyLookup: RowLookup = { table, columns, rangeColumn: range?.column, valueLists: [] };
+    const lookupKey = buildLookupKey(emptyLookup);
     const filterKey = `${lookupKey}:${values.join('\u0000')}`;
     if (this.requestedFilters.has(filterKey)) return;
     this.requestedFilters.add(filterKey);
-    const lookup = this.pendingLookups.get(lookupKey) ?? {
-      table,
-      columns,
-      rangeColumn: range?.column,
-      valueLists: [],
-    };
+    const lookup = this.pendingLookups.get(lookupKey) ?? emptyLookup;
     lookup.valueLists.push(values);
     this.pendingLookups.set(lookupKey, lookup);
+  }
+}
+
+function runWithoutStackTraces<Result>(callback: () => Result): Result {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  try {
+    return callback();
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
 
@@ -81,10 +87,11 @@ export async function decideWithRows<Decision>(
   decide: (rows: RowReader) => Decision,
 ): Promise<{ decision: Decision; readKeys: string[] }> {
   const loader = new RowLoader(transaction);
-  for (;;) {
+  for (let passCount = 0; ; passCount++) {
     let decision: Decision;
     try {
-      decision = decide(loader);
+      // The first pass has no rows, so it rejects each command. Capturing those stacks would be half of its time.
+      decision = passCount === 0 ? runWithoutStackTraces(() => decide(loader)) : decide(loader);
     } catch (error) {
       if ((await loader.loadPendingRows()) > 0) continue;
       throw new DecisionError('decide threw with all of its rows loaded', { cause: error });

@@ -16,6 +16,11 @@ export interface RowLookup {
   valueLists: unknown[][];
 }
 
+/** Lookups with the same key differ only in their values. */
+export function buildLookupKey({ table, columns, rangeColumn }: Omit<RowLookup, 'valueLists'>): string {
+  return `${table}:${columns.join()}:${rangeColumn}`;
+}
+
 interface Selection extends Omit<RowLookup, 'valueLists'> {
   /** The SQL of a relation with one row for each list of values. */
   sourceSql: string;
@@ -63,7 +68,9 @@ export async function runLookups(
 ): Promise<{ table: TableName; rows: Tables[TableName][] }[]> {
   const selections = listSelections(transaction, lookups);
   const [result] = await transaction.queryPrepared<{ row_lists: (Tables[TableName][] | null)[] }>(
-    buildStatement(transaction, selections),
+    transaction.tableCatalog.getStatement(lookups.map(buildLookupKey).join(' '), () =>
+      buildStatement(transaction, selections),
+    ),
     lookups.flatMap(({ valueLists }) =>
       (valueLists[0] ?? []).map((_value, index) => valueLists.map((values) => values[index])),
     ),

@@ -1,6 +1,7 @@
 import type { RowStore } from '@fti/domain/rows/row-store';
+import type { TableName } from '@fti/domain/rows/tables';
 import type { RunQuery } from './connection';
-import type { TableDescription } from './table-catalog';
+import type { TableCatalog, TableDescription } from './table-catalog';
 import type { Transaction, WriteTransaction } from './transaction';
 
 /** A larger write records no keys, and so conflicts with every concurrent decision. */
@@ -17,7 +18,9 @@ function buildUpsert(
   parameterNumber: number,
 ): string {
   const columns = Object.keys(column_types).filter((column) => column !== 'org_id' && column !== 'version');
-  const assignments = ['version', ...columns].map((column) => `${column} = excluded.${column}`);
+  const assignments = ['version', ...columns.filter((column) => column !== 'id')].map(
+    (column) => `${column} = excluded.${column}`,
+  );
   return `written_${table_name} as (
     insert into ${table_name} (org_id, version, ${columns.join()})
     select stamp.org_id, stamp.version, ${columns.join()}
@@ -26,6 +29,14 @@ function buildUpsert(
 }
 
 /** One statement covers every table, so foreign keys are checked after all the rows exist. */
+function buildStatement(tableCatalog: TableCatalog, tables: TableName[], version: VersionExpression): string {
+  const upserts = tables.map((table, index) =>
+    buildUpsert(tableCatalog.describeTable(table), version.values.length + index + 1),
+  );
+  return `with stamp as materialized (select current_org_id() as org_id, ${version.sql} as version), ${upserts.join()}
+    select from stamp where version is not null`;
+}
+
 async function upsertRows(
   transaction: Transaction,
   runQuery: RunQuery,
@@ -34,14 +45,13 @@ async function upsertRows(
 ): Promise<boolean> {
   const tables = changes.listTables().sort();
   if (tables.length === 0) return true;
-  const upserts = tables.map((table, index) =>
-    buildUpsert(transaction.tableCatalog.describeTable(table), version.values.length + index + 1),
-  );
+  const { tableCatalog } = transaction;
   const rowLists = tables.map((table) => changes.listRows(table));
   await transaction.discardOutgrownPlans(rowLists.flat().length);
   const stamps = await runQuery(
-    `with stamp as materialized (select current_org_id() as org_id, ${version.sql} as version), ${upserts.join()}
-       select from stamp where version is not null`,
+    tableCatalog.getStatement(`${version.sql} ${tables.join()}`, () =>
+      buildStatement(tableCatalog, tables, version),
+    ),
     [...version.values, ...rowLists.map((rows) => JSON.stringify(rows))],
   );
   return stamps.length > 0;

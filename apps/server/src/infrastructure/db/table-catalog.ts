@@ -1,8 +1,11 @@
 import type { TableName } from '@fti/domain/rows/tables';
+import { LRUCache } from 'lru-cache';
 import type { Connection } from './connection';
 
 /** PostgreSQL's own JSON for a timestamp has an offset and a varying precision, so it does not sort as text. */
 const TIMESTAMP_COLUMN_FORMAT = `to_char(%1$I at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as %1$I`;
+
+const MAX_CACHED_STATEMENTS = 1000;
 
 export interface TableDescription {
   table_name: string;
@@ -18,6 +21,8 @@ export interface TableCatalog {
   /** The name of the latest applied migration. */
   schemaVersion: string;
   describeTable(table: TableName): TableDescription;
+  /** Calls `buildSql` once for each `key`, because a push's statements are several kilobytes long. */
+  getStatement(key: string, buildSql: () => string): string;
 }
 
 /** Reads the tables' columns from PostgreSQL, so the loader and the writer need no column lists. */
@@ -40,12 +45,18 @@ export async function readTableCatalog(connection: Connection): Promise<TableCat
   const [migration] = await connection.query<{ name: string }>(
     'select max(name) as name from migrations.applied',
   );
+  const statements = new LRUCache<string, string>({ max: MAX_CACHED_STATEMENTS });
   return {
     schemaVersion: migration?.name ?? '',
     describeTable(table) {
       const description = descriptionsByTable.get(table);
       if (!description) throw new Error(`Table ${table} has a row type but no migration`);
       return description;
+    },
+    getStatement(key, buildSql) {
+      const sql = statements.get(key) ?? buildSql();
+      statements.set(key, sql);
+      return sql;
     },
   };
 }

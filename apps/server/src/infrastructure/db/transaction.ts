@@ -73,7 +73,6 @@ export async function beginRequest(
     throw new SessionRefusedError(`Session ${caller.sid} is not valid in organization ${caller.org_id}`);
   const { member_id, role, is_admin, assigned_location_ids, version, nonce } = row.scope;
   return {
-    ...connection,
     orgId: caller.org_id,
     actor: member_id ? { memberId: member_id, role, isAdmin: is_admin } : SYSTEM_ACTOR,
     assignedLocationIds: assigned_location_ids,
@@ -82,6 +81,7 @@ export async function beginRequest(
     // Read after `begin_request`, so that no write up to `version` is dated later.
     now: clock.now().toISOString(),
     tableCatalog,
+    ...connection,
   };
 }
 
