@@ -55,6 +55,22 @@ test('an update keeps the draft', async ({ page, server, organization }) => {
   await expect(getButton(page, 'Quantity 1')).toBeVisible();
 });
 
+test('an update that was missed is offered again when the tab is shown', async ({
+  page,
+  server,
+  organization,
+}) => {
+  await installApp(page, organization.technician);
+  await appendFile(join(server.config.webDirectory, 'service-worker.js'), '\n// The next release');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getButton(page, 'Update')).toBeVisible();
+  await expect(getButton(page, 'Update')).toBeHidden();
+
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(getButton(page, 'Update')).toBeVisible();
+});
+
 test('Chromium finds the app installable', async ({ page, context, organization }) => {
   await installApp(page, organization.technician);
   const session = await context.newCDPSession(page);

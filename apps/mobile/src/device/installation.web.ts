@@ -8,10 +8,16 @@ export function watchInstallation(onUpdate: (restart: () => void) => void): () =
   const listeners = new AbortController();
   const registration = serviceWorker.register('/service-worker.js').catch(() => undefined);
   let hasController = serviceWorker.controller !== null;
+  let isUpdateReady = false;
+
+  function offerUpdate(): void {
+    if (isUpdateReady) onUpdate(() => location.reload());
+  }
 
   function handleControllerChange(): void {
-    if (hasController) onUpdate(() => location.reload());
+    isUpdateReady = hasController;
     hasController = true;
+    offerUpdate();
   }
 
   // An installed app can stay open for days, and a browser checks for updates only on navigation.
@@ -21,5 +27,7 @@ export function watchInstallation(onUpdate: (restart: () => void) => void): () =
 
   serviceWorker.addEventListener('controllerchange', handleControllerChange, { signal: listeners.signal });
   document.addEventListener('visibilitychange', checkForUpdate, { signal: listeners.signal });
+  // The offer lasts seconds, and an update often arrives while the tab is hidden.
+  document.addEventListener('visibilitychange', offerUpdate, { signal: listeners.signal });
   return () => listeners.abort();
 }
