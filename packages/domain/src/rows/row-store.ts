@@ -1,5 +1,5 @@
 import type { Timestamp } from '../primitives/time';
-import type { TableName, Tables } from './tables';
+import type { RowsByTable, TableName, Tables } from './tables';
 
 /** Equality conditions on text, uuid or boolean columns. On the server, they must be covered by an index. */
 export type RowFilter<Table extends TableName> = {
@@ -116,6 +116,12 @@ export class RowStore implements RowReader {
     if (!storedTable || !row) return;
     for (const index of storedTable.indexes.values()) index.removeRow(row);
     storedTable.rowsById.delete(id);
+  }
+
+  putRowsByTable(rowsByTable: RowsByTable): void {
+    for (const table of Object.keys(rowsByTable) as TableName[]) {
+      for (const row of rowsByTable[table] ?? []) this.putRow(table, row);
+    }
   }
 
   putAllRows(source: RowStore): void {

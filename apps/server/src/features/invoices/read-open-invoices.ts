@@ -3,20 +3,12 @@ import { checkInvoice, listInvoiceFlags, sumOvercharge } from '@fti/domain/invoi
 import { findSupplierOrders } from '@fti/domain/receipts/supplier-orders';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import { RowStore } from '@fti/domain/rows/row-store';
-import type { RowsByTable, TableName } from '@fti/domain/rows/tables';
 import { MAX_OPEN_INVOICES, type OpenInvoice } from '@fti/domain/wire/receipts';
 import type { Transaction } from '../../infrastructure/db/transaction';
 import { readSupplierOrderRows } from './read-supplier-orders';
 
 type AttachedInvoice = Receipt &
   Pick<OpenInvoice, 'accepted_at' | 'invoice_status'> & { supplier_order_id: string };
-
-function toRowStore(rowsByTable: RowsByTable): RowStore {
-  const rows = new RowStore();
-  for (const table of Object.keys(rowsByTable) as TableName[])
-    for (const row of rowsByTable[table] ?? []) rows.putRow(table, row);
-  return rows;
-}
 
 function summarizeInvoice(rows: RowStore, invoice: AttachedInvoice): OpenInvoice {
   const { id, vendor_text, invoice_number, invoice_status, total, accepted_at, supplier_order_id } = invoice;
@@ -42,7 +34,8 @@ export async function readOpenInvoices(transaction: Transaction): Promise<OpenIn
   );
   if (invoices.length === 0) return [];
   const supplierOrderIds = invoices.map(({ supplier_order_id }) => supplier_order_id);
-  const rows = toRowStore(await readSupplierOrderRows(transaction, supplierOrderIds));
+  const rows = new RowStore();
+  rows.putRowsByTable(await readSupplierOrderRows(transaction, supplierOrderIds));
   const openInvoices = [];
   for (const invoice of invoices) {
     openInvoices.push(summarizeInvoice(rows, invoice));

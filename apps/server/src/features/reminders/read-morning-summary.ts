@@ -29,7 +29,7 @@ async function readManagerRows(transaction: Transaction): Promise<RowStore> {
     const { changes, pageEnd } = await readChangedRows(transaction, SYNCED_TABLES, start, {
       limit: PAGE_SIZE,
     });
-    for (const table of SYNCED_TABLES) for (const row of changes[table] ?? []) rows.putRow(table, row);
+    rows.putRowsByTable(changes);
     position = pageEnd;
   }
   return rows;
