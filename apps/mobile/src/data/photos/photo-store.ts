@@ -12,8 +12,11 @@ import { StorageError, type LocalStore } from '../storage/local-store';
 export type PhotoStatus =
   | { state: 'waiting' }
   | { state: 'uploaded'; uploadedAt: Timestamp }
-  /** `reason` is worded for the user. Unless `isRetried`, the photo is sent again only when they ask. */
-  | { state: 'refused'; reason: string; isRetried?: boolean };
+  /**
+   * `reason` is worded for the user. Unless `isRetried`, the photo is sent again only when they ask. With `isFinal`,
+   * that cannot succeed.
+   */
+  | { state: 'refused'; reason: string; isRetried?: boolean; isFinal?: boolean };
 
 /** One document's file: a photo, a bundle of photos or a PDF. */
 export interface StoredPhoto {

@@ -12,6 +12,8 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 /** The statuses that say nothing about the photo: an ended session, a timeout, a rate limit and an outage. */
 const TRANSIENT_STATUSES = [401, 408, 429, 503];
+/** The refusals of the file itself, and of a retake of an accepted receipt. */
+const FINAL_ERROR_CODES = ['not_a_photo', 'photo_damaged', 'photo_too_large', 'conflict'];
 /** A photo is flagged at this many server failures. */
 const MAX_SERVER_FAILURES = 5;
 
@@ -132,7 +134,12 @@ export class PhotoUploader {
   private async sendPhoto(upload: ReceiptUpload): Promise<PhotoStatus> {
     const photoId = upload.photo_id;
     const file = await this.store.readFile(photoId);
-    if (!file) return { state: 'refused', reason: 'The photo is no longer on this device. Take it again.' };
+    if (!file)
+      return {
+        state: 'refused',
+        reason: 'The photo is no longer on this device. Take it again.',
+        isFinal: true,
+      };
     try {
       await this.sender.sendPhoto(upload, file, (fraction) => {
         if (!this.store.hasPhoto(photoId)) throw new Error(`Photo ${photoId} was deleted during its upload`);
@@ -141,7 +148,7 @@ export class PhotoUploader {
       return { state: 'uploaded', uploadedAt: this.deviceClock.getTimestamp() };
     } catch (error) {
       if (error instanceof ApiError && isPersistentFailure(error))
-        return { state: 'refused', reason: error.message };
+        return { state: 'refused', reason: error.message, isFinal: FINAL_ERROR_CODES.includes(error.code) };
       throw error;
     }
   }

@@ -6,14 +6,19 @@ import { navigateBack } from '@/ui/navigation';
 import { ConfirmSheet } from '@/ui/sheet';
 import type { PhotoSource } from '../receipt-photo';
 
-export function DiscardPhotoButton({ source }: { source: PhotoSource }): ReactNode {
+interface DiscardPhotoButtonProps {
+  source: PhotoSource;
+  variant?: 'primary' | 'plain';
+}
+
+export function DiscardPhotoButton({ source, variant = 'plain' }: DiscardPhotoButtonProps): ReactNode {
   const noun = source.is_pdf ? 'PDF' : 'photo';
   const { photoStore } = useClient();
   const [isConfirming, setIsConfirming] = useState(false);
   const discardPhoto = useAction(() => photoStore.deletePhoto(source.photo_id).then(navigateBack));
   return (
     <>
-      <Button label={`Discard ${noun}`} variant="plain" onPress={() => setIsConfirming(true)} />
+      <Button label={`Discard ${noun}`} variant={variant} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           isDestructive

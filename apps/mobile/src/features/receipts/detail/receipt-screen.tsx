@@ -35,7 +35,7 @@ export function ReceiptScreen(): ReactNode {
   const snapshot = useSnapshot();
   const photo = useOutgoingPhotos().find(({ upload }) => upload.receipt_id === id);
   const receipt = snapshot.getRow('receipts', id);
-  if (photo?.status.state === 'refused') return <RefusedPhoto photo={photo} reason={photo.status.reason} />;
+  if (photo?.status.state === 'refused') return <RefusedPhoto photo={photo} {...photo.status} />;
   if (photo)
     return <ReceiptProgress receipt={{ ...photo.upload, ...photo.format }} stage={photo.status.state} />;
   if (!receipt) return <OnlineReceipt receiptId={id} />;

@@ -9,8 +9,14 @@ import { Screen } from '@/ui/screen';
 import { ReceiptPhoto } from '../receipt-photo';
 import { DiscardPhotoButton } from './discard-photo-button';
 
+interface RefusedPhotoProps {
+  photo: StoredPhoto;
+  reason: string;
+  isFinal?: boolean;
+}
+
 /** A photo whose van was reassigned can be sent to the member's current location instead. */
-export function RefusedPhoto({ photo, reason }: { photo: StoredPhoto; reason: string }): ReactNode {
+export function RefusedPhoto({ photo, reason, isFinal }: RefusedPhotoProps): ReactNode {
   const { upload, format, fileName = 'This photo' } = photo;
   const { photoUploader, scheduler } = useClient();
   const snapshot = useSnapshot();
@@ -22,8 +28,8 @@ export function RefusedPhoto({ photo, reason }: { photo: StoredPhoto; reason: st
   const footer = (
     <>
       <ErrorNotice message={resendPhoto.error} />
-      <DiscardPhotoButton source={{ ...upload, ...format }} />
-      {location && (
+      <DiscardPhotoButton variant={isFinal ? 'primary' : 'plain'} source={{ ...upload, ...format }} />
+      {location && !isFinal && (
         <Button label={`Send again for ${location.name}`} onPress={() => resendPhoto.run(location.id)} />
       )}
     </>
