@@ -96,6 +96,19 @@ test('dropped files become documents, and a locked PDF says why it did not', asy
     .toMatchObject([{ page_count: 2, location_id: organization.warehouseId }]);
 });
 
+test('a PDF that the server cannot open can only be discarded', async ({ deskPage: page, organization }) => {
+  await signInAndOpen(page, organization.manager, '/receipts');
+
+  await dropFiles(page, [
+    { name: 'cut.pdf', type: 'application/pdf', buffer: (await createPdf()).subarray(0, 99) },
+  ]);
+  await getButton(page, 'Send 1 document').click();
+
+  await expect(getButton(page, 'Discard PDF')).toBeVisible();
+  await expect(getText(page, 'cut.pdf was not uploaded')).toBeVisible();
+  await expect(getButton(page, /^Send again/)).toBeHidden();
+});
+
 test('two pages survive a reload and are sent as one receipt', async ({ page, organization }) => {
   await signInAndOpen(page, organization.technician, '/scan-receipt');
   await getButton(page, 'Take photo').click();
@@ -140,6 +153,25 @@ test('an invoice that came with the parts receives its order', async ({ page, or
 
   await expect.poll(() => organization.getRow('orders', line.order_id)).toMatchObject({ status: 'closed' });
   expect(await organization.getQuantity(bin)).toBe(60);
+});
+
+test('an invoice that came with the parts of two orders receives both', async ({
+  page,
+  organization,
+  bin,
+  line: _line,
+}) => {
+  await createSentOrder(organization, [bin], 40, 'PO 78');
+  const invoice = await createInvoice(organization, 100, 2, { po_number: null });
+  await signInAndOpen(page, organization.technician, `/receipts/${invoice.id}`);
+
+  await getRadio(page, /^Yes, PO 77/).click();
+  await page.getByRole('checkbox', { name: /The parts came with it/ }).click();
+  await answerYes(page);
+  await getButton(page, 'Accept 1 line for the order').click();
+
+  await expect.poll(() => organization.findRows('order_lines', { qty_received: 0 })).toEqual([]);
+  expect(await organization.getQuantity(bin)).toBe(100);
 });
 
 test('a no leaves an invoice a receipt, which can go to its printed job', async ({

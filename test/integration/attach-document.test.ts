@@ -242,6 +242,15 @@ describe('a packing slip', () => {
     },
   );
 
+  test("leaves another order's goods to that order", async ({ organization, technician, bin, line }) => {
+    await createSentOrder(organization, [bin], 40, 'PO 78');
+    const slip = await createAttachedInvoice(organization, 100, 0, SLIP);
+
+    const arrivals = await listArrivals(technician, slip, (rows) => findOrderLines(rows, line.order_id));
+
+    expect(arrivals).toMatchObject([{ qty: 60 }]);
+  });
+
   test('accounts only for what earlier slips listed', async ({ organization, technician, line }) => {
     await createAttachedInvoice(organization, 10, 0, SLIP);
     await technician.applyCommand(buildDelivery(line, 30));

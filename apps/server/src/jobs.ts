@@ -1,6 +1,7 @@
 import { ACCOUNT_JOBS } from './features/accounts/jobs';
 import { IMPORT_JOBS } from './features/imports/jobs';
 import { deliverWebhooksJob } from './features/integrations/deliver-webhooks';
+import { priceLateDeliveriesJob } from './features/invoices/price-late-deliveries';
 import { verifyLedgerJob } from './features/ledger/verify-ledger';
 import { ORDER_JOBS } from './features/orders/jobs';
 import { PURCHASING_JOBS } from './features/purchasing/jobs';
@@ -8,6 +9,7 @@ import { RECEIPT_JOBS } from './features/receipts/jobs';
 import { mailManagersJob } from './features/reminders/mail-managers';
 import { mailRemindersJob } from './features/reminders/mail-reminders';
 import { deleteExpiredAccountRowsJob, deleteExpiredNoncesJob } from './features/retention/jobs';
+import { linkRefundsJob } from './features/returns/link-refunds';
 import { SCORE_JOBS } from './features/score/jobs';
 import type { Job } from './infrastructure/jobs/job';
 
@@ -21,7 +23,9 @@ export const JOBS: Job[] = [
   deleteExpiredAccountRowsJob,
   deleteExpiredNoncesJob,
   deliverWebhooksJob,
+  linkRefundsJob,
   mailManagersJob,
   mailRemindersJob,
+  priceLateDeliveriesJob,
   verifyLedgerJob,
 ];

@@ -212,9 +212,13 @@ export function checkInvoice(
   );
   const orderedParts = listOrderedParts(rows, orderLines);
   const orderedByProduct = indexByProduct(orderedParts);
+  const orderIds = new Set(orderLines.map(({ order_id }) => order_id));
+  const invoiceLines = invoices.flatMap((each) => listReceiptLines(rows, each));
   const extraLots = [
     ...orderLines.flatMap((line) => listSurplusLots(rows, line.id)),
-    ...invoices.flatMap((each) => listReceiptLines(rows, each)).map((line) => getUnlinkedLot(rows, line)),
+    ...invoiceLines.map((line) => getUnlinkedLot(rows, line)),
+    // An invoice that came with its goods may also have received another order.
+    ...invoiceLines.flatMap((line) => line.order_links).filter(({ order_id }) => !orderIds.has(order_id)),
   ];
   const extrasByProduct = indexByProduct(
     extraLots.filter(({ qty }) => qty > 0).map((lot) => toCurrentLot(rows, lot)),

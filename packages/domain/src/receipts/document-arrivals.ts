@@ -6,7 +6,12 @@ import type { Receipt } from '../rows/receipts';
 import type { RowReader } from '../rows/row-store';
 import { getUnpairedLot, pairLots, sumLots, toCurrentLot, type Lot } from './pair-lots';
 import { getListedQuantity, listReceiptLines } from './receipt';
-import { countSupplierOrders, findAttachedDocuments, findSupplierOrderLines } from './supplier-orders';
+import {
+  countSupplierOrders,
+  findAttachedDocuments,
+  findSupplierOrderLines,
+  isSentToSupplier,
+} from './supplier-orders';
 
 /** What a document says has arrived for one order line, in that line's unit. */
 export interface DocumentArrival {
@@ -45,9 +50,18 @@ export function listsUnreceivedGoods(rows: RowReader, receipt: Receipt): boolean
   return lots.some((lot) => getUnpairedLot(rows, lot, pairs).qty > 0);
 }
 
+/** Whether an order that `orderLines` leave out still awaits the part. */
+function isAwaitedElsewhere(rows: RowReader, productId: string, orderLines: readonly OrderLine[]): boolean {
+  return rows.findRows('order_lines', { product_id: productId }).some((line) => {
+    const order = rows.getRow('orders', line.order_id);
+    if (!order || orderLines.some(({ order_id }) => order_id === order.id)) return false;
+    return isSentToSupplier(order) && !line.removed && getRemainingQuantity(line) > 0;
+  });
+}
+
 /**
  * Spreads the goods that the attached `receipt` lists over the open ones of `orderLines`, in order. An excess goes to
- * the part's last line, unless it may be for an order of the same purchase order that `orderLines` leave out.
+ * the part's last line, unless it may be for an order that `orderLines` leave out.
  */
 export function listDocumentArrivals(
   rows: RowReader,
@@ -70,7 +84,8 @@ export function listDocumentArrivals(
   const pairs = pairLots(rows, listedLots, openLots);
   return pairs.map((pair, index) => {
     const { line } = pair.right;
-    const takesExcess = isWholeOrder && pairs[index + 1]?.left !== pair.left;
+    const isLastLine = pairs[index + 1]?.left !== pair.left;
+    const takesExcess = isWholeOrder && isLastLine && !isAwaitedElsewhere(rows, pair.product_id, orderLines);
     const excessLots = takesExcess ? [getUnpairedLot(rows, pair.left, pairs)] : [];
     return {
       line,

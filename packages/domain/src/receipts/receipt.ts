@@ -8,6 +8,9 @@ import type { RowReader } from '../rows/row-store';
 
 export const MAX_RECEIPT_LINES = 300;
 
+/** The `no_lines_reason` of a copy of another receipt. */
+export const DUPLICATE_REASON = 'Sent twice';
+
 /** The columns of a line that has posted nothing. */
 export const UNPOSTED_LINE_FIELDS: Pick<
   ReceiptLine,

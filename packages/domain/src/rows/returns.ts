@@ -20,6 +20,8 @@ export interface ReturnCredit {
   amount: number;
   /** The credit memo or refund receipt that prints this credit. */
   receipt_id: string | null;
+  /** When a manager said that no receipt in the app prints it. Only a later one can then be linked to it. */
+  receipts_declined_at?: Timestamp;
   member_id: string;
   /** A correction keeps the time of the credit that it replaces. */
   credited_at: Timestamp;

@@ -42,7 +42,7 @@ export function CreditSheet({ supplierReturn, memo, onClose }: CreditSheetProps)
   const [isFinal, setIsFinal] = useState(false);
   const [chosenReceiptId, setChosenReceiptId] = useState<string | null | undefined>(memo?.id);
   const { amount, error: amountError } = parseAmount(text);
-  const suggestedReceiptId = refunds.find((refund) => refund.amount === amount)?.receipt.id ?? null;
+  const suggestedReceiptId = refunds.find((refund) => refund.amount === amount)?.receipt.id;
   const receiptId = chosenReceiptId === undefined ? suggestedReceiptId : chosenReceiptId;
   const remainder = sumValues([owedAmount, -amount]).toNumber();
   const isPartial = !amountError && (remainder > 0 || amount === 0);

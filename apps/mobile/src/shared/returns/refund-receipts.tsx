@@ -1,12 +1,10 @@
-import { DUPLICATE_REASON } from '@fti/domain/commands/receipts/accept-receipt';
-import { formatMoney, sumAmounts, sumValues } from '@fti/domain/primitives/money';
+import { formatMoney } from '@fti/domain/primitives/money';
 import { joinDetails } from '@fti/domain/primitives/text';
 import { compareTimestamps, formatDate } from '@fti/domain/primitives/time';
-import { isReturnLine, listReceiptLines, sumLineAmounts } from '@fti/domain/receipts/receipt';
-import { calculateMemoAmount } from '@fti/domain/returns/match-credit-memo';
+import { isReturnLine } from '@fti/domain/receipts/receipt';
+import { listRefunds, type Refund } from '@fti/domain/returns/refunds';
 import { listCurrentCredits } from '@fti/domain/returns/supplier-return';
 import { describeLocation } from '@fti/domain/rows/descriptions';
-import type { Receipt } from '@fti/domain/rows/receipts';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useOrganization, useSnapshot } from '@/data/hooks/use-client';
@@ -16,23 +14,8 @@ import { PickerField } from '@/ui/picker-field';
 
 const NO_RECEIPT: PickerOption = { id: 'none', title: 'Not on a receipt here' };
 
-export interface RefundReceipt {
-  receipt: Receipt;
-  /** What it refunds beyond the credits that name it. */
-  amount: number;
-}
-
-/** Returns the credit that Spend takes `receipt` to be, once it is accepted. */
-function calculateRefund(snapshot: Snapshot, receipt: Receipt): number {
-  const { document_kind, no_lines_reason } = receipt;
-  if (document_kind === 'credit_memo')
-    return no_lines_reason === null ? calculateMemoAmount(snapshot, receipt) : 0;
-  if (no_lines_reason === DUPLICATE_REASON) return 0;
-  return sumLineAmounts(listReceiptLines(snapshot, receipt).filter(isReturnLine)).abs().toNumber();
-}
-
 /** Returns the receipts whose refund no credit has used up, newest first. The credit `ignoredCreditId` uses none. */
-export function listRefundReceipts(snapshot: Snapshot, ignoredCreditId?: string): RefundReceipt[] {
+export function listRefundReceipts(snapshot: Snapshot, ignoredCreditId?: string): Refund[] {
   const credits = snapshot
     .listRows('supplier_returns')
     .flatMap(listCurrentCredits)
@@ -43,20 +26,22 @@ export function listRefundReceipts(snapshot: Snapshot, ignoredCreditId?: string)
       .filter(isReturnLine)
       .map((line) => line.receipt_id),
   );
-  return snapshot
+  const receipts = snapshot
     .listRows('receipts')
     .filter(({ id, document_kind }) => document_kind === 'credit_memo' || refundIds.has(id))
-    .map((receipt) => {
-      const namedAmount = sumAmounts(credits.filter(({ receipt_id }) => receipt_id === receipt.id));
-      return { receipt, amount: sumValues([calculateRefund(snapshot, receipt), -namedAmount]).toNumber() };
-    })
-    .filter(({ amount }) => amount > 0)
-    .sort((left, right) => compareTimestamps(right.receipt.uploaded_at, left.receipt.uploaded_at));
+    .sort((left, right) => compareTimestamps(right.uploaded_at, left.uploaded_at));
+  return listRefunds(snapshot, receipts, credits);
+}
+
+function describeUnlistedChoice(receiptId: string | null | undefined): string {
+  if (receiptId === undefined) return 'Optional';
+  return receiptId === null ? NO_RECEIPT.title : 'An older receipt';
 }
 
 interface RefundReceiptFieldProps {
-  refunds: RefundReceipt[];
-  receiptId: string | null;
+  refunds: Refund[];
+  /** Undefined until a manager chooses. */
+  receiptId: string | null | undefined;
   onChange: (receiptId: string | null) => void;
 }
 
@@ -77,7 +62,7 @@ export function RefundReceiptField({ refunds, receiptId, onChange }: RefundRecei
       <PickerField
         label="Refund receipt or credit memo"
         text={options.find(({ id }) => id === receiptId)?.title}
-        placeholder={receiptId === null ? NO_RECEIPT.title : 'An older receipt'}
+        placeholder={describeUnlistedChoice(receiptId)}
         icon={ReceiptText}
         onPress={() => setIsPicking(true)}
       />
@@ -85,7 +70,7 @@ export function RefundReceiptField({ refunds, receiptId, onChange }: RefundRecei
         <PickerSheet
           title="Which one prints this credit?"
           options={[...options, NO_RECEIPT]}
-          selectedId={receiptId ?? NO_RECEIPT.id}
+          selectedId={receiptId === null ? NO_RECEIPT.id : receiptId}
           onSelect={(id) => onChange(id === NO_RECEIPT.id ? null : id)}
           onClose={() => setIsPicking(false)}
         />

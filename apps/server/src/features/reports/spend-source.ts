@@ -1,4 +1,4 @@
-import { DUPLICATE_REASON } from '@fti/domain/commands/receipts/accept-receipt';
+import { DUPLICATE_REASON } from '@fti/domain/receipts/receipt';
 import { MISSING_VALUE } from '@fti/domain/wire/history';
 import { MOVEMENT_FLOW_SQL } from '../history/movement-flow';
 import { buildVendorGroupSql, buildVendorNameSql } from '../history/vendor-group';
@@ -36,10 +36,10 @@ const OPEN_ORDERS_SQL = `
   where status in ('sent', 'partially_received') and ${buildPeriodCondition('sent_at')} and ${buildLocationCondition('orders')}
   group by orders.location_id, orders.id`;
 
-/** A credit that names an accepted receipt has that receipt's day, so naming it moves nothing between months. */
+/** A credit that names an accepted receipt has the earlier of their two days, so naming it moves nothing between months. */
 const CREDITS_CTE = `credits as materialized (
   select supplier_returns.location_id, supplier_returns.id as return_id, receipt_id, amount,
-    coalesce((select accepted_at from receipts where id = receipt_id), credited_at) as credited_at
+    least((select accepted_at from receipts where id = receipt_id), credited_at) as credited_at
   from supplier_returns,
     jsonb_to_recordset(credits) as credit (amount numeric, receipt_id uuid, credited_at timestamptz, replaced_by uuid)
   where replaced_by is null)`;

@@ -1,5 +1,5 @@
 import type { CommandContext } from '../../decision/context';
-import { insertMovement } from '../../ledger/append-movement';
+import { insertMovement, type LedgerEntry } from '../../ledger/append-movement';
 import { getLedgerBin } from '../../ledger/bin-links';
 import { getDatedEntry } from '../../ledger/dated-entry';
 import { takeFromLots } from '../../receipts/pair-lots';
@@ -7,40 +7,73 @@ import { convertToStockUnits } from '../../receipts/receipt';
 import type { OrderLink, ReceiptLine } from '../../rows/receipts';
 import type { Movement } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
-import { listDeliveryLots, type MovementLot } from './movement-lots';
+import { listDeliveryLots, listLineLots, type MovementLot } from './movement-lots';
 
 export const INVOICED_REASON = 'replaced by its invoice';
+const WITHDRAWN_INVOICE_REASON = 'its invoice was reopened or cancelled';
 
 /**
- * Cancels `lot` and repeats it as a purchase of the receipt, in its own bin at its own time, so no balance and no count
- * changes. `key` is unique within the command. Returns the purchase.
+ * Cancels `lot` for `reason` and repeats it as `entry`, in its own bin at its own time, so no balance and no count changes.
+ * `entry.key` is unique within the command. Returns the new movement.
  */
-export function replaceWithPurchase(
+function replaceLot(
   context: CommandContext,
   { movement, qty }: MovementLot,
-  purchase: { key: string; receipt_id: string; product_id: string; unit_cost: number },
+  reason: string,
+  entry: Omit<LedgerEntry, 'qty_delta' | 'occurred_at'>,
 ): Movement {
   const { rows } = context;
   const bin = getLedgerBin(rows, movement.bin_id);
   insertMovement(context, bin, {
     ...movement,
-    key: `invoiced-delivery:${purchase.key}`,
+    key: `replaced:${entry.key}`,
     qty_delta: -qty,
-    reason: INVOICED_REASON,
+    reason,
     note: null,
     reverses_movement_id: movement.id,
     uncounted_until: null,
   });
   return insertMovement(context, bin, {
-    key: `invoice:${purchase.key}`,
-    type: 'receipt_scan',
+    ...entry,
     qty_delta: qty,
-    unit_cost: convertUnitCost(rows, purchase.unit_cost, purchase.product_id, bin.product_id),
     occurred_at: movement.occurred_at,
-    receipt_id: purchase.receipt_id,
-    // The purchase inherits the count question, unless an answer has moved the delivery already.
+    // The new movement inherits the count question, unless an answer has moved the old one already.
     uncounted_until: getDatedEntry(rows, movement) === movement ? movement.uncounted_until : null,
   });
+}
+
+/** Replaces `lot` with a purchase of the receipt, and returns that. `key` is unique within the command. */
+export function replaceWithPurchase(
+  context: CommandContext,
+  lot: MovementLot,
+  purchase: { key: string; receipt_id: string; product_id: string; unit_cost: number },
+): Movement {
+  return replaceLot(context, lot, INVOICED_REASON, {
+    key: `invoice:${purchase.key}`,
+    type: 'receipt_scan',
+    unit_cost: convertUnitCost(context.rows, purchase.unit_cost, purchase.product_id, lot.product_id),
+    receipt_id: purchase.receipt_id,
+  });
+}
+
+/** Replaces the purchases that `line` holds for `link` with deliveries at the order's cost. */
+export function restoreDeliveries(context: CommandContext, line: ReceiptLine, link: OrderLink): void {
+  const { rows } = context;
+  const orderLine = rows.getRow('order_lines', link.order_line_id);
+  if (!orderLine) return;
+  const localLots = listLineLots(rows, line, 'receipt_scan').filter(
+    ({ movement }) => movement.location_id === orderLine.location_id,
+  );
+  for (const lot of takeFromLots(rows, localLots, link)) {
+    replaceLot(context, lot, WITHDRAWN_INVOICE_REASON, {
+      key: `delivery:${line.order_links.indexOf(link)}:${lot.movement.id}`,
+      type: 'receive',
+      // A line that was ordered unpriced (0) takes the catalog cost.
+      unit_cost:
+        convertUnitCost(rows, orderLine.unit_cost ?? 0, orderLine.product_id, lot.product_id) || undefined,
+      order_line_id: orderLine.id,
+    });
+  }
 }
 
 /** Makes the goods that deliveries added for `links` a purchase of `line`, at the price paid. */

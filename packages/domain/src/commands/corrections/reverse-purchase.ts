@@ -1,5 +1,6 @@
 import type { CommandContext } from '../../decision/context';
 import { Rejection } from '../../decision/rejection';
+import { MISTAKE_REASON } from '../../ledger/paper-entries';
 import { addQuantities, subtractQuantities } from '../../primitives/quantity';
 import { putReceipt } from '../../receipts/fingerprint';
 import { getUnlinkedLot } from '../../receipts/order-links';
@@ -98,7 +99,10 @@ export function reversePurchase(
     purchase.product_id,
     line.product_id ?? purchase.product_id,
   );
-  const reducedLine = { ...line, qty_reversed: addQuantities(line.qty_reversed, lineQuantity) };
+  // An accepted invoice still bills goods that were received by mistake, and prices them when they do arrive.
+  const isStillBilled = receipt.invoice_status === 'accepted' && details.reason === MISTAKE_REASON;
+  const column = isStillBilled ? 'qty_unposted' : 'qty_reversed';
+  const reducedLine = { ...line, [column]: addQuantities(line[column], lineQuantity) };
   rows.putRow('receipt_lines', {
     ...reducedLine,
     order_links: releaseOrderLinks(context, reducedLine, purchase.location_id, details.reason),

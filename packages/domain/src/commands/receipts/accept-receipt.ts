@@ -5,7 +5,7 @@ import { Rejection } from '../../decision/rejection';
 import { getUsualShelfCode } from '../../ledger/bins';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { putReceipt } from '../../receipts/fingerprint';
-import { listReceiptLines } from '../../receipts/receipt';
+import { DUPLICATE_REASON, listReceiptLines } from '../../receipts/receipt';
 import { requireReceipt } from '../../receipts/receipt-guard';
 import { getSupplierOrderId } from '../../receipts/supplier-orders';
 import type { Property } from '../../rows/catalog';
@@ -51,8 +51,6 @@ export interface AcceptReceiptPayload extends ReviewPayload {
   /** The answers to `listOrderQuestions`. Absent when the app cannot ask them. */
   order_answers?: OrderAnswer[];
 }
-
-export const DUPLICATE_REASON = 'Sent twice';
 
 export function isIssuedLine(line: ReviewedLine, propertyId: string | null | undefined): boolean {
   return Boolean(propertyId) && line.accepted && line.issued;

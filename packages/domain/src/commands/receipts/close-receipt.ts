@@ -6,6 +6,7 @@ import { getLaterTimestamp } from '../../primitives/time';
 import {
   buildLineKeys,
   canCorrectDocument,
+  isReturnLine,
   listReceiptLines,
   MAX_RECEIPT_LINES,
   UNPOSTED_LINE_FIELDS,
@@ -82,7 +83,14 @@ export function closeReceipt(context: CommandContext, receipt: Receipt, review: 
   for (const line of listReceiptLines(rows, receipt)) {
     rows.putRow('receipt_lines', { ...line, qty_unposted: 0, closed_at: acceptedReceipt.accepted_at });
   }
-  for (const [index, line] of lines.entries())
-    rows.putRow('receipt_lines', buildStoredLine(acceptedReceipt, line, index));
+  for (const [index, line] of lines.entries()) {
+    // A refund keeps its part, by which `linkRefunds` finds its return.
+    const refundedProduct =
+      isReturnLine(line) && line.product_id !== null ? rows.getRow('products', line.product_id) : undefined;
+    rows.putRow('receipt_lines', {
+      ...buildStoredLine(acceptedReceipt, line, index),
+      product_id: refundedProduct?.id ?? null,
+    });
+  }
   return acceptedReceipt;
 }

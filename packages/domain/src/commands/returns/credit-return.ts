@@ -19,7 +19,10 @@ export interface CreditReturnPayload {
   return_id: string;
   /** It may exceed the return's value. It is 0 only to close a return without a credit. */
   amount: number;
-  /** The credit memo or refund receipt that prints this credit. Spend then counts the two once. */
+  /**
+   * The credit memo or refund receipt that prints this credit. Spend then counts the two once. Null says that none in
+   * the app does. When absent, `linkRefunds` looks for it.
+   */
   receipt_id?: string | null;
   /** Whether no more credit will come. Otherwise a remainder stays owed. */
   is_final?: boolean;
@@ -36,7 +39,7 @@ export function requireSeenCredits(supplierReturn: SupplierReturn, seenAmount: n
 function appendCredit(
   { clientId, actor }: CommandContext,
   credits: ReturnCredit[],
-  credit: Pick<ReturnCredit, 'amount' | 'receipt_id' | 'credited_at'>,
+  credit: Pick<ReturnCredit, 'amount' | 'receipt_id' | 'receipts_declined_at' | 'credited_at'>,
 ): ReturnCredit[] {
   if (credits.length >= MAX_CREDITS_PER_RETURN)
     throw new Rejection('invalid', `A return can have at most ${MAX_CREDITS_PER_RETURN} credits`);
@@ -47,7 +50,8 @@ export const creditReturn: CommandDefinition<CreditReturnPayload> = {
   access: 'manager',
   needsConnection: true,
 
-  decide({ return_id, amount, receipt_id = null, is_final = false, seen_credited_amount }, context) {
+  decide(command, context) {
+    const { return_id, amount, receipt_id = null, is_final = false, seen_credited_amount } = command;
     const { actor, occurredAt } = context;
     const supplierReturn = requireCreditableReturn(context, return_id);
     requireValid(validateAmount(amount));
@@ -60,12 +64,18 @@ export const creditReturn: CommandDefinition<CreditReturnPayload> = {
         throw new Rejection('conflict', 'That receipt has already been credited to this return');
     }
     const { credits } = supplierReturn;
+    const receipts_declined_at = command.receipt_id === null ? context.receivedAt : undefined;
     putReturn(context, {
       ...supplierReturn,
       credits:
         amount === 0
           ? credits
-          : appendCredit(context, credits, { amount, receipt_id, credited_at: occurredAt }),
+          : appendCredit(context, credits, {
+              amount,
+              receipt_id,
+              receipts_declined_at,
+              credited_at: occurredAt,
+            }),
       closure: is_final ? { member_id: actor.memberId, closed_at: occurredAt, loss_movement_ids: [] } : null,
     });
   },
@@ -98,9 +108,11 @@ export const correctReturnCredit: CommandDefinition<CorrectReturnCreditPayload> 
     const credits = supplierReturn.credits.map((credit) =>
       credit === original ? { ...credit, replaced_by: context.clientId } : credit,
     );
+    const isUnlinked = receipt_id === null && original.receipt_id !== null;
+    const receipts_declined_at = isUnlinked ? context.receivedAt : original.receipts_declined_at;
     putReturn(context, {
       ...supplierReturn,
-      credits: appendCredit(context, credits, { amount, receipt_id, credited_at: original.credited_at }),
+      credits: appendCredit(context, credits, { ...original, amount, receipt_id, receipts_declined_at }),
       // The manager closed it for the mistyped amount, so a larger remainder is owed again.
       closure: amount < original.amount ? null : supplierReturn.closure,
     });

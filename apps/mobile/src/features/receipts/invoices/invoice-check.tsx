@@ -9,7 +9,6 @@ import {
 import { formatMoney, formatUnitCost } from '@fti/domain/primitives/money';
 import { formatQuantity } from '@fti/domain/primitives/quantity';
 import { joinDetails } from '@fti/domain/primitives/text';
-import { isOpenInvoice } from '@fti/domain/receipts/receipt';
 import { findSupplierOrders } from '@fti/domain/receipts/supplier-orders';
 import type { Receipt } from '@fti/domain/rows/receipts';
 import type { RowReader } from '@fti/domain/rows/row-store';
@@ -136,15 +135,6 @@ function CheckSummary({ rows, check }: { rows: RowReader; check: Check }): React
   );
 }
 
-function isAwaitedAtOtherPrice({
-  unreceivedQty,
-  orderedQty,
-  billedUnitCost,
-  orderedUnitCost,
-}: PartCheck): boolean {
-  return unreceivedQty > 0 && orderedQty > 0 && billedUnitCost !== orderedUnitCost;
-}
-
 interface InvoiceCheckProps {
   invoice: Receipt;
   supplierOrderId: string;
@@ -163,11 +153,6 @@ export function InvoiceCheck({ invoice, supplierOrderId, lines }: InvoiceCheckPr
   return (
     <Section title="Against the order">
       <CheckSummary rows={rows} check={check} />
-      {isOpenInvoice(invoice) && parts.some(isAwaitedAtOtherPrice) && (
-        <Text variant="detail" color="muted">
-          Accept it once its parts have arrived. Parts that arrive later keep the order's price.
-        </Text>
-      )}
       <PagedRowGroup>
         {parts.map((part, index) => (
           <PartRow key={part.productId ?? index} rows={rows} part={part} />

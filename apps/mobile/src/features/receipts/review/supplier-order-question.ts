@@ -62,11 +62,14 @@ export function findSupplierOrderQuestion(
     chosenQuestion !== undefined &&
     isAwaitingDelivery(chosenQuestion.order) &&
     countSupplierOrders(rows, receipt, getSupplierOrderId(chosenQuestion.order)) === 1;
-  const impliedAnswers = replacedQuestions.map((question): OrderAnswer => ({
+  const hasGoods = canHaveGoods && values.hasGoods;
+  // An invoice that brings one order's goods may bring another's too, so that order keeps its own question.
+  const answeredQuestions = hasGoods ? [chosenQuestion] : replacedQuestions;
+  const impliedAnswers = answeredQuestions.map((question): OrderAnswer => ({
     order_id: question.order.id,
     // The last portion is `outstanding` whenever the goods can be that.
     answer: (question === chosenQuestion ? question.portions.at(-1) : undefined) ?? 'separate',
     seen_received_qty: question.receivedQuantity,
   }));
-  return { matches, answer, canHaveGoods, hasGoods: canHaveGoods && values.hasGoods, impliedAnswers };
+  return { matches, answer, canHaveGoods, hasGoods, impliedAnswers };
 }
