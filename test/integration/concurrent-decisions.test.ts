@@ -180,23 +180,46 @@ test('a write is not dated before the write that it waited for', async ({ server
   expect(writeTime).toBe(clock.now().toISOString());
 });
 
+function storeScore(server, { id, vanId }, score) {
+  const updateLocation = (transaction) =>
+    transaction.query('update locations set score = $1, version = $2 where id = $3', [
+      score,
+      transaction.writeVersion,
+      vanId,
+    ]);
+  return server.database.write(createJobCaller(id), updateLocation, 'locations');
+}
+
 test('a change to a location keeps the score that was stored concurrently', async ({
   server,
   organization,
 }) => {
-  const { admin, id, vanId } = organization;
-  const storeScore = (transaction) =>
-    transaction.query('update locations set score = 42, version = $1 where id = $2', [
-      transaction.writeVersion,
-      vanId,
-    ]);
+  const { admin, vanId } = organization;
 
   await runConcurrently(
     server,
     organization,
-    () => server.database.write(createJobCaller(id), storeScore, [vanId]),
+    () => storeScore(server, organization, 42),
     () => admin.applyCommand({ kind: 'update_location', location_id: vanId, name: 'Truck 1' }),
   );
 
   expect(await organization.getRow('locations', vanId)).toMatchObject({ name: 'Truck 1', score: 42 });
+});
+
+test('a score that is stored concurrently does not repeat an issue', async ({ server, organization }) => {
+  const bin = await organization.createBin();
+
+  await runConcurrently(
+    server,
+    organization,
+    () => storeScore(server, organization, 42),
+    () => organization.technician.applyCommand(buildIssue(bin, 1)),
+  );
+
+  // A conflict records a version without keys.
+  expect(
+    await server.query("select from version_nonces where org_id = $1 and written_keys = '{}'", [
+      organization.id,
+    ]),
+  ).toEqual([]);
 });

@@ -39,7 +39,7 @@ export async function recalculatePendingScores(database: Database, orgId: string
     ]);
   }
 
-  await database.write(caller, storeScores, locationIds);
+  await database.write(caller, storeScores, 'locations');
 }
 
 /** Marks every active location of the organization as pending, which enqueues its job. */

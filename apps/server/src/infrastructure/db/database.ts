@@ -1,12 +1,13 @@
 import type { Clock } from '@fti/domain/primitives/time';
 import type { RowReader, RowStore } from '@fti/domain/rows/row-store';
+import type { TableName } from '@fti/domain/rows/tables';
 import { createBoundedQueue, type EnqueueTask } from '../runtime/bounded-queue';
 import { runTransaction, type Connection } from './connection';
 import { openConnector, type Connector } from './connector';
 import { DecisionError, StaleReadError } from './errors';
 import { createPool } from './pool';
 import { decideWithRows } from './row-loader';
-import { commitRowsUnlessStale } from './row-writer';
+import { buildOverwriteKey, commitRowsUnlessStale } from './row-writer';
 import { readTableCatalog } from './table-catalog';
 import {
   beginRequest,
@@ -35,13 +36,13 @@ export interface Database {
   read<Result>(caller: Caller, callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /**
    * Runs `callback` while it holds the organization's write lock, so keep it short. Every concurrent
-   * `decideAndWrite` then runs again. With `updatedRowIds`, only those that read one of these rows do, and
-   * `callback` must change no other row and no column that a search or a caller's scope depends on.
+   * `decideAndWrite` then runs again. With `derivedTable`, only those that write to that table do, and
+   * `callback` must change no business row but that table's, and no column that a decision or a scope depends on.
    */
   write<Result>(
     caller: Caller,
     callback: (transaction: WriteTransaction) => Promise<Result>,
-    updatedRowIds?: string[],
+    derivedTable?: TableName,
   ): Promise<Result>;
   /**
    * Runs the pure function `decide` without the write lock, and takes the lock only to store its changes. If
@@ -98,10 +99,10 @@ export async function openDatabase(databaseUrl: string, clock: Clock): Promise<D
 
   return {
     read: (caller, callback) => runRequest(caller, { isWrite: false, takesLock: false }, callback),
-    write: (caller, callback, updatedRowIds) =>
+    write: (caller, callback, derivedTable) =>
       enqueueWrite(caller, () =>
         runRequest(caller, { isWrite: true, takesLock: true }, (transaction) =>
-          runWithNextVersion(transaction, updatedRowIds, callback),
+          runWithNextVersion(transaction, derivedTable && [buildOverwriteKey(derivedTable)], callback),
         ),
       ),
     decideAndWrite: (caller, decide, extendScope) =>

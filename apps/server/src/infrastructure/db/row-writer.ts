@@ -65,6 +65,11 @@ export async function writeRows(transaction: WriteTransaction, changes: RowStore
   });
 }
 
+/** A row is written whole, so writing to `table` depends even on the columns that no decision reads. */
+export function buildOverwriteKey(table: TableName): string {
+  return `overwrite:${table}`;
+}
+
 /**
  * Takes the write lock, writes `changes` and commits, so that the lock never waits for a round trip. Writes
  * nothing and resolves to false if another transaction has written one of `readKeys` since this one began.
@@ -74,15 +79,14 @@ export function commitRowsUnlessStale(
   changes: RowStore,
   readKeys: string[],
 ): Promise<boolean> {
-  const writeKeys = changes
-    .listTables()
-    .flatMap((table) => [table, ...changes.listRows(table).map((row) => row.id)]);
+  const tables = changes.listTables();
+  const writeKeys = tables.flatMap((table) => [table, ...changes.listRows(table).map((row) => row.id)]);
   return upsertRows(transaction, transaction.queryAndCommit, changes, {
     sql: `claim_version($1, $2, string_to_array($3, ','), string_to_array($4, ','))`,
     values: [
       transaction.now,
       transaction.version,
-      readKeys.join(),
+      [...readKeys, ...tables.map(buildOverwriteKey)].join(),
       writeKeys.length > MAX_WRITE_KEYS ? null : writeKeys.join(),
     ],
   });
