@@ -172,6 +172,19 @@ describe('a waiting line is flagged', () => {
 });
 
 describe('a line is not flagged', () => {
+  test('when it predates the stored basis and somebody then chose its quantity', async ({
+    organization,
+    server,
+    bin,
+    line,
+  }) => {
+    await server.query('update order_lines set basis = null where id = $1', [line.id]);
+
+    await organization.technician.applyCommand({ kind: 'edit_proposal_line', bin_id: bin.id, qty: 40 });
+
+    expect(await pullStaleLine(await createSyncedDevice(organization.technician), line)).toBeUndefined();
+  });
+
   test('when somebody chose a larger quantity', async ({ organization, bin, line, device }) => {
     await organization.technician.applyCommand({ kind: 'edit_proposal_line', bin_id: bin.id, qty: 40 });
 

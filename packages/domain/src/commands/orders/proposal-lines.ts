@@ -8,6 +8,7 @@ import { getOrCreateBin, resolveShelfCode, type BinAddress } from '../../ledger/
 import { listRequestIds } from '../../orders/line-requests';
 import { findOpenBinLines } from '../../orders/order-lines';
 import { findProposal } from '../../orders/restock';
+import { buildRestockBasis } from '../../orders/stale-lines';
 import { formatQuantity } from '../../primitives/quantity';
 import { describeBinProduct, describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
@@ -69,7 +70,8 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
   decide(command, context) {
     const { bin_id, qty } = command;
     requireQuantity(qty, 'positive');
-    const line = findEditableLine(context, requireCurrentBin(context, bin_id));
+    const bin = requireCurrentBin(context, bin_id);
+    const line = findEditableLine(context, bin);
     if (!line) {
       throw new Rejection(
         'conflict',
@@ -78,7 +80,8 @@ export const editProposalLine: CommandDefinition<{ bin_id: string; qty: number }
     }
     const { product_id } = requireBin(context, bin_id);
     const quantity = requireConvertedQuantity(context.rows, qty, product_id, line.product_id);
-    setLineQuantity(context, line, quantity, command);
+    // Without a `basis`, the quantity that was just chosen would be flagged as more than the bin needs.
+    setLineQuantity(context, { ...line, basis: line.basis ?? buildRestockBasis(bin, 0) }, quantity, command);
   },
 
   describe: ({ bin_id, qty }, rows) =>
