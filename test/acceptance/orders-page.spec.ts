@@ -139,3 +139,9 @@ test("a van's finished part of a purchase order is found while the rest is on th
 
   await expect(getButton(page, /^Van 1 · Northside Pipe.* Closed/)).toBeVisible();
 });
+
+test("the address of version 1.0.0's Reorder page opens Orders", async ({ deskPage, organization }) => {
+  await signInAndOpen(deskPage, organization.manager, '/reorder');
+
+  await expect(deskPage.getByRole('heading', { name: 'Orders', exact: true })).toBeVisible();
+});
