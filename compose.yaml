@@ -13,8 +13,8 @@ services:
     build: .
     init: true
     cap_drop: [ALL]
-    # A receipt that is being read may take 60 s.
-    stop_grace_period: 90s
+    # A receipt that is being read may take 180 s.
+    stop_grace_period: 200s
     env_file: .env
     environment:
       DATABASE_URL: postgres://inventory:${DATABASE_PASSWORD:?Set it in .env}@database:5432/inventory
