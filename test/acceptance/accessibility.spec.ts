@@ -6,13 +6,12 @@ import { test } from './support/demo-fixtures';
 import { SMALL_PHONE_VIEWPORT } from './support/fixtures';
 import { chooseFile } from './support/import-actions';
 import {
+  IMPORT_ROUTE,
   resolveRoute,
   SIGNED_IN_ROUTES,
   SIGNED_OUT_ROUTES,
   TECHNICIAN_ROUTES,
 } from './support/screen-addresses';
-
-const IMPORT_ROUTE = '/imports/[id]';
 
 test.describe.configure({ mode: 'default', timeout: 600_000 });
 

@@ -5,7 +5,7 @@ import { getButton, getField, getText, signIn, waitForScreen } from './support/a
 import { test } from './support/demo-fixtures';
 import { chooseFile } from './support/import-actions';
 import { listClippedTexts, PhoneWindow, SMALL_PHONE, USUAL_PHONE } from './support/phone-window';
-import { resolveRoute } from './support/screen-addresses';
+import { IMPORT_ROUTE, resolveRoute, SIGNED_IN_ROUTES, TECHNICIAN_ROUTES } from './support/screen-addresses';
 
 const USUAL_PART = / Shelf .* on hand$/;
 const MIN_LIST_HEIGHT = 64;
@@ -189,6 +189,30 @@ for (const textScale of [1, 2]) {
       await signIn(page, DEMO_MANAGER);
 
       await expectFormsToFit(phoneWindow, server, MANAGER_FORMS);
+    });
+
+    for (const [role, member, routes] of [
+      ['technician', DEMO_TECHNICIAN, TECHNICIAN_ROUTES],
+      ['manager', DEMO_MANAGER, SIGNED_IN_ROUTES.filter((route) => route !== IMPORT_ROUTE)],
+    ]) {
+      test(`no screen of a ${role} breaks a word or cuts text off`, async ({ page, server }) => {
+        await signIn(page, member);
+
+        for (const route of routes) {
+          await page.goto(await resolveRoute(server, route));
+          await waitForScreen(page);
+          expect.soft(await listClippedTexts(getTopLayer(page)), route).toEqual([]);
+        }
+      });
+    }
+
+    test('Search, Kits and Scan each show their name', async ({ page }) => {
+      await signIn(page, DEMO_TECHNICIAN);
+
+      await getButton(page, 'Issue').click();
+
+      for (const name of ['Search', 'Kits', 'Scan'])
+        await expect(getButton(getTopLayer(page), name)).toHaveText(name);
     });
 
     for (const [screenName, buttonNames, controlNames] of [

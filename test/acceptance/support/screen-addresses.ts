@@ -30,6 +30,8 @@ function listRoutes(isSignedIn) {
     .sort();
 }
 
+/** The demo has no import, so `resolveRoute` cannot resolve this one. */
+export const IMPORT_ROUTE = '/imports/[id]';
 export const SIGNED_OUT_ROUTES = listRoutes(false);
 export const SIGNED_IN_ROUTES = listRoutes(true);
 

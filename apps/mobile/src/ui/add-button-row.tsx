@@ -8,6 +8,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { SIZE, SPACE } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-text-size';
 
 interface AddButtonRowProps {
   /** Read by screen readers. It names the row's item. */
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   captionedButton: { paddingHorizontal: SPACE.md },
+  lowerButton: { minHeight: SIZE.target, borderLeftWidth: 0 },
 });
 
 /** Puts a full-height plus button at the end of a row. */
@@ -60,18 +62,20 @@ interface SideButtonRowProps extends Pick<AddButtonRowProps, 'label' | 'children
   onPress: () => void;
 }
 
-/** Puts a full-height button with an icon over a word at the end of a row. */
+/** Puts a full-height button with an icon over a word at the end of a row, or under it when text is large. */
 export function SideButtonRow({ label, icon, caption, onPress, children }: SideButtonRowProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const Stack = isLargeText ? Column : Row;
   return (
-    <Row gap="none" align="stretch">
-      <Column fill>{children}</Column>
+    <Stack gap="none" align="stretch">
+      <Column fill={!isLargeText}>{children}</Column>
       <Touchable
         aria-label={label}
         onPress={() => onPress()}
         style={[
           styles.button,
-          styles.captionedButton,
+          isLargeText ? styles.lowerButton : styles.captionedButton,
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
@@ -80,6 +84,6 @@ export function SideButtonRow({ label, icon, caption, onPress, children }: SideB
           {caption}
         </Text>
       </Touchable>
-    </Row>
+    </Stack>
   );
 }

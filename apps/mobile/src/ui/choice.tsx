@@ -49,8 +49,13 @@ const styles = StyleSheet.create({
     minHeight: SIZE.compactTarget,
     paddingHorizontal: SPACE.xs,
   },
+  singleWordSegment: { flexShrink: 0 },
   selectedOption: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
 });
+
+function isSingleWord({ label }: ChoiceOption<string>): boolean {
+  return !label.includes(' ');
+}
 
 /** A single choice among a few options. */
 export function Choice<Value extends string>({
@@ -68,7 +73,8 @@ export function Choice<Value extends string>({
   ];
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   const isSegmented = layout === 'segments' || layout === 'wrappingSegments';
-  const wrapsSegments = (useIsLargeText() && isSegmented) || layout === 'wrappingSegments';
+  const cannotShrink = useIsLargeText() || options.every(isSingleWord);
+  const wrapsSegments = (isSegmented && cannotShrink) || layout === 'wrappingSegments';
   const group = (
     <View
       role="radiogroup"
@@ -91,6 +97,7 @@ export function Choice<Value extends string>({
               styles.option,
               isCompact && styles.compactOption,
               isSegmented && styles.segment,
+              isSingleWord(option) && styles.singleWordSegment,
               isSelected ? selectedStyle : unselectedStyle,
             ]}
           >

@@ -118,7 +118,12 @@ export function DetailRow({
     <View style={[rowStyles.row, rowStyles.detailRow, isStacked && rowStyles.stackedDetailRow]}>
       <Text color="muted">{label}</Text>
       <Column fill={!isStacked}>
-        <Text variant={isCode ? 'code' : 'label'} align={isStacked ? 'left' : 'right'} selectable>
+        <Text
+          variant={isCode ? 'code' : 'label'}
+          align={isStacked ? 'left' : 'right'}
+          hasFixedWidth={isCode}
+          selectable
+        >
           {value}
         </Text>
       </Column>

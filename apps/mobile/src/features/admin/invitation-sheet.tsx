@@ -56,7 +56,7 @@ export function InvitationSheet({ item, invitation, onClose }: InvitationSheetPr
       )}
       {invitation.status === 'expired' && <Notice tone="warning" title="This invitation has expired" />}
       <RowGroup>
-        <DetailRow label="Email" value={item.email} />
+        <DetailRow isCode label="Email" value={item.email} />
         <DetailRow label="Role" value={item.access} />
         <DetailRow label="Locations" value={item.locationNames || 'None'} />
         <DetailRow label="Sent" value={invitation.sent_at ? formatDateTime(invitation.sent_at) : 'Not yet'} />

@@ -15,9 +15,9 @@ function SetupCode({ setup }: { setup: PhoneSetup }): ReactNode {
   ].filter(Boolean);
   return (
     <>
-      <Column align="center" gap="sm">
+      <Column gap="sm">
         <QrCode svg={setup.qr_code_svg} label={`QR code for ${setup.page_url}`} />
-        <Text variant="code" align="center" selectable>
+        <Text variant="code" align="center" hasFixedWidth selectable>
           {setup.page_url}
         </Text>
       </Column>

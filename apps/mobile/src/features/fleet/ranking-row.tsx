@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-text-size';
 import { describeMainCause, type RankedLocation } from './ranked-locations';
 
 const styles = StyleSheet.create({ trend: { width: SIZE.tile } });
@@ -30,10 +31,12 @@ function describeStock({ stock, lostValue = 0 }: RankedLocation, currency: strin
 export function RankingRow({ location, now }: { location: RankedLocation; now: Timestamp }): ReactNode {
   const { currency } = useOrganization();
   const { surface } = useColors();
+  const isLargeText = useIsLargeText();
   const lastCount = describeLastCount(location, location.stock);
   const hasFullCount = location.last_counted_at !== null;
   const lastSync = location.lastSyncedAt && `synced ${formatAge(location.lastSyncedAt, now)}`;
   const activity = joinDetails(hasFullCount && lastCount, lastSync);
+  const trend = <ScoreTrend trend={location.score_trend} />;
   return (
     <Touchable
       onPress={() => router.push(`/locations/${location.id}`)}
@@ -54,10 +57,9 @@ export function RankingRow({ location, now }: { location: RankedLocation; now: T
               <Badge label={describeMainCause(location)} />
             </Row>
           </Column>
-          <View style={styles.trend}>
-            <ScoreTrend trend={location.score_trend} />
-          </View>
+          {!isLargeText && <View style={styles.trend}>{trend}</View>}
         </Row>
+        {isLargeText && trend}
         <Column>
           <Text variant="detail">{describeStock(location, currency)}</Text>
           {activity ? (

@@ -25,13 +25,13 @@ function ExportPanel({ kind }: { kind: ExportKind }): ReactNode {
     .filter((row) => !row.archived).length;
   return (
     <Panel>
-      <Row gap="md">
-        <Icon glyph={KIND_GLYPHS[kind]} color="accent" />
-        <Column fill>
+      <Row wrap justify="space-between">
+        <Row gap="md">
+          <Icon glyph={KIND_GLYPHS[kind]} color="accent" />
           <Text variant="heading" role="heading" aria-level={2}>
             {IMPORT_KIND_LABELS[kind]}
           </Text>
-        </Column>
+        </Row>
         <Badge label={formatItemCount(rowCount, kind)} />
       </Row>
       <Text variant="detail" color="muted">

@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Profile">
         <RowGroup>
           <DetailRow label="Name" value={getMemberName(snapshot, memberId)} />
-          <DetailRow label="Email" value={session.email} />
+          <DetailRow isCode label="Email" value={session.email} />
           <DetailRow label="Role" value={describeAccess({ role, is_admin: isAdmin })} />
           <DetailRow label="Organization" value={organization.name} />
           <DetailRow label="App version" value={platform.appVersion} />

@@ -44,7 +44,7 @@ export function ShortageNotice({
     >
       <Row align="stretch">
         <RemedyButton label="Receive" href="/receive" />
-        <RemedyButton label="Scan a receipt" href={`/scan-receipt?location=${locationId}`} />
+        <RemedyButton label="Scan Receipt" href={`/scan-receipt?location=${locationId}`} />
       </Row>
       <Row align="stretch">
         <RemedyButton label="Transfer in" href={`/transfer?to=${locationId}&product=${product.id}`} />

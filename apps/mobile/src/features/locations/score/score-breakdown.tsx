@@ -18,18 +18,21 @@ import { ScoreBadge } from '@/ui/score-badge';
 import { ScoreTrend } from '@/ui/score-trend';
 import { useIsDesk } from '@/ui/theme';
 import { SIZE } from '@/ui/tokens';
+import { useIsLargeText } from '@/ui/use-text-size';
 
 const styles = StyleSheet.create({ deskSection: { width: 4 * SIZE.tile } });
 
 /** A location's score and its three penalties. Each opens the records behind it. */
 export function ScoreBreakdown({ location }: { location: Location }): ReactNode {
   const isDesk = useIsDesk();
+  const isLargeText = useIsLargeText();
   const stock = useStockState(location.id);
   const changedAt = findRecentChangeOfHands(location, useNow());
   const scorePath = `/locations/${location.id}/score`;
+  const badge = <ScoreBadge score={location.score} isRated={isRated(location, stock)} />;
   const summary = (
     <ListRow
-      leading={<ScoreBadge score={location.score} isRated={isRated(location, stock)} />}
+      {...(isLargeText ? { trailing: badge } : { leading: badge })}
       title="Compliance score"
       subtitle={joinDetails(
         describeLastCount(location, stock),
