@@ -49,7 +49,7 @@ export function RankingRow({ location, now }: { location: RankedLocation; now: T
             <Text variant="label" numberOfLines={3}>
               {location.name}
             </Text>
-            <Text variant="detail" color="muted" numberOfLines={2}>
+            <Text variant="detail" color="muted" numberOfLines={isLargeText ? undefined : 2}>
               {location.assignees}
             </Text>
             <Row wrap gap="xs">
