@@ -131,7 +131,7 @@ test('a week from a request at a job to the credit for what was left over', asyn
   });
 
   await test.step('the shortfall of 2 goes to Ferguson as a pack of 5', async () => {
-    await clickButtons(office, /^Pick list 1 order/, 'Order shortfalls from suppliers');
+    await clickButtons(office, /^Pick list 1 handover/, 'Order shortfalls from suppliers');
     await office.getByRole('checkbox', { name: /^Round up.*adds \$36\.00/ }).click();
     await clickButtons(office, 'Email 1 purchase order', 'Send now');
     await expect.poll(() => organization.findRows('purchase_orders')).toMatchObject([{ status: 'sent' }]);
@@ -142,7 +142,7 @@ test('a week from a request at a job to the credit for what was left over', asyn
     await signIn(warehouse, organization.otherTechnician);
     await clickButtons(
       warehouse,
-      /^Pick list 1 order.*Needed today/,
+      /^Pick list 1 handover.*Needed today/,
       /^Van 1 1 part Needed today/,
       'Hand 1 part to Van 1',
     );

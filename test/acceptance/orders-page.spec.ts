@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
-import { buildDelivery, createSentOrder, findOrder } from '../support/orders';
+import { DateTime } from 'luxon';
+import { buildApproval, buildDelivery, createSentOrder, findOrder } from '../support/orders';
 import { buildPurchaseOrder, createApprovedLines, createSupplier } from '../support/purchasing';
+import { buildRequest } from '../support/requests';
 import {
   downloadFile,
   enterQuantity,
@@ -109,7 +111,7 @@ test("a clerk prints the warehouse's pick list from Home and hands it over", asy
   });
   await signIn(page, clerk);
 
-  await getButton(page, /^Pick list 1 order/).click();
+  await getButton(page, /^Pick list 1 handover/).click();
   expect((await downloadFile(getButton(page, 'Print the pick list'))).name).toBe('pick-list.pdf');
   await getButton(page, /^Van 1.*1 short/).click();
   await getButton(page, 'Hand 1 part to Van 1').click();
@@ -117,6 +119,49 @@ test("a clerk prints the warehouse's pick list from Home and hands it over", asy
   await expect(page.getByRole('status')).toContainText('Handed 1 part to Van 1');
   await expect(getButton(page, 'Order shortfalls from suppliers')).toHaveCount(0);
   expect(await organization.getQuantity({ id: lines[0].bin_id })).toBe(3);
+});
+
+test("a van's two orders are one handover, with one row for a part that is on both", async ({
+  deskPage: page,
+  organization,
+}) => {
+  const { manager, technician, warehouseId, vanId } = organization;
+  const warehouseBin = await organization.createBin({ location_id: warehouseId, quantity: 20 });
+  const pickLine = ({ id }) =>
+    manager.applyCommand({ kind: 'pick_from_warehouse', warehouse_id: warehouseId, order_line_ids: [id] });
+  const [restockLine] = await createApprovedLines(organization, [
+    { product_id: warehouseBin.product_id, qty: 4 },
+  ]);
+  await pickLine(restockLine);
+  await technician.applyCommand(buildRequest({ ...warehouseBin, location_id: vanId }, 7));
+  const proposal = await findOrder(organization, { status: 'proposed' });
+  await manager.applyCommand(buildApproval(proposal));
+  await pickLine(proposal.lines[0]);
+  await signInAndOpen(page, manager, '/orders/pick-list');
+
+  await getButton(page, /^Van 1 1 part/).click();
+  await getButton(page, 'One less').click();
+  await getButton(page, 'Hand 1 part to Van 1').click();
+
+  await expect.poll(() => organization.getQuantity({ id: restockLine.bin_id })).toBe(6);
+  expect(await organization.getRow('orders', restockLine.order_id)).toMatchObject({ status: 'closed' });
+  expect(await findOrder(organization, { id: proposal.id })).toMatchObject({
+    lines: [{ qty_ordered: 3, qty_received: 2 }],
+  });
+});
+
+test.describe('on a device in another time zone', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test("an order's times are in the company's time zone", async ({ page, organization }) => {
+    const [{ order_id }] = await createSentOrder(organization, [await organization.createBin()], 8);
+    const { sent_at } = await organization.getRow('orders', order_id);
+
+    await signInAndOpen(page, organization.manager, `/orders/${order_id}`);
+
+    const sentTime = DateTime.fromISO(sent_at, { zone: 'America/Chicago', locale: 'en-US' });
+    await expect(getText(page, sentTime.toFormat('LLL d, h:mm a ZZZZ')).first()).toBeVisible();
+  });
 });
 
 test("a van's finished part of a purchase order is found while the rest is on the way", async ({

@@ -138,7 +138,7 @@ test('the warehouse hands over what it has, and the shortfall goes to the suppli
 
   await getButton(page, 'Pick 1 line from Warehouse').click();
   await getButton(page.getByRole('dialog'), 'Pick 1 line from Warehouse').click();
-  await getButton(page, /^Pick list 1 order/).click();
+  await getButton(page, /^Pick list 1 handover/).click();
   await getButton(page, /^Van 1.*1 short/).click();
   await getButton(page, 'Hand 1 part to Van 1').click();
   await getButton(page, 'Order shortfalls from suppliers').click();

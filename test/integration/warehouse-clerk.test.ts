@@ -48,6 +48,20 @@ function buildHandover({ line, warehouseBin }, qty = 8, seen_remaining_qty = 8) 
   };
 }
 
+/** Lists an order of 3 more for `locationId`, and returns one handover of it and of `pick`. */
+async function buildHandoverWithSecondOrder(organization, pick, locationId) {
+  const product_id = await organization.createProduct({ name: 'Run capacitor' });
+  const warehouseBin = await organization.createBin({
+    location_id: organization.warehouseId,
+    product_id,
+    quantity: 3,
+  });
+  const [line] = await createApprovedLines(organization, [{ product_id, qty: 3 }], locationId);
+  await organization.manager.applyCommand(buildPick(organization.warehouseId, line));
+  const command = buildHandover(pick);
+  return { ...command, lines: [...command.lines, ...buildHandover({ line, warehouseBin }, 3, 3).lines] };
+}
+
 function buildRelease({ line }, qty) {
   return { kind: 'release_pick_lines', lines: [{ order_line_id: line.id, qty, seen_remaining_qty: 8 }] };
 }
@@ -145,6 +159,23 @@ describe("the clerk's handover", () => {
     expect(device.getQuantity(pick.warehouseBin)).toBe(12);
     expect(await organization.getRow('orders', pick.line.order_id)).toMatchObject({ status: 'closed' });
     expect(await listPickLines(device)).toEqual([]);
+  });
+
+  test('closes both orders of one van', async ({ organization, clerk, pick }) => {
+    const command = await buildHandoverWithSecondOrder(organization, pick, organization.vanId);
+
+    await (await createSyncedDevice(clerk)).submitCommand(command);
+
+    expect(await organization.findRows('orders', { warehouse_id: organization.warehouseId })).toMatchObject([
+      { status: 'closed' },
+      { status: 'closed' },
+    ]);
+  });
+
+  test("is refused with a line of another van's order", async ({ organization, clerk, pick }) => {
+    const command = await buildHandoverWithSecondOrder(organization, pick, organization.otherVanId);
+
+    expect(await clerk.pushCommand(command)).toMatchObject({ reason: 'That part is not on this order' });
   });
 
   test('is refused after a manager has confirmed the same one', async ({ organization, clerk, pick }) => {

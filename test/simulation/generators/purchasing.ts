@@ -50,20 +50,28 @@ export const purchasingGenerators = {
   },
   hand_over_order: {
     weight: 6,
-    generatePayload({ picker }) {
-      const {
-        location_id,
-        order_id,
-        order_line_id,
-        product_id,
-        qty: seen_remaining_qty,
-      } = picker.pickRow('pick_lines', (line) => line.qty > 0);
-      const sourceBin = picker.pickRow(
-        'bins',
-        (bin) => bin.location_id === location_id && bin.product_id === product_id && bin.quantity > 0,
-      );
-      const qty = picker.pickQuantity(Math.min(seen_remaining_qty, sourceBin.quantity));
-      return { order_id, lines: [{ order_line_id, from_bin_id: sourceBin.id, qty, seen_remaining_qty }] };
+    generatePayload({ picker, snapshot }) {
+      const findSourceBin = ({ location_id, product_id }) =>
+        snapshot.findRows('bins', { location_id, product_id }).find((bin) => bin.quantity > 0);
+      const firstLine = picker.pickRow('pick_lines', (line) => line.qty > 0 && findSourceBin(line));
+      const { location_id, recipient_id, order_id } = firstLine;
+      const otherOrderLine = snapshot
+        .findRows('pick_lines', { location_id, recipient_id })
+        .find((line) => line.order_id !== order_id && line.qty > 0 && findSourceBin(line));
+      const lines = [firstLine, otherOrderLine ?? []].flat().map((line) => {
+        const sourceBin = picker.pickRow(
+          'bins',
+          (bin) => bin.location_id === location_id && bin.product_id === line.product_id && bin.quantity > 0,
+        );
+        const qty = picker.pickQuantity(Math.min(line.qty, sourceBin.quantity));
+        return {
+          order_line_id: line.order_line_id,
+          from_bin_id: sourceBin.id,
+          qty,
+          seen_remaining_qty: line.qty,
+        };
+      });
+      return { order_id, lines };
     },
     listStockChanges: ({ lines }, snapshot) =>
       lines.flatMap(({ order_line_id, from_bin_id, qty }) => {

@@ -1,4 +1,4 @@
-import { countPickOrders, findPickLines } from '@fti/domain/orders/pick-list';
+import { countHandovers, findPickLines } from '@fti/domain/orders/pick-list';
 import { formatCount } from '@fti/domain/primitives/text';
 import { router } from 'expo-router';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -23,7 +23,7 @@ export function PickListLinks(): ReactNode {
           key={id}
           icon={Warehouse}
           title="Pick list"
-          subtitle={`${formatCount(countPickOrders(lines), 'order')} to hand over from ${name}`}
+          subtitle={`${formatCount(countHandovers(lines), 'handover')} waiting at ${name}`}
           onPress={() => router.push(`/orders/pick-list?warehouse=${id}`)}
         >
           {lines.some(({ urgent_qty }) => urgent_qty > 0) && <UrgentBadge />}

@@ -12,6 +12,11 @@ export function isUnplacedOrder({ status, purchase_order_id, warehouse_id }: Ord
   return status === 'approved' && !purchase_order_id && !warehouse_id;
 }
 
+/** Whether no supplier has the order or is about to get it, so that its open lines can still shrink. */
+export function isUnsentOrder(order: Order): boolean {
+  return !order.purchase_order_id && !isAwaitingDelivery(order);
+}
+
 export function isLateOrder(order: Order, now: Timestamp): boolean {
   if (!isAwaitingDelivery(order) || order.sent_at === null) return false;
   return now > addDuration(order.sent_at, { days: LATE_AFTER_DAYS });

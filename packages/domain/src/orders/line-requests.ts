@@ -13,8 +13,8 @@ export interface RequestShare {
   line: OrderLine;
   request: LineRequest;
   arrivedQuantity: number;
-  /** What direct transfers supplied instead. */
-  transferredQuantity: number;
+  /** What direct transfers and store purchases supplied instead. */
+  filledQuantity: number;
   openQuantity: number;
 }
 
@@ -47,7 +47,7 @@ export function listRequestShares(line: OrderLine): RequestShare[] {
     line,
     request: range.request,
     arrivedQuantity: calculateOverlap(range, receivedUnits),
-    transferredQuantity: sumQuantities((range.request.transfers ?? []).map(({ qty }) => qty)),
+    filledQuantity: sumQuantities((range.request.fills ?? []).map(({ qty }) => qty)),
     openQuantity: isOpenLine(line) ? calculateOverlap(range, openUnits) : 0,
   }));
 }
@@ -80,6 +80,13 @@ export function appendRequests(line: OrderLine, addedRequests: LineRequest[]): L
   return [...requests, ...addedRequests];
 }
 
+/** Returns how many units of `line`, from `firstUnit` on, are left for a request that is appended to it. */
+export function calculateUnclaimedQuantity(line: OrderLine, firstUnit: number): number {
+  const claimedEnd = listRequestRanges({ ...line, requests: appendRequests(line, []) }).at(-1)?.end ?? 0;
+  const end = subtractQuantities(line.qty_ordered, line.qty_written_off);
+  return calculateOverlap({ start: firstUnit, end }, { start: claimedEnd, end });
+}
+
 /** Returns the requests of a line that takes over the units of `line` from `firstUnit` on, in the unit of `productId`. */
 export function splitOffRequests(
   rows: RowReader,
@@ -94,7 +101,7 @@ export function splitOffRequests(
       qty: convert(range.request.qty),
       line_qty: convert(calculateOverlap(range, { start: firstUnit, end: line.qty_ordered })),
       qty_received_before: 0,
-      transfers: [],
+      fills: [],
     }))
     .filter(({ line_qty }) => line_qty > 0);
 }

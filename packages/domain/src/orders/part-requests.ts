@@ -64,7 +64,7 @@ function findProgress(rows: RowReader, shares: Group<RequestShare>): Progress {
   const endedAt = getEndTime(rows, lastShare);
   const closure = shares.find(({ request }) => request.closure)?.request.closure;
   if (closure) return { line, stage: closure.outcome, reason: closure.note, endedAt };
-  const stage = shares.some((share) => share.arrivedQuantity > 0 || share.transferredQuantity > 0)
+  const stage = shares.some((share) => share.arrivedQuantity > 0 || share.filledQuantity > 0)
     ? 'arrived'
     : 'declined';
   const reason = rows.getRow('orders', line.order_id)?.rejection_reason ?? line.write_off_reason;
@@ -74,7 +74,7 @@ function findProgress(rows: RowReader, shares: Group<RequestShare>): Progress {
 function combineShares(rows: RowReader, shares: Group<RequestShare>): PartRequest {
   const [{ request, line: firstLine }] = shares;
   const productId = getCurrentRow(rows, 'products', firstLine.product_id)?.id ?? firstLine.product_id;
-  const sumShares = (field: 'arrivedQuantity' | 'transferredQuantity' | 'openQuantity'): number =>
+  const sumShares = (field: 'arrivedQuantity' | 'filledQuantity' | 'openQuantity'): number =>
     sumQuantities(
       shares.map((share) => convertQuantity(rows, share[field], share.line.product_id, productId)),
     );
@@ -88,7 +88,7 @@ function combineShares(rows: RowReader, shares: Group<RequestShare>): PartReques
     is_urgent,
     qty: convertQuantity(rows, request.qty, firstLine.product_id, productId),
     productId,
-    arrivedQuantity: addQuantities(sumShares('arrivedQuantity'), sumShares('transferredQuantity')),
+    arrivedQuantity: addQuantities(sumShares('arrivedQuantity'), sumShares('filledQuantity')),
     openQuantity: sumShares('openQuantity'),
     ...findProgress(rows, shares),
   };

@@ -51,15 +51,20 @@ export function findPickLines(rows: RowReader, warehouseId: string): PickLine[] 
     );
 }
 
-export function countPickOrders(lines: PickLine[]): number {
-  return new Set(lines.map((line) => line.order_id)).size;
+/** A location gets one handover, however many orders it has. */
+export function countHandovers(lines: PickLine[]): number {
+  return new Set(lines.map((line) => line.recipient_id)).size;
 }
 
-/** Shares the warehouse's stock among `lines`, so no unit is promised twice: what is needed today first, then earlier lines. */
+/**
+ * Shares the warehouse's stock among `lines`, so no unit is promised twice: what is needed today first, then earlier lines.
+ * `getBinQuantity` returns how much of a bin there is to share.
+ */
 export function allocateStock<Line extends Demand>(
   rows: RowReader,
   warehouseId: string,
   lines: Line[],
+  getBinQuantity = (bin: Bin): number => bin.quantity,
 ): Allocation<Line>[] {
   const availableByBinId = new Map<string, number>();
   const allocations: Allocation<Line>[] = [];
@@ -69,7 +74,7 @@ export function allocateStock<Line extends Demand>(
     if (!product || quantity === 0) return;
     let neededQuantity = quantity;
     for (const bin of findProductBins(rows, warehouseId, product.id)) {
-      const availableQuantity = availableByBinId.get(bin.id) ?? bin.quantity;
+      const availableQuantity = availableByBinId.get(bin.id) ?? getBinQuantity(bin);
       const qty = Math.min(neededQuantity, availableQuantity);
       if (qty === 0) continue;
       allocations.push({ line, product, bin, qty, isUrgent });

@@ -10,9 +10,9 @@ export interface RequestClosure {
   closed_at: Timestamp;
 }
 
-/** Units that a direct transfer supplied, so that the line no longer has to. */
-export interface RequestTransfer {
-  /** The `transfer_in` movement. */
+/** Units that a direct transfer or a store purchase supplied, so that the line no longer has to. */
+export interface RequestFill {
+  /** The `transfer_in` or `receipt_scan` movement. */
   movement_id: string;
   qty: number;
 }
@@ -36,6 +36,8 @@ export interface LineRequest {
   line_qty: number;
   /** The line's `qty_received` when the request joined it. Those deliveries do not fill the request. */
   qty_received_before: number;
-  transfers?: RequestTransfer[];
+  /** Whether `line_qty` was added to the line for this request, and not claimed from what it already had. */
+  is_added?: boolean;
+  fills?: RequestFill[];
   closure: RequestClosure | null;
 }

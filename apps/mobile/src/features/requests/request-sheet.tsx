@@ -1,3 +1,4 @@
+import { isUnsentOrder } from '@fti/domain/orders/delivery';
 import { isOpenRequest, type PartRequest } from '@fti/domain/orders/part-requests';
 import { describeRequestedPart } from '@fti/domain/orders/request-descriptions';
 import { LIMITS } from '@fti/domain/primitives/limits';
@@ -40,6 +41,7 @@ function CloseRequestSheet({
 }: RequestSheetProps & { outcome: RequestOutcome }): ReactNode {
   const submitCommand = useSubmitCommand();
   const showToast = useShowToast();
+  const order = useSnapshot().getRow('orders', request.line.order_id);
   const [note, setNote] = useState('');
   const { label, toast } = OUTCOME_TEXTS[outcome];
   const { run, error } = useAction(async () => {
@@ -62,9 +64,9 @@ function CloseRequestSheet({
       footer={<Button label={label} variant="danger" onPress={run} />}
     >
       <Text>
-        {request.stage === 'asked'
-          ? 'Its quantity leaves the proposal.'
-          : 'The order that it joined stays as it is.'}
+        {order && isUnsentOrder(order)
+          ? 'What was added for it leaves the order.'
+          : "The supplier's order stays as it is."}
       </Text>
       <TextField
         label="Reason (optional)"

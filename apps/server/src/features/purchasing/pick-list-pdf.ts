@@ -1,7 +1,7 @@
 import {
   allocateStock,
   buildPickList,
-  countPickOrders,
+  countHandovers,
   findPickLines,
   type Allocation,
   type PickListEntry,
@@ -86,7 +86,7 @@ export function renderPickList(rows: RowStore, warehouseId: string, now: Timesta
       { caption: 'Pick from', text: warehouse.name, font: 'semibold' },
       {
         caption: 'Waiting',
-        text: formatCount(countPickOrders(lines), 'order'),
+        text: formatCount(countHandovers(lines), 'handover'),
         font: 'semibold',
       },
       { caption: 'Stock as of', text: localTime.toLocaleString(DateTime.TIME_SIMPLE), font: 'semibold' },

@@ -10,7 +10,7 @@ import { getUnreversedQuantity } from './opposite-movement';
 /** What no correction or reversal has cancelled of a movement. */
 export type MovementLot = Lot & { movement: Movement };
 
-function toMovementLots(rows: RowReader, movements: Movement[]): MovementLot[] {
+export function toMovementLots(rows: RowReader, movements: Movement[]): MovementLot[] {
   return movements
     .map((movement) => ({
       movement,

@@ -11,10 +11,11 @@ import { describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
 import { RETURNED_REASON, UNCREDITED_REASON, type Movement, type MovementType } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
-import { reopenRequests } from '../orders/request-transfers';
+import { reopenRequests } from '../orders/request-fills';
 import { buildOppositeDetails, getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
 import { INVOICED_REASON } from './replace-deliveries';
+import { refillRequests } from './request-arrivals';
 import { reversePurchase } from './reverse-purchase';
 
 export const REVERSAL_REASONS = ['mistake', RETURNED_REASON, 'other'] as const;
@@ -119,6 +120,8 @@ export const reverseMovement: CommandDefinition<ReverseMovementPayload> = {
         ...command,
         product_id: original.product_id,
       });
+    const inbound = original.type === 'transfer_out' ? getPairedMovement(context.rows, original) : original;
+    if (inbound?.type === 'transfer_in' || inbound?.type === 'receive') refillRequests(context, inbound);
     if (original.supplier_return_id !== null)
       reduceReturnedQuantity(context, original.supplier_return_id, original.id, command.qty);
     if (command.reason === RETURNED_REASON && isPurchaseMovement(original))

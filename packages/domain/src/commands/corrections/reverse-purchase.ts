@@ -9,11 +9,13 @@ import type { OrderLink, ReceiptLine } from '../../rows/receipts';
 import type { RowReader } from '../../rows/row-store';
 import type { Movement, MovementDetails } from '../../rows/stock';
 import { convertQuantity } from '../../rows/unit-conversion';
+import { reopenRequests } from '../orders/request-fills';
 import { correctSerialNumbers } from './correct-serial-numbers';
 import { listIssueLines } from './issue-lines';
 import { findPurchaseLine, listLineLots, type MovementLot } from './movement-lots';
-import { postOppositeMovement } from './opposite-movement';
+import { getUnreversedQuantity, postOppositeMovement } from './opposite-movement';
 import { reduceReceivedQuantity } from './reduce-received-quantity';
+import { refillRequests } from './request-arrivals';
 
 type ReversalDetails = Pick<MovementDetails, 'note'> & { reason: string };
 
@@ -92,6 +94,7 @@ export function reversePurchase(
   const receipt = line && rows.getRow('receipts', line.receipt_id);
   reverseIssuedLots(context, listJobReversals(rows, purchase, qty), details);
   postOppositeMovement(context, purchase, qty, details);
+  reopenRequests(context, purchase, getUnreversedQuantity(rows, purchase));
   if (!receipt) return;
   const lineQuantity = convertQuantity(
     rows,
@@ -107,5 +110,6 @@ export function reversePurchase(
     ...reducedLine,
     order_links: releaseOrderLinks(context, reducedLine, purchase.location_id, details.reason),
   });
+  refillRequests(context, purchase);
   putReceipt(rows, receipt);
 }

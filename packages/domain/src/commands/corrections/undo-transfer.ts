@@ -6,8 +6,9 @@ import { postTransfer, type LegDetails } from '../../ledger/post-transfer';
 import { formatCount } from '../../primitives/text';
 import type { Movement } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
-import { reopenRequests } from '../orders/request-transfers';
+import { reopenRequests } from '../orders/request-fills';
 import { buildOppositeDetails, getUnreversedQuantity } from './opposite-movement';
+import { refillRequests } from './request-arrivals';
 import { validateReversible } from './reverse-movement';
 
 export interface UndoTransferPayload {
@@ -75,6 +76,7 @@ function undoLegs(context: CommandContext, outbound: Movement, inbound: Movement
   requireValid(validateReversible(context.rows, outbound));
   const qty = getUnreversedQuantity(context.rows, outbound);
   cancelTransferLegs(context, outbound, inbound, { qty, product_id: outbound.product_id });
+  refillRequests(context, inbound);
 }
 
 /** Cancels a transfer that was entered by mistake. Unlike a reversal, a technician can queue it. */

@@ -9,6 +9,7 @@ import type { Timestamp } from '../../primitives/time';
 import { describeLocation } from '../../rows/descriptions';
 import type { MissingLine, Settlement } from '../../rows/handovers';
 import { reduceReceivedQuantity } from '../corrections/reduce-received-quantity';
+import { refillRequests } from '../corrections/request-arrivals';
 import { getPairedMovement } from '../corrections/reverse-movement';
 import { cancelTransferLegs } from '../corrections/undo-transfer';
 import { calculateMissingQuantity } from './handover-lines';
@@ -38,6 +39,7 @@ function takeBackLine(context: CommandContext, line: MissingLine, isLost: boolea
   });
   if (order_line_id !== null)
     reduceReceivedQuantity(context, order_line_id, { qty, product_id, reason: MISTAKE_REASON });
+  refillRequests(context, inbound);
   if (!isLost) return;
   // Dated with the returned leg, so that the two cancel in every count of the source.
   postMovement(context, {

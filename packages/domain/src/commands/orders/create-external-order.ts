@@ -11,6 +11,7 @@ import type { Order } from '../../rows/orders';
 import type { RowReader } from '../../rows/row-store';
 import { requireOrderableLocation } from './order-guards';
 import { refreshOrderStatus } from './order-status';
+import { moveRequestsToOrder } from './request-fills';
 import { increaseOrderLine, insertOrderLine } from './write-order-lines';
 
 /** A line without a `code` goes to the product's existing bin in the location, or to a new one. */
@@ -74,6 +75,7 @@ export const createExternalOrder: CommandDefinition<ExternalOrderPayload> = {
     });
     addExternalLines(context, order, lines);
     refreshOrderStatus(context, order.id);
+    moveRequestsToOrder(context, order.id);
   },
 
   describe: (command, rows) =>

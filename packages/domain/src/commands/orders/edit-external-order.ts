@@ -10,6 +10,7 @@ import { addExternalLines, prepareExternalLines, type ExternalLine } from './cre
 import { followUnitChange } from './delivery-line';
 import { requireEditableExternalOrder, requireOrderLine } from './order-guards';
 import { refreshOrderStatus } from './order-status';
+import { moveRequestsToOrder, restoreCutRequests } from './request-fills';
 import { removeOrderLine } from './write-order-lines';
 
 export interface ChangedLine {
@@ -55,11 +56,14 @@ export const editExternalOrder: CommandDefinition<EditExternalOrderPayload> = {
     requireDistinctLines(changed_lines, 'order_line_id', 'List each part only once');
     if (reference !== undefined)
       context.rows.putRow('orders', { ...order, reference: trimToNull(reference) });
+    const earlierLines = findOrderLines(context.rows, order.id);
     mapLines(changed_lines, (change) => changeLine(context, order, change));
+    restoreCutRequests(context, earlierLines);
     addExternalLines(context, order, added_lines);
     if (findOrderLines(context.rows, order.id).length === 0)
       throw new Rejection('invalid', 'That is the only part. Cancel the order instead.');
     refreshOrderStatus(context, order.id);
+    moveRequestsToOrder(context, order.id);
   },
 
   describe: ({ order_id }, rows) => `Change ${describeOrder(rows, order_id)}`,

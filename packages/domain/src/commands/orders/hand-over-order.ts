@@ -32,6 +32,7 @@ export interface HandoverLine {
 
 export interface HandOverOrderPayload {
   order_id: string;
+  /** They may also be of other orders that the same warehouse fills for the same location. */
   lines: HandoverLine[];
 }
 
@@ -43,6 +44,15 @@ function requirePickOrder(context: CommandContext, orderId: string): Order {
     throw new Rejection('location_unavailable', "That order is not on your warehouse's pick list");
   }
   return requirePickListStatus(order);
+}
+
+/** Returns a line of `order`, or of another order on its pick list that is for the same location. */
+function requirePickLine(context: CommandContext, order: Order, lineId: string): OrderLine {
+  const { rows } = context;
+  const lineOrder = rows.getRow('orders', rows.getRow('order_lines', lineId)?.order_id ?? order.id);
+  const isSameHandover =
+    lineOrder?.warehouse_id === order.warehouse_id && lineOrder?.location_id === order.location_id;
+  return requireOrderLine(context, isSameHandover ? requirePickListStatus(lineOrder) : order, lineId);
 }
 
 /** A clerk's device lacks the order and its location. It predicts the parts leaving, which its count questions need. */
@@ -72,7 +82,7 @@ function handOverLine(
 ): OrderLine {
   const { qty } = handover;
   requireQuantity(qty, 'positive');
-  const line = requireOrderLine(context, order, handover.order_line_id);
+  const line = requirePickLine(context, order, handover.order_line_id);
   const sourceBin = requireCurrentBin(context, handover.from_bin_id);
   const product = requireProduct(context, line.product_id);
   if (sourceBin.location_id !== order.warehouse_id || sourceBin.product_id !== product.id) {
@@ -114,15 +124,16 @@ export const handOverOrder: CommandDefinition<HandOverOrderPayload> = {
     const order = requirePickOrder(context, order_id);
     requireLines(lines, 'Enter what was handed over');
     mapLines(lines, ({ order_line_id, seen_remaining_qty }) => {
-      if (getRemainingQuantity(requireOrderLine(context, order, order_line_id)) !== seen_remaining_qty) {
+      if (getRemainingQuantity(requirePickLine(context, order, order_line_id)) !== seen_remaining_qty) {
         throw new Rejection(
           'conflict',
           'This order has just changed. Check what is left, then confirm again.',
         );
       }
     });
-    mapLines(lines, (handover, index) => handOverLine(context, order, handover, index));
-    refreshOrderStatus(context, order.id);
+    const orderLines = mapLines(lines, (handover, index) => handOverLine(context, order, handover, index));
+    for (const orderId of new Set(orderLines.map((line) => line.order_id)))
+      refreshOrderStatus(context, orderId);
   },
 
   describe: ({ order_id }, rows) => `Hand over ${describeOrder(rows, order_id)}`,

@@ -5,6 +5,7 @@ import { trimToNull } from '../../primitives/text';
 import { describeOrder } from '../../rows/descriptions';
 import type { Order } from '../../rows/orders';
 import { requireEditableExternalOrder, requireNoPurchaseOrder, requireOrder } from './order-guards';
+import { restoreCutRequests } from './request-fills';
 import { freezeLineCosts } from './write-order-lines';
 
 interface EndOrderPayload {
@@ -46,7 +47,10 @@ export const cancelExternalOrder: CommandDefinition<EndOrderPayload> = {
   needsConnection: false,
 
   decide({ order_id, reason }, context) {
-    endOrder(context, requireEditableExternalOrder(context, order_id), reason);
+    const order = requireEditableExternalOrder(context, order_id);
+    const lines = findOrderLines(context.rows, order.id);
+    endOrder(context, order, reason);
+    restoreCutRequests(context, lines);
   },
 
   describe: (command, rows) => `Cancel ${describeOrder(rows, command.order_id)}`,

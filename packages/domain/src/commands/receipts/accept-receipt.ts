@@ -2,6 +2,7 @@ import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { mapLines, requireText } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
+import { normalizeJobNumber } from '../../jobs/job';
 import { getUsualShelfCode } from '../../ledger/bins';
 import { formatCount, trimToNull } from '../../primitives/text';
 import { putReceipt } from '../../receipts/fingerprint';
@@ -16,6 +17,7 @@ import type { SerialEntry } from '../../rows/serial-numbers';
 import { getSameUnitProduct } from '../../rows/unit-conversion';
 import { backdateReceipt } from '../corrections/backdate-arrivals';
 import { replaceDeliveries } from '../corrections/replace-deliveries';
+import { fillRequests } from '../orders/request-fills';
 import {
   buildStoredLine,
   closeReceipt,
@@ -90,13 +92,17 @@ function postReceipt(context: CommandContext, receipt: Receipt, command: AcceptR
   const issuedLines = mapLines(purchases, (purchase): StockedLine[] => {
     const { lineIndex } = purchase;
     const isIssued = isIssuedLine(purchase.line, property_id);
-    const { binLots, movementIds, orderLinks } = postPurchase(context, purchase, {
+    const { binLots, movementIds, orderLinks, unorderedMovement } = postPurchase(context, purchase, {
       receipt,
       lineIndex,
       isIssued,
       shelfCode: trimToNull(command.shelf_code),
       orderPairs: orders.pairs,
     });
+    if (unorderedMovement)
+      fillRequests(context, unorderedMovement, {
+        jobNumber: isIssued ? normalizeJobNumber(job_number) : null,
+      });
     const line = rows.putRow('receipt_lines', {
       ...buildStoredLine(receipt, purchase.line, lineIndex),
       accepted: true,

@@ -7,6 +7,7 @@ import { buildOrderLink } from '../../receipts/order-links';
 import { getUnpairedLot, sumLots, takeFromLots, type Lot } from '../../receipts/pair-lots';
 import { convertToStockUnits } from '../../receipts/receipt';
 import type { OrderLink, Receipt } from '../../rows/receipts';
+import type { Movement } from '../../rows/stock';
 import { convertUnitCost } from '../../rows/unit-conversion';
 import { listSurplusLots } from '../corrections/movement-lots';
 import { replaceWithPurchase } from '../corrections/replace-deliveries';
@@ -19,6 +20,8 @@ export interface PostedPurchase {
   binLots: BinLot[];
   movementIds: string[];
   orderLinks: OrderLink[];
+  /** Adds the goods that no order accounts for. */
+  unorderedMovement?: Movement;
 }
 
 interface PurchaseOptions {
@@ -52,7 +55,7 @@ export function postPurchase(
     }).id;
   const posted: PostedPurchase = { binLots: [], movementIds: [], orderLinks: [] };
 
-  function postLot(lot: Lot, bin_id: string): void {
+  function postLot(lot: Lot, bin_id: string): Movement {
     posted.binLots.push({ bin_id, product_id: lot.product_id, qty: lot.qty });
     const keySuffix = posted.movementIds.length === 0 ? '' : `:${posted.movementIds.length}`;
     const movement = postMovement(context, {
@@ -66,6 +69,7 @@ export function postPurchase(
       isIssuedImmediately: options.isIssued,
     });
     posted.movementIds.push(movement.id);
+    return movement;
   }
 
   const pairs = options.orderPairs.filter((pair) => pair.left === purchase);
@@ -92,6 +96,6 @@ export function postPurchase(
     posted.movementIds.push(id);
   }
   const qty = subtractQuantities(unorderedLot.qty, sumLots(rows, foundLots, unorderedLot.product_id));
-  if (qty > 0) postLot({ ...unorderedLot, qty }, getShelfBinId());
+  if (qty > 0) posted.unorderedMovement = postLot({ ...unorderedLot, qty }, getShelfBinId());
   return posted;
 }

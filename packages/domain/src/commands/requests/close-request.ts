@@ -1,8 +1,8 @@
 import type { CommandContext } from '../../decision/context';
 import type { CommandDefinition } from '../../decision/definition';
 import { requireAccess, requireLocation, requireProduct } from '../../decision/guards';
-import { listRequestShares, sumRequestedQuantity } from '../../orders/line-requests';
-import { subtractQuantities } from '../../primitives/quantity';
+import { listRequestShares } from '../../orders/line-requests';
+import { sumQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { describeProduct } from '../../rows/descriptions';
 import type { OrderLine } from '../../rows/orders';
@@ -25,15 +25,19 @@ function closeLineRequest(
   id: string,
   closure: RequestClosure,
 ): void {
-  const freedQuantity = subtractQuantities(sumRequestedQuantity(line), sumRequestedQuantity(line, [id]));
-  if (freedQuantity === 0) return;
-  const requests = listRequestShares(line).map(({ request, arrivedQuantity }) =>
+  const shares = listRequestShares(line);
+  const openShares = shares.filter(({ request, openQuantity }) => request.id === id && openQuantity > 0);
+  if (openShares.length === 0) return;
+  // Units that the request only claimed were ordered for the restock, which still needs them.
+  const addedShares = openShares.filter(({ request }) => request.is_added);
+  const freedQuantity = sumQuantities(addedShares.map(({ openQuantity }) => openQuantity));
+  const requests = shares.map(({ request, arrivedQuantity }) =>
     request.id === id ? { ...request, line_qty: arrivedQuantity, closure } : request,
   );
   releaseRequestedUnits(context, { ...line, requests }, freedQuantity);
 }
 
-/** Ends a request, and takes its quantity off the proposal. Succeeds without a change when it has ended already. */
+/** Ends a request, and takes what it added off every unsent order. Succeeds without a change when it has ended already. */
 export const closeRequest: CommandDefinition<CloseRequestPayload> = {
   access: 'member',
   needsConnection: false,

@@ -6,6 +6,7 @@ import { getCurrentBin } from '../../ledger/bin-links';
 import { getOrCreateBin, getUsualShelfCode } from '../../ledger/bins';
 import { formatQuantity } from '../../primitives/quantity';
 import { describeProduct } from '../../rows/descriptions';
+import { claimDeliveries, fillFromArrivals, listArrivals } from '../corrections/request-arrivals';
 import { requireOrderableLocation, requireOrderableProduct } from '../orders/order-guards';
 import { placeRequest, type NewRequest } from '../orders/place-request';
 
@@ -46,7 +47,9 @@ export const requestPart: CommandDefinition<RequestPartPayload> = {
       qty: requireConvertedQuantity(rows, command.qty, product_id, bin.product_id),
       closure: null,
     };
-    placeRequest(context, bin, request, request.qty);
+    const arrivals = listArrivals(rows, bin, request.requested_at);
+    placeRequest(context, bin, request, claimDeliveries(context, arrivals, request, bin.product_id));
+    fillFromArrivals(context, arrivals);
   },
 
   describe: ({ product_id, qty }, rows) =>

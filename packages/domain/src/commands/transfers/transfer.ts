@@ -10,7 +10,7 @@ import { sumQuantities } from '../../primitives/quantity';
 import { trimToNull } from '../../primitives/text';
 import { describeBinLines, describeProduct } from '../../rows/descriptions';
 import type { RowReader } from '../../rows/row-store';
-import { fillRequests } from '../orders/request-transfers';
+import { fillRequests } from '../orders/request-fills';
 import { getOriginalBin } from '../stock/bin-target';
 import {
   prepareSourceLines,

@@ -2,10 +2,16 @@ import type { ReleasedLine } from '@fti/domain/commands/orders/release-pick-line
 import { findProductBins } from '@fti/domain/ledger/bins';
 import { calculateTakeableQuantity } from '@fti/domain/ledger/count-questions';
 import { describeShortage } from '@fti/domain/ledger/post-movement';
-import type { Allocation } from '@fti/domain/orders/pick-list';
+import {
+  allocateStock,
+  buildPickList,
+  hasUrgentAllocation,
+  type Allocation,
+} from '@fti/domain/orders/pick-list';
 import { groupByKey, type Group } from '@fti/domain/primitives/group-by-key';
-import { formatQuantity } from '@fti/domain/primitives/quantity';
+import { formatQuantity, sumQuantities } from '@fti/domain/primitives/quantity';
 import { compareText, formatCount } from '@fti/domain/primitives/text';
+import type { Product } from '@fti/domain/rows/catalog';
 import type { RowReader } from '@fti/domain/rows/row-store';
 import type { Bin } from '@fti/domain/rows/stock';
 import { useState, type ReactNode } from 'react';
@@ -21,10 +27,18 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 
-type BinPick = Allocation & { bin: Bin };
+/** What one bin gives to the location, for all of its orders. */
+interface BinPick {
+  bin: Bin;
+  product: Product;
+  qty: number;
+  /** Of the product, from all its bins. */
+  neededQuantity: number;
+  isUrgent: boolean;
+}
 
 interface HandoverSheetProps {
-  /** Those of one order, as they were when the sheet opened, so the commands carry the quantities that the user saw. */
+  /** Those of one location, as they were when the sheet opened, so the commands carry the quantities that the user saw. */
   allocations: Group<Allocation>;
   onClose: () => void;
 }
@@ -33,19 +47,25 @@ export function toSeenLine({ line, qty }: Pick<Allocation, 'line' | 'qty'>): Rel
   return { order_line_id: line.order_line_id, qty, seen_remaining_qty: line.qty };
 }
 
+function sumParts(parts: { qty: number }[]): number {
+  return sumQuantities(parts.map(({ qty }) => qty));
+}
+
 /**
- * Includes, at 0, the stocked bins that the pick list gave to other orders, so the user can decide otherwise, and
+ * Includes, at 0, the stocked bins that the pick list gave to other locations, so the user can decide otherwise, and
  * those that a count found empty, because the parts may have been collected before it.
  */
 function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocation[]): BinPick[] {
-  return groupByKey(allocations, ({ line }) => line.id)
+  return groupByKey(allocations, ({ product }) => product.id)
     .flatMap((group) =>
       findProductBins(rows, warehouseId, group[0].product.id)
         .filter((bin) => calculateTakeableQuantity(rows, bin) > 0)
         .map((bin) => ({
-          ...group[0],
           bin,
-          qty: group.find((allocation) => allocation.bin?.id === bin.id)?.qty ?? 0,
+          product: group[0].product,
+          qty: sumParts(group.filter((allocation) => allocation.bin?.id === bin.id)),
+          neededQuantity: sumParts(group),
+          isUrgent: hasUrgentAllocation(group),
         })),
     )
     .sort(
@@ -54,8 +74,20 @@ function listBinPicks(rows: RowReader, warehouseId: string, allocations: Allocat
     );
 }
 
+function validatePickedQuantities(picks: BinPick[]): string | undefined {
+  if (sumParts(picks) === 0) return 'Nothing to hand over';
+  const [excessPick] =
+    groupByKey(picks, ({ product }) => product.id).find(
+      (group) => sumParts(group) > group[0].neededQuantity,
+    ) ?? [];
+  return (
+    excessPick &&
+    `Only ${formatQuantity(excessPick.neededQuantity)} left to hand over of ${excessPick.product.name}`
+  );
+}
+
 function BinPickRow({
-  pick: { line, product, bin, qty },
+  pick: { product, bin, qty, neededQuantity, isUrgent },
   onChange,
 }: {
   pick: BinPick;
@@ -67,13 +99,13 @@ function BinPickRow({
       <Row wrap>
         <ShelfTag code={bin.code} />
         <Text variant="label">{product.name}</Text>
-        {line.urgent_qty > 0 && <UrgentBadge />}
+        {isUrgent && <UrgentBadge />}
       </Row>
       <Row justify="space-between" wrap>
         <Text variant="detail" color={isShort ? 'danger' : 'muted'}>
           {isShort
             ? describeShortage(bin.quantity)
-            : `Needs ${formatQuantity(line.qty)} ${product.unit}\n${formatQuantity(bin.quantity)} on hand`}
+            : `Needs ${formatQuantity(neededQuantity)} ${product.unit}\n${formatQuantity(bin.quantity)} on hand`}
         </Text>
         <Stepper label={product.name} value={qty} onChange={onChange} allowsZero isInvalid={isShort} />
       </Row>
@@ -85,12 +117,15 @@ export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): Rea
   const snapshot = useSnapshot();
   const { order_id, location_id: warehouseId, recipient_name: locationName } = allocations[0].line;
   const [picks, setPicks] = useState(() => listBinPicks(snapshot, warehouseId, allocations));
-  const lines = picks
-    .filter(({ qty }) => qty > 0)
-    .map((pick) => ({ ...toSeenLine(pick), from_bin_id: pick.bin.id }));
   const openLines = Array.from(new Set(allocations.map(({ line }) => line)));
-  const shortfalls = allocations.filter(({ bin }) => !bin);
-  const partCount = formatCount(new Set(lines.map((line) => line.order_line_id)).size, 'part');
+  const pickedQuantities = new Map(picks.map(({ bin, qty }) => [bin.id, qty]));
+  const shares = allocateStock(snapshot, warehouseId, openLines, ({ id }) => pickedQuantities.get(id) ?? 0);
+  const lines = shares.flatMap((share) =>
+    share.bin ? { ...toSeenLine(share), from_bin_id: share.bin.id } : [],
+  );
+  const { shortfalls } = buildPickList(shares);
+  const pickedProductIds = new Set(picks.filter(({ qty }) => qty > 0).map(({ product }) => product.id));
+  const partCount = formatCount(pickedProductIds.size, 'part');
   const handover = useOnlineCommand(
     { kind: 'hand_over_order', order_id, lines },
     `Handed ${partCount} to ${locationName}`,
@@ -101,7 +136,7 @@ export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): Rea
       kind: 'release_pick_lines',
       lines: openLines.map((line) => toSeenLine({ line, qty: line.qty })),
     },
-    'The order is ready to send',
+    'The parts are ready to send',
     onClose,
   );
   const footer = (
@@ -110,7 +145,7 @@ export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): Rea
       <Button
         {...handover.buttonProps}
         label={`Hand ${partCount} to ${locationName}`}
-        blockedReason={lines.length === 0 ? 'Nothing to hand over' : handover.buttonProps.blockedReason}
+        blockedReason={validatePickedQuantities(picks) ?? handover.buttonProps.blockedReason}
       />
     </>
   );
@@ -128,7 +163,7 @@ export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): Rea
       {snapshot.actor.role === 'manager' && (
         <Button
           {...release.buttonProps}
-          label="Take this order off the pick list"
+          label="Take these parts off the pick list"
           variant="secondary"
           shape="compact"
         />
@@ -139,7 +174,7 @@ export function HandoverSheet({ allocations, onClose }: HandoverSheetProps): Rea
     <Sheet title={`Handover to ${locationName}`} layout="fill" onClose={onClose} footer={footer}>
       <VirtualList
         items={picks}
-        getKey={({ line, bin }) => `${line.id}:${bin.id}`}
+        getKey={({ bin }) => bin.id}
         renderItem={(pick) => (
           <BinPickRow
             pick={pick}

@@ -125,12 +125,12 @@ function HandoverRow({
   allocations: Group<Allocation>;
   onPress: () => void;
 }): ReactNode {
-  const shortCount = allocations.filter(({ bin }) => !bin).length;
-  const lineCount = new Set(allocations.map(({ line }) => line.id)).size;
+  const shortCount = buildPickList(allocations).shortfalls.length;
+  const partCount = new Set(allocations.map(({ product }) => product.id)).size;
   return (
     <ListRow
       title={allocations[0].line.recipient_name}
-      subtitle={formatCount(lineCount, 'part')}
+      subtitle={formatCount(partCount, 'part')}
       onPress={onPress}
     >
       {hasUrgentAllocation(allocations) && <UrgentBadge />}
@@ -181,8 +181,12 @@ export function PickListScreen(): ReactNode {
       title="Pick list"
       subtitle={warehouse?.name}
       controls={controls}
-      rows={groupByKey(allocations, ({ line }) => line.order_id).map((group) => (
-        <HandoverRow key={group[0].line.order_id} allocations={group} onPress={() => setHandover(group)} />
+      rows={groupByKey(allocations, ({ line }) => line.recipient_id).map((group) => (
+        <HandoverRow
+          key={group[0].line.recipient_id}
+          allocations={group}
+          onPress={() => setHandover(group)}
+        />
       ))}
       footer={isListed && <PrintButton warehouseId={warehouse.id} />}
       table={{

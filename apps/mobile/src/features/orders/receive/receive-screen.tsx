@@ -45,8 +45,9 @@ function OrderShortcuts({
 }): ReactNode {
   const snapshot = useSnapshot();
   const hasSeveralLocations = listLocations(snapshot).length > 1;
-  return orders.map(({ id, location_id, reference, sent_at, created_at }) => {
-    const name = reference ?? `order of ${formatDateTime(sent_at ?? created_at)}`;
+  return orders.map((order) => {
+    const { id, location_id, reference, sent_at, created_at } = order;
+    const name = reference ? getOrderName(order) : `order of ${formatDateTime(sent_at ?? created_at)}`;
     return (
       <Button
         key={id}
