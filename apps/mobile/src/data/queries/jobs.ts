@@ -102,3 +102,8 @@ export function listOwnJobs(snapshot: Snapshot, now: Timestamp, timeZone: string
     })
     .sort(compareJobs);
 }
+
+/** Returns the job that a visit to `propertyId` most likely belongs to. `jobs` are in the order of `listOwnJobs`. */
+export function findOpenJob(jobs: OwnJob[], propertyId: string | null): OwnJob | undefined {
+  return jobs.find(({ timing, property }) => timing !== 'past' && property?.id === propertyId);
+}

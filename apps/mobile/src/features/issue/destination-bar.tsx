@@ -1,18 +1,17 @@
 import { getCurrentRow } from '@fti/domain/rows/current-row';
 import { POINTS_PER_ISSUE } from '@fti/domain/score/penalties';
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
 import { useOwnJobs } from '@/data/hooks/use-own-jobs';
 import type { Snapshot } from '@/data/replica/snapshot';
 import { JobPicker } from '@/shared/pickers/job-picker';
+import { OpenJobButton } from '@/shared/pickers/open-job-button';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { Button } from '@/ui/button';
 import { Choice, type ChoiceOption } from '@/ui/choice';
 import { Column, Row } from '@/ui/layout';
 import {
-  findOpenJob,
   getDestinationKey,
   listDestinations,
   listOfferedDestinations,
@@ -50,7 +49,6 @@ export function DestinationBar({ value, onChange }: DestinationBarProps): ReactN
   const destinations = listDestinations(offers, pickedValue, value);
   // The other choices only carry the current job along, so they show their addresses.
   const namedKeys = new Set([...offers, pickedValue, value].map(getDestinationKey));
-  const openJob = value.jobNumber === '' ? findOpenJob(jobs, value.property) : undefined;
   const closePicker = (): void => setOpenPicker(undefined);
 
   function pickValue(changes: Partial<Destination>): void {
@@ -60,15 +58,11 @@ export function DestinationBar({ value, onChange }: DestinationBarProps): ReactN
 
   return (
     <>
-      {openJob && (
-        <Button
-          label={`Put it on job ${openJob.number}`}
-          icon={BriefcaseBusiness}
-          variant="secondary"
-          shape="compact"
-          onPress={() => pickValue({ jobNumber: openJob.number })}
-        />
-      )}
+      <OpenJobButton
+        propertyId={value.property}
+        jobNumber={value.jobNumber}
+        onSelect={(jobNumber) => pickValue({ jobNumber })}
+      />
       <Row>
         {destinations.length > 0 && (
           <Column fill>

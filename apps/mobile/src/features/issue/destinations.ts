@@ -1,4 +1,4 @@
-import type { OwnJob } from '@/data/queries/jobs';
+import { findOpenJob, type OwnJob } from '@/data/queries/jobs';
 import { listRecentProperties } from '@/data/queries/properties';
 import type { Snapshot } from '@/data/replica/snapshot';
 import type { IssueValues } from './issue-values';
@@ -14,11 +14,6 @@ export function getDestinationKey({ property, jobNumber }: Destination): string 
 
 function removeRepeats(destinations: Destination[]): Destination[] {
   return Array.from(new Map(destinations.map((each) => [getDestinationKey(each), each])).values());
-}
-
-/** Returns the job that a visit to `propertyId` most likely belongs to. `jobs` are in the order of `listOwnJobs`. */
-export function findOpenJob(jobs: OwnJob[], propertyId: string | null): OwnJob | undefined {
-  return jobs.find(({ timing, property }) => timing !== 'past' && property?.id === propertyId);
 }
 
 /** Returns today's jobs, then the recent properties. One that was visited for a job a few days ago keeps that job. */

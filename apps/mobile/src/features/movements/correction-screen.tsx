@@ -20,6 +20,7 @@ import { useSnapshot } from '@/data/hooks/use-client';
 import { useNow } from '@/data/hooks/use-now';
 import { useHistoryRecord } from '@/data/hooks/use-history-record';
 import { useRejectedCommand } from '@/data/hooks/use-rejected-command';
+import { OpenJobButton } from '@/shared/pickers/open-job-button';
 import { PropertyPicker } from '@/shared/pickers/property-picker';
 import { SerialNumberRows } from '@/shared/serial-numbers/serial-number-section';
 import { SerialNumberSheet } from '@/shared/serial-numbers/serial-number-sheet';
@@ -107,6 +108,9 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
   const [isPickingProperty, setIsPickingProperty] = useState(false);
   const startsAtSerials = useLocalSearchParams<CorrectionParams>().edit === 'serials';
   const [isEditingSerials, setIsEditingSerials] = useState(startsAtSerials);
+  const propertyId = values.propertyId ?? issue.property_id;
+  const jobNumber = values.jobNumber ?? issue.job_number ?? '';
+  const setJobNumber = (text: string): void => setValue('jobNumber', text);
   const serialValues = { quantities: correction.quantities, entries: correction.serialEntries };
   const savesFromSheet = startsAtSerials && blockedReason === undefined;
   const setSerialEntries = (entries: SerialEntry[]): void =>
@@ -128,14 +132,9 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
       subtitle={joinDetails(describeLocation(rows, issue.location_id), formatDateTime(issue.occurred_at))}
       footer={footer}
     >
-      <PropertySection
-        propertyId={values.propertyId ?? issue.property_id}
-        onPress={() => setIsPickingProperty(true)}
-      />
-      <JobNumberField
-        value={values.jobNumber ?? issue.job_number ?? ''}
-        onChangeText={(jobNumber) => setValue('jobNumber', jobNumber)}
-      />
+      <PropertySection propertyId={propertyId} onPress={() => setIsPickingProperty(true)} />
+      <JobNumberField value={jobNumber} onChangeText={setJobNumber} />
+      <OpenJobButton propertyId={propertyId} jobNumber={jobNumber} onSelect={setJobNumber} />
       <Section title="What was really used">
         <ReductionCost issue={issue} />
         <RowGroup>
@@ -168,7 +167,7 @@ function CorrectionForm(target: CorrectionTarget): ReactNode {
       )}
       {isPickingProperty && (
         <PropertyPicker
-          onSelect={(propertyId) => setValue('propertyId', propertyId)}
+          onSelect={(id) => setValue('propertyId', id)}
           onClose={() => setIsPickingProperty(false)}
         />
       )}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/data/hooks/use-action';
 import { useSnapshot } from '@/data/hooks/use-client';
 import type { DraftForm } from '@/data/hooks/use-draft-form';
+import { OpenJobButton } from '@/shared/pickers/open-job-button';
 import { ConfirmIssueButton } from '@/shared/serial-numbers/confirm-issue-button';
 import { SerialNumberSection } from '@/shared/serial-numbers/serial-number-section';
 import type { SerialNumberField } from '@/shared/serial-numbers/use-serial-entry';
@@ -67,6 +68,11 @@ function ReviewFields({
             <JobRow values={values} setValue={setValue} />
             {values.propertyId !== null && <JobNumberRow values={values} setValue={setValue} />}
           </RowGroup>
+          <OpenJobButton
+            propertyId={values.propertyId}
+            jobNumber={values.jobNumber}
+            onSelect={(number) => setValue('jobNumber', number)}
+          />
         </Section>
       )}
     </>

@@ -11,6 +11,7 @@ import { listLocations } from '@/data/queries/locations';
 import type { SourcePhoto } from '@/device/photos/photo';
 import { rotateClockwise, type PhotoEdit } from '@/device/photos/photo-edit';
 import { LocationPickerRow } from '@/shared/pickers/location-picker';
+import { OpenJobButton } from '@/shared/pickers/open-job-button';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -74,6 +75,11 @@ export function SendStep({ title, photo, location, form, isRetake }: SendStepPro
         )}
         <JobRow values={values} setValue={setValue} />
       </RowGroup>
+      <OpenJobButton
+        propertyId={values.propertyId}
+        jobNumber={values.jobNumber}
+        onSelect={(number) => setValue('jobNumber', number)}
+      />
       <ErrorNotice message={submit.error} />
       <Button
         label={pageCount === 1 ? 'Send receipt' : `Send ${pageCount} pages`}
