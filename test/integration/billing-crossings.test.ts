@@ -148,6 +148,21 @@ describe('the attention list', () => {
     ]);
   });
 
+  test("does not cancel one job's charge with another's credit", async ({
+    organization,
+    manager,
+    technician,
+    bin,
+    clock,
+  }) => {
+    const movement = await issueToJob(organization, bin, 2, { job_number: 'WO-8' });
+    await markBilled(manager, { job_number: 'WO-8' });
+    await technician.applyCommand(buildCorrection(movement, 0));
+    expect(await readReminders({ organization, bin, clock }, { days: 7 })).toMatchObject([
+      { recordCount: 2, value: 29.8 },
+    ]);
+  });
+
   test('has no job before then', async ({ organization, manager, bin, clock }) => {
     await setSettings(manager, { markup_percent: 100 });
     expect(await readReminders({ organization, bin, clock }, { days: 6, hours: 23 })).toEqual([]);

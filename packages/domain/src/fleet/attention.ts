@@ -136,7 +136,7 @@ function listUnbilledItems(activity: FleetActivity | undefined): AttentionItem[]
       kind: 'unbilled_jobs',
       recordId: '',
       recordCount: overdue.job_count,
-      value: Math.abs(overdue.price),
+      value: overdue.price,
       since: oldest_at,
     },
   ];

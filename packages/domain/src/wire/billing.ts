@@ -64,8 +64,9 @@ export interface UnbilledTotal {
   price: number;
 }
 
+/** Its `price` leaves out the jobs that are owed a credit, so that they hide no other job's charges. */
 export interface UnbilledSummary extends UnbilledTotal {
-  /** The jobs that have been unbilled for `UNBILLED_REMINDER_DAYS`. */
+  /** The jobs that have been unbilled for `UNBILLED_REMINDER_DAYS`. Their `price` adds credits to charges. */
   overdue: UnbilledTotal;
   oldest_at: Timestamp;
 }

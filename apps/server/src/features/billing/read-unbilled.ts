@@ -92,9 +92,9 @@ export async function readUnbilledSummary(transaction: Transaction): Promise<Unb
   if (!reminder?.is_on) return null;
   const [summary] = await transaction.query<UnbilledSummary>(
     `with ${UNBILLED_TARGETS_QUERY}
-     select count(*) as job_count, sum(price) as price, min(since) as oldest_at, json_build_object(
+     select count(*) as job_count, sum(greatest(price, 0)) as price, min(since) as oldest_at, json_build_object(
        'job_count', count(*) filter (where since <= $1),
-       'price', coalesce(sum(price) filter (where since <= $1), 0)) as overdue
+       'price', coalesce(sum(abs(price)) filter (where since <= $1), 0)) as overdue
      from targets having count(*) > 0`,
     [addDuration(transaction.now, { days: -UNBILLED_REMINDER_DAYS })],
   );
