@@ -3,9 +3,9 @@ import { DateTime } from 'luxon';
 import { assignJob } from '../support/jobs';
 import { createSupplier } from '../support/purchasing';
 import { waitForScore } from '../support/scores';
-import { startTestServer } from '../support/test-server';
 import {
   addPartBySearch,
+  clickButtons,
   enterQuantity,
   getButton,
   getField,
@@ -13,7 +13,7 @@ import {
   openDestination,
   signIn,
 } from './support/actions';
-import { test as baseTest, WEB_DIRECTORY } from './support/fixtures';
+import { test } from './support/offset-clock';
 import { getTableRows } from './support/tables';
 
 /** A week that lies within one month, and in the future, so that the browser keeps its cookie. */
@@ -24,30 +24,6 @@ const MONDAY = DateTime.now()
   .startOf('week')
   .set({ hour: 10 });
 const JOB_ROW = /^Unit 4B WO-7/;
-
-/** Runs at the normal speed from the time that was last set. */
-class OffsetClock {
-  offsetMs = 0;
-  now = () => new Date(Date.now() + this.offsetMs);
-
-  setTime(time) {
-    this.offsetMs = time.toMillis() - Date.now();
-  }
-}
-
-const test = baseTest.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({
-        clock: new OffsetClock(),
-        config: { webDirectory: WEB_DIRECTORY },
-      });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
 
 /**
  * Van 1 holds 1 capacitor at $12 and 44 elbows at $2, and the warehouse 3 capacitors. Ferguson sells them in packs of 5.
@@ -68,10 +44,6 @@ async function createCompany(organization) {
   }));
   await assignJob(organization, { visits });
   return { vanBin, warehouseBin };
-}
-
-async function clickButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
 }
 
 /** Clicks a button, and then the one of the same name in its confirmation. */

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 import { JOB, markBilled, readBilling } from '../support/billing';
 import { test as baseTest } from '../support/fixtures';
-import { buildCorrection } from '../support/movement-commands';
+import { buildCorrection, buildReversal } from '../support/movement-commands';
+import { buildAcceptReceipt, createReadReceipt } from '../support/receipts';
 import { buildSerialEntries, createHeaterBin, issueUnits } from '../support/serial-numbers';
 
 const test = baseTest.extend({
@@ -106,6 +107,19 @@ describe('a credit', () => {
     for (const movement of [billedMovement, await installHeaters('B2')])
       await organization.technician.applyCommand(buildCorrection(movement, 0));
     expect(await readLineSerials(organization)).toEqual([['A1']]);
+  });
+
+  test('names the unit of a purchase that was reversed', async ({ organization, bin }) => {
+    const { manager, technician, propertyId } = organization;
+    const receipt = await createReadReceipt(organization, {
+      lines: [{ description: 'Water heater', qty: 2, unit_cost: 640 }],
+    });
+    const fields = { ...JOB, property_id: propertyId, serial_numbers: buildSerialEntries(bin, 'A1', 'B2') };
+    await technician.applyCommand(buildAcceptReceipt(receipt, fields, [{ product_id: bin.product_id }]));
+    await markBilled(manager, JOB);
+    const [purchase] = await organization.findRows('movements', { type: 'receipt_scan' });
+    await manager.applyCommand(buildReversal(purchase, 1));
+    expect(await readLineSerials(organization)).toEqual([['B2']]);
   });
 
   test('names the units that moved to another job', async ({ organization, installHeaters }) => {

@@ -8,6 +8,10 @@ export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export async function clickButtons(page, ...names) {
+  for (const name of names) await getButton(page, name).click();
+}
+
 export function getField(scope, name) {
   return scope.getByRole('textbox', { name, exact: true });
 }
