@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { buildCount, buildIssue } from '../support/commands';
 import { createSupplier } from '../support/purchasing';
+import { createReadReceipt } from '../support/receipts';
 import { buildReturn } from '../support/returns';
 import { waitForScore } from '../support/scores';
 import { getButton, getField, getText, openDestination, signIn, signInAndOpen } from './support/actions';
@@ -79,6 +80,18 @@ test('a failed part goes back under warranty, and Undo withdraws it', async ({ p
     .poll(() => organization.findRows('supplier_returns'))
     .toMatchObject([{ source: 'warranty', lines: [{ qty_reversed: 1 }] }]);
   expect(await organization.getQuantity(bin)).toBe(2);
+});
+
+test('a refund receipt is accepted as one, and its tax is no misreading', async ({ page, organization }) => {
+  const lines = [{ description: 'WAX RING', qty: -10, unit_cost: 2 }];
+  const receipt = await createReadReceipt(organization, { total: -21.65, lines });
+  await signInAndOpen(page, organization.technician, `/receipts/${receipt.id}`);
+  await expect(getText(page, /Unless that is tax/)).toBeVisible();
+
+  await page.getByRole('radio', { name: 'A refund' }).click();
+  await getButton(page, 'Accept with no parts').click();
+
+  await expect.poll(() => organization.getRow('receipts', receipt.id)).toMatchObject({ status: 'accepted' });
 });
 
 test('a rejected return is changed and resent', async ({ page, organization, bin }) => {

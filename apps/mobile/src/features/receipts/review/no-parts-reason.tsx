@@ -4,7 +4,7 @@ import { Choice } from '@/ui/choice';
 import { Section } from '@/ui/panel';
 import { TextField } from '@/ui/text-field';
 
-const REASON_OPTIONS = ['Not a receipt', 'Sent twice', 'No parts on it'].map((label) => ({
+const REASON_OPTIONS = ['Not a receipt', 'Sent twice', 'No parts on it', 'A refund'].map((label) => ({
   value: label,
   label,
 }));

@@ -19,9 +19,9 @@ export function SumNotice({ receipt, lines }: { receipt: Receipt; lines: Reviewe
     );
   }
   const figureName = receipt.subtotal === null ? 'total' : 'subtotal';
-  // A credit memo may print its figures with or without a sign.
+  // A refund's tax is negative too, and it may print its figures with or without a sign.
   const difference =
-    receipt.document_kind === 'credit_memo'
+    receipt.document_kind === 'credit_memo' || sum.lt(0)
       ? sum.abs().minus(Math.abs(printedAmount))
       : sum.minus(printedAmount);
   if (difference.eq(0))
