@@ -11,7 +11,9 @@ import { buildReversal } from '../support/movement-commands';
 import { buildDelivery, createSentOrder } from '../support/orders';
 import { buildLaterCount } from '../support/purchases';
 import { buildAcceptReceipt, sumMovementValues } from '../support/receipts';
+import { queueDiscard } from '../support/rejections';
 import { readReportPreview } from '../support/reports';
+import { createSyncedDevice } from '../support/test-device';
 import { buildUnitChange } from '../support/units';
 import { waitForJobs } from '../support/worker';
 
@@ -22,10 +24,15 @@ async function readSpend(organization) {
   return { ordered: order_value, invoiced: receipt_value };
 }
 
-/** The office drops the invoice for the warehouse, where no van's technician can read it. */
-async function acceptOfficeInvoice(organization, qty, unitCost, fields = {}) {
-  const { manager, warehouseId } = organization;
-  const options = { member: manager, location_id: warehouseId };
+/** The office sends the invoice for `location_id`, which is not assigned to Van 1's technician. */
+async function acceptOfficeInvoice(
+  organization,
+  qty,
+  unitCost,
+  { location_id = organization.otherVanId, ...fields } = {},
+) {
+  const { manager } = organization;
+  const options = { member: manager, location_id };
   const invoice = await createInvoice(organization, qty, unitCost, fields, options);
   await manager.applyCommand(buildAttachment(invoice));
   await manager.applyCommand(buildInvoiceDecision(invoice, 'accepted'));
@@ -81,6 +88,28 @@ describe('goods that arrive after their invoice was accepted', () => {
     await technician.applyCommand(buildDelivery(line, 30));
 
     expect(await readSpend(organization)).toEqual({ ordered: 0, invoiced: 180 });
+  });
+
+  test('count once when a count lies between two records of them', async ({
+    organization,
+    technician,
+    manager,
+    bin,
+    line,
+    clock,
+  }) => {
+    const device = await createSyncedDevice(technician);
+    await device.queueCommand(buildDelivery(line, 10));
+    await device.queueCommand(buildLaterCount(clock, { ...bin, quantity: 50 }, 60));
+    await manager.applyCommand(buildDelivery(line, 10));
+    await waitForJobs(manager.server, 'price_late_deliveries');
+    await device.synchronize();
+
+    await queueDiscard(device);
+    await device.synchronize();
+
+    expect(await organization.getRow('bins', bin.id)).toMatchObject({ quantity: 60, last_count_variance: 0 });
+    expect(await readSpend(organization)).toEqual({ ordered: 30, invoiced: 150 });
   });
 
   baseTest('take its price only as far as it bills them', async ({ organization, technician, line }) => {
@@ -165,6 +194,21 @@ describe('an accepted invoice that is reopened', () => {
     expect(await readSpend(organization)).toEqual({ ordered: 0, invoiced: 105 });
   });
 });
+
+baseTest.for(['warehouseId', 'otherVanId'])(
+  'a receipt for goods that an invoice sent for %s has priced adds none',
+  async (locationKey, { organization, technician, bin, line }) => {
+    await technician.applyCommand(buildDelivery(line, 60));
+    await acceptOfficeInvoice(organization, 60, 3, { location_id: organization[locationKey] });
+    const receipt = await createInvoice(organization, 60, 3.1, { document_kind: 'receipt' });
+    const order_answers = [{ order_id: line.order_id, answer: 'delivered', seen_received_qty: 60 }];
+
+    await technician.pushCommand(buildAcceptReceipt(receipt, { order_answers }));
+
+    expect(await organization.getQuantity(bin)).toBe(60);
+    expect(await readSpend(organization)).toEqual({ ordered: 0, invoiced: 180 });
+  },
+);
 
 baseTest('a cancelled invoice that came with its goods leaves a delivery', async ({ organization, line }) => {
   const invoice = await createInvoice(organization, 60, 3);

@@ -1,5 +1,5 @@
 import type { CommandContext } from '../../decision/context';
-import { requireDistinctLines } from '../../decision/guards';
+import { findAccessibleRow, requireDistinctLines } from '../../decision/guards';
 import { Rejection } from '../../decision/rejection';
 import { groupByKey } from '../../primitives/group-by-key';
 import { addQuantities } from '../../primitives/quantity';
@@ -103,16 +103,35 @@ export function isOutdatedAnswer(
 }
 
 /**
+ * A device does not hold another location's invoice, so it offers goods that the invoice has paid for. Rejects a yes
+ * for them, which would add them to stock again.
+ */
+function requireNotInvoiced(context: CommandContext, unpairedLots: Lot[], answers: OrderAnswer[]): void {
+  const { rows } = context;
+  const unseenLinks = answers
+    .filter(({ answer }) => answer === 'delivered')
+    .flatMap(({ order_id }) => rows.getRow('orders', order_id) ?? [])
+    .flatMap((order) => findOrderLinks(rows, order))
+    .filter(({ receipt_id }) => !findAccessibleRow(context, 'receipts', receipt_id));
+  if (pairLots(rows, unpairedLots, unseenLinks).length === 0) return;
+  throw new Rejection(
+    'conflict',
+    "These parts are already in stock, on that order's invoice. Untick them, or say that it is a separate purchase.",
+  );
+}
+
+/**
  * Pairs the receipt's purchases with the orders that `answers` confirm. A matching delivery that has no answer
  * rejects the command, so that its author is asked. It is flagged instead when they cannot be: their app sent no
  * `answers`, or a manager applies the command for them.
  */
 export function checkOrders(
-  { rows, actor, receivedAt }: CommandContext,
+  context: CommandContext,
   receipt: Receipt,
   purchases: Purchase[],
   answers: OrderAnswer[] | undefined,
 ): Pick<Receipt, 'flags' | 'separate_ids'> & { pairs: OrderPair[] } {
+  const { rows, actor, receivedAt } = context;
   requireDistinctLines(answers ?? [], 'order_id', 'An order is listed twice');
   // The outcome must not depend on another location's order, which the sender may not see.
   const localAnswers = (answers ?? []).filter(
@@ -131,8 +150,11 @@ export function checkOrders(
       'An order with these parts was received meanwhile. Say whether this receipt is for it.',
     );
   }
+  const pairs = pairWithOrders(rows, purchases, order_answers);
+  const unpairedLots = purchases.map((purchase) => getUnpairedLot(rows, purchase, pairs));
+  requireNotInvoiced(context, unpairedLots, order_answers);
   return {
-    pairs: pairWithOrders(rows, purchases, order_answers),
+    pairs,
     flags: unansweredOrders.map(({ id }) => ({ kind: 'order', other_id: id })),
     separate_ids: order_answers.filter(({ answer }) => answer === 'separate').map(({ order_id }) => order_id),
   };

@@ -20,6 +20,7 @@ function DisputeSheet({ invoice, onClose }: { invoice: Receipt; onClose: () => v
     'Marked disputed',
     onClose,
   );
+  const effectText = invoice.invoice_status === 'accepted' ? " Its parts go back to the order's cost." : '';
   return (
     <Sheet
       title="Dispute this invoice"
@@ -28,7 +29,7 @@ function DisputeSheet({ invoice, onClose }: { invoice: Receipt; onClose: () => v
     >
       <TextField
         label="Note"
-        hint="Optional. Nothing is sent to the supplier."
+        hint={`Optional. Nothing is sent to the supplier.${effectText}`}
         value={note}
         onChangeText={setNote}
         maxLength={LIMITS.noteLength}
