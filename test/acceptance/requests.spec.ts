@@ -110,6 +110,23 @@ test('a technician reports a handover short, and a manager puts the rest back', 
   await expect(getButton(page, /^3 × Run capacitor.*Settled: never left/)).toBeVisible();
 });
 
+test('a part that came from two shelves is one line of its handover', async ({ page, organization }) => {
+  const { manager, technician, warehouseId, vanId } = organization;
+  const firstBin = await createCapacitors(organization, warehouseId, 3);
+  const { product_id } = firstBin;
+  const secondBin = await organization.createBin({ location_id: warehouseId, product_id, code: 'Z', quantity: 3 });
+  const lines = [firstBin, secondBin].map(({ id }) => ({ bin_id: id, qty: 3 }));
+  await manager.applyCommand({ kind: 'transfer', to_location_id: vanId, lines });
+  await signIn(page, technician);
+
+  for (const name of ['I did not get this', 'One less', 'Report 1 part missing']) await getButton(page, name).click();
+
+  await expect(getButton(page, /^5 × Run capacitor.*Reported missing/)).toBeVisible();
+  await expect
+    .poll(() => organization.findRows('handover_answers'))
+    .toMatchObject([{ missing_lines: [{ qty_missing: 3 }, { qty_missing: 2 }] }]);
+});
+
 test("a van's new technician is offered a count, and sees which records are from before", async ({
   page,
   organization,

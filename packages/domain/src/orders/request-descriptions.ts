@@ -1,4 +1,5 @@
-import { formatQuantity } from '../primitives/quantity';
+import { groupByKey } from '../primitives/group-by-key';
+import { formatQuantity, sumQuantities } from '../primitives/quantity';
 import { describeProduct } from '../rows/descriptions';
 import type { HandoverAnswer } from '../rows/handovers';
 import type { RowReader } from '../rows/row-store';
@@ -28,10 +29,11 @@ export function describeParts(
   rows: RowReader,
   parts: readonly { product_id: string; qty: number }[],
 ): string {
-  const [firstPart] = parts;
-  if (!firstPart) return 'No parts';
-  const description = describePartQuantity(rows, firstPart.product_id, firstPart.qty);
-  return parts.length === 1 ? description : `${description} and ${parts.length - 1} more`;
+  const [firstGroup, ...otherGroups] = groupByKey(parts, ({ product_id }) => product_id);
+  if (!firstGroup) return 'No parts';
+  const quantity = sumQuantities(firstGroup.map(({ qty }) => qty));
+  const description = describePartQuantity(rows, firstGroup[0].product_id, quantity);
+  return otherGroups.length === 0 ? description : `${description} and ${otherGroups.length} more`;
 }
 
 export function describeMissingLines(rows: RowReader, { missing_lines }: HandoverAnswer): string {

@@ -5,6 +5,7 @@ import {
   type HandoverMovement,
 } from '@fti/domain/commands/handovers/handover-lines';
 import { groupByKey } from '@fti/domain/primitives/group-by-key';
+import { sumQuantities } from '@fti/domain/primitives/quantity';
 import { compareText } from '@fti/domain/primitives/text';
 import { compareTimestamps } from '@fti/domain/primitives/time';
 import { describeProduct } from '@fti/domain/rows/descriptions';
@@ -13,11 +14,14 @@ import type { Location } from '@fti/domain/rows/locations';
 import type { Snapshot } from '../replica/snapshot';
 import { isAssignedLocation, listLocations } from './locations';
 
+/** One part. It has several movements if it came from several shelves, or for several orders. */
 export interface HandoverLine {
+  /** The first of `movements`. */
   movement_id: string;
   product_id: string;
   /** What no reversal has taken back. */
   qty: number;
+  movements: { id: string; qty: number }[];
 }
 
 /** The stock that one command of another member moved into one of the member's locations. */
@@ -31,13 +35,17 @@ export interface Handover {
 }
 
 function listLines(snapshot: Snapshot, movements: HandoverMovement[]): HandoverLine[] {
-  return movements
-    .map((movement) => ({
-      movement_id: movement.id,
-      product_id: movement.product_id,
-      qty: getUnreversedQuantity(snapshot, movement),
-    }))
+  const unreversedMovements = movements
+    .map((movement) => ({ ...movement, qty: getUnreversedQuantity(snapshot, movement) }))
     .filter(({ qty }) => qty > 0)
+    .sort((left, right) => compareText(left.id, right.id));
+  return groupByKey(unreversedMovements, ({ product_id }) => product_id)
+    .map((group) => ({
+      movement_id: group[0].id,
+      product_id: group[0].product_id,
+      qty: sumQuantities(group.map(({ qty }) => qty)),
+      movements: group,
+    }))
     .sort((left, right) =>
       compareText(describeProduct(snapshot, left.product_id), describeProduct(snapshot, right.product_id)),
     );

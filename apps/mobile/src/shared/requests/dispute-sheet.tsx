@@ -1,6 +1,7 @@
+import type { ReceivedLine } from '@fti/domain/commands/handovers/answer-handover';
 import { describePartQuantity } from '@fti/domain/orders/request-descriptions';
 import { LIMITS } from '@fti/domain/primitives/limits';
-import { subtractQuantities } from '@fti/domain/primitives/quantity';
+import { subtractQuantities, sumQuantities } from '@fti/domain/primitives/quantity';
 import { formatCount } from '@fti/domain/primitives/text';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/data/hooks/use-client';
@@ -32,9 +33,10 @@ function markAllMissing(lines: HandoverLine[]): DisputeValues['missingQuantities
 function createValues({ lines, answer }: Handover): DisputeValues {
   if (!answer?.missing_lines.length)
     return { missingQuantities: lines.length === 1 ? markAllMissing(lines) : {}, note: '' };
-  const entries = answer.missing_lines.map(
-    ({ movement_id, qty_missing }) => [movement_id, qty_missing] as const,
-  );
+  const entries = lines.map(({ movement_id, product_id }) => {
+    const missingLines = answer.missing_lines.filter((line) => line.product_id === product_id);
+    return [movement_id, sumQuantities(missingLines.map(({ qty_missing }) => qty_missing))] as const;
+  });
   return { missingQuantities: Object.fromEntries(entries), note: answer.note ?? '' };
 }
 
@@ -48,6 +50,16 @@ function getMissingQuantity(
 
 function listMissingLines({ lines }: Handover, values: DisputeValues): HandoverLine[] {
   return lines.filter((line) => getMissingQuantity(values, line) > 0);
+}
+
+/** Spreads `missingQuantity` over the movements of `line`. */
+function listShortMovements({ movements }: HandoverLine, missingQuantity: number): ReceivedLine[] {
+  let remainingQuantity = missingQuantity;
+  return movements.flatMap(({ id, qty }) => {
+    const shortQuantity = Math.min(qty, remainingQuantity);
+    remainingQuantity = subtractQuantities(remainingQuantity, shortQuantity);
+    return shortQuantity > 0 ? { movement_id: id, qty_received: subtractQuantities(qty, shortQuantity) } : [];
+  });
 }
 
 function validateDispute(handover: Handover, values: DisputeValues): string | undefined {
@@ -87,10 +99,7 @@ export function DisputeSheet({ handover, onClose }: { handover: Handover; onClos
     createInitialValues: (savedValues) => savedValues ?? createValues(handover),
     validate: (submittedValues) => validateDispute(handover, submittedValues),
     async onSubmit(submittedValues, draft) {
-      const lines = listMissingLines(handover, submittedValues).map((line) => ({
-        movement_id: line.movement_id,
-        qty_received: subtractQuantities(line.qty, getMissingQuantity(submittedValues, line)),
-      }));
+      const lines = handover.lines.flatMap((line) => listShortMovements(line, getMissingQuantity(submittedValues, line)));
       await submitCommand(
         {
           kind: 'answer_handover',
