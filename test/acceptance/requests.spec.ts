@@ -114,12 +114,18 @@ test('a part that came from two shelves is one line of its handover', async ({ p
   const { manager, technician, warehouseId, vanId } = organization;
   const firstBin = await createCapacitors(organization, warehouseId, 3);
   const { product_id } = firstBin;
-  const secondBin = await organization.createBin({ location_id: warehouseId, product_id, code: 'Z', quantity: 3 });
+  const secondBin = await organization.createBin({
+    location_id: warehouseId,
+    product_id,
+    code: 'Z',
+    quantity: 3,
+  });
   const lines = [firstBin, secondBin].map(({ id }) => ({ bin_id: id, qty: 3 }));
   await manager.applyCommand({ kind: 'transfer', to_location_id: vanId, lines });
   await signIn(page, technician);
 
-  for (const name of ['I did not get this', 'One less', 'Report 1 part missing']) await getButton(page, name).click();
+  for (const name of ['I did not get this', 'One less', 'Report 1 part missing'])
+    await getButton(page, name).click();
 
   await expect(getButton(page, /^5 × Run capacitor.*Reported missing/)).toBeVisible();
   await expect

@@ -99,7 +99,9 @@ export function DisputeSheet({ handover, onClose }: { handover: Handover; onClos
     createInitialValues: (savedValues) => savedValues ?? createValues(handover),
     validate: (submittedValues) => validateDispute(handover, submittedValues),
     async onSubmit(submittedValues, draft) {
-      const lines = handover.lines.flatMap((line) => listShortMovements(line, getMissingQuantity(submittedValues, line)));
+      const lines = handover.lines.flatMap((line) =>
+        listShortMovements(line, getMissingQuantity(submittedValues, line)),
+      );
       await submitCommand(
         {
           kind: 'answer_handover',

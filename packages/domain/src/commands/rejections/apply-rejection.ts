@@ -39,8 +39,12 @@ function createAuthorContext(
   result: CommandResult,
   command: Command,
 ): CommandContext {
-  return createCommandContext(command, context.rows, {
-    ...context,
+  const { rows, receivedAt, isPrediction, isInteractive, ignoresShortages } = context;
+  return createCommandContext(command, rows, {
+    receivedAt,
+    isPrediction,
+    isInteractive,
+    ignoresShortages,
     actor: { memberId: result.member_id, role: 'technician', isAdmin: false, isAssignmentWaived: true },
     occurredAt: result.occurred_at,
   });
