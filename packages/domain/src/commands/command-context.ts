@@ -29,14 +29,19 @@ export type DecisionOptions = Pick<
 export function createCommandContext(
   command: CommandEnvelope,
   rows: RowOverlay,
-  options: DecisionOptions,
+  { actor, occurredAt, receivedAt, isPrediction, isInteractive, ignoresShortages }: DecisionOptions,
 ): CommandContext {
   const context = {
     rows,
     clientId: command.client_id,
     pulledAt: command.not_before,
-    clockOffsetMs: Date.parse(options.occurredAt) - Date.parse(command.occurred_at),
-    ...options,
+    clockOffsetMs: Date.parse(occurredAt) - Date.parse(command.occurred_at),
+    actor,
+    occurredAt,
+    receivedAt,
+    isPrediction,
+    isInteractive,
+    ignoresShortages,
   };
   return {
     alreadyCounted: resolveAlreadyCounted(command, context),

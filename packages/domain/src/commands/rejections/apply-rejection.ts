@@ -39,12 +39,8 @@ function createAuthorContext(
   result: CommandResult,
   command: Command,
 ): CommandContext {
-  const { rows, receivedAt, isPrediction, isInteractive, ignoresShortages } = context;
-  return createCommandContext(command, rows, {
-    receivedAt,
-    isPrediction,
-    isInteractive,
-    ignoresShortages,
+  return createCommandContext(command, context.rows, {
+    ...context,
     actor: { memberId: result.member_id, role: 'technician', isAdmin: false, isAssignmentWaived: true },
     occurredAt: result.occurred_at,
   });
