@@ -27,6 +27,15 @@ describe('the letterhead', () => {
     expect(reading).toMatchObject({ vendor_text: null });
   });
 
+  test('ends a name at an address whose zeros were read as letters', () => {
+    const reading = parseText(`
+      PIPE DEPOT
+      12OO MILL PARKWAY
+      WAX RING                    6.00
+      TOTAL                       6.00`);
+    expect(reading).toMatchObject({ vendor_text: 'PIPE DEPOT' });
+  });
+
   test('does not take the first row of a slogan for a name', () => {
     const reading = parseText(`
       Where pros

@@ -30,7 +30,7 @@ const LEGAL_FORM_PATTERN = /\b(INC|LLC|LTD|PLC|CORP|CO|COMPANY|S\/B)\b\.?( ?\(.*
 const TRADE_PATTERN =
   /SUPPL(Y|IES)|HARDWARE|PLUMBING|ELECTRIC|HVAC|LUMBER|WHOLESALE|DISTRIBUT|TRADING|ENTERPRISE|TOOLS|MACHINERY|MARKETING|TIMBER|REFRIGERATION/i;
 const ADDRESS_PATTERN =
-  /^(NO\W*|LOT ?)?\d+\w?[ ,].*[A-Z]{2}|^\d{3,}[A-Z]{3}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?(?!CO)[A-Z]{2}$/i;
+  /^(NO\W*|LOT ?)?\d[\dO]*\w?[ ,].*[A-Z]{2}|^\d{3,}[A-Z]{3}|^(NO|LOT)\W*\d|\b[A-Z]{2},? ?\d{5}|\d{3}\W{1,3}\d{4}|, ?(?!CO)[A-Z]{2}$/i;
 /** A name can start with a short number, as an address does, but has no street word or comma. */
 const NUMBERED_NAME_PATTERN = /^\d\d? [A-Z][A-Z &'./-]+(\(.*\))?$/i;
 const STREET_WORD_PATTERN =
