@@ -58,7 +58,7 @@ function warnOfUndatedRows({ records, plan }: PlanningContext): void {
   plan.fileWarnings.add({
     title: `${formatCount(rowCount, 'row has', 'rows have')} a technician but no date`,
     message:
-      'A job needs a date to be on a technician’s phone. If the file is one day’s jobs, open Date and give it one value for every row.',
+      "A job needs a date to be on a technician's phone. If the file is one day's jobs, open Date and give it one value for every row.",
   });
 }
 

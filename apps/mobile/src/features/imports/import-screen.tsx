@@ -24,13 +24,13 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
   catalog: {
     title: 'Parts and their costs',
     message:
-      'Your parts list or a supplier’s price list. New parts are added, known ones are updated, and stock is left alone.',
+      "Your parts list or a supplier's price list. New parts are added, known ones are updated, and stock is left alone.",
     columns: ['SKU', 'Name', 'Barcode', 'Unit', 'Unit cost', 'Supplier', 'Pack size'],
   },
   bins: {
     title: 'What each location holds',
     message:
-      'One row for each part on a shelf. Missing parts are added, and a new bin’s quantity becomes its opening stock.',
+      "One row for each part on a shelf. Missing parts are added, and a new bin's quantity becomes its opening stock.",
     columns: ['Location', 'Shelf', 'SKU', 'Name', 'Quantity', 'Minimum', 'Maximum'],
   },
   properties: {
@@ -41,7 +41,7 @@ const GUIDES: Record<ImportKind, { title: string; message: string; columns: stri
   jobs: {
     title: 'Jobs from your dispatch system',
     message:
-      'An export from Jobber, Housecall Pro, Workiz, ServiceTitan or the like. Each technician finds the day’s jobs on Home.',
+      "An export from Jobber, Housecall Pro, Workiz, ServiceTitan or the like. Each technician finds the day's jobs on Home.",
     columns: ['Job number', 'Customer', 'Address', 'Date', 'Technicians'],
   },
 };

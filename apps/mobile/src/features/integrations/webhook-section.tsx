@@ -69,7 +69,7 @@ export function WebhookSection(): ReactNode {
     <>
       <Section title="Webhook">
         <Text variant="detail" color="muted">
-          Whenever a job’s parts change, the job is sent to an address of yours.
+          Whenever a job's parts change, the job is sent to an address of yours.
         </Text>
         {!data && <QueryState subject="the webhook" error={error} onRetry={refetch} />}
         {data?.webhook && <WebhookDetails webhook={data.webhook} onEdit={openSheet} />}

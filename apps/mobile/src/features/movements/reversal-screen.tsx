@@ -56,7 +56,7 @@ function describeSideEffect(
 ): string {
   if (supplier_return_id) return 'No credit is owed for the reversed part any more.';
   if (type === 'adjust' && outcomes.some(({ isOffsetByCount }) => isOffsetByCount)) {
-    return 'This bin has been counted since, so the reversal changes that count’s variance and not the stock.';
+    return "This bin has been counted since, so the reversal changes that count's variance and not the stock.";
   }
   if (type === 'adjust') return 'The reversed part stops counting against the score.';
   if (order_line_id !== null && reason !== OPENING_STOCK_REASON) {

@@ -16,10 +16,10 @@ const MAX_STRIP_LENGTH = 5;
 
 const EXPLANATIONS: Record<ReportName, string> = {
   usage: 'Parts issued, less parts put back, at their cost when issued.',
-  'stock-value': 'Stock at the end of the day, at that day’s catalog costs.',
+  'stock-value': "Stock at the end of the day, at that day's catalog costs.",
   losses: 'Adjustments and count variances, less what was reversed or later explained.',
   spend:
-    'Orders received + receipts − credits = spent, before tax. An order’s invoice counts once, under receipts. What is still on order is not spent yet.',
+    "Orders received + receipts − credits = spent, before tax. An order's invoice counts once, under receipts. What is still on order is not spent yet.",
   purchases:
     'Parts accepted from receipts, less reversals, at the price paid before tax. Spend also covers orders.',
   reconciliation:

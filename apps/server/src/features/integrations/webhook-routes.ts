@@ -46,7 +46,7 @@ async function addTestDelivery(transaction: Transaction): Promise<void> {
     `insert into webhook_deliveries (org_id) select org_id from webhooks where disabled_reason is null
      returning enqueue_webhook_job()`,
   );
-  if (rows.length === 0) throw new HttpError(409, 'conflict', 'Save the webhook’s address first');
+  if (rows.length === 0) throw new HttpError(409, 'conflict', "Save the webhook's address first");
 }
 
 export const registerWebhookRoutes: RouteGroup = (app, { database, config }) => {

@@ -28,7 +28,7 @@ function FactorSheet({ question, onSave, onClose }: FactorSheetProps): ReactNode
   const isValid = factor >= UNIT_FACTOR_RANGE.min && factor <= UNIT_FACTOR_RANGE.max;
   const hint =
     isValid && file_cost
-      ? `The file’s cost is then ${formatUnitCost(calculateUnitCost(file_cost, factor), currency)} per ${unit}. Your catalog has ${formatUnitCost(catalog_cost, currency)}.`
+      ? `The file's cost is then ${formatUnitCost(calculateUnitCost(file_cost, factor), currency)} per ${unit}. Your catalog has ${formatUnitCost(catalog_cost, currency)}.`
       : undefined;
   const footer = (
     <Button

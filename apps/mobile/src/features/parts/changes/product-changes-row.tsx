@@ -47,7 +47,7 @@ function ProductChangesSheet({ productId, onClose }: { productId: string; onClos
             <EmptyState
               icon={History}
               title="No changes yet"
-              message="Changes to this part’s cost, unit and levels appear here."
+              message="Changes to this part's cost, unit and levels appear here."
             />
           }
         />

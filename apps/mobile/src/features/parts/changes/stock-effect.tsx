@@ -77,7 +77,7 @@ export function StockEffectSummary({ effect }: { effect: StockEffect | undefined
         <Notice
           tone="warning"
           title={`Stock value ${valueChange.lt(0) ? 'falls' : 'rises'} by ${formatMoney(valueChange.abs(), currency)}`}
-          message="The part’s changes will show your name. Past movements keep the cost they had."
+          message="The part's changes will show your name. Past movements keep the cost they had."
         />
       )}
     </>

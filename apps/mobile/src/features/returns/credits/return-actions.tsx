@@ -36,7 +36,7 @@ function OwedActions({ supplierReturn }: ReturnProps): ReactNode {
             seen_credited_amount: calculateCreditedAmount(supplierReturn),
           }}
           label={`Record ${amountText} as a loss`}
-          message={`It enters today’s Losses report, and the score of ${locationName} for ${SCORE_WINDOW_DAYS} days. No stock moves.`}
+          message={`It enters today's Losses report, and the score of ${locationName} for ${SCORE_WINDOW_DAYS} days. No stock moves.`}
           successMessage={`${amountText} recorded as a loss`}
         />
       )}

@@ -54,7 +54,7 @@ function PreviewTotals({
           />
           {otherShelfCount > 0 && (
             <CheckboxRow
-              title={`Move ${formatCount(otherShelfCount, 'part')} to the template’s shelves`}
+              title={`Move ${formatCount(otherShelfCount, 'part')} to the template's shelves`}
               subtitle={movesBins ? 'Their stock moves with them.' : 'Otherwise they stay where they are.'}
               isChecked={movesBins}
               onChange={onChangeMovesBins}

@@ -47,7 +47,7 @@ export function ProgressStep({
       <EmptyState
         icon={CircleCheck}
         title={`Applied to ${locationsText}`}
-        message="For parts that are already on the new shelves, import opening stock, or mark each location’s first count as opening stock. The next restock proposal has the rest."
+        message="For parts that are already on the new shelves, import opening stock, or mark each location's first count as opening stock. The next restock proposal has the rest."
       />
     </Screen>
   );
