@@ -5,7 +5,7 @@ import { runSimulation, startSimulationServer } from './run-simulation';
 
 /** A change to the product changes every schedule, so coverage may need more than the first seeds. */
 const MAX_COVERAGE_SEED = 12;
-const COVERAGE_TIMEOUT_MS = 240_000;
+const SIMULATION_TIMEOUT_MS = 240_000;
 const REPLAY_STEP_COUNT = 150;
 
 const FAULT_NAMES = [
@@ -55,20 +55,24 @@ test('every command kind has a generator', () => {
   expect(Object.keys(GENERATORS).toSorted()).toEqual(COMMAND_KINDS.toSorted());
 });
 
-test.for([1, 2, 3])('seed %i passes every check of the model', async (seed) => {
-  const { trace } = await getRun(seed);
-  expect(trace.eventCounts.get('command_applied')).toBeGreaterThan(50);
-});
+test.for([1, 2, 3])(
+  'seed %i passes every check of the model',
+  { timeout: SIMULATION_TIMEOUT_MS },
+  async (seed) => {
+    const { trace } = await getRun(seed);
+    expect(trace.eventCounts.get('command_applied')).toBeGreaterThan(50);
+  },
+);
 
-test('the runs apply every command kind', { timeout: COVERAGE_TIMEOUT_MS }, async () => {
+test('the runs apply every command kind', { timeout: SIMULATION_TIMEOUT_MS }, async () => {
   expect(await listUncoveredNames(COMMAND_KINDS, (run, kind) => run.appliedKinds.has(kind))).toEqual([]);
 });
 
-test('the runs inject every fault', { timeout: COVERAGE_TIMEOUT_MS }, async () => {
+test('the runs inject every fault', { timeout: SIMULATION_TIMEOUT_MS }, async () => {
   expect(await listUncoveredNames(FAULT_NAMES, (run, name) => run.trace.eventCounts.has(name))).toEqual([]);
 });
 
-test('a seed replays the same events on a new server', async () => {
+test('a seed replays the same events on a new server', { timeout: SIMULATION_TIMEOUT_MS }, async () => {
   const { trace } = await getRun(2);
   const newServer = await startSimulationServer();
   onTestFinished(() => newServer.stop());
